@@ -1,0 +1,45 @@
+from typing import ClassVar
+
+from django.conf import settings
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.db import models
+from django.utils.translation import gettext as _
+
+from apps.common.models import BaseModel
+from apps.common.roles import Role
+from apps.organisations.models import Organisation
+from apps.vendors.models import Vendor
+
+
+class User(BaseModel, AbstractBaseUser):
+    # Stored in lower case. Null once the account is deleted.
+    email = models.EmailField(unique=True, null=True)
+    name = models.CharField(max_length=120)
+    phone = models.CharField(max_length=30, blank=True)
+    language = models.CharField(max_length=2, default=settings.LANGUAGE_CODE)
+    role = models.CharField(max_length=12, choices=Role)
+    organisation = models.ForeignKey(
+        Organisation, models.PROTECT, null=True, related_name="members"
+    )
+    vendor = models.ForeignKey(Vendor, models.PROTECT, null=True, related_name="users")
+    # False after removal from a team or deletion.
+    is_active = models.BooleanField(default=True)
+
+    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+
+    USERNAME_FIELD = "email"
+
+    @property
+    def display_name(self) -> str:
+        return get_display_name(self.name)
+
+
+def get_display_name(name: str) -> str:
+    """Return the name to show for a stored `User.name`, which deletion empties."""
+    return name or _("Former user")
+
+
+class Session(BaseModel):
+    """One signed-in device. Its tokens are valid only while this row exists."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")

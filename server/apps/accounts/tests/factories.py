@@ -1,0 +1,36 @@
+import factory
+
+from apps.accounts.models import User
+from apps.common.roles import Role
+from apps.organisations.tests.factories import OrganisationFactory
+from apps.vendors.tests.factories import VendorFactory
+
+PASSWORD = "walk-in-gasket-41"
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+        abstract = True
+
+    email = factory.Sequence(lambda index: f"user{index}@example.com")
+    name = factory.Sequence(lambda index: f"User {index}")
+    password = factory.django.Password(PASSWORD)
+
+
+class RequesterFactory(UserFactory):
+    role = Role.REQUESTER
+    organisation = factory.SubFactory(OrganisationFactory)
+
+
+class ApproverFactory(RequesterFactory):
+    role = Role.APPROVER
+
+
+class VendorUserFactory(UserFactory):
+    role = Role.VENDOR
+    vendor = factory.SubFactory(VendorFactory)
+
+
+class CoordinatorFactory(UserFactory):
+    role = Role.COORDINATOR

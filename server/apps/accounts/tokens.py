@@ -1,0 +1,27 @@
+"""Tokens name a Session, because a JWT by itself stays valid after sign-out."""
+
+from typing import cast
+
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import Token
+
+from apps.accounts.models import Session
+from apps.common.errors import UnauthenticatedError
+
+SESSION_CLAIM = "sid"
+
+
+def create_token(session: Session, token_class: type[Token]) -> str:
+    token = token_class()
+    token[SESSION_CLAIM] = str(session.id)
+    return str(token)
+
+
+def get_session(encoded_token: str, token_class: type[Token]) -> Session:
+    """Return the live session of `encoded_token` with its user, in one query."""
+    try:
+        # simplejwt annotates the encoded string as Token.
+        session_id = token_class(cast(Token, encoded_token))[SESSION_CLAIM]
+        return Session.objects.select_related("user").get(id=session_id)
+    except (TokenError, Session.DoesNotExist):
+        raise UnauthenticatedError from None

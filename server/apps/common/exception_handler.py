@@ -1,0 +1,51 @@
+from collections.abc import Iterator
+from typing import Any
+
+from django.utils.translation import gettext as _
+from rest_framework import exceptions
+from rest_framework.response import Response
+from rest_framework.settings import api_settings
+
+from apps.common.errors import ApiError, InvalidInputError, UnauthenticatedError
+
+
+def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    """Render an expected error. Returning None leaves the exception to Django."""
+    if isinstance(exception, exceptions.APIException):
+        exception = _convert_framework_exception(exception)
+    if not isinstance(exception, ApiError):
+        return None
+    return Response(
+        exception.get_body(), status=exception.status, headers=exception.headers
+    )
+
+
+def _convert_framework_exception(exception: exceptions.APIException) -> ApiError:
+    if isinstance(exception, exceptions.ValidationError):
+        messages = dict(_flatten_messages(exception.detail, ()))
+        summary = (
+            next(iter(messages.values()))
+            if len(messages) == 1
+            else _("Check the marked fields and try again.")
+        )
+        messages.pop("", None)
+        return InvalidInputError("invalid_input", summary, fields=messages)
+    if isinstance(exception, exceptions.NotAuthenticated):
+        return UnauthenticatedError()
+    error = ApiError(exception.default_code, str(exception.detail))
+    error.status = exception.status_code
+    return error
+
+
+def _flatten_messages(detail: Any, path: tuple[str, ...]) -> Iterator[tuple[str, str]]:
+    """Yield each invalid field's dotted path with its first message."""
+    if isinstance(detail, dict):
+        for key, child in detail.items():
+            is_field = key != api_settings.NON_FIELD_ERRORS_KEY
+            yield from _flatten_messages(child, (*path, str(key)) if is_field else path)
+    elif isinstance(detail, str):
+        yield ".".join(path), str(detail)
+    elif detail and isinstance(detail[0], str):
+        yield from _flatten_messages(detail[0], path)
+    else:
+        yield from _flatten_messages(dict(enumerate(detail)), path)

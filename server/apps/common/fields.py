@@ -1,0 +1,81 @@
+"""Serializer fields that carry the API's conventions."""
+
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import TextChoices
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from rest_framework import serializers
+
+MAX_INPUT_AMOUNT = Decimal("999999.99")
+
+# Leaves room for date arithmetic and time zone conversion at both ends.
+SUPPORTED_YEARS = range(1900, 2200)
+UNSUPPORTED_YEAR_MESSAGE = _("Choose a date between 1900 and 2199.")
+
+
+class MoneyField(serializers.DecimalField):
+    """An amount in a response."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_digits=16, decimal_places=2, **kwargs)
+
+
+class MoneyInputField(MoneyField):
+    """An amount in a request: from 0 to MAX_INPUT_AMOUNT."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=Decimal(0), max_value=MAX_INPUT_AMOUNT, **kwargs)
+
+
+class DateTimeInputField(serializers.DateTimeField):
+    """A time in a request. DRF's own field reads a time without an offset as UTC."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if timezone.is_naive(value):
+            raise serializers.ValidationError(
+                _("Add a UTC offset to the time, such as Z or -05:00.")
+            )
+        if value.year not in SUPPORTED_YEARS:
+            raise serializers.ValidationError(UNSUPPORTED_YEAR_MESSAGE)
+        return super().enforce_timezone(value)
+
+
+class DateInputField(serializers.DateField):
+    def to_internal_value(self, value: date | str) -> date:
+        parsed_date = super().to_internal_value(value)
+        if parsed_date.year not in SUPPORTED_YEARS:
+            raise serializers.ValidationError(UNSUPPORTED_YEAR_MESSAGE)
+        return parsed_date
+
+
+class EmailInputField(serializers.EmailField):
+    """An e-mail address, trimmed and in lower case."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=254, **kwargs)
+
+    def to_internal_value(self, data: str) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class PhoneInputField(serializers.RegexField):
+    """A phone number as typed: 7 to 15 digits with the usual separators."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            r"^[+( ]*(?:[0-9][ ()./-]*){7,15}$",
+            max_length=30,
+            error_messages={"invalid": _("Enter a phone number with its area code.")},
+            **kwargs,
+        )
+
+
+class EnumField(serializers.ChoiceField):
+    """A choice that the OpenAPI file lists once, under the name of `enum_class`."""
+
+    def __init__(self, enum_class: type[TextChoices], **kwargs: Any) -> None:
+        self.enum_class = enum_class
+        super().__init__(choices=enum_class.values, **kwargs)

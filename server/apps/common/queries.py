@@ -1,0 +1,25 @@
+from collections.abc import Mapping
+from typing import Any, TypeVar
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+
+from apps.common.errors import NotFoundError
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+def get_by_id(queryset: QuerySet[ModelT], object_id: UUID) -> ModelT:
+    """Return the row of `queryset` with `object_id`, or raise NotFoundError."""
+    instance = queryset.filter(pk=object_id).first()
+    if instance is None:
+        raise NotFoundError
+    return instance
+
+
+def save_changes(instance: ModelT, changes: Mapping[str, Any]) -> ModelT:
+    """Set the fields in `changes` and write only their columns."""
+    for field_name, value in changes.items():
+        setattr(instance, field_name, value)
+    instance.save(update_fields=list(changes))
+    return instance

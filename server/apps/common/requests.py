@@ -1,0 +1,25 @@
+from typing import TYPE_CHECKING, Any, cast
+
+from rest_framework.request import Request
+from rest_framework.serializers import Serializer
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+def get_user(request: Request) -> "User":
+    """Return the caller of a view that requires authentication."""
+    return cast("User", request.user)
+
+
+def parse_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
+    """Validate the body. For PATCH, every field is optional and has no default."""
+    serializer = serializer_class(data=request.data, partial=request.method == "PATCH")
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+def parse_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
+    serializer = serializer_class(data=request.query_params)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)

@@ -1,0 +1,57 @@
+from django.db import DatabaseError, connection
+from django.http import HttpRequest, JsonResponse
+from django.utils.translation import gettext as _
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.errors import (
+    ApiError,
+    InvalidInputError,
+    NotFoundError,
+    UnavailableError,
+)
+
+
+class PublicView(APIView):
+    authentication_classes = ()
+    permission_classes = ()
+
+
+class HealthSerializer(serializers.Serializer):
+    status = serializers.CharField()
+
+
+class HealthView(PublicView):
+    @extend_schema(operation_id="get_health", responses=HealthSerializer)
+    def get(self, request: Request) -> Response:
+        try:
+            with connection.cursor() as cursor:
+                cursor.execute("SELECT 1")
+        except DatabaseError as error:
+            raise UnavailableError(
+                "database_unavailable", _("Pilotlight is unavailable. Try again soon.")
+            ) from error
+        return Response({"status": "ok"})
+
+
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return _render_error(
+        InvalidInputError("bad_request", _("We couldn't read that request."))
+    )
+
+
+def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return _render_error(NotFoundError())
+
+
+def handle_server_error(request: HttpRequest) -> JsonResponse:
+    return _render_error(
+        ApiError("server_error", _("Something went wrong on our side. Try again."))
+    )
+
+
+def _render_error(error: ApiError) -> JsonResponse:
+    return JsonResponse(error.get_body(), status=error.status)

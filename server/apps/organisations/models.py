@@ -1,0 +1,61 @@
+from datetime import date
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from django.db import models
+from django.utils import timezone as django_timezone
+
+from apps.catalog.models import ServiceCategory
+from apps.common.models import BaseModel
+from apps.common.money import ZERO
+
+
+class Organisation(BaseModel):
+    name = models.CharField(max_length=120)
+    country = models.CharField(max_length=2)
+    currency = models.CharField(max_length=3)
+    approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
+
+
+class Location(BaseModel):
+    organisation = models.ForeignKey(
+        Organisation, models.PROTECT, related_name="locations"
+    )
+    name = models.CharField(max_length=120)
+    street = models.CharField(max_length=200)
+    city = models.CharField(max_length=120)
+    postcode = models.CharField(max_length=12)
+    lat = models.DecimalField(max_digits=8, decimal_places=6, null=True)
+    lng = models.DecimalField(max_digits=9, decimal_places=6, null=True)
+    timezone = models.CharField(max_length=64)
+    phone = models.CharField(max_length=30, blank=True)
+    access_notes = models.TextField(blank=True)
+    tax_rate = models.DecimalField(max_digits=6, decimal_places=5, default=Decimal(0))
+    # Distinguishes a rate of 0 that a coordinator chose from the default.
+    is_tax_rate_set = models.BooleanField(default=False)
+    is_archived = models.BooleanField(default=False)
+
+    @property
+    def zone(self) -> ZoneInfo:
+        return ZoneInfo(self.timezone)
+
+    def get_local_date(self) -> date:
+        return django_timezone.localdate(timezone=self.zone)
+
+
+class Equipment(BaseModel):
+    location = models.ForeignKey(Location, models.PROTECT, related_name="equipment")
+    category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
+    label = models.CharField(max_length=120)
+    # Where the unit stands, such as "Hot line".
+    area = models.CharField(max_length=120, blank=True)
+    make = models.CharField(max_length=120, blank=True)
+    model = models.CharField(max_length=120, blank=True)
+    serial = models.CharField(max_length=120, blank=True)
+    installed_on = models.DateField(null=True)
+    warranty_ends_on = models.DateField(null=True)
+    replacement_cost = models.DecimalField(max_digits=10, decimal_places=2, null=True)
+    data_plate_photo = models.ForeignKey(
+        "files.Upload", models.PROTECT, null=True, related_name="equipment"
+    )
+    is_archived = models.BooleanField(default=False)

@@ -1,0 +1,49 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+
+from apps.catalog.models import ServiceCategory
+from apps.common.models import BaseModel
+
+
+class Vendor(BaseModel):
+    name = models.CharField(max_length=120)
+    categories = models.ManyToManyField(ServiceCategory, related_name="+")
+    service_area_postcodes = ArrayField(models.CharField(max_length=12), default=list)
+    phone = models.CharField(max_length=30, blank=True)
+    dispatch_email = models.EmailField(blank=True)
+    payment_instructions = models.TextField(blank=True)
+    active = models.BooleanField(default=True)
+
+    # Counters that job actions increment, so that matching reads no job history.
+    rating_sum = models.PositiveIntegerField(default=0)
+    rating_count = models.PositiveIntegerField(default=0)
+    accepted_count = models.PositiveIntegerField(default=0)
+    unaccepted_count = models.PositiveIntegerField(default=0)
+    acceptance_seconds_sum = models.PositiveBigIntegerField(default=0)
+
+    @property
+    def rating(self) -> float:
+        """The mean rating, or 0 before the first one."""
+        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else 0
+
+
+class Rates(models.Model):
+    hourly_rate = models.DecimalField(max_digits=10, decimal_places=2)
+    after_hours_rate = models.DecimalField(max_digits=10, decimal_places=2)
+    trip_fee = models.DecimalField(max_digits=10, decimal_places=2)
+    currency = models.CharField(max_length=3)
+
+    class Meta:
+        abstract = True
+
+
+class RateCard(BaseModel, Rates):
+    vendor = models.ForeignKey(Vendor, models.CASCADE, related_name="rate_cards")
+    category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["vendor", "category", "currency"], name="rate_card_unique"
+            )
+        ]

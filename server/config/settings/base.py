@@ -1,0 +1,118 @@
+"""Settings that every environment shares."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+# Makes Django's generic classes subscriptable at run time, for type annotations.
+django_stubs_ext.monkeypatch()
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+
+env = environ.Env()
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "apps.common",
+    "apps.mail",
+    "apps.catalog",
+    "apps.organisations",
+    "apps.vendors",
+    "apps.accounts",
+    "apps.files",
+    "apps.notifications",
+    "apps.jobs",
+    "apps.messaging",
+    "apps.payments",
+    "apps.maintenance",
+    "apps.reports",
+    "apps.operations",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
+    "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
+]
+
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+
+TEMPLATES = [
+    {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}
+]
+
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+AUTH_USER_MODEL = "accounts.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": f"django.contrib.auth.password_validation.{name}"}
+    for name in (
+        "MinimumLengthValidator",
+        "CommonPasswordValidator",
+        "NumericPasswordValidator",
+    )
+]
+
+TIME_ZONE = "UTC"
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("es", "Español")]
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "apps.accounts.authentication.SessionTokenAuthentication"
+    ],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": [
+        "djangorestframework_camel_case.parser.CamelCaseJSONParser"
+    ],
+    "DEFAULT_RENDERER_CLASSES": [
+        "djangorestframework_camel_case.render.CamelCaseJSONRenderer"
+    ],
+    "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ApiSchema",
+    "EXCEPTION_HANDLER": "apps.common.exception_handler.handle_exception",
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+JSON_CAMEL_CASE = {"JSON_UNDERSCOREIZE": {"no_underscore_before_number": True}}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Pilotlight API",
+    "VERSION": "1.0.0",
+    "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.contrib.djangorestframework_camel_case"
+        ".camelize_serializer_fields",
+    ],
+}
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
+
+CELERY_TASK_IGNORE_RESULT = True
+
+DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
+
+# The coordinators' phone number, offered for emergencies.
+SUPPORT_PHONE = ""
+
+# Import paths of the provider classes. An empty path turns the feature off.
+PAYMENT_GATEWAY = ""
+PUSH_SERVICE = ""
+
+# Every rate limit is multiplied by this factor.
+RATE_LIMIT_FACTOR = 1

@@ -1,0 +1,21 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("apps.common.urls")),
+    path("", include("apps.accounts.urls")),
+    path("", include("apps.jobs.urls")),
+    path("", include("apps.messaging.urls")),
+    path("", include("apps.reports.urls")),
+    path("", include("apps.notifications.urls")),
+    path("", include("apps.catalog.urls")),
+    path("", include("apps.organisations.urls")),
+    path("", include("apps.vendors.urls")),
+    path("", include("apps.files.urls")),
+    path("", include("apps.payments.urls")),
+    path("", include("apps.maintenance.urls")),
+    path("", include("apps.operations.urls")),
+]
+
+handler400 = "apps.common.views.handle_bad_request"
+handler404 = "apps.common.views.handle_not_found"
+handler500 = "apps.common.views.handle_server_error"

@@ -1,0 +1,41 @@
+"""Development settings: only PostgreSQL is needed, and the providers are fakes."""
+
+from pathlib import Path
+
+from config.settings.base import *
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, SERVER_DIRECTORY, env
+
+env.read_env(SERVER_DIRECTORY.parent / ".env")
+
+SECRET_KEY = "development-only-key-that-signs-nothing-of-value"
+ALLOWED_HOSTS = ["*"]
+
+DATABASES = {
+    "default": env.db("DATABASE_URL", default="postgres://127.0.0.1:5432/pilotlight")
+}
+
+# Uploads and the fake providers' state.
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=SERVER_DIRECTORY / ".data"))
+MEDIA_ROOT = DATA_DIRECTORY / "media"
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
+
+ROOT_URLCONF = "dev.urls"
+
+CELERY_TASK_ALWAYS_EAGER = True
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+
+SUPPORT_PHONE = "+1 212 555 0100"
+RATE_LIMIT_FACTOR = 1000
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django.request": {"level": "ERROR"}},
+}
