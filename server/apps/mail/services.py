@@ -1,0 +1,49 @@
+from collections.abc import Sequence
+
+from django.db import transaction
+
+from apps.mail.models import QueuedEmail
+from apps.mail.tasks import deliver_emails_by_id
+
+
+def send_email(
+    *,
+    recipient: str,
+    subject: str,
+    paragraphs: Sequence[str],
+    code: str = "",
+    link_label: str = "",
+    link_path: str = "",
+) -> None:
+    """Send an e-mail in the active language once the transaction commits.
+
+    All text is plain. `code` is shown prominently, and `link_label` is a button
+    that opens `pilotlight://<link_path>`.
+    """
+    email = QueuedEmail(
+        recipient=recipient,
+        subject=subject,
+        paragraphs=list(paragraphs),
+        code=code,
+        link_label=link_label,
+        link_path=link_path,
+    )
+    send_emails(emails=[email])
+
+
+def send_emails(*, emails: Sequence[QueuedEmail]) -> None:
+    """Store the unsaved `emails` in one query and deliver them after commit."""
+    if not emails:
+        return
+    QueuedEmail.objects.bulk_create(emails)
+    email_ids = [str(email.id) for email in emails]
+    # Without retries, an unreachable broker does not delay the response. The
+    # scheduler delivers the stored rows instead.
+    transaction.on_commit(
+        lambda: deliver_emails_by_id.apply_async((email_ids,), retry=False), robust=True
+    )
+
+
+def discard_emails(*, recipient: str) -> None:
+    """Delete the undelivered e-mails to `recipient`, for account deletion."""
+    QueuedEmail.objects.filter(recipient=recipient).delete()

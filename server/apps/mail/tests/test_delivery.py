@@ -1,0 +1,150 @@
+from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
+from unittest.mock import patch
+
+import pytest
+from django.core.mail.backends.locmem import EmailBackend
+from django.db import transaction
+from django.utils import timezone, translation
+
+from apps.mail.delivery import deliver_queued_emails
+from apps.mail.models import QueuedEmail
+from apps.mail.services import discard_emails, send_email
+from apps.mail.tasks import deliver_emails_by_id
+
+pytestmark = pytest.mark.django_db
+
+EMAIL = {"recipient": "ana@example.com", "subject": "Hello", "paragraphs": ["Welcome."]}
+
+
+@pytest.fixture
+def commit_email(django_capture_on_commit_callbacks):
+    def commit(**overrides):
+        with django_capture_on_commit_callbacks(execute=True):
+            send_email(**{**EMAIL, **overrides})
+
+    return commit
+
+
+def fail_delivery(*outcomes):
+    return patch.object(EmailBackend, "send_messages", side_effect=outcomes)
+
+
+def build_refusal(status):
+    return SMTPRecipientsRefused({EMAIL["recipient"]: (status, b"Refused")})
+
+
+def test_email_is_sent_after_commit(commit_email, mailoutbox):
+    commit_email()
+
+    assert [(email.to, email.subject) for email in mailoutbox] == [
+        (["ana@example.com"], "Hello")
+    ]
+
+
+def test_sent_email_leaves_no_address_in_the_database(commit_email):
+    commit_email()
+
+    assert not QueuedEmail.objects.exists()
+
+
+def test_rolled_back_email_is_never_sent(mailoutbox):
+    with transaction.atomic():
+        send_email(**EMAIL)
+        transaction.set_rollback(True)
+
+    deliver_queued_emails()
+
+    assert mailoutbox == []
+
+
+def test_code_and_link_are_in_both_parts(commit_email, mailoutbox):
+    commit_email(code="ABCD-1234", link_label="Join", link_path="invite/ABCD")
+
+    for part in (mailoutbox[0].body, mailoutbox[0].alternatives[0].content):
+        assert "ABCD-1234" in part
+        assert "pilotlight://invite/ABCD" in part
+
+
+def test_html_part_escapes_user_text(commit_email, mailoutbox):
+    commit_email(subject="<i>Al's</i>", paragraphs=["<b>Fish & chips</b>"])
+
+    html = mailoutbox[0].alternatives[0].content
+    assert "&lt;b&gt;Fish &amp; chips&lt;/b&gt;" in html
+    assert "<i>" not in html
+
+
+def test_text_part_keeps_user_text_unchanged(commit_email, mailoutbox):
+    commit_email(paragraphs=["Al's <Fish & chips>"])
+
+    assert "Al's <Fish & chips>" in mailoutbox[0].body
+
+
+def test_line_break_in_subject_adds_no_header(commit_email, mailoutbox):
+    commit_email(subject="Cafe\r\nBcc: other@example.com")
+
+    assert mailoutbox[0].subject == "Cafe Bcc: other@example.com"
+
+
+def test_template_uses_the_language_active_when_queued(mailoutbox):
+    with translation.override("es"):
+        send_email(**EMAIL)
+
+    deliver_queued_emails()
+
+    assert "Reparaciones y mantenimiento" in mailoutbox[0].body
+
+
+def test_email_is_sent_once_after_a_broker_outage(commit_email, mailoutbox):
+    with patch.object(deliver_emails_by_id, "apply_async", side_effect=OSError):
+        commit_email()
+
+    deliver_queued_emails()
+    deliver_queued_emails()
+
+    assert len(mailoutbox) == 1
+
+
+@pytest.mark.parametrize("error", [ConnectionRefusedError(), build_refusal(450)])
+def test_email_is_sent_after_a_temporary_failure(commit_email, mailoutbox, error):
+    with fail_delivery(error):
+        commit_email()
+
+    deliver_queued_emails()
+
+    assert len(mailoutbox) == 1
+
+
+def test_permanently_refused_email_is_not_retried(commit_email):
+    with fail_delivery(build_refusal(550)):
+        commit_email()
+
+    assert not QueuedEmail.objects.exists()
+
+
+def test_failing_email_does_not_block_the_next():
+    send_email(**EMAIL)
+    send_email(**{**EMAIL, "recipient": "ben@example.com"})
+
+    with fail_delivery(ConnectionResetError(), 1):
+        deliver_queued_emails()
+
+    assert QueuedEmail.objects.get().recipient == "ana@example.com"
+
+
+def test_email_queued_for_over_a_week_is_discarded(mailoutbox):
+    send_email(**EMAIL)
+    QueuedEmail.objects.update(created_at=timezone.now() - timedelta(days=8))
+
+    deliver_queued_emails()
+
+    assert (mailoutbox, QueuedEmail.objects.count()) == ([], 0)
+
+
+def test_discarded_email_is_never_sent(mailoutbox):
+    send_email(**EMAIL)
+
+    discard_emails(recipient=EMAIL["recipient"])
+    deliver_queued_emails()
+
+    assert mailoutbox == []
