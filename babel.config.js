@@ -1,0 +1,28 @@
+module.exports = {
+  presets: ["module:@react-native/babel-preset"],
+  plugins: ["react-native-worklets/plugin"],
+  overrides: [
+    {
+      // A function, since Metro also loads this file without a file name.
+      exclude: (fileName = "") => fileName.includes("node_modules"),
+      plugins: [
+        [
+          "module-resolver",
+          {
+            root: ["./src"],
+            alias: { test: "./test" },
+            extensions: [".ts", ".tsx"],
+          },
+        ],
+      ],
+    },
+    {
+      // The plugin also inlines process.env, which tests read at run time.
+      exclude: (fileName = "") =>
+        fileName.includes("node_modules") ||
+        fileName.startsWith(`${__dirname}/test/`) ||
+        fileName.startsWith(`${__dirname}/scripts/`),
+      plugins: [["module:react-native-dotenv", { allowlist: ["API_URL"] }]],
+    },
+  ],
+}
