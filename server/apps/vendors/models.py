@@ -7,6 +7,8 @@ from apps.common.models import BaseModel
 
 class Vendor(BaseModel):
     name = models.CharField(max_length=120)
+    # `normalise_text(name)`, for search, sorting and matching imported rows.
+    normalised_name = models.TextField(db_index=True, default="")
     categories = models.ManyToManyField(ServiceCategory, related_name="+")
     service_area_postcodes = ArrayField(models.CharField(max_length=12), default=list)
     phone = models.CharField(max_length=30, blank=True)
