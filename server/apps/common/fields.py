@@ -4,6 +4,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
+from babel.numbers import is_currency
 from django.db.models import TextChoices
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -28,6 +29,19 @@ class MoneyInputField(MoneyField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=Decimal(0), max_value=MAX_INPUT_AMOUNT, **kwargs)
+
+
+class CurrencyInputField(serializers.CharField):
+    """An ISO 4217 code, in upper case."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=3, **kwargs)
+
+    def to_internal_value(self, data: str) -> str:
+        currency = super().to_internal_value(data).upper()
+        if not is_currency(currency):
+            raise serializers.ValidationError(_("Use a currency code such as USD."))
+        return currency
 
 
 class DateTimeInputField(serializers.DateTimeField):
