@@ -1,0 +1,27 @@
+from django.db import models
+
+from apps.accounts.models import User
+from apps.common.models import BaseModel
+from apps.jobs.enums import JobEventKind, Urgency
+from apps.jobs.models.assignment import Assignment
+from apps.jobs.models.job import Job
+
+
+class JobEvent(BaseModel):
+    """One change to a job. `created_at` is strictly increasing within a job."""
+
+    job = models.ForeignKey(Job, models.PROTECT, related_name="events")
+    assignment = models.ForeignKey(
+        Assignment, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    kind = models.CharField(max_length=24, choices=JobEventKind)
+    # Null for the scheduler and for an automatic approval.
+    actor = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    note = models.TextField(blank=True)
+
+    # The values that the event's wording names, each set only where it applies.
+    amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
+    visit_start = models.DateTimeField(null=True)
+    urgency = models.CharField(max_length=10, choices=Urgency, null=True)

@@ -1,0 +1,110 @@
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.catalog.models import ServiceCategory
+from apps.common.models import BaseModel
+from apps.jobs.enums import JobStatus, NextStep, ReturnReason, Urgency
+from apps.organisations.models import Equipment, Location, Organisation
+from apps.vendors.models import Vendor
+
+JOB_NUMBER_OFFSET = 1000
+
+
+class JobNumberSequence(models.Model):
+    """Issues job numbers, because Django auto-increments only a primary key."""
+
+    @classmethod
+    def allocate_number(cls) -> int:
+        return JOB_NUMBER_OFFSET + cls.objects.create().pk
+
+
+class Job(BaseModel):
+    job_number = models.PositiveIntegerField(unique=True)
+    organisation = models.ForeignKey(Organisation, models.PROTECT, related_name="jobs")
+    location = models.ForeignKey(Location, models.PROTECT, related_name="jobs")
+    category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="jobs")
+    equipment = models.ForeignKey(
+        Equipment, models.PROTECT, null=True, related_name="jobs"
+    )
+    description = models.TextField()
+    urgency = models.CharField(max_length=10, choices=Urgency)
+    # A list of {start, end} in ISO 8601.
+    preferred_windows = models.JSONField(default=list, encoder=DjangoJSONEncoder)
+    photo_count = models.PositiveSmallIntegerField(default=0)
+    # Null for a job that a plan created.
+    created_by = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    client_id = models.UUIDField(null=True)
+    # Identifies the content first sent with `client_id`, which later edits change.
+    request_digest = models.CharField(max_length=64, blank=True)
+    # The plan's due date that this job serves.
+    due_date = models.DateField(null=True)
+
+    status = models.CharField(
+        max_length=16, choices=JobStatus, default=JobStatus.SUBMITTED
+    )
+    # The current assignment. A cancelled or paid job keeps its last one.
+    assignment = models.ForeignKey(
+        "jobs.Assignment", models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    # Set from a return to the queue until the next assignment.
+    return_reason = models.CharField(max_length=10, choices=ReturnReason, null=True)
+    return_note = models.TextField(blank=True)
+    # When the vendor reported the work finished. "Not fixed" clears it.
+    work_finished_at = models.DateTimeField(null=True)
+    completed_at = models.DateTimeField(null=True)
+    is_unrepaired = models.BooleanField(default=False)
+    # True once payment is waived or an invoice of 0.00 is approved.
+    is_no_charge = models.BooleanField(default=False)
+    rating = models.PositiveSmallIntegerField(null=True)
+
+    # Derived under the row lock by every change, so that lists read only this table.
+    updated_at = models.DateTimeField(default=timezone.now)
+    vendor = models.ForeignKey(Vendor, models.PROTECT, null=True, related_name="jobs")
+    acceptance_deadline = models.DateTimeField(null=True)
+    accepted_at = models.DateTimeField(null=True)
+    next_step = models.CharField(
+        max_length=20, choices=NextStep, default=NextStep.ASSIGN_VENDOR
+    )
+    # When `next_step` took its present value.
+    waiting_since = models.DateTimeField(default=timezone.now)
+    # Null for a past job.
+    stalls_at = models.DateTimeField(null=True)
+    # The visit under way, else the confirmed one ahead.
+    visit_start = models.DateTimeField(null=True)
+    visit_end = models.DateTimeField(null=True)
+    # The invoice that no revision has replaced.
+    current_invoice = models.ForeignKey(
+        "jobs.Invoice", models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    # The total of the current invoice, else the pending quote, else the approved one.
+    amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
+    # The location's date when the invoice was approved. Null when it was waived.
+    spent_on = models.DateField(null=True)
+    search_text = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["created_by", "client_id"], name="job_client_id_unique"
+            ),
+            models.CheckConstraint(
+                condition=models.Q(rating__range=(1, 5)), name="job_rating_range"
+            ),
+        ]
+        indexes = [
+            models.Index(
+                fields=["acceptance_deadline"],
+                condition=models.Q(next_step=NextStep.ACCEPT_ASSIGNMENT),
+                name="job_unaccepted_deadline",
+            ),
+            models.Index(
+                fields=["organisation", "spent_on"],
+                condition=models.Q(spent_on__isnull=False),
+                include=["amount", "location", "category", "vendor", "equipment"],
+                name="job_spending",
+            ),
+        ]

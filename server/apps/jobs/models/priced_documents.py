@@ -1,0 +1,96 @@
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+
+from apps.accounts.models import User
+from apps.common.models import BaseModel
+from apps.jobs.enums import InvoiceStatus, QuoteStatus
+from apps.jobs.models.appointment import Appointment
+from apps.jobs.models.assignment import Assignment
+from apps.jobs.models.job import Job
+from apps.jobs.pricing.lines import Line
+
+
+class PricedDocument(BaseModel):
+    """What a quote and an invoice share. Lines and totals never change."""
+
+    assignment = models.ForeignKey(
+        Assignment, models.PROTECT, related_name="+", db_index=False
+    )
+    created_by = models.ForeignKey(
+        User, models.PROTECT, related_name="+", db_index=False
+    )
+    client_id = models.UUIDField(null=True)
+    # Lines are only ever read with their document, so they need no table.
+    stored_lines = models.JSONField(encoder=DjangoJSONEncoder)
+    subtotal = models.DecimalField(max_digits=12, decimal_places=2)
+    tax_rate = models.DecimalField(max_digits=6, decimal_places=5)
+    tax = models.DecimalField(max_digits=12, decimal_places=2)
+    total = models.DecimalField(max_digits=12, decimal_places=2)
+
+    class Meta:
+        abstract = True
+
+    @property
+    def lines(self) -> list[Line]:
+        return [Line.from_dict(values) for values in self.stored_lines]
+
+
+class Quote(PricedDocument):
+    job = models.ForeignKey(Job, models.PROTECT, related_name="quotes")
+    status = models.CharField(
+        max_length=10, choices=QuoteStatus, default=QuoteStatus.PENDING
+    )
+    # For a change order: the quote that was approved when it was sent.
+    base_quote = models.ForeignKey(
+        "self", models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    # For an emergency call-out: the arrival window that approval confirms.
+    call_out_appointment = models.ForeignKey(
+        Appointment, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    # Null with `decided_at` set means an automatic approval.
+    decided_by = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    decided_at = models.DateTimeField(null=True)
+    decline_reason = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["job", "status"],
+                condition=models.Q(
+                    status__in=[QuoteStatus.PENDING, QuoteStatus.APPROVED]
+                ),
+                name="quote_one_pending_one_approved",
+            )
+        ]
+
+    @property
+    def is_auto_approved(self) -> bool:
+        return self.decided_at is not None and self.decided_by_id is None
+
+
+class Invoice(PricedDocument):
+    job = models.ForeignKey(Job, models.PROTECT, related_name="invoices")
+    status = models.CharField(
+        max_length=10, choices=InvoiceStatus, default=InvoiceStatus.SUBMITTED
+    )
+    is_flagged = models.BooleanField(default=False)
+    dispute_note = models.TextField(blank=True)
+    # Never shown to the vendor.
+    approval_note = models.TextField(blank=True)
+    approved_at = models.DateTimeField(null=True)
+    paid_at = models.DateTimeField(null=True)
+    payment_ref = models.CharField(max_length=200, blank=True)
+    waived_at = models.DateTimeField(null=True)
+    superseded_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["job"],
+                condition=models.Q(superseded_at__isnull=True),
+                name="invoice_one_current",
+            )
+        ]

@@ -1,0 +1,51 @@
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass, field
+from decimal import Decimal
+from typing import Any, Self
+
+from apps.common.money import ZERO, round_money
+
+
+@dataclass(frozen=True)
+class Line:
+    kind: str
+    description: str
+    qty: Decimal
+    unit_price: Decimal
+    is_after_hours: bool = False
+    # The rate card's price for a labour or trip line, which the server sets.
+    agreed_rate: Decimal | None = field(default=None, compare=False)
+
+    @classmethod
+    def from_dict(cls, values: Mapping[str, Any]) -> Self:
+        """Read a validated request's line, or a stored one with decimal strings."""
+        agreed_rate = values.get("agreed_rate")
+        return cls(
+            kind=values["kind"],
+            description=values["description"],
+            qty=Decimal(values["qty"]),
+            unit_price=Decimal(values["unit_price"]),
+            is_after_hours=values["is_after_hours"],
+            agreed_rate=None if agreed_rate is None else Decimal(agreed_rate),
+        )
+
+    @property
+    def amount(self) -> Decimal:
+        return round_money(self.qty * self.unit_price)
+
+    @property
+    def is_above_rate_card(self) -> bool:
+        return self.agreed_rate is not None and self.unit_price > self.agreed_rate
+
+
+@dataclass(frozen=True)
+class Totals:
+    subtotal: Decimal
+    tax: Decimal
+    total: Decimal
+
+
+def calculate_totals(lines: Iterable[Line], tax_rate: Decimal) -> Totals:
+    subtotal = sum((line.amount for line in lines), ZERO)
+    tax = round_money(subtotal * tax_rate)
+    return Totals(subtotal=subtotal, tax=tax, total=subtotal + tax)
