@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.vendors import views
+
+urlpatterns = [
+    path("vendors", views.VendorListView.as_view()),
+    path("vendors/<uuid:vendor_id>", views.VendorView.as_view()),
+    path("rate-cards", views.RateCardListView.as_view()),
+    path("rate-cards/bulk", views.BulkRatesView.as_view()),
+    path("rate-cards/<uuid:rate_card_id>", views.RateCardView.as_view()),
+]

@@ -1,0 +1,68 @@
+from typing import TYPE_CHECKING
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import Count, OuterRef, Q, QuerySet
+
+from apps.common.postcodes import get_covering_area_postcodes
+from apps.common.roles import Role, require_role
+from apps.common.text import normalise_text
+from apps.vendors.models import RateCard, Vendor
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+def get_visible_vendors(*, user: "User") -> QuerySet[Vendor]:
+    """Restaurants have no access: they see a vendor only through their own jobs."""
+    require_role(user, Role.COORDINATOR, Role.VENDOR)
+    if user.role == Role.VENDOR:
+        return Vendor.objects.filter(Q(pk=user.vendor_id))
+    return Vendor.objects.all()
+
+
+def get_vendor_profiles(
+    *, user: "User", search: str = "", active: bool | None = None
+) -> QuerySet[Vendor]:
+    """Return the visible vendors, annotated with `category_ids` and `user_count`."""
+    vendors = get_visible_vendors(user=user).filter(build_vendor_search(search))
+    if active is not None:
+        vendors = vendors.filter(active=active)
+    category_links = Vendor.categories.through.objects.filter(vendor=OuterRef("pk"))
+    return vendors.annotate(
+        category_ids=ArraySubquery(category_links.values("servicecategory")),
+        user_count=Count("users", filter=Q(users__is_active=True)),
+    )
+
+
+def build_vendor_search(search: str) -> Q:
+    """Match a vendor by every word of `search` in its name, or by a postcode."""
+    words = normalise_text(search).split()
+    if not words:
+        return Q()
+    has_every_word = Q(*(("normalised_name__contains", word) for word in words))
+    return has_every_word | Q(
+        service_area_postcodes__overlap=get_covering_area_postcodes(search)
+    )
+
+
+def get_visible_rate_cards(*, user: "User") -> QuerySet[RateCard]:
+    return RateCard.objects.filter(vendor__in=get_visible_vendors(user=user))
+
+
+def get_assignable_rate_cards(
+    *, category_id: UUID, currency: str
+) -> QuerySet[RateCard]:
+    """Return one rate card for each vendor that can be given such a job."""
+    return RateCard.objects.filter(
+        vendor__active=True, category_id=category_id, currency=currency
+    )
+
+
+def get_local_rate_cards(
+    *, category_id: UUID, currency: str, postcode: str
+) -> QuerySet[RateCard]:
+    """Return the assignable rate cards of the vendors that serve `postcode`."""
+    return get_assignable_rate_cards(category_id=category_id, currency=currency).filter(
+        vendor__service_area_postcodes__overlap=get_covering_area_postcodes(postcode)
+    )

@@ -1,0 +1,99 @@
+from typing import Any
+
+from django.utils.translation import gettext_lazy as _
+from rest_framework import serializers
+
+from apps.common.fields import (
+    CurrencyInputField,
+    EmailInputField,
+    MoneyField,
+    MoneyInputField,
+    PhoneInputField,
+)
+from apps.common.pagination import PageQuerySerializer
+
+MAX_CATEGORY_COUNT = 300
+MAX_POSTCODE_COUNT = 2000
+
+
+class AreaPostcodeField(serializers.RegexField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            r"^[A-Za-z0-9][A-Za-z0-9 -]*[A-Za-z0-9]$",
+            max_length=12,
+            error_messages={"invalid": _("Enter a postcode, such as 10013.")},
+            **kwargs,
+        )
+
+
+class VendorQuerySerializer(PageQuerySerializer):
+    search = serializers.CharField(max_length=120, allow_blank=True, default="")
+    active = serializers.BooleanField(allow_null=True, default=None)
+
+
+class VendorInputSerializer(serializers.Serializer):
+    name = serializers.CharField(max_length=120)
+    category_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_CATEGORY_COUNT
+    )
+    service_area_postcodes = serializers.ListField(
+        child=AreaPostcodeField(), max_length=MAX_POSTCODE_COUNT
+    )
+    active = serializers.BooleanField(required=False)
+    phone = PhoneInputField(required=False, allow_blank=True)
+    dispatch_email = EmailInputField(required=False, allow_blank=True)
+    payment_instructions = serializers.CharField(
+        max_length=1000, required=False, allow_blank=True
+    )
+
+
+class VendorSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    category_ids = serializers.ListField(child=serializers.UUIDField())
+    service_area_postcodes = serializers.ListField(child=serializers.CharField())
+    rating = serializers.FloatField()
+    rating_count = serializers.IntegerField()
+    accepted_count = serializers.IntegerField()
+    unaccepted_count = serializers.IntegerField()
+    user_count = serializers.IntegerField()
+    active = serializers.BooleanField()
+    phone = serializers.CharField()
+    dispatch_email = serializers.CharField()
+    payment_instructions = serializers.CharField()
+
+
+class RateCardQuerySerializer(PageQuerySerializer):
+    vendor_id = serializers.UUIDField(required=False)
+
+
+class RatesInputSerializer(serializers.Serializer):
+    hourly_rate = MoneyInputField()
+    after_hours_rate = MoneyInputField()
+    trip_fee = MoneyInputField()
+    currency = CurrencyInputField()
+
+
+class RateCardInputSerializer(RatesInputSerializer):
+    vendor_id = serializers.UUIDField()
+    category_id = serializers.UUIDField()
+
+
+class BulkRatesInputSerializer(RatesInputSerializer):
+    vendor_id = serializers.UUIDField()
+    category_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=MAX_CATEGORY_COUNT
+    )
+
+
+class RatesSerializer(serializers.Serializer):
+    hourly_rate = MoneyField()
+    after_hours_rate = MoneyField()
+    trip_fee = MoneyField()
+    currency = serializers.CharField()
+
+
+class RateCardSerializer(RatesSerializer):
+    id = serializers.UUIDField()
+    vendor_id = serializers.UUIDField()
+    category_id = serializers.UUIDField()

@@ -1,0 +1,193 @@
+from collections.abc import Collection, Iterable, Mapping, Sequence
+from decimal import Decimal
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.catalog.models import ServiceCategory
+from apps.common.errors import ConflictError, NotFoundError
+from apps.common.postcodes import normalise_area_postcode
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import Role, require_role
+from apps.common.text import normalise_text
+from apps.vendors.models import RateCard, Vendor
+from apps.vendors.selectors import get_visible_rate_cards, get_visible_vendors
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+BATCH_SIZE = 1000
+
+
+@transaction.atomic
+def create_vendor(
+    *,
+    user: "User",
+    name: str,
+    category_ids: Collection[UUID],
+    service_area_postcodes: Iterable[str],
+    active: bool = True,
+    phone: str = "",
+    dispatch_email: str = "",
+    payment_instructions: str = "",
+) -> Vendor:
+    require_role(user, Role.COORDINATOR)
+    _require_categories(category_ids)
+    vendor = Vendor.objects.create(
+        name=name,
+        normalised_name=normalise_text(name),
+        service_area_postcodes=build_service_area(service_area_postcodes),
+        active=active,
+        phone=phone,
+        dispatch_email=dispatch_email,
+        payment_instructions=payment_instructions,
+    )
+    _add_categories((vendor.id, category_id) for category_id in category_ids)
+    return vendor
+
+
+@transaction.atomic
+def update_vendor(
+    *, user: "User", vendor_id: UUID, changes: Mapping[str, Any]
+) -> Vendor:
+    """Removing a category also deletes its rate cards. Jobs keep their own copy."""
+    vendor = _lock_vendor(user, vendor_id)
+    columns = dict(changes)
+    if "name" in columns:
+        columns["normalised_name"] = normalise_text(columns["name"])
+    if "service_area_postcodes" in columns:
+        columns["service_area_postcodes"] = build_service_area(
+            columns["service_area_postcodes"]
+        )
+    if "category_ids" in columns:
+        category_ids = columns.pop("category_ids")
+        _require_categories(category_ids)
+        vendor.categories.set(category_ids)
+        vendor.rate_cards.exclude(category_id__in=category_ids).delete()
+    return save_changes(vendor, columns)
+
+
+def build_service_area(postcodes: Iterable[str]) -> list[str]:
+    """Return `postcodes` normalised and without repeats, in their given order."""
+    return list(dict.fromkeys(map(normalise_area_postcode, postcodes)))
+
+
+@transaction.atomic
+def create_rate_card(
+    *,
+    user: "User",
+    vendor_id: UUID,
+    category_id: UUID,
+    hourly_rate: Decimal,
+    after_hours_rate: Decimal,
+    trip_fee: Decimal,
+    currency: str,
+) -> RateCard:
+    rate_card = RateCard(
+        vendor=_lock_vendor(user, vendor_id),
+        category_id=category_id,
+        hourly_rate=hourly_rate,
+        after_hours_rate=after_hours_rate,
+        trip_fee=trip_fee,
+        currency=currency,
+    )
+    _require_categories([category_id])
+    _require_unique_currency(rate_card, currency)
+    upsert_rate_cards([rate_card])
+    return rate_card
+
+
+@transaction.atomic
+def update_rate_card(
+    *, user: "User", rate_card_id: UUID, changes: Mapping[str, Any]
+) -> RateCard:
+    rate_card = get_by_id(get_visible_rate_cards(user=user), rate_card_id)
+    _lock_vendor(user, rate_card.vendor_id)
+    if "currency" in changes:
+        _require_unique_currency(rate_card, changes["currency"])
+    return save_changes(rate_card, changes)
+
+
+def delete_rate_card(*, user: "User", rate_card_id: UUID) -> None:
+    require_role(user, Role.COORDINATOR)
+    get_by_id(get_visible_rate_cards(user=user), rate_card_id).delete()
+
+
+@transaction.atomic
+def set_rates(
+    *,
+    user: "User",
+    vendor_id: UUID,
+    category_ids: Collection[UUID],
+    hourly_rate: Decimal,
+    after_hours_rate: Decimal,
+    trip_fee: Decimal,
+    currency: str,
+) -> None:
+    """Create or replace the vendor's rate card for each of `category_ids`."""
+    vendor = _lock_vendor(user, vendor_id)
+    _require_categories(category_ids)
+    upsert_rate_cards(
+        [
+            RateCard(
+                vendor=vendor,
+                category_id=category_id,
+                hourly_rate=hourly_rate,
+                after_hours_rate=after_hours_rate,
+                trip_fee=trip_fee,
+                currency=currency,
+            )
+            for category_id in set(category_ids)
+        ]
+    )
+
+
+def upsert_rate_cards(rate_cards: Sequence[RateCard]) -> None:
+    """Store `rate_cards` and add each one's category to its vendor."""
+    RateCard.objects.bulk_create(
+        rate_cards,
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["vendor", "category", "currency"],
+        update_fields=["hourly_rate", "after_hours_rate", "trip_fee"],
+    )
+    _add_categories((card.vendor_id, card.category_id) for card in rate_cards)
+
+
+def _add_categories(vendor_and_category_ids: Iterable[tuple[UUID, UUID]]) -> None:
+    link_model = Vendor.categories.through
+    link_model.objects.bulk_create(
+        [
+            link_model(vendor_id=vendor_id, servicecategory_id=category_id)
+            for vendor_id, category_id in vendor_and_category_ids
+        ],
+        batch_size=BATCH_SIZE,
+        ignore_conflicts=True,
+    )
+
+
+def _lock_vendor(user: "User", vendor_id: UUID) -> Vendor:
+    require_role(user, Role.COORDINATOR)
+    vendors = get_visible_vendors(user=user).select_for_update(no_key=True)
+    return get_by_id(vendors, vendor_id)
+
+
+def _require_categories(category_ids: Collection[UUID]) -> None:
+    found_count = ServiceCategory.objects.filter(pk__in=category_ids).count()
+    if found_count < len(set(category_ids)):
+        raise NotFoundError
+
+
+def _require_unique_currency(rate_card: RateCard, currency: str) -> None:
+    duplicates = RateCard.objects.exclude(pk=rate_card.pk).filter(
+        vendor_id=rate_card.vendor_id,
+        category_id=rate_card.category_id,
+        currency=currency,
+    )
+    if duplicates.exists():
+        raise ConflictError(
+            "rate_card_exists",
+            _("This vendor already has rates for that service. Edit those instead."),
+        )

@@ -1,0 +1,135 @@
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.queries import get_by_id
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.vendors import selectors, services
+from apps.vendors.serializers import (
+    BulkRatesInputSerializer,
+    RateCardInputSerializer,
+    RateCardQuerySerializer,
+    RateCardSerializer,
+    RatesInputSerializer,
+    VendorInputSerializer,
+    VendorQuerySerializer,
+    VendorSerializer,
+)
+
+
+class VendorListView(APIView):
+    @extend_schema(
+        operation_id="list_vendors",
+        parameters=[VendorQuerySerializer],
+        responses=build_page_schema(VendorSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, VendorQuerySerializer)
+        vendors = selectors.get_vendor_profiles(
+            user=get_user(request), search=query["search"], active=query["active"]
+        )
+        return build_page_response(
+            request, vendors, VendorSerializer, ordering=["normalised_name", "id"]
+        )
+
+    @extend_schema(
+        operation_id="create_vendor",
+        request=VendorInputSerializer,
+        responses={201: VendorSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, VendorInputSerializer)
+        vendor = services.create_vendor(user=get_user(request), **body)
+        return Response(_serialize_vendor(request, vendor.id), HTTPStatus.CREATED)
+
+
+class VendorView(APIView):
+    @extend_schema(operation_id="get_vendor", responses=VendorSerializer)
+    def get(self, request: Request, vendor_id: UUID) -> Response:
+        return Response(_serialize_vendor(request, vendor_id))
+
+    @extend_schema(
+        operation_id="update_vendor",
+        request=VendorInputSerializer,
+        responses=VendorSerializer,
+    )
+    def patch(self, request: Request, vendor_id: UUID) -> Response:
+        services.update_vendor(
+            user=get_user(request),
+            vendor_id=vendor_id,
+            changes=parse_body(request, VendorInputSerializer),
+        )
+        return Response(_serialize_vendor(request, vendor_id))
+
+
+class RateCardListView(APIView):
+    @extend_schema(
+        operation_id="list_rate_cards",
+        parameters=[RateCardQuerySerializer],
+        responses=build_page_schema(RateCardSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        user = get_user(request)
+        query = parse_query(request, RateCardQuerySerializer)
+        rate_cards = selectors.get_visible_rate_cards(user=user)
+        if "vendor_id" in query:
+            vendors = selectors.get_visible_vendors(user=user)
+            vendor = get_by_id(vendors, query["vendor_id"])
+            rate_cards = rate_cards.filter(vendor=vendor)
+        return build_page_response(
+            request, rate_cards, RateCardSerializer, ordering=["id"]
+        )
+
+    @extend_schema(
+        operation_id="create_rate_card",
+        request=RateCardInputSerializer,
+        responses={201: RateCardSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, RateCardInputSerializer)
+        rate_card = services.create_rate_card(user=get_user(request), **body)
+        return Response(RateCardSerializer(rate_card).data, HTTPStatus.CREATED)
+
+
+class RateCardView(APIView):
+    @extend_schema(
+        operation_id="update_rate_card",
+        request=RatesInputSerializer,
+        responses=RateCardSerializer,
+    )
+    def patch(self, request: Request, rate_card_id: UUID) -> Response:
+        rate_card = services.update_rate_card(
+            user=get_user(request),
+            rate_card_id=rate_card_id,
+            changes=parse_body(request, RatesInputSerializer),
+        )
+        return Response(RateCardSerializer(rate_card).data)
+
+    @extend_schema(operation_id="delete_rate_card", responses={204: None})
+    def delete(self, request: Request, rate_card_id: UUID) -> Response:
+        services.delete_rate_card(user=get_user(request), rate_card_id=rate_card_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class BulkRatesView(APIView):
+    @extend_schema(
+        operation_id="set_rates",
+        description="Give one vendor the same rates for many categories.",
+        request=BulkRatesInputSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, BulkRatesInputSerializer)
+        services.set_rates(user=get_user(request), **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+def _serialize_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
+    vendors = selectors.get_vendor_profiles(user=get_user(request))
+    return VendorSerializer(get_by_id(vendors, vendor_id)).data
