@@ -29,6 +29,7 @@ CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 
+PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
 SUPPORT_PHONE = "+1 212 555 0100"
 RATE_LIMIT_FACTOR = 1000
 

@@ -1,0 +1,34 @@
+from http import HTTPStatus
+
+from django.utils.translation import gettext as _
+
+from apps.common.errors import ApiError, UnavailableError
+
+
+class CardDeclinedError(ApiError):
+    """The provider refused the charge, so the card was certainly not charged."""
+
+    status = HTTPStatus.PAYMENT_REQUIRED
+
+    def __init__(self, reason: str) -> None:
+        super().__init__("payment_declined", reason)
+
+
+class GatewayTimeoutError(ApiError):
+    """The provider gave no answer, so a charge may or may not have been made."""
+
+    status = HTTPStatus.GATEWAY_TIMEOUT
+
+    def __init__(self) -> None:
+        super().__init__(
+            "gateway_timeout",
+            _("The card provider didn't answer. Try again: you won't pay twice."),
+        )
+
+
+class GatewayNotConfiguredError(UnavailableError):
+    def __init__(self) -> None:
+        super().__init__(
+            "gateway_not_configured",
+            _("Card payment isn't set up. Pay the vendor by cheque or bank transfer."),
+        )

@@ -1,0 +1,30 @@
+{% extends "gateway/base.html" %}
+
+{% block content %}
+<h1>Card details</h1>
+<p class="notice">
+  <b>Test mode.</b> No money moves. <b>4242 4242 4242 4242</b> pays, and
+  <b>4000 0000 0000 0002</b> is declined. Use any future expiry and any code.
+</p>
+<form method="post">
+  {% include "gateway/field.html" with name="cardNumber" label="Card number" placeholder="1234 1234 1234 1234" autocomplete="cc-number" value=values.card_number error=errors.card_number.0 %}
+  <div class="columns">
+    {% include "gateway/field.html" with name="expiry" label="Expiry" placeholder="MM/YY" autocomplete="cc-exp" value=values.expiry error=errors.expiry.0 %}
+    {% include "gateway/field.html" with name="cvc" label="Security code" placeholder="CVC" autocomplete="cc-csc" value=values.cvc error=errors.cvc.0 %}
+  </div>
+  <button class="button">Save card</button>
+</form>
+<script>
+  // A number pad has no space or slash, so the fields insert them.
+  function addSeparators(fieldId, pattern, replacement) {
+    const field = document.getElementById(fieldId)
+    field.addEventListener("input", () => {
+      if (field.selectionEnd === field.value.length) {
+        field.value = field.value.replace(pattern, replacement)
+      }
+    })
+  }
+  addSeparators("cardNumber", /(\d{4})(?=\d)/g, "$1 ")
+  addSeparators("expiry", /^(\d{2})(?=\d)/, "$1/")
+</script>
+{% endblock %}
