@@ -1,0 +1,61 @@
+from collections.abc import Sequence
+from io import BytesIO
+
+from django.utils.translation import get_language
+from django.utils.translation import gettext as _
+from reportlab.lib.pagesizes import A4, LETTER
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
+
+from apps.common.pdf.logo import draw_logo
+from apps.common.pdf.styles import CAPTION, REGULAR_FONT
+
+LETTER_COUNTRIES = {"CA", "CL", "CO", "CR", "GT", "MX", "PA", "PH", "PR", "US", "VE"}
+MARGIN = 54
+HEADER_HEIGHT = 40
+LOGO_HEIGHT = 18
+
+
+def get_page_size(country: str) -> tuple[float, float]:
+    return LETTER if country in LETTER_COUNTRIES else A4
+
+
+def render_pdf(*, title: str, country: str, flowables: Sequence[Flowable]) -> bytes:
+    """Lay `flowables` out on the paper that `country` uses.
+
+    Every page has the logo, its number and `title`, which must fit on one line.
+    """
+    page_width, page_height = get_page_size(country)
+    frame = Frame(
+        MARGIN,
+        MARGIN,
+        page_width - 2 * MARGIN,
+        page_height - 2 * MARGIN - HEADER_HEIGHT,
+        leftPadding=0,
+        rightPadding=0,
+    )
+    buffer = BytesIO()
+    BaseDocTemplate(
+        buffer,
+        title=title,
+        author="Pilotlight",
+        lang=get_language(),
+        initialFontName=REGULAR_FONT,
+        pagesize=(page_width, page_height),
+        pageTemplates=[PageTemplate(frames=[frame], onPage=_draw_header_and_footer)],
+    ).build(list(flowables))
+    return buffer.getvalue()
+
+
+def _draw_header_and_footer(canvas: Canvas, document: BaseDocTemplate) -> None:
+    page_width, page_height = document.pagesize
+    logo_y = page_height - MARGIN - LOGO_HEIGHT
+    draw_logo(canvas, x=MARGIN, y=logo_y, height=LOGO_HEIGHT)
+    footer_y = MARGIN - 2 * CAPTION.leading
+    page_label = _("Page %(number)s") % {"number": canvas.getPageNumber()}
+    canvas.saveState()
+    canvas.setFont(CAPTION.fontName, CAPTION.fontSize)
+    canvas.setFillColor(CAPTION.textColor)
+    canvas.drawString(MARGIN, footer_y, document.title or "")
+    canvas.drawRightString(page_width - MARGIN, footer_y, page_label)
+    canvas.restoreState()

@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+from xml.sax.saxutils import escape
+
+from reportlab.lib.colors import Color
+from reportlab.lib.enums import TA_LEFT, TA_RIGHT
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.platypus import Flowable, LongTable, Paragraph, Table
+
+from apps.common.pdf.styles import BODY, DIVIDER_COLOUR, TEXT_COLOUR
+
+Cell = Flowable | Sequence[Flowable]
+
+
+def build_text(
+    text: str,
+    style: ParagraphStyle = BODY,
+    *,
+    colour: Color | None = None,
+    is_right_aligned: bool = False,
+) -> Paragraph:
+    """Return `text` as a wrapping paragraph. It is never read as markup."""
+    return Paragraph(
+        escape(text).replace("\n", "<br/>"),
+        ParagraphStyle(
+            style.name,
+            style,
+            textColor=colour or style.textColor,
+            alignment=TA_RIGHT if is_right_aligned else TA_LEFT,
+        ),
+    )
+
+
+def build_grid(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -> Table:
+    """Lay `rows` out in columns that take `percentages` of the width."""
+    return LongTable(
+        rows,
+        colWidths=[f"{percentage}%" for percentage in percentages],
+        style=[
+            ("VALIGN", (0, 0), (-1, -1), "TOP"),
+            ("LEFTPADDING", (0, 0), (0, -1), 0),
+            ("RIGHTPADDING", (-1, 0), (-1, -1), 0),
+        ],
+    )
+
+
+def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -> Table:
+    """Return a ruled grid whose first row is a header that repeats on each page."""
+    table = build_grid(rows, percentages=percentages)
+    table.repeatRows = 1
+    table.setStyle(
+        [
+            ("TOPPADDING", (0, 0), (-1, -1), 7),
+            ("BOTTOMPADDING", (0, 0), (-1, -1), 7),
+            ("LINEBELOW", (0, 0), (-1, 0), 0.75, TEXT_COLOUR),
+            ("LINEBELOW", (0, 1), (-1, -1), 0.5, DIVIDER_COLOUR),
+        ]
+    )
+    return table
