@@ -1,0 +1,31 @@
+import "locales/i18n"
+import RootNavigator from "navigation/RootNavigator"
+import type { ReactNode } from "react"
+import { StatusBar } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { KeyboardProvider } from "react-native-keyboard-controller"
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context"
+import type { DeviceServices } from "services/device/types"
+import RuntimeProvider from "services/runtime/RuntimeProvider"
+
+interface AppProps {
+  services: DeviceServices
+}
+
+export default function App({ services }: AppProps): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <StatusBar barStyle="dark-content" />
+          <RuntimeProvider services={services}>
+            <RootNavigator />
+          </RuntimeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

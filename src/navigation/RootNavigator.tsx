@@ -1,0 +1,40 @@
+import { NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import type { ComponentType, ReactNode } from "react"
+import { authScreens } from "screens/auth/routes"
+import {
+  CurrentUserContext,
+  useSessionUser,
+} from "services/session/useCurrentUser"
+import { containerRef } from "./containerRef"
+import { signedInScreens } from "./signedInScreens"
+import { useIncomingLinks } from "./useIncomingLinks"
+
+const Stack = createNativeStackNavigator()
+
+export default function RootNavigator(): ReactNode {
+  const user = useSessionUser()
+  const openPendingLink = useIncomingLinks()
+  const screens = user ? signedInScreens : authScreens
+
+  return (
+    <CurrentUserContext value={user}>
+      <NavigationContainer
+        // No screen or its state survives a change of user.
+        key={user?.id}
+        ref={containerRef}
+        onReady={openPendingLink}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </CurrentUserContext>
+  )
+}

@@ -1,0 +1,3 @@
+export type AccountParamList = Record<never, never>
+
+export const accountScreens = {}

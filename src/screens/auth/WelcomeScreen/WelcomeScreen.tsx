@@ -1,0 +1,3 @@
+export default function WelcomeScreen(): null {
+  return null
+}

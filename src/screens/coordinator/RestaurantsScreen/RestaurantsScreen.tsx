@@ -1,0 +1,3 @@
+export default function RestaurantsScreen(): null {
+  return null
+}

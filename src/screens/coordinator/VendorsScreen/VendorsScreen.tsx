@@ -1,0 +1,3 @@
+export default function VendorsScreen(): null {
+  return null
+}

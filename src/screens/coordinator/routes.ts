@@ -1,0 +1,3 @@
+export type CoordinatorParamList = Record<never, never>
+
+export const coordinatorScreens = {}

@@ -1,0 +1,3 @@
+export type EquipmentParamList = Record<never, never>
+
+export const equipmentScreens = {}

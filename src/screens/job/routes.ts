@@ -1,0 +1,3 @@
+export type JobParamList = Record<never, never>
+
+export const jobScreens = {}

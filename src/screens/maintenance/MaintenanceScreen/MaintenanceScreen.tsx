@@ -1,0 +1,3 @@
+export default function MaintenanceScreen(): null {
+  return null
+}

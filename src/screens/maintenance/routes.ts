@@ -1,0 +1,3 @@
+export type MaintenanceParamList = Record<never, never>
+
+export const maintenanceScreens = {}

@@ -1,0 +1,3 @@
+export type NotificationsParamList = Record<never, never>
+
+export const notificationsScreens = {}

@@ -1,0 +1,3 @@
+export default function PaymentsScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export type PaymentsParamList = Record<never, never>
+
+export const paymentsScreens = {}

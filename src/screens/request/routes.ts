@@ -1,0 +1,3 @@
+export type RequestParamList = Record<never, never>
+
+export const requestScreens = {}

@@ -1,0 +1,3 @@
+export default function JobsScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export type RestaurantParamList = Record<never, never>
+
+export const restaurantScreens = {}

@@ -1,0 +1,3 @@
+export default function InboxScreen(): null {
+  return null
+}

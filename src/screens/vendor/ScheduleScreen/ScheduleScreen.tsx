@@ -1,0 +1,3 @@
+export default function ScheduleScreen(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function VendorJobsScreen(): null {
+  return null
+}

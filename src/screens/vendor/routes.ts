@@ -1,0 +1,3 @@
+export type VendorParamList = Record<never, never>
+
+export const vendorScreens = {}

@@ -1,0 +1,51 @@
+import i18n from "locales/i18n"
+import type { FieldValues, Path, UseFormSetError } from "react-hook-form"
+import { showToast } from "services/toast/toast"
+import type { Schemas } from "./types"
+
+/** The server answered with an error. `message` is ready to show. */
+export class ApiError extends Error {
+  readonly status: number
+  readonly code: string
+  readonly fields: Record<string, string>
+  readonly existingId?: string
+
+  constructor(status: number, body: Schemas["Error"]) {
+    super(body.message)
+    this.status = status
+    this.code = body.code
+    this.fields = body.fields ?? {}
+    this.existingId = body.existingId
+  }
+}
+
+/** No answer came from the server, so the outcome of a write is unknown. */
+export class NetworkError extends Error {}
+
+export class TimeoutError extends NetworkError {}
+
+/** The session ended while the request was in flight. */
+export class SessionEndedError extends Error {}
+
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return error.message
+  if (error instanceof TimeoutError) return i18n.t("errors:timeout")
+  if (error instanceof NetworkError) return i18n.t("errors:network")
+  if (error instanceof SessionEndedError) return i18n.t("errors:sessionEnded")
+  return i18n.t("errors:unexpected")
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error), tone: "error" })
+}
+
+/** Puts the server's field messages under the form fields of the same names. */
+export function applyFieldErrors<Values extends FieldValues>(
+  error: unknown,
+  setError: UseFormSetError<Values>
+): void {
+  if (!(error instanceof ApiError)) return
+  for (const [name, message] of Object.entries(error.fields)) {
+    setError(name as Path<Values>, { type: "server", message })
+  }
+}

@@ -1,0 +1,27 @@
+import i18n from "locales/i18n"
+import { recheckConnection } from "services/connectivity/connectivity"
+import { NetworkError, TimeoutError } from "./errors"
+
+export const REQUEST_TIMEOUT_MS = 15_000
+
+/** Sends `request`, and throws a NetworkError unless the API itself answers. */
+export async function sendRequest(request: Request): Promise<Response> {
+  request.headers.set("Accept-Language", i18n.language)
+  const controller = new AbortController()
+  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
+  try {
+    const response = await fetch(request, { signal: controller.signal })
+    // The API serves no HTML. A captive portal or a proxy's error page does.
+    if (response.headers.get("Content-Type")?.includes("text/html")) {
+      throw new Error(`Received HTML with status ${response.status}`)
+    }
+    return response
+  } catch (error) {
+    recheckConnection()
+    throw controller.signal.aborted
+      ? new TimeoutError(`No response within ${REQUEST_TIMEOUT_MS} ms`)
+      : new NetworkError(String(error))
+  } finally {
+    clearTimeout(timeout)
+  }
+}

@@ -1,0 +1,106 @@
+import type { ComponentType } from "react"
+
+export interface Tokens {
+  accessToken: string
+  refreshToken: string
+}
+
+export interface TokenStorage {
+  readTokens(): Promise<Tokens | null>
+  saveTokens(tokens: Tokens): Promise<void>
+  clearTokens(): Promise<void>
+}
+
+export interface LocalFile {
+  uri: string
+  name: string
+  mimeType: string
+}
+
+export interface PhotoService {
+  /** Resolves to a JPEG of at most 1600 px, or null when the user cancels. */
+  takePhoto(): Promise<LocalFile | null>
+  /** Resolves to JPEGs of at most 1600 px, and to none when the user cancels. */
+  pickPhotos(maxCount: number): Promise<LocalFile[]>
+}
+
+export type DocumentKind = "pdf" | "spreadsheet"
+
+export interface FileService {
+  pickDocument(kind: DocumentKind): Promise<LocalFile | null>
+  /** Moves `file` out of the purgeable cache and resolves to its stored name. */
+  storeFile(file: LocalFile): Promise<string>
+  /** The URI changes with an iOS app update, so only the name is persisted. */
+  getStoredFileUri(storedName: string): string
+  deleteStoredFile(storedName: string): Promise<void>
+  listStoredFiles(): Promise<string[]>
+  appendUploadPart(
+    formData: FormData,
+    fieldName: string,
+    file: LocalFile
+  ): Promise<void>
+}
+
+export type PermissionKind = "camera" | "photoLibrary" | "notifications"
+
+export interface PermissionService {
+  /** Asks the user when the system still allows it. Resolves to true if granted. */
+  requestPermission(kind: PermissionKind): Promise<boolean>
+  openSettings(): Promise<void>
+}
+
+export interface PushMessage {
+  title: string
+  body: string
+  link?: string
+}
+
+export interface PushService {
+  /** Resolves to this device's push token, or null without a provider. */
+  getToken(): Promise<string | null>
+  /** Returns the function that removes `listener`. */
+  onMessage(listener: (message: PushMessage) => void): () => void
+}
+
+export interface SharedFile {
+  name: string
+  mimeType: string
+  content: Blob
+}
+
+export interface SharingService {
+  shareFile(file: SharedFile): Promise<void>
+}
+
+export interface LinkService {
+  /** Resolves to the link that launched the app. */
+  getInitialUrl(): Promise<string | null>
+  /** Returns the function that removes `listener`. */
+  onUrl(listener: (url: string) => void): () => void
+  /** Opens `url` in another app, such as the dialler or maps. */
+  openUrl(url: string): Promise<void>
+}
+
+export interface QrScannerProps {
+  onScan(text: string): void
+}
+
+export interface CardFormProps {
+  formUrl: string
+  onComplete(): void
+  onError(): void
+}
+
+/** Every device capability that the entry point passes to `<App>`. */
+export interface DeviceServices {
+  apiUrl: string
+  tokenStorage: TokenStorage
+  photos: PhotoService
+  files: FileService
+  permissions: PermissionService
+  push: PushService
+  sharing: SharingService
+  links: LinkService
+  QrScanner: ComponentType<QrScannerProps>
+  CardForm: ComponentType<CardFormProps>
+}

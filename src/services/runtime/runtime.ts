@@ -1,0 +1,80 @@
+import { focusManager, type QueryClient } from "@tanstack/react-query"
+import i18n, { applyLanguage } from "locales/i18n"
+import { type Persistor, persistStore } from "redux-persist"
+import { type ApiClient, createApiClient } from "services/api/client"
+import { createQueryClient } from "services/api/queryClient"
+import { sendRequest } from "services/api/sendRequest"
+import {
+  watchAppFocus,
+  watchConnection,
+} from "services/connectivity/connectivity"
+import type { DeviceServices } from "services/device/types"
+import { Session, type SessionEnd } from "services/session/Session"
+import {
+  createQueryPersister,
+  type QueryPersister,
+} from "services/storage/queryPersister"
+import { showToast } from "services/toast/toast"
+import { type AppStore, createStore } from "store/store"
+import { setWorkspaceOwner } from "store/workspace"
+
+/** The long-lived objects of one run of the app. */
+export interface Runtime {
+  device: DeviceServices
+  /** For the `/auth` routes that need no session. */
+  publicApi: ApiClient
+  api: ApiClient
+  session: Session
+  queryClient: QueryClient
+  queryPersister: QueryPersister
+  store: AppStore
+  storePersistor: Persistor
+}
+
+export function createRuntime(device: DeviceServices): Runtime {
+  const publicApi = createApiClient(device.apiUrl, sendRequest)
+  const session = new Session(publicApi, device.tokenStorage)
+  const store = createStore()
+  return {
+    device,
+    publicApi,
+    api: createApiClient(device.apiUrl, (request) =>
+      session.sendAuthorised(request)
+    ),
+    session,
+    queryClient: createQueryClient(),
+    queryPersister: createQueryPersister(),
+    store,
+    storePersistor: persistStore(store),
+  }
+}
+
+/** Connects the parts of `runtime`, and returns the function that disconnects them. */
+export function startRuntime(runtime: Runtime): () => void {
+  const { device, session, store, queryClient, queryPersister } = runtime
+
+  function handleUserChange(): void {
+    if (session.user) store.dispatch(setWorkspaceOwner(session.user.id))
+  }
+
+  function handleSessionEnd({ isSignOut }: SessionEnd): void {
+    queryClient.clear()
+    queryPersister.removeClient()
+    if (isSignOut) store.dispatch(setWorkspaceOwner(null))
+    else showToast({ message: i18n.t("errors:sessionEnded") })
+  }
+
+  const unsubscribeFunctions = [
+    watchConnection(device.apiUrl),
+    watchAppFocus(),
+    // The system may kill the app at any time once it is in the background.
+    focusManager.subscribe(queryPersister.flush),
+    session.changes.subscribe(handleUserChange),
+    session.ends.subscribe(handleSessionEnd),
+    store.subscribe(() => applyLanguage(store.getState().preferences.language)),
+  ]
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe())
+    queryPersister.flush()
+  }
+}

@@ -1,0 +1,142 @@
+import { type ApiClient, readData } from "services/api/client"
+import { ApiError, SessionEndedError } from "services/api/errors"
+import { sendRequest } from "services/api/sendRequest"
+import type { Schemas } from "services/api/types"
+import type { Tokens, TokenStorage } from "services/device/types"
+import { readJson, storage, writeJson } from "services/storage/storage"
+import { createEmitter } from "utils/createEmitter"
+
+export type CurrentUser = Schemas["CurrentUser"]
+
+export interface SessionEnd {
+  userId: string
+  /** False when the server ended the session: drafts and the queue are kept. */
+  isSignOut: boolean
+}
+
+const USER_KEY = "session.v1.user"
+
+/** The signed-in user and their tokens. */
+export class Session {
+  /** Emits when `user` changes. */
+  readonly changes = createEmitter()
+  readonly ends = createEmitter<SessionEnd>()
+
+  /** Stored outside the keychain, so that the first frame needs no wait. */
+  user = readJson<CurrentUser>(USER_KEY) ?? null
+
+  private readonly publicApi: ApiClient
+  private readonly tokenStorage: TokenStorage
+  private tokens: Tokens | null = null
+  private pendingRefresh: Promise<string> | null = null
+  /** Increases when a session ends, to recognise responses that outlive it. */
+  private generation = 0
+
+  constructor(publicApi: ApiClient, tokenStorage: TokenStorage) {
+    this.publicApi = publicApi
+    this.tokenStorage = tokenStorage
+    // The iOS keychain survives a reinstall, and the stored user does not.
+    if (!this.user) tokenStorage.clearTokens()
+  }
+
+  async start({
+    user,
+    accessToken,
+    refreshToken,
+  }: Tokens & { user: CurrentUser }): Promise<void> {
+    this.tokens = { accessToken, refreshToken }
+    await this.tokenStorage.saveTokens(this.tokens)
+    this.setUser(user)
+  }
+
+  setUser(user: CurrentUser): void {
+    this.user = user
+    writeJson(USER_KEY, user)
+    this.changes.emit()
+  }
+
+  /** Signs out at once, and revokes the tokens if the server can be reached. */
+  async signOut(): Promise<void> {
+    const tokens = this.tokens ?? (await this.tokenStorage.readTokens())
+    await this.end({ isSignOut: true })
+    if (tokens) {
+      const body = { refreshToken: tokens.refreshToken }
+      await Promise.allSettled([this.publicApi.POST("/auth/signout", { body })])
+    }
+  }
+
+  /** Sends `request` with the access token, which is refreshed once on a 401. */
+  async sendAuthorised(request: Request): Promise<Response> {
+    const { generation } = this
+    const sendWithToken = async (accessToken: string): Promise<Response> => {
+      const attempt = request.clone()
+      attempt.headers.set("Authorization", `Bearer ${accessToken}`)
+      const response = await sendRequest(attempt)
+      this.assertGeneration(generation)
+      return response
+    }
+    const response = await sendWithToken((await this.getTokens()).accessToken)
+    if (response.status !== 401) return response
+    return sendWithToken(await this.refreshAccessToken())
+  }
+
+  /** Resolves to a new access token. Concurrent callers share one request. */
+  refreshAccessToken(): Promise<string> {
+    this.pendingRefresh ??= this.requestAccessToken().finally(() => {
+      this.pendingRefresh = null
+    })
+    return this.pendingRefresh
+  }
+
+  private async requestAccessToken(): Promise<string> {
+    const { generation } = this
+    const { refreshToken } = await this.getTokens()
+    try {
+      const { accessToken } = await readData(
+        this.publicApi.POST("/auth/refresh", { body: { refreshToken } })
+      ).finally(() => this.assertGeneration(generation))
+      this.tokens = { accessToken, refreshToken }
+      await this.tokenStorage.saveTokens(this.tokens)
+      return accessToken
+    } catch (error) {
+      if (error instanceof ApiError && error.status === 401) {
+        return this.expire()
+      }
+      throw error
+    }
+  }
+
+  private async getTokens(): Promise<Tokens> {
+    if (this.user && !this.tokens) {
+      const { generation } = this
+      const storedTokens = await this.tokenStorage.readTokens()
+      this.assertGeneration(generation)
+      this.tokens ??= storedTokens
+    }
+    return this.tokens ?? this.expire()
+  }
+
+  private async expire(): Promise<never> {
+    await this.end({ isSignOut: false })
+    throw new SessionEndedError("The session has no valid refreshToken")
+  }
+
+  private async end({ isSignOut }: { isSignOut: boolean }): Promise<void> {
+    if (!this.user) return
+    const userId = this.user.id
+    this.generation += 1
+    this.user = null
+    this.tokens = null
+    this.pendingRefresh = null
+    storage.remove(USER_KEY)
+    this.changes.emit()
+    this.ends.emit({ userId, isSignOut })
+    await this.tokenStorage.clearTokens()
+  }
+
+  private assertGeneration(expectedGeneration: number): void {
+    if (this.generation !== expectedGeneration) {
+      throw new SessionEndedError("The session ended before the response")
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
+import type { LanguagePreference } from "locales/i18n"
+
+interface PreferencesState {
+  language: LanguagePreference
+}
+
+const initialState: PreferencesState = { language: "device" }
+
+/** Choices that belong to the phone and outlive a sign-out. */
+export const preferencesSlice = createSlice({
+  name: "preferences",
+  initialState,
+  reducers: {
+    setLanguage(state, action: PayloadAction<LanguagePreference>) {
+      state.language = action.payload
+    },
+  },
+})
+
+export const { setLanguage } = preferencesSlice.actions

@@ -1,0 +1,39 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
+
+interface WorkspaceState {
+  ownerId: string | null
+  /** Null selects all locations. */
+  selectedLocationId: string | null
+  drafts: Record<string, unknown>
+}
+
+const initialState: WorkspaceState = {
+  ownerId: null,
+  selectedLocationId: null,
+  drafts: {},
+}
+
+/** One user's unsent work. It outlives an expired session, not a sign-out. */
+export const workspaceSlice = createSlice({
+  name: "workspace",
+  initialState,
+  reducers: {
+    setWorkspaceOwner(state, { payload }: PayloadAction<string | null>) {
+      return state.ownerId === payload
+        ? state
+        : { ...initialState, ownerId: payload }
+    },
+    setSelectedLocation(state, action: PayloadAction<string | null>) {
+      state.selectedLocationId = action.payload
+    },
+    setDraft(state, action: PayloadAction<{ key: string; draft: unknown }>) {
+      state.drafts[action.payload.key] = action.payload.draft
+    },
+    removeDraft(state, action: PayloadAction<string>) {
+      delete state.drafts[action.payload]
+    },
+  },
+})
+
+export const { setWorkspaceOwner, setSelectedLocation, setDraft, removeDraft } =
+  workspaceSlice.actions
