@@ -1,0 +1,49 @@
+import type { UseMutationResult } from "@tanstack/react-query"
+import {
+  type MutationDisplayOptions,
+  useApiMutation,
+} from "services/api/useApiMutation"
+import { useDevice } from "services/runtime/useRuntime"
+
+const MIME_TYPES = {
+  csv: "text/csv",
+  pdf: "application/pdf",
+  xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+}
+
+/** Characters that a file system reserves or that break a `file://` URI. */
+const UNSAFE_CHARACTERS = /[\s\\/:*?"<>|#%]+/g
+/** File systems allow 255 bytes, and a character takes up to 4. */
+const MAX_NAME_LENGTH = 60
+
+interface ShareFileOptions<Variables> extends MutationDisplayOptions {
+  format: keyof typeof MIME_TYPES
+  /** Returns the name without its extension. It may hold users' text. */
+  getFileName(variables: Variables): string
+  /** Such as `readData(api.GET(path, { parseAs: "blob" }))`. */
+  fetchContent(variables: Variables): Promise<Blob>
+}
+
+function sanitiseFileName(name: string): string {
+  const characters = [...name.replace(UNSAFE_CHARACTERS, "-")]
+  return characters.slice(0, MAX_NAME_LENGTH).join("")
+}
+
+/** Downloads a file from the API and opens the phone's share sheet with it. */
+export function useShareFile<Variables = void>({
+  format,
+  getFileName,
+  fetchContent,
+  showsErrorInline,
+}: ShareFileOptions<Variables>): UseMutationResult<void, Error, Variables> {
+  const { sharing } = useDevice()
+  return useApiMutation({
+    showsErrorInline,
+    mutationFn: async (variables: Variables) =>
+      sharing.shareFile({
+        name: `${sanitiseFileName(getFileName(variables))}.${format}`,
+        mimeType: MIME_TYPES[format],
+        content: await fetchContent(variables),
+      }),
+  })
+}
