@@ -3,6 +3,7 @@ from typing import ClassVar
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.common.models import BaseModel
@@ -43,3 +44,31 @@ class Session(BaseModel):
     """One signed-in device. Its tokens are valid only while this row exists."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+
+    class Meta:
+        indexes = [models.Index(fields=["created_at"], name="session_created_at")]
+
+
+class Invite(BaseModel):
+    email = models.EmailField(db_index=True)
+    role = models.CharField(max_length=12, choices=Role)
+    organisation = models.ForeignKey(
+        Organisation, models.CASCADE, null=True, related_name="invites"
+    )
+    vendor = models.ForeignKey(
+        Vendor, models.CASCADE, null=True, related_name="invites"
+    )
+    sent_by = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
+    code_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+    used_at = models.DateTimeField(null=True)
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= timezone.now()
+
+
+class PasswordResetCode(BaseModel):
+    user = models.OneToOneField(User, models.CASCADE, related_name="+")
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()

@@ -18,10 +18,13 @@ def create_token(session: Session, token_class: type[Token]) -> str:
 
 
 def get_session(encoded_token: str, token_class: type[Token]) -> Session:
-    """Return the live session of `encoded_token` with its user, in one query."""
+    """Return the token's live session with its user and company, in one query."""
+    sessions = Session.objects.select_related(
+        "user__organisation", "user__vendor"
+    ).defer("user__organisation__search_text", "user__vendor__service_area_postcodes")
     try:
         # simplejwt annotates the encoded string as Token.
         session_id = token_class(cast(Token, encoded_token))[SESSION_CLAIM]
-        return Session.objects.select_related("user").get(id=session_id)
+        return sessions.get(id=session_id)
     except (TokenError, Session.DoesNotExist):
         raise UnauthenticatedError from None

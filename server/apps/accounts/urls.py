@@ -1,3 +1,20 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.accounts.views import credentials, profile, team
+
+urlpatterns = [
+    path("me", profile.ProfileView.as_view()),
+    path("me/password", credentials.PasswordChangeView.as_view()),
+    path("auth/signup", credentials.SignUpView.as_view()),
+    path("auth/signin", credentials.SignInView.as_view()),
+    path("auth/invite", credentials.InviteAcceptanceView.as_view()),
+    path("auth/refresh", credentials.RefreshView.as_view()),
+    path("auth/signout", credentials.SignOutView.as_view()),
+    path("auth/reset-code", credentials.ResetCodeView.as_view()),
+    path("auth/password-reset", credentials.PasswordResetView.as_view()),
+    path("members", team.MemberListView.as_view()),
+    path("members/<uuid:member_id>", team.MemberView.as_view()),
+    path("invites", team.InviteListView.as_view()),
+    path("invites/<uuid:invite_id>", team.InviteView.as_view()),
+    path("invites/<uuid:invite_id>/resend", team.InviteResendView.as_view()),
+]

@@ -10,3 +10,9 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+class RateLimitCounter(models.Model):
+    key_hash = models.CharField(primary_key=True, max_length=64)
+    attempt_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)

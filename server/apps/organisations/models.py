@@ -15,6 +15,11 @@ class Organisation(BaseModel):
     country = models.CharField(max_length=2)
     currency = models.CharField(max_length=3)
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
+    # The normalised name, with every location's name and address.
+    search_text = models.TextField(blank=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["name", "id"], name="organisation_name")]
 
 
 class Location(BaseModel):
@@ -34,6 +39,9 @@ class Location(BaseModel):
     # Distinguishes a rate of 0 that a coordinator chose from the default.
     is_tax_rate_set = models.BooleanField(default=False)
     is_archived = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [models.Index(fields=["name", "id"], name="location_name")]
 
     @property
     def zone(self) -> ZoneInfo:

@@ -1,3 +1,14 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.organisations.views import equipment, locations, organisations
+
+urlpatterns = [
+    path("auth/regions", organisations.RegionsView.as_view()),
+    path("organisation", organisations.OwnOrganisationView.as_view()),
+    path("organisations", organisations.OrganisationListView.as_view()),
+    path("organisations/<uuid:org_id>", organisations.OrganisationView.as_view()),
+    path("locations", locations.LocationListView.as_view()),
+    path("locations/<uuid:location_id>", locations.LocationView.as_view()),
+    path("equipment", equipment.EquipmentListView.as_view()),
+    path("equipment/<uuid:equipment_id>", equipment.EquipmentView.as_view()),
+]

@@ -79,6 +79,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     ],
     "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "apps.common.exception_handler.handle_exception",
+    # The number of reverse proxies whose X-Forwarded-For entries are trusted.
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
     "UNAUTHENTICATED_USER": None,
     "URL_FORMAT_OVERRIDE": None,
 }

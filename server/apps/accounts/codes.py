@@ -1,0 +1,18 @@
+"""The codes that invites and password resets send by e-mail."""
+
+from django.utils.crypto import get_random_string, salted_hmac
+
+# Leaves out 0, 1, I, L and O, which are easy to misread.
+CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+GROUP_LENGTH = 5
+
+
+def generate_code() -> str:
+    """Return a code such as `7KQ2M-XH9TB`, which holds 49 random bits."""
+    return "-".join(get_random_string(GROUP_LENGTH, CODE_ALPHABET) for _ in range(2))
+
+
+def hash_code(code: str) -> str:
+    """Return the stored form of `code`, ignoring case, spaces and dashes."""
+    compact_code = "".join(filter(str.isalnum, code)).upper()
+    return salted_hmac("code", compact_code, algorithm="sha256").hexdigest()

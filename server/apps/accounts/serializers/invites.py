@@ -1,0 +1,30 @@
+from rest_framework import serializers
+
+from apps.accounts.models import Invite
+from apps.common.fields import EmailInputField, EnumField
+from apps.common.roles import Role
+
+
+class InviteSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    email = serializers.EmailField()
+    role = EnumField(Role)
+    org_id = serializers.UUIDField(source="organisation_id", allow_null=True)
+    vendor_id = serializers.UUIDField(allow_null=True)
+    expires_at = serializers.DateTimeField()
+    is_expired = serializers.BooleanField()
+
+
+class SentInviteSerializer(InviteSerializer):
+    """An invite with its new code, which cannot be read again."""
+
+    code = serializers.SerializerMethodField()
+
+    def get_code(self, invite: Invite) -> str:
+        return self.context["code"]
+
+
+class InviteInputSerializer(serializers.Serializer):
+    email = EmailInputField()
+    role = EnumField(Role)
+    vendor_id = serializers.UUIDField(required=False, allow_null=True)

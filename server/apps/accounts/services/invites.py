@@ -1,0 +1,146 @@
+from collections.abc import Iterable
+from datetime import timedelta
+from urllib.parse import urlencode
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from apps.accounts.codes import generate_code, hash_code
+from apps.accounts.models import Invite, User
+from apps.accounts.selectors import get_managed_invites
+from apps.accounts.services.members import lock_team
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import get_by_id
+from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.mail.models import QueuedEmail
+from apps.mail.services import send_emails
+from apps.vendors.models import Vendor
+from apps.vendors.selectors import get_visible_vendors
+
+INVITE_LIFETIME = timedelta(days=7)
+
+
+@transaction.atomic
+def create_invite(
+    *, user: User, email: str, role: str, vendor_id: UUID | None = None
+) -> tuple[Invite, str]:
+    """Invite `email`, and return the invite with its code."""
+    require_role(user, Role.APPROVER if role in RESTAURANT_ROLES else Role.COORDINATOR)
+    invite = Invite(
+        email=email, role=role, organisation=user.organisation, sent_by=user
+    )
+    if role == Role.VENDOR:
+        if vendor_id is None:
+            raise InvalidFieldError("vendor_id", _("Choose the vendor they work for."))
+        invite.vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+    elif vendor_id is not None:
+        raise InvalidFieldError("vendor_id", _("Only a vendor user has a vendor."))
+    lock_team(member=user)
+    return _send_new_invite(invite)
+
+
+@transaction.atomic
+def invite_coordinator(*, email: str) -> tuple[Invite, str]:
+    """Invite a coordinator for the server's operator, who has no account."""
+    return _send_new_invite(Invite(email=email, role=Role.COORDINATOR))
+
+
+@transaction.atomic
+def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
+    """Invite each vendor's dispatch address, and return the number of invites sent.
+
+    An address that has an account or a valid vendor invite is skipped.
+    """
+    require_role(user, Role.COORDINATOR)
+    lock_team(member=user)
+    vendors_by_email = {
+        vendor.dispatch_email: vendor for vendor in vendors if vendor.dispatch_email
+    }
+    users = User.objects.filter(email__in=vendors_by_email, is_active=True)
+    open_invites = Invite.objects.filter(
+        email__in=vendors_by_email, role=Role.VENDOR, used_at=None
+    )
+    open_invites.filter(expires_at__lte=timezone.now()).delete()
+    skipped_emails = {
+        *users.values_list("email", flat=True),
+        *open_invites.values_list("email", flat=True),
+    }
+    invites = [
+        Invite(email=email, role=Role.VENDOR, vendor=vendor, sent_by=user)
+        for email, vendor in vendors_by_email.items()
+        if email not in skipped_emails
+    ]
+    emails = [_build_email(invite, _assign_code(invite)) for invite in invites]
+    Invite.objects.bulk_create(invites)
+    send_emails(emails=emails)
+    return len(invites)
+
+
+@transaction.atomic
+def resend_invite(*, user: User, invite_id: UUID) -> tuple[Invite, str]:
+    """Replace the invite's code with a new one that is valid for 7 more days."""
+    invite = get_by_id(get_managed_invites(user=user).select_for_update(), invite_id)
+    invite.sent_by = user
+    return _send_invite(invite)
+
+
+@transaction.atomic
+def revoke_invite(*, user: User, invite_id: UUID) -> None:
+    get_by_id(get_managed_invites(user=user).select_for_update(), invite_id).delete()
+
+
+def _send_new_invite(invite: Invite) -> tuple[Invite, str]:
+    """Send the unsaved `invite`, replacing its team's earlier one to that address."""
+    Invite.objects.filter(
+        email=invite.email,
+        organisation=invite.organisation,
+        vendor=invite.vendor,
+        used_at=None,
+    ).delete()
+    return _send_invite(invite)
+
+
+def _send_invite(invite: Invite) -> tuple[Invite, str]:
+    if User.objects.filter(email=invite.email, is_active=True).exists():
+        message = _("That address already has an account. Invite a different address.")
+        raise InvalidFieldError("email", message, code="email_taken")
+    code = _assign_code(invite)
+    invite.save()
+    send_emails(emails=[_build_email(invite, code)])
+    return invite, code
+
+
+def _assign_code(invite: Invite) -> str:
+    code = generate_code()
+    invite.code_hash = hash_code(code)
+    invite.expires_at = timezone.now() + INVITE_LIFETIME
+    return code
+
+
+def _build_email(invite: Invite, code: str) -> QueuedEmail:
+    if company := invite.organisation or invite.vendor:
+        subject = _("Join %(company)s on Pilotlight") % {"company": company.name}
+    else:
+        subject = _("Join Pilotlight as a coordinator")
+    introductions: dict[str, str] = {
+        Role.REQUESTER: _("You're invited to report problems and follow repairs."),
+        Role.APPROVER: _("You're invited to approve quotes and pay for repairs."),
+        Role.VENDOR: _("You're invited to take repair jobs from restaurants."),
+        Role.COORDINATOR: _("You're invited to match repair jobs with vendors."),
+    }
+    return QueuedEmail(
+        recipient=invite.email,
+        subject=subject,
+        paragraphs=[
+            introductions[invite.role],
+            _(
+                "Open the Pilotlight app, choose “I have an invite code”, and enter "
+                "this e-mail address and the code below. It works once, for 7 days."
+            ),
+        ],
+        code=code,
+        link_label=_("Join in the app"),
+        link_path=f"join?{urlencode({'code': code, 'email': invite.email})}",
+    )

@@ -1,0 +1,81 @@
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
+from django.contrib.auth.hashers import make_password
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import Invite, PasswordResetCode, User
+from apps.accounts.selectors import get_managed_members, get_team_members
+from apps.accounts.services.sessions import end_sessions
+from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.mail.services import discard_emails
+
+
+def lock_team(*, member: User | Invite) -> None:
+    """Make other changes to the team of `member` wait for this transaction."""
+    members = get_team_members(member=member).select_for_update(no_key=True)
+    # A fixed order prevents deadlocks.
+    list(members.order_by("id").values_list("id"))
+
+
+def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
+    return save_changes(user, changes)
+
+
+@transaction.atomic
+def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
+    require_role(user, Role.APPROVER)
+    member = get_by_id(get_managed_members(user=user), member_id)
+    if role not in RESTAURANT_ROLES:
+        raise InvalidFieldError("role", _("Choose requester or approver."))
+    lock_team(member=member)
+    save_changes(member, {"role": role})
+    require_team_manager(member=member)
+    return member
+
+
+@transaction.atomic
+def remove_member(*, user: User, member_id: UUID) -> None:
+    """Take a member off their team. Their name stays on the jobs they worked on."""
+    member = get_by_id(get_managed_members(user=user), member_id)
+    lock_team(member=member)
+    deactivate_user(user=member)
+    require_team_manager(member=member)
+
+
+def require_team_manager(*, member: User) -> None:
+    """Refuse a change that has left nobody to manage the team of `member`.
+
+    Call it after `lock_team` and the change, which the error rolls back.
+    """
+    team = get_team_members(member=member)
+    if member.role in RESTAURANT_ROLES and not team.filter(role=Role.APPROVER).exists():
+        raise ConflictError(
+            "last_approver",
+            _("Your team needs an approver. Make someone else an approver first."),
+        )
+    if member.role == Role.COORDINATOR and not team.exists():
+        raise ConflictError(
+            "last_coordinator",
+            _("Pilotlight needs a coordinator. Invite another coordinator first."),
+        )
+
+
+def deactivate_user(*, user: User) -> None:
+    save_changes(user, {"is_active": False, "phone": ""})
+    end_sessions(user=user)
+    # The sender saw these codes, and could join again with one.
+    Invite.objects.filter(sent_by=user, used_at=None).delete()
+    PasswordResetCode.objects.filter(user=user).delete()
+
+
+def erase_user(*, user: User) -> None:
+    """Remove the personal data of a deactivated `user` and free their address."""
+    if user.email is not None:
+        Invite.objects.filter(email=user.email).delete()
+        discard_emails(recipient=user.email)
+    save_changes(user, {"email": None, "name": "", "password": make_password(None)})

@@ -1,0 +1,91 @@
+from collections.abc import Mapping
+from typing import Any
+
+from django.db import IntegrityError, transaction
+from django.utils import timezone
+from django.utils.translation import get_language
+from django.utils.translation import gettext as _
+
+from apps.accounts.codes import hash_code
+from apps.accounts.models import Invite, Session, User
+from apps.accounts.services.members import erase_user, lock_team
+from apps.accounts.services.passwords import require_strong_password
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import save_changes
+from apps.common.roles import Role
+from apps.organisations.services.organisations import create_organisation
+
+
+@transaction.atomic
+def sign_up(
+    *,
+    email: str,
+    password: str,
+    name: str,
+    organisation: Mapping[str, Any],
+    location: Mapping[str, Any],
+) -> Session:
+    """Create an organisation with its first location and approver."""
+    new_organisation = create_organisation(
+        details=organisation, first_location=location
+    )
+    user = User(email=email, role=Role.APPROVER, organisation=new_organisation)
+    return _activate_user(user, name=name, password=password)
+
+
+@transaction.atomic
+def accept_invite(*, code: str, email: str, password: str, name: str) -> Session:
+    invite = _lock_valid_invite(code=code, email=email)
+    save_changes(invite, {"used_at": timezone.now()})
+    identity = {
+        "email": email,
+        "organisation": invite.organisation,
+        "vendor": invite.vendor,
+    }
+    # A removed member who returns to the same team keeps their history.
+    user = User.objects.filter(**identity, is_active=False).first() or User(**identity)
+    user.role = invite.role
+    return _activate_user(user, name=name, password=password)
+
+
+def _lock_valid_invite(*, code: str, email: str) -> Invite:
+    invites = Invite.objects.filter(code_hash=hash_code(code))
+    if unlocked_invite := invites.first():
+        # Nobody may join a team while its last member is deleting their account.
+        lock_team(member=unlocked_invite)
+    invite = invites.select_for_update().first()
+    if invite is None:
+        message = _(
+            "That code isn't valid. Check your latest invite, or ask for a new one."
+        )
+        raise InvalidFieldError("code", message, code="wrong_code")
+    if invite.email != email:
+        message = _("Enter the e-mail address that this invite was sent to.")
+        raise InvalidFieldError("email", message, code="wrong_invite_email")
+    if invite.used_at is not None:
+        message = _("That code was already used. Sign in, or ask for a new invite.")
+        raise InvalidFieldError("code", message, code="used_code")
+    if invite.is_expired:
+        message = _("That code has expired. Ask for a new invite.")
+        raise InvalidFieldError("code", message, code="expired_code")
+    return invite
+
+
+def _activate_user(user: User, *, name: str, password: str) -> Session:
+    require_strong_password(password)
+    # An account that another team removed gives up its address.
+    removed_users = User.objects.filter(email=user.email, is_active=False)
+    if removed_user := removed_users.exclude(id=user.id).first():
+        erase_user(user=removed_user)
+    user.name = name
+    user.language = get_language()
+    user.is_active = True
+    user.set_password(password)
+    try:
+        user.save()
+    except IntegrityError:
+        message = _(
+            "That address already has an account. Sign in, or reset your password."
+        )
+        raise InvalidFieldError("email", message, code="email_taken") from None
+    return Session.objects.create(user=user)

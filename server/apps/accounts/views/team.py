@@ -1,0 +1,119 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from django.db.models import Q
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.accounts.rate_limits import INVITE_BY_USER
+from apps.accounts.selectors import get_managed_invites, get_managed_members
+from apps.accounts.serializers.invites import (
+    InviteInputSerializer,
+    InviteSerializer,
+    SentInviteSerializer,
+)
+from apps.accounts.serializers.users import (
+    MemberInputSerializer,
+    MemberSerializer,
+    TeamQuerySerializer,
+)
+from apps.accounts.services.invites import create_invite, resend_invite, revoke_invite
+from apps.accounts.services.members import change_member_role, remove_member
+from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.queries import get_by_id
+from apps.common.rate_limits import consume_rate_limit
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.vendors.selectors import get_visible_vendors
+
+
+class MemberListView(APIView):
+    @extend_schema(
+        operation_id="list_members",
+        parameters=[TeamQuerySerializer],
+        responses=build_page_schema(MemberSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        members = get_managed_members(user=get_user(request))
+        return build_page_response(
+            request,
+            members.filter(_parse_team_filter(request)),
+            MemberSerializer,
+            ordering=["name", "id"],
+        )
+
+
+class MemberView(APIView):
+    @extend_schema(
+        operation_id="change_member_role",
+        request=MemberInputSerializer,
+        responses=MemberSerializer,
+    )
+    def patch(self, request: Request, member_id: UUID) -> Response:
+        role = parse_body(request, MemberInputSerializer).get("role", "")
+        member = change_member_role(
+            user=get_user(request), member_id=member_id, role=role
+        )
+        return Response(MemberSerializer(member).data)
+
+    @extend_schema(operation_id="remove_member", responses={204: None})
+    def delete(self, request: Request, member_id: UUID) -> Response:
+        remove_member(user=get_user(request), member_id=member_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class InviteListView(APIView):
+    @extend_schema(
+        operation_id="list_invites",
+        parameters=[TeamQuerySerializer],
+        responses=build_page_schema(InviteSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        invites = get_managed_invites(user=get_user(request))
+        return build_page_response(
+            request,
+            invites.filter(_parse_team_filter(request)),
+            InviteSerializer,
+            ordering=["email", "id"],
+        )
+
+    @extend_schema(
+        operation_id="create_invite",
+        request=InviteInputSerializer,
+        responses={201: SentInviteSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        user = get_user(request)
+        body = parse_body(request, InviteInputSerializer)
+        consume_rate_limit(INVITE_BY_USER, key=str(user.id))
+        invite, code = create_invite(user=user, **body)
+        serializer = SentInviteSerializer(invite, context={"code": code})
+        return Response(serializer.data, HTTPStatus.CREATED)
+
+
+class InviteView(APIView):
+    @extend_schema(operation_id="revoke_invite", responses={204: None})
+    def delete(self, request: Request, invite_id: UUID) -> Response:
+        revoke_invite(user=get_user(request), invite_id=invite_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class InviteResendView(APIView):
+    @extend_schema(
+        operation_id="resend_invite", request=None, responses=SentInviteSerializer
+    )
+    def post(self, request: Request, invite_id: UUID) -> Response:
+        user = get_user(request)
+        consume_rate_limit(INVITE_BY_USER, key=str(user.id))
+        invite, code = resend_invite(user=user, invite_id=invite_id)
+        return Response(SentInviteSerializer(invite, context={"code": code}).data)
+
+
+def _parse_team_filter(request: Request) -> Q:
+    query = parse_query(request, TeamQuerySerializer)
+    team_filter = Q(role=query["role"]) if "role" in query else Q()
+    if "vendor_id" in query:
+        vendors = get_visible_vendors(user=get_user(request))
+        team_filter &= Q(vendor=get_by_id(vendors, query["vendor_id"]))
+    return team_filter

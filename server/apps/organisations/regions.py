@@ -1,0 +1,93 @@
+"""Countries, currencies and time zones, from the tz database and Babel."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import cache
+from importlib.resources import files
+from zoneinfo import ZoneInfo, available_timezones
+
+from babel import Locale
+from babel.dates import get_timezone_location, get_timezone_name
+from babel.numbers import get_currency_name, get_territory_currencies
+from django.utils.text import capfirst
+
+from apps.common.text import normalise_text
+
+
+@dataclass(frozen=True)
+class TimeZone:
+    code: str
+    city: str
+    name: str
+
+
+@dataclass(frozen=True)
+class Country:
+    code: str
+    name: str
+    currency: str
+    timezones: list[TimeZone]
+
+
+@dataclass(frozen=True)
+class Currency:
+    code: str
+    name: str
+
+
+@cache
+def get_countries(language: str) -> list[Country]:
+    """Return the countries that have a currency, sorted by name in `language`."""
+    locale = Locale(language)
+    countries = [
+        Country(
+            code=code,
+            name=locale.territories[code],
+            currency=currencies[0],
+            timezones=[_describe_timezone(zone, locale) for zone in timezone_codes],
+        )
+        for code, timezone_codes in _read_timezone_codes_by_country().items()
+        if (currencies := get_territory_currencies(code))
+    ]
+    return sorted(countries, key=lambda country: normalise_text(country.name))
+
+
+@cache
+def get_currencies(language: str) -> list[Currency]:
+    """Return the currencies in use today, sorted by name in `language`."""
+    codes = {
+        code
+        for country in get_countries(language)
+        for code in get_territory_currencies(country.code)
+    }
+    currencies = [
+        Currency(code, capfirst(get_currency_name(code, locale=language)))
+        for code in codes
+    ]
+    return sorted(currencies, key=lambda currency: normalise_text(currency.name))
+
+
+@cache
+def get_timezone_codes() -> set[str]:
+    """Return every IANA name, including the older aliases that devices report."""
+    # These two files are in the tz directory but name no time zone.
+    return available_timezones() - {"Factory", "localtime"}
+
+
+def _read_timezone_codes_by_country() -> dict[str, list[str]]:
+    codes_by_country = defaultdict(list)
+    table = files("tzdata.zoneinfo").joinpath("zone.tab").read_text("utf-8")
+    for line in table.splitlines():
+        if not line.startswith("#"):
+            country_code, _coordinates, timezone_code, *_comment = line.split("\t")
+            codes_by_country[country_code].append(timezone_code)
+    return codes_by_country
+
+
+def _describe_timezone(code: str, locale: Locale) -> TimeZone:
+    zone = ZoneInfo(code)
+    return TimeZone(
+        code=code,
+        city=get_timezone_location(zone, locale=locale, return_city=True),
+        name=capfirst(get_timezone_name(zone, locale=locale)),
+    )

@@ -1,0 +1,60 @@
+from typing import TYPE_CHECKING
+
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+
+from apps.common.errors import ForbiddenError
+from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.text import normalise_text
+from apps.organisations.models import Equipment, Location, Organisation
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+def get_visible_organisations(*, user: "User") -> QuerySet[Organisation]:
+    return Organisation.objects.filter(_build_visibility_filter(user, "id"))
+
+
+def get_own_organisation(*, user: "User") -> Organisation:
+    if user.organisation is None:
+        raise ForbiddenError
+    return user.organisation
+
+
+def get_visible_locations(*, user: "User") -> QuerySet[Location]:
+    """Return the locations that `user` may see, including archived ones."""
+    return Location.objects.filter(_build_visibility_filter(user, "organisation"))
+
+
+def get_visible_equipment(*, user: "User") -> QuerySet[Equipment]:
+    """Return the equipment that `user` may see, including archived units."""
+    visibility_filter = _build_visibility_filter(user, "location__organisation")
+    return Equipment.objects.filter(visibility_filter)
+
+
+def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisation]:
+    """Return the coordinators' directory, with each active `location_count`.
+
+    Every word of `search` must be in the name or in a location's name or address.
+    """
+    require_role(user, Role.COORDINATOR)
+    organisations = get_visible_organisations(user=user).defer("search_text")
+    for word in normalise_text(search).split():
+        organisations = organisations.filter(search_text__contains=word)
+    # A subquery runs only for one page of rows, where a join would group them all.
+    location_counts = (
+        Location.objects.filter(organisation=OuterRef("id"), is_archived=False)
+        .values("organisation")
+        .annotate(count=Count("*"))
+        .values("count")
+    )
+    return organisations.annotate(location_count=Coalesce(Subquery(location_counts), 0))
+
+
+def _build_visibility_filter(user: "User", organisation_path: str) -> Q:
+    # Vendors see a location and its equipment only through an assigned job.
+    require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
+    if user.role == Role.COORDINATOR:
+        return Q()
+    return Q(**{organisation_path: user.organisation_id})

@@ -1,0 +1,32 @@
+from rest_framework import serializers
+
+from apps.common.fields import CurrencyInputField, MoneyField, MoneyInputField
+from apps.common.pagination import PageQuerySerializer
+from apps.organisations.serializers.regions import CountryInputField
+
+
+class OrganisationSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    country = serializers.CharField()
+    currency = serializers.CharField()
+    approval_limit = MoneyField()
+    created_at = serializers.DateTimeField()
+
+
+class OrganisationSummarySerializer(OrganisationSerializer):
+    location_count = serializers.IntegerField()
+
+
+class OrganisationInputSerializer(serializers.Serializer):
+    name = serializers.CharField(max_length=120)
+    approval_limit = MoneyInputField(required=False)
+
+
+class NewOrganisationInputSerializer(OrganisationInputSerializer):
+    country = CountryInputField(max_length=2)
+    currency = CurrencyInputField()
+
+
+class OrganisationQuerySerializer(PageQuerySerializer):
+    search = serializers.CharField(required=False, allow_blank=True, max_length=120)

@@ -1,0 +1,77 @@
+from collections.abc import Mapping
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import ProtectedError
+from django.utils.translation import gettext as _
+
+from apps.catalog.models import ServiceCategory
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import Role, require_role
+from apps.organisations.models import Equipment
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+@transaction.atomic
+def create_equipment(
+    *, user: "User", location_id: UUID, category_id: UUID, **details: Any
+) -> Equipment:
+    """Add a unit. Requesters may too, since they add one while reporting its fault."""
+    location = get_by_id(get_visible_locations(user=user), location_id)
+    if location.is_archived:
+        message = _("That location is archived. Restore it to add equipment.")
+        raise InvalidFieldError("location_id", message)
+    equipment = Equipment(
+        location=location, category=_get_active_category(category_id), **details
+    )
+    _validate_dates(equipment)
+    equipment.save()
+    return equipment
+
+
+@transaction.atomic
+def update_equipment(
+    *, user: "User", equipment_id: UUID, changes: Mapping[str, Any]
+) -> Equipment:
+    equipment = _lock_editable_equipment(user, equipment_id)
+    category_id = changes.get("category_id", equipment.category_id)
+    if category_id != equipment.category_id:
+        equipment.category = _get_active_category(category_id)
+    save_changes(equipment, changes)
+    _validate_dates(equipment)
+    return equipment
+
+
+@transaction.atomic
+def remove_equipment(*, user: "User", equipment_id: UUID) -> None:
+    """Delete a unit, or archive it if a job or another record refers to it."""
+    equipment = _lock_editable_equipment(user, equipment_id)
+    try:
+        equipment.delete()
+    except ProtectedError:
+        save_changes(equipment, {"is_archived": True})
+
+
+def _lock_editable_equipment(user: "User", equipment_id: UUID) -> Equipment:
+    visible_equipment = get_visible_equipment(user=user)
+    equipment = get_by_id(
+        visible_equipment.select_for_update(of=["self"]), equipment_id
+    )
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    return equipment
+
+
+def _get_active_category(category_id: UUID) -> ServiceCategory:
+    return get_by_id(ServiceCategory.objects.filter(active=True), category_id)
+
+
+def _validate_dates(equipment: Equipment) -> None:
+    installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
+    if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
+        message = _("Choose a warranty end on or after the installation date.")
+        raise InvalidFieldError("warranty_ends_on", message)

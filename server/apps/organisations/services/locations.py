@@ -1,0 +1,67 @@
+from collections.abc import Mapping
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import Role, require_role
+from apps.organisations.models import Location
+from apps.organisations.selectors import get_visible_locations
+from apps.organisations.services.organisations import (
+    lock_organisation,
+    update_search_text,
+)
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+@transaction.atomic
+def create_location(
+    *, user: "User", details: Mapping[str, Any], organisation_id: UUID | None = None
+) -> Location:
+    """Add a location. Only a coordinator needs to give `organisation_id`."""
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    organisation_id = organisation_id or user.organisation_id
+    if organisation_id is None:
+        raise InvalidFieldError("org_id", _("Choose the restaurant."))
+    organisation = lock_organisation(user=user, organisation_id=organisation_id)
+    location = Location.objects.create(
+        organisation=organisation, **_authorise_changes(user, details)
+    )
+    update_search_text(organisation=organisation)
+    return location
+
+
+@transaction.atomic
+def update_location(
+    *, user: "User", location_id: UUID, changes: Mapping[str, Any]
+) -> Location:
+    """Edit, archive or restore a location. Archiving leaves its open jobs running."""
+    location = get_by_id(get_visible_locations(user=user), location_id)
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    organisation = lock_organisation(
+        user=user, organisation_id=location.organisation_id
+    )
+    save_changes(location, _authorise_changes(user, changes))
+    if not organisation.locations.filter(is_archived=False).exists():
+        raise ConflictError(
+            "last_location",
+            _("You need at least one location. Add another before archiving this one."),
+        )
+    update_search_text(organisation=organisation)
+    return location
+
+
+def _authorise_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:
+    """Return the columns to write, refusing a `tax_rate` from a restaurant user."""
+    if "tax_rate" not in changes:
+        return changes
+    if user.role != Role.COORDINATOR:
+        raise ForbiddenError(
+            message=_("Coordinators set the tax rate. Call us if it looks wrong.")
+        )
+    return {**changes, "is_tax_rate_set": True}

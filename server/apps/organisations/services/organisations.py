@@ -1,0 +1,48 @@
+from collections.abc import Mapping
+from itertools import chain
+from typing import TYPE_CHECKING, Any
+from uuid import UUID
+
+from django.db import transaction
+
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import Role, require_role
+from apps.common.text import normalise_text
+from apps.organisations.models import Location, Organisation
+from apps.organisations.selectors import get_own_organisation, get_visible_organisations
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+@transaction.atomic
+def create_organisation(
+    *, details: Mapping[str, Any], first_location: Mapping[str, Any]
+) -> Organisation:
+    organisation = Organisation.objects.create(**details)
+    Location.objects.create(organisation=organisation, **first_location)
+    update_search_text(organisation=organisation)
+    return organisation
+
+
+@transaction.atomic
+def update_organisation(*, user: "User", changes: Mapping[str, Any]) -> Organisation:
+    require_role(user, Role.APPROVER)
+    organisation = lock_organisation(
+        user=user, organisation_id=get_own_organisation(user=user).id
+    )
+    save_changes(organisation, changes)
+    update_search_text(organisation=organisation)
+    return organisation
+
+
+def lock_organisation(*, user: "User", organisation_id: UUID) -> Organisation:
+    """Make other changes to the organisation and its locations wait."""
+    organisations = get_visible_organisations(user=user).select_for_update(no_key=True)
+    return get_by_id(organisations, organisation_id)
+
+
+def update_search_text(*, organisation: Organisation) -> None:
+    addresses = organisation.locations.values_list("name", "street", "city", "postcode")
+    search_text = " ".join(chain([organisation.name], *addresses))
+    save_changes(organisation, {"search_text": normalise_text(search_text)})

@@ -1,0 +1,75 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.queries import get_by_id
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.organisations.selectors import (
+    get_visible_locations,
+    get_visible_organisations,
+)
+from apps.organisations.serializers.locations import (
+    LocationInputSerializer,
+    LocationQuerySerializer,
+    LocationSerializer,
+    NewLocationInputSerializer,
+)
+from apps.organisations.services.locations import create_location, update_location
+
+
+class LocationListView(APIView):
+    @extend_schema(
+        operation_id="list_locations",
+        parameters=[LocationQuerySerializer],
+        responses=build_page_schema(LocationSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        user = get_user(request)
+        query = parse_query(request, LocationQuerySerializer)
+        locations = get_visible_locations(user=user)
+        if "org_id" in query:
+            organisations = get_visible_organisations(user=user)
+            organisation = get_by_id(organisations, query["org_id"])
+            locations = locations.filter(organisation=organisation)
+        if not query["include_archived"]:
+            locations = locations.filter(is_archived=False)
+        return build_page_response(
+            request, locations, LocationSerializer, ordering=["name", "id"]
+        )
+
+    @extend_schema(
+        operation_id="create_location",
+        request=NewLocationInputSerializer,
+        responses={201: LocationSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        details = parse_body(request, NewLocationInputSerializer)
+        organisation_id = details.pop("org_id", None)
+        location = create_location(
+            user=get_user(request), organisation_id=organisation_id, details=details
+        )
+        return Response(LocationSerializer(location).data, HTTPStatus.CREATED)
+
+
+class LocationView(APIView):
+    @extend_schema(operation_id="get_location", responses=LocationSerializer)
+    def get(self, request: Request, location_id: UUID) -> Response:
+        location = get_by_id(get_visible_locations(user=get_user(request)), location_id)
+        return Response(LocationSerializer(location).data)
+
+    @extend_schema(
+        operation_id="update_location",
+        request=LocationInputSerializer,
+        responses=LocationSerializer,
+    )
+    def patch(self, request: Request, location_id: UUID) -> Response:
+        changes = parse_body(request, LocationInputSerializer)
+        location = update_location(
+            user=get_user(request), location_id=location_id, changes=changes
+        )
+        return Response(LocationSerializer(location).data)
