@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.catalog.views import CategoriesView
+
+urlpatterns = [path("categories", CategoriesView.as_view())]

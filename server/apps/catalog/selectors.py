@@ -1,0 +1,12 @@
+from django.db.models import QuerySet
+
+from apps.catalog.models import ServiceCategory
+
+
+def get_categories() -> QuerySet[ServiceCategory]:
+    """Return every category, with the archived ones that past jobs still name."""
+    return ServiceCategory.objects.all()
+
+
+def get_active_categories() -> QuerySet[ServiceCategory]:
+    return get_categories().filter(active=True)
