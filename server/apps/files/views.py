@@ -1,0 +1,102 @@
+from datetime import timedelta
+from http import HTTPStatus
+from pathlib import PurePosixPath
+from typing import Any
+from uuid import UUID
+
+from django.http import FileResponse
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.errors import NotFoundError
+from apps.common.queries import get_by_id
+from apps.common.rate_limits import RateLimit, consume_rate_limit
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.common.views import PublicView
+from apps.files.models import Upload, UploadKind
+from apps.files.serializers import (
+    AttachmentSerializer,
+    DownloadQuerySerializer,
+    PhotoSerializer,
+    UploadInputSerializer,
+)
+from apps.files.services import create_document, create_photo
+from apps.files.signing import FileVariant, verify_signature
+
+UPLOAD_LIMIT = RateLimit(name="upload", max_count=300, window=timedelta(hours=1))
+
+DOWNLOAD_HEADERS = {
+    "Cache-Control": "private, max-age=86400, immutable",
+    "Content-Security-Policy": "default-src 'none'; sandbox",
+}
+
+
+class UploadView(APIView):
+    parser_classes = (CamelCaseMultiPartParser,)
+
+    def parse_upload(self, request: Request) -> dict[str, Any]:
+        consume_rate_limit(UPLOAD_LIMIT, key=str(get_user(request).id))
+        return parse_body(request, UploadInputSerializer)
+
+
+class PhotosView(UploadView):
+    @extend_schema(
+        operation_id="upload_photo",
+        request=UploadInputSerializer,
+        responses={200: PhotoSerializer, 201: PhotoSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = self.parse_upload(request)
+        photo, is_new = create_photo(user=get_user(request), **body)
+        return Response(
+            PhotoSerializer(photo, context={"request": request}).data,
+            status=HTTPStatus.CREATED if is_new else HTTPStatus.OK,
+        )
+
+
+class DocumentsView(UploadView):
+    @extend_schema(
+        operation_id="upload_document",
+        request=UploadInputSerializer,
+        responses={200: AttachmentSerializer, 201: AttachmentSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = self.parse_upload(request)
+        document, is_new = create_document(user=get_user(request), **body)
+        return Response(
+            AttachmentSerializer(document, context={"request": request}).data,
+            status=HTTPStatus.CREATED if is_new else HTTPStatus.OK,
+        )
+
+
+class DownloadView(PublicView):
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        # iOS image views send `Accept: image/*`, which the JSON renderer would refuse.
+        return super().perform_content_negotiation(request, force=True)
+
+    @extend_schema(
+        operation_id="download_file",
+        parameters=[DownloadQuerySerializer],
+        responses={
+            (200, "image/jpeg"): OpenApiTypes.BINARY,
+            (200, "application/pdf"): OpenApiTypes.BINARY,
+        },
+    )
+    def get(self, request: Request, upload_id: UUID) -> FileResponse:
+        query = parse_query(request, DownloadQuerySerializer)
+        verify_signature(upload_id=upload_id, **query)
+        upload = get_by_id(Upload.objects.all(), upload_id)
+        is_thumbnail = query["variant"] == FileVariant.THUMBNAIL
+        file = upload.thumbnail if is_thumbnail else upload.file
+        if not file.name:
+            raise NotFoundError
+        return FileResponse(
+            file.open("rb"),
+            filename=PurePosixPath(file.name).name,
+            as_attachment=upload.kind == UploadKind.DOCUMENT,
+            headers=DOWNLOAD_HEADERS,
+        )
