@@ -118,8 +118,9 @@ def _convert_to_rgba(image: Image.Image) -> Image.Image:
 
 
 def _encode_jpeg(image: Image.Image, max_side: int) -> bytes:
-    scaled = image.copy()
-    scaled.thumbnail((max_side, max_side))
+    # `Image.thumbnail` rounds the short side of a very thin image to 0.
+    scale = min(1, max_side / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
     buffer = io.BytesIO()
-    scaled.save(buffer, "JPEG", quality=82)
+    image.resize((width, height)).save(buffer, "JPEG", quality=82)
     return buffer.getvalue()

@@ -1,0 +1,75 @@
+import type { FileService, LocalFile } from "services/device/types"
+import { useRuntime } from "services/runtime/useRuntime"
+import { type ApiClient, readData } from "./client"
+import type { Schemas } from "./types"
+
+export type Photo = Schemas["Photo"]
+
+/** A photo on this phone, under the name that `FileService.storeFile` gave it. */
+export interface StoredPhoto {
+  storedName: string
+}
+
+/** A photo in a form: newly picked, or already on the server. */
+export type FormPhoto = StoredPhoto | Photo
+
+interface UploadServices {
+  api: ApiClient
+  files: FileService
+}
+
+interface Uploads {
+  /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
+  uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
+  uploadDocument(file: LocalFile): Promise<Schemas["Attachment"]>
+}
+
+export function isStoredPhoto(photo: FormPhoto): photo is StoredPhoto {
+  return "storedName" in photo
+}
+
+async function buildUploadOptions(
+  files: FileService,
+  file: LocalFile,
+  clientId?: string
+) {
+  const formData = new FormData()
+  if (clientId) formData.append("clientId", clientId)
+  await files.appendUploadPart(formData, "file", file)
+  // The schema types a file as a string, so `body` only satisfies the types.
+  return { body: { file: file.name, clientId }, bodySerializer: () => formData }
+}
+
+export async function uploadPhoto(
+  { api, files }: UploadServices,
+  { storedName, clientId }: StoredPhoto & { clientId?: string }
+): Promise<Photo> {
+  const file = {
+    uri: files.getStoredFileUri(storedName),
+    name: "photo.jpg",
+    mimeType: "image/jpeg",
+  }
+  const options = await buildUploadOptions(files, file, clientId)
+  return readData(api.POST("/photos", options))
+}
+
+/** Functions to call at the start of a mutation that attaches files. */
+export function useUploads(): Uploads {
+  const { api, device } = useRuntime()
+  const { files } = device
+  return {
+    async uploadPhotos(photos) {
+      const photoIds: string[] = []
+      // One at a time, so that on a weak signal each ends within the timeout.
+      for (const photo of photos) {
+        const { id } = isStoredPhoto(photo)
+          ? await uploadPhoto({ api, files }, photo)
+          : photo
+        photoIds.push(id)
+      }
+      return photoIds
+    },
+    uploadDocument: async (file) =>
+      readData(api.POST("/documents", await buildUploadOptions(files, file))),
+  }
+}
