@@ -30,6 +30,7 @@ CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 
 PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
+PUSH_SERVICE = "dev.push.FakePushService"
 SUPPORT_PHONE = "+1 212 555 0100"
 RATE_LIMIT_FACTOR = 1000
 

@@ -18,11 +18,11 @@ COORDINATORS_GROUP = "coordinators"
 
 
 class SocketEventType(models.TextChoices):
-    READY = "ready"
     JOB_CHANGED = "job_changed"
     MESSAGE_CREATED = "message_created"
     NOTIFICATION_CREATED = "notification_created"
-    READ_STATE_CHANGED = "read_state_changed"
+    UNREAD_CHANGED = "unread_changed"
+    PONG = "pong"
 
 
 @dataclass(frozen=True)

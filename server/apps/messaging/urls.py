@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.messaging.views import MessageListView, MessageReadView
+
+urlpatterns = [
+    path("jobs/<uuid:job_id>/messages", MessageListView.as_view()),
+    path("jobs/<uuid:job_id>/messages/read", MessageReadView.as_view()),
+]

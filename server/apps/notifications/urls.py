@@ -1,3 +1,18 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notifications import views
+from apps.notifications.consumers import EventConsumer
+
+urlpatterns = [
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/read", views.NotificationReadView.as_view()),
+    path(
+        "notifications/<uuid:notification_id>", views.NotificationDetailView.as_view()
+    ),
+    path("me/unread-counts", views.UnreadCountsView.as_view()),
+    path("me/notification-settings", views.NotificationSettingsView.as_view()),
+    path("me/device", views.DeviceView.as_view()),
+    path("events", views.EventsView.as_view()),
+]
+
+websocket_urlpatterns = [path("events", EventConsumer.as_asgi())]

@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from apps.common.queries import save_changes
+from apps.jobs.audiences import Audience
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty
+from apps.jobs.models import Job
+from apps.jobs.notifications import build_notification, notify_audience
+from apps.notifications.enums import NotificationKind, NotificationTopic
+
+AUDIENCE_BY_PARTY = {
+    JobParty.COORDINATOR: Audience.COORDINATORS,
+    JobParty.VENDOR: Audience.VENDOR,
+    JobParty.RESTAURANT: Audience.RESTAURANT,
+    JobParty.APPROVER: Audience.APPROVERS,
+}
+
+
+def send_stall_reminders() -> None:
+    """Remind whoever each stalled job waits for, once for each step that stalls."""
+    for job_id in _get_jobs_to_remind().values_list("id", flat=True):
+        _send_stall_reminder(job_id)
+
+
+def _get_jobs_to_remind() -> QuerySet[Job]:
+    return Job.objects.filter(stalls_at__lte=timezone.now(), is_stall_reminded=False)
+
+
+@transaction.atomic
+def _send_stall_reminder(job_id: UUID) -> None:
+    job = _get_jobs_to_remind().select_for_update(no_key=True).filter(id=job_id).first()
+    if job is None:
+        return
+    save_changes(job, {"is_stall_reminded": True})
+    notification = build_notification(
+        job, kind=NotificationKind.JOB_STALLED, topic=NotificationTopic.REMINDERS
+    )
+    audience = AUDIENCE_BY_PARTY[PARTY_BY_NEXT_STEP[job.next_step]]
+    notify_audience(notification, audience, job, job.assignment)

@@ -1,0 +1,55 @@
+from django.db import models
+
+from apps.accounts.models import User
+from apps.common.models import BaseModel
+from apps.files.models import Upload
+from apps.jobs.models import Assignment, Job
+
+MAX_TEXT_LENGTH = 2000
+
+
+class Message(BaseModel):
+    job = models.ForeignKey(
+        Job, models.PROTECT, related_name="messages", db_index=False
+    )
+    # The job's assignment when the message was sent. Only its vendor may read it.
+    assignment = models.ForeignKey(
+        Assignment, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    author = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    client_id = models.UUIDField()
+    text = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
+    photo = models.ForeignKey(Upload, models.PROTECT, null=True, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["author", "client_id"], name="message_client_id_unique"
+            )
+        ]
+        indexes = [
+            models.Index(fields=["job", "created_at", "id"], name="message_order")
+        ]
+
+
+class UnreadMessage(models.Model):
+    """A message that the user was told of. Reading it deletes the row."""
+
+    user = models.ForeignKey(
+        User, models.CASCADE, related_name="unread_messages", db_index=False
+    )
+    message = models.ForeignKey(
+        Message, models.PROTECT, related_name="+", db_index=False
+    )
+    # Both equal the message's, so that a job list counts from the index alone.
+    job = models.ForeignKey(Job, models.PROTECT, related_name="+", db_index=False)
+    assignment = models.ForeignKey(
+        Assignment, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["user", "job", "assignment"], name="unread_message_count"
+            )
+        ]

@@ -1,0 +1,64 @@
+from typing import Any
+
+from django.db.models import (
+    Case,
+    F,
+    Func,
+    IntegerField,
+    OuterRef,
+    QuerySet,
+    Subquery,
+    Value,
+    When,
+)
+
+from apps.accounts.models import User
+from apps.common.roles import Role
+from apps.jobs.enums import CURRENT_STATUSES
+from apps.jobs.models import Job
+from apps.messaging.models import Message, UnreadMessage
+from apps.notifications.selectors import MAX_UNREAD_COUNT
+
+
+def get_visible_messages(*, user: User, job: Job) -> QuerySet[Message]:
+    """Return the messages that the user may read in `job`, which must be visible."""
+    messages = Message.objects.filter(job=job)
+    if user.role == Role.VENDOR:
+        return messages.filter(assignment_id=job.assignment_id)
+    return messages
+
+
+def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Message, Any]:
+    return messages.values(
+        "id",
+        "job_id",
+        "client_id",
+        "author_id",
+        "text",
+        "photo_id",
+        "created_at",
+        author_name=F("author__name"),
+        author_company=Case(
+            When(author__role=Role.COORDINATOR, then=Value("Pilotlight")),
+            When(author__role=Role.VENDOR, then="assignment__vendor__name"),
+            default="job__organisation__name",
+        ),
+    )
+
+
+def count_unread_messages(*, user: User) -> Subquery:
+    """Return the user's unread count as an annotation for a queryset of jobs."""
+    unread_messages = UnreadMessage.objects.filter(user=user, job=OuterRef("id"))
+    if user.role == Role.VENDOR:
+        unread_messages = unread_messages.filter(assignment=OuterRef("assignment"))
+    # Django's Count would add a GROUP BY, which gives no row instead of 0.
+    row_count = Func("job", function="COUNT", output_field=IntegerField())
+    return Subquery(unread_messages.values(row_count=row_count))
+
+
+def count_all_unread_messages(*, user: User) -> int:
+    """Count the user's unread messages in current jobs, up to MAX_UNREAD_COUNT."""
+    unread_messages = user.unread_messages.filter(job__status__in=CURRENT_STATUSES)
+    if user.role == Role.VENDOR:
+        unread_messages = unread_messages.filter(assignment=F("job__assignment"))
+    return unread_messages[:MAX_UNREAD_COUNT].count()

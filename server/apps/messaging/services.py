@@ -1,0 +1,119 @@
+import uuid
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import ClientIdConflictError, InvalidFieldError
+from apps.common.queries import get_by_id, save_changes
+from apps.common.roles import Role
+from apps.common.sockets import (
+    SocketEvent,
+    SocketEventType,
+    get_user_group,
+    publish_events,
+)
+from apps.files.selectors import get_own_upload
+from apps.jobs.audiences import Audience, build_user_filter, get_socket_groups
+from apps.jobs.models import Job
+from apps.jobs.notifications import build_notification
+from apps.jobs.selectors import get_visible_jobs
+from apps.messaging.models import Message, UnreadMessage
+from apps.messaging.selectors import get_visible_messages
+from apps.notifications.enums import NotificationKind, NotificationTopic
+from apps.notifications.models import InboxEntry
+from apps.notifications.services import send_notification
+
+
+@transaction.atomic
+def send_message(
+    *,
+    user: User,
+    job_id: UUID,
+    text: str = "",
+    photo_id: UUID | None = None,
+    client_id: UUID | None = None,
+) -> tuple[Message, bool]:
+    """Return the message and whether it is new, which a repeated `client_id` is not."""
+    jobs = get_visible_jobs(user=user).select_for_update(no_key=True)
+    job = get_by_id(jobs, job_id)
+    if not text and photo_id is None:
+        raise InvalidFieldError("text", _("Write a message or add a photo."))
+    message, is_new = Message.objects.get_or_create(
+        author=user,
+        client_id=client_id or uuid.uuid4(),
+        defaults={
+            "job": job,
+            "assignment_id": job.assignment_id,
+            "text": text,
+            "photo": photo_id and get_own_upload(user=user, upload_id=photo_id),
+            "created_at": max(timezone.now(), job.updated_at + timedelta.resolution),
+        },
+    )
+    if (message.job_id, message.text, message.photo_id) != (job_id, text, photo_id):
+        raise ClientIdConflictError(message.id)
+    if is_new:
+        # Puts the job, with its new unread count, in every client's next sync.
+        save_changes(job, {"updated_at": message.created_at})
+        _announce_message(message, job)
+    return message, is_new
+
+
+@transaction.atomic
+def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> None:
+    """Mark the job's messages up to `last_message_id`. Later ones stay unread."""
+    job = get_by_id(get_visible_jobs(user=user), job_id)
+    last_message = get_by_id(get_visible_messages(user=user, job=job), last_message_id)
+    user.unread_messages.filter(
+        job=job, message__created_at__lte=last_message.created_at
+    ).delete()
+    user.inbox_entries.filter(
+        notification__job=job,
+        notification__topic=NotificationTopic.MESSAGES,
+        created_at__lte=last_message.created_at,
+    ).update(is_read=True)
+    event = SocketEvent(SocketEventType.UNREAD_CHANGED, job_id=job.id)
+    publish_events([(get_user_group(user.id), event)])
+
+
+def _announce_message(message: Message, job: Job) -> None:
+    event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
+    publish_events([(group, event) for group in get_socket_groups(job, job.assignment)])
+
+    notification = build_notification(
+        job, kind=NotificationKind.MESSAGE_RECEIVED, topic=NotificationTopic.MESSAGES
+    )
+    notification.actor = message.author
+    notification.excerpt = message.text
+    notification.created_at = message.created_at
+    recipient_ids = send_notification(
+        notification=notification, users=_build_participant_filter(job)
+    )
+    # The list behind the bell holds only the latest message of each thread.
+    InboxEntry.objects.filter(
+        user_id__in=recipient_ids,
+        notification__job=job,
+        notification__topic=NotificationTopic.MESSAGES,
+        created_at__lt=message.created_at,
+    ).delete()
+    UnreadMessage.objects.bulk_create(
+        UnreadMessage(
+            user_id=user_id, message=message, job=job, assignment_id=job.assignment_id
+        )
+        for user_id in recipient_ids
+    )
+
+
+def _build_participant_filter(job: Job) -> Q:
+    """Match both sides of the job, and any staff or coordinator who has written."""
+    other_side = Audience.VENDOR if job.assignment else Audience.COORDINATORS
+    staff_messages = job.messages.exclude(author__role=Role.VENDOR)
+    # As a subquery inside the OR, these IDs would force a scan of all users.
+    author_ids = set(staff_messages.values_list("author_id", flat=True).distinct())
+    return Q(pk__in=author_ids) | build_user_filter(
+        Audience.RESTAURANT | other_side, job, job.assignment
+    )

@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_page_response,
+    build_page_schema,
+)
+from apps.common.queries import get_by_id
+from apps.common.requests import get_user, parse_body
+from apps.jobs.selectors import get_visible_jobs
+from apps.messaging.models import Message
+from apps.messaging.selectors import get_visible_messages, select_message_rows
+from apps.messaging.serializers import (
+    MessageInputSerializer,
+    MessageReadInputSerializer,
+    MessageSerializer,
+)
+from apps.messaging.services import mark_messages_read, send_message
+
+
+class MessageListView(APIView):
+    @extend_schema(
+        operation_id="list_messages",
+        parameters=[PageQuerySerializer],
+        responses=build_page_schema(MessageSerializer),
+    )
+    def get(self, request: Request, job_id: UUID) -> Response:
+        """List the job's messages, newest first."""
+        user = get_user(request)
+        job = get_by_id(get_visible_jobs(user=user).only("assignment"), job_id)
+        rows = select_message_rows(get_visible_messages(user=user, job=job))
+        return build_page_response(
+            request, rows, MessageSerializer, ordering=("-created_at", "-id")
+        )
+
+    @extend_schema(
+        operation_id="send_message",
+        request=MessageInputSerializer,
+        responses={200: MessageSerializer, 201: MessageSerializer},
+    )
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, MessageInputSerializer)
+        message, is_new = send_message(user=get_user(request), job_id=job_id, **body)
+        row = select_message_rows(Message.objects.filter(id=message.id)).get()
+        return Response(
+            MessageSerializer(row, context={"request": request}).data,
+            status=status.HTTP_201_CREATED if is_new else status.HTTP_200_OK,
+        )
+
+
+class MessageReadView(APIView):
+    @extend_schema(
+        operation_id="mark_messages_read",
+        request=MessageReadInputSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, MessageReadInputSerializer)
+        mark_messages_read(user=get_user(request), job_id=job_id, **body)
+        return Response(status=status.HTTP_204_NO_CONTENT)

@@ -1,0 +1,78 @@
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.utils import timezone
+from rest_framework_simplejwt.tokens import AccessToken
+
+from apps.accounts.models import Session, User
+from apps.accounts.tokens import get_session
+from apps.common.errors import UnauthenticatedError
+from apps.common.roles import Role
+from apps.common.sockets import (
+    COORDINATORS_GROUP,
+    SocketEvent,
+    SocketEventType,
+    get_company_group,
+    get_user_group,
+    render_event,
+)
+
+SUBPROTOCOL = "bearer"
+UNAUTHENTICATED_CLOSE_CODE = 4401
+
+
+class EventConsumer(AsyncWebsocketConsumer):
+    """Takes the access token as its second subprotocol, which stays out of logs."""
+
+    async def connect(self) -> None:
+        session = await self._authenticate()
+        if session is None:
+            await self.close()
+            return
+        self.session_id = session.id
+        # Bounds a socket whose `check_session` message was lost in a Redis outage.
+        self.expires_at = timezone.now() + AccessToken.lifetime
+        # The base class discards `groups` on disconnect.
+        self.groups = _get_groups(session.user)
+        for group in self.groups:
+            await self.channel_layer.group_add(group, self.channel_name)
+        await self.accept(SUBPROTOCOL)
+
+    async def receive(
+        self, text_data: str | None = None, bytes_data: bytes | None = None
+    ) -> None:
+        """Answer the app's heartbeat. React Native exposes no protocol-level ping."""
+        await self.send_event({"text": render_event(SocketEvent(SocketEventType.PONG))})
+
+    async def send_event(self, message: dict[str, Any]) -> None:
+        if timezone.now() < self.expires_at:
+            await self.send(message["text"])
+        else:
+            await self.close(UNAUTHENTICATED_CLOSE_CODE)
+
+    async def check_session(self, message: dict[str, Any]) -> None:
+        sessions = Session.objects.filter(id=self.session_id)
+        if not await database_sync_to_async(sessions.exists)():
+            await self.close(UNAUTHENTICATED_CLOSE_CODE)
+
+    async def _authenticate(self) -> Session | None:
+        subprotocols = self.scope["subprotocols"]
+        if len(subprotocols) != 2 or subprotocols[0] != SUBPROTOCOL:
+            return None
+        try:
+            return await database_sync_to_async(get_session)(
+                subprotocols[1], AccessToken
+            )
+        except UnauthenticatedError:
+            return None
+
+
+def _get_groups(user: User) -> list[str]:
+    """Mirror `get_visible_jobs`: a job's events go to its companies' groups."""
+    groups = [get_user_group(user.id)]
+    if user.role == Role.COORDINATOR:
+        groups.append(COORDINATORS_GROUP)
+    elif company_id := user.vendor_id or user.organisation_id:
+        groups.append(get_company_group(company_id))
+    return groups

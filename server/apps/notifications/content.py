@@ -1,0 +1,111 @@
+"""The wording of a notification, shared by the list, push and e-mail."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from babel.dates import format_skeleton
+from django.db.models import F, QuerySet
+from django.utils.translation import get_language
+
+from apps.accounts.models import get_display_name
+from apps.common.money import format_money
+from apps.common.roles import RESTAURANT_ROLES
+from apps.notifications.enums import TAB_BY_TOPIC, JobTab, NotificationKind
+from apps.notifications.models import Notification
+
+
+@dataclass(frozen=True, kw_only=True)
+class NotificationContent:
+    """A row of `select_content`. Its text is in the active language."""
+
+    id: UUID
+    kind: str
+    topic: str
+    job_id: UUID | None
+    job_number: int | None
+    amount: Decimal | None
+    visit_start: datetime | None
+    excerpt: str
+    actor_name: str | None
+    urgency: str | None
+    equipment_label: str | None
+    category_names: dict[str, str] | None
+    location_name: str | None
+    timezone: str | None
+    organisation_name: str
+    currency: str
+
+    @property
+    def tab(self) -> JobTab | None:
+        return TAB_BY_TOPIC.get(self.topic)
+
+    @property
+    def link_path(self) -> str:
+        """What follows `pilotlight://`, or an empty string without a job to open."""
+        if self.job_id is None:
+            return ""
+        return f"jobs/{self.job_id}" + (f"?tab={self.tab}" if self.tab else "")
+
+    def format_title(self) -> str:
+        return NotificationKind(self.kind).label.format(
+            actor=get_display_name(self.actor_name or ""),
+            amount=self._format_amount(),
+            visit_start=self._format_visit_start(),
+        )
+
+    def format_subtitle(self, role: str) -> str:
+        """Name the job and its restaurant as a user with `role` knows them."""
+        category_name = self.category_names and self.category_names[get_language()]
+        is_restaurant = role in RESTAURANT_ROLES
+        parts = (
+            self.equipment_label or category_name,
+            self.job_number and f"#{self.job_number}",
+            self.location_name if is_restaurant else self.organisation_name,
+        )
+        return " · ".join(str(part) for part in parts if part)
+
+    def _format_amount(self) -> str:
+        return "" if self.amount is None else format_money(self.amount, self.currency)
+
+    def _format_visit_start(self) -> str:
+        if self.visit_start is None or self.timezone is None:
+            return ""
+        zone, locale = ZoneInfo(self.timezone), f"{get_language()}_US"
+        return ", ".join(
+            format_skeleton(skeleton, self.visit_start, zone, locale=locale)
+            for skeleton in ("MMMEd", "hm")
+        )
+
+
+def select_content(
+    notifications: QuerySet[Notification], **extra_columns: F
+) -> QuerySet[Notification, Any]:
+    """Select the fields of NotificationContent, and `extra_columns`, as flat rows."""
+    return notifications.values(
+        "id",
+        "kind",
+        "topic",
+        "job_id",
+        "job_number",
+        "amount",
+        "visit_start",
+        "excerpt",
+        actor_name=F("actor__name"),
+        urgency=F("job__urgency"),
+        equipment_label=F("job__equipment__label"),
+        category_names=F("job__category__names"),
+        location_name=F("location__name"),
+        timezone=F("location__timezone"),
+        organisation_name=F("organisation__name"),
+        currency=F("organisation__currency"),
+        **extra_columns,
+    )
+
+
+def get_content(notification_id: UUID | str) -> NotificationContent:
+    notifications = Notification.objects.filter(id=notification_id)
+    return NotificationContent(**select_content(notifications).get())

@@ -1,0 +1,71 @@
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from django.conf import settings
+from django.utils import translation
+from django.utils.translation import gettext as _
+
+from apps.common.roles import Role
+from apps.mail.models import QueuedEmail
+from apps.mail.services import send_emails
+from apps.notifications.content import NotificationContent, get_content
+from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.models import Notification
+from apps.notifications.recipients import Recipient
+
+
+class Addressee(NamedTuple):
+    email: str
+    role: str
+    language: str
+
+
+def send_notification_emails(
+    *, notification: Notification, recipients: Sequence[Recipient], dispatch_email: str
+) -> None:
+    addressees = _get_addressees(recipients, dispatch_email)
+    if addressees:
+        content = get_content(notification.id)
+        send_emails(
+            emails=[_build_email(content, addressee) for addressee in addressees]
+        )
+
+
+def _get_addressees(
+    recipients: Sequence[Recipient], dispatch_email: str
+) -> list[Addressee]:
+    """A `dispatch_email` gets the vendor's only e-mail, in place of its users."""
+    vendor_users = [user for user in recipients if user.role == Role.VENDOR]
+    addressees = [
+        Addressee(user.email, user.role, user.language)
+        for user in recipients
+        if NotificationChannel.EMAIL not in user.muted_channels
+        and (user.role != Role.VENDOR or dispatch_email in ("", user.email))
+    ]
+    if dispatch_email and all(user.email != dispatch_email for user in vendor_users):
+        language = vendor_users[0].language if vendor_users else settings.LANGUAGE_CODE
+        addressees.append(Addressee(dispatch_email, Role.VENDOR, language))
+    return addressees
+
+
+def _build_email(content: NotificationContent, addressee: Addressee) -> QueuedEmail:
+    with translation.override(addressee.language):
+        paragraphs = [content.format_subtitle(addressee.role)]
+        if content.excerpt:
+            paragraphs.append(f"“{content.excerpt}”")
+        return QueuedEmail(
+            recipient=addressee.email,
+            subject=_format_subject(content),
+            paragraphs=paragraphs,
+            link_label=_("Open the job"),
+            link_path=content.link_path,
+        )
+
+
+def _format_subject(content: NotificationContent) -> str:
+    subject = content.format_title()
+    if content.job_number:
+        subject += f" (#{content.job_number})"
+    if content.urgency == "emergency" and content.topic != NotificationTopic.INVOICES:
+        return _("Emergency · {subject}").format(subject=subject)
+    return subject

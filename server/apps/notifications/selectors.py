@@ -1,0 +1,58 @@
+from dataclasses import dataclass
+from typing import Any
+
+from django.db.models import F, QuerySet
+
+from apps.accounts.models import User
+from apps.notifications.content import select_content
+from apps.notifications.enums import (
+    ROLES_BY_TOPIC,
+    TOPICS_WITHOUT_EMAIL,
+    NotificationChannel,
+    NotificationTopic,
+)
+from apps.notifications.models import Notification
+
+# A badge shows "99+" from here on, so counting further is wasted.
+MAX_UNREAD_COUNT = 100
+
+
+@dataclass(frozen=True)
+class Preference:
+    topic: NotificationTopic
+    channel: NotificationChannel
+    is_enabled: bool
+
+
+@dataclass(frozen=True)
+class NotificationSettings:
+    preferences: list[Preference]
+    dispatch_email: str | None
+
+
+def get_notification_rows(*, user: User) -> QuerySet[Notification, Any]:
+    return select_content(
+        Notification.objects.filter(entries__user=user),
+        is_read=F("entries__is_read"),
+        received_at=F("entries__created_at"),
+    )
+
+
+def count_unread_notifications(*, user: User) -> int:
+    return user.inbox_entries.filter(is_read=False)[:MAX_UNREAD_COUNT].count()
+
+
+def get_notification_settings(*, user: User) -> NotificationSettings:
+    """Return a preference for each topic and channel that can reach the user."""
+    dispatch_email = user.vendor.dispatch_email if user.vendor else ""
+    receives_email = dispatch_email in ("", user.email)
+    muted_pairs = set(user.muted_topics.values_list("topic", "channel"))
+    preferences = [
+        Preference(topic, channel, is_enabled=(topic, channel) not in muted_pairs)
+        for topic, roles in ROLES_BY_TOPIC.items()
+        if user.role in roles
+        for channel in NotificationChannel
+        if channel == NotificationChannel.PUSH
+        or (receives_email and topic not in TOPICS_WITHOUT_EMAIL)
+    ]
+    return NotificationSettings(preferences, None if receives_email else dispatch_email)

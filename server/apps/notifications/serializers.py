@@ -1,0 +1,63 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from apps.common.fields import EnumField
+from apps.notifications.content import NotificationContent
+from apps.notifications.enums import (
+    JobTab,
+    NotificationChannel,
+    NotificationKind,
+    NotificationTopic,
+)
+
+
+class NotificationSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    kind = EnumField(NotificationKind)
+    topic = EnumField(NotificationTopic)
+    title = serializers.CharField()
+    subtitle = serializers.CharField()
+    excerpt = serializers.CharField()
+    job_id = serializers.UUIDField(allow_null=True)
+    tab = EnumField(JobTab, allow_null=True)
+    is_read = serializers.BooleanField()
+    created_at = serializers.DateTimeField(source="received_at")
+
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        columns = dict(instance)
+        del columns["is_read"], columns["received_at"]
+        content = NotificationContent(**columns)
+        wording = {
+            "title": content.format_title(),
+            "subtitle": content.format_subtitle(self.context["request"].user.role),
+            "tab": content.tab,
+        }
+        return super().to_representation({**instance, **wording})
+
+
+class NotificationReadInputSerializer(serializers.Serializer):
+    notification_id = serializers.UUIDField(required=False)
+    job_id = serializers.UUIDField(required=False)
+
+
+class UnreadCountsSerializer(serializers.Serializer):
+    notification_count = serializers.IntegerField(help_text="At most 100.")
+    message_count = serializers.IntegerField(help_text="In current jobs. At most 100.")
+
+
+class NotificationPreferenceSerializer(serializers.Serializer):
+    topic = EnumField(NotificationTopic)
+    channel = EnumField(NotificationChannel)
+    is_enabled = serializers.BooleanField()
+
+
+class NotificationSettingsSerializer(serializers.Serializer):
+    preferences = NotificationPreferenceSerializer(many=True)
+    dispatch_email = serializers.EmailField(
+        allow_null=True, help_text="Receives the e-mails in place of this user."
+    )
+
+
+class DeviceInputSerializer(serializers.Serializer):
+    push_token = serializers.CharField(max_length=512)

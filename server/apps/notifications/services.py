@@ -1,0 +1,128 @@
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from django.conf import settings
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+from django.utils.text import Truncator
+
+from apps.accounts.models import Session, User
+from apps.common.sockets import (
+    SocketEvent,
+    SocketEventType,
+    get_user_group,
+    publish_events,
+)
+from apps.notifications.emails import send_notification_emails
+from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
+from apps.notifications.recipients import Recipient, get_recipients
+from apps.notifications.tasks import register_push_token, send_push
+
+MAX_EXCERPT_LENGTH = 280
+NOTIFICATION_LIFETIME = timedelta(days=90)
+
+
+@transaction.atomic(savepoint=False)
+def send_notification(
+    *,
+    notification: Notification,
+    users: Q,
+    is_emailed: bool = False,
+    dispatch_email: str = "",
+) -> list[UUID]:
+    """Save `notification`, and tell every user who matches `users` but its actor.
+
+    Pass a vendor's `dispatch_email` when `users` includes that vendor. Returns the
+    IDs of the users who were told.
+    """
+    recipients = get_recipients(notification=notification, users=users)
+    notification.excerpt = Truncator(notification.excerpt).chars(MAX_EXCERPT_LENGTH)
+    notification.save()
+    InboxEntry.objects.bulk_create(
+        InboxEntry(
+            notification=notification,
+            user_id=recipient.id,
+            created_at=notification.created_at,
+        )
+        for recipient in recipients
+    )
+    _send_alerts(notification, recipients)
+    if is_emailed:
+        send_notification_emails(
+            notification=notification,
+            recipients=recipients,
+            dispatch_email=dispatch_email,
+        )
+    return [recipient.id for recipient in recipients]
+
+
+def mark_notifications_read(
+    *, user: User, notification_id: UUID | None = None, job_id: UUID | None = None
+) -> None:
+    """Mark one notification, those of one job, or all of them.
+
+    A job's message notification stays unread until its messages are read.
+    """
+    entries = user.inbox_entries.filter(is_read=False)
+    if notification_id:
+        entries = entries.filter(notification_id=notification_id)
+    if job_id:
+        entries = entries.filter(notification__job_id=job_id).exclude(
+            notification__topic=NotificationTopic.MESSAGES
+        )
+    if entries.update(is_read=True):
+        event = SocketEvent(SocketEventType.UNREAD_CHANGED)
+        publish_events([(get_user_group(user.id), event)])
+
+
+def set_preference(*, user: User, topic: str, channel: str, is_enabled: bool) -> None:
+    if is_enabled:
+        user.muted_topics.filter(topic=topic, channel=channel).delete()
+    else:
+        MutedTopic.objects.get_or_create(user=user, topic=topic, channel=channel)
+
+
+@transaction.atomic
+def register_device(*, session: Session, push_token: str) -> None:
+    """Make `push_token` the session's only token, taking it from any other session."""
+    session.devices.exclude(push_token=push_token).delete()
+    Device.objects.update_or_create(
+        push_token=push_token, defaults={"session": session}
+    )
+    if settings.PUSH_SERVICE:
+        transaction.on_commit(
+            lambda: register_push_token.apply_async((push_token,), retry=False),
+            robust=True,
+        )
+
+
+def delete_old_notifications() -> None:
+    cutoff = timezone.now() - NOTIFICATION_LIFETIME
+    Notification.objects.filter(created_at__lt=cutoff).only("id").delete()
+
+
+def _send_alerts(notification: Notification, recipients: Sequence[Recipient]) -> None:
+    """Send the push and the in-app banner. A user who muted them gets only a badge."""
+    alerted_ids = {
+        recipient.id
+        for recipient in recipients
+        if NotificationChannel.PUSH not in recipient.muted_channels
+    }
+    banner = SocketEvent(
+        SocketEventType.NOTIFICATION_CREATED, notification_id=notification.id
+    )
+    badge = SocketEvent(SocketEventType.UNREAD_CHANGED)
+    publish_events(
+        [
+            (get_user_group(user.id), banner if user.id in alerted_ids else badge)
+            for user in recipients
+        ]
+    )
+    if settings.PUSH_SERVICE and alerted_ids:
+        arguments = (str(notification.id), [str(user_id) for user_id in alerted_ids])
+        transaction.on_commit(
+            lambda: send_push.apply_async(arguments, retry=False), robust=True
+        )
