@@ -399,6 +399,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events:
+    get:
+      operationId: openEvents
+      description: |-
+        A WebSocket with the subprotocols `bearer` and the access token.
+
+        Each frame from the server is one SocketEvent.
+      tags:
+      - events
+      security:
+      - accessToken: []
+      responses:
+        '101':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocketEvent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /files/{uploadId}:
     get:
       operationId: downloadFile
@@ -581,6 +605,112 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/messages:
+    get:
+      operationId: listMessages
+      description: List the job's messages, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: sendMessage
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/messages/read:
+    post:
+      operationId: markMessagesRead
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageReadInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /locations:
     get:
       operationId: listLocations
@@ -751,6 +881,73 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/device:
+    put:
+      operationId: registerDevice
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: setNotificationPreference
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPreferenceRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationSettings'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/password:
     post:
       operationId: changePassword
@@ -767,6 +964,26 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/unread-counts:
+    get:
+      operationId: getUnreadCounts
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCounts'
+          description: ''
         default:
           description: Error
           content:
@@ -858,6 +1075,89 @@ paths:
         required: true
       tags:
       - members
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{notificationId}:
+    get:
+      operationId: getNotification
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      description: Mark one notification, those of one job, or with an empty body
+        all.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationReadInputRequest'
       security:
       - accessToken: []
       responses:
@@ -1444,6 +1744,15 @@ components:
       required:
       - code
       - name
+    DeviceInputRequest:
+      type: object
+      properties:
+        pushToken:
+          type: string
+          minLength: 1
+          maxLength: 512
+      required:
+      - pushToken
     Equipment:
       type: object
       properties:
@@ -1636,6 +1945,13 @@ components:
       required:
       - next
       - results
+    JobTab:
+      type: string
+      enum:
+      - quote
+      - schedule
+      - invoice
+      - messages
     Location:
       type: object
       properties:
@@ -1804,6 +2120,85 @@ components:
       required:
       - next
       - results
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+          readOnly: true
+        authorCompany:
+          type: string
+        text:
+          type: string
+        photo:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        photoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+      required:
+      - authorCompany
+      - authorId
+      - authorName
+      - clientId
+      - id
+      - jobId
+      - photo
+      - photoUrl
+      - sentAt
+      - text
+    MessageInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          maxLength: 2000
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    MessageReadInputRequest:
+      type: object
+      properties:
+        lastMessageId:
+          type: string
+          format: uuid
+      required:
+      - lastMessageId
     NewEquipmentInputRequest:
       type: object
       properties:
@@ -1932,6 +2327,169 @@ components:
       - country
       - currency
       - name
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        topic:
+          $ref: '#/components/schemas/NotificationTopic'
+        title:
+          type: string
+        subtitle:
+          type: string
+        excerpt:
+          type: string
+        jobId:
+          type: string
+          format: uuid
+          nullable: true
+        tab:
+          type: string
+          enum:
+          - quote
+          - schedule
+          - invoice
+          - messages
+          - null
+          nullable: true
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - excerpt
+      - id
+      - isRead
+      - jobId
+      - kind
+      - subtitle
+      - tab
+      - title
+      - topic
+    NotificationChannel:
+      type: string
+      enum:
+      - push
+      - email
+    NotificationKind:
+      type: string
+      enum:
+      - job_submitted
+      - urgency_changed
+      - vendor_assigned
+      - assignment_accepted
+      - assignment_rejected
+      - assignment_expired
+      - job_cancelled
+      - quote_submitted
+      - change_order_submitted
+      - quote_approved
+      - quote_auto_approved
+      - quote_declined
+      - slots_proposed
+      - slot_confirmed
+      - slots_expired
+      - reschedule_requested
+      - visit_missed
+      - visit_started
+      - visit_started_early
+      - work_finished
+      - return_visit_needed
+      - completion_confirmed
+      - closed_unrepaired
+      - completion_rejected
+      - invoice_submitted
+      - invoice_approved
+      - invoice_disputed
+      - invoice_paid
+      - payment_recorded
+      - payment_waived
+      - assignment_ended
+      - vendor_changing
+      - job_stalled
+      - message_received
+      - recommendation_published
+      - organisation_closed
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    NotificationPreference:
+      type: object
+      properties:
+        topic:
+          $ref: '#/components/schemas/NotificationTopic'
+        channel:
+          $ref: '#/components/schemas/NotificationChannel'
+        isEnabled:
+          type: boolean
+      required:
+      - channel
+      - isEnabled
+      - topic
+    NotificationPreferenceRequest:
+      type: object
+      properties:
+        topic:
+          $ref: '#/components/schemas/NotificationTopic'
+        channel:
+          $ref: '#/components/schemas/NotificationChannel'
+        isEnabled:
+          type: boolean
+      required:
+      - channel
+      - isEnabled
+      - topic
+    NotificationReadInputRequest:
+      type: object
+      properties:
+        notificationId:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+    NotificationSettings:
+      type: object
+      properties:
+        preferences:
+          type: array
+          items:
+            $ref: '#/components/schemas/NotificationPreference'
+        dispatchEmail:
+          type: string
+          format: email
+          nullable: true
+          description: Receives the e-mails in place of this user.
+      required:
+      - dispatchEmail
+      - preferences
+    NotificationTopic:
+      type: string
+      enum:
+      - jobs
+      - quotes
+      - visits
+      - invoices
+      - messages
+      - reminders
+      - maintenance
     Organisation:
       type: object
       properties:
@@ -2201,8 +2759,7 @@ components:
           items:
             type: string
             minLength: 1
-            maxLength: 12
-            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]*[A-Za-z0-9]$
+            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$
           maxItems: 2000
         active:
           type: boolean
@@ -2452,6 +3009,31 @@ components:
       - name
       - organisation
       - password
+    SocketEvent:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/SocketEventType'
+        jobId:
+          type: string
+          format: uuid
+          nullable: true
+        notificationId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - jobId
+      - notificationId
+      - type
+    SocketEventType:
+      type: string
+      enum:
+      - job_changed
+      - message_created
+      - notification_created
+      - unread_changed
+      - pong
     TimeZone:
       type: object
       properties:
@@ -2465,6 +3047,18 @@ components:
       - city
       - code
       - name
+    UnreadCounts:
+      type: object
+      properties:
+        notificationCount:
+          type: integer
+          description: At most 100.
+        messageCount:
+          type: integer
+          description: In current jobs. At most 100.
+      required:
+      - messageCount
+      - notificationCount
     UploadInputRequest:
       type: object
       properties:
@@ -2605,8 +3199,7 @@ components:
           items:
             type: string
             minLength: 1
-            maxLength: 12
-            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]*[A-Za-z0-9]$
+            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$
           maxItems: 2000
         active:
           type: boolean
