@@ -30,6 +30,15 @@ class User(BaseModel, AbstractBaseUser):
 
     USERNAME_FIELD = "email"
 
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["role"],
+                condition=models.Q(role=Role.COORDINATOR),
+                name="user_coordinator",
+            )
+        ]
+
     @property
     def display_name(self) -> str:
         return get_display_name(self.name)

@@ -142,5 +142,5 @@ def _build_email(invite: Invite, code: str) -> QueuedEmail:
         ],
         code=code,
         link_label=_("Join in the app"),
-        link_path=f"join?{urlencode({'code': code, 'email': invite.email})}",
+        link_path=f"invite?{urlencode({'code': code, 'email': invite.email})}",
     )

@@ -67,7 +67,7 @@ class TaxedLocationInputSerializer(LocationDetailsInputSerializer):
         decimal_places=5,
         min_value=Decimal(0),
         max_value=Decimal("0.99999"),
-        error_messages={"max_value": _("Enter a tax rate below 100%.")},
+        error_messages={"max_value": _("Enter a tax rate below 100 percent.")},
         help_text="A fraction, such as 0.08875. Only a coordinator may set it.",
     )
 

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.db.models import ProtectedError
 from django.utils.translation import gettext as _
 
-from apps.catalog.models import ServiceCategory
+from apps.catalog.selectors import get_active_categories
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
@@ -27,7 +27,9 @@ def create_equipment(
         message = _("That location is archived. Restore it to add equipment.")
         raise InvalidFieldError("location_id", message)
     equipment = Equipment(
-        location=location, category=_get_active_category(category_id), **details
+        location=location,
+        category=get_by_id(get_active_categories(), category_id),
+        **details,
     )
     _validate_dates(equipment)
     equipment.save()
@@ -41,7 +43,7 @@ def update_equipment(
     equipment = _lock_editable_equipment(user, equipment_id)
     category_id = changes.get("category_id", equipment.category_id)
     if category_id != equipment.category_id:
-        equipment.category = _get_active_category(category_id)
+        equipment.category = get_by_id(get_active_categories(), category_id)
     save_changes(equipment, changes)
     _validate_dates(equipment)
     return equipment
@@ -64,10 +66,6 @@ def _lock_editable_equipment(user: "User", equipment_id: UUID) -> Equipment:
     )
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     return equipment
-
-
-def _get_active_category(category_id: UUID) -> ServiceCategory:
-    return get_by_id(ServiceCategory.objects.filter(active=True), category_id)
 
 
 def _validate_dates(equipment: Equipment) -> None:

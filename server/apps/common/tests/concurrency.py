@@ -1,0 +1,23 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from django.db import connection
+
+
+def run_concurrently(*functions):
+    """Start `functions` together, each on its own connection, and return the results.
+
+    The test needs `django_db(transaction=True)`.
+    """
+    barrier = Barrier(len(functions))
+
+    def run_function(function):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return function()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))
