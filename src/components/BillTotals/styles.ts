@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native"
+import { colors, spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  divider: { marginBottom: spacing.sm, backgroundColor: colors.chipBorder },
+  total: { marginTop: spacing.xs },
+})

@@ -1,0 +1,19 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  container: {
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  fullSize: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xl * 2,
+  },
+  title: { marginTop: spacing.sm },
+  action: { alignSelf: "stretch", marginTop: spacing.lg },
+})

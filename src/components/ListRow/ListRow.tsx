@@ -1,0 +1,99 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right"
+import type { ReactNode } from "react"
+import { View } from "react-native"
+import AppText from "components/AppText/AppText"
+import Divider from "components/Divider/Divider"
+import Icon from "components/Icon/Icon"
+import Row from "components/Row/Row"
+import Touchable from "components/Touchable/Touchable"
+import { useIsLargeText } from "hooks/useIsLargeText"
+import type { TextColor } from "styles/theme"
+import styles from "./styles"
+
+type Props = {
+  title: string
+  titleColor?: TextColor
+  status?: string
+  statusColor?: TextColor
+  subtitle?: string
+  value?: string
+  leading?: ReactNode
+  /** Replaces the chevron. Not interactive: a control belongs in `action`. */
+  trailing?: ReactNode
+  /** A control beside the row's pressable area. */
+  action?: ReactNode
+  onPress?: () => void
+  isDisabled?: boolean
+  hasDivider?: boolean
+  accessibilityLabel?: string
+}
+
+export default function ListRow({
+  title,
+  titleColor,
+  status,
+  statusColor = "secondary",
+  subtitle,
+  value,
+  leading,
+  trailing,
+  action,
+  onPress,
+  isDisabled = false,
+  hasDivider = true,
+  accessibilityLabel,
+}: Props) {
+  const isLargeText = useIsLargeText()
+  const hasChevron = onPress && !value && !action && trailing === undefined
+  const valueText = value ? <AppText variant="rowTitle">{value}</AppText> : null
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText
+          variant="rowTitle"
+          color={isDisabled ? "secondary" : titleColor}
+          numberOfLines={isLargeText ? undefined : 2}
+        >
+          {title}
+        </AppText>
+        {status ? (
+          <AppText variant="label" color={statusColor}>
+            {status}
+          </AppText>
+        ) : null}
+        {subtitle ? (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
+    </>
+  )
+
+  return (
+    <View>
+      <Row>
+        {onPress ? (
+          <Touchable
+            aria-label={accessibilityLabel}
+            disabled={isDisabled}
+            onPress={() => onPress()}
+            style={styles.content}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {action}
+      </Row>
+      {hasDivider && <Divider />}
+    </View>
+  )
+}

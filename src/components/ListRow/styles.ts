@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native"
+import { sizes, spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.header,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: 13,
+  },
+  text: { flex: 1 },
+})

@@ -1,0 +1,104 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { ScrollView, View } from "react-native"
+import FadeInView from "components/FadeInView/FadeInView"
+import QueryFallback, {
+  type QueryState,
+} from "components/QueryFallback/QueryFallback"
+import { useBottomPadding } from "hooks/useBottomPadding"
+import { useRefreshControl } from "hooks/useRefreshControl"
+import type { PagedQuery } from "services/api/pagination"
+import NextPageStatus from "./components/NextPageStatus/NextPageStatus"
+import { fetchNextPage } from "./fetchNextPage"
+import styles from "./styles"
+
+type Props<Item> = Pick<
+  FlashListProps<Item>,
+  | "renderItem"
+  | "keyExtractor"
+  | "getItemType"
+  | "extraData"
+  | "onViewableItemsChanged"
+> & {
+  /** A paged query, or a plain one whose rows are all loaded. */
+  query: PagedQuery<unknown> | QueryState<unknown>
+  /** `query.data`, or rows derived from it such as with section headings. */
+  items: readonly Item[] | undefined
+  empty: ReactNode
+  /** Scrolls with the rows. A search field belongs above the list instead. */
+  header?: ReactElement
+  footer?: ReactElement
+  skeleton?: ReactNode
+  /** Separates cards with a gap. Rows draw their own divider. */
+  hasGaps?: boolean
+}
+
+function Gap() {
+  return <View style={styles.gap} />
+}
+
+export default function PagedList<Item>({
+  query,
+  items,
+  empty,
+  header,
+  footer,
+  skeleton,
+  hasGaps = false,
+  ...listProps
+}: Props<Item>) {
+  const [wasCached] = useState(query.data !== undefined)
+  const paddingBottom = useBottomPadding()
+  const refreshControl = useRefreshControl(query.refetch)
+  const pagedQuery = "fetchNextPage" in query ? query : undefined
+  const scrollProps = {
+    refreshControl,
+    keyboardShouldPersistTaps: "handled",
+    keyboardDismissMode: "on-drag",
+  } as const
+
+  if (query.data === undefined || !items?.length) {
+    return (
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={[
+          styles.content,
+          styles.emptyContent,
+          { paddingBottom },
+        ]}
+      >
+        {header}
+        {query.data === undefined ? (
+          <QueryFallback query={query} skeleton={skeleton} />
+        ) : (
+          <>
+            {empty}
+            {footer}
+          </>
+        )}
+      </ScrollView>
+    )
+  }
+
+  return (
+    <FadeInView isAnimated={!wasCached} style={styles.list}>
+      <FlashList
+        {...scrollProps}
+        {...listProps}
+        data={items}
+        // The default would insert a new first row above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        onEndReached={pagedQuery && (() => fetchNextPage(pagedQuery))}
+        ItemSeparatorComponent={hasGaps ? Gap : undefined}
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          <>
+            {pagedQuery && <NextPageStatus query={pagedQuery} />}
+            {footer}
+          </>
+        }
+      />
+    </FadeInView>
+  )
+}

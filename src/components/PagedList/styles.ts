@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  emptyContent: { flexGrow: 1 },
+  gap: { height: spacing.md },
+})

@@ -1,0 +1,177 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { Fragment, useRef, useState, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { ScrollView } from "react-native"
+import Button from "components/Button/Button"
+import EmptyState from "components/EmptyState/EmptyState"
+import OptionRow from "components/OptionRow/OptionRow"
+import { fetchNextPage } from "components/PagedList/fetchNextPage"
+import QueryFallback, {
+  type QueryState,
+} from "components/QueryFallback/QueryFallback"
+import SearchField from "components/SearchField/SearchField"
+import SheetFrame, {
+  type SheetVisibilityProps,
+} from "components/SheetFrame/SheetFrame"
+import type { PagedQuery } from "services/api/pagination"
+import { normalizeSearchText } from "utils/text"
+import styles from "./styles"
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8
+
+export type PickerOption<Value> = {
+  value: Value
+  label: string
+  subtitle?: string
+  /** Extra text that the search matches. */
+  keywords?: string
+  leading?: ReactNode
+}
+
+type Props<Value> = SheetVisibilityProps & {
+  title: string
+  options: readonly PickerOption<Value>[]
+  value?: Value | null
+  /** Replaces `value` for multiple choice. `onSelect` then toggles a value. */
+  values?: readonly Value[]
+  onSelect: (value: Value) => void
+  /** The source of `options`, for its loading and failed states and paging. */
+  query?: QueryState<unknown> | PagedQuery<unknown>
+  /** Leaves filtering to the caller, for a search on the server. */
+  onSearch?: (text: string) => void
+  footer?: ReactNode
+}
+
+function filterOptions<Value>(
+  options: readonly PickerOption<Value>[],
+  searchText: string
+): PickerOption<Value>[] {
+  const words = normalizeSearchText(searchText).split(/\s+/)
+  return options.filter(({ label, subtitle, keywords }) => {
+    const optionText = normalizeSearchText(
+      [label, subtitle, keywords].join(" ")
+    )
+    return words.every((word) => optionText.includes(word))
+  })
+}
+
+export default function PickerSheet<Value>({
+  options,
+  value,
+  values,
+  onSelect,
+  query,
+  onSearch,
+  onDismissed,
+  ...frameProps
+}: Props<Value>) {
+  const { t } = useTranslation("common")
+  const listRef = useRef<FlashListRef<PickerOption<Value>>>(null)
+  const scrollViewRef = useRef<ScrollView>(null)
+  const [searchText, setSearchText] = useState("")
+  const isSearchable =
+    onSearch !== undefined || options.length > MAX_OPTIONS_WITHOUT_SEARCH
+
+  function handleSearch(text: string) {
+    setSearchText(text)
+    onSearch?.(text)
+  }
+
+  function handleSelect(selectedValue: Value) {
+    onSelect(selectedValue)
+    if (!values) frameProps.onClose()
+  }
+
+  function handleDismissed() {
+    handleSearch("")
+    onDismissed?.()
+  }
+
+  function handleEndReached() {
+    if (query && "fetchNextPage" in query) fetchNextPage(query)
+  }
+
+  function renderOption(option: PickerOption<Value>) {
+    return (
+      <OptionRow
+        label={option.label}
+        subtitle={option.subtitle}
+        leading={option.leading}
+        kind={values ? "checkbox" : "radio"}
+        isSelected={
+          values ? values.includes(option.value) : option.value === value
+        }
+        onPress={() => handleSelect(option.value)}
+      />
+    )
+  }
+
+  const emptyView =
+    query && query.data === undefined ? (
+      <QueryFallback query={query} isCompact />
+    ) : (
+      <EmptyState
+        isCompact
+        illustration="search"
+        title={t(
+          searchText ? "states.noMatchesTitle" : "states.noOptionsTitle"
+        )}
+        message={searchText ? t("states.noMatchesMessage") : undefined}
+      />
+    )
+
+  return (
+    <SheetFrame
+      scrollableRef={isSearchable ? listRef : scrollViewRef}
+      isTall={isSearchable}
+      onDismissed={handleDismissed}
+      headerContent={
+        isSearchable && (
+          <SearchField
+            value={searchText}
+            onChangeText={handleSearch}
+            placeholder={t("actions.search")}
+          />
+        )
+      }
+      footer={
+        values && (
+          <Button label={t("actions.done")} onPress={frameProps.onClose} />
+        )
+      }
+      {...frameProps}
+    >
+      {isSearchable ? (
+        <FlashList
+          ref={listRef}
+          data={
+            searchText && !onSearch
+              ? filterOptions(options, searchText)
+              : options
+          }
+          renderItem={({ item }) => renderOption(item)}
+          keyExtractor={(option) => String(option.value)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          onEndReached={handleEndReached}
+          ListEmptyComponent={emptyView}
+        />
+      ) : (
+        // FlashList needs a fixed height, and a short list sizes its sheet.
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {options.map((option) => (
+            <Fragment key={String(option.value)}>
+              {renderOption(option)}
+            </Fragment>
+          ))}
+          {options.length === 0 && emptyView}
+        </ScrollView>
+      )}
+    </SheetFrame>
+  )
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react"
+import AppText from "components/AppText/AppText"
+import Column from "components/Column/Column"
+import SelectionMark from "components/SelectionMark/SelectionMark"
+import Touchable from "components/Touchable/Touchable"
+import type { TextColor } from "styles/theme"
+import styles from "./styles"
+
+type Props = {
+  title: string
+  subtitle?: string
+  note?: string
+  noteColor?: TextColor
+  trailing?: ReactNode
+  kind?: "radio" | "checkbox"
+  isSelected: boolean
+  isDisabled?: boolean
+  onPress: () => void
+  children?: ReactNode
+}
+
+export default function RadioCard({
+  title,
+  subtitle,
+  note,
+  noteColor = "warning",
+  trailing,
+  kind = "radio",
+  isSelected,
+  isDisabled = false,
+  onPress,
+  children,
+}: Props) {
+  return (
+    <Touchable
+      role={kind}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.card,
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <SelectionMark kind={kind} isSelected={isSelected} />
+      <Column isFlexible>
+        <AppText
+          variant="rowTitle"
+          color={isDisabled ? "secondary" : "primary"}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" color="secondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+        {note ? (
+          <AppText variant="captionStrong" color={noteColor}>
+            {note}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+      {trailing}
+    </Touchable>
+  )
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
+import AppText from "components/AppText/AppText"
+import Badge from "components/Badge/Badge"
+import Touchable from "components/Touchable/Touchable"
+import styles from "./styles"
+
+export type Segment<Value extends string> = {
+  value: Value
+  label: string
+  badgeCount?: number
+}
+
+type Props<Value extends string> = {
+  segments: readonly Segment<Value>[]
+  value: Value
+  onChange: (value: Value) => void
+}
+
+/** Segment widths follow their labels, and the row scrolls if they overflow. */
+export default function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: Props<Value>) {
+  const { t } = useTranslation("common")
+
+  return (
+    <View>
+      <View style={styles.track} />
+      <ScrollView
+        horizontal
+        role="tablist"
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.segments}
+      >
+        {segments.map(({ value: segmentValue, label, badgeCount = 0 }) => {
+          const isSelected = segmentValue === value
+          return (
+            <Touchable
+              key={segmentValue}
+              role="tab"
+              aria-selected={isSelected}
+              aria-label={
+                badgeCount > 0
+                  ? t("labelWithBadge", { label, count: badgeCount })
+                  : label
+              }
+              onPress={() => onChange(segmentValue)}
+              style={styles.touchTarget}
+            >
+              <View style={[styles.segment, isSelected && styles.selected]}>
+                <AppText
+                  variant="captionStrong"
+                  color={isSelected ? "inverse" : "primary"}
+                  numberOfLines={1}
+                >
+                  {label}
+                </AppText>
+                <Badge count={badgeCount} />
+              </View>
+            </Touchable>
+          )
+        })}
+      </ScrollView>
+    </View>
+  )
+}

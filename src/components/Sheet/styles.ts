@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+})

@@ -1,0 +1,152 @@
+import {
+  TrueSheet,
+  type TrueSheetProps,
+} from "@lodev09/react-native-true-sheet"
+import X from "lucide-react-native/icons/x"
+import { useEffect, useRef, type ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { Keyboard, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import AppText from "components/AppText/AppText"
+import ErrorNotice from "components/ErrorNotice/ErrorNotice"
+import IconButton from "components/IconButton/IconButton"
+import { colors, fontScaleLimits, radius, spacing } from "styles/theme"
+import styles from "./styles"
+
+const TALL_DETENT = 0.9
+
+export type SheetVisibilityProps = {
+  isOpen: boolean
+  /** The user closed the sheet. Set `isOpen` to false. */
+  onClose: () => void
+  /** The sheet has left the screen, so iOS can present another modal. */
+  onDismissed?: () => void
+}
+
+export type SheetFrameProps = SheetVisibilityProps & {
+  title: string
+  subtitle?: string
+  /** Pinned under the title, such as a search field. */
+  headerContent?: ReactNode
+  footer?: ReactNode
+  /** Shown in the sheet, because a toast would draw behind it. */
+  error?: unknown
+  /** Keeps the sheet open while its request runs. */
+  isBusy?: boolean
+  /** Uses a fixed height instead of fitting the content. */
+  isTall?: boolean
+  scrollableRef: TrueSheetProps["scrollableRef"]
+  children?: ReactNode
+}
+
+/** The native sheet around a scrollable. `Sheet` adds the usual ScrollView. */
+export default function SheetFrame({
+  isOpen,
+  onClose,
+  onDismissed,
+  title,
+  subtitle,
+  headerContent,
+  footer,
+  error,
+  isBusy = false,
+  isTall = false,
+  scrollableRef,
+  children,
+}: SheetFrameProps) {
+  const { t } = useTranslation("common")
+  const insets = useSafeAreaInsets()
+  const sheetRef = useRef<TrueSheet>(null)
+  const isPresentedRef = useRef(false)
+  const paddingBottom = Math.max(spacing.md, insets.bottom)
+
+  useEffect(() => {
+    if (isOpen === isPresentedRef.current) return
+    Keyboard.dismiss()
+    isPresentedRef.current = isOpen
+    if (isOpen) {
+      sheetRef.current?.present()
+    } else {
+      sheetRef.current?.dismiss()
+    }
+  }, [isOpen])
+
+  function handleDidDismiss() {
+    // A swipe or Android's back button dismisses the sheet natively.
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false
+      onClose()
+    }
+    onDismissed?.()
+  }
+
+  return (
+    <TrueSheet
+      ref={sheetRef}
+      detents={[isTall ? TALL_DETENT : "auto"]}
+      backgroundColor={colors.surface}
+      backgroundStyle={styles.background}
+      cornerRadius={radius.sheet}
+      grabber={false}
+      dismissible={!isBusy}
+      // Without a handler, Android's back button would pop the screen behind.
+      onDismissAttempt={Keyboard.dismiss}
+      onDidDismiss={handleDidDismiss}
+      accessibilityOptions={{ paneTitle: title }}
+      scrollableRef={scrollableRef}
+      insetAdjustment="never"
+      style={isTall && styles.tallContent}
+      header={
+        <View style={styles.header}>
+          <View style={styles.titleRow}>
+            <View style={styles.titles}>
+              <AppText
+                role="heading"
+                variant="header"
+                numberOfLines={3}
+                maxFontSizeMultiplier={fontScaleLimits.compact}
+              >
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText
+                  variant="caption"
+                  color="secondary"
+                  maxFontSizeMultiplier={fontScaleLimits.compact}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton
+              icon={X}
+              label={t("actions.close")}
+              isDisabled={isBusy}
+              onPress={onClose}
+            />
+          </View>
+          {headerContent}
+          <ErrorNotice error={error} />
+        </View>
+      }
+      footer={
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom },
+            !footer && styles.emptyFooter,
+          ]}
+        >
+          {footer}
+        </View>
+      }
+      // Only an absolute footer rises with the keyboard.
+      footerOptions={{
+        position: "absolute",
+        keyboardOffset: spacing.md - paddingBottom,
+      }}
+    >
+      {children}
+    </TrueSheet>
+  )
+}

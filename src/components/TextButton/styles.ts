@@ -1,0 +1,13 @@
+import { StyleSheet } from "react-native"
+import { sizes, spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs + spacing.xxs,
+  },
+  centered: { justifyContent: "center" },
+})

@@ -1,0 +1,15 @@
+import { useCallback, useState } from "react"
+
+export type Disclosure = {
+  isOpen: boolean
+  open: () => void
+  close: () => void
+}
+
+/** The open state of a sheet or an expandable section. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false)
+  const open = useCallback(() => setIsOpen(true), [])
+  const close = useCallback(() => setIsOpen(false), [])
+  return { isOpen, open, close }
+}

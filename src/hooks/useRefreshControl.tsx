@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from "react"
+import { RefreshControl, type RefreshControlProps } from "react-native"
+import { useIsOnline } from "./useIsOnline"
+import { colors } from "styles/theme"
+
+/** Spins only after a pull, so a background refetch does not move the list. */
+export function useRefreshControl(
+  onRefresh: (() => unknown) | undefined
+): ReactElement<RefreshControlProps> | undefined {
+  const [isRefreshing, setIsRefreshing] = useState(false)
+  // Offline, a refetch is paused and does not settle until the next connection.
+  const isOnline = useIsOnline()
+  if (!onRefresh) {
+    return undefined
+  }
+
+  const handleRefresh = async () => {
+    setIsRefreshing(true)
+    try {
+      await onRefresh()
+    } finally {
+      setIsRefreshing(false)
+    }
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing && isOnline}
+      onRefresh={handleRefresh}
+      colors={[colors.accent]}
+      tintColor={colors.accent}
+    />
+  )
+}

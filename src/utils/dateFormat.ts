@@ -1,0 +1,142 @@
+import i18n from "locales/i18n"
+import { getTimeZone } from "react-native-localize"
+import {
+  countDaysBetween,
+  getToday,
+  getZonedDate,
+  getZonedTime,
+  type DateRange,
+  type Instant,
+  type TimeWindow,
+} from "./dates"
+import { getDateTimeFormatter } from "./intlFormatters"
+import { capitalizeFirstLetter } from "./text"
+
+const DAY_MS = 24 * 60 * 60 * 1000
+
+const DATE_STYLES = {
+  full: { weekday: "long", year: "numeric", month: "long", day: "numeric" },
+  long: { year: "numeric", month: "long", day: "numeric" },
+  medium: { year: "numeric", month: "short", day: "numeric" },
+  monthDay: { month: "short", day: "numeric" },
+  weekdayMonthDay: { weekday: "short", month: "short", day: "numeric" },
+  monthYear: { year: "numeric", month: "short" },
+  longMonthYear: { year: "numeric", month: "long" },
+  month: { month: "short" },
+  weekday: { weekday: "short" },
+  day: { day: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>
+
+type TimeOptions = {
+  /** Omits ":00" on a 12-hour clock: "3 PM". */
+  isCompact?: boolean
+}
+
+/** Formats a date-only value. It is parsed and shown in UTC, so it never shifts. */
+export function formatDate(
+  date: string,
+  style: keyof typeof DATE_STYLES = "medium"
+): string {
+  return getDateTimeFormatter({
+    ...DATE_STYLES[style],
+    timeZone: "UTC",
+  }).format(new Date(date))
+}
+
+function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4)
+}
+
+/** "Jan 3 – Feb 12, 2027" */
+export function formatDateRange({ from, to }: DateRange): string {
+  if (from === to) return formatDate(from)
+  return `${formatDate(from, isSameYear(from, to) ? "monthDay" : "medium")} – ${formatDate(to)}`
+}
+
+/** "Today", "Tomorrow", "Yesterday", "Tue, Jan 12" or "Jan 12, 2025". */
+export function formatDay(date: string, timeZone?: string): string {
+  const today = getToday(timeZone)
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return i18n.t("time.yesterday")
+    case 0:
+      return i18n.t("time.today")
+    case 1:
+      return i18n.t("time.tomorrow")
+    default:
+      return capitalizeFirstLetter(
+        formatDate(date, isSameYear(date, today) ? "weekdayMonthDay" : "medium")
+      )
+  }
+}
+
+function getDayPeriodSuffix(time: string): string {
+  return /\D*$/.exec(time)?.[0] ?? ""
+}
+
+/** "3:00 PM" */
+export function formatTime(
+  instant: Instant,
+  timeZone: string,
+  { isCompact = false }: TimeOptions = {}
+): string {
+  // ICU versions differ in the kind of space before "PM".
+  const time = getDateTimeFormatter({
+    hour: "numeric",
+    minute: "2-digit",
+    timeZone,
+  })
+    .format(new Date(instant))
+    .replace(/\s/g, " ")
+  return isCompact && getDayPeriodSuffix(time) ? time.replace(":00", "") : time
+}
+
+/** "Today, 10:51 AM" */
+export function formatDateTime(instant: Instant, timeZone: string): string {
+  return `${formatDay(getZonedDate(instant, timeZone), timeZone)}, ${formatTime(instant, timeZone)}`
+}
+
+/** The time for an instant of today, otherwise its day. */
+export function formatTimestamp(
+  instant: Instant,
+  timeZone: string = getTimeZone()
+): string {
+  const date = getZonedDate(instant, timeZone)
+  return date === getToday(timeZone)
+    ? formatTime(instant, timeZone)
+    : formatDay(date, timeZone)
+}
+
+/** "7:00 – 10:00 AM", "9:00 AM – 12:00 PM" or "9:00 PM – midnight". */
+export function formatTimeRange(
+  { start, end }: TimeWindow,
+  timeZone: string,
+  options?: TimeOptions
+): string {
+  const startTime = formatTime(start, timeZone, options)
+  const { hour, minute } = getZonedTime(end, timeZone)
+  if (hour === 0 && minute === 0)
+    return `${startTime} – ${i18n.t("time.midnight")}`
+
+  const endTime = formatTime(end, timeZone, options)
+  return `${startTime.replace(getDayPeriodSuffix(endTime), "")} – ${endTime}`
+}
+
+/** "Tomorrow, 7:00 – 10:00 AM". A window of a day or more names both days. */
+export function formatWindow(
+  window: TimeWindow,
+  timeZone: string,
+  options?: TimeOptions
+): string {
+  const { start, end } = window
+  if (Date.parse(end) - Date.parse(start) >= DAY_MS) {
+    return `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`
+  }
+  const day = formatDay(getZonedDate(start, timeZone), timeZone)
+  return `${day}, ${formatTimeRange(window, timeZone, options)}`
+}
+
+/** The city of an IANA zone. Intl's zone names are wrong on iOS. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replace(/^.*\//, "").replace(/_/g, " ")
+}

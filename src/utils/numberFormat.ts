@@ -1,0 +1,89 @@
+import Big, { type BigSource } from "big.js"
+import { getNumberFormatter } from "./intlFormatters"
+
+function formatCurrency(
+  amount: Big,
+  currency: string,
+  decimalCount: number
+): string {
+  return getNumberFormatter({
+    style: "currency",
+    currency,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
+  }).format(amount.round(decimalCount, Big.roundHalfUp).toNumber())
+}
+
+function isInteger(value: Big): boolean {
+  return value.mod(1).eq(0)
+}
+
+/** "$1,250.00" */
+export function formatMoney(amount: BigSource, currency: string): string {
+  return formatCurrency(Big(amount), currency, 2)
+}
+
+/** Omits zero cents, for rates and limits: "$110", but "$110.50". */
+export function formatShortMoney(amount: BigSource, currency: string): string {
+  const value = Big(amount)
+  return formatCurrency(value, currency, isInteger(value) ? 0 : 2)
+}
+
+/** Rounds to whole units, for estimates and summaries: "$13,900". */
+export function formatRoundedMoney(
+  amount: BigSource,
+  currency: string
+): string {
+  return formatCurrency(Big(amount), currency, 0)
+}
+
+/** "+$125.00" or "-$45.00" */
+export function formatMoneyDifference(
+  amount: BigSource,
+  currency: string
+): string {
+  return (Big(amount).gt(0) ? "+" : "") + formatMoney(amount, currency)
+}
+
+/** "$2.6k". Hermes on iOS ignores `notation: "compact"`. */
+export function formatCompactMoney(
+  amount: BigSource,
+  currency: string
+): string {
+  const value = Big(amount)
+  if (value.lt(1000)) return formatRoundedMoney(value, currency)
+
+  const [divisor, suffix] = value.lt(1e6) ? [1e3, "k"] : [1e6, "M"]
+  const scaled = value.div(divisor).round(1)
+  const decimalCount = scaled.gte(100) || isInteger(scaled) ? 0 : 1
+  return formatCurrency(scaled, currency, decimalCount).replace(
+    /\d(?=\D*$)/,
+    (lastDigit) => lastDigit + suffix
+  )
+}
+
+export function getCurrencySymbol(currency: string): string {
+  return formatRoundedMoney(0, currency).replace("0", "").trim()
+}
+
+/** "1.5" or "1,200", with no trailing zeros. */
+export function formatNumber(
+  value: BigSource,
+  maximumFractionDigits = 3
+): string {
+  return getNumberFormatter({ maximumFractionDigits }).format(Number(value))
+}
+
+/** Formats a fraction: 0.08875 gives "9%", or "8.875%" with 3 digits. */
+export function formatPercent(
+  fraction: BigSource,
+  maximumFractionDigits = 0
+): string {
+  return getNumberFormatter({ style: "percent", maximumFractionDigits }).format(
+    Number(fraction)
+  )
+}
+
+export function formatTaxRate(taxRate: BigSource): string {
+  return formatPercent(taxRate, 3)
+}
