@@ -1,5 +1,6 @@
 import re
 
+AREA_POSTCODE = re.compile(r"^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$")
 ZIP_PLUS_FOUR = re.compile(r"(?P<zip_code>\d{5})\d{4}")
 # British and Canadian postcodes, whose first half names a district.
 DISTRICT_POSTCODE = re.compile(

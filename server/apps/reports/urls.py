@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.reports.matching.views import JobMatchesView
+
+urlpatterns = [
+    path("jobs/<uuid:job_id>/matches", JobMatchesView.as_view()),
+]

@@ -4,6 +4,8 @@ from django.db import models
 from apps.catalog.models import ServiceCategory
 from apps.common.models import BaseModel
 
+MAX_POSTCODE_COUNT = 2000
+
 
 class Vendor(BaseModel):
     name = models.CharField(max_length=120)
@@ -25,8 +27,12 @@ class Vendor(BaseModel):
 
     @property
     def rating(self) -> float:
-        """The mean rating, or 0 before the first one."""
-        return round(self.rating_sum / self.rating_count, 1) if self.rating_count else 0
+        return calculate_rating(self.rating_sum, self.rating_count)
+
+
+def calculate_rating(rating_sum: int, rating_count: int) -> float:
+    """Return the mean rating, or 0 before the first one."""
+    return round(rating_sum / rating_count, 1) if rating_count else 0
 
 
 class Rates(models.Model):

@@ -63,6 +63,10 @@ def get_local_rate_cards(
     *, category_id: UUID, currency: str, postcode: str
 ) -> QuerySet[RateCard]:
     """Return the assignable rate cards of the vendors that serve `postcode`."""
-    return get_assignable_rate_cards(category_id=category_id, currency=currency).filter(
-        vendor__service_area_postcodes__overlap=get_covering_area_postcodes(postcode)
-    )
+    rate_cards = get_assignable_rate_cards(category_id=category_id, currency=currency)
+    return rate_cards.filter(build_local_rate_card_filter(postcode))
+
+
+def build_local_rate_card_filter(postcode: str) -> Q:
+    area_postcodes = get_covering_area_postcodes(postcode)
+    return Q(vendor__service_area_postcodes__overlap=area_postcodes)

@@ -1,5 +1,3 @@
-from typing import Any
-
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
@@ -11,19 +9,10 @@ from apps.common.fields import (
     PhoneInputField,
 )
 from apps.common.pagination import PageQuerySerializer
+from apps.common.postcodes import AREA_POSTCODE
+from apps.vendors.models import MAX_POSTCODE_COUNT
 
 MAX_CATEGORY_COUNT = 300
-MAX_POSTCODE_COUNT = 2000
-
-
-class AreaPostcodeField(serializers.RegexField):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(
-            r"^[A-Za-z0-9][A-Za-z0-9 -]*[A-Za-z0-9]$",
-            max_length=12,
-            error_messages={"invalid": _("Enter a postcode, such as 10013.")},
-            **kwargs,
-        )
 
 
 class VendorQuerySerializer(PageQuerySerializer):
@@ -37,7 +26,11 @@ class VendorInputSerializer(serializers.Serializer):
         child=serializers.UUIDField(), max_length=MAX_CATEGORY_COUNT
     )
     service_area_postcodes = serializers.ListField(
-        child=AreaPostcodeField(), max_length=MAX_POSTCODE_COUNT
+        child=serializers.RegexField(
+            AREA_POSTCODE,
+            error_messages={"invalid": _("Enter a postcode, such as 10013.")},
+        ),
+        max_length=MAX_POSTCODE_COUNT,
     )
     active = serializers.BooleanField(required=False)
     phone = PhoneInputField(required=False, allow_blank=True)

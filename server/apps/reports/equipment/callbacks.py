@@ -1,0 +1,33 @@
+"""A callback is a new fault on a unit soon after its repair."""
+
+from datetime import datetime, timedelta
+
+from django.db.models import QuerySet
+
+from apps.jobs.models import Job
+
+CALLBACK_PERIOD = timedelta(days=30)
+
+
+def get_recent_repairs(*, before: datetime) -> QuerySet[Job]:
+    """Return the repairs completed in CALLBACK_PERIOD up to `before`, newest first."""
+    return Job.objects.filter(
+        completed_at__range=(before - CALLBACK_PERIOD, before),
+        is_unrepaired=False,
+        category__is_repair=True,
+        due_date__isnull=True,
+    ).order_by("-completed_at")
+
+
+def find_callback_repair(job: Job) -> Job | None:
+    """Return the repair, with its vendor, that `job` may be a callback for."""
+    is_routine = job.due_date is not None or not job.category.is_repair
+    if job.equipment_id is None or is_routine:
+        return None
+    return (
+        get_recent_repairs(before=job.created_at)
+        .filter(equipment_id=job.equipment_id)
+        .exclude(pk=job.pk)
+        .select_related("vendor")
+        .first()
+    )

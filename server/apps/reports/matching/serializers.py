@@ -1,0 +1,41 @@
+from rest_framework import serializers
+
+from apps.common.fields import EnumField, MoneyField
+from apps.jobs.enums import ReturnReason
+from apps.vendors.serializers import RatesSerializer
+
+
+class MatchQuerySerializer(serializers.Serializer):
+    search = serializers.CharField(max_length=120, allow_blank=True, default="")
+    all_areas = serializers.BooleanField(default=False)
+
+
+class VendorMatchSerializer(RatesSerializer):
+    vendor_id = serializers.UUIDField()
+    name = serializers.CharField()
+    rating = serializers.FloatField()
+    rating_count = serializers.IntegerField()
+    accepted_count = serializers.IntegerField()
+    unaccepted_count = serializers.IntegerField()
+    mean_acceptance_seconds = serializers.IntegerField(allow_null=True)
+    is_in_area = serializers.BooleanField()
+    has_users = serializers.BooleanField()
+    is_callback_vendor = serializers.BooleanField()
+    return_reason = EnumField(ReturnReason, allow_null=True)
+
+
+class MatchCallbackSerializer(serializers.Serializer):
+    job_id = serializers.UUIDField(source="id")
+    job_number = serializers.IntegerField()
+    vendor_name = serializers.CharField(source="vendor.name")
+    completed_at = serializers.DateTimeField()
+    amount = MoneyField(allow_null=True)
+
+
+class JobMatchesSerializer(serializers.Serializer):
+    matches = VendorMatchSerializer(many=True)
+    callback = MatchCallbackSerializer(allow_null=True)
+    is_first_job = serializers.BooleanField()
+    is_tax_rate_set = serializers.BooleanField()
+    unpaid_invoice_count = serializers.IntegerField()
+    unpaid_invoice_total = MoneyField()
