@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.operations.account_deletion.views import AccountDeletionView
+from apps.operations.vendor_import import views as vendor_import
+
+urlpatterns = [
+    path("me/deletion", AccountDeletionView.as_view()),
+    path("vendors/import", vendor_import.VendorImportView.as_view()),
+    path("vendors/import/template", vendor_import.VendorImportTemplateView.as_view()),
+    path("vendors/invites", vendor_import.VendorInvitesView.as_view()),
+]
