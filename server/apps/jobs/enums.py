@@ -46,6 +46,7 @@ class JobAction(models.TextChoices):
     DECLINE_QUOTE = "decline_quote"
     PROPOSE_SLOTS = "propose_slots"
     CONFIRM_SLOT = "confirm_slot"
+    EXPIRE_SLOTS = "expire_slots"
     REQUEST_RESCHEDULE = "request_reschedule"
     REPORT_MISSED_VISIT = "report_missed_visit"
     START_VISIT = "start_visit"
@@ -80,6 +81,7 @@ class JobEventKind(models.TextChoices):
     QUOTE_DECLINED = "quote_declined"
     SLOTS_PROPOSED = "slots_proposed"
     SLOT_CONFIRMED = "slot_confirmed"
+    SLOTS_EXPIRED = "slots_expired"
     RESCHEDULE_REQUESTED = "reschedule_requested"
     VISIT_MISSED = "visit_missed"
     VISIT_STARTED = "visit_started"
@@ -181,6 +183,16 @@ class AppointmentStatus(models.TextChoices):
     CONFIRMED = "confirmed"
     RESCHEDULED = "rescheduled"
     MISSED = "missed"
+
+
+class AppointmentStage(models.TextChoices):
+    """What an appointment is now. DROPPED is withdrawn, passed, moved or missed."""
+
+    OFFERED = "offered"
+    BOOKED = "booked"
+    STARTED = "started"
+    FINISHED = "finished"
+    DROPPED = "dropped"
 
 
 class AttachmentPurpose(models.TextChoices):

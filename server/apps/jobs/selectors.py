@@ -1,9 +1,14 @@
-from django.db.models import QuerySet
+from uuid import UUID
+
+from django.db.models import F, Q, QuerySet
 
 from apps.accounts.models import User
-from apps.common.roles import Role
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobStatus
-from apps.jobs.models import Job
+from apps.jobs.models import Appointment, Job
+from apps.jobs.models.appointment import IS_VISIT
+from apps.jobs.periods import ONE_DAY, Period
 
 
 def get_visible_jobs(*, user: User) -> QuerySet[Job]:
@@ -23,3 +28,21 @@ def can_see_site_details(*, user: User, job: Job) -> bool:
         and job.completed_at is None
         and job.status != JobStatus.CANCELLED
     )
+
+
+def get_overlapping_visits(
+    *, user: User, job_id: UUID, period: Period
+) -> QuerySet[Appointment]:
+    """Return the vendor's unfinished visits for other jobs that overlap `period`."""
+    job = get_by_id(get_visible_jobs(user=user), job_id)
+    require_role(user, Role.VENDOR)
+    visits = Appointment.objects.filter(
+        IS_VISIT,
+        Q(vendor_id=job.vendor_id),
+        finished_at=None,
+        start__lt=period.end,
+        end__gt=period.start,
+        # A span of several nights leaves the days between them free.
+        end__lte=F("start") + ONE_DAY,
+    )
+    return visits.exclude(job=job).select_related("job__location")

@@ -1,11 +1,17 @@
+from datetime import datetime, timedelta
+
 from django.db import models
+from django.utils import timezone
 
 from apps.common.models import BaseModel
-from apps.jobs.enums import AppointmentStatus
+from apps.jobs.enums import AppointmentStage, AppointmentStatus
 from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.job import Job
+from apps.jobs.periods import Period
 from apps.organisations.models import Organisation
 from apps.vendors.models import Vendor
+
+EARLY_START_MARGIN = timedelta(hours=2)
 
 # Matches the appointments for which `is_visit` is true.
 IS_VISIT = models.Q(status=AppointmentStatus.CONFIRMED, withdrawn_at__isnull=True)
@@ -60,3 +66,30 @@ class Appointment(BaseModel):
     @property
     def is_visit(self) -> bool:
         return self.status == AppointmentStatus.CONFIRMED and not self.withdrawn_at
+
+    @property
+    def stage(self) -> AppointmentStage:
+        if self.finished_at:
+            return AppointmentStage.FINISHED
+        if self.started_at:
+            return AppointmentStage.STARTED
+        if self.is_visit:
+            return AppointmentStage.BOOKED
+        if self.is_open_slot and self.end > timezone.now():
+            return AppointmentStage.OFFERED
+        return AppointmentStage.DROPPED
+
+    @property
+    def booked_period(self) -> Period:
+        return Period(self.start, self.end)
+
+    @property
+    def worked_period(self) -> Period | None:
+        if self.started_at and self.finished_at:
+            return Period(self.started_at, self.finished_at)
+        return None
+
+    @property
+    def early_until(self) -> datetime:
+        """A start before this time is early, and the restaurant is told."""
+        return self.start - EARLY_START_MARGIN

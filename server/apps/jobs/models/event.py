@@ -15,7 +15,7 @@ class JobEvent(BaseModel):
         Assignment, models.PROTECT, null=True, related_name="+", db_index=False
     )
     kind = models.CharField(max_length=24, choices=JobEventKind)
-    # Null for the scheduler and for an automatic approval.
+    # Null for what the system does by itself.
     actor = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )

@@ -73,6 +73,7 @@ class Job(BaseModel):
     waiting_since = models.DateTimeField(default=timezone.now)
     # Null for a past job.
     stalls_at = models.DateTimeField(null=True)
+    is_stall_reminded = models.BooleanField(default=False)
     # The visit under way, else the confirmed one ahead.
     visit_start = models.DateTimeField(null=True)
     visit_end = models.DateTimeField(null=True)
@@ -100,6 +101,11 @@ class Job(BaseModel):
                 fields=["acceptance_deadline"],
                 condition=models.Q(next_step=NextStep.ACCEPT_ASSIGNMENT),
                 name="job_unaccepted_deadline",
+            ),
+            models.Index(
+                fields=["stalls_at"],
+                condition=models.Q(is_stall_reminded=False, stalls_at__isnull=False),
+                name="job_stall_unreminded",
             ),
             models.Index(
                 fields=["organisation", "spent_on"],

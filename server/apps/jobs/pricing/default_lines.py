@@ -1,0 +1,84 @@
+"""The lines that a vendor's editor starts from."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from django.utils.translation import gettext as _
+
+from apps.common.money import ZERO, round_money
+from apps.jobs.enums import LineKind
+from apps.jobs.periods import ONE_DAY, Period
+from apps.jobs.pricing.lines import Line
+from apps.jobs.workflow.state import JobState
+from apps.vendors.models import Rates
+
+ONE_HOUR = timedelta(hours=1)
+
+
+def build_default_lines(state: JobState) -> list[Line]:
+    if state.job.assignment is None:
+        return []
+    visit_periods = [visit.booked_period for visit in state.visits]
+    slot_periods = sorted(slot.booked_period for slot in state.confirmable_slots)
+    periods = visit_periods or slot_periods[:1]
+    if not periods:
+        return _build_lines(state.assignment, standard_time=ONE_HOUR)
+    if any(period.duration > ONE_DAY for period in periods):
+        # One appointment that spans a week's nights is not billed by the hour.
+        return [Line(LineKind.OTHER, state.job.category.name, Decimal(1), ZERO)]
+    return _build_lines_for_periods(state, periods)
+
+
+def build_call_out_lines(state: JobState, arrival: datetime) -> list[Line]:
+    """Return the trip fee and the first hour from `arrival`."""
+    return _build_lines_for_periods(state, [Period(arrival, arrival + ONE_HOUR)])
+
+
+def _build_lines_for_periods(state: JobState, periods: Sequence[Period]) -> list[Line]:
+    zone = state.job.location.zone
+    total_time = sum((period.duration for period in periods), timedelta(0))
+    standard_time = sum(
+        (period.get_standard_time(zone) for period in periods), timedelta(0)
+    )
+    return _build_lines(
+        state.assignment,
+        standard_time=standard_time,
+        after_hours_time=total_time - standard_time,
+        trip_count=len(periods),
+    )
+
+
+def _build_lines(
+    rates: Rates,
+    *,
+    standard_time: timedelta,
+    after_hours_time: timedelta = timedelta(0),
+    trip_count: int = 1,
+) -> list[Line]:
+    lines = [
+        Line(
+            kind=LineKind.LABOUR,
+            description=_("Labour"),
+            qty=_convert_to_hours(standard_time),
+            unit_price=rates.hourly_rate,
+        ),
+        Line(
+            kind=LineKind.LABOUR,
+            description=_("After-hours labour"),
+            qty=_convert_to_hours(after_hours_time),
+            unit_price=rates.after_hours_rate,
+            is_after_hours=True,
+        ),
+        Line(
+            kind=LineKind.TRIP,
+            description=_("Trip fee"),
+            qty=Decimal(trip_count if rates.trip_fee else 0),
+            unit_price=rates.trip_fee,
+        ),
+    ]
+    return [line for line in lines if line.qty > 0]
+
+
+def _convert_to_hours(duration: timedelta) -> Decimal:
+    return round_money(Decimal(duration // timedelta(seconds=1)) / 3600)

@@ -1,0 +1,201 @@
+from datetime import timedelta
+from decimal import Decimal
+from typing import Any
+
+from django.db import models
+from django.utils.translation import gettext_lazy as _
+from rest_framework import serializers
+
+from apps.common.fields import DateTimeInputField, EnumField, MoneyInputField
+from apps.jobs.enums import LineKind, Urgency
+from apps.jobs.periods import Period
+from apps.jobs.pricing.lines import Line
+
+MAX_PHOTO_COUNT = 6
+MAX_CERTIFICATE_COUNT = 3
+MAX_SLOT_COUNT = 5
+MAX_WINDOW_COUNT = 10
+MAX_LINE_COUNT = 100
+MAX_NOTE_LENGTH = 1000
+# Long enough for one appointment that spans a week's nights.
+MAX_PERIOD_DURATION = timedelta(days=8)
+
+
+class AssignmentDecision(models.TextChoices):
+    ACCEPT = "accept"
+    REJECT = "reject"
+
+
+class QuoteDecision(models.TextChoices):
+    APPROVE = "approve"
+    DECLINE = "decline"
+
+
+class CompletionDecision(models.TextChoices):
+    CONFIRM = "confirm"
+    REJECT = "reject"
+
+
+class InvoiceDecision(models.TextChoices):
+    APPROVE = "approve"
+    DISPUTE = "dispute"
+
+
+class NoteField(serializers.CharField):
+    """A reason or note. The action's service decides whether it may be blank."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_NOTE_LENGTH, allow_blank=True, **kwargs)
+
+
+class UploadIdsField(serializers.ListField):
+    child = serializers.UUIDField()
+    default_error_messages = {"max_length": _("Attach {max_length} files at most.")}
+
+
+class PeriodInputSerializer(serializers.Serializer):
+    start = DateTimeInputField()
+    end = DateTimeInputField()
+
+    def validate(self, attrs: dict[str, Any]) -> Period:
+        # PATCH makes the fields of a nested serializer optional too.
+        if attrs.keys() != {"start", "end"}:
+            raise serializers.ValidationError(_("Give both a start and an end."))
+        period = Period(**attrs)
+        if period.end <= period.start:
+            raise serializers.ValidationError(_("The end must be after the start."))
+        if period.duration > MAX_PERIOD_DURATION:
+            raise serializers.ValidationError(_("A time can span 8 days at most."))
+        return period
+
+
+class LineInputSerializer(serializers.Serializer):
+    kind = EnumField(LineKind)
+    description = serializers.CharField(max_length=200)
+    qty = serializers.DecimalField(
+        max_digits=6, decimal_places=2, min_value=Decimal("0.01")
+    )
+    unit_price = MoneyInputField()
+    is_after_hours = serializers.BooleanField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> Line:
+        if attrs["kind"] != LineKind.LABOUR:
+            attrs["is_after_hours"] = False
+        return Line(**attrs)
+
+
+class RequestInputSerializer(serializers.Serializer):
+    category_id = serializers.UUIDField()
+    equipment_id = serializers.UUIDField(required=False, allow_null=True)
+    description = serializers.CharField(
+        min_length=10,
+        max_length=1000,
+        error_messages={
+            "min_length": _("Describe the problem in at least 10 characters."),
+            "max_length": _("Describe the problem in at most 1,000 characters."),
+        },
+    )
+    photo_ids = UploadIdsField(required=False, max_length=MAX_PHOTO_COUNT)
+    preferred_windows = serializers.ListSerializer[Period](
+        child=PeriodInputSerializer(), required=False, max_length=MAX_WINDOW_COUNT
+    )
+
+
+class JobInputSerializer(RequestInputSerializer):
+    client_id = serializers.UUIDField(required=False)
+    location_id = serializers.UUIDField()
+    urgency = EnumField(Urgency)
+
+
+class UrgencyInputSerializer(serializers.Serializer):
+    urgency = EnumField(Urgency)
+
+
+class ReasonInputSerializer(serializers.Serializer):
+    reason = NoteField()
+
+
+class AssignmentInputSerializer(serializers.Serializer):
+    vendor_id = serializers.UUIDField()
+
+
+class AssignmentDecisionInputSerializer(serializers.Serializer):
+    decision = EnumField(AssignmentDecision)
+    reason = NoteField(required=False)
+
+
+class CallOutInputSerializer(serializers.Serializer):
+    arrival_window = PeriodInputSerializer()
+
+
+class LinesInputSerializer(serializers.Serializer):
+    client_id = serializers.UUIDField(required=False)
+    lines = serializers.ListSerializer[Line](
+        child=LineInputSerializer(),
+        min_length=1,
+        max_length=MAX_LINE_COUNT,
+        error_messages={
+            "min_length": _("Add at least one line."),
+            "max_length": _("Use {max_length} lines at most."),
+        },
+    )
+
+
+class QuoteDecisionInputSerializer(serializers.Serializer):
+    quote_id = serializers.UUIDField()
+    decision = EnumField(QuoteDecision)
+    reason = NoteField(required=False)
+
+
+class SlotsInputSerializer(serializers.Serializer):
+    slots = serializers.ListSerializer[Period](
+        child=PeriodInputSerializer(),
+        min_length=1,
+        max_length=MAX_SLOT_COUNT,
+        error_messages={
+            "min_length": _("Offer at least one time."),
+            "max_length": _("Offer {max_length} times at most."),
+        },
+    )
+
+
+class OverlapQuerySerializer(serializers.Serializer):
+    start = DateTimeInputField()
+    end = DateTimeInputField()
+
+
+class RescheduleInputSerializer(ReasonInputSerializer):
+    appointment_id = serializers.UUIDField(required=False)
+
+
+class MissedVisitInputSerializer(serializers.Serializer):
+    note = NoteField(required=False)
+
+
+class VisitReportInputSerializer(serializers.Serializer):
+    note = serializers.CharField(
+        max_length=2000, error_messages={"blank": _("Describe what you did.")}
+    )
+    is_work_finished = serializers.BooleanField()
+    photo_ids = UploadIdsField(required=False, max_length=MAX_PHOTO_COUNT)
+    certificate_ids = UploadIdsField(required=False, max_length=MAX_CERTIFICATE_COUNT)
+
+
+class VisitTimeInputSerializer(serializers.Serializer):
+    worked_period = PeriodInputSerializer()
+
+
+class CompletionDecisionInputSerializer(serializers.Serializer):
+    decision = EnumField(CompletionDecision)
+    reason = NoteField(required=False)
+
+
+class InvoiceDecisionInputSerializer(serializers.Serializer):
+    invoice_id = serializers.UUIDField()
+    decision = EnumField(InvoiceDecision)
+    note = NoteField(required=False)
+
+
+class RatingInputSerializer(serializers.Serializer):
+    rating = serializers.IntegerField(min_value=1, max_value=5)
+    note = NoteField(required=False)

@@ -1,0 +1,134 @@
+"""Agreeing on the time of a visit."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.queries import save_changes
+from apps.jobs.enums import AppointmentStatus, JobAction
+from apps.jobs.models import Appointment
+from apps.jobs.periods import Period
+from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.workflow.state import JobState, lock_job
+from apps.jobs.workflow.transitions import apply_transition
+
+
+class AppointmentReplacedError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__(
+            "appointment_replaced",
+            _("That time has passed or was changed. Check the latest times."),
+        )
+
+
+@transaction.atomic
+def propose_slots(*, user: User, job_id: UUID, slots: Sequence[Period]) -> JobState:
+    """Offer `slots` in place of any earlier offer. A confirmed visit stands."""
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.PROPOSE_SLOTS) as event:
+        replace_open_slots(state, slots, event.created_at)
+    return state
+
+
+@transaction.atomic
+def confirm_slot(*, user: User, job_id: UUID, appointment_id: UUID) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    book_slot(state, appointment_id)
+    return state
+
+
+@transaction.atomic
+def expire_slots(*, job_id: UUID) -> None:
+    state = lock_job(user=None, job_id=job_id)
+    with apply_transition(state, JobAction.EXPIRE_SLOTS) as event:
+        _withdraw_appointments(state.open_slots, event.created_at)
+
+
+@transaction.atomic
+def request_reschedule(
+    *, user: User, job_id: UUID, reason: str, appointment_id: UUID | None = None
+) -> JobState:
+    """Give up the confirmed visit and the offered slots, so that new ones follow."""
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.REQUEST_RESCHEDULE, note=reason) as event:
+        require_text("reason", reason)
+        visit = state.unstarted_visit
+        if appointment_id:
+            get_appointment(state, appointment_id, among=[visit, *state.open_slots])
+        if visit:
+            save_changes(visit, {"status": AppointmentStatus.RESCHEDULED})
+            event.visit_start = visit.start
+        _withdraw_appointments(state.open_slots, event.created_at)
+    return state
+
+
+@transaction.atomic
+def report_missed_visit(
+    *, user: User, job_id: UUID, appointment_id: UUID, note: str = ""
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.REPORT_MISSED_VISIT, note=note) as event:
+        visit = get_appointment(state, appointment_id, among=[state.unstarted_visit])
+        save_changes(visit, {"status": AppointmentStatus.MISSED})
+        event.visit_start = visit.start
+    return state
+
+
+def book_slot(state: JobState, appointment_id: UUID) -> None:
+    with apply_transition(state, JobAction.CONFIRM_SLOT) as event:
+        slot = get_appointment(state, appointment_id, among=state.confirmable_slots)
+        if earlier_visit := state.unstarted_visit:
+            save_changes(earlier_visit, {"status": AppointmentStatus.RESCHEDULED})
+        save_changes(slot, {"status": AppointmentStatus.CONFIRMED})
+        _withdraw_appointments(state.open_slots, event.created_at)
+        event.visit_start = slot.start
+
+
+def get_appointment(
+    state: JobState, appointment_id: UUID, *, among: Sequence[Appointment | None]
+) -> Appointment:
+    """Return the appointment that a user saw, if it is still one of `among`."""
+    appointment = find_by_id(state.appointments, appointment_id)
+    if appointment not in among:
+        raise AppointmentReplacedError
+    return appointment
+
+
+def replace_open_slots(
+    state: JobState, periods: Sequence[Period], changed_at: datetime
+) -> list[Appointment]:
+    if any(period.end <= changed_at for period in periods):
+        raise InvalidFieldError("slots", _("Choose a time that hasn't passed."))
+    _withdraw_appointments(state.open_slots, changed_at)
+    slots = Appointment.objects.bulk_create(
+        Appointment(
+            job=state.job,
+            assignment=state.assignment,
+            organisation_id=state.job.organisation_id,
+            vendor_id=state.assignment.vendor_id,
+            start=period.start,
+            end=period.end,
+            created_at=changed_at,
+        )
+        for period in sorted(set(periods))
+    )
+    state.appointments[:0] = slots
+    return slots
+
+
+def withdraw_unstarted_appointments(state: JobState, changed_at: datetime) -> None:
+    visits = [state.unstarted_visit] if state.unstarted_visit else []
+    _withdraw_appointments([*visits, *state.open_slots], changed_at)
+
+
+def _withdraw_appointments(
+    appointments: Sequence[Appointment], withdrawn_at: datetime
+) -> None:
+    for appointment in appointments:
+        appointment.withdrawn_at = withdrawn_at
+    Appointment.objects.bulk_update(appointments, ["withdrawn_at"])

@@ -1,0 +1,77 @@
+"""An emergency's acceptance, first quote and arrival window in one step."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import ConflictError
+from apps.common.roles import Role, require_role
+from apps.jobs.enums import JobStatus, Urgency
+from apps.jobs.periods import Period
+from apps.jobs.pricing.default_lines import build_call_out_lines
+from apps.jobs.pricing.lines import Line, Totals, calculate_totals
+from apps.jobs.services.assignments import record_acceptance
+from apps.jobs.services.quotes import add_quote
+from apps.jobs.workflow.state import JobState, load_job, lock_job
+
+# The start and end of each suggested window, in hours from now.
+ARRIVAL_WINDOW_HOURS = ((0, 1), (1, 2), (2, 4), (4, 8))
+ARRIVAL_STEP_MINUTES = 15
+
+
+@dataclass(frozen=True)
+class CallOutOption:
+    arrival_window: Period
+    lines: list[Line]
+    totals: Totals
+
+
+def can_send_call_out(state: JobState) -> bool:
+    return (
+        state.user is not None
+        and state.user.role == Role.VENDOR
+        and state.job.urgency == Urgency.EMERGENCY
+        and state.job.status == JobStatus.ASSIGNED
+    )
+
+
+def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
+    """Return arrival windows from the next quarter hour, each with its price."""
+    state = load_job(user=user, job_id=job_id)
+    _require_call_out(user, state)
+    now = timezone.now().replace(second=0, microsecond=0)
+    origin = now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
+    options = []
+    for start_hours, end_hours in ARRIVAL_WINDOW_HOURS:
+        window = Period(
+            origin + timedelta(hours=start_hours), origin + timedelta(hours=end_hours)
+        )
+        lines = build_call_out_lines(state, window.start)
+        totals = calculate_totals(lines, state.job.location.tax_rate)
+        options.append(CallOutOption(window, lines, totals))
+    return options
+
+
+@transaction.atomic
+def send_call_out(*, user: User, job_id: UUID, arrival_window: Period) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    _require_call_out(user, state)
+    if state.assignment.accepted_at is None:
+        record_acceptance(state)
+    lines = build_call_out_lines(state, arrival_window.start)
+    add_quote(state, lines, arrival_window=arrival_window)
+    return state
+
+
+def _require_call_out(user: User, state: JobState) -> None:
+    require_role(user, Role.VENDOR)
+    if not can_send_call_out(state):
+        raise ConflictError(
+            "call_out_not_available",
+            _("A call-out is only for an emergency that has no quote yet."),
+        )

@@ -1,0 +1,104 @@
+from collections.abc import Sequence
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.queries import save_changes
+from apps.jobs.enums import InvoiceStatus, JobAction, JobStatus, QuoteStatus
+from apps.jobs.models import Invoice
+from apps.jobs.pricing.lines import Line
+from apps.jobs.pricing.rates import add_agreed_rates
+from apps.jobs.services.priced_documents import build_document, is_replay
+from apps.jobs.services.quotes import supersede_quotes
+from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.workflow.state import JobState, lock_job
+from apps.jobs.workflow.transitions import apply_transition
+
+# An invoice is flagged when it exceeds the approved quote times this factor.
+FLAG_FACTOR = Decimal("1.10")
+
+
+@transaction.atomic
+def submit_invoice(
+    *, user: User, job_id: UUID, lines: Sequence[Line], client_id: UUID | None = None
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    if is_replay(state, state.invoices, lines, client_id):
+        return state
+    with apply_transition(state, JobAction.SUBMIT_INVOICE) as event:
+        assert state.approved_quote, "completed work has an approved quote"
+        supersede_quotes(state, QuoteStatus.PENDING)
+        if state.current_invoice:
+            save_changes(state.current_invoice, {"superseded_at": event.created_at})
+        priced_lines = add_agreed_rates(
+            lines,
+            state.assignment,
+            is_after_hours_rate_due=_has_after_hours_visit(state),
+        )
+        invoice = build_document(Invoice, event, priced_lines, client_id)
+        invoice.is_flagged = invoice.total > state.approved_quote.total * FLAG_FACTOR
+        invoice.save()
+        state.invoices.insert(0, invoice)
+        event.amount = invoice.total
+    return state
+
+
+@transaction.atomic
+def approve_invoice(
+    *, user: User, job_id: UUID, invoice_id: UUID, note: str = ""
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.APPROVE_INVOICE, note=note) as event:
+        invoice = get_current_invoice(state, invoice_id)
+        if invoice.is_flagged and not note.strip():
+            raise InvalidFieldError(
+                "note",
+                _("This invoice is well over the quote. Add a note to approve it."),
+                code="note_required",
+            )
+        invoice.status = InvoiceStatus.APPROVED
+        invoice.approved_at = event.created_at
+        invoice.approval_note = note
+        if invoice.total == 0:
+            invoice.status = InvoiceStatus.PAID
+            invoice.paid_at = event.created_at
+            state.job.status = JobStatus.PAID
+            state.job.is_no_charge = True
+        invoice.save()
+        event.amount = invoice.total
+    return state
+
+
+@transaction.atomic
+def dispute_invoice(
+    *, user: User, job_id: UUID, invoice_id: UUID, note: str
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.DISPUTE_INVOICE, note=note) as event:
+        invoice = get_current_invoice(state, invoice_id)
+        require_text("note", note)
+        save_changes(invoice, {"status": InvoiceStatus.DISPUTED, "dispute_note": note})
+        event.amount = invoice.total
+    return state
+
+
+def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
+    """Return the invoice that a user saw, unless a revision has replaced it."""
+    invoice = find_by_id(state.invoices, invoice_id)
+    if invoice.superseded_at:
+        raise ConflictError(
+            "invoice_replaced", _("The vendor has sent a new invoice. Review that one.")
+        )
+    return invoice
+
+
+def _has_after_hours_visit(state: JobState) -> bool:
+    return any(
+        period and period.has_after_hours_time(state.job.location.zone)
+        for visit in state.visits
+        for period in (visit.booked_period, visit.worked_period)
+    )

@@ -1,0 +1,125 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import ConflictError
+from apps.common.queries import save_changes
+from apps.jobs.enums import JobAction, JobEventKind, QuoteStatus
+from apps.jobs.models import Quote
+from apps.jobs.periods import Period
+from apps.jobs.pricing.lines import Line
+from apps.jobs.pricing.rates import add_agreed_rates
+from apps.jobs.services.appointments import book_slot, replace_open_slots
+from apps.jobs.services.priced_documents import build_document, is_replay
+from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.workflow.state import JobState, lock_job
+from apps.jobs.workflow.table import TRANSITIONS
+from apps.jobs.workflow.transitions import apply_transition
+
+
+@transaction.atomic
+def submit_quote(
+    *, user: User, job_id: UUID, lines: Sequence[Line], client_id: UUID | None = None
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    if not is_replay(state, state.quotes, lines, client_id):
+        add_quote(state, lines, client_id=client_id)
+    return state
+
+
+@transaction.atomic
+def approve_quote(*, user: User, job_id: UUID, quote_id: UUID) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.APPROVE_QUOTE) as event:
+        quote = _get_pending_quote(state, quote_id)
+        _mark_approved(state, quote, approver=user, decided_at=event.created_at)
+        event.amount = quote.total
+    _book_call_out_window(state, quote)
+    return state
+
+
+@transaction.atomic
+def decline_quote(*, user: User, job_id: UUID, quote_id: UUID, reason: str) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.DECLINE_QUOTE, note=reason) as event:
+        quote = _get_pending_quote(state, quote_id)
+        require_text("reason", reason)
+        decision = {
+            "status": QuoteStatus.DECLINED,
+            "decided_by": user,
+            "decided_at": event.created_at,
+            "decline_reason": reason,
+        }
+        save_changes(quote, decision)
+        event.amount = quote.total
+    return state
+
+
+def add_quote(
+    state: JobState,
+    lines: Sequence[Line],
+    *,
+    client_id: UUID | None = None,
+    arrival_window: Period | None = None,
+) -> None:
+    """Submit a first quote, a revision, a change order or an emergency call-out."""
+    job = state.job
+    with apply_transition(state, JobAction.SUBMIT_QUOTE) as event:
+        supersede_quotes(state, QuoteStatus.PENDING, QuoteStatus.DECLINED)
+        priced_lines = add_agreed_rates(lines, state.assignment)
+        quote = build_document(Quote, event, priced_lines, client_id)
+        quote.base_quote = state.approved_quote
+        if arrival_window:
+            [slot] = replace_open_slots(state, [arrival_window], event.created_at)
+            quote.call_out_appointment = slot
+            event.visit_start = slot.start
+        quote.save()
+        state.quotes.insert(0, quote)
+        event.amount = quote.total
+
+        if quote.total <= job.organisation.approval_limit:
+            _mark_approved(state, quote, approver=None, decided_at=event.created_at)
+            job.status = TRANSITIONS[JobAction.APPROVE_QUOTE].targets[job.status]
+            event.kind = JobEventKind.QUOTE_AUTO_APPROVED
+        elif quote.base_quote:
+            event.kind = JobEventKind.CHANGE_ORDER_SUBMITTED
+    if quote.is_auto_approved:
+        _book_call_out_window(state.as_system(), quote)
+
+
+def supersede_quotes(state: JobState, *statuses: QuoteStatus) -> None:
+    for quote in state.quotes:
+        if quote.status in statuses:
+            save_changes(quote, {"status": QuoteStatus.SUPERSEDED})
+
+
+def _get_pending_quote(state: JobState, quote_id: UUID) -> Quote:
+    quote = find_by_id(state.quotes, quote_id)
+    if quote.status != QuoteStatus.PENDING:
+        raise ConflictError(
+            "quote_replaced", _("The vendor has sent a new quote. Review that one.")
+        )
+    return quote
+
+
+def _mark_approved(
+    state: JobState, quote: Quote, *, approver: User | None, decided_at: datetime
+) -> None:
+    supersede_quotes(state, QuoteStatus.APPROVED)
+    decision = {
+        "status": QuoteStatus.APPROVED,
+        "decided_by": approver,
+        "decided_at": decided_at,
+    }
+    save_changes(quote, decision)
+
+
+def _book_call_out_window(state: JobState, quote: Quote) -> None:
+    """Confirm the quote's arrival window, unless it has passed or been replaced."""
+    for slot in state.confirmable_slots:
+        if slot.id == quote.call_out_appointment_id:
+            book_slot(state, slot.id)

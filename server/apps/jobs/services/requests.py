@@ -1,0 +1,194 @@
+"""Creating, correcting and cancelling a request."""
+
+import hashlib
+import json
+from collections.abc import Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.catalog.models import ServiceCategory
+from apps.catalog.selectors import get_categories
+from apps.common.errors import ClientIdConflictError, InvalidFieldError
+from apps.common.queries import get_by_id
+from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.files.selectors import get_own_uploads
+from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
+from apps.jobs.models import Job, JobEvent, JobNumberSequence
+from apps.jobs.periods import Period
+from apps.jobs.services.appointments import withdraw_unstarted_appointments
+from apps.jobs.services.assignments import (
+    find_rate_card,
+    shorten_acceptance_deadline,
+    start_assignment,
+)
+from apps.jobs.services.attachments import attach_uploads
+from apps.jobs.services.quotes import supersede_quotes
+from apps.jobs.services.validation import require_text
+from apps.jobs.workflow.state import JobState, load_job, lock_job
+from apps.jobs.workflow.transitions import apply_transition, record_change
+from apps.organisations.models import Equipment, Location
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+
+
+@transaction.atomic
+def create_job(
+    *,
+    user: User,
+    location_id: UUID,
+    category_id: UUID,
+    description: str,
+    urgency: str,
+    equipment_id: UUID | None = None,
+    photo_ids: Sequence[UUID] = (),
+    preferred_windows: Sequence[Period] = (),
+    client_id: UUID | None = None,
+) -> tuple[JobState, bool]:
+    """Return the job and whether it is new, which a repeated `client_id` is not."""
+    require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
+    windows = _format_windows(preferred_windows)
+    digest = _compute_digest(
+        location_id, category_id, equipment_id, description, urgency, windows, photo_ids
+    )
+    if client_id and (existing_job := _find_job_by_client_id(user, client_id)):
+        if existing_job.request_digest != digest:
+            raise ClientIdConflictError(existing_job.id)
+        return load_job(user=user, job_id=existing_job.id), False
+
+    location = _get_open_location(user, location_id)
+    photos = get_own_uploads(user=user, upload_ids=photo_ids)
+    job = Job(
+        organisation=location.organisation,
+        location=location,
+        category=_get_active_category(category_id),
+        equipment=_get_equipment(user, location, equipment_id),
+        description=description,
+        urgency=urgency,
+        preferred_windows=windows,
+        photo_count=len(photos),
+        created_by=user,
+        client_id=client_id,
+        request_digest=digest,
+        job_number=JobNumberSequence.allocate_number(),
+    )
+    state = JobState(job=job, user=user)
+    _record_submission(state)
+    attach_uploads(job, photos, AttachmentPurpose.REQUEST_PHOTO)
+    return state, True
+
+
+@transaction.atomic
+def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
+    """Save a new `job` as assigned to `vendor_id`, or queue it if that can't be."""
+    job.job_number = JobNumberSequence.allocate_number()
+    job.save()
+    state = JobState(job=job, user=None)
+    if rate_card := find_rate_card(job, vendor_id):
+        start_assignment(state, rate_card)
+    else:
+        _record_submission(state)
+    return state
+
+
+@transaction.atomic
+def update_request(*, user: User, job_id: UUID, changes: Mapping[str, Any]) -> JobState:
+    """Apply `changes`, whose keys are among the parameters of `create_job`."""
+    state = lock_job(user=user, job_id=job_id)
+    job = state.job
+    with apply_transition(state, JobAction.UPDATE_REQUEST):
+        if "description" in changes:
+            job.description = changes["description"]
+        if "category_id" in changes and changes["category_id"] != job.category_id:
+            job.category = _get_active_category(changes["category_id"])
+        if "equipment_id" in changes and changes["equipment_id"] != job.equipment_id:
+            job.equipment = _get_equipment(user, job.location, changes["equipment_id"])
+        if "preferred_windows" in changes:
+            job.preferred_windows = _format_windows(changes["preferred_windows"])
+        if "photo_ids" in changes:
+            _replace_photos(user, job, changes["photo_ids"])
+    return state
+
+
+@transaction.atomic
+def change_urgency(*, user: User, job_id: UUID, urgency: str) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.CHANGE_URGENCY) as event:
+        state.job.urgency = event.urgency = urgency
+        shorten_acceptance_deadline(state.job, changed_at=event.created_at)
+    return state
+
+
+@transaction.atomic
+def cancel_job(*, user: User | None, job_id: UUID, reason: str) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.CANCEL_JOB, note=reason) as event:
+        require_text("reason", reason)
+        supersede_quotes(state, QuoteStatus.PENDING)
+        withdraw_unstarted_appointments(state, event.created_at)
+    return state
+
+
+def _format_windows(windows: Sequence[Period]) -> list[dict[str, str]]:
+    return [window.to_iso_strings() for window in sorted(set(windows))]
+
+
+def _compute_digest(*values: object) -> str:
+    return hashlib.sha256(json.dumps(values, default=str).encode()).hexdigest()
+
+
+def _find_job_by_client_id(user: User, client_id: UUID) -> Job | None:
+    # The user's row lock makes a concurrent copy of the request wait for the first.
+    User.objects.select_for_update(no_key=True).filter(pk=user.pk).exists()
+    return Job.objects.filter(created_by=user, client_id=client_id).first()
+
+
+def _record_submission(state: JobState) -> None:
+    event = JobEvent(job=state.job, kind=JobEventKind.JOB_SUBMITTED, actor=state.user)
+    record_change(state, event)
+
+
+def _get_open_location(user: User, location_id: UUID) -> Location:
+    locations = get_visible_locations(user=user).select_related("organisation")
+    location = get_by_id(locations, location_id)
+    if location.is_archived:
+        raise InvalidFieldError(
+            "location_id", _("This location is archived. Choose another one.")
+        )
+    return location
+
+
+def _get_active_category(category_id: UUID) -> ServiceCategory:
+    category = get_by_id(get_categories(), category_id)
+    if not category.active:
+        raise InvalidFieldError(
+            "category_id", _("This service is no longer offered. Choose another one.")
+        )
+    return category
+
+
+def _get_equipment(
+    user: User, location: Location, equipment_id: UUID | None
+) -> Equipment | None:
+    if equipment_id is None:
+        return None
+    equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
+    if equipment.location_id != location.id or equipment.is_archived:
+        raise InvalidFieldError(
+            "equipment_id", _("Choose equipment that is in use at this location.")
+        )
+    return equipment
+
+
+def _replace_photos(user: User, job: Job, photo_ids: Sequence[UUID]) -> None:
+    attachments = job.attachments.filter(purpose=AttachmentPurpose.REQUEST_PHOTO)
+    photos = get_own_uploads(
+        user=user,
+        upload_ids=photo_ids,
+        attached_ids=attachments.values_list("upload_id", flat=True),
+    )
+    attachments.delete()
+    attach_uploads(job, photos, AttachmentPurpose.REQUEST_PHOTO)
+    job.photo_count = len(photos)

@@ -1,0 +1,70 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_schema
+from apps.common.requests import get_user, parse_body
+from apps.jobs.serializers import inputs
+from apps.jobs.serializers.detail import JobDetailSerializer
+from apps.jobs.serializers.priced_documents import CallOutOptionSerializer
+from apps.jobs.services.assignments import (
+    accept_assignment,
+    assign_vendor,
+    reject_assignment,
+    unassign_vendor,
+)
+from apps.jobs.services.call_outs import get_call_out_options, send_call_out
+from apps.jobs.views.responses import build_detail_response, describe_action
+
+
+class AssignmentView(APIView):
+    @describe_action("assign_vendor", inputs.AssignmentInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.AssignmentInputSerializer)
+        state = assign_vendor(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class AssignmentDecisionView(APIView):
+    @extend_schema(
+        operation_id="decide_assignment",
+        request=inputs.AssignmentDecisionInputSerializer,
+        responses={200: JobDetailSerializer, 204: None},
+    )
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.AssignmentDecisionInputSerializer)
+        user = get_user(request)
+        if body["decision"] == inputs.AssignmentDecision.REJECT:
+            reject_assignment(user=user, job_id=job_id, reason=body.get("reason", ""))
+            return Response(status=HTTPStatus.NO_CONTENT)
+        state = accept_assignment(user=user, job_id=job_id)
+        return build_detail_response(request, state)
+
+
+class AssignmentRemovalView(APIView):
+    @describe_action("unassign_vendor", inputs.ReasonInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.ReasonInputSerializer)
+        state = unassign_vendor(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class CallOutView(APIView):
+    @extend_schema(
+        operation_id="list_call_out_options",
+        responses=build_page_schema(CallOutOptionSerializer),
+    )
+    def get(self, request: Request, job_id: UUID) -> Response:
+        options = get_call_out_options(user=get_user(request), job_id=job_id)
+        results = CallOutOptionSerializer(options, many=True).data
+        return Response({"results": results, "next": None})
+
+    @describe_action("send_call_out", inputs.CallOutInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.CallOutInputSerializer)
+        state = send_call_out(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)

@@ -1,0 +1,59 @@
+from uuid import UUID
+
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.requests import get_user, parse_body
+from apps.jobs.serializers import inputs
+from apps.jobs.services.invoices import approve_invoice, dispute_invoice, submit_invoice
+from apps.jobs.services.quotes import approve_quote, decline_quote, submit_quote
+from apps.jobs.views.responses import build_detail_response, describe_action
+
+
+class QuoteView(APIView):
+    @describe_action("submit_quote", inputs.LinesInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.LinesInputSerializer)
+        state = submit_quote(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class QuoteDecisionView(APIView):
+    @describe_action("decide_quote", inputs.QuoteDecisionInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.QuoteDecisionInputSerializer)
+        user, quote_id = get_user(request), body["quote_id"]
+        if body["decision"] == inputs.QuoteDecision.APPROVE:
+            state = approve_quote(user=user, job_id=job_id, quote_id=quote_id)
+        else:
+            state = decline_quote(
+                user=user,
+                job_id=job_id,
+                quote_id=quote_id,
+                reason=body.get("reason", ""),
+            )
+        return build_detail_response(request, state)
+
+
+class InvoiceView(APIView):
+    @describe_action("submit_invoice", inputs.LinesInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.LinesInputSerializer)
+        state = submit_invoice(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class InvoiceDecisionView(APIView):
+    @describe_action("decide_invoice", inputs.InvoiceDecisionInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.InvoiceDecisionInputSerializer)
+        is_approval = body["decision"] == inputs.InvoiceDecision.APPROVE
+        decide_invoice = approve_invoice if is_approval else dispute_invoice
+        state = decide_invoice(
+            user=get_user(request),
+            job_id=job_id,
+            invoice_id=body["invoice_id"],
+            note=body.get("note", ""),
+        )
+        return build_detail_response(request, state)

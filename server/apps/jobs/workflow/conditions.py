@@ -1,0 +1,110 @@
+"""What a transition requires besides a role and a status."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from django.utils import timezone
+from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrOrPromise
+
+from apps.common.errors import ApiError, ConflictError, ForbiddenError
+from apps.common.roles import Role
+from apps.jobs.workflow.state import JobState
+
+
+@dataclass(frozen=True)
+class Condition:
+    is_met: Callable[[JobState], bool]
+    # The error for a state that does not meet the condition.
+    code: str
+    message: StrOrPromise
+    error_class: type[ApiError] = ConflictError
+
+
+def _can_user_cancel(state: JobState) -> bool:
+    if state.user is None or state.user.role != Role.REQUESTER:
+        return True
+    return state.job.created_by_id == state.user.id and state.approved_quote is None
+
+
+IS_ACCEPTED = Condition(
+    lambda state: state.assignment.accepted_at is not None,
+    "assignment_not_accepted",
+    _("Accept the job first."),
+)
+IS_UNACCEPTED = Condition(
+    lambda state: state.assignment.accepted_at is None,
+    "assignment_already_accepted",
+    _("This job has already been accepted."),
+)
+IS_BEFORE_DEADLINE = Condition(
+    lambda state: timezone.now() < state.assignment.acceptance_deadline,
+    "acceptance_deadline_passed",
+    _("The time to accept this job has run out."),
+)
+IS_PAST_DEADLINE = Condition(
+    lambda state: timezone.now() >= state.assignment.acceptance_deadline,
+    "acceptance_deadline_not_passed",
+    _("The vendor still has time to accept this job."),
+)
+HAS_PENDING_QUOTE = Condition(
+    lambda state: state.pending_quote is not None,
+    "no_pending_quote",
+    _("No quote is waiting for a decision."),
+)
+HAS_CONFIRMABLE_SLOT = Condition(
+    lambda state: bool(state.confirmable_slots),
+    "no_open_slot",
+    _("No visit time is on offer. Ask the vendor for new times."),
+)
+HAS_ONLY_PAST_SLOTS = Condition(
+    lambda state: bool(state.open_slots) and not state.confirmable_slots,
+    "slots_not_expired",
+    _("The offered times haven't passed yet."),
+)
+HAS_UNSTARTED_APPOINTMENT = Condition(
+    lambda state: bool(state.unstarted_visit or state.open_slots),
+    "nothing_to_reschedule",
+    _("There is no visit or offered time to change."),
+)
+IS_VISIT_OVERDUE = Condition(
+    lambda state: state.is_visit_overdue,
+    "visit_not_overdue",
+    _("A visit can be reported as missed only after its time has passed."),
+)
+HAS_NO_ACTIVE_VISIT = Condition(
+    lambda state: state.active_visit is None,
+    "visit_already_started",
+    _("This visit has already started."),
+)
+HAS_WORK_LEFT = Condition(
+    lambda state: bool(state.unstarted_visit) or state.job.work_finished_at is None,
+    "work_already_finished",
+    _("The work has already been reported as finished."),
+)
+HAS_ACTIVE_VISIT = Condition(
+    lambda state: state.active_visit is not None,
+    "visit_not_started",
+    _("Start the visit before you finish it."),
+)
+HAS_FINISHED_VISIT = Condition(
+    lambda state: bool(state.finished_visits),
+    "visit_not_finished",
+    _("Finish the visit before you correct its time."),
+)
+IS_WORK_FINISHED = Condition(
+    lambda state: state.job.work_finished_at is not None,
+    "work_not_finished",
+    _("The vendor hasn't reported the work as finished yet."),
+)
+CAN_USER_CANCEL = Condition(
+    _can_user_cancel,
+    "wrong_role",
+    _("Ask an approver to cancel this job."),
+    ForbiddenError,
+)
+IS_UNRATED = Condition(
+    lambda state: state.job.rating is None,
+    "already_rated",
+    _("This job has already been rated."),
+)

@@ -1,0 +1,97 @@
+"""The columns of Job that summarise its state for lists."""
+
+from datetime import datetime, timedelta
+from decimal import Decimal
+
+from django.utils import timezone
+
+from apps.common.money import ZERO
+from apps.jobs.enums import JobStatus, NextStep, Urgency
+from apps.jobs.models import Job
+from apps.jobs.search import build_search_text
+from apps.jobs.workflow.state import JobState
+
+STALL_DELAYS: dict[str, timedelta] = {
+    Urgency.EMERGENCY: timedelta(minutes=30),
+    Urgency.WITHIN_48H: timedelta(hours=24),
+    Urgency.FLEXIBLE: timedelta(days=3),
+}
+
+# The statuses that decide the next step by themselves.
+NEXT_STEP_BY_STATUS: dict[str, NextStep] = {
+    JobStatus.SUBMITTED: NextStep.ASSIGN_VENDOR,
+    JobStatus.QUOTED: NextStep.APPROVE_QUOTE,
+    JobStatus.INVOICED: NextStep.APPROVE_INVOICE,
+    JobStatus.DISPUTED: NextStep.REVISE_INVOICE,
+    JobStatus.INVOICE_APPROVED: NextStep.PAY_INVOICE,
+    JobStatus.PAID: NextStep.NONE,
+    JobStatus.CANCELLED: NextStep.NONE,
+}
+
+
+def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
+    job = state.job
+    job.updated_at = changed_at
+
+    assignment = job.assignment
+    job.vendor = assignment.vendor if assignment else None
+    job.acceptance_deadline = assignment.acceptance_deadline if assignment else None
+    job.accepted_at = assignment.accepted_at if assignment else None
+    job.search_text = build_search_text(job)
+
+    visit = state.active_visit or state.unstarted_visit
+    job.visit_start = visit.start if visit else None
+    job.visit_end = visit.end if visit else None
+
+    invoice = job.current_invoice = state.current_invoice
+    job.amount = _get_amount(state)
+    job.spent_on = (
+        timezone.localdate(invoice.approved_at, job.location.zone)
+        if invoice and invoice.approved_at and not invoice.waived_at
+        else None
+    )
+
+    next_step = _get_next_step(state)
+    if next_step != job.next_step:
+        job.next_step = next_step
+        job.waiting_since = changed_at
+        job.is_stall_reminded = False
+    job.stalls_at = _get_stall_time(job)
+
+
+def _get_next_step(state: JobState) -> NextStep:
+    job = state.job
+    if job.status in NEXT_STEP_BY_STATUS:
+        return NEXT_STEP_BY_STATUS[job.status]
+    if job.status == JobStatus.ASSIGNED:
+        return NextStep.SUBMIT_QUOTE if job.accepted_at else NextStep.ACCEPT_ASSIGNMENT
+    if state.pending_quote:
+        return NextStep.APPROVE_CHANGE_ORDER
+    if job.status == JobStatus.COMPLETED:
+        return NextStep.SUBMIT_INVOICE
+    if state.active_visit:
+        return NextStep.FINISH_VISIT
+    if job.work_finished_at:
+        return NextStep.CONFIRM_COMPLETION
+    if state.confirmable_slots and (state.is_visit_overdue or not job.visit_start):
+        return NextStep.CONFIRM_SLOT
+    return NextStep.START_VISIT if state.unstarted_visit else NextStep.PROPOSE_SLOTS
+
+
+def _get_amount(state: JobState) -> Decimal | None:
+    if state.job.is_no_charge:
+        return ZERO
+    document = state.current_invoice or state.pending_quote or state.approved_quote
+    if document is None or state.job.status == JobStatus.CANCELLED:
+        return None
+    return document.total
+
+
+def _get_stall_time(job: Job) -> datetime | None:
+    if job.next_step == NextStep.NONE:
+        return None
+    due_at = job.waiting_since
+    if job.visit_end and job.next_step in (NextStep.START_VISIT, NextStep.FINISH_VISIT):
+        due_at = max(due_at, job.visit_end)
+    is_after_work = job.work_finished_at or job.completed_at
+    return due_at + STALL_DELAYS[Urgency.FLEXIBLE if is_after_work else job.urgency]

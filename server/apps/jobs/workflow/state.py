@@ -1,0 +1,115 @@
+from dataclasses import dataclass, field, replace
+from typing import Self
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.errors import NotFoundError
+from apps.common.queries import get_by_id
+from apps.jobs.enums import AppointmentStage, QuoteStatus
+from apps.jobs.models import Appointment, Assignment, Invoice, Job, Quote
+from apps.jobs.selectors import get_visible_jobs
+
+
+@dataclass
+class JobState:
+    """A job with the rows that its rules read. Each list is newest first."""
+
+    job: Job
+    # Who reads or acts. None is the system, to which no role rule applies.
+    user: User | None
+    quotes: list[Quote] = field(default_factory=list)
+    invoices: list[Invoice] = field(default_factory=list)
+    appointments: list[Appointment] = field(default_factory=list)
+
+    def as_system(self) -> Self:
+        """Return a state that shares these rows, for a step that nobody performs."""
+        return replace(self, user=None)
+
+    @property
+    def assignment(self) -> Assignment:
+        assert self.job.assignment, f"job {self.job.id} has no assignment"
+        return self.job.assignment
+
+    @property
+    def pending_quote(self) -> Quote | None:
+        return self._find_quote(QuoteStatus.PENDING)
+
+    @property
+    def approved_quote(self) -> Quote | None:
+        return self._find_quote(QuoteStatus.APPROVED)
+
+    @property
+    def current_invoice(self) -> Invoice | None:
+        return self.invoices[0] if self.invoices else None
+
+    @property
+    def open_slots(self) -> list[Appointment]:
+        return [slot for slot in self.appointments if slot.is_open_slot]
+
+    @property
+    def confirmable_slots(self) -> list[Appointment]:
+        return self._filter_appointments(AppointmentStage.OFFERED)
+
+    @property
+    def visits(self) -> list[Appointment]:
+        return [visit for visit in self.appointments if visit.is_visit]
+
+    @property
+    def unstarted_visit(self) -> Appointment | None:
+        return next(iter(self._filter_appointments(AppointmentStage.BOOKED)), None)
+
+    @property
+    def active_visit(self) -> Appointment | None:
+        return next(iter(self._filter_appointments(AppointmentStage.STARTED)), None)
+
+    @property
+    def finished_visits(self) -> list[Appointment]:
+        return self._filter_appointments(AppointmentStage.FINISHED)
+
+    @property
+    def is_visit_overdue(self) -> bool:
+        visit = self.unstarted_visit
+        return visit is not None and visit.end <= timezone.now()
+
+    def _find_quote(self, status: QuoteStatus) -> Quote | None:
+        return next((quote for quote in self.quotes if quote.status == status), None)
+
+    def _filter_appointments(self, stage: AppointmentStage) -> list[Appointment]:
+        return [row for row in self.appointments if row.stage == stage]
+
+
+def load_job(*, user: User | None, job_id: UUID) -> JobState:
+    jobs = _get_jobs(user).select_related(
+        "organisation",
+        "location",
+        "category",
+        "equipment",
+        "created_by",
+        "assignment__vendor",
+    )
+    job = get_by_id(jobs, job_id)
+    return JobState(
+        job=job,
+        user=user,
+        quotes=list(job.quotes.order_by("-created_at")),
+        invoices=(
+            list(job.invoices.order_by("-created_at")) if job.current_invoice_id else []
+        ),
+        appointments=list(job.appointments.order_by("-created_at", "start")),
+    )
+
+
+def lock_job(*, user: User | None, job_id: UUID) -> JobState:
+    """Lock the job's row until the transaction ends, and load its state."""
+    # A query that waited for the lock keeps the joined rows that it read before
+    # waiting, so the state is loaded by a second query.
+    if not _get_jobs(user).select_for_update(no_key=True).filter(pk=job_id).exists():
+        raise NotFoundError
+    return load_job(user=user, job_id=job_id)
+
+
+def _get_jobs(user: User | None) -> QuerySet[Job]:
+    return get_visible_jobs(user=user) if user else Job.objects.all()
