@@ -1,3 +1,7 @@
-export type JobParamList = Record<never, never>
+export type JobTab = "quote" | "schedule" | "invoice" | "messages"
+
+export type JobParamList = {
+  JobDetail: { jobId: string; tab?: JobTab }
+}
 
 export const jobScreens = {}

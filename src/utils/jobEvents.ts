@@ -1,0 +1,26 @@
+import i18n from "locales/i18n"
+import type { Schemas } from "services/api/types"
+import { formatDateTime } from "./dateFormat"
+
+type JobEvent = Schemas["JobEvent"]
+
+type Reader = { userId: string; timeZone: string }
+
+/** One line for the timeline and the chat: "You approved the quote". */
+export function describeJobEvent(
+  event: JobEvent,
+  { userId, timeZone }: Reader
+): string {
+  if (event.kind === "urgency_changed" && event.urgency) {
+    return i18n.t(`job:urgencyEvents.${event.urgency}`)
+  }
+  const text = i18n.t(`job:events.${event.kind}`, {
+    actor: event.actorName,
+    vendor: event.vendorName,
+    time: event.visitStart && formatDateTime(event.visitStart, timeZone),
+  })
+  // Only the texts that name their actor have a second-person form.
+  return event.actorId === userId
+    ? i18n.t(`job:ownEvents.${event.kind}`, { defaultValue: "" }) || text
+    : text
+}
