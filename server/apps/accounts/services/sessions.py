@@ -23,9 +23,7 @@ def sign_in(*, email: str, password: str) -> Session:
     if user is None or not user.check_password(password):
         raise UnauthenticatedError(
             "wrong_credentials",
-            _(
-                "That e-mail and password don't match. Try again, or reset your password."
-            ),
+            _("Wrong e-mail or password. Try again, or reset your password."),
         )
     if not user.is_active:
         raise UnauthenticatedError(

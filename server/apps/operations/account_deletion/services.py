@@ -1,0 +1,56 @@
+from django.db import transaction
+from django.db.models import Q
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.accounts.selectors import get_team_members
+from apps.accounts.services.members import (
+    deactivate_user,
+    erase_user,
+    lock_team,
+    require_team_manager,
+)
+from apps.accounts.services.passwords import require_current_password
+from apps.common.roles import Role
+from apps.jobs.enums import UNSTARTED_STATUSES
+from apps.jobs.models import Job
+from apps.jobs.services.requests import cancel_job
+from apps.notifications.enums import NotificationKind, NotificationTopic
+from apps.notifications.models import Notification
+from apps.notifications.services import send_notification
+from apps.organisations.models import Organisation
+
+
+@transaction.atomic
+def delete_account(*, user: User, password: str) -> None:
+    """Remove the personal data of `user`. Job records keep the anonymous row."""
+    require_current_password(user, password)
+    lock_team(member=user)
+    deactivate_user(user=user)
+    erase_user(user=user)
+    user.inbox_entries.all().delete()
+    user.muted_topics.all().delete()
+    if user.organisation and not get_team_members(member=user).exists():
+        _close_organisation(user.organisation)
+    else:
+        require_team_manager(member=user)
+
+
+def _close_organisation(organisation: Organisation) -> None:
+    organisation.invites.all().delete()
+    # The lock keeps a vendor from starting a job before it is cancelled.
+    unstarted_jobs = Job.objects.select_for_update().filter(
+        organisation=organisation, status__in=UNSTARTED_STATUSES
+    )
+    reason = _("The restaurant closed its Pilotlight account.")
+    for job_id in unstarted_jobs.values_list("id", flat=True):
+        cancel_job(user=None, job_id=job_id, reason=reason)
+    send_notification(
+        notification=Notification(
+            kind=NotificationKind.ORGANISATION_CLOSED,
+            topic=NotificationTopic.JOBS,
+            organisation=organisation,
+        ),
+        users=Q(role=Role.COORDINATOR),
+        is_emailed=True,
+    )
