@@ -605,6 +605,736 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs:
+    get:
+      operationId: listJobs
+      parameters:
+      - in: query
+        name: categoryGroup
+        schema:
+          $ref: '#/components/schemas/CategoryGroup'
+      - in: query
+        name: categoryId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        description: The first day of request.
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        description: The last day of request.
+      - in: query
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: hasEquipment
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: isPlanned
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: isStalled
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: nextStep
+        schema:
+          type: array
+          items:
+            $ref: '#/components/schemas/NextStep'
+          maxItems: 15
+      - in: query
+        name: ordering
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/JobOrdering'
+          default: newest
+      - in: query
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: segment
+        schema:
+          $ref: '#/components/schemas/JobSegment'
+      - in: query
+        name: spentFrom
+        schema:
+          type: string
+          format: date
+        description: The first day of invoice approval.
+      - in: query
+        name: spentTo
+        schema:
+          type: string
+          format: date
+        description: The last day of invoice approval.
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobStatus'
+          maxItems: 12
+      - in: query
+        name: updatedSince
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createJob
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JobInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}:
+    get:
+      operationId: getJob
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateRequest
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRequestInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/appointments:
+    post:
+      operationId: proposeSlots
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotsInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/appointments/{appointmentId}/confirmation:
+    post:
+      operationId: confirmSlot
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/appointments/{appointmentId}/missed:
+    post:
+      operationId: reportMissedVisit
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MissedVisitInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/appointments/{appointmentId}/time:
+    post:
+      operationId: correctVisitTime
+      parameters:
+      - in: path
+        name: appointmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitTimeInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/assignment:
+    post:
+      operationId: assignVendor
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/assignment/decision:
+    post:
+      operationId: decideAssignment
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentDecisionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/assignment/removal:
+    post:
+      operationId: unassignVendor
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/call-out:
+    get:
+      operationId: listCallOutOptions
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallOutOptionPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: sendCallOut
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CallOutInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/cancellation:
+    post:
+      operationId: cancelJob
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/completion/decision:
+    post:
+      operationId: decideCompletion
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompletionDecisionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/completion/unrepaired:
+    post:
+      operationId: closeUnrepaired
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/invoice:
+    post:
+      operationId: submitInvoice
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinesInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/invoice/decision:
+    post:
+      operationId: decideInvoice
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvoiceDecisionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/matches:
+    get:
+      operationId: getJobMatches
+      parameters:
+      - in: query
+        name: allAreas
+        schema:
+          type: boolean
+          default: false
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobMatches'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/messages:
     get:
       operationId: listMessages
@@ -705,6 +1435,302 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/overlapping-visits:
+    get:
+      operationId: listOverlappingVisits
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: end
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: start
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OverlappingVisitPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/quote:
+    post:
+      operationId: submitQuote
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinesInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/quote/decision:
+    post:
+      operationId: decideQuote
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuoteDecisionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/rating:
+    post:
+      operationId: rateVendor
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RatingInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/reschedule:
+    post:
+      operationId: requestReschedule
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescheduleInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/urgency:
+    post:
+      operationId: changeUrgency
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UrgencyInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/visit/finish:
+    post:
+      operationId: finishVisit
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitReportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/visit/start:
+    post:
+      operationId: startVisit
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/counts:
+    get:
+      operationId: getJobCounts
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobCounts'
+          description: ''
         default:
           description: Error
           content:
@@ -875,6 +1901,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/deletion:
+    post:
+      operationId: deleteAccount
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1577,6 +2625,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /vendors/import:
+    post:
+      operationId: importVendors
+      tags:
+      - vendors
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/VendorImportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorImportReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendors/import/template:
+    get:
+      operationId: getVendorImportTemplate
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      tags:
+      - vendors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendors/invites:
+    post:
+      operationId: inviteVendors
+      tags:
+      - vendors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorInvitesInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorInvites'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits:
+    get:
+      operationId: listVisits
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - visits
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessToken:
@@ -1587,6 +2748,125 @@ components:
           readOnly: true
       required:
       - accessToken
+    AccountDeletionInputRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+    Appointment:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/AppointmentStatus'
+        stage:
+          $ref: '#/components/schemas/AppointmentStage'
+        isAfterHours:
+          type: boolean
+        isPreferred:
+          type: boolean
+          description: Lies within one of the job's preferredWindows.
+        earlyUntil:
+          type: string
+          format: date-time
+          description: A start before this time is early, and the restaurant is told.
+        withdrawnAt:
+          type: string
+          format: date-time
+          nullable: true
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isTimeEdited:
+          type: boolean
+        workNote:
+          type: string
+        isWorkFinished:
+          type: boolean
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        certificates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+      required:
+      - certificates
+      - earlyUntil
+      - end
+      - finishedAt
+      - id
+      - isAfterHours
+      - isPreferred
+      - isTimeEdited
+      - isWorkFinished
+      - jobId
+      - photos
+      - stage
+      - start
+      - startedAt
+      - status
+      - withdrawnAt
+      - workNote
+    AppointmentStage:
+      type: string
+      enum:
+      - offered
+      - booked
+      - started
+      - finished
+      - dropped
+    AppointmentStatus:
+      type: string
+      enum:
+      - proposed
+      - confirmed
+      - rescheduled
+      - missed
+    AssignmentDecision:
+      type: string
+      enum:
+      - accept
+      - reject
+    AssignmentDecisionInputRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/AssignmentDecision'
+        reason:
+          type: string
+          maxLength: 1000
+      required:
+      - decision
+    AssignmentInputRequest:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+      required:
+      - vendorId
     Attachment:
       type: object
       description: A photo or a PDF. A PDF has no thumbnail.
@@ -1644,6 +2924,49 @@ components:
       - hourlyRate
       - tripFee
       - vendorId
+    CallOutInputRequest:
+      type: object
+      properties:
+        arrivalWindow:
+          $ref: '#/components/schemas/PeriodInputRequest'
+      required:
+      - arrivalWindow
+    CallOutOption:
+      type: object
+      properties:
+        arrivalWindow:
+          $ref: '#/components/schemas/Period'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - arrivalWindow
+      - lines
+      - tax
+      - total
+    CallOutOptionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CallOutOption'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Category:
       type: object
       properties:
@@ -1716,6 +3039,31 @@ components:
       required:
       - next
       - results
+    CompletionDecision:
+      type: string
+      enum:
+      - confirm
+      - reject
+    CompletionDecisionInputRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/CompletionDecision'
+        reason:
+          type: string
+          maxLength: 1000
+      required:
+      - decision
+    Contact:
+      type: object
+      properties:
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - name
+      - phone
     Country:
       type: object
       properties:
@@ -1857,6 +3205,34 @@ components:
           type: string
       required:
       - status
+    ImportPreviewItem:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        title:
+          type: string
+        details:
+          type: array
+          items:
+            type: string
+        isNew:
+          type: boolean
+      required:
+      - details
+      - isNew
+      - rowNumber
+      - title
+    ImportRowError:
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        message:
+          type: string
+      required:
+      - message
+      - rowNumber
     Invite:
       type: object
       properties:
@@ -1945,6 +3321,885 @@ components:
       required:
       - next
       - results
+    Invoice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        subtotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        comparison:
+          allOf:
+          - $ref: '#/components/schemas/QuoteComparison'
+          nullable: true
+          description: How an invoice or a change order differs from the approved
+            quote.
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        isFlagged:
+          type: boolean
+        audit:
+          $ref: '#/components/schemas/InvoiceAudit'
+        disputeNote:
+          type: string
+        approvalNote:
+          type: string
+        paymentRef:
+          type: string
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        waivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        supersededAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - approvalNote
+      - approvedAt
+      - audit
+      - comparison
+      - createdAt
+      - disputeNote
+      - id
+      - isFlagged
+      - jobId
+      - lines
+      - paidAt
+      - paymentRef
+      - status
+      - subtotal
+      - supersededAt
+      - tax
+      - taxRate
+      - total
+      - waivedAt
+    InvoiceAudit:
+      type: object
+      properties:
+        billedHours:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        onSiteMinutes:
+          type: integer
+        isOverTimeOnSite:
+          type: boolean
+        isTimeEdited:
+          type: boolean
+        tripCount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        visitCount:
+          type: integer
+        hasExtraTrips:
+          type: boolean
+        aboveRateCardAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - aboveRateCardAmount
+      - billedHours
+      - hasExtraTrips
+      - isOverTimeOnSite
+      - isTimeEdited
+      - onSiteMinutes
+      - tripCount
+      - visitCount
+    InvoiceDecision:
+      type: string
+      enum:
+      - approve
+      - dispute
+    InvoiceDecisionInputRequest:
+      type: object
+      properties:
+        invoiceId:
+          type: string
+          format: uuid
+        decision:
+          $ref: '#/components/schemas/InvoiceDecision'
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - decision
+      - invoiceId
+    InvoiceStatus:
+      type: string
+      enum:
+      - submitted
+      - approved
+      - disputed
+      - paid
+    JobAction:
+      type: string
+      enum:
+      - update_request
+      - change_urgency
+      - assign_vendor
+      - accept_assignment
+      - reject_assignment
+      - unassign_vendor
+      - expire_assignment
+      - submit_quote
+      - approve_quote
+      - decline_quote
+      - propose_slots
+      - confirm_slot
+      - expire_slots
+      - request_reschedule
+      - report_missed_visit
+      - start_visit
+      - finish_visit
+      - correct_visit_time
+      - confirm_completion
+      - close_unrepaired
+      - reject_completion
+      - submit_invoice
+      - approve_invoice
+      - dispute_invoice
+      - pay_invoice
+      - record_payment
+      - waive_payment
+      - cancel_job
+      - rate_vendor
+    JobCategory:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        slug:
+          type: string
+        name:
+          type: string
+        group:
+          $ref: '#/components/schemas/CategoryGroup'
+        icon:
+          type: string
+        isRepair:
+          type: boolean
+      required:
+      - group
+      - icon
+      - id
+      - isRepair
+      - name
+      - slug
+    JobCounts:
+      type: object
+      properties:
+        unassignedCount:
+          type: integer
+        awaitingCount:
+          type: integer
+        stalledCount:
+          type: integer
+        vendorActionCount:
+          type: integer
+      required:
+      - awaitingCount
+      - stalledCount
+      - unassignedCount
+      - vendorActionCount
+    JobDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        orgId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+        location:
+          $ref: '#/components/schemas/JobLocation'
+        categoryId:
+          type: string
+          format: uuid
+        category:
+          $ref: '#/components/schemas/JobCategory'
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipment:
+          allOf:
+          - $ref: '#/components/schemas/JobEquipment'
+          nullable: true
+        description:
+          type: string
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+        photoUrls:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        preferredWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/Period'
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        nextStep:
+          $ref: '#/components/schemas/NextStep'
+        waitsFor:
+          $ref: '#/components/schemas/JobParty'
+        waitsForContact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+        waitingSince:
+          type: string
+          format: date-time
+        stallsAt:
+          type: string
+          format: date-time
+          nullable: true
+        supportPhone:
+          type: string
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobAction'
+        canSendCallOut:
+          type: boolean
+        returnReason:
+          type: string
+          enum:
+          - rejected
+          - expired
+          - unassigned
+          - null
+          nullable: true
+        returnNote:
+          type: string
+        visitStart:
+          type: string
+          format: date-time
+          nullable: true
+        visitEnd:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isUnrepaired:
+          type: boolean
+        isNoCharge:
+          type: boolean
+        rating:
+          type: integer
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        vendor:
+          allOf:
+          - $ref: '#/components/schemas/JobVendor'
+          nullable: true
+        acceptanceDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        acceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+        rateCard:
+          allOf:
+          - $ref: '#/components/schemas/Rates'
+          nullable: true
+        currency:
+          type: string
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        defaultLines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        quotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quote'
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invoice'
+        appointments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Appointment'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobEvent'
+      required:
+      - acceptanceDeadline
+      - acceptedAt
+      - allowedActions
+      - amount
+      - appointments
+      - author
+      - canSendCallOut
+      - category
+      - categoryId
+      - completedAt
+      - createdAt
+      - createdBy
+      - currency
+      - defaultLines
+      - description
+      - dueDate
+      - equipment
+      - equipmentId
+      - events
+      - id
+      - invoices
+      - isNoCharge
+      - isUnrepaired
+      - jobNumber
+      - location
+      - locationId
+      - nextStep
+      - orgId
+      - organisationName
+      - photoUrls
+      - photos
+      - planId
+      - preferredWindows
+      - quotes
+      - rateCard
+      - rating
+      - returnNote
+      - returnReason
+      - stallsAt
+      - status
+      - supportPhone
+      - taxRate
+      - updatedAt
+      - urgency
+      - vendor
+      - vendorId
+      - visitEnd
+      - visitStart
+      - waitingSince
+      - waitsFor
+      - waitsForContact
+    JobEquipment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        area:
+          type: string
+        make:
+          type: string
+        model:
+          type: string
+        serial:
+          type: string
+        label:
+          type: string
+      required:
+      - area
+      - id
+      - label
+      - make
+      - model
+      - serial
+    JobEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/JobEventKind'
+        at:
+          type: string
+          format: date-time
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        actorName:
+          type: string
+        actorRole:
+          type: string
+          enum:
+          - requester
+          - approver
+          - vendor
+          - coordinator
+          - null
+          nullable: true
+        vendorName:
+          type: string
+          nullable: true
+        note:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        visitStart:
+          type: string
+          format: date-time
+          nullable: true
+        urgency:
+          type: string
+          enum:
+          - emergency
+          - within_48h
+          - flexible
+          - null
+          nullable: true
+      required:
+      - actorId
+      - actorName
+      - actorRole
+      - amount
+      - at
+      - id
+      - jobId
+      - kind
+      - note
+      - urgency
+      - vendorName
+      - visitStart
+    JobEventKind:
+      type: string
+      enum:
+      - job_submitted
+      - request_updated
+      - urgency_changed
+      - vendor_assigned
+      - assignment_accepted
+      - assignment_rejected
+      - vendor_unassigned
+      - assignment_expired
+      - quote_submitted
+      - change_order_submitted
+      - quote_approved
+      - quote_auto_approved
+      - quote_declined
+      - slots_proposed
+      - slot_confirmed
+      - slots_expired
+      - reschedule_requested
+      - visit_missed
+      - visit_started
+      - visit_started_early
+      - work_finished
+      - return_visit_needed
+      - visit_time_corrected
+      - completion_confirmed
+      - closed_unrepaired
+      - completion_rejected
+      - invoice_submitted
+      - invoice_approved
+      - invoice_disputed
+      - invoice_paid
+      - payment_recorded
+      - payment_waived
+      - job_cancelled
+      - vendor_rated
+    JobInputRequest:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+        preferredWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PeriodInputRequest'
+        clientId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+      required:
+      - categoryId
+      - description
+      - locationId
+      - urgency
+    JobLocation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        street:
+          type: string
+        city:
+          type: string
+        postcode:
+          type: string
+        timezone:
+          type: string
+        phone:
+          type: string
+        accessNotes:
+          type: string
+      required:
+      - accessNotes
+      - city
+      - id
+      - name
+      - phone
+      - postcode
+      - street
+      - timezone
+    JobMatches:
+      type: object
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorMatch'
+        callback:
+          allOf:
+          - $ref: '#/components/schemas/MatchCallback'
+          nullable: true
+        isFirstJob:
+          type: boolean
+        isTaxRateSet:
+          type: boolean
+        unpaidInvoiceCount:
+          type: integer
+        unpaidInvoiceTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - callback
+      - isFirstJob
+      - isTaxRateSet
+      - matches
+      - unpaidInvoiceCount
+      - unpaidInvoiceTotal
+    JobOrdering:
+      type: string
+      enum:
+      - newest
+      - urgent
+    JobPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: 'With updatedSince: jobs that are no longer visible or no longer
+            match the filters.'
+        syncedAt:
+          type: string
+          format: date-time
+          description: The first page's value is the next call's updatedSince.
+      required:
+      - next
+      - removedIds
+      - results
+      - syncedAt
+    JobParty:
+      type: string
+      enum:
+      - coordinator
+      - vendor
+      - restaurant
+      - approver
+      - nobody
+    JobSegment:
+      type: string
+      enum:
+      - current
+      - past
+    JobStatus:
+      type: string
+      enum:
+      - submitted
+      - assigned
+      - quoted
+      - quote_approved
+      - scheduled
+      - in_progress
+      - completed
+      - invoiced
+      - invoice_approved
+      - paid
+      - cancelled
+      - disputed
+    JobSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        nextStep:
+          $ref: '#/components/schemas/NextStep'
+        waitsFor:
+          allOf:
+          - $ref: '#/components/schemas/JobParty'
+          readOnly: true
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+        description:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        currency:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        postcode:
+          type: string
+        timezone:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentLabel:
+          type: string
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          nullable: true
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        photoCount:
+          type: integer
+        preferredWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreferredWindow'
+        acceptanceDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        waitingSince:
+          type: string
+          format: date-time
+        stallsAt:
+          type: string
+          format: date-time
+          nullable: true
+        returnReason:
+          type: string
+          enum:
+          - rejected
+          - expired
+          - unassigned
+          - null
+          nullable: true
+        returnNote:
+          type: string
+        visitStart:
+          type: string
+          format: date-time
+          nullable: true
+        visitEnd:
+          type: string
+          format: date-time
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        isNoCharge:
+          type: boolean
+        isUnrepaired:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - acceptanceDeadline
+      - amount
+      - categoryId
+      - categoryName
+      - createdAt
+      - currency
+      - description
+      - dueDate
+      - equipmentId
+      - equipmentLabel
+      - hourlyRate
+      - id
+      - isNoCharge
+      - isUnrepaired
+      - jobNumber
+      - locationId
+      - locationName
+      - nextStep
+      - orgId
+      - organisationName
+      - photoCount
+      - postcode
+      - preferredWindows
+      - returnNote
+      - returnReason
+      - stallsAt
+      - status
+      - timezone
+      - tripFee
+      - updatedAt
+      - urgency
+      - vendorId
+      - vendorName
+      - visitEnd
+      - visitStart
+      - waitingSince
+      - waitsFor
     JobTab:
       type: string
       enum:
@@ -1952,6 +4207,137 @@ components:
       - schedule
       - invoice
       - messages
+    JobVendor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        rating:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        paymentInstructions:
+          type: string
+      required:
+      - id
+      - name
+      - paymentInstructions
+      - phone
+      - rating
+      - ratingCount
+    Line:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/LineKind'
+        description:
+          type: string
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,8}(?:\.\d{0,2})?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        isAfterHours:
+          type: boolean
+        isAboveRateCard:
+          type: boolean
+        agreedRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - agreedRate
+      - amount
+      - description
+      - isAboveRateCard
+      - isAfterHours
+      - kind
+      - qty
+      - unitPrice
+    LineChange:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/LineKind'
+        description:
+          type: string
+        quoted:
+          allOf:
+          - $ref: '#/components/schemas/Line'
+          nullable: true
+          description: Null for an added line.
+        current:
+          allOf:
+          - $ref: '#/components/schemas/Line'
+          nullable: true
+          description: Null for a removed line.
+        amountDifference:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - amountDifference
+      - current
+      - description
+      - kind
+      - quoted
+    LineInputRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/LineKind'
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        qty:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,2})?$
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        isAfterHours:
+          type: boolean
+      required:
+      - description
+      - kind
+      - qty
+      - unitPrice
+    LineKind:
+      type: string
+      enum:
+      - labour
+      - parts
+      - trip
+      - other
+    LinesInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+      required:
+      - lines
     Location:
       type: object
       properties:
@@ -2071,6 +4457,30 @@ components:
       required:
       - next
       - results
+    MatchCallback:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        vendorName:
+          type: string
+        completedAt:
+          type: string
+          format: date-time
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - amount
+      - completedAt
+      - jobId
+      - jobNumber
+      - vendorName
     Member:
       type: object
       properties:
@@ -2199,6 +4609,12 @@ components:
           format: uuid
       required:
       - lastMessageId
+    MissedVisitInputRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 1000
     NewEquipmentInputRequest:
       type: object
       properties:
@@ -2327,6 +4743,24 @@ components:
       - country
       - currency
       - name
+    NextStep:
+      type: string
+      enum:
+      - assign_vendor
+      - accept_assignment
+      - submit_quote
+      - approve_quote
+      - approve_change_order
+      - propose_slots
+      - confirm_slot
+      - start_visit
+      - finish_visit
+      - confirm_completion
+      - submit_invoice
+      - approve_invoice
+      - revise_invoice
+      - pay_invoice
+      - none
     Notification:
       type: object
       properties:
@@ -2559,6 +4993,42 @@ components:
       required:
       - next
       - results
+    OverlappingVisit:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        locationName:
+          type: string
+      required:
+      - end
+      - jobId
+      - jobNumber
+      - locationName
+      - start
+    OverlappingVisitPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OverlappingVisit'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     PasswordChangeInputRequest:
       type: object
       properties:
@@ -2741,6 +5211,30 @@ components:
           type: string
           minLength: 1
           maxLength: 3
+    PatchedRequestInputRequest:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+        preferredWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PeriodInputRequest'
     PatchedVendorInputRequest:
       type: object
       properties:
@@ -2780,6 +5274,30 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+    Period:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
+    PeriodInputRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
     Photo:
       type: object
       properties:
@@ -2796,6 +5314,144 @@ components:
       - id
       - thumbnailUrl
       - url
+    PreferredWindow:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
+    Quote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Line'
+        subtotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        tax:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        comparison:
+          allOf:
+          - $ref: '#/components/schemas/QuoteComparison'
+          nullable: true
+          description: How an invoice or a change order differs from the approved
+            quote.
+        createdAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/QuoteStatus'
+        decidedBy:
+          type: string
+          nullable: true
+          description: A user ID, or "auto".
+        decidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        declineReason:
+          type: string
+        callOutAppointmentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The slot that approving this quote confirms.
+      required:
+      - callOutAppointmentId
+      - comparison
+      - createdAt
+      - decidedAt
+      - decidedBy
+      - declineReason
+      - id
+      - jobId
+      - lines
+      - status
+      - subtotal
+      - tax
+      - taxRate
+      - total
+    QuoteComparison:
+      type: object
+      properties:
+        quotedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        totalDifference:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        percentDifference:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,1})?$
+          nullable: true
+        taxDifference:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        lineChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineChange'
+      required:
+      - lineChanges
+      - percentDifference
+      - quotedTotal
+      - taxDifference
+      - totalDifference
+    QuoteDecision:
+      type: string
+      enum:
+      - approve
+      - decline
+    QuoteDecisionInputRequest:
+      type: object
+      properties:
+        quoteId:
+          type: string
+          format: uuid
+        decision:
+          $ref: '#/components/schemas/QuoteDecision'
+        reason:
+          type: string
+          maxLength: 1000
+      required:
+      - decision
+      - quoteId
+    QuoteStatus:
+      type: string
+      enum:
+      - pending
+      - approved
+      - declined
+      - superseded
     RateCard:
       type: object
       properties:
@@ -2876,6 +5532,48 @@ components:
       required:
       - next
       - results
+    Rates:
+      type: object
+      properties:
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        afterHoursRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+      required:
+      - afterHoursRate
+      - currency
+      - hourlyRate
+      - tripFee
+    RatingInputRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          maxLength: 1000
+      required:
+      - rating
+    ReasonInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
     RefreshTokenInputRequest:
       type: object
       properties:
@@ -2899,6 +5597,17 @@ components:
       required:
       - countries
       - currencies
+    RescheduleInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 1000
+        appointmentId:
+          type: string
+          format: uuid
+      required:
+      - reason
     ResetCodeInputRequest:
       type: object
       properties:
@@ -2909,6 +5618,12 @@ components:
           maxLength: 254
       required:
       - email
+    ReturnReason:
+      type: string
+      enum:
+      - rejected
+      - expired
+      - unassigned
     Role:
       type: string
       enum:
@@ -3009,6 +5724,15 @@ components:
       - name
       - organisation
       - password
+    SlotsInputRequest:
+      type: object
+      properties:
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/PeriodInputRequest'
+      required:
+      - slots
     SocketEvent:
       type: object
       properties:
@@ -3075,6 +5799,19 @@ components:
       enum:
       - photo
       - document
+    Urgency:
+      type: string
+      enum:
+      - emergency
+      - within_48h
+      - flexible
+    UrgencyInputRequest:
+      type: object
+      properties:
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+      required:
+      - urgency
     User:
       type: object
       description: The signed-in user.
@@ -3181,6 +5918,53 @@ components:
       - serviceAreaPostcodes
       - unacceptedCount
       - userCount
+    VendorImportInputRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        country:
+          type: string
+          minLength: 1
+          default: US
+          description: Decides the default currency and the postcode format.
+      required:
+      - file
+    VendorImportReport:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportPreviewItem'
+        ignoredHeadings:
+          type: array
+          items:
+            type: string
+        invitableVendorIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+      required:
+      - createdCount
+      - errors
+      - ignoredHeadings
+      - invitableVendorIds
+      - preview
+      - updatedCount
     VendorInputRequest:
       type: object
       properties:
@@ -3224,6 +6008,88 @@ components:
       - categoryIds
       - name
       - serviceAreaPostcodes
+    VendorInvites:
+      type: object
+      properties:
+        invitedCount:
+          type: integer
+      required:
+      - invitedCount
+    VendorInvitesInputRequest:
+      type: object
+      properties:
+        vendorIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+      required:
+      - vendorIds
+    VendorMatch:
+      type: object
+      properties:
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        afterHoursRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        vendorId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        rating:
+          type: number
+          format: double
+        ratingCount:
+          type: integer
+        acceptedCount:
+          type: integer
+        unacceptedCount:
+          type: integer
+        meanAcceptanceSeconds:
+          type: integer
+          nullable: true
+        isInArea:
+          type: boolean
+        hasUsers:
+          type: boolean
+        isCallbackVendor:
+          type: boolean
+        returnReason:
+          type: string
+          enum:
+          - rejected
+          - expired
+          - unassigned
+          - null
+          nullable: true
+      required:
+      - acceptedCount
+      - afterHoursRate
+      - currency
+      - hasUsers
+      - hourlyRate
+      - isCallbackVendor
+      - isInArea
+      - meanAcceptanceSeconds
+      - name
+      - rating
+      - ratingCount
+      - returnReason
+      - tripFee
+      - unacceptedCount
+      - vendorId
     VendorPage:
       type: object
       properties:
@@ -3238,6 +6104,125 @@ components:
       required:
       - next
       - results
+    Visit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        equipmentLabel:
+          type: string
+          nullable: true
+        vendorName:
+          type: string
+        organisationName:
+          type: string
+        locationName:
+          type: string
+        street:
+          type: string
+        city:
+          type: string
+        postcode:
+          type: string
+        timezone:
+          type: string
+        phone:
+          type: string
+        accessNotes:
+          type: string
+      required:
+      - accessNotes
+      - categoryId
+      - categoryName
+      - city
+      - dueDate
+      - end
+      - equipmentLabel
+      - id
+      - jobId
+      - jobNumber
+      - locationName
+      - organisationName
+      - phone
+      - postcode
+      - start
+      - startedAt
+      - street
+      - timezone
+      - urgency
+      - vendorName
+    VisitPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    VisitReportInputRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        isWorkFinished:
+          type: boolean
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 6
+        certificateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 3
+      required:
+      - isWorkFinished
+      - note
+    VisitTimeInputRequest:
+      type: object
+      properties:
+        workedPeriod:
+          $ref: '#/components/schemas/PeriodInputRequest'
+      required:
+      - workedPeriod
   securitySchemes:
     accessToken:
       type: http
