@@ -488,6 +488,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /home:
+    get:
+      operationId: getHome
+      parameters:
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - home
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /invites:
     get:
       operationId: listInvites
@@ -2021,6 +2047,13 @@ paths:
   /me/unread-counts:
     get:
       operationId: getUnreadCounts
+      parameters:
+      - in: query
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        description: Counts this job's messages, not all current jobs'.
       tags:
       - me
       security:
@@ -3205,6 +3238,25 @@ components:
           type: string
       required:
       - status
+    Home:
+      type: object
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobGroup'
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+          description: The first few of the next 14 days.
+        hasJobs:
+          type: boolean
+          description: True with past jobs too.
+      required:
+      - groups
+      - hasJobs
+      - visits
     ImportPreviewItem:
       type: object
       properties:
@@ -3889,6 +3941,27 @@ components:
       - payment_waived
       - job_cancelled
       - vendor_rated
+    JobGroup:
+      type: object
+      properties:
+        nextStep:
+          $ref: '#/components/schemas/NextStep'
+        jobCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobSummary'
+          description: The most urgent few.
+      required:
+      - jobCount
+      - jobs
+      - nextStep
+      - total
     JobInputRequest:
       type: object
       properties:
@@ -5779,7 +5852,7 @@ components:
           description: At most 100.
         messageCount:
           type: integer
-          description: In current jobs. At most 100.
+          description: At most 100.
       required:
       - messageCount
       - notificationCount
