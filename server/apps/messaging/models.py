@@ -30,26 +30,3 @@ class Message(BaseModel):
         indexes = [
             models.Index(fields=["job", "created_at", "id"], name="message_order")
         ]
-
-
-class UnreadMessage(models.Model):
-    """A message that the user was told of. Reading it deletes the row."""
-
-    user = models.ForeignKey(
-        User, models.CASCADE, related_name="unread_messages", db_index=False
-    )
-    message = models.ForeignKey(
-        Message, models.PROTECT, related_name="+", db_index=False
-    )
-    # Both equal the message's, so that a job list counts from the index alone.
-    job = models.ForeignKey(Job, models.PROTECT, related_name="+", db_index=False)
-    assignment = models.ForeignKey(
-        Assignment, models.PROTECT, null=True, related_name="+", db_index=False
-    )
-
-    class Meta:
-        indexes = [
-            models.Index(
-                fields=["user", "job", "assignment"], name="unread_message_count"
-            )
-        ]

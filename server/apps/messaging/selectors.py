@@ -3,11 +3,8 @@ from typing import Any
 from django.db.models import (
     Case,
     F,
-    Func,
-    IntegerField,
-    OuterRef,
+    Q,
     QuerySet,
-    Subquery,
     Value,
     When,
 )
@@ -16,7 +13,7 @@ from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.enums import CURRENT_STATUSES
 from apps.jobs.models import Job
-from apps.messaging.models import Message, UnreadMessage
+from apps.messaging.models import Message
 from apps.notifications.selectors import MAX_UNREAD_COUNT
 
 
@@ -46,19 +43,11 @@ def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Message, Any]:
     )
 
 
-def count_unread_messages(*, user: User) -> Subquery:
-    """Return the user's unread count as an annotation for a queryset of jobs."""
-    unread_messages = UnreadMessage.objects.filter(user=user, job=OuterRef("id"))
-    if user.role == Role.VENDOR:
-        unread_messages = unread_messages.filter(assignment=OuterRef("assignment"))
-    # Django's Count would add a GROUP BY, which gives no row instead of 0.
-    row_count = Func("job", function="COUNT", output_field=IntegerField())
-    return Subquery(unread_messages.values(row_count=row_count))
-
-
-def count_all_unread_messages(*, user: User) -> int:
-    """Count the user's unread messages in current jobs, up to MAX_UNREAD_COUNT."""
-    unread_messages = user.unread_messages.filter(job__status__in=CURRENT_STATUSES)
+def count_unread_messages(*, user: User, job: Job | None = None) -> int:
+    """Count in `job`, or else in all current jobs, up to MAX_UNREAD_COUNT."""
+    unread_messages = user.unread_messages.filter(
+        Q(job=job) if job else Q(job__status__in=CURRENT_STATUSES)
+    )
     if user.role == Role.VENDOR:
         unread_messages = unread_messages.filter(assignment=F("job__assignment"))
     return unread_messages[:MAX_UNREAD_COUNT].count()

@@ -22,10 +22,10 @@ from apps.jobs.audiences import Audience, build_user_filter, get_socket_groups
 from apps.jobs.models import Job
 from apps.jobs.notifications import build_notification
 from apps.jobs.selectors import get_visible_jobs
-from apps.messaging.models import Message, UnreadMessage
+from apps.messaging.models import Message
 from apps.messaging.selectors import get_visible_messages
 from apps.notifications.enums import NotificationKind, NotificationTopic
-from apps.notifications.models import InboxEntry
+from apps.notifications.models import InboxEntry, UnreadMessage
 from apps.notifications.services import send_notification
 
 
@@ -68,9 +68,7 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
     """Mark the job's messages up to `last_message_id`. Later ones stay unread."""
     job = get_by_id(get_visible_jobs(user=user), job_id)
     last_message = get_by_id(get_visible_messages(user=user, job=job), last_message_id)
-    user.unread_messages.filter(
-        job=job, message__created_at__lte=last_message.created_at
-    ).delete()
+    user.unread_messages.filter(job=job, sent_at__lte=last_message.created_at).delete()
     user.inbox_entries.filter(
         notification__job=job,
         notification__topic=NotificationTopic.MESSAGES,
@@ -102,7 +100,10 @@ def _announce_message(message: Message, job: Job) -> None:
     ).delete()
     UnreadMessage.objects.bulk_create(
         UnreadMessage(
-            user_id=user_id, message=message, job=job, assignment_id=job.assignment_id
+            user_id=user_id,
+            job=job,
+            assignment_id=job.assignment_id,
+            sent_at=message.created_at,
         )
         for user_id in recipient_ids
     )

@@ -56,6 +56,28 @@ class InboxEntry(models.Model):
         ]
 
 
+class UnreadMessage(models.Model):
+    """A chat message that the user was told of. Reading it deletes the row."""
+
+    user = models.ForeignKey(
+        User, models.CASCADE, related_name="unread_messages", db_index=False
+    )
+    job = models.ForeignKey(
+        "jobs.Job", models.PROTECT, related_name="+", db_index=False
+    )
+    assignment = models.ForeignKey(
+        "jobs.Assignment", models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    sent_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["user", "job", "assignment"], name="unread_message_by_job"
+            )
+        ]
+
+
 class MutedTopic(models.Model):
     """Turns one channel of one topic off. Everything is on without a row."""
 

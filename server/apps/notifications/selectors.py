@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import F, QuerySet
+from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.notifications.content import select_content
@@ -11,7 +11,7 @@ from apps.notifications.enums import (
     NotificationChannel,
     NotificationTopic,
 )
-from apps.notifications.models import Notification
+from apps.notifications.models import Notification, UnreadMessage
 
 # A badge shows "99+" from here on, so counting further is wasted.
 MAX_UNREAD_COUNT = 100
@@ -40,6 +40,16 @@ def get_notification_rows(*, user: User) -> QuerySet[Notification, Any]:
 
 def count_unread_notifications(*, user: User) -> int:
     return user.inbox_entries.filter(is_read=False)[:MAX_UNREAD_COUNT].count()
+
+
+def build_unread_message_count(*, user: User) -> Subquery:
+    """Return the user's unread count as an annotation for a queryset of jobs."""
+    unread_messages = UnreadMessage.objects.filter(user=user, job=OuterRef("id"))
+    if user.role == Role.VENDOR:
+        unread_messages = unread_messages.filter(assignment=OuterRef("assignment"))
+    # Django's Count would add a GROUP BY, which gives no row instead of 0.
+    row_count = Func("job", function="COUNT", output_field=IntegerField())
+    return Subquery(unread_messages.values(row_count=row_count))
 
 
 def get_notification_settings(*, user: User) -> NotificationSettings:

@@ -41,9 +41,15 @@ class NotificationReadInputSerializer(serializers.Serializer):
     job_id = serializers.UUIDField(required=False)
 
 
+class UnreadCountsQuerySerializer(serializers.Serializer):
+    job_id = serializers.UUIDField(
+        required=False, help_text="Counts this job's messages, not all current jobs'."
+    )
+
+
 class UnreadCountsSerializer(serializers.Serializer):
     notification_count = serializers.IntegerField(help_text="At most 100.")
-    message_count = serializers.IntegerField(help_text="In current jobs. At most 100.")
+    message_count = serializers.IntegerField(help_text="At most 100.")
 
 
 class NotificationPreferenceSerializer(serializers.Serializer):

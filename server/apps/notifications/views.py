@@ -19,7 +19,7 @@ from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body
 from apps.common.sockets import SocketEventSerializer
 from apps.jobs.selectors import get_visible_jobs
-from apps.messaging.selectors import count_all_unread_messages
+from apps.messaging.selectors import count_unread_messages
 from apps.notifications import selectors, services
 from apps.notifications.serializers import (
     DeviceInputSerializer,
@@ -27,6 +27,7 @@ from apps.notifications.serializers import (
     NotificationReadInputSerializer,
     NotificationSerializer,
     NotificationSettingsSerializer,
+    UnreadCountsQuerySerializer,
     UnreadCountsSerializer,
 )
 
@@ -71,12 +72,18 @@ class NotificationReadView(APIView):
 
 
 class UnreadCountsView(APIView):
-    @extend_schema(operation_id="get_unread_counts", responses=UnreadCountsSerializer)
+    @extend_schema(
+        operation_id="get_unread_counts",
+        parameters=[UnreadCountsQuerySerializer],
+        responses=UnreadCountsSerializer,
+    )
     def get(self, request: Request) -> Response:
         user = get_user(request)
+        job_id = parse_query(request, UnreadCountsQuerySerializer).get("job_id")
+        job = job_id and get_by_id(get_visible_jobs(user=user).only("id"), job_id)
         counts = {
             "notification_count": selectors.count_unread_notifications(user=user),
-            "message_count": count_all_unread_messages(user=user),
+            "message_count": count_unread_messages(user=user, job=job),
         }
         return Response(UnreadCountsSerializer(counts).data)
 
