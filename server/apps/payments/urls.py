@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.payments.views import actions, cards, invoices
+
+urlpatterns = [
+    path("jobs/<uuid:job_id>/payment", actions.PaymentView.as_view()),
+    path("jobs/<uuid:job_id>/payment/record", actions.RecordedPaymentView.as_view()),
+    path("jobs/<uuid:job_id>/payment/waiver", actions.WaiverView.as_view()),
+    path("cards", cards.CardsView.as_view()),
+    path("cards/setup", cards.CardSetupView.as_view()),
+    path("cards/<str:card_id>", cards.CardView.as_view()),
+    path("payable-invoices", invoices.PayableInvoicesView.as_view()),
+    path("receipts", invoices.ReceiptsView.as_view()),
+    path("receipts/<uuid:invoice_id>", invoices.ReceiptView.as_view()),
+]

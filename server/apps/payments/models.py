@@ -1,0 +1,77 @@
+from django.db import models
+
+from apps.accounts.models import User
+from apps.common.models import BaseModel
+from apps.jobs.models import Invoice, Job
+from apps.organisations.models import Organisation
+
+
+class PaymentMethod(models.TextChoices):
+    CARD = "card"
+    # A cheque or bank transfer, recorded by the side that received it.
+    RECORDED = "recorded"
+
+
+class AttemptStatus(models.TextChoices):
+    # The outcome is unknown: the card may or may not have been charged.
+    PENDING = "pending"
+    SUCCEEDED = "succeeded"
+    DECLINED = "declined"
+
+
+class PaymentAttempt(BaseModel):
+    """One try at paying an invoice. A succeeded attempt is the invoice's receipt."""
+
+    invoice = models.ForeignKey(
+        Invoice, models.PROTECT, related_name="payment_attempts"
+    )
+    job = models.ForeignKey(Job, models.PROTECT, related_name="+", db_index=False)
+    organisation = models.ForeignKey(
+        Organisation, models.PROTECT, related_name="+", db_index=False
+    )
+    created_by = models.ForeignKey(
+        User, models.PROTECT, related_name="+", db_index=False
+    )
+    method = models.CharField(max_length=8, choices=PaymentMethod)
+    amount = models.DecimalField(max_digits=12, decimal_places=2)
+    currency = models.CharField(max_length=3)
+
+    # The client's key, which identifies a repeated request.
+    idempotency_key = models.CharField(max_length=255, blank=True)
+    card_id = models.CharField(max_length=255, blank=True)
+    # Copied so that the receipt still names a card that has been removed.
+    card_brand = models.CharField(max_length=40, blank=True)
+    card_last4 = models.CharField(max_length=4, blank=True)
+
+    status = models.CharField(
+        max_length=9, choices=AttemptStatus, default=AttemptStatus.PENDING
+    )
+    resolved_at = models.DateTimeField(null=True)
+    reference = models.CharField(max_length=200, blank=True)
+    decline_reason = models.TextField(blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["invoice"],
+                condition=~models.Q(status=AttemptStatus.DECLINED),
+                name="attempt_one_pending_or_succeeded",
+            )
+        ]
+        indexes = [
+            models.Index(
+                fields=["organisation", "resolved_at", "id"],
+                condition=models.Q(status=AttemptStatus.SUCCEEDED),
+                name="attempt_receipts",
+            ),
+            models.Index(
+                fields=["created_at"],
+                condition=models.Q(status=AttemptStatus.PENDING),
+                name="attempt_pending",
+            ),
+        ]
+
+    @property
+    def gateway_key(self) -> str:
+        """The idempotency key for the gateway. Clients' own keys could collide."""
+        return str(self.id)

@@ -1,0 +1,128 @@
+from collections.abc import Sequence
+from typing import Any, TypeVar
+from uuid import UUID
+
+from django.db.models import Count, F, QuerySet, Sum, TextField
+from django.db.models.expressions import Combinable
+from django.db.models.fields.json import KT
+from django.db.models.functions import Coalesce
+from django.utils.translation import get_language
+
+from apps.accounts.models import User
+from apps.common.errors import ForbiddenError, NotFoundError
+from apps.common.money import ZERO
+from apps.common.roles import Role
+from apps.jobs.enums import JobStatus
+from apps.jobs.models import Job
+from apps.payments.gateway import Card, get_gateway
+from apps.payments.models import AttemptStatus, PaymentAttempt
+
+RowT = TypeVar("RowT")
+
+
+def get_payer_organisation_id(*, user: User) -> UUID:
+    """Return the organisation whose cards and receipts `user` may use."""
+    if user.role != Role.APPROVER or user.organisation_id is None:
+        raise ForbiddenError
+    return user.organisation_id
+
+
+def get_cards(*, user: User) -> list[Card]:
+    organisation_id = get_payer_organisation_id(user=user)
+    return get_gateway().list_cards(organisation_id=organisation_id)
+
+
+def get_card(*, user: User, card_id: str) -> Card:
+    for card in get_cards(user=user):
+        if card.id == card_id:
+            return card
+    raise NotFoundError
+
+
+def get_default_card_id(*, user: User, cards: Sequence[Card]) -> str | None:
+    """Return the one of `cards` that paid last, else the one that was saved first."""
+    card_ids = [card.id for card in cards]
+    last_card_id = (
+        get_visible_receipts(user=user)
+        .filter(card_id__in=card_ids)
+        .order_by("-resolved_at")
+        .values_list("card_id", flat=True)
+        .first()
+    )
+    return last_card_id or next(iter(card_ids), None)
+
+
+def get_visible_receipts(*, user: User) -> QuerySet[PaymentAttempt]:
+    return PaymentAttempt.objects.filter(
+        organisation_id=get_payer_organisation_id(user=user),
+        status=AttemptStatus.SUCCEEDED,
+    )
+
+
+def get_by_invoice_id(
+    receipts: QuerySet[PaymentAttempt, RowT], invoice_id: UUID
+) -> RowT:
+    receipt = receipts.filter(invoice_id=invoice_id).first()
+    if receipt is None:
+        raise NotFoundError
+    return receipt
+
+
+def get_receipt_rows(*, user: User) -> QuerySet[PaymentAttempt, Any]:
+    return get_visible_receipts(user=user).values(
+        "id",
+        "invoice_id",
+        "job_id",
+        "amount",
+        "currency",
+        "method",
+        "card_brand",
+        "card_last4",
+        "reference",
+        "resolved_at",
+        job_number=F("job__job_number"),
+        category_id=F("job__category_id"),
+        actor_name=F("created_by__name"),
+        **_build_job_columns(prefix="job__"),
+    )
+
+
+def get_payable_totals(*, user: User) -> dict[str, Any]:
+    return _get_payable_jobs(user).aggregate(
+        invoice_count=Count("*"), total=Sum("amount", default=ZERO)
+    )
+
+
+def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
+    return _get_payable_jobs(user).values(
+        "job_number",
+        "category_id",
+        "amount",
+        "spent_on",
+        job_id=F("id"),
+        invoice_id=F("current_invoice_id"),
+        currency=F("organisation__currency"),
+        **_build_job_columns(prefix=""),
+    )
+
+
+def _get_payable_jobs(user: User) -> QuerySet[Job]:
+    return Job.objects.filter(
+        organisation_id=get_payer_organisation_id(user=user),
+        status=JobStatus.INVOICE_APPROVED,
+    )
+
+
+def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:
+    """Return the columns that describe the job reached through `prefix`."""
+    return {
+        "title": Coalesce(
+            f"{prefix}equipment__label",
+            KT(f"{prefix}category__names__{get_language()}"),
+            output_field=TextField(),
+        ),
+        "category_group": F(f"{prefix}category__group"),
+        "vendor_name": F(f"{prefix}vendor__name"),
+        "location_name": F(f"{prefix}location__name"),
+        "timezone": F(f"{prefix}location__timezone"),
+    }

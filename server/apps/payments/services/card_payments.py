@@ -1,0 +1,159 @@
+"""Paying by card.
+
+An attempt is committed before the gateway is called, and the call holds no lock or
+transaction. Whatever interrupts it, the pending attempt remains, blocks every other
+payment of its invoice, and is later resolved with its original gateway key.
+"""
+
+import logging
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Q
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.roles import Role, require_role
+from apps.jobs.enums import JobAction
+from apps.jobs.services.invoices import get_current_invoice
+from apps.jobs.workflow.state import JobState, load_job, lock_job
+from apps.jobs.workflow.transitions import apply_transition, check_transition
+from apps.payments.errors import CardDeclinedError
+from apps.payments.gateway import GatewayReceipt, get_gateway
+from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
+from apps.payments.selectors import get_card
+from apps.payments.services.attempts import (
+    create_attempt,
+    find_pending_attempt,
+    mark_paid,
+)
+
+logger = logging.getLogger(__name__)
+
+# The scheduler leaves a younger attempt to the request that created it.
+ABANDONED_ATTEMPT_AGE = timedelta(minutes=2)
+
+
+@dataclass(frozen=True)
+class PaymentRequest:
+    user: User
+    job_id: UUID
+    invoice_id: UUID
+    card_id: str
+    idempotency_key: str
+
+
+def pay_invoice(
+    *, user: User, job_id: UUID, invoice_id: UUID, card_id: str, idempotency_key: str
+) -> JobState:
+    """Return the paid job, or raise CardDeclinedError or GatewayTimeoutError."""
+    request = PaymentRequest(user, job_id, invoice_id, card_id, idempotency_key)
+    # The loop repeats only when another request's attempt turns out to be declined.
+    while True:
+        attempt = _get_or_create_attempt(request)
+        if attempt.status == AttemptStatus.PENDING:
+            _resolve_attempt(attempt)
+        if attempt.status == AttemptStatus.SUCCEEDED:
+            return load_job(user=user, job_id=job_id)
+        if (attempt.idempotency_key, attempt.card_id) == (idempotency_key, card_id):
+            raise CardDeclinedError(attempt.decline_reason)
+
+
+def resolve_abandoned_attempts() -> None:
+    """Resolve the pending attempts that nobody has retried."""
+    attempts = PaymentAttempt.objects.filter(
+        status=AttemptStatus.PENDING,
+        created_at__lte=timezone.now() - ABANDONED_ATTEMPT_AGE,
+    )
+    for attempt in attempts.order_by("created_at"):
+        try:
+            _resolve_attempt(attempt)
+        except Exception:
+            logger.exception("Payment attempt %s is still pending", attempt.id)
+
+
+def _get_or_create_attempt(request: PaymentRequest) -> PaymentAttempt:
+    user, job_id = request.user, request.job_id
+    if attempt := _find_attempt(load_job(user=user, job_id=job_id), request):
+        return attempt
+    card = get_card(user=user, card_id=request.card_id)
+    with transaction.atomic():
+        state = lock_job(user=user, job_id=job_id)
+        return _find_attempt(state, request) or create_attempt(
+            state,
+            user=user,
+            method=PaymentMethod.CARD,
+            idempotency_key=request.idempotency_key,
+            card_id=card.id,
+            card_brand=card.brand,
+            card_last4=card.last4,
+        )
+
+
+def _find_attempt(state: JobState, request: PaymentRequest) -> PaymentAttempt | None:
+    """Return the attempt that `request` repeats, else the invoice's pending one.
+
+    Raises an ApiError if `request` repeats nothing and may not pay the invoice.
+    """
+    require_role(request.user, Role.APPROVER)
+    repeated_attempt = (
+        PaymentAttempt.objects.filter(
+            Q(card_id=request.card_id) | Q(status=AttemptStatus.SUCCEEDED),
+            job=state.job,
+            invoice_id=request.invoice_id,
+            idempotency_key=request.idempotency_key,
+        )
+        .order_by("created_at")
+        .last()
+    )
+    if repeated_attempt:
+        return repeated_attempt
+    check_transition(state, JobAction.PAY_INVOICE)
+    get_current_invoice(state, request.invoice_id)
+    return find_pending_attempt(state)
+
+
+def _resolve_attempt(attempt: PaymentAttempt) -> None:
+    """Store the gateway's outcome, and update `attempt` with it."""
+    try:
+        receipt = _charge_once(attempt)
+    except CardDeclinedError as error:
+        _record_decline(attempt, reason=error.message)
+    else:
+        _record_charge(attempt, receipt)
+
+
+def _charge_once(attempt: PaymentAttempt) -> GatewayReceipt:
+    gateway = get_gateway()
+    # Providers forget an idempotency key after a time, but never a charge.
+    for receipt in gateway.list_receipts(invoice_id=attempt.invoice_id):
+        if receipt.idempotency_key == attempt.gateway_key:
+            return receipt
+    return gateway.charge(
+        organisation_id=attempt.organisation_id,
+        invoice_id=attempt.invoice_id,
+        card_id=attempt.card_id,
+        idempotency_key=attempt.gateway_key,
+        amount=attempt.amount,
+        currency=attempt.currency,
+        payee=attempt.invoice.assignment.vendor,
+    )
+
+
+def _record_decline(attempt: PaymentAttempt, *, reason: str) -> None:
+    PaymentAttempt.objects.filter(id=attempt.id, status=AttemptStatus.PENDING).update(
+        status=AttemptStatus.DECLINED, decline_reason=reason, resolved_at=timezone.now()
+    )
+    attempt.refresh_from_db()
+
+
+@transaction.atomic
+def _record_charge(attempt: PaymentAttempt, receipt: GatewayReceipt) -> None:
+    # The money has moved, so the payer's present role and access no longer matter.
+    state = lock_job(user=None, job_id=attempt.job_id)
+    attempt.refresh_from_db()
+    if attempt.status != AttemptStatus.SUCCEEDED:
+        with apply_transition(state, JobAction.PAY_INVOICE) as event:
+            mark_paid(state, attempt, event, reference=receipt.reference)

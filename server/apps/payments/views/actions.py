@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.requests import get_user, parse_body
+from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.payments.serializers import (
+    PaymentInputSerializer,
+    RecordedPaymentInputSerializer,
+    WaiverInputSerializer,
+)
+from apps.payments.services.card_payments import pay_invoice
+from apps.payments.services.manual_payments import record_payment, waive_payment
+
+
+class PaymentView(APIView):
+    @describe_action("pay_invoice", PaymentInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, PaymentInputSerializer)
+        state = pay_invoice(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class RecordedPaymentView(APIView):
+    @describe_action("record_payment", RecordedPaymentInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, RecordedPaymentInputSerializer)
+        state = record_payment(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class WaiverView(APIView):
+    @describe_action("waive_payment", WaiverInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, WaiverInputSerializer)
+        state = waive_payment(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
