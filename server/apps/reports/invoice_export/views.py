@@ -1,0 +1,27 @@
+from django.http import StreamingHttpResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+
+from apps.common.downloads import CSV_RESPONSES, FileView, build_attachment_headers
+from apps.common.requests import get_user, parse_query
+from apps.common.roles import Role, require_role
+from apps.reports.invoice_export.csv_file import stream_invoices_csv
+from apps.reports.spending.selectors import get_spending_jobs
+from apps.reports.spending.serializers import PeriodQuerySerializer
+
+
+class InvoiceExportView(FileView):
+    @extend_schema(
+        operation_id="export_invoices",
+        parameters=[PeriodQuerySerializer],
+        responses=CSV_RESPONSES,
+    )
+    def get(self, request: Request) -> StreamingHttpResponse:
+        user = get_user(request)
+        require_role(user, Role.APPROVER, Role.COORDINATOR)
+        query = parse_query(request, PeriodQuerySerializer)
+        return StreamingHttpResponse(
+            stream_invoices_csv(get_spending_jobs(user=user, **query)),
+            content_type="text/csv; charset=utf-8",
+            headers=build_attachment_headers("invoices.csv"),
+        )

@@ -1,0 +1,16 @@
+from django.db.models import QuerySet
+
+from apps.accounts.models import User
+from apps.jobs.models import Invoice
+from apps.jobs.selectors import get_visible_jobs
+
+
+def get_visible_invoices(*, user: User) -> QuerySet[Invoice]:
+    """A job cannot change vendor once invoiced, so its invoices are visible with it."""
+    return Invoice.objects.filter(job__in=get_visible_jobs(user=user)).select_related(
+        "assignment__vendor",
+        "job__category",
+        "job__equipment",
+        "job__location",
+        "job__organisation",
+    )

@@ -1,0 +1,89 @@
+"""Spending is the total of approved and paid invoices, dated by their approval."""
+
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet, Sum
+
+from apps.accounts.models import User
+from apps.common.money import ZERO
+from apps.common.queries import get_by_id
+from apps.jobs.models import Job
+from apps.jobs.selectors import get_visible_jobs
+from apps.organisations.selectors import get_visible_locations
+
+
+@dataclass
+class MonthSpending:
+    first_day: date
+    total: Decimal = ZERO
+    planned_total: Decimal = ZERO
+    job_count: int = 0
+
+
+@dataclass(frozen=True)
+class Spending:
+    total: Decimal
+    planned_total: Decimal
+    job_count: int
+    months: list[MonthSpending]
+
+
+def get_spending_jobs(
+    *,
+    user: User,
+    date_from: date | None = None,
+    date_to: date | None = None,
+    location_id: UUID | None = None,
+) -> QuerySet[Job]:
+    """Return the jobs that the chart, the breakdowns and the CSV file all add up."""
+    jobs = get_visible_jobs(user=user).filter(spent_on__isnull=False)
+    if date_from:
+        jobs = jobs.filter(spent_on__gte=date_from)
+    if date_to:
+        jobs = jobs.filter(spent_on__lte=date_to)
+    if location_id:
+        location = get_by_id(get_visible_locations(user=user), location_id)
+        jobs = jobs.filter(location=location)
+    return jobs
+
+
+def get_spending(
+    *, user: User, date_from: date, date_to: date, location_id: UUID | None = None
+) -> Spending:
+    jobs = get_spending_jobs(
+        user=user, date_from=date_from, date_to=date_to, location_id=location_id
+    )
+    # Grouping by day follows the index's order, so PostgreSQL sorts nothing.
+    days = jobs.values("spent_on").annotate(
+        total=Sum("amount"),
+        planned_total=Sum("amount", filter=Q(due_date__isnull=False), default=ZERO),
+        job_count=Count("*"),
+    )
+    months = {
+        first_day: MonthSpending(first_day)
+        for first_day in list_first_days(date_from, date_to)
+    }
+    for day in days:
+        month = months[day["spent_on"].replace(day=1)]
+        month.total += day["total"]
+        month.planned_total += day["planned_total"]
+        month.job_count += day["job_count"]
+    return Spending(
+        total=sum((month.total for month in months.values()), ZERO),
+        planned_total=sum((month.planned_total for month in months.values()), ZERO),
+        job_count=sum(month.job_count for month in months.values()),
+        months=list(months.values()),
+    )
+
+
+def list_first_days(date_from: date, date_to: date) -> list[date]:
+    """Return the first day of each month that the inclusive range touches."""
+    first_days = (
+        date(year, month, 1)
+        for year in range(date_from.year, date_to.year + 1)
+        for month in range(1, 13)
+    )
+    return [day for day in first_days if date_from.replace(day=1) <= day <= date_to]
