@@ -1,4 +1,6 @@
 import "locales/i18n"
+import ErrorBoundary from "components/ErrorBoundary/ErrorBoundary"
+import ToastHost from "components/ToastHost/ToastHost"
 import RootNavigator from "navigation/RootNavigator"
 import type { ReactNode } from "react"
 import { StatusBar } from "react-native"
@@ -22,7 +24,10 @@ export default function App({ services }: AppProps): ReactNode {
         <KeyboardProvider>
           <StatusBar barStyle="dark-content" />
           <RuntimeProvider services={services}>
-            <RootNavigator />
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+            <ToastHost />
           </RuntimeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

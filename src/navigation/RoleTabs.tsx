@@ -1,24 +1,41 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs"
+import TabBar from "components/TabBar/TabBar"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { TAB_NAMES_BY_ROLE, TABS } from "./tabs"
 import type { TabParamList } from "./types"
+import { useTabBadges } from "./useTabBadges"
 
 const Tab = createBottomTabNavigator<TabParamList>()
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <TabBar {...props} />
+}
 
 export default function RoleTabs(): ReactNode {
   const { t } = useTranslation("navigation")
   const { role } = useCurrentUser()
+  const badges = useTabBadges()
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false, animation: "fade" }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false, animation: "fade" }}
+    >
       {TAB_NAMES_BY_ROLE[role].map((name) => (
         <Tab.Screen
           key={name}
           name={name}
           component={TABS[name].component}
-          options={{ tabBarLabel: t(name), tabBarIcon: TABS[name].renderIcon }}
+          options={{
+            tabBarLabel: t(name),
+            tabBarBadge: badges[name],
+            tabBarIcon: TABS[name].renderIcon,
+          }}
         />
       ))}
     </Tab.Navigator>

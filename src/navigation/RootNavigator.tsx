@@ -1,4 +1,4 @@
-import { NavigationContainer } from "@react-navigation/native"
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactNode } from "react"
 import { authScreens } from "screens/auth/routes"
@@ -6,11 +6,17 @@ import {
   CurrentUserContext,
   useSessionUser,
 } from "services/session/useCurrentUser"
+import { colors } from "styles/theme"
 import { containerRef } from "./containerRef"
 import { signedInScreens } from "./signedInScreens"
 import { useIncomingLinks } from "./useIncomingLinks"
 
 const Stack = createNativeStackNavigator()
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.surface },
+}
 
 export default function RootNavigator(): ReactNode {
   const user = useSessionUser()
@@ -23,6 +29,7 @@ export default function RootNavigator(): ReactNode {
         // No screen or its state survives a change of user.
         key={user?.id}
         ref={containerRef}
+        theme={NAVIGATION_THEME}
         onReady={openPendingLink}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>

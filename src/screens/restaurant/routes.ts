@@ -1,3 +1,13 @@
-export type RestaurantParamList = Record<never, never>
+import type { JobFilters } from "services/api/jobs"
+import FilteredJobsScreen from "./FilteredJobsScreen/FilteredJobsScreen"
+import UpcomingVisitsScreen from "./UpcomingVisitsScreen/UpcomingVisitsScreen"
 
-export const restaurantScreens = {}
+export type RestaurantParamList = {
+  FilteredJobs: { title: string; filters: JobFilters }
+  UpcomingVisits: undefined
+}
+
+export const restaurantScreens = {
+  FilteredJobs: FilteredJobsScreen,
+  UpcomingVisits: UpcomingVisitsScreen,
+}

@@ -28,6 +28,8 @@ interface PagedQueryOptions<Item> {
   fetchPage: FetchPage<Item>
   enabled?: boolean
   staleTime?: number
+  refetchOnReconnect?: boolean
+  refetchOnWindowFocus?: boolean
   /** Shows the previous key's rows while the new ones load, as for a search. */
   keepsPreviousRows?: boolean
 }

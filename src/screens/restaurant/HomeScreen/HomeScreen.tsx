@@ -1,3 +1,88 @@
-export default function HomeScreen(): null {
-  return null
+import EmptyState from "components/EmptyState/EmptyState"
+import QueryView from "components/QueryView/QueryView"
+import Screen from "components/Screen/Screen"
+import Section from "components/Section/Section"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useCategories } from "services/api/categories"
+import { useEquipmentList } from "services/api/equipment"
+import { useHome } from "services/api/jobs"
+import type { Schemas } from "services/api/types"
+import VisitRow from "../components/VisitRow/VisitRow"
+import ActiveJobs from "./components/ActiveJobs/ActiveJobs"
+import HomeHeader from "./components/HomeHeader/HomeHeader"
+import ServiceShortcuts from "./components/ServiceShortcuts/ServiceShortcuts"
+import TaskTiles from "./components/TaskTiles/TaskTiles"
+
+export default function HomeScreen() {
+  const { t } = useTranslation(["restaurant", "common"])
+  const navigation = useRootNavigation()
+  const locationId = useSelectedLocation()?.id
+  const home = useHome(locationId)
+  // Cached from the first screen, so that a request can be written offline.
+  useCategories()
+  useEquipmentList()
+
+  function renderIdle({ hasJobs }: Schemas["Home"]) {
+    return (
+      <>
+        <ServiceShortcuts />
+        <EmptyState
+          illustration="kitchen"
+          title={t(hasJobs ? "home.allClearTitle" : "home.emptyTitle")}
+          message={t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")}
+          action={{
+            label: t("requestService"),
+            onPress: () => navigation.navigate("RequestService", {}),
+          }}
+        />
+      </>
+    )
+  }
+
+  function renderActivity({ groups, visits }: Schemas["Home"]) {
+    return (
+      <>
+        <TaskTiles groups={groups} locationId={locationId} />
+        {visits.length > 0 && (
+          <Section
+            title={t("home.visits")}
+            action={{
+              label: t("common:actions.seeAll"),
+              onPress: () => navigation.navigate("UpcomingVisits"),
+            }}
+          >
+            {visits.map((visit) => (
+              <VisitRow key={visit.id} visit={visit} dateHeading="weekday" />
+            ))}
+          </Section>
+        )}
+        <ActiveJobs groups={groups} locationId={locationId} />
+        <Section title={t("home.commonServices")}>
+          <ServiceShortcuts />
+        </Section>
+      </>
+    )
+  }
+
+  return (
+    <Screen header={<HomeHeader />} onRefresh={home.refetch}>
+      <QueryView
+        query={home}
+        skeleton={
+          <>
+            <SkeletonCards count={1} height={104} />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(data) =>
+          data.groups.length > 0 ? renderActivity(data) : renderIdle(data)
+        }
+      </QueryView>
+    </Screen>
+  )
 }

@@ -1,0 +1,96 @@
+from typing import Any
+
+from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
+from django.db.models.fields.json import KT
+from django.utils.translation import get_language
+
+from apps.accounts.models import User
+from apps.common.roles import Role
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep, Urgency
+from apps.jobs.listing.enums import JobOrdering
+from apps.jobs.listing.filters import IS_PAST, build_stalled_filter
+from apps.jobs.models import Job
+from apps.jobs.selectors import get_visible_jobs
+from apps.notifications.selectors import build_unread_message_count
+
+URGENCY_RANK = Case(
+    *(When(urgency=urgency, then=rank) for rank, urgency in enumerate(Urgency.values))
+)
+
+ORDER_KEYS: dict[str, tuple[str, ...]] = {
+    JobOrdering.NEWEST: ("-created_at", "-job_number"),
+    JobOrdering.URGENT: ("urgency_rank", "waiting_since", "job_number"),
+}
+
+_SUMMARY_COLUMNS = (
+    "id",
+    "job_number",
+    "status",
+    "next_step",
+    "urgency",
+    "description",
+    "location_id",
+    "category_id",
+    "equipment_id",
+    "vendor_id",
+    "due_date",
+    "photo_count",
+    "preferred_windows",
+    "acceptance_deadline",
+    "waiting_since",
+    "stalls_at",
+    "return_reason",
+    "visit_start",
+    "visit_end",
+    "amount",
+    "is_no_charge",
+    "is_unrepaired",
+    "created_at",
+    "updated_at",
+)
+
+
+def select_summaries(
+    jobs: QuerySet[Job], *, user: User
+) -> QuerySet[Job, dict[str, Any]]:
+    """Return `jobs` as the flat rows of JobSummarySerializer, in one query."""
+    is_coordinator = user.role == Role.COORDINATOR
+    return jobs.values(
+        *_SUMMARY_COLUMNS,
+        urgency_rank=URGENCY_RANK,
+        org_id=F("organisation_id"),
+        organisation_name=F("organisation__name"),
+        currency=F("organisation__currency"),
+        location_name=F("location__name"),
+        postcode=F("location__postcode"),
+        timezone=F("location__timezone"),
+        category_name=KT(f"category__names__{get_language()}"),
+        equipment_label=F("equipment__label"),
+        vendor_name=F("vendor__name"),
+        hourly_rate=F("assignment__hourly_rate"),
+        trip_fee=F("assignment__trip_fee"),
+        unread_message_count=build_unread_message_count(user=user),
+        queue_note=F("return_note") if is_coordinator else Value("", TextField()),
+    )
+
+
+def count_current_jobs(*, user: User) -> dict[str, int]:
+    vendor_steps = [
+        next_step
+        for next_step, party in PARTY_BY_NEXT_STEP.items()
+        if party == JobParty.VENDOR and next_step != NextStep.START_VISIT
+    ]
+    return (
+        get_visible_jobs(user=user)
+        .exclude(IS_PAST)
+        .aggregate(
+            unassigned_count=_count_if(Q(next_step=NextStep.ASSIGN_VENDOR)),
+            awaiting_count=_count_if(Q(next_step=NextStep.ACCEPT_ASSIGNMENT)),
+            stalled_count=_count_if(build_stalled_filter()),
+            vendor_action_count=_count_if(Q(next_step__in=vendor_steps)),
+        )
+    )
+
+
+def _count_if(condition: Q) -> Count:
+    return Count("next_step", filter=condition)

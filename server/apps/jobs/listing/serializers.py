@@ -1,0 +1,143 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from apps.catalog.models import CategoryGroup
+from apps.common.fields import DateInputField, DateTimeInputField, EnumField, MoneyField
+from apps.jobs.enums import (
+    PARTY_BY_NEXT_STEP,
+    JobParty,
+    JobStatus,
+    NextStep,
+    ReturnReason,
+    Urgency,
+)
+from apps.jobs.listing.enums import JobOrdering, JobSegment
+
+
+class JobQuerySerializer(serializers.Serializer):
+    updated_since = DateTimeInputField(required=False)
+    ordering = EnumField(JobOrdering, default=JobOrdering.NEWEST.value)
+    segment = EnumField(JobSegment, required=False)
+    search = serializers.CharField(required=False, allow_blank=True, max_length=100)
+    org_id = serializers.UUIDField(required=False)
+    location_id = serializers.UUIDField(required=False)
+    category_id = serializers.UUIDField(required=False)
+    category_group = EnumField(CategoryGroup, required=False)
+    equipment_id = serializers.UUIDField(required=False)
+    vendor_id = serializers.UUIDField(required=False)
+    status = serializers.ListField(
+        child=EnumField(JobStatus), required=False, max_length=len(JobStatus)
+    )
+    next_step = serializers.ListField(
+        child=EnumField(NextStep), required=False, max_length=len(NextStep)
+    )
+    date_from = DateInputField(required=False, help_text="The first day of request.")
+    date_to = DateInputField(required=False, help_text="The last day of request.")
+    spent_from = DateInputField(
+        required=False, help_text="The first day of invoice approval."
+    )
+    spent_to = DateInputField(
+        required=False, help_text="The last day of invoice approval."
+    )
+    is_stalled = serializers.BooleanField(required=False, allow_null=True)
+    is_planned = serializers.BooleanField(required=False, allow_null=True)
+    has_equipment = serializers.BooleanField(required=False, allow_null=True)
+
+
+class PreferredWindowSerializer(serializers.Serializer):
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+
+
+class JobSummarySerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    job_number = serializers.IntegerField()
+    status = EnumField(JobStatus)
+    next_step = EnumField(NextStep)
+    waits_for = serializers.SerializerMethodField()
+    urgency = EnumField(Urgency)
+    description = serializers.CharField()
+    org_id = serializers.UUIDField()
+    organisation_name = serializers.CharField()
+    currency = serializers.CharField()
+    location_id = serializers.UUIDField()
+    location_name = serializers.CharField()
+    postcode = serializers.CharField()
+    timezone = serializers.CharField()
+    category_id = serializers.UUIDField()
+    category_name = serializers.CharField()
+    equipment_id = serializers.UUIDField(allow_null=True)
+    equipment_label = serializers.CharField(allow_null=True)
+    vendor_id = serializers.UUIDField(allow_null=True)
+    vendor_name = serializers.CharField(allow_null=True)
+    hourly_rate = MoneyField(allow_null=True)
+    trip_fee = MoneyField(allow_null=True)
+    due_date = serializers.DateField(allow_null=True)
+    photo_count = serializers.IntegerField()
+    preferred_windows = PreferredWindowSerializer(many=True)
+    acceptance_deadline = serializers.DateTimeField(allow_null=True)
+    waiting_since = serializers.DateTimeField()
+    stalls_at = serializers.DateTimeField(allow_null=True)
+    return_reason = EnumField(ReturnReason, allow_null=True)
+    return_note = serializers.CharField(source="queue_note")
+    visit_start = serializers.DateTimeField(allow_null=True)
+    visit_end = serializers.DateTimeField(allow_null=True)
+    amount = MoneyField(allow_null=True)
+    is_no_charge = serializers.BooleanField()
+    is_unrepaired = serializers.BooleanField()
+    unread_message_count = serializers.IntegerField()
+    created_at = serializers.DateTimeField()
+    updated_at = serializers.DateTimeField()
+
+    @extend_schema_field(EnumField(JobParty))
+    def get_waits_for(self, row: dict[str, Any]) -> str:
+        return PARTY_BY_NEXT_STEP[row["next_step"]]
+
+
+class JobPageSerializer(serializers.Serializer):
+    results = JobSummarySerializer(many=True)
+    next = serializers.URLField(allow_null=True)
+    removed_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        help_text="With updatedSince: jobs that are no longer visible or no longer "
+        "match the filters.",
+    )
+    synced_at = serializers.DateTimeField(
+        help_text="The first page's value is the next call's updatedSince."
+    )
+
+
+class JobCountsSerializer(serializers.Serializer):
+    unassigned_count = serializers.IntegerField()
+    awaiting_count = serializers.IntegerField()
+    stalled_count = serializers.IntegerField()
+    vendor_action_count = serializers.IntegerField()
+
+
+class VisitQuerySerializer(serializers.Serializer):
+    location_id = serializers.UUIDField(required=False)
+
+
+class VisitSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    job_id = serializers.UUIDField()
+    job_number = serializers.IntegerField()
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+    started_at = serializers.DateTimeField(allow_null=True)
+    urgency = EnumField(Urgency)
+    due_date = serializers.DateField(allow_null=True)
+    category_id = serializers.UUIDField()
+    category_name = serializers.CharField()
+    equipment_label = serializers.CharField(allow_null=True)
+    vendor_name = serializers.CharField()
+    organisation_name = serializers.CharField()
+    location_name = serializers.CharField()
+    street = serializers.CharField()
+    city = serializers.CharField()
+    postcode = serializers.CharField()
+    timezone = serializers.CharField()
+    phone = serializers.CharField()
+    access_notes = serializers.CharField()

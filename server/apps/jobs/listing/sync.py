@@ -1,0 +1,46 @@
+"""What `GET /jobs?updatedSince=` needs beyond the changed rows."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import connection
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.jobs.models import Assignment
+
+SYNC_ORDER_KEY = ("updated_at", "id")
+
+# The largest difference between the clocks of two server processes.
+MAX_CLOCK_SKEW = timedelta(seconds=1)
+
+_OLDEST_TRANSACTION_AGE_SQL = """
+    SELECT clock_timestamp() - min(xact_start)
+    FROM pg_stat_activity
+    WHERE datname = current_database() AND backend_type = 'client backend'
+"""
+
+
+def get_sync_time() -> datetime:
+    """Return a time before which every job change is visible to the next query.
+
+    A transaction sets `updated_at` before it commits, so the present time would
+    skip a change that commits late. The oldest open transaction's start does not.
+    """
+    now = timezone.now()
+    with connection.cursor() as cursor:
+        cursor.execute(_OLDEST_TRANSACTION_AGE_SQL)
+        (oldest_transaction_age,) = cursor.fetchone()
+    return now - oldest_transaction_age - MAX_CLOCK_SKEW
+
+
+def get_lost_job_ids(*, user: User, since: datetime) -> list[UUID]:
+    """Return the jobs that were taken from the user's vendor at or after `since`."""
+    if user.vendor_id is None:
+        return []
+    return list(
+        Assignment.objects.filter(vendor_id=user.vendor_id, ended_at__gte=since)
+        .exclude(job__vendor_id=user.vendor_id)
+        .values_list("job_id", flat=True)
+        .distinct()
+    )

@@ -1,0 +1,94 @@
+from datetime import datetime
+from typing import Any
+
+from django.db.models import BooleanField, ExpressionWrapper, Q
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_page_response,
+    build_page_schema,
+    get_page,
+)
+from apps.common.requests import get_user, parse_query
+from apps.jobs.listing.filters import build_job_filter
+from apps.jobs.listing.selectors import ORDER_KEYS, count_current_jobs, select_summaries
+from apps.jobs.listing.serializers import (
+    JobCountsSerializer,
+    JobPageSerializer,
+    JobQuerySerializer,
+    VisitQuerySerializer,
+    VisitSerializer,
+)
+from apps.jobs.listing.sync import SYNC_ORDER_KEY, get_lost_job_ids, get_sync_time
+from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
+from apps.jobs.selectors import get_visible_jobs
+
+
+class JobListView(APIView):
+    @extend_schema(
+        operation_id="list_jobs",
+        parameters=[JobQuerySerializer, PageQuerySerializer],
+        responses=JobPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, JobQuerySerializer)
+        updated_since = query.pop("updated_since", None)
+        ordering = query.pop("ordering")
+        job_filter = build_job_filter(query)
+        # Must be read before the rows, or a change between the two would be missed.
+        synced_at = get_sync_time()
+        page = (
+            _get_changes(request, job_filter, updated_since)
+            if updated_since
+            else _get_matches(request, job_filter, ordering)
+        )
+        return Response(JobPageSerializer({**page, "synced_at": synced_at}).data)
+
+
+def _get_matches(request: Request, job_filter: Q, ordering: str) -> dict[str, Any]:
+    user = get_user(request)
+    rows = select_summaries(get_visible_jobs(user=user).filter(job_filter), user=user)
+    page = get_page(request, rows, ordering=ORDER_KEYS[ordering])
+    return {"results": page.rows, "next": page.next_url, "removed_ids": []}
+
+
+def _get_changes(request: Request, job_filter: Q, since: datetime) -> dict[str, Any]:
+    user = get_user(request)
+    changed_jobs = get_visible_jobs(user=user).filter(updated_at__gte=since)
+    rows = select_summaries(changed_jobs, user=user).annotate(
+        is_match=ExpressionWrapper(job_filter, BooleanField())
+    )
+    page = get_page(request, rows, ordering=SYNC_ORDER_KEY)
+    return {
+        "results": [row for row in page.rows if row["is_match"]],
+        "next": page.next_url,
+        "removed_ids": [
+            *(row["id"] for row in page.rows if not row["is_match"]),
+            *get_lost_job_ids(user=user, since=since),
+        ],
+    }
+
+
+class JobCountsView(APIView):
+    @extend_schema(operation_id="get_job_counts", responses=JobCountsSerializer)
+    def get(self, request: Request) -> Response:
+        counts = count_current_jobs(user=get_user(request))
+        return Response(JobCountsSerializer(counts).data)
+
+
+class VisitListView(APIView):
+    @extend_schema(
+        operation_id="list_visits",
+        parameters=[VisitQuerySerializer, PageQuerySerializer],
+        responses=build_page_schema(VisitSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, VisitQuerySerializer)
+        visits = get_open_visits(user=get_user(request), **query)
+        return build_page_response(
+            request, visits, VisitSerializer, ordering=VISIT_ORDER_KEY
+        )

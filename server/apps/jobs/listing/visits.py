@@ -1,0 +1,54 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, Q, QuerySet
+from django.db.models.fields.json import KT
+from django.utils.translation import get_language
+
+from apps.accounts.models import User
+from apps.common.roles import Role
+from apps.jobs.models import Appointment
+from apps.jobs.models.appointment import IS_VISIT
+
+VISIT_ORDER_KEY = ("start", "id")
+
+
+def get_open_visits(
+    *, user: User, location_id: UUID | None = None
+) -> QuerySet[Appointment, dict[str, Any]]:
+    """Return confirmed, unfinished visits as the rows of VisitSerializer.
+
+    Such a visit exists only between acceptance and completion, so its vendor may
+    see the location's access notes and phone.
+    """
+    visits = Appointment.objects.filter(
+        IS_VISIT, finished_at__isnull=True, job__completed_at__isnull=True
+    )
+    if user.role == Role.VENDOR:
+        visits = visits.filter(Q(vendor_id=user.vendor_id))
+    elif user.role != Role.COORDINATOR:
+        visits = visits.filter(Q(organisation_id=user.organisation_id))
+    if location_id:
+        visits = visits.filter(job__location_id=location_id)
+    return visits.values(
+        "id",
+        "job_id",
+        "start",
+        "end",
+        "started_at",
+        job_number=F("job__job_number"),
+        urgency=F("job__urgency"),
+        due_date=F("job__due_date"),
+        category_id=F("job__category_id"),
+        category_name=KT(f"job__category__names__{get_language()}"),
+        equipment_label=F("job__equipment__label"),
+        vendor_name=F("vendor__name"),
+        organisation_name=F("organisation__name"),
+        location_name=F("job__location__name"),
+        street=F("job__location__street"),
+        city=F("job__location__city"),
+        postcode=F("job__location__postcode"),
+        timezone=F("job__location__timezone"),
+        phone=F("job__location__phone"),
+        access_notes=F("job__location__access_notes"),
+    )

@@ -1,0 +1,63 @@
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import Count, F, Q, QuerySet, Sum
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.money import ZERO
+from apps.common.roles import RESTAURANT_ROLES, require_role
+from apps.jobs.listing.filters import IS_PAST
+from apps.jobs.listing.selectors import URGENCY_RANK, select_summaries
+from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
+from apps.jobs.models import Job
+from apps.jobs.selectors import get_visible_jobs
+
+VISIT_HORIZON = timedelta(days=14)
+MAX_VISIT_COUNT = 4
+MAX_JOBS_PER_GROUP = 3
+
+
+def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
+    require_role(user, *RESTAURANT_ROLES)
+    jobs = get_visible_jobs(user=user)
+    if location_id:
+        jobs = jobs.filter(location_id=location_id)
+    groups = _group_by_next_step(jobs.exclude(IS_PAST), user=user)
+    return {
+        "groups": groups,
+        "visits": _get_upcoming_visits(user=user, location_id=location_id),
+        "has_jobs": bool(groups) or jobs.exists(),
+    }
+
+
+def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, Any]]:
+    """Return each next step's job count, total amount and most urgent jobs."""
+    groups = (
+        jobs.values("next_step")
+        .alias(job_ids=ArrayAgg("id", order_by=(URGENCY_RANK, "waiting_since")))
+        .annotate(
+            job_count=Count("*"),
+            total=Sum("amount", default=ZERO),
+            first_job_ids=F("job_ids")[:MAX_JOBS_PER_GROUP],
+        )
+    )
+    job_ids = [job_id for group in groups for job_id in group["first_job_ids"]]
+    summaries = select_summaries(Job.objects.filter(id__in=job_ids), user=user)
+    summary_by_id = {summary["id"]: summary for summary in summaries}
+    return [
+        {**group, "jobs": [summary_by_id[job_id] for job_id in group["first_job_ids"]]}
+        for group in groups
+    ]
+
+
+def _get_upcoming_visits(
+    *, user: User, location_id: UUID | None
+) -> list[dict[str, Any]]:
+    now = timezone.now()
+    visits = get_open_visits(user=user, location_id=location_id).filter(
+        Q(end__gte=now) | Q(started_at__isnull=False), start__lt=now + VISIT_HORIZON
+    )
+    return list(visits.order_by(*VISIT_ORDER_KEY)[:MAX_VISIT_COUNT])

@@ -1,0 +1,72 @@
+import AppText from "components/AppText/AppText"
+import JobRow from "components/JobRow/JobRow"
+import Section from "components/Section/Section"
+import TextButton from "components/TextButton/TextButton"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import type { Schemas } from "services/api/types"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { describeJobStatus, isWaitingFor } from "utils/jobStatus"
+import { joinDetails } from "utils/text"
+import styles from "./styles"
+
+type JobGroup = Schemas["JobGroup"]
+
+type Props = {
+  groups: JobGroup[]
+  locationId?: string
+}
+
+export default function ActiveJobs({ groups, locationId }: Props) {
+  const { t } = useTranslation(["restaurant", "common"])
+  const navigation = useRootNavigation()
+  const { role } = useCurrentUser()
+
+  function needsUser(group: JobGroup): boolean {
+    return group.jobs.some((job) => isWaitingFor(job, role))
+  }
+
+  function renderGroup({ nextStep, jobCount, jobs }: JobGroup) {
+    if (!jobs[0]) return null
+    const { title, tone } = describeJobStatus(jobs[0], role)
+    const filters = { nextStep: [nextStep], locationId }
+
+    return (
+      <View key={nextStep} style={styles.group}>
+        <AppText role="heading" variant="label" color={tone}>
+          {joinDetails([title, String(jobCount)])}
+        </AppText>
+        {jobs.map((job) => (
+          <JobRow
+            key={job.id}
+            job={job}
+            status=""
+            subtitle={job.vendorName ?? job.locationName}
+          />
+        ))}
+        {jobCount > jobs.length && (
+          <TextButton
+            label={t("home.moreJobs", { count: jobCount - jobs.length })}
+            onPress={() =>
+              navigation.navigate("FilteredJobs", { title, filters })
+            }
+          />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <Section
+      title={t("home.activeJobs")}
+      action={{
+        label: t("common:actions.seeAll"),
+        onPress: () => navigation.navigate("Tabs", { screen: "Jobs" }),
+      }}
+    >
+      {groups.filter(needsUser).map(renderGroup)}
+      {groups.filter((group) => !needsUser(group)).map(renderGroup)}
+    </Section>
+  )
+}

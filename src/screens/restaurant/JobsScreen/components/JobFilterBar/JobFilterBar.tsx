@@ -1,0 +1,103 @@
+import ChipRow from "components/ChipRow/ChipRow"
+import DateRangeSheet from "components/DateRangeSheet/DateRangeSheet"
+import FilterChip from "components/FilterChip/FilterChip"
+import LocationSheet from "components/LocationSheet/LocationSheet"
+import PickerSheet from "components/PickerSheet/PickerSheet"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useCategories } from "services/api/categories"
+import { useLocations } from "services/api/locations"
+import { formatDateRange } from "utils/dateFormat"
+import { addDaysToDate, type DateRange, getToday } from "utils/dates"
+
+const PRESET_DAY_COUNTS = [7, 30, 90]
+
+export interface JobFilterValues {
+  locationId: string | null
+  categoryId: string | null
+  dateRange: DateRange | null
+}
+
+type Props = {
+  values: JobFilterValues
+  onChange: (values: JobFilterValues) => void
+}
+
+export default function JobFilterBar({ values, onChange }: Props) {
+  const { t } = useTranslation("restaurant")
+  const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
+  const categories = useCategories().data ?? []
+  const location = useLocations().data?.find(
+    ({ id }) => id === values.locationId
+  )
+  const category = categories.find(({ id }) => id === values.categoryId)
+  const today = getToday()
+
+  function getChipProps(filter: keyof JobFilterValues) {
+    return {
+      isSelected: values[filter] !== null,
+      onPress: () => setOpenFilter(filter),
+    }
+  }
+
+  function getSheetProps(filter: keyof JobFilterValues) {
+    return {
+      isOpen: openFilter === filter,
+      onClose: () => setOpenFilter(undefined),
+    }
+  }
+
+  return (
+    <>
+      <ChipRow isScrollable>
+        <FilterChip
+          {...getChipProps("locationId")}
+          label={location?.name ?? t("allLocations")}
+        />
+        <FilterChip
+          {...getChipProps("categoryId")}
+          label={category?.name ?? t("jobs.allServices")}
+        />
+        <FilterChip
+          {...getChipProps("dateRange")}
+          label={
+            values.dateRange
+              ? formatDateRange(values.dateRange)
+              : t("jobs.anyDate")
+          }
+        />
+      </ChipRow>
+      <LocationSheet
+        {...getSheetProps("locationId")}
+        locationId={values.locationId}
+        onSelect={(locationId) => onChange({ ...values, locationId })}
+      />
+      <PickerSheet
+        {...getSheetProps("categoryId")}
+        title={t("jobs.service")}
+        options={[
+          { value: null, label: t("jobs.allServices") },
+          ...categories.map(({ id, name, groupName, keywords }) => ({
+            value: id,
+            label: name,
+            subtitle: groupName,
+            keywords: keywords.join(" "),
+          })),
+        ]}
+        value={values.categoryId}
+        onSelect={(categoryId) => onChange({ ...values, categoryId })}
+      />
+      <DateRangeSheet
+        {...getSheetProps("dateRange")}
+        title={t("jobs.date")}
+        value={values.dateRange}
+        maxDate={today}
+        presets={PRESET_DAY_COUNTS.map((count) => ({
+          label: t("jobs.lastDays", { count }),
+          range: { from: addDaysToDate(today, 1 - count), to: today },
+        }))}
+        onChange={(dateRange) => onChange({ ...values, dateRange })}
+      />
+    </>
+  )
+}

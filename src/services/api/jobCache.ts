@@ -1,0 +1,141 @@
+import type { Query, QueryKey } from "@tanstack/react-query"
+import type { Runtime } from "services/runtime/runtime"
+import { readData } from "./client"
+import { type JobListData, patchJobList } from "./jobListPatch"
+import { MAX_PAGE_SIZE } from "./pagination"
+import { getQueryKey, invalidatePaths } from "./queryKeys"
+import type { ApiPath, QueryParams, Schemas } from "./types"
+
+export type JobFilters = Omit<
+  QueryParams<"listJobs">,
+  "cursor" | "pageSize" | "updatedSince"
+>
+
+type CacheRuntime = Pick<Runtime, "api" | "queryClient">
+
+/** The routes, other than job lists, whose responses depend on jobs. */
+const JOB_DERIVED_PATHS: ApiPath[] = ["/home", "/jobs/counts", "/visits"]
+
+const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
+
+/** Lists with a sync under way, and whether another was requested since. */
+const runningSyncs = new WeakMap<Query, { isRepeatNeeded: boolean }>()
+
+export function getJobQueryKey(jobId: string): QueryKey {
+  return getQueryKey("/jobs/{jobId}", { jobId })
+}
+
+/** Stores the detail that a write returned, and brings the lists up to date. */
+export function applyJobDetail(
+  runtime: CacheRuntime,
+  job: Schemas["JobDetail"]
+): void {
+  const queryKey = getJobQueryKey(job.id)
+  const cachedJob =
+    runtime.queryClient.getQueryData<Schemas["JobDetail"]>(queryKey)
+  if (!cachedJob || !isNewer(cachedJob, job)) {
+    runtime.queryClient.setQueryData(queryKey, job)
+  }
+  // A read that started before the write would put the old state back.
+  if (runtime.queryClient.isFetching({ queryKey })) refreshJob(runtime, job.id)
+  syncJobs(runtime)
+}
+
+export function isNewer(
+  job: { updatedAt: string },
+  otherJob: { updatedAt: string }
+): boolean {
+  return Date.parse(job.updatedAt) > Date.parse(otherJob.updatedAt)
+}
+
+/** Refetches the job if it is open, and otherwise when it is next opened. */
+export function refreshJob(
+  { queryClient }: CacheRuntime,
+  jobId: string
+): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: getJobQueryKey(jobId) })
+}
+
+/** Changes fields of the job's row in every cached list. */
+export function patchJobRow(
+  { queryClient }: CacheRuntime,
+  jobId: string,
+  fields: Partial<Schemas["JobSummary"]>
+): void {
+  queryClient.setQueriesData<JobListData>(
+    { ...JOB_LISTS, type: "active" },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          results: page.results.map((job) =>
+            job.id === jobId ? { ...job, ...fields } : job
+          ),
+        })),
+      }
+  )
+  queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
+  invalidatePaths(queryClient, ["/home"])
+}
+
+/** Patches each mounted job list with what changed since it was last synced. */
+export async function syncJobs(runtime: CacheRuntime): Promise<void> {
+  const { queryClient } = runtime
+  invalidatePaths(queryClient, JOB_DERIVED_PATHS)
+  queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
+  const mountedLists = queryClient
+    .getQueryCache()
+    .findAll({ ...JOB_LISTS, type: "active" })
+  // A list that fails keeps its `syncedAt`, so the next sync covers the gap.
+  await Promise.allSettled(mountedLists.map((list) => syncList(runtime, list)))
+}
+
+async function syncList(runtime: CacheRuntime, list: Query): Promise<void> {
+  const runningSync = runningSyncs.get(list)
+  if (runningSync) {
+    runningSync.isRepeatNeeded = true
+    return
+  }
+  const sync = { isRepeatNeeded: true }
+  runningSyncs.set(list, sync)
+  try {
+    while (sync.isRepeatNeeded) {
+      sync.isRepeatNeeded = false
+      await applyListChanges(runtime, list)
+    }
+  } finally {
+    runningSyncs.delete(list)
+  }
+}
+
+async function applyListChanges(
+  { api, queryClient }: CacheRuntime,
+  list: Query
+): Promise<void> {
+  const { queryKey } = list
+  const filters = queryKey[1] as JobFilters
+  await waitForFetch(list)
+  const updatedSince =
+    queryClient.getQueryData<JobListData>(queryKey)?.pages[0]?.syncedAt
+  if (!updatedSince)
+    return queryClient.refetchQueries({ queryKey, exact: true })
+
+  const query = { ...filters, updatedSince, pageSize: MAX_PAGE_SIZE }
+  const changes = await readData(api.GET("/jobs", { params: { query } }))
+  // After a long absence, loading the list again costs less than its changes.
+  if (changes.next) return queryClient.refetchQueries({ queryKey, exact: true })
+
+  await waitForFetch(list)
+  queryClient.setQueryData<JobListData>(
+    queryKey,
+    (data) => data && patchJobList(data, changes, filters.ordering)
+  )
+}
+
+/** A page that is loading would overwrite a patch made in the meantime. */
+async function waitForFetch(list: Query): Promise<void> {
+  if (list.state.fetchStatus === "fetching") {
+    await Promise.allSettled([list.promise])
+  }
+}

@@ -1,0 +1,57 @@
+import type { InfiniteData } from "@tanstack/react-query"
+import type { Schemas } from "./types"
+
+type JobSummary = Schemas["JobSummary"]
+type JobPage = Schemas["JobPage"]
+type Comparator = (a: JobSummary, b: JobSummary) => number
+
+export type JobListData = InfiniteData<JobPage>
+
+const URGENCY_RANKS: Record<Schemas["Urgency"], number> = {
+  emergency: 0,
+  within_48h: 1,
+  flexible: 2,
+}
+
+const COMPARATORS: Record<Schemas["JobOrdering"], Comparator> = {
+  newest: (a, b) =>
+    Date.parse(b.createdAt) - Date.parse(a.createdAt) ||
+    b.jobNumber - a.jobNumber,
+  urgent: (a, b) =>
+    URGENCY_RANKS[a.urgency] - URGENCY_RANKS[b.urgency] ||
+    Date.parse(a.waitingSince) - Date.parse(b.waitingSince) ||
+    a.jobNumber - b.jobNumber,
+}
+
+/**
+ * Applies the result of an `updatedSince` call to the loaded pages of a list.
+ * A job that sorts after them is left for the page that will load it.
+ */
+export function patchJobList(
+  list: JobListData,
+  changes: JobPage,
+  ordering: Schemas["JobOrdering"] = "newest"
+): JobListData {
+  const compare = COMPARATORS[ordering]
+  const changedIds = new Set([
+    ...changes.removedIds,
+    ...changes.results.map((job) => job.id),
+  ])
+
+  function findPageIndex(job: JobSummary): number {
+    return list.pages.findIndex(({ results, next }) => {
+      const lastJob = results.at(-1)
+      return next === null || (lastJob && compare(job, lastJob) <= 0)
+    })
+  }
+
+  const pages = list.pages.map((page, pageIndex) => ({
+    ...page,
+    syncedAt: changes.syncedAt,
+    results: [
+      ...page.results.filter((job) => !changedIds.has(job.id)),
+      ...changes.results.filter((job) => findPageIndex(job) === pageIndex),
+    ].sort(compare),
+  }))
+  return { ...list, pages }
+}

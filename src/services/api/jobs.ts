@@ -1,0 +1,124 @@
+import {
+  type FetchQueryOptions,
+  onlineManager,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { useEffect, useMemo } from "react"
+import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { type ApiClient, readData } from "./client"
+import { getJobQueryKey, isNewer, type JobFilters } from "./jobCache"
+import type { JobListData } from "./jobListPatch"
+import { type PagedQuery, usePagedQuery } from "./pagination"
+import { getQueryKey } from "./queryKeys"
+import type { Schemas } from "./types"
+
+export type { JobFilters }
+export type JobSummary = Schemas["JobSummary"]
+export type JobDetail = Schemas["JobDetail"]
+export type Visit = Schemas["Visit"]
+
+interface JobListOptions {
+  enabled?: boolean
+  keepsPreviousRows?: boolean
+}
+
+export function useJobs(
+  filters: JobFilters,
+  options: JobListOptions = {}
+): PagedQuery<JobSummary> {
+  const api = useApi()
+  // `syncJobs` keeps a list current, but a job stalls without any change.
+  const needsRefetch = filters.isStalled !== undefined
+  return usePagedQuery({
+    ...options,
+    queryKey: getQueryKey("/jobs", filters),
+    fetchPage: (pageParams) =>
+      readData(
+        api.GET("/jobs", { params: { query: { ...filters, ...pageParams } } })
+      ),
+    refetchOnReconnect: needsRefetch,
+    refetchOnWindowFocus: needsRefetch,
+  })
+}
+
+function getJobQueryOptions(
+  api: ApiClient,
+  jobId: string
+): FetchQueryOptions<JobDetail> {
+  return {
+    queryKey: getJobQueryKey(jobId),
+    queryFn: () =>
+      readData(api.GET("/jobs/{jobId}", { params: { path: { jobId } } })),
+  }
+}
+
+export function useJob(jobId: string): UseQueryResult<JobDetail> {
+  // Allowed actions change with time alone, so a cached detail is always stale.
+  return useQuery({ ...getJobQueryOptions(useApi(), jobId), staleTime: 0 })
+}
+
+/** Loads the detail behind a mounted row, so that it opens with no wait. */
+export function usePrefetchJob({ id, updatedAt }: JobSummary): void {
+  const { api, queryClient } = useRuntime()
+  useEffect(() => {
+    const cachedJob = queryClient.getQueryData<JobDetail>(getJobQueryKey(id))
+    const isOutdated = !cachedJob || isNewer({ updatedAt }, cachedJob)
+    if (isOutdated && onlineManager.isOnline()) {
+      queryClient.prefetchQuery({
+        ...getJobQueryOptions(api, id),
+        staleTime: 0,
+      })
+    }
+  }, [api, queryClient, id, updatedAt])
+}
+
+/** Returns the job's row from a cached list, to draw until its detail loads. */
+export function useCachedJobSummary(jobId: string): JobSummary | undefined {
+  const queryClient = useQueryClient()
+  return useMemo(() => {
+    const listJobs = queryClient
+      .getQueriesData<JobListData>({ queryKey: getQueryKey("/jobs") })
+      .flatMap(([, list]) => list?.pages ?? [])
+      .flatMap((page) => page.results)
+    const homeJobs = queryClient
+      .getQueriesData<Schemas["Home"]>({ queryKey: getQueryKey("/home") })
+      .flatMap(([, home]) => home?.groups ?? [])
+      .flatMap((group) => group.jobs)
+    return [...listJobs, ...homeJobs]
+      .filter((job) => job.id === jobId)
+      .sort((a, b) => (isNewer(a, b) ? -1 : 1))[0]
+  }, [queryClient, jobId])
+}
+
+export function useJobCounts({ enabled = true } = {}): UseQueryResult<
+  Schemas["JobCounts"]
+> {
+  const api = useApi()
+  return useQuery({
+    enabled,
+    queryKey: getQueryKey("/jobs/counts"),
+    queryFn: () => readData(api.GET("/jobs/counts")),
+  })
+}
+
+export function useVisits(locationId?: string): PagedQuery<Visit> {
+  const api = useApi()
+  return usePagedQuery({
+    queryKey: getQueryKey("/visits", { locationId }),
+    fetchPage: (pageParams) =>
+      readData(
+        api.GET("/visits", { params: { query: { locationId, ...pageParams } } })
+      ),
+  })
+}
+
+export function useHome(locationId?: string): UseQueryResult<Schemas["Home"]> {
+  const api = useApi()
+  return useQuery({
+    queryKey: getQueryKey("/home", { locationId }),
+    queryFn: () =>
+      readData(api.GET("/home", { params: { query: { locationId } } })),
+  })
+}
