@@ -1,0 +1,82 @@
+import { type ReactNode, useEffect, useState } from "react"
+import type { Tokens } from "services/device/types"
+import accounts from "../accounts.json"
+import { apiUrl } from "../apiUrl"
+import { createJsonClient } from "../jsonClient"
+import type { SessionData } from "../previewTypes"
+
+interface AccountSwitcherProps {
+  onSwitch(session: SessionData | null): void
+}
+
+interface Vendor {
+  id: string
+  name: string
+}
+
+const VENDOR_REFRESH_INTERVAL_MS = 3_000
+
+const api = createJsonClient(apiUrl)
+
+async function startVendorSession(vendorId: string): Promise<SessionData> {
+  const tokens = await api.post<Tokens>(`/dev/vendors/${vendorId}/session`)
+  const vendorApi = createJsonClient(apiUrl, tokens.accessToken)
+  return { ...tokens, user: await vendorApi.get("/me") }
+}
+
+export default function AccountSwitcher({
+  onSwitch,
+}: AccountSwitcherProps): ReactNode {
+  const [vendors, setVendors] = useState<Vendor[]>([])
+  const [errorMessage, setErrorMessage] = useState("")
+
+  useEffect(() => {
+    function refreshVendors(): void {
+      // The server restarts on every edit, so a failure only skips one refresh.
+      api.get<Vendor[]>("/dev/vendors").then(setVendors, () => {})
+    }
+    refreshVendors()
+    const interval = setInterval(refreshVendors, VENDOR_REFRESH_INTERVAL_MS)
+    return () => clearInterval(interval)
+  }, [])
+
+  function switchSession(pendingSession: Promise<SessionData>): void {
+    setErrorMessage("")
+    pendingSession.then(onSwitch, (error: Error) =>
+      setErrorMessage(error.message)
+    )
+  }
+
+  return (
+    <fieldset>
+      <legend>Use the app as</legend>
+      {accounts.map(({ role, email, password }) => (
+        <button
+          key={email}
+          title={email}
+          onClick={() =>
+            switchSession(api.post("/auth/signin", { email, password }))
+          }
+        >
+          {role}
+        </button>
+      ))}
+      <select
+        aria-label="A vendor with a recent job"
+        value=""
+        onChange={(event) =>
+          switchSession(startVendorSession(event.target.value))
+        }
+      >
+        <option value="">A vendor with a recent job…</option>
+        {vendors.map(({ id, name }) => (
+          <option key={id} value={id}>
+            {name}
+          </option>
+        ))}
+      </select>
+      <button onClick={() => onSwitch(null)}>A new user (signed out)</button>
+      {errorMessage && <p role="alert">{errorMessage}</p>}
+    </fieldset>
+  )
+}

@@ -1,0 +1,74 @@
+// The browser preview's entry point: the real app, with stand-ins for the device.
+import "./phone.css"
+
+import { CommonActions } from "@react-navigation/native"
+import App from "App"
+import { containerRef } from "navigation/containerRef"
+import { createRoot } from "react-dom/client"
+import { createApiClient } from "services/api/client"
+import { recheckConnection } from "services/connectivity/connectivity"
+import type { DeviceServices } from "services/device/types"
+import { Session } from "services/session/Session"
+import { storage } from "services/storage/storage"
+import { apiUrl } from "./apiUrl"
+import type { SessionData } from "./previewTypes"
+import CardForm from "./standIns/CardForm"
+import { createFileService } from "./standIns/files"
+import { incomingLinks, links } from "./standIns/links"
+import { permissions, setPermission } from "./standIns/permissions"
+import { photos } from "./standIns/photos"
+import { push } from "./standIns/push"
+import QrScanner from "./standIns/QrScanner"
+import { sharing } from "./standIns/sharing"
+import { tokenStorage } from "./standIns/tokenStorage"
+
+/** With a `session` parameter, starts as a new phone on which that user signed in. */
+async function applySessionParameter(): Promise<void> {
+  const url = new URL(location.href)
+  const sessionJson = url.searchParams.get("session")
+  if (sessionJson === null) return
+
+  // A reload must keep whatever the app has stored since.
+  url.searchParams.delete("session")
+  history.replaceState(null, "", url.href)
+
+  storage.clearAll()
+  const sessionData: SessionData | null = JSON.parse(sessionJson)
+  if (sessionData) {
+    const session = new Session(createApiClient(apiUrl, fetch), tokenStorage)
+    await session.start(sessionData)
+  }
+}
+
+async function main(): Promise<void> {
+  await applySessionParameter()
+  await Promise.all([...document.fonts].map((font) => font.load()))
+
+  const services: DeviceServices = {
+    apiUrl,
+    tokenStorage,
+    photos,
+    files: await createFileService(),
+    permissions,
+    push,
+    sharing,
+    links,
+    QrScanner,
+    CardForm,
+  }
+  window.preview = {
+    isReady: () => containerRef.isReady(),
+    navigate: (routeName, params) =>
+      containerRef.dispatch(
+        CommonActions.navigate(routeName, params, { pop: true })
+      ),
+    openLink: incomingLinks.emit,
+    recheckConnection,
+    setPermission,
+  }
+  createRoot(document.getElementById("root")!).render(
+    <App services={services} />
+  )
+}
+
+main()

@@ -1,0 +1,48 @@
+/* What a phone's system provides: fonts, insets, status bar and home indicator. */
+
+@font-face { font-family: Montserrat-Regular; src: url(/assets/src/assets/fonts/Montserrat-Regular.ttf); }
+@font-face { font-family: Montserrat-Medium; src: url(/assets/src/assets/fonts/Montserrat-Medium.ttf); }
+@font-face { font-family: Montserrat-SemiBold; src: url(/assets/src/assets/fonts/Montserrat-SemiBold.ttf); }
+@font-face { font-family: Montserrat-Bold; src: url(/assets/src/assets/fonts/Montserrat-Bold.ttf); }
+
+/* A small Android phone, or on a tall viewport an iPhone with a notch. */
+:root { --inset-top: 24px; --inset-bottom: 16px; }
+@media (min-height: 800px) {
+  :root { --inset-top: 47px; --inset-bottom: 34px; }
+}
+
+/* A page cannot set env(safe-area-inset-*), so these rules add the insets to
+   the elements that use it: the safe-area library's probe, and sheets. */
+[style*="safe-area-inset-top"] {
+  padding-top: var(--inset-top) !important;
+  padding-bottom: var(--inset-bottom) !important;
+}
+[style*="safe-area-inset-bottom"]:not([style*="safe-area-inset-top"]) {
+  border-bottom: var(--inset-bottom) solid transparent;
+}
+
+html, body, #root { height: 100%; margin: 0; overflow: hidden; }
+#root { display: flex; flex-direction: column; }
+* { scrollbar-width: none; }
+input, textarea { outline: none; }
+
+.status-bar, .home-indicator { position: fixed; z-index: 100000; pointer-events: none; }
+.status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: var(--inset-top);
+  padding: 0 calc(var(--inset-top) * 0.65);
+  font: 14px Montserrat-SemiBold;
+}
+.home-indicator {
+  inset: auto 33% calc(var(--inset-bottom) / 4);
+  height: 4px;
+  border-radius: 2px;
+  background: #000;
+}
+
+.card-form { flex: 1; border: 0; }
+.qr-scanner { display: flex; flex: 1; align-items: center; justify-content: center; background: #222; }
+.qr-scanner input { width: 210px; padding: 8px; font-size: 11px; }

@@ -1,0 +1,19 @@
+import type { Schemas } from "services/api/types"
+import type { PermissionKind } from "services/device/types"
+
+export type SessionData = Schemas["Session"]
+
+/** What the frame's panel and Playwright can do to the running preview. */
+export interface PreviewControls {
+  isReady(): boolean
+  navigate(routeName: string, params?: object): void
+  openLink(url: string): void
+  recheckConnection(): void
+  setPermission(kind: PermissionKind, isGranted: boolean): void
+}
+
+declare global {
+  interface Window {
+    preview?: PreviewControls
+  }
+}

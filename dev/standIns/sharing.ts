@@ -1,0 +1,11 @@
+import type { SharingService } from "services/device/types"
+
+/** Downloads the file in place of a share sheet. */
+export const sharing: SharingService = {
+  async shareFile({ name, content }) {
+    const anchor = document.createElement("a")
+    anchor.href = URL.createObjectURL(content)
+    anchor.download = name
+    anchor.click()
+  },
+}

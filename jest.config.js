@@ -1,0 +1,43 @@
+// These packages ship untranspiled code or ES modules.
+const TRANSFORMED_PACKAGES = [
+  "(@[^/]+/)?react-native[^/]*",
+  "@react-native[^/]*",
+  "@react-navigation",
+  "@reduxjs/toolkit",
+  "@shopify/flash-list",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+]
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: "@react-native/jest-preset",
+    haste: { defaultPlatform: platform, platforms: [platform, "native"] },
+    roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/scripts"],
+    testMatch: ["**/*.test.{ts,tsx}"],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/flash-list/jestSetup",
+      "<rootDir>/test/setup/mockLibraries.ts",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/resetState.ts"],
+    moduleNameMapper: {
+      "\\.svg$": "<rootDir>/test/setup/SvgMock.tsx",
+      "^lucide-react-native/icons/(.+)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`,
+    ],
+  }
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  globalSetup: "<rootDir>/test/setup/globalSetup.ts",
+  globalTeardown: "<rootDir>/test/setup/globalTeardown.ts",
+  // The first test of a run also transforms every module that it loads.
+  testTimeout: 120_000,
+}

@@ -1,0 +1,57 @@
+// Prepares the database, then runs the server and Metro until Ctrl-C.
+// Arguments go to `manage.py prepare_database`, for example --no-seed.
+import { spawnSync } from "node:child_process"
+
+import concurrently from "concurrently"
+import dotenv from "dotenv"
+
+import { findPython } from "./findPython"
+import { SERVER_DIRECTORY } from "./paths"
+
+const API_PORT = 8000
+const METRO_PORT = 8081
+
+async function main(): Promise<void> {
+  dotenv.config({ quiet: true })
+  process.env.DJANGO_SETTINGS_MODULE = "dev.settings"
+  process.env.PYTHONUNBUFFERED = "1"
+  const host = process.env.DEV_HOST ?? "127.0.0.1"
+  const python = findPython()
+
+  const preparation = spawnSync(
+    python,
+    ["manage.py", "prepare_database", ...process.argv.slice(2)],
+    { cwd: SERVER_DIRECTORY, stdio: "inherit" }
+  )
+  if (preparation.status !== 0) {
+    process.exit(1)
+  }
+
+  console.log(`
+  Preview  http://127.0.0.1:${METRO_PORT}/preview
+  API      http://127.0.0.1:${API_PORT}
+  Logins   dev/accounts.json
+`)
+
+  const { result } = concurrently(
+    [
+      {
+        name: "server",
+        command: `"${python}" -m uvicorn dev.asgi:application --host ${host} --port ${API_PORT} --reload --no-access-log --timeout-graceful-shutdown 2`,
+        cwd: SERVER_DIRECTORY,
+      },
+      {
+        name: "metro",
+        command: `react-native start --config dev/metro.config.js --host ${host} --port ${METRO_PORT} --no-interactive`,
+      },
+    ],
+    { killOthersOn: ["success", "failure"], prefixColors: ["red", "blue"] }
+  )
+  // The process that failed has already printed its reason.
+  await result.catch(() => process.exit(1))
+}
+
+main().catch((error: Error) => {
+  console.error(error.message)
+  process.exit(1)
+})

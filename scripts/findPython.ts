@@ -1,0 +1,18 @@
+import { spawnSync } from "node:child_process"
+
+import { SERVER_DIRECTORY } from "./paths"
+
+/** Returns the interpreter of the server's Poetry environment. */
+export function findPython(): string {
+  const { status, stdout } = spawnSync(
+    "poetry",
+    ["run", "python", "-c", "import django, sys; print(sys.executable)"],
+    { cwd: SERVER_DIRECTORY, encoding: "utf8" }
+  )
+  if (status !== 0) {
+    throw new Error(
+      "The server's packages are missing. With Poetry 2.2 or later, run: poetry -C server install"
+    )
+  }
+  return stdout.trim()
+}

@@ -1,0 +1,52 @@
+import sys
+import threading
+import uuid
+from argparse import ArgumentParser
+from typing import Any
+
+import uvicorn
+from django.core.management import BaseCommand
+
+from dev.database_templates import copy_template
+from dev.databases import connect_to_server, drop_database, switch_database
+
+
+class Command(BaseCommand):
+    help = "Serve a temporary database until standard input closes, then drop it."
+    requires_system_checks = []
+
+    def add_arguments(self, parser: ArgumentParser) -> None:
+        parser.add_argument("--port", type=int, required=True)
+        parser.add_argument("--seed", action="store_true")
+
+    def handle(self, *args: Any, port: int, seed: bool, **options: Any) -> None:
+        database_name = f"pilotlight_run_{uuid.uuid4().hex}"
+        copy_template(database_name, is_seeded=seed)
+        try:
+            switch_database(database_name)
+            _serve_until_input_closes(port)
+        finally:
+            with connect_to_server() as server:
+                drop_database(server, database_name)
+
+
+def _serve_until_input_closes(port: int) -> None:
+    """The pipe closes however the test runner ends, so no server is left behind."""
+    server = uvicorn.Server(
+        uvicorn.Config(
+            "config.asgi:application",
+            port=port,
+            lifespan="off",
+            log_level="warning",
+            # A busy test process may reuse an idle connection after a long pause.
+            timeout_keep_alive=600,
+            timeout_graceful_shutdown=2,
+        )
+    )
+
+    def stop_at_end_of_input() -> None:
+        sys.stdin.read()
+        server.should_exit = True
+
+    threading.Thread(target=stop_at_end_of_input, daemon=True).start()
+    server.run()

@@ -1,0 +1,69 @@
+"""Routes for the preview's account switcher and for the app's tests."""
+
+from uuid import UUID
+
+from django.core import mail
+from django.core.management import call_command
+from django.db.models import Max
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
+
+from apps.accounts.models import Session, User
+from apps.accounts.tokens import create_token
+from apps.common.queries import get_by_id
+from apps.common.roles import Role
+from apps.common.views import PublicView
+from apps.jobs.models import Job
+from apps.vendors.models import Vendor
+
+RECENT_VENDOR_COUNT = 20
+
+
+class RecentVendorsView(PublicView):
+    def get(self, request: Request) -> Response:
+        """List the vendors whose jobs changed last, the latest first."""
+        rows = (
+            Job.objects.exclude(vendor=None)
+            .values_list("vendor_id", "vendor__name")
+            .annotate(last_updated_at=Max("updated_at"))
+            .order_by("-last_updated_at")[:RECENT_VENDOR_COUNT]
+        )
+        return Response([{"id": row[0], "name": row[1]} for row in rows])
+
+
+class VendorSessionView(PublicView):
+    def post(self, request: Request, vendor_id: UUID) -> Response:
+        """Start a session as a user of the vendor, creating one if it has none."""
+        vendor = get_by_id(Vendor.objects.all(), vendor_id)
+        user = vendor.users.filter(is_active=True).first() or User.objects.create(
+            email=f"{vendor.users.count()}@{vendor.id}.example",
+            name="Dispatch",
+            role=Role.VENDOR,
+            vendor=vendor,
+        )
+        session = Session.objects.create(user=user)
+        return Response(
+            {
+                "access_token": create_token(session, AccessToken),
+                "refresh_token": create_token(session, RefreshToken),
+            }
+        )
+
+
+class SchedulerView(PublicView):
+    def post(self, request: Request) -> Response:
+        call_command("run_scheduler", verbosity=0)
+        return Response(status=204)
+
+
+class EmailsView(PublicView):
+    def get(self, request: Request, recipient: str) -> Response:
+        """List what the in-memory e-mail backend holds, the newest first."""
+        return Response(
+            [
+                {"subject": message.subject, "body": message.body}
+                for message in reversed(getattr(mail, "outbox", []))
+                if recipient in message.to
+            ]
+        )

@@ -1,0 +1,1 @@
+export const MAX_PHOTO_SIDE_PX = 1600

@@ -1,0 +1,12 @@
+import { createJsonClient, type JsonClient } from "../../dev/jsonClient"
+
+/** Returns a client for the run's server, which the app's network faults skip. */
+export function createTestClient(accessToken?: string): JsonClient {
+  const apiUrl = process.env.TEST_API_URL
+  if (!apiUrl) {
+    throw new Error(
+      "TEST_API_URL is not set: Jest starts the server only for test/flows/"
+    )
+  }
+  return createJsonClient(apiUrl, accessToken)
+}

@@ -1,0 +1,49 @@
+import type { Schemas } from "services/api/types"
+import {
+  type Account,
+  createCredentials,
+  inviteUser,
+  startSession,
+} from "./accounts"
+import { getCategory } from "./categories"
+
+export interface Restaurant {
+  approver: Account
+  requester: Account
+  location: Schemas["Location"]
+}
+
+export async function createRestaurant({
+  name = "Juniper Kitchen",
+  approvalLimit = "0",
+} = {}): Promise<Restaurant> {
+  const approver = await startSession("/auth/signup", {
+    ...createCredentials(),
+    name: "Maya Chen",
+    organisation: { name, country: "US", currency: "USD", approvalLimit },
+    location: {
+      name: "Downtown",
+      street: "12 Mercer Street",
+      city: "New York",
+      postcode: "10013",
+      timezone: "America/New_York",
+    },
+  })
+  const [requester, locations] = await Promise.all([
+    inviteUser(approver, { name: "Leo Alvarez", role: "requester" }),
+    approver.api.get<Schemas["LocationPage"]>("/locations"),
+  ])
+  return { approver, requester, location: locations.results[0]! }
+}
+
+export async function createEquipment(
+  { approver, location }: Restaurant,
+  fields: Partial<Schemas["NewEquipmentInputRequest"]> = {}
+): Promise<Schemas["Equipment"]> {
+  return approver.api.post("/equipment", {
+    locationId: location.id,
+    categoryId: (await getCategory()).id,
+    label: "Prep sink",
+    ...fields,
+  })
+}

@@ -1,0 +1,41 @@
+import { randomBytes } from "node:crypto"
+import type { Schemas } from "services/api/types"
+import { type Account, inviteUser, signInAsRole } from "./accounts"
+import { DEFAULT_CATEGORY_SLUG, getCategory } from "./categories"
+
+export interface VendorWithUser {
+  vendor: Schemas["Vendor"]
+  vendorUser: Account
+  rateCard: Schemas["RateCard"]
+}
+
+export async function createVendor({
+  // Every test of a run shares the coordinators' vendor list.
+  name = `Hudson Service ${randomBytes(3).toString("hex")}`,
+  categorySlug = DEFAULT_CATEGORY_SLUG,
+} = {}): Promise<VendorWithUser> {
+  const coordinator = await signInAsRole("coordinator")
+  const category = await getCategory(categorySlug)
+  const vendor = await coordinator.api.post<Schemas["Vendor"]>("/vendors", {
+    name,
+    categoryIds: [category.id],
+    serviceAreaPostcodes: ["10013"],
+    phone: "+1 212 555 0142",
+  })
+  const [vendorUser, rateCard] = await Promise.all([
+    inviteUser(coordinator, {
+      name: "Marcus Reed",
+      role: "vendor",
+      vendorId: vendor.id,
+    }),
+    coordinator.api.post<Schemas["RateCard"]>("/rate-cards", {
+      vendorId: vendor.id,
+      categoryId: category.id,
+      hourlyRate: "100.00",
+      afterHoursRate: "150.00",
+      tripFee: "50.00",
+      currency: "USD",
+    }),
+  ])
+  return { vendor, vendorUser, rateCard }
+}

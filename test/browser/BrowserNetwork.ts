@@ -1,0 +1,85 @@
+import { expect, type Page, type Request, type Route } from "@playwright/test"
+import {
+  formatRequestLine,
+  matchesPattern,
+  type RequestPattern,
+  SERVER_ERROR,
+} from "../requestPatterns"
+
+/** Forces the states that depend on the network. */
+export class BrowserNetwork {
+  private readonly page: Page
+  private readonly pendingRequests = new Set<Request>()
+  private readonly heldRoutes = new Set<Route>()
+
+  constructor(page: Page) {
+    this.page = page
+    page.on("request", (request) => this.pendingRequests.add(request))
+    page.on("response", (response) =>
+      this.pendingRequests.delete(response.request())
+    )
+    page.on("requestfailed", (request) => this.pendingRequests.delete(request))
+    page.on("domcontentloaded", () => this.pendingRequests.clear())
+  }
+
+  /** Leaves matching requests unanswered until `restoreRequests`. */
+  holdRequests(pattern: RequestPattern): Promise<void> {
+    return this.interceptRequests(pattern, async (route) => {
+      this.pendingRequests.delete(route.request())
+      this.heldRoutes.add(route)
+    })
+  }
+
+  failRequests(
+    pattern: RequestPattern,
+    { status, ...json } = SERVER_ERROR
+  ): Promise<void> {
+    return this.interceptRequests(pattern, (route) =>
+      route.fulfill({ status, json })
+    )
+  }
+
+  answerRequests(pattern: RequestPattern, json: object): Promise<void> {
+    return this.interceptRequests(pattern, (route) => route.fulfill({ json }))
+  }
+
+  async restoreRequests(): Promise<void> {
+    await Promise.all([...this.heldRoutes].map((route) => route.continue()))
+    this.heldRoutes.clear()
+    await this.page.unrouteAll({ behavior: "ignoreErrors" })
+  }
+
+  goOffline(): Promise<void> {
+    return this.setOffline(true)
+  }
+
+  goOnline(): Promise<void> {
+    return this.setOffline(false)
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await expect
+      .poll(() => [...this.pendingRequests].map((request) => request.url()))
+      .toEqual([])
+  }
+
+  private async setOffline(isOffline: boolean): Promise<void> {
+    await this.waitUntilIdle()
+    await this.page.context().setOffline(isOffline)
+    await this.page.evaluate(() => window.preview?.recheckConnection())
+  }
+
+  private async interceptRequests(
+    pattern: RequestPattern,
+    handleRoute: (route: Route) => Promise<void>
+  ): Promise<void> {
+    await this.page.route(`${process.env.TEST_API_URL}/**`, (route, request) =>
+      matchesPattern(
+        formatRequestLine(request.method(), request.url()),
+        pattern
+      )
+        ? handleRoute(route)
+        : route.fallback()
+    )
+  }
+}

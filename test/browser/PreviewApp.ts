@@ -1,0 +1,128 @@
+import path from "node:path"
+import { expect, type Locator, type Page, test } from "@playwright/test"
+import type { Schemas } from "services/api/types"
+import type { PermissionKind } from "services/device/types"
+import type { SessionData } from "../../dev/previewTypes"
+import { ROOT_DIRECTORY } from "../../scripts/paths"
+import { type Account, signInAsRole } from "../api/accounts"
+import { CARD_EXPIRY } from "../api/cards"
+import { PHOTO_FIXTURE_PATH } from "../api/photos"
+import { doubleTextSize, listSeriousViolations } from "./accessibility"
+import { BrowserNetwork } from "./BrowserNetwork"
+
+interface OpenOptions {
+  /** A login from dev/accounts.json. With neither this nor `account`: signed out. */
+  role?: Schemas["Role"]
+  account?: Account
+  route?: string
+  params?: object
+}
+
+const LONGEST_TRANSITION_MS = 500
+
+/** Drives the browser preview without its frame. */
+export class PreviewApp {
+  readonly network: BrowserNetwork
+  private readonly page: Page
+
+  constructor(page: Page) {
+    this.page = page
+    this.network = new BrowserNetwork(page)
+  }
+
+  /** Launches the app with empty storage. `page.reload()` keeps the storage. */
+  async open({
+    role,
+    account,
+    route,
+    params,
+  }: OpenOptions = {}): Promise<void> {
+    const session: SessionData | undefined = role
+      ? await signInAsRole(role)
+      : account
+    const query = new URLSearchParams({
+      apiUrl: process.env.TEST_API_URL!,
+      dev: "false",
+      session: JSON.stringify(session ?? null),
+    })
+    await this.page.goto(`${process.env.PREVIEW_URL}/app?${query}`)
+    await this.page.waitForFunction(() => {
+      const bundleError = document.getElementById("bundle-error")
+      if (bundleError) throw new Error(bundleError.innerText)
+      return window.preview?.isReady()
+    })
+    if (route) await this.navigate(route, params)
+  }
+
+  navigate(route: string, params?: object): Promise<void> {
+    return this.page.evaluate((args) => window.preview?.navigate(...args), [
+      route,
+      params,
+    ] as const)
+  }
+
+  openLink(url: string): Promise<void> {
+    return this.page.evaluate((link) => window.preview?.openLink(link), url)
+  }
+
+  denyPermission(kind: PermissionKind): Promise<void> {
+    return this.page.evaluate(
+      (deniedKind) => window.preview?.setPermission(deniedKind, false),
+      kind
+    )
+  }
+
+  /** Presses `button`, and answers the picker that it opens with `files`. */
+  async chooseFiles(
+    button: Locator,
+    files: Parameters<Locator["setInputFiles"]>[0]
+  ): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      button.click(),
+    ])
+    await chooser.setFiles(files)
+  }
+
+  choosePhotos(button: Locator, photoCount = 1): Promise<void> {
+    return this.chooseFiles(button, Array(photoCount).fill(PHOTO_FIXTURE_PATH))
+  }
+
+  async enterCard(cardNumber: string): Promise<void> {
+    const form = this.page.getByTitle("Card form").contentFrame()
+    await form.getByLabel("Card number").fill(cardNumber)
+    await form.getByLabel("Expiry").fill(CARD_EXPIRY)
+    await form.getByLabel("Security code").fill("123")
+    await form.getByRole("button", { name: "Save card" }).click()
+  }
+
+  /** Approximates 200% text for what is on screen now, until the next `open`. */
+  async enlargeText(): Promise<void> {
+    await this.waitUntilSettled()
+    await this.page.evaluate(doubleTextSize)
+  }
+
+  /** Saves screenshots/<project>/<spec>/<name>.png, and checks accessibility. */
+  async capture(name: string): Promise<void> {
+    const { project, file } = test.info()
+    await this.waitUntilSettled()
+    await this.page.screenshot({
+      path: path.join(
+        ROOT_DIRECTORY,
+        "screenshots",
+        project.name,
+        path.basename(file, ".spec.ts"),
+        `${name}.png`
+      ),
+    })
+    expect
+      .soft(await listSeriousViolations(this.page), `axe findings in ${name}`)
+      .toEqual([])
+  }
+
+  private async waitUntilSettled(): Promise<void> {
+    await this.network.waitUntilIdle()
+    await this.page.waitForTimeout(LONGEST_TRANSITION_MS)
+    await this.network.waitUntilIdle()
+  }
+}

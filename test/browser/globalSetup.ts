@@ -1,0 +1,41 @@
+import { spawn } from "node:child_process"
+import type { FullConfig } from "@playwright/test"
+import getPort from "get-port"
+import { ROOT_DIRECTORY } from "../../scripts/paths"
+import { startTestServer } from "../testServer"
+import { waitForServer } from "../waitForServer"
+
+/** Starts Metro until this process exits, and sets PREVIEW_URL. */
+async function startMetro(): Promise<void> {
+  const port = await getPort({ host: "127.0.0.1" })
+  const metro = spawn(
+    "node_modules/.bin/metro",
+    [
+      "serve",
+      "--config=dev/metro.config.js",
+      "--host=127.0.0.1",
+      `--port=${port}`,
+    ],
+    { cwd: ROOT_DIRECTORY, stdio: ["ignore", "ignore", "inherit"] }
+  )
+  process.once("exit", () => metro.kill())
+
+  // A cold bundle takes longer than a test may.
+  const origin = `http://127.0.0.1:${port}`
+  await waitForServer(
+    metro,
+    `${origin}/dev/index.bundle?platform=web&dev=false&minify=false`
+  )
+  process.env.PREVIEW_URL = `${origin}/preview`
+}
+
+/** Resolves to the function that Playwright calls after the run. */
+export default async function setUpRun({
+  metadata,
+}: FullConfig): Promise<() => Promise<void>> {
+  const [stopTestServer] = await Promise.all([
+    startTestServer({ isSeeded: Boolean(metadata.isSeeded) }),
+    process.env.PREVIEW_URL || startMetro(),
+  ])
+  return stopTestServer
+}

@@ -1,0 +1,4 @@
+import { defineConfig } from "@playwright/test"
+import { baseConfig } from "../browser/baseConfig"
+
+export default defineConfig(baseConfig)

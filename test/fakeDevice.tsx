@@ -1,0 +1,141 @@
+import { randomUUID } from "node:crypto"
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { View } from "react-native"
+import type {
+  DeviceServices,
+  FileService,
+  LocalFile,
+  PushMessage,
+  Tokens,
+  TokenStorage,
+} from "services/device/types"
+import { createEmitter } from "utils/createEmitter"
+import { submitCardForm } from "./api/cards"
+import { readPhotoFixture } from "./api/photos"
+
+/** Every method is a `jest.fn` that behaves as a phone's does by default. */
+export interface FakeDevice extends jest.MockedObjectDeep<DeviceServices> {
+  /** Returns a file in the phone's cache, for a picker to resolve to. */
+  createFile(name: string, mimeType: string, content: BlobPart): LocalFile
+  createPhoto(): LocalFile
+  receiveLink(url: string): void
+  receivePush(message: PushMessage): void
+  scanCode(text: string): Promise<void>
+  /** Fills in and submits the card form that the app is showing. */
+  enterCard(cardNumber: string): Promise<void>
+}
+
+function mockMethods<Service extends object>(service: Service): Service {
+  const entries = Object.entries(service).map(([name, method]) => [
+    name,
+    jest.fn(method),
+  ])
+  return Object.fromEntries(entries)
+}
+
+function createTokenStorage(): TokenStorage {
+  let storedTokens: Tokens | null = null
+  return {
+    readTokens: async () => storedTokens,
+    async saveTokens(tokens) {
+      storedTokens = tokens
+    },
+    async clearTokens() {
+      storedTokens = null
+    },
+  }
+}
+
+function createFileService(contentByUri: Map<string, Blob>): FileService {
+  const documentsUri = "file:///documents/"
+
+  function readContent({ uri }: LocalFile): Blob {
+    const content = contentByUri.get(uri)
+    if (!content) throw new Error(`No file at ${uri}`)
+    return content
+  }
+
+  return {
+    pickDocument: async () => null,
+    async storeFile(file) {
+      const storedName = randomUUID()
+      contentByUri.set(documentsUri + storedName, readContent(file))
+      contentByUri.delete(file.uri)
+      return storedName
+    },
+    getStoredFileUri: (storedName) => documentsUri + storedName,
+    async deleteStoredFile(storedName) {
+      contentByUri.delete(documentsUri + storedName)
+    },
+    listStoredFiles: async () =>
+      [...contentByUri.keys()]
+        .filter((uri) => uri.startsWith(documentsUri))
+        .map((uri) => uri.slice(documentsUri.length)),
+    appendUploadPart: async (formData, fieldName, file) =>
+      formData.append(fieldName, readContent(file), file.name),
+  }
+}
+
+export function createFakeDevice(): FakeDevice {
+  const contentByUri = new Map<string, Blob>()
+  const incomingLinks = createEmitter<string>()
+  const pushMessages = createEmitter<PushMessage>()
+  const pushToken = randomUUID()
+
+  function createFile(
+    name: string,
+    mimeType: string,
+    content: BlobPart
+  ): LocalFile {
+    const uri = `file:///cache/${name}`
+    contentByUri.set(uri, new Blob([content], { type: mimeType }))
+    return { uri, name, mimeType }
+  }
+
+  function createPhoto(): LocalFile {
+    return createFile(`${randomUUID()}.jpg`, "image/jpeg", readPhotoFixture())
+  }
+
+  const services: DeviceServices = {
+    // A run without flow tests starts no server, and fetch refuses port 0.
+    apiUrl: process.env.TEST_API_URL ?? "http://127.0.0.1:0",
+    tokenStorage: mockMethods(createTokenStorage()),
+    photos: mockMethods({
+      takePhoto: async () => createPhoto(),
+      pickPhotos: async () => [createPhoto()],
+    }),
+    files: mockMethods(createFileService(contentByUri)),
+    permissions: mockMethods({
+      requestPermission: async () => true,
+      openSettings: async () => {},
+    }),
+    push: mockMethods({
+      getToken: async () => pushToken,
+      onMessage: pushMessages.subscribe,
+    }),
+    sharing: mockMethods({ shareFile: async () => {} }),
+    links: mockMethods({
+      getInitialUrl: async () => null,
+      onUrl: incomingLinks.subscribe,
+      openUrl: async () => {},
+    }),
+    QrScanner: (props) => <View testID="qr-scanner" {...props} />,
+    CardForm: (props) => <View testID="card-form" {...props} />,
+  }
+
+  return {
+    ...jest.mocked(services),
+    createFile,
+    createPhoto,
+    receiveLink: (url) => act(() => incomingLinks.emit(url)),
+    receivePush: (message) => act(() => pushMessages.emit(message)),
+    async scanCode(text) {
+      fireEvent(await screen.findByTestId("qr-scanner"), "scan", text)
+    },
+    async enterCard(cardNumber) {
+      const form = await screen.findByTestId("card-form")
+      await submitCardForm(form.props.formUrl, cardNumber)
+      fireEvent(form, "complete")
+    },
+  }
+}

@@ -1,0 +1,173 @@
+// The network between the app and the server, with the faults that a phone meets.
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
+import { onlineManager } from "@tanstack/react-query"
+import { act } from "@testing-library/react-native"
+import { createEmitter } from "utils/createEmitter"
+import NodeWebSocket from "ws"
+import {
+  formatRequestLine,
+  matchesPattern,
+  type RequestPattern,
+  SERVER_ERROR,
+} from "./requestPatterns"
+
+type RequestHandler = (
+  request: Request,
+  init?: RequestInit
+) => Promise<Response>
+type Connection = "online" | "offline" | "captivePortal"
+
+const nodeFetch = globalThis.fetch
+const connectionChanges = createEmitter<NetInfoState>()
+const openSockets = new Set<NodeWebSocket>()
+const interceptors = new Set<{
+  pattern: RequestPattern
+  handle: RequestHandler
+}>()
+let connection: Connection = "online"
+let sentRequests: string[] = []
+
+function throwNetworkError(): never {
+  throw new TypeError("Network request failed")
+}
+
+async function fetchWithFaults(
+  input: RequestInfo | URL,
+  init?: RequestInit
+): Promise<Response> {
+  if (connection === "offline") throwNetworkError()
+  if (connection === "captivePortal") {
+    return new Response("<h1>Guest Wi-Fi</h1>", {
+      headers: { "Content-Type": "text/html" },
+    })
+  }
+  const request =
+    input instanceof Request ? input : new Request(String(input), init)
+  const requestLine = formatRequestLine(request.method, request.url)
+  sentRequests.push(requestLine)
+  const interceptor = [...interceptors].find(({ pattern }) =>
+    matchesPattern(requestLine, pattern)
+  )
+  return (interceptor?.handle ?? nodeFetch)(request, init)
+}
+
+class WebSocketWithFaults extends NodeWebSocket {
+  constructor(
+    url: string,
+    protocols?: string[] | null,
+    options?: NodeWebSocket.ClientOptions
+  ) {
+    super(url, protocols ?? [], options)
+    openSockets.add(this)
+    this.on("close", () => openSockets.delete(this))
+    // Node throws an error event that has no listener. A phone doesn't.
+    this.on("error", () => {})
+    if (connection !== "online") this.terminate()
+  }
+}
+
+function getNetInfoState(): NetInfoState {
+  return {
+    isConnected: connection !== "offline",
+    isInternetReachable: connection === "online",
+  } as NetInfoState
+}
+
+function dropSockets(): void {
+  openSockets.forEach((socket) => socket.terminate())
+}
+
+function setConnection(nextConnection: Connection): void {
+  connection = nextConnection
+  if (connection !== "online") dropSockets()
+  act(() => connectionChanges.emit(getNetInfoState()))
+}
+
+/** Sends matching requests to `handle`, until the returned function is called. */
+function interceptRequests(
+  pattern: RequestPattern,
+  handle: RequestHandler
+): () => void {
+  const interceptor = { pattern, handle }
+  interceptors.add(interceptor)
+  return () => void interceptors.delete(interceptor)
+}
+
+function interceptNextRequest(
+  pattern: RequestPattern,
+  handle: RequestHandler
+): void {
+  const stopIntercepting = interceptRequests(pattern, (request, init) => {
+    stopIntercepting()
+    return handle(request, init)
+  })
+}
+
+export const network = {
+  goOffline: (): void => setConnection("offline"),
+  goOnline: (): void => setConnection("online"),
+  /** Every request gets a sign-in page with status 200, until `goOnline`. */
+  enterCaptivePortal: (): void => setConnection("captivePortal"),
+  dropSockets,
+  interceptRequests,
+
+  /** Answers with an API error, until the returned function is called. */
+  failRequests(
+    pattern: RequestPattern,
+    { status, ...body } = SERVER_ERROR
+  ): () => void {
+    return interceptRequests(pattern, async () =>
+      Response.json(body, { status })
+    )
+  },
+
+  /** Delays matching requests until the returned function is called. */
+  holdRequests(pattern: RequestPattern): () => void {
+    const releases = createEmitter()
+    const stopIntercepting = interceptRequests(
+      pattern,
+      async (request, init) => {
+        await new Promise<void>((resolve) => releases.subscribe(resolve))
+        return nodeFetch(request, init)
+      }
+    )
+    return () => {
+      stopIntercepting()
+      releases.emit()
+    }
+  },
+
+  /** The server handles the next matching request, but its answer never arrives. */
+  loseNextResponse(pattern: RequestPattern): void {
+    interceptNextRequest(pattern, (request) =>
+      nodeFetch(request).then(throwNetworkError)
+    )
+  },
+
+  /** The next matching request ends at once as it would after the app's timeout. */
+  timeOutNextRequest(pattern: RequestPattern): void {
+    interceptNextRequest(pattern, async (_request, init) => {
+      Object.defineProperty(init?.signal, "aborted", { value: true })
+      throw new Error("Aborted")
+    })
+  },
+
+  countRequests: (pattern: RequestPattern): number =>
+    sentRequests.filter((requestLine) => matchesPattern(requestLine, pattern))
+      .length,
+}
+
+export function resetNetwork(): void {
+  connection = "online"
+  sentRequests = []
+  interceptors.clear()
+  onlineManager.setOnline(true)
+  Object.assign(globalThis, {
+    fetch: fetchWithFaults,
+    WebSocket: WebSocketWithFaults,
+  })
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    listener(getNetInfoState())
+    return connectionChanges.subscribe(listener)
+  })
+}

@@ -1,0 +1,17 @@
+import { configure } from "@testing-library/react-native"
+import { applyLanguage } from "locales/i18n"
+import { storage } from "services/storage/storage"
+import { dismissToast } from "services/toast/toast"
+import { resetAppState } from "../appState"
+import { resetNetwork } from "../network"
+
+// Flow tests wait on a real server, on machines of any speed.
+configure({ asyncUtilTimeout: 15_000 })
+
+beforeEach(() => {
+  storage.clearAll()
+  applyLanguage("en")
+  dismissToast()
+  resetAppState()
+  resetNetwork()
+})

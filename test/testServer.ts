@@ -1,0 +1,53 @@
+import { spawn } from "node:child_process"
+import { once } from "node:events"
+import { mkdtempSync, rmSync } from "node:fs"
+import { tmpdir } from "node:os"
+import path from "node:path"
+import getPort from "get-port"
+import { findPython } from "../scripts/findPython"
+import { SERVER_DIRECTORY } from "../scripts/paths"
+import { waitForServer } from "./waitForServer"
+
+/**
+ * Starts the real server on a port, database and data directory of its own,
+ * and sets TEST_API_URL. Resolves to the function that stops it.
+ */
+export async function startTestServer({
+  isSeeded,
+}: {
+  isSeeded: boolean
+}): Promise<() => Promise<void>> {
+  const port = await getPort({ host: "127.0.0.1" })
+  const dataDirectory = mkdtempSync(path.join(tmpdir(), "pilotlight-"))
+  const server = spawn(
+    findPython(),
+    [
+      "manage.py",
+      "serve_tests",
+      `--port=${port}`,
+      ...(isSeeded ? ["--seed"] : []),
+    ],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: {
+        ...process.env,
+        DATA_DIRECTORY: dataDirectory,
+        DJANGO_SETTINGS_MODULE: "dev.e2e_settings",
+      },
+      // Ctrl-C must not reach it: it drops its database when stdin closes.
+      detached: true,
+      stdio: ["pipe", "inherit", "inherit"],
+    }
+  )
+  const exit = once(server, "exit")
+
+  const apiUrl = `http://127.0.0.1:${port}`
+  await waitForServer(server, `${apiUrl}/health`)
+  process.env.TEST_API_URL = apiUrl
+
+  return async () => {
+    server.stdin.end()
+    await exit
+    rmSync(dataDirectory, { recursive: true })
+  }
+}
