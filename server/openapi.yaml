@@ -181,6 +181,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /cards:
+    get:
+      operationId: listCards
+      tags:
+      - cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/{cardId}:
+    delete:
+      operationId: removeCard
+      parameters:
+      - in: path
+        name: cardId
+        schema:
+          type: string
+        required: true
+      tags:
+      - cards
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cards/setup:
+    post:
+      operationId: createCardSetup
+      tags:
+      - cards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CardSetup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /categories:
     get:
       operationId: listCategories
@@ -1518,6 +1580,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment:
+    post:
+      operationId: payInvoice
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment/record:
+    post:
+      operationId: recordPayment
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordedPaymentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment/waiver:
+    post:
+      operationId: waivePayment
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WaiverInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/quote:
     post:
       operationId: submitQuote
@@ -2359,6 +2520,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /payable-invoices:
+    get:
+      operationId: listPayableInvoices
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - payable-invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayableInvoicePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /photos:
     post:
       operationId: uploadPhoto
@@ -2525,6 +2719,256 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /receipts:
+    get:
+      operationId: listReceipts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - receipts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceiptPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /receipts/{invoiceId}:
+    get:
+      operationId: getReceipt
+      parameters:
+      - in: path
+        name: invoiceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - receipts
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receipt'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/invoices.csv:
+    get:
+      operationId: exportInvoices
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/invoices/{invoiceId}.pdf:
+    get:
+      operationId: getInvoicePdf
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: path
+        name: invoiceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/receipts/{invoiceId}.pdf:
+    get:
+      operationId: getReceiptPdf
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: path
+        name: invoiceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/spending:
+    get:
+      operationId: getSpending
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spending'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/spending/breakdown:
+    get:
+      operationId: listSpendingBreakdown
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dimension
+        schema:
+          $ref: '#/components/schemas/SpendingDimension'
+        required: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BreakdownRowPage'
+          description: ''
         default:
           description: Error
           content:
@@ -2921,6 +3365,41 @@ components:
       - kind
       - thumbnailUrl
       - url
+    BreakdownRow:
+      type: object
+      properties:
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        jobCount:
+          type: integer
+        key:
+          type: string
+          nullable: true
+          description: An ID, a category group, `planned` or `unplanned`. Null for
+            the jobs without equipment.
+        name:
+          type: string
+      required:
+      - jobCount
+      - key
+      - name
+      - total
+    BreakdownRowPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BreakdownRow'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     BulkRatesInputRequest:
       type: object
       properties:
@@ -3000,6 +3479,51 @@ components:
       required:
       - next
       - results
+    Card:
+      type: object
+      properties:
+        id:
+          type: string
+        brand:
+          type: string
+        last4:
+          type: string
+        expiryMonth:
+          type: integer
+        expiryYear:
+          type: integer
+        isDefault:
+          type: boolean
+          readOnly: true
+      required:
+      - brand
+      - expiryMonth
+      - expiryYear
+      - id
+      - isDefault
+      - last4
+    CardPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Card'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    CardSetup:
+      type: object
+      properties:
+        formUrl:
+          type: string
+          format: uri
+      required:
+      - formUrl
     Category:
       type: object
       properties:
@@ -4229,6 +4753,8 @@ components:
           type: boolean
         isUnrepaired:
           type: boolean
+        unreadMessageCount:
+          type: integer
         createdAt:
           type: string
           format: date-time
@@ -4265,6 +4791,7 @@ components:
       - status
       - timezone
       - tripFee
+      - unreadMessageCount
       - updatedAt
       - urgency
       - vendorId
@@ -4688,6 +5215,27 @@ components:
         note:
           type: string
           maxLength: 1000
+    MonthSpending:
+      type: object
+      properties:
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        jobCount:
+          type: integer
+        firstDay:
+          type: string
+          format: date
+        plannedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - firstDay
+      - jobCount
+      - plannedTotal
+      - total
     NewEquipmentInputRequest:
       type: object
       properties:
@@ -5347,6 +5895,98 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+    PayableInvoice:
+      type: object
+      properties:
+        invoiceId:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        title:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryGroup:
+          $ref: '#/components/schemas/CategoryGroup'
+        vendorName:
+          type: string
+        locationName:
+          type: string
+        timezone:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        approvedOn:
+          type: string
+          format: date
+      required:
+      - amount
+      - approvedOn
+      - categoryGroup
+      - categoryId
+      - currency
+      - invoiceId
+      - jobId
+      - jobNumber
+      - locationName
+      - timezone
+      - title
+      - vendorName
+    PayableInvoicePage:
+      type: object
+      description: '`invoiceCount` and `total` cover every page.'
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayableInvoice'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - invoiceCount
+      - next
+      - results
+      - total
+    PaymentInputRequest:
+      type: object
+      properties:
+        invoiceId:
+          type: string
+          format: uuid
+        cardId:
+          type: string
+          minLength: 1
+          maxLength: 255
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - cardId
+      - idempotencyKey
+      - invoiceId
+    PaymentMethod:
+      type: string
+      enum:
+      - card
+      - recorded
     Period:
       type: object
       properties:
@@ -5647,6 +6287,96 @@ components:
           maxLength: 1000
       required:
       - reason
+    Receipt:
+      type: object
+      properties:
+        invoiceId:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        title:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryGroup:
+          $ref: '#/components/schemas/CategoryGroup'
+        vendorName:
+          type: string
+        locationName:
+          type: string
+        timezone:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        id:
+          type: string
+          format: uuid
+        paidAt:
+          type: string
+          format: date-time
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        cardBrand:
+          type: string
+        cardLast4:
+          type: string
+        reference:
+          type: string
+        actorName:
+          type: string
+          description: Who paid by card, or who recorded the payment.
+          readOnly: true
+      required:
+      - actorName
+      - amount
+      - cardBrand
+      - cardLast4
+      - categoryGroup
+      - categoryId
+      - currency
+      - id
+      - invoiceId
+      - jobId
+      - jobNumber
+      - locationName
+      - method
+      - paidAt
+      - reference
+      - timezone
+      - title
+      - vendorName
+    ReceiptPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Receipt'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    RecordedPaymentInputRequest:
+      type: object
+      properties:
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - reference
     RefreshTokenInputRequest:
       type: object
       properties:
@@ -5831,6 +6561,36 @@ components:
       - notification_created
       - unread_changed
       - pong
+    Spending:
+      type: object
+      properties:
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        jobCount:
+          type: integer
+        plannedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        months:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthSpending'
+      required:
+      - jobCount
+      - months
+      - plannedTotal
+      - total
+    SpendingDimension:
+      type: string
+      enum:
+      - service
+      - location
+      - vendor
+      - equipment
+      - planning
     TimeZone:
       type: object
       properties:
@@ -6296,6 +7056,15 @@ components:
           $ref: '#/components/schemas/PeriodInputRequest'
       required:
       - workedPeriod
+    WaiverInputRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - note
   securitySchemes:
     accessToken:
       type: http
