@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Makes Django's generic classes subscriptable at run time, for type annotations.
 django_stubs_ext.monkeypatch()
@@ -106,6 +107,18 @@ SIMPLE_JWT = {
 }
 
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "minutely": {
+        "task": "apps.operations.tasks.run_minutely_steps",
+        "schedule": crontab(),
+        # After a worker outage, the newest run does the work of all the others.
+        "options": {"expires": 60},
+    },
+    "daily": {
+        "task": "apps.operations.tasks.run_daily_steps",
+        "schedule": crontab(hour=8, minute=30),
+    },
+}
 
 DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
 

@@ -1,0 +1,47 @@
+"""All scheduled work. Every step is idempotent and safe to run twice at once."""
+
+import logging
+from collections.abc import Callable, Sequence
+
+from apps.accounts.services.sessions import delete_expired_sessions
+from apps.common.rate_limits import delete_expired_rate_limit_counters
+from apps.files.services import remove_unattached_uploads
+from apps.jobs.reminders import send_stall_reminders
+from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
+from apps.mail.delivery import deliver_queued_emails
+from apps.notifications.services import delete_old_notifications
+from apps.payments.services.card_payments import resolve_abandoned_attempts
+
+logger = logging.getLogger(__name__)
+
+Step = Callable[[], object]
+
+# The steps that call another service come last, so that an outage delays no expiry.
+MINUTELY_STEPS: Sequence[Step] = (
+    expire_overdue_assignments,
+    expire_past_slots,
+    send_stall_reminders,
+    resolve_abandoned_attempts,
+    deliver_queued_emails,
+)
+
+DAILY_STEPS: Sequence[Step] = (
+    delete_expired_sessions,
+    delete_expired_rate_limit_counters,
+    delete_old_notifications,
+    remove_unattached_uploads,
+)
+
+ALL_STEPS: Sequence[Step] = (*MINUTELY_STEPS, *DAILY_STEPS)
+
+
+def run_steps(steps: Sequence[Step]) -> list[str]:
+    """Run every step, even after a failure, and return the names of the failed."""
+    failed_names = []
+    for step in steps:
+        try:
+            step()
+        except Exception:
+            logger.exception("Scheduler step %s failed", step.__name__)
+            failed_names.append(step.__name__)
+    return failed_names

@@ -1,0 +1,15 @@
+"""The tasks that CELERY_BEAT_SCHEDULE names."""
+
+from celery import shared_task
+
+from apps.operations.scheduler import DAILY_STEPS, MINUTELY_STEPS, run_steps
+
+
+@shared_task
+def run_minutely_steps() -> None:
+    run_steps(MINUTELY_STEPS)
+
+
+@shared_task
+def run_daily_steps() -> None:
+    run_steps(DAILY_STEPS)
