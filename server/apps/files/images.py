@@ -13,6 +13,8 @@ from PIL import ExifTags, Image, ImageOps
 from apps.common.errors import InvalidFieldError, TooLargeError
 
 MAX_MEGAPIXELS = 50
+# A progressive CMYK JPEG, which no camera writes, takes 8 bytes a pixel to decode.
+MAX_CMYK_MEGAPIXELS = 25
 # Pillow allocates a pointer for each row, so a very thin image is costly too.
 MAX_SOURCE_SIDE = 20_000
 PHOTO_SIDE = 1600
@@ -62,8 +64,9 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
 
 def _decode_with_pillow(file: IO[bytes]) -> Image.Image:
     with Image.open(file, formats=PILLOW_FORMATS) as source:
-        _check_pixel_count(source.size)
-        source.draft("RGB", (PHOTO_SIDE, PHOTO_SIDE))
+        is_cmyk = source.mode == "CMYK"
+        _check_size(source.size, MAX_CMYK_MEGAPIXELS if is_cmyk else MAX_MEGAPIXELS)
+        source.draft("RGB", _fit_size(source.size, PHOTO_SIDE))
         image = _reduce_in_strips(
             source.size, lambda top, bottom: source.crop((0, top, source.width, bottom))
         )
@@ -75,7 +78,7 @@ def _decode_with_pillow(file: IO[bytes]) -> Image.Image:
 def _decode_with_libheif(file: IO[bytes]) -> Image.Image:
     """Read libheif's upright pixels directly: its Pillow plugin copies all of them."""
     source = pillow_heif.open_heif(file)
-    _check_pixel_count(source.size)
+    _check_size(source.size, MAX_MEGAPIXELS)
     pixels, stride = source.data, source.stride
 
     def read_strip(top: int, bottom: int) -> Image.Image:
@@ -86,8 +89,8 @@ def _decode_with_libheif(file: IO[bytes]) -> Image.Image:
     return _reduce_in_strips(source.size, read_strip)
 
 
-def _check_pixel_count(size: tuple[int, int]) -> None:
-    if size[0] * size[1] > MAX_MEGAPIXELS * 1_000_000 or max(size) > MAX_SOURCE_SIDE:
+def _check_size(size: tuple[int, int], max_megapixels: int) -> None:
+    if size[0] * size[1] > max_megapixels * 1_000_000 or max(size) > MAX_SOURCE_SIDE:
         raise Image.DecompressionBombError(f"size {size} exceeds the pixel limits")
 
 
@@ -117,10 +120,13 @@ def _convert_to_rgba(image: Image.Image) -> Image.Image:
     return image.convert("RGBA")
 
 
+def _fit_size(size: tuple[int, int], max_side: int) -> tuple[int, int]:
+    # `Image.thumbnail` would round the short side of a very thin image to 0.
+    scale = min(1, max_side / max(size))
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
+
+
 def _encode_jpeg(image: Image.Image, max_side: int) -> bytes:
-    # `Image.thumbnail` rounds the short side of a very thin image to 0.
-    scale = min(1, max_side / max(image.size))
-    width, height = (max(1, round(side * scale)) for side in image.size)
     buffer = io.BytesIO()
-    image.resize((width, height)).save(buffer, "JPEG", quality=82)
+    image.resize(_fit_size(image.size, max_side)).save(buffer, "JPEG", quality=82)
     return buffer.getvalue()

@@ -1,0 +1,33 @@
+import { StyleSheet } from "react-native"
+import { colors, radius, sizes, spacing } from "styles/theme"
+
+export const THUMBNAIL_SIZE = 72
+
+export default StyleSheet.create({
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  image: { position: "absolute", width: "100%", height: "100%" },
+  removeButton: {
+    position: "absolute",
+    top: -spacing.sm,
+    right: -spacing.sm,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "flex-end",
+    padding: spacing.xxs,
+  },
+  removeMark: {
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceInverse,
+  },
+})

@@ -1,0 +1,113 @@
+import AppText from "components/AppText/AppText"
+import MenuSheet from "components/MenuSheet/MenuSheet"
+import Sheet from "components/Sheet/Sheet"
+import Camera from "lucide-react-native/icons/camera"
+import Images from "lucide-react-native/icons/images"
+import { type ReactNode, useState } from "react"
+import { useTranslation } from "react-i18next"
+import type { StoredPhoto } from "services/api/uploads"
+import type { LocalFile } from "services/device/types"
+import { useDevice } from "services/runtime/useRuntime"
+import { useDisclosure } from "./useDisclosure"
+
+type Source = "camera" | "photoLibrary"
+
+/** A source whose permission was denied, or a picker that failed. */
+type Failure = Source | "picker"
+
+interface PhotoSourceOptions {
+  maxCount: number
+  /** Receives at least one photo. */
+  onPick(photos: StoredPhoto[]): void
+}
+
+interface PhotoSource {
+  openPhotoSource(): void
+  isPicking: boolean
+  /** Render these in the screen. */
+  photoSheets: ReactNode
+}
+
+/** Offers the camera and the library, and stores what the user picks. */
+export function usePhotoSource({
+  maxCount,
+  onPick,
+}: PhotoSourceOptions): PhotoSource {
+  const { t } = useTranslation("request")
+  const { files, permissions, photos } = useDevice()
+  const menu = useDisclosure()
+  const failureSheet = useDisclosure()
+  const [failure, setFailure] = useState<Failure>("picker")
+  const [isPicking, setIsPicking] = useState(false)
+
+  function showFailure(cause: Failure): void {
+    setFailure(cause)
+    failureSheet.open()
+  }
+
+  async function pickFiles(source: Source): Promise<LocalFile[]> {
+    if (source === "photoLibrary") return photos.pickPhotos(maxCount)
+    const photo = await photos.takePhoto()
+    return photo ? [photo] : []
+  }
+
+  async function handlePick(source: Source): Promise<void> {
+    setIsPicking(true)
+    try {
+      if (!(await permissions.requestPermission(source)))
+        return showFailure(source)
+      // Android's older document picker ignores the selection limit.
+      const pickedFiles = (await pickFiles(source)).slice(0, maxCount)
+      const storedNames = await Promise.all(
+        pickedFiles.map((file) => files.storeFile(file))
+      )
+      if (storedNames.length > 0)
+        onPick(storedNames.map((storedName) => ({ storedName })))
+    } catch {
+      showFailure("picker")
+    } finally {
+      setIsPicking(false)
+    }
+  }
+
+  function handleOpenSettings(): Promise<void> {
+    failureSheet.close()
+    return permissions.openSettings()
+  }
+
+  const photoSheets = (
+    <>
+      <MenuSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={t("photos.add")}
+        items={[
+          {
+            label: t("photos.take"),
+            icon: Camera,
+            onPress: () => handlePick("camera"),
+          },
+          {
+            label: t("photos.choose"),
+            icon: Images,
+            onPress: () => handlePick("photoLibrary"),
+          },
+        ]}
+      />
+      <Sheet
+        isOpen={failureSheet.isOpen}
+        onClose={failureSheet.close}
+        title={t(`photos.failures.${failure}.title`)}
+        primary={
+          failure === "picker"
+            ? undefined
+            : { label: t("photos.openSettings"), onPress: handleOpenSettings }
+        }
+        secondary={{ label: t("photos.notNow"), onPress: failureSheet.close }}
+      >
+        <AppText>{t(`photos.failures.${failure}.message`)}</AppText>
+      </Sheet>
+    </>
+  )
+  return { openPhotoSource: menu.open, isPicking, photoSheets }
+}
