@@ -4,6 +4,7 @@ from typing import Any
 from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
+from apps.common.roles import Role
 from apps.notifications.content import select_content
 from apps.notifications.enums import (
     ROLES_BY_TOPIC,

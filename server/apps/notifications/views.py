@@ -16,7 +16,7 @@ from apps.common.pagination import (
     build_page_schema,
 )
 from apps.common.queries import get_by_id
-from apps.common.requests import get_user, parse_body
+from apps.common.requests import get_user, parse_body, parse_query
 from apps.common.sockets import SocketEventSerializer
 from apps.jobs.selectors import get_visible_jobs
 from apps.messaging.selectors import count_unread_messages
