@@ -1,11 +1,14 @@
-import { combineSlices, configureStore, type Store } from "@reduxjs/toolkit"
+import { combineReducers, configureStore, type Store } from "@reduxjs/toolkit"
 import { useSelector, useStore } from "react-redux"
 import { PERSIST, persistReducer, type Storage } from "redux-persist"
 import { storage } from "services/storage/storage"
 import { preferencesSlice } from "./preferences"
 import { workspaceSlice } from "./workspace"
 
-const rootReducer = combineSlices(preferencesSlice, workspaceSlice)
+const rootReducer = combineReducers({
+  preferences: preferencesSlice.reducer,
+  workspace: workspaceSlice.reducer,
+})
 
 type RootState = ReturnType<typeof rootReducer>
 export type AppStore = Store<RootState>

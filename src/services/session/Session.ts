@@ -6,7 +6,7 @@ import type { Tokens, TokenStorage } from "services/device/types"
 import { readJson, storage, writeJson } from "services/storage/storage"
 import { createEmitter } from "utils/createEmitter"
 
-export type CurrentUser = Schemas["CurrentUser"]
+export type CurrentUser = Schemas["User"]
 
 export interface SessionEnd {
   userId: string

@@ -1,7 +1,6 @@
 from typing import Any
 
 from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
-from django.db.models.fields.json import KT
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -64,7 +63,7 @@ def select_summaries(
         location_name=F("location__name"),
         postcode=F("location__postcode"),
         timezone=F("location__timezone"),
-        category_name=KT(f"category__names__{get_language()}"),
+        category_name=F(f"category__names__{get_language()}"),
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         hourly_rate=F("assignment__hourly_rate"),

@@ -1,8 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
-from django.db.models.fields.json import KT
+from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -25,9 +24,9 @@ def get_open_visits(
         IS_VISIT, finished_at__isnull=True, job__completed_at__isnull=True
     )
     if user.role == Role.VENDOR:
-        visits = visits.filter(Q(vendor_id=user.vendor_id))
+        visits = visits.filter(vendor=user.vendor)
     elif user.role != Role.COORDINATOR:
-        visits = visits.filter(Q(organisation_id=user.organisation_id))
+        visits = visits.filter(organisation=user.organisation)
     if location_id:
         visits = visits.filter(job__location_id=location_id)
     return visits.values(
@@ -40,7 +39,7 @@ def get_open_visits(
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),
-        category_name=KT(f"job__category__names__{get_language()}"),
+        category_name=F(f"job__category__names__{get_language()}"),
         equipment_label=F("job__equipment__label"),
         vendor_name=F("vendor__name"),
         organisation_name=F("organisation__name"),

@@ -97,6 +97,19 @@ class Job(BaseModel):
             ),
         ]
         indexes = [
+            models.Index(fields=["created_at", "job_number"], name="job_created"),
+            models.Index(
+                fields=["organisation", "created_at", "job_number"],
+                name="job_organisation_created",
+            ),
+            models.Index(
+                fields=["vendor", "created_at", "job_number"], name="job_vendor_created"
+            ),
+            models.Index(fields=["updated_at", "id"], name="job_updated"),
+            models.Index(
+                fields=["organisation", "updated_at", "id"],
+                name="job_organisation_updated",
+            ),
             models.Index(
                 fields=["acceptance_deadline"],
                 condition=models.Q(next_step=NextStep.ACCEPT_ASSIGNMENT),

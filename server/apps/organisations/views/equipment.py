@@ -10,6 +10,7 @@ from apps.common.pagination import build_page_response, build_page_schema
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.files.selectors import get_own_upload
+from apps.operations.renaming import update_equipment_and_jobs
 from apps.organisations.selectors import (
     get_visible_equipment,
     get_visible_locations,
@@ -24,7 +25,6 @@ from apps.organisations.serializers.equipment import (
 from apps.organisations.services.equipment import (
     create_equipment,
     remove_equipment,
-    update_equipment,
 )
 
 
@@ -93,7 +93,7 @@ class EquipmentView(APIView):
         ):
             photo_id = changes.pop("data_plate_photo_id")
             changes["data_plate_photo"] = get_own_upload(user=user, upload_id=photo_id)
-        equipment = update_equipment(
+        equipment = update_equipment_and_jobs(
             user=user, equipment_id=equipment_id, changes=changes
         )
         serializer = EquipmentSerializer(equipment, context={"request": request})

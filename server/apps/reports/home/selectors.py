@@ -9,6 +9,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.roles import RESTAURANT_ROLES, require_role
+from apps.jobs.enums import NextStep
 from apps.jobs.listing.filters import IS_PAST
 from apps.jobs.listing.selectors import URGENCY_RANK, select_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
@@ -47,9 +48,10 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
     job_ids = [job_id for group in groups for job_id in group["first_job_ids"]]
     summaries = select_summaries(Job.objects.filter(id__in=job_ids), user=user)
     summary_by_id = {summary["id"]: summary for summary in summaries}
+    step_order = NextStep.values
     return [
         {**group, "jobs": [summary_by_id[job_id] for job_id in group["first_job_ids"]]}
-        for group in groups
+        for group in sorted(groups, key=lambda row: step_order.index(row["next_step"]))
     ]
 
 

@@ -1,0 +1,59 @@
+import gettext
+
+import pytest
+from babel.messages.extract import DEFAULT_KEYWORDS, extract_from_dir
+from babel.messages.pofile import read_po
+from django.conf import settings
+
+KEYWORDS = {
+    **DEFAULT_KEYWORDS,
+    "gettext_lazy": None,
+    "gettext_noop": None,
+    "ngettext_lazy": (1, 2),
+    "pgettext_lazy": ((1, "c"), 2),
+}
+SOURCE_PATTERNS = [("**/tests/**", "ignore"), ("**.py", "python")]
+
+
+def extract_message_ids(app_directory):
+    """Return each message's key in a compiled catalogue."""
+    message_ids = set()
+    for _, _, message, _, context in extract_from_dir(
+        app_directory, SOURCE_PATTERNS, keywords=KEYWORDS
+    ):
+        prefix = f"{context}\x04" if context else ""
+        is_plural = isinstance(message, tuple)
+        message_ids.add((prefix + message[0], 0) if is_plural else prefix + message)
+    return message_ids
+
+
+def read_compiled_catalogue(app_directory):
+    translation = gettext.translation(
+        "django", app_directory / "locale", ["es"], fallback=True
+    )
+    return getattr(translation, "_catalog", {})
+
+
+APP_DIRECTORIES = sorted(
+    path.parent for path in settings.SERVER_DIRECTORY.glob("apps/*/__init__.py")
+)
+
+
+@pytest.mark.parametrize("app_directory", APP_DIRECTORIES, ids=lambda path: path.name)
+def test_every_message_has_a_spanish_translation(app_directory):
+    catalogue = read_compiled_catalogue(app_directory)
+
+    assert extract_message_ids(app_directory) - catalogue.keys() == set()
+
+
+@pytest.mark.parametrize(
+    "po_path",
+    sorted(settings.SERVER_DIRECTORY.glob("apps/*/locale/es/LC_MESSAGES/django.po")),
+    ids=lambda path: path.parents[3].name,
+)
+def test_compiled_catalogue_is_current(po_path):
+    with po_path.open("rb") as po_file:
+        messages = [message for message in read_po(po_file) if message.id]
+    texts = {message.string for message in messages if not message.pluralizable}
+
+    assert texts <= set(read_compiled_catalogue(po_path.parents[3]).values())
