@@ -1,0 +1,35 @@
+from datetime import timedelta
+from typing import Any
+
+from django.conf import settings
+from django.core.management.base import BaseCommand
+from django.db import transaction
+from django.utils import timezone, translation
+
+from apps.vendors.models import Vendor
+from dev.seed.clock import travel_to
+from dev.seed.jobs import seed_jobs
+from dev.seed.notifications import settle_notifications
+from dev.seed.restaurants import seed_equipment, seed_invites, seed_restaurants
+from dev.seed.users import seed_coordinators
+from dev.seed.vendors import seed_vendors
+
+ACCOUNT_AGE = timedelta(days=600)
+
+
+class Command(BaseCommand):
+    help = "Fill a database that has no vendors yet with sample data."
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        if Vendor.objects.exists():
+            return
+        self.stdout.write("Creating sample data…")
+        with transaction.atomic(), translation.override(settings.LANGUAGE_CODE):
+            with travel_to(timezone.now() - ACCOUNT_AGE):
+                seed_coordinators()
+                seed_vendors()
+                seed_restaurants()
+            seed_invites()
+            seed_equipment()
+            seed_jobs()
+            settle_notifications()

@@ -1,0 +1,100 @@
+from datetime import date, timedelta
+from typing import Any
+
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.accounts.services.invites import create_invite
+from apps.catalog.selectors import get_categories
+from apps.common.roles import Role
+from apps.organisations.models import Location
+from apps.organisations.services.equipment import create_equipment
+from apps.organisations.services.locations import create_location, update_location
+from apps.organisations.services.organisations import create_organisation
+from dev.gateway.fake import FakePaymentGateway
+from dev.seed.photos import draw_data_plate, upload_drawing
+from dev.seed.tables import read_table
+from dev.seed.users import create_user, get_login_user
+
+ACCEPTED_CARD_NUMBER = "4242424242424242"
+DECLINED_CARD_NUMBER = "4000000000000002"
+
+
+def seed_restaurants() -> None:
+    coordinator = get_login_user(Role.COORDINATOR)
+    for entry in read_table("restaurants.toml", "restaurants"):
+        _create_restaurant(coordinator, entry)
+
+
+def seed_invites() -> None:
+    create_invite(
+        user=get_login_user(Role.APPROVER),
+        email="noor@emberandrye.example",
+        role=Role.REQUESTER,
+    )
+
+
+def seed_equipment() -> None:
+    for entry in read_table("equipment.toml", "locations"):
+        location = Location.objects.get(name=entry["name"])
+        approver = get_member(location, Role.APPROVER)
+        for unit in entry["equipment"]:
+            _create_unit(approver, location, **unit)
+
+
+def get_member(location: Location, role: str) -> User:
+    return location.organisation.members.filter(role=role).earliest("created_at")
+
+
+def _create_restaurant(coordinator: User, entry: dict[str, Any]) -> None:
+    first_location, *other_locations = entry["locations"]
+    organisation = create_organisation(
+        details=entry["details"], first_location=first_location
+    )
+    # Only a coordinator's change marks the tax rate as set.
+    update_location(
+        user=coordinator,
+        location_id=organisation.locations.get().id,
+        changes=first_location,
+    )
+    for details in other_locations:
+        create_location(
+            user=coordinator, organisation_id=organisation.id, details=details
+        )
+    for member in entry["members"]:
+        create_user(organisation=organisation, **member)
+    for card_number, month in ((ACCEPTED_CARD_NUMBER, 11), (DECLINED_CARD_NUMBER, 4)):
+        FakePaymentGateway().save_card(
+            organisation_id=organisation.id,
+            card_number=card_number,
+            expiry_month=month,
+            expiry_year=timezone.localdate().year + 4,
+        )
+
+
+def _create_unit(
+    approver: User,
+    location: Location,
+    *,
+    category: str,
+    age_months: int,
+    warranty_months: int = 24,
+    has_data_plate: bool = False,
+    **details: Any,
+) -> None:
+    if has_data_plate:
+        drawing = draw_data_plate(details["make"], details["model"], details["serial"])
+        details["data_plate_photo_id"] = upload_drawing(approver, drawing)
+    installed_on = _add_months(location.get_local_date(), -age_months)
+    create_equipment(
+        user=approver,
+        location_id=location.id,
+        category_id=get_categories().get(slug=category).id,
+        installed_on=installed_on,
+        warranty_ends_on=_add_months(installed_on, warranty_months),
+        **details,
+    )
+
+
+def _add_months(start: date, month_count: int) -> date:
+    return start + timedelta(days=round(month_count * 365.25 / 12))

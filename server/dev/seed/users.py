@@ -1,0 +1,45 @@
+import json
+from functools import cache
+from typing import Any
+
+from django.conf import settings
+from django.contrib.auth.hashers import make_password
+
+from apps.accounts.models import User
+from apps.common.roles import Role
+
+LOGINS_PATH = settings.SERVER_DIRECTORY.parent / "dev" / "accounts.json"
+LOGINS = {login["role"]: login for login in json.loads(LOGINS_PATH.read_bytes())}
+
+
+def get_login_email(role: str) -> str:
+    return LOGINS[role]["email"]
+
+
+def get_login_user(role: str) -> User:
+    return User.objects.get(email=get_login_email(role))
+
+
+def create_user(*, role: str, email: str = "", **details: Any) -> User:
+    """Create a user with the password of `role`'s login, and by default its address.
+
+    Accepting an invite for each user would spend most of the time on hashing.
+    """
+    return User.objects.create(
+        role=role,
+        email=email or get_login_email(role),
+        password=_hash_password(LOGINS[role]["password"]),
+        **details,
+    )
+
+
+def seed_coordinators() -> None:
+    create_user(role=Role.COORDINATOR, name="Priya Shah", phone="+1 212 555 0100")
+    create_user(
+        role=Role.COORDINATOR, name="Owen Gallagher", email="owen@pilotlight.example"
+    )
+
+
+@cache
+def _hash_password(password: str) -> str:
+    return make_password(password)
