@@ -1,5 +1,6 @@
 import "locales/i18n"
 import ErrorBoundary from "components/ErrorBoundary/ErrorBoundary"
+import OfflineBanner from "components/OfflineBanner/OfflineBanner"
 import ToastHost from "components/ToastHost/ToastHost"
 import RootNavigator from "navigation/RootNavigator"
 import type { ReactNode } from "react"
@@ -25,7 +26,9 @@ export default function App({ services }: AppProps): ReactNode {
           <StatusBar barStyle="dark-content" />
           <RuntimeProvider services={services}>
             <ErrorBoundary>
-              <RootNavigator />
+              <OfflineBanner>
+                <RootNavigator />
+              </OfflineBanner>
             </ErrorBoundary>
             <ToastHost />
           </RuntimeProvider>

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactNode } from "react"
 import { authScreens } from "screens/auth/routes"
+import LiveUpdates from "screens/notifications/LiveUpdates/LiveUpdates"
 import {
   CurrentUserContext,
   useSessionUser,
@@ -42,6 +43,7 @@ export default function RootNavigator(): ReactNode {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
+      {user && <LiveUpdates />}
     </CurrentUserContext>
   )
 }

@@ -2,6 +2,7 @@ import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import ListRow from "components/ListRow/ListRow"
 import RecurringMark from "components/RecurringMark/RecurringMark"
 import Tag from "components/Tag/Tag"
+import UnreadMessagesMark from "components/UnreadMessagesMark/UnreadMessagesMark"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ComponentProps, memo } from "react"
 import { useTranslation } from "react-i18next"
@@ -16,7 +17,7 @@ import { joinDetails } from "utils/text"
 /** Any ListRow prop replaces the row's default for it. */
 type Props = Partial<ComponentProps<typeof ListRow>> & { job: JobSummary }
 
-function JobRow({ job, ...rowProps }: Props) {
+function JobRow({ job, leading, ...rowProps }: Props) {
   const { t } = useTranslation("jobStatus")
   const navigation = useRootNavigation()
   const { role, orgId } = useCurrentUser()
@@ -55,7 +56,11 @@ function JobRow({ job, ...rowProps }: Props) {
         describeDate(),
       ])}
       value={amount ? formatMoney(amount, job.currency) : undefined}
-      leading={<CategoryIcon categoryId={job.categoryId} />}
+      leading={
+        <UnreadMessagesMark count={job.unreadMessageCount}>
+          {leading ?? <CategoryIcon categoryId={job.categoryId} />}
+        </UnreadMessagesMark>
+      }
       trailing={renderMark()}
       onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       {...rowProps}

@@ -1,6 +1,5 @@
-import { Switch } from "react-native"
 import ListRow from "components/ListRow/ListRow"
-import { colors } from "styles/theme"
+import Toggle from "components/Toggle/Toggle"
 
 export type SwitchRowProps = {
   title: string
@@ -28,13 +27,11 @@ export default function SwitchRow({
       isDisabled={isDisabled}
       hasDivider={hasDivider}
       action={
-        <Switch
-          aria-label={accessibilityLabel}
+        <Toggle
+          accessibilityLabel={accessibilityLabel}
           value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          thumbColor={colors.surface}
-          trackColor={{ false: colors.chipBorder, true: colors.accent }}
+          onChange={onChange}
+          isDisabled={isDisabled}
         />
       }
     />

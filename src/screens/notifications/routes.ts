@@ -1,3 +1,12 @@
-export type NotificationsParamList = Record<never, never>
+import NotificationSettingsScreen from "./NotificationSettingsScreen/NotificationSettingsScreen"
+import NotificationsScreen from "./NotificationsScreen/NotificationsScreen"
 
-export const notificationsScreens = {}
+export type NotificationsParamList = {
+  Notifications: undefined
+  NotificationSettings: undefined
+}
+
+export const notificationsScreens = {
+  Notifications: NotificationsScreen,
+  NotificationSettings: NotificationSettingsScreen,
+}

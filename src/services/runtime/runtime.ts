@@ -9,6 +9,7 @@ import {
   watchConnection,
 } from "services/connectivity/connectivity"
 import type { DeviceServices } from "services/device/types"
+import { Outbox } from "services/outbox/Outbox"
 import { Session, type SessionEnd } from "services/session/Session"
 import {
   createQueryPersister,
@@ -25,6 +26,7 @@ export interface Runtime {
   publicApi: ApiClient
   api: ApiClient
   session: Session
+  outbox: Outbox
   queryClient: QueryClient
   queryPersister: QueryPersister
   store: AppStore
@@ -34,15 +36,18 @@ export interface Runtime {
 export function createRuntime(device: DeviceServices): Runtime {
   const publicApi = createApiClient(device.apiUrl, sendRequest)
   const session = new Session(publicApi, device.tokenStorage)
+  const api = createApiClient(device.apiUrl, (request) =>
+    session.sendAuthorised(request)
+  )
+  const queryClient = createQueryClient()
   const store = createStore()
   return {
     device,
     publicApi,
-    api: createApiClient(device.apiUrl, (request) =>
-      session.sendAuthorised(request)
-    ),
+    api,
     session,
-    queryClient: createQueryClient(),
+    outbox: new Outbox({ api, device, queryClient }),
+    queryClient,
     queryPersister: createQueryPersister(),
     store,
     storePersistor: persistStore(store),
@@ -67,6 +72,7 @@ export function startRuntime(runtime: Runtime): () => void {
   const unsubscribeFunctions = [
     watchConnection(device.apiUrl),
     watchAppFocus(),
+    runtime.outbox.start(session),
     // The system may kill the app at any time once it is in the background.
     focusManager.subscribe(queryPersister.flush),
     session.changes.subscribe(handleUserChange),

@@ -1,0 +1,62 @@
+import IconText from "components/IconText/IconText"
+import { useAnnouncement } from "hooks/useAnnouncement"
+import { useIsOnline } from "hooks/useIsOnline"
+import WifiOff from "lucide-react-native/icons/wifi-off"
+import { type ReactNode, useMemo } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context"
+import { useOutboxItems } from "services/outbox/useOutboxItems"
+import styles from "./styles"
+
+type Props = { children: ReactNode }
+
+/** Draws the banner above `children`, whose top inset it takes while it shows. */
+export default function OfflineBanner({ children }: Props) {
+  const { t } = useTranslation("messaging")
+  const isOnline = useIsOnline()
+  const insets = useSafeAreaInsets()
+  const contentInsets = useMemo(
+    () => (isOnline ? insets : { ...insets, top: 0 }),
+    [insets, isOnline]
+  )
+  const waitingItems = useOutboxItems().filter(
+    (item) => item.refusalReason === null
+  )
+
+  function describeWaitingItems(): string {
+    const [kind, otherKind] = new Set(waitingItems.map((item) => item.kind))
+    if (!kind) return t("offline.nothingWaiting")
+    return t(`offline.${otherKind ? "item" : kind}`, {
+      count: waitingItems.length,
+    })
+  }
+
+  const text = isOnline ? undefined : describeWaitingItems()
+  useAnnouncement(text)
+
+  return (
+    <View style={styles.container}>
+      {text !== undefined && (
+        <View
+          accessible
+          role="status"
+          style={[styles.banner, { marginTop: insets.top }]}
+        >
+          <IconText
+            icon={WifiOff}
+            text={text}
+            color="inverse"
+            variant="label"
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={contentInsets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
+  )
+}

@@ -1,0 +1,27 @@
+import { Switch } from "react-native"
+import { colors } from "styles/theme"
+
+type Props = {
+  accessibilityLabel: string
+  value: boolean
+  onChange: (value: boolean) => void
+  isDisabled?: boolean
+}
+
+export default function Toggle({
+  accessibilityLabel,
+  value,
+  onChange,
+  isDisabled,
+}: Props) {
+  return (
+    <Switch
+      aria-label={accessibilityLabel}
+      value={value}
+      onValueChange={onChange}
+      disabled={isDisabled}
+      thumbColor={colors.surface}
+      trackColor={{ false: colors.chipBorder, true: colors.accent }}
+    />
+  )
+}

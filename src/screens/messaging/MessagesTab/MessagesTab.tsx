@@ -1,0 +1,26 @@
+import { useBottomPadding } from "hooks/useBottomPadding"
+import { KeyboardAvoidingView } from "react-native-keyboard-controller"
+import type { JobDetail } from "services/api/jobs"
+import { spacing } from "styles/theme"
+import ChatList from "./components/ChatList/ChatList"
+import Composer from "./components/Composer/Composer"
+import styles from "./styles"
+
+type Props = { job: JobDetail }
+
+export default function MessagesTab({ job }: Props) {
+  // The keyboard covers the home indicator, so that padding slides behind it.
+  const coveredPadding = useBottomPadding() - spacing.md
+
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-coveredPadding}
+      style={styles.tab}
+    >
+      <ChatList job={job} />
+      <Composer jobId={job.id} jobNumber={job.jobNumber} />
+    </KeyboardAvoidingView>
+  )
+}

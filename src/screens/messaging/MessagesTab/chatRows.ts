@@ -1,0 +1,66 @@
+import type { Message } from "services/api/messages"
+import type { Schemas } from "services/api/types"
+import type { QueuedMessage } from "services/outbox/types"
+
+export type ChatRow = { key: string; at: string } & (
+  | { type: "event"; event: Schemas["JobEvent"] }
+  | { type: "sent"; message: Message }
+  | { type: "queued"; message: QueuedMessage }
+)
+
+interface ChatContent {
+  /** Newest first. */
+  messages: readonly Message[]
+  hasOlderMessages: boolean
+  events: readonly Schemas["JobEvent"][]
+  queuedMessages: readonly QueuedMessage[]
+  userId: string
+}
+
+/** A message keeps its key when it goes from queued to sent. */
+function getMessageKey(authorId: string, clientId: string): string {
+  return `${authorId}.${clientId}`
+}
+
+/** Returns the chat oldest first, with the queued messages at its end. */
+export function buildChatRows({
+  messages,
+  hasOlderMessages,
+  events,
+  queuedMessages,
+  userId,
+}: ChatContent): ChatRow[] {
+  const sentRows = messages.map<ChatRow>((message) => ({
+    type: "sent",
+    key: getMessageKey(message.authorId, message.clientId),
+    at: message.sentAt,
+    message,
+  }))
+  // An older event waits for the page of messages around it.
+  const oldestRow = hasOlderMessages ? sentRows.at(-1) : undefined
+  const eventRows = events
+    .map<ChatRow>((event) => ({
+      type: "event",
+      key: event.id,
+      at: event.at,
+      event,
+    }))
+    .filter((row) => !oldestRow || compareByTime(row, oldestRow) >= 0)
+  // After a lost response, a message is both sent and still queued.
+  const sentKeys = new Set(sentRows.map((row) => row.key))
+  const queuedRows = queuedMessages
+    .map<ChatRow>((message) => ({
+      type: "queued",
+      key: getMessageKey(userId, message.clientId),
+      at: message.queuedAt,
+      message,
+    }))
+    .filter((row) => !sentKeys.has(row.key))
+
+  const history = [...sentRows, ...eventRows].reverse().sort(compareByTime)
+  return [...history, ...queuedRows]
+}
+
+function compareByTime(a: ChatRow, b: ChatRow): number {
+  return Date.parse(a.at) - Date.parse(b.at)
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  placeholder: { flexGrow: 1, justifyContent: "flex-end" },
+})

@@ -1,0 +1,78 @@
+import AppText from "components/AppText/AppText"
+import { View } from "react-native"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatDay, formatTime } from "utils/dateFormat"
+import { getZonedDate } from "utils/dates"
+import { describeJobEvent } from "utils/jobEvents"
+import { joinDetails } from "utils/text"
+import type { ChatRow } from "../../chatRows"
+import Bubble from "../Bubble/Bubble"
+import QueuedBubble from "../QueuedBubble/QueuedBubble"
+import styles from "./styles"
+
+type Props = {
+  row: ChatRow
+  previousRow: ChatRow | undefined
+  timeZone: string
+}
+
+export default function ChatRowView({ row, previousRow, timeZone }: Props) {
+  const userId = useCurrentUser().id
+  const date = getZonedDate(row.at, timeZone)
+  const startsDay =
+    !previousRow || date > getZonedDate(previousRow.at, timeZone)
+
+  function renderContent() {
+    if (row.type === "event") {
+      return (
+        <View style={styles.event}>
+          <AppText variant="captionStrong" color="accent" align="center">
+            {describeJobEvent(row.event, { userId, timeZone })}
+          </AppText>
+        </View>
+      )
+    }
+    if (row.type === "queued")
+      return <QueuedBubble key={row.key} message={row.message} />
+
+    const { authorId, authorName, authorCompany, text, photo } = row.message
+    const isOwn = authorId === userId
+    const continuesAuthor =
+      !startsDay &&
+      previousRow?.type === "sent" &&
+      previousRow.message.authorId === authorId
+    return (
+      <Bubble
+        isOwn={isOwn}
+        author={
+          isOwn || continuesAuthor
+            ? undefined
+            : joinDetails([authorName, authorCompany])
+        }
+        text={text}
+        photo={photo}
+      >
+        <AppText variant="caption" color="secondary">
+          {formatTime(row.at, timeZone)}
+        </AppText>
+      </Bubble>
+    )
+  }
+
+  return (
+    <View style={styles.row}>
+      {startsDay && (
+        <AppText
+          role="heading"
+          variant="caption"
+          color="secondary"
+          align="center"
+          style={styles.day}
+        >
+          {formatDay(date, timeZone)}
+        </AppText>
+      )}
+      {renderContent()}
+    </View>
+  )
+}

@@ -1,0 +1,68 @@
+import AppText from "components/AppText/AppText"
+import Button from "components/Button/Button"
+import Card from "components/Card/Card"
+import Column from "components/Column/Column"
+import IconTile from "components/IconTile/IconTile"
+import Row from "components/Row/Row"
+import { useIsOnline } from "hooks/useIsOnline"
+import CircleAlert from "lucide-react-native/icons/circle-alert"
+import Clock from "lucide-react-native/icons/clock"
+import Phone from "lucide-react-native/icons/phone"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import QueuedItemActions from "screens/messaging/QueuedItemActions/QueuedItemActions"
+import type { QueuedRequest } from "services/outbox/types"
+import { useDevice } from "services/runtime/useRuntime"
+import { useCurrentUser } from "services/session/useCurrentUser"
+
+type Props = { request: QueuedRequest }
+
+export default function QueuedRequestCard({ request }: Props) {
+  const { t } = useTranslation("messaging")
+  const navigation = useRootNavigation()
+  const { links } = useDevice()
+  const { supportPhone } = useCurrentUser()
+  const isOnline = useIsOnline()
+  const { clientId, body, display, refusalReason } = request
+  const isRefused = refusalReason !== null
+  const tone = isRefused ? "accent" : "warning"
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={isRefused ? CircleAlert : Clock} tone={tone} />
+        <Column isFlexible accessible>
+          <AppText variant="rowTitle">{display.title}</AppText>
+          <AppText variant="label" color={tone}>
+            {t(isRefused ? "outbox.requestRefused" : "outbox.requestQueued")}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {display.locationName}
+          </AppText>
+        </Column>
+      </Row>
+      <AppText variant="bodySmall">
+        {refusalReason ?? t("outbox.requestQueuedDetail")}
+      </AppText>
+      {body.urgency === "emergency" && supportPhone !== "" && (
+        <Button
+          isCompact
+          icon={Phone}
+          label={t("outbox.callCoordinators", { phone: supportPhone })}
+          onPress={() =>
+            links.openUrl(`tel:${supportPhone.replace(/[^\d+]/g, "")}`)
+          }
+        />
+      )}
+      {/* Online, a queued request may be on its way and can't be taken back. */}
+      {(isRefused || !isOnline) && (
+        <QueuedItemActions
+          item={request}
+          onEdit={() =>
+            navigation.navigate("RequestService", { queuedClientId: clientId })
+          }
+        />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,75 @@
+import type { StoredPhoto } from "services/api/uploads"
+import type { QueuedMessage } from "services/outbox/types"
+import type { Runtime } from "services/runtime/runtime"
+import { useAppSelector } from "store/store"
+import { removeDraft, setDraft } from "store/workspace"
+import { createUuid } from "utils/createUuid"
+
+export interface MessageDraft {
+  text: string
+  photos: StoredPhoto[]
+}
+
+type Drafts = Record<string, unknown>
+
+const EMPTY_DRAFT: MessageDraft = { text: "", photos: [] }
+
+function getDraftKey(jobId: string): string {
+  return `message.${jobId}`
+}
+
+function selectDraft(drafts: Drafts, jobId: string): MessageDraft {
+  return (drafts[getDraftKey(jobId)] as MessageDraft | undefined) ?? EMPTY_DRAFT
+}
+
+export function useMessageDraft(jobId: string): MessageDraft {
+  return useAppSelector((state) => selectDraft(state.workspace.drafts, jobId))
+}
+
+function readMessageDraft({ store }: Runtime, jobId: string): MessageDraft {
+  return selectDraft(store.getState().workspace.drafts, jobId)
+}
+
+export function updateMessageDraft(
+  runtime: Runtime,
+  jobId: string,
+  changes: Partial<MessageDraft>
+): void {
+  const key = getDraftKey(jobId)
+  const draft = { ...readMessageDraft(runtime, jobId), ...changes }
+  const isEmpty = draft.text === "" && draft.photos.length === 0
+  runtime.store.dispatch(isEmpty ? removeDraft(key) : setDraft({ key, draft }))
+}
+
+/**
+ * Queues each photo as a message, and then the text. It empties the stored draft
+ * synchronously, so a second tap before the next render sends nothing.
+ */
+export function sendMessageDraft(
+  runtime: Runtime,
+  job: { jobId: string; jobNumber: number }
+): void {
+  const { text, photos } = readMessageDraft(runtime, job.jobId)
+  const contents = photos.map((photo) => ({
+    text: "",
+    photoNames: [photo.storedName],
+  }))
+  if (text.trim()) contents.push({ text: text.trim(), photoNames: [] })
+  for (const content of contents) {
+    runtime.outbox.sendMessage({ ...job, ...content, clientId: createUuid() })
+  }
+  updateMessageDraft(runtime, job.jobId, EMPTY_DRAFT)
+}
+
+/** Moves a refused message into its job's composer, ahead of what is typed there. */
+export function moveMessageToDraft(
+  runtime: Runtime,
+  message: QueuedMessage
+): void {
+  const draft = readMessageDraft(runtime, message.jobId)
+  updateMessageDraft(runtime, message.jobId, {
+    text: `${message.text}\n${draft.text}`.trim(),
+    photos: [...message.photos, ...draft.photos],
+  })
+  runtime.outbox.withdrawItem(message.clientId)
+}

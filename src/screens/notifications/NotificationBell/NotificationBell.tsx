@@ -1,0 +1,23 @@
+import IconButton from "components/IconButton/IconButton"
+import Bell from "lucide-react-native/icons/bell"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useUnreadCounts } from "services/api/notifications"
+import { useRefusedMessages } from "services/outbox/useOutboxItems"
+
+export default function NotificationBell() {
+  const { t } = useTranslation(["notifications", "common"])
+  const navigation = useRootNavigation()
+  const unreadCount = useUnreadCounts().data?.notificationCount ?? 0
+  const count = unreadCount + useRefusedMessages().length
+  const label = t("title")
+
+  return (
+    <IconButton
+      icon={Bell}
+      label={count > 0 ? t("common:labelWithBadge", { label, count }) : label}
+      badgeCount={count}
+      onPress={() => navigation.navigate("Notifications")}
+    />
+  )
+}

@@ -1,0 +1,24 @@
+import Toggle from "components/Toggle/Toggle"
+import { useTranslation } from "react-i18next"
+import {
+  type NotificationPreference,
+  useSetNotificationPreference,
+} from "services/api/notifications"
+
+type Props = { preference: NotificationPreference; isDisabled: boolean }
+
+export default function PreferenceToggle({ preference, isDisabled }: Props) {
+  const { t } = useTranslation("notifications")
+  const { mutate, isPending, variables } = useSetNotificationPreference()
+  const topicName = t(`settings.topics.${preference.topic}.title`)
+  const channelName = t(`settings.channels.${preference.channel}`)
+
+  return (
+    <Toggle
+      accessibilityLabel={`${topicName}: ${channelName}`}
+      value={(isPending ? variables : preference).isEnabled}
+      isDisabled={isDisabled}
+      onChange={(isEnabled) => mutate({ ...preference, isEnabled })}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import type { FileService } from "services/device/types"
+import { readJson, storage, writeJson } from "services/storage/storage"
+import type { OutboxItem } from "./types"
+
+/** A change to OutboxItem needs a new version, and a migration from this one. */
+const KEY_PREFIX = "outbox.v1."
+
+export function readItems(userId: string): OutboxItem[] {
+  return readJson<OutboxItem[]>(KEY_PREFIX + userId) ?? []
+}
+
+export function writeItems(userId: string, items: readonly OutboxItem[]): void {
+  writeJson(KEY_PREFIX + userId, items)
+}
+
+export async function deleteFiles(
+  files: FileService,
+  storedNames: readonly string[]
+): Promise<void> {
+  await Promise.allSettled(
+    storedNames.map((storedName) => files.deleteStoredFile(storedName))
+  )
+}
+
+export function getPhotoNames(item: OutboxItem): string[] {
+  return item.photos.map((photo) => photo.storedName)
+}
+
+/**
+ * Deletes the user's queue, and the photos of that queue and of their drafts.
+ * Another user whose session expired on this phone keeps their queued photos.
+ */
+export async function deleteUnsentData(
+  files: FileService,
+  userId: string
+): Promise<void> {
+  storage.remove(KEY_PREFIX + userId)
+  const queuedNames = storage
+    .getAllKeys()
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .flatMap((key) => readItems(key.slice(KEY_PREFIX.length)))
+    .flatMap(getPhotoNames)
+  const storedNames = await files.listStoredFiles()
+  await deleteFiles(
+    files,
+    storedNames.filter((name) => !queuedNames.includes(name))
+  )
+}

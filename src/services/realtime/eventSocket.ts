@@ -1,0 +1,94 @@
+import type { Schemas } from "services/api/types"
+
+export type SocketEvent = Schemas["SocketEvent"]
+
+interface EventSocketOptions {
+  apiUrl: string
+  getAccessToken(): Promise<string>
+  onEvent(event: SocketEvent): void
+  /**
+   * Events may have been missed. Follows every connection attempt, so the app
+   * still updates on a network that blocks WebSockets.
+   */
+  onGap(): void
+}
+
+export const HEARTBEAT_INTERVAL_MS = 25_000
+const MIN_RECONNECT_DELAY_MS = 1_000
+const MAX_RECONNECT_DELAY_MS = 60_000
+
+/** The jitter keeps phones from all reconnecting at once after a server restart. */
+function getReconnectDelay(failureCount: number): number {
+  const delay = MIN_RECONNECT_DELAY_MS * 2 ** failureCount
+  return Math.min(delay, MAX_RECONNECT_DELAY_MS / 2) * (1 + Math.random())
+}
+
+/** Keeps a socket to `/events` open, until the returned function is called. */
+export function openEventSocket({
+  apiUrl,
+  getAccessToken,
+  onEvent,
+  onGap,
+}: EventSocketOptions): () => void {
+  let socket: WebSocket | undefined
+  let heartbeat: ReturnType<typeof setInterval> | undefined
+  let reconnectTimeout: ReturnType<typeof setTimeout> | undefined
+  let failureCount = 0
+  let isAwaitingPong = false
+  let isStopped = false
+
+  async function connect(): Promise<void> {
+    const [token] = await Promise.allSettled([getAccessToken()])
+    if (isStopped) return
+    if (token.status === "rejected") return handleFailedAttempt()
+    const url = `${apiUrl.replace(/^http/, "ws")}/events`
+    socket = new WebSocket(url, ["bearer", token.value])
+    socket.onopen = handleOpen
+    socket.onclose = handleFailedAttempt
+    socket.onmessage = ({ data }) => {
+      isAwaitingPong = false
+      onEvent(JSON.parse(data))
+    }
+  }
+
+  function handleOpen(): void {
+    failureCount = 0
+    isAwaitingPong = false
+    heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
+    if (socket) socket.onclose = reconnect
+    onGap()
+  }
+
+  function handleFailedAttempt(): void {
+    failureCount += 1
+    reconnect()
+    onGap()
+  }
+
+  /** A socket stays open and silent after the phone changes networks. */
+  function sendHeartbeat(): void {
+    if (isAwaitingPong) return reconnect()
+    isAwaitingPong = true
+    socket?.send("ping")
+  }
+
+  function reconnect(): void {
+    disconnect()
+    reconnectTimeout = setTimeout(connect, getReconnectDelay(failureCount))
+  }
+
+  function disconnect(): void {
+    if (heartbeat !== undefined) clearInterval(heartbeat)
+    if (reconnectTimeout !== undefined) clearTimeout(reconnectTimeout)
+    if (!socket) return
+    socket.onopen = socket.onclose = socket.onmessage = null
+    socket.close()
+    socket = undefined
+  }
+
+  connect()
+  return () => {
+    isStopped = true
+    disconnect()
+  }
+}

@@ -1,0 +1,36 @@
+import { useMutation } from "@tanstack/react-query"
+import { useIsOnline } from "hooks/useIsOnline"
+import { useEffect } from "react"
+import { readData } from "services/api/client"
+import type { DeviceServices } from "services/device/types"
+import { useRuntime } from "services/runtime/useRuntime"
+import { storage } from "services/storage/storage"
+
+const PERMISSION_ASKED_KEY = "push.v1.isPermissionAsked"
+
+/** Asks once for each install, and only in a build that has a push provider. */
+export async function askForPushPermission(
+  device: DeviceServices
+): Promise<void> {
+  const pushToken = await device.push.getToken()
+  if (!pushToken || storage.getBoolean(PERMISSION_ASKED_KEY)) return
+  storage.set(PERMISSION_ASKED_KEY, true)
+  await device.permissions.requestPermission("notifications")
+}
+
+/** Gives the server this phone's push token, which needs no permission. */
+export function usePushRegistration(): void {
+  const { api, device } = useRuntime()
+  const isOnline = useIsOnline()
+  const { mutate, isSuccess } = useMutation({
+    async mutationFn() {
+      const pushToken = await device.push.getToken()
+      if (pushToken) {
+        await readData(api.PUT("/me/device", { body: { pushToken } }))
+      }
+    },
+  })
+  useEffect(() => {
+    if (isOnline && !isSuccess) mutate()
+  }, [isOnline, isSuccess, mutate])
+}
