@@ -35,14 +35,26 @@ export async function deleteUnsentData(
   userId: string
 ): Promise<void> {
   storage.remove(KEY_PREFIX + userId)
+  await deleteUnusedFiles(files, {})
+}
+
+/** Deletes the stored files that neither a queue nor one of `drafts` names. */
+export async function deleteUnusedFiles(
+  files: FileService,
+  drafts: Record<string, unknown>
+): Promise<void> {
+  const storedNames = await files.listStoredFiles()
+  // Drafts have no common shape, and a stored name is unique enough to search for.
+  const draftsJson = JSON.stringify(drafts)
   const queuedNames = storage
     .getAllKeys()
     .filter((key) => key.startsWith(KEY_PREFIX))
     .flatMap((key) => readItems(key.slice(KEY_PREFIX.length)))
     .flatMap(getPhotoNames)
-  const storedNames = await files.listStoredFiles()
   await deleteFiles(
     files,
-    storedNames.filter((name) => !queuedNames.includes(name))
+    storedNames.filter(
+      (name) => !queuedNames.includes(name) && !draftsJson.includes(name)
+    )
   )
 }

@@ -10,6 +10,7 @@ import {
 } from "services/connectivity/connectivity"
 import type { DeviceServices } from "services/device/types"
 import { Outbox } from "services/outbox/Outbox"
+import { deleteUnusedFiles } from "services/outbox/storedItems"
 import { Session, type SessionEnd } from "services/session/Session"
 import {
   createQueryPersister,
@@ -50,7 +51,10 @@ export function createRuntime(device: DeviceServices): Runtime {
     queryClient,
     queryPersister: createQueryPersister(),
     store,
-    storePersistor: persistStore(store),
+    // Forms that were left without saving leave their photos behind.
+    storePersistor: persistStore(store, null, () =>
+      deleteUnusedFiles(device.files, store.getState().workspace.drafts)
+    ),
   }
 }
 
