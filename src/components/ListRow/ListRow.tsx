@@ -24,6 +24,8 @@ type Props = {
   action?: ReactNode
   onPress?: () => void
   isDisabled?: boolean
+  /** For a row in a card or a summary: less padding and no divider. */
+  isCompact?: boolean
   hasDivider?: boolean
   accessibilityLabel?: string
 }
@@ -40,13 +42,15 @@ export default function ListRow({
   action,
   onPress,
   isDisabled = false,
-  hasDivider = true,
+  isCompact = false,
+  hasDivider = !isCompact,
   accessibilityLabel,
 }: Props) {
   const isLargeText = useIsLargeText()
   const hasChevron = onPress && !value && !action && trailing === undefined
   const valueText = value ? <AppText variant="rowTitle">{value}</AppText> : null
 
+  const contentStyle = [styles.content, isCompact && styles.compact]
   const content = (
     <>
       {leading}
@@ -84,12 +88,12 @@ export default function ListRow({
             aria-label={accessibilityLabel}
             disabled={isDisabled}
             onPress={() => onPress()}
-            style={styles.content}
+            style={contentStyle}
           >
             {content}
           </Touchable>
         ) : (
-          <View style={styles.content}>{content}</View>
+          <View style={contentStyle}>{content}</View>
         )}
         {action}
       </Row>

@@ -10,5 +10,6 @@ export default StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 13,
   },
+  compact: { minHeight: 0, paddingVertical: spacing.xs },
   text: { flex: 1 },
 })
