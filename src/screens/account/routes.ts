@@ -1,3 +1,33 @@
-export type AccountParamList = Record<never, never>
+import AccountDeletionScreen from "./AccountDeletionScreen/AccountDeletionScreen"
+import EquipmentFormScreen from "./EquipmentFormScreen/EquipmentFormScreen"
+import LocationDetailScreen from "./LocationDetailScreen/LocationDetailScreen"
+import LocationFormScreen from "./LocationFormScreen/LocationFormScreen"
+import LocationsScreen from "./LocationsScreen/LocationsScreen"
+import OrganisationScreen from "./OrganisationScreen/OrganisationScreen"
+import PasswordScreen from "./PasswordScreen/PasswordScreen"
+import ProfileScreen from "./ProfileScreen/ProfileScreen"
+import TeamScreen from "./TeamScreen/TeamScreen"
 
-export const accountScreens = {}
+export type AccountParamList = {
+  AccountDeletion: undefined
+  EquipmentForm: { locationId: string; equipmentId?: string }
+  LocationDetail: { locationId: string }
+  LocationForm: { locationId?: string } | undefined
+  Locations: undefined
+  Organisation: undefined
+  Password: undefined
+  Profile: undefined
+  Team: undefined
+}
+
+export const accountScreens = {
+  AccountDeletion: AccountDeletionScreen,
+  EquipmentForm: EquipmentFormScreen,
+  LocationDetail: LocationDetailScreen,
+  LocationForm: LocationFormScreen,
+  Locations: LocationsScreen,
+  Organisation: OrganisationScreen,
+  Password: PasswordScreen,
+  Profile: ProfileScreen,
+  Team: TeamScreen,
+}

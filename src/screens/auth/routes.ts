@@ -1,9 +1,24 @@
+import ForgotPasswordScreen from "./ForgotPasswordScreen/ForgotPasswordScreen"
+import JoinByInviteScreen from "./JoinByInviteScreen/JoinByInviteScreen"
+import ResetPasswordScreen from "./ResetPasswordScreen/ResetPasswordScreen"
+import SignInScreen from "./SignInScreen/SignInScreen"
+import SignUpScreen from "./SignUpScreen/SignUpScreen"
 import WelcomeScreen from "./WelcomeScreen/WelcomeScreen"
 
 export type AuthParamList = {
   Welcome: undefined
+  SignIn: undefined
+  SignUp: undefined
+  JoinByInvite: { code?: string; email?: string } | undefined
+  ForgotPassword: { email: string }
+  ResetPassword: { email: string }
 }
 
 export const authScreens = {
   Welcome: WelcomeScreen,
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+  JoinByInvite: JoinByInviteScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
 }

@@ -11,9 +11,12 @@ import { getListedRowOptions } from "./listedRow"
 import { fetchAllPages } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { QueryParams, Schemas } from "./types"
+import { type FormPhoto, useUploads } from "./uploads"
 import { type MutationDisplayOptions, useApiMutation } from "./useApiMutation"
 
 export type Equipment = Schemas["Equipment"]
+
+type WithDataPlate<Body> = Body & { dataPlatePhotos?: FormPhoto[] }
 
 type EquipmentFilters = Pick<
   QueryParams<"listEquipment">,
@@ -55,13 +58,29 @@ export function useEquipment(
   })
 }
 
+/** Returns a function that replaces `dataPlatePhotos` with the uploaded photo's ID. */
+function useDataPlateUpload() {
+  const { uploadPhotos } = useUploads()
+  return async <Body>({ dataPlatePhotos, ...body }: WithDataPlate<Body>) => {
+    if (!dataPlatePhotos) return body
+    const [dataPlatePhotoId = null] = await uploadPhotos(dataPlatePhotos)
+    return { ...body, dataPlatePhotoId }
+  }
+}
+
 export function useCreateEquipment(
   options?: MutationDisplayOptions
-): UseMutationResult<Equipment, Error, Schemas["NewEquipmentInputRequest"]> {
+): UseMutationResult<
+  Equipment,
+  Error,
+  WithDataPlate<Schemas["NewEquipmentInputRequest"]>
+> {
   const api = useApi()
+  const uploadDataPlate = useDataPlateUpload()
   return useApiMutation({
     ...options,
-    mutationFn: (body) => readData(api.POST("/equipment", { body })),
+    mutationFn: async (values) =>
+      readData(api.POST("/equipment", { body: await uploadDataPlate(values) })),
     invalidates: ["/equipment"],
   })
 }
@@ -71,16 +90,17 @@ export function useUpdateEquipment(
 ): UseMutationResult<
   Equipment,
   Error,
-  Schemas["PatchedEquipmentInputRequest"]
+  WithDataPlate<Schemas["PatchedEquipmentInputRequest"]>
 > {
   const api = useApi()
   const queryClient = useQueryClient()
+  const uploadDataPlate = useDataPlateUpload()
   return useApiMutation({
-    mutationFn: (body) =>
+    mutationFn: async (values) =>
       readData(
         api.PATCH("/equipment/{equipmentId}", {
           params: { path: { equipmentId } },
-          body,
+          body: await uploadDataPlate(values),
         })
       ),
     invalidates: ["/equipment"],

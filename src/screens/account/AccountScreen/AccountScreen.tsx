@@ -1,3 +1,82 @@
-export default function AccountScreen(): null {
-  return null
+import AppText from "components/AppText/AppText"
+import Avatar from "components/Avatar/Avatar"
+import Column from "components/Column/Column"
+import ListRow from "components/ListRow/ListRow"
+import Logo from "components/Logo/Logo"
+import Screen from "components/Screen/Screen"
+import Section from "components/Section/Section"
+import TabHeader from "components/TabHeader/TabHeader"
+import Bell from "lucide-react-native/icons/bell"
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
+import Phone from "lucide-react-native/icons/phone"
+import UserRoundX from "lucide-react-native/icons/user-round-x"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import NotificationBell from "screens/notifications/NotificationBell/NotificationBell"
+import { useDevice } from "services/runtime/useRuntime"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { buildPhoneUrl } from "utils/phone"
+import { joinDetails } from "utils/text"
+import { version } from "../../../../package.json"
+import LanguageRow from "./components/LanguageRow/LanguageRow"
+import RoleSection from "./components/RoleSection/RoleSection"
+import SettingRow from "./components/SettingRow/SettingRow"
+import SignOutRow from "./components/SignOutRow/SignOutRow"
+import styles from "./styles"
+
+export default function AccountScreen() {
+  const { t } = useTranslation("account")
+  const { navigate } = useRootNavigation()
+  const { links } = useDevice()
+  const user = useCurrentUser()
+
+  return (
+    <Screen
+      header={<TabHeader title={t("title")} trailing={<NotificationBell />} />}
+    >
+      <ListRow
+        leading={<Avatar isLarge name={user.name} />}
+        title={user.name}
+        status={joinDetails([t(`roles.${user.role}`), user.companyName])}
+        subtitle={user.email}
+        hasDivider={false}
+        onPress={() => navigate("Profile")}
+      />
+      <RoleSection />
+      <Section title={t("sections.settings")}>
+        <SettingRow
+          icon={Bell}
+          title={t("links.notifications")}
+          onPress={() => navigate("NotificationSettings")}
+        />
+        <LanguageRow />
+        <SettingRow
+          icon={LockKeyhole}
+          title={t("password.title")}
+          onPress={() => navigate("Password")}
+        />
+        {user.role !== "coordinator" && user.supportPhone !== "" && (
+          <SettingRow
+            icon={Phone}
+            title={t("links.support")}
+            subtitle={user.supportPhone}
+            onPress={() => links.openUrl(buildPhoneUrl(user.supportPhone))}
+          />
+        )}
+        <SignOutRow />
+        <SettingRow
+          isDestructive
+          icon={UserRoundX}
+          title={t("deletion.title")}
+          onPress={() => navigate("AccountDeletion")}
+        />
+      </Section>
+      <Column gap="xs" style={styles.about}>
+        <Logo />
+        <AppText variant="caption" color="secondary">
+          {t("version", { version })}
+        </AppText>
+      </Column>
+    </Screen>
+  )
 }

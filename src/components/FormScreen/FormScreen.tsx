@@ -1,0 +1,78 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Header from "components/Header/Header"
+import Screen from "components/Screen/Screen"
+import { useDiscardGuard } from "hooks/useDiscardGuard"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import type { ReactNode } from "react"
+import {
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { applyFieldErrors } from "services/api/errors"
+import { showToast } from "services/toast/toast"
+
+type SaveCallbacks = { onSuccess: () => void; onError: (error: Error) => void }
+
+type Props<Values extends FieldValues, Output> = {
+  title: string
+  subtitle?: string
+  form: UseFormReturn<Values, unknown, Output>
+  /** Has the signature of a mutation's `mutate`. */
+  onSave: (values: Output, callbacks: SaveCallbacks) => void
+  isSaving: boolean
+  saveLabel?: string
+  successMessage: string
+  /** Pass `false` to leave without a question, as after deleting the record. */
+  isGuarded?: boolean
+  children: ReactNode
+}
+
+/** A form that goes back once saved, and asks before its edits are discarded. */
+export default function FormScreen<Values extends FieldValues, Output>({
+  title,
+  subtitle,
+  form,
+  onSave,
+  isSaving,
+  saveLabel,
+  successMessage,
+  isGuarded = true,
+  children,
+}: Props<Values, Output>) {
+  const { t } = useTranslation("common")
+  const navigation = useRootNavigation()
+  const { isDirty } = useFormState({ control: form.control })
+  const { discardSheet, allowLeave } = useDiscardGuard(isGuarded && isDirty)
+
+  const handleSave = form.handleSubmit((values) =>
+    onSave(values, {
+      onSuccess() {
+        showToast({ message: successMessage, tone: "success" })
+        allowLeave()
+        navigation.goBack()
+      },
+      onError: (error) => applyFieldErrors(error, form.setError),
+    })
+  )
+
+  return (
+    <Screen
+      header={<Header title={title} subtitle={subtitle} />}
+      footer={
+        <ActionFooter
+          isOnlineOnly
+          primary={{
+            label: saveLabel ?? t("actions.save"),
+            onPress: handleSave,
+            isLoading: isSaving,
+          }}
+        />
+      }
+    >
+      {children}
+      {discardSheet}
+    </Screen>
+  )
+}

@@ -1,0 +1,64 @@
+import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
+import MenuSheet from "components/MenuSheet/MenuSheet"
+import { useConfirmedMutation } from "hooks/useConfirmedMutation"
+import type { Disclosure } from "hooks/useDisclosure"
+import MailX from "lucide-react-native/icons/mail-x"
+import Send from "lucide-react-native/icons/send"
+import { useTranslation } from "react-i18next"
+import {
+  type Invite,
+  type SentInvite,
+  useResendInvite,
+  useRevokeInvite,
+} from "services/api/team"
+
+type Props = {
+  menu: Disclosure
+  invite: Invite
+  onResent: (invite: SentInvite) => void
+}
+
+export default function InviteActions({ menu, invite, onResent }: Props) {
+  const { t } = useTranslation("account")
+  const { email } = invite
+  const resend = useConfirmedMutation(useResendInvite(invite.id), onResent)
+  const revoke = useConfirmedMutation(useRevokeInvite(invite.id))
+
+  return (
+    <>
+      <MenuSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={email}
+        subtitle={t(`roles.${invite.role}`)}
+        items={[
+          {
+            label: t("invite.resend"),
+            icon: Send,
+            onPress: resend.open,
+            isOnlineOnly: true,
+          },
+          {
+            label: t("invite.revoke"),
+            icon: MailX,
+            onPress: revoke.open,
+            isOnlineOnly: true,
+            isDestructive: true,
+          },
+        ]}
+      />
+      <ConfirmSheet
+        {...resend.sheetProps}
+        title={t("invite.resendTitle")}
+        message={t("invite.resendMessage", { email })}
+        confirmLabel={t("invite.resend")}
+      />
+      <ConfirmSheet
+        {...revoke.sheetProps}
+        title={t("invite.revokeTitle")}
+        message={t("invite.revokeMessage", { email })}
+        confirmLabel={t("invite.revoke")}
+      />
+    </>
+  )
+}

@@ -1,0 +1,87 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Column from "components/Column/Column"
+import FormPasswordField from "components/FormPasswordField/FormPasswordField"
+import Header from "components/Header/Header"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import Screen from "components/Screen/Screen"
+import ClipboardList from "lucide-react-native/icons/clipboard-list"
+import Store from "lucide-react-native/icons/store"
+import UserRoundX from "lucide-react-native/icons/user-round-x"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { useDeleteAccount } from "services/api/account"
+import { applyFieldErrors } from "services/api/errors"
+import { useRuntime } from "services/runtime/useRuntime"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { showToast } from "services/toast/toast"
+import { currentPasswordSchema } from "utils/passwordSchema"
+import { z } from "zod/v3"
+import UnsentItemsNotice from "../components/UnsentItemsNotice/UnsentItemsNotice"
+
+const schema = z.object({ password: currentPasswordSchema })
+
+export default function AccountDeletionScreen() {
+  const { t } = useTranslation("account")
+  const { session } = useRuntime()
+  const { role } = useCurrentUser()
+  const deleteAccount = useDeleteAccount()
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { password: "" },
+  })
+
+  const handleDelete = form.handleSubmit((values) =>
+    deleteAccount.mutate(values, {
+      onSuccess() {
+        session.signOut()
+        showToast({ message: t("deletion.done") })
+      },
+      onError: (error) => applyFieldErrors(error, form.setError),
+    })
+  )
+
+  return (
+    <Screen
+      header={<Header title={t("deletion.title")} />}
+      footer={
+        <ActionFooter
+          isOnlineOnly
+          note={t("deletion.warning")}
+          primary={{
+            label: t("deletion.submit"),
+            onPress: handleDelete,
+            isLoading: deleteAccount.isPending,
+          }}
+        />
+      }
+    >
+      <Column>
+        <ListRow
+          leading={<IconTile icon={UserRoundX} tone="accent" />}
+          title={t("deletion.erasedTitle")}
+          subtitle={t("deletion.erasedMessage")}
+        />
+        <ListRow
+          leading={<IconTile icon={ClipboardList} />}
+          title={t("deletion.keptTitle")}
+          subtitle={t("deletion.keptMessage")}
+        />
+        {role === "approver" && (
+          <ListRow
+            leading={<IconTile icon={Store} tone="warning" />}
+            title={t("deletion.lastMemberTitle")}
+            subtitle={t("deletion.lastMemberMessage")}
+          />
+        )}
+      </Column>
+      <UnsentItemsNotice />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={t("deletion.password")}
+      />
+    </Screen>
+  )
+}

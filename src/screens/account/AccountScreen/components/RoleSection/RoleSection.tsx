@@ -1,0 +1,40 @@
+import Section from "components/Section/Section"
+import MapPin from "lucide-react-native/icons/map-pin"
+import Store from "lucide-react-native/icons/store"
+import UsersRound from "lucide-react-native/icons/users-round"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import SettingRow from "../SettingRow/SettingRow"
+
+/** What the user's role manages. */
+export default function RoleSection() {
+  const { t } = useTranslation("account")
+  const { navigate } = useRootNavigation()
+  const { role } = useCurrentUser()
+
+  switch (role) {
+    case "approver":
+      return (
+        <Section title={t("sections.restaurant")}>
+          <SettingRow
+            icon={UsersRound}
+            title={t("team.title")}
+            onPress={() => navigate("Team")}
+          />
+          <SettingRow
+            icon={MapPin}
+            title={t("links.locations")}
+            onPress={() => navigate("Locations")}
+          />
+          <SettingRow
+            icon={Store}
+            title={t("links.organisation")}
+            onPress={() => navigate("Organisation")}
+          />
+        </Section>
+      )
+    default:
+      return null
+  }
+}

@@ -1,0 +1,61 @@
+import { useLocationForm } from "components/AddressFields/useLocationForm"
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import FormScreen from "components/FormScreen/FormScreen"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import {
+  useCreateLocation,
+  useLocation,
+  useUpdateLocation,
+} from "services/api/locations"
+import LocationFields from "./components/LocationFields/LocationFields"
+
+function NewLocationForm() {
+  const { t } = useTranslation("account")
+  const createLocation = useCreateLocation()
+  const form = useLocationForm()
+  return (
+    <FormScreen
+      title={t("location.newTitle")}
+      form={form}
+      onSave={createLocation.mutate}
+      isSaving={createLocation.isPending}
+      successMessage={t("location.added")}
+    >
+      <LocationFields form={form} />
+    </FormScreen>
+  )
+}
+
+function ExistingLocationForm({ locationId }: { locationId: string }) {
+  const { t } = useTranslation("account")
+  const location = useLocation(locationId)
+  const updateLocation = useUpdateLocation(locationId)
+  const form = useLocationForm(location.data)
+
+  if (!location.data) {
+    return <FormFallbackScreen title={t("location.edit")} query={location} />
+  }
+  return (
+    <FormScreen
+      title={t("location.edit")}
+      form={form}
+      onSave={updateLocation.mutate}
+      isSaving={updateLocation.isPending}
+      successMessage={t("location.saved")}
+    >
+      <LocationFields form={form} />
+    </FormScreen>
+  )
+}
+
+export default function LocationFormScreen({
+  route,
+}: ScreenProps<"LocationForm">) {
+  const locationId = route.params?.locationId
+  return locationId ? (
+    <ExistingLocationForm key={locationId} locationId={locationId} />
+  ) : (
+    <NewLocationForm />
+  )
+}

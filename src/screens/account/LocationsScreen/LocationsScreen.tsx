@@ -1,0 +1,61 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Header from "components/Header/Header"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import PagedList from "components/PagedList/PagedList"
+import Screen from "components/Screen/Screen"
+import Tag from "components/Tag/Tag"
+import MapPin from "lucide-react-native/icons/map-pin"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { useLocations } from "services/api/locations"
+import { moveArchivedLast } from "../moveArchivedLast"
+
+export default function LocationsScreen({
+  navigation,
+}: ScreenProps<"Locations">) {
+  const { t } = useTranslation("account")
+  const locations = useLocations({ includeArchived: true })
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t("location.listTitle")} />}
+      footer={
+        <ActionFooter
+          isOnlineOnly
+          primary={{
+            label: t("location.add"),
+            onPress: () => navigation.navigate("LocationForm"),
+          }}
+        />
+      }
+    >
+      <PagedList
+        query={locations}
+        items={moveArchivedLast(locations.data)}
+        keyExtractor={(location) => location.id}
+        // The server keeps at least one location.
+        empty={null}
+        renderItem={({ item: location }) => (
+          <ListRow
+            leading={
+              <IconTile
+                icon={MapPin}
+                tone={location.isArchived ? "neutral" : "accent"}
+              />
+            }
+            title={location.name}
+            subtitle={`${location.street}, ${location.city}`}
+            trailing={
+              location.isArchived ? <Tag label={t("archived")} /> : undefined
+            }
+            onPress={() =>
+              navigation.navigate("LocationDetail", { locationId: location.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import ApprovalLimitField from "components/ApprovalLimitField/ApprovalLimitField"
+import { approvalLimitSchema } from "components/ApprovalLimitField/schema"
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import FormScreen from "components/FormScreen/FormScreen"
+import FormTextField from "components/FormTextField/FormTextField"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import {
+  useOrganisation,
+  useUpdateOrganisation,
+} from "services/api/organisation"
+import { formatDecimalInput } from "utils/decimalInput"
+import { createTextSchema } from "utils/validation"
+import { z } from "zod/v3"
+
+const schema = z.object({
+  name: createTextSchema({ max: 120 }),
+  approvalLimit: approvalLimitSchema,
+})
+
+export default function OrganisationScreen() {
+  const { t } = useTranslation("account")
+  const organisation = useOrganisation()
+  const updateOrganisation = useUpdateOrganisation()
+  const form = useForm({
+    resolver: zodResolver(schema),
+    values: {
+      name: organisation.data?.name ?? "",
+      approvalLimit: formatDecimalInput(organisation.data?.approvalLimit),
+    },
+    resetOptions: { keepDirtyValues: true },
+  })
+
+  if (!organisation.data) {
+    return (
+      <FormFallbackScreen
+        title={t("organisation.title")}
+        query={organisation}
+      />
+    )
+  }
+  return (
+    <FormScreen
+      title={t("organisation.title")}
+      form={form}
+      onSave={updateOrganisation.mutate}
+      isSaving={updateOrganisation.isPending}
+      successMessage={t("organisation.saved")}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("organisation.name")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <ApprovalLimitField
+        control={form.control}
+        name="approvalLimit"
+        currency={organisation.data.currency}
+      />
+    </FormScreen>
+  )
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import FormScreen from "components/FormScreen/FormScreen"
+import FormTextField from "components/FormTextField/FormTextField"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { useUpdateProfile } from "services/api/account"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { getNextFieldProps } from "utils/formFocus"
+import { createTextSchema } from "utils/validation"
+import { z } from "zod/v3"
+
+const schema = z.object({
+  name: createTextSchema({ max: 120 }),
+  phone: createTextSchema({ min: 0, max: 30 }),
+})
+
+export default function ProfileScreen() {
+  const { t } = useTranslation("account")
+  const { name, phone, email } = useCurrentUser()
+  const updateProfile = useUpdateProfile()
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name, phone },
+  })
+
+  return (
+    <FormScreen
+      title={t("profile.title")}
+      subtitle={email}
+      form={form}
+      onSave={updateProfile.mutate}
+      isSaving={updateProfile.isPending}
+      successMessage={t("profile.saved")}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("profile.name")}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        {...getNextFieldProps(form, "phone")}
+      />
+      <FormTextField
+        control={form.control}
+        name="phone"
+        label={t("profile.phone")}
+        hint={t("profile.phoneHint")}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+    </FormScreen>
+  )
+}

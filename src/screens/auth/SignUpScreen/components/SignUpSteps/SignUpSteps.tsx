@@ -1,0 +1,101 @@
+import { usePreventRemove } from "@react-navigation/native"
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import AddressFields from "components/AddressFields/AddressFields"
+import ApprovalLimitField from "components/ApprovalLimitField/ApprovalLimitField"
+import Column from "components/Column/Column"
+import Header from "components/Header/Header"
+import Screen from "components/Screen/Screen"
+import SlideInView, {
+  type SlideDirection,
+} from "components/SlideInView/SlideInView"
+import { useDiscardGuard } from "hooks/useDiscardGuard"
+import { useState } from "react"
+import { FormProvider } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { Keyboard } from "react-native"
+import AuthHeading from "screens/auth/components/AuthHeading/AuthHeading"
+import NewAccountFields from "screens/auth/components/NewAccountFields/NewAccountFields"
+import { type Regions, useSignUp } from "services/api/auth"
+import { applyFieldErrors } from "services/api/errors"
+import { buildSignUpBody, useSignUpForms } from "../../useSignUpForms"
+import RestaurantFields from "../RestaurantFields/RestaurantFields"
+
+// The account comes last, since only the server can refuse its address or password.
+const STEPS = ["restaurant", "location", "approval", "account"] as const
+
+type Props = { regions: Regions }
+
+export default function SignUpSteps({ regions }: Props) {
+  const { t } = useTranslation(["auth", "common"])
+  const forms = useSignUpForms(regions)
+  const signUp = useSignUp()
+  const [step, setStep] = useState<(typeof STEPS)[number]>("restaurant")
+  const [direction, setDirection] = useState<SlideDirection>()
+  const stepIndex = STEPS.indexOf(step)
+  const isLastStep = step === "account"
+
+  function moveByStep(offset: 1 | -1) {
+    Keyboard.dismiss()
+    setDirection(offset > 0 ? "forward" : "back")
+    setStep(STEPS[stepIndex + offset] ?? step)
+  }
+
+  function handleValidStep() {
+    if (!isLastStep) return moveByStep(1)
+    signUp.mutate(buildSignUpBody(forms), {
+      onError: (error) => applyFieldErrors(error, forms.account.setError),
+    })
+  }
+
+  usePreventRemove(stepIndex > 0, () => moveByStep(-1))
+  const { discardSheet } = useDiscardGuard(
+    forms.restaurant.formState.isDirty && stepIndex === 0
+  )
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t("signUp.title")}
+          step={{ current: stepIndex + 1, total: STEPS.length }}
+        />
+      }
+      footer={
+        <ActionFooter
+          isOnlineOnly={isLastStep}
+          primary={{
+            label: t(isLastStep ? "signUp.submit" : "common:actions.continue"),
+            onPress: forms[step].handleSubmit(handleValidStep),
+            isLoading: signUp.isPending,
+          }}
+        />
+      }
+    >
+      <SlideInView key={step} direction={direction}>
+        <Column gap="md">
+          <AuthHeading
+            title={t(`signUp.${step}.title`)}
+            message={t(`signUp.${step}.message`)}
+          />
+          {step === "restaurant" && (
+            <RestaurantFields form={forms.restaurant} regions={regions} />
+          )}
+          {step === "location" && <AddressFields form={forms.location} />}
+          {step === "approval" && (
+            <ApprovalLimitField
+              control={forms.approval.control}
+              name="approvalLimit"
+              currency={forms.restaurant.getValues("currency")}
+            />
+          )}
+          {step === "account" && (
+            <FormProvider {...forms.account}>
+              <NewAccountFields />
+            </FormProvider>
+          )}
+        </Column>
+      </SlideInView>
+      {discardSheet}
+    </Screen>
+  )
+}

@@ -1,0 +1,18 @@
+import type { Regions } from "services/api/auth"
+import type { Schemas } from "services/api/types"
+
+export function findCountry(
+  regions: Regions,
+  countryCode: string
+): Schemas["Country"] | undefined {
+  return regions.countries.find(({ code }) => code === countryCode)
+}
+
+export function findCountryByTimeZone(
+  regions: Regions,
+  timeZone: string
+): Schemas["Country"] | undefined {
+  return regions.countries.find(({ timezones }) =>
+    timezones.some(({ code }) => code === timeZone)
+  )
+}
