@@ -1,4 +1,4 @@
-module.exports = {
+module.exports = (api) => ({
   presets: ["module:@react-native/babel-preset"],
   plugins: ["react-native-worklets/plugin"],
   overrides: [
@@ -22,7 +22,16 @@ module.exports = {
         fileName.includes("node_modules") ||
         fileName.startsWith(`${__dirname}/test/`) ||
         fileName.startsWith(`${__dirname}/scripts/`),
-      plugins: [["module:react-native-dotenv", { allowlist: ["API_URL"] }]],
+      plugins: [
+        [
+          "module:react-native-dotenv",
+          {
+            allowlist: ["API_URL"],
+            // Fails every release build without it, from Xcode and Gradle too.
+            allowUndefined: !api.env("production"),
+          },
+        ],
+      ],
     },
   ],
-}
+})

@@ -58,7 +58,7 @@ function createFileService(contentByUri: Map<string, Blob>): FileService {
   return {
     pickDocument: async () => null,
     async storeFile(file) {
-      const storedName = randomUUID()
+      const storedName = `${randomUUID()}-${file.name}`
       contentByUri.set(documentsUri + storedName, readContent(file))
       contentByUri.delete(file.uri)
       return storedName

@@ -49,7 +49,7 @@ def _compute_digest(*, is_seeded: bool) -> str:
     digest = hashlib.sha256(ACCOUNTS_PATH.read_bytes())
     patterns = ["apps/*/migrations/*"]
     if is_seeded:
-        patterns.append("dev/seed*/**/*")
+        patterns += ["dev/seed/**/*", "dev/management/commands/seed.py"]
         # Seeded deadlines and visits are relative to the time of seeding.
         digest.update(timezone.now().isoformat(timespec="hours").encode())
     for pattern in patterns:

@@ -1,0 +1,24 @@
+import { type ReactNode, Suspense } from "react"
+import { Camera, CameraType } from "react-native-camera-kit"
+import type { QrScannerProps } from "../types"
+import styles from "./styles"
+
+const SCAN_INTERVAL_MS = 1_500
+
+/** Needs the camera permission first. Reports a code repeatedly while it is in view. */
+export default function QrScanner({ onScan }: QrScannerProps): ReactNode {
+  return (
+    // The library exports Camera through React.lazy.
+    <Suspense>
+      <Camera
+        style={styles.camera}
+        cameraType={CameraType.Back}
+        resizeMode="cover"
+        scanBarcode
+        allowedBarcodeTypes={["qr"]}
+        scanThrottleDelay={SCAN_INTERVAL_MS}
+        onReadCode={({ nativeEvent }) => onScan(nativeEvent.codeStringValue)}
+      />
+    </Suspense>
+  )
+}

@@ -1,0 +1,3 @@
+declare module "@env" {
+  export const API_URL: string | undefined
+}

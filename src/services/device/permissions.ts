@@ -1,0 +1,34 @@
+import { Platform } from "react-native"
+import {
+  openSettings,
+  PERMISSIONS,
+  type PermissionStatus,
+  request,
+  requestNotifications,
+  RESULTS,
+} from "react-native-permissions"
+import type { PermissionKind, PermissionService } from "./types"
+
+/** Calls `request` without `check`, which on Android never reports "blocked". */
+async function requestStatus(kind: PermissionKind): Promise<PermissionStatus> {
+  const isIos = Platform.OS === "ios"
+  switch (kind) {
+    case "camera":
+      return request(
+        isIos ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA
+      )
+    case "photoLibrary":
+      // Android's system photo picker needs no permission.
+      return isIos ? request(PERMISSIONS.IOS.PHOTO_LIBRARY) : RESULTS.GRANTED
+    case "notifications":
+      return (await requestNotifications(["alert", "badge", "sound"])).status
+  }
+}
+
+export const permissions: PermissionService = {
+  async requestPermission(kind) {
+    const status = await requestStatus(kind)
+    return status === RESULTS.GRANTED || status === RESULTS.LIMITED
+  },
+  openSettings: () => openSettings("application"),
+}

@@ -1,0 +1,7 @@
+import type { PushService } from "./types"
+
+/** No push provider is set up, so there is no token. See docs/phones.md. */
+export const push: PushService = {
+  getToken: async () => null,
+  onMessage: () => () => {},
+}
