@@ -121,6 +121,7 @@ def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:
             KT(f"{prefix}category__names__{get_language()}"),
             output_field=TextField(),
         ),
+        "job_updated_at": F(f"{prefix}updated_at"),
         "category_group": F(f"{prefix}category__group"),
         "vendor_name": F(f"{prefix}vendor__name"),
         "location_name": F(f"{prefix}location__name"),

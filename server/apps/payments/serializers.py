@@ -43,6 +43,7 @@ class InvoiceRowSerializer(serializers.Serializer):
     invoice_id = serializers.UUIDField()
     job_id = serializers.UUIDField()
     job_number = serializers.IntegerField()
+    job_updated_at = serializers.DateTimeField()
     title = serializers.CharField()
     category_id = serializers.UUIDField()
     category_group = EnumField(CategoryGroup)

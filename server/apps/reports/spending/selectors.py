@@ -12,7 +12,7 @@ from apps.common.money import ZERO
 from apps.common.queries import get_by_id
 from apps.jobs.models import Job
 from apps.jobs.selectors import get_visible_jobs
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.selectors import get_own_organisation, get_visible_locations
 
 
 @dataclass
@@ -25,6 +25,7 @@ class MonthSpending:
 
 @dataclass(frozen=True)
 class Spending:
+    currency: str
     total: Decimal
     planned_total: Decimal
     job_count: int
@@ -72,6 +73,7 @@ def get_spending(
         month.planned_total += day["planned_total"]
         month.job_count += day["job_count"]
     return Spending(
+        currency=get_own_organisation(user=user).currency,
         total=sum((month.total for month in months.values()), ZERO),
         planned_total=sum((month.planned_total for month in months.values()), ZERO),
         job_count=sum(month.job_count for month in months.values()),

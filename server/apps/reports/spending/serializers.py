@@ -53,6 +53,7 @@ class MonthSpendingSerializer(SpendingTotalSerializer):
 
 class SpendingSerializer(SpendingTotalSerializer):
     planned_total = MoneyField()
+    currency = serializers.CharField()
     months = MonthSpendingSerializer(many=True)
 
 
