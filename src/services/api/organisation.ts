@@ -13,11 +13,14 @@ import { useApiMutation } from "./useApiMutation"
 export type Organisation = Schemas["Organisation"]
 
 /** Loads the organisation of a requester or an approver. */
-export function useOrganisation(): UseQueryResult<Organisation> {
+export function useOrganisation({
+  enabled = true,
+} = {}): UseQueryResult<Organisation> {
   const api = useApi()
   return useQuery({
     queryKey: getQueryKey("/organisation"),
     queryFn: () => readData(api.GET("/organisation")),
+    enabled,
   })
 }
 

@@ -6,6 +6,7 @@ import Logo from "components/Logo/Logo"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import TabHeader from "components/TabHeader/TabHeader"
+import { useExternalLinks } from "hooks/useExternalLinks"
 import Bell from "lucide-react-native/icons/bell"
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
 import Phone from "lucide-react-native/icons/phone"
@@ -13,9 +14,7 @@ import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import NotificationBell from "screens/notifications/NotificationBell/NotificationBell"
-import { useDevice } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { buildPhoneUrl } from "utils/phone"
 import { joinDetails } from "utils/text"
 import { version } from "../../../../package.json"
 import LanguageRow from "./components/LanguageRow/LanguageRow"
@@ -27,7 +26,7 @@ import styles from "./styles"
 export default function AccountScreen() {
   const { t } = useTranslation("account")
   const { navigate } = useRootNavigation()
-  const { links } = useDevice()
+  const { callPhone } = useExternalLinks()
   const user = useCurrentUser()
 
   return (
@@ -60,7 +59,7 @@ export default function AccountScreen() {
             icon={Phone}
             title={t("links.support")}
             subtitle={user.supportPhone}
-            onPress={() => links.openUrl(buildPhoneUrl(user.supportPhone))}
+            onPress={() => callPhone(user.supportPhone)}
           />
         )}
         <SignOutRow />
