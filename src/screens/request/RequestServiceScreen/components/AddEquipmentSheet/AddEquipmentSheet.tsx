@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import FormTextField from "components/FormTextField/FormTextField"
+import Sheet from "components/Sheet/Sheet"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { type Equipment, useCreateEquipment } from "services/api/equipment"
+import { createChoiceSchema, createTextSchema } from "utils/validation"
+import { z } from "zod/v3"
+
+const schema = z.object({
+  label: createTextSchema({ max: 120 }),
+  categoryId: createChoiceSchema(),
+  area: createTextSchema({ min: 0, max: 120 }),
+})
+
+type Props = {
+  isOpen: boolean
+  onClose: () => void
+  locationId: string
+  suggestedCategoryId?: string
+  /** Runs once the sheet has left the screen. */
+  onAdded: (equipment: Equipment) => void
+}
+
+export default function AddEquipmentSheet({
+  isOpen,
+  onClose,
+  locationId,
+  suggestedCategoryId = "",
+  onAdded,
+}: Props) {
+  const { t } = useTranslation("request")
+  const creation = useCreateEquipment({ showsErrorInline: true })
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    values: { label: "", categoryId: suggestedCategoryId, area: "" },
+    resetOptions: { keepDirtyValues: true },
+  })
+
+  const handleAdd = handleSubmit((values) =>
+    creation.mutate({ ...values, locationId }, { onSuccess: onClose })
+  )
+
+  function handleDismissed() {
+    if (creation.data) onAdded(creation.data)
+    creation.reset()
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+      title={t("service.addEquipment")}
+      error={creation.error}
+      isOnlineOnly
+      primary={{
+        label: t("equipment.submit"),
+        onPress: handleAdd,
+        isLoading: creation.isPending,
+        isDisabled: creation.isSuccess,
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="label"
+        label={t("equipment.name")}
+        placeholder={t("equipment.namePlaceholder")}
+      />
+      <CategoryPicker
+        control={control}
+        name="categoryId"
+        label={t("categories.label")}
+      />
+      <FormTextField
+        control={control}
+        name="area"
+        label={t("equipment.area")}
+        placeholder={t("equipment.areaPlaceholder")}
+      />
+    </Sheet>
+  )
+}

@@ -1,0 +1,163 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import AppText from "components/AppText/AppText"
+import ChipGroup from "components/ChipGroup/ChipGroup"
+import Column from "components/Column/Column"
+import Notice from "components/Notice/Notice"
+import PhotoPicker from "components/PhotoPicker/PhotoPicker"
+import Section from "components/Section/Section"
+import Siren from "lucide-react-native/icons/siren"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { type UseFormReturn, useFormState, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import DescriptionField from "screens/request/components/DescriptionField/DescriptionField"
+import WindowsField from "screens/request/components/WindowsField/WindowsField"
+import { getGuidance } from "screens/request/guidance/symptoms"
+import { triageRequest } from "screens/request/guidance/triage"
+import type { RequestValues } from "screens/request/requestForm"
+import type { Category } from "services/api/categories"
+import { useEquipment } from "services/api/equipment"
+import type { Location } from "services/api/locations"
+import { isStoredPhoto } from "services/api/uploads"
+import type { RequestInput } from "services/outbox/types"
+import { useQueuedRequests } from "services/outbox/useOutboxItems"
+import { showToast } from "services/toast/toast"
+import { joinDetails } from "utils/text"
+import { useRequestDraft } from "../../drafts"
+import { setSymptom } from "../../symptomText"
+import SafetyNotice from "../SafetyNotice/SafetyNotice"
+import SelfChecks from "../SelfChecks/SelfChecks"
+import StepScreen, { type SlideDirection } from "../StepScreen/StepScreen"
+import SymptomChips from "../SymptomChips/SymptomChips"
+
+const URGENCIES = ["emergency", "within_48h", "flexible"] as const
+
+type Props = {
+  direction?: SlideDirection
+  form: UseFormReturn<RequestValues>
+  location: Location
+  category: Category
+  isEditingQueuedItem: boolean
+  onBack: () => void
+  onSend: (request: RequestInput) => Promise<void>
+}
+
+export default function DetailsStep({
+  direction,
+  form,
+  location,
+  category,
+  isEditingQueuedItem,
+  onBack,
+  onSend,
+}: Props) {
+  const { t } = useTranslation(["request", "jobStatus"])
+  const navigation = useRootNavigation()
+  const { control } = form
+  const values = useWatch({ control, compute: (allValues) => allValues })
+  const { isSubmitting } = useFormState({ control })
+  const { clearDraft } = useRequestDraft(values.clientId)
+  const equipment = useEquipment(values.equipmentId ?? undefined).data
+  const queuedItem = useQueuedRequests().find(
+    ({ clientId }) => clientId === values.clientId
+  )
+  const { hazard, urgency } = triageRequest(category, values)
+  const { selfChecks } = getGuidance(category)
+  const title = equipment?.label ?? category.name
+  const question = t(
+    category.isRepair ? "details.repairQuestion" : "details.serviceQuestion"
+  )
+
+  const handleSend = form.handleSubmit(
+    ({ photos, symptom: _symptom, chosenUrgency: _chosenUrgency, ...fields }) =>
+      onSend({
+        body: { ...fields, urgency },
+        photoNames: photos
+          .filter(isStoredPhoto)
+          .map(({ storedName }) => storedName),
+        display: { title, locationName: location.name },
+      }),
+    // This field is the last one, and may be out of view.
+    ({ preferredWindows }) => {
+      if (preferredWindows)
+        showToast({ message: t("windows.past"), tone: "error" })
+    }
+  )
+
+  function handleFixed() {
+    clearDraft()
+    navigation.goBack()
+    showToast({ message: t("selfChecks.noRequestSent"), tone: "success" })
+  }
+
+  return (
+    <StepScreen
+      stepNumber={2}
+      title={title}
+      subtitle={joinDetails([equipment && category.name, location.name])}
+      direction={direction}
+      onBack={isSubmitting ? undefined : onBack}
+      isDisabled={isSubmitting}
+      footer={
+        <ActionFooter
+          primary={{
+            label: t("details.send", {
+              urgency: t(`jobStatus:urgency.${urgency}`),
+            }),
+            onPress: handleSend,
+            isLoading: isSubmitting,
+          }}
+        />
+      }
+    >
+      {hazard && <SafetyNotice hazard={hazard} />}
+      {queuedItem?.refusalReason ? (
+        <Notice
+          tone="accent"
+          title={t("queued.refusedTitle")}
+          message={queuedItem.refusalReason}
+        />
+      ) : null}
+      <Column gap="sm">
+        <AppText role="heading" variant="question">
+          {question}
+        </AppText>
+        <SymptomChips
+          category={category}
+          label={question}
+          value={values.symptom}
+          onChange={(symptom) => setSymptom(form, symptom)}
+        />
+        <DescriptionField
+          control={control}
+          placeholder={t("details.descriptionPlaceholder")}
+        />
+      </Column>
+      {selfChecks && !hazard && !isEditingQueuedItem && (
+        <SelfChecks checks={selfChecks} onFixed={handleFixed} />
+      )}
+      {(!hazard || values.photos.length > 0) && (
+        <PhotoPicker
+          photos={values.photos}
+          onChange={(photos) =>
+            form.setValue("photos", photos, { shouldDirty: true })
+          }
+        />
+      )}
+      <Section title={t("urgency.title")} gap="sm">
+        <ChipGroup
+          label={t("urgency.title")}
+          options={URGENCIES.map((value) => ({
+            value,
+            label: t(`jobStatus:urgency.${value}`),
+            icon: value === "emergency" ? Siren : undefined,
+          }))}
+          value={urgency}
+          onChange={(value) =>
+            form.setValue("chosenUrgency", value, { shouldDirty: true })
+          }
+        />
+      </Section>
+      <WindowsField control={control} timeZone={location.timezone} />
+    </StepScreen>
+  )
+}

@@ -1,0 +1,77 @@
+import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
+import IconButton from "components/IconButton/IconButton"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import { useDisclosure } from "hooks/useDisclosure"
+import PencilLine from "lucide-react-native/icons/pencil-line"
+import Trash from "lucide-react-native/icons/trash"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import type { RequestValues } from "screens/request/requestForm"
+import { useLocationEquipment } from "screens/request/useLocationEquipment"
+import { useCategory } from "services/api/categories"
+import type { Location } from "services/api/locations"
+import { sizes } from "styles/theme"
+import { useRef } from "react"
+import { useRequestDraft } from "../../drafts"
+
+type Props = { draft: RequestValues; location: Location }
+
+export default function DraftRow({ draft, location }: Props) {
+  const { t } = useTranslation("request")
+  const navigation = useRootNavigation()
+  const { clearDraft } = useRequestDraft(draft.clientId)
+  const category = useCategory(draft.categoryId)
+  const equipment = useLocationEquipment(location.id).data?.find(
+    ({ id }) => id === draft.equipmentId
+  )
+  const deleteSheet = useDisclosure()
+  // Deleting unmounts this row, so it waits until the sheet has left the screen.
+  const isDeleteConfirmedRef = useRef(false)
+  const title = equipment?.label ?? category?.name ?? t("title")
+
+  function handleConfirmDelete() {
+    isDeleteConfirmedRef.current = true
+    deleteSheet.close()
+  }
+
+  function handleDismissed() {
+    if (isDeleteConfirmedRef.current) clearDraft()
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        status={t("drafts.status")}
+        statusColor="warning"
+        subtitle={location.name}
+        leading={<IconTile icon={PencilLine} tone="warning" />}
+        action={
+          <IconButton
+            icon={Trash}
+            size={sizes.icon}
+            color="secondary"
+            label={t("drafts.deleteNamed", { title })}
+            onPress={deleteSheet.open}
+          />
+        }
+        onPress={() =>
+          navigation.replace("RequestService", {
+            draftId: draft.clientId,
+            orgId: location.orgId,
+          })
+        }
+      />
+      <ConfirmSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        onDismissed={handleDismissed}
+        title={t("drafts.deleteQuestion")}
+        message={t("drafts.deleteMessage")}
+        confirmLabel={t("drafts.delete")}
+        onConfirm={handleConfirmDelete}
+      />
+    </>
+  )
+}

@@ -1,0 +1,25 @@
+import { useMemo } from "react"
+import type { Category } from "services/api/categories"
+import type { Equipment } from "services/api/equipment"
+import { createFuzzySearch, type Search } from "utils/fuzzySearch"
+
+/** Finds a unit by its own details, or by the slang for its service. */
+export function useEquipmentSearch(
+  units: Equipment[] | undefined,
+  categories: Category[]
+): Search<Equipment> {
+  return useMemo(
+    () =>
+      createFuzzySearch(
+        units ?? [],
+        ({ label, area, make, model, categoryId }) => [
+          label,
+          area,
+          make,
+          model,
+          ...(categories.find(({ id }) => id === categoryId)?.keywords ?? []),
+        ]
+      ),
+    [units, categories]
+  )
+}

@@ -1,0 +1,25 @@
+import type { RequestServiceParams } from "screens/request/routes"
+import { useJob } from "services/api/jobs"
+import LoadingStep from "../LoadingStep/LoadingStep"
+import PrefilledRequest from "../PrefilledRequest/PrefilledRequest"
+
+type Props = { jobId: string; params: RequestServiceParams }
+
+/** "Request again": starts from a past job, without its photos, times or urgency. */
+export default function PastJobRequest({ jobId, params }: Props) {
+  const job = useJob(jobId)
+  if (!job.data) return <LoadingStep query={job} />
+  const { orgId, locationId, categoryId, equipment, description } = job.data
+  return (
+    <PrefilledRequest
+      params={{
+        orgId,
+        locationId,
+        categoryId,
+        equipmentId: equipment?.id,
+        description,
+        ...params,
+      }}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { RequestServiceParams } from "screens/request/routes"
+import { useCategories } from "services/api/categories"
+import { useLocations } from "services/api/locations"
+import { useAppSelector } from "store/store"
+import type { Prefill } from "../../usePrefill"
+import LoadingStep from "../LoadingStep/LoadingStep"
+import RequestFlow from "../RequestFlow/RequestFlow"
+
+type Props = { params: RequestServiceParams; prefill: Prefill }
+
+/** Loads the locations and services, and picks the location where it is evident. */
+export default function RequestLoader({ params, prefill }: Props) {
+  const locations = useLocations({ orgId: prefill.orgId })
+  const categories = useCategories()
+  const homeLocationId = useAppSelector(
+    (state) => state.workspace.selectedLocationId
+  )
+
+  if (!locations.data) return <LoadingStep query={locations} />
+  if (!categories.data) return <LoadingStep query={categories} />
+
+  const defaultLocationId =
+    locations.data.length === 1 ? locations.data[0]?.id : homeLocationId
+  const locationId = prefill.values.locationId || (defaultLocationId ?? "")
+  return (
+    <RequestFlow
+      params={params}
+      prefill={{ ...prefill, values: { ...prefill.values, locationId } }}
+      locations={locations.data}
+      categories={categories.data}
+    />
+  )
+}

@@ -1,0 +1,36 @@
+import type { Category } from "services/api/categories"
+import type { Schemas } from "services/api/types"
+import type { RequestValues } from "../requestForm"
+import { detectHazard, type Hazard } from "./hazards"
+import { getGuidance, type Symptom } from "./symptoms"
+
+const HAZARD_BY_SYMPTOM: Partial<Record<Symptom, Hazard>> = {
+  gasSmell: "gas",
+  sparks: "fire",
+}
+
+interface Triage {
+  hazard: Hazard | null
+  urgency: Schemas["Urgency"]
+}
+
+/** Returns the safety advice that a request needs, and the urgency it is sent with. */
+export function triageRequest(
+  category: Category,
+  { symptom, description, chosenUrgency }: RequestValues
+): Triage {
+  const reportedHazard =
+    detectHazard(description) ?? (symptom && HAZARD_BY_SYMPTOM[symptom])
+  const hazard =
+    reportedHazard ?? (category.slug === "gas-line-repair" ? "gas" : null)
+
+  function getDefaultUrgency(): Schemas["Urgency"] {
+    const symptomUrgency = symptom && getGuidance(category).symptoms[symptom]
+    if (symptomUrgency && !reportedHazard) return symptomUrgency
+    // A routine service's text often names the hazard that it prevents.
+    if (!category.isRepair) return "flexible"
+    return hazard ? "emergency" : "within_48h"
+  }
+
+  return { hazard, urgency: chosenUrgency ?? getDefaultUrgency() }
+}

@@ -1,0 +1,17 @@
+import { useMemo } from "react"
+import type { QueryState } from "components/QueryFallback/QueryFallback"
+import { type Equipment, useEquipmentList } from "services/api/equipment"
+import { useCurrentUser } from "services/session/useCurrentUser"
+
+export function useLocationEquipment(
+  locationId: string
+): QueryState<Equipment[]> {
+  // A restaurant's whole list is the one that is cached for use offline.
+  const filters = useCurrentUser().role === "coordinator" ? { locationId } : {}
+  const { data, error, isPaused, refetch } = useEquipmentList(filters)
+  const units = useMemo(
+    () => data?.filter((unit) => unit.locationId === locationId),
+    [data, locationId]
+  )
+  return { data: units, error, isPaused, refetch }
+}
