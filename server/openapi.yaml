@@ -5906,6 +5906,9 @@ components:
           format: uuid
         jobNumber:
           type: integer
+        jobUpdatedAt:
+          type: string
+          format: date-time
         title:
           type: string
         categoryId:
@@ -5937,6 +5940,7 @@ components:
       - invoiceId
       - jobId
       - jobNumber
+      - jobUpdatedAt
       - locationName
       - timezone
       - title
@@ -6298,6 +6302,9 @@ components:
           format: uuid
         jobNumber:
           type: integer
+        jobUpdatedAt:
+          type: string
+          format: date-time
         title:
           type: string
         categoryId:
@@ -6347,6 +6354,7 @@ components:
       - invoiceId
       - jobId
       - jobNumber
+      - jobUpdatedAt
       - locationName
       - method
       - paidAt
@@ -6574,11 +6582,14 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
         months:
           type: array
           items:
             $ref: '#/components/schemas/MonthSpending'
       required:
+      - currency
       - jobCount
       - months
       - plannedTotal
