@@ -5,6 +5,7 @@ import {
 import TabBar from "components/TabBar/TabBar"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { useAccountSync } from "services/session/useAccountSync"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { TAB_NAMES_BY_ROLE, TABS } from "./tabs"
 import type { TabParamList } from "./types"
@@ -20,6 +21,7 @@ export default function RoleTabs(): ReactNode {
   const { t } = useTranslation("navigation")
   const { role } = useCurrentUser()
   const badges = useTabBadges()
+  useAccountSync()
 
   return (
     <Tab.Navigator

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query"
 import { type ApiClient, readData } from "services/api/client"
 import { ApiError, SessionEndedError } from "services/api/errors"
 import { sendRequest } from "services/api/sendRequest"
@@ -50,7 +51,8 @@ export class Session {
   }
 
   setUser(user: CurrentUser): void {
-    this.user = user
+    // An equal user keeps its identity, so that nothing renders again.
+    this.user = replaceEqualDeep(this.user, user)
     writeJson(USER_KEY, user)
     this.changes.emit()
   }

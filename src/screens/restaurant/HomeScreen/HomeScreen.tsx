@@ -7,6 +7,7 @@ import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import QueuedRequests from "screens/messaging/QueuedRequests/QueuedRequests"
 import { useCategories } from "services/api/categories"
 import { useEquipmentList } from "services/api/equipment"
 import { useHome } from "services/api/jobs"
@@ -36,7 +37,7 @@ export default function HomeScreen() {
           message={t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")}
           action={{
             label: t("requestService"),
-            onPress: () => navigation.navigate("RequestService", {}),
+            onPress: () => navigation.navigate("RequestService"),
           }}
         />
       </>
@@ -70,6 +71,7 @@ export default function HomeScreen() {
 
   return (
     <Screen header={<HomeHeader />} onRefresh={home.refetch}>
+      <QueuedRequests />
       <QueryView
         query={home}
         skeleton={

@@ -10,6 +10,7 @@ import Plus from "lucide-react-native/icons/plus"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import QueuedRequests from "screens/messaging/QueuedRequests/QueuedRequests"
 import { useJobs } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import JobFilterBar, {
@@ -46,7 +47,7 @@ export default function JobsScreen() {
   }
 
   function handleRequestService() {
-    navigation.navigate("RequestService", {})
+    navigation.navigate("RequestService")
   }
 
   return (
@@ -84,6 +85,7 @@ export default function JobsScreen() {
         key={segment}
         query={jobs}
         items={jobs.data}
+        header={segment === "current" ? <QueuedRequests /> : undefined}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => <JobRow job={item} />}
         empty={

@@ -11,6 +11,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useDispatch } from "react-redux"
+import NotificationBell from "screens/notifications/NotificationBell/NotificationBell"
 import { useLocations } from "services/api/locations"
 import { setSelectedLocation } from "store/workspace"
 import { fontScaleLimits, sizes } from "styles/theme"
@@ -46,10 +47,11 @@ export default function HomeHeader() {
           </AppText>
           <Icon icon={ChevronDown} size={sizes.iconSmall} />
         </Touchable>
+        <NotificationBell />
       </View>
       <View style={styles.searchRow}>
         <Touchable
-          onPress={() => navigation.navigate("RequestService", {})}
+          onPress={() => navigation.navigate("RequestService")}
           style={styles.searchPill}
         >
           <Icon icon={Search} color="accent" />

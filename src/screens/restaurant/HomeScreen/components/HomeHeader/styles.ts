@@ -8,6 +8,7 @@ export default StyleSheet.create({
     alignItems: "center",
     paddingLeft: spacing.gutter,
     paddingRight: spacing.gutter,
+    gap: spacing.xs,
   },
   locationButton: {
     flex: 1,

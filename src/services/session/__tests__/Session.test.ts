@@ -1,0 +1,80 @@
+import { readData } from "services/api/client"
+import { NetworkError, SessionEndedError } from "services/api/errors"
+import { createRuntime } from "services/runtime/runtime"
+import { createFakeDevice } from "test/fakeDevice"
+
+const TOKENS = { accessToken: "expired", refreshToken: "refresh" }
+
+function buildUnauthorisedResponse() {
+  return Response.json(
+    { code: "not_authenticated", message: "" },
+    { status: 401 }
+  )
+}
+
+/** Answers 401 to any token but "fresh", and leaves a refresh to `answerRefresh`. */
+function mockServer(answerRefresh) {
+  jest.spyOn(globalThis, "fetch").mockImplementation(async (request) => {
+    if (request.url.endsWith("/auth/refresh")) return answerRefresh()
+    return request.headers.get("Authorization") === "Bearer fresh"
+      ? Response.json({ id: "user-1" })
+      : buildUnauthorisedResponse()
+  })
+}
+
+async function startSession() {
+  const runtime = createRuntime(createFakeDevice())
+  await runtime.session.start({ ...TOKENS, user: { id: "user-1" } })
+  return runtime
+}
+
+afterEach(() => jest.mocked(fetch).mockRestore?.())
+
+test("concurrent calls share one refresh", async () => {
+  const answerRefresh = jest.fn(() => Response.json({ accessToken: "fresh" }))
+  mockServer(answerRefresh)
+  const { api } = await startSession()
+
+  await Promise.all([readData(api.GET("/me")), readData(api.GET("/me"))])
+
+  expect(answerRefresh).toHaveBeenCalledTimes(1)
+})
+
+test("a refused refresh ends the session", async () => {
+  mockServer(buildUnauthorisedResponse)
+  const { api, session } = await startSession()
+
+  await expect(api.GET("/me")).rejects.toThrow(SessionEndedError)
+
+  expect(session.user).toBeNull()
+})
+
+test("a network failure during a refresh keeps the session", async () => {
+  mockServer(() => Promise.reject(new TypeError("Network request failed")))
+  const { api, session } = await startSession()
+
+  await expect(api.GET("/me")).rejects.toThrow(NetworkError)
+
+  expect(session.user).not.toBeNull()
+})
+
+test("a token that arrives after sign-out is not stored", async () => {
+  const { session, device } = await startSession()
+  mockServer(async () => {
+    await session.signOut()
+    return Response.json({ accessToken: "fresh" })
+  })
+
+  await expect(session.refreshAccessToken()).rejects.toThrow(SessionEndedError)
+
+  expect(await device.tokenStorage.readTokens()).toBeNull()
+})
+
+test("tokens from an earlier installation are cleared at launch", async () => {
+  const device = createFakeDevice()
+  await device.tokenStorage.saveTokens(TOKENS)
+
+  createRuntime(device)
+
+  expect(await device.tokenStorage.readTokens()).toBeNull()
+})

@@ -1,0 +1,79 @@
+import {
+  createQueryPersister,
+  QUERY_CACHE_KEY,
+  WRITE_INTERVAL_MS,
+} from "services/storage/queryPersister"
+import { storage } from "services/storage/storage"
+
+function buildQuery(queryKey, data, dataUpdatedAt = 0) {
+  return { queryKey, state: { data, dataUpdatedAt } }
+}
+
+function buildClient(queries) {
+  return { timestamp: 1, buster: "", clientState: { queries, mutations: [] } }
+}
+
+function persistAndRestore(queries) {
+  const persister = createQueryPersister()
+  persister.persistClient(buildClient(queries))
+  persister.flush()
+  return persister.restoreClient().clientState.queries
+}
+
+/** Ten job details of 8 kB for each day of a year. */
+function buildYearOfJobs() {
+  return Array.from({ length: 3650 }, (_, index) =>
+    buildQuery(["/jobs/{jobId}", { jobId: index }], "x".repeat(8000), index + 1)
+  )
+}
+
+afterEach(() => jest.useRealTimers())
+
+test("a year of use is stored in under 2 MB", () => {
+  persistAndRestore(buildYearOfJobs())
+
+  expect(storage.getString(QUERY_CACHE_KEY).length).toBeLessThan(2_000_000)
+})
+
+test("a full cache keeps the catalogue, then the newest queries", () => {
+  const categories = buildQuery(["/categories"], [])
+  const jobs = buildYearOfJobs()
+
+  const storedQueries = persistAndRestore([categories, ...jobs])
+
+  expect(storedQueries.slice(0, 2)).toEqual([categories, jobs.at(-1)])
+})
+
+test("a paged list is stored with its first page", () => {
+  const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
+
+  const [storedQuery] = persistAndRestore([buildQuery(["/jobs"], data)])
+
+  expect(storedQuery.state.data).toEqual({
+    pages: ["first"],
+    pageParams: [null],
+  })
+})
+
+test("changes within the write interval cause one write", () => {
+  jest.useFakeTimers()
+  const setSpy = jest.spyOn(storage, "set")
+  const persister = createQueryPersister()
+
+  for (let index = 0; index < 100; index += 1) {
+    persister.persistClient(buildClient([buildQuery(["/home"], index)]))
+  }
+  jest.advanceTimersByTime(WRITE_INTERVAL_MS)
+
+  expect(setSpy).toHaveBeenCalledTimes(1)
+})
+
+test("a pending write does not bring a removed cache back", () => {
+  const persister = createQueryPersister()
+  persister.persistClient(buildClient([buildQuery(["/home"], "private")]))
+
+  persister.removeClient()
+  persister.flush()
+
+  expect(persister.restoreClient()).toBeUndefined()
+})

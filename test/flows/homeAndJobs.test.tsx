@@ -1,0 +1,134 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native"
+import { advanceJob, createJob } from "test/api/jobs"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+
+const JOBS_TAB = { route: "Tabs", params: { screen: "Jobs" } }
+
+function getRowPattern({ job }) {
+  return new RegExp(`#${job.jobNumber}`)
+}
+
+function waitForRowToLeave(scenario) {
+  return waitFor(() =>
+    expect(screen.queryByText(getRowPattern(scenario))).toBeNull()
+  )
+}
+
+async function addLocation({ approver, location }, name) {
+  const { street, city, postcode, timezone } = location
+  await approver.api.post("/locations", {
+    name,
+    street,
+    city,
+    postcode,
+    timezone,
+  })
+}
+
+async function chooseLocation(name) {
+  fireEvent.press(await screen.findByText("All locations"))
+  fireEvent.press(
+    await within(await screen.findByTestId("sheet")).findByText(name)
+  )
+}
+
+test("an approver reaches a quote's Approve button in one tap from Home", async () => {
+  const { approver } = await createJob({ stage: "quoted" })
+  await renderApp({ account: approver })
+
+  fireEvent.press(await screen.findByText("Quote to approve"))
+
+  expect(await screen.findByText("Approve $500.00")).toBeOnTheScreen()
+})
+
+test("a tile for several quotes opens their list", async () => {
+  const first = await createJob({ stage: "quoted" })
+  const second = await createJob({
+    stage: "quoted",
+    restaurant: first,
+    vendor: first,
+  })
+  await renderApp({ account: first.approver })
+
+  fireEvent.press(await screen.findByText("$1,000.00"))
+
+  expect(await screen.findByText(getRowPattern(second))).toBeOnTheScreen()
+})
+
+test("a requester's Home shows only what a requester can decide", async () => {
+  const scenario = await createJob({ stage: "slots_proposed" })
+  await createJob({ stage: "quoted", restaurant: scenario, vendor: scenario })
+
+  await renderApp({ account: scenario.requester })
+
+  expect(await screen.findByText("Visit time to pick")).toBeOnTheScreen()
+  expect(screen.queryByText("Quote to approve")).toBeNull()
+})
+
+test("the chosen location is remembered after a restart", async () => {
+  const scenario = await createJob()
+  await addLocation(scenario, "Uptown")
+  const app = await renderApp({ account: scenario.approver })
+  await chooseLocation("Uptown")
+  await screen.findByText("No jobs yet")
+
+  await app.restart()
+
+  expect(await screen.findByLabelText("Location: Uptown")).toBeOnTheScreen()
+})
+
+test("a cold start draws Home before any response", async () => {
+  const { approver } = await createJob()
+  const app = await renderApp({ account: approver })
+  await screen.findByText("Finding a vendor · 1")
+
+  network.holdRequests(/^GET /)
+  await app.restart()
+
+  expect(await screen.findByText("Finding a vendor · 1")).toBeOnTheScreen()
+})
+
+test("a search leaves only the matching jobs", async () => {
+  const other = await createJob()
+  const match = await createJob({
+    restaurant: other,
+    vendor: other,
+    request: { description: "The café tap drips all night." },
+  })
+  await renderApp({ account: other.approver, ...JOBS_TAB })
+  await screen.findByText(getRowPattern(other))
+
+  fireEvent.changeText(screen.getByRole("searchbox"), "CAFE")
+
+  await waitForRowToLeave(other)
+  expect(await screen.findByText(getRowPattern(match))).toBeOnTheScreen()
+})
+
+test("clearing a filter that matches nothing brings the jobs back", async () => {
+  const scenario = await createJob()
+  await addLocation(scenario, "Uptown")
+  await renderApp({ account: scenario.approver, ...JOBS_TAB })
+  await chooseLocation("Uptown")
+
+  fireEvent.press(await screen.findByText("Clear filters"))
+
+  expect(await screen.findByText(getRowPattern(scenario))).toBeOnTheScreen()
+})
+
+test("a job that someone else cancels moves from Current to Past", async () => {
+  const scenario = await createJob()
+  await renderApp({ account: scenario.requester, ...JOBS_TAB })
+  await screen.findByText(getRowPattern(scenario))
+
+  await advanceJob(scenario, "cancelled")
+  await screen.findByText("No open jobs")
+  fireEvent.press(screen.getByText("Past"))
+
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen()
+})

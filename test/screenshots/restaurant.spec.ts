@@ -1,0 +1,105 @@
+import { createEquipment, createRestaurant } from "../api/restaurants"
+import { createJob } from "../api/jobs"
+import { expect, test } from "../browser/fixtures"
+import { translate } from "./translate"
+
+test("home and its lists", async ({ app, page }) => {
+  await app.open({ role: "approver" })
+  await app.capture("home")
+
+  await page
+    .getByText(translate("restaurant:home.commonServices"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("home-end")
+
+  await app.navigate("UpcomingVisits")
+  await app.capture("visits")
+
+  await app.navigate("FilteredJobs", {
+    title: translate("restaurant:home.tasks.approveQuote", { count: 2 }),
+    filters: { nextStep: ["approve_quote"] },
+  })
+  await app.capture("quotes-to-approve")
+})
+
+test("home of a requester", async ({ app, page }) => {
+  await app.open({ role: "requester" })
+  await app.capture("home-requester")
+
+  await page.getByText(translate("restaurant:allLocations")).click()
+  await app.capture("home-locations")
+})
+
+test("home offline and with large text", async ({ app }) => {
+  await app.open({ role: "approver" })
+  await app.enlargeText()
+  await app.capture("home-large-text")
+
+  await app.network.goOffline()
+  await app.capture("home-offline")
+})
+
+test("a new restaurant", async ({ app }) => {
+  const { approver } = await createRestaurant()
+  await app.open({ account: approver })
+  await app.capture("home-empty")
+
+  await app.navigate("Tabs", { screen: "Jobs" })
+  await app.capture("jobs-empty")
+
+  await app.navigate("UpcomingVisits")
+  await app.capture("visits-empty")
+})
+
+test("long names", async ({ app }) => {
+  const restaurant = await createRestaurant()
+  await restaurant.approver.api.patch(`/locations/${restaurant.location.id}`, {
+    name: "Grand Central Terminal, Lower Dining Concourse",
+  })
+  const equipment = await createEquipment(restaurant, {
+    label: "Three-compartment sink behind the pastry station on the mezzanine",
+  })
+  await createJob({
+    stage: "scheduled",
+    restaurant,
+    request: { equipmentId: equipment.id, urgency: "emergency" },
+  })
+  await app.open({ account: restaurant.approver })
+  await app.capture("home-long-names")
+})
+
+test("loading and failed", async ({ app, page }) => {
+  await app.network.holdRequests("GET /home")
+  await app.network.failRequests("GET /jobs")
+  await app.open({ role: "approver" })
+  await app.capture("home-loading")
+
+  await app.navigate("Tabs", { screen: "Jobs" })
+  await expect(
+    page.getByText(translate("common:actions.retry"), { exact: true })
+  ).toBeVisible()
+  await app.capture("jobs-failed")
+})
+
+test("jobs", async ({ app, page }) => {
+  await app.open({
+    role: "approver",
+    route: "Tabs",
+    params: { screen: "Jobs" },
+  })
+  await app.capture("jobs-current")
+
+  await page
+    .getByRole("tab", { name: translate("restaurant:jobs.past") })
+    .click()
+  await app.capture("jobs-past")
+
+  await page.getByRole("searchbox").fill("zeppelin")
+  await expect(
+    page.getByText(translate("restaurant:jobs.noMatchesTitle"))
+  ).toBeVisible()
+  await app.capture("jobs-no-matches")
+
+  await page.getByText(translate("restaurant:jobs.anyDate")).click()
+  await app.capture("jobs-dates")
+})
