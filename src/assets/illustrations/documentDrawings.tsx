@@ -57,3 +57,23 @@ export function PaidDrawing() {
     </>
   )
 }
+
+export function CardDrawing() {
+  return (
+    <>
+      <Rect x={76} y={36} width={116} height={74} rx={8} />
+      <Path d="M76 50h116v10H76z" fill={colors.textPrimary} />
+      <Rect x={52} y={68} width={116} height={74} rx={8} />
+      <Rect
+        x={66}
+        y={84}
+        width={22}
+        height={17}
+        rx={4}
+        fill={colors.accentSelected}
+        stroke={colors.accent}
+      />
+      <Path d="M66 116h16M90 116h16M114 116h16M138 116h16M66 129h28M30 142h184" />
+    </>
+  )
+}

@@ -2,6 +2,7 @@ import { View } from "react-native"
 import Svg, { Circle, G } from "react-native-svg"
 import {
   CalendarDrawing,
+  CardDrawing,
   InboxDrawing,
   PaidDrawing,
   ReceiptDrawing,
@@ -26,6 +27,7 @@ const CANVAS_HEIGHT = 156
 
 const DRAWINGS = {
   calendar: CalendarDrawing,
+  card: CardDrawing,
   chat: ChatDrawing,
   failed: FailedDrawing,
   inbox: InboxDrawing,

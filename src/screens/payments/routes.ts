@@ -1,3 +1,12 @@
-export type PaymentsParamList = Record<never, never>
+import CardsScreen from "./CardsScreen/CardsScreen"
+import ReceiptScreen from "./ReceiptScreen/ReceiptScreen"
 
-export const paymentsScreens = {}
+export type PaymentsParamList = {
+  Cards: undefined
+  Receipt: { invoiceId: string }
+}
+
+export const paymentsScreens = {
+  Cards: CardsScreen,
+  Receipt: ReceiptScreen,
+}

@@ -14,7 +14,15 @@ export type JobFilters = Omit<
 type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
 /** The routes, other than job lists, whose responses depend on jobs. */
-const JOB_DERIVED_PATHS: ApiPath[] = ["/home", "/jobs/counts", "/visits"]
+const JOB_DERIVED_PATHS: ApiPath[] = [
+  "/home",
+  "/jobs/counts",
+  "/visits",
+  "/payable-invoices",
+  "/receipts",
+  "/reports/spending",
+  "/reports/spending/breakdown",
+]
 
 const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
 

@@ -1,3 +1,97 @@
-export default function PaymentsScreen(): null {
-  return null
+import { type RouteProp, useRoute } from "@react-navigation/native"
+import IconButton from "components/IconButton/IconButton"
+import Screen from "components/Screen/Screen"
+import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import TabHeader from "components/TabHeader/TabHeader"
+import { useIsOnline } from "hooks/useIsOnline"
+import Share from "lucide-react-native/icons/share"
+import WalletCards from "lucide-react-native/icons/wallet-cards"
+import type { TabParamList } from "navigation/types"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useShareInvoicesCsv } from "services/api/spending"
+import { getToday } from "utils/dates"
+import PayableInvoiceList from "./components/PayableInvoiceList/PayableInvoiceList"
+import ReceiptList from "./components/ReceiptList/ReceiptList"
+import SpendingFilterBar from "./components/SpendingFilterBar/SpendingFilterBar"
+import SpendingReport from "./components/SpendingReport/SpendingReport"
+import { getPeriodRange, type SpendingPeriod } from "./spendingPeriods"
+
+const SEGMENTS = ["toPay", "receipts", "spending"] as const
+
+export default function PaymentsScreen() {
+  const { t } = useTranslation("payments")
+  const navigation = useRootNavigation()
+  const route = useRoute<RouteProp<TabParamList, "Payments">>()
+  const isOnline = useIsOnline()
+  const shareCsv = useShareInvoicesCsv()
+  const [period, setPeriod] = useState<SpendingPeriod>("last6Months")
+  const [locationId, setLocationId] = useState<string | null>(null)
+
+  const segment = route.params?.segment ?? "toPay"
+  const range = getPeriodRange(period, getToday())
+  const spendingFilters = {
+    dateFrom: range.from,
+    dateTo: range.to,
+    locationId: locationId ?? undefined,
+  }
+
+  function showSegment(nextSegment: typeof segment) {
+    navigation.navigate("Tabs", {
+      screen: "Payments",
+      params: { segment: nextSegment },
+    })
+  }
+
+  const headerButton =
+    segment === "spending" ? (
+      <IconButton
+        icon={Share}
+        label={t("spending.export")}
+        isLoading={shareCsv.isPending}
+        isDisabled={!isOnline}
+        onPress={() => shareCsv.mutate(spendingFilters)}
+      />
+    ) : (
+      <IconButton
+        icon={WalletCards}
+        label={t("cards.title")}
+        onPress={() => navigation.navigate("Cards")}
+      />
+    )
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader title={t("title")} trailing={headerButton}>
+          <SegmentedControl
+            segments={SEGMENTS.map((value) => ({
+              value,
+              label: t(`${value}.title`),
+            }))}
+            value={segment}
+            onChange={showSegment}
+          />
+          {segment === "spending" && (
+            <SpendingFilterBar
+              period={period}
+              locationId={locationId}
+              onPeriodChange={setPeriod}
+              onLocationChange={setLocationId}
+            />
+          )}
+        </TabHeader>
+      }
+    >
+      {segment === "toPay" && (
+        <PayableInvoiceList onViewReceipts={() => showSegment("receipts")} />
+      )}
+      {segment === "receipts" && (
+        <ReceiptList onViewPayable={() => showSegment("toPay")} />
+      )}
+      {segment === "spending" && <SpendingReport filters={spendingFilters} />}
+    </Screen>
+  )
 }

@@ -1,0 +1,79 @@
+import QueryFallback from "components/QueryFallback/QueryFallback"
+import SheetFrame from "components/SheetFrame/SheetFrame"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import { useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useCreateCardSetup } from "services/api/cards"
+import { useDevice } from "services/runtime/useRuntime"
+import { sizes } from "styles/theme"
+import styles from "./styles"
+
+type Props = {
+  isOpen: boolean
+  onClose: () => void
+  /** Reloads the cards. The sheet closes when it resolves. */
+  onSaved: () => Promise<unknown>
+}
+
+/** Shows the provider's own form, so a card number never passes through the app. */
+export default function CardFormSheet({ isOpen, onClose, onSaved }: Props) {
+  const { t } = useTranslation("payments")
+  const { CardForm } = useDevice()
+  const setup = useCreateCardSetup()
+  const [formError, setFormError] = useState<Error | null>(null)
+
+  const { mutate: createSetup } = setup
+  useEffect(() => {
+    if (isOpen) createSetup()
+  }, [isOpen, createSetup])
+
+  function handleRetry() {
+    setFormError(null)
+    createSetup()
+  }
+
+  function handleDismissed() {
+    setFormError(null)
+    setup.reset()
+  }
+
+  async function handleComplete() {
+    await onSaved()
+    onClose()
+  }
+
+  return (
+    <SheetFrame
+      isTall
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+      title={t("card.add")}
+      subtitle={t("card.privacy")}
+      scrollableRef={undefined}
+    >
+      {setup.data && !formError ? (
+        <View style={styles.form}>
+          <CardForm
+            formUrl={setup.data.formUrl}
+            onComplete={handleComplete}
+            onError={() => setFormError(new Error("formUrl failed to load"))}
+          />
+        </View>
+      ) : (
+        <View style={styles.fallback}>
+          <QueryFallback
+            query={{
+              data: undefined,
+              error: setup.error ?? formError,
+              isPaused: false,
+              refetch: handleRetry,
+            }}
+            skeleton={<SkeletonCards count={3} height={sizes.field} />}
+          />
+        </View>
+      )}
+    </SheetFrame>
+  )
+}

@@ -1,0 +1,144 @@
+import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
+import CardFormSheet from "components/CardFormSheet/CardFormSheet"
+import QueryFallback from "components/QueryFallback/QueryFallback"
+import Sheet from "components/Sheet/Sheet"
+import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useRef } from "react"
+import { useTranslation } from "react-i18next"
+import { isGatewayMissing } from "services/api/cards"
+import { useJob } from "services/api/jobs"
+import { formatMoney } from "utils/numberFormat"
+import CardOptions from "./components/CardOptions/CardOptions"
+import ManualPaymentInstructions from "./components/ManualPaymentInstructions/ManualPaymentInstructions"
+import PaidView from "./components/PaidView/PaidView"
+import PaymentErrorNotice from "./components/PaymentErrorNotice/PaymentErrorNotice"
+import { isOutcomeUnknown } from "./paymentErrors"
+import { useCardPayment } from "./useCardPayment"
+
+const CARD_HEIGHT = 66
+
+type Props = SheetVisibilityProps & { jobId: string }
+
+/** For approvers. Keep it mounted once the job is paid: it confirms the payment. */
+export default function PaySheet({
+  jobId,
+  isOpen,
+  onClose,
+  onDismissed,
+}: Props) {
+  const { t } = useTranslation(["payments", "common"])
+  const navigation = useRootNavigation()
+  const jobQuery = useJob(jobId)
+  const payment = useCardPayment(jobId)
+  const cardForm = useDisclosure()
+  const opensReceiptRef = useRef(false)
+
+  const { cards, selectedCard, error } = payment
+  const job = jobQuery.data
+  const invoice = job?.invoices[0]
+  const amount = invoice ? formatMoney(invoice.total, job.currency) : ""
+  const isPaid = job?.status === "paid"
+  const hasGateway = !isGatewayMissing(cards.error) && !isGatewayMissing(error)
+
+  function handleViewReceipt() {
+    opensReceiptRef.current = true
+    onClose()
+  }
+
+  function handleDismissed() {
+    if (opensReceiptRef.current && invoice) {
+      navigation.navigate("Receipt", { invoiceId: invoice.id })
+    }
+    opensReceiptRef.current = false
+    if (!isOutcomeUnknown(error)) payment.clearError()
+    onDismissed?.()
+  }
+
+  function getButtons(): ActionButtonsProps {
+    const done = { label: t("common:actions.done"), onPress: onClose }
+    if (isPaid && !job.isNoCharge) {
+      const secondary = {
+        label: t("pay.viewReceipt"),
+        onPress: handleViewReceipt,
+      }
+      return { primary: done, secondary }
+    }
+    if (isPaid || !hasGateway) return { primary: done }
+    if (!invoice || !cards.data) return {}
+    if (!selectedCard) {
+      const primary = { label: t("card.add"), onPress: cardForm.open }
+      return { isOnlineOnly: true, primary }
+    }
+    return {
+      isOnlineOnly: true,
+      primary: {
+        label: t(isOutcomeUnknown(error) ? "pay.retry" : "pay.submit", {
+          amount,
+        }),
+        isLoading: payment.isPending,
+        onPress: () => payment.payInvoice(invoice.id, selectedCard.id),
+      },
+    }
+  }
+
+  function renderContent() {
+    if (isPaid) return <PaidView job={job} amount={amount} />
+    if (invoice && !hasGateway) {
+      return (
+        <ManualPaymentInstructions
+          amount={amount}
+          instructions={job.vendor?.paymentInstructions}
+        />
+      )
+    }
+    if (!invoice || !cards.data) {
+      return (
+        <QueryFallback
+          isCompact
+          query={invoice ? cards : jobQuery}
+          skeleton={<SkeletonCards count={2} height={CARD_HEIGHT} />}
+        />
+      )
+    }
+    return (
+      <>
+        {error && (
+          <PaymentErrorNotice error={error} card={payment.attemptedCard} />
+        )}
+        <CardOptions
+          cards={cards.data}
+          selectedCardId={selectedCard?.id}
+          isLocked={payment.isPending || isOutcomeUnknown(error)}
+          onSelect={payment.selectCard}
+          onAdd={cardForm.open}
+        />
+      </>
+    )
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        onDismissed={handleDismissed}
+        title={
+          job?.vendor && !isPaid
+            ? t("pay.title", { vendor: job.vendor.name })
+            : t("pay.defaultTitle")
+        }
+        {...getButtons()}
+      >
+        {renderContent()}
+      </Sheet>
+      <CardFormSheet
+        isOpen={cardForm.isOpen}
+        onClose={cardForm.close}
+        onSaved={payment.selectNewCard}
+      />
+    </>
+  )
+}

@@ -1,0 +1,14 @@
+import { isGatewayMissing } from "services/api/cards"
+import { ApiError, NetworkError } from "services/api/errors"
+
+export function isDecline(error: Error | null): boolean {
+  return error instanceof ApiError && error.status === 402
+}
+
+/** True when the card may have been charged although the request failed. */
+export function isOutcomeUnknown(error: Error | null): boolean {
+  if (error instanceof ApiError) {
+    return error.status >= 500 && !isGatewayMissing(error)
+  }
+  return error instanceof NetworkError
+}

@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native"
+import { colors, radius, sizes, spacing } from "styles/theme"
+
+export const MAX_BAR_HEIGHT = 96
+
+export default StyleSheet.create({
+  chart: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  columns: { flexGrow: 1, paddingHorizontal: spacing.gutter - 6 },
+  column: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget + spacing.sm,
+    maxWidth: 96,
+    justifyContent: "flex-end",
+    gap: spacing.xs,
+  },
+  bar: {
+    minHeight: spacing.xxs,
+    marginHorizontal: 6,
+    borderRadius: radius.control - spacing.xxs,
+    backgroundColor: colors.divider,
+  },
+  latestBar: { backgroundColor: colors.accent },
+})

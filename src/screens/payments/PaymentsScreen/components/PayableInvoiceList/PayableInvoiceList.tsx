@@ -1,0 +1,92 @@
+import AmountCard from "components/AmountCard/AmountCard"
+import EmptyState from "components/EmptyState/EmptyState"
+import PagedList from "components/PagedList/PagedList"
+import PaySheet from "components/PaySheet/PaySheet"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useCards } from "services/api/cards"
+import { type PayableInvoice, usePayableInvoices } from "services/api/payments"
+import { formatDate } from "utils/dateFormat"
+import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+import InvoiceRow from "../InvoiceRow/InvoiceRow"
+
+const TOTAL_CARD_HEIGHT = 86
+
+type Props = { onViewReceipts: () => void }
+
+export default function PayableInvoiceList({ onViewReceipts }: Props) {
+  const { t } = useTranslation("payments")
+  const query = usePayableInvoices()
+  const paySheet = useDisclosure()
+  const [selectedJobId, setSelectedJobId] = useState<string>()
+  // Loaded now, so that the sheet opens with a card already selected.
+  useCards()
+
+  const payable = query.data
+
+  function handleSelect(invoice: PayableInvoice) {
+    setSelectedJobId(invoice.jobId)
+    paySheet.open()
+  }
+
+  function describeApproval(invoice: PayableInvoice): string {
+    const date = formatDate(invoice.approvedOn, "monthDay")
+    return joinDetails([invoice.locationName, t("toPay.approvedOn", { date })])
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={payable?.invoices}
+        keyExtractor={(invoice) => invoice.invoiceId}
+        renderItem={({ item }) => (
+          <InvoiceRow
+            invoice={item}
+            detail={describeApproval(item)}
+            onPress={() => handleSelect(item)}
+          />
+        )}
+        header={
+          payable?.invoices.length ? (
+            <AmountCard
+              isStacked
+              label={t("toPay.invoiceCount", { count: payable.invoiceCount })}
+              amount={formatMoney(payable.total, payable.invoices[0].currency)}
+            />
+          ) : undefined
+        }
+        skeleton={
+          <>
+            <SkeletonCards count={1} height={TOTAL_CARD_HEIGHT} />
+            <SkeletonRows count={3} />
+          </>
+        }
+        empty={
+          <EmptyState
+            illustration="paid"
+            title={t("toPay.emptyTitle")}
+            message={t("toPay.emptyMessage")}
+            action={{
+              label: t("toPay.viewReceipts"),
+              variant: "secondary",
+              onPress: onViewReceipts,
+            }}
+          />
+        }
+      />
+      {selectedJobId && (
+        <PaySheet
+          key={selectedJobId}
+          jobId={selectedJobId}
+          isOpen={paySheet.isOpen}
+          onClose={paySheet.close}
+        />
+      )}
+    </>
+  )
+}
