@@ -1,0 +1,88 @@
+from datetime import timedelta
+
+import pytest
+
+from apps.accounts.tests.clients import create_client
+from apps.common.queries import save_changes
+from apps.jobs.tests.scenario import JobScenario, build_period
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def scenario(traveller):
+    return JobScenario(urgency="emergency").assign_vendor()
+
+
+def post_call_out(scenario, window=None, user=None):
+    body = {"arrivalWindow": window or build_period(hours=1).to_iso_strings()}
+    client = create_client(user or scenario.vendor_user)
+    return client.post(f"{scenario.url}/call-out", body)
+
+
+def test_call_out_accepts_quotes_and_offers_its_window(scenario):
+    job = post_call_out(scenario).json()
+
+    assert job["acceptedAt"] is not None
+    assert (job["status"], job["quotes"][0]["total"]) == ("quoted", "185.00")
+    assert job["quotes"][0]["callOutAppointmentId"] == job["appointments"][0]["id"]
+
+
+def test_approving_a_call_out_confirms_its_window(scenario):
+    post_call_out(scenario)
+
+    assert scenario.approve_quote().job.status == "scheduled"
+
+
+def test_call_out_within_the_approval_limit_is_scheduled_at_once(scenario):
+    save_changes(scenario.organisation, {"approval_limit": 185})
+
+    job = post_call_out(scenario).json()
+
+    assert job["status"] == "scheduled"
+    assert "start_visit" in job["allowedActions"]
+
+
+def test_late_approval_asks_the_vendor_for_new_times(scenario, traveller):
+    post_call_out(scenario)
+    traveller.shift(timedelta(hours=3))
+
+    assert scenario.approve_quote().job.next_step == "propose_slots"
+
+
+def test_option_shows_the_total_that_its_quote_has(scenario, traveller):
+    scenario.accept_assignment()
+    traveller.shift(timedelta(hours=12))
+    response = create_client(scenario.vendor_user).get(f"{scenario.url}/call-out")
+    option = response.json()["results"][0]
+
+    job = post_call_out(scenario, option["arrivalWindow"]).json()
+
+    assert option["total"] == job["quotes"][0]["total"] == "240.00"
+
+
+def test_refused_call_out_leaves_the_job_unaccepted(scenario):
+    past_window = build_period(hours_ahead=-4).to_iso_strings()
+
+    assert post_call_out(scenario, past_window).status_code == 400
+    assert scenario.job.accepted_at is None
+
+
+def test_call_out_after_the_deadline_is_refused(scenario, traveller):
+    traveller.shift(timedelta(hours=1))
+
+    assert post_call_out(scenario).json()["code"] == "acceptance_deadline_passed"
+
+
+def test_second_call_out_is_refused(scenario):
+    post_call_out(scenario)
+
+    assert post_call_out(scenario).status_code == 409
+
+
+def test_call_out_is_only_for_an_emergency():
+    assert post_call_out(JobScenario().assign_vendor()).status_code == 409
+
+
+def test_call_out_is_only_for_the_vendor(scenario):
+    assert post_call_out(scenario, user=scenario.coordinator).status_code == 403

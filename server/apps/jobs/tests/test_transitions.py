@@ -1,0 +1,202 @@
+"""The transition table, restated by stage and checked for every role."""
+
+import pytest
+from django.db import transaction
+
+from apps.common.errors import ApiError
+from apps.jobs.enums import JobAction, JobStatus
+from apps.jobs.tests.api_calls import call_action, get_detail
+from apps.jobs.tests.stages import STAGES, create_scenario_at, get_stages
+from apps.jobs.workflow.state import load_job
+from apps.jobs.workflow.transitions import check_transition
+from dev.gateway.fake import FakePaymentGateway
+
+pytestmark = pytest.mark.django_db
+
+RESTAURANT = ["requester", "approver"]
+VENDOR = ["vendor_user"]
+USERS = [*RESTAURANT, *VENDOR, "coordinator"]
+SCHEDULER_ACTIONS = {"expire_assignment", "expire_slots"}
+
+ASSIGNED_TO_SCHEDULED = get_stages("assigned", "quoted", "quote_approved", "scheduled")
+WORK_APPROVED = get_stages("quote_approved", "scheduled", "in_progress")
+CHANGE_ORDERS = ["approved_requoted", "on_site_requoted"]
+RETURNS = ["return_needed", "return_offered", "return_booked", "return_overdue"]
+INVOICING = ["completed", "invoiced", "disputed"]
+
+
+def move(*stages, to):
+    return dict.fromkeys(stages, to)
+
+
+def keep(*stages):
+    return {stage: STAGES[stage][0] for stage in stages}
+
+
+# Maps an action to its users, and to the status that it gives each stage.
+EXPECTED = {
+    "update_request": ([*RESTAURANT, "coordinator"], keep("submitted")),
+    "change_urgency": (
+        [*RESTAURANT, "coordinator"],
+        keep("submitted", *ASSIGNED_TO_SCHEDULED, *get_stages("in_progress")),
+    ),
+    "assign_vendor": (["coordinator"], move("submitted", to="assigned")),
+    "accept_assignment": (VENDOR, keep("unaccepted")),
+    "reject_assignment": (VENDOR, move(*ASSIGNED_TO_SCHEDULED, to="submitted")),
+    "unassign_vendor": (["coordinator"], move(*ASSIGNED_TO_SCHEDULED, to="submitted")),
+    "submit_quote": (
+        VENDOR,
+        move("accepted", "quoted", to="quoted") | keep(*WORK_APPROVED),
+    ),
+    "approve_quote": (
+        ["approver"],
+        move("quoted", to="quote_approved") | keep(*CHANGE_ORDERS),
+    ),
+    "decline_quote": (
+        ["approver"],
+        move("quoted", to="assigned") | keep(*CHANGE_ORDERS),
+    ),
+    "propose_slots": (VENDOR, keep("accepted", "quoted", *WORK_APPROVED)),
+    "confirm_slot": (
+        [*RESTAURANT, "coordinator"],
+        move("offered", to="scheduled") | keep("booked_reoffered", "return_offered"),
+    ),
+    "request_reschedule": (
+        [*RESTAURANT, *VENDOR],
+        move(*get_stages("scheduled"), to="quote_approved")
+        | keep("offered", "return_offered", "return_booked", "return_overdue"),
+    ),
+    "report_missed_visit": (
+        [*RESTAURANT, *VENDOR],
+        move("overdue", to="quote_approved") | keep("return_overdue"),
+    ),
+    "start_visit": (VENDOR, move(*get_stages("scheduled"), *RETURNS, to="in_progress")),
+    "finish_visit": (VENDOR, keep("on_site", "on_site_requoted")),
+    "correct_visit_time": (
+        VENDOR,
+        keep(*RETURNS, "work_finished", "completed", "disputed"),
+    ),
+    "confirm_completion": (
+        [*RESTAURANT, "coordinator"],
+        move("work_finished", to="completed"),
+    ),
+    "close_unrepaired": (
+        ["approver", "coordinator"],
+        move(*get_stages("in_progress"), to="completed"),
+    ),
+    "reject_completion": (RESTAURANT, keep("work_finished")),
+    "submit_invoice": (VENDOR, move(*INVOICING, to="invoiced")),
+    "approve_invoice": (
+        ["approver"],
+        move("invoiced", "disputed", to="invoice_approved"),
+    ),
+    "dispute_invoice": (["approver"], move("invoiced", to="disputed")),
+    "pay_invoice": (["approver"], move("payable", to="paid")),
+    "record_payment": ([*VENDOR, "coordinator"], move("payable", to="paid")),
+    "waive_payment": (["coordinator"], move(*INVOICING, "payable", to="paid")),
+    "cancel_job": (
+        [*RESTAURANT, "coordinator"],
+        move("submitted", *ASSIGNED_TO_SCHEDULED, to="cancelled"),
+    ),
+    "rate_vendor": (RESTAURANT, keep(*INVOICING, "payable", "paid")),
+}
+
+
+def get_expected_http_status(stage, user_name, action):
+    user_names, targets = EXPECTED[action]
+    if user_name == "vendor_user" and stage == "submitted":
+        return 404
+    if user_name not in user_names:
+        return 403
+    if stage not in targets:
+        return 409
+    is_late_cancellation = action == "cancel_job" and stage in WORK_APPROVED
+    return 403 if is_late_cancellation and user_name == "requester" else 200
+
+
+def list_calls(stage, http_status):
+    return [
+        (user_name, action)
+        for user_name in USERS
+        for action in EXPECTED
+        if get_expected_http_status(stage, user_name, action) == http_status
+    ]
+
+
+def get_visible_user_names(stage):
+    return [name for name in USERS if name != "vendor_user" or stage != "submitted"]
+
+
+def get_check_status(state, action):
+    try:
+        check_transition(state, JobAction(action))
+    except ApiError as error:
+        return error.status
+    return 200
+
+
+def save_card(organisation):
+    gateway = FakePaymentGateway()
+    gateway.save_card(
+        organisation_id=organisation.id,
+        card_number="4242424242424242",
+        expiry_month=1,
+        expiry_year=2040,
+    )
+    return gateway.list_cards(organisation_id=organisation.id)[0]
+
+
+def test_expectations_cover_every_action_and_status():
+    assert EXPECTED.keys() | SCHEDULER_ACTIONS == set(JobAction)
+    assert {status for status, *_ in STAGES.values()} == set(JobStatus)
+
+
+@pytest.mark.parametrize("stage", STAGES)
+def test_each_action_is_allowed_or_refused_for_each_role(stage, traveller):
+    scenario = create_scenario_at(stage, traveller)
+
+    for user_name in get_visible_user_names(stage):
+        user = getattr(scenario, user_name)
+        state = load_job(user=user, job_id=scenario.job_id)
+        expected = {
+            action: get_expected_http_status(stage, user_name, action)
+            for action in EXPECTED
+        }
+        assert {
+            action: get_check_status(state, action) for action in EXPECTED
+        } == expected
+        assert set(get_detail(scenario, user)["allowedActions"]) == {
+            action for action, status in expected.items() if status == 200
+        }
+
+
+@pytest.mark.parametrize("stage", STAGES)
+def test_allowed_action_reaches_its_status_and_writes_one_event(stage, traveller):
+    scenario = create_scenario_at(stage, traveller)
+    card = save_card(scenario.organisation)
+    last_updated_at = scenario.job.updated_at
+
+    for user_name, action in list_calls(stage, 200):
+        user = getattr(scenario, user_name)
+        with transaction.atomic():
+            response = call_action(scenario, user, action, cardId=card.id)
+            job = scenario.job
+            new_events = job.events.filter(created_at__gt=last_updated_at)
+
+            assert response.status_code in (200, 204), (action, response.json())
+            assert job.status == EXPECTED[action][1][stage], action
+            assert [event.actor_id for event in new_events] == [user.id], action
+            transaction.set_rollback(True)
+
+
+@pytest.mark.parametrize(
+    ("stage", "http_status"),
+    [("cancelled", 403), ("cancelled", 409), ("submitted", 404)],
+)
+def test_every_route_refuses_as_the_table_says(stage, http_status, traveller):
+    scenario = create_scenario_at(stage, traveller)
+
+    for user_name, action in list_calls(stage, http_status):
+        response = call_action(scenario, getattr(scenario, user_name), action)
+
+        assert response.status_code == http_status, (user_name, action)

@@ -1,0 +1,149 @@
+from datetime import timedelta
+
+import pytest
+
+from apps.files.tests.factories import DocumentFactory, PhotoFactory
+from apps.jobs.tests.api_calls import call_action
+from apps.jobs.tests.scenario import JobScenario, build_period
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def scenario(traveller):
+    return JobScenario().advance_to("in_progress")
+
+
+def post_correction(scenario, period):
+    return call_action(
+        scenario,
+        scenario.vendor_user,
+        "correct_visit_time",
+        workedPeriod=period.to_iso_strings(),
+    )
+
+
+@pytest.mark.parametrize(
+    ("hours_ahead", "event_kind"), [(2, "visit_started"), (2.1, "visit_started_early")]
+)
+def test_start_over_two_hours_early_has_its_own_event(hours_ahead, event_kind):
+    scenario = JobScenario().advance_to("quote_approved")
+    scenario.propose_slots(build_period(hours_ahead=hours_ahead)).confirm_slot()
+
+    job = call_action(scenario, scenario.vendor_user, "start_visit").json()
+
+    assert job["events"][0]["kind"] == event_kind
+
+
+def test_visit_report_keeps_its_note_photos_and_certificate(scenario):
+    photo = PhotoFactory(owner=scenario.vendor_user)
+    certificate = DocumentFactory(owner=scenario.vendor_user)
+
+    job = call_action(
+        scenario,
+        scenario.vendor_user,
+        "finish_visit",
+        note="Cleaned the hood.",
+        photoIds=[photo.id],
+        certificateIds=[certificate.id],
+    ).json()
+
+    [visit] = job["appointments"]
+    assert visit["workNote"] == "Cleaned the hood."
+    assert [row["id"] for row in visit["photos"]] == [str(photo.id)]
+    assert [row["id"] for row in visit["certificates"]] == [str(certificate.id)]
+    assert job["photos"] == []
+
+
+def test_return_without_a_booking_is_recorded_as_a_second_visit(scenario):
+    scenario.finish_visit(is_work_finished=False).start_visit()
+
+    assert [visit.stage for visit in scenario.state.visits] == ["started", "finished"]
+
+
+def test_not_fixed_hands_the_job_back_to_the_vendor(scenario):
+    scenario.finish_visit()
+
+    job = call_action(scenario, scenario.requester, "reject_completion").json()
+
+    assert job["nextStep"] == "propose_slots"
+    assert "confirm_completion" not in job["allowedActions"]
+
+
+def test_coordinator_confirms_completion_only_with_a_note(scenario):
+    scenario.finish_visit()
+
+    response = call_action(
+        scenario, scenario.coordinator, "confirm_completion", reason=""
+    )
+
+    assert "reason" in response.json()["fields"]
+
+
+def test_completion_withdraws_a_booked_return_visit(scenario):
+    scenario.propose_slots().confirm_slot().finish_visit().confirm_completion()
+
+    assert scenario.state.appointments[0].withdrawn_at is not None
+
+
+def test_job_closed_unrepaired_can_be_invoiced(scenario):
+    job = scenario.close_unrepaired().submit_invoice().job
+
+    assert (job.status, job.is_unrepaired) == ("invoiced", True)
+
+
+def test_visit_left_open_counts_for_its_booked_length(scenario, traveller):
+    traveller.shift(timedelta(days=5))
+
+    [visit] = scenario.close_unrepaired().state.visits
+
+    assert visit.worked_period.duration == timedelta(hours=3)
+
+
+def test_corrected_time_shows_as_edited(scenario, traveller):
+    traveller.shift(timedelta(hours=6))
+    scenario.finish_visit()
+
+    post_correction(scenario, build_period(hours_ahead=-5, hours=2))
+
+    [visit] = scenario.state.visits
+    assert visit.is_time_edited
+    assert visit.worked_period.duration == timedelta(hours=2)
+
+
+@pytest.mark.parametrize("hours_ahead", [-1, -24], ids=["future", "before_request"])
+def test_impossible_corrected_time_is_refused(scenario, hours_ahead):
+    scenario.finish_visit()
+
+    response = post_correction(scenario, build_period(hours_ahead=hours_ahead, hours=2))
+
+    assert "workedPeriod" in response.json()["fields"]
+
+
+def test_corrected_time_cannot_overlap_another_visit(scenario, traveller):
+    traveller.shift(timedelta(hours=2))
+    scenario.finish_visit(is_work_finished=False).start_visit()
+    traveller.shift(timedelta(hours=2))
+    scenario.finish_visit()
+
+    response = post_correction(scenario, build_period(hours_ahead=-3, hours=2))
+
+    assert "workedPeriod" in response.json()["fields"]
+
+
+def test_rating_counts_towards_the_vendors_mean(scenario):
+    scenario.advance_to("completed")
+
+    call_action(scenario, scenario.requester, "rate_vendor", rating=4)
+
+    scenario.vendor.refresh_from_db()
+    assert (scenario.vendor.rating, scenario.vendor.rating_count) == (4, 1)
+
+
+def test_job_is_rated_once(scenario):
+    scenario.advance_to("completed")
+    call_action(scenario, scenario.requester, "rate_vendor")
+
+    response = call_action(scenario, scenario.approver, "rate_vendor")
+
+    assert response.json()["code"] == "already_rated"
