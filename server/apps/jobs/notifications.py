@@ -73,6 +73,7 @@ def announce_event(event: JobEvent) -> None:
     if rule := RULES.get(event.kind):
         notification = build_notification(job, kind=event.kind, topic=rule.topic)
         notification.actor = event.actor
+        notification.created_at = event.created_at
         notification.amount = event.amount
         notification.visit_start = event.visit_start
         notification.excerpt = _get_excerpt(event) if rule.shows_note else ""

@@ -21,7 +21,7 @@ def get_visible_messages(*, user: User, job: Job) -> QuerySet[Message]:
     """Return the messages that the user may read in `job`, which must be visible."""
     messages = Message.objects.filter(job=job)
     if user.role == Role.VENDOR:
-        return messages.filter(assignment_id=job.assignment_id)
+        return messages.filter(assignment=F("job__assignment"))
     return messages
 
 

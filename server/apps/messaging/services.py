@@ -43,6 +43,7 @@ def send_message(
     job = get_by_id(jobs, job_id)
     if not text and photo_id is None:
         raise InvalidFieldError("text", _("Write a message or add a photo."))
+    photo = get_own_upload(user=user, upload_id=photo_id) if photo_id else None
     message, is_new = Message.objects.get_or_create(
         author=user,
         client_id=client_id or uuid.uuid4(),
@@ -50,7 +51,7 @@ def send_message(
             "job": job,
             "assignment_id": job.assignment_id,
             "text": text,
-            "photo": photo_id and get_own_upload(user=user, upload_id=photo_id),
+            "photo": photo,
             "created_at": max(timezone.now(), job.updated_at + timedelta.resolution),
         },
     )

@@ -33,7 +33,7 @@ class MessageListView(APIView):
     def get(self, request: Request, job_id: UUID) -> Response:
         """List the job's messages, newest first."""
         user = get_user(request)
-        job = get_by_id(get_visible_jobs(user=user).only("assignment"), job_id)
+        job = get_by_id(get_visible_jobs(user=user).only("id"), job_id)
         rows = select_message_rows(get_visible_messages(user=user, job=job))
         return build_page_response(
             request, rows, MessageSerializer, ordering=("-created_at", "-id")

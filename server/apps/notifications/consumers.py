@@ -57,7 +57,7 @@ class EventConsumer(AsyncWebsocketConsumer):
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
 
     async def _authenticate(self) -> Session | None:
-        subprotocols = self.scope["subprotocols"]
+        subprotocols = list(self.scope["subprotocols"])
         if len(subprotocols) != 2 or subprotocols[0] != SUBPROTOCOL:
             return None
         try:

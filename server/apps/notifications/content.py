@@ -8,6 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_skeleton
+from django.conf import settings
 from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
@@ -59,14 +60,17 @@ class NotificationContent:
 
     def format_subtitle(self, role: str) -> str:
         """Name the job and its restaurant as a user with `role` knows them."""
-        category_name = self.category_names and self.category_names[get_language()]
         is_restaurant = role in RESTAURANT_ROLES
         parts = (
-            self.equipment_label or category_name,
+            self.equipment_label or self._get_category_name(),
             self.job_number and f"#{self.job_number}",
             self.location_name if is_restaurant else self.organisation_name,
         )
         return " · ".join(str(part) for part in parts if part)
+
+    def _get_category_name(self) -> str:
+        names = self.category_names
+        return names[get_language() or settings.LANGUAGE_CODE] if names else ""
 
     def _format_amount(self) -> str:
         return "" if self.amount is None else format_money(self.amount, self.currency)

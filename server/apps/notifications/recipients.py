@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q
+from django.db.models import OuterRef, Q, QuerySet
 
 from apps.accounts.models import User
 from apps.notifications.models import MutedTopic, Notification
@@ -23,7 +24,7 @@ def get_recipients(*, notification: Notification, users: Q) -> list[Recipient]:
     muted_topics = MutedTopic.objects.filter(
         user=OuterRef("id"), topic=notification.topic
     )
-    rows = User.objects.filter(users, is_active=True).values(
+    rows: QuerySet[User, Any] = User.objects.filter(users, is_active=True).values(
         "id",
         "email",
         "role",

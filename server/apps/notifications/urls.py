@@ -1,7 +1,6 @@
 from django.urls import path
 
 from apps.notifications import views
-from apps.notifications.consumers import EventConsumer
 
 urlpatterns = [
     path("notifications", views.NotificationListView.as_view()),
@@ -14,5 +13,3 @@ urlpatterns = [
     path("me/device", views.DeviceView.as_view()),
     path("events", views.EventsView.as_view()),
 ]
-
-websocket_urlpatterns = [path("events", EventConsumer.as_asgi())]

@@ -1,0 +1,59 @@
+from datetime import timedelta
+
+import pytest
+
+from apps.common.tests.concurrency import run_concurrently
+from apps.jobs.enums import JobStatus, NextStep
+from apps.jobs.reminders import send_stall_reminders
+from apps.jobs.tests.scenario import JobScenario
+from apps.notifications.tests.calls import get_notified_roles
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.mark.parametrize(
+    ("next_step", "expected_roles"),
+    [
+        (NextStep.ASSIGN_VENDOR, ["coordinator"]),
+        (NextStep.SUBMIT_QUOTE, ["vendor"]),
+        (NextStep.APPROVE_QUOTE, ["approver"]),
+        (NextStep.CONFIRM_COMPLETION, ["approver", "requester"]),
+    ],
+)
+def test_reminder_goes_to_whoever_the_job_waits_for(
+    time_machine, next_step, expected_roles
+):
+    time_machine.move_to(JobScenario().advance_to(next_step).job.stalls_at)
+
+    send_stall_reminders()
+
+    assert get_notified_roles("job_stalled") == expected_roles
+
+
+def test_job_that_has_not_stalled_gets_no_reminder(time_machine):
+    time_machine.move_to(JobScenario().job.stalls_at - timedelta(minutes=1))
+
+    send_stall_reminders()
+
+    assert get_notified_roles("job_stalled") == []
+
+
+@pytest.mark.django_db(transaction=True)
+def test_repeated_and_concurrent_runs_send_one_reminder(time_machine):
+    time_machine.move_to(JobScenario().job.stalls_at)
+
+    run_concurrently(send_stall_reminders, send_stall_reminders)
+    send_stall_reminders()
+
+    assert get_notified_roles("job_stalled") == ["coordinator"]
+
+
+def test_job_that_stalls_at_a_later_step_gets_a_new_reminder(time_machine):
+    scenario = JobScenario()
+    time_machine.move_to(scenario.job.stalls_at)
+    send_stall_reminders()
+    time_machine.move_to(scenario.advance_to(JobStatus.QUOTED).job.stalls_at)
+
+    send_stall_reminders()
+
+    assert get_notified_roles("job_stalled") == ["approver", "coordinator"]

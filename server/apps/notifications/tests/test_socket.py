@@ -1,0 +1,152 @@
+from datetime import timedelta
+from unittest.mock import patch
+
+import pytest
+from channels.db import database_sync_to_async
+from channels.layers import InMemoryChannelLayer
+from channels.testing import WebsocketCommunicator
+from django.db import transaction
+from django.utils import timezone
+
+from apps.accounts.tests.clients import create_access_token, create_client
+from apps.jobs.enums import JobStatus
+from apps.jobs.tests.scenario import JobScenario
+from apps.notifications.consumers import UNAUTHENTICATED_CLOSE_CODE
+from apps.notifications.tests.calls import set_preference
+from config.asgi import application
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+TIMEOUT_SECONDS = 30
+
+
+@pytest.fixture
+def scenario():
+    return JobScenario().assign_vendor()
+
+
+@pytest.fixture
+async def open_socket():
+    sockets = []
+
+    async def connect(user):
+        token = await run_sync(create_access_token, user)
+        sockets.append(build_socket(["bearer", token]))
+        assert await sockets[-1].connect(TIMEOUT_SECONDS) == (True, "bearer")
+        return sockets[-1]
+
+    yield connect
+    for socket in sockets:
+        await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+
+def build_socket(subprotocols):
+    return WebsocketCommunicator(application, "/events", subprotocols=subprotocols)
+
+
+async def run_sync(function, *args, **kwargs):
+    return await database_sync_to_async(function)(*args, **kwargs)
+
+
+async def receive_event_types(socket, count):
+    events = [await socket.receive_json_from(TIMEOUT_SECONDS) for _ in range(count)]
+    return [event["type"] for event in events]
+
+
+async def receive_close_code(socket):
+    return (await socket.receive_output(TIMEOUT_SECONDS))["code"]
+
+
+@pytest.mark.parametrize("subprotocols", [[], ["bearer"], ["bearer", "not-a-token"]])
+async def test_socket_without_a_valid_token_is_refused(subprotocols):
+    socket = build_socket(subprotocols)
+
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+    assert not is_connected
+
+
+async def test_event_carries_only_ids(scenario, open_socket):
+    socket = await open_socket(scenario.coordinator)
+
+    await run_sync(scenario.accept_assignment)
+
+    assert await socket.receive_json_from(TIMEOUT_SECONDS) == {
+        "type": "job_changed",
+        "jobId": str(scenario.job_id),
+        "notificationId": None,
+    }
+
+
+async def test_ping_is_answered(scenario, open_socket):
+    socket = await open_socket(scenario.requester)
+
+    await socket.send_to("ping")
+
+    assert await receive_event_types(socket, 1) == ["pong"]
+
+
+@pytest.mark.parametrize(
+    ("is_enabled", "expected_type"),
+    [(True, "notification_created"), (False, "unread_changed")],
+)
+async def test_push_preference_decides_between_banner_and_badge(
+    scenario, open_socket, is_enabled, expected_type
+):
+    user = scenario.requester
+    await run_sync(set_preference, user, "jobs", "push", is_enabled=is_enabled)
+    socket = await open_socket(user)
+
+    await run_sync(scenario.accept_assignment)
+
+    assert await receive_event_types(socket, 2) == ["job_changed", expected_type]
+
+
+async def test_rolled_back_change_sends_nothing(scenario, open_socket):
+    @transaction.atomic
+    def accept_and_roll_back():
+        scenario.accept_assignment()
+        transaction.set_rollback(True)
+
+    socket = await open_socket(scenario.requester)
+
+    await run_sync(accept_and_roll_back)
+
+    assert await socket.receive_nothing()
+
+
+async def test_former_vendor_gets_one_last_event(scenario, open_socket):
+    socket = await open_socket(scenario.vendor_user)
+
+    await run_sync(lambda: scenario.replace_vendor().advance_to(JobStatus.QUOTED))
+
+    assert await receive_event_types(socket, 1) == ["job_changed"]
+    assert await socket.receive_nothing()
+
+
+async def test_removal_from_the_team_closes_the_socket(scenario, open_socket):
+    socket = await open_socket(scenario.requester)
+    client = await run_sync(create_client, scenario.approver)
+
+    await run_sync(client.delete, f"/members/{scenario.requester.id}")
+
+    assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
+
+
+async def test_socket_closes_after_the_lifetime_of_a_token(
+    scenario, open_socket, time_machine
+):
+    socket = await open_socket(scenario.coordinator)
+    time_machine.move_to(timezone.now() + timedelta(minutes=31))
+
+    await run_sync(scenario.accept_assignment)
+
+    assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
+
+
+def test_failing_channel_layer_does_not_fail_the_write(scenario):
+    with patch.object(InMemoryChannelLayer, "group_send", side_effect=OSError):
+        scenario.accept_assignment()
+
+    assert scenario.job.accepted_at is not None
