@@ -62,7 +62,7 @@ export default function HomeScreen() {
           </Section>
         )}
         <ActiveJobs groups={groups} locationId={locationId} />
-        <Section title={t("home.commonServices")}>
+        <Section title={t("home.commonServices")} gap="sm">
           <ServiceShortcuts />
         </Section>
       </>

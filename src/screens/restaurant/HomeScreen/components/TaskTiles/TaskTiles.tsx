@@ -1,16 +1,12 @@
-import AppText from "components/AppText/AppText"
-import Card from "components/Card/Card"
-import Icon from "components/Icon/Icon"
 import Row from "components/Row/Row"
 import Section from "components/Section/Section"
 import { useIsLargeText } from "hooks/useIsLargeText"
-import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatMoney } from "utils/numberFormat"
-import styles from "./styles"
+import TaskTile from "../TaskTile/TaskTile"
 import { listTasks, type Task } from "./tasks"
 
 type Props = {
@@ -51,29 +47,26 @@ export default function TaskTiles({ groups, locationId }: Props) {
     }
   }
 
+  function renderTile(task: Task, isCompact: boolean) {
+    return (
+      <TaskTile
+        key={task.name}
+        count={task.jobCount}
+        label={getLabel(task)}
+        caption={getCaption(task)}
+        isCompact={isCompact}
+        onPress={() => handlePress(task)}
+      />
+    )
+  }
+
+  const largeTileCount = isLargeText ? 1 : 2
   return (
-    <Section title={t("home.waiting")}>
-      <Row isWrapping align="stretch" gap="md">
-        {tasks.map((task) => (
-          <Card
-            key={task.name}
-            tone="accent"
-            onPress={() => handlePress(task)}
-            style={[styles.tile, isLargeText && styles.wideTile]}
-          >
-            <Row justify="space-between">
-              <AppText variant="amount" color="accent">
-                {task.jobCount}
-              </AppText>
-              <Icon icon={ChevronRight} size={18} color="secondary" />
-            </Row>
-            <AppText variant="label">{getLabel(task)}</AppText>
-            <AppText variant="caption" color="secondary" numberOfLines={1}>
-              {getCaption(task)}
-            </AppText>
-          </Card>
-        ))}
+    <Section title={t("home.waiting")} gap="sm">
+      <Row align="stretch">
+        {tasks.slice(0, largeTileCount).map((task) => renderTile(task, false))}
       </Row>
+      {tasks.slice(largeTileCount).map((task) => renderTile(task, true))}
     </Section>
   )
 }
