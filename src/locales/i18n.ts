@@ -31,7 +31,7 @@ i18n.use(initReactI18next).init({
 })
 
 export function getLanguage(): Language {
-  return i18n.language as Language
+  return i18n.resolvedLanguage as Language
 }
 
 /** Returns the locale for `Intl`: the app's language in the device's region. */
