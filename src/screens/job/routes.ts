@@ -1,7 +1,11 @@
+import JobDetailScreen from "./JobDetailScreen/JobDetailScreen"
+
 export type JobTab = "quote" | "schedule" | "invoice" | "messages"
 
 export type JobParamList = {
   JobDetail: { jobId: string; tab?: JobTab }
 }
 
-export const jobScreens = {}
+export const jobScreens = {
+  JobDetail: JobDetailScreen,
+}

@@ -1,0 +1,55 @@
+import { fireEvent, screen } from "@testing-library/react-native"
+import { renderComponent } from "test/renderComponent"
+import PickerSheet from "../PickerSheet"
+
+const CITIES = [
+  "Austin",
+  "Bogotá",
+  "Boston",
+  "Chicago",
+  "Denver",
+  "Lima",
+  "Miami",
+  "Quito",
+  "Seattle",
+]
+
+function renderPicker(props) {
+  const handlers = { onSelect: jest.fn(), onClose: jest.fn() }
+  const options = CITIES.map((city) => ({ value: city, label: city }))
+  renderComponent(
+    <PickerSheet
+      isOpen
+      title="City"
+      options={options}
+      {...handlers}
+      {...props}
+    />
+  )
+  return handlers
+}
+
+test("search ignores case and accents", async () => {
+  renderPicker()
+
+  fireEvent.changeText(await screen.findByLabelText("Search"), "BOGOTA")
+
+  expect(screen.getByRole("radio")).toHaveTextContent("Bogotá")
+})
+
+test("a single choice closes the sheet", async () => {
+  const { onSelect, onClose } = renderPicker()
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Boston" }))
+
+  expect(onSelect).toHaveBeenCalledWith("Boston")
+  expect(onClose).toHaveBeenCalled()
+})
+
+test("a multiple choice keeps the sheet open", async () => {
+  const { onClose } = renderPicker({ values: ["Austin"] })
+
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Boston" }))
+
+  expect(onClose).not.toHaveBeenCalled()
+})

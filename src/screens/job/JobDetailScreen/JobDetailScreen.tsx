@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next"
+import EmptyState from "components/EmptyState/EmptyState"
+import Header from "components/Header/Header"
+import Screen from "components/Screen/Screen"
+import type { ScreenProps } from "navigation/types"
+import { ApiError } from "services/api/errors"
+import { useJob } from "services/api/jobs"
+import { useMarkJobNotificationsRead } from "services/api/notifications"
+import JobContent from "../components/JobContent/JobContent"
+import JobPreview from "../components/JobPreview/JobPreview"
+import { getDefaultTab } from "../jobProgress"
+
+export default function JobDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<"JobDetail">) {
+  const { t } = useTranslation(["job", "common"])
+  const { jobId, tab } = route.params
+  const jobQuery = useJob(jobId)
+  const { data: job, error } = jobQuery
+  useMarkJobNotificationsRead(jobId)
+
+  // This comes first, because a former vendor still has the job in its cache.
+  if (error instanceof ApiError && error.status === 404) {
+    return (
+      <Screen header={<Header />}>
+        <EmptyState
+          illustration="search"
+          title={t("unavailable.title")}
+          message={t("unavailable.message")}
+          action={{
+            label: t("unavailable.action"),
+            onPress: navigation.goBack,
+          }}
+        />
+      </Screen>
+    )
+  }
+  if (!job) return <JobPreview jobId={jobId} query={jobQuery} />
+
+  return (
+    <JobContent
+      key={jobId}
+      job={job}
+      tab={tab ?? getDefaultTab(job)}
+      onTabChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+      onRefresh={jobQuery.refetch}
+    />
+  )
+}

@@ -1,0 +1,106 @@
+import Receipt from "lucide-react-native/icons/receipt"
+import Share from "lucide-react-native/icons/share"
+import { useTranslation } from "react-i18next"
+import AmountCard from "components/AmountCard/AmountCard"
+import Button from "components/Button/Button"
+import Notice from "components/Notice/Notice"
+import Row from "components/Row/Row"
+import SectionHeader from "components/SectionHeader/SectionHeader"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import type { JobDetail } from "services/api/jobs"
+import { useShareInvoicePdf } from "services/api/payments"
+import type { Schemas } from "services/api/types"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatMoney } from "utils/numberFormat"
+import { listAuditFindings } from "../../billWarnings"
+import Bill from "../Bill/Bill"
+import BillChanges from "../BillChanges/BillChanges"
+import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
+import styles from "./styles"
+
+const STATUS_TONES = {
+  submitted: "accent",
+  disputed: "neutral",
+  approved: "accent",
+  paid: "success",
+  waived: "neutral",
+} as const
+
+type Props = { job: JobDetail; invoice: Schemas["Invoice"] }
+
+export default function CurrentInvoice({ job, invoice }: Props) {
+  const { t } = useTranslation("job")
+  const navigation = useRootNavigation()
+  const { role } = useCurrentUser()
+  const sharePdf = useShareInvoicePdf()
+  const { currency } = job
+  const { comparison } = invoice
+  const status = invoice.waivedAt ? "waived" : invoice.status
+  const hasReceipt = role === "approver" && status === "paid" && !job.isNoCharge
+
+  return (
+    <>
+      <AmountCard
+        label={t("invoice.total")}
+        caption={t(`invoice.statuses.${status}`)}
+        amount={formatMoney(invoice.total, currency)}
+        tone={STATUS_TONES[status]}
+      />
+      {status === "disputed" && (
+        <Notice
+          tone="accent"
+          title={t("invoice.disputeNote")}
+          message={invoice.disputeNote}
+        />
+      )}
+      {comparison && (
+        <>
+          <DifferenceNotice
+            comparison={comparison}
+            currency={currency}
+            isFlagged={invoice.isFlagged}
+            message={
+              invoice.approvalNote
+                ? t("invoice.approvalNote", { note: invoice.approvalNote })
+                : undefined
+            }
+          />
+          <BillChanges
+            comparison={comparison}
+            findings={listAuditFindings(invoice.audit, currency)}
+            currency={currency}
+          />
+          {comparison.lineChanges.length > 0 && (
+            <SectionHeader title={t("bill.allLines")} />
+          )}
+        </>
+      )}
+      <Bill bill={invoice} currency={currency} />
+      <Row isWrapping>
+        <Button
+          isCompact
+          variant="tertiary"
+          icon={Share}
+          label={t("invoice.sharePdf")}
+          isLoading={sharePdf.isPending}
+          onPress={() =>
+            sharePdf.mutate({ invoiceId: invoice.id, jobNumber: job.jobNumber })
+          }
+          style={styles.button}
+        />
+        {hasReceipt && (
+          <Button
+            isCompact
+            variant="tertiary"
+            icon={Receipt}
+            label={t("invoice.viewReceipt")}
+            onPress={() =>
+              navigation.navigate("Receipt", { invoiceId: invoice.id })
+            }
+            style={styles.button}
+          />
+        )}
+      </Row>
+    </>
+  )
+}

@@ -1,0 +1,54 @@
+import Big from "big.js"
+import { useTranslation } from "react-i18next"
+import Notice from "components/Notice/Notice"
+import type { Schemas } from "services/api/types"
+import { formatMoney, formatPercent } from "utils/numberFormat"
+
+type Props = {
+  comparison: Schemas["QuoteComparison"]
+  currency: string
+  isFlagged?: boolean
+  message?: string
+}
+
+/** States how far a total is from the approved quote's. */
+export default function DifferenceNotice({
+  comparison,
+  currency,
+  isFlagged = false,
+  message,
+}: Props) {
+  const { t } = useTranslation("job")
+  const difference = Big(comparison.totalDifference)
+  const amount = formatMoney(difference.abs(), currency)
+
+  if (difference.eq(0))
+    return <Notice tone="success" title={t("difference.same")} />
+
+  const detail =
+    message ??
+    t("difference.quotedTotal", {
+      amount: formatMoney(comparison.quotedTotal, currency),
+    })
+  if (difference.lt(0))
+    return (
+      <Notice
+        tone="success"
+        title={t("difference.under", { amount })}
+        message={detail}
+      />
+    )
+
+  const percent =
+    comparison.percentDifference &&
+    formatPercent(Big(comparison.percentDifference).div(100), 1)
+  return (
+    <Notice
+      tone={isFlagged ? "warning" : "info"}
+      title={t("difference.over", {
+        amount: percent ? `${amount} (${percent})` : amount,
+      })}
+      message={detail}
+    />
+  )
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next"
+import Column from "components/Column/Column"
+import Section from "components/Section/Section"
+import type { JobDetail } from "services/api/jobs"
+import CurrentInvoice from "../CurrentInvoice/CurrentInvoice"
+import EmptyTab from "../EmptyTab/EmptyTab"
+import PastBill from "../PastBill/PastBill"
+
+type Props = { job: JobDetail }
+
+export default function InvoiceTab({ job }: Props) {
+  const { t } = useTranslation("job")
+  const [invoice, ...pastInvoices] = job.invoices
+  if (!invoice) return <EmptyTab job={job} tab="invoice" />
+
+  return (
+    <Column gap="md">
+      <CurrentInvoice job={job} invoice={invoice} />
+      {pastInvoices.length > 0 && (
+        <Section title={t("invoice.history")}>
+          {pastInvoices.map((pastInvoice) => (
+            <PastBill
+              key={pastInvoice.id}
+              job={job}
+              bill={pastInvoice}
+              title={t(
+                pastInvoice.disputeNote
+                  ? "invoice.disputedTitle"
+                  : "invoice.replacedTitle"
+              )}
+              objection={pastInvoice.disputeNote}
+            />
+          ))}
+        </Section>
+      )}
+    </Column>
+  )
+}

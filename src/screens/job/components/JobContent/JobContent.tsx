@@ -1,0 +1,137 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import Header from "components/Header/Header"
+import IconButton from "components/IconButton/IconButton"
+import MenuSheet from "components/MenuSheet/MenuSheet"
+import Screen from "components/Screen/Screen"
+import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import { useDisclosure } from "hooks/useDisclosure"
+import MessagesTab from "screens/messaging/MessagesTab/MessagesTab"
+import type { JobDetail } from "services/api/jobs"
+import { useUnreadMessageCount } from "services/api/messages"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { joinDetails } from "utils/text"
+import { useJobMenuItems } from "../../hooks/useJobMenuItems"
+import { useJobSheets } from "../../hooks/useJobSheets"
+import type { JobTab } from "../../routes"
+import ActionSheets from "../ActionSheets/ActionSheets"
+import InvoiceTab from "../InvoiceTab/InvoiceTab"
+import JobFooter from "../JobFooter/JobFooter"
+import JobOverview from "../JobOverview/JobOverview"
+import QuoteTab from "../QuoteTab/QuoteTab"
+import ScheduleTab from "../ScheduleTab/ScheduleTab"
+import styles from "./styles"
+
+type Props = {
+  job: JobDetail
+  tab: JobTab
+  onTabChange: (tab: JobTab) => void
+  onRefresh: () => unknown
+}
+
+export default function JobContent({
+  job,
+  tab,
+  onTabChange,
+  onRefresh,
+}: Props) {
+  const { t } = useTranslation(["job", "common"])
+  const { role } = useCurrentUser()
+  const unreadMessageCount = useUnreadMessageCount(job.id)
+  const sheets = useJobSheets(job)
+  const menu = useDisclosure()
+  const menuItems = useJobMenuItems(job, sheets)
+
+  const offeredSlots = job.appointments.filter(
+    ({ stage }) => stage === "offered"
+  )
+  // Slots that become selectable later start unselected, so that a second tap
+  // on Approve cannot confirm one.
+  const [selectedSlotId, setSelectedSlotId] = useState(
+    job.nextStep === "confirm_slot"
+      ? offeredSlots.find((slot) => slot.isPreferred)?.id
+      : undefined
+  )
+  const selectedSlot = offeredSlots.find(({ id }) => id === selectedSlotId)
+
+  const header = (
+    <Header
+      title={job.equipment?.label ?? job.category.name}
+      subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
+      trailing={
+        menuItems.length > 0 && (
+          <IconButton
+            icon={Ellipsis}
+            label={t("common:actions.more")}
+            onPress={menu.open}
+          />
+        )
+      }
+    />
+  )
+  const tabs = (
+    <SegmentedControl
+      segments={[
+        { value: "quote", label: t("tabs.quote") },
+        { value: "schedule", label: t("tabs.schedule") },
+        { value: "invoice", label: t("tabs.invoice") },
+        {
+          value: "messages",
+          label: t("tabs.messages"),
+          badgeCount: unreadMessageCount,
+        },
+      ]}
+      value={tab}
+      onChange={onTabChange}
+    />
+  )
+  const footer = (
+    <JobFooter
+      job={job}
+      sheets={sheets}
+      tab={tab}
+      onTabChange={onTabChange}
+      selectedSlot={selectedSlot}
+    />
+  )
+
+  return (
+    <>
+      {tab === "messages" ? (
+        <Screen header={header} isScrollable={false}>
+          <View style={styles.pinnedTabs}>{tabs}</View>
+          <MessagesTab job={job} />
+        </Screen>
+      ) : (
+        <Screen
+          header={header}
+          footer={footer}
+          onRefresh={onRefresh}
+          contentStyle={styles.content}
+        >
+          <JobOverview job={job} sheets={sheets} />
+          {tabs}
+          {tab === "quote" && <QuoteTab job={job} />}
+          {tab === "schedule" && (
+            <ScheduleTab
+              job={job}
+              sheets={sheets}
+              selectedSlotId={selectedSlot?.id}
+              onSlotSelect={setSelectedSlotId}
+            />
+          )}
+          {tab === "invoice" && <InvoiceTab job={job} />}
+        </Screen>
+      )}
+      <MenuSheet
+        isOpen={menu.isOpen}
+        onClose={menu.close}
+        title={t("menu.title", { number: job.jobNumber })}
+        items={menuItems}
+      />
+      <ActionSheets sheets={sheets} />
+    </>
+  )
+}

@@ -1,0 +1,62 @@
+import Repeat from "lucide-react-native/icons/repeat"
+import { useTranslation } from "react-i18next"
+import Column from "components/Column/Column"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import type { JobDetail } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatDate } from "utils/dateFormat"
+import { isWaitingFor } from "utils/jobStatus"
+import type { JobSheets } from "../../hooks/useJobSheets"
+import { useRepeatRequest } from "../../hooks/useRepeatRequest"
+import JobContacts from "../JobContacts/JobContacts"
+import RatingPrompt from "../RatingPrompt/RatingPrompt"
+import RequestRow from "../RequestRow/RequestRow"
+import StatusCard from "../StatusCard/StatusCard"
+import Timeline from "../Timeline/Timeline"
+
+type Props = { job: JobDetail; sheets: JobSheets }
+
+export default function JobOverview({ job, sheets }: Props) {
+  const { t } = useTranslation(["job", "jobStatus"])
+  const { role } = useCurrentUser()
+  const repeatRequest = useRepeatRequest(job)
+  const closingEvent = job.events.find(
+    ({ kind }) => kind === "closed_unrepaired"
+  )
+  // The prompt must not compete with a decision that is waiting for the user.
+  const isRatingDue =
+    job.allowedActions.includes("rate_vendor") && !isWaitingFor(job, role)
+
+  return (
+    <Column gap="sm">
+      <StatusCard job={job} timeZone={job.location.timezone}>
+        <Timeline job={job} />
+      </StatusCard>
+      {closingEvent && (
+        <Notice
+          tone="warning"
+          title={t("overview.unrepaired")}
+          message={closingEvent.note}
+          action={job.nextStep === "none" ? undefined : repeatRequest}
+        />
+      )}
+      <Column>
+        <RequestRow job={job} />
+        {job.dueDate && (
+          <ListRow
+            isCompact
+            leading={<IconTile icon={Repeat} />}
+            title={t("overview.plannedVisit")}
+            subtitle={t("jobStatus:dueOn", { date: formatDate(job.dueDate) })}
+          />
+        )}
+        <JobContacts job={job} />
+      </Column>
+      {isRatingDue && (
+        <RatingPrompt onPress={() => sheets.open("rate_vendor")} />
+      )}
+    </Column>
+  )
+}

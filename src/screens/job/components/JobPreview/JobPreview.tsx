@@ -1,0 +1,52 @@
+import Header from "components/Header/Header"
+import QueryFallback, {
+  type QueryState,
+} from "components/QueryFallback/QueryFallback"
+import Screen from "components/Screen/Screen"
+import SkeletonBlock from "components/SkeletonBlock/SkeletonBlock"
+import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import AppText from "components/AppText/AppText"
+import { useCachedJobSummary } from "services/api/jobs"
+import { sizes } from "styles/theme"
+import { joinDetails } from "utils/text"
+import StatusCard from "../StatusCard/StatusCard"
+
+type Props = { jobId: string; query: QueryState<unknown> }
+
+/** Shows what a list already knows about the job until its detail has loaded. */
+export default function JobPreview({ jobId, query }: Props) {
+  const summary = useCachedJobSummary(jobId)
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={summary?.equipmentLabel ?? summary?.categoryName}
+          subtitle={
+            summary &&
+            joinDetails([`#${summary.jobNumber}`, summary.locationName])
+          }
+        />
+      }
+    >
+      {summary && (
+        <>
+          <StatusCard job={summary} timeZone={summary.timezone} />
+          <AppText>{summary.description}</AppText>
+        </>
+      )}
+      <QueryFallback
+        query={query}
+        isCompact={summary !== undefined}
+        skeleton={
+          <>
+            {!summary && <SkeletonBlock height={156} />}
+            <SkeletonRows count={summary ? 1 : 2} />
+            <SkeletonBlock height={sizes.chip} />
+            <SkeletonBlock height={68} />
+          </>
+        }
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,89 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check"
+import { useTranslation } from "react-i18next"
+import Column from "components/Column/Column"
+import Notice from "components/Notice/Notice"
+import Section from "components/Section/Section"
+import SectionHeader from "components/SectionHeader/SectionHeader"
+import type { JobDetail } from "services/api/jobs"
+import { formatWindow } from "utils/dateFormat"
+import { formatMoney } from "utils/numberFormat"
+import Bill from "../Bill/Bill"
+import BillChanges from "../BillChanges/BillChanges"
+import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
+import EmptyTab from "../EmptyTab/EmptyTab"
+import PastBill from "../PastBill/PastBill"
+import QuoteTotal from "../QuoteTotal/QuoteTotal"
+
+type Props = { job: JobDetail }
+
+export default function QuoteTab({ job }: Props) {
+  const { t } = useTranslation("job")
+  const { quotes, currency } = job
+  const pendingQuote = quotes.find(({ status }) => status === "pending")
+  const approvedQuote = quotes.find(({ status }) => status === "approved")
+  const declinedQuote = quotes.find(({ status }) => status === "declined")
+  // After a declined change order, the approved quote still stands.
+  const quote = pendingQuote ?? approvedQuote ?? declinedQuote
+  const pastQuotes = quotes.filter((otherQuote) => otherQuote !== quote)
+  const callOutSlot = job.appointments.find(
+    ({ id, stage }) =>
+      id === pendingQuote?.callOutAppointmentId && stage === "offered"
+  )
+
+  return (
+    <Column gap="md">
+      {quote ? (
+        <QuoteTotal quote={quote} currency={currency} />
+      ) : (
+        <EmptyTab job={job} tab="quote" />
+      )}
+      {declinedQuote && (
+        <Notice
+          tone="accent"
+          title={t("quote.declinedNotice", {
+            amount: formatMoney(declinedQuote.total, currency),
+          })}
+          message={declinedQuote.declineReason}
+        />
+      )}
+      {callOutSlot && (
+        <Notice
+          icon={CalendarCheck}
+          title={formatWindow(callOutSlot, job.location.timezone)}
+          message={t("quote.callOutNotice")}
+        />
+      )}
+      {pendingQuote?.comparison && (
+        <>
+          <DifferenceNotice
+            comparison={pendingQuote.comparison}
+            currency={currency}
+          />
+          <BillChanges
+            comparison={pendingQuote.comparison}
+            currency={currency}
+          />
+          <SectionHeader title={t("bill.allLines")} />
+        </>
+      )}
+      {quote && <Bill bill={quote} currency={currency} />}
+      {pastQuotes.length > 0 && (
+        <Section title={t("quote.history")}>
+          {pastQuotes.map((pastQuote) => (
+            <PastBill
+              key={pastQuote.id}
+              job={job}
+              bill={pastQuote}
+              title={t(
+                pastQuote.declineReason
+                  ? "quote.declinedTitle"
+                  : "quote.replacedTitle"
+              )}
+              objection={pastQuote.declineReason}
+            />
+          ))}
+        </Section>
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,107 @@
+import Clock from "lucide-react-native/icons/clock"
+import DoorOpen from "lucide-react-native/icons/door-open"
+import MapPin from "lucide-react-native/icons/map-pin"
+import { useTranslation } from "react-i18next"
+import AppText from "components/AppText/AppText"
+import Avatar from "components/Avatar/Avatar"
+import Card from "components/Card/Card"
+import IconText from "components/IconText/IconText"
+import IconTile from "components/IconTile/IconTile"
+import KeyValueRow from "components/KeyValueRow/KeyValueRow"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import Section from "components/Section/Section"
+import Sheet from "components/Sheet/Sheet"
+import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import type { JobDetail } from "services/api/jobs"
+import { formatDateTime, formatWindow } from "utils/dateFormat"
+import { joinDetails } from "utils/text"
+import CallButton from "../CallButton/CallButton"
+
+const EQUIPMENT_FIELDS = ["label", "area", "make", "model", "serial"] as const
+
+type Props = SheetVisibilityProps & { job: JobDetail }
+
+export default function RequestSheet({ job, ...sheetProps }: Props) {
+  const { t } = useTranslation(["job", "jobStatus"])
+  const { openMaps } = useExternalLinks()
+  const { location, equipment, author } = job
+  const address = `${location.street}, ${location.city} ${location.postcode}`
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t("request.title")}
+      subtitle={joinDetails([
+        job.category.name,
+        t(`jobStatus:urgency.${job.urgency}`),
+      ])}
+    >
+      <AppText selectable>{job.description}</AppText>
+      {job.photos.length > 0 && <PhotoThumbnails photos={job.photos} />}
+      {author && (
+        <ListRow
+          isCompact
+          leading={<Avatar name={author.name} tone="neutral" />}
+          title={author.name}
+          subtitle={joinDetails([
+            t("request.author"),
+            formatDateTime(job.createdAt, location.timezone),
+          ])}
+          action={<CallButton contact={author} />}
+        />
+      )}
+      {job.preferredWindows.length > 0 && (
+        <Section title={t("request.preferredWindows")} gap="sm">
+          {job.preferredWindows.map((window, index) => (
+            <IconText
+              key={index}
+              icon={Clock}
+              text={formatWindow(window, location.timezone)}
+              variant="body"
+              color="primary"
+            />
+          ))}
+        </Section>
+      )}
+      <Section title={t("request.location")} gap="sm">
+        <ListRow
+          isCompact
+          leading={<IconTile icon={MapPin} />}
+          title={location.name}
+          subtitle={address}
+          accessibilityLabel={t("request.openMaps", { address })}
+          onPress={() => openMaps(address)}
+          action={
+            location.phone ? <CallButton contact={location} /> : undefined
+          }
+        />
+        {location.accessNotes ? (
+          <Notice
+            tone="neutral"
+            icon={DoorOpen}
+            title={t("request.accessNotes")}
+            message={location.accessNotes}
+          />
+        ) : null}
+      </Section>
+      {equipment && (
+        <Section title={t("request.equipment")} gap="sm">
+          <Card>
+            {EQUIPMENT_FIELDS.filter((field) => equipment[field]).map(
+              (field) => (
+                <KeyValueRow
+                  key={field}
+                  label={t(`request.equipmentFields.${field}`)}
+                  value={equipment[field]}
+                />
+              )
+            )}
+          </Card>
+        </Section>
+      )}
+    </Sheet>
+  )
+}

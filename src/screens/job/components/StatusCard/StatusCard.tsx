@@ -1,0 +1,69 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import AppText from "components/AppText/AppText"
+import Card from "components/Card/Card"
+import Column from "components/Column/Column"
+import Row from "components/Row/Row"
+import Tag from "components/Tag/Tag"
+import type { JobDetail, JobSummary } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatTime, formatWindow } from "utils/dateFormat"
+import { describeJobStatus } from "utils/jobStatus"
+import { getProgressStep } from "../../jobProgress"
+import ProgressTracker from "../ProgressTracker/ProgressTracker"
+
+type Props = {
+  job: JobDetail | JobSummary
+  timeZone: string
+  children?: ReactNode
+}
+
+export default function StatusCard({ job, timeZone, children }: Props) {
+  const { t } = useTranslation(["job", "jobStatus"])
+  const { role } = useCurrentUser()
+  const status = describeJobStatus(job, role)
+  const step = getProgressStep(job)
+  const isEmergency = job.urgency === "emergency"
+
+  function describeNextStep(): string {
+    if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
+      return formatWindow(
+        { start: job.visitStart, end: job.visitEnd },
+        timeZone
+      )
+    }
+    if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
+      return t("overview.detailWithDeadline", {
+        detail: status.detail,
+        time: formatTime(job.acceptanceDeadline, timeZone),
+      })
+    }
+    return status.detail
+  }
+
+  return (
+    <Card>
+      <Column>
+        <Row justify="space-between" align="flex-start">
+          <AppText role="heading" variant="rowTitle" color={status.tone}>
+            {status.title}
+          </AppText>
+          {job.nextStep !== "none" && (
+            <Tag
+              label={t(`jobStatus:urgency.${job.urgency}`)}
+              tone={isEmergency ? "accent" : "neutral"}
+              isSolid={isEmergency}
+            />
+          )}
+        </Row>
+        <AppText variant="caption" color="secondary">
+          {describeNextStep()}
+        </AppText>
+      </Column>
+      {step && (
+        <ProgressTracker currentStep={step} isNoCharge={job.isNoCharge} />
+      )}
+      {children}
+    </Card>
+  )
+}

@@ -1,0 +1,117 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
+import FileCheck from "lucide-react-native/icons/file-check"
+import Timer from "lucide-react-native/icons/timer"
+import { useTranslation } from "react-i18next"
+import AppText from "components/AppText/AppText"
+import Button from "components/Button/Button"
+import Card from "components/Card/Card"
+import Chip from "components/Chip/Chip"
+import ChipRow from "components/ChipRow/ChipRow"
+import DateTile from "components/DateTile/DateTile"
+import IconText from "components/IconText/IconText"
+import ListRow from "components/ListRow/ListRow"
+import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import type { Schemas } from "services/api/types"
+import { formatDateTime, formatWindow } from "utils/dateFormat"
+import { getZonedDate } from "utils/dates"
+import { formatDuration } from "utils/durationFormat"
+
+type Visit = Schemas["Appointment"]
+
+const OUTCOME_TONES = {
+  booked: "success",
+  started: "info",
+  finished: "success",
+  unfinished: "warning",
+  missed: "accent",
+  rescheduled: "neutral",
+  withdrawn: "neutral",
+} as const
+
+type Props = {
+  visit: Visit
+  timeZone: string
+  onReschedule: (() => void) | undefined
+}
+
+function getOutcome({
+  stage,
+  status,
+  isWorkFinished,
+}: Visit): keyof typeof OUTCOME_TONES {
+  if (stage === "booked" || stage === "started") return stage
+  if (stage === "finished") return isWorkFinished ? "finished" : "unfinished"
+  return status === "missed" || status === "rescheduled" ? status : "withdrawn"
+}
+
+/** The time worked once the visit has started, otherwise the booked window. */
+function formatVisitTime(visit: Visit, timeZone: string): string {
+  const { startedAt, finishedAt } = visit
+  if (!startedAt) return formatWindow(visit, timeZone)
+  return finishedAt
+    ? formatWindow({ start: startedAt, end: finishedAt }, timeZone)
+    : formatDateTime(startedAt, timeZone)
+}
+
+export default function VisitCard({ visit, timeZone, onReschedule }: Props) {
+  const { t } = useTranslation("job")
+  const { openUrl } = useExternalLinks()
+  const { startedAt, finishedAt, certificates } = visit
+  const outcome = getOutcome(visit)
+
+  return (
+    <Card>
+      <ListRow
+        isCompact
+        leading={
+          <DateTile date={getZonedDate(startedAt ?? visit.start, timeZone)} />
+        }
+        title={formatVisitTime(visit, timeZone)}
+        status={t(`visit.outcomes.${outcome}`)}
+        statusColor={OUTCOME_TONES[outcome]}
+      />
+      {visit.workNote ? <AppText selectable>{visit.workNote}</AppText> : null}
+      {visit.photos.length > 0 && <PhotoThumbnails photos={visit.photos} />}
+      {certificates.length > 0 && (
+        <ChipRow>
+          {certificates.map(({ id, url }, index) => (
+            <Chip
+              key={id}
+              icon={FileCheck}
+              label={t("visit.certificate", {
+                count: certificates.length,
+                position: index + 1,
+              })}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {startedAt && finishedAt && (
+        <IconText
+          icon={Timer}
+          color={visit.isTimeEdited ? "warning" : "secondary"}
+          text={t(
+            visit.isTimeEdited ? "visit.editedTimeOnSite" : "visit.timeOnSite",
+            {
+              duration: formatDuration(
+                differenceInMinutes(finishedAt, startedAt)
+              ),
+            }
+          )}
+        />
+      )}
+      {onReschedule && (
+        <Button
+          isCompact
+          variant="tertiary"
+          icon={CalendarClock}
+          label={t("menu.request_reschedule")}
+          onPress={onReschedule}
+        />
+      )}
+    </Card>
+  )
+}

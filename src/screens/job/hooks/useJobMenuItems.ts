@@ -1,0 +1,70 @@
+import Ban from "lucide-react-native/icons/ban"
+import Banknote from "lucide-react-native/icons/banknote"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
+import CalendarX from "lucide-react-native/icons/calendar-x"
+import CircleX from "lucide-react-native/icons/circle-x"
+import Headset from "lucide-react-native/icons/headset"
+import Pencil from "lucide-react-native/icons/pencil"
+import RotateCw from "lucide-react-native/icons/rotate-cw"
+import Siren from "lucide-react-native/icons/siren"
+import Star from "lucide-react-native/icons/star"
+import UserMinus from "lucide-react-native/icons/user-minus"
+import Wrench from "lucide-react-native/icons/wrench"
+import { useTranslation } from "react-i18next"
+import type { MenuItem } from "components/MenuSheet/MenuSheet"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import type { JobDetail } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import type { JobSheets } from "./useJobSheets"
+import { useRepeatRequest } from "./useRepeatRequest"
+
+/** The actions that open a sheet, in menu order. The footer holds the others. */
+const SHEET_ACTIONS = [
+  { action: "change_urgency", icon: Siren, isDestructive: false },
+  { action: "request_reschedule", icon: CalendarClock, isDestructive: false },
+  { action: "report_missed_visit", icon: CalendarX, isDestructive: false },
+  { action: "rate_vendor", icon: Star, isDestructive: false },
+  { action: "record_payment", icon: Banknote, isDestructive: false },
+  { action: "unassign_vendor", icon: UserMinus, isDestructive: true },
+  { action: "close_unrepaired", icon: Wrench, isDestructive: true },
+  { action: "waive_payment", icon: Ban, isDestructive: true },
+  { action: "cancel_job", icon: CircleX, isDestructive: true },
+] as const
+
+export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
+  const { t } = useTranslation("job")
+  const navigation = useRootNavigation()
+  const { role } = useCurrentUser()
+  const { callPhone } = useExternalLinks()
+  const repeatRequest = useRepeatRequest(job)
+  const items: MenuItem[] = []
+
+  if (job.allowedActions.includes("update_request")) {
+    items.push({
+      label: t("menu.update_request"),
+      icon: Pencil,
+      isOnlineOnly: true,
+      onPress: () => navigation.navigate("EditRequest", { jobId: job.id }),
+    })
+  }
+  if (repeatRequest) items.push({ ...repeatRequest, icon: RotateCw })
+  if (role !== "coordinator" && job.supportPhone) {
+    items.push({
+      label: t("contacts.callSupport"),
+      subtitle: job.supportPhone,
+      icon: Headset,
+      onPress: () => callPhone(job.supportPhone),
+    })
+  }
+
+  const sheetItems = SHEET_ACTIONS.filter(({ action }) =>
+    job.allowedActions.includes(action)
+  ).map(({ action, ...item }) => ({
+    ...item,
+    label: t(`menu.${action}`),
+    isOnlineOnly: true,
+    onPress: () => sheets.open(action),
+  }))
+  return [...items, ...sheetItems]
+}
