@@ -1,0 +1,123 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import AppText from "components/AppText/AppText"
+import FormTextField from "components/FormTextField/FormTextField"
+import Header from "components/Header/Header"
+import PhotoPicker from "components/PhotoPicker/PhotoPicker"
+import RadioCard from "components/RadioCard/RadioCard"
+import Screen from "components/Screen/Screen"
+import Section from "components/Section/Section"
+import { useDraft } from "hooks/useDraft"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { Controller, useController, useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
+import { useDraftSaving } from "screens/vendor/hooks/useDraftSaving"
+import type { JobDetail } from "services/api/jobs"
+import { showToast } from "services/toast/toast"
+import {
+  EMPTY_VISIT_REPORT,
+  useSendVisitReport,
+  type VisitReport,
+  visitReportSchema,
+} from "../../visitReport"
+import PdfPicker from "../PdfPicker/PdfPicker"
+
+const MAX_CERTIFICATE_PHOTO_COUNT = 2
+
+type Props = { job: JobDetail }
+
+export default function VisitReportForm({ job }: Props) {
+  const { t } = useTranslation("vendor")
+  const navigation = useRootNavigation()
+  const report = useSendVisitReport(job.id)
+  const draft = useDraft<VisitReport>(`visitReport.${job.id}`)
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(visitReportSchema),
+    defaultValues: draft.readDraft() ?? EMPTY_VISIT_REPORT,
+  })
+  const { field: outcome } = useController({ control, name: "isWorkFinished" })
+  useDraftSaving(subscribe, draft)
+
+  function handleSent() {
+    draft.clearDraft()
+    showToast({ message: t("finish.done"), tone: "success" })
+    navigation.goBack()
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={t("finish.title")} subtitle={formatJobSubtitle(job)} />
+      }
+      footer={
+        <ActionFooter
+          isOnlineOnly
+          primary={{
+            label: t("finish.send"),
+            onPress: handleSubmit((values) =>
+              report.mutate(values, { onSuccess: handleSent })
+            ),
+            isLoading: report.isPending,
+          }}
+        />
+      }
+    >
+      <RadioCard
+        title={t("finish.finishedTitle")}
+        subtitle={t("finish.finishedHint")}
+        isSelected={outcome.value}
+        onPress={() => outcome.onChange(true)}
+      />
+      <RadioCard
+        title={t("finish.returnTitle")}
+        subtitle={t("finish.returnHint")}
+        isSelected={!outcome.value}
+        onPress={() => outcome.onChange(false)}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t("finish.note")}
+        placeholder={t(
+          outcome.value
+            ? "finish.finishedPlaceholder"
+            : "finish.returnPlaceholder"
+        )}
+      />
+      <Section title={t("finish.photos")} gap="sm">
+        <Controller
+          control={control}
+          name="photos"
+          render={({ field }) => (
+            <PhotoPicker photos={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Section>
+      <Section title={t("finish.certificate")} gap="sm">
+        <AppText variant="caption" color="secondary">
+          {t("finish.certificateHint")}
+        </AppText>
+        <Controller
+          control={control}
+          name="certificatePhotos"
+          render={({ field }) => (
+            <PhotoPicker
+              photos={field.value}
+              onChange={field.onChange}
+              maxCount={MAX_CERTIFICATE_PHOTO_COUNT}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="certificatePdf"
+          render={({ field }) => (
+            <PdfPicker pdf={field.value} onChange={field.onChange} />
+          )}
+        />
+      </Section>
+    </Screen>
+  )
+}

@@ -1,0 +1,30 @@
+import IconText from "components/IconText/IconText"
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import { useNow } from "hooks/useNow"
+import Timer from "lucide-react-native/icons/timer"
+import { useTranslation } from "react-i18next"
+import { formatDuration } from "utils/durationFormat"
+
+const URGENT_MINUTES = 60
+
+type Props = { deadline: string }
+
+export default function AcceptanceCountdown({ deadline }: Props) {
+  const { t } = useTranslation("vendor")
+  const minutesLeft = differenceInMinutes(deadline, useNow(), {
+    roundingMethod: "ceil",
+  })
+
+  return (
+    <IconText
+      icon={Timer}
+      variant="label"
+      color={minutesLeft <= URGENT_MINUTES ? "accent" : "warning"}
+      text={
+        minutesLeft > 0
+          ? t("inbox.timeLeft", { duration: formatDuration(minutesLeft) })
+          : t("inbox.timeIsUp")
+      }
+    />
+  )
+}

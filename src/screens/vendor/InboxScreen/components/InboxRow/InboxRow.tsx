@@ -1,0 +1,69 @@
+import CategoryIcon from "components/CategoryIcon/CategoryIcon"
+import type { IconComponent } from "components/Icon/Icon"
+import IconTile from "components/IconTile/IconTile"
+import JobRow from "components/JobRow/JobRow"
+import { useNow } from "hooks/useNow"
+import CalendarCheck from "lucide-react-native/icons/calendar-check"
+import CalendarPlus from "lucide-react-native/icons/calendar-plus"
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
+import FilePenLine from "lucide-react-native/icons/file-pen-line"
+import Receipt from "lucide-react-native/icons/receipt"
+import { memo } from "react"
+import { useTranslation } from "react-i18next"
+import type { JobSummary } from "services/api/jobs"
+import { formatWindow } from "utils/dateFormat"
+import { formatTimeAgo } from "utils/durationFormat"
+import { describeJobStatus } from "utils/jobStatus"
+import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+
+const STEP_ICONS: Partial<Record<JobSummary["nextStep"], IconComponent>> = {
+  submit_quote: FilePenLine,
+  propose_slots: CalendarPlus,
+  start_visit: CalendarCheck,
+  finish_visit: ClipboardCheck,
+  submit_invoice: Receipt,
+  revise_invoice: Receipt,
+}
+
+type Props = { job: JobSummary }
+
+function InboxRow({ job }: Props) {
+  const { t } = useTranslation(["vendor", "jobStatus"])
+  const now = useNow()
+  const stepIcon = STEP_ICONS[job.nextStep]
+
+  function describeStep(): string {
+    const { nextStep, amount, visitStart: start, visitEnd: end } = job
+    if (nextStep === "submit_quote" && job.urgency !== "emergency") {
+      return t(`jobStatus:urgency.${job.urgency}`)
+    }
+    if (nextStep === "propose_slots" && amount) {
+      return t("inbox.approved", { amount: formatMoney(amount, job.currency) })
+    }
+    if (nextStep === "start_visit" && start && end) {
+      return formatWindow({ start, end }, job.timezone, { isCompact: true })
+    }
+    return formatTimeAgo(job.waitingSince, now)
+  }
+
+  return (
+    <JobRow
+      job={job}
+      subtitle={joinDetails([job.organisationName, describeStep()])}
+      value={undefined}
+      leading={
+        stepIcon ? (
+          <IconTile
+            icon={stepIcon}
+            tone={describeJobStatus(job, "vendor").tone}
+          />
+        ) : (
+          <CategoryIcon categoryId={job.categoryId} tone="neutral" />
+        )
+      }
+    />
+  )
+}
+
+export default memo(InboxRow)

@@ -1,0 +1,93 @@
+import ActionButtons from "components/ActionButtons/ActionButtons"
+import AppText from "components/AppText/AppText"
+import Card from "components/Card/Card"
+import CategoryIcon from "components/CategoryIcon/CategoryIcon"
+import ListRow from "components/ListRow/ListRow"
+import Row from "components/Row/Row"
+import Tag from "components/Tag/Tag"
+import Touchable from "components/Touchable/Touchable"
+import { isFuture } from "date-fns/isFuture"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useAcceptJob } from "screens/vendor/hooks/useAcceptJob"
+import { type JobSummary, usePrefetchJob } from "services/api/jobs"
+import { formatDate, formatWindow } from "utils/dateFormat"
+import { formatShortMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+import AcceptanceCountdown from "../AcceptanceCountdown/AcceptanceCountdown"
+import styles from "./styles"
+
+type Props = { job: JobSummary; onCallOut: () => void; onReject: () => void }
+
+export default function NewJobCard({ job, onCallOut, onReject }: Props) {
+  const { t } = useTranslation(["vendor", "jobStatus"])
+  const navigation = useRootNavigation()
+  const acceptance = useAcceptJob(job.id)
+  usePrefetchJob(job)
+
+  const { currency, dueDate, hourlyRate, tripFee } = job
+  const isEmergency = job.urgency === "emergency"
+  const nextWindow = job.preferredWindows.find(({ end }) => isFuture(end))
+  const facts = joinDetails([
+    job.photoCount > 0 && t("inbox.photoCount", { count: job.photoCount }),
+    dueDate && t("jobStatus:dueOn", { date: formatDate(dueDate, "monthDay") }),
+    nextWindow && formatWindow(nextWindow, job.timezone, { isCompact: true }),
+    hourlyRate &&
+      tripFee &&
+      t("inbox.rates", {
+        hourlyRate: formatShortMoney(hourlyRate, currency),
+        tripFee: formatShortMoney(tripFee, currency),
+      }),
+  ])
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
+      >
+        <Row isWrapping justify="space-between">
+          <Tag
+            label={t(
+              dueDate && !isEmergency
+                ? "jobStatus:recurring"
+                : `jobStatus:urgency.${job.urgency}`
+            )}
+            tone={isEmergency ? "accent" : "neutral"}
+            isSolid={isEmergency}
+          />
+          {job.acceptanceDeadline && (
+            <AcceptanceCountdown deadline={job.acceptanceDeadline} />
+          )}
+        </Row>
+        <ListRow
+          isCompact
+          title={job.categoryName}
+          subtitle={joinDetails([
+            job.organisationName,
+            `${job.locationName}, ${job.postcode}`,
+          ])}
+          leading={<CategoryIcon categoryId={job.categoryId} />}
+        />
+        <AppText numberOfLines={3}>{job.description}</AppText>
+        <AppText variant="caption" color="secondary">
+          {facts}
+        </AppText>
+      </Touchable>
+      <ActionButtons
+        isOnlineOnly
+        primary={{
+          label: t("actions.accept"),
+          onPress: isEmergency ? onCallOut : acceptance.acceptJob,
+          isLoading: acceptance.isPending,
+          isCompact: true,
+        }}
+        secondary={{
+          label: t("actions.reject"),
+          onPress: onReject,
+          isCompact: true,
+        }}
+      />
+    </Card>
+  )
+}

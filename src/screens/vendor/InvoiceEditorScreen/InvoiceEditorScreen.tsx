@@ -1,0 +1,72 @@
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import Notice from "components/Notice/Notice"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { useSubmitInvoice } from "services/api/jobActions"
+import { useJob } from "services/api/jobs"
+import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
+import BillEditor from "../components/BillEditor/BillEditor"
+
+export default function InvoiceEditorScreen({
+  route,
+}: ScreenProps<"InvoiceEditor">) {
+  const { t } = useTranslation("vendor")
+  const { jobId } = route.params
+  const jobQuery = useJob(jobId)
+  const submission = useSubmitInvoice(jobId)
+  const job = jobQuery.data
+  if (!job)
+    return <FormFallbackScreen title={t("invoice.title")} query={jobQuery} />
+
+  const [currentInvoice] = job.invoices
+  const approvedQuote = job.quotes.find(({ status }) => status === "approved")
+
+  return (
+    <BillEditor
+      key={jobId}
+      job={job}
+      title={t(currentInvoice ? "invoice.revisionTitle" : "invoice.title")}
+      draftKey={`invoice.${jobId}`}
+      initialLines={
+        (currentInvoice ?? approvedQuote)?.lines ?? job.defaultLines
+      }
+      mutation={submission}
+      getSendLabel={(amount) => t("invoice.send", { amount })}
+      getSuccessMessage={() => t("invoice.done")}
+      notice={
+        <>
+          {currentInvoice?.status === "disputed" && (
+            <Notice
+              tone="accent"
+              title={t("invoice.disputed")}
+              message={currentInvoice.disputeNote}
+            />
+          )}
+          {job.nextStep === "approve_change_order" && (
+            <Notice
+              tone="warning"
+              title={t("invoice.pendingTitle")}
+              message={t("invoice.pendingMessage")}
+            />
+          )}
+          {job.isUnrepaired && (
+            <Notice
+              tone="warning"
+              title={t("invoice.unrepairedTitle")}
+              message={t("invoice.unrepairedMessage")}
+            />
+          )}
+        </>
+      }
+      renderTotalNotice={(total) =>
+        approvedQuote && (
+          <ApprovedTotalNotice
+            total={total}
+            approvedTotal={approvedQuote.total}
+            currency={job.currency}
+          />
+        )
+      }
+    />
+  )
+}

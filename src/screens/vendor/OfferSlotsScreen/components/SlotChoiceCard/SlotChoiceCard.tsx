@@ -1,0 +1,39 @@
+import RadioCard from "components/RadioCard/RadioCard"
+import { useTranslation } from "react-i18next"
+import { useOverlappingVisits } from "services/api/jobActions"
+import type { JobDetail } from "services/api/jobs"
+import { formatTimeRange, formatWindow } from "utils/dateFormat"
+import type { SlotChoice } from "../../slotChoices"
+
+type Props = {
+  job: JobDetail
+  choice: SlotChoice
+  isDisabled: boolean
+  onPress: () => void
+}
+
+export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
+  const { t } = useTranslation("vendor")
+  const timeZone = job.location.timezone
+  const { data: visits = [] } = useOverlappingVisits(job.id, choice)
+  const [firstVisit] = visits
+
+  return (
+    <RadioCard
+      {...cardProps}
+      kind="checkbox"
+      title={formatWindow(choice, timeZone)}
+      subtitle={choice.isPreferred ? t("slots.preferred") : undefined}
+      note={
+        firstVisit &&
+        t("slots.overlap", {
+          count: visits.length,
+          jobNumber: firstVisit.jobNumber,
+          location: firstVisit.locationName,
+          time: formatTimeRange(firstVisit, timeZone, { isCompact: true }),
+        })
+      }
+      isSelected={choice.isSelected}
+    />
+  )
+}

@@ -1,0 +1,74 @@
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import Notice from "components/Notice/Notice"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { useSubmitQuote } from "services/api/jobActions"
+import { useJob } from "services/api/jobs"
+import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
+import BillEditor from "../components/BillEditor/BillEditor"
+
+export default function QuoteEditorScreen({
+  route,
+}: ScreenProps<"QuoteEditor">) {
+  const { t } = useTranslation("vendor")
+  const { jobId } = route.params
+  const jobQuery = useJob(jobId)
+  const submission = useSubmitQuote(jobId)
+  const job = jobQuery.data
+  if (!job)
+    return <FormFallbackScreen title={t("quote.title")} query={jobQuery} />
+
+  const [latestQuote] = job.quotes
+  const approvedQuote = job.quotes.find(({ status }) => status === "approved")
+  const textKey = approvedQuote ? "changeOrder" : "quote"
+
+  return (
+    <BillEditor
+      key={jobId}
+      job={job}
+      title={t(`${textKey}.title`)}
+      draftKey={`quote.${jobId}`}
+      initialLines={latestQuote?.lines ?? job.defaultLines}
+      mutation={submission}
+      getSendLabel={(amount) => t(`${textKey}.send`, { amount })}
+      getSuccessMessage={({ quotes }) =>
+        t(
+          quotes[0]?.decidedBy === "auto"
+            ? "quote.autoApproved"
+            : `${textKey}.done`
+        )
+      }
+      notice={
+        <>
+          {latestQuote?.status === "declined" && (
+            <Notice
+              tone="warning"
+              title={t("quote.declined")}
+              message={latestQuote.declineReason}
+            />
+          )}
+          {approvedQuote && (
+            <Notice
+              title={t("changeOrder.noticeTitle")}
+              message={t("changeOrder.noticeMessage")}
+            />
+          )}
+        </>
+      }
+      renderTotalNotice={(total) =>
+        approvedQuote ? (
+          <ApprovedTotalNotice
+            total={total}
+            approvedTotal={approvedQuote.total}
+            currency={job.currency}
+          />
+        ) : (
+          <Notice
+            title={t("quote.noticeTitle")}
+            message={t("quote.noticeMessage")}
+          />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
+
+export default StyleSheet.create({
+  title: { flex: 1 },
+  // The touch target overhangs, so the heading keeps the height of its text.
+  removeButton: {
+    marginVertical: -spacing.md,
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  quantityField: { flexGrow: 1, flexBasis: 96 },
+  priceField: { flexGrow: 1, flexBasis: 176 },
+})

@@ -1,0 +1,109 @@
+import Card from "components/Card/Card"
+import Chip from "components/Chip/Chip"
+import ChipRow from "components/ChipRow/ChipRow"
+import Column from "components/Column/Column"
+import FieldMessage from "components/FieldMessage/FieldMessage"
+import Plus from "lucide-react-native/icons/plus"
+import { useFieldArray } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import type { JobDetail } from "services/api/jobs"
+import { showToast } from "services/toast/toast"
+import {
+  type BillForm,
+  createLine,
+  LINE_KINDS,
+  type LineValues,
+  MAX_LINE_COUNT,
+} from "../../billForm"
+import LineCard from "../LineCard/LineCard"
+import LineRow from "../LineRow/LineRow"
+import styles from "./styles"
+
+type Props = {
+  form: BillForm
+  job: JobDetail
+  /** The line whose fields are shown. Every other line is a row. */
+  openIndex: number | null
+  onOpen: (index: number | null) => void
+}
+
+export default function LineList({ form, job, openIndex, onOpen }: Props) {
+  const { t } = useTranslation(["vendor", "common"])
+  const { fields, append, insert, remove } = useFieldArray({
+    control: form.control,
+    name: "lines",
+  })
+  const splitIndex = openIndex ?? fields.length
+  const openField = fields[splitIndex]
+  const isFull = fields.length >= MAX_LINE_COUNT
+
+  function handleAdd(kind: LineValues["kind"]) {
+    append(createLine(kind, job.rateCard))
+    onOpen(fields.length)
+  }
+
+  function handleRemove(index: number) {
+    const line = form.getValues(`lines.${index}`)
+    remove(index)
+    onOpen(null)
+    showToast({
+      message: t("editor.lineRemoved"),
+      action: {
+        label: t("common:actions.undo"),
+        onPress: () => insert(index, line),
+      },
+    })
+  }
+
+  function renderRows(startIndex: number, endIndex: number) {
+    const rowFields = fields.slice(startIndex, endIndex)
+    if (rowFields.length === 0) return null
+    return (
+      <Card style={styles.rows}>
+        {rowFields.map((field, offset) => (
+          <LineRow
+            key={field.id}
+            line={form.getValues(`lines.${startIndex + offset}`)}
+            job={job}
+            hasDivider={offset < rowFields.length - 1}
+            onPress={() => onOpen(startIndex + offset)}
+          />
+        ))}
+      </Card>
+    )
+  }
+
+  return (
+    <Column gap="sm">
+      {renderRows(0, splitIndex)}
+      {openField && (
+        <LineCard
+          key={openField.id}
+          form={form}
+          job={job}
+          index={splitIndex}
+          onRemove={() => handleRemove(splitIndex)}
+        />
+      )}
+      {renderRows(splitIndex + 1, fields.length)}
+      {fields.length === 0 && <FieldMessage hint={t("editor.noLines")} />}
+      <ChipRow>
+        {LINE_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            icon={Plus}
+            label={t(`editor.kinds.${kind}.chip`)}
+            accessibilityLabel={t("editor.addLine", {
+              kind: t(`editor.kinds.${kind}.chip`),
+            })}
+            isDisabled={isFull}
+            onPress={() => handleAdd(kind)}
+          />
+        ))}
+      </ChipRow>
+      {isFull && (
+        <FieldMessage hint={t("editor.lineLimit", { max: MAX_LINE_COUNT })} />
+      )}
+    </Column>
+  )
+}

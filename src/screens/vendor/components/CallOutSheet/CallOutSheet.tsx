@@ -1,0 +1,116 @@
+import AppText from "components/AppText/AppText"
+import QueryView from "components/QueryView/QueryView"
+import RadioCard from "components/RadioCard/RadioCard"
+import Sheet from "components/Sheet/Sheet"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useCallOutOptions, useSendCallOut } from "services/api/jobActions"
+import { askForPushPermission } from "services/realtime/push"
+import { useDevice } from "services/runtime/useRuntime"
+import { showToast } from "services/toast/toast"
+import { sizes } from "styles/theme"
+import { formatWindow } from "utils/dateFormat"
+import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+import { useAcceptJob } from "../../hooks/useAcceptJob"
+
+type Props = {
+  jobId: string
+  timeZone: string
+  currency: string
+  isAccepted: boolean
+  isOpen: boolean
+  onClose: () => void
+}
+
+/** Accepts an emergency, quotes its first hour and offers an arrival window. */
+export default function CallOutSheet({
+  jobId,
+  timeZone,
+  currency,
+  isAccepted,
+  isOpen,
+  onClose,
+}: Props) {
+  const { t } = useTranslation("vendor")
+  const device = useDevice()
+  const optionsQuery = useCallOutOptions(jobId, { enabled: isOpen })
+  const callOut = useSendCallOut(jobId, { showsErrorInline: true })
+  const acceptance = useAcceptJob(jobId, {
+    showsErrorInline: true,
+    onAccepted: onClose,
+  })
+  const [selectedIndex, setSelectedIndex] = useState(0)
+  const selectedOption = optionsQuery.data?.[selectedIndex]
+
+  function handleSent() {
+    onClose()
+    showToast({ message: t("callOut.done"), tone: "success" })
+    askForPushPermission(device)
+  }
+
+  function handleDismissed() {
+    callOut.reset()
+    acceptance.reset()
+  }
+
+  return (
+    <Sheet
+      isOnlineOnly
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+      title={t("callOut.title")}
+      error={callOut.error ?? acceptance.error}
+      primary={
+        selectedOption && {
+          label: t("callOut.send", {
+            amount: formatMoney(selectedOption.total, currency),
+          }),
+          onPress: () =>
+            callOut.mutate(
+              { arrivalWindow: selectedOption.arrivalWindow },
+              { onSuccess: handleSent }
+            ),
+          isLoading: callOut.isPending,
+        }
+      }
+      secondary={
+        isAccepted
+          ? undefined
+          : {
+              label: t("callOut.acceptOnly"),
+              onPress: acceptance.acceptJob,
+              isLoading: acceptance.isPending,
+            }
+      }
+    >
+      <AppText>{t("callOut.message")}</AppText>
+      <QueryView
+        isCompact
+        query={optionsQuery}
+        skeleton={<SkeletonCards count={4} height={sizes.field} />}
+      >
+        {(options) =>
+          options.map(({ arrivalWindow, lines, total }, index) => (
+            <RadioCard
+              key={arrivalWindow.start}
+              title={formatWindow(arrivalWindow, timeZone)}
+              subtitle={joinDetails([
+                formatMoney(total, currency),
+                t(
+                  lines.some((line) => line.isAfterHours)
+                    ? "callOut.afterHoursRate"
+                    : "callOut.standardRate"
+                ),
+              ])}
+              isSelected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+            />
+          ))
+        }
+      </QueryView>
+    </Sheet>
+  )
+}

@@ -1,0 +1,49 @@
+import ReasonSheet from "components/ReasonSheet/ReasonSheet"
+import { useTranslation } from "react-i18next"
+import { useDecideAssignment } from "services/api/jobActions"
+import { showToast } from "services/toast/toast"
+
+const REASON_KEYS = ["fullyBooked", "tooFar", "notOurTrade", "noParts"] as const
+
+type Props = {
+  jobId: string
+  isOpen: boolean
+  onClose: () => void
+  onRejected?: () => void
+}
+
+export default function RejectJobSheet({
+  jobId,
+  isOpen,
+  onClose,
+  onRejected,
+}: Props) {
+  const { t } = useTranslation("vendor")
+  const decision = useDecideAssignment(jobId, { showsErrorInline: true })
+
+  function handleSuccess() {
+    onClose()
+    showToast({ message: t("reject.done") })
+    onRejected?.()
+  }
+
+  return (
+    <ReasonSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={decision.reset}
+      title={t("reject.title")}
+      message={t("reject.message")}
+      suggestions={REASON_KEYS.map((key) => t(`reject.reasons.${key}`))}
+      submitLabel={t("reject.submit")}
+      onSubmit={(reason) =>
+        decision.mutate(
+          { decision: "reject", reason },
+          { onSuccess: handleSuccess }
+        )
+      }
+      isLoading={decision.isPending}
+      error={decision.error}
+    />
+  )
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next"
+import { useDecideAssignment } from "services/api/jobActions"
+import type { MutationDisplayOptions } from "services/api/useApiMutation"
+import { askForPushPermission } from "services/realtime/push"
+import { useDevice } from "services/runtime/useRuntime"
+import { showToast } from "services/toast/toast"
+
+type Options = MutationDisplayOptions & { onAccepted?: () => void }
+
+type Acceptance = {
+  acceptJob: () => void
+  isPending: boolean
+  error: Error | null
+  reset: () => void
+}
+
+export function useAcceptJob(
+  jobId: string,
+  { onAccepted, ...displayOptions }: Options = {}
+): Acceptance {
+  const { t } = useTranslation("vendor")
+  const device = useDevice()
+  const { mutate, isPending, error, reset } = useDecideAssignment(
+    jobId,
+    displayOptions
+  )
+
+  function handleSuccess() {
+    onAccepted?.()
+    showToast({ message: t("accept.done"), tone: "success" })
+    askForPushPermission(device)
+  }
+
+  function acceptJob() {
+    mutate({ decision: "accept" }, { onSuccess: handleSuccess })
+  }
+
+  return { acceptJob, isPending, error, reset }
+}
