@@ -123,7 +123,14 @@ class Job(BaseModel):
             models.Index(
                 fields=["organisation", "spent_on"],
                 condition=models.Q(spent_on__isnull=False),
-                include=["amount", "location", "category", "vendor", "equipment"],
+                include=[
+                    "amount",
+                    "due_date",
+                    "location",
+                    "category",
+                    "vendor",
+                    "equipment",
+                ],
                 name="job_spending",
             ),
         ]
