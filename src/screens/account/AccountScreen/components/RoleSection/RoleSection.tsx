@@ -1,4 +1,6 @@
 import Section from "components/Section/Section"
+import Banknote from "lucide-react-native/icons/banknote"
+import CreditCard from "lucide-react-native/icons/credit-card"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
@@ -32,9 +34,34 @@ export default function RoleSection() {
             title={t("links.organisation")}
             onPress={() => navigate("Organisation")}
           />
+          <SettingRow
+            icon={CreditCard}
+            title={t("links.cards")}
+            onPress={() => navigate("Cards")}
+          />
         </Section>
       )
-    default:
+    case "vendor":
+      return (
+        <Section title={t("sections.company")}>
+          <SettingRow
+            icon={Banknote}
+            title={t("links.rates")}
+            onPress={() => navigate("VendorRates")}
+          />
+        </Section>
+      )
+    case "coordinator":
+      return (
+        <Section title={t("sections.operations")}>
+          <SettingRow
+            icon={UsersRound}
+            title={t("links.coordinators")}
+            onPress={() => navigate("Coordinators")}
+          />
+        </Section>
+      )
+    case "requester":
       return null
   }
 }
