@@ -40,7 +40,16 @@ async function applySessionParameter(): Promise<void> {
   }
 }
 
+/** The server is on this machine, so it is reachable even without a network. */
+function ignoreBrowserConnectivity(): void {
+  Object.defineProperty(navigator, "onLine", { value: true })
+  // These still fire for the browser's simulated offline mode.
+  window.addEventListener("online", recheckConnection)
+  window.addEventListener("offline", recheckConnection)
+}
+
 async function main(): Promise<void> {
+  ignoreBrowserConnectivity()
   await applySessionParameter()
   await Promise.all([...document.fonts].map((font) => font.load()))
 

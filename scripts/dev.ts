@@ -1,15 +1,31 @@
 // Prepares the database, then runs the server and Metro until Ctrl-C.
 // Arguments go to `manage.py prepare_database`, for example --no-seed.
-import { spawnSync } from "node:child_process"
+import { type ChildProcess, spawnSync } from "node:child_process"
 
-import concurrently from "concurrently"
+import concurrently, { type Command } from "concurrently"
 import dotenv from "dotenv"
 
 import { findPython } from "./findPython"
 import { SERVER_DIRECTORY } from "./paths"
+import { waitForServer } from "./waitForServer"
 
 const API_PORT = 8000
 const METRO_PORT = 8081
+const API_URL = `http://127.0.0.1:${API_PORT}`
+const PREVIEW_URL = `http://127.0.0.1:${METRO_PORT}/preview`
+
+async function printAddressesWhenReady([
+  server,
+  metro,
+]: Command[]): Promise<void> {
+  await waitForServer(server!.process as ChildProcess, `${API_URL}/health`)
+  await waitForServer(metro!.process as ChildProcess, PREVIEW_URL)
+  console.log(`
+  Preview  ${PREVIEW_URL}
+  API      ${API_URL}
+  Logins   dev/accounts.json
+`)
+}
 
 async function main(): Promise<void> {
   dotenv.config({ quiet: true })
@@ -27,17 +43,11 @@ async function main(): Promise<void> {
     process.exit(1)
   }
 
-  console.log(`
-  Preview  http://127.0.0.1:${METRO_PORT}/preview
-  API      http://127.0.0.1:${API_PORT}
-  Logins   dev/accounts.json
-`)
-
-  const { result } = concurrently(
+  const { commands, result } = concurrently(
     [
       {
         name: "server",
-        command: `"${python}" -m uvicorn dev.asgi:application --host ${host} --port ${API_PORT} --reload --no-access-log --timeout-graceful-shutdown 2`,
+        command: `"${python}" -m uvicorn dev.asgi:application --host ${host} --port ${API_PORT} --reload --log-level warning --timeout-graceful-shutdown 2`,
         cwd: SERVER_DIRECTORY,
       },
       {
@@ -47,8 +57,12 @@ async function main(): Promise<void> {
     ],
     { killOthersOn: ["success", "failure"], prefixColors: ["red", "blue"] }
   )
-  // The process that failed has already printed its reason.
-  await result.catch(() => process.exit(1))
+  // A process that fails prints its own reason.
+  const [outcome] = await Promise.allSettled([
+    result,
+    printAddressesWhenReady(commands),
+  ])
+  process.exitCode = outcome.status === "fulfilled" ? 0 : 1
 }
 
 main().catch((error: Error) => {

@@ -90,7 +90,9 @@ function interceptRequests(
 ): () => void {
   const interceptor = { pattern, handle }
   interceptors.add(interceptor)
-  return () => void interceptors.delete(interceptor)
+  return () => {
+    interceptors.delete(interceptor)
+  }
 }
 
 function interceptNextRequest(
@@ -109,6 +111,8 @@ export const network = {
   /** Every request gets a sign-in page with status 200, until `goOnline`. */
   enterCaptivePortal: (): void => setConnection("captivePortal"),
   dropSockets,
+  hasOpenSocket: (): boolean =>
+    [...openSockets].some((socket) => socket.readyState === NodeWebSocket.OPEN),
   interceptRequests,
 
   /** Answers with an API error, until the returned function is called. */

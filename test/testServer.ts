@@ -6,7 +6,7 @@ import path from "node:path"
 import getPort from "get-port"
 import { findPython } from "../scripts/findPython"
 import { SERVER_DIRECTORY } from "../scripts/paths"
-import { waitForServer } from "./waitForServer"
+import { waitForServer } from "../scripts/waitForServer"
 
 /**
  * Starts the real server on a port, database and data directory of its own,

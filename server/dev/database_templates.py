@@ -47,6 +47,8 @@ def copy_template(database_name: str, *, is_seeded: bool) -> None:
 
 def _compute_digest(*, is_seeded: bool) -> str:
     digest = hashlib.sha256(ACCOUNTS_PATH.read_bytes())
+    # Another clone's template has its files in that clone.
+    digest.update(bytes(TEMPLATES_DIRECTORY))
     patterns = ["apps/*/migrations/*"]
     if is_seeded:
         patterns += ["dev/seed/**/*", "dev/management/commands/seed.py"]

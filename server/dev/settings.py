@@ -28,7 +28,7 @@ ROOT_URLCONF = "dev.urls"
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+EMAIL_BACKEND = "dev.mail_backend.TextConsoleBackend"
 
 PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
 PUSH_SERVICE = "dev.push.FakePushService"

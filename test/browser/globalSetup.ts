@@ -2,8 +2,8 @@ import { spawn } from "node:child_process"
 import type { FullConfig } from "@playwright/test"
 import getPort from "get-port"
 import { ROOT_DIRECTORY } from "../../scripts/paths"
+import { waitForServer } from "../../scripts/waitForServer"
 import { startTestServer } from "../testServer"
-import { waitForServer } from "../waitForServer"
 
 /** Starts Metro until this process exits, and sets PREVIEW_URL. */
 async function startMetro(): Promise<void> {
