@@ -1,3 +1,36 @@
-export type CoordinatorParamList = Record<never, never>
+import AssignVendorScreen from "./AssignVendorScreen/AssignVendorScreen"
+import CoordinatorsScreen from "./CoordinatorsScreen/CoordinatorsScreen"
+import EditVendorScreen from "./EditVendorScreen/EditVendorScreen"
+import JobSearchScreen from "./JobSearchScreen/JobSearchScreen"
+import NewVendorScreen from "./NewVendorScreen/NewVendorScreen"
+import RatesFormScreen from "./RatesFormScreen/RatesFormScreen"
+import RestaurantDetailScreen from "./RestaurantDetailScreen/RestaurantDetailScreen"
+import VendorDetailScreen from "./VendorDetailScreen/VendorDetailScreen"
+import VendorImportScreen from "./VendorImportScreen/VendorImportScreen"
+import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
 
-export const coordinatorScreens = {}
+export type CoordinatorParamList = {
+  AssignVendor: { jobId: string }
+  Coordinators: undefined
+  EditVendor: { vendorId: string }
+  JobSearch: undefined
+  NewVendor: undefined
+  RatesForm: { vendorId: string; rateCardIds?: string[] }
+  RestaurantDetail: { orgId: string }
+  VendorDetail: { vendorId: string }
+  VendorImport: undefined
+  VendorUsers: { vendorId: string }
+}
+
+export const coordinatorScreens = {
+  AssignVendor: AssignVendorScreen,
+  Coordinators: CoordinatorsScreen,
+  EditVendor: EditVendorScreen,
+  JobSearch: JobSearchScreen,
+  NewVendor: NewVendorScreen,
+  RatesForm: RatesFormScreen,
+  RestaurantDetail: RestaurantDetailScreen,
+  VendorDetail: VendorDetailScreen,
+  VendorImport: VendorImportScreen,
+  VendorUsers: VendorUsersScreen,
+}

@@ -5,6 +5,7 @@ import unicodedata
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from functools import cache
+from typing import Any
 
 from babel.numbers import get_currency_symbol
 from dateutil import parser as date_parser
@@ -33,11 +34,17 @@ SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d{4})\s+(?=\d{4})")
 FIVE_DIGIT_POSTCODE_COUNTRIES = {"DE", "ES", "FI", "FR", "IT", "MX", "US"}
 
 MONTH_FIRST_COUNTRIES = {"AS", "GU", "MP", "PA", "PH", "PR", "US", "VI"}
+NUMERIC_DATE = re.compile(r"(?P<first_number>\d{1,2})[/. -]\d{1,2}[/. -]\d")
+MAX_DATE_LENGTH = 60
+# dateutil takes a missing day, month or year from a default, so only a complete date
+# gives the same result with both of these.
+DATE_DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 3, tzinfo=UTC))
 
 
 class BilingualDateNames(date_parser.parserinfo):
     JUMP = [*date_parser.parserinfo.JUMP, "de", "del"]
-    MONTHS = [
+    # The stubs allow at most three names for a month.
+    MONTHS: list[Any] = [
         ("Jan", "January", "ene", "enero"),
         ("Feb", "February", "febrero"),
         ("Mar", "March", "marzo"),
@@ -90,30 +97,40 @@ def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
 def parse_date(cell: Cell, *, country: str) -> date:
     """Read 01/02/2024 in the order of day and month that `country` uses."""
     text = str(cell)
-    starts_with_year = re.match(r"\d{4}", text) is not None
-    names = BilingualDateNames(
-        dayfirst=not starts_with_year and country not in MONTH_FIRST_COUNTRIES
-    )
-    error = _build_error(_("%(value)s is not a date, such as 2024-03-31."), cell)
+    numeric_date = NUMERIC_DATE.match(text)
+    if numeric_date is None:
+        return _parse_complete_date(text, is_day_first=False)
+    is_day_first = country not in MONTH_FIRST_COUNTRIES
+    parsed_date = _parse_complete_date(text, is_day_first=is_day_first)
+    # 14/03/2021 in a month-first country means that the file's 02/01/2019 is misread.
+    expected_first_number = parsed_date.day if is_day_first else parsed_date.month
+    if int(numeric_date["first_number"]) != expected_first_number:
+        raise _build_error(
+            _("%(value)s has day and month swapped. Write every date like 2024-03-31."),
+            text,
+        )
+    return parsed_date
+
+
+def split_list(text: str) -> list[str]:
+    return [entry.strip() for entry in LIST_SEPARATOR.split(text) if entry.strip()]
+
+
+def _parse_complete_date(text: str, *, is_day_first: bool) -> date:
+    names = BilingualDateNames(dayfirst=is_day_first)
+    error = _build_error(_("%(value)s is not a date, such as 2024-03-31."), text)
+    if len(text) > MAX_DATE_LENGTH:
+        raise error
     try:
-        # dateutil takes a missing day, month or year from `default`, so only a
-        # complete date gives the same result for both.
         first_date, second_date = (
             date_parser.parse(text, names, default=default, ignoretz=True).date()
-            for default in (
-                datetime(2000, 1, 1, tzinfo=UTC),
-                datetime(2004, 3, 3, tzinfo=UTC),
-            )
+            for default in DATE_DEFAULTS
         )
     except (ValueError, ArithmeticError):
         raise error from None
     if first_date != second_date or first_date.year not in SUPPORTED_YEARS:
         raise error
     return first_date
-
-
-def split_list(text: str) -> list[str]:
-    return [entry.strip() for entry in LIST_SEPARATOR.split(text) if entry.strip()]
 
 
 def _parse_amount_text(text: str, currency: str) -> Decimal:

@@ -108,3 +108,11 @@ def test_unambiguous_date_is_the_same_in_every_country(cell, country):
 def test_incomplete_or_impossible_date_is_refused(cell):
     with pytest.raises(InvalidRowError, match="is not a date"):
         parse_date(cell, country="US")
+
+
+@pytest.mark.parametrize(
+    ("cell", "country"), [("14/03/2021", "US"), ("03/14/2021", "MX")]
+)
+def test_date_in_the_order_of_another_country_is_refused(cell, country):
+    with pytest.raises(InvalidRowError, match="has day and month swapped"):
+        parse_date(cell, country=country)

@@ -1,3 +1,109 @@
-export default function QueueScreen(): null {
-  return null
+import EmptyState from "components/EmptyState/EmptyState"
+import IconButton from "components/IconButton/IconButton"
+import PagedList from "components/PagedList/PagedList"
+import Row from "components/Row/Row"
+import Screen from "components/Screen/Screen"
+import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import TabHeader from "components/TabHeader/TabHeader"
+import { useDisclosure } from "hooks/useDisclosure"
+import Plus from "lucide-react-native/icons/plus"
+import Search from "lucide-react-native/icons/search"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import QueuedRequests from "screens/messaging/QueuedRequests/QueuedRequests"
+import NotificationBell from "screens/notifications/NotificationBell/NotificationBell"
+import { type JobSummary, useJobCounts, useJobs } from "services/api/jobs"
+import PhoneRequestSheet from "./components/PhoneRequestSheet/PhoneRequestSheet"
+import QueueRow from "./components/QueueRow/QueueRow"
+import {
+  FILTERS_BY_SEGMENT,
+  QUEUE_SEGMENTS,
+  type QueueSegment,
+} from "./segments"
+
+function renderRow({ item }: { item: JobSummary }) {
+  return <QueueRow job={item} />
+}
+
+export default function QueueScreen() {
+  const { t } = useTranslation("coordinator")
+  const navigation = useRootNavigation()
+  const [segment, setSegment] = useState<QueueSegment>("unassigned")
+  const jobs = useJobs(FILTERS_BY_SEGMENT[segment])
+  const counts = useJobCounts()
+  const requestSheet = useDisclosure()
+
+  const segments = QUEUE_SEGMENTS.map((value) => ({
+    value,
+    label: [t(`queue.${value}.label`), counts.data?.[`${value}Count`]]
+      .filter(Boolean)
+      .join(" "),
+  }))
+
+  function handleSegmentChange(value: QueueSegment) {
+    setSegment(value)
+    // A job stalls with time alone, so no event updates that count.
+    counts.refetch()
+  }
+
+  const actions = (
+    <Row gap="xxs">
+      <IconButton
+        icon={Search}
+        label={t("jobSearch.title")}
+        onPress={() => navigation.navigate("JobSearch")}
+      />
+      <IconButton
+        icon={Plus}
+        label={t("queue.newRequest")}
+        onPress={requestSheet.open}
+      />
+      <NotificationBell />
+    </Row>
+  )
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader title={t("queue.title")} trailing={actions}>
+          <SegmentedControl
+            segments={segments}
+            value={segment}
+            onChange={handleSegmentChange}
+          />
+        </TabHeader>
+      }
+    >
+      <PagedList
+        key={segment}
+        query={jobs}
+        items={jobs.data}
+        keyExtractor={(job) => job.id}
+        renderItem={renderRow}
+        header={<QueuedRequests />}
+        empty={
+          <EmptyState
+            illustration="inbox"
+            title={t(`queue.${segment}.emptyTitle`)}
+            message={t(`queue.${segment}.emptyMessage`)}
+            action={
+              segment === "unassigned"
+                ? {
+                    label: t("queue.newRequest"),
+                    variant: "secondary",
+                    onPress: requestSheet.open,
+                  }
+                : undefined
+            }
+          />
+        }
+      />
+      <PhoneRequestSheet
+        isOpen={requestSheet.isOpen}
+        onClose={requestSheet.close}
+      />
+    </Screen>
+  )
 }

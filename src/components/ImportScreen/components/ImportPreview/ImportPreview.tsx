@@ -1,0 +1,94 @@
+import AppText from "components/AppText/AppText"
+import Card from "components/Card/Card"
+import Column from "components/Column/Column"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import Row from "components/Row/Row"
+import Section from "components/Section/Section"
+import StatTile from "components/StatTile/StatTile"
+import Tag from "components/Tag/Tag"
+import { useTranslation } from "react-i18next"
+import { formatNumber } from "utils/numberFormat"
+import type { ImportReport } from "../../types"
+
+/** The server stops reading at this many errors. */
+const MAX_ERROR_COUNT = 100
+
+export default function ImportPreview({ report }: { report: ImportReport }) {
+  const { t } = useTranslation("coordinator")
+  const { errors, preview, ignoredHeadings, createdCount, updatedCount } =
+    report
+  const unlistedCount = createdCount + updatedCount - preview.length
+
+  const ignoredNotice = ignoredHeadings.length > 0 && (
+    <Notice
+      tone="warning"
+      title={t("import.ignoredTitle", { count: ignoredHeadings.length })}
+      message={ignoredHeadings.join(", ")}
+    />
+  )
+
+  if (errors.length > 0) {
+    return (
+      <Column gap="sm">
+        <Notice
+          isAlert
+          tone="accent"
+          title={
+            errors.length < MAX_ERROR_COUNT
+              ? t("import.errorsTitle", { count: errors.length })
+              : t("import.manyErrorsTitle", { rowCount: errors.length })
+          }
+          message={t("import.errorsMessage")}
+        />
+        {ignoredNotice}
+        {errors.map(({ rowNumber, message }) => (
+          <Card key={rowNumber}>
+            <Column gap="xxs">
+              <AppText variant="label">
+                {t("import.row", { rowNumber })}
+              </AppText>
+              <AppText variant="bodySmall">{message}</AppText>
+            </Column>
+          </Card>
+        ))}
+      </Column>
+    )
+  }
+
+  return (
+    <Column gap="md">
+      <Row isWrapping align="stretch">
+        <StatTile
+          label={t("import.toAdd")}
+          value={formatNumber(createdCount)}
+        />
+        <StatTile
+          label={t("import.toUpdate")}
+          value={formatNumber(updatedCount)}
+        />
+      </Row>
+      {ignoredNotice}
+      <Section title={t("import.previewTitle")}>
+        {preview.map(({ rowNumber, title, details, isNew }) => (
+          <ListRow
+            key={rowNumber}
+            title={title}
+            subtitle={details.join("\n")}
+            trailing={
+              <Tag
+                label={t(isNew ? "import.new" : "import.update")}
+                tone={isNew ? "success" : "info"}
+              />
+            }
+          />
+        ))}
+      </Section>
+      {unlistedCount > 0 && (
+        <AppText variant="caption" color="secondary" align="center">
+          {t("andMore", { remainder: formatNumber(unlistedCount) })}
+        </AppText>
+      )}
+    </Column>
+  )
+}

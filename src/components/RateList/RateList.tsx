@@ -1,0 +1,58 @@
+import CategoryIcon from "components/CategoryIcon/CategoryIcon"
+import ListRow from "components/ListRow/ListRow"
+import QueryView from "components/QueryView/QueryView"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useCategories } from "services/api/categories"
+import type { RateCard } from "services/api/rateCards"
+import { formatRates, groupRateCards, type RateSet } from "utils/rates"
+
+type Props = {
+  rateCards: readonly RateCard[]
+  /** Makes each row pressable. It receives the cards that the row stands for. */
+  onEdit?: (rateCards: RateCard[]) => void
+}
+
+/** Shows one row for the services of a group that have the same rates. */
+export default function RateList({ rateCards, onEdit }: Props) {
+  const { t } = useTranslation("coordinator")
+  const catalogue = useCategories()
+
+  function renderRow({
+    key,
+    group,
+    rates,
+    categories,
+    rateCards: cards,
+  }: RateSet) {
+    const onlyCategory = categories.length === 1 ? categories[0] : undefined
+    const isPartial =
+      !onlyCategory && categories.length < group.categories.length
+    const lines = [formatRates(rates)]
+    if (isPartial) lines.push(categories.map(({ name }) => name).join(", "))
+    const groupTitle = t(isPartial ? "rates.partOfGroup" : "rates.wholeGroup", {
+      group: group.name,
+      serviceCount: categories.length,
+    })
+
+    return (
+      <ListRow
+        key={key}
+        title={onlyCategory?.name ?? groupTitle}
+        subtitle={lines.join("\n")}
+        leading={
+          <CategoryIcon group={group.group} categoryId={onlyCategory?.id} />
+        }
+        onPress={onEdit && (() => onEdit(cards))}
+      />
+    )
+  }
+
+  return (
+    <QueryView query={catalogue} isCompact>
+      {(categories) => (
+        <View>{groupRateCards(rateCards, categories).map(renderRow)}</View>
+      )}
+    </QueryView>
+  )
+}

@@ -1,0 +1,93 @@
+import Notice from "components/Notice/Notice"
+import { useDisclosure } from "hooks/useDisclosure"
+import MapPinOff from "lucide-react-native/icons/map-pin-off"
+import Percent from "lucide-react-native/icons/percent"
+import Receipt from "lucide-react-native/icons/receipt"
+import RotateCcw from "lucide-react-native/icons/rotate-ccw"
+import Store from "lucide-react-native/icons/store"
+import Truck from "lucide-react-native/icons/truck"
+import { useTranslation } from "react-i18next"
+import TaxSheet from "screens/coordinator/components/TaxSheet/TaxSheet"
+import type { JobDetail } from "services/api/jobs"
+import type { JobMatches } from "services/api/matches"
+import { formatTimeAgo } from "utils/durationFormat"
+import { formatMoney } from "utils/numberFormat"
+
+type Props = { job: JobDetail; facts: JobMatches; onTaxChanged: () => void }
+
+export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
+  const { t } = useTranslation("coordinator")
+  const taxSheet = useDisclosure()
+  const { callback, matches } = facts
+  const isAreaUnserved =
+    matches.length > 0 && matches.every((match) => !match.isInArea)
+
+  return (
+    <>
+      {job.vendor && (
+        <Notice
+          icon={Truck}
+          title={t("notices.currentVendor", { vendor: job.vendor.name })}
+        />
+      )}
+      {callback && (
+        <Notice
+          tone="warning"
+          icon={RotateCcw}
+          title={t("notices.callbackTitle")}
+          message={t("notices.callbackMessage", {
+            vendor: callback.vendorName,
+            timeAgo: formatTimeAgo(callback.completedAt),
+            reference: [
+              `#${callback.jobNumber}`,
+              callback.amount && formatMoney(callback.amount, job.currency),
+            ]
+              .filter(Boolean)
+              .join(", "),
+          })}
+        />
+      )}
+      {facts.isFirstJob && (
+        <Notice icon={Store} title={t("notices.firstJob")} />
+      )}
+      {facts.unpaidInvoiceCount > 0 && (
+        <Notice
+          icon={Receipt}
+          title={t("notices.unpaid", {
+            count: facts.unpaidInvoiceCount,
+            total: formatMoney(facts.unpaidInvoiceTotal, job.currency),
+          })}
+        />
+      )}
+      {!facts.isTaxRateSet && (
+        <Notice
+          tone="warning"
+          icon={Percent}
+          title={t("notices.taxTitle")}
+          message={t("notices.taxMessage")}
+          action={{ label: t("tax.set"), onPress: taxSheet.open }}
+        />
+      )}
+      {isAreaUnserved && (
+        <Notice
+          tone="warning"
+          icon={MapPinOff}
+          title={t("notices.unservedTitle", {
+            postcode: job.location.postcode,
+          })}
+          message={t("notices.unservedMessage")}
+        />
+      )}
+      <TaxSheet
+        location={{
+          ...job.location,
+          taxRate: job.taxRate,
+          isTaxRateSet: facts.isTaxRateSet,
+        }}
+        isOpen={taxSheet.isOpen}
+        onClose={taxSheet.close}
+        onSaved={onTaxChanged}
+      />
+    </>
+  )
+}

@@ -1,0 +1,86 @@
+import AppText from "components/AppText/AppText"
+import Card from "components/Card/Card"
+import CategorySheet from "components/CategorySheet/CategorySheet"
+import Column from "components/Column/Column"
+import Divider from "components/Divider/Divider"
+import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import Row from "components/Row/Row"
+import TextButton from "components/TextButton/TextButton"
+import { useDisclosure } from "hooks/useDisclosure"
+import { useIsOnline } from "hooks/useIsOnline"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import UrgencyTag from "screens/coordinator/components/UrgencyTag/UrgencyTag"
+import { describeReturn } from "screens/coordinator/returnReason"
+import { useUpdateRequest } from "services/api/jobActions"
+import type { JobDetail } from "services/api/jobs"
+import { formatWindow } from "utils/dateFormat"
+import { joinDetails } from "utils/text"
+import styles from "./styles"
+
+export default function RequestCard({ job }: { job: JobDetail }) {
+  const { t } = useTranslation("coordinator")
+  const navigation = useRootNavigation()
+  const isOnline = useIsOnline()
+  const updateRequest = useUpdateRequest(job.id)
+  const categorySheet = useDisclosure()
+  const returnText = describeReturn(job)
+  const windows = job.preferredWindows.map((window) =>
+    formatWindow(window, job.location.timezone)
+  )
+
+  function handleCategoryChange([categoryId]: string[]) {
+    if (categoryId !== job.categoryId) updateRequest.mutate({ categoryId })
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Column isFlexible>
+          <AppText variant="rowTitle">{job.organisationName}</AppText>
+          <AppText variant="caption" color="secondary">
+            {joinDetails([job.location.name, job.equipment?.label])}
+          </AppText>
+        </Column>
+        <UrgencyTag urgency={job.urgency} />
+      </Row>
+      <AppText numberOfLines={4}>{job.description}</AppText>
+      {job.photos.length > 0 && <PhotoThumbnails photos={job.photos} />}
+      {windows.length > 0 && (
+        <AppText variant="caption" color="secondary">
+          {t("assign.preferredTimes", { times: joinDetails(windows) })}
+        </AppText>
+      )}
+      {returnText ? (
+        <AppText variant="label" color="warning">
+          {returnText}
+        </AppText>
+      ) : null}
+      <Column>
+        <Divider />
+        <Row isWrapping justify="space-between">
+          {job.allowedActions.includes("update_request") && (
+            <TextButton
+              label={t("assign.changeService")}
+              isDisabled={!isOnline || updateRequest.isPending}
+              onPress={categorySheet.open}
+            />
+          )}
+          <TextButton
+            label={t("assign.openJob")}
+            onPress={() =>
+              navigation.navigate("JobDetail", { jobId: job.id }, { pop: true })
+            }
+          />
+        </Row>
+        <CategorySheet
+          isOpen={categorySheet.isOpen}
+          onClose={categorySheet.close}
+          title={t("assign.changeService")}
+          selectedIds={[job.categoryId]}
+          onChange={handleCategoryChange}
+        />
+      </Column>
+    </Card>
+  )
+}

@@ -1,0 +1,29 @@
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { useCreateVendor } from "services/api/vendors"
+import VendorForm from "../components/VendorForm/VendorForm"
+
+export default function NewVendorScreen({
+  navigation,
+}: ScreenProps<"NewVendor">) {
+  const { t } = useTranslation("coordinator")
+  const create = useCreateVendor()
+
+  return (
+    <VendorForm
+      title={t("vendorForm.newTitle")}
+      saveLabel={t("vendorForm.create")}
+      successMessage={t("vendorForm.created")}
+      isSaving={create.isPending}
+      onSave={(values, { onSuccess, onError }) =>
+        create.mutate(values, {
+          onError,
+          onSuccess(vendor) {
+            onSuccess()
+            navigation.navigate("VendorDetail", { vendorId: vendor.id })
+          },
+        })
+      }
+    />
+  )
+}

@@ -1,0 +1,42 @@
+import Avatar from "components/Avatar/Avatar"
+import PickerSheet from "components/PickerSheet/PickerSheet"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import { useSearchText } from "screens/coordinator/useSearchText"
+import { useRestaurants } from "services/api/restaurants"
+
+type Props = { isOpen: boolean; onClose: () => void }
+
+/** Asks which restaurant is calling, then opens a request on its behalf. */
+export default function PhoneRequestSheet({ isOpen, onClose }: Props) {
+  const { t } = useTranslation("coordinator")
+  const navigation = useRootNavigation()
+  const { search, setText } = useSearchText()
+  const restaurants = useRestaurants(search, { enabled: isOpen })
+  const [orgId, setOrgId] = useState<string>()
+
+  function handleDismissed() {
+    if (orgId) navigation.navigate("RequestService", { orgId })
+    setOrgId(undefined)
+  }
+
+  return (
+    <PickerSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismissed={handleDismissed}
+      title={t("queue.pickRestaurant")}
+      query={restaurants}
+      options={(restaurants.data ?? []).map(({ id, name, locationCount }) => ({
+        value: id,
+        label: name,
+        subtitle: t("restaurants.locationCount", { count: locationCount }),
+        leading: <Avatar name={name} />,
+      }))}
+      value={orgId}
+      onSelect={setOrgId}
+      onSearch={setText}
+    />
+  )
+}

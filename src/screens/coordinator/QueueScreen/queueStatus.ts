@@ -1,0 +1,28 @@
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import i18n from "locales/i18n"
+import type { JobSummary } from "services/api/jobs"
+import { formatApproximateDuration, formatDuration } from "utils/durationFormat"
+import { describeJobStatus } from "utils/jobStatus"
+import { joinDetails } from "utils/text"
+import { describeReturn } from "../returnReason"
+
+/** Says why the job is in the queue, or how long it has been. */
+export function describeQueueStatus(job: JobSummary, now: Date): string {
+  if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
+    const minutesLeft = differenceInMinutes(job.acceptanceDeadline, now)
+    return minutesLeft > 0
+      ? i18n.t("coordinator:queue.timeToAccept", {
+          duration: formatDuration(minutesLeft),
+        })
+      : i18n.t("coordinator:queue.expiring")
+  }
+  const duration = formatApproximateDuration(
+    Math.max(1, differenceInMinutes(now, job.waitingSince))
+  )
+  if (job.nextStep === "assign_vendor") {
+    return (
+      describeReturn(job) ?? i18n.t("coordinator:queue.waiting", { duration })
+    )
+  }
+  return joinDetails([describeJobStatus(job, "coordinator").title, duration])
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
+import FormDecimalField from "components/FormDecimalField/FormDecimalField"
+import FormPickerField from "components/FormPickerField/FormPickerField"
+import FormScreen from "components/FormScreen/FormScreen"
+import TextButton from "components/TextButton/TextButton"
+import { useConfirmedMutation } from "hooks/useConfirmedMutation"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { useRegions } from "services/api/auth"
+import {
+  type RateCard,
+  useDeleteRateCards,
+  useSetRates,
+} from "services/api/rateCards"
+import type { Vendor } from "services/api/vendors"
+import { getInitialRates, ratesSchema } from "./schema"
+
+const AMOUNT_FIELDS = ["hourlyRate", "afterHoursRate", "tripFee"] as const
+
+type Props = {
+  title: string
+  vendor: Vendor
+  rateCards: RateCard[]
+  editedIds: string[] | undefined
+}
+
+export default function RatesForm({
+  title,
+  vendor,
+  rateCards,
+  editedIds,
+}: Props) {
+  const { t } = useTranslation(["coordinator", "common"])
+  const navigation = useRootNavigation()
+  const regions = useRegions()
+  const setRates = useSetRates()
+  const deleteCards = useDeleteRateCards(editedIds ?? [])
+  const removal = useConfirmedMutation(deleteCards, navigation.goBack)
+  const form = useForm({
+    resolver: zodResolver(ratesSchema),
+    defaultValues: getInitialRates(vendor, rateCards, editedIds),
+  })
+  const currency = form.watch("currency")
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={vendor.name}
+      form={form}
+      onSave={(values, callbacks) =>
+        setRates.mutate({ ...values, vendorId: vendor.id }, callbacks)
+      }
+      isSaving={setRates.isPending}
+      isGuarded={!deleteCards.isSuccess}
+      saveLabel={t("rates.save")}
+      successMessage={t("rates.saved")}
+    >
+      <CategoryPicker
+        isMultiple
+        control={form.control}
+        name="categoryIds"
+        label={t("vendorForm.services")}
+        hint={t("rates.servicesHint")}
+      />
+      {AMOUNT_FIELDS.map((name) => (
+        <FormDecimalField
+          key={name}
+          control={form.control}
+          name={name}
+          currency={currency}
+          label={t(`rates.${name}`)}
+          hint={t(`rates.${name}Hint`)}
+        />
+      ))}
+      {editedIds ? (
+        <TextButton
+          isCentered
+          label={t("rates.remove")}
+          onPress={removal.open}
+        />
+      ) : (
+        <FormPickerField
+          control={form.control}
+          name="currency"
+          label={t("rates.currency")}
+          hint={t("rates.currencyHint")}
+          placeholder={currency}
+          query={regions}
+          options={(regions.data?.currencies ?? []).map(({ code, name }) => ({
+            value: code,
+            label: `${name} (${code})`,
+          }))}
+        />
+      )}
+      <ConfirmSheet
+        {...removal.sheetProps}
+        title={t("rates.removeTitle")}
+        message={t("rates.removeMessage", {
+          vendor: vendor.name,
+          count: editedIds?.length ?? 0,
+        })}
+        confirmLabel={t("common:actions.remove")}
+      />
+    </FormScreen>
+  )
+}

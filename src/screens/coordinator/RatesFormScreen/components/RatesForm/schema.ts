@@ -1,0 +1,35 @@
+import { getCurrencies } from "react-native-localize"
+import { serviceIdsSchema } from "screens/coordinator/serviceIdsSchema"
+import type { RateCard } from "services/api/rateCards"
+import type { Vendor } from "services/api/vendors"
+import { formatDecimalInput } from "utils/decimalInput"
+import { getUnpricedCategoryIds } from "utils/rates"
+import { createChoiceSchema, createDecimalSchema } from "utils/validation"
+import { z } from "zod/v3"
+
+export const ratesSchema = z.object({
+  categoryIds: serviceIdsSchema,
+  hourlyRate: createDecimalSchema(),
+  afterHoursRate: createDecimalSchema(),
+  tripFee: createDecimalSchema(),
+  currency: createChoiceSchema(),
+})
+
+/** Starts from the cards of `editedIds`, or else from the services without rates. */
+export function getInitialRates(
+  vendor: Vendor,
+  rateCards: RateCard[],
+  editedIds: string[] = []
+): z.input<typeof ratesSchema> {
+  const editedCards = rateCards.filter(({ id }) => editedIds.includes(id))
+  const card = editedCards.at(0)
+  return {
+    categoryIds: card
+      ? editedCards.map(({ categoryId }) => categoryId)
+      : getUnpricedCategoryIds(vendor, rateCards),
+    hourlyRate: formatDecimalInput(card?.hourlyRate, 2),
+    afterHoursRate: formatDecimalInput(card?.afterHoursRate, 2),
+    tripFee: formatDecimalInput(card?.tripFee, 2),
+    currency: (card ?? rateCards.at(0))?.currency ?? getCurrencies()[0] ?? "",
+  }
+}

@@ -1,0 +1,50 @@
+import Card from "components/Card/Card"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import { useDisclosure } from "hooks/useDisclosure"
+import MapPin from "lucide-react-native/icons/map-pin"
+import Percent from "lucide-react-native/icons/percent"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import TaxSheet from "screens/coordinator/components/TaxSheet/TaxSheet"
+import type { Location } from "services/api/locations"
+import { formatTaxRate } from "utils/numberFormat"
+import styles from "./styles"
+
+export default function LocationCard({ location }: { location: Location }) {
+  const { t } = useTranslation("coordinator")
+  const navigation = useRootNavigation()
+  const taxSheet = useDisclosure()
+  const { id: locationId, isTaxRateSet } = location
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={location.name}
+        subtitle={`${location.street}, ${location.city} ${location.postcode}`}
+        leading={<IconTile icon={MapPin} tone="accent" />}
+        onPress={() => navigation.navigate("LocationDetail", { locationId })}
+      />
+      <ListRow
+        title={t("tax.title")}
+        status={
+          isTaxRateSet ? formatTaxRate(location.taxRate) : t("tax.neverSet")
+        }
+        statusColor={isTaxRateSet ? "secondary" : "warning"}
+        leading={
+          <IconTile
+            icon={Percent}
+            tone={isTaxRateSet ? "neutral" : "warning"}
+          />
+        }
+        hasDivider={false}
+        onPress={taxSheet.open}
+      />
+      <TaxSheet
+        location={location}
+        isOpen={taxSheet.isOpen}
+        onClose={taxSheet.close}
+      />
+    </Card>
+  )
+}

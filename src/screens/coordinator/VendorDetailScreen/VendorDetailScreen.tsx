@@ -1,0 +1,119 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Header from "components/Header/Header"
+import IconButton from "components/IconButton/IconButton"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import QueryView from "components/QueryView/QueryView"
+import Row from "components/Row/Row"
+import Screen from "components/Screen/Screen"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import Archive from "lucide-react-native/icons/archive"
+import Pencil from "lucide-react-native/icons/pencil"
+import Phone from "lucide-react-native/icons/phone"
+import Users from "lucide-react-native/icons/users"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useRateCards } from "services/api/rateCards"
+import { useUpdateVendor, useVendor, type Vendor } from "services/api/vendors"
+import JobLinks from "../components/JobLinks/JobLinks"
+import ArchiveVendorButton from "./components/ArchiveVendorButton/ArchiveVendorButton"
+import RatesSection from "./components/RatesSection/RatesSection"
+import VendorFacts from "./components/VendorFacts/VendorFacts"
+
+export default function VendorDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"VendorDetail">) {
+  const { t } = useTranslation("coordinator")
+  const { vendorId } = route.params
+  const query = useVendor(vendorId)
+  const rateCards = useRateCards(vendorId)
+  const { callPhone } = useExternalLinks()
+  const restore = useUpdateVendor(vendorId)
+
+  const primary = query.data?.active
+    ? {
+        label: t("rates.set"),
+        onPress: () => navigation.navigate("RatesForm", { vendorId }),
+      }
+    : {
+        label: t("vendor.restore"),
+        onPress: () => restore.mutate({ active: true }),
+        isLoading: restore.isPending,
+      }
+
+  function renderActions({ name, phone }: Vendor) {
+    return (
+      <Row gap="xxs">
+        {phone ? (
+          <IconButton
+            icon={Phone}
+            label={t("vendor.call", { vendor: name })}
+            onPress={() => callPhone(phone)}
+          />
+        ) : null}
+        <IconButton
+          icon={Pencil}
+          label={t("vendorForm.editTitle")}
+          onPress={() => navigation.navigate("EditVendor", { vendorId })}
+        />
+      </Row>
+    )
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={query.data?.name ?? t("vendor.title")}
+          trailing={query.data && renderActions(query.data)}
+        />
+      }
+      footer={query.data && <ActionFooter isOnlineOnly primary={primary} />}
+      onRefresh={() => Promise.all([query.refetch(), rateCards.refetch()])}
+    >
+      <QueryView query={query} skeleton={<SkeletonCards />}>
+        {(vendor) => (
+          <>
+            {!vendor.active && (
+              <Notice
+                tone="warning"
+                icon={Archive}
+                title={t("vendor.archivedTitle")}
+                message={t("vendor.archivedMessage")}
+              />
+            )}
+            <VendorFacts vendor={vendor} />
+            <View>
+              <ListRow
+                title={t("vendor.users")}
+                status={
+                  vendor.userCount === 0 ? t("vendor.inviteHint") : undefined
+                }
+                statusColor="warning"
+                subtitle={
+                  vendor.userCount > 0
+                    ? t("vendor.userCount", { count: vendor.userCount })
+                    : undefined
+                }
+                leading={
+                  <IconTile
+                    icon={Users}
+                    tone={vendor.userCount === 0 ? "warning" : "neutral"}
+                  />
+                }
+                onPress={() => navigation.navigate("VendorUsers", { vendorId })}
+              />
+              <JobLinks filters={{ vendorId }} />
+            </View>
+            <RatesSection vendor={vendor} query={rateCards} />
+            <ArchiveVendorButton vendor={vendor} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}

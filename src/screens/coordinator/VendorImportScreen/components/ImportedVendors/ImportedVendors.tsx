@@ -1,0 +1,75 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Header from "components/Header/Header"
+import Screen from "components/Screen/Screen"
+import SuccessView from "components/SuccessView/SuccessView"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import type { VendorImportReport } from "services/api/vendorImport"
+import { useInviteVendors } from "services/api/vendors"
+import { showToast } from "services/toast/toast"
+import { joinDetails } from "utils/text"
+
+export default function ImportedVendors({
+  report,
+}: {
+  report: VendorImportReport
+}) {
+  const { t } = useTranslation(["coordinator", "common"])
+  const navigation = useRootNavigation()
+  const invite = useInviteVendors()
+  const { createdCount, updatedCount, invitableVendorIds: vendorIds } = report
+
+  function handleInvite() {
+    invite.mutate(
+      { vendorIds },
+      {
+        onSuccess({ invitedCount }) {
+          showToast({
+            message: t("vendorImport.invited", { count: invitedCount }),
+            tone: "success",
+          })
+          navigation.goBack()
+        },
+      }
+    )
+  }
+
+  const footer =
+    vendorIds.length > 0 ? (
+      <ActionFooter
+        isOnlineOnly
+        note={t("vendorImport.inviteNote")}
+        secondary={{
+          label: t("vendorImport.skip"),
+          onPress: navigation.goBack,
+          isEnabledOffline: true,
+        }}
+        primary={{
+          label: t("vendorImport.invite", { count: vendorIds.length }),
+          onPress: handleInvite,
+          isLoading: invite.isPending,
+        }}
+      />
+    ) : (
+      <ActionFooter
+        primary={{
+          label: t("common:actions.done"),
+          onPress: navigation.goBack,
+        }}
+      />
+    )
+
+  return (
+    <Screen header={<Header title={t("vendors.import")} />} footer={footer}>
+      <SuccessView
+        illustration="team"
+        title={t("vendorImport.doneTitle")}
+        message={joinDetails([
+          createdCount > 0 && t("vendorImport.added", { count: createdCount }),
+          updatedCount > 0 &&
+            t("vendorImport.updated", { count: updatedCount }),
+        ])}
+      />
+    </Screen>
+  )
+}

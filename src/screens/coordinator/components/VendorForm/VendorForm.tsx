@@ -1,0 +1,86 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import FormEmailField from "components/FormEmailField/FormEmailField"
+import FormScreen from "components/FormScreen/FormScreen"
+import FormTextField from "components/FormTextField/FormTextField"
+import Section from "components/Section/Section"
+import type { ComponentProps } from "react"
+import { useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import type { Vendor } from "services/api/vendors"
+import type { z } from "zod/v3"
+import { vendorSchema } from "./schema"
+
+type FormScreenProps = ComponentProps<
+  typeof FormScreen<z.input<typeof vendorSchema>, z.output<typeof vendorSchema>>
+>
+
+type Props = Omit<FormScreenProps, "form" | "children"> & { vendor?: Vendor }
+
+export default function VendorForm({ vendor, ...screenProps }: Props) {
+  const { t } = useTranslation("coordinator")
+  const form = useForm({
+    resolver: zodResolver(vendorSchema),
+    defaultValues: {
+      name: vendor?.name ?? "",
+      categoryIds: vendor?.categoryIds ?? [],
+      serviceAreaPostcodes: vendor?.serviceAreaPostcodes.join(", ") ?? "",
+      phone: vendor?.phone ?? "",
+      dispatchEmail: vendor?.dispatchEmail ?? "",
+      paymentInstructions: vendor?.paymentInstructions ?? "",
+    },
+  })
+  const { control } = form
+
+  return (
+    <FormScreen {...screenProps} form={form}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("vendorForm.name")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <CategoryPicker
+        isMultiple
+        control={control}
+        name="categoryIds"
+        label={t("vendorForm.services")}
+        hint={vendor && t("vendorForm.servicesHint")}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="serviceAreaPostcodes"
+        label={t("vendorForm.postcodes")}
+        hint={t("vendorForm.postcodesHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Section title={t("vendorForm.contact")} gap="md">
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t("vendorForm.phone")}
+          hint={t("vendorForm.phoneHint")}
+          inputMode="tel"
+        />
+        <FormEmailField
+          control={control}
+          name="dispatchEmail"
+          label={t("vendorForm.dispatchEmail")}
+          hint={t("vendorForm.dispatchEmailHint")}
+          autoComplete="off"
+          textContentType="none"
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="paymentInstructions"
+          label={t("vendorForm.paymentInstructions")}
+          hint={t("vendorForm.paymentInstructionsHint")}
+        />
+      </Section>
+    </FormScreen>
+  )
+}

@@ -1,0 +1,44 @@
+import i18n from "locales/i18n"
+import { createEmailSchema, createTextSchema } from "utils/validation"
+import { z } from "zod/v3"
+import { serviceIdsSchema } from "../../serviceIdsSchema"
+
+const POSTCODE = /^[a-z0-9][a-z0-9 -]{0,8}[a-z0-9]$/i
+
+/** A space separates "10013 10014", but belongs to "SW1A 1AA". */
+function splitPostcodes(text: string): string[] {
+  return text
+    .replace(/(\d{4})\s+(?=\d{4})/g, "$1,")
+    .split(/[,;\n\t]/)
+    .map((postcode) => postcode.trim())
+    .filter(Boolean)
+}
+
+function findMalformedPostcode(postcodes: string[]): string | undefined {
+  return postcodes.find((postcode) => !POSTCODE.test(postcode))
+}
+
+export const serviceAreaSchema = z
+  .string()
+  .transform(splitPostcodes)
+  .refine(
+    (postcodes) => postcodes.length > 0,
+    () => ({ message: i18n.t("validation.required") })
+  )
+  .refine(
+    (postcodes) => !findMalformedPostcode(postcodes),
+    (postcodes) => ({
+      message: i18n.t("coordinator:vendorForm.invalidPostcode", {
+        postcode: findMalformedPostcode(postcodes),
+      }),
+    })
+  )
+
+export const vendorSchema = z.object({
+  name: createTextSchema({ max: 120 }),
+  categoryIds: serviceIdsSchema,
+  serviceAreaPostcodes: serviceAreaSchema,
+  phone: createTextSchema({ min: 0, max: 30 }),
+  dispatchEmail: createEmailSchema({ isOptional: true }),
+  paymentInstructions: createTextSchema({ min: 0, max: 1000 }),
+})

@@ -1,0 +1,38 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query"
+import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { readData } from "./client"
+import { getPagedRowOptions } from "./pagedRow"
+import { type PagedQuery, usePagedQuery } from "./pagination"
+import { getQueryKey } from "./queryKeys"
+import type { Schemas } from "./types"
+
+/** An organisation as a coordinator sees it. */
+export type Restaurant = Schemas["OrganisationSummary"]
+
+export function useRestaurants(
+  search: string,
+  { enabled = true } = {}
+): PagedQuery<Restaurant> {
+  const api = useApi()
+  return usePagedQuery({
+    enabled,
+    queryKey: getQueryKey("/organisations", { search }),
+    fetchPage: (page) =>
+      readData(
+        api.GET("/organisations", { params: { query: { search, ...page } } })
+      ),
+    keepsPreviousRows: true,
+  })
+}
+
+export function useRestaurant(orgId: string): UseQueryResult<Restaurant> {
+  const { api, queryClient } = useRuntime()
+  return useQuery({
+    queryKey: getQueryKey("/organisations/{orgId}", { orgId }),
+    queryFn: () =>
+      readData(
+        api.GET("/organisations/{orgId}", { params: { path: { orgId } } })
+      ),
+    ...getPagedRowOptions<Restaurant>(queryClient, "/organisations", orgId),
+  })
+}

@@ -1,0 +1,40 @@
+import type { UseMutationResult } from "@tanstack/react-query"
+import { useShareFile } from "hooks/useShareFile"
+import i18n from "locales/i18n"
+import { getCountry } from "react-native-localize"
+import type { LocalFile } from "services/device/types"
+import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { readData } from "./client"
+import { buildMultipartOptions } from "./multipart"
+import type { Schemas } from "./types"
+import { useApiMutation } from "./useApiMutation"
+import { VENDOR_PATHS } from "./vendors"
+
+export type VendorImportReport = Schemas["VendorImportReport"]
+
+export function useImportVendors({
+  dryRun,
+}: {
+  dryRun: boolean
+}): UseMutationResult<VendorImportReport, Error, LocalFile> {
+  const { api, device } = useRuntime()
+  return useApiMutation({
+    async mutationFn(file) {
+      const fields = { dryRun, country: getCountry() }
+      const options = await buildMultipartOptions(device.files, file, fields)
+      return readData(api.POST("/vendors/import", options))
+    },
+    invalidates: dryRun ? [] : VENDOR_PATHS,
+    showsErrorInline: dryRun,
+  })
+}
+
+export function useShareVendorTemplate(): UseMutationResult<void, Error, void> {
+  const api = useApi()
+  return useShareFile({
+    format: "xlsx",
+    getFileName: () => i18n.t("coordinator:vendors.title"),
+    fetchContent: () =>
+      readData(api.GET("/vendors/import/template", { parseAs: "blob" })),
+  })
+}

@@ -1,0 +1,70 @@
+import i18n from "locales/i18n"
+import type { Category } from "services/api/categories"
+import type { RateCard } from "services/api/rateCards"
+import type { Schemas } from "services/api/types"
+import { groupCategories, type GroupedCategories } from "./categorySearch"
+import { formatShortMoney } from "./numberFormat"
+
+/** The services of one group that have the same rates. */
+export interface RateSet {
+  key: string
+  group: GroupedCategories
+  rates: Schemas["Rates"]
+  categories: Category[]
+  rateCards: RateCard[]
+}
+
+/** "$110/h · $165/h after hours · $75 trip", or "$110/h + $75 trip" when short. */
+export function formatRates(
+  rates: Schemas["Rates"],
+  style: "full" | "short" = "full"
+): string {
+  return i18n.t(`coordinator:rates.summary.${style}`, {
+    hourly: formatShortMoney(rates.hourlyRate, rates.currency),
+    afterHours: formatShortMoney(rates.afterHoursRate, rates.currency),
+    trip: formatShortMoney(rates.tripFee, rates.currency),
+  })
+}
+
+/** Returns the sets in the order of `categories`. */
+export function groupRateCards(
+  rateCards: readonly RateCard[],
+  categories: Category[]
+): RateSet[] {
+  const setsByKey = new Map<string, RateSet>()
+  for (const group of groupCategories(categories)) {
+    for (const category of group.categories) {
+      for (const card of rateCards.filter(
+        ({ categoryId }) => categoryId === category.id
+      )) {
+        const key = [
+          group.group,
+          card.hourlyRate,
+          card.afterHoursRate,
+          card.tripFee,
+          card.currency,
+        ].join()
+        const rateSet = setsByKey.get(key) ?? {
+          key,
+          group,
+          rates: card,
+          categories: [],
+          rateCards: [],
+        }
+        rateSet.categories.push(category)
+        rateSet.rateCards.push(card)
+        setsByKey.set(key, rateSet)
+      }
+    }
+  }
+  return [...setsByKey.values()]
+}
+
+/** Returns the vendor's services that have no rate card, so can't be assigned. */
+export function getUnpricedCategoryIds(
+  vendor: Schemas["Vendor"],
+  rateCards: readonly RateCard[]
+): string[] {
+  const pricedIds = new Set(rateCards.map(({ categoryId }) => categoryId))
+  return vendor.categoryIds.filter((id) => !pricedIds.has(id))
+}
