@@ -64,8 +64,8 @@ export function usePayableInvoices(): UseInfiniteQueryResult<PayableInvoices> {
     getNextPageParam: (page) => getNextCursor(page),
     select: ({ pages }) => ({
       invoices: pages.flatMap((page) => page.results),
-      invoiceCount: pages[0].invoiceCount,
-      total: pages[0].total,
+      invoiceCount: pages[0]?.invoiceCount ?? 0,
+      total: pages[0]?.total ?? "0",
     }),
   })
 }

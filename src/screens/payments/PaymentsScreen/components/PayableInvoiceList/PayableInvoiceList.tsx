@@ -27,6 +27,7 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
   useCards()
 
   const payable = query.data
+  const currency = payable?.invoices[0]?.currency
 
   function handleSelect(invoice: PayableInvoice) {
     setSelectedJobId(invoice.jobId)
@@ -52,11 +53,11 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
           />
         )}
         header={
-          payable?.invoices.length ? (
+          currency ? (
             <AmountCard
               isStacked
               label={t("toPay.invoiceCount", { count: payable.invoiceCount })}
-              amount={formatMoney(payable.total, payable.invoices[0].currency)}
+              amount={formatMoney(payable.total, currency)}
             />
           ) : undefined
         }

@@ -77,7 +77,7 @@ export default function SpendingReport({ filters }: Props) {
           (({ item }) => (
             <BreakdownBar
               row={item}
-              highestTotal={Number(breakdown.data?.[0].total)}
+              highestTotal={Number(breakdown.data?.[0]?.total)}
               currency={spending.currency}
               onPress={() => handleRowSelect(item)}
             />
