@@ -3,7 +3,7 @@ import type { Schemas } from "services/api/types"
 import type { QueuedMessage } from "services/outbox/types"
 
 export type ChatRow = { key: string; at: string } & (
-  | { type: "event"; event: Schemas["JobEvent"] }
+  | { type: "event"; event: Schemas["JobEvent"]; isLatest: boolean }
   | { type: "sent"; message: Message }
   | { type: "queued"; message: QueuedMessage }
 )
@@ -12,6 +12,7 @@ interface ChatContent {
   /** Newest first. */
   messages: readonly Message[]
   hasOlderMessages: boolean
+  /** Newest first. */
   events: readonly Schemas["JobEvent"][]
   queuedMessages: readonly QueuedMessage[]
   userId: string
@@ -39,11 +40,12 @@ export function buildChatRows({
   // An older event waits for the page of messages around it.
   const oldestRow = hasOlderMessages ? sentRows.at(-1) : undefined
   const eventRows = events
-    .map<ChatRow>((event) => ({
+    .map<ChatRow>((event, index) => ({
       type: "event",
       key: event.id,
       at: event.at,
       event,
+      isLatest: index === 0,
     }))
     .filter((row) => !oldestRow || compareByTime(row, oldestRow) >= 0)
   // After a lost response, a message is both sent and still queued.

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  tab: { flex: 1 },
+  tab: { flex: 1, paddingTop: spacing.sm },
 })

@@ -25,8 +25,12 @@ export default function ChatRowView({ row, previousRow, timeZone }: Props) {
   function renderContent() {
     if (row.type === "event") {
       return (
-        <View style={styles.event}>
-          <AppText variant="captionStrong" color="accent" align="center">
+        <View style={[styles.event, row.isLatest && styles.latestEvent]}>
+          <AppText
+            variant="captionStrong"
+            color={row.isLatest ? "accent" : "secondary"}
+            align="center"
+          >
             {describeJobEvent(row.event, { userId, timeZone })}
           </AppText>
         </View>

@@ -10,6 +10,7 @@ export default StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: radius.card,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.surfaceSecondary,
   },
+  latestEvent: { backgroundColor: colors.accentTint },
 })

@@ -4,6 +4,7 @@ import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import IconTile from "components/IconTile/IconTile"
 import Row from "components/Row/Row"
+import { useExternalLinks } from "hooks/useExternalLinks"
 import { useIsOnline } from "hooks/useIsOnline"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import Clock from "lucide-react-native/icons/clock"
@@ -12,7 +13,6 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import QueuedItemActions from "screens/messaging/QueuedItemActions/QueuedItemActions"
 import type { QueuedRequest } from "services/outbox/types"
-import { useDevice } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
 type Props = { request: QueuedRequest }
@@ -20,7 +20,7 @@ type Props = { request: QueuedRequest }
 export default function QueuedRequestCard({ request }: Props) {
   const { t } = useTranslation("messaging")
   const navigation = useRootNavigation()
-  const { links } = useDevice()
+  const { callPhone } = useExternalLinks()
   const { supportPhone } = useCurrentUser()
   const isOnline = useIsOnline()
   const { clientId, body, display, refusalReason } = request
@@ -49,9 +49,7 @@ export default function QueuedRequestCard({ request }: Props) {
           isCompact
           icon={Phone}
           label={t("outbox.callCoordinators", { phone: supportPhone })}
-          onPress={() =>
-            links.openUrl(`tel:${supportPhone.replace(/[^\d+]/g, "")}`)
-          }
+          onPress={() => callPhone(supportPhone)}
         />
       )}
       {/* Online, a queued request may be on its way and can't be taken back. */}

@@ -2,6 +2,7 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import Divider from "components/Divider/Divider"
 import IconTile from "components/IconTile/IconTile"
+import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
 import { memo } from "react"
 import { useTranslation } from "react-i18next"
@@ -15,6 +16,7 @@ import {
   type Notification,
   useMarkNotificationsRead,
 } from "services/api/notifications"
+import { fontScaleLimits } from "styles/theme"
 import { formatTimestamp } from "utils/dateFormat"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
@@ -55,9 +57,20 @@ function NotificationRow({ notification }: Props) {
           {!isRead && <View style={styles.unreadDot} />}
         </View>
         <Column isFlexible gap="xxs">
-          <AppText variant={isRead ? "bodyMedium" : "bodyStrong"}>
-            {title}
-          </AppText>
+          <Row align="baseline" justify="space-between">
+            <Column isFlexible>
+              <AppText variant={isRead ? "bodyMedium" : "bodyStrong"}>
+                {title}
+              </AppText>
+            </Column>
+            <AppText
+              variant="footnote"
+              color="secondary"
+              maxFontSizeMultiplier={fontScaleLimits.compact}
+            >
+              {time}
+            </AppText>
+          </Row>
           {excerpt ? (
             <AppText variant="bodySmall" numberOfLines={2}>
               {excerpt}
@@ -65,9 +78,6 @@ function NotificationRow({ notification }: Props) {
           ) : null}
           <AppText variant="caption" color="secondary">
             {subtitle}
-          </AppText>
-          <AppText variant="footnote" color="secondary">
-            {time}
           </AppText>
         </Column>
       </Touchable>

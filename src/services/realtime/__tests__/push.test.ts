@@ -1,0 +1,22 @@
+import { createFakeDevice } from "test/fakeDevice"
+import { askForPushPermission } from "../push"
+
+test("push permission is asked for only once", async () => {
+  const device = createFakeDevice()
+
+  await askForPushPermission(device)
+  await askForPushPermission(device)
+
+  expect(device.permissions.requestPermission.mock.calls).toEqual([
+    ["notifications"],
+  ])
+})
+
+test("a build without a push provider asks for no permission", async () => {
+  const device = createFakeDevice()
+  device.push.getToken.mockResolvedValue(null)
+
+  await askForPushPermission(device)
+
+  expect(device.permissions.requestPermission).not.toHaveBeenCalled()
+})

@@ -1,0 +1,60 @@
+import { createJob } from "../api/jobs"
+import { sendMessage } from "../api/messages"
+import { createVendor } from "../api/vendors"
+import { signInAsRole } from "../api/accounts"
+import { expect, test } from "../browser/fixtures"
+import { translate } from "./translate"
+
+test("notifications", async ({ app, page }) => {
+  const { job, approver, vendorUser } = await createJob({ stage: "invoiced" })
+  await approver.api.post("/notifications/read", {})
+  await app.open({ account: approver })
+  await app.capture("bell")
+
+  await sendMessage(vendorUser, job.id, {
+    text: "The invoice includes the new trap. Call me if anything is unclear.",
+  })
+  await expect(
+    page.getByLabel(translate("notifications:dismiss"))
+  ).toBeVisible()
+  await app.capture("banner")
+  await expect(page.getByLabel(translate("notifications:dismiss"))).toBeHidden({
+    timeout: 10_000,
+  })
+
+  await app.navigate("Notifications")
+  await app.capture("list")
+
+  await app.navigate("NotificationSettings")
+  await app.capture("settings")
+
+  await app.denyPermission("notifications")
+  await app.network.goOffline()
+  await page.getByText(translate("notifications:push.allow")).click()
+  await page
+    .getByText(translate("notifications:push.openSettings"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("settings-offline-push-denied")
+})
+
+test("notifications of a new vendor", async ({ app, page }) => {
+  const { vendor, vendorUser } = await createVendor()
+  const coordinator = await signInAsRole("coordinator")
+  await coordinator.api.patch(`/vendors/${vendor.id}`, {
+    dispatchEmail: "dispatch@hudson.example",
+  })
+  await app.network.holdRequests("GET /notifications")
+  await app.open({ account: vendorUser, route: "Notifications" })
+  await app.capture("list-loading")
+
+  await app.network.restoreRequests()
+  await app.capture("list-empty")
+
+  await app.network.failRequests("GET /notifications")
+  await app.open({ account: vendorUser, route: "Notifications" })
+  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
+  await app.capture("list-failed")
+
+  await app.navigate("NotificationSettings")
+  await app.capture("settings-dispatch-address")
+})
