@@ -6,7 +6,7 @@ from django.core.management.base import BaseCommand
 from django.db import transaction
 from django.utils import timezone, translation
 
-from apps.vendors.models import Vendor
+from apps.accounts.models import User
 from dev.seed.clock import travel_to
 from dev.seed.jobs import seed_jobs
 from dev.seed.notifications import settle_notifications
@@ -18,10 +18,10 @@ ACCOUNT_AGE = timedelta(days=600)
 
 
 class Command(BaseCommand):
-    help = "Fill a database that has no vendors yet with sample data."
+    help = "Fill a database that has no users yet with sample data."
 
     def handle(self, *args: Any, **options: Any) -> None:
-        if Vendor.objects.exists():
+        if User.objects.exists():
             return
         self.stdout.write("Creating sample data…")
         with transaction.atomic(), translation.override(settings.LANGUAGE_CODE):

@@ -1,0 +1,88 @@
+from functools import partial
+from unittest.mock import patch
+
+import pytest
+from django.db import IntegrityError, connection
+
+from apps.accounts.tests.clients import create_client
+from apps.common.tests.concurrency import run_concurrently
+from apps.jobs.enums import JobEventKind
+from apps.payments.models import PaymentMethod
+from apps.payments.services.attempts import create_attempt
+from dev.gateway.fake import FakePaymentGateway, TimeoutPhase
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def post_concurrent_payments(scenario, keys):
+    responses = run_concurrently(
+        *(
+            partial(
+                scenario.post_payment, key=key, client=create_client(scenario.approver)
+            )
+            for key in keys
+        )
+    )
+    return {response.status_code for response in responses}
+
+
+def call_during_charge(scenario, function):
+    """Pay the invoice, and return what `function` returned as the gateway was called."""
+    charge = FakePaymentGateway().charge
+    results = []
+
+    def intercept_charge(**arguments):
+        results.append(function())
+        return charge(**arguments)
+
+    with patch.object(FakePaymentGateway, "charge", side_effect=intercept_charge):
+        scenario.post_payment()
+    return results[0]
+
+
+def test_twenty_concurrent_payments_charge_once(scenario):
+    keys = [f"key-{index}" for index in range(20)]
+
+    status_codes = post_concurrent_payments(scenario, keys)
+
+    assert status_codes <= {200, 409}
+    assert len(scenario.list_charges()) == 1
+    assert scenario.job.events.filter(kind=JobEventKind.INVOICE_PAID).count() == 1
+
+
+def test_concurrent_copies_of_one_payment_all_succeed(scenario):
+    status_codes = post_concurrent_payments(scenario, ["key-1"] * 5)
+
+    assert status_codes == {200}
+    assert len(scenario.list_charges()) == 1
+
+
+def test_card_payment_against_recorded_payment_has_one_winner(scenario):
+    card_response, recorded_response = run_concurrently(
+        scenario.post_payment, scenario.post_recorded_payment
+    )
+
+    charge_count = len(scenario.list_charges())
+    outcome = (card_response.status_code, recorded_response.status_code, charge_count)
+    assert outcome in [(200, 409, 1), (409, 200, 0)]
+
+
+def test_payment_recorded_during_gateway_call_is_refused(scenario):
+    [response] = call_during_charge(
+        scenario, lambda: run_concurrently(scenario.post_recorded_payment)
+    )
+
+    assert response.json()["code"] == "payment_pending"
+
+
+def test_gateway_is_called_outside_transaction(scenario):
+    assert call_during_charge(scenario, lambda: connection.in_atomic_block) is False
+
+
+def test_database_refuses_second_pending_attempt(scenario):
+    scenario.post_payment_with_timeout(TimeoutPhase.BEFORE_CHARGE)
+
+    with pytest.raises(IntegrityError, match="attempt_one_pending_or_succeeded"):
+        create_attempt(
+            scenario.state, user=scenario.approver, method=PaymentMethod.CARD
+        )

@@ -1,0 +1,132 @@
+from decimal import Decimal
+
+import pytest
+
+from apps.accounts.tests.clients import create_client
+from apps.accounts.tests.factories import ApproverFactory, VendorUserFactory
+from apps.common.tests.downloads import read_pdf_pages
+from apps.jobs.enums import JobStatus, LineKind
+from apps.jobs.pricing.lines import Line
+from apps.jobs.tests.scenario import JobScenario
+from apps.organisations.tests.factories import LocationFactory
+from apps.payments.tests.scenario import PaymentScenario
+from apps.vendors.tests.factories import RateCardFactory
+
+pytestmark = pytest.mark.django_db
+
+
+def get_pdf(scenario, kind="invoices", *, user=None, invoice_id=None, language="en"):
+    path = f"/reports/{kind}/{invoice_id or scenario.job.current_invoice_id}.pdf"
+    client = create_client(user or scenario.approver)
+    return client.get(path, headers={"Accept-Language": language})
+
+
+def read_text(response):
+    return " ".join(read_pdf_pages(response.content))
+
+
+def test_invoice_shows_lines_tax_and_total():
+    location = LocationFactory(tax_rate=Decimal("0.08875"))
+    scenario = JobScenario(location=location).advance_to(JobStatus.INVOICED)
+
+    text = read_text(get_pdf(scenario))
+
+    assert "Fan motor" in text
+    assert "Subtotal $500.00 Tax 8.875% $44.38 Total (USD) $544.38" in text
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_text"),
+    [
+        (JobStatus.INVOICED, "Awaiting approval"),
+        (JobStatus.DISPUTED, "Disputed"),
+        (JobStatus.INVOICE_APPROVED, "Approved, not yet paid"),
+        (JobStatus.PAID, "Paid on"),
+    ],
+)
+def test_invoice_states_its_status(status, expected_text):
+    assert expected_text in read_text(get_pdf(JobScenario().advance_to(status)))
+
+
+def test_waived_invoice_says_no_charge():
+    scenario = PaymentScenario()
+    scenario.post_waiver()
+
+    assert "Closed, no charge" in read_text(get_pdf(scenario))
+
+
+def test_replaced_invoice_says_so():
+    scenario = JobScenario().advance_to(JobStatus.INVOICED)
+    replaced_invoice_id = scenario.job.current_invoice_id
+    scenario.submit_invoice("520.00")
+
+    text = read_text(get_pdf(scenario, invoice_id=replaced_invoice_id))
+
+    assert "Replaced by a revised invoice" in text
+
+
+@pytest.mark.parametrize("name", ["<b>Smith & Sons</b> &amp;", "Peña Nguyễn Łódź"])
+def test_vendor_name_is_printed_as_typed(name):
+    rate_card = RateCardFactory(vendor__name=name)
+    scenario = JobScenario(rate_card=rate_card).advance_to(JobStatus.INVOICED)
+
+    assert name in read_text(get_pdf(scenario))
+
+
+def test_long_invoice_repeats_column_headings_on_each_page_of_lines():
+    lines = [
+        Line(LineKind.PARTS, f"Part {number}", Decimal(1), Decimal(1))
+        for number in range(1, 101)
+    ]
+    scenario = JobScenario().advance_to(JobStatus.COMPLETED).submit_invoice(lines=lines)
+
+    pages = read_pdf_pages(get_pdf(scenario).content)
+
+    line_pages = [page for page in pages if "Part " in page]
+    assert "Part 100" in line_pages[-1]
+    assert len(line_pages) > 1
+    assert all("Unit price" in page for page in line_pages)
+
+
+def test_invoice_follows_language_of_request():
+    scenario = JobScenario().advance_to(JobStatus.INVOICED)
+
+    assert "Precio unitario" in read_text(get_pdf(scenario, language="es"))
+
+
+def test_everyone_on_job_downloads_invoice():
+    scenario = JobScenario().advance_to(JobStatus.INVOICED)
+    users = [scenario.requester, scenario.vendor_user, scenario.coordinator]
+
+    assert {get_pdf(scenario, user=user).status_code for user in users} == {200}
+
+
+@pytest.mark.parametrize("user_factory", [ApproverFactory, VendorUserFactory])
+def test_invoice_is_not_found_outside_job(user_factory):
+    scenario = JobScenario().advance_to(JobStatus.INVOICED)
+
+    assert get_pdf(scenario, user=user_factory()).status_code == 404
+
+
+def test_card_receipt_names_card():
+    scenario = PaymentScenario()
+    scenario.post_payment()
+
+    assert "Visa ending 4242" in read_text(get_pdf(scenario, "receipts"))
+
+
+def test_recorded_receipt_names_reference():
+    scenario = PaymentScenario()
+    scenario.post_recorded_payment("Cheque 2041")
+
+    assert "Cheque 2041" in read_text(get_pdf(scenario, "receipts"))
+
+
+def test_unpaid_invoice_has_no_receipt():
+    assert get_pdf(PaymentScenario(), "receipts").status_code == 404
+
+
+def test_requester_cannot_download_receipt():
+    scenario = JobScenario().advance_to(JobStatus.PAID)
+
+    assert get_pdf(scenario, "receipts", user=scenario.requester).status_code == 403
