@@ -44,7 +44,7 @@ def get_countries(language: str) -> list[Country]:
             code=code,
             name=locale.territories[code],
             currency=currencies[0],
-            timezones=[_describe_timezone(zone, locale) for zone in timezone_codes],
+            timezones=_describe_timezones(timezone_codes, locale),
         )
         for code, timezone_codes in _read_timezone_codes_by_country().items()
         if (currencies := get_territory_currencies(code))
@@ -82,6 +82,13 @@ def _read_timezone_codes_by_country() -> dict[str, list[str]]:
             country_code, _coordinates, timezone_code, *_comment = line.split("\t")
             codes_by_country[country_code].append(timezone_code)
     return codes_by_country
+
+
+def _describe_timezones(codes: list[str], locale: Locale) -> list[TimeZone]:
+    """Start with one city of each name, so that Chicago precedes Indiana's towns."""
+    zones = [_describe_timezone(code, locale) for code in codes]
+    first_zone_by_name = {zone.name: zone for zone in reversed(zones)}
+    return sorted(zones, key=lambda zone: zone != first_zone_by_name[zone.name])
 
 
 def _describe_timezone(code: str, locale: Locale) -> TimeZone:

@@ -5,6 +5,7 @@ import {
 } from "@tanstack/react-query"
 import { getLanguage } from "locales/i18n"
 import { useRuntime } from "services/runtime/useRuntime"
+import { dismissToast } from "services/toast/toast"
 import { type ApiClient, readData } from "./client"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
@@ -21,7 +22,11 @@ function useSessionMutation<Body>(
   const { publicApi, session } = useRuntime()
   return useApiMutation({
     mutationFn: (body: Body) => requestSession(publicApi, body),
-    onSuccess: (newSession) => session.start(newSession),
+    onSuccess(newSession) {
+      // An earlier attempt's refusal would otherwise stay on screen.
+      dismissToast()
+      return session.start(newSession)
+    },
   })
 }
 

@@ -23,6 +23,7 @@ type LocationFilters = Pick<
 const DEPENDENT_PATHS: ApiPath[] = [
   "/locations",
   "/equipment",
+  "/home",
   "/organisations",
   "/organisations/{orgId}",
 ]

@@ -1,0 +1,223 @@
+import { screen, waitFor } from "@testing-library/react-native"
+import { createCredentials, signIn, signInAsRole } from "test/api/accounts"
+import { createRestaurant, type Restaurant } from "test/api/restaurants"
+import { listEmails } from "test/api/server"
+import { createVendor } from "test/api/vendors"
+import { fillFields, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+
+let restaurant: Restaurant
+
+beforeAll(async () => {
+  restaurant = await createRestaurant()
+})
+
+async function submitSignIn({ email, password }) {
+  await fillFields({ "E-mail": email, Password: password })
+  await pressText("Sign in")
+}
+
+async function submitSignUp({ email, password }, approvalLimit = "") {
+  await renderApp()
+  await pressText("Set up my restaurant")
+  await fillFields({ "Restaurant name": "Café Ñandú" })
+  await pressText("Continue")
+  await fillFields({
+    "Location name": "Downtown",
+    "Street address": "12 Mercer Street",
+    City: "New York",
+    "ZIP or postcode": "10013",
+  })
+  await pressText("Continue")
+  await fillFields({ "Approval limit": approvalLimit })
+  await pressText("Continue")
+  await fillFields({
+    "Your name": "Ana Ruiz",
+    "E-mail": email,
+    Password: password,
+  })
+  await pressText("Create account")
+}
+
+describe("sign-up", () => {
+  test("acceptance 1: a new restaurant starts on an empty Home", async () => {
+    await submitSignUp(createCredentials())
+
+    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
+    expect(
+      screen.getByRole("button", { name: "Request service" })
+    ).toBeOnTheScreen()
+  })
+
+  test("the approval limit is saved as it was typed", async () => {
+    const credentials = createCredentials()
+
+    await submitSignUp(credentials, "1,250")
+    await screen.findByText("No jobs yet")
+
+    const { api } = await signIn(credentials)
+    expect(await api.get("/organisation")).toMatchObject({
+      approvalLimit: "1250.00",
+    })
+  })
+
+  test("a taken address is explained under its field", async () => {
+    await submitSignUp(restaurant.approver)
+
+    expect(
+      await screen.findByHintText(/already has an account/)
+    ).toHaveDisplayValue(restaurant.approver.email)
+  })
+
+  test("going back returns to the previous step with its answers", async () => {
+    const app = await renderApp({ route: "SignUp" })
+    await fillFields({ "Restaurant name": "Café Ñandú" })
+    await pressText("Continue")
+    await screen.findByLabelText("Location name")
+
+    app.goBack()
+
+    expect(await screen.findByDisplayValue("Café Ñandú")).toBeOnTheScreen()
+  })
+})
+
+describe("sign-in", () => {
+  test.each([
+    [
+      "an approver",
+      () => restaurant.approver,
+      ["Home", "Jobs", "Maintenance", "Payments", "Account"],
+    ],
+    [
+      "a requester",
+      () => restaurant.requester,
+      ["Home", "Jobs", "Maintenance", "Account"],
+    ],
+    [
+      "a vendor",
+      async () => (await createVendor()).vendorUser,
+      ["Inbox", "Schedule", "Jobs", "Account"],
+    ],
+    [
+      "a coordinator",
+      () => signInAsRole("coordinator"),
+      ["Queue", "Vendors", "Restaurants", "Account"],
+    ],
+  ])("%s lands on their own tabs", async (_role, getAccount, expectedTabs) => {
+    await renderApp({ route: "SignIn" })
+
+    await submitSignIn(await getAccount())
+
+    await screen.findByText("Account")
+    const tabBarTabs = screen.getAllByRole("tab").slice(-expectedTabs.length)
+    expect(
+      tabBarTabs.map((tab) => tab.props.accessibilityLabel.split(",")[0])
+    ).toEqual(expectedTabs)
+  })
+
+  test("a wrong password shows the server's reason", async () => {
+    await renderApp({ route: "SignIn" })
+
+    await submitSignIn({ ...restaurant.approver, password: "wrong" })
+
+    expect(
+      await screen.findByText(/Wrong e-mail or password/)
+    ).toBeOnTheScreen()
+  })
+
+  test("a timeout shows a toast and keeps the form", async () => {
+    await renderApp({ route: "SignIn" })
+    network.timeOutNextRequest("POST /auth/signin")
+
+    await submitSignIn(restaurant.approver)
+
+    expect(await screen.findByText(/That took too long/)).toBeOnTheScreen()
+    expect(screen.getByLabelText("Password")).toHaveDisplayValue(
+      restaurant.approver.password
+    )
+  })
+
+  test("an e-mailed code resets a forgotten password", async () => {
+    const { email } = (await createRestaurant()).approver
+    await renderApp({ route: "SignIn" })
+    await fillFields({ "E-mail": email })
+    await pressText("Forgot your password?")
+    await pressText("Send code")
+    await screen.findByText("Check your e-mail")
+
+    const [{ body }] = await listEmails(email)
+    await fillFields({
+      Code: body.match(/\b[A-Z\d]{5}-[A-Z\d]{5}\b/)![0],
+      "New password": "lowboy hinge 77",
+    })
+    await pressText("Save and sign in")
+
+    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
+  })
+})
+
+describe("joining by invite", () => {
+  test("the link in the e-mail fills in the code and the address", async () => {
+    const { email, password } = createCredentials()
+    await restaurant.approver.api.post("/invites", { email, role: "requester" })
+    const [{ body }] = await listEmails(email)
+    const app = await renderApp()
+
+    app.device.receiveLink(body.match(/pilotlight:\S+/)![0])
+    await fillFields({ "Your name": "Ana Ruiz", Password: password })
+    await pressText("Join")
+
+    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
+  })
+
+  test("a wrong code is explained under its field", async () => {
+    const { email, password } = createCredentials()
+    await renderApp()
+    await pressText("I have an invite code")
+
+    await fillFields({
+      "Invite code": "AAAAA-AAAAA",
+      "Your name": "Ana Ruiz",
+      "E-mail": email,
+      Password: password,
+    })
+    await pressText("Join")
+
+    expect(
+      await screen.findByHintText(/That code isn't valid/)
+    ).toHaveDisplayValue("AAAAA-AAAAA")
+  })
+})
+
+describe("the session", () => {
+  test("a refresh mends an expired access token", async () => {
+    await renderApp({
+      account: { ...restaurant.approver, accessToken: "expired" },
+    })
+
+    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
+  })
+
+  test("a 401 that a refresh cannot mend returns to sign-in", async () => {
+    const { approver, requester } = await createRestaurant()
+    await approver.api.delete(`/members/${requester.user.id}`)
+
+    await renderApp({ account: requester })
+
+    expect(await screen.findByText("Sign in")).toBeOnTheScreen()
+    expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen()
+  })
+
+  test("a member who is removed while the app is open is signed out", async () => {
+    const { approver, requester } = await createRestaurant()
+    const app = await renderApp({ account: requester })
+    await screen.findByText("No jobs yet")
+
+    await approver.api.delete(`/members/${requester.user.id}`)
+
+    await waitFor(async () =>
+      expect(await app.device.tokenStorage.readTokens()).toBeNull()
+    )
+  })
+})

@@ -1,0 +1,213 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { createCredentials } from "test/api/accounts"
+import {
+  createEquipment,
+  createRestaurant,
+  type Restaurant,
+} from "test/api/restaurants"
+import { listEmails } from "test/api/server"
+import { fillFields, pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+
+let restaurant: Restaurant
+
+beforeEach(async () => {
+  restaurant = await createRestaurant()
+})
+
+function openRoute(route) {
+  return renderApp({
+    account: restaurant.approver,
+    route,
+    params: { locationId: restaurant.location.id },
+  })
+}
+
+// Compares a count, because Jest takes seconds to print an element on each failed poll.
+function waitUntilRemoved(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
+}
+
+describe("team", () => {
+  async function openInviteMenu() {
+    const { email } = createCredentials()
+    await restaurant.approver.api.post("/invites", { email, role: "requester" })
+    await openRoute("Team")
+    await pressText(email)
+    return email
+  }
+
+  test("an invite shows the code that was e-mailed", async () => {
+    const { email } = createCredentials()
+    await openRoute("Team")
+    await pressText("Invite someone")
+
+    await fillFields({ "Their e-mail": email })
+    await pressText("Send invite")
+
+    const codeText = await screen.findByText(/^\w{5}-\w{5}$/)
+    const [{ body }] = await listEmails(email)
+    expect(body).toContain(codeText.props.children)
+  })
+
+  test("an invite can be sent again", async () => {
+    const email = await openInviteMenu()
+
+    await pressText("Send again")
+    await screen.findByText("Send a new code?")
+    await pressText("Send again")
+
+    await screen.findByText("Invite sent")
+    expect(await listEmails(email)).toHaveLength(2)
+  })
+
+  test("a revoked invite leaves the list", async () => {
+    const email = await openInviteMenu()
+
+    await pressText("Revoke invite")
+    await screen.findByText("Revoke this invite?")
+    await pressText("Revoke invite")
+
+    await waitUntilRemoved(email)
+  })
+
+  test("a requester can be made an approver", async () => {
+    await openRoute("Team")
+    await pressText("Leo Alvarez")
+
+    await pressText("Make an approver")
+    await pressText("Change role")
+
+    expect(
+      await screen.findByText(`Approver · ${restaurant.requester.email}`)
+    ).toBeOnTheScreen()
+  })
+
+  test("a removed member leaves the list", async () => {
+    await openRoute("Team")
+    await pressText("Leo Alvarez")
+
+    await pressText("Remove from team")
+    await pressText("Remove")
+
+    await waitUntilRemoved("Leo Alvarez")
+  })
+
+  test("removing the last approver is refused in the sheet", async () => {
+    await openRoute("Team")
+    await pressText("Maya Chen (you)")
+
+    await pressText("Remove from team")
+    await pressText("Remove")
+
+    expect(
+      await screen.findByText(/Your team needs an approver/)
+    ).toBeOnTheScreen()
+  })
+})
+
+describe("locations", () => {
+  async function addLocation() {
+    await openRoute("Locations")
+    await pressText("Add location")
+    await fillFields({
+      "Location name": "Astoria",
+      "Street address": "31 Ditmars Boulevard",
+      City: "Queens",
+      "ZIP or postcode": "11105",
+    })
+    await pressText("Save")
+  }
+
+  test("a new location appears in the list", async () => {
+    await addLocation()
+
+    expect(
+      await screen.findByText("31 Ditmars Boulevard, Queens")
+    ).toBeOnTheScreen()
+  })
+
+  test("a failed save shows a toast and keeps the form", async () => {
+    network.failRequests("POST /locations")
+
+    await addLocation()
+
+    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen()
+    expect(screen.getByDisplayValue("Astoria")).toBeOnTheScreen()
+  })
+
+  test("edited access notes show on the location", async () => {
+    await openRoute("LocationDetail")
+    await pressText("Edit")
+
+    await fillFields({ "Access notes": "Ring at the side door." })
+    await pressText("Save")
+
+    expect(await screen.findByText("Ring at the side door.")).toBeOnTheScreen()
+  })
+
+  test("an archived location can be restored", async () => {
+    const { street, city, postcode, timezone } = restaurant.location
+    await restaurant.approver.api.post("/locations", {
+      name: "Astoria",
+      street,
+      city,
+      postcode,
+      timezone,
+    })
+    await openRoute("LocationDetail")
+    await pressLabel("Archive location")
+    await pressText("Archive")
+    await waitUntilRemoved("Archive Downtown?")
+
+    await pressText("Restore location")
+
+    expect(await screen.findByText("Add equipment")).toBeOnTheScreen()
+  })
+})
+
+describe("equipment", () => {
+  test("a new unit is saved with its data-plate photo", async () => {
+    await openRoute("EquipmentForm")
+    await fillFields({ Name: "Left fryer" })
+    await pressLabel("Service it needs")
+    fireEvent.changeText(await screen.findByRole("searchbox"), "fryer")
+    await pressText("Fryer repair")
+    await pressLabel("Add a photo")
+    await pressText("Take a photo")
+    await screen.findByLabelText("Remove photo 1")
+
+    await pressText("Save")
+
+    await screen.findByText("Equipment added")
+    expect(await restaurant.approver.api.get("/equipment")).toMatchObject({
+      results: [
+        { label: "Left fryer", dataPlatePhoto: { id: expect.any(String) } },
+      ],
+    })
+  })
+
+  test("an edited unit changes in its location's list", async () => {
+    await createEquipment(restaurant)
+    await openRoute("LocationDetail")
+    await pressText("Prep sink")
+
+    await fillFields({ Name: "Bar sink" })
+    await pressText("Save")
+
+    expect(await screen.findByText("Bar sink")).toBeOnTheScreen()
+  })
+
+  test("a removed unit leaves its location's list", async () => {
+    await createEquipment(restaurant)
+    await openRoute("LocationDetail")
+    await pressText("Prep sink")
+    await fillFields({ Name: "An unsaved edit" })
+
+    await pressText("Remove equipment")
+    await pressText("Remove")
+
+    expect(await screen.findByText("No equipment yet")).toBeOnTheScreen()
+  })
+})

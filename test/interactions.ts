@@ -1,0 +1,26 @@
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  within,
+} from "@testing-library/react-native"
+
+/** Presses the control that shows `text`, in the open sheet if there is one. */
+export async function pressText(text: string | RegExp): Promise<void> {
+  await screen.findAllByText(text)
+  const sheet = screen.queryByTestId("sheet")
+  await userEvent.press((sheet ? within(sheet) : screen).getByText(text))
+}
+
+export async function pressLabel(label: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByLabelText(label))
+}
+
+/** Types each text into the field with that label. */
+export async function fillFields(
+  textByLabel: Record<string, string>
+): Promise<void> {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text)
+  }
+}
