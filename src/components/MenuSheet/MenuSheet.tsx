@@ -27,6 +27,10 @@ export default function MenuSheet({ items, ...sheetProps }: Props) {
   const { t } = useTranslation("common")
   const isOnline = useIsOnline()
   const selectedItemRef = useRef<MenuItem | null>(null)
+  const orderedItems = [
+    ...items.filter((item) => !item.isDestructive),
+    ...items.filter((item) => item.isDestructive),
+  ]
 
   function handleSelect(item: MenuItem) {
     selectedItemRef.current = item
@@ -41,7 +45,7 @@ export default function MenuSheet({ items, ...sheetProps }: Props) {
   return (
     <Sheet {...sheetProps} onDismissed={handleDismissed}>
       <Column>
-        {items.map((item, index) => {
+        {orderedItems.map((item, index) => {
           const isBlocked = item.isOnlineOnly && !isOnline
           const color = item.isDestructive ? "accent" : "primary"
           return (

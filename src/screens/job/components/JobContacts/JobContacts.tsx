@@ -9,7 +9,7 @@ import { useExternalLinks } from "hooks/useExternalLinks"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { isWaitingFor } from "utils/jobStatus"
-import { formatShortMoney } from "utils/numberFormat"
+import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
 import CallButton from "../CallButton/CallButton"
 
@@ -52,11 +52,7 @@ export default function JobContacts({ job }: Props) {
           isCompact
           leading={<Avatar name={vendor.name} />}
           title={vendor.name}
-          subtitle={t("contacts.rates", {
-            hourly: formatShortMoney(rateCard.hourlyRate, job.currency),
-            afterHours: formatShortMoney(rateCard.afterHoursRate, job.currency),
-            trip: formatShortMoney(rateCard.tripFee, job.currency),
-          })}
+          subtitle={formatRates(rateCard, "full")}
           action={role !== "vendor" && <CallButton contact={vendor} />}
         />
       )}

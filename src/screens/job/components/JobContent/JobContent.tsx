@@ -9,6 +9,8 @@ import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import { useDisclosure } from "hooks/useDisclosure"
 import MessagesTab from "screens/messaging/MessagesTab/MessagesTab"
+import VendorJobFooter from "screens/vendor/components/VendorJobFooter/VendorJobFooter"
+import { useVendorJobMenu } from "screens/vendor/hooks/useVendorJobMenu"
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { useCurrentUser } from "services/session/useCurrentUser"
@@ -42,7 +44,9 @@ export default function JobContent({
   const unreadMessageCount = useUnreadMessageCount(job.id)
   const sheets = useJobSheets(job)
   const menu = useDisclosure()
-  const menuItems = useJobMenuItems(job, sheets)
+  const vendorMenu = useVendorJobMenu(job)
+  const sharedMenuItems = useJobMenuItems(job, sheets)
+  const menuItems = [...vendorMenu.items, ...sharedMenuItems]
 
   const offeredSlots = job.appointments.filter(
     ({ stage }) => stage === "offered"
@@ -87,15 +91,21 @@ export default function JobContent({
       onChange={onTabChange}
     />
   )
-  const footer = (
-    <JobFooter
-      job={job}
-      sheets={sheets}
-      tab={tab}
-      onTabChange={onTabChange}
-      selectedSlot={selectedSlot}
-    />
-  )
+  const footer =
+    role === "vendor" ? (
+      <VendorJobFooter
+        job={job}
+        onRecordPayment={() => sheets.open("record_payment")}
+      />
+    ) : (
+      <JobFooter
+        job={job}
+        sheets={sheets}
+        tab={tab}
+        onTabChange={onTabChange}
+        selectedSlot={selectedSlot}
+      />
+    )
 
   return (
     <>
@@ -132,6 +142,7 @@ export default function JobContent({
         items={menuItems}
       />
       <ActionSheets sheets={sheets} />
+      {vendorMenu.sheets}
     </>
   )
 }
