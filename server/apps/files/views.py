@@ -1,10 +1,9 @@
 from datetime import timedelta
 from http import HTTPStatus
-from pathlib import PurePosixPath
 from typing import Any
 from uuid import UUID
 
-from django.http import FileResponse
+from django.http import HttpResponse
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
@@ -32,6 +31,13 @@ UPLOAD_LIMIT = RateLimit(name="upload", max_count=300, window=timedelta(hours=1)
 DOWNLOAD_HEADERS = {
     "Cache-Control": "private, max-age=86400, immutable",
     "Content-Security-Policy": "default-src 'none'; sandbox",
+}
+HEADERS_BY_KIND: dict[str, dict[str, str]] = {
+    UploadKind.PHOTO: {"Content-Type": "image/jpeg"},
+    UploadKind.DOCUMENT: {
+        "Content-Type": "application/pdf",
+        "Content-Disposition": 'attachment; filename="document.pdf"',
+    },
 }
 
 
@@ -86,7 +92,7 @@ class DownloadView(PublicView):
             (200, "application/pdf"): OpenApiTypes.BINARY,
         },
     )
-    def get(self, request: Request, upload_id: UUID) -> FileResponse:
+    def get(self, request: Request, upload_id: UUID) -> HttpResponse:
         query = parse_query(request, DownloadQuerySerializer)
         verify_signature(upload_id=upload_id, **query)
         upload = get_by_id(Upload.objects.all(), upload_id)
@@ -94,9 +100,7 @@ class DownloadView(PublicView):
         file = upload.thumbnail if is_thumbnail else upload.file
         if not file.name:
             raise NotFoundError
-        return FileResponse(
-            file.open("rb"),
-            filename=PurePosixPath(file.name).name,
-            as_attachment=upload.kind == UploadKind.DOCUMENT,
-            headers=DOWNLOAD_HEADERS,
-        )
+        # Under ASGI, FileResponse would read the whole file too, and warn about it.
+        with file.open("rb"):
+            headers = DOWNLOAD_HEADERS | HEADERS_BY_KIND[upload.kind]
+            return HttpResponse(file.read(), headers=headers)
