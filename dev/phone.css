@@ -46,3 +46,7 @@ input, textarea { outline: none; }
 .card-form { flex: 1; border: 0; }
 .qr-scanner { display: flex; flex: 1; align-items: center; justify-content: center; background: #222; }
 .qr-scanner input { width: 210px; padding: 8px; font-size: 11px; }
+
+/* As on a phone, a multiline field grows with its text and a switch's thumb is white. */
+textarea { field-sizing: content; }
+div:has(+ input[role="switch"]) { background-color: #fff !important; }
