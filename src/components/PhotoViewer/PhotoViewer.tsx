@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next"
 import { Modal, StatusBar } from "react-native"
 import { GestureViewer } from "react-native-gesture-image-viewer"
 import { SafeAreaProvider } from "react-native-safe-area-context"
@@ -12,8 +13,10 @@ export default function PhotoViewer({
   initialIndex = 0,
   onClose,
 }: Props) {
+  const { t } = useTranslation("request")
   return (
     <Modal
+      aria-label={t("photos.viewer")}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,6 +1,7 @@
 import type { FileService, LocalFile } from "services/device/types"
 import { useRuntime } from "services/runtime/useRuntime"
 import { type ApiClient, readData } from "./client"
+import { buildMultipartOptions } from "./multipart"
 import type { Schemas } from "./types"
 
 export type Photo = Schemas["Photo"]
@@ -28,18 +29,6 @@ export function isStoredPhoto(photo: FormPhoto): photo is StoredPhoto {
   return "storedName" in photo
 }
 
-async function buildUploadOptions(
-  files: FileService,
-  file: LocalFile,
-  clientId?: string
-) {
-  const formData = new FormData()
-  if (clientId) formData.append("clientId", clientId)
-  await files.appendUploadPart(formData, "file", file)
-  // The schema types a file as a string, so `body` only satisfies the types.
-  return { body: { file: file.name, clientId }, bodySerializer: () => formData }
-}
-
 export async function uploadPhoto(
   { api, files }: UploadServices,
   { storedName, clientId }: StoredPhoto & { clientId?: string }
@@ -49,7 +38,7 @@ export async function uploadPhoto(
     name: "photo.jpg",
     mimeType: "image/jpeg",
   }
-  const options = await buildUploadOptions(files, file, clientId)
+  const options = await buildMultipartOptions(files, file, { clientId })
   return readData(api.POST("/photos", options))
 }
 
@@ -70,6 +59,8 @@ export function useUploads(): Uploads {
       return photoIds
     },
     uploadDocument: async (file) =>
-      readData(api.POST("/documents", await buildUploadOptions(files, file))),
+      readData(
+        api.POST("/documents", await buildMultipartOptions(files, file, {}))
+      ),
   }
 }

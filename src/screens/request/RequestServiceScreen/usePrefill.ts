@@ -34,7 +34,17 @@ function getInitialValues(
       clientId === params.draftId ||
       (recommendationId && recommendationId === params.recommendationId)
   )
-  return createRequestValues(draft ?? params)
+  // A link's query string becomes params too, so only these are trusted.
+  const { locationId, categoryId, equipmentId, description } = params
+  return createRequestValues(
+    draft ?? {
+      locationId,
+      categoryId,
+      equipmentId,
+      description,
+      recommendationId: params.recommendationId,
+    }
+  )
 }
 
 /** Resolves `params` to the form's first values, once. Undefined while loading. */

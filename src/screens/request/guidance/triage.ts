@@ -27,8 +27,8 @@ export function triageRequest(
   function getDefaultUrgency(): Schemas["Urgency"] {
     const symptomUrgency = symptom && getGuidance(category).symptoms[symptom]
     if (symptomUrgency && !reportedHazard) return symptomUrgency
-    // A routine service's text often names the hazard that it prevents.
-    if (!category.isRepair) return "flexible"
+    // A routine service's text often names the fire that it prevents.
+    if (!category.isRepair && hazard !== "gas") return "flexible"
     return hazard ? "emergency" : "within_48h"
   }
 

@@ -3,12 +3,13 @@ import Column from "components/Column/Column"
 import EmptyState from "components/EmptyState/EmptyState"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
+import type { SlideDirection } from "components/SlideInView/SlideInView"
 import MapPin from "lucide-react-native/icons/map-pin"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import { joinDetails } from "utils/text"
-import StepScreen, { type SlideDirection } from "../StepScreen/StepScreen"
+import StepScreen from "../StepScreen/StepScreen"
 
 type Props = {
   direction?: SlideDirection

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import Notice from "components/Notice/Notice"
+import type { SlideDirection } from "components/SlideInView/SlideInView"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
 import { useState } from "react"
 import { useForm, useWatch } from "react-hook-form"
@@ -20,7 +21,6 @@ import LocationStep from "../LocationStep/LocationStep"
 import QueuedView from "../QueuedView/QueuedView"
 import SentView from "../SentView/SentView"
 import ServiceStep, { type ServiceChoice } from "../ServiceStep/ServiceStep"
-import type { SlideDirection } from "../StepScreen/StepScreen"
 
 type Props = {
   params: RequestServiceParams

@@ -56,7 +56,14 @@ export default function ServiceSection({
       return matches
         .filter(isSpecific)
         .slice(0, MAX_MATCH_COUNT)
-        .map((category) => renderCategory(category, category.groupName))
+        .map((category) =>
+          renderCategory(
+            category,
+            category.name === category.groupName
+              ? t("categories.general")
+              : category.groupName
+          )
+        )
     }
     if (openGroup)
       return openGroup.categories.map((category) => renderCategory(category))

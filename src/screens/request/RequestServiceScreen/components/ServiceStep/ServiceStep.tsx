@@ -2,6 +2,7 @@ import AppText from "components/AppText/AppText"
 import ChipRow from "components/ChipRow/ChipRow"
 import FilterChip from "components/FilterChip/FilterChip"
 import SearchField from "components/SearchField/SearchField"
+import type { SlideDirection } from "components/SlideInView/SlideInView"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { type ReactNode, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -13,7 +14,7 @@ import { capitalizeFirstLetter } from "utils/text"
 import EquipmentSection from "../EquipmentSection/EquipmentSection"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import ServiceSection from "../ServiceSection/ServiceSection"
-import StepScreen, { type SlideDirection } from "../StepScreen/StepScreen"
+import StepScreen from "../StepScreen/StepScreen"
 
 /** A search of this many words describes the problem, and is not typed again. */
 const MIN_DESCRIPTION_WORD_COUNT = 3

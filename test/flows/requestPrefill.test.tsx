@@ -1,0 +1,225 @@
+import { screen, waitFor } from "@testing-library/react-native"
+import { signInAsRole } from "test/api/accounts"
+import { getCategory } from "test/api/categories"
+import { createJob } from "test/api/jobs"
+import { uploadPhoto } from "test/api/photos"
+import { createEquipment, createRestaurant } from "test/api/restaurants"
+import { pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+import {
+  addPhotos,
+  listJobs,
+  openRequest,
+  sendRequest,
+  typeDescription,
+} from "test/requestSteps"
+
+const DRAFT_STATUS = "Draft, not sent yet"
+
+async function createWalkIn() {
+  const restaurant = await createRestaurant()
+  const categoryId = (await getCategory("walk-in-cooler-repair")).id
+  const equipment = await createEquipment(restaurant, {
+    label: "Basement walk-in",
+    categoryId,
+  })
+  return {
+    ...restaurant,
+    equipment,
+    link: `pilotlight://equipment/${equipment.id}/request`,
+  }
+}
+
+test("from a label, a chip and Send make a request", async () => {
+  const { requester, equipment, link } = await createWalkIn()
+  const app = await renderApp({ account: requester })
+  app.device.receiveLink(link)
+
+  await pressText("Not cold")
+  await pressText("Send request · Emergency")
+
+  await screen.findByText("View job")
+  expect(await listJobs(requester)).toMatchObject([
+    {
+      equipmentId: equipment.id,
+      description: "Not cold enough.",
+      urgency: "emergency",
+    },
+  ])
+})
+
+test("a label works after an offline start", async () => {
+  const { requester, equipment, link } = await createWalkIn()
+  const app = await renderApp({ account: requester, route: "RequestService" })
+  await screen.findByText("Basement walk-in")
+  network.goOffline()
+  await app.restart()
+  app.device.receiveLink(link)
+  await pressText("Noisy")
+  await pressText("Send request · Flexible")
+  await screen.findByText("Nobody has received this yet")
+
+  network.goOnline()
+
+  await screen.findByText("Request sent")
+  expect(await listJobs(requester)).toMatchObject([
+    { equipmentId: equipment.id },
+  ])
+})
+
+test("another organisation's label reveals nothing", async () => {
+  const [{ link }, { requester }] = await Promise.all([
+    createWalkIn(),
+    createRestaurant(),
+  ])
+  const app = await renderApp({ account: requester })
+
+  app.device.receiveLink(link)
+
+  expect(
+    await screen.findByText("That unit isn't in your equipment list")
+  ).toBeOnTheScreen()
+  expect(screen.queryByText(/walk-in/i)).toBeNull()
+})
+
+test("a draft with a photo survives a restart", async () => {
+  const { app, requester } = await openRequest()
+  await typeDescription("Water under the bar sink.")
+  await addPhotos(app.device, 1)
+
+  await app.restart()
+  app.navigate("RequestService")
+  await pressText(DRAFT_STATUS)
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([
+    { description: "Water under the bar sink.", photoCount: 1 },
+  ])
+})
+
+test("a pre-filled request doesn't overwrite a draft", async () => {
+  const { app } = await openRequest()
+  await typeDescription("Water under the bar sink.")
+  app.goBack()
+  app.navigate("RequestService", {
+    categoryId: (await getCategory("hood-cleaning")).id,
+  })
+  await pressText("Routine visit")
+  await sendRequest()
+  app.goBack()
+
+  app.navigate("RequestService")
+  await pressText(DRAFT_STATUS)
+
+  expect(
+    await screen.findByDisplayValue("Water under the bar sink.")
+  ).toBeOnTheScreen()
+})
+
+test("the photo of a deleted draft is removed at the next start", async () => {
+  const { app } = await openRequest()
+  await addPhotos(app.device, 1)
+  app.goBack()
+  app.navigate("RequestService")
+  await pressLabel("Delete draft: Plumbing")
+  await pressText("Delete draft")
+  await waitFor(() => expect(screen.queryByText(DRAFT_STATUS)).toBeNull())
+
+  await app.restart()
+
+  await waitFor(async () =>
+    expect(await app.device.files.listStoredFiles()).toEqual([])
+  )
+})
+
+test("a queued request that was refused can be edited and sent", async () => {
+  const { app, requester } = await openRequest()
+  await pressText("Leaking")
+  await addPhotos(app.device, 1)
+  network.goOffline()
+  await pressText(/^Send request/)
+  await screen.findByText("Nobody has received this yet")
+  const stopFailing = network.failRequests("POST /jobs", {
+    status: 400,
+    code: "invalid_input",
+    message: "Not today.",
+  })
+  network.goOnline()
+  await pressText("Edit request")
+  stopFailing()
+
+  await typeDescription("The bar sink is leaking.")
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([
+    { description: "The bar sink is leaking.", photoCount: 1 },
+  ])
+})
+
+test("a past job fills in a new request", async () => {
+  const { job, requester } = await createJob({ stage: "cancelled" })
+
+  await renderApp({
+    account: requester,
+    route: "RequestService",
+    params: { sourceJobId: job.id },
+  })
+
+  expect(await screen.findByDisplayValue(job.description)).toBeOnTheScreen()
+})
+
+test("a coordinator sends a request for a restaurant that phoned", async () => {
+  const { requester, location } = await createWalkIn()
+  const account = await signInAsRole("coordinator")
+  await renderApp({
+    account,
+    route: "RequestService",
+    params: { orgId: location.orgId },
+  })
+  await screen.findByText("Your equipment")
+  await pressText("Basement walk-in")
+  await pressText("Iced up")
+
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([
+    { equipmentLabel: "Basement walk-in" },
+  ])
+})
+
+test("a colleague corrects an unassigned request and keeps its photo", async () => {
+  const restaurant = await createRestaurant()
+  const photo = await uploadPhoto(restaurant.requester)
+  const { job, approver } = await createJob({
+    restaurant,
+    stage: "submitted",
+    request: { photoIds: [photo.id] },
+  })
+  const app = await renderApp({
+    account: approver,
+    route: "EditRequest",
+    params: { jobId: job.id },
+  })
+  await typeDescription("It's the hand sink, not the prep sink.")
+  await addPhotos(app.device, 1, { totalCount: 2 })
+
+  await pressText("Save")
+
+  await screen.findByText("Request updated")
+  expect(await listJobs(approver)).toMatchObject([
+    { description: "It's the hand sink, not the prep sink.", photoCount: 2 },
+  ])
+})
+
+test("an assigned request says that it can't be edited", async () => {
+  const { job, requester } = await createJob({ stage: "assigned" })
+
+  await renderApp({
+    account: requester,
+    route: "EditRequest",
+    params: { jobId: job.id },
+  })
+
+  expect(await screen.findByText(/can't be edited any more/)).toBeOnTheScreen()
+})

@@ -1,0 +1,224 @@
+import { fireEvent, screen } from "@testing-library/react-native"
+import { getCategory } from "test/api/categories"
+import { createEquipment, createRestaurant } from "test/api/restaurants"
+import { pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+import {
+  addPhotos,
+  listJobs,
+  openRequest,
+  sendRequest,
+  typeDescription,
+} from "test/requestSteps"
+
+const SEARCH_LABEL = "Search equipment or services"
+
+test("acceptance check 2: a plumbing request with 2 photos is submitted", async () => {
+  const { requester } = await createRestaurant()
+  const app = await renderApp({ account: requester })
+  await pressLabel("Request service")
+  fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), "plumber")
+  await pressText("Plumbing")
+  await typeDescription("The prep sink leaks at the trap.")
+  await addPhotos(app.device, 2)
+
+  await sendRequest()
+
+  expect(
+    await screen.findByText("A coordinator is choosing a vendor")
+  ).toBeOnTheScreen()
+  expect(screen.getByText(/Request sent/)).toBeOnTheScreen()
+  app.navigate("Tabs", { screen: "Jobs" })
+  expect(await screen.findByText("Finding a vendor")).toBeOnTheScreen()
+  expect(await listJobs(requester)).toMatchObject([
+    { status: "submitted", categoryName: "Plumbing", photoCount: 2 },
+  ])
+})
+
+test("acceptance check 3: a seventh photo is blocked with a message", async () => {
+  const { app } = await openRequest()
+  await addPhotos(app.device, 6)
+
+  await pressLabel("Add a photo")
+
+  expect(
+    await screen.findByText(/You can add up to 6 photos/)
+  ).toBeOnTheScreen()
+  expect(screen.queryByText("Take a photo")).toBeNull()
+})
+
+test("a double tap on Send creates one job", async () => {
+  const { requester } = await openRequest()
+  await pressText("Leaking")
+  const sendButton = screen.getByText(/^Send request/)
+
+  fireEvent.press(sendButton)
+  fireEvent.press(sendButton)
+
+  await screen.findByText("View job")
+  expect(await listJobs(requester)).toHaveLength(1)
+})
+
+test("a description under 10 characters is refused beside the field", async () => {
+  await openRequest()
+  await typeDescription("Leak      ")
+
+  await pressText(/^Send request/)
+
+  expect(
+    await screen.findByText("Use at least 10 characters.")
+  ).toBeOnTheScreen()
+})
+
+test("another chip replaces the first one's sentence and keeps typed text", async () => {
+  await openRequest()
+  await typeDescription("By the mop sink.")
+  await pressText("Leaking")
+
+  await pressText("Blocked")
+
+  expect(
+    await screen.findByDisplayValue("It's completely blocked. By the mop sink.")
+  ).toBeOnTheScreen()
+})
+
+test("a denied camera is explained with a link to Settings", async () => {
+  const { app } = await openRequest()
+  app.device.permissions.requestPermission.mockResolvedValue(false)
+  await pressLabel("Add a photo")
+  await pressText("Take a photo")
+
+  expect(await screen.findByText("Camera access is off")).toBeOnTheScreen()
+  await pressText("Open Settings")
+
+  expect(app.device.permissions.openSettings).toHaveBeenCalled()
+})
+
+test("a request is sent without photos after the library was denied", async () => {
+  const { app, requester } = await openRequest()
+  app.device.permissions.requestPermission.mockResolvedValue(false)
+  await pressText("Leaking")
+  await pressLabel("Add a photo")
+  await pressText("Choose from library")
+  await pressText("Not now")
+
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([{ photoCount: 0 }])
+})
+
+test("a typed gas smell shows safety advice and asks for no photo or check", async () => {
+  await openRequest("fryer-repair")
+
+  await typeDescription("Huele a gas")
+
+  expect(await screen.findByText(/get everyone out first/)).toBeOnTheScreen()
+  expect(screen.queryByLabelText("Add a photo")).toBeNull()
+  expect(screen.queryByText(/quick checks/)).toBeNull()
+})
+
+test("a self-check that fixes the fault sends no request", async () => {
+  const { requester } = await openRequest("fryer-repair")
+  await pressText("3 quick checks could save a call-out")
+  await pressText("Oil level")
+
+  await pressText("That fixed it")
+
+  expect(await screen.findByText(/No request was sent/)).toBeOnTheScreen()
+  expect(await listJobs(requester)).toEqual([])
+})
+
+test("slang finds the location's own equipment", async () => {
+  const restaurant = await createRestaurant()
+  const categoryId = (await getCategory("undercounter-fridge-repair")).id
+  await createEquipment(restaurant, { label: "Garde manger", categoryId })
+  await createEquipment(restaurant, { label: "Prep sink" })
+  await renderApp({ account: restaurant.requester, route: "RequestService" })
+  await screen.findByText("Prep sink")
+
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), "lowboy")
+
+  expect(screen.getByText("Garde manger")).toBeOnTheScreen()
+  expect(screen.queryByText("Prep sink")).toBeNull()
+})
+
+test("equipment that is added inline goes on the request", async () => {
+  const { requester } = await createRestaurant()
+  await renderApp({ account: requester, route: "RequestService" })
+  fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), "fryer")
+  await pressLabel("Add equipment")
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Right fryer")
+  await pressText("Add and continue")
+  await pressText("Not heating")
+
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([
+    { equipmentLabel: "Right fryer", categoryName: "Fryer repair" },
+  ])
+})
+
+test("a search without a match offers Something else", async () => {
+  const { requester } = await createRestaurant()
+  await renderApp({ account: requester, route: "RequestService" })
+  fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), "xyzzy")
+
+  await pressText("Something else")
+
+  expect(await screen.findByLabelText("Description")).toBeOnTheScreen()
+})
+
+test("with several locations, the user is asked which one", async () => {
+  const { approver, location } = await createRestaurant()
+  const { street, city, postcode, timezone } = location
+  await approver.api.post("/locations", {
+    name: "Uptown",
+    street,
+    city,
+    postcode,
+    timezone,
+  })
+  const params = { categoryId: (await getCategory()).id }
+  await renderApp({ account: approver, route: "RequestService", params })
+  await pressText("Uptown")
+  await pressText("Leaking")
+
+  await sendRequest()
+
+  expect(await listJobs(approver)).toMatchObject([{ locationName: "Uptown" }])
+})
+
+test("offline, an emergency says that nobody has it and offers a call", async () => {
+  const { app } = await openRequest()
+  await pressText("Flooding")
+  network.goOffline()
+
+  await pressText("Send request · Emergency")
+
+  expect(
+    await screen.findByText("Nobody has received this yet")
+  ).toBeOnTheScreen()
+  await pressText("Call +1 212 555 0100")
+  expect(app.device.links.openUrl).toHaveBeenCalledWith("tel:+12125550100")
+})
+
+test("a refused request keeps its form and can be sent again", async () => {
+  const { app, requester } = await openRequest()
+  await pressText("Leaking")
+  await addPhotos(app.device, 1)
+  const stopFailing = network.failRequests("POST /jobs", {
+    status: 400,
+    code: "invalid_input",
+    message: "Not today.",
+  })
+  await pressText(/^Send request/)
+  await screen.findByText("Not today.")
+  stopFailing()
+
+  await sendRequest()
+
+  expect(await listJobs(requester)).toMatchObject([
+    { description: "It's leaking.", photoCount: 1 },
+  ])
+})
