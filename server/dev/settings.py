@@ -25,7 +25,7 @@ CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
 
 ROOT_URLCONF = "dev.urls"
 
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 EMAIL_BACKEND = "dev.mail_backend.TextConsoleBackend"
