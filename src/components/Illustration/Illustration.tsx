@@ -24,6 +24,8 @@ import { colors } from "styles/theme"
 
 const CANVAS_WIDTH = 240
 const CANVAS_HEIGHT = 156
+/** In points, at any size of the drawing. */
+const LINE_WIDTH = 1.8
 
 const DRAWINGS = {
   calendar: CalendarDrawing,
@@ -59,7 +61,7 @@ export default function Illustration({ name, width = CANVAS_WIDTH }: Props) {
         <G
           fill={colors.surface}
           stroke={colors.textPrimary}
-          strokeWidth={2}
+          strokeWidth={(LINE_WIDTH * CANVAS_WIDTH) / width}
           strokeLinecap="round"
           strokeLinejoin="round"
         >

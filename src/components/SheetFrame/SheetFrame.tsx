@@ -5,7 +5,7 @@ import {
 import X from "lucide-react-native/icons/x"
 import { useEffect, useRef, type ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, View } from "react-native"
+import { Keyboard, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import AppText from "components/AppText/AppText"
 import ErrorNotice from "components/ErrorNotice/ErrorNotice"
@@ -13,7 +13,7 @@ import IconButton from "components/IconButton/IconButton"
 import { colors, fontScaleLimits, radius, spacing } from "styles/theme"
 import styles from "./styles"
 
-const TALL_DETENT = 0.9
+const MAX_HEIGHT_FRACTION = 0.9
 
 export type SheetVisibilityProps = {
   isOpen: boolean
@@ -56,6 +56,7 @@ export default function SheetFrame({
 }: SheetFrameProps) {
   const { t } = useTranslation("common")
   const insets = useSafeAreaInsets()
+  const { height: windowHeight } = useWindowDimensions()
   const sheetRef = useRef<TrueSheet>(null)
   const isPresentedRef = useRef(false)
   const paddingBottom = Math.max(spacing.md, insets.bottom)
@@ -83,7 +84,8 @@ export default function SheetFrame({
   return (
     <TrueSheet
       ref={sheetRef}
-      detents={[isTall ? TALL_DETENT : "auto"]}
+      detents={[isTall ? MAX_HEIGHT_FRACTION : "auto"]}
+      maxContentHeight={windowHeight * MAX_HEIGHT_FRACTION}
       backgroundColor={colors.surface}
       backgroundStyle={styles.background}
       cornerRadius={radius.sheet}

@@ -49,3 +49,12 @@ export function getDefaultTab(job: JobState): JobTab {
   if (job.nextStep === "approve_change_order") return "quote"
   return TAB_BY_STEP[getProgressStep(job) ?? "request"]
 }
+
+/** True until the work of an emergency is completed or cancelled. */
+export function isOpenEmergency(job: JobDetail): boolean {
+  return (
+    job.urgency === "emergency" &&
+    job.status !== "cancelled" &&
+    !job.completedAt
+  )
+}

@@ -14,7 +14,7 @@ export default function JobDetailScreen({
   route,
   navigation,
 }: ScreenProps<"JobDetail">) {
-  const { t } = useTranslation(["job", "common"])
+  const { t } = useTranslation("job")
   const { jobId, tab } = route.params
   const jobQuery = useJob(jobId)
   const { data: job, error } = jobQuery

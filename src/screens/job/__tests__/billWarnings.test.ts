@@ -19,7 +19,10 @@ test.each([
   [{}, []],
   [{ isOverTimeOnSite: true }, ["4 h billed, 2 h 50 min on site"]],
   [{ hasExtraTrips: true }, ["2 trip fees for 1 visit"]],
-  [{ aboveRateCardAmount: "45.00" }, ["$45.00 more than at the agreed rates"]],
+  [
+    { aboveRateCardAmount: "45.00" },
+    ["Rates above the agreed ones add $45.00"],
+  ],
 ])("an audit with %j reads %j", (fields, expected) => {
   const findings = listAuditFindings({ ...CLEAN_AUDIT, ...fields }, "USD")
 

@@ -3,7 +3,6 @@ import Banknote from "lucide-react-native/icons/banknote"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CalendarX from "lucide-react-native/icons/calendar-x"
 import CircleX from "lucide-react-native/icons/circle-x"
-import Headset from "lucide-react-native/icons/headset"
 import Pencil from "lucide-react-native/icons/pencil"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Siren from "lucide-react-native/icons/siren"
@@ -12,12 +11,11 @@ import UserMinus from "lucide-react-native/icons/user-minus"
 import Wrench from "lucide-react-native/icons/wrench"
 import { useTranslation } from "react-i18next"
 import type { MenuItem } from "components/MenuSheet/MenuSheet"
-import { useExternalLinks } from "hooks/useExternalLinks"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import type { JobDetail } from "services/api/jobs"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import type { JobSheets } from "./useJobSheets"
 import { useRepeatRequest } from "./useRepeatRequest"
+import { useSupportCall } from "./useSupportCall"
 
 /** The actions that open a sheet, in menu order. The footer holds the others. */
 const SHEET_ACTIONS = [
@@ -35,8 +33,7 @@ const SHEET_ACTIONS = [
 export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
-  const { callPhone } = useExternalLinks()
+  const supportCall = useSupportCall(job)
   const repeatRequest = useRepeatRequest(job)
   const items: MenuItem[] = []
 
@@ -49,14 +46,6 @@ export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
     })
   }
   if (repeatRequest) items.push({ ...repeatRequest, icon: RotateCw })
-  if (role !== "coordinator" && job.supportPhone) {
-    items.push({
-      label: t("contacts.callSupport"),
-      subtitle: job.supportPhone,
-      icon: Headset,
-      onPress: () => callPhone(job.supportPhone),
-    })
-  }
 
   const sheetItems = SHEET_ACTIONS.filter(({ action }) =>
     job.allowedActions.includes(action)
@@ -66,5 +55,7 @@ export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
     isOnlineOnly: true,
     onPress: () => sheets.open(action),
   }))
-  return [...items, ...sheetItems]
+  items.push(...sheetItems)
+  if (supportCall) items.push(supportCall)
+  return items
 }

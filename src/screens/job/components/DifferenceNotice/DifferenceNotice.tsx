@@ -1,5 +1,7 @@
 import Big from "big.js"
+import CircleCheck from "lucide-react-native/icons/circle-check"
 import { useTranslation } from "react-i18next"
+import IconText from "components/IconText/IconText"
 import Notice from "components/Notice/Notice"
 import type { Schemas } from "services/api/types"
 import { formatMoney, formatPercent } from "utils/numberFormat"
@@ -22,15 +24,23 @@ export default function DifferenceNotice({
   const difference = Big(comparison.totalDifference)
   const amount = formatMoney(difference.abs(), currency)
 
-  if (difference.eq(0))
-    return <Notice tone="success" title={t("difference.same")} />
+  if (difference.eq(0)) {
+    return (
+      <IconText
+        icon={CircleCheck}
+        variant="label"
+        color="success"
+        text={t("difference.same")}
+      />
+    )
+  }
 
   const detail =
     message ??
     t("difference.quotedTotal", {
       amount: formatMoney(comparison.quotedTotal, currency),
     })
-  if (difference.lt(0))
+  if (difference.lt(0)) {
     return (
       <Notice
         tone="success"
@@ -38,6 +48,7 @@ export default function DifferenceNotice({
         message={detail}
       />
     )
+  }
 
   const percent =
     comparison.percentDifference &&

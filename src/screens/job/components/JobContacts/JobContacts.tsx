@@ -1,16 +1,14 @@
 import Headset from "lucide-react-native/icons/headset"
-import Phone from "lucide-react-native/icons/phone"
 import { useTranslation } from "react-i18next"
 import Avatar from "components/Avatar/Avatar"
-import Chip from "components/Chip/Chip"
-import ChipRow from "components/ChipRow/ChipRow"
+import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
-import { useExternalLinks } from "hooks/useExternalLinks"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { isWaitingFor } from "utils/jobStatus"
 import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
+import { isOpenEmergency } from "../../jobProgress"
 import CallButton from "../CallButton/CallButton"
 
 type Props = { job: JobDetail }
@@ -19,32 +17,24 @@ type Props = { job: JobDetail }
 export default function JobContacts({ job }: Props) {
   const { t } = useTranslation("job")
   const { role, orgId } = useCurrentUser()
-  const { callPhone } = useExternalLinks()
-  const { vendor, rateCard, location, waitsForContact, supportPhone } = job
-
-  const isOpenEmergency =
-    job.urgency === "emergency" && job.nextStep !== "none" && !job.completedAt
-  // The vendor and the coordinators have their own call buttons.
-  const isWaitingForRestaurant =
-    (job.waitsFor === "restaurant" || job.waitsFor === "approver") &&
-    !isWaitingFor(job, role)
+  const { vendor, rateCard, location, waitsFor, waitsForContact } = job
+  const restaurant = {
+    name: job.organisationName,
+    phone: location.phone || (job.author?.phone ?? ""),
+  }
+  // The vendor always has its own row.
+  const showsAwaitedContact =
+    isOpenEmergency(job) && waitsFor !== "vendor" && !isWaitingFor(job, role)
 
   return (
     <>
       {orgId === null && (
         <ListRow
           isCompact
-          leading={<Avatar name={job.organisationName} tone="info" />}
-          title={job.organisationName}
+          leading={<Avatar name={restaurant.name} tone="info" />}
+          title={restaurant.name}
           subtitle={joinDetails([location.street, location.postcode])}
-          action={
-            <CallButton
-              contact={{
-                name: job.organisationName,
-                phone: location.phone || (job.author?.phone ?? ""),
-              }}
-            />
-          }
+          action={<CallButton contact={restaurant} />}
         />
       )}
       {vendor && rateCard && (
@@ -56,23 +46,20 @@ export default function JobContacts({ job }: Props) {
           action={role !== "vendor" && <CallButton contact={vendor} />}
         />
       )}
-      {isOpenEmergency && (
-        <ChipRow>
-          {isWaitingForRestaurant && waitsForContact && (
-            <Chip
-              icon={Phone}
-              label={t("contacts.call", { name: waitsForContact.name })}
-              onPress={() => callPhone(waitsForContact.phone)}
-            />
-          )}
-          {role !== "coordinator" && supportPhone !== "" && (
-            <Chip
-              icon={Headset}
-              label={t("contacts.callSupport")}
-              onPress={() => callPhone(supportPhone)}
-            />
-          )}
-        </ChipRow>
+      {showsAwaitedContact && waitsForContact && (
+        <ListRow
+          isCompact
+          leading={
+            waitsFor === "coordinator" ? (
+              <IconTile icon={Headset} tone="warning" />
+            ) : (
+              <Avatar name={waitsForContact.name} tone="warning" />
+            )
+          }
+          title={waitsForContact.name}
+          subtitle={t("contacts.awaited")}
+          action={<CallButton contact={waitsForContact} />}
+        />
       )}
     </>
   )

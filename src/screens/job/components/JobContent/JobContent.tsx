@@ -1,9 +1,6 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import Header from "components/Header/Header"
-import IconButton from "components/IconButton/IconButton"
 import MenuSheet from "components/MenuSheet/MenuSheet"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
@@ -14,13 +11,13 @@ import { useVendorJobMenu } from "screens/vendor/hooks/useVendorJobMenu"
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { joinDetails } from "utils/text"
 import { useJobMenuItems } from "../../hooks/useJobMenuItems"
 import { useJobSheets } from "../../hooks/useJobSheets"
 import type { JobTab } from "../../routes"
 import ActionSheets from "../ActionSheets/ActionSheets"
 import InvoiceTab from "../InvoiceTab/InvoiceTab"
 import JobFooter from "../JobFooter/JobFooter"
+import JobHeader from "../JobHeader/JobHeader"
 import JobOverview from "../JobOverview/JobOverview"
 import QuoteTab from "../QuoteTab/QuoteTab"
 import ScheduleTab from "../ScheduleTab/ScheduleTab"
@@ -39,7 +36,7 @@ export default function JobContent({
   onTabChange,
   onRefresh,
 }: Props) {
-  const { t } = useTranslation(["job", "common"])
+  const { t } = useTranslation("job")
   const { role } = useCurrentUser()
   const unreadMessageCount = useUnreadMessageCount(job.id)
   const sheets = useJobSheets(job)
@@ -61,18 +58,9 @@ export default function JobContent({
   const selectedSlot = offeredSlots.find(({ id }) => id === selectedSlotId)
 
   const header = (
-    <Header
-      title={job.equipment?.label ?? job.category.name}
-      subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
-      trailing={
-        menuItems.length > 0 && (
-          <IconButton
-            icon={Ellipsis}
-            label={t("common:actions.more")}
-            onPress={menu.open}
-          />
-        )
-      }
+    <JobHeader
+      job={job}
+      onMenuPress={menuItems.length > 0 ? menu.open : undefined}
     />
   )
   const tabs = (

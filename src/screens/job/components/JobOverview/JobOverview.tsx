@@ -5,9 +5,7 @@ import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import Notice from "components/Notice/Notice"
 import type { JobDetail } from "services/api/jobs"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDate } from "utils/dateFormat"
-import { isWaitingFor } from "utils/jobStatus"
 import type { JobSheets } from "../../hooks/useJobSheets"
 import { useRepeatRequest } from "../../hooks/useRepeatRequest"
 import JobContacts from "../JobContacts/JobContacts"
@@ -20,14 +18,14 @@ type Props = { job: JobDetail; sheets: JobSheets }
 
 export default function JobOverview({ job, sheets }: Props) {
   const { t } = useTranslation(["job", "jobStatus"])
-  const { role } = useCurrentUser()
   const repeatRequest = useRepeatRequest(job)
   const closingEvent = job.events.find(
     ({ kind }) => kind === "closed_unrepaired"
   )
-  // The prompt must not compete with a decision that is waiting for the user.
+  // The prompt must not compete with an open invoice.
   const isRatingDue =
-    job.allowedActions.includes("rate_vendor") && !isWaitingFor(job, role)
+    job.allowedActions.includes("rate_vendor") &&
+    (job.status === "completed" || job.status === "paid")
 
   return (
     <Column gap="sm">

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next"
+import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
-import ListRow from "components/ListRow/ListRow"
+import Column from "components/Column/Column"
 import RadioCard from "components/RadioCard/RadioCard"
+import Row from "components/Row/Row"
 import Tag from "components/Tag/Tag"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
@@ -21,43 +23,43 @@ export default function SlotCard({ job, slot, isSelected, onSelect }: Props) {
   const { t } = useTranslation("job")
   const { orgId } = useCurrentUser()
   const title = formatWindow(slot, job.location.timezone)
-  const afterHoursNote =
-    slot.isAfterHours && job.rateCard
-      ? t("schedule.afterHoursRate", {
+  const rateText =
+    slot.isAfterHours && job.rateCard ? (
+      <AppText variant="captionStrong" color="warning">
+        {t("schedule.afterHoursRate", {
           rate: formatShortMoney(job.rateCard.afterHoursRate, job.currency),
-        })
-      : undefined
-  const subtitle = afterHoursNote ? undefined : t("schedule.standardRate")
+        })}
+      </AppText>
+    ) : (
+      <AppText variant="caption" color="secondary">
+        {t("schedule.standardRate")}
+      </AppText>
+    )
 
   if (!onSelect) {
     return (
       <Card>
-        <ListRow
-          isCompact
-          title={title}
-          subtitle={subtitle}
-          status={afterHoursNote}
-          statusColor="warning"
-          trailing={<Tag tone="info" label={t("schedule.offered")} />}
-        />
+        <Column accessible>
+          <AppText variant="rowTitle">{title}</AppText>
+          <Row justify="space-between">
+            {rateText}
+            <Tag tone="info" label={t("schedule.offered")} />
+          </Row>
+        </Column>
       </Card>
     )
   }
   return (
-    <RadioCard
-      title={title}
-      subtitle={subtitle}
-      note={afterHoursNote}
-      trailing={
-        slot.isPreferred && (
+    <RadioCard title={title} isSelected={isSelected} onPress={onSelect}>
+      <Row justify="space-between">
+        {rateText}
+        {slot.isPreferred && (
           <Tag
             tone="success"
             label={t(orgId ? "schedule.youAsked" : "schedule.theyAsked")}
           />
-        )
-      }
-      isSelected={isSelected}
-      onPress={onSelect}
-    />
+        )}
+      </Row>
+    </RadioCard>
   )
 }

@@ -1,0 +1,36 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis"
+import { useTranslation } from "react-i18next"
+import Header from "components/Header/Header"
+import IconButton from "components/IconButton/IconButton"
+import type { JobDetail } from "services/api/jobs"
+import { joinDetails } from "utils/text"
+import { useSupportCall } from "../../hooks/useSupportCall"
+import { isOpenEmergency } from "../../jobProgress"
+
+type Props = { job: JobDetail; onMenuPress: (() => void) | undefined }
+
+export default function JobHeader({ job, onMenuPress }: Props) {
+  const { t } = useTranslation("common")
+  const supportCall = useSupportCall(job)
+
+  return (
+    <Header
+      title={job.equipment?.label ?? job.category.name}
+      subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
+      trailing={
+        <>
+          {supportCall && isOpenEmergency(job) && (
+            <IconButton {...supportCall} size={22} />
+          )}
+          {onMenuPress && (
+            <IconButton
+              icon={Ellipsis}
+              label={t("actions.more")}
+              onPress={onMenuPress}
+            />
+          )}
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,241 @@
+import { randomUUID } from "node:crypto"
+import type { Page } from "@playwright/test"
+import { addHours } from "date-fns/addHours"
+import { subMinutes } from "date-fns/subMinutes"
+import {
+  advanceJob,
+  buildSlot,
+  createJob,
+  type JobScenario,
+  type JobStage,
+} from "../api/jobs"
+import { uploadPhoto } from "../api/photos"
+import { createEquipment, createRestaurant } from "../api/restaurants"
+import { createVendor } from "../api/vendors"
+import { expect, test } from "../browser/fixtures"
+import { translate } from "./translate"
+
+const STAGES: JobStage[] = [
+  "submitted",
+  "assigned",
+  "quoted",
+  "quote_approved",
+  "scheduled",
+  "in_progress",
+  "work_finished",
+  "completed",
+  "invoiced",
+  "disputed",
+  "invoice_approved",
+  "paid",
+  "cancelled",
+]
+
+const LABOUR_LINE = {
+  kind: "labour",
+  description: "Replace the drain and trap",
+  qty: "3",
+  unitPrice: "115.00",
+}
+const OTHER_LINES = [
+  {
+    kind: "parts",
+    description: "Lever drain assembly",
+    qty: "1",
+    unitPrice: "392.00",
+  },
+  { kind: "trip", description: "Trip fee", qty: "1", unitPrice: "50.00" },
+]
+const QUOTE_LINES = [LABOUR_LINE, ...OTHER_LINES]
+const INCREASED_LINES = [
+  { ...LABOUR_LINE, qty: "4" },
+  ...OTHER_LINES,
+  {
+    kind: "parts",
+    description: "Shut-off valve",
+    qty: "1",
+    unitPrice: "45.00",
+  },
+]
+
+function clickButton(page: Page, key: string, values?: object): Promise<void> {
+  return page
+    .getByRole("button", { name: translate(key, values) })
+    .last()
+    .click()
+}
+
+async function postAsVendor(
+  scenario: JobScenario,
+  path: string,
+  body: object,
+  stage = scenario.stage
+): Promise<JobScenario> {
+  const job = await scenario.vendorUser.api.post<JobScenario["job"]>(
+    `/jobs/${scenario.job.id}/${path}`,
+    body
+  )
+  return { ...scenario, job, stage }
+}
+
+function buildTomorrowSlot(utcHour: number): object {
+  const start = addHours(new Date(), 24)
+  start.setUTCHours(utcHour, 0, 0, 0)
+  return buildSlot(start)
+}
+
+/** An emergency with photos, a unit and a quote above the rate card. */
+async function createQuotedEmergency(): Promise<JobScenario> {
+  const restaurant = await createRestaurant({ approvalLimit: "300" })
+  const { approver, requester, location } = restaurant
+  await approver.api.patch(`/locations/${location.id}`, {
+    phone: "+1 212 555 0188",
+    accessNotes: "Side door on Howard Street. Ring twice.",
+  })
+  const equipment = await createEquipment(restaurant, {
+    make: "Basin Works",
+    model: "PS-24",
+    serial: "B18-004471",
+  })
+  const photos = [await uploadPhoto(requester), await uploadPhoto(requester)]
+  const scenario = await createJob({
+    restaurant,
+    stage: "accepted",
+    request: {
+      urgency: "emergency",
+      equipmentId: equipment.id,
+      photoIds: photos.map(({ id }) => id),
+      preferredWindows: [buildTomorrowSlot(12)],
+    },
+  })
+  return postAsVendor(scenario, "quote", { lines: QUOTE_LINES }, "quoted")
+}
+
+test("every status", async ({ app }) => {
+  const restaurant = await createRestaurant()
+  const vendor = await createVendor()
+  const scenarios = await Promise.all(
+    STAGES.map((stage) => createJob({ restaurant, vendor, stage }))
+  )
+  await app.open({ account: restaurant.approver })
+
+  for (const { job, stage } of scenarios) {
+    await app.navigate("JobDetail", { jobId: job.id })
+    await app.capture(`status-${stage}`)
+  }
+})
+
+test("quote", async ({ app, page }) => {
+  const { job, approver } = await createQuotedEmergency()
+  await app.open({
+    account: approver,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
+  await app.capture("quote")
+
+  await page.getByText(job.description).last().click()
+  await app.capture("request-sheet")
+  await clickButton(page, "common:actions.close")
+
+  await clickButton(page, "job:actions.decline")
+  await app.capture("decline-sheet")
+  await clickButton(page, "job:reasons.decline_quote.submitLabel")
+  await app.capture("decline-sheet-invalid")
+  await clickButton(page, "common:actions.close")
+
+  await clickButton(page, "common:actions.more")
+  await app.capture("menu")
+  await clickButton(page, "job:menu.change_urgency")
+  await expect(page.getByRole("radio").first()).toBeVisible()
+  await app.capture("urgency-sheet")
+  await clickButton(page, "common:actions.close")
+
+  await clickButton(page, "job:timeline.toggle")
+  await app.network.goOffline()
+  await app.capture("timeline-offline")
+  await clickButton(page, "job:timeline.toggle")
+  await app.network.goOnline()
+  await app.enlargeText()
+  await app.capture("large-text")
+})
+
+test("visit and invoice", async ({ app, page }) => {
+  let scenario = await advanceJob(
+    await createQuotedEmergency(),
+    "quote_approved"
+  )
+  await postAsVendor(scenario, "appointments", {
+    slots: [12, 20, 26].map(buildTomorrowSlot),
+  })
+  await app.open({
+    account: scenario.approver,
+    route: "JobDetail",
+    params: { jobId: scenario.job.id },
+  })
+  await app.capture("schedule")
+
+  scenario = await advanceJob(scenario, "in_progress")
+  await postAsVendor(scenario, "quote", { lines: INCREASED_LINES })
+  await expect(page.getByText(translate("job:quote.newTotal"))).toBeVisible()
+  await app.capture("change-order")
+
+  scenario = await advanceJob(scenario, "completed")
+  const visit = scenario.job.appointments.find(
+    ({ stage }) => stage === "finished"
+  )
+  await postAsVendor(scenario, `appointments/${visit?.id}/time`, {
+    workedPeriod: { start: subMinutes(new Date(), 170), end: new Date() },
+  })
+  await postAsVendor(scenario, "invoice", { lines: INCREASED_LINES })
+  await expect(page.getByText(translate("job:invoice.total"))).toBeVisible()
+  await app.capture("flagged-invoice")
+  await page
+    .getByText(translate("job:invoice.sharePdf"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("flagged-invoice-lines")
+
+  await clickButton(page, "job:actions.approve", { amount: "" })
+  await app.capture("approve-invoice-sheet")
+  await clickButton(page, "common:actions.close")
+
+  await page.getByRole("tab", { name: translate("job:tabs.schedule") }).click()
+  await app.capture("edited-visit")
+
+  await clickButton(page, "common:actions.more")
+  await clickButton(page, "job:menu.rate_vendor")
+  await page.getByRole("radio").nth(3).click()
+  await app.capture("rating-sheet")
+})
+
+for (const role of ["vendorUser", "coordinator"] as const) {
+  test(`as ${role}`, async ({ app }) => {
+    const scenario = await createQuotedEmergency()
+    await app.open({
+      account: scenario[role],
+      route: "JobDetail",
+      params: { jobId: scenario.job.id },
+    })
+    await app.capture(`role-${role}`)
+  })
+}
+
+test("loading, failed and unavailable", async ({ app, page }) => {
+  const { job } = await createJob()
+  const { approver } = await createRestaurant()
+  await app.open({ account: approver })
+
+  await app.network.failRequests(`GET /jobs/${job.id}`)
+  await app.navigate("JobDetail", { jobId: job.id })
+  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
+  await app.capture("failed")
+
+  await app.network.holdRequests(`GET /jobs/${job.id}`)
+  await clickButton(page, "common:actions.retry")
+  await app.capture("loading")
+
+  await app.network.restoreRequests()
+  await app.navigate("JobDetail", { jobId: randomUUID() })
+  await expect(page.getByText(translate("job:unavailable.title"))).toBeVisible()
+  await app.capture("unavailable")
+})
