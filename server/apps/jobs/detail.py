@@ -1,21 +1,24 @@
 """Job detail: one job as its reader may see it, in the shape of its serializers."""
 
-from dataclasses import dataclass
+from collections import defaultdict
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.db.models import F
+from rest_framework.request import Request
 
-from apps.accounts.models import User, get_display_name
+from apps.accounts.models import get_display_name
+from apps.common.requests import get_user
 from apps.common.roles import Role
-from apps.files.models import Upload
+from apps.files.serializers import AttachmentSerializer, PhotoSerializer
+from apps.jobs.contacts import PLATFORM_NAME, get_author, get_awaited_contact
 from apps.jobs.enums import (
     PARTY_BY_NEXT_STEP,
     AttachmentPurpose,
     JobEventKind,
-    JobParty,
 )
-from apps.jobs.models import Appointment, Attachment, Invoice, Job, Quote
+from apps.jobs.models import Appointment, Invoice, Job, Quote
 from apps.jobs.periods import Period
 from apps.jobs.pricing.audit import audit_invoice
 from apps.jobs.pricing.comparison import compare_with_quote
@@ -26,21 +29,17 @@ from apps.jobs.services.validation import find_by_id
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions
 
-PLATFORM_NAME = "Pilotlight"
+# Serialised files by appointment ID, which is None for the request, and purpose.
+FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
 
 
-@dataclass(frozen=True)
-class Contact:
-    name: str
-    phone: str
-
-
-def build_job_detail(state: JobState, *, user: User) -> dict[str, Any]:
-    job = state.job
+def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
+    job, user = state.job, get_user(request)
     is_vendor = user.role == Role.VENDOR
     has_site_access = can_see_site_details(user=user, job=job)
     hidden_site_fields = {} if has_site_access else {"phone": "", "access_notes": ""}
-    attachments = _get_attachments(state)
+    files = _serialise_files(request, state)
+    photos = files[None, AttachmentPurpose.REQUEST_PHOTO]
 
     def is_visible(row: Quote | Appointment) -> bool:
         return not is_vendor or row.assignment_id == job.assignment_id
@@ -52,11 +51,12 @@ def build_job_detail(state: JobState, *, user: User) -> dict[str, Any]:
         "equipment": job.equipment,
         "vendor": job.assignment.vendor if job.assignment else None,
         "rate_card": job.assignment,
-        "author": _get_author(job, has_site_access),
+        "author": get_author(job, has_site_access),
         "rating": None if is_vendor else job.rating,
-        "photos": _select_uploads(attachments, AttachmentPurpose.REQUEST_PHOTO),
+        "photos": photos,
+        "photo_urls": [photo["url"] for photo in photos],
         "waits_for": PARTY_BY_NEXT_STEP[job.next_step],
-        "waits_for_contact": _get_awaited_contact(job, has_site_access),
+        "waits_for_contact": get_awaited_contact(job, has_site_access),
         "support_phone": settings.SUPPORT_PHONE,
         "allowed_actions": get_allowed_actions(state),
         "can_send_call_out": can_send_call_out(state),
@@ -68,7 +68,7 @@ def build_job_detail(state: JobState, *, user: User) -> dict[str, Any]:
             _describe_invoice(state, invoice, is_vendor) for invoice in state.invoices
         ],
         "appointments": [
-            _describe_appointment(job, appointment, attachments)
+            _describe_appointment(job, appointment, files)
             for appointment in state.appointments
             if is_visible(appointment)
         ],
@@ -98,14 +98,9 @@ def _describe_invoice(
 
 
 def _describe_appointment(
-    job: Job, appointment: Appointment, attachments: list[Attachment]
+    job: Job, appointment: Appointment, files: FileGroups
 ) -> dict[str, Any]:
     period = appointment.booked_period
-    own_attachments = [
-        attachment
-        for attachment in attachments
-        if attachment.appointment_id == appointment.id
-    ]
     return vars(appointment) | {
         "stage": appointment.stage,
         "early_until": appointment.early_until,
@@ -114,21 +109,24 @@ def _describe_appointment(
             Period.from_iso_strings(**window).get_overlap(period) == period.duration
             for window in job.preferred_windows
         ),
-        "photos": _select_uploads(own_attachments, AttachmentPurpose.VISIT_PHOTO),
-        "certificates": _select_uploads(own_attachments, AttachmentPurpose.CERTIFICATE),
+        "photos": files[appointment.id, AttachmentPurpose.VISIT_PHOTO],
+        "certificates": files[appointment.id, AttachmentPurpose.CERTIFICATE],
     }
 
 
-def _get_attachments(state: JobState) -> list[Attachment]:
+def _serialise_files(request: Request, state: JobState) -> FileGroups:
+    files: FileGroups = defaultdict(list)
     if not state.job.photo_count and not state.finished_visits:
-        return []
-    return list(state.job.attachments.select_related("upload").order_by("position"))
-
-
-def _select_uploads(
-    attachments: list[Attachment], purpose: AttachmentPurpose
-) -> list[Upload]:
-    return [row.upload for row in attachments if row.purpose == purpose]
+        return files
+    photo_serializer = PhotoSerializer(context={"request": request})
+    certificate_serializer = AttachmentSerializer(context={"request": request})
+    for row in state.job.attachments.select_related("upload").order_by("position"):
+        is_certificate = row.purpose == AttachmentPurpose.CERTIFICATE
+        serializer = certificate_serializer if is_certificate else photo_serializer
+        files[row.appointment_id, row.purpose].append(
+            serializer.to_representation(row.upload)
+        )
+    return files
 
 
 def _get_events(job: Job, is_vendor: bool) -> list[dict[str, Any]]:
@@ -153,34 +151,3 @@ def _describe_event(row: dict[str, Any], is_vendor: bool) -> dict[str, Any]:
         ),
         "note": "" if is_note_hidden else row["note"],
     }
-
-
-def _get_author(job: Job, has_site_access: bool) -> Contact | None:
-    author = job.created_by
-    if author is None:
-        return None
-    has_phone = has_site_access and author.is_active and author.role != Role.COORDINATOR
-    return Contact(author.display_name, author.phone if has_phone else "")
-
-
-def _get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
-    """Return whom to call about the next step, if anyone there has a phone number."""
-    party = PARTY_BY_NEXT_STEP[job.next_step]
-    contacts: list[Contact | None] = []
-    if party == JobParty.COORDINATOR:
-        contacts = [Contact(PLATFORM_NAME, settings.SUPPORT_PHONE)]
-    elif party == JobParty.VENDOR and job.assignment:
-        contacts = [Contact(job.assignment.vendor.name, job.assignment.vendor.phone)]
-    elif party != JobParty.NOBODY and has_site_access:
-        contacts = [
-            _get_approver(job) if party == JobParty.APPROVER else None,
-            Contact(job.location.name, job.location.phone),
-            _get_author(job, has_site_access),
-        ]
-    return next((contact for contact in contacts if contact and contact.phone), None)
-
-
-def _get_approver(job: Job) -> Contact | None:
-    approvers = job.organisation.members.filter(role=Role.APPROVER, is_active=True)
-    approver = approvers.exclude(phone="").order_by("created_at").first()
-    return Contact(approver.display_name, approver.phone) if approver else None

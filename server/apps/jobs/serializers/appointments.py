@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
 from apps.common.fields import EnumField
-from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.enums import AppointmentStage, AppointmentStatus
+from apps.jobs.serializers.files import AttachmentsField, PhotosField
 
 
 class PeriodSerializer(serializers.Serializer):
@@ -28,8 +28,8 @@ class AppointmentSerializer(PeriodSerializer):
     is_time_edited = serializers.BooleanField()
     work_note = serializers.CharField()
     is_work_finished = serializers.BooleanField()
-    photos = PhotoSerializer(many=True)
-    certificates = AttachmentSerializer(many=True)
+    photos = PhotosField()
+    certificates = AttachmentsField()
 
 
 class OverlappingVisitSerializer(PeriodSerializer):

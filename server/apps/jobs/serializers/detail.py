@@ -1,12 +1,8 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import EnumField, MoneyField
 from apps.common.roles import Role
-from apps.files.serializers import PhotoSerializer
-from apps.files.signing import build_file_url
 from apps.jobs.enums import (
     JobAction,
     JobEventKind,
@@ -17,6 +13,7 @@ from apps.jobs.enums import (
     Urgency,
 )
 from apps.jobs.serializers.appointments import AppointmentSerializer, PeriodSerializer
+from apps.jobs.serializers.files import PhotosField
 from apps.jobs.serializers.priced_documents import (
     InvoiceSerializer,
     LineSerializer,
@@ -100,8 +97,8 @@ class JobDetailSerializer(serializers.Serializer):
     equipment = JobEquipmentSerializer(allow_null=True)
     description = serializers.CharField()
     urgency = EnumField(Urgency)
-    photo_urls = serializers.SerializerMethodField()
-    photos = PhotoSerializer(many=True)
+    photo_urls = serializers.ListField(child=serializers.URLField())
+    photos = PhotosField()
     preferred_windows = PeriodSerializer(many=True)
     plan_id = serializers.UUIDField(allow_null=True)
     due_date = serializers.DateField(allow_null=True)
@@ -113,7 +110,9 @@ class JobDetailSerializer(serializers.Serializer):
     status = EnumField(JobStatus)
     next_step = EnumField(NextStep)
     waits_for = EnumField(JobParty)
-    waits_for_contact = ContactSerializer(allow_null=True)
+    waits_for_contact = ContactSerializer(
+        allow_null=True, help_text="Only for an emergency."
+    )
     waiting_since = serializers.DateTimeField()
     stalls_at = serializers.DateTimeField(allow_null=True)
     support_phone = serializers.CharField()
@@ -142,7 +141,3 @@ class JobDetailSerializer(serializers.Serializer):
     invoices = InvoiceSerializer(many=True)
     appointments = AppointmentSerializer(many=True)
     events = JobEventSerializer(many=True)
-
-    def get_photo_urls(self, detail: dict[str, Any]) -> list[str]:
-        request = self.context["request"]
-        return [build_file_url(request, photo.id) for photo in detail["photos"]]

@@ -1,0 +1,48 @@
+from dataclasses import dataclass
+
+from django.conf import settings
+
+from apps.common.roles import Role
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, Urgency
+from apps.jobs.models import Job
+
+PLATFORM_NAME = "Pilotlight"
+
+
+@dataclass(frozen=True)
+class Contact:
+    name: str
+    phone: str
+
+
+def get_author(job: Job, has_site_access: bool) -> Contact | None:
+    author = job.created_by
+    if author is None:
+        return None
+    has_phone = has_site_access and author.is_active and author.role != Role.COORDINATOR
+    return Contact(author.display_name, author.phone if has_phone else "")
+
+
+def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
+    """Return whom to call about an emergency's next step, if they have a phone."""
+    if job.urgency != Urgency.EMERGENCY:
+        return None
+    party = PARTY_BY_NEXT_STEP[job.next_step]
+    contacts: list[Contact | None] = []
+    if party == JobParty.COORDINATOR:
+        contacts = [Contact(PLATFORM_NAME, settings.SUPPORT_PHONE)]
+    elif party == JobParty.VENDOR and job.assignment:
+        contacts = [Contact(job.assignment.vendor.name, job.assignment.vendor.phone)]
+    elif party != JobParty.NOBODY and has_site_access:
+        contacts = [
+            _get_approver(job) if party == JobParty.APPROVER else None,
+            Contact(job.location.name, job.location.phone),
+            get_author(job, has_site_access),
+        ]
+    return next((contact for contact in contacts if contact and contact.phone), None)
+
+
+def _get_approver(job: Job) -> Contact | None:
+    approvers = job.organisation.members.filter(role=Role.APPROVER, is_active=True)
+    approver = approvers.exclude(phone="").order_by("created_at").first()
+    return Contact(approver.display_name, approver.phone) if approver else None
