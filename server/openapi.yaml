@@ -4153,7 +4153,7 @@ components:
           type: array
           items:
             type: string
-          readOnly: true
+            format: uri
         photos:
           type: array
           items:
@@ -4194,6 +4194,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/Contact'
           nullable: true
+          description: Only for an emergency.
         waitingSince:
           type: string
           format: date-time
