@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -49,6 +50,8 @@ def get_company_group(company_id: UUID) -> str:
     return f"company.{company_id}"
 
 
+# One event goes to many groups in a row.
+@lru_cache(maxsize=8)
 def render_event(event: SocketEvent) -> str:
     return CamelCaseJSONRenderer().render(SocketEventSerializer(event).data).decode()
 

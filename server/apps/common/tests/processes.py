@@ -55,6 +55,7 @@ def build_environment(redis_url):
         **os.environ,
         "DJANGO_SETTINGS_MODULE": "config.settings.production",
         "DATABASE_URL": database_url.format(**database),
+        "EMAIL_URL": "dummymail://",
         "REDIS_URL": redis_url,
         "SECRET_KEY": settings.SECRET_KEY,
     }
