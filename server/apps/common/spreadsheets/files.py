@@ -32,6 +32,8 @@ MAX_EXPANDED_BYTES = 30 * 1024 * 1024
 STREAMED_PART_PREFIXES = ("xl/worksheets/", "xl/sharedStrings")
 MAX_STREAMED_TAG_COUNT = 1_000_000
 MAX_OTHER_TAG_COUNT = 100_000
+# Includes the empty cells with which openpyxl fills the gaps of a sparse sheet.
+MAX_CELL_COUNT = 2_000_000
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 CSV_DELIMITERS = ",;\t|"
@@ -96,11 +98,9 @@ def _read_workbook(content: bytes) -> list[Grid]:
         workbook = load_workbook(
             BytesIO(content), read_only=True, data_only=True, keep_links=False
         )
-        grids = [
-            iter(list(_number_rows(_read_sheet(sheet))))
-            for sheet in workbook.worksheets
-            if sheet.sheet_state == "visible"
-        ]
+        grids = _read_sheets(
+            sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"
+        )
     except TooLargeError:
         raise
     # openpyxl has no exception class of its own for a damaged workbook.
@@ -131,11 +131,20 @@ def _check_expanded_size(content: bytes) -> None:
         raise build_too_large_error()
 
 
-def _read_sheet(sheet: Any) -> Iterator[list[Cell]]:
-    # Some programs write wrong dimensions, and openpyxl would stop reading there.
-    sheet.reset_dimensions()
-    for row in sheet.iter_rows():
-        yield [_convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
+def _read_sheets(sheets: Iterable[Any]) -> list[Grid]:
+    cell_count = 0
+
+    def read_rows(sheet: Any) -> Iterator[list[Cell]]:
+        nonlocal cell_count
+        # Some programs write wrong dimensions, and openpyxl would stop reading there.
+        sheet.reset_dimensions()
+        for row in sheet.iter_rows():
+            cell_count += len(row) or 1
+            if cell_count > MAX_CELL_COUNT:
+                raise build_too_large_error()
+            yield [_convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
+
+    return [iter(list(_number_rows(read_rows(sheet)))) for sheet in sheets]
 
 
 def _convert_cell(cell: Any) -> Cell:

@@ -172,3 +172,10 @@ def test_workbook_with_an_enormous_row_number_is_refused():
 
     with pytest.raises(TooLargeError):
         read_values(file)
+
+
+def test_workbook_with_many_rows_that_reach_the_last_column_is_refused():
+    workbook = create_workbook(HEADINGS, *[{"XFD": "note"}] * 200)
+
+    with pytest.raises(TooLargeError):
+        read_values(create_xlsx(workbook))

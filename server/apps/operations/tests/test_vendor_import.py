@@ -1,4 +1,5 @@
 from decimal import Decimal
+from functools import partial
 from io import BytesIO
 
 import pytest
@@ -8,6 +9,8 @@ from apps.accounts.models import Invite
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import CoordinatorFactory, VendorUserFactory
 from apps.catalog.models import CategoryGroup, ServiceCategory
+from apps.catalog.tests.factories import CategoryFactory
+from apps.common.tests.concurrency import run_concurrently
 from apps.common.tests.spreadsheets import create_csv, create_xlsx
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.tests.factories import RateCardFactory, VendorFactory
@@ -89,6 +92,17 @@ def test_second_import_updates_instead_of_duplicating(client):
 
     assert (report["createdCount"], report["updatedCount"]) == (0, 1)
     assert Vendor.objects.get().rate_cards.get().hourly_rate == 115
+
+
+@pytest.mark.django_db(transaction=True)
+def test_two_imports_at_once_create_each_vendor_once():
+    service_name = CategoryFactory().names["en"]
+    lines = [build_line(f"Vendor {index}", service_name) for index in range(200)]
+    clients = [create_client(user) for user in CoordinatorFactory.create_batch(2)]
+
+    run_concurrently(*(partial(import_lines, client, *lines) for client in clients))
+
+    assert Vendor.objects.count() == 200
 
 
 def test_import_keeps_what_the_file_does_not_mention(client):
