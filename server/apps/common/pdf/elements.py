@@ -1,3 +1,5 @@
+import re
+import unicodedata
 from collections.abc import Sequence
 from xml.sax.saxutils import escape
 
@@ -6,7 +8,12 @@ from reportlab.lib.enums import TA_LEFT, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Paragraph, Table
 
-from apps.common.pdf.styles import BODY, DIVIDER_COLOUR, TEXT_COLOUR
+from apps.common.pdf.styles import (
+    BODY,
+    DIVIDER_COLOUR,
+    FALLBACK_FONTS_BY_PATTERN,
+    TEXT_COLOUR,
+)
 
 Cell = Flowable | Sequence[Flowable]
 
@@ -20,7 +27,7 @@ def build_text(
 ) -> Paragraph:
     """Return `text` as a wrapping paragraph. It is never read as markup."""
     return Paragraph(
-        escape(text).replace("\n", "<br/>"),
+        _build_markup(text),
         ParagraphStyle(
             style.name,
             style,
@@ -35,6 +42,7 @@ def build_grid(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) ->
     return LongTable(
         rows,
         colWidths=[f"{percentage}%" for percentage in percentages],
+        splitInRow=True,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("LEFTPADDING", (0, 0), (0, -1), 0),
@@ -56,3 +64,11 @@ def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -
         ]
     )
     return table
+
+
+def _build_markup(text: str) -> str:
+    # ReportLab does not position an accent that follows its letter as a character.
+    markup = escape(unicodedata.normalize("NFC", text)).replace("\n", "<br/>")
+    for pattern, font_name in FALLBACK_FONTS_BY_PATTERN.items():
+        markup = re.sub(pattern, rf'<font name="{font_name}">\g<0></font>', markup)
+    return markup

@@ -27,7 +27,7 @@ def post_concurrent_payments(scenario, keys):
 
 
 def call_during_charge(scenario, function):
-    """Pay the invoice, and return what `function` returned as the gateway was called."""
+    """Pay the invoice, and return the result of `function` during the charge."""
     charge = FakePaymentGateway().charge
     results = []
 

@@ -65,7 +65,9 @@ def test_replaced_invoice_says_so():
     assert "Replaced by a revised invoice" in text
 
 
-@pytest.mark.parametrize("name", ["<b>Smith & Sons</b> &amp;", "Peña Nguyễn Łódź"])
+@pytest.mark.parametrize(
+    "name", ["<b>Smith & Sons</b> &amp;", "Peña Nguyễn Łódź", "港麵館", "서울식당"]
+)
 def test_vendor_name_is_printed_as_typed(name):
     rate_card = RateCardFactory(vendor__name=name)
     scenario = JobScenario(rate_card=rate_card).advance_to(JobStatus.INVOICED)
@@ -86,6 +88,14 @@ def test_long_invoice_repeats_column_headings_on_each_page_of_lines():
     assert "Part 100" in line_pages[-1]
     assert len(line_pages) > 1
     assert all("Unit price" in page for page in line_pages)
+
+
+def test_line_taller_than_page_continues_on_next_page():
+    line = Line(LineKind.PARTS, "x\n" * 90 + "Last line", Decimal(1), Decimal(1))
+    scenario = JobScenario().advance_to(JobStatus.COMPLETED)
+    scenario.submit_invoice(lines=[line])
+
+    assert "Last line" in read_text(get_pdf(scenario))
 
 
 def test_invoice_follows_language_of_request():

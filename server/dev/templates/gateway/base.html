@@ -6,7 +6,7 @@
     <title>Test card provider</title>
     <style>
       * { box-sizing: border-box; margin: 0; }
-      body { color: #111114; background: #fff; font: 15px/1.45 system-ui, sans-serif; }
+      body { color: #111114; background: #fff; font: 15px/1.45 -apple-system, Roboto, Arial, sans-serif; }
       main { max-width: 440px; margin: 0 auto; padding: 16px; }
       main, form { display: grid; gap: 16px; }
       h1 { font-size: 20px; }

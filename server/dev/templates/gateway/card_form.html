@@ -1,11 +1,6 @@
 {% extends "gateway/base.html" %}
 
 {% block content %}
-<h1>Card details</h1>
-<p class="notice">
-  <b>Test mode.</b> No money moves. <b>4242 4242 4242 4242</b> pays, and
-  <b>4000 0000 0000 0002</b> is declined. Use any future expiry and any code.
-</p>
 <form method="post">
   {% include "gateway/field.html" with name="cardNumber" label="Card number" placeholder="1234 1234 1234 1234" autocomplete="cc-number" value=values.card_number error=errors.card_number.0 %}
   <div class="columns">
@@ -14,6 +9,10 @@
   </div>
   <button class="button">Save card</button>
 </form>
+<p class="notice">
+  <b>Test mode.</b> No money moves. <b>4242 4242 4242 4242</b> pays, and
+  <b>4000 0000 0000 0002</b> is declined. Use any future expiry and any code.
+</p>
 <script>
   // A number pad has no space or slash, so the fields insert them.
   function addSeparators(fieldId, pattern, replacement) {
