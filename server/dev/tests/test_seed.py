@@ -1,0 +1,136 @@
+from collections import Counter
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+from django.core.management import call_command
+from django.db import transaction
+from django.utils import timezone
+
+from apps.accounts.tests.clients import create_client
+from apps.catalog.selectors import get_active_categories
+from apps.common.roles import Role
+from apps.common.tests.downloads import read_csv_rows
+from apps.jobs.enums import JobStatus
+from apps.jobs.models import Job, JobEvent
+from apps.mail.models import QueuedEmail
+from apps.messaging.models import Message
+from apps.organisations.tests.factories import OrganisationFactory
+from apps.vendors.models import RateCard, Vendor
+from dev.seed.users import LOGINS, get_login_user
+
+pytestmark = pytest.mark.django_db
+
+JOB_FILTERS_BY_DIMENSION = {
+    "service": lambda key: {"categoryGroup": key},
+    "location": lambda key: {"locationId": key},
+    "vendor": lambda key: {"vendorId": key},
+    "equipment": lambda key: {"equipmentId": key} if key else {"hasEquipment": False},
+    "planning": lambda key: {"isPlanned": key == "planned"},
+}
+
+
+@pytest.fixture(autouse=True, scope="module")
+def seed_database(django_db_setup, django_db_blocker):
+    with django_db_blocker.unblock(), transaction.atomic():
+        call_command("seed")
+        yield
+        transaction.set_rollback(True)
+
+
+@pytest.fixture
+def client():
+    return create_client(get_login_user(Role.APPROVER))
+
+
+def list_rows(client, path, **query):
+    return client.get(path, {"pageSize": 200, **query}).json()["results"]
+
+
+def sum_column(rows, column):
+    return sum(Decimal(row[column]) for row in rows)
+
+
+def export_invoices(client):
+    return read_csv_rows(client.get("/reports/invoices.csv"))
+
+
+@pytest.mark.parametrize("role", Role.values)
+def test_each_login_signs_in(role):
+    response = create_client().post("/auth/signin", LOGINS[role])
+
+    assert response.json()["user"]["role"] == role
+
+
+def test_restaurant_has_job_in_every_status(client):
+    assert {job["status"] for job in list_rows(client, "/jobs")} == set(JobStatus)
+
+
+def test_each_of_160_vendors_has_user():
+    assert Vendor.objects.filter(users__is_active=True).count() == 160
+
+
+@pytest.mark.parametrize("currency", ["USD", "NZD"])
+def test_every_category_has_rates_in_currency_of_newcomer(currency):
+    OrganisationFactory(currency=currency)
+
+    priced_ids = RateCard.objects.filter(currency=currency).values("category_id")
+
+    assert not get_active_categories().exclude(id__in=priced_ids).exists()
+
+
+@pytest.mark.parametrize("model", [JobEvent, Message])
+def test_nothing_is_dated_in_future(model):
+    assert not model.objects.filter(created_at__gt=timezone.now()).exists()
+
+
+def test_no_email_is_left_to_send():
+    assert not QueuedEmail.objects.exists()
+
+
+def test_second_run_adds_nothing():
+    job_count = Job.objects.count()
+
+    call_command("seed")
+
+    assert Job.objects.count() == job_count
+
+
+def test_each_month_of_chart_equals_its_csv_rows(client):
+    today = timezone.localdate()
+    period = {"dateFrom": today - timedelta(days=730), "dateTo": today}
+    expected_totals = Counter()
+    for row in export_invoices(client):
+        expected_totals[f"{row['Approved on'][:7]}-01"] += Decimal(row["Total"])
+
+    months = client.get("/reports/spending", period).json()["months"]
+
+    totals = Counter({month["firstDay"]: Decimal(month["total"]) for month in months})
+    assert totals == expected_totals
+    assert len(expected_totals) >= 12
+
+
+@pytest.mark.parametrize("dimension", JOB_FILTERS_BY_DIMENSION)
+def test_breakdown_adds_up_to_csv(client, dimension):
+    rows = list_rows(client, "/reports/spending/breakdown", dimension=dimension)
+
+    assert sum_column(rows, "total") == sum_column(export_invoices(client), "Total")
+
+
+@pytest.mark.parametrize("dimension", JOB_FILTERS_BY_DIMENSION)
+def test_each_breakdown_row_equals_jobs_that_it_opens(client, dimension):
+    for row in list_rows(client, "/reports/spending/breakdown", dimension=dimension):
+        filters = JOB_FILTERS_BY_DIMENSION[dimension](row["key"])
+
+        jobs = list_rows(client, "/jobs", spentFrom="2000-01-01", **filters)
+
+        assert len(jobs) == row["jobCount"]
+        assert sum_column(jobs, "amount") == Decimal(row["total"])
+
+
+def test_receipts_and_payable_invoices_add_up_to_csv(client):
+    invoices = list_rows(client, "/receipts") + list_rows(client, "/payable-invoices")
+
+    expected_total = sum_column(export_invoices(client), "Total")
+
+    assert sum_column(invoices, "amount") == expected_total
