@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next"
 import { isGatewayMissing } from "services/api/cards"
 import { useJob } from "services/api/jobs"
 import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
 import CardOptions from "./components/CardOptions/CardOptions"
 import ManualPaymentInstructions from "./components/ManualPaymentInstructions/ManualPaymentInstructions"
 import PaidView from "./components/PaidView/PaidView"
@@ -55,6 +56,18 @@ export default function PaySheet({
     opensReceiptRef.current = false
     if (!isOutcomeUnknown(error)) payment.clearError()
     onDismissed?.()
+  }
+
+  function getTitles() {
+    if (!job?.vendor || isPaid) return { title: t("pay.defaultTitle") }
+    return {
+      title: t("pay.title", { vendor: job.vendor.name }),
+      subtitle: joinDetails([
+        `#${job.jobNumber}`,
+        job.equipment?.label ?? job.category.name,
+        job.location.name,
+      ]),
+    }
   }
 
   function getButtons(): ActionButtonsProps {
@@ -125,11 +138,7 @@ export default function PaySheet({
         isOpen={isOpen}
         onClose={onClose}
         onDismissed={handleDismissed}
-        title={
-          job?.vendor && !isPaid
-            ? t("pay.title", { vendor: job.vendor.name })
-            : t("pay.defaultTitle")
-        }
+        {...getTitles()}
         {...getButtons()}
       >
         {renderContent()}

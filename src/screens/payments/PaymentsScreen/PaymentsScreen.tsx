@@ -3,9 +3,10 @@ import IconButton from "components/IconButton/IconButton"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
+import TextButton from "components/TextButton/TextButton"
 import { useIsOnline } from "hooks/useIsOnline"
+import CreditCard from "lucide-react-native/icons/credit-card"
 import Share from "lucide-react-native/icons/share"
-import WalletCards from "lucide-react-native/icons/wallet-cards"
 import type { TabParamList } from "navigation/types"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
@@ -17,6 +18,7 @@ import ReceiptList from "./components/ReceiptList/ReceiptList"
 import SpendingFilterBar from "./components/SpendingFilterBar/SpendingFilterBar"
 import SpendingReport from "./components/SpendingReport/SpendingReport"
 import { getPeriodRange, type SpendingPeriod } from "./spendingPeriods"
+import styles from "./styles"
 
 const SEGMENTS = ["toPay", "receipts", "spending"] as const
 
@@ -54,9 +56,10 @@ export default function PaymentsScreen() {
         onPress={() => shareCsv.mutate(spendingFilters)}
       />
     ) : (
-      <IconButton
-        icon={WalletCards}
-        label={t("cards.title")}
+      <TextButton
+        icon={CreditCard}
+        label={t("cards.open")}
+        style={styles.cardsButton}
         onPress={() => navigation.navigate("Cards")}
       />
     )
