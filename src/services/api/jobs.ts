@@ -60,7 +60,10 @@ export function useJob(jobId: string): UseQueryResult<JobDetail> {
 }
 
 /** Loads the detail behind a mounted row, so that it opens with no wait. */
-export function usePrefetchJob({ id, updatedAt }: JobSummary): void {
+export function usePrefetchJob({
+  id,
+  updatedAt,
+}: Pick<JobSummary, "id" | "updatedAt">): void {
   const { api, queryClient } = useRuntime()
   useEffect(() => {
     const cachedJob = queryClient.getQueryData<JobDetail>(getJobQueryKey(id))
