@@ -133,4 +133,9 @@ class Job(BaseModel):
                 ],
                 name="job_spending",
             ),
+            models.Index(
+                fields=["organisation", "spent_on", "job_number"],
+                condition=models.Q(status=JobStatus.INVOICE_APPROVED),
+                name="job_payable",
+            ),
         ]
