@@ -28,7 +28,15 @@
           stroke-width="2.2"
           stroke-linecap="round"
         />
-        <rect x="45.5" y="0.5" width="23" height="12" rx="3.5" fill="none" stroke="#888" />
+        <rect
+          x="45.5"
+          y="0.5"
+          width="23"
+          height="12"
+          rx="3.5"
+          fill="none"
+          stroke="#888"
+        />
         <rect x="47.5" y="2.5" width="19" height="8" rx="2" />
         <rect x="70" y="4.5" width="1.5" height="4" rx="1" fill="#888" />
       </svg>

@@ -1,14 +1,32 @@
 /* What a phone's system provides: fonts, insets, status bar and home indicator. */
 
-@font-face { font-family: Montserrat-Regular; src: url(/assets/src/assets/fonts/Montserrat-Regular.ttf); }
-@font-face { font-family: Montserrat-Medium; src: url(/assets/src/assets/fonts/Montserrat-Medium.ttf); }
-@font-face { font-family: Montserrat-SemiBold; src: url(/assets/src/assets/fonts/Montserrat-SemiBold.ttf); }
-@font-face { font-family: Montserrat-Bold; src: url(/assets/src/assets/fonts/Montserrat-Bold.ttf); }
+@font-face {
+  font-family: Montserrat-Regular;
+  src: url(/assets/src/assets/fonts/Montserrat-Regular.ttf);
+}
+@font-face {
+  font-family: Montserrat-Medium;
+  src: url(/assets/src/assets/fonts/Montserrat-Medium.ttf);
+}
+@font-face {
+  font-family: Montserrat-SemiBold;
+  src: url(/assets/src/assets/fonts/Montserrat-SemiBold.ttf);
+}
+@font-face {
+  font-family: Montserrat-Bold;
+  src: url(/assets/src/assets/fonts/Montserrat-Bold.ttf);
+}
 
 /* A small Android phone, or on a tall viewport an iPhone with a notch. */
-:root { --inset-top: 24px; --inset-bottom: 16px; }
+:root {
+  --inset-top: 24px;
+  --inset-bottom: 16px;
+}
 @media (min-height: 800px) {
-  :root { --inset-top: 47px; --inset-bottom: 34px; }
+  :root {
+    --inset-top: 47px;
+    --inset-bottom: 34px;
+  }
 }
 
 /* A page cannot set env(safe-area-inset-*), so these rules add the insets to
@@ -21,12 +39,31 @@
   border-bottom: var(--inset-bottom) solid transparent;
 }
 
-html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-#root { display: flex; flex-direction: column; }
-* { scrollbar-width: none; }
-input, textarea { outline: none; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+* {
+  scrollbar-width: none;
+}
+input,
+textarea {
+  outline: none;
+}
 
-.status-bar, .home-indicator { position: fixed; z-index: 100000; pointer-events: none; }
+.status-bar,
+.home-indicator {
+  position: fixed;
+  z-index: 100000;
+  pointer-events: none;
+}
 .status-bar {
   inset: 0 0 auto;
   display: flex;
@@ -43,10 +80,27 @@ input, textarea { outline: none; }
   background: #000;
 }
 
-.card-form { flex: 1; border: 0; }
-.qr-scanner { display: flex; flex: 1; align-items: center; justify-content: center; background: #222; }
-.qr-scanner input { width: 210px; padding: 8px; font-size: 11px; }
+.card-form {
+  flex: 1;
+  border: 0;
+}
+.qr-scanner {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  background: #222;
+}
+.qr-scanner input {
+  width: 210px;
+  padding: 8px;
+  font-size: 11px;
+}
 
 /* As on a phone, a multiline field grows with its text and a switch's thumb is white. */
-textarea { field-sizing: content; }
-div:has(+ input[role="switch"]) { background-color: #fff !important; }
+textarea {
+  field-sizing: content;
+}
+div:has(+ input[role="switch"]) {
+  background-color: #fff !important;
+}
