@@ -42,16 +42,20 @@ type Props<Value> = SheetVisibilityProps & {
   footer?: ReactNode
 }
 
+function splitWords(text: string): string[] {
+  return normalizeSearchText(text).split(/[\s()/_,.-]+/)
+}
+
 function filterOptions<Value>(
   options: readonly PickerOption<Value>[],
   searchText: string
 ): PickerOption<Value>[] {
-  const words = normalizeSearchText(searchText).split(/\s+/)
+  const words = splitWords(searchText)
   return options.filter(({ label, subtitle, keywords }) => {
-    const optionText = normalizeSearchText(
-      [label, subtitle, keywords].join(" ")
+    const optionWords = splitWords([label, subtitle, keywords].join(" "))
+    return words.every((word) =>
+      optionWords.some((optionWord) => optionWord.startsWith(word))
     )
-    return words.every((word) => optionText.includes(word))
   })
 }
 

@@ -45,8 +45,10 @@ export function getProgressStep({
 }
 
 /** Returns the tab on which the job's next step happens. */
-export function getDefaultTab(job: JobState): JobTab {
+export function getDefaultTab(job: JobDetail): JobTab {
   if (job.nextStep === "approve_change_order") return "quote"
+  // Until times are offered, the approved quote says more than an empty tab.
+  if (job.appointments.length === 0) return "quote"
   return TAB_BY_STEP[getProgressStep(job) ?? "request"]
 }
 

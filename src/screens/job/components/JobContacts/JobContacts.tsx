@@ -22,13 +22,16 @@ export default function JobContacts({ job }: Props) {
     name: job.organisationName,
     phone: location.phone || (job.author?.phone ?? ""),
   }
-  // The vendor always has its own row.
+  const showsRestaurant = orgId === null
+  const isAwaitedContactListed =
+    waitsFor === "vendor" ||
+    (showsRestaurant && waitsForContact?.phone === restaurant.phone)
   const showsAwaitedContact =
-    isOpenEmergency(job) && waitsFor !== "vendor" && !isWaitingFor(job, role)
+    isOpenEmergency(job) && !isAwaitedContactListed && !isWaitingFor(job, role)
 
   return (
     <>
-      {orgId === null && (
+      {showsRestaurant && (
         <ListRow
           isCompact
           leading={<Avatar name={restaurant.name} tone="info" />}

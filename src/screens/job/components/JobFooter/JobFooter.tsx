@@ -48,7 +48,9 @@ export default function JobFooter({
 
   switch (action) {
     case undefined:
-      return repeatRequest && <ActionFooter secondary={repeatRequest} />
+      return (
+        job.nextStep === "none" && <ActionFooter secondary={repeatRequest} />
+      )
     case "assign_vendor":
       return (
         <ActionFooter
