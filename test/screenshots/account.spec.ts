@@ -57,7 +57,10 @@ test("team", async ({ app, page }) => {
   await fillFields(page, { "account:invite.email": createCredentials().email })
   await app.capture("team-invite")
   await pressButton(page, "account:invite.send")
-  await page.getByText(translate("account:invite.codeHint")).waitFor()
+  await page
+    .getByRole("heading", { name: translate("account:invite.sentTitle") })
+    .last()
+    .waitFor()
   await app.capture("team-invite-sent")
   await pressButton(page, "common:actions.done")
   await app.capture("team")

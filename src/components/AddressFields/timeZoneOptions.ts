@@ -3,13 +3,14 @@ import type { Regions } from "services/api/auth"
 import type { Schemas } from "services/api/types"
 import { formatTimeZone } from "utils/dateFormat"
 import { findCountryByTimeZone } from "utils/regions"
+import { joinDetails } from "utils/text"
 
 function buildCountryOptions(
   country: Schemas["Country"]
 ): PickerOption<string>[] {
   return country.timezones.map(({ code, city, name }) => ({
     value: code,
-    label: `${city} (${name})`,
+    label: joinDetails([city, name]),
     subtitle: country.name,
   }))
 }
