@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list"
+import { FlashList } from "@shopify/flash-list"
 import EmptyState from "components/EmptyState/EmptyState"
 import NextPageStatus from "components/PagedList/components/NextPageStatus/NextPageStatus"
 import { fetchNextPage } from "components/PagedList/fetchNextPage"
 import QueryFallback from "components/QueryFallback/QueryFallback"
-import { Fragment, useEffect, useMemo, useRef } from "react"
+import { Fragment, useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 import type { JobDetail } from "services/api/jobs"
@@ -14,6 +14,7 @@ import { buildChatRows, type ChatRow } from "../../chatRows"
 import ChatRowView from "../ChatRowView/ChatRowView"
 import ChatSkeleton from "../ChatSkeleton/ChatSkeleton"
 import styles from "./styles"
+import { useScrollToEnd } from "./useScrollToEnd"
 
 type Props = { job: JobDetail }
 
@@ -24,7 +25,6 @@ const SCROLL_POSITION = {
 
 export default function ChatList({ job }: Props) {
   const { t } = useTranslation("messaging")
-  const listRef = useRef<FlashListRef<ChatRow>>(null)
   const userId = useCurrentUser().id
   const query = useMessages(job.id)
   const queuedMessages = useQueuedMessages(job.id)
@@ -44,11 +44,7 @@ export default function ChatList({ job }: Props) {
     job.id,
     messages?.find((message) => message.authorId !== userId)?.id
   )
-
-  const lastQueuedId = queuedMessages.at(-1)?.clientId
-  useEffect(() => {
-    if (lastQueuedId) listRef.current?.scrollToEnd()
-  }, [lastQueuedId])
+  const scrollProps = useScrollToEnd(queuedMessages.at(-1)?.clientId)
 
   function renderRow(row: ChatRow, index: number) {
     return (
@@ -89,7 +85,7 @@ export default function ChatList({ job }: Props) {
 
   return (
     <FlashList
-      ref={listRef}
+      {...scrollProps}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
