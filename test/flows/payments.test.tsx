@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native"
 import {
   addCard,
   DECLINED_CARD_NUMBER,
@@ -73,6 +78,25 @@ describe("paying", () => {
     await pressText(PAY_LABEL)
 
     expect(await screen.findByText(PAID_TITLE)).toBeOnTheScreen()
+  })
+
+  test("a payment made from the job leads to its receipt", async () => {
+    const { approver, job, vendor } = await createJob({
+      stage: "invoice_approved",
+    })
+    await addCard(approver)
+    await renderApp({
+      account: approver,
+      route: "JobDetail",
+      params: { jobId: job.id },
+    })
+    await pressText(PAY_LABEL)
+    const sheet = within(await screen.findByTestId("sheet"))
+
+    fireEvent.press(await sheet.findByText(PAY_LABEL))
+    fireEvent.press(await sheet.findByText("View receipt"))
+
+    expect(await screen.findByText(`Paid to ${vendor.name}`)).toBeOnTheScreen()
   })
 
   test("a double tap on Pay sends one payment", async () => {

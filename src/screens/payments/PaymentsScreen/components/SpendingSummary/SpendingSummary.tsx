@@ -14,7 +14,12 @@ export default function SpendingSummary({ spending }: Props) {
 
   return (
     <Column accessible>
-      <AppText variant="amount" maxFontSizeMultiplier={fontScaleLimits.compact}>
+      <AppText
+        variant="amount"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={fontScaleLimits.compact}
+      >
         {formatMoney(spending.total, spending.currency)}
       </AppText>
       <AppText variant="caption" color="secondary">

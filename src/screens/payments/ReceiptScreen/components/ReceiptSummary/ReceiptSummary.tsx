@@ -26,6 +26,8 @@ export default function ReceiptSummary({ receipt }: Props) {
         <IconTile icon={Check} tone="success" />
         <AppText
           variant="amount"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={fontScaleLimits.compact}
         >
           {formatMoney(receipt.amount, receipt.currency)}
