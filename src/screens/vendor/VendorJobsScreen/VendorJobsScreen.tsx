@@ -10,29 +10,23 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobFilters, useJobs } from "services/api/jobs"
 
-const SEGMENTS = ["invoiced", "approved", "paid", "all"] as const
+const SEGMENTS = ["all", "invoiced", "approved", "paid"] as const
 
 type Segment = (typeof SEGMENTS)[number]
 
 const FILTERS: Record<Segment, JobFilters> = {
+  all: {},
   invoiced: { segment: "current", status: ["invoiced", "disputed"] },
   approved: { segment: "current", status: ["invoice_approved"] },
   paid: { segment: "past", status: ["paid"] },
-  all: {},
 }
 
 export default function VendorJobsScreen() {
   const { t } = useTranslation(["vendor", "common"])
-  const [segment, setSegment] = useState<Segment>("invoiced")
+  const [segment, setSegment] = useState<Segment>("all")
   const [searchText, setSearchText] = useState("")
   const search = useDebouncedValue(searchText.trim())
   const jobs = useJobs({ ...FILTERS[segment], search: search || undefined })
-
-  function handleSearch(text: string) {
-    // A job that is asked about on the phone can be in any segment.
-    if (!searchText) setSegment("all")
-    setSearchText(text)
-  }
 
   return (
     <Screen
@@ -49,7 +43,7 @@ export default function VendorJobsScreen() {
           />
           <SearchField
             value={searchText}
-            onChangeText={handleSearch}
+            onChangeText={setSearchText}
             placeholder={t("jobs.search")}
           />
         </TabHeader>

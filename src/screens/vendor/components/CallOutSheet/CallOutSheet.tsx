@@ -6,6 +6,7 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useCallOutOptions, useSendCallOut } from "services/api/jobActions"
+import type { Schemas } from "services/api/types"
 import { askForPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
@@ -22,6 +23,12 @@ type Props = {
   isAccepted: boolean
   isOpen: boolean
   onClose: () => void
+}
+
+function getRateKey(lines: Schemas["Line"][]) {
+  const labourLines = lines.filter(({ kind }) => kind === "labour")
+  if (labourLines.length > 1) return "mixedRates"
+  return labourLines[0]?.isAfterHours ? "afterHoursRate" : "standardRate"
 }
 
 /** Accepts an emergency, quotes its first hour and offers an arrival window. */
@@ -74,6 +81,8 @@ export default function CallOutSheet({
               { onSuccess: handleSent }
             ),
           isLoading: callOut.isPending,
+          // Cached windows were counted from an earlier time.
+          isDisabled: optionsQuery.isFetching,
         }
       }
       secondary={
@@ -99,11 +108,7 @@ export default function CallOutSheet({
               title={formatWindow(arrivalWindow, timeZone)}
               subtitle={joinDetails([
                 formatMoney(total, currency),
-                t(
-                  lines.some((line) => line.isAfterHours)
-                    ? "callOut.afterHoursRate"
-                    : "callOut.standardRate"
-                ),
+                t(`callOut.${getRateKey(lines)}`),
               ])}
               isSelected={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}

@@ -20,7 +20,7 @@ import styles from "./styles"
 type Props = { job: JobSummary; onCallOut: () => void; onReject: () => void }
 
 export default function NewJobCard({ job, onCallOut, onReject }: Props) {
-  const { t } = useTranslation(["vendor", "jobStatus"])
+  const { t } = useTranslation(["vendor", "jobStatus", "coordinator"])
   const navigation = useRootNavigation()
   const acceptance = useAcceptJob(job.id)
   usePrefetchJob(job)
@@ -34,9 +34,9 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
     nextWindow && formatWindow(nextWindow, job.timezone, { isCompact: true }),
     hourlyRate &&
       tripFee &&
-      t("inbox.rates", {
-        hourlyRate: formatShortMoney(hourlyRate, currency),
-        tripFee: formatShortMoney(tripFee, currency),
+      t("coordinator:rates.summary.short", {
+        hourly: formatShortMoney(hourlyRate, currency),
+        trip: formatShortMoney(tripFee, currency),
       }),
   ])
 

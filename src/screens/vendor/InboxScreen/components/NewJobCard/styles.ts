@@ -3,5 +3,5 @@ import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
   card: { marginBottom: spacing.sm },
-  summary: { gap: spacing.xs },
+  summary: { gap: spacing.xs, paddingBottom: spacing.xs },
 })

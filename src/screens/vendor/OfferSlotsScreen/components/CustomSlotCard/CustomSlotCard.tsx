@@ -2,7 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import ActionButtons from "components/ActionButtons/ActionButtons"
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
-import { useForm } from "react-hook-form"
+import { useEffect } from "react"
+import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import PeriodFields from "screens/vendor/components/PeriodFields/PeriodFields"
 import { createPeriodSchema } from "screens/vendor/components/PeriodFields/periodForm"
@@ -19,7 +20,7 @@ export default function CustomSlotCard({ timeZone, onAdd, onCancel }: Props) {
   const { t } = useTranslation(["vendor", "common"])
   const today = getToday(timeZone)
   const tomorrow = addDaysToDate(today, 1)
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(createPeriodSchema(timeZone)),
     defaultValues: {
       startDate: tomorrow,
@@ -28,6 +29,11 @@ export default function CustomSlotCard({ timeZone, onAdd, onCancel }: Props) {
       endTime: { hour: 10, minute: 0 },
     },
   })
+
+  const startDate = useWatch({ control, name: "startDate" })
+  useEffect(() => {
+    if (getValues("endDate") < startDate) setValue("endDate", startDate)
+  }, [startDate, getValues, setValue])
 
   return (
     <Card>
@@ -41,7 +47,7 @@ export default function CustomSlotCard({ timeZone, onAdd, onCancel }: Props) {
       <ActionButtons
         primary={{
           label: t("common:actions.add"),
-          variant: "tertiary",
+
           onPress: handleSubmit(onAdd),
         }}
         secondary={{ label: t("common:actions.cancel"), onPress: onCancel }}

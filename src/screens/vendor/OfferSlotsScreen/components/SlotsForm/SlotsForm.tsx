@@ -77,7 +77,7 @@ export default function SlotsForm({ job }: Props) {
                 : t("actions.offerSlots"),
             onPress: () =>
               proposal.mutate({ slots }, { onSuccess: handleSent }),
-            isDisabled: slots.length === 0,
+            isDisabled: slots.length === 0 || customSlotCard.isOpen,
             isLoading: proposal.isPending,
           }}
         />

@@ -18,7 +18,11 @@ export default function DraftNotice({ onDiscard }: Props) {
         tone="neutral"
         icon={FileClock}
         title={t("editor.draft.title")}
-        action={{ label: t("editor.draft.discard"), onPress: sheet.open }}
+        action={{
+          label: t("editor.draft.discard"),
+          color: "accent",
+          onPress: sheet.open,
+        }}
       />
       <ConfirmSheet
         isOpen={sheet.isOpen && !isConfirmed}

@@ -1,8 +1,8 @@
 import Card from "components/Card/Card"
 import Chip from "components/Chip/Chip"
-import ChipRow from "components/ChipRow/ChipRow"
 import Column from "components/Column/Column"
 import FieldMessage from "components/FieldMessage/FieldMessage"
+import Row from "components/Row/Row"
 import Plus from "lucide-react-native/icons/plus"
 import { useFieldArray } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -29,7 +29,7 @@ type Props = {
 
 export default function LineList({ form, job, openIndex, onOpen }: Props) {
   const { t } = useTranslation(["vendor", "common"])
-  const { fields, append, insert, remove } = useFieldArray({
+  const { fields, insert, remove } = useFieldArray({
     control: form.control,
     name: "lines",
   })
@@ -37,9 +37,9 @@ export default function LineList({ form, job, openIndex, onOpen }: Props) {
   const openField = fields[splitIndex]
   const isFull = fields.length >= MAX_LINE_COUNT
 
-  function handleAdd(kind: LineValues["kind"]) {
-    append(createLine(kind, job.rateCard))
-    onOpen(fields.length)
+  function addLine(index: number, line: LineValues) {
+    insert(index, line)
+    onOpen(index)
   }
 
   function handleRemove(index: number) {
@@ -50,7 +50,7 @@ export default function LineList({ form, job, openIndex, onOpen }: Props) {
       message: t("editor.lineRemoved"),
       action: {
         label: t("common:actions.undo"),
-        onPress: () => insert(index, line),
+        onPress: () => addLine(index, line),
       },
     })
   }
@@ -87,7 +87,7 @@ export default function LineList({ form, job, openIndex, onOpen }: Props) {
       )}
       {renderRows(splitIndex + 1, fields.length)}
       {fields.length === 0 && <FieldMessage hint={t("editor.noLines")} />}
-      <ChipRow>
+      <Row isWrapping gap="xs">
         {LINE_KINDS.map((kind) => (
           <Chip
             key={kind}
@@ -97,10 +97,13 @@ export default function LineList({ form, job, openIndex, onOpen }: Props) {
               kind: t(`editor.kinds.${kind}.chip`),
             })}
             isDisabled={isFull}
-            onPress={() => handleAdd(kind)}
+            onPress={() =>
+              addLine(fields.length, createLine(kind, job.rateCard))
+            }
+            style={styles.chip}
           />
         ))}
-      </ChipRow>
+      </Row>
       {isFull && (
         <FieldMessage hint={t("editor.lineLimit", { max: MAX_LINE_COUNT })} />
       )}

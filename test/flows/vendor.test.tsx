@@ -1,0 +1,156 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native"
+import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import en from "locales/en"
+import { createJob } from "test/api/jobs"
+import { fillFields, pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+import { fetchJob, openJobRoute, sendVisitReport } from "test/vendorSteps"
+
+const PDF_CONTENT =
+  "%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n"
+
+describe("inbox", () => {
+  test("an accepted job moves to the vendor's next steps", async () => {
+    const { vendorUser } = await createJob({ stage: "assigned" })
+    await renderApp({ account: vendorUser })
+
+    await pressText("Accept job")
+
+    expect(await screen.findByText("Send a quote")).toBeOnTheScreen()
+  })
+
+  test("a rejected job returns to the queue with its reason", async () => {
+    const scenario = await createJob({ stage: "assigned" })
+    await renderApp({ account: scenario.vendorUser })
+
+    await pressText("Reject")
+    await pressText("Fully booked")
+    await pressText("Reject job")
+
+    expect(await screen.findByText("You're all caught up")).toBeOnTheScreen()
+    expect(await fetchJob(scenario)).toMatchObject({
+      status: "submitted",
+      returnNote: "Fully booked",
+    })
+  })
+})
+
+describe("quote editor", () => {
+  test("a draft survives a restart", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    const app = await openJobRoute(scenario, "QuoteEditor")
+    await fillFields({ Hours: "3" })
+    await pressText("Trip fee")
+
+    await app.restart()
+    app.navigate("QuoteEditor", { jobId: scenario.job.id })
+
+    expect(await screen.findByText("Send quote · $350.00")).toBeOnTheScreen()
+  })
+
+  test("sending again after a lost response makes one quote", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    await openJobRoute(scenario, "QuoteEditor")
+    network.loseNextResponse(/^POST .*\/quote$/)
+    await pressText("Send quote · $150.00")
+    await screen.findByText(en.errors.network)
+    await waitFor(() =>
+      expect(screen.getByLabelText("Send quote · $150.00")).toBeEnabled()
+    )
+
+    await pressText("Send quote · $150.00")
+
+    await screen.findByText("Waiting on the restaurant")
+    expect((await fetchJob(scenario)).quotes).toHaveLength(1)
+  })
+})
+
+describe("visits", () => {
+  test("a preferred window that overlaps another visit is pointed out", async () => {
+    const booked = await createJob({ stage: "scheduled" })
+    const preferredWindows = [
+      { start: booked.job.visitStart, end: booked.job.visitEnd },
+    ]
+    const scenario = await createJob({
+      stage: "accepted",
+      vendor: booked,
+      restaurant: booked,
+      request: { preferredWindows },
+    })
+
+    await openJobRoute(scenario, "OfferSlots")
+
+    expect(
+      await screen.findByText(`Overlaps #${booked.job.jobNumber}`, {
+        exact: false,
+      })
+    ).toBeOnTheScreen()
+  })
+
+  test("a custom slot is offered with the chosen end time", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    await openJobRoute(scenario, "OfferSlots")
+
+    await pressText("Custom or multi-day")
+    await pressLabel("End time")
+    await pressText("2 PM")
+    await pressText(":30")
+    await pressText("Done")
+    await pressText("Add")
+    await pressText("Offer this time")
+
+    await screen.findByText("Times sent to the restaurant")
+    const [{ start, end }] = (await fetchJob(scenario)).appointments
+    expect(differenceInMinutes(end, start)).toBe(330)
+  })
+
+  test("the schedule opens a visit's address in the maps app", async () => {
+    const { vendorUser } = await createJob({ stage: "scheduled" })
+    const { device } = await renderApp({
+      account: vendorUser,
+      route: "Tabs",
+      params: { screen: "Schedule" },
+    })
+
+    await pressText("Directions")
+
+    expect(device.links.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining("12%20Mercer%20Street")
+    )
+  })
+
+  test("a visit report carries its photo and PDF certificate", async () => {
+    const scenario = await createJob({ stage: "in_progress" })
+    const { device } = await openJobRoute(scenario, "FinishVisit")
+    device.files.pickDocument.mockResolvedValue(
+      device.createFile("manifest.pdf", "application/pdf", PDF_CONTENT)
+    )
+
+    await pressText("Attach a PDF")
+    await screen.findByText("manifest.pdf")
+    await userEvent.press(screen.getAllByLabelText("Add a photo")[0])
+    await pressText("Choose from library")
+    await screen.findByText("1 of 6 photos")
+    await sendVisitReport("Pumped the trap.")
+
+    const [visit] = (await fetchJob(scenario)).appointments
+    expect(visit.photos).toHaveLength(1)
+    expect(visit.certificates).toMatchObject([{ kind: "document" }])
+  })
+})
+
+test("the Jobs tab lists an approved invoice with its amount", async () => {
+  const { vendorUser } = await createJob({ stage: "invoice_approved" })
+  await renderApp({
+    account: vendorUser,
+    route: "Tabs",
+    params: { screen: "VendorJobs" },
+  })
+  await pressText("Invoiced")
+  await screen.findByText("No invoices in review")
+
+  await pressText("Approved")
+
+  expect(await screen.findByText("$500.00")).toBeOnTheScreen()
+})

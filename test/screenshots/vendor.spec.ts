@@ -1,0 +1,188 @@
+import { addDays } from "date-fns/addDays"
+import { buildSlot, createJob } from "../api/jobs"
+import { createVendor } from "../api/vendors"
+import { expect, test } from "../browser/fixtures"
+import { fillFields, pressButton } from "./interactions"
+import { translate } from "./translate"
+
+const TABS = { Inbox: "inbox", Schedule: "schedule", VendorJobs: "jobs" }
+
+test("tabs", async ({ app, page }) => {
+  await app.open({ role: "vendor" })
+  await app.capture("inbox")
+  await page.getByText(translate("vendor:inbox.ownSteps")).hover()
+  await page.mouse.wheel(0, 2000)
+  await app.capture("inbox-end")
+  await app.navigate("Tabs", { screen: "Schedule" })
+  await app.capture("schedule")
+  await app.navigate("Tabs", { screen: "VendorJobs" })
+  await app.capture("jobs")
+  await page
+    .getByRole("tab", { name: translate("vendor:jobs.paid.label") })
+    .click()
+  await app.capture("jobs-paid")
+  await app.navigate("VendorRates")
+  await app.capture("rates")
+  await app.navigate("Tabs", { screen: "Inbox" })
+  await page.mouse.wheel(0, -2000)
+  await app.network.goOffline()
+  await app.capture("inbox-offline")
+})
+
+test("empty tabs", async ({ app }) => {
+  await app.open({ account: (await createVendor()).vendorUser })
+  for (const [screen, name] of Object.entries(TABS)) {
+    await app.navigate("Tabs", { screen })
+    await app.capture(`${name}-empty`)
+  }
+  await app.network.answerRequests("GET /rate-cards", {
+    results: [],
+    next: null,
+  })
+  await app.navigate("VendorRates")
+  await app.capture("rates-empty")
+})
+
+test("loading and failed", async ({ app, page }) => {
+  await app.network.holdRequests("GET /jobs")
+  await app.network.failRequests("GET /visits")
+  await app.open({ role: "vendor" })
+  await app.capture("inbox-loading")
+  await app.navigate("Tabs", { screen: "Schedule" })
+  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
+  await app.capture("schedule-failed")
+})
+
+test("new emergency", async ({ app, page }) => {
+  const { vendorUser, job } = await createJob({
+    stage: "assigned",
+    request: { urgency: "emergency" },
+  })
+  await app.open({ account: vendorUser })
+  await pressButton(page, "vendor:actions.accept")
+  await app.capture("call-out")
+  await pressButton(page, "common:actions.close")
+  await app.navigate("JobDetail", { jobId: job.id })
+  await app.capture("job-new")
+  await pressButton(page, "vendor:actions.reject")
+  await app.capture("reject")
+  await pressButton(page, "common:actions.close")
+  await app.navigate("Tabs")
+  await app.enlargeText()
+  await app.capture("inbox-large-text")
+})
+
+test("quote editor", async ({ app, page }) => {
+  const { vendorUser, coordinator, location, job } = await createJob({
+    stage: "accepted",
+    categorySlug: "walk-in-cooler-repair",
+  })
+  await coordinator.api.patch(`/locations/${location.id}`, {
+    taxRate: "0.08875",
+  })
+  await app.open({
+    account: vendorUser,
+    route: "QuoteEditor",
+    params: { jobId: job.id },
+  })
+  await fillFields(page, {
+    "vendor:editor.kinds.labour.description": "Replace evaporator fan motor",
+    "vendor:editor.kinds.labour.qty": "3",
+  })
+  await pressButton(page, "vendor:editor.kinds.parts.chip")
+  await page
+    .getByRole("button", {
+      name: translate("vendor:quote.send", { amount: "" }),
+    })
+    .click()
+  await app.capture("quote-invalid")
+  await fillFields(page, {
+    "vendor:editor.kinds.parts.description": "Fan motor and blade",
+    "vendor:editor.price": "392",
+  })
+  await page.getByText("Replace evaporator fan motor").click()
+  await expect(
+    page.getByText(translate("vendor:editor.invalidLine"))
+  ).toBeHidden()
+  await app.capture("quote")
+  await app.navigate("Tabs")
+  await app.navigate("QuoteEditor", { jobId: job.id })
+  await page.getByRole("textbox").last().fill("125")
+  await app.capture("quote-draft")
+  await app.enlargeText()
+  await app.capture("quote-large-text")
+})
+
+test("offering times", async ({ app, page }) => {
+  const booked = await createJob({ stage: "scheduled" })
+  const preferredWindows = [0, 1].map((days) =>
+    buildSlot(addDays(booked.job.visitStart, days))
+  )
+  const { job } = await createJob({
+    stage: "quote_approved",
+    vendor: booked,
+    restaurant: booked,
+    request: { preferredWindows },
+  })
+  await app.open({
+    account: booked.vendorUser,
+    route: "OfferSlots",
+    params: { jobId: job.id },
+  })
+  await app.capture("slots")
+  await pressButton(page, "vendor:slots.custom")
+  await app.capture("slots-custom")
+  await pressButton(page, "vendor:period.endTime")
+  await app.capture("slots-time")
+  await pressButton(page, "common:actions.done")
+  await app.navigate("JobDetail", { jobId: booked.job.id })
+  await pressButton(page, "vendor:actions.startVisit")
+  await app.capture("start-early")
+})
+
+test("on site", async ({ app, page }) => {
+  const { vendorUser, job } = await createJob({ stage: "in_progress" })
+  await app.open({
+    account: vendorUser,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
+  await app.capture("job-on-site")
+  await pressButton(page, "vendor:actions.writeChangeOrder")
+  await fillFields(page, { "vendor:editor.price": "740" })
+  await app.capture("change-order")
+  await app.navigate("FinishVisit", { jobId: job.id })
+  await app.capture("finish")
+  await fillFields(page, {
+    "vendor:finish.note":
+      "Pumped and scraped the trap. The outlet baffle is cracked.",
+  })
+  await app.chooseFiles(page.getByText(translate("vendor:finish.attachPdf")), {
+    name: "manifest-0412.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from("%PDF-1.4"),
+  })
+  await page.getByText("manifest-0412.pdf").scrollIntoViewIfNeeded()
+  await app.capture("finish-filled")
+})
+
+test("disputed invoice", async ({ app, page }) => {
+  const { vendorUser, job } = await createJob({
+    stage: "disputed",
+    invoiceTotal: "640.00",
+  })
+  await app.open({
+    account: vendorUser,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
+  await pressButton(page, "common:actions.more")
+  await app.capture("job-menu")
+  await pressButton(page, "vendor:actions.correctTime")
+  await expect(
+    page.getByText(translate("vendor:visitTime.noticeTitle"))
+  ).toBeVisible()
+  await app.capture("visit-time")
+  await app.navigate("InvoiceEditor", { jobId: job.id })
+  await app.capture("invoice")
+})
