@@ -199,7 +199,7 @@ test("offline, an emergency says that nobody has it and offers a call", async ()
   expect(
     await screen.findByText("Nobody has received this yet")
   ).toBeOnTheScreen()
-  await pressText("Call +1 212 555 0100")
+  await pressText("Call now")
   expect(app.device.links.openUrl).toHaveBeenCalledWith("tel:+12125550100")
 })
 

@@ -80,8 +80,8 @@ test("second step", async ({ app, page }) => {
   await app.capture("photo-source")
   await app.choosePhotos(getButton(page, "request:photos.choose"), 2)
   await getButton(page, "request:windows.addTime").click()
-  await page.getByRole("dialog").getByRole("radio").last().click()
   await app.capture("time-window")
+  await page.getByRole("dialog").getByRole("radio").last().click()
   await getButton(page, "common:calendar.addTime").click()
   await app.capture("details")
   await getButton(page, "request:photos.position", {

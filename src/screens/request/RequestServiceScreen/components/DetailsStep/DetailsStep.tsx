@@ -8,8 +8,10 @@ import Section from "components/Section/Section"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import Siren from "lucide-react-native/icons/siren"
 import { useRootNavigation } from "navigation/useRootNavigation"
+import { useEffect, useRef } from "react"
 import { type UseFormReturn, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import DescriptionField from "screens/request/components/DescriptionField/DescriptionField"
 import WindowsField from "screens/request/components/WindowsField/WindowsField"
 import { getGuidance } from "screens/request/guidance/symptoms"
@@ -68,6 +70,12 @@ export default function DetailsStep({
     category.isRepair ? "details.repairQuestion" : "details.serviceQuestion"
   )
 
+  // The safety advice is at the top, which may have been scrolled out of view.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  useEffect(() => {
+    if (hazard) scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [hazard])
+
   const handleSend = form.handleSubmit(
     ({ photos, symptom: _symptom, chosenUrgency: _chosenUrgency, ...fields }) =>
       onSend({
@@ -98,6 +106,7 @@ export default function DetailsStep({
       direction={direction}
       onBack={isSubmitting ? undefined : onBack}
       isDisabled={isSubmitting}
+      scrollRef={scrollRef}
       footer={
         <ActionFooter
           primary={{

@@ -62,7 +62,7 @@ export default function QueuedView({ clientId }: Props) {
     supportPhone !== "" &&
     role !== "coordinator"
   const callButton = {
-    label: t("queued.call", { phone: supportPhone }),
+    label: t("queued.call"),
     icon: Phone,
     onPress: () => callPhone(supportPhone),
   }
@@ -86,7 +86,7 @@ export default function QueuedView({ clientId }: Props) {
             tone="accent"
             icon={Siren}
             title={t("queued.emergencyTitle")}
-            message={t("queued.emergencyMessage")}
+            message={t("queued.emergencyMessage", { phone: supportPhone })}
           />
         )}
       </SuccessView>

@@ -7,7 +7,7 @@ import SlideInView, {
 import { useHardwareBack } from "hooks/useHardwareBack"
 import X from "lucide-react-native/icons/x"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import type { ReactNode } from "react"
+import type { ComponentProps, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import styles from "./styles"
 
@@ -20,6 +20,7 @@ type Props = {
   onBack?: () => void
   isDisabled?: boolean
   footer?: ReactNode
+  scrollRef?: ComponentProps<typeof Screen>["scrollRef"]
   children: ReactNode
 }
 
@@ -31,6 +32,7 @@ export default function StepScreen({
   onBack,
   isDisabled = false,
   footer,
+  scrollRef,
   children,
 }: Props) {
   const { t } = useTranslation("request")
@@ -55,6 +57,7 @@ export default function StepScreen({
         />
       }
       footer={footer}
+      scrollRef={scrollRef}
     >
       <SlideInView
         direction={direction}

@@ -51,7 +51,9 @@ export default function HomeHeader() {
       </View>
       <View style={styles.searchRow}>
         <Touchable
-          onPress={() => navigation.navigate("RequestService")}
+          onPress={() =>
+            navigation.navigate("RequestService", { isSearchFocused: true })
+          }
           style={styles.searchPill}
         >
           <Icon icon={Search} color="accent" />
