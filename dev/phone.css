@@ -104,3 +104,9 @@ textarea {
 div:has(+ input[role="switch"]) {
   background-color: #fff !important;
 }
+
+/* With `overflow: hidden`, scrolling to a control in a sheet that is still
+   opening scrolls this wrapper, and leaves the sheet too high. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

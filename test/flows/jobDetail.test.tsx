@@ -332,11 +332,13 @@ test("a vendor that is taken off an open job stops seeing it", async () => {
 
 test("a listed job shows its summary before its detail has loaded", async () => {
   const { job, approver } = await createJob()
-  network.holdRequests(`GET /jobs/${job.id}`)
+  const releaseRequests = network.holdRequests(`GET /jobs/${job.id}`)
   const app = await renderApp({ account: approver })
   await screen.findAllByText(/^Finding a vendor/)
 
   app.navigate("JobDetail", { jobId: job.id })
 
   expect(screen.getByText(job.description)).toBeOnTheScreen()
+  releaseRequests()
+  await screen.findByText("Timeline")
 })

@@ -139,9 +139,8 @@ test("quote", async ({ app, page }) => {
   await clickButton(page, "common:actions.close")
 
   await clickButton(page, "job:actions.decline")
-  await app.capture("decline-sheet")
   await clickButton(page, "job:reasons.decline_quote.submitLabel")
-  await app.capture("decline-sheet-invalid")
+  await app.capture("decline-sheet")
   await clickButton(page, "common:actions.close")
 
   await clickButton(page, "common:actions.more")
@@ -198,6 +197,12 @@ test("visit and invoice", async ({ app, page }) => {
   await clickButton(page, "job:actions.approve", { amount: "" })
   await app.capture("approve-invoice-sheet")
   await clickButton(page, "common:actions.close")
+
+  await page.getByRole("tab", { name: translate("job:tabs.quote") }).click()
+  await page
+    .getByText(translate("job:quote.replacedTitle"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("quote-history")
 
   await page.getByRole("tab", { name: translate("job:tabs.schedule") }).click()
   await app.capture("edited-visit")

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
+import ActionButtons from "components/ActionButtons/ActionButtons"
 import Row from "components/Row/Row"
 import Sheet from "components/Sheet/Sheet"
 import StatTile from "components/StatTile/StatTile"
@@ -49,19 +50,38 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
       {...sheetProps}
       onDismissed={handleDismissed}
       title={t("approval.title")}
-      isOnlineOnly
-      secondary={
-        allowedActions.includes("dispute_invoice")
-          ? { label: t("actions.dispute"), onPress: handleDispute }
-          : undefined
+      isBusy={mutation.isPending}
+      // The note is pinned, so the reason for a disabled Approve is always visible.
+      footer={
+        <>
+          <TextField
+            multiline
+            label={t(
+              isFlagged ? "approval.requiredNote" : "approval.optionalNote"
+            )}
+            placeholder={isFlagged ? t("approval.placeholder") : undefined}
+            hint={t("approval.noteHint")}
+            maxLength={MAX_NOTE_LENGTH}
+            value={note}
+            onChangeText={setNote}
+          />
+          <ActionButtons
+            isOnlineOnly
+            secondary={
+              allowedActions.includes("dispute_invoice")
+                ? { label: t("actions.dispute"), onPress: handleDispute }
+                : undefined
+            }
+            primary={{
+              label: t("actions.approve", { amount: total }),
+              isDisabled: isFlagged && !note.trim(),
+              isLoading: mutation.isPending,
+              onPress: () =>
+                submit({ invoiceId: invoice.id, decision: "approve", note }),
+            }}
+          />
+        </>
       }
-      primary={{
-        label: t("actions.approve", { amount: total }),
-        isDisabled: isFlagged && !note.trim(),
-        isLoading: mutation.isPending,
-        onPress: () =>
-          submit({ invoiceId: invoice.id, decision: "approve", note }),
-      }}
     >
       {comparison && (
         <>
@@ -87,15 +107,6 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
           />
         </>
       )}
-      <TextField
-        multiline
-        label={t(isFlagged ? "approval.requiredNote" : "approval.optionalNote")}
-        placeholder={isFlagged ? t("approval.placeholder") : undefined}
-        hint={t("approval.noteHint")}
-        maxLength={MAX_NOTE_LENGTH}
-        value={note}
-        onChangeText={setNote}
-      />
     </Sheet>
   )
 }

@@ -19,17 +19,7 @@ export default function InvoiceTab({ job }: Props) {
       {pastInvoices.length > 0 && (
         <Section title={t("invoice.history")}>
           {pastInvoices.map((pastInvoice) => (
-            <PastBill
-              key={pastInvoice.id}
-              job={job}
-              bill={pastInvoice}
-              title={t(
-                pastInvoice.disputeNote
-                  ? "invoice.disputedTitle"
-                  : "invoice.replacedTitle"
-              )}
-              objection={pastInvoice.disputeNote}
-            />
+            <PastBill key={pastInvoice.id} job={job} bill={pastInvoice} />
           ))}
         </Section>
       )}

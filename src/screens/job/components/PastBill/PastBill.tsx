@@ -12,14 +12,16 @@ import Bill from "../Bill/Bill"
 type Props = {
   job: JobDetail
   bill: Schemas["Quote"] | Schemas["Invoice"]
-  title: string
-  /** Why the restaurant declined or disputed it, or "". */
-  objection: string
 }
 
 /** A quote or invoice that no longer applies, which opens to its lines. */
-export default function PastBill({ job, bill, title, objection }: Props) {
-  const { t } = useTranslation("common")
+export default function PastBill({ job, bill }: Props) {
+  const { t } = useTranslation(["job", "common"])
+  const [kind, objection] =
+    "declineReason" in bill
+      ? (["quote", bill.declineReason] as const)
+      : (["invoice", bill.disputeNote] as const)
+  const title = t(objection ? `${kind}.refusedTitle` : `${kind}.replacedTitle`)
   const sheet = useDisclosure()
   const sentAt = formatDateTime(bill.createdAt, job.location.timezone)
 
@@ -41,7 +43,7 @@ export default function PastBill({ job, bill, title, objection }: Props) {
         {objection ? (
           <Notice
             tone="neutral"
-            title={t("fields.reason")}
+            title={t("common:fields.reason")}
             message={objection}
           />
         ) : null}

@@ -70,17 +70,7 @@ export default function QuoteTab({ job }: Props) {
       {pastQuotes.length > 0 && (
         <Section title={t("quote.history")}>
           {pastQuotes.map((pastQuote) => (
-            <PastBill
-              key={pastQuote.id}
-              job={job}
-              bill={pastQuote}
-              title={t(
-                pastQuote.declineReason
-                  ? "quote.declinedTitle"
-                  : "quote.replacedTitle"
-              )}
-              objection={pastQuote.declineReason}
-            />
+            <PastBill key={pastQuote.id} job={job} bill={pastQuote} />
           ))}
         </Section>
       )}
