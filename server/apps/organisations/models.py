@@ -67,3 +67,46 @@ class Equipment(BaseModel):
         "files.Upload", models.PROTECT, null=True, related_name="equipment"
     )
     is_archived = models.BooleanField(default=False)
+
+
+class SelfCheck(models.TextChoices):
+    """A check that staff can do before a call-out. The app holds its wording."""
+
+    POWER = "power"
+    SET_POINT = "setPoint"
+    DEFROST = "defrost"
+    DOOR_SEAL = "doorSeal"
+    FAN_CLEAR = "fanClear"
+    ICE_SWITCH = "iceSwitch"
+    BIN_SENSOR = "binSensor"
+    VENTS_CLEAR = "ventsClear"
+    OIL_LEVEL = "oilLevel"
+    CHEMICALS = "chemicals"
+    SPRAY_ARMS = "sprayArms"
+    HOT_WATER = "hotWater"
+    THERMOSTAT = "thermostat"
+    THAW = "thaw"
+    PLUNGE = "plunge"
+
+
+class SelfCheckFix(BaseModel):
+    """A fault that a self-check solved, so that no request was sent."""
+
+    equipment = models.ForeignKey(
+        Equipment, models.PROTECT, related_name="self_check_fixes"
+    )
+    self_check = models.CharField(max_length=20, choices=SelfCheck)
+    # The fault, as it was written in the unsent request.
+    description = models.TextField(blank=True)
+    created_by = models.ForeignKey(
+        "accounts.User", models.PROTECT, related_name="+", db_index=False
+    )
+    client_id = models.UUIDField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["created_by", "client_id"],
+                name="self_check_fix_client_id_unique",
+            )
+        ]

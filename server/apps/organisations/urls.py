@@ -1,6 +1,6 @@
 from django.urls import path
 
-from apps.organisations.views import equipment, locations, organisations
+from apps.organisations.views import equipment, locations, organisations, self_checks
 
 urlpatterns = [
     path("auth/regions", organisations.RegionsView.as_view()),
@@ -11,4 +11,8 @@ urlpatterns = [
     path("locations/<uuid:location_id>", locations.LocationView.as_view()),
     path("equipment", equipment.EquipmentListView.as_view()),
     path("equipment/<uuid:equipment_id>", equipment.EquipmentView.as_view()),
+    path(
+        "equipment/<uuid:equipment_id>/self-check-fixes",
+        self_checks.SelfCheckFixListView.as_view(),
+    ),
 ]

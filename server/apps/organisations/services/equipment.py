@@ -10,7 +10,7 @@ from apps.catalog.selectors import get_active_categories
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
-from apps.organisations.models import Equipment
+from apps.organisations.models import Equipment, Location
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 
 if TYPE_CHECKING:
@@ -23,15 +23,13 @@ def create_equipment(
 ) -> Equipment:
     """Add a unit. Requesters may too, since they add one while reporting its fault."""
     location = get_by_id(get_visible_locations(user=user), location_id)
-    if location.is_archived:
-        message = _("That location is archived. Restore it to add equipment.")
-        raise InvalidFieldError("location_id", message)
+    validate_location(location)
     equipment = Equipment(
         location=location,
         category=get_by_id(get_active_categories(), category_id),
         **details,
     )
-    _validate_dates(equipment)
+    validate_dates(equipment)
     equipment.save()
     return equipment
 
@@ -45,7 +43,7 @@ def update_equipment(
     if category_id != equipment.category_id:
         equipment.category = get_by_id(get_active_categories(), category_id)
     save_changes(equipment, changes)
-    _validate_dates(equipment)
+    validate_dates(equipment)
     return equipment
 
 
@@ -59,6 +57,19 @@ def remove_equipment(*, user: "User", equipment_id: UUID) -> None:
         save_changes(equipment, {"is_archived": True})
 
 
+def validate_location(location: Location) -> None:
+    if location.is_archived:
+        message = _("That location is archived. Restore it to add equipment.")
+        raise InvalidFieldError("location_id", message)
+
+
+def validate_dates(equipment: Equipment) -> None:
+    installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
+    if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
+        message = _("Choose a warranty end on or after the installation date.")
+        raise InvalidFieldError("warranty_ends_on", message)
+
+
 def _lock_editable_equipment(user: "User", equipment_id: UUID) -> Equipment:
     visible_equipment = get_visible_equipment(user=user)
     equipment = get_by_id(
@@ -66,10 +77,3 @@ def _lock_editable_equipment(user: "User", equipment_id: UUID) -> Equipment:
     )
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     return equipment
-
-
-def _validate_dates(equipment: Equipment) -> None:
-    installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
-    if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
-        message = _("Choose a warranty end on or after the installation date.")
-        raise InvalidFieldError("warranty_ends_on", message)

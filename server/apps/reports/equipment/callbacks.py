@@ -2,27 +2,35 @@
 
 from datetime import datetime, timedelta
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from apps.jobs.models import Job
 
 CALLBACK_PERIOD = timedelta(days=30)
 
+# Excludes routine services, plan visits and jobs that were closed without a repair.
+IS_COMPLETED_REPAIR = Q(
+    completed_at__isnull=False,
+    is_unrepaired=False,
+    category__is_repair=True,
+    due_date__isnull=True,
+)
+
+
+def is_routine_job(job: Job) -> bool:
+    return job.due_date is not None or not job.category.is_repair
+
 
 def get_recent_repairs(*, before: datetime) -> QuerySet[Job]:
     """Return the repairs completed in CALLBACK_PERIOD up to `before`, newest first."""
     return Job.objects.filter(
-        completed_at__range=(before - CALLBACK_PERIOD, before),
-        is_unrepaired=False,
-        category__is_repair=True,
-        due_date__isnull=True,
+        IS_COMPLETED_REPAIR, completed_at__range=(before - CALLBACK_PERIOD, before)
     ).order_by("-completed_at")
 
 
 def find_callback_repair(job: Job) -> Job | None:
     """Return the repair, with its vendor, that `job` may be a callback for."""
-    is_routine = job.due_date is not None or not job.category.is_repair
-    if job.equipment_id is None or is_routine:
+    if job.equipment_id is None or is_routine_job(job):
         return None
     return (
         get_recent_repairs(before=job.created_at)

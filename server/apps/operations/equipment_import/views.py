@@ -1,0 +1,45 @@
+from django.http import HttpResponse
+from django.utils.translation import gettext as _
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.downloads import FileView
+from apps.common.requests import get_user, parse_body
+from apps.common.roles import Role, require_role
+from apps.common.spreadsheets.serializers import ImportReportSerializer
+from apps.common.spreadsheets.templates import XLSX_RESPONSES, build_template_response
+from apps.operations.equipment_import.columns import COLUMNS
+from apps.operations.equipment_import.serializers import EquipmentImportInputSerializer
+from apps.operations.equipment_import.services import import_equipment
+from apps.operations.service_names import ServiceIndex
+
+
+class EquipmentImportView(APIView):
+    parser_classes = (CamelCaseMultiPartParser,)
+
+    @extend_schema(
+        operation_id="import_equipment",
+        request=EquipmentImportInputSerializer,
+        responses=ImportReportSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, EquipmentImportInputSerializer)
+        report = import_equipment(user=get_user(request), **body)
+        return Response(ImportReportSerializer(report).data)
+
+
+class EquipmentImportTemplateView(FileView):
+    @extend_schema(
+        operation_id="get_equipment_import_template", responses=XLSX_RESPONSES
+    )
+    def get(self, request: Request) -> HttpResponse:
+        require_role(get_user(request), Role.APPROVER, Role.COORDINATOR)
+        choices = ServiceIndex(includes_groups=False).choices
+        return build_template_response(
+            title=_("Equipment"),
+            columns=COLUMNS,
+            service_names=[choice.name for choice in choices],
+        )
