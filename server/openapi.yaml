@@ -461,6 +461,189 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /equipment/{equipmentId}/history:
+    get:
+      operationId: getEquipmentHistory
+      parameters:
+      - in: path
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EquipmentHistory'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /equipment/{equipmentId}/label.pdf:
+    get:
+      operationId: getEquipmentLabelPdf
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: path
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /equipment/{equipmentId}/self-check-fixes:
+    post:
+      operationId: recordSelfCheckFix
+      parameters:
+      - in: path
+        name: equipmentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - equipment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SelfCheckFixInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SelfCheckFix'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SelfCheckFix'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /equipment/import:
+    post:
+      operationId: importEquipment
+      tags:
+      - equipment
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/EquipmentImportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /equipment/import/template:
+    get:
+      operationId: getEquipmentImportTemplate
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      tags:
+      - equipment
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /equipment/warnings:
+    get:
+      operationId: listEquipmentWarnings
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - equipment
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EquipmentWarningsPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events:
     get:
       operationId: openEvents
@@ -1319,6 +1502,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/equipment:
+    get:
+      operationId: getJobEquipmentReport
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobEquipmentReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/invoice:
     post:
       operationId: submitInvoice
@@ -2043,6 +2253,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/labels.pdf:
+    get:
+      operationId: getLocationLabelsPdf
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -3719,6 +3959,223 @@ components:
       - replacementCost
       - serial
       - warrantyEndsOn
+    EquipmentHistory:
+      type: object
+      properties:
+        currency:
+          type: string
+        timezone:
+          type: string
+        jobCount:
+          type: integer
+        repairCount:
+          type: integer
+        totalSpent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        advice:
+          allOf:
+          - $ref: '#/components/schemas/ReplacementAdvice'
+          nullable: true
+        jobs:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentJob'
+          description: The latest 30.
+        selfCheckFixes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SelfCheckFix'
+          description: The latest 30.
+      required:
+      - advice
+      - currency
+      - jobCount
+      - jobs
+      - repairCount
+      - selfCheckFixes
+      - timezone
+      - totalSpent
+    EquipmentImportInputRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        locationId:
+          type: string
+          format: uuid
+      required:
+      - file
+      - locationId
+    EquipmentJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        nextStep:
+          $ref: '#/components/schemas/NextStep'
+        waitsFor:
+          allOf:
+          - $ref: '#/components/schemas/JobParty'
+          readOnly: true
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+        description:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        currency:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        postcode:
+          type: string
+        timezone:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentLabel:
+          type: string
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          nullable: true
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        dueDate:
+          type: string
+          format: date
+          nullable: true
+        photoCount:
+          type: integer
+        preferredWindows:
+          type: array
+          items:
+            $ref: '#/components/schemas/PreferredWindow'
+        acceptanceDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        waitingSince:
+          type: string
+          format: date-time
+        stallsAt:
+          type: string
+          format: date-time
+          nullable: true
+        returnReason:
+          type: string
+          enum:
+          - rejected
+          - expired
+          - unassigned
+          - null
+          nullable: true
+        returnNote:
+          type: string
+        visitStart:
+          type: string
+          format: date-time
+          nullable: true
+        visitEnd:
+          type: string
+          format: date-time
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        isNoCharge:
+          type: boolean
+        isUnrepaired:
+          type: boolean
+        unreadMessageCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        workNote:
+          type: string
+          nullable: true
+      required:
+      - acceptanceDeadline
+      - amount
+      - categoryId
+      - categoryName
+      - createdAt
+      - currency
+      - description
+      - dueDate
+      - equipmentId
+      - equipmentLabel
+      - hourlyRate
+      - id
+      - isNoCharge
+      - isUnrepaired
+      - jobNumber
+      - locationId
+      - locationName
+      - nextStep
+      - orgId
+      - organisationName
+      - photoCount
+      - postcode
+      - preferredWindows
+      - returnNote
+      - returnReason
+      - stallsAt
+      - status
+      - timezone
+      - tripFee
+      - unreadMessageCount
+      - updatedAt
+      - urgency
+      - vendorId
+      - vendorName
+      - visitEnd
+      - visitStart
+      - waitingSince
+      - waitsFor
+      - workNote
     EquipmentPage:
       type: object
       properties:
@@ -3726,6 +4183,44 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Equipment'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    EquipmentWarnings:
+      type: object
+      properties:
+        equipmentId:
+          type: string
+          format: uuid
+        openJob:
+          allOf:
+          - $ref: '#/components/schemas/OpenJob'
+          nullable: true
+        warrantyEndsOn:
+          type: string
+          format: date
+          nullable: true
+          description: Null unless the warranty applies.
+        recentRepair:
+          allOf:
+          - $ref: '#/components/schemas/RecentRepair'
+          nullable: true
+      required:
+      - equipmentId
+      - openJob
+      - recentRepair
+      - warrantyEndsOn
+    EquipmentWarningsPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EquipmentWarnings'
         next:
           type: string
           format: uri
@@ -3799,6 +4294,31 @@ components:
       - isNew
       - rowNumber
       - title
+    ImportReport:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        preview:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportPreviewItem'
+        ignoredHeadings:
+          type: array
+          items:
+            type: string
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+      required:
+      - createdCount
+      - errors
+      - ignoredHeadings
+      - preview
+      - updatedCount
     ImportRowError:
       type: object
       properties:
@@ -4365,6 +4885,25 @@ components:
       - make
       - model
       - serial
+    JobEquipmentReport:
+      type: object
+      properties:
+        warnings:
+          $ref: '#/components/schemas/EquipmentWarnings'
+        advice:
+          allOf:
+          - $ref: '#/components/schemas/ReplacementAdvice'
+          nullable: true
+          description: For the pending quote. Never for a vendor.
+        serviceRecord:
+          allOf:
+          - $ref: '#/components/schemas/ServiceRecord'
+          nullable: true
+          description: For the vendor, from acceptance until completion.
+      required:
+      - advice
+      - serviceRecord
+      - warnings
     JobEvent:
       type: object
       properties:
@@ -5546,6 +6085,24 @@ components:
       - messages
       - reminders
       - maintenance
+    OpenJob:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        description:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - description
+      - jobId
+      - jobNumber
     Organisation:
       type: object
       properties:
@@ -6377,6 +6934,30 @@ components:
       required:
       - next
       - results
+    RecentRepair:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        vendorName:
+          type: string
+        completedAt:
+          type: string
+          format: date-time
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - amount
+      - completedAt
+      - jobId
+      - jobNumber
+      - vendorName
     RecordedPaymentInputRequest:
       type: object
       properties:
@@ -6409,6 +6990,42 @@ components:
       required:
       - countries
       - currencies
+    ReplacementAdvice:
+      type: object
+      properties:
+        ageYears:
+          type: integer
+        serviceLifeYears:
+          type: integer
+        repairTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Approved in the last 12 months.
+        quoteTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        replacementCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        costFraction:
+          type: number
+          format: double
+          description: total / replacementCost
+      required:
+      - ageYears
+      - costFraction
+      - quoteTotal
+      - repairTotal
+      - replacementCost
+      - serviceLifeYears
+      - total
     RescheduleInputRequest:
       type: object
       properties:
@@ -6443,6 +7060,59 @@ components:
       - approver
       - vendor
       - coordinator
+    SelfCheck:
+      type: string
+      enum:
+      - power
+      - setPoint
+      - defrost
+      - doorSeal
+      - fanClear
+      - iceSwitch
+      - binSensor
+      - ventsClear
+      - oilLevel
+      - chemicals
+      - sprayArms
+      - hotWater
+      - thermostat
+      - thaw
+      - plunge
+    SelfCheckFix:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        selfCheck:
+          $ref: '#/components/schemas/SelfCheck'
+        description:
+          type: string
+        authorName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - description
+      - id
+      - selfCheck
+    SelfCheckFixInputRequest:
+      type: object
+      properties:
+        selfCheck:
+          $ref: '#/components/schemas/SelfCheck'
+        description:
+          type: string
+          maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - selfCheck
     SentInvite:
       type: object
       description: An invite with its new code, which cannot be read again.
@@ -6480,6 +7150,30 @@ components:
       - orgId
       - role
       - vendorId
+    ServiceRecord:
+      type: object
+      properties:
+        installedOn:
+          type: string
+          format: date
+          nullable: true
+        warrantyEndsOn:
+          type: string
+          format: date
+          nullable: true
+        dataPlatePhoto:
+          allOf:
+          - $ref: '#/components/schemas/Photo'
+          nullable: true
+        workNotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/WorkNote'
+      required:
+      - dataPlatePhoto
+      - installedOn
+      - warrantyEndsOn
+      - workNotes
     Session:
       type: object
       properties:
@@ -7077,6 +7771,20 @@ components:
           maxLength: 1000
       required:
       - note
+    WorkNote:
+      type: object
+      properties:
+        visitStart:
+          type: string
+          format: date-time
+        categoryName:
+          type: string
+        text:
+          type: string
+      required:
+      - categoryName
+      - text
+      - visitStart
   securitySchemes:
     accessToken:
       type: http
