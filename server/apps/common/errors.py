@@ -97,6 +97,13 @@ class TooLargeError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
 
 
+class BodyTooLargeError(TooLargeError):
+    def __init__(self) -> None:
+        super().__init__(
+            "body_too_large", _("That is too much to send at once. The limit is 1 MB.")
+        )
+
+
 class RateLimitedError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
 
@@ -109,3 +116,8 @@ class RateLimitedError(ApiError):
 
 class UnavailableError(ApiError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
+
+    def __init__(self, code: str, message: StrOrPromise = "") -> None:
+        super().__init__(
+            code, message or _("Pilotlight is unavailable. Try again soon.")
+        )

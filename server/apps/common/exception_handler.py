@@ -1,18 +1,41 @@
+import logging
 from collections.abc import Iterator
 from typing import Any
 
+from boto3.exceptions import Boto3Error
+from botocore.exceptions import BotoCoreError, ClientError
+from django.db import InterfaceError, OperationalError
 from django.utils.translation import gettext as _
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
-from apps.common.errors import ApiError, InvalidInputError, UnauthenticatedError
+from apps.common.errors import (
+    ApiError,
+    InvalidInputError,
+    UnauthenticatedError,
+    UnavailableError,
+)
+
+logger = logging.getLogger(__name__)
+
+DATABASE_ERRORS = (InterfaceError, OperationalError)
+STORAGE_ERRORS = (Boto3Error, BotoCoreError, ClientError)
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     """Render an expected error. Returning None leaves the exception to Django."""
     if isinstance(exception, exceptions.APIException):
         exception = _convert_framework_exception(exception)
+    elif isinstance(exception, DATABASE_ERRORS):
+        logger.error("The database is unavailable", exc_info=exception)
+        exception = UnavailableError("database_unavailable")
+    elif isinstance(exception, STORAGE_ERRORS):
+        logger.error("The file storage is unavailable", exc_info=exception)
+        exception = UnavailableError(
+            "storage_unavailable",
+            _("Photos and files are unavailable. Try again soon."),
+        )
     if not isinstance(exception, ApiError):
         return None
     return Response(

@@ -1,4 +1,4 @@
-from django.db import DatabaseError, connection
+from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
@@ -7,12 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.errors import (
-    ApiError,
-    InvalidInputError,
-    NotFoundError,
-    UnavailableError,
-)
+from apps.common.errors import ApiError, InvalidInputError, NotFoundError
 
 
 class PublicView(APIView):
@@ -27,13 +22,8 @@ class HealthSerializer(serializers.Serializer):
 class HealthView(PublicView):
     @extend_schema(operation_id="get_health", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
-        try:
-            with connection.cursor() as cursor:
-                cursor.execute("SELECT 1")
-        except DatabaseError as error:
-            raise UnavailableError(
-                "database_unavailable", _("Pilotlight is unavailable. Try again soon.")
-            ) from error
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
         return Response({"status": "ok"})
 
 

@@ -82,13 +82,17 @@ def _remove_if_unattached(upload_id: UUID) -> None:
         upload.delete()
 
 
+def build_file_too_large_error(max_megabytes: int) -> TooLargeError:
+    return TooLargeError(
+        "file_too_large",
+        _("This file is over %(limit)s MB. Choose a smaller one.")
+        % {"limit": max_megabytes},
+    )
+
+
 def _read_file(file: File, max_megabytes: int) -> bytes:
     if file.size > max_megabytes * MEGABYTE:
-        raise TooLargeError(
-            "file_too_large",
-            _("This file is over %(limit)s MB. Choose a smaller one.")
-            % {"limit": max_megabytes},
-        )
+        raise build_file_too_large_error(max_megabytes)
     return file.read()
 
 

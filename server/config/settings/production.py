@@ -1,23 +1,101 @@
-"""The default settings. A missing required variable stops start-up."""
+"""The default settings. docs/deployment.md describes each variable.
+
+DATABASE_URL, REDIS_URL and SECRET_KEY are required, and start-up stops without them.
+"""
+
+from typing import Any
+
+from botocore.config import Config
 
 from config.settings.base import *
-from config.settings.base import DEFAULT_FROM_EMAIL, env
+from config.settings.base import (
+    DEFAULT_FROM_EMAIL,
+    MAX_CONCURRENT_REQUESTS,
+    MIDDLEWARE,
+    SERVER_DIRECTORY,
+    env,
+)
 
 SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS", default=["localhost", "127.0.0.1"])
 
-DATABASES = {"default": env.db("DATABASE_URL")}
+# HTTP
+
+PUBLIC_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS", default=[])]
+ALLOWED_HOSTS = PUBLIC_HOSTS or ["localhost", "127.0.0.1", "[::1]"]
+
+MIDDLEWARE = [
+    "config.middleware.hosts.require_allowed_host",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    *MIDDLEWARE,
+]
+CSRF_COOKIE_SECURE = True
+
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+# Load balancers probe /health over HTTP, and localhost has no certificate at all.
+SECURE_REDIRECT_EXEMPT = [r"^health$" if PUBLIC_HOSTS else r".*"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
+# PostgreSQL
+
+database = env.db("DATABASE_URL")
+database["OPTIONS"] = {
+    "connect_timeout": 3,
+    # These end a connection whose server vanished without closing it.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 10_000,
+    **database.get("OPTIONS", {}),
+}
+# Only config/asgi.py sets this. A pool's threads would not survive Celery's fork.
+if env.bool("IS_ASGI_PROCESS", default=False):
+    database["ENGINE"] = "config.pooled_postgresql"
+    database["OPTIONS"]["pool"] = {
+        "min_size": 2,
+        # All WebSockets share one thread, and so one more connection.
+        "max_size": MAX_CONCURRENT_REQUESTS + 1,
+        "timeout": 3,
+        # The pool's own retries back off for minutes. Without them, the next
+        # request reconnects.
+        "reconnect_timeout": 2,
+    }
+DATABASES = {"default": database}
+
+# Redis
 
 REDIS_URL = env.str("REDIS_URL")
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 CELERY_BROKER_URL = REDIS_URL
 # By default, each task delays its request by 6 s of retries while Redis is down.
-CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, "socket_connect_timeout": 2}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **REDIS_TIMEOUTS}
+# By default, a worker exits after 100 attempts to reconnect.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2}]},
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}]},
     }
 }
+
+# Uploads
+
+storage: dict[str, Any] = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(SERVER_DIRECTORY / "media"))
+if bucket_name := env.str("S3_BUCKET", default=""):
+    # boto3 reads the address, region and keys from its own AWS_* variables.
+    client_config = Config(
+        connect_timeout=2, read_timeout=4, retries={"total_max_attempts": 2}
+    )
+    storage = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {"bucket_name": bucket_name, "client_config": client_config},
+    }
+STORAGES = {"default": storage}
+
+# Providers
 
 vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
 EMAIL_TIMEOUT = 10
@@ -26,3 +104,27 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=DEFAULT_FROM_EMAIL)
 SUPPORT_PHONE = env.str("SUPPORT_PHONE", default="")
 PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY", default="")
 PUSH_SERVICE = env.str("PUSH_SERVICE", default="")
+
+# Logs
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"json": {"()": "config.logs.JsonFormatter"}},
+    "filters": {"no_socket_access_lines": {"()": "config.logs.SocketAccessFilter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+    # Libraries stay at WARNING, since their debug lines quote requests and queries.
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {
+        "pilotlight": {"level": env.str("LOG_LEVEL", default="INFO").upper()},
+        "django": {"level": "WARNING"},
+        # Its warnings only repeat the 4xx lines of pilotlight.request.
+        "django.request": {"level": "ERROR"},
+        "celery.apps": {"level": "INFO"},
+        "celery.beat": {"level": "INFO"},
+        "uvicorn": {"level": "INFO", "propagate": True},
+        "uvicorn.error": {"filters": ["no_socket_access_lines"]},
+        # Its lines hold client addresses, search terms and URL signatures.
+        "uvicorn.access": {"propagate": False},
+    },
+}

@@ -1,0 +1,17 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponse
+
+Handler = Callable[[HttpRequest], HttpResponse]
+
+
+def require_allowed_host(get_response: Handler) -> Handler:
+    """Apply ALLOWED_HOSTS before a view writes, not when it first builds a URL."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        # A load balancer probes each server by its IP address.
+        if request.path != "/health":
+            request.get_host()
+        return get_response(request)
+
+    return handle_request

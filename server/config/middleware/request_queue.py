@@ -1,0 +1,53 @@
+"""Lets only MAX_CONCURRENT_REQUESTS requests into Django at a time.
+
+This bounds a process's threads and memory. It also means that no request waits
+for the database pool under load, so the pool's timeout can be short in an outage.
+"""
+
+import asyncio
+from contextlib import ExitStack
+from typing import Any
+
+from channels.middleware import BaseMiddleware
+from django.conf import settings
+
+from apps.common.errors import UnavailableError
+from config.middleware.body_limit import is_end_of_body
+from config.middleware.errors import send_error
+
+# The app abandons a request after 15 seconds.
+QUEUE_TIMEOUT_SECONDS = 15
+
+
+class QueueTimeoutError(Exception):
+    """Stops Django before it handles the request."""
+
+
+class RequestQueueMiddleware(BaseMiddleware):
+    def __init__(self, inner: Any) -> None:
+        super().__init__(inner)
+        self.semaphore = asyncio.Semaphore(settings.MAX_CONCURRENT_REQUESTS)
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
+        exit_stack = ExitStack()
+
+        # A request queues once its body has arrived, so a slow upload blocks nobody.
+        async def receive_and_queue() -> Any:
+            message = await receive()
+            if is_end_of_body(message):
+                await self._acquire_semaphore()
+                exit_stack.callback(self.semaphore.release)
+            return message
+
+        try:
+            with exit_stack:
+                await self.inner(scope, receive_and_queue, send)
+        except QueueTimeoutError:
+            await send_error(scope, send, lambda: UnavailableError("server_busy"))
+
+    async def _acquire_semaphore(self) -> None:
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self.semaphore.acquire()
+        except TimeoutError as error:
+            raise QueueTimeoutError from error
