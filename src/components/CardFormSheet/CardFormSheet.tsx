@@ -1,5 +1,7 @@
 import QueryFallback from "components/QueryFallback/QueryFallback"
-import SheetFrame from "components/SheetFrame/SheetFrame"
+import SheetFrame, {
+  type SheetVisibilityProps,
+} from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -9,15 +11,18 @@ import { useDevice } from "services/runtime/useRuntime"
 import { sizes } from "styles/theme"
 import styles from "./styles"
 
-type Props = {
-  isOpen: boolean
-  onClose: () => void
+type Props = SheetVisibilityProps & {
   /** Reloads the cards. The sheet closes when it resolves. */
   onSaved: () => Promise<unknown>
 }
 
 /** Shows the provider's own form, so a card number never passes through the app. */
-export default function CardFormSheet({ isOpen, onClose, onSaved }: Props) {
+export default function CardFormSheet({
+  isOpen,
+  onClose,
+  onDismissed,
+  onSaved,
+}: Props) {
   const { t } = useTranslation("payments")
   const { CardForm } = useDevice()
   const setup = useCreateCardSetup()
@@ -36,6 +41,7 @@ export default function CardFormSheet({ isOpen, onClose, onSaved }: Props) {
   function handleDismissed() {
     setFormError(null)
     setup.reset()
+    onDismissed?.()
   }
 
   async function handleComplete() {

@@ -6,7 +6,7 @@ import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import { useRef } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { isGatewayMissing } from "services/api/cards"
 import { useJob } from "services/api/jobs"
@@ -35,6 +35,8 @@ export default function PaySheet({
   const jobQuery = useJob(jobId)
   const payment = useCardPayment(jobId)
   const cardForm = useDisclosure()
+  // The two sheets take turns: each opens once the other has been dismissed.
+  const [isAddingCard, setIsAddingCard] = useState(false)
   const opensReceiptRef = useRef(false)
 
   const { cards, selectedCard, error } = payment
@@ -44,17 +46,25 @@ export default function PaySheet({
   const isPaid = job?.status === "paid"
   const hasGateway = !isGatewayMissing(cards.error) && !isGatewayMissing(error)
 
+  function handleAddCard() {
+    setIsAddingCard(true)
+  }
+
   function handleViewReceipt() {
     opensReceiptRef.current = true
     onClose()
   }
 
   function handleDismissed() {
+    if (!isOutcomeUnknown(error)) payment.clearError()
+    if (isAddingCard) {
+      cardForm.open()
+      return
+    }
     if (opensReceiptRef.current && invoice) {
       navigation.navigate("Receipt", { invoiceId: invoice.id })
     }
     opensReceiptRef.current = false
-    if (!isOutcomeUnknown(error)) payment.clearError()
     onDismissed?.()
   }
 
@@ -82,7 +92,7 @@ export default function PaySheet({
     if (isPaid || !hasGateway) return { primary: done }
     if (!invoice || !cards.data) return {}
     if (!selectedCard) {
-      const primary = { label: t("card.add"), onPress: cardForm.open }
+      const primary = { label: t("card.add"), onPress: handleAddCard }
       return { isOnlineOnly: true, primary }
     }
     return {
@@ -126,7 +136,7 @@ export default function PaySheet({
           selectedCardId={selectedCard?.id}
           isLocked={payment.isPending || isOutcomeUnknown(error)}
           onSelect={payment.selectCard}
-          onAdd={cardForm.open}
+          onAdd={handleAddCard}
         />
       </>
     )
@@ -135,7 +145,7 @@ export default function PaySheet({
   return (
     <>
       <Sheet
-        isOpen={isOpen}
+        isOpen={isOpen && !isAddingCard}
         onClose={onClose}
         onDismissed={handleDismissed}
         {...getTitles()}
@@ -146,6 +156,7 @@ export default function PaySheet({
       <CardFormSheet
         isOpen={cardForm.isOpen}
         onClose={cardForm.close}
+        onDismissed={() => setIsAddingCard(false)}
         onSaved={payment.selectNewCard}
       />
     </>
