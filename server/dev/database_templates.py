@@ -1,17 +1,14 @@
 """Prepared databases that each test run copies, so that few runs migrate or seed."""
 
 import hashlib
-import json
 import shutil
 
 import psycopg
 from django.conf import settings
-from django.contrib.auth.hashers import make_password
 from django.core.management import call_command
 from django.db import connection
 from django.utils import timezone
 
-from apps.accounts.models import User
 from apps.common.roles import Role
 from dev.databases import (
     connect_to_server,
@@ -20,8 +17,8 @@ from dev.databases import (
     list_databases,
     switch_database,
 )
+from dev.seed.users import LOGINS_PATH, create_user
 
-ACCOUNTS_PATH = settings.SERVER_DIRECTORY.parent / "dev" / "accounts.json"
 # Holds a copy of DATA_DIRECTORY for each template.
 TEMPLATES_DIRECTORY = settings.SERVER_DIRECTORY / ".data" / "templates"
 
@@ -46,7 +43,7 @@ def copy_template(database_name: str, *, is_seeded: bool) -> None:
 
 
 def _compute_digest(*, is_seeded: bool) -> str:
-    digest = hashlib.sha256(ACCOUNTS_PATH.read_bytes())
+    digest = hashlib.sha256(LOGINS_PATH.read_bytes())
     # Another clone's template has its files in that clone.
     digest.update(bytes(TEMPLATES_DIRECTORY))
     patterns = ["apps/*/migrations/*"]
@@ -75,18 +72,7 @@ def _fill_template(template_name: str, *, is_seeded: bool) -> None:
     if is_seeded:
         call_command("seed")
     else:
-        _create_first_coordinator()
+        # The one account that tests cannot create through the API.
+        create_user(role=Role.COORDINATOR, name="Priya Shah")
     # PostgreSQL copies only a database that has no connection.
     connection.close()
-
-
-def _create_first_coordinator() -> None:
-    """Create the one account that tests cannot create through the API."""
-    accounts = json.loads(ACCOUNTS_PATH.read_text())
-    account = next(entry for entry in accounts if entry["role"] == Role.COORDINATOR)
-    User.objects.create(
-        email=account["email"],
-        password=make_password(account["password"]),
-        name="Priya Shah",
-        role=Role.COORDINATOR,
-    )

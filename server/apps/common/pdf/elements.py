@@ -1,7 +1,7 @@
 import re
 import unicodedata
 from collections.abc import Sequence
-from xml.sax.saxutils import escape
+from xml.sax.saxutils import escape, quoteattr
 
 from reportlab.lib.colors import Color
 from reportlab.lib.enums import TA_LEFT, TA_RIGHT
@@ -9,6 +9,7 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Paragraph, Table
 
 from apps.common.pdf.styles import (
+    ACCENT_COLOUR,
     BODY,
     DIVIDER_COLOUR,
     FALLBACK_FONTS_BY_PATTERN,
@@ -37,10 +38,17 @@ def build_text(
     )
 
 
+def build_link(text: str, url: str) -> Paragraph:
+    style = ParagraphStyle("link", BODY, textColor=ACCENT_COLOUR)
+    return Paragraph(
+        f"<a href={quoteattr(url)}><u>{_build_markup(text)}</u></a>", style
+    )
+
+
 def build_grid(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -> Table:
     """Lay `rows` out in columns that take `percentages` of the width."""
     return LongTable(
-        rows,
+        [list(row) for row in rows],
         colWidths=[f"{percentage}%" for percentage in percentages],
         splitInRow=True,
         style=[

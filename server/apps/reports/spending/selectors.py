@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet, Sum
@@ -58,7 +59,7 @@ def get_spending(
         user=user, date_from=date_from, date_to=date_to, location_id=location_id
     )
     # Grouping by day follows the index's order, so PostgreSQL sorts nothing.
-    days = jobs.values("spent_on").annotate(
+    days: QuerySet[Job, Any] = jobs.values("spent_on").annotate(
         total=Sum("amount"),
         planned_total=Sum("amount", filter=Q(due_date__isnull=False), default=ZERO),
         job_count=Count("*"),
