@@ -192,10 +192,15 @@ describe("equipment", () => {
     await createEquipment(restaurant)
     await openRoute("LocationDetail")
     await pressText("Prep sink")
+    await pressLabel("More actions")
+    await pressText("Edit details")
 
     await fillFields({ Name: "Bar sink" })
     await pressText("Save")
 
+    await screen.findByText("History")
+    await pressLabel("Back")
+    await screen.findByText("Add equipment")
     expect(await screen.findByText("Bar sink")).toBeOnTheScreen()
   })
 
@@ -203,7 +208,7 @@ describe("equipment", () => {
     await createEquipment(restaurant)
     await openRoute("LocationDetail")
     await pressText("Prep sink")
-    await fillFields({ Name: "An unsaved edit" })
+    await pressLabel("More actions")
 
     await pressText("Remove equipment")
     await pressText("Remove")

@@ -125,9 +125,11 @@ test("equipment", async ({ app, page }) => {
   })
   await app.capture("location")
   await page.getByRole("button", { name: "Left fryer" }).click()
+  await pressButton(page, "common:actions.more")
+  await pressButton(page, "equipment:detail.edit")
   await app.capture("equipment-form")
   await page
-    .getByText(translate("account:equipment.remove"))
+    .getByText(translate("account:equipment.replacementCostHint"))
     .scrollIntoViewIfNeeded()
   await app.capture("equipment-form-end")
   await app.navigate("LocationForm")

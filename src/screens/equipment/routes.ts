@@ -1,3 +1,15 @@
-export type EquipmentParamList = Record<never, never>
+import EquipmentDetailScreen from "./EquipmentDetailScreen/EquipmentDetailScreen"
+import EquipmentImportScreen from "./EquipmentImportScreen/EquipmentImportScreen"
+import ScanLabelScreen from "./ScanLabelScreen/ScanLabelScreen"
 
-export const equipmentScreens = {}
+export type EquipmentParamList = {
+  EquipmentDetail: { equipmentId: string }
+  EquipmentImport: { locationId: string }
+  ScanLabel: undefined
+}
+
+export const equipmentScreens = {
+  EquipmentDetail: EquipmentDetailScreen,
+  EquipmentImport: EquipmentImportScreen,
+  ScanLabel: ScanLabelScreen,
+}

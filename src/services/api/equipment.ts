@@ -10,7 +10,7 @@ import { readData } from "./client"
 import { getListedRowOptions } from "./listedRow"
 import { fetchAllPages } from "./pagination"
 import { getQueryKey } from "./queryKeys"
-import type { QueryParams, Schemas } from "./types"
+import type { ApiPath, QueryParams, Schemas } from "./types"
 import { type FormPhoto, useUploads } from "./uploads"
 import { type MutationDisplayOptions, useApiMutation } from "./useApiMutation"
 
@@ -22,6 +22,14 @@ type EquipmentFilters = Pick<
   QueryParams<"listEquipment">,
   "orgId" | "locationId" | "includeArchived"
 >
+
+export const EQUIPMENT_PATHS: ApiPath[] = [
+  "/equipment",
+  "/equipment/warnings",
+  "/equipment/{equipmentId}",
+  "/equipment/{equipmentId}/history",
+  "/jobs/{jobId}/equipment",
+]
 
 /** Loads every page, so that the whole list is there offline. */
 export function useEquipmentList(
@@ -81,7 +89,7 @@ export function useCreateEquipment(
     ...options,
     mutationFn: async (values) =>
       readData(api.POST("/equipment", { body: await uploadDataPlate(values) })),
-    invalidates: ["/equipment"],
+    invalidates: EQUIPMENT_PATHS,
   })
 }
 
@@ -103,7 +111,7 @@ export function useUpdateEquipment(
           body: await uploadDataPlate(values),
         })
       ),
-    invalidates: ["/equipment"],
+    invalidates: EQUIPMENT_PATHS,
     onSuccess: (equipment) =>
       queryClient.setQueryData(
         getQueryKey("/equipment/{equipmentId}", { equipmentId }),
@@ -124,7 +132,7 @@ export function useRemoveEquipment(
           params: { path: { equipmentId } },
         })
       ),
-    invalidates: ["/equipment", "/equipment/{equipmentId}"],
+    invalidates: EQUIPMENT_PATHS,
     showsErrorInline: true,
   })
 }

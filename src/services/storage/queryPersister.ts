@@ -17,6 +17,7 @@ const ESSENTIAL_PATHS: readonly unknown[] = [
   "/categories",
   "/locations",
   "/equipment",
+  "/equipment/warnings",
   "/home",
 ] satisfies ApiPath[]
 

@@ -39,7 +39,7 @@ IMPORTED_FIELDS = [
 def import_equipment(
     *, user: User, location_id: UUID, file: File, dry_run: bool
 ) -> ImportReport:
-    """Create the file's new units and update the others. An empty cell erases nothing."""
+    """Create the file's new units and update the others. Empty cells erase nothing."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     locations = get_visible_locations(user=user)
     if not dry_run:

@@ -1,19 +1,17 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
-import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import Column from "components/Column/Column"
 import EmptyState from "components/EmptyState/EmptyState"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import Header from "components/Header/Header"
-import ListRow from "components/ListRow/ListRow"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SectionHeader from "components/SectionHeader/SectionHeader"
-import Tag from "components/Tag/Tag"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
+import EquipmentHeading from "screens/equipment/components/EquipmentHeading/EquipmentHeading"
+import EquipmentRow from "screens/equipment/components/EquipmentRow/EquipmentRow"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
 import { useLocation, useUpdateLocation } from "services/api/locations"
-import { joinDetails } from "utils/text"
 import { moveArchivedLast } from "../moveArchivedLast"
 import ArchiveButton from "./components/ArchiveButton/ArchiveButton"
 import LocationSummary from "./components/LocationSummary/LocationSummary"
@@ -48,24 +46,10 @@ export default function LocationDetailScreen({
 
   function renderUnit(unit: Equipment) {
     return (
-      <ListRow
-        leading={
-          <CategoryIcon
-            categoryId={unit.categoryId}
-            group={unit.categoryGroup}
-          />
-        }
-        title={unit.label}
-        subtitle={
-          joinDetails([unit.area, `${unit.make} ${unit.model}`.trim()]) ||
-          unit.categoryName
-        }
-        trailing={unit.isArchived ? <Tag label={t("archived")} /> : undefined}
+      <EquipmentRow
+        unit={unit}
         onPress={() =>
-          navigation.navigate("EquipmentForm", {
-            locationId,
-            equipmentId: unit.id,
-          })
+          navigation.navigate("EquipmentDetail", { equipmentId: unit.id })
         }
       />
     )
@@ -90,7 +74,14 @@ export default function LocationDetailScreen({
         header={
           <Column gap="md">
             <LocationSummary location={location} />
-            <SectionHeader title={t("equipment.title")} />
+            {location.isArchived ? (
+              <SectionHeader title={t("equipment.title")} />
+            ) : (
+              <EquipmentHeading
+                title={t("equipment.title")}
+                location={location}
+              />
+            )}
           </Column>
         }
         empty={

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next"
 import QueuedRequests from "screens/messaging/QueuedRequests/QueuedRequests"
 import { useCategories } from "services/api/categories"
 import { useEquipmentList } from "services/api/equipment"
+import { useEquipmentWarnings } from "services/api/equipmentReports"
 import { useHome } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import VisitRow from "../components/VisitRow/VisitRow"
@@ -26,6 +27,7 @@ export default function HomeScreen() {
   // Cached from the first screen, so that a request can be written offline.
   useCategories()
   useEquipmentList()
+  useEquipmentWarnings()
 
   function renderIdle({ hasJobs }: Schemas["Home"]) {
     return (

@@ -4,6 +4,8 @@ import Column from "components/Column/Column"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import Notice from "components/Notice/Notice"
+import JobEquipmentRow from "screens/equipment/components/JobEquipmentRow/JobEquipmentRow"
+import JobWarnings from "screens/equipment/components/JobWarnings/JobWarnings"
 import type { JobDetail } from "services/api/jobs"
 import { formatDate } from "utils/dateFormat"
 import type { JobSheets } from "../../hooks/useJobSheets"
@@ -32,6 +34,7 @@ export default function JobOverview({ job, sheets }: Props) {
       <StatusCard job={job} timeZone={job.location.timezone}>
         <Timeline job={job} />
       </StatusCard>
+      <JobWarnings job={job} />
       {closingEvent && (
         <Notice
           tone="warning"
@@ -42,6 +45,7 @@ export default function JobOverview({ job, sheets }: Props) {
       )}
       <Column>
         <RequestRow job={job} />
+        {job.equipment && <JobEquipmentRow job={job} unit={job.equipment} />}
         {job.dueDate && (
           <ListRow
             isCompact

@@ -3,14 +3,13 @@ import { useDisclosure } from "hooks/useDisclosure"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import Percent from "lucide-react-native/icons/percent"
 import Receipt from "lucide-react-native/icons/receipt"
-import RotateCcw from "lucide-react-native/icons/rotate-ccw"
 import Store from "lucide-react-native/icons/store"
 import Truck from "lucide-react-native/icons/truck"
 import { useTranslation } from "react-i18next"
 import TaxSheet from "screens/coordinator/components/TaxSheet/TaxSheet"
+import JobWarnings from "screens/equipment/components/JobWarnings/JobWarnings"
 import type { JobDetail } from "services/api/jobs"
 import type { JobMatches } from "services/api/matches"
-import { formatTimeAgo } from "utils/durationFormat"
 import { formatMoney } from "utils/numberFormat"
 
 type Props = { job: JobDetail; facts: JobMatches; onTaxChanged: () => void }
@@ -18,7 +17,7 @@ type Props = { job: JobDetail; facts: JobMatches; onTaxChanged: () => void }
 export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
   const { t } = useTranslation("coordinator")
   const taxSheet = useDisclosure()
-  const { callback, matches } = facts
+  const { matches } = facts
   const isAreaUnserved =
     matches.length > 0 && matches.every((match) => !match.isInArea)
 
@@ -30,23 +29,7 @@ export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
           title={t("notices.currentVendor", { vendor: job.vendor.name })}
         />
       )}
-      {callback && (
-        <Notice
-          tone="warning"
-          icon={RotateCcw}
-          title={t("notices.callbackTitle")}
-          message={t("notices.callbackMessage", {
-            vendor: callback.vendorName,
-            timeAgo: formatTimeAgo(callback.completedAt),
-            reference: [
-              `#${callback.jobNumber}`,
-              callback.amount && formatMoney(callback.amount, job.currency),
-            ]
-              .filter(Boolean)
-              .join(", "),
-          })}
-        />
-      )}
+      <JobWarnings job={job} />
       {facts.isFirstJob && (
         <Notice icon={Store} title={t("notices.firstJob")} />
       )}

@@ -1,11 +1,13 @@
 import AppText from "components/AppText/AppText"
 import Icon from "components/Icon/Icon"
+import IconButton from "components/IconButton/IconButton"
 import LocationSheet from "components/LocationSheet/LocationSheet"
 import Logo from "components/Logo/Logo"
 import Touchable from "components/Touchable/Touchable"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
+import ScanQrCode from "lucide-react-native/icons/scan-qr-code"
 import Search from "lucide-react-native/icons/search"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -18,7 +20,7 @@ import { fontScaleLimits, sizes } from "styles/theme"
 import styles from "./styles"
 
 export default function HomeHeader() {
-  const { t } = useTranslation("restaurant")
+  const { t } = useTranslation(["restaurant", "equipment"])
   const navigation = useRootNavigation()
   const dispatch = useDispatch()
   const locationSheet = useDisclosure()
@@ -65,6 +67,12 @@ export default function HomeHeader() {
             {t("home.search")}
           </AppText>
         </Touchable>
+        <IconButton
+          variant="tile"
+          icon={ScanQrCode}
+          label={t("equipment:scan.title")}
+          onPress={() => navigation.navigate("ScanLabel")}
+        />
       </View>
       <LocationSheet
         isOpen={locationSheet.isOpen}

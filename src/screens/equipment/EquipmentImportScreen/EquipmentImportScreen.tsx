@@ -1,0 +1,39 @@
+import ImportScreen from "components/ImportScreen/ImportScreen"
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import {
+  useImportEquipment,
+  useShareEquipmentTemplate,
+} from "services/api/equipmentFiles"
+import { useLocation } from "services/api/locations"
+import ImportedEquipment from "./components/ImportedEquipment/ImportedEquipment"
+
+export default function EquipmentImportScreen({
+  route,
+}: ScreenProps<"EquipmentImport">) {
+  const { t } = useTranslation("equipment")
+  const { locationId } = route.params
+  const location = useLocation(locationId)
+  const preview = useImportEquipment({ locationId, dryRun: true })
+  const save = useImportEquipment({ locationId, dryRun: false })
+  const shareTemplate = useShareEquipmentTemplate()
+
+  if (!location.data) {
+    return <FormFallbackScreen title={t("import.title")} query={location} />
+  }
+  if (save.data?.errors.length === 0) {
+    return <ImportedEquipment location={location.data} report={save.data} />
+  }
+  return (
+    <ImportScreen
+      title={t("import.title")}
+      subtitle={location.data.name}
+      instructions={t("import.instructions")}
+      preview={preview}
+      save={save}
+      shareTemplate={shareTemplate}
+      getSaveLabel={(count) => t("import.save", { count })}
+    />
+  )
+}

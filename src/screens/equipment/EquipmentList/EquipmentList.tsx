@@ -1,0 +1,114 @@
+import AppText from "components/AppText/AppText"
+import PagedList from "components/PagedList/PagedList"
+import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
+import NoMatches from "screens/coordinator/components/NoMatches/NoMatches"
+import { useCategories } from "services/api/categories"
+import { useEquipmentList } from "services/api/equipment"
+import { useEquipmentWarnings } from "services/api/equipmentReports"
+import { useLocations } from "services/api/locations"
+import EquipmentHeading from "../components/EquipmentHeading/EquipmentHeading"
+import EquipmentRow from "../components/EquipmentRow/EquipmentRow"
+import { useEquipmentSearch } from "../useEquipmentSearch"
+import EquipmentFilterBar from "./components/EquipmentFilterBar/EquipmentFilterBar"
+import NoEquipment from "./components/NoEquipment/NoEquipment"
+import { buildListItems, type ListItem } from "./listItems"
+import styles from "./styles"
+
+/** A restaurant's equipment by location. It scrolls by itself. */
+export default function EquipmentList() {
+  const { t } = useTranslation("equipment")
+  const navigation = useRootNavigation()
+  const equipment = useEquipmentList()
+  const warnings = useEquipmentWarnings()
+  const locations = useLocations()
+  const selectedLocation = useSelectedLocation()
+  const searchEquipment = useEquipmentSearch(
+    equipment.data,
+    useCategories().data
+  )
+  const [searchText, setSearchText] = useState("")
+
+  const shownLocations = selectedLocation
+    ? [selectedLocation]
+    : (locations.data ?? [])
+  const emptyLocation =
+    equipment.data?.length === 0 && locations.data?.length === 1
+      ? locations.data[0]
+      : undefined
+  const query = {
+    ...(locations.data ? equipment : locations),
+    refetch: () =>
+      Promise.all([
+        equipment.refetch(),
+        warnings.refetch(),
+        locations.refetch(),
+      ]),
+  }
+
+  function getItems(): ListItem[] {
+    if (!equipment.data || emptyLocation) return []
+    if (!searchText.trim())
+      return buildListItems(shownLocations, equipment.data)
+    const units = searchEquipment(searchText.trim())
+    const matchedLocations = shownLocations.filter(({ id }) =>
+      units.some((unit) => unit.locationId === id)
+    )
+    return buildListItems(matchedLocations, units)
+  }
+
+  function renderItem(item: ListItem) {
+    switch (item.kind) {
+      case "heading":
+        return (
+          <EquipmentHeading
+            key={item.key}
+            hasAddButton
+            title={item.location.name}
+            location={item.location}
+          />
+        )
+      case "unit":
+        return (
+          <EquipmentRow
+            unit={item.unit}
+            onPress={() =>
+              navigation.navigate("EquipmentDetail", {
+                equipmentId: item.unit.id,
+              })
+            }
+          />
+        )
+      case "placeholder":
+        return (
+          <AppText color="secondary" style={styles.placeholder}>
+            {t("list.emptyLocation")}
+          </AppText>
+        )
+    }
+  }
+
+  return (
+    <>
+      {!emptyLocation && (
+        <EquipmentFilterBar searchText={searchText} onSearch={setSearchText} />
+      )}
+      <PagedList
+        query={query}
+        items={getItems()}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.kind}
+        renderItem={({ item }) => renderItem(item)}
+        empty={
+          emptyLocation ? (
+            <NoEquipment locationId={emptyLocation.id} />
+          ) : (
+            <NoMatches />
+          )
+        }
+      />
+    </>
+  )
+}

@@ -1,0 +1,33 @@
+import EmptyState from "components/EmptyState/EmptyState"
+import TextButton from "components/TextButton/TextButton"
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useCanManageEquipment } from "screens/equipment/useCanManageEquipment"
+
+export default function NoEquipment({ locationId }: { locationId: string }) {
+  const { t } = useTranslation(["equipment", "account"])
+  const navigation = useRootNavigation()
+  const canManage = useCanManageEquipment()
+
+  return (
+    <EmptyState
+      illustration="kitchen"
+      title={t("account:equipment.emptyTitle")}
+      message={t("account:equipment.emptyMessage")}
+      action={{
+        label: t("account:equipment.add"),
+        onPress: () => navigation.navigate("EquipmentForm", { locationId }),
+      }}
+    >
+      {canManage && (
+        <TextButton
+          isCentered
+          icon={FileSpreadsheet}
+          label={t("import.open")}
+          onPress={() => navigation.navigate("EquipmentImport", { locationId })}
+        />
+      )}
+    </EmptyState>
+  )
+}

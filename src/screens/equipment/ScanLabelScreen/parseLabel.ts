@@ -1,0 +1,12 @@
+import { parseLink } from "navigation/links"
+import { z } from "zod/v3"
+
+const labelLinkSchema = z.object({
+  name: z.literal("RequestService"),
+  params: z.object({ equipmentId: z.string().uuid() }),
+})
+
+/** Returns the equipment ID in a label's code, or undefined for any other code. */
+export function parseLabel(text: string): string | undefined {
+  return labelLinkSchema.safeParse(parseLink(text)).data?.params.equipmentId
+}

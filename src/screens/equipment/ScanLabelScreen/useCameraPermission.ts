@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from "react"
+import { useDevice } from "services/runtime/useRuntime"
+
+interface CameraPermission {
+  status: "pending" | "granted" | "denied"
+  requestPermission(): void
+}
+
+/**
+ * Asks on mount. It doesn't ask again on a return to the foreground, because on
+ * Android the request itself causes one.
+ */
+export function useCameraPermission(): CameraPermission {
+  const { permissions } = useDevice()
+  const [status, setStatus] = useState<CameraPermission["status"]>("pending")
+
+  const requestPermission = useCallback(() => {
+    permissions.requestPermission("camera").then(
+      (isGranted) => setStatus(isGranted ? "granted" : "denied"),
+      () => setStatus("denied")
+    )
+  }, [permissions])
+
+  useEffect(requestPermission, [requestPermission])
+  return { status, requestPermission }
+}

@@ -1,0 +1,53 @@
+import CategoryIcon from "components/CategoryIcon/CategoryIcon"
+import ListRow from "components/ListRow/ListRow"
+import Tag from "components/Tag/Tag"
+import { useIsLargeText } from "hooks/useIsLargeText"
+import { useTranslation } from "react-i18next"
+import type { Equipment } from "services/api/equipment"
+import {
+  type UnitWarnings,
+  useUnitWarnings,
+} from "services/api/equipmentReports"
+import { joinDetails } from "utils/text"
+import { formatMakeAndModel } from "../../formatMakeAndModel"
+
+type Props = { unit: Equipment; onPress: () => void }
+
+function getTag(unit: Equipment, warnings: UnitWarnings | undefined) {
+  if (unit.isArchived) return { key: "archived", tone: "neutral" } as const
+  if (warnings?.openJob) return { key: "openJob", tone: "warning" } as const
+  if (warnings?.warrantyEndsOn)
+    return { key: "warranty", tone: "success" } as const
+  if (warnings?.recentRepair)
+    return { key: "recentRepair", tone: "info" } as const
+  return undefined
+}
+
+export default function EquipmentRow({ unit, onPress }: Props) {
+  const { t } = useTranslation("equipment")
+  const isLargeText = useIsLargeText()
+  const tag = getTag(unit, useUnitWarnings(unit.locationId, unit.id))
+
+  function getTagProps() {
+    if (!tag) return {}
+    const label = t(`tags.${tag.key}`)
+    // With large text, a tag beside the name would leave the name no room.
+    return isLargeText
+      ? { status: label, statusColor: tag.tone }
+      : { trailing: <Tag label={label} tone={tag.tone} /> }
+  }
+
+  return (
+    <ListRow
+      {...getTagProps()}
+      title={unit.label}
+      subtitle={
+        joinDetails([unit.area, formatMakeAndModel(unit)]) || unit.categoryName
+      }
+      leading={
+        <CategoryIcon categoryId={unit.categoryId} group={unit.categoryGroup} />
+      }
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,79 @@
+import Notice from "components/Notice/Notice"
+import ClipboardList from "lucide-react-native/icons/clipboard-list"
+import RotateCcw from "lucide-react-native/icons/rotate-ccw"
+import ShieldCheck from "lucide-react-native/icons/shield-check"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import type { UnitWarnings } from "services/api/equipmentReports"
+import { formatDate } from "utils/dateFormat"
+import { formatTimeAgo } from "utils/durationFormat"
+import { formatMoney } from "utils/numberFormat"
+import AppText from "components/AppText/AppText"
+import { joinDetails } from "utils/text"
+
+type Props = {
+  warnings: UnitWarnings
+  /** What the reader is about to do, which decides the advice on a warranty. */
+  task: "request" | "assign" | "quote" | "approve"
+  /** Adds the price of the earlier repair. */
+  currency?: string
+}
+
+export default function EquipmentWarnings({ warnings, task, currency }: Props) {
+  const { t } = useTranslation("equipment")
+  const navigation = useRootNavigation()
+  const { openJob, warrantyEndsOn, recentRepair } = warnings
+
+  return (
+    <>
+      {openJob && (
+        <Notice
+          tone="warning"
+          icon={ClipboardList}
+          title={t(
+            task === "request" ? "warnings.openJob" : "warnings.otherJob"
+          )}
+          action={{
+            label: t("warnings.viewJob", { number: openJob.jobNumber }),
+            onPress: () =>
+              navigation.push("JobDetail", { jobId: openJob.jobId }),
+          }}
+        >
+          <AppText variant="bodySmall" numberOfLines={2}>
+            {t("warnings.openJobMessage", {
+              timeAgo: formatTimeAgo(openJob.createdAt),
+              description: openJob.description,
+            })}
+          </AppText>
+        </Notice>
+      )}
+      {warrantyEndsOn && (
+        <Notice
+          tone="success"
+          icon={ShieldCheck}
+          title={t("warnings.warranty", {
+            date: formatDate(warrantyEndsOn, "monthYear"),
+          })}
+          message={t(`warnings.warrantyAdvice.${task}`)}
+        />
+      )}
+      {recentRepair && (
+        <Notice
+          tone="warning"
+          icon={RotateCcw}
+          title={t("warnings.callback")}
+          message={t("warnings.callbackMessage", {
+            vendor: recentRepair.vendorName,
+            timeAgo: formatTimeAgo(recentRepair.completedAt),
+            reference: joinDetails([
+              `#${recentRepair.jobNumber}`,
+              currency &&
+                recentRepair.amount &&
+                formatMoney(recentRepair.amount, currency),
+            ]),
+          })}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,60 @@
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import { useDisclosure } from "hooks/useDisclosure"
+import NotebookText from "lucide-react-native/icons/notebook-text"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useJobEquipmentReport } from "services/api/equipmentReports"
+import type { JobDetail } from "services/api/jobs"
+import type { Schemas } from "services/api/types"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { joinDetails } from "utils/text"
+import { formatMakeAndModel } from "../../formatMakeAndModel"
+import ServiceRecordSheet from "../ServiceRecordSheet/ServiceRecordSheet"
+
+type Props = { job: JobDetail; unit: Schemas["JobEquipment"] }
+
+/** Opens the unit's screen or, for its vendor, the part that a vendor may see. */
+export default function JobEquipmentRow({ job, unit }: Props) {
+  const { t } = useTranslation("equipment")
+  const navigation = useRootNavigation()
+  const isVendor = useCurrentUser().role === "vendor"
+  const record = useJobEquipmentReport(job).data?.serviceRecord
+  const sheet = useDisclosure()
+  const noteCount = record?.workNotes.length ?? 0
+
+  function handlePress() {
+    if (isVendor) sheet.open()
+    // Returns to the unit's screen if the job was opened from it.
+    else
+      navigation.navigate(
+        "EquipmentDetail",
+        { equipmentId: unit.id },
+        { pop: true }
+      )
+  }
+
+  if (isVendor && !record) return null
+  return (
+    <>
+      <ListRow
+        isCompact
+        leading={<IconTile icon={NotebookText} />}
+        title={t("record.open")}
+        subtitle={joinDetails([
+          formatMakeAndModel(unit) || unit.label,
+          noteCount > 0 && t("record.noteCount", { count: noteCount }),
+        ])}
+        onPress={handlePress}
+      />
+      {record && (
+        <ServiceRecordSheet
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+          unit={{ ...unit, ...record }}
+          timeZone={job.location.timezone}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,26 @@
+import { useMemo } from "react"
+import type { Category } from "services/api/categories"
+import type { Equipment } from "services/api/equipment"
+import { createFuzzySearch, type Search } from "utils/fuzzySearch"
+
+/** Finds a unit by its own details, or by the slang for its service. */
+export function useEquipmentSearch(
+  units: Equipment[] | undefined,
+  categories: Category[] | undefined
+): Search<Equipment> {
+  return useMemo(
+    () =>
+      createFuzzySearch(
+        units ?? [],
+        ({ label, area, make, model, serial, categoryId }) => [
+          label,
+          area,
+          make,
+          model,
+          serial,
+          ...(categories?.find(({ id }) => id === categoryId)?.keywords ?? []),
+        ]
+      ),
+    [units, categories]
+  )
+}
