@@ -9,6 +9,12 @@ from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
 from apps.mail.delivery import deliver_queued_emails
+from apps.maintenance.plans.generation import (
+    generate_morning_plan_jobs,
+    generate_plan_jobs,
+)
+from apps.maintenance.recommendations.decisions import reopen_snoozed_recommendations
+from apps.maintenance.tailoring.drafts import refresh_all_drafts
 from apps.notifications.services import delete_old_notifications
 from apps.payments.services.card_payments import resolve_abandoned_attempts
 
@@ -25,14 +31,27 @@ MINUTELY_STEPS: Sequence[Step] = (
     deliver_queued_emails,
 )
 
+# These follow each location's own clock, so one time of day can't serve them all.
+HOURLY_STEPS: Sequence[Step] = (
+    generate_morning_plan_jobs,
+    reopen_snoozed_recommendations,
+)
+
 DAILY_STEPS: Sequence[Step] = (
+    refresh_all_drafts,
     delete_expired_sessions,
     delete_expired_rate_limit_counters,
     delete_old_notifications,
     remove_unattached_uploads,
 )
 
-ALL_STEPS: Sequence[Step] = (*MINUTELY_STEPS, *DAILY_STEPS)
+# Only beat waits for the morning. `run_scheduler` creates plan jobs at any hour.
+ALL_STEPS: Sequence[Step] = (
+    generate_plan_jobs,
+    *MINUTELY_STEPS,
+    *HOURLY_STEPS,
+    *DAILY_STEPS,
+)
 
 
 def run_steps(steps: Sequence[Step]) -> list[str]:

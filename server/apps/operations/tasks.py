@@ -2,12 +2,22 @@
 
 from celery import shared_task
 
-from apps.operations.scheduler import DAILY_STEPS, MINUTELY_STEPS, run_steps
+from apps.operations.scheduler import (
+    DAILY_STEPS,
+    HOURLY_STEPS,
+    MINUTELY_STEPS,
+    run_steps,
+)
 
 
 @shared_task
 def run_minutely_steps() -> None:
     run_steps(MINUTELY_STEPS)
+
+
+@shared_task
+def run_hourly_steps() -> None:
+    run_steps(HOURLY_STEPS)
 
 
 @shared_task

@@ -119,6 +119,10 @@ CELERY_BEAT_SCHEDULE = {
         # After a worker outage, the newest run does the work of all the others.
         "options": {"expires": 60},
     },
+    "hourly": {
+        "task": "apps.operations.tasks.run_hourly_steps",
+        "schedule": crontab(minute=0),
+    },
     "daily": {
         "task": "apps.operations.tasks.run_daily_steps",
         "schedule": crontab(hour=8, minute=30),

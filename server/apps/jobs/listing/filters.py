@@ -55,6 +55,7 @@ _FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
     "category_group": lambda group: Q(category__group=group),
     "equipment_id": lambda equipment_id: Q(equipment_id=equipment_id),
     "vendor_id": lambda vendor_id: Q(vendor_id=vendor_id),
+    "plan_id": lambda plan_id: Q(plan_id=plan_id),
     "status": lambda statuses: Q(status__in=statuses),
     "next_step": lambda next_steps: Q(next_step__in=next_steps),
     "date_from": _build_date_from_filter,

@@ -32,6 +32,7 @@ _SUMMARY_COLUMNS = (
     "category_id",
     "equipment_id",
     "vendor_id",
+    "plan_id",
     "due_date",
     "photo_count",
     "preferred_windows",

@@ -40,6 +40,13 @@ class Job(BaseModel):
     client_id = models.UUIDField(null=True)
     # Identifies the content first sent with `client_id`, which later edits change.
     request_digest = models.CharField(max_length=64, blank=True)
+    plan = models.ForeignKey(
+        "maintenance.MaintenancePlan",
+        models.PROTECT,
+        null=True,
+        related_name="jobs",
+        db_index=False,
+    )
     # The plan's due date that this job serves.
     due_date = models.DateField(null=True)
 
@@ -92,6 +99,11 @@ class Job(BaseModel):
             models.UniqueConstraint(
                 fields=["created_by", "client_id"], name="job_client_id_unique"
             ),
+            models.UniqueConstraint(
+                fields=["plan", "due_date"],
+                condition=models.Q(plan__isnull=False),
+                name="job_plan_due_date_unique",
+            ),
             models.CheckConstraint(
                 condition=models.Q(rating__range=(1, 5)), name="job_rating_range"
             ),
@@ -137,5 +149,10 @@ class Job(BaseModel):
                 fields=["organisation", "spent_on", "job_number"],
                 condition=models.Q(status=JobStatus.INVOICE_APPROVED),
                 name="job_payable",
+            ),
+            models.Index(
+                fields=["location", "category", "work_finished_at"],
+                condition=models.Q(completed_at__isnull=False, is_unrepaired=False),
+                name="job_service_history",
             ),
         ]

@@ -1,13 +1,15 @@
 """The lines that a vendor's editor starts from."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.utils.translation import gettext as _
 
 from apps.common.money import ZERO, round_money
-from apps.jobs.enums import LineKind
+from apps.jobs.enums import LineKind, QuoteStatus
+from apps.jobs.models import Quote
 from apps.jobs.periods import ONE_DAY, Period
 from apps.jobs.pricing.lines import Line
 from apps.jobs.workflow.state import JobState
@@ -19,6 +21,8 @@ ONE_HOUR = timedelta(hours=1)
 def build_default_lines(state: JobState) -> list[Line]:
     if state.job.assignment is None:
         return []
+    if plan_lines := _get_last_plan_lines(state):
+        return plan_lines
     visit_periods = [visit.booked_period for visit in state.visits]
     slot_periods = sorted(slot.booked_period for slot in state.confirmable_slots)
     periods = visit_periods or slot_periods[:1]
@@ -33,6 +37,19 @@ def build_default_lines(state: JobState) -> list[Line]:
 def build_call_out_lines(state: JobState, arrival: datetime) -> list[Line]:
     """Return the trip fee and the first hour from `arrival`."""
     return _build_lines_for_periods(state, [Period(arrival, arrival + ONE_HOUR)])
+
+
+def _get_last_plan_lines(state: JobState) -> list[Line]:
+    """Return the plan's last approved quote, unless it was another vendor's."""
+    if state.job.plan_id is None:
+        return []
+    quotes = Quote.objects.filter(
+        job__plan_id=state.job.plan_id,
+        assignment__vendor_id=state.assignment.vendor_id,
+        status=QuoteStatus.APPROVED,
+    )
+    quote = quotes.order_by("decided_at").last()
+    return [replace(line, agreed_rate=None) for line in quote.lines] if quote else []
 
 
 def _build_lines_for_periods(state: JobState, periods: Sequence[Period]) -> list[Line]:

@@ -105,6 +105,7 @@ class JobInputSerializer(RequestInputSerializer):
     client_id = serializers.UUIDField(required=False)
     location_id = serializers.UUIDField()
     urgency = EnumField(Urgency)
+    recommendation_id = serializers.UUIDField(required=False, allow_null=True)
 
 
 class UrgencyInputSerializer(serializers.Serializer):

@@ -3,20 +3,18 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F
-from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
-from apps.common.errors import InvalidFieldError
-from apps.common.queries import get_by_id, save_changes
+from apps.common.queries import save_changes
 from apps.jobs.enums import JobAction, QuoteStatus, ReturnReason, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.services.appointments import withdraw_unstarted_appointments
 from apps.jobs.services.quotes import supersede_quotes
+from apps.jobs.services.references import get_rate_card
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition, check_transition
 from apps.vendors.models import RateCard, Vendor
-from apps.vendors.selectors import get_assignable_rate_cards, get_visible_vendors
 
 ACCEPTANCE_TIMEOUT = timedelta(hours=4)
 EMERGENCY_ACCEPTANCE_TIMEOUT = timedelta(hours=1)
@@ -26,15 +24,10 @@ EMERGENCY_ACCEPTANCE_TIMEOUT = timedelta(hours=1)
 def assign_vendor(*, user: User, job_id: UUID, vendor_id: UUID) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     check_transition(state, JobAction.ASSIGN_VENDOR)
-    rate_card = find_rate_card(state.job, vendor_id)
-    if rate_card is None:
-        vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
-        message = (
-            _("This vendor has no rates for this service in the restaurant's currency.")
-            if vendor.active
-            else _("This vendor is inactive. Choose another one.")
-        )
-        raise InvalidFieldError("vendor_id", message, code="vendor_not_assignable")
+    job = state.job
+    rate_card = get_rate_card(
+        user, vendor_id, job.category_id, job.organisation.currency
+    )
     start_assignment(state, rate_card)
     return state
 
@@ -68,13 +61,6 @@ def expire_assignment(*, job_id: UUID) -> None:
     state = lock_job(user=None, job_id=job_id)
     with apply_transition(state, JobAction.EXPIRE_ASSIGNMENT) as event:
         _return_to_queue(state, event, ReturnReason.EXPIRED)
-
-
-def find_rate_card(job: Job, vendor_id: UUID) -> RateCard | None:
-    rate_cards = get_assignable_rate_cards(
-        category_id=job.category_id, currency=job.organisation.currency
-    )
-    return rate_cards.select_related("vendor").filter(vendor_id=vendor_id).first()
 
 
 def start_assignment(state: JobState, rate_card: RateCard) -> None:

@@ -7,13 +7,9 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
-from apps.catalog.models import ServiceCategory
-from apps.catalog.selectors import get_categories
-from apps.common.errors import ClientIdConflictError, InvalidFieldError
-from apps.common.queries import get_by_id
+from apps.common.errors import ClientIdConflictError
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.files.selectors import get_own_uploads
 from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
@@ -21,17 +17,20 @@ from apps.jobs.models import Job, JobEvent, JobNumberSequence
 from apps.jobs.periods import Period
 from apps.jobs.services.appointments import withdraw_unstarted_appointments
 from apps.jobs.services.assignments import (
-    find_rate_card,
     shorten_acceptance_deadline,
     start_assignment,
 )
 from apps.jobs.services.attachments import attach_uploads
 from apps.jobs.services.quotes import supersede_quotes
+from apps.jobs.services.references import (
+    find_rate_card,
+    get_active_category,
+    get_active_equipment,
+    get_open_location,
+)
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, load_job, lock_job
 from apps.jobs.workflow.transitions import apply_transition, record_change
-from apps.organisations.models import Equipment, Location
-from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 
 
 @transaction.atomic
@@ -58,13 +57,13 @@ def create_job(
             raise ClientIdConflictError(existing_job.id)
         return load_job(user=user, job_id=existing_job.id), False
 
-    location = _get_open_location(user, location_id)
+    location = get_open_location(user, location_id)
     photos = get_own_uploads(user=user, upload_ids=photo_ids)
     job = Job(
         organisation=location.organisation,
         location=location,
-        category=_get_active_category(category_id),
-        equipment=_get_equipment(user, location, equipment_id),
+        category=get_active_category(category_id),
+        equipment=get_active_equipment(user, location, equipment_id),
         description=description,
         urgency=urgency,
         preferred_windows=windows,
@@ -86,7 +85,8 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
     job.job_number = JobNumberSequence.allocate_number()
     job.save()
     state = JobState(job=job, user=None)
-    if rate_card := find_rate_card(job, vendor_id):
+    currency = job.organisation.currency
+    if rate_card := find_rate_card(vendor_id, job.category_id, currency):
         start_assignment(state, rate_card)
     else:
         _record_submission(state)
@@ -102,9 +102,11 @@ def update_request(*, user: User, job_id: UUID, changes: Mapping[str, Any]) -> J
         if "description" in changes:
             job.description = changes["description"]
         if "category_id" in changes and changes["category_id"] != job.category_id:
-            job.category = _get_active_category(changes["category_id"])
+            job.category = get_active_category(changes["category_id"])
         if "equipment_id" in changes and changes["equipment_id"] != job.equipment_id:
-            job.equipment = _get_equipment(user, job.location, changes["equipment_id"])
+            job.equipment = get_active_equipment(
+                user, job.location, changes["equipment_id"]
+            )
         if "preferred_windows" in changes:
             job.preferred_windows = _format_windows(changes["preferred_windows"])
         if "photo_ids" in changes:
@@ -148,38 +150,6 @@ def _find_job_by_client_id(user: User, client_id: UUID) -> Job | None:
 def _record_submission(state: JobState) -> None:
     event = JobEvent(job=state.job, kind=JobEventKind.JOB_SUBMITTED, actor=state.user)
     record_change(state, event)
-
-
-def _get_open_location(user: User, location_id: UUID) -> Location:
-    locations = get_visible_locations(user=user).select_related("organisation")
-    location = get_by_id(locations, location_id)
-    if location.is_archived:
-        raise InvalidFieldError(
-            "location_id", _("This location is archived. Choose another one.")
-        )
-    return location
-
-
-def _get_active_category(category_id: UUID) -> ServiceCategory:
-    category = get_by_id(get_categories(), category_id)
-    if not category.active:
-        raise InvalidFieldError(
-            "category_id", _("This service is no longer offered. Choose another one.")
-        )
-    return category
-
-
-def _get_equipment(
-    user: User, location: Location, equipment_id: UUID | None
-) -> Equipment | None:
-    if equipment_id is None:
-        return None
-    equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
-    if equipment.location_id != location.id or equipment.is_archived:
-        raise InvalidFieldError(
-            "equipment_id", _("Choose equipment that is in use at this location.")
-        )
-    return equipment
 
 
 def _replace_photos(user: User, job: Job, photo_ids: Sequence[UUID]) -> None:

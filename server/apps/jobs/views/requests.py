@@ -18,6 +18,7 @@ from apps.jobs.services.requests import (
 )
 from apps.jobs.views.responses import build_detail_response, describe_action
 from apps.jobs.workflow.state import load_job
+from apps.maintenance.recommendations.decisions import create_recommended_job
 
 
 class JobsView(JobListView):
@@ -28,7 +29,13 @@ class JobsView(JobListView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, inputs.JobInputSerializer)
-        state, is_new = create_job(user=get_user(request), **body)
+        user = get_user(request)
+        if recommendation_id := body.pop("recommendation_id", None):
+            state, is_new = create_recommended_job(
+                user=user, recommendation_id=recommendation_id, **body
+            )
+        else:
+            state, is_new = create_job(user=user, **body)
         status = HTTPStatus.CREATED if is_new else HTTPStatus.OK
         return build_detail_response(request, state, status=status)
 

@@ -15,6 +15,8 @@ from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
 from apps.jobs.services.requests import cancel_job
+from apps.maintenance.plans.services import stop_plans
+from apps.maintenance.tailoring.drafts import delete_drafts
 from apps.notifications.enums import NotificationKind, NotificationTopic
 from apps.notifications.models import Notification
 from apps.notifications.services import send_notification
@@ -38,6 +40,8 @@ def delete_account(*, user: User, password: str) -> None:
 
 def _close_organisation(organisation: Organisation) -> None:
     organisation.invites.all().delete()
+    stop_plans(organisation=organisation)
+    delete_drafts(organisation=organisation)
     # The lock keeps a vendor from starting a job before it is cancelled.
     unstarted_jobs = Job.objects.select_for_update().filter(
         organisation=organisation, status__in=UNSTARTED_STATUSES

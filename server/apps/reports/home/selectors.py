@@ -15,10 +15,17 @@ from apps.jobs.listing.selectors import URGENCY_RANK, select_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models import Job
 from apps.jobs.selectors import get_visible_jobs
+from apps.maintenance.enums import RecommendationStatus
+from apps.maintenance.recommendations.selectors import (
+    RECOMMENDATION_ORDER_KEY,
+    get_visible_recommendations,
+    select_rows,
+)
 
 VISIT_HORIZON = timedelta(days=14)
 MAX_VISIT_COUNT = 4
 MAX_JOBS_PER_GROUP = 3
+MAX_RECOMMENDATION_COUNT = 3
 
 
 def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
@@ -30,6 +37,7 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
     return {
         "groups": groups,
         "visits": _get_upcoming_visits(user=user, location_id=location_id),
+        "recommendations": _get_new_recommendations(user=user, location_id=location_id),
         "has_jobs": bool(groups) or jobs.exists(),
     }
 
@@ -53,6 +61,18 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
         {**group, "jobs": [summary_by_id[job_id] for job_id in group["first_job_ids"]]}
         for group in sorted(groups, key=lambda row: step_order.index(row["next_step"]))
     ]
+
+
+def _get_new_recommendations(
+    *, user: User, location_id: UUID | None
+) -> list[dict[str, Any]]:
+    recommendations = get_visible_recommendations(user=user).filter(
+        status=RecommendationStatus.OPEN, location__is_archived=False
+    )
+    if location_id:
+        recommendations = recommendations.filter(location_id=location_id)
+    rows = select_rows(recommendations).order_by(*RECOMMENDATION_ORDER_KEY)
+    return list(rows[:MAX_RECOMMENDATION_COUNT])
 
 
 def _get_upcoming_visits(

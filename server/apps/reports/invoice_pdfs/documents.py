@@ -1,12 +1,11 @@
 from datetime import datetime
 
-from babel.dates import format_date
 from django.utils.timezone import localdate
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable, Spacer
 
+from apps.common.dates import format_long_date
 from apps.common.money import format_money
 from apps.common.pdf import styles
 from apps.common.pdf.document import render_pdf
@@ -104,5 +103,4 @@ def _describe_status(invoice: Invoice) -> tuple[str, Color]:
 
 
 def _format_local_date(invoice: Invoice, time: datetime | None) -> str:
-    local_date = localdate(time, invoice.job.location.zone)
-    return format_date(local_date, "long", locale=get_language())
+    return format_long_date(localdate(time, invoice.job.location.zone))

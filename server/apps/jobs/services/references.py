@@ -1,0 +1,68 @@
+"""Resolves the IDs that new work names, and refuses those that can't take it."""
+
+from uuid import UUID
+
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.catalog.models import ServiceCategory
+from apps.catalog.selectors import get_categories
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import get_by_id
+from apps.organisations.models import Equipment, Location
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+from apps.vendors.models import RateCard
+from apps.vendors.selectors import get_assignable_rate_cards, get_visible_vendors
+
+
+def get_open_location(user: User, location_id: UUID) -> Location:
+    locations = get_visible_locations(user=user).select_related("organisation")
+    location = get_by_id(locations, location_id)
+    if location.is_archived:
+        raise InvalidFieldError(
+            "location_id", _("This location is archived. Choose another one.")
+        )
+    return location
+
+
+def get_active_category(category_id: UUID) -> ServiceCategory:
+    category = get_by_id(get_categories(), category_id)
+    if not category.active:
+        raise InvalidFieldError(
+            "category_id", _("This service is no longer offered. Choose another one.")
+        )
+    return category
+
+
+def get_active_equipment(
+    user: User, location: Location, equipment_id: UUID | None
+) -> Equipment | None:
+    if equipment_id is None:
+        return None
+    equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
+    if equipment.location_id != location.id or equipment.is_archived:
+        raise InvalidFieldError(
+            "equipment_id", _("Choose equipment that is in use at this location.")
+        )
+    return equipment
+
+
+def find_rate_card(
+    vendor_id: UUID, category_id: UUID, currency: str
+) -> RateCard | None:
+    rate_cards = get_assignable_rate_cards(category_id=category_id, currency=currency)
+    return rate_cards.select_related("vendor").filter(vendor_id=vendor_id).first()
+
+
+def get_rate_card(
+    user: User, vendor_id: UUID, category_id: UUID, currency: str
+) -> RateCard:
+    if rate_card := find_rate_card(vendor_id, category_id, currency):
+        return rate_card
+    vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+    message = (
+        _("This vendor has no rates for this service in the restaurant's currency.")
+        if vendor.active
+        else _("This vendor is inactive. Choose another one.")
+    )
+    raise InvalidFieldError("vendor_id", message, code="vendor_not_assignable")

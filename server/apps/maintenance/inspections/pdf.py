@@ -1,0 +1,154 @@
+"""The inspection record as a document for an inspector."""
+
+from collections.abc import Callable, Iterator
+from io import BytesIO
+from uuid import UUID
+
+from django.utils.translation import gettext as _
+from reportlab.platypus import Flowable, Image, KeepTogether, Spacer
+
+from apps.common.dates import format_long_date
+from apps.common.pdf import styles
+from apps.common.pdf.document import render_pdf
+from apps.common.pdf.elements import Cell, build_link, build_table, build_text
+from apps.files.models import Upload, UploadKind
+from apps.maintenance.enums import InspectionStatus
+from apps.maintenance.inspections.record import (
+    InspectionItem,
+    InspectionRecord,
+    ServiceEntry,
+)
+from apps.maintenance.intervals import describe_interval
+from apps.organisations.models import Location
+
+UrlBuilder = Callable[[UUID], str]
+
+SECTION_GAP = 14
+MAX_PHOTO_WIDTH = 480
+MAX_PHOTO_HEIGHT = 540
+
+COLOUR_BY_STATUS = {
+    InspectionStatus.UP_TO_DATE: styles.SUCCESS_COLOUR,
+    InspectionStatus.DUE_SOON: styles.WARNING_COLOUR,
+    InspectionStatus.OVERDUE: styles.ACCENT_COLOUR,
+    InspectionStatus.NO_RECORD: styles.SECONDARY_TEXT_COLOUR,
+    InspectionStatus.NOT_APPLICABLE: styles.SECONDARY_TEXT_COLOUR,
+}
+
+
+def render_inspection_pdf(record: InspectionRecord, build_url: UrlBuilder) -> bytes:
+    """`build_url` returns the download URL of a certificate's upload ID."""
+    location = record.summary.location
+    title = _("Inspection record")
+    disclaimer = _(
+        "Due dates follow typical intervals, and local rules may differ. This record "
+        "does not certify compliance. Links to certificates work for 6 days."
+    )
+    flowables = [
+        build_text(title, styles.TITLE),
+        *_build_address(location),
+        Spacer(0, SECTION_GAP),
+        _build_overview(record),
+        Spacer(0, SECTION_GAP),
+        build_text(disclaimer, styles.CAPTION),
+    ]
+    recorded_items = [item for item in record.items if item.entries]
+    for item in recorded_items:
+        flowables.append(build_text(item.category.name, styles.HEADING))
+        flowables.append(_build_history(item, build_url))
+    for item in recorded_items:
+        flowables.extend(_build_latest_photos(item))
+    return render_pdf(
+        title=title, country=location.organisation.country, flowables=flowables
+    )
+
+
+def _build_address(location: Location) -> list[Flowable]:
+    today = format_long_date(location.get_local_date())
+    return [
+        build_text(_("As of %(date)s") % {"date": today}, styles.CAPTION),
+        Spacer(0, SECTION_GAP),
+        build_text(f"{location.organisation.name} · {location.name}", styles.STRONG),
+        build_text(f"{location.street}, {location.city} {location.postcode}"),
+    ]
+
+
+def _build_header(*labels: str) -> list[Cell]:
+    return [build_text(label, styles.LABEL) for label in labels]
+
+
+def _build_overview(record: InspectionRecord) -> Flowable:
+    header = _build_header(_("Service"), _("Last done"), _("Next due"), _("Status"))
+    rows = [_build_overview_row(item) for item in record.items]
+    return build_table([header, *rows], percentages=[36, 24, 24, 16])
+
+
+def _build_overview_row(item: InspectionItem) -> list[Cell]:
+    state = item.state
+    name = [build_text(item.category.name, styles.STRONG)]
+    if state.status != InspectionStatus.NOT_APPLICABLE:
+        interval = describe_interval(state.rule.every_days)
+        caption = _("Typically %(interval)s") % {"interval": interval}
+        name.append(build_text(caption, styles.CAPTION))
+    return [
+        name,
+        *(
+            build_text(format_long_date(day) if day else "–")
+            for day in (state.last_done_on, state.next_due_on)
+        ),
+        build_text(
+            str(state.status.label),
+            styles.STRONG,
+            colour=COLOUR_BY_STATUS[state.status],
+        ),
+    ]
+
+
+def _build_history(item: InspectionItem, build_url: UrlBuilder) -> Flowable:
+    header = _build_header(_("Date"), _("Done by"), _("Certificate or manifest"))
+    rows = [_build_history_row(entry, build_url) for entry in item.entries]
+    return build_table([header, *rows], percentages=[30, 44, 26])
+
+
+def _build_history_row(entry: ServiceEntry, build_url: UrlBuilder) -> list[Cell]:
+    source = (
+        _("Pilotlight job #%(number)s") % {"number": entry.job_number}
+        if entry.job_number
+        else _("Reported by the restaurant")
+    )
+    links = [
+        build_link(
+            _("Open photo") if upload.kind == UploadKind.PHOTO else _("Open PDF"),
+            build_url(upload.id),
+        )
+        for upload in entry.certificates
+    ]
+    return [
+        build_text(format_long_date(entry.done_on)),
+        [build_text(entry.provider_name), build_text(source, styles.CAPTION)],
+        links or build_text(_("None on file"), colour=styles.SECONDARY_TEXT_COLOUR),
+    ]
+
+
+def _build_latest_photos(item: InspectionItem) -> Iterator[Flowable]:
+    entry = item.entries[0]
+    heading = _("Certificate: %(service)s") % {"service": item.category.name}
+    caption = f"{entry.provider_name} · {format_long_date(entry.done_on)}"
+    for upload in entry.certificates:
+        if upload.kind == UploadKind.PHOTO:
+            yield KeepTogether(
+                [
+                    build_text(heading, styles.HEADING),
+                    build_text(caption, styles.CAPTION),
+                    Spacer(0, SECTION_GAP),
+                    _build_photo(upload),
+                ]
+            )
+
+
+def _build_photo(upload: Upload) -> Flowable:
+    with upload.file.open() as file:
+        content = BytesIO(file.read())
+    return Image(
+        content, MAX_PHOTO_WIDTH, MAX_PHOTO_HEIGHT, kind="proportional", hAlign="LEFT"
+    )

@@ -1,0 +1,126 @@
+"""One location's inspection record, with the visits and certificates behind it."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from dateutil.relativedelta import relativedelta
+from django.db.models import F, Prefetch, Q
+from django.utils.timezone import localdate
+
+from apps.accounts.models import User
+from apps.catalog.models import ServiceCategory
+from apps.catalog.selectors import get_categories
+from apps.files.models import Upload
+from apps.jobs.enums import AttachmentPurpose
+from apps.jobs.models import Attachment
+from apps.maintenance.history import IS_OPEN_JOB, IS_SERVICE_DONE
+from apps.maintenance.inspections.summaries import (
+    INSPECTED_CATEGORY_SLUGS,
+    InspectionSummary,
+    ServiceState,
+    get_inspection_summaries,
+)
+from apps.maintenance.selectors import get_location, get_running_plans
+from apps.organisations.models import Location
+
+# Municipal codes ask for grease manifests to be kept this long.
+HISTORY_DURATION = relativedelta(years=3)
+
+IS_INSPECTED = Q(category__slug__in=INSPECTED_CATEGORY_SLUGS)
+
+
+@dataclass(frozen=True)
+class ServiceEntry:
+    # The ID of the job, or of the ExternalService when `job_number` is None.
+    id: UUID
+    category_id: UUID
+    done_on: date
+    provider_name: str
+    certificates: list[Upload]
+    job_number: int | None = None
+
+
+@dataclass(frozen=True)
+class InspectionItem:
+    category: ServiceCategory
+    state: ServiceState
+    # Newest first.
+    entries: list[ServiceEntry]
+    open_job_id: UUID | None
+    plan_id: UUID | None
+
+
+@dataclass(frozen=True)
+class InspectionRecord:
+    summary: InspectionSummary
+    items: list[InspectionItem]
+
+
+def get_inspection_record(*, user: User, location_id: UUID) -> InspectionRecord:
+    location = get_location(user=user, location_id=location_id)
+    [summary] = get_inspection_summaries([location])
+    categories = get_categories().in_bulk(INSPECTED_CATEGORY_SLUGS, field_name="slug")
+    since = location.get_local_date() - HISTORY_DURATION
+    entries = sorted(
+        [*_get_job_entries(location, since), *_get_external_entries(location, since)],
+        key=lambda entry: entry.done_on,
+        reverse=True,
+    )
+    # The last row of a category stays in the dictionary: its oldest open job.
+    open_jobs = location.jobs.filter(IS_INSPECTED, IS_OPEN_JOB).order_by("-job_number")
+    open_job_ids = dict(open_jobs.values_list("category_id", "id"))
+    plans = get_running_plans().filter(IS_INSPECTED, location=location)
+    plan_ids = dict(plans.values_list("category_id", "id"))
+
+    def build_item(state: ServiceState) -> InspectionItem:
+        category = categories[state.rule.category_slug]
+        return InspectionItem(
+            category=category,
+            state=state,
+            entries=[entry for entry in entries if entry.category_id == category.id],
+            open_job_id=open_job_ids.get(category.id),
+            plan_id=plan_ids.get(category.id),
+        )
+
+    return InspectionRecord(summary, [build_item(state) for state in summary.states])
+
+
+def _get_job_entries(location: Location, since: date) -> Iterator[ServiceEntry]:
+    certificates = Attachment.objects.filter(purpose=AttachmentPurpose.CERTIFICATE)
+    jobs = (
+        location.jobs.filter(
+            IS_INSPECTED, IS_SERVICE_DONE, work_finished_at__date__gte=since
+        )
+        .annotate(vendor_name=F("vendor__name"))
+        .prefetch_related(
+            Prefetch(
+                "attachments",
+                certificates.select_related("upload").order_by("position"),
+            )
+        )
+    )
+    for job in jobs:
+        yield ServiceEntry(
+            id=job.id,
+            category_id=job.category_id,
+            done_on=localdate(job.work_finished_at, location.zone),
+            provider_name=job.vendor_name,
+            certificates=[attachment.upload for attachment in job.attachments.all()],
+            job_number=job.job_number,
+        )
+
+
+def _get_external_entries(location: Location, since: date) -> Iterator[ServiceEntry]:
+    services = location.external_services.filter(done_on__gte=since).prefetch_related(
+        Prefetch("certificates", Upload.objects.order_by("created_at"))
+    )
+    for service in services:
+        yield ServiceEntry(
+            id=service.id,
+            category_id=service.category_id,
+            done_on=service.done_on,
+            provider_name=service.provider_name,
+            certificates=list(service.certificates.all()),
+        )

@@ -1,0 +1,85 @@
+from functools import partial
+from http import HTTPStatus
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
+from apps.common.pagination import PageQuerySerializer, build_page_schema, get_page
+from apps.common.requests import get_user, parse_body
+from apps.files.signing import build_file_url
+from apps.maintenance.inspections.pdf import render_inspection_pdf
+from apps.maintenance.inspections.record import get_inspection_record
+from apps.maintenance.inspections.serializers import (
+    ExternalServiceInputSerializer,
+    InspectionRecordSerializer,
+    InspectionSummarySerializer,
+)
+from apps.maintenance.inspections.services import (
+    record_external_service,
+    remove_external_service,
+)
+from apps.maintenance.inspections.summaries import get_inspection_summaries
+from apps.maintenance.selectors import get_listed_locations
+
+
+class InspectionSummaryListView(APIView):
+    @extend_schema(
+        operation_id="list_inspection_summaries",
+        parameters=[PageQuerySerializer],
+        responses=build_page_schema(InspectionSummarySerializer),
+    )
+    def get(self, request: Request) -> Response:
+        locations = get_listed_locations(user=get_user(request))
+        page = get_page(request, locations, ordering=["name", "id"])
+        summaries = get_inspection_summaries(page.rows)
+        serializer = InspectionSummarySerializer(summaries, many=True)
+        return Response({"results": serializer.data, "next": page.next_url})
+
+
+class InspectionRecordView(APIView):
+    @extend_schema(
+        operation_id="get_inspection_record", responses=InspectionRecordSerializer
+    )
+    def get(self, request: Request, location_id: UUID) -> Response:
+        return _build_record_response(request, location_id)
+
+
+class InspectionPdfView(FileView):
+    @extend_schema(operation_id="get_inspection_pdf", responses=PDF_RESPONSES)
+    def get(self, request: Request, location_id: UUID) -> HttpResponse:
+        record = get_inspection_record(user=get_user(request), location_id=location_id)
+        content = render_inspection_pdf(record, partial(build_file_url, request))
+        today = record.summary.location.get_local_date()
+        return build_pdf_response(content, file_name=f"inspection-record-{today}.pdf")
+
+
+class ExternalServiceListView(APIView):
+    @extend_schema(
+        operation_id="record_external_service",
+        request=ExternalServiceInputSerializer,
+        responses={201: InspectionRecordSerializer},
+    )
+    def post(self, request: Request, location_id: UUID) -> Response:
+        body = parse_body(request, ExternalServiceInputSerializer)
+        record_external_service(user=get_user(request), location_id=location_id, **body)
+        return _build_record_response(request, location_id, HTTPStatus.CREATED)
+
+
+class ExternalServiceView(APIView):
+    @extend_schema(operation_id="remove_external_service", responses={204: None})
+    def delete(self, request: Request, service_id: UUID) -> Response:
+        remove_external_service(user=get_user(request), service_id=service_id)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+def _build_record_response(
+    request: Request, location_id: UUID, status: int = HTTPStatus.OK
+) -> Response:
+    record = get_inspection_record(user=get_user(request), location_id=location_id)
+    serializer = InspectionRecordSerializer(record, context={"request": request})
+    return Response(serializer.data, status)

@@ -1,0 +1,96 @@
+"""The scheduler's steps that turn the due dates of plans into jobs."""
+
+import logging
+from datetime import date, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db import transaction
+from django.utils import timezone
+from django.utils.translation import gettext as _
+
+from apps.common.queries import save_changes
+from apps.jobs.enums import Urgency
+from apps.jobs.models import Job
+from apps.jobs.services.requests import create_plan_job
+from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.selectors import get_running_plans
+
+logger = logging.getLogger(__name__)
+
+LEAD_TIME = timedelta(days=14)
+# The first hour does the day's work. The others retry it after an outage, and still
+# end the vendor's 4 hours within the working day.
+MORNING_HOURS = range(8, 13)
+
+
+def generate_plan_jobs() -> None:
+    """Create a job for every due date within LEAD_TIME, at any hour."""
+    for zone in _get_plan_zones():
+        _generate_zone_jobs(zone)
+
+
+def generate_morning_plan_jobs() -> None:
+    """Do the same only in the time zones where it is morning."""
+    for zone in _get_plan_zones():
+        if timezone.localtime(timezone=zone).hour in MORNING_HOURS:
+            _generate_zone_jobs(zone)
+
+
+def _get_plan_zones() -> list[ZoneInfo]:
+    names = get_running_plans().values_list("location__timezone", flat=True)
+    return [ZoneInfo(name) for name in names.distinct()]
+
+
+def _generate_zone_jobs(zone: ZoneInfo) -> None:
+    today = timezone.localdate(timezone=zone)
+    due_plans = get_running_plans().filter(
+        location__timezone=zone.key, next_due__lte=today + LEAD_TIME
+    )
+    for plan_id in due_plans.values_list("id", flat=True):
+        try:
+            _generate_jobs(plan_id, today)
+        except Exception:
+            logger.exception("Job generation failed for plan %s", plan_id)
+
+
+@transaction.atomic
+def _generate_jobs(plan_id: UUID, today: date) -> None:
+    plan = MaintenancePlan.objects.select_for_update(no_key=True).get(pk=plan_id)
+    due_dates = _list_due_dates(plan, today)
+    # A pause or another run may have committed before the lock was taken.
+    if not plan.active or not due_dates:
+        return
+    for due_date in due_dates:
+        # A coordinator may have moved `next_due` back to a date that has its job.
+        if not plan.jobs.filter(due_date=due_date).exists():
+            create_plan_job(job=_build_job(plan, due_date), vendor_id=plan.vendor_id)
+    save_changes(plan, {"next_due": due_dates[-1] + timedelta(days=plan.every_days)})
+
+
+def _list_due_dates(plan: MaintenancePlan, today: date) -> list[date]:
+    """Return the dates within LEAD_TIME. The last overdue date stands for them all."""
+    day_count = (today + LEAD_TIME - plan.next_due).days
+    due_dates = [
+        plan.next_due + timedelta(days=offset)
+        for offset in range(0, day_count + 1, plan.every_days)
+    ]
+    overdue_dates = [due_date for due_date in due_dates if due_date < today]
+    upcoming_dates = [due_date for due_date in due_dates if due_date >= today]
+    return overdue_dates[-1:] + upcoming_dates
+
+
+def _build_job(plan: MaintenancePlan, due_date: date) -> Job:
+    default_description = _("Planned maintenance: %(service)s") % {
+        "service": plan.category.name
+    }
+    return Job(
+        organisation=plan.location.organisation,
+        location=plan.location,
+        category=plan.category,
+        equipment=plan.equipment,
+        description=plan.description or default_description,
+        urgency=Urgency.FLEXIBLE,
+        plan=plan,
+        due_date=due_date,
+    )

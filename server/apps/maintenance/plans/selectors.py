@@ -1,0 +1,59 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import F, OuterRef, QuerySet, Subquery
+
+from apps.accounts.models import User
+from apps.catalog.selectors import get_categories
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
+from apps.jobs.models import Job
+from apps.maintenance.history import IS_OPEN_JOB
+from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.selectors import get_location
+from apps.organisations.models import Location
+from apps.organisations.selectors import get_visible_locations
+from apps.vendors.models import RateCard
+from apps.vendors.selectors import (
+    build_local_rate_card_filter,
+    get_assignable_rate_cards,
+)
+
+PLAN_ORDER_KEY = ("-active", "next_due", "id")
+
+
+def get_plans(locations: QuerySet[Location]) -> QuerySet[MaintenancePlan]:
+    """Return the plans of `locations`, annotated with `open_job_due_date`."""
+    open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
+    due_dates = open_jobs.order_by("due_date").values("due_date")
+    return (
+        MaintenancePlan.objects.filter(location__in=locations)
+        .select_related("location__organisation", "category", "vendor", "equipment")
+        .defer("location__organisation__search_text", "vendor__service_area_postcodes")
+        .annotate(open_job_due_date=Subquery(due_dates[:1]))
+    )
+
+
+def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
+    return get_by_id(get_plans(get_visible_locations(user=user)), plan_id)
+
+
+def get_plan_vendors(
+    *, user: User, location_id: UUID, category_id: UUID
+) -> QuerySet[RateCard, Any]:
+    """Return a flat row for each vendor that can serve such a plan."""
+    require_role(user, Role.COORDINATOR)
+    location = get_location(user=user, location_id=location_id)
+    category = get_by_id(get_categories(), category_id)
+    rate_cards = get_assignable_rate_cards(
+        category_id=category.id, currency=location.organisation.currency
+    )
+    return rate_cards.values(
+        "vendor_id",
+        "hourly_rate",
+        "after_hours_rate",
+        "trip_fee",
+        "currency",
+        name=F("vendor__name"),
+        is_in_area=build_local_rate_card_filter(location.postcode),
+    )

@@ -1,0 +1,90 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.maintenance.plans.selectors import (
+    PLAN_ORDER_KEY,
+    get_plan,
+    get_plan_vendors,
+    get_plans,
+)
+from apps.maintenance.plans.serializers import (
+    NewPlanInputSerializer,
+    PlanInputSerializer,
+    PlanQuerySerializer,
+    PlanSerializer,
+    PlanVendorQuerySerializer,
+    PlanVendorSerializer,
+)
+from apps.maintenance.plans.services import create_plan, update_plan
+from apps.maintenance.selectors import get_listed_locations
+
+
+class PlanListView(APIView):
+    @extend_schema(
+        operation_id="list_plans",
+        parameters=[PlanQuerySerializer],
+        responses=build_page_schema(PlanSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, PlanQuerySerializer)
+        locations = get_listed_locations(
+            user=get_user(request), location_id=query.get("location_id")
+        )
+        return build_page_response(
+            request, get_plans(locations), PlanSerializer, ordering=PLAN_ORDER_KEY
+        )
+
+    @extend_schema(
+        operation_id="create_plan",
+        request=NewPlanInputSerializer,
+        responses={201: PlanSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, NewPlanInputSerializer)
+        plan = create_plan(user=get_user(request), **body)
+        return Response(PlanSerializer(plan).data, HTTPStatus.CREATED)
+
+
+class PlanView(APIView):
+    @extend_schema(operation_id="get_plan", responses=PlanSerializer)
+    def get(self, request: Request, plan_id: UUID) -> Response:
+        plan = get_plan(user=get_user(request), plan_id=plan_id)
+        return Response(PlanSerializer(plan).data)
+
+    @extend_schema(
+        operation_id="update_plan",
+        request=PlanInputSerializer,
+        responses=PlanSerializer,
+    )
+    def patch(self, request: Request, plan_id: UUID) -> Response:
+        changes = parse_body(request, PlanInputSerializer)
+        plan = update_plan(user=get_user(request), plan_id=plan_id, changes=changes)
+        return Response(PlanSerializer(plan).data)
+
+
+class PlanVendorListView(APIView):
+    @extend_schema(
+        operation_id="list_plan_vendors",
+        parameters=[PlanVendorQuerySerializer],
+        responses=build_page_schema(PlanVendorSerializer),
+    )
+    def get(self, request: Request, location_id: UUID) -> Response:
+        query = parse_query(request, PlanVendorQuerySerializer)
+        vendors = get_plan_vendors(
+            user=get_user(request),
+            location_id=location_id,
+            category_id=query["category_id"],
+        )
+        return build_page_response(
+            request,
+            vendors,
+            PlanVendorSerializer,
+            ordering=["-is_in_area", "name", "vendor_id"],
+        )

@@ -1,0 +1,146 @@
+"""A coordinator writes, edits, publishes and discards recommendations."""
+
+from collections.abc import Mapping
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.conf import settings
+from django.db import transaction
+from django.db.models import Q
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import InvalidFieldError
+from apps.common.roles import Role, require_role
+from apps.jobs.services.references import (
+    get_active_category,
+    get_active_equipment,
+    get_open_location,
+    get_rate_card,
+)
+from apps.maintenance.enums import (
+    UNDECIDED_STATUSES,
+    RecommendationStatus,
+    ReviewDecision,
+)
+from apps.maintenance.models import Recommendation
+from apps.maintenance.recommendations.selectors import lock_recommendation
+from apps.maintenance.recommendations.statuses import require_status, set_status
+from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.notifications.enums import NotificationKind, NotificationTopic
+from apps.notifications.models import Notification
+from apps.notifications.services import send_notification
+
+EDITABLE_STATUSES = (RecommendationStatus.DRAFT, *UNDECIDED_STATUSES)
+
+
+@transaction.atomic
+def create_recommendation(
+    *,
+    user: User,
+    location_id: UUID,
+    category_id: UUID,
+    title: str,
+    reason: str,
+    est_cost: Decimal,
+    priority: str,
+    every_days: int | None = None,
+    vendor_id: UUID | None = None,
+    equipment_id: UUID | None = None,
+) -> Recommendation:
+    """Publish a recommendation in the coordinator's own words."""
+    require_role(user, Role.COORDINATOR)
+    location = get_open_location(user, location_id)
+    recommendation = Recommendation(
+        location=location,
+        category=get_active_category(category_id),
+        equipment_id=equipment_id,
+        titles=_copy_to_all_languages(title),
+        reasons=_copy_to_all_languages(reason),
+        est_cost=est_cost,
+        priority=priority,
+        every_days=every_days,
+        vendor_id=vendor_id,
+        status=RecommendationStatus.OPEN,
+    )
+    _validate_terms(user, recommendation)
+    recommendation.save()
+    refresh_drafts(location=location)
+    _notify_approvers(recommendation)
+    return recommendation
+
+
+@transaction.atomic
+def update_recommendation(
+    *, user: User, recommendation_id: UUID, changes: Mapping[str, Any]
+) -> None:
+    """Apply `changes`. A title or reason that is unchanged keeps its translations."""
+    recommendation = _lock_editable_recommendation(user, recommendation_id)
+    terms = dict(changes)
+    if (title := terms.pop("title", recommendation.title)) != recommendation.title:
+        recommendation.titles = _copy_to_all_languages(title)
+    if (reason := terms.pop("reason", recommendation.reason)) != recommendation.reason:
+        recommendation.reasons = _copy_to_all_languages(reason)
+    for field_name, value in terms.items():
+        setattr(recommendation, field_name, value)
+    recommendation.is_edited = True
+    _validate_terms(user, recommendation)
+    recommendation.save()
+
+
+@transaction.atomic
+def review_recommendation(
+    *, user: User, recommendation_id: UUID, decision: str
+) -> None:
+    """Publish or discard a draft. Discarding also withdraws an undecided one."""
+    recommendation = _lock_editable_recommendation(user, recommendation_id)
+    if decision == ReviewDecision.DISCARD:
+        set_status(recommendation, RecommendationStatus.DISCARDED)
+        return
+    require_status(recommendation, RecommendationStatus.DRAFT)
+    _validate_terms(user, recommendation)
+    set_status(recommendation, RecommendationStatus.OPEN)
+    _notify_approvers(recommendation)
+
+
+def _lock_editable_recommendation(
+    user: User, recommendation_id: UUID
+) -> Recommendation:
+    recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
+    require_role(user, Role.COORDINATOR)
+    require_status(recommendation, *EDITABLE_STATUSES)
+    return recommendation
+
+
+def _copy_to_all_languages(text: str) -> dict[str, str]:
+    return dict.fromkeys(dict(settings.LANGUAGES), text)
+
+
+def _validate_terms(user: User, recommendation: Recommendation) -> None:
+    location, vendor_id = recommendation.location, recommendation.vendor_id
+    get_active_equipment(user, location, recommendation.equipment_id)
+    if recommendation.est_cost is None:
+        raise InvalidFieldError("est_cost", _("Add an estimated cost."))
+    if vendor_id:
+        currency = location.organisation.currency
+        get_rate_card(user, vendor_id, recommendation.category_id, currency)
+    elif recommendation.every_days:
+        raise InvalidFieldError("vendor_id", _("Choose the vendor for this plan."))
+
+
+def _notify_approvers(recommendation: Recommendation) -> None:
+    location = recommendation.location
+    is_approver = Q(role=Role.APPROVER, organisation_id=location.organisation_id)
+    languages = User.objects.filter(is_approver).values_list("language", flat=True)
+    for language in languages.distinct():
+        send_notification(
+            notification=Notification(
+                kind=NotificationKind.RECOMMENDATION_PUBLISHED,
+                topic=NotificationTopic.MAINTENANCE,
+                organisation=location.organisation,
+                location=location,
+                excerpt=recommendation.titles[language],
+            ),
+            users=is_approver & Q(language=language),
+        )

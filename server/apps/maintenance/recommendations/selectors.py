@@ -1,0 +1,114 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Case, Count, F, Q, QuerySet, When
+from django.db.models.fields.json import KT
+from django.utils.translation import get_language
+
+from apps.accounts.models import User
+from apps.common.errors import NotFoundError
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
+from apps.maintenance.enums import (
+    UNDECIDED_STATUSES,
+    UNPUBLISHED_STATUSES,
+    RecommendationPriority,
+    RecommendationSegment,
+    RecommendationStatus,
+)
+from apps.maintenance.models import Recommendation
+from apps.maintenance.selectors import get_listed_locations
+from apps.organisations.selectors import get_visible_locations
+
+RECOMMENDATION_ORDER_KEY = ("priority_rank", "-created_at", "id")
+
+IS_DRAFT = Q(status=RecommendationStatus.DRAFT)
+IS_REQUEST_PENDING = Q(status=RecommendationStatus.ACCEPTED, job=None, plan=None)
+
+_FILTER_BY_SEGMENT: dict[str, Q] = {
+    RecommendationSegment.PUBLISHED: ~Q(status__in=UNPUBLISHED_STATUSES),
+    RecommendationSegment.CURRENT: Q(status__in=UNDECIDED_STATUSES)
+    | IS_REQUEST_PENDING,
+    RecommendationSegment.DRAFTS: IS_DRAFT,
+}
+
+_PRIORITY_RANK = Case(
+    *(
+        When(priority=priority, then=rank)
+        for rank, priority in enumerate(RecommendationPriority.values)
+    )
+)
+
+
+def get_visible_recommendations(*, user: User) -> QuerySet[Recommendation]:
+    recommendations = Recommendation.objects.filter(
+        location__in=get_visible_locations(user=user)
+    )
+    if user.role == Role.COORDINATOR:
+        return recommendations
+    return recommendations.exclude(status__in=UNPUBLISHED_STATUSES)
+
+
+def get_listed_recommendations(
+    *, user: User, segment: str, location_id: UUID | None = None
+) -> QuerySet[Recommendation]:
+    return get_visible_recommendations(user=user).filter(
+        _FILTER_BY_SEGMENT[segment],
+        location__in=get_listed_locations(user=user, location_id=location_id),
+    )
+
+
+def lock_recommendation(*, user: User, recommendation_id: UUID) -> Recommendation:
+    recommendations = get_visible_recommendations(user=user)
+    return get_by_id(recommendations.select_for_update(), recommendation_id)
+
+
+def select_rows(
+    recommendations: QuerySet[Recommendation],
+) -> QuerySet[Recommendation, Any]:
+    """Return the flat rows of RecommendationSerializer, in the active language."""
+    language = get_language()
+    return recommendations.values(
+        "id",
+        "location_id",
+        "category_id",
+        "equipment_id",
+        "est_cost",
+        "priority",
+        "every_days",
+        "vendor_id",
+        "status",
+        "snooze_until",
+        "job_id",
+        "plan_id",
+        "created_at",
+        title=KT(f"titles__{language}"),
+        reason=KT(f"reasons__{language}"),
+        priority_rank=_PRIORITY_RANK,
+        location_name=F("location__name"),
+        timezone=F("location__timezone"),
+        currency=F("location__organisation__currency"),
+        category_name=KT(f"category__names__{language}"),
+        vendor_name=F("vendor__name"),
+    )
+
+
+def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, Any]:
+    recommendations = get_visible_recommendations(user=user)
+    row = select_rows(recommendations.filter(pk=recommendation_id)).first()
+    if row is None:
+        raise NotFoundError
+    return row
+
+
+def count_drafts_by_location(*, user: User) -> QuerySet[Recommendation, Any]:
+    require_role(user, Role.COORDINATOR)
+    drafts = Recommendation.objects.filter(IS_DRAFT, location__is_archived=False)
+    return drafts.values(
+        "location_id",
+        location_name=F("location__name"),
+        organisation_name=F("location__organisation__name"),
+    ).annotate(
+        draft_count=Count("*"),
+        high_priority_count=Count("id", filter=Q(priority=RecommendationPriority.HIGH)),
+    )

@@ -1,0 +1,128 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_page_response,
+    build_page_schema,
+)
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.maintenance.recommendations import authoring, selectors
+from apps.maintenance.recommendations.decisions import decide_recommendation
+from apps.maintenance.recommendations.serializers import (
+    DraftCountSerializer,
+    NewRecommendationInputSerializer,
+    RecommendationDecisionInputSerializer,
+    RecommendationInputSerializer,
+    RecommendationQuerySerializer,
+    RecommendationSerializer,
+    ReviewInputSerializer,
+)
+
+
+class RecommendationListView(APIView):
+    @extend_schema(
+        operation_id="list_recommendations",
+        parameters=[RecommendationQuerySerializer],
+        responses=build_page_schema(RecommendationSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, RecommendationQuerySerializer)
+        recommendations = selectors.get_listed_recommendations(
+            user=get_user(request),
+            segment=query["segment"],
+            location_id=query.get("location_id"),
+        )
+        return build_page_response(
+            request,
+            selectors.select_rows(recommendations),
+            RecommendationSerializer,
+            ordering=selectors.RECOMMENDATION_ORDER_KEY,
+        )
+
+    @extend_schema(
+        operation_id="create_recommendation",
+        request=NewRecommendationInputSerializer,
+        responses={201: RecommendationSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, NewRecommendationInputSerializer)
+        recommendation = authoring.create_recommendation(user=get_user(request), **body)
+        return _build_response(request, recommendation.id, HTTPStatus.CREATED)
+
+
+class RecommendationView(APIView):
+    @extend_schema(
+        operation_id="get_recommendation", responses=RecommendationSerializer
+    )
+    def get(self, request: Request, recommendation_id: UUID) -> Response:
+        return _build_response(request, recommendation_id)
+
+    @extend_schema(
+        operation_id="update_recommendation",
+        request=RecommendationInputSerializer,
+        responses=RecommendationSerializer,
+    )
+    def patch(self, request: Request, recommendation_id: UUID) -> Response:
+        changes = parse_body(request, RecommendationInputSerializer)
+        authoring.update_recommendation(
+            user=get_user(request), recommendation_id=recommendation_id, changes=changes
+        )
+        return _build_response(request, recommendation_id)
+
+
+class DecisionView(APIView):
+    @extend_schema(
+        operation_id="decide_recommendation",
+        request=RecommendationDecisionInputSerializer,
+        responses=RecommendationSerializer,
+    )
+    def post(self, request: Request, recommendation_id: UUID) -> Response:
+        body = parse_body(request, RecommendationDecisionInputSerializer)
+        decide_recommendation(
+            user=get_user(request), recommendation_id=recommendation_id, **body
+        )
+        return _build_response(request, recommendation_id)
+
+
+class ReviewView(APIView):
+    @extend_schema(
+        operation_id="review_recommendation",
+        request=ReviewInputSerializer,
+        responses=RecommendationSerializer,
+    )
+    def post(self, request: Request, recommendation_id: UUID) -> Response:
+        body = parse_body(request, ReviewInputSerializer)
+        authoring.review_recommendation(
+            user=get_user(request), recommendation_id=recommendation_id, **body
+        )
+        return _build_response(request, recommendation_id)
+
+
+class DraftCountListView(APIView):
+    @extend_schema(
+        operation_id="list_draft_counts",
+        parameters=[PageQuerySerializer],
+        responses=build_page_schema(DraftCountSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        return build_page_response(
+            request,
+            selectors.count_drafts_by_location(user=get_user(request)),
+            DraftCountSerializer,
+            ordering=["organisation_name", "location_name", "location_id"],
+        )
+
+
+def _build_response(
+    request: Request, recommendation_id: UUID, status: int = HTTPStatus.OK
+) -> Response:
+    row = selectors.get_recommendation_row(
+        user=get_user(request), recommendation_id=recommendation_id
+    )
+    return Response(RecommendationSerializer(row).data, status)

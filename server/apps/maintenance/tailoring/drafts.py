@@ -1,0 +1,143 @@
+"""Keeps each location's draft recommendations in step with the rules."""
+
+import logging
+from collections.abc import Iterator, Sequence
+from datetime import date, timedelta
+
+from django.conf import settings
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone, translation
+
+from apps.accounts.models import User
+from apps.catalog.models import ServiceCategory
+from apps.catalog.selectors import get_active_categories
+from apps.maintenance.enums import (
+    UNDECIDED_STATUSES,
+    InspectionStatus,
+    RecommendationStatus,
+)
+from apps.maintenance.history import IS_OPEN_JOB
+from apps.maintenance.intervals import RULE_CATEGORY_SLUGS, Rule, get_rules
+from apps.maintenance.models import Recommendation
+from apps.maintenance.recommendations.selectors import IS_DRAFT
+from apps.maintenance.selectors import get_running_plans
+from apps.maintenance.tailoring.equipment_rules import EQUIPMENT_RULES
+from apps.maintenance.tailoring.estimates import estimate_visit
+from apps.maintenance.tailoring.facts import load_kitchen_facts
+from apps.maintenance.tailoring.kitchen_rules import KITCHEN_RULES
+from apps.maintenance.tailoring.suggestion import Suggestion
+from apps.organisations.models import Location, Organisation
+
+logger = logging.getLogger(__name__)
+
+REJECTED_STATUSES = (RecommendationStatus.DISMISSED, RecommendationStatus.DISCARDED)
+
+
+def refresh_all_drafts() -> None:
+    members = User.objects.filter(organisation=OuterRef("organisation"), is_active=True)
+    locations = Location.objects.filter(Exists(members), is_archived=False)
+    for location in locations.select_related("organisation"):
+        try:
+            refresh_drafts(location=location)
+        except Exception:
+            logger.exception("Draft refresh failed for location %s", location.id)
+
+
+@transaction.atomic
+def refresh_drafts(*, location: Location) -> None:
+    """Create, update and delete drafts. An edited draft is never overwritten."""
+    # The first lock orders two refreshes, and the second a refresh and a review.
+    Location.objects.select_for_update(no_key=True).filter(pk=location.pk).exists()
+    recommendations = list(location.recommendations.select_for_update())
+    old_drafts = {
+        recommendation.category_id: recommendation
+        for recommendation in recommendations
+        if recommendation.status == RecommendationStatus.DRAFT
+    }
+    for draft in _build_drafts(location, recommendations):
+        old_draft = old_drafts.pop(draft.category_id, None)
+        if old_draft is None:
+            draft.save()
+        elif not old_draft.is_edited:
+            draft.id, draft.created_at = old_draft.id, old_draft.created_at
+            draft.save(force_update=True)
+    for obsolete_draft in old_drafts.values():
+        obsolete_draft.delete()
+
+
+def delete_drafts(*, organisation: Organisation) -> None:
+    Recommendation.objects.filter(
+        IS_DRAFT, location__organisation=organisation
+    ).delete()
+
+
+def _build_drafts(
+    location: Location, recommendations: Sequence[Recommendation]
+) -> Iterator[Recommendation]:
+    facts, rules = load_kitchen_facts(location), get_rules()
+    today = location.get_local_date()
+    categories = _get_uncovered_categories(location)
+    for suggest_service in (*KITCHEN_RULES, *EQUIPMENT_RULES):
+        suggestion = suggest_service(facts)
+        if suggestion is None:
+            continue
+        rule = rules[suggestion.rule_key]
+        category = categories.get(rule.category_slug)
+        if category is None or _is_suppressed(category, rule, recommendations):
+            continue
+        last_done_on = facts.last_service_dates.get(rule.category_slug)
+        if rule.get_status(last_done_on, today) != InspectionStatus.UP_TO_DATE:
+            yield _build_draft(suggestion, rule, location, category, last_done_on)
+
+
+def _get_uncovered_categories(location: Location) -> dict[str, ServiceCategory]:
+    """Return, by slug, the rules' services that no active plan or open job covers."""
+    plans = get_running_plans().filter(location=location)
+    return (
+        get_active_categories()
+        .exclude(id__in=plans.values("category"))
+        .exclude(id__in=location.jobs.filter(IS_OPEN_JOB).values("category"))
+        .in_bulk(RULE_CATEGORY_SLUGS, field_name="slug")
+    )
+
+
+def _is_suppressed(
+    category: ServiceCategory, rule: Rule, recommendations: Sequence[Recommendation]
+) -> bool:
+    """True if the service is already recommended, or was rejected in its interval."""
+    cutoff = timezone.now() - timedelta(days=rule.every_days)
+    return any(
+        other.status in UNDECIDED_STATUSES
+        or other.is_request_pending
+        or (other.status in REJECTED_STATUSES and other.status_changed_at > cutoff)
+        for other in recommendations
+        if other.category_id == category.id
+    )
+
+
+def _build_draft(
+    suggestion: Suggestion,
+    rule: Rule,
+    location: Location,
+    category: ServiceCategory,
+    last_done_on: date | None,
+) -> Recommendation:
+    titles, reasons = {}, {}
+    for language, _name in settings.LANGUAGES:
+        with translation.override(language):
+            titles[language] = str(suggestion.title)
+            reasons[language] = suggestion.format_reason(rule.every_days, last_done_on)
+    estimate = estimate_visit(suggestion, location, category.id)
+    return Recommendation(
+        location=location,
+        category=category,
+        equipment=suggestion.equipment,
+        titles=titles,
+        reasons=reasons,
+        est_cost=estimate.cost,
+        priority=suggestion.priority,
+        every_days=rule.every_days if suggestion.is_recurring else None,
+        vendor=estimate.vendor,
+        status=RecommendationStatus.DRAFT,
+    )

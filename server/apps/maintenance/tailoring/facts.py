@@ -1,0 +1,106 @@
+"""What the rules know about one kitchen."""
+
+from collections import Counter
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from dateutil.relativedelta import relativedelta
+from django.utils import timezone
+
+from apps.jobs.enums import JobStatus
+from apps.maintenance.enums import WaterHardness
+from apps.maintenance.history import IS_SERVICE_DONE, get_last_service_dates
+from apps.maintenance.intervals import DAYS_PER_YEAR, RULE_CATEGORY_SLUGS
+from apps.maintenance.models import KitchenProfile
+from apps.maintenance.selectors import find_kitchen_profile
+from apps.organisations.models import Equipment, Location
+
+BLOCKAGE_CATEGORY_SLUG = "drain-clearing"
+# This many faults in 12 months are treated as a pattern.
+REPEAT_FAULT_COUNT = 2
+
+
+@dataclass(frozen=True)
+class Unit:
+    equipment: Equipment
+    # 0 when the installation date is unknown.
+    age_years: int
+    # In the last 12 months.
+    repair_count: int
+
+    @property
+    def has_repeat_repairs(self) -> bool:
+        return self.repair_count >= REPEAT_FAULT_COUNT
+
+    @property
+    def is_past_half_life(self) -> bool:
+        life_years = self.equipment.category.service_life_years
+        return life_years is not None and 2 * self.age_years >= life_years
+
+    @property
+    def is_worn(self) -> bool:
+        return self.has_repeat_repairs or self.is_past_half_life
+
+
+@dataclass(frozen=True)
+class KitchenFacts:
+    profile: KitchenProfile | None
+    units: list[Unit]
+    # In the last 12 months.
+    blockage_count: int
+    # By category slug.
+    last_service_dates: dict[str, date]
+
+    @property
+    def has_hard_water(self) -> bool:
+        return bool(self.profile and self.profile.water_hardness == WaterHardness.HARD)
+
+    def find_unit_by_slug(self, category_slugs: Collection[str]) -> Unit | None:
+        return _find_most_worn_unit(
+            unit
+            for unit in self.units
+            if unit.equipment.category.slug in category_slugs
+        )
+
+    def find_unit_by_group(self, group: str) -> Unit | None:
+        return _find_most_worn_unit(
+            unit for unit in self.units if unit.equipment.category.group == group
+        )
+
+
+def load_kitchen_facts(location: Location) -> KitchenFacts:
+    today = location.get_local_date()
+    year_ago = timezone.now() - timedelta(days=DAYS_PER_YEAR)
+    repairs = location.jobs.filter(
+        IS_SERVICE_DONE, completed_at__gte=year_ago, category__is_repair=True, plan=None
+    )
+    repair_counts = Counter(repairs.values_list("equipment_id", flat=True))
+    blockages = location.jobs.filter(
+        category__slug=BLOCKAGE_CATEGORY_SLUG, created_at__gte=year_ago, plan=None
+    ).exclude(status=JobStatus.CANCELLED)
+    equipment_in_use = location.equipment.filter(is_archived=False).select_related(
+        "category"
+    )
+    last_service_dates = get_last_service_dates([location], RULE_CATEGORY_SLUGS)
+    return KitchenFacts(
+        profile=find_kitchen_profile(location),
+        units=[
+            Unit(
+                equipment=equipment,
+                age_years=relativedelta(today, equipment.installed_on or today).years,
+                repair_count=repair_counts[equipment.id],
+            )
+            for equipment in equipment_in_use.order_by("label", "id")
+        ],
+        blockage_count=blockages.count(),
+        last_service_dates=last_service_dates[location.id],
+    )
+
+
+def _find_most_worn_unit(units: Iterable[Unit]) -> Unit | None:
+    return max(
+        units,
+        key=lambda unit: (unit.is_worn, unit.repair_count, unit.age_years),
+        default=None,
+    )

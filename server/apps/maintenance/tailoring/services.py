@@ -1,0 +1,35 @@
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+
+from apps.accounts.models import User
+from apps.common.errors import NotFoundError
+from apps.common.roles import Role, require_role
+from apps.jobs.services.references import get_open_location
+from apps.maintenance.enums import RuleKey
+from apps.maintenance.intervals import Rule, get_rules
+from apps.maintenance.models import KitchenProfile, RuleInterval
+from apps.maintenance.tailoring.drafts import refresh_drafts
+
+
+@transaction.atomic
+def save_kitchen_profile(
+    *, user: User, location_id: UUID, **answers: Any
+) -> KitchenProfile:
+    location = get_open_location(user, location_id)
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    profile, _is_new = KitchenProfile.objects.update_or_create(
+        location=location, defaults=answers
+    )
+    refresh_drafts(location=location)
+    return profile
+
+
+def set_rule_interval(*, user: User, key: str, every_days: int) -> Rule:
+    """Change an interval for every kitchen. Drafts follow at their next refresh."""
+    require_role(user, Role.COORDINATOR)
+    if key not in RuleKey.values:
+        raise NotFoundError
+    RuleInterval.objects.update_or_create(key=key, defaults={"every_days": every_days})
+    return get_rules()[RuleKey(key)]

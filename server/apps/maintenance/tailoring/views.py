@@ -1,0 +1,64 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_schema
+from apps.common.requests import get_user, parse_body
+from apps.common.roles import Role, require_role
+from apps.maintenance.intervals import get_rules
+from apps.maintenance.selectors import find_kitchen_profile, get_location
+from apps.maintenance.tailoring.serializers import (
+    KitchenAnswersSerializer,
+    KitchenProfileSerializer,
+    MaintenanceRuleSerializer,
+    RuleInputSerializer,
+)
+from apps.maintenance.tailoring.services import save_kitchen_profile, set_rule_interval
+
+
+class KitchenProfileView(APIView):
+    @extend_schema(
+        operation_id="get_kitchen_profile", responses=KitchenProfileSerializer
+    )
+    def get(self, request: Request, location_id: UUID) -> Response:
+        location = get_location(user=get_user(request), location_id=location_id)
+        profile = find_kitchen_profile(location)
+        return Response(KitchenProfileSerializer({"answers": profile}).data)
+
+    @extend_schema(
+        operation_id="save_kitchen_profile",
+        request=KitchenAnswersSerializer,
+        responses=KitchenProfileSerializer,
+    )
+    def put(self, request: Request, location_id: UUID) -> Response:
+        answers = parse_body(request, KitchenAnswersSerializer)
+        profile = save_kitchen_profile(
+            user=get_user(request), location_id=location_id, **answers
+        )
+        return Response(KitchenProfileSerializer({"answers": profile}).data)
+
+
+class RuleListView(APIView):
+    @extend_schema(
+        operation_id="list_maintenance_rules",
+        responses=build_page_schema(MaintenanceRuleSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        require_role(get_user(request), Role.COORDINATOR)
+        rules = MaintenanceRuleSerializer(list(get_rules().values()), many=True)
+        return Response({"results": rules.data, "next": None})
+
+
+class RuleView(APIView):
+    @extend_schema(
+        operation_id="set_rule_interval",
+        request=RuleInputSerializer,
+        responses=MaintenanceRuleSerializer,
+    )
+    def put(self, request: Request, key: str) -> Response:
+        body = parse_body(request, RuleInputSerializer)
+        rule = set_rule_interval(user=get_user(request), key=key, **body)
+        return Response(MaintenanceRuleSerializer(rule).data)
