@@ -668,6 +668,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /external-services/{serviceId}:
+    delete:
+      operationId: removeExternalService
+      parameters:
+      - in: path
+        name: serviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - external-services
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /files/{uploadId}:
     get:
       operationId: downloadFile
@@ -752,6 +775,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Home'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /inspection-summaries:
+    get:
+      operationId: listInspectionSummaries
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - inspection-summaries
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionSummaryPage'
           description: ''
         default:
           description: Error
@@ -956,6 +1012,11 @@ paths:
           maximum: 200
           minimum: 1
           default: 50
+      - in: query
+        name: planId
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: search
         schema:
@@ -2260,6 +2321,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /locations/{locationId}/external-services:
+    post:
+      operationId: recordExternalService
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExternalServiceInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/inspection-record:
+    get:
+      operationId: getInspectionRecord
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/inspection-record.pdf:
+    get:
+      operationId: getInspectionPdf
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/kitchen-profile:
+    get:
+      operationId: getKitchenProfile
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KitchenProfile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: saveKitchenProfile
+      parameters:
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KitchenAnswersRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/KitchenProfile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /locations/{locationId}/labels.pdf:
     get:
       operationId: getLocationLabelsPdf
@@ -2283,6 +2493,103 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/plan-vendors:
+    get:
+      operationId: listPlanVendors
+      parameters:
+      - in: query
+        name: categoryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanVendorPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-rules:
+    get:
+      operationId: listMaintenanceRules
+      tags:
+      - maintenance-rules
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRulePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /maintenance-rules/{key}:
+    put:
+      operationId: setRuleInterval
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+        required: true
+      tags:
+      - maintenance-rules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RuleInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceRule'
           description: ''
         default:
           description: Error
@@ -2825,6 +3132,127 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /plans:
+    get:
+      operationId: listPlans
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - plans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createPlan
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPlanInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plans/{planId}:
+    get:
+      operationId: getPlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updatePlan
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPlanInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /rate-cards:
     get:
       operationId: listRateCards
@@ -3018,6 +3446,232 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Receipt'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recommendations:
+    get:
+      operationId: listRecommendations
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: segment
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/RecommendationSegment'
+          default: published
+      tags:
+      - recommendations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecommendationPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createRecommendation
+      tags:
+      - recommendations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRecommendationInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recommendations/{recommendationId}:
+    get:
+      operationId: getRecommendation
+      parameters:
+      - in: path
+        name: recommendationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateRecommendation
+      parameters:
+      - in: path
+        name: recommendationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecommendationInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recommendations/{recommendationId}/decision:
+    post:
+      operationId: decideRecommendation
+      parameters:
+      - in: path
+        name: recommendationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecommendationDecisionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recommendations/{recommendationId}/review:
+    post:
+      operationId: reviewRecommendation
+      parameters:
+      - in: path
+        name: recommendationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recommendations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReviewInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /recommendations/draft-counts:
+    get:
+      operationId: listDraftCounts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - recommendations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DraftCountPage'
           description: ''
         default:
           description: Error
@@ -3861,6 +4515,18 @@ components:
       required:
       - name
       - phone
+    CookingFuel:
+      type: string
+      enum:
+      - gas
+      - electric
+      - solid
+    CookingVolume:
+      type: string
+      enum:
+      - low
+      - moderate
+      - high
     Country:
       type: object
       properties:
@@ -3898,6 +4564,40 @@ components:
           maxLength: 512
       required:
       - pushToken
+    DraftCount:
+      type: object
+      properties:
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        organisationName:
+          type: string
+        draftCount:
+          type: integer
+        highPriorityCount:
+          type: integer
+      required:
+      - draftCount
+      - highPriorityCount
+      - locationId
+      - locationName
+      - organisationName
+    DraftCountPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DraftCount'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Equipment:
       type: object
       properties:
@@ -4077,6 +4777,10 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
+        planId:
+          type: string
+          format: uuid
+          nullable: true
         dueDate:
           type: string
           format: date
@@ -4086,7 +4790,7 @@ components:
         preferredWindows:
           type: array
           items:
-            $ref: '#/components/schemas/PreferredWindow'
+            $ref: '#/components/schemas/Period'
         acceptanceDeadline:
           type: string
           format: date-time
@@ -4158,6 +4862,7 @@ components:
       - orgId
       - organisationName
       - photoCount
+      - planId
       - postcode
       - preferredWindows
       - returnNote
@@ -4245,11 +4950,40 @@ components:
       required:
       - code
       - message
+    ExternalServiceInputRequest:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        doneOn:
+          type: string
+          format: date
+        providerName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        certificateIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 3
+      required:
+      - categoryId
+      - doneOn
+      - providerName
     FileVariant:
       type: string
       enum:
       - full
       - thumbnail
+    GreaseTrap:
+      type: string
+      enum:
+      - none
+      - under_sink
+      - interceptor
     Health:
       type: object
       properties:
@@ -4269,12 +5003,18 @@ components:
           items:
             $ref: '#/components/schemas/Visit'
           description: The first few of the next 14 days.
+        recommendations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recommendation'
+          description: The first few open ones, by priority.
         hasJobs:
           type: boolean
           description: True with past jobs too.
       required:
       - groups
       - hasJobs
+      - recommendations
       - visits
     ImportPreviewItem:
       type: object
@@ -4329,6 +5069,114 @@ components:
       required:
       - message
       - rowNumber
+    InspectionItem:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        status:
+          $ref: '#/components/schemas/InspectionStatus'
+        everyDays:
+          type: integer
+        lastDoneOn:
+          type: string
+          format: date
+          nullable: true
+        nextDueOn:
+          type: string
+          format: date
+          nullable: true
+        openJobId:
+          type: string
+          format: uuid
+          nullable: true
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceEntry'
+          description: 3 years, newest first.
+      required:
+      - categoryId
+      - categoryName
+      - entries
+      - everyDays
+      - lastDoneOn
+      - nextDueOn
+      - openJobId
+      - planId
+      - status
+    InspectionRecord:
+      type: object
+      properties:
+        summary:
+          $ref: '#/components/schemas/InspectionSummary'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionItem'
+      required:
+      - items
+      - summary
+    InspectionStatus:
+      type: string
+      enum:
+      - up_to_date
+      - due_soon
+      - overdue
+      - no_record
+      - not_applicable
+    InspectionSummary:
+      type: object
+      properties:
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+        timezone:
+          type: string
+        hasProfile:
+          type: boolean
+        requiredCount:
+          type: integer
+        upToDateCount:
+          type: integer
+          description: Includes those due soon.
+        overdueCount:
+          type: integer
+      required:
+      - hasProfile
+      - locationId
+      - locationName
+      - orgId
+      - overdueCount
+      - requiredCount
+      - timezone
+      - upToDateCount
+    InspectionSummaryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InspectionSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Invite:
       type: object
       properties:
@@ -5058,6 +5906,10 @@ components:
           format: uuid
         urgency:
           $ref: '#/components/schemas/Urgency'
+        recommendationId:
+          type: string
+          format: uuid
+          nullable: true
       required:
       - categoryId
       - description
@@ -5245,6 +6097,10 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
+        planId:
+          type: string
+          format: uuid
+          nullable: true
         dueDate:
           type: string
           format: date
@@ -5254,7 +6110,7 @@ components:
         preferredWindows:
           type: array
           items:
-            $ref: '#/components/schemas/PreferredWindow'
+            $ref: '#/components/schemas/Period'
         acceptanceDeadline:
           type: string
           format: date-time
@@ -5323,6 +6179,7 @@ components:
       - orgId
       - organisationName
       - photoCount
+      - planId
       - postcode
       - preferredWindows
       - returnNote
@@ -5371,6 +6228,54 @@ components:
       - phone
       - rating
       - ratingCount
+    KitchenAnswers:
+      type: object
+      properties:
+        cookingVolume:
+          $ref: '#/components/schemas/CookingVolume'
+        cookingFuel:
+          $ref: '#/components/schemas/CookingFuel'
+        hasHood:
+          type: boolean
+        greaseTrap:
+          $ref: '#/components/schemas/GreaseTrap'
+        waterHardness:
+          $ref: '#/components/schemas/WaterHardness'
+      required:
+      - cookingFuel
+      - cookingVolume
+      - greaseTrap
+      - hasHood
+      - waterHardness
+    KitchenAnswersRequest:
+      type: object
+      properties:
+        cookingVolume:
+          $ref: '#/components/schemas/CookingVolume'
+        cookingFuel:
+          $ref: '#/components/schemas/CookingFuel'
+        hasHood:
+          type: boolean
+        greaseTrap:
+          $ref: '#/components/schemas/GreaseTrap'
+        waterHardness:
+          $ref: '#/components/schemas/WaterHardness'
+      required:
+      - cookingFuel
+      - cookingVolume
+      - greaseTrap
+      - hasHood
+      - waterHardness
+    KitchenProfile:
+      type: object
+      properties:
+        answers:
+          allOf:
+          - $ref: '#/components/schemas/KitchenAnswers'
+          nullable: true
+          description: Null until saved.
+      required:
+      - answers
     Line:
       type: object
       properties:
@@ -5590,6 +6495,36 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Location'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    MaintenanceRule:
+      type: object
+      properties:
+        key:
+          $ref: '#/components/schemas/RuleKey'
+        categorySlug:
+          type: string
+        everyDays:
+          type: integer
+        defaultEveryDays:
+          type: integer
+      required:
+      - categorySlug
+      - defaultEveryDays
+      - everyDays
+      - key
+    MaintenanceRulePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceRule'
         next:
           type: string
           format: uri
@@ -5904,6 +6839,83 @@ components:
       - country
       - currency
       - name
+    NewPlanInputRequest:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        vendorId:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 1000
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+        nextDue:
+          type: string
+          format: date
+        active:
+          type: boolean
+        locationId:
+          type: string
+          format: uuid
+      required:
+      - categoryId
+      - everyDays
+      - locationId
+      - nextDue
+      - vendorId
+    NewRecommendationInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 800
+        estCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        priority:
+          $ref: '#/components/schemas/RecommendationPriority'
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        locationId:
+          type: string
+          format: uuid
+        categoryId:
+          type: string
+          format: uuid
+      required:
+      - categoryId
+      - estCost
+      - locationId
+      - priority
+      - reason
+      - title
     NextStep:
       type: string
       enum:
@@ -6351,6 +7363,31 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+    PatchedPlanInputRequest:
+      type: object
+      properties:
+        categoryId:
+          type: string
+          format: uuid
+        vendorId:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          maxLength: 1000
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+        nextDue:
+          type: string
+          format: date
+        active:
+          type: boolean
     PatchedProfileInputRequest:
       type: object
       properties:
@@ -6390,6 +7427,36 @@ components:
           type: string
           minLength: 1
           maxLength: 3
+    PatchedRecommendationInputRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 800
+        estCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        priority:
+          $ref: '#/components/schemas/RecommendationPriority'
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
     PatchedRequestInputRequest:
       type: object
       properties:
@@ -6589,18 +7656,131 @@ components:
       - id
       - thumbnailUrl
       - url
-    PreferredWindow:
+    Plan:
       type: object
       properties:
-        start:
+        id:
           type: string
-          format: date-time
-        end:
+          format: uuid
+        locationId:
           type: string
-          format: date-time
+          format: uuid
+        locationName:
+          type: string
+        timezone:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        vendorId:
+          type: string
+          format: uuid
+        vendorName:
+          type: string
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        equipmentLabel:
+          type: string
+          nullable: true
+        description:
+          type: string
+        everyDays:
+          type: integer
+        nextDue:
+          type: string
+          format: date
+          description: The first due date without a job.
+        openJobDueDate:
+          type: string
+          format: date
+          nullable: true
+          description: The earliest due date of an uncompleted job.
+        active:
+          type: boolean
+        isArchived:
+          type: boolean
+          description: Its location or equipment is archived, so it creates no jobs.
       required:
-      - end
-      - start
+      - active
+      - categoryId
+      - categoryName
+      - description
+      - equipmentId
+      - equipmentLabel
+      - everyDays
+      - id
+      - isArchived
+      - locationId
+      - locationName
+      - nextDue
+      - openJobDueDate
+      - timezone
+      - vendorId
+      - vendorName
+    PlanPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plan'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PlanVendor:
+      type: object
+      properties:
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        afterHoursRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        vendorId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        isInArea:
+          type: boolean
+      required:
+      - afterHoursRate
+      - currency
+      - hourlyRate
+      - isInArea
+      - name
+      - tripFee
+      - vendorId
+    PlanVendorPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanVendor'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Quote:
       type: object
       properties:
@@ -6958,6 +8138,139 @@ components:
       - jobId
       - jobNumber
       - vendorName
+    Recommendation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        timezone:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        reason:
+          type: string
+        estCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Never null once published.
+        currency:
+          type: string
+        priority:
+          $ref: '#/components/schemas/RecommendationPriority'
+        everyDays:
+          type: integer
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorName:
+          type: string
+          nullable: true
+        status:
+          $ref: '#/components/schemas/RecommendationStatus'
+        snoozeUntil:
+          type: string
+          format: date
+          nullable: true
+        jobId:
+          type: string
+          format: uuid
+          nullable: true
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - categoryId
+      - categoryName
+      - currency
+      - equipmentId
+      - estCost
+      - everyDays
+      - id
+      - jobId
+      - locationId
+      - locationName
+      - planId
+      - priority
+      - reason
+      - snoozeUntil
+      - status
+      - timezone
+      - title
+      - vendorId
+      - vendorName
+    RecommendationDecision:
+      type: string
+      enum:
+      - accept
+      - snooze
+      - dismiss
+      - reopen
+    RecommendationDecisionInputRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/RecommendationDecision'
+        firstDueDate:
+          type: string
+          format: date
+          description: Required to accept a recurring recommendation.
+      required:
+      - decision
+    RecommendationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recommendation'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    RecommendationPriority:
+      type: string
+      enum:
+      - high
+      - medium
+      - low
+    RecommendationSegment:
+      type: string
+      enum:
+      - published
+      - current
+      - drafts
+    RecommendationStatus:
+      type: string
+      enum:
+      - open
+      - accepted
+      - snoozed
+      - dismissed
+      - draft
+      - discarded
     RecordedPaymentInputRequest:
       type: object
       properties:
@@ -7053,6 +8366,18 @@ components:
       - rejected
       - expired
       - unassigned
+    ReviewDecision:
+      type: string
+      enum:
+      - publish
+      - discard
+    ReviewInputRequest:
+      type: object
+      properties:
+        decision:
+          $ref: '#/components/schemas/ReviewDecision'
+      required:
+      - decision
     Role:
       type: string
       enum:
@@ -7060,6 +8385,36 @@ components:
       - approver
       - vendor
       - coordinator
+    RuleInputRequest:
+      type: object
+      properties:
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+      required:
+      - everyDays
+    RuleKey:
+      type: string
+      enum:
+      - hood_solid_fuel
+      - hood_high_volume
+      - hood_moderate_volume
+      - hood_low_volume
+      - fire_suppression
+      - extinguishers
+      - grease_interceptor
+      - grease_under_sink
+      - grease_line_jetting
+      - backflow
+      - ice_machine
+      - ice_machine_hard_water
+      - water_filter
+      - condenser_coils
+      - condenser_coils_worn
+      - hvac_filter
+      - hvac_service
+      - cooking_tune_up
     SelfCheck:
       type: string
       enum:
@@ -7150,6 +8505,32 @@ components:
       - orgId
       - role
       - vendorId
+    ServiceEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Of the job, else of the external service.
+        jobNumber:
+          type: integer
+          nullable: true
+          description: Null for a service done outside Pilotlight.
+        doneOn:
+          type: string
+          format: date
+        providerName:
+          type: string
+        certificates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Attachment'
+      required:
+      - certificates
+      - doneOn
+      - id
+      - jobNumber
+      - providerName
     ServiceRecord:
       type: object
       properties:
@@ -7771,6 +9152,12 @@ components:
           maxLength: 1000
       required:
       - note
+    WaterHardness:
+      type: string
+      enum:
+      - hard
+      - soft
+      - unknown
     WorkNote:
       type: object
       properties:
