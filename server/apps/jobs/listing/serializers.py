@@ -14,6 +14,7 @@ from apps.jobs.enums import (
     Urgency,
 )
 from apps.jobs.listing.enums import JobOrdering, JobSegment
+from apps.jobs.serializers.appointments import PeriodSerializer
 
 
 class JobQuerySerializer(serializers.Serializer):
@@ -27,6 +28,7 @@ class JobQuerySerializer(serializers.Serializer):
     category_group = EnumField(CategoryGroup, required=False)
     equipment_id = serializers.UUIDField(required=False)
     vendor_id = serializers.UUIDField(required=False)
+    plan_id = serializers.UUIDField(required=False)
     status = serializers.ListField(
         child=EnumField(JobStatus), required=False, max_length=len(JobStatus)
     )
@@ -44,11 +46,6 @@ class JobQuerySerializer(serializers.Serializer):
     is_stalled = serializers.BooleanField(required=False, allow_null=True)
     is_planned = serializers.BooleanField(required=False, allow_null=True)
     has_equipment = serializers.BooleanField(required=False, allow_null=True)
-
-
-class PreferredWindowSerializer(serializers.Serializer):
-    start = serializers.DateTimeField()
-    end = serializers.DateTimeField()
 
 
 class JobSummarySerializer(serializers.Serializer):
@@ -74,9 +71,10 @@ class JobSummarySerializer(serializers.Serializer):
     vendor_name = serializers.CharField(allow_null=True)
     hourly_rate = MoneyField(allow_null=True)
     trip_fee = MoneyField(allow_null=True)
+    plan_id = serializers.UUIDField(allow_null=True)
     due_date = serializers.DateField(allow_null=True)
     photo_count = serializers.IntegerField()
-    preferred_windows = PreferredWindowSerializer(many=True)
+    preferred_windows = PeriodSerializer(many=True)
     acceptance_deadline = serializers.DateTimeField(allow_null=True)
     waiting_since = serializers.DateTimeField()
     stalls_at = serializers.DateTimeField(allow_null=True)

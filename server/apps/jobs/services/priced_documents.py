@@ -25,16 +25,13 @@ def is_replay(
     lines: Sequence[Line],
     client_id: UUID | None,
 ) -> bool:
-    """Tell whether this assignment already has the user's `client_id` and `lines`."""
+    """Tell whether the user already sent `client_id` during this assignment."""
     if client_id is None or state.user is None:
         return False
-    identity = (client_id, state.user.id, state.job.assignment_id)
     for document in documents:
-        if (
-            document.client_id,
-            document.created_by_id,
-            document.assignment_id,
-        ) == identity:
+        is_own = document.created_by_id == state.user.id
+        is_current = document.assignment_id == state.job.assignment_id
+        if document.client_id == client_id and is_own and is_current:
             if document.lines != list(lines):
                 raise ClientIdConflictError(document.id)
             return True

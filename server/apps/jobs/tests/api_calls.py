@@ -1,5 +1,6 @@
 """A valid API call for each action, naming the job's latest rows."""
 
+from functools import partial
 from uuid import uuid4
 
 from apps.accounts.tests.clients import create_client
@@ -16,11 +17,15 @@ def get_detail(scenario, user):
 
 
 def call_action(scenario, user, action, **overrides):
+    return prepare_call(scenario, user, action, **overrides)()
+
+
+def prepare_call(scenario, user, action, **overrides):
     path, body = _build_calls(scenario)[action]
     client = create_client(user)
     if action == "update_request":
-        return client.patch(scenario.url, body | overrides)
-    return client.post(f"{scenario.url}/{path}", body | overrides)
+        return partial(client.patch, scenario.url, body | overrides)
+    return partial(client.post, f"{scenario.url}/{path}", body | overrides)
 
 
 def _get_first_id(rows):

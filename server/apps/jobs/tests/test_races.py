@@ -8,7 +8,7 @@ from apps.accounts.tests.clients import create_client
 from apps.common.tests.concurrency import run_concurrently
 from apps.jobs.models import Job
 from apps.jobs.services.expiry import expire_overdue_assignments
-from apps.jobs.tests.api_calls import call_action
+from apps.jobs.tests.api_calls import prepare_call
 from apps.jobs.tests.scenario import JobScenario
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -40,14 +40,14 @@ def test_double_tap_on_send_makes_one_job():
 
 def test_two_assignments_at_once_make_one():
     scenario = JobScenario()
-    assign = partial(call_action, scenario, scenario.coordinator, "assign_vendor")
+    assign = prepare_call(scenario, scenario.coordinator, "assign_vendor")
 
     assert get_status_codes(assign, assign) == [200, 409]
 
 
 def test_double_tap_on_approve_makes_one_decision():
     scenario = JobScenario().advance_to("quoted")
-    approve = partial(call_action, scenario, scenario.approver, "approve_quote")
+    approve = prepare_call(scenario, scenario.approver, "approve_quote")
 
     assert get_status_codes(approve, approve) == [200, 409]
 
@@ -56,8 +56,8 @@ def test_approval_cannot_undo_a_concurrent_cancellation():
     scenario = JobScenario().advance_to("quoted")
 
     run_concurrently(
-        partial(call_action, scenario, scenario.approver, "approve_quote"),
-        partial(call_action, scenario, scenario.coordinator, "cancel_job"),
+        prepare_call(scenario, scenario.approver, "approve_quote"),
+        prepare_call(scenario, scenario.coordinator, "cancel_job"),
     )
 
     state = scenario.state
@@ -71,10 +71,8 @@ def test_approval_never_applies_to_a_concurrent_revision():
     quote_id = scenario.state.pending_quote.id
 
     approval, _ = run_concurrently(
-        lambda: call_action(
-            scenario, scenario.approver, "approve_quote", quoteId=quote_id
-        ),
-        lambda: call_action(scenario, scenario.vendor_user, "submit_quote"),
+        prepare_call(scenario, scenario.approver, "approve_quote", quoteId=quote_id),
+        prepare_call(scenario, scenario.vendor_user, "submit_quote"),
     )
 
     state = scenario.state
@@ -93,7 +91,7 @@ def test_two_schedulers_and_a_late_acceptance_make_one_expiry(traveller):
     *_, acceptance = run_concurrently(
         expire_overdue_assignments,
         expire_overdue_assignments,
-        partial(call_action, scenario, scenario.vendor_user, "accept_assignment"),
+        prepare_call(scenario, scenario.vendor_user, "accept_assignment"),
     )
 
     assert acceptance.status_code in (404, 409)

@@ -13,8 +13,10 @@ import CalendarRange from "lucide-react-native/icons/calendar-range"
 import Clock from "lucide-react-native/icons/clock"
 import Plus from "lucide-react-native/icons/plus"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
 import { useProposeSlots } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
@@ -35,6 +37,7 @@ export default function SlotsForm({ job }: Props) {
   const { t } = useTranslation("vendor")
   const navigation = useRootNavigation()
   const proposal = useProposeSlots(job.id)
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const windowSheet = useDisclosure()
   const customSlotCard = useDisclosure()
   const [initialChoices] = useState(() => getInitialChoices(job))
@@ -63,6 +66,7 @@ export default function SlotsForm({ job }: Props) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <Header title={t("slots.title")} subtitle={formatJobSubtitle(job)} />
       }
@@ -109,11 +113,13 @@ export default function SlotsForm({ job }: Props) {
         />
       ))}
       {customSlotCard.isOpen ? (
-        <CustomSlotCard
-          timeZone={timeZone}
-          onAdd={handleAdd}
-          onCancel={customSlotCard.close}
-        />
+        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+          <CustomSlotCard
+            timeZone={timeZone}
+            onAdd={handleAdd}
+            onCancel={customSlotCard.close}
+          />
+        </View>
       ) : (
         <ChipRow>
           <Chip
