@@ -694,6 +694,8 @@ paths:
   /files/{uploadId}:
     get:
       operationId: downloadFile
+      description: A view that returns a file, and errors as JSON whatever `Accept`
+        names.
       parameters:
       - in: query
         name: expires
