@@ -3,7 +3,7 @@ import type { Category, CategoryGroup } from "services/api/categories"
 import type { Schemas } from "services/api/types"
 
 export type Symptom = keyof typeof requestText.symptoms
-export type SelfCheck = keyof typeof requestText.selfChecks.items
+export type SelfCheck = Schemas["SelfCheck"]
 
 export interface Guidance {
   /** Each symptom chip, in order, with the urgency that it sets by default. */

@@ -7,11 +7,11 @@ import PhotoPicker from "components/PhotoPicker/PhotoPicker"
 import Section from "components/Section/Section"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import Siren from "lucide-react-native/icons/siren"
-import { useRootNavigation } from "navigation/useRootNavigation"
 import { useEffect, useRef } from "react"
 import { type UseFormReturn, useFormState, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+import EquipmentWarnings from "screens/equipment/components/EquipmentWarnings/EquipmentWarnings"
 import DescriptionField from "screens/request/components/DescriptionField/DescriptionField"
 import WindowsField from "screens/request/components/WindowsField/WindowsField"
 import { getGuidance } from "screens/request/guidance/symptoms"
@@ -19,14 +19,15 @@ import { triageRequest } from "screens/request/guidance/triage"
 import type { RequestValues } from "screens/request/requestForm"
 import type { Category } from "services/api/categories"
 import { useEquipment } from "services/api/equipment"
+import { useUnitWarnings } from "services/api/equipmentReports"
 import type { Location } from "services/api/locations"
 import { isStoredPhoto } from "services/api/uploads"
 import type { RequestInput } from "services/outbox/types"
 import { useQueuedRequests } from "services/outbox/useOutboxItems"
 import { showToast } from "services/toast/toast"
 import { joinDetails } from "utils/text"
-import { useRequestDraft } from "../../drafts"
 import { setSymptom } from "../../symptomText"
+import { useSelfCheckFix } from "../../useSelfCheckFix"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import SelfChecks from "../SelfChecks/SelfChecks"
 import StepScreen from "../StepScreen/StepScreen"
@@ -54,12 +55,12 @@ export default function DetailsStep({
   onSend,
 }: Props) {
   const { t } = useTranslation(["request", "jobStatus"])
-  const navigation = useRootNavigation()
   const { control } = form
   const values = useWatch({ control, compute: (allValues) => allValues })
   const { isSubmitting } = useFormState({ control })
-  const { clearDraft } = useRequestDraft(values.clientId)
+  const { reportFix, isRecording } = useSelfCheckFix(values)
   const equipment = useEquipment(values.equipmentId ?? undefined).data
+  const warnings = useUnitWarnings(location.id, values.equipmentId)
   const queuedItem = useQueuedRequests().find(
     ({ clientId }) => clientId === values.clientId
   )
@@ -92,12 +93,6 @@ export default function DetailsStep({
     }
   )
 
-  function handleFixed() {
-    clearDraft()
-    navigation.goBack()
-    showToast({ message: t("selfChecks.noRequestSent"), tone: "success" })
-  }
-
   return (
     <StepScreen
       stepNumber={2}
@@ -127,6 +122,7 @@ export default function DetailsStep({
           message={queuedItem.refusalReason}
         />
       ) : null}
+      {warnings && <EquipmentWarnings warnings={warnings} task="request" />}
       <Column gap="sm">
         <AppText role="heading" variant="question">
           {question}
@@ -143,7 +139,11 @@ export default function DetailsStep({
         />
       </Column>
       {selfChecks && !hazard && !isEditingQueuedItem && (
-        <SelfChecks checks={selfChecks} onFixed={handleFixed} />
+        <SelfChecks
+          checks={selfChecks}
+          isLoading={isRecording}
+          onFixed={reportFix}
+        />
       )}
       {(!hazard || values.photos.length > 0) && (
         <PhotoPicker

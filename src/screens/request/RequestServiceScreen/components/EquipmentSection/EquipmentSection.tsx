@@ -1,22 +1,18 @@
 import AppText from "components/AppText/AppText"
-import CategoryIcon from "components/CategoryIcon/CategoryIcon"
-import ListRow from "components/ListRow/ListRow"
 import Section from "components/Section/Section"
 import Skeleton from "components/Skeleton/Skeleton"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
-import Tag from "components/Tag/Tag"
 import TextButton from "components/TextButton/TextButton"
 import { useDisclosure } from "hooks/useDisclosure"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
+import EquipmentRow from "screens/equipment/components/EquipmentRow/EquipmentRow"
+import { useEquipmentSearch } from "screens/equipment/useEquipmentSearch"
 import { useLocationEquipment } from "screens/request/useLocationEquipment"
 import type { Category, CategoryGroup } from "services/api/categories"
 import type { Equipment } from "services/api/equipment"
-import { useJobs } from "services/api/jobs"
 import type { Location } from "services/api/locations"
-import { getToday } from "utils/dates"
 import AddEquipmentSheet from "../AddEquipmentSheet/AddEquipmentSheet"
-import { useEquipmentSearch } from "./useEquipmentSearch"
 
 /** Keeps the services in view under a long equipment list. */
 const COLLAPSED_UNIT_COUNT = 4
@@ -41,7 +37,6 @@ export default function EquipmentSection({
   const { t } = useTranslation(["request", "common"])
   const equipment = useLocationEquipment(location.id)
   const searchEquipment = useEquipmentSearch(equipment.data, categories)
-  const currentJobs = useJobs({ segment: "current", locationId: location.id })
   const fullList = useDisclosure()
   const addSheet = useDisclosure()
   const units = query
@@ -52,16 +47,6 @@ export default function EquipmentSection({
   const shownUnits = fullList.isOpen
     ? units
     : units.slice(0, COLLAPSED_UNIT_COUNT)
-
-  function renderTag({ id, warrantyEndsOn }: Equipment) {
-    if (currentJobs.data?.some((job) => job.equipmentId === id)) {
-      return <Tag label={t("service.openJob")} tone="warning" />
-    }
-    if (warrantyEndsOn && warrantyEndsOn >= getToday(location.timezone)) {
-      return <Tag label={t("service.underWarranty")} tone="success" />
-    }
-    return undefined
-  }
 
   function renderEmptyState() {
     if (!equipment.data && !equipment.error && !equipment.isPaused) {
@@ -93,12 +78,9 @@ export default function EquipmentSection({
     >
       {units.length === 0 && renderEmptyState()}
       {shownUnits.map((unit) => (
-        <ListRow
+        <EquipmentRow
           key={unit.id}
-          title={unit.label}
-          subtitle={unit.area || unit.categoryName}
-          leading={<CategoryIcon categoryId={unit.categoryId} />}
-          trailing={renderTag(unit)}
+          unit={unit}
           onPress={() => onSelect(unit)}
         />
       ))}

@@ -13,9 +13,13 @@ import { useTranslation } from "react-i18next"
 import type { SelfCheck } from "screens/request/guidance/symptoms"
 import styles from "./styles"
 
-type Props = { checks: SelfCheck[]; onFixed: (check: SelfCheck) => unknown }
+type Props = {
+  checks: SelfCheck[]
+  isLoading: boolean
+  onFixed: (check: SelfCheck) => void
+}
 
-export default function SelfChecks({ checks, onFixed }: Props) {
+export default function SelfChecks({ checks, isLoading, onFixed }: Props) {
   const { t } = useTranslation("request")
   const { isOpen, open, close } = useDisclosure()
   const [selectedCheck, setSelectedCheck] = useState(
@@ -53,6 +57,7 @@ export default function SelfChecks({ checks, onFixed }: Props) {
             variant="secondary"
             icon={Check}
             label={t("selfChecks.fixed")}
+            isLoading={isLoading}
             isDisabled={!selectedCheck}
             onPress={() => selectedCheck && onFixed(selectedCheck)}
           />

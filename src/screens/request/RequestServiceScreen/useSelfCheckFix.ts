@@ -1,0 +1,43 @@
+import { useIsOnline } from "hooks/useIsOnline"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useRecordSelfCheckFix } from "services/api/equipmentReports"
+import { showToast } from "services/toast/toast"
+import type { SelfCheck } from "../guidance/symptoms"
+import type { RequestValues } from "../requestForm"
+import { useRequestDraft } from "./drafts"
+
+interface SelfCheckFix {
+  /** Drops the request, after noting the fix in its unit's history. */
+  reportFix(selfCheck: SelfCheck): void
+  isRecording: boolean
+}
+
+export function useSelfCheckFix({
+  clientId,
+  equipmentId,
+  description,
+}: RequestValues): SelfCheckFix {
+  const { t } = useTranslation("request")
+  const navigation = useRootNavigation()
+  const isOnline = useIsOnline()
+  const { clearDraft } = useRequestDraft(clientId)
+  const recordFix = useRecordSelfCheckFix()
+
+  function closeRequest(message: string): void {
+    clearDraft()
+    navigation.goBack()
+    showToast({ message, tone: "success" })
+  }
+
+  function reportFix(selfCheck: SelfCheck): void {
+    if (!equipmentId) return closeRequest(t("selfChecks.noRequestSent"))
+    if (!isOnline) return closeRequest(t("selfChecks.notRecorded"))
+    recordFix.mutate(
+      { equipmentId, selfCheck, description, clientId },
+      { onSuccess: () => closeRequest(t("selfChecks.recorded")) }
+    )
+  }
+
+  return { reportFix, isRecording: recordFix.isPending }
+}
