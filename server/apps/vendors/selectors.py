@@ -2,7 +2,7 @@ from typing import TYPE_CHECKING
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, OuterRef, Q, QuerySet
+from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
 from apps.common.postcodes import get_covering_area_postcodes
 from apps.common.roles import Role, require_role
@@ -29,9 +29,13 @@ def get_vendor_profiles(
     if active is not None:
         vendors = vendors.filter(active=active)
     category_links = Vendor.categories.through.objects.filter(vendor=OuterRef("pk"))
+    # A subquery, since a GROUP BY here would count every vendor's users for each page.
+    user_count = Vendor.objects.filter(pk=OuterRef("pk"), users__is_active=True).values(
+        count=Func("pk", function="COUNT", output_field=IntegerField())
+    )
     return vendors.annotate(
         category_ids=ArraySubquery(category_links.values("servicecategory")),
-        user_count=Count("users", filter=Q(users__is_active=True)),
+        user_count=Subquery(user_count),
     )
 
 

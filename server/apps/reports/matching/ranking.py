@@ -63,16 +63,6 @@ class Match:
         return self.has_users and self.return_reason is None
 
 
-def exclude_distant_matches(matches: Sequence[Match]) -> list[Match]:
-    """Drop the vendors outside the area, unless no local one is likely to accept."""
-    local_matches = [
-        match for match in matches if match.is_in_area or match.is_callback_vendor
-    ]
-    if any(match.is_likely_to_accept for match in local_matches):
-        return local_matches
-    return list(matches)
-
-
 def rank_matches(matches: Sequence[Match]) -> list[Match]:
     lowest_price = min(
         (match.visit_price for match in matches if match.visit_price),

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, Sum
+from django.db.models import Count, Exists, F, OuterRef, Q, Sum
 
 from apps.accounts.models import User
 from apps.common.money import ZERO
@@ -12,7 +12,7 @@ from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 from apps.jobs.selectors import get_visible_jobs
 from apps.reports.equipment.callbacks import find_callback_repair
-from apps.reports.matching.ranking import Match, exclude_distant_matches, rank_matches
+from apps.reports.matching.ranking import Match, rank_matches
 from apps.vendors.models import Vendor
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
@@ -20,7 +20,7 @@ from apps.vendors.selectors import (
     get_assignable_rate_cards,
 )
 
-MAX_MATCH_COUNT = 30
+MAX_MATCH_COUNT = 20
 UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APPROVED)
 
 
@@ -42,31 +42,36 @@ def get_job_matches(
     job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
 
     callback = find_callback_repair(job)
-    matches = _get_matches(job, search, callback.vendor_id if callback else None)
-    if not all_areas:
-        matches = exclude_distant_matches(matches)
+    callback_vendor_id = callback.vendor_id if callback else None
+    matches = _get_matches(job, search, callback_vendor_id, all_areas=all_areas)
+    if not all_areas and not any(match.is_likely_to_accept for match in matches):
+        matches = _get_matches(job, search, callback_vendor_id, all_areas=True)
 
     organisation_jobs = jobs.filter(organisation_id=job.organisation_id)
+    earlier_jobs = organisation_jobs.filter(created_at__lt=job.created_at)
     unpaid = organisation_jobs.filter(status__in=UNPAID_STATUSES).aggregate(
         count=Count("*"), total=Sum("amount", default=ZERO)
     )
     return JobMatches(
         matches=rank_matches(matches)[:MAX_MATCH_COUNT],
         callback=callback,
-        is_first_job=not organisation_jobs.filter(
-            created_at__lt=job.created_at
-        ).exists(),
+        is_first_job=not earlier_jobs.exists(),
         is_tax_rate_set=job.location.is_tax_rate_set,
         unpaid_invoice_count=unpaid["count"],
         unpaid_invoice_total=unpaid["total"],
     )
 
 
-def _get_matches(job: Job, search: str, callback_vendor_id: UUID | None) -> list[Match]:
+def _get_matches(
+    job: Job, search: str, callback_vendor_id: UUID | None, *, all_areas: bool
+) -> list[Match]:
     """Return a Match for each assignable vendor but the job's current one."""
     rate_cards = get_assignable_rate_cards(
         category_id=job.category_id, currency=job.organisation.currency
     )
+    is_in_area = build_local_rate_card_filter(job.location.postcode)
+    if not all_areas:
+        rate_cards = rate_cards.filter(is_in_area | Q(vendor_id=callback_vendor_id))
     if search:
         vendors = Vendor.objects.filter(build_vendor_search(search))
         rate_cards = rate_cards.filter(vendor__in=vendors)
@@ -83,7 +88,7 @@ def _get_matches(job: Job, search: str, callback_vendor_id: UUID | None) -> list
         accepted_count=F("vendor__accepted_count"),
         unaccepted_count=F("vendor__unaccepted_count"),
         acceptance_seconds_sum=F("vendor__acceptance_seconds_sum"),
-        is_in_area=build_local_rate_card_filter(job.location.postcode),
+        is_in_area=is_in_area,
         has_users=Exists(active_users),
     )
     return_reasons = dict(

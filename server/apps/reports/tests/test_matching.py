@@ -192,7 +192,8 @@ def test_restaurant_cannot_read_matches(job):
 
 @pytest.mark.parametrize("vendor_count", [1, 50])
 def test_query_count_is_constant(job, django_assert_num_queries, vendor_count):
-    RateCardFactory.create_batch(vendor_count)
+    for index in range(vendor_count):
+        create_vendor(f"Vendor {index}")
     client = create_client(CoordinatorFactory())
 
     with django_assert_num_queries(7):
