@@ -56,7 +56,9 @@ describe("queue", () => {
     await pressText(`Assign ${vendor.name}`)
 
     expect(await screen.findByText(`Sent to ${vendor.name}`)).toBeOnTheScreen()
-    await waitFor(() => expect(screen.queryByText("Smoker repair")).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText("Smoker repair")).not.toBeOnTheScreen()
+    )
   })
 
   test("a rejected job says why it came back", async () => {
@@ -72,7 +74,7 @@ describe("queue", () => {
     await renderAsCoordinator()
 
     expect(
-      await screen.findByText("Rejected: Van broke down")
+      await screen.findByText(/^Rejected: Van broke down/)
     ).toBeOnTheScreen()
   })
 
@@ -133,7 +135,9 @@ describe("assignment", () => {
     await fillField("Tax rate", "8.875")
     await pressText("Save tax rate")
 
-    await waitFor(() => expect(screen.queryByText("Set tax")).toBeNull())
+    await waitFor(() =>
+      expect(screen.queryByText("Set tax")).not.toBeOnTheScreen()
+    )
     expect(await approver.api.get(`/locations/${location.id}`)).toMatchObject({
       taxRate: "0.08875",
     })
@@ -227,6 +231,18 @@ describe("vendor import", () => {
 
     await screen.findByText("1 invite sent")
     expect(await listEmails("dispatch@drift.example")).toHaveLength(1)
+  })
+
+  test("the template opens in the share sheet", async () => {
+    const { device } = await renderAsCoordinator({ route: "VendorImport" })
+
+    await pressText("Get the template")
+
+    await waitFor(() =>
+      expect(device.sharing.shareFile).toHaveBeenCalledWith(
+        expect.objectContaining({ name: "Vendors.xlsx" })
+      )
+    )
   })
 
   test("a file with an invalid row shows the error and cannot be imported", async () => {

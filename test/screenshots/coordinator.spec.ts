@@ -117,6 +117,16 @@ test("assignment with no vendor", async ({ app }) => {
   await app.capture("assign-empty")
 })
 
+test("assignment of a cancelled job", async ({ app }) => {
+  const { job } = await createJob({ stage: "cancelled" })
+  await app.open({
+    role: "coordinator",
+    route: "AssignVendor",
+    params: { jobId: job.id },
+  })
+  await app.capture("assign-closed")
+})
+
 test("reassignment", async ({ app, page }) => {
   const vendor = await createVendor({
     name: "Tri-State Commercial Plumbing and Drain Services",
@@ -143,7 +153,7 @@ test("vendors", async ({ app, page }) => {
   await page.getByRole("button", { name: "Northline" }).first().click()
   await app.capture("vendor")
   await getButton(page, "coordinator:vendor.archive").scrollIntoViewIfNeeded()
-  await app.capture("vendor-rates")
+  await app.capture("vendor-details")
   await page.getByRole("button", { name: "/h" }).first().click()
   await app.capture("rates-edit")
   await getButton(page, "common:actions.back").click()
@@ -158,6 +168,17 @@ test("vendors", async ({ app, page }) => {
   await app.navigate("NewVendor")
   await getButton(page, "coordinator:vendorForm.create").click()
   await app.capture("vendor-new-errors")
+  await page
+    .getByLabel(translate("coordinator:vendorForm.name"))
+    .fill("Keystone Cooling")
+  await page
+    .getByLabel(translate("coordinator:vendorForm.postcodes"))
+    .fill("07030")
+  await getButton(page, "coordinator:vendorForm.services").click()
+  await page.getByRole("checkbox").first().click()
+  await getButton(page, "common:actions.done").click()
+  await getButton(page, "coordinator:vendorForm.create").click()
+  await app.capture("vendor-created")
 })
 
 test("archived vendor", async ({ app, page }) => {

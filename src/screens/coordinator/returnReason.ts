@@ -1,13 +1,21 @@
 import i18n from "locales/i18n"
 import type { JobSummary } from "services/api/jobs"
 
+/** The job's timeline has the whole note. */
+const MAX_NOTE_LENGTH = 60
+
 /** Says why the job came back to the queue, if it did. */
 export function describeReturn({
   returnReason,
   returnNote,
 }: Pick<JobSummary, "returnReason" | "returnNote">): string | undefined {
   if (!returnReason) return undefined
+  const characters = [...returnNote]
+  const note =
+    characters.length > MAX_NOTE_LENGTH
+      ? `${characters.slice(0, MAX_NOTE_LENGTH).join("")}…`
+      : returnNote
   return i18n.t(`coordinator:returnReasons.${returnReason}`, {
-    note: returnNote,
+    note,
   })
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useApi, useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
-import { getPagedRowOptions } from "./pagedRow"
+import { getListedRowOptions } from "./listedRow"
 import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
@@ -33,6 +33,6 @@ export function useRestaurant(orgId: string): UseQueryResult<Restaurant> {
       readData(
         api.GET("/organisations/{orgId}", { params: { path: { orgId } } })
       ),
-    ...getPagedRowOptions<Restaurant>(queryClient, "/organisations", orgId),
+    ...getListedRowOptions<Restaurant>(queryClient, "/organisations", orgId),
   })
 }

@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query"
 import { useApi, useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
-import { getPagedRowOptions } from "./pagedRow"
+import { getListedRowOptions } from "./listedRow"
 import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { ApiPath, QueryParams, Schemas } from "./types"
@@ -47,7 +47,7 @@ export function useVendor(vendorId: string): UseQueryResult<Vendor> {
       readData(
         api.GET("/vendors/{vendorId}", { params: { path: { vendorId } } })
       ),
-    ...getPagedRowOptions<Vendor>(queryClient, "/vendors", vendorId),
+    ...getListedRowOptions<Vendor>(queryClient, "/vendors", vendorId),
   })
 }
 

@@ -6,7 +6,7 @@ import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import { describeReturn } from "../returnReason"
 
-/** Says why the job is in the queue, or how long it has been. */
+/** Says why the job is in the queue, and for how long. */
 export function describeQueueStatus(job: JobSummary, now: Date): string {
   if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
     const minutesLeft = differenceInMinutes(job.acceptanceDeadline, now)
@@ -19,10 +19,10 @@ export function describeQueueStatus(job: JobSummary, now: Date): string {
   const duration = formatApproximateDuration(
     Math.max(1, differenceInMinutes(now, job.waitingSince))
   )
-  if (job.nextStep === "assign_vendor") {
-    return (
-      describeReturn(job) ?? i18n.t("coordinator:queue.waiting", { duration })
-    )
+  if (job.nextStep === "assign_vendor" && !job.returnReason) {
+    return i18n.t("coordinator:queue.waiting", { duration })
   }
-  return joinDetails([describeJobStatus(job, "coordinator").title, duration])
+  const cause =
+    describeReturn(job) ?? describeJobStatus(job, "coordinator").title
+  return joinDetails([cause, duration])
 }

@@ -49,7 +49,7 @@ export default function RestaurantDetailScreen({
               <StatTile label={t("rates.currency")} value={currency} />
             </Row>
             <JobLinks filters={{ orgId }} />
-            <Section title={t("restaurant.locations")}>
+            <Section title={t("restaurant.locations")} gap="sm">
               <QueryView
                 query={locations}
                 isCompact

@@ -7,6 +7,7 @@ import Notice from "components/Notice/Notice"
 import QueryView from "components/QueryView/QueryView"
 import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
+import Section from "components/Section/Section"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import Archive from "lucide-react-native/icons/archive"
@@ -15,13 +16,13 @@ import Phone from "lucide-react-native/icons/phone"
 import Users from "lucide-react-native/icons/users"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import { useRateCards } from "services/api/rateCards"
 import { useUpdateVendor, useVendor, type Vendor } from "services/api/vendors"
 import JobLinks from "../components/JobLinks/JobLinks"
 import ArchiveVendorButton from "./components/ArchiveVendorButton/ArchiveVendorButton"
 import RatesSection from "./components/RatesSection/RatesSection"
 import VendorFacts from "./components/VendorFacts/VendorFacts"
+import VendorStats from "./components/VendorStats/VendorStats"
 
 export default function VendorDetailScreen({
   navigation,
@@ -86,8 +87,9 @@ export default function VendorDetailScreen({
                 message={t("vendor.archivedMessage")}
               />
             )}
-            <VendorFacts vendor={vendor} />
-            <View>
+            <VendorStats vendor={vendor} />
+            <RatesSection vendor={vendor} query={rateCards} />
+            <Section title={t("vendor.activity")}>
               <ListRow
                 title={t("vendor.users")}
                 status={
@@ -108,8 +110,8 @@ export default function VendorDetailScreen({
                 onPress={() => navigation.navigate("VendorUsers", { vendorId })}
               />
               <JobLinks filters={{ vendorId }} />
-            </View>
-            <RatesSection vendor={vendor} query={rateCards} />
+            </Section>
+            <VendorFacts vendor={vendor} />
             <ArchiveVendorButton vendor={vendor} />
           </>
         )}

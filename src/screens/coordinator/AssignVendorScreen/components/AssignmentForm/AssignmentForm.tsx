@@ -18,7 +18,7 @@ import MatchCard from "../MatchCard/MatchCard"
 import RequestCard from "../RequestCard/RequestCard"
 import VendorSearchSheet from "../VendorSearchSheet/VendorSearchSheet"
 
-const BEST_MATCH_COUNT = 8
+const BEST_MATCH_COUNT = 5
 
 export default function AssignmentForm({ job }: { job: JobDetail }) {
   const { t } = useTranslation("coordinator")

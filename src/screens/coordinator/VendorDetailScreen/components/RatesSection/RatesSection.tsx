@@ -46,7 +46,7 @@ export default function RatesSection({ vendor, query }: Props) {
   }
 
   return (
-    <Section title={t("rates.title")}>
+    <Section title={t("rates.title")} gap="xs">
       <QueryView query={query} isCompact skeleton={<SkeletonRows count={2} />}>
         {renderRates}
       </QueryView>

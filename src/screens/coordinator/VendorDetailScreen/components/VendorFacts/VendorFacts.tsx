@@ -3,12 +3,9 @@ import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import Divider from "components/Divider/Divider"
 import KeyValueRow from "components/KeyValueRow/KeyValueRow"
-import Row from "components/Row/Row"
-import StatTile from "components/StatTile/StatTile"
+import Section from "components/Section/Section"
 import { useTranslation } from "react-i18next"
-import { formatAcceptanceRate } from "screens/coordinator/vendorRecord"
 import type { Vendor } from "services/api/vendors"
-import { formatNumber } from "utils/numberFormat"
 
 export default function VendorFacts({ vendor }: { vendor: Vendor }) {
   const { t } = useTranslation("coordinator")
@@ -16,21 +13,7 @@ export default function VendorFacts({ vendor }: { vendor: Vendor }) {
   const notSet = t("vendor.notSet")
 
   return (
-    <>
-      <Row isWrapping align="stretch">
-        <StatTile
-          label={t("vendor.rating")}
-          value={vendor.ratingCount > 0 ? formatNumber(vendor.rating, 1) : "–"}
-        />
-        <StatTile
-          label={t("vendor.acceptanceRate")}
-          value={formatAcceptanceRate(vendor) ?? "–"}
-        />
-        <StatTile
-          label={t("vendor.jobCount")}
-          value={formatNumber(vendor.acceptedCount)}
-        />
-      </Row>
+    <Section title={t("vendor.details")} gap="sm">
       <Card>
         <KeyValueRow label={t("vendor.phone")} value={vendor.phone || notSet} />
         <KeyValueRow
@@ -42,18 +25,18 @@ export default function VendorFacts({ vendor }: { vendor: Vendor }) {
           <AppText color="secondary">
             {t("vendor.serviceArea", { count: postcodes.length })}
           </AppText>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="bodyMedium" numberOfLines={4}>
             {postcodes.join(", ") || notSet}
           </AppText>
         </Column>
         <Divider />
         <Column gap="xxs">
           <AppText color="secondary">{t("vendor.paymentInstructions")}</AppText>
-          <AppText variant="label">
+          <AppText variant="bodyMedium">
             {vendor.paymentInstructions || notSet}
           </AppText>
         </Column>
       </Card>
-    </>
+    </Section>
   )
 }

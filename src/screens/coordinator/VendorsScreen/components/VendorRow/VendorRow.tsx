@@ -3,12 +3,23 @@ import ListRow from "components/ListRow/ListRow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { describeRating } from "screens/coordinator/vendorRecord"
+import { useCategories } from "services/api/categories"
 import type { Vendor } from "services/api/vendors"
+import { groupCategories } from "utils/categorySearch"
 import { joinDetails } from "utils/text"
+
+const MAX_TRADE_COUNT = 2
 
 export default function VendorRow({ vendor }: { vendor: Vendor }) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()
+  const categories = useCategories().data ?? []
+  const groups = groupCategories(
+    categories.filter(({ id }) => vendor.categoryIds.includes(id))
+  )
+  const trades = groups.slice(0, MAX_TRADE_COUNT).map(({ name }) => name)
+  if (groups.length > MAX_TRADE_COUNT)
+    trades.push(`+${groups.length - MAX_TRADE_COUNT}`)
 
   return (
     <ListRow
@@ -17,13 +28,7 @@ export default function VendorRow({ vendor }: { vendor: Vendor }) {
         vendor.active && vendor.userCount === 0 ? t("match.noUsers") : undefined
       }
       statusColor="warning"
-      subtitle={joinDetails([
-        describeRating(vendor),
-        t("vendors.serviceCount", { count: vendor.categoryIds.length }),
-        t("vendors.postcodeCount", {
-          count: vendor.serviceAreaPostcodes.length,
-        }),
-      ])}
+      subtitle={joinDetails([trades.join(", "), describeRating(vendor)])}
       leading={
         <Avatar
           name={vendor.name}
