@@ -35,9 +35,9 @@ class ConvertedPhoto:
     thumbnail: bytes
 
 
-def convert_photo(content: bytes) -> ConvertedPhoto:
+def convert_photo(file: IO[bytes]) -> ConvertedPhoto:
     try:
-        image = _decoder.submit(_decode_image, io.BytesIO(content)).result()
+        image = _decoder.submit(_decode_image, file).result()
     except Image.DecompressionBombError as error:
         raise TooLargeError(
             "photo_too_large",

@@ -28,10 +28,10 @@ def create_photo(
     *, user: User, file: File, client_id: UUID | None = None
 ) -> tuple[Upload, bool]:
     """Return the photo, and False if `client_id` had already created it."""
-    content = _read_file(file, MAX_PHOTO_MEGABYTES)
-    photo = convert_photo(content)
+    _check_size(file, MAX_PHOTO_MEGABYTES)
+    photo = convert_photo(file)
     with transaction.atomic():
-        upload, is_new = _get_or_create_row(user, UploadKind.PHOTO, content, client_id)
+        upload, is_new = _get_or_create_row(user, UploadKind.PHOTO, file, client_id)
         if is_new:
             upload.file.save(f"photos/{upload.id}.jpg", ContentFile(photo.full))
             upload.thumbnail.save(
@@ -45,7 +45,8 @@ def create_document(
     *, user: User, file: File, client_id: UUID | None = None
 ) -> tuple[Upload, bool]:
     """Return the PDF, and False if `client_id` had already created it."""
-    content = _read_file(file, MAX_DOCUMENT_MEGABYTES)
+    _check_size(file, MAX_DOCUMENT_MEGABYTES)
+    content = file.read()
     has_header = b"%PDF-" in content[:PDF_MARKER_RANGE]
     if not has_header or b"%%EOF" not in content[-PDF_MARKER_RANGE:]:
         raise InvalidFieldError(
@@ -53,7 +54,7 @@ def create_document(
             _("We couldn't read this file. Choose a complete PDF."),
             code="invalid_document",
         )
-    upload, is_new = _get_or_create_row(user, UploadKind.DOCUMENT, content, client_id)
+    upload, is_new = _get_or_create_row(user, UploadKind.DOCUMENT, file, client_id)
     if is_new:
         upload.file.save(f"documents/{upload.id}.pdf", ContentFile(content))
     return upload, is_new
@@ -90,16 +91,15 @@ def build_file_too_large_error(max_megabytes: int) -> TooLargeError:
     )
 
 
-def _read_file(file: File, max_megabytes: int) -> bytes:
+def _check_size(file: File, max_megabytes: int) -> None:
     if file.size > max_megabytes * MEGABYTE:
         raise build_file_too_large_error(max_megabytes)
-    return file.read()
 
 
 def _get_or_create_row(
-    user: User, kind: UploadKind, content: bytes, client_id: UUID | None
+    user: User, kind: UploadKind, file: File, client_id: UUID | None
 ) -> tuple[Upload, bool]:
-    content_hash = hashlib.sha256(content).hexdigest()
+    content_hash = _hash_file(file)
     upload, is_new = Upload.objects.get_or_create(
         owner=user,
         client_id=client_id or uuid.uuid4(),
@@ -108,3 +108,10 @@ def _get_or_create_row(
     if (upload.kind, upload.content_hash) != (kind, content_hash):
         raise ClientIdConflictError(upload.id)
     return upload, is_new
+
+
+def _hash_file(file: File) -> str:
+    digest = hashlib.sha256()
+    for chunk in file.chunks():
+        digest.update(chunk)
+    return digest.hexdigest()

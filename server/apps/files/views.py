@@ -11,6 +11,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.downloads import FileView
 from apps.common.errors import NotFoundError
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import RateLimit, consume_rate_limit
@@ -79,11 +80,7 @@ class DocumentsView(UploadView):
         )
 
 
-class DownloadView(PublicView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # iOS image views send `Accept: image/*`, which the JSON renderer would refuse.
-        return super().perform_content_negotiation(request, force=True)
-
+class DownloadView(PublicView, FileView):
     @extend_schema(
         operation_id="download_file",
         parameters=[DownloadQuerySerializer],
