@@ -69,7 +69,7 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
         }
         empty={
           <EmptyState
-            illustration="paid"
+            illustration="inbox"
             title={t("toPay.emptyTitle")}
             message={t("toPay.emptyMessage")}
             action={{
