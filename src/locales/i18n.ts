@@ -41,7 +41,7 @@ export function getLocale(): string {
 
 export function applyLanguage(preference: LanguagePreference): void {
   const language = preference === "device" ? getDeviceLanguage() : preference
-  if (language !== getLanguage()) i18n.changeLanguage(language)
+  if (language !== i18n.language) i18n.changeLanguage(language)
 }
 
 export default i18n
