@@ -1,7 +1,9 @@
 import os
 
 from channels.routing import ProtocolTypeRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
+from django.utils.module_loading import import_string
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 # Turns on the database pool in the production settings.
@@ -16,6 +18,10 @@ from apps.notifications.consumers import EventConsumer
 from config.middleware.body_limit import BodyLimitMiddleware
 from config.middleware.request_log import RequestLogMiddleware
 from config.middleware.request_queue import RequestQueueMiddleware
+
+# A mistyped import path stops start-up, instead of failing the first payment.
+for class_path in filter(None, (settings.PAYMENT_GATEWAY, settings.PUSH_SERVICE)):
+    import_string(class_path)
 
 http_application = RequestLogMiddleware(
     BodyLimitMiddleware(RequestQueueMiddleware(django_application))

@@ -39,7 +39,7 @@ SPREADSHEET_LIMIT = BodyLimit(
     spreadsheets.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
     spreadsheets.build_too_large_error,
 )
-LIMITS_BY_PATH = {
+UPLOAD_LIMITS_BY_PATH = {
     "/photos": _build_upload_limit(MAX_PHOTO_MEGABYTES),
     "/documents": _build_upload_limit(MAX_DOCUMENT_MEGABYTES),
     "/equipment/import": SPREADSHEET_LIMIT,
@@ -53,7 +53,7 @@ class BodyLimitExceededError(Exception):
 
 class BodyLimitMiddleware(BaseMiddleware):
     async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
-        limit = LIMITS_BY_PATH.get(scope["path"], JSON_LIMIT)
+        limit = UPLOAD_LIMITS_BY_PATH.get(scope["path"], JSON_LIMIT)
         content_length = dict(scope["headers"]).get(b"content-length")
         if content_length is None:
             await self._handle_chunked_body(scope, receive, send, limit)

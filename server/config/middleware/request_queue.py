@@ -1,4 +1,4 @@
-"""Lets only MAX_CONCURRENT_REQUESTS requests into Django at a time.
+"""Lets a limited number of requests into Django at a time, and queues the rest.
 
 This bounds a process's threads and memory. It also means that no request waits
 for the database pool under load, so the pool's timeout can be short in an outage.
@@ -12,7 +12,7 @@ from channels.middleware import BaseMiddleware
 from django.conf import settings
 
 from apps.common.errors import UnavailableError
-from config.middleware.body_limit import is_end_of_body
+from config.middleware.body_limit import UPLOAD_LIMITS_BY_PATH, is_end_of_body
 from config.middleware.errors import send_error
 
 # The app abandons a request after 15 seconds.
@@ -26,17 +26,21 @@ class QueueTimeoutError(Exception):
 class RequestQueueMiddleware(BaseMiddleware):
     def __init__(self, inner: Any) -> None:
         super().__init__(inner)
-        self.semaphore = asyncio.Semaphore(settings.MAX_CONCURRENT_REQUESTS)
+        self.semaphores = {
+            queue_name: asyncio.Semaphore(max_count)
+            for queue_name, max_count in settings.MAX_CONCURRENT_REQUESTS.items()
+        }
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
+        semaphore = self.semaphores[_get_queue_name(scope["path"])]
         exit_stack = ExitStack()
 
         # A request queues once its body has arrived, so a slow upload blocks nobody.
         async def receive_and_queue() -> Any:
             message = await receive()
             if is_end_of_body(message):
-                await self._acquire_semaphore()
-                exit_stack.callback(self.semaphore.release)
+                await _acquire_semaphore(semaphore)
+                exit_stack.callback(semaphore.release)
             return message
 
         try:
@@ -45,9 +49,18 @@ class RequestQueueMiddleware(BaseMiddleware):
         except QueueTimeoutError:
             await send_error(scope, send, lambda: UnavailableError("server_busy"))
 
-    async def _acquire_semaphore(self) -> None:
-        try:
-            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
-                await self.semaphore.acquire()
-        except TimeoutError as error:
-            raise QueueTimeoutError from error
+
+def _get_queue_name(path: str) -> str:
+    if path in UPLOAD_LIMITS_BY_PATH or path.startswith("/files/"):
+        return "files"
+    if path.startswith("/cards") or path.endswith("/payment"):
+        return "cards"
+    return "default"
+
+
+async def _acquire_semaphore(semaphore: asyncio.Semaphore) -> None:
+    try:
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise QueueTimeoutError from error

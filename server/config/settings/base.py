@@ -48,8 +48,13 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
-# The number of requests that one process handles at a time. Others queue.
-MAX_CONCURRENT_REQUESTS = env.int("MAX_CONCURRENT_REQUESTS", default=10)
+# The number of requests that one process handles at a time. Routes that call the
+# storage or the payment gateway queue apart, so that a hang there blocks no others.
+MAX_CONCURRENT_REQUESTS = {
+    "default": env.int("MAX_CONCURRENT_REQUESTS", default=10),
+    "files": 4,
+    "cards": 4,
+}
 
 TEMPLATES = [
     {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}

@@ -56,7 +56,7 @@ if env.bool("IS_ASGI_PROCESS", default=False):
     database["OPTIONS"]["pool"] = {
         "min_size": 2,
         # All WebSockets share one thread, and so one more connection.
-        "max_size": MAX_CONCURRENT_REQUESTS + 1,
+        "max_size": sum(MAX_CONCURRENT_REQUESTS.values()) + 1,
         "timeout": 3,
         # The pool's own retries back off for minutes. Without them, the next
         # request reconnects.

@@ -1,5 +1,7 @@
 from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
 
+from django.core.files.base import ContentFile
 from django.core.files.uploadedfile import SimpleUploadedFile
 from openpyxl import Workbook
 
@@ -19,3 +21,16 @@ def create_xlsx(workbook):
     content = BytesIO()
     workbook.save(content)
     return SimpleUploadedFile("table.xlsx", content.getvalue())
+
+
+def replace_in_xlsx(file, part_name, old_bytes, new_bytes):
+    source = ZipFile(file)
+    content = BytesIO()
+    with ZipFile(content, "w", ZIP_DEFLATED) as archive:
+        for name in source.namelist():
+            part = source.read(name)
+            if name == part_name:
+                assert old_bytes in part
+                part = part.replace(old_bytes, new_bytes)
+            archive.writestr(name, part)
+    return ContentFile(content.getvalue())

@@ -1,14 +1,17 @@
 from datetime import date
 from decimal import Decimal
-from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 from django.core.files.base import ContentFile
 
 from apps.common.errors import InvalidFieldError, TooLargeError
 from apps.common.spreadsheets.tables import Column, read_table
-from apps.common.tests.spreadsheets import create_csv, create_workbook, create_xlsx
+from apps.common.tests.spreadsheets import (
+    create_csv,
+    create_workbook,
+    create_xlsx,
+    replace_in_xlsx,
+)
 
 COLUMNS = (
     Column("Name", "name, nombre", "", is_required=True),
@@ -29,16 +32,8 @@ def read_error_message(file):
 
 
 def replace_in_part(part_name, old_bytes, new_bytes):
-    source = ZipFile(create_xlsx(create_workbook(HEADINGS, ["Coldline", 75])))
-    content = BytesIO()
-    with ZipFile(content, "w", ZIP_DEFLATED) as archive:
-        for name in source.namelist():
-            part = source.read(name)
-            if name == part_name:
-                assert old_bytes in part
-                part = part.replace(old_bytes, new_bytes)
-            archive.writestr(name, part)
-    return ContentFile(content.getvalue())
+    file = create_xlsx(create_workbook(HEADINGS, ["Coldline", 75]))
+    return replace_in_xlsx(file, part_name, old_bytes, new_bytes)
 
 
 @pytest.mark.parametrize(

@@ -6,7 +6,11 @@ import pytest
 from websockets.sync.client import connect
 
 from apps.accounts.tests.clients import create_access_token
-from apps.common.tests.processes import run_api_server, run_redis
+from apps.common.tests.processes import (
+    build_environment,
+    create_api_server,
+    create_redis,
+)
 from apps.jobs.tests.scenario import JobScenario
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -37,9 +41,9 @@ def test_event_crosses_processes_only_to_users_who_see_the_job():
     scenarios = [JobScenario().assign_vendor(), JobScenario().assign_vendor()]
 
     with ExitStack() as stack:
-        redis_url = stack.enter_context(run_redis())
-        http_address = stack.enter_context(run_api_server(redis_url))
-        socket_address = stack.enter_context(run_api_server(redis_url))
+        environment = build_environment(stack.enter_context(create_redis()))
+        http_address = stack.enter_context(create_api_server(environment)).address
+        socket_address = stack.enter_context(create_api_server(environment)).address
         sockets = [
             stack.enter_context(open_socket(socket_address, user))
             for scenario in scenarios

@@ -1,5 +1,3 @@
-import sys
-import time
 from datetime import timedelta
 
 import pytest
@@ -10,10 +8,10 @@ from django.core.management import CommandError, call_command
 from django.utils import timezone
 
 from apps.common.tests.processes import (
-    START_TIMEOUT_SECONDS,
     build_environment,
-    run_process,
-    run_redis,
+    create_redis,
+    create_worker,
+    wait_until,
 )
 from apps.jobs.tests.scenario import JobScenario
 from apps.operations import scheduler
@@ -23,22 +21,6 @@ from config import celery_app
 def create_overdue_assignment():
     with time_machine.travel(timezone.now() - timedelta(hours=5)):
         return JobScenario().assign_vendor()
-
-
-def run_worker(redis_url):
-    # The production settings would send the coordinators' e-mail to a mail server.
-    environment = build_environment(redis_url) | {
-        "DJANGO_SETTINGS_MODULE": "dev.e2e_settings",
-        "CELERY_BROKER_URL": redis_url,
-    }
-    command = [sys.executable, "-m", "celery", "--app=config", "worker"]
-    return run_process([*command, "--concurrency=1", "--without-mingle"], environment)
-
-
-def wait_until(is_done):
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while not is_done() and time.monotonic() < deadline:
-        time.sleep(0.2)
 
 
 def fail_step():
@@ -79,9 +61,11 @@ def test_worker_on_redis_returns_an_unaccepted_job_to_the_queue():
     scenario = create_overdue_assignment()
 
     with (
-        run_redis() as redis_url,
-        run_worker(redis_url),
-        Celery(broker=redis_url, set_as_current=False, fixups=[]) as beat,
+        create_redis() as redis,
+        create_worker(build_environment(redis)),
+        Celery(
+            broker=f"redis://{redis.address}", set_as_current=False, fixups=[]
+        ) as beat,
     ):
         beat.send_task(settings.CELERY_BEAT_SCHEDULE["minutely"]["task"])
         wait_until(lambda: scenario.job.status == "submitted")
