@@ -8192,6 +8192,9 @@ components:
           type: string
           format: date
           nullable: true
+        isRequestPending:
+          type: boolean
+          description: Accepted, with no job or plan yet.
         jobId:
           type: string
           format: uuid
@@ -8208,6 +8211,7 @@ components:
       - estCost
       - everyDays
       - id
+      - isRequestPending
       - jobId
       - locationId
       - locationName
@@ -8646,6 +8650,7 @@ components:
       - message_created
       - notification_created
       - unread_changed
+      - maintenance_changed
       - pong
     Spending:
       type: object
