@@ -1,6 +1,7 @@
 """Turns an uploaded CSV or XLSX file into grids of cells."""
 
 import csv
+import math
 from collections.abc import Iterable, Iterator
 from datetime import date
 from decimal import Decimal
@@ -48,9 +49,13 @@ def read_grids(file: File) -> list[Grid]:
         raise build_too_large_error()
     if content.startswith(ZIP_SIGNATURE):
         return _read_workbook(content)
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS).best()
-    if decoded is None:
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=CSV_ENCODINGS, threshold=math.inf
+    )
+    if not matches:
         raise _build_unreadable_error()
+    # The library's own ranking can prefer Windows-1252 for valid UTF-8 with a "€".
+    decoded = min(matches, key=lambda match: CSV_ENCODINGS.index(match.encoding))
     return [
         _number_rows(_read_csv(str(decoded), delimiter)) for delimiter in CSV_DELIMITERS
     ]

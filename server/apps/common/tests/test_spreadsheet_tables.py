@@ -63,6 +63,20 @@ def test_csv_encoding_does_not_change_the_values(encoding):
     assert read_values(file) == [["Peña Frío", "€75"]]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize("name", ["Oven", "½±§", "CAFÉ ÑU"])
+def test_csv_of_mostly_symbols_keeps_its_characters(encoding, name):
+    file = create_csv("Name;;;;;;Trip fee", f"{name};;;;;;€900", encoding=encoding)
+
+    assert read_values(file) == [[name, "€900"]]
+
+
+def test_binary_file_is_refused():
+    file = ContentFile(bytes(range(256)))
+
+    assert "couldn't read this file" in read_error_message(file)
+
+
 def test_row_number_counts_title_and_empty_rows():
     file = create_csv("Vendors", "", "Name,Trip fee", '"Two\nlines",1', "", "B,2")
 

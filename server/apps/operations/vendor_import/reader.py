@@ -175,6 +175,7 @@ class VendorReader:
             raise TooLargeError(
                 "spreadsheet_too_large",
                 _(
-                    "This file sets more than 30,000 rates. Split it into several files."
+                    "This file sets more than 30,000 rates. "
+                    "Split it into several files."
                 ),
             )
