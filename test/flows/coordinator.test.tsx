@@ -78,6 +78,20 @@ describe("queue", () => {
     ).toBeOnTheScreen()
   })
 
+  test("a job that awaits acceptance opens its reassignment", async () => {
+    const { vendor } = await createJob({
+      stage: "assigned",
+      categorySlug: "rotisserie-repair",
+      request: { urgency: "emergency" },
+    })
+    await renderAsCoordinator()
+
+    await pressText(/^Awaiting/)
+    await pressText("Rotisserie repair")
+
+    expect(await screen.findByText(`Now with ${vendor.name}`)).toBeOnTheScreen()
+  })
+
   test("a phone request starts from the restaurant that calls", async () => {
     await createRestaurant({ name: "Quince Diner" })
     await renderAsCoordinator()

@@ -27,7 +27,6 @@ UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APP
 @dataclass(frozen=True)
 class JobMatches:
     matches: list[Match]
-    callback: Job | None
     is_first_job: bool
     is_tax_rate_set: bool
     unpaid_invoice_count: int
@@ -54,7 +53,6 @@ def get_job_matches(
     )
     return JobMatches(
         matches=rank_matches(matches)[:MAX_MATCH_COUNT],
-        callback=callback,
         is_first_job=not earlier_jobs.exists(),
         is_tax_rate_set=job.location.is_tax_rate_set,
         unpaid_invoice_count=unpaid["count"],

@@ -24,17 +24,8 @@ class VendorMatchSerializer(RatesSerializer):
     return_reason = EnumField(ReturnReason, allow_null=True)
 
 
-class MatchCallbackSerializer(serializers.Serializer):
-    job_id = serializers.UUIDField(source="id")
-    job_number = serializers.IntegerField()
-    vendor_name = serializers.CharField(source="vendor.name")
-    completed_at = serializers.DateTimeField()
-    amount = MoneyField(allow_null=True)
-
-
 class JobMatchesSerializer(serializers.Serializer):
     matches = VendorMatchSerializer(many=True)
-    callback = MatchCallbackSerializer(allow_null=True)
     is_first_job = serializers.BooleanField()
     is_tax_rate_set = serializers.BooleanField()
     unpaid_invoice_count = serializers.IntegerField()

@@ -1,12 +1,12 @@
 import Header from "components/Header/Header"
 import JobRow from "components/JobRow/JobRow"
+import NoMatches from "components/NoMatches/NoMatches"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useJobs } from "services/api/jobs"
-import NoMatches from "../components/NoMatches/NoMatches"
 import { useSearchText } from "../useSearchText"
 import styles from "./styles"
 

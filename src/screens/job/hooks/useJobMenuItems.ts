@@ -7,6 +7,7 @@ import Pencil from "lucide-react-native/icons/pencil"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Siren from "lucide-react-native/icons/siren"
 import Star from "lucide-react-native/icons/star"
+import Truck from "lucide-react-native/icons/truck"
 import UserMinus from "lucide-react-native/icons/user-minus"
 import Wrench from "lucide-react-native/icons/wrench"
 import { useTranslation } from "react-i18next"
@@ -31,7 +32,7 @@ const SHEET_ACTIONS = [
 ] as const
 
 export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
-  const { t } = useTranslation("job")
+  const { t } = useTranslation(["job", "coordinator"])
   const navigation = useRootNavigation()
   const supportCall = useSupportCall(job)
   const repeatRequest = useRepeatRequest(job)
@@ -43,6 +44,15 @@ export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
       icon: Pencil,
       isOnlineOnly: true,
       onPress: () => navigation.navigate("EditRequest", { jobId: job.id }),
+    })
+  }
+  if (job.allowedActions.includes("unassign_vendor")) {
+    items.push({
+      label: t("coordinator:assign.reassignTitle"),
+      icon: Truck,
+      isOnlineOnly: true,
+      onPress: () =>
+        navigation.navigate("AssignVendor", { jobId: job.id }, { pop: true }),
     })
   }
   if (repeatRequest) items.push({ ...repeatRequest, icon: RotateCw })

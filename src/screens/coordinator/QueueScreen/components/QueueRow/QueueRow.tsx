@@ -17,8 +17,9 @@ function getStatusColor(job: JobSummary, now: Date): TextColor {
 function QueueRow({ job }: { job: JobSummary }) {
   const navigation = useRootNavigation()
   const now = useNow()
-  const routeName =
-    job.nextStep === "assign_vendor" ? "AssignVendor" : "JobDetail"
+  const needsVendor =
+    job.nextStep === "assign_vendor" || job.nextStep === "accept_assignment"
+  const routeName = needsVendor ? "AssignVendor" : "JobDetail"
 
   return (
     <JobRow
