@@ -5953,10 +5953,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/VendorMatch'
-        callback:
-          allOf:
-          - $ref: '#/components/schemas/MatchCallback'
-          nullable: true
         isFirstJob:
           type: boolean
         isTaxRateSet:
@@ -5968,7 +5964,6 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
       required:
-      - callback
       - isFirstJob
       - isTaxRateSet
       - matches
@@ -6534,30 +6529,6 @@ components:
       required:
       - next
       - results
-    MatchCallback:
-      type: object
-      properties:
-        jobId:
-          type: string
-          format: uuid
-        jobNumber:
-          type: integer
-        vendorName:
-          type: string
-        completedAt:
-          type: string
-          format: date-time
-        amount:
-          type: string
-          format: decimal
-          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
-          nullable: true
-      required:
-      - amount
-      - completedAt
-      - jobId
-      - jobNumber
-      - vendorName
     Member:
       type: object
       properties:
