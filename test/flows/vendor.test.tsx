@@ -49,6 +49,23 @@ describe("quote editor", () => {
     expect(await screen.findByText("Send quote · $350.00")).toBeOnTheScreen()
   })
 
+  test("Start over discards the draft", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    const app = await openJobRoute(scenario, "QuoteEditor")
+    await fillFields({ Hours: "3" })
+    app.goBack()
+    app.navigate("QuoteEditor", { jobId: scenario.job.id })
+
+    await pressText("Start over")
+    await pressText("Discard")
+    await screen.findByText("Send quote · $150.00")
+    app.goBack()
+    app.navigate("QuoteEditor", { jobId: scenario.job.id })
+
+    expect(await screen.findByLabelText("Hours")).toHaveDisplayValue("1")
+    expect(screen.queryByText("Start over")).toBeNull()
+  })
+
   test("sending again after a lost response makes one quote", async () => {
     const scenario = await createJob({ stage: "accepted" })
     await openJobRoute(scenario, "QuoteEditor")
@@ -118,6 +135,20 @@ describe("visits", () => {
     expect(device.links.openUrl).toHaveBeenCalledWith(
       expect.stringContaining("12%20Mercer%20Street")
     )
+  })
+
+  test("the recorded time on site can be corrected", async () => {
+    await openJobRoute(await createJob({ stage: "completed" }))
+
+    await pressLabel("More actions")
+    await pressText("Correct time on site")
+    await pressLabel("Start time")
+    await pressText("12 AM")
+    await pressText(":00")
+    await pressText("Done")
+    await pressText("Save")
+
+    expect(await screen.findByText("Time corrected")).toBeOnTheScreen()
   })
 
   test("a visit report carries its photo and PDF certificate", async () => {

@@ -101,7 +101,8 @@ def _validate_worked_period(
 ) -> None:
     if period.end > now:
         raise InvalidFieldError("worked_period", _("A visit can't end in the future."))
-    if period.end < state.job.created_at:
+    # The app sends whole minutes.
+    if period.end < state.job.created_at.replace(second=0, microsecond=0):
         raise InvalidFieldError(
             "worked_period", _("A visit can't end before the job was requested.")
         )

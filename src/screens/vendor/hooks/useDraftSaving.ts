@@ -2,17 +2,20 @@ import type { DraftStore } from "hooks/useDraft"
 import { useEffect } from "react"
 import type { FieldValues, UseFormSubscribe } from "react-hook-form"
 
-/** Saves a form's values as its draft on every change, without a re-render. */
+/** Keeps a draft of a form while it differs from `initialValues`, with no re-render. */
 export function useDraftSaving<Values extends FieldValues>(
   subscribe: UseFormSubscribe<Values>,
-  { saveDraft }: DraftStore<Values>
+  draft: DraftStore<Values>,
+  initialValues: Values
 ): void {
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => saveDraft(values),
-      }),
-    [subscribe, saveDraft]
-  )
+  useEffect(() => {
+    const initialJson = JSON.stringify(initialValues)
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        if (JSON.stringify(values) === initialJson) draft.clearDraft()
+        else draft.saveDraft(values)
+      },
+    })
+  }, [subscribe, draft, initialValues])
 }

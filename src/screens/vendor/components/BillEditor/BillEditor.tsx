@@ -58,17 +58,19 @@ export default function BillEditor({
   const navigation = useRootNavigation()
   const draft = useDraft<BillValues>(draftKey)
   const [restoredValues, setRestoredValues] = useState(draft.readDraft)
+  const [initialValues] = useState(() => createBillValues(initialLines))
   const [openIndex, setOpenIndex] = useState<number | null>(0)
   const form = useForm({
     resolver: zodResolver(billSchema),
-    defaultValues: restoredValues ?? createBillValues(initialLines),
+    defaultValues: restoredValues ?? initialValues,
   })
-  useDraftSaving(form.subscribe, draft)
+  useDraftSaving(form.subscribe, draft, initialValues)
 
   function handleDiscardDraft() {
-    form.reset(createBillValues(initialLines))
+    form.reset(initialValues)
     draft.clearDraft()
     setRestoredValues(undefined)
+    setOpenIndex(0)
   }
 
   function handleSuccess(updatedJob: JobDetail) {

@@ -37,7 +37,7 @@ export default function VisitReportForm({ job }: Props) {
     defaultValues: draft.readDraft() ?? EMPTY_VISIT_REPORT,
   })
   const { field: outcome } = useController({ control, name: "isWorkFinished" })
-  useDraftSaving(subscribe, draft)
+  useDraftSaving(subscribe, draft, EMPTY_VISIT_REPORT)
 
   function handleSent() {
     draft.clearDraft()
