@@ -1,9 +1,6 @@
-from datetime import date
-
-from babel.dates import format_date
-from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 
+from apps.common.dates import format_long_date
 from apps.common.money import format_money
 from apps.common.spreadsheets.reports import PreviewItem
 from apps.operations.equipment_import.reader import UnitRecord
@@ -15,12 +12,13 @@ def build_preview_item(record: UnitRecord, *, currency: str) -> PreviewItem:
         _join_values(unit.category.name, unit.area),
         _join_values(f"{unit.make} {unit.model}".strip(), unit.serial),
     ]
+    # A spelled-out month shows the user how 01/02/2024 was read.
     if unit.installed_on:
-        details.append(_describe_date(_("Installed %(date)s"), unit.installed_on))
+        installed_on = format_long_date(unit.installed_on)
+        details.append(_("Installed %(date)s") % {"date": installed_on})
     if unit.warranty_ends_on:
-        details.append(
-            _describe_date(_("Warranty until %(date)s"), unit.warranty_ends_on)
-        )
+        warranty_ends_on = format_long_date(unit.warranty_ends_on)
+        details.append(_("Warranty until %(date)s") % {"date": warranty_ends_on})
     if unit.replacement_cost is not None:
         cost = format_money(unit.replacement_cost, currency)
         details.append(_("%(cost)s to replace") % {"cost": cost})
@@ -38,8 +36,3 @@ def build_preview_item(record: UnitRecord, *, currency: str) -> PreviewItem:
 
 def _join_values(*values: str) -> str:
     return " · ".join(value for value in values if value)
-
-
-def _describe_date(message: str, day: date) -> str:
-    """Spell the month out, so that the user sees how 01/02/2024 was read."""
-    return message % {"date": format_date(day, "long", locale=get_language())}

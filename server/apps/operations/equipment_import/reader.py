@@ -1,9 +1,8 @@
 """Matches each row of an equipment spreadsheet with a unit of the location."""
 
-from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
+from collections import Counter
+from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from django.utils.translation import gettext as _
@@ -12,17 +11,13 @@ from apps.common.errors import InvalidFieldError
 from apps.common.spreadsheets.tables import InvalidRowError, Row, normalise_name
 from apps.operations.equipment_import.columns import LABEL
 from apps.operations.equipment_import.parser import EquipmentRowParser
+from apps.operations.equipment_import.unit_index import (
+    UnitIndex,
+    UnitKey,
+    build_unit_key,
+)
 from apps.organisations.models import Equipment, Location
 from apps.organisations.services.equipment import validate_dates
-
-
-@dataclass(frozen=True)
-class UnitKey:
-    """The normalised values by which a row and a stored unit are compared."""
-
-    label: str
-    area: str
-    serial: str
 
 
 @dataclass(frozen=True)
@@ -47,18 +42,13 @@ class EquipmentReader:
             normalise_name(str(row.cells.get(LABEL, ""))) for row in rows
         )
         self._row_numbers_by_identity: dict[UUID | UnitKey | str, int] = {}
-        self._stored_keys = {
-            unit: _build_key(vars(unit)) for unit in location.equipment.all()
-        }
-        self._units_by_serial = defaultdict(list)
-        self._units_by_label = defaultdict(list)
-        for unit, key in self._stored_keys.items():
-            self._units_by_serial[key.serial].append(unit)
-            self._units_by_label[key.label].append(unit)
+        units = list(location.equipment.all())
+        self._active_units = UnitIndex(unit for unit in units if not unit.is_archived)
+        self._archived_units = UnitIndex(unit for unit in units if unit.is_archived)
 
     def read_row(self, row: Row) -> None:
         values = self._parser.parse_row(row)
-        key = _build_key(values)
+        key = build_unit_key(values)
         stored_unit = self._find_stored_unit(key)
         self._check_unique(key.serial or key, row)
         if stored_unit:
@@ -74,10 +64,10 @@ class EquipmentReader:
         self.records.append(record)
 
     def _find_stored_unit(self, key: UnitKey) -> Equipment | None:
-        """Match by serial number, else by name. An active unit takes precedence."""
-        units = self._units_by_serial[key.serial] if key.serial else []
-        units = units or self._list_namesakes(key)
-        units = [unit for unit in units if not unit.is_archived] or units[:1]
+        is_label_repeated = self._row_counts_by_label[key.label] > 1
+        units = self._active_units.list_matches(key, is_label_repeated)
+        if not units:
+            units = self._archived_units.list_matches(key, is_label_repeated)
         if len(units) > 1:
             raise InvalidRowError(
                 _(
@@ -86,15 +76,6 @@ class EquipmentReader:
                 )
             )
         return units[0] if units else None
-
-    def _list_namesakes(self, key: UnitKey) -> list[Equipment]:
-        units = self._units_by_label[key.label]
-        # Only the area tells two hand sinks apart. A unit with a unique name may move.
-        if len(units) > 1 or self._row_counts_by_label[key.label] > 1:
-            units = [unit for unit in units if self._stored_keys[unit].area == key.area]
-        if key.serial:
-            return [unit for unit in units if not self._stored_keys[unit].serial]
-        return units
 
     def _check_unique(self, identity: UUID | UnitKey | str, row: Row) -> None:
         first_row_number = self._row_numbers_by_identity.setdefault(
@@ -108,11 +89,3 @@ class EquipmentReader:
                 )
                 % {"row": first_row_number}
             )
-
-
-def _build_key(values: Mapping[str, Any]) -> UnitKey:
-    return UnitKey(
-        label=normalise_name(values["label"]),
-        area=normalise_name(values.get("area", "")),
-        serial=normalise_name(values.get("serial", "")),
-    )

@@ -119,8 +119,8 @@ def _draw_label(canvas: Canvas, sheet: LabelSheet, unit: Equipment) -> None:
     canvas.setFillColor(ACCENT_COLOUR)
     canvas.drawString(CODE_SIZE, prompt_y, _("Not working? Scan to report it."))
 
-    place = " · ".join(filter(None, [unit.location.name, unit.area]))
-    names = [build_text(unit.label, UNIT_NAME), build_text(place, CAPTION)]
+    caption = " · ".join(filter(None, [unit.location.name, unit.area]))
+    names = [build_text(unit.label, UNIT_NAME), build_text(caption, CAPTION)]
     names_y = prompt_y + PADDING
     width, height = sheet.label_width - CODE_SIZE - PADDING, logo_y - names_y
     frame = Frame(

@@ -1,0 +1,175 @@
+import { screen } from "@testing-library/react-native"
+import { createFryer, createFryerJob } from "test/api/equipment"
+import { createRestaurant } from "test/api/restaurants"
+import { createFakeDevice } from "test/fakeDevice"
+import { fillFields, pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+import { listJobs, sendRequest } from "test/requestSteps"
+
+async function scanFromHome({ device }, text) {
+  await pressLabel("Scan a label")
+  await device.scanCode(text)
+}
+
+async function launchAndScan({ requester, labelLink }) {
+  const app = await renderApp({ account: requester })
+  await scanFromHome(app, labelLink)
+  return app
+}
+
+/** Waits for `cachedText` in the request's equipment list before going offline. */
+async function launchOffline(account, cachedText) {
+  const app = await renderApp({ account, route: "RequestService" })
+  await screen.findByText(cachedText)
+  network.goOffline()
+  await app.restart()
+  return app
+}
+
+async function reportFix() {
+  await pressText("Not heating")
+  await pressText(/quick checks could save/)
+  await pressText("Plug and breaker")
+  await pressText("That fixed it")
+}
+
+describe("scanning", () => {
+  test("after a scan, a chip and Send make a request", async () => {
+    const fryer = await createFryer()
+    await launchAndScan(fryer)
+
+    await pressText("Not heating")
+    await sendRequest()
+
+    expect(await listJobs(fryer.requester)).toMatchObject([
+      { equipmentId: fryer.unit.id },
+    ])
+  })
+
+  test("offline, the same two taps queue the request", async () => {
+    const { requester, unit, labelLink } = await createFryer()
+    await scanFromHome(await launchOffline(requester, "Left fryer"), labelLink)
+
+    await pressText("Not heating")
+    await pressText(/^Send request/)
+
+    await screen.findByText("Nobody has received this yet")
+    network.goOnline()
+    await screen.findByText("Request sent")
+    expect(await listJobs(requester)).toMatchObject([{ equipmentId: unit.id }])
+  })
+
+  test("a label's link opened while signed out fills the request after sign-in", async () => {
+    const { requester, labelLink } = await createFryer()
+    const device = createFakeDevice()
+    device.links.getInitialUrl.mockResolvedValue(labelLink)
+    await renderApp({ device })
+
+    await pressText("Sign in")
+    await fillFields({
+      "E-mail": requester.email,
+      Password: requester.password,
+    })
+    await pressText("Sign in")
+
+    await screen.findByText("Fryer repair · Downtown")
+    expect(screen.getByText("Left fryer")).toBeOnTheScreen()
+  })
+
+  test("scanning another organisation's label reveals nothing", async () => {
+    const [{ labelLink }, { requester }] = await Promise.all([
+      createFryer({ label: "Secret unit" }),
+      createRestaurant(),
+    ])
+
+    await launchAndScan({ requester, labelLink })
+
+    await screen.findByText("That unit isn't in your equipment list")
+    expect(screen.queryByText(/Secret unit/)).toBeNull()
+  })
+
+  test.each([
+    "https://example.com/menu",
+    "pilotlight://equipment/warnings/request",
+  ])("the code %s is not taken for a label", async (labelLink) => {
+    const { requester } = await createRestaurant()
+
+    await launchAndScan({ requester, labelLink })
+
+    expect(
+      await screen.findByText("That isn't an equipment label")
+    ).toBeOnTheScreen()
+  })
+
+  test("a denied camera works once it is allowed in Settings", async () => {
+    const { requester } = await createRestaurant()
+    const { device } = await renderApp({ account: requester })
+    device.permissions.requestPermission.mockResolvedValueOnce(false)
+    await pressLabel("Scan a label")
+
+    await pressText("Open Settings")
+    await pressText("Try again")
+
+    expect(device.permissions.openSettings).toHaveBeenCalled()
+    expect(await screen.findByTestId("qr-scanner")).toBeOnTheScreen()
+  })
+})
+
+describe("before the request is sent", () => {
+  test("an open job for the unit is offered", async () => {
+    const fryer = await createFryer()
+    const { job } = await createFryerJob(fryer, "submitted")
+    await launchAndScan(fryer)
+
+    await pressText(`Open job #${job.jobNumber}`)
+
+    expect(await screen.findByText(job.description)).toBeOnTheScreen()
+  })
+
+  test("the warranty and a possible callback show offline", async () => {
+    const fryer = await createFryer({ warrantyEndsOn: "2099-03-01" })
+    await createFryerJob(fryer, "completed")
+    const app = await launchOffline(fryer.requester, "Under warranty")
+
+    await scanFromHome(app, fryer.labelLink)
+
+    await screen.findByText("Under warranty until Mar 2099")
+    expect(screen.getByText("Possible callback")).toBeOnTheScreen()
+  })
+
+  test("a self-check that fixed the unit is kept in its history", async () => {
+    const fryer = await createFryer()
+    const app = await launchAndScan(fryer)
+
+    await reportFix()
+
+    await screen.findByText(/noted in the unit's history/)
+    app.navigate("EquipmentDetail", { equipmentId: fryer.unit.id })
+    expect(
+      await screen.findByText("Fixed by staff: Plug and breaker")
+    ).toBeOnTheScreen()
+  })
+
+  test("a fix that can't be saved keeps the form", async () => {
+    await launchAndScan(await createFryer())
+    const refusal = { status: 503, code: "unavailable", message: "Try later." }
+    network.failRequests(/self-check-fixes/, refusal)
+
+    await reportFix()
+
+    await screen.findByText("Try later.")
+    expect(screen.getByText("That fixed it")).toBeOnTheScreen()
+  })
+
+  test("offline, a fix closes the request and says that it wasn't saved", async () => {
+    const { requester, labelLink } = await createFryer()
+    await scanFromHome(await launchOffline(requester, "Left fryer"), labelLink)
+
+    await reportFix()
+
+    expect(
+      await screen.findByText(/isn't in the unit's history/)
+    ).toBeOnTheScreen()
+  })
+})
