@@ -18,7 +18,7 @@ export const requestSchema = z.object({
   locationId: createChoiceSchema(),
   categoryId: createChoiceSchema(),
   equipmentId: z.string().nullable(),
-  recommendationId: z.string().optional(),
+  recommendationId: z.string().nullish(),
   symptom: z.custom<Symptom | null>(),
   description: createTextSchema({ min: 10, max: MAX_DESCRIPTION_LENGTH }),
   /** Null until the user overrides the default urgency. */
