@@ -23,6 +23,7 @@ class SocketEventType(models.TextChoices):
     MESSAGE_CREATED = "message_created"
     NOTIFICATION_CREATED = "notification_created"
     UNREAD_CHANGED = "unread_changed"
+    MAINTENANCE_CHANGED = "maintenance_changed"
     PONG = "pong"
 
 

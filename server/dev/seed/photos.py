@@ -89,6 +89,20 @@ def draw_data_plate(
     return image
 
 
+def draw_certificate(provider_name: str, service: str, date_text: str) -> Image.Image:
+    image, draw = _create_canvas("#d9d2c3", "#a89f8c")
+    draw.rectangle((70, 60, 730, 540), fill="#fffdf6")
+    draw.rectangle((90, 80, 710, 520), outline="#c22b1d", width=4)
+    for y, size, text in (
+        (170, 42, "CERTIFICATE OF SERVICE"),
+        (280, 32, service),
+        (340, 32, date_text),
+        (450, 28, provider_name),
+    ):
+        draw.text((400, y), text, fill=DARK_STEEL, font=_load_font(size), anchor="mm")
+    return image
+
+
 DRAWINGS: dict[str, Callable[[], Image.Image]] = {
     "data_plate": draw_data_plate,
     "fan": draw_fan,

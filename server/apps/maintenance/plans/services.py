@@ -16,6 +16,7 @@ from apps.jobs.services.references import (
     get_open_location,
     get_rate_card,
 )
+from apps.maintenance.events import announce_change
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.plans.selectors import get_plan
 from apps.maintenance.tailoring.drafts import refresh_drafts
@@ -49,6 +50,7 @@ def create_plan(
         active=active,
     )
     refresh_drafts(location=location)
+    announce_change(location)
     return get_plan(user=user, plan_id=plan.id)
 
 
@@ -68,6 +70,7 @@ def update_plan(
     }
     _validate_references(user, plan, new_values)
     save_changes(plan, new_values)
+    announce_change(plan.location)
     return get_plan(user=user, plan_id=plan_id)
 
 

@@ -24,6 +24,7 @@ from apps.maintenance.enums import (
     RecommendationStatus,
     ReviewDecision,
 )
+from apps.maintenance.events import announce_change
 from apps.maintenance.models import Recommendation
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
@@ -67,6 +68,7 @@ def create_recommendation(
     _validate_terms(user, recommendation)
     recommendation.save()
     refresh_drafts(location=location)
+    announce_change(location)
     _notify_approvers(recommendation)
     return recommendation
 
@@ -87,6 +89,7 @@ def update_recommendation(
     recommendation.is_edited = True
     _validate_terms(user, recommendation)
     recommendation.save()
+    announce_change(recommendation.location)
 
 
 @transaction.atomic
@@ -97,11 +100,12 @@ def review_recommendation(
     recommendation = _lock_editable_recommendation(user, recommendation_id)
     if decision == ReviewDecision.DISCARD:
         set_status(recommendation, RecommendationStatus.DISCARDED)
-        return
-    require_status(recommendation, RecommendationStatus.DRAFT)
-    _validate_terms(user, recommendation)
-    set_status(recommendation, RecommendationStatus.OPEN)
-    _notify_approvers(recommendation)
+    else:
+        require_status(recommendation, RecommendationStatus.DRAFT)
+        _validate_terms(user, recommendation)
+        set_status(recommendation, RecommendationStatus.OPEN)
+        _notify_approvers(recommendation)
+    announce_change(recommendation.location)
 
 
 def _lock_editable_recommendation(

@@ -84,6 +84,7 @@ def select_rows(
         "created_at",
         title=KeyTextTransform(language, "titles"),
         reason=KeyTextTransform(language, "reasons"),
+        is_request_pending=IS_REQUEST_PENDING,
         priority_rank=_PRIORITY_RANK,
         location_name=F("location__name"),
         timezone=F("location__timezone"),

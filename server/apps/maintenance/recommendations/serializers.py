@@ -64,6 +64,9 @@ class RecommendationSerializer(serializers.Serializer):
     vendor_name = serializers.CharField(allow_null=True)
     status = EnumField(RecommendationStatus)
     snooze_until = serializers.DateField(allow_null=True)
+    is_request_pending = serializers.BooleanField(
+        help_text="Accepted, with no job or plan yet."
+    )
     job_id = serializers.UUIDField(allow_null=True)
     plan_id = serializers.UUIDField(allow_null=True)
 

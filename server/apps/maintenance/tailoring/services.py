@@ -8,6 +8,7 @@ from apps.common.errors import NotFoundError
 from apps.common.roles import Role, require_role
 from apps.jobs.services.references import get_open_location
 from apps.maintenance.enums import RuleKey
+from apps.maintenance.events import announce_change
 from apps.maintenance.intervals import Rule, get_rules
 from apps.maintenance.models import KitchenProfile, RuleInterval
 from apps.maintenance.tailoring.drafts import refresh_drafts
@@ -23,6 +24,7 @@ def save_kitchen_profile(
         location=location, defaults=answers
     )
     refresh_drafts(location=location)
+    announce_change(location)
     return profile
 
 

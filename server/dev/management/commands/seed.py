@@ -9,6 +9,7 @@ from django.utils import timezone, translation
 from apps.accounts.models import User
 from dev.seed.clock import travel_to
 from dev.seed.jobs import seed_jobs
+from dev.seed.maintenance import seed_maintenance
 from dev.seed.notifications import settle_notifications
 from dev.seed.restaurants import seed_equipment, seed_invites, seed_restaurants
 from dev.seed.users import seed_coordinators
@@ -32,4 +33,5 @@ class Command(BaseCommand):
             seed_invites()
             seed_equipment()
             seed_jobs()
+            seed_maintenance()
             settle_notifications()

@@ -1,0 +1,12 @@
+from apps.maintenance.tailoring.drafts import refresh_drafts
+
+
+def get_drafts(location):
+    """Return the location's drafts by category slug."""
+    drafts = location.recommendations.filter(status="draft")
+    return {draft.category.slug: draft for draft in drafts}
+
+
+def get_refreshed_drafts(location):
+    refresh_drafts(location=location)
+    return get_drafts(location)
