@@ -2,6 +2,7 @@
 export interface JsonClient {
   get<Data>(path: string): Promise<Data>
   post<Data>(path: string, body?: object): Promise<Data>
+  put<Data>(path: string, body: object): Promise<Data>
   patch<Data>(path: string, body: object): Promise<Data>
   delete(path: string): Promise<void>
 }
@@ -38,6 +39,7 @@ export function createJsonClient(
   return {
     get: (path) => sendRequest("GET", path),
     post: (path, body) => sendRequest("POST", path, body),
+    put: (path, body) => sendRequest("PUT", path, body),
     patch: (path, body) => sendRequest("PATCH", path, body),
     delete: (path) => sendRequest("DELETE", path),
   }

@@ -138,7 +138,7 @@ test("locations and drafts", async ({ app, page }) => {
   await page.getByRole("button", { name }).click()
   await getRadio(page, "request:symptoms.due.label").click()
   await app.capture("routine-service")
-  await getButton(page, "request:close").click()
+  await getButton(page, "common:actions.close").click()
   await app.navigate("RequestService", { locationId: location.id })
   await app.capture("draft")
 })

@@ -13,7 +13,10 @@ import { useTranslation } from "react-i18next"
 import { applyFieldErrors } from "services/api/errors"
 import { showToast } from "services/toast/toast"
 
-type SaveCallbacks = { onSuccess: () => void; onError: (error: Error) => void }
+export type SaveCallbacks = {
+  onSuccess: () => void
+  onError: (error: Error) => void
+}
 
 type Props<Values extends FieldValues, Output> = {
   title: string

@@ -2,6 +2,7 @@ import type { Query, QueryKey } from "@tanstack/react-query"
 import type { Runtime } from "services/runtime/runtime"
 import { readData } from "./client"
 import { type JobListData, patchJobList } from "./jobListPatch"
+import { MAINTENANCE_PATHS } from "./maintenancePaths"
 import { MAX_PAGE_SIZE } from "./pagination"
 import { getQueryKey, invalidatePaths } from "./queryKeys"
 import type { ApiPath, QueryParams, Schemas } from "./types"
@@ -15,7 +16,7 @@ type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
 /** The routes, other than job lists, whose responses depend on jobs. */
 const JOB_DERIVED_PATHS: ApiPath[] = [
-  "/home",
+  ...MAINTENANCE_PATHS,
   "/jobs/counts",
   "/visits",
   "/equipment/warnings",

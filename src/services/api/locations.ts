@@ -8,6 +8,7 @@ import {
 import { useApi } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import { getListedRowOptions } from "./listedRow"
+import { MAINTENANCE_PATHS } from "./maintenancePaths"
 import { fetchAllPages } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { ApiPath, QueryParams, Schemas } from "./types"
@@ -23,7 +24,7 @@ type LocationFilters = Pick<
 const DEPENDENT_PATHS: ApiPath[] = [
   "/locations",
   "/equipment",
-  "/home",
+  ...MAINTENANCE_PATHS,
   "/organisations",
   "/organisations/{orgId}",
 ]

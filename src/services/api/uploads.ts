@@ -14,6 +14,19 @@ export interface StoredPhoto {
 /** A photo in a form: newly picked, or already on the server. */
 export type FormPhoto = StoredPhoto | Photo
 
+export interface StoredPdf {
+  storedName: string
+  name: string
+}
+
+/** A certificate or manifest in a form. */
+export interface FormCertificates {
+  photos: FormPhoto[]
+  pdf: StoredPdf | null
+}
+
+export const NO_CERTIFICATES: FormCertificates = { photos: [], pdf: null }
+
 interface UploadServices {
   api: ApiClient
   files: FileService
@@ -22,6 +35,7 @@ interface UploadServices {
 interface Uploads {
   /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
   uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
+  uploadCertificates(certificates: FormCertificates): Promise<string[]>
   uploadDocument(file: LocalFile): Promise<Schemas["Attachment"]>
 }
 
@@ -46,21 +60,34 @@ export async function uploadPhoto(
 export function useUploads(): Uploads {
   const { api, device } = useRuntime()
   const { files } = device
-  return {
-    async uploadPhotos(photos) {
-      const photoIds: string[] = []
-      // One at a time, so that on a weak signal each ends within the timeout.
-      for (const photo of photos) {
-        const { id } = isStoredPhoto(photo)
-          ? await uploadPhoto({ api, files }, photo)
-          : photo
-        photoIds.push(id)
-      }
-      return photoIds
-    },
-    uploadDocument: async (file) =>
-      readData(
-        api.POST("/documents", await buildMultipartOptions(files, file, {}))
-      ),
+
+  async function uploadPhotos(photos: readonly FormPhoto[]) {
+    const photoIds: string[] = []
+    // One at a time, so that on a weak signal each ends within the timeout.
+    for (const photo of photos) {
+      const { id } = isStoredPhoto(photo)
+        ? await uploadPhoto({ api, files }, photo)
+        : photo
+      photoIds.push(id)
+    }
+    return photoIds
   }
+
+  async function uploadDocument(file: LocalFile) {
+    const options = await buildMultipartOptions(files, file, {})
+    return readData(api.POST("/documents", options))
+  }
+
+  async function uploadCertificates({ photos, pdf }: FormCertificates) {
+    const photoIds = await uploadPhotos(photos)
+    if (!pdf) return photoIds
+    const { id } = await uploadDocument({
+      uri: files.getStoredFileUri(pdf.storedName),
+      name: pdf.name,
+      mimeType: "application/pdf",
+    })
+    return [...photoIds, id]
+  }
+
+  return { uploadPhotos, uploadCertificates, uploadDocument }
 }

@@ -2,6 +2,7 @@ import { useIsInForeground } from "hooks/useIsInForeground"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useEffect } from "react"
 import { patchJobRow, refreshJob, syncJobs } from "services/api/jobCache"
+import { MAINTENANCE_PATHS } from "services/api/maintenancePaths"
 import { fetchNewMessages } from "services/api/messageCache"
 import { UNREAD_PATHS } from "services/api/notifications"
 import { invalidatePaths } from "services/api/queryKeys"
@@ -51,6 +52,8 @@ function applyEvent(runtime: Runtime, event: SocketEvent): void {
   } else if (type === "notification_created" && notificationId) {
     invalidatePaths(runtime.queryClient, UNREAD_PATHS)
     newNotificationIds.emit(notificationId)
+  } else if (type === "maintenance_changed") {
+    invalidatePaths(runtime.queryClient, MAINTENANCE_PATHS)
   } else if (type === "unread_changed") {
     invalidatePaths(runtime.queryClient, UNREAD_PATHS)
     if (jobId) patchJobRow(runtime, jobId, { unreadMessageCount: 0 })

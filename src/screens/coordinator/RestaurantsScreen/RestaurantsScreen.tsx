@@ -9,6 +9,7 @@ import TabHeader from "components/TabHeader/TabHeader"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { getTimeZone } from "react-native-localize"
+import DraftQueueLink from "screens/maintenance/components/DraftQueueLink/DraftQueueLink"
 import { type Restaurant, useRestaurants } from "services/api/restaurants"
 import { formatDate } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
@@ -62,6 +63,7 @@ export default function RestaurantsScreen() {
         items={restaurants.data}
         keyExtractor={(restaurant) => restaurant.id}
         renderItem={({ item }) => renderRow(item)}
+        header={search ? undefined : <DraftQueueLink />}
         empty={
           search ? (
             <NoMatches />

@@ -4,6 +4,7 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CalendarX from "lucide-react-native/icons/calendar-x"
 import CircleX from "lucide-react-native/icons/circle-x"
 import Pencil from "lucide-react-native/icons/pencil"
+import Repeat from "lucide-react-native/icons/repeat"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Siren from "lucide-react-native/icons/siren"
 import Star from "lucide-react-native/icons/star"
@@ -14,6 +15,7 @@ import { useTranslation } from "react-i18next"
 import type { MenuItem } from "components/MenuSheet/MenuSheet"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import type { JobDetail } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import type { JobSheets } from "./useJobSheets"
 import { useRepeatRequest } from "./useRepeatRequest"
 import { useSupportCall } from "./useSupportCall"
@@ -34,6 +36,7 @@ const SHEET_ACTIONS = [
 export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
   const { t } = useTranslation(["job", "coordinator"])
   const navigation = useRootNavigation()
+  const { role } = useCurrentUser()
   const supportCall = useSupportCall(job)
   const repeatRequest = useRepeatRequest(job)
   const items: MenuItem[] = []
@@ -56,6 +59,14 @@ export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
     })
   }
   if (repeatRequest) items.push({ ...repeatRequest, icon: RotateCw })
+  const { planId } = job
+  if (planId && role !== "vendor") {
+    items.push({
+      label: t("maintenance:plan.view"),
+      icon: Repeat,
+      onPress: () => navigation.navigate("PlanDetail", { planId }),
+    })
+  }
 
   const sheetItems = SHEET_ACTIONS.filter(({ action }) =>
     job.allowedActions.includes(action)

@@ -7,6 +7,7 @@ import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import NewRecommendations from "screens/maintenance/components/NewRecommendations/NewRecommendations"
 import QueuedRequests from "screens/messaging/QueuedRequests/QueuedRequests"
 import { useCategories } from "services/api/categories"
 import { useEquipmentList } from "services/api/equipment"
@@ -29,11 +30,13 @@ export default function HomeScreen() {
   useEquipmentList()
   useEquipmentWarnings()
 
-  function renderIdle({ hasJobs }: Schemas["Home"]) {
+  function renderIdle({ hasJobs, recommendations }: Schemas["Home"]) {
     return (
       <>
         <ServiceShortcuts />
+        <NewRecommendations recommendations={recommendations} />
         <EmptyState
+          isCompact={recommendations.length > 0}
           illustration="kitchen"
           title={t(hasJobs ? "home.allClearTitle" : "home.emptyTitle")}
           message={t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")}
@@ -46,7 +49,11 @@ export default function HomeScreen() {
     )
   }
 
-  function renderActivity({ groups, visits }: Schemas["Home"]) {
+  function renderActivity({
+    groups,
+    visits,
+    recommendations,
+  }: Schemas["Home"]) {
     return (
       <>
         <TaskTiles groups={groups} locationId={locationId} />
@@ -64,6 +71,7 @@ export default function HomeScreen() {
           </Section>
         )}
         <ActiveJobs groups={groups} locationId={locationId} />
+        <NewRecommendations recommendations={recommendations} />
         <Section title={t("home.commonServices")} gap="sm">
           <ServiceShortcuts />
         </Section>

@@ -1,18 +1,15 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
-import FileCheck from "lucide-react-native/icons/file-check"
 import Timer from "lucide-react-native/icons/timer"
 import { useTranslation } from "react-i18next"
 import AppText from "components/AppText/AppText"
 import Button from "components/Button/Button"
 import Card from "components/Card/Card"
-import Chip from "components/Chip/Chip"
-import ChipRow from "components/ChipRow/ChipRow"
+import CertificateLinks from "components/CertificateLinks/CertificateLinks"
 import DateTile from "components/DateTile/DateTile"
 import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
-import { useExternalLinks } from "hooks/useExternalLinks"
 import type { Schemas } from "services/api/types"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
@@ -57,7 +54,6 @@ function formatVisitTime(visit: Visit, timeZone: string): string {
 
 export default function VisitCard({ visit, timeZone, onReschedule }: Props) {
   const { t } = useTranslation("job")
-  const { openUrl } = useExternalLinks()
   const { startedAt, finishedAt, certificates } = visit
   const outcome = getOutcome(visit)
 
@@ -74,21 +70,7 @@ export default function VisitCard({ visit, timeZone, onReschedule }: Props) {
       />
       {visit.workNote ? <AppText selectable>{visit.workNote}</AppText> : null}
       {visit.photos.length > 0 && <PhotoThumbnails photos={visit.photos} />}
-      {certificates.length > 0 && (
-        <ChipRow>
-          {certificates.map(({ id, url }, index) => (
-            <Chip
-              key={id}
-              icon={FileCheck}
-              label={t("visit.certificate", {
-                count: certificates.length,
-                position: index + 1,
-              })}
-              onPress={() => openUrl(url)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      <CertificateLinks certificates={certificates} />
       {startedAt && finishedAt && (
         <IconText
           icon={Timer}

@@ -2,6 +2,7 @@ import Section from "components/Section/Section"
 import Banknote from "lucide-react-native/icons/banknote"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import MapPin from "lucide-react-native/icons/map-pin"
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -11,7 +12,7 @@ import SettingRow from "../SettingRow/SettingRow"
 
 /** What the user's role manages. */
 export default function RoleSection() {
-  const { t } = useTranslation("account")
+  const { t } = useTranslation(["account", "maintenance"])
   const { navigate } = useRootNavigation()
   const { role } = useCurrentUser()
 
@@ -58,6 +59,11 @@ export default function RoleSection() {
             icon={UsersRound}
             title={t("links.coordinators")}
             onPress={() => navigate("Coordinators")}
+          />
+          <SettingRow
+            icon={SlidersHorizontal}
+            title={t("maintenance:rules.title")}
+            onPress={() => navigate("MaintenanceRules")}
           />
         </Section>
       )

@@ -2,6 +2,7 @@ import Card from "components/Card/Card"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import { useDisclosure } from "hooks/useDisclosure"
+import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Percent from "lucide-react-native/icons/percent"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -12,7 +13,7 @@ import { formatTaxRate } from "utils/numberFormat"
 import styles from "./styles"
 
 export default function LocationCard({ location }: { location: Location }) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "maintenance"])
   const navigation = useRootNavigation()
   const taxSheet = useDisclosure()
   const { id: locationId, isTaxRateSet } = location
@@ -24,6 +25,14 @@ export default function LocationCard({ location }: { location: Location }) {
         subtitle={`${location.street}, ${location.city} ${location.postcode}`}
         leading={<IconTile icon={MapPin} tone="accent" />}
         onPress={() => navigation.navigate("LocationDetail", { locationId })}
+      />
+      <ListRow
+        title={t("maintenance:title")}
+        subtitle={t("maintenance:review.locationHint")}
+        leading={<IconTile icon={CalendarCheck} tone="info" />}
+        onPress={() =>
+          navigation.navigate("LocationMaintenance", { locationId })
+        }
       />
       <ListRow
         title={t("tax.title")}

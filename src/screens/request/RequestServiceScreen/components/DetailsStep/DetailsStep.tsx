@@ -6,6 +6,7 @@ import Notice from "components/Notice/Notice"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
 import Section from "components/Section/Section"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
+import StepScreen from "components/StepScreen/StepScreen"
 import Siren from "lucide-react-native/icons/siren"
 import { useEffect, useRef } from "react"
 import { type UseFormReturn, useFormState, useWatch } from "react-hook-form"
@@ -30,7 +31,6 @@ import { setSymptom } from "../../symptomText"
 import { useSelfCheckFix } from "../../useSelfCheckFix"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import SelfChecks from "../SelfChecks/SelfChecks"
-import StepScreen from "../StepScreen/StepScreen"
 import SymptomChips from "../SymptomChips/SymptomChips"
 
 const URGENCIES = ["emergency", "within_48h", "flexible"] as const
@@ -96,6 +96,7 @@ export default function DetailsStep({
   return (
     <StepScreen
       stepNumber={2}
+      stepCount={2}
       title={title}
       subtitle={joinDetails([equipment && category.name, location.name])}
       direction={direction}

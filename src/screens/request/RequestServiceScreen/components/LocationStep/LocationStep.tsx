@@ -4,12 +4,12 @@ import EmptyState from "components/EmptyState/EmptyState"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
+import StepScreen from "components/StepScreen/StepScreen"
 import MapPin from "lucide-react-native/icons/map-pin"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import { joinDetails } from "utils/text"
-import StepScreen from "../StepScreen/StepScreen"
 
 type Props = {
   direction?: SlideDirection
@@ -26,7 +26,12 @@ export default function LocationStep({
 }: Props) {
   const { t } = useTranslation("request")
   return (
-    <StepScreen stepNumber={1} title={t("title")} direction={direction}>
+    <StepScreen
+      stepNumber={1}
+      stepCount={2}
+      title={t("title")}
+      direction={direction}
+    >
       {introduction}
       <AppText role="heading" variant="question">
         {t("location.question")}

@@ -3,6 +3,7 @@ import ChipRow from "components/ChipRow/ChipRow"
 import FilterChip from "components/FilterChip/FilterChip"
 import SearchField from "components/SearchField/SearchField"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
+import StepScreen from "components/StepScreen/StepScreen"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { type ReactNode, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -14,7 +15,6 @@ import { capitalizeFirstLetter } from "utils/text"
 import EquipmentSection from "../EquipmentSection/EquipmentSection"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import ServiceSection from "../ServiceSection/ServiceSection"
-import StepScreen from "../StepScreen/StepScreen"
 
 /** A search of this many words describes the problem, and is not typed again. */
 const MIN_DESCRIPTION_WORD_COUNT = 3
@@ -83,6 +83,7 @@ export default function ServiceStep({
       // Each group slides in as a page of its own, scrolled to the top.
       key={page.group}
       stepNumber={1}
+      stepCount={2}
       title={t("title")}
       subtitle={location.name}
       direction={page.direction}

@@ -12,7 +12,8 @@ import { useTranslation } from "react-i18next"
 import styles from "./styles"
 
 type Props = {
-  stepNumber: 1 | 2
+  stepNumber: number
+  stepCount: number
   title: string
   subtitle?: string
   direction?: SlideDirection
@@ -26,6 +27,7 @@ type Props = {
 
 export default function StepScreen({
   stepNumber,
+  stepCount,
   title,
   subtitle,
   direction,
@@ -35,7 +37,7 @@ export default function StepScreen({
   scrollRef,
   children,
 }: Props) {
-  const { t } = useTranslation("request")
+  const { t } = useTranslation("common")
   const navigation = useRootNavigation()
   useHardwareBack(onBack)
 
@@ -45,12 +47,12 @@ export default function StepScreen({
         <Header
           title={title}
           subtitle={subtitle}
-          step={{ current: stepNumber, total: 2 }}
+          step={{ current: stepNumber, total: stepCount }}
           onBack={onBack}
           trailing={
             <IconButton
               icon={X}
-              label={t("close")}
+              label={t("actions.close")}
               onPress={navigation.goBack}
             />
           }

@@ -1,0 +1,60 @@
+import Chip from "components/Chip/Chip"
+import ChipRow from "components/ChipRow/ChipRow"
+import IconButton from "components/IconButton/IconButton"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
+import { useSinglePress } from "hooks/useSinglePress"
+import FileCheck from "lucide-react-native/icons/file-check"
+import Paperclip from "lucide-react-native/icons/paperclip"
+import X from "lucide-react-native/icons/x"
+import { useTranslation } from "react-i18next"
+import type { StoredPdf } from "services/api/uploads"
+import { useDevice } from "services/runtime/useRuntime"
+import { showToast } from "services/toast/toast"
+
+type Props = {
+  pdf: StoredPdf | null
+  onChange: (pdf: StoredPdf | null) => void
+}
+
+export default function PdfPicker({ pdf, onChange }: Props) {
+  const { t } = useTranslation("maintenance")
+  const { files } = useDevice()
+
+  const handlePick = useSinglePress(async () => {
+    try {
+      const file = await files.pickDocument("pdf")
+      if (file)
+        onChange({ name: file.name, storedName: await files.storeFile(file) })
+    } catch {
+      showToast({ message: t("certificates.pdfFailed"), tone: "error" })
+    }
+  })
+
+  if (!pdf) {
+    return (
+      <ChipRow>
+        <Chip
+          icon={Paperclip}
+          label={t("certificates.attachPdf")}
+          onPress={handlePick}
+        />
+      </ChipRow>
+    )
+  }
+  return (
+    <ListRow
+      isCompact
+      title={pdf.name}
+      leading={<IconTile icon={FileCheck} tone="success" />}
+      action={
+        <IconButton
+          icon={X}
+          label={t("certificates.removePdf")}
+          color="secondary"
+          onPress={() => onChange(null)}
+        />
+      }
+    />
+  )
+}

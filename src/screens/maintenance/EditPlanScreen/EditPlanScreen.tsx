@@ -1,0 +1,22 @@
+import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import PlanForm from "screens/maintenance/components/PlanForm/PlanForm"
+import { usePlan, useUpdatePlan } from "services/api/plans"
+
+export default function EditPlanScreen({ route }: ScreenProps<"EditPlan">) {
+  const { t } = useTranslation("maintenance")
+  const plan = usePlan(route.params.planId)
+  const updatePlan = useUpdatePlan(route.params.planId)
+
+  if (!plan.data)
+    return <FormFallbackScreen title={t("planForm.edit.title")} query={plan} />
+  return (
+    <PlanForm
+      locationId={plan.data.locationId}
+      plan={plan.data}
+      onSave={updatePlan.mutate}
+      isSaving={updatePlan.isPending}
+    />
+  )
+}

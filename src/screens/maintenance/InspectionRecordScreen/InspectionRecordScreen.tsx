@@ -1,0 +1,130 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import AppText from "components/AppText/AppText"
+import CategoryIcon from "components/CategoryIcon/CategoryIcon"
+import Header from "components/Header/Header"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import QueryView from "components/QueryView/QueryView"
+import Screen from "components/Screen/Screen"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import Share from "lucide-react-native/icons/share"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
+import { INSPECTION_TONES } from "screens/maintenance/wording"
+import {
+  type InspectionItem,
+  useInspectionRecord,
+  useShareInspectionRecord,
+} from "services/api/inspections"
+import { formatDate } from "utils/dateFormat"
+import InspectionScore from "./components/InspectionScore/InspectionScore"
+
+export default function InspectionRecordScreen({
+  navigation,
+  route,
+}: ScreenProps<"InspectionRecord">) {
+  const { t } = useTranslation("maintenance")
+  const { locationId } = route.params
+  const canManage = useCanManageMaintenance()
+  const record = useInspectionRecord(locationId)
+  const shareRecord = useShareInspectionRecord()
+  const summary = record.data?.summary
+
+  const recordButton = {
+    label: t("externalService.add"),
+    onPress: () => navigation.navigate("ExternalService", { locationId }),
+  }
+  const profileButton = {
+    label: t("profile.start"),
+    onPress: () => navigation.navigate("KitchenProfile", { locationId }),
+  }
+
+  function renderItem({
+    categoryId,
+    categoryName,
+    status,
+    lastDoneOn,
+    nextDueOn,
+  }: InspectionItem) {
+    const dates =
+      lastDoneOn && nextDueOn
+        ? t("inspection.dates", {
+            lastDate: formatDate(lastDoneOn),
+            dueDate: formatDate(nextDueOn),
+          })
+        : undefined
+    return (
+      <ListRow
+        key={categoryId}
+        title={categoryName}
+        status={t(`inspection.statuses.${status}`)}
+        statusColor={INSPECTION_TONES[status]}
+        subtitle={dates}
+        leading={
+          <CategoryIcon
+            categoryId={categoryId}
+            tone={INSPECTION_TONES[status]}
+          />
+        }
+        onPress={() =>
+          navigation.navigate("InspectionItem", { locationId, categoryId })
+        }
+      />
+    )
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t("inspection.title")}
+          subtitle={summary?.locationName}
+        />
+      }
+      onRefresh={record.refetch}
+      footer={
+        summary && (
+          <ActionFooter
+            isOnlineOnly
+            secondary={canManage ? recordButton : undefined}
+            primary={{
+              label: t("inspection.share"),
+              icon: Share,
+              isLoading: shareRecord.isPending,
+              onPress: () => shareRecord.mutate(summary),
+            }}
+          />
+        )
+      }
+    >
+      <QueryView
+        query={record}
+        skeleton={
+          <>
+            <SkeletonCards count={1} height={104} />
+            <SkeletonRows count={5} />
+          </>
+        }
+      >
+        {(data) => (
+          <>
+            <InspectionScore summary={data.summary} />
+            {!data.summary.hasProfile && (
+              <Notice
+                message={t("inspection.noProfile")}
+                action={canManage ? profileButton : undefined}
+              />
+            )}
+            <View>{data.items.map(renderItem)}</View>
+            <AppText variant="caption" color="secondary">
+              {t("inspection.disclaimer")}
+            </AppText>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}

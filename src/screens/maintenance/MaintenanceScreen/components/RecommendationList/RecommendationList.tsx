@@ -1,0 +1,72 @@
+import EmptyState from "components/EmptyState/EmptyState"
+import PagedList from "components/PagedList/PagedList"
+import { useItemSheet } from "hooks/useItemSheet"
+import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useTranslation } from "react-i18next"
+import RecommendationCard from "screens/maintenance/components/RecommendationCard/RecommendationCard"
+import RecommendationSkeleton from "screens/maintenance/components/RecommendationSkeleton/RecommendationSkeleton"
+import { useInspectionSummaries } from "services/api/inspections"
+import {
+  type Recommendation,
+  useRecommendations,
+} from "services/api/recommendations"
+import AcceptPlanSheet from "../AcceptPlanSheet/AcceptPlanSheet"
+import DecisionActions from "../DecisionActions/DecisionActions"
+import MaintenanceLinks from "../MaintenanceLinks/MaintenanceLinks"
+
+export default function RecommendationList() {
+  const { t } = useTranslation("maintenance")
+  const locationId = useSelectedLocation()?.id
+  const recommendations = useRecommendations({ segment: "current", locationId })
+  const summaries = useInspectionSummaries()
+  const planSheet = useItemSheet<Recommendation>()
+  const rows = recommendations.data ?? []
+
+  return (
+    <>
+      <PagedList
+        key={locationId}
+        hasGaps
+        query={{
+          ...recommendations,
+          refetch: () =>
+            Promise.all([recommendations.refetch(), summaries.refetch()]),
+        }}
+        items={rows.filter(
+          (row) => row.status === "open" || row.isRequestPending
+        )}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => (
+          <RecommendationCard recommendation={item}>
+            <DecisionActions
+              key={item.id}
+              recommendation={item}
+              onAcceptPlan={planSheet.open}
+            />
+          </RecommendationCard>
+        )}
+        skeleton={<RecommendationSkeleton />}
+        empty={
+          <EmptyState
+            isCompact
+            illustration="maintenance"
+            title={t("recommendation.emptyTitle")}
+            message={t("recommendation.emptyMessage")}
+          />
+        }
+        footer={
+          <MaintenanceLinks
+            locationId={locationId}
+            snoozedCount={rows.filter((row) => row.status === "snoozed").length}
+          />
+        }
+      />
+      {planSheet.item && (
+        <AcceptPlanSheet
+          {...planSheet.sheetProps}
+          recommendation={planSheet.item}
+        />
+      )}
+    </>
+  )
+}

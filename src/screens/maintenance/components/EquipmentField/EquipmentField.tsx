@@ -1,0 +1,38 @@
+import FormPickerField from "components/FormPickerField/FormPickerField"
+import type { FormFieldProps } from "components/FormTextField/types"
+import type { FieldValues } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { useEquipmentList } from "services/api/equipment"
+
+type Props<Values extends FieldValues, Output> = FormFieldProps<
+  Values,
+  Output
+> & { locationId: string }
+
+/** The form's value is a unit's ID, or null for none. */
+export default function EquipmentField<Values extends FieldValues, Output>({
+  locationId,
+  ...fieldProps
+}: Props<Values, Output>) {
+  const { t } = useTranslation("maintenance")
+  const equipment = useEquipmentList({ locationId })
+  const options = equipment.data
+    ? [
+        { value: null, label: t("fields.noEquipment") },
+        ...equipment.data.map((unit) => ({
+          value: unit.id,
+          label: unit.label,
+          subtitle: unit.area,
+        })),
+      ]
+    : []
+
+  return (
+    <FormPickerField<Values, Output, string | null>
+      {...fieldProps}
+      label={t("fields.equipment")}
+      query={equipment}
+      options={options}
+    />
+  )
+}

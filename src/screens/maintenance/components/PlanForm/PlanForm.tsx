@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import FormDateField from "components/FormDateField/FormDateField"
+import FormScreen, {
+  type SaveCallbacks,
+} from "components/FormScreen/FormScreen"
+import FormTextField from "components/FormTextField/FormTextField"
+import { useForm, useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import EquipmentField from "screens/maintenance/components/EquipmentField/EquipmentField"
+import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
+import VendorField from "screens/maintenance/components/VendorField/VendorField"
+import { useLocation } from "services/api/locations"
+import type { Plan } from "services/api/plans"
+import { getToday } from "utils/dates"
+import { getPlanValues, type PlanFields, planSchema } from "./schema"
+
+type Props = {
+  locationId: string
+  /** The plan to edit. */
+  plan?: Plan
+  onSave: (fields: PlanFields, callbacks: SaveCallbacks) => void
+  isSaving: boolean
+}
+
+export default function PlanForm({ locationId, plan, ...saveProps }: Props) {
+  const { t } = useTranslation("maintenance")
+  const location = useLocation(locationId).data
+  const form = useForm({
+    resolver: zodResolver(planSchema),
+    // The scheduler may advance `nextDue` while the form is open.
+    values: getPlanValues(plan),
+    resetOptions: { keepDirtyValues: true },
+  })
+  const { control } = form
+  const categoryId = useWatch({ control, name: "categoryId" })
+  const mode = plan ? "edit" : "new"
+
+  return (
+    <FormScreen
+      {...saveProps}
+      title={t(`planForm.${mode}.title`)}
+      subtitle={location?.name}
+      form={form}
+      saveLabel={t(`planForm.${mode}.save`)}
+      successMessage={t(`planForm.${mode}.saved`)}
+    >
+      <CategoryPicker
+        control={control}
+        name="categoryId"
+        label={t("fields.service")}
+      />
+      <VendorField
+        control={control}
+        name="vendorId"
+        locationId={locationId}
+        categoryId={categoryId}
+      />
+      <IntervalField control={control} name="everyDays" />
+      <FormDateField
+        control={control}
+        name="nextDue"
+        label={t(`planForm.${mode}.dueDate`)}
+        hint={t(`planForm.${mode}.dueDateHint`)}
+        minDate={getToday(location?.timezone)}
+      />
+      <EquipmentField
+        control={control}
+        name="equipmentId"
+        locationId={locationId}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label={t("planForm.description")}
+        placeholder={t("planForm.descriptionPlaceholder")}
+      />
+    </FormScreen>
+  )
+}

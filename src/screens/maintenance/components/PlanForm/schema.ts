@@ -1,0 +1,26 @@
+import { intervalSchema } from "screens/maintenance/intervalSchema"
+import type { Plan } from "services/api/plans"
+import { createChoiceSchema, createTextSchema } from "utils/validation"
+import { z } from "zod/v3"
+
+export const planSchema = z.object({
+  categoryId: createChoiceSchema(),
+  vendorId: createChoiceSchema(),
+  everyDays: intervalSchema,
+  nextDue: createChoiceSchema(),
+  equipmentId: z.string().nullable(),
+  description: createTextSchema({ min: 0, max: 1000 }),
+})
+
+export type PlanFields = z.output<typeof planSchema>
+
+export function getPlanValues(plan?: Plan): z.input<typeof planSchema> {
+  return {
+    categoryId: plan?.categoryId ?? "",
+    vendorId: plan?.vendorId ?? "",
+    everyDays: plan ? String(plan.everyDays) : "",
+    nextDue: plan?.nextDue ?? "",
+    equipmentId: plan?.equipmentId ?? null,
+    description: plan?.description ?? "",
+  }
+}

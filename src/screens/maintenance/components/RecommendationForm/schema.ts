@@ -1,0 +1,53 @@
+import { intervalSchema } from "screens/maintenance/intervalSchema"
+import type { Recommendation } from "services/api/recommendations"
+import { formatDecimalInput } from "utils/decimalInput"
+import {
+  createChoiceSchema,
+  createDecimalSchema,
+  createTextSchema,
+} from "utils/validation"
+import { z } from "zod/v3"
+
+const commonFields = {
+  categoryId: createChoiceSchema(),
+  equipmentId: z.string().nullable(),
+  title: createTextSchema({ max: 120 }),
+  reason: createTextSchema({ max: 800 }),
+  estCost: createDecimalSchema({ max: 999_999 }),
+  priority: z.custom<Recommendation["priority"]>(),
+}
+
+export const recommendationSchema = z.discriminatedUnion("isRecurring", [
+  z.object({
+    ...commonFields,
+    isRecurring: z.literal(true),
+    everyDays: intervalSchema,
+    vendorId: createChoiceSchema(),
+  }),
+  z.object({
+    ...commonFields,
+    isRecurring: z.literal(false),
+    everyDays: z.string().transform(() => null),
+    vendorId: z.string().transform(() => null),
+  }),
+])
+
+export type RecommendationValues = z.input<typeof recommendationSchema>
+export type RecommendationFields = z.output<typeof recommendationSchema>
+
+export function getRecommendationValues(
+  recommendation?: Recommendation
+): RecommendationValues {
+  const estCost = recommendation?.estCost
+  return {
+    categoryId: recommendation?.categoryId ?? "",
+    equipmentId: recommendation?.equipmentId ?? null,
+    title: recommendation?.title ?? "",
+    reason: recommendation?.reason ?? "",
+    estCost: estCost ? formatDecimalInput(estCost) : "",
+    priority: recommendation?.priority ?? "medium",
+    isRecurring: Boolean(recommendation?.everyDays),
+    everyDays: String(recommendation?.everyDays ?? ""),
+    vendorId: recommendation?.vendorId ?? "",
+  }
+}

@@ -1,0 +1,48 @@
+import FormPickerField from "components/FormPickerField/FormPickerField"
+import type { FormFieldProps } from "components/FormTextField/types"
+import type { FieldValues } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { usePlanVendors } from "services/api/plans"
+import { formatRates } from "utils/rates"
+import { joinDetails } from "utils/text"
+
+type Props<Values extends FieldValues, Output> = FormFieldProps<
+  Values,
+  Output
+> & {
+  locationId: string
+  /** Empty until a service is chosen. */
+  categoryId: string
+}
+
+export default function VendorField<Values extends FieldValues, Output>({
+  locationId,
+  categoryId,
+  ...fieldProps
+}: Props<Values, Output>) {
+  const { t } = useTranslation("maintenance")
+  const vendors = usePlanVendors(locationId, categoryId)
+
+  function getHint() {
+    if (!categoryId) return t("fields.vendorNeedsService")
+    return vendors.data?.length === 0 ? t("fields.noVendors") : undefined
+  }
+
+  return (
+    <FormPickerField
+      {...fieldProps}
+      label={t("fields.vendor")}
+      hint={getHint()}
+      isDisabled={!categoryId}
+      query={vendors}
+      options={(vendors.data ?? []).map((vendor) => ({
+        value: vendor.vendorId,
+        label: vendor.name,
+        subtitle: joinDetails([
+          formatRates(vendor, "short"),
+          !vendor.isInArea && t("fields.outsideArea"),
+        ]),
+      }))}
+    />
+  )
+}

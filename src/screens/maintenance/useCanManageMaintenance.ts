@@ -1,0 +1,6 @@
+import { useCurrentUser } from "services/session/useCurrentUser"
+
+export function useCanManageMaintenance(): boolean {
+  const { role } = useCurrentUser()
+  return role === "approver" || role === "coordinator"
+}
