@@ -45,7 +45,7 @@ def get_counts(report):
 def test_every_column_is_saved(location):
     file = create_csv(
         "Name,Type,Brand,Model #,S/N,Room,Install date,Warranty,Replacement cost",
-        'Left fryer,Fryer,Hotside,GF-45,004471,Hot line,6/1/2018,2020-06-01,"$3,000.00"',
+        'Left fryer,Fryer,Hotside,GF-45,004471,Hot line,6/1/18,2020-06-01,"$3,000.00"',
     )
 
     post_file(location, file)

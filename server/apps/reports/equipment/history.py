@@ -8,7 +8,7 @@ from django.db.models import Count, OuterRef, Q, Subquery, Sum
 from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.queries import get_by_id
-from apps.jobs.listing.selectors import select_summaries
+from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Appointment
 from apps.organisations.models import Equipment, SelfCheckFix
 from apps.organisations.selectors import get_visible_equipment
@@ -59,7 +59,9 @@ def _list_jobs(user: User, unit: Equipment) -> list[dict[str, Any]]:
         .order_by("-finished_at")
         .values("work_note")
     )
-    jobs = select_summaries(unit.jobs.all(), user=user).annotate(
-        work_note=Subquery(final_notes[:1])
+    jobs = (
+        get_job_summaries(user=user)
+        .filter(equipment=unit)
+        .annotate(work_note=Subquery(final_notes[:1]))
     )
     return list(jobs.order_by("-created_at")[:MAX_ENTRY_COUNT])

@@ -11,7 +11,7 @@ from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.lib.units import inch, mm
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import Frame, KeepInFrame
+from reportlab.platypus import Flowable, Frame, KeepInFrame
 
 from apps.common.errors import ConflictError, TooLargeError
 from apps.common.pdf.document import get_page_size
@@ -120,7 +120,10 @@ def _draw_label(canvas: Canvas, sheet: LabelSheet, unit: Equipment) -> None:
     canvas.drawString(CODE_SIZE, prompt_y, _("Not working? Scan to report it."))
 
     caption = " · ".join(filter(None, [unit.location.name, unit.area]))
-    names = [build_text(unit.label, UNIT_NAME), build_text(caption, CAPTION)]
+    names: list[Flowable] = [
+        build_text(unit.label, UNIT_NAME),
+        build_text(caption, CAPTION),
+    ]
     names_y = prompt_y + PADDING
     width, height = sheet.label_width - CODE_SIZE - PADDING, logo_y - names_y
     frame = Frame(

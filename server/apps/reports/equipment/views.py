@@ -10,6 +10,7 @@ from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
 from apps.common.pagination import PageQuerySerializer, build_page_schema, get_page
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_query
+from apps.common.serialisation import serialise_instance
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 from apps.reports.equipment.history import get_equipment_history
 from apps.reports.equipment.job_report import get_job_equipment_report
@@ -34,7 +35,9 @@ class EquipmentWarningsListView(APIView):
         units = get_units_with_warnings(user=get_user(request), **query)
         page = get_page(request, units, ordering=["id"])
         serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
-        return Response({"results": serializer.data, "next": page.next_url})
+        return Response(
+            {"results": serialise_instance(serializer), "next": page.next_url}
+        )
 
 
 class EquipmentHistoryView(APIView):
@@ -44,7 +47,7 @@ class EquipmentHistoryView(APIView):
     def get(self, request: Request, equipment_id: UUID) -> Response:
         user = get_user(request)
         history = get_equipment_history(user=user, equipment_id=equipment_id)
-        return Response(EquipmentHistorySerializer(history).data)
+        return Response(serialise_instance(EquipmentHistorySerializer(history)))
 
 
 class JobEquipmentReportView(APIView):

@@ -12,6 +12,7 @@ from apps.accounts.models import User
 from apps.common.queries import get_by_id
 from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
+from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
@@ -81,7 +82,9 @@ def get_job_warnings(*, user: User, job: Job, unit: Equipment) -> EquipmentWarni
 
 
 def _get_open_jobs() -> QuerySet[Job]:
-    return Job.objects.filter(status__in=OPEN_STATUSES).order_by("-created_at")
+    return Job.objects.filter(build_status_filter(OPEN_STATUSES)).order_by(
+        "-created_at"
+    )
 
 
 def _get_first_job_by_unit_id(

@@ -1,6 +1,9 @@
 import AppText from "components/AppText/AppText"
 import NoMatches from "components/NoMatches/NoMatches"
+import Column from "components/Column/Column"
 import PagedList from "components/PagedList/PagedList"
+import SearchField from "components/SearchField/SearchField"
+import SelectedLocationChip from "components/SelectedLocationChip/SelectedLocationChip"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
@@ -12,7 +15,6 @@ import { useLocations } from "services/api/locations"
 import EquipmentHeading from "../components/EquipmentHeading/EquipmentHeading"
 import EquipmentRow from "../components/EquipmentRow/EquipmentRow"
 import { useEquipmentSearch } from "../useEquipmentSearch"
-import EquipmentFilterBar from "./components/EquipmentFilterBar/EquipmentFilterBar"
 import NoEquipment from "./components/NoEquipment/NoEquipment"
 import { buildListItems, type ListItem } from "./listItems"
 import styles from "./styles"
@@ -93,7 +95,14 @@ export default function EquipmentList() {
   return (
     <>
       {!emptyLocation && (
-        <EquipmentFilterBar searchText={searchText} onSearch={setSearchText} />
+        <Column gap="xs" style={styles.filters}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("list.search")}
+          />
+          <SelectedLocationChip />
+        </Column>
       )}
       <PagedList
         query={query}

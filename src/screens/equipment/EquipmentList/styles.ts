@@ -2,5 +2,6 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
+  filters: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   placeholder: { paddingBottom: spacing.md },
 })
