@@ -34,7 +34,7 @@ const SHEET_ACTIONS = [
 ] as const
 
 export function useJobMenuItems(job: JobDetail, sheets: JobSheets): MenuItem[] {
-  const { t } = useTranslation(["job", "coordinator"])
+  const { t } = useTranslation(["job", "coordinator", "maintenance"])
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
   const supportCall = useSupportCall(job)

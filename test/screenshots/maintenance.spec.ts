@@ -1,0 +1,204 @@
+import type { Page } from "@playwright/test"
+import {
+  createPlan,
+  createRecommendation,
+  saveWoodFiredProfile,
+} from "../api/maintenance"
+import { createRestaurant } from "../api/restaurants"
+import { expect, test } from "../browser/fixtures"
+import { pressButton } from "./interactions"
+import { translate } from "./translate"
+
+const MAINTENANCE_TAB = {
+  route: "Tabs",
+  params: { screen: "Maintenance" },
+} as const
+const LIST_REQUESTS = /^GET \/(plans|recommendations|.*inspection-)/
+const HOOD_NAME = /Hood cleaning|Limpieza de campana/
+
+function showSegment(page: Page, segment: string) {
+  const name = translate(`maintenance:segments.${segment}`)
+  return page.getByRole("tab", { name }).click()
+}
+
+function pressRow(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name }).last().click()
+}
+
+function goBack(page: Page) {
+  return pressRow(page, new RegExp(`^${translate("common:actions.back")}$`))
+}
+
+function chooseOption(page: Page, name: string) {
+  return page.getByRole("radio", { name }).first().click()
+}
+
+test("recommendations and plans", async ({ app, page }) => {
+  await app.open({ role: "approver", ...MAINTENANCE_TAB })
+  await app.capture("recommended")
+  await page
+    .getByRole("button", {
+      name: translate("maintenance:decisions.acceptPlan"),
+    })
+    .click()
+  await app.capture("accept-plan")
+  await pressButton(page, "common:actions.close")
+  await page
+    .getByText(translate("maintenance:snoozed.title"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("recommended-links")
+  await pressButton(page, "maintenance:snoozed.title")
+  await app.capture("snoozed")
+  await goBack(page)
+
+  await showSegment(page, "plans")
+  await app.capture("plans")
+  await pressRow(page, /condens/i)
+  await app.capture("plan")
+  await pressButton(page, "maintenance:plan.pause")
+  await app.capture("plan-pause")
+})
+
+test("inspection record", async ({ app, page }) => {
+  await app.open({ role: "approver", ...MAINTENANCE_TAB })
+  await pressButton(page, "maintenance:inspection.title")
+  await app.capture("inspection-locations")
+  await chooseOption(page, "Canal Street")
+  await app.capture("inspection")
+  await pressRow(page, /extin/i)
+  await app.capture("inspection-item")
+  await pressButton(page, "maintenance:externalService.add")
+  await pressButton(page, "maintenance:externalService.save")
+  await app.capture("external-service-errors")
+})
+
+test("a new restaurant", async ({ app, page }) => {
+  const { approver } = await createRestaurant()
+  await app.open({ account: approver, ...MAINTENANCE_TAB })
+  await showSegment(page, "plans")
+  await app.capture("plans-empty")
+  await showSegment(page, "recommended")
+  await app.capture("recommended-empty")
+  await pressButton(page, "maintenance:inspection.title")
+  await app.capture("inspection-empty")
+  await pressRow(page, HOOD_NAME)
+  await app.capture("inspection-item-empty")
+  await goBack(page)
+
+  await pressButton(page, "maintenance:profile.start")
+  for (const key of [
+    "lowVolume",
+    "electric",
+    "noHood",
+    "underSinkTrap",
+    "hardWater",
+  ]) {
+    await app.capture(`profile-${key}`)
+    await chooseOption(
+      page,
+      translate(`maintenance:profile.options.${key}.title`)
+    )
+  }
+  await app.capture("profile-review")
+  await pressButton(page, "maintenance:profile.save")
+  await app.capture("inspection-no-hood")
+})
+
+test("long text, offline and large text", async ({ app, page }) => {
+  const restaurant = await createRestaurant()
+  const { approver, location } = restaurant
+  const plan = await createPlan(restaurant, { active: false })
+  const accepted = await createRecommendation(restaurant, { priority: "low" })
+  await approver.api.post(`/recommendations/${accepted.id}/decision`, {
+    decision: "accept",
+  })
+  await createRecommendation(restaurant, {
+    title: "Replace the access panels along the whole rooftop exhaust duct",
+    estCost: "12480.50",
+  })
+  await app.open({ account: approver })
+  await app.capture("home")
+  await pressButton(page, "common:actions.seeAll")
+  await app.capture("finish-request")
+  await app.navigate("PlanDetail", { planId: plan.id })
+  await app.capture("plan-paused")
+  await app.navigate("InspectionRecord", { locationId: location.id })
+  await app.enlargeText()
+  await app.capture("inspection-large-text")
+  await app.navigate(MAINTENANCE_TAB.route, MAINTENANCE_TAB.params)
+  await app.network.goOffline()
+  await page
+    .getByText(translate("maintenance:decisions.snooze.label"))
+    .last()
+    .scrollIntoViewIfNeeded()
+  await app.capture("recommended-offline-large-text")
+})
+
+test("a requester, loading and failure", async ({ app, page }) => {
+  await app.open({ role: "requester" })
+  await app.network.holdRequests(LIST_REQUESTS)
+  await app.navigate(MAINTENANCE_TAB.route, MAINTENANCE_TAB.params)
+  await app.capture("recommended-loading")
+  await app.network.restoreRequests()
+  await app.network.failRequests("GET /plans")
+  await showSegment(page, "plans")
+  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
+  await app.capture("plans-failed")
+  await app.open({ role: "requester", ...MAINTENANCE_TAB })
+  await app.capture("recommended-requester")
+})
+
+test("coordinator's review", async ({ app, page }) => {
+  await app.open({
+    role: "coordinator",
+    route: "Tabs",
+    params: { screen: "Restaurants" },
+  })
+  await app.capture("restaurants")
+  await pressButton(page, "maintenance:drafts.title")
+  await app.capture("draft-queue")
+  await pressRow(page, "Orchard Street")
+  await app.capture("drafts")
+  await page
+    .getByRole("button", {
+      name: translate("maintenance:review.discard.label"),
+    })
+    .first()
+    .click()
+  await app.capture("draft-discard")
+  await pressButton(page, "common:actions.cancel")
+  await page
+    .getByRole("button", { name: translate("common:actions.edit") })
+    .first()
+    .click()
+  await app.capture("draft-edit")
+  await pressButton(page, "maintenance:fields.vendor")
+  await app.capture("draft-vendors")
+})
+
+test("coordinator's forms and rules", async ({ app, page }) => {
+  const restaurant = await createRestaurant()
+  const locationId = restaurant.location.id
+  await restaurant.approver.api.patch(`/locations/${locationId}`, {
+    postcode: "94103",
+  })
+  await saveWoodFiredProfile(restaurant)
+  await app.open({
+    role: "coordinator",
+    route: "LocationMaintenance",
+    params: { locationId },
+  })
+  await app.capture("drafts-no-local-rates")
+  await showSegment(page, "current")
+  await app.capture("published-empty")
+  await showSegment(page, "plans")
+  await pressButton(page, "maintenance:planForm.new.title")
+  await app.capture("plan-new")
+  await pressButton(page, "maintenance:planForm.new.save")
+  await app.capture("plan-new-errors")
+
+  await app.navigate("MaintenanceRules")
+  await app.capture("rules")
+  await pressButton(page, "maintenance:rules.keys.hood_solid_fuel.title")
+  await app.capture("rule-edit")
+})
