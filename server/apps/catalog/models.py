@@ -41,3 +41,8 @@ class ServiceCategory(BaseModel):
     @property
     def name(self) -> str:
         return self.names[get_language()]
+
+    @property
+    def group_name(self) -> str:
+        # `get_group_display` would translate the name of every group.
+        return str(CategoryGroup(self.group).label)

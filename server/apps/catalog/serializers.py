@@ -11,7 +11,7 @@ class CategorySerializer(serializers.Serializer):
     slug = serializers.CharField()
     name = serializers.CharField()
     group = EnumField(CategoryGroup)
-    group_name = serializers.CharField(source="get_group_display")
+    group_name = serializers.CharField()
     icon = serializers.CharField()
     keywords = serializers.SerializerMethodField()
     is_repair = serializers.BooleanField()

@@ -16,6 +16,7 @@ from rest_framework.utils.urls import replace_query_param
 
 from apps.common.errors import InvalidFieldError
 from apps.common.requests import parse_query
+from apps.common.serialisation import serialise_instance
 
 
 class PageQuerySerializer(serializers.Serializer):
@@ -69,7 +70,7 @@ def build_page_response(
 ) -> Response:
     page = get_page(request, queryset, ordering=ordering)
     serializer = serializer_class(page.rows, many=True, context={"request": request})
-    return Response({"results": serializer.data, "next": page.next_url})
+    return Response({"results": serialise_instance(serializer), "next": page.next_url})
 
 
 @cache

@@ -11,7 +11,8 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 def get_by_id(queryset: QuerySet[ModelT], object_id: UUID) -> ModelT:
     """Return the row of `queryset` with `object_id`, or raise NotFoundError."""
-    instance = queryset.filter(pk=object_id).first()
+    # `first()` would add an ORDER BY, which is slow to compile for many columns.
+    instance = next(iter(queryset.filter(pk=object_id)), None)
     if instance is None:
         raise NotFoundError
     return instance

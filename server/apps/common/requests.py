@@ -1,3 +1,4 @@
+from functools import cache
 from typing import TYPE_CHECKING, Any, cast
 
 from rest_framework.request import Request
@@ -20,6 +21,11 @@ def parse_body(request: Request, serializer_class: type[Serializer]) -> dict[str
 
 
 def parse_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    serializer = serializer_class(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    serializer = _get_shared_serializer(serializer_class)
+    return dict(serializer.run_validation(request.query_params))
+
+
+@cache
+def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+    """A new instance would copy every field. `run_validation` keeps no state."""
+    return serializer_class()

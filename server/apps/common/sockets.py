@@ -1,5 +1,6 @@
 """Publishes to open WebSockets after commit. A failure never fails the write."""
 
+import asyncio
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
@@ -9,13 +10,17 @@ from uuid import UUID
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
-from django.db import models, transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
+from django.db import models
 from rest_framework import serializers
 
 from apps.common.fields import EnumField
+from apps.common.publishing import publish_after_commit
+from apps.common.renderers import CamelCaseRenderer
+from apps.common.serialisation import build_converter
 
 COORDINATORS_GROUP = "coordinators"
+# The channel layer sends under one lock, so its own timeouts would add up.
+SEND_TIMEOUT_SECONDS = 2
 
 
 class SocketEventType(models.TextChoices):
@@ -42,6 +47,9 @@ class SocketEventSerializer(serializers.Serializer):
     notification_id = serializers.UUIDField(allow_null=True)
 
 
+serialise_event = build_converter(SocketEventSerializer())
+
+
 def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
@@ -54,7 +62,7 @@ def get_company_group(company_id: UUID) -> str:
 # One event goes to many groups in a row.
 @lru_cache(maxsize=8)
 def render_event(event: SocketEvent) -> str:
-    return CamelCaseJSONRenderer().render(SocketEventSerializer(event).data).decode()
+    return CamelCaseRenderer().render(serialise_event(event)).decode()
 
 
 def publish_events(events: Sequence[tuple[str, SocketEvent]]) -> None:
@@ -75,6 +83,7 @@ def close_signed_out_sockets(*, user_id: UUID) -> None:
 def _send_after_commit(messages: Sequence[tuple[str, dict[str, Any]]]) -> None:
     async def send_messages() -> None:
         for group, message in messages:
-            await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
+            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
 
-    transaction.on_commit(lambda: async_to_sync(send_messages)(), robust=True)
+    publish_after_commit(lambda: async_to_sync(send_messages)())

@@ -82,12 +82,8 @@ REST_FRAMEWORK: dict[str, Any] = {
         "apps.accounts.authentication.SessionTokenAuthentication"
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
-    "DEFAULT_PARSER_CLASSES": [
-        "djangorestframework_camel_case.parser.CamelCaseJSONParser"
-    ],
-    "DEFAULT_RENDERER_CLASSES": [
-        "djangorestframework_camel_case.render.CamelCaseJSONRenderer"
-    ],
+    "DEFAULT_PARSER_CLASSES": ["apps.common.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["apps.common.renderers.CamelCaseRenderer"],
     "DEFAULT_SCHEMA_CLASS": "apps.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "apps.common.exception_handler.handle_exception",
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.

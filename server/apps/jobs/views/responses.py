@@ -6,19 +6,19 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
+from apps.common.serialisation import build_converter
 from apps.jobs.detail import build_job_detail
 from apps.jobs.serializers.detail import JobDetailSerializer
 from apps.jobs.workflow.state import JobState
 
-# Shared, because building its nested fields costs a fifth of a request.
-DETAIL_SERIALIZER = JobDetailSerializer()
+serialise_detail = build_converter(JobDetailSerializer())
 
 
 def build_detail_response(
     request: Request, state: JobState, *, status: int | None = None
 ) -> Response:
     detail = build_job_detail(request, state)
-    return Response(DETAIL_SERIALIZER.to_representation(detail), status=status)
+    return Response(serialise_detail(detail), status=status)
 
 
 def describe_action(

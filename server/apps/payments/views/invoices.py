@@ -12,6 +12,7 @@ from apps.common.pagination import (
     get_page,
 )
 from apps.common.requests import get_user
+from apps.common.serialisation import serialise_instance
 from apps.payments.selectors import (
     get_by_invoice_id,
     get_payable_invoice_rows,
@@ -33,7 +34,7 @@ class PayableInvoicesView(APIView):
         page = get_page(request, rows, ordering=("spent_on", "job_number"))
         totals = get_payable_totals(user=user)
         body = {"results": page.rows, "next": page.next_url, **totals}
-        return Response(PayableInvoicePageSerializer(body).data)
+        return Response(serialise_instance(PayableInvoicePageSerializer(body)))
 
 
 class ReceiptsView(APIView):

@@ -4,8 +4,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_query
+from apps.common.serialisation import build_converter
 from apps.reports.home.selectors import get_home
 from apps.reports.home.serializers import HomeQuerySerializer, HomeSerializer
+
+serialise_home = build_converter(HomeSerializer())
 
 
 class HomeView(APIView):
@@ -16,4 +19,4 @@ class HomeView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, HomeQuerySerializer)
-        return Response(HomeSerializer(get_home(user=get_user(request), **query)).data)
+        return Response(serialise_home(get_home(user=get_user(request), **query)))
