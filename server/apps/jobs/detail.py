@@ -18,7 +18,7 @@ from apps.jobs.enums import (
     AttachmentPurpose,
     JobEventKind,
 )
-from apps.jobs.models import Appointment, Invoice, Job, Quote
+from apps.jobs.models import Appointment, Invoice, Job, JobEvent, Quote
 from apps.jobs.periods import Period
 from apps.jobs.pricing.audit import audit_invoice
 from apps.jobs.pricing.comparison import compare_with_quote
@@ -31,6 +31,16 @@ from apps.jobs.workflow.transitions import get_allowed_actions
 
 # Serialised files by appointment ID, which is None for the request, and purpose.
 FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
+
+_EVENT_ROWS = (
+    JobEvent.objects.annotate(
+        actor_name=F("actor__name"),
+        actor_role=F("actor__role"),
+        vendor_name=F("assignment__vendor__name"),
+    )
+    .order_by("-created_at")
+    .values()
+)
 
 
 def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
@@ -130,17 +140,12 @@ def _serialise_files(request: Request, state: JobState) -> FileGroups:
 
 
 def _get_events(job: Job, is_vendor: bool) -> list[dict[str, Any]]:
-    events = job.events.order_by("-created_at")
+    events = _EVENT_ROWS.filter(job_id=job.id)
     if is_vendor:
         events = events.filter(assignment=job.assignment).exclude(
             kind=JobEventKind.VENDOR_RATED
         )
-    rows = events.annotate(
-        actor_name=F("actor__name"),
-        actor_role=F("actor__role"),
-        vendor_name=F("assignment__vendor__name"),
-    ).values()
-    return [_describe_event(dict(row), is_vendor) for row in rows]
+    return [_describe_event(dict(row), is_vendor) for row in events]
 
 
 def _describe_event(row: dict[str, Any], is_vendor: bool) -> dict[str, Any]:

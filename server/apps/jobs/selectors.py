@@ -7,18 +7,22 @@ from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Appointment, Job
-from apps.jobs.models.appointment import IS_VISIT
+from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
 from apps.jobs.periods import ONE_DAY, Period
 
 
 def get_visible_jobs(*, user: User) -> QuerySet[Job]:
+    return Job.objects.filter(build_visibility_filter(user))
+
+
+def build_visibility_filter(user: User) -> Q:
     if user.role == Role.COORDINATOR:
-        return Job.objects.all()
+        return Q()
     if user.role == Role.VENDOR and user.vendor_id:
-        return Job.objects.filter(vendor_id=user.vendor_id)
+        return Q(vendor_id=user.vendor_id)
     if user.organisation_id:
-        return Job.objects.filter(organisation_id=user.organisation_id)
-    return Job.objects.none()
+        return Q(organisation_id=user.organisation_id)
+    return Q(pk__in=[])
 
 
 def can_see_site_details(*, user: User, job: Job) -> bool:
@@ -37,9 +41,8 @@ def get_overlapping_visits(
     job = get_by_id(get_visible_jobs(user=user), job_id)
     require_role(user, Role.VENDOR)
     visits = Appointment.objects.filter(
-        IS_VISIT,
+        IS_UNFINISHED_VISIT,
         Q(vendor_id=job.vendor_id),
-        finished_at=None,
         start__lt=period.end,
         end__gt=period.start,
         # A span of several nights leaves the days between them free.

@@ -110,6 +110,8 @@ def select_content(
     )
 
 
+_CONTENT_ROWS = select_content(Notification.objects.all())
+
+
 def get_content(notification_id: UUID | str) -> NotificationContent:
-    notifications = Notification.objects.filter(id=notification_id)
-    return NotificationContent(**select_content(notifications).get())
+    return NotificationContent(**_CONTENT_ROWS.get(id=notification_id))

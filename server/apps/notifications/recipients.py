@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -21,18 +22,18 @@ class Recipient:
 
 def get_recipients(*, notification: Notification, users: Q) -> list[Recipient]:
     """Return the active users who match `users`, except the notification's actor."""
-    muted_topics = MutedTopic.objects.filter(
-        user=OuterRef("id"), topic=notification.topic
-    )
-    rows: QuerySet[User, Any] = User.objects.filter(users, is_active=True).values(
+    rows = _get_recipient_rows(notification.topic).filter(users)
+    return [Recipient(**row) for row in rows if row["id"] != notification.actor_id]
+
+
+@cache
+def _get_recipient_rows(topic: str) -> QuerySet[User, Any]:
+    muted_topics = MutedTopic.objects.filter(user=OuterRef("id"), topic=topic)
+    users = User.objects.filter(is_active=True).order_by("created_at")
+    return users.values(
         "id",
         "email",
         "role",
         "language",
         muted_channels=ArraySubquery(muted_topics.values("channel")),
     )
-    return [
-        Recipient(**row)
-        for row in rows.order_by("created_at")
-        if row["id"] != notification.actor_id
-    ]

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Collection, Mapping
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 
@@ -7,11 +7,10 @@ from django.db.models.functions import Cast
 from django.db.models.lookups import GreaterThanOrEqual, LessThanOrEqual
 from django.utils import timezone
 
-from apps.jobs.enums import NextStep
+from apps.jobs.enums import PAST_STATUSES
 from apps.jobs.listing.enums import JobSegment
+from apps.jobs.models.job import IS_CURRENT
 from apps.jobs.search import build_search_filter
-
-IS_PAST = Q(next_step=NextStep.NONE)
 
 # The date of the request at the job's location.
 _LOCAL_CREATION_DATE = Cast(
@@ -20,7 +19,14 @@ _LOCAL_CREATION_DATE = Cast(
 
 
 def build_stalled_filter() -> Q:
-    return Q(stalls_at__lte=timezone.now())
+    return IS_CURRENT & Q(stalls_at__lte=timezone.now())
+
+
+def build_status_filter(statuses: Collection[str]) -> Q:
+    """Match `statuses`, through the indexes of current jobs if none is past."""
+    has_status = Q(status__in=statuses)
+    is_any_past = any(status in PAST_STATUSES for status in statuses)
+    return has_status if is_any_past else has_status & IS_CURRENT
 
 
 def _get_utc_midnight(day: date) -> datetime:
@@ -48,7 +54,7 @@ def _match_if(condition: Q, is_expected: bool) -> Q:
 
 
 _FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
-    "segment": lambda segment: _match_if(IS_PAST, segment == JobSegment.PAST),
+    "segment": lambda segment: _match_if(IS_CURRENT, segment == JobSegment.CURRENT),
     "org_id": lambda org_id: Q(organisation_id=org_id),
     "location_id": lambda location_id: Q(location_id=location_id),
     "category_id": lambda category_id: Q(category_id=category_id),
@@ -56,7 +62,7 @@ _FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
     "equipment_id": lambda equipment_id: Q(equipment_id=equipment_id),
     "vendor_id": lambda vendor_id: Q(vendor_id=vendor_id),
     "plan_id": lambda plan_id: Q(plan_id=plan_id),
-    "status": lambda statuses: Q(status__in=statuses),
+    "status": build_status_filter,
     "next_step": lambda next_steps: Q(next_step__in=next_steps),
     "date_from": _build_date_from_filter,
     "date_to": _build_date_to_filter,

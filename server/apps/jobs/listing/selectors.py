@@ -1,20 +1,18 @@
+from functools import cache
 from typing import Any
 
-from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
+from django.db.models import Count, F, Q, QuerySet, TextField, Value
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.common.roles import Role
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep, Urgency
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.enums import JobOrdering
-from apps.jobs.listing.filters import IS_PAST, build_stalled_filter
+from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
-from apps.jobs.selectors import get_visible_jobs
+from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.selectors import build_visibility_filter, get_visible_jobs
 from apps.notifications.selectors import build_unread_message_count
-
-URGENCY_RANK = Case(
-    *(When(urgency=urgency, then=rank) for rank, urgency in enumerate(Urgency.values))
-)
 
 ORDER_KEYS: dict[str, tuple[str, ...]] = {
     JobOrdering.NEWEST: ("-created_at", "-job_number"),
@@ -50,14 +48,18 @@ _SUMMARY_COLUMNS = (
 )
 
 
-def select_summaries(
-    jobs: QuerySet[Job], *, user: User
-) -> QuerySet[Job, dict[str, Any]]:
-    """Return `jobs` as the flat rows of JobSummarySerializer, in one query."""
-    is_coordinator = user.role == Role.COORDINATOR
-    return jobs.values(
+def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
+    """Return the visible jobs as the flat rows of JobSummarySerializer."""
+    summaries = _get_all_summaries(get_language(), user.role == Role.COORDINATOR)
+    return summaries.filter(build_visibility_filter(user)).annotate(
+        unread_message_count=build_unread_message_count(user=user)
+    )
+
+
+@cache
+def _get_all_summaries(language: str, is_coordinator: bool) -> QuerySet[Job, Any]:
+    return Job.objects.values(
         *_SUMMARY_COLUMNS,
-        urgency_rank=URGENCY_RANK,
         org_id=F("organisation_id"),
         organisation_name=F("organisation__name"),
         currency=F("organisation__currency"),
@@ -69,7 +71,6 @@ def select_summaries(
         vendor_name=F("vendor__name"),
         hourly_rate=F("assignment__hourly_rate"),
         trip_fee=F("assignment__trip_fee"),
-        unread_message_count=build_unread_message_count(user=user),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
     )
 
@@ -82,7 +83,7 @@ def count_current_jobs(*, user: User) -> dict[str, int]:
     ]
     return (
         get_visible_jobs(user=user)
-        .exclude(IS_PAST)
+        .filter(IS_CURRENT)
         .aggregate(
             unassigned_count=_count_if(Q(next_step=NextStep.ASSIGN_VENDOR)),
             awaiting_count=_count_if(Q(next_step=NextStep.ACCEPT_ASSIGNMENT)),

@@ -14,8 +14,14 @@ from apps.common.pagination import (
     get_page,
 )
 from apps.common.requests import get_user, parse_query
+from apps.common.serialisation import build_converter
+from apps.jobs.listing.enums import JobOrdering
 from apps.jobs.listing.filters import build_job_filter
-from apps.jobs.listing.selectors import ORDER_KEYS, count_current_jobs, select_summaries
+from apps.jobs.listing.selectors import (
+    ORDER_KEYS,
+    count_current_jobs,
+    get_job_summaries,
+)
 from apps.jobs.listing.serializers import (
     JobCountsSerializer,
     JobPageSerializer,
@@ -25,7 +31,9 @@ from apps.jobs.listing.serializers import (
 )
 from apps.jobs.listing.sync import SYNC_ORDER_KEY, get_lost_job_ids, get_sync_time
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
-from apps.jobs.selectors import get_visible_jobs
+from apps.jobs.models.job import URGENCY_RANK
+
+serialise_job_page = build_converter(JobPageSerializer())
 
 
 class JobListView(APIView):
@@ -46,22 +54,21 @@ class JobListView(APIView):
             if updated_since
             else _get_matches(request, job_filter, ordering)
         )
-        return Response(JobPageSerializer({**page, "synced_at": synced_at}).data)
+        return Response(serialise_job_page({**page, "synced_at": synced_at}))
 
 
 def _get_matches(request: Request, job_filter: Q, ordering: str) -> dict[str, Any]:
-    user = get_user(request)
-    rows = select_summaries(get_visible_jobs(user=user).filter(job_filter), user=user)
+    rows = get_job_summaries(user=get_user(request)).filter(job_filter)
+    if ordering == JobOrdering.URGENT:
+        rows = rows.annotate(urgency_rank=URGENCY_RANK)
     page = get_page(request, rows, ordering=ORDER_KEYS[ordering])
     return {"results": page.rows, "next": page.next_url, "removed_ids": []}
 
 
 def _get_changes(request: Request, job_filter: Q, since: datetime) -> dict[str, Any]:
     user = get_user(request)
-    changed_jobs = get_visible_jobs(user=user).filter(updated_at__gte=since)
-    rows = select_summaries(changed_jobs, user=user).annotate(
-        is_match=ExpressionWrapper(job_filter, BooleanField())
-    )
+    changed_jobs = get_job_summaries(user=user).filter(updated_at__gte=since)
+    rows = changed_jobs.annotate(is_match=ExpressionWrapper(job_filter, BooleanField()))
     page = get_page(request, rows, ordering=SYNC_ORDER_KEY)
     return {
         "results": [row for row in page.rows if row["is_match"]],

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from django.utils.translation import get_language
 from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.models import Appointment
-from apps.jobs.models.appointment import IS_VISIT
+from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
 
 VISIT_ORDER_KEY = ("start", "id")
 
@@ -20,15 +21,19 @@ def get_open_visits(
     Such a visit exists only between acceptance and completion, so its vendor may
     see the location's access notes and phone.
     """
-    visits = Appointment.objects.filter(
-        IS_VISIT, finished_at__isnull=True, job__completed_at__isnull=True
-    )
+    visits = _get_all_open_visits(get_language()).all()
     if user.role == Role.VENDOR:
         visits = visits.filter(vendor=user.vendor)
     elif user.role != Role.COORDINATOR:
         visits = visits.filter(organisation=user.organisation)
     if location_id:
         visits = visits.filter(job__location_id=location_id)
+    return visits
+
+
+@cache
+def _get_all_open_visits(language: str) -> QuerySet[Appointment, dict[str, Any]]:
+    visits = Appointment.objects.filter(IS_UNFINISHED_VISIT, job__completed_at=None)
     return visits.values(
         "id",
         "job_id",
@@ -39,7 +44,7 @@ def get_open_visits(
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),
-        category_name=F(f"job__category__names__{get_language()}"),
+        category_name=F(f"job__category__names__{language}"),
         equipment_label=F("job__equipment__label"),
         vendor_name=F("vendor__name"),
         organisation_name=F("organisation__name"),

@@ -13,8 +13,10 @@ from apps.vendors.models import Vendor
 
 EARLY_START_MARGIN = timedelta(hours=2)
 
-# Matches the appointments for which `is_visit` is true.
-IS_VISIT = models.Q(status=AppointmentStatus.CONFIRMED, withdrawn_at__isnull=True)
+# Matches the appointments for which `is_visit` is true and `finished_at` is null.
+IS_UNFINISHED_VISIT = models.Q(
+    status=AppointmentStatus.CONFIRMED, withdrawn_at=None, finished_at=None
+)
 
 
 class Appointment(BaseModel):
@@ -50,12 +52,19 @@ class Appointment(BaseModel):
         ]
         indexes = [
             models.Index(
-                fields=["organisation", "end"],
-                condition=IS_VISIT,
-                name="visit_organisation_end",
+                fields=["organisation", "start", "id"],
+                condition=IS_UNFINISHED_VISIT,
+                name="visit_organisation_start",
             ),
             models.Index(
-                fields=["vendor", "end"], condition=IS_VISIT, name="visit_vendor_end"
+                fields=["vendor", "start", "id"],
+                condition=IS_UNFINISHED_VISIT,
+                name="visit_vendor_start",
+            ),
+            models.Index(
+                fields=["start", "id"],
+                condition=IS_UNFINISHED_VISIT,
+                name="visit_start",
             ),
         ]
 

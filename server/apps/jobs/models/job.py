@@ -1,3 +1,4 @@
+from django.contrib.postgres.indexes import GinIndex
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
@@ -11,6 +12,16 @@ from apps.vendors.models import Vendor
 
 JOB_NUMBER_OFFSET = 1000
 
+# A query needs this condition, or a `next_step`, to use the `job_current_*` indexes.
+IS_CURRENT = ~models.Q(next_step=NextStep.NONE)
+
+URGENCY_RANK = models.Case(
+    *(
+        models.When(urgency=value, then=rank)
+        for rank, value in enumerate(Urgency.values)
+    )
+)
+
 
 class JobNumberSequence(models.Model):
     """Issues job numbers, because Django auto-increments only a primary key."""
@@ -22,9 +33,15 @@ class JobNumberSequence(models.Model):
 
 class Job(BaseModel):
     job_number = models.PositiveIntegerField(unique=True)
-    organisation = models.ForeignKey(Organisation, models.PROTECT, related_name="jobs")
-    location = models.ForeignKey(Location, models.PROTECT, related_name="jobs")
-    category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="jobs")
+    organisation = models.ForeignKey(
+        Organisation, models.PROTECT, related_name="jobs", db_index=False
+    )
+    location = models.ForeignKey(
+        Location, models.PROTECT, related_name="jobs", db_index=False
+    )
+    category = models.ForeignKey(
+        ServiceCategory, models.PROTECT, related_name="jobs", db_index=False
+    )
     equipment = models.ForeignKey(
         Equipment, models.PROTECT, null=True, related_name="jobs"
     )
@@ -70,7 +87,9 @@ class Job(BaseModel):
 
     # Derived under the row lock by every change, so that lists read only this table.
     updated_at = models.DateTimeField(default=timezone.now)
-    vendor = models.ForeignKey(Vendor, models.PROTECT, null=True, related_name="jobs")
+    vendor = models.ForeignKey(
+        Vendor, models.PROTECT, null=True, related_name="jobs", db_index=False
+    )
     acceptance_deadline = models.DateTimeField(null=True)
     accepted_at = models.DateTimeField(null=True)
     next_step = models.CharField(
@@ -109,18 +128,53 @@ class Job(BaseModel):
             ),
         ]
         indexes = [
-            models.Index(fields=["created_at", "job_number"], name="job_created"),
-            models.Index(
-                fields=["organisation", "created_at", "job_number"],
-                name="job_organisation_created",
+            *(
+                models.Index(
+                    fields=[*prefix, "created_at", "job_number"],
+                    condition=condition,
+                    name=name,
+                )
+                for name, prefix, condition in (
+                    ("job_created", [], None),
+                    ("job_organisation_created", ["organisation"], None),
+                    ("job_vendor_created", ["vendor"], None),
+                    ("job_location_created", ["location"], None),
+                    ("job_category_created", ["category"], None),
+                    ("job_current_created", [], IS_CURRENT),
+                    ("job_current_organisation", ["organisation"], IS_CURRENT),
+                    ("job_current_vendor", ["vendor"], IS_CURRENT),
+                )
             ),
             models.Index(
-                fields=["vendor", "created_at", "job_number"], name="job_vendor_created"
+                URGENCY_RANK,
+                "waiting_since",
+                "job_number",
+                condition=IS_CURRENT,
+                name="job_current_urgent",
+            ),
+            models.Index(
+                "next_step",
+                URGENCY_RANK,
+                "waiting_since",
+                "job_number",
+                condition=IS_CURRENT,
+                include=["stalls_at"],
+                name="job_current_step",
+            ),
+            GinIndex(
+                fields=["search_text"],
+                opclasses=["gin_trgm_ops"],
+                # In kB. Every search reads the whole list of pending entries.
+                gin_pending_list_limit=256,
+                name="job_search",
             ),
             models.Index(fields=["updated_at", "id"], name="job_updated"),
             models.Index(
                 fields=["organisation", "updated_at", "id"],
                 name="job_organisation_updated",
+            ),
+            models.Index(
+                fields=["vendor", "updated_at", "id"], name="job_vendor_updated"
             ),
             models.Index(
                 fields=["acceptance_deadline"],

@@ -12,6 +12,13 @@ from apps.jobs.enums import AppointmentStage, QuoteStatus
 from apps.jobs.models import Appointment, Assignment, Invoice, Job, Quote
 from apps.jobs.selectors import get_visible_jobs
 
+# Each can hold kilobytes.
+_UNREAD_COLUMNS = (
+    "organisation__search_text",
+    "category__keywords",
+    "assignment__vendor__service_area_postcodes",
+)
+
 
 @dataclass
 class JobState:
@@ -82,13 +89,17 @@ class JobState:
 
 
 def load_job(*, user: User | None, job_id: UUID) -> JobState:
-    jobs = _get_jobs(user).select_related(
-        "organisation",
-        "location",
-        "category",
-        "equipment",
-        "created_by",
-        "assignment__vendor",
+    jobs = (
+        _get_jobs(user)
+        .select_related(
+            "organisation",
+            "location",
+            "category",
+            "equipment",
+            "created_by",
+            "assignment__vendor",
+        )
+        .defer(*_UNREAD_COLUMNS)
     )
     job = get_by_id(jobs, job_id)
     return JobState(

@@ -10,10 +10,10 @@ from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.roles import RESTAURANT_ROLES, require_role
 from apps.jobs.enums import NextStep
-from apps.jobs.listing.filters import IS_PAST
-from apps.jobs.listing.selectors import URGENCY_RANK, select_summaries
+from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models import Job
+from apps.jobs.models.job import IS_CURRENT, URGENCY_RANK
 from apps.jobs.selectors import get_visible_jobs
 from apps.maintenance.enums import RecommendationStatus
 from apps.maintenance.recommendations.selectors import (
@@ -33,7 +33,7 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
     jobs = get_visible_jobs(user=user)
     if location_id:
         jobs = jobs.filter(location_id=location_id)
-    groups = _group_by_next_step(jobs.exclude(IS_PAST), user=user)
+    groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)
     return {
         "groups": groups,
         "visits": _get_upcoming_visits(user=user, location_id=location_id),
@@ -54,7 +54,7 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
         )
     )
     job_ids = [job_id for group in groups for job_id in group["first_job_ids"]]
-    summaries = select_summaries(Job.objects.filter(id__in=job_ids), user=user)
+    summaries = get_job_summaries(user=user).filter(id__in=job_ids)
     summary_by_id = {summary["id"]: summary for summary in summaries}
     step_order = NextStep.values
     return [

@@ -9,6 +9,7 @@ from apps.common.money import ZERO
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobStatus
+from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.jobs.selectors import get_visible_jobs
 from apps.reports.equipment.callbacks import find_callback_repair
@@ -48,7 +49,7 @@ def get_job_matches(
 
     organisation_jobs = jobs.filter(organisation_id=job.organisation_id)
     earlier_jobs = organisation_jobs.filter(created_at__lt=job.created_at)
-    unpaid = organisation_jobs.filter(status__in=UNPAID_STATUSES).aggregate(
+    unpaid = organisation_jobs.filter(build_status_filter(UNPAID_STATUSES)).aggregate(
         count=Count("*"), total=Sum("amount", default=ZERO)
     )
     return JobMatches(
