@@ -2,7 +2,6 @@
 
 import io
 from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from typing import IO
 
@@ -10,6 +9,7 @@ import pillow_heif
 from django.utils.translation import gettext as _
 from PIL import ExifTags, Image, ImageOps
 
+from apps.common.decoding import decoding_executor
 from apps.common.errors import InvalidFieldError, TooLargeError
 
 MAX_MEGAPIXELS = 50
@@ -25,9 +25,6 @@ OUTPUT_ROWS_PER_STRIP = 64
 # Pillow and libheif have no common base class for a corrupt file.
 DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
 
-# One thread decodes every image, so concurrent uploads don't add up in memory.
-_decoder = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-decoder")
-
 
 @dataclass(frozen=True)
 class ConvertedPhoto:
@@ -37,7 +34,7 @@ class ConvertedPhoto:
 
 def convert_photo(file: IO[bytes]) -> ConvertedPhoto:
     try:
-        image = _decoder.submit(_decode_image, file).result()
+        return decoding_executor.submit(_convert_image, file).result()
     except Image.DecompressionBombError as error:
         raise TooLargeError(
             "photo_too_large",
@@ -50,6 +47,10 @@ def convert_photo(file: IO[bytes]) -> ConvertedPhoto:
             _("We couldn't read this photo. Choose a JPEG, PNG or HEIC picture."),
             code="invalid_photo",
         ) from error
+
+
+def _convert_image(file: IO[bytes]) -> ConvertedPhoto:
+    image = _decode_image(file)
     return ConvertedPhoto(
         full=_encode_jpeg(image, PHOTO_SIDE),
         thumbnail=_encode_jpeg(image, THUMBNAIL_SIDE),

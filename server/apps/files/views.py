@@ -1,8 +1,10 @@
+import logging
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
+from django.db.models.fields.files import FieldFile
 from django.http import HttpResponse
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
@@ -26,6 +28,8 @@ from apps.files.serializers import (
 )
 from apps.files.services import create_document, create_photo
 from apps.files.signing import FileVariant, verify_signature
+
+logger = logging.getLogger(__name__)
 
 UPLOAD_LIMIT = RateLimit(name="upload", max_count=300, window=timedelta(hours=1))
 
@@ -98,6 +102,14 @@ class DownloadView(PublicView, FileView):
         if not file.name:
             raise NotFoundError
         # Under ASGI, FileResponse would read the whole file too, and warn about it.
+        headers = DOWNLOAD_HEADERS | HEADERS_BY_KIND[upload.kind]
+        return HttpResponse(_read_stored_file(file), headers=headers)
+
+
+def _read_stored_file(file: FieldFile) -> bytes:
+    try:
         with file.open("rb"):
-            headers = DOWNLOAD_HEADERS | HEADERS_BY_KIND[upload.kind]
-            return HttpResponse(file.read(), headers=headers)
+            return file.read()
+    except FileNotFoundError as error:
+        logger.error("The storage has no file %s", file.name)
+        raise NotFoundError from error
