@@ -1,5 +1,8 @@
 import pytest
+from django.db.models.signals import post_migrate
 from django.test import override_settings
+
+from apps.catalog.models import ServiceCategory
 
 
 @pytest.fixture(autouse=True, scope="session")
@@ -7,3 +10,17 @@ def isolate_data_directory(tmp_path_factory):
     """Keep the fake gateway's test records apart from the development ones."""
     with override_settings(DATA_DIRECTORY=tmp_path_factory.mktemp("data")):
         yield
+
+
+@pytest.fixture(scope="session")
+def django_db_setup(django_db_setup, django_db_blocker):
+    """Restore the catalogue after the flush that ends each transactional test."""
+    with django_db_blocker.unblock():
+        categories = list(ServiceCategory.objects.all())
+
+    def restore_categories(**kwargs):
+        ServiceCategory.objects.bulk_create(categories, ignore_conflicts=True)
+
+    post_migrate.connect(
+        restore_categories, sender=ServiceCategory._meta.app_config, weak=False
+    )

@@ -6,6 +6,7 @@ from boto3.exceptions import Boto3Error
 from botocore.exceptions import BotoCoreError, ClientError
 from django.db import InterfaceError, OperationalError
 from django.utils.translation import gettext as _
+from psycopg.errors import ForeignKeyViolation
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -13,6 +14,7 @@ from rest_framework.settings import api_settings
 from apps.common.errors import (
     ApiError,
     InvalidInputError,
+    NotFoundError,
     UnauthenticatedError,
     UnavailableError,
 )
@@ -27,6 +29,9 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
     """Render an expected error. Returning None leaves the exception to Django."""
     if isinstance(exception, exceptions.APIException):
         exception = _convert_framework_exception(exception)
+    elif isinstance(exception.__cause__, ForeignKeyViolation):
+        # A concurrent request deleted a row after this one had looked it up.
+        exception = NotFoundError()
     elif isinstance(exception, DATABASE_ERRORS):
         logger.error("The database is unavailable", exc_info=exception)
         exception = UnavailableError("database_unavailable")

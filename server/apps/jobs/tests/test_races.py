@@ -5,83 +5,134 @@ from uuid import uuid4
 import pytest
 
 from apps.accounts.tests.clients import create_client
-from apps.common.tests.concurrency import run_concurrently
+from apps.common.tests.concurrency import run_concurrently, run_interleaved
 from apps.jobs.models import Job
 from apps.jobs.services.expiry import expire_overdue_assignments
 from apps.jobs.tests.api_calls import prepare_call
 from apps.jobs.tests.scenario import JobScenario
+from apps.organisations.tests.factories import EquipmentFactory
+from apps.vendors.tests.factories import RateCardFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-def get_status_codes(*calls):
-    return sorted(response.status_code for response in run_concurrently(*calls))
+def get_status_codes(responses):
+    return [response.status_code for response in responses]
 
 
-def test_double_tap_on_send_makes_one_job():
-    scenario = JobScenario()
-    client_id = uuid4()
+def prepare_request(scenario, **fields):
     body = {
-        "clientId": client_id,
         "locationId": scenario.location.id,
         "categoryId": scenario.rate_card.category_id,
         "description": "The walk-in is warm.",
         "urgency": "emergency",
     }
-    clients = [create_client(scenario.requester) for _ in range(2)]
+    return partial(create_client(scenario.requester).post, "/jobs", body | fields)
 
-    codes = get_status_codes(
-        *(partial(client.post, "/jobs", body) for client in clients)
-    )
 
-    assert codes == [200, 201]
+def test_double_tap_on_send_makes_one_job():
+    client_id = uuid4()
+    send_request = prepare_request(JobScenario(), clientId=client_id)
+
+    responses = run_interleaved(send_request, send_request)
+
+    assert get_status_codes(responses) == [201, 200]
     assert Job.objects.filter(client_id=client_id).count() == 1
+
+
+@pytest.mark.parametrize(
+    ("action", "event_kind"),
+    [("submit_quote", "quote_submitted"), ("submit_invoice", "invoice_submitted")],
+)
+def test_one_client_id_sent_twice_at_once_makes_one_document(action, event_kind):
+    scenario = JobScenario().advance_to(action)
+    submit = prepare_call(scenario, scenario.vendor_user, action, clientId=uuid4())
+
+    responses = run_interleaved(submit, submit)
+
+    assert get_status_codes(responses) == [200, 200]
+    assert scenario.job.events.filter(kind=event_kind).count() == 1
 
 
 def test_two_assignments_at_once_make_one():
     scenario = JobScenario()
-    assign = prepare_call(scenario, scenario.coordinator, "assign_vendor")
+    prepare_assignment = partial(
+        prepare_call, scenario, scenario.coordinator, "assign_vendor"
+    )
 
-    assert get_status_codes(assign, assign) == [200, 409]
+    responses = run_interleaved(
+        prepare_assignment(), prepare_assignment(vendorId=RateCardFactory().vendor_id)
+    )
+
+    assert get_status_codes(responses) == [200, 409]
+    assert scenario.job.vendor == scenario.vendor
 
 
 def test_double_tap_on_approve_makes_one_decision():
     scenario = JobScenario().advance_to("quoted")
     approve = prepare_call(scenario, scenario.approver, "approve_quote")
 
-    assert get_status_codes(approve, approve) == [200, 409]
+    assert get_status_codes(run_interleaved(approve, approve)) == [200, 409]
 
 
 def test_approval_cannot_undo_a_concurrent_cancellation():
     scenario = JobScenario().advance_to("quoted")
 
-    run_concurrently(
+    run_interleaved(
         prepare_call(scenario, scenario.approver, "approve_quote"),
         prepare_call(scenario, scenario.coordinator, "cancel_job"),
     )
 
-    state = scenario.state
-    has_approval_event = state.job.events.filter(kind="quote_approved").exists()
-    assert state.job.status == "cancelled"
-    assert has_approval_event == (state.approved_quote is not None)
+    assert scenario.job.status == "cancelled"
 
 
-def test_approval_never_applies_to_a_concurrent_revision():
+def test_approval_during_a_cancellation_is_refused():
     scenario = JobScenario().advance_to("quoted")
-    quote_id = scenario.state.pending_quote.id
 
-    approval, _ = run_concurrently(
-        prepare_call(scenario, scenario.approver, "approve_quote", quoteId=quote_id),
+    responses = run_interleaved(
+        prepare_call(scenario, scenario.coordinator, "cancel_job"),
+        prepare_call(scenario, scenario.approver, "approve_quote"),
+    )
+
+    assert get_status_codes(responses) == [200, 409]
+
+
+def test_approval_during_a_revision_is_refused():
+    scenario = JobScenario().advance_to("quoted")
+
+    _, approval = run_interleaved(
+        prepare_call(scenario, scenario.vendor_user, "submit_quote"),
+        prepare_call(scenario, scenario.approver, "approve_quote"),
+    )
+
+    assert (approval.status_code, approval.json()["code"]) == (409, "quote_replaced")
+
+
+def test_revision_during_an_approval_becomes_a_change_order():
+    scenario = JobScenario().advance_to("quoted")
+
+    run_interleaved(
+        prepare_call(scenario, scenario.approver, "approve_quote"),
         prepare_call(scenario, scenario.vendor_user, "submit_quote"),
     )
 
-    state = scenario.state
-    outcome = (approval.status_code, state.job.next_step, state.quotes[1].status)
-    assert state.quotes[0].status == "pending"
-    assert outcome in [
-        (200, "approve_change_order", "approved"),
-        (409, "approve_quote", "superseded"),
-    ]
+    assert scenario.job.next_step == "approve_change_order"
+
+
+def test_acceptance_that_commits_after_the_deadline_is_not_expired(traveller):
+    scenario = JobScenario().assign_vendor()
+
+    def expire_after_deadline():
+        traveller.shift(timedelta(hours=4))
+        expire_overdue_assignments()
+
+    acceptance, _ = run_interleaved(
+        prepare_call(scenario, scenario.vendor_user, "accept_assignment"),
+        expire_after_deadline,
+    )
+
+    assert acceptance.status_code == 200
+    assert not scenario.job.events.filter(kind="assignment_expired").exists()
 
 
 def test_two_schedulers_and_a_late_acceptance_make_one_expiry(traveller):
@@ -96,3 +147,15 @@ def test_two_schedulers_and_a_late_acceptance_make_one_expiry(traveller):
 
     assert acceptance.status_code in (404, 409)
     assert scenario.job.events.filter(kind="assignment_expired").count() == 1
+
+
+def test_request_for_equipment_that_is_being_deleted_answers_404():
+    scenario = JobScenario()
+    equipment = EquipmentFactory(location=scenario.location)
+
+    responses = run_interleaved(
+        partial(create_client(scenario.approver).delete, f"/equipment/{equipment.id}"),
+        prepare_request(scenario, equipmentId=equipment.id),
+    )
+
+    assert get_status_codes(responses) == [204, 404]

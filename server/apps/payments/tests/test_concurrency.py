@@ -5,8 +5,9 @@ import pytest
 from django.db import IntegrityError, connection
 
 from apps.accounts.tests.clients import create_client
-from apps.common.tests.concurrency import run_concurrently
+from apps.common.tests.concurrency import run_concurrently, run_interleaved
 from apps.jobs.enums import JobEventKind
+from apps.jobs.tests.api_calls import prepare_call
 from apps.payments.models import PaymentMethod
 from apps.payments.services.attempts import create_attempt
 from dev.gateway.fake import FakePaymentGateway, TimeoutPhase
@@ -57,14 +58,28 @@ def test_concurrent_copies_of_one_payment_all_succeed(scenario):
     assert len(scenario.list_charges()) == 1
 
 
-def test_card_payment_against_recorded_payment_has_one_winner(scenario):
-    card_response, recorded_response = run_concurrently(
-        scenario.post_payment, scenario.post_recorded_payment
-    )
+def test_recorded_payment_loses_to_a_card_payment_in_progress(scenario):
+    responses = run_interleaved(scenario.post_payment, scenario.post_recorded_payment)
 
-    charge_count = len(scenario.list_charges())
-    outcome = (card_response.status_code, recorded_response.status_code, charge_count)
-    assert outcome in [(200, 409, 1), (409, 200, 0)]
+    assert [response.status_code for response in responses] == [200, 409]
+
+
+def test_card_is_not_charged_during_a_recorded_payment(scenario):
+    record_payment = prepare_call(scenario, scenario.vendor_user, "record_payment")
+
+    responses = run_interleaved(record_payment, scenario.post_payment)
+
+    assert [response.status_code for response in responses] == [200, 409]
+    assert scenario.list_charges() == []
+
+
+def test_card_is_not_charged_during_a_waiver(scenario):
+    waive_payment = prepare_call(scenario, scenario.coordinator, "waive_payment")
+
+    responses = run_interleaved(waive_payment, scenario.post_payment)
+
+    assert [response.status_code for response in responses] == [200, 409]
+    assert scenario.list_charges() == []
 
 
 def test_payment_recorded_during_gateway_call_is_refused(scenario):
