@@ -38,6 +38,8 @@ class EventConsumer(AsyncWebsocketConsumer):
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         await self.accept(SUBPROTOCOL)
+        # A session that ended before `group_add` sent its message to nobody.
+        await self.check_session({})
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None

@@ -10,7 +10,7 @@ from django.utils.translation import gettext as _
 from apps.accounts.codes import generate_code, hash_code
 from apps.accounts.models import Invite, User
 from apps.accounts.selectors import get_managed_invites
-from apps.accounts.services.members import lock_team
+from apps.accounts.services.members import lock_own_team
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
@@ -27,6 +27,7 @@ def create_invite(
     *, user: User, email: str, role: str, vendor_id: UUID | None = None
 ) -> tuple[Invite, str]:
     """Invite `email`, and return the invite with its code."""
+    lock_own_team(user=user)
     require_role(user, Role.APPROVER if role in RESTAURANT_ROLES else Role.COORDINATOR)
     invite = Invite(
         email=email, role=role, organisation=user.organisation, sent_by=user
@@ -37,7 +38,6 @@ def create_invite(
         invite.vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
     elif vendor_id is not None:
         raise InvalidFieldError("vendor_id", _("Only a vendor user has a vendor."))
-    lock_team(member=user)
     return _send_new_invite(invite)
 
 
@@ -54,7 +54,7 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
     An address that has an account or a valid vendor invite is skipped.
     """
     require_role(user, Role.COORDINATOR)
-    lock_team(member=user)
+    lock_own_team(user=user)
     vendors_by_email = {
         vendor.dispatch_email: vendor for vendor in vendors if vendor.dispatch_email
     }
@@ -81,6 +81,7 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
 @transaction.atomic
 def resend_invite(*, user: User, invite_id: UUID) -> tuple[Invite, str]:
     """Replace the invite's code with a new one that is valid for 7 more days."""
+    lock_own_team(user=user)
     invite = get_by_id(get_managed_invites(user=user).select_for_update(), invite_id)
     invite.sent_by = user
     return _send_invite(invite)

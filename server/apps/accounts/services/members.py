@@ -9,7 +9,7 @@ from django.utils.translation import gettext as _
 from apps.accounts.models import Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
 from apps.accounts.services.sessions import end_sessions
-from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.mail.services import discard_emails
@@ -22,17 +22,34 @@ def lock_team(*, member: User | Invite) -> None:
     list(members.order_by("id").values_list("id"))
 
 
+def lock_caller(*, user: User) -> None:
+    """Lock and reload `user`, whose access may have changed since authentication."""
+    user.refresh_from_db(
+        fields=["is_active", "role", "password"],
+        from_queryset=User.objects.select_for_update(no_key=True),
+    )
+    if not user.is_active:
+        raise UnauthenticatedError
+
+
+def lock_own_team(*, user: User) -> None:
+    lock_team(member=user)
+    lock_caller(user=user)
+
+
+@transaction.atomic
 def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
+    lock_caller(user=user)
     return save_changes(user, changes)
 
 
 @transaction.atomic
 def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
+    lock_own_team(user=user)
     require_role(user, Role.APPROVER)
     member = get_by_id(get_managed_members(user=user), member_id)
     if role not in RESTAURANT_ROLES:
         raise InvalidFieldError("role", _("Choose requester or approver."))
-    lock_team(member=member)
     save_changes(member, {"role": role})
     require_team_manager(member=member)
     return member
@@ -41,6 +58,7 @@ def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
 @transaction.atomic
 def remove_member(*, user: User, member_id: UUID) -> None:
     """Take a member off their team. Their name stays on the jobs they worked on."""
+    lock_own_team(user=user)
     member = get_by_id(get_managed_members(user=user), member_id)
     lock_team(member=member)
     deactivate_user(user=member)

@@ -8,6 +8,7 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.codes import generate_code, hash_code
 from apps.accounts.models import PasswordResetCode, Session, User
+from apps.accounts.services.members import lock_caller
 from apps.accounts.services.sessions import end_sessions
 from apps.common.errors import InvalidFieldError
 from apps.mail.services import send_email
@@ -40,6 +41,7 @@ def change_password(
     *, session: Session, current_password: str, new_password: str
 ) -> None:
     """Set the password of the user of `session` and end their other sessions."""
+    lock_caller(user=session.user)
     require_current_password(session.user, current_password, field="current_password")
     require_strong_password(new_password, field="new_password")
     _save_password(session.user, new_password)

@@ -10,7 +10,6 @@ from apps.accounts.tests.factories import (
     CoordinatorFactory,
     RequesterFactory,
 )
-from apps.common.tests.concurrency import run_concurrently
 from apps.vendors.tests.factories import VendorFactory
 
 pytestmark = pytest.mark.django_db
@@ -93,12 +92,3 @@ def test_member_removed_from_another_team_gets_a_new_account(code):
     removed_user = RequesterFactory(email=EMAIL, is_active=False)
 
     assert accept_invite(code).json()["user"]["id"] != str(removed_user.id)
-
-
-@pytest.mark.django_db(transaction=True)
-def test_invite_used_twice_at_once_admits_one_user(code):
-    responses = run_concurrently(*[lambda: accept_invite(code)] * 2)
-
-    accepted, refused = sorted(responses, key=lambda response: response.status_code)
-    assert accepted.status_code == 201
-    assert get_error(refused) == (400, "used_code")

@@ -1,9 +1,6 @@
-import time
-
 import pytest
 
 from apps.accounts.models import User
-from apps.accounts.services.members import require_team_manager
 from apps.accounts.tests.calls import accept_invite, create_invite, get_error
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import (
@@ -12,7 +9,6 @@ from apps.accounts.tests.factories import (
     RequesterFactory,
     VendorUserFactory,
 )
-from apps.common.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
 
@@ -135,24 +131,3 @@ def test_coordinator_removes_the_only_user_of_a_vendor():
 @pytest.mark.parametrize("user_factory", [ApproverFactory, CoordinatorFactory])
 def test_outsider_cannot_remove_a_restaurant_member(user_factory, requester):
     assert remove_member(user_factory(), requester).status_code == 404
-
-
-@pytest.mark.django_db(transaction=True)
-def test_two_approvers_demoting_each_other_leave_one_approver(approver, monkeypatch):
-    other_approver = ApproverFactory(organisation=approver.organisation)
-
-    # Without the team lock, both checks would pass before either commit.
-    def check_and_delay_commit(*, member):
-        require_team_manager(member=member)
-        time.sleep(0.2)
-
-    monkeypatch.setattr(
-        "apps.accounts.services.members.require_team_manager", check_and_delay_commit
-    )
-
-    run_concurrently(
-        lambda: change_role(approver, other_approver, "requester"),
-        lambda: change_role(other_approver, approver, "requester"),
-    )
-
-    assert User.objects.filter(role="approver").count() == 1

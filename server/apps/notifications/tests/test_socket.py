@@ -8,9 +8,13 @@ from channels.testing import WebsocketCommunicator
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.services.sessions import end_sessions
 from apps.accounts.tests.clients import create_access_token, create_client
+from apps.accounts.tests.factories import ApproverFactory, VendorUserFactory
+from apps.accounts.tokens import get_session
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
+from apps.messaging.services import send_message
 from apps.notifications.consumers import UNAUTHENTICATED_CLOSE_CODE
 from apps.notifications.tests.calls import set_preference
 from config.asgi import application
@@ -116,6 +120,27 @@ async def test_rolled_back_change_sends_nothing(scenario, open_socket):
     assert await socket.receive_nothing()
 
 
+@pytest.mark.parametrize(
+    "user_name", ["requester", "approver", "vendor_user", "coordinator"]
+)
+async def test_every_role_of_the_job_gets_its_event(user_name, scenario, open_socket):
+    socket = await open_socket(getattr(scenario, user_name))
+
+    await run_sync(scenario.accept_assignment)
+
+    assert await receive_event_types(socket, 1) == ["job_changed"]
+
+
+@pytest.mark.parametrize("user_factory", [ApproverFactory, VendorUserFactory])
+async def test_outsider_gets_no_event(user_factory, scenario, open_socket):
+    socket = await open_socket(await run_sync(user_factory))
+
+    await run_sync(scenario.run_service, send_message, scenario.requester, text="Hi")
+    await run_sync(scenario.advance_to, JobStatus.PAID)
+
+    assert await socket.receive_nothing()
+
+
 async def test_former_vendor_gets_one_last_event(scenario, open_socket):
     socket = await open_socket(scenario.vendor_user)
 
@@ -130,6 +155,20 @@ async def test_removal_from_the_team_closes_the_socket(scenario, open_socket):
     client = await run_sync(create_client, scenario.approver)
 
     await run_sync(client.delete, f"/members/{scenario.requester.id}")
+
+    assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
+
+
+async def test_session_that_ends_during_the_handshake_closes_the_socket(
+    scenario, open_socket
+):
+    def get_and_end_session(*arguments):
+        session = get_session(*arguments)
+        end_sessions(user=session.user)
+        return session
+
+    with patch("apps.notifications.consumers.get_session", get_and_end_session):
+        socket = await open_socket(scenario.requester)
 
     assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
 

@@ -7,7 +7,7 @@ from apps.accounts.selectors import get_team_members
 from apps.accounts.services.members import (
     deactivate_user,
     erase_user,
-    lock_team,
+    lock_own_team,
     require_team_manager,
 )
 from apps.accounts.services.passwords import require_current_password
@@ -27,7 +27,7 @@ from apps.organisations.models import Organisation
 def delete_account(*, user: User, password: str) -> None:
     """Remove the personal data of `user`. Job records keep the anonymous row."""
     require_current_password(user, password)
-    lock_team(member=user)
+    lock_own_team(user=user)
     deactivate_user(user=user)
     erase_user(user=user)
     user.inbox_entries.all().delete()

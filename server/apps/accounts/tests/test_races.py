@@ -1,0 +1,107 @@
+from functools import partial
+
+import pytest
+
+from apps.accounts.models import Invite, User
+from apps.accounts.services.invites import create_invite
+from apps.accounts.tests.calls import accept_invite, get_error
+from apps.accounts.tests.clients import create_client
+from apps.accounts.tests.factories import PASSWORD, ApproverFactory
+from apps.common.tests.concurrency import run_interleaved
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+INVITE = {"email": "new@example.com", "role": "approver"}
+
+
+@pytest.fixture
+def approver():
+    return ApproverFactory()
+
+
+@pytest.fixture
+def colleague(approver):
+    return ApproverFactory(organisation=approver.organisation)
+
+
+def prepare_role_change(user, member, role):
+    return partial(create_client(user).patch, f"/members/{member.id}", {"role": role})
+
+
+def prepare_removal(user, member):
+    return partial(create_client(user).delete, f"/members/{member.id}")
+
+
+def prepare_password_change(user, new_password):
+    body = {"currentPassword": PASSWORD, "newPassword": new_password}
+    return partial(create_client(user).post, "/me/password", body)
+
+
+def test_invite_used_twice_at_once_admits_one_user(approver):
+    _, code = create_invite(user=approver, **INVITE)
+    accept = partial(accept_invite, code, email=INVITE["email"])
+
+    accepted, refused = run_interleaved(accept, accept)
+
+    assert accepted.status_code == 201
+    assert get_error(refused) == (400, "used_code")
+
+
+def test_two_approvers_demoting_each_other_leave_one_approver(approver, colleague):
+    run_interleaved(
+        prepare_role_change(approver, colleague, "requester"),
+        prepare_role_change(colleague, approver, "requester"),
+    )
+
+    assert list(User.objects.filter(role="approver")) == [approver]
+
+
+def test_member_cannot_undo_their_demotion_during_it(approver, colleague):
+    _, promotion = run_interleaved(
+        prepare_role_change(approver, colleague, "requester"),
+        prepare_role_change(colleague, colleague, "approver"),
+    )
+
+    assert promotion.status_code == 403
+
+
+def test_member_cannot_invite_during_their_removal(approver, colleague):
+    _, invitation = run_interleaved(
+        prepare_removal(approver, colleague),
+        partial(create_client(colleague).post, "/invites", INVITE),
+    )
+
+    assert invitation.status_code == 401
+    assert not Invite.objects.exists()
+
+
+def test_member_cannot_renew_an_invite_code_during_their_removal(approver, colleague):
+    invite, _ = create_invite(user=approver, **INVITE)
+
+    _, renewal = run_interleaved(
+        prepare_removal(approver, colleague),
+        partial(create_client(colleague).post, f"/invites/{invite.id}/resend"),
+    )
+
+    assert renewal.status_code == 401
+
+
+def test_old_password_is_refused_during_its_change(approver):
+    _, second_change = run_interleaved(
+        prepare_password_change(approver, "grease-trap-lid-72"),
+        prepare_password_change(approver, "ice-machine-bin-58"),
+    )
+
+    assert get_error(second_change) == (400, "wrong_password")
+
+
+def test_profile_cannot_be_saved_during_account_deletion(colleague):
+    client = create_client(colleague)
+
+    _, update = run_interleaved(
+        partial(client.post, "/me/deletion", {"password": PASSWORD}),
+        partial(client.patch, "/me", {"name": "Ana"}),
+    )
+
+    assert update.status_code == 401
+    assert User.objects.get(id=colleague.id).name == ""
