@@ -40,6 +40,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.locale.LocaleMiddleware",
+    "config.middleware.charset.ignore_request_charset",
     # Synchronous only. Keeping it last makes Django run all the middleware in one
     # switch to the request's thread, instead of two switches for each.
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
@@ -89,6 +90,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
     "UNAUTHENTICATED_USER": None,
+    # An error can quote an unpaired surrogate, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 
