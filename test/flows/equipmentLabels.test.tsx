@@ -122,7 +122,7 @@ describe("before the request is sent", () => {
     const { job } = await createFryerJob(fryer, "submitted")
     await launchAndScan(fryer)
 
-    await pressText(`Open job #${job.jobNumber}`)
+    await pressText(`View job #${job.jobNumber}`)
 
     expect(await screen.findByText(job.description)).toBeOnTheScreen()
   })

@@ -43,6 +43,10 @@ test("list and unit", async ({ app, page }) => {
   await pressButton(page, "common:actions.more")
   await app.capture("unit-menu")
   await pressButton(page, "equipment:detail.remove")
+  await page
+    .getByRole("button", { name: translate("common:actions.cancel") })
+    .last()
+    .waitFor()
   await app.capture("unit-remove")
   await pressButton(page, "common:actions.close")
   await pressButton(page, "jobStatus:steps.approve_quote.own.title")
@@ -106,6 +110,7 @@ test("unit states", async ({ app, page }) => {
   await app.capture("unit-loading")
   await app.network.goOffline()
   await openUnit(uncachedUnit?.id)
+  await page.getByText(translate("common:states.offlineMessage")).waitFor()
   await app.capture("unit-offline")
 })
 

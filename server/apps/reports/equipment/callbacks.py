@@ -23,8 +23,10 @@ def is_routine_job(job: Job) -> bool:
 
 def get_recent_repairs(*, before: datetime) -> QuerySet[Job]:
     """Return the repairs completed in CALLBACK_PERIOD up to `before`, newest first."""
+    since = before - CALLBACK_PERIOD
+    # Completion sets `updated_at`, which has the indexes that `completed_at` lacks.
     return Job.objects.filter(
-        IS_COMPLETED_REPAIR, completed_at__range=(before - CALLBACK_PERIOD, before)
+        IS_COMPLETED_REPAIR, completed_at__range=(since, before), updated_at__gte=since
     ).order_by("-completed_at")
 
 

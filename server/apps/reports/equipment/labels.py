@@ -109,12 +109,13 @@ def _draw_label(canvas: Canvas, sheet: LabelSheet, unit: Equipment) -> None:
         width=CODE_SIZE,
         height=CODE_SIZE,
     )
-    code.drawOn(canvas, 0, (sheet.label_height - CODE_SIZE) / 2)
+    code_y = (sheet.label_height - CODE_SIZE) / 2
+    code.drawOn(canvas, 0, code_y)
 
-    logo_y = sheet.label_height - PADDING - LOGO_HEIGHT - 4
+    logo_y = code_y + CODE_SIZE - PADDING - LOGO_HEIGHT
     draw_logo(canvas, x=CODE_SIZE, y=logo_y, height=LOGO_HEIGHT)
 
-    prompt_y = PADDING + 6
+    prompt_y = code_y + PADDING
     canvas.setFont(SEMIBOLD_FONT, 8.5)
     canvas.setFillColor(ACCENT_COLOUR)
     canvas.drawString(CODE_SIZE, prompt_y, _("Not working? Scan to report it."))

@@ -14,6 +14,7 @@ from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
+from apps.jobs.selectors import build_visibility_filter
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 from apps.reports.equipment.callbacks import (
@@ -24,6 +25,16 @@ from apps.reports.equipment.callbacks import (
 
 # After the work only the bill is open, and a new fault is no longer a duplicate.
 OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
+
+_LISTED_JOB_COLUMNS = (
+    "equipment",
+    "job_number",
+    "description",
+    "created_at",
+    "completed_at",
+    "amount",
+    "vendor__name",
+)
 
 
 @dataclass(frozen=True)
@@ -45,10 +56,15 @@ def get_units_with_warnings(
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
     earliest_local_date = now.date() - timedelta(days=1)
-    return units.select_related("location").filter(
+    # PostgreSQL runs each subquery once for all units, so it needs the organisation.
+    is_for_unit = Q(build_visibility_filter(user), equipment=OuterRef("pk"))
+    units = units.select_related("location").only(
+        "warranty_ends_on", "location__timezone"
+    )
+    return units.filter(
         Q(warranty_ends_on__gte=earliest_local_date)
-        | Exists(_get_open_jobs().filter(equipment=OuterRef("pk")))
-        | Exists(get_recent_repairs(before=now).filter(equipment=OuterRef("pk")))
+        | Exists(_get_open_jobs().filter(is_for_unit))
+        | Exists(get_recent_repairs(before=now).filter(is_for_unit))
     )
 
 
@@ -90,7 +106,11 @@ def _get_open_jobs() -> QuerySet[Job]:
 def _get_first_job_by_unit_id(
     jobs: QuerySet[Job], units: Sequence[Equipment]
 ) -> dict[UUID | None, Job]:
-    unit_jobs = jobs.filter(equipment__in=units).select_related("vendor")
+    unit_jobs = (
+        jobs.filter(equipment__in=units)
+        .select_related("vendor")
+        .only(*_LISTED_JOB_COLUMNS)
+    )
     return {job.equipment_id: job for job in unit_jobs.reverse()}
 
 

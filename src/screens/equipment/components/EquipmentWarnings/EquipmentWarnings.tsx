@@ -13,7 +13,7 @@ import { joinDetails } from "utils/text"
 
 type Props = {
   warnings: UnitWarnings
-  /** What the reader is about to do, which decides the advice on a warranty. */
+  /** What the reader is about to do, which decides the advice. */
   task: "request" | "assign" | "quote" | "approve"
   /** Adds the price of the earlier repair. */
   currency?: string
@@ -72,7 +72,13 @@ export default function EquipmentWarnings({ warnings, task, currency }: Props) {
                 formatMoney(recentRepair.amount, currency),
             ]),
           })}
-        />
+        >
+          {task === "approve" && (
+            <AppText variant="bodySmall">
+              {t("warnings.callbackAdvice")}
+            </AppText>
+          )}
+        </Notice>
       )}
     </>
   )

@@ -5,6 +5,7 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import { useIsOnline } from "hooks/useIsOnline"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import UnitFacts from "screens/equipment/components/UnitFacts/UnitFacts"
@@ -26,6 +27,7 @@ export default function UnitContent({ unit, onRefresh }: Props) {
   const { t } = useTranslation(["equipment", "restaurant"])
   const navigation = useRootNavigation()
   const canManage = useCanManageEquipment()
+  const isOnline = useIsOnline()
   const location = useLocation(unit.locationId).data
   const history = useEquipmentHistory(unit.id)
   const updateEquipment = useUpdateEquipment(unit.id)
@@ -33,7 +35,7 @@ export default function UnitContent({ unit, onRefresh }: Props) {
 
   const printAction = {
     label: t("labels.printOne"),
-    isDisabled: shareLabel.isPending,
+    isDisabled: !isOnline || shareLabel.isPending,
     onPress: () => shareLabel.mutate(unit),
   }
 

@@ -1,0 +1,217 @@
+import { screen, waitFor } from "@testing-library/react-native"
+import { createFryer, createFryerJob } from "test/api/equipment"
+import { createEquipment, createRestaurant } from "test/api/restaurants"
+import { fillFields, pressLabel, pressText } from "test/interactions"
+import { network } from "test/network"
+import { renderApp } from "test/renderApp"
+
+function openList(account) {
+  const params = { screen: "Maintenance", params: { segment: "equipment" } }
+  return renderApp({ account, route: "Tabs", params })
+}
+
+function openUnit(account, unit) {
+  const params = { equipmentId: unit.id }
+  return renderApp({ account, route: "EquipmentDetail", params })
+}
+
+function openJob(account, job, route = "JobDetail") {
+  return renderApp({ account, route, params: { jobId: job.id } })
+}
+
+async function getSharedFile({ sharing }) {
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled())
+  return sharing.shareFile.mock.calls[0][0]
+}
+
+describe("equipment list", () => {
+  test("a search by serial number leaves only that unit", async () => {
+    const fryer = await createFryer()
+    await createEquipment(fryer, { label: "Prep sink" })
+    await openList(fryer.requester)
+    await screen.findByText("Prep sink")
+
+    await fillFields({ "Search by name, area or serial": "G18-004471" })
+
+    await waitFor(() => expect(screen.queryByText("Prep sink")).toBeNull())
+    expect(screen.getByText("Left fryer")).toBeOnTheScreen()
+  })
+
+  test("a location's labels go to the share sheet", async () => {
+    const { device } = await openList((await createFryer()).requester)
+
+    await pressLabel("Equipment actions for Downtown")
+    await pressText("Print QR labels")
+
+    expect(await getSharedFile(device)).toMatchObject({
+      name: "QR-Downtown.pdf",
+    })
+  })
+})
+
+describe("equipment screen", () => {
+  test("the history lists the work done and what it cost", async () => {
+    const fryer = await createFryer()
+    await createFryerJob(fryer, "invoice_approved", "735.00")
+    await openList(fryer.requester)
+
+    await pressText("Just repaired")
+
+    await screen.findByText("Replaced the drain assembly.")
+    expect(screen.getByText("$735")).toBeOnTheScreen()
+  })
+
+  test("a history that failed to load can be retried", async () => {
+    const { approver, unit } = await createFryer()
+    const stopFailing = network.failRequests(/\/history$/)
+    await openUnit(approver, unit)
+    await screen.findByText("Retry")
+    stopFailing()
+
+    await pressText("Retry")
+
+    expect(await screen.findByText("No service yet")).toBeOnTheScreen()
+  })
+
+  test("the unit's label goes to the share sheet", async () => {
+    const { requester, unit } = await createFryer()
+    const { device } = await openUnit(requester, unit)
+
+    await pressText("Print QR label")
+
+    expect(await getSharedFile(device)).toMatchObject({
+      name: "QR-Left-fryer.pdf",
+    })
+  })
+
+  test("a requester is offered no way to edit or remove", async () => {
+    const { requester, unit } = await createFryer()
+
+    await openUnit(requester, unit)
+
+    await screen.findByText("Hotside GF-45")
+    expect(screen.queryByLabelText("More actions")).toBeNull()
+  })
+
+  test("a restored unit takes requests again", async () => {
+    const { approver, unit } = await createFryer()
+    await approver.api.patch(`/equipment/${unit.id}`, { isArchived: true })
+    await openUnit(approver, unit)
+
+    await pressText("Restore equipment")
+    await pressText("Request service")
+
+    expect(await screen.findByText("What is it doing?")).toBeOnTheScreen()
+  })
+})
+
+describe("import", () => {
+  async function pickSpreadsheet(row) {
+    const { approver } = await createRestaurant()
+    const { device } = await openList(approver)
+    device.files.pickDocument.mockResolvedValue(
+      device.createFile(
+        "units.csv",
+        "text/csv",
+        `Name,Category,Installed\n${row}`
+      )
+    )
+    await pressText("Import a spreadsheet")
+    await pressText("Choose a file")
+  }
+
+  test("previewed units join the list", async () => {
+    await pickSpreadsheet("Pastry oven,Oven,03/04/2021")
+    await screen.findByText(/Installed March 4, 2021/)
+
+    await pressText("Import 1 unit")
+    await pressText("Done")
+
+    expect(await screen.findByText("Pastry oven")).toBeOnTheScreen()
+  })
+
+  test("a bad row is explained and blocks the import", async () => {
+    await pickSpreadsheet("Pastry oven,Ovn repair,")
+
+    await screen.findByText(/Did you mean “Oven repair”/)
+    expect(screen.queryByText("Import 1 unit")).toBeNull()
+  })
+})
+
+describe("a job's unit", () => {
+  test("a quote shows the arithmetic for replacing the unit", async () => {
+    const fryer = await createFryer()
+    await createFryerJob(fryer, "invoice_approved", "1200.00")
+    const { job } = await createFryerJob(fryer, "quoted", "600.00")
+
+    await openJob(fryer.approver, job)
+
+    expect(
+      await screen.findByText(
+        /\(\$600\).*\(\$1,200\) come to \$1,800, which is 60%/
+      )
+    ).toBeOnTheScreen()
+  })
+
+  test("an approver is told of the warranty beside the quote", async () => {
+    const fryer = await createFryer({ warrantyEndsOn: "2099-03-01" })
+    const { job } = await createFryerJob(fryer, "quoted")
+
+    await openJob(fryer.approver, job)
+
+    expect(
+      await screen.findByText("Under warranty until Mar 2099")
+    ).toBeOnTheScreen()
+  })
+
+  test("a coordinator is told of a duplicate before assigning", async () => {
+    const fryer = await createFryer()
+    await createFryerJob(fryer, "submitted")
+    const { job, coordinator } = await createFryerJob(fryer, "submitted")
+
+    await openJob(coordinator, job, "AssignVendor")
+
+    expect(
+      await screen.findByText("This unit has another open job")
+    ).toBeOnTheScreen()
+  })
+
+  test("warnings that failed to load are not taken for none", async () => {
+    const { job, approver } = await createFryerJob(
+      await createFryer(),
+      "quoted"
+    )
+    network.failRequests(`GET /jobs/${job.id}/equipment`)
+
+    await openJob(approver, job)
+
+    expect(
+      await screen.findByText(/couldn't check this unit/)
+    ).toBeOnTheScreen()
+  })
+
+  test("a job links to its unit's screen", async () => {
+    const { job, requester } = await createFryerJob(
+      await createFryer(),
+      "submitted"
+    )
+    await openJob(requester, job)
+
+    await pressText("Equipment history")
+
+    expect(await screen.findByText("Print QR label")).toBeOnTheScreen()
+  })
+
+  test("the vendor reads past notes without the earlier vendor or price", async () => {
+    const fryer = await createFryer()
+    const { vendor } = await createFryerJob(fryer, "invoice_approved", "735.00")
+    const { job, vendorUser } = await createFryerJob(fryer, "accepted")
+    await openJob(vendorUser, job)
+
+    await pressText("Equipment history")
+
+    await screen.findByText("Replaced the drain assembly.")
+    expect(screen.queryByText(vendor.name, { exact: false })).toBeNull()
+    expect(screen.queryByText(/\$735/)).toBeNull()
+  })
+})
