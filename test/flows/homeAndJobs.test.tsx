@@ -94,6 +94,18 @@ test("a cold start draws Home before any response", async () => {
   expect(await screen.findByText("Finding a vendor · 1")).toBeOnTheScreen()
 })
 
+test("a job opened from a list has its content in the first frame", async () => {
+  const scenario = await createJob()
+  network.holdRequests(`GET /jobs/${scenario.job.id}`)
+  await renderApp({ account: scenario.approver, ...JOBS_TAB })
+
+  fireEvent.press(await screen.findByText(getRowPattern(scenario)))
+
+  expect(
+    screen.getByText("A coordinator is choosing a vendor")
+  ).toBeOnTheScreen()
+})
+
 test("a search leaves only the matching jobs", async () => {
   const other = await createJob()
   const match = await createJob({

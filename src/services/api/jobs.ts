@@ -40,6 +40,8 @@ export function useJobs(
       ),
     refetchOnReconnect: needsRefetch,
     refetchOnWindowFocus: needsRefetch,
+    // Sharing compares by index, so an inserted row would copy every later one.
+    structuralSharing: false,
   })
 }
 

@@ -30,6 +30,7 @@ interface PagedQueryOptions<Item> {
   staleTime?: number
   refetchOnReconnect?: boolean
   refetchOnWindowFocus?: boolean
+  structuralSharing?: boolean
   /** Shows the previous key's rows while the new ones load, as for a search. */
   keepsPreviousRows?: boolean
 }
