@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactNode } from "react"
 import { authScreens } from "screens/auth/routes"
-import LiveUpdates from "screens/notifications/LiveUpdates/LiveUpdates"
+import LiveUpdates from "screens/notifications/components/LiveUpdates/LiveUpdates"
 import {
   CurrentUserContext,
   useSessionUser,

@@ -4,10 +4,10 @@ import NoMatches from "components/NoMatches/NoMatches"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
+import { useSearchText } from "hooks/useSearchText"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useJobs } from "services/api/jobs"
-import { useSearchText } from "../useSearchText"
 import styles from "./styles"
 
 export default function JobSearchScreen() {

@@ -6,9 +6,9 @@ import Screen from "components/Screen/Screen"
 import Settings from "lucide-react-native/icons/settings"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import RefusedMessages from "screens/messaging/RefusedMessages/RefusedMessages"
 import { useNotifications } from "services/api/notifications"
 import NotificationRow from "./components/NotificationRow/NotificationRow"
+import RefusedMessages from "./components/RefusedMessages/RefusedMessages"
 import UnreadSummary from "./components/UnreadSummary/UnreadSummary"
 
 export default function NotificationsScreen({

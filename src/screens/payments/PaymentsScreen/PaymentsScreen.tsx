@@ -13,11 +13,11 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useShareInvoicesCsv } from "services/api/spending"
 import { getToday } from "utils/dates"
+import { getPeriodRange, type SpendingPeriod } from "utils/spendingPeriods"
 import PayableInvoiceList from "./components/PayableInvoiceList/PayableInvoiceList"
 import ReceiptList from "./components/ReceiptList/ReceiptList"
 import SpendingFilterBar from "./components/SpendingFilterBar/SpendingFilterBar"
 import SpendingReport from "./components/SpendingReport/SpendingReport"
-import { getPeriodRange, type SpendingPeriod } from "./spendingPeriods"
 import styles from "./styles"
 
 const SEGMENTS = ["toPay", "receipts", "spending"] as const

@@ -7,7 +7,7 @@ import type {
   SpendingDimension,
   SpendingFilters,
 } from "services/api/spending"
-import { getMonthRange } from "./spendingPeriods"
+import { getMonthRange } from "utils/spendingPeriods"
 
 /** Returns the filters that list exactly the jobs behind a bar of the chart. */
 export function getMonthJobFilters(

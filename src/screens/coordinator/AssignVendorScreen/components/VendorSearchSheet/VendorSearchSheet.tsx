@@ -1,6 +1,6 @@
 import PickerSheet from "components/PickerSheet/PickerSheet"
+import { useSearchText } from "hooks/useSearchText"
 import { useTranslation } from "react-i18next"
-import { useSearchText } from "screens/coordinator/useSearchText"
 import type { JobDetail } from "services/api/jobs"
 import { useJobMatches, type VendorMatch } from "services/api/matches"
 import { describeDrawbacks, describePriceAndRating } from "../../matchText"

@@ -1,9 +1,9 @@
 import Avatar from "components/Avatar/Avatar"
 import PickerSheet from "components/PickerSheet/PickerSheet"
+import { useSearchText } from "hooks/useSearchText"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useSearchText } from "screens/coordinator/useSearchText"
 import { useRestaurants } from "services/api/restaurants"
 
 type Props = { isOpen: boolean; onClose: () => void }

@@ -4,12 +4,9 @@ import { useDisclosure } from "hooks/useDisclosure"
 import CalendarRange from "lucide-react-native/icons/calendar-range"
 import Share from "lucide-react-native/icons/share"
 import { useTranslation } from "react-i18next"
-import {
-  formatMonthRange,
-  getPeriodRange,
-} from "screens/payments/PaymentsScreen/spendingPeriods"
 import { useShareInvoicesCsv } from "services/api/spending"
 import { getToday } from "utils/dates"
+import { formatMonthRange, getPeriodRange } from "utils/spendingPeriods"
 
 const PERIODS = ["lastMonth", "thisYear", "lastYear"] as const
 

@@ -12,7 +12,7 @@ import {
   getPeriodRange,
   SPENDING_PERIODS,
   type SpendingPeriod,
-} from "../../spendingPeriods"
+} from "utils/spendingPeriods"
 
 type Props = {
   period: SpendingPeriod

@@ -7,8 +7,8 @@ import { fetchNotification } from "services/api/notifications"
 import type { PushMessage } from "services/device/types"
 import { newNotificationIds } from "services/realtime/useLiveUpdates"
 import { useRuntime } from "services/runtime/useRuntime"
-import { getNotificationTarget } from "../notificationTarget"
-import { TOPIC_ICONS } from "../topicIcons"
+import { getNotificationTarget } from "../../notificationTarget"
+import { TOPIC_ICONS } from "../../topicIcons"
 
 interface IncomingAlert {
   icon: IconComponent

@@ -9,7 +9,7 @@ import X from "lucide-react-native/icons/x"
 import { useTranslation } from "react-i18next"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { sizes } from "styles/theme"
-import { openTarget } from "../notificationTarget"
+import { openTarget } from "../../notificationTarget"
 import styles from "./styles"
 import { useIncomingAlert } from "./useIncomingAlert"
 

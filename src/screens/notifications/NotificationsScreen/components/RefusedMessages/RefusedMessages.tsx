@@ -1,10 +1,10 @@
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import Notice from "components/Notice/Notice"
+import QueuedItemActions from "components/QueuedItemActions/QueuedItemActions"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useRefusedMessages } from "services/outbox/useOutboxItems"
-import QueuedItemActions from "../QueuedItemActions/QueuedItemActions"
 import styles from "./styles"
 
 /** Lists the refused messages of all jobs, including jobs that no longer open. */
