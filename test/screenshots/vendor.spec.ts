@@ -157,11 +157,14 @@ test("on site", async ({ app, page }) => {
     "vendor:finish.note":
       "Pumped and scraped the trap. The outlet baffle is cracked.",
   })
-  await app.chooseFiles(page.getByText(translate("vendor:finish.attachPdf")), {
-    name: "manifest-0412.pdf",
-    mimeType: "application/pdf",
-    buffer: Buffer.from("%PDF-1.4"),
-  })
+  await app.chooseFiles(
+    page.getByText(translate("maintenance:certificates.attachPdf")),
+    {
+      name: "manifest-0412.pdf",
+      mimeType: "application/pdf",
+      buffer: Buffer.from("%PDF-1.4"),
+    }
+  )
   await page.getByText("manifest-0412.pdf").scrollIntoViewIfNeeded()
   await app.capture("finish-filled")
 })

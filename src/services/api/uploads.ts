@@ -36,7 +36,6 @@ interface Uploads {
   /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
   uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
   uploadCertificates(certificates: FormCertificates): Promise<string[]>
-  uploadDocument(file: LocalFile): Promise<Schemas["Attachment"]>
 }
 
 export function isStoredPhoto(photo: FormPhoto): photo is StoredPhoto {
@@ -89,5 +88,5 @@ export function useUploads(): Uploads {
     return [...photoIds, id]
   }
 
-  return { uploadPhotos, uploadCertificates, uploadDocument }
+  return { uploadPhotos, uploadCertificates }
 }

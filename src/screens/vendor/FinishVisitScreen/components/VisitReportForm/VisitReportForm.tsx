@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import ActionFooter from "components/ActionFooter/ActionFooter"
-import AppText from "components/AppText/AppText"
+import CertificatePicker from "components/CertificatePicker/CertificatePicker"
 import FormTextField from "components/FormTextField/FormTextField"
 import Header from "components/Header/Header"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
@@ -21,9 +21,6 @@ import {
   type VisitReport,
   visitReportSchema,
 } from "../../visitReport"
-import PdfPicker from "../PdfPicker/PdfPicker"
-
-const MAX_CERTIFICATE_PHOTO_COUNT = 2
 
 type Props = { job: JobDetail }
 
@@ -95,29 +92,7 @@ export default function VisitReportForm({ job }: Props) {
           )}
         />
       </Section>
-      <Section title={t("finish.certificate")} gap="sm">
-        <AppText variant="caption" color="secondary">
-          {t("finish.certificateHint")}
-        </AppText>
-        <Controller
-          control={control}
-          name="certificatePhotos"
-          render={({ field }) => (
-            <PhotoPicker
-              photos={field.value}
-              onChange={field.onChange}
-              maxCount={MAX_CERTIFICATE_PHOTO_COUNT}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="certificatePdf"
-          render={({ field }) => (
-            <PdfPicker pdf={field.value} onChange={field.onChange} />
-          )}
-        />
-      </Section>
+      <CertificatePicker control={control} name="certificates" />
     </Screen>
   )
 }
