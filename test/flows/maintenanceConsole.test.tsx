@@ -125,6 +125,17 @@ test("a new plan is listed with its due date", async () => {
   ).toBeOnTheScreen()
 })
 
+test("an edited plan shows its new interval", async () => {
+  const plan = await createPlan(await createRestaurant())
+  await openAsCoordinator("PlanDetail", { planId: plan.id })
+
+  await pressLabel("Edit plan")
+  await fillFields({ "Days between visits": "45" })
+  await pressText("Save plan")
+
+  expect(await screen.findByText("Every 45 days")).toBeOnTheScreen()
+})
+
 test("an interval under 7 days is refused beside its field", async () => {
   const plan = await createPlan(await createRestaurant())
   await openAsCoordinator("EditPlan", { planId: plan.id })

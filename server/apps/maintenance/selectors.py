@@ -1,12 +1,15 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from apps.accounts.models import User
 from apps.common.queries import get_by_id
 from apps.maintenance.models import KitchenProfile, MaintenancePlan
 from apps.organisations.models import Location
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.selectors import (
+    build_organisation_filter,
+    get_visible_locations,
+)
 
 
 def get_location(*, user: User, location_id: UUID) -> Location:
@@ -14,14 +17,12 @@ def get_location(*, user: User, location_id: UUID) -> Location:
     return get_by_id(locations, location_id)
 
 
-def get_listed_locations(
-    *, user: User, location_id: UUID | None = None
-) -> QuerySet[Location]:
-    """Return the location that a list is filtered by, else every unarchived one."""
-    locations = get_visible_locations(user=user)
+def build_location_filter(*, user: User, location_id: UUID | None = None) -> Q:
+    """Match the rows of the location that a list names, else of each unarchived one."""
     if location_id:
-        return locations.filter(pk=get_by_id(locations, location_id).pk)
-    return locations.filter(is_archived=False)
+        return Q(location=get_by_id(get_visible_locations(user=user), location_id))
+    is_visible = build_organisation_filter(user, "location__organisation")
+    return is_visible & Q(location__is_archived=False)
 
 
 def get_running_plans() -> QuerySet[MaintenancePlan]:

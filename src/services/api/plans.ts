@@ -14,14 +14,27 @@ import { type MutationDisplayOptions, useApiMutation } from "./useApiMutation"
 
 export type Plan = Schemas["Plan"]
 
+export function getNextVisitDate(plan: Plan): string {
+  return plan.openJobDueDate ?? plan.nextDue
+}
+
+/** The server pages by `nextDue`, which moves on 14 days before a visit. */
+function compareNextVisits(plan: Plan, otherPlan: Plan): number {
+  return (
+    Number(otherPlan.active) - Number(plan.active) ||
+    getNextVisitDate(plan).localeCompare(getNextVisitDate(otherPlan))
+  )
+}
+
 export function usePlans(locationId?: string): PagedQuery<Plan> {
   const api = useApi()
   return usePagedQuery({
     queryKey: getQueryKey("/plans", { locationId }),
-    fetchPage: (page) =>
-      readData(
-        api.GET("/plans", { params: { query: { locationId, ...page } } })
-      ),
+    async fetchPage(pageParams) {
+      const query = { locationId, ...pageParams }
+      const page = await readData(api.GET("/plans", { params: { query } }))
+      return { ...page, results: page.results.sort(compareNextVisits) }
+    },
   })
 }
 

@@ -25,7 +25,7 @@ from apps.maintenance.inspections.services import (
     remove_external_service,
 )
 from apps.maintenance.inspections.summaries import get_inspection_summaries
-from apps.maintenance.selectors import get_listed_locations
+from apps.organisations.selectors import get_visible_locations
 
 
 class InspectionSummaryListView(APIView):
@@ -35,7 +35,9 @@ class InspectionSummaryListView(APIView):
         responses=build_page_schema(InspectionSummarySerializer),
     )
     def get(self, request: Request) -> Response:
-        locations = get_listed_locations(user=get_user(request))
+        locations = get_visible_locations(user=get_user(request)).filter(
+            is_archived=False
+        )
         page = get_page(request, locations, ordering=["name", "id"])
         summaries = get_inspection_summaries(page.rows)
         serializer = InspectionSummarySerializer(summaries, many=True)

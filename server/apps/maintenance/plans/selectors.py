@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
@@ -11,8 +11,9 @@ from apps.jobs.models import Job
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.selectors import get_location
-from apps.organisations.models import Location
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.selectors import (
+    build_organisation_filter,
+)
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
@@ -22,12 +23,12 @@ from apps.vendors.selectors import (
 PLAN_ORDER_KEY = ("-active", "next_due", "id")
 
 
-def get_plans(locations: QuerySet[Location]) -> QuerySet[MaintenancePlan]:
-    """Return the plans of `locations`, annotated with `open_job_due_date`."""
+def get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
+    """Return the matching plans, annotated with `open_job_due_date`."""
     open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
     due_dates = open_jobs.order_by("due_date").values("due_date")
     return (
-        MaintenancePlan.objects.filter(location__in=locations)
+        MaintenancePlan.objects.filter(location_filter)
         .select_related("location__organisation", "category", "vendor", "equipment")
         .defer("location__organisation__search_text", "vendor__service_area_postcodes")
         .annotate(open_job_due_date=Subquery(due_dates[:1]))
@@ -35,7 +36,8 @@ def get_plans(locations: QuerySet[Location]) -> QuerySet[MaintenancePlan]:
 
 
 def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
-    return get_by_id(get_plans(get_visible_locations(user=user)), plan_id)
+    is_visible = build_organisation_filter(user, "location__organisation")
+    return get_by_id(get_plans(is_visible), plan_id)
 
 
 def get_plan_vendors(

@@ -16,9 +16,11 @@ from apps.jobs.services.references import (
     get_open_location,
     get_rate_card,
 )
+from apps.maintenance.enums import UNDECIDED_STATUSES, RecommendationStatus
 from apps.maintenance.events import announce_change
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.plans.selectors import get_plan
+from apps.maintenance.recommendations.statuses import set_status
 from apps.maintenance.tailoring.drafts import refresh_drafts
 from apps.organisations.models import Organisation
 
@@ -50,6 +52,7 @@ def create_plan(
         active=active,
     )
     refresh_drafts(location=location)
+    _link_recommendations(plan)
     announce_change(location)
     return get_plan(user=user, plan_id=plan.id)
 
@@ -77,6 +80,19 @@ def update_plan(
 def stop_plans(*, organisation: Organisation) -> None:
     plans = MaintenancePlan.objects.filter(location__organisation=organisation)
     plans.update(active=False)
+
+
+def _link_recommendations(plan: MaintenancePlan) -> None:
+    """Close the offers of the same plan, which an approver could accept as a second."""
+    offers = plan.location.recommendations.filter(
+        status__in=UNDECIDED_STATUSES,
+        category=plan.category,
+        equipment=plan.equipment,
+        every_days__isnull=False,
+    )
+    for recommendation in offers.select_for_update():
+        save_changes(recommendation, {"plan": plan})
+        set_status(recommendation, RecommendationStatus.ACCEPTED)
 
 
 def _validate_references(

@@ -23,7 +23,7 @@ from apps.maintenance.plans.serializers import (
     PlanVendorSerializer,
 )
 from apps.maintenance.plans.services import create_plan, update_plan
-from apps.maintenance.selectors import get_listed_locations
+from apps.maintenance.selectors import build_location_filter
 
 
 class PlanListView(APIView):
@@ -34,11 +34,11 @@ class PlanListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, PlanQuerySerializer)
-        locations = get_listed_locations(
+        location_filter = build_location_filter(
             user=get_user(request), location_id=query.get("location_id")
         )
         return build_page_response(
-            request, get_plans(locations), PlanSerializer, ordering=PLAN_ORDER_KEY
+            request, get_plans(location_filter), PlanSerializer, ordering=PLAN_ORDER_KEY
         )
 
     @extend_schema(

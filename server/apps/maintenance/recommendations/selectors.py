@@ -17,8 +17,10 @@ from apps.maintenance.enums import (
     RecommendationStatus,
 )
 from apps.maintenance.models import Recommendation
-from apps.maintenance.selectors import get_listed_locations
-from apps.organisations.selectors import get_visible_locations
+from apps.maintenance.selectors import build_location_filter
+from apps.organisations.selectors import (
+    build_organisation_filter,
+)
 
 RECOMMENDATION_ORDER_KEY = ("priority_rank", "-created_at", "id")
 
@@ -42,7 +44,7 @@ _PRIORITY_RANK = Case(
 
 def get_visible_recommendations(*, user: User) -> QuerySet[Recommendation]:
     recommendations = Recommendation.objects.filter(
-        location__in=get_visible_locations(user=user)
+        build_organisation_filter(user, "location__organisation")
     )
     if user.role == Role.COORDINATOR:
         return recommendations
@@ -54,7 +56,7 @@ def get_listed_recommendations(
 ) -> QuerySet[Recommendation]:
     return get_visible_recommendations(user=user).filter(
         _FILTER_BY_SEGMENT[segment],
-        location__in=get_listed_locations(user=user, location_id=location_id),
+        build_location_filter(user=user, location_id=location_id),
     )
 
 

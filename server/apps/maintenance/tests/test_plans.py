@@ -5,7 +5,7 @@ from apps.accounts.tests.factories import PASSWORD, VendorUserFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
 from apps.maintenance.plans.generation import generate_plan_jobs
-from apps.maintenance.tests.factories import PlanFactory
+from apps.maintenance.tests.factories import PlanFactory, RecommendationFactory
 from apps.organisations.tests.factories import EquipmentFactory
 from apps.vendors.tests.factories import RateCardFactory
 
@@ -90,6 +90,22 @@ def test_coordinator_changes_the_vendor(coordinator_client, plan):
     response = coordinator_client.patch(f"/plans/{plan.id}", {"vendorId": vendor.id})
 
     assert response.json()["vendorName"] == vendor.name
+
+
+@pytest.mark.parametrize(
+    ("is_recurring", "expected_status"), [(True, "accepted"), (False, "open")]
+)
+def test_new_plan_closes_only_a_recommendation_of_the_same_plan(
+    coordinator_client, location, body, is_recurring, expected_status
+):
+    recommendation = RecommendationFactory(
+        location=location, category=CategoryFactory(), is_recurring=is_recurring
+    )
+
+    coordinator_client.post("/plans", body)
+
+    recommendation.refresh_from_db()
+    assert recommendation.status == expected_status
 
 
 def test_approver_cannot_create_a_plan(approver_client, body):

@@ -1,4 +1,5 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
+import type { ButtonProps } from "components/Button/Button"
 import EmptyState from "components/EmptyState/EmptyState"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import Header from "components/Header/Header"
@@ -32,7 +33,7 @@ export default function LocationMaintenanceScreen({
     return <FormFallbackScreen title={t("title")} query={location} />
 
   const { name, orgId } = location.data
-  const primaryButton =
+  const primaryButton: ButtonProps =
     segment === "plans"
       ? {
           label: t("planForm.new.title"),
@@ -40,6 +41,7 @@ export default function LocationMaintenanceScreen({
         }
       : {
           label: t("review.write"),
+          variant: segment === "drafts" ? "secondary" : "primary",
           onPress: () =>
             navigation.navigate("NewRecommendation", { locationId, orgId }),
         }

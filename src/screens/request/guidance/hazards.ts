@@ -9,7 +9,7 @@ const NEGATED_PHRASE =
   /\b(no|not|without|dont|doesnt|isnt|wont|stopped|sin|ni)( any| see| hay| hace| sale| echa)? \w+( (or|o) \w+)?/g
 
 const HARMLESS_PHRASE =
-  /\b(fire (alarm|door|exit|extinguisher|inspect|marshal|pit|sprinkler|suppression|system|up)|(wood|to).fire|smoke (alarm|detector)|(alarma|detector)\w* de (humo|incendio)|contra incendio)/g
+  /\b(fire[ -](alarm|door|exit|extinguisher|inspect|marshal|pit|sprinkler|suppression|system|up)|(wood|to).fire|smoke (alarm|detector)|(alarma|detector)\w* de (humo|incendio)|contra incendio)/g
 
 const GAS_PATTERNS = [
   /\b(smell\w*|odou?r|leak\w*|huele|huelo|olor|fuga|escape)( \w+){0,3} (gas|propane|propano)\b/,

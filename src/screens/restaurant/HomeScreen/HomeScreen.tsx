@@ -34,7 +34,6 @@ export default function HomeScreen() {
     return (
       <>
         <ServiceShortcuts />
-        <NewRecommendations recommendations={recommendations} />
         <EmptyState
           isCompact={recommendations.length > 0}
           illustration="kitchen"
@@ -45,6 +44,7 @@ export default function HomeScreen() {
             onPress: () => navigation.navigate("RequestService"),
           }}
         />
+        <NewRecommendations recommendations={recommendations} />
       </>
     )
   }

@@ -29,14 +29,18 @@ export default function RecommendationCard({
       <Row gap="md">
         <CategoryIcon categoryId={recommendation.categoryId} />
         <Column isFlexible>
-          <AppText role="heading" variant="rowTitle">
-            {recommendation.title}
-          </AppText>
+          <Row align="flex-start">
+            <Column isFlexible>
+              <AppText role="heading" variant="rowTitle">
+                {recommendation.title}
+              </AppText>
+            </Column>
+            {!isLargeText && priorityTag}
+          </Row>
           <AppText variant="caption" color="secondary">
             {joinDetails([categoryName, locationName])}
           </AppText>
         </Column>
-        {!isLargeText && priorityTag}
       </Row>
       {isLargeText && <Row>{priorityTag}</Row>}
       <AppText>{recommendation.reason}</AppText>

@@ -9,7 +9,7 @@ import Pause from "lucide-react-native/icons/pause"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { formatInterval } from "screens/maintenance/wording"
-import type { Plan } from "services/api/plans"
+import { getNextVisitDate, type Plan } from "services/api/plans"
 import { formatDate } from "utils/dateFormat"
 
 export default function PlanSummary({ plan }: { plan: Plan }) {
@@ -43,7 +43,7 @@ export default function PlanSummary({ plan }: { plan: Plan }) {
             {t("plan.nextVisit")}
           </AppText>
           <AppText variant="question">
-            {formatDate(plan.openJobDueDate ?? plan.nextDue, "long")}
+            {formatDate(getNextVisitDate(plan), "long")}
           </AppText>
         </View>
       </Card>
@@ -54,16 +54,16 @@ export default function PlanSummary({ plan }: { plan: Plan }) {
     <Column gap="md">
       {renderStatus()}
       <Card>
-        <KeyValueRow
-          label={t("plan.repeats")}
-          value={formatInterval(plan.everyDays)}
-        />
         {isRunning && plan.openJobDueDate && (
           <KeyValueRow
             label={t("plan.followingVisit")}
             value={formatDate(plan.nextDue)}
           />
         )}
+        <KeyValueRow
+          label={t("plan.repeats")}
+          value={formatInterval(plan.everyDays)}
+        />
         <KeyValueRow label={t("fields.vendor")} value={plan.vendorName} />
         {plan.equipmentLabel ? (
           <KeyValueRow
