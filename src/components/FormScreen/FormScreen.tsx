@@ -25,6 +25,7 @@ type Props<Values extends FieldValues, Output> = {
   /** Has the signature of a mutation's `mutate`. */
   onSave: (values: Output, callbacks: SaveCallbacks) => void
   isSaving: boolean
+  isSaveDisabled?: boolean
   saveLabel?: string
   successMessage: string
   /** Pass `false` to leave without a question, as after deleting the record. */
@@ -39,6 +40,7 @@ export default function FormScreen<Values extends FieldValues, Output>({
   form,
   onSave,
   isSaving,
+  isSaveDisabled,
   saveLabel,
   successMessage,
   isGuarded = true,
@@ -70,6 +72,7 @@ export default function FormScreen<Values extends FieldValues, Output>({
             label: saveLabel ?? t("actions.save"),
             onPress: handleSave,
             isLoading: isSaving,
+            isDisabled: isSaveDisabled,
           }}
         />
       }

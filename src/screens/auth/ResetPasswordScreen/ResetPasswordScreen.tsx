@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import FormPasswordField from "components/FormPasswordField/FormPasswordField"
 import TextButton from "components/TextButton/TextButton"
+import { useIsOnline } from "hooks/useIsOnline"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -20,6 +21,7 @@ export default function ResetPasswordScreen({
 }: ScreenProps<"ResetPassword">) {
   const { t } = useTranslation("auth")
   const { email } = route.params
+  const isOnline = useIsOnline()
   const resetPassword = useResetPassword()
   const requestCode = useRequestResetCode()
   const form = useForm({
@@ -69,7 +71,7 @@ export default function ResetPasswordScreen({
       />
       <TextButton
         label={t("resetPassword.resend")}
-        isDisabled={requestCode.isPending}
+        isDisabled={!isOnline || requestCode.isPending}
         onPress={handleResend}
       />
     </AuthFormScreen>

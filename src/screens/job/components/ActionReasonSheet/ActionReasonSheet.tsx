@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next"
 import ReasonSheet from "components/ReasonSheet/ReasonSheet"
+import { useTranslation } from "react-i18next"
 import { bindSheetAction, type SheetMutation } from "../../bindSheetAction"
 import type { JobSheets, ReasonAction } from "../../hooks/useJobSheets"
 
@@ -8,6 +8,7 @@ type Props<Body> = {
   action: ReasonAction
   mutation: SheetMutation<Body>
   buildBody: (text: string) => NoInfer<Body>
+  maxLength?: number
 }
 
 export default function ActionReasonSheet<Body>({
@@ -15,6 +16,7 @@ export default function ActionReasonSheet<Body>({
   action,
   mutation,
   buildBody,
+  maxLength,
 }: Props<Body>) {
   const { t } = useTranslation("job")
   const { done, ...texts } = t(`reasons.${action}`, { returnObjects: true })
@@ -29,6 +31,7 @@ export default function ActionReasonSheet<Body>({
     <ReasonSheet
       {...sheetProps}
       {...texts}
+      maxLength={maxLength}
       isLoading={mutation.isPending}
       onSubmit={(text) => submit(buildBody(text))}
     />

@@ -17,6 +17,8 @@ import MissedVisitSheet from "../MissedVisitSheet/MissedVisitSheet"
 import RatingSheet from "../RatingSheet/RatingSheet"
 import UrgencySheet from "../UrgencySheet/UrgencySheet"
 
+const MAX_PAYMENT_REFERENCE_LENGTH = 200
+
 type Props = { sheets: JobSheets }
 
 export default function ActionSheets({ sheets }: Props) {
@@ -115,6 +117,7 @@ export default function ActionSheets({ sheets }: Props) {
             sheets={sheets}
             action="record_payment"
             mutation={recordPayment}
+            maxLength={MAX_PAYMENT_REFERENCE_LENGTH}
             buildBody={(reference) => ({ reference })}
           />
           <PaySheet

@@ -1,12 +1,13 @@
-import Receipt from "lucide-react-native/icons/receipt"
-import Share from "lucide-react-native/icons/share"
-import { useTranslation } from "react-i18next"
 import AmountCard from "components/AmountCard/AmountCard"
 import Button from "components/Button/Button"
 import Notice from "components/Notice/Notice"
 import Row from "components/Row/Row"
 import SectionHeader from "components/SectionHeader/SectionHeader"
+import { useIsOnline } from "hooks/useIsOnline"
+import Receipt from "lucide-react-native/icons/receipt"
+import Share from "lucide-react-native/icons/share"
 import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useShareInvoicePdf } from "services/api/payments"
 import type { Schemas } from "services/api/types"
@@ -32,6 +33,7 @@ export default function CurrentInvoice({ job, invoice }: Props) {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
+  const isOnline = useIsOnline()
   const sharePdf = useShareInvoicePdf()
   const { currency } = job
   const { comparison } = invoice
@@ -83,6 +85,7 @@ export default function CurrentInvoice({ job, invoice }: Props) {
           icon={Share}
           label={t("invoice.sharePdf")}
           isLoading={sharePdf.isPending}
+          isDisabled={!isOnline}
           onPress={() =>
             sharePdf.mutate({ invoiceId: invoice.id, jobNumber: job.jobNumber })
           }

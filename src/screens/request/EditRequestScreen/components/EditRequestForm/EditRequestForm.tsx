@@ -68,6 +68,7 @@ export default function EditRequestForm({ job }: Props) {
       form={form}
       onSave={save.mutate}
       isSaving={save.isPending}
+      isSaveDisabled={!isEditable}
       successMessage={t("edit.saved")}
     >
       {!isEditable && (
