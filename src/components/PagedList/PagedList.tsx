@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list"
-import { useState, type ReactElement, type ReactNode } from "react"
-import { ScrollView, View } from "react-native"
 import FadeInView from "components/FadeInView/FadeInView"
 import QueryFallback, {
   type QueryState,
 } from "components/QueryFallback/QueryFallback"
 import { useBottomPadding } from "hooks/useBottomPadding"
 import { useRefreshControl } from "hooks/useRefreshControl"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { ScrollView, View } from "react-native"
 import type { PagedQuery } from "services/api/pagination"
 import NextPageStatus from "./components/NextPageStatus/NextPageStatus"
 import { fetchNextPage } from "./fetchNextPage"
@@ -51,13 +51,17 @@ export default function PagedList<Item>({
   const paddingBottom = useBottomPadding()
   const refreshControl = useRefreshControl(query.refetch)
   const pagedQuery = "fetchNextPage" in query ? query : undefined
+  // Offline, the rows of the previous search would pass for this one's results.
+  const hasData =
+    query.data !== undefined &&
+    !(query.isPaused && pagedQuery?.isPlaceholderData)
   const scrollProps = {
     refreshControl,
     keyboardShouldPersistTaps: "handled",
     keyboardDismissMode: "on-drag",
   } as const
 
-  if (query.data === undefined || !items?.length) {
+  if (!hasData || !items?.length) {
     return (
       <ScrollView
         {...scrollProps}
@@ -68,13 +72,13 @@ export default function PagedList<Item>({
         ]}
       >
         {header}
-        {query.data === undefined ? (
-          <QueryFallback query={query} skeleton={skeleton} />
-        ) : (
+        {hasData ? (
           <>
             {empty}
             {footer}
           </>
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
         )}
       </ScrollView>
     )

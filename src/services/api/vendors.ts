@@ -35,7 +35,7 @@ export function useVendors(
       readData(
         api.GET("/vendors", { params: { query: { ...filters, ...page } } })
       ),
-    keepsPreviousRows: true,
+    keepsPreviousRows: Boolean(filters.search),
   })
 }
 

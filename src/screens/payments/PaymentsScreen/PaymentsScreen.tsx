@@ -4,6 +4,7 @@ import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
 import TextButton from "components/TextButton/TextButton"
+import { useActiveLocation } from "hooks/useActiveLocation"
 import { useIsOnline } from "hooks/useIsOnline"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import Share from "lucide-react-native/icons/share"
@@ -30,13 +31,14 @@ export default function PaymentsScreen() {
   const shareCsv = useShareInvoicesCsv()
   const [period, setPeriod] = useState<SpendingPeriod>("last6Months")
   const [locationId, setLocationId] = useState<string | null>(null)
+  const location = useActiveLocation(locationId)
 
   const segment = route.params?.segment ?? "toPay"
   const range = getPeriodRange(period, getToday())
   const spendingFilters = {
     dateFrom: range.from,
     dateTo: range.to,
-    locationId: locationId ?? undefined,
+    locationId: location?.id,
   }
 
   function showSegment(nextSegment: typeof segment) {
@@ -80,7 +82,7 @@ export default function PaymentsScreen() {
           {segment === "spending" && (
             <SpendingFilterBar
               period={period}
-              locationId={locationId}
+              location={location}
               onPeriodChange={setPeriod}
               onLocationChange={setLocationId}
             />

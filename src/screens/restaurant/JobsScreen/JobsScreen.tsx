@@ -5,7 +5,8 @@ import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
-import { useDebouncedValue } from "hooks/useDebouncedValue"
+import { useActiveLocation } from "hooks/useActiveLocation"
+import { useSearchText } from "hooks/useSearchText"
 import Plus from "lucide-react-native/icons/plus"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
@@ -29,12 +30,12 @@ export default function JobsScreen() {
   const navigation = useRootNavigation()
   const [segment, setSegment] = useState<Schemas["JobSegment"]>("current")
   const [filterValues, setFilterValues] = useState(NO_FILTERS)
-  const [searchText, setSearchText] = useState("")
-  const search = useDebouncedValue(searchText.trim())
+  const { text, setText, search } = useSearchText()
+  const location = useActiveLocation(filterValues.locationId)
 
   const filters = {
     search: search || undefined,
-    locationId: filterValues.locationId ?? undefined,
+    locationId: location?.id,
     categoryId: filterValues.categoryId ?? undefined,
     dateFrom: filterValues.dateRange?.from,
     dateTo: filterValues.dateRange?.to,
@@ -43,7 +44,7 @@ export default function JobsScreen() {
 
   function handleClearFilters() {
     setFilterValues(NO_FILTERS)
-    setSearchText("")
+    setText("")
   }
 
   function handleRequestService() {
@@ -73,8 +74,8 @@ export default function JobsScreen() {
             onChange={setSegment}
           />
           <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
+            value={text}
+            onChangeText={setText}
             placeholder={t("jobs.search")}
           />
           <JobFilterBar values={filterValues} onChange={setFilterValues} />

@@ -21,7 +21,8 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
   const { t } = useTranslation("coordinator")
   const form = useForm({
     resolver: zodResolver(vendorSchema),
-    defaultValues: {
+    // Saving a cached vendor's services would remove the rates of newer ones.
+    values: {
       name: vendor?.name ?? "",
       categoryIds: vendor?.categoryIds ?? [],
       serviceAreaPostcodes: vendor?.serviceAreaPostcodes.join(", ") ?? "",
@@ -29,6 +30,7 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
       dispatchEmail: vendor?.dispatchEmail ?? "",
       paymentInstructions: vendor?.paymentInstructions ?? "",
     },
+    resetOptions: { keepDirtyValues: true },
   })
   const { control } = form
 

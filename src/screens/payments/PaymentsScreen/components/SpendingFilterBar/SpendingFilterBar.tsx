@@ -5,7 +5,7 @@ import PickerSheet from "components/PickerSheet/PickerSheet"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useLocations } from "services/api/locations"
+import { type Location, useLocations } from "services/api/locations"
 import { getToday } from "utils/dates"
 import {
   formatMonthRange,
@@ -16,7 +16,7 @@ import {
 
 type Props = {
   period: SpendingPeriod
-  locationId: string | null
+  location: Location | undefined
   onPeriodChange: (period: SpendingPeriod) => void
   onLocationChange: (locationId: string | null) => void
 }
@@ -27,7 +27,7 @@ function formatPeriod(period: SpendingPeriod): string {
 
 export default function SpendingFilterBar({
   period,
-  locationId,
+  location,
   onPeriodChange,
   onLocationChange,
 }: Props) {
@@ -35,16 +35,15 @@ export default function SpendingFilterBar({
   const locations = useLocations().data ?? []
   const periodSheet = useDisclosure()
   const locationSheet = useDisclosure()
-  const location = locations.find(({ id }) => id === locationId)
 
   return (
     <View>
       <ChipRow isScrollable>
         <FilterChip label={formatPeriod(period)} onPress={periodSheet.open} />
-        {(locations.length > 1 || locationId !== null) && (
+        {(locations.length > 1 || location) && (
           <FilterChip
             label={location?.name ?? t("restaurant:allLocations")}
-            isSelected={locationId !== null}
+            isSelected={location !== undefined}
             onPress={locationSheet.open}
           />
         )}
@@ -64,7 +63,7 @@ export default function SpendingFilterBar({
       <LocationSheet
         isOpen={locationSheet.isOpen}
         onClose={locationSheet.close}
-        locationId={locationId}
+        locationId={location?.id ?? null}
         onSelect={onLocationChange}
       />
     </View>

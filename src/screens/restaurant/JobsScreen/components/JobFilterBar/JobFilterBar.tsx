@@ -3,10 +3,10 @@ import DateRangeSheet from "components/DateRangeSheet/DateRangeSheet"
 import FilterChip from "components/FilterChip/FilterChip"
 import LocationSheet from "components/LocationSheet/LocationSheet"
 import PickerSheet from "components/PickerSheet/PickerSheet"
+import { useActiveLocation } from "hooks/useActiveLocation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useCategories } from "services/api/categories"
-import { useLocations } from "services/api/locations"
 import { formatDateRange } from "utils/dateFormat"
 import { addDaysToDate, type DateRange, getToday } from "utils/dates"
 
@@ -27,9 +27,7 @@ export default function JobFilterBar({ values, onChange }: Props) {
   const { t } = useTranslation("restaurant")
   const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
   const categories = useCategories().data ?? []
-  const location = useLocations().data?.find(
-    ({ id }) => id === values.locationId
-  )
+  const location = useActiveLocation(values.locationId)
   const category = categories.find(({ id }) => id === values.categoryId)
   const today = getToday()
 
@@ -52,6 +50,7 @@ export default function JobFilterBar({ values, onChange }: Props) {
       <ChipRow isScrollable>
         <FilterChip
           {...getChipProps("locationId")}
+          isSelected={location !== undefined}
           label={location?.name ?? t("allLocations")}
         />
         <FilterChip
