@@ -2,6 +2,8 @@ import i18n from "locales/i18n"
 import type { Schemas } from "services/api/types"
 import type { Tone } from "styles/theme"
 
+export const URGENCIES = ["emergency", "within_48h", "flexible"] as const
+
 type JobState = Pick<
   Schemas["JobSummary"],
   "status" | "nextStep" | "waitsFor" | "isNoCharge"

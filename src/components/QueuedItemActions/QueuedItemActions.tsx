@@ -1,11 +1,10 @@
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
-import { useDisclosure } from "hooks/useDisclosure"
+import { useConfirmation } from "hooks/useConfirmation"
 import Pencil from "lucide-react-native/icons/pencil"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Trash from "lucide-react-native/icons/trash"
-import { useRef } from "react"
 import { useTranslation } from "react-i18next"
 import type { OutboxItem } from "services/outbox/types"
 import { useRuntime } from "services/runtime/useRuntime"
@@ -15,18 +14,7 @@ type Props = { item: OutboxItem; onEdit: () => void }
 export default function QueuedItemActions({ item, onEdit }: Props) {
   const { t } = useTranslation(["messaging", "common"])
   const { outbox } = useRuntime()
-  const confirmation = useDisclosure()
-  const isConfirmedRef = useRef(false)
-
-  function handleConfirm() {
-    isConfirmedRef.current = true
-    confirmation.close()
-  }
-
-  // Deleting unmounts the sheet, so it waits until the sheet has left the screen.
-  function handleDismissed() {
-    if (isConfirmedRef.current) outbox.deleteItem(item.clientId)
-  }
+  const confirmation = useConfirmation(() => outbox.deleteItem(item.clientId))
 
   return (
     <>
@@ -52,13 +40,10 @@ export default function QueuedItemActions({ item, onEdit }: Props) {
         />
       </Row>
       <ConfirmSheet
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        onDismissed={handleDismissed}
+        {...confirmation.sheetProps}
         title={t(`outbox.deleteTitle.${item.kind}`)}
         message={t("outbox.deleteWarning")}
         confirmLabel={t(`outbox.deleteConfirm.${item.kind}`)}
-        onConfirm={handleConfirm}
       />
     </>
   )

@@ -9,10 +9,10 @@ import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useItemSheet } from "hooks/useItemSheet"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import Plus from "lucide-react-native/icons/plus"
 import Trash from "lucide-react-native/icons/trash"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import {
   isGatewayMissing,
@@ -28,14 +28,8 @@ export default function CardsScreen() {
   const { t } = useTranslation("payments")
   const cards = useCards()
   const cardForm = useDisclosure()
-  const removalSheet = useDisclosure()
-  const [cardToRemove, setCardToRemove] = useState<PaymentCard>()
+  const removalSheet = useItemSheet<PaymentCard>()
   const header = <Header title={t("cards.title")} />
-
-  function handleRemove(card: PaymentCard) {
-    setCardToRemove(card)
-    removalSheet.open()
-  }
 
   function renderCard(card: PaymentCard) {
     return (
@@ -52,7 +46,7 @@ export default function CardsScreen() {
             size={sizes.icon}
             color="secondary"
             label={t("cards.remove", { card: formatCardName(card) })}
-            onPress={() => handleRemove(card)}
+            onPress={() => removalSheet.open(card)}
           />
         }
       />
@@ -101,11 +95,10 @@ export default function CardsScreen() {
         onClose={cardForm.close}
         onSaved={cards.refetch}
       />
-      {cardToRemove && (
+      {removalSheet.item && (
         <RemoveCardSheet
-          card={cardToRemove}
-          isOpen={removalSheet.isOpen}
-          onClose={removalSheet.close}
+          {...removalSheet.sheetProps}
+          card={removalSheet.item}
         />
       )}
     </Screen>

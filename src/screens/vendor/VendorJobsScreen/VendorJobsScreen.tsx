@@ -1,11 +1,12 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import JobRow from "components/JobRow/JobRow"
+import NoMatches from "components/NoMatches/NoMatches"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
-import { useDebouncedValue } from "hooks/useDebouncedValue"
+import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobFilters, useJobs } from "services/api/jobs"
@@ -22,10 +23,9 @@ const FILTERS: Record<Segment, JobFilters> = {
 }
 
 export default function VendorJobsScreen() {
-  const { t } = useTranslation(["vendor", "common"])
+  const { t } = useTranslation("vendor")
   const [segment, setSegment] = useState<Segment>("all")
-  const [searchText, setSearchText] = useState("")
-  const search = useDebouncedValue(searchText.trim())
+  const { text, setText, search } = useSearchText()
   const jobs = useJobs({ ...FILTERS[segment], search: search || undefined })
 
   return (
@@ -42,8 +42,8 @@ export default function VendorJobsScreen() {
             onChange={setSegment}
           />
           <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
+            value={text}
+            onChangeText={setText}
             placeholder={t("jobs.search")}
           />
         </TabHeader>
@@ -57,11 +57,7 @@ export default function VendorJobsScreen() {
         renderItem={({ item }) => <JobRow job={item} />}
         empty={
           search ? (
-            <EmptyState
-              illustration="search"
-              title={t("common:states.noMatchesTitle")}
-              message={t("common:states.noMatchesMessage")}
-            />
+            <NoMatches />
           ) : (
             <EmptyState
               illustration="receipt"

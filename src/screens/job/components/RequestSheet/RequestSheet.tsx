@@ -1,7 +1,3 @@
-import Clock from "lucide-react-native/icons/clock"
-import DoorOpen from "lucide-react-native/icons/door-open"
-import MapPin from "lucide-react-native/icons/map-pin"
-import { useTranslation } from "react-i18next"
 import AppText from "components/AppText/AppText"
 import Avatar from "components/Avatar/Avatar"
 import Card from "components/Card/Card"
@@ -15,8 +11,13 @@ import Section from "components/Section/Section"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useExternalLinks } from "hooks/useExternalLinks"
+import Clock from "lucide-react-native/icons/clock"
+import DoorOpen from "lucide-react-native/icons/door-open"
+import MapPin from "lucide-react-native/icons/map-pin"
+import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
+import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
 import CallButton from "../CallButton/CallButton"
 
@@ -28,7 +29,7 @@ export default function RequestSheet({ job, ...sheetProps }: Props) {
   const { t } = useTranslation(["job", "jobStatus"])
   const { openMaps } = useExternalLinks()
   const { location, equipment, author } = job
-  const address = `${location.street}, ${location.city} ${location.postcode}`
+  const address = formatAddress(location)
 
   return (
     <Sheet

@@ -1,14 +1,13 @@
-import { useState } from "react"
-import { useTranslation } from "react-i18next"
 import Column from "components/Column/Column"
 import RadioCard from "components/RadioCard/RadioCard"
 import Sheet from "components/Sheet/Sheet"
+import { useState } from "react"
+import { useTranslation } from "react-i18next"
 import { useChangeUrgency } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
+import { URGENCIES } from "utils/jobStatus"
 import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
 import type { JobSheets } from "../../hooks/useJobSheets"
-
-const URGENCIES = ["emergency", "within_48h", "flexible"] as const
 
 type Props = { sheets: JobSheets }
 

@@ -9,6 +9,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import TaxSheet from "screens/coordinator/components/TaxSheet/TaxSheet"
 import type { Location } from "services/api/locations"
+import { formatAddress } from "utils/formatAddress"
 import { formatTaxRate } from "utils/numberFormat"
 import styles from "./styles"
 
@@ -22,7 +23,7 @@ export default function LocationCard({ location }: { location: Location }) {
     <Card style={styles.card}>
       <ListRow
         title={location.name}
-        subtitle={`${location.street}, ${location.city} ${location.postcode}`}
+        subtitle={formatAddress(location)}
         leading={<IconTile icon={MapPin} tone="accent" />}
         onPress={() => navigation.navigate("LocationDetail", { locationId })}
       />

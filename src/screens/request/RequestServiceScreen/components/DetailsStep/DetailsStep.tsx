@@ -26,14 +26,13 @@ import { isStoredPhoto } from "services/api/uploads"
 import type { RequestInput } from "services/outbox/types"
 import { useQueuedRequests } from "services/outbox/useOutboxItems"
 import { showToast } from "services/toast/toast"
+import { URGENCIES } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import { setSymptom } from "../../symptomText"
 import { useSelfCheckFix } from "../../useSelfCheckFix"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import SelfChecks from "../SelfChecks/SelfChecks"
 import SymptomChips from "../SymptomChips/SymptomChips"
-
-const URGENCIES = ["emergency", "within_48h", "flexible"] as const
 
 type Props = {
   direction?: SlideDirection

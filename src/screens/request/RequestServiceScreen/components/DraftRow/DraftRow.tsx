@@ -2,7 +2,7 @@ import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import IconButton from "components/IconButton/IconButton"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
-import { useDisclosure } from "hooks/useDisclosure"
+import { useConfirmation } from "hooks/useConfirmation"
 import PencilLine from "lucide-react-native/icons/pencil-line"
 import Trash from "lucide-react-native/icons/trash"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -12,7 +12,6 @@ import { useLocationEquipment } from "screens/request/useLocationEquipment"
 import { useCategory } from "services/api/categories"
 import type { Location } from "services/api/locations"
 import { sizes } from "styles/theme"
-import { useRef } from "react"
 import { useRequestDraft } from "../../drafts"
 
 type Props = { draft: RequestValues; location: Location }
@@ -25,19 +24,8 @@ export default function DraftRow({ draft, location }: Props) {
   const equipment = useLocationEquipment(location.id).data?.find(
     ({ id }) => id === draft.equipmentId
   )
-  const deleteSheet = useDisclosure()
-  // Deleting unmounts this row, so it waits until the sheet has left the screen.
-  const isDeleteConfirmedRef = useRef(false)
+  const deletion = useConfirmation(clearDraft)
   const title = equipment?.label ?? category?.name ?? t("title")
-
-  function handleConfirmDelete() {
-    isDeleteConfirmedRef.current = true
-    deleteSheet.close()
-  }
-
-  function handleDismissed() {
-    if (isDeleteConfirmedRef.current) clearDraft()
-  }
 
   return (
     <>
@@ -53,7 +41,7 @@ export default function DraftRow({ draft, location }: Props) {
             size={sizes.icon}
             color="secondary"
             label={t("drafts.deleteNamed", { title })}
-            onPress={deleteSheet.open}
+            onPress={deletion.open}
           />
         }
         onPress={() =>
@@ -64,13 +52,10 @@ export default function DraftRow({ draft, location }: Props) {
         }
       />
       <ConfirmSheet
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        onDismissed={handleDismissed}
+        {...deletion.sheetProps}
         title={t("drafts.deleteQuestion")}
         message={t("drafts.deleteMessage")}
         confirmLabel={t("drafts.delete")}
-        onConfirm={handleConfirmDelete}
       />
     </>
   )

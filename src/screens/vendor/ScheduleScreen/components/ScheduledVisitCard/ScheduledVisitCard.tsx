@@ -17,6 +17,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Visit } from "services/api/jobs"
 import { formatTimeRange, formatWindow } from "utils/dateFormat"
+import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
 
@@ -26,7 +27,7 @@ export default function ScheduledVisitCard({ visit, now }: Props) {
   const { t } = useTranslation(["vendor", "jobStatus"])
   const navigation = useRootNavigation()
   const { callPhone, openMaps } = useExternalLinks()
-  const address = `${visit.street}, ${visit.city} ${visit.postcode}`
+  const address = formatAddress(visit)
   const formatPeriod =
     differenceInDays(visit.end, visit.start) > 0
       ? formatWindow

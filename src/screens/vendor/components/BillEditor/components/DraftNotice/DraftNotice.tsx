@@ -1,16 +1,14 @@
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import Notice from "components/Notice/Notice"
-import { useDisclosure } from "hooks/useDisclosure"
+import { useConfirmation } from "hooks/useConfirmation"
 import FileClock from "lucide-react-native/icons/file-clock"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
 
 type Props = { onDiscard: () => void }
 
 export default function DraftNotice({ onDiscard }: Props) {
   const { t } = useTranslation(["vendor", "common"])
-  const sheet = useDisclosure()
-  const [isConfirmed, setIsConfirmed] = useState(false)
+  const confirmation = useConfirmation(onDiscard)
 
   return (
     <>
@@ -21,18 +19,15 @@ export default function DraftNotice({ onDiscard }: Props) {
         action={{
           label: t("editor.draft.discard"),
           color: "accent",
-          onPress: sheet.open,
+          onPress: confirmation.open,
         }}
       />
       <ConfirmSheet
-        isOpen={sheet.isOpen && !isConfirmed}
-        onClose={sheet.close}
-        onDismissed={isConfirmed ? onDiscard : undefined}
+        {...confirmation.sheetProps}
         title={t("editor.draft.discardTitle")}
         message={t("editor.draft.discardMessage")}
         confirmLabel={t("common:discard.confirm")}
         cancelLabel={t("common:discard.cancel")}
-        onConfirm={() => setIsConfirmed(true)}
       />
     </>
   )
