@@ -3,8 +3,9 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import Model, QuerySet
+from django.utils.translation import gettext as _
 
-from apps.common.errors import NotFoundError
+from apps.common.errors import InvalidFieldError, NotFoundError
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -24,3 +25,14 @@ def save_changes(instance: ModelT, changes: Mapping[str, Any]) -> ModelT:
         setattr(instance, field_name, value)
     instance.save(update_fields=list(changes))
     return instance
+
+
+def require_unchanged(
+    instance: Model, changes: Mapping[str, Any], *field_names: str
+) -> None:
+    """Refuse a new value for a field that is fixed at creation."""
+    for name in field_names:
+        if name in changes and changes[name] != getattr(instance, name):
+            raise InvalidFieldError(
+                name, _("This can't be changed. Add a new record instead.")
+            )

@@ -9,7 +9,7 @@ from django.utils.translation import gettext as _
 from apps.catalog.models import ServiceCategory
 from apps.common.errors import ConflictError, NotFoundError
 from apps.common.postcodes import normalise_area_postcode
-from apps.common.queries import get_by_id, save_changes
+from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalise_text
 from apps.vendors.models import RateCard, Vendor
@@ -103,16 +103,16 @@ def create_rate_card(
 def update_rate_card(
     *, user: "User", rate_card_id: UUID, changes: Mapping[str, Any]
 ) -> RateCard:
-    rate_card = get_by_id(get_visible_rate_cards(user=user), rate_card_id)
-    _lock_vendor(user, rate_card.vendor_id)
+    rate_card = _lock_rate_card(user, rate_card_id)
+    require_unchanged(rate_card, changes, "vendor_id", "category_id")
     if "currency" in changes:
         _require_unique_currency(rate_card, changes["currency"])
     return save_changes(rate_card, changes)
 
 
+@transaction.atomic
 def delete_rate_card(*, user: "User", rate_card_id: UUID) -> None:
-    require_role(user, Role.COORDINATOR)
-    get_by_id(get_visible_rate_cards(user=user), rate_card_id).delete()
+    _lock_rate_card(user, rate_card_id).delete()
 
 
 @transaction.atomic
@@ -172,6 +172,13 @@ def _lock_vendor(user: "User", vendor_id: UUID) -> Vendor:
     require_role(user, Role.COORDINATOR)
     vendors = get_visible_vendors(user=user).select_for_update(no_key=True)
     return get_by_id(vendors, vendor_id)
+
+
+def _lock_rate_card(user: "User", rate_card_id: UUID) -> RateCard:
+    """Lock the card's vendor, and return the card as it is after the wait."""
+    rate_cards = get_visible_rate_cards(user=user)
+    _lock_vendor(user, get_by_id(rate_cards, rate_card_id).vendor_id)
+    return get_by_id(rate_cards, rate_card_id)
 
 
 def _require_categories(category_ids: Collection[UUID]) -> None:

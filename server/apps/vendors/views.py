@@ -17,7 +17,6 @@ from apps.vendors.serializers import (
     RateCardInputSerializer,
     RateCardQuerySerializer,
     RateCardSerializer,
-    RatesInputSerializer,
     VendorInputSerializer,
     VendorQuerySerializer,
     VendorSerializer,
@@ -101,14 +100,14 @@ class RateCardListView(APIView):
 class RateCardView(APIView):
     @extend_schema(
         operation_id="update_rate_card",
-        request=RatesInputSerializer,
+        request=RateCardInputSerializer,
         responses=RateCardSerializer,
     )
     def patch(self, request: Request, rate_card_id: UUID) -> Response:
         rate_card = services.update_rate_card(
             user=get_user(request),
             rate_card_id=rate_card_id,
-            changes=parse_body(request, RatesInputSerializer),
+            changes=parse_body(request, RateCardInputSerializer),
         )
         return Response(RateCardSerializer(rate_card).data)
 

@@ -11,6 +11,7 @@ class PlanQuerySerializer(PageQuerySerializer):
 
 
 class PlanInputSerializer(serializers.Serializer):
+    location_id = serializers.UUIDField(required=False, help_text="Never changes.")
     category_id = serializers.UUIDField()
     vendor_id = serializers.UUIDField()
     equipment_id = serializers.UUIDField(required=False, allow_null=True)

@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.errors import ForbiddenError
-from apps.common.queries import save_changes
+from apps.common.queries import require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
     get_active_category,
@@ -68,6 +68,7 @@ def update_plan(
         raise ForbiddenError(
             message=_("You can pause or resume a plan. Call us to change it.")
         )
+    require_unchanged(plan, changes, "location_id")
     new_values = {
         name: value for name, value in changes.items() if value != getattr(plan, name)
     }

@@ -46,7 +46,7 @@ class NewEquipmentInputSerializer(EquipmentDetailsInputSerializer):
     location_id = serializers.UUIDField()
 
 
-class EquipmentInputSerializer(EquipmentDetailsInputSerializer):
+class EquipmentInputSerializer(NewEquipmentInputSerializer):
     is_archived = serializers.BooleanField()
 
 

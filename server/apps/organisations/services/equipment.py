@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 
 from apps.catalog.selectors import get_active_categories
 from apps.common.errors import InvalidFieldError
-from apps.common.queries import get_by_id, save_changes
+from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.organisations.models import Equipment, Location
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
@@ -39,6 +39,7 @@ def update_equipment(
     *, user: "User", equipment_id: UUID, changes: Mapping[str, Any]
 ) -> Equipment:
     equipment = _lock_editable_equipment(user, equipment_id)
+    require_unchanged(equipment, changes, "location_id")
     category_id = changes.get("category_id", equipment.category_id)
     if category_id != equipment.category_id:
         equipment.category = get_by_id(get_active_categories(), category_id)
