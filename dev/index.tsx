@@ -14,6 +14,7 @@ import { apiUrl } from "./apiUrl"
 import type { SessionData } from "./previewTypes"
 import CardForm from "./standIns/CardForm"
 import { createFileService } from "./standIns/files"
+import { setFontScale } from "./standIns/fontScale"
 import { incomingLinks, links } from "./standIns/links"
 import { permissions, setPermission } from "./standIns/permissions"
 import { photos } from "./standIns/photos"
@@ -73,6 +74,7 @@ async function main(): Promise<void> {
       ),
     openLink: incomingLinks.emit,
     recheckConnection,
+    setFontScale,
     setPermission,
   }
   createRoot(document.getElementById("root")!).render(

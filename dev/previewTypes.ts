@@ -9,6 +9,7 @@ export interface PreviewControls {
   navigate(routeName: string, params?: object): void
   openLink(url: string): void
   recheckConnection(): void
+  setFontScale(fontScale: number): void
   setPermission(kind: PermissionKind, isGranted: boolean): void
 }
 

@@ -7,8 +7,9 @@ import { ROOT_DIRECTORY } from "../../scripts/paths"
 import { type Account, signInAsRole } from "../api/accounts"
 import { CARD_EXPIRY } from "../api/cards"
 import { PHOTO_FIXTURE_PATH } from "../api/photos"
-import { doubleTextSize, listSeriousViolations } from "./accessibility"
+import { listSeriousViolations, listSmallTouchTargets } from "./accessibility"
 import { BrowserNetwork } from "./BrowserNetwork"
+import { scaleText } from "./scaleText"
 
 interface OpenOptions {
   /** A login from dev/accounts.json. With neither this nor `account`: signed out. */
@@ -18,7 +19,16 @@ interface OpenOptions {
   params?: object
 }
 
+interface CaptureOptions {
+  /** Building a scenario sends notifications, so their banner is hidden by default. */
+  showsBanner?: boolean
+}
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots")
+const HIDDEN_BANNER_STYLE =
+  "[data-testid=notification-banner] { display: none }"
 const LONGEST_TRANSITION_MS = 500
+const LARGE_FONT_SCALE = 2
 
 /** Drives the browser preview without its frame. */
 export class PreviewApp {
@@ -96,28 +106,61 @@ export class PreviewApp {
     await form.getByRole("button", { name: "Save card" }).click()
   }
 
-  /** Approximates 200% text for what is on screen now, until the next `open`. */
-  async enlargeText(): Promise<void> {
-    await this.waitUntilSettled()
-    await this.page.evaluate(doubleTextSize)
-  }
-
   /** Saves screenshots/<project>/<spec>/<name>.png, and checks accessibility. */
-  async capture(name: string): Promise<void> {
+  async capture(
+    name: string,
+    { showsBanner = false }: CaptureOptions = {}
+  ): Promise<void> {
     const { project, file } = test.info()
+    const specName = path.basename(file, ".spec.ts")
+    const saveScreenshot = (directoryName: string): Promise<Buffer> =>
+      this.page.screenshot({
+        path: path.join(
+          OUTPUT_DIRECTORY,
+          directoryName,
+          specName,
+          `${name}.png`
+        ),
+        style: showsBanner ? undefined : HIDDEN_BANNER_STYLE,
+      })
+
     await this.waitUntilSettled()
-    await this.page.screenshot({
-      path: path.join(
-        ROOT_DIRECTORY,
-        "screenshots",
-        project.name,
-        path.basename(file, ".spec.ts"),
-        `${name}.png`
-      ),
-    })
+    await saveScreenshot(project.name)
     expect
       .soft(await listSeriousViolations(this.page), `axe findings in ${name}`)
       .toEqual([])
+    expect
+      .soft(await listSmallTouchTargets(this.page), `small targets in ${name}`)
+      .toEqual([])
+
+    if (project.metadata.capturesLargeText) {
+      await this.runWithLargeText(() =>
+        saveScreenshot(`${project.name}-large-text`)
+      )
+    }
+  }
+
+  private async runWithLargeText(run: () => Promise<unknown>): Promise<void> {
+    await this.setFontScale(LARGE_FONT_SCALE)
+    const restoreText = await this.page.evaluateHandle(
+      scaleText,
+      LARGE_FONT_SCALE
+    )
+    // A sheet animates to its new height.
+    await this.page.waitForTimeout(LONGEST_TRANSITION_MS)
+    await run()
+    await restoreText.evaluate((restore) => restore())
+    await this.setFontScale(1)
+  }
+
+  /** Resolves when the app has rendered its layout for `fontScale`. */
+  private setFontScale(fontScale: number): Promise<void> {
+    return this.page.evaluate(async (scale) => {
+      window.preview?.setFontScale(scale)
+      await new Promise((resolve) =>
+        requestIdleCallback(resolve, { timeout: 1000 })
+      )
+    }, fontScale)
   }
 
   private async waitUntilSettled(): Promise<void> {

@@ -1,5 +1,8 @@
 import AxeBuilder from "@axe-core/playwright"
 import type { Page } from "@playwright/test"
+import { sizes } from "styles/theme"
+
+const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "switch", "tab"]
 
 // These rules are about a hardware keyboard's focus order in a browser.
 const BROWSER_ONLY_RULES = ["aria-hidden-focus", "scrollable-region-focusable"]
@@ -22,18 +25,23 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
     )
 }
 
-/** Runs in the page. Unlike a phone, it ignores `maxFontSizeMultiplier`. */
-export function doubleTextSize(): void {
-  const elements = document.querySelectorAll<HTMLElement>(
-    '[dir="auto"], [dir="auto"] span'
-  )
-  // Read every size first, since a nested text inherits from its parent.
-  const sizes = [...elements].map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element)
-    return { element, fontSize, lineHeight }
-  })
-  for (const { element, fontSize, lineHeight } of sizes) {
-    element.style.fontSize = `calc(2 * ${fontSize})`
-    element.style.lineHeight = `calc(2 * ${lineHeight})`
-  }
+/** Describes each visible control that is smaller than `sizes.touchTarget`. */
+export function listSmallTouchTargets(page: Page): Promise<string[]> {
+  return page
+    .locator(CONTROL_ROLES.map((role) => `[role=${role}]`).join())
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              Math.min(offsetWidth, offsetHeight) < minSize
+          )
+          .filter((control) => !control.closest("[aria-hidden=true]"))
+          .map(
+            ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+              `${ariaLabel ?? textContent}: ${offsetWidth} × ${offsetHeight}`
+          ),
+      sizes.touchTarget
+    )
 }

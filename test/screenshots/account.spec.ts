@@ -19,8 +19,6 @@ test("the Account tab of the other roles", async ({ app }) => {
     ...ACCOUNT_TAB,
   })
   await app.capture("tab-requester")
-  await app.enlargeText()
-  await app.capture("tab-large-text")
 })
 
 test("settings", async ({ app, page }) => {

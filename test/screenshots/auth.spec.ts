@@ -56,9 +56,6 @@ test("sign-up", async ({ app, page }) => {
 })
 
 test("joining by invite", async ({ app, page }) => {
-  await app.open()
-  await app.enlargeText()
-  await app.capture("welcome-large-text")
   await app.open({ route: "JoinByInvite" })
   await app.capture("join")
   await fillFields(page, {

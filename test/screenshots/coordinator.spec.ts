@@ -42,8 +42,6 @@ test("assignment", async ({ app, page }) => {
   await getButton(page, "common:actions.close").click()
   await app.network.goOffline()
   await app.capture("assign-offline")
-  await app.enlargeText()
-  await app.capture("assign-large-text")
 })
 
 test("restaurants", async ({ app, page }) => {

@@ -52,8 +52,6 @@ test("list and unit", async ({ app, page }) => {
   await pressButton(page, "jobStatus:steps.approve_quote.own.title")
   await app.capture("quote-advice")
   await pressButton(page, "common:actions.back")
-  await app.enlargeText()
-  await app.capture("unit-large-text")
 })
 
 test("list states", async ({ app, page }) => {

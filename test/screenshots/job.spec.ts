@@ -155,8 +155,6 @@ test("quote", async ({ app, page }) => {
   await app.capture("timeline-offline")
   await clickButton(page, "job:timeline.toggle")
   await app.network.goOnline()
-  await app.enlargeText()
-  await app.capture("large-text")
 })
 
 test("visit and invoice", async ({ app, page }) => {

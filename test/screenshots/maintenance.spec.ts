@@ -104,9 +104,9 @@ test("a new restaurant", async ({ app, page }) => {
   await app.capture("inspection-no-hood")
 })
 
-test("long text, offline and large text", async ({ app, page }) => {
+test("long text and offline", async ({ app, page }) => {
   const restaurant = await createRestaurant()
-  const { approver, location } = restaurant
+  const { approver } = restaurant
   const plan = await createPlan(restaurant, { active: false })
   const accepted = await createRecommendation(restaurant, { priority: "low" })
   await approver.api.post(`/recommendations/${accepted.id}/decision`, {
@@ -122,16 +122,13 @@ test("long text, offline and large text", async ({ app, page }) => {
   await app.capture("finish-request")
   await app.navigate("PlanDetail", { planId: plan.id })
   await app.capture("plan-paused")
-  await app.navigate("InspectionRecord", { locationId: location.id })
-  await app.enlargeText()
-  await app.capture("inspection-large-text")
   await app.navigate(MAINTENANCE_TAB.route, MAINTENANCE_TAB.params)
   await app.network.goOffline()
   await page
     .getByText(translate("maintenance:decisions.snooze.label"))
     .last()
     .scrollIntoViewIfNeeded()
-  await app.capture("recommended-offline-large-text")
+  await app.capture("recommended-offline")
 })
 
 test("a requester, loading and failure", async ({ app, page }) => {
@@ -196,6 +193,14 @@ test("coordinator's forms and rules", async ({ app, page }) => {
   await app.capture("plan-new")
   await pressButton(page, "maintenance:planForm.new.save")
   await app.capture("plan-new-errors")
+
+  await app.navigate("EditPlan", { planId: (await createPlan(restaurant)).id })
+  await app.capture("plan-edit")
+  await app.navigate("NewRecommendation", {
+    locationId,
+    orgId: restaurant.approver.user.orgId,
+  })
+  await app.capture("recommendation-new")
 
   await app.navigate("MaintenanceRules")
   await app.capture("rules")

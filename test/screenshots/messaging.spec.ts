@@ -51,8 +51,6 @@ test("chat", async ({ app, page }) => {
 
   await app.navigate("Notifications")
   await app.capture("refused-behind-bell")
-  await app.enlargeText()
-  await app.capture("refused-behind-bell-large-text")
 })
 
 test("chat without messages", async ({ app, page }) => {

@@ -44,9 +44,6 @@ test("invoices to pay", async ({ app, page }) => {
 
   await app.network.goOffline()
   await app.capture("pay-offline")
-
-  await app.enlargeText()
-  await app.capture("pay-large-text")
 })
 
 test("first payment to a vendor with a long name", async ({ app, page }) => {
@@ -89,9 +86,6 @@ test("receipts and cards", async ({ app, page }) => {
   await page.getByRole("button", { name: /4242/ }).first().click()
   await app.capture("receipt")
 
-  await app.enlargeText()
-  await app.capture("receipt-large-text")
-
   await app.navigate("Cards")
   await app.capture("cards")
 
@@ -115,9 +109,6 @@ test("spending", async ({ app, page }) => {
   await getButton(page, translate("common:actions.change")).click()
   await chooseOption(page, translate("payments:spending.dimensions.equipment"))
   await app.capture("spending-by-equipment")
-
-  await app.enlargeText()
-  await app.capture("spending-large-text")
 
   await getButton(page, /Left fryer/).click()
   await app.capture("spending-jobs")

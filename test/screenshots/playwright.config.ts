@@ -8,6 +8,7 @@ export default defineConfig(baseConfig, {
     { name: "en-390" },
     {
       name: "es-360",
+      metadata: { capturesLargeText: true },
       use: { locale: "es-US", viewport: { width: 360, height: 640 } },
     },
   ],

@@ -114,8 +114,6 @@ test("safety advice, denied permission and offline", async ({ app, page }) => {
   await getButton(page, "request:photos.notNow").click()
   await getRadio(page, "request:symptoms.gasSmell.label").click()
   await app.capture("gas")
-  await app.enlargeText()
-  await app.capture("gas-large-text")
   await app.network.goOffline()
   await getSendButton(page).click()
   await app.capture("queued-emergency")

@@ -68,8 +68,6 @@ test("new emergency", async ({ app, page }) => {
   await app.capture("reject")
   await pressButton(page, "common:actions.close")
   await app.navigate("Tabs")
-  await app.enlargeText()
-  await app.capture("inbox-large-text")
 })
 
 test("quote editor", async ({ app, page }) => {
@@ -109,8 +107,6 @@ test("quote editor", async ({ app, page }) => {
   await app.navigate("QuoteEditor", { jobId: job.id })
   await page.getByRole("textbox").last().fill("125")
   await app.capture("quote-draft")
-  await app.enlargeText()
-  await app.capture("quote-large-text")
 })
 
 test("offering times", async ({ app, page }) => {

@@ -7,6 +7,7 @@ type Props = {
   /** Read on mount. Pass `false` for content that was ready in the first frame. */
   isAnimated?: boolean
   style?: StyleProp<ViewStyle>
+  testID?: string
   children: ReactNode
 }
 
@@ -14,6 +15,7 @@ type Props = {
 export default function FadeInView({
   isAnimated = true,
   style,
+  testID,
   children,
 }: Props) {
   const opacity = useSharedValue(isAnimated ? 0 : 1)
@@ -22,5 +24,9 @@ export default function FadeInView({
     opacity.value = withTiming(1, { duration: durations.fade })
   }, [opacity])
 
-  return <Animated.View style={[style, { opacity }]}>{children}</Animated.View>
+  return (
+    <Animated.View testID={testID} style={[style, { opacity }]}>
+      {children}
+    </Animated.View>
+  )
 }

@@ -28,7 +28,11 @@ export default function NotificationBanner() {
   }
 
   return (
-    <FadeInView key={title} style={[styles.banner, { marginTop: insets.top }]}>
+    <FadeInView
+      key={title}
+      testID="notification-banner"
+      style={[styles.banner, { marginTop: insets.top }]}
+    >
       <Touchable onPress={handlePress} style={styles.content}>
         <IconTile icon={icon} tone="accent" />
         <Column isFlexible>
