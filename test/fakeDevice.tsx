@@ -1,5 +1,5 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { randomUUID } from "node:crypto"
-import { act, fireEvent, screen } from "@testing-library/react-native"
 import { View } from "react-native"
 import type {
   DeviceServices,
@@ -13,6 +13,8 @@ import { createEmitter } from "utils/createEmitter"
 import { submitCardForm } from "./api/cards"
 import { readPhotoFixture } from "./api/photos"
 
+type SharedFile = Parameters<DeviceServices["sharing"]["shareFile"]>[0]
+
 /** Every method is a `jest.fn` that behaves as a phone's does by default. */
 export interface FakeDevice extends jest.MockedObjectDeep<DeviceServices> {
   /** Returns a file in the phone's cache, for a picker to resolve to. */
@@ -23,6 +25,8 @@ export interface FakeDevice extends jest.MockedObjectDeep<DeviceServices> {
   scanCode(text: string): Promise<void>
   /** Fills in and submits the card form that the app is showing. */
   enterCard(cardNumber: string): Promise<void>
+  /** Resolves to the first file that the app passes to the share sheet. */
+  waitForSharedFile(): Promise<SharedFile>
 }
 
 function mockMethods<Service extends object>(service: Service): Service {
@@ -136,6 +140,11 @@ export function createFakeDevice(): FakeDevice {
       const form = await screen.findByTestId("card-form")
       await submitCardForm(form.props.formUrl, cardNumber)
       fireEvent(form, "complete")
+    },
+    async waitForSharedFile() {
+      const shareFile = jest.mocked(services.sharing.shareFile)
+      await waitFor(() => expect(shareFile).toHaveBeenCalled())
+      return shareFile.mock.calls[0]![0]
     },
   }
 }

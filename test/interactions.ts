@@ -2,6 +2,7 @@ import {
   fireEvent,
   screen,
   userEvent,
+  waitFor,
   within,
 } from "@testing-library/react-native"
 
@@ -23,4 +24,9 @@ export async function fillFields(
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(await screen.findByLabelText(label), text)
   }
+}
+
+/** Compares a count, since Jest takes seconds to print an element on each failed poll. */
+export function waitUntilRemoved(text: string | RegExp): Promise<void> {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
 }

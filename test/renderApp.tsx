@@ -2,6 +2,7 @@ import { CommonActions } from "@react-navigation/native"
 import { act, render, screen, waitFor } from "@testing-library/react-native"
 import App from "App"
 import { containerRef } from "navigation/containerRef"
+import type { TabName } from "navigation/tabs"
 import { createApiClient } from "services/api/client"
 import { Session } from "services/session/Session"
 import type { Account } from "./api/accounts"
@@ -62,4 +63,16 @@ export async function renderApp({
   }
   if (route) app.navigate(route, params)
   return app
+}
+
+export function renderTab(
+  account: Account,
+  tabName: TabName,
+  params?: object
+): Promise<RenderedApp> {
+  return renderApp({
+    account,
+    route: "Tabs",
+    params: { screen: tabName, params },
+  })
 }

@@ -7,6 +7,12 @@ export const SERVER_ERROR = {
   message: "Something went wrong on our side. Try again.",
 }
 
+export const REFUSAL = {
+  status: 400,
+  code: "invalid_input",
+  message: "Not allowed.",
+}
+
 export function formatRequestLine(method: string, url: string): string {
   return `${method} ${new URL(url).pathname}`
 }

@@ -1,12 +1,12 @@
-import { addDays } from "date-fns/addDays"
 import { formatInTimeZone } from "date-fns-tz"
+import { addDays } from "date-fns/addDays"
 import type { Schemas } from "services/api/types"
 import { signInAsRole } from "./accounts"
 import { getCategory } from "./categories"
 import type { Restaurant } from "./restaurants"
 import { createVendor } from "./vendors"
 
-export const HOOD_SLUG = "hood-cleaning"
+const HOOD_SLUG = "hood-cleaning"
 
 export function getLocalDate(
   { location }: Restaurant,

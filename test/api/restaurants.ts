@@ -36,6 +36,21 @@ export async function createRestaurant({
   return { approver, requester, location: locations.results[0]! }
 }
 
+/** Adds a location at the address of the first one. */
+export function createLocation(
+  { approver, location }: Restaurant,
+  name: string
+): Promise<Schemas["Location"]> {
+  const { street, city, postcode, timezone } = location
+  return approver.api.post("/locations", {
+    name,
+    street,
+    city,
+    postcode,
+    timezone,
+  })
+}
+
 export async function createEquipment(
   { approver, location }: Restaurant,
   fields: Partial<Schemas["NewEquipmentInputRequest"]> = {}

@@ -4,10 +4,10 @@ import { createJob } from "test/api/jobs"
 import { createRestaurant } from "test/api/restaurants"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
+import { renderApp, renderTab } from "test/renderApp"
 
 function openAccountTab(account) {
-  return renderApp({ account, route: "Tabs", params: { screen: "Account" } })
+  return renderTab(account, "Account")
 }
 
 test("a requester has no team or restaurant settings", async () => {

@@ -1,7 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { createFryer, createFryerJob } from "test/api/equipment"
 import { createEquipment, createRestaurant } from "test/api/restaurants"
-import { fillFields, pressLabel, pressText } from "test/interactions"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 
@@ -33,7 +38,7 @@ describe("equipment list", () => {
 
     await fillFields({ "Search by name, area or serial": "G18-004471" })
 
-    await waitFor(() => expect(screen.queryByText("Prep sink")).toBeNull())
+    await waitUntilRemoved("Prep sink")
     expect(screen.getByText("Left fryer")).toBeOnTheScreen()
   })
 

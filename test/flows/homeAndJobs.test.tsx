@@ -1,34 +1,12 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from "@testing-library/react-native"
+import { fireEvent, screen, within } from "@testing-library/react-native"
 import { advanceJob, createJob } from "test/api/jobs"
+import { createLocation } from "test/api/restaurants"
+import { pressLabel, pressText, waitUntilRemoved } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
-
-const JOBS_TAB = { route: "Tabs", params: { screen: "Jobs" } }
+import { renderApp, renderTab } from "test/renderApp"
 
 function getRowPattern({ job }) {
   return new RegExp(`#${job.jobNumber}`)
-}
-
-function waitForRowToLeave(scenario) {
-  return waitFor(() =>
-    expect(screen.queryByText(getRowPattern(scenario))).toBeNull()
-  )
-}
-
-async function addLocation({ approver, location }, name) {
-  const { street, city, postcode, timezone } = location
-  await approver.api.post("/locations", {
-    name,
-    street,
-    city,
-    postcode,
-    timezone,
-  })
 }
 
 async function chooseLocation(name) {
@@ -73,7 +51,7 @@ test("a requester's Home shows only what a requester can decide", async () => {
 
 test("the chosen location is remembered after a restart", async () => {
   const scenario = await createJob()
-  await addLocation(scenario, "Uptown")
+  await createLocation(scenario, "Uptown")
   const app = await renderApp({ account: scenario.approver })
   await chooseLocation("Uptown")
   await screen.findByText("No jobs yet")
@@ -97,7 +75,7 @@ test("a cold start draws Home before any response", async () => {
 test("a job opened from a list has its content in the first frame", async () => {
   const scenario = await createJob()
   network.holdRequests(`GET /jobs/${scenario.job.id}`)
-  await renderApp({ account: scenario.approver, ...JOBS_TAB })
+  await renderTab(scenario.approver, "Jobs")
 
   fireEvent.press(await screen.findByText(getRowPattern(scenario)))
 
@@ -113,19 +91,19 @@ test("a search leaves only the matching jobs", async () => {
     vendor: other,
     request: { description: "The café tap drips all night." },
   })
-  await renderApp({ account: other.approver, ...JOBS_TAB })
+  await renderTab(other.approver, "Jobs")
   await screen.findByText(getRowPattern(other))
 
   fireEvent.changeText(screen.getByRole("searchbox"), "CAFE")
 
-  await waitForRowToLeave(other)
+  await waitUntilRemoved(getRowPattern(other))
   expect(await screen.findByText(getRowPattern(match))).toBeOnTheScreen()
 })
 
 test("clearing a filter that matches nothing brings the jobs back", async () => {
   const scenario = await createJob()
-  await addLocation(scenario, "Uptown")
-  await renderApp({ account: scenario.approver, ...JOBS_TAB })
+  await createLocation(scenario, "Uptown")
+  await renderTab(scenario.approver, "Jobs")
   await chooseLocation("Uptown")
 
   fireEvent.press(await screen.findByText("Clear filters"))
@@ -133,9 +111,25 @@ test("clearing a filter that matches nothing brings the jobs back", async () => 
   expect(await screen.findByText(getRowPattern(scenario))).toBeOnTheScreen()
 })
 
+test("a filter on a location is lifted once the location is archived", async () => {
+  const scenario = await createJob()
+  const { id: locationId } = await createLocation(scenario, "Uptown")
+  const app = await renderTab(scenario.approver, "Jobs")
+  await chooseLocation("Uptown")
+  await screen.findByText("Clear filters")
+
+  app.navigate("LocationDetail", { locationId })
+  await pressLabel("Archive location")
+  await pressText("Archive")
+  await screen.findByText("Restore location")
+  app.goBack()
+
+  expect(await screen.findByText(getRowPattern(scenario))).toBeOnTheScreen()
+})
+
 test("a job that someone else cancels moves from Current to Past", async () => {
   const scenario = await createJob()
-  await renderApp({ account: scenario.requester, ...JOBS_TAB })
+  await renderTab(scenario.requester, "Jobs")
   await screen.findByText(getRowPattern(scenario))
 
   await advanceJob(scenario, "cancelled")

@@ -9,7 +9,8 @@ import { createRestaurant } from "test/api/restaurants"
 import { runScheduler } from "test/api/server"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
+import { renderApp, renderTab } from "test/renderApp"
+import { SERVER_ERROR } from "test/requestPatterns"
 import { sendRequest } from "test/requestSteps"
 import { formatDate } from "utils/dateFormat"
 import { addDaysToDate } from "utils/dates"
@@ -18,11 +19,7 @@ const TITLE = "Clean the duct"
 const EMPTY_TITLE = "Nothing to recommend right now"
 
 function openMaintenance(account, segment = "recommended") {
-  return renderApp({
-    account,
-    route: "Tabs",
-    params: { screen: "Maintenance", params: { segment } },
-  })
+  return renderTab(account, "Maintenance", { segment })
 }
 
 async function openRecommendation(fields = {}) {
@@ -39,7 +36,7 @@ async function openRecommendation(fields = {}) {
 }
 
 describe("plans", () => {
-  test("the scheduler assigns a job 10 days ahead and advances the plan by 90 days", async () => {
+  test("acceptance check 10: the scheduler assigns a job 10 days ahead and advances the plan by 90 days", async () => {
     const restaurant = await createRestaurant()
     const nextDue = getLocalDate(restaurant, 10)
     const plan = await createPlan(restaurant, { everyDays: 90, nextDue })
@@ -89,7 +86,7 @@ describe("plans", () => {
 })
 
 describe("recommendations", () => {
-  test("Accept opens a pre-filled request and marks the recommendation accepted", async () => {
+  test("acceptance check 12: Accept opens a pre-filled request and marks the recommendation accepted", async () => {
     const { fetchRecommendation } = await openRecommendation()
 
     await pressText("Accept")
@@ -149,15 +146,11 @@ describe("recommendations", () => {
 
   test("a failed decision shows the reason and keeps the card", async () => {
     await openRecommendation()
-    network.failRequests(/\/decision$/, {
-      status: 503,
-      code: "unavailable",
-      message: "Try again soon.",
-    })
+    network.failRequests(/\/decision$/)
 
     await pressText("Snooze 30 days")
 
-    expect(await screen.findByText("Try again soon.")).toBeOnTheScreen()
+    expect(await screen.findByText(SERVER_ERROR.message)).toBeOnTheScreen()
     expect(screen.getByText(TITLE)).toBeOnTheScreen()
   })
 
@@ -258,10 +251,8 @@ describe("the inspection record", () => {
 
     await pressText("Share PDF")
 
-    await waitFor(() =>
-      expect(device.sharing.shareFile).toHaveBeenCalledWith(
-        expect.objectContaining({ name: "Inspection-record-Downtown.pdf" })
-      )
-    )
+    expect(await device.waitForSharedFile()).toMatchObject({
+      name: "Inspection-record-Downtown.pdf",
+    })
   })
 })

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { signInAsRole } from "test/api/accounts"
 import {
   createHoodVendor,
@@ -8,9 +8,14 @@ import {
 } from "test/api/maintenance"
 import { createRestaurant } from "test/api/restaurants"
 import { createVendor } from "test/api/vendors"
-import { fillFields, pressLabel, pressText } from "test/interactions"
+import { setUpDedicatedServer } from "test/dedicatedServer"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
 import { renderApp } from "test/renderApp"
-import { createUuid } from "utils/createUuid"
 import { formatDate } from "utils/dateFormat"
 
 const HOOD_TITLE = "Inspect and clean the hood"
@@ -20,6 +25,8 @@ const SERVICE = {
   name: "Reach-in fridge repair",
   slug: "reach-in-fridge-repair",
 }
+
+setUpDedicatedServer()
 
 async function openAsCoordinator(route, params) {
   return renderApp({
@@ -46,7 +53,7 @@ async function listRecommendations({ approver }) {
 }
 
 test("the Restaurants tab leads to the drafts of a kitchen", async () => {
-  const name = `Alder Grill ${createUuid()}`
+  const name = "Alder Grill"
   await saveWoodFiredProfile(await createRestaurant({ name }))
   await openAsCoordinator("Tabs", { screen: "Restaurants" })
 
@@ -77,9 +84,7 @@ test("a discarded draft leaves the list", async () => {
   await pressLabel(`Discard: ${HOOD_TITLE}`)
   await pressText("Discard")
 
-  await waitFor(() =>
-    expect(screen.queryByText(HOOD_TITLE)).not.toBeOnTheScreen()
-  )
+  await waitUntilRemoved(HOOD_TITLE)
 })
 
 test("a written recommendation is published at once", async () => {

@@ -3,13 +3,18 @@ import { storage } from "services/storage/storage"
 import { createJob, type JobScenario } from "test/api/jobs"
 import { listMessages, sendMessage } from "test/api/messages"
 import { setAppState } from "test/appState"
-import { fillFields, pressLabel, pressText } from "test/interactions"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
+import { REFUSAL } from "test/requestPatterns"
 
 const VENDOR_TEXT = "On the way."
 const OWN_TEXT = "Use the side door."
-const REFUSAL = { status: 400, code: "invalid_input", message: "Not allowed." }
 
 let scenario: JobScenario
 
@@ -46,7 +51,7 @@ async function sendText(text: string) {
 }
 
 async function waitUntilSent() {
-  await waitFor(() => expect(screen.queryAllByText("Pending").length).toBe(0))
+  await waitUntilRemoved("Pending")
 }
 
 test("acceptance check 11: an offline message is pending, then sent", async () => {
@@ -162,6 +167,6 @@ describe("a refused message", () => {
     await pressText("Delete")
     await pressText("Delete message")
 
-    await waitFor(() => expect(screen.queryAllByText(OWN_TEXT).length).toBe(0))
+    await waitUntilRemoved(OWN_TEXT)
   })
 })

@@ -4,10 +4,10 @@ import { createJob, type JobScenario } from "test/api/jobs"
 import { listMessages } from "test/api/messages"
 import { HeadlessApp } from "test/HeadlessApp"
 import { network } from "test/network"
+import { REFUSAL } from "test/requestPatterns"
 
 const POST_MESSAGE = /^POST .*\/messages$/
 const TEXTS = ["One", "Two", "Three"]
-const REFUSAL = { status: 400, code: "invalid_input", message: "Not allowed." }
 
 let scenario: JobScenario
 let app: HeadlessApp

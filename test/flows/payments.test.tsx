@@ -11,8 +11,9 @@ import {
 } from "test/api/cards"
 import { NO_GATEWAY_ERROR, scheduleGatewayTimeout } from "test/api/gateway"
 import { createJob } from "test/api/jobs"
+import { pressText } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
+import { renderApp, renderTab } from "test/renderApp"
 
 const PAYMENT_REQUEST = /^POST \/jobs\/.+\/payment$/
 const PAY_LABEL = "Pay $500.00"
@@ -21,15 +22,7 @@ const PAID_TITLE = "$500.00 paid"
 const UNKNOWN_TITLE = "We couldn't confirm the payment"
 
 function openPayments({ approver }, segment = "toPay") {
-  return renderApp({
-    account: approver,
-    route: "Tabs",
-    params: { screen: "Payments", params: { segment } },
-  })
-}
-
-async function pressText(text) {
-  fireEvent.press(await screen.findByText(text))
+  return renderTab(approver, "Payments", { segment })
 }
 
 async function openPaySheet(cardNumbers = [VALID_CARD_NUMBER]) {
@@ -47,7 +40,7 @@ async function fetchJobStatus({ approver, job }) {
 }
 
 describe("paying", () => {
-  test("a test card pays the invoice and a receipt is listed", async () => {
+  test("acceptance check 8: a test card pays the invoice and a receipt is listed", async () => {
     const { scenario } = await openPaySheet()
 
     await pressText(PAY_LABEL)
@@ -58,7 +51,7 @@ describe("paying", () => {
     expect(await fetchJobStatus(scenario)).toBe("paid")
   })
 
-  test("a declined card shows the provider's reason and leaves the invoice approved", async () => {
+  test("acceptance check 9: a declined card shows the provider's reason and leaves the invoice approved", async () => {
     const { scenario } = await openPaySheet([DECLINED_CARD_NUMBER])
 
     await pressText(PAY_LABEL)
@@ -201,8 +194,7 @@ describe("after a payment", () => {
     await pressText(/Visa ending 4242/)
     await pressText("Share PDF")
 
-    await waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalled())
-    const [file] = device.sharing.shareFile.mock.lastCall
+    const file = await device.waitForSharedFile()
     expect(file.name).toBe(`receipt-${scenario.job.jobNumber}.pdf`)
     expect(await file.content.text()).toMatch(/^%PDF/)
   })
@@ -212,8 +204,7 @@ describe("after a payment", () => {
 
     fireEvent.press(await screen.findByLabelText(/^Export invoices/))
 
-    await waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalled())
-    const [file] = device.sharing.shareFile.mock.lastCall
+    const file = await device.waitForSharedFile()
     expect(await file.content.text()).toContain(scenario.vendor.name)
   })
 

@@ -1,9 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native"
 import { getCategory } from "test/api/categories"
-import { createEquipment, createRestaurant } from "test/api/restaurants"
+import {
+  createEquipment,
+  createLocation,
+  createRestaurant,
+} from "test/api/restaurants"
 import { pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
+import { REFUSAL } from "test/requestPatterns"
 import {
   addPhotos,
   listJobs,
@@ -170,15 +175,9 @@ test("a search without a match offers Something else", async () => {
 })
 
 test("with several locations, the user is asked which one", async () => {
-  const { approver, location } = await createRestaurant()
-  const { street, city, postcode, timezone } = location
-  await approver.api.post("/locations", {
-    name: "Uptown",
-    street,
-    city,
-    postcode,
-    timezone,
-  })
+  const restaurant = await createRestaurant()
+  const { approver } = restaurant
+  await createLocation(restaurant, "Uptown")
   const params = { categoryId: (await getCategory()).id }
   await renderApp({ account: approver, route: "RequestService", params })
   await pressText("Uptown")
@@ -207,13 +206,9 @@ test("a refused request keeps its form and can be sent again", async () => {
   const { app, requester } = await openRequest()
   await pressText("Leaking")
   await addPhotos(app.device, 1)
-  const stopFailing = network.failRequests("POST /jobs", {
-    status: 400,
-    code: "invalid_input",
-    message: "Not today.",
-  })
+  const stopFailing = network.failRequests("POST /jobs", REFUSAL)
   await pressText(/^Send request/)
-  await screen.findByText("Not today.")
+  await screen.findByText(REFUSAL.message)
   stopFailing()
 
   await sendRequest()

@@ -1,12 +1,18 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import { createCredentials } from "test/api/accounts"
 import {
   createEquipment,
+  createLocation,
   createRestaurant,
   type Restaurant,
 } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
-import { fillFields, pressLabel, pressText } from "test/interactions"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 
@@ -22,11 +28,6 @@ function openRoute(route) {
     route,
     params: { locationId: restaurant.location.id },
   })
-}
-
-// Compares a count, because Jest takes seconds to print an element on each failed poll.
-function waitUntilRemoved(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0))
 }
 
 describe("team", () => {
@@ -148,14 +149,7 @@ describe("locations", () => {
   })
 
   test("an archived location can be restored", async () => {
-    const { street, city, postcode, timezone } = restaurant.location
-    await restaurant.approver.api.post("/locations", {
-      name: "Astoria",
-      street,
-      city,
-      postcode,
-      timezone,
-    })
+    await createLocation(restaurant, "Astoria")
     await openRoute("LocationDetail")
     await pressLabel("Archive location")
     await pressText("Archive")

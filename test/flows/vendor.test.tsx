@@ -1,10 +1,11 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native"
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import { subDays } from "date-fns/subDays"
 import en from "locales/en"
 import { createJob } from "test/api/jobs"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
+import { renderApp, renderTab } from "test/renderApp"
 import { fetchJob, openJobRoute, sendVisitReport } from "test/vendorSteps"
 
 const PDF_CONTENT =
@@ -124,11 +125,7 @@ describe("visits", () => {
 
   test("the schedule opens a visit's address in the maps app", async () => {
     const { vendorUser } = await createJob({ stage: "scheduled" })
-    const { device } = await renderApp({
-      account: vendorUser,
-      route: "Tabs",
-      params: { screen: "Schedule" },
-    })
+    const { device } = await renderTab(vendorUser, "Schedule")
 
     await pressText("Directions")
 
@@ -138,7 +135,17 @@ describe("visits", () => {
   })
 
   test("the recorded time on site can be corrected", async () => {
-    await openJobRoute(await createJob({ stage: "completed" }))
+    const scenario = await createJob({ stage: "completed" })
+    const { job, location, approver, vendorUser } = scenario
+    const [{ id, finishedAt }] = job.appointments
+    // Phoenix has no repeated hour, and an earlier day's 12 AM precedes any end.
+    await approver.api.patch(`/locations/${location.id}`, {
+      timezone: "America/Phoenix",
+    })
+    await vendorUser.api.post(`/jobs/${job.id}/appointments/${id}/time`, {
+      workedPeriod: { start: subDays(finishedAt, 2), end: finishedAt },
+    })
+    await openJobRoute(scenario)
 
     await pressLabel("More actions")
     await pressText("Correct time on site")
@@ -148,7 +155,9 @@ describe("visits", () => {
     await pressText("Done")
     await pressText("Save")
 
-    expect(await screen.findByText("Time corrected")).toBeOnTheScreen()
+    await screen.findByText("Time corrected")
+    const [visit] = (await fetchJob(scenario)).appointments
+    expect(visit.startedAt).toMatch(/T07:00:00/)
   })
 
   test("a visit report carries its photo and PDF certificate", async () => {
@@ -173,11 +182,7 @@ describe("visits", () => {
 
 test("the Jobs tab lists an approved invoice with its amount", async () => {
   const { vendorUser } = await createJob({ stage: "invoice_approved" })
-  await renderApp({
-    account: vendorUser,
-    route: "Tabs",
-    params: { screen: "VendorJobs" },
-  })
+  await renderTab(vendorUser, "VendorJobs")
   await pressText("Invoiced")
   await screen.findByText("No invoices in review")
 
