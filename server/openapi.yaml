@@ -3334,7 +3334,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedRatesInputRequest'
+              $ref: '#/components/schemas/PatchedRateCardInputRequest'
       security:
       - accessToken: []
       responses:
@@ -6815,6 +6815,9 @@ components:
     NewPlanInputRequest:
       type: object
       properties:
+        locationId:
+          type: string
+          format: uuid
         categoryId:
           type: string
           format: uuid
@@ -6837,9 +6840,6 @@ components:
           format: date
         active:
           type: boolean
-        locationId:
-          type: string
-          format: uuid
       required:
       - categoryId
       - everyDays
@@ -7262,6 +7262,9 @@ components:
           type: string
           format: uuid
           nullable: true
+        locationId:
+          type: string
+          format: uuid
         isArchived:
           type: boolean
         label:
@@ -7339,6 +7342,10 @@ components:
     PatchedPlanInputRequest:
       type: object
       properties:
+        locationId:
+          type: string
+          format: uuid
+          description: Never changes.
         categoryId:
           type: string
           format: uuid
@@ -7381,7 +7388,7 @@ components:
           - es
           type: string
           x-spec-enum-id: 7044a5ae832e0eeb
-    PatchedRatesInputRequest:
+    PatchedRateCardInputRequest:
       type: object
       properties:
         hourlyRate:
@@ -7400,6 +7407,12 @@ components:
           type: string
           minLength: 1
           maxLength: 3
+        vendorId:
+          type: string
+          format: uuid
+        categoryId:
+          type: string
+          format: uuid
     PatchedRecommendationInputRequest:
       type: object
       properties:
