@@ -10,11 +10,11 @@ import { useSearchText } from "hooks/useSearchText"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { getTimeZone } from "react-native-localize"
-import DraftQueueLink from "screens/maintenance/components/DraftQueueLink/DraftQueueLink"
 import { type Restaurant, useRestaurants } from "services/api/restaurants"
 import { formatDate } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { joinDetails } from "utils/text"
+import DraftQueueLink from "./components/DraftQueueLink/DraftQueueLink"
 import ExportInvoicesButton from "./components/ExportInvoicesButton/ExportInvoicesButton"
 
 export default function RestaurantsScreen() {

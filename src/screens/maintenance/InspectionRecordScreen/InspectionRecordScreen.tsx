@@ -12,8 +12,8 @@ import Share from "lucide-react-native/icons/share"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { INSPECTION_TONES } from "screens/maintenance/inspectionFormat"
 import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
-import { INSPECTION_TONES } from "screens/maintenance/wording"
 import {
   type InspectionItem,
   useInspectionRecord,

@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import EquipmentField from "components/EquipmentField/EquipmentField"
 import FormDateField from "components/FormDateField/FormDateField"
 import FormScreen, {
   type SaveCallbacks,
@@ -7,7 +8,6 @@ import FormScreen, {
 import FormTextField from "components/FormTextField/FormTextField"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import EquipmentField from "screens/maintenance/components/EquipmentField/EquipmentField"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
 import VendorField from "screens/maintenance/components/VendorField/VendorField"
 import { useLocation } from "services/api/locations"

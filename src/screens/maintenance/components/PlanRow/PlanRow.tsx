@@ -1,7 +1,10 @@
 import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import ListRow from "components/ListRow/ListRow"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import { describePlanStatus, formatInterval } from "screens/maintenance/wording"
+import {
+  describePlanStatus,
+  formatInterval,
+} from "screens/maintenance/planFormat"
 import type { Plan } from "services/api/plans"
 import { joinDetails } from "utils/text"
 

@@ -7,8 +7,8 @@ import Tag from "components/Tag/Tag"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { describeTerms, PRIORITY_TONES } from "screens/maintenance/wording"
 import type { Recommendation } from "services/api/recommendations"
+import { describeTerms, PRIORITY_TONES } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
 
 type Props = { recommendation: Recommendation; children?: ReactNode }

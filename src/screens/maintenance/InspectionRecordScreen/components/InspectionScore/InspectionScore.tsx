@@ -3,7 +3,7 @@ import Card from "components/Card/Card"
 import ProgressBar from "components/ProgressBar/ProgressBar"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { describeInspections } from "screens/maintenance/wording"
+import { describeInspections } from "screens/maintenance/inspectionFormat"
 import type { InspectionSummary } from "services/api/inspections"
 import { colors } from "styles/theme"
 

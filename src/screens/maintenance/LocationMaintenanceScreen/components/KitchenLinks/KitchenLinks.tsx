@@ -5,7 +5,7 @@ import ChefHat from "lucide-react-native/icons/chef-hat"
 import FileCheck from "lucide-react-native/icons/file-check"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { describeInspections } from "screens/maintenance/wording"
+import { describeInspections } from "screens/maintenance/inspectionFormat"
 import { useInspectionRecord } from "services/api/inspections"
 import styles from "./styles"
 

@@ -4,7 +4,6 @@ import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { describeTerms } from "screens/maintenance/wording"
 import {
   type Recommendation,
   useDecideRecommendation,
@@ -12,6 +11,7 @@ import {
 import { showToast } from "services/toast/toast"
 import { formatDate } from "utils/dateFormat"
 import { addDaysToDate, getToday } from "utils/dates"
+import { describeTerms } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
 
 /** Time enough for the vendor to quote and to offer a slot. */

@@ -8,8 +8,8 @@ import FileCheck from "lucide-react-native/icons/file-check"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { describeInspections } from "screens/maintenance/inspectionFormat"
 import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
-import { describeInspections } from "screens/maintenance/wording"
 import {
   type InspectionSummary,
   useInspectionSummaries,

@@ -8,7 +8,7 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import Pause from "lucide-react-native/icons/pause"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { formatInterval } from "screens/maintenance/wording"
+import { formatInterval } from "screens/maintenance/planFormat"
 import { getNextVisitDate, type Plan } from "services/api/plans"
 import { formatDate } from "utils/dateFormat"
 

@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
-import FormPickerField from "components/FormPickerField/FormPickerField"
 import FormScreen from "components/FormScreen/FormScreen"
 import Notice from "components/Notice/Notice"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
@@ -15,7 +14,6 @@ import {
   requestSchema,
   type RequestValues,
 } from "screens/request/requestForm"
-import { useLocationEquipment } from "screens/request/useLocationEquipment"
 import { useUpdateRequest } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { useUploads } from "services/api/uploads"
@@ -26,7 +24,6 @@ type Props = { job: JobDetail }
 
 export default function EditRequestForm({ job }: Props) {
   const { t } = useTranslation("request")
-  const equipment = useLocationEquipment(job.locationId)
   const { uploadPhotos } = useUploads()
   const update = useUpdateRequest(job.id, { showsErrorInline: true })
   const [defaultValues] = useState(() =>
@@ -84,24 +81,11 @@ export default function EditRequestForm({ job }: Props) {
         name="categoryId"
         label={t("categories.label")}
       />
-      <FormPickerField
+      <EquipmentField
         control={control}
         name="equipmentId"
-        label={t("edit.equipment")}
+        locationId={job.locationId}
         placeholder={job.equipment?.label}
-        query={equipment}
-        options={
-          equipment.data
-            ? [
-                { value: null, label: t("edit.noEquipment") },
-                ...equipment.data.map(({ id, label, area }) => ({
-                  value: id,
-                  label,
-                  subtitle: area,
-                })),
-              ]
-            : []
-        }
       />
       <DescriptionField control={control} />
       <PhotoPicker photos={photosField.value} onChange={photosField.onChange} />

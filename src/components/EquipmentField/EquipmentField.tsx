@@ -1,13 +1,17 @@
 import FormPickerField from "components/FormPickerField/FormPickerField"
 import type { FormFieldProps } from "components/FormTextField/types"
+import { useLocationEquipment } from "hooks/useLocationEquipment"
 import type { FieldValues } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useEquipmentList } from "services/api/equipment"
 
 type Props<Values extends FieldValues, Output> = FormFieldProps<
   Values,
   Output
-> & { locationId: string }
+> & {
+  locationId: string
+  /** Names the selected unit while the list lacks it. */
+  placeholder?: string
+}
 
 /** The form's value is a unit's ID, or null for none. */
 export default function EquipmentField<Values extends FieldValues, Output>({
@@ -15,7 +19,7 @@ export default function EquipmentField<Values extends FieldValues, Output>({
   ...fieldProps
 }: Props<Values, Output>) {
   const { t } = useTranslation("maintenance")
-  const equipment = useEquipmentList({ locationId })
+  const equipment = useLocationEquipment(locationId)
   const options = equipment.data
     ? [
         { value: null, label: t("fields.noEquipment") },

@@ -4,8 +4,8 @@ import Section from "components/Section/Section"
 import Tag from "components/Tag/Tag"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { describeTerms, PRIORITY_TONES } from "screens/maintenance/wording"
 import type { Recommendation } from "services/api/recommendations"
+import { describeTerms, PRIORITY_TONES } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
 
 type Props = { recommendations: readonly Recommendation[] }
