@@ -3,13 +3,10 @@ import { createJob } from "../api/jobs"
 import { createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { test } from "../browser/fixtures"
+import { getButton } from "./interactions"
 import { translate } from "./translate"
 
 const EMPTY_PAGE = { results: [], next: null }
-
-function getButton(page: Page, key: string, values?: object) {
-  return page.getByRole("button", { name: translate(key, values) }).last()
-}
 
 function getTab(page: Page, key: string) {
   return page.getByRole("tab", { name: translate(key) })

@@ -1,5 +1,10 @@
-import type { Page } from "@playwright/test"
+import type { Locator, Page } from "@playwright/test"
 import { translate } from "./translate"
+
+/** Returns the last match, since an open sheet follows its screen in the page. */
+export function getButton(page: Page, key: string, values?: object): Locator {
+  return page.getByRole("button", { name: translate(key, values) }).last()
+}
 
 /** Presses the topmost button whose name contains the text of `key`. */
 export function pressButton(page: Page, key: string): Promise<void> {

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto"
 import type { Page } from "@playwright/test"
 import { addHours } from "date-fns/addHours"
 import { subMinutes } from "date-fns/subMinutes"
+import { randomUUID } from "node:crypto"
 import {
   advanceJob,
   buildSlot,
@@ -13,6 +13,7 @@ import { uploadPhoto } from "../api/photos"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
+import { getButton } from "./interactions"
 import { translate } from "./translate"
 
 const STAGES: JobStage[] = [
@@ -59,10 +60,7 @@ const INCREASED_LINES = [
 ]
 
 function clickButton(page: Page, key: string, values?: object): Promise<void> {
-  return page
-    .getByRole("button", { name: translate(key, values) })
-    .last()
-    .click()
+  return getButton(page, key, values).click()
 }
 
 async function postAsVendor(

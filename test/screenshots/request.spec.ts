@@ -3,14 +3,11 @@ import { getCategory } from "../api/categories"
 import { advanceJob, createJob } from "../api/jobs"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { expect, test } from "../browser/fixtures"
+import { getButton } from "./interactions"
 import { translate } from "./translate"
 
 const UNKNOWN_LABEL =
   "pilotlight://equipment/00000000-0000-4000-8000-000000000000/request"
-
-function getButton(page: Page, key: string, values?: object) {
-  return page.getByRole("button", { name: translate(key, values) }).last()
-}
 
 function getRadio(page: Page, key: string) {
   return page.getByRole("radio", { name: translate(key) })

@@ -21,7 +21,7 @@ function buildList(jobNumbersByPage, { isComplete = true } = {}) {
   return { pages, pageParams: [] }
 }
 
-function patch(list, changes, ordering) {
+function applyChanges(list, changes, ordering) {
   return patchJobList(
     list,
     { results: [], removedIds: [], ...changes },
@@ -36,19 +36,21 @@ function listJobNumbers(list) {
 test("a changed job replaces its row", () => {
   const changedJob = buildJob(2, { status: "quoted" })
 
-  const list = patch(buildList([[3, 2], [1]]), { results: [changedJob] })
+  const list = applyChanges(buildList([[3, 2], [1]]), { results: [changedJob] })
 
   expect(list.pages[0].results[1]).toBe(changedJob)
 })
 
 test("a new job is inserted in order", () => {
-  const list = patch(buildList([[5, 4], [1]]), { results: [buildJob(3)] })
+  const list = applyChanges(buildList([[5, 4], [1]]), {
+    results: [buildJob(3)],
+  })
 
   expect(listJobNumbers(list)).toEqual([5, 4, 3, 1])
 })
 
 test("a removed job leaves the list", () => {
-  const list = patch(buildList([[3, 2], [1]]), { removedIds: ["job-2"] })
+  const list = applyChanges(buildList([[3, 2], [1]]), { removedIds: ["job-2"] })
 
   expect(listJobNumbers(list)).toEqual([3, 1])
 })
@@ -56,13 +58,13 @@ test("a removed job leaves the list", () => {
 test("a job beyond the loaded pages is not inserted", () => {
   const partialList = buildList([[5, 4]], { isComplete: false })
 
-  const list = patch(partialList, { results: [buildJob(1)] })
+  const list = applyChanges(partialList, { results: [buildJob(1)] })
 
   expect(listJobNumbers(list)).toEqual([5, 4])
 })
 
 test("an empty list receives its first job", () => {
-  const list = patch(buildList([[]]), { results: [buildJob(1)] })
+  const list = applyChanges(buildList([[]]), { results: [buildJob(1)] })
 
   expect(listJobNumbers(list)).toEqual([1])
 })
@@ -70,7 +72,7 @@ test("an empty list receives its first job", () => {
 test("a job that becomes an emergency moves to the top of a queue", () => {
   const changes = { results: [buildJob(3, { urgency: "emergency" })] }
 
-  const list = patch(buildList([[1, 2], [3]]), changes, "urgent")
+  const list = applyChanges(buildList([[1, 2], [3]]), changes, "urgent")
 
   expect(listJobNumbers(list)).toEqual([3, 1, 2])
 })
