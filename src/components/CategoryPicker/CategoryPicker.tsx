@@ -16,12 +16,15 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
   /** The field holds a list of IDs instead of one ID. */
   isMultiple?: boolean
   isDisabled?: boolean
+  /** Returns the text whose matching services are listed first. */
+  getSuggestionText?: () => string
 }
 
 export default function CategoryPicker<Values extends FieldValues, Output>({
   control,
   name,
   isMultiple = false,
+  getSuggestionText,
   ...fieldProps
 }: Props<Values, Output>) {
   const { t } = useTranslation("request")
@@ -48,6 +51,7 @@ export default function CategoryPicker<Values extends FieldValues, Output>({
         title={fieldProps.label}
         isMultiple={isMultiple}
         selectedIds={selectedIds}
+        suggestionText={getSuggestionText?.()}
         onChange={(ids) => field.onChange(isMultiple ? ids : ids[0])}
       />
     </View>

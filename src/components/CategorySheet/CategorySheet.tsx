@@ -6,7 +6,12 @@ import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type Category, useCategories } from "services/api/categories"
-import { groupCategories, searchCategories } from "utils/categorySearch"
+import {
+  groupCategories,
+  type GroupedCategories,
+  searchCategories,
+} from "utils/categorySearch"
+import { normalizeSearchText } from "utils/text"
 
 type Props = SheetVisibilityProps & {
   title: string
@@ -14,6 +19,8 @@ type Props = SheetVisibilityProps & {
   isMultiple?: boolean
   selectedIds: readonly string[]
   onChange: (categoryIds: string[]) => void
+  /** The services that match this text, such as a unit's name, are listed first. */
+  suggestionText?: string
   footer?: ReactNode
 }
 
@@ -21,7 +28,7 @@ function createOption({ id, name, groupName }: Category): PickerOption<string> {
   return {
     value: id,
     label: name,
-    subtitle: groupName,
+    subtitle: name === groupName ? undefined : groupName,
     leading: <CategoryIcon categoryId={id} tone="neutral" />,
   }
 }
@@ -30,6 +37,7 @@ export default function CategorySheet({
   isMultiple = false,
   selectedIds,
   onChange,
+  suggestionText = "",
   ...sheetProps
 }: Props) {
   const { t } = useTranslation("request")
@@ -46,11 +54,12 @@ export default function CategorySheet({
       .map(({ group }) => group),
   ]
 
-  function listOptions(): PickerOption<string>[] {
-    if (searchText.trim())
-      return searchCategories(categories, searchText).map(createOption)
-    if (!isMultiple) return categories.map(createOption)
-    return groups.flatMap(({ group, name, categories: members }) => [
+  function listGroupOptions({
+    group,
+    name,
+    categories: members,
+  }: GroupedCategories): PickerOption<string>[] {
+    return [
       {
         value: group,
         label: t("categories.wholeGroup", { group: name }),
@@ -58,7 +67,32 @@ export default function CategorySheet({
         leading: <CategoryIcon group={group} />,
       },
       ...members.map(createOption),
-    ])
+    ]
+  }
+
+  function listSearchOptions(): PickerOption<string>[] {
+    const matchingGroups = groups.filter(
+      ({ name }) =>
+        isMultiple &&
+        normalizeSearchText(name).startsWith(normalizeSearchText(searchText))
+    )
+    const otherMatches = searchCategories(categories, searchText).filter(
+      (category) =>
+        matchingGroups.every(({ group }) => group !== category.group)
+    )
+    return [
+      ...matchingGroups.flatMap(listGroupOptions),
+      ...otherMatches.map(createOption),
+    ]
+  }
+
+  function listOptions(): PickerOption<string>[] {
+    if (searchText.trim()) return listSearchOptions()
+    if (isMultiple) return groups.flatMap(listGroupOptions)
+    const suggestions = suggestionText
+      ? searchCategories(categories, suggestionText)
+      : []
+    return [...new Set([...suggestions, ...categories])].map(createOption)
   }
 
   function handleToggle(value: string) {

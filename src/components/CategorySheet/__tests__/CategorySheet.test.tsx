@@ -1,3 +1,4 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { pressText } from "test/interactions"
 import { renderComponent } from "test/renderComponent"
 import CategorySheet from "../CategorySheet"
@@ -17,11 +18,11 @@ jest.mock("services/api/categories", () => {
       groupName: "Plumbing",
     },
     { id: "boiler", name: "Boiler repair", group: "hvac", groupName: "HVAC" },
-  ]
+  ].map((category) => ({ ...category, keywords: [category.name] }))
   return { useCategories: () => ({ data }), useCategory: () => undefined }
 })
 
-function renderSheet(selectedIds) {
+function renderSheet(selectedIds, props = {}) {
   const onChange = jest.fn()
   renderComponent(
     <CategorySheet
@@ -31,6 +32,7 @@ function renderSheet(selectedIds) {
       selectedIds={selectedIds}
       onChange={onChange}
       onClose={jest.fn()}
+      {...props}
     />
   )
   return onChange
@@ -50,4 +52,21 @@ test("a fully selected group's row clears only that group", async () => {
   await pressText("All of Plumbing")
 
   expect(onChange).toHaveBeenCalledWith(["boiler"])
+})
+
+test("a search for a trade offers its whole group", async () => {
+  renderSheet([])
+
+  fireEvent.changeText(screen.getByRole("searchbox"), "plumb")
+
+  await waitFor(() =>
+    expect(screen.queryAllByText("All of HVAC").length).toBe(0)
+  )
+  expect(screen.getByText("All of Plumbing")).toBeOnTheScreen()
+})
+
+test("the service that matches the suggestion text is listed first", () => {
+  renderSheet([], { isMultiple: false, suggestionText: "Basement boiler" })
+
+  expect(screen.getAllByRole("radio")[0]).toHaveTextContent(/Boiler repair/)
 })

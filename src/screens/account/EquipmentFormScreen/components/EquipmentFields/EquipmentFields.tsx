@@ -32,6 +32,7 @@ export default function EquipmentFields({ form }: Props) {
         control={control}
         name="categoryId"
         label={t("equipment.category")}
+        getSuggestionText={() => form.getValues("label")}
       />
       <FormTextField
         control={control}

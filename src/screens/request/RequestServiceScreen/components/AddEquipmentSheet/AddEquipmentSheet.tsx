@@ -32,7 +32,7 @@ export default function AddEquipmentSheet({
 }: Props) {
   const { t } = useTranslation("request")
   const creation = useCreateEquipment({ showsErrorInline: true })
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     values: { label: "", categoryId: suggestedCategoryId, area: "" },
     resetOptions: { keepDirtyValues: true },
@@ -72,6 +72,7 @@ export default function AddEquipmentSheet({
         control={control}
         name="categoryId"
         label={t("categories.label")}
+        getSuggestionText={() => getValues("label")}
       />
       <FormTextField
         control={control}
