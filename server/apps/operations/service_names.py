@@ -32,7 +32,14 @@ class ServiceIndex:
         for language, _name in settings.LANGUAGES:
             with translation.override(language):
                 for choice in _build_choices(categories, includes_groups):
-                    self._choices_by_key[normalise_name(choice.name)] = choice
+                    self._add_choice(choice)
+
+    def _add_choice(self, choice: ServiceChoice) -> None:
+        self._choices_by_key[normalise_name(choice.name)] = choice
+        if choice.is_group:
+            # Vendor lists name trades, so "Plumbing" means "All Plumbing".
+            group_label = choice.categories[0].get_group_display()
+            self._choices_by_key[normalise_name(group_label)] = choice
 
     def __contains__(self, name: str) -> bool:
         return normalise_name(name) in self._choices_by_key
@@ -66,5 +73,6 @@ def _build_choices(
         choices += [
             ServiceChoice(category.name, [category], is_group=False)
             for category in members
+            if not (includes_groups and category.name == group.label)
         ]
     return choices

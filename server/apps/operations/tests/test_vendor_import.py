@@ -26,7 +26,7 @@ def client():
 
 
 def build_line(
-    name="Coldline", services="Plumbing", postcodes="10013", rate="110", email=""
+    name="Coldline", services="Sink repair", postcodes="10013", rate="110", email=""
 ):
     return f"{name};{services};{postcodes};{rate};165;75;{email}"
 
@@ -46,13 +46,13 @@ def get_hourly_rates():
 def test_rows_of_one_vendor_are_merged(client):
     report = import_lines(
         client,
-        build_line("Peña & Sons", "Plumbing", "7030", "95,50"),
+        build_line("Peña & Sons", "Sink repair", "7030", "95,50"),
         build_line("PENA AND SONS", "blocked drain", "10013", "$120"),
     )
 
     assert report["createdCount"] == 1
     assert Vendor.objects.get().service_area_postcodes == ["07030", "10013"]
-    assert get_hourly_rates() == {"Plumbing": Decimal("95.5"), "Blocked drain": 120}
+    assert get_hourly_rates() == {"Sink repair": Decimal("95.5"), "Blocked drain": 120}
 
 
 def test_imported_vendor_is_searchable_with_its_category(client):
@@ -68,7 +68,7 @@ def test_dry_run_previews_without_saving(client):
 
     assert report["preview"][0]["details"] == [
         "07030",
-        "Plumbing: $110.00/h, $165.00/h after hours, $75.00 trip",
+        "Sink repair: $110.00/h, $165.00/h after hours, $75.00 trip",
     ]
     assert not Vendor.objects.exists()
 
@@ -116,8 +116,9 @@ def test_import_keeps_what_the_file_does_not_mention(client):
     assert vendor.rate_cards.count() == 2
 
 
-def test_group_name_sets_rates_for_each_of_its_services(client):
-    import_lines(client, build_line(services="all plumbing"))
+@pytest.mark.parametrize("group_name", ["all plumbing", "Plumbing", "plomería"])
+def test_group_name_sets_rates_for_each_of_its_services(client, group_name):
+    import_lines(client, build_line(services=group_name))
 
     group = ServiceCategory.objects.filter(group=CategoryGroup.PLUMBING)
     assert set(Vendor.objects.get().categories.all()) == set(group)
@@ -158,8 +159,8 @@ def test_country_decides_the_default_currency(client):
 @pytest.mark.parametrize(
     ("fields", "expected_message"),
     [
-        ({"services": "Plumming"}, "Did you mean “Plumbing”?"),
-        ({"rate": "120"}, "Row 2 gives this vendor other rates for “Plumbing”."),
+        ({"services": "Plumming"}, "Did you mean “All Plumbing”?"),
+        ({"rate": "120"}, "Row 2 gives this vendor other rates for “Sink repair”."),
         ({"email": "b@example.com"}, "differs from an earlier row"),
         ({"email": "none"}, "Dispatch e-mail: “none”."),
         ({"name": ""}, "Fill in “Vendor”."),
