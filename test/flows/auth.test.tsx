@@ -18,7 +18,10 @@ async function submitSignIn({ email, password }) {
   await pressText("Sign in")
 }
 
-async function submitSignUp({ email, password }, approvalLimit = "") {
+async function submitSignUp(
+  { email, password },
+  { approvalLimit = "", phone = "" } = {}
+) {
   await renderApp()
   await pressText("Set up my restaurant")
   await fillFields({ "Restaurant name": "Café Ñandú" })
@@ -28,6 +31,7 @@ async function submitSignUp({ email, password }, approvalLimit = "") {
     "Street address": "12 Mercer Street",
     City: "New York",
     "ZIP or postcode": "10013",
+    "Contact phone": phone,
   })
   await pressText("Continue")
   await fillFields({ "Approval limit": approvalLimit })
@@ -53,7 +57,7 @@ describe("sign-up", () => {
   test("the approval limit is saved as it was typed", async () => {
     const credentials = createCredentials()
 
-    await submitSignUp(credentials, "1,250")
+    await submitSignUp(credentials, { approvalLimit: "1,250" })
     await screen.findByText("No jobs yet")
 
     const { api } = await signIn(credentials)
@@ -68,6 +72,12 @@ describe("sign-up", () => {
     expect(
       await screen.findByHintText(/already has an account/)
     ).toHaveDisplayValue(restaurant.approver.email)
+  })
+
+  test("a refused contact phone reopens the location step", async () => {
+    await submitSignUp(createCredentials(), { phone: "0142" })
+
+    expect(await screen.findByHintText(/area code/)).toHaveDisplayValue("0142")
   })
 
   test("going back returns to the previous step with its answers", async () => {

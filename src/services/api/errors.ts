@@ -39,13 +39,25 @@ export function showErrorToast(error: unknown): void {
   showToast({ message: getErrorMessage(error), tone: "error" })
 }
 
-/** Puts the server's field messages under the form fields of the same names. */
+/**
+ * Puts the server's field messages under the form fields of the same names, and
+ * returns whether there were any. `prefix`, such as "location.", selects the
+ * fields of one nested object.
+ */
 export function applyFieldErrors<Values extends FieldValues>(
   error: unknown,
-  setError: UseFormSetError<Values>
-): void {
-  if (!(error instanceof ApiError)) return
-  for (const [name, message] of Object.entries(error.fields)) {
-    setError(name as Path<Values>, { type: "server", message })
+  setError: UseFormSetError<Values>,
+  prefix = ""
+): boolean {
+  if (!(error instanceof ApiError)) return false
+  const entries = Object.entries(error.fields).filter(([path]) =>
+    path.startsWith(prefix)
+  )
+  for (const [path, message] of entries) {
+    setError(path.slice(prefix.length) as Path<Values>, {
+      type: "server",
+      message,
+    })
   }
+  return entries.length > 0
 }

@@ -1,6 +1,7 @@
 import { useLocationForm } from "components/AddressFields/useLocationForm"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import FormScreen from "components/FormScreen/FormScreen"
+import LocationFields from "components/LocationFields/LocationFields"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import {
@@ -8,7 +9,6 @@ import {
   useLocation,
   useUpdateLocation,
 } from "services/api/locations"
-import LocationFields from "./components/LocationFields/LocationFields"
 
 function NewLocationForm() {
   const { t } = useTranslation("account")

@@ -1,9 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native"
 import ActionFooter from "components/ActionFooter/ActionFooter"
-import AddressFields from "components/AddressFields/AddressFields"
 import ApprovalLimitField from "components/ApprovalLimitField/ApprovalLimitField"
 import Column from "components/Column/Column"
 import Header from "components/Header/Header"
+import LocationFields from "components/LocationFields/LocationFields"
 import Screen from "components/Screen/Screen"
 import SlideInView, {
   type SlideDirection,
@@ -40,11 +40,18 @@ export default function SignUpSteps({ regions }: Props) {
     setStep(STEPS[stepIndex + offset] ?? step)
   }
 
+  function handleRefusal(error: Error) {
+    if (applyFieldErrors(error, forms.location.setError, "location.")) {
+      setDirection("back")
+      setStep("location")
+    } else {
+      applyFieldErrors(error, forms.account.setError)
+    }
+  }
+
   function handleValidStep() {
     if (!isLastStep) return moveByStep(1)
-    signUp.mutate(buildSignUpBody(forms), {
-      onError: (error) => applyFieldErrors(error, forms.account.setError),
-    })
+    signUp.mutate(buildSignUpBody(forms), { onError: handleRefusal })
   }
 
   usePreventRemove(stepIndex > 0, () => moveByStep(-1))
@@ -80,7 +87,7 @@ export default function SignUpSteps({ regions }: Props) {
           {step === "restaurant" && (
             <RestaurantFields form={forms.restaurant} regions={regions} />
           )}
-          {step === "location" && <AddressFields form={forms.location} />}
+          {step === "location" && <LocationFields form={forms.location} />}
           {step === "approval" && (
             <ApprovalLimitField
               control={forms.approval.control}
