@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs"
+import { useQueryClient } from "@tanstack/react-query"
 import TabBar from "components/TabBar/TabBar"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -21,11 +22,18 @@ export default function RoleTabs(): ReactNode {
   const { t } = useTranslation("navigation")
   const { role } = useCurrentUser()
   const badges = useTabBadges()
+  const queryClient = useQueryClient()
   useAccountSync()
+
+  // A tab stays mounted, so only a focus event makes its stale queries refetch.
+  function handleTabPress() {
+    queryClient.getQueryCache().onFocus()
+  }
 
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenListeners={{ tabPress: handleTabPress }}
       screenOptions={{ headerShown: false, animation: "fade" }}
     >
       {TAB_NAMES_BY_ROLE[role].map((name) => (

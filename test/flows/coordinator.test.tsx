@@ -5,13 +5,16 @@ import {
   waitFor,
   within,
 } from "@testing-library/react-native"
+import { millisecondsInMinute } from "date-fns/constants"
 import { signInAsRole } from "test/api/accounts"
 import { createJob } from "test/api/jobs"
+import { sendMessage } from "test/api/messages"
 import { createRestaurant } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
 import { createVendor } from "test/api/vendors"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
+import { createUuid } from "utils/createUuid"
 
 // Every test of a run shares the vendors, so each job here has its own service.
 
@@ -104,6 +107,29 @@ describe("queue", () => {
 })
 
 describe("assignment", () => {
+  test("the restaurant's unread messages open from the request", async () => {
+    const { job, requester } = await renderAssignment({
+      categorySlug: "mixer-repair",
+    })
+    await sendMessage(requester, job.id, { text: "It smells of burning." })
+
+    await pressText("1 unread message")
+
+    expect(await screen.findByLabelText("Send message")).toBeOnTheScreen()
+  })
+
+  test("the selected vendor can be called first", async () => {
+    const { job, vendor } = await createJob({ categorySlug: "boiler-repair" })
+    const { device } = await renderAsCoordinator({
+      route: "AssignVendor",
+      params: { jobId: job.id },
+    })
+
+    await pressText(`Call ${vendor.name}`)
+
+    expect(device.links.openUrl).toHaveBeenCalledWith("tel:+12125550142")
+  })
+
   test("a corrected service gets that service's vendors", async () => {
     const { vendor } = await createVendor({ categorySlug: "juicer-repair" })
     await renderAssignment({ categorySlug: "mixer-repair" })
@@ -172,6 +198,19 @@ describe("vendors", () => {
     expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
   })
 
+  test("a vendor with rates but no user prompts for an invite", async () => {
+    const { vendor, vendorUser } = await createVendor()
+    const { api } = await signInAsRole("coordinator")
+    await api.delete(`/members/${vendorUser.user.id}`)
+
+    await renderAsCoordinator({
+      route: "VendorDetail",
+      params: { vendorId: vendor.id },
+    })
+
+    expect(await screen.findByText("Invite someone")).toBeOnTheScreen()
+  })
+
   test("one rate is applied to a whole group", async () => {
     const { vendor } = await createVendor()
     await renderAsCoordinator({
@@ -222,6 +261,26 @@ describe("vendors", () => {
 
     expect(await screen.findByText("This vendor is archived")).toBeOnTheScreen()
   })
+})
+
+test("returning to a tab shows a restaurant that signed up meanwhile", async () => {
+  await renderAsCoordinator({
+    route: "Tabs",
+    params: { screen: "Restaurants" },
+  })
+  const name = `Bistro ${createUuid()}`
+  fireEvent.changeText(await screen.findByRole("searchbox"), name)
+  await screen.findByText("No matches")
+  await userEvent.press(screen.getByRole("tab", { name: "Account" }))
+  await createRestaurant({ name })
+  const now = jest
+    .spyOn(Date, "now")
+    .mockReturnValue(Date.now() + millisecondsInMinute)
+
+  fireEvent.press(screen.getByRole("tab", { name: "Restaurants" }))
+  now.mockRestore()
+
+  expect(await screen.findByText(name)).toBeOnTheScreen()
 })
 
 describe("vendor import", () => {

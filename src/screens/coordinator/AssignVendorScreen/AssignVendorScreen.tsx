@@ -6,6 +6,7 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useJob } from "services/api/jobs"
+import { useMarkJobNotificationsRead } from "services/api/notifications"
 import { describeJobStatus } from "utils/jobStatus"
 import AssignmentForm from "./components/AssignmentForm/AssignmentForm"
 
@@ -16,6 +17,7 @@ export default function AssignVendorScreen({
   const { t } = useTranslation("coordinator")
   const { jobId } = route.params
   const query = useJob(jobId)
+  useMarkJobNotificationsRead(jobId)
   const job = query.data
   const isAssignable = job?.allowedActions.some(
     (action) => action === "assign_vendor" || action === "unassign_vendor"

@@ -28,23 +28,34 @@ export default function VendorDetailScreen({
   navigation,
   route,
 }: ScreenProps<"VendorDetail">) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "account"])
   const { vendorId } = route.params
   const query = useVendor(vendorId)
   const rateCards = useRateCards(vendorId)
   const { callPhone } = useExternalLinks()
   const restore = useUpdateVendor(vendorId)
 
-  const primary = query.data?.active
-    ? {
-        label: t("rates.set"),
-        onPress: () => navigation.navigate("RatesForm", { vendorId }),
-      }
-    : {
-        label: t("vendor.restore"),
-        onPress: () => restore.mutate({ active: true }),
-        isLoading: restore.isPending,
-      }
+  const restoreButton = {
+    label: t("vendor.restore"),
+    onPress: () => restore.mutate({ active: true }),
+    isLoading: restore.isPending,
+  }
+  const ratesButton = {
+    label: t("rates.set"),
+    onPress: () => navigation.navigate("RatesForm", { vendorId }),
+  }
+  const inviteButton = {
+    label: t("account:team.invite"),
+    onPress: () => navigation.navigate("VendorUsers", { vendorId }),
+  }
+
+  /** The primary button is what the vendor still needs in order to take jobs. */
+  function getFooterButtons({ active, userCount }: Vendor) {
+    if (!active) return { primary: restoreButton }
+    if (userCount === 0 && rateCards.data?.length)
+      return { primary: inviteButton, secondary: ratesButton }
+    return { primary: ratesButton }
+  }
 
   function renderActions({ name, phone }: Vendor) {
     return (
@@ -73,7 +84,11 @@ export default function VendorDetailScreen({
           trailing={query.data && renderActions(query.data)}
         />
       }
-      footer={query.data && <ActionFooter isOnlineOnly primary={primary} />}
+      footer={
+        query.data && (
+          <ActionFooter isOnlineOnly {...getFooterButtons(query.data)} />
+        )
+      }
       onRefresh={() => Promise.all([query.refetch(), rateCards.refetch()])}
     >
       <QueryView query={query} skeleton={<SkeletonCards />}>

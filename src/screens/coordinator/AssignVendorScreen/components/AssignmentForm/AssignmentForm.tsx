@@ -14,6 +14,7 @@ import { useJobMatches, type VendorMatch } from "services/api/matches"
 import { joinDetails } from "utils/text"
 import AssignFooter from "../AssignFooter/AssignFooter"
 import AssignmentNotices from "../AssignmentNotices/AssignmentNotices"
+import CallVendorButton from "../CallVendorButton/CallVendorButton"
 import MatchCard from "../MatchCard/MatchCard"
 import RequestCard from "../RequestCard/RequestCard"
 import VendorSearchSheet from "../VendorSearchSheet/VendorSearchSheet"
@@ -49,6 +50,7 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
         label={t("assign.searchAll")}
         onPress={searchSheet.open}
       />
+      {selectedMatch && <CallVendorButton vendorId={selectedMatch.vendorId} />}
     </Section>
   )
 

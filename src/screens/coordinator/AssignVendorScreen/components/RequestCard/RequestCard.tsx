@@ -8,22 +8,25 @@ import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useIsOnline } from "hooks/useIsOnline"
+import MessageCircle from "lucide-react-native/icons/message-circle"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import UrgencyTag from "screens/coordinator/components/UrgencyTag/UrgencyTag"
 import { describeReturn } from "screens/coordinator/returnReason"
 import { useUpdateRequest } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
+import { useUnreadMessageCount } from "services/api/messages"
 import { formatWindow } from "utils/dateFormat"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
 
 export default function RequestCard({ job }: { job: JobDetail }) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "notifications"])
   const navigation = useRootNavigation()
   const isOnline = useIsOnline()
   const updateRequest = useUpdateRequest(job.id)
   const categorySheet = useDisclosure()
+  const unreadMessageCount = useUnreadMessageCount(job.id)
   const returnText = describeReturn(job)
   const windows = job.preferredWindows.map((window) =>
     formatWindow(window, job.location.timezone)
@@ -31,6 +34,10 @@ export default function RequestCard({ job }: { job: JobDetail }) {
 
   function handleCategoryChange([categoryId]: string[]) {
     if (categoryId !== job.categoryId) updateRequest.mutate({ categoryId })
+  }
+
+  function openJob(tab?: "messages") {
+    navigation.navigate("JobDetail", { jobId: job.id, tab }, { pop: true })
   }
 
   return (
@@ -57,6 +64,15 @@ export default function RequestCard({ job }: { job: JobDetail }) {
         </AppText>
       ) : null}
       <Column>
+        {unreadMessageCount > 0 && (
+          <TextButton
+            icon={MessageCircle}
+            label={t("notifications:unreadMessages", {
+              count: unreadMessageCount,
+            })}
+            onPress={() => openJob("messages")}
+          />
+        )}
         <Divider />
         <Row isWrapping justify="space-between">
           {job.allowedActions.includes("update_request") && (
@@ -66,12 +82,7 @@ export default function RequestCard({ job }: { job: JobDetail }) {
               onPress={categorySheet.open}
             />
           )}
-          <TextButton
-            label={t("assign.openJob")}
-            onPress={() =>
-              navigation.navigate("JobDetail", { jobId: job.id }, { pop: true })
-            }
-          />
+          <TextButton label={t("assign.openJob")} onPress={() => openJob()} />
         </Row>
         <CategorySheet
           isOpen={categorySheet.isOpen}
