@@ -180,11 +180,10 @@ describe("quotes", () => {
 })
 
 describe("visits", () => {
-  test("a requester books an offered time", async () => {
+  test("a requester books the only offered time in one tap", async () => {
     const scenario = await createJob({ stage: "slots_proposed" })
     await openJob(scenario, scenario.requester)
 
-    fireEvent.press(screen.getByRole("radio"))
     pressButton("Confirm visit")
 
     expect(await screen.findByText("Visit booked")).toBeOnTheScreen()
@@ -197,6 +196,29 @@ describe("visits", () => {
     pressButton("Yes, it's done")
 
     expect(await screen.findByText("Invoice on its way")).toBeOnTheScreen()
+  })
+
+  test("the vendor reads why the work was not accepted", async () => {
+    const scenario = await createJob({ stage: "work_finished" })
+    await scenario.requester.api.post(
+      `/jobs/${scenario.job.id}/completion/decision`,
+      { decision: "reject", reason: "It still drips." }
+    )
+
+    await openJob(scenario, scenario.vendorUser)
+
+    expect(screen.getByText("It still drips.")).toBeOnTheScreen()
+  })
+
+  test("a chosen tab gives way to the tab of the next step", async () => {
+    const scenario = await createJob({ stage: "work_finished" })
+    await openJob(scenario, scenario.requester)
+    fireEvent.press(screen.getByRole("tab", { name: "Quote" }))
+    fireEvent.press(screen.getByRole("tab", { name: "Schedule" }))
+
+    pressButton("Yes, it's done")
+
+    expect(await screen.findByText("No invoice yet")).toBeOnTheScreen()
   })
 
   test("closing a job unrepaired offers a follow-up request", async () => {
@@ -263,7 +285,7 @@ describe("invoices", () => {
     await openJob(scenario, scenario.coordinator)
 
     await chooseMenuItem("Close with no charge")
-    await submitReason("Warranty work", "Waive the payment")
+    await submitReason("Warranty work", "Close with no charge")
 
     expect(await screen.findByText("Not charged")).toBeOnTheScreen()
   })

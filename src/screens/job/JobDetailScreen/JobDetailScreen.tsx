@@ -8,16 +8,17 @@ import { useJob } from "services/api/jobs"
 import { useMarkJobNotificationsRead } from "services/api/notifications"
 import JobContent from "../components/JobContent/JobContent"
 import JobPreview from "../components/JobPreview/JobPreview"
-import { getDefaultTab } from "../jobProgress"
+import { useJobTab } from "../hooks/useJobTab"
 
 export default function JobDetailScreen({
   route,
   navigation,
 }: ScreenProps<"JobDetail">) {
   const { t } = useTranslation("job")
-  const { jobId, tab } = route.params
+  const { jobId } = route.params
   const jobQuery = useJob(jobId)
   const { data: job, error } = jobQuery
+  const tab = useJobTab({ route, navigation }, job)
   useMarkJobNotificationsRead(jobId)
 
   // This comes first, because a former vendor still has the job in its cache.
@@ -42,7 +43,7 @@ export default function JobDetailScreen({
     <JobContent
       key={jobId}
       job={job}
-      tab={tab ?? getDefaultTab(job)}
+      tab={tab}
       onTabChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
       onRefresh={jobQuery.refetch}
     />

@@ -1,9 +1,14 @@
 import { isFuture } from "date-fns/isFuture"
 import type { JobDetail } from "services/api/jobs"
-import type { TimeWindow } from "utils/dates"
-import { isSameWindow } from "utils/timeWindows"
+import { addDaysToDate, getToday, type TimeWindow } from "utils/dates"
+import { createWindow, isSameWindow } from "utils/timeWindows"
 
 export const MAX_SLOT_COUNT = 5
+
+const SUGGESTION_COUNT = 4
+/** Before lunch and between services, both at the standard rate. */
+const SUGGESTED_START_HOURS = [7, 15]
+const SUGGESTED_DAY_OFFSETS = [0, 1, 2]
 
 export type SlotChoice = TimeWindow & {
   isPreferred: boolean
@@ -42,4 +47,21 @@ export function getInitialChoices({
     (choices, slot) => setSlotChoice(choices, slot, true),
     preferredChoices
   )
+}
+
+/** Adds the next quiet hours of a kitchen, unselected, unless a choice is selected. */
+export function addSuggestions(
+  choices: SlotChoice[],
+  timeZone: string
+): SlotChoice[] {
+  if (choices.some((choice) => choice.isSelected)) return choices
+  const today = getToday(timeZone)
+  return SUGGESTED_DAY_OFFSETS.flatMap((dayOffset) =>
+    SUGGESTED_START_HOURS.map((hour) =>
+      createWindow(addDaysToDate(today, dayOffset), hour, timeZone)
+    )
+  )
+    .filter((window) => isFuture(window.start))
+    .slice(0, SUGGESTION_COUNT)
+    .reduce((result, window) => setSlotChoice(result, window, false), choices)
 }

@@ -20,6 +20,7 @@ import JobFooter from "../JobFooter/JobFooter"
 import JobHeader from "../JobHeader/JobHeader"
 import JobOverview from "../JobOverview/JobOverview"
 import QuoteTab from "../QuoteTab/QuoteTab"
+import RebookingNotice from "../RebookingNotice/RebookingNotice"
 import ScheduleTab from "../ScheduleTab/ScheduleTab"
 import styles from "./styles"
 
@@ -52,7 +53,9 @@ export default function JobContent({
   // on Approve cannot confirm one.
   const [selectedSlotId, setSelectedSlotId] = useState(
     job.nextStep === "confirm_slot"
-      ? offeredSlots.find((slot) => slot.isPreferred)?.id
+      ? offeredSlots.find(
+          (slot) => slot.isPreferred || offeredSlots.length === 1
+        )?.id
       : undefined
   )
   const selectedSlot = offeredSlots.find(({ id }) => id === selectedSlotId)
@@ -112,6 +115,7 @@ export default function JobContent({
           <JobOverview job={job} sheets={sheets} />
           {tabs}
           {tab === "quote" && <QuoteTab job={job} />}
+          {tab === "schedule" && <RebookingNotice job={job} />}
           {tab === "schedule" && (
             <ScheduleTab
               job={job}

@@ -1,4 +1,4 @@
-import { getInitialChoices } from "../slotChoices"
+import { addSuggestions, getInitialChoices } from "../slotChoices"
 
 function buildWindow(year) {
   return { start: `${year}-01-11T14:00:00Z`, end: `${year}-01-11T17:00:00Z` }
@@ -36,4 +36,29 @@ test("a standing offer is the starting point", () => {
   expect(
     listSelectedYears([2101], [{ ...buildWindow(2103), stage: "offered" }])
   ).toEqual([2103])
+})
+
+describe("suggestions", () => {
+  afterEach(() => jest.useRealTimers())
+
+  test("are the next four quiet windows at the location", () => {
+    jest.useFakeTimers({ now: new Date("2027-01-11T10:00:00-05:00") })
+
+    const choices = addSuggestions([], "America/New_York")
+
+    expect(choices.map((choice) => choice.start)).toEqual([
+      "2027-01-11T20:00:00.000Z",
+      "2027-01-12T12:00:00.000Z",
+      "2027-01-12T20:00:00.000Z",
+      "2027-01-13T12:00:00.000Z",
+    ])
+  })
+
+  test("are left out when a window is already selected", () => {
+    const choices = [
+      { ...buildWindow(2101), isPreferred: true, isSelected: true },
+    ]
+
+    expect(addSuggestions(choices, "America/New_York")).toEqual(choices)
+  })
 })

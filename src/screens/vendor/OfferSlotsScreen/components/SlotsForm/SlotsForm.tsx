@@ -17,6 +17,7 @@ import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+import RebookingNotice from "screens/job/components/RebookingNotice/RebookingNotice"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
 import { useProposeSlots } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
@@ -24,6 +25,7 @@ import { showToast } from "services/toast/toast"
 import { formatTimeZone, formatWindow } from "utils/dateFormat"
 import type { TimeWindow } from "utils/dates"
 import {
+  addSuggestions,
   getInitialChoices,
   MAX_SLOT_COUNT,
   setSlotChoice,
@@ -40,7 +42,9 @@ export default function SlotsForm({ job }: Props) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   const windowSheet = useDisclosure()
   const customSlotCard = useDisclosure()
-  const [initialChoices] = useState(() => getInitialChoices(job))
+  const [initialChoices] = useState(() =>
+    addSuggestions(getInitialChoices(job), job.location.timezone)
+  )
   const [choices, setChoices] = useState(initialChoices)
   const { discardSheet, allowLeave } = useDiscardGuard(
     choices !== initialChoices
@@ -93,6 +97,7 @@ export default function SlotsForm({ job }: Props) {
       <AppText color="secondary">
         {t("slots.hint", { max: MAX_SLOT_COUNT })}
       </AppText>
+      <RebookingNotice job={job} />
       {bookedVisit && (
         <Notice
           title={t("slots.bookedTitle", {
