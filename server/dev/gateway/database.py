@@ -7,6 +7,7 @@ server processes and unaffected by their restarts and rollbacks.
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from pathlib import Path
 
 from django.conf import settings
 
@@ -34,11 +35,14 @@ CREATE TABLE IF NOT EXISTS timeouts (invoice_id TEXT PRIMARY KEY, phase TEXT);
 """
 
 
+def get_database_path() -> Path:
+    return settings.DATA_DIRECTORY / "gateway.sqlite3"
+
+
 @contextmanager
 def open_transaction() -> Iterator[sqlite3.Connection]:
     settings.DATA_DIRECTORY.mkdir(parents=True, exist_ok=True)
-    database_path = settings.DATA_DIRECTORY / "gateway.sqlite3"
-    with closing(sqlite3.connect(database_path, timeout=30)) as connection:
+    with closing(sqlite3.connect(get_database_path(), timeout=30)) as connection:
         connection.row_factory = sqlite3.Row
         connection.executescript(SCHEMA)
         with connection:

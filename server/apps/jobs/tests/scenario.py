@@ -52,6 +52,10 @@ class JobScenario:
         self.approver = ApproverFactory(organisation=self.organisation)
         self.vendor_user = VendorUserFactory(vendor=self.vendor)
         self.coordinator = CoordinatorFactory()
+        self.create_job(**request)
+
+    def create_job(self, **request):
+        """Carry on with a new job for the same users."""
         default_request = {
             "user": self.requester,
             "location_id": self.location.id,
@@ -62,6 +66,7 @@ class JobScenario:
         state, _ = requests.create_job(**default_request | request)
         self.job_id = state.job.id
         self.url = f"/jobs/{self.job_id}"
+        return self
 
     @property
     def state(self):

@@ -1,0 +1,32 @@
+from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, VENDOR, Call
+
+PAYMENT = {"invoiceId": "{payable_invoice}", "cardId": "{card}", "idempotencyKey": "1"}
+SPENDING = "GET /reports/spending?dateFrom=2027-01-01&dateTo=2027-01-31"
+BREAKDOWN = "GET /reports/spending/breakdown"
+
+CALLS = [
+    Call("POST /jobs/{payable_job}/payment", APPROVER, PAYMENT),
+    Call(
+        "POST /jobs/{payable_job}/payment/record",
+        VENDOR + COORDINATOR,
+        {"reference": "Cheque 88"},
+    ),
+    Call("POST /jobs/{payable_job}/payment/waiver", COORDINATOR, {"note": "Goodwill"}),
+    # Cards
+    Call("GET /cards", APPROVER),
+    Call("POST /cards/setup", APPROVER),
+    Call("DELETE /cards/{card}", APPROVER),
+    # Invoices and receipts
+    Call("GET /payable-invoices", APPROVER),
+    Call("GET /receipts", APPROVER),
+    Call("GET /receipts/{paid_invoice}", APPROVER),
+    Call("GET /reports/receipts/{paid_invoice}.pdf", APPROVER),
+    Call("GET /reports/invoices/{paid_invoice}.pdf", ALL_ROLES),
+    Call("GET /reports/invoices.csv", APPROVER + COORDINATOR),
+    Call("GET /reports/invoices.csv?locationId={location}", APPROVER + COORDINATOR),
+    # Spending
+    Call(SPENDING, APPROVER),
+    Call(SPENDING + "&locationId={location}", APPROVER),
+    Call(BREAKDOWN + "?dimension=equipment", APPROVER),
+    Call(BREAKDOWN + "?dimension=vendor&locationId={location}", APPROVER),
+]

@@ -1,0 +1,48 @@
+from apps.accounts.tests.calls import LOCATION
+from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, RESTAURANT, Call
+
+READERS = RESTAURANT + COORDINATOR
+EDITORS = APPROVER + COORDINATOR
+
+EQUIPMENT = {"locationId": "{location}", "categoryId": "{category}", "label": "Lowboy"}
+DATA_PLATE = {"dataPlatePhotoId": "{own_photo}"}
+
+CALLS = [
+    Call("GET /categories", ALL_ROLES),
+    Call("GET /home", RESTAURANT),
+    Call("GET /home?locationId={location}", RESTAURANT, is_filter=True),
+    # Organisations
+    Call("GET /organisation", RESTAURANT),
+    Call("PATCH /organisation", APPROVER, {"approvalLimit": "300.00"}),
+    Call("GET /organisations", COORDINATOR),
+    Call("GET /organisations/{organisation}", COORDINATOR),
+    # Locations
+    Call("GET /locations", READERS),
+    Call("GET /locations?orgId={organisation}", READERS),
+    Call("POST /locations", EDITORS, LOCATION | {"orgId": "{organisation}"}),
+    Call("GET /locations/{location}", READERS),
+    Call("PATCH /locations/{location}", EDITORS, LOCATION),
+    Call("PATCH /locations/{location}", COORDINATOR, {"taxRate": "0.08875"}),
+    Call("GET /locations/{location}/labels.pdf", READERS),
+    # Equipment
+    Call("GET /equipment", READERS),
+    Call("GET /equipment?orgId={organisation}&locationId={location}", READERS),
+    Call("POST /equipment", READERS, EQUIPMENT | DATA_PLATE),
+    Call("GET /equipment/{equipment}", READERS),
+    Call("PATCH /equipment/{equipment}", EDITORS, EQUIPMENT | DATA_PLATE),
+    Call("DELETE /equipment/{equipment}", EDITORS),
+    Call("GET /equipment/{equipment}/history", READERS),
+    Call("GET /equipment/{equipment}/label.pdf", READERS),
+    Call(
+        "POST /equipment/{equipment}/self-check-fixes", READERS, {"selfCheck": "power"}
+    ),
+    Call("GET /equipment/warnings", READERS),
+    Call("GET /equipment/warnings?locationId={location}", READERS),
+    Call("GET /equipment/import/template", EDITORS),
+    Call(
+        "POST /equipment/import",
+        EDITORS,
+        {"locationId": "{location}"},
+        file=b"label,category\nLeft fryer,Fryer repair",
+    ),
+]

@@ -1,0 +1,146 @@
+"""Makes every call of the table as every kind of caller."""
+
+from functools import cache
+
+import pytest
+
+from tests.api.calls import ALL_ROLES
+from tests.api.table import CALLS
+from tests.api.transport import send_call
+
+pytestmark = pytest.mark.django_db
+
+ROLE_BY_CALLER = {
+    **{role: role for role in ALL_ROLES},
+    "other_approver": "approver",
+    "other_vendor": "vendor",
+    "former_vendor": "vendor",
+    "removed_member": "approver",
+    "nobody": "approver",
+}
+REFUSAL_STATUSES = (403, 404)
+
+HIDDEN_FROM_RESTAURANT = {"draft_title", "dispatch_email", "vendor_invite_email"}
+HIDDEN_VALUES_BY_ROLE = {
+    "coordinator": {"card"},
+    "approver": HIDDEN_FROM_RESTAURANT,
+    "requester": HIDDEN_FROM_RESTAURANT | {"card", "invite_email", "member_email"},
+    "vendor": {
+        *("approval_limit", "approval_note", "rating_note", "replacement_cost"),
+        *("card", "invite_email", "member_email", "vendor_invite_email"),
+        *("former_vendor_name", "former_rate", "former_quote_line"),
+        *("former_message", "former_reason", "queue_message"),
+        *("past_vendor_name", "past_price", "submitted_job", "job_photo"),
+        *("draft_title", "recommendation_title", "plan_description", "provider_name"),
+    },
+}
+# Its own profile, and the notification that a job was taken from it.
+KNOWN_TO_FORMER_VENDOR = {"former_vendor_name", "former_rate", "organisation_name"}
+SITE_DETAILS = {"access_notes", "location_phone", "staff_phone", "past_work_note"}
+
+PRIVATE_CALLS = [call for call in CALLS if not call.is_public]
+
+
+@pytest.fixture(scope="module")
+def get_reply(dataset, clients):
+    @cache
+    def get_reply(call, caller):
+        values = dataset.get_placeholder_values(ROLE_BY_CALLER[caller])
+        return send_call(clients[caller], call.fill_placeholders(values))
+
+    return get_reply
+
+
+def get_expected_statuses(call, caller, dataset):
+    role = ROLE_BY_CALLER[caller]
+    if call.is_public:
+        return call.allowed_statuses
+    if caller in ("removed_member", "nobody"):
+        return [401]
+    if role not in call.roles:
+        return REFUSAL_STATUSES
+    is_outsider = caller not in ALL_ROLES
+    has_id = call.placeholder_names & set(dataset.get_ids(role))
+    if is_outsider and has_id and not call.is_filter:
+        return [404]
+    return call.allowed_statuses
+
+
+def find_values(text, values):
+    """Return the names of the `values` that occur in `text`."""
+    return {name for name, value in values.items() if str(value) in text}
+
+
+def find_leaks(get_reply, caller, hidden_values):
+    return {
+        (call.request_line, name)
+        for call in PRIVATE_CALLS
+        for name in find_values(get_reply(call, caller).text, hidden_values)
+    }
+
+
+@pytest.mark.parametrize("call", CALLS, ids=str)
+def test_call_succeeds_only_for_its_roles_and_owners(call, dataset, get_reply):
+    unexpected_replies = {
+        caller: reply
+        for caller in ROLE_BY_CALLER
+        if (reply := get_reply(call, caller)).status_code
+        not in get_expected_statuses(call, caller, dataset)
+    }
+
+    assert unexpected_replies == {}
+
+
+@pytest.mark.parametrize(
+    "caller", ["other_approver", "other_vendor", "removed_member", "nobody"]
+)
+def test_outsider_receives_no_marker_or_id(caller, dataset, get_reply):
+    assert find_leaks(get_reply, caller, dataset.markers | dataset.ids) == set()
+
+
+def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_reply):
+    hidden_names = set(dataset.markers) - KNOWN_TO_FORMER_VENDOR
+    hidden_values = {name: dataset.markers[name] for name in hidden_names}
+
+    assert find_leaks(get_reply, "former_vendor", hidden_values) == set()
+
+
+@pytest.mark.parametrize("role", ALL_ROLES)
+def test_role_receives_nothing_that_is_hidden_from_it(role, dataset, get_reply):
+    values = dataset.markers | dataset.ids
+    hidden_values = {name: values[name] for name in HIDDEN_VALUES_BY_ROLE[role]}
+
+    assert find_leaks(get_reply, role, hidden_values) == set()
+
+
+def test_every_marker_reaches_a_user_who_may_see_it(dataset, get_reply):
+    text = " ".join(
+        get_reply(call, role).text
+        for call in PRIVATE_CALLS
+        if call.method == "GET"
+        for role in ("approver", "coordinator")
+    )
+
+    assert find_values(text, dataset.markers) == set(dataset.markers)
+
+
+@pytest.mark.parametrize(
+    ("job_name", "expected_details"),
+    [
+        ("unaccepted_job", set()),
+        ("quoted_job", SITE_DETAILS),
+        ("finished_job", SITE_DETAILS),
+        ("invoiced_job", set()),
+        ("cancelled_job", set()),
+    ],
+)
+def test_vendor_sees_site_details_only_from_acceptance_until_the_work_ends(
+    job_name, expected_details, dataset, clients
+):
+    url = f"/jobs/{dataset.ids[job_name]}"
+
+    text = " ".join(
+        clients["vendor"].get(path).text for path in (url, f"{url}/equipment")
+    )
+
+    assert find_values(text, dataset.markers) & SITE_DETAILS == expected_details
