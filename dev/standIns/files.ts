@@ -24,6 +24,8 @@ export async function createFileService(): Promise<FileService> {
     const handle = await directory.getFileHandle(storedName)
     uriByStoredName.set(storedName, URL.createObjectURL(await handle.getFile()))
   }
+  // A form may still show a photo that was just sent, so a URI outlives its file.
+  const storedNames = new Set(uriByStoredName.keys())
 
   return {
     async pickDocument(kind) {
@@ -44,16 +46,17 @@ export async function createFileService(): Promise<FileService> {
       const blob = await readBlob(file)
       await blob.stream().pipeTo(await handle.createWritable())
       uriByStoredName.set(storedName, file.uri)
+      storedNames.add(storedName)
       return storedName
     },
     getStoredFileUri: (storedName) =>
       uriByStoredName.get(storedName) ?? "blob:missing",
     async deleteStoredFile(storedName) {
-      if (uriByStoredName.delete(storedName)) {
+      if (storedNames.delete(storedName)) {
         await directory.removeEntry(storedName)
       }
     },
-    listStoredFiles: async () => [...uriByStoredName.keys()],
+    listStoredFiles: async () => [...storedNames],
     async appendUploadPart(formData, fieldName, file) {
       formData.append(fieldName, await readBlob(file), file.name)
     },

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import { useEffect, useEffectEvent } from "react"
-import { BackHandler } from "react-native"
+import { BackHandler, Platform } from "react-native"
 
 /** Makes Android's back button call `onBack`, if given, instead of leaving the screen. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
@@ -11,7 +11,7 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
   })
 
   useEffect(() => {
-    if (!isActive) return
+    if (!isActive || Platform.OS !== "android") return
     const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
       handleBack()
     )
