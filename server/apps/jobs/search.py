@@ -1,5 +1,7 @@
 """`Job.search_text`: everything that a search matches, one value a line."""
 
+import re
+
 from django.db.models import Q, QuerySet, Value
 from django.db.models.functions import Replace
 
@@ -24,7 +26,12 @@ def build_search_text(job: Job) -> str:
 def build_search_filter(search: str) -> Q:
     """Match the jobs that hold every word of `search`."""
     words = normalise_text(search).split()
-    return Q(*(Q(search_text__contains=word) for word in words))
+    has_every_word = Q(*(Q(search_text__contains=word) for word in words))
+    if len(words) < 2:
+        return has_every_word
+    # This matches no further job. It shows PostgreSQL how often the words occur
+    # together, so that it reads a common phrase in list order, not from `job_search`.
+    return has_every_word | Q(search_text__regex=".*".join(map(re.escape, words)))
 
 
 def replace_search_name(jobs: QuerySet[Job], *, old_name: str, new_name: str) -> None:

@@ -13,7 +13,7 @@ if TYPE_CHECKING:
 
 
 def get_visible_organisations(*, user: "User") -> QuerySet[Organisation]:
-    return Organisation.objects.filter(_build_visibility_filter(user, "id"))
+    return Organisation.objects.filter(build_organisation_filter(user, "id"))
 
 
 def get_own_organisation(*, user: "User") -> Organisation:
@@ -24,12 +24,12 @@ def get_own_organisation(*, user: "User") -> Organisation:
 
 def get_visible_locations(*, user: "User") -> QuerySet[Location]:
     """Return the locations that `user` may see, including archived ones."""
-    return Location.objects.filter(_build_visibility_filter(user, "organisation"))
+    return Location.objects.filter(build_organisation_filter(user, "organisation"))
 
 
 def get_visible_equipment(*, user: "User") -> QuerySet[Equipment]:
     """Return the equipment that `user` may see, including archived units."""
-    visibility_filter = _build_visibility_filter(user, "location__organisation")
+    visibility_filter = build_organisation_filter(user, "location__organisation")
     return Equipment.objects.filter(visibility_filter)
 
 
@@ -52,7 +52,8 @@ def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisa
     return organisations.annotate(location_count=Coalesce(Subquery(location_counts), 0))
 
 
-def _build_visibility_filter(user: "User", organisation_path: str) -> Q:
+def build_organisation_filter(user: "User", organisation_path: str) -> Q:
+    """Match the rows whose organisation, at `organisation_path`, `user` may see."""
     # Vendors see a location and its equipment only through an assigned job.
     require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
     if user.role == Role.COORDINATOR:

@@ -19,7 +19,7 @@ _LOCAL_CREATION_DATE = Cast(
 
 
 def build_stalled_filter() -> Q:
-    return IS_CURRENT & Q(stalls_at__lte=timezone.now())
+    return Q(stalls_at__lte=timezone.now())
 
 
 def build_status_filter(statuses: Collection[str]) -> Q:
@@ -43,10 +43,16 @@ def _build_date_from_filter(day: date) -> Q:
 
 
 def _build_date_to_filter(day: date) -> Q:
-    return Q(
-        LessThanOrEqual(_LOCAL_CREATION_DATE, day),
-        created_at__lt=_get_utc_midnight(day + timedelta(days=2)),
-    )
+    return Q(LessThanOrEqual(_LOCAL_CREATION_DATE, day), _build_creation_limit(day))
+
+
+def _build_spent_to_filter(day: date) -> Q:
+    # A job is requested before its invoice is approved.
+    return Q(_build_creation_limit(day), spent_on__lte=day)
+
+
+def _build_creation_limit(day: date) -> Q:
+    return Q(created_at__lt=_get_utc_midnight(day + timedelta(days=2)))
 
 
 def _match_if(condition: Q, is_expected: bool) -> Q:
@@ -67,7 +73,7 @@ _FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
     "date_from": _build_date_from_filter,
     "date_to": _build_date_to_filter,
     "spent_from": lambda day: Q(spent_on__gte=day),
-    "spent_to": lambda day: Q(spent_on__lte=day),
+    "spent_to": _build_spent_to_filter,
     "is_stalled": lambda is_stalled: _match_if(build_stalled_filter(), is_stalled),
     "is_planned": lambda is_planned: Q(due_date__isnull=not is_planned),
     "has_equipment": lambda has_equipment: Q(equipment__isnull=not has_equipment),

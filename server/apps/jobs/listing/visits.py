@@ -15,7 +15,7 @@ VISIT_ORDER_KEY = ("start", "id")
 
 def get_open_visits(
     *, user: User, location_id: UUID | None = None
-) -> QuerySet[Appointment, dict[str, Any]]:
+) -> QuerySet[Appointment, Any]:
     """Return confirmed, unfinished visits as the rows of VisitSerializer.
 
     Such a visit exists only between acceptance and completion, so its vendor may
@@ -32,7 +32,7 @@ def get_open_visits(
 
 
 @cache
-def _get_all_open_visits(language: str) -> QuerySet[Appointment, dict[str, Any]]:
+def _get_all_open_visits(language: str) -> QuerySet[Appointment, Any]:
     visits = Appointment.objects.filter(IS_UNFINISHED_VISIT, job__completed_at=None)
     return visits.values(
         "id",

@@ -1,4 +1,4 @@
-from django.contrib.postgres.indexes import GinIndex
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
@@ -161,9 +161,18 @@ class Job(BaseModel):
                 include=["stalls_at"],
                 name="job_current_step",
             ),
+            models.Index(
+                URGENCY_RANK,
+                "waiting_since",
+                "job_number",
+                "stalls_at",
+                condition=models.Q(stalls_at__isnull=False),
+                name="job_stalled_urgent",
+            ),
             GinIndex(
-                fields=["search_text"],
-                opclasses=["gin_trgm_ops"],
+                "organisation",
+                "vendor",
+                OpClass("search_text", "gin_trgm_ops"),
                 # In kB. Every search reads the whole list of pending entries.
                 gin_pending_list_limit=256,
                 name="job_search",
