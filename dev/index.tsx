@@ -1,4 +1,5 @@
 // The browser preview's entry point: the real app, with stand-ins for the device.
+import "./fonts.css"
 import "./phone.css"
 
 import { CommonActions } from "@react-navigation/native"

@@ -1,28 +1,11 @@
-/* What a phone's system provides: fonts, insets, status bar and home indicator. */
-
-@font-face {
-  font-family: Montserrat-Regular;
-  src: url(/assets/src/assets/fonts/Montserrat-Regular.ttf);
-}
-@font-face {
-  font-family: Montserrat-Medium;
-  src: url(/assets/src/assets/fonts/Montserrat-Medium.ttf);
-}
-@font-face {
-  font-family: Montserrat-SemiBold;
-  src: url(/assets/src/assets/fonts/Montserrat-SemiBold.ttf);
-}
-@font-face {
-  font-family: Montserrat-Bold;
-  src: url(/assets/src/assets/fonts/Montserrat-Bold.ttf);
-}
+/* What a phone's system provides: insets, status bar and home indicator. */
 
 /* A small Android phone, or on a tall viewport an iPhone with a notch. */
 :root {
   --inset-top: 24px;
   --inset-bottom: 16px;
 }
-@media (min-height: 800px) {
+@media (min-height: 700px) {
   :root {
     --inset-top: 47px;
     --inset-bottom: 34px;
@@ -70,7 +53,7 @@ textarea {
   align-items: center;
   justify-content: space-between;
   height: var(--inset-top);
-  padding: 0 calc(var(--inset-top) * 0.65);
+  padding: 0 28px;
   font: 14px Montserrat-SemiBold;
 }
 .home-indicator {

@@ -16,6 +16,13 @@ interface Vendor {
 
 const VENDOR_REFRESH_INTERVAL_MS = 3_000
 
+const ROLE_DESCRIPTIONS: Record<string, string> = {
+  approver: "Dana owns Ember & Rye, and approves and pays",
+  requester: "Luis cooks there, and reports what breaks",
+  vendor: "Northline Refrigeration quotes, visits and invoices",
+  coordinator: "Priya matches each job to a vendor",
+}
+
 const api = createJsonClient(apiUrl)
 
 async function startVendorSession(vendorId: string): Promise<SessionData> {
@@ -48,17 +55,19 @@ export default function AccountSwitcher({
   }
 
   return (
-    <fieldset>
+    <fieldset className="columns">
       <legend>Use the app as</legend>
       {accounts.map(({ role, email, password }) => (
         <button
           key={email}
-          title={email}
+          className="role"
+          title={`${email} / ${password}`}
           onClick={() =>
             switchSession(api.post("/auth/signin", { email, password }))
           }
         >
-          {role}
+          <strong>{role}</strong>
+          {ROLE_DESCRIPTIONS[role]}
         </button>
       ))}
       <select
@@ -68,14 +77,14 @@ export default function AccountSwitcher({
           switchSession(startVendorSession(event.target.value))
         }
       >
-        <option value="">A vendor with a recent job…</option>
+        <option value="">Another vendor…</option>
         {vendors.map(({ id, name }) => (
           <option key={id} value={id}>
             {name}
           </option>
         ))}
       </select>
-      <button onClick={() => onSwitch(null)}>A new user (signed out)</button>
+      <button onClick={() => onSwitch(null)}>A new user, signed out</button>
       {errorMessage && <p role="alert">{errorMessage}</p>}
     </fieldset>
   )

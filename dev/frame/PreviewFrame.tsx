@@ -1,3 +1,4 @@
+import LogoMark from "assets/logo-mark.svg"
 import { type FormEvent, type ReactNode, useRef, useState } from "react"
 import type { PermissionKind } from "services/device/types"
 import type { SessionData } from "../previewTypes"
@@ -41,9 +42,34 @@ export default function PreviewFrame(): ReactNode {
         {...(isSmallPhone ? SMALL_PHONE : LARGE_PHONE)}
       />
       <aside>
-        <h1>Pilotlight preview</h1>
+        <header>
+          <h1>
+            <LogoMark width={32} height={32} /> Pilotlight
+          </h1>
+          <p>
+            The phone app in your browser, on your own server and sample data.
+          </p>
+        </header>
         <AccountSwitcher onSwitch={handleSwitch} />
-        <fieldset>
+        <section>
+          <h2>Try a repair</h2>
+          <ol>
+            <li>
+              As the <strong>requester</strong>, report a warm fridge.
+            </li>
+            <li>
+              As the <strong>coordinator</strong>, assign it to Northline.
+            </li>
+            <li>
+              As the <strong>vendor</strong>, accept it and send a quote.
+            </li>
+            <li>
+              As the <strong>approver</strong>, approve it. The job says who
+              acts next.
+            </li>
+          </ol>
+        </section>
+        <fieldset className="inline">
           <legend>Granted permissions</legend>
           {PERMISSION_LABELS.map(([kind, label]) => (
             <label key={kind}>
@@ -57,7 +83,7 @@ export default function PreviewFrame(): ReactNode {
           ))}
         </fieldset>
         <form onSubmit={handleLinkSubmit}>
-          <fieldset>
+          <fieldset className="columns">
             <legend>Phone</legend>
             <label>
               <input
@@ -65,7 +91,7 @@ export default function PreviewFrame(): ReactNode {
                 checked={isSmallPhone}
                 onChange={(event) => setIsSmallPhone(event.target.checked)}
               />{" "}
-              Small screen (360 × 640)
+              Small (360 × 640)
             </label>
             <input
               type="url"

@@ -1,70 +1,135 @@
+:root {
+  --accent: #c00;
+  --accent-tint: #fff2f2;
+  --text: #111114;
+  --text-secondary: #66667a;
+  --border: #ddd;
+  accent-color: var(--accent);
+}
 body {
   margin: 0;
-  background: #ececef;
-  color: #111114;
+  background: #f1f1f4;
+  color: var(--text);
   font:
-    14px/1.4 system-ui,
-    sans-serif;
+    13px/18px Montserrat-Medium,
+    system-ui;
 }
 main {
   display: flex;
   flex-wrap: wrap;
-  gap: 32px;
-  align-items: flex-start;
+  gap: 24px 56px;
+  align-items: center;
   justify-content: center;
+  box-sizing: border-box;
+  min-height: 100dvh;
   padding: 16px;
 }
 iframe {
   flex: none;
-  border: 10px solid #111114;
-  border-radius: 44px;
+  /* Keeps the tab bar in view in a laptop's window. */
+  max-height: max(640px, 100dvh - 52px);
+  border: 10px solid var(--text);
+  border-radius: 48px;
   background: #fff;
+  box-shadow: 0 24px 56px rgb(17 17 20 / 20%);
 }
 aside {
   display: grid;
-  gap: 20px;
-  width: 260px;
-  padding: 12px 0;
+  gap: 24px;
+  box-sizing: border-box;
+  width: 460px;
+  padding: 28px;
+  border-radius: 28px;
+  background: #fff;
 }
 h1 {
+  display: flex;
+  gap: 4px;
+  align-items: center;
+  margin: 0 0 4px;
+  font: 28px/36px Montserrat-Bold;
+  letter-spacing: -0.6px;
+  text-transform: lowercase;
+}
+h2,
+legend {
+  margin: 0 0 10px;
+  padding: 0;
+  font: 15px/20px Montserrat-SemiBold;
+}
+p,
+ol {
   margin: 0;
-  font-size: 18px;
+  color: var(--text-secondary);
+}
+ol {
+  display: grid;
+  gap: 6px;
+  padding-left: 20px;
+}
+strong,
+li::marker {
+  color: var(--text);
+  font-family: Montserrat-SemiBold;
+  font-weight: normal;
 }
 fieldset {
-  display: grid;
-  gap: 8px;
   min-width: 0;
   margin: 0;
   padding: 0;
   border: 0;
 }
-legend {
-  margin-bottom: 8px;
-  padding: 0;
-  font-weight: 600;
+.columns {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
+.inline {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 20px;
+}
+label {
+  display: flex;
+  gap: 4px;
+  align-items: center;
 }
 button,
 select,
 input[type="url"] {
   box-sizing: border-box;
   width: 100%;
-  padding: 9px 12px;
-  border: 1px solid #d0d0d6;
-  border-radius: 8px;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
   background: #fff;
+  color: inherit;
   font: inherit;
   text-align: left;
 }
-button:hover {
-  border-color: #111114;
+button:hover,
+select:hover {
+  border-color: var(--accent);
+  background: var(--accent-tint);
   cursor: pointer;
 }
-button::first-letter {
-  text-transform: uppercase;
+.role {
+  display: grid;
+  gap: 2px;
+  align-content: start;
+  padding: 12px;
+  color: var(--text-secondary);
+  font-size: 12px;
+}
+.role strong {
+  color: var(--accent);
+  font-size: 15px;
+  text-transform: capitalize;
 }
 [role="alert"] {
-  margin: 0;
-  color: #c00;
+  grid-column: 1 / -1;
+  color: var(--accent);
 }
 
 /* In a phone-sized window the app fills it, and the panel follows below. */
@@ -75,6 +140,7 @@ button::first-letter {
   iframe {
     width: 100%;
     height: 100dvh;
+    max-height: none;
     border: 0;
     border-radius: 0;
   }

@@ -1,3 +1,4 @@
+import "../fonts.css"
 import "./frame.css"
 
 import { createRoot } from "react-dom/client"

@@ -14,11 +14,11 @@ export function scaleText(fontScale: number): () => void {
   // react-native-web keeps the scaling props out of the DOM, so they are read
   // from the components between the element and its parent element.
   function getTextProps(element: HTMLElement): TextProps {
-    const [, elementFiber] = Object.entries(element).find(([key]) =>
+    const elementFiber = Object.entries(element).find(([key]) =>
       key.startsWith("__reactFiber")
-    )!
+    )?.[1]
     let props: TextProps = {}
-    let fiber: ReactFiber | null = elementFiber.return
+    let fiber: ReactFiber | null = elementFiber?.return
     while (fiber && typeof fiber.type !== "string") {
       props = { ...fiber.memoizedProps, ...props }
       fiber = fiber.return

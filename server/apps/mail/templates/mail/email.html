@@ -11,7 +11,7 @@
     <div style="display: none">{{ email.paragraphs|first }}</div>
     <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; font-family: Montserrat, 'Helvetica Neue', Helvetica, Arial, sans-serif; color: #111114; overflow-wrap: break-word">
       <tr>
-        <td style="padding: 18px 28px; border-radius: 12px 12px 0 0; background: #cc0000; font-size: 20px; font-weight: 700; color: #ffffff">Pilotlight</td>
+        <td style="padding: 20px 28px; border-bottom: 3px solid #cc0000; border-radius: 12px 12px 0 0; background: #ffffff; font-size: 22px; font-weight: 700; letter-spacing: -0.6px; color: #cc0000; text-transform: lowercase">Pilotlight</td>
       </tr>
       <tr>
         <td style="padding: 28px; border-radius: 0 0 12px 12px; background: #ffffff">
