@@ -4,6 +4,7 @@ import { useJobEquipmentReport } from "services/api/equipmentReports"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import EquipmentWarnings from "../EquipmentWarnings/EquipmentWarnings"
+import ReplacementNotice from "../ReplacementNotice/ReplacementNotice"
 
 /** The steps at which a warning can still change who comes or what is paid. */
 const DECISION_STEPS: JobDetail["nextStep"][] = [
@@ -36,11 +37,21 @@ export default function JobWarnings({ job }: { job: JobDetail }) {
       />
     )
   }
+
+  const { warnings, advice } = report.data
+  const pendingQuote = job.quotes.find(({ status }) => status === "pending")
+  // Cached advice may be about a quote that has since been replaced or decided.
+  const isAdviceCurrent = advice && advice.quoteTotal === pendingQuote?.total
   return (
-    <EquipmentWarnings
-      warnings={report.data.warnings}
-      task={getTask()}
-      currency={job.currency}
-    />
+    <>
+      <EquipmentWarnings
+        warnings={warnings}
+        task={getTask()}
+        currency={job.currency}
+      />
+      {isAdviceCurrent && (
+        <ReplacementNotice advice={advice} currency={job.currency} />
+      )}
+    </>
   )
 }

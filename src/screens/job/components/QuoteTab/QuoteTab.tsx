@@ -4,7 +4,6 @@ import Column from "components/Column/Column"
 import Notice from "components/Notice/Notice"
 import Section from "components/Section/Section"
 import SectionHeader from "components/SectionHeader/SectionHeader"
-import QuoteAdvice from "screens/equipment/components/QuoteAdvice/QuoteAdvice"
 import type { JobDetail } from "services/api/jobs"
 import { formatWindow } from "utils/dateFormat"
 import { formatMoney } from "utils/numberFormat"
@@ -38,7 +37,6 @@ export default function QuoteTab({ job }: Props) {
       ) : (
         <EmptyTab job={job} tab="quote" />
       )}
-      {pendingQuote && <QuoteAdvice job={job} quote={pendingQuote} />}
       {declinedQuote && (
         <Notice
           tone="accent"
