@@ -53,7 +53,7 @@ test("a bigger fault takes a change order and a return visit", async () => {
   await pressLabel("Add line: Parts")
   await fillFields({ Part: "Shut-off valve", "Price each": "200" })
   await pressText("Send new price · $700.00")
-  await screen.findByText("Change order sent")
+  await screen.findAllByText("New price sent")
   await advanceAsRestaurant(scenario, "quoted", "quote_approved")
 
   await pressText("Finish visit")

@@ -129,6 +129,15 @@ describe("locations", () => {
     ).toBeOnTheScreen()
   })
 
+  test("saving an incomplete form points to its fields", async () => {
+    await openRoute("Locations")
+    await pressText("Add location")
+
+    await pressText("Save")
+
+    expect(await screen.findByText(/Check the marked fields/)).toBeOnTheScreen()
+  })
+
   test("a failed save shows a toast and keeps the form", async () => {
     network.failRequests("POST /locations")
 

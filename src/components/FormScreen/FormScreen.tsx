@@ -51,7 +51,7 @@ export default function FormScreen<Values extends FieldValues, Output>({
   const { isDirty } = useFormState({ control: form.control })
   const { discardSheet, allowLeave } = useDiscardGuard(isGuarded && isDirty)
 
-  const handleSave = form.handleSubmit((values) =>
+  function handleValid(values: Output) {
     onSave(values, {
       onSuccess() {
         showToast({ message: successMessage, tone: "success" })
@@ -60,7 +60,12 @@ export default function FormScreen<Values extends FieldValues, Output>({
       },
       onError: (error) => applyFieldErrors(error, form.setError),
     })
-  )
+  }
+
+  // The invalid field may be scrolled out of view.
+  function handleInvalid() {
+    showToast({ message: t("validation.form"), tone: "error" })
+  }
 
   return (
     <Screen
@@ -70,7 +75,7 @@ export default function FormScreen<Values extends FieldValues, Output>({
           isOnlineOnly
           primary={{
             label: saveLabel ?? t("actions.save"),
-            onPress: handleSave,
+            onPress: form.handleSubmit(handleValid, handleInvalid),
             isLoading: isSaving,
             isDisabled: isSaveDisabled,
           }}

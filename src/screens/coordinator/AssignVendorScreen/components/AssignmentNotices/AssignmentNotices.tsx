@@ -1,5 +1,6 @@
 import Notice from "components/Notice/Notice"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useExternalLinks } from "hooks/useExternalLinks"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
 import Percent from "lucide-react-native/icons/percent"
 import Receipt from "lucide-react-native/icons/receipt"
@@ -17,16 +18,26 @@ type Props = { job: JobDetail; facts: JobMatches; onTaxChanged: () => void }
 export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
   const { t } = useTranslation("coordinator")
   const taxSheet = useDisclosure()
+  const { callPhone } = useExternalLinks()
+  const { vendor } = job
   const { matches } = facts
   const isAreaUnserved =
     matches.length > 0 && matches.every((match) => !match.isInArea)
 
   return (
     <>
-      {job.vendor && (
+      {vendor && (
         <Notice
           icon={Truck}
-          title={t("notices.currentVendor", { vendor: job.vendor.name })}
+          title={t("notices.currentVendor", { vendor: vendor.name })}
+          action={
+            vendor.phone
+              ? {
+                  label: t("vendor.call", { vendor: vendor.name }),
+                  onPress: () => callPhone(vendor.phone),
+                }
+              : undefined
+          }
         />
       )}
       <JobWarnings job={job} />

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { askForPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
+import { useCurrentUser } from "services/session/useCurrentUser"
 
 const DISPLAY_DURATION_MS = 1400
 
@@ -18,6 +19,7 @@ export default function SentView({ job }: Props) {
   const { t } = useTranslation("request")
   const navigation = useRootNavigation()
   const device = useDevice()
+  const { role } = useCurrentUser()
 
   const openJob = useCallback(() => {
     navigation.replace("JobDetail", { jobId: job.id })
@@ -42,7 +44,9 @@ export default function SentView({ job }: Props) {
       <SuccessView
         illustration="sent"
         title={t("sent.title")}
-        message={t("sent.message")}
+        message={t(
+          role === "coordinator" ? "sent.coordinatorMessage" : "sent.message"
+        )}
       />
     </Screen>
   )
