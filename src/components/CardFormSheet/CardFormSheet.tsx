@@ -57,7 +57,6 @@ export default function CardFormSheet({
       onDismissed={handleDismissed}
       title={t("card.add")}
       subtitle={t("card.privacy")}
-      scrollableRef={undefined}
     >
       {setup.data && !formError ? (
         <View style={styles.form}>

@@ -3,7 +3,7 @@ import {
   type TrueSheetProps,
 } from "@lodev09/react-native-true-sheet"
 import X from "lucide-react-native/icons/x"
-import { useEffect, useRef, type ReactNode } from "react"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -12,6 +12,7 @@ import ErrorNotice from "components/ErrorNotice/ErrorNotice"
 import IconButton from "components/IconButton/IconButton"
 import { colors, fontScaleLimits, radius, spacing } from "styles/theme"
 import styles from "./styles"
+import { useSheetPresentation } from "./useSheetPresentation"
 
 const MAX_HEIGHT_FRACTION = 0.9
 
@@ -35,7 +36,8 @@ export type SheetFrameProps = SheetVisibilityProps & {
   isBusy?: boolean
   /** Uses a fixed height instead of fitting the content. */
   isTall?: boolean
-  scrollableRef: TrueSheetProps["scrollableRef"]
+  /** The ScrollView or list in `children`. Without one, a drag does not move the sheet. */
+  scrollableRef?: TrueSheetProps["scrollableRef"]
   children?: ReactNode
 }
 
@@ -57,43 +59,27 @@ export default function SheetFrame({
   const { t } = useTranslation("common")
   const insets = useSafeAreaInsets()
   const { height: windowHeight } = useWindowDimensions()
-  const sheetRef = useRef<TrueSheet>(null)
-  const isPresentedRef = useRef(false)
+  const presentationProps = useSheetPresentation({
+    isOpen,
+    onClose,
+    onDismissed,
+  })
   const paddingBottom = Math.max(spacing.md, insets.bottom)
-
-  useEffect(() => {
-    if (isOpen === isPresentedRef.current) return
-    Keyboard.dismiss()
-    isPresentedRef.current = isOpen
-    if (isOpen) {
-      sheetRef.current?.present()
-    } else {
-      sheetRef.current?.dismiss()
-    }
-  }, [isOpen])
-
-  function handleDidDismiss() {
-    // A swipe or Android's back button dismisses the sheet natively.
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false
-      onClose()
-    }
-    onDismissed?.()
-  }
 
   return (
     <TrueSheet
-      ref={sheetRef}
+      {...presentationProps}
       detents={[isTall ? MAX_HEIGHT_FRACTION : "auto"]}
       maxContentHeight={windowHeight * MAX_HEIGHT_FRACTION}
       backgroundColor={colors.surface}
       backgroundStyle={styles.background}
       cornerRadius={radius.sheet}
       grabber={false}
+      // On Android the sheet would take the scroll gestures of a WebView.
+      draggable={scrollableRef !== undefined}
       dismissible={!isBusy}
       // Without a handler, Android's back button would pop the screen behind.
       onDismissAttempt={Keyboard.dismiss}
-      onDidDismiss={handleDidDismiss}
       accessibilityOptions={{ paneTitle: title }}
       scrollableRef={scrollableRef}
       insetAdjustment="never"
