@@ -1,5 +1,6 @@
 import { Switch } from "react-native"
 import { colors } from "styles/theme"
+import styles from "./styles"
 
 type Props = {
   accessibilityLabel: string
@@ -16,12 +17,14 @@ export default function Toggle({
 }: Props) {
   return (
     <Switch
-      aria-label={accessibilityLabel}
+      // Unlike View, the native Switch ignores `aria-label`.
+      accessibilityLabel={accessibilityLabel}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}
       thumbColor={colors.surface}
       trackColor={{ false: colors.chipBorder, true: colors.accent }}
+      style={styles.toggle}
     />
   )
 }
