@@ -13,7 +13,7 @@ export function useUpdateProfile(): UseMutationResult<
   return useApiMutation({
     mutationFn: (body) => readData(api.PATCH("/me", { body })),
     invalidates: ["/members"],
-    onSuccess: (user) => session.setUser(user),
+    onSuccess: (user) => session.updateUser(user),
   })
 }
 

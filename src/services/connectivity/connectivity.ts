@@ -1,6 +1,8 @@
 import NetInfo from "@react-native-community/netinfo"
-import { focusManager, onlineManager } from "@tanstack/react-query"
-import { AppState } from "react-native"
+import { onlineManager } from "@tanstack/react-query"
+
+/** Shorter than a request's timeout, since each failed request restarts the check. */
+const HEALTH_CHECK_TIMEOUT_MS = 10_000
 
 /**
  * Keeps TanStack's `onlineManager` true to whether the API answers, so that a
@@ -12,6 +14,8 @@ export function watchConnection(apiUrl: string): () => void {
     reachabilityMethod: "GET",
     reachabilityTest: async (response) =>
       response.ok && (await response.json()).status === "ok",
+    reachabilityRequestTimeout: HEALTH_CHECK_TIMEOUT_MS,
+    // On Android this option needs the NetInfo patch. See docs/phones.md.
     useNativeReachability: false,
   })
   return NetInfo.addEventListener(({ isInternetReachable }) => {
@@ -24,12 +28,4 @@ export function watchConnection(apiUrl: string): () => void {
 
 export function recheckConnection(): void {
   NetInfo.refresh()
-}
-
-/** iOS is `inactive` during Face ID and alerts, which still counts as focused. */
-export function watchAppFocus(): () => void {
-  const subscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state !== "background")
-  )
-  return () => subscription.remove()
 }

@@ -23,6 +23,13 @@ function getReconnectDelay(failureCount: number): number {
   return Math.min(delay, MAX_RECONNECT_DELAY_MS / 2) * (1 + Math.random())
 }
 
+function closeSocket(socket: WebSocket): void {
+  socket.onclose = socket.onmessage = null
+  // Android ignores `close` until the handshake has finished.
+  socket.onopen = () => socket.close()
+  socket.close()
+}
+
 /** Keeps a socket to `/events` open, until the returned function is called. */
 export function openEventSocket({
   apiUrl,
@@ -80,9 +87,7 @@ export function openEventSocket({
   function disconnect(): void {
     if (heartbeat !== undefined) clearInterval(heartbeat)
     if (reconnectTimeout !== undefined) clearTimeout(reconnectTimeout)
-    if (!socket) return
-    socket.onopen = socket.onclose = socket.onmessage = null
-    socket.close()
+    if (socket) closeSocket(socket)
     socket = undefined
   }
 

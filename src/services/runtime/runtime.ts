@@ -4,10 +4,8 @@ import { type Persistor, persistStore } from "redux-persist"
 import { type ApiClient, createApiClient } from "services/api/client"
 import { createQueryClient } from "services/api/queryClient"
 import { sendRequest } from "services/api/sendRequest"
-import {
-  watchAppFocus,
-  watchConnection,
-} from "services/connectivity/connectivity"
+import { watchAppFocus } from "services/connectivity/appFocus"
+import { watchConnection } from "services/connectivity/connectivity"
 import type { DeviceServices } from "services/device/types"
 import { Outbox } from "services/outbox/Outbox"
 import { deleteUnusedFiles } from "services/outbox/storedItems"
@@ -38,7 +36,7 @@ export function createRuntime(device: DeviceServices): Runtime {
   const publicApi = createApiClient(device.apiUrl, sendRequest)
   const session = new Session(publicApi, device.tokenStorage)
   const api = createApiClient(device.apiUrl, (request) =>
-    session.sendAuthorised(request)
+    session.sendAuthorizedRequest(request)
   )
   const queryClient = createQueryClient()
   const store = createStore()

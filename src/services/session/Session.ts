@@ -50,16 +50,14 @@ export class Session {
     this.setUser(user)
   }
 
-  setUser(user: CurrentUser): void {
-    // An equal user keeps its identity, so that nothing renders again.
-    this.user = replaceEqualDeep(this.user, user)
-    writeJson(USER_KEY, user)
-    this.changes.emit()
+  /** Ignores a `user` whose response was still being parsed at sign-out. */
+  updateUser(user: CurrentUser): void {
+    if (user.id === this.user?.id) this.setUser(user)
   }
 
   /** Signs out at once, and revokes the tokens if the server can be reached. */
   async signOut(): Promise<void> {
-    const tokens = this.tokens ?? (await this.tokenStorage.readTokens())
+    const tokens = this.tokens ?? (await this.readStoredTokens())
     await this.end({ isSignOut: true })
     if (tokens) {
       const body = { refreshToken: tokens.refreshToken }
@@ -68,7 +66,7 @@ export class Session {
   }
 
   /** Sends `request` with the access token, which is refreshed once on a 401. */
-  async sendAuthorised(request: Request): Promise<Response> {
+  async sendAuthorizedRequest(request: Request): Promise<Response> {
     const { generation } = this
     const sendWithToken = async (accessToken: string): Promise<Response> => {
       const attempt = request.clone()
@@ -88,6 +86,18 @@ export class Session {
       this.pendingRefresh = null
     })
     return this.pendingRefresh
+  }
+
+  private setUser(user: CurrentUser): void {
+    // An equal user keeps its identity, so that nothing renders again.
+    this.user = replaceEqualDeep(this.user, user)
+    writeJson(USER_KEY, user)
+    this.changes.emit()
+  }
+
+  /** Android rejects every read once its Keystore has lost the decryption key. */
+  private readStoredTokens(): Promise<Tokens | null> {
+    return this.tokenStorage.readTokens().catch(() => null)
   }
 
   private async requestAccessToken(): Promise<string> {
@@ -111,7 +121,7 @@ export class Session {
   private async getTokens(): Promise<Tokens> {
     if (this.user && !this.tokens) {
       const { generation } = this
-      const storedTokens = await this.tokenStorage.readTokens()
+      const storedTokens = await this.readStoredTokens()
       this.assertGeneration(generation)
       this.tokens ??= storedTokens
     }

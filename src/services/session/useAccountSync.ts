@@ -21,7 +21,7 @@ export function useAccountSync(): void {
           ? api.GET("/me")
           : api.PATCH("/me", { body: { language } })
       )
-      session.setUser(user)
+      session.updateUser(user)
       return user
     },
   })

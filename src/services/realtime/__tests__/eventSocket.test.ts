@@ -113,3 +113,15 @@ test("stopping cancels a scheduled reconnect", async () => {
 
   expect(FakeWebSocket.instances).toHaveLength(1)
 })
+
+test("a socket that opens after it was stopped is closed", async () => {
+  const { stop } = await openSocket()
+  await measureReconnectDelay()
+  const connectingSocket = getLastSocket()
+  stop()
+  connectingSocket.close.mockClear()
+
+  connectingSocket.onopen?.()
+
+  expect(connectingSocket.close).toHaveBeenCalled()
+})

@@ -5,7 +5,7 @@ import { createFakeDevice } from "test/fakeDevice"
 
 const TOKENS = { accessToken: "expired", refreshToken: "refresh" }
 
-function buildUnauthorisedResponse() {
+function buildUnauthorizedResponse() {
   return Response.json(
     { code: "not_authenticated", message: "" },
     { status: 401 }
@@ -18,7 +18,7 @@ function mockServer(answerRefresh) {
     if (request.url.endsWith("/auth/refresh")) return answerRefresh()
     return request.headers.get("Authorization") === "Bearer fresh"
       ? Response.json({ id: "user-1" })
-      : buildUnauthorisedResponse()
+      : buildUnauthorizedResponse()
   })
 }
 
@@ -41,7 +41,7 @@ test("concurrent calls share one refresh", async () => {
 })
 
 test("a refused refresh ends the session", async () => {
-  mockServer(buildUnauthorisedResponse)
+  mockServer(buildUnauthorizedResponse)
   const { api, session } = await startSession()
 
   await expect(api.GET("/me")).rejects.toThrow(SessionEndedError)
@@ -77,4 +77,36 @@ test("tokens from an earlier installation are cleared at launch", async () => {
   createRuntime(device)
 
   expect(await device.tokenStorage.readTokens()).toBeNull()
+})
+
+test("a profile that arrives after sign-out does not sign the user in", async () => {
+  mockServer(buildUnauthorizedResponse)
+  const { session } = await startSession()
+  await session.signOut()
+
+  session.updateUser({ id: "user-1" })
+
+  expect(session.user).toBeNull()
+})
+
+describe("with tokens that the keychain can't decrypt", () => {
+  async function restartWithUnreadableTokens() {
+    const { device } = await startSession()
+    device.tokenStorage.readTokens.mockRejectedValue(new Error("No key"))
+    return createRuntime(device)
+  }
+
+  test("a request ends the session", async () => {
+    const { api } = await restartWithUnreadableTokens()
+
+    await expect(api.GET("/me")).rejects.toThrow(SessionEndedError)
+  })
+
+  test("the user can sign out", async () => {
+    const { session } = await restartWithUnreadableTokens()
+
+    await session.signOut()
+
+    expect(session.user).toBeNull()
+  })
 })

@@ -1,0 +1,19 @@
+import { focusManager } from "@tanstack/react-query"
+import { AppState, type AppStateStatus } from "react-native"
+import { recheckConnection } from "./connectivity"
+
+function handleAppState(state: AppStateStatus): void {
+  // iOS is `inactive` during Face ID and alerts, which still counts as focused.
+  focusManager.setFocused(state !== "background")
+  // iOS reports no network change to an app in the background.
+  if (state === "active") recheckConnection()
+}
+
+/** Keeps TanStack's `focusManager` true to whether the app is in the foreground. */
+export function watchAppFocus(): () => void {
+  // A recreated Android activity reuses the JavaScript context, and is already
+  // active when it mounts the app again.
+  handleAppState(AppState.currentState)
+  const subscription = AppState.addEventListener("change", handleAppState)
+  return () => subscription.remove()
+}
