@@ -24,7 +24,7 @@ interface ShareFileOptions<Variables> extends MutationDisplayOptions {
   fetchContent(variables: Variables): Promise<Blob>
 }
 
-function sanitiseFileName(name: string): string {
+function sanitizeFileName(name: string): string {
   const characters = [...name.replace(UNSAFE_CHARACTERS, "-")]
   return characters.slice(0, MAX_NAME_LENGTH).join("")
 }
@@ -41,7 +41,7 @@ export function useShareFile<Variables = void>({
     showsErrorInline,
     mutationFn: async (variables: Variables) =>
       sharing.shareFile({
-        name: `${sanitiseFileName(getFileName(variables))}.${format}`,
+        name: `${sanitizeFileName(getFileName(variables))}.${format}`,
         mimeType: MIME_TYPES[format],
         content: await fetchContent(variables),
       }),

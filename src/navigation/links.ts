@@ -1,6 +1,5 @@
 import { getStateFromPath } from "@react-navigation/native"
-
-const LINK_PREFIX = "pilotlight://"
+import { APP_LINK_PREFIX } from "services/device/constants"
 
 const LINK_PATHS = {
   JobDetail: "jobs/:jobId",
@@ -15,8 +14,8 @@ export interface LinkTarget {
 
 /** Returns the route that `url` opens, or null for any other text. */
 export function parseLink(url: string): LinkTarget | null {
-  if (!url.startsWith(LINK_PREFIX)) return null
-  const state = getStateFromPath(url.slice(LINK_PREFIX.length), {
+  if (!url.startsWith(APP_LINK_PREFIX)) return null
+  const state = getStateFromPath(url.slice(APP_LINK_PREFIX.length), {
     screens: LINK_PATHS,
   })
   const route = state?.routes[0]

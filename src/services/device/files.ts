@@ -16,14 +16,15 @@ export const files: FileService = {
   pickDocument,
 
   async storeFile({ uri, name }) {
-    const storedName = `${STORED_NAME_PREFIX}${createUuid()}-${name}`
+    // `name` itself may be too long, and iOS may list it in another Unicode form.
+    const extension = name.match(/\.\w+$/)?.[0] ?? ""
+    const storedName = `${STORED_NAME_PREFIX}${createUuid()}${extension}`
     const sourcePath = decodeURIComponent(uri.replace("file://", ""))
     await fs.mv(sourcePath, getStoredPath(storedName))
     return storedName
   },
 
-  getStoredFileUri: (storedName) =>
-    `file://${getStoredPath(encodeURIComponent(storedName))}`,
+  getStoredFileUri: (storedName) => `file://${getStoredPath(storedName)}`,
 
   async deleteStoredFile(storedName) {
     const path = getStoredPath(storedName)

@@ -16,16 +16,14 @@ function readBase64(blob: Blob): Promise<string> {
 
 export const sharing: SharingService = {
   async shareFile({ name, mimeType, content }) {
-    // `name` can hold a user's text, such as the location "5th Ave / Main".
-    const fileName = name.replace(/[/\\:]/g, "-")
     const directory = fs.dirs.CacheDir
     await fs.writeFile(
-      `${directory}/${fileName}`,
+      `${directory}/${name}`,
       await readBase64(content),
       "base64"
     )
     await Share.open({
-      url: `file://${directory}/${encodeURIComponent(fileName)}`,
+      url: `file://${directory}/${encodeURIComponent(name)}`,
       type: mimeType,
       failOnCancel: false,
     })

@@ -62,7 +62,8 @@ export interface PushService {
   onMessage(listener: (message: PushMessage) => void): () => void
 }
 
-export interface SharedFile {
+interface SharedFile {
+  /** A valid file name, with its extension. */
   name: string
   mimeType: string
   content: Blob

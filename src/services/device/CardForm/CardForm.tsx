@@ -1,8 +1,8 @@
 import type { ReactNode } from "react"
 import { WebView } from "react-native-webview"
+import { APP_LINK_PREFIX } from "../constants"
 import type { CardFormProps } from "../types"
 
-const APP_LINK_PREFIX = "pilotlight://"
 const ALLOWED_ORIGINS = ["http://*", "https://*", `${APP_LINK_PREFIX}*`]
 
 /** Shows the provider's form, which opens a link to the app once a card is saved. */

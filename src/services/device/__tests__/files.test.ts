@@ -43,9 +43,15 @@ describe("stored files", () => {
     )
   })
 
-  test("a stored name gives an encoded file URI", () => {
-    expect(files.getStoredFileUri("a b.jpg")).toBe(
-      "file:///documents/a%20b.jpg"
+  test("a stored name keeps only the extension of the file's name", async () => {
+    const file = { ...PHOTO, name: "Certificación #2.pdf" }
+
+    expect(await files.storeFile(file)).toMatch(/^upload-[\da-f-]{36}\.pdf$/)
+  })
+
+  test("a stored name gives a file URI", () => {
+    expect(files.getStoredFileUri("upload-1.jpg")).toBe(
+      "file:///documents/upload-1.jpg"
     )
   })
 
@@ -138,7 +144,7 @@ describe("picking a document", () => {
 
 describe("sharing a file", () => {
   const file = {
-    name: "5th / Main #2.pdf",
+    name: "Inspección.pdf",
     mimeType: "application/pdf",
     content: new Blob(["%PDF"]),
   }
@@ -153,11 +159,11 @@ describe("sharing a file", () => {
     }
   })
 
-  test("writes its content to the cache under a name without slashes", async () => {
+  test("writes its content to the cache", async () => {
     await sharing.shareFile(file)
 
     expect(fs.writeFile).toHaveBeenCalledWith(
-      "/cache/5th - Main #2.pdf",
+      "/cache/Inspección.pdf",
       btoa("%PDF"),
       "base64"
     )
@@ -167,7 +173,7 @@ describe("sharing a file", () => {
     await sharing.shareFile(file)
 
     expect(Share.open).toHaveBeenCalledWith({
-      url: "file:///cache/5th%20-%20Main%20%232.pdf",
+      url: "file:///cache/Inspecci%C3%B3n.pdf",
       type: "application/pdf",
       failOnCancel: false,
     })
