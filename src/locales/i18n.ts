@@ -36,7 +36,9 @@ export function getLanguage(): Language {
 
 /** Returns the locale for `Intl`: the app's language in the device's region. */
 export function getLocale(): string {
-  return `${getLanguage()}-${getCountry()}`
+  // react-native-localize reports the region 419, Latin America, as "UN".
+  const region = getCountry().replace("UN", "419")
+  return `${getLanguage()}-${region}`
 }
 
 export function applyLanguage(preference: LanguagePreference): void {
