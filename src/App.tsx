@@ -14,11 +14,11 @@ import {
 import type { DeviceServices } from "services/device/types"
 import RuntimeProvider from "services/runtime/RuntimeProvider"
 
-interface AppProps {
+type Props = {
   services: DeviceServices
 }
 
-export default function App({ services }: AppProps): ReactNode {
+export default function App({ services }: Props): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -2,7 +2,7 @@ import { useMemo } from "react"
 import { useAppStore } from "store/store"
 import { removeDraft, setDraft } from "store/workspace"
 
-export interface DraftStore<Draft> {
+export type DraftStore<Draft> = {
   readDraft(): Draft | undefined
   saveDraft(draft: Draft): void
   clearDraft(): void

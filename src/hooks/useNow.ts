@@ -5,8 +5,8 @@ export function useNow(intervalMs = 30_000): Date {
   const [now, setNow] = useState(() => new Date())
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs)
-    return () => clearInterval(timer)
+    const interval = setInterval(() => setNow(new Date()), intervalMs)
+    return () => clearInterval(interval)
   }, [intervalMs])
 
   return now

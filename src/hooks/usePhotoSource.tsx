@@ -15,13 +15,13 @@ type Source = "camera" | "photoLibrary"
 /** A source whose permission was denied, or a picker that failed. */
 type Failure = Source | "picker"
 
-interface PhotoSourceOptions {
+type PhotoSourceOptions = {
   maxCount: number
   /** Receives at least one photo. */
   onPick(photos: StoredPhoto[]): void
 }
 
-interface PhotoSource {
+type PhotoSource = {
   openPhotoSource(): void
   isPicking: boolean
   /** Render these in the screen. */
@@ -56,8 +56,7 @@ export function usePhotoSource({
     try {
       if (!(await permissions.requestPermission(source)))
         return showFailure(source)
-      // Android's older document picker ignores the selection limit.
-      const pickedFiles = (await pickFiles(source)).slice(0, maxCount)
+      const pickedFiles = await pickFiles(source)
       const storedNames = await Promise.all(
         pickedFiles.map((file) => files.storeFile(file))
       )

@@ -1,7 +1,7 @@
 import { useDebouncedValue } from "hooks/useDebouncedValue"
 import { useState } from "react"
 
-interface SearchText {
+type SearchText = {
   /** The field's content. */
   text: string
   setText(text: string): void

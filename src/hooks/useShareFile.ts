@@ -16,7 +16,7 @@ const UNSAFE_CHARACTERS = /[\s\\/:*?"<>|#%]+/g
 /** File systems allow 255 bytes, and a character takes up to 4. */
 const MAX_NAME_LENGTH = 60
 
-interface ShareFileOptions<Variables> extends MutationDisplayOptions {
+type ShareFileOptions<Variables> = MutationDisplayOptions & {
   format: keyof typeof MIME_TYPES
   /** Returns the name without its extension. It may hold users' text. */
   getFileName(variables: Variables): string

@@ -7,7 +7,7 @@ const LINK_PATHS = {
   JoinByInvite: "invite",
 }
 
-export interface LinkTarget {
+export type LinkTarget = {
   name: string
   params?: object
 }

@@ -27,7 +27,7 @@ import type { TabParamList } from "./types"
 
 export type TabName = keyof TabParamList
 
-interface TabDefinition {
+type TabDefinition = {
   component: ComponentType
   renderIcon: BottomTabNavigationOptions["tabBarIcon"]
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { LanguagePreference } from "locales/i18n"
 
-interface PreferencesState {
+type PreferencesState = {
   language: LanguagePreference
 }
 

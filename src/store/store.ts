@@ -20,7 +20,7 @@ const asyncStorage: Storage = {
 }
 
 export function createStore(): AppStore {
-  return configureStore({
+  const store = configureStore({
     reducer: persistReducer(
       { key: "store", version: 1, storage: asyncStorage, timeout: 0 },
       rootReducer
@@ -31,6 +31,7 @@ export function createStore(): AppStore {
         serializableCheck: { ignoredActions: [PERSIST], warnAfter: Infinity },
       }),
   })
+  return store
 }
 
 export const useAppSelector = useSelector.withTypes<RootState>()

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 
-interface WorkspaceState {
+type WorkspaceState = {
   ownerId: string | null
   /** Null selects all locations. */
   selectedLocationId: string | null

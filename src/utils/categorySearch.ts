@@ -1,7 +1,7 @@
 import type { Category, CategoryGroup } from "services/api/categories"
 import { createFuzzySearch, type Search } from "./fuzzySearch"
 
-export interface GroupedCategories {
+export type GroupedCategories = {
   group: CategoryGroup
   name: string
   categories: Category[]

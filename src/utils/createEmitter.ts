@@ -1,4 +1,4 @@
-export interface Emitter<Payload> {
+export type Emitter<Payload> = {
   emit(payload: Payload): void
   /** Returns the function that removes `listener`. */
   subscribe(listener: (payload: Payload) => void): () => void

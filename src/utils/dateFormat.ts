@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants"
 import i18n from "locales/i18n"
 import { getTimeZone } from "react-native-localize"
 import {
@@ -11,8 +12,6 @@ import {
 } from "./dates"
 import { getDateTimeFormatter } from "./intlFormatters"
 import { capitalizeFirstLetter } from "./text"
-
-const DAY_MS = 24 * 60 * 60 * 1000
 
 const DATE_STYLES = {
   full: { weekday: "long", year: "numeric", month: "long", day: "numeric" },
@@ -129,7 +128,7 @@ export function formatWindow(
   options?: TimeOptions
 ): string {
   const { start, end } = window
-  if (Date.parse(end) - Date.parse(start) >= DAY_MS) {
+  if (Date.parse(end) - Date.parse(start) >= millisecondsInDay) {
     return `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`
   }
   const day = formatDay(getZonedDate(start, timeZone), timeZone)

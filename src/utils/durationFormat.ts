@@ -1,23 +1,21 @@
+import { minutesInDay, minutesInHour } from "date-fns/constants"
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
 import i18n from "locales/i18n"
 import type { Instant } from "./dates"
 
-const MINUTES_PER_HOUR = 60
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR
-
 /** Each unit applies from its `minimum`, so 45 days is not "1 month". */
 const UNITS = [
-  { key: "time.years", minutes: 365 * MINUTES_PER_DAY, minimum: 1 },
-  { key: "time.months", minutes: 30 * MINUTES_PER_DAY, minimum: 2 },
-  { key: "time.days", minutes: MINUTES_PER_DAY, minimum: 1 },
-  { key: "time.hours", minutes: MINUTES_PER_HOUR, minimum: 1 },
+  { key: "time.years", minutes: 365 * minutesInDay, minimum: 1 },
+  { key: "time.months", minutes: 30 * minutesInDay, minimum: 2 },
+  { key: "time.days", minutes: minutesInDay, minimum: 1 },
+  { key: "time.hours", minutes: minutesInHour, minimum: 1 },
 ] as const
 
 /** "42 min", "4 h" or "2 h 50 min". */
 export function formatDuration(totalMinutes: number): string {
   const wholeMinutes = Math.max(0, Math.round(totalMinutes))
-  const hourCount = Math.floor(wholeMinutes / MINUTES_PER_HOUR)
-  const minuteCount = wholeMinutes % MINUTES_PER_HOUR
+  const hourCount = Math.floor(wholeMinutes / minutesInHour)
+  const minuteCount = wholeMinutes % minutesInHour
   const hours = i18n.t("time.hours", { count: hourCount })
   const minutes = i18n.t("time.minutes", { count: minuteCount })
 

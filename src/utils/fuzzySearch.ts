@@ -23,7 +23,7 @@ type WordScores = Map<string, number>
 /** The words of one name or keyword. */
 type Term = string[]
 
-interface Vocabulary {
+type Vocabulary = {
   itemCountByWord: Map<string, number>
   /** Such as "walkin" to ["walk", "in"]. */
   pairByCompound: Map<string, string[]>

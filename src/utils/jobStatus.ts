@@ -9,7 +9,7 @@ type JobState = Pick<
   "status" | "nextStep" | "waitsFor" | "isNoCharge"
 >
 
-export interface JobStatusText {
+export type JobStatusText = {
   title: string
   /** What happens next, and who the job waits for. */
   detail: string

@@ -6,7 +6,7 @@ import { groupCategories, type GroupedCategories } from "./categorySearch"
 import { formatShortMoney } from "./numberFormat"
 
 /** The services of one group that have the same rates. */
-export interface RateSet {
+export type RateSet = {
   key: string
   group: GroupedCategories
   rates: Schemas["Rates"]

@@ -3,7 +3,7 @@ import PickerSheet, {
   type PickerOption,
 } from "components/PickerSheet/PickerSheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
-import { type ReactNode, useState } from "react"
+import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type Category, useCategories } from "services/api/categories"
 import {
@@ -21,7 +21,6 @@ type Props = SheetVisibilityProps & {
   onChange: (categoryIds: string[]) => void
   /** The services that match this text, such as a unit's name, are listed first. */
   suggestionText?: string
-  footer?: ReactNode
 }
 
 function createOption({ id, name, groupName }: Category): PickerOption<string> {

@@ -14,7 +14,6 @@ type Props = Omit<SheetVisibilityProps, "onDismissed"> & {
   /** Receives null when the user clears the range. */
   onChange: (range: DateRange | null) => void
   presets?: readonly { label: string; range: DateRange }[]
-  minDate?: string
   maxDate?: string
 }
 
@@ -29,7 +28,6 @@ export default function DateRangeSheet({
   value,
   onChange,
   presets,
-  minDate,
   maxDate,
   ...sheetProps
 }: Props) {
@@ -77,7 +75,6 @@ export default function DateRangeSheet({
       <Calendar
         selection={selection}
         onSelect={(date) => setDraft(extendRange(draft, date))}
-        minDate={minDate}
         maxDate={maxDate}
       />
     </Sheet>

@@ -9,7 +9,7 @@ import styles from "./styles"
 
 const COMPACT_ILLUSTRATION_WIDTH = 132
 
-export type EmptyStateProps = {
+type Props = {
   illustration: IllustrationName
   title: string
   message?: string
@@ -26,7 +26,7 @@ export default function EmptyState({
   action,
   isCompact = false,
   children,
-}: EmptyStateProps) {
+}: Props) {
   return (
     <View style={[styles.container, !isCompact && styles.fullSize]}>
       <Illustration

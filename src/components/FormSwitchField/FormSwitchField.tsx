@@ -1,20 +1,31 @@
-import { useController, type FieldValues } from "react-hook-form"
+import { type FieldValues, useController } from "react-hook-form"
 import type { FormFieldProps } from "components/FormTextField/types"
-import SwitchRow, { type SwitchRowProps } from "components/SwitchRow/SwitchRow"
+import ListRow from "components/ListRow/ListRow"
+import Toggle from "components/Toggle/Toggle"
 
 type Props<Values extends FieldValues, Output> = FormFieldProps<
   Values,
   Output
-> &
-  Omit<SwitchRowProps, "value" | "onChange">
+> & { title: string; subtitle?: string }
 
 export default function FormSwitchField<Values extends FieldValues, Output>({
   control,
   name,
-  ...rowProps
+  title,
+  subtitle,
 }: Props<Values, Output>) {
   const { field } = useController({ control, name })
   return (
-    <SwitchRow {...rowProps} value={field.value} onChange={field.onChange} />
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      action={
+        <Toggle
+          accessibilityLabel={title}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      }
+    />
   )
 }

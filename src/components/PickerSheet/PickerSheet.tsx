@@ -39,7 +39,6 @@ type Props<Value> = SheetVisibilityProps & {
   query?: QueryState<unknown> | PagedQuery<unknown>
   /** Leaves filtering to the caller, for a search on the server. */
   onSearch?: (text: string) => void
-  footer?: ReactNode
 }
 
 function splitWords(text: string): string[] {

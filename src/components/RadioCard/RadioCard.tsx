@@ -3,14 +3,12 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import SelectionMark from "components/SelectionMark/SelectionMark"
 import Touchable from "components/Touchable/Touchable"
-import type { TextColor } from "styles/theme"
 import styles from "./styles"
 
 type Props = {
   title: string
   subtitle?: string
   note?: string
-  noteColor?: TextColor
   trailing?: ReactNode
   kind?: "radio" | "checkbox"
   isSelected: boolean
@@ -23,7 +21,6 @@ export default function RadioCard({
   title,
   subtitle,
   note,
-  noteColor = "warning",
   trailing,
   kind = "radio",
   isSelected,
@@ -57,7 +54,7 @@ export default function RadioCard({
           </AppText>
         ) : null}
         {note ? (
-          <AppText variant="captionStrong" color={noteColor}>
+          <AppText variant="captionStrong" color="warning">
             {note}
           </AppText>
         ) : null}

@@ -1,26 +1,18 @@
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
-import type { TextColor } from "styles/theme"
 import styles from "./styles"
 
-type Props = {
-  label: string
-  value: string
-  valueColor?: TextColor
-  onPress?: () => void
-}
+type Props = { label: string; value: string }
 
-export default function StatTile({ label, value, valueColor, onPress }: Props) {
+export default function StatTile({ label, value }: Props) {
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card style={styles.tile}>
       <View accessible>
         <AppText variant="caption" color="secondary">
           {label}
         </AppText>
-        <AppText variant="header" color={valueColor}>
-          {value}
-        </AppText>
+        <AppText variant="header">{value}</AppText>
       </View>
     </Card>
   )

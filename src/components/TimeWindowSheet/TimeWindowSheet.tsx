@@ -7,7 +7,6 @@ import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { formatTimeRange, formatTimeZone, formatWindow } from "utils/dateFormat"
 import { addDaysToDate, getToday, type TimeWindow } from "utils/dates"
-import { joinDetails } from "utils/text"
 import { isSameWindow, listOpenWindows } from "utils/timeWindows"
 
 const MAX_DAYS_AHEAD = 360
@@ -19,15 +18,12 @@ type Props = Omit<SheetVisibilityProps, "onDismissed"> & {
   onSelect: (window: TimeWindow) => void
   /** Windows that were already added and cannot be picked again. */
   excludedWindows?: readonly TimeWindow[]
-  /** Returns a remark on the selected window, such as its after-hours rate. */
-  describeWindow?: (window: TimeWindow) => string | undefined
 }
 
 export default function TimeWindowSheet({
   timeZone,
   onSelect,
   excludedWindows = [],
-  describeWindow,
   ...sheetProps
 }: Props) {
   const { t } = useTranslation("common")
@@ -53,10 +49,7 @@ export default function TimeWindowSheet({
       onDismissed={() => setSelectedStart(null)}
       note={
         selectedWindow
-          ? joinDetails([
-              formatWindow(selectedWindow, timeZone),
-              describeWindow?.(selectedWindow),
-            ])
+          ? formatWindow(selectedWindow, timeZone)
           : t("calendar.windowHint")
       }
       primary={{

@@ -12,7 +12,7 @@ export function createApiClient(
   return createClient<paths>({ baseUrl, fetch: send })
 }
 
-interface ApiResult<Data> {
+type ApiResult<Data> = {
   data?: Data
   error?: Schemas["Error"]
   response: Response

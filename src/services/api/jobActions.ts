@@ -17,11 +17,11 @@ type JobActionHook<Body, Result> = (
   options?: MutationDisplayOptions
 ) => UseMutationResult<Result, Error, Body>
 
-interface JobParams {
+type JobParams = {
   path: { jobId: string }
 }
 
-interface AppointmentReference {
+type AppointmentReference = {
   appointmentId: string
 }
 

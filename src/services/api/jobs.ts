@@ -19,7 +19,7 @@ export type JobSummary = Schemas["JobSummary"]
 export type JobDetail = Schemas["JobDetail"]
 export type Visit = Schemas["Visit"]
 
-interface JobListOptions {
+type JobListOptions = {
   enabled?: boolean
   keepsPreviousRows?: boolean
 }

@@ -3,7 +3,7 @@ import type { Page } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { ApiPath } from "./types"
 
-interface ListedRowOptions<Row> {
+type ListedRowOptions<Row> = {
   initialData(): Row | undefined
   initialDataUpdatedAt: number
 }

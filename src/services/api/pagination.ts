@@ -8,12 +8,12 @@ import {
 
 export const MAX_PAGE_SIZE = 200
 
-export interface Page<Item> {
+export type Page<Item> = {
   results: Item[]
   next: string | null
 }
 
-export interface PageParams {
+export type PageParams = {
   cursor?: string
   pageSize?: number
 }
@@ -23,7 +23,7 @@ type FetchPage<Item> = (pageParams: PageParams) => Promise<Page<Item>>
 /** An infinite query whose `data` is the rows of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>
 
-interface PagedQueryOptions<Item> {
+type PagedQueryOptions<Item> = {
   queryKey: QueryKey
   fetchPage: FetchPage<Item>
   enabled?: boolean

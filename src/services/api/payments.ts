@@ -19,13 +19,13 @@ import type { Schemas } from "./types"
 export type PayableInvoice = Schemas["PayableInvoice"]
 export type Receipt = Schemas["Receipt"]
 
-interface PayableInvoices {
+type PayableInvoices = {
   invoices: PayableInvoice[]
   invoiceCount: number
   total: string
 }
 
-interface InvoiceReference {
+type InvoiceReference = {
   invoiceId: string
   jobNumber: number
 }

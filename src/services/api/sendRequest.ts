@@ -2,7 +2,7 @@ import i18n from "locales/i18n"
 import { recheckConnection } from "services/connectivity/connectivity"
 import { NetworkError, TimeoutError } from "./errors"
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 /** Sends `request`, and throws a NetworkError unless the API itself answers. */
 export async function sendRequest(request: Request): Promise<Response> {

@@ -7,32 +7,32 @@ import type { Schemas } from "./types"
 export type Photo = Schemas["Photo"]
 
 /** A photo on this phone, under the name that `FileService.storeFile` gave it. */
-export interface StoredPhoto {
+export type StoredPhoto = {
   storedName: string
 }
 
 /** A photo in a form: newly picked, or already on the server. */
 export type FormPhoto = StoredPhoto | Photo
 
-export interface StoredPdf {
+export type StoredPdf = {
   storedName: string
   name: string
 }
 
 /** A certificate or manifest in a form. */
-export interface FormCertificates {
+export type FormCertificates = {
   photos: FormPhoto[]
   pdf: StoredPdf | null
 }
 
 export const NO_CERTIFICATES: FormCertificates = { photos: [], pdf: null }
 
-interface UploadServices {
+type UploadServices = {
   api: ApiClient
   files: FileService
 }
 
-interface Uploads {
+type Uploads = {
   /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
   uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
   uploadCertificates(certificates: FormCertificates): Promise<string[]>

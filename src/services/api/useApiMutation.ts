@@ -8,12 +8,12 @@ import { showErrorToast } from "./errors"
 import { invalidatePaths } from "./queryKeys"
 import type { ApiPath } from "./types"
 
-export interface MutationDisplayOptions {
+export type MutationDisplayOptions = {
   /** Suppresses the error toast, for a sheet that shows `error` itself. */
   showsErrorInline?: boolean
 }
 
-interface ApiMutationOptions<Data, Variables> extends MutationDisplayOptions {
+type ApiMutationOptions<Data, Variables> = MutationDisplayOptions & {
   mutationFn(variables: Variables): Promise<Data>
   /** The routes whose queries the write makes stale. */
   invalidates?: readonly ApiPath[]

@@ -1,32 +1,32 @@
 import type { ComponentType } from "react"
 
-export interface Tokens {
+export type Tokens = {
   accessToken: string
   refreshToken: string
 }
 
-export interface TokenStorage {
+export type TokenStorage = {
   readTokens(): Promise<Tokens | null>
   saveTokens(tokens: Tokens): Promise<void>
   clearTokens(): Promise<void>
 }
 
-export interface LocalFile {
+export type LocalFile = {
   uri: string
   name: string
   mimeType: string
 }
 
-export interface PhotoService {
+export type PhotoService = {
   /** Resolves to a JPEG of at most 1600 px, or null when the user cancels. */
   takePhoto(): Promise<LocalFile | null>
-  /** Resolves to JPEGs of at most 1600 px, and to none when the user cancels. */
+  /** Resolves to at most `maxCount` such JPEGs, and to none when the user cancels. */
   pickPhotos(maxCount: number): Promise<LocalFile[]>
 }
 
 export type DocumentKind = "pdf" | "spreadsheet"
 
-export interface FileService {
+export type FileService = {
   pickDocument(kind: DocumentKind): Promise<LocalFile | null>
   /** Moves `file` out of the purgeable cache and resolves to its stored name. */
   storeFile(file: LocalFile): Promise<string>
@@ -43,37 +43,37 @@ export interface FileService {
 
 export type PermissionKind = "camera" | "photoLibrary" | "notifications"
 
-export interface PermissionService {
+export type PermissionService = {
   /** Asks the user when the system still allows it. Resolves to true if granted. */
   requestPermission(kind: PermissionKind): Promise<boolean>
   openSettings(): Promise<void>
 }
 
-export interface PushMessage {
+export type PushMessage = {
   title: string
   body: string
   link?: string
 }
 
-export interface PushService {
+export type PushService = {
   /** Resolves to this device's push token, or null without a provider. */
   getToken(): Promise<string | null>
   /** Returns the function that removes `listener`. */
   onMessage(listener: (message: PushMessage) => void): () => void
 }
 
-interface SharedFile {
+type SharedFile = {
   /** A valid file name, with its extension. */
   name: string
   mimeType: string
   content: Blob
 }
 
-export interface SharingService {
+export type SharingService = {
   shareFile(file: SharedFile): Promise<void>
 }
 
-export interface LinkService {
+export type LinkService = {
   /** Resolves to the link that launched the app. */
   getInitialUrl(): Promise<string | null>
   /** Returns the function that removes `listener`. */
@@ -82,18 +82,18 @@ export interface LinkService {
   openUrl(url: string): Promise<void>
 }
 
-export interface QrScannerProps {
+export type QrScannerProps = {
   onScan(text: string): void
 }
 
-export interface CardFormProps {
+export type CardFormProps = {
   formUrl: string
   onComplete(): void
   onError(): void
 }
 
 /** Every device capability that the entry point passes to `<App>`. */
-export interface DeviceServices {
+export type DeviceServices = {
   apiUrl: string
   tokenStorage: TokenStorage
   photos: PhotoService

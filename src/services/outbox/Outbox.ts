@@ -23,7 +23,7 @@ import type {
 
 type ItemState = Pick<OutboxItem, "queuedAt" | "photos" | "refusalReason">
 
-interface UserQueue {
+type UserQueue = {
   userId: string
   /**
    * Not the app's client: on reconnect, a client resumes its queries only after

@@ -1,13 +1,13 @@
 import type { Schemas } from "services/api/types"
 
-export interface QueuedPhoto {
+export type QueuedPhoto = {
   storedName: string
   clientId: string
   /** Set once the server has the photo. */
   uploadId: string | null
 }
 
-interface QueuedItem {
+type QueuedItem = {
   clientId: string
   queuedAt: string
   photos: QueuedPhoto[]
@@ -15,14 +15,14 @@ interface QueuedItem {
   refusalReason: string | null
 }
 
-export interface RequestInput {
+export type RequestInput = {
   body: Omit<Schemas["JobInputRequest"], "photoIds"> & { clientId: string }
   photoNames: readonly string[]
   /** Names the request in lists until it is a job. */
   display: { title: string; locationName: string }
 }
 
-export interface MessageInput {
+export type MessageInput = {
   clientId: string
   jobId: string
   jobNumber: number
@@ -30,15 +30,15 @@ export interface MessageInput {
   photoNames: readonly string[]
 }
 
-export interface QueuedRequest
-  extends QueuedItem, Omit<RequestInput, "photoNames"> {
-  kind: "request"
-}
+export type QueuedRequest = QueuedItem &
+  Omit<RequestInput, "photoNames"> & {
+    kind: "request"
+  }
 
-export interface QueuedMessage
-  extends QueuedItem, Omit<MessageInput, "photoNames"> {
-  kind: "message"
-}
+export type QueuedMessage = QueuedItem &
+  Omit<MessageInput, "photoNames"> & {
+    kind: "message"
+  }
 
 export type OutboxItem = QueuedRequest | QueuedMessage
 

@@ -2,7 +2,7 @@ import type { Schemas } from "services/api/types"
 
 export type SocketEvent = Schemas["SocketEvent"]
 
-interface EventSocketOptions {
+type EventSocketOptions = {
   apiUrl: string
   getAccessToken(): Promise<string>
   onEvent(event: SocketEvent): void

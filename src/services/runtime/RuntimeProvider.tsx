@@ -8,7 +8,7 @@ import { version as appVersion } from "../../../package.json"
 import { createRuntime, startRuntime } from "./runtime"
 import { RuntimeContext } from "./useRuntime"
 
-interface RuntimeProviderProps {
+type Props = {
   services: DeviceServices
   children: ReactNode
 }
@@ -31,7 +31,7 @@ function RestoredCacheGate({ children }: { children: ReactNode }): ReactNode {
 export default function RuntimeProvider({
   services,
   children,
-}: RuntimeProviderProps): ReactNode {
+}: Props): ReactNode {
   const [runtime] = useState(() => createRuntime(services))
   useLayoutEffect(() => startRuntime(runtime), [runtime])
 

@@ -19,7 +19,7 @@ import { type AppStore, createStore } from "store/store"
 import { setWorkspaceOwner } from "store/workspace"
 
 /** The long-lived objects of one run of the app. */
-export interface Runtime {
+export type Runtime = {
   device: DeviceServices
   /** For the `/auth` routes that need no session. */
   publicApi: ApiClient

@@ -9,7 +9,7 @@ import { createEmitter } from "utils/createEmitter"
 
 export type CurrentUser = Schemas["User"]
 
-export interface SessionEnd {
+export type SessionEnd = {
   userId: string
   /** False when the server ended the session: drafts and the queue are kept. */
   isSignOut: boolean

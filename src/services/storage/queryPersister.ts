@@ -21,7 +21,7 @@ const ESSENTIAL_PATHS: readonly unknown[] = [
   "/home",
 ] satisfies ApiPath[]
 
-export interface QueryPersister extends Persister {
+export type QueryPersister = Persister & {
   /** Writes a pending change now. */
   flush(): void
 }

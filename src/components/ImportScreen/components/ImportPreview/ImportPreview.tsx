@@ -14,7 +14,9 @@ import type { ImportReport } from "../../types"
 /** The server stops reading at this many errors. */
 const MAX_ERROR_COUNT = 100
 
-export default function ImportPreview({ report }: { report: ImportReport }) {
+type Props = { report: ImportReport }
+
+export default function ImportPreview({ report }: Props) {
   const { t } = useTranslation("coordinator")
   const { errors, preview, ignoredHeadings, createdCount, updatedCount } =
     report
