@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import EquipmentField from "components/EquipmentField/EquipmentField"
 import FormScreen from "components/FormScreen/FormScreen"
 import Notice from "components/Notice/Notice"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
