@@ -4,10 +4,10 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useItemSheet } from "hooks/useItemSheet"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
 import {
   type ServiceEntry,
   useInspectionRecord,
@@ -22,7 +22,7 @@ export default function InspectionItemScreen({
 }: ScreenProps<"InspectionItem">) {
   const { t } = useTranslation(["maintenance", "restaurant"])
   const { locationId, categoryId } = route.params
-  const canManage = useCanManageMaintenance()
+  const canManage = useCanManageLocation()
   const record = useInspectionRecord(locationId)
   const removalSheet = useItemSheet<ServiceEntry>()
   const item = record.data?.items.find((row) => row.categoryId === categoryId)

@@ -8,12 +8,12 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import Share from "lucide-react-native/icons/share"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { INSPECTION_TONES } from "screens/maintenance/inspectionFormat"
-import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
 import {
   type InspectionItem,
   useInspectionRecord,
@@ -28,7 +28,7 @@ export default function InspectionRecordScreen({
 }: ScreenProps<"InspectionRecord">) {
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
-  const canManage = useCanManageMaintenance()
+  const canManage = useCanManageLocation()
   const record = useInspectionRecord(locationId)
   const shareRecord = useShareInspectionRecord()
   const summary = record.data?.summary

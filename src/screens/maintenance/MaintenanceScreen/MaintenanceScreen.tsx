@@ -6,7 +6,7 @@ import TabHeader from "components/TabHeader/TabHeader"
 import type { TabParamList } from "navigation/types"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import EquipmentList from "screens/equipment/EquipmentList/EquipmentList"
+import EquipmentList from "./components/EquipmentList/EquipmentList"
 import PlanList from "./components/PlanList/PlanList"
 import RecommendationList from "./components/RecommendationList/RecommendationList"
 

@@ -5,10 +5,10 @@ import IconButton from "components/IconButton/IconButton"
 import JobRow from "components/JobRow/JobRow"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
 import { type JobSummary, useJobs } from "services/api/jobs"
 import { usePlan } from "services/api/plans"
 import { useCurrentUser } from "services/session/useCurrentUser"
@@ -24,7 +24,7 @@ export default function PlanDetailScreen({
   const { t } = useTranslation("maintenance")
   const { planId } = route.params
   const { role } = useCurrentUser()
-  const canManage = useCanManageMaintenance()
+  const canManage = useCanManageLocation()
   const planQuery = usePlan(planId)
   const jobs = useJobs({ planId })
   const plan = planQuery.data

@@ -5,11 +5,11 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import UnitFacts from "components/UnitFacts/UnitFacts"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import UnitFacts from "screens/equipment/components/UnitFacts/UnitFacts"
-import { useCanManageEquipment } from "screens/equipment/useCanManageEquipment"
 import { type Equipment, useUpdateEquipment } from "services/api/equipment"
 import { useShareUnitLabel } from "services/api/equipmentFiles"
 import { useEquipmentHistory } from "services/api/equipmentReports"
@@ -26,7 +26,7 @@ type Props = { unit: Equipment; onRefresh: () => unknown }
 export default function UnitContent({ unit, onRefresh }: Props) {
   const { t } = useTranslation(["equipment", "restaurant"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageEquipment()
+  const canManage = useCanManageLocation()
   const isOnline = useIsOnline()
   const location = useLocation(unit.locationId).data
   const history = useEquipmentHistory(unit.id)

@@ -1,10 +1,10 @@
 import Notice from "components/Notice/Notice"
+import ReplacementNotice from "components/ReplacementNotice/ReplacementNotice"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import Archive from "lucide-react-native/icons/archive"
 import Scale from "lucide-react-native/icons/scale"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import ReplacementNotice from "screens/equipment/components/ReplacementNotice/ReplacementNotice"
-import { useCanManageEquipment } from "screens/equipment/useCanManageEquipment"
 import type { Equipment } from "services/api/equipment"
 import type { EquipmentHistory } from "services/api/equipmentReports"
 
@@ -13,7 +13,7 @@ type Props = { unit: Equipment; history: EquipmentHistory | undefined }
 export default function UnitNotice({ unit, history }: Props) {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
-  const canManage = useCanManageEquipment()
+  const canManage = useCanManageLocation()
   const { id: equipmentId, locationId, installedOn, replacementCost } = unit
 
   if (unit.isArchived) {

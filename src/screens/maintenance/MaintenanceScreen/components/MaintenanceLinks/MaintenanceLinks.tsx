@@ -2,6 +2,7 @@ import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import QueryView from "components/QueryView/QueryView"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import ChefHat from "lucide-react-native/icons/chef-hat"
 import FileCheck from "lucide-react-native/icons/file-check"
@@ -9,7 +10,6 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { describeInspections } from "screens/maintenance/inspectionFormat"
-import { useCanManageMaintenance } from "screens/maintenance/useCanManageMaintenance"
 import {
   type InspectionSummary,
   useInspectionSummaries,
@@ -23,7 +23,7 @@ type Props = { locationId: string | undefined; snoozedCount: number }
 export default function MaintenanceLinks({ locationId, snoozedCount }: Props) {
   const { t } = useTranslation("maintenance")
   const { navigate } = useRootNavigation()
-  const canManage = useCanManageMaintenance()
+  const canManage = useCanManageLocation()
   const summaries = useInspectionSummaries()
 
   function describeProfiles(rows: readonly InspectionSummary[]): {

@@ -1,6 +1,7 @@
 import { useCurrentUser } from "services/session/useCurrentUser"
 
-export function useCanManageMaintenance(): boolean {
+/** Whether the user may change a location's equipment and maintenance records. */
+export function useCanManageLocation(): boolean {
   const { role } = useCurrentUser()
   return role === "approver" || role === "coordinator"
 }

@@ -3,12 +3,12 @@ import Column from "components/Column/Column"
 import Section from "components/Section/Section"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import UnitFacts from "components/UnitFacts/UnitFacts"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { formatDate } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { joinDetails } from "utils/text"
-import UnitFacts from "../UnitFacts/UnitFacts"
 
 type Props = SheetVisibilityProps & {
   unit: Schemas["JobEquipment"] & Schemas["ServiceRecord"]

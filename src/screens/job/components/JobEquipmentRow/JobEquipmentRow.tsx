@@ -8,8 +8,8 @@ import { useJobEquipmentReport } from "services/api/equipmentReports"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatMakeAndModel } from "utils/formatMakeAndModel"
 import { joinDetails } from "utils/text"
-import { formatMakeAndModel } from "../../formatMakeAndModel"
 import ServiceRecordSheet from "../ServiceRecordSheet/ServiceRecordSheet"
 
 type Props = { job: JobDetail; unit: Schemas["JobEquipment"] }

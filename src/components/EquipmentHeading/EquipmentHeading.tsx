@@ -3,6 +3,7 @@ import IconButton from "components/IconButton/IconButton"
 import MenuSheet, { type MenuItem } from "components/MenuSheet/MenuSheet"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useDisclosure } from "hooks/useDisclosure"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
@@ -11,7 +12,6 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useShareLocationLabels } from "services/api/equipmentFiles"
 import type { Location } from "services/api/locations"
-import { useCanManageEquipment } from "../../useCanManageEquipment"
 import styles from "./styles"
 
 type Props = { title: string; location: Location; hasAddButton?: boolean }
@@ -24,7 +24,7 @@ export default function EquipmentHeading({
 }: Props) {
   const { t } = useTranslation(["equipment", "common"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageEquipment()
+  const canManage = useCanManageLocation()
   const menu = useDisclosure()
   const shareLabels = useShareLocationLabels()
   const { id: locationId, name } = location

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import { formatDate } from "utils/dateFormat"
 import { getToday } from "utils/dates"
-import { formatMakeAndModel } from "../../formatMakeAndModel"
+import { formatMakeAndModel } from "utils/formatMakeAndModel"
 
 type Props = {
   unit: Pick<

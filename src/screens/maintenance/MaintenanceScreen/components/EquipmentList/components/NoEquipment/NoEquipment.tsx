@@ -1,14 +1,14 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import TextButton from "components/TextButton/TextButton"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { useCanManageEquipment } from "screens/equipment/useCanManageEquipment"
 
 export default function NoEquipment({ locationId }: { locationId: string }) {
   const { t } = useTranslation(["equipment", "account"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageEquipment()
+  const canManage = useCanManageLocation()
 
   return (
     <EmptyState

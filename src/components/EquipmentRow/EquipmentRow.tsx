@@ -8,8 +8,8 @@ import {
   type UnitWarnings,
   useUnitWarnings,
 } from "services/api/equipmentReports"
+import { formatMakeAndModel } from "utils/formatMakeAndModel"
 import { joinDetails } from "utils/text"
-import { formatMakeAndModel } from "../../formatMakeAndModel"
 
 type Props = { unit: Equipment; onPress: () => void }
 

@@ -1,10 +1,10 @@
+import EquipmentWarnings from "components/EquipmentWarnings/EquipmentWarnings"
 import Notice from "components/Notice/Notice"
+import ReplacementNotice from "components/ReplacementNotice/ReplacementNotice"
 import { useTranslation } from "react-i18next"
 import { useJobEquipmentReport } from "services/api/equipmentReports"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import EquipmentWarnings from "../EquipmentWarnings/EquipmentWarnings"
-import ReplacementNotice from "../ReplacementNotice/ReplacementNotice"
 
 /** The steps at which a warning can still change who comes or what is paid. */
 const DECISION_STEPS: JobDetail["nextStep"][] = [
