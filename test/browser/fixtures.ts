@@ -1,16 +1,36 @@
-import { test as baseTest, expect } from "@playwright/test"
+import { test as baseTest, expect, type Page } from "@playwright/test"
 import { PreviewApp } from "./PreviewApp"
 
 export { expect }
 
-/** Adds the `app` fixture, which fails a test in which the app throws. */
-export const test = baseTest.extend<{ app: PreviewApp }>({
+interface Fixtures {
+  app: PreviewApp
+  /** Launches the app, signed out, on one more phone with storage of its own. */
+  openPhone: () => Promise<Page>
+}
+
+async function expectNoUncaughtErrors(page: Page): Promise<void> {
+  const errors = await page.pageErrors({ filter: "all" })
+  expect(errors.map((error) => error.stack ?? error.message)).toEqual([])
+}
+
+/** Both fixtures fail a test in which the app throws. */
+export const test = baseTest.extend<Fixtures>({
   app: async ({ page }, runTest) => {
-    const uncaughtErrors: string[] = []
-    page.on("pageerror", (error) =>
-      uncaughtErrors.push(error.stack ?? error.message)
-    )
     await runTest(new PreviewApp(page))
-    expect(uncaughtErrors).toEqual([])
+    await expectNoUncaughtErrors(page)
+  },
+  openPhone: async ({ browser }, runTest) => {
+    const pages: Page[] = []
+    await runTest(async () => {
+      const page = await browser.newPage()
+      pages.push(page)
+      await new PreviewApp(page).open()
+      return page
+    })
+    for (const page of pages) {
+      await expectNoUncaughtErrors(page)
+      await page.close()
+    }
   },
 })
