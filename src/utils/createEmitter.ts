@@ -1,4 +1,4 @@
-export type Emitter<Payload> = {
+type Emitter<Payload> = {
   emit(payload: Payload): void
   /** Returns the function that removes `listener`. */
   subscribe(listener: (payload: Payload) => void): () => void

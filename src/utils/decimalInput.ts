@@ -1,9 +1,9 @@
 import Big, { type BigSource } from "big.js"
 import { getNumberFormatSettings } from "react-native-localize"
 
-export type DecimalError = "invalid" | "ambiguous" | "tooManyDecimals"
+type DecimalError = "invalid" | "ambiguous" | "tooManyDecimals"
 
-export type ParsedDecimal =
+type ParsedDecimal =
   { value: Big; error?: undefined } | { value?: undefined; error: DecimalError }
 
 const SURROUNDING_SYMBOLS = /^[\s$€£¥]+|[\s$€£¥%]+$/g

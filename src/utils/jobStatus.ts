@@ -9,7 +9,7 @@ type JobState = Pick<
   "status" | "nextStep" | "waitsFor" | "isNoCharge"
 >
 
-export type JobStatusText = {
+type JobStatusText = {
   title: string
   /** What happens next, and who the job waits for. */
   detail: string

@@ -9,7 +9,7 @@ import {
 
 const CATEGORY_SLUG = "fryer-repair"
 
-export interface FryerScenario extends Restaurant {
+interface FryerScenario extends Restaurant {
   unit: Schemas["Equipment"]
   /** The text of the QR code on the unit's label. */
   labelLink: string

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Badge from "components/Badge/Badge"
 import Touchable from "components/Touchable/Touchable"
+import { useTranslation } from "react-i18next"
+import { ScrollView, View } from "react-native"
 import styles from "./styles"
 
-export type Segment<Value extends string> = {
+type Segment<Value extends string> = {
   value: Value
   label: string
   badgeCount?: number

@@ -14,7 +14,7 @@ import type { Schemas } from "./types"
 import { type FormCertificates, useUploads } from "./uploads"
 import { type MutationDisplayOptions, useApiMutation } from "./useApiMutation"
 
-export type InspectionRecord = Schemas["InspectionRecord"]
+type InspectionRecord = Schemas["InspectionRecord"]
 export type InspectionSummary = Schemas["InspectionSummary"]
 export type InspectionItem = Schemas["InspectionItem"]
 export type ServiceEntry = Schemas["ServiceEntry"]

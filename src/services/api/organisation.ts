@@ -10,7 +10,7 @@ import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { useApiMutation } from "./useApiMutation"
 
-export type Organisation = Schemas["Organisation"]
+type Organisation = Schemas["Organisation"]
 
 /** Loads the organisation of a requester or an approver. */
 export function useOrganisation({

@@ -15,7 +15,7 @@ export type Invite = Schemas["Invite"]
 export type SentInvite = Schemas["SentInvite"]
 export type TeamFilters = Pick<QueryParams<"listMembers">, "role" | "vendorId">
 
-export type Team = {
+type Team = {
   members: Member[]
   invites: Invite[]
 }

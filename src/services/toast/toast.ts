@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react"
 import { createEmitter } from "utils/createEmitter"
 
-export type Toast = {
+type Toast = {
   message: string
   tone?: "success" | "error"
   action?: { label: string; onPress(): void }

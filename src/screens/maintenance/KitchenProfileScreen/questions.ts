@@ -56,7 +56,6 @@ export const QUESTIONS = [
 ] as const
 
 export type ProfileQuestion = (typeof QUESTIONS)[number]
-export type ProfileOption = ProfileQuestion["options"][number]
 
 export function hasEveryAnswer(
   answers: Partial<KitchenAnswers>

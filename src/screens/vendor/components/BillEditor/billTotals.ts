@@ -5,7 +5,7 @@ import { parseDecimal } from "utils/decimalInput"
 /** A line's numbers as they are typed. Text that is no number counts as 0. */
 type TypedLine = { qty: string; unitPrice: string }
 
-export type Totals = {
+type Totals = {
   subtotal: string
   taxRate: string
   tax: string
