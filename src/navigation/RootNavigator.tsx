@@ -11,6 +11,7 @@ import { colors } from "styles/theme"
 import { containerRef } from "./containerRef"
 import { signedInScreens } from "./signedInScreens"
 import { useIncomingLinks } from "./useIncomingLinks"
+import { useSignInAfterExpiry } from "./useSignInAfterExpiry"
 
 const Stack = createNativeStackNavigator()
 
@@ -22,7 +23,13 @@ const NAVIGATION_THEME = {
 export default function RootNavigator(): ReactNode {
   const user = useSessionUser()
   const openPendingLink = useIncomingLinks()
+  const openSignInAfterExpiry = useSignInAfterExpiry()
   const screens = user ? signedInScreens : authScreens
+
+  function handleReady() {
+    openSignInAfterExpiry()
+    openPendingLink()
+  }
 
   return (
     <CurrentUserContext value={user}>
@@ -31,7 +38,7 @@ export default function RootNavigator(): ReactNode {
         key={user?.id}
         ref={containerRef}
         theme={NAVIGATION_THEME}
-        onReady={openPendingLink}
+        onReady={handleReady}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (

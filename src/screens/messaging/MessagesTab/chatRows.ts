@@ -2,6 +2,9 @@ import type { Message } from "services/api/messages"
 import type { Schemas } from "services/api/types"
 import type { QueuedMessage } from "services/outbox/types"
 
+/** More would push the last message out of view. The timeline has them all. */
+const MAX_CONSECUTIVE_EVENT_COUNT = 4
+
 export type ChatRow = { key: string; at: string } & (
   | { type: "event"; event: Schemas["JobEvent"]; isLatest: boolean }
   | { type: "sent"; message: Message }
@@ -60,7 +63,17 @@ export function buildChatRows({
     .filter((row) => !sentKeys.has(row.key))
 
   const history = [...sentRows, ...eventRows].reverse().sort(compareByTime)
-  return [...history, ...queuedRows]
+  return [...limitConsecutiveEvents(history), ...queuedRows]
+}
+
+/** Keeps the newest events of each run that no message interrupts. */
+function limitConsecutiveEvents(rows: ChatRow[]): ChatRow[] {
+  return rows.filter((_row, index) => {
+    const eventCount = rows
+      .slice(index, index + MAX_CONSECUTIVE_EVENT_COUNT + 1)
+      .filter(({ type }) => type === "event").length
+    return eventCount <= MAX_CONSECUTIVE_EVENT_COUNT
+  })
 }
 
 function compareByTime(a: ChatRow, b: ChatRow): number {

@@ -15,6 +15,10 @@ export type SlotChoice = TimeWindow & {
   isSelected: boolean
 }
 
+function wasOffered(window: TimeWindow, appointments: TimeWindow[]): boolean {
+  return appointments.some((appointment) => isSameWindow(appointment, window))
+}
+
 /** Adds `window` to `choices` unless it is there, and sets its selection. */
 export function setSlotChoice(
   choices: readonly SlotChoice[],
@@ -38,9 +42,10 @@ export function getInitialChoices({
   const preferredChoices = preferredWindows
     .filter((window) => isFuture(window.end))
     .map((window, index) => {
-      const wasOffered = appointments.some((slot) => isSameWindow(slot, window))
       const isSelected =
-        offeredSlots.length === 0 && !wasOffered && index < MAX_SLOT_COUNT
+        offeredSlots.length === 0 &&
+        !wasOffered(window, appointments) &&
+        index < MAX_SLOT_COUNT
       return { ...window, isPreferred: true, isSelected }
     })
   return offeredSlots.reduce(
@@ -52,16 +57,19 @@ export function getInitialChoices({
 /** Adds the next quiet hours of a kitchen, unselected, unless a choice is selected. */
 export function addSuggestions(
   choices: SlotChoice[],
-  timeZone: string
+  { appointments, location }: Pick<JobDetail, "appointments" | "location">
 ): SlotChoice[] {
   if (choices.some((choice) => choice.isSelected)) return choices
+  const timeZone = location.timezone
   const today = getToday(timeZone)
   return SUGGESTED_DAY_OFFSETS.flatMap((dayOffset) =>
     SUGGESTED_START_HOURS.map((hour) =>
       createWindow(addDaysToDate(today, dayOffset), hour, timeZone)
     )
   )
-    .filter((window) => isFuture(window.start))
+    .filter(
+      (window) => isFuture(window.start) && !wasOffered(window, appointments)
+    )
     .slice(0, SUGGESTION_COUNT)
     .reduce((result, window) => setSlotChoice(result, window, false), choices)
 }

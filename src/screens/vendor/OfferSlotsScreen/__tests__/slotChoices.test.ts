@@ -39,12 +39,14 @@ test("a standing offer is the starting point", () => {
 })
 
 describe("suggestions", () => {
+  const job = { appointments: [], location: { timezone: "America/New_York" } }
+
   afterEach(() => jest.useRealTimers())
 
   test("are the next four quiet windows at the location", () => {
     jest.useFakeTimers({ now: new Date("2027-01-11T10:00:00-05:00") })
 
-    const choices = addSuggestions([], "America/New_York")
+    const choices = addSuggestions([], job)
 
     expect(choices.map((choice) => choice.start)).toEqual([
       "2027-01-11T20:00:00.000Z",
@@ -54,11 +56,22 @@ describe("suggestions", () => {
     ])
   })
 
+  test("skip a window that was already offered", () => {
+    const [offeredWindow] = addSuggestions([], job)
+
+    const choices = addSuggestions([], {
+      ...job,
+      appointments: [offeredWindow],
+    })
+
+    expect(choices).not.toContainEqual(offeredWindow)
+  })
+
   test("are left out when a window is already selected", () => {
     const choices = [
       { ...buildWindow(2101), isPreferred: true, isSelected: true },
     ]
 
-    expect(addSuggestions(choices, "America/New_York")).toEqual(choices)
+    expect(addSuggestions(choices, job)).toEqual(choices)
   })
 })

@@ -43,7 +43,7 @@ export default function SlotsForm({ job }: Props) {
   const windowSheet = useDisclosure()
   const customSlotCard = useDisclosure()
   const [initialChoices] = useState(() =>
-    addSuggestions(getInitialChoices(job), job.location.timezone)
+    addSuggestions(getInitialChoices(job), job)
   )
   const [choices, setChoices] = useState(initialChoices)
   const { discardSheet, allowLeave } = useDiscardGuard(
