@@ -17,8 +17,10 @@ type ActionControl = {
   isOnlineOnly: boolean
 }
 
+export type VendorControls = Record<VendorActionName, ActionControl>
+
 type VendorActions = {
-  controls: Record<VendorActionName, ActionControl>
+  controls: VendorControls
   sheets: ReactNode
 }
 

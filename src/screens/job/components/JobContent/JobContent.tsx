@@ -11,7 +11,7 @@ import { useUnreadMessageCount } from "services/api/messages"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { useJobMenuItems } from "../../hooks/useJobMenuItems"
 import { useJobSheets } from "../../hooks/useJobSheets"
-import { useVendorJobMenu } from "../../hooks/useVendorJobMenu"
+import { useVendorMenuItems } from "../../hooks/useVendorMenuItems"
 import type { JobTab } from "../../routes"
 import ActionSheets from "../ActionSheets/ActionSheets"
 import InvoiceTab from "../InvoiceTab/InvoiceTab"
@@ -42,9 +42,10 @@ export default function JobContent({
   const unreadMessageCount = useUnreadMessageCount(job.id)
   const sheets = useJobSheets(job)
   const menu = useDisclosure()
-  const vendorMenu = useVendorJobMenu(job)
+  const vendorActions = useVendorActions(job)
+  const vendorMenuItems = useVendorMenuItems(job, vendorActions.controls)
   const sharedMenuItems = useJobMenuItems(job, sheets)
-  const menuItems = [...vendorMenu.items, ...sharedMenuItems]
+  const menuItems = [...vendorMenuItems, ...sharedMenuItems]
 
   const offeredSlots = job.appointments.filter(
     ({ stage }) => stage === "offered"
@@ -86,6 +87,7 @@ export default function JobContent({
     role === "vendor" ? (
       <VendorJobFooter
         job={job}
+        controls={vendorActions.controls}
         onRecordPayment={() => sheets.open("record_payment")}
       />
     ) : (
@@ -134,7 +136,7 @@ export default function JobContent({
         items={menuItems}
       />
       <ActionSheets sheets={sheets} />
-      {vendorMenu.sheets}
+      {role === "vendor" && vendorActions.sheets}
     </>
   )
 }

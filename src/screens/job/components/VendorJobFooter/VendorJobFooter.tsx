@@ -1,14 +1,21 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
-import { useVendorActions } from "../../hooks/useVendorActions"
+import type { VendorControls } from "../../hooks/useVendorActions"
 import { getFooterActions, type VendorActionName } from "../../vendorActions"
 
-type Props = { job: JobDetail; onRecordPayment: () => void }
+type Props = {
+  job: JobDetail
+  controls: VendorControls
+  onRecordPayment: () => void
+}
 
-export default function VendorJobFooter({ job, onRecordPayment }: Props) {
+export default function VendorJobFooter({
+  job,
+  controls,
+  onRecordPayment,
+}: Props) {
   const { t } = useTranslation(["vendor", "job"])
-  const { controls, sheets } = useVendorActions(job)
   const [primaryName, secondaryName] = getFooterActions(job)
 
   function getButtonProps(name: VendorActionName) {
@@ -27,16 +34,12 @@ export default function VendorJobFooter({ job, onRecordPayment }: Props) {
       />
     )
   }
+  if (!primaryName) return null
   return (
-    <>
-      {primaryName && (
-        <ActionFooter
-          isOnlineOnly={controls[primaryName].isOnlineOnly}
-          primary={getButtonProps(primaryName)}
-          secondary={secondaryName && getButtonProps(secondaryName)}
-        />
-      )}
-      {sheets}
-    </>
+    <ActionFooter
+      isOnlineOnly={controls[primaryName].isOnlineOnly}
+      primary={getButtonProps(primaryName)}
+      secondary={secondaryName && getButtonProps(secondaryName)}
+    />
   )
 }

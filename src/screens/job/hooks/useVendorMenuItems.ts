@@ -9,13 +9,12 @@ import Receipt from "lucide-react-native/icons/receipt"
 import Siren from "lucide-react-native/icons/siren"
 import Timer from "lucide-react-native/icons/timer"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDateTime } from "utils/dateFormat"
 import { listVendorActions } from "../vendorActions"
-import { useVendorActions } from "./useVendorActions"
+import type { VendorControls } from "./useVendorActions"
 
 const ICONS = {
   accept: Check,
@@ -33,15 +32,15 @@ const ICONS = {
   reviseInvoice: Receipt,
 }
 
-type VendorJobMenu = { items: MenuItem[]; sheets: ReactNode }
-
 /** The vendor's items of Job detail's menu. It is empty for other roles. */
-export function useVendorJobMenu(job: JobDetail): VendorJobMenu {
+export function useVendorMenuItems(
+  job: JobDetail,
+  controls: VendorControls
+): MenuItem[] {
   const { t } = useTranslation("vendor")
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
-  const { controls, sheets } = useVendorActions(job)
-  if (role !== "vendor") return { items: [], sheets: null }
+  if (role !== "vendor") return []
 
   const actionItems = listVendorActions(job).map((name) => ({
     ...controls[name],
@@ -65,5 +64,5 @@ export function useVendorJobMenu(job: JobDetail): VendorJobMenu {
         appointmentId: visit.id,
       }),
   }))
-  return { items: [...actionItems, ...correctionItems], sheets }
+  return [...actionItems, ...correctionItems]
 }
