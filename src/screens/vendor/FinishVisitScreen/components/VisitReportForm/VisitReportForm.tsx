@@ -9,6 +9,7 @@ import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import { useDraft } from "hooks/useDraft"
 import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
 import { Controller, useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
@@ -28,7 +29,11 @@ export default function VisitReportForm({ job }: Props) {
   const { t } = useTranslation("vendor")
   const navigation = useRootNavigation()
   const report = useSendVisitReport(job.id)
-  const draft = useDraft<VisitReport>(`visitReport.${job.id}`)
+  // A draft left from an earlier visit must not fill in the return visit's report.
+  const [visitId] = useState(
+    job.appointments.find(({ stage }) => stage === "started")?.id
+  )
+  const draft = useDraft<VisitReport>(`visitReport.${visitId ?? job.id}`)
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(visitReportSchema),
     defaultValues: draft.readDraft() ?? EMPTY_VISIT_REPORT,
