@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { createFryer, createFryerJob } from "test/api/equipment"
 import { createEquipment, createRestaurant } from "test/api/restaurants"
 import {
@@ -8,11 +8,10 @@ import {
   waitUntilRemoved,
 } from "test/interactions"
 import { network } from "test/network"
-import { renderApp } from "test/renderApp"
+import { renderApp, renderTab } from "test/renderApp"
 
 function openList(account) {
-  const params = { screen: "Maintenance", params: { segment: "equipment" } }
-  return renderApp({ account, route: "Tabs", params })
+  return renderTab(account, "Maintenance", { segment: "equipment" })
 }
 
 function openUnit(account, unit) {
@@ -22,11 +21,6 @@ function openUnit(account, unit) {
 
 function openJob(account, job, route = "JobDetail") {
   return renderApp({ account, route, params: { jobId: job.id } })
-}
-
-async function getSharedFile({ sharing }) {
-  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled())
-  return sharing.shareFile.mock.calls[0][0]
 }
 
 describe("equipment list", () => {
@@ -48,7 +42,7 @@ describe("equipment list", () => {
     await pressLabel("Equipment actions for Downtown")
     await pressText("Print QR labels")
 
-    expect(await getSharedFile(device)).toMatchObject({
+    expect(await device.waitForSharedFile()).toMatchObject({
       name: "QR-Downtown.pdf",
     })
   })
@@ -84,7 +78,7 @@ describe("equipment screen", () => {
 
     await pressText("Print QR label")
 
-    expect(await getSharedFile(device)).toMatchObject({
+    expect(await device.waitForSharedFile()).toMatchObject({
       name: "QR-Left-fryer.pdf",
     })
   })

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native"
-import { signInAsRole } from "test/api/accounts"
 import {
   createHoodVendor,
   createPlan,
@@ -8,6 +7,7 @@ import {
 } from "test/api/maintenance"
 import { createRestaurant } from "test/api/restaurants"
 import { createVendor } from "test/api/vendors"
+import { openAsCoordinator } from "test/coordinatorSteps"
 import { setUpDedicatedServer } from "test/dedicatedServer"
 import {
   fillFields,
@@ -15,7 +15,6 @@ import {
   pressText,
   waitUntilRemoved,
 } from "test/interactions"
-import { renderApp } from "test/renderApp"
 import { formatDate } from "utils/dateFormat"
 
 const HOOD_TITLE = "Inspect and clean the hood"
@@ -27,14 +26,6 @@ const SERVICE = {
 }
 
 setUpDedicatedServer()
-
-async function openAsCoordinator(route, params) {
-  return renderApp({
-    account: await signInAsRole("coordinator"),
-    route,
-    params,
-  })
-}
 
 function openLocation({ location }) {
   return openAsCoordinator("LocationMaintenance", { locationId: location.id })
@@ -152,7 +143,7 @@ test("an interval under 7 days is refused beside its field", async () => {
 })
 
 test("an edited rule shows its new interval", async () => {
-  await openAsCoordinator("MaintenanceRules", undefined)
+  await openAsCoordinator("MaintenanceRules")
 
   await pressText("Hood, light cooking")
   await fillFields({ "Days between visits": "300" })

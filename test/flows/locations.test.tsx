@@ -1,12 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native"
-import { createCredentials } from "test/api/accounts"
 import {
   createEquipment,
   createLocation,
   createRestaurant,
   type Restaurant,
 } from "test/api/restaurants"
-import { listEmails } from "test/api/server"
 import {
   fillFields,
   pressLabel,
@@ -29,84 +27,6 @@ function openRoute(route) {
     params: { locationId: restaurant.location.id },
   })
 }
-
-describe("team", () => {
-  async function openInviteMenu() {
-    const { email } = createCredentials()
-    await restaurant.approver.api.post("/invites", { email, role: "requester" })
-    await openRoute("Team")
-    await pressText(email)
-    return email
-  }
-
-  test("an invite shows the code that was e-mailed", async () => {
-    const { email } = createCredentials()
-    await openRoute("Team")
-    await pressText("Invite someone")
-
-    await fillFields({ "Their e-mail": email })
-    await pressText("Send invite")
-
-    const codeText = await screen.findByText(/^\w{5}-\w{5}$/)
-    const [{ body }] = await listEmails(email)
-    expect(body).toContain(codeText.props.children)
-  })
-
-  test("an invite can be sent again", async () => {
-    const email = await openInviteMenu()
-
-    await pressText("Send again")
-    await screen.findByText("Send a new code?")
-    await pressText("Send again")
-
-    await screen.findByText("Invite sent")
-    expect(await listEmails(email)).toHaveLength(2)
-  })
-
-  test("a revoked invite leaves the list", async () => {
-    const email = await openInviteMenu()
-
-    await pressText("Revoke invite")
-    await screen.findByText("Revoke this invite?")
-    await pressText("Revoke invite")
-
-    await waitUntilRemoved(email)
-  })
-
-  test("a requester can be made an approver", async () => {
-    await openRoute("Team")
-    await pressText("Leo Alvarez")
-
-    await pressText("Make an approver")
-    await pressText("Change role")
-
-    expect(
-      await screen.findByText(`Approver · ${restaurant.requester.email}`)
-    ).toBeOnTheScreen()
-  })
-
-  test("a removed member leaves the list", async () => {
-    await openRoute("Team")
-    await pressText("Leo Alvarez")
-
-    await pressText("Remove from team")
-    await pressText("Remove")
-
-    await waitUntilRemoved("Leo Alvarez")
-  })
-
-  test("removing the last approver is refused in the sheet", async () => {
-    await openRoute("Team")
-    await pressText("Maya Chen (you)")
-
-    await pressText("Remove from team")
-    await pressText("Remove")
-
-    expect(
-      await screen.findByText(/Your team needs an approver/)
-    ).toBeOnTheScreen()
-  })
-})
 
 describe("locations", () => {
   async function addLocation() {

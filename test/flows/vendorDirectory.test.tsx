@@ -1,0 +1,118 @@
+import { screen, userEvent } from "@testing-library/react-native"
+import { createCredentials, signInAsRole } from "test/api/accounts"
+import { listEmails } from "test/api/server"
+import { createVendor } from "test/api/vendors"
+import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
+import { fillFields, pressText } from "test/interactions"
+import { createUuid } from "utils/createUuid"
+
+describe("vendors", () => {
+  test("a new vendor opens with a prompt for its rates", async () => {
+    await openAsCoordinator("NewVendor")
+
+    await fillFields({
+      "Company name": `Keystone ${createUuid()}`,
+      "Postcodes served": "07030 10013",
+    })
+    await userEvent.press(screen.getByLabelText("Services"))
+    await chooseFromSheet("Locksmith")
+    await pressText("Done")
+    await pressText("Add vendor")
+
+    expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
+  })
+
+  test("a vendor with rates but no user prompts for an invite", async () => {
+    const { vendor, vendorUser } = await createVendor()
+    const { api } = await signInAsRole("coordinator")
+    await api.delete(`/members/${vendorUser.user.id}`)
+
+    await openAsCoordinator("VendorDetail", { vendorId: vendor.id })
+
+    expect(await screen.findByText("Invite someone")).toBeOnTheScreen()
+  })
+
+  test("one rate is applied to a whole group", async () => {
+    const { vendor } = await createVendor()
+    await openAsCoordinator("VendorDetail", { vendorId: vendor.id })
+
+    await pressText("Set rates")
+    await fillFields({
+      "Hourly rate": "95,50",
+      "After-hours rate": "140",
+      "Trip fee": "0",
+    })
+    await userEvent.press(screen.getByLabelText("Services"))
+    await userEvent.press((await screen.findAllByRole("checkbox"))[0]!)
+    await pressText("Done")
+    await pressText("Save rates")
+
+    expect(
+      await screen.findByText("Refrigeration, all services")
+    ).toBeOnTheScreen()
+    expect(
+      screen.getByText("$95.50/h · $140/h after hours · $0 trip")
+    ).toBeOnTheScreen()
+  })
+
+  test("removed rates leave the service unpriced", async () => {
+    const { vendor } = await createVendor({ categorySlug: "sign-repair" })
+    await openAsCoordinator("VendorDetail", { vendorId: vendor.id })
+
+    await pressText("Sign repair")
+    await pressText("Remove these rates")
+    await pressText("Remove")
+
+    expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
+  })
+
+  test("a vendor is archived after a confirmation", async () => {
+    const { vendor } = await createVendor()
+    await openAsCoordinator("VendorDetail", { vendorId: vendor.id })
+
+    await pressText("Archive vendor")
+    await pressText("Archive")
+
+    expect(await screen.findByText("This vendor is archived")).toBeOnTheScreen()
+  })
+})
+
+describe("vendor import", () => {
+  async function chooseSpreadsheet(row: string) {
+    const { device } = await openAsCoordinator("VendorImport")
+    const header =
+      "Vendor,Services,Postcodes,Hourly rate,After-hours rate,Trip fee,E-mail"
+    device.files.pickDocument.mockResolvedValue(
+      device.createFile("vendors.csv", "text/csv", `${header}\n${row}`)
+    )
+    await pressText("Choose a file")
+  }
+
+  test("one confirmation invites the imported vendors", async () => {
+    const { email } = createCredentials()
+    await chooseSpreadsheet(
+      `Drift ${createUuid()},Snow removal,7030,90,135,60,${email}`
+    )
+
+    await pressText("Import 1 vendor")
+    await pressText("Invite 1 vendor")
+
+    await screen.findByText("1 invite sent")
+    expect(await listEmails(email)).toHaveLength(1)
+  })
+
+  test("the template opens in the share sheet", async () => {
+    const { device } = await openAsCoordinator("VendorImport")
+
+    await pressText("Get the template")
+
+    expect((await device.waitForSharedFile()).name).toBe("Vendors.xlsx")
+  })
+
+  test("a file with an invalid row shows the error and cannot be imported", async () => {
+    await chooseSpreadsheet("Slush Plows,Snow removal,07030,ask,135,60,")
+
+    expect(await screen.findByText(/“ask” is not an amount/)).toBeOnTheScreen()
+    expect(screen.queryByText("Import 1 vendor")).toBeNull()
+  })
+})
