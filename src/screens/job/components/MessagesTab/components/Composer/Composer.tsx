@@ -8,14 +8,14 @@ import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Camera from "lucide-react-native/icons/camera"
 import { useTranslation } from "react-i18next"
 import { TextInput } from "react-native"
+import { useRuntime } from "services/runtime/useRuntime"
+import { colors, fontScaleLimits } from "styles/theme"
 import {
   type MessageDraft,
   sendMessageDraft,
   updateMessageDraft,
   useMessageDraft,
-} from "screens/messaging/messageDraft"
-import { useRuntime } from "services/runtime/useRuntime"
-import { colors, fontScaleLimits } from "styles/theme"
+} from "../../messageDraft"
 import styles from "./styles"
 
 type Props = { jobId: string; jobNumber: number }

@@ -3,9 +3,9 @@ import IconText from "components/IconText/IconText"
 import QueuedItemActions from "components/QueuedItemActions/QueuedItemActions"
 import Clock from "lucide-react-native/icons/clock"
 import { useTranslation } from "react-i18next"
-import { moveMessageToDraft } from "screens/messaging/messageDraft"
 import type { QueuedMessage } from "services/outbox/types"
 import { useRuntime } from "services/runtime/useRuntime"
+import { moveMessageToDraft } from "../../messageDraft"
 import Bubble from "../Bubble/Bubble"
 
 type Props = { message: QueuedMessage }
