@@ -1,3 +1,5 @@
+const { readdirSync } = require("node:fs")
+
 // Metro doesn't tree-shake, so each of these would bundle the whole package.
 const BARREL_IMPORTS = [
   ["lucide-react-native", "lucide-react-native/icons/<name>"],
@@ -36,6 +38,23 @@ const MISSING_GLOBALS = [
   "structuredClone",
 ].map((name) => ({ name, message: MISSING_ON_PHONES }))
 
+const SCREEN_AREAS = readdirSync(`${__dirname}/src/screens`)
+
+/** Returns the override that forbids `files` to import from the screens of `areas`. */
+function restrictScreenImports(files, areas) {
+  const group = areas.flatMap((area) => [
+    `**/screens/${area}/**`,
+    `**/../${area}/**`,
+  ])
+  const message = "Move shared code to components/, hooks/ or utils/."
+  return {
+    files,
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
+    },
+  }
+}
+
 module.exports = {
   root: true,
   extends: "@react-native",
@@ -52,6 +71,16 @@ module.exports = {
     "react/no-unstable-nested-components": ["error", { allowAsProps: true }],
   },
   overrides: [
+    restrictScreenImports(
+      "src/{components,hooks,services,store,styles,utils}/**/*.{ts,tsx}",
+      SCREEN_AREAS
+    ),
+    ...SCREEN_AREAS.map((area) =>
+      restrictScreenImports(
+        `src/screens/${area}/**/*.{ts,tsx}`,
+        SCREEN_AREAS.filter((otherArea) => otherArea !== area)
+      )
+    ),
     {
       files: ["*.ts", "*.tsx"],
       rules: {
