@@ -5,6 +5,10 @@ from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.utils.module_loading import import_string
 
+from config.allocator import configure_allocator
+
+configure_allocator()
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 # Turns on the database pool in the production settings.
 os.environ["IS_ASGI_PROCESS"] = "true"

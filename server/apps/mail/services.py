@@ -1,7 +1,6 @@
 from collections.abc import Sequence
 
-from django.db import transaction
-
+from apps.common.publishing import publish_after_commit
 from apps.mail.models import QueuedEmail
 from apps.mail.tasks import deliver_emails_by_id
 
@@ -39,8 +38,8 @@ def send_emails(*, emails: Sequence[QueuedEmail]) -> None:
     email_ids = [str(email.id) for email in emails]
     # Without retries, an unreachable broker does not delay the response. The
     # scheduler delivers the stored rows instead.
-    transaction.on_commit(
-        lambda: deliver_emails_by_id.apply_async((email_ids,), retry=False), robust=True
+    publish_after_commit(
+        lambda: deliver_emails_by_id.apply_async((email_ids,), retry=False)
     )
 
 

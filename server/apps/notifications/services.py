@@ -9,6 +9,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from apps.accounts.models import Session, User
+from apps.common.publishing import publish_after_commit
 from apps.common.sockets import (
     SocketEvent,
     SocketEventType,
@@ -93,9 +94,8 @@ def register_device(*, session: Session, push_token: str) -> None:
         push_token=push_token, defaults={"session": session}
     )
     if settings.PUSH_SERVICE:
-        transaction.on_commit(
-            lambda: register_push_token.apply_async((push_token,), retry=False),
-            robust=True,
+        publish_after_commit(
+            lambda: register_push_token.apply_async((push_token,), retry=False)
         )
 
 
@@ -123,6 +123,4 @@ def _send_alerts(notification: Notification, recipients: Sequence[Recipient]) ->
     )
     if settings.PUSH_SERVICE and alerted_ids:
         arguments = (str(notification.id), [str(user_id) for user_id in alerted_ids])
-        transaction.on_commit(
-            lambda: send_push.apply_async(arguments, retry=False), robust=True
-        )
+        publish_after_commit(lambda: send_push.apply_async(arguments, retry=False))

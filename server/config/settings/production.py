@@ -6,6 +6,9 @@ DATABASE_URL, REDIS_URL and SECRET_KEY are required, and start-up stops without 
 from typing import Any
 
 from botocore.config import Config
+from kombu import Queue
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from config.settings.base import *
 from config.settings.base import (
@@ -76,10 +79,17 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **REDIS_TIMEOUTS}
 # By default, a worker exits after 100 attempts to reconnect.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# A worker takes from each queue in turn, so a backlog of e-mail or push behind a
+# hanging provider does not stop the scheduler.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "scheduler")]
+CELERY_TASK_ROUTES = {"apps.operations.tasks.*": {"queue": "scheduler"}}
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# One retry replaces a connection that Redis closed while it was idle.
+redis_host = {"address": REDIS_URL, "retry": Retry(NoBackoff(), 1), **REDIS_TIMEOUTS}
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_TIMEOUTS}]},
+        "CONFIG": {"hosts": [redis_host]},
     }
 }
 

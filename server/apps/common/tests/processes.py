@@ -111,7 +111,8 @@ def create_api_server(environment, **options):
 
 def create_worker(environment):
     command = [sys.executable, "-m", "celery", "--app=config", "--quiet", "worker"]
-    return Service([*command, "--concurrency=2", "--without-mingle"], env=environment)
+    command += ["--concurrency=2", "--without-gossip", "--without-mingle"]
+    return Service(command, env=environment)
 
 
 def build_environment(redis, database_url=None):

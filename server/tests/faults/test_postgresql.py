@@ -1,0 +1,97 @@
+import time
+import uuid
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from apps.accounts.tests.calls import get_error
+from apps.common.tests.processes import wait_until
+from tests.stack.clients import read_json, receive_job_id
+from tests.stack.jobs import build_job_body, create_job, list_ids, send_invite
+
+pytestmark = pytest.mark.slow
+
+JOB_COUNT = 60
+ALL_JOBS_PATH = "/jobs?pageSize=200"
+
+
+def fill_connection_pool(client):
+    with ThreadPoolExecutor(20) as executor:
+        list(executor.map(client.get, ["/home"] * 100))
+
+
+def post_jobs_during_crash(stack, approver):
+    """Return each request's body with its response."""
+    base_body = build_job_body(approver)
+    bodies = [base_body | {"clientId": str(uuid.uuid4())} for _ in range(JOB_COUNT)]
+    with ThreadPoolExecutor(8) as executor:
+        futures = [executor.submit(approver.post, "/jobs", body) for body in bodies]
+        futures[10].result()
+        stack.postgresql.restart()
+    return bodies, [future.result() for future in futures]
+
+
+@pytest.mark.parametrize("path", ["/health", "/jobs"])
+def test_request_answers_503_while_postgresql_is_down(stack, approver, path):
+    with stack.postgresql.simulate_crash():
+        response = approver.get(path)
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+def test_first_request_after_a_restart_succeeds(stack, approver):
+    fill_connection_pool(approver)
+
+    stack.postgresql.restart()
+
+    assert approver.get("/jobs").status_code == 200
+
+
+def test_first_request_after_a_long_outage_succeeds(stack, approver):
+    with stack.postgresql.simulate_crash():
+        approver.get("/jobs")
+        time.sleep(17)
+
+    assert approver.get("/jobs").status_code == 200
+
+
+def test_crash_loses_no_acknowledged_write(stack, approver):
+    _, responses = post_jobs_during_crash(stack, approver)
+
+    created_ids = {
+        response.json()["id"] for response in responses if response.is_success
+    }
+    assert {response.status_code for response in responses} == {201, 503}
+    assert created_ids <= set(list_ids(approver, ALL_JOBS_PATH))
+
+
+def test_requests_repeated_after_a_crash_are_saved_once(stack, approver):
+    bodies, _ = post_jobs_during_crash(stack, approver)
+
+    for body in bodies:
+        read_json(approver.post("/jobs", body))
+
+    assert len(list_ids(approver, ALL_JOBS_PATH)) == JOB_COUNT
+
+
+def test_worker_sends_email_after_a_restart(stack, approver):
+    stack.postgresql.restart()
+
+    invitee, _ = send_invite(approver)
+
+    assert len(stack.wait_for_emails(invitee.email)) == 1
+
+
+def test_open_socket_gets_events_after_a_restart(stack, approver):
+    with approver.open_socket() as socket:
+        stack.postgresql.restart()
+
+        assert create_job(approver)["id"] == receive_job_id(socket)
+
+
+def test_server_that_started_during_an_outage_recovers(stack, approver):
+    with stack.postgresql.simulate_crash():
+        stack.api_server.restart()
+        approver.get("/health")
+
+    assert wait_until(lambda: approver.get("/health").is_success)

@@ -1,0 +1,91 @@
+import json
+import re
+import subprocess
+import sys
+
+import pytest
+from django.conf import settings
+
+from apps.accounts.tests.calls import get_error
+from tests.production.deployment import GUIDE_PATH
+
+pytestmark = pytest.mark.django_db
+
+PRINT_POOL = "from django.db import connection; print(connection.pool is not None)"
+
+
+@pytest.fixture
+def run_python(environment, release_directory):
+    def run_arguments(*arguments, **overrides):
+        """An override of None removes the variable."""
+        variables = (environment | overrides).items()
+        return subprocess.run(
+            [sys.executable, *arguments],
+            cwd=release_directory,
+            env={name: value for name, value in variables if value is not None},
+            capture_output=True,
+            text=True,
+        )
+
+    return run_arguments
+
+
+def test_deployment_check_is_clean_with_only_the_required_variables(run_python):
+    result = run_python("manage.py", "check", "--deploy", EMAIL_URL=None)
+
+    assert "no issues (0 silenced)" in result.stdout, result.stderr
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "REDIS_URL", "SECRET_KEY"])
+def test_missing_variable_stops_start_up(run_python, name):
+    result = run_python("-c", "import config.asgi", **{name: None})
+
+    assert f"Set the {name} environment variable" in result.stderr
+
+
+def test_fake_gateway_stops_start_up_of_a_release(run_python):
+    result = run_python(
+        "-c", "import config.asgi", PAYMENT_GATEWAY=settings.PAYMENT_GATEWAY
+    )
+
+    assert "No module named 'dev'" in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("module", "has_pool"), [("config.asgi", True), ("config.celery", False)]
+)
+def test_only_the_asgi_process_has_a_pool(run_python, module, has_pool):
+    result = run_python("-c", f"import {module}; {PRINT_POOL}")
+
+    assert result.stdout == f"{has_pool}\n"
+
+
+def test_guide_describes_every_variable():
+    paths = (settings.SERVER_DIRECTORY / "config" / "settings").glob("*.py")
+    source = "".join(path.read_text() for path in paths)
+    names = set(re.findall(r'env\.\w+\("(\w+)"', source)) - {"IS_ASGI_PROCESS"}
+
+    assert "SECRET_KEY" in names
+    assert [name for name in names if f"`{name}`" not in GUIDE_PATH.read_text()] == []
+
+
+@pytest.mark.parametrize("path", ["/dev/scheduler", "/dev/gateway/timeouts"])
+def test_development_route_does_not_exist(client, path):
+    assert get_error(client.post(path)) == (404, "not_found")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_development_logins_do_not_exist(client):
+    accounts_path = settings.SERVER_DIRECTORY.parent / "dev" / "accounts.json"
+    accounts = json.loads(accounts_path.read_text())
+
+    errors = {get_error(client.post("/auth/signin", account)) for account in accounts}
+
+    assert errors == {(401, "wrong_credentials")}
+
+
+@pytest.mark.django_db(transaction=True)
+def test_no_gateway_is_configured_by_default(client):
+    response = client.sign_up().post("/cards/setup")
+
+    assert get_error(response) == (503, "gateway_not_configured")
