@@ -5,8 +5,6 @@ from dataclasses import dataclass
 from functools import partial
 from typing import Any
 
-from channels.middleware import BaseMiddleware
-
 from apps.common.errors import BodyTooLargeError, TooLargeError
 from apps.common.spreadsheets import files as spreadsheets
 from apps.files.services import (
@@ -51,8 +49,11 @@ class BodyLimitExceededError(Exception):
     """Stops Django while it reads a chunked body."""
 
 
-class BodyLimitMiddleware(BaseMiddleware):
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
+class BodyLimitMiddleware:
+    def __init__(self, inner: Any) -> None:
+        self.inner = inner
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         limit = UPLOAD_LIMITS_BY_PATH.get(scope["path"], JSON_LIMIT)
         content_length = dict(scope["headers"]).get(b"content-length")
         if content_length is None:

@@ -3,8 +3,6 @@ import time
 import uuid
 from typing import Any
 
-from channels.middleware import BaseMiddleware
-
 from config.logs import current_request_id
 
 logger = logging.getLogger("pilotlight.request")
@@ -12,10 +10,13 @@ logger = logging.getLogger("pilotlight.request")
 MAX_LOGGED_PATH_LENGTH = 200
 
 
-class RequestLogMiddleware(BaseMiddleware):
+class RequestLogMiddleware:
     """Gives each request an ID, and logs it without its query or client address."""
 
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
+    def __init__(self, inner: Any) -> None:
+        self.inner = inner
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         request_id = uuid.uuid4().hex
         current_request_id.set(request_id)
         start_time = time.monotonic()

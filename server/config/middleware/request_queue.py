@@ -8,7 +8,6 @@ import asyncio
 from contextlib import ExitStack
 from typing import Any
 
-from channels.middleware import BaseMiddleware
 from django.conf import settings
 
 from apps.common.errors import UnavailableError
@@ -23,15 +22,15 @@ class QueueTimeoutError(Exception):
     """Stops Django before it handles the request."""
 
 
-class RequestQueueMiddleware(BaseMiddleware):
+class RequestQueueMiddleware:
     def __init__(self, inner: Any) -> None:
-        super().__init__(inner)
+        self.inner = inner
         self.semaphores = {
             queue_name: asyncio.Semaphore(max_count)
             for queue_name, max_count in settings.MAX_CONCURRENT_REQUESTS.items()
         }
 
-    async def __call__(self, scope: Any, receive: Any, send: Any) -> Any:
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         semaphore = self.semaphores[_get_queue_name(scope["path"])]
         exit_stack = ExitStack()
 

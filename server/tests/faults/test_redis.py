@@ -89,6 +89,8 @@ def test_first_event_after_an_unnoticed_restart_is_delivered(stack, approver):
 def test_first_socket_after_an_unnoticed_restart_opens(stack, approver):
     with approver.open_socket():
         pass
+    # Lets the server unsubscribe, after which it stops reading its connection.
+    time.sleep(1)
     stack.redis.restart()
 
     with approver.open_socket() as socket:
