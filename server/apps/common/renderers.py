@@ -1,6 +1,7 @@
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework.renderers import JSONRenderer
 
@@ -8,10 +9,14 @@ CONTAINER_TYPES = (dict, list, tuple)
 
 
 class CamelCaseRenderer(JSONRenderer):
-    """Caches converted keys. The library's renderer runs a regex for each of a page."""
+    """Replaces the camel case library's renderer, which runs a regex for every key."""
 
     def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
-        return super().render(_convert_keys(data), *args, **kwargs)
+        if data is None:
+            return b""
+        return orjson.dumps(
+            _convert_keys(data), self.encoder_class().default, orjson.OPT_UTC_Z
+        )
 
 
 def _convert_keys(data: Any) -> Any:

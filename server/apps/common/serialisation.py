@@ -2,6 +2,7 @@
 
 For every value of every row, DRF resolves the source and reads its settings again.
 Here the same fields are inspected once, and common types take a direct conversion.
+IDs and times stay objects, which the renderer formats.
 """
 
 from collections.abc import Callable
@@ -15,19 +16,17 @@ from apps.common.fields import EnumField, MoneyField
 Converter = Callable[[Any], Any]
 
 
-def _format_datetime(value: datetime | str) -> str:
-    if isinstance(value, str):
-        return value
-    return value.astimezone(UTC).isoformat().replace("+00:00", "Z")
+def _convert_to_utc(value: datetime | str) -> datetime | str:
+    return value if isinstance(value, str) else value.astimezone(UTC)
 
 
 # By exact class. Any other field keeps its own `to_representation`.
 CONVERTERS_BY_FIELD_CLASS: dict[type[serializers.Field], Converter] = {
     serializers.BooleanField: bool,
     serializers.CharField: str,
-    serializers.DateTimeField: _format_datetime,
+    serializers.DateTimeField: _convert_to_utc,
     serializers.IntegerField: int,
-    serializers.UUIDField: str,
+    serializers.UUIDField: lambda value: value,
     EnumField: str,
     MoneyField: "{:.2f}".format,
 }
@@ -48,11 +47,12 @@ def build_converter(field: serializers.Field) -> Converter:
         type(field).to_representation is serializers.Serializer.to_representation
     )
     if isinstance(field, serializers.Serializer) and has_default_method:
-        return _build_object_converter(field)
+        return build_fields_converter(field)
     return CONVERTERS_BY_FIELD_CLASS.get(type(field), field.to_representation)
 
 
-def _build_object_converter(serializer: serializers.Serializer) -> Converter:
+def build_fields_converter(serializer: serializers.Serializer) -> Converter:
+    """Return the equivalent of `Serializer.to_representation`, without overrides."""
     steps = [
         (name, field.source, field.get_attribute, build_converter(field))
         for name, field in serializer.fields.items()

@@ -7,6 +7,7 @@ from zoneinfo import ZoneInfo
 import pytest
 from django.utils.translation import gettext_lazy
 from rest_framework import serializers
+from rest_framework.renderers import JSONRenderer
 
 from apps.common.fields import EnumField, MoneyField
 from apps.common.renderers import CamelCaseRenderer
@@ -69,7 +70,7 @@ def render_json(data):
 def test_value_is_converted_as_by_its_field(field, value):
     converted_value = build_converter(field)(value)
 
-    assert render_json([converted_value]) == render_json(
+    assert render_json([converted_value]) == JSONRenderer().render(
         [field.to_representation(value)]
     )
 

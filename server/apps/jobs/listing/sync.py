@@ -14,10 +14,12 @@ SYNC_ORDER_KEY = ("updated_at", "id")
 # The largest difference between the clocks of two server processes.
 MAX_CLOCK_SKEW = timedelta(seconds=1)
 
+# The function behind the `pg_stat_activity` view, whose joins triple the time.
 _OLDEST_TRANSACTION_AGE_SQL = """
     SELECT clock_timestamp() - min(xact_start)
-    FROM pg_stat_activity
-    WHERE datname = current_database() AND backend_type = 'client backend'
+    FROM pg_stat_get_activity(NULL)
+    WHERE backend_type = 'client backend'
+        AND datid = (SELECT oid FROM pg_database WHERE datname = current_database())
 """
 
 

@@ -23,21 +23,39 @@ from apps.vendors.selectors import (
 PLAN_ORDER_KEY = ("-active", "next_due", "id")
 
 
-def get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
+def _get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
     """Return the matching plans, annotated with `open_job_due_date`."""
     open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
     due_dates = open_jobs.order_by("due_date").values("due_date")
     return (
         MaintenancePlan.objects.filter(location_filter)
-        .select_related("location__organisation", "category", "vendor", "equipment")
-        .defer("location__organisation__search_text", "vendor__service_area_postcodes")
+        .select_related("location", "category", "vendor", "equipment")
         .annotate(open_job_due_date=Subquery(due_dates[:1]))
+    )
+
+
+def get_listed_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
+    """Return the matching plans with only the columns of PlanSerializer."""
+    return _get_plans(location_filter).only(
+        "description",
+        "every_days",
+        "next_due",
+        "active",
+        "location__name",
+        "location__timezone",
+        "location__is_archived",
+        "category__names",
+        "vendor__name",
+        "equipment__label",
+        "equipment__is_archived",
     )
 
 
 def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
     is_visible = build_organisation_filter(user, "location__organisation")
-    return get_by_id(get_plans(is_visible), plan_id)
+    return get_by_id(
+        _get_plans(is_visible).select_related("location__organisation"), plan_id
+    )
 
 
 def get_plan_vendors(

@@ -10,9 +10,9 @@ from apps.common.pagination import build_page_response, build_page_schema
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.maintenance.plans.selectors import (
     PLAN_ORDER_KEY,
+    get_listed_plans,
     get_plan,
     get_plan_vendors,
-    get_plans,
 )
 from apps.maintenance.plans.serializers import (
     NewPlanInputSerializer,
@@ -38,7 +38,10 @@ class PlanListView(APIView):
             user=get_user(request), location_id=query.get("location_id")
         )
         return build_page_response(
-            request, get_plans(location_filter), PlanSerializer, ordering=PLAN_ORDER_KEY
+            request,
+            get_listed_plans(location_filter),
+            PlanSerializer,
+            ordering=PLAN_ORDER_KEY,
         )
 
     @extend_schema(
