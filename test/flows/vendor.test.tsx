@@ -106,6 +106,16 @@ describe("visits", () => {
     ).toBeOnTheScreen()
   })
 
+  test("a vendor moves a visit for a reason of its own", async () => {
+    await openJobRoute(await createJob({ stage: "scheduled" }))
+
+    await pressText("Reschedule")
+    await pressText("The part hasn't arrived")
+    await pressText("Tell the restaurant")
+
+    expect(await screen.findByText("Offer visit times")).toBeOnTheScreen()
+  })
+
   test("a custom slot is offered with the chosen end time", async () => {
     const scenario = await createJob({ stage: "accepted" })
     await openJobRoute(scenario, "OfferSlots")

@@ -13,6 +13,8 @@ import {
 } from "utils/categorySearch"
 import { normalizeSearchText } from "utils/text"
 
+const EMPTY_VALUE = ""
+
 type Props = SheetVisibilityProps & {
   title: string
   /** Adds checkboxes, and a row that selects each whole group. */
@@ -21,6 +23,8 @@ type Props = SheetVisibilityProps & {
   onChange: (categoryIds: string[]) => void
   /** The services that match this text, such as a unit's name, are listed first. */
   suggestionText?: string
+  /** Adds a first row that clears a single selection. */
+  emptyLabel?: string
 }
 
 function createOption({ id, name, groupName }: Category): PickerOption<string> {
@@ -37,6 +41,7 @@ export default function CategorySheet({
   selectedIds,
   onChange,
   suggestionText = "",
+  emptyLabel,
   ...sheetProps
 }: Props) {
   const { t } = useTranslation("request")
@@ -91,7 +96,16 @@ export default function CategorySheet({
     const suggestions = suggestionText
       ? searchCategories(categories, suggestionText)
       : []
-    return [...new Set([...suggestions, ...categories])].map(createOption)
+    const options = [...new Set([...suggestions, ...categories])].map(
+      createOption
+    )
+    return emptyLabel
+      ? [{ value: EMPTY_VALUE, label: emptyLabel }, ...options]
+      : options
+  }
+
+  function handleSelect(value: string) {
+    onChange(value === EMPTY_VALUE ? [] : [value])
   }
 
   function handleToggle(value: string) {
@@ -108,9 +122,9 @@ export default function CategorySheet({
       {...sheetProps}
       options={listOptions()}
       query={query}
-      value={selectedIds[0]}
+      value={selectedIds[0] ?? EMPTY_VALUE}
       values={isMultiple ? selectedValues : undefined}
-      onSelect={isMultiple ? handleToggle : (id) => onChange([id])}
+      onSelect={isMultiple ? handleToggle : handleSelect}
       onSearch={setSearchText}
     />
   )

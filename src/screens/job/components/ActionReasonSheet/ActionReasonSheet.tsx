@@ -1,5 +1,6 @@
 import ReasonSheet from "components/ReasonSheet/ReasonSheet"
 import { useTranslation } from "react-i18next"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { bindSheetAction, type SheetMutation } from "../../bindSheetAction"
 import type { JobSheets, ReasonAction } from "../../hooks/useJobSheets"
 
@@ -19,7 +20,13 @@ export default function ActionReasonSheet<Body>({
   maxLength,
 }: Props<Body>) {
   const { t } = useTranslation("job")
-  const { done, ...texts } = t(`reasons.${action}`, { returnObjects: true })
+  const { role } = useCurrentUser()
+  const isVendorReschedule =
+    role === "vendor" && action === "request_reschedule"
+  const { done, ...texts } = t(
+    isVendorReschedule ? "vendorReschedule" : `reasons.${action}`,
+    { returnObjects: true }
+  )
   const { sheetProps, submit } = bindSheetAction({
     sheets,
     name: action,

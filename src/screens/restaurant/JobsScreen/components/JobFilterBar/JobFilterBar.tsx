@@ -1,12 +1,12 @@
+import CategorySheet from "components/CategorySheet/CategorySheet"
 import ChipRow from "components/ChipRow/ChipRow"
 import DateRangeSheet from "components/DateRangeSheet/DateRangeSheet"
 import FilterChip from "components/FilterChip/FilterChip"
 import LocationSheet from "components/LocationSheet/LocationSheet"
-import PickerSheet from "components/PickerSheet/PickerSheet"
 import { useActiveLocation } from "hooks/useActiveLocation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useCategories } from "services/api/categories"
+import { useCategory } from "services/api/categories"
 import { formatDateRange } from "utils/dateFormat"
 import { addDaysToDate, type DateRange, getToday } from "utils/dates"
 
@@ -26,9 +26,8 @@ type Props = {
 export default function JobFilterBar({ values, onChange }: Props) {
   const { t } = useTranslation("restaurant")
   const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
-  const categories = useCategories().data ?? []
   const location = useActiveLocation(values.locationId)
-  const category = categories.find(({ id }) => id === values.categoryId)
+  const category = useCategory(values.categoryId ?? undefined)
   const today = getToday()
 
   function getChipProps(filter: keyof JobFilterValues) {
@@ -71,20 +70,12 @@ export default function JobFilterBar({ values, onChange }: Props) {
         locationId={values.locationId}
         onSelect={(locationId) => onChange({ ...values, locationId })}
       />
-      <PickerSheet
+      <CategorySheet
         {...getSheetProps("categoryId")}
         title={t("jobs.service")}
-        options={[
-          { value: null, label: t("jobs.allServices") },
-          ...categories.map(({ id, name, groupName, keywords }) => ({
-            value: id,
-            label: name,
-            subtitle: groupName,
-            keywords: keywords.join(" "),
-          })),
-        ]}
-        value={values.categoryId}
-        onSelect={(categoryId) => onChange({ ...values, categoryId })}
+        emptyLabel={t("jobs.allServices")}
+        selectedIds={category ? [category.id] : []}
+        onChange={([categoryId = null]) => onChange({ ...values, categoryId })}
       />
       <DateRangeSheet
         {...getSheetProps("dateRange")}
