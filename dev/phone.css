@@ -80,12 +80,30 @@ textarea {
   font-size: 11px;
 }
 
-/* As on a phone, a multiline field grows with its text and a switch's thumb is white. */
+/* As on a phone, a multiline field grows with its text. */
 textarea {
   field-sizing: content;
 }
-div:has(+ input[role="switch"]) {
-  background-color: #fff !important;
+
+/* A switch, at the size and in the shape that iOS draws it. */
+div:has(> input[role="switch"]) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  & > :nth-child(2) {
+    top: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background-color: #fff !important;
+  }
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
 }
 
 /* With `overflow: hidden`, scrolling to a control in a sheet that is still

@@ -82,8 +82,15 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography
 
-/** `compact` is for text in a control that cannot grow, such as a tab. */
-export const fontScaleLimits = { default: 2, compact: 1.3 } as const
+/**
+ * `moderate` is for headings, and for pinned text that takes its space from the
+ * content. `compact` is for text in a control that cannot grow, such as a tab.
+ */
+export const fontScaleLimits = {
+  default: 2,
+  moderate: 1.5,
+  compact: 1.3,
+} as const
 
 export const spacing = {
   xxs: 2,

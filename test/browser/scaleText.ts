@@ -1,6 +1,6 @@
 import type { TextProps } from "react-native"
 
-interface ReactFiber {
+type ReactFiber = {
   type: unknown
   memoizedProps: TextProps | null
   return: ReactFiber | null
@@ -12,7 +12,8 @@ interface ReactFiber {
  */
 export function scaleText(fontScale: number): () => void {
   // react-native-web keeps the scaling props out of the DOM, so they are read
-  // from the components between the element and its parent element.
+  // from the components between the element and its parent element. The copy
+  // that a sheet measures has no fiber, and is replaced when the original changes.
   function getTextProps(element: HTMLElement): TextProps {
     const elementFiber = Object.entries(element).find(([key]) =>
       key.startsWith("__reactFiber")

@@ -7,6 +7,7 @@ import Column from "components/Column/Column"
 import IconText from "components/IconText/IconText"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import { useIsOnline } from "hooks/useIsOnline"
+import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
 export type ActionButtonsProps = {
@@ -39,10 +40,16 @@ export default function ActionButtons({
           isCentered
           icon={WifiOff}
           text={t("states.needsConnection")}
+          maxFontSizeMultiplier={fontScaleLimits.compact}
         />
       )}
       {note && !isBlocked ? (
-        <AppText variant="caption" color="secondary" align="center">
+        <AppText
+          variant="caption"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={fontScaleLimits.compact}
+        >
           {note}
         </AppText>
       ) : null}

@@ -1,7 +1,7 @@
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
-import { fontScaleLimits, type Tone } from "styles/theme"
+import { type Tone } from "styles/theme"
 import styles from "./styles"
 
 type Props = {
@@ -29,11 +29,7 @@ export default function AmountCard({
           </AppText>
         ) : null}
       </View>
-      <AppText
-        variant="amount"
-        color={tone === "neutral" ? "primary" : tone}
-        maxFontSizeMultiplier={fontScaleLimits.compact}
-      >
+      <AppText variant="amount" color={tone === "neutral" ? "primary" : tone}>
         {amount}
       </AppText>
     </Card>

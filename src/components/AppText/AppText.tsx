@@ -8,6 +8,14 @@ import {
 } from "styles/theme"
 import styles from "./styles"
 
+// At twice their size, these variants would break a long word across lines.
+const FONT_SCALE_LIMIT_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  amount: fontScaleLimits.compact,
+  tabTitle: fontScaleLimits.compact,
+  question: fontScaleLimits.moderate,
+  header: fontScaleLimits.moderate,
+}
+
 type Props = TextProps & {
   variant?: TextVariant
   color?: TextColor
@@ -23,7 +31,9 @@ export default function AppText({
 }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={fontScaleLimits.default}
+      maxFontSizeMultiplier={
+        FONT_SCALE_LIMIT_BY_VARIANT[variant] ?? fontScaleLimits.default
+      }
       style={[
         styles.text,
         typography[variant],

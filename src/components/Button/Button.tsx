@@ -4,7 +4,7 @@ import Icon, { type IconComponent } from "components/Icon/Icon"
 import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
 import { useSinglePress } from "hooks/useSinglePress"
-import { textColors } from "styles/theme"
+import { fontScaleLimits, textColors } from "styles/theme"
 import styles from "./styles"
 
 const LABEL_COLORS = {
@@ -60,6 +60,7 @@ export default function Button({
           variant={isCompact ? "bodyStrong" : "rowTitle"}
           color={color}
           align="center"
+          maxFontSizeMultiplier={fontScaleLimits.moderate}
         >
           {label}
         </AppText>

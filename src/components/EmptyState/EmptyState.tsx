@@ -5,6 +5,7 @@ import Button, { type ButtonProps } from "components/Button/Button"
 import Illustration, {
   type IllustrationName,
 } from "components/Illustration/Illustration"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import styles from "./styles"
 
 const COMPACT_ILLUSTRATION_WIDTH = 132
@@ -27,8 +28,16 @@ export default function EmptyState({
   isCompact = false,
   children,
 }: Props) {
+  const isLargeText = useIsLargeText()
+
   return (
-    <View style={[styles.container, !isCompact && styles.fullSize]}>
+    <View
+      style={[
+        styles.container,
+        !isCompact && styles.fullSize,
+        isLargeText && styles.fullWidth,
+      ]}
+    >
       <Illustration
         name={illustration}
         width={isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined}

@@ -14,6 +14,7 @@ export default StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.xl * 2,
   },
+  fullWidth: { paddingHorizontal: 0 },
   title: { marginTop: spacing.sm },
   action: { alignSelf: "stretch", marginTop: spacing.lg },
 })

@@ -1,7 +1,6 @@
 import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import ListRow from "components/ListRow/ListRow"
 import Tag from "components/Tag/Tag"
-import { useIsLargeText } from "hooks/useIsLargeText"
 import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import {
@@ -25,21 +24,10 @@ function getTag(unit: Equipment, warnings: UnitWarnings | undefined) {
 
 export default function EquipmentRow({ unit, onPress }: Props) {
   const { t } = useTranslation("equipment")
-  const isLargeText = useIsLargeText()
   const tag = getTag(unit, useUnitWarnings(unit.locationId, unit.id))
-
-  function getTagProps() {
-    if (!tag) return {}
-    const label = t(`tags.${tag.key}`)
-    // With large text, a tag beside the name would leave the name no room.
-    return isLargeText
-      ? { status: label, statusColor: tag.tone }
-      : { trailing: <Tag label={label} tone={tag.tone} /> }
-  }
 
   return (
     <ListRow
-      {...getTagProps()}
       title={unit.label}
       subtitle={
         joinDetails([unit.area, formatMakeAndModel(unit)]) || unit.categoryName
@@ -47,6 +35,7 @@ export default function EquipmentRow({ unit, onPress }: Props) {
       leading={
         <CategoryIcon categoryId={unit.categoryId} group={unit.categoryGroup} />
       }
+      trailing={tag && <Tag label={t(`tags.${tag.key}`)} tone={tag.tone} />}
       onPress={onPress}
     />
   )

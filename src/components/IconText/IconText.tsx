@@ -9,6 +9,7 @@ type Props = {
   color?: TextColor
   variant?: TextVariant
   isCentered?: boolean
+  maxFontSizeMultiplier?: number
 }
 
 export default function IconText({
@@ -17,11 +18,12 @@ export default function IconText({
   color = "secondary",
   variant = "caption",
   isCentered = false,
+  ...textProps
 }: Props) {
   return (
     <Row justify={isCentered ? "center" : undefined}>
       <Icon icon={icon} size={sizes.iconSmall} color={color} />
-      <AppText variant={variant} color={color}>
+      <AppText variant={variant} color={color} {...textProps}>
         {text}
       </AppText>
     </Row>

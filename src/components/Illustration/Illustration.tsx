@@ -1,4 +1,6 @@
-import { View } from "react-native"
+import { useEffect } from "react"
+import { useWindowDimensions } from "react-native"
+import Animated, { useSharedValue, withSpring } from "react-native-reanimated"
 import Svg, { Circle, G } from "react-native-svg"
 import {
   CalendarDrawing,
@@ -20,10 +22,11 @@ import {
   SearchDrawing,
   SentDrawing,
 } from "assets/illustrations/statusDrawings"
-import { colors } from "styles/theme"
+import { colors, fontScaleLimits } from "styles/theme"
 
 const CANVAS_WIDTH = 240
 const CANVAS_HEIGHT = 156
+const WIDTH_PER_WINDOW_HEIGHT = 0.3
 /** In points, at any size of the drawing. */
 const LINE_WIDTH = 1.8
 
@@ -46,12 +49,35 @@ const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS
 
-type Props = { name: IllustrationName; width?: number }
+type Props = {
+  name: IllustrationName
+  /** Defaults to a width that leaves room for the text under the drawing. */
+  width?: number
+  /** The drawing springs from this scale to 1, unless Reduce Motion is on. */
+  initialScale?: number
+}
 
-export default function Illustration({ name, width = CANVAS_WIDTH }: Props) {
+export default function Illustration({
+  name,
+  width: fixedWidth,
+  initialScale = 0.88,
+}: Props) {
+  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const scale = useSharedValue(initialScale)
   const Drawing = DRAWINGS[name]
+  const width =
+    fixedWidth ??
+    Math.min(
+      CANVAS_WIDTH,
+      (windowHeight * WIDTH_PER_WINDOW_HEIGHT) /
+        Math.min(fontScale, fontScaleLimits.moderate)
+    )
+
+  useEffect(() => {
+    scale.value = withSpring(1, { duration: 500, dampingRatio: 0.55 })
+  }, [scale])
   return (
-    <View aria-hidden>
+    <Animated.View aria-hidden style={{ transform: [{ scale }] }}>
       <Svg
         width={width}
         height={(width * CANVAS_HEIGHT) / CANVAS_WIDTH}
@@ -68,6 +94,6 @@ export default function Illustration({ name, width = CANVAS_WIDTH }: Props) {
           <Drawing />
         </G>
       </Svg>
-    </View>
+    </Animated.View>
   )
 }

@@ -48,7 +48,16 @@ export default function ListRow({
 }: Props) {
   const isLargeText = useIsLargeText()
   const hasChevron = onPress && !value && !action && trailing === undefined
-  const valueText = value ? <AppText variant="rowTitle">{value}</AppText> : null
+  const accessories = Boolean(value || trailing) && (
+    <Row
+      gap="md"
+      isWrapping={isLargeText}
+      style={isLargeText && styles.stackedAccessories}
+    >
+      {value ? <AppText variant="rowTitle">{value}</AppText> : null}
+      {trailing}
+    </Row>
+  )
 
   const contentStyle = [styles.content, isCompact && styles.compact]
   const content = (
@@ -72,10 +81,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && valueText}
+        {isLargeText && accessories}
       </View>
-      {!isLargeText && valueText}
-      {trailing}
+      {!isLargeText && accessories}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </>
   )

@@ -12,4 +12,5 @@ export default StyleSheet.create({
   },
   compact: { minHeight: 0, paddingVertical: spacing.xs },
   text: { flex: 1 },
+  stackedAccessories: { marginTop: spacing.xs },
 })

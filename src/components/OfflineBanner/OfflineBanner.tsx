@@ -10,6 +10,7 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context"
 import { useOutboxItems } from "services/outbox/useOutboxItems"
+import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
 type Props = { children: ReactNode }
@@ -51,6 +52,7 @@ export default function OfflineBanner({ children }: Props) {
             text={text}
             color="inverse"
             variant="label"
+            maxFontSizeMultiplier={fontScaleLimits.compact}
           />
         </View>
       )}

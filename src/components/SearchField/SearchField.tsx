@@ -30,7 +30,7 @@ export default function SearchField(inputProps: Props) {
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={fontScaleLimits.default}
+        maxFontSizeMultiplier={fontScaleLimits.moderate}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         style={styles.input}

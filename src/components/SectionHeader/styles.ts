@@ -10,6 +10,7 @@ export default StyleSheet.create({
     paddingTop: spacing.sm,
     zIndex: 1,
   },
+  wrapping: { flexWrap: "wrap", paddingBottom: spacing.sm },
   // The touch target overhangs, so a header is as tall with an action as without.
   action: { justifyContent: "flex-end", marginVertical: -spacing.md },
 })

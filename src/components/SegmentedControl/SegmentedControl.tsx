@@ -2,7 +2,8 @@ import AppText from "components/AppText/AppText"
 import Badge from "components/Badge/Badge"
 import Touchable from "components/Touchable/Touchable"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
+import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
 type Segment<Value extends string> = {
@@ -17,7 +18,7 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void
 }
 
-/** Segment widths follow their labels, and the row scrolls if they overflow. */
+/** Segment widths follow their labels, which shrink so that every segment stays in view. */
 export default function SegmentedControl<Value extends string>({
   segments,
   value,
@@ -28,14 +29,7 @@ export default function SegmentedControl<Value extends string>({
   return (
     <View>
       <View style={styles.track} />
-      <ScrollView
-        horizontal
-        role="tablist"
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.segments}
-      >
+      <View role="tablist" style={styles.segments}>
         {segments.map(({ value: segmentValue, label, badgeCount = 0 }) => {
           const isSelected = segmentValue === value
           return (
@@ -56,6 +50,8 @@ export default function SegmentedControl<Value extends string>({
                   variant="captionStrong"
                   color={isSelected ? "inverse" : "primary"}
                   numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={fontScaleLimits.compact}
                 >
                   {label}
                 </AppText>
@@ -64,7 +60,7 @@ export default function SegmentedControl<Value extends string>({
             </Touchable>
           )
         })}
-      </ScrollView>
+      </View>
     </View>
   )
 }

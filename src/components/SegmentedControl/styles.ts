@@ -13,9 +13,11 @@ export default StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },
-  segments: { flexGrow: 1, paddingHorizontal: spacing.xxs },
+  segments: { flexDirection: "row", paddingHorizontal: spacing.xxs },
   touchTarget: {
     flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: TRACK_INSET + spacing.xxs,
   },

@@ -4,16 +4,17 @@ import { colors, fonts, shadows, sizes, spacing } from "styles/theme"
 export default StyleSheet.create({
   bar: {
     flexDirection: "row",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     boxShadow: shadows.pinned,
   },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 60,
+    minWidth: 52,
     alignItems: "center",
     gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingTop: 10,
   },
   icon: { width: sizes.touchTarget, alignItems: "center" },

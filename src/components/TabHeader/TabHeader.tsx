@@ -1,7 +1,6 @@
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
-import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
 type Props = {
@@ -20,7 +19,6 @@ export default function TabHeader({ title, trailing, children }: Props) {
           variant="tabTitle"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={fontScaleLimits.compact}
           style={styles.title}
         >
           {title}

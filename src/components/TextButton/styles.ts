@@ -4,6 +4,7 @@ import { sizes, spacing } from "styles/theme"
 export default StyleSheet.create({
   button: {
     minWidth: sizes.touchTarget,
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",

@@ -10,6 +10,7 @@ import TextButton from "components/TextButton/TextButton"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { useBottomPadding } from "hooks/useBottomPadding"
 import { dismissToast, useCurrentToast } from "services/toast/toast"
+import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
 const SHORT_DURATION_MS = 3500
@@ -48,7 +49,11 @@ export default function ToastHost() {
       <FadeInView key={message} style={styles.toast}>
         {tone && <Icon icon={TONE_ICONS[tone]} color="inverse" />}
         <View accessible role="alert" style={styles.message}>
-          <AppText variant="label" color="inverse">
+          <AppText
+            variant="label"
+            color="inverse"
+            maxFontSizeMultiplier={fontScaleLimits.moderate}
+          >
             {message}
           </AppText>
         </View>

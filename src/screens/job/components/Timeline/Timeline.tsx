@@ -9,6 +9,7 @@ import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { formatTimestamp } from "utils/dateFormat"
 import { describeJobEvent } from "utils/jobEvents"
 import { joinDetails } from "utils/text"
@@ -20,6 +21,7 @@ type Props = { job: JobDetail }
 export default function Timeline({ job }: Props) {
   const { t } = useTranslation("job")
   const { id: userId } = useCurrentUser()
+  const isLargeText = useIsLargeText()
   const [isExpandedByUser, setIsExpandedByUser] = useState<boolean>()
   const isExpanded = isExpandedByUser ?? job.quotes.length === 0
   const timeZone = job.location.timezone
@@ -29,7 +31,7 @@ export default function Timeline({ job }: Props) {
   return (
     <View style={[styles.timeline, !isExpanded && styles.collapsed]}>
       <Divider />
-      <Row justify="space-between">
+      <Row justify="space-between" isWrapping={isLargeText}>
         <AppText variant="caption" color="secondary" numberOfLines={2}>
           {isExpanded
             ? t("timeline.eventCount", { count: job.events.length })

@@ -1,4 +1,5 @@
 import AppText from "components/AppText/AppText"
+import Divider from "components/Divider/Divider"
 import IconText from "components/IconText/IconText"
 import Row from "components/Row/Row"
 import { useIsOnline } from "hooks/useIsOnline"
@@ -7,6 +8,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ListRow from "components/ListRow/ListRow"
 import type { NotificationPreference } from "services/api/notifications"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { fontScaleLimits } from "styles/theme"
 import PreferenceToggle from "../PreferenceToggle/PreferenceToggle"
 import styles from "./styles"
@@ -17,6 +19,7 @@ type Props = { preferences: NotificationPreference[] }
 export default function PreferenceTable({ preferences }: Props) {
   const { t } = useTranslation(["notifications", "common"])
   const isOnline = useIsOnline()
+  const isLargeText = useIsLargeText()
   const topics = [...new Set(preferences.map(({ topic }) => topic))]
   const channels = [...new Set(preferences.map(({ channel }) => channel))]
 
@@ -29,6 +32,26 @@ export default function PreferenceTable({ preferences }: Props) {
         {preference && (
           <PreferenceToggle preference={preference} isDisabled={!isOnline} />
         )}
+      </View>
+    )
+  }
+
+  function renderTopic(topic: NotificationPreference["topic"]) {
+    const cells = (
+      <Row gap="xs" justify="flex-end" style={styles.cells}>
+        {channels.map((channel) => renderCell(topic, channel))}
+      </Row>
+    )
+    return (
+      <View key={topic}>
+        <ListRow
+          title={t(`settings.topics.${topic}.title`)}
+          subtitle={t(`settings.topics.${topic}.description`)}
+          action={!isLargeText && cells}
+          hasDivider={false}
+        />
+        {isLargeText && cells}
+        <Divider />
       </View>
     )
   }
@@ -52,18 +75,7 @@ export default function PreferenceTable({ preferences }: Props) {
             </View>
           ))}
         </Row>
-        {topics.map((topic) => (
-          <ListRow
-            key={topic}
-            title={t(`settings.topics.${topic}.title`)}
-            subtitle={t(`settings.topics.${topic}.description`)}
-            action={
-              <Row gap="xs">
-                {channels.map((channel) => renderCell(topic, channel))}
-              </Row>
-            }
-          />
-        ))}
+        {topics.map(renderTopic)}
       </View>
     </>
   )

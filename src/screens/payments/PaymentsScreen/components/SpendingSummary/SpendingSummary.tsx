@@ -2,7 +2,6 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import { useTranslation } from "react-i18next"
 import type { Spending } from "services/api/spending"
-import { fontScaleLimits } from "styles/theme"
 import { formatMoney, formatPercent } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
@@ -14,12 +13,7 @@ export default function SpendingSummary({ spending }: Props) {
 
   return (
     <Column accessible>
-      <AppText
-        variant="amount"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={fontScaleLimits.compact}
-      >
+      <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(spending.total, spending.currency)}
       </AppText>
       <AppText variant="caption" color="secondary">

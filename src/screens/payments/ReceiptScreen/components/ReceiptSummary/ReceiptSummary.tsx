@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { describePaymentMethod } from "screens/payments/describePaymentMethod"
 import type { Receipt } from "services/api/payments"
-import { fontScaleLimits } from "styles/theme"
 import { formatDate, formatTime } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { formatMoney } from "utils/numberFormat"
@@ -24,12 +23,7 @@ export default function ReceiptSummary({ receipt }: Props) {
     <>
       <View accessible style={styles.amount}>
         <IconTile icon={Check} tone="success" />
-        <AppText
-          variant="amount"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={fontScaleLimits.compact}
-        >
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(receipt.amount, receipt.currency)}
         </AppText>
         <AppText color="secondary" align="center">

@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  group: { paddingBottom: spacing.md },
+  group: { paddingTop: spacing.md },
 })

@@ -62,6 +62,7 @@ export default function HomeHeader() {
           <AppText
             color="secondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
             style={styles.shrinkingText}
           >
             {t("home.search")}
