@@ -52,8 +52,12 @@ export function useMarkMessagesRead(
           body: { lastMessageId: messageId },
         })
       ),
-    onSuccess() {
+    async onSuccess() {
       patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
+      // Invalidation does not restart a first fetch, which may predate this write.
+      await runtime.queryClient.cancelQueries({
+        queryKey: getQueryKey("/me/unread-counts"),
+      })
       invalidatePaths(runtime.queryClient, UNREAD_PATHS)
     },
   })
