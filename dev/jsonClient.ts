@@ -1,5 +1,5 @@
 /** A minimal API client for the account switcher and for test set-up. */
-export interface JsonClient {
+export type JsonClient = {
   get<Data>(path: string): Promise<Data>
   post<Data>(path: string, body?: object): Promise<Data>
   put<Data>(path: string, body: object): Promise<Data>

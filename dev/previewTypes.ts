@@ -4,7 +4,7 @@ import type { PermissionKind } from "services/device/types"
 export type SessionData = Schemas["Session"]
 
 /** What the frame's panel and Playwright can do to the running preview. */
-interface PreviewControls {
+type PreviewControls = {
   isReady(): boolean
   navigate(routeName: string, params?: object): void
   openLink(url: string): void

@@ -16,7 +16,7 @@ import { readPhotoFixture } from "./api/photos"
 type SharedFile = Parameters<DeviceServices["sharing"]["shareFile"]>[0]
 
 /** Every method is a `jest.fn` that behaves as a phone's does by default. */
-export interface FakeDevice extends jest.MockedObjectDeep<DeviceServices> {
+export type FakeDevice = jest.MockedObjectDeep<DeviceServices> & {
   /** Returns a file in the phone's cache, for a picker to resolve to. */
   createFile(name: string, mimeType: string, content: BlobPart): LocalFile
   createPhoto(): LocalFile

@@ -8,7 +8,7 @@ import { Session } from "services/session/Session"
 import type { Account } from "./api/accounts"
 import { createFakeDevice, type FakeDevice } from "./fakeDevice"
 
-interface RenderAppOptions {
+type RenderAppOptions = {
   /** The user who is signed in at launch. */
   account?: Account
   device?: FakeDevice
@@ -17,7 +17,7 @@ interface RenderAppOptions {
   params?: object
 }
 
-export interface RenderedApp {
+export type RenderedApp = {
   device: FakeDevice
   navigate(route: string, params?: object): void
   /** Goes back as a swipe or the Android back button does. */

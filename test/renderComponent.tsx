@@ -11,7 +11,7 @@ import type { CurrentUser } from "services/session/Session"
 import { CurrentUserContext } from "services/session/useCurrentUser"
 import { createFakeDevice, type FakeDevice } from "./fakeDevice"
 
-interface RenderComponentOptions {
+type RenderComponentOptions = {
   device?: FakeDevice
   user?: CurrentUser | null
 }

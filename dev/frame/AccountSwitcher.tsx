@@ -5,11 +5,11 @@ import { apiUrl } from "../apiUrl"
 import { createJsonClient } from "../jsonClient"
 import type { SessionData } from "../previewTypes"
 
-interface AccountSwitcherProps {
+type AccountSwitcherProps = {
   onSwitch(session: SessionData | null): void
 }
 
-interface Vendor {
+type Vendor = {
   id: string
   name: string
 }

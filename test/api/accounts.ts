@@ -4,7 +4,7 @@ import devAccounts from "../../dev/accounts.json"
 import type { JsonClient } from "../../dev/jsonClient"
 import { createTestClient } from "./client"
 
-export interface Credentials {
+export type Credentials = {
   email: string
   password: string
 }

@@ -9,7 +9,7 @@ import {
 
 const CATEGORY_SLUG = "fryer-repair"
 
-interface FryerScenario extends Restaurant {
+type FryerScenario = Restaurant & {
   unit: Schemas["Equipment"]
   /** The text of the QR code on the unit's label. */
   labelLink: string

@@ -13,16 +13,17 @@ type Job = Schemas["JobDetail"]
 export type JobStage =
   Job["status"] | "accepted" | "slots_proposed" | "work_finished"
 
-export interface JobScenario extends Restaurant, VendorWithUser {
-  coordinator: Account
-  /** The job as the last action returned it. */
-  job: Job
-  stage: JobStage
-  quoteTotal: string
-  invoiceTotal: string
-}
+export type JobScenario = Restaurant &
+  VendorWithUser & {
+    coordinator: Account
+    /** The job as the last action returned it. */
+    job: Job
+    stage: JobStage
+    quoteTotal: string
+    invoiceTotal: string
+  }
 
-interface JobOptions {
+type JobOptions = {
   stage?: JobStage
   restaurant?: Restaurant
   vendor?: VendorWithUser
@@ -33,7 +34,7 @@ interface JobOptions {
   request?: object
 }
 
-interface Step {
+type Step = {
   from: JobStage
   actor: "approver" | "coordinator" | "vendorUser"
   getPath(job: Job): string

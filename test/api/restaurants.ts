@@ -7,7 +7,7 @@ import {
 } from "./accounts"
 import { getCategory } from "./categories"
 
-export interface Restaurant {
+export type Restaurant = {
   approver: Account
   requester: Account
   location: Schemas["Location"]

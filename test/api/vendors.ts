@@ -3,7 +3,7 @@ import type { Schemas } from "services/api/types"
 import { type Account, inviteUser, signInAsRole } from "./accounts"
 import { DEFAULT_CATEGORY_SLUG, getCategory } from "./categories"
 
-export interface VendorWithUser {
+export type VendorWithUser = {
   vendor: Schemas["Vendor"]
   vendorUser: Account
   rateCard: Schemas["RateCard"]

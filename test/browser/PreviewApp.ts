@@ -11,7 +11,7 @@ import { listSeriousViolations, listSmallTouchTargets } from "./accessibility"
 import { BrowserNetwork } from "./BrowserNetwork"
 import { scaleText } from "./scaleText"
 
-interface OpenOptions {
+type OpenOptions = {
   /** A login from dev/accounts.json. With neither this nor `account`: signed out. */
   role?: Schemas["Role"]
   account?: Account
@@ -19,7 +19,7 @@ interface OpenOptions {
   params?: object
 }
 
-interface CaptureOptions {
+type CaptureOptions = {
   /** Building a scenario sends notifications, so their banner is hidden by default. */
   showsBanner?: boolean
 }

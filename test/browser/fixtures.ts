@@ -3,7 +3,7 @@ import { PreviewApp } from "./PreviewApp"
 
 export { expect }
 
-interface Fixtures {
+type Fixtures = {
   app: PreviewApp
   /** Launches the app, signed out, on one more phone with storage of its own. */
   openPhone: () => Promise<Page>

@@ -22,7 +22,7 @@ const restaurantSchema = z.object({
 const approvalSchema = z.object({ approvalLimit: approvalLimitSchema })
 
 /** One form for each step, so that a step validates only its own fields. */
-export interface SignUpForms {
+export type SignUpForms = {
   restaurant: UseFormReturn<z.input<typeof restaurantSchema>>
   location: LocationForm
   approval: UseFormReturn<z.input<typeof approvalSchema>>

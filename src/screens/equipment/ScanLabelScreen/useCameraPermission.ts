@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from "react"
 import { useDevice } from "services/runtime/useRuntime"
 
-interface CameraPermission {
+type CameraPermission = {
   status: "pending" | "granted" | "denied"
   requestPermission(): void
 }

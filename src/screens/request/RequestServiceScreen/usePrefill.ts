@@ -9,7 +9,7 @@ import { createRequestValues, type RequestValues } from "../requestForm"
 import type { RequestServiceParams } from "../routes"
 import { listRequestDrafts } from "./drafts"
 
-export interface Prefill {
+export type Prefill = {
   values: RequestValues
   /** The restaurant that a coordinator is asking for. */
   orgId?: string

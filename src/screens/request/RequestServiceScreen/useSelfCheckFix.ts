@@ -7,7 +7,7 @@ import type { SelfCheck } from "../guidance/symptoms"
 import type { RequestValues } from "../requestForm"
 import { useRequestDraft } from "./drafts"
 
-interface SelfCheckFix {
+type SelfCheckFix = {
   /** Drops the request, after noting the fix in its unit's history. */
   reportFix(selfCheck: SelfCheck): void
   isRecording: boolean

@@ -10,7 +10,7 @@ import { showToast } from "services/toast/toast"
 import type { RequestValues } from "../requestForm"
 import { useRequestDraft } from "./drafts"
 
-interface RequestSender {
+type RequestSender = {
   sendRequest(request: RequestInput): Promise<void>
   /** Set once the server or the queue has the request. */
   outcome?: Exclude<SendOutcome, { status: "refused" }>

@@ -5,7 +5,7 @@ import type { Schemas } from "services/api/types"
 export type Symptom = keyof typeof requestText.symptoms
 export type SelfCheck = Schemas["SelfCheck"]
 
-interface Guidance {
+type Guidance = {
   /** Each symptom chip, in order, with the urgency that it sets by default. */
   symptoms: Partial<Record<Symptom, Schemas["Urgency"]>>
   /** None may need tools, or involve panels, roofs, gas lines or refrigerant. */

@@ -9,7 +9,7 @@ const HAZARD_BY_SYMPTOM: Partial<Record<Symptom, Hazard>> = {
   sparks: "fire",
 }
 
-interface Triage {
+type Triage = {
   hazard: Hazard | null
   urgency: Schemas["Urgency"]
 }

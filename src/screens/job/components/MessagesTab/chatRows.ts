@@ -11,7 +11,7 @@ export type ChatRow = { key: string; at: string } & (
   | { type: "queued"; message: QueuedMessage }
 )
 
-interface ChatContent {
+type ChatContent = {
   /** Newest first. */
   messages: readonly Message[]
   hasOlderMessages: boolean

@@ -5,7 +5,7 @@ import { useAppSelector } from "store/store"
 import { removeDraft, setDraft } from "store/workspace"
 import { createUuid } from "utils/createUuid"
 
-export interface MessageDraft {
+export type MessageDraft = {
   text: string
   photos: StoredPhoto[]
 }

@@ -10,7 +10,7 @@ import { useRuntime } from "services/runtime/useRuntime"
 import { getNotificationTarget } from "../../notificationTarget"
 import { TOPIC_ICONS } from "../../topicIcons"
 
-interface IncomingAlert {
+type IncomingAlert = {
   icon: IconComponent
   title: string
   body: string

@@ -19,7 +19,7 @@ import ServiceSection from "../ServiceSection/ServiceSection"
 /** A search of this many words describes the problem, and is not typed again. */
 const MIN_DESCRIPTION_WORD_COUNT = 3
 
-export interface ServiceChoice {
+export type ServiceChoice = {
   categoryId: string
   equipmentId: string | null
   description: string

@@ -19,7 +19,7 @@ const TASK_KINDS = [
   },
 ] as const
 
-export interface Task {
+export type Task = {
   name: (typeof TASK_KINDS)[number]["name"]
   nextSteps: Schemas["NextStep"][]
   jobCount: number

@@ -5,7 +5,7 @@ import type { ChatRow } from "../../chatRows"
 
 const END_THRESHOLD = 100
 
-interface ScrollProps {
+type ScrollProps = {
   ref: RefObject<FlashListRef<ChatRow> | null>
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void
   onLayout(): void
