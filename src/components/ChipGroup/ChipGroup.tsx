@@ -54,7 +54,7 @@ export default function ChipGroup<Value>({
           />
         ))}
       </ChipRow>
-      <FieldMessage error={error} />
+      <FieldMessage label={label} error={error} />
     </Column>
   )
 }

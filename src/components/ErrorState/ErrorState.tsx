@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next"
 import EmptyState from "components/EmptyState/EmptyState"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { useIsOnline } from "hooks/useIsOnline"
 import { getErrorMessage } from "services/api/errors"
 
@@ -8,6 +9,7 @@ type Props = { error: unknown; onRetry: () => unknown; isCompact?: boolean }
 export default function ErrorState({ error, onRetry, isCompact }: Props) {
   const { t } = useTranslation("common")
   const isOnline = useIsOnline()
+  useAnnouncement(isOnline ? t("states.failedTitle") : undefined)
 
   // Queries resume by themselves on reconnect, so Retry would do nothing here.
   if (!isOnline) {

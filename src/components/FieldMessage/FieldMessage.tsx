@@ -1,12 +1,18 @@
 import AppText from "components/AppText/AppText"
 import { useAnnouncement } from "hooks/useAnnouncement"
+import { joinDetails } from "utils/text"
 import styles from "./styles"
 
-type Props = { error?: string; hint?: string }
+type Props = {
+  /** Names the field when its error is announced. */
+  label?: string
+  error?: string
+  hint?: string
+}
 
 /** The line under a field: its error, or otherwise its hint. */
-export default function FieldMessage({ error, hint }: Props) {
-  useAnnouncement(error)
+export default function FieldMessage({ label, error, hint }: Props) {
+  useAnnouncement(error && joinDetails([label, error]))
   if (!error && !hint) {
     return null
   }

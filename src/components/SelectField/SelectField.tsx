@@ -37,6 +37,7 @@ export default function SelectField({
       <Touchable
         aria-label={label}
         accessibilityValue={{ text: valueLabel }}
+        accessibilityHint={error ?? hint}
         disabled={isDisabled}
         onPress={() => onPress()}
       >
@@ -54,7 +55,7 @@ export default function SelectField({
           </AppText>
         </FieldFrame>
       </Touchable>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage label={label} error={error} hint={hint} />
     </View>
   )
 }

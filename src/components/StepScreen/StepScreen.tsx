@@ -4,6 +4,7 @@ import Screen from "components/Screen/Screen"
 import SlideInView, {
   type SlideDirection,
 } from "components/SlideInView/SlideInView"
+import { useAnnouncement } from "hooks/useAnnouncement"
 import { useHardwareBack } from "hooks/useHardwareBack"
 import X from "lucide-react-native/icons/x"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -39,7 +40,9 @@ export default function StepScreen({
 }: Props) {
   const { t } = useTranslation("common")
   const navigation = useRootNavigation()
+  const step = { current: stepNumber, total: stepCount }
   useHardwareBack(onBack)
+  useAnnouncement(t("step", step))
 
   return (
     <Screen
@@ -47,7 +50,7 @@ export default function StepScreen({
         <Header
           title={title}
           subtitle={subtitle}
-          step={{ current: stepNumber, total: stepCount }}
+          step={step}
           onBack={onBack}
           trailing={
             <IconButton

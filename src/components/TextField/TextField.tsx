@@ -117,7 +117,7 @@ export default function TextField({
           </Row>
         </FieldFrame>
       </Pressable>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage label={label} error={error} hint={hint} />
     </View>
   )
 }
