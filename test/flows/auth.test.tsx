@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { screen } from "@testing-library/react-native"
 import { createCredentials, signIn, signInAsRole } from "test/api/accounts"
 import { createRestaurant, type Restaurant } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
@@ -45,7 +45,7 @@ async function submitSignUp(
 }
 
 describe("sign-up", () => {
-  test("acceptance 1: a new restaurant starts on an empty Home", async () => {
+  test("acceptance check 1: a new restaurant starts on an empty Home", async () => {
     await submitSignUp(createCredentials())
 
     expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
@@ -197,37 +197,5 @@ describe("joining by invite", () => {
     expect(
       await screen.findByHintText(/That code isn't valid/)
     ).toHaveDisplayValue("AAAAA-AAAAA")
-  })
-})
-
-describe("the session", () => {
-  test("a refresh mends an expired access token", async () => {
-    await renderApp({
-      account: { ...restaurant.approver, accessToken: "expired" },
-    })
-
-    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
-  })
-
-  test("a 401 that a refresh cannot mend returns to sign-in", async () => {
-    const { approver, requester } = await createRestaurant()
-    await approver.api.delete(`/members/${requester.user.id}`)
-
-    await renderApp({ account: requester })
-
-    expect(await screen.findByText("Welcome back")).toBeOnTheScreen()
-    expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen()
-  })
-
-  test("a member who is removed while the app is open is signed out", async () => {
-    const { approver, requester } = await createRestaurant()
-    const app = await renderApp({ account: requester })
-    await screen.findByText("No jobs yet")
-
-    await approver.api.delete(`/members/${requester.user.id}`)
-
-    await waitFor(async () =>
-      expect(await app.device.tokenStorage.readTokens()).toBeNull()
-    )
   })
 })

@@ -4,6 +4,7 @@ import { listEmails } from "test/api/server"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
 import { fillFields, pressText } from "test/interactions"
+import { network } from "test/network"
 import { createUuid } from "utils/createUuid"
 
 describe("vendors", () => {
@@ -64,6 +65,20 @@ describe("vendors", () => {
     await pressText("Remove")
 
     expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
+  })
+
+  test("an offline search does not show the rows of the last one", async () => {
+    const { vendor } = await createVendor()
+    await openAsCoordinator("Tabs", { screen: "Vendors" })
+    await fillFields({ "Name or postcode": vendor.name })
+    await screen.findByText(vendor.name)
+    network.goOffline()
+
+    await fillFields({ "Name or postcode": "07030" })
+
+    expect(
+      await screen.findByText(/as soon as you're back online/)
+    ).toBeOnTheScreen()
   })
 
   test("a vendor is archived after a confirmation", async () => {
