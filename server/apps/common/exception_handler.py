@@ -72,7 +72,8 @@ def _flatten_messages(detail: Any, path: tuple[str, ...]) -> Iterator[tuple[str,
             is_field = key != api_settings.NON_FIELD_ERRORS_KEY
             yield from _flatten_messages(child, (*path, str(key)) if is_field else path)
     elif isinstance(detail, str):
-        yield ".".join(path), str(detail)
+        # A message can quote an unpaired surrogate, which UTF-8 cannot encode.
+        yield ".".join(path), detail.encode(errors="replace").decode()
     elif detail and isinstance(detail[0], str):
         yield from _flatten_messages(detail[0], path)
     else:

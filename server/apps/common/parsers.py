@@ -12,12 +12,27 @@ MAX_VALUE_COUNT = 50_000
 
 
 class BoundedJSONParser(CamelCaseJSONParser):
-    def parse(self, stream: IO[bytes], *args: Any, **kwargs: Any) -> Any:
+    def parse(
+        self, stream: IO[bytes], media_type: str, parser_context: dict[str, Any]
+    ) -> Any:
         content = stream.read()
         # Each nested value follows one of these characters.
         if sum(map(content.count, (b",", b"[", b"{"))) > MAX_VALUE_COUNT:
             raise BodyTooLargeError
         try:
-            return super().parse(BytesIO(content), *args, **kwargs)
+            body = super().parse(BytesIO(content), media_type, parser_context)
+            is_patch = parser_context["request"].method == "PATCH"
+            return body if is_patch else _omit_nulls(body)
         except RecursionError as error:
             raise ParseError from error
+
+
+def _omit_nulls(value: Any) -> Any:
+    """Many clients send null for an absent field. Only in a PATCH does it clear one."""
+    if isinstance(value, dict):
+        return {
+            key: _omit_nulls(item) for key, item in value.items() if item is not None
+        }
+    if isinstance(value, list):
+        return [_omit_nulls(item) for item in value]
+    return value

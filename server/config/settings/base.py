@@ -90,8 +90,6 @@ REST_FRAMEWORK: dict[str, Any] = {
     # The number of reverse proxies whose X-Forwarded-For entries are trusted.
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
     "UNAUTHENTICATED_USER": None,
-    # An error can quote an unpaired surrogate, which UTF-8 cannot encode.
-    "UNICODE_JSON": False,
     "URL_FORMAT_OVERRIDE": None,
 }
 

@@ -44,6 +44,10 @@ class Call:
         return self.request_line.split()[1]
 
     @property
+    def path(self):
+        return urlsplit(self.url).path
+
+    @property
     def query(self):
         return dict(parse_qsl(urlsplit(self.url).query))
 

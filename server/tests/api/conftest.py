@@ -12,16 +12,13 @@ from tests.api.dataset.values import CALL_TIME, CREATION_TIME
 @pytest.fixture(scope="package")
 def datasets(django_db_setup, django_db_blocker):
     """Two datasets that the package's tests share, in a transaction of their own."""
-    with (
-        django_db_blocker.unblock(),
-        transaction.atomic(),
-        time_machine.travel(CREATION_TIME, tick=False) as traveller,
-    ):
-        datasets = create_dataset(1), create_dataset(2)
+    with django_db_blocker.unblock(), transaction.atomic():
+        with time_machine.travel(CREATION_TIME):
+            datasets = create_dataset(1), create_dataset(2)
         # Runs the deferred checks now, which every test's teardown would repeat.
         connection.check_constraints()
-        traveller.move_to(CALL_TIME)
-        yield datasets
+        with time_machine.travel(CALL_TIME, tick=False):
+            yield datasets
         transaction.set_rollback(True)
 
 
