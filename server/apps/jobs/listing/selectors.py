@@ -2,7 +2,7 @@ from functools import cache
 from typing import Any
 
 from django.db.models import Count, F, Q, QuerySet, TextField, Value
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -67,7 +67,7 @@ def _get_all_summaries(language: str, is_coordinator: bool) -> QuerySet[Job, Any
         location_name=F("location__name"),
         postcode=F("location__postcode"),
         timezone=F("location__timezone"),
-        category_name=KT(f"category__names__{language}"),
+        category_name=KeyTextTransform(language, "category__names"),
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         hourly_rate=F("assignment__hourly_rate"),
