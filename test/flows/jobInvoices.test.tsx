@@ -9,15 +9,20 @@ import {
 } from "test/jobDetailSteps"
 import { fetchJob } from "test/vendorSteps"
 
-test("acceptance check 7: a flagged invoice cannot be approved without a note", async () => {
+/** Presses Approve on an invoice of 600 against a quote of 500. */
+async function openFlaggedApproval() {
   const scenario = await createJob({
     stage: "invoiced",
     invoiceTotal: "600.00",
   })
   await openJob(scenario, scenario.approver)
-
   await pressLabel("Approve $600.00")
-  const sheet = await findSheet("Approve this invoice?")
+  return findSheet("Approve this invoice?")
+}
+
+test("acceptance check 7: a flagged invoice cannot be approved without a note", async () => {
+  const sheet = await openFlaggedApproval()
+
   fireEvent.changeText(sheet.getByLabelText("Note (required)"), "   ")
 
   expect(
@@ -27,14 +32,8 @@ test("acceptance check 7: a flagged invoice cannot be approved without a note", 
 })
 
 test("acceptance check 7: a flagged invoice is approved with a note", async () => {
-  const scenario = await createJob({
-    stage: "invoiced",
-    invoiceTotal: "600.00",
-  })
-  await openJob(scenario, scenario.approver)
+  const sheet = await openFlaggedApproval()
 
-  await pressLabel("Approve $600.00")
-  const sheet = await findSheet("Approve this invoice?")
   fireEvent.changeText(
     sheet.getByLabelText("Note (required)"),
     "Agreed by phone"

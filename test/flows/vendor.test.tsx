@@ -3,7 +3,13 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes"
 import { subDays } from "date-fns/subDays"
 import en from "locales/en"
 import { createJob } from "test/api/jobs"
-import { fillFields, pressLabel, pressText } from "test/interactions"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
+import { postAsVendor } from "test/jobDetailSteps"
 import { network } from "test/network"
 import { renderApp, renderTab } from "test/renderApp"
 import { fetchJob, openJobRoute, sendVisitReport } from "test/vendorSteps"
@@ -168,6 +174,25 @@ describe("visits", () => {
     await screen.findByText("Time corrected")
     const [visit] = (await fetchJob(scenario)).appointments
     expect(visit.startedAt).toMatch(/T07:00:00/)
+  })
+
+  test("an unsent report does not fill in the return visit's", async () => {
+    const scenario = await createJob({ stage: "in_progress" })
+    const app = await openJobRoute(scenario)
+    await pressText("Finish visit")
+    await fillFields({ "Work notes": "The valve is on order." })
+    app.goBack()
+    await postAsVendor(scenario, "visit/finish", {
+      note: "Sent by the office.",
+      isWorkFinished: false,
+    })
+
+    await pressText("Back on site")
+    await pressText("Start now")
+    await waitUntilRemoved("Start now")
+    await pressText("Finish visit")
+
+    expect(await screen.findByLabelText("Work notes")).toHaveDisplayValue("")
   })
 
   test("a visit report carries its photo and PDF certificate", async () => {

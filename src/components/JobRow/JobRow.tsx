@@ -1,8 +1,8 @@
 import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import ListRow from "components/ListRow/ListRow"
 import RecurringMark from "components/RecurringMark/RecurringMark"
-import Tag from "components/Tag/Tag"
 import UnreadMessagesMark from "components/UnreadMessagesMark/UnreadMessagesMark"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ComponentProps, memo } from "react"
 import { useTranslation } from "react-i18next"
@@ -31,7 +31,7 @@ function JobRow({ job, leading, ...rowProps }: Props) {
 
   function renderMark() {
     if (isEmergency) {
-      return <Tag isSolid tone="accent" label={t("urgency.emergency")} />
+      return <UrgencyTag urgency="emergency" />
     }
     return job.dueDate ? <RecurringMark /> : undefined
   }

@@ -1,10 +1,10 @@
-import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import Row from "components/Row/Row"
-import Tag from "components/Tag/Tag"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatTime, formatWindow } from "utils/dateFormat"
@@ -19,11 +19,10 @@ type Props = {
 }
 
 export default function StatusCard({ job, timeZone, children }: Props) {
-  const { t } = useTranslation(["job", "jobStatus"])
+  const { t } = useTranslation("job")
   const { role } = useCurrentUser()
   const status = describeJobStatus(job, role)
   const step = getProgressStep(job)
-  const isEmergency = job.urgency === "emergency"
 
   function describeNextStep(): string {
     if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
@@ -48,13 +47,7 @@ export default function StatusCard({ job, timeZone, children }: Props) {
           <AppText role="heading" variant="rowTitle" color={status.tone}>
             {status.title}
           </AppText>
-          {job.nextStep !== "none" && (
-            <Tag
-              label={t(`jobStatus:urgency.${job.urgency}`)}
-              tone={isEmergency ? "accent" : "neutral"}
-              isSolid={isEmergency}
-            />
-          )}
+          {job.nextStep !== "none" && <UrgencyTag urgency={job.urgency} />}
         </Row>
         <AppText variant="caption" color="secondary">
           {describeNextStep()}

@@ -6,12 +6,12 @@ import Divider from "components/Divider/Divider"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useIsOnline } from "hooks/useIsOnline"
 import MessageCircle from "lucide-react-native/icons/message-circle"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import UrgencyTag from "screens/coordinator/components/UrgencyTag/UrgencyTag"
 import { describeReturn } from "screens/coordinator/returnReason"
 import { useUpdateRequest } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
@@ -49,7 +49,7 @@ export default function RequestCard({ job }: { job: JobDetail }) {
             {joinDetails([job.location.name, job.equipment?.label])}
           </AppText>
         </Column>
-        <UrgencyTag urgency={job.urgency} />
+        <UrgencyTag isCompact urgency={job.urgency} />
       </Row>
       <AppText numberOfLines={4}>{job.description}</AppText>
       {job.photos.length > 0 && <PhotoThumbnails photos={job.photos} />}

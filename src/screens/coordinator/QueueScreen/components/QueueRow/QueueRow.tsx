@@ -1,8 +1,8 @@
 import JobRow from "components/JobRow/JobRow"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useNow } from "hooks/useNow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { memo } from "react"
-import UrgencyTag from "screens/coordinator/components/UrgencyTag/UrgencyTag"
 import type { JobSummary } from "services/api/jobs"
 import type { TextColor } from "styles/theme"
 import { joinDetails } from "utils/text"
@@ -31,7 +31,7 @@ function QueueRow({ job }: { job: JobSummary }) {
         job.vendorName ?? job.postcode,
       ])}
       value={undefined}
-      trailing={<UrgencyTag urgency={job.urgency} />}
+      trailing={<UrgencyTag isCompact urgency={job.urgency} />}
       onPress={() => navigation.navigate(routeName, { jobId: job.id })}
     />
   )

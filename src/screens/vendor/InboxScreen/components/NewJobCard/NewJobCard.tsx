@@ -6,6 +6,7 @@ import ListRow from "components/ListRow/ListRow"
 import Row from "components/Row/Row"
 import Tag from "components/Tag/Tag"
 import Touchable from "components/Touchable/Touchable"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { isFuture } from "date-fns/isFuture"
 import { useAcceptJob } from "hooks/useAcceptJob"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -47,15 +48,11 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
         onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
       >
         <Row isWrapping justify="space-between">
-          <Tag
-            label={t(
-              dueDate && !isEmergency
-                ? "jobStatus:recurring"
-                : `jobStatus:urgency.${job.urgency}`
-            )}
-            tone={isEmergency ? "accent" : "neutral"}
-            isSolid={isEmergency}
-          />
+          {dueDate && !isEmergency ? (
+            <Tag label={t("jobStatus:recurring")} />
+          ) : (
+            <UrgencyTag urgency={job.urgency} />
+          )}
           {job.acceptanceDeadline && (
             <AcceptanceCountdown deadline={job.acceptanceDeadline} />
           )}

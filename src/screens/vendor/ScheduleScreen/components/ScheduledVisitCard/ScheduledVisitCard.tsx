@@ -6,6 +6,7 @@ import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import Row from "components/Row/Row"
 import Tag from "components/Tag/Tag"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { differenceInDays } from "date-fns/differenceInDays"
 import { isBefore } from "date-fns/isBefore"
 import { useExternalLinks } from "hooks/useExternalLinks"
@@ -38,10 +39,7 @@ export default function ScheduledVisitCard({ visit, now }: Props) {
       return <Tag tone="info" label={t("schedule.started")} />
     if (isBefore(visit.end, now))
       return <Tag tone="warning" label={t("schedule.overdue")} />
-    if (visit.urgency === "emergency")
-      return (
-        <Tag isSolid tone="accent" label={t("jobStatus:urgency.emergency")} />
-      )
+    if (visit.urgency === "emergency") return <UrgencyTag urgency="emergency" />
     return visit.dueDate ? <Tag label={t("jobStatus:recurring")} /> : null
   }
 
