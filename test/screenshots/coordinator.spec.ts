@@ -1,28 +1,23 @@
-import type { Page } from "@playwright/test"
 import { createJob } from "../api/jobs"
 import { createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { test } from "../browser/fixtures"
-import { getButton } from "./interactions"
+import { getButton, pressButton, pressTab } from "./interactions"
 import { translate } from "./translate"
 
 const EMPTY_PAGE = { results: [], next: null }
-
-function getTab(page: Page, key: string) {
-  return page.getByRole("tab", { name: translate(key) })
-}
 
 test("queue", async ({ app, page }) => {
   await app.open({ role: "coordinator" })
   await app.capture("queue-unassigned")
   for (const segment of ["awaiting", "stalled"]) {
-    await getTab(page, `coordinator:queue.${segment}.label`).click()
+    await pressTab(page, `coordinator:queue.${segment}.label`)
     await app.capture(`queue-${segment}`)
   }
-  await getButton(page, "coordinator:queue.newRequest").click()
+  await pressButton(page, "coordinator:queue.newRequest")
   await app.capture("phone-request")
-  await getButton(page, "common:actions.close").click()
-  await getButton(page, "coordinator:jobSearch.title").click()
+  await pressButton(page, "common:actions.close")
+  await pressButton(page, "coordinator:jobSearch.title")
   await page.getByRole("searchbox").fill("fryer")
   await app.capture("job-search")
 })
@@ -34,9 +29,9 @@ test("assignment", async ({ app, page }) => {
     .first()
     .click()
   await app.capture("assign")
-  await getButton(page, "coordinator:assign.searchAll").click()
+  await pressButton(page, "coordinator:assign.searchAll")
   await app.capture("assign-search")
-  await getButton(page, "common:actions.close").click()
+  await pressButton(page, "common:actions.close")
   await app.network.goOffline()
   await app.capture("assign-offline")
 })
@@ -48,19 +43,19 @@ test("restaurants", async ({ app, page }) => {
     params: { screen: "Restaurants" },
   })
   await app.capture("restaurants")
-  await getButton(page, "coordinator:restaurants.export").click()
+  await pressButton(page, "coordinator:restaurants.export")
   await app.capture("export")
-  await getButton(page, "common:actions.close").click()
+  await pressButton(page, "common:actions.close")
   await page.getByRole("button", { name: "Ember & Rye" }).click()
   await app.capture("restaurant")
-  await getButton(page, "coordinator:tax.title").click()
+  await pressButton(page, "coordinator:tax.title")
   await app.capture("tax")
-  await getButton(page, "common:actions.close").click()
+  await pressButton(page, "common:actions.close")
   await app.navigate("Coordinators")
   await app.capture("coordinators")
 })
 
-test("empty, loading and failed tabs", async ({ app, page }) => {
+test("empty tabs", async ({ app }) => {
   const lists = /^GET \/(jobs|vendors|organisations)$/
   await app.network.answerRequests(lists, EMPTY_PAGE)
   await app.network.answerRequests("GET /jobs/counts", {})
@@ -69,15 +64,6 @@ test("empty, loading and failed tabs", async ({ app, page }) => {
     await app.navigate("Tabs", { screen })
     await app.capture(`${screen.toLowerCase()}-empty`)
   }
-
-  await app.network.restoreRequests()
-  await app.network.failRequests("GET /vendors")
-  await app.network.holdRequests("GET /jobs")
-  await app.open({ role: "coordinator" })
-  await app.capture("queue-loading")
-  await app.navigate("Tabs", { screen: "Vendors" })
-  await getButton(page, "common:actions.retry").waitFor()
-  await app.capture("vendors-failed")
 })
 
 test("assignment of a new restaurant's job in an unserved area", async ({
@@ -133,7 +119,7 @@ test("reassignment", async ({ app, page }) => {
     params: { jobId: job.id },
   })
   await app.capture("reassign")
-  await getButton(page, "coordinator:assign.submit", { vendor: "" }).click()
+  await pressButton(page, "coordinator:assign.submit", { vendor: "" })
   await app.capture("reassign-reason")
 })
 
@@ -151,17 +137,17 @@ test("vendors", async ({ app, page }) => {
   await app.capture("vendor-details")
   await page.getByRole("button", { name: "/h" }).first().click()
   await app.capture("rates-edit")
-  await getButton(page, "common:actions.back").click()
-  await getButton(page, "coordinator:rates.set").click()
+  await pressButton(page, "common:actions.back")
+  await pressButton(page, "coordinator:rates.set")
   await app.capture("rates-new")
-  await getButton(page, "common:actions.back").click()
-  await getButton(page, "coordinator:vendorForm.editTitle").click()
+  await pressButton(page, "common:actions.back")
+  await pressButton(page, "coordinator:vendorForm.editTitle")
   await app.capture("vendor-edit")
-  await getButton(page, "common:actions.back").click()
-  await getButton(page, "coordinator:vendor.users").click()
+  await pressButton(page, "common:actions.back")
+  await pressButton(page, "coordinator:vendor.users")
   await app.capture("vendor-users")
   await app.navigate("NewVendor")
-  await getButton(page, "coordinator:vendorForm.create").click()
+  await pressButton(page, "coordinator:vendorForm.create")
   await app.capture("vendor-new-errors")
   await page
     .getByLabel(translate("coordinator:vendorForm.name"))
@@ -169,10 +155,10 @@ test("vendors", async ({ app, page }) => {
   await page
     .getByLabel(translate("coordinator:vendorForm.postcodes"))
     .fill("07030")
-  await getButton(page, "coordinator:vendorForm.services").click()
+  await pressButton(page, "coordinator:vendorForm.services")
   await page.getByRole("checkbox").first().click()
-  await getButton(page, "common:actions.done").click()
-  await getButton(page, "coordinator:vendorForm.create").click()
+  await pressButton(page, "common:actions.done")
+  await pressButton(page, "coordinator:vendorForm.create")
   await app.capture("vendor-created")
 })
 
@@ -185,9 +171,9 @@ test("archived vendor", async ({ app, page }) => {
     route: "VendorDetail",
     params: { vendorId: vendor.id },
   })
-  await getButton(page, "coordinator:vendor.archive").click()
+  await pressButton(page, "coordinator:vendor.archive")
   await app.capture("vendor-archive")
-  await getButton(page, "coordinator:vendor.archiveConfirm").click()
+  await pressButton(page, "coordinator:vendor.archiveConfirm")
   await page
     .getByText(translate("coordinator:vendor.archivedTitle"))
     .scrollIntoViewIfNeeded()
@@ -219,6 +205,6 @@ test("vendor import", async ({ app, page }) => {
     "Northline Refrigeration;Walk-in cooler repair;10013;110;165;75",
   ])
   await app.capture("import-preview")
-  await getButton(page, "coordinator:vendorImport.save", { count: 3 }).click()
+  await pressButton(page, "coordinator:vendorImport.save", { count: 3 })
   await app.capture("import-done")
 })

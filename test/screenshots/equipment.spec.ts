@@ -1,28 +1,13 @@
-import type { Page } from "@playwright/test"
 import { createFryer, createFryerJob } from "../api/equipment"
 import { uploadPhoto } from "../api/photos"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { test } from "../browser/fixtures"
-import { fillFields, pressButton } from "./interactions"
+import { fillFields, getButton, pressButton, pressRow } from "./interactions"
 import { translate } from "./translate"
 
 const EQUIPMENT_TAB = {
   route: "Tabs",
   params: { screen: "Maintenance", params: { segment: "equipment" } },
-}
-
-function pressRow(page: Page, name: string) {
-  return page
-    .getByRole("button", { name })
-    .filter({ visible: true })
-    .last()
-    .click()
-}
-
-function waitForRetry(page: Page) {
-  return page
-    .getByRole("button", { name: translate("common:actions.retry") })
-    .waitFor()
 }
 
 test("list and unit", async ({ app, page }) => {
@@ -58,7 +43,7 @@ test("list states", async ({ app, page }) => {
   const { approver } = await createRestaurant()
   await app.network.failRequests("GET /equipment")
   await app.open({ account: approver, ...EQUIPMENT_TAB })
-  await waitForRetry(page)
+  await getButton(page, "common:actions.retry").waitFor()
   await app.capture("list-failed")
   await app.network.restoreRequests()
   await pressButton(page, "common:actions.retry")
@@ -101,7 +86,7 @@ test("unit states", async ({ app, page }) => {
   await app.capture("unit-archived")
   await app.network.failRequests(`GET /equipment/${failingUnit?.id}/history`)
   await openUnit(failingUnit?.id)
-  await waitForRetry(page)
+  await getButton(page, "common:actions.retry").waitFor()
   await app.capture("unit-failed")
   await app.network.holdRequests(`GET /equipment/${slowUnit?.id}/history`)
   await openUnit(slowUnit?.id)

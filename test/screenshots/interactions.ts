@@ -6,13 +6,25 @@ export function getButton(page: Page, key: string, values?: object): Locator {
   return page.getByRole("button", { name: translate(key, values) }).last()
 }
 
-/** Presses the topmost button whose name contains the text of `key`. */
-export function pressButton(page: Page, key: string): Promise<void> {
-  return page
-    .getByRole("button", { name: translate(key) })
-    .filter({ visible: true })
-    .last()
-    .click()
+export function pressButton(
+  page: Page,
+  key: string,
+  values?: object
+): Promise<void> {
+  return getButton(page, key, values).click()
+}
+
+/** Presses a button that is named by data, which has no translation key. */
+export function pressRow(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name }).last().click()
+}
+
+export function pressTab(page: Page, key: string): Promise<void> {
+  return page.getByRole("tab", { name: translate(key) }).click()
+}
+
+export function chooseOption(page: Page, name: string): Promise<void> {
+  return page.getByRole("radio", { name }).first().click()
 }
 
 /** Types each text into the field whose label has that translation key. */

@@ -6,7 +6,7 @@ import {
 } from "../api/maintenance"
 import { createRestaurant } from "../api/restaurants"
 import { expect, test } from "../browser/fixtures"
-import { pressButton } from "./interactions"
+import { chooseOption, pressButton, pressRow, pressTab } from "./interactions"
 import { translate } from "./translate"
 
 const MAINTENANCE_TAB = {
@@ -16,21 +16,8 @@ const MAINTENANCE_TAB = {
 const LIST_REQUESTS = /^GET \/(plans|recommendations|.*inspection-)/
 const HOOD_NAME = /Hood cleaning|Limpieza de campana/
 
-function showSegment(page: Page, segment: string) {
-  const name = translate(`maintenance:segments.${segment}`)
-  return page.getByRole("tab", { name }).click()
-}
-
-function pressRow(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).last().click()
-}
-
 function goBack(page: Page) {
   return pressRow(page, new RegExp(`^${translate("common:actions.back")}$`))
-}
-
-function chooseOption(page: Page, name: string) {
-  return page.getByRole("radio", { name }).first().click()
 }
 
 test("recommendations and plans", async ({ app, page }) => {
@@ -51,7 +38,7 @@ test("recommendations and plans", async ({ app, page }) => {
   await app.capture("snoozed")
   await goBack(page)
 
-  await showSegment(page, "plans")
+  await pressTab(page, "maintenance:segments.plans")
   await app.capture("plans")
   await pressRow(page, /condens/i)
   await app.capture("plan")
@@ -75,9 +62,9 @@ test("inspection record", async ({ app, page }) => {
 test("a new restaurant", async ({ app, page }) => {
   const { approver } = await createRestaurant()
   await app.open({ account: approver, ...MAINTENANCE_TAB })
-  await showSegment(page, "plans")
+  await pressTab(page, "maintenance:segments.plans")
   await app.capture("plans-empty")
-  await showSegment(page, "recommended")
+  await pressTab(page, "maintenance:segments.recommended")
   await app.capture("recommended-empty")
   await pressButton(page, "maintenance:inspection.title")
   await app.capture("inspection-empty")
@@ -138,7 +125,7 @@ test("a requester, loading and failure", async ({ app, page }) => {
   await app.capture("recommended-loading")
   await app.network.restoreRequests()
   await app.network.failRequests("GET /plans")
-  await showSegment(page, "plans")
+  await pressTab(page, "maintenance:segments.plans")
   await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
   await app.capture("plans-failed")
   await app.open({ role: "requester", ...MAINTENANCE_TAB })
@@ -186,9 +173,9 @@ test("coordinator's forms and rules", async ({ app, page }) => {
     params: { locationId },
   })
   await app.capture("drafts-no-local-rates")
-  await showSegment(page, "current")
+  await pressTab(page, "maintenance:segments.current")
   await app.capture("published-empty")
-  await showSegment(page, "plans")
+  await pressTab(page, "maintenance:segments.plans")
   await pressButton(page, "maintenance:planForm.new.title")
   await app.capture("plan-new")
   await pressButton(page, "maintenance:planForm.new.save")

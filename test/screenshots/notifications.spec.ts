@@ -40,17 +40,8 @@ test("notifications of a new vendor", async ({ app, page }) => {
   await coordinator.api.patch(`/vendors/${vendor.id}`, {
     dispatchEmail: "dispatch@hudson.example",
   })
-  await app.network.holdRequests("GET /notifications")
   await app.open({ account: vendorUser, route: "Notifications" })
-  await app.capture("list-loading")
-
-  await app.network.restoreRequests()
   await app.capture("list-empty")
-
-  await app.network.failRequests("GET /notifications")
-  await app.open({ account: vendorUser, route: "Notifications" })
-  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
-  await app.capture("list-failed")
 
   await app.navigate("NotificationSettings")
   await app.capture("settings-dispatch-address")

@@ -3,15 +3,11 @@ import { getCategory } from "../api/categories"
 import { advanceJob, createJob } from "../api/jobs"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { expect, test } from "../browser/fixtures"
-import { getButton } from "./interactions"
+import { chooseOption, getButton, pressButton } from "./interactions"
 import { translate } from "./translate"
 
 const UNKNOWN_LABEL =
   "pilotlight://equipment/00000000-0000-4000-8000-000000000000/request"
-
-function getRadio(page: Page, key: string) {
-  return page.getByRole("radio", { name: translate(key) })
-}
 
 function getSendButton(page: Page) {
   return getButton(page, "request:details.send", { urgency: "" })
@@ -54,11 +50,11 @@ test("first step", async ({ app, page }) => {
   await app.capture("group")
   await app.openLink(UNKNOWN_LABEL)
   await app.capture("unknown-label")
-  await getButton(page, "request:service.addEquipment").click()
+  await pressButton(page, "request:service.addEquipment")
   await app.capture("add-equipment")
-  await getButton(page, "request:equipment.submit").click()
+  await pressButton(page, "request:equipment.submit")
   await app.capture("add-equipment-invalid")
-  await getButton(page, "request:categories.label").click()
+  await pressButton(page, "request:categories.label")
   await app.capture("category-picker")
 })
 
@@ -72,27 +68,27 @@ test("second step", async ({ app, page }) => {
   await app.capture("details-empty")
   await getSendButton(page).click()
   await app.capture("details-invalid")
-  await getRadio(page, "request:symptoms.notCold.label").click()
-  await getButton(page, "request:photos.add").click()
+  await chooseOption(page, translate("request:symptoms.notCold.label"))
+  await pressButton(page, "request:photos.add")
   await app.capture("photo-source")
   await app.choosePhotos(getButton(page, "request:photos.choose"), 2)
-  await getButton(page, "request:windows.addTime").click()
+  await pressButton(page, "request:windows.addTime")
   await app.capture("time-window")
   await page.getByRole("dialog").getByRole("radio").last().click()
-  await getButton(page, "common:calendar.addTime").click()
+  await pressButton(page, "common:calendar.addTime")
   await app.capture("details")
-  await getButton(page, "request:photos.position", {
+  await pressButton(page, "request:photos.position", {
     current: 2,
     total: 2,
-  }).click()
+  })
   await app.capture("photo-viewer")
-  await getButton(page, "request:photos.close").click()
-  await getButton(page, "request:photos.add").click()
+  await pressButton(page, "request:photos.close")
+  await pressButton(page, "request:photos.add")
   await app.choosePhotos(getButton(page, "request:photos.choose"), 4)
-  await getButton(page, "request:photos.add").click()
+  await pressButton(page, "request:photos.add")
   await app.capture("photo-limit")
-  await getButton(page, "request:selfChecks.title", { count: 5 }).click()
-  await getRadio(page, "request:selfChecks.items.fanClear.title").click()
+  await pressButton(page, "request:selfChecks.title", { count: 5 })
+  await chooseOption(page, translate("request:selfChecks.items.fanClear.title"))
   await app.capture("self-checks")
   await getSendButton(page).click()
   await expect(getButton(page, "request:sent.viewJob")).toBeVisible()
@@ -104,12 +100,12 @@ test("safety advice, denied permission and offline", async ({ app, page }) => {
   const params = { categoryId: (await getCategory("fryer-repair")).id }
   await app.open({ account: requester, route: "RequestService", params })
   await app.denyPermission("camera")
-  await getButton(page, "request:photos.add").click()
-  await getButton(page, "request:photos.take").click()
+  await pressButton(page, "request:photos.add")
+  await pressButton(page, "request:photos.take")
   await expect(getButton(page, "request:photos.openSettings")).toBeVisible()
   await app.capture("camera-denied")
-  await getButton(page, "request:photos.notNow").click()
-  await getRadio(page, "request:symptoms.gasSmell.label").click()
+  await pressButton(page, "request:photos.notNow")
+  await chooseOption(page, translate("request:symptoms.gasSmell.label"))
   await app.capture("gas")
   await app.network.goOffline()
   await getSendButton(page).click()
@@ -131,9 +127,9 @@ test("locations and drafts", async ({ app, page }) => {
   await app.open({ account: approver, route: "RequestService", params })
   await app.capture("location")
   await page.getByRole("button", { name }).click()
-  await getRadio(page, "request:symptoms.due.label").click()
+  await chooseOption(page, translate("request:symptoms.due.label"))
   await app.capture("routine-service")
-  await getButton(page, "common:actions.close").click()
+  await pressButton(page, "common:actions.close")
   await app.navigate("RequestService", { locationId: location.id })
   await app.capture("draft")
 })
