@@ -51,11 +51,18 @@ export function scaleText(fontScale: number): () => void {
     element.style.lineHeight = `calc(${getMultiplier(props)} * ${lineHeight})`
   }
 
-  for (const { element, props } of texts) {
-    const { clientWidth, scrollWidth, style } = element
-    if (props.adjustsFontSizeToFit && scrollWidth > clientWidth) {
-      style.fontSize = `calc(${(clientWidth - 1) / scrollWidth} * ${style.fontSize})`
-    }
+  // All are measured first, since shrinking one text resizes its siblings.
+  const overflowingTexts = texts
+    .filter(
+      ({ element, props }) =>
+        props.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth
+    )
+    .map(({ element: { style, clientWidth, scrollWidth } }) => ({
+      style,
+      fitRatio: (clientWidth - 1) / scrollWidth,
+    }))
+  for (const { style, fitRatio } of overflowingTexts) {
+    style.fontSize = `calc(${fitRatio} * ${style.fontSize})`
   }
 
   return () => {

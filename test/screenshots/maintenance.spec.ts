@@ -181,6 +181,16 @@ test("coordinator's forms and rules", async ({ app, page }) => {
   await pressButton(page, "maintenance:planForm.new.save")
   await app.capture("plan-new-errors")
 
+  await app.navigate("MaintenanceRules")
+  await app.capture("rules")
+  await pressButton(page, "maintenance:rules.keys.hood_solid_fuel.title")
+  await app.capture("rule-edit")
+})
+
+test("coordinator's plan and recommendation", async ({ app }) => {
+  const restaurant = await createRestaurant()
+  const locationId = restaurant.location.id
+  await app.open({ role: "coordinator" })
   await app.navigate("EditPlan", { planId: (await createPlan(restaurant)).id })
   await app.capture("plan-edit")
   await app.navigate("NewRecommendation", {
@@ -188,9 +198,4 @@ test("coordinator's forms and rules", async ({ app, page }) => {
     orgId: restaurant.approver.user.orgId,
   })
   await app.capture("recommendation-new")
-
-  await app.navigate("MaintenanceRules")
-  await app.capture("rules")
-  await pressButton(page, "maintenance:rules.keys.hood_solid_fuel.title")
-  await app.capture("rule-edit")
 })

@@ -1,6 +1,7 @@
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { type Tone } from "styles/theme"
 import styles from "./styles"
 
@@ -19,9 +20,12 @@ export default function AmountCard({
   tone = "accent",
   isStacked = false,
 }: Props) {
+  const isLargeText = useIsLargeText()
+  const isInline = !isStacked && !isLargeText
+
   return (
-    <Card tone={tone} style={isStacked ? styles.stacked : styles.inline}>
-      <View style={!isStacked && styles.inlineLabels}>
+    <Card tone={tone} style={isInline ? styles.inline : styles.stacked}>
+      <View style={isInline && styles.inlineLabels}>
         <AppText variant="label">{label}</AppText>
         {caption ? (
           <AppText variant="caption" color="secondary">

@@ -1,6 +1,7 @@
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import styles from "./styles"
 
 type Props = {
@@ -16,9 +17,11 @@ export default function BillRow({
   warnings = [],
   amount,
 }: Props) {
+  const isStacked = useIsLargeText()
+
   return (
-    <View accessible style={styles.row}>
-      <Column isFlexible>
+    <View accessible style={!isStacked && styles.row}>
+      <Column isFlexible={!isStacked}>
         <AppText variant="bodyMedium">{title}</AppText>
         {detail ? (
           <AppText variant="caption" color="secondary">
@@ -31,7 +34,9 @@ export default function BillRow({
           </AppText>
         ))}
       </Column>
-      <AppText variant="bodyStrong">{amount}</AppText>
+      <AppText variant="bodyStrong" align="right">
+        {amount}
+      </AppText>
     </View>
   )
 }

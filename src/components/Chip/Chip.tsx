@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from "react-native"
 import AppText from "components/AppText/AppText"
 import Icon, { type IconComponent } from "components/Icon/Icon"
 import Touchable from "components/Touchable/Touchable"
-import { sizes } from "styles/theme"
+import { fontScaleLimits, sizes } from "styles/theme"
 import styles from "./styles"
 
 export type ChipProps = {
@@ -55,6 +55,7 @@ export default function Chip({
           variant={isSelected ? "label" : "labelMedium"}
           color={isDisabled ? "secondary" : "primary"}
           numberOfLines={2}
+          maxFontSizeMultiplier={fontScaleLimits.moderate}
         >
           {label}
         </AppText>

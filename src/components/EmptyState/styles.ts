@@ -11,8 +11,8 @@ export default StyleSheet.create({
   fullSize: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xl * 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
   },
   fullWidth: { paddingHorizontal: 0 },
   title: { marginTop: spacing.sm },

@@ -6,6 +6,7 @@ import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import IconButton from "components/IconButton/IconButton"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
@@ -28,6 +29,7 @@ export default function Header({
 }: Props) {
   const { t } = useTranslation("common")
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
 
   return (
     <View>
@@ -44,7 +46,7 @@ export default function Header({
             <AppText
               role="heading"
               variant="header"
-              numberOfLines={1}
+              numberOfLines={subtitle && !isLargeText ? 1 : 2}
               maxFontSizeMultiplier={fontScaleLimits.compact}
             >
               {title}

@@ -54,8 +54,8 @@ export default function ListRow({
       isWrapping={isLargeText}
       style={isLargeText && styles.stackedAccessories}
     >
-      {value ? <AppText variant="rowTitle">{value}</AppText> : null}
       {trailing}
+      {value ? <AppText variant="rowTitle">{value}</AppText> : null}
     </Row>
   )
 

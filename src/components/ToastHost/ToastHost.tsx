@@ -9,6 +9,7 @@ import Icon from "components/Icon/Icon"
 import TextButton from "components/TextButton/TextButton"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { useBottomPadding } from "hooks/useBottomPadding"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { dismissToast, useCurrentToast } from "services/toast/toast"
 import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
@@ -22,6 +23,7 @@ const TONE_ICONS = { success: CircleCheck, error: CircleAlert }
 export default function ToastHost() {
   const toast = useCurrentToast()
   const paddingBottom = useBottomPadding()
+  const isLargeText = useIsLargeText()
   useAnnouncement(toast?.message)
 
   useEffect(() => {
@@ -44,7 +46,12 @@ export default function ToastHost() {
 
   return (
     <KeyboardStickyView
-      style={[styles.host, !action && styles.untouchable, { paddingBottom }]}
+      style={[
+        styles.host,
+        isLargeText && styles.aboveStackedButtons,
+        !action && styles.untouchable,
+        { paddingBottom },
+      ]}
     >
       <FadeInView key={message} style={styles.toast}>
         {tone && <Icon icon={TONE_ICONS[tone]} color="inverse" />}

@@ -9,6 +9,7 @@ export default StyleSheet.create({
     bottom: sizes.button + spacing.xl,
     pointerEvents: "box-none",
   },
+  aboveStackedButtons: { marginBottom: sizes.button + spacing.sm },
   untouchable: { pointerEvents: "none" },
   toast: {
     minHeight: sizes.button,

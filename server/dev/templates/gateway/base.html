@@ -21,12 +21,16 @@
       .columns { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; }
       .error { margin-top: 4px; color: #c00; font-size: 13px; }
       .notice { padding: 12px 14px; border-radius: 12px; color: #8a5300; background: #fff5e0; font-size: 13px; }
-      .notice b { white-space: nowrap; }
+      .test-card {
+        display: grid; padding: 10px 14px; border: 1px solid #ddd; border-radius: 12px;
+        color: #66667a; background: #fff; font: inherit; font-size: 13px; text-align: left;
+      }
+      .test-card b { color: #111114; font-size: 15px; }
       .button {
         display: grid; place-items: center; height: 48px; border: 0; border-radius: 8px;
-        color: #fff; background: #111114; font: inherit; font-weight: 600; text-decoration: none;
+        color: #fff; background: #c00; font: inherit; font-weight: 600; text-decoration: none;
       }
-      .button:active { opacity: 0.7; }
+      .button:active, .test-card:active { opacity: 0.7; }
     </style>
   </head>
   <body>

@@ -9,10 +9,11 @@
   </div>
   <button class="button">Save card</button>
 </form>
-<p class="notice">
-  <b>Test mode.</b> No money moves. <b>4242 4242 4242 4242</b> pays, and
-  <b>4000 0000 0000 0002</b> is declined. Use any future expiry and any code.
-</p>
+<p class="notice"><b>Test mode.</b> No money moves. Choose a test card to fill in the form.</p>
+<div class="columns">
+  <button class="test-card" value="4242 4242 4242 4242"><b>Visa 4242</b> Always pays</button>
+  <button class="test-card" value="4000 0000 0000 0002"><b>Visa 0002</b> Is declined</button>
+</div>
 <script>
   // A number pad has no space or slash, so the fields insert them.
   function addSeparators(fieldId, pattern, replacement) {
@@ -25,5 +26,14 @@
   }
   addSeparators("cardNumber", /(\d{4})(?=\d)/g, "$1 ")
   addSeparators("expiry", /^(\d{2})(?=\d)/, "$1/")
+
+  for (const testCard of document.querySelectorAll(".test-card")) {
+    testCard.addEventListener("click", () => {
+      const { cardNumber, expiry, cvc } = document.forms[0].elements
+      cardNumber.value = testCard.value
+      expiry.value = `12/${(new Date().getFullYear() + 3) % 100}`
+      cvc.value = "123"
+    })
+  }
 </script>
 {% endblock %}

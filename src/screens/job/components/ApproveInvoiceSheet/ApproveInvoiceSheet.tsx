@@ -7,6 +7,7 @@ import StatTile from "components/StatTile/StatTile"
 import TextField from "components/TextField/TextField"
 import { useDecideInvoice } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { formatMoney } from "utils/numberFormat"
 import { listAuditFindings } from "../../billWarnings"
 import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
@@ -24,6 +25,8 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
   const { id: jobId, currency, allowedActions } = sheets.job
   const { comparison, isFlagged } = invoice
   const [note, setNote] = useState("")
+  // A pinned note explains a disabled Approve, but in large text it hides the audit.
+  const isNotePinned = !useIsLargeText()
   const isDisputeNextRef = useRef(false)
   const mutation = useDecideInvoice(jobId, INLINE_ERROR)
   const { sheetProps, submit } = bindSheetAction({
@@ -45,26 +48,27 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
     isDisputeNextRef.current = false
   }
 
+  const noteField = (
+    <TextField
+      multiline
+      label={t(isFlagged ? "approval.requiredNote" : "approval.optionalNote")}
+      placeholder={isFlagged ? t("approval.placeholder") : undefined}
+      hint={t("approval.noteHint")}
+      maxLength={MAX_NOTE_LENGTH}
+      value={note}
+      onChangeText={setNote}
+    />
+  )
+
   return (
     <Sheet
       {...sheetProps}
       onDismissed={handleDismissed}
       title={t("approval.title")}
       isBusy={mutation.isPending}
-      // The note is pinned, so the reason for a disabled Approve is always visible.
       footer={
         <>
-          <TextField
-            multiline
-            label={t(
-              isFlagged ? "approval.requiredNote" : "approval.optionalNote"
-            )}
-            placeholder={isFlagged ? t("approval.placeholder") : undefined}
-            hint={t("approval.noteHint")}
-            maxLength={MAX_NOTE_LENGTH}
-            value={note}
-            onChangeText={setNote}
-          />
+          {isNotePinned && noteField}
           <ActionButtons
             isOnlineOnly
             secondary={
@@ -107,6 +111,7 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
           />
         </>
       )}
+      {!isNotePinned && noteField}
     </Sheet>
   )
 }

@@ -3,6 +3,7 @@ import FormDateField from "components/FormDateField/FormDateField"
 import Row from "components/Row/Row"
 import type { Control } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import type { TimeWindow } from "utils/dates"
 import FormTimeField from "../FormTimeField/FormTimeField"
 import type { PeriodValues } from "./periodForm"
@@ -18,6 +19,7 @@ type Props = {
 
 export default function PeriodFields({ control, ...dateLimits }: Props) {
   const { t } = useTranslation("vendor")
+  const fieldStyle = useIsLargeText() ? styles.fullWidthField : styles.field
   return (
     <Column gap="sm">
       {BOUNDS.map((bound) => (
@@ -27,13 +29,13 @@ export default function PeriodFields({ control, ...dateLimits }: Props) {
             control={control}
             name={`${bound}Date`}
             label={t(`period.${bound}Date`)}
-            style={styles.field}
+            style={fieldStyle}
           />
           <FormTimeField
             control={control}
             name={`${bound}Time`}
             label={t(`period.${bound}Time`)}
-            style={styles.field}
+            style={fieldStyle}
           />
         </Row>
       ))}

@@ -13,6 +13,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { sizes } from "styles/theme"
 import { formatDecimalInput } from "utils/decimalInput"
 import { formatMoney, formatShortMoney } from "utils/numberFormat"
@@ -29,6 +30,7 @@ type Props = {
 
 export default function LineCard({ form, job, index, onRemove }: Props) {
   const { t } = useTranslation(["vendor", "common"])
+  const isLargeText = useIsLargeText()
   const { control, setFocus, setValue } = form
   const { currency, rateCard } = job
   const path = `lines.${index}` as const
@@ -49,12 +51,14 @@ export default function LineCard({ form, job, index, onRemove }: Props) {
   return (
     <Card>
       <Row>
-        <AppText role="heading" variant="rowTitle" style={styles.title}>
-          {t(`common:bill.kinds.${line.kind}`)}
-        </AppText>
-        <AppText variant="rowTitle">
-          {formatMoney(calculateLineAmount(line), currency)}
-        </AppText>
+        <Row isWrapping gap="xs" justify="space-between" style={styles.title}>
+          <AppText role="heading" variant="rowTitle">
+            {t(`common:bill.kinds.${line.kind}`)}
+          </AppText>
+          <AppText variant="rowTitle">
+            {formatMoney(calculateLineAmount(line), currency)}
+          </AppText>
+        </Row>
         <IconButton
           icon={Trash}
           label={t("editor.removeLine")}
@@ -77,7 +81,7 @@ export default function LineCard({ form, job, index, onRemove }: Props) {
           control={control}
           name={`${path}.qty`}
           label={t(`editor.kinds.${line.kind}.qty`)}
-          style={styles.quantityField}
+          style={[styles.quantityField, isLargeText && styles.fullWidth]}
         />
         <FormDecimalField
           control={control}

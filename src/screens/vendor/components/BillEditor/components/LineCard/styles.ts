@@ -11,4 +11,5 @@ export default StyleSheet.create({
   },
   quantityField: { flexGrow: 1, flexBasis: 96 },
   priceField: { flexGrow: 1, flexBasis: 176 },
+  fullWidth: { flexBasis: "100%" },
 })
