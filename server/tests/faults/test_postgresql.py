@@ -6,7 +6,7 @@ import pytest
 
 from apps.accounts.tests.calls import get_error
 from apps.common.tests.processes import wait_until
-from tests.stack.clients import read_json, receive_job_id
+from tests.stack.clients import TIMEOUT_SECONDS, read_json, receive_job_id
 from tests.stack.jobs import build_job_body, create_job, list_ids, send_invite
 
 pytestmark = pytest.mark.slow
@@ -84,6 +84,9 @@ def test_worker_sends_email_after_a_restart(stack, approver):
 
 def test_open_socket_gets_events_after_a_restart(stack, approver):
     with approver.open_socket() as socket:
+        # The reply comes after the session check that ends the server's `connect`.
+        socket.send("ping")
+        socket.recv(TIMEOUT_SECONDS)
         stack.postgresql.restart()
 
         assert create_job(approver)["id"] == receive_job_id(socket)
