@@ -37,13 +37,13 @@ def read_grids(file: File) -> list[Grid]:
         raise build_too_large_error()
     if content.startswith(ZIP_SIGNATURE):
         return _read_workbook(content)
-    matches = charset_normalizer.from_bytes(
-        content, cp_isolation=CSV_ENCODINGS, threshold=math.inf
-    )
-    if not matches:
+    # Each encoding must fit the whole file. The sample only ranks those that do,
+    # and a larger one prefers Windows-1252 for valid UTF-8 with a "€".
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=CSV_ENCODINGS, steps=1, chunk_size=1, threshold=math.inf
+    ).best()
+    if decoded is None:
         raise _build_unreadable_error()
-    # The library's own ranking can prefer Windows-1252 for valid UTF-8 with a "€".
-    decoded = min(matches, key=lambda match: CSV_ENCODINGS.index(match.encoding))
     return [
         _number_rows(_read_csv(str(decoded), delimiter)) for delimiter in CSV_DELIMITERS
     ]

@@ -71,6 +71,14 @@ def test_csv_of_mostly_symbols_keeps_its_characters(encoding, name):
     assert read_values(file) == [[name, "€900"]]
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+@pytest.mark.parametrize("heading", ["Área", "€", '"#"'])
+def test_first_character_does_not_decide_the_encoding(encoding, heading):
+    file = create_csv(f"{heading},Name,Trip fee", "1,Peña,€75", encoding=encoding)
+
+    assert read_values(file) == [["Peña", "€75"]]
+
+
 def test_binary_file_is_refused():
     file = ContentFile(bytes(range(256)))
 
