@@ -4,6 +4,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
 from apps.jobs.audiences import Audience
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty
@@ -22,7 +23,8 @@ AUDIENCE_BY_PARTY = {
 def send_stall_reminders() -> None:
     """Remind whoever each stalled job waits for, once for each step that stalls."""
     for job_id in _get_jobs_to_remind().values_list("id", flat=True):
-        _send_stall_reminder(job_id)
+        with isolate_failure("Stall reminder failed for job %s", job_id):
+            _send_stall_reminder(job_id)
 
 
 def _get_jobs_to_remind() -> QuerySet[Job]:

@@ -1,20 +1,18 @@
 """The scheduler's steps for jobs."""
 
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Callable
+from contextlib import suppress
 from uuid import UUID
 
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from apps.common.errors import ConflictError
+from apps.common.failures import isolate_failure
 from apps.jobs.enums import AppointmentStatus, NextStep
 from apps.jobs.models import Appointment, Job
 from apps.jobs.services.appointments import expire_slots
 from apps.jobs.services.assignments import expire_assignment
-
-logger = logging.getLogger(__name__)
 
 
 def expire_overdue_assignments() -> None:
@@ -23,12 +21,11 @@ def expire_overdue_assignments() -> None:
         next_step=NextStep.ACCEPT_ASSIGNMENT, acceptance_deadline__lte=timezone.now()
     )
     for job_id in jobs.values_list("id", flat=True):
-        with _isolate_failure(job_id):
-            expire_assignment(job_id=job_id)
+        _apply_expiry(expire_assignment, job_id)
 
 
 def expire_past_slots() -> None:
-    """Hand back to its vendor each job whose offered times have all passed."""
+    """Ask the vendor for new slots on each job whose slots have all passed."""
     confirmable_slots = Appointment.objects.filter(
         job=OuterRef("pk"),
         status=AppointmentStatus.PROPOSED,
@@ -39,15 +36,10 @@ def expire_past_slots() -> None:
         ~Exists(confirmable_slots), next_step=NextStep.CONFIRM_SLOT
     )
     for job_id in jobs.values_list("id", flat=True):
-        with _isolate_failure(job_id):
-            expire_slots(job_id=job_id)
+        _apply_expiry(expire_slots, job_id)
 
 
-@contextmanager
-def _isolate_failure(job_id: UUID) -> Iterator[None]:
-    try:
-        yield
-    except ConflictError:
-        logger.debug("Job %s changed before its row was locked", job_id)
-    except Exception:
-        logger.exception("Expiry failed for job %s", job_id)
+def _apply_expiry(expire_job: Callable[..., None], job_id: UUID) -> None:
+    # A ConflictError means that the job changed before its row was locked.
+    with isolate_failure("Expiry failed for job %s", job_id), suppress(ConflictError):
+        expire_job(job_id=job_id)

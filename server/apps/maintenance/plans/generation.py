@@ -1,6 +1,5 @@
 """The scheduler's steps that turn the due dates of plans into jobs."""
 
-import logging
 from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -9,14 +8,13 @@ from django.db import transaction
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
+from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
 from apps.jobs.enums import Urgency
 from apps.jobs.models import Job
 from apps.jobs.services.requests import create_plan_job
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.selectors import get_running_plans
-
-logger = logging.getLogger(__name__)
 
 LEAD_TIME = timedelta(days=14)
 # The first hour does the day's work. The others retry it after an outage, and still
@@ -48,10 +46,8 @@ def _generate_zone_jobs(zone: ZoneInfo) -> None:
         location__timezone=zone.key, next_due__lte=today + LEAD_TIME
     )
     for plan_id in due_plans.values_list("id", flat=True):
-        try:
+        with isolate_failure("Job generation failed for plan %s", plan_id):
             _generate_jobs(plan_id, today)
-        except Exception:
-            logger.exception("Job generation failed for plan %s", plan_id)
 
 
 @transaction.atomic

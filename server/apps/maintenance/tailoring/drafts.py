@@ -1,6 +1,5 @@
 """Keeps each location's draft recommendations in step with the rules."""
 
-import logging
 from collections.abc import Iterator, Sequence
 from datetime import date, timedelta
 
@@ -12,6 +11,7 @@ from django.utils import timezone, translation
 from apps.accounts.models import User
 from apps.catalog.models import ServiceCategory
 from apps.catalog.selectors import get_active_categories
+from apps.common.failures import isolate_failure
 from apps.maintenance.enums import (
     UNDECIDED_STATUSES,
     InspectionStatus,
@@ -29,8 +29,6 @@ from apps.maintenance.tailoring.kitchen_rules import KITCHEN_RULES
 from apps.maintenance.tailoring.suggestion import Suggestion
 from apps.organisations.models import Location, Organisation
 
-logger = logging.getLogger(__name__)
-
 REJECTED_STATUSES = (RecommendationStatus.DISMISSED, RecommendationStatus.DISCARDED)
 
 
@@ -38,10 +36,8 @@ def refresh_all_drafts() -> None:
     members = User.objects.filter(organisation=OuterRef("organisation"), is_active=True)
     locations = Location.objects.filter(Exists(members), is_archived=False)
     for location in locations.select_related("organisation"):
-        try:
+        with isolate_failure("Draft refresh failed for location %s", location.id):
             refresh_drafts(location=location)
-        except Exception:
-            logger.exception("Draft refresh failed for location %s", location.id)
 
 
 @transaction.atomic

@@ -1,9 +1,11 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
 from apps.common.tests.concurrency import run_concurrently
 from apps.jobs.enums import JobStatus, NextStep
+from apps.jobs.models import Job
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.tests.scenario import JobScenario
 from apps.notifications.tests.calls import get_notified_roles
@@ -57,3 +59,13 @@ def test_job_that_stalls_at_a_later_step_gets_a_new_reminder(time_machine):
     send_stall_reminders()
 
     assert get_notified_roles("job_stalled") == ["approver", "coordinator"]
+
+
+def test_failing_reminder_does_not_stop_the_next(time_machine):
+    JobScenario()
+    time_machine.move_to(JobScenario().job.stalls_at)
+
+    with patch("apps.jobs.reminders.notify_audience", side_effect=[RuntimeError, None]):
+        send_stall_reminders()
+
+    assert Job.objects.filter(is_stall_reminded=True).count() == 1

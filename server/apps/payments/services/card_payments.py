@@ -5,7 +5,6 @@ transaction. Whatever interrupts it, the pending attempt remains, blocks every o
 payment of its invoice, and is later resolved with its original gateway key.
 """
 
-import logging
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -15,6 +14,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.failures import isolate_failure
 from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobAction
 from apps.jobs.services.invoices import get_current_invoice
@@ -29,8 +29,6 @@ from apps.payments.services.attempts import (
     find_pending_attempt,
     mark_paid,
 )
-
-logger = logging.getLogger(__name__)
 
 # The scheduler leaves a younger attempt to the request that created it.
 ABANDONED_ATTEMPT_AGE = timedelta(minutes=2)
@@ -68,10 +66,8 @@ def resolve_abandoned_attempts() -> None:
         created_at__lte=timezone.now() - ABANDONED_ATTEMPT_AGE,
     )
     for attempt in attempts.order_by("created_at"):
-        try:
+        with isolate_failure("Payment attempt %s is still pending", attempt.id):
             _resolve_attempt(attempt)
-        except Exception:
-            logger.exception("Payment attempt %s is still pending", attempt.id)
 
 
 def _get_or_create_attempt(request: PaymentRequest) -> PaymentAttempt:

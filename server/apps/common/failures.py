@@ -1,0 +1,14 @@
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+logger = logging.getLogger(__name__)
+
+
+@contextmanager
+def isolate_failure(message: str, *args: object) -> Iterator[None]:
+    """Log an exception with `message`, so that one row doesn't stop a whole batch."""
+    try:
+        yield
+    except Exception:
+        logger.exception(message, *args)
