@@ -79,6 +79,9 @@ def correct_visit_time(
     with apply_transition(state, JobAction.CORRECT_VISIT_TIME) as event:
         visit = get_appointment(state, appointment_id, among=state.finished_visits)
         _validate_worked_period(state, visit, worked_period, now=event.created_at)
+        # The inspection record dates the job by the visit that finished its work.
+        if state.job.work_finished_at == visit.finished_at:
+            state.job.work_finished_at = worked_period.end
         correction = {
             "started_at": worked_period.start,
             "finished_at": worked_period.end,

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 import pytest
 
@@ -109,6 +109,15 @@ def test_corrected_time_shows_as_edited(scenario, traveller):
     [visit] = scenario.state.visits
     assert visit.is_time_edited
     assert visit.worked_period.duration == timedelta(hours=2)
+
+
+def test_corrected_time_becomes_the_time_that_the_work_finished(scenario, traveller):
+    traveller.shift(timedelta(days=2))
+    scenario.finish_visit()
+
+    post_correction(scenario, build_period(hours_ahead=-47, hours=2))
+
+    assert scenario.job.work_finished_at.date() == date(2027, 1, 11)
 
 
 @pytest.mark.parametrize("hours_ahead", [-1, -24], ids=["future", "before_request"])
