@@ -1,6 +1,7 @@
 """Job detail: one job as its reader may see it, in the shape of its serializers."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from rest_framework.request import Request
 
 from apps.accounts.models import get_display_name
 from apps.common.requests import get_user
-from apps.common.roles import Role
+from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.contacts import PLATFORM_NAME, get_author, get_awaited_contact
 from apps.jobs.enums import (
@@ -31,6 +32,13 @@ from apps.jobs.workflow.transitions import get_allowed_actions
 
 # Serialised files by appointment ID, which is None for the request, and purpose.
 FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
+
+# The roles that see an event of this kind without its note.
+HIDDEN_NOTE_ROLES: dict[str, Collection[Role]] = {
+    JobEventKind.ASSIGNMENT_REJECTED: RESTAURANT_ROLES,
+    JobEventKind.VENDOR_UNASSIGNED: RESTAURANT_ROLES,
+    JobEventKind.INVOICE_APPROVED: [Role.VENDOR],
+}
 
 _EVENT_ROWS = (
     JobEvent.objects.annotate(
@@ -63,6 +71,7 @@ def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
         "rate_card": job.assignment,
         "author": get_author(job, has_site_access),
         "rating": None if is_vendor else job.rating,
+        "return_note": job.return_note if user.role == Role.COORDINATOR else "",
         "photos": photos,
         "photo_urls": [photo["url"] for photo in photos],
         "waits_for": PARTY_BY_NEXT_STEP[job.next_step],
@@ -82,7 +91,7 @@ def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
             for appointment in state.appointments
             if is_visible(appointment)
         ],
-        "events": _get_events(job, is_vendor),
+        "events": _get_events(job, user.role),
     }
 
 
@@ -139,17 +148,17 @@ def _serialise_files(request: Request, state: JobState) -> FileGroups:
     return files
 
 
-def _get_events(job: Job, is_vendor: bool) -> list[dict[str, Any]]:
+def _get_events(job: Job, role: str) -> list[dict[str, Any]]:
     events = _EVENT_ROWS.filter(job_id=job.id)
-    if is_vendor:
+    if role == Role.VENDOR:
         events = events.filter(assignment=job.assignment).exclude(
             kind=JobEventKind.VENDOR_RATED
         )
-    return [_describe_event(dict(row), is_vendor) for row in events]
+    return [_describe_event(dict(row), role) for row in events]
 
 
-def _describe_event(row: dict[str, Any], is_vendor: bool) -> dict[str, Any]:
-    is_note_hidden = is_vendor and row["kind"] == JobEventKind.INVOICE_APPROVED
+def _describe_event(row: dict[str, Any], role: str) -> dict[str, Any]:
+    is_note_hidden = role in HIDDEN_NOTE_ROLES.get(row["kind"], ())
     return row | {
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME

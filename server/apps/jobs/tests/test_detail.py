@@ -87,6 +87,17 @@ def test_vendor_never_sees_an_approval_note(scenario):
     assert "Last time" in json.dumps(get_detail(scenario, scenario.approver))
 
 
+@pytest.mark.parametrize(
+    ("user_name", "is_visible"), [("approver", False), ("coordinator", True)]
+)
+def test_only_coordinators_see_why_a_vendor_rejected(scenario, user_name, is_visible):
+    scenario.assign_vendor().reject_assignment("They pay late")
+
+    job = get_detail(scenario, getattr(scenario, user_name))
+
+    assert ("They pay late" in json.dumps(job)) is is_visible
+
+
 def test_vendor_never_sees_its_rating_for_a_job(scenario):
     scenario.advance_to("completed")
     call_action(scenario, scenario.requester, "rate_vendor", rating=2)
