@@ -70,7 +70,14 @@ def build_page_response(
 ) -> Response:
     page = get_page(request, queryset, ordering=ordering)
     serializer = serializer_class(page.rows, many=True, context={"request": request})
-    return Response({"results": serialise_instance(serializer), "next": page.next_url})
+    return build_list_response(serializer, next_url=page.next_url)
+
+
+def build_list_response(
+    serializer: serializers.BaseSerializer, *, next_url: str | None = None
+) -> Response:
+    """Return the rows of a `many=True` serializer as `{results, next}`."""
+    return Response({"results": serialise_instance(serializer), "next": next_url})
 
 
 @cache

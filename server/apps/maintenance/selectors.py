@@ -12,11 +12,6 @@ from apps.organisations.selectors import (
 )
 
 
-def get_location(*, user: User, location_id: UUID) -> Location:
-    locations = get_visible_locations(user=user).select_related("organisation")
-    return get_by_id(locations, location_id)
-
-
 def build_location_filter(*, user: User, location_id: UUID | None = None) -> Q:
     """Match the rows of the location that a list names, else of each unarchived one."""
     if location_id:

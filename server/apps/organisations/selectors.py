@@ -1,9 +1,11 @@
 from typing import TYPE_CHECKING
+from uuid import UUID
 
 from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from apps.common.errors import ForbiddenError
+from apps.common.queries import get_by_id
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.common.text import normalise_text
 from apps.organisations.models import Equipment, Location, Organisation
@@ -27,10 +29,45 @@ def get_visible_locations(*, user: "User") -> QuerySet[Location]:
     return Location.objects.filter(build_organisation_filter(user, "organisation"))
 
 
+def get_location(*, user: "User", location_id: UUID) -> Location:
+    """Return a visible location with its organisation, in one query."""
+    locations = get_visible_locations(user=user).select_related("organisation")
+    return get_by_id(locations, location_id)
+
+
+def get_listed_locations(
+    *, user: "User", organisation_id: UUID | None, include_archived: bool
+) -> QuerySet[Location]:
+    locations = get_visible_locations(user=user)
+    if organisation_id:
+        organisation = get_by_id(get_visible_organisations(user=user), organisation_id)
+        locations = locations.filter(organisation=organisation)
+    return locations if include_archived else locations.filter(is_archived=False)
+
+
 def get_visible_equipment(*, user: "User") -> QuerySet[Equipment]:
     """Return the equipment that `user` may see, including archived units."""
     visibility_filter = build_organisation_filter(user, "location__organisation")
     return Equipment.objects.filter(visibility_filter)
+
+
+def get_listed_equipment(
+    *,
+    user: "User",
+    organisation_id: UUID | None,
+    location_id: UUID | None,
+    include_archived: bool,
+) -> QuerySet[Equipment]:
+    equipment = get_visible_equipment(user=user)
+    if organisation_id:
+        organisation = get_by_id(get_visible_organisations(user=user), organisation_id)
+        equipment = equipment.filter(location__organisation=organisation)
+    if location_id:
+        location = get_by_id(get_visible_locations(user=user), location_id)
+        equipment = equipment.filter(location=location)
+    if not include_archived:
+        equipment = equipment.filter(is_archived=False, location__is_archived=False)
+    return equipment.select_related("category").defer("category__keywords")
 
 
 def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisation]:

@@ -5,6 +5,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
 from apps.common.postcodes import get_covering_area_postcodes
+from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.common.text import normalise_text
 from apps.vendors.models import RateCard, Vendor
@@ -52,6 +53,15 @@ def build_vendor_search(search: str) -> Q:
 
 def get_visible_rate_cards(*, user: "User") -> QuerySet[RateCard]:
     return RateCard.objects.filter(vendor__in=get_visible_vendors(user=user))
+
+
+def get_listed_rate_cards(
+    *, user: "User", vendor_id: UUID | None
+) -> QuerySet[RateCard]:
+    if vendor_id:
+        vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+        return RateCard.objects.filter(vendor=vendor)
+    return get_visible_rate_cards(user=user)
 
 
 def get_assignable_rate_cards(

@@ -10,7 +10,7 @@ from rest_framework.views import APIView
 from apps.common.pagination import build_page_response, build_page_schema
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
-from apps.operations.renaming import update_vendor_and_jobs
+from apps.operations.vendors import update_vendor_and_jobs
 from apps.vendors import selectors, services
 from apps.vendors.serializers import (
     BulkRatesInputSerializer,
@@ -46,13 +46,13 @@ class VendorListView(APIView):
     def post(self, request: Request) -> Response:
         body = parse_body(request, VendorInputSerializer)
         vendor = services.create_vendor(user=get_user(request), **body)
-        return Response(_serialize_vendor(request, vendor.id), HTTPStatus.CREATED)
+        return Response(_serialise_vendor(request, vendor.id), HTTPStatus.CREATED)
 
 
 class VendorView(APIView):
     @extend_schema(operation_id="get_vendor", responses=VendorSerializer)
     def get(self, request: Request, vendor_id: UUID) -> Response:
-        return Response(_serialize_vendor(request, vendor_id))
+        return Response(_serialise_vendor(request, vendor_id))
 
     @extend_schema(
         operation_id="update_vendor",
@@ -65,7 +65,7 @@ class VendorView(APIView):
             vendor_id=vendor_id,
             changes=parse_body(request, VendorInputSerializer),
         )
-        return Response(_serialize_vendor(request, vendor_id))
+        return Response(_serialise_vendor(request, vendor_id))
 
 
 class RateCardListView(APIView):
@@ -75,13 +75,10 @@ class RateCardListView(APIView):
         responses=build_page_schema(RateCardSerializer),
     )
     def get(self, request: Request) -> Response:
-        user = get_user(request)
         query = parse_query(request, RateCardQuerySerializer)
-        rate_cards = selectors.get_visible_rate_cards(user=user)
-        if "vendor_id" in query:
-            vendors = selectors.get_visible_vendors(user=user)
-            vendor = get_by_id(vendors, query["vendor_id"])
-            rate_cards = rate_cards.filter(vendor=vendor)
+        rate_cards = selectors.get_listed_rate_cards(
+            user=get_user(request), vendor_id=query.get("vendor_id")
+        )
         return build_page_response(
             request, rate_cards, RateCardSerializer, ordering=["id"]
         )
@@ -130,6 +127,6 @@ class BulkRatesView(APIView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-def _serialize_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
+def _serialise_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
     vendors = selectors.get_vendor_profiles(user=get_user(request))
     return VendorSerializer(get_by_id(vendors, vendor_id)).data

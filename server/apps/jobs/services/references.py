@@ -10,14 +10,16 @@ from apps.catalog.selectors import get_categories
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.organisations.models import Equipment, Location
-from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+from apps.organisations.selectors import (
+    get_location,
+    get_visible_equipment,
+)
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import get_assignable_rate_cards, get_visible_vendors
 
 
 def get_open_location(user: User, location_id: UUID) -> Location:
-    locations = get_visible_locations(user=user).select_related("organisation")
-    location = get_by_id(locations, location_id)
+    location = get_location(user=user, location_id=location_id)
     if location.is_archived:
         raise InvalidFieldError(
             "location_id", _("This location is archived. Choose another one.")

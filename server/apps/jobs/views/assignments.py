@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_schema
+from apps.common.pagination import build_list_response, build_page_schema
 from apps.common.requests import get_user, parse_body
 from apps.jobs.serializers import inputs
 from apps.jobs.serializers.detail import JobDetailSerializer
@@ -60,8 +60,7 @@ class CallOutView(APIView):
     )
     def get(self, request: Request, job_id: UUID) -> Response:
         options = get_call_out_options(user=get_user(request), job_id=job_id)
-        results = CallOutOptionSerializer(options, many=True).data
-        return Response({"results": results, "next": None})
+        return build_list_response(CallOutOptionSerializer(options, many=True))
 
     @describe_action("send_call_out", inputs.CallOutInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:

@@ -22,8 +22,9 @@ from apps.maintenance.inspections.summaries import (
     ServiceState,
     get_inspection_summaries,
 )
-from apps.maintenance.selectors import get_location, get_running_plans
+from apps.maintenance.selectors import get_running_plans
 from apps.organisations.models import Location
+from apps.organisations.selectors import get_location
 
 # Municipal codes ask for grease manifests to be kept this long.
 HISTORY_DURATION = relativedelta(years=3)

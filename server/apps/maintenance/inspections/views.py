@@ -9,9 +9,13 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
-from apps.common.pagination import PageQuerySerializer, build_page_schema, get_page
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_list_response,
+    build_page_schema,
+    get_page,
+)
 from apps.common.requests import get_user, parse_body
-from apps.common.serialisation import serialise_instance
 from apps.files.signing import build_file_url
 from apps.maintenance.inspections.pdf import render_inspection_pdf
 from apps.maintenance.inspections.record import get_inspection_record
@@ -41,9 +45,7 @@ class InspectionSummaryListView(APIView):
         page = get_page(request, locations, ordering=["name", "id"])
         summaries = get_inspection_summaries(page.rows)
         serializer = InspectionSummarySerializer(summaries, many=True)
-        return Response(
-            {"results": serialise_instance(serializer), "next": page.next_url}
-        )
+        return build_list_response(serializer, next_url=page.next_url)
 
 
 class InspectionRecordView(APIView):

@@ -10,9 +10,9 @@ from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
-from apps.maintenance.selectors import get_location
 from apps.organisations.selectors import (
     build_organisation_filter,
+    get_location,
 )
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (

@@ -5,11 +5,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_schema
+from apps.common.pagination import build_list_response, build_page_schema
 from apps.common.requests import get_user, parse_body
 from apps.common.roles import Role, require_role
 from apps.maintenance.intervals import get_rules
-from apps.maintenance.selectors import find_kitchen_profile, get_location
+from apps.maintenance.selectors import find_kitchen_profile
 from apps.maintenance.tailoring.serializers import (
     KitchenAnswersSerializer,
     KitchenProfileSerializer,
@@ -17,6 +17,7 @@ from apps.maintenance.tailoring.serializers import (
     RuleInputSerializer,
 )
 from apps.maintenance.tailoring.services import save_kitchen_profile, set_rule_interval
+from apps.organisations.selectors import get_location
 
 
 class KitchenProfileView(APIView):
@@ -48,8 +49,8 @@ class RuleListView(APIView):
     )
     def get(self, request: Request) -> Response:
         require_role(get_user(request), Role.COORDINATOR)
-        rules = MaintenanceRuleSerializer(list(get_rules().values()), many=True)
-        return Response({"results": rules.data, "next": None})
+        rules = list(get_rules().values())
+        return build_list_response(MaintenanceRuleSerializer(rules, many=True))
 
 
 class RuleView(APIView):

@@ -10,8 +10,8 @@ from apps.common.pagination import build_page_response, build_page_schema
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.organisations.selectors import (
+    get_listed_locations,
     get_visible_locations,
-    get_visible_organisations,
 )
 from apps.organisations.serializers.locations import (
     LocationInputSerializer,
@@ -29,15 +29,12 @@ class LocationListView(APIView):
         responses=build_page_schema(LocationSerializer),
     )
     def get(self, request: Request) -> Response:
-        user = get_user(request)
         query = parse_query(request, LocationQuerySerializer)
-        locations = get_visible_locations(user=user)
-        if "org_id" in query:
-            organisations = get_visible_organisations(user=user)
-            organisation = get_by_id(organisations, query["org_id"])
-            locations = locations.filter(organisation=organisation)
-        if not query["include_archived"]:
-            locations = locations.filter(is_archived=False)
+        locations = get_listed_locations(
+            user=get_user(request),
+            organisation_id=query.get("org_id"),
+            include_archived=query["include_archived"],
+        )
         return build_page_response(
             request, locations, LocationSerializer, ordering=["name", "id"]
         )

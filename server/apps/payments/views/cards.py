@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_schema
+from apps.common.pagination import build_list_response, build_page_schema
 from apps.common.requests import get_user
 from apps.payments.selectors import get_cards, get_default_card_id
 from apps.payments.serializers import CardSerializer, CardSetupSerializer
@@ -20,8 +20,7 @@ class CardsView(APIView):
         user = get_user(request)
         cards = get_cards(user=user)
         context = {"default_card_id": get_default_card_id(user=user, cards=cards)}
-        results = CardSerializer(cards, many=True, context=context).data
-        return Response({"results": results, "next": None})
+        return build_list_response(CardSerializer(cards, many=True, context=context))
 
 
 class CardSetupView(APIView):

@@ -7,7 +7,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
-from apps.common.pagination import PageQuerySerializer, build_page_schema, get_page
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_list_response,
+    build_page_schema,
+    get_page,
+)
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_query
 from apps.common.serialisation import serialise_instance
@@ -35,9 +40,7 @@ class EquipmentWarningsListView(APIView):
         units = get_units_with_warnings(user=get_user(request), **query)
         page = get_page(request, units, ordering=["id"])
         serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
-        return Response(
-            {"results": serialise_instance(serializer), "next": page.next_url}
-        )
+        return build_list_response(serializer, next_url=page.next_url)
 
 
 class EquipmentHistoryView(APIView):

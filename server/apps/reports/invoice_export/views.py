@@ -4,7 +4,6 @@ from rest_framework.request import Request
 
 from apps.common.downloads import CSV_RESPONSES, FileView, build_attachment_headers
 from apps.common.requests import get_user, parse_query
-from apps.common.roles import Role, require_role
 from apps.reports.invoice_export.csv_file import stream_invoices_csv
 from apps.reports.spending.selectors import get_spending_jobs
 from apps.reports.spending.serializers import PeriodQuerySerializer
@@ -17,11 +16,10 @@ class InvoiceExportView(FileView):
         responses=CSV_RESPONSES,
     )
     def get(self, request: Request) -> StreamingHttpResponse:
-        user = get_user(request)
-        require_role(user, Role.APPROVER, Role.COORDINATOR)
         query = parse_query(request, PeriodQuerySerializer)
+        jobs = get_spending_jobs(user=get_user(request), **query)
         return StreamingHttpResponse(
-            stream_invoices_csv(get_spending_jobs(user=user, **query)),
+            stream_invoices_csv(jobs),
             content_type="text/csv; charset=utf-8",
             headers=build_attachment_headers("invoices.csv"),
         )

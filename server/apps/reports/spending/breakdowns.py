@@ -9,9 +9,12 @@ from django.db.models.functions import Coalesce, Concat
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
+from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
+from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Location
+from apps.reports.spending.selectors import get_spending_jobs
 from apps.vendors.models import Vendor
 
 
@@ -54,7 +57,12 @@ NAME_QUERYSETS: dict[str, QuerySet[Any, Any]] = {
 }
 
 
-def get_breakdown_rows(*, jobs: QuerySet[Job], dimension: str) -> QuerySet[Job, Any]:
+def get_breakdown_rows(
+    *, user: User, dimension: str, **filters: Any
+) -> QuerySet[Job, Any]:
+    """Total the jobs by `dimension`. `filters` go to `get_spending_jobs`."""
+    require_role(user, Role.APPROVER)
+    jobs = get_spending_jobs(user=user, **filters)
     return jobs.values(key=KEY_EXPRESSIONS[dimension]).annotate(
         total=Sum("amount"), job_count=Count("*")
     )

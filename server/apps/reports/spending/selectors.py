@@ -11,6 +11,7 @@ from django.db.models import Count, Q, QuerySet, Sum
 from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
 from apps.jobs.selectors import get_visible_jobs
 from apps.organisations.selectors import get_own_organisation, get_visible_locations
@@ -41,6 +42,7 @@ def get_spending_jobs(
     location_id: UUID | None = None,
 ) -> QuerySet[Job]:
     """Return the jobs that the chart, the breakdowns and the CSV file all add up."""
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
     jobs = get_visible_jobs(user=user).filter(spent_on__isnull=False)
     if date_from:
         jobs = jobs.filter(spent_on__gte=date_from)
@@ -55,6 +57,8 @@ def get_spending_jobs(
 def get_spending(
     *, user: User, date_from: date, date_to: date, location_id: UUID | None = None
 ) -> Spending:
+    # A coordinator's jobs are in several currencies, so they have no total.
+    require_role(user, Role.APPROVER)
     jobs = get_spending_jobs(
         user=user, date_from=date_from, date_to=date_to, location_id=location_id
     )

@@ -179,7 +179,9 @@ def test_breakdown_pages_lose_no_row_with_equal_total(client, location):
     "user_factory", [RequesterFactory, VendorUserFactory, CoordinatorFactory]
 )
 def test_spending_is_for_approvers_only(user_factory, path):
-    assert create_client(user_factory()).get(path).status_code == 403
+    query = YEAR | {"dimension": "vendor"}
+
+    assert create_client(user_factory()).get(path, query).status_code == 403
 
 
 @pytest.mark.parametrize("job_count", [1, 50])
