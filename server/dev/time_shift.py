@@ -1,4 +1,5 @@
 from datetime import timedelta
+from http import HTTPStatus
 from uuid import UUID
 
 from django.db import transaction
@@ -32,4 +33,4 @@ class TimeShiftView(PublicView):
         state = lock_job(user=None, job_id=job_id)
         update_derived_columns(state, changed_at=state.job.updated_at)
         state.job.save()
-        return Response(status=204)
+        return Response(status=HTTPStatus.NO_CONTENT)

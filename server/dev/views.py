@@ -1,5 +1,6 @@
 """Routes for the preview's account switcher and for the app's tests."""
 
+from http import HTTPStatus
 from uuid import UUID
 
 from django.core import mail
@@ -54,7 +55,7 @@ class VendorSessionView(PublicView):
 class SchedulerView(PublicView):
     def post(self, request: Request) -> Response:
         call_command("run_scheduler", verbosity=0)
-        return Response(status=204)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class EmailsView(PublicView):

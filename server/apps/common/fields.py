@@ -31,6 +31,13 @@ class MoneyInputField(MoneyField):
         super().__init__(min_value=Decimal(0), max_value=MAX_INPUT_AMOUNT, **kwargs)
 
 
+class TaxRateField(serializers.DecimalField):
+    """A fraction in a response, such as 0.08875."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_digits=6, decimal_places=5, **kwargs)
+
+
 class CurrencyInputField(serializers.CharField):
     """An ISO 4217 code, in upper case."""
 

@@ -8,9 +8,10 @@ from django.utils.translation import gettext as _
 from apps.common.errors import InvalidFieldError, NotFoundError
 
 ModelT = TypeVar("ModelT", bound=Model)
+RowT = TypeVar("RowT")
 
 
-def get_by_id(queryset: QuerySet[ModelT], object_id: UUID) -> ModelT:
+def get_by_id(queryset: QuerySet[Any, RowT], object_id: UUID) -> RowT:
     """Return the row of `queryset` with `object_id`, or raise NotFoundError."""
     # `first()` would add an ORDER BY, which is slow to compile for many columns.
     instance = next(iter(queryset.filter(pk=object_id)), None)

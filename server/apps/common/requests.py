@@ -5,12 +5,16 @@ from rest_framework.request import Request
 from rest_framework.serializers import Serializer
 
 if TYPE_CHECKING:
-    from apps.accounts.models import User
+    from apps.accounts.models import Session, User
 
 
 def get_user(request: Request) -> "User":
     """Return the caller of a view that requires authentication."""
     return cast("User", request.user)
+
+
+def get_current_session(request: Request) -> "Session":
+    return cast("Session", request.auth)
 
 
 def parse_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:

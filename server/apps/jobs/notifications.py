@@ -33,7 +33,7 @@ RULES: dict[str, Rule] = {
     Event.QUOTE_SUBMITTED: Rule(Topic.QUOTES, Audience.APPROVERS),
     Event.CHANGE_ORDER_SUBMITTED: Rule(Topic.QUOTES, Audience.APPROVERS),
     Event.QUOTE_APPROVED: Rule(Topic.QUOTES, Audience.VENDOR),
-    Event.QUOTE_AUTO_APPROVED: Rule(Topic.QUOTES, Audience.APPROVERS | Audience.VENDOR),
+    Event.QUOTE_AUTO_APPROVED: Rule(Topic.QUOTES, Audience.APPROVERS),
     Event.QUOTE_DECLINED: Rule(Topic.QUOTES, Audience.VENDOR),
     Event.SLOTS_PROPOSED: Rule(Topic.VISITS, Audience.RESTAURANT),
     Event.SLOT_CONFIRMED: Rule(Topic.VISITS, Audience.BOTH_SIDES),

@@ -10,12 +10,17 @@ from apps.jobs.models import Appointment, Job
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
 from apps.jobs.periods import ONE_DAY, Period
 
+IS_SERVICE_DONE = Q(completed_at__isnull=False, is_unrepaired=False)
+# Routine services and plan visits are not repairs.
+IS_COMPLETED_REPAIR = IS_SERVICE_DONE & Q(category__is_repair=True, due_date=None)
+
 
 def get_visible_jobs(*, user: User) -> QuerySet[Job]:
     return Job.objects.filter(build_visibility_filter(user))
 
 
 def build_visibility_filter(user: User) -> Q:
+    """Match the jobs, or the appointments, that `user` may see."""
     if user.role == Role.COORDINATOR:
         return Q()
     if user.role == Role.VENDOR and user.vendor_id:

@@ -9,10 +9,10 @@ from django.utils.timezone import localdate
 
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
+from apps.jobs.selectors import IS_SERVICE_DONE
 from apps.maintenance.models import ExternalService
 from apps.organisations.models import Location
 
-IS_SERVICE_DONE = Q(completed_at__isnull=False, is_unrepaired=False)
 IS_OPEN_JOB = Q(completed_at=None) & ~Q(status=JobStatus.CANCELLED)
 
 

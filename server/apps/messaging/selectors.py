@@ -11,6 +11,7 @@ from django.db.models import (
 
 from apps.accounts.models import User
 from apps.common.roles import Role
+from apps.jobs.contacts import PLATFORM_NAME
 from apps.jobs.enums import CURRENT_STATUSES
 from apps.jobs.models import Job
 from apps.messaging.models import Message
@@ -36,7 +37,7 @@ def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Message, Any]:
         "created_at",
         author_name=F("author__name"),
         author_company=Case(
-            When(author__role=Role.COORDINATOR, then=Value("Pilotlight")),
+            When(author__role=Role.COORDINATOR, then=Value(PLATFORM_NAME)),
             When(author__role=Role.VENDOR, then="assignment__vendor__name"),
             default="job__organisation__name",
         ),

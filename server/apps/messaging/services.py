@@ -1,10 +1,8 @@
 import uuid
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q
-from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
@@ -22,6 +20,7 @@ from apps.jobs.audiences import Audience, build_user_filter, get_socket_groups
 from apps.jobs.models import Job
 from apps.jobs.notifications import build_notification
 from apps.jobs.selectors import get_visible_jobs
+from apps.jobs.workflow.transitions import get_change_time
 from apps.messaging.models import Message
 from apps.messaging.selectors import get_visible_messages
 from apps.notifications.enums import NotificationKind, NotificationTopic
@@ -52,7 +51,7 @@ def send_message(
             "assignment_id": job.assignment_id,
             "text": text,
             "photo": photo,
-            "created_at": max(timezone.now(), job.updated_at + timedelta.resolution),
+            "created_at": get_change_time(job),
         },
     )
     if (message.job_id, message.text, message.photo_id) != (job_id, text, photo_id):

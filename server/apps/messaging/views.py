@@ -1,7 +1,7 @@
+from http import HTTPStatus
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -50,7 +50,7 @@ class MessageListView(APIView):
         row = select_message_rows(Message.objects.filter(id=message.id)).get()
         return Response(
             MessageSerializer(row, context={"request": request}).data,
-            status=status.HTTP_201_CREATED if is_new else status.HTTP_200_OK,
+            status=HTTPStatus.CREATED if is_new else HTTPStatus.OK,
         )
 
 
@@ -63,4 +63,4 @@ class MessageReadView(APIView):
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, MessageReadInputSerializer)
         mark_messages_read(user=get_user(request), job_id=job_id, **body)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)

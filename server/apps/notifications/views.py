@@ -1,14 +1,12 @@
-from typing import cast
+from http import HTTPStatus
 from uuid import UUID
 
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.accounts.models import Session
 from apps.common.errors import InvalidInputError
 from apps.common.pagination import (
     PageQuerySerializer,
@@ -16,7 +14,7 @@ from apps.common.pagination import (
     build_page_schema,
 )
 from apps.common.queries import get_by_id
-from apps.common.requests import get_user, parse_body, parse_query
+from apps.common.requests import get_current_session, get_user, parse_body, parse_query
 from apps.common.sockets import SocketEventSerializer
 from apps.jobs.selectors import get_visible_jobs
 from apps.messaging.selectors import count_unread_messages
@@ -68,7 +66,7 @@ class NotificationReadView(APIView):
         if job_id := body.get("job_id"):
             get_by_id(get_visible_jobs(user=user).only("id"), job_id)
         services.mark_notifications_read(user=user, **body)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class UnreadCountsView(APIView):
@@ -116,8 +114,8 @@ class DeviceView(APIView):
     )
     def put(self, request: Request) -> Response:
         body = parse_body(request, DeviceInputSerializer)
-        services.register_device(session=cast(Session, request.auth), **body)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        services.register_device(session=get_current_session(request), **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
 
 
 class EventsView(APIView):

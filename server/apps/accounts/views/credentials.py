@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from typing import cast
 
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -8,7 +7,6 @@ from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from apps.accounts import rate_limits
-from apps.accounts.models import Session
 from apps.accounts.serializers.credentials import (
     AccessTokenSerializer,
     InviteAcceptanceInputSerializer,
@@ -33,7 +31,7 @@ from apps.common.rate_limits import (
     get_client_address,
     reset_rate_limit,
 )
-from apps.common.requests import parse_body
+from apps.common.requests import get_current_session, parse_body
 from apps.common.views import PublicView
 
 
@@ -138,7 +136,7 @@ class PasswordChangeView(APIView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, PasswordChangeInputSerializer)
-        session = cast(Session, request.auth)
+        session = get_current_session(request)
         consume_rate_limit(rate_limits.PASSWORD_CHECK_BY_USER, key=str(session.user_id))
         change_password(session=session, **body)
         return Response(status=HTTPStatus.NO_CONTENT)

@@ -6,9 +6,9 @@ from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
-from apps.common.roles import Role
 from apps.jobs.models import Appointment
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
+from apps.jobs.selectors import build_visibility_filter
 
 VISIT_ORDER_KEY = ("start", "id")
 
@@ -21,11 +21,7 @@ def get_open_visits(
     Such a visit exists only between acceptance and completion, so its vendor may
     see the location's access notes and phone.
     """
-    visits = _get_all_open_visits(get_language()).all()
-    if user.role == Role.VENDOR:
-        visits = visits.filter(vendor=user.vendor)
-    elif user.role != Role.COORDINATOR:
-        visits = visits.filter(organisation=user.organisation)
+    visits = _get_all_open_visits(get_language()).filter(build_visibility_filter(user))
     if location_id:
         visits = visits.filter(job__location_id=location_id)
     return visits

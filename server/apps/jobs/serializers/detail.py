@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from apps.catalog.models import CategoryGroup
-from apps.common.fields import EnumField, MoneyField
+from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.common.roles import Role
 from apps.jobs.enums import (
     JobAction,
@@ -18,7 +18,6 @@ from apps.jobs.serializers.priced_documents import (
     InvoiceSerializer,
     LineSerializer,
     QuoteSerializer,
-    TaxRateField,
 )
 from apps.vendors.serializers import RatesSerializer
 

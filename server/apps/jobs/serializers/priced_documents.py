@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from apps.common.fields import EnumField, MoneyField
+from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.jobs.enums import InvoiceStatus, LineKind, QuoteStatus
 from apps.jobs.serializers.appointments import PeriodSerializer
 
@@ -10,11 +10,6 @@ from apps.jobs.serializers.appointments import PeriodSerializer
 class QuantityField(serializers.DecimalField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=10, decimal_places=2, **kwargs)
-
-
-class TaxRateField(serializers.DecimalField):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_digits=6, decimal_places=5, **kwargs)
 
 
 class LineSerializer(serializers.Serializer):

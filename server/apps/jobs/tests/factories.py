@@ -1,19 +1,17 @@
 """Rows written directly. For a job that went through the rules, use JobScenario."""
 
-from dataclasses import asdict
 from datetime import timedelta
 from decimal import Decimal
 
 import factory
 from django.utils import timezone
 
-from apps.accounts.tests.factories import RequesterFactory, VendorUserFactory
+from apps.accounts.tests.factories import RequesterFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
 from apps.common.text import normalise_text
-from apps.jobs.enums import AppointmentStatus, JobStatus, LineKind, NextStep, Urgency
-from apps.jobs.models import Appointment, Assignment, Invoice, Job, JobNumberSequence
-from apps.jobs.pricing.lines import Line
+from apps.jobs.enums import AppointmentStatus, JobStatus, NextStep, Urgency
+from apps.jobs.models import Appointment, Assignment, Job, JobNumberSequence
 from apps.organisations.tests.factories import LocationFactory
 from apps.vendors.tests.factories import VendorFactory
 
@@ -77,25 +75,3 @@ class VisitFactory(factory.django.DjangoModelFactory):
     start = factory.LazyFunction(lambda: timezone.now() + timedelta(days=1))
     end = factory.LazyAttribute(lambda visit: visit.start + timedelta(hours=3))
     status = AppointmentStatus.CONFIRMED
-
-
-class InvoiceFactory(factory.django.DjangoModelFactory):
-    """An untaxed invoice with one line for its `total`."""
-
-    class Meta:
-        model = Invoice
-
-    assignment = factory.SubFactory(AssignmentFactory)
-    job = factory.SelfAttribute("assignment.job")
-    created_by = factory.SubFactory(
-        VendorUserFactory, vendor=factory.SelfAttribute("..assignment.vendor")
-    )
-    total = Decimal("500.00")
-    subtotal = factory.SelfAttribute("total")
-    tax_rate = Decimal(0)
-    tax = Decimal("0.00")
-    stored_lines = factory.LazyAttribute(
-        lambda invoice: [
-            asdict(Line(LineKind.PARTS, "Fan motor", Decimal(1), invoice.subtotal))
-        ]
-    )

@@ -9,7 +9,7 @@ from apps.jobs.tests.api_calls import call_action, get_detail
 from apps.jobs.tests.stages import STAGES, create_scenario_at, get_stages
 from apps.jobs.workflow.state import load_job
 from apps.jobs.workflow.transitions import check_transition
-from dev.gateway.fake import FakePaymentGateway
+from apps.payments.tests.scenario import add_card
 
 pytestmark = pytest.mark.django_db
 
@@ -135,17 +135,6 @@ def get_check_status(state, action):
     return 200
 
 
-def save_card(organisation):
-    gateway = FakePaymentGateway()
-    gateway.save_card(
-        organisation_id=organisation.id,
-        card_number="4242424242424242",
-        expiry_month=1,
-        expiry_year=2040,
-    )
-    return gateway.list_cards(organisation_id=organisation.id)[0]
-
-
 def test_expectations_cover_every_action_and_status():
     assert EXPECTED.keys() | SCHEDULER_ACTIONS == set(JobAction)
     assert {status for status, *_ in STAGES.values()} == set(JobStatus)
@@ -173,7 +162,7 @@ def test_each_action_is_allowed_or_refused_for_each_role(stage, traveller):
 @pytest.mark.parametrize("stage", STAGES)
 def test_allowed_action_reaches_its_status_and_writes_one_event(stage, traveller):
     scenario = create_scenario_at(stage, traveller)
-    card = save_card(scenario.organisation)
+    card = add_card(scenario.organisation)
     last_updated_at = scenario.job.updated_at
 
     for user_name, action in list_calls(stage, 200):

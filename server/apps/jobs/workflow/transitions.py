@@ -1,13 +1,13 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.common.errors import ConflictError, ForbiddenError
 from apps.jobs.enums import JobAction
-from apps.jobs.models import JobEvent
+from apps.jobs.models import Job, JobEvent
 from apps.jobs.notifications import announce_event
 from apps.jobs.workflow.derived_columns import update_derived_columns
 from apps.jobs.workflow.state import JobState
@@ -55,12 +55,16 @@ def apply_transition(
         kind=transition.event_kind,
         actor=state.user,
         note=note,
-        # Keeps a job's changes in order when the clocks of two servers differ.
-        created_at=max(timezone.now(), job.updated_at + timedelta.resolution),
+        created_at=get_change_time(job),
     )
     job.status = transition.targets[job.status]
     yield event
     record_change(state, event)
+
+
+def get_change_time(job: Job) -> datetime:
+    """Return now, but after the job's last change even if servers' clocks differ."""
+    return max(timezone.now(), job.updated_at + timedelta.resolution)
 
 
 def record_change(state: JobState, event: JobEvent) -> None:

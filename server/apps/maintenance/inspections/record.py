@@ -15,7 +15,8 @@ from apps.catalog.selectors import get_categories
 from apps.files.models import Upload
 from apps.jobs.enums import AttachmentPurpose
 from apps.jobs.models import Attachment
-from apps.maintenance.history import IS_OPEN_JOB, IS_SERVICE_DONE
+from apps.jobs.selectors import IS_SERVICE_DONE
+from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.inspections.summaries import (
     INSPECTED_CATEGORY_SLUGS,
     InspectionSummary,

@@ -6,7 +6,6 @@ from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
-from apps.common.errors import NotFoundError
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.maintenance.enums import (
@@ -98,10 +97,7 @@ def select_rows(
 
 def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, Any]:
     recommendations = get_visible_recommendations(user=user)
-    row = select_rows(recommendations.filter(pk=recommendation_id)).first()
-    if row is None:
-        raise NotFoundError
-    return row
+    return get_by_id(select_rows(recommendations), recommendation_id)
 
 
 def count_drafts_by_location(*, user: User) -> QuerySet[Recommendation, Any]:

@@ -9,8 +9,9 @@ from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 
 from apps.jobs.enums import JobStatus
+from apps.jobs.selectors import IS_COMPLETED_REPAIR
 from apps.maintenance.enums import WaterHardness
-from apps.maintenance.history import IS_SERVICE_DONE, get_last_service_dates
+from apps.maintenance.history import get_last_service_dates
 from apps.maintenance.intervals import DAYS_PER_YEAR, RULE_CATEGORY_SLUGS
 from apps.maintenance.models import KitchenProfile
 from apps.maintenance.selectors import find_kitchen_profile
@@ -72,9 +73,7 @@ class KitchenFacts:
 def load_kitchen_facts(location: Location) -> KitchenFacts:
     today = location.get_local_date()
     year_ago = timezone.now() - timedelta(days=DAYS_PER_YEAR)
-    repairs = location.jobs.filter(
-        IS_SERVICE_DONE, completed_at__gte=year_ago, category__is_repair=True, plan=None
-    )
+    repairs = location.jobs.filter(IS_COMPLETED_REPAIR, completed_at__gte=year_ago)
     repair_counts = Counter(repairs.values_list("equipment_id", flat=True))
     blockages = location.jobs.filter(
         category__slug=BLOCKAGE_CATEGORY_SLUG, created_at__gte=year_ago, plan=None

@@ -4,7 +4,7 @@ from typing import Any
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
-from apps.common.fields import PhoneInputField
+from apps.common.fields import PhoneInputField, TaxRateField
 from apps.common.pagination import PageQuerySerializer
 from apps.common.postcodes import normalise_postcode
 from apps.organisations.serializers.regions import TimeZoneInputField
@@ -41,7 +41,7 @@ class LocationSerializer(serializers.Serializer):
     timezone = serializers.CharField()
     phone = serializers.CharField()
     access_notes = serializers.CharField()
-    tax_rate = serializers.DecimalField(max_digits=6, decimal_places=5)
+    tax_rate = TaxRateField()
     is_tax_rate_set = serializers.BooleanField()
     is_archived = serializers.BooleanField()
 

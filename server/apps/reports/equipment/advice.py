@@ -9,8 +9,9 @@ from django.db.models import Sum
 from apps.common.money import ZERO
 from apps.jobs.enums import QuoteStatus
 from apps.jobs.models import Job
+from apps.jobs.selectors import IS_COMPLETED_REPAIR
 from apps.organisations.models import Equipment
-from apps.reports.equipment.callbacks import IS_COMPLETED_REPAIR, is_routine_job
+from apps.reports.equipment.callbacks import is_routine_job
 
 REPAIR_COST_PERIOD = relativedelta(months=12)
 

@@ -2,19 +2,12 @@
 
 from datetime import datetime, timedelta
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 
 from apps.jobs.models import Job
+from apps.jobs.selectors import IS_COMPLETED_REPAIR
 
 CALLBACK_PERIOD = timedelta(days=30)
-
-# Excludes routine services, plan visits and jobs that were closed without a repair.
-IS_COMPLETED_REPAIR = Q(
-    completed_at__isnull=False,
-    is_unrepaired=False,
-    category__is_repair=True,
-    due_date__isnull=True,
-)
 
 
 def is_routine_job(job: Job) -> bool:

@@ -10,10 +10,10 @@ from apps.common.money import ZERO
 from apps.common.queries import get_by_id
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Appointment
+from apps.jobs.selectors import IS_COMPLETED_REPAIR
 from apps.organisations.models import Equipment, SelfCheckFix
 from apps.organisations.selectors import get_visible_equipment
 from apps.reports.equipment.advice import ReplacementAdvice, get_replacement_advice
-from apps.reports.equipment.callbacks import IS_COMPLETED_REPAIR
 
 MAX_ENTRY_COUNT = 30
 

@@ -6,6 +6,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from dateutil.rrule import MONTHLY, rrule
 from django.db.models import Count, Q, QuerySet, Sum
 
 from apps.accounts.models import User
@@ -88,9 +89,5 @@ def get_spending(
 
 def list_first_days(date_from: date, date_to: date) -> list[date]:
     """Return the first day of each month that the inclusive range touches."""
-    first_days = (
-        date(year, month, 1)
-        for year in range(date_from.year, date_to.year + 1)
-        for month in range(1, 13)
-    )
-    return [day for day in first_days if date_from.replace(day=1) <= day <= date_to]
+    months = rrule(MONTHLY, dtstart=date_from.replace(day=1), until=date_to)
+    return [month.date() for month in months]
