@@ -1,5 +1,5 @@
 from django.urls import path
 
-from apps.catalog.views import CategoriesView
+from apps.catalog.views import CategoryListView
 
-urlpatterns = [path("categories", CategoriesView.as_view())]
+urlpatterns = [path("categories", CategoryListView.as_view())]

@@ -12,7 +12,7 @@ from apps.common.pagination import (
 )
 
 
-class CategoriesView(APIView):
+class CategoryListView(APIView):
     @extend_schema(
         operation_id="list_categories",
         parameters=[PageQuerySerializer],

@@ -1,9 +1,9 @@
 from django.urls import path
 
-from apps.files.views import DocumentsView, DownloadView, PhotosView
+from apps.files.views import DocumentUploadView, DownloadView, PhotoUploadView
 
 urlpatterns = [
-    path("photos", PhotosView.as_view()),
-    path("documents", DocumentsView.as_view()),
+    path("photos", PhotoUploadView.as_view()),
+    path("documents", DocumentUploadView.as_view()),
     path("files/<uuid:upload_id>", DownloadView.as_view()),
 ]

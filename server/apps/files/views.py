@@ -54,7 +54,7 @@ class UploadView(APIView):
         return parse_body(request, UploadInputSerializer)
 
 
-class PhotosView(UploadView):
+class PhotoUploadView(UploadView):
     @extend_schema(
         operation_id="upload_photo",
         request=UploadInputSerializer,
@@ -69,7 +69,7 @@ class PhotosView(UploadView):
         )
 
 
-class DocumentsView(UploadView):
+class DocumentUploadView(UploadView):
     @extend_schema(
         operation_id="upload_document",
         request=UploadInputSerializer,

@@ -26,7 +26,7 @@ from apps.jobs.pricing.comparison import compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.services.call_outs import can_send_call_out
-from apps.jobs.services.validation import find_by_id
+from apps.jobs.services.validation import get_row_by_id
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions
 
@@ -96,7 +96,9 @@ def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
 
 
 def _describe_quote(state: JobState, quote: Quote) -> dict[str, Any]:
-    base_quote = quote.base_quote_id and find_by_id(state.quotes, quote.base_quote_id)
+    base_quote = quote.base_quote_id and get_row_by_id(
+        state.quotes, quote.base_quote_id
+    )
     return vars(quote) | {
         "lines": quote.lines,
         "decided_by": "auto" if quote.is_auto_approved else quote.decided_by_id,

@@ -61,7 +61,7 @@ RULES: dict[str, Rule] = {
 }
 
 
-def announce_event(event: JobEvent) -> None:
+def broadcast_event(event: JobEvent) -> None:
     """Notify the event's audience, and update every screen that shows its job."""
     job, assignment = event.job, event.assignment
     job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
@@ -69,7 +69,7 @@ def announce_event(event: JobEvent) -> None:
         [(group, job_changed) for group in get_socket_groups(job, assignment)]
     )
     if assignment and assignment.ended_at:
-        _announce_assignment_end(event, assignment)
+        _notify_assignment_end(event, assignment)
     if rule := RULES.get(event.kind):
         notification = build_notification(job, kind=event.kind, topic=rule.topic)
         notification.actor = event.actor
@@ -118,7 +118,7 @@ def _get_excerpt(event: JobEvent) -> str:
     return event.job.description if introduces_job else event.note
 
 
-def _announce_assignment_end(event: JobEvent, assignment: Assignment) -> None:
+def _notify_assignment_end(event: JobEvent, assignment: Assignment) -> None:
     """Replace the former vendor's notifications of the job by one without a link."""
     job = event.job
     InboxEntry.objects.filter(

@@ -24,7 +24,7 @@ action_patterns: list[URLPattern | URLResolver] = [
     path("call-out", assignments.CallOutView.as_view()),
     path("quote", priced_documents.QuoteView.as_view()),
     path("quote/decision", priced_documents.QuoteDecisionView.as_view()),
-    path("appointments", appointments.AppointmentsView.as_view()),
+    path("appointments", appointments.SlotProposalView.as_view()),
     path("appointments/<uuid:appointment_id>/", include(appointment_patterns)),
     path("overlapping-visits", appointments.OverlappingVisitsView.as_view()),
     path("reschedule", appointments.RescheduleView.as_view()),
@@ -38,7 +38,7 @@ action_patterns: list[URLPattern | URLResolver] = [
 ]
 
 urlpatterns = [
-    path("jobs", requests.JobsView.as_view()),
+    path("jobs", requests.JobListCreateView.as_view()),
     path("jobs/<uuid:job_id>", requests.JobView.as_view()),
     path("jobs/<uuid:job_id>/", include(action_patterns)),
     path("", include("apps.jobs.listing.urls")),

@@ -8,7 +8,7 @@ from apps.common.sockets import (
 from apps.organisations.models import Location
 
 
-def announce_change(location: Location) -> None:
+def broadcast_change(location: Location) -> None:
     """Have the open apps of the restaurant and the coordinators refetch."""
     event = SocketEvent(SocketEventType.MAINTENANCE_CHANGED)
     groups = (get_company_group(location.organisation_id), COORDINATORS_GROUP)

@@ -59,7 +59,7 @@ def send_message(
     if is_new:
         # Puts the job, with its new unread count, in every client's next sync.
         save_changes(job, {"updated_at": message.created_at})
-        _announce_message(message, job)
+        _broadcast_message(message, job)
     return message, is_new
 
 
@@ -78,7 +78,7 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
     publish_events([(get_user_group(user.id), event)])
 
 
-def _announce_message(message: Message, job: Job) -> None:
+def _broadcast_message(message: Message, job: Job) -> None:
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
     publish_events([(group, event) for group in get_socket_groups(job, job.assignment)])
 

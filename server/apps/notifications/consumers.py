@@ -26,7 +26,7 @@ class EventConsumer(AsyncWebsocketConsumer):
     """Takes the access token as its second subprotocol, which stays out of logs."""
 
     async def connect(self) -> None:
-        session = await self._authenticate()
+        session = await self._find_session()
         if session is None:
             await self.close()
             return
@@ -58,7 +58,7 @@ class EventConsumer(AsyncWebsocketConsumer):
         if not await database_sync_to_async(sessions.exists)():
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
 
-    async def _authenticate(self) -> Session | None:
+    async def _find_session(self) -> Session | None:
         subprotocols = list(self.scope["subprotocols"])
         if len(subprotocols) != 2 or subprotocols[0] != SUBPROTOCOL:
             return None

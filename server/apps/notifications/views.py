@@ -43,7 +43,7 @@ class NotificationListView(APIView):
         )
 
 
-class NotificationDetailView(APIView):
+class NotificationView(APIView):
     @extend_schema(operation_id="get_notification", responses=NotificationSerializer)
     def get(self, request: Request, notification_id: UUID) -> Response:
         rows = selectors.get_notification_rows(user=get_user(request))

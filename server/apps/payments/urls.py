@@ -6,10 +6,10 @@ urlpatterns = [
     path("jobs/<uuid:job_id>/payment", actions.PaymentView.as_view()),
     path("jobs/<uuid:job_id>/payment/record", actions.RecordedPaymentView.as_view()),
     path("jobs/<uuid:job_id>/payment/waiver", actions.WaiverView.as_view()),
-    path("cards", cards.CardsView.as_view()),
+    path("cards", cards.CardListView.as_view()),
     path("cards/setup", cards.CardSetupView.as_view()),
     path("cards/<str:card_id>", cards.CardView.as_view()),
-    path("payable-invoices", invoices.PayableInvoicesView.as_view()),
-    path("receipts", invoices.ReceiptsView.as_view()),
+    path("payable-invoices", invoices.PayableInvoiceListView.as_view()),
+    path("receipts", invoices.ReceiptListView.as_view()),
     path("receipts/<uuid:invoice_id>", invoices.ReceiptView.as_view()),
 ]

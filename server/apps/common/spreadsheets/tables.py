@@ -48,7 +48,9 @@ class Row:
     # The non-empty cells.
     cells: Mapping[Column, Cell]
 
-    def parse(self, column: Column, parser: Callable[[Cell], ValueT]) -> ValueT:
+    def parse_required(
+        self, column: Column, parser: Callable[[Cell], ValueT]
+    ) -> ValueT:
         if column not in self.cells:
             raise InvalidRowError(_("Fill in “%(column)s”.") % {"column": column.label})
         try:
@@ -59,7 +61,7 @@ class Row:
     def parse_optional(
         self, column: Column, parser: Callable[[Cell], ValueT]
     ) -> ValueT | None:
-        return self.parse(column, parser) if column in self.cells else None
+        return self.parse_required(column, parser) if column in self.cells else None
 
 
 @dataclass(frozen=True)

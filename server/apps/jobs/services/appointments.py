@@ -13,7 +13,7 @@ from apps.common.queries import save_changes
 from apps.jobs.enums import AppointmentStatus, JobAction
 from apps.jobs.models import Appointment
 from apps.jobs.periods import Period
-from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.services.validation import get_row_by_id, require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
 
@@ -93,7 +93,7 @@ def get_appointment(
     state: JobState, appointment_id: UUID, *, among: Sequence[Appointment | None]
 ) -> Appointment:
     """Return the appointment that a user saw, if it is still one of `among`."""
-    appointment = find_by_id(state.appointments, appointment_id)
+    appointment = get_row_by_id(state.appointments, appointment_id)
     if appointment not in among:
         raise AppointmentReplacedError
     return appointment

@@ -1,4 +1,4 @@
-"""The restaurant's verdict on the work."""
+"""Confirming, rejecting and rating the work."""
 
 from datetime import datetime
 from uuid import UUID

@@ -14,7 +14,7 @@ from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.priced_documents import build_document, is_replay
 from apps.jobs.services.quotes import supersede_quotes
-from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.services.validation import get_row_by_id, require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
 
@@ -88,7 +88,7 @@ def dispute_invoice(
 
 def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
     """Return the invoice that a user saw, unless a revision has replaced it."""
-    invoice = find_by_id(state.invoices, invoice_id)
+    invoice = get_row_by_id(state.invoices, invoice_id)
     if invoice.superseded_at:
         raise ConflictError(
             "invoice_replaced", _("The vendor has sent a new invoice. Review that one.")

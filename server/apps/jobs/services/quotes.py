@@ -15,7 +15,7 @@ from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.appointments import book_slot, replace_open_slots
 from apps.jobs.services.priced_documents import build_document, is_replay
-from apps.jobs.services.validation import find_by_id, require_text
+from apps.jobs.services.validation import get_row_by_id, require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.table import TRANSITIONS
 from apps.jobs.workflow.transitions import apply_transition
@@ -98,7 +98,7 @@ def supersede_quotes(state: JobState, *statuses: QuoteStatus) -> None:
 
 
 def _get_pending_quote(state: JobState, quote_id: UUID) -> Quote:
-    quote = find_by_id(state.quotes, quote_id)
+    quote = get_row_by_id(state.quotes, quote_id)
     if quote.status != QuoteStatus.PENDING:
         raise ConflictError(
             "quote_replaced", _("The vendor has sent a new quote. Review that one.")

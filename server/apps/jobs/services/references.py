@@ -18,7 +18,7 @@ from apps.vendors.models import RateCard
 from apps.vendors.selectors import get_assignable_rate_cards, get_visible_vendors
 
 
-def get_open_location(user: User, location_id: UUID) -> Location:
+def get_active_location(user: User, location_id: UUID) -> Location:
     location = get_location(user=user, location_id=location_id)
     if location.is_archived:
         raise InvalidFieldError(

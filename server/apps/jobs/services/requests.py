@@ -26,7 +26,7 @@ from apps.jobs.services.references import (
     find_rate_card,
     get_active_category,
     get_active_equipment,
-    get_open_location,
+    get_active_location,
 )
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, load_job, lock_job
@@ -57,7 +57,7 @@ def create_job(
             raise ClientIdConflictError(existing_job.id)
         return load_job(user=user, job_id=existing_job.id), False
 
-    location = get_open_location(user, location_id)
+    location = get_active_location(user, location_id)
     photos = get_own_uploads(user=user, upload_ids=photo_ids)
     job = Job(
         organisation=location.organisation,

@@ -17,7 +17,7 @@ def require_text(field: str, text: str) -> None:
         raise InvalidFieldError(field, _("Add a short explanation."))
 
 
-def find_by_id(rows: Iterable[RowT], row_id: UUID) -> RowT:
+def get_row_by_id(rows: Iterable[RowT], row_id: UUID) -> RowT:
     row = next((row for row in rows if row.id == row_id), None)
     if row is None:
         raise NotFoundError

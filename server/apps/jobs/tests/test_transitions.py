@@ -25,80 +25,90 @@ RETURNS = ["return_needed", "return_offered", "return_booked", "return_overdue"]
 INVOICING = ["completed", "invoiced", "disputed"]
 
 
-def move(*stages, to):
+def change_status(*stages, to):
     return dict.fromkeys(stages, to)
 
 
-def keep(*stages):
+def keep_status(*stages):
     return {stage: STAGES[stage][0] for stage in stages}
 
 
 # Maps an action to its users, and to the status that it gives each stage.
 EXPECTED = {
-    "update_request": ([*RESTAURANT, "coordinator"], keep("submitted")),
+    "update_request": ([*RESTAURANT, "coordinator"], keep_status("submitted")),
     "change_urgency": (
         [*RESTAURANT, "coordinator"],
-        keep("submitted", *ASSIGNED_TO_SCHEDULED, *get_stages("in_progress")),
+        keep_status("submitted", *ASSIGNED_TO_SCHEDULED, *get_stages("in_progress")),
     ),
-    "assign_vendor": (["coordinator"], move("submitted", to="assigned")),
-    "accept_assignment": (VENDOR, keep("unaccepted")),
-    "reject_assignment": (VENDOR, move(*ASSIGNED_TO_SCHEDULED, to="submitted")),
-    "unassign_vendor": (["coordinator"], move(*ASSIGNED_TO_SCHEDULED, to="submitted")),
+    "assign_vendor": (["coordinator"], change_status("submitted", to="assigned")),
+    "accept_assignment": (VENDOR, keep_status("unaccepted")),
+    "reject_assignment": (
+        VENDOR,
+        change_status(*ASSIGNED_TO_SCHEDULED, to="submitted"),
+    ),
+    "unassign_vendor": (
+        ["coordinator"],
+        change_status(*ASSIGNED_TO_SCHEDULED, to="submitted"),
+    ),
     "submit_quote": (
         VENDOR,
-        move("accepted", "quoted", to="quoted") | keep(*WORK_APPROVED),
+        change_status("accepted", "quoted", to="quoted") | keep_status(*WORK_APPROVED),
     ),
     "approve_quote": (
         ["approver"],
-        move("quoted", to="quote_approved") | keep(*CHANGE_ORDERS),
+        change_status("quoted", to="quote_approved") | keep_status(*CHANGE_ORDERS),
     ),
     "decline_quote": (
         ["approver"],
-        move("quoted", to="assigned") | keep(*CHANGE_ORDERS),
+        change_status("quoted", to="assigned") | keep_status(*CHANGE_ORDERS),
     ),
-    "propose_slots": (VENDOR, keep("accepted", "quoted", *WORK_APPROVED)),
+    "propose_slots": (VENDOR, keep_status("accepted", "quoted", *WORK_APPROVED)),
     "confirm_slot": (
         [*RESTAURANT, "coordinator"],
-        move("offered", to="scheduled") | keep("booked_reoffered", "return_offered"),
+        change_status("offered", to="scheduled")
+        | keep_status("booked_reoffered", "return_offered"),
     ),
     "request_reschedule": (
         [*RESTAURANT, *VENDOR],
-        move(*get_stages("scheduled"), to="quote_approved")
-        | keep("offered", "return_offered", "return_booked", "return_overdue"),
+        change_status(*get_stages("scheduled"), to="quote_approved")
+        | keep_status("offered", "return_offered", "return_booked", "return_overdue"),
     ),
     "report_missed_visit": (
         [*RESTAURANT, *VENDOR],
-        move("overdue", to="quote_approved") | keep("return_overdue"),
+        change_status("overdue", to="quote_approved") | keep_status("return_overdue"),
     ),
-    "start_visit": (VENDOR, move(*get_stages("scheduled"), *RETURNS, to="in_progress")),
-    "finish_visit": (VENDOR, keep("on_site", "on_site_requoted")),
+    "start_visit": (
+        VENDOR,
+        change_status(*get_stages("scheduled"), *RETURNS, to="in_progress"),
+    ),
+    "finish_visit": (VENDOR, keep_status("on_site", "on_site_requoted")),
     "correct_visit_time": (
         VENDOR,
-        keep(*RETURNS, "work_finished", "completed", "disputed"),
+        keep_status(*RETURNS, "work_finished", "completed", "disputed"),
     ),
     "confirm_completion": (
         [*RESTAURANT, "coordinator"],
-        move("work_finished", to="completed"),
+        change_status("work_finished", to="completed"),
     ),
     "close_unrepaired": (
         ["approver", "coordinator"],
-        move(*get_stages("in_progress"), to="completed"),
+        change_status(*get_stages("in_progress"), to="completed"),
     ),
-    "reject_completion": (RESTAURANT, keep("work_finished")),
-    "submit_invoice": (VENDOR, move(*INVOICING, to="invoiced")),
+    "reject_completion": (RESTAURANT, keep_status("work_finished")),
+    "submit_invoice": (VENDOR, change_status(*INVOICING, to="invoiced")),
     "approve_invoice": (
         ["approver"],
-        move("invoiced", "disputed", to="invoice_approved"),
+        change_status("invoiced", "disputed", to="invoice_approved"),
     ),
-    "dispute_invoice": (["approver"], move("invoiced", to="disputed")),
-    "pay_invoice": (["approver"], move("payable", to="paid")),
-    "record_payment": ([*VENDOR, "coordinator"], move("payable", to="paid")),
-    "waive_payment": (["coordinator"], move(*INVOICING, "payable", to="paid")),
+    "dispute_invoice": (["approver"], change_status("invoiced", to="disputed")),
+    "pay_invoice": (["approver"], change_status("payable", to="paid")),
+    "record_payment": ([*VENDOR, "coordinator"], change_status("payable", to="paid")),
+    "waive_payment": (["coordinator"], change_status(*INVOICING, "payable", to="paid")),
     "cancel_job": (
         [*RESTAURANT, "coordinator"],
-        move("submitted", *ASSIGNED_TO_SCHEDULED, to="cancelled"),
+        change_status("submitted", *ASSIGNED_TO_SCHEDULED, to="cancelled"),
     ),
-    "rate_vendor": (RESTAURANT, keep(*INVOICING, "payable", "paid")),
+    "rate_vendor": (RESTAURANT, keep_status(*INVOICING, "payable", "paid")),
 }
 
 

@@ -24,7 +24,7 @@ from apps.jobs.services.appointments import (
 from apps.jobs.views.responses import build_detail_response, describe_action
 
 
-class AppointmentsView(APIView):
+class SlotProposalView(APIView):
     @describe_action("propose_slots", inputs.SlotsInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.SlotsInputSerializer)

@@ -21,7 +21,7 @@ from apps.jobs.workflow.state import load_job
 from apps.maintenance.recommendations.decisions import create_recommended_job
 
 
-class JobsView(JobListView):
+class JobListCreateView(JobListView):
     @extend_schema(
         operation_id="create_job",
         request=inputs.JobInputSerializer,

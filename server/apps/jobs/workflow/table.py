@@ -19,11 +19,11 @@ class Transition:
     requires: Sequence[conditions.Condition] = ()
 
 
-def _move(*sources: Status, to: Status) -> dict[str, Status]:
+def _change_status(*sources: Status, to: Status) -> dict[str, Status]:
     return dict.fromkeys(sources, to)
 
 
-def _keep(*statuses: Status) -> dict[str, Status]:
+def _keep_status(*statuses: Status) -> dict[str, Status]:
     return {status: status for status in statuses}
 
 
@@ -35,168 +35,174 @@ INVOICING = (Status.COMPLETED, Status.INVOICED, Status.DISPUTED)
 TRANSITIONS: dict[JobAction, Transition] = {
     JobAction.UPDATE_REQUEST: Transition(
         roles=[*RESTAURANT_ROLES, Role.COORDINATOR],
-        targets=_keep(Status.SUBMITTED),
+        targets=_keep_status(Status.SUBMITTED),
         event_kind=JobEventKind.REQUEST_UPDATED,
     ),
     JobAction.CHANGE_URGENCY: Transition(
         roles=[*RESTAURANT_ROLES, Role.COORDINATOR],
-        targets=_keep(*UNSTARTED_STATUSES, Status.IN_PROGRESS),
+        targets=_keep_status(*UNSTARTED_STATUSES, Status.IN_PROGRESS),
         event_kind=JobEventKind.URGENCY_CHANGED,
     ),
     JobAction.ASSIGN_VENDOR: Transition(
         roles=[Role.COORDINATOR],
-        targets=_move(Status.SUBMITTED, to=Status.ASSIGNED),
+        targets=_change_status(Status.SUBMITTED, to=Status.ASSIGNED),
         event_kind=JobEventKind.VENDOR_ASSIGNED,
     ),
     JobAction.ACCEPT_ASSIGNMENT: Transition(
         roles=[Role.VENDOR],
-        targets=_keep(Status.ASSIGNED),
+        targets=_keep_status(Status.ASSIGNED),
         event_kind=JobEventKind.ASSIGNMENT_ACCEPTED,
         requires=[conditions.IS_UNACCEPTED, conditions.IS_BEFORE_DEADLINE],
     ),
     JobAction.REJECT_ASSIGNMENT: Transition(
         roles=[Role.VENDOR],
-        targets=_move(*QUOTING, *AWAITING_VISIT, to=Status.SUBMITTED),
+        targets=_change_status(*QUOTING, *AWAITING_VISIT, to=Status.SUBMITTED),
         event_kind=JobEventKind.ASSIGNMENT_REJECTED,
     ),
     JobAction.UNASSIGN_VENDOR: Transition(
         roles=[Role.COORDINATOR],
-        targets=_move(*QUOTING, *AWAITING_VISIT, to=Status.SUBMITTED),
+        targets=_change_status(*QUOTING, *AWAITING_VISIT, to=Status.SUBMITTED),
         event_kind=JobEventKind.VENDOR_UNASSIGNED,
     ),
     JobAction.EXPIRE_ASSIGNMENT: Transition(
         roles=[],
-        targets=_move(Status.ASSIGNED, to=Status.SUBMITTED),
+        targets=_change_status(Status.ASSIGNED, to=Status.SUBMITTED),
         event_kind=JobEventKind.ASSIGNMENT_EXPIRED,
         requires=[conditions.IS_UNACCEPTED, conditions.IS_PAST_DEADLINE],
     ),
     # Once work is approved, a further quote is a change order.
     JobAction.SUBMIT_QUOTE: Transition(
         roles=[Role.VENDOR],
-        targets=_move(*QUOTING, to=Status.QUOTED) | _keep(*WORK_APPROVED),
+        targets=_change_status(*QUOTING, to=Status.QUOTED)
+        | _keep_status(*WORK_APPROVED),
         event_kind=JobEventKind.QUOTE_SUBMITTED,
         requires=[conditions.IS_ACCEPTED],
     ),
     JobAction.APPROVE_QUOTE: Transition(
         roles=[Role.APPROVER],
-        targets=_move(Status.QUOTED, to=Status.QUOTE_APPROVED)
-        | _keep(*WORK_APPROVED, Status.COMPLETED),
+        targets=_change_status(Status.QUOTED, to=Status.QUOTE_APPROVED)
+        | _keep_status(*WORK_APPROVED, Status.COMPLETED),
         event_kind=JobEventKind.QUOTE_APPROVED,
         requires=[conditions.HAS_PENDING_QUOTE],
     ),
     JobAction.DECLINE_QUOTE: Transition(
         roles=[Role.APPROVER],
-        targets=_move(Status.QUOTED, to=Status.ASSIGNED)
-        | _keep(*WORK_APPROVED, Status.COMPLETED),
+        targets=_change_status(Status.QUOTED, to=Status.ASSIGNED)
+        | _keep_status(*WORK_APPROVED, Status.COMPLETED),
         event_kind=JobEventKind.QUOTE_DECLINED,
         requires=[conditions.HAS_PENDING_QUOTE],
     ),
     JobAction.PROPOSE_SLOTS: Transition(
         roles=[Role.VENDOR],
-        targets=_keep(*QUOTING, *WORK_APPROVED),
+        targets=_keep_status(*QUOTING, *WORK_APPROVED),
         event_kind=JobEventKind.SLOTS_PROPOSED,
         requires=[conditions.IS_ACCEPTED],
     ),
     JobAction.CONFIRM_SLOT: Transition(
         roles=[*RESTAURANT_ROLES, Role.COORDINATOR],
-        targets=_move(*AWAITING_VISIT, to=Status.SCHEDULED) | _keep(Status.IN_PROGRESS),
+        targets=_change_status(*AWAITING_VISIT, to=Status.SCHEDULED)
+        | _keep_status(Status.IN_PROGRESS),
         event_kind=JobEventKind.SLOT_CONFIRMED,
         requires=[conditions.HAS_CONFIRMABLE_SLOT],
     ),
     JobAction.EXPIRE_SLOTS: Transition(
         roles=[],
-        targets=_keep(*WORK_APPROVED),
+        targets=_keep_status(*WORK_APPROVED),
         event_kind=JobEventKind.SLOTS_EXPIRED,
         requires=[conditions.HAS_ONLY_PAST_SLOTS],
     ),
     JobAction.REQUEST_RESCHEDULE: Transition(
         roles=[*RESTAURANT_ROLES, Role.VENDOR],
-        targets=_move(*AWAITING_VISIT, to=Status.QUOTE_APPROVED)
-        | _keep(Status.IN_PROGRESS),
+        targets=_change_status(*AWAITING_VISIT, to=Status.QUOTE_APPROVED)
+        | _keep_status(Status.IN_PROGRESS),
         event_kind=JobEventKind.RESCHEDULE_REQUESTED,
         requires=[conditions.HAS_UNSTARTED_APPOINTMENT],
     ),
     JobAction.REPORT_MISSED_VISIT: Transition(
         roles=[*RESTAURANT_ROLES, Role.VENDOR],
-        targets=_move(Status.SCHEDULED, to=Status.QUOTE_APPROVED)
-        | _keep(Status.IN_PROGRESS),
+        targets=_change_status(Status.SCHEDULED, to=Status.QUOTE_APPROVED)
+        | _keep_status(Status.IN_PROGRESS),
         event_kind=JobEventKind.VISIT_MISSED,
         requires=[conditions.IS_VISIT_OVERDUE],
     ),
     JobAction.START_VISIT: Transition(
         roles=[Role.VENDOR],
-        targets=_move(Status.SCHEDULED, Status.IN_PROGRESS, to=Status.IN_PROGRESS),
+        targets=_change_status(
+            Status.SCHEDULED, Status.IN_PROGRESS, to=Status.IN_PROGRESS
+        ),
         event_kind=JobEventKind.VISIT_STARTED,
         requires=[conditions.HAS_NO_ACTIVE_VISIT, conditions.HAS_WORK_LEFT],
     ),
     JobAction.FINISH_VISIT: Transition(
         roles=[Role.VENDOR],
-        targets=_keep(Status.IN_PROGRESS),
+        targets=_keep_status(Status.IN_PROGRESS),
         event_kind=JobEventKind.WORK_FINISHED,
         requires=[conditions.HAS_ACTIVE_VISIT],
     ),
     JobAction.CORRECT_VISIT_TIME: Transition(
         roles=[Role.VENDOR],
-        targets=_keep(Status.IN_PROGRESS, Status.COMPLETED, Status.DISPUTED),
+        targets=_keep_status(Status.IN_PROGRESS, Status.COMPLETED, Status.DISPUTED),
         event_kind=JobEventKind.VISIT_TIME_CORRECTED,
         requires=[conditions.HAS_FINISHED_VISIT],
     ),
     JobAction.CONFIRM_COMPLETION: Transition(
         roles=[*RESTAURANT_ROLES, Role.COORDINATOR],
-        targets=_move(Status.IN_PROGRESS, to=Status.COMPLETED),
+        targets=_change_status(Status.IN_PROGRESS, to=Status.COMPLETED),
         event_kind=JobEventKind.COMPLETION_CONFIRMED,
         requires=[conditions.IS_WORK_FINISHED],
     ),
     JobAction.CLOSE_UNREPAIRED: Transition(
         roles=[Role.APPROVER, Role.COORDINATOR],
-        targets=_move(Status.IN_PROGRESS, to=Status.COMPLETED),
+        targets=_change_status(Status.IN_PROGRESS, to=Status.COMPLETED),
         event_kind=JobEventKind.CLOSED_UNREPAIRED,
     ),
     JobAction.REJECT_COMPLETION: Transition(
         roles=RESTAURANT_ROLES,
-        targets=_keep(Status.IN_PROGRESS),
+        targets=_keep_status(Status.IN_PROGRESS),
         event_kind=JobEventKind.COMPLETION_REJECTED,
         requires=[conditions.IS_WORK_FINISHED],
     ),
     JobAction.SUBMIT_INVOICE: Transition(
         roles=[Role.VENDOR],
-        targets=_move(*INVOICING, to=Status.INVOICED),
+        targets=_change_status(*INVOICING, to=Status.INVOICED),
         event_kind=JobEventKind.INVOICE_SUBMITTED,
     ),
     JobAction.APPROVE_INVOICE: Transition(
         roles=[Role.APPROVER],
-        targets=_move(Status.INVOICED, Status.DISPUTED, to=Status.INVOICE_APPROVED),
+        targets=_change_status(
+            Status.INVOICED, Status.DISPUTED, to=Status.INVOICE_APPROVED
+        ),
         event_kind=JobEventKind.INVOICE_APPROVED,
     ),
     JobAction.DISPUTE_INVOICE: Transition(
         roles=[Role.APPROVER],
-        targets=_move(Status.INVOICED, to=Status.DISPUTED),
+        targets=_change_status(Status.INVOICED, to=Status.DISPUTED),
         event_kind=JobEventKind.INVOICE_DISPUTED,
     ),
     JobAction.PAY_INVOICE: Transition(
         roles=[Role.APPROVER],
-        targets=_move(Status.INVOICE_APPROVED, to=Status.PAID),
+        targets=_change_status(Status.INVOICE_APPROVED, to=Status.PAID),
         event_kind=JobEventKind.INVOICE_PAID,
     ),
     JobAction.RECORD_PAYMENT: Transition(
         roles=[Role.VENDOR, Role.COORDINATOR],
-        targets=_move(Status.INVOICE_APPROVED, to=Status.PAID),
+        targets=_change_status(Status.INVOICE_APPROVED, to=Status.PAID),
         event_kind=JobEventKind.PAYMENT_RECORDED,
     ),
     JobAction.WAIVE_PAYMENT: Transition(
         roles=[Role.COORDINATOR],
-        targets=_move(*INVOICING, Status.INVOICE_APPROVED, to=Status.PAID),
+        targets=_change_status(*INVOICING, Status.INVOICE_APPROVED, to=Status.PAID),
         event_kind=JobEventKind.PAYMENT_WAIVED,
     ),
     JobAction.CANCEL_JOB: Transition(
         roles=[*RESTAURANT_ROLES, Role.COORDINATOR],
-        targets=_move(*UNSTARTED_STATUSES, to=Status.CANCELLED),
+        targets=_change_status(*UNSTARTED_STATUSES, to=Status.CANCELLED),
         event_kind=JobEventKind.JOB_CANCELLED,
         requires=[conditions.CAN_USER_CANCEL],
     ),
     JobAction.RATE_VENDOR: Transition(
         roles=RESTAURANT_ROLES,
-        targets=_keep(*INVOICING, Status.INVOICE_APPROVED, Status.PAID),
+        targets=_keep_status(*INVOICING, Status.INVOICE_APPROVED, Status.PAID),
         event_kind=JobEventKind.VENDOR_RATED,
         requires=[conditions.IS_UNRATED],
     ),

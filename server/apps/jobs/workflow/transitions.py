@@ -8,7 +8,7 @@ from django.utils.translation import gettext as _
 from apps.common.errors import ConflictError, ForbiddenError
 from apps.jobs.enums import JobAction
 from apps.jobs.models import Job, JobEvent
-from apps.jobs.notifications import announce_event
+from apps.jobs.notifications import broadcast_event
 from apps.jobs.workflow.derived_columns import update_derived_columns
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.table import TRANSITIONS, Transition
@@ -72,7 +72,7 @@ def record_change(state: JobState, event: JobEvent) -> None:
     update_derived_columns(state, changed_at=event.created_at)
     state.job.save()
     event.save()
-    announce_event(event)
+    broadcast_event(event)
 
 
 def _has_role(state: JobState, transition: Transition) -> bool:

@@ -19,11 +19,11 @@ EMAIL = {"recipient": "ana@example.com", "subject": "Hello", "paragraphs": ["Wel
 
 @pytest.fixture
 def commit_email(django_capture_on_commit_callbacks):
-    def commit(**overrides):
+    def commit_email(**overrides):
         with django_capture_on_commit_callbacks(execute=True):
             send_email(**{**EMAIL, **overrides})
 
-    return commit
+    return commit_email
 
 
 def fail_delivery(*outcomes):

@@ -11,8 +11,8 @@ from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.files.selectors import get_own_uploads
-from apps.jobs.services.references import get_open_location
-from apps.maintenance.events import announce_change
+from apps.jobs.services.references import get_active_location
+from apps.maintenance.events import broadcast_change
 from apps.maintenance.inspections.record import HISTORY_DURATION
 from apps.maintenance.inspections.summaries import INSPECTED_CATEGORY_SLUGS
 from apps.maintenance.models import ExternalService
@@ -30,7 +30,7 @@ def record_external_service(
     provider_name: str,
     certificate_ids: Sequence[UUID] = (),
 ) -> ExternalService:
-    location = get_open_location(user, location_id)
+    location = get_active_location(user, location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     category = get_by_id(get_categories(), category_id)
     if category.slug not in INSPECTED_CATEGORY_SLUGS:
@@ -52,7 +52,7 @@ def record_external_service(
     )
     service.certificates.set(certificates)
     refresh_drafts(location=location)
-    announce_change(location)
+    broadcast_change(location)
     return service
 
 
@@ -64,4 +64,4 @@ def remove_external_service(*, user: User, service_id: UUID) -> None:
     service = get_by_id(services, service_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     service.delete()
-    announce_change(service.location)
+    broadcast_change(service.location)

@@ -13,11 +13,11 @@ from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
     get_active_category,
     get_active_equipment,
-    get_open_location,
+    get_active_location,
     get_rate_card,
 )
 from apps.maintenance.enums import UNDECIDED_STATUSES, RecommendationStatus
-from apps.maintenance.events import announce_change
+from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.plans.selectors import get_plan
 from apps.maintenance.recommendations.statuses import set_status
@@ -39,7 +39,7 @@ def create_plan(
     active: bool = True,
 ) -> MaintenancePlan:
     require_role(user, Role.COORDINATOR)
-    location = get_open_location(user, location_id)
+    location = get_active_location(user, location_id)
     currency = location.organisation.currency
     plan = MaintenancePlan.objects.create(
         location=location,
@@ -53,7 +53,7 @@ def create_plan(
     )
     refresh_drafts(location=location)
     _link_recommendations(plan)
-    announce_change(location)
+    broadcast_change(location)
     return get_plan(user=user, plan_id=plan.id)
 
 
@@ -74,7 +74,7 @@ def update_plan(
     }
     _validate_references(user, plan, new_values)
     save_changes(plan, new_values)
-    announce_change(plan.location)
+    broadcast_change(plan.location)
     return get_plan(user=user, plan_id=plan_id)
 
 

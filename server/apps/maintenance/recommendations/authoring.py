@@ -16,7 +16,7 @@ from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
     get_active_category,
     get_active_equipment,
-    get_open_location,
+    get_active_location,
     get_rate_card,
 )
 from apps.maintenance.enums import (
@@ -24,7 +24,7 @@ from apps.maintenance.enums import (
     RecommendationStatus,
     ReviewDecision,
 )
-from apps.maintenance.events import announce_change
+from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import Recommendation
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
@@ -52,7 +52,7 @@ def create_recommendation(
 ) -> Recommendation:
     """Publish a recommendation in the coordinator's own words."""
     require_role(user, Role.COORDINATOR)
-    location = get_open_location(user, location_id)
+    location = get_active_location(user, location_id)
     recommendation = Recommendation(
         location=location,
         category=get_active_category(category_id),
@@ -68,7 +68,7 @@ def create_recommendation(
     _validate_terms(user, recommendation)
     recommendation.save()
     refresh_drafts(location=location)
-    announce_change(location)
+    broadcast_change(location)
     _notify_approvers(recommendation)
     return recommendation
 
@@ -89,7 +89,7 @@ def update_recommendation(
     recommendation.is_edited = True
     _validate_terms(user, recommendation)
     recommendation.save()
-    announce_change(recommendation.location)
+    broadcast_change(recommendation.location)
 
 
 @transaction.atomic
@@ -105,7 +105,7 @@ def review_recommendation(
         _validate_terms(user, recommendation)
         set_status(recommendation, RecommendationStatus.OPEN)
         _notify_approvers(recommendation)
-    announce_change(recommendation.location)
+    broadcast_change(recommendation.location)
 
 
 def _lock_editable_recommendation(

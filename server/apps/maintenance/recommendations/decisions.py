@@ -20,7 +20,7 @@ from apps.maintenance.enums import (
     RecommendationDecision,
     RecommendationStatus,
 )
-from apps.maintenance.events import announce_change
+from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan, Recommendation
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
@@ -48,7 +48,7 @@ def decide_recommendation(
             _dismiss_recommendation(recommendation)
         case RecommendationDecision.REOPEN:
             _reopen_recommendation(recommendation)
-    announce_change(recommendation.location)
+    broadcast_change(recommendation.location)
 
 
 @transaction.atomic

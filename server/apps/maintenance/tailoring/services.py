@@ -6,9 +6,9 @@ from django.db import transaction
 from apps.accounts.models import User
 from apps.common.errors import NotFoundError
 from apps.common.roles import Role, require_role
-from apps.jobs.services.references import get_open_location
+from apps.jobs.services.references import get_active_location
 from apps.maintenance.enums import RuleKey
-from apps.maintenance.events import announce_change
+from apps.maintenance.events import broadcast_change
 from apps.maintenance.intervals import Rule, get_rules
 from apps.maintenance.models import KitchenProfile, RuleInterval
 from apps.maintenance.tailoring.drafts import refresh_drafts
@@ -18,13 +18,13 @@ from apps.maintenance.tailoring.drafts import refresh_drafts
 def save_kitchen_profile(
     *, user: User, location_id: UUID, **answers: Any
 ) -> KitchenProfile:
-    location = get_open_location(user, location_id)
+    location = get_active_location(user, location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     profile, _is_new = KitchenProfile.objects.update_or_create(
         location=location, defaults=answers
     )
     refresh_drafts(location=location)
-    announce_change(location)
+    broadcast_change(location)
     return profile
 
 

@@ -14,12 +14,12 @@ DISPATCH_EMAIL = "dispatch@northline.example"
 
 @pytest.fixture
 def collect_emails(django_capture_on_commit_callbacks, mailoutbox):
-    def collect(action):
+    def collect_emails(action):
         with django_capture_on_commit_callbacks(execute=True):
             action()
         return mailoutbox
 
-    return collect
+    return collect_emails
 
 
 def get_addresses(emails):

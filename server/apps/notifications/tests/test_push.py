@@ -21,13 +21,13 @@ def scenario():
 def approve_quote(scenario, django_capture_on_commit_callbacks):
     """Return a function that approves the quote and returns the pushes sent."""
 
-    def approve():
+    def approve_quote():
         FakePushService.sent_pushes.clear()
         with django_capture_on_commit_callbacks(execute=True):
             scenario.approve_quote()
         return list(FakePushService.sent_pushes)
 
-    return approve
+    return approve_quote
 
 
 def register_tokens(user, *tokens):

@@ -33,13 +33,13 @@ def scenario():
 async def open_socket():
     sockets = []
 
-    async def connect(user):
+    async def open_socket(user):
         token = await run_sync(create_access_token, user)
         sockets.append(build_socket(["bearer", token]))
         assert await sockets[-1].connect(TIMEOUT_SECONDS) == (True, "bearer")
         return sockets[-1]
 
-    yield connect
+    yield open_socket
     for socket in sockets:
         await socket.disconnect(timeout=TIMEOUT_SECONDS)
 

@@ -49,12 +49,12 @@ class EquipmentRowParser:
         """Return the row's values by field name, without those that it leaves empty."""
         label_parser = partial(parse_text, field=self._fields["label"])
         values: dict[str, Any] = {
-            "label": row.parse(columns.LABEL, label_parser),
-            "category": row.parse(columns.CATEGORY, self._parse_category),
+            "label": row.parse_required(columns.LABEL, label_parser),
+            "category": row.parse_required(columns.CATEGORY, self._parse_category),
         }
         for field_name, (column, parser) in self._optional_parsers.items():
             if normalise_name(str(row.cells.get(column, ""))) not in PLACEHOLDERS:
-                values[field_name] = row.parse(column, parser)
+                values[field_name] = row.parse_required(column, parser)
         return values
 
     def _parse_category(self, cell: Cell) -> ServiceCategory:

@@ -17,7 +17,7 @@ from apps.operations.equipment_import.unit_index import (
     build_unit_key,
 )
 from apps.organisations.models import Equipment, Location
-from apps.organisations.services.equipment import validate_dates
+from apps.organisations.services.equipment import validate_warranty_end
 
 
 @dataclass(frozen=True)
@@ -58,7 +58,7 @@ class EquipmentReader:
         for field_name, value in values.items():
             setattr(unit, field_name, value)
         try:
-            validate_dates(unit)
+            validate_warranty_end(unit)
         except InvalidFieldError as error:
             raise InvalidRowError(error.message) from None
         self.records.append(record)

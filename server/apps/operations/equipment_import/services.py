@@ -19,7 +19,7 @@ from apps.operations.equipment_import.preview import build_preview_item
 from apps.operations.equipment_import.reader import EquipmentReader, UnitRecord
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_locations
-from apps.organisations.services.equipment import validate_location
+from apps.organisations.services.equipment import require_active_location
 
 BATCH_SIZE = 1000
 IMPORTED_FIELDS = [
@@ -46,7 +46,7 @@ def import_equipment(
         # Names aren't unique, so two imports at once would both create a new unit.
         locations = locations.select_for_update(no_key=True)
     location = get_by_id(locations, location_id)
-    validate_location(location)
+    require_active_location(location)
     table = read_table(file, COLUMNS)
     reader = EquipmentReader(location=location, rows=table.rows)
     if errors := collect_row_errors(table.rows, reader.read_row):

@@ -42,7 +42,9 @@ class UnitIndex:
         if units := self._units[key]:
             return units
         # Only the area tells two hand sinks apart. A unit with a unique label may move.
-        has_namesake = is_label_repeated or len(self._units[UnitKey(key.label)]) > 1
-        area = key.area if has_namesake and key.area else ANY
+        is_label_ambiguous = (
+            is_label_repeated or len(self._units[UnitKey(key.label)]) > 1
+        )
+        area = key.area if is_label_ambiguous and key.area else ANY
         # A unit that has another serial number is another unit.
         return self._units[UnitKey(key.label, area, "" if key.serial else ANY)]

@@ -128,19 +128,19 @@ def test_empty_cell_keeps_the_stored_value(location):
     assert Equipment.objects.values_list("serial", "area").get() == ("A1", "Hot line")
 
 
-def test_namesake_with_another_serial_is_a_new_unit(location):
+def test_same_name_with_another_serial_is_a_new_unit(location):
     EquipmentFactory(location=location, label="Left fryer", serial="A1")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer;B2")) == (1, 0)
 
 
-def test_namesake_at_another_location_is_left_alone(location):
+def test_same_name_at_another_location_is_a_new_unit(location):
     EquipmentFactory(location__organisation=location.organisation, label="Left fryer")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer")) == (1, 0)
 
 
-def test_active_unit_is_matched_before_an_archived_namesake(location):
+def test_active_unit_is_matched_before_an_archived_one(location):
     EquipmentFactory(location=location, label="Left fryer", is_archived=True)
     active_unit = EquipmentFactory(location=location, label="Left fryer", area="Bar")
 

@@ -6,8 +6,8 @@ from apps.common.money import format_money
 from apps.common.spreadsheets.reports import PreviewItem
 from apps.operations.vendor_import.reader import PricedService, VendorRecord
 
-MAX_POSTCODE_COUNT = 6
-MAX_SERVICE_COUNT = 3
+MAX_SHOWN_POSTCODE_COUNT = 6
+MAX_SHOWN_SERVICE_COUNT = 3
 
 
 def build_preview_item(record: VendorRecord) -> PreviewItem:
@@ -17,8 +17,8 @@ def build_preview_item(record: VendorRecord) -> PreviewItem:
     }
     service_lines = [_describe_service(service) for service in services.values()]
     details = [
-        ", ".join(_truncate_list(sorted(record.postcodes), MAX_POSTCODE_COUNT)),
-        *_truncate_list(service_lines, MAX_SERVICE_COUNT),
+        ", ".join(_truncate_list(sorted(record.postcodes), MAX_SHOWN_POSTCODE_COUNT)),
+        *_truncate_list(service_lines, MAX_SHOWN_SERVICE_COUNT),
     ]
     if not record.vendor.active:
         details.append(_("Archived, and stays archived"))

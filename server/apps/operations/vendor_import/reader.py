@@ -113,25 +113,25 @@ class VendorReader:
         for field_name, column in CONTACT_COLUMNS.items():
             if value := row.parse_optional(column, self._text_parsers[field_name]):
                 record.add_contact_value(field_name, value)
-        for choice in row.parse(columns.SERVICES, self._parse_services):
+        for choice in row.parse_required(columns.SERVICES, self._parse_services):
             self._count_rate_cards(choice)
             record.add_service(PricedService(row.number, choice, prices))
 
     def _get_record(self, row: Row) -> VendorRecord:
-        name = row.parse(columns.NAME, self._text_parsers["name"])
+        name = row.parse_required(columns.NAME, self._text_parsers["name"])
         key = normalise_name(name)
         if key not in self.records:
-            namesakes = self._existing_vendors[key]
-            if len(namesakes) > 1:
+            stored_vendors = self._existing_vendors[key]
+            if len(stored_vendors) > 1:
                 raise InvalidRowError(
                     _("More than one vendor is named “%(name)s”. Rename one first.")
                     % {"name": name}
                 )
-            vendor = namesakes[0] if namesakes else Vendor(name=name)
+            vendor = stored_vendors[0] if stored_vendors else Vendor(name=name)
             self.records[key] = VendorRecord(
                 first_row_number=row.number,
                 vendor=vendor,
-                is_new=not namesakes,
+                is_new=not stored_vendors,
                 postcodes=set(vendor.service_area_postcodes),
             )
         return self.records[key]
@@ -143,9 +143,9 @@ class VendorReader:
         )
         parser = partial(parse_amount, currency=currency)
         return Prices(
-            hourly_rate=row.parse(columns.HOURLY_RATE, parser),
-            after_hours_rate=row.parse(columns.AFTER_HOURS_RATE, parser),
-            trip_fee=row.parse(columns.TRIP_FEE, parser),
+            hourly_rate=row.parse_required(columns.HOURLY_RATE, parser),
+            after_hours_rate=row.parse_required(columns.AFTER_HOURS_RATE, parser),
+            trip_fee=row.parse_required(columns.TRIP_FEE, parser),
             currency=currency,
         )
 
@@ -156,7 +156,7 @@ class VendorReader:
         country = self._country if currency == self._default_currency else currency[:2]
         parser = partial(parse_postcodes, country=country)
         if record.is_new and row.number == record.first_row_number:
-            return row.parse(columns.POSTCODES, parser)
+            return row.parse_required(columns.POSTCODES, parser)
         return row.parse_optional(columns.POSTCODES, parser) or []
 
     def _parse_services(self, cell: Cell) -> list[ServiceChoice]:

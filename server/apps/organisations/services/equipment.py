@@ -23,13 +23,13 @@ def create_equipment(
 ) -> Equipment:
     """Add a unit. Requesters may too, since they add one while reporting its fault."""
     location = get_by_id(get_visible_locations(user=user), location_id)
-    validate_location(location)
+    require_active_location(location)
     equipment = Equipment(
         location=location,
         category=get_by_id(get_active_categories(), category_id),
         **details,
     )
-    validate_dates(equipment)
+    validate_warranty_end(equipment)
     equipment.save()
     return equipment
 
@@ -44,7 +44,7 @@ def update_equipment(
     if category_id != equipment.category_id:
         equipment.category = get_by_id(get_active_categories(), category_id)
     save_changes(equipment, changes)
-    validate_dates(equipment)
+    validate_warranty_end(equipment)
     return equipment
 
 
@@ -58,13 +58,13 @@ def remove_equipment(*, user: "User", equipment_id: UUID) -> None:
         save_changes(equipment, {"is_archived": True})
 
 
-def validate_location(location: Location) -> None:
+def require_active_location(location: Location) -> None:
     if location.is_archived:
         message = _("That location is archived. Restore it to add equipment.")
         raise InvalidFieldError("location_id", message)
 
 
-def validate_dates(equipment: Equipment) -> None:
+def validate_warranty_end(equipment: Equipment) -> None:
     installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
     if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
         message = _("Choose a warranty end on or after the installation date.")

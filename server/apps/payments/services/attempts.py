@@ -4,7 +4,7 @@ from apps.accounts.models import User
 from apps.common.queries import save_changes
 from apps.jobs.enums import InvoiceStatus
 from apps.jobs.models import JobEvent
-from apps.jobs.services.validation import find_by_id
+from apps.jobs.services.validation import get_row_by_id
 from apps.jobs.workflow.state import JobState
 from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
 
@@ -41,7 +41,7 @@ def mark_paid(
         },
     )
     save_changes(
-        find_by_id(state.invoices, attempt.invoice_id),
+        get_row_by_id(state.invoices, attempt.invoice_id),
         {"status": InvoiceStatus.PAID, "paid_at": paid_at, "payment_ref": reference},
     )
 

@@ -12,7 +12,7 @@ from apps.payments.serializers import CardSerializer, CardSetupSerializer
 from apps.payments.services.cards import create_card_setup, remove_card
 
 
-class CardsView(APIView):
+class CardListView(APIView):
     @extend_schema(
         operation_id="list_cards", responses=build_page_schema(CardSerializer)
     )

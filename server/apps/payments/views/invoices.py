@@ -22,7 +22,7 @@ from apps.payments.selectors import (
 from apps.payments.serializers import PayableInvoicePageSerializer, ReceiptSerializer
 
 
-class PayableInvoicesView(APIView):
+class PayableInvoiceListView(APIView):
     @extend_schema(
         operation_id="list_payable_invoices",
         parameters=[PageQuerySerializer],
@@ -37,7 +37,7 @@ class PayableInvoicesView(APIView):
         return Response(serialise_instance(PayableInvoicePageSerializer(body)))
 
 
-class ReceiptsView(APIView):
+class ReceiptListView(APIView):
     @extend_schema(
         operation_id="list_receipts",
         parameters=[PageQuerySerializer],
