@@ -28,6 +28,8 @@ NUMBER = re.compile(
     r"(?:(?!(?P=separator))[.,](?P<fraction>\d+))?"
 )
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
+# Not ambiguous: a spreadsheet exports 3000 in a dollar format as $3,000.
+DOLLAR_THOUSANDS = re.compile(r"(\$ ?[1-9]\d{0,2}),(\d{3})$")
 
 LIST_SEPARATOR = re.compile(r"[,;|/\n]")
 SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d{4})\s+(?=\d{4})")
@@ -134,9 +136,8 @@ def _parse_complete_date(text: str, *, is_day_first: bool) -> date:
 
 
 def _parse_amount_text(text: str, currency: str) -> Decimal:
-    amount = AMOUNT.fullmatch(
-        " ".join(unicodedata.normalize("NFKC", text).upper().split())
-    )
+    normalised_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())
+    amount = AMOUNT.fullmatch(DOLLAR_THOUSANDS.sub(r"\1\2", normalised_text))
     number = NUMBER.fullmatch(amount["number"]) if amount else None
     if amount is None or number is None:
         raise _build_error(_("%(value)s is not an amount, such as 95.50."), text)

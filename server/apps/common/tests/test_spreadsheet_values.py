@@ -26,7 +26,11 @@ def test_amount_is_read_in_any_usual_spelling(cell):
     assert parse_amount(cell, currency="USD") == Decimal("1250.50")
 
 
-@pytest.mark.parametrize("cell", ["1,250", "1.250"])
+def test_comma_after_a_dollar_sign_separates_thousands():
+    assert parse_amount("$3,000", currency="USD") == 3000
+
+
+@pytest.mark.parametrize("cell", ["1,250", "1.250", "1,250 USD"])
 def test_amount_with_an_ambiguous_separator_is_refused(cell):
     with pytest.raises(InvalidRowError, match=f"“{cell}” could be thousands"):
         parse_amount(cell, currency="USD")
