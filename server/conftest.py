@@ -1,8 +1,10 @@
 import pytest
 from django.db.models.signals import post_migrate
 from django.test import override_settings
+from django.utils import translation
 
 from apps.catalog.models import ServiceCategory
+from apps.common import publishing
 
 
 @pytest.fixture(autouse=True, scope="session")
@@ -10,6 +12,18 @@ def isolate_data_directory(tmp_path_factory):
     """Keep the fake gateway's test records apart from the development ones."""
     with override_settings(DATA_DIRECTORY=tmp_path_factory.mktemp("data")):
         yield
+
+
+@pytest.fixture(autouse=True)
+def reset_language():
+    """A request in Spanish leaves its language active on the test's thread."""
+    yield
+    translation.deactivate()
+
+
+@pytest.fixture(autouse=True)
+def reset_circuit_breaker(monkeypatch):
+    monkeypatch.setattr(publishing, "_circuit_breaker", publishing.CircuitBreaker())
 
 
 @pytest.fixture(scope="session")

@@ -3,6 +3,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
+import time_machine
 from django.core.management import call_command
 from django.db import transaction
 from django.utils import timezone
@@ -21,6 +22,8 @@ from dev.seed.users import LOGINS, get_login_user
 
 pytestmark = pytest.mark.django_db
 
+# Just after midnight in New York, when the least time has passed since "yesterday".
+SEED_TIME = "2027-01-11T05:01Z"
 JOB_FILTERS_BY_DIMENSION = {
     "service": lambda key: {"categoryGroup": key},
     "location": lambda key: {"locationId": key},
@@ -32,7 +35,11 @@ JOB_FILTERS_BY_DIMENSION = {
 
 @pytest.fixture(autouse=True, scope="module")
 def seed_database(django_db_setup, django_db_blocker):
-    with django_db_blocker.unblock(), transaction.atomic():
+    with (
+        django_db_blocker.unblock(),
+        transaction.atomic(),
+        time_machine.travel(SEED_TIME),
+    ):
         call_command("seed")
         yield
         transaction.set_rollback(True)

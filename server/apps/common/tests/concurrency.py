@@ -4,13 +4,14 @@ Both helpers hold a function between its checks and its first write, so a missin
 lock fails the test on every run instead of once in a while.
 """
 
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from threading import Barrier, BrokenBarrierError
 
 from django.db import connection
 
 from apps.common.models import RateLimitCounter
+from apps.common.tests.processes import wait_until
 
 # How long a held function waits for another, which may be blocked by its lock.
 HOLD_TIMEOUT_SECONDS = 0.5
@@ -35,17 +36,29 @@ def run_concurrently(*functions):
 
 
 def run_interleaved(first, second):
-    """Start `second` when `first` is about to write, and return both results."""
+    """Start `second` when `first` is about to write, and return both results.
+
+    `first` continues once `second` has finished or is waiting for one of its locks.
+    """
     futures = []
     with ThreadPoolExecutor(1) as executor:
 
         def start_second():
             futures.append(executor.submit(_run_and_disconnect, second))
-            wait(futures, HOLD_TIMEOUT_SECONDS)
+            wait_until(lambda: futures[0].done() or _is_blocking_another_connection())
 
         with _call_before_first_write(start_second):
             first_result = first()
     return first_result, futures[0].result()
+
+
+def _is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT pid FROM pg_locks"
+            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        )
+        return cursor.rowcount > 0
 
 
 def _run_and_disconnect(function):

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from apps.common.queries import save_changes
+from apps.jobs.periods import Period
 from apps.jobs.tests.api_calls import build_line_body, call_action, get_detail
 from apps.jobs.tests.scenario import JobScenario, build_period
 from apps.organisations.tests.factories import LocationFactory
@@ -194,7 +195,9 @@ def test_default_lines_without_a_slot_are_one_standard_hour(scenario):
 
 
 def test_default_lines_split_the_earliest_slot_at_19_00(scenario):
-    from_17_30 = build_period(hours_ahead=8.5, hours=2)
+    from_17_30 = Period.from_iso_strings(
+        start="2027-01-11T17:30-05:00", end="2027-01-11T19:30-05:00"
+    )
     scenario.propose_slots(build_period(hours_ahead=24), from_17_30)
 
     assert get_default_lines(scenario) == [

@@ -14,7 +14,7 @@ from apps.common.queries import save_changes
 from apps.files.tests.factories import PhotoFactory
 from apps.jobs.models import Job
 from apps.jobs.tests.api_calls import call_action
-from apps.jobs.tests.scenario import JobScenario, build_period
+from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
 
 pytestmark = pytest.mark.django_db
@@ -88,7 +88,7 @@ def test_invalid_field_is_named(post_job, field, value):
 
 
 def test_window_that_passed_while_the_request_was_queued_is_accepted(post_job):
-    window = build_period(hours_ahead=-48).to_iso_strings()
+    window = {"start": "2020-01-06T14:00:00Z", "end": "2020-01-06T17:00:00Z"}
 
     assert post_job(preferredWindows=[window]).json()["preferredWindows"] == [window]
 

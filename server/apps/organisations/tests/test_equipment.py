@@ -78,7 +78,8 @@ def test_requester_cannot_edit_equipment(requester_client, location):
 
 
 def test_changed_category_is_returned_with_its_name(approver_client, location):
-    equipment, category = EquipmentFactory(location=location), CategoryFactory()
+    equipment = EquipmentFactory(location=location)
+    category = CategoryFactory(slug="fryer-repair")
 
     response = update_equipment(approver_client, equipment, categoryId=category.id)
 

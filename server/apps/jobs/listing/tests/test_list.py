@@ -87,7 +87,7 @@ def test_filter_by_several_next_steps():
 
 def test_filter_by_stalled():
     stalled_job = JobFactory(stalls_at=timezone.now() - timedelta(minutes=1))
-    JobFactory(stalls_at=timezone.now() + timedelta(minutes=1))
+    JobFactory(stalls_at=timezone.now() + timedelta(hours=1))
 
     assert list_job_numbers(isStalled="true") == [stalled_job.job_number]
 
