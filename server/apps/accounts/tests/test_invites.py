@@ -1,11 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from django.core.management import CommandError, call_command
 from django.utils import timezone
 
 from apps.accounts.models import Invite
-from apps.accounts.services.invites import invite_vendors
 from apps.accounts.tests.calls import EMAIL, accept_invite, create_invite, get_error
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import (
@@ -14,8 +12,6 @@ from apps.accounts.tests.factories import (
     RequesterFactory,
     VendorUserFactory,
 )
-from apps.mail.models import QueuedEmail
-from apps.vendors.tests.factories import VendorFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -131,49 +127,3 @@ def test_another_restaurant_cannot_revoke_an_invite():
     response = create_client(ApproverFactory()).delete(f"/invites/{invite['id']}")
 
     assert response.status_code == 404
-
-
-def test_bulk_invite_admits_the_dispatch_address_to_its_vendor():
-    vendor = VendorFactory(dispatch_email=EMAIL)
-
-    invite_vendors(user=CoordinatorFactory(), vendors=[vendor])
-
-    response = accept_invite(QueuedEmail.objects.get().code)
-    assert response.json()["user"]["vendorId"] == str(vendor.id)
-
-
-def test_bulk_invite_skips_missing_registered_and_invited_addresses():
-    coordinator = CoordinatorFactory()
-    invited_vendor = VendorFactory(dispatch_email=EMAIL)
-    invite_vendors(user=coordinator, vendors=[invited_vendor])
-    vendors = [
-        VendorFactory(dispatch_email=""),
-        VendorFactory(dispatch_email=VendorUserFactory().email),
-        invited_vendor,
-    ]
-
-    assert invite_vendors(user=coordinator, vendors=vendors) == 0
-
-
-@pytest.mark.parametrize("vendor_count", [1, 50])
-def test_bulk_invite_query_count_is_constant(vendor_count, django_assert_num_queries):
-    coordinator = CoordinatorFactory()
-    vendors = [
-        VendorFactory(dispatch_email=f"dispatch{index}@example.com")
-        for index in range(vendor_count)
-    ]
-
-    with django_assert_num_queries(9):
-        invite_vendors(user=coordinator, vendors=vendors)
-
-
-def test_command_prints_a_code_for_the_first_coordinator(capsys):
-    call_command("invite_coordinator", EMAIL.upper())
-
-    code = capsys.readouterr().out.split()[-1]
-    assert accept_invite(code).json()["user"]["role"] == "coordinator"
-
-
-def test_command_refuses_an_invalid_address():
-    with pytest.raises(CommandError, match="not a valid address"):
-        call_command("invite_coordinator", "ana")

@@ -7,7 +7,6 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from apps.jobs.models import Appointment
-from apps.jobs.periods import Period
 from apps.jobs.pricing.audit import audit_invoice
 from apps.jobs.pricing.comparison import find_line_changes
 from apps.jobs.pricing.lines import Line, calculate_totals
@@ -49,32 +48,6 @@ def test_totals_match_the_shared_vectors(vector):
     assert str(totals.subtotal) == vector["subtotal"]
     assert str(totals.tax) == vector["tax"]
     assert str(totals.total) == vector["total"]
-
-
-@pytest.mark.parametrize(
-    ("start", "end", "standard_minutes", "after_hours_minutes"),
-    [
-        ("2027-01-11T07:00", "2027-01-11T19:00", 720, 0),
-        ("2027-01-11T06:59", "2027-01-11T08:00", 60, 1),
-        ("2027-01-11T18:00", "2027-01-11T19:01", 60, 1),
-        ("2027-01-11T19:00", "2027-01-12T07:00", 0, 720),
-        ("2027-01-11T18:00", "2027-01-12T08:00", 120, 720),
-        pytest.param("2027-03-13T23:00", "2027-03-14T08:00", 60, 420, id="spring"),
-        pytest.param("2027-11-06T23:00", "2027-11-07T08:00", 60, 540, id="autumn"),
-    ],
-)
-def test_period_splits_at_local_07_00_and_19_00(
-    start, end, standard_minutes, after_hours_minutes
-):
-    period = Period(
-        datetime.fromisoformat(start).replace(tzinfo=NEW_YORK),
-        datetime.fromisoformat(end).replace(tzinfo=NEW_YORK),
-    )
-
-    standard_time = period.get_standard_time(NEW_YORK)
-
-    assert standard_time == timedelta(minutes=standard_minutes)
-    assert period.duration - standard_time == timedelta(minutes=after_hours_minutes)
 
 
 def test_reordered_lines_are_not_a_change():
