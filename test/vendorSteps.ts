@@ -15,9 +15,9 @@ export function openJobRoute(
 
 export function fetchJob({
   job,
-  approver,
+  coordinator,
 }: JobScenario): Promise<Schemas["JobDetail"]> {
-  return approver.api.get(`/jobs/${job.id}`)
+  return coordinator.api.get(`/jobs/${job.id}`)
 }
 
 export async function sendVisitReport(note: string): Promise<void> {
