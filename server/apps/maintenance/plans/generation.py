@@ -4,12 +4,14 @@ from datetime import date, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.conf import settings
 from django.db import transaction
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
+from apps.common.roles import Role
 from apps.jobs.enums import Urgency
 from apps.jobs.models import Job
 from apps.jobs.services.requests import create_plan_job
@@ -77,16 +79,25 @@ def _list_due_dates(plan: MaintenancePlan, today: date) -> list[date]:
 
 
 def _build_job(plan: MaintenancePlan, due_date: date) -> Job:
-    default_description = _("Planned maintenance: %(service)s") % {
-        "service": plan.category.name
-    }
     return Job(
         organisation=plan.location.organisation,
         location=plan.location,
         category=plan.category,
         equipment=plan.equipment,
-        description=plan.description or default_description,
+        description=plan.description or _build_default_description(plan),
         urgency=Urgency.FLEXIBLE,
         plan=plan,
         due_date=due_date,
     )
+
+
+def _build_default_description(plan: MaintenancePlan) -> str:
+    """Use the language of the first approver, since the scheduler has no request."""
+    approvers = plan.location.organisation.members.filter(
+        role=Role.APPROVER, is_active=True
+    )
+    approver = approvers.order_by("created_at").first()
+    with translation.override(
+        approver.language if approver else settings.LANGUAGE_CODE
+    ):
+        return _("Planned maintenance: %(service)s") % {"service": plan.category.name}

@@ -48,6 +48,15 @@ def test_job_takes_the_description_and_equipment_of_its_plan(location):
     assert (job.description, job.equipment) == ("Clean it", equipment)
 
 
+def test_default_description_is_in_the_language_of_the_approver(location, approver):
+    save_changes(approver, {"language": "es"})
+    plan = PlanFactory(location=location)
+
+    generate_plan_jobs()
+
+    assert plan.jobs.get().description.startswith("Mantenimiento planificado: ")
+
+
 def test_jobs_are_listed_by_plan_with_their_due_date(location, approver_client):
     plan, _other_plan = PlanFactory.create_batch(2, location=location)
     generate_plan_jobs()
