@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -18,6 +18,14 @@ def get_by_id(queryset: QuerySet[Any, RowT], object_id: UUID) -> RowT:
     if instance is None:
         raise NotFoundError
     return instance
+
+
+def get_row_by_id(rows: Iterable[ModelT], row_id: UUID) -> ModelT:
+    """Do the same as `get_by_id` for rows that are already loaded."""
+    for row in rows:
+        if row.pk == row_id:
+            return row
+    raise NotFoundError
 
 
 def save_changes(instance: ModelT, changes: Mapping[str, Any]) -> ModelT:

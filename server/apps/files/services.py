@@ -99,7 +99,7 @@ def _check_size(file: File, max_megabytes: int) -> None:
 def _get_or_create_row(
     user: User, kind: UploadKind, file: File, client_id: UUID | None
 ) -> tuple[Upload, bool]:
-    content_hash = _hash_file(file)
+    content_hash = hashlib.sha256(file.open().read()).hexdigest()
     upload, is_new = Upload.objects.get_or_create(
         owner=user,
         client_id=client_id or uuid.uuid4(),
@@ -108,10 +108,3 @@ def _get_or_create_row(
     if (upload.kind, upload.content_hash) != (kind, content_hash):
         raise ClientIdConflictError(upload.id)
     return upload, is_new
-
-
-def _hash_file(file: File) -> str:
-    digest = hashlib.sha256()
-    for chunk in file.chunks():
-        digest.update(chunk)
-    return digest.hexdigest()

@@ -10,6 +10,7 @@ from django.db.models import F
 from rest_framework.request import Request
 
 from apps.accounts.models import get_display_name
+from apps.common.queries import get_row_by_id
 from apps.common.requests import get_user
 from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.files.serializers import AttachmentSerializer, PhotoSerializer
@@ -26,7 +27,6 @@ from apps.jobs.pricing.comparison import compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.services.call_outs import can_send_call_out
-from apps.jobs.services.validation import get_row_by_id
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions
 

@@ -9,11 +9,11 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.errors import ConflictError, InvalidFieldError
-from apps.common.queries import save_changes
+from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import AppointmentStatus, JobAction
 from apps.jobs.models import Appointment
 from apps.jobs.periods import Period
-from apps.jobs.services.validation import get_row_by_id, require_text
+from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
 

@@ -7,14 +7,14 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.errors import ConflictError, InvalidFieldError
-from apps.common.queries import save_changes
+from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import InvoiceStatus, JobAction, JobStatus, QuoteStatus
 from apps.jobs.models import Invoice
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.priced_documents import build_document, is_replay
 from apps.jobs.services.quotes import supersede_quotes
-from apps.jobs.services.validation import get_row_by_id, require_text
+from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
 

@@ -1,10 +1,9 @@
 """The steps that card payments and recorded payments share."""
 
 from apps.accounts.models import User
-from apps.common.queries import save_changes
+from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import InvoiceStatus
 from apps.jobs.models import JobEvent
-from apps.jobs.services.validation import get_row_by_id
 from apps.jobs.workflow.state import JobState
 from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
 
