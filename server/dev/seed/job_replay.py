@@ -53,64 +53,72 @@ class JobReplay:
         return self.state.invoices[0].id
 
     def assign_vendor(self) -> None:
-        with self._wait(minutes=6):
-            self._call(
+        with self._advance_clock(minutes=6):
+            self._call_service(
                 assignments.assign_vendor,
                 self.coordinator,
                 vendor_id=self.vendor_user.vendor_id,
             )
 
     def accept_assignment(self) -> None:
-        with self._wait(minutes=9):
-            self._call(assignments.accept_assignment, self.vendor_user)
+        with self._advance_clock(minutes=9):
+            self._call_service(assignments.accept_assignment, self.vendor_user)
 
     def reject_assignment(self) -> None:
         reason = self.entry.reason
-        with self._wait(minutes=35):
-            self._call(assignments.reject_assignment, self.vendor_user, reason=reason)
+        with self._advance_clock(minutes=35):
+            self._call_service(
+                assignments.reject_assignment, self.vendor_user, reason=reason
+            )
 
     def expire_assignment(self) -> None:
         self.time = self.state.assignment.acceptance_deadline
-        with self._wait(minutes=1):
+        with self._advance_clock(minutes=1):
             assignments.expire_assignment(job_id=self.state.job.id)
 
     def cancel_job(self) -> None:
-        with self._wait(minutes=90):
-            self._call(requests.cancel_job, self.approver, reason=self.entry.reason)
+        with self._advance_clock(minutes=90):
+            self._call_service(
+                requests.cancel_job, self.approver, reason=self.entry.reason
+            )
 
     def submit_quote(self) -> None:
         lines = self.entry.build_quote_lines(self.state.assignment)
-        with self._wait(minutes=36):
-            self._call(quotes.submit_quote, self.vendor_user, lines=lines)
+        with self._advance_clock(minutes=36):
+            self._call_service(quotes.submit_quote, self.vendor_user, lines=lines)
 
     def approve_quote(self) -> None:
         if quote := self.state.pending_quote:
-            with self._wait(minutes=16):
-                self._call(quotes.approve_quote, self.approver, quote_id=quote.id)
+            with self._advance_clock(minutes=16):
+                self._call_service(
+                    quotes.approve_quote, self.approver, quote_id=quote.id
+                )
 
     def propose_slots(self) -> None:
         slots = [
             Period(self.visit.start + offset, self.visit.end + offset)
             for offset in SLOT_OFFSETS
         ]
-        with self._wait(minutes=12):
-            self._call(appointments.propose_slots, self.vendor_user, slots=slots)
+        with self._advance_clock(minutes=12):
+            self._call_service(
+                appointments.propose_slots, self.vendor_user, slots=slots
+            )
 
     def confirm_slot(self) -> None:
         slot_id = self.state.open_slots[0].id
-        with self._wait(minutes=21):
-            self._call(
+        with self._advance_clock(minutes=21):
+            self._call_service(
                 appointments.confirm_slot, self.requester, appointment_id=slot_id
             )
 
     def start_visit(self) -> None:
         self.time = self.visit.start
-        with self._wait(minutes=8):
-            self._call(visits.start_visit, self.vendor_user)
+        with self._advance_clock(minutes=8):
+            self._call_service(visits.start_visit, self.vendor_user)
 
     def finish_visit(self) -> None:
-        with self._wait(minutes=int(self.entry.hours * 60) - 10):
-            self._call(
+        with self._advance_clock(minutes=int(self.entry.hours * 60) - 10):
+            self._call_service(
                 visits.finish_visit,
                 self.vendor_user,
                 note=self.entry.work_note,
@@ -118,17 +126,19 @@ class JobReplay:
             )
 
     def confirm_completion(self) -> None:
-        with self._wait(minutes=25):
-            self._call(completion.confirm_completion, self.requester)
+        with self._advance_clock(minutes=25):
+            self._call_service(completion.confirm_completion, self.requester)
 
     def rate_vendor(self) -> None:
-        with self._wait(minutes=1):
-            self._call(completion.rate_vendor, self.requester, rating=self.entry.rating)
+        with self._advance_clock(minutes=1):
+            self._call_service(
+                completion.rate_vendor, self.requester, rating=self.entry.rating
+            )
 
     def submit_invoice(self) -> None:
         lines = self.entry.build_invoice_lines(self.state.assignment)
-        with self._wait(minutes=140):
-            self._call(invoices.submit_invoice, self.vendor_user, lines=lines)
+        with self._advance_clock(minutes=140):
+            self._call_service(invoices.submit_invoice, self.vendor_user, lines=lines)
 
     def approve_invoice(self) -> None:
         self._decide_invoice(invoices.approve_invoice)
@@ -137,8 +147,8 @@ class JobReplay:
         self._decide_invoice(invoices.dispute_invoice)
 
     def pay_invoice(self) -> None:
-        with self._wait(minutes=3):
-            self._call(
+        with self._advance_clock(minutes=3):
+            self._call_service(
                 card_payments.pay_invoice,
                 self.approver,
                 invoice_id=self.invoice_id,
@@ -147,8 +157,8 @@ class JobReplay:
             )
 
     def record_payment(self) -> None:
-        with self._wait(minutes=5 * 24 * 60):
-            self._call(
+        with self._advance_clock(minutes=5 * 24 * 60):
+            self._call_service(
                 manual_payments.record_payment,
                 self.vendor_user,
                 reference=self.entry.reference,
@@ -156,12 +166,14 @@ class JobReplay:
 
     def waive_payment(self) -> None:
         note = self.entry.reason
-        with self._wait(minutes=180):
-            self._call(manual_payments.waive_payment, self.coordinator, note=note)
+        with self._advance_clock(minutes=180):
+            self._call_service(
+                manual_payments.waive_payment, self.coordinator, note=note
+            )
 
     def send_message(self, *, role: str, text: str, photo: str = "") -> None:
         author = self.vendor_user if role == Role.VENDOR else self.requester
-        with self._wait(minutes=2):
+        with self._advance_clock(minutes=2):
             send_message(
                 user=author,
                 job_id=self.state.job.id,
@@ -171,16 +183,18 @@ class JobReplay:
 
     def _decide_invoice(self, service: Callable[..., JobState]) -> None:
         note = self.entry.reason
-        with self._wait(minutes=20 * 60):
-            self._call(service, self.approver, invoice_id=self.invoice_id, note=note)
+        with self._advance_clock(minutes=20 * 60):
+            self._call_service(
+                service, self.approver, invoice_id=self.invoice_id, note=note
+            )
 
     @contextmanager
-    def _wait(self, *, minutes: int) -> Iterator[None]:
+    def _advance_clock(self, *, minutes: int) -> Iterator[None]:
         self.time += timedelta(minutes=minutes)
         with travel_to(self.time):
             yield
 
-    def _call(
+    def _call_service(
         self, service: Callable[..., JobState | None], user: User, **arguments: object
     ) -> None:
         state = service(user=user, job_id=self.state.job.id, **arguments)

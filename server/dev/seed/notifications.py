@@ -8,7 +8,7 @@ from apps.notifications.models import InboxEntry
 UNREAD_AGE = timedelta(minutes=45)
 
 
-def settle_notifications() -> None:
+def clean_up_notifications() -> None:
     """Leave only the latest notifications unread, and no e-mail to send."""
     cutoff = timezone.now() - UNREAD_AGE
     InboxEntry.objects.filter(created_at__lt=cutoff).update(is_read=True)

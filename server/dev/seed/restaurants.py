@@ -1,6 +1,6 @@
-from datetime import date, timedelta
 from typing import Any
 
+from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -85,16 +85,12 @@ def _create_unit(
     if has_data_plate:
         drawing = draw_data_plate(details["make"], details["model"], details["serial"])
         details["data_plate_photo_id"] = upload_drawing(approver, drawing)
-    installed_on = _add_months(location.get_local_date(), -age_months)
+    installed_on = location.get_local_date() - relativedelta(months=age_months)
     create_equipment(
         user=approver,
         location_id=location.id,
         category_id=get_categories().get(slug=category).id,
         installed_on=installed_on,
-        warranty_ends_on=_add_months(installed_on, warranty_months),
+        warranty_ends_on=installed_on + relativedelta(months=warranty_months),
         **details,
     )
-
-
-def _add_months(start: date, month_count: int) -> date:
-    return start + timedelta(days=round(month_count * 365.25 / 12))

@@ -10,7 +10,7 @@ from apps.accounts.models import User
 from dev.seed.clock import travel_to
 from dev.seed.jobs import seed_jobs
 from dev.seed.maintenance import seed_maintenance
-from dev.seed.notifications import settle_notifications
+from dev.seed.notifications import clean_up_notifications
 from dev.seed.restaurants import seed_equipment, seed_invites, seed_restaurants
 from dev.seed.users import seed_coordinators
 from dev.seed.vendors import seed_vendors
@@ -34,4 +34,4 @@ class Command(BaseCommand):
             seed_equipment()
             seed_jobs()
             seed_maintenance()
-            settle_notifications()
+            clean_up_notifications()
