@@ -1,4 +1,5 @@
 import gettext
+from collections import defaultdict
 
 import pytest
 from babel.messages.extract import DEFAULT_KEYWORDS, extract_from_dir
@@ -34,6 +35,12 @@ def read_compiled_catalogue(app_directory):
     return getattr(translation, "_catalog", {})
 
 
+def read_messages(po_path):
+    with po_path.open("rb") as po_file:
+        return [message for message in read_po(po_file) if message.id]
+
+
+PO_PATHS = sorted(settings.SERVER_DIRECTORY.glob("apps/*/locale/es/*/django.po"))
 APP_DIRECTORIES = sorted(
     path.parent for path in settings.SERVER_DIRECTORY.glob("apps/*/__init__.py")
 )
@@ -46,14 +53,19 @@ def test_every_message_has_a_spanish_translation(app_directory):
     assert extract_message_ids(app_directory) - catalogue.keys() == set()
 
 
-@pytest.mark.parametrize(
-    "po_path",
-    sorted(settings.SERVER_DIRECTORY.glob("apps/*/locale/es/LC_MESSAGES/django.po")),
-    ids=lambda path: path.parents[3].name,
-)
+@pytest.mark.parametrize("po_path", PO_PATHS, ids=lambda path: path.parents[3].name)
 def test_compiled_catalogue_is_current(po_path):
-    with po_path.open("rb") as po_file:
-        messages = [message for message in read_po(po_file) if message.id]
+    messages = read_messages(po_path)
+
     texts = {message.string for message in messages if not message.pluralizable}
 
     assert texts <= set(read_compiled_catalogue(po_path.parents[3]).values())
+
+
+def test_apps_agree_on_each_message_since_django_merges_their_catalogues():
+    texts_by_key = defaultdict(set)
+    for po_path in PO_PATHS:
+        for message in read_messages(po_path):
+            texts_by_key[message.context, message.id].add(message.string)
+
+    assert [texts for texts in texts_by_key.values() if len(texts) > 1] == []

@@ -65,6 +65,6 @@ def get_rate_card(
     message = (
         _("This vendor has no rates for this service in the restaurant's currency.")
         if vendor.active
-        else _("This vendor is inactive. Choose another one.")
+        else _("This vendor is archived. Choose another one.")
     )
     raise InvalidFieldError("vendor_id", message, code="vendor_not_assignable")

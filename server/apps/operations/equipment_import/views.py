@@ -1,5 +1,5 @@
 from django.http import HttpResponse
-from django.utils.translation import gettext as _
+from django.utils.translation import pgettext
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -39,7 +39,7 @@ class EquipmentImportTemplateView(FileView):
         require_role(get_user(request), Role.APPROVER, Role.COORDINATOR)
         choices = ServiceIndex(includes_groups=False).choices
         return build_template_response(
-            title=_("Equipment"),
+            title=pgettext("plural", "Equipment"),
             columns=COLUMNS,
             service_names=[choice.name for choice in choices],
         )
