@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.db.models import Count, F, QuerySet, Sum, TextField
 from django.db.models.expressions import Combinable
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Coalesce
 from django.utils.translation import get_language
 
@@ -118,7 +118,7 @@ def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:
     return {
         "title": Coalesce(
             f"{prefix}equipment__label",
-            KT(f"{prefix}category__names__{get_language()}"),
+            KeyTextTransform(get_language(), f"{prefix}category__names"),
             output_field=TextField(),
         ),
         "job_updated_at": F(f"{prefix}updated_at"),

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import F, QuerySet
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -41,7 +41,7 @@ def _get_all_open_visits(language: str) -> QuerySet[Appointment, Any]:
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),
-        category_name=KT(f"job__category__names__{language}"),
+        category_name=KeyTextTransform(language, "job__category__names"),
         equipment_label=F("job__equipment__label"),
         vendor_name=F("vendor__name"),
         organisation_name=F("organisation__name"),

@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Case, Count, F, Q, QuerySet, When
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -83,14 +83,14 @@ def select_rows(
         "job_id",
         "plan_id",
         "created_at",
-        title=KT(f"titles__{language}"),
-        reason=KT(f"reasons__{language}"),
+        title=KeyTextTransform(language, "titles"),
+        reason=KeyTextTransform(language, "reasons"),
         is_request_pending=IS_REQUEST_PENDING,
         priority_rank=_PRIORITY_RANK,
         location_name=F("location__name"),
         timezone=F("location__timezone"),
         currency=F("location__organisation__currency"),
-        category_name=KT(f"category__names__{language}"),
+        category_name=KeyTextTransform(language, "category__names"),
         vendor_name=F("vendor__name"),
     )
 
