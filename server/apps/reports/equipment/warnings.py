@@ -56,7 +56,7 @@ def get_units_with_warnings(
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
     earliest_local_date = now.date() - timedelta(days=1)
-    # PostgreSQL runs each subquery once for all units, so it needs the organisation.
+    # PostgreSQL may run a subquery once for all units, so it needs the organisation.
     is_for_unit = Q(build_visibility_filter(user), equipment=OuterRef("pk"))
     units = units.select_related("location").only(
         "warranty_ends_on", "location__timezone"
