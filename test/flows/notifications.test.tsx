@@ -100,7 +100,9 @@ test("a toggle that fails to save goes back with a toast", async () => {
   )
 
   await screen.findByText(/went wrong on our side/)
-  await waitFor(() =>
-    expect(screen.getByLabelText("Quotes: E-mail")).toBeChecked()
-  )
+  // `toBeChecked` does not support Android's native switch.
+  const toggle = screen.UNSAFE_getByProps({
+    accessibilityLabel: "Quotes: E-mail",
+  })
+  await waitFor(() => expect(toggle.props.value).toBe(true))
 })
