@@ -19,7 +19,6 @@ class FileView(APIView):
 
 def build_attachment_headers(file_name: str) -> dict[str, Any]:
     return {
-        "Cache-Control": "no-store",
         "Content-Disposition": content_disposition_header(
             as_attachment=True, filename=file_name
         ),

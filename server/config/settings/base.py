@@ -41,6 +41,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.locale.LocaleMiddleware",
     "config.middleware.charset.ignore_request_charset",
+    "config.middleware.caching.disable_caching",
     # Synchronous only. Keeping it last makes Django run all the middleware in one
     # switch to the request's thread, instead of two switches for each.
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
