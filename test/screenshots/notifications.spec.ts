@@ -1,7 +1,7 @@
+import { signInAsRole } from "../api/accounts"
 import { createJob } from "../api/jobs"
 import { sendMessage } from "../api/messages"
 import { createVendor } from "../api/vendors"
-import { signInAsRole } from "../api/accounts"
 import { expect, test } from "../browser/fixtures"
 import { translate } from "./translate"
 
@@ -34,7 +34,7 @@ test("notifications", async ({ app, page }) => {
   await app.capture("settings-offline-push-denied")
 })
 
-test("notifications of a new vendor", async ({ app, page }) => {
+test("notifications of a new vendor", async ({ app }) => {
   const { vendor, vendorUser } = await createVendor()
   const coordinator = await signInAsRole("coordinator")
   await coordinator.api.patch(`/vendors/${vendor.id}`, {

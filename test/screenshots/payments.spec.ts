@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test"
+import type { Page } from "@playwright/test"
 import { DECLINED_CARD_NUMBER, VALID_CARD_NUMBER } from "../api/cards"
 import { NO_GATEWAY_ERROR, scheduleGatewayTimeout } from "../api/gateway"
 import { createJob } from "../api/jobs"

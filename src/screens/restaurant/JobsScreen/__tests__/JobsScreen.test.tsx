@@ -58,7 +58,6 @@ async function renderThousandJobs() {
   const queryKey = getQueryKey("/jobs", { segment: "current" })
   runtime.queryClient.setQueryData(queryKey, { pages, pageParams: [] })
   await screen.findByText(`#${NEWEST_JOB_NUMBER}`)
-  jest.mocked(describeJobStatus).mockClear()
   return runtime
 }
 
@@ -66,6 +65,11 @@ function answerJobRequests(jobs) {
   return network.interceptRequests("GET /jobs", async () =>
     Response.json(buildPage(jobs))
   )
+}
+
+function listRenderedJobNumbers() {
+  const { calls } = jest.mocked(describeJobStatus).mock
+  return calls.map(([job]) => job.jobNumber)
 }
 
 async function receiveChange(runtime, jobNumber) {
@@ -81,11 +85,16 @@ test.each([
   "a %s job renders only its own row among 1,000",
   async (_kind, jobNumber) => {
     const runtime = await renderThousandJobs()
+    const lastMountedNumber = Math.min(...listRenderedJobNumbers())
+    jest.mocked(describeJobStatus).mockClear()
 
     await receiveChange(runtime, jobNumber)
 
-    const { calls } = jest.mocked(describeJobStatus).mock
-    expect(calls.map(([job]) => job.jobNumber)).toEqual([jobNumber])
+    // FlashList mounts the rows below the viewport later, on a timer.
+    const renderedNumbers = listRenderedJobNumbers().filter(
+      (renderedNumber) => renderedNumber >= lastMountedNumber
+    )
+    expect(renderedNumbers).toEqual([jobNumber])
   }
 )
 
