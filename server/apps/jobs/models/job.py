@@ -140,6 +140,8 @@ class Job(BaseModel):
                     ("job_vendor_created", ["vendor"], None),
                     ("job_location_created", ["location"], None),
                     ("job_category_created", ["category"], None),
+                    ("job_organisation_location", ["organisation", "location"], None),
+                    ("job_organisation_vendor", ["organisation", "vendor"], None),
                     ("job_current_created", [], IS_CURRENT),
                     ("job_current_organisation", ["organisation"], IS_CURRENT),
                     ("job_current_vendor", ["vendor"], IS_CURRENT),
