@@ -106,12 +106,10 @@ async function createQuotedEmergency(): Promise<JobScenario> {
 test("every status", async ({ app }) => {
   const restaurant = await createRestaurant()
   const vendor = await createVendor()
-  const scenarios = await Promise.all(
-    STAGES.map((stage) => createJob({ restaurant, vendor, stage }))
-  )
   await app.open({ account: restaurant.approver })
 
-  for (const { job, stage } of scenarios) {
+  for (const stage of STAGES) {
+    const { job } = await createJob({ restaurant, vendor, stage })
     await app.navigate("JobDetail", { jobId: job.id })
     await app.capture(`status-${stage}`)
   }
