@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -42,18 +43,25 @@ _PRIORITY_RANK = Case(
 
 
 def get_visible_recommendations(*, user: User) -> QuerySet[Recommendation]:
-    recommendations = Recommendation.objects.filter(
-        build_organisation_filter(user, "location__organisation")
-    )
+    return Recommendation.objects.filter(_build_visibility_filter(user))
+
+
+def get_recommendation_rows(*, user: User) -> QuerySet[Recommendation, Any]:
+    """Return the flat rows of RecommendationSerializer, in the active language."""
+    return _get_all_rows(get_language()).filter(_build_visibility_filter(user))
+
+
+def _build_visibility_filter(user: User) -> Q:
+    is_visible = build_organisation_filter(user, "location__organisation")
     if user.role == Role.COORDINATOR:
-        return recommendations
-    return recommendations.exclude(status__in=UNPUBLISHED_STATUSES)
+        return is_visible
+    return is_visible & ~Q(status__in=UNPUBLISHED_STATUSES)
 
 
 def get_listed_recommendations(
     *, user: User, segment: str, location_id: UUID | None = None
-) -> QuerySet[Recommendation]:
-    return get_visible_recommendations(user=user).filter(
+) -> QuerySet[Recommendation, Any]:
+    return get_recommendation_rows(user=user).filter(
         _FILTER_BY_SEGMENT[segment],
         build_location_filter(user=user, location_id=location_id),
     )
@@ -64,12 +72,9 @@ def lock_recommendation(*, user: User, recommendation_id: UUID) -> Recommendatio
     return get_by_id(recommendations.select_for_update(), recommendation_id)
 
 
-def select_rows(
-    recommendations: QuerySet[Recommendation],
-) -> QuerySet[Recommendation, Any]:
-    """Return the flat rows of RecommendationSerializer, in the active language."""
-    language = get_language()
-    return recommendations.values(
+@cache
+def _get_all_rows(language: str) -> QuerySet[Recommendation, Any]:
+    return Recommendation.objects.values(
         "id",
         "location_id",
         "category_id",
@@ -96,8 +101,7 @@ def select_rows(
 
 
 def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, Any]:
-    recommendations = get_visible_recommendations(user=user)
-    return get_by_id(select_rows(recommendations), recommendation_id)
+    return get_by_id(get_recommendation_rows(user=user), recommendation_id)
 
 
 def count_drafts_by_location(*, user: User) -> QuerySet[Recommendation, Any]:

@@ -40,7 +40,7 @@ class RecommendationListView(APIView):
         )
         return build_page_response(
             request,
-            selectors.select_rows(recommendations),
+            recommendations,
             RecommendationSerializer,
             ordering=selectors.RECOMMENDATION_ORDER_KEY,
         )

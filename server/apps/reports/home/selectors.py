@@ -18,8 +18,7 @@ from apps.jobs.selectors import get_visible_jobs
 from apps.maintenance.enums import RecommendationStatus
 from apps.maintenance.recommendations.selectors import (
     RECOMMENDATION_ORDER_KEY,
-    get_visible_recommendations,
-    select_rows,
+    get_recommendation_rows,
 )
 
 VISIT_HORIZON = timedelta(days=14)
@@ -66,12 +65,12 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
 def _get_new_recommendations(
     *, user: User, location_id: UUID | None
 ) -> list[dict[str, Any]]:
-    recommendations = get_visible_recommendations(user=user).filter(
+    recommendations = get_recommendation_rows(user=user).filter(
         status=RecommendationStatus.OPEN, location__is_archived=False
     )
     if location_id:
         recommendations = recommendations.filter(location_id=location_id)
-    rows = select_rows(recommendations).order_by(*RECOMMENDATION_ORDER_KEY)
+    rows = recommendations.order_by(*RECOMMENDATION_ORDER_KEY)
     return list(rows[:MAX_RECOMMENDATION_COUNT])
 
 
