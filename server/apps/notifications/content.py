@@ -8,6 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_skeleton
+from django.conf import settings
 from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
@@ -69,7 +70,7 @@ class NotificationContent:
 
     def _get_category_name(self) -> str:
         names = self.category_names
-        return names[get_language()] if names else ""
+        return names[get_language() or settings.LANGUAGE_CODE] if names else ""
 
     def _format_amount(self) -> str:
         return "" if self.amount is None else format_money(self.amount, self.currency)

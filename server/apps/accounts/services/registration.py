@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from typing import Any
 
+from django.conf import settings
 from django.db import IntegrityError, transaction
 from django.utils import timezone
 from django.utils.translation import get_language
@@ -78,7 +79,7 @@ def _activate_user(user: User, *, name: str, password: str) -> Session:
     if removed_user := removed_users.exclude(id=user.id).first():
         erase_user(user=removed_user)
     user.name = name
-    user.language = get_language()
+    user.language = get_language() or settings.LANGUAGE_CODE
     user.is_active = True
     user.set_password(password)
     try:
