@@ -42,7 +42,10 @@ def consume_rate_limit(limit: RateLimit, *, key: str) -> None:
 
 
 def reset_rate_limit(limit: RateLimit, *, key: str) -> None:
-    RateLimitCounter.objects.filter(key_hash=_hash_key(limit, key)).delete()
+    # Deleting the row would fail a concurrent `get_or_create` of it.
+    RateLimitCounter.objects.filter(key_hash=_hash_key(limit, key)).update(
+        attempt_count=0
+    )
 
 
 def delete_expired_rate_limit_counters() -> None:
