@@ -86,6 +86,8 @@ test("receipts and cards", async ({ app, page }) => {
 
   await pressButton(page, "common:actions.cancel")
   await pressButton(page, "payments:card.add")
+  const cardForm = page.getByTitle("Card form").contentFrame()
+  await cardForm.getByRole("button", { name: "Visa 4242" }).click()
   await app.capture("card-form")
 })
 

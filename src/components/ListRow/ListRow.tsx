@@ -47,7 +47,9 @@ export default function ListRow({
   accessibilityLabel,
 }: Props) {
   const isLargeText = useIsLargeText()
-  const hasChevron = onPress && !value && !action && trailing === undefined
+  // In large text, a long word needs the chevron's width.
+  const hasChevron =
+    onPress && !isLargeText && !value && !action && trailing === undefined
   const accessories = Boolean(value || trailing) && (
     <Row
       gap="md"
