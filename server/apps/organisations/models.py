@@ -24,7 +24,7 @@ class Organisation(BaseModel):
 
 class Location(BaseModel):
     organisation = models.ForeignKey(
-        Organisation, models.PROTECT, related_name="locations"
+        Organisation, models.PROTECT, related_name="locations", db_index=False
     )
     name = models.CharField(max_length=120)
     street = models.CharField(max_length=200)
@@ -41,7 +41,12 @@ class Location(BaseModel):
     is_archived = models.BooleanField(default=False)
 
     class Meta:
-        indexes = [models.Index(fields=["name", "id"], name="location_name")]
+        indexes = [
+            models.Index(fields=["name", "id"], name="location_name"),
+            models.Index(
+                fields=["organisation", "name", "id"], name="location_organisation_name"
+            ),
+        ]
 
     @property
     def zone(self) -> ZoneInfo:

@@ -43,7 +43,7 @@ class Job(BaseModel):
         ServiceCategory, models.PROTECT, related_name="jobs", db_index=False
     )
     equipment = models.ForeignKey(
-        Equipment, models.PROTECT, null=True, related_name="jobs"
+        Equipment, models.PROTECT, null=True, related_name="jobs", db_index=False
     )
     description = models.TextField()
     urgency = models.CharField(max_length=10, choices=Urgency)
@@ -163,13 +163,20 @@ class Job(BaseModel):
                 include=["stalls_at"],
                 name="job_current_step",
             ),
-            models.Index(
-                URGENCY_RANK,
-                "waiting_since",
-                "job_number",
-                "stalls_at",
-                condition=models.Q(stalls_at__isnull=False),
-                name="job_stalled_urgent",
+            *(
+                models.Index(
+                    *prefix,
+                    URGENCY_RANK,
+                    "waiting_since",
+                    "job_number",
+                    "stalls_at",
+                    condition=models.Q(stalls_at__isnull=False),
+                    name=name,
+                )
+                for name, prefix in (
+                    ("job_stalled_urgent", []),
+                    ("job_stalled_organisation", ["organisation"]),
+                )
             ),
             GinIndex(
                 "organisation",
@@ -219,5 +226,8 @@ class Job(BaseModel):
                 fields=["location", "category", "work_finished_at"],
                 condition=models.Q(completed_at__isnull=False, is_unrepaired=False),
                 name="job_service_history",
+            ),
+            models.Index(
+                fields=["equipment", "completed_at"], name="job_equipment_completed"
             ),
         ]

@@ -16,21 +16,18 @@ def is_routine_job(job: Job) -> bool:
 
 def get_recent_repairs(*, before: datetime) -> QuerySet[Job]:
     """Return the repairs completed in CALLBACK_PERIOD up to `before`, newest first."""
-    since = before - CALLBACK_PERIOD
-    # Completion sets `updated_at`, which has the indexes that `completed_at` lacks.
     return Job.objects.filter(
-        IS_COMPLETED_REPAIR, completed_at__range=(since, before), updated_at__gte=since
+        IS_COMPLETED_REPAIR, completed_at__range=(before - CALLBACK_PERIOD, before)
     ).order_by("-completed_at")
 
 
-def find_callback_repair(job: Job) -> Job | None:
-    """Return the repair, with its vendor, that `job` may be a callback for."""
+def get_callback_repairs(job: Job) -> QuerySet[Job]:
+    """Return the repairs that `job` may be a callback for, newest first."""
     if job.equipment_id is None or is_routine_job(job):
-        return None
-    return (
-        get_recent_repairs(before=job.created_at)
-        .filter(equipment_id=job.equipment_id)
-        .exclude(pk=job.pk)
-        .select_related("vendor")
-        .first()
-    )
+        return Job.objects.none()
+    repairs = get_recent_repairs(before=job.created_at)
+    return repairs.filter(equipment_id=job.equipment_id).exclude(pk=job.pk)
+
+
+def find_callback_repair(job: Job) -> Job | None:
+    return get_callback_repairs(job).first()

@@ -20,7 +20,7 @@ class OpenJobSerializer(serializers.Serializer):
 class RecentRepairSerializer(serializers.Serializer):
     job_id = serializers.UUIDField(source="id")
     job_number = serializers.IntegerField()
-    vendor_name = serializers.CharField(source="vendor.name")
+    vendor_name = serializers.CharField()
     completed_at = serializers.DateTimeField()
     amount = MoneyField(allow_null=True)
 

@@ -26,7 +26,11 @@ from apps.reports.equipment.serializers import (
     EquipmentWarningsSerializer,
     JobEquipmentReportSerializer,
 )
-from apps.reports.equipment.warnings import get_units_with_warnings, list_warnings
+from apps.reports.equipment.warnings import (
+    WARNING_ORDER_KEY,
+    get_units_with_warnings,
+    list_warnings,
+)
 
 
 class EquipmentWarningsListView(APIView):
@@ -38,7 +42,7 @@ class EquipmentWarningsListView(APIView):
     def get(self, request: Request) -> Response:
         query = parse_query(request, EquipmentWarningsQuerySerializer)
         units = get_units_with_warnings(user=get_user(request), **query)
-        page = get_page(request, units, ordering=["id"])
+        page = get_page(request, units, ordering=WARNING_ORDER_KEY)
         serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
         return build_list_response(serializer, next_url=page.next_url)
 

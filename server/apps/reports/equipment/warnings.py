@@ -2,23 +2,23 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.queries import get_by_id
 from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
-from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
-from apps.jobs.selectors import build_visibility_filter
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 from apps.reports.equipment.callbacks import (
-    find_callback_repair,
+    get_callback_repairs,
     get_recent_repairs,
     is_routine_job,
 )
@@ -26,29 +26,26 @@ from apps.reports.equipment.callbacks import (
 # After the work only the bill is open, and a new fault is no longer a duplicate.
 OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
 
-_LISTED_JOB_COLUMNS = (
-    "equipment",
-    "job_number",
-    "description",
-    "created_at",
-    "completed_at",
-    "amount",
-    "vendor__name",
-)
+# With the location first, PostgreSQL stops testing units when a page is full.
+WARNING_ORDER_KEY = ("location_name", "location_id", "id")
+
+# A row of `_select_job_rows`.
+JobRow = dict[str, Any]
 
 
 @dataclass(frozen=True)
 class EquipmentWarnings:
     equipment_id: UUID
-    open_job: Job | None = None
+    open_job: JobRow | None = None
     # Null unless the warranty applies.
     warranty_ends_on: date | None = None
-    recent_repair: Job | None = None
+    recent_repair: JobRow | None = None
 
 
 def get_units_with_warnings(
     *, user: User, location_id: UUID | None = None
-) -> QuerySet[Equipment]:
+) -> QuerySet[Equipment, Any]:
+    """Return the flat rows that `list_warnings` takes."""
     units = get_visible_equipment(user=user).filter(is_archived=False)
     if location_id:
         location = get_by_id(get_visible_locations(user=user), location_id)
@@ -56,29 +53,37 @@ def get_units_with_warnings(
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
     earliest_local_date = now.date() - timedelta(days=1)
-    # PostgreSQL may run a subquery once for all units, so it needs the organisation.
-    is_for_unit = Q(build_visibility_filter(user), equipment=OuterRef("pk"))
-    units = units.select_related("location").only(
-        "warranty_ends_on", "location__timezone"
+    rows = units.values(
+        "id",
+        "location_id",
+        "warranty_ends_on",
+        location_name=F("location__name"),
+        timezone=F("location__timezone"),
+        open_job_id=_build_first_job_id(_get_open_jobs()),
+        repair_id=_build_first_job_id(get_recent_repairs(before=now)),
     )
-    return units.filter(
+    return rows.filter(
         Q(warranty_ends_on__gte=earliest_local_date)
-        | Exists(_get_open_jobs().filter(is_for_unit))
-        | Exists(get_recent_repairs(before=now).filter(is_for_unit))
+        | Q(open_job_id__isnull=False)
+        | Q(repair_id__isnull=False)
     )
 
 
-def list_warnings(units: Sequence[Equipment]) -> list[EquipmentWarnings]:
+def list_warnings(units: Sequence[dict[str, Any]]) -> list[EquipmentWarnings]:
     """Return the warnings for a request made now about each of `units`."""
     now = timezone.now()
-    open_jobs = _get_first_job_by_unit_id(_get_open_jobs(), units)
-    repairs = _get_first_job_by_unit_id(get_recent_repairs(before=now), units)
+    job_ids = {unit[key] for unit in units for key in ("open_job_id", "repair_id")}
+    jobs = _select_job_rows(Job.objects.filter(pk__in=job_ids))
+    jobs_by_id = {job["id"]: job for job in jobs}
     return [
         EquipmentWarnings(
-            equipment_id=unit.id,
-            open_job=open_jobs.get(unit.id),
-            warranty_ends_on=_get_warranty_end(unit, requested_at=now),
-            recent_repair=repairs.get(unit.id),
+            equipment_id=unit["id"],
+            open_job=jobs_by_id.get(unit["open_job_id"]),
+            warranty_ends_on=_get_valid_warranty_end(
+                unit["warranty_ends_on"],
+                requested_on=timezone.localdate(now, ZoneInfo(unit["timezone"])),
+            ),
+            recent_repair=jobs_by_id.get(unit["repair_id"]),
         )
         for unit in units
     ]
@@ -88,34 +93,43 @@ def get_job_warnings(*, user: User, job: Job, unit: Equipment) -> EquipmentWarni
     """Return the warnings for `job`. A vendor learns only of its own repair."""
     if is_routine_job(job):
         return EquipmentWarnings(unit.id)
-    warranty_ends_on = _get_warranty_end(unit, requested_at=job.created_at)
-    repair = find_callback_repair(job)
+    warranty_ends_on = _get_valid_warranty_end(
+        unit.warranty_ends_on,
+        requested_on=timezone.localdate(job.created_at, unit.location.zone),
+    )
+    repair = _select_job_rows(get_callback_repairs(job)).first()
     if user.role == Role.VENDOR:
-        own_repair = repair if repair and repair.vendor_id == user.vendor_id else None
+        is_own_repair = repair and repair["vendor_id"] == user.vendor_id
+        own_repair = repair if is_own_repair else None
         return EquipmentWarnings(unit.id, None, warranty_ends_on, own_repair)
-    other_job = _get_open_jobs().filter(equipment=unit).exclude(pk=job.pk).first()
+    other_jobs = _get_open_jobs().filter(equipment=unit).exclude(pk=job.pk)
+    other_job = _select_job_rows(other_jobs).first()
     return EquipmentWarnings(unit.id, other_job, warranty_ends_on, repair)
 
 
 def _get_open_jobs() -> QuerySet[Job]:
-    return Job.objects.filter(build_status_filter(OPEN_STATUSES)).order_by(
-        "-created_at"
+    # `completed_at` excludes no further job, but `job_equipment_completed` holds it.
+    jobs = Job.objects.filter(status__in=OPEN_STATUSES, completed_at=None)
+    return jobs.order_by("-created_at")
+
+
+def _build_first_job_id(jobs: QuerySet[Job]) -> Subquery:
+    """Return the ID of a unit's first job in `jobs`, as an annotation for units."""
+    return Subquery(jobs.filter(equipment=OuterRef("pk")).values("id")[:1])
+
+
+def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
+    return jobs.values(
+        "id",
+        "job_number",
+        "description",
+        "created_at",
+        "completed_at",
+        "amount",
+        "vendor_id",
+        vendor_name=F("vendor__name"),
     )
 
 
-def _get_first_job_by_unit_id(
-    jobs: QuerySet[Job], units: Sequence[Equipment]
-) -> dict[UUID | None, Job]:
-    unit_jobs = (
-        jobs.filter(equipment__in=units)
-        .select_related("vendor")
-        .only(*_LISTED_JOB_COLUMNS)
-    )
-    return {job.equipment_id: job for job in unit_jobs.reverse()}
-
-
-def _get_warranty_end(unit: Equipment, *, requested_at: datetime) -> date | None:
-    requested_on = timezone.localdate(requested_at, unit.location.zone)
-    if unit.warranty_ends_on and requested_on <= unit.warranty_ends_on:
-        return unit.warranty_ends_on
-    return None
+def _get_valid_warranty_end(ends_on: date | None, *, requested_on: date) -> date | None:
+    return ends_on if ends_on and requested_on <= ends_on else None

@@ -79,6 +79,17 @@ def test_repair_is_recent_for_30_days(age, expected_count):
     assert len(list_warning_values(unit, "recentRepair")) == expected_count
 
 
+def test_newest_of_two_open_jobs_is_named(time_machine):
+    unit = EquipmentFactory()
+    create_unit_job(unit)
+    time_machine.shift(timedelta(minutes=1))
+    newest_job = create_unit_job(unit)
+
+    [open_job] = list_warning_values(unit, "openJob")
+
+    assert open_job["jobId"] == str(newest_job.id)
+
+
 def test_latest_of_two_recent_repairs_is_named():
     unit = EquipmentFactory()
     latest_repair = create_paid_repair(unit, age=timedelta(days=2))
@@ -108,14 +119,14 @@ def test_coordinator_filters_by_location():
 
 
 @pytest.mark.parametrize("unit_count", [1, 20])
-def test_list_takes_four_queries(unit_count, django_assert_num_queries):
+def test_list_takes_three_queries(unit_count, django_assert_num_queries):
     location = EquipmentFactory().location
     for unit in EquipmentFactory.create_batch(unit_count, location=location):
         create_unit_job(unit)
         create_paid_repair(unit, age=timedelta(days=1))
     client = create_staff_client(unit)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         assert len(client.get("/equipment/warnings").json()["results"]) == unit_count
 
 
