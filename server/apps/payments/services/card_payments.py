@@ -5,7 +5,7 @@ transaction. Whatever interrupts it, the pending attempt remains, blocks every o
 payment of its invoice, and is later resolved with its original gateway key.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID
 
@@ -51,8 +51,9 @@ def pay_invoice(
     # The loop repeats only when another request's attempt turns out to be declined.
     while True:
         attempt = _get_or_create_attempt(request)
-        if attempt.status == AttemptStatus.PENDING:
-            _resolve_attempt(attempt)
+        is_pending = attempt.status == AttemptStatus.PENDING
+        if is_pending and (paid_state := _resolve_attempt(attempt)):
+            return replace(paid_state, user=user)
         if attempt.status == AttemptStatus.SUCCEEDED:
             return load_job(user=user, job_id=job_id)
         if (attempt.idempotency_key, attempt.card_id) == (idempotency_key, card_id):
@@ -111,14 +112,17 @@ def _find_attempt(state: JobState, request: PaymentRequest) -> PaymentAttempt | 
     return find_pending_attempt(state)
 
 
-def _resolve_attempt(attempt: PaymentAttempt) -> None:
-    """Store the gateway's outcome, and update `attempt` with it."""
+def _resolve_attempt(attempt: PaymentAttempt) -> JobState | None:
+    """Store the gateway's outcome, and update `attempt` with it.
+
+    Returns the paid job, or None if the card was declined.
+    """
     try:
         receipt = _charge_once(attempt)
     except CardDeclinedError as error:
         _record_decline(attempt, reason=error.message)
-    else:
-        _record_charge(attempt, receipt)
+        return None
+    return _record_charge(attempt, receipt)
 
 
 def _charge_once(attempt: PaymentAttempt) -> GatewayReceipt:
@@ -146,10 +150,11 @@ def _record_decline(attempt: PaymentAttempt, *, reason: str) -> None:
 
 
 @transaction.atomic
-def _record_charge(attempt: PaymentAttempt, receipt: GatewayReceipt) -> None:
+def _record_charge(attempt: PaymentAttempt, receipt: GatewayReceipt) -> JobState:
     # The money has moved, so the payer's present role and access no longer matter.
     state = lock_job(user=None, job_id=attempt.job_id)
-    attempt.refresh_from_db()
+    attempt.refresh_from_db(fields=["status"])
     if attempt.status != AttemptStatus.SUCCEEDED:
         with apply_transition(state, JobAction.PAY_INVOICE) as event:
             mark_paid(state, attempt, event, reference=receipt.reference)
+    return state
