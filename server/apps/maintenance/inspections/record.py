@@ -1,12 +1,13 @@
 """One location's inspection record, with the visits and certificates behind it."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from django.db.models import F, Prefetch, Q
+from django.db.models import Prefetch, Q
 from django.utils.timezone import localdate
 
 from apps.accounts.models import User
@@ -90,28 +91,29 @@ def get_inspection_record(*, user: User, location_id: UUID) -> InspectionRecord:
 
 
 def _get_job_entries(location: Location, since: date) -> Iterator[ServiceEntry]:
-    certificates = Attachment.objects.filter(purpose=AttachmentPurpose.CERTIFICATE)
-    jobs = (
-        location.jobs.filter(
-            IS_INSPECTED, IS_SERVICE_DONE, work_finished_at__date__gte=since
-        )
-        .annotate(vendor_name=F("vendor__name"))
-        .prefetch_related(
-            Prefetch(
-                "attachments",
-                certificates.select_related("upload").order_by("position"),
-            )
-        )
-    )
+    jobs = location.jobs.filter(
+        IS_INSPECTED, IS_SERVICE_DONE, work_finished_at__date__gte=since
+    ).values("id", "category_id", "work_finished_at", "vendor__name", "job_number")
+    certificates = _get_certificates_by_job_id([job["id"] for job in jobs])
     for job in jobs:
         yield ServiceEntry(
-            id=job.id,
-            category_id=job.category_id,
-            done_on=localdate(job.work_finished_at, location.zone),
-            provider_name=job.vendor_name,
-            certificates=[attachment.upload for attachment in job.attachments.all()],
-            job_number=job.job_number,
+            id=job["id"],
+            category_id=job["category_id"],
+            done_on=localdate(job["work_finished_at"], location.zone),
+            provider_name=job["vendor__name"],
+            certificates=certificates[job["id"]],
+            job_number=job["job_number"],
         )
+
+
+def _get_certificates_by_job_id(job_ids: list[UUID]) -> defaultdict[UUID, list[Upload]]:
+    attachments = Attachment.objects.filter(
+        job__in=job_ids, purpose=AttachmentPurpose.CERTIFICATE
+    )
+    certificates = defaultdict(list)
+    for attachment in attachments.select_related("upload").order_by("position"):
+        certificates[attachment.job_id].append(attachment.upload)
+    return certificates
 
 
 def _get_external_entries(location: Location, since: date) -> Iterator[ServiceEntry]:

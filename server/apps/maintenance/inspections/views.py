@@ -16,6 +16,7 @@ from apps.common.pagination import (
     get_page,
 )
 from apps.common.requests import get_user, parse_body
+from apps.common.serialisation import serialise_instance
 from apps.files.signing import build_file_url
 from apps.maintenance.inspections.pdf import render_inspection_pdf
 from apps.maintenance.inspections.record import get_inspection_record
@@ -89,4 +90,4 @@ def _build_record_response(
 ) -> Response:
     record = get_inspection_record(user=get_user(request), location_id=location_id)
     serializer = InspectionRecordSerializer(record, context={"request": request})
-    return Response(serializer.data, status)
+    return Response(serialise_instance(serializer), status)

@@ -18,6 +18,7 @@ from apps.maintenance.enums import (
 )
 from apps.maintenance.models import Recommendation
 from apps.maintenance.selectors import build_location_filter
+from apps.organisations.models import Location
 from apps.organisations.selectors import (
     build_organisation_filter,
 )
@@ -104,14 +105,18 @@ def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, 
     return get_by_id(get_recommendation_rows(user=user), recommendation_id)
 
 
-def count_drafts_by_location(*, user: User) -> QuerySet[Recommendation, Any]:
+def count_drafts_by_location(*, user: User) -> QuerySet[Location, Any]:
     require_role(user, Role.COORDINATOR)
-    drafts = Recommendation.objects.filter(IS_DRAFT, location__is_archived=False)
-    return drafts.values(
-        "location_id",
-        location_name=F("location__name"),
-        organisation_name=F("location__organisation__name"),
+    # Joining organisations before drafts lets PostgreSQL stop when a page is full.
+    locations = Location.objects.filter(is_archived=False).values(
+        organisation_name=F("organisation__name"),
+        location_name=F("name"),
+        location_id=F("id"),
+    )
+    is_high_priority = Q(recommendations__priority=RecommendationPriority.HIGH)
+    return locations.filter(
+        recommendations__status=RecommendationStatus.DRAFT
     ).annotate(
         draft_count=Count("*"),
-        high_priority_count=Count("id", filter=Q(priority=RecommendationPriority.HIGH)),
+        high_priority_count=Count("id", filter=is_high_priority),
     )

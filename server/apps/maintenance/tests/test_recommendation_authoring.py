@@ -132,5 +132,15 @@ def test_drafts_are_counted_by_location(coordinator_client, location, draft):
     assert (row["draftCount"], row["highPriorityCount"]) == (2, 1)
 
 
+def test_draft_counts_are_paged_by_organisation_name(coordinator_client):
+    for name in ("Copper Grill", "Blue Diner"):
+        RecommendationFactory(status="draft", location__organisation__name=name)
+    first_page = coordinator_client.get("/recommendations/draft-counts?pageSize=1")
+
+    [row] = coordinator_client.get(first_page.json()["next"]).json()["results"]
+
+    assert (row["organisationName"], row["draftCount"]) == ("Copper Grill", 1)
+
+
 def test_restaurant_cannot_read_draft_counts(approver_client):
     assert approver_client.get("/recommendations/draft-counts").status_code == 403
