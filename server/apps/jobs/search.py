@@ -1,12 +1,27 @@
 """`Job.search_text`: everything that a search matches, one value a line."""
 
-import re
+from typing import Any
 
-from django.db.models import Q, QuerySet, Value
+from django.db.backends.base.base import BaseDatabaseWrapper
+from django.db.models import F, Lookup, Q, QuerySet, Value
 from django.db.models.functions import Replace
+from django.db.models.sql.compiler import SQLCompiler
 
 from apps.common.text import normalise_text
 from apps.jobs.models import Job
+
+
+class ContainsInOrder(Lookup):
+    """Matches text that holds a list of words in order, faster than a regex does."""
+
+    prepare_rhs = False
+
+    def as_sql(
+        self, compiler: SQLCompiler, connection: BaseDatabaseWrapper
+    ) -> tuple[str, tuple[Any, ...]]:
+        column, parameters = self.process_lhs(compiler, connection)
+        pattern = "%".join(map(connection.ops.prep_for_like_query, self.rhs))
+        return f"{column} LIKE %s", (*parameters, f"%{pattern}%")
 
 
 def build_search_text(job: Job) -> str:
@@ -31,7 +46,7 @@ def build_search_filter(search: str) -> Q:
         return has_every_word
     # This matches no further job. It shows PostgreSQL how often the words occur
     # together, so that it reads a common phrase in list order, not from `job_search`.
-    return has_every_word | Q(search_text__regex=".*".join(map(re.escape, words)))
+    return has_every_word | Q(ContainsInOrder(F("search_text"), words))
 
 
 def replace_search_name(jobs: QuerySet[Job], *, old_name: str, new_name: str) -> None:

@@ -41,7 +41,7 @@ def test_search_needs_every_word(scenario):
     assert count_matches(scenario, "warm fryer") == 0
 
 
-@pytest.mark.parametrize("search", ["%", "_", "\\"])
+@pytest.mark.parametrize("search", ["%", "_", "\\", "% _"])
 def test_wildcard_characters_are_plain_text(scenario, search):
     assert count_matches(scenario, search) == 0
 
