@@ -61,6 +61,22 @@ test("the chosen location is remembered after a restart", async () => {
   expect(await screen.findByLabelText("Location: Uptown")).toBeOnTheScreen()
 })
 
+test("a late profile response keeps the chosen location", async () => {
+  const scenario = await createJob()
+  await addLocation(scenario, "Uptown")
+  const releaseProfile = network.holdRequests("GET /me")
+  const app = await renderApp({ account: scenario.approver })
+  await chooseLocation("Uptown")
+
+  await scenario.approver.api.patch("/me", { name: "Maya Lopez" })
+  releaseProfile()
+  app.navigate("Tabs", { screen: "Account" })
+  await screen.findByText("Maya Lopez")
+  app.navigate("Tabs", { screen: "Home" })
+
+  expect(await screen.findByLabelText("Location: Uptown")).toBeOnTheScreen()
+})
+
 test("a cold start draws Home before any response", async () => {
   const { approver } = await createJob()
   const app = await renderApp({ account: approver })

@@ -32,6 +32,11 @@ export type Runtime = {
   storePersistor: Persistor
 }
 
+/** A change of owner clears the workspace, so it must precede the first screen. */
+function syncWorkspaceOwner(session: Session, store: AppStore): void {
+  if (session.user) store.dispatch(setWorkspaceOwner(session.user.id))
+}
+
 export function createRuntime(device: DeviceServices): Runtime {
   const publicApi = createApiClient(device.apiUrl, sendRequest)
   const session = new Session(publicApi, device.tokenStorage)
@@ -50,19 +55,16 @@ export function createRuntime(device: DeviceServices): Runtime {
     queryPersister: createQueryPersister(),
     store,
     // Forms that were left without saving leave their photos behind.
-    storePersistor: persistStore(store, null, () =>
+    storePersistor: persistStore(store, null, () => {
+      syncWorkspaceOwner(session, store)
       deleteUnusedFiles(device.files, store.getState().workspace.drafts)
-    ),
+    }),
   }
 }
 
 /** Connects the parts of `runtime`, and returns the function that disconnects them. */
 export function startRuntime(runtime: Runtime): () => void {
   const { device, session, store, queryClient, queryPersister } = runtime
-
-  function handleUserChange(): void {
-    if (session.user) store.dispatch(setWorkspaceOwner(session.user.id))
-  }
 
   function handleSessionEnd({ isSignOut }: SessionEnd): void {
     queryClient.clear()
@@ -77,7 +79,7 @@ export function startRuntime(runtime: Runtime): () => void {
     runtime.outbox.start(session),
     // The system may kill the app at any time once it is in the background.
     focusManager.subscribe(queryPersister.flush),
-    session.changes.subscribe(handleUserChange),
+    session.changes.subscribe(() => syncWorkspaceOwner(session, store)),
     session.ends.subscribe(handleSessionEnd),
     store.subscribe(() => applyLanguage(store.getState().preferences.language)),
   ]
