@@ -63,7 +63,7 @@ test("the chosen location is remembered after a restart", async () => {
 
 test("a late profile response keeps the chosen location", async () => {
   const scenario = await createJob()
-  await addLocation(scenario, "Uptown")
+  await createLocation(scenario, "Uptown")
   const releaseProfile = network.holdRequests("GET /me")
   const app = await renderApp({ account: scenario.approver })
   await chooseLocation("Uptown")
