@@ -7,7 +7,7 @@ export const SERVER_ERROR = {
   message: "Something went wrong on our side. Try again.",
 }
 
-export const REFUSAL = {
+export const REJECTION = {
   status: 400,
   code: "invalid_input",
   message: "Not allowed.",

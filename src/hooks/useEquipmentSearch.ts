@@ -5,13 +5,13 @@ import { createFuzzySearch, type Search } from "utils/fuzzySearch"
 
 /** Finds a unit by its own details, or by the slang for its service. */
 export function useEquipmentSearch(
-  units: Equipment[] | undefined,
+  equipmentList: Equipment[] | undefined,
   categories: Category[] | undefined
 ): Search<Equipment> {
   return useMemo(
     () =>
       createFuzzySearch(
-        units ?? [],
+        equipmentList ?? [],
         ({ label, area, make, model, serial, categoryId }) => [
           label,
           area,
@@ -21,6 +21,6 @@ export function useEquipmentSearch(
           ...(categories?.find(({ id }) => id === categoryId)?.keywords ?? []),
         ]
       ),
-    [units, categories]
+    [equipmentList, categories]
   )
 }

@@ -9,9 +9,9 @@ export function useLocationEquipment(
   // A restaurant's whole list is the one that is cached for use offline.
   const filters = useCurrentUser().role === "coordinator" ? { locationId } : {}
   const { data, error, isPaused, refetch } = useEquipmentList(filters)
-  const units = useMemo(
-    () => data?.filter((unit) => unit.locationId === locationId),
+  const equipmentList = useMemo(
+    () => data?.filter((equipment) => equipment.locationId === locationId),
     [data, locationId]
   )
-  return { data: units, error, isPaused, refetch }
+  return { data: equipmentList, error, isPaused, refetch }
 }

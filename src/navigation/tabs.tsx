@@ -13,7 +13,7 @@ import Truck from "lucide-react-native/icons/truck"
 import type { ComponentType } from "react"
 import AccountScreen from "screens/account/AccountScreen/AccountScreen"
 import QueueScreen from "screens/coordinator/QueueScreen/QueueScreen"
-import RestaurantsScreen from "screens/coordinator/RestaurantsScreen/RestaurantsScreen"
+import OrganisationsScreen from "screens/coordinator/OrganisationsScreen/OrganisationsScreen"
 import VendorsScreen from "screens/coordinator/VendorsScreen/VendorsScreen"
 import MaintenanceScreen from "screens/maintenance/MaintenanceScreen/MaintenanceScreen"
 import PaymentsScreen from "screens/payments/PaymentsScreen/PaymentsScreen"
@@ -49,7 +49,7 @@ export const TABS: Record<TabName, TabDefinition> = {
   VendorJobs: defineTab(VendorJobsScreen, ClipboardList),
   Queue: defineTab(QueueScreen, ListChecks),
   Vendors: defineTab(VendorsScreen, Truck),
-  Restaurants: defineTab(RestaurantsScreen, Store),
+  Organisations: defineTab(OrganisationsScreen, Store),
   Account: defineTab(AccountScreen, CircleUserRound),
 }
 
@@ -57,5 +57,5 @@ export const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
   approver: ["Home", "Jobs", "Maintenance", "Payments", "Account"],
   requester: ["Home", "Jobs", "Maintenance", "Account"],
   vendor: ["Inbox", "Schedule", "VendorJobs", "Account"],
-  coordinator: ["Queue", "Vendors", "Restaurants", "Account"],
+  coordinator: ["Queue", "Vendors", "Organisations", "Account"],
 }

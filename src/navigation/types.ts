@@ -25,7 +25,7 @@ export type TabParamList = {
   VendorJobs: undefined
   Queue: undefined
   Vendors: undefined
-  Restaurants: undefined
+  Organisations: undefined
   Account: undefined
 }
 

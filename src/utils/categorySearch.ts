@@ -8,16 +8,16 @@ export type GroupedCategories = {
 }
 
 // The index is built on the first keystroke.
-const searchByCatalogue = new WeakMap<Category[], Search<Category>>()
+const searchByCatalog = new WeakMap<Category[], Search<Category>>()
 
 export function searchCategories(
   categories: Category[],
   query: string
 ): Category[] {
   const search =
-    searchByCatalogue.get(categories) ??
+    searchByCatalog.get(categories) ??
     createFuzzySearch(categories, (category) => category.keywords)
-  searchByCatalogue.set(categories, search)
+  searchByCatalog.set(categories, search)
   return search(query)
 }
 

@@ -10,7 +10,7 @@ import {
 const CATEGORY_SLUG = "fryer-repair"
 
 type FryerScenario = Restaurant & {
-  unit: Schemas["Equipment"]
+  equipment: Schemas["Equipment"]
   /** The text of the QR code on the unit's label. */
   labelLink: string
 }
@@ -20,7 +20,7 @@ export async function createFryer(
   fields: Partial<Schemas["NewEquipmentInputRequest"]> = {}
 ): Promise<FryerScenario> {
   const restaurant = await createRestaurant()
-  const unit = await createEquipment(restaurant, {
+  const equipment = await createEquipment(restaurant, {
     label: "Left fryer",
     categoryId: (await getCategory(CATEGORY_SLUG)).id,
     area: "Hot line",
@@ -31,8 +31,8 @@ export async function createFryer(
     replacementCost: "3000.00",
     ...fields,
   })
-  const labelLink = `pilotlight://equipment/${unit.id}/request`
-  return { ...restaurant, unit, labelLink }
+  const labelLink = `pilotlight://equipment/${equipment.id}/request`
+  return { ...restaurant, equipment, labelLink }
 }
 
 /** Creates a job for the fryer, with a new vendor. */
@@ -47,7 +47,7 @@ export function createFryerJob(
     stage,
     quoteTotal,
     request: {
-      equipmentId: fryer.unit.id,
+      equipmentId: fryer.equipment.id,
       description: "Pilot will not stay lit.",
     },
   })

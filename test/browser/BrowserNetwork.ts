@@ -39,7 +39,7 @@ export class BrowserNetwork {
     )
   }
 
-  answerRequests(pattern: RequestPattern, json: object): Promise<void> {
+  stubRequests(pattern: RequestPattern, json: object): Promise<void> {
     return this.interceptRequests(pattern, (route) => route.fulfill({ json }))
   }
 

@@ -49,7 +49,7 @@ test.each(["xyzzy", "?!", "🔥"])("%s matches nothing", (query) => {
   expect(findSlugs(query)).toEqual([])
 })
 
-test("every service that has its own symptoms is in the catalogue", () => {
+test("every service that has its own symptoms is in the catalog", () => {
   const slugs = categories.map(({ slug }) => slug)
 
   expect(slugs).toEqual(expect.arrayContaining(Object.keys(GUIDANCE_BY_SLUG)))

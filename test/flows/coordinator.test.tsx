@@ -152,7 +152,7 @@ describe("assignment", () => {
 })
 
 test("returning to a tab shows a restaurant that signed up meanwhile", async () => {
-  await openAsCoordinator("Tabs", { screen: "Restaurants" })
+  await openAsCoordinator("Tabs", { screen: "Organisations" })
   const name = `Bistro ${createUuid()}`
   fireEvent.changeText(await screen.findByRole("searchbox"), name)
   await screen.findByText("No matches")

@@ -14,8 +14,8 @@ function openList(account) {
   return renderTab(account, "Maintenance", { segment: "equipment" })
 }
 
-function openUnit(account, unit) {
-  const params = { equipmentId: unit.id }
+function openEquipment(account, equipment) {
+  const params = { equipmentId: equipment.id }
   return renderApp({ account, route: "EquipmentDetail", params })
 }
 
@@ -61,9 +61,9 @@ describe("equipment screen", () => {
   })
 
   test("a history that failed to load can be retried", async () => {
-    const { approver, unit } = await createFryer()
+    const { approver, equipment } = await createFryer()
     const stopFailing = network.failRequests(/\/history$/)
-    await openUnit(approver, unit)
+    await openEquipment(approver, equipment)
     await screen.findByText("Retry")
     stopFailing()
 
@@ -73,8 +73,8 @@ describe("equipment screen", () => {
   })
 
   test("the unit's label goes to the share sheet", async () => {
-    const { requester, unit } = await createFryer()
-    const { device } = await openUnit(requester, unit)
+    const { requester, equipment } = await createFryer()
+    const { device } = await openEquipment(requester, equipment)
 
     await pressText("Print QR label")
 
@@ -84,18 +84,18 @@ describe("equipment screen", () => {
   })
 
   test("a requester is offered no way to edit or remove", async () => {
-    const { requester, unit } = await createFryer()
+    const { requester, equipment } = await createFryer()
 
-    await openUnit(requester, unit)
+    await openEquipment(requester, equipment)
 
     await screen.findByText("Hotside GF-45")
     expect(screen.queryByLabelText("More actions")).toBeNull()
   })
 
   test("a restored unit takes requests again", async () => {
-    const { approver, unit } = await createFryer()
-    await approver.api.patch(`/equipment/${unit.id}`, { isArchived: true })
-    await openUnit(approver, unit)
+    const { approver, equipment } = await createFryer()
+    await approver.api.patch(`/equipment/${equipment.id}`, { isArchived: true })
+    await openEquipment(approver, equipment)
 
     await pressText("Restore equipment")
     await pressText("Request service")

@@ -43,12 +43,12 @@ describe("scanning", () => {
     await sendRequest()
 
     expect(await listJobs(fryer.requester)).toMatchObject([
-      { equipmentId: fryer.unit.id },
+      { equipmentId: fryer.equipment.id },
     ])
   })
 
   test("offline, the same two taps queue the request", async () => {
-    const { requester, unit, labelLink } = await createFryer()
+    const { requester, equipment, labelLink } = await createFryer()
     await scanFromHome(await launchOffline(requester, "Left fryer"), labelLink)
 
     await pressText("Not heating")
@@ -57,7 +57,9 @@ describe("scanning", () => {
     await screen.findByText("Nobody has received this yet")
     network.goOnline()
     await screen.findByText("Request sent")
-    expect(await listJobs(requester)).toMatchObject([{ equipmentId: unit.id }])
+    expect(await listJobs(requester)).toMatchObject([
+      { equipmentId: equipment.id },
+    ])
   })
 
   test("a label's link opened while signed out fills the request after sign-in", async () => {
@@ -145,7 +147,7 @@ describe("before the request is sent", () => {
     await reportFix()
 
     await screen.findByText(/noted in the unit's history/)
-    app.navigate("EquipmentDetail", { equipmentId: fryer.unit.id })
+    app.navigate("EquipmentDetail", { equipmentId: fryer.equipment.id })
     expect(
       await screen.findByText("Fixed by staff: Plug and breaker")
     ).toBeOnTheScreen()
@@ -153,8 +155,12 @@ describe("before the request is sent", () => {
 
   test("a fix that can't be saved keeps the form", async () => {
     await launchAndScan(await createFryer())
-    const refusal = { status: 503, code: "unavailable", message: "Try later." }
-    network.failRequests(/self-check-fixes/, refusal)
+    const rejection = {
+      status: 503,
+      code: "unavailable",
+      message: "Try later.",
+    }
+    network.failRequests(/self-check-fixes/, rejection)
 
     await reportFix()
 

@@ -20,7 +20,7 @@ import { formatDate } from "utils/dateFormat"
 const HOOD_TITLE = "Inspect and clean the hood"
 const PUBLISHED_MESSAGE = "Published. The approvers were told."
 /** The first service of the picker, which needs no search. */
-const SERVICE = {
+const CATEGORY = {
   name: "Reach-in fridge repair",
   slug: "reach-in-fridge-repair",
 }
@@ -46,7 +46,7 @@ async function listRecommendations({ approver }) {
 test("the Restaurants tab leads to the drafts of a kitchen", async () => {
   const name = "Alder Grill"
   await saveWoodFiredProfile(await createRestaurant({ name }))
-  await openAsCoordinator("Tabs", { screen: "Restaurants" })
+  await openAsCoordinator("Tabs", { screen: "Organisations" })
 
   await screen.findByText(/recommendations are waiting$/)
   await pressText("Drafts to review")
@@ -84,7 +84,7 @@ test("a written recommendation is published at once", async () => {
 
   await pressText("Write a recommendation")
   await pressLabel("Service")
-  await pressText(SERVICE.name)
+  await pressText(CATEGORY.name)
   await fillFields({
     Title: "Replace the gaskets",
     Reason: "Both doors leak cold air.",
@@ -100,14 +100,14 @@ test("a written recommendation is published at once", async () => {
 
 test("a new plan is listed with its due date", async () => {
   const restaurant = await createRestaurant()
-  const { vendor } = await createVendor({ categorySlug: SERVICE.slug })
+  const { vendor } = await createVendor({ categorySlug: CATEGORY.slug })
   const today = getLocalDate(restaurant, 0)
   await openLocation(restaurant)
 
   await pressText("Plans")
   await pressText("New plan")
   await pressLabel("Service")
-  await pressText(SERVICE.name)
+  await pressText(CATEGORY.name)
   await pressLabel("Vendor")
   await pressText(vendor.name)
   await pressText("180")

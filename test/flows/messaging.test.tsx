@@ -11,7 +11,7 @@ import {
 } from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
-import { REFUSAL } from "test/requestPatterns"
+import { REJECTION } from "test/requestPatterns"
 
 const VENDOR_TEXT = "On the way."
 const OWN_TEXT = "Use the side door."
@@ -151,7 +151,7 @@ test("reading the chat clears the job's unread count", async () => {
 describe("a refused message", () => {
   beforeEach(async () => {
     await openChat()
-    network.failRequests(/^POST .*\/messages$/, REFUSAL)
+    network.failRequests(/^POST .*\/messages$/, REJECTION)
     await sendText(OWN_TEXT)
     await screen.findByText("Not sent. Not allowed.")
   })

@@ -4,7 +4,7 @@ import { createJob, type JobScenario } from "test/api/jobs"
 import { listMessages } from "test/api/messages"
 import { HeadlessApp } from "test/HeadlessApp"
 import { network } from "test/network"
-import { REFUSAL } from "test/requestPatterns"
+import { REJECTION } from "test/requestPatterns"
 
 const POST_MESSAGE = /^POST .*\/messages$/
 const TEXTS = ["One", "Two", "Three"]
@@ -121,22 +121,22 @@ describe("a refused message", () => {
   })
 
   test("keeps its reason after a restart", async () => {
-    network.failRequests(POST_MESSAGE, REFUSAL)
+    network.failRequests(POST_MESSAGE, REJECTION)
     app.queueMessage(scenario.job.id, "One")
     await app.waitUntilSettled()
 
     app.restart()
 
     expect(app.runtime.outbox.items).toMatchObject([
-      { text: "One", refusalReason: REFUSAL.message },
+      { text: "One", refusalReason: REJECTION.message },
     ])
   })
 
   test("is delivered by Retry", async () => {
-    const stopRefusing = network.failRequests(POST_MESSAGE, REFUSAL)
+    const stopRejecting = network.failRequests(POST_MESSAGE, REJECTION)
     const clientId = app.queueMessage(scenario.job.id, "One")
     await app.waitUntilSettled()
-    stopRefusing()
+    stopRejecting()
 
     app.runtime.outbox.retryItem(clientId)
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { getCategory } from "test/api/categories"
 import { pressLabel, pressText, waitUntilRemoved } from "test/interactions"
 import { network } from "test/network"
-import { REFUSAL } from "test/requestPatterns"
+import { REJECTION } from "test/requestPatterns"
 import {
   addPhotos,
   listJobs,
@@ -70,7 +70,7 @@ test("a queued request that was refused can be edited and sent", async () => {
   network.goOffline()
   await pressText(/^Send request/)
   await screen.findByText("Nobody has received this yet")
-  const stopFailing = network.failRequests("POST /jobs", REFUSAL)
+  const stopFailing = network.failRequests("POST /jobs", REJECTION)
   network.goOnline()
   await pressText("Edit request")
   stopFailing()

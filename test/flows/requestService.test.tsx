@@ -8,7 +8,7 @@ import {
 import { pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
-import { REFUSAL } from "test/requestPatterns"
+import { REJECTION } from "test/requestPatterns"
 import {
   addPhotos,
   listJobs,
@@ -206,9 +206,9 @@ test("a refused request keeps its form and can be sent again", async () => {
   const { app, requester } = await openRequest()
   await pressText("Leaking")
   await addPhotos(app.device, 1)
-  const stopFailing = network.failRequests("POST /jobs", REFUSAL)
+  const stopFailing = network.failRequests("POST /jobs", REJECTION)
   await pressText(/^Send request/)
-  await screen.findByText(REFUSAL.message)
+  await screen.findByText(REJECTION.message)
   stopFailing()
 
   await sendRequest()

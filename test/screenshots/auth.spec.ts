@@ -12,7 +12,7 @@ test("sign-in and password reset", async ({ app, page }) => {
     "auth:fields.password": "wrong",
   })
   await pressButton(page, "auth:signIn.submit")
-  await app.capture("sign-in-refused")
+  await app.capture("sign-in-rejected")
   await app.open({
     route: "ForgotPassword",
     params: { email: "ana@example.com" },

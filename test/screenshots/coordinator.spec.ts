@@ -40,10 +40,10 @@ test("restaurants", async ({ app, page }) => {
   await app.open({
     role: "coordinator",
     route: "Tabs",
-    params: { screen: "Restaurants" },
+    params: { screen: "Organisations" },
   })
   await app.capture("restaurants")
-  await pressButton(page, "coordinator:restaurants.export")
+  await pressButton(page, "coordinator:organisations.export")
   await app.capture("export")
   await pressButton(page, "common:actions.close")
   await page.getByRole("button", { name: "Ember & Rye" }).click()
@@ -57,10 +57,10 @@ test("restaurants", async ({ app, page }) => {
 
 test("empty tabs", async ({ app }) => {
   const lists = /^GET \/(jobs|vendors|organisations)$/
-  await app.network.answerRequests(lists, EMPTY_PAGE)
-  await app.network.answerRequests("GET /jobs/counts", {})
+  await app.network.stubRequests(lists, EMPTY_PAGE)
+  await app.network.stubRequests("GET /jobs/counts", {})
   await app.open({ role: "coordinator" })
-  for (const screen of ["Queue", "Vendors", "Restaurants"]) {
+  for (const screen of ["Queue", "Vendors", "Organisations"]) {
     await app.navigate("Tabs", { screen })
     await app.capture(`${screen.toLowerCase()}-empty`)
   }
@@ -86,7 +86,7 @@ test("assignment of a new restaurant's job in an unserved area", async ({
 
 test("assignment with no vendor", async ({ app }) => {
   const { job } = await createJob()
-  await app.network.answerRequests(`GET /jobs/${job.id}/matches`, {
+  await app.network.stubRequests(`GET /jobs/${job.id}/matches`, {
     matches: [],
     isTaxRateSet: true,
   })
@@ -155,7 +155,7 @@ test("vendors", async ({ app, page }) => {
   await page
     .getByLabel(translate("coordinator:vendorForm.postcodes"))
     .fill("07030")
-  await pressButton(page, "coordinator:vendorForm.services")
+  await pressButton(page, "coordinator:vendorForm.categories")
   await page.getByRole("checkbox").first().click()
   await pressButton(page, "common:actions.done")
   await pressButton(page, "coordinator:vendorForm.create")

@@ -24,15 +24,15 @@ test("list and unit", async ({ app, page }) => {
   await fillFields(page, { "equipment:list.search": "fryer" })
   await app.capture("list-search")
   await pressRow(page, "Left fryer")
-  await app.capture("unit")
+  await app.capture("detail")
   await pressButton(page, "common:actions.more")
-  await app.capture("unit-menu")
+  await app.capture("detail-menu")
   await pressButton(page, "equipment:detail.remove")
   await page
     .getByRole("button", { name: translate("common:actions.cancel") })
     .last()
     .waitFor()
-  await app.capture("unit-remove")
+  await app.capture("detail-remove")
   await pressButton(page, "common:actions.close")
   await pressButton(page, "jobStatus:steps.approve_quote.own.title")
   await app.capture("quote-advice")
@@ -59,47 +59,48 @@ test("unit states", async ({ app, page }) => {
     warrantyEndsOn: "2029-03-01",
     replacementCost: null,
   })
-  const { approver, requester, unit } = fryer
+  const { approver, requester, equipment } = fryer
   await createFryerJob(fryer, "paid", "12735.50")
-  await requester.api.post(`/equipment/${unit.id}/self-check-fixes`, {
+  await requester.api.post(`/equipment/${equipment.id}/self-check-fixes`, {
     selfCheck: "power",
     description: "Not heating.",
   })
-  const [newUnit, slowUnit, failingUnit, uncachedUnit] = await Promise.all(
-    Array.from({ length: 4 }, () => createEquipment(fryer))
-  )
-  const archivedUnit = await createEquipment(fryer)
-  await approver.api.patch(`/equipment/${archivedUnit.id}`, {
+  const [newEquipment, slowEquipment, failingEquipment, uncachedEquipment] =
+    await Promise.all(Array.from({ length: 4 }, () => createEquipment(fryer)))
+  const archivedEquipment = await createEquipment(fryer)
+  await approver.api.patch(`/equipment/${archivedEquipment.id}`, {
     isArchived: true,
   })
 
-  function openUnit(equipmentId?: string) {
+  function openEquipment(equipmentId?: string) {
     return app.navigate("EquipmentDetail", { equipmentId })
   }
 
   await app.open({ account: approver })
-  await openUnit(unit.id)
-  await app.capture("unit-incomplete")
-  await openUnit(newUnit?.id)
-  await app.capture("unit-empty")
-  await openUnit(archivedUnit.id)
-  await app.capture("unit-archived")
-  await app.network.failRequests(`GET /equipment/${failingUnit?.id}/history`)
-  await openUnit(failingUnit?.id)
+  await openEquipment(equipment.id)
+  await app.capture("detail-incomplete")
+  await openEquipment(newEquipment?.id)
+  await app.capture("detail-empty")
+  await openEquipment(archivedEquipment.id)
+  await app.capture("detail-archived")
+  await app.network.failRequests(
+    `GET /equipment/${failingEquipment?.id}/history`
+  )
+  await openEquipment(failingEquipment?.id)
   await getButton(page, "common:actions.retry").waitFor()
-  await app.capture("unit-failed")
-  await app.network.holdRequests(`GET /equipment/${slowUnit?.id}/history`)
-  await openUnit(slowUnit?.id)
-  await app.capture("unit-loading")
+  await app.capture("detail-failed")
+  await app.network.holdRequests(`GET /equipment/${slowEquipment?.id}/history`)
+  await openEquipment(slowEquipment?.id)
+  await app.capture("detail-loading")
   await app.network.goOffline()
-  await openUnit(uncachedUnit?.id)
+  await openEquipment(uncachedEquipment?.id)
   await page.getByText(translate("common:states.offlineMessage")).waitFor()
-  await app.capture("unit-offline")
+  await app.capture("detail-offline")
 })
 
 test("scanner and warnings", async ({ app, page }) => {
   const fryer = await createFryer({ warrantyEndsOn: "2029-03-01" })
-  await fryer.approver.api.patch(`/equipment/${fryer.unit.id}`, {
+  await fryer.approver.api.patch(`/equipment/${fryer.equipment.id}`, {
     dataPlatePhotoId: (await uploadPhoto(fryer.approver)).id,
   })
   await createFryerJob(fryer, "paid", "735.00")

@@ -136,7 +136,7 @@ test("coordinator's review", async ({ app, page }) => {
   await app.open({
     role: "coordinator",
     route: "Tabs",
-    params: { screen: "Restaurants" },
+    params: { screen: "Organisations" },
   })
   await app.capture("restaurants")
   await pressButton(page, "maintenance:drafts.title")

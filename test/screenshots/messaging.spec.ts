@@ -6,7 +6,7 @@ import { expect, test } from "../browser/fixtures"
 import { translate } from "./translate"
 
 const GET_MESSAGES = /^GET .*\/messages$/
-const REFUSAL = {
+const REJECTION = {
   status: 404,
   code: "not_found",
   message: "We couldn't find that, or you no longer have access to it.",
@@ -36,10 +36,10 @@ test("chat", async ({ app, page }) => {
   await sendButton.click()
   await app.capture("chat-offline")
 
-  await app.network.failRequests(/^POST .*\/messages$/, REFUSAL)
+  await app.network.failRequests(/^POST .*\/messages$/, REJECTION)
   await app.network.goOnline()
-  await expect(page.getByText(REFUSAL.message)).toBeVisible()
-  await app.capture("chat-refused")
+  await expect(page.getByText(REJECTION.message)).toBeVisible()
+  await app.capture("chat-rejected")
 
   await page.getByLabel(translate("messaging:composer.addPhoto")).click()
   await app.choosePhotos(
@@ -50,7 +50,7 @@ test("chat", async ({ app, page }) => {
   await app.capture("composer-too-long")
 
   await app.navigate("Notifications")
-  await app.capture("refused-behind-bell")
+  await app.capture("rejected-behind-bell")
 })
 
 test("chat without messages", async ({ app, page }) => {
@@ -92,9 +92,9 @@ test("queued request", async ({ app, page }) => {
   await app.navigate("Tabs", { screen: "Home" })
   await app.capture("request-queued")
 
-  await app.network.failRequests("POST /jobs", REFUSAL)
+  await app.network.failRequests("POST /jobs", REJECTION)
   await app.network.goOnline()
-  await expect(page.getByText(REFUSAL.message)).toBeVisible()
+  await expect(page.getByText(REJECTION.message)).toBeVisible()
   await app.navigate("Tabs", { screen: "Jobs" })
-  await app.capture("request-refused")
+  await app.capture("request-rejected")
 })

@@ -50,7 +50,7 @@ test("first step", async ({ app, page }) => {
   await app.capture("group")
   await app.openLink(UNKNOWN_LABEL)
   await app.capture("unknown-label")
-  await pressButton(page, "request:service.addEquipment")
+  await pressButton(page, "request:categoryStep.addEquipment")
   await app.capture("add-equipment")
   await pressButton(page, "request:equipment.submit")
   await app.capture("add-equipment-invalid")

@@ -8,7 +8,7 @@ test("home and its lists", async ({ app, page }) => {
   await app.capture("home")
 
   await page
-    .getByText(translate("restaurant:home.commonServices"))
+    .getByText(translate("restaurant:home.commonCategories"))
     .scrollIntoViewIfNeeded()
   await app.capture("home-end")
 

@@ -49,7 +49,7 @@ const SCREENS: RoleScreens[] = [
   },
   {
     role: "coordinator",
-    tabs: ["Queue", "Vendors", "Restaurants"],
+    tabs: ["Queue", "Vendors", "Organisations"],
     routes: [
       "AssignVendor",
       "Coordinators",
@@ -60,7 +60,7 @@ const SCREENS: RoleScreens[] = [
       "LocationMaintenance",
       "MaintenanceRules",
       "RatesForm",
-      "RestaurantDetail",
+      "OrganisationDetail",
       "VendorDetail",
       "VendorUsers",
     ],

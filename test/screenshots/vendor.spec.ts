@@ -35,7 +35,7 @@ test("empty tabs", async ({ app }) => {
     await app.navigate("Tabs", { screen })
     await app.capture(`${name}-empty`)
   }
-  await app.network.answerRequests("GET /rate-cards", {
+  await app.network.stubRequests("GET /rate-cards", {
     results: [],
     next: null,
   })

@@ -5,7 +5,7 @@ import { CATEGORY_ICONS, GROUP_TILES } from "./icons"
 
 type Props = {
   categoryId?: string
-  /** Draws the group's own tile: alone, or until the catalogue has loaded. */
+  /** Draws the group's own tile: alone, or until the catalog has loaded. */
   group?: CategoryGroup
   /** Replaces the group's tint. */
   tone?: Tone

@@ -19,14 +19,14 @@ export default function EquipmentField<Values extends FieldValues, Output>({
   ...fieldProps
 }: Props<Values, Output>) {
   const { t } = useTranslation("maintenance")
-  const equipment = useLocationEquipment(locationId)
-  const options = equipment.data
+  const equipmentQuery = useLocationEquipment(locationId)
+  const options = equipmentQuery.data
     ? [
         { value: null, label: t("fields.noEquipment") },
-        ...equipment.data.map((unit) => ({
-          value: unit.id,
-          label: unit.label,
-          subtitle: unit.area,
+        ...equipmentQuery.data.map((equipment) => ({
+          value: equipment.id,
+          label: equipment.label,
+          subtitle: equipment.area,
         })),
       ]
     : []
@@ -35,7 +35,7 @@ export default function EquipmentField<Values extends FieldValues, Output>({
     <FormPickerField<Values, Output, string | null>
       {...fieldProps}
       label={t("fields.equipment")}
-      query={equipment}
+      query={equipmentQuery}
       options={options}
     />
   )

@@ -4,16 +4,19 @@ import Tag from "components/Tag/Tag"
 import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import {
-  type UnitWarnings,
-  useUnitWarnings,
+  type EquipmentWarningSet,
+  useEquipmentWarningSet,
 } from "services/api/equipmentReports"
 import { formatMakeAndModel } from "utils/formatMakeAndModel"
 import { joinDetails } from "utils/text"
 
-type Props = { unit: Equipment; onPress: () => void }
+type Props = { equipment: Equipment; onPress: () => void }
 
-function getTag(unit: Equipment, warnings: UnitWarnings | undefined) {
-  if (unit.isArchived) return { key: "archived", tone: "neutral" } as const
+function getTag(
+  equipment: Equipment,
+  warnings: EquipmentWarningSet | undefined
+) {
+  if (equipment.isArchived) return { key: "archived", tone: "neutral" } as const
   if (warnings?.openJob) return { key: "openJob", tone: "warning" } as const
   if (warnings?.warrantyEndsOn)
     return { key: "warranty", tone: "success" } as const
@@ -22,18 +25,25 @@ function getTag(unit: Equipment, warnings: UnitWarnings | undefined) {
   return undefined
 }
 
-export default function EquipmentRow({ unit, onPress }: Props) {
+export default function EquipmentRow({ equipment, onPress }: Props) {
   const { t } = useTranslation("equipment")
-  const tag = getTag(unit, useUnitWarnings(unit.locationId, unit.id))
+  const tag = getTag(
+    equipment,
+    useEquipmentWarningSet(equipment.locationId, equipment.id)
+  )
 
   return (
     <ListRow
-      title={unit.label}
+      title={equipment.label}
       subtitle={
-        joinDetails([unit.area, formatMakeAndModel(unit)]) || unit.categoryName
+        joinDetails([equipment.area, formatMakeAndModel(equipment)]) ||
+        equipment.categoryName
       }
       leading={
-        <CategoryIcon categoryId={unit.categoryId} group={unit.categoryGroup} />
+        <CategoryIcon
+          categoryId={equipment.categoryId}
+          group={equipment.categoryGroup}
+        />
       }
       trailing={tag && <Tag label={t(`tags.${tag.key}`)} tone={tag.tone} />}
       onPress={onPress}

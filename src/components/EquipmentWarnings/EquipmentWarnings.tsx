@@ -4,7 +4,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import type { UnitWarnings } from "services/api/equipmentReports"
+import type { EquipmentWarningSet } from "services/api/equipmentReports"
 import { formatDate } from "utils/dateFormat"
 import { formatTimeAgo } from "utils/durationFormat"
 import { formatMoney } from "utils/numberFormat"
@@ -12,7 +12,7 @@ import AppText from "components/AppText/AppText"
 import { joinDetails } from "utils/text"
 
 type Props = {
-  warnings: UnitWarnings
+  warnings: EquipmentWarningSet
   /** What the reader is about to do, which decides the advice. */
   task: "request" | "assign" | "quote" | "approve"
   /** Adds the price of the earlier repair. */

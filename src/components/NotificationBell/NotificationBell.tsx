@@ -3,13 +3,13 @@ import Bell from "lucide-react-native/icons/bell"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useUnreadCounts } from "services/api/notifications"
-import { useRefusedMessages } from "services/outbox/useOutboxItems"
+import { useRejectedMessages } from "services/outbox/useOutboxItems"
 
 export default function NotificationBell() {
   const { t } = useTranslation(["notifications", "common"])
   const navigation = useRootNavigation()
   const unreadCount = useUnreadCounts().data?.notificationCount ?? 0
-  const count = unreadCount + useRefusedMessages().length
+  const count = unreadCount + useRejectedMessages().length
   const label = t("title")
 
   return (

@@ -16,7 +16,7 @@ type Props = {
 /** Shows one row for the services of a group that have the same rates. */
 export default function RateList({ rateCards, onEdit }: Props) {
   const { t } = useTranslation("coordinator")
-  const catalogue = useCategories()
+  const catalog = useCategories()
 
   function renderRow({
     key,
@@ -32,7 +32,7 @@ export default function RateList({ rateCards, onEdit }: Props) {
     if (isPartial) lines.push(categories.map(({ name }) => name).join(", "))
     const groupTitle = t(isPartial ? "rates.partOfGroup" : "rates.wholeGroup", {
       group: group.name,
-      serviceCount: categories.length,
+      categoryCount: categories.length,
     })
 
     return (
@@ -49,7 +49,7 @@ export default function RateList({ rateCards, onEdit }: Props) {
   }
 
   return (
-    <QueryView query={catalogue} isCompact>
+    <QueryView query={catalog} isCompact>
       {(categories) => (
         <View>{groupRateCards(rateCards, categories).map(renderRow)}</View>
       )}

@@ -49,7 +49,7 @@ export default function ToastHost() {
       style={[
         styles.host,
         isLargeText && styles.aboveStackedButtons,
-        !action && styles.untouchable,
+        !action && styles.nonInteractive,
         { paddingBottom },
       ]}
     >

@@ -10,7 +10,7 @@ export default StyleSheet.create({
     pointerEvents: "box-none",
   },
   aboveStackedButtons: { marginBottom: sizes.button + spacing.sm },
-  untouchable: { pointerEvents: "none" },
+  nonInteractive: { pointerEvents: "none" },
   toast: {
     minHeight: sizes.button,
     flexDirection: "row",

@@ -4,7 +4,7 @@ import EditVendorScreen from "./EditVendorScreen/EditVendorScreen"
 import JobSearchScreen from "./JobSearchScreen/JobSearchScreen"
 import NewVendorScreen from "./NewVendorScreen/NewVendorScreen"
 import RatesFormScreen from "./RatesFormScreen/RatesFormScreen"
-import RestaurantDetailScreen from "./RestaurantDetailScreen/RestaurantDetailScreen"
+import OrganisationDetailScreen from "./OrganisationDetailScreen/OrganisationDetailScreen"
 import VendorDetailScreen from "./VendorDetailScreen/VendorDetailScreen"
 import VendorImportScreen from "./VendorImportScreen/VendorImportScreen"
 import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
@@ -16,7 +16,7 @@ export type CoordinatorParamList = {
   JobSearch: undefined
   NewVendor: undefined
   RatesForm: { vendorId: string; rateCardIds?: string[] }
-  RestaurantDetail: { orgId: string }
+  OrganisationDetail: { orgId: string }
   VendorDetail: { vendorId: string }
   VendorImport: undefined
   VendorUsers: { vendorId: string }
@@ -29,7 +29,7 @@ export const coordinatorScreens = {
   JobSearch: JobSearchScreen,
   NewVendor: NewVendorScreen,
   RatesForm: RatesFormScreen,
-  RestaurantDetail: RestaurantDetailScreen,
+  OrganisationDetail: OrganisationDetailScreen,
   VendorDetail: VendorDetailScreen,
   VendorImport: VendorImportScreen,
   VendorUsers: VendorUsersScreen,

@@ -41,7 +41,7 @@ export function useCategories(): UseQueryResult<Category[]> {
   return useQuery({ ...useCategoryOptions(), select: selectActive })
 }
 
-/** Finds archived categories too. Undefined until the catalogue has loaded. */
+/** Finds archived categories too. Undefined until the catalog has loaded. */
 export function useCategory(
   categoryId: string | null | undefined
 ): Category | undefined {

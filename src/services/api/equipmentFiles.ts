@@ -39,7 +39,11 @@ export function useShareEquipmentTemplate(): UseMutationResult<
   })
 }
 
-export function useShareUnitLabel(): UseMutationResult<void, Error, Equipment> {
+export function useShareEquipmentLabel(): UseMutationResult<
+  void,
+  Error,
+  Equipment
+> {
   const api = useApi()
   return useShareFile({
     format: "pdf",

@@ -12,13 +12,13 @@ import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { useApiMutation } from "./useApiMutation"
 
-export type UnitWarnings = Schemas["EquipmentWarnings"]
+export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
 
 /** Lists the units that have a warning, including those at `locationId`. */
 export function useEquipmentWarnings(
   locationId?: string
-): UseQueryResult<UnitWarnings[]> {
+): UseQueryResult<EquipmentWarningSet[]> {
   const api = useApi()
   // A restaurant's whole list is the one that is cached for use offline.
   const filters = useCurrentUser().role === "coordinator" ? { locationId } : {}
@@ -35,10 +35,10 @@ export function useEquipmentWarnings(
   })
 }
 
-export function useUnitWarnings(
+export function useEquipmentWarningSet(
   locationId: string,
   equipmentId: string | null
-): UnitWarnings | undefined {
+): EquipmentWarningSet | undefined {
   return useEquipmentWarnings(locationId).data?.find(
     (warnings) => warnings.equipmentId === equipmentId
   )

@@ -6,7 +6,7 @@ import {
 import type { Session } from "services/session/Session"
 import { createEmitter } from "utils/createEmitter"
 import { createUuid } from "utils/createUuid"
-import { deliverItem, type DeliveryRuntime, isRefusal } from "./deliverItem"
+import { deliverItem, type DeliveryRuntime, isRejection } from "./deliverItem"
 import {
   deleteFiles,
   deleteUnsentData,
@@ -201,9 +201,13 @@ export class Outbox {
       this.deleteItem(requireItem().clientId)
       if (job) this.outcomes.emit([clientId, { status: "sent", job }])
     } catch (error) {
-      if (error instanceof Error && isRefusal(error) && queue === this.queue) {
+      if (
+        error instanceof Error &&
+        isRejection(error) &&
+        queue === this.queue
+      ) {
         this.updateItem(clientId, { refusalReason: error.message })
-        this.outcomes.emit([clientId, { status: "refused", error }])
+        this.outcomes.emit([clientId, { status: "rejected", error }])
         return
       }
       this.outcomes.emit([clientId, { status: "queued" }])

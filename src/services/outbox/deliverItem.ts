@@ -16,7 +16,7 @@ const RETRIED_STATUSES = [401, 408, 429]
 class UnsendableItemError extends Error {}
 
 /** Decides whether `error` needs the user. Every other failure is retried. */
-export function isRefusal(error: Error): boolean {
+export function isRejection(error: Error): boolean {
   return error instanceof ApiError
     ? error.status < 500 && !RETRIED_STATUSES.includes(error.status)
     : error instanceof UnsendableItemError

@@ -45,4 +45,4 @@ export type OutboxItem = QueuedRequest | QueuedMessage
 export type SendOutcome =
   | { status: "sent"; job: Schemas["JobDetail"] }
   | { status: "queued" }
-  | { status: "refused"; error: Error }
+  | { status: "rejected"; error: Error }

@@ -22,7 +22,7 @@ export function useQueuedMessages(jobId: string): QueuedMessage[] {
   )
 }
 
-export function useRefusedMessages(): QueuedMessage[] {
+export function useRejectedMessages(): QueuedMessage[] {
   return useOutboxItems()
     .filter((item) => item.kind === "message")
     .filter((message) => message.refusalReason !== null)

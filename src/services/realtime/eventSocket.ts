@@ -10,7 +10,7 @@ type EventSocketOptions = {
    * Events may have been missed. Follows every connection attempt, so the app
    * still updates on a network that blocks WebSockets.
    */
-  onGap(): void
+  onResyncRequired(): void
 }
 
 export const HEARTBEAT_INTERVAL_MS = 25_000
@@ -35,7 +35,7 @@ export function openEventSocket({
   apiUrl,
   getAccessToken,
   onEvent,
-  onGap,
+  onResyncRequired,
 }: EventSocketOptions): () => void {
   let socket: WebSocket | undefined
   let heartbeat: ReturnType<typeof setInterval> | undefined
@@ -63,13 +63,13 @@ export function openEventSocket({
     isAwaitingPong = false
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
     if (socket) socket.onclose = reconnect
-    onGap()
+    onResyncRequired()
   }
 
   function handleFailedAttempt(): void {
     failureCount += 1
     reconnect()
-    onGap()
+    onResyncRequired()
   }
 
   /** A socket stays open and silent after the phone changes networks. */

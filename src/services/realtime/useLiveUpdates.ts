@@ -27,7 +27,7 @@ export function useLiveUpdates(): void {
       // A revoked session fails here, which returns the user to sign-in.
       getAccessToken: () => runtime.session.refreshAccessToken(),
       onEvent: (event) => applyEvent(runtime, event),
-      onGap: () => fetchMissedChanges(runtime),
+      onResyncRequired: () => fetchMissedChanges(runtime),
     })
   }, [runtime, isOnline, isInForeground])
 }

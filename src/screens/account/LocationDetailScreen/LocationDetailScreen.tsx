@@ -23,7 +23,7 @@ export default function LocationDetailScreen({
   const { t } = useTranslation("account")
   const { locationId } = route.params
   const locationQuery = useLocation(locationId)
-  const equipment = useEquipmentList({ locationId, includeArchived: true })
+  const equipmentQuery = useEquipmentList({ locationId, includeArchived: true })
   const updateLocation = useUpdateLocation(locationId)
   const location = locationQuery.data
 
@@ -44,12 +44,12 @@ export default function LocationDetailScreen({
         onPress: () => navigation.navigate("EquipmentForm", { locationId }),
       }
 
-  function renderUnit(unit: Equipment) {
+  function renderEquipment(equipment: Equipment) {
     return (
       <EquipmentRow
-        unit={unit}
+        equipment={equipment}
         onPress={() =>
-          navigation.navigate("EquipmentDetail", { equipmentId: unit.id })
+          navigation.navigate("EquipmentDetail", { equipmentId: equipment.id })
         }
       />
     )
@@ -67,10 +67,10 @@ export default function LocationDetailScreen({
       footer={<ActionFooter isOnlineOnly primary={primaryButton} />}
     >
       <PagedList
-        query={equipment}
-        items={moveArchivedLast(equipment.data)}
-        keyExtractor={(unit) => unit.id}
-        renderItem={({ item }) => renderUnit(item)}
+        query={equipmentQuery}
+        items={moveArchivedLast(equipmentQuery.data)}
+        keyExtractor={(equipment) => equipment.id}
+        renderItem={({ item }) => renderEquipment(item)}
         header={
           <Column gap="md">
             <LocationSummary location={location} />

@@ -13,7 +13,7 @@ import { createChoiceSchema, createTextSchema } from "utils/validation"
 import { z } from "zod/v3"
 import { newAccountSchema } from "../components/NewAccountFields/NewAccountFields"
 
-const restaurantSchema = z.object({
+const organisationSchema = z.object({
   name: createTextSchema({ max: 120 }),
   country: createChoiceSchema(),
   currency: createChoiceSchema(),
@@ -23,7 +23,7 @@ const approvalSchema = z.object({ approvalLimit: approvalLimitSchema })
 
 /** One form for each step, so that a step validates only its own fields. */
 export type SignUpForms = {
-  restaurant: UseFormReturn<z.input<typeof restaurantSchema>>
+  organisation: UseFormReturn<z.input<typeof organisationSchema>>
   location: LocationForm
   approval: UseFormReturn<z.input<typeof approvalSchema>>
   account: UseFormReturn<z.input<typeof newAccountSchema>>
@@ -35,8 +35,8 @@ export function useSignUpForms(regions: Regions): SignUpForms {
     findCountryByTimeZone(regions, getTimeZone()) ??
     findCountry(regions, getCountry())
   return {
-    restaurant: useForm({
-      resolver: zodResolver(restaurantSchema),
+    organisation: useForm({
+      resolver: zodResolver(organisationSchema),
       defaultValues: {
         name: "",
         country: country?.code ?? "",
@@ -62,7 +62,7 @@ export function buildSignUpBody(
   return {
     ...forms.account.getValues(),
     organisation: {
-      ...forms.restaurant.getValues(),
+      ...forms.organisation.getValues(),
       ...approvalSchema.parse(forms.approval.getValues()),
     },
     location: forms.location.getValues(),

@@ -5,25 +5,25 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useEquipment } from "services/api/equipment"
-import UnitContent from "./components/UnitContent/UnitContent"
+import EquipmentContent from "./components/EquipmentContent/EquipmentContent"
 
 export default function EquipmentDetailScreen({
   route,
 }: ScreenProps<"EquipmentDetail">) {
   const { t } = useTranslation("equipment")
-  const unit = useEquipment(route.params.equipmentId)
+  const equipment = useEquipment(route.params.equipmentId)
 
-  if (unit.data)
+  if (equipment.data)
     return (
-      <UnitContent
-        key={unit.data.id}
-        unit={unit.data}
-        onRefresh={unit.refetch}
+      <EquipmentContent
+        key={equipment.data.id}
+        equipment={equipment.data}
+        onRefresh={equipment.refetch}
       />
     )
   return (
     <Screen header={<Header title={t("title")} />}>
-      <QueryFallback query={unit} skeleton={<SkeletonCards />} />
+      <QueryFallback query={equipment} skeleton={<SkeletonCards />} />
     </Screen>
   )
 }

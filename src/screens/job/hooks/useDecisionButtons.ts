@@ -12,7 +12,7 @@ import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { showToast } from "services/toast/toast"
 import { formatMoney } from "utils/numberFormat"
-import { listAuditFindings } from "../billWarnings"
+import { listAuditFindings } from "../pricedDocumentWarnings"
 import type { JobSheets, ReasonAction } from "./useJobSheets"
 
 type Decision =
@@ -37,7 +37,7 @@ export function useDecisionButtons(
   const [quote] = job.quotes
   const [invoice] = job.invoices
 
-  function buildRefusalButton(
+  function buildRejectionButton(
     action: ReasonAction,
     label: string
   ): ButtonProps | undefined {
@@ -66,7 +66,7 @@ export function useDecisionButtons(
 
   return {
     approve_quote: {
-      secondary: buildRefusalButton("decline_quote", t("actions.decline")),
+      secondary: buildRejectionButton("decline_quote", t("actions.decline")),
       primary: quote && {
         label: t("actions.approve", {
           amount: formatMoney(quote.total, job.currency),
@@ -83,7 +83,7 @@ export function useDecisionButtons(
       // "None work" would also give up a visit that is already booked.
       secondary: job.visitStart
         ? undefined
-        : buildRefusalButton("request_reschedule", t("actions.noneWork")),
+        : buildRejectionButton("request_reschedule", t("actions.noneWork")),
       primary: {
         label: t("actions.confirmVisit"),
         isDisabled: !selectedSlot,
@@ -97,7 +97,10 @@ export function useDecisionButtons(
       },
     },
     confirm_completion: {
-      secondary: buildRefusalButton("reject_completion", t("actions.notFixed")),
+      secondary: buildRejectionButton(
+        "reject_completion",
+        t("actions.notFixed")
+      ),
       primary: {
         label: t("actions.confirmWork"),
         isLoading: decideCompletion.isPending,
@@ -105,7 +108,7 @@ export function useDecisionButtons(
       },
     },
     approve_invoice: {
-      secondary: buildRefusalButton("dispute_invoice", t("actions.dispute")),
+      secondary: buildRejectionButton("dispute_invoice", t("actions.dispute")),
       primary: invoice && {
         label: t("actions.approve", {
           amount: formatMoney(invoice.total, job.currency),

@@ -63,7 +63,7 @@ export default function ExternalServiceScreen({
       <FormPickerField
         control={control}
         name="categoryId"
-        label={t("fields.service")}
+        label={t("fields.category")}
         options={items
           .filter((item) => item.status !== "not_applicable")
           .map((item) => ({

@@ -43,7 +43,7 @@ export default function InspectionItemScreen({
             locationId,
             categoryId,
             description: t("inspection.requestDescription", {
-              service: categoryName,
+              category: categoryName,
             }),
           }),
       }

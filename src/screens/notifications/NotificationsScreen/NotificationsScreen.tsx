@@ -8,7 +8,7 @@ import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useNotifications } from "services/api/notifications"
 import NotificationRow from "./components/NotificationRow/NotificationRow"
-import RefusedMessages from "./components/RefusedMessages/RefusedMessages"
+import RejectedMessages from "./components/RejectedMessages/RejectedMessages"
 import UnreadSummary from "./components/UnreadSummary/UnreadSummary"
 
 export default function NotificationsScreen({
@@ -36,7 +36,7 @@ export default function NotificationsScreen({
         renderItem={({ item }) => <NotificationRow notification={item} />}
         header={
           <>
-            <RefusedMessages />
+            <RejectedMessages />
             {notifications.data && <UnreadSummary />}
           </>
         }

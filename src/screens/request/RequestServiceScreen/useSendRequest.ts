@@ -13,7 +13,7 @@ import { useRequestDraft } from "./drafts"
 type RequestSender = {
   sendRequest(request: RequestInput): Promise<void>
   /** Set once the server or the queue has the request. */
-  outcome?: Exclude<SendOutcome, { status: "refused" }>
+  outcome?: Exclude<SendOutcome, { status: "rejected" }>
 }
 
 export function useSendRequest(
@@ -27,7 +27,7 @@ export function useSendRequest(
   const { saveDraft, clearDraft } = useRequestDraft(clientId)
   const [outcome, setOutcome] = useState<RequestSender["outcome"]>()
 
-  function handleRefusal(error: Error): void {
+  function handleRejection(error: Error): void {
     // Once the form is closed, the queue keeps the item with its reason.
     if (navigation.isFocused() && !isEditingQueuedItem) {
       saveDraft(form.getValues())
@@ -53,7 +53,7 @@ export function useSendRequest(
     // The outbox has the request on disk from here on.
     clearDraft()
     const result = await pendingResult
-    if (result.status === "refused") handleRefusal(result.error)
+    if (result.status === "rejected") handleRejection(result.error)
     else setOutcome(result)
   }
 

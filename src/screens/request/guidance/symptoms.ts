@@ -142,7 +142,7 @@ const OTHER_REPAIR: Guidance = {
   },
 }
 
-const ROUTINE_SERVICE: Guidance = {
+const ROUTINE_GUIDANCE: Guidance = {
   symptoms: {
     due: "flexible",
     inspectionSoon: "within_48h",
@@ -183,6 +183,6 @@ const REPAIR_GUIDANCE_BY_GROUP: Partial<Record<CategoryGroup, Guidance>> = {
 export function getGuidance({ slug, group, isRepair }: Category): Guidance {
   const generalGuidance = isRepair
     ? (REPAIR_GUIDANCE_BY_GROUP[group] ?? OTHER_REPAIR)
-    : ROUTINE_SERVICE
+    : ROUTINE_GUIDANCE
   return GUIDANCE_BY_SLUG[slug] ?? generalGuidance
 }

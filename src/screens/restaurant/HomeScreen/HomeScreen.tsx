@@ -17,7 +17,7 @@ import VisitRow from "../components/VisitRow/VisitRow"
 import ActiveJobs from "./components/ActiveJobs/ActiveJobs"
 import HomeHeader from "./components/HomeHeader/HomeHeader"
 import NewRecommendations from "./components/NewRecommendations/NewRecommendations"
-import ServiceShortcuts from "./components/ServiceShortcuts/ServiceShortcuts"
+import CategoryShortcuts from "./components/CategoryShortcuts/CategoryShortcuts"
 import TaskTiles from "./components/TaskTiles/TaskTiles"
 
 export default function HomeScreen() {
@@ -33,7 +33,7 @@ export default function HomeScreen() {
   function renderIdle({ hasJobs, recommendations }: Schemas["Home"]) {
     return (
       <>
-        <ServiceShortcuts />
+        <CategoryShortcuts />
         <EmptyState
           isCompact={recommendations.length > 0}
           illustration="kitchen"
@@ -72,8 +72,8 @@ export default function HomeScreen() {
         )}
         <ActiveJobs groups={groups} locationId={locationId} />
         <NewRecommendations recommendations={recommendations} />
-        <Section title={t("home.commonServices")} gap="sm">
-          <ServiceShortcuts />
+        <Section title={t("home.commonCategories")} gap="sm">
+          <CategoryShortcuts />
         </Section>
       </>
     )

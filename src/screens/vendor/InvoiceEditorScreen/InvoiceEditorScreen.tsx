@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { useSubmitInvoice } from "services/api/jobActions"
 import { useJob } from "services/api/jobs"
 import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
-import BillEditor from "../components/BillEditor/BillEditor"
+import PricedDocumentEditor from "../components/PricedDocumentEditor/PricedDocumentEditor"
 
 export default function InvoiceEditorScreen({
   route,
@@ -22,7 +22,7 @@ export default function InvoiceEditorScreen({
   const approvedQuote = job.quotes.find(({ status }) => status === "approved")
 
   return (
-    <BillEditor
+    <PricedDocumentEditor
       key={jobId}
       job={job}
       title={t(currentInvoice ? "invoice.revisionTitle" : "invoice.title")}

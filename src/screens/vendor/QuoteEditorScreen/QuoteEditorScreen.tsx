@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { useSubmitQuote } from "services/api/jobActions"
 import { useJob } from "services/api/jobs"
 import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
-import BillEditor from "../components/BillEditor/BillEditor"
+import PricedDocumentEditor from "../components/PricedDocumentEditor/PricedDocumentEditor"
 
 export default function QuoteEditorScreen({
   route,
@@ -23,7 +23,7 @@ export default function QuoteEditorScreen({
   const textKey = approvedQuote ? "changeOrder" : "quote"
 
   return (
-    <BillEditor
+    <PricedDocumentEditor
       key={jobId}
       job={job}
       title={t(`${textKey}.title`)}

@@ -31,16 +31,16 @@ function getLastSocket() {
 
 async function openSocket() {
   let tokenCount = 0
-  const onGap = jest.fn()
+  const onResyncRequired = jest.fn()
   const stop = openEventSocket({
     apiUrl: "https://api.example",
     getAccessToken: async () => `token-${++tokenCount}`,
     onEvent: jest.fn(),
-    onGap,
+    onResyncRequired,
   })
   await jest.advanceTimersByTimeAsync(0)
   getLastSocket().onopen?.()
-  return { stop, onGap }
+  return { stop, onResyncRequired }
 }
 
 /** Closes the socket, and resolves to the time until the next attempt. */
@@ -75,13 +75,13 @@ test("the reconnect delay grows from 1 s to at most 60 s", async () => {
 })
 
 test("a failed attempt still asks for the missed changes", async () => {
-  const { onGap } = await openSocket()
+  const { onResyncRequired } = await openSocket()
   await measureReconnectDelay()
-  onGap.mockClear()
+  onResyncRequired.mockClear()
 
   getLastSocket().onclose?.()
 
-  expect(onGap).toHaveBeenCalledTimes(1)
+  expect(onResyncRequired).toHaveBeenCalledTimes(1)
 })
 
 test("a socket that doesn't answer the heartbeat is replaced", async () => {

@@ -12,10 +12,10 @@ function buildUnauthorizedResponse() {
   )
 }
 
-/** Answers 401 to any token but "fresh", and leaves a refresh to `answerRefresh`. */
-function mockServer(answerRefresh) {
+/** Answers 401 to any token but "fresh", and leaves a refresh to `handleRefresh`. */
+function mockServer(handleRefresh) {
   jest.spyOn(globalThis, "fetch").mockImplementation(async (request) => {
-    if (request.url.endsWith("/auth/refresh")) return answerRefresh()
+    if (request.url.endsWith("/auth/refresh")) return handleRefresh()
     return request.headers.get("Authorization") === "Bearer fresh"
       ? Response.json({ id: "user-1" })
       : buildUnauthorizedResponse()
@@ -31,13 +31,13 @@ async function startSession() {
 afterEach(() => jest.mocked(fetch).mockRestore?.())
 
 test("concurrent calls share one refresh", async () => {
-  const answerRefresh = jest.fn(() => Response.json({ accessToken: "fresh" }))
-  mockServer(answerRefresh)
+  const handleRefresh = jest.fn(() => Response.json({ accessToken: "fresh" }))
+  mockServer(handleRefresh)
   const { api } = await startSession()
 
   await Promise.all([readData(api.GET("/me")), readData(api.GET("/me"))])
 
-  expect(answerRefresh).toHaveBeenCalledTimes(1)
+  expect(handleRefresh).toHaveBeenCalledTimes(1)
 })
 
 test("a refused refresh ends the session", async () => {

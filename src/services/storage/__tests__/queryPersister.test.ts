@@ -35,7 +35,7 @@ test("a year of use is stored in under 2 MB", () => {
   expect(storage.getString(QUERY_CACHE_KEY).length).toBeLessThan(2_000_000)
 })
 
-test("a full cache keeps the catalogue, then the newest queries", () => {
+test("a full cache keeps the catalog, then the newest queries", () => {
   const categories = buildQuery(["/categories"], [])
   const jobs = buildYearOfJobs()
 

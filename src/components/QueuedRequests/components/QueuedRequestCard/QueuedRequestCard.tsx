@@ -24,17 +24,17 @@ export default function QueuedRequestCard({ request }: Props) {
   const { supportPhone } = useCurrentUser()
   const isOnline = useIsOnline()
   const { clientId, body, display, refusalReason } = request
-  const isRefused = refusalReason !== null
-  const tone = isRefused ? "accent" : "warning"
+  const isRejected = refusalReason !== null
+  const tone = isRejected ? "accent" : "warning"
 
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={isRefused ? CircleAlert : Clock} tone={tone} />
+        <IconTile icon={isRejected ? CircleAlert : Clock} tone={tone} />
         <Column isFlexible accessible>
           <AppText variant="rowTitle">{display.title}</AppText>
           <AppText variant="label" color={tone}>
-            {t(isRefused ? "outbox.requestRefused" : "outbox.requestQueued")}
+            {t(isRejected ? "outbox.requestRejected" : "outbox.requestQueued")}
           </AppText>
           <AppText variant="caption" color="secondary">
             {display.locationName}
@@ -53,7 +53,7 @@ export default function QueuedRequestCard({ request }: Props) {
         />
       )}
       {/* Online, a queued request may be on its way and can't be taken back. */}
-      {(isRefused || !isOnline) && (
+      {(isRejected || !isOnline) && (
         <QueuedItemActions
           item={request}
           onEdit={() =>

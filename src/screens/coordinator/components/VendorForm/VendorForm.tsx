@@ -47,8 +47,8 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
         isMultiple
         control={control}
         name="categoryIds"
-        label={t("vendorForm.services")}
-        hint={vendor && t("vendorForm.servicesHint")}
+        label={t("vendorForm.categories")}
+        hint={vendor && t("vendorForm.categoriesHint")}
       />
       <FormTextField
         multiline

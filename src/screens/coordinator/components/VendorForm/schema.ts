@@ -1,7 +1,7 @@
 import i18n from "locales/i18n"
 import { createEmailSchema, createTextSchema } from "utils/validation"
 import { z } from "zod/v3"
-import { serviceIdsSchema } from "../../serviceIdsSchema"
+import { categoryIdsSchema } from "../../categoryIdsSchema"
 
 const POSTCODE = /^[a-z0-9][a-z0-9 -]{0,8}[a-z0-9]$/i
 
@@ -36,7 +36,7 @@ export const serviceAreaSchema = z
 
 export const vendorSchema = z.object({
   name: createTextSchema({ max: 120 }),
-  categoryIds: serviceIdsSchema,
+  categoryIds: categoryIdsSchema,
   serviceAreaPostcodes: serviceAreaSchema,
   phone: createTextSchema({ min: 0, max: 30 }),
   dispatchEmail: createEmailSchema({ isOptional: true }),

@@ -9,10 +9,10 @@ import { useDecideInvoice } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import { formatMoney } from "utils/numberFormat"
-import { listAuditFindings } from "../../billWarnings"
+import { listAuditFindings } from "../../pricedDocumentWarnings"
 import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
 import type { JobSheets } from "../../hooks/useJobSheets"
-import BillChanges from "../BillChanges/BillChanges"
+import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 
 const MAX_NOTE_LENGTH = 1000
@@ -104,7 +104,7 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
             />
             <StatTile label={t("tabs.invoice")} value={total} />
           </Row>
-          <BillChanges
+          <PricedDocumentChanges
             comparison={comparison}
             findings={listAuditFindings(invoice.audit, currency)}
             currency={currency}

@@ -13,9 +13,9 @@ import { useShareInvoicePdf } from "services/api/payments"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatMoney } from "utils/numberFormat"
-import { listAuditFindings } from "../../billWarnings"
-import Bill from "../Bill/Bill"
-import BillChanges from "../BillChanges/BillChanges"
+import { listAuditFindings } from "../../pricedDocumentWarnings"
+import PricedDocument from "../PricedDocument/PricedDocument"
+import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 import styles from "./styles"
 
@@ -67,17 +67,17 @@ export default function CurrentInvoice({ job, invoice }: Props) {
                 : undefined
             }
           />
-          <BillChanges
+          <PricedDocumentChanges
             comparison={comparison}
             findings={listAuditFindings(invoice.audit, currency)}
             currency={currency}
           />
           {comparison.lineChanges.length > 0 && (
-            <SectionHeader title={t("bill.allLines")} />
+            <SectionHeader title={t("pricedDocument.allLines")} />
           )}
         </>
       )}
-      <Bill bill={invoice} currency={currency} />
+      <PricedDocument pricedDocument={invoice} currency={currency} />
       <Row isWrapping>
         <Button
           isCompact

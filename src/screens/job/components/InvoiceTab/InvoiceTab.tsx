@@ -4,7 +4,7 @@ import Section from "components/Section/Section"
 import type { JobDetail } from "services/api/jobs"
 import CurrentInvoice from "../CurrentInvoice/CurrentInvoice"
 import EmptyTab from "../EmptyTab/EmptyTab"
-import PastBill from "../PastBill/PastBill"
+import PastPricedDocument from "../PastPricedDocument/PastPricedDocument"
 
 type Props = { job: JobDetail }
 
@@ -19,7 +19,11 @@ export default function InvoiceTab({ job }: Props) {
       {pastInvoices.length > 0 && (
         <Section title={t("invoice.history")}>
           {pastInvoices.map((pastInvoice) => (
-            <PastBill key={pastInvoice.id} job={job} bill={pastInvoice} />
+            <PastPricedDocument
+              key={pastInvoice.id}
+              job={job}
+              pricedDocument={pastInvoice}
+            />
           ))}
         </Section>
       )}

@@ -12,10 +12,10 @@ import { formatMakeAndModel } from "utils/formatMakeAndModel"
 import { joinDetails } from "utils/text"
 import ServiceRecordSheet from "../ServiceRecordSheet/ServiceRecordSheet"
 
-type Props = { job: JobDetail; unit: Schemas["JobEquipment"] }
+type Props = { job: JobDetail; equipment: Schemas["JobEquipment"] }
 
 /** Opens the unit's screen or, for its vendor, the part that a vendor may see. */
-export default function JobEquipmentRow({ job, unit }: Props) {
+export default function JobEquipmentRow({ job, equipment }: Props) {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
   const isVendor = useCurrentUser().role === "vendor"
@@ -29,7 +29,7 @@ export default function JobEquipmentRow({ job, unit }: Props) {
     else
       navigation.navigate(
         "EquipmentDetail",
-        { equipmentId: unit.id },
+        { equipmentId: equipment.id },
         { pop: true }
       )
   }
@@ -42,7 +42,7 @@ export default function JobEquipmentRow({ job, unit }: Props) {
         leading={<IconTile icon={NotebookText} />}
         title={t("record.open")}
         subtitle={joinDetails([
-          formatMakeAndModel(unit) || unit.label,
+          formatMakeAndModel(equipment) || equipment.label,
           noteCount > 0 && t("record.noteCount", { count: noteCount }),
         ])}
         onPress={handlePress}
@@ -51,7 +51,7 @@ export default function JobEquipmentRow({ job, unit }: Props) {
         <ServiceRecordSheet
           isOpen={sheet.isOpen}
           onClose={sheet.close}
-          unit={{ ...unit, ...record }}
+          equipment={{ ...equipment, ...record }}
           timeZone={job.location.timezone}
         />
       )}

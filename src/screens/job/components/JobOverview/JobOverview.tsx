@@ -45,7 +45,9 @@ export default function JobOverview({ job, sheets }: Props) {
       )}
       <Column>
         <RequestRow job={job} />
-        {job.equipment && <JobEquipmentRow job={job} unit={job.equipment} />}
+        {job.equipment && (
+          <JobEquipmentRow job={job} equipment={job.equipment} />
+        )}
         {job.dueDate && (
           <ListRow
             isCompact

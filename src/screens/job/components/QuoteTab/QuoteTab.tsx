@@ -7,11 +7,11 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import type { JobDetail } from "services/api/jobs"
 import { formatWindow } from "utils/dateFormat"
 import { formatMoney } from "utils/numberFormat"
-import Bill from "../Bill/Bill"
-import BillChanges from "../BillChanges/BillChanges"
+import PricedDocument from "../PricedDocument/PricedDocument"
+import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 import EmptyTab from "../EmptyTab/EmptyTab"
-import PastBill from "../PastBill/PastBill"
+import PastPricedDocument from "../PastPricedDocument/PastPricedDocument"
 import QuoteTotal from "../QuoteTotal/QuoteTotal"
 
 type Props = { job: JobDetail }
@@ -59,18 +59,22 @@ export default function QuoteTab({ job }: Props) {
             comparison={pendingQuote.comparison}
             currency={currency}
           />
-          <BillChanges
+          <PricedDocumentChanges
             comparison={pendingQuote.comparison}
             currency={currency}
           />
-          <SectionHeader title={t("bill.allLines")} />
+          <SectionHeader title={t("pricedDocument.allLines")} />
         </>
       )}
-      {quote && <Bill bill={quote} currency={currency} />}
+      {quote && <PricedDocument pricedDocument={quote} currency={currency} />}
       {pastQuotes.length > 0 && (
         <Section title={t("quote.history")}>
           {pastQuotes.map((pastQuote) => (
-            <PastBill key={pastQuote.id} job={job} bill={pastQuote} />
+            <PastPricedDocument
+              key={pastQuote.id}
+              job={job}
+              pricedDocument={pastQuote}
+            />
           ))}
         </Section>
       )}

@@ -48,7 +48,7 @@ export default function PlanForm({ locationId, plan, ...saveProps }: Props) {
       <CategoryPicker
         control={control}
         name="categoryId"
-        label={t("fields.service")}
+        label={t("fields.category")}
       />
       <VendorField
         control={control}

@@ -64,7 +64,7 @@ export default function RecommendationForm({
       <CategoryPicker
         control={control}
         name="categoryId"
-        label={t("fields.service")}
+        label={t("fields.category")}
         isDisabled={mode === "edit"}
       />
       <FormTextField

@@ -24,7 +24,7 @@ export default function VendorField<Values extends FieldValues, Output>({
   const vendors = usePlanVendors(locationId, categoryId)
 
   function getHint() {
-    if (!categoryId) return t("fields.vendorNeedsService")
+    if (!categoryId) return t("fields.vendorNeedsCategory")
     return vendors.data?.length === 0 ? t("fields.noVendors") : undefined
   }
 

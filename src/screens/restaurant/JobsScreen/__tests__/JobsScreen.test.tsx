@@ -39,13 +39,13 @@ function buildPage(results) {
 
 async function renderThousandJobs() {
   network.holdRequests(/^GET \/(?!jobs$)/)
-  const stopAnswering = answerJobRequests([])
+  const removeStub = stubJobRequests([])
   const user = { role: "approver", orgId: "org-1" }
   const device = createFakeDevice()
   await createRuntime(device).session.start({ user, accessToken: "token" })
   const { runtime } = renderComponent(<JobsScreen />, { user, device })
   await screen.findByText("No open jobs")
-  stopAnswering()
+  removeStub()
 
   const pages = Array.from({ length: PAGE_COUNT }, (_, pageIndex) => {
     const firstNumber = NEWEST_JOB_NUMBER - pageIndex * PAGE_SIZE
@@ -63,7 +63,7 @@ async function renderThousandJobs() {
   return runtime
 }
 
-function answerJobRequests(jobs) {
+function stubJobRequests(jobs) {
   return network.interceptRequests("GET /jobs", async () =>
     Response.json(buildPage(jobs))
   )
@@ -75,7 +75,7 @@ function listRenderedJobNumbers() {
 }
 
 async function receiveChange(runtime, jobNumber) {
-  answerJobRequests([buildJob(jobNumber, "Fryer repair")])
+  stubJobRequests([buildJob(jobNumber, "Fryer repair")])
   await act(() => syncJobs(runtime))
   await screen.findByText("Fryer repair")
 }

@@ -19,7 +19,7 @@ export default function RoleSection() {
   switch (role) {
     case "approver":
       return (
-        <Section title={t("sections.restaurant")}>
+        <Section title={t("sections.organisation")}>
           <SettingRow
             icon={UsersRound}
             title={t("team.title")}

@@ -18,10 +18,10 @@ import NewAccountFields from "screens/auth/components/NewAccountFields/NewAccoun
 import { type Regions, useSignUp } from "services/api/auth"
 import { applyFieldErrors } from "services/api/errors"
 import { buildSignUpBody, useSignUpForms } from "../../useSignUpForms"
-import RestaurantFields from "../RestaurantFields/RestaurantFields"
+import OrganisationFields from "../OrganisationFields/OrganisationFields"
 
 // The account comes last, since only the server can refuse its address or password.
-const STEPS = ["restaurant", "location", "approval", "account"] as const
+const STEPS = ["organisation", "location", "approval", "account"] as const
 
 type Props = { regions: Regions }
 
@@ -29,7 +29,7 @@ export default function SignUpSteps({ regions }: Props) {
   const { t } = useTranslation(["auth", "common"])
   const forms = useSignUpForms(regions)
   const signUp = useSignUp()
-  const [step, setStep] = useState<(typeof STEPS)[number]>("restaurant")
+  const [step, setStep] = useState<(typeof STEPS)[number]>("organisation")
   const [direction, setDirection] = useState<SlideDirection>()
   const stepIndex = STEPS.indexOf(step)
   const isLastStep = step === "account"
@@ -40,7 +40,7 @@ export default function SignUpSteps({ regions }: Props) {
     setStep(STEPS[stepIndex + offset] ?? step)
   }
 
-  function handleRefusal(error: Error) {
+  function handleRejection(error: Error) {
     if (applyFieldErrors(error, forms.location.setError, "location.")) {
       setDirection("back")
       setStep("location")
@@ -51,12 +51,12 @@ export default function SignUpSteps({ regions }: Props) {
 
   function handleValidStep() {
     if (!isLastStep) return moveByStep(1)
-    signUp.mutate(buildSignUpBody(forms), { onError: handleRefusal })
+    signUp.mutate(buildSignUpBody(forms), { onError: handleRejection })
   }
 
   usePreventRemove(stepIndex > 0, () => moveByStep(-1))
   const { discardSheet } = useDiscardGuard(
-    forms.restaurant.formState.isDirty && stepIndex === 0
+    forms.organisation.formState.isDirty && stepIndex === 0
   )
 
   return (
@@ -84,15 +84,15 @@ export default function SignUpSteps({ regions }: Props) {
             title={t(`signUp.${step}.title`)}
             message={t(`signUp.${step}.message`)}
           />
-          {step === "restaurant" && (
-            <RestaurantFields form={forms.restaurant} regions={regions} />
+          {step === "organisation" && (
+            <OrganisationFields form={forms.organisation} regions={regions} />
           )}
           {step === "location" && <LocationFields form={forms.location} />}
           {step === "approval" && (
             <ApprovalLimitField
               control={forms.approval.control}
               name="approvalLimit"
-              currency={forms.restaurant.getValues("currency")}
+              currency={forms.organisation.getValues("currency")}
             />
           )}
           {step === "account" && (

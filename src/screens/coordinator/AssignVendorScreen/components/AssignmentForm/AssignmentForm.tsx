@@ -62,7 +62,7 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
         job.vendor ? "assign.noOtherVendorTitle" : "assign.noVendorTitle"
       )}
       message={t("assign.noVendorMessage", {
-        service: job.category.name,
+        category: job.category.name,
         currency: job.currency,
       })}
       action={{

@@ -77,7 +77,7 @@ export default function RequestCard({ job }: { job: JobDetail }) {
         <Row isWrapping justify="space-between">
           {job.allowedActions.includes("update_request") && (
             <TextButton
-              label={t("assign.changeService")}
+              label={t("assign.changeCategory")}
               isDisabled={!isOnline || updateRequest.isPending}
               onPress={categorySheet.open}
             />
@@ -87,7 +87,7 @@ export default function RequestCard({ job }: { job: JobDetail }) {
         <CategorySheet
           isOpen={categorySheet.isOpen}
           onClose={categorySheet.close}
-          title={t("assign.changeService")}
+          title={t("assign.changeCategory")}
           selectedIds={[job.categoryId]}
           onChange={handleCategoryChange}
         />

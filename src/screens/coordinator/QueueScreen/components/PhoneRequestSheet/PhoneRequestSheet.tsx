@@ -4,7 +4,7 @@ import { useSearchText } from "hooks/useSearchText"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useRestaurants } from "services/api/restaurants"
+import { useOrganisationSummaries } from "services/api/organisationSummaries"
 
 type Props = { isOpen: boolean; onClose: () => void }
 
@@ -13,7 +13,7 @@ export default function PhoneRequestSheet({ isOpen, onClose }: Props) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()
   const { search, setText } = useSearchText()
-  const restaurants = useRestaurants(search, { enabled: isOpen })
+  const organisations = useOrganisationSummaries(search, { enabled: isOpen })
   const [orgId, setOrgId] = useState<string>()
 
   function handleDismissed() {
@@ -26,14 +26,16 @@ export default function PhoneRequestSheet({ isOpen, onClose }: Props) {
       isOpen={isOpen}
       onClose={onClose}
       onDismissed={handleDismissed}
-      title={t("queue.pickRestaurant")}
-      query={restaurants}
-      options={(restaurants.data ?? []).map(({ id, name, locationCount }) => ({
-        value: id,
-        label: name,
-        subtitle: t("restaurants.locationCount", { count: locationCount }),
-        leading: <Avatar name={name} />,
-      }))}
+      title={t("queue.pickOrganisation")}
+      query={organisations}
+      options={(organisations.data ?? []).map(
+        ({ id, name, locationCount }) => ({
+          value: id,
+          label: name,
+          subtitle: t("organisations.locationCount", { count: locationCount }),
+          leading: <Avatar name={name} />,
+        })
+      )}
       value={orgId}
       onSelect={setOrgId}
       onSearch={setText}

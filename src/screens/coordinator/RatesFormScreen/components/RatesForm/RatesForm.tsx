@@ -62,8 +62,8 @@ export default function RatesForm({
         isMultiple
         control={form.control}
         name="categoryIds"
-        label={t("vendorForm.services")}
-        hint={t("rates.servicesHint")}
+        label={t("vendorForm.categories")}
+        hint={t("rates.categoriesHint")}
       />
       {AMOUNT_FIELDS.map((name) => (
         <FormDecimalField

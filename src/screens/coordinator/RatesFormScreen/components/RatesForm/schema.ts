@@ -1,5 +1,5 @@
 import { getCurrencies } from "react-native-localize"
-import { serviceIdsSchema } from "screens/coordinator/serviceIdsSchema"
+import { categoryIdsSchema } from "screens/coordinator/categoryIdsSchema"
 import type { RateCard } from "services/api/rateCards"
 import type { Vendor } from "services/api/vendors"
 import { formatDecimalInput } from "utils/decimalInput"
@@ -8,7 +8,7 @@ import { createChoiceSchema, createDecimalSchema } from "utils/validation"
 import { z } from "zod/v3"
 
 export const ratesSchema = z.object({
-  categoryIds: serviceIdsSchema,
+  categoryIds: categoryIdsSchema,
   hourlyRate: createDecimalSchema(),
   afterHoursRate: createDecimalSchema(),
   tripFee: createDecimalSchema(),

@@ -7,9 +7,9 @@ import type { Equipment } from "services/api/equipment"
 import type { EquipmentHistory } from "services/api/equipmentReports"
 import HistoryRow from "../HistoryRow/HistoryRow"
 
-type Props = { unit: Equipment; history: EquipmentHistory }
+type Props = { equipment: Equipment; history: EquipmentHistory }
 
-export default function HistoryList({ unit, history }: Props) {
+export default function HistoryList({ equipment, history }: Props) {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
   const entries = [...history.jobs, ...history.selfCheckFixes].sort(
@@ -18,8 +18,8 @@ export default function HistoryList({ unit, history }: Props) {
 
   function handleSeeAll() {
     navigation.navigate("FilteredJobs", {
-      title: unit.label,
-      filters: { equipmentId: unit.id },
+      title: equipment.label,
+      filters: { equipmentId: equipment.id },
     })
   }
 

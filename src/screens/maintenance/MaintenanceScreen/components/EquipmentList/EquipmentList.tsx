@@ -23,12 +23,12 @@ import styles from "./styles"
 export default function EquipmentList() {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
-  const equipment = useEquipmentList()
+  const equipmentQuery = useEquipmentList()
   const warnings = useEquipmentWarnings()
   const locations = useLocations()
   const selectedLocation = useSelectedLocation()
   const searchEquipment = useEquipmentSearch(
-    equipment.data,
+    equipmentQuery.data,
     useCategories().data
   )
   const [searchText, setSearchText] = useState("")
@@ -37,28 +37,28 @@ export default function EquipmentList() {
     ? [selectedLocation]
     : (locations.data ?? [])
   const emptyLocation =
-    equipment.data?.length === 0 && locations.data?.length === 1
+    equipmentQuery.data?.length === 0 && locations.data?.length === 1
       ? locations.data[0]
       : undefined
   const query = {
-    ...(locations.data ? equipment : locations),
+    ...(locations.data ? equipmentQuery : locations),
     refetch: () =>
       Promise.all([
-        equipment.refetch(),
+        equipmentQuery.refetch(),
         warnings.refetch(),
         locations.refetch(),
       ]),
   }
 
   function getItems(): ListItem[] {
-    if (!equipment.data || emptyLocation) return []
+    if (!equipmentQuery.data || emptyLocation) return []
     if (!searchText.trim())
-      return buildListItems(shownLocations, equipment.data)
-    const units = searchEquipment(searchText.trim())
+      return buildListItems(shownLocations, equipmentQuery.data)
+    const equipmentList = searchEquipment(searchText.trim())
     const matchedLocations = shownLocations.filter(({ id }) =>
-      units.some((unit) => unit.locationId === id)
+      equipmentList.some((equipment) => equipment.locationId === id)
     )
-    return buildListItems(matchedLocations, units)
+    return buildListItems(matchedLocations, equipmentList)
   }
 
   function renderItem(item: ListItem) {
@@ -72,13 +72,13 @@ export default function EquipmentList() {
             location={item.location}
           />
         )
-      case "unit":
+      case "equipment":
         return (
           <EquipmentRow
-            unit={item.unit}
+            equipment={item.equipment}
             onPress={() =>
               navigation.navigate("EquipmentDetail", {
-                equipmentId: item.unit.id,
+                equipmentId: item.equipment.id,
               })
             }
           />

@@ -1,5 +1,5 @@
-import BillLine from "components/BillLine/BillLine"
-import BillTotals from "components/BillTotals/BillTotals"
+import PricedDocumentLine from "components/PricedDocumentLine/PricedDocumentLine"
+import PricedDocumentTotals from "components/PricedDocumentTotals/PricedDocumentTotals"
 import QueryView from "components/QueryView/QueryView"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useJob } from "services/api/jobs"
@@ -22,9 +22,13 @@ export default function ReceiptLines({ receipt }: Props) {
       {(invoice) => (
         <>
           {invoice.lines.map((line, index) => (
-            <BillLine key={index} line={line} currency={receipt.currency} />
+            <PricedDocumentLine
+              key={index}
+              line={line}
+              currency={receipt.currency}
+            />
           ))}
-          <BillTotals totals={invoice} currency={receipt.currency} />
+          <PricedDocumentTotals totals={invoice} currency={receipt.currency} />
         </>
       )}
     </QueryView>

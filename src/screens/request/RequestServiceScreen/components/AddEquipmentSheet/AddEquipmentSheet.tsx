@@ -52,7 +52,7 @@ export default function AddEquipmentSheet({
       isOpen={isOpen}
       onClose={onClose}
       onDismissed={handleDismissed}
-      title={t("service.addEquipment")}
+      title={t("categoryStep.addEquipment")}
       error={creation.error}
       isOnlineOnly
       primary={{

@@ -20,7 +20,7 @@ import { triageRequest } from "screens/request/guidance/triage"
 import type { RequestValues } from "screens/request/requestForm"
 import type { Category } from "services/api/categories"
 import { useEquipment } from "services/api/equipment"
-import { useUnitWarnings } from "services/api/equipmentReports"
+import { useEquipmentWarningSet } from "services/api/equipmentReports"
 import type { Location } from "services/api/locations"
 import { isStoredPhoto } from "services/api/uploads"
 import type { RequestInput } from "services/outbox/types"
@@ -59,7 +59,7 @@ export default function DetailsStep({
   const { isSubmitting } = useFormState({ control })
   const { reportFix, isRecording } = useSelfCheckFix(values)
   const equipment = useEquipment(values.equipmentId ?? undefined).data
-  const warnings = useUnitWarnings(location.id, values.equipmentId)
+  const warnings = useEquipmentWarningSet(location.id, values.equipmentId)
   const queuedItem = useQueuedRequests().find(
     ({ clientId }) => clientId === values.clientId
   )
@@ -67,7 +67,7 @@ export default function DetailsStep({
   const { selfChecks } = getGuidance(category)
   const title = equipment?.label ?? category.name
   const question = t(
-    category.isRepair ? "details.repairQuestion" : "details.serviceQuestion"
+    category.isRepair ? "details.repairQuestion" : "details.routineQuestion"
   )
 
   // The safety advice is at the top, which may have been scrolled out of view.
@@ -118,7 +118,7 @@ export default function DetailsStep({
       {queuedItem?.refusalReason ? (
         <Notice
           tone="accent"
-          title={t("queued.refusedTitle")}
+          title={t("queued.rejectedTitle")}
           message={queuedItem.refusalReason}
         />
       ) : null}

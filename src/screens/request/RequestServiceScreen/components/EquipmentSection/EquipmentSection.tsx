@@ -15,7 +15,7 @@ import type { Location } from "services/api/locations"
 import AddEquipmentSheet from "../AddEquipmentSheet/AddEquipmentSheet"
 
 /** Keeps the services in view under a long equipment list. */
-const COLLAPSED_UNIT_COUNT = 4
+const COLLAPSED_ROW_COUNT = 4
 
 type Props = {
   location: Location
@@ -35,58 +35,66 @@ export default function EquipmentSection({
   onSelect,
 }: Props) {
   const { t } = useTranslation(["request", "common"])
-  const equipment = useLocationEquipment(location.id)
-  const searchEquipment = useEquipmentSearch(equipment.data, categories)
+  const equipmentQuery = useLocationEquipment(location.id)
+  const searchEquipment = useEquipmentSearch(equipmentQuery.data, categories)
   const fullList = useDisclosure()
   const addSheet = useDisclosure()
-  const units = query
+  const equipmentList = query
     ? searchEquipment(query)
-    : (equipment.data ?? []).filter(
-        (unit) => !group || unit.categoryGroup === group
+    : (equipmentQuery.data ?? []).filter(
+        (equipment) => !group || equipment.categoryGroup === group
       )
-  const shownUnits = fullList.isOpen
-    ? units
-    : units.slice(0, COLLAPSED_UNIT_COUNT)
+  const visibleEquipment = fullList.isOpen
+    ? equipmentList
+    : equipmentList.slice(0, COLLAPSED_ROW_COUNT)
 
   function renderEmptyState() {
-    if (!equipment.data && !equipment.error && !equipment.isPaused) {
+    if (
+      !equipmentQuery.data &&
+      !equipmentQuery.error &&
+      !equipmentQuery.isPaused
+    ) {
       return (
         <Skeleton>
           <SkeletonRows count={1} />
         </Skeleton>
       )
     }
-    const loadedKey = equipment.data?.length
-      ? "service.noEquipmentMatch"
-      : "service.noEquipment"
+    const loadedKey = equipmentQuery.data?.length
+      ? "categoryStep.noEquipmentMatch"
+      : "categoryStep.noEquipment"
     return (
       <AppText variant="caption" color="secondary">
-        {t(equipment.data ? loadedKey : "service.equipmentUnavailable")}
+        {t(
+          equipmentQuery.data ? loadedKey : "categoryStep.equipmentUnavailable"
+        )}
       </AppText>
     )
   }
 
   return (
     <Section
-      title={t("service.equipment")}
-      gap={units.length === 0 ? "sm" : undefined}
+      title={t("categoryStep.equipment")}
+      gap={equipmentList.length === 0 ? "sm" : undefined}
       action={{
         label: t("common:actions.add"),
-        accessibilityLabel: t("service.addEquipment"),
+        accessibilityLabel: t("categoryStep.addEquipment"),
         onPress: addSheet.open,
       }}
     >
-      {units.length === 0 && renderEmptyState()}
-      {shownUnits.map((unit) => (
+      {equipmentList.length === 0 && renderEmptyState()}
+      {visibleEquipment.map((equipment) => (
         <EquipmentRow
-          key={unit.id}
-          unit={unit}
-          onPress={() => onSelect(unit)}
+          key={equipment.id}
+          equipment={equipment}
+          onPress={() => onSelect(equipment)}
         />
       ))}
-      {shownUnits.length < units.length && (
+      {visibleEquipment.length < equipmentList.length && (
         <TextButton
-          label={t("service.showAllEquipment", { total: units.length })}
+          label={t("categoryStep.showAllEquipment", {
+            total: equipmentList.length,
+          })}
           trailingIcon={ChevronDown}
           onPress={fullList.open}
         />

@@ -23,8 +23,8 @@ export default function PrefilledRequest({ params }: Props) {
     <Screen header={<Header title={t("title")} />}>
       <EmptyState
         illustration="search"
-        title={t("noRestaurant.title")}
-        message={t("noRestaurant.message")}
+        title={t("noOrganisation.title")}
+        message={t("noOrganisation.message")}
       />
     </Screen>
   )

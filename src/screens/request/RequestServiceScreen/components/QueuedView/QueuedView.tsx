@@ -50,7 +50,7 @@ export default function QueuedView({ clientId }: Props) {
       >
         <SuccessView
           illustration="failed"
-          title={t("queued.refusedTitle")}
+          title={t("queued.rejectedTitle")}
           message={item.refusalReason}
         />
       </Screen>

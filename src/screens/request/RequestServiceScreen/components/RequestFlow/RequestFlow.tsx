@@ -20,7 +20,7 @@ import DraftList from "../DraftList/DraftList"
 import LocationStep from "../LocationStep/LocationStep"
 import QueuedView from "../QueuedView/QueuedView"
 import SentView from "../SentView/SentView"
-import ServiceStep, { type ServiceChoice } from "../ServiceStep/ServiceStep"
+import CategoryStep, { type CategoryChoice } from "../CategoryStep/CategoryStep"
 
 type Props = {
   params: RequestServiceParams
@@ -30,7 +30,7 @@ type Props = {
 }
 
 type Step = {
-  name: "location" | "service" | "details"
+  name: "location" | "category" | "details"
   direction?: SlideDirection
 }
 
@@ -54,7 +54,7 @@ export default function RequestFlow({
   const { equipmentFailure } = prefill
   // An earlier step shows instead for as long as its answer is missing.
   const [step, setStep] = useState<Step>({
-    name: equipmentFailure ? "service" : "details",
+    name: equipmentFailure ? "category" : "details",
   })
 
   // A refused request stays in the queue while it is edited, so it has no draft.
@@ -73,10 +73,10 @@ export default function RequestFlow({
   function handleSelectLocation(selectedId: string) {
     if (selectedId !== locationId) form.setValue("equipmentId", null)
     form.setValue("locationId", selectedId, { shouldDirty: true })
-    goToStep(step.name === "location" ? "service" : step.name, "forward")
+    goToStep(step.name === "location" ? "category" : step.name, "forward")
   }
 
-  function handleSelectService(choice: ServiceChoice) {
+  function handleSelectCategory(choice: CategoryChoice) {
     const { symptom, description } = form.getValues()
     const chosenCategory = categories.find(({ id }) => id === choice.categoryId)
     if (
@@ -119,9 +119,9 @@ export default function RequestFlow({
         />
       )
     }
-    if (!category || step.name === "service") {
+    if (!category || step.name === "category") {
       return (
-        <ServiceStep
+        <CategoryStep
           direction={step.direction}
           location={location}
           categories={categories}
@@ -133,7 +133,7 @@ export default function RequestFlow({
               ? () => goToStep("location", "back")
               : undefined
           }
-          onSelect={handleSelectService}
+          onSelect={handleSelectCategory}
         />
       )
     }
@@ -144,7 +144,7 @@ export default function RequestFlow({
         location={location}
         category={category}
         isEditingQueuedItem={isEditingQueuedItem}
-        onBack={() => goToStep("service", "back")}
+        onBack={() => goToStep("category", "back")}
         onSend={sendRequest}
       />
     )

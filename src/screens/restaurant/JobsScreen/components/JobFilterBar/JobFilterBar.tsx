@@ -54,7 +54,7 @@ export default function JobFilterBar({ values, onChange }: Props) {
         />
         <FilterChip
           {...getChipProps("categoryId")}
-          label={category?.name ?? t("jobs.allServices")}
+          label={category?.name ?? t("jobs.allCategories")}
         />
         <FilterChip
           {...getChipProps("dateRange")}
@@ -72,8 +72,8 @@ export default function JobFilterBar({ values, onChange }: Props) {
       />
       <CategorySheet
         {...getSheetProps("categoryId")}
-        title={t("jobs.service")}
-        emptyLabel={t("jobs.allServices")}
+        title={t("jobs.category")}
+        emptyLabel={t("jobs.allCategories")}
         selectedIds={category ? [category.id] : []}
         onChange={([categoryId = null]) => onChange({ ...values, categoryId })}
       />

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next"
+import AppText from "components/AppText/AppText"
+import Column from "components/Column/Column"
+import Divider from "components/Divider/Divider"
+import Row from "components/Row/Row"
+import { formatMoney, formatTaxRate } from "utils/numberFormat"
+import styles from "./styles"
+
+type Props = {
+  totals: { subtotal: string; taxRate: string; tax: string; total: string }
+  currency: string
+}
+
+export default function PricedDocumentTotals({ totals, currency }: Props) {
+  const { t } = useTranslation("common")
+  return (
+    <Column>
+      <Divider style={styles.divider} />
+      <Row accessible justify="space-between">
+        <AppText color="secondary">{t("pricedDocument.subtotal")}</AppText>
+        <AppText color="secondary">
+          {formatMoney(totals.subtotal, currency)}
+        </AppText>
+      </Row>
+      <Row accessible justify="space-between">
+        <AppText color="secondary">
+          {t("pricedDocument.taxAtRate", {
+            rate: formatTaxRate(totals.taxRate),
+          })}
+        </AppText>
+        <AppText color="secondary">{formatMoney(totals.tax, currency)}</AppText>
+      </Row>
+      <Row accessible justify="space-between" style={styles.total}>
+        <AppText variant="bodyStrong">{t("pricedDocument.total")}</AppText>
+        <AppText variant="bodyStrong">
+          {formatMoney(totals.total, currency)}
+        </AppText>
+      </Row>
+    </Column>
+  )
+}

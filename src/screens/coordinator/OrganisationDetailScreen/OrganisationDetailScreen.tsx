@@ -1,0 +1,74 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
+import Header from "components/Header/Header"
+import QueryView from "components/QueryView/QueryView"
+import Row from "components/Row/Row"
+import Screen from "components/Screen/Screen"
+import Section from "components/Section/Section"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import StatTile from "components/StatTile/StatTile"
+import type { ScreenProps } from "navigation/types"
+import { useTranslation } from "react-i18next"
+import { useLocations } from "services/api/locations"
+import { useOrganisationSummary } from "services/api/organisationSummaries"
+import { formatShortMoney } from "utils/numberFormat"
+import JobLinks from "../components/JobLinks/JobLinks"
+import LocationCard from "./components/LocationCard/LocationCard"
+
+export default function OrganisationDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"OrganisationDetail">) {
+  const { t } = useTranslation("coordinator")
+  const { orgId } = route.params
+  const organisation = useOrganisationSummary(orgId)
+  const locations = useLocations({ orgId })
+
+  return (
+    <Screen
+      header={
+        <Header title={organisation.data?.name ?? t("organisation.title")} />
+      }
+      footer={
+        organisation.data && (
+          <ActionFooter
+            primary={{
+              label: t("queue.newRequest"),
+              onPress: () => navigation.navigate("RequestService", { orgId }),
+            }}
+          />
+        )
+      }
+      onRefresh={() =>
+        Promise.all([organisation.refetch(), locations.refetch()])
+      }
+    >
+      <QueryView query={organisation} skeleton={<SkeletonCards />}>
+        {({ currency, approvalLimit }) => (
+          <>
+            <Row isWrapping align="stretch">
+              <StatTile
+                label={t("organisation.approvalLimit")}
+                value={formatShortMoney(approvalLimit, currency)}
+              />
+              <StatTile label={t("rates.currency")} value={currency} />
+            </Row>
+            <JobLinks filters={{ orgId }} />
+            <Section title={t("organisation.locations")} gap="sm">
+              <QueryView
+                query={locations}
+                isCompact
+                skeleton={<SkeletonCards count={2} />}
+              >
+                {(rows) =>
+                  rows.map((location) => (
+                    <LocationCard key={location.id} location={location} />
+                  ))
+                }
+              </QueryView>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  )
+}

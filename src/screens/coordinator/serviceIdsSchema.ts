@@ -1,7 +1,0 @@
-import i18n from "locales/i18n"
-import { z } from "zod/v3"
-
-export const serviceIdsSchema = z.array(z.string()).refine(
-  (categoryIds) => categoryIds.length > 0,
-  () => ({ message: i18n.t("coordinator:vendorForm.noServices") })
-)

@@ -1,0 +1,53 @@
+import Notice from "components/Notice/Notice"
+import ReplacementNotice from "components/ReplacementNotice/ReplacementNotice"
+import { useCanManageLocation } from "hooks/useCanManageLocation"
+import Archive from "lucide-react-native/icons/archive"
+import Scale from "lucide-react-native/icons/scale"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import type { Equipment } from "services/api/equipment"
+import type { EquipmentHistory } from "services/api/equipmentReports"
+
+type Props = { equipment: Equipment; history: EquipmentHistory | undefined }
+
+export default function EquipmentNotice({ equipment, history }: Props) {
+  const { t } = useTranslation("equipment")
+  const navigation = useRootNavigation()
+  const canManage = useCanManageLocation()
+  const {
+    id: equipmentId,
+    locationId,
+    installedOn,
+    replacementCost,
+  } = equipment
+
+  if (equipment.isArchived) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Archive}
+        title={t("detail.archivedTitle")}
+        message={t("detail.archivedMessage")}
+      />
+    )
+  }
+  if (history?.advice) {
+    return (
+      <ReplacementNotice advice={history.advice} currency={history.currency} />
+    )
+  }
+  const hasAdviceInputs = installedOn && replacementCost
+  if (hasAdviceInputs || !canManage || !history?.repairCount) return null
+  return (
+    <Notice
+      icon={Scale}
+      title={t("advice.missingTitle")}
+      message={t("advice.missingMessage")}
+      action={{
+        label: t("advice.addDetails"),
+        onPress: () =>
+          navigation.navigate("EquipmentForm", { locationId, equipmentId }),
+      }}
+    />
+  )
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
+import Sheet from "components/Sheet/Sheet"
+import { useDisclosure } from "hooks/useDisclosure"
+import type { JobDetail } from "services/api/jobs"
+import type { Schemas } from "services/api/types"
+import { formatDateTime } from "utils/dateFormat"
+import { formatMoney } from "utils/numberFormat"
+import PricedDocument from "../PricedDocument/PricedDocument"
+
+type Props = {
+  job: JobDetail
+  pricedDocument: Schemas["Quote"] | Schemas["Invoice"]
+}
+
+/** A quote or invoice that no longer applies, which opens to its lines. */
+export default function PastPricedDocument({ job, pricedDocument }: Props) {
+  const { t } = useTranslation(["job", "common"])
+  const [kind, rejectionReason] =
+    "declineReason" in pricedDocument
+      ? (["quote", pricedDocument.declineReason] as const)
+      : (["invoice", pricedDocument.disputeNote] as const)
+  const title = t(
+    rejectionReason ? `${kind}.rejectedTitle` : `${kind}.replacedTitle`
+  )
+  const sheet = useDisclosure()
+  const sentAt = formatDateTime(pricedDocument.createdAt, job.location.timezone)
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        status={rejectionReason}
+        subtitle={sentAt}
+        value={formatMoney(pricedDocument.total, job.currency)}
+        onPress={sheet.open}
+      />
+      <Sheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={title}
+        subtitle={sentAt}
+      >
+        {rejectionReason ? (
+          <Notice
+            tone="neutral"
+            title={t("common:fields.reason")}
+            message={rejectionReason}
+          />
+        ) : null}
+        <PricedDocument
+          pricedDocument={pricedDocument}
+          currency={job.currency}
+        />
+      </Sheet>
+    </>
+  )
+}
