@@ -5,7 +5,6 @@ urlpatterns = [
     path("", include("apps.accounts.urls")),
     path("", include("apps.jobs.urls")),
     path("", include("apps.messaging.urls")),
-    path("", include("apps.reports.urls")),
     path("", include("apps.notifications.urls")),
     path("", include("apps.catalog.urls")),
     path("", include("apps.organisations.urls")),
@@ -13,7 +12,13 @@ urlpatterns = [
     path("", include("apps.files.urls")),
     path("", include("apps.payments.urls")),
     path("", include("apps.maintenance.urls")),
-    path("", include("apps.operations.urls")),
+    path("", include("apps.equipment.urls")),
+    path("", include("apps.spending.urls")),
+    path("", include("apps.dispatch.urls")),
+    path("", include("apps.home.urls")),
+    path("", include("apps.imports.urls")),
+    path("", include("apps.exports.urls")),
+    path("", include("apps.account_deletion.urls")),
 ]
 
 handler400 = "apps.common.views.handle_bad_request"

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from apps.organisations.views import equipment, locations, organisations, self_checks
+from apps.organisations.views import locations, organisations
 
 urlpatterns = [
     path("auth/regions", organisations.RegionsView.as_view()),
@@ -9,10 +9,4 @@ urlpatterns = [
     path("organisations/<uuid:org_id>", organisations.OrganisationView.as_view()),
     path("locations", locations.LocationListView.as_view()),
     path("locations/<uuid:location_id>", locations.LocationView.as_view()),
-    path("equipment", equipment.EquipmentListView.as_view()),
-    path("equipment/<uuid:equipment_id>", equipment.EquipmentView.as_view()),
-    path(
-        "equipment/<uuid:equipment_id>/self-check-fixes",
-        self_checks.SelfCheckFixListView.as_view(),
-    ),
 ]

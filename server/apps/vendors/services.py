@@ -12,6 +12,7 @@ from apps.common.postcodes import normalise_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalise_text
+from apps.jobs.search import replace_search_name
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import get_visible_rate_cards, get_visible_vendors
 
@@ -57,6 +58,9 @@ def update_vendor(
     columns = dict(changes)
     if "name" in columns:
         columns["normalised_name"] = normalise_text(columns["name"])
+        replace_search_name(
+            vendor.jobs.all(), old_name=vendor.name, new_name=columns["name"]
+        )
     if "service_area_postcodes" in columns:
         columns["service_area_postcodes"] = build_service_area(
             columns["service_area_postcodes"]

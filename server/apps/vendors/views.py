@@ -10,7 +10,6 @@ from rest_framework.views import APIView
 from apps.common.pagination import build_page_response, build_page_schema
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
-from apps.operations.vendors import update_vendor_and_jobs
 from apps.vendors import selectors, services
 from apps.vendors.serializers import (
     BulkRatesInputSerializer,
@@ -60,7 +59,7 @@ class VendorView(APIView):
         responses=VendorSerializer,
     )
     def patch(self, request: Request, vendor_id: UUID) -> Response:
-        update_vendor_and_jobs(
+        services.update_vendor(
             user=get_user(request),
             vendor_id=vendor_id,
             changes=parse_body(request, VendorInputSerializer),

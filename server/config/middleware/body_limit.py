@@ -6,13 +6,13 @@ from functools import partial
 from typing import Any
 
 from apps.common.errors import BodyTooLargeError, TooLargeError
-from apps.common.spreadsheets import files as spreadsheets
 from apps.files.services import (
     MAX_DOCUMENT_MEGABYTES,
     MAX_PHOTO_MEGABYTES,
     MEGABYTE,
     build_file_too_large_error,
 )
+from apps.imports.spreadsheets import files as spreadsheets
 from config.middleware.errors import send_error
 
 # Allows for the boundaries and the other fields of a multipart body.

@@ -33,8 +33,14 @@ INSTALLED_APPS = [
     "apps.messaging",
     "apps.payments",
     "apps.maintenance",
-    "apps.reports",
-    "apps.operations",
+    "apps.equipment",
+    "apps.spending",
+    "apps.dispatch",
+    "apps.home",
+    "apps.imports",
+    "apps.exports",
+    "apps.account_deletion",
+    "apps.scheduler",
 ]
 
 MIDDLEWARE = [
@@ -117,17 +123,17 @@ SIMPLE_JWT = {
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
     "minutely": {
-        "task": "apps.operations.tasks.run_minutely_steps",
+        "task": "apps.scheduler.tasks.run_minutely_steps",
         "schedule": crontab(),
         # After a worker outage, the newest run does the work of all the others.
         "options": {"expires": 60},
     },
     "hourly": {
-        "task": "apps.operations.tasks.run_hourly_steps",
+        "task": "apps.scheduler.tasks.run_hourly_steps",
         "schedule": crontab(minute=0),
     },
     "daily": {
-        "task": "apps.operations.tasks.run_daily_steps",
+        "task": "apps.scheduler.tasks.run_daily_steps",
         "schedule": crontab(hour=8, minute=30),
     },
 }

@@ -82,7 +82,7 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A worker takes from each queue in turn, so a backlog of e-mail or push behind a
 # hanging provider does not stop the scheduler.
 CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "scheduler")]
-CELERY_TASK_ROUTES = {"apps.operations.tasks.*": {"queue": "scheduler"}}
+CELERY_TASK_ROUTES = {"apps.scheduler.tasks.*": {"queue": "scheduler"}}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # One retry replaces a connection that Redis closed while it was idle.
 redis_host = {"address": REDIS_URL, "retry": Retry(NoBackoff(), 1), **REDIS_TIMEOUTS}

@@ -7,8 +7,8 @@ from apps.accounts.models import User
 from apps.accounts.services.invites import create_invite
 from apps.catalog.selectors import get_categories
 from apps.common.roles import Role
+from apps.equipment.services.records import create_equipment
 from apps.organisations.models import Location
-from apps.organisations.services.equipment import create_equipment
 from apps.organisations.services.locations import create_location, update_location
 from apps.organisations.services.organisations import create_organisation
 from dev.gateway.fake import FakePaymentGateway

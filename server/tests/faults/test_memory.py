@@ -10,9 +10,13 @@ import pytest
 from PIL import Image
 
 from apps.common.tests.processes import create_api_server
-from apps.common.tests.spreadsheets import create_workbook, create_xlsx, replace_in_xlsx
 from apps.files.services import MEGABYTE
 from apps.files.tests.factories import encode_image
+from apps.imports.tests.spreadsheets import (
+    create_workbook,
+    create_xlsx,
+    replace_in_xlsx,
+)
 from tests.stack.jobs import LINE, create_job
 
 pytestmark = [

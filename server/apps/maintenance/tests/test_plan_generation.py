@@ -10,8 +10,8 @@ from apps.jobs.services.requests import create_plan_job
 from apps.maintenance.plans import generation
 from apps.maintenance.plans.generation import generate_plan_jobs
 from apps.maintenance.tests.factories import PlanFactory
-from apps.operations.tasks import run_hourly_steps
 from apps.organisations.tests.factories import EquipmentFactory
+from apps.scheduler.tasks import run_hourly_steps
 
 pytestmark = pytest.mark.django_db
 

@@ -1,0 +1,104 @@
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db.models import Count, Exists, F, OuterRef, Q, Sum
+
+from apps.accounts.models import User
+from apps.common.money import ZERO
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
+from apps.dispatch.ranking import Match, rank_matches
+from apps.equipment.callbacks import find_callback_repair
+from apps.jobs.enums import JobStatus
+from apps.jobs.listing.filters import build_status_filter
+from apps.jobs.models import Job
+from apps.jobs.selectors import get_visible_jobs
+from apps.vendors.models import Vendor
+from apps.vendors.selectors import (
+    build_local_rate_card_filter,
+    build_vendor_search,
+    get_assignable_rate_cards,
+)
+
+MAX_MATCH_COUNT = 20
+UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APPROVED)
+
+
+@dataclass(frozen=True)
+class JobMatches:
+    matches: list[Match]
+    is_first_job: bool
+    is_tax_rate_set: bool
+    unpaid_invoice_count: int
+    unpaid_invoice_total: Decimal
+
+
+def get_job_matches(
+    *, user: User, job_id: UUID, search: str = "", all_areas: bool = False
+) -> JobMatches:
+    require_role(user, Role.COORDINATOR)
+    jobs = get_visible_jobs(user=user)
+    job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
+
+    callback = find_callback_repair(job)
+    callback_vendor_id = callback.vendor_id if callback else None
+    matches = _get_matches(job, search, callback_vendor_id, all_areas=all_areas)
+    if not all_areas and not any(match.is_likely_to_accept for match in matches):
+        matches = _get_matches(job, search, callback_vendor_id, all_areas=True)
+
+    organisation_jobs = jobs.filter(organisation_id=job.organisation_id)
+    earlier_jobs = organisation_jobs.filter(created_at__lt=job.created_at)
+    unpaid = organisation_jobs.filter(build_status_filter(UNPAID_STATUSES)).aggregate(
+        count=Count("*"), total=Sum("amount", default=ZERO)
+    )
+    return JobMatches(
+        matches=rank_matches(matches)[:MAX_MATCH_COUNT],
+        is_first_job=not earlier_jobs.exists(),
+        is_tax_rate_set=job.location.is_tax_rate_set,
+        unpaid_invoice_count=unpaid["count"],
+        unpaid_invoice_total=unpaid["total"],
+    )
+
+
+def _get_matches(
+    job: Job, search: str, callback_vendor_id: UUID | None, *, all_areas: bool
+) -> list[Match]:
+    """Return a Match for each assignable vendor but the job's current one."""
+    rate_cards = get_assignable_rate_cards(
+        category_id=job.category_id, currency=job.organisation.currency
+    )
+    is_in_area = build_local_rate_card_filter(job.location.postcode)
+    if not all_areas:
+        rate_cards = rate_cards.filter(is_in_area | Q(vendor_id=callback_vendor_id))
+    if search:
+        vendors = Vendor.objects.filter(build_vendor_search(search))
+        rate_cards = rate_cards.filter(vendor__in=vendors)
+    active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
+    rows = rate_cards.values(
+        "vendor_id",
+        "hourly_rate",
+        "after_hours_rate",
+        "trip_fee",
+        "currency",
+        name=F("vendor__name"),
+        rating_sum=F("vendor__rating_sum"),
+        rating_count=F("vendor__rating_count"),
+        accepted_count=F("vendor__accepted_count"),
+        unaccepted_count=F("vendor__unaccepted_count"),
+        acceptance_seconds_sum=F("vendor__acceptance_seconds_sum"),
+        is_in_area=is_in_area,
+        has_users=Exists(active_users),
+    )
+    return_reasons = dict(
+        job.assignments.order_by("created_at").values_list("vendor_id", "end_reason")
+    )
+    return [
+        Match(
+            **row,
+            is_callback_vendor=row["vendor_id"] == callback_vendor_id,
+            return_reason=return_reasons.get(row["vendor_id"]),
+        )
+        for row in rows
+        if row["vendor_id"] != job.vendor_id
+    ]

@@ -1,0 +1,90 @@
+from collections.abc import Mapping
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import ProtectedError
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.catalog.selectors import get_active_categories
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import get_by_id, require_unchanged, save_changes
+from apps.common.roles import Role, require_role
+from apps.files.selectors import get_own_upload
+from apps.jobs.search import replace_search_name
+from apps.organisations.models import Equipment, Location
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+
+
+@transaction.atomic
+def create_equipment(
+    *, user: User, location_id: UUID, category_id: UUID, **details: Any
+) -> Equipment:
+    """Add a unit. Requesters may too, since they add one while reporting its fault."""
+    if photo_id := details.get("data_plate_photo_id"):
+        get_own_upload(user=user, upload_id=photo_id)
+    location = get_by_id(get_visible_locations(user=user), location_id)
+    require_active_location(location)
+    equipment = Equipment(
+        location=location,
+        category=get_by_id(get_active_categories(), category_id),
+        **details,
+    )
+    validate_warranty_end(equipment)
+    equipment.save()
+    return equipment
+
+
+@transaction.atomic
+def update_equipment(
+    *, user: User, equipment_id: UUID, changes: Mapping[str, Any]
+) -> Equipment:
+    equipment = _lock_editable_equipment(user, equipment_id)
+    require_unchanged(equipment, changes, "location_id")
+    photo_id = changes.get("data_plate_photo_id")
+    # Only a new photo must be the user's own. The attached one may be a colleague's.
+    if photo_id and photo_id != equipment.data_plate_photo_id:
+        get_own_upload(user=user, upload_id=photo_id)
+    category_id = changes.get("category_id", equipment.category_id)
+    if category_id != equipment.category_id:
+        equipment.category = get_by_id(get_active_categories(), category_id)
+    old_label = equipment.label
+    save_changes(equipment, changes)
+    validate_warranty_end(equipment)
+    replace_search_name(
+        equipment.jobs.all(), old_name=old_label, new_name=equipment.label
+    )
+    return equipment
+
+
+@transaction.atomic
+def remove_equipment(*, user: User, equipment_id: UUID) -> None:
+    """Delete a unit, or archive it if a job or another record refers to it."""
+    equipment = _lock_editable_equipment(user, equipment_id)
+    try:
+        equipment.delete()
+    except ProtectedError:
+        save_changes(equipment, {"is_archived": True})
+
+
+def require_active_location(location: Location) -> None:
+    if location.is_archived:
+        message = _("That location is archived. Restore it to add equipment.")
+        raise InvalidFieldError("location_id", message)
+
+
+def validate_warranty_end(equipment: Equipment) -> None:
+    installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
+    if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
+        message = _("Choose a warranty end on or after the installation date.")
+        raise InvalidFieldError("warranty_ends_on", message)
+
+
+def _lock_editable_equipment(user: User, equipment_id: UUID) -> Equipment:
+    visible_equipment = get_visible_equipment(user=user)
+    equipment = get_by_id(
+        visible_equipment.select_for_update(of=["self"]), equipment_id
+    )
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    return equipment

@@ -1,0 +1,99 @@
+import pytest
+
+from apps.accounts.tests.clients import create_client
+from apps.equipment.tests.equipment_jobs import (
+    create_paid_repair,
+    create_unit_scenario,
+)
+from apps.jobs.enums import JobStatus, NextStep
+from apps.jobs.tests.factories import VisitFactory
+from apps.organisations.tests.factories import EquipmentFactory
+from apps.vendors.tests.factories import VendorFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def unit():
+    return EquipmentFactory()
+
+
+def get_service_record(scenario):
+    response = create_client(scenario.vendor_user).get(f"{scenario.url}/equipment")
+    return response.json()["serviceRecord"]
+
+
+def create_work_note(unit, text, vendor):
+    job = create_paid_repair(unit, vendor=vendor)
+    VisitFactory(assignment__job=job, assignment__vendor=vendor, work_note=text)
+
+
+@pytest.mark.parametrize(
+    ("stage", "is_visible"),
+    [
+        (NextStep.ACCEPT_ASSIGNMENT, False),
+        (NextStep.SUBMIT_QUOTE, True),
+        (NextStep.CONFIRM_COMPLETION, True),
+        (JobStatus.COMPLETED, False),
+    ],
+)
+def test_vendor_sees_the_record_from_acceptance_until_completion(
+    unit, stage, is_visible
+):
+    scenario = create_unit_scenario(unit).advance_to(stage)
+
+    assert bool(get_service_record(scenario)) == is_visible
+
+
+def test_vendor_loses_the_record_when_the_job_is_cancelled(unit):
+    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE).cancel_job()
+
+    assert get_service_record(scenario) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Set to 38°F, 2.5 lb of R-404A.", "Set to 38°F, 2.5 lb of R-404A."),
+        ("COLDLINE (NY) fitted the valve.", "[…] fitted the valve."),
+        ("Compressor is $1,250.50, fan 95 USD.", "Compressor is […], fan […]."),
+        ("Used 2 $40 fuses and 80,50 € of gas.", "Used 2 […] fuses and […] of gas."),
+    ],
+)
+def test_other_vendors_note_loses_its_name_and_prices(unit, text, expected):
+    create_work_note(unit, text, VendorFactory(name="Coldline (NY)"))
+    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+
+    [note] = get_service_record(scenario)["workNotes"]
+
+    assert note.keys() == {"visitStart", "categoryName", "text"}
+    assert note["text"] == expected
+
+
+def test_vendors_own_note_is_unchanged(unit):
+    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+    create_work_note(unit, "Valve was $80.", scenario.vendor)
+
+    assert get_service_record(scenario)["workNotes"][0]["text"] == "Valve was $80."
+
+
+def test_notes_of_other_units_are_left_out(unit):
+    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+    create_work_note(
+        EquipmentFactory(location=unit.location), "Oiled.", scenario.vendor
+    )
+
+    assert get_service_record(scenario)["workNotes"] == []
+
+
+@pytest.mark.parametrize("note_count", [1, 10])
+def test_vendors_report_takes_four_queries(unit, note_count, django_assert_num_queries):
+    for vendor in VendorFactory.create_batch(note_count):
+        create_work_note(unit, "Oiled.", vendor)
+    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+    client = create_client(scenario.vendor_user)
+
+    with django_assert_num_queries(4):
+        report = client.get(f"{scenario.url}/equipment").json()
+
+    assert len(report["serviceRecord"]["workNotes"]) == note_count

@@ -1,0 +1,201 @@
+from datetime import date, datetime, timedelta
+
+import pytest
+
+from apps.accounts.tests.clients import create_client
+from apps.accounts.tests.factories import CoordinatorFactory
+from apps.catalog.tests.factories import CategoryFactory
+from apps.equipment.tests.equipment_jobs import (
+    create_paid_repair,
+    create_staff_client,
+    create_unit_job,
+    create_unit_scenario,
+)
+from apps.jobs.enums import JobStatus
+from apps.jobs.tests.scenario import JobScenario
+from apps.organisations.tests.factories import EquipmentFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture(autouse=True)
+def stop_clock(time_machine):
+    """It is already March 11 in UTC."""
+    now = datetime.fromisoformat("2027-03-10T22:00:00-05:00")
+    time_machine.move_to(now.timestamp(), tick=False)
+
+
+def list_warning_values(unit, field):
+    rows = create_staff_client(unit).get("/equipment/warnings").json()["results"]
+    return [row[field] for row in rows if row[field]]
+
+
+def get_job_warnings(scenario, user):
+    return create_client(user).get(f"{scenario.url}/equipment").json()["warnings"]
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_count"),
+    [
+        (JobStatus.SUBMITTED, 1),
+        (JobStatus.IN_PROGRESS, 1),
+        (JobStatus.COMPLETED, 0),
+        (JobStatus.CANCELLED, 0),
+    ],
+)
+def test_job_is_open_until_its_work_is_completed(status, expected_count):
+    unit = EquipmentFactory()
+    create_unit_job(unit, status=status)
+
+    assert len(list_warning_values(unit, "openJob")) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("warranty_ends_on", "expected"),
+    [(date(2027, 3, 10), ["2027-03-10"]), (date(2027, 3, 9), [])],
+)
+def test_warranty_covers_its_last_local_day(warranty_ends_on, expected):
+    unit = EquipmentFactory(warranty_ends_on=warranty_ends_on)
+
+    assert list_warning_values(unit, "warrantyEndsOn") == expected
+
+
+def test_warranty_ends_first_in_an_earlier_time_zone():
+    unit = EquipmentFactory(
+        warranty_ends_on=date(2027, 3, 10), location__timezone="Europe/Madrid"
+    )
+
+    assert list_warning_values(unit, "warrantyEndsOn") == []
+
+
+@pytest.mark.parametrize(
+    ("age", "expected_count"),
+    [(timedelta(days=30), 1), (timedelta(days=30, seconds=1), 0)],
+)
+def test_repair_is_recent_for_30_days(age, expected_count):
+    unit = EquipmentFactory()
+    create_paid_repair(unit, age=age)
+
+    assert len(list_warning_values(unit, "recentRepair")) == expected_count
+
+
+def test_newest_of_two_open_jobs_is_named(time_machine):
+    unit = EquipmentFactory()
+    create_unit_job(unit)
+    time_machine.shift(timedelta(minutes=1))
+    newest_job = create_unit_job(unit)
+
+    [open_job] = list_warning_values(unit, "openJob")
+
+    assert open_job["jobId"] == str(newest_job.id)
+
+
+def test_latest_of_two_recent_repairs_is_named():
+    unit = EquipmentFactory()
+    latest_repair = create_paid_repair(unit, age=timedelta(days=2))
+    create_paid_repair(unit, age=timedelta(days=20))
+
+    [repair] = list_warning_values(unit, "recentRepair")
+
+    assert repair["vendorName"] == latest_repair.vendor.name
+
+
+def test_other_organisations_units_are_left_out():
+    create_unit_job(EquipmentFactory())
+
+    assert list_warning_values(EquipmentFactory(), "equipmentId") == []
+
+
+def test_coordinator_filters_by_location():
+    unit, other_unit = EquipmentFactory.create_batch(2)
+    create_unit_job(unit)
+    create_unit_job(other_unit)
+
+    response = create_client(CoordinatorFactory()).get(
+        "/equipment/warnings", {"locationId": unit.location_id}
+    )
+
+    assert [row["equipmentId"] for row in response.json()["results"]] == [str(unit.id)]
+
+
+@pytest.mark.parametrize("unit_count", [1, 20])
+def test_list_takes_three_queries(unit_count, django_assert_num_queries):
+    location = EquipmentFactory().location
+    for unit in EquipmentFactory.create_batch(unit_count, location=location):
+        create_unit_job(unit)
+        create_paid_repair(unit, age=timedelta(days=1))
+    client = create_staff_client(unit)
+
+    with django_assert_num_queries(3):
+        assert len(client.get("/equipment/warnings").json()["results"]) == unit_count
+
+
+@pytest.mark.parametrize("role", ["requester", "approver", "coordinator"])
+def test_job_has_all_three_warnings(role):
+    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    repair = create_paid_repair(unit, age=timedelta(days=19))
+    other_job = create_unit_job(unit)
+    scenario = create_unit_scenario(unit)
+
+    warnings = get_job_warnings(scenario, getattr(scenario, role))
+
+    assert warnings["openJob"]["jobId"] == str(other_job.id)
+    assert warnings["warrantyEndsOn"] == "2028-03-01"
+    assert warnings["recentRepair"]["jobId"] == str(repair.id)
+
+
+def test_job_is_not_its_own_duplicate():
+    scenario = create_unit_scenario(EquipmentFactory())
+
+    assert get_job_warnings(scenario, scenario.approver)["openJob"] is None
+
+
+def test_fault_reported_under_warranty_stays_covered(time_machine):
+    scenario = create_unit_scenario(
+        EquipmentFactory(warranty_ends_on=date(2027, 3, 10))
+    )
+    time_machine.shift(timedelta(days=5))
+
+    warnings = get_job_warnings(scenario, scenario.approver)
+
+    assert warnings["warrantyEndsOn"] == "2027-03-10"
+
+
+def test_routine_job_has_no_warranty_warning():
+    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    category = CategoryFactory(slug="routine", is_repair=False)
+    scenario = create_unit_scenario(unit, category_id=category.id)
+
+    assert get_job_warnings(scenario, scenario.approver)["warrantyEndsOn"] is None
+
+
+def test_vendor_is_told_of_the_warranty_but_not_of_other_vendors_jobs():
+    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    create_paid_repair(unit, age=timedelta(days=19))
+    create_unit_job(unit)
+    scenario = create_unit_scenario(unit).assign_vendor()
+
+    assert get_job_warnings(scenario, scenario.vendor_user) == {
+        "equipmentId": str(unit.id),
+        "openJob": None,
+        "warrantyEndsOn": "2028-03-01",
+        "recentRepair": None,
+    }
+
+
+def test_vendor_is_told_of_its_own_recent_repair():
+    unit = EquipmentFactory()
+    scenario = create_unit_scenario(unit).assign_vendor()
+    repair = create_paid_repair(unit, age=timedelta(days=19), vendor=scenario.vendor)
+
+    warnings = get_job_warnings(scenario, scenario.vendor_user)
+
+    assert warnings["recentRepair"]["jobNumber"] == repair.job_number
+
+
+def test_job_without_equipment_has_no_report():
+    scenario = JobScenario()
+
+    response = create_client(scenario.approver).get(f"{scenario.url}/equipment")
+
+    assert response.status_code == 404

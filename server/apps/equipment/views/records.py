@@ -1,0 +1,83 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.queries import get_by_id
+from apps.common.requests import get_user, parse_body, parse_query
+from apps.equipment.serializers.records import (
+    EquipmentInputSerializer,
+    EquipmentQuerySerializer,
+    EquipmentSerializer,
+    NewEquipmentInputSerializer,
+)
+from apps.equipment.services.records import (
+    create_equipment,
+    remove_equipment,
+    update_equipment,
+)
+from apps.organisations.selectors import (
+    get_listed_equipment,
+    get_visible_equipment,
+)
+
+
+class EquipmentListView(APIView):
+    @extend_schema(
+        operation_id="list_equipment",
+        parameters=[EquipmentQuerySerializer],
+        responses=build_page_schema(EquipmentSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, EquipmentQuerySerializer)
+        equipment = get_listed_equipment(
+            user=get_user(request),
+            organisation_id=query.get("org_id"),
+            location_id=query.get("location_id"),
+            include_archived=query["include_archived"],
+        )
+        return build_page_response(
+            request, equipment, EquipmentSerializer, ordering=["label", "id"]
+        )
+
+    @extend_schema(
+        operation_id="create_equipment",
+        request=NewEquipmentInputSerializer,
+        responses={201: EquipmentSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        details = parse_body(request, NewEquipmentInputSerializer)
+        equipment = create_equipment(user=get_user(request), **details)
+        serializer = EquipmentSerializer(equipment, context={"request": request})
+        return Response(serializer.data, HTTPStatus.CREATED)
+
+
+class EquipmentView(APIView):
+    @extend_schema(operation_id="get_equipment", responses=EquipmentSerializer)
+    def get(self, request: Request, equipment_id: UUID) -> Response:
+        user = get_user(request)
+        equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
+        serializer = EquipmentSerializer(equipment, context={"request": request})
+        return Response(serializer.data)
+
+    @extend_schema(
+        operation_id="update_equipment",
+        request=EquipmentInputSerializer,
+        responses=EquipmentSerializer,
+    )
+    def patch(self, request: Request, equipment_id: UUID) -> Response:
+        changes = parse_body(request, EquipmentInputSerializer)
+        equipment = update_equipment(
+            user=get_user(request), equipment_id=equipment_id, changes=changes
+        )
+        serializer = EquipmentSerializer(equipment, context={"request": request})
+        return Response(serializer.data)
+
+    @extend_schema(operation_id="remove_equipment", responses={204: None})
+    def delete(self, request: Request, equipment_id: UUID) -> Response:
+        remove_equipment(user=get_user(request), equipment_id=equipment_id)
+        return Response(status=HTTPStatus.NO_CONTENT)

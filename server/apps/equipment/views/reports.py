@@ -1,0 +1,83 @@
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_list_response,
+    build_page_schema,
+    get_page,
+)
+from apps.common.queries import get_by_id
+from apps.common.requests import get_user, parse_query
+from apps.common.serialisation import serialise_instance
+from apps.equipment.history import get_equipment_history
+from apps.equipment.job_report import get_job_equipment_report
+from apps.equipment.labels import list_labelled_units, render_labels_pdf
+from apps.equipment.serializers.reports import (
+    EquipmentHistorySerializer,
+    EquipmentWarningsQuerySerializer,
+    EquipmentWarningsSerializer,
+    JobEquipmentReportSerializer,
+)
+from apps.equipment.warnings import (
+    WARNING_ORDER_KEY,
+    get_units_with_warnings,
+    list_warnings,
+)
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+
+
+class EquipmentWarningsListView(APIView):
+    @extend_schema(
+        operation_id="list_equipment_warnings",
+        parameters=[EquipmentWarningsQuerySerializer, PageQuerySerializer],
+        responses=build_page_schema(EquipmentWarningsSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, EquipmentWarningsQuerySerializer)
+        units = get_units_with_warnings(user=get_user(request), **query)
+        page = get_page(request, units, ordering=WARNING_ORDER_KEY)
+        serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
+        return build_list_response(serializer, next_url=page.next_url)
+
+
+class EquipmentHistoryView(APIView):
+    @extend_schema(
+        operation_id="get_equipment_history", responses=EquipmentHistorySerializer
+    )
+    def get(self, request: Request, equipment_id: UUID) -> Response:
+        user = get_user(request)
+        history = get_equipment_history(user=user, equipment_id=equipment_id)
+        return Response(serialise_instance(EquipmentHistorySerializer(history)))
+
+
+class JobEquipmentReportView(APIView):
+    @extend_schema(
+        operation_id="get_job_equipment_report", responses=JobEquipmentReportSerializer
+    )
+    def get(self, request: Request, job_id: UUID) -> Response:
+        report = get_job_equipment_report(user=get_user(request), job_id=job_id)
+        serializer = JobEquipmentReportSerializer(report, context={"request": request})
+        return Response(serializer.data)
+
+
+class EquipmentLabelView(FileView):
+    @extend_schema(operation_id="get_equipment_label_pdf", responses=PDF_RESPONSES)
+    def get(self, request: Request, equipment_id: UUID) -> HttpResponse:
+        unit = get_by_id(get_visible_equipment(user=get_user(request)), equipment_id)
+        content = render_labels_pdf(unit.location, [unit])
+        return build_pdf_response(content, file_name="label.pdf")
+
+
+class LocationLabelsView(FileView):
+    @extend_schema(operation_id="get_location_labels_pdf", responses=PDF_RESPONSES)
+    def get(self, request: Request, location_id: UUID) -> HttpResponse:
+        location = get_by_id(get_visible_locations(user=get_user(request)), location_id)
+        content = render_labels_pdf(location, list_labelled_units(location))
+        return build_pdf_response(content, file_name="labels.pdf")

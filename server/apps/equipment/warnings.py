@@ -1,0 +1,135 @@
+"""What to know before paying for a call-out: an open job, a warranty, a repair."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import F, OuterRef, Q, QuerySet, Subquery
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.queries import get_by_id
+from apps.common.roles import Role
+from apps.equipment.callbacks import (
+    get_callback_repairs,
+    get_recent_repairs,
+    is_routine_job,
+)
+from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
+from apps.jobs.models import Job
+from apps.organisations.models import Equipment
+from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+
+# After the work only the bill is open, and a new fault is no longer a duplicate.
+OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
+
+# With the location first, PostgreSQL stops testing units when a page is full.
+WARNING_ORDER_KEY = ("location_name", "location_id", "id")
+
+# A row of `_select_job_rows`.
+JobRow = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class EquipmentWarnings:
+    equipment_id: UUID
+    open_job: JobRow | None = None
+    # Null unless the warranty applies.
+    warranty_ends_on: date | None = None
+    recent_repair: JobRow | None = None
+
+
+def get_units_with_warnings(
+    *, user: User, location_id: UUID | None = None
+) -> QuerySet[Equipment, Any]:
+    """Return the flat rows that `list_warnings` takes."""
+    units = get_visible_equipment(user=user).filter(is_archived=False)
+    if location_id:
+        location = get_by_id(get_visible_locations(user=user), location_id)
+        units = units.filter(location=location)
+    now = timezone.now()
+    # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
+    earliest_local_date = now.date() - timedelta(days=1)
+    rows = units.values(
+        "id",
+        "location_id",
+        "warranty_ends_on",
+        location_name=F("location__name"),
+        timezone=F("location__timezone"),
+        open_job_id=_build_first_job_id(_get_open_jobs()),
+        repair_id=_build_first_job_id(get_recent_repairs(before=now)),
+    )
+    return rows.filter(
+        Q(warranty_ends_on__gte=earliest_local_date)
+        | Q(open_job_id__isnull=False)
+        | Q(repair_id__isnull=False)
+    )
+
+
+def list_warnings(units: Sequence[dict[str, Any]]) -> list[EquipmentWarnings]:
+    """Return the warnings for a request made now about each of `units`."""
+    now = timezone.now()
+    job_ids = {unit[key] for unit in units for key in ("open_job_id", "repair_id")}
+    jobs = _select_job_rows(Job.objects.filter(pk__in=job_ids))
+    jobs_by_id = {job["id"]: job for job in jobs}
+    return [
+        EquipmentWarnings(
+            equipment_id=unit["id"],
+            open_job=jobs_by_id.get(unit["open_job_id"]),
+            warranty_ends_on=_get_valid_warranty_end(
+                unit["warranty_ends_on"],
+                requested_on=timezone.localdate(now, ZoneInfo(unit["timezone"])),
+            ),
+            recent_repair=jobs_by_id.get(unit["repair_id"]),
+        )
+        for unit in units
+    ]
+
+
+def get_job_warnings(*, user: User, job: Job, unit: Equipment) -> EquipmentWarnings:
+    """Return the warnings for `job`. A vendor learns only of its own repair."""
+    if is_routine_job(job):
+        return EquipmentWarnings(unit.id)
+    warranty_ends_on = _get_valid_warranty_end(
+        unit.warranty_ends_on,
+        requested_on=timezone.localdate(job.created_at, unit.location.zone),
+    )
+    repair = _select_job_rows(get_callback_repairs(job)).first()
+    if user.role == Role.VENDOR:
+        is_own_repair = repair and repair["vendor_id"] == user.vendor_id
+        own_repair = repair if is_own_repair else None
+        return EquipmentWarnings(unit.id, None, warranty_ends_on, own_repair)
+    other_jobs = _get_open_jobs().filter(equipment=unit).exclude(pk=job.pk)
+    other_job = _select_job_rows(other_jobs).first()
+    return EquipmentWarnings(unit.id, other_job, warranty_ends_on, repair)
+
+
+def _get_open_jobs() -> QuerySet[Job]:
+    # `completed_at` excludes no further job, but `job_equipment_completed` holds it.
+    jobs = Job.objects.filter(status__in=OPEN_STATUSES, completed_at=None)
+    return jobs.order_by("-created_at")
+
+
+def _build_first_job_id(jobs: QuerySet[Job]) -> Subquery:
+    """Return the ID of a unit's first job in `jobs`, as an annotation for units."""
+    return Subquery(jobs.filter(equipment=OuterRef("pk")).values("id")[:1])
+
+
+def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
+    return jobs.values(
+        "id",
+        "job_number",
+        "description",
+        "created_at",
+        "completed_at",
+        "amount",
+        "vendor_id",
+        vendor_name=F("vendor__name"),
+    )
+
+
+def _get_valid_warranty_end(ends_on: date | None, *, requested_on: date) -> date | None:
+    return ends_on if ends_on and requested_on <= ends_on else None

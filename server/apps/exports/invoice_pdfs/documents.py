@@ -1,0 +1,106 @@
+from datetime import datetime
+
+from django.utils.timezone import localdate
+from django.utils.translation import gettext as _
+from reportlab.lib.colors import Color
+from reportlab.platypus import Flowable, Spacer
+
+from apps.common.dates import format_long_date
+from apps.common.money import format_money
+from apps.common.pdf import styles
+from apps.common.pdf.document import render_pdf
+from apps.common.pdf.elements import build_text
+from apps.exports.invoice_pdfs import sections
+from apps.jobs.enums import InvoiceStatus
+from apps.jobs.models import Invoice
+from apps.payments.models import PaymentAttempt, PaymentMethod
+
+SECTION_GAP = 20
+
+
+def render_invoice_pdf(invoice: Invoice) -> bytes:
+    title = _("Invoice #%(number)s") % {"number": invoice.job.job_number}
+    status, status_colour = _describe_status(invoice)
+    issue_date = _format_local_date(invoice, invoice.created_at)
+    flowables = [
+        sections.build_heading(
+            title=title,
+            subtitle=_("Issued on %(date)s") % {"date": issue_date},
+            amount=format_money(invoice.total, invoice.assignment.currency),
+            status=status,
+            status_colour=status_colour,
+        ),
+        *_build_body(invoice),
+    ]
+    instructions = invoice.assignment.vendor.payment_instructions
+    if instructions and invoice.status == InvoiceStatus.APPROVED:
+        flowables.append(build_text(_("Paying by cheque or transfer"), styles.HEADING))
+        flowables.append(build_text(instructions))
+    return render_pdf(
+        title=title, country=invoice.job.organisation.country, flowables=flowables
+    )
+
+
+def render_receipt_pdf(receipt: PaymentAttempt, invoice: Invoice) -> bytes:
+    title = _("Receipt #%(number)s") % {"number": invoice.job.job_number}
+    payment_date = _format_local_date(invoice, receipt.resolved_at)
+    flowables = [
+        sections.build_heading(
+            title=title,
+            subtitle=_("Paid on %(date)s") % {"date": payment_date},
+            amount=format_money(receipt.amount, receipt.currency),
+            status=_("Paid in full"),
+            status_colour=styles.SUCCESS_COLOUR,
+        ),
+        Spacer(0, SECTION_GAP),
+        _build_payment_details(receipt),
+        *_build_body(invoice),
+    ]
+    return render_pdf(
+        title=title, country=invoice.job.organisation.country, flowables=flowables
+    )
+
+
+def _build_body(invoice: Invoice) -> list[Flowable]:
+    return [
+        Spacer(0, SECTION_GAP),
+        sections.build_parties(invoice),
+        Spacer(0, SECTION_GAP),
+        sections.build_lines(invoice),
+        Spacer(0, SECTION_GAP / 2),
+        sections.build_totals(invoice),
+    ]
+
+
+def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
+    if receipt.method == PaymentMethod.CARD:
+        card = {"brand": receipt.card_brand, "last4": receipt.card_last4}
+        method, user_label = _("%(brand)s ending %(last4)s") % card, _("Paid by")
+    else:
+        method, user_label = _("Cheque or transfer"), _("Recorded by")
+    return sections.build_details(
+        [
+            sections.build_detail(_("Payment method"), method),
+            sections.build_detail(_("Payment reference"), receipt.reference),
+            sections.build_detail(user_label, receipt.created_by.display_name),
+        ]
+    )
+
+
+def _describe_status(invoice: Invoice) -> tuple[str, Color]:
+    if invoice.superseded_at:
+        return _("Replaced by a revised invoice"), styles.SECONDARY_TEXT_COLOUR
+    if invoice.job.is_no_charge:
+        return _("Closed, no charge"), styles.SUCCESS_COLOUR
+    if invoice.status == InvoiceStatus.PAID:
+        payment_date = _format_local_date(invoice, invoice.paid_at)
+        return _("Paid on %(date)s") % {"date": payment_date}, styles.SUCCESS_COLOUR
+    if invoice.status == InvoiceStatus.DISPUTED:
+        return _("Disputed"), styles.ACCENT_COLOUR
+    if invoice.status == InvoiceStatus.APPROVED:
+        return _("Approved, not yet paid"), styles.WARNING_COLOUR
+    return _("Awaiting approval"), styles.WARNING_COLOUR
+
+
+def _format_local_date(invoice: Invoice, time: datetime | None) -> str:
+    return format_long_date(localdate(time, invoice.job.location.zone))

@@ -1,0 +1,84 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.core.files import File
+from django.db import transaction
+
+from apps.accounts.models import User
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
+from apps.equipment.services.records import require_active_location
+from apps.imports.equipment.columns import COLUMNS
+from apps.imports.equipment.preview import build_preview_item
+from apps.imports.equipment.reader import EquipmentReader, UnitRecord
+from apps.imports.spreadsheets.reports import (
+    MAX_PREVIEW_COUNT,
+    ImportReport,
+    collect_row_errors,
+)
+from apps.imports.spreadsheets.tables import read_table
+from apps.jobs.search import replace_search_name
+from apps.organisations.models import Equipment
+from apps.organisations.selectors import get_visible_locations
+
+BATCH_SIZE = 1000
+IMPORTED_FIELDS = [
+    "label",
+    "category",
+    "area",
+    "make",
+    "model",
+    "serial",
+    "installed_on",
+    "warranty_ends_on",
+    "replacement_cost",
+]
+
+
+@transaction.atomic
+def import_equipment(
+    *, user: User, location_id: UUID, file: File, dry_run: bool
+) -> ImportReport:
+    """Create the file's new units and update the others. Empty cells erase nothing."""
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    locations = get_visible_locations(user=user)
+    if not dry_run:
+        # Names aren't unique, so two imports at once would both create a new unit.
+        locations = locations.select_for_update(no_key=True)
+    location = get_by_id(locations, location_id)
+    require_active_location(location)
+    table = read_table(file, COLUMNS)
+    reader = EquipmentReader(location=location, rows=table.rows)
+    if errors := collect_row_errors(table.rows, reader.read_row):
+        return ImportReport(errors=errors, ignored_headings=table.ignored_headings)
+
+    records = reader.records
+    if not dry_run:
+        _save_units(records)
+    created_count = sum(record.is_new for record in records)
+    return ImportReport(
+        created_count=created_count,
+        updated_count=len(records) - created_count,
+        preview=[
+            build_preview_item(record, currency=location.organisation.currency)
+            for record in records[:MAX_PREVIEW_COUNT]
+        ],
+        ignored_headings=table.ignored_headings,
+    )
+
+
+def _save_units(records: Sequence[UnitRecord]) -> None:
+    Equipment.objects.bulk_create(
+        [record.unit for record in records],
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=IMPORTED_FIELDS,
+    )
+    for record in records:
+        if record.stored_label:
+            replace_search_name(
+                record.unit.jobs.all(),
+                old_name=record.stored_label,
+                new_name=record.unit.label,
+            )

@@ -1,0 +1,45 @@
+from django.http import HttpResponse
+from django.utils.translation import pgettext
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.downloads import FileView
+from apps.common.requests import get_user, parse_body
+from apps.common.roles import Role, require_role
+from apps.imports.category_names import CategoryIndex
+from apps.imports.equipment.columns import COLUMNS
+from apps.imports.equipment.serializers import EquipmentImportInputSerializer
+from apps.imports.equipment.services import import_equipment
+from apps.imports.spreadsheets.serializers import ImportReportSerializer
+from apps.imports.spreadsheets.templates import XLSX_RESPONSES, build_template_response
+
+
+class EquipmentImportView(APIView):
+    parser_classes = (CamelCaseMultiPartParser,)
+
+    @extend_schema(
+        operation_id="import_equipment",
+        request=EquipmentImportInputSerializer,
+        responses=ImportReportSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, EquipmentImportInputSerializer)
+        report = import_equipment(user=get_user(request), **body)
+        return Response(ImportReportSerializer(report).data)
+
+
+class EquipmentImportTemplateView(FileView):
+    @extend_schema(
+        operation_id="get_equipment_import_template", responses=XLSX_RESPONSES
+    )
+    def get(self, request: Request) -> HttpResponse:
+        require_role(get_user(request), Role.APPROVER, Role.COORDINATOR)
+        choices = CategoryIndex(includes_groups=False).choices
+        return build_template_response(
+            title=pgettext("plural", "Equipment"),
+            columns=COLUMNS,
+            service_names=[choice.name for choice in choices],
+        )

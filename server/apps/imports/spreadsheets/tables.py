@@ -1,0 +1,186 @@
+"""Finds the table in a spreadsheet and reads its rows by column."""
+
+import csv
+import re
+from collections.abc import Callable, Mapping, Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from itertools import islice
+from typing import TypeVar
+
+from django.core.files import File
+from django.utils.text import Truncator
+from django.utils.translation import gettext as _
+from django_stubs_ext import StrOrPromise
+
+from apps.common.text import normalise_text
+from apps.imports.spreadsheets.files import (
+    MAX_ROW_COUNT,
+    Cell,
+    Grid,
+    build_file_error,
+    build_too_large_error,
+    read_grids,
+)
+
+MAX_TITLE_ROW_COUNT = 20
+
+ValueT = TypeVar("ValueT")
+
+
+class InvalidRowError(Exception):
+    """Its message tells the user what to correct in one row."""
+
+
+@dataclass(frozen=True, eq=False)
+class Column:
+    label: StrOrPromise
+    # The accepted headings, separated by commas, with `label` in each language.
+    headings: str
+    # Tells the user, in the template, what the column holds.
+    hint: StrOrPromise
+    is_required: bool = False
+
+
+@dataclass(frozen=True)
+class Row:
+    number: int
+    # The non-empty cells.
+    cells: Mapping[Column, Cell]
+
+    def parse_required(
+        self, column: Column, parser: Callable[[Cell], ValueT]
+    ) -> ValueT:
+        if column not in self.cells:
+            raise InvalidRowError(_("Fill in “%(column)s”.") % {"column": column.label})
+        try:
+            return parser(self.cells[column])
+        except InvalidRowError as error:
+            raise InvalidRowError(f"{column.label}: {error}") from None
+
+    def parse_optional(
+        self, column: Column, parser: Callable[[Cell], ValueT]
+    ) -> ValueT | None:
+        return self.parse_required(column, parser) if column in self.cells else None
+
+
+@dataclass(frozen=True)
+class Table:
+    rows: list[Row]
+    ignored_headings: list[str]
+
+
+@dataclass(frozen=True)
+class Header:
+    row_number: int
+    headings: list[str]
+    # The column that each heading names, or None for an unknown heading.
+    columns: list[Column | None]
+    missing_columns: list[Column]
+    following_rows: Grid
+
+
+def read_table(file: File, columns: Sequence[Column]) -> Table:
+    """Read the rows under the first row that names every required column."""
+    header = _select_header([_find_header(grid, columns) for grid in read_grids(file)])
+    rows = _read_rows(header)
+    if not rows:
+        raise build_file_error(_("This file has no rows under its headings."))
+    ignored_headings = [
+        Truncator(heading).chars(60)
+        for heading, column in zip(header.headings, header.columns, strict=True)
+        if heading and column is None
+    ]
+    return Table(rows, ignored_headings)
+
+
+def normalise_name(name: str) -> str:
+    """Reduce a heading or a keyword to its letters and digits, for look-up."""
+    return re.sub(r"[\W_]", "", normalise_text(name.replace("&", "and")))
+
+
+def quote_value(value: Cell) -> str:
+    return f"“{Truncator(str(value)).chars(60)}”"
+
+
+def _find_header(grid: Grid, columns: Sequence[Column]) -> Header:
+    """Return the early row of `grid` that lacks the fewest required columns."""
+    columns_by_heading = {
+        normalise_name(heading): column
+        for column in columns
+        for heading in column.headings.split(",")
+    }
+    required_columns = [column for column in columns if column.is_required]
+    best_header = Header(0, [], [], required_columns, grid)
+    # Quoted fields are malformed under any delimiter but the file's own.
+    with suppress(csv.Error):
+        for row_number, cells in islice(grid, MAX_TITLE_ROW_COUNT + 1):
+            headings = [str(cell) for cell in cells]
+            found = [
+                # A heading may end with a note, as in "Trip fee (per visit)".
+                columns_by_heading.get(normalise_name(heading.partition("(")[0]))
+                for heading in headings
+            ]
+            missing = [column for column in required_columns if column not in found]
+            if len(missing) < len(best_header.missing_columns):
+                best_header = Header(row_number, headings, found, missing, grid)
+            if not missing:
+                break
+    return best_header
+
+
+def _select_header(headers: Sequence[Header]) -> Header:
+    if sum(not header.missing_columns for header in headers) > 1:
+        raise build_file_error(
+            _("More than one sheet has these columns. Put every row on one sheet.")
+        )
+    header = min(headers, key=lambda header: len(header.missing_columns))
+    if header.missing_columns:
+        labels = ", ".join(str(column.label) for column in header.missing_columns)
+        raise build_file_error(
+            _("We couldn't find these columns: %(labels)s. See the template.")
+            % {"labels": labels}
+        )
+    for column in header.columns:
+        if column and header.columns.count(column) > 1:
+            raise build_file_error(
+                _("More than one column holds “%(column)s”. Keep only one.")
+                % {"column": column.label}
+            )
+    return header
+
+
+def _read_rows(header: Header) -> list[Row]:
+    rows: list[Row] = []
+    row_number = header.row_number
+    try:
+        for row_number, cells in header.following_rows:
+            if len(rows) == MAX_ROW_COUNT:
+                raise build_too_large_error()
+            rows.append(_build_row(header, row_number, cells))
+    except csv.Error:
+        raise build_file_error(
+            _("Row %(row)d has a quotation mark that is misplaced or never closed.")
+            % {"row": row_number + 1}
+        ) from None
+    return rows
+
+
+def _build_row(header: Header, row_number: int, cells: list[Cell]) -> Row:
+    # An unquoted delimiter shifts every later value into the wrong column.
+    if any(cell != "" for cell in cells[len(header.columns) :]):
+        raise build_file_error(
+            _(
+                "Row %(row)d has more values than there are headings. Add the missing "
+                "heading, or put quotes around a value that contains a comma."
+            )
+            % {"row": row_number}
+        )
+    return Row(
+        row_number,
+        {
+            column: cell
+            for column, cell in zip(header.columns, cells, strict=False)
+            if column and cell != ""
+        },
+    )

@@ -1,0 +1,57 @@
+from collections.abc import Iterable, Sequence
+from io import BytesIO
+
+from django.http import HttpResponse
+from django.utils.translation import gettext as _
+from drf_spectacular.types import OpenApiTypes
+from openpyxl import Workbook
+from openpyxl.styles import Font
+from openpyxl.styles.numbers import FORMAT_TEXT
+from openpyxl.utils import get_column_letter
+
+from apps.common.downloads import build_attachment_headers
+from apps.imports.spreadsheets.tables import Column
+
+XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+XLSX_RESPONSES = {(200, XLSX_TYPE): OpenApiTypes.BINARY}
+MIN_COLUMN_WIDTH = 24
+
+
+def build_template_response(
+    *, title: str, columns: Sequence[Column], service_names: Iterable[str]
+) -> HttpResponse:
+    """Return a workbook with an empty table, a guide to it and the service names."""
+    workbook = Workbook()
+    workbook.remove(workbook.worksheets[0])
+    _add_sheet(workbook, title, [[str(column.label) for column in columns]])
+    _add_sheet(
+        workbook,
+        _("Guide"),
+        [
+            [_("Column"), _("What to enter")],
+            *([str(column.label), str(column.hint)] for column in columns),
+        ],
+    )
+    _add_sheet(
+        workbook, _("Services"), [[_("Services")], *([name] for name in service_names)]
+    )
+    content = BytesIO()
+    workbook.save(content)
+    return HttpResponse(
+        content.getvalue(),
+        content_type=XLSX_TYPE,
+        headers=build_attachment_headers(f"{title.lower()}.xlsx"),
+    )
+
+
+def _add_sheet(workbook: Workbook, title: str, rows: Sequence[Sequence[str]]) -> None:
+    sheet = workbook.create_sheet(title)
+    for row in rows:
+        sheet.append(row)
+    sheet.freeze_panes = "A2"
+    for column_number, values in enumerate(zip(*rows, strict=True), start=1):
+        sheet.cell(1, column_number).font = Font(bold=True)
+        dimension = sheet.column_dimensions[get_column_letter(column_number)]
+        dimension.width = max(MIN_COLUMN_WIDTH, *map(len, values))
+        # As text, postcodes and serial numbers keep their leading zeros.
+        dimension.number_format = FORMAT_TEXT

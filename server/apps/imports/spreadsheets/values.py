@@ -1,0 +1,169 @@
+"""Parsers for one cell. Each raises InvalidRowError instead of guessing."""
+
+import re
+import unicodedata
+from datetime import UTC, date, datetime
+from decimal import Decimal
+from functools import cache
+from typing import Any
+
+from babel.numbers import get_currency_symbol
+from dateutil import parser as date_parser
+from django.utils.translation import gettext as _
+from rest_framework import serializers
+
+from apps.common.fields import MAX_INPUT_AMOUNT, SUPPORTED_YEARS
+from apps.common.money import round_money
+from apps.common.postcodes import AREA_POSTCODE, normalise_area_postcode
+from apps.imports.spreadsheets.files import Cell
+from apps.imports.spreadsheets.tables import InvalidRowError, quote_value
+
+CURRENCY_SIGN = r"[A-Z]{3}|[A-Z]{0,2}\$|[€£¥]"
+AMOUNT = re.compile(
+    rf"(?P<prefix>{CURRENCY_SIGN})? ?(?P<number>[.,]?\d[\d.,' ]{{0,20}}?)"
+    rf" ?(?P<suffix>{CURRENCY_SIGN})?(?: ?/ ?(?:H|HR|HOUR|HORA))?"
+)
+NUMBER = re.compile(
+    r"(?P<units>\d*|\d{1,3}(?P<separator>[.,' ])\d{3})"
+    r"(?:(?!(?P=separator))[.,](?P<fraction>\d+))?"
+)
+AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
+# Not ambiguous: a spreadsheet exports 3000 in a dollar format as $3,000.
+DOLLAR_THOUSANDS = re.compile(r"(\$ ?[1-9]\d{0,2}),(\d{3})$")
+
+LIST_SEPARATOR = re.compile(r"[,;|/\n]")
+SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d{4})\s+(?=\d{4})")
+FIVE_DIGIT_POSTCODE_COUNTRIES = {"DE", "ES", "FI", "FR", "IT", "MX", "US"}
+
+MONTH_FIRST_COUNTRIES = {"AS", "GU", "MP", "PA", "PH", "PR", "US", "VI"}
+NUMERIC_DATE = re.compile(r"(?P<first_number>\d{1,2})[/. -]\d{1,2}[/. -]\d")
+MAX_DATE_LENGTH = 60
+# dateutil takes a missing day, month or year from a default, so only a complete date
+# gives the same result with both of these.
+DATE_DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 3, tzinfo=UTC))
+
+
+class BilingualDateNames(date_parser.parserinfo):
+    JUMP = [*date_parser.parserinfo.JUMP, "de", "del"]
+    # The stubs allow at most three names for a month.
+    MONTHS: list[Any] = [
+        ("Jan", "January", "ene", "enero"),
+        ("Feb", "February", "febrero"),
+        ("Mar", "March", "marzo"),
+        ("Apr", "April", "abr", "abril"),
+        ("May", "mayo"),
+        ("Jun", "June", "junio"),
+        ("Jul", "July", "julio"),
+        ("Aug", "August", "ago", "agosto"),
+        ("Sep", "Sept", "September", "septiembre"),
+        ("Oct", "October", "octubre"),
+        ("Nov", "November", "noviembre"),
+        ("Dec", "December", "dic", "diciembre"),
+    ]
+
+
+def parse_text(cell: Cell, *, field: serializers.Field) -> str:
+    """Return the cell as one line, validated by the API's `field` for that value."""
+    words = unicodedata.normalize("NFC", str(cell)).split()
+    try:
+        return field.run_validation(" ".join(words))
+    except serializers.ValidationError as error:
+        reason = next(iter(error.detail))
+        raise InvalidRowError(f"{quote_value(cell)}. {reason}") from None
+
+
+def parse_amount(cell: Cell, *, currency: str) -> Decimal:
+    amount = cell if isinstance(cell, Decimal) else _parse_amount_text(cell, currency)
+    if not 0 <= amount <= MAX_INPUT_AMOUNT:
+        raise _build_error(_("%(value)s must be between 0 and 999999.99."), cell)
+    return round_money(amount)
+
+
+def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
+    text = unicodedata.normalize("NFKC", str(cell))
+    has_five_digits = country in FIVE_DIGIT_POSTCODE_COUNTRIES
+    # A spreadsheet reads a lone 02134 or 021341001 as a number and drops the zero.
+    if has_five_digits and re.fullmatch(r"[1-9](\d{3}|\d{7})", text):
+        text = f"0{text}"
+    postcodes = []
+    for entry in split_list(SPACE_BETWEEN_NUMBERS.sub(",", text)):
+        postcode = normalise_area_postcode(entry)
+        if has_five_digits and not re.fullmatch(r"[0-9]{5}", postcode):
+            raise _build_error(_("%(value)s is not a five-digit postcode."), entry)
+        if not AREA_POSTCODE.fullmatch(entry):
+            raise _build_error(_("%(value)s is not a postcode."), entry)
+        postcodes.append(postcode)
+    return postcodes
+
+
+def parse_date(cell: Cell, *, country: str) -> date:
+    """Read 01/02/2024 in the order of day and month that `country` uses."""
+    text = str(cell)
+    numeric_date = NUMERIC_DATE.match(text)
+    if numeric_date is None:
+        return _parse_complete_date(text, is_day_first=False)
+    is_day_first = country not in MONTH_FIRST_COUNTRIES
+    parsed_date = _parse_complete_date(text, is_day_first=is_day_first)
+    # 14/03/2021 in a month-first country means that the file's 02/01/2019 is misread.
+    expected_first_number = parsed_date.day if is_day_first else parsed_date.month
+    if int(numeric_date["first_number"]) != expected_first_number:
+        raise _build_error(
+            _("%(value)s has day and month swapped. Write every date like 2024-03-31."),
+            text,
+        )
+    return parsed_date
+
+
+def split_list(text: str) -> list[str]:
+    return [entry.strip() for entry in LIST_SEPARATOR.split(text) if entry.strip()]
+
+
+def _parse_complete_date(text: str, *, is_day_first: bool) -> date:
+    names = BilingualDateNames(dayfirst=is_day_first)
+    error = _build_error(_("%(value)s is not a date, such as 2024-03-31."), text)
+    if len(text) > MAX_DATE_LENGTH:
+        raise error
+    try:
+        first_date, second_date = (
+            date_parser.parse(text, names, default=default, ignoretz=True).date()
+            for default in DATE_DEFAULTS
+        )
+    except (ValueError, ArithmeticError):
+        raise error from None
+    if first_date != second_date or first_date.year not in SUPPORTED_YEARS:
+        raise error
+    return first_date
+
+
+def _parse_amount_text(text: str, currency: str) -> Decimal:
+    normalised_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())
+    amount = AMOUNT.fullmatch(DOLLAR_THOUSANDS.sub(r"\1\2", normalised_text))
+    number = NUMBER.fullmatch(amount["number"]) if amount else None
+    if amount is None or number is None:
+        raise _build_error(_("%(value)s is not an amount, such as 95.50."), text)
+    if AMBIGUOUS_NUMBER.fullmatch(amount["number"]):
+        raise _build_error(
+            _("%(value)s could be thousands or decimals. Write it like 1250 or 1.25."),
+            text,
+        )
+    for sign in filter(None, amount.group("prefix", "suffix")):
+        if sign not in _get_currency_signs(currency):
+            raise InvalidRowError(
+                _("%(value)s is not in %(currency)s.")
+                % {"value": quote_value(text), "currency": currency}
+            )
+    units = re.sub(r"\D", "", number["units"])
+    return Decimal(f"{units}.{number['fraction'] or 0}")
+
+
+@cache
+def _get_currency_signs(currency: str) -> set[str]:
+    symbol = get_currency_symbol(currency, locale="en")
+    # Dollars, and the pesos that have no symbol in English, are "$" at home.
+    if symbol.endswith("$") or symbol == currency:
+        return {currency, symbol, "$", f"{currency[:2]}$"}
+    return {currency, symbol}
+
+
+def _build_error(message: str, value: Cell) -> InvalidRowError:
+    return InvalidRowError(message % {"value": quote_value(value)})

@@ -1,0 +1,124 @@
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from django.core.files import File
+from django.db import connection, transaction
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from apps.accounts.models import Invite, User
+from apps.accounts.services.invites import invite_vendors
+from apps.common.errors import NotFoundError
+from apps.common.roles import Role, require_role
+from apps.common.text import normalise_text
+from apps.imports.spreadsheets.reports import (
+    MAX_PREVIEW_COUNT,
+    ImportReport,
+    collect_row_errors,
+)
+from apps.imports.spreadsheets.tables import read_table
+from apps.imports.vendors.columns import COLUMNS
+from apps.imports.vendors.preview import build_preview_item
+from apps.imports.vendors.reader import (
+    CONTACT_COLUMNS,
+    VendorReader,
+    VendorRecord,
+)
+from apps.vendors.models import RateCard, Vendor
+from apps.vendors.selectors import get_visible_vendors
+from apps.vendors.services import BATCH_SIZE, upsert_rate_cards
+
+
+@dataclass(frozen=True, kw_only=True)
+class VendorImportReport(ImportReport):
+    # The saved vendors that have a dispatch address, but no user or valid invite.
+    invitable_vendor_ids: list[UUID] = field(default_factory=list)
+
+
+@transaction.atomic
+def import_vendors(
+    *, user: User, file: File, dry_run: bool, country: str
+) -> VendorImportReport:
+    """Create the file's new vendors and add to the others, matched by name."""
+    require_role(user, Role.COORDINATOR)
+    table = read_table(file, COLUMNS)
+    if not dry_run:
+        _lock_vendor_import()
+    reader = VendorReader(
+        existing_vendors=get_visible_vendors(user=user), country=country
+    )
+    if errors := collect_row_errors(table.rows, reader.read_row):
+        return VendorImportReport(
+            errors=errors, ignored_headings=table.ignored_headings
+        )
+
+    records = list(reader.records.values())
+    if not dry_run:
+        _save_vendors(records)
+        _save_rate_cards(records)
+    created_count = sum(record.is_new for record in records)
+    return VendorImportReport(
+        created_count=created_count,
+        updated_count=len(records) - created_count,
+        preview=[build_preview_item(record) for record in records[:MAX_PREVIEW_COUNT]],
+        ignored_headings=table.ignored_headings,
+        invitable_vendor_ids=[] if dry_run else _get_invitable_vendor_ids(records),
+    )
+
+
+def invite_imported_vendors(*, user: User, vendor_ids: Collection[UUID]) -> int:
+    """Return the number of invites sent."""
+    require_role(user, Role.COORDINATOR)
+    vendors = get_visible_vendors(user=user).filter(pk__in=vendor_ids)
+    if len(vendors) < len(set(vendor_ids)):
+        raise NotFoundError
+    return invite_vendors(user=user, vendors=vendors)
+
+
+def _lock_vendor_import() -> None:
+    """Names aren't unique, so two imports at once would both create a new vendor."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtext('vendor_import'))")
+
+
+def _save_vendors(records: Sequence[VendorRecord]) -> None:
+    for record in records:
+        record.vendor.normalised_name = normalise_text(record.vendor.name)
+        record.vendor.service_area_postcodes = sorted(record.postcodes)
+        for field_name, value in record.contact_values.items():
+            setattr(record.vendor, field_name, value)
+    Vendor.objects.bulk_create(
+        [record.vendor for record in records],
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["service_area_postcodes", *CONTACT_COLUMNS],
+    )
+
+
+def _save_rate_cards(records: Sequence[VendorRecord]) -> None:
+    upsert_rate_cards(
+        [
+            RateCard(
+                vendor=record.vendor, category_id=category_id, **vars(service.prices)
+            )
+            for record in records
+            for (category_id, _currency), service in record.services.items()
+        ]
+    )
+
+
+def _get_invitable_vendor_ids(records: Sequence[VendorRecord]) -> list[UUID]:
+    valid_invites = Invite.objects.filter(
+        vendor=OuterRef("pk"), used_at=None, expires_at__gt=timezone.now()
+    )
+    vendors = (
+        Vendor.objects.filter(
+            pk__in=[record.vendor.id for record in records], active=True
+        )
+        .exclude(dispatch_email="")
+        .exclude(users__is_active=True)
+        .exclude(Exists(valid_invites))
+    )
+    return list(vendors.values_list("id", flat=True))

@@ -1,0 +1,62 @@
+from django.http import HttpResponse
+from django.utils.translation import gettext as _
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.downloads import FileView
+from apps.common.requests import get_user, parse_body
+from apps.common.roles import Role, require_role
+from apps.imports.category_names import CategoryIndex
+from apps.imports.spreadsheets.templates import XLSX_RESPONSES, build_template_response
+from apps.imports.vendors.columns import COLUMNS
+from apps.imports.vendors.serializers import (
+    VendorImportInputSerializer,
+    VendorImportReportSerializer,
+    VendorInvitesInputSerializer,
+    VendorInvitesSerializer,
+)
+from apps.imports.vendors.services import (
+    import_vendors,
+    invite_imported_vendors,
+)
+
+
+class VendorImportView(APIView):
+    parser_classes = (CamelCaseMultiPartParser,)
+
+    @extend_schema(
+        operation_id="import_vendors",
+        request=VendorImportInputSerializer,
+        responses=VendorImportReportSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, VendorImportInputSerializer)
+        report = import_vendors(user=get_user(request), **body)
+        return Response(VendorImportReportSerializer(report).data)
+
+
+class VendorImportTemplateView(FileView):
+    @extend_schema(operation_id="get_vendor_import_template", responses=XLSX_RESPONSES)
+    def get(self, request: Request) -> HttpResponse:
+        require_role(get_user(request), Role.COORDINATOR)
+        choices = CategoryIndex(includes_groups=True).choices
+        return build_template_response(
+            title=_("Vendors"),
+            columns=COLUMNS,
+            service_names=[choice.name for choice in choices],
+        )
+
+
+class VendorInvitesView(APIView):
+    @extend_schema(
+        operation_id="invite_vendors",
+        request=VendorInvitesInputSerializer,
+        responses=VendorInvitesSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, VendorInvitesInputSerializer)
+        invited_count = invite_imported_vendors(user=get_user(request), **body)
+        return Response(VendorInvitesSerializer({"invited_count": invited_count}).data)

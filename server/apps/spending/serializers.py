@@ -1,0 +1,66 @@
+from datetime import date
+from typing import Any
+
+from django.utils.translation import gettext as _
+from rest_framework import serializers
+
+from apps.common.fields import DateInputField, EnumField, MoneyField
+from apps.spending.breakdowns import SpendingDimension
+from apps.spending.selectors import list_first_days
+
+MAX_MONTH_COUNT = 60
+
+
+class PeriodQuerySerializer(serializers.Serializer):
+    date_from = DateInputField(required=False)
+    date_to = DateInputField(required=False)
+    location_id = serializers.UUIDField(required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if attrs.get("date_from", date.min) > attrs.get("date_to", date.max):
+            raise serializers.ValidationError(
+                {"date_to": _("Choose an end date on or after the start date.")}
+            )
+        return attrs
+
+
+class SpendingQuerySerializer(PeriodQuerySerializer):
+    date_from = DateInputField()
+    date_to = DateInputField()
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if len(list_first_days(attrs["date_from"], attrs["date_to"])) > MAX_MONTH_COUNT:
+            message = _("Choose a period of at most %(count)s months.")
+            raise serializers.ValidationError(
+                {"date_to": message % {"count": MAX_MONTH_COUNT}}
+            )
+        return super().validate(attrs)
+
+
+class BreakdownQuerySerializer(PeriodQuerySerializer):
+    dimension = EnumField(SpendingDimension)
+
+
+class SpendingTotalSerializer(serializers.Serializer):
+    total = MoneyField()
+    job_count = serializers.IntegerField()
+
+
+class MonthSpendingSerializer(SpendingTotalSerializer):
+    first_day = serializers.DateField()
+    planned_total = MoneyField()
+
+
+class SpendingSerializer(SpendingTotalSerializer):
+    planned_total = MoneyField()
+    currency = serializers.CharField()
+    months = MonthSpendingSerializer(many=True)
+
+
+class BreakdownRowSerializer(SpendingTotalSerializer):
+    key = serializers.CharField(
+        allow_null=True,
+        help_text="An ID, a category group, `planned` or `unplanned`. "
+        "Null for the jobs without equipment.",
+    )
+    name = serializers.CharField()

@@ -1,0 +1,48 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from apps.common.pagination import (
+    PageQuerySerializer,
+    build_list_response,
+    build_page_schema,
+    get_page,
+)
+from apps.common.requests import get_user, parse_query
+from apps.spending.breakdowns import add_names, get_breakdown_rows
+from apps.spending.selectors import get_spending
+from apps.spending.serializers import (
+    BreakdownQuerySerializer,
+    BreakdownRowSerializer,
+    SpendingQuerySerializer,
+    SpendingSerializer,
+)
+
+
+class SpendingView(APIView):
+    @extend_schema(
+        operation_id="get_spending",
+        parameters=[SpendingQuerySerializer],
+        responses=SpendingSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, SpendingQuerySerializer)
+        spending = get_spending(user=get_user(request), **query)
+        return Response(SpendingSerializer(spending).data)
+
+
+class SpendingBreakdownView(APIView):
+    @extend_schema(
+        operation_id="list_spending_breakdown",
+        parameters=[BreakdownQuerySerializer, PageQuerySerializer],
+        responses=build_page_schema(BreakdownRowSerializer),
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, BreakdownQuerySerializer)
+        totals = get_breakdown_rows(user=get_user(request), **query)
+        page = get_page(request, totals, ordering=("-total", "key"))
+        rows = add_names(rows=page.rows, dimension=query["dimension"])
+        return build_list_response(
+            BreakdownRowSerializer(rows, many=True), next_url=page.next_url
+        )
