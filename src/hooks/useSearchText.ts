@@ -1,15 +1,17 @@
-import { useDebouncedValue } from "hooks/useDebouncedValue"
 import { useState } from "react"
+import { useDebounce } from "use-debounce"
+
+const DEBOUNCE_DELAY_MS = 250
 
 type SearchText = {
-  /** The field's content. */
   text: string
   setText(text: string): void
-  /** The value to send, which changes once typing pauses. */
+  /** `text`, trimmed and debounced, for the request. */
   search: string
 }
 
 export function useSearchText(): SearchText {
   const [text, setText] = useState("")
-  return { text, setText, search: useDebouncedValue(text.trim()) }
+  const [search] = useDebounce(text.trim(), DEBOUNCE_DELAY_MS)
+  return { text, setText, search }
 }

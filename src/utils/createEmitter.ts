@@ -1,17 +1,22 @@
+import { EventEmitter } from "eventemitter3"
+
 type Emitter<Payload> = {
   emit(payload: Payload): void
   /** Returns the function that removes `listener`. */
   subscribe(listener: (payload: Payload) => void): () => void
 }
 
+/** Adapts one event to the `subscribe` signature of `useSyncExternalStore`. */
 export function createEmitter<Payload = void>(): Emitter<Payload> {
-  const listeners = new Set<(payload: Payload) => void>()
+  const emitter = new EventEmitter<"event">()
   return {
-    emit: (payload) => listeners.forEach((listener) => listener(payload)),
+    emit(payload) {
+      emitter.emit("event", payload)
+    },
     subscribe(listener) {
-      listeners.add(listener)
+      emitter.on("event", listener)
       return () => {
-        listeners.delete(listener)
+        emitter.off("event", listener)
       }
     },
   }

@@ -7,8 +7,8 @@ type EventSocketOptions = {
   getAccessToken(): Promise<string>
   onEvent(event: SocketEvent): void
   /**
-   * Events may have been missed. Follows every connection attempt, so the app
-   * still updates on a network that blocks WebSockets.
+   * Called after every connection attempt, since events may have been missed.
+   * The app therefore still updates on a network that blocks WebSockets.
    */
   onResyncRequired(): void
 }
@@ -30,7 +30,11 @@ function closeSocket(socket: WebSocket): void {
   socket.close()
 }
 
-/** Keeps a socket to `/events` open, until the returned function is called. */
+/**
+ * Keeps a socket to `/events` open, until the returned function is called.
+ * partysocket can't replace this: it needs a global `MessageEvent`, which React
+ * Native lacks, and leaks a socket that Android closes during the handshake.
+ */
 export function openEventSocket({
   apiUrl,
   getAccessToken,
@@ -72,7 +76,7 @@ export function openEventSocket({
     onResyncRequired()
   }
 
-  /** A socket stays open and silent after the phone changes networks. */
+  /** Detects a half-open socket, which a change of network leaves behind. */
   function sendHeartbeat(): void {
     if (isAwaitingPong) return reconnect()
     isAwaitingPong = true

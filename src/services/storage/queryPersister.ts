@@ -12,7 +12,7 @@ export const QUERY_CACHE_KEY = "queryCache"
 export const WRITE_INTERVAL_MS = 5_000
 const MAX_CHARACTER_COUNT = 1_500_000
 
-/** What an offline request needs. These are stored before anything else. */
+/** The queries that the request form needs offline. They are stored first. */
 const ESSENTIAL_PATHS: readonly unknown[] = [
   "/categories",
   "/locations",
@@ -26,6 +26,10 @@ export type QueryPersister = Persister & {
   flush(): void
 }
 
+/**
+ * Throttles writes to WRITE_INTERVAL_MS. TanStack's storage persisters have no
+ * `flush`, so they lose the pending write when the system kills the app.
+ */
 export function createQueryPersister(): QueryPersister {
   let pendingClient: PersistedClient | undefined
   let timeout: ReturnType<typeof setTimeout> | undefined
