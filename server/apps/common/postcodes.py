@@ -8,12 +8,12 @@ DISTRICT_POSTCODE = re.compile(
 )
 
 
-def normalise_postcode(postcode: str) -> str:
+def normalize_postcode(postcode: str) -> str:
     """Return `postcode` as an address shows it: upper case, with single spaces."""
     return " ".join(postcode.upper().split())
 
 
-def normalise_area_postcode(postcode: str) -> str:
+def normalize_area_postcode(postcode: str) -> str:
     """Return the one spelling in which a service area stores `postcode`."""
     compact_postcode = re.sub(r"[\s-]", "", postcode.upper())
     if match := ZIP_PLUS_FOUR.fullmatch(compact_postcode):
@@ -25,6 +25,6 @@ def normalise_area_postcode(postcode: str) -> str:
 
 def get_covering_area_postcodes(postcode: str) -> list[str]:
     """Return the service area entries that cover an address with `postcode`."""
-    area_postcode = normalise_area_postcode(postcode)
+    area_postcode = normalize_area_postcode(postcode)
     district, _, unit = area_postcode.partition(" ")
     return [area_postcode, district] if unit else [area_postcode]

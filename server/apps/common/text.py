@@ -1,7 +1,7 @@
 import unicodedata
 
 
-def normalise_text(text: str) -> str:
+def normalize_text(text: str) -> str:
     """Return `text` without case, accents or repeated white space, for matching."""
     decomposed = unicodedata.normalize("NFKD", text)
     unaccented = "".join(

@@ -35,33 +35,35 @@ class ReplacementAdvice:
 
 
 def get_replacement_advice(
-    unit: Equipment, *, quote_total: Decimal = ZERO
+    equipment: Equipment, *, quote_total: Decimal = ZERO
 ) -> ReplacementAdvice | None:
     """Return None when the rule isn't met, or when one of its inputs is unknown."""
-    service_life_years = unit.category.service_life_years
-    if not (service_life_years and unit.installed_on and unit.replacement_cost):
+    service_life_years = equipment.category.service_life_years
+    if not (
+        service_life_years and equipment.installed_on and equipment.replacement_cost
+    ):
         return None
-    today = unit.location.get_local_date()
+    today = equipment.location.get_local_date()
     half_service_life = relativedelta(months=service_life_years * 6)
-    if today <= unit.installed_on + half_service_life:
+    if today <= equipment.installed_on + half_service_life:
         return None
 
-    repairs = unit.jobs.filter(
+    repairs = equipment.jobs.filter(
         IS_COMPLETED_REPAIR, spent_on__gt=today - REPAIR_COST_PERIOD
     )
     advice = ReplacementAdvice(
-        age_years=relativedelta(today, unit.installed_on).years,
+        age_years=relativedelta(today, equipment.installed_on).years,
         service_life_years=service_life_years,
         repair_total=repairs.aggregate(total=Sum("amount", default=ZERO))["total"],
         quote_total=quote_total,
-        replacement_cost=unit.replacement_cost,
+        replacement_cost=equipment.replacement_cost,
     )
-    return advice if advice.total > unit.replacement_cost / 2 else None
+    return advice if advice.total > equipment.replacement_cost / 2 else None
 
 
-def get_quote_advice(*, job: Job, unit: Equipment) -> ReplacementAdvice | None:
+def get_quote_advice(*, job: Job, equipment: Equipment) -> ReplacementAdvice | None:
     """Return the advice for the repair quote that awaits a decision on `job`."""
     quote = job.quotes.filter(status=QuoteStatus.PENDING).first()
     if quote is None or is_routine_job(job):
         return None
-    return get_replacement_advice(unit, quote_total=quote.total)
+    return get_replacement_advice(equipment, quote_total=quote.total)

@@ -33,27 +33,30 @@ class EquipmentHistory:
 
 
 def get_equipment_history(*, user: User, equipment_id: UUID) -> EquipmentHistory:
-    units = get_visible_equipment(user=user)
-    unit = get_by_id(
-        units.select_related("category", "location__organisation"), equipment_id
+    equipment_list = get_visible_equipment(user=user)
+    equipment = get_by_id(
+        equipment_list.select_related("category", "location__organisation"),
+        equipment_id,
     )
-    totals = unit.jobs.aggregate(
+    totals = equipment.jobs.aggregate(
         job_count=Count("pk"),
         repair_count=Count("pk", filter=IS_COMPLETED_REPAIR),
         total_spent=Sum("amount", filter=Q(spent_on__isnull=False), default=ZERO),
     )
-    fixes = unit.self_check_fixes.select_related("created_by").order_by("-created_at")
+    fixes = equipment.self_check_fixes.select_related("created_by").order_by(
+        "-created_at"
+    )
     return EquipmentHistory(
         **totals,
-        currency=unit.location.organisation.currency,
-        timezone=unit.location.timezone,
-        advice=get_replacement_advice(unit),
-        jobs=_list_jobs(user, unit),
+        currency=equipment.location.organisation.currency,
+        timezone=equipment.location.timezone,
+        advice=get_replacement_advice(equipment),
+        jobs=_list_jobs(user, equipment),
         self_check_fixes=list(fixes[:MAX_ENTRY_COUNT]),
     )
 
 
-def _list_jobs(user: User, unit: Equipment) -> list[dict[str, Any]]:
+def _list_jobs(user: User, equipment: Equipment) -> list[dict[str, Any]]:
     final_notes = (
         Appointment.objects.filter(job=OuterRef("pk"), is_work_finished=True)
         .order_by("-finished_at")
@@ -61,7 +64,7 @@ def _list_jobs(user: User, unit: Equipment) -> list[dict[str, Any]]:
     )
     jobs = (
         get_job_summaries(user=user)
-        .filter(equipment=unit)
+        .filter(equipment=equipment)
         .annotate(work_note=Subquery(final_notes[:1]))
     )
     return list(jobs.order_by("-created_at")[:MAX_ENTRY_COUNT])

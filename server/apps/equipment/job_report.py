@@ -35,18 +35,20 @@ def get_job_equipment_report(*, user: User, job_id: UUID) -> JobEquipmentReport:
         "category", "equipment__category", "equipment__location"
     )
     job = get_by_id(jobs, job_id)
-    unit = job.equipment
-    if unit is None:
+    equipment = job.equipment
+    if equipment is None:
         raise NotFoundError
-    warnings = get_job_warnings(user=user, job=job, unit=unit)
+    warnings = get_job_warnings(user=user, job=job, equipment=equipment)
     if user.role != Role.VENDOR:
-        return JobEquipmentReport(warnings, advice=get_quote_advice(job=job, unit=unit))
+        return JobEquipmentReport(
+            warnings, advice=get_quote_advice(job=job, equipment=equipment)
+        )
     if not can_see_site_details(user=user, job=job):
         return JobEquipmentReport(warnings)
     service_record = ServiceRecord(
-        installed_on=unit.installed_on,
-        warranty_ends_on=unit.warranty_ends_on,
-        data_plate_photo_id=unit.data_plate_photo_id,
+        installed_on=equipment.installed_on,
+        warranty_ends_on=equipment.warranty_ends_on,
+        data_plate_photo_id=equipment.data_plate_photo_id,
         work_notes=list_past_work_notes(job),
     )
     return JobEquipmentReport(warnings, service_record=service_record)

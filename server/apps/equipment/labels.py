@@ -18,7 +18,7 @@ from apps.common.pdf.document import get_page_size
 from apps.common.pdf.elements import build_text
 from apps.common.pdf.logo import draw_logo
 from apps.common.pdf.styles import (
-    ACCENT_COLOUR,
+    ACCENT_COLOR,
     CAPTION,
     REGULAR_FONT,
     SEMIBOLD_FONT,
@@ -34,7 +34,9 @@ PADDING = 12
 # Includes the blank border that a scanner needs around the code.
 CODE_SIZE = 132
 LOGO_HEIGHT = 13
-UNIT_NAME = ParagraphStyle("unit_name", TITLE, fontSize=14, leading=17, spaceAfter=2)
+EQUIPMENT_NAME = ParagraphStyle(
+    "equipment_name", TITLE, fontSize=14, leading=17, spaceAfter=2
+)
 
 
 @dataclass(frozen=True)
@@ -54,21 +56,23 @@ SHEETS_BY_PAGE_SIZE = {
 }
 
 
-def list_labelled_units(location: Location) -> list[Equipment]:
+def list_labeled_equipment(location: Location) -> list[Equipment]:
     """Return the active units by area, the order in which staff walk past them."""
-    active_units = location.equipment.filter(is_archived=False)
-    units = list(active_units.order_by("area", "label")[: MAX_LABEL_COUNT + 1])
-    if not units:
+    active_equipment = location.equipment.filter(is_archived=False)
+    equipment_list = list(
+        active_equipment.order_by("area", "label")[: MAX_LABEL_COUNT + 1]
+    )
+    if not equipment_list:
         raise ConflictError("no_equipment", _("This location has no equipment yet."))
-    if len(units) > MAX_LABEL_COUNT:
+    if len(equipment_list) > MAX_LABEL_COUNT:
         raise TooLargeError(
             "too_many_labels",
             _("One file holds at most 300 labels. Print each unit's label instead."),
         )
-    return units
+    return equipment_list
 
 
-def render_labels_pdf(location: Location, units: Sequence[Equipment]) -> bytes:
+def render_labels_pdf(location: Location, equipment_list: Sequence[Equipment]) -> bytes:
     page_width, page_height = get_page_size(location.organisation.country)
     sheet = SHEETS_BY_PAGE_SIZE[page_width, page_height]
     column_pitch = sheet.label_width + sheet.column_gap
@@ -85,26 +89,26 @@ def render_labels_pdf(location: Location, units: Sequence[Equipment]) -> bytes:
     canvas.setTitle(_("Equipment labels"))
     # "Fit to page" would move the labels off their stickers.
     canvas.setViewerPreference("PrintScaling", "None")
-    for first_index in range(0, len(units), LABELS_PER_SHEET):
-        page_units = units[first_index : first_index + LABELS_PER_SHEET]
-        for index, unit in enumerate(page_units):
+    for first_index in range(0, len(equipment_list), LABELS_PER_SHEET):
+        page_equipment = equipment_list[first_index : first_index + LABELS_PER_SHEET]
+        for index, equipment in enumerate(page_equipment):
             row_index, column_index = divmod(index, COLUMN_COUNT)
             canvas.saveState()
             canvas.translate(
                 grid_left + column_index * column_pitch,
                 grid_top - (row_index + 1) * sheet.label_height,
             )
-            _draw_label(canvas, sheet, unit)
+            _draw_label(canvas, sheet, equipment)
             canvas.restoreState()
         canvas.showPage()
     canvas.save()
     return buffer.getvalue()
 
 
-def _draw_label(canvas: Canvas, sheet: LabelSheet, unit: Equipment) -> None:
+def _draw_label(canvas: Canvas, sheet: LabelSheet, equipment: Equipment) -> None:
     # Level Q still scans with a quarter of the code greasy or scratched.
     code = QrCode(
-        f"pilotlight://equipment/{unit.id}/request",
+        f"pilotlight://equipment/{equipment.id}/request",
         qrLevel="Q",
         width=CODE_SIZE,
         height=CODE_SIZE,
@@ -117,12 +121,12 @@ def _draw_label(canvas: Canvas, sheet: LabelSheet, unit: Equipment) -> None:
 
     prompt_y = code_y + PADDING
     canvas.setFont(SEMIBOLD_FONT, 8.5)
-    canvas.setFillColor(ACCENT_COLOUR)
+    canvas.setFillColor(ACCENT_COLOR)
     canvas.drawString(CODE_SIZE, prompt_y, _("Not working? Scan to report it."))
 
-    caption = " · ".join(filter(None, [unit.location.name, unit.area]))
+    caption = " · ".join(filter(None, [equipment.location.name, equipment.area]))
     names: list[Flowable] = [
-        build_text(unit.label, UNIT_NAME),
+        build_text(equipment.label, EQUIPMENT_NAME),
         build_text(caption, CAPTION),
     ]
     names_y = prompt_y + PADDING

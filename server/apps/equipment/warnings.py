@@ -42,18 +42,18 @@ class EquipmentWarnings:
     recent_repair: JobRow | None = None
 
 
-def get_units_with_warnings(
+def get_equipment_with_warnings(
     *, user: User, location_id: UUID | None = None
 ) -> QuerySet[Equipment, Any]:
     """Return the flat rows that `list_warnings` takes."""
-    units = get_visible_equipment(user=user).filter(is_archived=False)
+    equipment_list = get_visible_equipment(user=user).filter(is_archived=False)
     if location_id:
         location = get_by_id(get_visible_locations(user=user), location_id)
-        units = units.filter(location=location)
+        equipment_list = equipment_list.filter(location=location)
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
     earliest_local_date = now.date() - timedelta(days=1)
-    rows = units.values(
+    rows = equipment_list.values(
         "id",
         "location_id",
         "warranty_ends_on",
@@ -69,42 +69,48 @@ def get_units_with_warnings(
     )
 
 
-def list_warnings(units: Sequence[dict[str, Any]]) -> list[EquipmentWarnings]:
+def list_warnings(equipment_list: Sequence[dict[str, Any]]) -> list[EquipmentWarnings]:
     """Return the warnings for a request made now about each of `units`."""
     now = timezone.now()
-    job_ids = {unit[key] for unit in units for key in ("open_job_id", "repair_id")}
+    job_ids = {
+        equipment[key]
+        for equipment in equipment_list
+        for key in ("open_job_id", "repair_id")
+    }
     jobs = _select_job_rows(Job.objects.filter(pk__in=job_ids))
     jobs_by_id = {job["id"]: job for job in jobs}
     return [
         EquipmentWarnings(
-            equipment_id=unit["id"],
-            open_job=jobs_by_id.get(unit["open_job_id"]),
+            equipment_id=equipment["id"],
+            open_job=jobs_by_id.get(equipment["open_job_id"]),
             warranty_ends_on=_get_valid_warranty_end(
-                unit["warranty_ends_on"],
-                requested_on=timezone.localdate(now, ZoneInfo(unit["timezone"])),
+                equipment["warranty_ends_on"],
+                requested_on=timezone.localdate(now, ZoneInfo(equipment["timezone"])),
             ),
-            recent_repair=jobs_by_id.get(unit["repair_id"]),
+            recent_repair=jobs_by_id.get(equipment["repair_id"]),
         )
-        for unit in units
+        for equipment in equipment_list
     ]
 
 
-def get_job_warnings(*, user: User, job: Job, unit: Equipment) -> EquipmentWarnings:
+def get_job_warnings(
+    *, user: User, job: Job, equipment: Equipment
+) -> EquipmentWarnings:
     """Return the warnings for `job`. A vendor learns only of its own repair."""
     if is_routine_job(job):
-        return EquipmentWarnings(unit.id)
+        return EquipmentWarnings(equipment.id)
     warranty_ends_on = _get_valid_warranty_end(
-        unit.warranty_ends_on,
-        requested_on=timezone.localdate(job.created_at, unit.location.zone),
+        equipment.warranty_ends_on,
+        requested_on=timezone.localdate(job.created_at, equipment.location.zone),
     )
     repair = _select_job_rows(get_callback_repairs(job)).first()
     if user.role == Role.VENDOR:
         is_own_repair = repair and repair["vendor_id"] == user.vendor_id
         own_repair = repair if is_own_repair else None
-        return EquipmentWarnings(unit.id, None, warranty_ends_on, own_repair)
-    other_jobs = _get_open_jobs().filter(equipment=unit).exclude(pk=job.pk)
+        return EquipmentWarnings(equipment.id, None, warranty_ends_on, own_repair)
+    other_jobs = _get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
     other_job = _select_job_rows(other_jobs).first()
-    return EquipmentWarnings(unit.id, other_job, warranty_ends_on, repair)
+    return EquipmentWarnings(equipment.id, other_job, warranty_ends_on, repair)
 
 
 def _get_open_jobs() -> QuerySet[Job]:

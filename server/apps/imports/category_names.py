@@ -12,7 +12,7 @@ from apps.catalog.models import CategoryGroup, ServiceCategory
 from apps.catalog.selectors import get_active_categories
 from apps.imports.spreadsheets.tables import (
     InvalidRowError,
-    normalise_name,
+    normalize_name,
     quote_value,
 )
 
@@ -39,17 +39,17 @@ class CategoryIndex:
                     self._add_choice(choice)
 
     def _add_choice(self, choice: CategoryChoice) -> None:
-        self._choices_by_key[normalise_name(choice.name)] = choice
+        self._choices_by_key[normalize_name(choice.name)] = choice
         if choice.is_group:
             # Vendor lists name trades, so "Plumbing" means "All Plumbing".
             group_label = choice.categories[0].get_group_display()
-            self._choices_by_key[normalise_name(group_label)] = choice
+            self._choices_by_key[normalize_name(group_label)] = choice
 
     def __contains__(self, name: str) -> bool:
-        return normalise_name(name) in self._choices_by_key
+        return normalize_name(name) in self._choices_by_key
 
     def get_choice(self, name: str) -> CategoryChoice:
-        key = normalise_name(name)
+        key = normalize_name(name)
         if key in self._choices_by_key:
             return self._choices_by_key[key]
         similar_keys = get_close_matches(key, self._choices_by_key, n=1)

@@ -16,7 +16,7 @@ class Audience(Flag):
     VENDOR = auto()
     COORDINATORS = auto()
     RESTAURANT = AUTHOR | APPROVERS
-    BOTH_SIDES = RESTAURANT | VENDOR
+    RESTAURANT_AND_VENDOR = RESTAURANT | VENDOR
 
 
 def build_user_filter(audience: Audience, job: Job, assignment: Assignment | None) -> Q:

@@ -7,7 +7,7 @@ from django.db.models import F, Lookup, Q, QuerySet, Value
 from django.db.models.functions import Replace
 from django.db.models.sql.compiler import SQLCompiler
 
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.jobs.models import Job
 
 
@@ -30,7 +30,7 @@ def build_search_text(job: Job) -> str:
         job.description,
         " ".join(job.category.names.values()),
     ]
-    lines = [normalise_text(value) for value in values]
+    lines = [normalize_text(value) for value in values]
     if job.equipment:
         lines.append(_build_name_line(job.equipment.label))
     if job.vendor:
@@ -40,7 +40,7 @@ def build_search_text(job: Job) -> str:
 
 def build_search_filter(search: str) -> Q:
     """Match the jobs that hold every word of `search`."""
-    words = normalise_text(search).split()
+    words = normalize_text(search).split()
     has_every_word = Q(*(Q(search_text__contains=word) for word in words))
     if len(words) < 2:
         return has_every_word
@@ -59,5 +59,5 @@ def replace_search_name(jobs: QuerySet[Job], *, old_name: str, new_name: str) ->
 
 
 def _build_name_line(name: str) -> str:
-    # Normalised text holds no tab, so a rename cannot match part of a description.
-    return f"\t{normalise_text(name)}\t"
+    # Normalized text holds no tab, so a rename cannot match part of a description.
+    return f"\t{normalize_text(name)}\t"

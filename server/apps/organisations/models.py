@@ -15,7 +15,7 @@ class Organisation(BaseModel):
     country = models.CharField(max_length=2)
     currency = models.CharField(max_length=3)
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
-    # The normalised name, with every location's name and address.
+    # The normalized name, with every location's name and address.
     search_text = models.TextField(blank=True)
 
     class Meta:

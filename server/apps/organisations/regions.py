@@ -11,7 +11,7 @@ from babel.dates import get_timezone_location, get_timezone_name
 from babel.numbers import get_currency_name, get_territory_currencies
 from django.utils.text import capfirst
 
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 
 
 @dataclass(frozen=True)
@@ -49,7 +49,7 @@ def get_countries(language: str) -> list[Country]:
         for code, timezone_codes in _read_timezone_codes_by_country().items()
         if (currencies := get_territory_currencies(code))
     ]
-    return sorted(countries, key=lambda country: normalise_text(country.name))
+    return sorted(countries, key=lambda country: normalize_text(country.name))
 
 
 @cache
@@ -64,7 +64,7 @@ def get_currencies(language: str) -> list[Currency]:
         Currency(code, capfirst(get_currency_name(code, locale=language)))
         for code in codes
     ]
-    return sorted(currencies, key=lambda currency: normalise_text(currency.name))
+    return sorted(currencies, key=lambda currency: normalize_text(currency.name))
 
 
 @cache

@@ -7,7 +7,7 @@ from django.db.models.functions import Coalesce
 from apps.common.errors import ForbiddenError
 from apps.common.queries import get_by_id
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.organisations.models import Equipment, Location, Organisation
 
 if TYPE_CHECKING:
@@ -77,7 +77,7 @@ def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisa
     """
     require_role(user, Role.COORDINATOR)
     organisations = get_visible_organisations(user=user).defer("search_text")
-    for word in normalise_text(search).split():
+    for word in normalize_text(search).split():
         organisations = organisations.filter(search_text__contains=word)
     # A subquery runs only for one page of rows, where a join would group them all.
     location_counts = (

@@ -7,7 +7,7 @@ from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 from apps.common.postcodes import get_covering_area_postcodes
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.vendors.models import RateCard, Vendor
 
 if TYPE_CHECKING:
@@ -42,7 +42,7 @@ def get_vendor_profiles(
 
 def build_vendor_search(search: str) -> Q:
     """Match a vendor by every word of `search` in its name, or by a postcode."""
-    words = normalise_text(search).split()
+    words = normalize_text(search).split()
     if not words:
         return Q()
     has_every_word = Q(*(("normalised_name__contains", word) for word in words))

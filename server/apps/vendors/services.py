@@ -8,10 +8,10 @@ from django.utils.translation import gettext as _
 
 from apps.catalog.models import ServiceCategory
 from apps.common.errors import ConflictError, NotFoundError
-from apps.common.postcodes import normalise_area_postcode
+from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.jobs.search import replace_search_name
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import get_visible_rate_cards, get_visible_vendors
@@ -38,7 +38,7 @@ def create_vendor(
     _require_categories(category_ids)
     vendor = Vendor.objects.create(
         name=name,
-        normalised_name=normalise_text(name),
+        normalised_name=normalize_text(name),
         service_area_postcodes=build_service_area(service_area_postcodes),
         active=active,
         phone=phone,
@@ -57,7 +57,7 @@ def update_vendor(
     vendor = _lock_vendor(user, vendor_id)
     columns = dict(changes)
     if "name" in columns:
-        columns["normalised_name"] = normalise_text(columns["name"])
+        columns["normalised_name"] = normalize_text(columns["name"])
         replace_search_name(
             vendor.jobs.all(), old_name=vendor.name, new_name=columns["name"]
         )
@@ -74,8 +74,8 @@ def update_vendor(
 
 
 def build_service_area(postcodes: Iterable[str]) -> list[str]:
-    """Return `postcodes` normalised and without repeats, in their given order."""
-    return list(dict.fromkeys(map(normalise_area_postcode, postcodes)))
+    """Return `postcodes` normalized and without repeats, in their given order."""
+    return list(dict.fromkeys(map(normalize_area_postcode, postcodes)))
 
 
 @transaction.atomic

@@ -60,14 +60,18 @@ def _submit_request(entry: JobEntry) -> JobState:
     now = timezone.now()
     location = Location.objects.get(name=entry.location)
     requester = get_member(location, Role.REQUESTER)
-    unit = location.equipment.get(label=entry.equipment) if entry.equipment else None
-    category = unit.category if unit else get_categories().get(slug=entry.category)
+    equipment = (
+        location.equipment.get(label=entry.equipment) if entry.equipment else None
+    )
+    category = (
+        equipment.category if equipment else get_categories().get(slug=entry.category)
+    )
     with travel_to(entry.get_request_time(now)):
         state, _ = create_job(
             user=requester,
             location_id=location.id,
             category_id=category.id,
-            equipment_id=unit.id if unit else None,
+            equipment_id=equipment.id if equipment else None,
             description=entry.description,
             urgency=entry.urgency,
             photo_ids=[

@@ -54,13 +54,13 @@ def _create_plan(
 ) -> None:
     entry = JobEntry(**job)
     location = Location.objects.get(name=entry.location)
-    unit = location.equipment.filter(label=entry.equipment).first()
+    equipment = location.equipment.filter(label=entry.equipment).first()
     plan = create_plan(
         user=get_login_user(Role.COORDINATOR),
         location_id=location.id,
         category_id=get_categories().get(slug=entry.category).id,
         vendor_id=Vendor.objects.get(name=entry.vendor).id,
-        equipment_id=unit.id if unit else None,
+        equipment_id=equipment.id if equipment else None,
         description=entry.description,
         every_days=every_days,
         next_due=location.get_local_date() + timedelta(days=first_due_day),

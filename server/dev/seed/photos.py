@@ -113,10 +113,10 @@ DRAWINGS: dict[str, Callable[[], Image.Image]] = {
 
 
 def _create_canvas(
-    top_colour: str, bottom_colour: str
+    top_color: str, bottom_color: str
 ) -> tuple[Image.Image, ImageDraw.ImageDraw]:
     gradient = Image.linear_gradient("L").resize(SIZE)
-    image = ImageOps.colorize(gradient, top_colour, bottom_colour)
+    image = ImageOps.colorize(gradient, top_color, bottom_color)
     return image, ImageDraw.Draw(image)
 
 

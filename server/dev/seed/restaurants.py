@@ -20,10 +20,10 @@ ACCEPTED_CARD_NUMBER = "4242424242424242"
 DECLINED_CARD_NUMBER = "4000000000000002"
 
 
-def seed_restaurants() -> None:
+def seed_organisations() -> None:
     coordinator = get_login_user(Role.COORDINATOR)
     for entry in read_table("restaurants.toml", "restaurants"):
-        _create_restaurant(coordinator, entry)
+        _create_organisation(coordinator, entry)
 
 
 def seed_invites() -> None:
@@ -38,15 +38,15 @@ def seed_equipment() -> None:
     for entry in read_table("equipment.toml", "locations"):
         location = Location.objects.get(name=entry["name"])
         approver = get_member(location, Role.APPROVER)
-        for unit in entry["equipment"]:
-            _create_unit(approver, location, **unit)
+        for equipment in entry["equipment"]:
+            _create_equipment(approver, location, **equipment)
 
 
 def get_member(location: Location, role: str) -> User:
     return location.organisation.members.filter(role=role).earliest("created_at")
 
 
-def _create_restaurant(coordinator: User, entry: dict[str, Any]) -> None:
+def _create_organisation(coordinator: User, entry: dict[str, Any]) -> None:
     first_location, *other_locations = entry["locations"]
     organisation = create_organisation(
         details=entry["details"], first_location=first_location
@@ -72,7 +72,7 @@ def _create_restaurant(coordinator: User, entry: dict[str, Any]) -> None:
         )
 
 
-def _create_unit(
+def _create_equipment(
     approver: User,
     location: Location,
     *,

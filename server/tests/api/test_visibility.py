@@ -18,7 +18,7 @@ ROLE_BY_CALLER = {
     "removed_member": "approver",
     "nobody": "approver",
 }
-REFUSAL_STATUSES = (403, 404)
+REJECTION_STATUSES = (403, 404)
 
 HIDDEN_FROM_RESTAURANT = {"draft_title", "dispatch_email", "vendor_invite_email"}
 HIDDEN_VALUES_BY_ROLE = {
@@ -58,7 +58,7 @@ def get_expected_statuses(call, caller, dataset):
     if caller in ("removed_member", "nobody"):
         return [401]
     if role not in call.roles:
-        return REFUSAL_STATUSES
+        return REJECTION_STATUSES
     is_outsider = caller not in ALL_ROLES
     has_id = call.placeholder_names & set(dataset.get_ids(role))
     if is_outsider and has_id and not call.is_filter:

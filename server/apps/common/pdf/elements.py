@@ -9,11 +9,11 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Paragraph, Table
 
 from apps.common.pdf.styles import (
-    ACCENT_COLOUR,
+    ACCENT_COLOR,
     BODY,
-    DIVIDER_COLOUR,
+    DIVIDER_COLOR,
     FALLBACK_FONTS_BY_PATTERN,
-    TEXT_COLOUR,
+    TEXT_COLOR,
 )
 
 Cell = Flowable | Sequence[Flowable]
@@ -23,7 +23,7 @@ def build_text(
     text: str,
     style: ParagraphStyle = BODY,
     *,
-    colour: Color | None = None,
+    color: Color | None = None,
     is_right_aligned: bool = False,
 ) -> Paragraph:
     """Return `text` as a wrapping paragraph. It is never read as markup."""
@@ -32,14 +32,14 @@ def build_text(
         ParagraphStyle(
             style.name,
             style,
-            textColor=colour or style.textColor,
+            textColor=color or style.textColor,
             alignment=TA_RIGHT if is_right_aligned else TA_LEFT,
         ),
     )
 
 
 def build_link(text: str, url: str) -> Paragraph:
-    style = ParagraphStyle("link", BODY, textColor=ACCENT_COLOUR)
+    style = ParagraphStyle("link", BODY, textColor=ACCENT_COLOR)
     return Paragraph(
         f"<a href={quoteattr(url)}><u>{_build_markup(text)}</u></a>", style
     )
@@ -67,8 +67,8 @@ def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -
         [
             ("TOPPADDING", (0, 0), (-1, -1), 7),
             ("BOTTOMPADDING", (0, 0), (-1, -1), 7),
-            ("LINEBELOW", (0, 0), (-1, 0), 0.75, TEXT_COLOUR),
-            ("LINEBELOW", (0, 1), (-1, -1), 0.5, DIVIDER_COLOUR),
+            ("LINEBELOW", (0, 0), (-1, 0), 0.75, TEXT_COLOR),
+            ("LINEBELOW", (0, 1), (-1, -1), 0.5, DIVIDER_COLOR),
         ]
     )
     return table

@@ -1,6 +1,6 @@
 from reportlab.pdfgen.canvas import Canvas
 
-from apps.common.pdf.styles import ACCENT_COLOUR, BOLD_FONT, TEXT_COLOUR
+from apps.common.pdf.styles import ACCENT_COLOR, BOLD_FONT, TEXT_COLOR
 
 # The app's logo mark as cubic Bézier curves. As in SVG, y points down.
 GRID_SIZE = 24
@@ -25,7 +25,7 @@ def draw_logo(canvas: Canvas, *, x: float, y: float, height: float) -> None:
     canvas.saveState()
     canvas.translate(x, y)
     canvas.scale(height / GRID_SIZE, height / GRID_SIZE)
-    canvas.setFillColor(TEXT_COLOUR)
+    canvas.setFillColor(TEXT_COLOR)
     canvas.setFont(BOLD_FONT, 20)
     canvas.drawString(22, 4.5, "pilotlight", charSpace=-0.4)
     canvas.translate(-FLAME_LEFT, GRID_SIZE)
@@ -34,6 +34,6 @@ def draw_logo(canvas: Canvas, *, x: float, y: float, height: float) -> None:
     flame.moveTo(*FLAME_START)
     for curve in FLAME_CURVES:
         flame.curveTo(*curve)
-    canvas.setFillColor(ACCENT_COLOUR)
+    canvas.setFillColor(ACCENT_COLOR)
     canvas.drawPath(flame, stroke=0, fill=1)
     canvas.restoreState()

@@ -1,4 +1,4 @@
-"""The app's fonts and colours, for PDFs."""
+"""The app's fonts and colors, for PDFs."""
 
 from pathlib import Path
 
@@ -25,19 +25,19 @@ FALLBACK_FONTS_BY_PATTERN = {
 for font_name in FALLBACK_FONTS_BY_PATTERN.values():
     registerFont(UnicodeCIDFont(font_name))
 
-ACCENT_COLOUR = HexColor("#CC0000")
-TEXT_COLOUR = HexColor("#111114")
-SECONDARY_TEXT_COLOUR = HexColor("#66667A")
-SUCCESS_COLOUR = HexColor("#216F38")
-WARNING_COLOUR = HexColor("#8A5300")
-DIVIDER_COLOUR = HexColor("#E5E5E5")
+ACCENT_COLOR = HexColor("#CC0000")
+TEXT_COLOR = HexColor("#111114")
+SECONDARY_TEXT_COLOR = HexColor("#66667A")
+SUCCESS_COLOR = HexColor("#216F38")
+WARNING_COLOR = HexColor("#8A5300")
+DIVIDER_COLOR = HexColor("#E5E5E5")
 
 BODY = ParagraphStyle(
-    "body", fontName=REGULAR_FONT, fontSize=9.5, leading=14, textColor=TEXT_COLOUR
+    "body", fontName=REGULAR_FONT, fontSize=9.5, leading=14, textColor=TEXT_COLOR
 )
 STRONG = ParagraphStyle("strong", BODY, fontName=SEMIBOLD_FONT)
 CAPTION = ParagraphStyle(
-    "caption", BODY, fontSize=8, leading=12, textColor=SECONDARY_TEXT_COLOUR
+    "caption", BODY, fontSize=8, leading=12, textColor=SECONDARY_TEXT_COLOR
 )
 LABEL = ParagraphStyle("label", CAPTION, fontName=SEMIBOLD_FONT)
 HEADING = ParagraphStyle(

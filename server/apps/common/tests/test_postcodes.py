@@ -2,18 +2,18 @@ import pytest
 
 from apps.common.postcodes import (
     get_covering_area_postcodes,
-    normalise_area_postcode,
-    normalise_postcode,
+    normalize_area_postcode,
+    normalize_postcode,
 )
 
 
 def is_covered(address_postcode, area_postcode):
     covering_postcodes = get_covering_area_postcodes(address_postcode)
-    return normalise_area_postcode(area_postcode) in covering_postcodes
+    return normalize_area_postcode(area_postcode) in covering_postcodes
 
 
 def test_address_postcode_is_trimmed_and_in_upper_case():
-    assert normalise_postcode(" sw1a  1aa ") == "SW1A 1AA"
+    assert normalize_postcode(" sw1a  1aa ") == "SW1A 1AA"
 
 
 @pytest.mark.parametrize(

@@ -28,7 +28,7 @@ def extract_message_ids(app_directory):
     return message_ids
 
 
-def read_compiled_catalogue(app_directory):
+def read_compiled_catalog(app_directory):
     translation = gettext.translation(
         "django", app_directory / "locale", ["es"], fallback=True
     )
@@ -48,9 +48,9 @@ APP_DIRECTORIES = sorted(
 
 @pytest.mark.parametrize("app_directory", APP_DIRECTORIES, ids=lambda path: path.name)
 def test_every_message_has_a_spanish_translation(app_directory):
-    catalogue = read_compiled_catalogue(app_directory)
+    catalog = read_compiled_catalog(app_directory)
 
-    assert extract_message_ids(app_directory) - catalogue.keys() == set()
+    assert extract_message_ids(app_directory) - catalog.keys() == set()
 
 
 @pytest.mark.parametrize("po_path", PO_PATHS, ids=lambda path: path.parents[3].name)
@@ -59,7 +59,7 @@ def test_compiled_catalogue_is_current(po_path):
 
     texts = {message.string for message in messages if not message.pluralizable}
 
-    assert texts <= set(read_compiled_catalogue(po_path.parents[3]).values())
+    assert texts <= set(read_compiled_catalog(po_path.parents[3]).values())
 
 
 def test_apps_agree_on_each_message_since_django_merges_their_catalogues():

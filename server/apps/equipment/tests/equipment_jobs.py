@@ -9,26 +9,28 @@ from apps.jobs.tests.scenario import JobScenario
 from apps.spending.tests.spent_jobs import create_spent_job
 
 
-def create_staff_client(unit):
-    return create_client(RequesterFactory(organisation=unit.location.organisation))
+def create_staff_client(equipment):
+    return create_client(RequesterFactory(organisation=equipment.location.organisation))
 
 
-def create_unit_job(unit, **fields):
-    return JobFactory(location=unit.location, equipment=unit, **fields)
+def create_equipment_job(equipment, **fields):
+    return JobFactory(location=equipment.location, equipment=equipment, **fields)
 
 
-def create_unit_scenario(unit, **arguments):
-    return JobScenario(location=unit.location, equipment_id=unit.id, **arguments)
+def create_equipment_scenario(equipment, **arguments):
+    return JobScenario(
+        location=equipment.location, equipment_id=equipment.id, **arguments
+    )
 
 
-def create_paid_repair(unit, amount="400", *, age=timedelta(days=60), **fields):
+def create_paid_repair(equipment, amount="400", *, age=timedelta(days=60), **fields):
     completed_at = timezone.now() - age
-    spent_on = timezone.localdate(completed_at, unit.location.zone)
+    spent_on = timezone.localdate(completed_at, equipment.location.zone)
     return create_spent_job(
-        unit.location,
+        equipment.location,
         amount,
         spent_on.isoformat(),
-        equipment=unit,
+        equipment=equipment,
         completed_at=completed_at,
         **fields,
     )

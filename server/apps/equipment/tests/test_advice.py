@@ -4,9 +4,9 @@ import pytest
 
 from apps.accounts.tests.clients import create_client
 from apps.equipment.tests.equipment_jobs import (
+    create_equipment_scenario,
     create_paid_repair,
     create_staff_client,
-    create_unit_scenario,
 )
 from apps.jobs.enums import NextStep
 from apps.organisations.tests.factories import EquipmentFactory
@@ -29,14 +29,16 @@ def create_fryer(**fields):
     return EquipmentFactory(**defaults | fields)
 
 
-def get_advice(unit):
+def get_advice(equipment):
     return (
-        create_staff_client(unit).get(f"/equipment/{unit.id}/history").json()["advice"]
+        create_staff_client(equipment)
+        .get(f"/equipment/{equipment.id}/history")
+        .json()["advice"]
     )
 
 
-def create_quoted_scenario(unit, subtotal):
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+def create_quoted_scenario(equipment, subtotal):
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
     return scenario.submit_quote(subtotal)
 
 
@@ -46,10 +48,10 @@ def get_quote_advice(scenario, user):
 
 @pytest.mark.parametrize(("amount", "is_advised"), [("1500", False), ("1500.01", True)])
 def test_repairs_must_pass_half_the_replacement_cost(amount, is_advised):
-    unit = create_fryer()
-    create_paid_repair(unit, amount)
+    equipment = create_fryer()
+    create_paid_repair(equipment, amount)
 
-    assert bool(get_advice(unit)) == is_advised
+    assert bool(get_advice(equipment)) == is_advised
 
 
 @pytest.mark.parametrize(
@@ -57,25 +59,25 @@ def test_repairs_must_pass_half_the_replacement_cost(amount, is_advised):
     [(date(2022, 9, 10), False), (date(2022, 9, 9), True)],
 )
 def test_unit_must_be_past_half_its_service_life(installed_on, is_advised):
-    unit = create_fryer(installed_on=installed_on)
-    create_paid_repair(unit, "2000")
+    equipment = create_fryer(installed_on=installed_on)
+    create_paid_repair(equipment, "2000")
 
-    assert bool(get_advice(unit)) == is_advised
+    assert bool(get_advice(equipment)) == is_advised
 
 
 @pytest.mark.parametrize(("age_days", "is_advised"), [(364, True), (365, False)])
 def test_only_repairs_of_the_last_12_months_count(age_days, is_advised):
-    unit = create_fryer()
-    create_paid_repair(unit, "2000", age=timedelta(days=age_days))
+    equipment = create_fryer()
+    create_paid_repair(equipment, "2000", age=timedelta(days=age_days))
 
-    assert bool(get_advice(unit)) == is_advised
+    assert bool(get_advice(equipment)) == is_advised
 
 
 def test_planned_visits_do_not_count():
-    unit = create_fryer()
-    create_paid_repair(unit, "2000", due_date=date(2027, 1, 15))
+    equipment = create_fryer()
+    create_paid_repair(equipment, "2000", due_date=date(2027, 1, 15))
 
-    assert get_advice(unit) is None
+    assert get_advice(equipment) is None
 
 
 @pytest.mark.parametrize(
@@ -88,26 +90,26 @@ def test_planned_visits_do_not_count():
     ],
 )
 def test_no_advice_is_given_on_an_unknown_input(fields):
-    unit = create_fryer(**fields)
-    create_paid_repair(unit, "2000")
+    equipment = create_fryer(**fields)
+    create_paid_repair(equipment, "2000")
 
-    assert get_advice(unit) is None
+    assert get_advice(equipment) is None
 
 
 @pytest.mark.parametrize(("subtotal", "is_advised"), [("500", False), ("500.01", True)])
 def test_pending_quote_counts_towards_the_threshold(subtotal, is_advised):
-    unit = create_fryer()
-    create_paid_repair(unit, "1000")
-    scenario = create_quoted_scenario(unit, subtotal)
+    equipment = create_fryer()
+    create_paid_repair(equipment, "1000")
+    scenario = create_quoted_scenario(equipment, subtotal)
 
     assert bool(get_quote_advice(scenario, scenario.approver)) == is_advised
 
 
 def test_advice_on_a_quote_holds_its_arithmetic():
-    unit = create_fryer()
-    create_paid_repair(unit, "735")
-    create_paid_repair(unit, "975")
-    scenario = create_quoted_scenario(unit, "540")
+    equipment = create_fryer()
+    create_paid_repair(equipment, "735")
+    create_paid_repair(equipment, "975")
+    scenario = create_quoted_scenario(equipment, "540")
 
     assert get_quote_advice(scenario, scenario.approver) == {
         "ageYears": 8,

@@ -12,12 +12,14 @@ from apps.organisations.tests.factories import EquipmentFactory
 pytestmark = pytest.mark.django_db
 
 
-def get_label(unit):
-    return create_staff_client(unit).get(f"/equipment/{unit.id}/label.pdf")
+def get_label(equipment):
+    return create_staff_client(equipment).get(f"/equipment/{equipment.id}/label.pdf")
 
 
-def get_location_labels(unit):
-    return create_staff_client(unit).get(f"/locations/{unit.location_id}/labels.pdf")
+def get_location_labels(equipment):
+    return create_staff_client(equipment).get(
+        f"/locations/{equipment.location_id}/labels.pdf"
+    )
 
 
 def decode_pages(content):
@@ -26,31 +28,37 @@ def decode_pages(content):
     return [{code.text for code in zxingcpp.read_barcodes(image)} for image in images]
 
 
-def build_links(units):
-    return {f"pilotlight://equipment/{unit.id}/request" for unit in units}
+def build_links(equipment_list):
+    return {
+        f"pilotlight://equipment/{equipment.id}/request" for equipment in equipment_list
+    }
 
 
 def test_rendered_label_decodes_to_the_units_request_link():
-    unit = EquipmentFactory()
+    equipment = EquipmentFactory()
 
-    assert decode_pages(get_label(unit).content) == [build_links([unit])]
+    assert decode_pages(get_label(equipment).content) == [build_links([equipment])]
 
 
 @pytest.mark.parametrize("country", ["US", "ES"])
 def test_eleventh_label_starts_a_second_sheet(country):
-    last_unit = EquipmentFactory(label="Wok", location__organisation__country=country)
-    first_units = EquipmentFactory.create_batch(10, location=last_unit.location)
+    last_equipment = EquipmentFactory(
+        label="Wok", location__organisation__country=country
+    )
+    first_page_equipment = EquipmentFactory.create_batch(
+        10, location=last_equipment.location
+    )
 
-    pages = decode_pages(get_location_labels(last_unit).content)
+    pages = decode_pages(get_location_labels(last_equipment).content)
 
-    assert pages == [build_links(first_units), build_links([last_unit])]
+    assert pages == [build_links(first_page_equipment), build_links([last_equipment])]
 
 
 @pytest.mark.parametrize(("country", "expected_size"), [("US", LETTER), ("ES", A4)])
 def test_sheet_has_the_countrys_paper_size(country, expected_size):
-    unit = EquipmentFactory(location__organisation__country=country)
+    equipment = EquipmentFactory(location__organisation__country=country)
 
-    page = pypdfium2.PdfDocument(get_label(unit).content)[0]
+    page = pypdfium2.PdfDocument(get_label(equipment).content)[0]
 
     assert page.get_size() == pytest.approx(expected_size)
 
@@ -59,16 +67,18 @@ def test_sheet_has_the_countrys_paper_size(country, expected_size):
     "label", ["Cámara nº 2 <b>& freidora", " ".join(["Refrigeración"] * 8)]
 )
 def test_name_is_printed_whole_and_as_typed(label):
-    unit = EquipmentFactory(label=label, area="Línea caliente " * 8)
+    equipment = EquipmentFactory(label=label, area="Línea caliente " * 8)
 
-    assert label in read_pdf_pages(get_label(unit).content)[0]
+    assert label in read_pdf_pages(get_label(equipment).content)[0]
 
 
 def test_archived_unit_is_left_off_the_sheet():
-    unit = EquipmentFactory()
-    EquipmentFactory(location=unit.location, is_archived=True)
+    equipment = EquipmentFactory()
+    EquipmentFactory(location=equipment.location, is_archived=True)
 
-    assert decode_pages(get_location_labels(unit).content) == [build_links([unit])]
+    assert decode_pages(get_location_labels(equipment).content) == [
+        build_links([equipment])
+    ]
 
 
 def test_location_without_equipment_says_so():
@@ -78,21 +88,24 @@ def test_location_without_equipment_says_so():
 
 
 def test_location_over_the_label_limit_is_refused():
-    unit = EquipmentFactory()
+    equipment = EquipmentFactory()
     Equipment.objects.bulk_create(
         EquipmentFactory.build_batch(
-            MAX_LABEL_COUNT, location=unit.location, category=unit.category
+            MAX_LABEL_COUNT, location=equipment.location, category=equipment.category
         )
     )
 
-    assert get_location_labels(unit).json()["code"] == "too_many_labels"
+    assert get_location_labels(equipment).json()["code"] == "too_many_labels"
 
 
 @pytest.mark.parametrize(
     "path",
-    ["/equipment/{unit.id}/label.pdf", "/locations/{unit.location_id}/labels.pdf"],
+    [
+        "/equipment/{equipment.id}/label.pdf",
+        "/locations/{equipment.location_id}/labels.pdf",
+    ],
 )
 def test_labels_of_another_organisation_are_not_found(path):
     client = create_staff_client(EquipmentFactory())
 
-    assert client.get(path.format(unit=EquipmentFactory())).status_code == 404
+    assert client.get(path.format(equipment=EquipmentFactory())).status_code == 404

@@ -2,8 +2,8 @@ import pytest
 
 from apps.accounts.tests.clients import create_client
 from apps.equipment.tests.equipment_jobs import (
+    create_equipment_scenario,
     create_paid_repair,
-    create_unit_scenario,
 )
 from apps.jobs.enums import JobStatus, NextStep
 from apps.jobs.tests.factories import VisitFactory
@@ -14,7 +14,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def unit():
+def equipment():
     return EquipmentFactory()
 
 
@@ -23,8 +23,8 @@ def get_service_record(scenario):
     return response.json()["serviceRecord"]
 
 
-def create_work_note(unit, text, vendor):
-    job = create_paid_repair(unit, vendor=vendor)
+def create_work_note(equipment, text, vendor):
+    job = create_paid_repair(equipment, vendor=vendor)
     VisitFactory(assignment__job=job, assignment__vendor=vendor, work_note=text)
 
 
@@ -38,15 +38,19 @@ def create_work_note(unit, text, vendor):
     ],
 )
 def test_vendor_sees_the_record_from_acceptance_until_completion(
-    unit, stage, is_visible
+    equipment, stage, is_visible
 ):
-    scenario = create_unit_scenario(unit).advance_to(stage)
+    scenario = create_equipment_scenario(equipment).advance_to(stage)
 
     assert bool(get_service_record(scenario)) == is_visible
 
 
-def test_vendor_loses_the_record_when_the_job_is_cancelled(unit):
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE).cancel_job()
+def test_vendor_loses_the_record_when_the_job_is_cancelled(equipment):
+    scenario = (
+        create_equipment_scenario(equipment)
+        .advance_to(NextStep.SUBMIT_QUOTE)
+        .cancel_job()
+    )
 
     assert get_service_record(scenario) is None
 
@@ -60,9 +64,9 @@ def test_vendor_loses_the_record_when_the_job_is_cancelled(unit):
         ("Used 2 $40 fuses and 80,50 € of gas.", "Used 2 […] fuses and […] of gas."),
     ],
 )
-def test_other_vendors_note_loses_its_name_and_prices(unit, text, expected):
-    create_work_note(unit, text, VendorFactory(name="Coldline (NY)"))
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+def test_other_vendors_note_loses_its_name_and_prices(equipment, text, expected):
+    create_work_note(equipment, text, VendorFactory(name="Coldline (NY)"))
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
 
     [note] = get_service_record(scenario)["workNotes"]
 
@@ -70,27 +74,29 @@ def test_other_vendors_note_loses_its_name_and_prices(unit, text, expected):
     assert note["text"] == expected
 
 
-def test_vendors_own_note_is_unchanged(unit):
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
-    create_work_note(unit, "Valve was $80.", scenario.vendor)
+def test_vendors_own_note_is_unchanged(equipment):
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
+    create_work_note(equipment, "Valve was $80.", scenario.vendor)
 
     assert get_service_record(scenario)["workNotes"][0]["text"] == "Valve was $80."
 
 
-def test_notes_of_other_units_are_left_out(unit):
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+def test_notes_of_other_units_are_left_out(equipment):
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
     create_work_note(
-        EquipmentFactory(location=unit.location), "Oiled.", scenario.vendor
+        EquipmentFactory(location=equipment.location), "Oiled.", scenario.vendor
     )
 
     assert get_service_record(scenario)["workNotes"] == []
 
 
 @pytest.mark.parametrize("note_count", [1, 10])
-def test_vendors_report_takes_four_queries(unit, note_count, django_assert_num_queries):
+def test_vendors_report_takes_four_queries(
+    equipment, note_count, django_assert_num_queries
+):
     for vendor in VendorFactory.create_batch(note_count):
-        create_work_note(unit, "Oiled.", vendor)
-    scenario = create_unit_scenario(unit).advance_to(NextStep.SUBMIT_QUOTE)
+        create_work_note(equipment, "Oiled.", vendor)
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
     client = create_client(scenario.vendor_user)
 
     with django_assert_num_queries(4):

@@ -6,10 +6,10 @@ from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import CoordinatorFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.equipment.tests.equipment_jobs import (
+    create_equipment_job,
+    create_equipment_scenario,
     create_paid_repair,
     create_staff_client,
-    create_unit_job,
-    create_unit_scenario,
 )
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
@@ -25,8 +25,8 @@ def stop_clock(time_machine):
     time_machine.move_to(now.timestamp(), tick=False)
 
 
-def list_warning_values(unit, field):
-    rows = create_staff_client(unit).get("/equipment/warnings").json()["results"]
+def list_warning_values(equipment, field):
+    rows = create_staff_client(equipment).get("/equipment/warnings").json()["results"]
     return [row[field] for row in rows if row[field]]
 
 
@@ -44,10 +44,10 @@ def get_job_warnings(scenario, user):
     ],
 )
 def test_job_is_open_until_its_work_is_completed(status, expected_count):
-    unit = EquipmentFactory()
-    create_unit_job(unit, status=status)
+    equipment = EquipmentFactory()
+    create_equipment_job(equipment, status=status)
 
-    assert len(list_warning_values(unit, "openJob")) == expected_count
+    assert len(list_warning_values(equipment, "openJob")) == expected_count
 
 
 @pytest.mark.parametrize(
@@ -55,17 +55,17 @@ def test_job_is_open_until_its_work_is_completed(status, expected_count):
     [(date(2027, 3, 10), ["2027-03-10"]), (date(2027, 3, 9), [])],
 )
 def test_warranty_covers_its_last_local_day(warranty_ends_on, expected):
-    unit = EquipmentFactory(warranty_ends_on=warranty_ends_on)
+    equipment = EquipmentFactory(warranty_ends_on=warranty_ends_on)
 
-    assert list_warning_values(unit, "warrantyEndsOn") == expected
+    assert list_warning_values(equipment, "warrantyEndsOn") == expected
 
 
 def test_warranty_ends_first_in_an_earlier_time_zone():
-    unit = EquipmentFactory(
+    equipment = EquipmentFactory(
         warranty_ends_on=date(2027, 3, 10), location__timezone="Europe/Madrid"
     )
 
-    assert list_warning_values(unit, "warrantyEndsOn") == []
+    assert list_warning_values(equipment, "warrantyEndsOn") == []
 
 
 @pytest.mark.parametrize(
@@ -73,69 +73,73 @@ def test_warranty_ends_first_in_an_earlier_time_zone():
     [(timedelta(days=30), 1), (timedelta(days=30, seconds=1), 0)],
 )
 def test_repair_is_recent_for_30_days(age, expected_count):
-    unit = EquipmentFactory()
-    create_paid_repair(unit, age=age)
+    equipment = EquipmentFactory()
+    create_paid_repair(equipment, age=age)
 
-    assert len(list_warning_values(unit, "recentRepair")) == expected_count
+    assert len(list_warning_values(equipment, "recentRepair")) == expected_count
 
 
 def test_newest_of_two_open_jobs_is_named(time_machine):
-    unit = EquipmentFactory()
-    create_unit_job(unit)
+    equipment = EquipmentFactory()
+    create_equipment_job(equipment)
     time_machine.shift(timedelta(minutes=1))
-    newest_job = create_unit_job(unit)
+    newest_job = create_equipment_job(equipment)
 
-    [open_job] = list_warning_values(unit, "openJob")
+    [open_job] = list_warning_values(equipment, "openJob")
 
     assert open_job["jobId"] == str(newest_job.id)
 
 
 def test_latest_of_two_recent_repairs_is_named():
-    unit = EquipmentFactory()
-    latest_repair = create_paid_repair(unit, age=timedelta(days=2))
-    create_paid_repair(unit, age=timedelta(days=20))
+    equipment = EquipmentFactory()
+    latest_repair = create_paid_repair(equipment, age=timedelta(days=2))
+    create_paid_repair(equipment, age=timedelta(days=20))
 
-    [repair] = list_warning_values(unit, "recentRepair")
+    [repair] = list_warning_values(equipment, "recentRepair")
 
     assert repair["vendorName"] == latest_repair.vendor.name
 
 
 def test_other_organisations_units_are_left_out():
-    create_unit_job(EquipmentFactory())
+    create_equipment_job(EquipmentFactory())
 
     assert list_warning_values(EquipmentFactory(), "equipmentId") == []
 
 
 def test_coordinator_filters_by_location():
-    unit, other_unit = EquipmentFactory.create_batch(2)
-    create_unit_job(unit)
-    create_unit_job(other_unit)
+    equipment, other_equipment = EquipmentFactory.create_batch(2)
+    create_equipment_job(equipment)
+    create_equipment_job(other_equipment)
 
     response = create_client(CoordinatorFactory()).get(
-        "/equipment/warnings", {"locationId": unit.location_id}
+        "/equipment/warnings", {"locationId": equipment.location_id}
     )
 
-    assert [row["equipmentId"] for row in response.json()["results"]] == [str(unit.id)]
+    assert [row["equipmentId"] for row in response.json()["results"]] == [
+        str(equipment.id)
+    ]
 
 
-@pytest.mark.parametrize("unit_count", [1, 20])
-def test_list_takes_three_queries(unit_count, django_assert_num_queries):
+@pytest.mark.parametrize("equipment_count", [1, 20])
+def test_list_takes_three_queries(equipment_count, django_assert_num_queries):
     location = EquipmentFactory().location
-    for unit in EquipmentFactory.create_batch(unit_count, location=location):
-        create_unit_job(unit)
-        create_paid_repair(unit, age=timedelta(days=1))
-    client = create_staff_client(unit)
+    for equipment in EquipmentFactory.create_batch(equipment_count, location=location):
+        create_equipment_job(equipment)
+        create_paid_repair(equipment, age=timedelta(days=1))
+    client = create_staff_client(equipment)
 
     with django_assert_num_queries(3):
-        assert len(client.get("/equipment/warnings").json()["results"]) == unit_count
+        assert (
+            len(client.get("/equipment/warnings").json()["results"]) == equipment_count
+        )
 
 
 @pytest.mark.parametrize("role", ["requester", "approver", "coordinator"])
 def test_job_has_all_three_warnings(role):
-    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
-    repair = create_paid_repair(unit, age=timedelta(days=19))
-    other_job = create_unit_job(unit)
-    scenario = create_unit_scenario(unit)
+    equipment = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    repair = create_paid_repair(equipment, age=timedelta(days=19))
+    other_job = create_equipment_job(equipment)
+    scenario = create_equipment_scenario(equipment)
 
     warnings = get_job_warnings(scenario, getattr(scenario, role))
 
@@ -145,13 +149,13 @@ def test_job_has_all_three_warnings(role):
 
 
 def test_job_is_not_its_own_duplicate():
-    scenario = create_unit_scenario(EquipmentFactory())
+    scenario = create_equipment_scenario(EquipmentFactory())
 
     assert get_job_warnings(scenario, scenario.approver)["openJob"] is None
 
 
 def test_fault_reported_under_warranty_stays_covered(time_machine):
-    scenario = create_unit_scenario(
+    scenario = create_equipment_scenario(
         EquipmentFactory(warranty_ends_on=date(2027, 3, 10))
     )
     time_machine.shift(timedelta(days=5))
@@ -162,21 +166,21 @@ def test_fault_reported_under_warranty_stays_covered(time_machine):
 
 
 def test_routine_job_has_no_warranty_warning():
-    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    equipment = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
     category = CategoryFactory(slug="routine", is_repair=False)
-    scenario = create_unit_scenario(unit, category_id=category.id)
+    scenario = create_equipment_scenario(equipment, category_id=category.id)
 
     assert get_job_warnings(scenario, scenario.approver)["warrantyEndsOn"] is None
 
 
 def test_vendor_is_told_of_the_warranty_but_not_of_other_vendors_jobs():
-    unit = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
-    create_paid_repair(unit, age=timedelta(days=19))
-    create_unit_job(unit)
-    scenario = create_unit_scenario(unit).assign_vendor()
+    equipment = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
+    create_paid_repair(equipment, age=timedelta(days=19))
+    create_equipment_job(equipment)
+    scenario = create_equipment_scenario(equipment).assign_vendor()
 
     assert get_job_warnings(scenario, scenario.vendor_user) == {
-        "equipmentId": str(unit.id),
+        "equipmentId": str(equipment.id),
         "openJob": None,
         "warrantyEndsOn": "2028-03-01",
         "recentRepair": None,
@@ -184,9 +188,11 @@ def test_vendor_is_told_of_the_warranty_but_not_of_other_vendors_jobs():
 
 
 def test_vendor_is_told_of_its_own_recent_repair():
-    unit = EquipmentFactory()
-    scenario = create_unit_scenario(unit).assign_vendor()
-    repair = create_paid_repair(unit, age=timedelta(days=19), vendor=scenario.vendor)
+    equipment = EquipmentFactory()
+    scenario = create_equipment_scenario(equipment).assign_vendor()
+    repair = create_paid_repair(
+        equipment, age=timedelta(days=19), vendor=scenario.vendor
+    )
 
     warnings = get_job_warnings(scenario, scenario.vendor_user)
 

@@ -18,7 +18,7 @@ from apps.common.requests import get_user, parse_query
 from apps.common.serialisation import serialise_instance
 from apps.equipment.history import get_equipment_history
 from apps.equipment.job_report import get_job_equipment_report
-from apps.equipment.labels import list_labelled_units, render_labels_pdf
+from apps.equipment.labels import list_labeled_equipment, render_labels_pdf
 from apps.equipment.serializers.reports import (
     EquipmentHistorySerializer,
     EquipmentWarningsQuerySerializer,
@@ -27,7 +27,7 @@ from apps.equipment.serializers.reports import (
 )
 from apps.equipment.warnings import (
     WARNING_ORDER_KEY,
-    get_units_with_warnings,
+    get_equipment_with_warnings,
     list_warnings,
 )
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
@@ -41,8 +41,8 @@ class EquipmentWarningsListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, EquipmentWarningsQuerySerializer)
-        units = get_units_with_warnings(user=get_user(request), **query)
-        page = get_page(request, units, ordering=WARNING_ORDER_KEY)
+        equipment_list = get_equipment_with_warnings(user=get_user(request), **query)
+        page = get_page(request, equipment_list, ordering=WARNING_ORDER_KEY)
         serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
         return build_list_response(serializer, next_url=page.next_url)
 
@@ -70,8 +70,10 @@ class JobEquipmentReportView(APIView):
 class EquipmentLabelView(FileView):
     @extend_schema(operation_id="get_equipment_label_pdf", responses=PDF_RESPONSES)
     def get(self, request: Request, equipment_id: UUID) -> HttpResponse:
-        unit = get_by_id(get_visible_equipment(user=get_user(request)), equipment_id)
-        content = render_labels_pdf(unit.location, [unit])
+        equipment = get_by_id(
+            get_visible_equipment(user=get_user(request)), equipment_id
+        )
+        content = render_labels_pdf(equipment.location, [equipment])
         return build_pdf_response(content, file_name="label.pdf")
 
 
@@ -79,5 +81,5 @@ class LocationLabelsView(FileView):
     @extend_schema(operation_id="get_location_labels_pdf", responses=PDF_RESPONSES)
     def get(self, request: Request, location_id: UUID) -> HttpResponse:
         location = get_by_id(get_visible_locations(user=get_user(request)), location_id)
-        content = render_labels_pdf(location, list_labelled_units(location))
+        content = render_labels_pdf(location, list_labeled_equipment(location))
         return build_pdf_response(content, file_name="labels.pdf")

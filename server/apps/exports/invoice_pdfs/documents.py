@@ -20,7 +20,7 @@ SECTION_GAP = 20
 
 def render_invoice_pdf(invoice: Invoice) -> bytes:
     title = _("Invoice #%(number)s") % {"number": invoice.job.job_number}
-    status, status_colour = _describe_status(invoice)
+    status, status_color = _describe_status(invoice)
     issue_date = _format_local_date(invoice, invoice.created_at)
     flowables = [
         sections.build_heading(
@@ -28,7 +28,7 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
             subtitle=_("Issued on %(date)s") % {"date": issue_date},
             amount=format_money(invoice.total, invoice.assignment.currency),
             status=status,
-            status_colour=status_colour,
+            status_color=status_color,
         ),
         *_build_body(invoice),
     ]
@@ -50,7 +50,7 @@ def render_receipt_pdf(receipt: PaymentAttempt, invoice: Invoice) -> bytes:
             subtitle=_("Paid on %(date)s") % {"date": payment_date},
             amount=format_money(receipt.amount, receipt.currency),
             status=_("Paid in full"),
-            status_colour=styles.SUCCESS_COLOUR,
+            status_color=styles.SUCCESS_COLOR,
         ),
         Spacer(0, SECTION_GAP),
         _build_payment_details(receipt),
@@ -89,17 +89,17 @@ def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
 
 def _describe_status(invoice: Invoice) -> tuple[str, Color]:
     if invoice.superseded_at:
-        return _("Replaced by a revised invoice"), styles.SECONDARY_TEXT_COLOUR
+        return _("Replaced by a revised invoice"), styles.SECONDARY_TEXT_COLOR
     if invoice.job.is_no_charge:
-        return _("Closed, no charge"), styles.SUCCESS_COLOUR
+        return _("Closed, no charge"), styles.SUCCESS_COLOR
     if invoice.status == InvoiceStatus.PAID:
         payment_date = _format_local_date(invoice, invoice.paid_at)
-        return _("Paid on %(date)s") % {"date": payment_date}, styles.SUCCESS_COLOUR
+        return _("Paid on %(date)s") % {"date": payment_date}, styles.SUCCESS_COLOR
     if invoice.status == InvoiceStatus.DISPUTED:
-        return _("Disputed"), styles.ACCENT_COLOUR
+        return _("Disputed"), styles.ACCENT_COLOR
     if invoice.status == InvoiceStatus.APPROVED:
-        return _("Approved, not yet paid"), styles.WARNING_COLOUR
-    return _("Awaiting approval"), styles.WARNING_COLOUR
+        return _("Approved, not yet paid"), styles.WARNING_COLOR
+    return _("Awaiting approval"), styles.WARNING_COLOR
 
 
 def _format_local_date(invoice: Invoice, time: datetime | None) -> str:

@@ -24,12 +24,12 @@ LINE_KIND_NAMES = {
 
 
 def build_heading(
-    *, title: str, subtitle: str, amount: str, status: str, status_colour: Color
+    *, title: str, subtitle: str, amount: str, status: str, status_color: Color
 ) -> Flowable:
     name = [build_text(title, TITLE), build_text(subtitle, CAPTION)]
     outcome = [
         build_text(amount, TITLE, is_right_aligned=True),
-        build_text(status, STRONG, colour=status_colour, is_right_aligned=True),
+        build_text(status, STRONG, color=status_color, is_right_aligned=True),
     ]
     return build_grid([[name, outcome]], percentages=[55, 45])
 

@@ -83,13 +83,13 @@ def test_heic_named_jpg_is_stored_as_a_jpeg():
 
 
 @pytest.mark.parametrize(
-    ("mode", "colour", "expected_grey"),
+    ("mode", "color", "expected_gray"),
     [("RGBA", (0, 0, 0, 0), 255), ("I;16", 32768, 128), ("1", 0, 0)],
 )
-def test_png_keeps_its_appearance(mode, colour, expected_grey):
-    image = upload_and_download(encode_image(Image.new(mode, (8, 8), colour), "PNG"))
+def test_png_keeps_its_appearance(mode, color, expected_gray):
+    image = upload_and_download(encode_image(Image.new(mode, (8, 8), color), "PNG"))
 
-    assert image.convert("L").getpixel((0, 0)) == expected_grey
+    assert image.convert("L").getpixel((0, 0)) == expected_gray
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])

@@ -16,22 +16,22 @@ from apps.imports.spreadsheets.tables import (
     Column,
     InvalidRowError,
     Row,
-    normalise_name,
+    normalize_name,
     quote_value,
 )
 from apps.imports.spreadsheets.values import parse_amount, parse_date, parse_text
 from apps.organisations.models import Organisation
 
-# What people type for "no value", after `normalise_name`, which empties "-" and "?".
+# What people type for "no value", after `normalize_name`, which empties "-" and "?".
 PLACEHOLDERS = {"", "na", "nd", "sn", "none", "null", "tbd", "unknown", "desconocido"}
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.I)
 # An equipment list says "Fryer" where the catalogue says "Fryer repair".
-SERVICE_NAME_FORMATS = ("{}", "{} repair", "Reparación de {}")
+CATEGORY_NAME_FORMATS = ("{}", "{} repair", "Reparación de {}")
 
 
 class EquipmentRowParser:
     def __init__(self, organisation: Organisation) -> None:
-        self._service_index = CategoryIndex(includes_groups=False)
+        self._category_index = CategoryIndex(includes_groups=False)
         self._fields = fields = EquipmentDetailsInputSerializer().fields
         date_parser = partial(parse_date, country=organisation.country)
         amount_parser = partial(parse_amount, currency=organisation.currency)
@@ -53,14 +53,14 @@ class EquipmentRowParser:
             "category": row.parse_required(columns.CATEGORY, self._parse_category),
         }
         for field_name, (column, parser) in self._optional_parsers.items():
-            if normalise_name(str(row.cells.get(column, ""))) not in PLACEHOLDERS:
+            if normalize_name(str(row.cells.get(column, ""))) not in PLACEHOLDERS:
                 values[field_name] = row.parse_required(column, parser)
         return values
 
     def _parse_category(self, cell: Cell) -> ServiceCategory:
-        names = (name_format.format(cell) for name_format in SERVICE_NAME_FORMATS)
-        name = next((name for name in names if name in self._service_index), str(cell))
-        return self._service_index.get_choice(name).categories[0]
+        names = (name_format.format(cell) for name_format in CATEGORY_NAME_FORMATS)
+        name = next((name for name in names if name in self._category_index), str(cell))
+        return self._category_index.get_choice(name).categories[0]
 
     def _parse_code(self, cell: Cell, *, field_name: str) -> str:
         if SCIENTIFIC_NOTATION.fullmatch(str(cell)):

@@ -2,33 +2,33 @@ from django.utils.translation import gettext as _
 
 from apps.common.dates import format_long_date
 from apps.common.money import format_money
-from apps.imports.equipment.reader import UnitRecord
+from apps.imports.equipment.reader import EquipmentRecord
 from apps.imports.spreadsheets.reports import PreviewItem
 
 
-def build_preview_item(record: UnitRecord, *, currency: str) -> PreviewItem:
-    unit = record.unit
+def build_preview_item(record: EquipmentRecord, *, currency: str) -> PreviewItem:
+    equipment = record.equipment
     details = [
-        _join_values(unit.category.name, unit.area),
-        _join_values(f"{unit.make} {unit.model}".strip(), unit.serial),
+        _join_values(equipment.category.name, equipment.area),
+        _join_values(f"{equipment.make} {equipment.model}".strip(), equipment.serial),
     ]
     # A spelled-out month shows the user how 01/02/2024 was read.
-    if unit.installed_on:
-        installed_on = format_long_date(unit.installed_on)
+    if equipment.installed_on:
+        installed_on = format_long_date(equipment.installed_on)
         details.append(_("Installed %(date)s") % {"date": installed_on})
-    if unit.warranty_ends_on:
-        warranty_ends_on = format_long_date(unit.warranty_ends_on)
+    if equipment.warranty_ends_on:
+        warranty_ends_on = format_long_date(equipment.warranty_ends_on)
         details.append(_("Warranty until %(date)s") % {"date": warranty_ends_on})
-    if unit.replacement_cost is not None:
-        cost = format_money(unit.replacement_cost, currency)
+    if equipment.replacement_cost is not None:
+        cost = format_money(equipment.replacement_cost, currency)
         details.append(_("%(cost)s to replace") % {"cost": cost})
-    if record.stored_label not in (None, unit.label):
+    if record.stored_label not in (None, equipment.label):
         details.append(_("Was named “%(name)s”") % {"name": record.stored_label})
-    if unit.is_archived:
+    if equipment.is_archived:
         details.append(_("Archived, and stays archived"))
     return PreviewItem(
         row_number=record.row_number,
-        title=unit.label,
+        title=equipment.label,
         details=[detail for detail in details if detail],
         is_new=record.is_new,
     )

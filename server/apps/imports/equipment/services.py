@@ -10,7 +10,7 @@ from apps.common.roles import Role, require_role
 from apps.equipment.services.records import require_active_location
 from apps.imports.equipment.columns import COLUMNS
 from apps.imports.equipment.preview import build_preview_item
-from apps.imports.equipment.reader import EquipmentReader, UnitRecord
+from apps.imports.equipment.reader import EquipmentReader, EquipmentRecord
 from apps.imports.spreadsheets.reports import (
     MAX_PREVIEW_COUNT,
     ImportReport,
@@ -54,7 +54,7 @@ def import_equipment(
 
     records = reader.records
     if not dry_run:
-        _save_units(records)
+        _save_equipment(records)
     created_count = sum(record.is_new for record in records)
     return ImportReport(
         created_count=created_count,
@@ -67,9 +67,9 @@ def import_equipment(
     )
 
 
-def _save_units(records: Sequence[UnitRecord]) -> None:
+def _save_equipment(records: Sequence[EquipmentRecord]) -> None:
     Equipment.objects.bulk_create(
-        [record.unit for record in records],
+        [record.equipment for record in records],
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],
@@ -78,7 +78,7 @@ def _save_units(records: Sequence[UnitRecord]) -> None:
     for record in records:
         if record.stored_label:
             replace_search_name(
-                record.unit.jobs.all(),
+                record.equipment.jobs.all(),
                 old_name=record.stored_label,
-                new_name=record.unit.label,
+                new_name=record.equipment.label,
             )

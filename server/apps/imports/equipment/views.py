@@ -41,5 +41,5 @@ class EquipmentImportTemplateView(FileView):
         return build_template_response(
             title=pgettext("plural", "Equipment"),
             columns=COLUMNS,
-            service_names=[choice.name for choice in choices],
+            category_names=[choice.name for choice in choices],
         )

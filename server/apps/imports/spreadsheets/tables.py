@@ -13,7 +13,7 @@ from django.utils.text import Truncator
 from django.utils.translation import gettext as _
 from django_stubs_ext import StrOrPromise
 
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.imports.spreadsheets.files import (
     MAX_ROW_COUNT,
     Cell,
@@ -94,9 +94,9 @@ def read_table(file: File, columns: Sequence[Column]) -> Table:
     return Table(rows, ignored_headings)
 
 
-def normalise_name(name: str) -> str:
+def normalize_name(name: str) -> str:
     """Reduce a heading or a keyword to its letters and digits, for look-up."""
-    return re.sub(r"[\W_]", "", normalise_text(name.replace("&", "and")))
+    return re.sub(r"[\W_]", "", normalize_text(name.replace("&", "and")))
 
 
 def quote_value(value: Cell) -> str:
@@ -106,7 +106,7 @@ def quote_value(value: Cell) -> str:
 def _find_header(grid: Grid, columns: Sequence[Column]) -> Header:
     """Return the early row of `grid` that lacks the fewest required columns."""
     columns_by_heading = {
-        normalise_name(heading): column
+        normalize_name(heading): column
         for column in columns
         for heading in column.headings.split(",")
     }
@@ -118,7 +118,7 @@ def _find_header(grid: Grid, columns: Sequence[Column]) -> Header:
             headings = [str(cell) for cell in cells]
             found = [
                 # A heading may end with a note, as in "Trip fee (per visit)".
-                columns_by_heading.get(normalise_name(heading.partition("(")[0]))
+                columns_by_heading.get(normalize_name(heading.partition("(")[0]))
                 for heading in headings
             ]
             missing = [column for column in required_columns if column not in found]

@@ -18,7 +18,7 @@ MIN_COLUMN_WIDTH = 24
 
 
 def build_template_response(
-    *, title: str, columns: Sequence[Column], service_names: Iterable[str]
+    *, title: str, columns: Sequence[Column], category_names: Iterable[str]
 ) -> HttpResponse:
     """Return a workbook with an empty table, a guide to it and the service names."""
     workbook = Workbook()
@@ -33,7 +33,7 @@ def build_template_response(
         ],
     )
     _add_sheet(
-        workbook, _("Services"), [[_("Services")], *([name] for name in service_names)]
+        workbook, _("Services"), [[_("Services")], *([name] for name in category_names)]
     )
     content = BytesIO()
     workbook.save(content)

@@ -14,7 +14,7 @@ from rest_framework import serializers
 
 from apps.common.fields import MAX_INPUT_AMOUNT, SUPPORTED_YEARS
 from apps.common.money import round_money
-from apps.common.postcodes import AREA_POSTCODE, normalise_area_postcode
+from apps.common.postcodes import AREA_POSTCODE, normalize_area_postcode
 from apps.imports.spreadsheets.files import Cell
 from apps.imports.spreadsheets.tables import InvalidRowError, quote_value
 
@@ -87,7 +87,7 @@ def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
         text = f"0{text}"
     postcodes = []
     for entry in split_list(SPACE_BETWEEN_NUMBERS.sub(",", text)):
-        postcode = normalise_area_postcode(entry)
+        postcode = normalize_area_postcode(entry)
         if has_five_digits and not re.fullmatch(r"[0-9]{5}", postcode):
             raise _build_error(_("%(value)s is not a five-digit postcode."), entry)
         if not AREA_POSTCODE.fullmatch(entry):
@@ -136,8 +136,8 @@ def _parse_complete_date(text: str, *, is_day_first: bool) -> date:
 
 
 def _parse_amount_text(text: str, currency: str) -> Decimal:
-    normalised_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())
-    amount = AMOUNT.fullmatch(DOLLAR_THOUSANDS.sub(r"\1\2", normalised_text))
+    normalized_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())
+    amount = AMOUNT.fullmatch(DOLLAR_THOUSANDS.sub(r"\1\2", normalized_text))
     number = NUMBER.fullmatch(amount["number"]) if amount else None
     if amount is None or number is None:
         raise _build_error(_("%(value)s is not an amount, such as 95.50."), text)

@@ -50,7 +50,7 @@ def test_every_column_is_saved(location):
 
     post_file(location, file)
 
-    [unit] = create_approver_client(location).get("/equipment").json()["results"]
+    [equipment] = create_approver_client(location).get("/equipment").json()["results"]
     expected = {
         "label": "Left fryer",
         "categoryName": "Fryer repair",
@@ -62,7 +62,7 @@ def test_every_column_is_saved(location):
         "warrantyEndsOn": "2020-06-01",
         "replacementCost": "3000.00",
     }
-    assert {field: unit[field] for field in expected} == expected
+    assert {field: equipment[field] for field in expected} == expected
 
 
 @pytest.mark.parametrize("name", ["fryer repair", "FRYER", "Freidora", "fryer-repair"])
@@ -109,8 +109,8 @@ def test_second_import_adds_no_duplicates(location):
 
 @pytest.mark.django_db(transaction=True)
 def test_two_imports_at_once_create_each_unit_once(location):
-    service_name = CategoryFactory().names["en"]
-    lines = [f"Unit {index};{service_name}" for index in range(200)]
+    category_name = CategoryFactory().names["en"]
+    lines = [f"Unit {index};{category_name}" for index in range(200)]
     clients = [create_approver_client(location) for _ in range(2)]
 
     run_concurrently(
@@ -142,11 +142,13 @@ def test_same_name_at_another_location_is_a_new_unit(location):
 
 def test_active_unit_is_matched_before_an_archived_one(location):
     EquipmentFactory(location=location, label="Left fryer", is_archived=True)
-    active_unit = EquipmentFactory(location=location, label="Left fryer", area="Bar")
+    active_equipment = EquipmentFactory(
+        location=location, label="Left fryer", area="Bar"
+    )
 
     import_lines(location, "Left fryer;Fryer;A1")
 
-    assert Equipment.objects.get(serial="A1") == active_unit
+    assert Equipment.objects.get(serial="A1") == active_equipment
 
 
 def test_row_that_fits_two_stored_units_is_refused(location):
@@ -159,8 +161,8 @@ def test_row_that_fits_two_stored_units_is_refused(location):
 
 
 def test_job_is_found_by_the_name_that_an_import_gave_its_unit(location):
-    unit = EquipmentFactory(location=location, label="Old name", serial="A-1")
-    scenario = JobScenario(location=location, equipment_id=unit.id)
+    equipment = EquipmentFactory(location=location, label="Old name", serial="A-1")
+    scenario = JobScenario(location=location, equipment_id=equipment.id)
 
     import_lines(location, "Bertha;Fryer;a1")
 
@@ -204,8 +206,11 @@ def test_workbooks_date_and_number_cells_are_read(location):
 
     post_file(location, create_xlsx(workbook))
 
-    unit = Equipment.objects.get()
-    assert (unit.serial, unit.installed_on) == ("123456789012", date(2021, 3, 4))
+    equipment = Equipment.objects.get()
+    assert (equipment.serial, equipment.installed_on) == (
+        "123456789012",
+        date(2021, 3, 4),
+    )
 
 
 @pytest.mark.parametrize("language", ["en", "es"])

@@ -96,8 +96,8 @@ def test_second_import_updates_instead_of_duplicating(client):
 
 @pytest.mark.django_db(transaction=True)
 def test_two_imports_at_once_create_each_vendor_once():
-    service_name = CategoryFactory().names["en"]
-    lines = [build_line(f"Vendor {index}", service_name) for index in range(200)]
+    category_name = CategoryFactory().names["en"]
+    lines = [build_line(f"Vendor {index}", category_name) for index in range(200)]
     clients = [create_client(user) for user in CoordinatorFactory.create_batch(2)]
 
     run_concurrently(*(partial(import_lines, client, *lines) for client in clients))
@@ -197,8 +197,8 @@ def test_file_with_over_30_000_rates_is_refused(client):
 def test_template_imports_with_every_service_that_it_lists(client, language):
     response = client.get("/vendors/import/template", HTTP_ACCEPT_LANGUAGE=language)
     workbook = load_workbook(BytesIO(response.content))
-    for (service_name,) in list(workbook.worksheets[2].values)[1:]:
-        workbook.active.append(["Coldline", service_name, "07030", 110, 165, 75])
+    for (category_name,) in list(workbook.worksheets[2].values)[1:]:
+        workbook.active.append(["Coldline", category_name, "07030", 110, 165, 75])
 
     report = post_file(client, create_xlsx(workbook)).json()
 

@@ -4,10 +4,10 @@ from django.utils.translation import gettext as _
 
 from apps.common.money import format_money
 from apps.imports.spreadsheets.reports import PreviewItem
-from apps.imports.vendors.reader import PricedService, VendorRecord
+from apps.imports.vendors.reader import PricedCategory, VendorRecord
 
 MAX_SHOWN_POSTCODE_COUNT = 6
-MAX_SHOWN_SERVICE_COUNT = 3
+MAX_SHOWN_CATEGORY_COUNT = 3
 
 
 def build_preview_item(record: VendorRecord) -> PreviewItem:
@@ -15,10 +15,10 @@ def build_preview_item(record: VendorRecord) -> PreviewItem:
         (service.choice.name, service.prices): service
         for service in record.services.values()
     }
-    service_lines = [_describe_service(service) for service in services.values()]
+    service_lines = [_describe_category(service) for service in services.values()]
     details = [
         ", ".join(_truncate_list(sorted(record.postcodes), MAX_SHOWN_POSTCODE_COUNT)),
-        *_truncate_list(service_lines, MAX_SHOWN_SERVICE_COUNT),
+        *_truncate_list(service_lines, MAX_SHOWN_CATEGORY_COUNT),
     ]
     if not record.vendor.active:
         details.append(_("Archived, and stays archived"))
@@ -30,7 +30,7 @@ def build_preview_item(record: VendorRecord) -> PreviewItem:
     )
 
 
-def _describe_service(service: PricedService) -> str:
+def _describe_category(service: PricedCategory) -> str:
     prices = service.prices
     return _(
         "%(service)s: %(hourly)s/h, %(after_hours)s/h after hours, %(trip)s trip"

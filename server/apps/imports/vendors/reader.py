@@ -14,7 +14,7 @@ from apps.common.errors import TooLargeError
 from apps.common.fields import CurrencyInputField
 from apps.imports.category_names import CategoryChoice, CategoryIndex
 from apps.imports.spreadsheets.files import Cell
-from apps.imports.spreadsheets.tables import InvalidRowError, Row, normalise_name
+from apps.imports.spreadsheets.tables import InvalidRowError, Row, normalize_name
 from apps.imports.spreadsheets.values import (
     parse_amount,
     parse_postcodes,
@@ -44,7 +44,7 @@ class Prices:
 
 
 @dataclass(frozen=True)
-class PricedService:
+class PricedCategory:
     row_number: int
     choice: CategoryChoice
     prices: Prices
@@ -59,7 +59,7 @@ class VendorRecord:
     postcodes: set[str]
     contact_values: dict[str, str] = field(default_factory=dict)
     # Keyed by category ID and currency.
-    services: dict[tuple[UUID, str], PricedService] = field(default_factory=dict)
+    services: dict[tuple[UUID, str], PricedCategory] = field(default_factory=dict)
 
     def add_postcodes(self, postcodes: Iterable[str]) -> None:
         self.postcodes.update(postcodes)
@@ -73,7 +73,7 @@ class VendorRecord:
                 % {"column": CONTACT_COLUMNS[field_name].label}
             )
 
-    def add_service(self, service: PricedService) -> None:
+    def add_category(self, service: PricedCategory) -> None:
         """A service's own row takes precedence over its group's, in either order."""
         for category in service.choice.categories:
             key = (category.id, service.prices.currency)
@@ -92,7 +92,7 @@ class VendorReader:
         self.records: dict[str, VendorRecord] = {}
         self._country = country
         self._default_currency = get_territory_currencies(country)[0]
-        self._service_index = CategoryIndex(includes_groups=True)
+        self._category_index = CategoryIndex(includes_groups=True)
         self._rate_card_count = 0
         input_fields = {
             **VendorInputSerializer().fields,
@@ -104,7 +104,7 @@ class VendorReader:
         }
         self._existing_vendors = defaultdict(list)
         for vendor in existing_vendors:
-            self._existing_vendors[normalise_name(vendor.name)].append(vendor)
+            self._existing_vendors[normalize_name(vendor.name)].append(vendor)
 
     def read_row(self, row: Row) -> None:
         record = self._get_record(row)
@@ -113,13 +113,13 @@ class VendorReader:
         for field_name, column in CONTACT_COLUMNS.items():
             if value := row.parse_optional(column, self._text_parsers[field_name]):
                 record.add_contact_value(field_name, value)
-        for choice in row.parse_required(columns.SERVICES, self._parse_services):
+        for choice in row.parse_required(columns.SERVICES, self._parse_categories):
             self._count_rate_cards(choice)
-            record.add_service(PricedService(row.number, choice, prices))
+            record.add_category(PricedCategory(row.number, choice, prices))
 
     def _get_record(self, row: Row) -> VendorRecord:
         name = row.parse_required(columns.NAME, self._text_parsers["name"])
-        key = normalise_name(name)
+        key = normalize_name(name)
         if key not in self.records:
             stored_vendors = self._existing_vendors[key]
             if len(stored_vendors) > 1:
@@ -159,15 +159,15 @@ class VendorReader:
             return row.parse_required(columns.POSTCODES, parser)
         return row.parse_optional(columns.POSTCODES, parser) or []
 
-    def _parse_services(self, cell: Cell) -> list[CategoryChoice]:
+    def _parse_categories(self, cell: Cell) -> list[CategoryChoice]:
         names: list[str] = []
         for entry in split_list(str(cell)) or [str(cell)]:
             # A few names contain a comma, as "Fence, deck and railing repair" does.
-            if names and f"{names[-1]}, {entry}" in self._service_index:
+            if names and f"{names[-1]}, {entry}" in self._category_index:
                 names[-1] += f", {entry}"
             else:
                 names.append(entry)
-        return [self._service_index.get_choice(name) for name in names]
+        return [self._category_index.get_choice(name) for name in names]
 
     def _count_rate_cards(self, choice: CategoryChoice) -> None:
         self._rate_card_count += len(choice.categories)

@@ -11,7 +11,7 @@ from apps.accounts.models import Invite, User
 from apps.accounts.services.invites import invite_vendors
 from apps.common.errors import NotFoundError
 from apps.common.roles import Role, require_role
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.imports.spreadsheets.reports import (
     MAX_PREVIEW_COUNT,
     ImportReport,
@@ -84,7 +84,7 @@ def _lock_vendor_import() -> None:
 
 def _save_vendors(records: Sequence[VendorRecord]) -> None:
     for record in records:
-        record.vendor.normalised_name = normalise_text(record.vendor.name)
+        record.vendor.normalised_name = normalize_text(record.vendor.name)
         record.vendor.service_area_postcodes = sorted(record.postcodes)
         for field_name, value in record.contact_values.items():
             setattr(record.vendor, field_name, value)

@@ -46,7 +46,7 @@ class VendorImportTemplateView(FileView):
         return build_template_response(
             title=_("Vendors"),
             columns=COLUMNS,
-            service_names=[choice.name for choice in choices],
+            category_names=[choice.name for choice in choices],
         )
 
 

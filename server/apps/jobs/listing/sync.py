@@ -36,7 +36,7 @@ def get_sync_time() -> datetime:
     return now - oldest_transaction_age - MAX_CLOCK_SKEW
 
 
-def get_lost_job_ids(*, user: User, since: datetime) -> list[UUID]:
+def get_revoked_job_ids(*, user: User, since: datetime) -> list[UUID]:
     """Return the jobs that were taken from the user's vendor at or after `since`."""
     if user.vendor_id is None:
         return []

@@ -29,7 +29,7 @@ from apps.jobs.listing.serializers import (
     VisitQuerySerializer,
     VisitSerializer,
 )
-from apps.jobs.listing.sync import SYNC_ORDER_KEY, get_lost_job_ids, get_sync_time
+from apps.jobs.listing.sync import SYNC_ORDER_KEY, get_revoked_job_ids, get_sync_time
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models.job import URGENCY_RANK
 
@@ -75,7 +75,7 @@ def _get_changes(request: Request, job_filter: Q, since: datetime) -> dict[str, 
         "next": page.next_url,
         "removed_ids": [
             *(row["id"] for row in page.rows if not row["is_match"]),
-            *get_lost_job_ids(user=user, since=since),
+            *get_revoked_job_ids(user=user, since=since),
         ],
     }
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 
 from apps.common.money import ZERO
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.jobs.enums import LineKind
 from apps.jobs.models import PricedDocument, Quote
 from apps.jobs.pricing.lines import Line
@@ -79,7 +79,7 @@ def _has_same_price(first: Line, second: Line) -> bool:
 
 def _has_same_description(first: Line, second: Line) -> bool:
     return first.kind == second.kind and (
-        normalise_text(first.description) == normalise_text(second.description)
+        normalize_text(first.description) == normalize_text(second.description)
     )
 
 

@@ -9,7 +9,7 @@ from django.utils import timezone
 from apps.accounts.tests.factories import RequesterFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.jobs.enums import AppointmentStatus, JobStatus, NextStep, Urgency
 from apps.jobs.models import Appointment, Assignment, Job, JobNumberSequence
 from apps.organisations.tests.factories import LocationFactory
@@ -25,7 +25,7 @@ class JobFactory(factory.django.DjangoModelFactory):
     organisation = factory.SelfAttribute("location.organisation")
     category = factory.SubFactory(CategoryFactory)
     description = "Holding at 50°F and the fan has stopped."
-    search_text = factory.LazyAttribute(lambda job: normalise_text(job.description))
+    search_text = factory.LazyAttribute(lambda job: normalize_text(job.description))
     urgency = Urgency.WITHIN_48H
     created_by = factory.SubFactory(
         RequesterFactory, organisation=factory.SelfAttribute("..organisation")

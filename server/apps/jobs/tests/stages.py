@@ -41,12 +41,12 @@ def get_stages(*statuses):
     return [stage for stage, (status, *_) in STAGES.items() if status in statuses]
 
 
-def create_scenario_at(stage, traveller):
+def create_scenario_at(stage, mock_clock):
     _, previous_stage, step = STAGES[stage]
     if previous_stage is None:
         return JobScenario()
-    scenario = create_scenario_at(previous_stage, traveller)
+    scenario = create_scenario_at(previous_stage, mock_clock)
     if isinstance(step, timedelta):
-        traveller.shift(step)
+        mock_clock.shift(step)
         return scenario
     return step(scenario)

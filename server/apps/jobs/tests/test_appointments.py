@@ -12,7 +12,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     return JobScenario().advance_to("quote_approved")
 
 
@@ -100,10 +100,10 @@ def test_slot_replaced_by_a_new_offer_cannot_be_confirmed(scenario):
 
 @pytest.mark.parametrize(("minutes_later", "http_status"), [(239, 200), (240, 409)])
 def test_slot_can_be_confirmed_until_its_end(
-    scenario, traveller, minutes_later, http_status
+    scenario, mock_clock, minutes_later, http_status
 ):
     scenario.propose_slots(build_period(hours_ahead=1, hours=3))
-    traveller.shift(timedelta(minutes=minutes_later))
+    mock_clock.shift(timedelta(minutes=minutes_later))
 
     response = call_action(scenario, scenario.requester, "confirm_slot")
 
@@ -114,10 +114,10 @@ def test_slot_can_be_confirmed_until_its_end(
     ("hours_later", "next_step"), [(26, "confirm_slot"), (27, "propose_slots")]
 )
 def test_job_returns_to_its_vendor_once_every_slot_has_passed(
-    scenario, traveller, hours_later, next_step
+    scenario, mock_clock, hours_later, next_step
 ):
     scenario.propose_slots(build_period(), build_period(hours_ahead=24, hours=3))
-    traveller.shift(timedelta(hours=hours_later))
+    mock_clock.shift(timedelta(hours=hours_later))
 
     expire_past_slots()
 
@@ -143,9 +143,9 @@ def test_reschedule_of_a_replaced_visit_is_a_conflict(scenario):
     assert response.json()["code"] == "appointment_replaced"
 
 
-def test_missed_visit_asks_the_vendor_for_new_times(scenario, traveller):
+def test_missed_visit_asks_the_vendor_for_new_times(scenario, mock_clock):
     scenario.advance_to("scheduled")
-    traveller.shift(timedelta(hours=4))
+    mock_clock.shift(timedelta(hours=4))
 
     job = call_action(scenario, scenario.requester, "report_missed_visit").json()
 

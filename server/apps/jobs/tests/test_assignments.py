@@ -41,9 +41,9 @@ def test_vendor_without_rates_in_the_currency_cannot_be_assigned():
 
 
 @pytest.mark.parametrize(("urgency", "timeout"), TIMEOUTS)
-def test_assignment_stands_until_its_deadline(urgency, timeout, traveller):
+def test_assignment_stands_until_its_deadline(urgency, timeout, mock_clock):
     scenario = JobScenario(urgency=urgency).assign_vendor()
-    traveller.shift(timeout - ONE_MINUTE)
+    mock_clock.shift(timeout - ONE_MINUTE)
 
     expire_overdue_assignments()
 
@@ -51,9 +51,9 @@ def test_assignment_stands_until_its_deadline(urgency, timeout, traveller):
 
 
 @pytest.mark.parametrize(("urgency", "timeout"), TIMEOUTS)
-def test_unaccepted_assignment_returns_to_the_queue(urgency, timeout, traveller):
+def test_unaccepted_assignment_returns_to_the_queue(urgency, timeout, mock_clock):
     scenario = JobScenario(urgency=urgency).assign_vendor()
-    traveller.shift(timeout)
+    mock_clock.shift(timeout)
 
     expire_overdue_assignments()
 
@@ -61,9 +61,9 @@ def test_unaccepted_assignment_returns_to_the_queue(urgency, timeout, traveller)
     assert (job.status, job.vendor, job.return_reason) == ("submitted", None, "expired")
 
 
-def test_second_expiry_run_changes_nothing(traveller):
+def test_second_expiry_run_changes_nothing(mock_clock):
     scenario = JobScenario().assign_vendor()
-    traveller.shift(timedelta(hours=5))
+    mock_clock.shift(timedelta(hours=5))
 
     expire_overdue_assignments()
     expire_overdue_assignments()
@@ -71,9 +71,9 @@ def test_second_expiry_run_changes_nothing(traveller):
     assert scenario.job.events.filter(kind="assignment_expired").count() == 1
 
 
-def test_accepted_assignment_never_expires(traveller):
+def test_accepted_assignment_never_expires(mock_clock):
     scenario = JobScenario().advance_to("quoted").decline_quote()
-    traveller.shift(timedelta(days=2))
+    mock_clock.shift(timedelta(days=2))
 
     expire_overdue_assignments()
 
@@ -118,9 +118,9 @@ def test_return_to_the_queue_supersedes_quotes_and_withdraws_the_visit():
     assert (job["amount"], job["visitStart"], job["rateCard"]) == (None, None, None)
 
 
-def test_acceptance_counts_for_the_vendor_with_its_delay(traveller):
+def test_acceptance_counts_for_the_vendor_with_its_delay(mock_clock):
     scenario = JobScenario().assign_vendor()
-    traveller.shift(9 * ONE_MINUTE)
+    mock_clock.shift(9 * ONE_MINUTE)
 
     scenario.accept_assignment().vendor.refresh_from_db()
 

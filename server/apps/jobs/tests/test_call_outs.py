@@ -10,7 +10,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     return JobScenario(urgency="emergency").assign_vendor()
 
 
@@ -43,16 +43,16 @@ def test_call_out_within_the_approval_limit_is_scheduled_at_once(scenario):
     assert "start_visit" in job["allowedActions"]
 
 
-def test_late_approval_asks_the_vendor_for_new_times(scenario, traveller):
+def test_late_approval_asks_the_vendor_for_new_times(scenario, mock_clock):
     post_call_out(scenario)
-    traveller.shift(timedelta(hours=3))
+    mock_clock.shift(timedelta(hours=3))
 
     assert scenario.approve_quote().job.next_step == "propose_slots"
 
 
-def test_option_shows_the_total_that_its_quote_has(scenario, traveller):
+def test_option_shows_the_total_that_its_quote_has(scenario, mock_clock):
     scenario.accept_assignment()
-    traveller.shift(timedelta(hours=12))
+    mock_clock.shift(timedelta(hours=12))
     response = create_client(scenario.vendor_user).get(f"{scenario.url}/call-out")
     option = response.json()["results"][0]
 
@@ -68,8 +68,8 @@ def test_refused_call_out_leaves_the_job_unaccepted(scenario):
     assert scenario.job.accepted_at is None
 
 
-def test_call_out_after_the_deadline_is_refused(scenario, traveller):
-    traveller.shift(timedelta(hours=1))
+def test_call_out_after_the_deadline_is_refused(scenario, mock_clock):
+    mock_clock.shift(timedelta(hours=1))
 
     assert post_call_out(scenario).json()["code"] == "acceptance_deadline_passed"
 

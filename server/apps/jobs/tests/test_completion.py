@@ -9,7 +9,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     return JobScenario().advance_to("in_progress")
 
 
@@ -44,8 +44,8 @@ def test_job_closed_unrepaired_can_be_invoiced(scenario):
     assert (job.status, job.is_unrepaired) == ("invoiced", True)
 
 
-def test_visit_left_open_counts_for_its_booked_length(scenario, traveller):
-    traveller.shift(timedelta(days=5))
+def test_visit_left_open_counts_for_its_booked_length(scenario, mock_clock):
+    mock_clock.shift(timedelta(days=5))
 
     [visit] = scenario.close_unrepaired().state.visits
 

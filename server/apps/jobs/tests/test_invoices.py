@@ -10,7 +10,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     return JobScenario().advance_to("completed")
 
 
@@ -94,9 +94,9 @@ def test_invoice_of_zero_is_paid_on_approval(scenario):
     assert state.job.is_no_charge
 
 
-def test_spending_date_is_the_locations_date_at_approval(scenario, traveller):
+def test_spending_date_is_the_locations_date_at_approval(scenario, mock_clock):
     scenario.submit_invoice()
-    traveller.move_to("2027-02-01T03:00:00+00:00")
+    mock_clock.move_to("2027-02-01T03:00:00+00:00")
 
     assert scenario.approve_invoice().job.spent_on == date(2027, 1, 31)
 
@@ -107,12 +107,12 @@ def test_spending_date_is_the_locations_date_at_approval(scenario, traveller):
     ids=["daytime", "booked_after_hours", "worked_after_hours"],
 )
 def test_after_hours_rate_is_agreed_only_for_an_after_hours_visit(
-    traveller, booked_hours_ahead, worked_hours, is_above_rate_card
+    mock_clock, booked_hours_ahead, worked_hours, is_above_rate_card
 ):
     scenario = JobScenario().advance_to("quote_approved")
     scenario.propose_slots(build_period(hours_ahead=booked_hours_ahead))
     scenario.advance_to("in_progress")
-    traveller.shift(timedelta(hours=worked_hours))
+    mock_clock.shift(timedelta(hours=worked_hours))
     scenario.advance_to("completed")
 
     line = build_line_body("labour", price="165.00", isAfterHours=True)
@@ -121,9 +121,9 @@ def test_after_hours_rate_is_agreed_only_for_an_after_hours_visit(
     assert invoice["lines"][0]["isAboveRateCard"] is is_above_rate_card
 
 
-def test_approver_sees_the_audit_of_an_invoice(traveller):
+def test_approver_sees_the_audit_of_an_invoice(mock_clock):
     scenario = JobScenario().advance_to("in_progress")
-    traveller.shift(timedelta(minutes=170))
+    mock_clock.shift(timedelta(minutes=170))
     scenario.advance_to("completed")
     post_invoice(
         scenario,

@@ -26,7 +26,7 @@ def build_visit(minutes, **fields):
     return Appointment(started_at=started_at, finished_at=finished_at, **fields)
 
 
-def summarise_changes(quoted_lines, current_lines):
+def summarize_changes(quoted_lines, current_lines):
     return [
         (change.description, str(change.amount_difference))
         for change in find_line_changes(quoted_lines, current_lines)
@@ -53,21 +53,21 @@ def test_totals_match_the_shared_vectors(vector):
 def test_reordered_lines_are_not_a_change():
     lines = [build_line("parts", "Belt", 1, 20), build_line("parts", "Belt", 2, 35)]
 
-    assert summarise_changes(lines, lines[::-1]) == []
+    assert summarize_changes(lines, lines[::-1]) == []
 
 
 def test_reworded_labour_is_compared_with_the_quoted_labour():
     quoted = [build_line("labour", "Labour", 3, 125)]
     current = [build_line("labour", "Replaced the motor", 4, 125)]
 
-    assert summarise_changes(quoted, current) == [("Replaced the motor", "125.00")]
+    assert summarize_changes(quoted, current) == [("Replaced the motor", "125.00")]
 
 
 def test_part_with_another_name_is_an_addition_and_a_removal():
     quoted = [build_line("parts", "Gasket", 1, 30)]
     current = [build_line("parts", "Door sweep", 1, 45)]
 
-    assert summarise_changes(quoted, current) == [
+    assert summarize_changes(quoted, current) == [
         ("Door sweep", "45.00"),
         ("Gasket", "-30.00"),
     ]
@@ -76,7 +76,7 @@ def test_part_with_another_name_is_an_addition_and_a_removal():
 def test_repeated_line_is_an_addition():
     trip = build_line("trip", "Trip fee", 1, 75)
 
-    assert summarise_changes([trip], [trip, trip]) == [("Trip fee", "75.00")]
+    assert summarize_changes([trip], [trip, trip]) == [("Trip fee", "75.00")]
 
 
 @pytest.mark.parametrize(

@@ -12,7 +12,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     location = LocationFactory(organisation__approval_limit=Decimal("300.00"))
     return JobScenario(location=location).advance_to("submit_quote")
 

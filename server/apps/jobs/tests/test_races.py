@@ -119,11 +119,11 @@ def test_revision_during_an_approval_becomes_a_change_order():
     assert scenario.job.next_step == "approve_change_order"
 
 
-def test_acceptance_that_commits_after_the_deadline_is_not_expired(traveller):
+def test_acceptance_that_commits_after_the_deadline_is_not_expired(mock_clock):
     scenario = JobScenario().assign_vendor()
 
     def expire_after_deadline():
-        traveller.shift(timedelta(hours=4))
+        mock_clock.shift(timedelta(hours=4))
         expire_overdue_assignments()
 
     acceptance, _ = run_interleaved(
@@ -135,9 +135,9 @@ def test_acceptance_that_commits_after_the_deadline_is_not_expired(traveller):
     assert not scenario.job.events.filter(kind="assignment_expired").exists()
 
 
-def test_two_schedulers_and_a_late_acceptance_make_one_expiry(traveller):
+def test_two_schedulers_and_a_late_acceptance_make_one_expiry(mock_clock):
     scenario = JobScenario().assign_vendor()
-    traveller.shift(timedelta(hours=4))
+    mock_clock.shift(timedelta(hours=4))
 
     *_, acceptance = run_concurrently(
         expire_overdue_assignments,

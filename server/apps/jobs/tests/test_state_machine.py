@@ -51,20 +51,20 @@ class JobMachine(RuleBasedStateMachine):
     # The (status, next step) pairs that any run has already shown to be closable.
     closable_states = set()
 
-    def __init__(self, traveller):
+    def __init__(self, mock_clock):
         super().__init__()
-        self.traveller = traveller
+        self.mock_clock = mock_clock
 
     @initialize(stage=st.sampled_from(list(STAGES)))
     def create_job(self, stage):
-        self.scenario = create_scenario_at(stage, self.traveller)
+        self.scenario = create_scenario_at(stage, self.mock_clock)
         save_changes(self.scenario.organisation, {"approval_limit": 300})
         save_changes(self.scenario.location, {"tax_rate": Decimal("0.08875")})
         self.pass_time(hours=0)
 
     @rule(hours=st.sampled_from([1, 5, 100]))
     def pass_time(self, hours):
-        self.traveller.shift(timedelta(hours=hours))
+        self.mock_clock.shift(timedelta(hours=hours))
         expire_overdue_assignments()
         expire_past_slots()
         self.state = self.scenario.state
@@ -161,5 +161,5 @@ def test_job_stays_consistent_under_random_actions():
         deadline=None,
         suppress_health_check=[HealthCheck.too_slow],
     )
-    with time_machine.travel("2027-01-11T14:00:00+00:00") as traveller:
-        run_state_machine_as_test(lambda: JobMachine(traveller), settings=run_settings)
+    with time_machine.travel("2027-01-11T14:00:00+00:00") as mock_clock:
+        run_state_machine_as_test(lambda: JobMachine(mock_clock), settings=run_settings)

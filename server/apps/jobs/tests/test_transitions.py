@@ -151,8 +151,8 @@ def test_expectations_cover_every_action_and_status():
 
 
 @pytest.mark.parametrize("stage", STAGES)
-def test_each_action_is_allowed_or_refused_for_each_role(stage, traveller):
-    scenario = create_scenario_at(stage, traveller)
+def test_each_action_is_allowed_or_refused_for_each_role(stage, mock_clock):
+    scenario = create_scenario_at(stage, mock_clock)
 
     for user_name in get_visible_user_names(stage):
         user = getattr(scenario, user_name)
@@ -170,8 +170,8 @@ def test_each_action_is_allowed_or_refused_for_each_role(stage, traveller):
 
 
 @pytest.mark.parametrize("stage", STAGES)
-def test_allowed_action_reaches_its_status_and_writes_one_event(stage, traveller):
-    scenario = create_scenario_at(stage, traveller)
+def test_allowed_action_reaches_its_status_and_writes_one_event(stage, mock_clock):
+    scenario = create_scenario_at(stage, mock_clock)
     card = add_card(scenario.organisation)
     last_updated_at = scenario.job.updated_at
 
@@ -192,8 +192,8 @@ def test_allowed_action_reaches_its_status_and_writes_one_event(stage, traveller
     ("stage", "http_status"),
     [("cancelled", 403), ("cancelled", 409), ("submitted", 404)],
 )
-def test_every_route_refuses_as_the_table_says(stage, http_status, traveller):
-    scenario = create_scenario_at(stage, traveller)
+def test_every_route_refuses_as_the_table_says(stage, http_status, mock_clock):
+    scenario = create_scenario_at(stage, mock_clock)
 
     for user_name, action in list_calls(stage, http_status):
         response = call_action(scenario, getattr(scenario, user_name), action)

@@ -10,7 +10,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(traveller):
+def scenario(mock_clock):
     return JobScenario().advance_to("in_progress")
 
 
@@ -61,8 +61,8 @@ def test_return_without_a_booking_is_recorded_as_a_second_visit(scenario):
     assert [visit.stage for visit in scenario.state.visits] == ["started", "finished"]
 
 
-def test_corrected_time_shows_as_edited(scenario, traveller):
-    traveller.shift(timedelta(hours=6))
+def test_corrected_time_shows_as_edited(scenario, mock_clock):
+    mock_clock.shift(timedelta(hours=6))
     scenario.finish_visit()
 
     post_correction(scenario, build_period(hours_ahead=-5, hours=2))
@@ -72,8 +72,8 @@ def test_corrected_time_shows_as_edited(scenario, traveller):
     assert visit.worked_period.duration == timedelta(hours=2)
 
 
-def test_corrected_time_becomes_the_time_that_the_work_finished(scenario, traveller):
-    traveller.shift(timedelta(days=2))
+def test_corrected_time_becomes_the_time_that_the_work_finished(scenario, mock_clock):
+    mock_clock.shift(timedelta(days=2))
     scenario.finish_visit()
 
     post_correction(scenario, build_period(hours_ahead=-47, hours=2))
@@ -90,10 +90,10 @@ def test_impossible_corrected_time_is_refused(scenario, hours_ahead):
     assert "workedPeriod" in response.json()["fields"]
 
 
-def test_corrected_time_cannot_overlap_another_visit(scenario, traveller):
-    traveller.shift(timedelta(hours=2))
+def test_corrected_time_cannot_overlap_another_visit(scenario, mock_clock):
+    mock_clock.shift(timedelta(hours=2))
     scenario.finish_visit(is_work_finished=False).start_visit()
-    traveller.shift(timedelta(hours=2))
+    mock_clock.shift(timedelta(hours=2))
     scenario.finish_visit()
 
     response = post_correction(scenario, build_period(hours_ahead=-3, hours=2))

@@ -13,7 +13,7 @@ from apps.jobs.models import Appointment, Assignment, Invoice, Job, Quote
 from apps.jobs.selectors import get_visible_jobs
 
 # Each can hold kilobytes.
-_UNREAD_COLUMNS = (
+_DEFERRED_FIELDS = (
     "organisation__search_text",
     "category__keywords",
     "assignment__vendor__service_area_postcodes",
@@ -99,7 +99,7 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
             "created_by",
             "assignment__vendor",
         )
-        .defer(*_UNREAD_COLUMNS)
+        .defer(*_DEFERRED_FIELDS)
     )
     job = get_by_id(jobs, job_id)
     return JobState(

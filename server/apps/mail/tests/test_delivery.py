@@ -30,7 +30,7 @@ def fail_delivery(*outcomes):
     return patch.object(EmailBackend, "send_messages", side_effect=outcomes)
 
 
-def build_refusal(status):
+def build_recipient_error(status):
     return SMTPRecipientsRefused({EMAIL["recipient"]: (status, b"Refused")})
 
 
@@ -105,7 +105,9 @@ def test_email_is_sent_once_after_a_broker_outage(commit_email, mailoutbox):
     assert len(mailoutbox) == 1
 
 
-@pytest.mark.parametrize("error", [ConnectionRefusedError(), build_refusal(450)])
+@pytest.mark.parametrize(
+    "error", [ConnectionRefusedError(), build_recipient_error(450)]
+)
 def test_email_is_sent_after_a_temporary_failure(commit_email, mailoutbox, error):
     with fail_delivery(error):
         commit_email()
@@ -116,7 +118,7 @@ def test_email_is_sent_after_a_temporary_failure(commit_email, mailoutbox, error
 
 
 def test_permanently_refused_email_is_not_retried(commit_email):
-    with fail_delivery(build_refusal(550)):
+    with fail_delivery(build_recipient_error(550)):
         commit_email()
 
     assert not QueuedEmail.objects.exists()

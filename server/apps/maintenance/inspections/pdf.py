@@ -27,12 +27,12 @@ SECTION_GAP = 14
 MAX_PHOTO_WIDTH = 480
 MAX_PHOTO_HEIGHT = 540
 
-COLOUR_BY_STATUS = {
-    InspectionStatus.UP_TO_DATE: styles.SUCCESS_COLOUR,
-    InspectionStatus.DUE_SOON: styles.WARNING_COLOUR,
-    InspectionStatus.OVERDUE: styles.ACCENT_COLOUR,
-    InspectionStatus.NO_RECORD: styles.SECONDARY_TEXT_COLOUR,
-    InspectionStatus.NOT_APPLICABLE: styles.SECONDARY_TEXT_COLOUR,
+COLOR_BY_STATUS = {
+    InspectionStatus.UP_TO_DATE: styles.SUCCESS_COLOR,
+    InspectionStatus.DUE_SOON: styles.WARNING_COLOR,
+    InspectionStatus.OVERDUE: styles.ACCENT_COLOR,
+    InspectionStatus.NO_RECORD: styles.SECONDARY_TEXT_COLOR,
+    InspectionStatus.NOT_APPLICABLE: styles.SECONDARY_TEXT_COLOR,
 }
 
 
@@ -99,7 +99,7 @@ def _build_overview_row(item: InspectionItem) -> list[Cell]:
         build_text(
             str(state.status.label),
             styles.STRONG,
-            colour=COLOUR_BY_STATUS[state.status],
+            color=COLOR_BY_STATUS[state.status],
         ),
     ]
 
@@ -126,7 +126,7 @@ def _build_history_row(entry: ServiceEntry, build_url: UrlBuilder) -> list[Cell]
     return [
         build_text(format_long_date(entry.done_on)),
         [build_text(entry.provider_name), build_text(source, styles.CAPTION)],
-        links or build_text(_("None on file"), colour=styles.SECONDARY_TEXT_COLOUR),
+        links or build_text(_("None on file"), color=styles.SECONDARY_TEXT_COLOR),
     ]
 
 

@@ -23,7 +23,7 @@ REPEAT_FAULT_COUNT = 2
 
 
 @dataclass(frozen=True)
-class Unit:
+class EquipmentFacts:
     equipment: Equipment
     # 0 when the installation date is unknown.
     age_years: int
@@ -47,7 +47,7 @@ class Unit:
 @dataclass(frozen=True)
 class KitchenFacts:
     profile: KitchenProfile | None
-    units: list[Unit]
+    equipment_list: list[EquipmentFacts]
     # In the last 12 months.
     blockage_count: int
     # By category slug.
@@ -57,16 +57,20 @@ class KitchenFacts:
     def has_hard_water(self) -> bool:
         return bool(self.profile and self.profile.water_hardness == WaterHardness.HARD)
 
-    def find_unit_by_slug(self, category_slugs: Collection[str]) -> Unit | None:
-        return _find_most_worn_unit(
-            unit
-            for unit in self.units
-            if unit.equipment.category.slug in category_slugs
+    def find_equipment_by_slug(
+        self, category_slugs: Collection[str]
+    ) -> EquipmentFacts | None:
+        return _find_most_worn_equipment(
+            equipment_facts
+            for equipment_facts in self.equipment_list
+            if equipment_facts.equipment.category.slug in category_slugs
         )
 
-    def find_unit_by_group(self, group: str) -> Unit | None:
-        return _find_most_worn_unit(
-            unit for unit in self.units if unit.equipment.category.group == group
+    def find_equipment_by_group(self, group: str) -> EquipmentFacts | None:
+        return _find_most_worn_equipment(
+            equipment_facts
+            for equipment_facts in self.equipment_list
+            if equipment_facts.equipment.category.group == group
         )
 
 
@@ -84,8 +88,8 @@ def load_kitchen_facts(location: Location) -> KitchenFacts:
     last_service_dates = get_last_service_dates([location], RULE_CATEGORY_SLUGS)
     return KitchenFacts(
         profile=find_kitchen_profile(location),
-        units=[
-            Unit(
+        equipment_list=[
+            EquipmentFacts(
                 equipment=equipment,
                 age_years=relativedelta(today, equipment.installed_on or today).years,
                 repair_count=repair_counts[equipment.id],
@@ -97,9 +101,15 @@ def load_kitchen_facts(location: Location) -> KitchenFacts:
     )
 
 
-def _find_most_worn_unit(units: Iterable[Unit]) -> Unit | None:
+def _find_most_worn_equipment(
+    equipment_list: Iterable[EquipmentFacts],
+) -> EquipmentFacts | None:
     return max(
-        units,
-        key=lambda unit: (unit.is_worn, unit.repair_count, unit.age_years),
+        equipment_list,
+        key=lambda equipment_facts: (
+            equipment_facts.is_worn,
+            equipment_facts.repair_count,
+            equipment_facts.age_years,
+        ),
         default=None,
     )

@@ -94,17 +94,17 @@ def test_reason_cites_the_last_visit(location):
 
 
 @pytest.mark.parametrize(
-    ("unit_slug", "draft_slug"),
+    ("category_slug", "draft_slug"),
     [
         ("walk-in-cooler-repair", "condenser-coil-cleaning"),
         ("rooftop-unit-service", "hvac-service"),
         ("oven-repair", "cooking-equipment-service"),
     ],
 )
-def test_reason_cites_the_age_of_the_oldest_unit(location, unit_slug, draft_slug):
-    unit = {"location": location, "category__slug": unit_slug}
-    EquipmentFactory(**unit, installed_on="2025-06-01")
-    EquipmentFactory(**unit, installed_on="2014-06-01", label="100% old")
+def test_reason_cites_the_age_of_the_oldest_unit(location, category_slug, draft_slug):
+    equipment_fields = {"location": location, "category__slug": category_slug}
+    EquipmentFactory(**equipment_fields, installed_on="2025-06-01")
+    EquipmentFactory(**equipment_fields, installed_on="2014-06-01", label="100% old")
 
     draft = get_refreshed_drafts(location)[draft_slug]
 

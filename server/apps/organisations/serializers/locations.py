@@ -6,13 +6,13 @@ from rest_framework import serializers
 
 from apps.common.fields import PhoneInputField, TaxRateField
 from apps.common.pagination import PageQuerySerializer
-from apps.common.postcodes import normalise_postcode
+from apps.common.postcodes import normalize_postcode
 from apps.organisations.serializers.regions import TimeZoneInputField
 
 
 class PostcodeInputField(serializers.CharField):
     def to_internal_value(self, data: Any) -> str:
-        return normalise_postcode(super().to_internal_value(data))
+        return normalize_postcode(super().to_internal_value(data))
 
 
 class CoordinateInputField(serializers.DecimalField):

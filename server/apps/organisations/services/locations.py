@@ -30,7 +30,7 @@ def create_location(
         raise InvalidFieldError("org_id", _("Choose the restaurant."))
     organisation = lock_organisation(user=user, organisation_id=organisation_id)
     location = Location.objects.create(
-        organisation=organisation, **_authorise_changes(user, details)
+        organisation=organisation, **_authorize_changes(user, details)
     )
     update_search_text(organisation=organisation)
     return location
@@ -46,7 +46,7 @@ def update_location(
     organisation = lock_organisation(
         user=user, organisation_id=location.organisation_id
     )
-    save_changes(location, _authorise_changes(user, changes))
+    save_changes(location, _authorize_changes(user, changes))
     if not organisation.locations.filter(is_archived=False).exists():
         raise ConflictError(
             "last_location",
@@ -56,7 +56,7 @@ def update_location(
     return location
 
 
-def _authorise_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:
+def _authorize_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:
     """Return the columns to write, refusing a `tax_rate` from a restaurant user."""
     if "tax_rate" not in changes:
         return changes

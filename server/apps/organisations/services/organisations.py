@@ -7,7 +7,7 @@ from django.db import transaction
 
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.organisations.models import Location, Organisation
 from apps.organisations.selectors import get_own_organisation, get_visible_organisations
 
@@ -45,4 +45,4 @@ def lock_organisation(*, user: "User", organisation_id: UUID) -> Organisation:
 def update_search_text(*, organisation: Organisation) -> None:
     addresses = organisation.locations.values_list("name", "street", "city", "postcode")
     search_text = " ".join(chain([organisation.name], *addresses))
-    save_changes(organisation, {"search_text": normalise_text(search_text)})
+    save_changes(organisation, {"search_text": normalize_text(search_text)})

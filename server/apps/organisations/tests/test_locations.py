@@ -51,7 +51,7 @@ def test_location_of_another_organisation_cannot_be_edited(approver_client):
     assert response.status_code == 404
 
 
-def test_postcode_is_normalised(approver_client, location):
+def test_postcode_is_normalized(approver_client, location):
     response = update_location(approver_client, location, postcode=" sw1a  1aa ")
 
     assert response.json()["postcode"] == "SW1A 1AA"

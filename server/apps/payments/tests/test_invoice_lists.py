@@ -99,8 +99,8 @@ def test_payable_totals_cover_every_page(scenario):
 
 
 def test_invoice_for_equipment_is_titled_with_its_label():
-    unit = EquipmentFactory(label="Left fryer")
-    scenario = PaymentScenario(location=unit.location, equipment_id=unit.id)
+    equipment = EquipmentFactory(label="Left fryer")
+    scenario = PaymentScenario(location=equipment.location, equipment_id=equipment.id)
 
     [invoice] = scenario.client.get("/payable-invoices").json()["results"]
 

@@ -162,16 +162,16 @@ def test_breakdown_lists_highest_total_first(
 
 
 def test_breakdown_pages_lose_no_row_with_equal_total(client, location):
-    units = [None, *EquipmentFactory.create_batch(2, location=location)]
-    for unit in units:
-        create_spent_job(location, "100.00", equipment=unit)
+    equipment_list = [None, *EquipmentFactory.create_batch(2, location=location)]
+    for equipment in equipment_list:
+        create_spent_job(location, "100.00", equipment=equipment)
 
     pages = [get_breakdown(client, "equipment", pageSize=1)]
     while pages[-1]["next"]:
         pages.append(client.get(pages[-1]["next"]).json())
 
     keys = {page["results"][0]["key"] for page in pages}
-    assert keys == {unit and str(unit.id) for unit in units}
+    assert keys == {equipment and str(equipment.id) for equipment in equipment_list}
 
 
 @pytest.mark.parametrize("path", PATHS)

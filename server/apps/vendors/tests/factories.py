@@ -3,7 +3,7 @@ from decimal import Decimal
 import factory
 
 from apps.catalog.tests.factories import CategoryFactory
-from apps.common.text import normalise_text
+from apps.common.text import normalize_text
 from apps.vendors.models import RateCard, Vendor
 
 
@@ -12,7 +12,7 @@ class VendorFactory(factory.django.DjangoModelFactory):
         model = Vendor
 
     name = factory.Sequence(lambda index: f"Vendor {index}")
-    normalised_name = factory.LazyAttribute(lambda vendor: normalise_text(vendor.name))
+    normalised_name = factory.LazyAttribute(lambda vendor: normalize_text(vendor.name))
     service_area_postcodes = factory.List(["10013"])
 
 

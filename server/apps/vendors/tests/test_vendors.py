@@ -39,7 +39,7 @@ def test_coordinator_creates_an_active_vendor_with_its_categories(client):
     assert response.json()["active"] is True
 
 
-def test_service_area_is_stored_normalised_and_without_repeats(client):
+def test_service_area_is_stored_normalized_and_without_repeats(client):
     postcodes = ["02134", "02134-1001", "sw1a1aa"]
 
     response = post_vendor(client, serviceAreaPostcodes=postcodes)

@@ -23,7 +23,7 @@ from tests.api.dataset.values import CREATION_TIME, Dataset
 
 def create_dataset(number):
     dataset = Dataset(number)
-    equipment = _create_restaurant(dataset)
+    equipment = _create_organisation(dataset)
     scenario = _create_past_repair(dataset, equipment)
     _create_vendors(dataset)
     _create_team(dataset, scenario)
@@ -33,7 +33,7 @@ def create_dataset(number):
     return dataset
 
 
-def _create_restaurant(dataset):
+def _create_organisation(dataset):
     location = LocationFactory(
         organisation__name=dataset.add_text_marker("organisation_name"),
         organisation__approval_limit=dataset.add_number_marker(
