@@ -1,13 +1,47 @@
+from typing import Self
+
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
+from apps.common.access import (
+    AccessPaths,
+    AccessScope,
+    ModelT,
+    Ownership,
+    RestrictedQuerySet,
+)
 from apps.common.models import BaseModel
-from apps.common.roles import Role
+from apps.common.roles import Role, require_role
 from apps.organisations.models import Organisation
 from apps.vendors.models import Vendor
+
+
+class TeamQuerySet(RestrictedQuerySet[ModelT]):
+    def restrict(self, user: "User") -> Self:
+        """Keep the members or invites of the teams that `user` manages."""
+        require_role(user, Role.APPROVER, Role.COORDINATOR)
+        if user.access_scope.is_unrestricted:
+            # A restaurant's team is private, even from coordinators.
+            return self.filter(organisation=None)
+        return super().restrict(user)
+
+
+class UserQuerySet(TeamQuerySet["User"]):
+    def list_with_access(self, ownership: Ownership) -> list["User"]:
+        """Return the active users whose scope includes `ownership`, oldest first."""
+        is_candidate = models.Q(role=Role.COORDINATOR) | models.Q(
+            organisation=ownership.organisation_id
+        )
+        if ownership.vendor_id:
+            is_candidate |= models.Q(vendor=ownership.vendor_id)
+        candidates = self.filter(is_candidate, is_active=True).order_by("created_at")
+        return [user for user in candidates if user.access_scope.includes(ownership)]
+
+
+UserManager = BaseUserManager.from_queryset(UserQuerySet)
 
 
 class User(BaseModel, AbstractBaseUser):
@@ -24,7 +58,8 @@ class User(BaseModel, AbstractBaseUser):
     # False after removal from a team or deletion.
     is_active = models.BooleanField(default=True)
 
-    objects = BaseUserManager()
+    access_paths = AccessPaths(organisation="organisation")
+    objects = UserManager()
 
     USERNAME_FIELD = "email"
 
@@ -40,6 +75,15 @@ class User(BaseModel, AbstractBaseUser):
     @property
     def display_name(self) -> str:
         return get_display_name(self.name)
+
+    @property
+    def access_scope(self) -> AccessScope:
+        """The records that this user may see. Read per recipient, so it can't query."""
+        if self.role == Role.COORDINATOR:
+            return AccessScope(is_unrestricted=True)
+        if self.role == Role.VENDOR:
+            return AccessScope(vendor_id=self.vendor_id)
+        return AccessScope(organisation_id=self.organisation_id)
 
 
 def get_display_name(name: str) -> str:
@@ -69,6 +113,9 @@ class Invite(BaseModel):
     code_hash = models.CharField(max_length=64, unique=True)
     expires_at = models.DateTimeField()
     used_at = models.DateTimeField(null=True)
+
+    access_paths = AccessPaths(organisation="organisation")
+    objects = TeamQuerySet.as_manager()
 
     @property
     def is_expired(self) -> bool:

@@ -1,13 +1,17 @@
+from typing import Self
+
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.catalog.models import ServiceCategory
+from apps.common.access import LOCATION_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.files.models import Upload
 from apps.jobs.models import Job
 from apps.maintenance.enums import (
+    UNPUBLISHED_STATUSES,
     CookingFuel,
     CookingVolume,
     GreaseTrap,
@@ -36,6 +40,9 @@ class MaintenancePlan(BaseModel):
     next_due = models.DateField()
     active = models.BooleanField(default=True)
 
+    access_paths = LOCATION_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
+
     class Meta:
         constraints = [
             models.CheckConstraint(condition=IS_VALID_INTERVAL, name="plan_interval")
@@ -47,6 +54,14 @@ class MaintenancePlan(BaseModel):
         """True when the location or equipment is archived, which stops generation."""
         is_equipment_archived = bool(self.equipment and self.equipment.is_archived)
         return self.location.is_archived or is_equipment_archived
+
+
+class RecommendationQuerySet(RestrictedQuerySet["Recommendation"]):
+    def restrict(self, user: User) -> Self:
+        recommendations = super().restrict(user)
+        if user.access_scope.is_unrestricted:
+            return recommendations
+        return recommendations.exclude(status__in=UNPUBLISHED_STATUSES)
 
 
 class Recommendation(BaseModel):
@@ -76,6 +91,9 @@ class Recommendation(BaseModel):
     plan = models.ForeignKey(
         MaintenancePlan, models.PROTECT, null=True, related_name="+"
     )
+
+    access_paths = LOCATION_RECORD_PATHS
+    objects = RecommendationQuerySet.as_manager()
 
     class Meta:
         constraints = [
@@ -149,3 +167,6 @@ class ExternalService(BaseModel):
     recorded_by = models.ForeignKey(
         User, models.PROTECT, related_name="+", db_index=False
     )
+
+    access_paths = LOCATION_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()

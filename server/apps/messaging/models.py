@@ -1,6 +1,7 @@
 from django.db import models
 
 from apps.accounts.models import User
+from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.files.models import Upload
 from apps.jobs.models import Assignment, Job
@@ -20,6 +21,9 @@ class Message(BaseModel):
     client_id = models.UUIDField()
     text = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
     photo = models.ForeignKey(Upload, models.PROTECT, null=True, related_name="+")
+
+    access_paths = JOB_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [

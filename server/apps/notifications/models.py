@@ -1,9 +1,21 @@
+from typing import Self
+
 from django.db import models
 
 from apps.accounts.models import Session, User
+from apps.common.access import JOB_RECORD_PATHS
 from apps.common.models import BaseModel
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.organisations.models import Location, Organisation
+
+
+class NotificationQuerySet(models.QuerySet["Notification"]):
+    def restrict(self, user: User) -> Self:
+        """Keep what `user` received, except at locations that left their scope."""
+        is_in_scope = user.access_scope.build_location_filter(
+            "location", allow_null=True
+        )
+        return self.filter(is_in_scope, entries__user=user)
 
 
 class Notification(BaseModel):
@@ -29,6 +41,16 @@ class Notification(BaseModel):
     # The start of a user's text: a description, a reason or a message.
     excerpt = models.TextField(blank=True)
 
+    objects = NotificationQuerySet.as_manager()
+
+
+class InboxEntryQuerySet(models.QuerySet["InboxEntry"]):
+    def restrict(self, user: User) -> Self:
+        is_in_scope = user.access_scope.build_location_filter(
+            "notification__location", allow_null=True
+        )
+        return self.filter(is_in_scope, user=user)
+
 
 class InboxEntry(models.Model):
     """Lists one notification behind one user's bell."""
@@ -43,6 +65,8 @@ class InboxEntry(models.Model):
     created_at = models.DateTimeField()
     is_read = models.BooleanField(default=False)
 
+    objects = InboxEntryQuerySet.as_manager()
+
     class Meta:
         indexes = [
             models.Index(
@@ -54,6 +78,15 @@ class InboxEntry(models.Model):
                 name="inbox_entry_unread",
             ),
         ]
+
+
+class UnreadMessageQuerySet(models.QuerySet["UnreadMessage"]):
+    def restrict(self, user: User) -> Self:
+        scope = user.access_scope
+        if scope.vendor_id:
+            return self.filter(scope.build_filter(JOB_RECORD_PATHS), user=user)
+        # `user` implies the organisation, which saves each job list a join.
+        return self.filter(scope.build_location_filter("job__location"), user=user)
 
 
 class UnreadMessage(models.Model):
@@ -69,6 +102,8 @@ class UnreadMessage(models.Model):
         "jobs.Assignment", models.PROTECT, null=True, related_name="+", db_index=False
     )
     sent_at = models.DateTimeField()
+
+    objects = UnreadMessageQuerySet.as_manager()
 
     class Meta:
         indexes = [

@@ -6,6 +6,12 @@ from django.db import models
 from django.utils import timezone as django_timezone
 
 from apps.catalog.models import ServiceCategory
+from apps.common.access import (
+    LOCATION_RECORD_PATHS,
+    AccessPaths,
+    Ownership,
+    RestrictedQuerySet,
+)
 from apps.common.models import BaseModel
 from apps.common.money import ZERO
 
@@ -17,6 +23,9 @@ class Organisation(BaseModel):
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
     # The normalized name, with every location's name and address.
     search_text = models.TextField(blank=True)
+
+    access_paths = AccessPaths(organisation="id")
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         indexes = [models.Index(fields=["name", "id"], name="organisation_name")]
@@ -40,6 +49,10 @@ class Location(BaseModel):
     is_tax_rate_set = models.BooleanField(default=False)
     is_archived = models.BooleanField(default=False)
 
+    # A vendor sees a location and its equipment only through an assigned job.
+    access_paths = AccessPaths(organisation="organisation", location="id")
+    objects = RestrictedQuerySet.as_manager()
+
     class Meta:
         indexes = [
             models.Index(fields=["name", "id"], name="location_name"),
@@ -47,6 +60,10 @@ class Location(BaseModel):
                 fields=["organisation", "name", "id"], name="location_organisation_name"
             ),
         ]
+
+    @property
+    def ownership(self) -> Ownership:
+        return Ownership(self.organisation_id, self.id)
 
     @property
     def zone(self) -> ZoneInfo:
@@ -72,6 +89,9 @@ class Equipment(BaseModel):
         "files.Upload", models.PROTECT, null=True, related_name="equipment"
     )
     is_archived = models.BooleanField(default=False)
+
+    access_paths = LOCATION_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
 
 
 class SelfCheck(models.TextChoices):

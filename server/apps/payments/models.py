@@ -1,7 +1,11 @@
+from typing import Self
+
 from django.db import models
 
 from apps.accounts.models import User
+from apps.common.access import AccessPaths, RestrictedQuerySet
 from apps.common.models import BaseModel
+from apps.common.roles import Role, require_role
 from apps.jobs.models import Invoice, Job
 from apps.organisations.models import Organisation
 
@@ -17,6 +21,12 @@ class AttemptStatus(models.TextChoices):
     PENDING = "pending"
     SUCCEEDED = "succeeded"
     DECLINED = "declined"
+
+
+class PaymentAttemptQuerySet(RestrictedQuerySet["PaymentAttempt"]):
+    def restrict(self, user: User) -> Self:
+        require_role(user, Role.APPROVER)
+        return super().restrict(user)
 
 
 class PaymentAttempt(BaseModel):
@@ -49,6 +59,9 @@ class PaymentAttempt(BaseModel):
     resolved_at = models.DateTimeField(null=True)
     reference = models.CharField(max_length=200, blank=True)
     decline_reason = models.TextField(blank=True)
+
+    access_paths = AccessPaths(organisation="organisation", location="job__location")
+    objects = PaymentAttemptQuerySet.as_manager()
 
     class Meta:
         constraints = [

@@ -2,6 +2,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from apps.catalog.models import ServiceCategory
+from apps.common.access import AccessPaths, RestrictedQuerySet
 from apps.common.models import BaseModel
 
 MAX_POSTCODE_COUNT = 2000
@@ -24,6 +25,10 @@ class Vendor(BaseModel):
     accepted_count = models.PositiveIntegerField(default=0)
     unaccepted_count = models.PositiveIntegerField(default=0)
     acceptance_seconds_sum = models.PositiveBigIntegerField(default=0)
+
+    # A restaurant sees a vendor only through its own jobs.
+    access_paths = AccessPaths(vendor="id")
+    objects = RestrictedQuerySet.as_manager()
 
     @property
     def rating(self) -> float:
@@ -48,6 +53,9 @@ class Rates(models.Model):
 class RateCard(BaseModel, Rates):
     vendor = models.ForeignKey(Vendor, models.CASCADE, related_name="rate_cards")
     category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
+
+    access_paths = AccessPaths(vendor="vendor")
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [

@@ -1,8 +1,10 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from django.db import models
 from django.utils import timezone
 
+from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import AppointmentStage, AppointmentStatus
 from apps.jobs.models.assignment import Assignment
@@ -42,6 +44,11 @@ class Appointment(BaseModel):
     is_time_edited = models.BooleanField(default=False)
     work_note = models.TextField(blank=True)
     is_work_finished = models.BooleanField(default=False)
+
+    access_paths = replace(
+        JOB_RECORD_PATHS, organisation="organisation", vendor="vendor"
+    )
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [

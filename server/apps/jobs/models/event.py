@@ -1,10 +1,21 @@
+from typing import Self
+
 from django.db import models
 
 from apps.accounts.models import User
+from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import JobEventKind, Urgency
 from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.job import Job
+
+
+class JobEventQuerySet(RestrictedQuerySet["JobEvent"]):
+    def restrict(self, user: User) -> Self:
+        events = super().restrict(user)
+        if user.access_scope.vendor_id:
+            return events.exclude(kind=JobEventKind.VENDOR_RATED)
+        return events
 
 
 class JobEvent(BaseModel):
@@ -25,3 +36,6 @@ class JobEvent(BaseModel):
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
     urgency = models.CharField(max_length=10, choices=Urgency, null=True)
+
+    access_paths = JOB_RECORD_PATHS
+    objects = JobEventQuerySet.as_manager()

@@ -1,3 +1,5 @@
+from typing import TYPE_CHECKING
+
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
@@ -5,10 +7,14 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.catalog.models import ServiceCategory
+from apps.common.access import AccessPaths, Ownership, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import JobStatus, NextStep, ReturnReason, Urgency
 from apps.organisations.models import Equipment, Location, Organisation
 from apps.vendors.models import Vendor
+
+if TYPE_CHECKING:
+    from apps.jobs.models.assignment import Assignment
 
 JOB_NUMBER_OFFSET = 1000
 
@@ -112,6 +118,11 @@ class Job(BaseModel):
     # The location's date when the invoice was approved. Null when it was waived.
     spent_on = models.DateField(null=True)
     search_text = models.TextField(blank=True)
+
+    access_paths = AccessPaths(
+        organisation="organisation", location="location", vendor="vendor"
+    )
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [
@@ -231,3 +242,8 @@ class Job(BaseModel):
                 fields=["equipment", "completed_at"], name="job_equipment_completed"
             ),
         ]
+
+    def get_ownership(self, assignment: "Assignment | None") -> Ownership:
+        """Return the job's parties during `assignment`, which may have just ended."""
+        vendor_id = assignment.vendor_id if assignment else None
+        return Ownership(self.organisation_id, self.location_id, vendor_id)

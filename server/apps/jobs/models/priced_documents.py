@@ -2,6 +2,7 @@ from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
 from apps.accounts.models import User
+from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import InvoiceStatus, QuoteStatus
 from apps.jobs.models.appointment import Appointment
@@ -85,6 +86,9 @@ class Invoice(PricedDocument):
     payment_ref = models.CharField(max_length=200, blank=True)
     waived_at = models.DateTimeField(null=True)
     superseded_at = models.DateTimeField(null=True)
+
+    access_paths = JOB_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [
