@@ -1,7 +1,6 @@
 """Keyset pagination. DRF's CursorPagination loses rows that tie on its one key."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
@@ -10,13 +9,15 @@ from django.db.models import Q, QuerySet
 from django.utils.translation import gettext as _
 from drf_spectacular.utils import inline_serializer
 from rest_framework import serializers
+from rest_framework.fields import get_attribute
+from rest_framework.pagination import BasePagination
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.utils.urls import replace_query_param
+from rest_framework.views import APIView
 
 from apps.common.errors import InvalidFieldError
 from apps.common.requests import parse_query
-from apps.common.serialisation import serialise_instance
 
 
 class PageQuerySerializer(serializers.Serializer):
@@ -24,62 +25,71 @@ class PageQuerySerializer(serializers.Serializer):
     page_size = serializers.IntegerField(min_value=1, max_value=200, default=50)
 
 
-@dataclass(frozen=True)
-class Page:
-    rows: list[Any]
-    next_url: str | None
+class KeysetPagination(BasePagination):
+    """Pages by a signed cursor that holds the last row's `ordering` values.
 
-
-def get_page(
-    request: Request, queryset: QuerySet[Any, Any], *, ordering: Sequence[str]
-) -> Page:
-    """Return the page of `queryset` that the request's `cursor` points to.
-
-    `ordering` names non-null columns or annotations and ends with a unique one.
-    Rows may be model instances or the dictionaries of `values()`.
+    A subclass sets `ordering` to non-null columns or annotations, of which the last
+    is unique. Rows may be model instances or the dictionaries of `values()`.
     """
-    query = parse_query(request, PageQuerySerializer)
-    signer = signing.Signer(salt=f"cursor:{request.path}:{','.join(ordering)}")
-    if "cursor" in query:
+
+    ordering: Sequence[str]
+    next_url: str | None = None
+
+    def paginate_queryset(
+        self, queryset: Any, request: Request, view: APIView | None = None
+    ) -> list[Any]:
+        query = parse_query(request, PageQuerySerializer)
+        if "cursor" in query:
+            last_values = self._decode_cursor(request, query["cursor"])
+            queryset = queryset.filter(_build_keyset_filter(self.ordering, last_values))
+
+        page_size = query["page_size"]
+        rows = list(queryset.order_by(*self.ordering)[: page_size + 1])
+        if len(rows) > page_size:
+            rows.pop()
+            cursor = self._encode_cursor(request, rows[-1])
+            url = request.build_absolute_uri()
+            self.next_url = replace_query_param(url, "cursor", cursor)
+        return rows
+
+    def get_paginated_response(self, data: Any) -> Response:
+        return Response({"results": data, "next": self.next_url})
+
+    def _encode_cursor(self, request: Request, row: Any) -> str:
+        values = [str(get_attribute(row, [key.lstrip("-")])) for key in self.ordering]
+        return self._get_signer(request).sign_object(values)
+
+    def _decode_cursor(self, request: Request, cursor: str) -> list[str]:
         try:
-            last_values = signer.unsign_object(query["cursor"])
+            return self._get_signer(request).unsign_object(cursor)
         except signing.BadSignature:
             raise InvalidFieldError(
                 "cursor", _("This list is out of date. Load it again.")
             ) from None
-        queryset = queryset.filter(_build_keyset_filter(ordering, last_values))
 
-    page_size = query["page_size"]
-    rows = list(queryset.order_by(*ordering)[: page_size + 1])
-    if len(rows) <= page_size:
-        return Page(rows, None)
-    rows.pop()
-    last_row = rows[-1] if isinstance(rows[-1], Mapping) else vars(rows[-1])
-    cursor = signer.sign_object([str(last_row[key.lstrip("-")]) for key in ordering])
-    return Page(
-        rows, replace_query_param(request.build_absolute_uri(), "cursor", cursor)
-    )
+    def _get_signer(self, request: Request) -> signing.Signer:
+        return signing.Signer(salt=f"cursor:{request.path}:{','.join(self.ordering)}")
 
 
-def build_page_response(
-    request: Request,
-    queryset: QuerySet[Any, Any],
-    serializer_class: type[serializers.Serializer],
+def get_paginated_response(
     *,
-    ordering: Sequence[str],
+    pagination_class: type[KeysetPagination],
+    serializer_class: type[serializers.Serializer],
+    queryset: QuerySet[Any, Any],
+    request: Request,
 ) -> Response:
-    page = get_page(request, queryset, ordering=ordering)
-    serializer = serializer_class(page.rows, many=True, context={"request": request})
-    return build_list_response(serializer, next_url=page.next_url)
+    paginator = pagination_class()
+    page = paginator.paginate_queryset(queryset, request)
+    serializer = serializer_class(page, many=True, context={"request": request})
+    return paginator.get_paginated_response(serializer.data)
 
 
-def build_list_response(
-    serializer: serializers.BaseSerializer, *, next_url: str | None = None
-) -> Response:
-    """Return the rows of a `many=True` serializer as `{results, next}`."""
-    return Response({"results": serialise_instance(serializer), "next": next_url})
+def build_list_response(serializer: serializers.BaseSerializer) -> Response:
+    """Return all rows of a `many=True` `serializer` as a single page."""
+    return Response({"results": serializer.data, "next": None})
 
 
+# drf-spectacular requires one class for each component name.
 @cache
 def build_page_schema(
     serializer_class: type[serializers.Serializer],

@@ -6,7 +6,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_query
-from apps.common.serialisation import serialise_instance
 from apps.dispatch.selectors import get_job_matches
 from apps.dispatch.serializers import JobMatchesSerializer, MatchQuerySerializer
 
@@ -20,4 +19,4 @@ class JobMatchesView(APIView):
     def get(self, request: Request, job_id: UUID) -> Response:
         query = parse_query(request, MatchQuerySerializer)
         job_matches = get_job_matches(user=get_user(request), job_id=job_id, **query)
-        return Response(serialise_instance(JobMatchesSerializer(job_matches)))
+        return Response(JobMatchesSerializer(job_matches).data)

@@ -7,9 +7,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
+    get_paginated_response,
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body
@@ -25,6 +26,9 @@ from apps.messaging.services import mark_messages_read, send_message
 
 
 class MessageListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("-created_at", "-id")
+
     @extend_schema(
         operation_id="list_messages",
         parameters=[PageQuerySerializer],
@@ -35,8 +39,11 @@ class MessageListView(APIView):
         user = get_user(request)
         job = get_by_id(get_visible_jobs(user=user).only("id"), job_id)
         rows = select_message_rows(get_visible_messages(user=user, job=job))
-        return build_page_response(
-            request, rows, MessageSerializer, ordering=("-created_at", "-id")
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=MessageSerializer,
+            queryset=rows,
+            request=request,
         )
 
     @extend_schema(

@@ -9,9 +9,10 @@ from rest_framework.views import APIView
 
 from apps.common.errors import InvalidInputError
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
+    get_paginated_response,
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_current_session, get_user, parse_body, parse_query
@@ -31,6 +32,9 @@ from apps.notifications.serializers import (
 
 
 class NotificationListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("-received_at", "-id")
+
     @extend_schema(
         operation_id="list_notifications",
         parameters=[PageQuerySerializer],
@@ -38,8 +42,11 @@ class NotificationListView(APIView):
     )
     def get(self, request: Request) -> Response:
         rows = selectors.get_notification_rows(user=get_user(request))
-        return build_page_response(
-            request, rows, NotificationSerializer, ordering=("-received_at", "-id")
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=NotificationSerializer,
+            queryset=rows,
+            request=request,
         )
 
 

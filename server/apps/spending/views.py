@@ -4,10 +4,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_list_response,
     build_page_schema,
-    get_page,
 )
 from apps.common.requests import get_user, parse_query
 from apps.spending.breakdowns import add_names, get_breakdown_rows
@@ -33,6 +32,9 @@ class SpendingView(APIView):
 
 
 class SpendingBreakdownView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("-total", "key")
+
     @extend_schema(
         operation_id="list_spending_breakdown",
         parameters=[BreakdownQuerySerializer, PageQuerySerializer],
@@ -41,8 +43,9 @@ class SpendingBreakdownView(APIView):
     def get(self, request: Request) -> Response:
         query = parse_query(request, BreakdownQuerySerializer)
         totals = get_breakdown_rows(user=get_user(request), **query)
-        page = get_page(request, totals, ordering=("-total", "key"))
-        rows = add_names(rows=page.rows, dimension=query["dimension"])
-        return build_list_response(
-            BreakdownRowSerializer(rows, many=True), next_url=page.next_url
+        paginator = self.Pagination()
+        page = paginator.paginate_queryset(totals, request)
+        rows = add_names(rows=page, dimension=query["dimension"])
+        return paginator.get_paginated_response(
+            BreakdownRowSerializer(rows, many=True).data
         )

@@ -7,7 +7,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.vendors import selectors, services
@@ -23,6 +27,9 @@ from apps.vendors.serializers import (
 
 
 class VendorListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("normalised_name", "id")
+
     @extend_schema(
         operation_id="list_vendors",
         parameters=[VendorQuerySerializer],
@@ -33,8 +40,11 @@ class VendorListView(APIView):
         vendors = selectors.get_vendor_profiles(
             user=get_user(request), search=query["search"], active=query["active"]
         )
-        return build_page_response(
-            request, vendors, VendorSerializer, ordering=["normalised_name", "id"]
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=VendorSerializer,
+            queryset=vendors,
+            request=request,
         )
 
     @extend_schema(
@@ -68,6 +78,9 @@ class VendorView(APIView):
 
 
 class RateCardListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("id",)
+
     @extend_schema(
         operation_id="list_rate_cards",
         parameters=[RateCardQuerySerializer],
@@ -78,8 +91,11 @@ class RateCardListView(APIView):
         rate_cards = selectors.get_listed_rate_cards(
             user=get_user(request), vendor_id=query.get("vendor_id")
         )
-        return build_page_response(
-            request, rate_cards, RateCardSerializer, ordering=["id"]
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=RateCardSerializer,
+            queryset=rate_cards,
+            request=request,
         )
 
     @extend_schema(

@@ -21,7 +21,11 @@ from apps.accounts.serializers.users import (
 )
 from apps.accounts.services.invites import create_invite, resend_invite, revoke_invite
 from apps.accounts.services.members import change_member_role, remove_member
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
@@ -29,6 +33,9 @@ from apps.vendors.selectors import get_visible_vendors
 
 
 class MemberListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("name", "id")
+
     @extend_schema(
         operation_id="list_members",
         parameters=[TeamQuerySerializer],
@@ -36,11 +43,11 @@ class MemberListView(APIView):
     )
     def get(self, request: Request) -> Response:
         members = get_managed_members(user=get_user(request))
-        return build_page_response(
-            request,
-            members.filter(_parse_team_filter(request)),
-            MemberSerializer,
-            ordering=["name", "id"],
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=MemberSerializer,
+            queryset=members.filter(_parse_team_filter(request)),
+            request=request,
         )
 
 
@@ -64,6 +71,9 @@ class MemberView(APIView):
 
 
 class InviteListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("email", "id")
+
     @extend_schema(
         operation_id="list_invites",
         parameters=[TeamQuerySerializer],
@@ -71,11 +81,11 @@ class InviteListView(APIView):
     )
     def get(self, request: Request) -> Response:
         invites = get_managed_invites(user=get_user(request))
-        return build_page_response(
-            request,
-            invites.filter(_parse_team_filter(request)),
-            InviteSerializer,
-            ordering=["email", "id"],
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=InviteSerializer,
+            queryset=invites.filter(_parse_team_filter(request)),
+            request=request,
         )
 
     @extend_schema(

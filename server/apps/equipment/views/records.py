@@ -6,7 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.equipment.serializers.records import (
@@ -27,6 +31,9 @@ from apps.organisations.selectors import (
 
 
 class EquipmentListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("label", "id")
+
     @extend_schema(
         operation_id="list_equipment",
         parameters=[EquipmentQuerySerializer],
@@ -40,8 +47,11 @@ class EquipmentListView(APIView):
             location_id=query.get("location_id"),
             include_archived=query["include_archived"],
         )
-        return build_page_response(
-            request, equipment, EquipmentSerializer, ordering=["label", "id"]
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=EquipmentSerializer,
+            queryset=equipment,
+            request=request,
         )
 
     @extend_schema(

@@ -8,14 +8,12 @@ from rest_framework.views import APIView
 
 from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_list_response,
     build_page_schema,
-    get_page,
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_query
-from apps.common.serialisation import serialise_instance
 from apps.equipment.history import get_equipment_history
 from apps.equipment.job_report import get_job_equipment_report
 from apps.equipment.labels import list_labeled_equipment, render_labels_pdf
@@ -34,6 +32,9 @@ from apps.organisations.selectors import get_visible_equipment, get_visible_loca
 
 
 class EquipmentWarningsListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = WARNING_ORDER_KEY
+
     @extend_schema(
         operation_id="list_equipment_warnings",
         parameters=[EquipmentWarningsQuerySerializer, PageQuerySerializer],
@@ -42,9 +43,10 @@ class EquipmentWarningsListView(APIView):
     def get(self, request: Request) -> Response:
         query = parse_query(request, EquipmentWarningsQuerySerializer)
         equipment_list = get_equipment_with_warnings(user=get_user(request), **query)
-        page = get_page(request, equipment_list, ordering=WARNING_ORDER_KEY)
-        serializer = EquipmentWarningsSerializer(list_warnings(page.rows), many=True)
-        return build_list_response(serializer, next_url=page.next_url)
+        paginator = self.Pagination()
+        page = paginator.paginate_queryset(equipment_list, request)
+        serializer = EquipmentWarningsSerializer(list_warnings(page), many=True)
+        return paginator.get_paginated_response(serializer.data)
 
 
 class EquipmentHistoryView(APIView):
@@ -54,7 +56,7 @@ class EquipmentHistoryView(APIView):
     def get(self, request: Request, equipment_id: UUID) -> Response:
         user = get_user(request)
         history = get_equipment_history(user=user, equipment_id=equipment_id)
-        return Response(serialise_instance(EquipmentHistorySerializer(history)))
+        return Response(EquipmentHistorySerializer(history).data)
 
 
 class JobEquipmentReportView(APIView):

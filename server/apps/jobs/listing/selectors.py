@@ -8,17 +8,11 @@ from django.utils.translation import get_language
 from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
-from apps.jobs.listing.enums import JobOrdering
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_CURRENT
 from apps.jobs.selectors import build_visibility_filter, get_visible_jobs
 from apps.notifications.selectors import build_unread_message_count
-
-ORDER_KEYS: dict[str, tuple[str, ...]] = {
-    JobOrdering.NEWEST: ("-created_at", "-job_number"),
-    JobOrdering.URGENT: ("urgency_rank", "waiting_since", "job_number"),
-}
 
 _SUMMARY_COLUMNS = (
     "id",

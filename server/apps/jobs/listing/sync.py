@@ -9,8 +9,6 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.jobs.models import Assignment
 
-SYNC_ORDER_KEY = ("updated_at", "id")
-
 # The largest difference between the clocks of two server processes.
 MAX_CLOCK_SKEW = timedelta(seconds=1)
 

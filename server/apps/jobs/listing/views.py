@@ -8,17 +8,19 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
-    get_page,
+    get_paginated_response,
 )
 from apps.common.requests import get_user, parse_query
-from apps.common.serialisation import build_converter
 from apps.jobs.listing.enums import JobOrdering
 from apps.jobs.listing.filters import build_job_filter
+from apps.jobs.listing.pagination import (
+    PAGINATION_CLASS_BY_ORDERING,
+    ChangedJobPagination,
+)
 from apps.jobs.listing.selectors import (
-    ORDER_KEYS,
     count_current_jobs,
     get_job_summaries,
 )
@@ -29,11 +31,9 @@ from apps.jobs.listing.serializers import (
     VisitQuerySerializer,
     VisitSerializer,
 )
-from apps.jobs.listing.sync import SYNC_ORDER_KEY, get_revoked_job_ids, get_sync_time
+from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models.job import URGENCY_RANK
-
-serialise_job_page = build_converter(JobPageSerializer())
 
 
 class JobListView(APIView):
@@ -54,27 +54,29 @@ class JobListView(APIView):
             if updated_since
             else _get_matches(request, job_filter, ordering)
         )
-        return Response(serialise_job_page({**page, "synced_at": synced_at}))
+        return Response(JobPageSerializer({**page, "synced_at": synced_at}).data)
 
 
 def _get_matches(request: Request, job_filter: Q, ordering: str) -> dict[str, Any]:
     rows = get_job_summaries(user=get_user(request)).filter(job_filter)
     if ordering == JobOrdering.URGENT:
         rows = rows.annotate(urgency_rank=URGENCY_RANK)
-    page = get_page(request, rows, ordering=ORDER_KEYS[ordering])
-    return {"results": page.rows, "next": page.next_url, "removed_ids": []}
+    paginator = PAGINATION_CLASS_BY_ORDERING[ordering]()
+    page = paginator.paginate_queryset(rows, request)
+    return {"results": page, "next": paginator.next_url, "removed_ids": []}
 
 
 def _get_changes(request: Request, job_filter: Q, since: datetime) -> dict[str, Any]:
     user = get_user(request)
     changed_jobs = get_job_summaries(user=user).filter(updated_at__gte=since)
     rows = changed_jobs.annotate(is_match=ExpressionWrapper(job_filter, BooleanField()))
-    page = get_page(request, rows, ordering=SYNC_ORDER_KEY)
+    paginator = ChangedJobPagination()
+    page = paginator.paginate_queryset(rows, request)
     return {
-        "results": [row for row in page.rows if row["is_match"]],
-        "next": page.next_url,
+        "results": [row for row in page if row["is_match"]],
+        "next": paginator.next_url,
         "removed_ids": [
-            *(row["id"] for row in page.rows if not row["is_match"]),
+            *(row["id"] for row in page if not row["is_match"]),
             *get_revoked_job_ids(user=user, since=since),
         ],
     }
@@ -88,6 +90,9 @@ class JobCountsView(APIView):
 
 
 class VisitListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = VISIT_ORDER_KEY
+
     @extend_schema(
         operation_id="list_visits",
         parameters=[VisitQuerySerializer, PageQuerySerializer],
@@ -96,6 +101,9 @@ class VisitListView(APIView):
     def get(self, request: Request) -> Response:
         query = parse_query(request, VisitQuerySerializer)
         visits = get_open_visits(user=get_user(request), **query)
-        return build_page_response(
-            request, visits, VisitSerializer, ordering=VISIT_ORDER_KEY
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=VisitSerializer,
+            queryset=visits,
+            request=request,
         )

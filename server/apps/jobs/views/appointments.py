@@ -6,9 +6,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
+    get_paginated_response,
 )
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.jobs.periods import Period
@@ -33,6 +34,9 @@ class SlotProposalView(APIView):
 
 
 class OverlappingVisitsView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("start", "id")
+
     @extend_schema(
         operation_id="list_overlapping_visits",
         parameters=[inputs.OverlapQuerySerializer, PageQuerySerializer],
@@ -43,8 +47,11 @@ class OverlappingVisitsView(APIView):
         visits = get_overlapping_visits(
             user=get_user(request), job_id=job_id, period=period
         )
-        return build_page_response(
-            request, visits, OverlappingVisitSerializer, ordering=("start", "id")
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=OverlappingVisitSerializer,
+            queryset=visits,
+            request=request,
         )
 
 

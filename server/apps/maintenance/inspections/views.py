@@ -10,13 +10,11 @@ from rest_framework.views import APIView
 
 from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_list_response,
     build_page_schema,
-    get_page,
 )
 from apps.common.requests import get_user, parse_body
-from apps.common.serialisation import serialise_instance
 from apps.files.signing import build_file_url
 from apps.maintenance.inspections.pdf import render_inspection_pdf
 from apps.maintenance.inspections.record import get_inspection_record
@@ -34,6 +32,9 @@ from apps.organisations.selectors import get_visible_locations
 
 
 class InspectionSummaryListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("name", "id")
+
     @extend_schema(
         operation_id="list_inspection_summaries",
         parameters=[PageQuerySerializer],
@@ -43,10 +44,11 @@ class InspectionSummaryListView(APIView):
         locations = get_visible_locations(user=get_user(request)).filter(
             is_archived=False
         )
-        page = get_page(request, locations, ordering=["name", "id"])
-        summaries = get_inspection_summaries(page.rows)
+        paginator = self.Pagination()
+        page = paginator.paginate_queryset(locations, request)
+        summaries = get_inspection_summaries(page)
         serializer = InspectionSummarySerializer(summaries, many=True)
-        return build_list_response(serializer, next_url=page.next_url)
+        return paginator.get_paginated_response(serializer.data)
 
 
 class InspectionRecordView(APIView):
@@ -90,4 +92,4 @@ def _build_record_response(
 ) -> Response:
     record = get_inspection_record(user=get_user(request), location_id=location_id)
     serializer = InspectionRecordSerializer(record, context={"request": request})
-    return Response(serialise_instance(serializer), status)
+    return Response(serializer.data, status)

@@ -6,7 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.maintenance.plans.selectors import (
     PLAN_ORDER_KEY,
@@ -27,6 +31,9 @@ from apps.maintenance.selectors import build_location_filter
 
 
 class PlanListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = PLAN_ORDER_KEY
+
     @extend_schema(
         operation_id="list_plans",
         parameters=[PlanQuerySerializer],
@@ -37,11 +44,11 @@ class PlanListView(APIView):
         location_filter = build_location_filter(
             user=get_user(request), location_id=query.get("location_id")
         )
-        return build_page_response(
-            request,
-            get_listed_plans(location_filter),
-            PlanSerializer,
-            ordering=PLAN_ORDER_KEY,
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=PlanSerializer,
+            queryset=get_listed_plans(location_filter),
+            request=request,
         )
 
     @extend_schema(
@@ -73,6 +80,9 @@ class PlanView(APIView):
 
 
 class PlanVendorListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("-is_in_area", "name", "vendor_id")
+
     @extend_schema(
         operation_id="list_plan_vendors",
         parameters=[PlanVendorQuerySerializer],
@@ -85,9 +95,9 @@ class PlanVendorListView(APIView):
             location_id=location_id,
             category_id=query["category_id"],
         )
-        return build_page_response(
-            request,
-            vendors,
-            PlanVendorSerializer,
-            ordering=["-is_in_area", "name", "vendor_id"],
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=PlanVendorSerializer,
+            queryset=vendors,
+            request=request,
         )

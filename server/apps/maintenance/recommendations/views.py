@@ -7,9 +7,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
+    get_paginated_response,
 )
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.maintenance.recommendations import authoring, selectors
@@ -26,6 +27,9 @@ from apps.maintenance.recommendations.serializers import (
 
 
 class RecommendationListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = selectors.RECOMMENDATION_ORDER_KEY
+
     @extend_schema(
         operation_id="list_recommendations",
         parameters=[RecommendationQuerySerializer],
@@ -38,11 +42,11 @@ class RecommendationListView(APIView):
             segment=query["segment"],
             location_id=query.get("location_id"),
         )
-        return build_page_response(
-            request,
-            recommendations,
-            RecommendationSerializer,
-            ordering=selectors.RECOMMENDATION_ORDER_KEY,
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=RecommendationSerializer,
+            queryset=recommendations,
+            request=request,
         )
 
     @extend_schema(
@@ -105,17 +109,20 @@ class ReviewView(APIView):
 
 
 class DraftCountListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("organisation_name", "location_name", "location_id")
+
     @extend_schema(
         operation_id="list_draft_counts",
         parameters=[PageQuerySerializer],
         responses=build_page_schema(DraftCountSerializer),
     )
     def get(self, request: Request) -> Response:
-        return build_page_response(
-            request,
-            selectors.count_drafts_by_location(user=get_user(request)),
-            DraftCountSerializer,
-            ordering=["organisation_name", "location_name", "location_id"],
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=DraftCountSerializer,
+            queryset=selectors.count_drafts_by_location(user=get_user(request)),
+            request=request,
         )
 
 

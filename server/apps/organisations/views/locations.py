@@ -6,7 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.organisations.selectors import (
@@ -23,6 +27,9 @@ from apps.organisations.services.locations import create_location, update_locati
 
 
 class LocationListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("name", "id")
+
     @extend_schema(
         operation_id="list_locations",
         parameters=[LocationQuerySerializer],
@@ -35,8 +42,11 @@ class LocationListView(APIView):
             organisation_id=query.get("org_id"),
             include_archived=query["include_archived"],
         )
-        return build_page_response(
-            request, locations, LocationSerializer, ordering=["name", "id"]
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=LocationSerializer,
+            queryset=locations,
+            request=request,
         )
 
     @extend_schema(

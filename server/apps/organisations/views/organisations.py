@@ -6,7 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.pagination import build_page_response, build_page_schema
+from apps.common.pagination import (
+    KeysetPagination,
+    build_page_schema,
+    get_paginated_response,
+)
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.common.views import PublicView
@@ -52,6 +56,9 @@ class OwnOrganisationView(APIView):
 
 
 class OrganisationListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("name", "id")
+
     @extend_schema(
         operation_id="list_organisations",
         parameters=[OrganisationQuerySerializer],
@@ -62,11 +69,11 @@ class OrganisationListView(APIView):
         organisations = search_organisations(
             user=get_user(request), search=query.get("search", "")
         )
-        return build_page_response(
-            request,
-            organisations,
-            OrganisationSummarySerializer,
-            ordering=["name", "id"],
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=OrganisationSummarySerializer,
+            queryset=organisations,
+            request=request,
         )
 
 

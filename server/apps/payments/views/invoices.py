@@ -6,13 +6,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import (
+    KeysetPagination,
     PageQuerySerializer,
-    build_page_response,
     build_page_schema,
-    get_page,
+    get_paginated_response,
 )
 from apps.common.requests import get_user
-from apps.common.serialisation import serialise_instance
 from apps.payments.selectors import (
     get_by_invoice_id,
     get_payable_invoice_rows,
@@ -23,6 +22,9 @@ from apps.payments.serializers import PayableInvoicePageSerializer, ReceiptSeria
 
 
 class PayableInvoiceListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("spent_on", "job_number")
+
     @extend_schema(
         operation_id="list_payable_invoices",
         parameters=[PageQuerySerializer],
@@ -31,24 +33,28 @@ class PayableInvoiceListView(APIView):
     def get(self, request: Request) -> Response:
         user = get_user(request)
         rows = get_payable_invoice_rows(user=user)
-        page = get_page(request, rows, ordering=("spent_on", "job_number"))
+        paginator = self.Pagination()
+        page = paginator.paginate_queryset(rows, request)
         totals = get_payable_totals(user=user)
-        body = {"results": page.rows, "next": page.next_url, **totals}
-        return Response(serialise_instance(PayableInvoicePageSerializer(body)))
+        body = {"results": page, "next": paginator.next_url, **totals}
+        return Response(PayableInvoicePageSerializer(body).data)
 
 
 class ReceiptListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ("-resolved_at", "-id")
+
     @extend_schema(
         operation_id="list_receipts",
         parameters=[PageQuerySerializer],
         responses=build_page_schema(ReceiptSerializer),
     )
     def get(self, request: Request) -> Response:
-        return build_page_response(
-            request,
-            get_receipt_rows(user=get_user(request)),
-            ReceiptSerializer,
-            ordering=("-resolved_at", "-id"),
+        return get_paginated_response(
+            pagination_class=self.Pagination,
+            serializer_class=ReceiptSerializer,
+            queryset=get_receipt_rows(user=get_user(request)),
+            request=request,
         )
 
 
