@@ -78,7 +78,7 @@ def test_each_of_160_vendors_has_user():
 
 
 @pytest.mark.parametrize("currency", ["USD", "NZD"])
-def test_every_category_has_rates_in_currency_of_newcomer(currency):
+def test_every_category_has_rates_in_currency_of_new_organisation(currency):
     OrganisationFactory(currency=currency)
 
     priced_ids = RateCard.objects.filter(currency=currency).values("category_id")

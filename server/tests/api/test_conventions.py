@@ -31,7 +31,7 @@ def fetch_all_rows(client, call, page_size):
 
 
 @pytest.mark.parametrize("call", PAGED_CALLS.values(), ids=str)
-def test_small_pages_hold_the_same_rows_as_one_large_page(call, dataset, clients):
+def test_small_pages_contain_the_same_rows_as_one_large_page(call, dataset, clients):
     role = call.roles[-1]
     call = call.fill_placeholders(dataset.get_placeholder_values(role))
     expected_rows = fetch_all_rows(clients[role], call, page_size=200)
@@ -61,7 +61,7 @@ def test_optional_field_may_be_sent_as_null(call, dataset, clients):
         ("/rate-cards/{rate_card}", "categoryId", "hood_category"),
     ],
 )
-def test_change_of_a_fixed_field_is_refused_rather_than_ignored(
+def test_change_of_a_fixed_field_is_rejected_rather_than_ignored(
     path, field_name, placeholder_name, dataset, other_dataset, clients
 ):
     new_value = other_dataset.get_placeholder_values("coordinator")[placeholder_name]

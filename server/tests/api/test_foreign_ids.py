@@ -42,7 +42,7 @@ def send_with_ids(role, dataset, clients):
     return send_with_ids
 
 
-def test_foreign_id_is_refused(role, other_dataset, send_with_ids):
+def test_foreign_id_is_rejected(role, other_dataset, send_with_ids):
     replies = send_with_ids(get_foreign_ids(role, other_dataset))
 
     accepted_ids = [
@@ -53,7 +53,7 @@ def test_foreign_id_is_refused(role, other_dataset, send_with_ids):
     assert accepted_ids == []
 
 
-def test_foreign_id_gets_the_same_reply_as_an_unknown_id(
+def test_foreign_id_returns_the_same_response_as_an_unknown_id(
     role, other_dataset, send_with_ids, monkeypatch
 ):
     # `syncedAt` follows PostgreSQL's clock, which is not frozen.

@@ -65,7 +65,7 @@ def test_extreme_value_causes_no_server_error(value, dataset, clients):
     ],
     ids=lambda body: repr(body[:14]),
 )
-def test_body_that_is_no_json_object_answers_400(body, clients):
+def test_body_that_is_no_json_object_returns_400(body, clients):
     response = clients["approver"].generic("PATCH", "/me", body, "application/json")
 
     assert response.status_code == 400
@@ -76,7 +76,7 @@ def test_body_that_is_no_json_object_answers_400(body, clients):
     ("path", "media_type"),
     [("/jobs", "application/json"), ("/photos", "multipart/form-data; boundary=b")],
 )
-def test_unusable_charset_answers_400(charset, path, media_type, clients):
+def test_unusable_charset_returns_400(charset, path, media_type, clients):
     body = b'--b\r\nContent-Disposition: form-data; name="a"\r\n\r\n\xff\r\n--b--'
 
     response = clients["approver"].generic(

@@ -29,7 +29,7 @@ def test_task_failure_is_logged_with_the_id_of_its_request(stack, approver):
     assert entry["exceptions"][0]["type"] == "builtins.ConnectionRefusedError"
 
 
-def test_logs_hold_no_secret_or_personal_data(stack, approver):
+def test_logs_contain_no_secret_or_personal_data(stack, approver):
     photo = read_json(approver.upload_file("/photos", encode_image()))
     approver.download_file(photo["url"])
     approver.get("/jobs?search=ammonia")

@@ -66,7 +66,7 @@ def collect_statuses(send_request, request_count=6):
 @pytest.mark.parametrize(
     "headers", [{}, {"Content-Length": str(200 * MEGABYTE)}], ids=["chunked", "sized"]
 )
-def test_body_of_200_mb_is_refused(api_server, client, path, headers):
+def test_body_of_200_mb_is_rejected(api_server, client, path, headers):
     chunks = [bytes(MEGABYTE)] * 200
 
     statuses = collect_statuses(
@@ -81,7 +81,7 @@ def test_body_of_200_mb_is_refused(api_server, client, path, headers):
     ("line", "line_count", "expected_status"),
     [(LINE, 101, 400), (LINE, 9000, 400), ({}, 340_000, 413)],
 )
-def test_quote_with_too_many_lines_is_refused(
+def test_quote_with_too_many_lines_is_rejected(
     api_server, client, approver, line, line_count, expected_status
 ):
     path = f"/jobs/{create_job(approver)['id']}/quote"
@@ -94,7 +94,7 @@ def test_quote_with_too_many_lines_is_refused(
     assert get_peak_megabytes(api_server) < MAX_MEGABYTES
 
 
-def test_photo_of_169_megapixels_is_refused(api_server, client):
+def test_photo_of_169_megapixels_is_rejected(api_server, client):
     content = encode_image(Image.new("1", (13_000, 13_000)), "PNG")
 
     assert collect_statuses(lambda: client.upload_file("/photos", content)) == {413}
@@ -116,7 +116,7 @@ def test_largest_photo_is_accepted(api_server, client, image_format, options):
     ("padding", "repeat_count"),
     [(b" ", 600 * MEGABYTE), (b"<c/>", 5_000_000), (b"<c/>", 990_000)],
 )
-def test_expanding_workbook_is_refused(api_server, client, padding, repeat_count):
+def test_expanding_workbook_is_rejected(api_server, client, padding, repeat_count):
     content = build_workbook(b"</row>", padding * repeat_count + b"</row>")
 
     statuses = collect_statuses(lambda: client.upload_file("/vendors/import", content))

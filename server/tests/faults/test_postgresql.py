@@ -32,7 +32,7 @@ def post_jobs_during_crash(stack, approver):
 
 
 @pytest.mark.parametrize("path", ["/health", "/jobs"])
-def test_request_answers_503_while_postgresql_is_down(stack, approver, path):
+def test_request_returns_503_while_postgresql_is_down(stack, approver, path):
     with stack.postgresql.simulate_crash():
         response = approver.get(path)
 

@@ -62,7 +62,7 @@ def test_limit_holds_across_processes(stack, approver, base_urls, path, limit):
     assert [future.result() for future in futures].count(429) == 10
 
 
-def test_forged_forwarded_for_does_not_renew_the_limit(approver, base_urls):
+def test_forged_forwarded_for_does_not_reset_the_limit(approver, base_urls):
     max_count = rate_limits.SIGN_IN_BY_EMAIL_AND_IP.max_count
     real_address = approver.headers["X-Forwarded-For"]
 

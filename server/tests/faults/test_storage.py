@@ -29,14 +29,14 @@ def photo(approver):
     return read_json(approver.upload_file("/photos", encode_image()))
 
 
-def test_upload_answers_503_during_an_outage(storage, approver, simulate_outage):
+def test_upload_returns_503_during_an_outage(storage, approver, simulate_outage):
     with simulate_outage(storage):
         response = approver.upload_file("/photos", encode_image())
 
     assert get_error(response) == (503, "storage_unavailable")
 
 
-def test_download_answers_503_during_an_outage(
+def test_download_returns_503_during_an_outage(
     storage, approver, photo, simulate_outage
 ):
     with simulate_outage(storage):
@@ -62,7 +62,7 @@ def test_job_with_an_uploaded_photo_is_saved_during_an_outage(storage, approver,
     assert approver.download_file(job["photoUrls"][0]).status_code == 200
 
 
-def test_file_that_the_bucket_has_lost_answers_404(storage, approver, photo):
+def test_file_missing_from_the_bucket_returns_404(storage, approver, photo):
     storage.client.delete_object(Bucket=BUCKET_NAME, Key=f"photos/{photo['id']}.jpg")
 
     assert get_error(approver.download_file(photo["url"])) == (404, "not_found")

@@ -28,13 +28,13 @@ def test_json_of_1_mb_is_read(client, is_chunked):
 
 
 @pytest.mark.parametrize("is_chunked", [False, True])
-def test_json_past_1_mb_is_refused(client, is_chunked):
+def test_json_past_1_mb_is_rejected(client, is_chunked):
     response = post_json(client, MEGABYTE + 1, is_chunked=is_chunked)
 
     assert get_error(response) == (413, "body_too_large")
 
 
-def test_refusal_is_in_the_callers_language(client):
+def test_rejection_is_in_the_callers_language(client):
     response = post_json(client, MEGABYTE + 1, language="es")
 
     assert response.json()["message"].endswith("El límite es 1 MB.")
@@ -50,7 +50,7 @@ def test_refusal_is_in_the_callers_language(client):
         ("/vendors/import", 6, "spreadsheet_too_large"),
     ],
 )
-def test_refusal_needs_no_token_and_no_byte_of_the_body(
+def test_body_is_rejected_before_authentication_and_reading(
     api_server, path, megabytes, expected_code
 ):
     connection = http.client.HTTPConnection(api_server.address, timeout=30)

@@ -21,17 +21,17 @@ def test_http_redirects_to_https(client):
     assert response.headers["Location"] == f"https://{PUBLIC_HOST}/me"
 
 
-def test_https_response_turns_on_hsts(client):
+def test_https_response_enables_hsts(client):
     response = client.get("/me", headers=PROXY_HEADERS)
 
     assert response.headers["Strict-Transport-Security"].startswith("max-age=31536000")
 
 
-def test_unknown_host_is_refused(client):
+def test_unknown_host_is_rejected(client):
     response = client.get("/me", headers=PROXY_HEADERS | {"Host": "other.example.com"})
 
     assert get_error(response) == (400, "bad_request")
 
 
-def test_health_answers_http_at_an_ip_address(client):
+def test_health_is_served_over_http_at_an_ip_address(client):
     assert client.get("/health").json() == {"status": "ok"}

@@ -36,7 +36,7 @@ async def start_request(request):
     return task
 
 
-async def test_request_that_queues_too_long_answers_503(client):
+async def test_request_that_queues_too_long_returns_503(client):
     await start_request(client.get("/jobs?hang"))
 
     assert get_error(await client.get("/jobs")) == (503, "server_busy")

@@ -114,7 +114,7 @@ def test_wrong_password_keeps_the_account_and_its_session():
     assert client.get("/me").status_code == 200
 
 
-def test_last_approver_cannot_leave_other_members_behind(scenario):
+def test_last_approver_cannot_be_deleted_while_other_members_remain(scenario):
     assert get_error(delete_account(scenario.approver)) == (409, "last_approver")
     assert sign_in(scenario.approver.email).status_code == 200
 

@@ -41,11 +41,11 @@ def test_invited_vendor_user_joins_the_vendor():
 
 
 @pytest.mark.parametrize("separator", ["", " ", " – "])
-def test_code_entry_ignores_case_spaces_and_dashes(code, separator):
+def test_code_ignores_case_spaces_and_dashes(code, separator):
     assert accept_invite(code.lower().replace("-", separator)).status_code == 201
 
 
-def test_wrong_code_is_refused():
+def test_wrong_code_is_rejected():
     assert get_error(accept_invite("AAAAA-AAAAA")) == (400, "wrong_code")
 
 
@@ -55,7 +55,7 @@ def test_code_is_bound_to_the_invited_address(code):
     assert get_error(response) == (400, "wrong_invite_email")
 
 
-def test_used_code_is_refused(code):
+def test_used_code_is_rejected(code):
     accept_invite(code)
 
     assert get_error(accept_invite(code)) == (400, "used_code")
@@ -67,13 +67,13 @@ def test_code_expires_after_seven_days(code, time_machine):
     assert get_error(accept_invite(code)) == (400, "expired_code")
 
 
-def test_weak_password_does_not_use_up_the_code(code):
+def test_weak_password_does_not_consume_the_code(code):
     accept_invite(code, password="password")
 
     assert accept_invite(code).status_code == 201
 
 
-def test_address_that_signed_up_since_the_invite_is_refused(code):
+def test_address_that_signed_up_since_the_invite_is_rejected(code):
     ApproverFactory(email=EMAIL)
 
     assert get_error(accept_invite(code)) == (400, "email_taken")

@@ -13,6 +13,6 @@ def test_command_prints_a_code_for_the_first_coordinator(capsys):
     assert accept_invite(code).json()["user"]["role"] == "coordinator"
 
 
-def test_command_refuses_an_invalid_address():
+def test_command_rejects_an_invalid_address():
     with pytest.raises(CommandError, match="not a valid address"):
         call_command("invite_coordinator", "ana")

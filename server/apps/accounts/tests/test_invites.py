@@ -72,7 +72,7 @@ def test_sender_cannot_invite_a_role_they_do_not_manage(sender_factory, role):
     assert create_invite(sender_factory(), role=role).status_code == 403
 
 
-def test_vendor_invite_needs_a_vendor():
+def test_vendor_invite_requires_a_vendor():
     response = create_invite(CoordinatorFactory(), role="vendor")
 
     assert list(response.json()["fields"]) == ["vendorId"]

@@ -48,7 +48,7 @@ def test_other_roles_cannot_list_members(user_factory):
 
 
 @pytest.mark.parametrize("row_count", [1, 50])
-def test_member_list_takes_two_queries(approver, row_count, django_assert_num_queries):
+def test_member_list_runs_two_queries(approver, row_count, django_assert_num_queries):
     RequesterFactory.create_batch(row_count - 1, organisation=approver.organisation)
     client = create_client(approver)
 
@@ -101,7 +101,7 @@ def test_last_coordinator_cannot_be_removed():
     assert get_error(response) == (409, "last_coordinator")
 
 
-def test_next_call_of_a_removed_member_is_a_401(approver, requester):
+def test_next_call_of_a_removed_member_returns_401(approver, requester):
     client = create_client(requester)
 
     remove_member(approver, requester)

@@ -49,13 +49,13 @@ def test_password_change_ends_only_the_other_sessions(user):
     assert other_client.get("/me").status_code == 401
 
 
-def test_wrong_current_password_is_not_a_401(user):
+def test_wrong_current_password_does_not_return_401(user):
     response = change_password(create_client(user), currentPassword="wrong")
 
     assert get_error(response) == (400, "wrong_password")
 
 
-def test_weak_new_password_is_refused(user):
+def test_weak_new_password_is_rejected(user):
     response = change_password(create_client(user), newPassword="password")
 
     assert list(response.json()["fields"]) == ["newPassword"]
@@ -97,7 +97,7 @@ def test_new_reset_code_replaces_the_earlier_one():
     assert get_error(reset_password(earlier_code)) == (400, "wrong_code")
 
 
-def test_reset_code_of_another_user_is_refused():
+def test_reset_code_of_another_user_is_rejected():
     code = request_reset_code(RequesterFactory().email)
 
     assert get_error(reset_password(code)) == (400, "wrong_code")
@@ -110,7 +110,7 @@ def test_reset_code_expires_after_an_hour(time_machine):
     assert get_error(reset_password(code)) == (400, "expired_code")
 
 
-def test_weak_password_does_not_use_up_the_reset_code():
+def test_weak_password_does_not_consume_the_reset_code():
     code = request_reset_code()
     reset_password(code, "password")
 

@@ -13,7 +13,7 @@ pytestmark = pytest.mark.django_db
 @pytest.mark.parametrize(
     "user_factory", [RequesterFactory, VendorUserFactory, CoordinatorFactory]
 )
-def test_profile_takes_one_query(user_factory, django_assert_num_queries):
+def test_profile_runs_one_query(user_factory, django_assert_num_queries):
     client = create_client(user_factory())
 
     with django_assert_num_queries(1):
@@ -52,7 +52,7 @@ def test_user_cannot_edit_their_own_role():
 @pytest.mark.parametrize(
     "changes", [{"name": ""}, {"phone": "555"}, {"language": "fr"}]
 )
-def test_invalid_profile_field_is_named(changes):
+def test_invalid_profile_value_is_a_field_error(changes):
     response = create_client(RequesterFactory()).patch("/me", changes)
 
     assert response.json()["fields"].keys() == changes.keys()

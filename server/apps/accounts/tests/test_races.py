@@ -43,7 +43,7 @@ def prepare_password_change(user, new_password):
     return partial(create_client(user).post, "/me/password", body)
 
 
-def test_invite_used_twice_at_once_admits_one_user(approver):
+def test_concurrent_acceptances_of_an_invite_create_one_user(approver):
     _, code = create_invite(user=approver, **INVITE)
     accept = partial(accept_invite, code, email=INVITE["email"])
 
@@ -103,7 +103,7 @@ def test_member_cannot_renew_an_invite_code_during_their_removal(approver, colle
     assert renewal.status_code == 401
 
 
-def test_old_password_is_refused_during_its_change(approver):
+def test_old_password_is_rejected_during_its_change(approver):
     _, second_change = run_interleaved(
         prepare_password_change(approver, "grease-trap-lid-72"),
         prepare_password_change(approver, "ice-machine-bin-58"),

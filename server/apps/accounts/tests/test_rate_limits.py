@@ -33,7 +33,7 @@ def test_sign_in_attempts_are_limited():
     assert_is_limited(rate_limits.SIGN_IN_BY_EMAIL_AND_IP, lambda: sign_in(EMAIL))
 
 
-def test_forwarded_for_header_does_not_renew_the_limit():
+def test_forwarded_for_header_does_not_reset_the_limit():
     exhaust_sign_in_attempts()
 
     response = sign_in(EMAIL, headers={"X-Forwarded-For": "203.0.113.7"})

@@ -29,15 +29,15 @@ def test_sign_in_ignores_case_and_spaces_in_the_address(user):
     assert sign_in(" Ana@EXAMPLE.com ").json()["user"]["id"] == str(user.id)
 
 
-def test_wrong_password_is_refused():
+def test_wrong_password_is_rejected():
     assert get_error(sign_in(EMAIL, "wrong")) == (401, "wrong_credentials")
 
 
-def test_unknown_address_gets_the_same_answer_as_a_wrong_password():
+def test_unknown_address_returns_the_same_error_as_a_wrong_password():
     assert sign_in("nobody@example.com").json() == sign_in(EMAIL, "wrong").json()
 
 
-def test_removed_member_is_told_why_they_cannot_sign_in():
+def test_sign_in_of_a_removed_member_returns_a_specific_error():
     removed_user = RequesterFactory(is_active=False)
 
     assert get_error(sign_in(removed_user.email)) == (401, "member_removed")

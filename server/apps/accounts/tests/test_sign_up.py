@@ -47,7 +47,7 @@ def test_user_takes_the_language_of_the_request():
     assert session["user"]["language"] == "es"
 
 
-def test_taken_address_is_refused_in_any_case():
+def test_taken_address_is_rejected_in_any_case():
     RequesterFactory(email=EMAIL)
 
     assert get_error(sign_up(email=" ANA@Example.com ")) == (400, "email_taken")
@@ -60,11 +60,11 @@ def test_removed_member_can_sign_up_with_the_same_address():
 
 
 @pytest.mark.parametrize("password", ["fryer-1", "password123", "4815162342"])
-def test_weak_password_is_refused(password):
+def test_weak_password_is_rejected(password):
     assert get_error(sign_up(password=password)) == (400, "weak_password")
 
 
-def test_refused_sign_up_leaves_no_organisation():
+def test_rejected_sign_up_leaves_no_organisation():
     sign_up(password="password")
 
     assert not Organisation.objects.exists()
@@ -79,7 +79,7 @@ def test_refused_sign_up_leaves_no_organisation():
         ({"name": "  "}, "name"),
     ],
 )
-def test_invalid_field_is_named(fields, expected_path):
+def test_invalid_value_is_a_field_error(fields, expected_path):
     assert list(sign_up(**fields).json()["fields"]) == [expected_path]
 
 

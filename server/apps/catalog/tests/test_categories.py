@@ -14,11 +14,11 @@ def list_categories(language="en"):
     return {category["slug"]: category for category in response.json()["results"]}
 
 
-def test_catalogue_has_more_than_100_services():
+def test_catalog_has_more_than_100_categories():
     assert len(list_categories()) > 100
 
 
-def test_catalogue_has_the_core_services():
+def test_catalog_has_the_core_categories():
     names = {category["name"] for category in list_categories().values()}
 
     assert names >= {
@@ -35,7 +35,7 @@ def test_catalogue_has_the_core_services():
     }
 
 
-def test_every_group_has_services():
+def test_every_group_has_categories():
     groups = {category["group"] for category in list_categories().values()}
 
     assert groups == set(CategoryGroup.values)
@@ -55,7 +55,7 @@ def test_names_follow_the_request_language():
     assert category["groupName"] == "Refrigeración"
 
 
-def test_keywords_hold_both_languages():
+def test_keywords_contain_both_languages():
     keywords = list_categories()["reach-in-fridge-repair"]["keywords"]
 
     assert {"fridge", "nevera"} <= set(keywords)

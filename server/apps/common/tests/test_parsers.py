@@ -9,11 +9,11 @@ def post_json(text):
 
 
 @pytest.mark.parametrize("value", ["0", "[]", "{}"])
-def test_json_with_too_many_values_is_refused(value):
+def test_json_with_too_many_values_is_rejected(value):
     response = post_json(f"[{','.join([value] * 60_000)}]")
 
     assert get_error(response) == (413, "body_too_large")
 
 
-def test_deeply_nested_json_is_refused():
+def test_deeply_nested_json_is_rejected():
     assert get_error(post_json("[" * 20_000 + "]" * 20_000)) == (400, "parse_error")

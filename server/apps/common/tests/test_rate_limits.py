@@ -37,7 +37,7 @@ def exhaust_limit():
         consume_rate_limit(LIMIT, key="ana")
 
 
-def test_attempt_past_the_limit_is_refused():
+def test_attempt_past_the_limit_is_rejected():
     assert [is_attempt_allowed() for _ in range(3)] == [True, True, False]
 
 
@@ -47,7 +47,7 @@ def test_each_key_has_its_own_count():
     assert is_attempt_allowed("ben")
 
 
-def test_refusal_says_when_the_window_ends(time_machine):
+def test_error_contains_the_time_until_the_window_ends(time_machine):
     time_machine.move_to(timezone.now(), tick=False)
     exhaust_limit()
     time_machine.shift(timedelta(seconds=20))
@@ -58,7 +58,7 @@ def test_refusal_says_when_the_window_ends(time_machine):
     assert error.value.headers["Retry-After"] == "40"
 
 
-def test_count_starts_again_after_the_window(time_machine):
+def test_count_resets_after_the_window(time_machine):
     exhaust_limit()
     time_machine.move_to(timezone.now() + LIMIT.window)
 
@@ -72,7 +72,7 @@ def test_factor_scales_the_limit(settings):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_attempts_do_not_pass_the_limit():
+def test_concurrent_attempts_do_not_exceed_the_limit():
     results = run_concurrently(*[is_attempt_allowed] * 8)
 
     assert results.count(True) == LIMIT.max_count

@@ -54,7 +54,7 @@ def test_every_message_has_a_spanish_translation(app_directory):
 
 
 @pytest.mark.parametrize("po_path", PO_PATHS, ids=lambda path: path.parents[3].name)
-def test_compiled_catalogue_is_current(po_path):
+def test_compiled_catalog_is_current(po_path):
     messages = read_messages(po_path)
 
     texts = {message.string for message in messages if not message.pluralizable}
@@ -62,7 +62,7 @@ def test_compiled_catalogue_is_current(po_path):
     assert texts <= set(read_compiled_catalog(po_path.parents[3]).values())
 
 
-def test_apps_agree_on_each_message_since_django_merges_their_catalogues():
+def test_apps_agree_on_each_message_since_django_merges_their_catalogs():
     texts_by_key = defaultdict(set)
     for po_path in PO_PATHS:
         for message in read_messages(po_path):

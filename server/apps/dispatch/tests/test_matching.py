@@ -177,7 +177,7 @@ def test_unpaid_invoices_are_those_of_the_same_organisation(job):
 
 
 @pytest.mark.parametrize("is_set", [True, False])
-def test_response_says_whether_tax_was_ever_set(is_set):
+def test_response_reports_whether_the_tax_rate_is_set(is_set):
     job = JobFactory(location__is_tax_rate_set=is_set)
 
     assert get_body(job)["isTaxRateSet"] is is_set

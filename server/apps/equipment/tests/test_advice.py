@@ -47,7 +47,7 @@ def get_quote_advice(scenario, user):
 
 
 @pytest.mark.parametrize(("amount", "is_advised"), [("1500", False), ("1500.01", True)])
-def test_repairs_must_pass_half_the_replacement_cost(amount, is_advised):
+def test_repairs_must_exceed_half_the_replacement_cost(amount, is_advised):
     equipment = create_fryer()
     create_paid_repair(equipment, amount)
 
@@ -58,7 +58,7 @@ def test_repairs_must_pass_half_the_replacement_cost(amount, is_advised):
     ("installed_on", "is_advised"),
     [(date(2022, 9, 10), False), (date(2022, 9, 9), True)],
 )
-def test_unit_must_be_past_half_its_service_life(installed_on, is_advised):
+def test_equipment_must_be_past_half_its_service_life(installed_on, is_advised):
     equipment = create_fryer(installed_on=installed_on)
     create_paid_repair(equipment, "2000")
 
@@ -105,7 +105,7 @@ def test_pending_quote_counts_towards_the_threshold(subtotal, is_advised):
     assert bool(get_quote_advice(scenario, scenario.approver)) == is_advised
 
 
-def test_advice_on_a_quote_holds_its_arithmetic():
+def test_advice_on_a_quote_contains_its_input_amounts():
     equipment = create_fryer()
     create_paid_repair(equipment, "735")
     create_paid_repair(equipment, "975")
@@ -134,7 +134,7 @@ def test_vendor_gets_no_advice():
     assert get_quote_advice(scenario, scenario.vendor_user) is None
 
 
-def test_report_with_advice_takes_six_queries(django_assert_num_queries):
+def test_report_with_advice_runs_six_queries(django_assert_num_queries):
     scenario = create_quoted_scenario(create_fryer(), "2000")
     client = create_client(scenario.approver)
 

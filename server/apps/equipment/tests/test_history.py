@@ -54,7 +54,7 @@ def test_jobs_are_listed_newest_first_with_their_work_note(equipment):
 
 
 @pytest.mark.parametrize("job_count", [1, 50])
-def test_history_takes_five_queries(equipment, job_count, django_assert_num_queries):
+def test_history_runs_five_queries(equipment, job_count, django_assert_num_queries):
     for _ in range(job_count):
         create_equipment_job(equipment)
     client = create_staff_client(equipment)

@@ -34,7 +34,7 @@ def build_links(equipment_list):
     }
 
 
-def test_rendered_label_decodes_to_the_units_request_link():
+def test_rendered_label_decodes_to_the_equipment_request_link():
     equipment = EquipmentFactory()
 
     assert decode_pages(get_label(equipment).content) == [build_links([equipment])]
@@ -72,7 +72,7 @@ def test_name_is_printed_whole_and_as_typed(label):
     assert label in read_pdf_pages(get_label(equipment).content)[0]
 
 
-def test_archived_unit_is_left_off_the_sheet():
+def test_sheet_excludes_archived_equipment():
     equipment = EquipmentFactory()
     EquipmentFactory(location=equipment.location, is_archived=True)
 
@@ -81,13 +81,13 @@ def test_archived_unit_is_left_off_the_sheet():
     ]
 
 
-def test_location_without_equipment_says_so():
+def test_location_without_equipment_is_rejected():
     response = get_location_labels(EquipmentFactory(is_archived=True))
 
     assert response.json()["code"] == "no_equipment"
 
 
-def test_location_over_the_label_limit_is_refused():
+def test_location_over_the_label_limit_is_rejected():
     equipment = EquipmentFactory()
     Equipment.objects.bulk_create(
         EquipmentFactory.build_batch(

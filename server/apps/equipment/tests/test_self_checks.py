@@ -21,7 +21,7 @@ def list_fixes(client, equipment):
     return client.get(f"/equipment/{equipment.id}/history").json()["selfCheckFixes"]
 
 
-def test_fix_is_kept_in_the_units_history(requester_client, equipment):
+def test_fix_is_listed_in_the_equipment_history(requester_client, equipment):
     response = post_fix(requester_client, equipment, description="Not cold enough.")
 
     assert response.status_code == 201
@@ -52,17 +52,19 @@ def test_repeated_client_id_with_another_check_is_a_conflict(
     assert response.json()["code"] == "client_id_conflict"
 
 
-def test_unknown_check_is_refused(requester_client, equipment):
+def test_unknown_check_is_rejected(requester_client, equipment):
     response = post_fix(requester_client, equipment, selfCheck="kickIt")
 
     assert "selfCheck" in response.json()["fields"]
 
 
-def test_unit_of_another_organisation_is_not_found(requester_client):
+def test_equipment_of_another_organisation_is_not_found(requester_client):
     assert post_fix(requester_client, EquipmentFactory()).status_code == 404
 
 
-def test_unit_with_a_fix_is_archived_instead_of_deleted(approver_client, equipment):
+def test_equipment_with_a_fix_is_archived_instead_of_deleted(
+    approver_client, equipment
+):
     post_fix(approver_client, equipment)
 
     approver_client.delete(f"/equipment/{equipment.id}")

@@ -64,7 +64,9 @@ def test_vendor_loses_the_record_when_the_job_is_cancelled(equipment):
         ("Used 2 $40 fuses and 80,50 € of gas.", "Used 2 […] fuses and […] of gas."),
     ],
 )
-def test_other_vendors_note_loses_its_name_and_prices(equipment, text, expected):
+def test_name_and_prices_are_redacted_from_the_note_of_another_vendor(
+    equipment, text, expected
+):
     create_work_note(equipment, text, VendorFactory(name="Coldline (NY)"))
     scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
 
@@ -81,7 +83,7 @@ def test_vendors_own_note_is_unchanged(equipment):
     assert get_service_record(scenario)["workNotes"][0]["text"] == "Valve was $80."
 
 
-def test_notes_of_other_units_are_left_out(equipment):
+def test_notes_of_other_equipment_are_excluded(equipment):
     scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
     create_work_note(
         EquipmentFactory(location=equipment.location), "Oiled.", scenario.vendor
@@ -91,7 +93,7 @@ def test_notes_of_other_units_are_left_out(equipment):
 
 
 @pytest.mark.parametrize("note_count", [1, 10])
-def test_vendors_report_takes_four_queries(
+def test_vendors_report_runs_four_queries(
     equipment, note_count, django_assert_num_queries
 ):
     for vendor in VendorFactory.create_batch(note_count):

@@ -100,7 +100,7 @@ def test_latest_of_two_recent_repairs_is_named():
     assert repair["vendorName"] == latest_repair.vendor.name
 
 
-def test_other_organisations_units_are_left_out():
+def test_equipment_of_other_organisations_is_excluded():
     create_equipment_job(EquipmentFactory())
 
     assert list_warning_values(EquipmentFactory(), "equipmentId") == []
@@ -121,7 +121,7 @@ def test_coordinator_filters_by_location():
 
 
 @pytest.mark.parametrize("equipment_count", [1, 20])
-def test_list_takes_three_queries(equipment_count, django_assert_num_queries):
+def test_list_runs_three_queries(equipment_count, django_assert_num_queries):
     location = EquipmentFactory().location
     for equipment in EquipmentFactory.create_batch(equipment_count, location=location):
         create_equipment_job(equipment)
@@ -173,7 +173,7 @@ def test_routine_job_has_no_warranty_warning():
     assert get_job_warnings(scenario, scenario.approver)["warrantyEndsOn"] is None
 
 
-def test_vendor_is_told_of_the_warranty_but_not_of_other_vendors_jobs():
+def test_vendor_sees_the_warranty_but_not_the_jobs_of_other_vendors():
     equipment = EquipmentFactory(warranty_ends_on=date(2028, 3, 1))
     create_paid_repair(equipment, age=timedelta(days=19))
     create_equipment_job(equipment)
@@ -187,7 +187,7 @@ def test_vendor_is_told_of_the_warranty_but_not_of_other_vendors_jobs():
     }
 
 
-def test_vendor_is_told_of_its_own_recent_repair():
+def test_vendor_sees_its_own_recent_repair():
     equipment = EquipmentFactory()
     scenario = create_equipment_scenario(equipment).assign_vendor()
     repair = create_paid_repair(

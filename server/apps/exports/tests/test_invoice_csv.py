@@ -64,7 +64,7 @@ def test_file_starts_with_byte_order_mark():
     assert read_chunks(export_invoices())[0] == codecs.BOM_UTF8
 
 
-def test_accents_commas_quotes_and_line_breaks_survive():
+def test_accents_commas_quotes_and_line_breaks_are_preserved():
     name = 'Peña\'s "Café",\nsecond floor'
     create_spent_job(LocationFactory(name=name), "100.00")
 

@@ -48,14 +48,14 @@ def test_invoice_states_its_status(status, expected_text):
     assert expected_text in read_text(get_pdf(JobScenario().advance_to(status)))
 
 
-def test_waived_invoice_says_no_charge():
+def test_waived_invoice_shows_no_charge():
     scenario = PaymentScenario()
     scenario.post_waiver()
 
     assert "Closed, no charge" in read_text(get_pdf(scenario))
 
 
-def test_replaced_invoice_says_so():
+def test_replaced_invoice_is_marked_as_replaced():
     scenario = JobScenario().advance_to(JobStatus.INVOICED)
     replaced_invoice_id = scenario.job.current_invoice_id
     scenario.submit_invoice("520.00")
@@ -104,7 +104,7 @@ def test_invoice_follows_language_of_request():
     assert "Precio unitario" in read_text(get_pdf(scenario, language="es"))
 
 
-def test_everyone_on_job_downloads_invoice():
+def test_every_role_of_the_job_can_download_the_invoice():
     scenario = JobScenario().advance_to(JobStatus.INVOICED)
     users = [scenario.requester, scenario.vendor_user, scenario.coordinator]
 

@@ -35,7 +35,7 @@ def test_pdf_has_no_thumbnail():
     [encode_image(), b"<html></html>", PDF_CONTENT[:30]],
     ids=["jpeg", "html", "truncated"],
 )
-def test_anything_but_a_complete_pdf_is_refused(content):
+def test_anything_but_a_complete_pdf_is_rejected(content):
     assert upload_file("/documents", content).json()["code"] == "invalid_document"
 
 

@@ -16,7 +16,7 @@ def build_url_at(time, photo):
         return build_file_url(REQUEST, photo.id)
 
 
-def test_url_stays_the_same_all_day():
+def test_url_is_constant_within_a_day():
     photo = PhotoFactory()
 
     morning_url = build_url_at("2027-01-08T00:01Z", photo)
@@ -35,7 +35,7 @@ def test_url_expires_within_a_week(time, expected_status):
         assert create_client().get(url).status_code == expected_status
 
 
-def test_signature_does_not_open_another_photo():
+def test_signature_is_invalid_for_another_photo():
     photo, other_photo = PhotoFactory.create_batch(2)
     url = build_file_url(REQUEST, photo.id).replace(str(photo.id), str(other_photo.id))
 

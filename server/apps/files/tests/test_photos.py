@@ -25,7 +25,7 @@ def create_exif(tag, value):
     return exif
 
 
-def test_upload_answers_with_the_id_and_urls():
+def test_upload_returns_with_the_id_and_urls():
     response = upload_file("/photos", encode_image())
 
     assert response.status_code == 201
@@ -93,7 +93,7 @@ def test_png_keeps_its_appearance(mode, color, expected_gray):
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "HEIF"])
-def test_truncated_photo_is_refused(image_format):
+def test_truncated_photo_is_rejected(image_format):
     noise = Image.effect_noise((128, 128), 64).convert("RGB")
     content = encode_image(noise, image_format)
 
@@ -107,7 +107,7 @@ def test_truncated_photo_is_refused(image_format):
     [PDF_CONTENT, b"<svg/>", encode_image(image_format="TIFF")],
     ids=["pdf", "svg", "tiff"],
 )
-def test_other_format_is_refused(content):
+def test_other_format_is_rejected(content):
     assert upload_file("/photos", content).json()["code"] == "invalid_photo"
 
 
@@ -120,7 +120,7 @@ def test_size_limit_is_15_megabytes(extra_bytes, expected_status):
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("size", [(10000, 5001), (13000, 13000), (1, 20001)])
-def test_too_many_pixels_are_refused_from_the_header_alone(size):
+def test_too_many_pixels_are_rejected_from_the_header_alone(size):
     header = encode_image(Image.new("1", size), "PNG")[:60]
 
     response = upload_file("/photos", header)

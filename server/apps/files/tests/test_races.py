@@ -12,7 +12,7 @@ from apps.files.tests.factories import encode_image
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-def test_one_client_id_sent_twice_at_once_stores_one_photo():
+def test_concurrent_uploads_with_one_client_id_store_one_photo():
     user, client_id = RequesterFactory(), uuid4()
 
     def upload_photo():

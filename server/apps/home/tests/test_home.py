@@ -56,7 +56,7 @@ def test_emergency_is_first_in_its_group(client, location):
     assert group["jobs"][0]["id"] == str(emergency.id)
 
 
-def test_location_filter_leaves_out_other_locations(client, location):
+def test_location_filter_excludes_other_locations(client, location):
     VisitFactory(assignment__job__location__organisation=location.organisation)
 
     home = client.get("/home", {"locationId": location.id}).json()

@@ -66,7 +66,7 @@ def test_every_column_is_saved(location):
 
 
 @pytest.mark.parametrize("name", ["fryer repair", "FRYER", "Freidora", "fryer-repair"])
-def test_category_is_found_by_the_service_or_the_kind_of_unit(location, name):
+def test_category_is_found_by_its_name_or_the_equipment_type(location, name):
     import_lines(location, f"Left fryer;{name}")
 
     assert Equipment.objects.get().category.slug == "fryer-repair"
@@ -108,7 +108,7 @@ def test_second_import_adds_no_duplicates(location):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_two_imports_at_once_create_each_unit_once(location):
+def test_concurrent_imports_create_no_duplicates(location):
     category_name = CategoryFactory().names["en"]
     lines = [f"Unit {index};{category_name}" for index in range(200)]
     clients = [create_approver_client(location) for _ in range(2)]
@@ -128,19 +128,19 @@ def test_empty_cell_keeps_the_stored_value(location):
     assert Equipment.objects.values_list("serial", "area").get() == ("A1", "Hot line")
 
 
-def test_same_name_with_another_serial_is_a_new_unit(location):
+def test_same_name_with_another_serial_creates_new_equipment(location):
     EquipmentFactory(location=location, label="Left fryer", serial="A1")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer;B2")) == (1, 0)
 
 
-def test_same_name_at_another_location_is_a_new_unit(location):
+def test_same_name_at_another_location_creates_new_equipment(location):
     EquipmentFactory(location__organisation=location.organisation, label="Left fryer")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer")) == (1, 0)
 
 
-def test_active_unit_is_matched_before_an_archived_one(location):
+def test_active_equipment_is_matched_before_archived_equipment(location):
     EquipmentFactory(location=location, label="Left fryer", is_archived=True)
     active_equipment = EquipmentFactory(
         location=location, label="Left fryer", area="Bar"
@@ -151,7 +151,7 @@ def test_active_unit_is_matched_before_an_archived_one(location):
     assert Equipment.objects.get(serial="A1") == active_equipment
 
 
-def test_row_that_fits_two_stored_units_is_refused(location):
+def test_row_that_matches_two_stored_records_is_rejected(location):
     EquipmentFactory(location=location, label="Hand sink", area="Bar")
     EquipmentFactory(location=location, label="Hand sink", area="Kitchen")
 
@@ -160,7 +160,7 @@ def test_row_that_fits_two_stored_units_is_refused(location):
     assert "more than one of your units" in error["message"]
 
 
-def test_job_is_found_by_the_name_that_an_import_gave_its_unit(location):
+def test_job_is_found_by_the_imported_label_of_its_equipment(location):
     equipment = EquipmentFactory(location=location, label="Old name", serial="A-1")
     scenario = JobScenario(location=location, equipment_id=equipment.id)
 
@@ -190,7 +190,7 @@ def test_placeholder_is_an_empty_cell(location, placeholder):
         ("Oven;Oven;;;;;€900", "is not in USD"),
     ],
 )
-def test_bad_row_is_named_and_nothing_is_saved(location, line, expected):
+def test_invalid_row_is_reported_and_nothing_is_saved(location, line, expected):
     [error] = import_lines(location, "Left fryer;Fryer;A1", line)["errors"]
 
     assert error["rowNumber"] == 3
@@ -214,7 +214,7 @@ def test_workbooks_date_and_number_cells_are_read(location):
 
 
 @pytest.mark.parametrize("language", ["en", "es"])
-def test_every_heading_of_the_template_is_recognised(location, language):
+def test_every_heading_of_the_template_is_recognized(location, language):
     response = create_approver_client(location).get(
         "/equipment/import/template", headers={"Accept-Language": language}
     )
@@ -238,7 +238,7 @@ def test_location_of_another_organisation_is_not_found(location):
     assert import_lines(location, "Oven;Oven", client=client)["code"] == "not_found"
 
 
-def test_archived_location_is_refused():
+def test_archived_location_is_rejected():
     report = import_lines(LocationFactory(is_archived=True), "Oven;Oven")
 
     assert "locationId" in report["fields"]

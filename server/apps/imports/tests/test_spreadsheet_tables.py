@@ -79,7 +79,7 @@ def test_first_character_does_not_decide_the_encoding(encoding, heading):
     assert read_values(file) == [["Peña", "€75"]]
 
 
-def test_binary_file_is_refused():
+def test_binary_file_is_rejected():
     file = ContentFile(bytes(range(256)))
 
     assert "couldn't read this file" in read_error_message(file)
@@ -107,7 +107,7 @@ def test_unknown_heading_is_reported():
         ('Name,Trip fee\nA,1\n"B,2\nC,3', "Row 3 has a quotation mark"),
     ],
 )
-def test_malformed_csv_is_refused_with_its_cause(text, expected_message):
+def test_malformed_csv_is_rejected_with_its_cause(text, expected_message):
     assert expected_message in read_error_message(create_csv(text))
 
 
@@ -120,7 +120,9 @@ def test_malformed_csv_is_refused_with_its_cause(text, expected_message):
         (date(2024, 2, 1), "dd/mm/yyyy", "2024-02-01"),
     ],
 )
-def test_workbook_cell_keeps_its_meaning(value, number_format, expected_cell):
+def test_workbook_cell_is_converted_by_its_type_and_format(
+    value, number_format, expected_cell
+):
     workbook = create_workbook(HEADINGS, ["Coldline", value])
     workbook.active["B2"].number_format = number_format
 
@@ -134,7 +136,7 @@ def test_table_is_found_on_a_later_sheet():
     assert read_values(create_xlsx(workbook)) == [["Coldline", 75]]
 
 
-def test_table_on_two_sheets_is_refused():
+def test_table_on_two_sheets_is_rejected():
     workbook = create_workbook(HEADINGS, ["Coldline", 75])
     workbook.copy_worksheet(workbook.active)
 
@@ -147,7 +149,7 @@ def test_sheet_with_wrong_dimensions_is_read_whole():
     assert read_values(file) == [["Coldline", 75]]
 
 
-def test_truncated_workbook_is_refused():
+def test_truncated_workbook_is_rejected():
     content = create_xlsx(create_workbook(HEADINGS)).read()[:500]
 
     assert "couldn't read this file" in read_error_message(ContentFile(content))
@@ -157,12 +159,12 @@ def test_10_000_rows_are_read():
     assert len(read_values(create_csv("Name,Trip fee", *["A,1"] * 10_000))) == 10_000
 
 
-def test_10_001_rows_are_refused():
+def test_10_001_rows_are_rejected():
     with pytest.raises(TooLargeError):
         read_values(create_csv("Name,Trip fee", *["A,1"] * 10_001))
 
 
-def test_file_over_5_mb_is_refused():
+def test_file_over_5_mb_is_rejected():
     with pytest.raises(TooLargeError):
         read_values(ContentFile(b"a" * (5 * 1024 * 1024 + 1)))
 
@@ -175,7 +177,7 @@ def test_file_over_5_mb_is_refused():
         ("xl/styles.xml", b"</cellXfs>", b"<xf/>", 200_000),
     ],
 )
-def test_workbook_that_expands_too_far_is_refused(
+def test_workbook_over_the_uncompressed_size_limit_is_rejected(
     part_name, marker, padding, repeat_count
 ):
     file = replace_in_part(part_name, marker, padding * repeat_count + marker)
@@ -184,14 +186,14 @@ def test_workbook_that_expands_too_far_is_refused(
         read_values(file)
 
 
-def test_workbook_with_an_enormous_row_number_is_refused():
+def test_workbook_with_an_enormous_row_number_is_rejected():
     file = replace_in_part("xl/worksheets/sheet1.xml", b'r="2"', b'r="9999999999"')
 
     with pytest.raises(TooLargeError):
         read_values(file)
 
 
-def test_workbook_with_many_rows_that_reach_the_last_column_is_refused():
+def test_workbook_with_many_rows_that_reach_the_last_column_is_rejected():
     workbook = create_workbook(HEADINGS, *[{"XFD": "note"}] * 200)
 
     with pytest.raises(TooLargeError):

@@ -31,7 +31,7 @@ def test_comma_after_a_dollar_sign_separates_thousands():
 
 
 @pytest.mark.parametrize("cell", ["1,250", "1.250", "1,250 USD"])
-def test_amount_with_an_ambiguous_separator_is_refused(cell):
+def test_amount_with_an_ambiguous_separator_is_rejected(cell):
     with pytest.raises(InvalidRowError, match=f"“{cell}” could be thousands"):
         parse_amount(cell, currency="USD")
 
@@ -39,19 +39,19 @@ def test_amount_with_an_ambiguous_separator_is_refused(cell):
 @pytest.mark.parametrize(
     "cell", ["n/a", "NaN", "-5", "(5)", "90-110", "90 110 130", "1,250,50", "#REF!"]
 )
-def test_text_that_is_not_one_amount_is_refused(cell):
+def test_text_that_is_not_one_amount_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="is not an amount"):
         parse_amount(cell, currency="USD")
 
 
 @pytest.mark.parametrize("cell", [Decimal(-1), "1000000"])
-def test_amount_out_of_range_is_refused(cell):
+def test_amount_out_of_range_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="must be between"):
         parse_amount(cell, currency="USD")
 
 
 @pytest.mark.parametrize("cell", ["€95", "CA$95", "95 MXN"])
-def test_amount_in_another_currency_is_refused(cell):
+def test_amount_in_another_currency_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="is not in USD"):
         parse_amount(cell, currency="USD")
 
@@ -68,7 +68,7 @@ def test_space_inside_a_postcode_does_not_split_it():
 
 
 @pytest.mark.parametrize("cell", ["7030", Decimal(7030), Decimal(70301234)])
-def test_lone_postcode_regains_its_leading_zero(cell):
+def test_leading_zero_of_a_single_postcode_is_restored(cell):
     assert parse_postcodes(cell, country="US") == ["07030"]
 
 
@@ -79,7 +79,7 @@ def test_postcode_of_a_four_digit_country_is_not_padded():
 @pytest.mark.parametrize(
     "cell", ["100", "10013, 1001", "10001-10010", "Brooklyn", Decimal(1001310014)]
 )
-def test_malformed_five_digit_postcode_is_refused(cell):
+def test_malformed_five_digit_postcode_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="is not a five-digit postcode"):
         parse_postcodes(cell, country="US")
 
@@ -109,7 +109,7 @@ def test_unambiguous_date_is_the_same_in_every_country(cell, country):
 @pytest.mark.parametrize(
     "cell", ["2024", "March 2024", "3/4", "02/30/2024", "unknown", Decimal(45385)]
 )
-def test_incomplete_or_impossible_date_is_refused(cell):
+def test_incomplete_or_impossible_date_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="is not a date"):
         parse_date(cell, country="US")
 
@@ -117,6 +117,6 @@ def test_incomplete_or_impossible_date_is_refused(cell):
 @pytest.mark.parametrize(
     ("cell", "country"), [("14/03/2021", "US"), ("03/14/2021", "MX")]
 )
-def test_date_in_the_order_of_another_country_is_refused(cell, country):
+def test_date_in_the_order_of_another_country_is_rejected(cell, country):
     with pytest.raises(InvalidRowError, match="has day and month swapped"):
         parse_date(cell, country=country)

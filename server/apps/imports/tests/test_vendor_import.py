@@ -95,7 +95,7 @@ def test_second_import_updates_instead_of_duplicating(client):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_two_imports_at_once_create_each_vendor_once():
+def test_concurrent_imports_create_each_vendor_once():
     category_name = CategoryFactory().names["en"]
     lines = [build_line(f"Vendor {index}", category_name) for index in range(200)]
     clients = [create_client(user) for user in CoordinatorFactory.create_batch(2)]
@@ -105,7 +105,7 @@ def test_two_imports_at_once_create_each_vendor_once():
     assert Vendor.objects.count() == 200
 
 
-def test_import_keeps_what_the_file_does_not_mention(client):
+def test_import_keeps_values_that_the_file_omits(client):
     RateCardFactory(vendor__name="Coldline", vendor__dispatch_email="a@example.com")
 
     import_lines(client, build_line(postcodes="07030"))
@@ -117,7 +117,7 @@ def test_import_keeps_what_the_file_does_not_mention(client):
 
 
 @pytest.mark.parametrize("group_name", ["all plumbing", "Plumbing", "plomería"])
-def test_group_name_sets_rates_for_each_of_its_services(client, group_name):
+def test_group_name_sets_rates_for_each_of_its_categories(client, group_name):
     import_lines(client, build_line(services=group_name))
 
     group = ServiceCategory.objects.filter(group=CategoryGroup.PLUMBING)
@@ -125,7 +125,7 @@ def test_group_name_sets_rates_for_each_of_its_services(client, group_name):
 
 
 @pytest.mark.parametrize("step", [1, -1])
-def test_service_row_takes_precedence_over_its_group_row(client, step):
+def test_category_row_takes_precedence_over_its_group_row(client, step):
     lines = [
         build_line(services="All plumbing", rate="100"),
         build_line(services="Blocked drain", rate="150"),
@@ -136,7 +136,7 @@ def test_service_row_takes_precedence_over_its_group_row(client, step):
     assert get_hourly_rates()["Blocked drain"] == 150
 
 
-def test_service_list_may_hold_a_name_with_a_comma(client):
+def test_category_list_may_contain_a_name_with_a_comma(client):
     import_lines(
         client, build_line(services="Painting, Fence, deck and railing repair")
     )
@@ -144,7 +144,7 @@ def test_service_list_may_hold_a_name_with_a_comma(client):
     assert set(get_hourly_rates()) == {"Painting", "Fence, deck and railing repair"}
 
 
-def test_service_is_found_by_its_spanish_name(client):
+def test_category_is_found_by_its_spanish_name(client):
     import_lines(client, build_line(services="reparacion de cuarto frio"))
 
     assert set(get_hourly_rates()) == {"Walk-in cooler repair"}
@@ -187,14 +187,14 @@ def test_report_stops_at_100_errors(client):
     assert len(import_lines(client, *[build_line(rate="?")] * 150)["errors"]) == 100
 
 
-def test_file_with_over_30_000_rates_is_refused(client):
+def test_file_with_over_30_000_rates_is_rejected(client):
     lines = [build_line(index, "All Cooking equipment") for index in range(2000)]
 
     assert post_file(client, create_csv(HEADER, *lines)).status_code == 413
 
 
 @pytest.mark.parametrize("language", ["en", "es"])
-def test_template_imports_with_every_service_that_it_lists(client, language):
+def test_template_imports_with_every_category_that_it_lists(client, language):
     response = client.get("/vendors/import/template", HTTP_ACCEPT_LANGUAGE=language)
     workbook = load_workbook(BytesIO(response.content))
     for (category_name,) in list(workbook.worksheets[2].values)[1:]:

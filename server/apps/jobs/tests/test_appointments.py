@@ -46,7 +46,7 @@ def get_overlapping_job_numbers(scenario, slot):
     ],
     ids=["none", "six", "empty", "past", "over_8_days", "no_offset"],
 )
-def test_invalid_slots_are_refused(scenario, slots):
+def test_invalid_slots_are_rejected(scenario, slots):
     assert post_slots(scenario, *slots).status_code == 400
 
 
@@ -124,7 +124,7 @@ def test_job_returns_to_its_vendor_once_every_slot_has_passed(
     assert scenario.job.next_step == next_step
 
 
-def test_reschedule_gives_up_the_visit(scenario):
+def test_reschedule_releases_the_confirmed_visit(scenario):
     scenario.advance_to("scheduled")
 
     call_action(scenario, scenario.vendor_user, "request_reschedule")

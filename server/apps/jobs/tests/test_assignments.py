@@ -41,7 +41,7 @@ def test_vendor_without_rates_in_the_currency_cannot_be_assigned():
 
 
 @pytest.mark.parametrize(("urgency", "timeout"), TIMEOUTS)
-def test_assignment_stands_until_its_deadline(urgency, timeout, mock_clock):
+def test_assignment_does_not_expire_before_its_deadline(urgency, timeout, mock_clock):
     scenario = JobScenario(urgency=urgency).assign_vendor()
     mock_clock.shift(timeout - ONE_MINUTE)
 
@@ -97,7 +97,7 @@ def test_lowering_urgency_keeps_the_deadline():
     assert scenario.job.acceptance_deadline == deadline
 
 
-def test_rejection_needs_a_reason():
+def test_rejection_requires_a_reason():
     scenario = JobScenario().assign_vendor()
 
     response = call_action(
@@ -132,7 +132,7 @@ def test_acceptance_counts_for_the_vendor_with_its_delay(mock_clock):
     ("user_name", "action", "unaccepted_count"),
     [("vendor_user", "reject_assignment", 1), ("coordinator", "unassign_vendor", 0)],
 )
-def test_only_the_vendors_own_refusal_counts_against_it(
+def test_only_the_vendors_own_rejection_counts_against_it(
     user_name, action, unaccepted_count
 ):
     scenario = JobScenario().assign_vendor()

@@ -13,7 +13,7 @@ def scenario(mock_clock):
     return JobScenario().advance_to("in_progress")
 
 
-def test_not_fixed_hands_the_job_back_to_the_vendor(scenario):
+def test_not_fixed_returns_the_job_to_the_vendor(scenario):
     scenario.finish_visit()
 
     job = call_action(scenario, scenario.requester, "reject_completion").json()

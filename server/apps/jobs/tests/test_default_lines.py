@@ -39,7 +39,7 @@ def test_default_lines_split_the_earliest_slot_at_19_00(scenario):
     ]
 
 
-def test_default_lines_add_up_the_confirmed_visits(scenario):
+def test_default_lines_sum_the_confirmed_visits(scenario):
     scenario.advance_to("in_progress").finish_visit(is_work_finished=False)
     scenario.propose_slots(build_period(hours_ahead=24, hours=2)).confirm_slot()
 

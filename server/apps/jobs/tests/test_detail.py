@@ -117,7 +117,7 @@ def test_vendor_never_sees_its_rating_for_a_job(scenario):
         ("confirm_slot", "212 555 0141"),
     ],
 )
-def test_job_names_the_phone_of_whoever_it_waits_for(scenario, target, expected_phone):
+def test_job_includes_the_phone_of_the_awaited_party(scenario, target, expected_phone):
     save_changes(scenario.vendor, {"phone": "212 555 0199"})
     save_changes(scenario.approver, {"phone": "212 555 0143"})
 

@@ -28,7 +28,7 @@ def test_invoice_over_110_percent_of_the_quote_is_flagged(scenario, total, is_fl
     assert invoice["isFlagged"] is is_flagged
 
 
-def test_flagged_invoice_needs_more_than_spaces_as_its_note(scenario):
+def test_flagged_invoice_requires_a_non_blank_note(scenario):
     scenario.submit_invoice("600")
 
     response = call_action(scenario, scenario.approver, "approve_invoice", note="   ")
@@ -69,7 +69,7 @@ def test_decision_on_a_replaced_invoice_is_a_conflict(scenario):
     assert response.json()["code"] == "invoice_replaced"
 
 
-def test_dispute_needs_a_note(scenario):
+def test_dispute_requires_a_note(scenario):
     scenario.submit_invoice()
 
     response = call_action(scenario, scenario.approver, "dispute_invoice", note="")
@@ -77,7 +77,7 @@ def test_dispute_needs_a_note(scenario):
     assert "note" in response.json()["fields"]
 
 
-def test_repeated_client_id_is_recognised_after_approval(scenario):
+def test_repeated_client_id_is_recognized_after_approval(scenario):
     client_id = uuid4()
     post_invoice(scenario, build_line_body(), clientId=client_id)
     scenario.approve_invoice()

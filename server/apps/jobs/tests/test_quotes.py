@@ -77,11 +77,11 @@ def test_totals_sent_by_a_client_are_ignored(scenario):
         [build_line_body(qty="9999", price="999999")],
     ],
 )
-def test_invalid_lines_are_refused(scenario, lines):
+def test_invalid_lines_are_rejected(scenario, lines):
     assert post_quote(scenario, *lines).status_code == 400
 
 
-def test_repeated_client_id_makes_one_quote(scenario):
+def test_repeated_client_id_creates_one_quote(scenario):
     client_id = uuid4()
     post_quote(scenario, build_line_body(price="250"), clientId=client_id)
 
@@ -120,7 +120,7 @@ def test_decision_on_a_replaced_quote_is_a_conflict(scenario):
     assert response.json()["code"] == "quote_replaced"
 
 
-def test_approved_quote_stands_until_its_change_order_is_approved(scenario):
+def test_approved_quote_applies_until_its_change_order_is_approved(scenario):
     scenario.advance_to("in_progress").submit_quote("700")
     assert get_quote_statuses(scenario) == ["pending", "approved"]
 
@@ -136,7 +136,7 @@ def test_declined_change_order_leaves_the_approved_quote(scenario):
     assert scenario.job.amount == 500
 
 
-def test_small_change_order_cannot_pass_the_approval_limit(scenario):
+def test_small_change_order_cannot_bypass_the_approval_limit(scenario):
     scenario.submit_quote("290").submit_quote("310")
 
     assert scenario.job.next_step == "approve_change_order"

@@ -30,7 +30,7 @@ def prepare_request(scenario, **fields):
     return partial(create_client(scenario.requester).post, "/jobs", body | fields)
 
 
-def test_double_tap_on_send_makes_one_job():
+def test_concurrent_duplicate_requests_create_one_job():
     client_id = uuid4()
     send_request = prepare_request(JobScenario(), clientId=client_id)
 
@@ -44,7 +44,7 @@ def test_double_tap_on_send_makes_one_job():
     ("action", "event_kind"),
     [("submit_quote", "quote_submitted"), ("submit_invoice", "invoice_submitted")],
 )
-def test_one_client_id_sent_twice_at_once_makes_one_document(action, event_kind):
+def test_concurrent_requests_with_one_client_id_create_one_document(action, event_kind):
     scenario = JobScenario().advance_to(action)
     submit = prepare_call(scenario, scenario.vendor_user, action, clientId=uuid4())
 
@@ -54,7 +54,7 @@ def test_one_client_id_sent_twice_at_once_makes_one_document(action, event_kind)
     assert scenario.job.events.filter(kind=event_kind).count() == 1
 
 
-def test_two_assignments_at_once_make_one():
+def test_concurrent_assignments_create_one_assignment():
     scenario = JobScenario()
     prepare_assignment = partial(
         prepare_call, scenario, scenario.coordinator, "assign_vendor"
@@ -68,7 +68,7 @@ def test_two_assignments_at_once_make_one():
     assert scenario.job.vendor == scenario.vendor
 
 
-def test_double_tap_on_approve_makes_one_decision():
+def test_concurrent_approvals_record_one_decision():
     scenario = JobScenario().advance_to("quoted")
     approve = prepare_call(scenario, scenario.approver, "approve_quote")
 
@@ -86,7 +86,7 @@ def test_approval_cannot_undo_a_concurrent_cancellation():
     assert scenario.job.status == "cancelled"
 
 
-def test_approval_during_a_cancellation_is_refused():
+def test_approval_during_a_cancellation_is_rejected():
     scenario = JobScenario().advance_to("quoted")
 
     responses = run_interleaved(
@@ -97,7 +97,7 @@ def test_approval_during_a_cancellation_is_refused():
     assert get_status_codes(responses) == [200, 409]
 
 
-def test_approval_during_a_revision_is_refused():
+def test_approval_during_a_revision_is_rejected():
     scenario = JobScenario().advance_to("quoted")
 
     _, approval = run_interleaved(
@@ -135,7 +135,7 @@ def test_acceptance_that_commits_after_the_deadline_is_not_expired(mock_clock):
     assert not scenario.job.events.filter(kind="assignment_expired").exists()
 
 
-def test_two_schedulers_and_a_late_acceptance_make_one_expiry(mock_clock):
+def test_two_schedulers_and_a_late_acceptance_record_one_expiry(mock_clock):
     scenario = JobScenario().assign_vendor()
     mock_clock.shift(timedelta(hours=4))
 
@@ -149,7 +149,7 @@ def test_two_schedulers_and_a_late_acceptance_make_one_expiry(mock_clock):
     assert scenario.job.events.filter(kind="assignment_expired").count() == 1
 
 
-def test_request_for_equipment_that_is_being_deleted_answers_404():
+def test_request_for_equipment_that_is_being_deleted_returns_404():
     scenario = JobScenario()
     equipment = EquipmentFactory(location=scenario.location)
 

@@ -79,7 +79,7 @@ def test_photos_keep_their_order(post_job, requester):
     ],
     ids=["short", "long", "urgency", "photos"],
 )
-def test_invalid_field_is_named(post_job, field, value):
+def test_invalid_value_is_a_field_error(post_job, field, value):
     response = post_job(**{field: value})
 
     assert response.status_code == 400
@@ -102,7 +102,7 @@ def test_repeated_client_id_returns_the_same_job(post_job):
     assert Job.objects.count() == 1
 
 
-def test_repeated_client_id_is_recognised_after_an_edit(post_job, requester):
+def test_repeated_client_id_is_recognized_after_an_edit(post_job, requester):
     client_id = uuid4()
     job = post_job(clientId=client_id).json()
     edit = {"description": "Edited in the meantime."}
@@ -121,7 +121,7 @@ def test_repeated_client_id_with_other_content_is_a_conflict(post_job):
     assert response.json()["existingId"] == first_job["id"]
 
 
-def test_client_id_of_another_user_makes_a_new_job(post_job):
+def test_client_id_of_another_user_creates_a_new_job(post_job):
     client_id = uuid4()
     post_job(clientId=client_id)
 
@@ -144,19 +144,19 @@ def test_ids_of_another_organisation_are_not_found(post_job):
     assert post_job(photoIds=[PhotoFactory().id]).status_code == 404
 
 
-def test_equipment_of_another_location_is_refused(post_job, location):
+def test_equipment_of_another_location_is_rejected(post_job, location):
     equipment = EquipmentFactory(location__organisation=location.organisation)
 
     assert "equipmentId" in post_job(equipmentId=equipment.id).json()["fields"]
 
 
-def test_archived_location_is_refused(post_job, location):
+def test_archived_location_is_rejected(post_job, location):
     save_changes(location, {"is_archived": True})
 
     assert "locationId" in post_job().json()["fields"]
 
 
-def test_inactive_category_is_refused(post_job):
+def test_inactive_category_is_rejected(post_job):
     save_changes(CategoryFactory(), {"active": False})
 
     assert "categoryId" in post_job().json()["fields"]
@@ -184,7 +184,7 @@ def test_coordinator_corrects_the_category():
     assert response.json()["category"]["slug"] == "fryer-repair"
 
 
-def test_edit_refuses_a_window_without_an_end():
+def test_edit_rejects_a_window_without_an_end():
     scenario = JobScenario()
     windows = [{"start": "2027-01-11T14:00:00Z"}]
 

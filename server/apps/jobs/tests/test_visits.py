@@ -82,7 +82,7 @@ def test_corrected_time_becomes_the_time_that_the_work_finished(scenario, mock_c
 
 
 @pytest.mark.parametrize("hours_ahead", [-1, -24], ids=["future", "before_request"])
-def test_impossible_corrected_time_is_refused(scenario, hours_ahead):
+def test_impossible_corrected_time_is_rejected(scenario, hours_ahead):
     scenario.finish_visit()
 
     response = post_correction(scenario, build_period(hours_ahead=hours_ahead, hours=2))

@@ -117,7 +117,7 @@ def test_email_is_sent_after_a_temporary_failure(commit_email, mailoutbox, error
     assert len(mailoutbox) == 1
 
 
-def test_permanently_refused_email_is_not_retried(commit_email):
+def test_permanently_rejected_email_is_not_retried(commit_email):
     with fail_delivery(build_recipient_error(550)):
         commit_email()
 

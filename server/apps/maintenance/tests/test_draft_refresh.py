@@ -94,7 +94,7 @@ def test_edited_draft_is_not_overwritten(coordinator_client, location):
 
 
 @pytest.mark.parametrize(("active", "is_drafted"), [(True, False), (False, True)])
-def test_only_an_active_plan_covers_its_service(location, active, is_drafted):
+def test_only_an_active_plan_covers_its_category(location, active, is_drafted):
     PlanFactory(location=location, active=active)
 
     assert (HOOD_SLUG in get_refreshed_drafts(location)) is is_drafted
@@ -103,14 +103,14 @@ def test_only_an_active_plan_covers_its_service(location, active, is_drafted):
 @pytest.mark.parametrize(
     ("status", "is_drafted"), [("submitted", False), ("cancelled", True)]
 )
-def test_only_an_open_job_covers_its_service(location, status, is_drafted):
+def test_only_an_open_job_covers_its_category(location, status, is_drafted):
     JobFactory(location=location, category__slug=HOOD_SLUG, status=status)
 
     assert (HOOD_SLUG in get_refreshed_drafts(location)) is is_drafted
 
 
 @pytest.mark.parametrize(("days_ago", "is_drafted"), [(149, False), (150, True)])
-def test_service_is_drafted_only_once_due_soon(location, days_ago, is_drafted):
+def test_category_is_drafted_only_when_due_soon(location, days_ago, is_drafted):
     CompletedJobFactory(location=location, category__slug=HOOD_SLUG, days_ago=days_ago)
 
     assert (HOOD_SLUG in get_refreshed_drafts(location)) is is_drafted
@@ -125,7 +125,9 @@ def test_current_recommendation_is_not_drafted_again(location, status):
 
 @pytest.mark.parametrize("status", ["dismissed", "discarded"])
 @pytest.mark.parametrize(("days_ago", "is_drafted"), [(179, False), (181, True)])
-def test_rejection_holds_for_the_interval(location, status, days_ago, is_drafted):
+def test_rejection_suppresses_the_draft_for_the_interval(
+    location, status, days_ago, is_drafted
+):
     rejected_at = timezone.now() - timedelta(days=days_ago)
     RecommendationFactory(
         location=location, status=status, status_changed_at=rejected_at

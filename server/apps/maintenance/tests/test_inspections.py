@@ -37,7 +37,7 @@ def record_hood_service(client, location, **fields):
     return client.post(f"/locations/{location.id}/external-services", body | fields)
 
 
-def test_new_location_has_no_record_of_five_services(requester_client, location):
+def test_new_location_has_no_record_in_five_categories(requester_client, location):
     items = get_record(requester_client, location)["items"]
 
     assert [item["status"] for item in items] == ["no_record"] * 5
@@ -85,7 +85,7 @@ def test_item_names_its_open_job(approver_client, location):
     assert get_hood_item(approver_client, location)["openJobId"] == str(job.id)
 
 
-def test_summary_leaves_out_what_the_kitchen_lacks(approver_client, location):
+def test_summary_excludes_inapplicable_categories(approver_client, location):
     KitchenProfileFactory(location=location, has_hood=False, grease_trap="none")
     CompletedJobFactory(location=location, category__slug="backflow-test")
 
@@ -131,7 +131,7 @@ def test_date_outside_the_last_3_years_is_a_field_error(
     assert response.json()["fields"].keys() == {"doneOn"}
 
 
-def test_uninspected_service_is_a_field_error(approver_client, location):
+def test_uninspected_category_is_a_field_error(approver_client, location):
     category_id = CategoryFactory(slug="plumbing").id
 
     response = record_hood_service(approver_client, location, categoryId=category_id)

@@ -68,7 +68,7 @@ def test_vendor_that_cannot_serve_the_plan_is_a_field_error(
     assert response.json()["fields"].keys() == {"vendorId"}
 
 
-def test_service_that_the_vendor_lacks_is_a_field_error(coordinator_client, plan):
+def test_category_that_the_vendor_lacks_is_a_field_error(coordinator_client, plan):
     changes = {"categoryId": CategoryFactory(slug="plumbing").id}
 
     response = coordinator_client.patch(f"/plans/{plan.id}", changes)
@@ -150,7 +150,9 @@ def test_vendor_cannot_list_plans(plan):
     assert client.get("/plans").status_code == 403
 
 
-def test_pages_hold_own_plans_by_due_date_with_paused_last(requester_client, location):
+def test_pages_contain_own_plans_by_due_date_with_paused_last(
+    requester_client, location
+):
     PlanFactory()
     PlanFactory(location=location, next_due="2027-02-01", active=False)
     PlanFactory(location=location, next_due="2027-04-01")

@@ -9,7 +9,7 @@ from apps.maintenance.tests.factories import (
 pytestmark = [pytest.mark.django_db, pytest.mark.parametrize("row_count", [1, 50])]
 
 
-def test_plan_list_takes_two_queries(
+def test_plan_list_runs_two_queries(
     coordinator_client, row_count, django_assert_num_queries
 ):
     PlanFactory.create_batch(row_count)

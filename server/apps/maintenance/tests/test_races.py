@@ -11,7 +11,7 @@ from apps.maintenance.tests.factories import RecommendationFactory
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
-def test_double_tap_on_accept_makes_one_plan():
+def test_concurrent_acceptances_create_one_plan():
     recommendation = RecommendationFactory(is_recurring=True)
     location = recommendation.location
     accept = partial(

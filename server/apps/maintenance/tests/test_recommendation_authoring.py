@@ -35,20 +35,22 @@ def list_rows(client, path, **query):
     return client.get(path, query).json()["results"]
 
 
-def test_written_one_is_open_at_once(coordinator_client, requester_client, body):
+def test_created_recommendation_is_open_immediately(
+    coordinator_client, requester_client, body
+):
     coordinator_client.post("/recommendations", body)
 
     [recommendation] = list_rows(requester_client, "/recommendations")
     assert recommendation.items() >= (body | {"status": "open"}).items()
 
 
-def test_recurring_one_needs_a_vendor(coordinator_client, body):
+def test_recurring_recommendation_requires_a_vendor(coordinator_client, body):
     response = coordinator_client.post("/recommendations", body | {"everyDays": 90})
 
     assert response.json()["fields"].keys() == {"vendorId"}
 
 
-def test_approver_cannot_write_one(approver_client, body):
+def test_approver_cannot_create_a_recommendation(approver_client, body):
     assert approver_client.post("/recommendations", body).status_code == 403
 
 
@@ -106,13 +108,13 @@ def test_only_edited_text_replaces_its_translations(coordinator_client, draft):
     assert (edited["title"], edited["reason"]) == ("Limpiar la campana", "It drips.")
 
 
-def test_accepted_one_cannot_be_edited(coordinator_client):
+def test_accepted_recommendation_cannot_be_edited(coordinator_client):
     url = f"/recommendations/{RecommendationFactory(status='accepted').id}"
 
     assert coordinator_client.patch(url, {"estCost": "900.00"}).status_code == 409
 
 
-def test_discarding_withdraws_an_open_one(
+def test_discarding_withdraws_an_open_recommendation(
     coordinator_client, approver_client, location
 ):
     send_review(coordinator_client, RecommendationFactory(location=location), "discard")

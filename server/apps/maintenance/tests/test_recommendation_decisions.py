@@ -60,13 +60,17 @@ def test_request_completes_an_accepted_one_off(
     assert list_current_statuses(approver_client) == []
 
 
-def test_request_by_an_approver_accepts_an_open_one(approver_client, one_off):
+def test_request_by_an_approver_accepts_an_open_recommendation(
+    approver_client, one_off
+):
     send_request(approver_client, one_off)
 
     assert get_recommendation(approver_client, one_off)["status"] == "accepted"
 
 
-def test_request_by_a_requester_leaves_it_open(requester_client, one_off):
+def test_request_by_a_requester_leaves_the_recommendation_open(
+    requester_client, one_off
+):
     send_request(requester_client, one_off)
 
     assert get_recommendation(requester_client, one_off)["status"] == "open"
@@ -86,7 +90,9 @@ def test_queued_request_is_created_after_a_dismissal(approver_client, one_off):
     assert send_request(approver_client, one_off).status_code == 201
 
 
-def test_accepting_a_recurring_one_creates_its_plan(approver_client, recurring):
+def test_accepting_a_recurring_recommendation_creates_its_plan(
+    approver_client, recurring
+):
     accepted = send_decision(
         approver_client, recurring, "accept", firstDueDate="2027-02-01"
     ).json()
@@ -124,7 +130,7 @@ def test_snooze_lasts_30_days(approver_client, one_off):
     ("zone", "expected_status"),
     [("Pacific/Auckland", "open"), ("Pacific/Honolulu", "snoozed")],
 )
-def test_snoozed_one_reopens_on_the_local_date(zone, expected_status):
+def test_snoozed_recommendation_reopens_on_the_local_date(zone, expected_status):
     recommendation = RecommendationFactory(
         location__timezone=zone, status="snoozed", snooze_until="2027-02-07"
     )
@@ -136,7 +142,7 @@ def test_snoozed_one_reopens_on_the_local_date(zone, expected_status):
     assert recommendation.status == expected_status
 
 
-def test_dismissed_one_is_not_current(approver_client, one_off):
+def test_dismissed_recommendation_is_not_current(approver_client, one_off):
     send_decision(approver_client, one_off, "dismiss")
 
     assert list_current_statuses(approver_client) == []
@@ -151,7 +157,7 @@ def test_reopening_undoes_a_decision(approver_client, one_off, decision):
     assert (reopened["status"], reopened["snoozeUntil"]) == ("open", None)
 
 
-def test_one_with_a_job_cannot_be_dismissed(approver_client, one_off):
+def test_recommendation_with_a_job_cannot_be_dismissed(approver_client, one_off):
     send_request(approver_client, one_off)
 
     assert send_decision(approver_client, one_off, "dismiss").status_code == 409
@@ -164,13 +170,13 @@ def test_only_an_approver_decides(request, client_name, one_off):
     assert send_decision(client, one_off, "accept").status_code == 403
 
 
-def test_one_of_another_organisation_is_not_found(approver_client):
+def test_recommendation_of_another_organisation_is_not_found(approver_client):
     response = send_decision(approver_client, RecommendationFactory(), "accept")
 
     assert response.status_code == 404
 
 
-def test_home_lists_own_open_ones_by_priority(requester_client, location):
+def test_home_lists_own_open_recommendations_by_priority(requester_client, location):
     RecommendationFactory()
     for status in ("draft", "snoozed", "dismissed", "accepted"):
         RecommendationFactory(location=location, status=status)

@@ -101,7 +101,9 @@ def test_reason_cites_the_last_visit(location):
         ("oven-repair", "cooking-equipment-service"),
     ],
 )
-def test_reason_cites_the_age_of_the_oldest_unit(location, category_slug, draft_slug):
+def test_reason_cites_the_age_of_the_oldest_equipment(
+    location, category_slug, draft_slug
+):
     equipment_fields = {"location": location, "category__slug": category_slug}
     EquipmentFactory(**equipment_fields, installed_on="2025-06-01")
     EquipmentFactory(**equipment_fields, installed_on="2014-06-01", label="100% old")
@@ -122,13 +124,13 @@ def test_reason_cites_repeat_repairs(location):
     assert draft.reasons["en"].startswith("“Left fryer” needed 2 repairs in the last")
 
 
-def test_new_cooking_unit_gets_no_draft(location):
+def test_new_cooking_equipment_gets_no_draft(location):
     EquipmentFactory(location=location, category__slug="fryer-repair")
 
     assert get_refreshed_drafts(location) == {}
 
 
-def test_archived_unit_gets_no_draft(location):
+def test_archived_equipment_gets_no_draft(location):
     EquipmentFactory(location=location, is_archived=True)
 
     assert get_refreshed_drafts(location) == {}

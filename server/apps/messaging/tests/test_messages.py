@@ -44,13 +44,13 @@ def test_text_is_limited_to_2000_characters(scenario, length, expected_status):
     assert response.status_code == expected_status
 
 
-def test_message_of_only_spaces_is_refused(scenario):
+def test_message_of_only_spaces_is_rejected(scenario):
     response = post_message(scenario, scenario.requester, " \n ")
 
     assert response.json()["fields"] == {"text": "Write a message or add a photo."}
 
 
-def test_photo_needs_no_text(scenario):
+def test_photo_requires_no_text(scenario):
     photo = PhotoFactory(owner=scenario.requester)
 
     message = post_message(scenario, scenario.requester, "", photoId=photo.id).json()
@@ -59,7 +59,7 @@ def test_photo_needs_no_text(scenario):
     assert message["photoUrl"] == message["photo"]["url"]
 
 
-def test_another_users_photo_is_refused(scenario):
+def test_another_users_photo_is_rejected(scenario):
     photo = PhotoFactory(owner=scenario.approver)
 
     response = post_message(scenario, scenario.requester, photoId=photo.id)
@@ -141,7 +141,7 @@ def test_user_outside_the_job_cannot_read(scenario, user_factory):
 
 
 @pytest.mark.parametrize("message_count", [1, 50])
-def test_list_uses_three_queries(scenario, message_count, django_assert_num_queries):
+def test_list_runs_three_queries(scenario, message_count, django_assert_num_queries):
     columns = {"job_id": scenario.job_id, "author": scenario.requester, "text": "Hi"}
     Message.objects.bulk_create(
         Message(client_id=uuid.uuid4(), **columns) for _ in range(message_count)

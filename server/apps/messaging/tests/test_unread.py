@@ -112,7 +112,7 @@ def test_reading_the_thread_clears_both_badges(scenario):
     assert counts == {"notificationCount": 0, "messageCount": 0}
 
 
-def test_bell_lists_only_the_latest_message_of_a_thread(scenario):
+def test_inbox_lists_only_the_latest_message_of_a_thread(scenario):
     post_message(scenario, scenario.vendor_user, "One")
     post_message(scenario, scenario.vendor_user, "Two")
 

@@ -63,7 +63,7 @@ def test_vendor_without_users_is_reached_at_its_dispatch_address(collect_emails)
     assert get_addresses(emails) == [DISPATCH_EMAIL]
 
 
-def test_dispatch_address_is_not_told_of_the_vendors_own_action(collect_emails):
+def test_dispatch_address_is_not_notified_of_the_vendors_own_action(collect_emails):
     scenario = JobScenario().advance_to(JobStatus.SCHEDULED)
     save_changes(scenario.vendor, {"dispatch_email": DISPATCH_EMAIL})
 
@@ -104,7 +104,7 @@ def test_email_links_to_the_tab_that_needs_the_recipient(collect_emails):
     assert f"pilotlight://jobs/{scenario.job_id}?tab=invoice" in email.body
 
 
-def test_event_that_can_wait_sends_no_email(collect_emails):
+def test_non_urgent_event_sends_no_email(collect_emails):
     scenario = JobScenario().assign_vendor()
 
     assert collect_emails(scenario.accept_assignment) == []

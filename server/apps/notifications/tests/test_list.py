@@ -116,7 +116,7 @@ def test_another_users_notification_is_not_found(scenario):
     assert client.get(f"/notifications/{notification_id}").status_code == 404
 
 
-def test_pages_hold_each_notification_once(scenario):
+def test_pages_contain_each_notification_once(scenario):
     client = create_client(scenario.approver)
 
     first_page = client.get("/notifications", {"pageSize": 1}).json()
@@ -127,7 +127,7 @@ def test_pages_hold_each_notification_once(scenario):
 
 
 @pytest.mark.parametrize("status", [JobStatus.ASSIGNED, JobStatus.PAID])
-def test_list_uses_two_queries(status, django_assert_num_queries):
+def test_list_runs_two_queries(status, django_assert_num_queries):
     client = create_client(JobScenario().advance_to(status).vendor_user)
 
     with django_assert_num_queries(2):

@@ -69,7 +69,7 @@ def test_actor_is_not_notified():
     assert get_notified_roles("job_cancelled") == ["requester", "vendor"]
 
 
-def test_approvers_are_told_of_an_automatic_approval():
+def test_approvers_are_notified_of_an_automatic_approval():
     location = LocationFactory(organisation__approval_limit=Decimal(300))
     scenario = JobScenario(location=location).advance_to(NextStep.SUBMIT_QUOTE)
 
@@ -116,19 +116,19 @@ def test_former_vendor_keeps_only_a_notification_without_a_link():
     assert (notification["jobId"], notification["excerpt"]) == (None, "")
 
 
-def test_restaurant_is_told_when_an_accepted_vendor_leaves():
+def test_restaurant_is_notified_when_an_accepted_vendor_leaves():
     JobScenario().advance_to(JobStatus.SCHEDULED).reject_assignment()
 
     assert get_notified_roles("vendor_changing") == ["approver", "requester"]
 
 
-def test_restaurant_is_not_told_of_a_vendor_that_never_accepted():
+def test_restaurant_is_not_notified_of_a_vendor_that_never_accepted():
     scenario = JobScenario().assign_vendor().reject_assignment()
 
     assert list_kinds(scenario.approver) == []
 
 
-def test_coordinators_are_told_of_an_expired_assignment(time_machine):
+def test_coordinators_are_notified_of_an_expired_assignment(time_machine):
     scenario = JobScenario().assign_vendor()
     time_machine.move_to(scenario.job.acceptance_deadline)
 

@@ -22,9 +22,7 @@ pytestmark = pytest.mark.django_db
         (NextStep.CONFIRM_COMPLETION, ["approver", "requester"]),
     ],
 )
-def test_reminder_goes_to_whoever_the_job_waits_for(
-    time_machine, next_step, expected_roles
-):
+def test_reminder_notifies_the_awaited_party(time_machine, next_step, expected_roles):
     time_machine.move_to(JobScenario().advance_to(next_step).job.stalls_at)
 
     send_stall_reminders()

@@ -19,7 +19,7 @@ def list_pairs(settings, *, is_enabled):
     ]
 
 
-def test_everything_that_can_reach_the_role_starts_enabled():
+def test_every_preference_of_the_role_is_enabled_by_default():
     assert list_pairs(get_settings(RequesterFactory()), is_enabled=True) == [
         "jobs push",
         "jobs email",
@@ -31,7 +31,7 @@ def test_everything_that_can_reach_the_role_starts_enabled():
     ]
 
 
-def test_one_channel_of_a_topic_can_be_turned_off():
+def test_one_channel_of_a_topic_can_be_disabled():
     user = RequesterFactory()
 
     set_preference(user, "visits", "email", is_enabled=False)
@@ -39,7 +39,7 @@ def test_one_channel_of_a_topic_can_be_turned_off():
     assert list_pairs(get_settings(user), is_enabled=False) == ["visits email"]
 
 
-def test_channel_can_be_turned_on_again():
+def test_channel_can_be_enabled_again():
     user = RequesterFactory()
     set_preference(user, "visits", "email", is_enabled=False)
 

@@ -62,7 +62,7 @@ async def receive_close_code(socket):
 
 
 @pytest.mark.parametrize("subprotocols", [[], ["bearer"], ["bearer", "not-a-token"]])
-async def test_socket_without_a_valid_token_is_refused(subprotocols):
+async def test_socket_without_a_valid_token_is_rejected(subprotocols):
     socket = build_socket(subprotocols)
 
     is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
@@ -83,7 +83,7 @@ async def test_event_carries_only_ids(scenario, open_socket):
     }
 
 
-async def test_ping_is_answered(scenario, open_socket):
+async def test_ping_returns_pong(scenario, open_socket):
     socket = await open_socket(scenario.requester)
 
     await socket.send_to("ping")

@@ -72,7 +72,7 @@ def test_coordinator_sets_the_tax_rate(location, tax_rate):
     assert (body["taxRate"], body["isTaxRateSet"]) == (tax_rate, True)
 
 
-def test_percentage_sent_as_the_tax_rate_is_refused(location):
+def test_percentage_sent_as_the_tax_rate_is_rejected(location):
     client = create_client(CoordinatorFactory())
 
     response = update_location(client, location, taxRate="8.875")

@@ -35,7 +35,7 @@ def test_requester_cannot_edit_the_organisation():
     assert client.patch("/organisation", {"approvalLimit": "900"}).status_code == 403
 
 
-def test_negative_approval_limit_is_refused():
+def test_negative_approval_limit_is_rejected():
     client = create_client(ApproverFactory())
 
     response = client.patch("/organisation", {"approvalLimit": "-1"})
@@ -69,7 +69,7 @@ def test_search_finds_a_location_that_was_added_later():
     assert search_names("astoria") == [ORGANISATION["name"]]
 
 
-def test_location_count_leaves_out_archived_locations():
+def test_location_count_excludes_archived_locations():
     organisation = LocationFactory().organisation
     LocationFactory(organisation=organisation, is_archived=True)
     client = create_client(CoordinatorFactory())

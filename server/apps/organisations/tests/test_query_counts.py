@@ -9,7 +9,7 @@ pytestmark = pytest.mark.django_db
 
 @pytest.mark.parametrize("path", ["/organisations", "/locations", "/equipment"])
 @pytest.mark.parametrize("row_count", [1, 50])
-def test_list_takes_two_queries(path, row_count, django_assert_num_queries):
+def test_list_runs_two_queries(path, row_count, django_assert_num_queries):
     EquipmentFactory.create_batch(row_count)
     client = create_client(CoordinatorFactory())
 

@@ -94,7 +94,7 @@ def test_repeated_declined_payment_makes_no_second_attempt(scenario):
     assert scenario.list_attempt_statuses() == ["declined"]
 
 
-def test_paid_invoice_refuses_new_key(scenario):
+def test_paid_invoice_rejects_new_key(scenario):
     scenario.post_payment()
 
     assert scenario.post_payment().status_code == 409

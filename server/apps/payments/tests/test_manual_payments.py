@@ -17,7 +17,7 @@ def test_recorded_payment_closes_job_with_its_reference(scenario, user_name):
     assert (job["status"], job["invoices"][0]["paymentRef"]) == ("paid", "Cheque 2041")
 
 
-def test_recorded_payment_needs_no_gateway(scenario, settings):
+def test_recorded_payment_requires_no_gateway(scenario, settings):
     settings.PAYMENT_GATEWAY = ""
 
     assert scenario.post_recorded_payment().json()["status"] == "paid"
@@ -27,7 +27,7 @@ def test_restaurant_cannot_record_its_own_payment(scenario):
     assert scenario.post_recorded_payment(user=scenario.approver).status_code == 403
 
 
-def test_recorded_payment_needs_reference(scenario):
+def test_recorded_payment_requires_reference(scenario):
     assert "reference" in scenario.post_recorded_payment("  ").json()["fields"]
 
 
@@ -66,7 +66,7 @@ def test_only_coordinator_waives_payment(scenario, user_name):
     assert scenario.post_waiver(user=getattr(scenario, user_name)).status_code == 403
 
 
-def test_waiver_needs_note(scenario):
+def test_waiver_requires_note(scenario):
     assert "note" in scenario.post_waiver("  ").json()["fields"]
 
 

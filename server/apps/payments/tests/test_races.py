@@ -58,7 +58,7 @@ def test_concurrent_copies_of_one_payment_all_succeed(scenario):
     assert len(scenario.list_charges()) == 1
 
 
-def test_recorded_payment_loses_to_a_card_payment_in_progress(scenario):
+def test_recorded_payment_is_rejected_during_a_card_payment(scenario):
     responses = run_interleaved(scenario.post_payment, scenario.post_recorded_payment)
 
     assert [response.status_code for response in responses] == [200, 409]
@@ -82,7 +82,7 @@ def test_card_is_not_charged_during_a_waiver(scenario):
     assert scenario.list_charges() == []
 
 
-def test_payment_recorded_during_gateway_call_is_refused(scenario):
+def test_payment_recorded_during_gateway_call_is_rejected(scenario):
     [response] = call_during_charge(
         scenario, lambda: run_concurrently(scenario.post_recorded_payment)
     )
@@ -94,7 +94,7 @@ def test_gateway_is_called_outside_transaction(scenario):
     assert call_during_charge(scenario, lambda: connection.in_atomic_block) is False
 
 
-def test_database_refuses_second_pending_attempt(scenario):
+def test_database_rejects_second_pending_attempt(scenario):
     scenario.post_payment_with_timeout(TimeoutPhase.BEFORE_CHARGE)
 
     with pytest.raises(IntegrityError, match="attempt_one_pending_or_succeeded"):

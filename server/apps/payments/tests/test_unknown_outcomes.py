@@ -27,7 +27,7 @@ def resolve_attempts_later():
 
 
 @for_each_phase
-def test_timeout_answers_504(scenario, phase):
+def test_timeout_returns_504(scenario, phase):
     response = scenario.post_payment_with_timeout(phase)
 
     assert (response.status_code, response.json()["code"]) == (504, "gateway_timeout")

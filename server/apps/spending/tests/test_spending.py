@@ -75,14 +75,14 @@ def test_planned_total_counts_only_plan_jobs(client, location):
     assert (spending["total"], spending["plannedTotal"]) == ("140.00", "40.00")
 
 
-def test_location_filter_leaves_out_other_locations(client, location):
+def test_location_filter_excludes_other_locations(client, location):
     create_spent_job(location, "100.00")
     create_spent_job(LocationFactory(organisation=location.organisation), "40.00")
 
     assert get_spending(client, locationId=location.id)["total"] == "100.00"
 
 
-def test_other_organisations_are_left_out(client):
+def test_other_organisations_are_excluded(client):
     create_spent_job(LocationFactory(), "100.00")
 
     assert get_spending(client)["total"] == "0.00"
@@ -122,7 +122,7 @@ def test_waived_invoice_is_not_spending():
 
 
 @pytest.mark.parametrize("date_to", ["2025-12-31", "2031-01-01"])
-def test_reversed_or_overlong_period_is_refused(client, date_to):
+def test_reversed_or_overlong_period_is_rejected(client, date_to):
     assert "dateTo" in get_spending(client, dateTo=date_to)["fields"]
 
 

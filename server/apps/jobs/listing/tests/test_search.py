@@ -37,7 +37,7 @@ def test_search_finds_the_job_number(scenario, template):
     assert count_matches(scenario, template.format(scenario.job.job_number)) == 1
 
 
-def test_search_needs_every_word(scenario):
+def test_search_requires_every_word(scenario):
     assert count_matches(scenario, "warm fryer") == 0
 
 

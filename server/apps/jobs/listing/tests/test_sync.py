@@ -33,7 +33,7 @@ def test_sync_returns_only_changed_jobs():
     assert get_result_ids(changes) == [str(scenario.job_id)]
 
 
-def test_former_vendor_is_told_to_remove_the_job():
+def test_sync_returns_the_job_as_removed_to_its_former_vendor():
     scenario = JobScenario().assign_vendor()
     since = timezone.now()
     scenario.reject_assignment()
@@ -61,7 +61,7 @@ def test_job_that_leaves_the_filter_is_removed():
     assert (changes["results"], changes["removedIds"]) == ([], [str(scenario.job_id)])
 
 
-def test_pages_hold_every_job_with_the_same_update_time():
+def test_pages_contain_every_job_with_the_same_update_time():
     updated_at = timezone.now()
     jobs = JobFactory.create_batch(5, updated_at=updated_at)
     coordinator = CoordinatorFactory()
@@ -74,7 +74,7 @@ def test_pages_hold_every_job_with_the_same_update_time():
     assert job_ids == sorted(str(job.id) for job in jobs)
 
 
-def test_time_without_offset_is_refused():
+def test_time_without_offset_is_rejected():
     changes = get_changes(CoordinatorFactory(), "2027-01-08T10:00:00")
 
     assert list(changes["fields"]) == ["updatedSince"]

@@ -31,13 +31,13 @@ def test_restaurant_sees_only_its_visits():
 
 
 @pytest.mark.parametrize("column", ["withdrawn_at", "finished_at"])
-def test_ended_visit_is_left_out(column):
+def test_ended_visit_is_excluded(column):
     VisitFactory(**{column: timezone.now()})
 
     assert list_visit_ids(CoordinatorFactory()) == []
 
 
-def test_proposed_slot_is_left_out():
+def test_proposed_slot_is_excluded():
     VisitFactory(status=AppointmentStatus.PROPOSED)
 
     assert list_visit_ids(CoordinatorFactory()) == []
