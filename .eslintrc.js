@@ -1,6 +1,6 @@
 const { readdirSync } = require("node:fs")
 
-// Metro doesn't tree-shake, so each of these would bundle the whole package.
+// Metro doesn't tree-shake, so each of these imports would bundle its whole package.
 const BARREL_IMPORTS = [
   ["lucide-react-native", "lucide-react-native/icons/<name>"],
   ["date-fns", "date-fns/<name>"],
@@ -13,7 +13,7 @@ const BARREL_IMPORTS = [
   allowTypeImports: true,
 }))
 
-// These work in Node and Chromium, so no test would show that they are missing.
+// The restricted APIs exist in Node and Chromium, so no test detects their absence.
 const MISSING_ON_PHONES = "React Native or Hermes lacks it."
 const MISSING_PROPERTIES = [
   ["AbortSignal", "any"],

@@ -3,7 +3,7 @@ module.exports = (api) => ({
   plugins: ["react-native-worklets/plugin"],
   overrides: [
     {
-      // A function, since Metro also loads this file without a file name.
+      // A function, since Metro also loads this config with no `fileName`.
       exclude: (fileName = "") => fileName.includes("node_modules"),
       plugins: [
         [
@@ -27,7 +27,7 @@ module.exports = (api) => ({
           "module:react-native-dotenv",
           {
             allowlist: ["API_URL"],
-            // Fails every release build without it, from Xcode and Gradle too.
+            // Fails every release build without API_URL, from Xcode and Gradle too.
             allowUndefined: !api.env("production"),
           },
         ],

@@ -24,13 +24,13 @@ import QrScanner from "./standIns/QrScanner"
 import { sharing } from "./standIns/sharing"
 import { tokenStorage } from "./standIns/tokenStorage"
 
-/** With a `session` parameter, starts as a new phone on which that user signed in. */
+/** Resets storage and signs in, if the URL has a `session` parameter. */
 async function applySessionParameter(): Promise<void> {
   const url = new URL(location.href)
   const sessionJson = url.searchParams.get("session")
   if (sessionJson === null) return
 
-  // A reload must keep whatever the app has stored since.
+  // Otherwise a reload would reset storage again.
   url.searchParams.delete("session")
   history.replaceState(null, "", url.href)
 
@@ -45,7 +45,7 @@ async function applySessionParameter(): Promise<void> {
 /** The server is on this machine, so it is reachable even without a network. */
 function ignoreBrowserConnectivity(): void {
   Object.defineProperty(navigator, "onLine", { value: true })
-  // These still fire for the browser's simulated offline mode.
+  // The browser's offline emulation still dispatches these events.
   window.addEventListener("online", recheckConnection)
   window.addEventListener("offline", recheckConnection)
 }

@@ -7,7 +7,7 @@ export type JsonClient = {
   delete(path: string): Promise<void>
 }
 
-// Tests replace the global to simulate faults, which must affect only the app.
+// Tests replace the global `fetch` to inject faults, which must affect only the app.
 const originalFetch = globalThis.fetch
 
 /** Each method resolves to the response body, and rejects on an error status. */

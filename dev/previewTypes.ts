@@ -3,7 +3,7 @@ import type { PermissionKind } from "services/device/types"
 
 export type SessionData = Schemas["Session"]
 
-/** What the frame's panel and Playwright can do to the running preview. */
+/** The preview's API for the frame's panel and for Playwright. */
 type PreviewControls = {
   isReady(): boolean
   navigate(routeName: string, params?: object): void

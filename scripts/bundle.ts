@@ -41,7 +41,7 @@ function checkModules(bundlePath: string): void {
   const modulePaths = findDevelopmentModules(sources)
   if (modulePaths.length > 0) {
     throw new Error(
-      `${bundlePath} holds development code:\n${modulePaths.join("\n")}`
+      `${bundlePath} contains development modules:\n${modulePaths.join("\n")}`
     )
   }
 }

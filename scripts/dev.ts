@@ -57,7 +57,7 @@ async function main(): Promise<void> {
     ],
     { killOthersOn: ["success", "failure"], prefixColors: ["red", "blue"] }
   )
-  // A process that fails prints its own reason.
+  // A failed process prints its own error.
   const [outcome] = await Promise.allSettled([
     result,
     printAddressesWhenReady(commands),

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process"
 
 import { SERVER_DIRECTORY } from "./paths"
 
-/** Returns the interpreter of the server's Poetry environment. */
+/** Returns the interpreter path of the server's Poetry environment. */
 export function findPython(): string {
   const { status, stdout } = spawnSync(
     "poetry",

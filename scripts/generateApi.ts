@@ -28,7 +28,7 @@ function updateFile(filePath: string, content: string): void {
   }
 }
 
-// config.urls leaves out the routes that only the dev settings add.
+// config.urls excludes the routes that only the dev settings add.
 const schema = readOutput("npm", [
   ...["run", "--silent", "manage", "--"],
   ...["spectacular", "--urlconf", "config.urls"],

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises"
 
 const POLL_INTERVAL_MS = 200
 
-/** Resolves once `url` answers 2xx. Rejects on any other status, or if `server` exits. */
+/** Resolves once `url` returns 2xx. Rejects on any other status, or if `server` exits. */
 export async function waitForServer(
   server: ChildProcess,
   url: string

@@ -13,7 +13,7 @@ export class HeadlessApp {
   runtime: Runtime = createRuntime(this.device)
   stop = startRuntime(this.runtime)
 
-  /** Keeps only what a killed app keeps: storage, tokens and files. */
+  /** Simulates a process kill: only storage, tokens and files persist. */
   restart(): void {
     this.stop()
     this.runtime = createRuntime(this.device)
@@ -39,7 +39,7 @@ export class HeadlessApp {
     return clientId
   }
 
-  /** Resolves once every queued item has been sent or refused. */
+  /** Resolves once every queued item has been sent or rejected. */
   waitUntilSettled(): Promise<void> {
     return waitFor(() => {
       const { items } = this.runtime.outbox

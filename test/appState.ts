@@ -5,7 +5,7 @@ import { createEmitter } from "utils/createEmitter"
 
 const changes = createEmitter<AppStateStatus>()
 
-/** Moves the app to the background or foreground, as the system would. */
+/** Emits an `AppState` change to `state`. */
 export function setAppState(state: AppStateStatus): void {
   AppState.currentState = state
   act(() => changes.emit(state))

@@ -1,8 +1,9 @@
 import { startTestServer } from "./testServer"
 
 /**
- * Gives the calling test file a server and database of its own. On the shared
- * one, a coordinator's lists also hold the rows of every other file and platform.
+ * Starts a separate server and database for the calling test file. On the
+ * shared server, a coordinator's lists include the rows of every other file and
+ * platform.
  */
 export function setUpDedicatedServer(): void {
   let stopServer: () => Promise<void>

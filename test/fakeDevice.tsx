@@ -15,7 +15,7 @@ import { readPhotoFixture } from "./api/photos"
 
 type SharedFile = Parameters<DeviceServices["sharing"]["shareFile"]>[0]
 
-/** Every method is a `jest.fn` that behaves as a phone's does by default. */
+/** Every method is a `jest.fn` whose default implementation simulates the device. */
 export type FakeDevice = jest.MockedObjectDeep<DeviceServices> & {
   /** Returns a file in the phone's cache, for a picker to resolve to. */
   createFile(name: string, mimeType: string, content: BlobPart): LocalFile
@@ -101,7 +101,7 @@ export function createFakeDevice(): FakeDevice {
   }
 
   const services: DeviceServices = {
-    // A run without flow tests starts no server, and fetch refuses port 0.
+    // A run without flow tests starts no server, and `fetch` rejects port 0.
     apiUrl: process.env.TEST_API_URL ?? "http://127.0.0.1:0",
     tokenStorage: mockMethods(createTokenStorage()),
     photos: mockMethods({

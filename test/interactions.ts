@@ -17,7 +17,7 @@ export async function pressLabel(label: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByLabelText(label))
 }
 
-/** Types each text into the field with that label. */
+/** Types each value of `textByLabel` into the field with that label. */
 export async function fillFields(
   textByLabel: Record<string, string>
 ): Promise<void> {

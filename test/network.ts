@@ -1,4 +1,4 @@
-// The network between the app and the server, with the faults that a phone meets.
+// Replaces `fetch`, `WebSocket` and NetInfo with versions that inject network faults.
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
 import { onlineManager } from "@tanstack/react-query"
 import { act } from "@testing-library/react-native"
@@ -60,7 +60,7 @@ class WebSocketWithFaults extends NodeWebSocket {
     super(url, protocols ?? [], options)
     openSockets.add(this)
     this.on("close", () => openSockets.delete(this))
-    // Node throws an error event that has no listener. A phone doesn't.
+    // Node throws on an error event without a listener, and React Native does not.
     this.on("error", () => {})
     if (connection !== "online") this.terminate()
   }
@@ -115,7 +115,7 @@ export const network = {
     [...openSockets].some((socket) => socket.readyState === NodeWebSocket.OPEN),
   interceptRequests,
 
-  /** Answers with an API error, until the returned function is called. */
+  /** Returns an API error for `pattern`, until the returned function is called. */
   failRequests(
     pattern: RequestPattern,
     { status, ...body } = SERVER_ERROR
@@ -125,7 +125,7 @@ export const network = {
     )
   },
 
-  /** Delays matching requests until the returned function is called. */
+  /** Delays requests that match `pattern` until the returned function is called. */
   holdRequests(pattern: RequestPattern): () => void {
     const releases = createEmitter()
     const stopIntercepting = interceptRequests(
@@ -141,14 +141,14 @@ export const network = {
     }
   },
 
-  /** The server handles the next matching request, but its answer never arrives. */
+  /** Delivers the next request that matches `pattern`, and drops its response. */
   loseNextResponse(pattern: RequestPattern): void {
     interceptNextRequest(pattern, (request) =>
       nodeFetch(request).then(throwNetworkError)
     )
   },
 
-  /** The next matching request ends at once as it would after the app's timeout. */
+  /** Fails the next request that matches `pattern` immediately with a timeout. */
   timeOutNextRequest(pattern: RequestPattern): void {
     interceptNextRequest(pattern, async (_request, init) => {
       Object.defineProperty(init?.signal, "aborted", { value: true })

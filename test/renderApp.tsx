@@ -31,7 +31,7 @@ async function launchApp(device: FakeDevice): Promise<void> {
   await waitFor(() => expect(containerRef.isReady()).toBe(true))
 }
 
-/** Renders the whole app against the run's real server. */
+/** Renders the whole app against the test server. */
 export async function renderApp({
   account,
   device = createFakeDevice(),

@@ -36,7 +36,7 @@ export async function addPhotos(
   await screen.findByText(`${totalCount} of 6 photos`)
 }
 
-/** Presses Send, and waits until the server has the request. */
+/** Presses Send, and waits until the job is created. */
 export async function sendRequest() {
   await pressText(/^Send request/)
   await screen.findByText("View job")

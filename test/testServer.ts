@@ -34,7 +34,8 @@ export async function startTestServer({
         DATA_DIRECTORY: dataDirectory,
         DJANGO_SETTINGS_MODULE: "dev.e2e_settings",
       },
-      // Ctrl-C must not reach it: it drops its database when stdin closes.
+      // Detached from Ctrl-C, so that the server can drop its database when
+      // stdin closes.
       detached: true,
       stdio: ["pipe", "inherit", "inherit"],
     }

@@ -14,7 +14,7 @@ const PERMISSION_LABELS: [PermissionKind, string][] = [
   ["notifications", "Notifications"],
 ]
 
-/** The app in a phone-sized iframe, which also confines its sheets and modals. */
+/** Renders the app in a phone-sized iframe, which confines its sheets and modals. */
 export default function PreviewFrame(): ReactNode {
   const iframeRef = useRef<HTMLIFrameElement>(null)
   const [isSmallPhone, setIsSmallPhone] = useState(false)

@@ -7,7 +7,7 @@ export default function CardForm({
 }: CardFormProps): ReactNode {
   useEffect(() => {
     function handleMessage({ data }: MessageEvent): void {
-      // An iframe cannot follow the app's link, so the fake gateway posts this.
+      // An iframe cannot open a deep link, so the fake gateway posts this message.
       if (data === "pilotlight:card-added") onComplete()
     }
     window.addEventListener("message", handleMessage)

@@ -1,7 +1,7 @@
 import { type FormEvent, type ReactNode, useState } from "react"
 import type { QrScannerProps } from "services/device/types"
 
-/** Takes the text of a QR code in place of a camera. */
+/** A text field that passes its value to `onScan`, as a stand-in for the camera. */
 export default function QrScanner({ onScan }: QrScannerProps): ReactNode {
   const [text, setText] = useState("")
 

@@ -24,7 +24,8 @@ export async function createFileService(): Promise<FileService> {
     const handle = await directory.getFileHandle(storedName)
     uriByStoredName.set(storedName, URL.createObjectURL(await handle.getFile()))
   }
-  // A form may still show a photo that was just sent, so a URI outlives its file.
+  // A form may still render a sent photo, so a URI stays valid after its file
+  // is deleted.
   const storedNames = new Set(uriByStoredName.keys())
 
   return {

@@ -8,7 +8,7 @@ Dimensions.addEventListener("change", ({ window }) => {
   window.fontScale = fontScale
 })
 
-/** Sets what `useWindowDimensions` reports. It does not resize any text. */
+/** Sets the `fontScale` that `useWindowDimensions` returns. It resizes no text. */
 export function setFontScale(newFontScale: number): void {
   fontScale = newFontScale
   window.visualViewport?.dispatchEvent(new Event("resize"))

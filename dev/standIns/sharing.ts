@@ -1,6 +1,6 @@
 import type { SharingService } from "services/device/types"
 
-/** Downloads the file in place of a share sheet. */
+/** Downloads the file instead of opening a share sheet. */
 export const sharing: SharingService = {
   async shareFile({ name, content }) {
     const anchor = document.createElement("a")

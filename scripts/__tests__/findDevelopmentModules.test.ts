@@ -11,7 +11,7 @@ test.each([
   "test/fakeDevice.tsx",
   "src/utils/__tests__/fixtures.ts",
   "node_modules/react-native-web/dist/index.js",
-])("%s is refused in a phone bundle", (relativePath) => {
+])("%s is rejected in a phone bundle", (relativePath) => {
   expect(findModules(relativePath)).toEqual([relativePath])
 })
 

@@ -1,6 +1,6 @@
 import { type Location, useLocations } from "services/api/locations"
 
-/** Undefined once the location is archived, which lifts a filter on it. */
+/** Returns undefined if `locationId` is archived, which clears a filter on it. */
 export function useActiveLocation(
   locationId: string | null
 ): Location | undefined {

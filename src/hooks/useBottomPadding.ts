@@ -3,7 +3,7 @@ import { useContext } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { spacing } from "styles/theme"
 
-/** Padding that clears the home indicator, unless a tab bar already does. */
+/** Returns the padding for the bottom inset, unless a tab bar already applies it. */
 export function useBottomPadding(): number {
   const insets = useSafeAreaInsets()
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined

@@ -4,11 +4,11 @@ import { useDisclosure } from "./useDisclosure"
 
 type Confirmation = {
   open: () => void
-  /** Everything that a ConfirmSheet needs but its text. */
+  /** The props of `ConfirmSheet`, except for its text. */
   sheetProps: Required<SheetVisibilityProps> & { onConfirm: () => void }
 }
 
-/** Calls `onConfirmed` once the sheet has left the screen, so it may unmount it. */
+/** Calls `onConfirmed` after the sheet is dismissed, so it may unmount the sheet. */
 export function useConfirmation(onConfirmed: () => void): Confirmation {
   const sheet = useDisclosure()
   const isConfirmedRef = useRef(false)

@@ -5,7 +5,7 @@ import { useDisclosure } from "./useDisclosure"
 
 type ConfirmedMutation = {
   open: () => void
-  /** Everything that a ConfirmSheet needs but its text. */
+  /** The props of `ConfirmSheet`, except for its text. */
   sheetProps: Omit<
     ComponentProps<typeof ConfirmSheet>,
     "title" | "confirmLabel"
@@ -13,8 +13,9 @@ type ConfirmedMutation = {
 }
 
 /**
- * Runs `mutation` from a ConfirmSheet, which stays open until it succeeds.
- * `onDone` runs once the sheet has left the screen, so it may navigate or open another.
+ * Runs `mutation` from a `ConfirmSheet`, which stays open until it succeeds.
+ * `onDone` is called after the dismissal, so it may navigate or open another
+ * sheet.
  */
 export function useConfirmedMutation<Data>(
   mutation: UseMutationResult<Data, Error, void>,

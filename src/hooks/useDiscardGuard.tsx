@@ -9,13 +9,13 @@ import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import { useDisclosure } from "./useDisclosure"
 
 type DiscardGuard = {
-  /** Render this in the screen. */
+  /** The screen must render this element. */
   discardSheet: ReactNode
   /** Call after a successful save, before navigating away. */
   allowLeave: () => void
 }
 
-/** Asks before a back gesture or button removes a screen with unsaved edits. */
+/** Requires a confirmation to remove the screen while `hasUnsavedChanges` is true. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const { t } = useTranslation("common")
   const navigation = useNavigation()

@@ -3,7 +3,10 @@ import type { Category } from "services/api/categories"
 import type { Equipment } from "services/api/equipment"
 import { createFuzzySearch, type Search } from "utils/fuzzySearch"
 
-/** Finds a unit by its own details, or by the slang for its service. */
+/**
+ * Returns a search over the fields of `equipmentList` and their `categories`'
+ * keywords.
+ */
 export function useEquipmentSearch(
   equipmentList: Equipment[] | undefined,
   categories: Category[] | undefined

@@ -11,7 +11,7 @@ type ExternalLinks = {
 
 const MAPS_URL_PREFIX = Platform.OS === "ios" ? "maps:?q=" : "geo:0,0?q="
 
-/** Opens other apps, and says so when the device has none for the link. */
+/** Opens URLs in other apps, and shows a toast if no app handles one. */
 export function useExternalLinks(): ExternalLinks {
   const { t } = useTranslation("common")
   const { links } = useDevice()
@@ -22,7 +22,7 @@ export function useExternalLinks(): ExternalLinks {
 
   return {
     callPhone(phone) {
-      // The digits of an extension must not run on into the number.
+      // Strips an extension, whose digits would otherwise be appended to the number.
       const number = phone.replace(/[a-z#].*$/i, "").replace(/[^\d+]/g, "")
       return openOrReport(`tel:${number}`, t("links.callFailed", { phone }))
     },

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native"
 import { useIsInForeground } from "./useIsInForeground"
 import { useIsOnline } from "./useIsOnline"
 
-/** True while the user can see this screen and the server can be told so. */
+/** Returns true while the screen is focused, in the foreground and online. */
 export function useIsViewedOnline(): boolean {
   const isFocused = useIsFocused()
   const isInForeground = useIsInForeground()

@@ -3,13 +3,13 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useState } from "react"
 
 type ItemSheet<Item> = {
-  /** Set from `open` until the sheet has left the screen. Render the sheet while it is. */
+  /** Set from `open` until the sheet is dismissed. Render the sheet while it is set. */
   item: Item | undefined
   open: (item: Item) => void
   sheetProps: Required<SheetVisibilityProps>
 }
 
-/** One sheet for all the rows of a list, so that it outlives the row that it removes. */
+/** Shares one sheet among a list's rows, so it stays mounted when its row is removed. */
 export function useItemSheet<Item>(): ItemSheet<Item> {
   const sheet = useDisclosure()
   const [item, setItem] = useState<Item>()

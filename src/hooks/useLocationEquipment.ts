@@ -6,7 +6,7 @@ import { useCurrentUser } from "services/session/useCurrentUser"
 export function useLocationEquipment(
   locationId: string
 ): QueryState<Equipment[]> {
-  // A restaurant's whole list is the one that is cached for use offline.
+  // Only the organisation's unfiltered list is cached for offline use.
   const filters = useCurrentUser().role === "coordinator" ? { locationId } : {}
   const { data, error, isPaused, refetch } = useEquipmentList(filters)
   const equipmentList = useMemo(

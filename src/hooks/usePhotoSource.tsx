@@ -24,11 +24,11 @@ type PhotoSourceOptions = {
 type PhotoSource = {
   openPhotoSource(): void
   isPicking: boolean
-  /** Render these in the screen. */
+  /** The screen must render these elements. */
   photoSheets: ReactNode
 }
 
-/** Offers the camera and the library, and stores what the user picks. */
+/** Stores up to `maxCount` photos from the camera or library, then calls `onPick`. */
 export function usePhotoSource({
   maxCount,
   onPick,

@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from "react-native"
 import { useIsOnline } from "./useIsOnline"
 import { colors } from "styles/theme"
 
-/** Spins only after a pull, so a background refetch does not move the list. */
+/** Shows the spinner only during `onRefresh`, so a background refetch moves nothing. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined
 ): ReactElement<RefreshControlProps> | undefined {

@@ -2,7 +2,7 @@ import type { Location } from "services/api/locations"
 import { useAppSelector } from "store/store"
 import { useActiveLocation } from "./useActiveLocation"
 
-/** The location chosen on Home. Undefined for all, or once it is archived. */
+/** Returns the location of `selectedLocationId`, or undefined if null or archived. */
 export function useSelectedLocation(): Location | undefined {
   const locationId = useAppSelector(
     (state) => state.workspace.selectedLocationId

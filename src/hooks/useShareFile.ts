@@ -18,7 +18,7 @@ const MAX_NAME_LENGTH = 60
 
 type ShareFileOptions<Variables> = MutationDisplayOptions & {
   format: keyof typeof MIME_TYPES
-  /** Returns the name without its extension. It may hold users' text. */
+  /** Returns the name without its extension. It may contain unsanitized user input. */
   getFileName(variables: Variables): string
   /** Such as `readData(api.GET(path, { parseAs: "blob" }))`. */
   fetchContent(variables: Variables): Promise<Blob>
@@ -29,7 +29,7 @@ function sanitizeFileName(name: string): string {
   return characters.slice(0, MAX_NAME_LENGTH).join("")
 }
 
-/** Downloads a file from the API and opens the phone's share sheet with it. */
+/** Downloads a file with `fetchContent`, and passes it to the share sheet. */
 export function useShareFile<Variables = void>({
   format,
   getFileName,

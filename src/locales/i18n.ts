@@ -26,7 +26,7 @@ i18n.use(initReactI18next).init({
   fallbackLng: "en",
   defaultNS: "common",
   initAsync: false,
-  // React Native draws strings as text, so nothing needs escaping.
+  // React Native renders strings as plain text, so nothing needs escaping.
   interpolation: { escapeValue: false },
 })
 

@@ -34,7 +34,7 @@ export default function RootNavigator(): ReactNode {
   return (
     <CurrentUserContext value={user}>
       <NavigationContainer
-        // No screen or its state survives a change of user.
+        // Remounts every screen when the user changes.
         key={user?.id}
         ref={containerRef}
         theme={NAVIGATION_THEME}

@@ -5,8 +5,8 @@ import { containerRef } from "./containerRef"
 import { type LinkTarget, parseLink } from "./links"
 
 /**
- * Opens incoming links. A link to a route that needs a session waits, and the
- * returned callback opens it when the signed-in navigator is ready.
+ * Opens incoming links. A link to a route that needs a session is deferred
+ * until the returned callback reports that the signed-in navigator is ready.
  */
 export function useIncomingLinks(): () => void {
   const { links } = useDevice()

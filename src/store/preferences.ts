@@ -7,7 +7,7 @@ type PreferencesState = {
 
 const initialState: PreferencesState = { language: "device" }
 
-/** Choices that belong to the phone and outlive a sign-out. */
+/** Per-device settings, which persist after sign-out. */
 export const preferencesSlice = createSlice({
   name: "preferences",
   initialState,

@@ -13,7 +13,7 @@ const initialState: WorkspaceState = {
   drafts: {},
 }
 
-/** One user's unsent work. It outlives an expired session, not a sign-out. */
+/** The state of the user `ownerId`. Sign-out clears it, and session expiry does not. */
 export const workspaceSlice = createSlice({
   name: "workspace",
   initialState,

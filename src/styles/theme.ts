@@ -39,7 +39,7 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
-/** Includes every tone, so a status tone can colour text directly. */
+/** Includes every tone, so a status tone is a valid text color. */
 export const textColors = {
   primary: colors.textPrimary,
   secondary: colors.textSecondary,

@@ -31,7 +31,7 @@ type TimeOptions = {
   isCompact?: boolean
 }
 
-/** Formats a date-only value. It is parsed and shown in UTC, so it never shifts. */
+/** Parses and formats `date` in UTC, so the device's time zone never shifts it. */
 export function formatDate(
   date: string,
   style: keyof typeof DATE_STYLES = "medium"
@@ -95,7 +95,7 @@ export function formatDateTime(instant: Instant, timeZone: string): string {
   return `${formatDay(getZonedDate(instant, timeZone), timeZone)}, ${formatTime(instant, timeZone)}`
 }
 
-/** The time for an instant of today, otherwise its day. */
+/** Formats the time if `instant` is today in `timeZone`, and otherwise the day. */
 export function formatTimestamp(
   instant: Instant,
   timeZone: string = getTimeZone()
@@ -135,7 +135,7 @@ export function formatWindow(
   return `${day}, ${formatTimeRange(window, timeZone, options)}`
 }
 
-/** The city of an IANA zone. Intl's zone names are wrong on iOS. */
+/** Returns the city of `timeZone`. Intl's zone names are wrong on iOS. */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/^.*\//, "").replace(/_/g, " ")
 }

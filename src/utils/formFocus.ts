@@ -1,7 +1,7 @@
 import type { FieldPath, FieldValues, UseFormSetFocus } from "react-hook-form"
 import type { TextInputProps } from "react-native"
 
-/** Returns the props that make a field's return key move on to the field `name`. */
+/** Returns the props that make a field's return key focus the field `name`. */
 export function getNextFieldProps<Values extends FieldValues>(
   form: { setFocus: UseFormSetFocus<Values> },
   name: FieldPath<Values>

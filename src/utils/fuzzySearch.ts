@@ -1,7 +1,7 @@
 import Fuse from "fuse.js/basic"
 import { normalizeSearchText } from "./text"
 
-/** English and Spanish words that say nothing about what is broken. */
+/** English and Spanish words that are ignored in a query. */
 const STOP_WORDS = new Set(
   `a all an and are at for has in is it its keeps my of on our over the to too we when with wont
   al con de del el en es esta hay la las lo los mi para por que se un una y`.split(
@@ -12,9 +12,9 @@ const STOP_WORDS = new Set(
 /** A shorter word resembles too many others to be stemmed or corrected. */
 const MIN_STEM_LENGTH = 4
 const INEXACT_SIMILARITY = 0.8
-/** The share of a word's letters that may be wrong. */
+/** The maximum fraction of mismatched letters in a word. */
 const TYPO_THRESHOLD = 0.25
-/** Results that score under this share of the best one are left out. */
+/** Results that score below this fraction of the best score are omitted. */
 const MIN_RELATIVE_SCORE = 0.4
 
 /** A score for each indexed word that resembles one word of the query. */
@@ -74,7 +74,7 @@ function buildVocabulary(termsByItem: Term[][]): Vocabulary {
   }
 }
 
-/** Splits "walkin" and joins "low boy", to match how the items spell them. */
+/** Splits "walkin" and joins "low boy" in `query`, to match `vocabulary`. */
 function parseQuery(query: string, vocabulary: Vocabulary): string[] {
   const words = splitWords(query)
   const isKnown = (word: string) => vocabulary.itemCountByWord.has(word)
@@ -92,13 +92,13 @@ function isStemOf(stem: string, word: string): boolean {
   return stem.length >= MIN_STEM_LENGTH && word.startsWith(stem)
 }
 
-/** Scores each similar word from 0 to 1. */
+/** Scores each word that is similar to `queryWord` from 0 to 1. */
 function findSimilarWords(
   queryWord: string,
   { itemCountByWord, fuse }: Vocabulary
 ): WordScores {
   const isKnown = itemCountByWord.has(queryWord)
-  // Fuse.js counts two swapped letters as two errors, which is too many.
+  // Fuse.js counts a transposition as two errors, which can exceed TYPO_THRESHOLD.
   const swaps = listLetterSwaps(queryWord)
   const words = [...itemCountByWord.keys()].filter(
     (word) =>
@@ -120,7 +120,7 @@ function findSimilarWords(
   )
 }
 
-/** Adds up each query word's best match, which doubles when all of its term matches. */
+/** Sums the best score of each of `queryWords`, doubled if a whole term matches. */
 function scoreItem(terms: Term[], queryWords: WordScores[]): number {
   function scoreTerm(term: Term, scores: WordScores): number {
     const score = Math.max(0, ...term.map((word) => scores.get(word) ?? 0))
@@ -153,19 +153,24 @@ export function createFuzzySearch<Item>(
   }))
   const vocabulary = buildVocabulary(entries.map(({ terms }) => terms))
 
-  function weighByRarity(similarities: WordScores): WordScores {
+  function weightByInverseFrequency(similarities: WordScores): WordScores {
     const itemCounts = [...similarities.keys()].map(
       (word) => vocabulary.itemCountByWord.get(word) ?? 0
     )
-    const rarity = Math.log(1 + items.length / Math.max(1, ...itemCounts))
+    const inverseFrequency = Math.log(
+      1 + items.length / Math.max(1, ...itemCounts)
+    )
     return new Map(
-      [...similarities].map(([word, similarity]) => [word, similarity * rarity])
+      [...similarities].map(([word, similarity]) => [
+        word,
+        similarity * inverseFrequency,
+      ])
     )
   }
 
   return (query) => {
     const queryWords = parseQuery(query, vocabulary).map((word) =>
-      weighByRarity(findSimilarWords(word, vocabulary))
+      weightByInverseFrequency(findSimilarWords(word, vocabulary))
     )
     const results = entries
       .map(({ item, terms }) => ({ item, score: scoreItem(terms, queryWords) }))

@@ -4,12 +4,12 @@ import { formatDateTime } from "./dateFormat"
 
 type JobEvent = Schemas["JobEvent"]
 
-type Reader = { userId: string; timeZone: string }
+type ViewerContext = { userId: string; timeZone: string }
 
-/** One line for the timeline and the chat: "You approved the quote". */
+/** Describes `event` from the viewpoint of `userId`: "You approved the quote". */
 export function describeJobEvent(
   event: JobEvent,
-  { userId, timeZone }: Reader
+  { userId, timeZone }: ViewerContext
 ): string {
   if (event.kind === "urgency_changed" && event.urgency) {
     return i18n.t(`job:urgencyEvents.${event.urgency}`)

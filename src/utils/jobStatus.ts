@@ -11,7 +11,7 @@ type JobState = Pick<
 
 type JobStatusText = {
   title: string
-  /** What happens next, and who the job waits for. */
+  /** Describes the job's `nextStep` and `waitsFor`. */
   detail: string
   tone: Tone
 }

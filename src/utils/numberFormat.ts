@@ -29,7 +29,7 @@ export function formatShortMoney(amount: BigSource, currency: string): string {
   return formatCurrency(value, currency, isInteger(value) ? 0 : 2)
 }
 
-/** Rounds to whole units, for estimates and summaries: "$13,900". */
+/** Rounds `amount` to an integer, for estimates and summaries: "$13,900". */
 export function formatRoundedMoney(
   amount: BigSource,
   currency: string

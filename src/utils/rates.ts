@@ -5,7 +5,7 @@ import type { Schemas } from "services/api/types"
 import { groupCategories, type GroupedCategories } from "./categorySearch"
 import { formatShortMoney } from "./numberFormat"
 
-/** The services of one group that have the same rates. */
+/** The categories of one group that have the same rates. */
 export type RateSet = {
   key: string
   group: GroupedCategories
@@ -26,7 +26,7 @@ export function formatRates(
   })
 }
 
-/** Returns the sets in the order of `categories`. */
+/** Groups `rateCards` into rate sets, in the order of `categories`. */
 export function groupRateCards(
   rateCards: readonly RateCard[],
   categories: Category[]
@@ -60,7 +60,7 @@ export function groupRateCards(
   return [...setsByKey.values()]
 }
 
-/** Returns the vendor's services that have no rate card, so can't be assigned. */
+/** Returns the IDs of `vendor`'s categories that have no card in `rateCards`. */
 export function getUnpricedCategoryIds(
   vendor: Schemas["Vendor"],
   rateCards: readonly RateCard[]

@@ -1,5 +1,5 @@
-// Messages are translated when a value is checked, so a schema defined at
-// module level follows a change of language.
+// Messages are translated during validation, so a schema defined at module
+// level uses the current language.
 import i18n from "locales/i18n"
 import { z } from "zod/v3"
 import { parseDecimal } from "./decimalInput"

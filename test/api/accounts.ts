@@ -18,7 +18,7 @@ export function createCredentials(): Credentials {
   }
 }
 
-/** Posts `body` to an `/auth` route that answers with a session. */
+/** Posts `body` to `path`, an `/auth` route that returns a session. */
 export async function startSession<Body extends Credentials>(
   path: string,
   body: Body

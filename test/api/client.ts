@@ -1,6 +1,6 @@
 import { createJsonClient, type JsonClient } from "../../dev/jsonClient"
 
-/** Returns a client for the run's server, which the app's network faults skip. */
+/** Returns a client for the test server that bypasses injected network faults. */
 export function createTestClient(accessToken?: string): JsonClient {
   const apiUrl = process.env.TEST_API_URL
   if (!apiUrl) {

@@ -11,7 +11,7 @@ const CATEGORY_SLUG = "fryer-repair"
 
 type FryerScenario = Restaurant & {
   equipment: Schemas["Equipment"]
-  /** The text of the QR code on the unit's label. */
+  /** The content of the QR code on the equipment's label. */
   labelLink: string
 }
 
@@ -35,7 +35,7 @@ export async function createFryer(
   return { ...restaurant, equipment, labelLink }
 }
 
-/** Creates a job for the fryer, with a new vendor. */
+/** Creates a job at `stage` for `fryer`, with a new vendor. */
 export function createFryerJob(
   fryer: FryerScenario,
   stage: JobStage,

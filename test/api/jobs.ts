@@ -9,7 +9,7 @@ import { createVendor, type VendorWithUser } from "./vendors"
 
 type Job = Schemas["JobDetail"]
 
-/** Every status, and the states inside a status that wait for someone else. */
+/** Every status, plus the sub-states that differ in `nextStep`. */
 export type JobStage =
   Job["status"] | "accepted" | "slots_proposed" | "work_finished"
 
@@ -57,7 +57,7 @@ export function buildSlot(start: Date): { start: Date; end: Date } {
   return { start, end: addHours(start, 3) }
 }
 
-/** A visit that is left ahead is tomorrow morning in New York; any other is now. */
+/** Returns tomorrow morning in New York if `finalStage` precedes the visit, else now. */
 function getVisitStart(finalStage: JobStage): Date {
   if (finalStage !== "slots_proposed" && finalStage !== "scheduled") {
     return addHours(new Date(), 0.25)
@@ -179,7 +179,9 @@ async function applySteps(
 ): Promise<JobScenario> {
   if (stage === scenario.stage) return scenario
   if (stage === "submitted") {
-    throw new Error(`No steps lead from ${scenario.stage} to ${finalStage}`)
+    throw new Error(
+      `No transition path from ${scenario.stage} to ${finalStage}`
+    )
   }
   const step = STEP_TO_STAGE[stage]
   const previous = await applySteps(scenario, step.from, finalStage)
@@ -193,7 +195,7 @@ async function applySteps(
   return { ...previous, job, stage }
 }
 
-/** Takes the job from `scenario.stage` to `stage`, and resolves to the new scenario. */
+/** Advances the job from `scenario.stage` to `stage`, and resolves to the new scenario. */
 export function advanceJob(
   scenario: JobScenario,
   stage: JobStage

@@ -10,7 +10,7 @@ export type VendorWithUser = {
 }
 
 export async function createVendor({
-  // Every test of a run shares the coordinators' vendor list.
+  // Unique, since all tests of a run share one vendor list.
   name = `Hudson Service ${randomBytes(3).toString("hex")}`,
   categorySlug = DEFAULT_CATEGORY_SLUG,
 } = {}): Promise<VendorWithUser> {

@@ -6,7 +6,7 @@ import {
   SERVER_ERROR,
 } from "../requestPatterns"
 
-/** Forces the states that depend on the network. */
+/** Injects network faults and stub responses into a page. */
 export class BrowserNetwork {
   private readonly page: Page
   private readonly pendingRequests = new Set<Request>()
@@ -22,7 +22,7 @@ export class BrowserNetwork {
     page.on("domcontentloaded", () => this.pendingRequests.clear())
   }
 
-  /** Leaves matching requests unanswered until `restoreRequests`. */
+  /** Keeps requests that match `pattern` pending until `restoreRequests`. */
   holdRequests(pattern: RequestPattern): Promise<void> {
     return this.interceptRequests(pattern, async (route) => {
       this.pendingRequests.delete(route.request())

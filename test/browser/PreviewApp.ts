@@ -12,7 +12,7 @@ import { BrowserNetwork } from "./BrowserNetwork"
 import { scaleText } from "./scaleText"
 
 type OpenOptions = {
-  /** A login from dev/accounts.json. With neither this nor `account`: signed out. */
+  /** Selects a login from dev/accounts.json. Signed out without `role` or `account`. */
   role?: Schemas["Role"]
   account?: Account
   route?: string
@@ -82,7 +82,7 @@ export class PreviewApp {
     )
   }
 
-  /** Presses `button`, and answers the picker that it opens with `files`. */
+  /** Presses `button`, and selects `files` in the file chooser that it opens. */
   async chooseFiles(
     button: Locator,
     files: Parameters<Locator["setInputFiles"]>[0]

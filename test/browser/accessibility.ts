@@ -2,7 +2,7 @@ import AxeBuilder from "@axe-core/playwright"
 import type { Page } from "@playwright/test"
 import { sizes } from "styles/theme"
 
-// A switch is left out, because the phone's system draws it at its own size.
+// Excludes switches, whose size the operating system determines.
 const CONTROL_ROLES = ["button", "checkbox", "link", "radio", "tab"]
 
 // These rules are about a hardware keyboard's focus order in a browser.
@@ -11,7 +11,7 @@ const BROWSER_ONLY_RULES = ["aria-hidden-focus", "scrollable-region-focusable"]
 export async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ["violations"], iframes: false })
-    // The preview draws the status bar, which on a phone is the system's.
+    // On a device, the operating system renders the status bar.
     .exclude(".status-bar")
     .disableRules(BROWSER_ONLY_RULES)
     // The default mode opens a second page for every analysis.

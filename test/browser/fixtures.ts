@@ -5,7 +5,7 @@ export { expect }
 
 type Fixtures = {
   app: PreviewApp
-  /** Launches the app, signed out, on one more phone with storage of its own. */
+  /** Launches the app, signed out, in a new browser context with separate storage. */
   openPhone: () => Promise<Page>
 }
 

@@ -20,7 +20,7 @@ async function startMetro(): Promise<void> {
   )
   process.once("exit", () => metro.kill())
 
-  // A cold bundle takes longer than a test may.
+  // An uncached bundle build would exceed the test timeout.
   const origin = `http://127.0.0.1:${port}`
   await waitForServer(
     metro,

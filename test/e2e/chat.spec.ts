@@ -20,13 +20,13 @@ test.beforeEach(async ({ app, page }) => {
   await expect(page.getByText("Update 15.")).toBeInViewport()
 })
 
-test("a long chat follows a new message", async ({ page }) => {
+test("a long chat scrolls to a new message", async ({ page }) => {
   await sendMessage(scenario.vendorUser, scenario.job.id, { text: "Outside." })
 
   await expect(page.getByText("Outside.")).toBeInViewport()
 })
 
-test("the last message stays in view when the chat loses height", async ({
+test("the last message stays visible when the chat's height shrinks", async ({
   page,
 }) => {
   const { width, height } = page.viewportSize()!

@@ -49,7 +49,7 @@ test("a repair with two photos goes from sign-up to payment", async ({
 }) => {
   test.slow()
   // The coordinator's queue also holds the jobs of other tests.
-  const restaurantName = `Juniper ${randomBytes(3).toString("hex")}`
+  const organisationName = `Juniper ${randomBytes(3).toString("hex")}`
   const { vendor, vendorUser } = await createVendor({
     categorySlug: "ice-machine-repair",
   })
@@ -60,7 +60,7 @@ test("a repair with two photos goes from sign-up to payment", async ({
   await test.step("the owner signs up", async () => {
     const { email, password } = createCredentials()
     await getButton(owner, "Set up my restaurant").click()
-    await getField(owner, "Restaurant name").fill(restaurantName)
+    await getField(owner, "Restaurant name").fill(organisationName)
     await getButton(owner, "Continue").click()
     await getField(owner, "Location name").fill("Downtown")
     await getField(owner, "Street address").fill("12 Mercer Street")
@@ -120,7 +120,7 @@ test("a repair with two photos goes from sign-up to payment", async ({
 
   await test.step("the coordinator assigns the vendor", async () => {
     await signIn(coordinator, await createCoordinator())
-    await getButton(coordinator, restaurantName).click()
+    await getButton(coordinator, organisationName).click()
     await coordinator.getByRole("radio", { name: vendor.name }).click()
     await getButton(coordinator, `Assign ${vendor.name}`).click()
 

@@ -10,7 +10,7 @@ function openAccountTab(account) {
   return renderTab(account, "Account")
 }
 
-test("a requester has no team or restaurant settings", async () => {
+test("a requester has no team or organisation settings", async () => {
   await openAccountTab((await createRestaurant()).requester)
 
   await screen.findByText("Settings")
@@ -28,7 +28,7 @@ test("a saved profile shows on the Account tab", async () => {
   expect(await screen.findByText("León Álvarez")).toBeOnTheScreen()
 })
 
-test("leaving an edited form asks first", async () => {
+test("leaving an edited form requires confirmation", async () => {
   const { requester } = await createRestaurant()
   const app = await renderApp({ account: requester, route: "Profile" })
   await fillFields({ "Your name": "León Álvarez" })
@@ -119,7 +119,7 @@ describe("deleting the account", () => {
     expect(screen.getByText("Your account was deleted.")).toBeOnTheScreen()
   })
 
-  test("a wrong password is explained under its field", async () => {
+  test("a wrong password shows a field error", async () => {
     await deleteAccount((await createRestaurant()).requester, "wrong")
 
     expect(
@@ -127,7 +127,7 @@ describe("deleting the account", () => {
     ).toBeOnTheScreen()
   })
 
-  test("the last approver is told to appoint another", async () => {
+  test("the last approver gets an error that requires another approver", async () => {
     await deleteAccount((await createRestaurant()).approver)
 
     expect(

@@ -45,7 +45,7 @@ async function submitSignUp(
 }
 
 describe("sign-up", () => {
-  test("acceptance check 1: a new restaurant starts on an empty Home", async () => {
+  test("acceptance check 1: a new organisation starts on an empty Home", async () => {
     await submitSignUp(createCredentials())
 
     expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
@@ -66,7 +66,7 @@ describe("sign-up", () => {
     })
   })
 
-  test("a taken address is explained under its field", async () => {
+  test("a duplicate e-mail address shows a field error", async () => {
     await submitSignUp(restaurant.approver)
 
     expect(
@@ -74,13 +74,13 @@ describe("sign-up", () => {
     ).toHaveDisplayValue(restaurant.approver.email)
   })
 
-  test("a refused contact phone reopens the location step", async () => {
+  test("a rejected contact phone reopens the location step", async () => {
     await submitSignUp(createCredentials(), { phone: "0142" })
 
     expect(await screen.findByHintText(/area code/)).toHaveDisplayValue("0142")
   })
 
-  test("going back returns to the previous step with its answers", async () => {
+  test("going back returns to the previous step with its values", async () => {
     const app = await renderApp({ route: "SignUp" })
     await fillFields({ "Restaurant name": "Café Ñandú" })
     await pressText("Continue")
@@ -114,19 +114,22 @@ describe("sign-in", () => {
       () => signInAsRole("coordinator"),
       ["Queue", "Vendors", "Restaurants", "Account"],
     ],
-  ])("%s lands on their own tabs", async (_role, getAccount, expectedTabs) => {
-    await renderApp({ route: "SignIn" })
+  ])(
+    "%s sees the tabs of that role",
+    async (_role, getAccount, expectedTabs) => {
+      await renderApp({ route: "SignIn" })
 
-    await submitSignIn(await getAccount())
+      await submitSignIn(await getAccount())
 
-    await screen.findByText("Account")
-    const tabBarTabs = screen.getAllByRole("tab").slice(-expectedTabs.length)
-    expect(
-      tabBarTabs.map((tab) => tab.props.accessibilityLabel.split(",")[0])
-    ).toEqual(expectedTabs)
-  })
+      await screen.findByText("Account")
+      const tabBarTabs = screen.getAllByRole("tab").slice(-expectedTabs.length)
+      expect(
+        tabBarTabs.map((tab) => tab.props.accessibilityLabel.split(",")[0])
+      ).toEqual(expectedTabs)
+    }
+  )
 
-  test("a wrong password shows the server's reason", async () => {
+  test("a wrong password shows the server's error message", async () => {
     await renderApp({ route: "SignIn" })
 
     await submitSignIn({ ...restaurant.approver, password: "wrong" })
@@ -181,7 +184,7 @@ describe("joining by invite", () => {
     expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
   })
 
-  test("a wrong code is explained under its field", async () => {
+  test("a wrong code shows a field error", async () => {
     const { email, password } = createCredentials()
     await renderApp()
     await pressText("I have an invite code")

@@ -21,7 +21,7 @@ test.each([
   ["en", 57],
   ["es", 28],
 ] as const)(
-  "model-labelled phrases in %s find their service in the first three results at least %i times",
+  "model-labelled phrases in %s find their category in the first three results at least %i times",
   (language, minHitCount) => {
     const hits = phrases[language].filter(({ phrase, slug }) =>
       findSlugs(phrase).slice(0, 3).includes(slug)
@@ -49,7 +49,7 @@ test.each(["xyzzy", "?!", "🔥"])("%s matches nothing", (query) => {
   expect(findSlugs(query)).toEqual([])
 })
 
-test("every service that has its own symptoms is in the catalog", () => {
+test("every category that has its own symptoms is in the catalog", () => {
   const slugs = categories.map(({ slug }) => slug)
 
   expect(slugs).toEqual(expect.arrayContaining(Object.keys(GUIDANCE_BY_SLUG)))

@@ -10,7 +10,7 @@ import { fillFields, pressText, waitUntilRemoved } from "test/interactions"
 import { network } from "test/network"
 import { createUuid } from "utils/createUuid"
 
-// The tests share their vendors, so each job has its own service.
+// The tests share their vendors, so each job has its own category.
 setUpDedicatedServer()
 
 async function renderAssignment(options: Parameters<typeof createJob>[0]) {
@@ -34,7 +34,7 @@ describe("queue", () => {
     await waitUntilRemoved("Smoker repair")
   })
 
-  test("a rejected job says why it came back", async () => {
+  test("a rejected job shows its return reason", async () => {
     const { job, vendorUser } = await createJob({
       stage: "assigned",
       request: { urgency: "emergency" },
@@ -65,7 +65,7 @@ describe("queue", () => {
     expect(await screen.findByText(`Now with ${vendor.name}`)).toBeOnTheScreen()
   })
 
-  test("a phone request starts from the restaurant that calls", async () => {
+  test("a phone request starts by selecting the organisation", async () => {
     await createRestaurant({ name: "Quince Diner" })
     await openAsCoordinator()
 
@@ -99,7 +99,7 @@ describe("assignment", () => {
     expect(device.links.openUrl).toHaveBeenCalledWith("tel:+12125550142")
   })
 
-  test("a corrected service gets that service's vendors", async () => {
+  test("a corrected category lists that category's vendors", async () => {
     const { vendor } = await createVendor({ categorySlug: "juicer-repair" })
     await renderAssignment({ categorySlug: "mixer-repair" })
 
@@ -151,7 +151,7 @@ describe("assignment", () => {
   })
 })
 
-test("returning to a tab shows a restaurant that signed up meanwhile", async () => {
+test("returning to a tab shows an organisation that signed up meanwhile", async () => {
   await openAsCoordinator("Tabs", { screen: "Organisations" })
   const name = `Bistro ${createUuid()}`
   fireEvent.changeText(await screen.findByRole("searchbox"), name)

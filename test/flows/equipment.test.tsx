@@ -24,7 +24,7 @@ function openJob(account, job, route = "JobDetail") {
 }
 
 describe("equipment list", () => {
-  test("a search by serial number leaves only that unit", async () => {
+  test("a search by serial number lists only that equipment", async () => {
     const fryer = await createFryer()
     await createEquipment(fryer, { label: "Prep sink" })
     await openList(fryer.requester)
@@ -36,7 +36,7 @@ describe("equipment list", () => {
     expect(screen.getByText("Left fryer")).toBeOnTheScreen()
   })
 
-  test("a location's labels go to the share sheet", async () => {
+  test("a location's labels open in the share sheet", async () => {
     const { device } = await openList((await createFryer()).requester)
 
     await pressLabel("Equipment actions for Downtown")
@@ -72,7 +72,7 @@ describe("equipment screen", () => {
     expect(await screen.findByText("No service yet")).toBeOnTheScreen()
   })
 
-  test("the unit's label goes to the share sheet", async () => {
+  test("the equipment's label opens in the share sheet", async () => {
     const { requester, equipment } = await createFryer()
     const { device } = await openEquipment(requester, equipment)
 
@@ -83,7 +83,7 @@ describe("equipment screen", () => {
     })
   })
 
-  test("a requester is offered no way to edit or remove", async () => {
+  test("a requester has no edit or remove action", async () => {
     const { requester, equipment } = await createFryer()
 
     await openEquipment(requester, equipment)
@@ -92,7 +92,7 @@ describe("equipment screen", () => {
     expect(screen.queryByLabelText("More actions")).toBeNull()
   })
 
-  test("a restored unit takes requests again", async () => {
+  test("restored equipment accepts requests again", async () => {
     const { approver, equipment } = await createFryer()
     await approver.api.patch(`/equipment/${equipment.id}`, { isArchived: true })
     await openEquipment(approver, equipment)
@@ -119,7 +119,7 @@ describe("import", () => {
     await pressText("Choose a file")
   }
 
-  test("previewed units join the list", async () => {
+  test("previewed equipment is added to the list", async () => {
     await pickSpreadsheet("Pastry oven,Oven,03/04/2021")
     await screen.findByText(/Installed March 4, 2021/)
 
@@ -129,7 +129,7 @@ describe("import", () => {
     expect(await screen.findByText("Pastry oven")).toBeOnTheScreen()
   })
 
-  test("a bad row is explained and blocks the import", async () => {
+  test("an invalid row shows its error and blocks the import", async () => {
     await pickSpreadsheet("Pastry oven,Ovn repair,")
 
     await screen.findByText(/Did you mean “Oven repair”/)
@@ -137,8 +137,8 @@ describe("import", () => {
   })
 })
 
-describe("a job's unit", () => {
-  test("a quote shows the arithmetic for replacing the unit", async () => {
+describe("a job's equipment", () => {
+  test("a quote shows the replacement cost calculation", async () => {
     const fryer = await createFryer()
     await createFryerJob(fryer, "invoice_approved", "1200.00")
     const { job } = await createFryerJob(fryer, "quoted", "600.00")
@@ -152,7 +152,7 @@ describe("a job's unit", () => {
     ).toBeOnTheScreen()
   })
 
-  test("an approver is told of the warranty beside the quote", async () => {
+  test("an approver sees the warranty warning beside the quote", async () => {
     const fryer = await createFryer({ warrantyEndsOn: "2099-03-01" })
     const { job } = await createFryerJob(fryer, "quoted")
 
@@ -163,7 +163,7 @@ describe("a job's unit", () => {
     ).toBeOnTheScreen()
   })
 
-  test("a coordinator is told of a duplicate before assigning", async () => {
+  test("a coordinator sees a duplicate warning before assigning", async () => {
     const fryer = await createFryer()
     await createFryerJob(fryer, "submitted")
     const { job, coordinator } = await createFryerJob(fryer, "submitted")
@@ -175,7 +175,7 @@ describe("a job's unit", () => {
     ).toBeOnTheScreen()
   })
 
-  test("warnings that failed to load are not taken for none", async () => {
+  test("warnings that fail to load show an error", async () => {
     const { job, approver } = await createFryerJob(
       await createFryer(),
       "quoted"
@@ -189,7 +189,7 @@ describe("a job's unit", () => {
     ).toBeOnTheScreen()
   })
 
-  test("a job links to its unit's screen", async () => {
+  test("a job links to its equipment's screen", async () => {
     const { job, requester } = await createFryerJob(
       await createFryer(),
       "submitted"

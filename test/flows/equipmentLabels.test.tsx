@@ -35,7 +35,7 @@ async function reportFix() {
 }
 
 describe("scanning", () => {
-  test("after a scan, a chip and Send make a request", async () => {
+  test("after a scan, a chip and Send create a request", async () => {
     const fryer = await createFryer()
     await launchAndScan(fryer)
 
@@ -94,7 +94,7 @@ describe("scanning", () => {
   test.each([
     "https://example.com/menu",
     "pilotlight://equipment/warnings/request",
-  ])("the code %s is not taken for a label", async (labelLink) => {
+  ])("the code %s is rejected as a label", async (labelLink) => {
     const { requester } = await createRestaurant()
 
     await launchAndScan({ requester, labelLink })
@@ -119,7 +119,7 @@ describe("scanning", () => {
 })
 
 describe("before the request is sent", () => {
-  test("an open job for the unit is offered", async () => {
+  test("an open job for the equipment is offered", async () => {
     const fryer = await createFryer()
     const { job } = await createFryerJob(fryer, "submitted")
     await launchAndScan(fryer)
@@ -140,7 +140,7 @@ describe("before the request is sent", () => {
     expect(screen.getByText("Possible callback")).toBeOnTheScreen()
   })
 
-  test("a self-check that fixed the unit is kept in its history", async () => {
+  test("a successful self-check is recorded in the equipment's history", async () => {
     const fryer = await createFryer()
     const app = await launchAndScan(fryer)
 
@@ -168,7 +168,7 @@ describe("before the request is sent", () => {
     expect(screen.getByText("That fixed it")).toBeOnTheScreen()
   })
 
-  test("offline, a fix closes the request and says that it wasn't saved", async () => {
+  test("offline, a fix closes the request and shows that it wasn't saved", async () => {
     const { requester, labelLink } = await createFryer()
     await scanFromHome(await launchOffline(requester, "Left fryer"), labelLink)
 

@@ -77,7 +77,7 @@ test("a late profile response keeps the chosen location", async () => {
   expect(await screen.findByLabelText("Location: Uptown")).toBeOnTheScreen()
 })
 
-test("a cold start draws Home before any response", async () => {
+test("a cold start renders Home before any response", async () => {
   const { approver } = await createJob()
   const app = await renderApp({ account: approver })
   await screen.findByText("Finding a vendor · 1")
@@ -100,7 +100,7 @@ test("a job opened from a list has its content in the first frame", async () => 
   ).toBeOnTheScreen()
 })
 
-test("a search leaves only the matching jobs", async () => {
+test("a search lists only the matching jobs", async () => {
   const other = await createJob()
   const match = await createJob({
     restaurant: other,
@@ -116,7 +116,7 @@ test("a search leaves only the matching jobs", async () => {
   expect(await screen.findByText(getRowPattern(match))).toBeOnTheScreen()
 })
 
-test("clearing a filter that matches nothing brings the jobs back", async () => {
+test("clearing a filter that matches nothing restores the list", async () => {
   const scenario = await createJob()
   await createLocation(scenario, "Uptown")
   await renderTab(scenario.approver, "Jobs")
@@ -127,7 +127,7 @@ test("clearing a filter that matches nothing brings the jobs back", async () => 
   expect(await screen.findByText(getRowPattern(scenario))).toBeOnTheScreen()
 })
 
-test("a filter on a location is lifted once the location is archived", async () => {
+test("a location filter is cleared once the location is archived", async () => {
   const scenario = await createJob()
   const { id: locationId } = await createLocation(scenario, "Uptown")
   const app = await renderTab(scenario.approver, "Jobs")

@@ -68,7 +68,7 @@ test("a coordinator returns a job to the queue", async () => {
   expect(await screen.findByLabelText("Choose a vendor")).toBeOnTheScreen()
 })
 
-test("a vendor that is taken off an open job stops seeing it", async () => {
+test("an unassigned vendor loses access to the open job", async () => {
   const scenario = await createJob({ stage: "accepted" })
   await openJob(scenario, scenario.vendorUser)
 

@@ -32,7 +32,7 @@ test("acceptance check 5: a requester sees a quote over the limit without an App
   expect(screen.queryByRole("button", { name: /^Approve/ })).toBeNull()
 })
 
-test("acceptance check 5: an approver's approval moves the job on and notifies the vendor", async () => {
+test("acceptance check 5: an approver's approval advances the job and notifies the vendor", async () => {
   const scenario = await createJob({ stage: "quoted", quoteTotal: "900.00" })
   await openJob(scenario, scenario.approver)
 
@@ -93,7 +93,7 @@ test("acceptance check 6: a new quote supersedes the declined one, which stays i
   expect(screen.getByText("Too expensive")).toBeOnTheScreen()
 })
 
-test("a decision on a replaced quote is refused and shows the new quote", async () => {
+test("a decision on a replaced quote is rejected and shows the new quote", async () => {
   const scenario = await createJob({ stage: "quoted" })
   await openJob(scenario, scenario.approver)
   await pressLabel("Decline")

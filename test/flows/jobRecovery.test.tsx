@@ -8,7 +8,7 @@ import { fillFields, pressLabel, pressText } from "test/interactions"
 import { renderApp } from "test/renderApp"
 import { fetchJob, openJobRoute, sendVisitReport } from "test/vendorSteps"
 
-/** Has the restaurant take the job on from where the app left it. */
+/** Advances the job from `stage` to `nextStage` through the API. */
 async function advanceAsRestaurant(scenario, stage, nextStage) {
   const job = await fetchJob(scenario)
   return (await advanceJob({ ...scenario, job, stage }, nextStage)).job
@@ -41,7 +41,7 @@ test("a second vendor completes an emergency that the first one ignored", async 
   ).toMatchObject({ status: "completed", vendorId: vendor.id })
 })
 
-test("a bigger fault takes a change order and a return visit", async () => {
+test("additional work requires a change order and a return visit", async () => {
   const preferredWindows = [buildSlot(addDays(new Date(), 2))]
   const scenario = await createJob({
     stage: "in_progress",
@@ -101,7 +101,7 @@ test("a missed visit is reported and booked again", async () => {
   })
 })
 
-test("a disputed invoice is revised, approved and paid by cheque", async () => {
+test("a disputed invoice is revised, approved and paid manually", async () => {
   const scenario = await createJob({
     stage: "disputed",
     invoiceTotal: "600.00",

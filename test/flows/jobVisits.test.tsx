@@ -22,7 +22,7 @@ test("a requester reschedules a booked visit", async () => {
   expect(await screen.findByText("Moved to another time")).toBeOnTheScreen()
 })
 
-test("a requester turns down the offered times", async () => {
+test("a requester declines the offered times", async () => {
   const scenario = await createJob({ stage: "slots_proposed" })
   await openJob(scenario, scenario.requester)
 
@@ -51,7 +51,7 @@ test("a requester confirms finished work", async () => {
   expect(await screen.findByText("Invoice on its way")).toBeOnTheScreen()
 })
 
-test("the vendor reads why the work was not accepted", async () => {
+test("the vendor sees why the completion was rejected", async () => {
   const scenario = await createJob({ stage: "work_finished" })
   await scenario.requester.api.post(
     `/jobs/${scenario.job.id}/completion/decision`,
@@ -63,7 +63,7 @@ test("the vendor reads why the work was not accepted", async () => {
   expect(screen.getByText("It still drips.")).toBeOnTheScreen()
 })
 
-test("a chosen tab gives way to the tab of the next step", async () => {
+test("the selected tab changes to the tab of the next step", async () => {
   const scenario = await createJob({ stage: "work_finished" })
   await openJob(scenario, scenario.requester)
   fireEvent.press(screen.getByRole("tab", { name: "Quote" }))

@@ -21,7 +21,7 @@ test("an expired access token is refreshed", async () => {
   expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
 })
 
-test("a refused token refresh returns to sign-in", async () => {
+test("a rejected token refresh returns to sign-in", async () => {
   const { approver, requester } = await createRestaurant()
   await approver.api.delete(`/members/${requester.user.id}`)
 

@@ -49,7 +49,7 @@ describe("locations", () => {
     ).toBeOnTheScreen()
   })
 
-  test("saving an incomplete form points to its fields", async () => {
+  test("saving an incomplete form shows field errors", async () => {
     await openRoute("Locations")
     await pressText("Add location")
 
@@ -91,7 +91,7 @@ describe("locations", () => {
 })
 
 describe("equipment", () => {
-  test("a new unit is saved with its data-plate photo", async () => {
+  test("new equipment is saved with its data-plate photo", async () => {
     await openRoute("EquipmentForm")
     await fillFields({ Name: "Left fryer" })
     await pressLabel("Service it needs")
@@ -111,7 +111,7 @@ describe("equipment", () => {
     })
   })
 
-  test("an edited unit changes in its location's list", async () => {
+  test("edited equipment is updated in its location's list", async () => {
     await createEquipment(restaurant)
     await openRoute("LocationDetail")
     await pressText("Prep sink")
@@ -127,7 +127,7 @@ describe("equipment", () => {
     expect(await screen.findByText("Bar sink")).toBeOnTheScreen()
   })
 
-  test("a removed unit leaves its location's list", async () => {
+  test("removed equipment is no longer in its location's list", async () => {
     await createEquipment(restaurant)
     await openRoute("LocationDetail")
     await pressText("Prep sink")

@@ -98,7 +98,7 @@ describe("recommendations", () => {
     expect((await fetchRecommendation()).status).toBe("accepted")
   })
 
-  test("an accepted one offers Finish request until its request is sent", async () => {
+  test("an accepted recommendation offers Finish request until its request is sent", async () => {
     const { app } = await openRecommendation()
     await pressText("Accept")
     await screen.findByLabelText("Description")
@@ -123,7 +123,7 @@ describe("recommendations", () => {
     expect(screen.getByText(vendor.name)).toBeOnTheScreen()
   })
 
-  test("Undo restores a dismissed one", async () => {
+  test("Undo restores a dismissed recommendation", async () => {
     await openRecommendation()
     await pressLabel(`Dismiss: ${TITLE}`)
     await screen.findByText(EMPTY_TITLE)
@@ -133,7 +133,7 @@ describe("recommendations", () => {
     expect(await screen.findByText(TITLE)).toBeOnTheScreen()
   })
 
-  test("a snoozed one can be brought back early", async () => {
+  test("a snoozed recommendation can be restored early", async () => {
     const { fetchRecommendation } = await openRecommendation()
     await pressText("Snooze 30 days")
 
@@ -164,7 +164,7 @@ describe("recommendations", () => {
     )
   })
 
-  test("a requester sees a new one arrive on Home and can only read it", async () => {
+  test("a new recommendation appears read-only on a requester's Home", async () => {
     const restaurant = await createRestaurant()
     await renderApp({ account: restaurant.requester })
     await screen.findByText("No jobs yet")
@@ -180,7 +180,7 @@ describe("recommendations", () => {
 })
 
 describe("the kitchen profile", () => {
-  test("a café's five answers leave two required services", async () => {
+  test("a café's profile has two required categories", async () => {
     await openMaintenance((await createRestaurant()).approver)
 
     await pressText("Kitchen profile")

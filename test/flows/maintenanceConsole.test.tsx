@@ -19,7 +19,7 @@ import { formatDate } from "utils/dateFormat"
 
 const HOOD_TITLE = "Inspect and clean the hood"
 const PUBLISHED_MESSAGE = "Published. The approvers were told."
-/** The first service of the picker, which needs no search. */
+/** The picker's first category, which needs no search. */
 const CATEGORY = {
   name: "Reach-in fridge repair",
   slug: "reach-in-fridge-repair",
@@ -43,7 +43,7 @@ async function listRecommendations({ approver }) {
   return (await approver.api.get("/recommendations")).results
 }
 
-test("the Restaurants tab leads to the drafts of a kitchen", async () => {
+test("the Organisations tab links to a location's drafts", async () => {
   const name = "Alder Grill"
   await saveWoodFiredProfile(await createRestaurant({ name }))
   await openAsCoordinator("Tabs", { screen: "Organisations" })
@@ -55,7 +55,7 @@ test("the Restaurants tab leads to the drafts of a kitchen", async () => {
   expect(await screen.findByText(HOOD_TITLE)).toBeOnTheScreen()
 })
 
-test("an edited draft reaches the restaurant once published", async () => {
+test("an edited draft is visible to the organisation once published", async () => {
   const restaurant = await openDrafts()
 
   await pressLabel(`Edit: ${HOOD_TITLE}`)
@@ -69,7 +69,7 @@ test("an edited draft reaches the restaurant once published", async () => {
   ])
 })
 
-test("a discarded draft leaves the list", async () => {
+test("a discarded draft is removed from the list", async () => {
   await openDrafts()
 
   await pressLabel(`Discard: ${HOOD_TITLE}`)
@@ -132,7 +132,7 @@ test("an edited plan shows its new interval", async () => {
   expect(await screen.findByText("Every 45 days")).toBeOnTheScreen()
 })
 
-test("an interval under 7 days is refused beside its field", async () => {
+test("an interval under 7 days shows a field error", async () => {
   const plan = await createPlan(await createRestaurant())
   await openAsCoordinator("EditPlan", { planId: plan.id })
 

@@ -148,7 +148,7 @@ test("reading the chat clears the job's unread count", async () => {
   )
 })
 
-describe("a refused message", () => {
+describe("a rejected message", () => {
   beforeEach(async () => {
     await openChat()
     network.failRequests(/^POST .*\/messages$/, REJECTION)

@@ -15,7 +15,7 @@ async function renderConnectedApp(account: Account) {
   return app
 }
 
-test("acceptance check 5: the vendor is told at once that its quote was approved", async () => {
+test("acceptance check 5: the vendor is notified immediately that its quote was approved", async () => {
   const scenario = await createJob({ stage: "quoted", quoteTotal: "900.00" })
   await renderConnectedApp(scenario.vendorUser)
 
@@ -88,7 +88,7 @@ test("a toggle is saved on the server", async () => {
   })
 })
 
-test("a toggle that fails to save goes back with a toast", async () => {
+test("a toggle that fails to save reverts and shows a toast", async () => {
   const { approver } = await createRestaurant()
   await renderApp({ account: approver, route: "NotificationSettings" })
   network.failRequests("POST /me/notification-settings")

@@ -94,7 +94,7 @@ describe("messages are delivered once and in order", () => {
 
   test.each([
     ["a captive portal's page", 200, "text/html", "<h1>Guest Wi-Fi</h1>"],
-    ["a captive portal's empty answer", 200, "text/plain", ""],
+    ["a captive portal's empty response", 200, "text/plain", ""],
     ["a proxy's 502 during a server restart", 502, "text/plain", "Bad Gateway"],
     ["a rate limit", 429, "application/json", '{"code":"rate_limited"}'],
     ["a server error", 500, "application/json", '{"code":"server_error"}'],
@@ -111,8 +111,8 @@ describe("messages are delivered once and in order", () => {
   })
 })
 
-describe("a refused message", () => {
-  test("doesn't block the next", async () => {
+describe("a rejected message", () => {
+  test("doesn't block the next message", async () => {
     app.queueMessage(scenario.job.id, "a".repeat(2001))
 
     queueMessages()
@@ -159,7 +159,7 @@ test("a job whose messages keep failing doesn't block another job", async () => 
   )
 })
 
-test("the next user of the phone sends nothing of the last one's", async () => {
+test("a user's queue is not sent by the device's next user", async () => {
   await revokeSessionWithQueuedMessages()
 
   await app.runtime.session.start(scenario.approver)

@@ -110,7 +110,7 @@ test("a delivered request leaves no photo on the phone", async () => {
   expect(await app.device.files.listStoredFiles()).toEqual([])
 })
 
-test("a photo that is missing from the phone is a refusal, not an endless retry", async () => {
+test("a missing photo file rejects the item instead of retrying", async () => {
   const request = await buildRequest(1)
   await app.device.files.deleteStoredFile(request.photoNames[0]!)
 

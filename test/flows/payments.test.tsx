@@ -127,7 +127,7 @@ describe("paying", () => {
     await waitFor(() => expect(keys).toEqual([expect.any(String), keys[0]]))
   })
 
-  test("a payment whose response is lost shows as paid by itself", async () => {
+  test("a payment whose response is lost shows as paid without a retry", async () => {
     await openPaySheet()
     network.loseNextResponse(PAYMENT_REQUEST)
 
@@ -208,7 +208,7 @@ describe("after a payment", () => {
     expect(await file.content.text()).toContain(scenario.vendor.name)
   })
 
-  test("a breakdown row opens only the jobs that it adds up", async () => {
+  test("a breakdown row opens only the jobs in its total", async () => {
     await openPayments(scenario, "spending")
     // The list mounts its header again when its rows arrive.
     await screen.findByText("Change")

@@ -63,7 +63,7 @@ test("the photo of a deleted draft is removed at the next start", async () => {
   )
 })
 
-test("a queued request that was refused can be edited and sent", async () => {
+test("a rejected queued request can be edited and sent", async () => {
   const { app, requester } = await openRequest()
   await pressText("Leaking")
   await addPhotos(app.device, 1)

@@ -27,7 +27,7 @@ async function createWalkIn() {
   }
 }
 
-test("from a label, a chip and Send make a request", async () => {
+test("from a label, a chip and Send create a request", async () => {
   const { requester, equipment, link } = await createWalkIn()
   const app = await renderApp({ account: requester })
   app.device.receiveLink(link)
@@ -45,7 +45,7 @@ test("from a label, a chip and Send make a request", async () => {
   ])
 })
 
-test("a past job fills in a new request", async () => {
+test("a past job prefills a new request", async () => {
   const { job, requester } = await createJob({ stage: "cancelled" })
 
   await renderApp({
@@ -57,7 +57,7 @@ test("a past job fills in a new request", async () => {
   expect(await screen.findByDisplayValue(job.description)).toBeOnTheScreen()
 })
 
-test("a coordinator sends a request for a restaurant that phoned", async () => {
+test("a coordinator sends a request on behalf of an organisation", async () => {
   const { requester, location } = await createWalkIn()
   const account = await signInAsRole("coordinator")
   await renderApp({
@@ -76,7 +76,7 @@ test("a coordinator sends a request for a restaurant that phoned", async () => {
   ])
 })
 
-test("a colleague corrects an unassigned request and keeps its photo", async () => {
+test("another member corrects an unassigned request and keeps its photo", async () => {
   const restaurant = await createRestaurant()
   const photo = await uploadPhoto(restaurant.requester)
   const { job, approver } = await createJob({

@@ -65,7 +65,7 @@ test("a double tap on Send creates one job", async () => {
   expect(await listJobs(requester)).toHaveLength(1)
 })
 
-test("a description under 10 characters is refused beside the field", async () => {
+test("a description under 10 characters shows a field error", async () => {
   await openRequest()
   await typeDescription("Leak      ")
 
@@ -88,7 +88,7 @@ test("another chip replaces the first one's sentence and keeps typed text", asyn
   ).toBeOnTheScreen()
 })
 
-test("a denied camera is explained with a link to Settings", async () => {
+test("a denied camera permission shows a link to Settings", async () => {
   const { app } = await openRequest()
   app.device.permissions.requestPermission.mockResolvedValue(false)
   await pressLabel("Add a photo")
@@ -113,7 +113,7 @@ test("a request is sent without photos after the library was denied", async () =
   expect(await listJobs(requester)).toMatchObject([{ photoCount: 0 }])
 })
 
-test("a typed gas smell shows safety advice and asks for no photo or check", async () => {
+test("a typed gas smell shows safety advice and hides photos and self-checks", async () => {
   await openRequest("fryer-repair")
 
   await typeDescription("Huele a gas")
@@ -134,7 +134,7 @@ test("a self-check that fixes the fault sends no request", async () => {
   expect(await listJobs(requester)).toEqual([])
 })
 
-test("slang finds the location's own equipment", async () => {
+test("a category keyword finds the location's equipment", async () => {
   const restaurant = await createRestaurant()
   const categoryId = (await getCategory("undercounter-fridge-repair")).id
   await createEquipment(restaurant, { label: "Garde manger", categoryId })
@@ -148,7 +148,7 @@ test("slang finds the location's own equipment", async () => {
   expect(screen.queryByText("Prep sink")).toBeNull()
 })
 
-test("equipment that is added inline goes on the request", async () => {
+test("equipment that is added inline is attached to the request", async () => {
   const { requester } = await createRestaurant()
   await renderApp({ account: requester, route: "RequestService" })
   fireEvent.changeText(await screen.findByLabelText(SEARCH_LABEL), "fryer")
@@ -174,7 +174,7 @@ test("a search without a match offers Something else", async () => {
   expect(await screen.findByLabelText("Description")).toBeOnTheScreen()
 })
 
-test("with several locations, the user is asked which one", async () => {
+test("with several locations, the form starts at the location step", async () => {
   const restaurant = await createRestaurant()
   const { approver } = restaurant
   await createLocation(restaurant, "Uptown")
@@ -188,7 +188,7 @@ test("with several locations, the user is asked which one", async () => {
   expect(await listJobs(approver)).toMatchObject([{ locationName: "Uptown" }])
 })
 
-test("offline, an emergency says that nobody has it and offers a call", async () => {
+test("offline, an emergency shows that it is unsent and offers a call", async () => {
   const { app } = await openRequest()
   await pressText("Flooding")
   network.goOffline()
@@ -202,7 +202,7 @@ test("offline, an emergency says that nobody has it and offers a call", async ()
   expect(app.device.links.openUrl).toHaveBeenCalledWith("tel:+12125550100")
 })
 
-test("a refused request keeps its form and can be sent again", async () => {
+test("a rejected request keeps its form and can be sent again", async () => {
   const { app, requester } = await openRequest()
   await pressText("Leaking")
   await addPhotos(app.device, 1)

@@ -47,7 +47,7 @@ test("an invite can be sent again", async () => {
   expect(await listEmails(email)).toHaveLength(2)
 })
 
-test("a revoked invite leaves the list", async () => {
+test("a revoked invite is removed from the list", async () => {
   const email = await openInviteMenu()
 
   await pressText("Revoke invite")
@@ -69,7 +69,7 @@ test("a requester can be made an approver", async () => {
   ).toBeOnTheScreen()
 })
 
-test("a removed member leaves the list", async () => {
+test("a removed member is no longer listed", async () => {
   await openTeam()
   await pressText("Leo Alvarez")
 
@@ -79,7 +79,7 @@ test("a removed member leaves the list", async () => {
   await waitUntilRemoved("Leo Alvarez")
 })
 
-test("removing the last approver is refused in the sheet", async () => {
+test("removing the last approver shows an error in the sheet", async () => {
   await openTeam()
   await pressText("Maya Chen (you)")
 

@@ -73,7 +73,7 @@ describe("quote editor", () => {
     expect(screen.queryByText("Start over")).toBeNull()
   })
 
-  test("sending again after a lost response makes one quote", async () => {
+  test("sending again after a lost response creates one quote", async () => {
     const scenario = await createJob({ stage: "accepted" })
     await openJobRoute(scenario, "QuoteEditor")
     network.loseNextResponse(/^POST .*\/quote$/)
@@ -91,7 +91,7 @@ describe("quote editor", () => {
 })
 
 describe("visits", () => {
-  test("a preferred window that overlaps another visit is pointed out", async () => {
+  test("a preferred window that overlaps another visit shows a warning", async () => {
     const booked = await createJob({ stage: "scheduled" })
     const preferredWindows = [
       { start: booked.job.visitStart, end: booked.job.visitEnd },
@@ -112,7 +112,7 @@ describe("visits", () => {
     ).toBeOnTheScreen()
   })
 
-  test("a vendor moves a visit for a reason of its own", async () => {
+  test("a vendor reschedules a visit with a custom reason", async () => {
     await openJobRoute(await createJob({ stage: "scheduled" }))
 
     await pressText("Reschedule")
@@ -176,7 +176,7 @@ describe("visits", () => {
     expect(visit.startedAt).toMatch(/T07:00:00/)
   })
 
-  test("an unsent report does not fill in the return visit's", async () => {
+  test("an unsent report does not prefill the return visit's report", async () => {
     const scenario = await createJob({ stage: "in_progress" })
     const app = await openJobRoute(scenario)
     await pressText("Finish visit")
@@ -195,7 +195,7 @@ describe("visits", () => {
     expect(await screen.findByLabelText("Work notes")).toHaveDisplayValue("")
   })
 
-  test("a visit report carries its photo and PDF certificate", async () => {
+  test("a visit report includes its photo and PDF certificate", async () => {
     const scenario = await createJob({ stage: "in_progress" })
     const { device } = await openJobRoute(scenario, "FinishVisit")
     device.files.pickDocument.mockResolvedValue(

@@ -56,7 +56,7 @@ describe("vendors", () => {
     ).toBeOnTheScreen()
   })
 
-  test("removed rates leave the service unpriced", async () => {
+  test("removed rates leave the category unpriced", async () => {
     const { vendor } = await createVendor({ categorySlug: "sign-repair" })
     await openAsCoordinator("VendorDetail", { vendorId: vendor.id })
 
@@ -67,7 +67,7 @@ describe("vendors", () => {
     expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
   })
 
-  test("an offline search does not show the rows of the last one", async () => {
+  test("an offline search does not show the previous search's rows", async () => {
     const { vendor } = await createVendor()
     await openAsCoordinator("Tabs", { screen: "Vendors" })
     await fillFields({ "Name or postcode": vendor.name })

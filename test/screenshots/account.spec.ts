@@ -4,7 +4,7 @@ import { createEquipment, createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { test } from "../browser/fixtures"
 import { fillFields, pressButton } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const ACCOUNT_TAB = { route: "Tabs", params: { screen: "Account" } }
 const LONG_NAME = "María de los Ángeles Fernández-Villanueva Quintanilla"
@@ -56,7 +56,7 @@ test("team", async ({ app, page }) => {
   await app.capture("team-invite")
   await pressButton(page, "account:invite.send")
   await page
-    .getByRole("heading", { name: translate("account:invite.sentTitle") })
+    .getByRole("heading", { name: getTranslation("account:invite.sentTitle") })
     .last()
     .waitFor()
   await app.capture("team-invite-sent")
@@ -83,7 +83,7 @@ test("locations", async ({ app, page }) => {
   })
   await app.network.failRequests("GET /locations")
   await app.open({ account: approver, route: "Locations" })
-  await page.getByText(translate("common:actions.retry")).last().waitFor()
+  await page.getByText(getTranslation("common:actions.retry")).last().waitFor()
   await app.capture("locations-failed")
   await app.network.restoreRequests()
   await pressButton(page, "common:actions.retry")
@@ -127,7 +127,7 @@ test("equipment", async ({ app, page }) => {
   await pressButton(page, "equipment:detail.edit")
   await app.capture("equipment-form")
   await page
-    .getByText(translate("account:equipment.replacementCostHint"))
+    .getByText(getTranslation("account:equipment.replacementCostHint"))
     .scrollIntoViewIfNeeded()
   await app.capture("equipment-form-end")
   await app.navigate("LocationForm")

@@ -1,6 +1,6 @@
 import { test } from "../browser/fixtures"
 import { fillFields, pressButton } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 test("sign-in and password reset", async ({ app, page }) => {
   await app.open()
@@ -27,7 +27,7 @@ test("sign-in and password reset", async ({ app, page }) => {
 test("sign-up", async ({ app, page }) => {
   await app.network.failRequests("GET /auth/regions")
   await app.open({ route: "SignUp" })
-  await page.getByText(translate("common:actions.retry")).waitFor()
+  await page.getByText(getTranslation("common:actions.retry")).waitFor()
   await app.capture("sign-up-failed")
   await app.network.restoreRequests()
   await pressButton(page, "common:actions.retry")

@@ -3,7 +3,7 @@ import { createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { test } from "../browser/fixtures"
 import { getButton, pressButton, pressTab } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const EMPTY_PAGE = { results: [], next: null }
 
@@ -25,7 +25,7 @@ test("queue", async ({ app, page }) => {
 test("assignment", async ({ app, page }) => {
   await app.open({ role: "coordinator" })
   await page
-    .getByText(translate("coordinator:urgency.emergency"))
+    .getByText(getTranslation("coordinator:urgency.emergency"))
     .first()
     .click()
   await app.capture("assign")
@@ -36,7 +36,7 @@ test("assignment", async ({ app, page }) => {
   await app.capture("assign-offline")
 })
 
-test("restaurants", async ({ app, page }) => {
+test("organisations", async ({ app, page }) => {
   await app.open({
     role: "coordinator",
     route: "Tabs",
@@ -66,7 +66,7 @@ test("empty tabs", async ({ app }) => {
   }
 })
 
-test("assignment of a new restaurant's job in an unserved area", async ({
+test("assignment of a new organisation's job in an unserved area", async ({
   app,
 }) => {
   const restaurant = await createRestaurant({
@@ -150,10 +150,10 @@ test("vendors", async ({ app, page }) => {
   await pressButton(page, "coordinator:vendorForm.create")
   await app.capture("vendor-new-errors")
   await page
-    .getByLabel(translate("coordinator:vendorForm.name"))
+    .getByLabel(getTranslation("coordinator:vendorForm.name"))
     .fill("Keystone Cooling")
   await page
-    .getByLabel(translate("coordinator:vendorForm.postcodes"))
+    .getByLabel(getTranslation("coordinator:vendorForm.postcodes"))
     .fill("07030")
   await pressButton(page, "coordinator:vendorForm.categories")
   await page.getByRole("checkbox").first().click()
@@ -175,7 +175,7 @@ test("archived vendor", async ({ app, page }) => {
   await app.capture("vendor-archive")
   await pressButton(page, "coordinator:vendor.archiveConfirm")
   await page
-    .getByText(translate("coordinator:vendor.archivedTitle"))
+    .getByText(getTranslation("coordinator:vendor.archivedTitle"))
     .scrollIntoViewIfNeeded()
   await app.capture("vendor-archived")
 })

@@ -3,19 +3,19 @@ import { uploadPhoto } from "../api/photos"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { test } from "../browser/fixtures"
 import { fillFields, getButton, pressButton, pressRow } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const EQUIPMENT_TAB = {
   route: "Tabs",
   params: { screen: "Maintenance", params: { segment: "equipment" } },
 }
 
-test("list and unit", async ({ app, page }) => {
+test("list and detail", async ({ app, page }) => {
   await app.open({ role: "approver", ...EQUIPMENT_TAB })
   await app.capture("list")
   await pressRow(
     page,
-    translate("equipment:list.actionsAt", { name: "Canal Street" })
+    getTranslation("equipment:list.actionsAt", { name: "Canal Street" })
   )
   await app.capture("list-menu")
   await pressButton(page, "common:actions.close")
@@ -29,7 +29,7 @@ test("list and unit", async ({ app, page }) => {
   await app.capture("detail-menu")
   await pressButton(page, "equipment:detail.remove")
   await page
-    .getByRole("button", { name: translate("common:actions.cancel") })
+    .getByRole("button", { name: getTranslation("common:actions.cancel") })
     .last()
     .waitFor()
   await app.capture("detail-remove")
@@ -53,7 +53,7 @@ test("list states", async ({ app, page }) => {
   await app.capture("list-loading")
 })
 
-test("unit states", async ({ app, page }) => {
+test("detail states", async ({ app, page }) => {
   const fryer = await createFryer({
     label: "Double-basket fryer beside the pastry station",
     warrantyEndsOn: "2029-03-01",
@@ -94,7 +94,7 @@ test("unit states", async ({ app, page }) => {
   await app.capture("detail-loading")
   await app.network.goOffline()
   await openEquipment(uncachedEquipment?.id)
-  await page.getByText(translate("common:states.offlineMessage")).waitFor()
+  await page.getByText(getTranslation("common:states.offlineMessage")).waitFor()
   await app.capture("detail-offline")
 })
 
@@ -148,7 +148,7 @@ test("import", async ({ app, page }) => {
     const header =
       "Name;Category;Serial;Installed;Warranty;Replacement cost;Notes"
     return app.chooseFiles(
-      page.getByRole("button", { name: translate(buttonKey) }),
+      page.getByRole("button", { name: getTranslation(buttonKey) }),
       {
         name: "Kitchen inventory.csv",
         mimeType: "text/csv",
@@ -173,6 +173,6 @@ test("import", async ({ app, page }) => {
     "Cámara fría;Walk-in cooler;P19-2204;03/04/2021;03/04/2029;14000",
   ])
   await app.capture("import-preview")
-  await pressRow(page, translate("equipment:import.save", { count: 2 }))
+  await pressRow(page, getTranslation("equipment:import.save", { count: 2 }))
   await app.capture("import-done")
 })

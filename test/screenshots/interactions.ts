@@ -1,9 +1,9 @@
 import type { Locator, Page } from "@playwright/test"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 /** Returns the last match, since an open sheet follows its screen in the page. */
 export function getButton(page: Page, key: string, values?: object): Locator {
-  return page.getByRole("button", { name: translate(key, values) }).last()
+  return page.getByRole("button", { name: getTranslation(key, values) }).last()
 }
 
 export function pressButton(
@@ -14,13 +14,13 @@ export function pressButton(
   return getButton(page, key, values).click()
 }
 
-/** Presses a button that is named by data, which has no translation key. */
+/** Presses the button `name`, for a label that has no translation key. */
 export function pressRow(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name }).last().click()
 }
 
 export function pressTab(page: Page, key: string): Promise<void> {
-  return page.getByRole("tab", { name: translate(key) }).click()
+  return page.getByRole("tab", { name: getTranslation(key) }).click()
 }
 
 export function chooseOption(page: Page, name: string): Promise<void> {
@@ -34,7 +34,7 @@ export async function fillFields(
 ): Promise<void> {
   for (const [key, text] of Object.entries(textByKey)) {
     await page
-      .getByLabel(translate(key), { exact: true })
+      .getByLabel(getTranslation(key), { exact: true })
       .filter({ visible: true })
       .last()
       .fill(text)

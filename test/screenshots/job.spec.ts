@@ -12,7 +12,7 @@ import { createEquipment, createRestaurant } from "../api/restaurants"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
 import { pressButton, pressRow, pressTab } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const STAGES: JobStage[] = [
   "submitted",
@@ -76,7 +76,7 @@ function buildTomorrowSlot(utcHour: number): object {
   return buildSlot(start)
 }
 
-/** An emergency with photos, a unit and a quote above the rate card. */
+/** Creates an emergency with photos, equipment and a quote above the rate card. */
 async function createQuotedEmergency(): Promise<JobScenario> {
   const restaurant = await createRestaurant({ approvalLimit: "300" })
   const { approver, requester, location } = restaurant
@@ -141,7 +141,7 @@ test("quote", async ({ app, page }) => {
   await pressButton(page, "common:actions.close")
 
   await page
-    .getByLabel(translate("job:timeline.toggle"), { exact: true })
+    .getByLabel(getTranslation("job:timeline.toggle"), { exact: true })
     .click()
   await app.network.goOffline()
   await app.capture("timeline-offline")
@@ -164,7 +164,9 @@ test("visit and invoice", async ({ app, page }) => {
 
   scenario = await advanceJob(scenario, "in_progress")
   await postAsVendor(scenario, "quote", { lines: INCREASED_LINES })
-  await expect(page.getByText(translate("job:quote.newTotal"))).toBeVisible()
+  await expect(
+    page.getByText(getTranslation("job:quote.newTotal"))
+  ).toBeVisible()
   await app.capture("change-order")
 
   scenario = await advanceJob(scenario, "completed")
@@ -175,10 +177,12 @@ test("visit and invoice", async ({ app, page }) => {
     workedPeriod: { start: subMinutes(new Date(), 170), end: new Date() },
   })
   await postAsVendor(scenario, "invoice", { lines: INCREASED_LINES })
-  await expect(page.getByText(translate("job:invoice.total"))).toBeVisible()
+  await expect(
+    page.getByText(getTranslation("job:invoice.total"))
+  ).toBeVisible()
   await app.capture("flagged-invoice")
   await page
-    .getByText(translate("job:invoice.sharePdf"))
+    .getByText(getTranslation("job:invoice.sharePdf"))
     .scrollIntoViewIfNeeded()
   await app.capture("flagged-invoice-lines")
 
@@ -188,7 +192,7 @@ test("visit and invoice", async ({ app, page }) => {
 
   await pressTab(page, "job:tabs.quote")
   await page
-    .getByText(translate("job:quote.replacedTitle"))
+    .getByText(getTranslation("job:quote.replacedTitle"))
     .scrollIntoViewIfNeeded()
   await app.capture("quote-history")
 
@@ -213,14 +217,16 @@ for (const role of ["vendorUser", "coordinator"] as const) {
   })
 }
 
-test("a job of another restaurant", async ({ app, page }) => {
+test("a job of another organisation", async ({ app, page }) => {
   const { job } = await createJob()
   await app.open({
     role: "approver",
     route: "JobDetail",
     params: { jobId: job.id },
   })
-  await expect(page.getByText(translate("job:unavailable.title"))).toBeVisible()
+  await expect(
+    page.getByText(getTranslation("job:unavailable.title"))
+  ).toBeVisible()
   await app.capture("unavailable")
 })
 

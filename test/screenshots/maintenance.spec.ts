@@ -7,7 +7,7 @@ import {
 import { createRestaurant } from "../api/restaurants"
 import { expect, test } from "../browser/fixtures"
 import { chooseOption, pressButton, pressRow, pressTab } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const MAINTENANCE_TAB = {
   route: "Tabs",
@@ -17,7 +17,10 @@ const LIST_REQUESTS = /^GET \/(plans|recommendations|.*inspection-)/
 const HOOD_NAME = /Hood cleaning|Limpieza de campana/
 
 function goBack(page: Page) {
-  return pressRow(page, new RegExp(`^${translate("common:actions.back")}$`))
+  return pressRow(
+    page,
+    new RegExp(`^${getTranslation("common:actions.back")}$`)
+  )
 }
 
 test("recommendations and plans", async ({ app, page }) => {
@@ -25,13 +28,13 @@ test("recommendations and plans", async ({ app, page }) => {
   await app.capture("recommended")
   await page
     .getByRole("button", {
-      name: translate("maintenance:decisions.acceptPlan"),
+      name: getTranslation("maintenance:decisions.acceptPlan"),
     })
     .click()
   await app.capture("accept-plan")
   await pressButton(page, "common:actions.close")
   await page
-    .getByText(translate("maintenance:snoozed.title"))
+    .getByText(getTranslation("maintenance:snoozed.title"))
     .scrollIntoViewIfNeeded()
   await app.capture("recommended-links")
   await pressButton(page, "maintenance:snoozed.title")
@@ -59,7 +62,7 @@ test("inspection record", async ({ app, page }) => {
   await app.capture("external-service-errors")
 })
 
-test("a new restaurant", async ({ app, page }) => {
+test("a new organisation", async ({ app, page }) => {
   const { approver } = await createRestaurant()
   await app.open({ account: approver, ...MAINTENANCE_TAB })
   await pressTab(page, "maintenance:segments.plans")
@@ -83,7 +86,7 @@ test("a new restaurant", async ({ app, page }) => {
     await app.capture(`profile-${key}`)
     await chooseOption(
       page,
-      translate(`maintenance:profile.options.${key}.title`)
+      getTranslation(`maintenance:profile.options.${key}.title`)
     )
   }
   await app.capture("profile-review")
@@ -112,7 +115,7 @@ test("long text and offline", async ({ app, page }) => {
   await app.navigate(MAINTENANCE_TAB.route, MAINTENANCE_TAB.params)
   await app.network.goOffline()
   await page
-    .getByText(translate("maintenance:decisions.snooze.label"))
+    .getByText(getTranslation("maintenance:decisions.snooze.label"))
     .last()
     .scrollIntoViewIfNeeded()
   await app.capture("recommended-offline")
@@ -126,7 +129,9 @@ test("a requester, loading and failure", async ({ app, page }) => {
   await app.network.restoreRequests()
   await app.network.failRequests("GET /plans")
   await pressTab(page, "maintenance:segments.plans")
-  await expect(page.getByText(translate("common:actions.retry"))).toBeVisible()
+  await expect(
+    page.getByText(getTranslation("common:actions.retry"))
+  ).toBeVisible()
   await app.capture("plans-failed")
   await app.open({ role: "requester", ...MAINTENANCE_TAB })
   await app.capture("recommended-requester")
@@ -145,14 +150,14 @@ test("coordinator's review", async ({ app, page }) => {
   await app.capture("drafts")
   await page
     .getByRole("button", {
-      name: translate("maintenance:review.discard.label"),
+      name: getTranslation("maintenance:review.discard.label"),
     })
     .first()
     .click()
   await app.capture("draft-discard")
   await pressButton(page, "common:actions.cancel")
   await page
-    .getByRole("button", { name: translate("common:actions.edit") })
+    .getByRole("button", { name: getTranslation("common:actions.edit") })
     .first()
     .click()
   await app.capture("draft-edit")

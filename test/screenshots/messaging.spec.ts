@@ -3,7 +3,7 @@ import { sendMessage } from "../api/messages"
 import { uploadPhoto } from "../api/photos"
 import { getCategory } from "../api/categories"
 import { expect, test } from "../browser/fixtures"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const GET_MESSAGES = /^GET .*\/messages$/
 const REJECTION = {
@@ -24,7 +24,7 @@ test("chat", async ({ app, page }) => {
     text: "Got it, that part is on the truck.",
   })
   const composer = page.getByRole("textbox")
-  const sendButton = page.getByLabel(translate("messaging:composer.send"))
+  const sendButton = page.getByLabel(getTranslation("messaging:composer.send"))
 
   await app.open({ account: requester })
   await app.capture("unread-on-home")
@@ -41,9 +41,9 @@ test("chat", async ({ app, page }) => {
   await expect(page.getByText(REJECTION.message)).toBeVisible()
   await app.capture("chat-rejected")
 
-  await page.getByLabel(translate("messaging:composer.addPhoto")).click()
+  await page.getByLabel(getTranslation("messaging:composer.addPhoto")).click()
   await app.choosePhotos(
-    page.getByRole("button", { name: translate("request:photos.choose") }),
+    page.getByRole("button", { name: getTranslation("request:photos.choose") }),
     2
   )
   await composer.fill("Water is pooling behind the unit. ".repeat(60))
@@ -55,7 +55,7 @@ test("chat", async ({ app, page }) => {
 
 test("chat without messages", async ({ app, page }) => {
   const { job, requester } = await createJob({ stage: "accepted" })
-  const retryButton = page.getByText(translate("common:actions.retry"))
+  const retryButton = page.getByText(getTranslation("common:actions.retry"))
   await app.network.holdRequests(GET_MESSAGES)
   const options = {
     account: requester,
@@ -85,7 +85,7 @@ test("queued request", async ({ app, page }) => {
     .getByRole("textbox")
     .fill("Sewage is coming up through the floor drain.")
   await page
-    .getByRole("radio", { name: translate("jobStatus:urgency.emergency") })
+    .getByRole("radio", { name: getTranslation("jobStatus:urgency.emergency") })
     .click()
   await app.network.goOffline()
   await page.getByRole("button").last().click()

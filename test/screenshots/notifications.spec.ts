@@ -3,7 +3,7 @@ import { createJob } from "../api/jobs"
 import { sendMessage } from "../api/messages"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 test("notifications", async ({ app, page }) => {
   const { job, approver, vendorUser } = await createJob({ stage: "invoiced" })
@@ -15,7 +15,7 @@ test("notifications", async ({ app, page }) => {
     text: "The invoice includes the new trap. Call me if anything is unclear.",
   })
   await expect(
-    page.getByLabel(translate("notifications:dismiss"))
+    page.getByLabel(getTranslation("notifications:dismiss"))
   ).toBeVisible()
   await app.capture("banner", { showsBanner: true })
 
@@ -27,9 +27,9 @@ test("notifications", async ({ app, page }) => {
 
   await app.denyPermission("notifications")
   await app.network.goOffline()
-  await page.getByText(translate("notifications:push.allow")).click()
+  await page.getByText(getTranslation("notifications:push.allow")).click()
   await page
-    .getByText(translate("notifications:push.openSettings"))
+    .getByText(getTranslation("notifications:push.openSettings"))
     .scrollIntoViewIfNeeded()
   await app.capture("settings-offline-push-denied")
 })

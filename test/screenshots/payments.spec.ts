@@ -12,14 +12,14 @@ import {
   pressRow,
   pressTab,
 } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const SEGMENTS = ["toPay", "receipts", "spending"] as const
 const PAYMENTS_TAB = { route: "Tabs", params: { screen: "Payments" } } as const
 const LIST_REQUESTS = /^GET \/(payable-invoices|receipts|cards|reports\/)/
 
 function pressPay(page: Page, label: "submit" | "retry" = "submit") {
-  const name = translate(`payments:pay.${label}`, { amount: "" })
+  const name = getTranslation(`payments:pay.${label}`, { amount: "" })
   return pressRow(page, new RegExp(`^${name}`))
 }
 
@@ -99,9 +99,15 @@ test("spending", async ({ app, page }) => {
   await pressRow(page, / – /)
   await app.capture("spending-periods")
 
-  await chooseOption(page, translate("payments:spending.periods.last12Months"))
+  await chooseOption(
+    page,
+    getTranslation("payments:spending.periods.last12Months")
+  )
   await pressButton(page, "common:actions.change")
-  await chooseOption(page, translate("payments:spending.dimensions.equipment"))
+  await chooseOption(
+    page,
+    getTranslation("payments:spending.dimensions.equipment")
+  )
   await app.capture("spending-by-equipment")
 
   await pressRow(page, /Left fryer/)

@@ -4,7 +4,7 @@ import { advanceJob, createJob } from "../api/jobs"
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { expect, test } from "../browser/fixtures"
 import { chooseOption, getButton, pressButton } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const UNKNOWN_LABEL =
   "pilotlight://equipment/00000000-0000-4000-8000-000000000000/request"
@@ -68,7 +68,7 @@ test("second step", async ({ app, page }) => {
   await app.capture("details-empty")
   await getSendButton(page).click()
   await app.capture("details-invalid")
-  await chooseOption(page, translate("request:symptoms.notCold.label"))
+  await chooseOption(page, getTranslation("request:symptoms.notCold.label"))
   await pressButton(page, "request:photos.add")
   await app.capture("photo-source")
   await app.choosePhotos(getButton(page, "request:photos.choose"), 2)
@@ -88,7 +88,10 @@ test("second step", async ({ app, page }) => {
   await pressButton(page, "request:photos.add")
   await app.capture("photo-limit")
   await pressButton(page, "request:selfChecks.title", { count: 5 })
-  await chooseOption(page, translate("request:selfChecks.items.fanClear.title"))
+  await chooseOption(
+    page,
+    getTranslation("request:selfChecks.items.fanClear.title")
+  )
   await app.capture("self-checks")
   await getSendButton(page).click()
   await expect(getButton(page, "request:sent.viewJob")).toBeVisible()
@@ -105,7 +108,7 @@ test("safety advice, denied permission and offline", async ({ app, page }) => {
   await expect(getButton(page, "request:photos.openSettings")).toBeVisible()
   await app.capture("camera-denied")
   await pressButton(page, "request:photos.notNow")
-  await chooseOption(page, translate("request:symptoms.gasSmell.label"))
+  await chooseOption(page, getTranslation("request:symptoms.gasSmell.label"))
   await app.capture("gas")
   await app.network.goOffline()
   await getSendButton(page).click()
@@ -127,7 +130,7 @@ test("locations and drafts", async ({ app, page }) => {
   await app.open({ account: approver, route: "RequestService", params })
   await app.capture("location")
   await page.getByRole("button", { name }).click()
-  await chooseOption(page, translate("request:symptoms.due.label"))
+  await chooseOption(page, getTranslation("request:symptoms.due.label"))
   await app.capture("routine-service")
   await pressButton(page, "common:actions.close")
   await app.navigate("RequestService", { locationId: location.id })
@@ -150,7 +153,7 @@ test("editing, loading and failure", async ({ app, page }) => {
   await app.capture("edit")
   await advanceJob(scenario, "assigned")
   await expect(
-    page.getByText(translate("request:edit.lockedTitle"))
+    page.getByText(getTranslation("request:edit.lockedTitle"))
   ).toBeVisible()
   await app.capture("edit-assigned")
 })

@@ -1,14 +1,14 @@
 import { createEquipment, createRestaurant } from "../api/restaurants"
 import { createJob } from "../api/jobs"
 import { expect, test } from "../browser/fixtures"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 test("home and its lists", async ({ app, page }) => {
   await app.open({ role: "approver" })
   await app.capture("home")
 
   await page
-    .getByText(translate("restaurant:home.commonCategories"))
+    .getByText(getTranslation("restaurant:home.commonCategories"))
     .scrollIntoViewIfNeeded()
   await app.capture("home-end")
 
@@ -16,7 +16,7 @@ test("home and its lists", async ({ app, page }) => {
   await app.capture("visits")
 
   await app.navigate("FilteredJobs", {
-    title: translate("restaurant:home.tasks.approveQuote", { count: 2 }),
+    title: getTranslation("restaurant:home.tasks.approveQuote", { count: 2 }),
     filters: { nextStep: ["approve_quote"] },
   })
   await app.capture("quotes-to-approve")
@@ -30,11 +30,11 @@ test("home of a requester", async ({ app, page }) => {
   await app.open({ role: "requester" })
   await app.capture("home-requester")
 
-  await page.getByText(translate("restaurant:allLocations")).click()
+  await page.getByText(getTranslation("restaurant:allLocations")).click()
   await app.capture("home-locations")
 })
 
-test("a new restaurant", async ({ app }) => {
+test("a new organisation", async ({ app }) => {
   const { approver } = await createRestaurant()
   await app.open({ account: approver })
   await app.capture("home-empty")
@@ -72,16 +72,16 @@ test("jobs", async ({ app, page }) => {
   await app.capture("jobs-current")
 
   await page
-    .getByRole("tab", { name: translate("restaurant:jobs.past") })
+    .getByRole("tab", { name: getTranslation("restaurant:jobs.past") })
     .click()
   await app.capture("jobs-past")
 
   await page.getByRole("searchbox").fill("zeppelin")
   await expect(
-    page.getByText(translate("restaurant:jobs.noMatchesTitle"))
+    page.getByText(getTranslation("restaurant:jobs.noMatchesTitle"))
   ).toBeVisible()
   await app.capture("jobs-no-matches")
 
-  await page.getByText(translate("restaurant:jobs.anyDate")).click()
+  await page.getByText(getTranslation("restaurant:jobs.anyDate")).click()
   await app.capture("jobs-dates")
 })

@@ -3,11 +3,11 @@ import type { Schemas } from "services/api/types"
 import { expect, test } from "../browser/fixtures"
 import type { PreviewApp } from "../browser/PreviewApp"
 import { getButton } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 type RoleScreens = { role: Schemas["Role"]; tabs: string[]; routes: string[] }
 
-/** The screens that have nothing to show until the server answers. */
+/** The screens that have no content until the server responds. */
 const SCREENS: RoleScreens[] = [
   {
     role: "approver",
@@ -105,7 +105,9 @@ for (const screens of SCREENS) {
 
   test(`${role}: a loading screen shows a skeleton`, async ({ app, page }) => {
     const skeleton = page
-      .getByRole("progressbar", { name: translate("common:states.loading") })
+      .getByRole("progressbar", {
+        name: getTranslation("common:states.loading"),
+      })
       .last()
     await app.network.holdRequests(DATA_REQUESTS)
     await app.open({ role })
@@ -128,12 +130,14 @@ for (const screens of SCREENS) {
     })
   })
 
-  test(`${role}: an offline tab with no saved data says so`, async ({
+  test(`${role}: an offline tab without cached data shows the offline state`, async ({
     app,
     page,
   }) => {
     const heading = page
-      .getByRole("heading", { name: translate("common:states.offlineTitle") })
+      .getByRole("heading", {
+        name: getTranslation("common:states.offlineTitle"),
+      })
       .last()
     await app.network.failRequests(DATA_REQUESTS)
     await app.open({ role })

@@ -3,14 +3,14 @@ import { buildSlot, createJob } from "../api/jobs"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
 import { fillFields, pressButton } from "./interactions"
-import { translate } from "./translate"
+import { getTranslation } from "./getTranslation"
 
 const TABS = { Inbox: "inbox", Schedule: "schedule", VendorJobs: "jobs" }
 
 test("tabs", async ({ app, page }) => {
   await app.open({ role: "vendor" })
   await app.capture("inbox")
-  await page.getByText(translate("vendor:inbox.ownSteps")).hover()
+  await page.getByText(getTranslation("vendor:inbox.ownSteps")).hover()
   await page.mouse.wheel(0, 2000)
   await app.capture("inbox-end")
   await app.navigate("Tabs", { screen: "Schedule" })
@@ -18,7 +18,7 @@ test("tabs", async ({ app, page }) => {
   await app.navigate("Tabs", { screen: "VendorJobs" })
   await app.capture("jobs")
   await page
-    .getByRole("tab", { name: translate("vendor:jobs.paid.label") })
+    .getByRole("tab", { name: getTranslation("vendor:jobs.paid.label") })
     .click()
   await app.capture("jobs-paid")
   await app.navigate("VendorRates")
@@ -78,7 +78,7 @@ test("quote editor", async ({ app, page }) => {
   await pressButton(page, "vendor:editor.kinds.parts.chip")
   await page
     .getByRole("button", {
-      name: translate("vendor:quote.send", { amount: "" }),
+      name: getTranslation("vendor:quote.send", { amount: "" }),
     })
     .click()
   await app.capture("quote-invalid")
@@ -88,7 +88,7 @@ test("quote editor", async ({ app, page }) => {
   })
   await page.getByText("Replace evaporator fan motor").click()
   await expect(
-    page.getByText(translate("vendor:editor.invalidLine"))
+    page.getByText(getTranslation("vendor:editor.invalidLine"))
   ).toBeHidden()
   await app.capture("quote")
   await app.navigate("Tabs")
@@ -142,7 +142,7 @@ test("on site", async ({ app, page }) => {
       "Pumped and scraped the trap. The outlet baffle is cracked.",
   })
   await app.chooseFiles(
-    page.getByText(translate("maintenance:certificates.attachPdf")),
+    page.getByText(getTranslation("maintenance:certificates.attachPdf")),
     {
       name: "manifest-0412.pdf",
       mimeType: "application/pdf",
@@ -167,7 +167,7 @@ test("disputed invoice", async ({ app, page }) => {
   await app.capture("job-menu")
   await pressButton(page, "vendor:actions.correctTime")
   await expect(
-    page.getByText(translate("vendor:visitTime.noticeTitle"))
+    page.getByText(getTranslation("vendor:visitTime.noticeTitle"))
   ).toBeVisible()
   await app.capture("visit-time")
   await app.navigate("InvoiceEditor", { jobId: job.id })

@@ -8,7 +8,7 @@ function renderSlot(slot: TrueSheetProps["header"]): ReactNode {
   return !slot || isValidElement(slot) ? slot : createElement(slot)
 }
 
-/** Unlike the library's own mock, shows its content only while presented. */
+/** Unlike the library's mock, renders its children only while presented. */
 export default class TrueSheetMock extends Component<TrueSheetProps> {
   state = { isPresented: false }
   private backSubscription?: NativeEventSubscription

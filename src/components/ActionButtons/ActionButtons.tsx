@@ -13,10 +13,10 @@ import styles from "./styles"
 export type ActionButtonsProps = {
   primary?: ButtonProps
   secondary?: ButtonProps & {
-    /** Exempts a button that sends nothing, such as Cancel, from `isOnlineOnly`. */
+    /** Exempts a button that sends no request, such as Cancel, from `isOnlineOnly`. */
     isEnabledOffline?: boolean
   }
-  /** A line above the buttons. */
+  /** Rendered above the buttons. */
   note?: string
   /** Disables the buttons while offline and shows the reason. */
   isOnlineOnly?: boolean

@@ -12,7 +12,7 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
   Output
 > & { currency: string }
 
-/** The amount, with a sentence that says what it will do. */
+/** An amount field whose hint describes the effect of the entered limit. */
 export default function ApprovalLimitField<Values extends FieldValues, Output>({
   control,
   name,

@@ -25,7 +25,7 @@ export default StyleSheet.create({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   disabled: { borderColor: colors.track, backgroundColor: colors.track },
   content: { maxWidth: "100%" },
-  // The label keeps its space, so the button does not resize while loading.
+  // The label stays in the layout, so the button does not resize while loading.
   hidden: { opacity: 0 },
   spinner: { position: "absolute" },
 })

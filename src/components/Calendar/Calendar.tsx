@@ -22,7 +22,7 @@ import WeekdayNames from "./components/WeekdayNames/WeekdayNames"
 import styles from "./styles"
 
 type Props = CalendarOptions & {
-  /** The zone that decides which day is today. Defaults to the device's. */
+  /** Determines the current date. Defaults to the device's time zone. */
   timeZone?: string
 }
 

@@ -5,7 +5,7 @@ import { tones, type Tone } from "styles/theme"
 import styles from "./styles"
 
 type Props = {
-  /** Fills the card with the tone's tint instead of outlining it. */
+  /** Replaces the border with the tone's background color. */
   tone?: Tone
   onPress?: () => void
   accessibilityLabel?: string

@@ -5,9 +5,9 @@ import { CATEGORY_ICONS, GROUP_TILES } from "./icons"
 
 type Props = {
   categoryId?: string
-  /** Draws the group's own tile: alone, or until the catalog has loaded. */
+  /** The icon to render without `categoryId`, or until the catalog has loaded. */
   group?: CategoryGroup
-  /** Replaces the group's tint. */
+  /** Overrides the color of `group`. */
   tone?: Tone
 }
 

@@ -16,7 +16,7 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
   /** The field holds a list of IDs instead of one ID. */
   isMultiple?: boolean
   isDisabled?: boolean
-  /** Returns the text whose matching services are listed first. */
+  /** Returns the `suggestionText` for `CategorySheet`. */
   getSuggestionText?: () => string
 }
 

@@ -21,7 +21,7 @@ type Props = SheetVisibilityProps & {
   isMultiple?: boolean
   selectedIds: readonly string[]
   onChange: (categoryIds: string[]) => void
-  /** The services that match this text, such as a unit's name, are listed first. */
+  /** Categories that match this text, such as an equipment label, are listed first. */
   suggestionText?: string
   /** Adds a first row that clears a single selection. */
   emptyLabel?: string

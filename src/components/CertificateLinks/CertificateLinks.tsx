@@ -9,7 +9,7 @@ import type { Schemas } from "services/api/types"
 
 type Props = { certificates: readonly Schemas["Attachment"][] }
 
-/** A photo opens in the viewer, and a PDF in the phone's own reader. */
+/** Opens a photo in `PhotoViewer`, and a PDF in the system's PDF viewer. */
 export default function CertificateLinks({ certificates }: Props) {
   const { t } = useTranslation("job")
   const { openUrl } = useExternalLinks()

@@ -7,10 +7,10 @@ import { useTranslation } from "react-i18next"
 import type { FormCertificates } from "services/api/uploads"
 import PdfPicker from "./components/PdfPicker/PdfPicker"
 
-/** With the PDF, the server's limit of three files. */
+/** The server accepts three files, and one is reserved for the PDF. */
 const MAX_PHOTO_COUNT = 2
 
-/** The form's value is a `FormCertificates`. */
+/** The value of the field `name` is a `FormCertificates`. */
 export default function CertificatePicker<Values extends FieldValues, Output>({
   control,
   name,

@@ -5,7 +5,7 @@ import Column from "components/Column/Column"
 import FieldMessage from "components/FieldMessage/FieldMessage"
 import type { IconComponent } from "components/Icon/Icon"
 
-/** The share of a grid row that is left after the gaps between its chips. */
+/** The width of a grid row, excluding the gaps between its chips. */
 const GRID_WIDTH_PERCENT = 88
 
 export type ChipOption<Value> = {
@@ -16,7 +16,7 @@ export type ChipOption<Value> = {
 }
 
 export type ChipGroupProps<Value> = {
-  /** The group's accessible name. It is not drawn. */
+  /** The group's accessibility label. It is not rendered. */
   label: string
   options: readonly ChipOption<Value>[]
   value: Value | null | undefined

@@ -2,7 +2,7 @@ import { ScrollView, View, type ViewProps } from "react-native"
 import styles from "./styles"
 
 type Props = Pick<ViewProps, "role" | "aria-label" | "children"> & {
-  /** Keeps the chips on one line that scrolls across the page gutter. */
+  /** Renders the chips in one row that scrolls across the page gutter. */
   isScrollable?: boolean
 }
 

@@ -4,7 +4,7 @@ import styles from "./styles"
 
 type Props = ViewProps & {
   gap?: keyof typeof spacing
-  /** Takes the parent's remaining space. */
+  /** Fills the parent's remaining space. */
   isFlexible?: boolean
 }
 

@@ -17,7 +17,7 @@ type Props = Omit<SheetVisibilityProps, "onDismissed"> & {
   maxDate?: string
 }
 
-/** A later date completes a one-day range. Any other date starts a new one. */
+/** Extends a one-day `range` to a later `date`. Otherwise starts a new range at `date`. */
 function extendRange(range: DateRange | null, date: string): DateRange {
   if (range && range.from === range.to && date > range.from)
     return { from: range.from, to: date }

@@ -21,7 +21,7 @@ type Props = {
     | "dataPlatePhoto"
   >
   timeZone: string | undefined
-  /** Further rows. */
+  /** Additional rows. */
   children?: ReactNode
 }
 

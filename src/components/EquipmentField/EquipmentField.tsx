@@ -9,11 +9,11 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
   Output
 > & {
   locationId: string
-  /** Names the selected unit while the list lacks it. */
+  /** Shown while the selected equipment is not among the options. */
   placeholder?: string
 }
 
-/** The form's value is a unit's ID, or null for none. */
+/** The field's value is an equipment ID, or null for none. */
 export default function EquipmentField<Values extends FieldValues, Output>({
   locationId,
   ...fieldProps

@@ -16,7 +16,7 @@ import styles from "./styles"
 
 type Props = { title: string; location: Location; hasAddButton?: boolean }
 
-/** Heads a location's units, with the actions that apply to all of them. */
+/** The heading of `location`'s equipment list, with its bulk actions. */
 export default function EquipmentHeading({
   title,
   location,

@@ -13,9 +13,9 @@ import { joinDetails } from "utils/text"
 
 type Props = {
   warnings: EquipmentWarningSet
-  /** What the reader is about to do, which decides the advice. */
+  /** The user's pending action, which selects the advice text. */
   task: "request" | "assign" | "quote" | "approve"
-  /** Adds the price of the earlier repair. */
+  /** If set, the earlier repair's price is shown in this currency. */
   currency?: string
 }
 

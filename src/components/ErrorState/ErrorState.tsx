@@ -11,7 +11,7 @@ export default function ErrorState({ error, onRetry, isCompact }: Props) {
   const isOnline = useIsOnline()
   useAnnouncement(isOnline ? t("states.failedTitle") : undefined)
 
-  // Queries resume by themselves on reconnect, so Retry would do nothing here.
+  // Paused queries resume on reconnect, so no Retry button is needed.
   if (!isOnline) {
     return (
       <EmptyState

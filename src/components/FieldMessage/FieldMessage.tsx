@@ -4,13 +4,13 @@ import { joinDetails } from "utils/text"
 import styles from "./styles"
 
 type Props = {
-  /** Names the field when its error is announced. */
+  /** Prefixes the screen reader's announcement of `error`. */
   label?: string
   error?: string
   hint?: string
 }
 
-/** The line under a field: its error, or otherwise its hint. */
+/** Renders `error` if it is set, and otherwise `hint`. */
 export default function FieldMessage({ label, error, hint }: Props) {
   useAnnouncement(error && joinDetails([label, error]))
   if (!error && !hint) {

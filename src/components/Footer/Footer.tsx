@@ -5,7 +5,6 @@ import styles from "./styles"
 
 type Props = { children: ReactNode }
 
-/** The surface pinned to the bottom of a screen. */
 export default function Footer({ children }: Props) {
   const paddingBottom = useBottomPadding()
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>

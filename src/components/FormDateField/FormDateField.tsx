@@ -19,7 +19,7 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
     isClearable?: boolean
   }
 
-/** The form's value is `YYYY-MM-DD`, or "" for no date. */
+/** The value of the field `name` is `YYYY-MM-DD`, or "" for no date. */
 export default function FormDateField<Values extends FieldValues, Output>({
   control,
   name,

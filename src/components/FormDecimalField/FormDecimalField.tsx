@@ -14,7 +14,7 @@ type Props<Values extends FieldValues, Output> = FormTextFieldProps<
   currency?: string
 }
 
-/** Holds the text as typed. `createDecimalSchema` parses it on submit. */
+/** The field's value is the raw text. `createDecimalSchema` parses it on submit. */
 export default function FormDecimalField<Values extends FieldValues, Output>({
   currency,
   ...fieldProps

@@ -3,7 +3,7 @@ import FormTextField, {
 } from "components/FormTextField/FormTextField"
 import type { FieldValues } from "react-hook-form"
 
-/** Carries the hints by which a password manager finds the account's name. */
+/** Sets the autofill hints that identify the username to a password manager. */
 export default function FormEmailField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>
 ) {

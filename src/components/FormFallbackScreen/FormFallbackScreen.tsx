@@ -8,7 +8,7 @@ import { sizes } from "styles/theme"
 
 type Props = { title: string; query: QueryState<unknown> }
 
-/** Stands in for a form until `query` has loaded its initial values. */
+/** Rendered instead of a form until `query` has loaded its initial values. */
 export default function FormFallbackScreen({ title, query }: Props) {
   return (
     <Screen header={<Header title={title} />}>

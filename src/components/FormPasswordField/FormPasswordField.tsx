@@ -9,7 +9,7 @@ type Props<Values extends FieldValues, Output> = FormTextFieldProps<
   Values,
   Output
 > & {
-  /** Shows the rule, and lets a password manager suggest a password. */
+  /** Shows the password requirements, and enables password suggestions. */
   isNew?: boolean
 }
 

@@ -28,12 +28,12 @@ type Props<Values extends FieldValues, Output> = {
   isSaveDisabled?: boolean
   saveLabel?: string
   successMessage: string
-  /** Pass `false` to leave without a question, as after deleting the record. */
+  /** `false` skips the discard confirmation, for example after deleting the record. */
   isGuarded?: boolean
   children: ReactNode
 }
 
-/** A form that goes back once saved, and asks before its edits are discarded. */
+/** Navigates back after `onSave` succeeds, and confirms before discarding edits. */
 export default function FormScreen<Values extends FieldValues, Output>({
   title,
   subtitle,

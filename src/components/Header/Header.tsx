@@ -16,7 +16,7 @@ type Props = {
   /** Defaults to `navigation.goBack`. */
   onBack?: () => void
   trailing?: ReactNode
-  /** Draws a progress line under the header. `current` starts at 1. */
+  /** Renders a progress bar under the header. `current` starts at 1. */
   step?: { current: number; total: number }
 }
 

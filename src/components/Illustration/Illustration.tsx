@@ -27,7 +27,7 @@ import { colors, fontScaleLimits } from "styles/theme"
 const CANVAS_WIDTH = 240
 const CANVAS_HEIGHT = 156
 const WIDTH_PER_WINDOW_HEIGHT = 0.3
-/** In points, at any size of the drawing. */
+/** In points, independent of the illustration's `width`. */
 const LINE_WIDTH = 1.8
 
 const DRAWINGS = {

@@ -21,17 +21,17 @@ import type { ImportReport } from "./types"
 type Props<Report> = {
   title: string
   subtitle?: string
-  /** Says what the spreadsheet should hold. */
+  /** Describes the expected spreadsheet content. */
   instructions: string
-  /** The dry run. It must show its error inline. */
+  /** The dry-run mutation. It must set `showsErrorInline`. */
   preview: UseMutationResult<Report, Error, LocalFile>
-  /** The import itself. The caller shows a result that has no errors. */
+  /** The import mutation. The caller renders a report that has no errors. */
   save: UseMutationResult<Report, Error, LocalFile>
   shareTemplate: UseMutationResult<void, Error, void>
   getSaveLabel: (recordCount: number) => string
 }
 
-/** Picks a spreadsheet, shows what it holds or its errors, and saves it. */
+/** Picks a spreadsheet, renders the report of `preview`, and imports it with `save`. */
 export default function ImportScreen<Report extends ImportReport>({
   title,
   subtitle,

@@ -14,7 +14,7 @@ import { describeJobStatus } from "utils/jobStatus"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
-/** Any ListRow prop replaces the row's default for it. */
+/** Any `ListRow` prop overrides the value derived from `job`. */
 type Props = Partial<ComponentProps<typeof ListRow>> & { job: JobSummary }
 
 function JobRow({ job, leading, ...rowProps }: Props) {

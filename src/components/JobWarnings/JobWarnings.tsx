@@ -6,7 +6,7 @@ import { useJobEquipmentReport } from "services/api/equipmentReports"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
-/** The steps at which a warning can still change who comes or what is paid. */
+/** The steps at which a warning can still affect the assignment or the price. */
 const DECISION_STEPS: JobDetail["nextStep"][] = [
   "assign_vendor",
   "accept_assignment",
@@ -40,7 +40,7 @@ export default function JobWarnings({ job }: { job: JobDetail }) {
 
   const { warnings, advice } = report.data
   const pendingQuote = job.quotes.find(({ status }) => status === "pending")
-  // Cached advice may be about a quote that has since been replaced or decided.
+  // Cached advice may refer to a quote that has since been replaced or decided.
   const isAdviceCurrent = advice && advice.quoteTotal === pendingQuote?.total
   return (
     <>

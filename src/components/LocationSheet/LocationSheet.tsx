@@ -5,12 +5,12 @@ import { useLocations } from "services/api/locations"
 type Props = {
   isOpen: boolean
   onClose: () => void
-  /** Null stands for all locations. */
+  /** Null selects all locations. */
   locationId: string | null
   onSelect: (locationId: string | null) => void
 }
 
-/** Narrows a screen to one of the restaurant's locations. */
+/** Selects the location by which a screen is filtered. */
 export default function LocationSheet({ locationId, ...sheetProps }: Props) {
   const { t } = useTranslation("restaurant")
   const locations = useLocations()

@@ -15,7 +15,7 @@ import styles from "./styles"
 
 type Props = { children: ReactNode }
 
-/** Draws the banner above `children`, whose top inset it takes while it shows. */
+/** Renders the banner above `children`, and sets their top inset to 0 while visible. */
 export default function OfflineBanner({ children }: Props) {
   const { t } = useTranslation("messaging")
   const isOnline = useIsOnline()

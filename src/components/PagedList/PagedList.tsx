@@ -51,7 +51,7 @@ export default function PagedList<Item>({
   const paddingBottom = useBottomPadding()
   const refreshControl = useRefreshControl(query.refetch)
   const pagedQuery = "fetchNextPage" in query ? query : undefined
-  // Offline, the rows of the previous search would pass for this one's results.
+  // Offline, placeholder rows of the previous search would look like current results.
   const hasData =
     query.data !== undefined &&
     !(query.isPaused && pagedQuery?.isPlaceholderData)

@@ -5,7 +5,7 @@ export function isDecline(error: Error | null): boolean {
   return error instanceof ApiError && error.status === 402
 }
 
-/** True when the card may have been charged although the request failed. */
+/** Returns true if the card may have been charged despite `error`. */
 export function isOutcomeUnknown(error: Error | null): boolean {
   if (error instanceof ApiError) {
     return error.status >= 500 && !isGatewayMissing(error)

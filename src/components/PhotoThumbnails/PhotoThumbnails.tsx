@@ -19,7 +19,7 @@ type Props = {
   trailing?: ReactNode
 }
 
-/** A wrapping row of photos, each of which opens in the viewer. */
+/** A wrapping row of thumbnails, each of which opens `PhotoViewer`. */
 export default function PhotoThumbnails({
   photos,
   onRemove,

@@ -37,7 +37,7 @@ type Props<Value> = SheetVisibilityProps & {
   onSelect: (value: Value) => void
   /** The source of `options`, for its loading and failed states and paging. */
   query?: QueryState<unknown> | PagedQuery<unknown>
-  /** Leaves filtering to the caller, for a search on the server. */
+  /** Disables local filtering, for a server-side search. */
   onSearch?: (text: string) => void
 }
 
@@ -161,7 +161,8 @@ export default function PickerSheet<Value>({
           ListEmptyComponent={emptyView}
         />
       ) : (
-        // FlashList needs a fixed height, and a short list sizes its sheet.
+        // FlashList needs a fixed height, but a short list determines its
+        // sheet's height.
         <ScrollView
           ref={scrollViewRef}
           alwaysBounceVertical={false}

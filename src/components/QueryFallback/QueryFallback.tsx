@@ -17,7 +17,7 @@ type Props = {
   isCompact?: boolean
 }
 
-/** What a query without data shows: its skeleton, its failure or "offline". */
+/** Renders `skeleton`, the error or the offline state for a `query` without data. */
 export default function QueryFallback({
   query,
   skeleton = <SkeletonRows />,

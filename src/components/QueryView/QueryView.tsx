@@ -15,7 +15,7 @@ type Props<Data> = {
   children: (data: Data) => ReactNode
 }
 
-/** Cached data shows at once, and stays when a refetch fails. */
+/** Renders `children` whenever `query` has data, even after a failed refetch. */
 export default function QueryView<Data>({
   query,
   skeleton,

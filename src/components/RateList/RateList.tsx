@@ -9,11 +9,11 @@ import { formatRates, groupRateCards, type RateSet } from "utils/rates"
 
 type Props = {
   rateCards: readonly RateCard[]
-  /** Makes each row pressable. It receives the cards that the row stands for. */
+  /** Makes each row pressable. Receives the rate cards that the row groups. */
   onEdit?: (rateCards: RateCard[]) => void
 }
 
-/** Shows one row for the services of a group that have the same rates. */
+/** Renders one row for each `RateSet` of `rateCards`. */
 export default function RateList({ rateCards, onEdit }: Props) {
   const { t } = useTranslation("coordinator")
   const catalog = useCategories()

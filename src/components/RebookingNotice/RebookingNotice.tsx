@@ -22,7 +22,7 @@ const RESOLUTION_KINDS: EventKind[] = [
 
 type Props = { job: JobDetail }
 
-/** Says why another visit is needed, for as long as that need is open. */
+/** Shows why `job` needs another visit, while it still needs one. */
 export default function RebookingNotice({ job }: Props) {
   const { id: userId } = useCurrentUser()
   const event = job.events.find(({ kind }) =>

@@ -34,14 +34,14 @@ export default function Screen({
   scrollRef,
   children,
 }: Props) {
-  // The native SafeAreaView would not see that the offline banner has set the
-  // context's top inset to 0.
+  // The native SafeAreaView ignores the context, whose top inset
+  // `OfflineBanner` sets to 0.
   const insets = useSafeAreaInsets()
   const bottomPadding = useBottomPadding()
   const refreshControl = useRefreshControl(onRefresh)
   const [footerHeight, setFooterHeight] = useState(0)
 
-  // The keyboard covers the home indicator, so that padding slides behind it.
+  // The keyboard covers the home indicator, so it may cover that padding too.
   const coveredPadding = bottomPadding - spacing.md
   const raisedFooterHeight = Math.max(0, footerHeight - coveredPadding)
   const paddingBottom = spacing.lg + (footerHeight > 0 ? 0 : bottomPadding)

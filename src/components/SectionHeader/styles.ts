@@ -11,6 +11,6 @@ export default StyleSheet.create({
     zIndex: 1,
   },
   wrapping: { flexWrap: "wrap", paddingBottom: spacing.sm },
-  // The touch target overhangs, so a header is as tall with an action as without.
+  // The negative margin keeps the touch target from increasing the header's height.
   action: { justifyContent: "flex-end", marginVertical: -spacing.md },
 })

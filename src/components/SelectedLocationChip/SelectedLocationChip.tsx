@@ -9,7 +9,7 @@ import { useDispatch } from "react-redux"
 import { useLocations } from "services/api/locations"
 import { setSelectedLocation } from "store/workspace"
 
-/** Changes the location chosen on Home. Draws nothing for a single location. */
+/** Changes `selectedLocationId`. Renders nothing if there is only one location. */
 export default function SelectedLocationChip() {
   const { t } = useTranslation("restaurant")
   const dispatch = useDispatch()

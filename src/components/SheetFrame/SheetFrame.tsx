@@ -18,9 +18,9 @@ const MAX_HEIGHT_FRACTION = 0.9
 
 export type SheetVisibilityProps = {
   isOpen: boolean
-  /** The user closed the sheet. Set `isOpen` to false. */
+  /** Called when the user closes the sheet. It must set `isOpen` to false. */
   onClose: () => void
-  /** The sheet has left the screen, so iOS can present another modal. */
+  /** Called after the dismissal has finished, when iOS can present another modal. */
   onDismissed?: () => void
 }
 
@@ -30,7 +30,7 @@ export type SheetFrameProps = SheetVisibilityProps & {
   /** Pinned under the title, such as a search field. */
   headerContent?: ReactNode
   footer?: ReactNode
-  /** Shown in the sheet, because a toast would draw behind it. */
+  /** Rendered inside the sheet, because the sheet would cover a toast. */
   error?: unknown
   /** Keeps the sheet open while its request runs. */
   isBusy?: boolean
@@ -41,7 +41,7 @@ export type SheetFrameProps = SheetVisibilityProps & {
   children?: ReactNode
 }
 
-/** The native sheet around a scrollable. `Sheet` adds the usual ScrollView. */
+/** The native sheet around scrollable `children`. `Sheet` adds a ScrollView. */
 export default function SheetFrame({
   isOpen,
   onClose,
@@ -75,7 +75,7 @@ export default function SheetFrame({
       backgroundStyle={styles.background}
       cornerRadius={radius.sheet}
       grabber={false}
-      // On Android the sheet would take the scroll gestures of a WebView.
+      // On Android a draggable sheet intercepts the scroll gestures of a WebView.
       draggable={scrollableRef !== undefined}
       dismissible={!isBusy}
       // Without a handler, Android's back button would pop the screen behind.

@@ -32,7 +32,7 @@ export function useSheetPresentation({
     onDismissed?.()
   }
 
-  // iOS rejects the presentation from a screen that another one covers.
+  // iOS rejects `present` from a screen that another screen covers.
   const handlePresentError = useEffectEvent(handleDidDismiss)
 
   useEffect(() => {

@@ -13,7 +13,7 @@ const REPEAT_FOREVER = -1
 
 type Props = { style?: StyleProp<ViewStyle>; children: ReactNode }
 
-/** Pulses the placeholder shapes inside it as one "Loading" element. */
+/** Animates `children`, and exposes them as one "Loading" accessibility element. */
 export default function Skeleton({ style, children }: Props) {
   const { t } = useTranslation("common")
   const opacity = useSharedValue(1)

@@ -10,13 +10,13 @@ import { durations } from "styles/theme"
 export type SlideDirection = "forward" | "back"
 
 type Props = {
-  /** Read on mount. Leave it out for a flow's first step, which the stack animates. */
+  /** Read on mount. Omit it for a flow's first step, which the stack animates. */
   direction?: SlideDirection
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }
 
-/** Slides a step of a flow into place. Reanimated skips it when Reduce Motion is on. */
+/** Animates `children` in `direction`, unless Reduce Motion is on. */
 export default function SlideInView({ direction, style, children }: Props) {
   const { width } = useWindowDimensions()
   const translateX = useSharedValue(

@@ -18,7 +18,7 @@ type Props = {
   title: string
   subtitle?: string
   direction?: SlideDirection
-  /** Replaces leaving the screen, for Android's back button too. */
+  /** Overrides the back navigation, including Android's back button. */
   onBack?: () => void
   isDisabled?: boolean
   footer?: ReactNode

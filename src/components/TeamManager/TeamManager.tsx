@@ -17,7 +17,7 @@ import MemberList from "./components/MemberList/MemberList"
 type Props = {
   title: string
   subtitle?: string
-  /** Selects a vendor's users or the coordinators. An approver needs none. */
+  /** Selects a vendor's users or the coordinators. Omitted for an approver. */
   filters?: TeamFilters
   inviteRoles: InviteRoles
 }

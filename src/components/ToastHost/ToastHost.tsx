@@ -19,7 +19,7 @@ const LONG_DURATION_MS = 7000
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert }
 
-/** Draws the current toast above the footer or tab bar. Mount it once. */
+/** Renders the current toast above the footer or tab bar. Mount it once. */
 export default function ToastHost() {
   const toast = useCurrentToast()
   const paddingBottom = useBottomPadding()

@@ -6,7 +6,7 @@ import styles from "./styles"
 
 type Props = { count: number; children: ReactNode }
 
-/** Puts a job's unread message count on the corner of its tile. */
+/** Renders `count` as a badge on the corner of `children`. */
 export default function UnreadMessagesMark({ count, children }: Props) {
   const { t } = useTranslation("notifications")
 

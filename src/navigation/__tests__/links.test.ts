@@ -1,6 +1,6 @@
 import { parseLink } from "../links"
 
-test("a job link gives its route and parameters", () => {
+test("a job link parses to its route and parameters", () => {
   expect(parseLink("pilotlight://jobs/job-1?tab=quote")).toEqual({
     name: "JobDetail",
     params: { jobId: "job-1", tab: "quote" },
@@ -12,6 +12,6 @@ test.each([
   ["an unknown path", "pilotlight://settings"],
   ["no path", "pilotlight://"],
   ["invalid percent-encoding", "pilotlight://jobs/%E0%A4%A"],
-])("a link with %s gives null", (_description, url) => {
+])("a link with %s parses to null", (_description, url) => {
   expect(parseLink(url)).toBeNull()
 })

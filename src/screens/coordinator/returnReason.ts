@@ -1,10 +1,10 @@
 import i18n from "locales/i18n"
 import type { JobSummary } from "services/api/jobs"
 
-/** The job's timeline has the whole note. */
+/** The job's timeline shows the untruncated note. */
 const MAX_NOTE_LENGTH = 60
 
-/** Says why the job came back to the queue, if it did. */
+/** Describes `returnReason` and `returnNote`, if the job returned to the queue. */
 export function describeReturn({
   returnReason,
   returnNote,

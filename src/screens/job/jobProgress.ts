@@ -36,7 +36,7 @@ const TAB_BY_STEP: Record<ProgressStep, JobTab> = {
 
 type JobState = Pick<JobDetail, "status" | "nextStep">
 
-/** Returns null for a cancelled job, which has left the usual path. */
+/** Returns null if `status` is "cancelled". */
 export function getProgressStep({
   status,
   nextStep,
@@ -44,15 +44,15 @@ export function getProgressStep({
   return nextStep === "accept_assignment" ? "request" : STEP_BY_STATUS[status]
 }
 
-/** Returns the tab on which the job's next step happens. */
+/** Returns the tab for `job.nextStep`. */
 export function getDefaultTab(job: JobDetail): JobTab {
   if (job.nextStep === "approve_change_order") return "quote"
-  // Until times are offered, the approved quote says more than an empty tab.
+  // Without appointments, the schedule tab would be empty.
   if (job.appointments.length === 0) return "quote"
   return TAB_BY_STEP[getProgressStep(job) ?? "request"]
 }
 
-/** True until the work of an emergency is completed or cancelled. */
+/** Returns true if `job` is an emergency that is neither completed nor cancelled. */
 export function isOpenEmergency(job: JobDetail): boolean {
   return (
     job.urgency === "emergency" &&

@@ -8,7 +8,7 @@ import { joinDetails } from "utils/text"
 type Line = Schemas["Line"]
 
 export type AuditFinding = {
-  /** The kind of line that the finding concerns, if it is only one. */
+  /** Null unless the finding refers to exactly one kind of line. */
   lineKind: Line["kind"] | null
   text: string
 }
@@ -32,7 +32,7 @@ export function listRateWarnings(
   ]
 }
 
-/** Words the findings of the server's invoice audit. */
+/** Converts `audit` to localized findings. */
 export function listAuditFindings(
   audit: Schemas["InvoiceAudit"],
   currency: string

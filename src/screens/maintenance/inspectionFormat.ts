@@ -10,7 +10,7 @@ export const INSPECTION_TONES = {
   not_applicable: "neutral",
 } as const
 
-/** Adds up the records of one or more locations. */
+/** Describes the totals of `summaries`. */
 export function describeInspections(summaries: readonly InspectionSummary[]): {
   text: string
   tone: Tone

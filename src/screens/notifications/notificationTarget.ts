@@ -3,7 +3,7 @@ import { containerRef } from "navigation/containerRef"
 import type { LinkTarget } from "navigation/links"
 import type { Notification } from "services/api/notifications"
 
-/** Returns the route that a tap on `notification` opens, if there is one. */
+/** Returns the route that a notification opens, or null. */
 export function getNotificationTarget({
   jobId,
   tab,

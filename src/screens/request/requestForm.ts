@@ -32,7 +32,7 @@ export const requestSchema = z.object({
 
 export type RequestValues = z.infer<typeof requestSchema>
 
-/** The `clientId` is created here, so that two taps on Send carry the same one. */
+/** Creates the `clientId` with the form, so that a double submit reuses it. */
 export function createRequestValues(
   values: Partial<RequestValues>
 ): RequestValues {

@@ -9,11 +9,11 @@ export type RequestServiceParams = {
   equipmentId?: string
   description?: string
   recommendationId?: string
-  /** A past job to request again. */
+  /** The past job that prefills the form. */
   sourceJobId?: string
-  /** The restaurant that has phoned a coordinator. */
+  /** The organisation on whose behalf a coordinator creates the request. */
   orgId?: string
-  /** A refused request in the outbox. */
+  /** The rejected outbox request to edit. */
   queuedClientId?: string
   draftId?: string
   isSearchFocused?: boolean

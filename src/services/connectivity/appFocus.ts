@@ -9,7 +9,7 @@ function handleAppState(state: AppStateStatus): void {
   if (state === "active") recheckConnection()
 }
 
-/** Keeps TanStack's `focusManager` true to whether the app is in the foreground. */
+/** Syncs TanStack's `focusManager` with `AppState`. */
 export function watchAppFocus(): () => void {
   // A recreated Android activity reuses the JavaScript context, and is already
   // active when it mounts the app again.

@@ -5,7 +5,7 @@ import { onlineManager } from "@tanstack/react-query"
 const HEALTH_CHECK_TIMEOUT_MS = 10_000
 
 /**
- * Keeps TanStack's `onlineManager` true to whether the API answers, so that a
+ * Syncs TanStack's `onlineManager` with the reachability of `apiUrl`, so that a
  * captive portal or a stopped server counts as offline.
  */
 export function watchConnection(apiUrl: string): () => void {

@@ -9,7 +9,7 @@ import {
 } from "react-native-permissions"
 import type { PermissionKind, PermissionService } from "./types"
 
-/** Calls `request` without `check`, which on Android never reports "blocked". */
+/** Calls `request` without `check`, which on Android never returns "blocked". */
 async function requestStatus(kind: PermissionKind): Promise<PermissionStatus> {
   const isIos = Platform.OS === "ios"
   switch (kind) {

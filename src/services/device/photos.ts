@@ -14,7 +14,7 @@ const OUTPUT_PATH = null
 // Metadata can hold the photographer's GPS position.
 const KEEPS_METADATA = false
 
-/** Encodes even a small photo again, since HEIC can arrive labelled as JPEG. */
+/** Always re-encodes `sourceUri`, since a HEIC file can have a JPEG MIME type. */
 async function resizePhoto(sourceUri: string): Promise<LocalFile> {
   const { uri, name } = await ImageResizer.createResizedImage(
     sourceUri,
@@ -40,7 +40,7 @@ async function resizePickedPhotos(
     )
   }
   const resizedPhotos: LocalFile[] = []
-  // One at a time, to hold one decoded original in memory. Without the system
+  // Sequential, to hold one decoded original in memory. Without the system
   // photo picker, Android ignores `selectionLimit`.
   for (const { uri } of assets.slice(0, maxCount)) {
     if (!uri) throw new Error("The image picker returned an asset without uri")

@@ -32,7 +32,7 @@ export async function pickDocument(
     return {
       uri: await copyToCache(pickedFile.uri, name),
       name,
-      // Android refuses to upload a part without a content type.
+      // Android rejects a multipart part without a content type.
       mimeType: pickedFile.type ?? "application/octet-stream",
     }
   } catch (error) {

@@ -18,7 +18,7 @@ export const tokenStorage: TokenStorage = {
   async saveTokens(tokens) {
     const result = await setGenericPassword("tokens", JSON.stringify(tokens), {
       service,
-      // A request that ends after the phone locks can still read and refresh them.
+      // Keeps the tokens accessible to a request that finishes after the device locks.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     })

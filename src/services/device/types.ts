@@ -44,7 +44,7 @@ export type FileService = {
 export type PermissionKind = "camera" | "photoLibrary" | "notifications"
 
 export type PermissionService = {
-  /** Asks the user when the system still allows it. Resolves to true if granted. */
+  /** Prompts unless the permission is blocked. Resolves to true if it is granted. */
   requestPermission(kind: PermissionKind): Promise<boolean>
   openSettings(): Promise<void>
 }
@@ -78,7 +78,7 @@ export type LinkService = {
   getInitialUrl(): Promise<string | null>
   /** Returns the function that removes `listener`. */
   onUrl(listener: (url: string) => void): () => void
-  /** Opens `url` in another app, such as the dialler or maps. */
+  /** Opens `url` in another app, such as the phone or maps app. */
   openUrl(url: string): Promise<void>
 }
 

@@ -26,8 +26,9 @@ type ItemState = Pick<OutboxItem, "queuedAt" | "photos" | "refusalReason">
 type UserQueue = {
   userId: string
   /**
-   * Not the app's client: on reconnect, a client resumes its queries only after
-   * its paused mutations have settled, and these retry without limit.
+   * Separate from the app's client: on reconnect, a client resumes its queries
+   * only after its paused mutations have settled, and these retry without
+   * limit.
    */
   mutationClient: QueryClient
 }
@@ -54,7 +55,7 @@ function createItemState(photoNames: readonly string[]): ItemState {
 export class Outbox {
   /** Emits when `items` changes. */
   readonly changes = createEmitter()
-  /** In the order of sending. */
+  /** In delivery order. */
   items: readonly OutboxItem[] = []
 
   private readonly runtime: DeliveryRuntime
@@ -116,7 +117,7 @@ export class Outbox {
     if (item) this.addItem({ ...item, refusalReason: null })
   }
 
-  /** Removes the item and keeps its photo files, for a form that takes it over. */
+  /** Removes the item `clientId` but keeps its photo files, for a form that edits it. */
   withdrawItem(clientId: string): void {
     this.setItems(this.items.filter((item) => item.clientId !== clientId))
   }
@@ -128,7 +129,7 @@ export class Outbox {
     deleteFiles(this.runtime.device.files, getPhotoNames(item))
   }
 
-  /** A repeated `clientId` replaces a refused item, and is otherwise ignored. */
+  /** A duplicate `clientId` replaces a rejected item, and is otherwise ignored. */
   private addItem(newItem: OutboxItem): void {
     const existingItem = this.getItem(newItem.clientId)
     if (existingItem?.refusalReason === null) return

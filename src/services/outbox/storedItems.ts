@@ -27,8 +27,9 @@ export function getPhotoNames(item: OutboxItem): string[] {
 }
 
 /**
- * Deletes the user's queue, and the photos of that queue and of their drafts.
- * Another user whose session expired on this phone keeps their queued photos.
+ * Deletes the queue of `userId`, and the photos of that queue and of their
+ * drafts. Another user whose session expired on this device keeps their queued
+ * photos.
  */
 export async function deleteUnsentData(
   files: FileService,
@@ -38,7 +39,7 @@ export async function deleteUnsentData(
   await deleteUnusedFiles(files, {})
 }
 
-/** Deletes the stored files that neither a queue nor one of `drafts` names. */
+/** Deletes the stored files that no queue and none of `drafts` references. */
 export async function deleteUnusedFiles(
   files: FileService,
   drafts: Record<string, unknown>

@@ -3,7 +3,7 @@ import type { Schemas } from "services/api/types"
 export type QueuedPhoto = {
   storedName: string
   clientId: string
-  /** Set once the server has the photo. */
+  /** Null until the photo is uploaded. */
   uploadId: string | null
 }
 
@@ -11,14 +11,14 @@ type QueuedItem = {
   clientId: string
   queuedAt: string
   photos: QueuedPhoto[]
-  /** Why the item was refused. Null while it is still being sent. */
+  /** The rejection's message, or null while pending. `outbox.v1` fixes this name. */
   refusalReason: string | null
 }
 
 export type RequestInput = {
   body: Omit<Schemas["JobInputRequest"], "photoIds"> & { clientId: string }
   photoNames: readonly string[]
-  /** Names the request in lists until it is a job. */
+  /** The text of the request's list row until the job is created. */
   display: { title: string; locationName: string }
 }
 

@@ -17,7 +17,7 @@ export const HEARTBEAT_INTERVAL_MS = 25_000
 const MIN_RECONNECT_DELAY_MS = 1_000
 const MAX_RECONNECT_DELAY_MS = 60_000
 
-/** The jitter keeps phones from all reconnecting at once after a server restart. */
+/** Exponential backoff, with jitter to spread reconnections after a server restart. */
 function getReconnectDelay(failureCount: number): number {
   const delay = MIN_RECONNECT_DELAY_MS * 2 ** failureCount
   return Math.min(delay, MAX_RECONNECT_DELAY_MS / 2) * (1 + Math.random())

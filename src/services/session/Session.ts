@@ -23,14 +23,14 @@ export class Session {
   readonly changes = createEmitter()
   readonly ends = createEmitter<SessionEnd>()
 
-  /** Stored outside the keychain, so that the first frame needs no wait. */
+  /** Stored outside the keychain, so that the first render can read it synchronously. */
   user = readJson<CurrentUser>(USER_KEY) ?? null
 
   private readonly publicApi: ApiClient
   private readonly tokenStorage: TokenStorage
   private tokens: Tokens | null = null
   private pendingRefresh: Promise<string> | null = null
-  /** Increases when a session ends, to recognise responses that outlive it. */
+  /** Incremented when a session ends, to detect responses from an earlier session. */
   private generation = 0
 
   constructor(publicApi: ApiClient, tokenStorage: TokenStorage) {
@@ -55,7 +55,7 @@ export class Session {
     if (user.id === this.user?.id) this.setUser(user)
   }
 
-  /** Signs out at once, and revokes the tokens if the server can be reached. */
+  /** Ends the local session, then revokes the tokens if the server is reachable. */
   async signOut(): Promise<void> {
     const tokens = this.tokens ?? (await this.readStoredTokens())
     await this.end({ isSignOut: true })
@@ -89,7 +89,7 @@ export class Session {
   }
 
   private setUser(user: CurrentUser): void {
-    // An equal user keeps its identity, so that nothing renders again.
+    // Structural sharing keeps the reference of an equal `user`, to avoid re-renders.
     this.user = replaceEqualDeep(this.user, user)
     writeJson(USER_KEY, user)
     this.changes.emit()

@@ -10,7 +10,7 @@ type Toast = {
 const changes = createEmitter()
 let currentToast: Toast | null = null
 
-/** Shows `toast` in place of the current one. */
+/** Replaces the current toast with `toast`. */
 export function showToast(toast: Toast): void {
   currentToast = toast
   changes.emit()

@@ -33,19 +33,16 @@ test.each([
   ["2027-01-08", "Today"],
   ["2027-01-12", "Tue, Jan 12"],
   ["2026-10-19", "Oct 19, 2026"],
-])("the day %s is named %s", (date, expected) => {
+])("the day %s is formatted as %s", (date, expected) => {
   expect(formatDay(date, NEW_YORK)).toBe(expected)
 })
 
 test.each([
   ["Pacific/Auckland", "Today, 7:00 PM"],
   [NEW_YORK, "Tomorrow, 1:00 AM"],
-])(
-  "an instant is shown by the calendar and clock of %s",
-  (timeZone, expected) => {
-    expect(formatDateTime("2027-01-09T06:00Z", timeZone)).toBe(expected)
-  }
-)
+])("an instant is formatted in the time zone %s", (timeZone, expected) => {
+  expect(formatDateTime("2027-01-09T06:00Z", timeZone)).toBe(expected)
+})
 
 test.each([
   ["2027-01-09T12:00Z", "2027-01-09T15:00Z", "Tomorrow, 7:00 – 10:00 AM"],
@@ -56,7 +53,7 @@ test.each([
     "2027-01-15T10:00Z",
     "Today, 11:00 PM – Fri, Jan 15, 5:00 AM",
   ],
-])("the window from %s to %s reads %s", (start, end, expected) => {
+])("the window from %s to %s is formatted as %s", (start, end, expected) => {
   expect(formatWindow({ start, end }, NEW_YORK)).toBe(expected)
 })
 

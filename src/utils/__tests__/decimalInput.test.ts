@@ -34,7 +34,7 @@ describe.each([".", ","])(
       }
     )
 
-    test("extra decimals are refused instead of rounded", () => {
+    test("extra decimals are rejected instead of rounded", () => {
       expect(parseDecimal("0.125")).toEqual({ error: "tooManyDecimals" })
     })
 

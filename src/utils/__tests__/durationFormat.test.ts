@@ -5,7 +5,7 @@ test.each([
   [240, "4 h"],
   [170, "2 h 50 min"],
   [-3, "0 min"],
-])("%i minutes read %s", (minutes, expected) => {
+])("%i minutes are formatted as %s", (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected)
 })
 
@@ -16,6 +16,6 @@ test.each([
   ["2026-11-24T12:00Z", "45 days ago"],
   ["2026-08-01T12:00Z", "5 months ago"],
   ["2018-12-01T12:00Z", "8 years ago"],
-])("%s was %s", (instant, expected) => {
+])("the time since %s is formatted as %s", (instant, expected) => {
   expect(formatTimeAgo(instant, new Date("2027-01-08T12:00Z"))).toBe(expected)
 })

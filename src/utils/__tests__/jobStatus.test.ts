@@ -6,7 +6,7 @@ const QUOTED_JOB = {
   waitsFor: "approver",
 }
 
-test("a quote asks the approver to act", () => {
+test("a quoted job's status prompts the approver to act", () => {
   expect(describeJobStatus(QUOTED_JOB, "approver")).toEqual({
     title: "Quote ready",
     detail: "Waiting for your approval",
@@ -15,7 +15,7 @@ test("a quote asks the approver to act", () => {
 })
 
 test.each(["requester", "vendor", "coordinator"])(
-  "a quote tells a %s who it waits for",
+  "a quoted job's status shows a %s who it waits for",
   (role) => {
     expect(describeJobStatus(QUOTED_JOB, role)).toMatchObject({
       detail: "Waiting for the restaurant's approver",
@@ -24,7 +24,7 @@ test.each(["requester", "vendor", "coordinator"])(
   }
 )
 
-test("a waived job is not called paid", () => {
+test("a waived job is not described as paid", () => {
   const job = { status: "paid", nextStep: "none", isNoCharge: true }
 
   expect(describeJobStatus(job, "approver").title).toBe("Closed, no charge")

@@ -32,13 +32,13 @@ test("equal rates form one set within a group, but not across groups", () => {
   expect(listCategoryIds(rateCards)).toEqual([["drain", "faucet"], ["fryer"]])
 })
 
-test("a service with another rate forms its own set", () => {
+test("a category with a different rate forms its own set", () => {
   const rateCards = [buildRateCard("drain"), buildRateCard("faucet", "90.00")]
 
   expect(listCategoryIds(rateCards)).toEqual([["drain"], ["faucet"]])
 })
 
-test("rates show cents only where they have any", () => {
+test("rates omit zero cents", () => {
   expect(formatRates(buildRateCard("drain"))).toBe(
     "$110/h · $165.50/h after hours · $75 trip"
   )

@@ -14,6 +14,6 @@ test.each([
   ["2026-12-01", "2026-12-31", "Dec 2026"],
   ["2026-07-01", "2026-12-31", "Jul – Dec 2026"],
   ["2026-08-01", "2027-01-31", "Aug 2026 – Jan 2027"],
-])("the range from %s to %s reads %s", (from, to, expected) => {
+])("the range from %s to %s is formatted as %s", (from, to, expected) => {
   expect(formatMonthRange({ from, to })).toBe(expected)
 })

@@ -2,7 +2,7 @@ import { listOpenWindows } from "utils/timeWindows"
 
 const NEW_YORK = "America/New_York"
 
-test("windows that have ended in the location's zone are left out", () => {
+test("windows that have ended in the location's time zone are omitted", () => {
   const ninePm = new Date("2027-01-09T02:00Z")
 
   const windows = listOpenWindows("2027-01-08", NEW_YORK, ninePm)

@@ -12,13 +12,13 @@ function getFirstMessage(schema, text) {
 
 afterEach(() => applyLanguage("en"))
 
-test("text of only spaces is missing", () => {
+test("whitespace-only text fails as required", () => {
   expect(getFirstMessage(createTextSchema({ max: 10 }), "  ")).toBe(
     "Fill this in."
   )
 })
 
-test("a message uses the language at the time of the check", () => {
+test("a message uses the language at validation time", () => {
   const schema = createTextSchema({ max: 10 })
 
   applyLanguage("es")

@@ -38,7 +38,7 @@ function renderSheet(selectedIds, props = {}) {
   return onChange
 }
 
-test("a group's row selects the rest of its services", async () => {
+test("a group's row selects its remaining categories", async () => {
   const onChange = renderSheet(["boiler", "sink"])
 
   await pressText("All of Plumbing")
@@ -54,7 +54,7 @@ test("a fully selected group's row clears only that group", async () => {
   expect(onChange).toHaveBeenCalledWith(["boiler"])
 })
 
-test("a search for a trade offers its whole group", async () => {
+test("a search for a group's name lists the whole group", async () => {
   renderSheet([])
 
   fireEvent.changeText(screen.getByRole("searchbox"), "plumb")
@@ -65,7 +65,7 @@ test("a search for a trade offers its whole group", async () => {
   expect(screen.getByText("All of Plumbing")).toBeOnTheScreen()
 })
 
-test("the service that matches the suggestion text is listed first", async () => {
+test("the category that matches suggestionText is listed first", async () => {
   renderSheet([], { isMultiple: false, suggestionText: "Basement boiler" })
 
   const [firstOption] = await screen.findAllByRole("radio")

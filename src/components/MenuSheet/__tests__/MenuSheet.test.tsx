@@ -4,7 +4,7 @@ import { pressText } from "test/interactions"
 import { renderComponent } from "test/renderComponent"
 import MenuSheet from "../MenuSheet"
 
-test("an item runs only after the menu has left the screen", async () => {
+test("an item's onPress runs only after the menu is dismissed", async () => {
   const item = { label: "Take a photo", icon: Camera, onPress: jest.fn() }
   const props = { title: "Photo", items: [item], onClose: jest.fn() }
   renderComponent(<MenuSheet isOpen {...props} />)

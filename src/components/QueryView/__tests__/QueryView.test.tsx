@@ -21,7 +21,7 @@ test("a query without data shows a skeleton", () => {
   expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen()
 })
 
-test("a failed query shows its reason", () => {
+test("a failed query shows its error message", () => {
   renderQuery({ error: new TimeoutError() })
 
   expect(screen.getByText(/took too long/)).toBeOnTheScreen()

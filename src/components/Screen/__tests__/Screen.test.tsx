@@ -12,7 +12,7 @@ function getScrollViewProps() {
   return screen.UNSAFE_getByType(KeyboardAwareScrollView).props
 }
 
-test("a focused field scrolls clear of the footer", () => {
+test("a focused field scrolls above the footer", () => {
   renderScreen()
 
   fireEvent(screen.getByText("Save"), "layout", {

@@ -30,7 +30,7 @@ export type SignUpForms = {
 }
 
 export function useSignUpForms(regions: Regions): SignUpForms {
-  // The time zone says where the phone is. Its region may be where it was bought.
+  // The time zone reflects the device's location. Its region setting may not.
   const country =
     findCountryByTimeZone(regions, getTimeZone()) ??
     findCountry(regions, getCountry())
@@ -55,7 +55,7 @@ export function useSignUpForms(regions: Regions): SignUpForms {
   }
 }
 
-/** Call this once every step has been validated. */
+/** Every form in `forms` must already be valid. */
 export function buildSignUpBody(
   forms: SignUpForms
 ): Schemas["SignUpInputRequest"] {

@@ -23,7 +23,7 @@ export default function AssignVendorScreen({
     (action) => action === "assign_vendor" || action === "unassign_vendor"
   )
 
-  // A corrected category has other vendors, so it clears the selection.
+  // A changed category has different matches, so the key resets the selection.
   if (job && isAssignable)
     return <AssignmentForm key={`${job.id}:${job.categoryId}`} job={job} />
 

@@ -20,7 +20,7 @@ export function describeAcceptance(match: VendorMatch): string {
   return i18n.t("coordinator:match.acceptance", { rate, duration })
 }
 
-/** Says why the vendor ranks low. Empty when nothing counts against it. */
+/** Describes what lowers the rank of `match`. Empty if nothing does. */
 export function describeDrawbacks(match: VendorMatch): string {
   return joinDetails([
     match.returnReason &&

@@ -6,13 +6,13 @@ import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import { describeReturn } from "../returnReason"
 
-/** Says why the job is in the queue, and for how long. */
+/** Describes why `job` is in the queue, and its waiting time at `now`. */
 export function describeQueueStatus(job: JobSummary, now: Date): string {
   if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
-    const minutesLeft = differenceInMinutes(job.acceptanceDeadline, now)
-    return minutesLeft > 0
+    const remainingMinutes = differenceInMinutes(job.acceptanceDeadline, now)
+    return remainingMinutes > 0
       ? i18n.t("coordinator:queue.timeToAccept", {
-          duration: formatDuration(minutesLeft),
+          duration: formatDuration(remainingMinutes),
         })
       : i18n.t("coordinator:queue.expiring")
   }

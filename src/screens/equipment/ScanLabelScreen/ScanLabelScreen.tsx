@@ -17,7 +17,7 @@ export default function ScanLabelScreen({
   const { status, requestPermission } = useCameraPermission()
 
   function handleLabelScan(equipmentId: string) {
-    // The camera keeps reporting the code while this screen slides away.
+    // The scanner keeps calling `onScan` during the screen's exit transition.
     if (navigation.isFocused())
       navigation.replace("RequestService", { equipmentId })
   }

@@ -6,7 +6,7 @@ const labelLinkSchema = z.object({
   params: z.object({ equipmentId: z.string().uuid() }),
 })
 
-/** Returns the equipment ID in a label's code, or undefined for any other code. */
+/** Returns the equipment ID in `text`, or undefined if it is not a label's link. */
 export function parseLabel(text: string): string | undefined {
   return labelLinkSchema.safeParse(parseLink(text)).data?.params.equipmentId
 }

@@ -7,8 +7,8 @@ type CameraPermission = {
 }
 
 /**
- * Asks on mount. It doesn't ask again on a return to the foreground, because on
- * Android the request itself causes one.
+ * Requests the permission on mount, but not on a return to the foreground,
+ * because on Android the request itself causes that transition.
  */
 export function useCameraPermission(): CameraPermission {
   const { permissions } = useDevice()

@@ -21,7 +21,7 @@ export default function JobDetailScreen({
   const tab = useJobTab({ route, navigation }, job)
   useMarkJobNotificationsRead(jobId)
 
-  // This comes first, because a former vendor still has the job in its cache.
+  // Checked before the data, because an unassigned vendor still has the job cached.
   if (error instanceof ApiError && error.status === 404) {
     return (
       <Screen header={<Header />}>

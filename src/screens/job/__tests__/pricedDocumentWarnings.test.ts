@@ -23,7 +23,7 @@ test.each([
     { aboveRateCardAmount: "45.00" },
     ["Rates above the agreed ones add $45.00"],
   ],
-])("an audit with %j reads %j", (fields, expected) => {
+])("an audit with %j is described as %j", (fields, expected) => {
   const findings = listAuditFindings({ ...CLEAN_AUDIT, ...fields }, "USD")
 
   expect(findings.map(({ text }) => text)).toEqual(expected)

@@ -9,7 +9,7 @@ import type {
 } from "services/api/spending"
 import { getMonthRange } from "utils/spendingPeriods"
 
-/** Returns the filters that list exactly the jobs behind a bar of the chart. */
+/** Returns the filters that match exactly the jobs summed in `month`. */
 export function getMonthJobFilters(
   { locationId }: SpendingFilters,
   month: MonthSpending
@@ -18,7 +18,7 @@ export function getMonthJobFilters(
   return { spentFrom: from, spentTo: to, locationId }
 }
 
-/** Returns the filters that list exactly the jobs behind a row of a breakdown. */
+/** Returns the filters that match exactly the jobs summed in a row of `dimension`. */
 export function getBreakdownJobFilters(
   { dateFrom, dateTo, locationId }: SpendingFilters,
   dimension: SpendingDimension,

@@ -28,7 +28,7 @@ export function useRequestDrafts(): RequestValues[] {
   return listRequestDrafts(useAppSelector((state) => state.workspace.drafts))
 }
 
-/** Saves each change to `form`, and says so when the user leaves without sending. */
+/** Saves each change to `form` as a draft, and shows a toast if one remains on exit. */
 export function useDraftAutosave(
   { getValues, subscribe }: UseFormReturn<RequestValues>,
   isEnabled: boolean

@@ -7,7 +7,10 @@ function getSentence(symptom: Symptom | null): string {
   return symptom ? i18n.t(`request:symptoms.${symptom}.sentence`) : ""
 }
 
-/** Swaps the previous symptom's sentence for the new one, and keeps typed text. */
+/**
+ * Replaces the previous symptom's sentence with that of `symptom`, and keeps
+ * typed text.
+ */
 export function setSymptom(
   form: UseFormReturn<RequestValues>,
   symptom: Symptom | null

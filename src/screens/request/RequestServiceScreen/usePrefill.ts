@@ -11,9 +11,9 @@ import { listRequestDrafts } from "./drafts"
 
 export type Prefill = {
   values: RequestValues
-  /** The restaurant that a coordinator is asking for. */
+  /** The organisation on whose behalf a coordinator creates the request. */
   orgId?: string
-  /** Why the unit that the route named isn't in `values`. */
+  /** Why the route's `equipmentId` is missing from `values`. */
   equipmentFailure?: "unknown" | "unavailable"
 }
 
@@ -47,7 +47,7 @@ function getInitialValues(
   )
 }
 
-/** Resolves `params` to the form's first values, once. Undefined while loading. */
+/** Resolves `params` to the form's initial values, once. Undefined while loading. */
 export function usePrefill(params: RequestServiceParams): Prefill | undefined {
   const runtime = useRuntime()
   const isCoordinator = useCurrentUser().role === "coordinator"

@@ -12,7 +12,7 @@ import { useRequestDraft } from "./drafts"
 
 type RequestSender = {
   sendRequest(request: RequestInput): Promise<void>
-  /** Set once the server or the queue has the request. */
+  /** Set once the request is sent or queued. */
   outcome?: Exclude<SendOutcome, { status: "rejected" }>
 }
 
@@ -28,7 +28,7 @@ export function useSendRequest(
   const [outcome, setOutcome] = useState<RequestSender["outcome"]>()
 
   function handleRejection(error: Error): void {
-    // Once the form is closed, the queue keeps the item with its reason.
+    // If the form has closed, the item stays in the outbox with its `refusalReason`.
     if (navigation.isFocused() && !isEditingQueuedItem) {
       saveDraft(form.getValues())
       outbox.withdrawItem(clientId)
@@ -50,7 +50,7 @@ export function useSendRequest(
   async function sendRequest(request: RequestInput): Promise<void> {
     Keyboard.dismiss()
     const pendingResult = outbox.sendRequest(request)
-    // The outbox has the request on disk from here on.
+    // The outbox has persisted the request by this point.
     clearDraft()
     const result = await pendingResult
     if (result.status === "rejected") handleRejection(result.error)

@@ -8,7 +8,7 @@ export type Hazard = "gas" | "fire"
 const NEGATED_PHRASE =
   /\b(no|not|without|dont|doesnt|isnt|wont|stopped|sin|ni)( any| see| hay| hace| sale| echa)? \w+( (or|o) \w+)?/g
 
-const HARMLESS_PHRASE =
+const FALSE_POSITIVE_PHRASE =
   /\b(fire[ -](alarm|door|exit|extinguisher|inspect|marshal|pit|sprinkler|suppression|system|up)|(wood|to).fire|smoke (alarm|detector)|(alarma|detector)\w* de (humo|incendio)|contra incendio)/g
 
 const GAS_PATTERNS = [
@@ -28,7 +28,7 @@ export function detectHazard(text: string): Hazard | null {
     .replace(/['’]/g, "")
     .replace(/ +/g, " ")
     .replace(NEGATED_PHRASE, ".")
-    .replace(HARMLESS_PHRASE, ".")
+    .replace(FALSE_POSITIVE_PHRASE, ".")
   if (GAS_PATTERNS.some((pattern) => pattern.test(statement))) return "gas"
   if (FIRE_PATTERNS.some((pattern) => pattern.test(statement))) return "fire"
   return null

@@ -14,7 +14,7 @@ type Triage = {
   urgency: Schemas["Urgency"]
 }
 
-/** Returns the safety advice that a request needs, and the urgency it is sent with. */
+/** Returns the hazard and the urgency of a request in `category`. */
 export function triageRequest(
   category: Category,
   { symptom, description, chosenUrgency }: RequestValues
@@ -27,7 +27,7 @@ export function triageRequest(
   function getDefaultUrgency(): Schemas["Urgency"] {
     const symptomUrgency = symptom && getGuidance(category).symptoms[symptom]
     if (symptomUrgency && !reportedHazard) return symptomUrgency
-    // A routine service's text often names the fire that it prevents.
+    // The description of preventive work often mentions fire without reporting one.
     if (!category.isRepair && hazard !== "gas") return "flexible"
     return hazard ? "emergency" : "within_48h"
   }

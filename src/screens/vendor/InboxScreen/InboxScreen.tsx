@@ -24,7 +24,7 @@ type SheetName = "callOut" | "reject"
 export default function InboxScreen() {
   const { t } = useTranslation("vendor")
   const { items, query } = useInboxItems()
-  // The sheets live here, because a card leaves the list while its sheet is open.
+  // The screen owns the sheets, because a card can unmount while its sheet is open.
   const [sheetJob, setSheetJob] = useState<JobSummary | null>(null)
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null)
 

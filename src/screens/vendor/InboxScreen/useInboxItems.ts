@@ -19,7 +19,7 @@ const OWN_STEPS: JobFilters = {
   ],
 }
 
-// Sent invoices are left to the Jobs tab.
+// Excludes sent invoices, which the Jobs tab lists.
 const RESTAURANT_STEPS: JobFilters = {
   ...NEW_JOBS,
   nextStep: [
@@ -36,7 +36,7 @@ export type InboxItem =
 
 type InboxItems = { items: InboxItem[]; query: QueryState<unknown> }
 
-/** Each group has its own query, so a new job is never behind a page of others. */
+/** Runs one query for each group, so that new jobs are always on a first page. */
 export function useInboxItems(): InboxItems {
   const groups = [
     { type: "newJob", heading: null, query: useJobs(NEW_JOBS) },

@@ -6,7 +6,7 @@ import { createWindow, isSameWindow } from "utils/timeWindows"
 export const MAX_SLOT_COUNT = 5
 
 const SUGGESTION_COUNT = 4
-/** Before lunch and between services, both at the standard rate. */
+/** Outside a kitchen's peak hours, and within the standard rate's hours. */
 const SUGGESTED_START_HOURS = [7, 15]
 const SUGGESTED_DAY_OFFSETS = [0, 1, 2]
 
@@ -19,7 +19,7 @@ function wasOffered(window: TimeWindow, appointments: TimeWindow[]): boolean {
   return appointments.some((appointment) => isSameWindow(appointment, window))
 }
 
-/** Adds `window` to `choices` unless it is there, and sets its selection. */
+/** Adds `window` to `choices` if it is absent, and sets its `isSelected`. */
 export function setSlotChoice(
   choices: readonly SlotChoice[],
   window: TimeWindow,
@@ -33,7 +33,7 @@ export function setSlotChoice(
   ].sort((first, second) => Date.parse(first.start) - Date.parse(second.start))
 }
 
-/** Starts from the times on offer, else from the preferred windows not yet tried. */
+/** Returns the open `appointments`, or else the `preferredWindows` not yet offered. */
 export function getInitialChoices({
   appointments,
   preferredWindows,
@@ -54,7 +54,7 @@ export function getInitialChoices({
   )
 }
 
-/** Adds the next quiet hours of a kitchen, unselected, unless a choice is selected. */
+/** Appends the next off-peak windows, unselected, unless one of `choices` is selected. */
 export function addSuggestions(
   choices: SlotChoice[],
   { appointments, location }: Pick<JobDetail, "appointments" | "location">

@@ -6,7 +6,7 @@ import { getZonedDate, type TimeWindow } from "utils/dates"
 export function groupVisitsByDay<
   Visit extends TimeWindow & { timezone: string },
 >(visits: readonly Visit[], now: Date): (string | Visit)[] {
-  // A visit that spans several nights stays under today until it ends.
+  // A multi-day visit in progress is grouped under the current day.
   const getListedTime = (visit: Visit) =>
     isWithinInterval(now, visit) ? now : new Date(visit.start)
   const sortedVisits = [...visits].sort(

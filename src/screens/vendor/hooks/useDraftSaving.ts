@@ -2,7 +2,7 @@ import type { DraftStore } from "hooks/useDraft"
 import { useEffect } from "react"
 import type { FieldValues, UseFormSubscribe } from "react-hook-form"
 
-/** Keeps a draft of a form while it differs from `initialValues`, with no re-render. */
+/** Saves the form's values to `draft` while they differ from `initialValues`. */
 export function useDraftSaving<Values extends FieldValues>(
   subscribe: UseFormSubscribe<Values>,
   draft: DraftStore<Values>,

@@ -49,7 +49,7 @@ test("a new job is inserted in order", () => {
   expect(listJobNumbers(list)).toEqual([5, 4, 3, 1])
 })
 
-test("a removed job leaves the list", () => {
+test("a removed job is deleted from the list", () => {
   const list = applyChanges(buildList([[3, 2], [1]]), { removedIds: ["job-2"] })
 
   expect(listJobNumbers(list)).toEqual([3, 1])

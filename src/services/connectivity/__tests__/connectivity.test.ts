@@ -34,7 +34,7 @@ async function startWatching({ isInternetReachable, fetchHealth }) {
   await jest.advanceTimersByTimeAsync(0)
 }
 
-test("the app is online when the API answers on a network without internet", async () => {
+test("the app is online when the API responds on a network without internet", async () => {
   await startWatching({
     isInternetReachable: false,
     fetchHealth: async () => ({

@@ -5,7 +5,7 @@ import type { CardFormProps } from "../types"
 
 const ALLOWED_ORIGINS = ["http://*", "https://*", `${APP_LINK_PREFIX}*`]
 
-/** Shows the provider's form, which opens a link to the app once a card is saved. */
+/** Loads `formUrl`, and calls `onComplete` when the page opens the app's deep link. */
 export default function CardForm({
   formUrl,
   onComplete,

@@ -5,7 +5,7 @@ import styles from "./styles"
 
 const SCAN_INTERVAL_MS = 1_500
 
-/** Needs the camera permission first. Reports a code repeatedly while it is in view. */
+/** Requires the camera permission. Calls `onScan` repeatedly while a code is visible. */
 export default function QrScanner({ onScan }: QrScannerProps): ReactNode {
   return (
     // The library exports Camera through React.lazy.

@@ -49,13 +49,13 @@ describe("stored files", () => {
     expect(await files.storeFile(file)).toMatch(/^upload-[\da-f-]{36}\.pdf$/)
   })
 
-  test("a stored name gives a file URI", () => {
+  test("a stored name resolves to a file URI", () => {
     expect(files.getStoredFileUri("upload-1.jpg")).toBe(
       "file:///documents/upload-1.jpg"
     )
   })
 
-  test("the list leaves out other libraries' files", async () => {
+  test("the list excludes other libraries' files", async () => {
     const storedName = await files.storeFile(PHOTO)
     fs.ls.mockResolvedValue(["mmkv", storedName])
 
@@ -109,7 +109,7 @@ describe("picking a document", () => {
     })
   })
 
-  test("fills in a missing name and type", async () => {
+  test("uses defaults for a missing name and type", async () => {
     pick.mockResolvedValue([
       { uri: "content://drive/1", name: null, type: null },
     ])

@@ -21,7 +21,7 @@ test("a taken photo resolves to the resized JPEG", async () => {
   })
 })
 
-test("a small photo labelled as JPEG is encoded again without scaling up", async () => {
+test("a small photo with a JPEG type is re-encoded without scaling up", async () => {
   launchImageLibrary.mockResolvedValue({ assets: [ASSET] })
 
   await photos.pickPhotos(6)

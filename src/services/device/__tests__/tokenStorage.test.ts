@@ -54,7 +54,7 @@ test("tokens are stored for this device only", async () => {
   expect(options.accessible).toBe("AccessibleAfterFirstUnlockThisDeviceOnly")
 })
 
-test("saving rejects when the keychain refuses", async () => {
+test("saving rejects when the keychain write fails", async () => {
   setGenericPassword.mockResolvedValue(false)
 
   await expect(tokenStorage.saveTokens(TOKENS)).rejects.toThrow("keychain")

@@ -3,7 +3,7 @@ import { resolveApiUrl } from "../apiUrl"
 import { links } from "../links"
 
 describe("the API address", () => {
-  test("loses a trailing slash", () => {
+  test("has its trailing slash removed", () => {
     expect(resolveApiUrl("https://api.example.com/")).toBe(
       "https://api.example.com"
     )

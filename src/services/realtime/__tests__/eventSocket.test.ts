@@ -74,7 +74,7 @@ test("the reconnect delay grows from 1 s to at most 60 s", async () => {
   expect(delays[9]).toBeLessThanOrEqual(60_000)
 })
 
-test("a failed attempt still asks for the missed changes", async () => {
+test("a failed attempt calls onResyncRequired", async () => {
   const { onResyncRequired } = await openSocket()
   await measureReconnectDelay()
   onResyncRequired.mockClear()
@@ -84,7 +84,7 @@ test("a failed attempt still asks for the missed changes", async () => {
   expect(onResyncRequired).toHaveBeenCalledTimes(1)
 })
 
-test("a socket that doesn't answer the heartbeat is replaced", async () => {
+test("a socket that misses a pong is replaced", async () => {
   await openSocket()
 
   await jest.advanceTimersByTimeAsync(3 * HEARTBEAT_INTERVAL_MS)
@@ -92,7 +92,7 @@ test("a socket that doesn't answer the heartbeat is replaced", async () => {
   expect(FakeWebSocket.instances).toHaveLength(2)
 })
 
-test("a socket that answers the heartbeat stays open", async () => {
+test("a socket that responds to pings stays open", async () => {
   await openSocket()
   const socket = getLastSocket()
   socket.send.mockImplementation(() =>

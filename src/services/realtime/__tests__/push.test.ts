@@ -1,7 +1,7 @@
 import { createFakeDevice } from "test/fakeDevice"
 import { askForPushPermission } from "../push"
 
-test("push permission is asked for only once", async () => {
+test("push permission is requested only once", async () => {
   const device = createFakeDevice()
 
   await askForPushPermission(device)
@@ -12,7 +12,7 @@ test("push permission is asked for only once", async () => {
   ])
 })
 
-test("a build without a push provider asks for no permission", async () => {
+test("a build without a push provider requests no permission", async () => {
   const device = createFakeDevice()
   device.push.getToken.mockResolvedValue(null)
 

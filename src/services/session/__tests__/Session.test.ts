@@ -12,7 +12,7 @@ function buildUnauthorizedResponse() {
   )
 }
 
-/** Answers 401 to any token but "fresh", and leaves a refresh to `handleRefresh`. */
+/** Returns 401 for any token but "fresh", and delegates a refresh to `handleRefresh`. */
 function mockServer(handleRefresh) {
   jest.spyOn(globalThis, "fetch").mockImplementation(async (request) => {
     if (request.url.endsWith("/auth/refresh")) return handleRefresh()
@@ -40,7 +40,7 @@ test("concurrent calls share one refresh", async () => {
   expect(handleRefresh).toHaveBeenCalledTimes(1)
 })
 
-test("a refused refresh ends the session", async () => {
+test("a rejected refresh ends the session", async () => {
   mockServer(buildUnauthorizedResponse)
   const { api, session } = await startSession()
 

@@ -17,7 +17,6 @@ function getYear(date: string): number {
   return Number(date.slice(0, 4))
 }
 
-/** Reaches any month in two taps: the year, then the month. */
 export default function MonthPicker({
   monthStart,
   minDate,

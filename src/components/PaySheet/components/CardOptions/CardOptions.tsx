@@ -11,7 +11,7 @@ import { formatCardExpiry, formatCardName } from "utils/cardFormat"
 type Props = {
   cards: readonly PaymentCard[]
   selectedCardId: string | undefined
-  /** Keeps the selection while a payment with it is unresolved. */
+  /** Disables the selection while a payment's outcome is unknown. */
   isLocked: boolean
   onSelect: (cardId: string) => void
   onAdd: () => void

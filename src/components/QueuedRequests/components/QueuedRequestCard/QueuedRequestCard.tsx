@@ -52,7 +52,7 @@ export default function QueuedRequestCard({ request }: Props) {
           onPress={() => callPhone(supportPhone)}
         />
       )}
-      {/* Online, a queued request may be on its way and can't be taken back. */}
+      {/* Online, a queued request may be in flight and can't be cancelled. */}
       {(isRejected || !isOnline) && (
         <QueuedItemActions
           item={request}

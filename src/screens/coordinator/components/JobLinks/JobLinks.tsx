@@ -12,7 +12,7 @@ const LINKS = [
   { segment: "past", icon: ClipboardCheck },
 ] as const
 
-/** Rows that open the current and past jobs of one restaurant or vendor. */
+/** Links to the current and past jobs that match `filters`. */
 export default function JobLinks({ filters }: { filters: JobFilters }) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()

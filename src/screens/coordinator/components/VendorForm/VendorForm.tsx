@@ -21,7 +21,7 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
   const { t } = useTranslation("coordinator")
   const form = useForm({
     resolver: zodResolver(vendorSchema),
-    // Saving a cached vendor's services would remove the rates of newer ones.
+    // Saving stale `categoryIds` would delete the rate cards of newer categories.
     values: {
       name: vendor?.name ?? "",
       categoryIds: vendor?.categoryIds ?? [],

@@ -13,7 +13,7 @@ type Props = {
   message?: string
 }
 
-/** States how far a total is from the approved quote's. */
+/** Shows the difference between a total and the approved quote's, from `comparison`. */
 export default function DifferenceNotice({
   comparison,
   currency,

@@ -13,7 +13,7 @@ import CallButton from "../CallButton/CallButton"
 
 type Props = { job: JobDetail }
 
-/** The other parties to the job, with the agreed rates and tap-to-call. */
+/** Lists the other parties to `job`, with the agreed rates and call buttons. */
 export default function JobContacts({ job }: Props) {
   const { t } = useTranslation("job")
   const { role, orgId } = useCurrentUser()

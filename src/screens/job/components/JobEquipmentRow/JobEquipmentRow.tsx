@@ -14,7 +14,7 @@ import ServiceRecordSheet from "../ServiceRecordSheet/ServiceRecordSheet"
 
 type Props = { job: JobDetail; equipment: Schemas["JobEquipment"] }
 
-/** Opens the unit's screen or, for its vendor, the part that a vendor may see. */
+/** Opens EquipmentDetail or, for the vendor of `job`, the service record. */
 export default function JobEquipmentRow({ job, equipment }: Props) {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
@@ -25,7 +25,7 @@ export default function JobEquipmentRow({ job, equipment }: Props) {
 
   function handlePress() {
     if (isVendor) sheet.open()
-    // Returns to the unit's screen if the job was opened from it.
+    // Pops back to EquipmentDetail if it is already in the stack.
     else
       navigation.navigate(
         "EquipmentDetail",

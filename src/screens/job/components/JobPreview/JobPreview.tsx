@@ -13,7 +13,7 @@ import StatusCard from "../StatusCard/StatusCard"
 
 type Props = { jobId: string; query: QueryState<unknown> }
 
-/** Shows what a list already knows about the job until its detail has loaded. */
+/** Renders the cached list row of `jobId` until `query` has loaded. */
 export default function JobPreview({ jobId, query }: Props) {
   const summary = useCachedJobSummary(jobId)
 

@@ -9,7 +9,7 @@ import styles from "./styles"
 type Props = { job: JobDetail }
 
 export default function MessagesTab({ job }: Props) {
-  // The keyboard covers the home indicator, so that padding slides behind it.
+  // The keyboard covers the home indicator, so it may cover that padding too.
   const coveredPadding = useBottomPadding() - spacing.md
 
   return (

@@ -2,7 +2,7 @@ import type { Message } from "services/api/messages"
 import type { Schemas } from "services/api/types"
 import type { QueuedMessage } from "services/outbox/types"
 
-/** More would push the last message out of view. The timeline has them all. */
+/** More events would scroll the last message out of view. The timeline lists all. */
 const MAX_CONSECUTIVE_EVENT_COUNT = 4
 
 export type ChatRow = { key: string; at: string } & (
@@ -21,12 +21,12 @@ type ChatContent = {
   userId: string
 }
 
-/** A message keeps its key when it goes from queued to sent. */
+/** Returns a key that is the same for a queued message and its sent copy. */
 function getMessageKey(authorId: string, clientId: string): string {
   return `${authorId}.${clientId}`
 }
 
-/** Returns the chat oldest first, with the queued messages at its end. */
+/** Returns the rows oldest first, followed by `queuedMessages`. */
 export function buildChatRows({
   messages,
   hasOlderMessages,
@@ -40,7 +40,7 @@ export function buildChatRows({
     at: message.sentAt,
     message,
   }))
-  // An older event waits for the page of messages around it.
+  // Events older than the loaded messages are omitted until their page loads.
   const oldestRow = hasOlderMessages ? sentRows.at(-1) : undefined
   const eventRows = events
     .map<ChatRow>((event, index) => ({
@@ -66,7 +66,7 @@ export function buildChatRows({
   return [...limitConsecutiveEvents(history), ...queuedRows]
 }
 
-/** Keeps the newest events of each run that no message interrupts. */
+/** Keeps the newest MAX_CONSECUTIVE_EVENT_COUNT of each run of events in `rows`. */
 function limitConsecutiveEvents(rows: ChatRow[]): ChatRow[] {
   return rows.filter((_row, index) => {
     const eventCount = rows

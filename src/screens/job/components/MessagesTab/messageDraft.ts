@@ -61,7 +61,7 @@ export function sendMessageDraft(
   updateMessageDraft(runtime, job.jobId, EMPTY_DRAFT)
 }
 
-/** Moves a refused message into its job's composer, ahead of what is typed there. */
+/** Removes the rejected `message` from the outbox and prepends it to its job's draft. */
 export function moveMessageToDraft(
   runtime: Runtime,
   message: QueuedMessage

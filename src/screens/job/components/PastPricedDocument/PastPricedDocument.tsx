@@ -14,7 +14,7 @@ type Props = {
   pricedDocument: Schemas["Quote"] | Schemas["Invoice"]
 }
 
-/** A quote or invoice that no longer applies, which opens to its lines. */
+/** A row for a superseded or rejected `pricedDocument`, which opens its lines. */
 export default function PastPricedDocument({ job, pricedDocument }: Props) {
   const { t } = useTranslation(["job", "common"])
   const [kind, rejectionReason] =

@@ -17,7 +17,7 @@ type Props = {
   currency: string
 }
 
-/** What differs from the approved quote, with each finding under its line. */
+/** Lists the changed lines of `comparison`, each with its `findings`. */
 export default function PricedDocumentChanges({
   comparison,
   findings = [],
@@ -27,7 +27,7 @@ export default function PricedDocumentChanges({
   const { lineChanges, taxDifference } = comparison
   const hasTaxChange = !Big(taxDifference).eq(0)
 
-  /** Pass undefined for the findings that concern no changed line. */
+  /** An undefined `change` selects the findings that refer to no changed line. */
   function listFindingTexts(
     change: Schemas["LineChange"] | undefined
   ): string[] {

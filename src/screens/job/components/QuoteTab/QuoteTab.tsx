@@ -22,7 +22,7 @@ export default function QuoteTab({ job }: Props) {
   const pendingQuote = quotes.find(({ status }) => status === "pending")
   const approvedQuote = quotes.find(({ status }) => status === "approved")
   const declinedQuote = quotes.find(({ status }) => status === "declined")
-  // After a declined change order, the approved quote still stands.
+  // After a declined change order, the approved quote still applies.
   const quote = pendingQuote ?? approvedQuote ?? declinedQuote
   const pastQuotes = quotes.filter((otherQuote) => otherQuote !== quote)
   const callOutSlot = job.appointments.find(

@@ -43,7 +43,7 @@ function getOutcome({
   return status === "missed" || status === "rescheduled" ? status : "withdrawn"
 }
 
-/** The time worked once the visit has started, otherwise the booked window. */
+/** Formats the time worked once `visit` has started, otherwise its booked window. */
 function formatVisitTime(visit: Visit, timeZone: string): string {
   const { startedAt, finishedAt } = visit
   if (!startedAt) return formatWindow(visit, timeZone)

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next"
 import styles from "./styles"
 
 type Props = {
-  /** The recommendation's title, which tells each card's buttons apart. */
+  /** The recommendation's title, which makes the buttons' accessibility labels unique. */
   title: string
   buttons: readonly (ButtonProps & { isEnabledOffline?: boolean })[]
   removal: Pick<ButtonProps, "label" | "onPress" | "isLoading">

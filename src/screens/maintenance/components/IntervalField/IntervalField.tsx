@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 
 const PRESET_DAYS = [7, 30, 90, 180, 365]
 
-/** Holds the text as typed. `intervalSchema` parses it on submit. */
+/** The field's value is the raw text. `intervalSchema` parses it on submit. */
 export default function IntervalField<Values extends FieldValues, Output>({
   control,
   name,

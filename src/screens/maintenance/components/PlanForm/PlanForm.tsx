@@ -17,7 +17,7 @@ import { getPlanValues, type PlanFields, planSchema } from "./schema"
 
 type Props = {
   locationId: string
-  /** The plan to edit. */
+  /** Undefined when creating a plan. */
   plan?: Plan
   onSave: (fields: PlanFields, callbacks: SaveCallbacks) => void
   isSaving: boolean

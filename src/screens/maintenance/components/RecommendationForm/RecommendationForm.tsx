@@ -27,7 +27,7 @@ const PRIORITIES = ["high", "medium", "low"] as const
 type Props = {
   locationId: string
   currency: string | undefined
-  /** The recommendation to edit. */
+  /** Undefined when creating a recommendation. */
   recommendation?: Recommendation
   onSave: (fields: RecommendationFields, callbacks: SaveCallbacks) => void
   isSaving: boolean

@@ -31,7 +31,7 @@ function isJobOnScreen(target: LinkTarget | null): boolean {
   )
 }
 
-/** Returns the latest notification or push for a few seconds, and its dismissal. */
+/** Returns the latest alert for DISPLAY_DURATION_MS, and a function that dismisses it. */
 export function useIncomingAlert(): [IncomingAlert | null, () => void] {
   const { api, device } = useRuntime()
   const [alert, setAlert] = useState<IncomingAlert | null>(null)
@@ -45,7 +45,7 @@ export function useIncomingAlert(): [IncomingAlert | null, () => void] {
     }
 
     async function handleNotification(notificationId: string): Promise<void> {
-      // After a failure, the notification is still listed behind the bell.
+      // After a failure, NotificationsScreen still lists the notification.
       const notification = await fetchNotification(api, notificationId).catch(
         () => null
       )

@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next"
 import type { RequestValues } from "screens/request/requestForm"
 import { formatWindow } from "utils/dateFormat"
 
-/** As many as the times that a vendor can offer. */
+/** Equals the maximum number of slots that a vendor can offer. */
 const MAX_WINDOW_COUNT = 5
 
 type Props = { control: Control<RequestValues>; timeZone: string }

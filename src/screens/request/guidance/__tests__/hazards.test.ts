@@ -39,6 +39,6 @@ test.each([
   "no huele a gas",
   "el detector de humo pita",
   "revisar el sistema contra incendios",
-])("%s is no hazard", (text) => {
+])("%s is not a hazard", (text) => {
   expect(detectHazard(text)).toBeNull()
 })

@@ -39,7 +39,7 @@ test("the user's urgency overrides the symptom's", () => {
   expect(triageValues(WALK_IN, values).urgency).toBe("flexible")
 })
 
-test("a routine service stays flexible when its text mentions fire", () => {
+test("a non-repair category stays flexible when the description mentions fire", () => {
   const values = { description: "Grease build-up is a fire risk." }
 
   expect(triageValues(HOOD_CLEANING, values).urgency).toBe("flexible")

@@ -13,7 +13,7 @@ function listSelectedYears(preferredYears, appointments = []) {
     .map((choice) => new Date(choice.start).getUTCFullYear())
 }
 
-test("the preferred windows that lie ahead start selected", () => {
+test("future preferred windows are initially selected", () => {
   expect(listSelectedYears([2001, 2101, 2102])).toEqual([2101, 2102])
 })
 
@@ -23,7 +23,7 @@ test("at most 5 windows start selected", () => {
   )
 })
 
-test("a window that was already turned down starts unselected", () => {
+test("a previously declined window is initially unselected", () => {
   expect(
     listSelectedYears(
       [2101, 2102],
@@ -32,7 +32,7 @@ test("a window that was already turned down starts unselected", () => {
   ).toEqual([2102])
 })
 
-test("a standing offer is the starting point", () => {
+test("the currently offered slots are the initial choices", () => {
   expect(
     listSelectedYears([2101], [{ ...buildWindow(2103), stage: "offered" }])
   ).toEqual([2103])
@@ -43,7 +43,7 @@ describe("suggestions", () => {
 
   afterEach(() => jest.useRealTimers())
 
-  test("are the next four quiet windows at the location", () => {
+  test("are the next four off-peak windows at the location", () => {
     jest.useFakeTimers({ now: new Date("2027-01-11T10:00:00-05:00") })
 
     const choices = addSuggestions([], job)
@@ -67,7 +67,7 @@ describe("suggestions", () => {
     expect(choices).not.toContainEqual(offeredWindow)
   })
 
-  test("are left out when a window is already selected", () => {
+  test("are omitted when a window is already selected", () => {
     const choices = [
       { ...buildWindow(2101), isPreferred: true, isSelected: true },
     ]

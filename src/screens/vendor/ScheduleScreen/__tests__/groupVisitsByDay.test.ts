@@ -21,7 +21,7 @@ test("visits are grouped by the location's day", () => {
   ])
 })
 
-test("a week of nights that has begun is listed today", () => {
+test("a multi-day visit in progress is grouped under today", () => {
   const week = buildVisit("2027-01-09T04:00:00Z", "2027-01-15T10:00:00Z")
   const overdue = buildVisit("2027-01-10T14:00:00Z", "2027-01-10T17:00:00Z")
 

@@ -5,7 +5,7 @@ import { formatMoney } from "utils/numberFormat"
 
 type Props = { total: string; approvedTotal: string; currency: string }
 
-/** Compares the total being edited with the approved quote. */
+/** Shows the difference between `total` and `approvedTotal`. */
 export default function ApprovedTotalNotice({
   total,
   approvedTotal,

@@ -18,7 +18,7 @@ const valuesSchema = z.object({
 
 export type TimeOfDay = z.infer<typeof timeSchema>
 
-/** A start and an end as the location's clock shows them. */
+/** A start and an end in the location's time zone. */
 export type PeriodValues = z.infer<typeof valuesSchema>
 
 export function getPeriodValues(

@@ -42,7 +42,6 @@ type Props = {
   renderTotalNotice: (total: string) => ReactNode
 }
 
-/** The editor of a quote or an invoice. */
 export default function PricedDocumentEditor({
   job,
   title,
@@ -82,7 +81,7 @@ export default function PricedDocumentEditor({
   }
 
   function handleError(error: Error) {
-    // An earlier version arrived after all, so the next Send is a revision of it.
+    // The server already has this `clientId`, so the next submit is a revision.
     if (error instanceof ApiError && error.code === "client_id_conflict") {
       form.setValue("clientId", createUuid())
     }

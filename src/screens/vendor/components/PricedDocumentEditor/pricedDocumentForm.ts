@@ -19,7 +19,7 @@ export const lineSchema = z.object({
   isAfterHours: z.boolean(),
 })
 
-// `clientId` is part of the draft, so sending it again never makes a second bill.
+// `clientId` is stored in the draft, so that a resubmission is idempotent.
 export const pricedDocumentSchema = z.object({
   clientId: z.string(),
   lines: z.array(lineSchema),
@@ -69,7 +69,7 @@ export function getAgreedRate(
   return isAfterHours ? rateCard?.afterHoursRate : rateCard?.hourlyRate
 }
 
-/** The typed price minus the agreed rate, for a line that has both. */
+/** Returns the price of `line` minus its rate in `rateCard`, if both exist. */
 export function getRateDifference(
   line: LineValues,
   rateCard: RateCard

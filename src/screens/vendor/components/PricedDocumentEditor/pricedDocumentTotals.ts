@@ -2,7 +2,7 @@
 import Big from "big.js"
 import { parseDecimal } from "utils/decimalInput"
 
-/** A line's numbers as they are typed. Text that is no number counts as 0. */
+/** A line's raw input. Text that does not parse as a number counts as 0. */
 type TypedLine = { qty: string; unitPrice: string }
 
 type Totals = {

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import SettingRow from "../SettingRow/SettingRow"
 
-/** What the user's role manages. */
+/** The settings rows that are specific to the user's role. */
 export default function RoleSection() {
   const { t } = useTranslation(["account", "maintenance"])
   const { navigate } = useRootNavigation()

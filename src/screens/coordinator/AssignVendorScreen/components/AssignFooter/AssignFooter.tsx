@@ -19,7 +19,7 @@ export default function AssignFooter({ job, match }: Props) {
   const assign = useAssignVendor(job.id)
   const reassign = useReassignVendor(job.id, { showsErrorInline: true })
   const reasonSheet = useDisclosure()
-  // The job and its matches change under the open sheet while it reassigns.
+  // A snapshot, since the job and its matches change during the reassignment.
   const [change, setChange] = useState({ from: "", to: "", vendorId: "" })
 
   function handleAssigned({ vendor }: JobDetail) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native"
 
 export default StyleSheet.create({
-  // The buttons in the last row bring their own touch padding.
+  // The buttons in the last row include their own padding.
   card: { paddingBottom: 0 },
 })

@@ -10,7 +10,7 @@ import { formatMonthRange, getPeriodRange } from "utils/spendingPeriods"
 
 const PERIODS = ["lastMonth", "thisYear", "lastYear"] as const
 
-/** Shares every restaurant's approved and paid invoices, to settle with vendors. */
+/** Exports every organisation's approved and paid invoices, for vendor settlement. */
 export default function ExportInvoicesButton() {
   const { t } = useTranslation(["coordinator", "payments"])
   const menu = useDisclosure()

@@ -8,7 +8,7 @@ import { useOrganisationSummaries } from "services/api/organisationSummaries"
 
 type Props = { isOpen: boolean; onClose: () => void }
 
-/** Asks which restaurant is calling, then opens a request on its behalf. */
+/** Selects an organisation, then opens the request form on its behalf. */
 export default function PhoneRequestSheet({ isOpen, onClose }: Props) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()

@@ -15,7 +15,7 @@ export const ratesSchema = z.object({
   currency: createChoiceSchema(),
 })
 
-/** Starts from the cards of `editedIds`, or else from the services without rates. */
+/** Returns the rates of `editedIds`, or else selects `vendor`'s unpriced categories. */
 export function getInitialRates(
   vendor: Vendor,
   rateCards: RateCard[],

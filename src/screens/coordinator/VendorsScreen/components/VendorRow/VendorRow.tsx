@@ -8,7 +8,7 @@ import type { Vendor } from "services/api/vendors"
 import { groupCategories } from "utils/categorySearch"
 import { joinDetails } from "utils/text"
 
-const MAX_TRADE_COUNT = 2
+const MAX_GROUP_COUNT = 2
 
 export default function VendorRow({ vendor }: { vendor: Vendor }) {
   const { t } = useTranslation("coordinator")
@@ -17,9 +17,9 @@ export default function VendorRow({ vendor }: { vendor: Vendor }) {
   const groups = groupCategories(
     categories.filter(({ id }) => vendor.categoryIds.includes(id))
   )
-  const trades = groups.slice(0, MAX_TRADE_COUNT).map(({ name }) => name)
-  if (groups.length > MAX_TRADE_COUNT)
-    trades.push(`+${groups.length - MAX_TRADE_COUNT}`)
+  const groupNames = groups.slice(0, MAX_GROUP_COUNT).map(({ name }) => name)
+  if (groups.length > MAX_GROUP_COUNT)
+    groupNames.push(`+${groups.length - MAX_GROUP_COUNT}`)
 
   return (
     <ListRow
@@ -28,7 +28,7 @@ export default function VendorRow({ vendor }: { vendor: Vendor }) {
         vendor.active && vendor.userCount === 0 ? t("match.noUsers") : undefined
       }
       statusColor="warning"
-      subtitle={joinDetails([trades.join(", "), describeRating(vendor)])}
+      subtitle={joinDetails([groupNames.join(", "), describeRating(vendor)])}
       leading={
         <Avatar
           name={vendor.name}

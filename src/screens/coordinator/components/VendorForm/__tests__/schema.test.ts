@@ -4,7 +4,7 @@ test.each([
   "07030, 10013, 10014,",
   "07030\n10013\r\n10014",
   "07030 10013 10014",
-])("%j is read as three postcodes", (text) => {
+])("%j is parsed as three postcodes", (text) => {
   expect(serviceAreaSchema.parse(text)).toEqual(["07030", "10013", "10014"])
 })
 

@@ -76,7 +76,7 @@ test("a chat of 5,000 messages mounts under 60 rows", async () => {
   expect(listTexts(/^Text/).length).toBeLessThan(60)
 })
 
-test("a keystroke renders no message again", async () => {
+test("a keystroke re-renders no message", async () => {
   renderChat([buildPage(0, 5)])
   await screen.findByText("Text 4")
   const renderCount = jest.mocked(ChatRowView).mock.calls.length

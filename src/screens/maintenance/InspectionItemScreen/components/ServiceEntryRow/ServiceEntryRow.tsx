@@ -14,7 +14,7 @@ import styles from "./styles"
 
 type Props = {
   entry: ServiceEntry
-  /** Offered for a service that was done outside Pilotlight. */
+  /** Available only for an external service entry. */
   onRemove?: (entry: ServiceEntry) => void
 }
 

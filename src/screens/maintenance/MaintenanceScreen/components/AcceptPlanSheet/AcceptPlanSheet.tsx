@@ -14,7 +14,7 @@ import { addDaysToDate, getToday } from "utils/dates"
 import { describeTerms } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
 
-/** Time enough for the vendor to quote and to offer a slot. */
+/** Allows time for the vendor to quote and to offer a slot. */
 const DEFAULT_NOTICE_DAYS = 7
 
 type Props = SheetVisibilityProps & { recommendation: Recommendation }

@@ -19,7 +19,7 @@ import NoEquipment from "./components/NoEquipment/NoEquipment"
 import { buildListItems, type ListItem } from "./listItems"
 import styles from "./styles"
 
-/** A restaurant's equipment by location. It scrolls by itself. */
+/** An organisation's equipment, grouped by location, in its own scrollable list. */
 export default function EquipmentList() {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()

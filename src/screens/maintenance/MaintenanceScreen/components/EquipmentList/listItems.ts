@@ -7,7 +7,7 @@ export type ListItem = { key: string } & (
   | { kind: "placeholder" }
 )
 
-/** Puts each unit under its location, and a placeholder under an empty one. */
+/** Groups `equipmentList` by `locations`, with a placeholder for an empty location. */
 export function buildListItems(
   locations: Location[],
   equipmentList: Equipment[]

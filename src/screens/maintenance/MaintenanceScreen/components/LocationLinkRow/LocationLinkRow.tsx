@@ -17,7 +17,7 @@ type Props = {
   onOpen: (params: { locationId: string }) => void
 }
 
-/** Opens one location's screen, and first asks which when there are several. */
+/** Calls `onOpen` for a location, after a picker if `summaries` has several. */
 export default function LocationLinkRow({
   title,
   icon,
@@ -29,8 +29,8 @@ export default function LocationLinkRow({
   const overview = describeLocations(summaries)
 
   function handlePress() {
-    const [first, ...others] = summaries
-    if (first && others.length === 0) {
+    const [first, ...otherSummaries] = summaries
+    if (first && otherSummaries.length === 0) {
       onOpen({ locationId: first.locationId })
     } else {
       sheet.open()

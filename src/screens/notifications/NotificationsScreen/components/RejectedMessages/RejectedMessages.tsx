@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 import { useRejectedMessages } from "services/outbox/useOutboxItems"
 import styles from "./styles"
 
-/** Lists the refused messages of all jobs, including jobs that no longer open. */
+/** Lists the rejected messages of all jobs, including inaccessible ones. */
 export default function RejectedMessages() {
   const { t } = useTranslation("messaging")
   const navigation = useRootNavigation()
@@ -28,7 +28,8 @@ export default function RejectedMessages() {
           </AppText>
           <QueuedItemActions
             item={message}
-            // The message stays queued, because its job may no longer open.
+            // The message stays queued, because the user may have lost access
+            // to its job.
             onEdit={() =>
               navigation.navigate("JobDetail", {
                 jobId: message.jobId,

@@ -7,7 +7,7 @@ import { joinDetails } from "utils/text"
 
 type Props = {
   invoice: PayableInvoice | Receipt
-  /** A line under the job's number and title. */
+  /** Rendered under the job's number and title. */
   detail: string
   onPress: () => void
 }

@@ -22,7 +22,7 @@ type Props = {
   onSelect: (month: MonthSpending) => void
 }
 
-/** Scrolls sideways when its bars would be too narrow to tap. */
+/** Scrolls horizontally if the bars of `months` would be narrower than a touch target. */
 export default function MonthChart({ months, currency, onSelect }: Props) {
   const scrollViewRef = useRef<ScrollView>(null)
   const highestTotal = Math.max(1, ...months.map(({ total }) => Number(total)))

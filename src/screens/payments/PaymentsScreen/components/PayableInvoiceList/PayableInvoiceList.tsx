@@ -23,7 +23,7 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
   const query = usePayableInvoices()
   const paySheet = useDisclosure()
   const [selectedJobId, setSelectedJobId] = useState<string>()
-  // Loaded now, so that the sheet opens with a card already selected.
+  // Prefetches the cards, so that `PaySheet` opens with one selected.
   useCards()
 
   const payable = query.data

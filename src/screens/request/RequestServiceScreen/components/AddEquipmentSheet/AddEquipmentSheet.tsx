@@ -19,7 +19,7 @@ type Props = {
   onClose: () => void
   locationId: string
   suggestedCategoryId?: string
-  /** Runs once the sheet has left the screen. */
+  /** Called after the sheet is dismissed. */
   onAdded: (equipment: Equipment) => void
 }
 

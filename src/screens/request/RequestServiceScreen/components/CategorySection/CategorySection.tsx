@@ -22,7 +22,7 @@ function isSpecific(category: Category): boolean {
   return category.slug !== FALLBACK_SLUG
 }
 
-/** Lists search results, one group or all groups, and always "Something else". */
+/** Lists `matches`, the categories of `group` or all groups, then "Something else". */
 export default function CategorySection({
   categories,
   query,

@@ -16,7 +16,7 @@ import EquipmentSection from "../EquipmentSection/EquipmentSection"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import CategorySection from "../CategorySection/CategorySection"
 
-/** A search of this many words describes the problem, and is not typed again. */
+/** A search text with at least this many words prefills the description. */
 const MIN_DESCRIPTION_WORD_COUNT = 3
 
 export type CategoryChoice = {
@@ -80,7 +80,8 @@ export default function CategoryStep({
 
   return (
     <StepScreen
-      // Each group slides in as a page of its own, scrolled to the top.
+      // Remounts for each group, which restarts the animation and resets the
+      // scroll offset.
       key={page.group}
       stepNumber={1}
       stepCount={2}

@@ -5,7 +5,7 @@ import DraftRow from "../DraftRow/DraftRow"
 
 type Props = { locations: Location[]; currentClientId: string }
 
-/** The user's other unsent drafts for `locations`. */
+/** Lists the request drafts for `locations`, except that of `currentClientId`. */
 export default function DraftList({ locations, currentClientId }: Props) {
   const rows = useRequestDrafts().flatMap((draft) => {
     const location = locations.find(({ id }) => id === draft.locationId)

@@ -14,7 +14,7 @@ import type { Equipment } from "services/api/equipment"
 import type { Location } from "services/api/locations"
 import AddEquipmentSheet from "../AddEquipmentSheet/AddEquipmentSheet"
 
-/** Keeps the services in view under a long equipment list. */
+/** Keeps the categories visible under a long equipment list. */
 const COLLAPSED_ROW_COUNT = 4
 
 type Props = {

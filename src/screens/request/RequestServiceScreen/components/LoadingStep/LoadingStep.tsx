@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next"
 import { sizes } from "styles/theme"
 
 type Props = {
-  /** The query that the form can't open without, for its failed state. */
+  /** The query that blocks the form. Its error is rendered here. */
   query?: QueryState<unknown>
 }
 

@@ -5,7 +5,7 @@ import PrefilledRequest from "../PrefilledRequest/PrefilledRequest"
 
 type Props = { jobId: string; params: RequestServiceParams }
 
-/** "Request again": starts from a past job, without its photos, times or urgency. */
+/** Prefills a request from the job `jobId`, except for its photos, times and urgency. */
 export default function PastJobRequest({ jobId, params }: Props) {
   const job = useJob(jobId)
   if (!job.data) return <LoadingStep query={job} />

@@ -18,7 +18,7 @@ export default function PrefilledRequest({ params }: Props) {
   if (!prefill) return <LoadingStep />
   if (user.orgId || prefill.orgId)
     return <RequestLoader params={params} prefill={prefill} />
-  // Anyone can open a label's link, a vendor too.
+  // Any role can open a label's link, including a vendor.
   return (
     <Screen header={<Header title={t("title")} />}>
       <EmptyState

@@ -12,7 +12,7 @@ import { useCurrentUser } from "services/session/useCurrentUser"
 
 type Props = { clientId: string }
 
-/** Follows a queued request for as long as the user stays on this screen. */
+/** Shows the delivery state of the outbox item `clientId`. */
 export default function QueuedView({ clientId }: Props) {
   const { t } = useTranslation(["request", "common"])
   const navigation = useRootNavigation()

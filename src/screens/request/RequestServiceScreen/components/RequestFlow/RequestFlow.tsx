@@ -52,12 +52,12 @@ export default function RequestFlow({
   const location = locations.find(({ id }) => id === locationId)
   const category = categories.find(({ id }) => id === categoryId)
   const { equipmentFailure } = prefill
-  // An earlier step shows instead for as long as its answer is missing.
+  // An earlier step is rendered instead while its value is missing.
   const [step, setStep] = useState<Step>({
     name: equipmentFailure ? "category" : "details",
   })
 
-  // A refused request stays in the queue while it is edited, so it has no draft.
+  // A rejected request stays in the outbox while it is edited, so it has no draft.
   const isEditingQueuedItem = params.queuedClientId === prefill.values.clientId
   useDraftAutosave(form, !isEditingQueuedItem)
   const { sendRequest, outcome } = useSendRequest(form, isEditingQueuedItem)

@@ -8,7 +8,7 @@ import RequestFlow from "../RequestFlow/RequestFlow"
 
 type Props = { params: RequestServiceParams; prefill: Prefill }
 
-/** Loads the locations and services, and picks the location where it is evident. */
+/** Loads the locations and categories, and selects the location if it is unambiguous. */
 export default function RequestLoader({ params, prefill }: Props) {
   const locations = useLocations({ orgId: prefill.orgId })
   const categories = useCategories()

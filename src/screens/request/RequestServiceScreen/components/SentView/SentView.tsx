@@ -14,7 +14,7 @@ const DISPLAY_DURATION_MS = 1400
 
 type Props = { job: JobDetail }
 
-/** Confirms the request for a moment, then replaces the form with its job. */
+/** Shows a confirmation for DISPLAY_DURATION_MS, then replaces the form with `job`. */
 export default function SentView({ job }: Props) {
   const { t } = useTranslation("request")
   const navigation = useRootNavigation()

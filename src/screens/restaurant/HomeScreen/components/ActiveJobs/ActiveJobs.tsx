@@ -23,7 +23,7 @@ export default function ActiveJobs({ groups, locationId }: Props) {
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
 
-  function needsUser(group: JobGroup): boolean {
+  function isAwaitingUser(group: JobGroup): boolean {
     return group.jobs.some((job) => isWaitingFor(job, role))
   }
 
@@ -65,8 +65,8 @@ export default function ActiveJobs({ groups, locationId }: Props) {
         onPress: () => navigation.navigate("Tabs", { screen: "Jobs" }),
       }}
     >
-      {groups.filter(needsUser).map(renderGroup)}
-      {groups.filter((group) => !needsUser(group)).map(renderGroup)}
+      {groups.filter(isAwaitingUser).map(renderGroup)}
+      {groups.filter((group) => !isAwaitingUser(group)).map(renderGroup)}
     </Section>
   )
 }

@@ -10,7 +10,7 @@ import { joinDetails } from "utils/text"
 
 type Props = { recommendations: readonly Recommendation[] }
 
-/** Home's section, which is left out when there are none. */
+/** Renders nothing if `recommendations` is empty. */
 export default function NewRecommendations({ recommendations }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
   const navigation = useRootNavigation()

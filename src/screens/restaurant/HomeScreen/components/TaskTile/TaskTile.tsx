@@ -10,7 +10,7 @@ type Props = {
   count: number
   label: string
   caption: string
-  /** Draws one full-width line. */
+  /** Renders one full-width row. */
   isCompact: boolean
   onPress: () => void
 }

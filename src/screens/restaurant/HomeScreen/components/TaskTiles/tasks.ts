@@ -23,12 +23,12 @@ export type Task = {
   name: (typeof TASK_KINDS)[number]["name"]
   nextSteps: Schemas["NextStep"][]
   jobCount: number
-  /** Null when the decision is not about money. */
+  /** Null for a task without an amount. */
   total: string | null
   firstJob: JobSummary
 }
 
-/** Returns the decisions that wait for `role`. */
+/** Returns the tasks in `groups` that `role` can act on. */
 export function listTasks(
   groups: Schemas["JobGroup"][],
   role: Schemas["Role"]

@@ -29,7 +29,7 @@ export default function VisitReportForm({ job }: Props) {
   const { t } = useTranslation("vendor")
   const navigation = useRootNavigation()
   const report = useSendVisitReport(job.id)
-  // A draft left from an earlier visit must not fill in the return visit's report.
+  // The draft key includes the visit, so a return visit starts with an empty report.
   const [visitId] = useState(
     job.appointments.find(({ stage }) => stage === "started")?.id
   )

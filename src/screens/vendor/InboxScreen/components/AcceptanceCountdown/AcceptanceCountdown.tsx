@@ -11,7 +11,7 @@ type Props = { deadline: string }
 
 export default function AcceptanceCountdown({ deadline }: Props) {
   const { t } = useTranslation("vendor")
-  const minutesLeft = differenceInMinutes(deadline, useNow(), {
+  const remainingMinutes = differenceInMinutes(deadline, useNow(), {
     roundingMethod: "ceil",
   })
 
@@ -19,10 +19,10 @@ export default function AcceptanceCountdown({ deadline }: Props) {
     <IconText
       icon={Timer}
       variant="label"
-      color={minutesLeft <= URGENT_MINUTES ? "accent" : "warning"}
+      color={remainingMinutes <= URGENT_MINUTES ? "accent" : "warning"}
       text={
-        minutesLeft > 0
-          ? t("inbox.timeLeft", { duration: formatDuration(minutesLeft) })
+        remainingMinutes > 0
+          ? t("inbox.timeLeft", { duration: formatDuration(remainingMinutes) })
           : t("inbox.timeIsUp")
       }
     />

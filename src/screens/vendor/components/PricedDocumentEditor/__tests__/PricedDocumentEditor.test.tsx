@@ -118,7 +118,7 @@ test("Send opens the first incomplete line instead of sending", async () => {
   expect(mutate).not.toHaveBeenCalled()
 })
 
-test("a removed line can be brought back", async () => {
+test("a removed line can be restored", async () => {
   renderEditor([LABOUR, PART])
   await pressLabel("Remove line")
   await screen.findByText("Send $88.00")

@@ -12,8 +12,9 @@ type ScrollProps = {
 }
 
 /**
- * Scrolls to the end when the user sends a message, and stays there when the
- * keyboard or the composer takes height. FlashList itself follows only new rows.
+ * Scrolls to the end when `lastQueuedId` changes, and stays there when the
+ * keyboard or the composer shrinks the list. FlashList itself scrolls only for
+ * new rows.
  */
 export function useScrollToEnd(lastQueuedId: string | undefined): ScrollProps {
   const ref = useRef<FlashListRef<ChatRow>>(null)

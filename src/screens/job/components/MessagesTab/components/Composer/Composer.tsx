@@ -32,7 +32,7 @@ export default function Composer({ jobId, jobNumber }: Props) {
     onPick: (pickedPhotos) =>
       updateDraft({ photos: [...photos, ...pickedPhotos] }),
   })
-  // `maxLength` would cut pasted text silently. The server counts code points.
+  // `maxLength` would truncate pasted text silently. The server counts code points.
   const excessLength = [...text.trim()].length - MAX_TEXT_LENGTH
   const isEmpty = text.trim() === "" && photos.length === 0
 

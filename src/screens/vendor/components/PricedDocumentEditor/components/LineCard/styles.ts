@@ -3,7 +3,7 @@ import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
   title: { flex: 1 },
-  // The touch target overhangs, so the heading keeps the height of its text.
+  // The negative margin keeps the touch target from increasing the heading's height.
   removeButton: {
     marginVertical: -spacing.md,
     marginLeft: -spacing.sm,

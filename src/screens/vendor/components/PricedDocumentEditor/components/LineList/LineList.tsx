@@ -22,7 +22,7 @@ import styles from "./styles"
 type Props = {
   form: PricedDocumentForm
   job: JobDetail
-  /** The line whose fields are shown. Every other line is a row. */
+  /** The index of the expanded line. Every other line is collapsed to a row. */
   openIndex: number | null
   onOpen: (index: number | null) => void
 }

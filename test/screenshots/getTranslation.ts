@@ -11,7 +11,7 @@ i18n.init({
 })
 
 /** Returns the app's text for `key`, such as "common:retry", in the project's language. */
-export function translate(key: string, values: object = {}): string {
+export function getTranslation(key: string, values: object = {}): string {
   return i18n.t(key, {
     ...values,
     defaultValue: key,
