@@ -9,7 +9,7 @@ from apps.common import publishing
 
 @pytest.fixture(autouse=True, scope="session")
 def isolate_data_directory(tmp_path_factory):
-    """Keep the fake gateway's test records apart from the development ones."""
+    """Take DATA_DIRECTORY from `tmp_path_factory`, apart from development data."""
     with override_settings(DATA_DIRECTORY=tmp_path_factory.mktemp("data")):
         yield
 
@@ -28,7 +28,7 @@ def reset_circuit_breaker(monkeypatch):
 
 @pytest.fixture(scope="session")
 def django_db_setup(django_db_setup, django_db_blocker):
-    """Restore the catalogue after the flush that ends each transactional test."""
+    """Extend `django_db_setup` to restore the catalog after each database flush."""
     with django_db_blocker.unblock():
         categories = list(ServiceCategory.objects.all())
 

@@ -9,7 +9,7 @@ MMAP_THRESHOLD_BYTES = 1024 * 1024
 def configure_allocator() -> None:
     """Make glibc return large blocks to the system as soon as they are freed.
 
-    By default each thread keeps those of its last password hash or photo, so a
+    By default each thread retains the blocks of its last password hash or photo, so a
     process that needs 460 MB at its peak grows to 800 MB.
     """
     if platform.libc_ver()[0] == "glibc":

@@ -10,7 +10,7 @@ from config.allocator import configure_allocator
 configure_allocator()
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-# Turns on the database pool in the production settings.
+# Enables the database pool in the production settings.
 os.environ["IS_ASGI_PROCESS"] = "true"
 
 # Loads the apps, so it must run before the imports that use their models.

@@ -24,5 +24,5 @@ def attach_request_id(headers: dict[str, Any], **kwargs: Any) -> None:
 
 @signals.task_prerun.connect
 def restore_request_id(task_id: str, task: Any, **kwargs: Any) -> None:
-    """Log a task under the ID of the request that sent it, or else under its own."""
+    """Log `task` under the ID of the request that sent it, or else under `task_id`."""
     current_request_id.set(task.request.get("request_id") or task_id)

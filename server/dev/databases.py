@@ -7,7 +7,7 @@ from psycopg.sql import SQL, Identifier
 
 
 def connect_to_server() -> psycopg.Connection:
-    """Connect to the `postgres` database, since ours may not exist yet."""
+    """Connect to the `postgres` database, since the project's may not exist yet."""
     parameters = {**connection.get_connection_params(), "dbname": "postgres"}
     try:
         return psycopg.connect(**parameters, autocommit=True, connect_timeout=5)

@@ -22,7 +22,7 @@ class TimeShiftInputSerializer(serializers.Serializer):
 class TimeShiftView(PublicView):
     @transaction.atomic
     def post(self, request: Request, job_id: UUID) -> Response:
-        """Move one job's deadline and appointments back, as if time had passed."""
+        """Move the deadline and appointments of `job_id` back in time."""
         shift = timedelta(**parse_body(request, TimeShiftInputSerializer))
         Assignment.objects.filter(job_id=job_id).update(
             acceptance_deadline=F("acceptance_deadline") - shift

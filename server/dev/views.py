@@ -35,7 +35,7 @@ class RecentVendorsView(PublicView):
 
 class VendorSessionView(PublicView):
     def post(self, request: Request, vendor_id: UUID) -> Response:
-        """Start a session as a user of the vendor, creating one if it has none."""
+        """Start a session as a user of `vendor_id`, creating one if it has none."""
         vendor = get_by_id(Vendor.objects.all(), vendor_id)
         user = vendor.users.filter(is_active=True).first() or User.objects.create(
             email=f"{vendor.users.count()}@{vendor.id}.example",
@@ -60,7 +60,7 @@ class SchedulerView(PublicView):
 
 class EmailsView(PublicView):
     def get(self, request: Request, recipient: str) -> Response:
-        """List what the in-memory e-mail backend holds, the newest first."""
+        """List the in-memory backend's e-mails to `recipient`, newest first."""
         return Response(
             [
                 {"subject": message.subject, "body": message.body}

@@ -2,7 +2,7 @@
 
 from django.utils.crypto import get_random_string, salted_hmac
 
-# Leaves out 0, 1, I, L and O, which are easy to misread.
+# Excludes 0, 1, I, L and O, which are easy to misread.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 GROUP_LENGTH = 5
 

@@ -4,7 +4,7 @@ from django.contrib.auth.hashers import Argon2PasswordHasher
 class PasswordHasher(Argon2PasswordHasher):
     """Argon2id with OWASP's parameters.
 
-    Django's take 100 MB a hash, so ten concurrent sign-ins would take 1 GB.
+    Django's defaults use 100 MB per hash, or 1 GB for ten concurrent sign-ins.
     """
 
     memory_cost = 19 * 1024

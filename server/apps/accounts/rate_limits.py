@@ -1,4 +1,4 @@
-"""Limits by IP address are wide, since a restaurant's staff all share one."""
+"""Limits by IP address are high, since a location's users share one address."""
 
 from datetime import timedelta
 
@@ -10,8 +10,8 @@ HOUR = timedelta(hours=1)
 SIGN_UP_BY_IP = RateLimit("sign_up_by_ip", 30, HOUR)
 
 SIGN_IN_BY_IP = RateLimit("sign_in_by_ip", 200, QUARTER_HOUR)
-# The tightest limit includes the IP address, so that guesses from one network
-# don't lock the owner out on another.
+# The lowest limit is keyed by IP address too, so that failed attempts from one network
+# don't lock the account on another.
 SIGN_IN_BY_EMAIL_AND_IP = RateLimit("sign_in_by_email_and_ip", 10, QUARTER_HOUR)
 SIGN_IN_BY_EMAIL = RateLimit("sign_in_by_email", 50, QUARTER_HOUR)
 

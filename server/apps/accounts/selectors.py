@@ -18,7 +18,7 @@ def get_managed_members(*, user: User) -> QuerySet[User]:
 
 
 def get_managed_invites(*, user: User) -> QuerySet[Invite]:
-    """Return unused invites. Expired ones are included, so they can be sent again."""
+    """Return the unused invites that `user` manages, with expired ones to resend."""
     return Invite.objects.filter(_build_managed_filter(user), used_at=None)
 
 

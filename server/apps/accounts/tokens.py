@@ -1,4 +1,4 @@
-"""Tokens name a Session, because a JWT by itself stays valid after sign-out."""
+"""Tokens reference a Session, because a JWT by itself stays valid after sign-out."""
 
 from typing import cast
 
@@ -18,7 +18,7 @@ def create_token(session: Session, token_class: type[Token]) -> str:
 
 
 def get_session(encoded_token: str, token_class: type[Token]) -> Session:
-    """Return the token's live session with its user and company, in one query."""
+    """Return the Session of `encoded_token` with its user and company, in one query."""
     sessions = Session.objects.select_related(
         "user__organisation", "user__vendor"
     ).defer("user__organisation__search_text", "user__vendor__service_area_postcodes")

@@ -26,12 +26,12 @@ class CategoryGroup(models.TextChoices):
 class ServiceCategory(BaseModel):
     slug = models.SlugField(max_length=60, unique=True)
     group = models.CharField(max_length=30, choices=CategoryGroup)
-    # The listing order: by group, with the most requested services first.
+    # The sort order: by group, with the most requested categories first.
     position = models.PositiveSmallIntegerField(default=0)
     # Both are keyed by language code.
     names = models.JSONField()
     keywords = models.JSONField(default=dict)
-    # Names a drawing in the app, which shows the group's own for an unknown key.
+    # An icon key of the app, which falls back to the group's icon for an unknown key.
     icon = models.CharField(max_length=30, blank=True)
     # False for routine work such as cleaning, which is never a callback.
     is_repair = models.BooleanField(default=True)

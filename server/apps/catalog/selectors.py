@@ -4,7 +4,7 @@ from apps.catalog.models import ServiceCategory
 
 
 def get_categories() -> QuerySet[ServiceCategory]:
-    """Return every category, with the archived ones that past jobs still name."""
+    """Return every category, including archived ones, which past jobs reference."""
     return ServiceCategory.objects.all()
 
 

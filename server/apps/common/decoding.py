@@ -1,4 +1,4 @@
 from concurrent.futures import ThreadPoolExecutor
 
-# One thread decodes every photo and workbook, so uploads don't add up in memory.
+# One thread decodes every photo and workbook, which bounds peak memory.
 decoding_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="decoder")

@@ -11,7 +11,7 @@ CSV_RESPONSES = {(200, "text/csv"): OpenApiTypes.BINARY}
 
 
 class FileView(APIView):
-    """A view that returns a file, and errors as JSON whatever `Accept` names."""
+    """A view that returns a file, and errors as JSON regardless of `Accept`."""
 
     def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
         return super().perform_content_negotiation(request, force=True)

@@ -66,7 +66,7 @@ class ForbiddenError(ApiError):
 
 
 class NotFoundError(ApiError):
-    """The same answer for a missing object and one that the caller may not see."""
+    """Raised both for a missing object and for one that the caller may not see."""
 
     status = HTTPStatus.NOT_FOUND
 
@@ -81,7 +81,7 @@ class ConflictError(ApiError):
 
 
 class ClientIdConflictError(ConflictError):
-    """A `client_id` was repeated with other content than it was first sent with."""
+    """A `client_id` was reused with different content."""
 
     def __init__(self, existing_id: UUID) -> None:
         super().__init__(

@@ -26,7 +26,7 @@ STORAGE_ERRORS = (Boto3Error, BotoCoreError, ClientError)
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
-    """Render an expected error. Returning None leaves the exception to Django."""
+    """Return the response for an expected `exception`, or None to propagate it."""
     if isinstance(exception, exceptions.APIException):
         exception = _convert_framework_exception(exception)
     elif isinstance(exception.__cause__, ForeignKeyViolation):
@@ -66,7 +66,7 @@ def _convert_framework_exception(exception: exceptions.APIException) -> ApiError
 
 
 def _flatten_messages(detail: Any, path: tuple[str, ...]) -> Iterator[tuple[str, str]]:
-    """Yield each invalid field's dotted path with its first message."""
+    """Yield the dotted path and first message of each invalid field in `detail`."""
     if isinstance(detail, dict):
         for key, child in detail.items():
             is_field = key != api_settings.NON_FIELD_ERRORS_KEY

@@ -7,7 +7,7 @@ logger = logging.getLogger(__name__)
 
 @contextmanager
 def isolate_failure(message: str, *args: object) -> Iterator[None]:
-    """Log an exception with `message`, so that one row doesn't stop a whole batch."""
+    """Log an exception with `message` and suppress it, so that a batch continues."""
     try:
         yield
     except Exception:

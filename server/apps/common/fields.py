@@ -1,4 +1,4 @@
-"""Serializer fields that carry the API's conventions."""
+"""Serializer fields that implement the API's conventions."""
 
 from datetime import date, datetime
 from decimal import Decimal

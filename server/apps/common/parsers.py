@@ -6,7 +6,7 @@ from rest_framework.exceptions import ParseError
 
 from apps.common.errors import BodyTooLargeError
 
-# 1 MB of JSON can hold 340,000 objects, which take seconds and 100 MB to convert.
+# 1 MB of JSON can contain 340,000 objects, which take seconds and 100 MB to convert.
 # The largest valid request has a few thousand values.
 MAX_VALUE_COUNT = 50_000
 
@@ -28,7 +28,7 @@ class BoundedJSONParser(CamelCaseJSONParser):
 
 
 def _omit_nulls(value: Any) -> Any:
-    """Many clients send null for an absent field. Only in a PATCH does it clear one."""
+    """Remove null fields from `value`, since many clients send null for absent ones."""
     if isinstance(value, dict):
         return {
             key: _omit_nulls(item) for key, item in value.items() if item is not None

@@ -9,12 +9,12 @@ DISTRICT_POSTCODE = re.compile(
 
 
 def normalize_postcode(postcode: str) -> str:
-    """Return `postcode` as an address shows it: upper case, with single spaces."""
+    """Return `postcode` in upper case, with single spaces."""
     return " ".join(postcode.upper().split())
 
 
 def normalize_area_postcode(postcode: str) -> str:
-    """Return the one spelling in which a service area stores `postcode`."""
+    """Return the canonical form in which a service area stores `postcode`."""
     compact_postcode = re.sub(r"[\s-]", "", postcode.upper())
     if match := ZIP_PLUS_FOUR.fullmatch(compact_postcode):
         return match["zip_code"]

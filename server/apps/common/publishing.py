@@ -5,13 +5,13 @@ from collections.abc import Callable
 
 from django.db import transaction
 
-# A failure that took this long was a timeout. A refused connection delays nobody.
+# A failure that took this long was a timeout. A connection error fails immediately.
 SLOW_FAILURE_SECONDS = 1
 SUSPENSION_SECONDS = 5
 
 
 class CircuitBreaker:
-    """Skips calls after a timeout, so that not every write waits for its own."""
+    """Skips calls after a timeout, so that later writes don't each time out too."""
 
     def __init__(self) -> None:
         self.resume_time = 0.0

@@ -21,7 +21,7 @@ def get_by_id(queryset: QuerySet[Any, RowT], object_id: UUID) -> RowT:
 
 
 def get_row_by_id(rows: Iterable[ModelT], row_id: UUID) -> ModelT:
-    """Do the same as `get_by_id` for rows that are already loaded."""
+    """Return the item of the loaded `rows` with `row_id`, or raise NotFoundError."""
     for row in rows:
         if row.pk == row_id:
             return row
@@ -39,7 +39,7 @@ def save_changes(instance: ModelT, changes: Mapping[str, Any]) -> ModelT:
 def require_unchanged(
     instance: Model, changes: Mapping[str, Any], *field_names: str
 ) -> None:
-    """Refuse a new value for a field that is fixed at creation."""
+    """Raise a field error if `changes` alters any of the immutable `field_names`."""
     for name in field_names:
         if name in changes and changes[name] != getattr(instance, name):
             raise InvalidFieldError(

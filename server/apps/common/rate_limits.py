@@ -1,4 +1,4 @@
-"""Counters in PostgreSQL, so limits hold across processes and while Redis is down."""
+"""Counters in PostgreSQL, so limits apply across processes and in a Redis outage."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -53,13 +53,13 @@ def delete_expired_rate_limit_counters() -> None:
 
 
 def get_client_address(request: Request) -> str:
-    """Return the caller's IP address.
+    """Return the client IP address of `request`.
 
-    X-Forwarded-For is trusted only as far as DRF's NUM_PROXIES setting says.
+    Only the last NUM_PROXIES entries of X-Forwarded-For are trusted.
     """
     return BaseThrottle().get_ident(request)
 
 
 def _hash_key(limit: RateLimit, key: str) -> str:
-    # Keys hold e-mail and IP addresses, which must not outlive a deleted account.
+    # Keys contain e-mail and IP addresses, which must not outlive a deleted account.
     return salted_hmac(limit.name, key, algorithm="sha256").hexdigest()

@@ -9,7 +9,7 @@ if TYPE_CHECKING:
 
 
 def get_user(request: Request) -> "User":
-    """Return the caller of a view that requires authentication."""
+    """Return `request.user` as a User, in a view that requires authentication."""
     return cast("User", request.user)
 
 
@@ -18,7 +18,7 @@ def get_current_session(request: Request) -> "Session":
 
 
 def parse_body(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    """Validate the body. For PATCH, every field is optional and has no default."""
+    """Validate `request.data`. For PATCH, fields are optional and have no default."""
     serializer = serializer_class(data=request.data, partial=request.method == "PATCH")
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)
@@ -31,5 +31,5 @@ def parse_query(request: Request, serializer_class: type[Serializer]) -> dict[st
 
 @cache
 def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
-    """A new instance would copy every field. `run_validation` keeps no state."""
+    """Cache `serializer_class()`, which copies every field. Validation is stateless."""
     return serializer_class()

@@ -1,4 +1,4 @@
-"""Orders the vendors that can take a job. docs/vendors.md explains the formula."""
+"""Ranks the vendors that are assignable to a job. docs/vendors.md has the formula."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -64,7 +64,7 @@ def get_job_matches(
 def _get_matches(
     job: Job, search: str, callback_vendor_id: UUID | None, *, all_areas: bool
 ) -> list[Match]:
-    """Return a Match for each assignable vendor but the job's current one."""
+    """Return a Match for each assignable vendor except the current one of `job`."""
     rate_cards = get_assignable_rate_cards(
         category_id=job.category_id, currency=job.organisation.currency
     )

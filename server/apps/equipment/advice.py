@@ -1,4 +1,4 @@
-"""Repair or replace: past half its life, with repairs past half a new unit's price."""
+"""Advises replacement past half the service life and half the replacement cost."""
 
 from dataclasses import dataclass
 from decimal import Decimal
@@ -37,7 +37,7 @@ class ReplacementAdvice:
 def get_replacement_advice(
     equipment: Equipment, *, quote_total: Decimal = ZERO
 ) -> ReplacementAdvice | None:
-    """Return None when the rule isn't met, or when one of its inputs is unknown."""
+    """Return advice for `equipment`, or None if the rule fails or lacks an input."""
     service_life_years = equipment.category.service_life_years
     if not (
         service_life_years and equipment.installed_on and equipment.replacement_cost

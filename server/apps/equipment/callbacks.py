@@ -1,4 +1,4 @@
-"""A callback is a new fault on a unit soon after its repair."""
+"""A callback is a new fault on equipment soon after its repair."""
 
 from datetime import datetime, timedelta
 

@@ -23,14 +23,14 @@ class ServiceRecord:
 @dataclass(frozen=True)
 class JobEquipmentReport:
     warnings: EquipmentWarnings
-    # Never for a vendor, because it holds other vendors' prices.
+    # None for a vendor, because it contains other vendors' prices.
     advice: ReplacementAdvice | None = None
     # Only for the vendor, from acceptance until completion.
     service_record: ServiceRecord | None = None
 
 
 def get_job_equipment_report(*, user: User, job_id: UUID) -> JobEquipmentReport:
-    """Return what `user` should know about the unit of a job."""
+    """Return the equipment details of `job_id` that are visible to `user`."""
     jobs = get_visible_jobs(user=user).select_related(
         "category", "equipment__category", "equipment__location"
     )

@@ -31,7 +31,7 @@ COLUMN_COUNT = 2
 LABELS_PER_SHEET = 10
 
 PADDING = 12
-# Includes the blank border that a scanner needs around the code.
+# Includes the QR code's quiet zone.
 CODE_SIZE = 132
 LOGO_HEIGHT = 13
 EQUIPMENT_NAME = ParagraphStyle(
@@ -41,7 +41,7 @@ EQUIPMENT_NAME = ParagraphStyle(
 
 @dataclass(frozen=True)
 class LabelSheet:
-    """The grid of labels is centred on the page, with no gap between its rows."""
+    """The grid of labels is centered on the page, with no gap between its rows."""
 
     label_width: float
     label_height: float
@@ -57,7 +57,7 @@ SHEETS_BY_PAGE_SIZE = {
 
 
 def list_labeled_equipment(location: Location) -> list[Equipment]:
-    """Return the active units by area, the order in which staff walk past them."""
+    """Return the active equipment of `location`, ordered by area for labeling."""
     active_equipment = location.equipment.filter(is_archived=False)
     equipment_list = list(
         active_equipment.order_by("area", "label")[: MAX_LABEL_COUNT + 1]
@@ -87,7 +87,7 @@ def render_labels_pdf(location: Location, equipment_list: Sequence[Equipment]) -
         lang=get_language(),
     )
     canvas.setTitle(_("Equipment labels"))
-    # "Fit to page" would move the labels off their stickers.
+    # "Fit to page" would misalign the labels with the sheet.
     canvas.setViewerPreference("PrintScaling", "None")
     for first_index in range(0, len(equipment_list), LABELS_PER_SHEET):
         page_equipment = equipment_list[first_index : first_index + LABELS_PER_SHEET]
@@ -106,7 +106,7 @@ def render_labels_pdf(location: Location, equipment_list: Sequence[Equipment]) -
 
 
 def _draw_label(canvas: Canvas, sheet: LabelSheet, equipment: Equipment) -> None:
-    # Level Q still scans with a quarter of the code greasy or scratched.
+    # Error correction level Q tolerates damage to 25% of the code.
     code = QrCode(
         f"pilotlight://equipment/{equipment.id}/request",
         qrLevel="Q",

@@ -1,4 +1,4 @@
-"""What to know before paying for a call-out: an open job, a warranty, a repair."""
+"""Equipment warnings: an open job, an active warranty or a recent repair."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -23,10 +23,10 @@ from apps.jobs.models import Job
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 
-# After the work only the bill is open, and a new fault is no longer a duplicate.
+# After completion only the invoice is open, so a new fault is not a duplicate.
 OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
 
-# With the location first, PostgreSQL stops testing units when a page is full.
+# With the location first, PostgreSQL stops scanning equipment when a page is full.
 WARNING_ORDER_KEY = ("location_name", "location_id", "id")
 
 # A row of `_select_job_rows`.
@@ -45,7 +45,7 @@ class EquipmentWarnings:
 def get_equipment_with_warnings(
     *, user: User, location_id: UUID | None = None
 ) -> QuerySet[Equipment, Any]:
-    """Return the flat rows that `list_warnings` takes."""
+    """Return the input rows of `list_warnings` that are visible to `user`."""
     equipment_list = get_visible_equipment(user=user).filter(is_archived=False)
     if location_id:
         location = get_by_id(get_visible_locations(user=user), location_id)
@@ -70,7 +70,7 @@ def get_equipment_with_warnings(
 
 
 def list_warnings(equipment_list: Sequence[dict[str, Any]]) -> list[EquipmentWarnings]:
-    """Return the warnings for a request made now about each of `units`."""
+    """Return the warnings for a request made now, for each of `equipment_list`."""
     now = timezone.now()
     job_ids = {
         equipment[key]
@@ -96,7 +96,7 @@ def list_warnings(equipment_list: Sequence[dict[str, Any]]) -> list[EquipmentWar
 def get_job_warnings(
     *, user: User, job: Job, equipment: Equipment
 ) -> EquipmentWarnings:
-    """Return the warnings for `job`. A vendor learns only of its own repair."""
+    """Return the warnings for `job`. A vendor `user` sees only its own repair."""
     if is_routine_job(job):
         return EquipmentWarnings(equipment.id)
     warranty_ends_on = _get_valid_warranty_end(
@@ -114,13 +114,13 @@ def get_job_warnings(
 
 
 def _get_open_jobs() -> QuerySet[Job]:
-    # `completed_at` excludes no further job, but `job_equipment_completed` holds it.
+    # `completed_at` is redundant, but lets the query use `job_equipment_completed`.
     jobs = Job.objects.filter(status__in=OPEN_STATUSES, completed_at=None)
     return jobs.order_by("-created_at")
 
 
 def _build_first_job_id(jobs: QuerySet[Job]) -> Subquery:
-    """Return the ID of a unit's first job in `jobs`, as an annotation for units."""
+    """Return an Equipment annotation: the ID of its first job in `jobs`."""
     return Subquery(jobs.filter(equipment=OuterRef("pk")).values("id")[:1])
 
 

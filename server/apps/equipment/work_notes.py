@@ -1,4 +1,4 @@
-"""What earlier technicians wrote about a unit, for the one who works on it next."""
+"""Work notes from earlier jobs on the same equipment, for the assigned vendor."""
 
 import re
 from dataclasses import dataclass
@@ -24,7 +24,7 @@ class WorkNote:
 
 
 def list_past_work_notes(job: Job) -> list[WorkNote]:
-    """Return the notes of the unit's other jobs, newest first."""
+    """Return the notes of other jobs on the equipment of `job`, newest first."""
     visits = (
         Appointment.objects.filter(job__equipment=job.equipment)
         .exclude(job=job)
@@ -47,6 +47,6 @@ def list_past_work_notes(job: Job) -> list[WorkNote]:
 
 
 def _redact_note(visit: Appointment) -> str:
-    """Remove the vendor's name and any price that a technician typed in the note."""
+    """Return the note of `visit` without the vendor's name or any price."""
     vendor_name = re.compile(rf"(?<!\w){re.escape(visit.vendor.name)}(?!\w)", re.I)
     return PRICE.sub(REDACTION, vendor_name.sub(REDACTION, visit.work_note))

@@ -13,7 +13,7 @@ from apps.common.decoding import decoding_executor
 from apps.common.errors import InvalidFieldError, TooLargeError
 
 MAX_MEGAPIXELS = 50
-# A progressive CMYK JPEG, which no camera writes, takes 8 bytes a pixel to decode.
+# A progressive CMYK JPEG, which no camera writes, takes 8 bytes per pixel to decode.
 MAX_CMYK_MEGAPIXELS = 25
 # Pillow allocates a pointer for each row, so a very thin image is costly too.
 MAX_SOURCE_SIDE = 20_000
@@ -77,7 +77,7 @@ def _decode_with_pillow(file: IO[bytes]) -> Image.Image:
 
 
 def _decode_with_libheif(file: IO[bytes]) -> Image.Image:
-    """Read libheif's upright pixels directly: its Pillow plugin copies all of them."""
+    """Decode `file` with libheif directly. Its Pillow plugin copies the pixels."""
     source = pillow_heif.open_heif(file)
     _check_size(source.size, MAX_MEGAPIXELS)
     pixels, stride = source.data, source.stride
@@ -98,9 +98,10 @@ def _check_size(size: tuple[int, int], max_megapixels: int) -> None:
 def _reduce_in_strips(
     size: tuple[int, int], read_strip: Callable[[int, int], Image.Image]
 ) -> Image.Image:
-    """Return an RGB image on white, reduced by a whole factor towards PHOTO_SIDE.
+    """Return an RGB image on white, with `size` reduced by an integer factor.
 
-    Converting a whole 50-megapixel image would take another 200 MB for each step.
+    `read_strip` supplies one strip at a time, since converting a whole 50-megapixel
+    image would take another 200 MB for each step.
     """
     width, height = size
     factor = max(1, max(size) // PHOTO_SIDE)
@@ -116,7 +117,7 @@ def _reduce_in_strips(
 
 def _convert_to_rgba(image: Image.Image) -> Image.Image:
     if image.mode == "I;16":
-        # `convert` clips 16-bit grey to white instead of scaling it.
+        # `convert` clips 16-bit grayscale to white instead of scaling it.
         image = image.point(lambda value: value / 256)
     return image.convert("RGBA")
 

@@ -14,7 +14,7 @@ class Upload(BaseModel):
 
     owner = models.ForeignKey(User, models.PROTECT, related_name="uploads")
     client_id = models.UUIDField(null=True)
-    # SHA-256 of the bytes as received, which tells a replay from a reused client_id.
+    # SHA-256 of the received bytes. Distinguishes a replay from a reused `client_id`.
     content_hash = models.CharField(max_length=64, default="")
     kind = models.CharField(max_length=10, choices=UploadKind)
     file = models.FileField()

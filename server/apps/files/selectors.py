@@ -51,7 +51,7 @@ def get_own_upload(
 
 
 def get_unattached_uploads() -> QuerySet[Upload]:
-    """Return the uploads that no foreign key of any model points to."""
+    """Return the uploads that no foreign key of any model references."""
     uploads = Upload.objects.all()
     # Hidden relations include `related_name="+"` and many-to-many join tables.
     for relation in Upload._meta.get_fields(include_hidden=True):

@@ -61,10 +61,10 @@ def create_document(
 
 
 def remove_unattached_uploads() -> None:
-    """Delete the old uploads that nothing refers to.
+    """Delete old uploads that nothing references.
 
-    A queued request keeps its photos on the phone, and uploads them again when
-    the server answers `upload_not_found`.
+    A queued request keeps its photos on the phone, and uploads them again when the
+    server returns `upload_not_found`.
     """
     expired_uploads = get_unattached_uploads().filter(
         created_at__lt=timezone.now() - UNATTACHED_UPLOAD_LIFETIME

@@ -37,7 +37,7 @@ def verify_signature(
 
 
 def _build_signed_url(request: HttpRequest, upload_id: UUID, variant: str) -> str:
-    # Counting from midnight keeps the URL the same all day, so image caches work.
+    # Counting from midnight makes the URL constant within a day, and so cacheable.
     midnight = datetime.combine(timezone.now(), time.min, UTC)
     expires = int((midnight + URL_LIFETIME).timestamp())
     signature = _compute_signature(upload_id, variant, expires)

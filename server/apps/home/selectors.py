@@ -42,7 +42,7 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
 
 
 def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, Any]]:
-    """Return each next step's job count, total amount and most urgent jobs."""
+    """Return the count, total amount and most urgent of `jobs` for each next step."""
     groups = (
         jobs.values("next_step")
         .alias(job_ids=ArrayAgg("id", order_by=(URGENCY_RANK, "waiting_since")))

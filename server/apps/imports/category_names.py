@@ -1,4 +1,4 @@
-"""Resolves the service names in an imported spreadsheet."""
+"""Resolves the category names in an imported spreadsheet."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -19,7 +19,7 @@ from apps.imports.spreadsheets.tables import (
 
 @dataclass(frozen=True)
 class CategoryChoice:
-    """One service, or a whole group such as "All Refrigeration"."""
+    """One category, or a whole group such as "All Refrigeration"."""
 
     name: str
     categories: list[ServiceCategory]

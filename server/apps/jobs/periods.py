@@ -36,7 +36,7 @@ class Period:
         return max(overlap.duration, timedelta(0))
 
     def get_standard_time(self, zone: ZoneInfo) -> timedelta:
-        """Return the part of the period between 07:00 and 19:00 in `zone`."""
+        """Return the duration of the period between 07:00 and 19:00 in `zone`."""
         standard_time = timedelta(0)
         day = self.start.astimezone(zone).date()
         while day <= self.end.astimezone(zone).date():

@@ -21,7 +21,7 @@ AUDIENCE_BY_PARTY = {
 
 
 def send_stall_reminders() -> None:
-    """Remind whoever each stalled job waits for, once for each step that stalls."""
+    """Notify the awaited party of each stalled job, once for each stalled step."""
     for job_id in _get_jobs_to_remind().values_list("id", flat=True):
         with isolate_failure("Stall reminder failed for job %s", job_id):
             _send_stall_reminder(job_id)

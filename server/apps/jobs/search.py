@@ -1,4 +1,4 @@
-"""`Job.search_text`: everything that a search matches, one value a line."""
+"""`Job.search_text`: every searchable value of a job, one per line."""
 
 from typing import Any
 
@@ -12,7 +12,7 @@ from apps.jobs.models import Job
 
 
 class ContainsInOrder(Lookup):
-    """Matches text that holds a list of words in order, faster than a regex does."""
+    """Matches text that contains a list of words in order, faster than a regex."""
 
     prepare_rhs = False
 
@@ -39,7 +39,7 @@ def build_search_text(job: Job) -> str:
 
 
 def build_search_filter(search: str) -> Q:
-    """Match the jobs that hold every word of `search`."""
+    """Match the jobs that contain every word of `search`."""
     words = normalize_text(search).split()
     has_every_word = Q(*(Q(search_text__contains=word) for word in words))
     if len(words) < 2:

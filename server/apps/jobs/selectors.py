@@ -31,7 +31,7 @@ def build_visibility_filter(user: User) -> Q:
 
 
 def can_see_site_details(*, user: User, job: Job) -> bool:
-    """Decide on a visible job's access notes, staff phones and equipment history."""
+    """Return whether `user` may see the access notes, phones and history of `job`."""
     return user.role != Role.VENDOR or (
         job.accepted_at is not None
         and job.completed_at is None

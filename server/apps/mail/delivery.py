@@ -20,7 +20,7 @@ MIN_PERMANENT_SMTP_STATUS = 500
 
 
 def deliver_queued_emails() -> None:
-    """Deliver what an outage of Redis or the mail server left behind."""
+    """Deliver the e-mails still queued after an outage of Redis or the mail server."""
     QueuedEmail.objects.filter(created_at__lt=timezone.now() - MAX_QUEUE_TIME).delete()
     deliver_emails(QueuedEmail.objects.all())
 
@@ -35,13 +35,13 @@ def deliver_emails(emails: QuerySet[QueuedEmail]) -> None:
             try:
                 _deliver_email(email_id, connection)
             except (OSError, ValueError) as error:
-                # The error's own text can hold the recipient's address.
+                # The error's text can contain the recipient's address.
                 logger.warning("E-mail %s failed: %s", email_id, type(error).__name__)
 
 
 @transaction.atomic
 def _deliver_email(email_id: UUID, connection: BaseEmailBackend) -> None:
-    # The row lock keeps a task and the scheduler from both sending it.
+    # The row lock prevents a task and the scheduler from both sending it.
     unlocked_emails = QueuedEmail.objects.select_for_update(skip_locked=True)
     email = unlocked_emails.filter(id=email_id).first()
     if email is None:

@@ -13,6 +13,6 @@ class QueuedEmail(BaseModel):
     paragraphs = ArrayField(models.TextField())
     code = models.CharField(max_length=40, blank=True)
     link_label = models.TextField(blank=True)
-    # What follows `pilotlight://`.
+    # The deep link's path after `pilotlight://`.
     link_path = models.TextField(blank=True)
     language = models.CharField(max_length=2, default=get_language)

@@ -1,4 +1,4 @@
-"""When each service was last done, through a job or outside Pilotlight."""
+"""The last completion date of each category, from jobs and ExternalService rows."""
 
 from collections.abc import Collection, Sequence
 from datetime import date
@@ -19,7 +19,7 @@ IS_OPEN_JOB = Q(completed_at=None) & ~Q(status=JobStatus.CANCELLED)
 def get_last_service_dates(
     locations: Sequence[Location], category_slugs: Collection[str]
 ) -> dict[UUID, dict[str, date]]:
-    """Return the latest local date by location ID and category slug."""
+    """Return the latest local date for each of `locations` and `category_slugs`."""
     is_relevant = Q(location__in=locations, category__slug__in=category_slugs)
     group_key = ("location_id", "category__slug")
     zones = {location.id: location.zone for location in locations}

@@ -1,4 +1,4 @@
-"""How often each service is typically due. docs/maintenance.md gives the sources."""
+"""Default maintenance intervals. docs/maintenance.md gives the sources."""
 
 from dataclasses import dataclass
 from datetime import date, timedelta
@@ -18,7 +18,7 @@ DAYS_PER_MONTH = 30
 DAYS_PER_YEAR = 365
 MAX_DUE_SOON_DAYS = 30
 
-# The slug of each rule's service category, and its default interval in days.
+# The slug of each rule's category, and its default interval in days.
 RULE_DEFAULTS = {
     RuleKey.HOOD_SOLID_FUEL: ("hood-cleaning", 30),
     RuleKey.HOOD_HIGH_VOLUME: ("hood-cleaning", 90),
@@ -64,7 +64,7 @@ class Rule:
         remaining_days = (self.get_due_date(last_done_on) - today).days
         if remaining_days < 0:
             return InspectionStatus.OVERDUE
-        # With a fixed window, a monthly service would always be due soon.
+        # With a fixed window, a monthly interval would always be due soon.
         if remaining_days <= min(self.every_days // 4, MAX_DUE_SOON_DAYS):
             return InspectionStatus.DUE_SOON
         return InspectionStatus.UP_TO_DATE
@@ -92,7 +92,7 @@ def get_grease_trap_rule_key(profile: KitchenProfile) -> RuleKey:
 
 
 def describe_interval(every_days: int) -> str:
-    """Return a phrase such as "every 3 months"."""
+    """Format `every_days` as a phrase such as "every 3 months"."""
     if every_days == DAYS_PER_YEAR:
         return _("once a year")
     if every_days == DAYS_PER_MONTH:

@@ -84,9 +84,9 @@ class Recommendation(BaseModel):
     status = models.CharField(max_length=10, choices=RecommendationStatus)
     snooze_until = models.DateField(null=True)
     status_changed_at = models.DateTimeField(default=timezone.now)
-    # Keeps a refresh of the drafts from overwriting a coordinator's changes.
+    # Prevents a refresh of the drafts from overwriting a coordinator's changes.
     is_edited = models.BooleanField(default=False)
-    # What acceptance led to.
+    # The job or plan created after acceptance.
     job = models.ForeignKey(Job, models.PROTECT, null=True, related_name="+")
     plan = models.ForeignKey(
         MaintenancePlan, models.PROTECT, null=True, related_name="+"

@@ -13,7 +13,7 @@ from apps.organisations.selectors import (
 
 
 def build_location_filter(*, user: User, location_id: UUID | None = None) -> Q:
-    """Match the rows of the location that a list names, else of each unarchived one."""
+    """Match the rows of `location_id`, or if None of every unarchived location."""
     if location_id:
         return Q(location=get_by_id(get_visible_locations(user=user), location_id))
     is_visible = build_organisation_filter(user, "location__organisation")

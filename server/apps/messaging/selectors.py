@@ -19,7 +19,7 @@ from apps.notifications.selectors import MAX_UNREAD_COUNT
 
 
 def get_visible_messages(*, user: User, job: Job) -> QuerySet[Message]:
-    """Return the messages that the user may read in `job`, which must be visible."""
+    """Return the messages that `user` may read in `job`, which must be visible."""
     messages = Message.objects.filter(job=job)
     if user.role == Role.VENDOR:
         return messages.filter(assignment=F("job__assignment"))

@@ -1,4 +1,4 @@
-"""The wording of a notification, shared by the list, push and e-mail."""
+"""The text of a notification, shared by the list, push and e-mail."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -46,7 +46,7 @@ class NotificationContent:
 
     @property
     def link_path(self) -> str:
-        """What follows `pilotlight://`, or an empty string without a job to open."""
+        """The path after `pilotlight://`, or an empty string without a job to open."""
         if self.job_id is None:
             return ""
         return f"jobs/{self.job_id}" + (f"?tab={self.tab}" if self.tab else "")
@@ -59,7 +59,7 @@ class NotificationContent:
         )
 
     def format_subtitle(self, role: str) -> str:
-        """Name the job and its restaurant as a user with `role` knows them."""
+        """Return the job's subtitle. A restaurant `role` sees the location's name."""
         is_restaurant = role in RESTAURANT_ROLES
         parts = (
             self.equipment_label or self._get_category_name(),

@@ -56,7 +56,7 @@ class NotificationKind(models.TextChoices):
 
 
 class NotificationTopic(models.TextChoices):
-    """A group of kinds that a user turns on or off together."""
+    """A group of kinds that a user enables or disables together."""
 
     JOBS = "jobs"
     QUOTES = "quotes"

@@ -19,7 +19,7 @@ class NotificationQuerySet(models.QuerySet["Notification"]):
 
 
 class Notification(BaseModel):
-    """Holds no name or wording. Both are looked up when it is read."""
+    """Stores no name or text. Both are resolved when it is read."""
 
     # A NotificationKind. As `choices`, each change of a title would be a migration.
     kind = models.CharField(max_length=30)
@@ -53,7 +53,7 @@ class InboxEntryQuerySet(models.QuerySet["InboxEntry"]):
 
 
 class InboxEntry(models.Model):
-    """Lists one notification behind one user's bell."""
+    """One notification in one user's inbox."""
 
     notification = models.ForeignKey(
         Notification, models.CASCADE, related_name="entries"
@@ -90,7 +90,7 @@ class UnreadMessageQuerySet(models.QuerySet["UnreadMessage"]):
 
 
 class UnreadMessage(models.Model):
-    """A chat message that the user was told of. Reading it deletes the row."""
+    """A chat message that the user was notified of. Reading it deletes the row."""
 
     user = models.ForeignKey(
         User, models.CASCADE, related_name="unread_messages", db_index=False
@@ -114,7 +114,7 @@ class UnreadMessage(models.Model):
 
 
 class MutedTopic(models.Model):
-    """Turns one channel of one topic off. Everything is on without a row."""
+    """Disables one channel of one topic. Without a row, the channel is enabled."""
 
     user = models.ForeignKey(
         User, models.CASCADE, related_name="muted_topics", db_index=False
@@ -131,7 +131,7 @@ class MutedTopic(models.Model):
 
 
 class Device(models.Model):
-    """A push token. It ends with its session, so a signed-out phone gets no push."""
+    """A push token. It is deleted with its session, so sign-out stops pushes."""
 
     session = models.ForeignKey(Session, models.CASCADE, related_name="devices")
     push_token = models.CharField(max_length=512, unique=True)

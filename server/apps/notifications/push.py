@@ -11,7 +11,7 @@ from django.utils.module_loading import import_string
 class PushService(ABC):
     @abstractmethod
     def register(self, *, token: str) -> None:
-        """Enrol a device's `token`. The app repeats this on every launch."""
+        """Register a device's `token`. The app repeats this on every launch."""
 
     @abstractmethod
     def send(

@@ -14,7 +14,7 @@ from apps.notifications.enums import (
 )
 from apps.notifications.models import Notification, UnreadMessage
 
-# A badge shows "99+" from here on, so counting further is wasted.
+# A badge shows "99+" from this count, so counting stops here.
 MAX_UNREAD_COUNT = 100
 
 
@@ -44,7 +44,7 @@ def count_unread_notifications(*, user: User) -> int:
 
 
 def build_unread_message_count(*, user: User) -> Subquery:
-    """Return the user's unread count as an annotation for a queryset of jobs."""
+    """Return a Job annotation: the number of messages that `user` has not read."""
     unread_messages = UnreadMessage.objects.filter(user=user, job=OuterRef("id"))
     if user.role == Role.VENDOR:
         unread_messages = unread_messages.filter(assignment=OuterRef("assignment"))
@@ -54,7 +54,7 @@ def build_unread_message_count(*, user: User) -> Subquery:
 
 
 def get_notification_settings(*, user: User) -> NotificationSettings:
-    """Return a preference for each topic and channel that can reach the user."""
+    """Return a preference for each topic and channel that applies to `user`."""
     dispatch_email = user.vendor.dispatch_email if user.vendor else ""
     receives_email = dispatch_email in ("", user.email)
     muted_pairs = set(user.muted_topics.values_list("topic", "channel"))

@@ -77,7 +77,7 @@ class Equipment(BaseModel):
     location = models.ForeignKey(Location, models.PROTECT, related_name="equipment")
     category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
     label = models.CharField(max_length=120)
-    # Where the unit stands, such as "Hot line".
+    # The equipment's position within the location, such as "Hot line".
     area = models.CharField(max_length=120, blank=True)
     make = models.CharField(max_length=120, blank=True)
     model = models.CharField(max_length=120, blank=True)
@@ -95,7 +95,7 @@ class Equipment(BaseModel):
 
 
 class SelfCheck(models.TextChoices):
-    """A check that staff can do before a call-out. The app holds its wording."""
+    """A check that staff can do before a call-out. The app defines its text."""
 
     POWER = "power"
     SET_POINT = "setPoint"

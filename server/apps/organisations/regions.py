@@ -85,7 +85,7 @@ def _read_timezone_codes_by_country() -> dict[str, list[str]]:
 
 
 def _describe_timezones(codes: list[str], locale: Locale) -> list[TimeZone]:
-    """Start with one city of each name, so that Chicago precedes Indiana's towns."""
+    """Describe `codes`, with one city per zone name first: Chicago before Knox."""
     zones = [_describe_timezone(code, locale) for code in codes]
     first_zone_by_name = {zone.name: zone for zone in reversed(zones)}
     return sorted(zones, key=lambda zone: zone != first_zone_by_name[zone.name])

@@ -30,7 +30,7 @@ def get_visible_locations(*, user: "User") -> QuerySet[Location]:
 
 
 def get_location(*, user: "User", location_id: UUID) -> Location:
-    """Return a visible location with its organisation, in one query."""
+    """Return `location_id` with its organisation, if it is visible to `user`."""
     locations = get_visible_locations(user=user).select_related("organisation")
     return get_by_id(locations, location_id)
 
@@ -46,7 +46,7 @@ def get_listed_locations(
 
 
 def get_visible_equipment(*, user: "User") -> QuerySet[Equipment]:
-    """Return the equipment that `user` may see, including archived units."""
+    """Return the equipment that `user` may see, including archived equipment."""
     visibility_filter = build_organisation_filter(user, "location__organisation")
     return Equipment.objects.filter(visibility_filter)
 

@@ -6,7 +6,7 @@ from apps.common.errors import ApiError, UnavailableError
 
 
 class CardDeclinedError(ApiError):
-    """The provider refused the charge, so the card was certainly not charged."""
+    """The provider declined the charge, so the card was certainly not charged."""
 
     status = HTTPStatus.PAYMENT_REQUIRED
 
@@ -15,7 +15,7 @@ class CardDeclinedError(ApiError):
 
 
 class GatewayTimeoutError(ApiError):
-    """The provider gave no answer, so a charge may or may not have been made."""
+    """The provider did not respond, so the outcome of a charge is unknown."""
 
     status = HTTPStatus.GATEWAY_TIMEOUT
 

@@ -32,7 +32,7 @@ class GatewayReceipt:
 
 
 class PaymentGateway(ABC):
-    """Every method raises GatewayTimeoutError when the provider gives no answer."""
+    """Every method raises GatewayTimeoutError when the provider does not respond."""
 
     @abstractmethod
     def create_setup(self, *, organisation_id: UUID, return_url: str) -> str:
@@ -40,11 +40,11 @@ class PaymentGateway(ABC):
 
     @abstractmethod
     def list_cards(self, *, organisation_id: UUID) -> list[Card]:
-        """Return the saved cards, oldest first."""
+        """Return the saved cards of `organisation_id`, oldest first."""
 
     @abstractmethod
     def remove_card(self, *, organisation_id: UUID, card_id: str) -> None:
-        """Delete a saved card. Its receipts stay."""
+        """Delete the saved card `card_id`, but not its receipts."""
 
     @abstractmethod
     def charge(
@@ -66,7 +66,7 @@ class PaymentGateway(ABC):
 
     @abstractmethod
     def list_receipts(self, *, invoice_id: UUID) -> list[GatewayReceipt]:
-        """Return the successful charges for the invoice."""
+        """Return the successful charges for `invoice_id`."""
 
 
 def get_gateway() -> PaymentGateway:

@@ -30,7 +30,7 @@ class PaymentAttemptQuerySet(RestrictedQuerySet["PaymentAttempt"]):
 
 
 class PaymentAttempt(BaseModel):
-    """One try at paying an invoice. A succeeded attempt is the invoice's receipt."""
+    """One attempt to pay an invoice. A succeeded attempt is the invoice's receipt."""
 
     invoice = models.ForeignKey(
         Invoice, models.PROTECT, related_name="payment_attempts"

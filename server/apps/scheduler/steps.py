@@ -1,4 +1,4 @@
-"""All scheduled work. Every step is idempotent and safe to run twice at once."""
+"""All scheduled work. Every step is idempotent and safe to run concurrently."""
 
 import logging
 from collections.abc import Callable, Sequence
@@ -31,7 +31,7 @@ MINUTELY_STEPS: Sequence[Step] = (
     deliver_queued_emails,
 )
 
-# These follow each location's own clock, so one time of day can't serve them all.
+# These depend on each location's time zone, so they cannot run just once a day.
 HOURLY_STEPS: Sequence[Step] = (
     generate_morning_plan_jobs,
     reopen_snoozed_recommendations,
@@ -55,7 +55,7 @@ ALL_STEPS: Sequence[Step] = (
 
 
 def run_steps(steps: Sequence[Step]) -> list[str]:
-    """Run every step, even after a failure, and return the names of the failed."""
+    """Run all `steps`, even after a failure, and return the failed steps' names."""
     failed_names = []
     for step in steps:
         try:

@@ -60,7 +60,7 @@ NAME_QUERYSETS: dict[str, QuerySet[Any, Any]] = {
 def get_breakdown_rows(
     *, user: User, dimension: str, **filters: Any
 ) -> QuerySet[Job, Any]:
-    """Total the jobs by `dimension`. `filters` go to `get_spending_jobs`."""
+    """Total the jobs by `dimension`. `filters` are passed to `get_spending_jobs`."""
     require_role(user, Role.APPROVER)
     jobs = get_spending_jobs(user=user, **filters)
     return jobs.values(key=KEY_EXPRESSIONS[dimension]).annotate(
@@ -71,7 +71,7 @@ def get_breakdown_rows(
 def add_names(
     *, rows: Sequence[dict[str, Any]], dimension: str
 ) -> list[dict[str, Any]]:
-    """Name one page of `rows`. Joining names into the sum would read every job's."""
+    """Add names to a page of `rows`. A join in the sum would read every job's name."""
     names = dict(FIXED_NAMES)
     if dimension in NAME_QUERYSETS:
         keys = [row["key"] for row in rows]

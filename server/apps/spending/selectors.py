@@ -42,7 +42,7 @@ def get_spending_jobs(
     date_to: date | None = None,
     location_id: UUID | None = None,
 ) -> QuerySet[Job]:
-    """Return the jobs that the chart, the breakdowns and the CSV file all add up."""
+    """Return the jobs of `user` that the chart, breakdowns and CSV file all sum."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     jobs = get_visible_jobs(user=user).filter(spent_on__isnull=False)
     if date_from:
@@ -88,6 +88,6 @@ def get_spending(
 
 
 def list_first_days(date_from: date, date_to: date) -> list[date]:
-    """Return the first day of each month that the inclusive range touches."""
+    """Return the first day of each month from `date_from` to `date_to`, inclusive."""
     months = rrule(MONTHLY, dtstart=date_from.replace(day=1), until=date_to)
     return [month.date() for month in months]

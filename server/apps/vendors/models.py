@@ -36,7 +36,7 @@ class Vendor(BaseModel):
 
 
 def calculate_rating(rating_sum: int, rating_count: int) -> float:
-    """Return the mean rating, or 0 before the first one."""
+    """Return `rating_sum / rating_count`, or 0 before the first rating."""
     return round(rating_sum / rating_count, 1) if rating_count else 0
 
 

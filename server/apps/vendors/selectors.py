@@ -15,7 +15,7 @@ if TYPE_CHECKING:
 
 
 def get_visible_vendors(*, user: "User") -> QuerySet[Vendor]:
-    """Restaurants have no access: they see a vendor only through their own jobs."""
+    """Return the vendors visible to `user`. Restaurants see them only through jobs."""
     require_role(user, Role.COORDINATOR, Role.VENDOR)
     if user.role == Role.VENDOR:
         return Vendor.objects.filter(Q(pk=user.vendor_id))
@@ -25,7 +25,7 @@ def get_visible_vendors(*, user: "User") -> QuerySet[Vendor]:
 def get_vendor_profiles(
     *, user: "User", search: str = "", active: bool | None = None
 ) -> QuerySet[Vendor]:
-    """Return the visible vendors, annotated with `category_ids` and `user_count`."""
+    """Return the vendors visible to `user`, with `category_ids` and `user_count`."""
     vendors = get_visible_vendors(user=user).filter(build_vendor_search(search))
     if active is not None:
         vendors = vendors.filter(active=active)
@@ -67,7 +67,7 @@ def get_listed_rate_cards(
 def get_assignable_rate_cards(
     *, category_id: UUID, currency: str
 ) -> QuerySet[RateCard]:
-    """Return one rate card for each vendor that can be given such a job."""
+    """Return each assignable vendor's rate card for `category_id` and `currency`."""
     return RateCard.objects.filter(
         vendor__active=True, category_id=category_id, currency=currency
     )

@@ -53,7 +53,7 @@ def create_vendor(
 def update_vendor(
     *, user: "User", vendor_id: UUID, changes: Mapping[str, Any]
 ) -> Vendor:
-    """Removing a category also deletes its rate cards. Jobs keep their own copy."""
+    """Apply `changes`. Removing a category deletes its rate cards, not jobs' copies."""
     vendor = _lock_vendor(user, vendor_id)
     columns = dict(changes)
     if "name" in columns:
@@ -74,7 +74,7 @@ def update_vendor(
 
 
 def build_service_area(postcodes: Iterable[str]) -> list[str]:
-    """Return `postcodes` normalized and without repeats, in their given order."""
+    """Return `postcodes` normalized and deduplicated, in their given order."""
     return list(dict.fromkeys(map(normalize_area_postcode, postcodes)))
 
 
@@ -179,7 +179,7 @@ def _lock_vendor(user: "User", vendor_id: UUID) -> Vendor:
 
 
 def _lock_rate_card(user: "User", rate_card_id: UUID) -> RateCard:
-    """Lock the card's vendor, and return the card as it is after the wait."""
+    """Lock the vendor of `rate_card_id`, then reload and return the rate card."""
     rate_cards = get_visible_rate_cards(user=user)
     _lock_vendor(user, get_by_id(rate_cards, rate_card_id).vendor_id)
     return get_by_id(rate_cards, rate_card_id)

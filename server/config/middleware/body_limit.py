@@ -46,7 +46,7 @@ UPLOAD_LIMITS_BY_PATH = {
 
 
 class BodyLimitExceededError(Exception):
-    """Stops Django while it reads a chunked body."""
+    """Aborts the request while Django reads a chunked body."""
 
 
 class BodyLimitMiddleware:
@@ -76,8 +76,8 @@ class BodyLimitMiddleware:
             if byte_count > limit.max_bytes:
                 raise BodyLimitExceededError
             if is_end_of_body(message):
-                # Django parses the headers after it has read the body, and takes
-                # a body without Content-Length for empty.
+                # Django parses the headers after it has read the body, and treats a
+                # body without Content-Length as empty.
                 scope["headers"].append((b"content-length", b"%d" % byte_count))
             return message
 

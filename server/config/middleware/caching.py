@@ -6,7 +6,7 @@ from django.http import HttpRequest, HttpResponseBase
 def disable_caching(
     get_response: Callable[[HttpRequest], HttpResponseBase],
 ) -> Callable[[HttpRequest], HttpResponseBase]:
-    """Keep responses out of a phone's HTTP cache, which outlives a sign-out."""
+    """Wrap `get_response` to disable HTTP caching, which would outlive a sign-out."""
 
     def handle_request(request: HttpRequest) -> HttpResponseBase:
         response = get_response(request)

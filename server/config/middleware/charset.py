@@ -6,7 +6,7 @@ Handler = Callable[[HttpRequest], HttpResponse]
 
 
 def ignore_request_charset(get_response: Handler) -> Handler:
-    """Read every request as UTF-8. Django takes any codec's name, even `hex`."""
+    """Wrap `get_response` to force UTF-8. Django accepts any codec, even `hex`."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         request.encoding = "utf-8"

@@ -12,7 +12,7 @@ from apps.common.errors import ApiError
 async def send_error(
     scope: Any, send: Any, build_error: Callable[[], ApiError]
 ) -> None:
-    """Answer in the caller's language, without passing the request to Django."""
+    """Send `build_error()` in the language of `scope`, without calling Django."""
     language = translation.get_language_from_request(ASGIRequest(scope, BytesIO()))
     with translation.override(language):
         error = build_error()

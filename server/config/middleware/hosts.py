@@ -6,7 +6,7 @@ Handler = Callable[[HttpRequest], HttpResponse]
 
 
 def require_allowed_host(get_response: Handler) -> Handler:
-    """Apply ALLOWED_HOSTS before a view writes, not when it first builds a URL."""
+    """Apply ALLOWED_HOSTS before `get_response`, not when a view first builds a URL."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         # A load balancer probes each server by its IP address.

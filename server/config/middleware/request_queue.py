@@ -1,7 +1,7 @@
-"""Lets a limited number of requests into Django at a time, and queues the rest.
+"""Limits the number of concurrent requests in Django, and queues the rest.
 
-This bounds a process's threads and memory. It also means that no request waits
-for the database pool under load, so the pool's timeout can be short in an outage.
+This bounds a process's threads and memory. It also means that no request waits for the
+database pool under load, so the pool's timeout can be short in an outage.
 """
 
 import asyncio
@@ -19,7 +19,7 @@ QUEUE_TIMEOUT_SECONDS = 15
 
 
 class QueueTimeoutError(Exception):
-    """Stops Django before it handles the request."""
+    """Aborts the request before Django handles it."""
 
 
 class RequestQueueMiddleware:
@@ -34,7 +34,7 @@ class RequestQueueMiddleware:
         semaphore = self.semaphores[_get_queue_name(scope["path"])]
         exit_stack = ExitStack()
 
-        # A request queues once its body has arrived, so a slow upload blocks nobody.
+        # A request queues once its body has arrived, so a slow upload takes no slot.
         async def receive_and_queue() -> Any:
             message = await receive()
             if is_end_of_body(message):

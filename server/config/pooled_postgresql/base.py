@@ -1,4 +1,4 @@
-"""Django's PostgreSQL backend, with a pool that recovers at once from a restart.
+"""Django's PostgreSQL backend, with a pool that recovers immediately from a restart.
 
 With CONN_HEALTH_CHECKS instead, the pool sleeps 1, 2, 4... seconds between one dead
 connection and the next, so requests still time out after PostgreSQL is back.

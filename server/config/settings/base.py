@@ -56,8 +56,8 @@ MIDDLEWARE = [
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
-# The number of requests that one process handles at a time. Routes that call the
-# storage or the payment gateway queue apart, so that a hang there blocks no others.
+# The number of concurrent requests per process. Routes that call the storage or the
+# payment gateway have separate queues, so that a hang there blocks no others.
 MAX_CONCURRENT_REQUESTS = {
     "default": env.int("MAX_CONCURRENT_REQUESTS", default=10),
     "files": 4,
@@ -143,7 +143,7 @@ DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
 # The coordinators' phone number, offered for emergencies.
 SUPPORT_PHONE = ""
 
-# Import paths of the provider classes. An empty path turns the feature off.
+# Import paths of the provider classes. An empty path disables the feature.
 PAYMENT_GATEWAY = ""
 PUSH_SERVICE = ""
 

@@ -47,12 +47,12 @@ SECURE_HSTS_PRELOAD = True
 database = env.db("DATABASE_URL")
 database["OPTIONS"] = {
     "connect_timeout": 3,
-    # These end a connection whose server vanished without closing it.
+    # TCP keepalives detect a server that stopped without closing the connection.
     "keepalives_idle": 5,
     "keepalives_interval": 2,
     "tcp_user_timeout": 10_000,
-    # Keeping Django's join order makes planning a list 3 times as fast. The page
-    # cost is that of an SSD, and no query runs long enough to repay compilation.
+    # Keeping Django's join order makes planning a list 3 times as fast. The page cost
+    # is that of an SSD, and no query runs long enough to benefit from JIT.
     "options": "-c join_collapse_limit=1 -c random_page_cost=1.1 -c jit=off",
     **database.get("OPTIONS", {}),
 }

@@ -21,7 +21,7 @@ SETUP_LIFETIME = timedelta(hours=1)
 
 
 def serve_card_form(request: HttpRequest, token: str) -> HttpResponse:
-    """The signed `token` authorises the form, so it needs no cookie."""
+    """The signed `token` authorizes the form, so it needs no cookie."""
     try:
         organisation_id, return_url = signing.loads(
             token, salt=SETUP_TOKEN_SALT, max_age=SETUP_LIFETIME

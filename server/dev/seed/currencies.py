@@ -1,4 +1,4 @@
-"""Lets a restaurant that signs up in any currency be served by a seeded vendor."""
+"""Copies one seeded vendor's rate cards to the currency of a new organisation."""
 
 from typing import Any
 

@@ -26,7 +26,7 @@ class JobEntry:
     urgency: str = Urgency.WITHIN_48H
     # Keys of DRAWINGS.
     photos: list[str] = field(default_factory=list)
-    # The request's age, in one of the two units.
+    # The request's age, in either days or hours.
     days_ago: int = 0
     minutes_ago: int = 0
 

@@ -33,7 +33,7 @@ SLOT_OFFSETS = (timedelta(0), timedelta(hours=6), timedelta(hours=16))
 
 
 class JobReplay:
-    """Takes a job through the real services, each step minutes after the last."""
+    """Advances a job through the real services, each step minutes after the last."""
 
     def __init__(self, state: JobState, entry: JobEntry) -> None:
         self.state = state

@@ -92,7 +92,7 @@ def _create_vendor(coordinator: User, entry: dict[str, Any], phone: str) -> None
 
 
 def _build_counters(entry: dict[str, Any]) -> dict[str, int]:
-    """Return a record of 100 earlier assignments, which are too many to replay."""
+    """Return counters for 100 assignments of `entry`, which are too many to replay."""
     accepted_count = entry["acceptance_percentage"]
     return {
         "accepted_count": accepted_count,

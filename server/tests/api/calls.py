@@ -28,7 +28,7 @@ class Call:
     file: bytes | None = None
     # Needs no session.
     is_public: bool = False
-    # A foreign ID matches no row, instead of being refused.
+    # A foreign ID matches no row, instead of being rejected.
     is_filter: bool = False
     allowed_statuses: Sequence[int] = (200, 201, 204)
 

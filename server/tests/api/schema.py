@@ -14,7 +14,7 @@ OPERATIONS_BY_ROUTE = {
 
 
 def get_field_names(operation):
-    """Return the names of the query parameters and the top-level body fields."""
+    """Return the query parameter and top-level body field names of `operation`."""
     definition = operation.definition.raw
     parameters = definition.get("parameters", [])
     names = {item["name"] for item in parameters if item["in"] == "query"}
@@ -27,6 +27,6 @@ def get_field_names(operation):
 
 
 def get_input_part(operation):
-    """Return the part of a request that has its main input, or None without any."""
+    """Return the request part with the main input of `operation`, or None."""
     part_names = ("body", "query", "path_parameters")
     return next((name for name in part_names if getattr(operation, name)), None)

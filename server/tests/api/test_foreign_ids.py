@@ -26,7 +26,7 @@ def role(request):
 
 @pytest.fixture
 def send_with_ids(role, dataset, clients):
-    """Return the reply to each of the role's calls, for each one of `ids` in it."""
+    """Return the response to each call of `role`, for each one of `ids` in it."""
 
     def send_with_ids(ids):
         own_values = dataset.get_placeholder_values(role)

@@ -6,7 +6,7 @@ from drf_spectacular.generators import EndpointEnumerator
 from tests.api.schema import ID_FIELD, OPERATIONS_BY_ROUTE, PLACEHOLDER, get_field_names
 from tests.api.table import CALLS
 
-# The client chooses the first, and every user may see the catalogue.
+# The client generates `clientId`, and every user may see the catalog.
 UNPROTECTED_ID_FIELDS = {"clientId", "categoryId", "categoryIds"}
 
 

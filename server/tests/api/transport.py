@@ -1,4 +1,4 @@
-"""Sends requests in process, and undoes each so that the next sees the same data."""
+"""Sends requests in process, and rolls each back so that all see the same data."""
 
 from contextlib import contextmanager
 from typing import NamedTuple
@@ -17,7 +17,7 @@ class Reply(NamedTuple):
 
 @contextmanager
 def roll_back_changes():
-    # `atomic` can't be used, because rate limits refuse to run inside one.
+    # `atomic` can't be used, because the rate limits' durable block raises inside one.
     savepoint_id = transaction.savepoint()
     gateway_database = get_database_path().read_bytes()
     try:

@@ -51,7 +51,7 @@ class Stack:
         return Client(f"http://{(api_server or self.api_server).address}")
 
     def wait_for_emails(self, recipient):
-        """Return the e-mails that `recipient` has once none is left in the queue."""
+        """Wait until the queue is empty, and return the e-mails to `recipient`."""
         query = "SELECT id FROM mail_queuedemail WHERE recipient = %s"
         wait_until(lambda: not self.postgresql.run_query(query, recipient))
         return self.mail_server.list_texts(recipient)

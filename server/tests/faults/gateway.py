@@ -16,7 +16,7 @@ class PausingGateway(FakePaymentGateway):
 
 @contextmanager
 def pause_after_charge():
-    """Keep the server between a charge and its record until the block ends."""
+    """Pause the server between a charge and its record until the block exits."""
     _get_pause_file().touch()
     try:
         yield

@@ -21,7 +21,7 @@ def fill_connection_pool(client):
 
 
 def post_jobs_during_crash(stack, approver):
-    """Return each request's body with its response."""
+    """Post jobs as `approver`, and return each request's body with its response."""
     base_body = build_job_body(approver)
     bodies = [base_body | {"clientId": str(uuid.uuid4())} for _ in range(JOB_COUNT)]
     with ThreadPoolExecutor(8) as executor:

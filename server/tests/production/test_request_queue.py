@@ -10,7 +10,7 @@ from config.middleware.body_limit import is_end_of_body
 
 
 async def handle_request(scope, receive, send):
-    """Like Django, read the body first. The query string selects a fault."""
+    """Like Django, read the body first. The query string in `scope` selects a fault."""
     while not is_end_of_body(await receive()):
         pass
     if scope["query_string"] == b"hang":

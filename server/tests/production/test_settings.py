@@ -17,7 +17,7 @@ PRINT_POOL = "from django.db import connection; print(connection.pool is not Non
 @pytest.fixture
 def run_python(environment, release_directory):
     def run_arguments(*arguments, **overrides):
-        """An override of None removes the variable."""
+        """Run Python with `arguments`. A None in `overrides` removes that variable."""
         variables = (environment | overrides).items()
         return subprocess.run(
             [sys.executable, *arguments],

@@ -1,4 +1,4 @@
-"""Users of a running server, who reach it only over the network."""
+"""HTTP and WebSocket clients of a running server."""
 
 import itertools
 import json
@@ -21,12 +21,12 @@ _address_indexes = itertools.count(1)
 
 
 class Client:
-    """One person, with an e-mail address and an IP address of their own."""
+    """One user, with a unique e-mail address and IP address."""
 
     def __init__(self, base_url):
         self.base_url = base_url
         self.email = f"{uuid.uuid4().hex}@example.com"
-        # What a reverse proxy would add.
+        # The header that a reverse proxy would add.
         self.headers = {"X-Forwarded-For": f"2001:db8::{next(_address_indexes):x}"}
 
     def send_request(self, method, path, *, headers=None, **options):
@@ -85,7 +85,7 @@ def read_json(response):
 
 
 def receive_job_id(socket):
-    """Return the job of the socket's next event that has one."""
+    """Return the job ID of the next event on `socket` that has one."""
     while (job_id := json.loads(socket.recv(TIMEOUT_SECONDS))["jobId"]) is None:
         pass
     return job_id

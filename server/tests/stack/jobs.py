@@ -1,4 +1,4 @@
-"""A job's straight path, over HTTP."""
+"""A job's happy path, over HTTP."""
 
 from datetime import UTC, datetime, timedelta
 
@@ -26,7 +26,7 @@ def create_job(approver, **fields):
 
 
 def send_invite(sender, **fields):
-    """Return the invited client and the code."""
+    """Invite a new client as `sender`, and return that client and the code."""
     invitee = Client(sender.base_url)
     body = {"email": invitee.email, "role": "requester", **fields}
     return invitee, read_json(sender.post("/invites", body))["code"]

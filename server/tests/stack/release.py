@@ -7,7 +7,7 @@ RELEASE_FILES = ("manage.py", "poetry.lock", "poetry.toml", "pyproject.toml")
 
 
 def copy_release(output_directory):
-    """Copy the server without its development code and tests."""
+    """Copy the server to `output_directory`, without development code and tests."""
     for name in RELEASE_DIRECTORIES:
         shutil.copytree(
             settings.SERVER_DIRECTORY / name,

@@ -33,7 +33,7 @@ def require_program(name):
 
 
 def find_postgresql_program(name):
-    """Debian keeps the server's programs out of PATH."""
+    """Return the path of the program `name`, which Debian installs outside PATH."""
     return shutil.which(name) or max(Path("/usr/lib/postgresql").glob(f"*/bin/{name}"))
 
 
@@ -59,7 +59,7 @@ class PostgreSQL(Service):
 @contextmanager
 def run_postgresql():
     """Yield a new, empty cluster."""
-    # PostgreSQL refuses to run as root, and `nobody` can't enter pytest's tmp_path.
+    # PostgreSQL cannot run as root, and `nobody` can't access pytest's tmp_path.
     user = "nobody" if os.geteuid() == 0 else getpass.getuser()
     with tempfile.TemporaryDirectory() as directory:
         shutil.chown(directory, user)

@@ -52,7 +52,7 @@ def scenario():
 
 @pytest.fixture
 def active_member(scenario):
-    """A requester who has used each feature that could store their personal data."""
+    """A requester in `scenario` with personal data in every table that can store it."""
     accept_invite(create_invite(scenario.approver).json()["code"], name=NAME)
     sign_in(EMAIL)
     user = User.objects.get(email=EMAIL)

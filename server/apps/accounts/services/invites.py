@@ -43,13 +43,13 @@ def create_invite(
 
 @transaction.atomic
 def invite_coordinator(*, email: str) -> tuple[Invite, str]:
-    """Invite a coordinator for the server's operator, who has no account."""
+    """Invite `email` as a coordinator with no sender, for the management command."""
     return _send_new_invite(Invite(email=email, role=Role.COORDINATOR))
 
 
 @transaction.atomic
 def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
-    """Invite each vendor's dispatch address, and return the number of invites sent.
+    """Invite the dispatch address of each of `vendors`, and return the invite count.
 
     An address that has an account or a valid vendor invite is skipped.
     """
@@ -80,7 +80,7 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
 
 @transaction.atomic
 def resend_invite(*, user: User, invite_id: UUID) -> tuple[Invite, str]:
-    """Replace the invite's code with a new one that is valid for 7 more days."""
+    """Replace the code of `invite_id` with a new one that is valid for 7 days."""
     lock_own_team(user=user)
     invite = get_by_id(get_managed_invites(user=user).select_for_update(), invite_id)
     invite.sent_by = user

@@ -16,7 +16,7 @@ from apps.mail.services import discard_emails
 
 
 def lock_team(*, member: User | Invite) -> None:
-    """Make other changes to the team of `member` wait for this transaction."""
+    """Lock the team of `member` until the transaction ends."""
     members = get_team_members(member=member).select_for_update(no_key=True)
     # A fixed order prevents deadlocks.
     list(members.order_by("id").values_list("id"))
@@ -57,7 +57,7 @@ def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
 
 @transaction.atomic
 def remove_member(*, user: User, member_id: UUID) -> None:
-    """Take a member off their team. Their name stays on the jobs they worked on."""
+    """Deactivate the user `member_id`. Jobs keep showing their name."""
     lock_own_team(user=user)
     member = get_by_id(get_managed_members(user=user), member_id)
     lock_team(member=member)
@@ -66,7 +66,7 @@ def remove_member(*, user: User, member_id: UUID) -> None:
 
 
 def require_team_manager(*, member: User) -> None:
-    """Refuse a change that has left nobody to manage the team of `member`.
+    """Raise an ApiError if the team of `member` has no manager left.
 
     Call it after `lock_team` and the change, which the error rolls back.
     """
@@ -92,7 +92,7 @@ def deactivate_user(*, user: User) -> None:
 
 
 def erase_user(*, user: User) -> None:
-    """Remove the personal data of a deactivated `user` and free their address."""
+    """Erase the personal data of a deactivated `user`, including the unique e-mail."""
     if user.email is not None:
         Invite.objects.filter(email=user.email).delete()
         discard_emails(recipient=user.email)

@@ -50,7 +50,7 @@ def change_password(
 
 @transaction.atomic
 def request_password_reset(*, email: str) -> None:
-    """E-mail a reset code. An unknown `email` is not an error, so none is revealed."""
+    """E-mail a reset code. An unknown `email` is ignored, to prevent enumeration."""
     user = User.objects.filter(email=email, is_active=True).first()
     if user is None:
         return

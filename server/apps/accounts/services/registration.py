@@ -52,7 +52,7 @@ def accept_invite(*, code: str, email: str, password: str, name: str) -> Session
 def _lock_valid_invite(*, code: str, email: str) -> Invite:
     invites = Invite.objects.filter(code_hash=hash_code(code))
     if unlocked_invite := invites.first():
-        # Nobody may join a team while its last member is deleting their account.
+        # The lock prevents joining a team during the deletion of its last member.
         lock_team(member=unlocked_invite)
     invite = invites.select_for_update().first()
     if invite is None:
@@ -74,7 +74,7 @@ def _lock_valid_invite(*, code: str, email: str) -> Invite:
 
 def _activate_user(user: User, *, name: str, password: str) -> Session:
     require_strong_password(password)
-    # An account that another team removed gives up its address.
+    # Release the unique address from an account that another team removed.
     removed_users = User.objects.filter(email=user.email, is_active=False)
     if removed_user := removed_users.exclude(id=user.id).first():
         erase_user(user=removed_user)

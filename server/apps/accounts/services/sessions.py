@@ -15,10 +15,11 @@ from apps.common.sockets import close_signed_out_sockets
 
 @transaction.atomic
 def sign_in(*, email: str, password: str) -> Session:
-    # The lock keeps a concurrent removal or password reset from missing this session.
+    # The lock prevents a concurrent removal or password reset from missing this
+    # session.
     user = User.objects.select_for_update(no_key=True).filter(email=email).first()
     if user is None:
-        # Hashing anyway keeps the response time from revealing an unknown address.
+        # Hashing anyway prevents the response time from revealing an unknown address.
         make_password(password)
     if user is None or not user.check_password(password):
         raise UnauthenticatedError(

@@ -46,5 +46,5 @@ def get_profile(access_token):
 
 
 def get_error(response):
-    """Return the status and error code of a refusal."""
+    """Return the status code and error code of `response`."""
     return response.status_code, response.json()["code"]

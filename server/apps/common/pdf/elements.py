@@ -60,7 +60,7 @@ def build_grid(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) ->
 
 
 def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -> Table:
-    """Return a ruled grid whose first row is a header that repeats on each page."""
+    """Return a ruled grid of `rows`, whose first is a header repeated on each page."""
     table = build_grid(rows, percentages=percentages)
     table.repeatRows = 1
     table.setStyle(
@@ -75,7 +75,7 @@ def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -
 
 
 def _build_markup(text: str) -> str:
-    # ReportLab does not position an accent that follows its letter as a character.
+    # ReportLab does not position combining characters.
     markup = escape(unicodedata.normalize("NFC", text)).replace("\n", "<br/>")
     for pattern, font_name in FALLBACK_FONTS_BY_PATTERN.items():
         markup = re.sub(pattern, rf'<font name="{font_name}">\g<0></font>', markup)

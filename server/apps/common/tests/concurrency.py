@@ -1,7 +1,7 @@
-"""Runs functions on connections of their own, in a `django_db(transaction=True)` test.
+"""Runs functions on separate connections, in a `django_db(transaction=True)` test.
 
-Both helpers hold a function between its checks and its first write, so a missing
-lock fails the test on every run instead of once in a while.
+Both helpers pause a function between its checks and its first write, so a missing lock
+fails the test deterministically.
 """
 
 from concurrent.futures import ThreadPoolExecutor
@@ -13,7 +13,7 @@ from django.db import connection
 from apps.common.models import RateLimitCounter
 from apps.common.tests.processes import wait_until
 
-# How long a held function waits for another, which may be blocked by its lock.
+# How long a paused function waits for another, which may be blocked by its lock.
 HOLD_TIMEOUT_SECONDS = 0.5
 
 

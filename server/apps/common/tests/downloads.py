@@ -6,7 +6,7 @@ from asgiref.sync import async_to_sync
 
 
 def read_pdf_pages(content):
-    """Return each page's text, with every run of white space as one space."""
+    """Return the text of each page of the PDF `content`, with whitespace collapsed."""
     pages = pypdfium2.PdfDocument(content)
     return [" ".join(page.get_textpage().get_text_bounded().split()) for page in pages]
 

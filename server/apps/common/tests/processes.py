@@ -24,7 +24,7 @@ class Service:
     """A process that runs during a `with` block, and can restart on the same port."""
 
     def __init__(self, command, *, port=None, stop_signal=signal.SIGKILL, **options):
-        """`options` go to `subprocess.Popen`."""
+        """`options` are passed to `subprocess.Popen`."""
         self.command = [str(argument) for argument in command]
         self.port = port
         self.address = f"{HOST}:{port}"
@@ -75,7 +75,7 @@ class Service:
 
     @contextmanager
     def simulate_crash(self):
-        """Refuse connections until the block ends."""
+        """Stop the process, and restart it when the block exits."""
         self.stop()
         try:
             yield
@@ -84,7 +84,7 @@ class Service:
 
     @contextmanager
     def simulate_hang(self):
-        """Accept connections but answer nothing until the block ends."""
+        """Suspend the process until the block exits. Its port stays open."""
         self._send_signal(signal.SIGSTOP)
         try:
             yield
@@ -116,7 +116,7 @@ def create_worker(environment):
 
 
 def build_environment(redis, database_url=None):
-    """Return the variables for the production settings, on the test database."""
+    """Return the production settings' variables for `redis` and `database_url`."""
     return {
         **get_inherited_variables(),
         "DATABASE_URL": database_url or _get_test_database_url(),

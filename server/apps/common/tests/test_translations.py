@@ -17,7 +17,7 @@ SOURCE_PATTERNS = [("**/tests/**", "ignore"), ("**.py", "python")]
 
 
 def extract_message_ids(app_directory):
-    """Return each message's key in a compiled catalogue."""
+    """Return the compiled catalog key of each message in `app_directory`."""
     message_ids = set()
     for _, _, message, _, context in extract_from_dir(
         app_directory, SOURCE_PATTERNS, keywords=KEYWORDS

@@ -21,7 +21,7 @@ from apps.organisations.selectors import get_visible_equipment, get_visible_loca
 def create_equipment(
     *, user: User, location_id: UUID, category_id: UUID, **details: Any
 ) -> Equipment:
-    """Add a unit. Requesters may too, since they add one while reporting its fault."""
+    """Create equipment. `user` may be a requester, who adds it to report a fault."""
     if photo_id := details.get("data_plate_photo_id"):
         get_own_upload(user=user, upload_id=photo_id)
     location = get_by_id(get_visible_locations(user=user), location_id)
@@ -60,7 +60,7 @@ def update_equipment(
 
 @transaction.atomic
 def remove_equipment(*, user: User, equipment_id: UUID) -> None:
-    """Delete a unit, or archive it if a job or another record refers to it."""
+    """Delete `equipment_id`, or archive it if another record references it."""
     equipment = _lock_editable_equipment(user, equipment_id)
     try:
         equipment.delete()

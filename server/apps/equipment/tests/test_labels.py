@@ -23,7 +23,7 @@ def get_location_labels(equipment):
 
 
 def decode_pages(content):
-    """Return the texts of the QR codes on each page, rendered at 144 dpi."""
+    """Return the QR code texts on each page of the PDF `content`, at 144 dpi."""
     images = [page.render(scale=2).to_pil() for page in pypdfium2.PdfDocument(content)]
     return [{code.text for code in zxingcpp.read_barcodes(image)} for image in images]
 

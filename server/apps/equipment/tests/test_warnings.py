@@ -20,7 +20,7 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture(autouse=True)
 def stop_clock(time_machine):
-    """It is already March 11 in UTC."""
+    """Set `time_machine` to a time at which the UTC date is already March 11."""
     now = datetime.fromisoformat("2027-03-10T22:00:00-05:00")
     time_machine.move_to(now.timestamp(), tick=False)
 

@@ -44,7 +44,7 @@ METHOD_NAMES = {
 
 
 async def stream_invoices_csv(jobs: QuerySet[Job]) -> AsyncIterator[bytes]:
-    """Under ASGI, Django streams an async iterator but buffers a synchronous one."""
+    """Stream `jobs` asynchronously, since ASGI Django buffers a sync iterator."""
     # Without the byte order mark, Excel reads the file in the system's code page.
     yield codecs.BOM_UTF8
     buffer = StringIO()
@@ -96,6 +96,6 @@ def _build_derived_cells(row: Mapping[str, Any]) -> dict[str, Any]:
 
 
 def _escape_formula(cell: object) -> object:
-    """Prefix an apostrophe to text that a spreadsheet would run as a formula."""
+    """Prefix an apostrophe if a spreadsheet would evaluate `cell` as a formula."""
     is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
     return f"'{cell}" if is_formula else cell

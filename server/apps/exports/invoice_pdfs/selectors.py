@@ -6,7 +6,7 @@ from apps.jobs.selectors import get_visible_jobs
 
 
 def get_visible_invoices(*, user: User) -> QuerySet[Invoice]:
-    """A job cannot change vendor once invoiced, so its invoices are visible with it."""
+    """Return the invoices of the jobs visible to `user`. Their vendor cannot change."""
     return Invoice.objects.filter(job__in=get_visible_jobs(user=user)).select_related(
         "assignment__vendor",
         "job__category",

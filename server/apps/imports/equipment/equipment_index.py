@@ -1,4 +1,4 @@
-"""Finds the stored units that a row of an equipment spreadsheet may describe."""
+"""Finds the stored equipment that a spreadsheet row may describe."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
@@ -25,7 +25,7 @@ def build_equipment_key(values: Mapping[str, Any]) -> EquipmentKey:
 
 
 class EquipmentIndex:
-    """Lists each unit under its key with every combination of wildcards."""
+    """Indexes equipment by its key, with every combination of wildcards."""
 
     def __init__(self, equipment_list: Iterable[Equipment]) -> None:
         self._equipment_by_key: dict[EquipmentKey, list[Equipment]] = defaultdict(list)
@@ -47,13 +47,14 @@ class EquipmentIndex:
             return equipment_list
         if equipment_list := self._equipment_by_key[key]:
             return equipment_list
-        # Only the area tells two hand sinks apart. A unit with a unique label may move.
+        # The area distinguishes equipment with a repeated label. With a unique label,
+        # the row may change the area.
         is_label_ambiguous = (
             is_label_repeated
             or len(self._equipment_by_key[EquipmentKey(key.label)]) > 1
         )
         area = key.area if is_label_ambiguous and key.area else ANY
-        # A unit that has another serial number is another unit.
+        # Equipment with a different serial number never matches.
         return self._equipment_by_key[
             EquipmentKey(key.label, area, "" if key.serial else ANY)
         ]

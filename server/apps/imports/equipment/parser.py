@@ -1,4 +1,4 @@
-"""Turns a row of an equipment spreadsheet into field values."""
+"""Parses a row of an equipment spreadsheet into field values."""
 
 import re
 from collections.abc import Callable
@@ -22,10 +22,10 @@ from apps.imports.spreadsheets.tables import (
 from apps.imports.spreadsheets.values import parse_amount, parse_date, parse_text
 from apps.organisations.models import Organisation
 
-# What people type for "no value", after `normalize_name`, which empties "-" and "?".
+# Spellings of "no value" after `normalize_name`, which empties "-" and "?".
 PLACEHOLDERS = {"", "na", "nd", "sn", "none", "null", "tbd", "unknown", "desconocido"}
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.I)
-# An equipment list says "Fryer" where the catalogue says "Fryer repair".
+# A spreadsheet has "Fryer" where the catalog has "Fryer repair".
 CATEGORY_NAME_FORMATS = ("{}", "{} repair", "Reparación de {}")
 
 
@@ -46,7 +46,7 @@ class EquipmentRowParser:
         }
 
     def parse_row(self, row: Row) -> dict[str, Any]:
-        """Return the row's values by field name, without those that it leaves empty."""
+        """Return the non-empty values of `row` by field name."""
         label_parser = partial(parse_text, field=self._fields["label"])
         values: dict[str, Any] = {
             "label": row.parse_required(columns.LABEL, label_parser),

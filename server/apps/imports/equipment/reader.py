@@ -1,4 +1,4 @@
-"""Matches each row of an equipment spreadsheet with a unit of the location."""
+"""Matches each spreadsheet row with the location's stored equipment."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -25,7 +25,7 @@ class EquipmentRecord:
     row_number: int
     # Holds the row's values, unsaved.
     equipment: Equipment
-    # None for a new unit.
+    # None for new equipment.
     stored_label: str | None
 
     @property

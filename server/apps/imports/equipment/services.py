@@ -39,11 +39,11 @@ IMPORTED_FIELDS = [
 def import_equipment(
     *, user: User, location_id: UUID, file: File, dry_run: bool
 ) -> ImportReport:
-    """Create the file's new units and update the others. Empty cells erase nothing."""
+    """Create or update the equipment in `file`. Empty cells keep stored values."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     locations = get_visible_locations(user=user)
     if not dry_run:
-        # Names aren't unique, so two imports at once would both create a new unit.
+        # Labels aren't unique, so concurrent imports would create duplicates.
         locations = locations.select_for_update(no_key=True)
     location = get_by_id(locations, location_id)
     require_active_location(location)

@@ -1,4 +1,4 @@
-"""Turns an uploaded CSV or XLSX file into grids of cells."""
+"""Parses an uploaded CSV or XLSX file into grids of cells."""
 
 import csv
 import math
@@ -31,7 +31,7 @@ CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
 
 def read_grids(file: File) -> list[Grid]:
-    """Return a grid for each visible sheet, or for each possible CSV delimiter."""
+    """Return a grid for each visible sheet of `file`, or for each CSV delimiter."""
     content = file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
         raise build_too_large_error()
@@ -75,7 +75,7 @@ def _number_rows(rows: Iterable[list[Cell]]) -> Grid:
 
 
 def _read_csv(text: str, delimiter: str) -> Iterator[list[Cell]]:
-    """Raise csv.Error at an unclosed quote, which would absorb the later rows."""
+    """Parse `text` strictly, since an unclosed quote would absorb the later rows."""
     for fields in csv.reader(
         StringIO(text, newline=None),
         delimiter=delimiter,

@@ -17,7 +17,7 @@ class RowError:
 
 @dataclass(frozen=True)
 class PreviewItem:
-    """One record as it was understood, worded for the user."""
+    """One parsed record, formatted for display."""
 
     row_number: int
     title: str

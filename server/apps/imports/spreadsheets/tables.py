@@ -29,7 +29,7 @@ ValueT = TypeVar("ValueT")
 
 
 class InvalidRowError(Exception):
-    """Its message tells the user what to correct in one row."""
+    """A validation error in one row. Its message is shown to the user."""
 
 
 @dataclass(frozen=True, eq=False)
@@ -37,7 +37,7 @@ class Column:
     label: StrOrPromise
     # The accepted headings, separated by commas, with `label` in each language.
     headings: str
-    # Tells the user, in the template, what the column holds.
+    # The column's description in the template.
     hint: StrOrPromise
     is_required: bool = False
 
@@ -81,7 +81,7 @@ class Header:
 
 
 def read_table(file: File, columns: Sequence[Column]) -> Table:
-    """Read the rows under the first row that names every required column."""
+    """Read the rows of `file` below the first that names every required column."""
     header = _select_header([_find_header(grid, columns) for grid in read_grids(file)])
     rows = _read_rows(header)
     if not rows:
@@ -95,7 +95,7 @@ def read_table(file: File, columns: Sequence[Column]) -> Table:
 
 
 def normalize_name(name: str) -> str:
-    """Reduce a heading or a keyword to its letters and digits, for look-up."""
+    """Reduce `name`, a heading or a keyword, to its letters and digits for lookup."""
     return re.sub(r"[\W_]", "", normalize_text(name.replace("&", "and")))
 
 

@@ -20,7 +20,7 @@ MIN_COLUMN_WIDTH = 24
 def build_template_response(
     *, title: str, columns: Sequence[Column], category_names: Iterable[str]
 ) -> HttpResponse:
-    """Return a workbook with an empty table, a guide to it and the service names."""
+    """Return a workbook with empty `columns`, their hints and `category_names`."""
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
     _add_sheet(workbook, title, [[str(column.label) for column in columns]])

@@ -63,7 +63,7 @@ class BilingualDateNames(date_parser.parserinfo):
 
 
 def parse_text(cell: Cell, *, field: serializers.Field) -> str:
-    """Return the cell as one line, validated by the API's `field` for that value."""
+    """Return `cell` as one line, validated by the API's `field` for that value."""
     words = unicodedata.normalize("NFC", str(cell)).split()
     try:
         return field.run_validation(" ".join(words))
@@ -97,7 +97,7 @@ def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
 
 
 def parse_date(cell: Cell, *, country: str) -> date:
-    """Read 01/02/2024 in the order of day and month that `country` uses."""
+    """Parse `cell`, reading 01/02/2024 in the day and month order of `country`."""
     text = str(cell)
     numeric_date = NUMERIC_DATE.match(text)
     if numeric_date is None:
@@ -159,7 +159,7 @@ def _parse_amount_text(text: str, currency: str) -> Decimal:
 @cache
 def _get_currency_signs(currency: str) -> set[str]:
     symbol = get_currency_symbol(currency, locale="en")
-    # Dollars, and the pesos that have no symbol in English, are "$" at home.
+    # The local symbol is "$" for dollars, and for pesos with no symbol in English.
     if symbol.endswith("$") or symbol == currency:
         return {currency, symbol, "$", f"{currency[:2]}$"}
     return {currency, symbol}

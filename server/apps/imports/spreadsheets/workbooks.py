@@ -1,7 +1,7 @@
 """A program that reads an XLSX file from stdin and pickles its sheets to stdout.
 
-It has a process of its own, with limits, because openpyxl can take gigabytes and
-minutes for a small file in more ways than a check of the file can foresee.
+It runs as a subprocess with resource limits, because a small file can cost openpyxl
+gigabytes and minutes in more ways than validation can detect.
 """
 
 import pickle
@@ -47,7 +47,7 @@ class WorkbookTooLargeError(Exception):
 
 def main() -> None:
     resource.setrlimit(resource.RLIMIT_CPU, (MAX_CPU_SECONDS, MAX_CPU_SECONDS))
-    # macOS refuses this limit.
+    # macOS rejects this limit.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
     try:
@@ -74,7 +74,7 @@ def _check_expanded_size(content: bytes) -> None:
             raise WorkbookTooLargeError
         streamed_tag_count = other_tag_count = 0
         for part in parts:
-            # Without a size, `read` expands all of a part that understates its own.
+            # Without a size, `read` decompresses past the part's declared size.
             tag_count = archive.open(part).read(part.file_size).count(b"<")
             if part.filename.startswith(STREAMED_PART_PREFIXES):
                 streamed_tag_count += tag_count
@@ -104,7 +104,7 @@ def _read_sheets(sheets: Iterable[Any]) -> list[Sheet]:
 
 
 def _convert_cell(cell: Any) -> Cell:
-    """Keep what the number format adds to the meaning: zeros or a currency sign."""
+    """Convert `cell`, keeping the leading zeros or currency sign of its format."""
     value = cell.value
     if value is None:
         return ""

@@ -74,7 +74,7 @@ class VendorRecord:
             )
 
     def add_category(self, service: PricedCategory) -> None:
-        """A service's own row takes precedence over its group's, in either order."""
+        """Add `priced_category`. A category's own row overrides its group's row."""
         for category in service.choice.categories:
             key = (category.id, service.prices.currency)
             earlier = self.services.setdefault(key, service)

@@ -40,7 +40,7 @@ class VendorImportReport(ImportReport):
 def import_vendors(
     *, user: User, file: File, dry_run: bool, country: str
 ) -> VendorImportReport:
-    """Create the file's new vendors and add to the others, matched by name."""
+    """Create or update the vendors in `file`, matched by name."""
     require_role(user, Role.COORDINATOR)
     table = read_table(file, COLUMNS)
     if not dry_run:
@@ -68,7 +68,7 @@ def import_vendors(
 
 
 def invite_imported_vendors(*, user: User, vendor_ids: Collection[UUID]) -> int:
-    """Return the number of invites sent."""
+    """Invite the vendors with `vendor_ids`, and return the number of invites sent."""
     require_role(user, Role.COORDINATOR)
     vendors = get_visible_vendors(user=user).filter(pk__in=vendor_ids)
     if len(vendors) < len(set(vendor_ids)):
@@ -77,7 +77,7 @@ def invite_imported_vendors(*, user: User, vendor_ids: Collection[UUID]) -> int:
 
 
 def _lock_vendor_import() -> None:
-    """Names aren't unique, so two imports at once would both create a new vendor."""
+    """Names aren't unique, so concurrent imports would create duplicate vendors."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext('vendor_import'))")
 

@@ -82,7 +82,7 @@ _FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
 
 
 def build_job_filter(filters: Mapping[str, Any]) -> Q:
-    """Combine the filter parameters of `GET /jobs`. A value of None is ignored."""
+    """Combine the `filters` of `GET /jobs`. A value of None is ignored."""
     return Q(
         *(
             _FILTER_BUILDERS[name](value)

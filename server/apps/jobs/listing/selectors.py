@@ -44,7 +44,7 @@ _SUMMARY_COLUMNS = (
 
 
 def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
-    """Return the visible jobs as the flat rows of JobSummarySerializer."""
+    """Return the jobs visible to `user` as the flat rows of JobSummarySerializer."""
     summaries = _get_all_summaries(get_language(), user.role == Role.COORDINATOR)
     return summaries.filter(build_visibility_filter(user)).annotate(
         unread_message_count=build_unread_message_count(user=user)

@@ -1,4 +1,4 @@
-"""What `GET /jobs?updatedSince=` needs beyond the changed rows."""
+"""The sync time and revoked job IDs for `GET /jobs?updatedSince=`."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -35,7 +35,7 @@ def get_sync_time() -> datetime:
 
 
 def get_revoked_job_ids(*, user: User, since: datetime) -> list[UUID]:
-    """Return the jobs that were taken from the user's vendor at or after `since`."""
+    """Return the jobs unassigned from the vendor of `user` at or after `since`."""
     if user.vendor_id is None:
         return []
     return list(

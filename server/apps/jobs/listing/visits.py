@@ -17,10 +17,10 @@ VISIT_ORDER_KEY = ("start", "id")
 def get_open_visits(
     *, user: User, location_id: UUID | None = None
 ) -> QuerySet[Appointment, Any]:
-    """Return confirmed, unfinished visits as the rows of VisitSerializer.
+    """Return the confirmed, unfinished visits of `user` as VisitSerializer rows.
 
-    Such a visit exists only between acceptance and completion, so its vendor may
-    see the location's access notes and phone.
+    Such a visit exists only between acceptance and completion, so its vendor may see
+    the location's access notes and phone.
     """
     visits = _get_all_open_visits(get_language()).filter(build_visibility_filter(user))
     if location_id:

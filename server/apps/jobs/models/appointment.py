@@ -28,7 +28,7 @@ class Appointment(BaseModel):
     assignment = models.ForeignKey(
         Assignment, models.PROTECT, related_name="+", db_index=False
     )
-    # Copies that let a schedule be read from one index.
+    # Denormalized, so that a schedule is read from one index.
     organisation = models.ForeignKey(
         Organisation, models.PROTECT, related_name="+", db_index=False
     )
@@ -107,5 +107,5 @@ class Appointment(BaseModel):
 
     @property
     def early_until(self) -> datetime:
-        """A start before this time is early, and the restaurant is told."""
+        """A start before this time is early, and notifies the restaurant."""
         return self.start - EARLY_START_MARGIN

@@ -26,13 +26,13 @@ class JobEvent(BaseModel):
         Assignment, models.PROTECT, null=True, related_name="+", db_index=False
     )
     kind = models.CharField(max_length=24, choices=JobEventKind)
-    # Null for what the system does by itself.
+    # Null for an automatic action.
     actor = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     note = models.TextField(blank=True)
 
-    # The values that the event's wording names, each set only where it applies.
+    # The parameters of the event's text, each set only where it applies.
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
     urgency = models.CharField(max_length=10, choices=Urgency, null=True)

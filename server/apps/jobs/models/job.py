@@ -61,7 +61,7 @@ class Job(BaseModel):
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     client_id = models.UUIDField(null=True)
-    # Identifies the content first sent with `client_id`, which later edits change.
+    # Hash of the content first sent with `client_id`. Edits leave it unchanged.
     request_digest = models.CharField(max_length=64, blank=True)
     plan = models.ForeignKey(
         "maintenance.MaintenancePlan",
@@ -106,7 +106,7 @@ class Job(BaseModel):
     # Null for a past job.
     stalls_at = models.DateTimeField(null=True)
     is_stall_reminded = models.BooleanField(default=False)
-    # The visit under way, else the confirmed one ahead.
+    # The visit in progress, else the next confirmed one.
     visit_start = models.DateTimeField(null=True)
     visit_end = models.DateTimeField(null=True)
     # The invoice that no revision has replaced.

@@ -12,7 +12,7 @@ from apps.jobs.pricing.lines import Line
 
 
 class PricedDocument(BaseModel):
-    """What a quote and an invoice share. Lines and totals never change."""
+    """The base of Quote and Invoice. Lines and totals are immutable."""
 
     assignment = models.ForeignKey(
         Assignment, models.PROTECT, related_name="+", db_index=False

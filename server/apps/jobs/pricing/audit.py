@@ -11,7 +11,7 @@ from apps.jobs.enums import LineKind
 from apps.jobs.models import Appointment
 from apps.jobs.pricing.lines import Line
 
-# Trades bill a visit in half hours with a minimum of one hour, which is no finding.
+# Vendors charge in half hours with a minimum of one hour, so the audit allows that.
 BILLING_INCREMENT_MINUTES = 30
 MINIMUM_BILLED_MINUTES = 60
 

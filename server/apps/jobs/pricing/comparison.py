@@ -1,4 +1,4 @@
-"""How a change order or an invoice differs from the approved quote."""
+"""Compares a change order or an invoice with the approved quote."""
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
@@ -53,7 +53,7 @@ def compare_with_quote(document: PricedDocument, quote: Quote) -> Comparison:
 def find_line_changes(
     quoted_lines: Sequence[Line], current_lines: Sequence[Line]
 ) -> list[LineChange]:
-    """List changed and added lines in their own order, then the removed ones."""
+    """List the changed and added `current_lines`, then the removed `quoted_lines`."""
     unmatched_lines = list(quoted_lines)
     matches: dict[int, Line] = {}
     for is_match in MATCH_RULES:
@@ -84,7 +84,7 @@ def _has_same_description(first: Line, second: Line) -> bool:
 
 
 def _has_same_rate_kind(first: Line, second: Line) -> bool:
-    """Reworded labour is the same line, but a part with another name is not."""
+    """Match labour or trip lines `first` and `second`, ignoring their descriptions."""
     return (
         first.kind == second.kind
         and first.kind in (LineKind.LABOUR, LineKind.TRIP)
@@ -92,7 +92,7 @@ def _has_same_rate_kind(first: Line, second: Line) -> bool:
     )
 
 
-# From the strictest to the loosest, so that a line takes its closest counterpart.
+# Ordered from strictest to loosest, so that a line is paired with its closest match.
 MATCH_RULES: Sequence[Callable[[Line, Line], bool]] = (
     Line.__eq__,
     _has_same_description,

@@ -1,4 +1,4 @@
-"""The lines that a vendor's editor starts from."""
+"""The initial lines of a vendor's quote or invoice editor."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -40,7 +40,7 @@ def build_call_out_lines(state: JobState, arrival: datetime) -> list[Line]:
 
 
 def _get_last_plan_lines(state: JobState) -> list[Line]:
-    """Return the plan's last approved quote, unless it was another vendor's."""
+    """Return the last approved lines of the plan of `state.job`, if by its vendor."""
     if state.job.plan_id is None:
         return []
     quotes = Quote.objects.filter(

@@ -18,7 +18,7 @@ class Line:
 
     @classmethod
     def from_dict(cls, values: Mapping[str, Any]) -> Self:
-        """Read a validated request's line, or a stored one with decimal strings."""
+        """Build a line from validated `values`, or stored ones with decimal strings."""
         agreed_rate = values.get("agreed_rate")
         return cls(
             kind=values["kind"],

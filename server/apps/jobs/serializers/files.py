@@ -1,4 +1,4 @@
-"""Fields for files that are already serialised, because their URLs need the request."""
+"""Fields for files that are already serialized, because their URLs need the request."""
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers

@@ -1,4 +1,4 @@
-"""Agreeing on the time of a visit."""
+"""Proposing, confirming and rescheduling visits."""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -28,7 +28,7 @@ class AppointmentReplacedError(ConflictError):
 
 @transaction.atomic
 def propose_slots(*, user: User, job_id: UUID, slots: Sequence[Period]) -> JobState:
-    """Offer `slots` in place of any earlier offer. A confirmed visit stands."""
+    """Replace any earlier offer with `slots`. A confirmed visit is unchanged."""
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.PROPOSE_SLOTS) as event:
         replace_open_slots(state, slots, event.created_at)
@@ -53,7 +53,7 @@ def expire_slots(*, job_id: UUID) -> None:
 def request_reschedule(
     *, user: User, job_id: UUID, reason: str, appointment_id: UUID | None = None
 ) -> JobState:
-    """Give up the confirmed visit and the offered slots, so that new ones follow."""
+    """Release the confirmed visit and offered slots of `job_id`, for a new offer."""
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.REQUEST_RESCHEDULE, note=reason) as event:
         require_text("reason", reason)
@@ -92,7 +92,7 @@ def book_slot(state: JobState, appointment_id: UUID) -> None:
 def get_appointment(
     state: JobState, appointment_id: UUID, *, among: Sequence[Appointment | None]
 ) -> Appointment:
-    """Return the appointment that a user saw, if it is still one of `among`."""
+    """Return the appointment with `appointment_id`, if it is still in `among`."""
     appointment = get_row_by_id(state.appointments, appointment_id)
     if appointment not in among:
         raise AppointmentReplacedError

@@ -110,7 +110,7 @@ def _return_to_queue(state: JobState, event: JobEvent, reason: ReturnReason) -> 
     assignment = save_changes(
         state.assignment, {"ended_at": event.created_at, "end_reason": reason}
     )
-    # A coordinator's change of mind does not count against the vendor.
+    # Unassignment by a coordinator does not count against the vendor.
     if assignment.accepted_at is None and reason != ReturnReason.UNASSIGNED:
         Vendor.objects.filter(pk=assignment.vendor_id).update(
             unaccepted_count=F("unaccepted_count") + 1

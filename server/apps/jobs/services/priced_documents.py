@@ -1,4 +1,4 @@
-"""What submitting a quote and submitting an invoice share."""
+"""The shared steps of submitting a quote or an invoice."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import asdict
@@ -25,7 +25,7 @@ def is_replay(
     lines: Sequence[Line],
     client_id: UUID | None,
 ) -> bool:
-    """Tell whether the user already sent `client_id` during this assignment."""
+    """Return whether `state.user` already sent `client_id` during this assignment."""
     if client_id is None or state.user is None:
         return False
     for document in documents:

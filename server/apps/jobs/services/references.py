@@ -1,4 +1,4 @@
-"""Resolves the IDs that new work names, and refuses those that can't take it."""
+"""Resolves the IDs that a new job or plan references, and rejects inactive ones."""
 
 from uuid import UUID
 

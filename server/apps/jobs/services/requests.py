@@ -46,7 +46,7 @@ def create_job(
     preferred_windows: Sequence[Period] = (),
     client_id: UUID | None = None,
 ) -> tuple[JobState, bool]:
-    """Return the job and whether it is new, which a repeated `client_id` is not."""
+    """Return `(job, is_new)`. `is_new` is False for a repeated `client_id`."""
     require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
     windows = _format_windows(preferred_windows)
     digest = _compute_digest(
@@ -81,7 +81,7 @@ def create_job(
 
 @transaction.atomic
 def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
-    """Save a new `job` as assigned to `vendor_id`, or queue it if that can't be."""
+    """Save a new `job` assigned to `vendor_id`, or queued if that is unassignable."""
     job.job_number = JobNumberSequence.allocate_number()
     job.save()
     state = JobState(job=job, user=None)
@@ -142,7 +142,7 @@ def _compute_digest(*values: object) -> str:
 
 
 def _find_job_by_client_id(user: User, client_id: UUID) -> Job | None:
-    # The user's row lock makes a concurrent copy of the request wait for the first.
+    # The user's row lock serializes concurrent duplicates of the request.
     User.objects.select_for_update(no_key=True).filter(pk=user.pk).exists()
     return Job.objects.filter(created_by=user, client_id=client_id).first()
 

@@ -1,4 +1,4 @@
-"""The vendor's time on site."""
+"""Starting, finishing and correcting visits."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -93,7 +93,7 @@ def correct_visit_time(
 
 
 def _add_unbooked_visit(state: JobState, now: datetime) -> Appointment:
-    """Record a return that needed no booking, such as after fetching a part."""
+    """Record an unbooked visit from `now`, such as a return after fetching a part."""
     period = Period(now, now + UNBOOKED_VISIT_DURATION)
     [slot] = replace_open_slots(state, [period], now)
     return save_changes(slot, {"status": AppointmentStatus.CONFIRMED})

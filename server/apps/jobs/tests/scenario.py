@@ -37,10 +37,10 @@ def build_period(*, hours_ahead=1, hours=3):
 
 
 class JobScenario:
-    """A job with a user of each role, moved along by the real services.
+    """A job with a user of each role, advanced by the real services.
 
-    `JobScenario().advance_to(JobStatus.INVOICED)` takes the straight path, with
-    a quote and an invoice of 500.00 before tax. `request` goes to `create_job`.
+    `JobScenario().advance_to(JobStatus.INVOICED)` follows the happy path, with a quote
+    and an invoice of 500.00 before tax. `request` is passed to `create_job`.
     """
 
     def __init__(self, *, location=None, rate_card=None, **request):
@@ -55,7 +55,7 @@ class JobScenario:
         self.create_job(**request)
 
     def create_job(self, **request):
-        """Carry on with a new job for the same users."""
+        """Replace the job with a new one built from `request`, keeping the users."""
         default_request = {
             "user": self.requester,
             "location_id": self.location.id,
@@ -105,7 +105,7 @@ class JobScenario:
         )
 
     def replace_vendor(self):
-        """Have the vendor reject the job, and carry on with a new one."""
+        """Reject the job as the vendor, and continue with a new vendor."""
         self.reject_assignment()
         self.rate_card = RateCardFactory(category=self.rate_card.category)
         self.vendor = self.rate_card.vendor

@@ -1,4 +1,4 @@
-"""The columns of Job that summarise its state for lists."""
+"""The columns of Job that summarize its state for lists."""
 
 from datetime import datetime, timedelta
 from decimal import Decimal

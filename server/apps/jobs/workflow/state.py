@@ -25,14 +25,14 @@ class JobState:
     """A job with the rows that its rules read. Each list is newest first."""
 
     job: Job
-    # Who reads or acts. None is the system, to which no role rule applies.
+    # The reading or acting user. None is the system, to which no role rule applies.
     user: User | None
     quotes: list[Quote] = field(default_factory=list)
     invoices: list[Invoice] = field(default_factory=list)
     appointments: list[Appointment] = field(default_factory=list)
 
     def as_system(self) -> Self:
-        """Return a state that shares these rows, for a step that nobody performs."""
+        """Return a state with the same rows and no user, for an automatic action."""
         return replace(self, user=None)
 
     @property
@@ -114,7 +114,7 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
 
 
 def lock_job(*, user: User | None, job_id: UUID) -> JobState:
-    """Lock the job's row until the transaction ends, and load its state."""
+    """Lock the row of `job_id` until the transaction ends, and load its state."""
     # A query that waited for the lock keeps the joined rows that it read before
     # waiting, so the state is loaded by a second query.
     if not _get_jobs(user).select_for_update(no_key=True).filter(pk=job_id).exists():

@@ -71,7 +71,7 @@ def get_inspection_record(*, user: User, location_id: UUID) -> InspectionRecord:
         key=lambda entry: entry.done_on,
         reverse=True,
     )
-    # The last row of a category stays in the dictionary: its oldest open job.
+    # The last row of a category, its oldest open job, overwrites the others.
     open_jobs = location.jobs.filter(IS_INSPECTED, IS_OPEN_JOB).order_by("-job_number")
     open_job_ids = dict(open_jobs.values_list("category_id", "id"))
     plans = get_running_plans().filter(IS_INSPECTED, location=location)

@@ -1,4 +1,4 @@
-"""The state of the five services that inspectors ask about."""
+"""The state of the five inspected categories."""
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass

@@ -24,7 +24,7 @@ PLAN_ORDER_KEY = ("-active", "next_due", "id")
 
 
 def _get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
-    """Return the matching plans, annotated with `open_job_due_date`."""
+    """Return the plans matching `location_filter`, with `open_job_due_date`."""
     open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
     due_dates = open_jobs.order_by("due_date").values("due_date")
     return (
@@ -35,7 +35,7 @@ def _get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
 
 
 def get_listed_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
-    """Return the matching plans with only the columns of PlanSerializer."""
+    """Return the plans matching `location_filter`, with PlanSerializer's columns."""
     return _get_plans(location_filter).only(
         "description",
         "every_days",
@@ -61,7 +61,7 @@ def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
 def get_plan_vendors(
     *, user: User, location_id: UUID, category_id: UUID
 ) -> QuerySet[RateCard, Any]:
-    """Return a flat row for each vendor that can serve such a plan."""
+    """Return a row for each vendor assignable to `category_id` at `location_id`."""
     require_role(user, Role.COORDINATOR)
     location = get_location(user=user, location_id=location_id)
     category = get_by_id(get_categories(), category_id)

@@ -84,7 +84,7 @@ def stop_plans(*, organisation: Organisation) -> None:
 
 
 def _link_recommendations(plan: MaintenancePlan) -> None:
-    """Close the offers of the same plan, which an approver could accept as a second."""
+    """Close the recommendations that duplicate `plan`, so that none is accepted."""
     offers = plan.location.recommendations.filter(
         status__in=UNDECIDED_STATUSES,
         category=plan.category,
@@ -99,7 +99,7 @@ def _link_recommendations(plan: MaintenancePlan) -> None:
 def _validate_references(
     user: User, plan: MaintenancePlan, new_values: Mapping[str, Any]
 ) -> None:
-    """Check only what changes, so that a plan with a lapsed vendor can be paused."""
+    """Validate only `new_values`, so that a plan with an inactive vendor can pause."""
     category_id = new_values.get("category_id", plan.category_id)
     vendor_id = new_values.get("vendor_id", plan.vendor_id)
     if "category_id" in new_values:

@@ -1,4 +1,4 @@
-"""What a restaurant does with a published recommendation."""
+"""An approver's decisions on a published recommendation."""
 
 from datetime import date, timedelta
 from typing import Any
@@ -55,9 +55,9 @@ def decide_recommendation(
 def create_recommended_job(
     *, user: User, recommendation_id: UUID, **request: Any
 ) -> tuple[JobState, bool]:
-    """Call `create_job`, and link the job if the recommendation still needs one.
+    """Call `create_job`, and link the job if `recommendation_id` still needs one.
 
-    A request may be queued offline for days, so a later decision doesn't refuse it.
+    `request` may be queued offline for days, so a later decision doesn't reject it.
     """
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
     state, is_new = create_job(user=user, **request)
@@ -72,7 +72,7 @@ def create_recommended_job(
 
 
 def reopen_snoozed_recommendations() -> None:
-    """Reopen those whose `snooze_until` has arrived at their location."""
+    """Reopen the recommendations whose local `snooze_until` date has arrived."""
     snoozed = Recommendation.objects.filter(status=RecommendationStatus.SNOOZED)
     for zone_name in snoozed.values_list("location__timezone", flat=True).distinct():
         today = timezone.localdate(timezone=ZoneInfo(zone_name))

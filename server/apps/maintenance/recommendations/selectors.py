@@ -48,7 +48,7 @@ def get_visible_recommendations(*, user: User) -> QuerySet[Recommendation]:
 
 
 def get_recommendation_rows(*, user: User) -> QuerySet[Recommendation, Any]:
-    """Return the flat rows of RecommendationSerializer, in the active language."""
+    """Return RecommendationSerializer's rows for `user`, in the active language."""
     return _get_all_rows(get_language()).filter(_build_visibility_filter(user))
 
 

@@ -1,4 +1,4 @@
-"""Keeps each location's draft recommendations in step with the rules."""
+"""Synchronizes each location's draft recommendations with the rules."""
 
 from collections.abc import Iterator, Sequence
 from datetime import date, timedelta
@@ -42,8 +42,8 @@ def refresh_all_drafts() -> None:
 
 @transaction.atomic
 def refresh_drafts(*, location: Location) -> None:
-    """Create, update and delete drafts. An edited draft is never overwritten."""
-    # The first lock orders two refreshes, and the second a refresh and a review.
+    """Create, update and delete drafts of `location`. Edits are never overwritten."""
+    # The first lock excludes another refresh, and the second excludes a review.
     Location.objects.select_for_update(no_key=True).filter(pk=location.pk).exists()
     recommendations = list(location.recommendations.select_for_update())
     old_drafts = {
@@ -88,7 +88,7 @@ def _build_drafts(
 
 
 def _get_uncovered_categories(location: Location) -> dict[str, ServiceCategory]:
-    """Return, by slug, the rules' services that no active plan or open job covers."""
+    """Return rule categories with no active plan or open job at `location`, by slug."""
     plans = get_running_plans().filter(location=location)
     return (
         get_active_categories()
@@ -101,7 +101,7 @@ def _get_uncovered_categories(location: Location) -> dict[str, ServiceCategory]:
 def _is_suppressed(
     category: ServiceCategory, rule: Rule, recommendations: Sequence[Recommendation]
 ) -> bool:
-    """True if the service is already recommended, or was rejected in its interval."""
+    """Return whether `category` is recommended, or was rejected within its interval."""
     cutoff = timezone.now() - timedelta(days=rule.every_days)
     return any(
         other.status in UNDECIDED_STATUSES

@@ -23,7 +23,7 @@ class Estimate:
 def estimate_visit(
     suggestion: Suggestion, location: Location, category_id: UUID
 ) -> Estimate:
-    """Price a plan at the best-rated local vendor, and a one-off at the median."""
+    """Price a recurring `suggestion` at the best-rated vendor, else at the median."""
     rate_cards = get_local_rate_cards(
         category_id=category_id,
         currency=location.organisation.currency,

@@ -1,4 +1,4 @@
-"""What the rules know about one kitchen."""
+"""The inputs of the tailoring rules for one location."""
 
 from collections import Counter
 from collections.abc import Collection, Iterable

@@ -29,7 +29,7 @@ def save_kitchen_profile(
 
 
 def set_rule_interval(*, user: User, key: str, every_days: int) -> Rule:
-    """Change an interval for every kitchen. Drafts follow at their next refresh."""
+    """Set the interval of rule `key`. Drafts change at their next refresh."""
     require_role(user, Role.COORDINATOR)
     if key not in RuleKey.values:
         raise NotFoundError

@@ -2,7 +2,7 @@ from apps.maintenance.tailoring.drafts import refresh_drafts
 
 
 def get_drafts(location):
-    """Return the location's drafts by category slug."""
+    """Return the drafts of `location` by category slug."""
     drafts = location.recommendations.filter(status="draft")
     return {draft.category.slug: draft for draft in drafts}
 

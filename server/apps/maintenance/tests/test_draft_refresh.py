@@ -29,7 +29,7 @@ ANSWERS = {
 
 @pytest.fixture(autouse=True)
 def profile(location):
-    """A kitchen whose hood is due every 180 days."""
+    """A profile that makes the hood of `location` due every 180 days."""
     return KitchenProfileFactory(location=location)
 
 

@@ -19,7 +19,7 @@ def scenario():
 
 @pytest.fixture
 def approve_quote(scenario, django_capture_on_commit_callbacks):
-    """Return a function that approves the quote and returns the pushes sent."""
+    """Return a function that approves the quote of `scenario` and lists the pushes."""
 
     def approve_quote():
         FakePushService.sent_pushes.clear()

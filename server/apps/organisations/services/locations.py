@@ -40,7 +40,7 @@ def create_location(
 def update_location(
     *, user: "User", location_id: UUID, changes: Mapping[str, Any]
 ) -> Location:
-    """Edit, archive or restore a location. Archiving leaves its open jobs running."""
+    """Apply `changes` to a location. Archiving leaves its open jobs unchanged."""
     location = get_by_id(get_visible_locations(user=user), location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     organisation = lock_organisation(
@@ -57,7 +57,7 @@ def update_location(
 
 
 def _authorize_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:
-    """Return the columns to write, refusing a `tax_rate` from a restaurant user."""
+    """Return the columns for `changes`. Only a coordinator may set `tax_rate`."""
     if "tax_rate" not in changes:
         return changes
     if user.role != Role.COORDINATOR:

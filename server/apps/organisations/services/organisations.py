@@ -37,7 +37,7 @@ def update_organisation(*, user: "User", changes: Mapping[str, Any]) -> Organisa
 
 
 def lock_organisation(*, user: "User", organisation_id: UUID) -> Organisation:
-    """Make other changes to the organisation and its locations wait."""
+    """Lock `organisation_id`, which serializes changes to it and to its locations."""
     organisations = get_visible_organisations(user=user).select_for_update(no_key=True)
     return get_by_id(organisations, organisation_id)
 

@@ -46,9 +46,12 @@ class PaymentRequest:
 def pay_invoice(
     *, user: User, job_id: UUID, invoice_id: UUID, card_id: str, idempotency_key: str
 ) -> JobState:
-    """Return the paid job, or raise CardDeclinedError or GatewayTimeoutError."""
+    """Charge `card_id` for `invoice_id`, and return the paid job.
+
+    Raises CardDeclinedError or GatewayTimeoutError.
+    """
     request = PaymentRequest(user, job_id, invoice_id, card_id, idempotency_key)
-    # The loop repeats only when another request's attempt turns out to be declined.
+    # The loop repeats only when another request's attempt resolves as declined.
     while True:
         attempt = _get_or_create_attempt(request)
         is_pending = attempt.status == AttemptStatus.PENDING
@@ -127,7 +130,7 @@ def _resolve_attempt(attempt: PaymentAttempt) -> JobState | None:
 
 def _charge_once(attempt: PaymentAttempt) -> GatewayReceipt:
     gateway = get_gateway()
-    # Providers forget an idempotency key after a time, but never a charge.
+    # Providers expire idempotency keys, but keep charges.
     for receipt in gateway.list_receipts(invoice_id=attempt.invoice_id):
         if receipt.idempotency_key == attempt.gateway_key:
             return receipt
@@ -151,7 +154,7 @@ def _record_decline(attempt: PaymentAttempt, *, reason: str) -> None:
 
 @transaction.atomic
 def _record_charge(attempt: PaymentAttempt, receipt: GatewayReceipt) -> JobState:
-    # The money has moved, so the payer's present role and access no longer matter.
+    # The charge succeeded, so the payer's current role and access are irrelevant.
     state = lock_job(user=None, job_id=attempt.job_id)
     attempt.refresh_from_db(fields=["status"])
     if attempt.status != AttemptStatus.SUCCEEDED:

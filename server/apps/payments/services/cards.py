@@ -7,7 +7,7 @@ CARD_FORM_RETURN_URL = "pilotlight://cards/added"
 
 
 def create_card_setup(*, user: User) -> str:
-    """Return the URL of the provider's form for adding a card."""
+    """Return the URL of the provider's form on which `user` adds a card."""
     organisation_id = get_payer_organisation_id(user=user)
     return get_gateway().create_setup(
         organisation_id=organisation_id, return_url=CARD_FORM_RETURN_URL

@@ -7,7 +7,7 @@ from apps.vendors.tests.factories import VendorFactory
 
 
 def create_spent_job(location, amount, spent_on="2026-03-15", **fields):
-    """Write only the columns of a paid job that spending reports add up."""
+    """Create a job paid with `amount`, setting only the columns that reports read."""
     return JobFactory(
         location=location,
         vendor=fields.pop("vendor", None) or VendorFactory(),

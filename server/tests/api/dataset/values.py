@@ -6,10 +6,10 @@ CALL_TIME = CREATION_TIME + timedelta(minutes=30)
 
 
 class Dataset:
-    """The values of one restaurant and its vendors, by the table's placeholder names.
+    """The values of one organisation and its vendors, by placeholder name.
 
-    A marker is a private value that occurs nowhere else, so a response can be
-    searched for it. `number`, from 1 to 9, keeps two datasets' markers apart.
+    A marker is a private value that occurs nowhere else, so a response can be searched
+    for it. `number`, from 1 to 9, makes two datasets' markers distinct.
     """
 
     def __init__(self, number):
@@ -20,7 +20,7 @@ class Dataset:
         # The IDs that belong to one user rather than to a company.
         self.personal_ids_by_role = {}
         self.markers = {}
-        # What else a call needs, such as a code or a category.
+        # A call's other arguments, such as a code or a category.
         self.arguments = {}
 
     def get_ids(self, role):
