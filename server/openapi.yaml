@@ -5424,7 +5424,9 @@ components:
       - unassign_vendor
       - expire_assignment
       - submit_quote
+      - send_call_out
       - approve_quote
+      - auto_approve_quote
       - decline_quote
       - propose_slots
       - confirm_slot
@@ -5439,6 +5441,7 @@ components:
       - reject_completion
       - submit_invoice
       - approve_invoice
+      - settle_zero_invoice
       - dispute_invoice
       - pay_invoice
       - record_payment

@@ -1,7 +1,6 @@
 """Job detail: one job as its reader may see it, in the shape of its serializers."""
 
 from collections import defaultdict
-from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
@@ -12,33 +11,27 @@ from rest_framework.request import Request
 from apps.accounts.models import get_display_name
 from apps.common.queries import get_row_by_id
 from apps.common.requests import get_user
-from apps.common.roles import RESTAURANT_ROLES, Role
+from apps.common.roles import Role
 from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.contacts import PLATFORM_NAME, get_author, get_awaited_contact
 from apps.jobs.enums import (
     PARTY_BY_NEXT_STEP,
     AttachmentPurpose,
+    JobAction,
     JobEventKind,
 )
 from apps.jobs.models import Appointment, Invoice, Job, JobEvent, Quote
+from apps.jobs.notes import can_read_note
 from apps.jobs.periods import Period
 from apps.jobs.pricing.audit import audit_invoice
 from apps.jobs.pricing.comparison import compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
 from apps.jobs.selectors import can_see_site_details
-from apps.jobs.services.call_outs import can_send_call_out
 from apps.jobs.workflow.state import JobState
-from apps.jobs.workflow.transitions import get_allowed_actions
+from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 
 # Serialised files by appointment ID, which is None for the request, and purpose.
 FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
-
-# The roles that see an event of this kind without its note.
-HIDDEN_NOTE_ROLES: dict[str, Collection[Role]] = {
-    JobEventKind.ASSIGNMENT_REJECTED: RESTAURANT_ROLES,
-    JobEventKind.VENDOR_UNASSIGNED: RESTAURANT_ROLES,
-    JobEventKind.INVOICE_APPROVED: [Role.VENDOR],
-}
 
 _EVENT_ROWS = (
     JobEvent.objects.annotate(
@@ -78,13 +71,13 @@ def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
         "waits_for_contact": get_awaited_contact(job, has_site_access),
         "support_phone": settings.SUPPORT_PHONE,
         "allowed_actions": get_allowed_actions(state),
-        "can_send_call_out": can_send_call_out(state),
+        "can_send_call_out": is_action_allowed(state, JobAction.SEND_CALL_OUT),
         "default_lines": build_default_lines(state),
         "quotes": [
             _describe_quote(state, quote) for quote in state.quotes if is_visible(quote)
         ],
         "invoices": [
-            _describe_invoice(state, invoice, is_vendor) for invoice in state.invoices
+            _describe_invoice(state, invoice, user.role) for invoice in state.invoices
         ],
         "appointments": [
             _describe_appointment(job, appointment, files)
@@ -106,13 +99,12 @@ def _describe_quote(state: JobState, quote: Quote) -> dict[str, Any]:
     }
 
 
-def _describe_invoice(
-    state: JobState, invoice: Invoice, is_vendor: bool
-) -> dict[str, Any]:
+def _describe_invoice(state: JobState, invoice: Invoice, role: str) -> dict[str, Any]:
     quote, lines = state.approved_quote, invoice.lines
+    is_note_visible = can_read_note(role=role, event_kind=JobEventKind.INVOICE_APPROVED)
     return vars(invoice) | {
         "lines": lines,
-        "approval_note": "" if is_vendor else invoice.approval_note,
+        "approval_note": invoice.approval_note if is_note_visible else "",
         "comparison": compare_with_quote(invoice, quote) if quote else None,
         "audit": audit_invoice(lines, state.visits),
     }
@@ -160,10 +152,10 @@ def _get_events(job: Job, role: str) -> list[dict[str, Any]]:
 
 
 def _describe_event(row: dict[str, Any], role: str) -> dict[str, Any]:
-    is_note_hidden = role in HIDDEN_NOTE_ROLES.get(row["kind"], ())
+    is_note_visible = can_read_note(role=role, event_kind=row["kind"])
     return row | {
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
         ),
-        "note": "" if is_note_hidden else row["note"],
+        "note": row["note"] if is_note_visible else "",
     }

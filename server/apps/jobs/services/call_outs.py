@@ -6,18 +6,16 @@ from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
-from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
-from apps.common.errors import ConflictError
-from apps.common.roles import Role, require_role
-from apps.jobs.enums import JobStatus, Urgency
+from apps.jobs.enums import JobAction
 from apps.jobs.periods import Period
 from apps.jobs.pricing.default_lines import build_call_out_lines
 from apps.jobs.pricing.lines import Line, Totals, calculate_totals
 from apps.jobs.services.assignments import record_acceptance
 from apps.jobs.services.quotes import add_quote
 from apps.jobs.workflow.state import JobState, load_job, lock_job
+from apps.jobs.workflow.transitions import check_transition
 
 # The start and end of each suggested window, in hours from now.
 ARRIVAL_WINDOW_HOURS = ((0, 1), (1, 2), (2, 4), (4, 8))
@@ -31,19 +29,10 @@ class CallOutOption:
     totals: Totals
 
 
-def can_send_call_out(state: JobState) -> bool:
-    return (
-        state.user is not None
-        and state.user.role == Role.VENDOR
-        and state.job.urgency == Urgency.EMERGENCY
-        and state.job.status == JobStatus.ASSIGNED
-    )
-
-
 def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
     """Return arrival windows from the next quarter hour, each with its price."""
     state = load_job(user=user, job_id=job_id)
-    _require_call_out(user, state)
+    check_transition(state, JobAction.SEND_CALL_OUT)
     now = timezone.now().replace(second=0, microsecond=0)
     origin = now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
     options = []
@@ -60,18 +49,9 @@ def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
 @transaction.atomic
 def send_call_out(*, user: User, job_id: UUID, arrival_window: Period) -> JobState:
     state = lock_job(user=user, job_id=job_id)
-    _require_call_out(user, state)
+    check_transition(state, JobAction.SEND_CALL_OUT)
     if state.assignment.accepted_at is None:
         record_acceptance(state)
     lines = build_call_out_lines(state, arrival_window.start)
-    add_quote(state, lines, arrival_window=arrival_window)
+    add_quote(state, JobAction.SEND_CALL_OUT, lines, arrival_window=arrival_window)
     return state
-
-
-def _require_call_out(user: User, state: JobState) -> None:
-    require_role(user, Role.VENDOR)
-    if not can_send_call_out(state):
-        raise ConflictError(
-            "call_out_not_available",
-            _("A call-out is only for an emergency that has no quote yet."),
-        )

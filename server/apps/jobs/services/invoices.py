@@ -8,15 +8,15 @@ from django.utils.translation import gettext as _
 from apps.accounts.models import User
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
-from apps.jobs.enums import InvoiceStatus, JobAction, JobStatus, QuoteStatus
-from apps.jobs.models import Invoice
+from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
+from apps.jobs.models import Invoice, JobEvent
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.priced_documents import build_document, is_replay
 from apps.jobs.services.quotes import supersede_quotes
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.transitions import apply_transition
+from apps.jobs.workflow.transitions import apply_transition, is_action_allowed
 
 # An invoice is flagged when it exceeds the approved quote times this factor.
 FLAG_FACTOR = Decimal("1.10")
@@ -60,16 +60,14 @@ def approve_invoice(
                 _("This invoice is well over the quote. Add a note to approve it."),
                 code="note_required",
             )
-        invoice.status = InvoiceStatus.APPROVED
-        invoice.approved_at = event.created_at
-        invoice.approval_note = note
-        if invoice.total == 0:
-            invoice.status = InvoiceStatus.PAID
-            invoice.paid_at = event.created_at
-            state.job.status = JobStatus.PAID
-            state.job.is_no_charge = True
-        invoice.save()
+        approval = {
+            "status": InvoiceStatus.APPROVED,
+            "approved_at": event.created_at,
+            "approval_note": note,
+        }
+        save_changes(invoice, approval)
         event.amount = invoice.total
+        _settle_zero_invoice(state.as_system(), invoice, event)
     return state
 
 
@@ -94,6 +92,14 @@ def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
             "invoice_replaced", _("The vendor has sent a new invoice. Review that one.")
         )
     return invoice
+
+
+def _settle_zero_invoice(state: JobState, invoice: Invoice, event: JobEvent) -> None:
+    if is_action_allowed(state, JobAction.SETTLE_ZERO_INVOICE):
+        with apply_transition(state, JobAction.SETTLE_ZERO_INVOICE, outer_event=event):
+            payment = {"status": InvoiceStatus.PAID, "paid_at": event.created_at}
+            save_changes(invoice, payment)
+            state.job.is_no_charge = True
 
 
 def _has_after_hours_visit(state: JobState) -> bool:

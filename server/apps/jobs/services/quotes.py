@@ -9,7 +9,7 @@ from apps.accounts.models import User
 from apps.common.errors import ConflictError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import JobAction, JobEventKind, QuoteStatus
-from apps.jobs.models import Quote
+from apps.jobs.models import JobEvent, Quote
 from apps.jobs.periods import Period
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
@@ -17,8 +17,7 @@ from apps.jobs.services.appointments import book_slot, replace_open_slots
 from apps.jobs.services.priced_documents import build_document, is_replay
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.table import TRANSITIONS
-from apps.jobs.workflow.transitions import apply_transition
+from apps.jobs.workflow.transitions import apply_transition, is_action_allowed
 
 
 @transaction.atomic
@@ -27,7 +26,7 @@ def submit_quote(
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     if not is_replay(state, state.quotes, lines, client_id):
-        add_quote(state, lines, client_id=client_id)
+        add_quote(state, JobAction.SUBMIT_QUOTE, lines, client_id=client_id)
     return state
 
 
@@ -61,14 +60,14 @@ def decline_quote(*, user: User, job_id: UUID, quote_id: UUID, reason: str) -> J
 
 def add_quote(
     state: JobState,
+    action: JobAction,
     lines: Sequence[Line],
     *,
     client_id: UUID | None = None,
     arrival_window: Period | None = None,
 ) -> None:
-    """Submit a first quote, a revision, a change order or an emergency call-out."""
-    job = state.job
-    with apply_transition(state, JobAction.SUBMIT_QUOTE) as event:
+    """Save a quote of `lines` through `action`: SUBMIT_QUOTE or SEND_CALL_OUT."""
+    with apply_transition(state, action) as event:
         supersede_quotes(state, QuoteStatus.PENDING, QuoteStatus.DECLINED)
         priced_lines = add_agreed_rates(lines, state.assignment)
         quote = build_document(Quote, event, priced_lines, client_id)
@@ -80,13 +79,9 @@ def add_quote(
         quote.save()
         state.quotes.insert(0, quote)
         event.amount = quote.total
-
-        if quote.total <= job.organisation.approval_limit:
-            _mark_approved(state, quote, approver=None, decided_at=event.created_at)
-            job.status = TRANSITIONS[JobAction.APPROVE_QUOTE].targets[job.status]
-            event.kind = JobEventKind.QUOTE_AUTO_APPROVED
-        elif quote.base_quote:
+        if quote.base_quote:
             event.kind = JobEventKind.CHANGE_ORDER_SUBMITTED
+        _auto_approve_quote(state.as_system(), quote, event)
     if quote.is_auto_approved:
         _book_call_out_window(state.as_system(), quote)
 
@@ -104,6 +99,12 @@ def _get_pending_quote(state: JobState, quote_id: UUID) -> Quote:
             "quote_replaced", _("The vendor has sent a new quote. Review that one.")
         )
     return quote
+
+
+def _auto_approve_quote(state: JobState, quote: Quote, event: JobEvent) -> None:
+    if is_action_allowed(state, JobAction.AUTO_APPROVE_QUOTE):
+        with apply_transition(state, JobAction.AUTO_APPROVE_QUOTE, outer_event=event):
+            _mark_approved(state, quote, approver=None, decided_at=event.created_at)
 
 
 def _mark_approved(

@@ -53,6 +53,10 @@ def _build_calls(scenario):
         "reject_assignment": ("assignment/decision", {"decision": "reject"} | reason),
         "unassign_vendor": ("assignment/removal", reason),
         "submit_quote": ("quote", lines),
+        "send_call_out": (
+            "call-out",
+            {"arrivalWindow": build_period().to_iso_strings()},
+        ),
         "approve_quote": ("quote/decision", quote | {"decision": "approve"}),
         "decline_quote": ("quote/decision", quote | {"decision": "decline"} | reason),
         "propose_slots": ("appointments", {"slots": [build_period().to_iso_strings()]}),

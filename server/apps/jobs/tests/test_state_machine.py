@@ -133,12 +133,16 @@ class JobMachine(RuleBasedStateMachine):
         return get_allowed_actions(self.state)
 
     def perform_action(self, user_name, action, **body):
-        """Tell whether it succeeded: with one event, or else changing nothing."""
+        """Return whether `action` succeeded. A failure must change nothing."""
+        was_accepted = self.state.job.accepted_at is not None
         event_count, rows = self.state.job.events.count(), self.copy_rows()
         user = getattr(self.scenario, user_name)
         is_success = call_action(self.scenario, user, action, **body).status_code < 300
         self.state = self.scenario.state
 
+        if is_success and action == "send_call_out":
+            # Its acceptance and its booking are events of their own.
+            event_count += (not was_accepted) + (self.state.job.status == "scheduled")
         assert self.state.job.events.count() == event_count + is_success
         assert (self.copy_rows() != rows) == is_success
         return is_success

@@ -16,7 +16,12 @@ pytestmark = pytest.mark.django_db
 RESTAURANT = ["requester", "approver"]
 VENDOR = ["vendor_user"]
 USERS = [*RESTAURANT, *VENDOR, "coordinator"]
-SCHEDULER_ACTIONS = {"expire_assignment", "expire_slots"}
+SYSTEM_ACTIONS = {
+    "expire_assignment",
+    "expire_slots",
+    "auto_approve_quote",
+    "settle_zero_invoice",
+}
 
 ASSIGNED_TO_SCHEDULED = get_stages("assigned", "quoted", "quote_approved", "scheduled")
 WORK_APPROVED = get_stages("quote_approved", "scheduled", "in_progress")
@@ -54,6 +59,8 @@ EXPECTED = {
         VENDOR,
         change_status("accepted", "quoted", to="quoted") | keep_status(*WORK_APPROVED),
     ),
+    # No stage is an emergency, which test_call_outs.py covers.
+    "send_call_out": (VENDOR, {}),
     "approve_quote": (
         ["approver"],
         change_status("quoted", to="quote_approved") | keep_status(*CHANGE_ORDERS),
@@ -146,7 +153,7 @@ def get_check_status(state, action):
 
 
 def test_expectations_cover_every_action_and_status():
-    assert EXPECTED.keys() | SCHEDULER_ACTIONS == set(JobAction)
+    assert EXPECTED.keys() | SYSTEM_ACTIONS == set(JobAction)
     assert {status for status, *_ in STAGES.values()} == set(JobStatus)
 
 

@@ -9,15 +9,19 @@ from django_stubs_ext import StrOrPromise
 
 from apps.common.errors import ApiError, ConflictError, ForbiddenError
 from apps.common.roles import Role
+from apps.jobs.enums import Urgency
 from apps.jobs.workflow.state import JobState
+
+WRONG_STATUS_CODE = "wrong_status"
+WRONG_STATUS_MESSAGE = _("That isn't possible at this stage of the job.")
 
 
 @dataclass(frozen=True)
 class Condition:
     is_met: Callable[[JobState], bool]
     # The error for a state that does not meet the condition.
-    code: str
-    message: StrOrPromise
+    code: str = WRONG_STATUS_CODE
+    message: StrOrPromise = WRONG_STATUS_MESSAGE
     error_class: type[ApiError] = ConflictError
 
 
@@ -25,6 +29,15 @@ def _can_user_cancel(state: JobState) -> bool:
     if state.user is None or state.user.role != Role.REQUESTER:
         return True
     return state.job.created_by_id == state.user.id and state.approved_quote is None
+
+
+def _is_quote_within_approval_limit(state: JobState) -> bool:
+    quote = state.pending_quote
+    return quote is not None and quote.total <= state.job.organisation.approval_limit
+
+
+def _is_invoice_total_zero(state: JobState) -> bool:
+    return state.current_invoice is not None and state.current_invoice.total == 0
 
 
 IS_ACCEPTED = Condition(
@@ -42,6 +55,11 @@ IS_BEFORE_DEADLINE = Condition(
     "acceptance_deadline_passed",
     _("The time to accept this job has run out."),
 )
+IS_ACCEPTED_OR_BEFORE_DEADLINE = Condition(
+    lambda state: IS_ACCEPTED.is_met(state) or IS_BEFORE_DEADLINE.is_met(state),
+    IS_BEFORE_DEADLINE.code,
+    IS_BEFORE_DEADLINE.message,
+)
 IS_PAST_DEADLINE = Condition(
     lambda state: timezone.now() >= state.assignment.acceptance_deadline,
     "acceptance_deadline_not_passed",
@@ -51,6 +69,12 @@ HAS_PENDING_QUOTE = Condition(
     lambda state: state.pending_quote is not None,
     "no_pending_quote",
     _("No quote is waiting for a decision."),
+)
+IS_QUOTE_WITHIN_APPROVAL_LIMIT = Condition(_is_quote_within_approval_limit)
+IS_CALL_OUT_JOB = Condition(
+    lambda state: state.job.urgency == Urgency.EMERGENCY,
+    "call_out_not_available",
+    _("A call-out is only for an emergency that has no quote yet."),
 )
 HAS_CONFIRMABLE_SLOT = Condition(
     lambda state: bool(state.confirmable_slots),
@@ -97,6 +121,7 @@ IS_WORK_FINISHED = Condition(
     "work_not_finished",
     _("The vendor hasn't reported the work as finished yet."),
 )
+IS_INVOICE_TOTAL_ZERO = Condition(_is_invoice_total_zero)
 CAN_USER_CANCEL = Condition(
     _can_user_cancel,
     "wrong_role",

@@ -3,6 +3,8 @@
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 
+from django_stubs_ext import StrOrPromise
+
 from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.jobs.enums import UNSTARTED_STATUSES, JobAction, JobEventKind
 from apps.jobs.enums import JobStatus as Status
@@ -11,12 +13,15 @@ from apps.jobs.workflow import conditions
 
 @dataclass(frozen=True)
 class Transition:
-    # Empty for an action that only the scheduler performs.
+    # Empty for an action that only the system performs.
     roles: Collection[Role]
     # Maps each status that allows the action to the status that follows it.
     targets: Mapping[str, Status]
     event_kind: JobEventKind
     requires: Sequence[conditions.Condition] = ()
+    # The error for a status that `targets` lacks.
+    wrong_status_code: str = conditions.WRONG_STATUS_CODE
+    wrong_status_message: StrOrPromise = conditions.WRONG_STATUS_MESSAGE
 
 
 def _change_status(*sources: Status, to: Status) -> dict[str, Status]:
@@ -78,12 +83,32 @@ TRANSITIONS: dict[JobAction, Transition] = {
         event_kind=JobEventKind.QUOTE_SUBMITTED,
         requires=[conditions.IS_ACCEPTED],
     ),
+    # Its service first applies ACCEPT_ASSIGNMENT to an unaccepted job.
+    JobAction.SEND_CALL_OUT: Transition(
+        roles=[Role.VENDOR],
+        targets=_change_status(Status.ASSIGNED, to=Status.QUOTED),
+        event_kind=JobEventKind.QUOTE_SUBMITTED,
+        requires=[
+            conditions.IS_CALL_OUT_JOB,
+            conditions.IS_ACCEPTED_OR_BEFORE_DEADLINE,
+        ],
+        wrong_status_code=conditions.IS_CALL_OUT_JOB.code,
+        wrong_status_message=conditions.IS_CALL_OUT_JOB.message,
+    ),
     JobAction.APPROVE_QUOTE: Transition(
         roles=[Role.APPROVER],
         targets=_change_status(Status.QUOTED, to=Status.QUOTE_APPROVED)
         | _keep_status(*WORK_APPROVED, Status.COMPLETED),
         event_kind=JobEventKind.QUOTE_APPROVED,
         requires=[conditions.HAS_PENDING_QUOTE],
+    ),
+    # Nested in SUBMIT_QUOTE or SEND_CALL_OUT.
+    JobAction.AUTO_APPROVE_QUOTE: Transition(
+        roles=[],
+        targets=_change_status(Status.QUOTED, to=Status.QUOTE_APPROVED)
+        | _keep_status(*WORK_APPROVED),
+        event_kind=JobEventKind.QUOTE_AUTO_APPROVED,
+        requires=[conditions.IS_QUOTE_WITHIN_APPROVAL_LIMIT],
     ),
     JobAction.DECLINE_QUOTE: Transition(
         roles=[Role.APPROVER],
@@ -173,6 +198,13 @@ TRANSITIONS: dict[JobAction, Transition] = {
             Status.INVOICED, Status.DISPUTED, to=Status.INVOICE_APPROVED
         ),
         event_kind=JobEventKind.INVOICE_APPROVED,
+    ),
+    # Nested in APPROVE_INVOICE.
+    JobAction.SETTLE_ZERO_INVOICE: Transition(
+        roles=[],
+        targets=_change_status(Status.INVOICE_APPROVED, to=Status.PAID),
+        event_kind=JobEventKind.INVOICE_APPROVED,
+        requires=[conditions.IS_INVOICE_TOTAL_ZERO],
     ),
     JobAction.DISPUTE_INVOICE: Transition(
         roles=[Role.APPROVER],

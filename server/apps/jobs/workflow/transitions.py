@@ -3,7 +3,6 @@ from contextlib import contextmanager
 from datetime import datetime, timedelta
 
 from django.utils import timezone
-from django.utils.translation import gettext as _
 
 from apps.common.errors import ConflictError, ForbiddenError
 from apps.jobs.enums import JobAction
@@ -15,13 +14,16 @@ from apps.jobs.workflow.table import TRANSITIONS, Transition
 
 
 def get_allowed_actions(state: JobState) -> list[JobAction]:
-    return [
-        action
-        for action, transition in TRANSITIONS.items()
-        if _has_role(state, transition)
+    return [action for action in TRANSITIONS if is_action_allowed(state, action)]
+
+
+def is_action_allowed(state: JobState, action: JobAction) -> bool:
+    transition = TRANSITIONS[action]
+    return (
+        _has_role(state, transition)
         and state.job.status in transition.targets
         and all(condition.is_met(state) for condition in transition.requires)
-    ]
+    )
 
 
 def check_transition(state: JobState, action: JobAction) -> None:
@@ -31,7 +33,7 @@ def check_transition(state: JobState, action: JobAction) -> None:
         raise ForbiddenError
     if state.job.status not in transition.targets:
         raise ConflictError(
-            "wrong_status", _("That isn't possible at this stage of the job.")
+            transition.wrong_status_code, transition.wrong_status_message
         )
     for condition in transition.requires:
         if not condition.is_met(state):
@@ -40,26 +42,34 @@ def check_transition(state: JobState, action: JobAction) -> None:
 
 @contextmanager
 def apply_transition(
-    state: JobState, action: JobAction, *, note: str = ""
+    state: JobState,
+    action: JobAction,
+    *,
+    note: str = "",
+    outer_event: JobEvent | None = None,
 ) -> Iterator[JobEvent]:
-    """Apply `action` to a state from `lock_job`, around the action's own writes.
+    """Apply `action` to a `state` from `lock_job`, around the action's own writes.
 
-    The block sees the job in its new status and may add details to the yielded
-    event, whose `created_at` is the time of the change.
+    Nothing else sets a job's status. The block sees the new status and may add
+    details to the yielded event, whose `created_at` is the time of the change.
+
+    A transition nested in another's block passes that block's `outer_event`. The two
+    are recorded as one event, with the outer actor and the nested event kind.
     """
     check_transition(state, action)
     job, transition = state.job, TRANSITIONS[action]
-    event = JobEvent(
+    event = outer_event or JobEvent(
         job=job,
         assignment=job.assignment,
-        kind=transition.event_kind,
         actor=state.user,
         note=note,
         created_at=get_change_time(job),
     )
+    event.kind = transition.event_kind
     job.status = transition.targets[job.status]
     yield event
-    record_change(state, event)
+    if outer_event is None:
+        record_change(state, event)
 
 
 def get_change_time(job: Job) -> datetime:
