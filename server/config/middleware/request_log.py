@@ -11,7 +11,11 @@ MAX_LOGGED_PATH_LENGTH = 200
 
 
 class RequestLogMiddleware:
-    """Gives each request an ID, and logs it without its query or client address."""
+    """Gives each request an ID, and logs it without its query or client address.
+
+    It wraps the ASGI application, because a Django middleware would miss the 413 and
+    503 responses of the body limit and the request queue.
+    """
 
     def __init__(self, inner: Any) -> None:
         self.inner = inner

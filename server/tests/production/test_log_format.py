@@ -51,3 +51,12 @@ def test_request_is_logged_with_the_id_in_its_response(api_server, client):
     [entry] = wait_until(lambda: find_log_entries(api_server, response))
 
     assert (entry["message"], entry["status_code"]) == ("GET /jobs", 401)
+
+
+@pytest.mark.django_db
+def test_request_that_is_rejected_before_django_is_logged(api_server, client):
+    response = client.post("/jobs", {"description": "x" * 2**20})
+
+    [entry] = wait_until(lambda: find_log_entries(api_server, response))
+
+    assert entry["status_code"] == 413
