@@ -21,6 +21,7 @@ class BoundedJSONParser(CamelCaseJSONParser):
             raise BodyTooLargeError
         try:
             body = super().parse(BytesIO(content), media_type, parser_context)
+            # In a PATCH, null clears a field.
             is_patch = parser_context["request"].method == "PATCH"
             return body if is_patch else _omit_nulls(body)
         except RecursionError as error:

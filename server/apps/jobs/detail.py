@@ -30,7 +30,7 @@ from apps.jobs.selectors import can_see_site_details
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 
-# Serialised files by appointment ID, which is None for the request, and purpose.
+# Serialized files by appointment ID, which is None for the request, and purpose.
 FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
 
 _EVENT_ROWS = (

@@ -124,7 +124,7 @@ class NextStep(models.TextChoices):
 
 
 class JobParty(models.TextChoices):
-    """Who a job waits for. RESTAURANT is a requester or an approver."""
+    """The party that must act next. RESTAURANT is a requester or an approver."""
 
     COORDINATOR = "coordinator"
     VENDOR = "vendor"
@@ -189,7 +189,7 @@ class AppointmentStatus(models.TextChoices):
 
 
 class AppointmentStage(models.TextChoices):
-    """What an appointment is now. DROPPED is withdrawn, passed, moved or missed."""
+    """An appointment's derived state. DROPPED is withdrawn, passed, moved or missed."""
 
     OFFERED = "offered"
     BOOKED = "booked"

@@ -52,7 +52,7 @@ def _deliver_email(email_id: UUID, connection: BaseEmailBackend) -> None:
         [(status, _reason)] = error.recipients.values()
         if status < MIN_PERMANENT_SMTP_STATUS:
             raise
-        logger.warning("E-mail %s was refused with SMTP status %d", email_id, status)
+        logger.warning("E-mail %s was rejected with SMTP status %d", email_id, status)
     email.delete()
 
 

@@ -24,8 +24,8 @@ from apps.payments.selectors import get_cards
 from apps.payments.services import card_payments, manual_payments
 from dev.seed.clock import travel_to
 from dev.seed.job_entry import JobEntry
+from dev.seed.organisations import get_member
 from dev.seed.photos import DRAWINGS, upload_drawing
-from dev.seed.restaurants import get_member
 from dev.seed.users import get_login_user
 
 # When each offered slot starts, counted from the one that the restaurant picks.

@@ -10,8 +10,8 @@ from apps.organisations.models import Location
 from dev.seed.clock import travel_to
 from dev.seed.job_entry import JobEntry
 from dev.seed.job_replay import JobReplay
+from dev.seed.organisations import get_member
 from dev.seed.photos import DRAWINGS, upload_drawing
-from dev.seed.restaurants import get_member
 from dev.seed.tables import read_table
 
 # The stage that each stage follows, and the step between the two.

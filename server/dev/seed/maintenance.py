@@ -23,8 +23,8 @@ from dev.seed.clock import travel_to
 from dev.seed.job_entry import JobEntry
 from dev.seed.job_replay import JobReplay
 from dev.seed.jobs import advance_job
+from dev.seed.organisations import get_member
 from dev.seed.photos import draw_certificate, upload_drawing
-from dev.seed.restaurants import get_member
 from dev.seed.tables import read_table
 from dev.seed.users import get_login_user
 

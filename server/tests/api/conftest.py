@@ -41,7 +41,7 @@ def clients(dataset, other_dataset):
         "other_approver": other_dataset.users["approver"],
         "other_vendor": other_dataset.users["vendor"],
         "removed_member": removed_member,
-        "nobody": None,
+        "anonymous": None,
     }
     clients = {caller: create_client(user) for caller, user in users.items()}
     remove_member(user=approver, member_id=removed_member.id)

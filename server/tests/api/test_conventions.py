@@ -47,9 +47,9 @@ def test_optional_field_may_be_sent_as_null(call, dataset, clients):
     null_fields = dict.fromkeys(get_field_names(call.operation))
     call = call.fill_placeholders(dataset.get_placeholder_values(role))
 
-    reply = send_call(clients[role], replace(call, body=null_fields | call.body))
+    response = send_call(clients[role], replace(call, body=null_fields | call.body))
 
-    assert reply.status_code in call.allowed_statuses
+    assert response.status_code in call.allowed_statuses
 
 
 @pytest.mark.parametrize(

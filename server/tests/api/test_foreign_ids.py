@@ -43,12 +43,12 @@ def send_with_ids(role, dataset, clients):
 
 
 def test_foreign_id_is_rejected(role, other_dataset, send_with_ids):
-    replies = send_with_ids(get_foreign_ids(role, other_dataset))
+    responses = send_with_ids(get_foreign_ids(role, other_dataset))
 
     accepted_ids = [
-        (call.request_line, name, reply.status_code)
-        for (call, name), reply in replies.items()
-        if reply.status_code not in (400, 404) and not call.is_filter
+        (call.request_line, name, response.status_code)
+        for (call, name), response in responses.items()
+        if response.status_code not in (400, 404) and not call.is_filter
     ]
     assert accepted_ids == []
 

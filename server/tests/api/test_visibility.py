@@ -16,7 +16,7 @@ ROLE_BY_CALLER = {
     "other_vendor": "vendor",
     "former_vendor": "vendor",
     "removed_member": "approver",
-    "nobody": "approver",
+    "anonymous": "approver",
 }
 REJECTION_STATUSES = (403, 404)
 
@@ -42,20 +42,20 @@ PRIVATE_CALLS = [call for call in CALLS if not call.is_public]
 
 
 @pytest.fixture(scope="module")
-def get_reply(dataset, clients):
+def get_response(dataset, clients):
     @cache
-    def get_reply(call, caller):
+    def get_response(call, caller):
         values = dataset.get_placeholder_values(ROLE_BY_CALLER[caller])
         return send_call(clients[caller], call.fill_placeholders(values))
 
-    return get_reply
+    return get_response
 
 
 def get_expected_statuses(call, caller, dataset):
     role = ROLE_BY_CALLER[caller]
     if call.is_public:
         return call.allowed_statuses
-    if caller in ("removed_member", "nobody"):
+    if caller in ("removed_member", "anonymous"):
         return [401]
     if role not in call.roles:
         return REJECTION_STATUSES
@@ -71,51 +71,51 @@ def find_values(text, values):
     return {name for name, value in values.items() if str(value) in text}
 
 
-def find_leaks(get_reply, caller, hidden_values):
+def find_leaks(get_response, caller, hidden_values):
     return {
         (call.request_line, name)
         for call in PRIVATE_CALLS
-        for name in find_values(get_reply(call, caller).text, hidden_values)
+        for name in find_values(get_response(call, caller).text, hidden_values)
     }
 
 
 @pytest.mark.parametrize("call", CALLS, ids=str)
-def test_call_succeeds_only_for_its_roles_and_owners(call, dataset, get_reply):
-    unexpected_replies = {
-        caller: reply
+def test_call_succeeds_only_for_its_roles_and_owners(call, dataset, get_response):
+    unexpected_responses = {
+        caller: response
         for caller in ROLE_BY_CALLER
-        if (reply := get_reply(call, caller)).status_code
+        if (response := get_response(call, caller)).status_code
         not in get_expected_statuses(call, caller, dataset)
     }
 
-    assert unexpected_replies == {}
+    assert unexpected_responses == {}
 
 
 @pytest.mark.parametrize(
-    "caller", ["other_approver", "other_vendor", "removed_member", "nobody"]
+    "caller", ["other_approver", "other_vendor", "removed_member", "anonymous"]
 )
-def test_outsider_receives_no_marker_or_id(caller, dataset, get_reply):
-    assert find_leaks(get_reply, caller, dataset.markers | dataset.ids) == set()
+def test_outsider_receives_no_marker_or_id(caller, dataset, get_response):
+    assert find_leaks(get_response, caller, dataset.markers | dataset.ids) == set()
 
 
-def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_reply):
+def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_response):
     hidden_names = set(dataset.markers) - KNOWN_TO_FORMER_VENDOR
     hidden_values = {name: dataset.markers[name] for name in hidden_names}
 
-    assert find_leaks(get_reply, "former_vendor", hidden_values) == set()
+    assert find_leaks(get_response, "former_vendor", hidden_values) == set()
 
 
 @pytest.mark.parametrize("role", ALL_ROLES)
-def test_role_receives_nothing_that_is_hidden_from_it(role, dataset, get_reply):
+def test_role_receives_nothing_that_is_hidden_from_it(role, dataset, get_response):
     values = dataset.markers | dataset.ids
     hidden_values = {name: values[name] for name in HIDDEN_VALUES_BY_ROLE[role]}
 
-    assert find_leaks(get_reply, role, hidden_values) == set()
+    assert find_leaks(get_response, role, hidden_values) == set()
 
 
-def test_every_marker_reaches_a_user_who_may_see_it(dataset, get_reply):
+def test_every_marker_reaches_a_user_who_may_see_it(dataset, get_response):
     text = " ".join(
-        get_reply(call, role).text
+        get_response(call, role).text
         for call in PRIVATE_CALLS
         if call.method == "GET"
         for role in ("approver", "coordinator")

@@ -10,7 +10,7 @@ from apps.common.tests.downloads import read_chunks, read_pdf_pages
 from dev.gateway.database import get_database_path
 
 
-class Reply(NamedTuple):
+class TextResponse(NamedTuple):
     status_code: int
     text: str
 
@@ -42,5 +42,5 @@ def send_call(client, call):
         response = getattr(client, call.method.lower())(call.url, call.body)
     content = read_content(response)
     if response.get("Content-Type") == "application/pdf":
-        return Reply(response.status_code, " ".join(read_pdf_pages(content)))
-    return Reply(response.status_code, content.decode(errors="replace"))
+        return TextResponse(response.status_code, " ".join(read_pdf_pages(content)))
+    return TextResponse(response.status_code, content.decode(errors="replace"))

@@ -47,10 +47,10 @@ def test_concurrent_acceptances_of_an_invite_create_one_user(approver):
     _, code = create_invite(user=approver, **INVITE)
     accept = partial(accept_invite, code, email=INVITE["email"])
 
-    accepted, refused = run_interleaved(accept, accept)
+    accepted, rejected = run_interleaved(accept, accept)
 
     assert accepted.status_code == 201
-    assert get_error(refused) == (400, "used_code")
+    assert get_error(rejected) == (400, "used_code")
 
 
 def test_two_approvers_demoting_each_other_leave_one_approver(

@@ -24,7 +24,7 @@ AMOUNT = re.compile(
     rf" ?(?P<suffix>{CURRENCY_SIGN})?(?: ?/ ?(?:H|HR|HOUR|HORA))?"
 )
 NUMBER = re.compile(
-    r"(?P<units>\d*|\d{1,3}(?P<separator>[.,' ])\d{3})"
+    r"(?P<integer_part>\d*|\d{1,3}(?P<separator>[.,' ])\d{3})"
     r"(?:(?!(?P=separator))[.,](?P<fraction>\d+))?"
 )
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
@@ -152,8 +152,8 @@ def _parse_amount_text(text: str, currency: str) -> Decimal:
                 _("%(value)s is not in %(currency)s.")
                 % {"value": quote_value(text), "currency": currency}
             )
-    units = re.sub(r"\D", "", number["units"])
-    return Decimal(f"{units}.{number['fraction'] or 0}")
+    integer_part = re.sub(r"\D", "", number["integer_part"])
+    return Decimal(f"{integer_part}.{number['fraction'] or 0}")
 
 
 @cache

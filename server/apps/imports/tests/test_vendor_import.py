@@ -26,9 +26,9 @@ def client():
 
 
 def build_line(
-    name="Coldline", services="Sink repair", postcodes="10013", rate="110", email=""
+    name="Coldline", categories="Sink repair", postcodes="10013", rate="110", email=""
 ):
-    return f"{name};{services};{postcodes};{rate};165;75;{email}"
+    return f"{name};{categories};{postcodes};{rate};165;75;{email}"
 
 
 def post_file(client, file, **fields):
@@ -118,7 +118,7 @@ def test_import_keeps_values_that_the_file_omits(client):
 
 @pytest.mark.parametrize("group_name", ["all plumbing", "Plumbing", "plomería"])
 def test_group_name_sets_rates_for_each_of_its_categories(client, group_name):
-    import_lines(client, build_line(services=group_name))
+    import_lines(client, build_line(categories=group_name))
 
     group = ServiceCategory.objects.filter(group=CategoryGroup.PLUMBING)
     assert set(Vendor.objects.get().categories.all()) == set(group)
@@ -127,8 +127,8 @@ def test_group_name_sets_rates_for_each_of_its_categories(client, group_name):
 @pytest.mark.parametrize("step", [1, -1])
 def test_category_row_takes_precedence_over_its_group_row(client, step):
     lines = [
-        build_line(services="All plumbing", rate="100"),
-        build_line(services="Blocked drain", rate="150"),
+        build_line(categories="All plumbing", rate="100"),
+        build_line(categories="Blocked drain", rate="150"),
     ]
 
     import_lines(client, *lines[::step])
@@ -138,14 +138,14 @@ def test_category_row_takes_precedence_over_its_group_row(client, step):
 
 def test_category_list_may_contain_a_name_with_a_comma(client):
     import_lines(
-        client, build_line(services="Painting, Fence, deck and railing repair")
+        client, build_line(categories="Painting, Fence, deck and railing repair")
     )
 
     assert set(get_hourly_rates()) == {"Painting", "Fence, deck and railing repair"}
 
 
 def test_category_is_found_by_its_spanish_name(client):
-    import_lines(client, build_line(services="reparacion de cuarto frio"))
+    import_lines(client, build_line(categories="reparacion de cuarto frio"))
 
     assert set(get_hourly_rates()) == {"Walk-in cooler repair"}
 
@@ -159,7 +159,7 @@ def test_country_decides_the_default_currency(client):
 @pytest.mark.parametrize(
     ("fields", "expected_message"),
     [
-        ({"services": "Plumming"}, "Did you mean “All Plumbing”?"),
+        ({"categories": "Plumming"}, "Did you mean “All Plumbing”?"),
         ({"rate": "120"}, "Row 2 gives this vendor other rates for “Sink repair”."),
         ({"email": "b@example.com"}, "differs from an earlier row"),
         ({"email": "none"}, "Dispatch e-mail: “none”."),

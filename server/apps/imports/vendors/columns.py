@@ -9,7 +9,7 @@ NAME = Column(
     hint=_("The company's name. Repeat it on another row to give other rates."),
     is_required=True,
 )
-SERVICES = Column(
+CATEGORIES = Column(
     label=_("Services"),
     headings="services, service, service type, service category, category, "
     "categories, trade, servicios, servicio, categoría, categorías",
@@ -69,7 +69,7 @@ PAYMENT_INSTRUCTIONS = Column(
 
 COLUMNS = (
     NAME,
-    SERVICES,
+    CATEGORIES,
     POSTCODES,
     HOURLY_RATE,
     AFTER_HOURS_RATE,

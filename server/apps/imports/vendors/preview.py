@@ -11,14 +11,17 @@ MAX_SHOWN_CATEGORY_COUNT = 3
 
 
 def build_preview_item(record: VendorRecord) -> PreviewItem:
-    services = {
-        (service.choice.name, service.prices): service
-        for service in record.services.values()
+    priced_categories = {
+        (priced_category.choice.name, priced_category.prices): priced_category
+        for priced_category in record.priced_categories.values()
     }
-    service_lines = [_describe_category(service) for service in services.values()]
+    category_lines = [
+        _describe_category(priced_category)
+        for priced_category in priced_categories.values()
+    ]
     details = [
         ", ".join(_truncate_list(sorted(record.postcodes), MAX_SHOWN_POSTCODE_COUNT)),
-        *_truncate_list(service_lines, MAX_SHOWN_CATEGORY_COUNT),
+        *_truncate_list(category_lines, MAX_SHOWN_CATEGORY_COUNT),
     ]
     if not record.vendor.active:
         details.append(_("Archived, and stays archived"))
@@ -30,12 +33,12 @@ def build_preview_item(record: VendorRecord) -> PreviewItem:
     )
 
 
-def _describe_category(service: PricedCategory) -> str:
-    prices = service.prices
+def _describe_category(priced_category: PricedCategory) -> str:
+    prices = priced_category.prices
     return _(
         "%(service)s: %(hourly)s/h, %(after_hours)s/h after hours, %(trip)s trip"
     ) % {
-        "service": service.choice.name,
+        "service": priced_category.choice.name,
         "hourly": format_money(prices.hourly_rate, prices.currency),
         "after_hours": format_money(prices.after_hours_rate, prices.currency),
         "trip": format_money(prices.trip_fee, prices.currency),

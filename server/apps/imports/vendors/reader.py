@@ -59,7 +59,9 @@ class VendorRecord:
     postcodes: set[str]
     contact_values: dict[str, str] = field(default_factory=dict)
     # Keyed by category ID and currency.
-    services: dict[tuple[UUID, str], PricedCategory] = field(default_factory=dict)
+    priced_categories: dict[tuple[UUID, str], PricedCategory] = field(
+        default_factory=dict
+    )
 
     def add_postcodes(self, postcodes: Iterable[str]) -> None:
         self.postcodes.update(postcodes)
@@ -73,17 +75,20 @@ class VendorRecord:
                 % {"column": CONTACT_COLUMNS[field_name].label}
             )
 
-    def add_category(self, service: PricedCategory) -> None:
+    def add_category(self, priced_category: PricedCategory) -> None:
         """Add `priced_category`. A category's own row overrides its group's row."""
-        for category in service.choice.categories:
-            key = (category.id, service.prices.currency)
-            earlier = self.services.setdefault(key, service)
-            if earlier.choice.is_group != service.choice.is_group:
-                self.services[key] = earlier if service.choice.is_group else service
-            elif earlier.prices != service.prices:
+        choice, prices = priced_category.choice, priced_category.prices
+        for category in choice.categories:
+            key = (category.id, prices.currency)
+            earlier = self.priced_categories.setdefault(key, priced_category)
+            if earlier.choice.is_group != choice.is_group:
+                self.priced_categories[key] = (
+                    earlier if choice.is_group else priced_category
+                )
+            elif earlier.prices != prices:
                 raise InvalidRowError(
                     _("Row %(row)d gives this vendor other rates for “%(service)s”.")
-                    % {"row": earlier.row_number, "service": service.choice.name}
+                    % {"row": earlier.row_number, "service": choice.name}
                 )
 
 
@@ -113,7 +118,7 @@ class VendorReader:
         for field_name, column in CONTACT_COLUMNS.items():
             if value := row.parse_optional(column, self._text_parsers[field_name]):
                 record.add_contact_value(field_name, value)
-        for choice in row.parse_required(columns.SERVICES, self._parse_categories):
+        for choice in row.parse_required(columns.CATEGORIES, self._parse_categories):
             self._count_rate_cards(choice)
             record.add_category(PricedCategory(row.number, choice, prices))
 

@@ -100,11 +100,9 @@ def _save_vendors(records: Sequence[VendorRecord]) -> None:
 def _save_rate_cards(records: Sequence[VendorRecord]) -> None:
     upsert_rate_cards(
         [
-            RateCard(
-                vendor=record.vendor, category_id=category_id, **vars(service.prices)
-            )
+            RateCard(vendor=record.vendor, category_id=category_id, **vars(item.prices))
             for record in records
-            for (category_id, _currency), service in record.services.items()
+            for (category_id, _currency), item in record.priced_categories.items()
         ]
     )
 

@@ -30,15 +30,16 @@ class CallOutOption:
 
 
 def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
-    """Return arrival windows from the next quarter hour, each with its price."""
+    """Return priced arrival windows for `job_id`, from the next quarter hour."""
     state = load_job(user=user, job_id=job_id)
     check_transition(state, JobAction.SEND_CALL_OUT)
     now = timezone.now().replace(second=0, microsecond=0)
-    origin = now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
+    earliest_start = now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
     options = []
     for start_hours, end_hours in ARRIVAL_WINDOW_HOURS:
         window = Period(
-            origin + timedelta(hours=start_hours), origin + timedelta(hours=end_hours)
+            earliest_start + timedelta(hours=start_hours),
+            earliest_start + timedelta(hours=end_hours),
         )
         lines = build_call_out_lines(state, window.start)
         totals = calculate_totals(lines, state.job.location.tax_rate)

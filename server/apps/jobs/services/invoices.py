@@ -85,7 +85,7 @@ def dispute_invoice(
 
 
 def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
-    """Return the invoice that a user saw, unless a revision has replaced it."""
+    """Return the invoice with `invoice_id`, unless a revision has replaced it."""
     invoice = get_row_by_id(state.invoices, invoice_id)
     if invoice.superseded_at:
         raise ConflictError(

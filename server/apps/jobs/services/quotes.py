@@ -120,7 +120,7 @@ def _mark_approved(
 
 
 def _book_call_out_window(state: JobState, quote: Quote) -> None:
-    """Confirm the quote's arrival window, unless it has passed or been replaced."""
+    """Confirm the arrival window of `quote`, unless it has passed or been replaced."""
     for slot in state.confirmable_slots:
         if slot.id == quote.call_out_appointment_id:
             book_slot(state, slot.id)

@@ -1,4 +1,4 @@
-"""A valid API call for each action, naming the job's latest rows."""
+"""A valid API call for each action, referencing the job's latest rows."""
 
 from functools import partial
 from uuid import uuid4

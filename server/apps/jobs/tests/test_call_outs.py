@@ -35,7 +35,7 @@ def test_approving_a_call_out_confirms_its_window(scenario):
     assert scenario.approve_quote().job.status == "scheduled"
 
 
-def test_call_out_within_the_approval_limit_is_scheduled_at_once(scenario):
+def test_call_out_within_the_approval_limit_is_scheduled_immediately(scenario):
     save_changes(scenario.organisation, {"approval_limit": 185})
 
     job = post_call_out(scenario).json()
@@ -62,20 +62,20 @@ def test_option_shows_the_total_that_its_quote_has(scenario, mock_clock):
     assert option["total"] == job["quotes"][0]["total"] == "240.00"
 
 
-def test_refused_call_out_leaves_the_job_unaccepted(scenario):
+def test_rejected_call_out_leaves_the_job_unaccepted(scenario):
     past_window = build_period(hours_ahead=-4).to_iso_strings()
 
     assert post_call_out(scenario, past_window).status_code == 400
     assert scenario.job.accepted_at is None
 
 
-def test_call_out_after_the_deadline_is_refused(scenario, mock_clock):
+def test_call_out_after_the_deadline_is_rejected(scenario, mock_clock):
     mock_clock.shift(timedelta(hours=1))
 
     assert post_call_out(scenario).json()["code"] == "acceptance_deadline_passed"
 
 
-def test_second_call_out_is_refused(scenario):
+def test_second_call_out_is_rejected(scenario):
     post_call_out(scenario)
 
     assert post_call_out(scenario).json()["code"] == "call_out_not_available"

@@ -1,4 +1,4 @@
-"""Seeded random actions by every role, with what must hold after each."""
+"""Seeded random actions by every role, with invariants checked after each."""
 
 from datetime import timedelta
 from decimal import Decimal

@@ -158,7 +158,7 @@ def test_expectations_cover_every_action_and_status():
 
 
 @pytest.mark.parametrize("stage", STAGES)
-def test_each_action_is_allowed_or_refused_for_each_role(stage, mock_clock):
+def test_each_action_is_allowed_or_rejected_for_each_role(stage, mock_clock):
     scenario = create_scenario_at(stage, mock_clock)
 
     for user_name in get_visible_user_names(stage):
@@ -199,7 +199,9 @@ def test_allowed_action_reaches_its_status_and_writes_one_event(stage, mock_cloc
     ("stage", "http_status"),
     [("cancelled", 403), ("cancelled", 409), ("submitted", 404)],
 )
-def test_every_route_refuses_as_the_table_says(stage, http_status, mock_clock):
+def test_every_route_rejects_the_actions_that_the_table_disallows(
+    stage, http_status, mock_clock
+):
     scenario = create_scenario_at(stage, mock_clock)
 
     for user_name, action in list_calls(stage, http_status):

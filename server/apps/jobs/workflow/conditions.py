@@ -1,4 +1,4 @@
-"""What a transition requires besides a role and a status."""
+"""A transition's preconditions, besides its role and status."""
 
 from collections.abc import Callable
 from dataclasses import dataclass

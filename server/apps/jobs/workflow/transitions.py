@@ -27,7 +27,7 @@ def is_action_allowed(state: JobState, action: JobAction) -> bool:
 
 
 def check_transition(state: JobState, action: JobAction) -> None:
-    """Raise the reason why `action` is not among the allowed actions, if any."""
+    """Raise the ApiError that explains why `state` disallows `action`, if it does."""
     transition = TRANSITIONS[action]
     if not _has_role(state, transition):
         raise ForbiddenError
@@ -73,12 +73,12 @@ def apply_transition(
 
 
 def get_change_time(job: Job) -> datetime:
-    """Return now, but after the job's last change even if servers' clocks differ."""
+    """Return the current time, but later than `job.updated_at` despite clock skew."""
     return max(timezone.now(), job.updated_at + timedelta.resolution)
 
 
 def record_change(state: JobState, event: JobEvent) -> None:
-    """Save the job with its event. Every change to a job ends here."""
+    """Save `state.job` with `event`. Every change to a job calls this function."""
     update_derived_columns(state, changed_at=event.created_at)
     state.job.save()
     event.save()

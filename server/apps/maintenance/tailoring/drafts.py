@@ -74,8 +74,8 @@ def _build_drafts(
     facts, rules = load_kitchen_facts(location), get_rules()
     today = location.get_local_date()
     categories = _get_uncovered_categories(location)
-    for suggest_service in (*KITCHEN_RULES, *EQUIPMENT_RULES):
-        suggestion = suggest_service(facts)
+    for apply_rule in (*KITCHEN_RULES, *EQUIPMENT_RULES):
+        suggestion = apply_rule(facts)
         if suggestion is None:
             continue
         rule = rules[suggestion.rule_key]

@@ -11,7 +11,7 @@ from dev.seed.clock import travel_to
 from dev.seed.jobs import seed_jobs
 from dev.seed.maintenance import seed_maintenance
 from dev.seed.notifications import clean_up_notifications
-from dev.seed.restaurants import seed_equipment, seed_invites, seed_organisations
+from dev.seed.organisations import seed_equipment, seed_invites, seed_organisations
 from dev.seed.users import seed_coordinators
 from dev.seed.vendors import seed_vendors
 

@@ -1,10 +1,17 @@
 """At least one valid call for every operation in openapi.yaml, with who may make it."""
 
-from tests.api.table import accounts, jobs, maintenance, payments, restaurants, vendors
+from tests.api.table import (
+    accounts,
+    jobs,
+    maintenance,
+    organisations,
+    payments,
+    vendors,
+)
 
 CALLS = [
     *accounts.CALLS,
-    *restaurants.CALLS,
+    *organisations.CALLS,
     *vendors.CALLS,
     *jobs.CALLS,
     *payments.CALLS,

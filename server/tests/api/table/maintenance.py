@@ -1,5 +1,5 @@
 from tests.api.calls import APPROVER, COORDINATOR, Call
-from tests.api.table.restaurants import EDITORS, READERS
+from tests.api.table.organisations import EDITORS, READERS
 
 TERMS = {"vendorId": "{vendor}", "equipmentId": "{equipment}", "everyDays": 90}
 SERVICE = {"locationId": "{location}", "categoryId": "{category}"}

@@ -22,7 +22,7 @@ DECLINED_CARD_NUMBER = "4000000000000002"
 
 def seed_organisations() -> None:
     coordinator = get_login_user(Role.COORDINATOR)
-    for entry in read_table("restaurants.toml", "restaurants"):
+    for entry in read_table("organisations.toml", "organisations"):
         _create_organisation(coordinator, entry)
 
 
