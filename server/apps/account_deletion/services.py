@@ -11,6 +11,7 @@ from apps.accounts.services.members import (
     require_team_manager,
 )
 from apps.accounts.services.passwords import require_current_password
+from apps.common.access import Ownership
 from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
@@ -56,5 +57,6 @@ def _close_organisation(organisation: Organisation) -> None:
             organisation=organisation,
         ),
         users=Q(role=Role.COORDINATOR),
+        ownership=Ownership(organisation.id),
         is_emailed=True,
     )

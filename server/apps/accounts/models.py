@@ -1,4 +1,4 @@
-from typing import Self
+from typing import Self, TypeVar
 
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -18,6 +18,8 @@ from apps.common.roles import Role, require_role
 from apps.organisations.models import Organisation
 from apps.vendors.models import Vendor
 
+UserT = TypeVar("UserT", bound="User")
+
 
 class TeamQuerySet(RestrictedQuerySet[ModelT]):
     def restrict(self, user: "User") -> Self:
@@ -29,8 +31,8 @@ class TeamQuerySet(RestrictedQuerySet[ModelT]):
         return super().restrict(user)
 
 
-class UserQuerySet(TeamQuerySet["User"]):
-    def list_with_access(self, ownership: Ownership) -> list["User"]:
+class UserQuerySet(TeamQuerySet[UserT]):
+    def list_with_access(self, ownership: Ownership) -> list[UserT]:
         """Return the active users whose scope includes `ownership`, oldest first."""
         is_candidate = models.Q(role=Role.COORDINATOR) | models.Q(
             organisation=ownership.organisation_id

@@ -13,12 +13,12 @@ from channels.layers import channel_layers
 from django.db import models
 from rest_framework import serializers
 
+from apps.common.access import Ownership
 from apps.common.fields import EnumField
 from apps.common.publishing import publish_after_commit
 from apps.common.renderers import CamelCaseRenderer
 from apps.common.serialisation import build_converter
 
-COORDINATORS_GROUP = "coordinators"
 # The channel layer sends under one lock, so its own timeouts would add up.
 SEND_TIMEOUT_SECONDS = 2
 
@@ -54,11 +54,6 @@ def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-def get_company_group(company_id: UUID) -> str:
-    """Return the group of every user of one organisation or vendor."""
-    return f"company.{company_id}"
-
-
 # One event goes to many groups in a row.
 @lru_cache(maxsize=8)
 def render_event(event: SocketEvent) -> str:
@@ -73,6 +68,11 @@ def publish_events(events: Sequence[tuple[str, SocketEvent]]) -> None:
             for group, event in events
         ]
     )
+
+
+def publish_record_event(ownership: Ownership, event: SocketEvent) -> None:
+    """Send `event` after commit to each user whose scope includes `ownership`."""
+    publish_events([(group, event) for group in ownership.get_socket_groups()])
 
 
 def close_signed_out_sockets(*, user_id: UUID) -> None:

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from django.conf import settings
 
+from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, Urgency
 from apps.jobs.models import Job
@@ -19,7 +20,12 @@ def get_author(job: Job, has_site_access: bool) -> Contact | None:
     author = job.created_by
     if author is None:
         return None
-    has_phone = has_site_access and author.is_active and author.role != Role.COORDINATOR
+    has_phone = (
+        has_site_access
+        and author.is_active
+        and author.role != Role.COORDINATOR
+        and author.access_scope.includes(job.location.ownership)
+    )
     return Contact(author.display_name, author.phone if has_phone else "")
 
 
@@ -43,6 +49,6 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
 
 
 def _get_approver(job: Job) -> Contact | None:
-    approvers = job.organisation.members.filter(role=Role.APPROVER, is_active=True)
-    approver = approvers.exclude(phone="").order_by("created_at").first()
-    return Contact(approver.display_name, approver.phone) if approver else None
+    candidates = User.objects.filter(role=Role.APPROVER).exclude(phone="")
+    approvers = candidates.list_with_access(job.location.ownership)
+    return Contact(approvers[0].display_name, approvers[0].phone) if approvers else None

@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 
-from apps.common.sockets import SocketEvent, SocketEventType, publish_events
-from apps.jobs.audiences import Audience, build_user_filter, get_socket_groups
+from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.jobs.audiences import Audience, build_user_filter
 from apps.jobs.enums import JobEventKind as Event
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.notifications.enums import NotificationKind
@@ -67,9 +67,7 @@ def broadcast_event(event: JobEvent) -> None:
     """Notify the event's audience, and update every screen that shows its job."""
     job, assignment = event.job, event.assignment
     job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
-    publish_events(
-        [(group, job_changed) for group in get_socket_groups(job, assignment)]
-    )
+    publish_record_event(job.get_ownership(assignment), job_changed)
     if assignment and assignment.ended_at:
         _notify_assignment_end(event, assignment)
     if rule := RULES.get(event.kind):
@@ -109,7 +107,8 @@ def notify_audience(
     vendor = assignment.vendor if assignment and Audience.VENDOR in audience else None
     send_notification(
         notification=notification,
-        users=build_user_filter(audience, job, assignment),
+        users=build_user_filter(audience, job),
+        ownership=job.get_ownership(assignment),
         is_emailed=is_emailed,
         dispatch_email=vendor.dispatch_email if vendor else "",
     )

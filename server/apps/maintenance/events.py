@@ -1,15 +1,8 @@
-from apps.common.sockets import (
-    COORDINATORS_GROUP,
-    SocketEvent,
-    SocketEventType,
-    get_company_group,
-    publish_events,
-)
+from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.organisations.models import Location
 
 
 def broadcast_change(location: Location) -> None:
-    """Have the open apps of the restaurant and the coordinators refetch."""
+    """Make each open app with access to `location` refetch its maintenance data."""
     event = SocketEvent(SocketEventType.MAINTENANCE_CHANGED)
-    groups = (get_company_group(location.organisation_id), COORDINATORS_GROUP)
-    publish_events([(group, event) for group in groups])
+    publish_record_event(location.ownership, event)

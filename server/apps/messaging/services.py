@@ -14,15 +14,14 @@ from apps.common.sockets import (
     SocketEventType,
     get_user_group,
     publish_events,
+    publish_record_event,
 )
 from apps.files.selectors import get_own_upload
-from apps.jobs.audiences import Audience, build_user_filter, get_socket_groups
+from apps.jobs.audiences import Audience, build_user_filter
 from apps.jobs.models import Job
 from apps.jobs.notifications import build_notification
-from apps.jobs.selectors import get_visible_jobs
 from apps.jobs.workflow.transitions import get_change_time
 from apps.messaging.models import Message
-from apps.messaging.selectors import get_visible_messages
 from apps.notifications.enums import NotificationKind, NotificationTopic
 from apps.notifications.models import InboxEntry, UnreadMessage
 from apps.notifications.services import send_notification
@@ -38,7 +37,7 @@ def send_message(
     client_id: UUID | None = None,
 ) -> tuple[Message, bool]:
     """Return the message and whether it is new, which a repeated `client_id` is not."""
-    jobs = get_visible_jobs(user=user).select_for_update(no_key=True)
+    jobs = Job.objects.restrict(user).select_for_update(no_key=True)
     job = get_by_id(jobs, job_id)
     if not text and photo_id is None:
         raise InvalidFieldError("text", _("Write a message or add a photo."))
@@ -66,8 +65,8 @@ def send_message(
 @transaction.atomic
 def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> None:
     """Mark the job's messages up to `last_message_id`. Later ones stay unread."""
-    job = get_by_id(get_visible_jobs(user=user), job_id)
-    last_message = get_by_id(get_visible_messages(user=user, job=job), last_message_id)
+    job = get_by_id(Job.objects.restrict(user), job_id)
+    last_message = get_by_id(job.messages.restrict(user), last_message_id)
     user.unread_messages.filter(job=job, sent_at__lte=last_message.created_at).delete()
     user.inbox_entries.filter(
         notification__job=job,
@@ -80,7 +79,8 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
 
 def _broadcast_message(message: Message, job: Job) -> None:
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
-    publish_events([(group, event) for group in get_socket_groups(job, job.assignment)])
+    ownership = job.get_ownership(job.assignment)
+    publish_record_event(ownership, event)
 
     notification = build_notification(
         job, kind=NotificationKind.MESSAGE_RECEIVED, topic=NotificationTopic.MESSAGES
@@ -89,7 +89,9 @@ def _broadcast_message(message: Message, job: Job) -> None:
     notification.excerpt = message.text
     notification.created_at = message.created_at
     recipient_ids = send_notification(
-        notification=notification, users=_build_participant_filter(job)
+        notification=notification,
+        users=_build_participant_filter(job),
+        ownership=ownership,
     )
     # The list behind the bell holds only the latest message of each thread.
     InboxEntry.objects.filter(
@@ -116,5 +118,5 @@ def _build_participant_filter(job: Job) -> Q:
     # As a subquery inside the OR, these IDs would force a scan of all users.
     author_ids = set(staff_messages.values_list("author_id", flat=True).distinct())
     return Q(pk__in=author_ids) | build_user_filter(
-        Audience.RESTAURANT | other_side, job, job.assignment
+        Audience.RESTAURANT | other_side, job
     )

@@ -5,15 +5,12 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
-from apps.accounts.models import Session, User
+from apps.accounts.models import Session
 from apps.accounts.tokens import get_session
 from apps.common.errors import UnauthenticatedError
-from apps.common.roles import Role
 from apps.common.sockets import (
-    COORDINATORS_GROUP,
     SocketEvent,
     SocketEventType,
-    get_company_group,
     get_user_group,
     render_event,
 )
@@ -33,8 +30,9 @@ class EventConsumer(AsyncWebsocketConsumer):
         self.session_id = session.id
         # Bounds a socket whose `check_session` message was lost in a Redis outage.
         self.expires_at = timezone.now() + AccessToken.lifetime
+        user = session.user
         # The base class discards `groups` on disconnect.
-        self.groups = _get_groups(session.user)
+        self.groups = [get_user_group(user.id), *user.access_scope.get_socket_groups()]
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         await self.accept(SUBPROTOCOL)
@@ -68,13 +66,3 @@ class EventConsumer(AsyncWebsocketConsumer):
             )
         except UnauthenticatedError:
             return None
-
-
-def _get_groups(user: User) -> list[str]:
-    """Mirror `get_visible_jobs`: a job's events go to its companies' groups."""
-    groups = [get_user_group(user.id)]
-    if user.role == Role.COORDINATOR:
-        groups.append(COORDINATORS_GROUP)
-    elif company_id := user.vendor_id or user.organisation_id:
-        groups.append(get_company_group(company_id))
-    return groups

@@ -9,6 +9,7 @@ from django.utils import timezone
 from django.utils.text import Truncator
 
 from apps.accounts.models import Session, User
+from apps.common.access import Ownership
 from apps.common.publishing import publish_after_commit
 from apps.common.sockets import (
     SocketEvent,
@@ -31,6 +32,7 @@ def send_notification(
     *,
     notification: Notification,
     users: Q,
+    ownership: Ownership,
     is_emailed: bool = False,
     dispatch_email: str = "",
 ) -> list[UUID]:
@@ -39,7 +41,9 @@ def send_notification(
     Pass a vendor's `dispatch_email` when `users` includes that vendor. Returns the
     IDs of the users who were told.
     """
-    recipients = get_recipients(notification=notification, users=users)
+    recipients = get_recipients(
+        notification=notification, users=users, ownership=ownership
+    )
     notification.excerpt = Truncator(notification.excerpt).chars(MAX_EXCERPT_LENGTH)
     notification.save()
     InboxEntry.objects.bulk_create(

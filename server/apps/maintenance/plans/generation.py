@@ -9,6 +9,7 @@ from django.db import transaction
 from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
+from apps.accounts.models import User
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
 from apps.common.roles import Role
@@ -93,11 +94,9 @@ def _build_job(plan: MaintenancePlan, due_date: date) -> Job:
 
 def _build_default_description(plan: MaintenancePlan) -> str:
     """Use the language of the first approver, since the scheduler has no request."""
-    approvers = plan.location.organisation.members.filter(
-        role=Role.APPROVER, is_active=True
+    approvers = User.objects.filter(role=Role.APPROVER).list_with_access(
+        plan.location.ownership
     )
-    approver = approvers.order_by("created_at").first()
-    with translation.override(
-        approver.language if approver else settings.LANGUAGE_CODE
-    ):
+    language = approvers[0].language if approvers else settings.LANGUAGE_CODE
+    with translation.override(language):
         return _("Planned maintenance: %(service)s") % {"service": plan.category.name}

@@ -135,9 +135,9 @@ def _validate_terms(user: User, recommendation: Recommendation) -> None:
 
 def _notify_approvers(recommendation: Recommendation) -> None:
     location = recommendation.location
-    is_approver = Q(role=Role.APPROVER, organisation_id=location.organisation_id)
-    languages = User.objects.filter(is_approver).values_list("language", flat=True)
-    for language in languages.distinct():
+    is_approver = Q(role=Role.APPROVER)
+    approvers = User.objects.filter(is_approver).list_with_access(location.ownership)
+    for language in {approver.language for approver in approvers}:
         send_notification(
             notification=Notification(
                 kind=NotificationKind.RECOMMENDATION_PUBLISHED,
@@ -147,4 +147,5 @@ def _notify_approvers(recommendation: Recommendation) -> None:
                 excerpt=recommendation.titles[language],
             ),
             users=is_approver & Q(language=language),
+            ownership=location.ownership,
         )
