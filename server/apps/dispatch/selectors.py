@@ -13,7 +13,6 @@ from apps.equipment.callbacks import find_callback_repair
 from apps.jobs.enums import JobStatus
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
-from apps.jobs.selectors import get_visible_jobs
 from apps.vendors.models import Vendor
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
@@ -38,7 +37,7 @@ def get_job_matches(
     *, user: User, job_id: UUID, search: str = "", all_areas: bool = False
 ) -> JobMatches:
     require_role(user, Role.COORDINATOR)
-    jobs = get_visible_jobs(user=user)
+    jobs = Job.objects.restrict(user)
     job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
 
     callback = find_callback_repair(job)

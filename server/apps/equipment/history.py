@@ -13,7 +13,6 @@ from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Appointment
 from apps.jobs.selectors import IS_COMPLETED_REPAIR
 from apps.organisations.models import Equipment, SelfCheckFix
-from apps.organisations.selectors import get_visible_equipment
 
 MAX_ENTRY_COUNT = 30
 
@@ -33,7 +32,7 @@ class EquipmentHistory:
 
 
 def get_equipment_history(*, user: User, equipment_id: UUID) -> EquipmentHistory:
-    equipment_list = get_visible_equipment(user=user)
+    equipment_list = Equipment.objects.restrict(user)
     equipment = get_by_id(
         equipment_list.select_related("category", "location__organisation"),
         equipment_id,

@@ -9,7 +9,8 @@ from apps.common.roles import Role
 from apps.equipment.advice import ReplacementAdvice, get_quote_advice
 from apps.equipment.warnings import EquipmentWarnings, get_job_warnings
 from apps.equipment.work_notes import WorkNote, list_past_work_notes
-from apps.jobs.selectors import can_see_site_details, get_visible_jobs
+from apps.jobs.models import Job
+from apps.jobs.selectors import can_see_site_details
 
 
 @dataclass(frozen=True)
@@ -31,7 +32,7 @@ class JobEquipmentReport:
 
 def get_job_equipment_report(*, user: User, job_id: UUID) -> JobEquipmentReport:
     """Return the equipment details of `job_id` that are visible to `user`."""
-    jobs = get_visible_jobs(user=user).select_related(
+    jobs = Job.objects.restrict(user).select_related(
         "category", "equipment__category", "equipment__location"
     )
     job = get_by_id(jobs, job_id)

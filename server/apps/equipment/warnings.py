@@ -20,8 +20,7 @@ from apps.equipment.callbacks import (
 )
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
 from apps.jobs.models import Job
-from apps.organisations.models import Equipment
-from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+from apps.organisations.models import Equipment, Location
 
 # After completion only the invoice is open, so a new fault is not a duplicate.
 OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
@@ -46,9 +45,9 @@ def get_equipment_with_warnings(
     *, user: User, location_id: UUID | None = None
 ) -> QuerySet[Equipment, Any]:
     """Return the input rows of `list_warnings` that are visible to `user`."""
-    equipment_list = get_visible_equipment(user=user).filter(is_archived=False)
+    equipment_list = Equipment.objects.restrict(user).filter(is_archived=False)
     if location_id:
-        location = get_by_id(get_visible_locations(user=user), location_id)
+        location = get_by_id(Location.objects.restrict(user), location_id)
         equipment_list = equipment_list.filter(location=location)
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.

@@ -14,7 +14,6 @@ from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_CURRENT, URGENCY_RANK
-from apps.jobs.selectors import get_visible_jobs
 from apps.maintenance.enums import RecommendationStatus
 from apps.maintenance.recommendations.selectors import (
     RECOMMENDATION_ORDER_KEY,
@@ -29,7 +28,7 @@ MAX_RECOMMENDATION_COUNT = 3
 
 def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
     require_role(user, *RESTAURANT_ROLES)
-    jobs = get_visible_jobs(user=user)
+    jobs = Job.objects.restrict(user)
     if location_id:
         jobs = jobs.filter(location_id=location_id)
     groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)

@@ -43,7 +43,7 @@ def get_overlapping_visits(
     *, user: User, job_id: UUID, period: Period
 ) -> QuerySet[Appointment]:
     """Return the vendor's unfinished visits for other jobs that overlap `period`."""
-    job = get_by_id(get_visible_jobs(user=user), job_id)
+    job = get_by_id(Job.objects.restrict(user), job_id)
     require_role(user, Role.VENDOR)
     visits = Appointment.objects.filter(
         IS_UNFINISHED_VISIT,

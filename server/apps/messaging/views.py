@@ -14,7 +14,7 @@ from apps.common.pagination import (
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body
-from apps.jobs.selectors import get_visible_jobs
+from apps.jobs.models import Job
 from apps.messaging.models import Message
 from apps.messaging.selectors import get_visible_messages, select_message_rows
 from apps.messaging.serializers import (
@@ -37,7 +37,7 @@ class MessageListView(APIView):
     def get(self, request: Request, job_id: UUID) -> Response:
         """List the job's messages, newest first."""
         user = get_user(request)
-        job = get_by_id(get_visible_jobs(user=user).only("id"), job_id)
+        job = get_by_id(Job.objects.restrict(user).only("id"), job_id)
         rows = select_message_rows(get_visible_messages(user=user, job=job))
         return get_paginated_response(
             pagination_class=self.Pagination,

@@ -17,7 +17,7 @@ from apps.common.pagination import (
 from apps.common.queries import get_by_id
 from apps.common.requests import get_current_session, get_user, parse_body, parse_query
 from apps.common.sockets import SocketEventSerializer
-from apps.jobs.selectors import get_visible_jobs
+from apps.jobs.models import Job
 from apps.messaging.selectors import count_unread_messages
 from apps.notifications import selectors, services
 from apps.notifications.serializers import (
@@ -71,7 +71,7 @@ class NotificationReadView(APIView):
         if notification_id := body.get("notification_id"):
             get_by_id(selectors.get_notification_rows(user=user), notification_id)
         if job_id := body.get("job_id"):
-            get_by_id(get_visible_jobs(user=user).only("id"), job_id)
+            get_by_id(Job.objects.restrict(user).only("id"), job_id)
         services.mark_notifications_read(user=user, **body)
         return Response(status=HTTPStatus.NO_CONTENT)
 
@@ -85,7 +85,7 @@ class UnreadCountsView(APIView):
     def get(self, request: Request) -> Response:
         user = get_user(request)
         job_id = parse_query(request, UnreadCountsQuerySerializer).get("job_id")
-        job = job_id and get_by_id(get_visible_jobs(user=user).only("id"), job_id)
+        job = job_id and get_by_id(Job.objects.restrict(user).only("id"), job_id)
         counts = {
             "notification_count": selectors.count_unread_notifications(user=user),
             "message_count": count_unread_messages(user=user, job=job),

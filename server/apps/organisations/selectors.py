@@ -31,16 +31,16 @@ def get_visible_locations(*, user: "User") -> QuerySet[Location]:
 
 def get_location(*, user: "User", location_id: UUID) -> Location:
     """Return `location_id` with its organisation, if it is visible to `user`."""
-    locations = get_visible_locations(user=user).select_related("organisation")
+    locations = Location.objects.restrict(user).select_related("organisation")
     return get_by_id(locations, location_id)
 
 
 def get_listed_locations(
     *, user: "User", organisation_id: UUID | None, include_archived: bool
 ) -> QuerySet[Location]:
-    locations = get_visible_locations(user=user)
+    locations = Location.objects.restrict(user)
     if organisation_id:
-        organisation = get_by_id(get_visible_organisations(user=user), organisation_id)
+        organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
         locations = locations.filter(organisation=organisation)
     return locations if include_archived else locations.filter(is_archived=False)
 
@@ -58,12 +58,12 @@ def get_listed_equipment(
     location_id: UUID | None,
     include_archived: bool,
 ) -> QuerySet[Equipment]:
-    equipment = get_visible_equipment(user=user)
+    equipment = Equipment.objects.restrict(user)
     if organisation_id:
-        organisation = get_by_id(get_visible_organisations(user=user), organisation_id)
+        organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
         equipment = equipment.filter(location__organisation=organisation)
     if location_id:
-        location = get_by_id(get_visible_locations(user=user), location_id)
+        location = get_by_id(Location.objects.restrict(user), location_id)
         equipment = equipment.filter(location=location)
     if not include_archived:
         equipment = equipment.filter(is_archived=False, location__is_archived=False)
@@ -76,7 +76,7 @@ def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisa
     Every word of `search` must be in the name or in a location's name or address.
     """
     require_role(user, Role.COORDINATOR)
-    organisations = get_visible_organisations(user=user).defer("search_text")
+    organisations = Organisation.objects.restrict(user).defer("search_text")
     for word in normalize_text(search).split():
         organisations = organisations.filter(search_text__contains=word)
     # A subquery runs only for one page of rows, where a join would group them all.

@@ -14,8 +14,8 @@ from apps.common.money import ZERO
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
-from apps.jobs.selectors import get_visible_jobs
-from apps.organisations.selectors import get_own_organisation, get_visible_locations
+from apps.organisations.models import Location
+from apps.organisations.selectors import get_own_organisation
 
 
 @dataclass
@@ -44,13 +44,13 @@ def get_spending_jobs(
 ) -> QuerySet[Job]:
     """Return the jobs of `user` that the chart, breakdowns and CSV file all sum."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
-    jobs = get_visible_jobs(user=user).filter(spent_on__isnull=False)
+    jobs = Job.objects.restrict(user).filter(spent_on__isnull=False)
     if date_from:
         jobs = jobs.filter(spent_on__gte=date_from)
     if date_to:
         jobs = jobs.filter(spent_on__lte=date_to)
     if location_id:
-        location = get_by_id(get_visible_locations(user=user), location_id)
+        location = get_by_id(Location.objects.restrict(user), location_id)
         jobs = jobs.filter(location=location)
     return jobs
 

@@ -26,7 +26,7 @@ def get_vendor_profiles(
     *, user: "User", search: str = "", active: bool | None = None
 ) -> QuerySet[Vendor]:
     """Return the vendors visible to `user`, with `category_ids` and `user_count`."""
-    vendors = get_visible_vendors(user=user).filter(build_vendor_search(search))
+    vendors = Vendor.objects.restrict(user).filter(build_vendor_search(search))
     if active is not None:
         vendors = vendors.filter(active=active)
     category_links = Vendor.categories.through.objects.filter(vendor=OuterRef("pk"))
@@ -52,16 +52,16 @@ def build_vendor_search(search: str) -> Q:
 
 
 def get_visible_rate_cards(*, user: "User") -> QuerySet[RateCard]:
-    return RateCard.objects.filter(vendor__in=get_visible_vendors(user=user))
+    return RateCard.objects.filter(vendor__in=Vendor.objects.restrict(user))
 
 
 def get_listed_rate_cards(
     *, user: "User", vendor_id: UUID | None
 ) -> QuerySet[RateCard]:
     if vendor_id:
-        vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+        vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
         return RateCard.objects.filter(vendor=vendor)
-    return get_visible_rate_cards(user=user)
+    return RateCard.objects.restrict(user)
 
 
 def get_assignable_rate_cards(

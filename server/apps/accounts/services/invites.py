@@ -17,7 +17,6 @@ from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.vendors.models import Vendor
-from apps.vendors.selectors import get_visible_vendors
 
 INVITE_LIFETIME = timedelta(days=7)
 
@@ -35,7 +34,7 @@ def create_invite(
     if role == Role.VENDOR:
         if vendor_id is None:
             raise InvalidFieldError("vendor_id", _("Choose the vendor they work for."))
-        invite.vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+        invite.vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
     elif vendor_id is not None:
         raise InvalidFieldError("vendor_id", _("Only a vendor user has a vendor."))
     return _send_new_invite(invite)

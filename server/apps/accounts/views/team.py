@@ -29,7 +29,7 @@ from apps.common.pagination import (
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
-from apps.vendors.selectors import get_visible_vendors
+from apps.vendors.models import Vendor
 
 
 class MemberListView(APIView):
@@ -124,6 +124,6 @@ def _parse_team_filter(request: Request) -> Q:
     query = parse_query(request, TeamQuerySerializer)
     team_filter = Q(role=query["role"]) if "role" in query else Q()
     if "vendor_id" in query:
-        vendors = get_visible_vendors(user=get_user(request))
+        vendors = Vendor.objects.restrict(get_user(request))
         team_filter &= Q(vendor=get_by_id(vendors, query["vendor_id"]))
     return team_filter

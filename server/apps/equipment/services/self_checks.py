@@ -6,8 +6,7 @@ from django.db import transaction
 from apps.accounts.models import User
 from apps.common.errors import ClientIdConflictError
 from apps.common.queries import get_by_id
-from apps.organisations.models import SelfCheckFix
-from apps.organisations.selectors import get_visible_equipment
+from apps.organisations.models import Equipment, SelfCheckFix
 
 
 @transaction.atomic
@@ -21,7 +20,7 @@ def record_self_check_fix(
 ) -> tuple[SelfCheckFix, bool]:
     """Return the record, and whether it is new rather than a replayed `client_id`."""
     content = {
-        "equipment": get_by_id(get_visible_equipment(user=user), equipment_id),
+        "equipment": get_by_id(Equipment.objects.restrict(user), equipment_id),
         "self_check": self_check,
         "description": description,
     }

@@ -24,10 +24,8 @@ from apps.equipment.services.records import (
     remove_equipment,
     update_equipment,
 )
-from apps.organisations.selectors import (
-    get_listed_equipment,
-    get_visible_equipment,
-)
+from apps.organisations.models import Equipment
+from apps.organisations.selectors import get_listed_equipment
 
 
 class EquipmentListView(APIView):
@@ -70,7 +68,7 @@ class EquipmentView(APIView):
     @extend_schema(operation_id="get_equipment", responses=EquipmentSerializer)
     def get(self, request: Request, equipment_id: UUID) -> Response:
         user = get_user(request)
-        equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
+        equipment = get_by_id(Equipment.objects.restrict(user), equipment_id)
         serializer = EquipmentSerializer(equipment, context={"request": request})
         return Response(serializer.data)
 

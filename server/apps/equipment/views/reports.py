@@ -28,7 +28,7 @@ from apps.equipment.warnings import (
     get_equipment_with_warnings,
     list_warnings,
 )
-from apps.organisations.selectors import get_visible_equipment, get_visible_locations
+from apps.organisations.models import Equipment, Location
 
 
 class EquipmentWarningsListView(APIView):
@@ -73,7 +73,7 @@ class EquipmentLabelView(FileView):
     @extend_schema(operation_id="get_equipment_label_pdf", responses=PDF_RESPONSES)
     def get(self, request: Request, equipment_id: UUID) -> HttpResponse:
         equipment = get_by_id(
-            get_visible_equipment(user=get_user(request)), equipment_id
+            Equipment.objects.restrict(get_user(request)), equipment_id
         )
         content = render_labels_pdf(equipment.location, [equipment])
         return build_pdf_response(content, file_name="label.pdf")
@@ -82,6 +82,6 @@ class EquipmentLabelView(FileView):
 class LocationLabelsView(FileView):
     @extend_schema(operation_id="get_location_labels_pdf", responses=PDF_RESPONSES)
     def get(self, request: Request, location_id: UUID) -> HttpResponse:
-        location = get_by_id(get_visible_locations(user=get_user(request)), location_id)
+        location = get_by_id(Location.objects.restrict(get_user(request)), location_id)
         content = render_labels_pdf(location, list_labeled_equipment(location))
         return build_pdf_response(content, file_name="labels.pdf")

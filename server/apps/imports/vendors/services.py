@@ -20,13 +20,8 @@ from apps.imports.spreadsheets.reports import (
 from apps.imports.spreadsheets.tables import read_table
 from apps.imports.vendors.columns import COLUMNS
 from apps.imports.vendors.preview import build_preview_item
-from apps.imports.vendors.reader import (
-    CONTACT_COLUMNS,
-    VendorReader,
-    VendorRecord,
-)
+from apps.imports.vendors.reader import CONTACT_COLUMNS, VendorReader, VendorRecord
 from apps.vendors.models import RateCard, Vendor
-from apps.vendors.selectors import get_visible_vendors
 from apps.vendors.services import BATCH_SIZE, upsert_rate_cards
 
 
@@ -46,7 +41,7 @@ def import_vendors(
     if not dry_run:
         _lock_vendor_import()
     reader = VendorReader(
-        existing_vendors=get_visible_vendors(user=user), country=country
+        existing_vendors=Vendor.objects.restrict(user), country=country
     )
     if errors := collect_row_errors(table.rows, reader.read_row):
         return VendorImportReport(
@@ -70,7 +65,7 @@ def import_vendors(
 def invite_imported_vendors(*, user: User, vendor_ids: Collection[UUID]) -> int:
     """Invite the vendors with `vendor_ids`, and return the number of invites sent."""
     require_role(user, Role.COORDINATOR)
-    vendors = get_visible_vendors(user=user).filter(pk__in=vendor_ids)
+    vendors = Vendor.objects.restrict(user).filter(pk__in=vendor_ids)
     if len(vendors) < len(set(vendor_ids)):
         raise NotFoundError
     return invite_vendors(user=user, vendors=vendors)

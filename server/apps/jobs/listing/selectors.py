@@ -11,7 +11,7 @@ from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_CURRENT
-from apps.jobs.selectors import build_visibility_filter, get_visible_jobs
+from apps.jobs.selectors import build_visibility_filter
 from apps.notifications.selectors import build_unread_message_count
 
 _SUMMARY_COLUMNS = (
@@ -77,7 +77,7 @@ def count_current_jobs(*, user: User) -> dict[str, int]:
         if party == JobParty.VENDOR and next_step != NextStep.START_VISIT
     ]
     return (
-        get_visible_jobs(user=user)
+        Job.objects.restrict(user)
         .filter(IS_CURRENT)
         .aggregate(
             unassigned_count=_count_if(Q(next_step=NextStep.ASSIGN_VENDOR)),

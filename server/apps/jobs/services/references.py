@@ -10,12 +10,9 @@ from apps.catalog.selectors import get_categories
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.organisations.models import Equipment, Location
-from apps.organisations.selectors import (
-    get_location,
-    get_visible_equipment,
-)
-from apps.vendors.models import RateCard
-from apps.vendors.selectors import get_assignable_rate_cards, get_visible_vendors
+from apps.organisations.selectors import get_location
+from apps.vendors.models import RateCard, Vendor
+from apps.vendors.selectors import get_assignable_rate_cards
 
 
 def get_active_location(user: User, location_id: UUID) -> Location:
@@ -41,7 +38,7 @@ def get_active_equipment(
 ) -> Equipment | None:
     if equipment_id is None:
         return None
-    equipment = get_by_id(get_visible_equipment(user=user), equipment_id)
+    equipment = get_by_id(Equipment.objects.restrict(user), equipment_id)
     if equipment.location_id != location.id or equipment.is_archived:
         raise InvalidFieldError(
             "equipment_id", _("Choose equipment that is in use at this location.")
@@ -61,7 +58,7 @@ def get_rate_card(
 ) -> RateCard:
     if rate_card := find_rate_card(vendor_id, category_id, currency):
         return rate_card
-    vendor = get_by_id(get_visible_vendors(user=user), vendor_id)
+    vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
     message = (
         _("This vendor has no rates for this service in the restaurant's currency.")
         if vendor.active

@@ -10,7 +10,6 @@ from apps.common.errors import NotFoundError
 from apps.common.queries import get_by_id
 from apps.jobs.enums import AppointmentStage, QuoteStatus
 from apps.jobs.models import Appointment, Assignment, Invoice, Job, Quote
-from apps.jobs.selectors import get_visible_jobs
 
 # Each can hold kilobytes.
 _DEFERRED_FIELDS = (
@@ -123,4 +122,4 @@ def lock_job(*, user: User | None, job_id: UUID) -> JobState:
 
 
 def _get_jobs(user: User | None) -> QuerySet[Job]:
-    return get_visible_jobs(user=user) if user else Job.objects.all()
+    return Job.objects.restrict(user) if user else Job.objects.all()

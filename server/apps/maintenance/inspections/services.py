@@ -17,7 +17,7 @@ from apps.maintenance.inspections.record import HISTORY_DURATION
 from apps.maintenance.inspections.summaries import INSPECTED_CATEGORY_SLUGS
 from apps.maintenance.models import ExternalService
 from apps.maintenance.tailoring.drafts import refresh_drafts
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.models import Location
 
 
 @transaction.atomic
@@ -59,7 +59,7 @@ def record_external_service(
 @transaction.atomic
 def remove_external_service(*, user: User, service_id: UUID) -> None:
     services = ExternalService.objects.filter(
-        location__in=get_visible_locations(user=user)
+        location__in=Location.objects.restrict(user)
     )
     service = get_by_id(services, service_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)

@@ -28,7 +28,7 @@ from apps.maintenance.inspections.services import (
     remove_external_service,
 )
 from apps.maintenance.inspections.summaries import get_inspection_summaries
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.models import Location
 
 
 class InspectionSummaryListView(APIView):
@@ -41,7 +41,7 @@ class InspectionSummaryListView(APIView):
         responses=build_page_schema(InspectionSummarySerializer),
     )
     def get(self, request: Request) -> Response:
-        locations = get_visible_locations(user=get_user(request)).filter(
+        locations = Location.objects.restrict(get_user(request)).filter(
             is_archived=False
         )
         paginator = self.Pagination()

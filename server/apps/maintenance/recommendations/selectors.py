@@ -19,9 +19,7 @@ from apps.maintenance.enums import (
 from apps.maintenance.models import Recommendation
 from apps.maintenance.selectors import build_location_filter
 from apps.organisations.models import Location
-from apps.organisations.selectors import (
-    build_organisation_filter,
-)
+from apps.organisations.selectors import build_organisation_filter
 
 RECOMMENDATION_ORDER_KEY = ("priority_rank", "-created_at", "id")
 
@@ -69,7 +67,7 @@ def get_listed_recommendations(
 
 
 def lock_recommendation(*, user: User, recommendation_id: UUID) -> Recommendation:
-    recommendations = get_visible_recommendations(user=user)
+    recommendations = Recommendation.objects.restrict(user)
     return get_by_id(recommendations.select_for_update(), recommendation_id)
 
 

@@ -9,7 +9,6 @@ from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.organisations.models import Location
-from apps.organisations.selectors import get_visible_locations
 from apps.organisations.services.organisations import (
     lock_organisation,
     update_search_text,
@@ -41,7 +40,7 @@ def update_location(
     *, user: "User", location_id: UUID, changes: Mapping[str, Any]
 ) -> Location:
     """Apply `changes` to a location. Archiving leaves its open jobs unchanged."""
-    location = get_by_id(get_visible_locations(user=user), location_id)
+    location = get_by_id(Location.objects.restrict(user), location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     organisation = lock_organisation(
         user=user, organisation_id=location.organisation_id

@@ -9,7 +9,7 @@ from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.organisations.models import Location, Organisation
-from apps.organisations.selectors import get_own_organisation, get_visible_organisations
+from apps.organisations.selectors import get_own_organisation
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
@@ -38,7 +38,7 @@ def update_organisation(*, user: "User", changes: Mapping[str, Any]) -> Organisa
 
 def lock_organisation(*, user: "User", organisation_id: UUID) -> Organisation:
     """Lock `organisation_id`, which serializes changes to it and to its locations."""
-    organisations = get_visible_organisations(user=user).select_for_update(no_key=True)
+    organisations = Organisation.objects.restrict(user).select_for_update(no_key=True)
     return get_by_id(organisations, organisation_id)
 
 

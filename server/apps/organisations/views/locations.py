@@ -13,10 +13,8 @@ from apps.common.pagination import (
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
-from apps.organisations.selectors import (
-    get_listed_locations,
-    get_visible_locations,
-)
+from apps.organisations.models import Location
+from apps.organisations.selectors import get_listed_locations
 from apps.organisations.serializers.locations import (
     LocationInputSerializer,
     LocationQuerySerializer,
@@ -66,7 +64,7 @@ class LocationListView(APIView):
 class LocationView(APIView):
     @extend_schema(operation_id="get_location", responses=LocationSerializer)
     def get(self, request: Request, location_id: UUID) -> Response:
-        location = get_by_id(get_visible_locations(user=get_user(request)), location_id)
+        location = get_by_id(Location.objects.restrict(get_user(request)), location_id)
         return Response(LocationSerializer(location).data)
 
     @extend_schema(
