@@ -1,12 +1,13 @@
-import { useJobCounts } from "services/api/jobs"
-import { useUnreadCounts } from "services/api/notifications"
+import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import type { TabName } from "./tabs"
 
 export function useTabBadges(): Partial<Record<TabName, number>> {
   const { orgId } = useCurrentUser()
-  const jobCounts = useJobCounts({ enabled: orgId === null }).data
-  const messageCount = useUnreadCounts().data?.messageCount
+  const jobCounts = useApiQuery("/jobs/counts", {
+    enabled: orgId === null,
+  }).data
+  const messageCount = useApiQuery("/me/unread-counts").data?.messageCount
   return {
     Jobs: messageCount,
     VendorJobs: messageCount,

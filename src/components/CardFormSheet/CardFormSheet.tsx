@@ -6,7 +6,7 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import { useCreateCardSetup } from "services/api/cards"
+import { useApiWrite } from "services/api/useApiWrite"
 import { useDevice } from "services/runtime/useRuntime"
 import { sizes } from "styles/theme"
 import styles from "./styles"
@@ -25,7 +25,7 @@ export default function CardFormSheet({
 }: Props) {
   const { t } = useTranslation("payments")
   const { CardForm } = useDevice()
-  const setup = useCreateCardSetup()
+  const setup = useApiWrite("POST /cards/setup", { showsErrorInline: true })
   const [formError, setFormError] = useState<Error | null>(null)
 
   const { mutate: createSetup } = setup

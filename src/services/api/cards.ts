@@ -1,16 +1,15 @@
 import {
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useApi } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { readData } from "./client"
 import { ApiError } from "./errors"
+import type { Page } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
-import { useApiMutation } from "./useApiMutation"
+import { useApiQuery } from "./useApiQuery"
+import { useCustomWrite } from "./useApiWrite"
 
 export type PaymentCard = Schemas["Card"]
 
@@ -19,40 +18,28 @@ export function isGatewayMissing(error: Error | null): boolean {
 }
 
 export function useCards(): UseQueryResult<PaymentCard[]> {
-  const api = useApi()
   const { role } = useCurrentUser()
-  return useQuery({
+  return useApiQuery("/cards", {
     enabled: role === "approver",
-    queryKey: getQueryKey("/cards"),
-    queryFn: async () => (await readData(api.GET("/cards"))).results,
-    // A server without a gateway answers 503, which no retry changes.
+    select: (page) => page.results,
+    // A server without a gateway returns 503, which no retry changes.
     retry: false,
   })
 }
 
-export function useCreateCardSetup(): UseMutationResult<
-  Schemas["CardSetup"],
-  Error,
-  void
-> {
-  const api = useApi()
-  return useApiMutation({
-    showsErrorInline: true,
-    mutationFn: () => readData(api.POST("/cards/setup")),
-  })
-}
-
 export function useRemoveCard(): UseMutationResult<unknown, Error, string> {
-  const api = useApi()
   const queryClient = useQueryClient()
-  return useApiMutation({
+  return useCustomWrite("DELETE /cards/{cardId}", {
     showsErrorInline: true,
-    mutationFn: (cardId: string) =>
-      readData(api.DELETE("/cards/{cardId}", { params: { path: { cardId } } })),
-    invalidates: ["/cards"],
+    write: (send, cardId: string) => send({ params: { path: { cardId } } }),
     onSuccess: (_, cardId) =>
-      queryClient.setQueryData<PaymentCard[]>(getQueryKey("/cards"), (cards) =>
-        cards?.filter((card) => card.id !== cardId)
+      queryClient.setQueryData<Page<PaymentCard>>(
+        getQueryKey("/cards"),
+        (page) =>
+          page && {
+            ...page,
+            results: page.results.filter((card) => card.id !== cardId),
+          }
       ),
   })
 }

@@ -1,28 +1,21 @@
-import {
-  queryOptions,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query"
+import { useQueryClient, type UseQueryResult } from "@tanstack/react-query"
 import { millisecondsInDay } from "date-fns/constants"
 import { useTranslation } from "react-i18next"
-import { useRuntime } from "services/runtime/useRuntime"
-import { readData } from "./client"
-import { fetchAllPages } from "./pagination"
+import { useAllPagesQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 
 export type Category = Schemas["Category"]
 export type CategoryGroup = Schemas["CategoryGroup"]
 
-function useCategoryOptions() {
-  const { api, queryClient } = useRuntime()
+function useCatalog(
+  select?: (categories: Category[]) => Category[]
+): UseQueryResult<Category[]> {
+  const queryClient = useQueryClient()
   const { language } = useTranslation().i18n
-  return queryOptions({
-    queryKey: getQueryKey("/categories", { language }),
-    queryFn: () =>
-      fetchAllPages((query) =>
-        readData(api.GET("/categories", { params: { query } }))
-      ),
+  return useAllPagesQuery("/categories", {
+    cacheScope: { language },
+    select,
     staleTime: millisecondsInDay,
     // After a change of language offline, the other language's list still works.
     placeholderData: () =>
@@ -38,13 +31,12 @@ function selectActive(categories: Category[]): Category[] {
 
 /** The services that can be requested, by group with the most common first. */
 export function useCategories(): UseQueryResult<Category[]> {
-  return useQuery({ ...useCategoryOptions(), select: selectActive })
+  return useCatalog(selectActive)
 }
 
 /** Finds archived categories too. Undefined until the catalog has loaded. */
 export function useCategory(
   categoryId: string | null | undefined
 ): Category | undefined {
-  const { data } = useQuery(useCategoryOptions())
-  return data?.find((category) => category.id === categoryId)
+  return useCatalog().data?.find((category) => category.id === categoryId)
 }

@@ -1,29 +1,35 @@
-import createClient, { type Client } from "openapi-fetch"
+import createClient, { type Client, type Middleware } from "openapi-fetch"
+import type { OpenapiQueryClient } from "openapi-react-query"
 import { ApiError, NetworkError } from "./errors"
 import type { paths } from "./schema"
-import type { Schemas } from "./types"
 
 export type ApiClient = Client<paths>
 
+export type QueryApi = OpenapiQueryClient<paths>
+
+const errorMiddleware: Middleware = {
+  async onResponse({ response }) {
+    if (response.ok) return
+    const body = await response.json().catch(() => undefined)
+    throw body?.code
+      ? new ApiError(response.status, body)
+      : new NetworkError(`Status ${response.status} without an API error body`)
+  },
+}
+
+/** Creates a client whose calls reject on an error status. */
 export function createApiClient(
   baseUrl: string,
   send: (request: Request) => Promise<Response>
 ): ApiClient {
-  return createClient<paths>({ baseUrl, fetch: send })
+  const client = createClient<paths>({ baseUrl, fetch: send })
+  client.use(errorMiddleware)
+  return client
 }
 
-type ApiResult<Data> = {
-  data?: Data
-  error?: Schemas["Error"]
-  response: Response
-}
-
-/** Resolves to the body of a call, as in `readData(api.GET("/me"))`, or throws. */
+/** Resolves to the response body of `call`, as in `readData(api.GET("/me"))`. */
 export async function readData<Data>(
-  call: Promise<ApiResult<Data>>
+  call: Promise<{ data?: Data }>
 ): Promise<Data> {
-  const { data, error, response } = await call
-  if (response.ok) return data as Data
-  if (error?.code) throw new ApiError(response.status, error)
-  throw new NetworkError(`Status ${response.status} without an API error body`)
+  return (await call).data as Data
 }

@@ -1,18 +1,11 @@
-import {
-  skipToken,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from "@tanstack/react-query"
-import { useApi } from "services/runtime/useRuntime"
-import { readData } from "./client"
-import { getListedRowOptions } from "./listedRow"
-import { fetchAllPages } from "./pagination"
-import { getQueryKey } from "./queryKeys"
-import type { ApiPath, QueryParams, Schemas } from "./types"
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
+import { useListedRowOptions } from "./listedRow"
+import { useAllPagesQuery } from "./pagination"
+import type { QueryParams, Schemas } from "./types"
 import { type FormPhoto, useUploads } from "./uploads"
-import { type MutationDisplayOptions, useApiMutation } from "./useApiMutation"
+import type { MutationDisplayOptions } from "./useApiMutation"
+import { useApiQuery } from "./useApiQuery"
+import { useCustomWrite } from "./useApiWrite"
 
 export type Equipment = Schemas["Equipment"]
 
@@ -23,46 +16,19 @@ type EquipmentFilters = Pick<
   "orgId" | "locationId" | "includeArchived"
 >
 
-export const EQUIPMENT_PATHS: ApiPath[] = [
-  "/equipment",
-  "/equipment/warnings",
-  "/equipment/{equipmentId}",
-  "/equipment/{equipmentId}/history",
-  "/jobs/{jobId}/equipment",
-]
-
 /** Loads every page, so that the whole list is there offline. */
 export function useEquipmentList(
   filters: EquipmentFilters = {}
 ): UseQueryResult<Equipment[]> {
-  const api = useApi()
-  return useQuery({
-    queryKey: getQueryKey("/equipment", filters),
-    queryFn: () =>
-      fetchAllPages((page) =>
-        readData(
-          api.GET("/equipment", { params: { query: { ...filters, ...page } } })
-        )
-      ),
-  })
+  return useAllPagesQuery("/equipment", { params: { query: filters } })
 }
 
-export function useEquipment(
-  equipmentId: string | undefined
-): UseQueryResult<Equipment> {
-  const api = useApi()
-  const queryClient = useQueryClient()
-  return useQuery({
-    queryKey: getQueryKey("/equipment/{equipmentId}", { equipmentId }),
-    queryFn: equipmentId
-      ? () =>
-          readData(
-            api.GET("/equipment/{equipmentId}", {
-              params: { path: { equipmentId } },
-            })
-          )
-      : skipToken,
-    ...getListedRowOptions<Equipment>(queryClient, "/equipment", equipmentId),
+/** Disabled without `equipmentId`. */
+export function useEquipment(equipmentId = ""): UseQueryResult<Equipment> {
+  return useApiQuery("/equipment/{equipmentId}", {
+    params: { path: { equipmentId } },
+    enabled: equipmentId !== "",
+    ...useListedRowOptions("/equipment", equipmentId),
   })
 }
 
@@ -83,13 +49,11 @@ export function useCreateEquipment(
   Error,
   WithDataPlate<Schemas["NewEquipmentInputRequest"]>
 > {
-  const api = useApi()
   const uploadDataPlate = useDataPlateUpload()
-  return useApiMutation({
+  return useCustomWrite("POST /equipment", {
     ...options,
-    mutationFn: async (values) =>
-      readData(api.POST("/equipment", { body: await uploadDataPlate(values) })),
-    invalidates: EQUIPMENT_PATHS,
+    write: async (send, values) =>
+      send({ body: await uploadDataPlate(values) }),
   })
 }
 
@@ -100,39 +64,12 @@ export function useUpdateEquipment(
   Error,
   WithDataPlate<Schemas["PatchedEquipmentInputRequest"]>
 > {
-  const api = useApi()
-  const queryClient = useQueryClient()
   const uploadDataPlate = useDataPlateUpload()
-  return useApiMutation({
-    mutationFn: async (values) =>
-      readData(
-        api.PATCH("/equipment/{equipmentId}", {
-          params: { path: { equipmentId } },
-          body: await uploadDataPlate(values),
-        })
-      ),
-    invalidates: EQUIPMENT_PATHS,
-    onSuccess: (equipment) =>
-      queryClient.setQueryData(
-        getQueryKey("/equipment/{equipmentId}", { equipmentId }),
-        equipment
-      ),
-  })
-}
-
-/** Deletes a unit without history, and archives any other. */
-export function useRemoveEquipment(
-  equipmentId: string
-): UseMutationResult<unknown, Error, void> {
-  const api = useApi()
-  return useApiMutation({
-    mutationFn: () =>
-      readData(
-        api.DELETE("/equipment/{equipmentId}", {
-          params: { path: { equipmentId } },
-        })
-      ),
-    invalidates: EQUIPMENT_PATHS,
-    showsErrorInline: true,
+  return useCustomWrite("PATCH /equipment/{equipmentId}", {
+    write: async (send, values) =>
+      send({
+        params: { path: { equipmentId } },
+        body: await uploadDataPlate(values),
+      }),
   })
 }

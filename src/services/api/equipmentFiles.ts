@@ -4,23 +4,21 @@ import i18n from "locales/i18n"
 import type { LocalFile } from "services/device/types"
 import { useApi, useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
-import { type Equipment, EQUIPMENT_PATHS } from "./equipment"
+import type { Equipment } from "./equipment"
 import type { Location } from "./locations"
 import { buildMultipartOptions } from "./multipart"
 import type { Schemas } from "./types"
-import { useApiMutation } from "./useApiMutation"
+import { useCustomWrite } from "./useApiWrite"
 
 export function useImportEquipment(fields: {
   locationId: string
   dryRun: boolean
 }): UseMutationResult<Schemas["ImportReport"], Error, LocalFile> {
-  const { api, device } = useRuntime()
-  return useApiMutation({
-    async mutationFn(file) {
-      const options = await buildMultipartOptions(device.files, file, fields)
-      return readData(api.POST("/equipment/import", options))
-    },
-    invalidates: fields.dryRun ? [] : EQUIPMENT_PATHS,
+  const { files } = useRuntime().device
+  return useCustomWrite("POST /equipment/import", {
+    write: async (send, file) =>
+      send(await buildMultipartOptions(files, file, fields)),
+    invalidatesOn: fields.dryRun ? "never" : "success",
     showsErrorInline: fields.dryRun,
   })
 }

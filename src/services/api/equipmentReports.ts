@@ -1,16 +1,9 @@
-import {
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query"
-import { useApi } from "services/runtime/useRuntime"
+import type { UseQueryResult } from "@tanstack/react-query"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { readData } from "./client"
 import type { JobDetail } from "./jobs"
-import { fetchAllPages } from "./pagination"
-import { getQueryKey } from "./queryKeys"
+import { useAllPagesQuery } from "./pagination"
 import type { Schemas } from "./types"
-import { useApiMutation } from "./useApiMutation"
+import { useApiQuery } from "./useApiQuery"
 
 export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
@@ -19,20 +12,9 @@ export type EquipmentHistory = Schemas["EquipmentHistory"]
 export function useEquipmentWarnings(
   locationId?: string
 ): UseQueryResult<EquipmentWarningSet[]> {
-  const api = useApi()
-  // A restaurant's whole list is the one that is cached for use offline.
-  const filters = useCurrentUser().role === "coordinator" ? { locationId } : {}
-  return useQuery({
-    queryKey: getQueryKey("/equipment/warnings", filters),
-    queryFn: () =>
-      fetchAllPages((page) =>
-        readData(
-          api.GET("/equipment/warnings", {
-            params: { query: { ...filters, ...page } },
-          })
-        )
-      ),
-  })
+  // An organisation's whole list is the one that is cached for use offline.
+  const query = useCurrentUser().role === "coordinator" ? { locationId } : {}
+  return useAllPagesQuery("/equipment/warnings", { params: { query } })
 }
 
 export function useEquipmentWarningSet(
@@ -44,51 +26,14 @@ export function useEquipmentWarningSet(
   )
 }
 
-export function useEquipmentHistory(
-  equipmentId: string
-): UseQueryResult<EquipmentHistory> {
-  const api = useApi()
-  return useQuery({
-    queryKey: getQueryKey("/equipment/{equipmentId}/history", { equipmentId }),
-    queryFn: () =>
-      readData(
-        api.GET("/equipment/{equipmentId}/history", {
-          params: { path: { equipmentId } },
-        })
-      ),
-  })
-}
-
 /** Has no data for a job without equipment. */
 export function useJobEquipmentReport({
   id: jobId,
   equipmentId,
 }: JobDetail): UseQueryResult<Schemas["JobEquipmentReport"]> {
-  const api = useApi()
-  return useQuery({
+  return useApiQuery("/jobs/{jobId}/equipment", {
+    params: { path: { jobId } },
+    cacheScope: { equipmentId },
     enabled: equipmentId !== null,
-    queryKey: getQueryKey("/jobs/{jobId}/equipment", { jobId, equipmentId }),
-    queryFn: () =>
-      readData(
-        api.GET("/jobs/{jobId}/equipment", { params: { path: { jobId } } })
-      ),
-  })
-}
-
-export function useRecordSelfCheckFix(): UseMutationResult<
-  Schemas["SelfCheckFix"],
-  Error,
-  Schemas["SelfCheckFixInputRequest"] & { equipmentId: string }
-> {
-  const api = useApi()
-  return useApiMutation({
-    mutationFn: ({ equipmentId, ...body }) =>
-      readData(
-        api.POST("/equipment/{equipmentId}/self-check-fixes", {
-          params: { path: { equipmentId } },
-          body,
-        })
-      ),
-    invalidates: ["/equipment/{equipmentId}/history"],
   })
 }

@@ -1,32 +1,15 @@
 import type { Query, QueryKey } from "@tanstack/react-query"
-import type { Runtime } from "services/runtime/runtime"
+import type { CacheRuntime } from "services/runtime/runtime"
 import { readData } from "./client"
 import { type JobListData, patchJobList } from "./jobListPatch"
-import { MAINTENANCE_PATHS } from "./maintenancePaths"
 import { MAX_PAGE_SIZE } from "./pagination"
-import { getQueryKey, invalidatePaths } from "./queryKeys"
-import type { ApiPath, QueryParams, Schemas } from "./types"
+import { getQueryKey, getQueryRequest } from "./queryKeys"
+import type { QueryParams, Schemas } from "./types"
 
 export type JobFilters = Omit<
   QueryParams<"listJobs">,
   "cursor" | "pageSize" | "updatedSince"
 >
-
-type CacheRuntime = Pick<Runtime, "api" | "queryClient">
-
-/** The routes, other than job lists, whose responses depend on jobs. */
-const JOB_DERIVED_PATHS: ApiPath[] = [
-  ...MAINTENANCE_PATHS,
-  "/jobs/counts",
-  "/visits",
-  "/equipment/warnings",
-  "/equipment/{equipmentId}/history",
-  "/jobs/{jobId}/equipment",
-  "/payable-invoices",
-  "/receipts",
-  "/reports/spending",
-  "/reports/spending/breakdown",
-]
 
 const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
 
@@ -34,10 +17,10 @@ const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
 const runningSyncs = new WeakMap<Query, { isRepeatNeeded: boolean }>()
 
 export function getJobQueryKey(jobId: string): QueryKey {
-  return getQueryKey("/jobs/{jobId}", { jobId })
+  return getQueryKey("/jobs/{jobId}", { path: { jobId } })
 }
 
-/** Stores the detail that a write returned, and brings the lists up to date. */
+/** Stores the detail that a write returned, unless the cached one is newer. */
 export function applyJobDetail(
   runtime: CacheRuntime,
   job: Schemas["JobDetail"]
@@ -50,7 +33,6 @@ export function applyJobDetail(
   }
   // A read that started before the write would put the old state back.
   if (runtime.queryClient.isFetching({ queryKey })) refreshJob(runtime, job.id)
-  syncJobs(runtime)
 }
 
 export function isNewer(
@@ -88,13 +70,12 @@ export function patchJobRow(
       }
   )
   queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
-  invalidatePaths(queryClient, ["/home"])
+  queryClient.invalidateQueries({ queryKey: getQueryKey("/home") })
 }
 
 /** Patches each mounted job list with what changed since it was last synced. */
-export async function syncJobs(runtime: CacheRuntime): Promise<void> {
+export async function syncJobLists(runtime: CacheRuntime): Promise<void> {
   const { queryClient } = runtime
-  invalidatePaths(queryClient, JOB_DERIVED_PATHS)
   queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
   const mountedLists = queryClient
     .getQueryCache()
@@ -126,7 +107,7 @@ async function applyListChanges(
   list: Query
 ): Promise<void> {
   const { queryKey } = list
-  const filters = queryKey[1] as JobFilters
+  const filters = getQueryRequest<"/jobs">(queryKey)?.params?.query ?? {}
   await waitForFetch(list)
   const updatedSince =
     queryClient.getQueryData<JobListData>(queryKey)?.pages[0]?.syncedAt

@@ -6,13 +6,14 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { useEffect, useMemo } from "react"
-import { useApi, useRuntime } from "services/runtime/useRuntime"
-import { type ApiClient, readData } from "./client"
+import { useRuntime } from "services/runtime/useRuntime"
+import type { QueryApi } from "./client"
 import { getJobQueryKey, isNewer, type JobFilters } from "./jobCache"
 import type { JobListData } from "./jobListPatch"
 import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
+import { getQueryOptions } from "./useApiQuery"
 
 export type { JobFilters }
 export type JobSummary = Schemas["JobSummary"]
@@ -28,16 +29,11 @@ export function useJobs(
   filters: JobFilters,
   options: JobListOptions = {}
 ): PagedQuery<JobSummary> {
-  const api = useApi()
-  // `syncJobs` keeps a list current, but a job stalls without any change.
+  // `syncJobLists` keeps a list current, but a job stalls without any change.
   const needsRefetch = filters.isStalled !== undefined
-  return usePagedQuery({
+  return usePagedQuery("/jobs", {
     ...options,
-    queryKey: getQueryKey("/jobs", filters),
-    fetchPage: (pageParams) =>
-      readData(
-        api.GET("/jobs", { params: { query: { ...filters, ...pageParams } } })
-      ),
+    params: { query: filters },
     refetchOnReconnect: needsRefetch,
     refetchOnWindowFocus: needsRefetch,
     // Sharing compares by index, so an inserted row would copy every later one.
@@ -46,19 +42,18 @@ export function useJobs(
 }
 
 function getJobQueryOptions(
-  api: ApiClient,
+  queryApi: QueryApi,
   jobId: string
 ): FetchQueryOptions<JobDetail> {
-  return {
-    queryKey: getJobQueryKey(jobId),
-    queryFn: () =>
-      readData(api.GET("/jobs/{jobId}", { params: { path: { jobId } } })),
-  }
+  return getQueryOptions(queryApi, "/jobs/{jobId}", {
+    params: { path: { jobId } },
+  })
 }
 
 export function useJob(jobId: string): UseQueryResult<JobDetail> {
+  const { queryApi } = useRuntime()
   // Allowed actions change with time alone, so a cached detail is always stale.
-  return useQuery({ ...getJobQueryOptions(useApi(), jobId), staleTime: 0 })
+  return useQuery({ ...getJobQueryOptions(queryApi, jobId), staleTime: 0 })
 }
 
 /** Loads the detail behind a mounted row, so that it opens with no wait. */
@@ -66,17 +61,17 @@ export function usePrefetchJob({
   id,
   updatedAt,
 }: Pick<JobSummary, "id" | "updatedAt">): void {
-  const { api, queryClient } = useRuntime()
+  const { queryApi, queryClient } = useRuntime()
   useEffect(() => {
     const cachedJob = queryClient.getQueryData<JobDetail>(getJobQueryKey(id))
     const isOutdated = !cachedJob || isNewer({ updatedAt }, cachedJob)
     if (isOutdated && onlineManager.isOnline()) {
       queryClient.prefetchQuery({
-        ...getJobQueryOptions(api, id),
+        ...getJobQueryOptions(queryApi, id),
         staleTime: 0,
       })
     }
-  }, [api, queryClient, id, updatedAt])
+  }, [queryApi, queryClient, id, updatedAt])
 }
 
 /** Returns the job's row from a cached list, to draw until its detail loads. */
@@ -95,35 +90,4 @@ export function useCachedJobSummary(jobId: string): JobSummary | undefined {
       .filter((job) => job.id === jobId)
       .sort((a, b) => (isNewer(a, b) ? -1 : 1))[0]
   }, [queryClient, jobId])
-}
-
-export function useJobCounts({ enabled = true } = {}): UseQueryResult<
-  Schemas["JobCounts"]
-> {
-  const api = useApi()
-  return useQuery({
-    enabled,
-    queryKey: getQueryKey("/jobs/counts"),
-    queryFn: () => readData(api.GET("/jobs/counts")),
-  })
-}
-
-export function useVisits(locationId?: string): PagedQuery<Visit> {
-  const api = useApi()
-  return usePagedQuery({
-    queryKey: getQueryKey("/visits", { locationId }),
-    fetchPage: (pageParams) =>
-      readData(
-        api.GET("/visits", { params: { query: { locationId, ...pageParams } } })
-      ),
-  })
-}
-
-export function useHome(locationId?: string): UseQueryResult<Schemas["Home"]> {
-  const api = useApi()
-  return useQuery({
-    queryKey: getQueryKey("/home", { locationId }),
-    queryFn: () =>
-      readData(api.GET("/home", { params: { query: { locationId } } })),
-  })
 }

@@ -1,7 +1,6 @@
-import type { InfiniteData, QueryClient } from "@tanstack/react-query"
-import type { Page } from "./pagination"
+import { type InfiniteData, useQueryClient } from "@tanstack/react-query"
+import type { ListPath, ListRow, Page } from "./pagination"
 import { getQueryKey } from "./queryKeys"
-import type { ApiPath } from "./types"
 
 type ListedRowOptions<Row> = {
   initialData(): Row | undefined
@@ -18,15 +17,17 @@ function getRows<Row>(list: CachedList<Row> = []): Row[] {
  * Returns the options that start a detail query from its row in a cached
  * list of `listPath`. The row shows at once, offline too, and is refetched.
  */
-export function getListedRowOptions<Row extends { id: string }>(
-  queryClient: QueryClient,
-  listPath: ApiPath,
-  rowId: string | undefined
-): ListedRowOptions<Row> {
+export function useListedRowOptions<Path extends ListPath>(
+  listPath: Path,
+  rowId: string
+): ListedRowOptions<ListRow<Path>> {
+  const queryClient = useQueryClient()
   return {
     initialData: () =>
       queryClient
-        .getQueriesData<CachedList<Row>>({ queryKey: getQueryKey(listPath) })
+        .getQueriesData<CachedList<ListRow<Path> & { id: string }>>({
+          queryKey: getQueryKey(listPath),
+        })
         .flatMap(([, list]) => getRows(list))
         .find((row) => row.id === rowId),
     initialDataUpdatedAt: 0,

@@ -1,14 +1,11 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query"
+import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query"
 import { useApi } from "services/runtime/useRuntime"
-import { readData } from "./client"
-import { createJobActionHook } from "./jobActions"
+import { type JobMutation, useJobWriteOptions } from "./jobActions"
 import type { JobDetail } from "./jobs"
-import { getQueryKey } from "./queryKeys"
 import type { QueryParams, Schemas } from "./types"
+import type { MutationDisplayOptions } from "./useApiMutation"
+import { useApiQuery } from "./useApiQuery"
+import { useCustomWrite } from "./useApiWrite"
 
 export type JobMatches = Schemas["JobMatches"]
 export type VendorMatch = Schemas["VendorMatch"]
@@ -19,34 +16,33 @@ export function useJobMatches(
   { id: jobId, categoryId, vendorId }: JobDetail,
   { enabled, ...query }: MatchOptions = {}
 ): UseQueryResult<JobMatches> {
-  const api = useApi()
-  const params = { path: { jobId }, query }
-  return useQuery({
-    enabled,
+  return useApiQuery("/jobs/{jobId}/matches", {
+    params: { path: { jobId }, query },
     // The server ranks for the job's present category and leaves out its vendor.
-    queryKey: getQueryKey("/jobs/{jobId}/matches", {
-      ...params,
-      categoryId,
-      vendorId,
-    }),
-    queryFn: () => readData(api.GET("/jobs/{jobId}/matches", { params })),
+    cacheScope: { categoryId, vendorId },
+    enabled,
     placeholderData: query.search ? keepPreviousData : undefined,
     staleTime: 0,
   })
 }
 
 /** `hasVendor` is false on a retry after only the first of the two calls succeeded. */
-export const useReassignVendor = createJobActionHook<{
-  vendorId: string
-  reason: string
-  hasVendor: boolean
-}>(async (api, params, { vendorId, reason, hasVendor }) => {
-  if (hasVendor) {
-    await readData(
-      api.POST("/jobs/{jobId}/assignment/removal", { params, body: { reason } })
-    )
-  }
-  return readData(
-    api.POST("/jobs/{jobId}/assignment", { params, body: { vendorId } })
-  )
-})
+export function useReassignVendor(
+  jobId: string,
+  options?: MutationDisplayOptions
+): JobMutation<{ vendorId: string; reason: string; hasVendor: boolean }> {
+  const api = useApi()
+  const params = { path: { jobId } }
+  return useCustomWrite("POST /jobs/{jobId}/assignment", {
+    ...useJobWriteOptions(jobId, options),
+    async write(send, { vendorId, reason, hasVendor }) {
+      if (hasVendor) {
+        await api.POST("/jobs/{jobId}/assignment/removal", {
+          params,
+          body: { reason },
+        })
+      }
+      return send({ params, body: { vendorId } })
+    },
+  })
+}

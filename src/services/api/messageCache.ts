@@ -1,7 +1,6 @@
 import type { InfiniteData, QueryKey } from "@tanstack/react-query"
-import type { Runtime } from "services/runtime/runtime"
-import { type ApiClient, readData } from "./client"
-import type { PageParams } from "./pagination"
+import type { CacheRuntime } from "services/runtime/runtime"
+import { readData } from "./client"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 
@@ -10,20 +9,9 @@ export type Message = Schemas["Message"]
 type MessagePage = Schemas["MessagePage"]
 /** Pages and their messages are newest first. */
 type Thread = InfiniteData<MessagePage>
-type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
-export function getMessagesQueryKey(jobId: string): QueryKey {
-  return getQueryKey("/jobs/{jobId}/messages", { jobId })
-}
-
-export function fetchMessagePage(
-  api: ApiClient,
-  jobId: string,
-  query: PageParams = {}
-): Promise<MessagePage> {
-  return readData(
-    api.GET("/jobs/{jobId}/messages", { params: { path: { jobId }, query } })
-  )
+function getMessagesQueryKey(jobId: string): QueryKey {
+  return getQueryKey("/jobs/{jobId}/messages", { path: { jobId } })
 }
 
 /** Adds the newest page to a cached thread. A refetch would load every page again. */
@@ -35,7 +23,9 @@ export async function fetchNewMessages(
   const query = queryClient.getQueryCache().find({ queryKey })
   if (!query) return
   const [newestPage] = await Promise.allSettled([
-    fetchMessagePage(api, jobId),
+    readData(
+      api.GET("/jobs/{jobId}/messages", { params: { path: { jobId } } })
+    ),
     // A fetch that started earlier would overwrite the result.
     query.promise,
   ])

@@ -1,25 +1,19 @@
-import { useMutation, useQuery } from "@tanstack/react-query"
+import { useMutation } from "@tanstack/react-query"
 import { useIsViewedOnline } from "hooks/useIsViewedOnline"
 import { useEffect } from "react"
-import { useApi, useRuntime } from "services/runtime/useRuntime"
-import { readData } from "./client"
+import { useRuntime } from "services/runtime/useRuntime"
 import { patchJobRow } from "./jobCache"
-import {
-  fetchMessagePage,
-  getMessagesQueryKey,
-  type Message,
-} from "./messageCache"
-import { UNREAD_PATHS } from "./notifications"
+import type { Message } from "./messageCache"
 import { type PagedQuery, usePagedQuery } from "./pagination"
-import { getQueryKey, invalidatePaths } from "./queryKeys"
+import { getQueryKey } from "./queryKeys"
+import { useApiQuery } from "./useApiQuery"
+import { runWrite } from "./writes"
 
 export type { Message }
 
 export function useMessages(jobId: string): PagedQuery<Message> {
-  const api = useApi()
-  return usePagedQuery({
-    queryKey: getMessagesQueryKey(jobId),
-    fetchPage: (pageParams) => fetchMessagePage(api, jobId, pageParams),
+  return usePagedQuery("/jobs/{jobId}/messages", {
+    params: { path: { jobId } },
     // Adding a sent message marks the thread fresh, even if it lacks others.
     staleTime: 0,
   })
@@ -27,12 +21,9 @@ export function useMessages(jobId: string): PagedQuery<Message> {
 
 /** Also loads the thread, so that its tab opens with no wait, and offline. */
 export function useUnreadMessageCount(jobId: string): number {
-  const api = useApi()
   useMessages(jobId)
-  const { data } = useQuery({
-    queryKey: getQueryKey("/me/unread-counts", { jobId }),
-    queryFn: () =>
-      readData(api.GET("/me/unread-counts", { params: { query: { jobId } } })),
+  const { data } = useApiQuery("/me/unread-counts", {
+    params: { query: { jobId } },
   })
   return data?.messageCount ?? 0
 }
@@ -46,20 +37,17 @@ export function useMarkMessagesRead(
   const isViewed = useIsViewedOnline()
   const { mutate } = useMutation({
     mutationFn: (messageId: string) =>
-      readData(
-        runtime.api.POST("/jobs/{jobId}/messages/read", {
+      runWrite(runtime, "POST /jobs/{jobId}/messages/read", async (send) => {
+        await send({
           params: { path: { jobId } },
           body: { lastMessageId: messageId },
         })
-      ),
-    async onSuccess() {
-      patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
-      // Invalidation does not restart a first fetch, which may predate this write.
-      await runtime.queryClient.cancelQueries({
-        queryKey: getQueryKey("/me/unread-counts"),
-      })
-      invalidatePaths(runtime.queryClient, UNREAD_PATHS)
-    },
+        patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
+        // Invalidation does not restart a first fetch, which may predate this write.
+        await runtime.queryClient.cancelQueries({
+          queryKey: getQueryKey("/me/unread-counts"),
+        })
+      }),
   })
   useEffect(() => {
     if (isViewed && lastMessageId) mutate(lastMessageId)

@@ -1,10 +1,20 @@
 import {
   type InfiniteData,
   keepPreviousData,
-  type QueryKey,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
 } from "@tanstack/react-query"
+import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { type ApiClient, readData } from "./client"
+import { getQueryKey } from "./queryKeys"
+import type {
+  OptionsArgument,
+  QueryPath,
+  QueryRequest,
+  QueryResponse,
+} from "./types"
+import type { ApiQueryOptions } from "./useApiQuery"
 
 export const MAX_PAGE_SIZE = 200
 
@@ -13,29 +23,28 @@ export type Page<Item> = {
   next: string | null
 }
 
-export type PageParams = {
-  cursor?: string
-  pageSize?: number
-}
+export type ListPath = {
+  [Path in QueryPath]: QueryResponse<Path> extends Page<unknown> ? Path : never
+}[QueryPath]
 
-type FetchPage<Item> = (pageParams: PageParams) => Promise<Page<Item>>
+export type ListRow<Path extends ListPath> =
+  QueryResponse<Path> extends Page<infer Row> ? Row : never
 
 /** An infinite query whose `data` is the rows of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>
 
-type PagedQueryOptions<Item> = {
-  queryKey: QueryKey
-  fetchPage: FetchPage<Item>
+type PagedQueryOptions<Response, Data> = {
   enabled?: boolean
   staleTime?: number
   refetchOnReconnect?: boolean
   refetchOnWindowFocus?: boolean
   structuralSharing?: boolean
+  select?(data: InfiniteData<Response>): Data
   /** Shows the previous key's rows while the new ones load, as for a search. */
   keepsPreviousRows?: boolean
 }
 
-export function getNextCursor(page: Page<unknown>): string | undefined {
+function getNextCursor(page: Page<unknown>): string | undefined {
   const cursor = page.next?.match(/[?&]cursor=([^&]+)/)?.[1]
   return cursor && decodeURIComponent(cursor)
 }
@@ -44,31 +53,66 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.results)
 }
 
-export function usePagedQuery<Item>({
-  fetchPage,
-  keepsPreviousRows,
-  ...queryOptions
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  return useInfiniteQuery({
-    ...queryOptions,
-    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
-    initialPageParam: null as string | null,
+/** Loads the list at `path` one page at a time. */
+export function usePagedQuery<Path extends ListPath, Data = ListRow<Path>[]>(
+  path: Path,
+  ...[options]: OptionsArgument<
+    QueryRequest<Path>,
+    PagedQueryOptions<QueryResponse<Path>, Data>
+  >
+): UseInfiniteQueryResult<NoInfer<Data>> {
+  const { useInfiniteQuery } = useRuntime().queryApi
+  const request = options?.params && { params: options.params }
+  const queryOptions = {
+    initialPageParam: null,
     getNextPageParam: getNextCursor,
-    placeholderData: keepsPreviousRows ? keepPreviousData : undefined,
-    select: flattenPages<Item>,
+    placeholderData: options?.keepsPreviousRows ? keepPreviousData : undefined,
+    select: flattenPages,
+    ...options,
+  }
+  // The library's argument types only resolve for a literal path.
+  return useInfiniteQuery(
+    "get",
+    path as never,
+    request as never,
+    queryOptions as never
+  )
+}
+
+/** Loads the whole list at `path`, for data that must be searchable offline. */
+export function useAllPagesQuery<Path extends ListPath, Data = ListRow<Path>[]>(
+  path: Path,
+  ...[options]: OptionsArgument<
+    QueryRequest<Path>,
+    ApiQueryOptions<ListRow<Path>[], Data>
+  >
+): UseQueryResult<NoInfer<Data>> {
+  const api = useApi()
+  return useQuery({
+    ...options,
+    // The suffix separates it from a paged query, whose data has another shape.
+    queryKey: [
+      ...getQueryKey(path, options?.params),
+      { hasAllPages: true, ...options?.cacheScope },
+    ],
+    queryFn: () => fetchAllPages(api, path, options?.params),
   })
 }
 
-/** Loads a whole list, for data that must be searchable offline. */
-export async function fetchAllPages<Item>(
-  fetchPage: FetchPage<Item>
-): Promise<Item[]> {
-  const items: Item[] = []
+export async function fetchAllPages<Path extends ListPath>(
+  api: ApiClient,
+  path: Path,
+  params?: QueryRequest<Path>["params"]
+): Promise<ListRow<Path>[]> {
+  const rows: ListRow<Path>[] = []
   let cursor: string | undefined
   do {
-    const page = await fetchPage({ cursor, pageSize: MAX_PAGE_SIZE })
-    items.push(...page.results)
+    const query = { ...params?.query, cursor, pageSize: MAX_PAGE_SIZE }
+    const page = await readData<Page<ListRow<Path>>>(
+      api.GET(path as never, { params: { ...params, query } } as never)
+    )
+    rows.push(...page.results)
     cursor = getNextCursor(page)
   } while (cursor)
-  return items
+  return rows
 }

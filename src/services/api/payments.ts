@@ -1,9 +1,7 @@
 import {
   type InfiniteData,
-  useInfiniteQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query"
@@ -12,9 +10,10 @@ import i18n from "locales/i18n"
 import { useApi } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import { createJobActionHook } from "./jobActions"
-import { getNextCursor, type PagedQuery, usePagedQuery } from "./pagination"
+import { usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
+import { useApiQuery } from "./useApiQuery"
 
 export type PayableInvoice = Schemas["PayableInvoice"]
 export type Receipt = Schemas["Receipt"]
@@ -32,36 +31,18 @@ type InvoiceReference = {
 
 type SharePdfMutation = UseMutationResult<void, Error, InvoiceReference>
 
-export const usePayInvoice = createJobActionHook<
-  Schemas["PaymentInputRequest"]
->((api, params, body) =>
-  readData(api.POST("/jobs/{jobId}/payment", { params, body }))
+export const usePayInvoice = createJobActionHook("POST /jobs/{jobId}/payment")
+
+export const useRecordPayment = createJobActionHook(
+  "POST /jobs/{jobId}/payment/record"
 )
 
-export const useRecordPayment = createJobActionHook<
-  Schemas["RecordedPaymentInputRequest"]
->((api, params, body) =>
-  readData(api.POST("/jobs/{jobId}/payment/record", { params, body }))
-)
-
-export const useWaivePayment = createJobActionHook<
-  Schemas["WaiverInputRequest"]
->((api, params, body) =>
-  readData(api.POST("/jobs/{jobId}/payment/waiver", { params, body }))
+export const useWaivePayment = createJobActionHook(
+  "POST /jobs/{jobId}/payment/waiver"
 )
 
 export function usePayableInvoices(): UseInfiniteQueryResult<PayableInvoices> {
-  const api = useApi()
-  return useInfiniteQuery({
-    queryKey: getQueryKey("/payable-invoices"),
-    queryFn: ({ pageParam }) =>
-      readData(
-        api.GET("/payable-invoices", {
-          params: { query: { cursor: pageParam ?? undefined } },
-        })
-      ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => getNextCursor(page),
+  return usePagedQuery("/payable-invoices", {
     select: ({ pages }) => ({
       invoices: pages.flatMap((page) => page.results),
       invoiceCount: pages[0]?.invoiceCount ?? 0,
@@ -70,23 +51,10 @@ export function usePayableInvoices(): UseInfiniteQueryResult<PayableInvoices> {
   })
 }
 
-export function useReceipts(): PagedQuery<Receipt> {
-  const api = useApi()
-  return usePagedQuery({
-    queryKey: getQueryKey("/receipts"),
-    fetchPage: (query) => readData(api.GET("/receipts", { params: { query } })),
-  })
-}
-
 export function useReceipt(invoiceId: string): UseQueryResult<Receipt> {
-  const api = useApi()
   const queryClient = useQueryClient()
-  return useQuery({
-    queryKey: getQueryKey("/receipts/{invoiceId}", { invoiceId }),
-    queryFn: () =>
-      readData(
-        api.GET("/receipts/{invoiceId}", { params: { path: { invoiceId } } })
-      ),
+  return useApiQuery("/receipts/{invoiceId}", {
+    params: { path: { invoiceId } },
     initialData: () =>
       queryClient
         .getQueryData<InfiniteData<Schemas["ReceiptPage"]>>(

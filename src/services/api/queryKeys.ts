@@ -1,20 +1,23 @@
-import type { QueryClient, QueryKey } from "@tanstack/react-query"
-import type { ApiPath } from "./types"
+import type { QueryKey } from "@tanstack/react-query"
+import type { QueryPath, QueryRequest } from "./types"
 
 /**
- * A query's key is its API path followed by its parameters, so the path alone
- * matches every query of that route.
+ * Returns the key that openapi-react-query gives a query, for code that reads
+ * or patches the cache. Without `params`, it matches every query of `path`.
  */
-export function getQueryKey(path: ApiPath, params?: object): QueryKey {
-  return params ? [path, params] : [path]
+export function getQueryKey<Path extends QueryPath>(
+  path: Path,
+  params?: QueryRequest<Path>["params"]
+): QueryKey {
+  return params ? ["get", path, { params }] : ["get", path]
 }
 
-/** Marks the queries of `paths` stale, and refetches those that are mounted. */
-export function invalidatePaths(
-  queryClient: QueryClient,
-  paths: readonly ApiPath[]
-): void {
-  for (const path of paths) {
-    queryClient.invalidateQueries({ queryKey: getQueryKey(path) })
-  }
+export function getQueryPath(queryKey: QueryKey): QueryPath {
+  return queryKey[1] as QueryPath
+}
+
+export function getQueryRequest<Path extends QueryPath>(
+  queryKey: QueryKey
+): QueryRequest<Path> | undefined {
+  return queryKey[2] as QueryRequest<Path> | undefined
 }

@@ -1,60 +1,25 @@
-import {
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query"
-import { useApi } from "services/runtime/useRuntime"
-import { readData } from "./client"
-import { fetchAllPages } from "./pagination"
-import { getQueryKey } from "./queryKeys"
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
+import { useAllPagesQuery } from "./pagination"
 import type { Schemas } from "./types"
-import { useApiMutation } from "./useApiMutation"
-import { VENDOR_PATHS } from "./vendors"
+import { useCustomWrite } from "./useApiWrite"
 
 export type RateCard = Schemas["RateCard"]
 
 /** A vendor user needs no `vendorId`, since it can read only its own cards. */
 export function useRateCards(vendorId?: string): UseQueryResult<RateCard[]> {
-  const api = useApi()
-  return useQuery({
-    queryKey: getQueryKey("/rate-cards", { vendorId }),
-    queryFn: () =>
-      fetchAllPages((page) =>
-        readData(
-          api.GET("/rate-cards", { params: { query: { vendorId, ...page } } })
-        )
-      ),
-  })
-}
-
-export function useSetRates(): UseMutationResult<
-  void,
-  Error,
-  Schemas["BulkRatesInputRequest"]
-> {
-  const api = useApi()
-  return useApiMutation({
-    mutationFn: (body) => readData(api.POST("/rate-cards/bulk", { body })),
-    invalidates: VENDOR_PATHS,
-  })
+  return useAllPagesQuery("/rate-cards", { params: { query: { vendorId } } })
 }
 
 export function useDeleteRateCards(
   rateCardIds: string[]
 ): UseMutationResult<unknown, Error, void> {
-  const api = useApi()
-  return useApiMutation({
+  return useCustomWrite("DELETE /rate-cards/{rateCardId}", {
     showsErrorInline: true,
-    mutationFn: () =>
+    write: (send) =>
       Promise.all(
         rateCardIds.map((rateCardId) =>
-          readData(
-            api.DELETE("/rate-cards/{rateCardId}", {
-              params: { path: { rateCardId } },
-            })
-          )
+          send({ params: { path: { rateCardId } } })
         )
       ),
-    invalidates: VENDOR_PATHS,
   })
 }

@@ -7,8 +7,7 @@ import { useApi, useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import { buildMultipartOptions } from "./multipart"
 import type { Schemas } from "./types"
-import { useApiMutation } from "./useApiMutation"
-import { VENDOR_PATHS } from "./vendors"
+import { useCustomWrite } from "./useApiWrite"
 
 export type VendorImportReport = Schemas["VendorImportReport"]
 
@@ -17,14 +16,13 @@ export function useImportVendors({
 }: {
   dryRun: boolean
 }): UseMutationResult<VendorImportReport, Error, LocalFile> {
-  const { api, device } = useRuntime()
-  return useApiMutation({
-    async mutationFn(file) {
+  const { files } = useRuntime().device
+  return useCustomWrite("POST /vendors/import", {
+    async write(send, file) {
       const fields = { dryRun, country: getCountry() }
-      const options = await buildMultipartOptions(device.files, file, fields)
-      return readData(api.POST("/vendors/import", options))
+      return send(await buildMultipartOptions(files, file, fields))
     },
-    invalidates: dryRun ? [] : VENDOR_PATHS,
+    invalidatesOn: dryRun ? "never" : "success",
     showsErrorInline: dryRun,
   })
 }

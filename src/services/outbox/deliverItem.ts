@@ -1,14 +1,14 @@
 import i18n from "locales/i18n"
-import { readData } from "services/api/client"
 import { ApiError, NetworkError } from "services/api/errors"
 import { applyJobDetail } from "services/api/jobCache"
 import { addSentMessage } from "services/api/messageCache"
 import type { Schemas } from "services/api/types"
 import { uploadPhoto } from "services/api/uploads"
+import { runWrite, type WriteRuntime } from "services/api/writes"
 import type { Runtime } from "services/runtime/runtime"
 import type { OutboxItem, QueuedPhoto } from "./types"
 
-export type DeliveryRuntime = Pick<Runtime, "api" | "device" | "queryClient">
+export type DeliveryRuntime = WriteRuntime & Pick<Runtime, "device">
 
 const RETRIED_STATUSES = [401, 408, 429]
 
@@ -72,15 +72,24 @@ async function postItem(
 ): Promise<Schemas["JobDetail"] | null> {
   if (item.kind === "request") {
     const body = { ...item.body, photoIds }
-    const job = requireId(await readData(runtime.api.POST("/jobs", { body })))
+    const job = await runWrite(runtime, "POST /jobs", (send) =>
+      send({ body }).then(requireId)
+    )
     applyJobDetail(runtime, job)
     return job
   }
-  const message = await readData(
-    runtime.api.POST("/jobs/{jobId}/messages", {
-      params: { path: { jobId: item.jobId } },
-      body: { clientId: item.clientId, text: item.text, photoId: photoIds[0] },
-    })
+  const message = await runWrite(
+    runtime,
+    "POST /jobs/{jobId}/messages",
+    (send) =>
+      send({
+        params: { path: { jobId: item.jobId } },
+        body: {
+          clientId: item.clientId,
+          text: item.text,
+          photoId: photoIds[0],
+        },
+      })
   )
   addSentMessage(runtime, requireId(message))
   return null

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useEffect } from "react"
-import { readData } from "services/api/client"
+import { runWrite } from "services/api/writes"
 import type { DeviceServices } from "services/device/types"
 import { useRuntime } from "services/runtime/useRuntime"
 import { storage } from "services/storage/storage"
@@ -20,13 +20,15 @@ export async function askForPushPermission(
 
 /** Gives the server this phone's push token, which needs no permission. */
 export function usePushRegistration(): void {
-  const { api, device } = useRuntime()
+  const runtime = useRuntime()
   const isOnline = useIsOnline()
   const { mutate, isSuccess } = useMutation({
     async mutationFn() {
-      const pushToken = await device.push.getToken()
+      const pushToken = await runtime.device.push.getToken()
       if (pushToken) {
-        await readData(api.PUT("/me/device", { body: { pushToken } }))
+        await runWrite(runtime, "PUT /me/device", (send) =>
+          send({ body: { pushToken } })
+        )
       }
     },
   })

@@ -1,11 +1,9 @@
 import { useIsInForeground } from "hooks/useIsInForeground"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useEffect } from "react"
-import { patchJobRow, refreshJob, syncJobs } from "services/api/jobCache"
-import { MAINTENANCE_PATHS } from "services/api/maintenancePaths"
+import { invalidateAfter } from "services/api/invalidation"
+import { patchJobRow, refreshJob } from "services/api/jobCache"
 import { fetchNewMessages } from "services/api/messageCache"
-import { UNREAD_PATHS } from "services/api/notifications"
-import { invalidatePaths } from "services/api/queryKeys"
 import type { Runtime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
 import { createEmitter } from "utils/createEmitter"
@@ -27,35 +25,21 @@ export function useLiveUpdates(): void {
       // A revoked session fails here, which returns the user to sign-in.
       getAccessToken: () => runtime.session.refreshAccessToken(),
       onEvent: (event) => applyEvent(runtime, event),
-      onResyncRequired: () => fetchMissedChanges(runtime),
+      onResyncRequired: () => invalidateAfter(runtime, "resync"),
     })
   }, [runtime, isOnline, isInForeground])
-}
-
-function fetchMissedChanges(runtime: Runtime): void {
-  syncJobs(runtime)
-  invalidatePaths(runtime.queryClient, [
-    "/jobs/{jobId}",
-    "/jobs/{jobId}/messages",
-    ...UNREAD_PATHS,
-  ])
 }
 
 function applyEvent(runtime: Runtime, event: SocketEvent): void {
   const { type, jobId, notificationId } = event
   if (type === "job_changed" && jobId) {
     refreshJob(runtime, jobId)
-    syncJobs(runtime)
   } else if (type === "message_created" && jobId) {
     fetchNewMessages(runtime, jobId)
-    syncJobs(runtime)
   } else if (type === "notification_created" && notificationId) {
-    invalidatePaths(runtime.queryClient, UNREAD_PATHS)
     newNotificationIds.emit(notificationId)
-  } else if (type === "maintenance_changed") {
-    invalidatePaths(runtime.queryClient, MAINTENANCE_PATHS)
-  } else if (type === "unread_changed") {
-    invalidatePaths(runtime.queryClient, UNREAD_PATHS)
-    if (jobId) patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
+  } else if (type === "unread_changed" && jobId) {
+    patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
   }
+  invalidateAfter(runtime, type)
 }

@@ -1,7 +1,12 @@
 import { focusManager, type QueryClient } from "@tanstack/react-query"
 import i18n, { applyLanguage } from "locales/i18n"
+import createQueryApi from "openapi-react-query"
 import { type Persistor, persistStore } from "redux-persist"
-import { type ApiClient, createApiClient } from "services/api/client"
+import {
+  type ApiClient,
+  createApiClient,
+  type QueryApi,
+} from "services/api/client"
 import { createQueryClient } from "services/api/queryClient"
 import { sendRequest } from "services/api/sendRequest"
 import { watchAppFocus } from "services/connectivity/appFocus"
@@ -24,6 +29,8 @@ export type Runtime = {
   /** For the `/auth` routes that need no session. */
   publicApi: ApiClient
   api: ApiClient
+  publicQueryApi: QueryApi
+  queryApi: QueryApi
   session: Session
   outbox: Outbox
   queryClient: QueryClient
@@ -31,6 +38,8 @@ export type Runtime = {
   store: AppStore
   storePersistor: Persistor
 }
+
+export type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
 /** A change of owner clears the workspace, so it must precede the first screen. */
 function syncWorkspaceOwner(session: Session, store: AppStore): void {
@@ -49,8 +58,10 @@ export function createRuntime(device: DeviceServices): Runtime {
     device,
     publicApi,
     api,
+    publicQueryApi: createQueryApi(publicApi),
+    queryApi: createQueryApi(api),
     session,
-    outbox: new Outbox({ api, device, queryClient }),
+    outbox: new Outbox({ api, publicApi, device, queryClient }),
     queryClient,
     queryPersister: createQueryPersister(),
     store,

@@ -3,7 +3,8 @@ import type {
   PersistedClient,
   Persister,
 } from "@tanstack/react-query-persist-client"
-import type { ApiPath } from "services/api/types"
+import { getQueryPath } from "services/api/queryKeys"
+import type { QueryPath } from "services/api/types"
 import { readJson, storage, writeJson } from "./storage"
 
 type DehydratedQuery = DehydratedState["queries"][number]
@@ -13,13 +14,13 @@ export const WRITE_INTERVAL_MS = 5_000
 const MAX_CHARACTER_COUNT = 1_500_000
 
 /** The queries that the request form needs offline. They are stored first. */
-const ESSENTIAL_PATHS: readonly unknown[] = [
+const ESSENTIAL_PATHS: readonly QueryPath[] = [
   "/categories",
   "/locations",
   "/equipment",
   "/equipment/warnings",
   "/home",
-] satisfies ApiPath[]
+]
 
 export type QueryPersister = Persister & {
   /** Writes a pending change now. */
@@ -87,7 +88,7 @@ function compareByPriority(a: DehydratedQuery, b: DehydratedQuery): number {
 }
 
 function isEssential(query: DehydratedQuery): boolean {
-  return ESSENTIAL_PATHS.includes(query.queryKey[0])
+  return ESSENTIAL_PATHS.includes(getQueryPath(query.queryKey))
 }
 
 function keepFirstPage(query: DehydratedQuery): DehydratedQuery {

@@ -11,8 +11,8 @@ import Store from "lucide-react-native/icons/store"
 import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useDeleteAccount } from "services/api/account"
 import { applyFieldErrors } from "services/api/errors"
+import { useApiWrite } from "services/api/useApiWrite"
 import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { showToast } from "services/toast/toast"
@@ -26,7 +26,7 @@ export default function AccountDeletionScreen() {
   const { t } = useTranslation("account")
   const { session } = useRuntime()
   const { role } = useCurrentUser()
-  const deleteAccount = useDeleteAccount()
+  const deleteAccount = useApiWrite("POST /me/deletion")
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { password: "" },

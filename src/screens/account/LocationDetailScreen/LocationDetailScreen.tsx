@@ -11,7 +11,8 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
-import { useLocation, useUpdateLocation } from "services/api/locations"
+import { useLocation } from "services/api/locations"
+import { useApiWrite } from "services/api/useApiWrite"
 import { moveArchivedLast } from "../moveArchivedLast"
 import ArchiveButton from "./components/ArchiveButton/ArchiveButton"
 import LocationSummary from "./components/LocationSummary/LocationSummary"
@@ -24,7 +25,9 @@ export default function LocationDetailScreen({
   const { locationId } = route.params
   const locationQuery = useLocation(locationId)
   const equipmentQuery = useEquipmentList({ locationId, includeArchived: true })
-  const updateLocation = useUpdateLocation(locationId)
+  const updateLocation = useApiWrite("PATCH /locations/{locationId}", {
+    params: { path: { locationId } },
+  })
   const location = locationQuery.data
 
   if (!location) {

@@ -4,15 +4,12 @@ import FormScreen from "components/FormScreen/FormScreen"
 import LocationFields from "components/LocationFields/LocationFields"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import {
-  useCreateLocation,
-  useLocation,
-  useUpdateLocation,
-} from "services/api/locations"
+import { useLocation } from "services/api/locations"
+import { useApiWrite } from "services/api/useApiWrite"
 
 function NewLocationForm() {
   const { t } = useTranslation("account")
-  const createLocation = useCreateLocation()
+  const createLocation = useApiWrite("POST /locations")
   const form = useLocationForm()
   return (
     <FormScreen
@@ -30,7 +27,9 @@ function NewLocationForm() {
 function ExistingLocationForm({ locationId }: { locationId: string }) {
   const { t } = useTranslation("account")
   const location = useLocation(locationId)
-  const updateLocation = useUpdateLocation(locationId)
+  const updateLocation = useApiWrite("PATCH /locations/{locationId}", {
+    params: { path: { locationId } },
+  })
   const form = useLocationForm(location.data)
 
   if (!location.data) {

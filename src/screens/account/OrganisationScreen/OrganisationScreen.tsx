@@ -6,10 +6,8 @@ import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import {
-  useOrganisation,
-  useUpdateOrganisation,
-} from "services/api/organisation"
+import { useApiQuery } from "services/api/useApiQuery"
+import { useApiWrite } from "services/api/useApiWrite"
 import { formatDecimalInput } from "utils/decimalInput"
 import { createTextSchema } from "utils/validation"
 import { z } from "zod/v3"
@@ -21,8 +19,8 @@ const schema = z.object({
 
 export default function OrganisationScreen() {
   const { t } = useTranslation("account")
-  const organisation = useOrganisation()
-  const updateOrganisation = useUpdateOrganisation()
+  const organisation = useApiQuery("/organisation")
+  const updateOrganisation = useApiWrite("PATCH /organisation")
   const form = useForm({
     resolver: zodResolver(schema),
     values: {

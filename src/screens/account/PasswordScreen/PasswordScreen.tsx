@@ -4,7 +4,7 @@ import FormScreen from "components/FormScreen/FormScreen"
 import Notice from "components/Notice/Notice"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useChangePassword } from "services/api/account"
+import { useApiWrite } from "services/api/useApiWrite"
 import { getNextFieldProps } from "utils/formFocus"
 import { currentPasswordSchema, newPasswordSchema } from "utils/passwordSchema"
 import { z } from "zod/v3"
@@ -16,7 +16,7 @@ const schema = z.object({
 
 export default function PasswordScreen() {
   const { t } = useTranslation("account")
-  const changePassword = useChangePassword()
+  const changePassword = useApiWrite("POST /me/password")
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: "", newPassword: "" },

@@ -3,7 +3,8 @@ import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useUpdateProfile } from "services/api/account"
+import { useApiWrite } from "services/api/useApiWrite"
+import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { getNextFieldProps } from "utils/formFocus"
 import { createTextSchema } from "utils/validation"
@@ -17,7 +18,10 @@ const schema = z.object({
 export default function ProfileScreen() {
   const { t } = useTranslation("account")
   const { name, phone, email } = useCurrentUser()
-  const updateProfile = useUpdateProfile()
+  const { session } = useRuntime()
+  const updateProfile = useApiWrite("PATCH /me", {
+    onSuccess: (user) => session.updateUser(user),
+  })
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { name, phone },

@@ -3,7 +3,7 @@ import FormEmailField from "components/FormEmailField/FormEmailField"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useRequestResetCode } from "services/api/auth"
+import { useApiWrite } from "services/api/useApiWrite"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
 import AuthFormScreen from "../components/AuthFormScreen/AuthFormScreen"
@@ -15,7 +15,7 @@ export default function ForgotPasswordScreen({
   route,
 }: ScreenProps<"ForgotPassword">) {
   const { t } = useTranslation("auth")
-  const requestCode = useRequestResetCode()
+  const requestCode = useApiWrite("POST /auth/reset-code")
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: route.params.email },

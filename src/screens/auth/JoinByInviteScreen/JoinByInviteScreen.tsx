@@ -3,8 +3,9 @@ import { useDiscardGuard } from "hooks/useDiscardGuard"
 import type { ScreenProps } from "navigation/types"
 import { FormProvider, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useAcceptInvite } from "services/api/auth"
+import { useSessionWriteOptions } from "services/api/auth"
 import { applyFieldErrors } from "services/api/errors"
+import { useApiWrite } from "services/api/useApiWrite"
 import { getNextFieldProps } from "utils/formFocus"
 import AuthFormScreen from "../components/AuthFormScreen/AuthFormScreen"
 import CodeField, { codeSchema } from "../components/CodeField/CodeField"
@@ -19,7 +20,10 @@ export default function JoinByInviteScreen({
 }: ScreenProps<"JoinByInvite">) {
   const { t } = useTranslation("auth")
   const { code = "", email = "" } = route.params ?? {}
-  const acceptInvite = useAcceptInvite()
+  const acceptInvite = useApiWrite(
+    "POST /auth/invite",
+    useSessionWriteOptions()
+  )
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code, name: "", email, password: "" },

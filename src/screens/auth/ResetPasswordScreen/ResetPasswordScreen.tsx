@@ -5,8 +5,9 @@ import { useIsOnline } from "hooks/useIsOnline"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useRequestResetCode, useResetPassword } from "services/api/auth"
+import { useSessionWriteOptions } from "services/api/auth"
 import { applyFieldErrors } from "services/api/errors"
+import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
 import { getNextFieldProps } from "utils/formFocus"
 import { newPasswordSchema } from "utils/passwordSchema"
@@ -22,8 +23,11 @@ export default function ResetPasswordScreen({
   const { t } = useTranslation("auth")
   const { email } = route.params
   const isOnline = useIsOnline()
-  const resetPassword = useResetPassword()
-  const requestCode = useRequestResetCode()
+  const resetPassword = useApiWrite(
+    "POST /auth/password-reset",
+    useSessionWriteOptions()
+  )
+  const requestCode = useApiWrite("POST /auth/reset-code")
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { code: "", password: "" },

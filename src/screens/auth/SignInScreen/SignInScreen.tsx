@@ -5,7 +5,8 @@ import TextButton from "components/TextButton/TextButton"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { useSignIn } from "services/api/auth"
+import { useSessionWriteOptions } from "services/api/auth"
+import { useApiWrite } from "services/api/useApiWrite"
 import { getNextFieldProps } from "utils/formFocus"
 import { currentPasswordSchema } from "utils/passwordSchema"
 import { createEmailSchema } from "utils/validation"
@@ -19,7 +20,7 @@ const schema = z.object({
 
 export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const { t } = useTranslation("auth")
-  const signIn = useSignIn()
+  const signIn = useApiWrite("POST /auth/signin", useSessionWriteOptions())
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: "", password: "" },

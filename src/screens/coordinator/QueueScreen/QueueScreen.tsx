@@ -13,7 +13,8 @@ import Search from "lucide-react-native/icons/search"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { type JobSummary, useJobCounts, useJobs } from "services/api/jobs"
+import { type JobSummary, useJobs } from "services/api/jobs"
+import { useApiQuery } from "services/api/useApiQuery"
 import PhoneRequestSheet from "./components/PhoneRequestSheet/PhoneRequestSheet"
 import QueueRow from "./components/QueueRow/QueueRow"
 import {
@@ -31,7 +32,7 @@ export default function QueueScreen() {
   const navigation = useRootNavigation()
   const [segment, setSegment] = useState<QueueSegment>("unassigned")
   const jobs = useJobs(FILTERS_BY_SEGMENT[segment])
-  const counts = useJobCounts()
+  const counts = useApiQuery("/jobs/counts")
   const requestSheet = useDisclosure()
 
   const segments = QUEUE_SEGMENTS.map((value) => ({

@@ -17,7 +17,8 @@ import Users from "lucide-react-native/icons/users"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useRateCards } from "services/api/rateCards"
-import { useUpdateVendor, useVendor, type Vendor } from "services/api/vendors"
+import { useApiWrite } from "services/api/useApiWrite"
+import { useVendor, type Vendor } from "services/api/vendors"
 import JobLinks from "../components/JobLinks/JobLinks"
 import ArchiveVendorButton from "./components/ArchiveVendorButton/ArchiveVendorButton"
 import RatesSection from "./components/RatesSection/RatesSection"
@@ -33,7 +34,9 @@ export default function VendorDetailScreen({
   const query = useVendor(vendorId)
   const rateCards = useRateCards(vendorId)
   const { callPhone } = useExternalLinks()
-  const restore = useUpdateVendor(vendorId)
+  const restore = useApiWrite("PATCH /vendors/{vendorId}", {
+    params: { path: { vendorId } },
+  })
 
   const restoreButton = {
     label: t("vendor.restore"),

@@ -14,7 +14,8 @@ import Plus from "lucide-react-native/icons/plus"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useVendors, type Vendor } from "services/api/vendors"
+import { usePagedQuery } from "services/api/pagination"
+import type { Vendor } from "services/api/vendors"
 import VendorRow from "./components/VendorRow/VendorRow"
 
 const SEGMENTS = ["active", "archived"] as const
@@ -28,7 +29,10 @@ export default function VendorsScreen() {
   const navigation = useRootNavigation()
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>("active")
   const { text, setText, search } = useSearchText()
-  const vendors = useVendors({ search, active: segment === "active" })
+  const vendors = usePagedQuery("/vendors", {
+    params: { query: { search, active: segment === "active" } },
+    keepsPreviousRows: Boolean(search),
+  })
 
   const importAction = {
     label: t("vendors.import"),

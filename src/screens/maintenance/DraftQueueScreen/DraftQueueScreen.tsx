@@ -8,7 +8,7 @@ import Screen from "components/Screen/Screen"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useDraftCounts } from "services/api/recommendations"
+import { usePagedQuery } from "services/api/pagination"
 import type { Schemas } from "services/api/types"
 import { joinDetails } from "utils/text"
 
@@ -16,7 +16,7 @@ export default function DraftQueueScreen({
   navigation,
 }: ScreenProps<"DraftQueue">) {
   const { t } = useTranslation("maintenance")
-  const counts = useDraftCounts()
+  const counts = usePagedQuery("/recommendations/draft-counts")
 
   function renderLocation({
     locationId,

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next"
 import RecommendationForm from "screens/maintenance/components/RecommendationForm/RecommendationForm"
 import {
   useRecommendation,
-  useUpdateRecommendation,
+  useRecommendationWriteOptions,
 } from "services/api/recommendations"
+import { useApiWrite } from "services/api/useApiWrite"
 
 export default function EditRecommendationScreen({
   route,
@@ -13,7 +14,13 @@ export default function EditRecommendationScreen({
   const { t } = useTranslation("maintenance")
   const { recommendationId } = route.params
   const recommendation = useRecommendation(recommendationId)
-  const updateRecommendation = useUpdateRecommendation(recommendationId)
+  const updateRecommendation = useApiWrite(
+    "PATCH /recommendations/{recommendationId}",
+    {
+      ...useRecommendationWriteOptions(),
+      params: { path: { recommendationId } },
+    }
+  )
 
   if (!recommendation.data) {
     return (

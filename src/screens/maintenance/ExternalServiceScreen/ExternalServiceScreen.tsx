@@ -9,11 +9,9 @@ import FormTextField from "components/FormTextField/FormTextField"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import {
-  useInspectionRecord,
-  useRecordExternalService,
-} from "services/api/inspections"
+import { useRecordExternalService } from "services/api/inspections"
 import { type FormCertificates, NO_CERTIFICATES } from "services/api/uploads"
+import { useApiQuery } from "services/api/useApiQuery"
 import { getToday } from "utils/dates"
 import { createChoiceSchema, createTextSchema } from "utils/validation"
 import { z } from "zod/v3"
@@ -30,7 +28,9 @@ export default function ExternalServiceScreen({
 }: ScreenProps<"ExternalService">) {
   const { t } = useTranslation("maintenance")
   const { locationId, categoryId = "" } = route.params
-  const record = useInspectionRecord(locationId)
+  const record = useApiQuery("/locations/{locationId}/inspection-record", {
+    params: { path: { locationId } },
+  })
   const recordService = useRecordExternalService(locationId)
   const form = useForm({
     resolver: zodResolver(schema),

@@ -8,10 +8,8 @@ import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useItemSheet } from "hooks/useItemSheet"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import {
-  type ServiceEntry,
-  useInspectionRecord,
-} from "services/api/inspections"
+import type { ServiceEntry } from "services/api/inspections"
+import { useApiQuery } from "services/api/useApiQuery"
 import ItemSummary from "./components/ItemSummary/ItemSummary"
 import RemoveEntrySheet from "./components/RemoveEntrySheet/RemoveEntrySheet"
 import ServiceEntryRow from "./components/ServiceEntryRow/ServiceEntryRow"
@@ -23,7 +21,9 @@ export default function InspectionItemScreen({
   const { t } = useTranslation(["maintenance", "restaurant"])
   const { locationId, categoryId } = route.params
   const canManage = useCanManageLocation()
-  const record = useInspectionRecord(locationId)
+  const record = useApiQuery("/locations/{locationId}/inspection-record", {
+    params: { path: { locationId } },
+  })
   const removalSheet = useItemSheet<ServiceEntry>()
   const item = record.data?.items.find((row) => row.categoryId === categoryId)
 

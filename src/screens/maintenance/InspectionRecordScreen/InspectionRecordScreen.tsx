@@ -16,9 +16,9 @@ import { View } from "react-native"
 import { INSPECTION_TONES } from "screens/maintenance/inspectionFormat"
 import {
   type InspectionItem,
-  useInspectionRecord,
   useShareInspectionRecord,
 } from "services/api/inspections"
+import { useApiQuery } from "services/api/useApiQuery"
 import { formatDate } from "utils/dateFormat"
 import InspectionScore from "./components/InspectionScore/InspectionScore"
 
@@ -29,7 +29,9 @@ export default function InspectionRecordScreen({
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
   const canManage = useCanManageLocation()
-  const record = useInspectionRecord(locationId)
+  const record = useApiQuery("/locations/{locationId}/inspection-record", {
+    params: { path: { locationId } },
+  })
   const shareRecord = useShareInspectionRecord()
   const summary = record.data?.summary
 

@@ -1,7 +1,7 @@
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useKitchenProfile } from "services/api/tailoring"
+import { useApiQuery } from "services/api/useApiQuery"
 import ProfileFlow from "./components/ProfileFlow/ProfileFlow"
 
 export default function KitchenProfileScreen({
@@ -9,7 +9,9 @@ export default function KitchenProfileScreen({
 }: ScreenProps<"KitchenProfile">) {
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
-  const profile = useKitchenProfile(locationId)
+  const profile = useApiQuery("/locations/{locationId}/kitchen-profile", {
+    params: { path: { locationId } },
+  })
 
   if (!profile.data)
     return <FormFallbackScreen title={t("profile.title")} query={profile} />

@@ -7,15 +7,15 @@ import Screen from "components/Screen/Screen"
 import { useItemSheet } from "hooks/useItemSheet"
 import { useTranslation } from "react-i18next"
 import { useCategories } from "services/api/categories"
-import {
-  type MaintenanceRule,
-  useMaintenanceRules,
-} from "services/api/tailoring"
+import type { MaintenanceRule } from "services/api/tailoring"
+import { useApiQuery } from "services/api/useApiQuery"
 import RuleSheet from "./components/RuleSheet/RuleSheet"
 
 export default function MaintenanceRulesScreen() {
   const { t } = useTranslation(["maintenance", "common"])
-  const rules = useMaintenanceRules()
+  const rules = useApiQuery("/maintenance-rules", {
+    select: (page) => page.results,
+  })
   const categories = useCategories().data
   const ruleSheet = useItemSheet<MaintenanceRule>()
 

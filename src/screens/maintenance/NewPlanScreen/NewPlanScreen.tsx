@@ -1,15 +1,17 @@
 import type { ScreenProps } from "navigation/types"
 import PlanForm from "screens/maintenance/components/PlanForm/PlanForm"
-import { useCreatePlan } from "services/api/plans"
+import { useApiWrite } from "services/api/useApiWrite"
 
 export default function NewPlanScreen({ route }: ScreenProps<"NewPlan">) {
   const { locationId } = route.params
-  const createPlan = useCreatePlan(locationId)
+  const createPlan = useApiWrite("POST /plans")
 
   return (
     <PlanForm
       locationId={locationId}
-      onSave={createPlan.mutate}
+      onSave={(values, callbacks) =>
+        createPlan.mutate({ ...values, locationId }, callbacks)
+      }
       isSaving={createPlan.isPending}
     />
   )

@@ -1,20 +1,26 @@
 import type { ScreenProps } from "navigation/types"
 import RecommendationForm from "screens/maintenance/components/RecommendationForm/RecommendationForm"
-import { useCreateRecommendation } from "services/api/recommendations"
+import { useRecommendationWriteOptions } from "services/api/recommendations"
 import { useOrganisationSummary } from "services/api/organisationSummaries"
+import { useApiWrite } from "services/api/useApiWrite"
 
 export default function NewRecommendationScreen({
   route,
 }: ScreenProps<"NewRecommendation">) {
   const { locationId, orgId } = route.params
   const organisation = useOrganisationSummary(orgId)
-  const createRecommendation = useCreateRecommendation(locationId)
+  const createRecommendation = useApiWrite(
+    "POST /recommendations",
+    useRecommendationWriteOptions()
+  )
 
   return (
     <RecommendationForm
       locationId={locationId}
       currency={organisation.data?.currency}
-      onSave={createRecommendation.mutate}
+      onSave={(values, callbacks) =>
+        createRecommendation.mutate({ ...values, locationId }, callbacks)
+      }
       isSaving={createRecommendation.isPending}
     />
   )

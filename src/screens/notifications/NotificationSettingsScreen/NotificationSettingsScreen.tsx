@@ -5,13 +5,13 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Mail from "lucide-react-native/icons/mail"
 import { useTranslation } from "react-i18next"
-import { useNotificationSettings } from "services/api/notifications"
+import { useApiQuery } from "services/api/useApiQuery"
 import PreferenceTable from "./components/PreferenceTable/PreferenceTable"
 import PushPermission from "./components/PushPermission/PushPermission"
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation("notifications")
-  const settings = useNotificationSettings()
+  const settings = useApiQuery("/me/notification-settings")
 
   return (
     <Screen header={<Header title={t("settings.title")} />}>

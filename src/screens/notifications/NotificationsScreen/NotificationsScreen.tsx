@@ -6,7 +6,7 @@ import Screen from "components/Screen/Screen"
 import Settings from "lucide-react-native/icons/settings"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useNotifications } from "services/api/notifications"
+import { usePagedQuery } from "services/api/pagination"
 import NotificationRow from "./components/NotificationRow/NotificationRow"
 import RejectedMessages from "./components/RejectedMessages/RejectedMessages"
 import UnreadSummary from "./components/UnreadSummary/UnreadSummary"
@@ -15,7 +15,7 @@ export default function NotificationsScreen({
   navigation,
 }: ScreenProps<"Notifications">) {
   const { t } = useTranslation("notifications")
-  const notifications = useNotifications()
+  const notifications = usePagedQuery("/notifications")
   const settingsButton = (
     <IconButton
       icon={Settings}

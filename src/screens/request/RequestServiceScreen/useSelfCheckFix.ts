@@ -1,7 +1,7 @@
 import { useIsOnline } from "hooks/useIsOnline"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { useRecordSelfCheckFix } from "services/api/equipmentReports"
+import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
 import type { SelfCheck } from "../guidance/symptoms"
 import type { RequestValues } from "../requestForm"
@@ -22,7 +22,10 @@ export function useSelfCheckFix({
   const navigation = useRootNavigation()
   const isOnline = useIsOnline()
   const { clearDraft } = useRequestDraft(clientId)
-  const recordFix = useRecordSelfCheckFix()
+  const recordFix = useApiWrite(
+    "POST /equipment/{equipmentId}/self-check-fixes",
+    { params: { path: { equipmentId: equipmentId ?? "" } } }
+  )
 
   function closeRequest(message: string): void {
     clearDraft()
@@ -34,7 +37,7 @@ export function useSelfCheckFix({
     if (!equipmentId) return closeRequest(t("selfChecks.noRequestSent"))
     if (!isOnline) return closeRequest(t("selfChecks.notRecorded"))
     recordFix.mutate(
-      { equipmentId, selfCheck, description, clientId },
+      { selfCheck, description, clientId },
       { onSuccess: () => closeRequest(t("selfChecks.recorded")) }
     )
   }

@@ -11,8 +11,8 @@ import { useTranslation } from "react-i18next"
 import { useCategories } from "services/api/categories"
 import { useEquipmentList } from "services/api/equipment"
 import { useEquipmentWarnings } from "services/api/equipmentReports"
-import { useHome } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
+import { useApiQuery } from "services/api/useApiQuery"
 import VisitRow from "../components/VisitRow/VisitRow"
 import ActiveJobs from "./components/ActiveJobs/ActiveJobs"
 import HomeHeader from "./components/HomeHeader/HomeHeader"
@@ -24,7 +24,7 @@ export default function HomeScreen() {
   const { t } = useTranslation(["restaurant", "common"])
   const navigation = useRootNavigation()
   const locationId = useSelectedLocation()?.id
-  const home = useHome(locationId)
+  const home = useApiQuery("/home", { params: { query: { locationId } } })
   // Cached from the first screen, so that a request can be written offline.
   useCategories()
   useEquipmentList()

@@ -4,13 +4,15 @@ import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
 import { useTranslation } from "react-i18next"
-import { useVisits } from "services/api/jobs"
+import { usePagedQuery } from "services/api/pagination"
 import VisitRow from "../components/VisitRow/VisitRow"
 
 export default function UpcomingVisitsScreen() {
   const { t } = useTranslation("restaurant")
   const location = useSelectedLocation()
-  const visits = useVisits(location?.id)
+  const visits = usePagedQuery("/visits", {
+    params: { query: { locationId: location?.id } },
+  })
 
   return (
     <Screen

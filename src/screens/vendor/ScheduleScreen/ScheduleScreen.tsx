@@ -6,7 +6,7 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useNow } from "hooks/useNow"
 import { useTranslation } from "react-i18next"
-import { useVisits } from "services/api/jobs"
+import { usePagedQuery } from "services/api/pagination"
 import ScheduledVisitCard from "./components/ScheduledVisitCard/ScheduledVisitCard"
 import { groupVisitsByDay } from "./groupVisitsByDay"
 
@@ -14,7 +14,7 @@ const CARD_SKELETON_HEIGHT = 180
 
 export default function ScheduleScreen() {
   const { t } = useTranslation("vendor")
-  const visits = useVisits()
+  const visits = usePagedQuery("/visits")
   const now = useNow()
 
   return (

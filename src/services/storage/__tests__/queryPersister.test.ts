@@ -23,7 +23,11 @@ function persistAndRestore(queries) {
 /** Ten job details of 8 kB for each day of a year. */
 function buildYearOfJobs() {
   return Array.from({ length: 3650 }, (_, index) =>
-    buildQuery(["/jobs/{jobId}", { jobId: index }], "x".repeat(8000), index + 1)
+    buildQuery(
+      ["get", "/jobs/{jobId}", { jobId: index }],
+      "x".repeat(8000),
+      index + 1
+    )
   )
 }
 
@@ -36,7 +40,7 @@ test("a year of use is stored in under 2 MB", () => {
 })
 
 test("a full cache keeps the catalog, then the newest queries", () => {
-  const categories = buildQuery(["/categories"], [])
+  const categories = buildQuery(["get", "/categories"], [])
   const jobs = buildYearOfJobs()
 
   const storedQueries = persistAndRestore([categories, ...jobs])
@@ -47,7 +51,7 @@ test("a full cache keeps the catalog, then the newest queries", () => {
 test("a paged list is stored with its first page", () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
 
-  const [storedQuery] = persistAndRestore([buildQuery(["/jobs"], data)])
+  const [storedQuery] = persistAndRestore([buildQuery(["get", "/jobs"], data)])
 
   expect(storedQuery.state.data).toEqual({
     pages: ["first"],
@@ -61,7 +65,7 @@ test("changes within the write interval cause one write", () => {
   const persister = createQueryPersister()
 
   for (let index = 0; index < 100; index += 1) {
-    persister.persistClient(buildClient([buildQuery(["/home"], index)]))
+    persister.persistClient(buildClient([buildQuery(["get", "/home"], index)]))
   }
   jest.advanceTimersByTime(WRITE_INTERVAL_MS)
 
@@ -70,7 +74,9 @@ test("changes within the write interval cause one write", () => {
 
 test("a pending write does not bring a removed cache back", () => {
   const persister = createQueryPersister()
-  persister.persistClient(buildClient([buildQuery(["/home"], "private")]))
+  persister.persistClient(
+    buildClient([buildQuery(["get", "/home"], "private")])
+  )
 
   persister.removeClient()
   persister.flush()

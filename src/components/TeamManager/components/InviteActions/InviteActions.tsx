@@ -5,12 +5,8 @@ import type { Disclosure } from "hooks/useDisclosure"
 import MailX from "lucide-react-native/icons/mail-x"
 import Send from "lucide-react-native/icons/send"
 import { useTranslation } from "react-i18next"
-import {
-  type Invite,
-  type SentInvite,
-  useResendInvite,
-  useRevokeInvite,
-} from "services/api/team"
+import type { Invite, SentInvite } from "services/api/team"
+import { useApiWrite } from "services/api/useApiWrite"
 
 type Props = {
   menu: Disclosure
@@ -21,8 +17,19 @@ type Props = {
 export default function InviteActions({ menu, invite, onResent }: Props) {
   const { t } = useTranslation("account")
   const { email } = invite
-  const resend = useConfirmedMutation(useResendInvite(invite.id), onResent)
-  const revoke = useConfirmedMutation(useRevokeInvite(invite.id))
+  const resend = useConfirmedMutation(
+    useApiWrite("POST /invites/{inviteId}/resend", {
+      params: { path: { inviteId: invite.id } },
+      showsErrorInline: true,
+    }),
+    onResent
+  )
+  const revoke = useConfirmedMutation(
+    useApiWrite("DELETE /invites/{inviteId}", {
+      params: { path: { inviteId: invite.id } },
+      showsErrorInline: true,
+    })
+  )
 
   return (
     <>

@@ -7,8 +7,9 @@ import type { Disclosure } from "hooks/useDisclosure"
 import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { type SentInvite, useCreateInvite } from "services/api/team"
+import type { SentInvite } from "services/api/team"
 import type { Schemas } from "services/api/types"
+import { useApiWrite } from "services/api/useApiWrite"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
 
@@ -27,7 +28,7 @@ const schema = z.object({ email: createEmailSchema() })
 
 export default function InviteSheet({ sheet, roles, vendorId, onSent }: Props) {
   const { t } = useTranslation("account")
-  const createInvite = useCreateInvite()
+  const createInvite = useApiWrite("POST /invites", { showsErrorInline: true })
   const [selectedRole, setSelectedRole] = useState(roles[0])
   const form = useForm({
     resolver: zodResolver(schema),

@@ -6,11 +6,8 @@ import UserRoundCog from "lucide-react-native/icons/user-round-cog"
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import {
-  type Member,
-  useChangeMemberRole,
-  useRemoveMember,
-} from "services/api/team"
+import type { Member } from "services/api/team"
+import { useApiWrite, useCustomWrite } from "services/api/useApiWrite"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
 
@@ -29,10 +26,22 @@ export default function MemberActions({ menu, member }: Props) {
   }
 
   const roleChange = useConfirmedMutation(
-    useChangeMemberRole(member.id, otherRole),
+    useCustomWrite("PATCH /members/{memberId}", {
+      write: (send) =>
+        send({
+          params: { path: { memberId: member.id } },
+          body: { role: otherRole },
+        }),
+      showsErrorInline: true,
+    }),
     handleRoleChanged
   )
-  const removal = useConfirmedMutation(useRemoveMember(member.id))
+  const removal = useConfirmedMutation(
+    useApiWrite("DELETE /members/{memberId}", {
+      params: { path: { memberId: member.id } },
+      showsErrorInline: true,
+    })
+  )
   const roleItem: MenuItem = {
     label: t(`member.changeRole.${otherRole}`),
     icon: UserRoundCog,

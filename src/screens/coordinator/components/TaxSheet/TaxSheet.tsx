@@ -4,7 +4,8 @@ import FormDecimalField from "components/FormDecimalField/FormDecimalField"
 import Sheet from "components/Sheet/Sheet"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { type Location, useUpdateLocation } from "services/api/locations"
+import type { Location } from "services/api/locations"
+import { useApiWrite } from "services/api/useApiWrite"
 import { formatDecimalInput } from "utils/decimalInput"
 import { createDecimalSchema } from "utils/validation"
 import { z } from "zod/v3"
@@ -27,7 +28,10 @@ export default function TaxSheet({
   onSaved,
 }: Props) {
   const { t } = useTranslation("coordinator")
-  const update = useUpdateLocation(location.id, { showsErrorInline: true })
+  const update = useApiWrite("PATCH /locations/{locationId}", {
+    params: { path: { locationId: location.id } },
+    showsErrorInline: true,
+  })
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     values: {

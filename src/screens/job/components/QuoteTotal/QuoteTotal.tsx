@@ -1,8 +1,8 @@
 import Big from "big.js"
 import { useTranslation } from "react-i18next"
 import AmountCard from "components/AmountCard/AmountCard"
-import { useOrganisation } from "services/api/organisation"
 import type { Schemas } from "services/api/types"
+import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatMoney, formatShortMoney } from "utils/numberFormat"
 
@@ -19,7 +19,7 @@ export default function QuoteTotal({ quote, currency }: Props) {
   const { t } = useTranslation("job")
   const { orgId } = useCurrentUser()
   const isPending = quote.status === "pending"
-  const approvalLimit = useOrganisation({
+  const approvalLimit = useApiQuery("/organisation", {
     enabled: isPending && orgId !== null,
   }).data?.approvalLimit
 

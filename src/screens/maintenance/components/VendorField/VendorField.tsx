@@ -2,7 +2,7 @@ import FormPickerField from "components/FormPickerField/FormPickerField"
 import type { FormFieldProps } from "components/FormTextField/types"
 import type { FieldValues } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { usePlanVendors } from "services/api/plans"
+import { useAllPagesQuery } from "services/api/pagination"
 import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
 
@@ -21,7 +21,10 @@ export default function VendorField<Values extends FieldValues, Output>({
   ...fieldProps
 }: Props<Values, Output>) {
   const { t } = useTranslation("maintenance")
-  const vendors = usePlanVendors(locationId, categoryId)
+  const vendors = useAllPagesQuery("/locations/{locationId}/plan-vendors", {
+    params: { path: { locationId }, query: { categoryId } },
+    enabled: categoryId !== "",
+  })
 
   function getHint() {
     if (!categoryId) return t("fields.vendorNeedsCategory")

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native"
 import JobsScreen from "screens/restaurant/JobsScreen/JobsScreen"
-import { syncJobs } from "services/api/jobCache"
+import { syncJobLists } from "services/api/jobCache"
 import { getQueryKey } from "services/api/queryKeys"
 import { createRuntime } from "services/runtime/runtime"
 import { createFakeDevice } from "test/fakeDevice"
@@ -57,7 +57,7 @@ async function renderThousandJobs() {
       next: pageIndex + 1 < PAGE_COUNT ? "?cursor=1" : null,
     }
   })
-  const queryKey = getQueryKey("/jobs", { segment: "current" })
+  const queryKey = getQueryKey("/jobs", { query: { segment: "current" } })
   runtime.queryClient.setQueryData(queryKey, { pages, pageParams: [] })
   await screen.findByText(`#${NEWEST_JOB_NUMBER - OBSERVED_ROW_COUNT}`)
   return runtime
@@ -76,7 +76,7 @@ function listRenderedJobNumbers() {
 
 async function receiveChange(runtime, jobNumber) {
   stubJobRequests([buildJob(jobNumber, "Fryer repair")])
-  await act(() => syncJobs(runtime))
+  await act(() => syncJobLists(runtime))
   await screen.findByText("Fryer repair")
 }
 

@@ -3,14 +3,16 @@ import IconButton from "components/IconButton/IconButton"
 import { useDisclosure } from "hooks/useDisclosure"
 import Archive from "lucide-react-native/icons/archive"
 import { useTranslation } from "react-i18next"
-import { type Location, useUpdateLocation } from "services/api/locations"
+import type { Location } from "services/api/locations"
+import { useApiWrite } from "services/api/useApiWrite"
 
 type Props = { location: Location }
 
 export default function ArchiveButton({ location }: Props) {
   const { t } = useTranslation("account")
   const sheet = useDisclosure()
-  const updateLocation = useUpdateLocation(location.id, {
+  const updateLocation = useApiWrite("PATCH /locations/{locationId}", {
+    params: { path: { locationId: location.id } },
     showsErrorInline: true,
   })
 

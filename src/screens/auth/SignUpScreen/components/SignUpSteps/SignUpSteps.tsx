@@ -15,8 +15,9 @@ import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
 import AuthHeading from "screens/auth/components/AuthHeading/AuthHeading"
 import NewAccountFields from "screens/auth/components/NewAccountFields/NewAccountFields"
-import { type Regions, useSignUp } from "services/api/auth"
+import { type Regions, useSessionWriteOptions } from "services/api/auth"
 import { applyFieldErrors } from "services/api/errors"
+import { useApiWrite } from "services/api/useApiWrite"
 import { buildSignUpBody, useSignUpForms } from "../../useSignUpForms"
 import OrganisationFields from "../OrganisationFields/OrganisationFields"
 
@@ -28,7 +29,7 @@ type Props = { regions: Regions }
 export default function SignUpSteps({ regions }: Props) {
   const { t } = useTranslation(["auth", "common"])
   const forms = useSignUpForms(regions)
-  const signUp = useSignUp()
+  const signUp = useApiWrite("POST /auth/signup", useSessionWriteOptions())
   const [step, setStep] = useState<(typeof STEPS)[number]>("organisation")
   const [direction, setDirection] = useState<SlideDirection>()
   const stepIndex = STEPS.indexOf(step)

@@ -3,13 +3,15 @@ import ListRow from "components/ListRow/ListRow"
 import FilePenLine from "lucide-react-native/icons/file-pen-line"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { useDraftCounts } from "services/api/recommendations"
+import { usePagedQuery } from "services/api/pagination"
 
 /** Tells a coordinator how many drafts are waiting. */
 export default function DraftQueueLink() {
   const { t } = useTranslation("maintenance")
   const navigation = useRootNavigation()
-  const { data: locations, hasNextPage } = useDraftCounts()
+  const { data: locations, hasNextPage } = usePagedQuery(
+    "/recommendations/draft-counts"
+  )
   const count = locations?.reduce(
     (total, { draftCount }) => total + draftCount,
     0

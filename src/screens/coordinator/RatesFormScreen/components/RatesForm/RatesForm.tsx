@@ -10,11 +10,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { useRegions } from "services/api/auth"
-import {
-  type RateCard,
-  useDeleteRateCards,
-  useSetRates,
-} from "services/api/rateCards"
+import { type RateCard, useDeleteRateCards } from "services/api/rateCards"
+import { useApiWrite } from "services/api/useApiWrite"
 import type { Vendor } from "services/api/vendors"
 import { getInitialRates, ratesSchema } from "./schema"
 
@@ -36,7 +33,7 @@ export default function RatesForm({
   const { t } = useTranslation(["coordinator", "common"])
   const navigation = useRootNavigation()
   const regions = useRegions()
-  const setRates = useSetRates()
+  const setRates = useApiWrite("POST /rate-cards/bulk")
   const deleteCards = useDeleteRateCards(editedIds ?? [])
   const removal = useConfirmedMutation(deleteCards, navigation.goBack)
   const form = useForm({

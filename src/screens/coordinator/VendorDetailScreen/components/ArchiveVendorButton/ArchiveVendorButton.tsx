@@ -2,12 +2,16 @@ import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import TextButton from "components/TextButton/TextButton"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useTranslation } from "react-i18next"
-import { useUpdateVendor, type Vendor } from "services/api/vendors"
+import { useApiWrite } from "services/api/useApiWrite"
+import type { Vendor } from "services/api/vendors"
 
 export default function ArchiveVendorButton({ vendor }: { vendor: Vendor }) {
   const { t } = useTranslation("coordinator")
   const sheet = useDisclosure()
-  const update = useUpdateVendor(vendor.id, { showsErrorInline: true })
+  const update = useApiWrite("PATCH /vendors/{vendorId}", {
+    params: { path: { vendorId: vendor.id } },
+    showsErrorInline: true,
+  })
 
   return (
     <>

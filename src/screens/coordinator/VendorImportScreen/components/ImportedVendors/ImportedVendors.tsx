@@ -4,8 +4,8 @@ import Screen from "components/Screen/Screen"
 import SuccessView from "components/SuccessView/SuccessView"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import { useApiWrite } from "services/api/useApiWrite"
 import type { VendorImportReport } from "services/api/vendorImport"
-import { useInviteVendors } from "services/api/vendors"
 import { showToast } from "services/toast/toast"
 import { joinDetails } from "utils/text"
 
@@ -16,7 +16,7 @@ export default function ImportedVendors({
 }) {
   const { t } = useTranslation(["coordinator", "common"])
   const navigation = useRootNavigation()
-  const invite = useInviteVendors()
+  const invite = useApiWrite("POST /vendors/invites")
   const { createdCount, updatedCount, invitableVendorIds: vendorIds } = report
 
   function handleInvite() {

@@ -12,8 +12,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useUpdateEquipment } from "services/api/equipment"
 import { useShareEquipmentLabel } from "services/api/equipmentFiles"
-import { useEquipmentHistory } from "services/api/equipmentReports"
 import { useLocation } from "services/api/locations"
+import { useApiQuery } from "services/api/useApiQuery"
 import { formatShortMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import HistoryList from "../HistoryList/HistoryList"
@@ -29,7 +29,9 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
   const canManage = useCanManageLocation()
   const isOnline = useIsOnline()
   const location = useLocation(equipment.locationId).data
-  const history = useEquipmentHistory(equipment.id)
+  const history = useApiQuery("/equipment/{equipmentId}/history", {
+    params: { path: { equipmentId: equipment.id } },
+  })
   const updateEquipment = useUpdateEquipment(equipment.id)
   const shareLabel = useShareEquipmentLabel()
 

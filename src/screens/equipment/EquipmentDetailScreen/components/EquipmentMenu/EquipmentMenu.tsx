@@ -8,15 +8,20 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import Pencil from "lucide-react-native/icons/pencil"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { type Equipment, useRemoveEquipment } from "services/api/equipment"
+import type { Equipment } from "services/api/equipment"
+import { useApiWrite } from "services/api/useApiWrite"
 
 export default function EquipmentMenu({ equipment }: { equipment: Equipment }) {
   const { t } = useTranslation(["equipment", "common"])
   const navigation = useRootNavigation()
   const { id: equipmentId, locationId, label } = equipment
   const menu = useDisclosure()
-  const removal = useConfirmedMutation(useRemoveEquipment(equipmentId), () =>
-    navigation.goBack()
+  const removal = useConfirmedMutation(
+    useApiWrite("DELETE /equipment/{equipmentId}", {
+      params: { path: { equipmentId } },
+      showsErrorInline: true,
+    }),
+    () => navigation.goBack()
   )
 
   const editItem: MenuItem = {

@@ -1,17 +1,16 @@
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useTranslation } from "react-i18next"
-import {
-  type ServiceEntry,
-  useRemoveExternalService,
-} from "services/api/inspections"
+import type { ServiceEntry } from "services/api/inspections"
+import { useApiWrite } from "services/api/useApiWrite"
 import { formatDate } from "utils/dateFormat"
 
 type Props = SheetVisibilityProps & { entry: ServiceEntry }
 
 export default function RemoveEntrySheet({ entry, ...sheetProps }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
-  const removeService = useRemoveExternalService(entry.id, {
+  const removeService = useApiWrite("DELETE /external-services/{serviceId}", {
+    params: { path: { serviceId: entry.id } },
     showsErrorInline: true,
   })
 

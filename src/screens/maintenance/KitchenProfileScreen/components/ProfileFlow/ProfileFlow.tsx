@@ -6,10 +6,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useLocation } from "services/api/locations"
-import {
-  type KitchenAnswers,
-  useSaveKitchenProfile,
-} from "services/api/tailoring"
+import type { KitchenAnswers } from "services/api/tailoring"
+import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
 import { hasEveryAnswer, QUESTIONS } from "../../questions"
 import ProfileOptions from "../ProfileOptions/ProfileOptions"
@@ -23,7 +21,10 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
   const { t } = useTranslation("maintenance")
   const navigation = useRootNavigation()
   const location = useLocation(locationId).data
-  const saveProfile = useSaveKitchenProfile(locationId)
+  const saveProfile = useApiWrite(
+    "PUT /locations/{locationId}/kitchen-profile",
+    { params: { path: { locationId } } }
+  )
   const [changes, setChanges] = useState<Partial<KitchenAnswers>>({})
   const [step, setStep] = useState<{
     index: number

@@ -10,7 +10,7 @@ type Props = SheetVisibilityProps & { recommendation: Recommendation }
 
 export default function DiscardSheet({ recommendation, ...sheetProps }: Props) {
   const { t } = useTranslation("maintenance")
-  const discard = useReviewRecommendation(recommendation.id, "discard", {
+  const discard = useReviewRecommendation(recommendation.id, {
     showsErrorInline: true,
   })
   const action = recommendation.status === "draft" ? "discard" : "withdraw"
@@ -23,7 +23,10 @@ export default function DiscardSheet({ recommendation, ...sheetProps }: Props) {
       message={t(`review.${action}.message`, { title: recommendation.title })}
       confirmLabel={t(`review.${action}.label`)}
       onConfirm={() =>
-        discard.mutate(undefined, { onSuccess: sheetProps.onClose })
+        discard.mutate(
+          { decision: "discard" },
+          { onSuccess: sheetProps.onClose }
+        )
       }
       isLoading={discard.isPending}
       error={discard.error}

@@ -6,13 +6,15 @@ import FileCheck from "lucide-react-native/icons/file-check"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { describeInspections } from "screens/maintenance/inspectionFormat"
-import { useInspectionRecord } from "services/api/inspections"
+import { useApiQuery } from "services/api/useApiQuery"
 import styles from "./styles"
 
 export default function KitchenLinks({ locationId }: { locationId: string }) {
   const { t } = useTranslation("maintenance")
   const { navigate } = useRootNavigation()
-  const summary = useInspectionRecord(locationId).data?.summary
+  const summary = useApiQuery("/locations/{locationId}/inspection-record", {
+    params: { path: { locationId } },
+  }).data?.summary
   const inspections = summary && describeInspections([summary])
 
   return (

@@ -24,7 +24,7 @@ export default function ReviewCard({ recommendation, onDiscard }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
   const navigation = useRootNavigation()
   const { id: recommendationId, snoozeUntil, vendorName } = recommendation
-  const publish = useReviewRecommendation(recommendationId, "publish")
+  const publish = useReviewRecommendation(recommendationId)
   const isDraft = recommendation.status === "draft"
   const hasCost = recommendation.estCost !== null
 
@@ -32,13 +32,16 @@ export default function ReviewCard({ recommendation, onDiscard }: Props) {
     label: t("review.publish"),
     isLoading: publish.isPending,
     onPress: () =>
-      publish.mutate(undefined, {
-        onSuccess: () =>
-          showToast({
-            message: t("recommendationForm.new.saved"),
-            tone: "success",
-          }),
-      }),
+      publish.mutate(
+        { decision: "publish" },
+        {
+          onSuccess: () =>
+            showToast({
+              message: t("recommendationForm.new.saved"),
+              tone: "success",
+            }),
+        }
+      ),
   }
   const editButton: ButtonProps = {
     label: t("common:actions.edit"),

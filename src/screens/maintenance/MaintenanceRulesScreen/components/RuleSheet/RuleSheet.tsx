@@ -6,10 +6,8 @@ import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
 import { intervalSchema } from "screens/maintenance/intervalSchema"
-import {
-  type MaintenanceRule,
-  useSetRuleInterval,
-} from "services/api/tailoring"
+import type { MaintenanceRule } from "services/api/tailoring"
+import { useApiWrite } from "services/api/useApiWrite"
 import { z } from "zod/v3"
 
 const schema = z.object({ everyDays: intervalSchema })
@@ -18,7 +16,10 @@ type Props = SheetVisibilityProps & { rule: MaintenanceRule }
 
 export default function RuleSheet({ rule, ...sheetProps }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
-  const saveInterval = useSetRuleInterval(rule.key, { showsErrorInline: true })
+  const saveInterval = useApiWrite("PUT /maintenance-rules/{key}", {
+    params: { path: { key: rule.key } },
+    showsErrorInline: true,
+  })
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { everyDays: String(rule.everyDays) },

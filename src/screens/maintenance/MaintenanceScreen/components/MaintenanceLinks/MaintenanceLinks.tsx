@@ -10,10 +10,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { describeInspections } from "screens/maintenance/inspectionFormat"
-import {
-  type InspectionSummary,
-  useInspectionSummaries,
-} from "services/api/inspections"
+import type { InspectionSummary } from "services/api/inspections"
+import { useAllPagesQuery } from "services/api/pagination"
 import type { Tone } from "styles/theme"
 import LocationLinkRow from "../LocationLinkRow/LocationLinkRow"
 import styles from "./styles"
@@ -24,7 +22,7 @@ export default function MaintenanceLinks({ locationId, snoozedCount }: Props) {
   const { t } = useTranslation("maintenance")
   const { navigate } = useRootNavigation()
   const canManage = useCanManageLocation()
-  const summaries = useInspectionSummaries()
+  const summaries = useAllPagesQuery("/inspection-summaries")
 
   function describeProfiles(rows: readonly InspectionSummary[]): {
     text: string

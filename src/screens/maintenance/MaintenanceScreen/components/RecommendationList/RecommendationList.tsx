@@ -5,7 +5,7 @@ import { useSelectedLocation } from "hooks/useSelectedLocation"
 import { useTranslation } from "react-i18next"
 import RecommendationCard from "screens/maintenance/components/RecommendationCard/RecommendationCard"
 import RecommendationSkeleton from "screens/maintenance/components/RecommendationSkeleton/RecommendationSkeleton"
-import { useInspectionSummaries } from "services/api/inspections"
+import { useAllPagesQuery } from "services/api/pagination"
 import {
   type Recommendation,
   useRecommendations,
@@ -18,7 +18,7 @@ export default function RecommendationList() {
   const { t } = useTranslation("maintenance")
   const locationId = useSelectedLocation()?.id
   const recommendations = useRecommendations({ segment: "current", locationId })
-  const summaries = useInspectionSummaries()
+  const summaries = useAllPagesQuery("/inspection-summaries")
   const planSheet = useItemSheet<Recommendation>()
   const rows = recommendations.data ?? []
 

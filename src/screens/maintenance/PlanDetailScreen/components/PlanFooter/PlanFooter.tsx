@@ -4,14 +4,19 @@ import { useDisclosure } from "hooks/useDisclosure"
 import Pause from "lucide-react-native/icons/pause"
 import Play from "lucide-react-native/icons/play"
 import { useTranslation } from "react-i18next"
-import { type Plan, useUpdatePlan } from "services/api/plans"
+import type { Plan } from "services/api/plans"
+import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
 
 export default function PlanFooter({ plan }: { plan: Plan }) {
   const { t } = useTranslation("maintenance")
   const sheet = useDisclosure()
-  const pause = useUpdatePlan(plan.id, { showsErrorInline: true })
-  const resume = useUpdatePlan(plan.id)
+  const params = { path: { planId: plan.id } }
+  const pause = useApiWrite("PATCH /plans/{planId}", {
+    params,
+    showsErrorInline: true,
+  })
+  const resume = useApiWrite("PATCH /plans/{planId}", { params })
 
   function handleResume() {
     resume.mutate(

@@ -5,7 +5,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { describePaymentMethod } from "screens/payments/describePaymentMethod"
-import { type Receipt, useReceipts } from "services/api/payments"
+import { usePagedQuery } from "services/api/pagination"
+import type { Receipt } from "services/api/payments"
 import { formatDate } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { capitalizeFirstLetter, joinDetails } from "utils/text"
@@ -24,7 +25,7 @@ function formatPaymentDate(
 export default function ReceiptList({ onViewPayable }: Props) {
   const { t } = useTranslation("payments")
   const navigation = useRootNavigation()
-  const receipts = useReceipts()
+  const receipts = usePagedQuery("/receipts")
 
   function renderReceipt(receipt: Receipt, previousReceipt?: Receipt) {
     const month = formatPaymentDate(receipt, "longMonthYear")

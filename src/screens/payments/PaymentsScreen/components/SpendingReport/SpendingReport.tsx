@@ -7,14 +7,14 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
-import {
-  type BreakdownRow,
-  type MonthSpending,
-  type SpendingDimension,
-  type SpendingFilters,
-  useSpending,
-  useSpendingBreakdown,
+import { usePagedQuery } from "services/api/pagination"
+import type {
+  BreakdownRow,
+  MonthSpending,
+  SpendingDimension,
+  SpendingFilters,
 } from "services/api/spending"
+import { useApiQuery } from "services/api/useApiQuery"
 import { formatDate } from "utils/dateFormat"
 import { capitalizeFirstLetter } from "utils/text"
 import {
@@ -42,8 +42,12 @@ export default function SpendingReport({ filters }: Props) {
   const navigation = useRootNavigation()
   const [dimension, setDimension] = useState<SpendingDimension>("service")
   const dimensionSheet = useDisclosure()
-  const spendingQuery = useSpending(filters)
-  const breakdown = useSpendingBreakdown(filters, dimension)
+  const spendingQuery = useApiQuery("/reports/spending", {
+    params: { query: filters },
+  })
+  const breakdown = usePagedQuery("/reports/spending/breakdown", {
+    params: { query: { ...filters, dimension } },
+  })
   const spending = spendingQuery.data
 
   function handleRefresh() {

@@ -1,7 +1,7 @@
 import RadioCard from "components/RadioCard/RadioCard"
 import { useTranslation } from "react-i18next"
-import { useOverlappingVisits } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
+import { useApiQuery } from "services/api/useApiQuery"
 import { formatTimeRange, formatWindow } from "utils/dateFormat"
 import type { SlotChoice } from "../../slotChoices"
 
@@ -15,7 +15,17 @@ type Props = {
 export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
   const { t } = useTranslation("vendor")
   const timeZone = job.location.timezone
-  const { data: visits = [] } = useOverlappingVisits(job.id, choice)
+  const { data: visits = [] } = useApiQuery(
+    "/jobs/{jobId}/overlapping-visits",
+    {
+      params: {
+        path: { jobId: job.id },
+        query: { start: choice.start, end: choice.end },
+      },
+      staleTime: 0,
+      select: (page) => page.results,
+    }
+  )
   const [firstVisit] = visits
 
   return (

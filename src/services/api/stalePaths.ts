@@ -1,0 +1,153 @@
+import type { QueryPath, Schemas, WriteRoute } from "./types"
+
+/** A write, a socket event, or "resync" after socket events may have been missed. */
+export type Change = WriteRoute | Schemas["SocketEventType"] | "resync"
+
+const MAINTENANCE: QueryPath[] = [
+  "/home",
+  "/plans",
+  "/plans/{planId}",
+  "/recommendations",
+  "/recommendations/draft-counts",
+  "/inspection-summaries",
+  "/locations/{locationId}/inspection-record",
+]
+
+/** Excludes the job's own detail, which a write returns and an event identifies. */
+const JOBS: QueryPath[] = [
+  ...MAINTENANCE,
+  "/jobs",
+  "/jobs/counts",
+  "/visits",
+  "/equipment/warnings",
+  "/equipment/{equipmentId}/history",
+  "/jobs/{jobId}/equipment",
+  "/payable-invoices",
+  "/receipts",
+  "/reports/spending",
+  "/reports/spending/breakdown",
+]
+
+const EQUIPMENT: QueryPath[] = [
+  "/equipment",
+  "/equipment/warnings",
+  "/equipment/{equipmentId}",
+  "/equipment/{equipmentId}/history",
+  "/jobs/{jobId}/equipment",
+]
+
+const LOCATIONS: QueryPath[] = [
+  ...MAINTENANCE,
+  "/locations",
+  "/equipment",
+  "/organisations",
+  "/organisations/{orgId}",
+]
+
+const VENDORS: QueryPath[] = [
+  "/vendors",
+  "/vendors/{vendorId}",
+  "/rate-cards",
+  "/jobs/{jobId}/matches",
+]
+
+const TEAM: QueryPath[] = ["/members", "/me", "/vendors", "/vendors/{vendorId}"]
+
+const UNREAD: QueryPath[] = ["/notifications", "/me/unread-counts"]
+
+/** The queries that each change makes stale. A new route or event needs an entry. */
+export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
+  "POST /auth/invite": [],
+  "POST /auth/password-reset": [],
+  "POST /auth/refresh": [],
+  "POST /auth/reset-code": [],
+  "POST /auth/signin": [],
+  "POST /auth/signout": [],
+  "POST /auth/signup": [],
+
+  "PATCH /me": ["/members"],
+  "POST /me/deletion": [],
+  "PUT /me/device": [],
+  "POST /me/notification-settings": [],
+  "POST /me/password": [],
+  "POST /notifications/read": UNREAD,
+
+  "PATCH /organisation": ["/me"],
+  "POST /invites": TEAM,
+  "DELETE /invites/{inviteId}": TEAM,
+  "POST /invites/{inviteId}/resend": TEAM,
+  "PATCH /members/{memberId}": TEAM,
+  "DELETE /members/{memberId}": TEAM,
+  "POST /locations": LOCATIONS,
+  "PATCH /locations/{locationId}": LOCATIONS,
+
+  "POST /cards/setup": [],
+  "DELETE /cards/{cardId}": ["/cards"],
+
+  "POST /documents": [],
+  "POST /photos": [],
+
+  "POST /equipment": EQUIPMENT,
+  "POST /equipment/import": EQUIPMENT,
+  "PATCH /equipment/{equipmentId}": EQUIPMENT,
+  "DELETE /equipment/{equipmentId}": EQUIPMENT,
+  "POST /equipment/{equipmentId}/self-check-fixes": [
+    "/equipment/{equipmentId}/history",
+  ],
+
+  "POST /jobs": JOBS,
+  "PATCH /jobs/{jobId}": JOBS,
+  "POST /jobs/{jobId}/appointments": JOBS,
+  "POST /jobs/{jobId}/appointments/{appointmentId}/confirmation": JOBS,
+  "POST /jobs/{jobId}/appointments/{appointmentId}/missed": JOBS,
+  "POST /jobs/{jobId}/appointments/{appointmentId}/time": JOBS,
+  "POST /jobs/{jobId}/assignment": JOBS,
+  "POST /jobs/{jobId}/assignment/decision": JOBS,
+  "POST /jobs/{jobId}/assignment/removal": JOBS,
+  "POST /jobs/{jobId}/call-out": JOBS,
+  "POST /jobs/{jobId}/cancellation": JOBS,
+  "POST /jobs/{jobId}/completion/decision": JOBS,
+  "POST /jobs/{jobId}/completion/unrepaired": JOBS,
+  "POST /jobs/{jobId}/invoice": JOBS,
+  "POST /jobs/{jobId}/invoice/decision": JOBS,
+  "POST /jobs/{jobId}/payment": JOBS,
+  "POST /jobs/{jobId}/payment/record": JOBS,
+  "POST /jobs/{jobId}/payment/waiver": JOBS,
+  "POST /jobs/{jobId}/quote": JOBS,
+  "POST /jobs/{jobId}/quote/decision": JOBS,
+  "POST /jobs/{jobId}/rating": JOBS,
+  "POST /jobs/{jobId}/reschedule": JOBS,
+  "POST /jobs/{jobId}/urgency": JOBS,
+  "POST /jobs/{jobId}/visit/finish": JOBS,
+  "POST /jobs/{jobId}/visit/start": JOBS,
+  "POST /jobs/{jobId}/messages": [],
+  "POST /jobs/{jobId}/messages/read": UNREAD,
+
+  "POST /locations/{locationId}/external-services": MAINTENANCE,
+  "DELETE /external-services/{serviceId}": MAINTENANCE,
+  "PUT /locations/{locationId}/kitchen-profile": MAINTENANCE,
+  "PUT /maintenance-rules/{key}": [...MAINTENANCE, "/maintenance-rules"],
+  "POST /plans": MAINTENANCE,
+  "PATCH /plans/{planId}": MAINTENANCE,
+  "POST /recommendations": MAINTENANCE,
+  "PATCH /recommendations/{recommendationId}": MAINTENANCE,
+  "POST /recommendations/{recommendationId}/decision": MAINTENANCE,
+  "POST /recommendations/{recommendationId}/review": MAINTENANCE,
+
+  "POST /vendors": VENDORS,
+  "POST /vendors/import": VENDORS,
+  "POST /vendors/invites": ["/members"],
+  "PATCH /vendors/{vendorId}": VENDORS,
+  "POST /rate-cards": VENDORS,
+  "POST /rate-cards/bulk": VENDORS,
+  "PATCH /rate-cards/{rateCardId}": VENDORS,
+  "DELETE /rate-cards/{rateCardId}": VENDORS,
+
+  job_changed: JOBS,
+  maintenance_changed: MAINTENANCE,
+  message_created: JOBS,
+  notification_created: UNREAD,
+  unread_changed: UNREAD,
+  pong: [],
+  resync: [...JOBS, ...UNREAD, "/jobs/{jobId}", "/jobs/{jobId}/messages"],
+}

@@ -1,0 +1,78 @@
+import type { CacheRuntime, Runtime } from "services/runtime/runtime"
+import { readData } from "./client"
+import { invalidateAfter } from "./invalidation"
+import { getQueryKey } from "./queryKeys"
+import type {
+  QueryPath,
+  QueryRequest,
+  WriteRequest,
+  WriteResponse,
+  WriteRoute,
+} from "./types"
+
+export type WriteRuntime = CacheRuntime & Pick<Runtime, "publicApi">
+
+export type SendWrite<Route extends WriteRoute> = (
+  request: WriteRequest<Route>
+) => Promise<WriteResponse<Route>>
+
+export type InvalidationOptions = {
+  /** "settled" is for a write that a colleague may precede, "never" for a dry run. */
+  invalidatesOn?: "success" | "settled" | "never"
+}
+
+/** Writes that return the response of a query with the same path parameters. */
+const RESPONSE_PATH_BY_WRITE: Partial<Record<WriteRoute, QueryPath>> = {
+  "PATCH /equipment/{equipmentId}": "/equipment/{equipmentId}",
+  "PATCH /locations/{locationId}": "/locations/{locationId}",
+  "POST /locations/{locationId}/external-services":
+    "/locations/{locationId}/inspection-record",
+  "PUT /locations/{locationId}/kitchen-profile":
+    "/locations/{locationId}/kitchen-profile",
+  "POST /me/notification-settings": "/me/notification-settings",
+  "PATCH /organisation": "/organisation",
+  "PATCH /plans/{planId}": "/plans/{planId}",
+  "PATCH /vendors/{vendorId}": "/vendors/{vendorId}",
+}
+
+async function sendWrite<Route extends WriteRoute>(
+  { api, publicApi, queryClient }: WriteRuntime,
+  route: Route,
+  request: WriteRequest<Route>
+): Promise<WriteResponse<Route>> {
+  const [method, path] = route.split(" ")
+  const client = path?.startsWith("/auth/") ? publicApi : api
+  // The client's argument types only resolve for a literal method and path.
+  const response = await readData<WriteResponse<Route>>(
+    client.request(method as never, path as never, request as never)
+  )
+  const responsePath: QueryPath | undefined = RESPONSE_PATH_BY_WRITE[route]
+  if (responsePath) {
+    const params = request.params as QueryRequest<QueryPath>["params"]
+    queryClient.setQueryData<unknown>(
+      getQueryKey(responsePath, params),
+      response
+    )
+  }
+  return response
+}
+
+/**
+ * Calls `write` with the function that sends a request to `route`, and then
+ * invalidates what `route` makes stale: once, however many requests were sent.
+ */
+export async function runWrite<Route extends WriteRoute, Result>(
+  runtime: WriteRuntime,
+  route: Route,
+  write: (send: SendWrite<Route>) => Promise<Result>,
+  { invalidatesOn = "success" }: InvalidationOptions = {}
+): Promise<Result> {
+  try {
+    const result = await write((request) => sendWrite(runtime, route, request))
+    if (invalidatesOn !== "never") invalidateAfter(runtime, route)
+    return result
+  } catch (error) {
+    if (invalidatesOn === "settled") invalidateAfter(runtime, route)
+    throw error
+  }
+}
