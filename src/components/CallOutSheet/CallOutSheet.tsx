@@ -2,8 +2,9 @@ import AppText from "components/AppText/AppText"
 import QueryView from "components/QueryView/QueryView"
 import RadioCard from "components/RadioCard/RadioCard"
 import Sheet from "components/Sheet/Sheet"
+import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
-import { useState } from "react"
+import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
 import { useCallOutOptions, useSendCallOut } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
@@ -16,13 +17,11 @@ import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import { useAcceptJob } from "../../hooks/useAcceptJob"
 
-type Props = {
+type Props = SheetVisibilityProps & {
   jobId: string
   timeZone: string
   currency: string
   isAccepted: boolean
-  isOpen: boolean
-  onClose: () => void
 }
 
 function getRateKey(lines: Schemas["Line"][]) {
@@ -39,6 +38,7 @@ export default function CallOutSheet({
   isAccepted,
   isOpen,
   onClose,
+  onDismissed,
 }: Props) {
   const { t } = useTranslation("vendor")
   const device = useDevice()
@@ -48,7 +48,7 @@ export default function CallOutSheet({
     showsErrorInline: true,
     onAccepted: onClose,
   })
-  const [selectedIndex, setSelectedIndex] = useState(0)
+  const [selectedIndex, setSelectedIndex] = useRetainedState("selectedIndex", 0)
   const selectedOption = optionsQuery.data?.[selectedIndex]
 
   function handleSent() {
@@ -60,6 +60,7 @@ export default function CallOutSheet({
   function handleDismissed() {
     callOut.reset()
     acceptance.reset()
+    onDismissed?.()
   }
 
   return (

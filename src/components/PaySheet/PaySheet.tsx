@@ -68,6 +68,11 @@ export default function PaySheet({
     onDismissed?.()
   }
 
+  function handleCardFormDismissed() {
+    setIsAddingCard(false)
+    if (!isOpen) onDismissed?.()
+  }
+
   function getTitles() {
     if (!job?.vendor || isPaid) return { title: t("pay.defaultTitle") }
     return {
@@ -156,7 +161,7 @@ export default function PaySheet({
       <CardFormSheet
         isOpen={cardForm.isOpen}
         onClose={cardForm.close}
-        onDismissed={() => setIsAddingCard(false)}
+        onDismissed={handleCardFormDismissed}
         onSaved={payment.selectNewCard}
       />
     </>

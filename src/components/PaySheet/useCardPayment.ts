@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useRetainedState } from "hooks/useRetainedState"
 import { useCards } from "services/api/cards"
 import { usePayInvoice } from "services/api/payments"
 import { createUuid } from "utils/createUuid"
@@ -8,22 +8,36 @@ import { isDecline } from "./paymentErrors"
 export function useCardPayment(jobId: string) {
   const cards = useCards()
   const mutation = usePayInvoice(jobId, { showsErrorInline: true })
-  const [chosenCardId, setChosenCardId] = useState<string>()
-  const [idempotencyKey, setIdempotencyKey] = useState(createUuid)
+  const [chosenCardId, setChosenCardId] = useRetainedState<string | undefined>(
+    "chosenCardId",
+    undefined
+  )
+  // An attempt with an unknown outcome must outlive the sheet.
+  const [idempotencyKey, setIdempotencyKey] = useRetainedState(
+    "idempotencyKey",
+    createUuid
+  )
+  const [error, setError] = useRetainedState<Error | null>("error", null)
 
   const findCard = (cardId: string | undefined) =>
     cards.data?.find((card) => card.id === cardId)
   const selectedCard =
     findCard(chosenCardId) ?? cards.data?.find((card) => card.isDefault)
 
+  function handleError(paymentError: Error) {
+    setError(paymentError)
+    // Unless the card was declined, the retry must repeat the same request.
+    setIdempotencyKey(isDecline(paymentError) ? createUuid() : idempotencyKey)
+  }
+
   function payInvoice(invoiceId: string, cardId: string) {
+    setError(null)
     mutation.mutate(
       { invoiceId, cardId, idempotencyKey },
       {
         // The card that paid last becomes the default.
         onSuccess: () => cards.refetch(),
-        // After any other failure, the retry must repeat the same request.
-        onError: (error) => isDecline(error) && setIdempotencyKey(createUuid()),
+        onError: handleError,
       }
     )
   }
@@ -38,11 +52,11 @@ export function useCardPayment(jobId: string) {
     cards,
     selectedCard,
     attemptedCard: findCard(mutation.variables?.cardId),
-    error: mutation.error,
+    error,
     isPending: mutation.isPending,
     selectCard: setChosenCardId,
     selectNewCard,
     payInvoice,
-    clearError: mutation.reset,
+    clearError: () => setError(null),
   }
 }

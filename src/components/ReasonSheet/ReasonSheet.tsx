@@ -8,6 +8,7 @@ import ChipGroup from "components/ChipGroup/ChipGroup"
 import FormTextField from "components/FormTextField/FormTextField"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import { useRetainedState } from "hooks/useRetainedState"
 import { createTextSchema } from "utils/validation"
 
 type Props = SheetVisibilityProps & {
@@ -40,15 +41,17 @@ export default function ReasonSheet({
   ...sheetProps
 }: Props) {
   const { t } = useTranslation("common")
+  const [unsentText, setUnsentText] = useRetainedState("reason", "")
   const {
     control,
+    getValues,
     handleSubmit,
     reset,
     setValue,
     watch,
     formState: { isSubmitSuccessful },
   } = useForm({
-    defaultValues: { reason: "" },
+    defaultValues: { reason: unsentText },
     resolver: zodResolver(
       z.object({ reason: createTextSchema({ max: maxLength }) })
     ),
@@ -56,7 +59,8 @@ export default function ReasonSheet({
 
   function handleDismissed() {
     // Unsent text is kept, so an accidental swipe loses nothing.
-    if (isSubmitSuccessful && !sheetProps.error) reset()
+    if (isSubmitSuccessful && !sheetProps.error) reset({ reason: "" })
+    setUnsentText(getValues("reason"))
     onDismissed?.()
   }
 

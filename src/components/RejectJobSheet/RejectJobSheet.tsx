@@ -1,14 +1,13 @@
 import ReasonSheet from "components/ReasonSheet/ReasonSheet"
+import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useTranslation } from "react-i18next"
 import { useDecideAssignment } from "services/api/jobActions"
 import { showToast } from "services/toast/toast"
 
 const REASON_KEYS = ["fullyBooked", "tooFar", "notOurTrade", "noParts"] as const
 
-type Props = {
+type Props = SheetVisibilityProps & {
   jobId: string
-  isOpen: boolean
-  onClose: () => void
   onRejected?: () => void
 }
 
@@ -16,6 +15,7 @@ export default function RejectJobSheet({
   jobId,
   isOpen,
   onClose,
+  onDismissed,
   onRejected,
 }: Props) {
   const { t } = useTranslation("vendor")
@@ -27,11 +27,16 @@ export default function RejectJobSheet({
     onRejected?.()
   }
 
+  function handleDismissed() {
+    decision.reset()
+    onDismissed?.()
+  }
+
   return (
     <ReasonSheet
       isOpen={isOpen}
       onClose={onClose}
-      onDismissed={decision.reset}
+      onDismissed={handleDismissed}
       title={t("reject.title")}
       message={t("reject.message")}
       suggestions={REASON_KEYS.map((key) => t(`reject.reasons.${key}`))}

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react"
+import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
 import ActionButtons from "components/ActionButtons/ActionButtons"
 import Row from "components/Row/Row"
@@ -10,43 +10,35 @@ import type { Schemas } from "services/api/types"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import { formatMoney } from "utils/numberFormat"
 import { listAuditFindings } from "../../pricedDocumentWarnings"
-import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
-import type { JobSheets } from "../../hooks/useJobSheets"
+import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import type { ActionSheetProps } from "../../actions/types"
 import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 
 const MAX_NOTE_LENGTH = 1000
 
-type Props = { sheets: JobSheets; invoice: Schemas["Invoice"] }
+type Props = ActionSheetProps & { invoice: Schemas["Invoice"] }
 
 /** Shows what the audit found before an invoice is approved. */
-export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
+export default function ApproveInvoiceSheet({
+  job,
+  invoice,
+  visibility,
+  replaceSheet,
+}: Props) {
   const { t } = useTranslation("job")
-  const { id: jobId, currency, allowedActions } = sheets.job
+  const { id: jobId, currency, allowedActions } = job
   const { comparison, isFlagged } = invoice
-  const [note, setNote] = useState("")
+  const [note, setNote] = useRetainedState("note", "")
   // A pinned note explains a disabled Approve, but in large text it hides the audit.
   const isNotePinned = !useIsLargeText()
-  const isDisputeNextRef = useRef(false)
   const mutation = useDecideInvoice(jobId, INLINE_ERROR)
   const { sheetProps, submit } = bindSheetAction({
-    sheets,
-    name: "approve_invoice",
+    visibility,
     mutation,
     successMessage: t("approval.done"),
   })
   const total = formatMoney(invoice.total, currency)
-
-  function handleDispute() {
-    isDisputeNextRef.current = true
-    sheets.close()
-  }
-
-  function handleDismissed() {
-    mutation.reset()
-    if (isDisputeNextRef.current) sheets.open("dispute_invoice")
-    isDisputeNextRef.current = false
-  }
 
   const noteField = (
     <TextField
@@ -63,7 +55,6 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
   return (
     <Sheet
       {...sheetProps}
-      onDismissed={handleDismissed}
       title={t("approval.title")}
       isBusy={mutation.isPending}
       footer={
@@ -73,7 +64,10 @@ export default function ApproveInvoiceSheet({ sheets, invoice }: Props) {
             isOnlineOnly
             secondary={
               allowedActions.includes("dispute_invoice")
-                ? { label: t("actions.dispute"), onPress: handleDispute }
+                ? {
+                    label: t("actions.dispute"),
+                    onPress: () => replaceSheet("dispute_invoice"),
+                  }
                 : undefined
             }
             primary={{

@@ -1,3 +1,4 @@
+import ActionFooter from "components/ActionFooter/ActionFooter"
 import MenuSheet from "components/MenuSheet/MenuSheet"
 import RebookingNotice from "components/RebookingNotice/RebookingNotice"
 import Screen from "components/Screen/Screen"
@@ -8,21 +9,14 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
-import { useCurrentUser } from "services/session/useCurrentUser"
-import { useJobMenuItems } from "../../hooks/useJobMenuItems"
-import { useJobSheets } from "../../hooks/useJobSheets"
-import { useVendorActions } from "../../hooks/useVendorActions"
-import { useVendorMenuItems } from "../../hooks/useVendorMenuItems"
+import { useJobActions } from "../../actions/useJobActions"
 import type { JobTab } from "../../routes"
-import ActionSheets from "../ActionSheets/ActionSheets"
 import InvoiceTab from "../InvoiceTab/InvoiceTab"
-import JobFooter from "../JobFooter/JobFooter"
 import JobHeader from "../JobHeader/JobHeader"
 import JobOverview from "../JobOverview/JobOverview"
 import MessagesTab from "../MessagesTab/MessagesTab"
 import QuoteTab from "../QuoteTab/QuoteTab"
 import ScheduleTab from "../ScheduleTab/ScheduleTab"
-import VendorJobFooter from "../VendorJobFooter/VendorJobFooter"
 import styles from "./styles"
 
 type Props = {
@@ -39,14 +33,8 @@ export default function JobContent({
   onRefresh,
 }: Props) {
   const { t } = useTranslation("job")
-  const { role } = useCurrentUser()
   const unreadMessageCount = useUnreadMessageCount(job.id)
-  const sheets = useJobSheets(job)
   const menu = useDisclosure()
-  const vendorActions = useVendorActions(job)
-  const vendorMenuItems = useVendorMenuItems(job, vendorActions.controls)
-  const sharedMenuItems = useJobMenuItems(job, sheets)
-  const menuItems = [...vendorMenuItems, ...sharedMenuItems]
 
   const offeredSlots = job.appointments.filter(
     ({ stage }) => stage === "offered"
@@ -61,6 +49,12 @@ export default function JobContent({
       : undefined
   )
   const selectedSlot = offeredSlots.find(({ id }) => id === selectedSlotId)
+  const { footerButtons, menuItems, sheet, openSheet } = useJobActions({
+    job,
+    tab,
+    selectedSlot,
+    showTab: onTabChange,
+  })
 
   const header = (
     <JobHeader
@@ -84,22 +78,6 @@ export default function JobContent({
       onChange={onTabChange}
     />
   )
-  const footer =
-    role === "vendor" ? (
-      <VendorJobFooter
-        job={job}
-        controls={vendorActions.controls}
-        onRecordPayment={() => sheets.open("record_payment")}
-      />
-    ) : (
-      <JobFooter
-        job={job}
-        sheets={sheets}
-        tab={tab}
-        onTabChange={onTabChange}
-        selectedSlot={selectedSlot}
-      />
-    )
 
   return (
     <>
@@ -111,20 +89,20 @@ export default function JobContent({
       ) : (
         <Screen
           header={header}
-          footer={footer}
+          footer={footerButtons && <ActionFooter {...footerButtons} />}
           onRefresh={onRefresh}
           contentStyle={styles.content}
         >
-          <JobOverview job={job} sheets={sheets} />
+          <JobOverview job={job} onRate={() => openSheet("rate_vendor")} />
           {tabs}
           {tab === "quote" && <QuoteTab job={job} />}
           {tab === "schedule" && <RebookingNotice job={job} />}
           {tab === "schedule" && (
             <ScheduleTab
               job={job}
-              sheets={sheets}
               selectedSlotId={selectedSlot?.id}
               onSlotSelect={setSelectedSlotId}
+              onReschedule={() => openSheet("request_reschedule")}
             />
           )}
           {tab === "invoice" && <InvoiceTab job={job} />}
@@ -136,8 +114,7 @@ export default function JobContent({
         title={t("menu.title", { number: job.jobNumber })}
         items={menuItems}
       />
-      <ActionSheets sheets={sheets} />
-      {role === "vendor" && vendorActions.sheets}
+      {sheet}
     </>
   )
 }

@@ -7,7 +7,6 @@ import Repeat from "lucide-react-native/icons/repeat"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { formatDate } from "utils/dateFormat"
-import type { JobSheets } from "../../hooks/useJobSheets"
 import { useRepeatRequest } from "../../hooks/useRepeatRequest"
 import JobContacts from "../JobContacts/JobContacts"
 import JobEquipmentRow from "../JobEquipmentRow/JobEquipmentRow"
@@ -16,9 +15,9 @@ import RequestRow from "../RequestRow/RequestRow"
 import StatusCard from "../StatusCard/StatusCard"
 import Timeline from "../Timeline/Timeline"
 
-type Props = { job: JobDetail; sheets: JobSheets }
+type Props = { job: JobDetail; onRate: () => void }
 
-export default function JobOverview({ job, sheets }: Props) {
+export default function JobOverview({ job, onRate }: Props) {
   const { t } = useTranslation(["job", "jobStatus"])
   const repeatRequest = useRepeatRequest(job)
   const closingEvent = job.events.find(
@@ -58,9 +57,7 @@ export default function JobOverview({ job, sheets }: Props) {
         )}
         <JobContacts job={job} />
       </Column>
-      {isRatingDue && (
-        <RatingPrompt onPress={() => sheets.open("rate_vendor")} />
-      )}
+      {isRatingDue && <RatingPrompt onPress={onRate} />}
     </Column>
   )
 }

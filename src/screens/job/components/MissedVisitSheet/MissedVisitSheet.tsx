@@ -1,22 +1,24 @@
 import { useTranslation } from "react-i18next"
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import { useReportMissedVisit } from "services/api/jobActions"
-import type { Schemas } from "services/api/types"
 import { formatWindow } from "utils/dateFormat"
-import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
-import type { JobSheets } from "../../hooks/useJobSheets"
+import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import { findAppointment } from "../../actions/findAppointment"
+import type { ActionSheetProps } from "../../actions/types"
 
-type Props = { sheets: JobSheets; visit: Schemas["Appointment"] }
-
-export default function MissedVisitSheet({ sheets, visit }: Props) {
+export default function MissedVisitSheet({
+  job,
+  visibility,
+}: ActionSheetProps) {
   const { t } = useTranslation("job")
-  const mutation = useReportMissedVisit(sheets.job.id, INLINE_ERROR)
+  const mutation = useReportMissedVisit(job.id, INLINE_ERROR)
   const { sheetProps, submit } = bindSheetAction({
-    sheets,
-    name: "report_missed_visit",
+    visibility,
     mutation,
     successMessage: t("missedVisit.done"),
   })
+  const visit = findAppointment(job, "booked")
+  if (!visit) return null
 
   return (
     <ConfirmSheet
@@ -24,7 +26,7 @@ export default function MissedVisitSheet({ sheets, visit }: Props) {
       isOnlineOnly
       title={t("missedVisit.title")}
       message={t("missedVisit.message", {
-        time: formatWindow(visit, sheets.job.location.timezone),
+        time: formatWindow(visit, job.location.timezone),
       })}
       confirmLabel={t("missedVisit.confirm")}
       isLoading={mutation.isPending}

@@ -1,5 +1,5 @@
 import Star from "lucide-react-native/icons/star"
-import { useState } from "react"
+import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
 import Icon from "components/Icon/Icon"
 import Row from "components/Row/Row"
@@ -8,23 +8,20 @@ import TextField from "components/TextField/TextField"
 import Touchable from "components/Touchable/Touchable"
 import { useRateVendor } from "services/api/jobActions"
 import { colors } from "styles/theme"
-import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
-import type { JobSheets } from "../../hooks/useJobSheets"
+import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import type { ActionSheetProps } from "../../actions/types"
 import styles from "./styles"
 
 const STAR_COUNTS = [1, 2, 3, 4, 5]
 const MAX_NOTE_LENGTH = 1000
 
-type Props = { sheets: JobSheets }
-
-export default function RatingSheet({ sheets }: Props) {
+export default function RatingSheet({ job, visibility }: ActionSheetProps) {
   const { t } = useTranslation("job")
-  const [rating, setRating] = useState(0)
-  const [note, setNote] = useState("")
-  const mutation = useRateVendor(sheets.job.id, INLINE_ERROR)
+  const [rating, setRating] = useRetainedState("rating", 0)
+  const [note, setNote] = useRetainedState("note", "")
+  const mutation = useRateVendor(job.id, INLINE_ERROR)
   const { sheetProps, submit } = bindSheetAction({
-    sheets,
-    name: "rate_vendor",
+    visibility,
     mutation,
     successMessage: t("rating.done"),
   })
@@ -33,7 +30,7 @@ export default function RatingSheet({ sheets }: Props) {
     <Sheet
       {...sheetProps}
       title={t("rating.title")}
-      subtitle={sheets.job.vendor?.name}
+      subtitle={job.vendor?.name}
       isOnlineOnly
       primary={{
         label: t("rating.submit"),

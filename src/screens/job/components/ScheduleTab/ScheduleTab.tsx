@@ -6,7 +6,6 @@ import Notice from "components/Notice/Notice"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { formatTimeZone } from "utils/dateFormat"
-import type { JobSheets } from "../../hooks/useJobSheets"
 import { getProgressStep } from "../../jobProgress"
 import EmptyTab from "../EmptyTab/EmptyTab"
 import SlotCard from "../SlotCard/SlotCard"
@@ -14,9 +13,9 @@ import VisitCard from "../VisitCard/VisitCard"
 
 type Props = {
   job: JobDetail
-  sheets: JobSheets
   selectedSlotId: string | undefined
   onSlotSelect: (appointmentId: string) => void
+  onReschedule: () => void
 }
 
 function compareStarts(
@@ -28,9 +27,9 @@ function compareStarts(
 
 export default function ScheduleTab({
   job,
-  sheets,
   selectedSlotId,
   onSlotSelect,
+  onReschedule,
 }: Props) {
   const { t } = useTranslation("job")
   const { location, allowedActions } = job
@@ -67,7 +66,7 @@ export default function ScheduleTab({
           onReschedule={
             visit.stage === "booked" &&
             allowedActions.includes("request_reschedule")
-              ? () => sheets.open("request_reschedule")
+              ? onReschedule
               : undefined
           }
         />

@@ -6,33 +6,23 @@ import { useTranslation } from "react-i18next"
 import { useChangeUrgency } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { URGENCIES } from "utils/jobStatus"
-import { bindSheetAction, INLINE_ERROR } from "../../bindSheetAction"
-import type { JobSheets } from "../../hooks/useJobSheets"
+import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import type { ActionSheetProps } from "../../actions/types"
 
-type Props = { sheets: JobSheets }
-
-export default function UrgencySheet({ sheets }: Props) {
+export default function UrgencySheet({ job, visibility }: ActionSheetProps) {
   const { t } = useTranslation(["job", "jobStatus", "common"])
-  const { job } = sheets
   const [selectedUrgency, setSelectedUrgency] = useState<JobDetail["urgency"]>()
   const urgency = selectedUrgency ?? job.urgency
   const mutation = useChangeUrgency(job.id, INLINE_ERROR)
   const { sheetProps, submit } = bindSheetAction({
-    sheets,
-    name: "change_urgency",
+    visibility,
     mutation,
     successMessage: t("urgency.done"),
   })
 
-  function handleDismissed() {
-    mutation.reset()
-    setSelectedUrgency(undefined)
-  }
-
   return (
     <Sheet
       {...sheetProps}
-      onDismissed={handleDismissed}
       title={t("urgency.title")}
       isOnlineOnly
       primary={{

@@ -3,7 +3,6 @@ import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { ApiError, showErrorToast } from "services/api/errors"
 import type { JobDetail } from "services/api/jobs"
 import { showToast } from "services/toast/toast"
-import type { JobSheetName, JobSheets } from "./hooks/useJobSheets"
 
 const CONFLICT_STATUS = 409
 
@@ -12,8 +11,7 @@ export const INLINE_ERROR = { showsErrorInline: true }
 export type SheetMutation<Body> = UseMutationResult<JobDetail, Error, Body>
 
 type Options<Body> = {
-  sheets: JobSheets
-  name: JobSheetName
+  visibility: SheetVisibilityProps
   mutation: SheetMutation<Body>
   successMessage: string
 }
@@ -23,33 +21,27 @@ type SheetAction<Body> = {
   submit: (body: Body) => void
 }
 
-/** Connects the sheet called `name` to the mutation that it sends. */
+/** Closes a sheet when `mutation` succeeds or conflicts, and shows other errors in it. */
 export function bindSheetAction<Body>({
-  sheets,
-  name,
+  visibility,
   mutation,
   successMessage,
 }: Options<Body>): SheetAction<Body> {
   function handleSuccess() {
-    sheets.close()
+    visibility.onClose()
     showToast({ message: successMessage, tone: "success" })
   }
 
   function handleError(error: Error) {
     // The job has changed, so a retry would fail too. Closing reveals its new state.
     if (error instanceof ApiError && error.status === CONFLICT_STATUS) {
-      sheets.close()
+      visibility.onClose()
       showErrorToast(error)
     }
   }
 
   return {
-    sheetProps: {
-      isOpen: sheets.openName === name,
-      onClose: sheets.close,
-      onDismissed: mutation.reset,
-      error: mutation.error,
-    },
+    sheetProps: { ...visibility, error: mutation.error },
     submit: (body) =>
       mutation.mutate(body, { onSuccess: handleSuccess, onError: handleError }),
   }

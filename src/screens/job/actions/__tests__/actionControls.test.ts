@@ -1,0 +1,130 @@
+import i18n from "locales/i18n"
+import {
+  getFooterButtons,
+  listControls,
+  listMenuItems,
+} from "../actionControls"
+import type { ActionContext } from "../types"
+
+const IDLE = { isPending: false }
+const APPROVED = { quotes: [{ status: "approved" }] }
+const PENDING = { quotes: [{ status: "pending", total: "500.00" }] }
+
+function buildContext(allowedActions, jobFields = {}, fields = {}) {
+  return {
+    job: {
+      allowedActions,
+      currency: "USD",
+      quotes: [],
+      invoices: [],
+      appointments: [],
+      ...jobFields,
+    },
+    tab: "quote",
+    t: i18n.getFixedT("en", "job"),
+    mutations: {
+      acceptAssignment: IDLE,
+      confirmSlot: IDLE,
+      decideCompletion: IDLE,
+      decideQuote: IDLE,
+      startVisit: IDLE,
+    },
+    ...fields,
+  } as unknown as ActionContext
+}
+
+function listFooterLabels(context) {
+  const buttons = getFooterButtons(listControls(context), context.tab)
+  return [buttons?.primary?.label, buttons?.secondary?.label].filter(Boolean)
+}
+
+describe("a vendor's footer", () => {
+  test("leads with the call-out on an accepted emergency", () => {
+    const context = buildContext(
+      ["submit_quote", "propose_slots", "send_call_out"],
+      {
+        acceptedAt: "2026-01-05T12:00:00Z",
+      }
+    )
+
+    expect(listFooterLabels(context)).toEqual(["Send call-out", "Write quote"])
+  })
+
+  test("offers slots while a quote is pending", () => {
+    const context = buildContext(["submit_quote", "propose_slots"], PENDING)
+
+    expect(listFooterLabels(context)).toEqual(["Offer times"])
+  })
+
+  test("is empty while the restaurant selects a slot", () => {
+    const context = buildContext(["submit_quote", "propose_slots"], {
+      ...APPROVED,
+      appointments: [{ stage: "offered" }],
+    })
+
+    expect(listFooterLabels(context)).toEqual([])
+  })
+
+  test("is empty while the restaurant checks the work", () => {
+    const context = buildContext(["submit_quote", "propose_slots"], {
+      ...APPROVED,
+      nextStep: "confirm_completion",
+    })
+
+    expect(listFooterLabels(context)).toEqual([])
+  })
+
+  test("offers a booked or an immediate return for unfinished work", () => {
+    const context = buildContext(["propose_slots", "start_visit"], {
+      ...APPROVED,
+      appointments: [{ stage: "finished" }],
+    })
+
+    expect(listFooterLabels(context)).toEqual(["Offer times", "Back on site"])
+  })
+})
+
+describe("a restaurant's footer", () => {
+  test("shows the only decision on every tab", () => {
+    const context = buildContext(["cancel_job", "approve_quote"], PENDING, {
+      tab: "invoice",
+    })
+
+    expect(listFooterLabels(context)).toEqual(["Approve $500.00"])
+  })
+
+  test("shows the open tab's decision out of several", () => {
+    const context = buildContext(["approve_quote", "confirm_slot"], PENDING, {
+      tab: "schedule",
+    })
+
+    expect(listFooterLabels(context)).toEqual(["Confirm visit"])
+  })
+
+  test("gives a selected slot priority over confirming the work", () => {
+    const context = buildContext(
+      ["confirm_completion", "confirm_slot"],
+      {},
+      {
+        tab: "schedule",
+        selectedSlot: { id: "slot" },
+      }
+    )
+
+    expect(listFooterLabels(context)).toEqual(["Confirm visit"])
+  })
+})
+
+test("the menu omits the call-out until the emergency is accepted", () => {
+  const context = buildContext(["accept_assignment", "send_call_out"], {
+    acceptedAt: null,
+  })
+
+  expect(listMenuItems(listControls(context))).toMatchObject([
+    { label: "Accept job" },
+  ])
+})
+
+test("an action from a newer server has no control", () => {
+  expect(listControls(buildContext(["unknown_action"]))).toEqual([])
+})

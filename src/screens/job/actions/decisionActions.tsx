@@ -1,0 +1,160 @@
+import PaySheet from "components/PaySheet/PaySheet"
+import {
+  useDecideCompletion,
+  useDecideInvoice,
+  useDecideQuote,
+} from "services/api/jobActions"
+import { formatMoney } from "utils/numberFormat"
+import ApproveInvoiceSheet from "../components/ApproveInvoiceSheet/ApproveInvoiceSheet"
+import { listAuditFindings } from "../pricedDocumentWarnings"
+import { announceSuccess } from "./announceSuccess"
+import { createReasonSheet } from "./createReasonSheet"
+import type { ActionGroup } from "./types"
+
+/** The restaurant's decisions on a vendor's quote, slots, work and invoice. */
+export const DECISION_ACTIONS = {
+  approve_quote: {
+    getControls({ job, t, mutations: { decideQuote } }) {
+      const [quote] = job.quotes
+      if (!quote) return []
+      const amount = formatMoney(quote.total, job.currency)
+      return [
+        {
+          label: t("actions.approve", { amount }),
+          footer: { tab: "quote", secondaryAction: "decline_quote" },
+          isLoading: decideQuote.isPending,
+          onPress: () =>
+            decideQuote.mutate(
+              { quoteId: quote.id, decision: "approve" },
+              announceSuccess(t("quote.approved"))
+            ),
+        },
+      ]
+    },
+  },
+  decline_quote: {
+    Sheet: createReasonSheet({
+      textKey: "reasons.decline_quote",
+      useMutation: useDecideQuote,
+      buildBody: (reason, { quotes: [quote] }) =>
+        quote && { quoteId: quote.id, decision: "decline" as const, reason },
+    }),
+    getControls: ({ t }) => [{ label: t("actions.decline") }],
+  },
+  confirm_completion: {
+    Sheet: createReasonSheet({
+      textKey: "reasons.confirm_completion",
+      useMutation: useDecideCompletion,
+      buildBody: (reason) => ({ decision: "confirm" as const, reason }),
+    }),
+    getControls: ({ role, t, mutations: { decideCompletion }, openSheet }) => [
+      {
+        label: t("actions.confirmWork"),
+        footer: { tab: "schedule", secondaryAction: "reject_completion" },
+        isLoading: decideCompletion.isPending,
+        onPress() {
+          // A coordinator confirms for the restaurant, which requires a reason.
+          if (role === "coordinator") return openSheet("confirm_completion")
+          decideCompletion.mutate(
+            { decision: "confirm" },
+            announceSuccess(t("reasons.confirm_completion.done"))
+          )
+        },
+      },
+    ],
+  },
+  reject_completion: {
+    Sheet: createReasonSheet({
+      textKey: "reasons.reject_completion",
+      useMutation: useDecideCompletion,
+      buildBody: (reason) => ({ decision: "reject" as const, reason }),
+    }),
+    getControls: ({ t }) => [{ label: t("actions.notFixed") }],
+  },
+  confirm_slot: {
+    getControls({ job, tab, selectedSlot, t, mutations, showTab }) {
+      if (tab !== "schedule") {
+        return [
+          {
+            label: t("actions.seeTimes"),
+            footer: {},
+            isEnabledOffline: true,
+            onPress: () => showTab("schedule"),
+          },
+        ]
+      }
+      return [
+        {
+          label: t("actions.confirmVisit"),
+          footer: {
+            tab: "schedule",
+            isSubjectSelected: selectedSlot !== undefined,
+            // "None work" would also cancel a visit that is already booked.
+            secondaryAction: job.visitStart ? undefined : "request_reschedule",
+            secondaryLabel: t("actions.noneWork"),
+          },
+          isDisabled: !selectedSlot,
+          isLoading: mutations.confirmSlot.isPending,
+          onPress: () =>
+            selectedSlot &&
+            mutations.confirmSlot.mutate(
+              { appointmentId: selectedSlot.id },
+              announceSuccess(t("schedule.confirmed"))
+            ),
+        },
+      ]
+    },
+  },
+  approve_invoice: {
+    Sheet: ({ job, ...props }) =>
+      job.invoices[0] && (
+        <ApproveInvoiceSheet {...props} job={job} invoice={job.invoices[0]} />
+      ),
+    getControls({ job, t, mutations: { decideInvoice }, openSheet }) {
+      const [invoice] = job.invoices
+      if (!invoice) return []
+      const amount = formatMoney(invoice.total, job.currency)
+      return [
+        {
+          label: t("actions.approve", { amount }),
+          footer: { tab: "invoice", secondaryAction: "dispute_invoice" },
+          variant: invoice.status === "disputed" ? "secondary" : "primary",
+          isLoading: decideInvoice.isPending,
+          onPress() {
+            const findings = listAuditFindings(invoice.audit, job.currency)
+            if (invoice.isFlagged || findings.length > 0)
+              return openSheet("approve_invoice")
+            decideInvoice.mutate(
+              { invoiceId: invoice.id, decision: "approve" },
+              announceSuccess(t("approval.done"))
+            )
+          },
+        },
+      ]
+    },
+  },
+  dispute_invoice: {
+    Sheet: createReasonSheet({
+      textKey: "reasons.dispute_invoice",
+      useMutation: useDecideInvoice,
+      buildBody: (note, { invoices: [invoice] }) =>
+        invoice && {
+          invoiceId: invoice.id,
+          decision: "dispute" as const,
+          note,
+        },
+    }),
+    getControls: ({ t }) => [{ label: t("actions.dispute") }],
+  },
+  pay_invoice: {
+    Sheet: ({ job, visibility }) => <PaySheet {...visibility} jobId={job.id} />,
+    getControls: ({ job, t }) => [
+      {
+        label: t("actions.pay", {
+          amount: formatMoney(job.amount ?? 0, job.currency),
+        }),
+        footer: { tab: "invoice" },
+      },
+    ],
+  },
+} satisfies ActionGroup

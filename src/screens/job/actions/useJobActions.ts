@@ -1,0 +1,60 @@
+import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
+import type { MenuItem } from "components/MenuSheet/MenuSheet"
+import RotateCw from "lucide-react-native/icons/rotate-cw"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { usePlanLink } from "../hooks/usePlanLink"
+import { useRepeatRequest } from "../hooks/useRepeatRequest"
+import { useSupportCall } from "../hooks/useSupportCall"
+import { getFooterButtons, listControls, listMenuItems } from "./actionControls"
+import type { ActionContext } from "./types"
+import { useActionSheet } from "./useActionSheet"
+import { useDirectMutations } from "./useDirectMutations"
+
+type ScreenState = Pick<
+  ActionContext,
+  "job" | "tab" | "selectedSlot" | "showTab"
+>
+
+type JobActions = {
+  footerButtons: ActionButtonsProps | undefined
+  menuItems: MenuItem[]
+  sheet: ReactNode
+  openSheet: ActionContext["openSheet"]
+}
+
+/** Derives the footer, menu and open sheet from the job's actions and its links. */
+export function useJobActions(screenState: ScreenState): JobActions {
+  const { job, tab } = screenState
+  const { t } = useTranslation(["job", "vendor", "coordinator"])
+  const navigation = useRootNavigation()
+  const { role } = useCurrentUser()
+  const mutations = useDirectMutations(job.id)
+  const { sheet, openSheet } = useActionSheet(job)
+  const repeatRequest = useRepeatRequest(job)
+  const planLink = usePlanLink(job)
+  const supportCall = useSupportCall(job)
+
+  const controls = listControls({
+    ...screenState,
+    role,
+    t,
+    navigation,
+    mutations,
+    openSheet,
+  })
+  const menuItems = [
+    repeatRequest && { ...repeatRequest, icon: RotateCw },
+    planLink,
+    ...listMenuItems(controls),
+    supportCall,
+  ].filter((item) => item !== undefined)
+  const footerButtons =
+    repeatRequest && job.nextStep === "none"
+      ? { secondary: repeatRequest }
+      : getFooterButtons(controls, tab)
+
+  return { footerButtons, menuItems, sheet, openSheet }
+}
