@@ -1,11 +1,9 @@
-from collections.abc import Callable
-
 from django.http import HttpRequest, HttpResponseBase
 
+from config.middleware.types import Handler
 
-def disable_caching(
-    get_response: Callable[[HttpRequest], HttpResponseBase],
-) -> Callable[[HttpRequest], HttpResponseBase]:
+
+def disable_caching(get_response: Handler) -> Handler:
     """Wrap `get_response` to disable HTTP caching, which would outlive a sign-out."""
 
     def handle_request(request: HttpRequest) -> HttpResponseBase:
