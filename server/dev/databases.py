@@ -10,7 +10,7 @@ def connect_to_server() -> psycopg.Connection:
     """Connect to the `postgres` database, since the project's may not exist yet."""
     parameters = {**connection.get_connection_params(), "dbname": "postgres"}
     try:
-        return psycopg.connect(**parameters, autocommit=True, connect_timeout=5)
+        return psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0]
         raise CommandError(

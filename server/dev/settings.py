@@ -3,16 +3,22 @@
 from pathlib import Path
 
 from config.settings.base import *
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE, SERVER_DIRECTORY, env
+from config.settings.base import (
+    INSTALLED_APPS,
+    MIDDLEWARE,
+    POSTGRESQL_OPTIONS,
+    SERVER_DIRECTORY,
+    env,
+)
 
 env.read_env(SERVER_DIRECTORY.parent / ".env")
 
 SECRET_KEY = "development-only-key-that-signs-nothing-of-value"
 ALLOWED_HOSTS = ["*"]
 
-DATABASES = {
-    "default": env.db("DATABASE_URL", default="postgres://127.0.0.1:5432/pilotlight")
-}
+database = env.db("DATABASE_URL", default="postgres://127.0.0.1:5432/pilotlight")
+database["OPTIONS"] = POSTGRESQL_OPTIONS | database.get("OPTIONS", {})
+DATABASES = {"default": database}
 
 # Uploads and the fake providers' state.
 DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=SERVER_DIRECTORY / ".data"))

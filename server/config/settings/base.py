@@ -68,6 +68,18 @@ TEMPLATES = [
     {"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}
 ]
 
+# Query parameters of DATABASE_URL override these.
+POSTGRESQL_OPTIONS = {
+    "connect_timeout": 3,
+    # TCP keepalives detect a server that stopped without closing the connection.
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 10_000,
+    # Keeping Django's join order makes planning a list 3 times as fast. The page cost
+    # is that of an SSD, and no query runs long enough to benefit from JIT.
+    "options": "-c join_collapse_limit=1 -c random_page_cost=1.1 -c jit=off",
+}
+
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 AUTH_USER_MODEL = "accounts.User"

@@ -15,6 +15,7 @@ from config.settings.base import (
     DEFAULT_FROM_EMAIL,
     MAX_CONCURRENT_REQUESTS,
     MIDDLEWARE,
+    POSTGRESQL_OPTIONS,
     SERVER_DIRECTORY,
     env,
 )
@@ -45,17 +46,7 @@ SECURE_HSTS_PRELOAD = True
 # PostgreSQL
 
 database = env.db("DATABASE_URL")
-database["OPTIONS"] = {
-    "connect_timeout": 3,
-    # TCP keepalives detect a server that stopped without closing the connection.
-    "keepalives_idle": 5,
-    "keepalives_interval": 2,
-    "tcp_user_timeout": 10_000,
-    # Keeping Django's join order makes planning a list 3 times as fast. The page cost
-    # is that of an SSD, and no query runs long enough to benefit from JIT.
-    "options": "-c join_collapse_limit=1 -c random_page_cost=1.1 -c jit=off",
-    **database.get("OPTIONS", {}),
-}
+database["OPTIONS"] = POSTGRESQL_OPTIONS | database.get("OPTIONS", {})
 # Only config/asgi.py sets this. A pool's threads would not survive Celery's fork.
 if env.bool("IS_ASGI_PROCESS", default=False):
     database["ENGINE"] = "config.pooled_postgresql"

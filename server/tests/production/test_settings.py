@@ -12,6 +12,9 @@ from tests.production.deployment import GUIDE_PATH
 pytestmark = pytest.mark.django_db
 
 PRINT_POOL = "from django.db import connection; print(connection.pool is not None)"
+PRINT_OPTIONS = (
+    "from django.db import connection; print(connection.settings_dict['OPTIONS'])"
+)
 
 
 @pytest.fixture
@@ -58,6 +61,12 @@ def test_only_the_asgi_process_has_a_pool(run_python, module, has_pool):
     result = run_python("-c", f"import {module}; {PRINT_POOL}")
 
     assert result.stdout == f"{has_pool}\n"
+
+
+def test_postgresql_options_equal_those_of_development(run_python):
+    result = run_python("-c", f"import config.celery; {PRINT_OPTIONS}")
+
+    assert result.stdout == f"{settings.DATABASES['default']['OPTIONS']}\n"
 
 
 def test_guide_describes_every_variable():
