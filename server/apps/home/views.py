@@ -4,11 +4,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_query
-from apps.common.serialisation import build_converter
 from apps.home.selectors import get_home
 from apps.home.serializers import HomeQuerySerializer, HomeSerializer
-
-serialise_home = build_converter(HomeSerializer())
 
 
 class HomeView(APIView):
@@ -19,4 +16,5 @@ class HomeView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, HomeQuerySerializer)
-        return Response(serialise_home(get_home(user=get_user(request), **query)))
+        home = get_home(user=get_user(request), **query)
+        return Response(HomeSerializer(home).data)

@@ -1,10 +1,8 @@
-from functools import cached_property
 from typing import Any
 
 from rest_framework import serializers
 
 from apps.common.fields import EnumField
-from apps.common.serialisation import Converter, build_fields_converter
 from apps.notifications.content import NotificationContent
 from apps.notifications.enums import (
     JobTab,
@@ -35,11 +33,7 @@ class NotificationSerializer(serializers.Serializer):
             "subtitle": content.format_subtitle(self.context["request"].user.role),
             "tab": content.tab,
         }
-        return self._convert_fields({**instance, **wording})
-
-    @cached_property
-    def _convert_fields(self) -> Converter:
-        return build_fields_converter(self)
+        return super().to_representation({**instance, **wording})
 
 
 class NotificationReadInputSerializer(serializers.Serializer):

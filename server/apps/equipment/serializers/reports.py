@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from apps.common.fields import MoneyField
@@ -46,6 +48,10 @@ class ReplacementAdviceSerializer(serializers.Serializer):
 
 class EquipmentJobSerializer(JobSummarySerializer):
     work_note = serializers.CharField(allow_null=True)
+
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        summary = super().to_representation(instance)
+        return {**summary, "work_note": instance["work_note"]}
 
 
 class EquipmentHistorySerializer(serializers.Serializer):

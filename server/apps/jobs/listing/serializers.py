@@ -1,12 +1,10 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, DateTimeInputField, EnumField, MoneyField
 from apps.jobs.enums import (
-    PARTY_BY_NEXT_STEP,
     JobParty,
     JobStatus,
     NextStep,
@@ -14,6 +12,7 @@ from apps.jobs.enums import (
     Urgency,
 )
 from apps.jobs.listing.enums import JobOrdering, JobSegment
+from apps.jobs.listing.rows import serialize_job_summary
 from apps.jobs.serializers.appointments import PeriodSerializer
 
 
@@ -48,12 +47,13 @@ class JobQuerySerializer(serializers.Serializer):
     has_equipment = serializers.BooleanField(required=False, allow_null=True)
 
 
+# The fields only declare the schema. `serialize_job_summary` builds the values.
 class JobSummarySerializer(serializers.Serializer):
     id = serializers.UUIDField()
     job_number = serializers.IntegerField()
     status = EnumField(JobStatus)
     next_step = EnumField(NextStep)
-    waits_for = serializers.SerializerMethodField()
+    waits_for = EnumField(JobParty, read_only=True)
     urgency = EnumField(Urgency)
     description = serializers.CharField()
     org_id = serializers.UUIDField()
@@ -89,9 +89,8 @@ class JobSummarySerializer(serializers.Serializer):
     created_at = serializers.DateTimeField()
     updated_at = serializers.DateTimeField()
 
-    @extend_schema_field(EnumField(JobParty))
-    def get_waits_for(self, row: dict[str, Any]) -> str:
-        return PARTY_BY_NEXT_STEP[row["next_step"]]
+    def to_representation(self, instance: dict[str, Any]) -> dict[str, Any]:
+        return serialize_job_summary(instance)
 
 
 class JobPageSerializer(serializers.Serializer):

@@ -1,0 +1,57 @@
+from decimal import Decimal
+from typing import Any
+
+from apps.jobs.enums import PARTY_BY_NEXT_STEP
+
+
+def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
+    """Convert a `row` of `get_job_summaries` to the fields of JobSummarySerializer.
+
+    DRF's field-by-field conversion would take longer than the rest of a list request.
+    IDs, dates and times stay objects, which the renderer formats.
+    """
+    return {
+        "id": row["id"],
+        "job_number": row["job_number"],
+        "status": row["status"],
+        "next_step": row["next_step"],
+        "waits_for": PARTY_BY_NEXT_STEP[row["next_step"]],
+        "urgency": row["urgency"],
+        "description": row["description"],
+        "org_id": row["org_id"],
+        "organisation_name": row["organisation_name"],
+        "currency": row["currency"],
+        "location_id": row["location_id"],
+        "location_name": row["location_name"],
+        "postcode": row["postcode"],
+        "timezone": row["timezone"],
+        "category_id": row["category_id"],
+        "category_name": row["category_name"],
+        "equipment_id": row["equipment_id"],
+        "equipment_label": row["equipment_label"],
+        "vendor_id": row["vendor_id"],
+        "vendor_name": row["vendor_name"],
+        "hourly_rate": _format_money(row["hourly_rate"]),
+        "trip_fee": _format_money(row["trip_fee"]),
+        "plan_id": row["plan_id"],
+        "due_date": row["due_date"],
+        "photo_count": row["photo_count"],
+        "preferred_windows": row["preferred_windows"],
+        "acceptance_deadline": row["acceptance_deadline"],
+        "waiting_since": row["waiting_since"],
+        "stalls_at": row["stalls_at"],
+        "return_reason": row["return_reason"],
+        "return_note": row["queue_note"],
+        "visit_start": row["visit_start"],
+        "visit_end": row["visit_end"],
+        "amount": _format_money(row["amount"]),
+        "is_no_charge": row["is_no_charge"],
+        "is_unrepaired": row["is_unrepaired"],
+        "unread_message_count": row["unread_message_count"],
+        "created_at": row["created_at"],
+        "updated_at": row["updated_at"],
+    }
+
+
+def _format_money(amount: Decimal | None) -> str | None:
+    return None if amount is None else f"{amount:.2f}"
