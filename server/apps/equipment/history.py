@@ -37,7 +37,7 @@ def get_equipment_history(*, user: User, equipment_id: UUID) -> EquipmentHistory
         equipment_list.select_related("category", "location__organisation"),
         equipment_id,
     )
-    totals = equipment.jobs.aggregate(
+    totals = equipment.jobs.restrict(user).aggregate(
         job_count=Count("pk"),
         repair_count=Count("pk", filter=IS_COMPLETED_REPAIR),
         total_spent=Sum("amount", filter=Q(spent_on__isnull=False), default=ZERO),

@@ -11,6 +11,7 @@ from django.db.models import F, OuterRef, Q, QuerySet, Subquery
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.access import Ownership
 from apps.common.queries import get_by_id
 from apps.common.roles import Role
 from apps.equipment.callbacks import (
@@ -103,10 +104,12 @@ def get_job_warnings(
         requested_on=timezone.localdate(job.created_at, equipment.location.zone),
     )
     repair = _select_job_rows(get_callback_repairs(job)).first()
+    if repair and not user.access_scope.includes(
+        Ownership(job.organisation_id, job.location_id, repair["vendor_id"])
+    ):
+        repair = None
     if user.role == Role.VENDOR:
-        is_own_repair = repair and repair["vendor_id"] == user.vendor_id
-        own_repair = repair if is_own_repair else None
-        return EquipmentWarnings(equipment.id, None, warranty_ends_on, own_repair)
+        return EquipmentWarnings(equipment.id, None, warranty_ends_on, repair)
     other_jobs = _get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
     other_job = _select_job_rows(other_jobs).first()
     return EquipmentWarnings(equipment.id, other_job, warranty_ends_on, repair)

@@ -15,21 +15,6 @@ IS_SERVICE_DONE = Q(completed_at__isnull=False, is_unrepaired=False)
 IS_COMPLETED_REPAIR = IS_SERVICE_DONE & Q(category__is_repair=True, due_date=None)
 
 
-def get_visible_jobs(*, user: User) -> QuerySet[Job]:
-    return Job.objects.filter(build_visibility_filter(user))
-
-
-def build_visibility_filter(user: User) -> Q:
-    """Match the jobs, or the appointments, that `user` may see."""
-    if user.role == Role.COORDINATOR:
-        return Q()
-    if user.role == Role.VENDOR and user.vendor_id:
-        return Q(vendor_id=user.vendor_id)
-    if user.organisation_id:
-        return Q(organisation_id=user.organisation_id)
-    return Q(pk__in=[])
-
-
 def can_see_site_details(*, user: User, job: Job) -> bool:
     """Return whether `user` may see the access notes, phones and history of `job`."""
     return user.role != Role.VENDOR or (
@@ -45,9 +30,8 @@ def get_overlapping_visits(
     """Return the vendor's unfinished visits for other jobs that overlap `period`."""
     job = get_by_id(Job.objects.restrict(user), job_id)
     require_role(user, Role.VENDOR)
-    visits = Appointment.objects.filter(
+    visits = Appointment.objects.restrict(user).filter(
         IS_UNFINISHED_VISIT,
-        Q(vendor_id=job.vendor_id),
         start__lt=period.end,
         end__gt=period.start,
         # A span of several nights leaves the days between them free.

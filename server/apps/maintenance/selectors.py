@@ -6,15 +6,13 @@ from apps.accounts.models import User
 from apps.common.queries import get_by_id
 from apps.maintenance.models import KitchenProfile, MaintenancePlan
 from apps.organisations.models import Location
-from apps.organisations.selectors import build_organisation_filter
 
 
 def build_location_filter(*, user: User, location_id: UUID | None = None) -> Q:
     """Match the rows of `location_id`, or if None of every unarchived location."""
     if location_id:
         return Q(location=get_by_id(Location.objects.restrict(user), location_id))
-    is_visible = build_organisation_filter(user, "location__organisation")
-    return is_visible & Q(location__is_archived=False)
+    return Q(location__is_archived=False)
 
 
 def get_running_plans() -> QuerySet[MaintenancePlan]:

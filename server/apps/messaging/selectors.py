@@ -1,13 +1,6 @@
 from typing import Any
 
-from django.db.models import (
-    Case,
-    F,
-    Q,
-    QuerySet,
-    Value,
-    When,
-)
+from django.db.models import Case, F, Q, QuerySet, Value, When
 
 from apps.accounts.models import User
 from apps.common.roles import Role
@@ -15,15 +8,8 @@ from apps.jobs.contacts import PLATFORM_NAME
 from apps.jobs.enums import CURRENT_STATUSES
 from apps.jobs.models import Job
 from apps.messaging.models import Message
+from apps.notifications.models import UnreadMessage
 from apps.notifications.selectors import MAX_UNREAD_COUNT
-
-
-def get_visible_messages(*, user: User, job: Job) -> QuerySet[Message]:
-    """Return the messages that `user` may read in `job`, which must be visible."""
-    messages = Message.objects.filter(job=job)
-    if user.role == Role.VENDOR:
-        return messages.filter(assignment=F("job__assignment"))
-    return messages
 
 
 def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Message, Any]:
@@ -46,9 +32,7 @@ def select_message_rows(messages: QuerySet[Message]) -> QuerySet[Message, Any]:
 
 def count_unread_messages(*, user: User, job: Job | None = None) -> int:
     """Count in `job`, or else in all current jobs, up to MAX_UNREAD_COUNT."""
-    unread_messages = user.unread_messages.filter(
+    unread_messages = UnreadMessage.objects.restrict(user).filter(
         Q(job=job) if job else Q(job__status__in=CURRENT_STATUSES)
     )
-    if user.role == Role.VENDOR:
-        unread_messages = unread_messages.filter(assignment=F("job__assignment"))
     return unread_messages[:MAX_UNREAD_COUNT].count()

@@ -16,7 +16,7 @@ from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body
 from apps.jobs.models import Job
 from apps.messaging.models import Message
-from apps.messaging.selectors import get_visible_messages, select_message_rows
+from apps.messaging.selectors import select_message_rows
 from apps.messaging.serializers import (
     MessageInputSerializer,
     MessageReadInputSerializer,
@@ -38,7 +38,7 @@ class MessageListView(APIView):
         """List the job's messages, newest first."""
         user = get_user(request)
         job = get_by_id(Job.objects.restrict(user).only("id"), job_id)
-        rows = select_message_rows(get_visible_messages(user=user, job=job))
+        rows = select_message_rows(job.messages.restrict(user))
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=MessageSerializer,

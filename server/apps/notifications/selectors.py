@@ -4,7 +4,6 @@ from typing import Any
 from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
-from apps.common.roles import Role
 from apps.notifications.content import select_content
 from apps.notifications.enums import (
     ROLES_BY_TOPIC,
@@ -12,7 +11,7 @@ from apps.notifications.enums import (
     NotificationChannel,
     NotificationTopic,
 )
-from apps.notifications.models import Notification, UnreadMessage
+from apps.notifications.models import InboxEntry, Notification, UnreadMessage
 
 # A badge shows "99+" from this count, so counting stops here.
 MAX_UNREAD_COUNT = 100
@@ -33,21 +32,20 @@ class NotificationSettings:
 
 def get_notification_rows(*, user: User) -> QuerySet[Notification, Any]:
     return select_content(
-        Notification.objects.filter(entries__user=user),
+        Notification.objects.restrict(user),
         is_read=F("entries__is_read"),
         received_at=F("entries__created_at"),
     )
 
 
 def count_unread_notifications(*, user: User) -> int:
-    return user.inbox_entries.filter(is_read=False)[:MAX_UNREAD_COUNT].count()
+    unread_entries = InboxEntry.objects.restrict(user).filter(is_read=False)
+    return unread_entries[:MAX_UNREAD_COUNT].count()
 
 
 def build_unread_message_count(*, user: User) -> Subquery:
     """Return a Job annotation: the number of messages that `user` has not read."""
-    unread_messages = UnreadMessage.objects.filter(user=user, job=OuterRef("id"))
-    if user.role == Role.VENDOR:
-        unread_messages = unread_messages.filter(assignment=OuterRef("assignment"))
+    unread_messages = UnreadMessage.objects.restrict(user).filter(job=OuterRef("id"))
     # Django's Count would add a GROUP BY, which gives no row instead of 0.
     row_count = Func("job", function="COUNT", output_field=IntegerField())
     return Subquery(unread_messages.values(row_count=row_count))

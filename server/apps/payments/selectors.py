@@ -11,7 +11,7 @@ from django.utils.translation import get_language
 from apps.accounts.models import User
 from apps.common.errors import ForbiddenError, NotFoundError
 from apps.common.money import ZERO
-from apps.common.roles import Role
+from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 from apps.payments.gateway import Card, get_gateway
@@ -21,7 +21,7 @@ RowT = TypeVar("RowT")
 
 
 def get_payer_organisation_id(*, user: User) -> UUID:
-    """Return the organisation whose cards and receipts `user` may use."""
+    """Return the organisation whose cards `user` may use."""
     if user.role != Role.APPROVER or user.organisation_id is None:
         raise ForbiddenError
     return user.organisation_id
@@ -43,7 +43,7 @@ def get_default_card_id(*, user: User, cards: Sequence[Card]) -> str | None:
     """Return the one of `cards` that paid last, else the one that was saved first."""
     card_ids = [card.id for card in cards]
     last_card_id = (
-        get_visible_receipts(user=user)
+        get_receipts(user=user)
         .filter(card_id__in=card_ids)
         .order_by("-resolved_at")
         .values_list("card_id", flat=True)
@@ -52,11 +52,8 @@ def get_default_card_id(*, user: User, cards: Sequence[Card]) -> str | None:
     return last_card_id or next(iter(card_ids), None)
 
 
-def get_visible_receipts(*, user: User) -> QuerySet[PaymentAttempt]:
-    return PaymentAttempt.objects.filter(
-        organisation_id=get_payer_organisation_id(user=user),
-        status=AttemptStatus.SUCCEEDED,
-    )
+def get_receipts(*, user: User) -> QuerySet[PaymentAttempt]:
+    return PaymentAttempt.objects.restrict(user).filter(status=AttemptStatus.SUCCEEDED)
 
 
 def get_by_invoice_id(
@@ -69,7 +66,7 @@ def get_by_invoice_id(
 
 
 def get_receipt_rows(*, user: User) -> QuerySet[PaymentAttempt, Any]:
-    return get_visible_receipts(user=user).values(
+    return get_receipts(user=user).values(
         "id",
         "invoice_id",
         "job_id",
@@ -107,10 +104,8 @@ def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
 
 
 def _get_payable_jobs(user: User) -> QuerySet[Job]:
-    return Job.objects.filter(
-        organisation_id=get_payer_organisation_id(user=user),
-        status=JobStatus.INVOICE_APPROVED,
-    )
+    require_role(user, Role.APPROVER)
+    return Job.objects.restrict(user).filter(status=JobStatus.INVOICE_APPROVED)
 
 
 def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:

@@ -1,15 +1,17 @@
-from django.db.models import QuerySet
+from uuid import UUID
 
 from apps.accounts.models import User
-from apps.jobs.models import Invoice, Job
+from apps.common.queries import get_by_id
+from apps.jobs.models import Invoice
 
 
-def get_visible_invoices(*, user: User) -> QuerySet[Invoice]:
-    """Return the invoices of the jobs visible to `user`. Their vendor cannot change."""
-    return Invoice.objects.filter(job__in=Job.objects.restrict(user)).select_related(
+def get_invoice(*, user: User, invoice_id: UUID) -> Invoice:
+    """Return the invoice with every row that its PDF prints, in one query."""
+    invoices = Invoice.objects.restrict(user).select_related(
         "assignment__vendor",
         "job__category",
         "job__equipment",
         "job__location",
         "job__organisation",
     )
+    return get_by_id(invoices, invoice_id)

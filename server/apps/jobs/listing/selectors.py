@@ -1,4 +1,3 @@
-from functools import cache
 from typing import Any
 
 from django.db.models import Count, F, Q, QuerySet, TextField, Value
@@ -11,7 +10,6 @@ from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_CURRENT
-from apps.jobs.selectors import build_visibility_filter
 from apps.notifications.selectors import build_unread_message_count
 
 _SUMMARY_COLUMNS = (
@@ -45,15 +43,8 @@ _SUMMARY_COLUMNS = (
 
 def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
     """Return the jobs visible to `user` as the flat rows of JobSummarySerializer."""
-    summaries = _get_all_summaries(get_language(), user.role == Role.COORDINATOR)
-    return summaries.filter(build_visibility_filter(user)).annotate(
-        unread_message_count=build_unread_message_count(user=user)
-    )
-
-
-@cache
-def _get_all_summaries(language: str, is_coordinator: bool) -> QuerySet[Job, Any]:
-    return Job.objects.values(
+    is_coordinator = user.role == Role.COORDINATOR
+    return Job.objects.restrict(user).values(
         *_SUMMARY_COLUMNS,
         org_id=F("organisation_id"),
         organisation_name=F("organisation__name"),
@@ -61,12 +52,13 @@ def _get_all_summaries(language: str, is_coordinator: bool) -> QuerySet[Job, Any
         location_name=F("location__name"),
         postcode=F("location__postcode"),
         timezone=F("location__timezone"),
-        category_name=KeyTextTransform(language, "category__names"),
+        category_name=KeyTextTransform(get_language(), "category__names"),
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         hourly_rate=F("assignment__hourly_rate"),
         trip_fee=F("assignment__trip_fee"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
+        unread_message_count=build_unread_message_count(user=user),
     )
 
 

@@ -36,11 +36,12 @@ def get_sync_time() -> datetime:
 
 def get_revoked_job_ids(*, user: User, since: datetime) -> list[UUID]:
     """Return the jobs unassigned from the vendor of `user` at or after `since`."""
-    if user.vendor_id is None:
+    vendor_id = user.access_scope.vendor_id
+    if vendor_id is None:
         return []
     return list(
-        Assignment.objects.filter(vendor_id=user.vendor_id, ended_at__gte=since)
-        .exclude(job__vendor_id=user.vendor_id)
+        Assignment.objects.filter(vendor_id=vendor_id, ended_at__gte=since)
+        .exclude(job__vendor_id=vendor_id)
         .values_list("job_id", flat=True)
         .distinct()
     )

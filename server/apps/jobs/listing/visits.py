@@ -1,4 +1,3 @@
-from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +8,6 @@ from django.utils.translation import get_language
 from apps.accounts.models import User
 from apps.jobs.models import Appointment
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
-from apps.jobs.selectors import build_visibility_filter
 
 VISIT_ORDER_KEY = ("start", "id")
 
@@ -22,15 +20,11 @@ def get_open_visits(
     Such a visit exists only between acceptance and completion, so its vendor may see
     the location's access notes and phone.
     """
-    visits = _get_all_open_visits(get_language()).filter(build_visibility_filter(user))
+    visits = Appointment.objects.restrict(user).filter(
+        IS_UNFINISHED_VISIT, job__completed_at=None
+    )
     if location_id:
         visits = visits.filter(job__location_id=location_id)
-    return visits
-
-
-@cache
-def _get_all_open_visits(language: str) -> QuerySet[Appointment, Any]:
-    visits = Appointment.objects.filter(IS_UNFINISHED_VISIT, job__completed_at=None)
     return visits.values(
         "id",
         "job_id",
@@ -41,7 +35,7 @@ def _get_all_open_visits(language: str) -> QuerySet[Appointment, Any]:
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),
-        category_name=KeyTextTransform(language, "job__category__names"),
+        category_name=KeyTextTransform(get_language(), "job__category__names"),
         equipment_label=F("job__equipment__label"),
         vendor_name=F("vendor__name"),
         organisation_name=F("organisation__name"),

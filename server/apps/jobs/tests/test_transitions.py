@@ -140,7 +140,7 @@ def list_calls(stage, http_status):
     ]
 
 
-def get_visible_user_names(stage):
+def get_user_names_with_access(stage):
     return [name for name in USERS if name != "vendor_user" or stage != "submitted"]
 
 
@@ -161,7 +161,7 @@ def test_expectations_cover_every_action_and_status():
 def test_each_action_is_allowed_or_rejected_for_each_role(stage, mock_clock):
     scenario = create_scenario_at(stage, mock_clock)
 
-    for user_name in get_visible_user_names(stage):
+    for user_name in get_user_names_with_access(stage):
         user = getattr(scenario, user_name)
         state = load_job(user=user, job_id=scenario.job_id)
         expected = {

@@ -17,7 +17,6 @@ from apps.maintenance.inspections.record import HISTORY_DURATION
 from apps.maintenance.inspections.summaries import INSPECTED_CATEGORY_SLUGS
 from apps.maintenance.models import ExternalService
 from apps.maintenance.tailoring.drafts import refresh_drafts
-from apps.organisations.models import Location
 
 
 @transaction.atomic
@@ -58,10 +57,7 @@ def record_external_service(
 
 @transaction.atomic
 def remove_external_service(*, user: User, service_id: UUID) -> None:
-    services = ExternalService.objects.filter(
-        location__in=Location.objects.restrict(user)
-    )
-    service = get_by_id(services, service_id)
+    service = get_by_id(ExternalService.objects.restrict(user), service_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     service.delete()
     broadcast_change(service.location)

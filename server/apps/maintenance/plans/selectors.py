@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
@@ -10,10 +10,8 @@ from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
-from apps.organisations.selectors import (
-    build_organisation_filter,
-    get_location,
-)
+from apps.maintenance.selectors import build_location_filter
+from apps.organisations.selectors import get_location
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
@@ -23,20 +21,25 @@ from apps.vendors.selectors import (
 PLAN_ORDER_KEY = ("-active", "next_due", "id")
 
 
-def _get_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
-    """Return the plans matching `location_filter`, with `open_job_due_date`."""
+def _get_plans(user: User) -> QuerySet[MaintenancePlan]:
+    """Return the plans visible to `user`, annotated with `open_job_due_date`."""
     open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
     due_dates = open_jobs.order_by("due_date").values("due_date")
     return (
-        MaintenancePlan.objects.filter(location_filter)
+        MaintenancePlan.objects.restrict(user)
         .select_related("location", "category", "vendor", "equipment")
         .annotate(open_job_due_date=Subquery(due_dates[:1]))
     )
 
 
-def get_listed_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
-    """Return the plans matching `location_filter`, with PlanSerializer's columns."""
-    return _get_plans(location_filter).only(
+def get_listed_plans(
+    *, user: User, location_id: UUID | None = None
+) -> QuerySet[MaintenancePlan]:
+    """Return the plans visible to `user`, with only PlanSerializer's columns."""
+    plans = _get_plans(user).filter(
+        build_location_filter(user=user, location_id=location_id)
+    )
+    return plans.only(
         "description",
         "every_days",
         "next_due",
@@ -52,10 +55,7 @@ def get_listed_plans(location_filter: Q) -> QuerySet[MaintenancePlan]:
 
 
 def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
-    is_visible = build_organisation_filter(user, "location__organisation")
-    return get_by_id(
-        _get_plans(is_visible).select_related("location__organisation"), plan_id
-    )
+    return get_by_id(_get_plans(user).select_related("location__organisation"), plan_id)
 
 
 def get_plan_vendors(

@@ -27,7 +27,6 @@ from apps.maintenance.plans.serializers import (
     PlanVendorSerializer,
 )
 from apps.maintenance.plans.services import create_plan, update_plan
-from apps.maintenance.selectors import build_location_filter
 
 
 class PlanListView(APIView):
@@ -41,13 +40,13 @@ class PlanListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, PlanQuerySerializer)
-        location_filter = build_location_filter(
+        plans = get_listed_plans(
             user=get_user(request), location_id=query.get("location_id")
         )
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=PlanSerializer,
-            queryset=get_listed_plans(location_filter),
+            queryset=plans,
             request=request,
         )
 

@@ -1,4 +1,3 @@
-from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -19,7 +18,6 @@ from apps.maintenance.enums import (
 from apps.maintenance.models import Recommendation
 from apps.maintenance.selectors import build_location_filter
 from apps.organisations.models import Location
-from apps.organisations.selectors import build_organisation_filter
 
 RECOMMENDATION_ORDER_KEY = ("priority_rank", "-created_at", "id")
 
@@ -41,20 +39,32 @@ _PRIORITY_RANK = Case(
 )
 
 
-def get_visible_recommendations(*, user: User) -> QuerySet[Recommendation]:
-    return Recommendation.objects.filter(_build_visibility_filter(user))
-
-
 def get_recommendation_rows(*, user: User) -> QuerySet[Recommendation, Any]:
     """Return RecommendationSerializer's rows for `user`, in the active language."""
-    return _get_all_rows(get_language()).filter(_build_visibility_filter(user))
-
-
-def _build_visibility_filter(user: User) -> Q:
-    is_visible = build_organisation_filter(user, "location__organisation")
-    if user.role == Role.COORDINATOR:
-        return is_visible
-    return is_visible & ~Q(status__in=UNPUBLISHED_STATUSES)
+    return Recommendation.objects.restrict(user).values(
+        "id",
+        "location_id",
+        "category_id",
+        "equipment_id",
+        "est_cost",
+        "priority",
+        "every_days",
+        "vendor_id",
+        "status",
+        "snooze_until",
+        "job_id",
+        "plan_id",
+        "created_at",
+        title=KeyTextTransform(get_language(), "titles"),
+        reason=KeyTextTransform(get_language(), "reasons"),
+        is_request_pending=IS_REQUEST_PENDING,
+        priority_rank=_PRIORITY_RANK,
+        location_name=F("location__name"),
+        timezone=F("location__timezone"),
+        currency=F("location__organisation__currency"),
+        category_name=KeyTextTransform(get_language(), "category__names"),
+        vendor_name=F("vendor__name"),
+    )
 
 
 def get_listed_recommendations(
@@ -71,34 +81,6 @@ def lock_recommendation(*, user: User, recommendation_id: UUID) -> Recommendatio
     return get_by_id(recommendations.select_for_update(), recommendation_id)
 
 
-@cache
-def _get_all_rows(language: str) -> QuerySet[Recommendation, Any]:
-    return Recommendation.objects.values(
-        "id",
-        "location_id",
-        "category_id",
-        "equipment_id",
-        "est_cost",
-        "priority",
-        "every_days",
-        "vendor_id",
-        "status",
-        "snooze_until",
-        "job_id",
-        "plan_id",
-        "created_at",
-        title=KeyTextTransform(language, "titles"),
-        reason=KeyTextTransform(language, "reasons"),
-        is_request_pending=IS_REQUEST_PENDING,
-        priority_rank=_PRIORITY_RANK,
-        location_name=F("location__name"),
-        timezone=F("location__timezone"),
-        currency=F("location__organisation__currency"),
-        category_name=KeyTextTransform(language, "category__names"),
-        vendor_name=F("vendor__name"),
-    )
-
-
 def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, Any]:
     return get_by_id(get_recommendation_rows(user=user), recommendation_id)
 
@@ -106,10 +88,14 @@ def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, 
 def count_drafts_by_location(*, user: User) -> QuerySet[Location, Any]:
     require_role(user, Role.COORDINATOR)
     # Joining organisations before drafts lets PostgreSQL stop when a page is full.
-    locations = Location.objects.filter(is_archived=False).values(
-        organisation_name=F("organisation__name"),
-        location_name=F("name"),
-        location_id=F("id"),
+    locations = (
+        Location.objects.restrict(user)
+        .filter(is_archived=False)
+        .values(
+            organisation_name=F("organisation__name"),
+            location_name=F("name"),
+            location_id=F("id"),
+        )
     )
     is_high_priority = Q(recommendations__priority=RecommendationPriority.HIGH)
     return locations.filter(
