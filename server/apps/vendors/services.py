@@ -12,7 +12,7 @@ from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
-from apps.jobs.search import replace_search_name
+from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import get_visible_rate_cards, get_visible_vendors
 
@@ -58,9 +58,6 @@ def update_vendor(
     columns = dict(changes)
     if "name" in columns:
         columns["normalised_name"] = normalize_text(columns["name"])
-        replace_search_name(
-            vendor.jobs.all(), old_name=vendor.name, new_name=columns["name"]
-        )
     if "service_area_postcodes" in columns:
         columns["service_area_postcodes"] = build_service_area(
             columns["service_area_postcodes"]
@@ -70,7 +67,11 @@ def update_vendor(
         _require_categories(category_ids)
         vendor.categories.set(category_ids)
         vendor.rate_cards.exclude(category_id__in=category_ids).delete()
-    return save_changes(vendor, columns)
+    old_name = vendor.name
+    save_changes(vendor, columns)
+    if vendor.name != old_name:
+        rebuild_copied_columns(vendor.jobs.all())
+    return vendor
 
 
 def build_service_area(postcodes: Iterable[str]) -> list[str]:

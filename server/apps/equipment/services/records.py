@@ -12,7 +12,7 @@ from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.files.selectors import get_own_upload
-from apps.jobs.search import replace_search_name
+from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.organisations.models import Equipment, Location
 from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 
@@ -52,9 +52,8 @@ def update_equipment(
     old_label = equipment.label
     save_changes(equipment, changes)
     validate_warranty_end(equipment)
-    replace_search_name(
-        equipment.jobs.all(), old_name=old_label, new_name=equipment.label
-    )
+    if equipment.label != old_label:
+        rebuild_copied_columns(equipment.jobs.all())
     return equipment
 
 

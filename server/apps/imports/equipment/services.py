@@ -17,7 +17,8 @@ from apps.imports.spreadsheets.reports import (
     collect_row_errors,
 )
 from apps.imports.spreadsheets.tables import read_table
-from apps.jobs.search import replace_search_name
+from apps.jobs.copied_columns import rebuild_copied_columns
+from apps.jobs.models import Job
 from apps.organisations.models import Equipment
 from apps.organisations.selectors import get_visible_locations
 
@@ -75,10 +76,9 @@ def _save_equipment(records: Sequence[EquipmentRecord]) -> None:
         unique_fields=["id"],
         update_fields=IMPORTED_FIELDS,
     )
-    for record in records:
-        if record.stored_label:
-            replace_search_name(
-                record.equipment.jobs.all(),
-                old_name=record.stored_label,
-                new_name=record.equipment.label,
-            )
+    renamed_equipment = [
+        record.equipment
+        for record in records
+        if record.stored_label not in (None, record.equipment.label)
+    ]
+    rebuild_copied_columns(Job.objects.filter(equipment__in=renamed_equipment))

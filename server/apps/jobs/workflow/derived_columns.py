@@ -6,9 +6,9 @@ from decimal import Decimal
 from django.utils import timezone
 
 from apps.common.money import ZERO
+from apps.jobs.copied_columns import set_copied_columns
 from apps.jobs.enums import JobStatus, NextStep, Urgency
 from apps.jobs.models import Job
-from apps.jobs.search import build_search_text
 from apps.jobs.workflow.state import JobState
 
 STALL_DELAYS: dict[str, timedelta] = {
@@ -32,12 +32,7 @@ NEXT_STEP_BY_STATUS: dict[str, NextStep] = {
 def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     job = state.job
     job.updated_at = changed_at
-
-    assignment = job.assignment
-    job.vendor = assignment.vendor if assignment else None
-    job.acceptance_deadline = assignment.acceptance_deadline if assignment else None
-    job.accepted_at = assignment.accepted_at if assignment else None
-    job.search_text = build_search_text(job)
+    set_copied_columns(job)
 
     visit = state.active_visit or state.unstarted_visit
     job.visit_start = visit.start if visit else None
