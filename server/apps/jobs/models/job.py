@@ -9,7 +9,14 @@ from apps.accounts.models import User
 from apps.catalog.models import ServiceCategory
 from apps.common.access import AccessPaths, Ownership, RestrictedQuerySet
 from apps.common.models import BaseModel
-from apps.jobs.enums import JobStatus, NextStep, ReturnReason, Urgency
+from apps.jobs.enums import (
+    PARTY_BY_NEXT_STEP,
+    JobParty,
+    JobStatus,
+    NextStep,
+    ReturnReason,
+    Urgency,
+)
 from apps.organisations.models import Equipment, Location, Organisation
 from apps.vendors.models import Vendor
 
@@ -242,6 +249,10 @@ class Job(BaseModel):
                 fields=["equipment", "completed_at"], name="job_equipment_completed"
             ),
         ]
+
+    @property
+    def waits_for(self) -> JobParty:
+        return PARTY_BY_NEXT_STEP[self.next_step]
 
     def get_ownership(self, assignment: "Assignment | None") -> Ownership:
         """Return the job's parties during `assignment`, which may have just ended."""
