@@ -1,12 +1,12 @@
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from django.db.models import Count, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from apps.common.errors import ForbiddenError
 from apps.common.queries import get_by_id
-from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.organisations.models import Equipment, Location, Organisation
 
@@ -14,19 +14,10 @@ if TYPE_CHECKING:
     from apps.accounts.models import User
 
 
-def get_visible_organisations(*, user: "User") -> QuerySet[Organisation]:
-    return Organisation.objects.filter(build_organisation_filter(user, "id"))
-
-
 def get_own_organisation(*, user: "User") -> Organisation:
     if user.organisation is None:
         raise ForbiddenError
     return user.organisation
-
-
-def get_visible_locations(*, user: "User") -> QuerySet[Location]:
-    """Return the locations that `user` may see, including archived ones."""
-    return Location.objects.filter(build_organisation_filter(user, "organisation"))
 
 
 def get_location(*, user: "User", location_id: UUID) -> Location:
@@ -43,12 +34,6 @@ def get_listed_locations(
         organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
         locations = locations.filter(organisation=organisation)
     return locations if include_archived else locations.filter(is_archived=False)
-
-
-def get_visible_equipment(*, user: "User") -> QuerySet[Equipment]:
-    """Return the equipment that `user` may see, including archived equipment."""
-    visibility_filter = build_organisation_filter(user, "location__organisation")
-    return Equipment.objects.filter(visibility_filter)
 
 
 def get_listed_equipment(
@@ -87,12 +72,3 @@ def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisa
         .values("count")
     )
     return organisations.annotate(location_count=Coalesce(Subquery(location_counts), 0))
-
-
-def build_organisation_filter(user: "User", organisation_path: str) -> Q:
-    """Match the rows whose organisation, at `organisation_path`, `user` may see."""
-    # Vendors see a location and its equipment only through an assigned job.
-    require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
-    if user.role == Role.COORDINATOR:
-        return Q()
-    return Q(**{organisation_path: user.organisation_id})

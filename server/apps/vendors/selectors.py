@@ -6,20 +6,11 @@ from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
 from apps.common.postcodes import get_covering_area_postcodes
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.vendors.models import RateCard, Vendor
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
-
-
-def get_visible_vendors(*, user: "User") -> QuerySet[Vendor]:
-    """Return the vendors visible to `user`. Restaurants see them only through jobs."""
-    require_role(user, Role.COORDINATOR, Role.VENDOR)
-    if user.role == Role.VENDOR:
-        return Vendor.objects.filter(Q(pk=user.vendor_id))
-    return Vendor.objects.all()
 
 
 def get_vendor_profiles(
@@ -51,17 +42,14 @@ def build_vendor_search(search: str) -> Q:
     )
 
 
-def get_visible_rate_cards(*, user: "User") -> QuerySet[RateCard]:
-    return RateCard.objects.filter(vendor__in=Vendor.objects.restrict(user))
-
-
 def get_listed_rate_cards(
     *, user: "User", vendor_id: UUID | None
 ) -> QuerySet[RateCard]:
+    rate_cards = RateCard.objects.restrict(user)
     if vendor_id:
         vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
-        return RateCard.objects.filter(vendor=vendor)
-    return RateCard.objects.restrict(user)
+        return rate_cards.filter(vendor=vendor)
+    return rate_cards
 
 
 def get_assignable_rate_cards(

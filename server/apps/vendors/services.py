@@ -14,7 +14,6 @@ from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.vendors.models import RateCard, Vendor
-from apps.vendors.selectors import get_visible_rate_cards, get_visible_vendors
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
@@ -175,13 +174,13 @@ def _add_categories(vendor_and_category_ids: Iterable[tuple[UUID, UUID]]) -> Non
 
 def _lock_vendor(user: "User", vendor_id: UUID) -> Vendor:
     require_role(user, Role.COORDINATOR)
-    vendors = get_visible_vendors(user=user).select_for_update(no_key=True)
+    vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     return get_by_id(vendors, vendor_id)
 
 
 def _lock_rate_card(user: "User", rate_card_id: UUID) -> RateCard:
     """Lock the vendor of `rate_card_id`, then reload and return the rate card."""
-    rate_cards = get_visible_rate_cards(user=user)
+    rate_cards = RateCard.objects.restrict(user)
     _lock_vendor(user, get_by_id(rate_cards, rate_card_id).vendor_id)
     return get_by_id(rate_cards, rate_card_id)
 

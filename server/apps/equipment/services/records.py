@@ -14,7 +14,6 @@ from apps.common.roles import Role, require_role
 from apps.files.selectors import get_own_upload
 from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.organisations.models import Equipment, Location
-from apps.organisations.selectors import get_visible_equipment, get_visible_locations
 
 
 @transaction.atomic
@@ -24,7 +23,7 @@ def create_equipment(
     """Create equipment. `user` may be a requester, who adds it to report a fault."""
     if photo_id := details.get("data_plate_photo_id"):
         get_own_upload(user=user, upload_id=photo_id)
-    location = get_by_id(get_visible_locations(user=user), location_id)
+    location = get_by_id(Location.objects.restrict(user), location_id)
     require_active_location(location)
     equipment = Equipment(
         location=location,
@@ -81,7 +80,7 @@ def validate_warranty_end(equipment: Equipment) -> None:
 
 
 def _lock_editable_equipment(user: User, equipment_id: UUID) -> Equipment:
-    visible_equipment = get_visible_equipment(user=user)
+    visible_equipment = Equipment.objects.restrict(user)
     equipment = get_by_id(
         visible_equipment.select_for_update(of=["self"]), equipment_id
     )

@@ -19,8 +19,7 @@ from apps.imports.spreadsheets.reports import (
 from apps.imports.spreadsheets.tables import read_table
 from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.jobs.models import Job
-from apps.organisations.models import Equipment
-from apps.organisations.selectors import get_visible_locations
+from apps.organisations.models import Equipment, Location
 
 BATCH_SIZE = 1000
 IMPORTED_FIELDS = [
@@ -42,7 +41,7 @@ def import_equipment(
 ) -> ImportReport:
     """Create or update the equipment in `file`. Empty cells keep stored values."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
-    locations = get_visible_locations(user=user)
+    locations = Location.objects.restrict(user)
     if not dry_run:
         # Labels aren't unique, so concurrent imports would create duplicates.
         locations = locations.select_for_update(no_key=True)
