@@ -1,5 +1,3 @@
-"""Settings for pytest."""
-
 import os
 
 from dev.settings import *

@@ -89,7 +89,7 @@ class User(BaseModel, AbstractBaseUser):
 
 
 def get_display_name(name: str) -> str:
-    """Return the name to show for a stored `User.name`, which deletion empties."""
+    """Return `name`, or a placeholder if account deletion has emptied it."""
     return name or _("Former user")
 
 

@@ -30,7 +30,7 @@ def get_author(job: Job, has_site_access: bool) -> Contact | None:
 
 
 def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
-    """Return whom to call about an emergency's next step, if they have a phone."""
+    """Return the next step's contact for an emergency `job`, if it has a phone."""
     if job.urgency != Urgency.EMERGENCY:
         return None
     party = PARTY_BY_NEXT_STEP[job.next_step]

@@ -36,13 +36,13 @@ class EventConsumer(AsyncWebsocketConsumer):
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         await self.accept(SUBPROTOCOL)
-        # A session that ended before `group_add` sent its message to nobody.
+        # A session that ended before `group_add` published to an empty group.
         await self.check_session({})
 
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None
     ) -> None:
-        """Answer the app's heartbeat. React Native exposes no protocol-level ping."""
+        """Reply to a `text_data` heartbeat. React Native has no protocol-level ping."""
         await self.send_event({"text": render_event(SocketEvent(SocketEventType.PONG))})
 
     async def send_event(self, message: dict[str, Any]) -> None:

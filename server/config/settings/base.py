@@ -1,5 +1,3 @@
-"""Settings that every environment shares."""
-
 from datetime import timedelta
 from pathlib import Path
 from typing import Any

@@ -20,7 +20,7 @@ def wait_for_circuit_breaker():
 
 
 def wait_for_subscription(stack, client):
-    """Events that are published before the server subscribes again are dropped."""
+    """Wait until `client` gets events, which are dropped until resubscription."""
     pattern = f"*organisation.{client.session['user']['orgId']}"
     with Redis.from_url(stack.environment["REDIS_URL"]) as redis:
         wait_until(lambda: redis.pubsub_channels(pattern))

@@ -1,4 +1,4 @@
-"""The scheduler's steps that turn the due dates of plans into jobs."""
+"""The scheduler's steps that create jobs for the due dates of plans."""
 
 from datetime import date, timedelta
 from uuid import UUID
@@ -32,7 +32,7 @@ def generate_plan_jobs() -> None:
 
 
 def generate_morning_plan_jobs() -> None:
-    """Do the same only in the time zones where it is morning."""
+    """Like `generate_plan_jobs`, but only for time zones within MORNING_HOURS."""
     for zone in _get_plan_zones():
         if timezone.localtime(timezone=zone).hour in MORNING_HOURS:
             _generate_zone_jobs(zone)
@@ -68,7 +68,7 @@ def _generate_jobs(plan_id: UUID, today: date) -> None:
 
 
 def _list_due_dates(plan: MaintenancePlan, today: date) -> list[date]:
-    """Return the dates within LEAD_TIME. The last overdue date stands for them all."""
+    """Return the dates of `plan` within LEAD_TIME, with only the last overdue one."""
     day_count = (today + LEAD_TIME - plan.next_due).days
     due_dates = [
         plan.next_due + timedelta(days=offset)
@@ -93,7 +93,7 @@ def _build_job(plan: MaintenancePlan, due_date: date) -> Job:
 
 
 def _build_default_description(plan: MaintenancePlan) -> str:
-    """Use the language of the first approver, since the scheduler has no request."""
+    """Describe `plan` in its first approver's language, since no request sets one."""
     approvers = User.objects.filter(role=Role.APPROVER).list_with_access(
         plan.location.ownership
     )
