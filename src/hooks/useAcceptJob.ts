@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next"
 import { useDecideAssignment } from "services/api/jobActions"
 import type { MutationDisplayOptions } from "services/api/useApiMutation"
-import { askForPushPermission } from "services/realtime/push"
+import { requestPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 
@@ -28,7 +28,7 @@ export function useAcceptJob(
   function handleSuccess() {
     onAccepted?.()
     showToast({ message: t("accept.done"), tone: "success" })
-    askForPushPermission(device)
+    requestPushPermission(device)
   }
 
   function acceptJob() {

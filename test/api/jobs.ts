@@ -57,7 +57,7 @@ export function buildSlot(start: Date): { start: Date; end: Date } {
   return { start, end: addHours(start, 3) }
 }
 
-/** Returns tomorrow morning in New York if `finalStage` precedes the visit, else now. */
+/** Tomorrow morning in New York if `finalStage` precedes the visit, else in 15 minutes. */
 function getVisitStart(finalStage: JobStage): Date {
   if (finalStage !== "slots_proposed" && finalStage !== "scheduled") {
     return addHours(new Date(), 0.25)

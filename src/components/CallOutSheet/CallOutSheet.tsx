@@ -8,7 +8,7 @@ import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
 import { useCallOutOptions, useSendCallOut } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
-import { askForPushPermission } from "services/realtime/push"
+import { requestPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 import { sizes } from "styles/theme"
@@ -54,7 +54,7 @@ export default function CallOutSheet({
   function handleSent() {
     onClose()
     showToast({ message: t("callOut.done"), tone: "success" })
-    askForPushPermission(device)
+    requestPushPermission(device)
   }
 
   function handleDismissed() {
@@ -82,7 +82,7 @@ export default function CallOutSheet({
               { onSuccess: handleSent }
             ),
           isLoading: callOut.isPending,
-          // Cached windows were counted from an earlier time.
+          // Cached arrival windows are relative to an earlier time.
           isDisabled: optionsQuery.isFetching,
         }
       }

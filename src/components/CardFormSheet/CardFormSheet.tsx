@@ -12,7 +12,7 @@ import { sizes } from "styles/theme"
 import styles from "./styles"
 
 type Props = SheetVisibilityProps & {
-  /** Reloads the cards. The sheet closes when it resolves. */
+  /** Refetches the cards. The sheet closes when the promise resolves. */
   onSaved: () => Promise<unknown>
 }
 

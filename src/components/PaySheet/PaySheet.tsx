@@ -35,7 +35,7 @@ export default function PaySheet({
   const jobQuery = useJob(jobId)
   const payment = useCardPayment(jobId)
   const cardForm = useDisclosure()
-  // The two sheets take turns: each opens once the other has been dismissed.
+  // The two sheets alternate: each opens after the other's `onDismissed`.
   const [isAddingCard, setIsAddingCard] = useState(false)
   const opensReceiptRef = useRef(false)
 

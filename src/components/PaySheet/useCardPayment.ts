@@ -4,7 +4,7 @@ import { usePayInvoice } from "services/api/payments"
 import { createUuid } from "utils/createUuid"
 import { isDecline } from "./paymentErrors"
 
-/** The choice of card for a job's invoice, and the attempts to pay with it. */
+/** Holds the selected card and the payment mutation for the invoice of `jobId`. */
 export function useCardPayment(jobId: string) {
   const cards = useCards()
   const mutation = usePayInvoice(jobId, { showsErrorInline: true })
@@ -35,7 +35,7 @@ export function useCardPayment(jobId: string) {
     mutation.mutate(
       { invoiceId, cardId, idempotencyKey },
       {
-        // The card that paid last becomes the default.
+        // The server makes the last charged card the default.
         onSuccess: () => cards.refetch(),
         onError: handleError,
       }

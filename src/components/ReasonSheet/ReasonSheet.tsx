@@ -26,7 +26,7 @@ type Props = SheetVisibilityProps & {
   children?: ReactNode
 }
 
-/** Asks for the reason, note or reference that an action requires. */
+/** Collects the reason, note or reference that an action requires. */
 export default function ReasonSheet({
   message,
   fieldLabel,

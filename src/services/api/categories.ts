@@ -17,7 +17,7 @@ function useCatalog(
     cacheScope: { language },
     select,
     staleTime: millisecondsInDay,
-    // After a change of language offline, the other language's list still works.
+    // After a change of language offline, falls back to the previous language's list.
     placeholderData: () =>
       queryClient
         .getQueriesData<Category[]>({ queryKey: getQueryKey("/categories") })
@@ -29,7 +29,7 @@ function selectActive(categories: Category[]): Category[] {
   return categories.filter((category) => category.active)
 }
 
-/** The services that can be requested, by group with the most common first. */
+/** Returns the active categories, ordered by group with the most common first. */
 export function useCategories(): UseQueryResult<Category[]> {
   return useCatalog(selectActive)
 }

@@ -16,7 +16,7 @@ type EquipmentFilters = Pick<
   "orgId" | "locationId" | "includeArchived"
 >
 
-/** Loads every page, so that the whole list is there offline. */
+/** Fetches every page, so that the whole list is available offline. */
 export function useEquipmentList(
   filters: EquipmentFilters = {}
 ): UseQueryResult<Equipment[]> {

@@ -8,7 +8,7 @@ import { useApiQuery } from "./useApiQuery"
 export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
 
-/** Lists the units that have a warning, including those at `locationId`. */
+/** Lists the equipment that has a warning, including that at `locationId`. */
 export function useEquipmentWarnings(
   locationId?: string
 ): UseQueryResult<EquipmentWarningSet[]> {
@@ -26,7 +26,7 @@ export function useEquipmentWarningSet(
   )
 }
 
-/** Has no data for a job without equipment. */
+/** Disabled for a job without `equipmentId`. */
 export function useJobEquipmentReport({
   id: jobId,
   equipmentId,

@@ -3,7 +3,7 @@ import type { FieldValues, Path, UseFormSetError } from "react-hook-form"
 import { showToast } from "services/toast/toast"
 import type { Schemas } from "./types"
 
-/** The server answered with an error. `message` is ready to show. */
+/** An error response from the API. `message` is localized for display. */
 export class ApiError extends Error {
   readonly status: number
   readonly code: string
@@ -19,7 +19,7 @@ export class ApiError extends Error {
   }
 }
 
-/** No answer came from the server, so the outcome of a write is unknown. */
+/** No response was received, so the outcome of a write is unknown. */
 export class NetworkError extends Error {}
 
 export class TimeoutError extends NetworkError {}
@@ -40,9 +40,9 @@ export function showErrorToast(error: unknown): void {
 }
 
 /**
- * Puts the server's field messages under the form fields of the same names, and
- * returns whether there were any. `prefix`, such as "location.", selects the
- * fields of one nested object.
+ * Passes the field errors of `error` to `setError`, and returns whether there
+ * were any. `prefix`, such as "location.", selects the fields of one nested
+ * object.
  */
 export function applyFieldErrors<Values extends FieldValues>(
   error: unknown,

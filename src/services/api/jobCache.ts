@@ -13,7 +13,7 @@ export type JobFilters = Omit<
 
 const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
 
-/** Lists with a sync under way, and whether another was requested since. */
+/** The lists with a sync in progress, and whether another was requested since. */
 const runningSyncs = new WeakMap<Query, { isRepeatNeeded: boolean }>()
 
 export function getJobQueryKey(jobId: string): QueryKey {
@@ -31,7 +31,7 @@ export function applyJobDetail(
   if (!cachedJob || !isNewer(cachedJob, job)) {
     runtime.queryClient.setQueryData(queryKey, job)
   }
-  // A read that started before the write would put the old state back.
+  // A fetch that started before the write would overwrite `job` with stale data.
   if (runtime.queryClient.isFetching({ queryKey })) refreshJob(runtime, job.id)
 }
 
@@ -42,7 +42,7 @@ export function isNewer(
   return Date.parse(job.updatedAt) > Date.parse(otherJob.updatedAt)
 }
 
-/** Refetches the job if it is open, and otherwise when it is next opened. */
+/** Invalidates the detail of `jobId`, which refetches it if it is mounted. */
 export function refreshJob(
   { queryClient }: CacheRuntime,
   jobId: string
@@ -50,7 +50,7 @@ export function refreshJob(
   return queryClient.invalidateQueries({ queryKey: getJobQueryKey(jobId) })
 }
 
-/** Changes fields of the job's row in every cached list. */
+/** Applies `fields` to the row of `jobId` in every cached list. */
 export function patchJobRow(
   { queryClient }: CacheRuntime,
   jobId: string,
@@ -116,7 +116,7 @@ async function applyListChanges(
 
   const query = { ...filters, updatedSince, pageSize: MAX_PAGE_SIZE }
   const changes = await readData(api.GET("/jobs", { params: { query } }))
-  // After a long absence, loading the list again costs less than its changes.
+  // With more than one page of changes, refetching the list is cheaper.
   if (changes.next) return queryClient.refetchQueries({ queryKey, exact: true })
 
   await waitForFetch(list)

@@ -24,8 +24,8 @@ const COMPARATORS: Record<Schemas["JobOrdering"], Comparator> = {
 }
 
 /**
- * Applies the result of an `updatedSince` call to the loaded pages of a list.
- * A job that sorts after them is left for the page that will load it.
+ * Applies `changes` from an `updatedSince` call to the loaded pages of `list`.
+ * A job that sorts after the last loaded row is skipped.
  */
 export function patchJobList(
   list: JobListData,

@@ -52,11 +52,11 @@ function getJobQueryOptions(
 
 export function useJob(jobId: string): UseQueryResult<JobDetail> {
   const { queryApi } = useRuntime()
-  // Allowed actions change with time alone, so a cached detail is always stale.
+  // `allowedActions` depends on the current time, so a cached detail is always stale.
   return useQuery({ ...getJobQueryOptions(queryApi, jobId), staleTime: 0 })
 }
 
-/** Loads the detail behind a mounted row, so that it opens with no wait. */
+/** Prefetches the detail of a mounted row. */
 export function usePrefetchJob({
   id,
   updatedAt,
@@ -74,7 +74,7 @@ export function usePrefetchJob({
   }, [queryApi, queryClient, id, updatedAt])
 }
 
-/** Returns the job's row from a cached list, to draw until its detail loads. */
+/** Returns the row of `jobId` from any cached list. */
 export function useCachedJobSummary(jobId: string): JobSummary | undefined {
   const queryClient = useQueryClient()
   return useMemo(() => {

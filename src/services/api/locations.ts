@@ -11,7 +11,7 @@ type LocationFilters = Pick<
   "orgId" | "includeArchived"
 >
 
-/** Loads every page, so that the whole list is there offline. */
+/** Fetches every page, so that the whole list is available offline. */
 export function useLocations(
   filters: LocationFilters = {}
 ): UseQueryResult<Location[]> {

@@ -18,7 +18,7 @@ export function useJobMatches(
 ): UseQueryResult<JobMatches> {
   return useApiQuery("/jobs/{jobId}/matches", {
     params: { path: { jobId }, query },
-    // The server ranks for the job's present category and leaves out its vendor.
+    // The matches depend on the job's current category and exclude its vendor.
     cacheScope: { categoryId, vendorId },
     enabled,
     placeholderData: query.search ? keepPreviousData : undefined,

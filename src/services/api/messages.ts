@@ -19,7 +19,7 @@ export function useMessages(jobId: string): PagedQuery<Message> {
   })
 }
 
-/** Also loads the thread, so that its tab opens with no wait, and offline. */
+/** Also prefetches the thread of `jobId`, for the Messages tab and offline use. */
 export function useUnreadMessageCount(jobId: string): number {
   useMessages(jobId)
   const { data } = useApiQuery("/me/unread-counts", {

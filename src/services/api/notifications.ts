@@ -19,7 +19,7 @@ export function fetchNotification(
   return readData(api.GET("/notifications/{notificationId}", { params }))
 }
 
-/** Marks one notification, one job's, or with `{}` all. A failure shows nothing. */
+/** Marks one notification, one job's, or with `{}` all as read. Errors are not shown. */
 export function useMarkNotificationsRead(): UseMutationResult<
   unknown,
   Error,

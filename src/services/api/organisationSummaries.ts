@@ -4,7 +4,6 @@ import { type PagedQuery, usePagedQuery } from "./pagination"
 import type { Schemas } from "./types"
 import { useApiQuery } from "./useApiQuery"
 
-/** An organisation as a coordinator sees it. */
 export type OrganisationSummary = Schemas["OrganisationSummary"]
 
 export function useOrganisationSummaries(

@@ -10,7 +10,7 @@ export function getNextVisitDate(plan: Plan): string {
   return plan.openJobDueDate ?? plan.nextDue
 }
 
-/** The server pages by `nextDue`, which moves on 14 days before a visit. */
+/** The server sorts by `nextDue`, which advances 14 days before a visit. */
 function compareNextVisits(plan: Plan, otherPlan: Plan): number {
   return (
     Number(otherPlan.active) - Number(plan.active) ||

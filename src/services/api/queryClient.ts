@@ -19,7 +19,7 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) =>
           failureCount === 0 && isTransientError(error),
       },
-      // The default mode pauses a mutation offline and sends it later by itself.
+      // The default mode pauses a mutation offline and resumes it automatically.
       mutations: { networkMode: "always", gcTime: 0 },
     },
   })

@@ -18,7 +18,7 @@ type RecommendationFilters = Pick<
   "locationId" | "segment"
 >
 
-/** Loads every page, since screens divide one list by status. */
+/** Fetches every page, since screens partition one list by status. */
 export function useRecommendations(
   filters: RecommendationFilters
 ): UseQueryResult<Recommendation[]> {
@@ -30,7 +30,7 @@ export function useRecommendation(
 ): UseQueryResult<Recommendation> {
   return useApiQuery("/recommendations/{recommendationId}", {
     params: { path: { recommendationId } },
-    // An edit form must start from the list's row, not from an earlier visit.
+    // An edit form must start from the list's row, not from an older cached detail.
     gcTime: 0,
     ...useListedRowOptions("/recommendations", recommendationId),
   })

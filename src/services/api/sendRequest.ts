@@ -4,7 +4,7 @@ import { NetworkError, TimeoutError } from "./errors"
 
 const REQUEST_TIMEOUT_MS = 15_000
 
-/** Sends `request`, and throws a NetworkError unless the API itself answers. */
+/** Sends `request`, and throws a NetworkError unless the response is from the API. */
 export async function sendRequest(request: Request): Promise<Response> {
   request.headers.set("Accept-Language", i18n.language)
   const controller = new AbortController()

@@ -62,7 +62,7 @@ export function useUploads(): Uploads {
 
   async function uploadPhotos(photos: readonly FormPhoto[]) {
     const photoIds: string[] = []
-    // One at a time, so that on a weak signal each ends within the timeout.
+    // Sequential, so that each upload finishes within the timeout on a slow connection.
     for (const photo of photos) {
       const { id } = isStoredPhoto(photo)
         ? await uploadPhoto({ api, files }, photo)

@@ -12,10 +12,10 @@ export type DeliveryRuntime = WriteRuntime & Pick<Runtime, "device">
 
 const RETRIED_STATUSES = [401, 408, 429]
 
-/** The item can't be sent as it is, for the reason in `message`. */
+/** A permanent local failure. `message` is localized for display. */
 class UnsendableItemError extends Error {}
 
-/** Decides whether `error` needs the user. Every other failure is retried. */
+/** Returns true if `error` is permanent. Every other failure is retried. */
 export function isRejection(error: Error): boolean {
   return error instanceof ApiError
     ? error.status < 500 && !RETRIED_STATUSES.includes(error.status)
@@ -35,7 +35,7 @@ export async function deliverItem(
   try {
     return await postItem(runtime, item, photoIds)
   } catch (error) {
-    // The server removes a photo that stays unattached for too long.
+    // The server deletes uploads that expire before they are attached.
     const hasLostUploads =
       error instanceof ApiError &&
       error.code === "upload_not_found" &&
@@ -95,7 +95,7 @@ async function postItem(
   return null
 }
 
-/** A captive portal can answer 200 without having delivered anything. */
+/** Throws if `resource` has no `id`, since a captive portal can return 200. */
 function requireId<Resource extends { id: string }>(
   resource: Resource | undefined
 ): Resource {

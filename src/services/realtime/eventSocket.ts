@@ -48,7 +48,7 @@ export function openEventSocket({
   let isAwaitingPong = false
   let isStopped = false
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const [token] = await Promise.allSettled([getAccessToken()])
     if (isStopped) return
     if (token.status === "rejected") return handleFailedAttempt()
@@ -66,38 +66,41 @@ export function openEventSocket({
     failureCount = 0
     isAwaitingPong = false
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
-    if (socket) socket.onclose = reconnect
+    if (socket) socket.onclose = scheduleReconnect
     onResyncRequired()
   }
 
   function handleFailedAttempt(): void {
     failureCount += 1
-    reconnect()
+    scheduleReconnect()
     onResyncRequired()
   }
 
   /** Detects a half-open socket, which a change of network leaves behind. */
   function sendHeartbeat(): void {
-    if (isAwaitingPong) return reconnect()
+    if (isAwaitingPong) return scheduleReconnect()
     isAwaitingPong = true
     socket?.send("ping")
   }
 
-  function reconnect(): void {
-    disconnect()
-    reconnectTimeout = setTimeout(connect, getReconnectDelay(failureCount))
+  function scheduleReconnect(): void {
+    closeConnection()
+    reconnectTimeout = setTimeout(
+      openConnection,
+      getReconnectDelay(failureCount)
+    )
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     if (heartbeat !== undefined) clearInterval(heartbeat)
     if (reconnectTimeout !== undefined) clearTimeout(reconnectTimeout)
     if (socket) closeSocket(socket)
     socket = undefined
   }
 
-  connect()
+  openConnection()
   return () => {
     isStopped = true
-    disconnect()
+    closeConnection()
   }
 }

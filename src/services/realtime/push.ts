@@ -6,19 +6,19 @@ import type { DeviceServices } from "services/device/types"
 import { useRuntime } from "services/runtime/useRuntime"
 import { storage } from "services/storage/storage"
 
-const PERMISSION_ASKED_KEY = "push.v1.isPermissionAsked"
+const PERMISSION_REQUESTED_KEY = "push.v1.isPermissionAsked"
 
-/** Asks once for each install, and only in a build that has a push provider. */
-export async function askForPushPermission(
+/** Requests the permission once per installation, if `device` has a push provider. */
+export async function requestPushPermission(
   device: DeviceServices
 ): Promise<void> {
   const pushToken = await device.push.getToken()
-  if (!pushToken || storage.getBoolean(PERMISSION_ASKED_KEY)) return
-  storage.set(PERMISSION_ASKED_KEY, true)
+  if (!pushToken || storage.getBoolean(PERMISSION_REQUESTED_KEY)) return
+  storage.set(PERMISSION_REQUESTED_KEY, true)
   await device.permissions.requestPermission("notifications")
 }
 
-/** Gives the server this phone's push token, which needs no permission. */
+/** Registers the device's push token with the server, which needs no permission. */
 export function usePushRegistration(): void {
   const runtime = useRuntime()
   const isOnline = useIsOnline()

@@ -12,7 +12,7 @@ import { openEventSocket, type SocketEvent } from "./eventSocket"
 /** Emits the ID of each new notification that the user has not muted. */
 export const newNotificationIds = createEmitter<string>()
 
-/** Keeps the cache current while the app is online and in the foreground. */
+/** Applies socket events to the cache while the app is online and in the foreground. */
 export function useLiveUpdates(): void {
   const runtime = useRuntime()
   const isOnline = useIsOnline()

@@ -23,7 +23,7 @@ import { showToast } from "services/toast/toast"
 import { type AppStore, createStore } from "store/store"
 import { setWorkspaceOwner } from "store/workspace"
 
-/** The long-lived objects of one run of the app. */
+/** The app's singletons, created once per launch. */
 export type Runtime = {
   device: DeviceServices
   /** For the `/auth` routes that need no session. */
@@ -41,7 +41,7 @@ export type Runtime = {
 
 export type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
-/** A change of owner clears the workspace, so it must precede the first screen. */
+/** Must run before the first screen renders, since a new owner clears the workspace. */
 function syncWorkspaceOwner(session: Session, store: AppStore): void {
   if (session.user) store.dispatch(setWorkspaceOwner(session.user.id))
 }
@@ -65,7 +65,7 @@ export function createRuntime(device: DeviceServices): Runtime {
     queryClient,
     queryPersister: createQueryPersister(),
     store,
-    // Forms that were left without saving leave their photos behind.
+    // Discarded forms leave orphaned photo files.
     storePersistor: persistStore(store, null, () => {
       syncWorkspaceOwner(session, store)
       deleteUnusedFiles(device.files, store.getState().workspace.drafts)
@@ -73,7 +73,7 @@ export function createRuntime(device: DeviceServices): Runtime {
   }
 }
 
-/** Connects the parts of `runtime`, and returns the function that disconnects them. */
+/** Starts the subscriptions of `runtime`, and returns the function that stops them. */
 export function startRuntime(runtime: Runtime): () => void {
   const { device, session, store, queryClient, queryPersister } = runtime
 

@@ -6,8 +6,8 @@ import { getQueryKey } from "services/api/queryKeys"
 import { useRuntime } from "services/runtime/useRuntime"
 
 /**
- * Picks up a changed role or name from the server, and tells the server which
- * language to write e-mails in. Mount it once while signed in.
+ * Updates the session's user from the server, and saves the app's language to
+ * the profile for e-mails. Mount it once while signed in.
  */
 export function useAccountSync(): void {
   const { api, session, queryClient } = useRuntime()

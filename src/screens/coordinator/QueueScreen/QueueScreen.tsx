@@ -44,7 +44,7 @@ export default function QueueScreen() {
 
   function handleSegmentChange(value: QueueSegment) {
     setSegment(value)
-    // A job stalls with time alone, so no event updates that count.
+    // A job becomes stalled by elapsed time, so no event invalidates that count.
     counts.refetch()
   }
 

@@ -52,7 +52,7 @@ export default function VendorDetailScreen({
     onPress: () => navigation.navigate("VendorUsers", { vendorId }),
   }
 
-  /** The primary button is what the vendor still needs in order to take jobs. */
+  /** The primary button is the next set-up step that the vendor needs to receive jobs. */
   function getFooterButtons({ active, userCount }: Vendor) {
     if (!active) return { primary: restoreButton }
     if (userCount === 0 && rateCards.data?.length)

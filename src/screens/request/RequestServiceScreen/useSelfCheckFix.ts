@@ -8,7 +8,7 @@ import type { RequestValues } from "../requestForm"
 import { useRequestDraft } from "./drafts"
 
 type SelfCheckFix = {
-  /** Drops the request, after noting the fix in its unit's history. */
+  /** Records `selfCheck` in the equipment's history, then discards the request. */
   reportFix(selfCheck: SelfCheck): void
   isRecording: boolean
 }

@@ -25,7 +25,7 @@ export default function HomeScreen() {
   const navigation = useRootNavigation()
   const locationId = useSelectedLocation()?.id
   const home = useApiQuery("/home", { params: { query: { locationId } } })
-  // Cached from the first screen, so that a request can be written offline.
+  // Prefetched, so that the request form works offline.
   useCategories()
   useEquipmentList()
   useEquipmentWarnings()

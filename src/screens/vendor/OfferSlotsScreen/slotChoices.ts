@@ -33,7 +33,7 @@ export function setSlotChoice(
   ].sort((first, second) => Date.parse(first.start) - Date.parse(second.start))
 }
 
-/** Returns the open `appointments`, or else the `preferredWindows` not yet offered. */
+/** Selects the offered `appointments`, or else the `preferredWindows` not yet offered. */
 export function getInitialChoices({
   appointments,
   preferredWindows,

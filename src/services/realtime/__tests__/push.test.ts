@@ -1,11 +1,11 @@
 import { createFakeDevice } from "test/fakeDevice"
-import { askForPushPermission } from "../push"
+import { requestPushPermission } from "../push"
 
 test("push permission is requested only once", async () => {
   const device = createFakeDevice()
 
-  await askForPushPermission(device)
-  await askForPushPermission(device)
+  await requestPushPermission(device)
+  await requestPushPermission(device)
 
   expect(device.permissions.requestPermission.mock.calls).toEqual([
     ["notifications"],
@@ -16,7 +16,7 @@ test("a build without a push provider requests no permission", async () => {
   const device = createFakeDevice()
   device.push.getToken.mockResolvedValue(null)
 
-  await askForPushPermission(device)
+  await requestPushPermission(device)
 
   expect(device.permissions.requestPermission).not.toHaveBeenCalled()
 })

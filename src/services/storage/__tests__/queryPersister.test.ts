@@ -72,7 +72,7 @@ test("changes within the write interval cause one write", () => {
   expect(setSpy).toHaveBeenCalledTimes(1)
 })
 
-test("a pending write does not bring a removed cache back", () => {
+test("removeClient cancels a pending write", () => {
   const persister = createQueryPersister()
   persister.persistClient(
     buildClient([buildQuery(["get", "/home"], "private")])

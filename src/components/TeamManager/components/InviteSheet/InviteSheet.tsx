@@ -13,14 +13,14 @@ import { useApiWrite } from "services/api/useApiWrite"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
 
-/** The roles on offer, starting with the default. */
+/** The selectable roles. The first is the default. */
 export type InviteRoles = readonly [Schemas["Role"], ...Schemas["Role"][]]
 
 type Props = {
   sheet: Disclosure
   roles: InviteRoles
   vendorId?: string
-  /** Runs once the sheet has left the screen. */
+  /** Called after the sheet is dismissed. */
   onSent: (invite: SentInvite) => void
 }
 

@@ -21,7 +21,7 @@ export default function MemberActions({ menu, member }: Props) {
   const otherRole = member.role === "approver" ? "requester" : "approver"
 
   function handleRoleChanged() {
-    // An approver who has become a requester may no longer see this screen.
+    // An approver who changes their own role to requester loses access to this screen.
     if (isCurrentUser) navigation.goBack()
   }
 

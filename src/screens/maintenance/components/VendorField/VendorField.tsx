@@ -11,7 +11,7 @@ type Props<Values extends FieldValues, Output> = FormFieldProps<
   Output
 > & {
   locationId: string
-  /** Empty until a service is chosen. */
+  /** Empty until a category is selected. */
   categoryId: string
 }
 

@@ -99,7 +99,7 @@ test.each([
   }
 )
 
-test("a change costs one request however many pages are loaded", async () => {
+test("a change sends one request regardless of the loaded page count", async () => {
   const runtime = await renderThousandJobs()
   const requestCount = network.countRequests("GET /jobs")
 

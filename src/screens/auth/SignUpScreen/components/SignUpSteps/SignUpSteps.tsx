@@ -21,7 +21,7 @@ import { useApiWrite } from "services/api/useApiWrite"
 import { buildSignUpBody, useSignUpForms } from "../../useSignUpForms"
 import OrganisationFields from "../OrganisationFields/OrganisationFields"
 
-// The account comes last, since only the server can refuse its address or password.
+// The account step is last, since only the server can reject its e-mail or password.
 const STEPS = ["organisation", "location", "approval", "account"] as const
 
 type Props = { regions: Regions }

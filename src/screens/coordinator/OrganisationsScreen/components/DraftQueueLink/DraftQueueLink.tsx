@@ -5,7 +5,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { usePagedQuery } from "services/api/pagination"
 
-/** Tells a coordinator how many drafts are waiting. */
+/** Links to the draft recommendations, and shows their count. */
 export default function DraftQueueLink() {
   const { t } = useTranslation("maintenance")
   const navigation = useRootNavigation()

@@ -6,7 +6,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useCallback } from "react"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
-import { askForPushPermission } from "services/realtime/push"
+import { requestPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
@@ -23,7 +23,7 @@ export default function SentView({ job }: Props) {
 
   const openJob = useCallback(() => {
     navigation.replace("JobDetail", { jobId: job.id })
-    askForPushPermission(device)
+    requestPushPermission(device)
   }, [navigation, device, job.id])
 
   useFocusEffect(
