@@ -34,12 +34,12 @@ async function main(): Promise<void> {
   const host = process.env.DEV_HOST ?? "127.0.0.1"
   const python = findPython()
 
-  const preparation = spawnSync(
+  const prepareResult = spawnSync(
     python,
     ["manage.py", "prepare_database", ...process.argv.slice(2)],
     { cwd: SERVER_DIRECTORY, stdio: "inherit" }
   )
-  if (preparation.status !== 0) {
+  if (prepareResult.status !== 0) {
     process.exit(1)
   }
 

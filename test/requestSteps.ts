@@ -7,7 +7,7 @@ import type { FakeDevice } from "./fakeDevice"
 import { fillFields, pressLabel, pressText } from "./interactions"
 import { renderApp } from "./renderApp"
 
-/** Opens the second step as the requester of a new restaurant. */
+/** Opens the second step as the requester of a new organisation. */
 export async function openRequest(categorySlug?: string) {
   const { requester } = await createRestaurant()
   const params = { categoryId: (await getCategory(categorySlug)).id }

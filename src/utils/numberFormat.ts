@@ -54,9 +54,9 @@ export function formatCompactMoney(
   if (value.lt(1000)) return formatRoundedMoney(value, currency)
 
   const [divisor, suffix] = value.lt(1e6) ? [1e3, "k"] : [1e6, "M"]
-  const scaled = value.div(divisor).round(1)
-  const decimalCount = scaled.gte(100) || isInteger(scaled) ? 0 : 1
-  return formatCurrency(scaled, currency, decimalCount).replace(
+  const scaledValue = value.div(divisor).round(1)
+  const decimalCount = scaledValue.gte(100) || isInteger(scaledValue) ? 0 : 1
+  return formatCurrency(scaledValue, currency, decimalCount).replace(
     /\d(?=\D*$)/,
     (lastDigit) => lastDigit + suffix
   )

@@ -15,7 +15,7 @@ type FryerScenario = Restaurant & {
   labelLink: string
 }
 
-/** Creates a restaurant with a fryer that is past half its service life. */
+/** Creates an organisation with a fryer that is past half its service life. */
 export async function createFryer(
   fields: Partial<Schemas["NewEquipmentInputRequest"]> = {}
 ): Promise<FryerScenario> {

@@ -203,7 +203,7 @@ export function advanceJob(
   return applySteps(scenario, stage, stage)
 }
 
-/** Creates a job at `stage`, by default with a new restaurant and a new vendor. */
+/** Creates a job at `stage`, by default with a new organisation and a new vendor. */
 export async function createJob(
   options: JobOptions = {}
 ): Promise<JobScenario> {

@@ -101,18 +101,18 @@ test("a job opened from a list has its content in the first frame", async () => 
 })
 
 test("a search lists only the matching jobs", async () => {
-  const other = await createJob()
+  const otherScenario = await createJob()
   const match = await createJob({
-    restaurant: other,
-    vendor: other,
+    restaurant: otherScenario,
+    vendor: otherScenario,
     request: { description: "The café tap drips all night." },
   })
-  await renderTab(other.approver, "Jobs")
-  await screen.findByText(getRowPattern(other))
+  await renderTab(otherScenario.approver, "Jobs")
+  await screen.findByText(getRowPattern(otherScenario))
 
   fireEvent.changeText(screen.getByRole("searchbox"), "CAFE")
 
-  await waitUntilRemoved(getRowPattern(other))
+  await waitUntilRemoved(getRowPattern(otherScenario))
   expect(await screen.findByText(getRowPattern(match))).toBeOnTheScreen()
 })
 

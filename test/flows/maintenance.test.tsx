@@ -220,7 +220,7 @@ describe("the inspection record", () => {
     await fillFields({ "Company that did it": "Mott Street Hoods" })
   }
 
-  test("a service done elsewhere is listed with its PDF", async () => {
+  test("an external service is listed with its PDF", async () => {
     const { device, today } = await openRecord()
     device.files.pickDocument.mockResolvedValue(
       device.createFile("hood.pdf", "application/pdf", "%PDF-1.4\n%%EOF")

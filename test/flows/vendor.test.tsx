@@ -92,21 +92,24 @@ describe("quote editor", () => {
 
 describe("visits", () => {
   test("a preferred window that overlaps another visit shows a warning", async () => {
-    const booked = await createJob({ stage: "scheduled" })
+    const scheduledScenario = await createJob({ stage: "scheduled" })
     const preferredWindows = [
-      { start: booked.job.visitStart, end: booked.job.visitEnd },
+      {
+        start: scheduledScenario.job.visitStart,
+        end: scheduledScenario.job.visitEnd,
+      },
     ]
     const scenario = await createJob({
       stage: "accepted",
-      vendor: booked,
-      restaurant: booked,
+      vendor: scheduledScenario,
+      restaurant: scheduledScenario,
       request: { preferredWindows },
     })
 
     await openJobRoute(scenario, "OfferSlots")
 
     expect(
-      await screen.findByText(`Overlaps #${booked.job.jobNumber}`, {
+      await screen.findByText(`Overlaps #${scheduledScenario.job.jobNumber}`, {
         exact: false,
       })
     ).toBeOnTheScreen()

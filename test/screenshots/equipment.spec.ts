@@ -104,7 +104,7 @@ test("scanner and warnings", async ({ app, page }) => {
     dataPlatePhotoId: (await uploadPhoto(fryer.approver)).id,
   })
   await createFryerJob(fryer, "paid", "735.00")
-  const accepted = await createFryerJob(fryer, "accepted")
+  const acceptedScenario = await createFryerJob(fryer, "accepted")
   const submitted = await createFryerJob(fryer, "submitted")
 
   async function scanCode(text: string) {
@@ -132,9 +132,9 @@ test("scanner and warnings", async ({ app, page }) => {
   await app.capture("assign-warnings")
 
   await app.open({
-    account: accepted.vendorUser,
+    account: acceptedScenario.vendorUser,
     route: "JobDetail",
-    params: { jobId: accepted.job.id },
+    params: { jobId: acceptedScenario.job.id },
   })
   await app.capture("vendor-job")
   await pressButton(page, "equipment:record.open")

@@ -98,10 +98,15 @@ test("long text and offline", async ({ app, page }) => {
   const restaurant = await createRestaurant()
   const { approver } = restaurant
   const plan = await createPlan(restaurant, { active: false })
-  const accepted = await createRecommendation(restaurant, { priority: "low" })
-  await approver.api.post(`/recommendations/${accepted.id}/decision`, {
-    decision: "accept",
+  const acceptedRecommendation = await createRecommendation(restaurant, {
+    priority: "low",
   })
+  await approver.api.post(
+    `/recommendations/${acceptedRecommendation.id}/decision`,
+    {
+      decision: "accept",
+    }
+  )
   await createRecommendation(restaurant, {
     title: "Replace the access panels along the whole rooftop exhaust duct",
     estCost: "12480.50",

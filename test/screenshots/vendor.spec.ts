@@ -98,18 +98,18 @@ test("quote editor", async ({ app, page }) => {
 })
 
 test("offering times", async ({ app, page }) => {
-  const booked = await createJob({ stage: "scheduled" })
+  const scheduledScenario = await createJob({ stage: "scheduled" })
   const preferredWindows = [0, 1].map((days) =>
-    buildSlot(addDays(booked.job.visitStart, days))
+    buildSlot(addDays(scheduledScenario.job.visitStart, days))
   )
   const { job } = await createJob({
     stage: "quote_approved",
-    vendor: booked,
-    restaurant: booked,
+    vendor: scheduledScenario,
+    restaurant: scheduledScenario,
     request: { preferredWindows },
   })
   await app.open({
-    account: booked.vendorUser,
+    account: scheduledScenario.vendorUser,
     route: "OfferSlots",
     params: { jobId: job.id },
   })
@@ -119,7 +119,7 @@ test("offering times", async ({ app, page }) => {
   await pressButton(page, "vendor:period.endTime")
   await app.capture("slots-time")
   await pressButton(page, "common:actions.done")
-  await app.navigate("JobDetail", { jobId: booked.job.id })
+  await app.navigate("JobDetail", { jobId: scheduledScenario.job.id })
   await pressButton(page, "vendor:actions.startVisit")
   await app.capture("start-early")
 })

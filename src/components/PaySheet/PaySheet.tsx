@@ -86,15 +86,15 @@ export default function PaySheet({
   }
 
   function getButtons(): ActionButtonsProps {
-    const done = { label: t("common:actions.done"), onPress: onClose }
+    const doneButton = { label: t("common:actions.done"), onPress: onClose }
     if (isPaid && !job.isNoCharge) {
       const secondary = {
         label: t("pay.viewReceipt"),
         onPress: handleViewReceipt,
       }
-      return { primary: done, secondary }
+      return { primary: doneButton, secondary }
     }
-    if (isPaid || !hasGateway) return { primary: done }
+    if (isPaid || !hasGateway) return { primary: doneButton }
     if (!invoice || !cards.data) return {}
     if (!selectedCard) {
       const primary = { label: t("card.add"), onPress: handleAddCard }

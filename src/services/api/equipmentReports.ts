@@ -12,7 +12,7 @@ export type EquipmentHistory = Schemas["EquipmentHistory"]
 export function useEquipmentWarnings(
   locationId?: string
 ): UseQueryResult<EquipmentWarningSet[]> {
-  // An organisation's whole list is the one that is cached for use offline.
+  // Only the organisation's unfiltered list is cached for offline use.
   const query = useCurrentUser().role === "coordinator" ? { locationId } : {}
   return useAllPagesQuery("/equipment/warnings", { params: { query } })
 }

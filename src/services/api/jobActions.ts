@@ -42,7 +42,7 @@ export function useJobWriteOptions(
   return {
     ...options,
     onSuccess: (job) => (job ? applyJobDetail(runtime, job) : reloadJob()),
-    // A rejection often means that the job has changed, and a timeout that it may have.
+    // After a rejection or a timeout, the cached job may be stale.
     onError: reloadJob,
     invalidatesOn: "settled",
   }

@@ -20,7 +20,7 @@ export function getJobQueryKey(jobId: string): QueryKey {
   return getQueryKey("/jobs/{jobId}", { path: { jobId } })
 }
 
-/** Stores the detail that a write returned, unless the cached one is newer. */
+/** Caches the `job` that a write returned, unless the cached one is newer. */
 export function applyJobDetail(
   runtime: CacheRuntime,
   job: Schemas["JobDetail"]

@@ -29,7 +29,7 @@ export function useJobs(
   filters: JobFilters,
   options: JobListOptions = {}
 ): PagedQuery<JobSummary> {
-  // `syncJobLists` keeps a list current, but a job stalls without any change.
+  // `syncJobLists` keeps a list current, but a job becomes stalled without an update.
   const needsRefetch = filters.isStalled !== undefined
   return usePagedQuery("/jobs", {
     ...options,

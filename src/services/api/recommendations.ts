@@ -50,7 +50,7 @@ export function useRecommendationWriteOptions(): WriteOptions<Recommendation> {
       // The patch marks each list fresh, although it may lack a new row.
       queryClient.invalidateQueries({ queryKey, refetchType: "none" })
     },
-    // A rejection usually means that a colleague acted first.
+    // A rejection usually means that another user changed the recommendation first.
     invalidatesOn: "settled",
   }
 }

@@ -14,8 +14,9 @@ export type ApiMutationOptions<Data, Variables> = MutationDisplayOptions & {
 }
 
 /**
- * A mutation that runs once, now. `mutate` ignores a call while the previous
- * one runs, because two taps can land before `isPending` has rendered.
+ * A mutation that is never queued or retried. `mutate` ignores a call while the
+ * previous one runs, because two taps can arrive before `isPending` has
+ * rendered.
  */
 export function useApiMutation<Data, Variables = void>({
   mutationFn,

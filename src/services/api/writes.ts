@@ -17,7 +17,7 @@ export type SendWrite<Route extends WriteRoute> = (
 ) => Promise<WriteResponse<Route>>
 
 export type InvalidationOptions = {
-  /** "settled" is for a write that a colleague may precede, "never" for a dry run. */
+  /** "settled" is for a write that can conflict with another, "never" for a dry run. */
   invalidatesOn?: "success" | "settled" | "never"
 }
 

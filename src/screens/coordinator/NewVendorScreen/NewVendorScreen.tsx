@@ -7,16 +7,16 @@ export default function NewVendorScreen({
   navigation,
 }: ScreenProps<"NewVendor">) {
   const { t } = useTranslation("coordinator")
-  const create = useCreateVendor()
+  const createVendor = useCreateVendor()
 
   return (
     <VendorForm
       title={t("vendorForm.newTitle")}
       saveLabel={t("vendorForm.create")}
       successMessage={t("vendorForm.created")}
-      isSaving={create.isPending}
+      isSaving={createVendor.isPending}
       onSave={(values, { onSuccess, onError }) =>
-        create.mutate(values, {
+        createVendor.mutate(values, {
           onError,
           onSuccess(vendor) {
             onSuccess()

@@ -24,12 +24,12 @@ const FIRE_PATTERNS = [
 ]
 
 export function detectHazard(text: string): Hazard | null {
-  const statement = normalizeSearchText(text)
+  const filteredText = normalizeSearchText(text)
     .replace(/['’]/g, "")
     .replace(/ +/g, " ")
     .replace(NEGATED_PHRASE, ".")
     .replace(FALSE_POSITIVE_PHRASE, ".")
-  if (GAS_PATTERNS.some((pattern) => pattern.test(statement))) return "gas"
-  if (FIRE_PATTERNS.some((pattern) => pattern.test(statement))) return "fire"
+  if (GAS_PATTERNS.some((pattern) => pattern.test(filteredText))) return "gas"
+  if (FIRE_PATTERNS.some((pattern) => pattern.test(filteredText))) return "fire"
   return null
 }

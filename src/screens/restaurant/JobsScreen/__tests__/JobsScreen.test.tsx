@@ -19,7 +19,7 @@ const PAGE_SIZE = 50
 const NEWEST_JOB_NUMBER = PAGE_COUNT * PAGE_SIZE
 // FlashList mounts and recycles the rows at the viewport's end on a timer.
 const OBSERVED_ROW_COUNT = 5
-const TIME = "2027-01-08T12:00:00Z"
+const TIMESTAMP = "2027-01-08T12:00:00Z"
 
 function buildJob(jobNumber, categoryName = "Plumbing") {
   return {
@@ -28,13 +28,13 @@ function buildJob(jobNumber, categoryName = "Plumbing") {
     categoryName,
     status: "submitted",
     nextStep: "assign_vendor",
-    createdAt: TIME,
-    updatedAt: TIME,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
   }
 }
 
 function buildPage(results) {
-  return { results, next: null, removedIds: [], syncedAt: TIME }
+  return { results, next: null, removedIds: [], syncedAt: TIMESTAMP }
 }
 
 async function renderThousandJobs() {

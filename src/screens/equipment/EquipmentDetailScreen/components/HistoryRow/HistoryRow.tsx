@@ -22,12 +22,14 @@ export default function HistoryRow({ entry, timeZone }: Props) {
     year < getYear(parseISO(getToday(timeZone))) && String(year)
 
   if ("selfCheck" in entry) {
-    const check = t(`request:selfChecks.items.${entry.selfCheck}.title`)
+    const selfCheckTitle = t(
+      `request:selfChecks.items.${entry.selfCheck}.title`
+    )
     return (
       <ListRow
         leading={dateTile}
         title={entry.description || t("history.selfCheck")}
-        status={t("history.fixedBy", { check })}
+        status={t("history.fixedBy", { check: selfCheckTitle })}
         statusColor="success"
         subtitle={joinDetails([entry.authorName, earlierYear])}
       />

@@ -25,7 +25,7 @@ export default function AcceptPlanSheet({
 }: Props) {
   const { t } = useTranslation("maintenance")
   const navigation = useRootNavigation()
-  const decide = useDecideRecommendation(recommendation.id, {
+  const decideRecommendation = useDecideRecommendation(recommendation.id, {
     showsErrorInline: true,
   })
   const today = getToday(recommendation.timezone)
@@ -56,15 +56,15 @@ export default function AcceptPlanSheet({
         recommendation.vendorName,
         describeTerms(recommendation),
       ])}
-      error={decide.error}
+      error={decideRecommendation.error}
       note={t("acceptPlan.note")}
       primary={{
         label: t("acceptPlan.confirm", {
           date: formatDate(firstDueDate, "monthDay"),
         }),
-        isLoading: decide.isPending,
+        isLoading: decideRecommendation.isPending,
         onPress: () =>
-          decide.mutate(
+          decideRecommendation.mutate(
             { decision: "accept", firstDueDate },
             { onSuccess: handleAccepted }
           ),

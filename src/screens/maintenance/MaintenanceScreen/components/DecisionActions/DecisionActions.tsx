@@ -25,8 +25,10 @@ export default function DecisionActions({
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
   const { id, title, reason } = recommendation
-  const decide = useDecideRecommendation(id)
-  const pendingDecision = decide.isPending ? decide.variables.decision : null
+  const decideRecommendation = useDecideRecommendation(id)
+  const pendingDecision = decideRecommendation.isPending
+    ? decideRecommendation.variables.decision
+    : null
   const isRequestQueued = useQueuedRequests().some(
     ({ body }) => body.recommendationId === id
   )
@@ -46,14 +48,17 @@ export default function DecisionActions({
       message: t(`decisions.${decision}.done`),
       action: {
         label: t("common:actions.undo"),
-        onPress: () => decide.mutate({ decision: "reopen" }),
+        onPress: () => decideRecommendation.mutate({ decision: "reopen" }),
       },
     }
     return {
       label: t(`decisions.${decision}.label`),
       isLoading: pendingDecision === decision,
       onPress: () =>
-        decide.mutate({ decision }, { onSuccess: () => showToast(toast) }),
+        decideRecommendation.mutate(
+          { decision },
+          { onSuccess: () => showToast(toast) }
+        ),
     }
   }
 
@@ -76,7 +81,10 @@ export default function DecisionActions({
           label: t("decisions.accept"),
           isLoading: pendingDecision === "accept",
           onPress: () =>
-            decide.mutate({ decision: "accept" }, { onSuccess: openRequest }),
+            decideRecommendation.mutate(
+              { decision: "accept" },
+              { onSuccess: openRequest }
+            ),
         }
     return [
       acceptButton,

@@ -17,10 +17,10 @@ export default function SnoozedCard({ recommendation }: Props) {
   const { t } = useTranslation("maintenance")
   const { role } = useCurrentUser()
   const { id, title, snoozeUntil } = recommendation
-  const decide = useDecideRecommendation(id)
+  const decideRecommendation = useDecideRecommendation(id)
 
   function handleReopen() {
-    decide.mutate(
+    decideRecommendation.mutate(
       { decision: "reopen" },
       {
         onSuccess: () =>
@@ -46,7 +46,7 @@ export default function SnoozedCard({ recommendation }: Props) {
             isCompact: true,
             label: t("snoozed.reopen"),
             accessibilityLabel: `${t("snoozed.reopen")}: ${title}`,
-            isLoading: decide.isPending,
+            isLoading: decideRecommendation.isPending,
             onPress: handleReopen,
           }}
         />

@@ -31,7 +31,7 @@ export default function AddEquipmentSheet({
   onAdded,
 }: Props) {
   const { t } = useTranslation("request")
-  const creation = useCreateEquipment({ showsErrorInline: true })
+  const createEquipment = useCreateEquipment({ showsErrorInline: true })
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     values: { label: "", categoryId: suggestedCategoryId, area: "" },
@@ -39,12 +39,12 @@ export default function AddEquipmentSheet({
   })
 
   const handleAdd = handleSubmit((values) =>
-    creation.mutate({ ...values, locationId }, { onSuccess: onClose })
+    createEquipment.mutate({ ...values, locationId }, { onSuccess: onClose })
   )
 
   function handleDismissed() {
-    if (creation.data) onAdded(creation.data)
-    creation.reset()
+    if (createEquipment.data) onAdded(createEquipment.data)
+    createEquipment.reset()
   }
 
   return (
@@ -53,13 +53,13 @@ export default function AddEquipmentSheet({
       onClose={onClose}
       onDismissed={handleDismissed}
       title={t("categoryStep.addEquipment")}
-      error={creation.error}
+      error={createEquipment.error}
       isOnlineOnly
       primary={{
         label: t("equipment.submit"),
         onPress: handleAdd,
-        isLoading: creation.isPending,
-        isDisabled: creation.isSuccess,
+        isLoading: createEquipment.isPending,
+        isDisabled: createEquipment.isSuccess,
       }}
     >
       <FormTextField

@@ -29,7 +29,7 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
   const { currency, dueDate, hourlyRate, tripFee } = job
   const isEmergency = job.urgency === "emergency"
   const nextWindow = job.preferredWindows.find(({ end }) => isFuture(end))
-  const facts = joinDetails([
+  const detailText = joinDetails([
     job.photoCount > 0 && t("inbox.photoCount", { count: job.photoCount }),
     dueDate && t("jobStatus:dueOn", { date: formatDate(dueDate, "monthDay") }),
     nextWindow && formatWindow(nextWindow, job.timezone, { isCompact: true }),
@@ -68,7 +68,7 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
         />
         <AppText numberOfLines={3}>{job.description}</AppText>
         <AppText variant="caption" color="secondary">
-          {facts}
+          {detailText}
         </AppText>
       </Touchable>
       <ActionButtons
