@@ -17,7 +17,6 @@ from apps.common.access import Ownership
 from apps.common.fields import EnumField
 from apps.common.publishing import publish_after_commit
 from apps.common.renderers import CamelCaseRenderer
-from apps.common.serialisation import build_converter
 
 # The channel layer sends under one lock, so its own timeouts would add up.
 SEND_TIMEOUT_SECONDS = 2
@@ -47,9 +46,6 @@ class SocketEventSerializer(serializers.Serializer):
     notification_id = serializers.UUIDField(allow_null=True)
 
 
-serialise_event = build_converter(SocketEventSerializer())
-
-
 def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
@@ -57,7 +53,7 @@ def get_user_group(user_id: UUID) -> str:
 # One event goes to many groups in a row.
 @lru_cache(maxsize=8)
 def render_event(event: SocketEvent) -> str:
-    return CamelCaseRenderer().render(serialise_event(event)).decode()
+    return CamelCaseRenderer().render(SocketEventSerializer(event).data).decode()
 
 
 def publish_events(events: Sequence[tuple[str, SocketEvent]]) -> None:

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from rest_framework import serializers
@@ -16,6 +17,13 @@ class DownloadQuerySerializer(serializers.Serializer):
     variant = EnumField(FileVariant)
     expires = serializers.IntegerField()
     signature = serializers.CharField(max_length=100)
+
+
+class FileUrlField(serializers.URLField):
+    """Serializes an Upload as its signed URL."""
+
+    def to_representation(self, value: Any) -> str:
+        return build_file_url(self.context["request"], value.id)
 
 
 # Takes an Upload or only its ID, so that `source="photo_id"` needs no join.

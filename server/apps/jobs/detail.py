@@ -1,154 +1,188 @@
-"""Job detail: one job as its reader may see it, in the shape of its serializers."""
+"""The values of a job's detail that are computed or depend on the reader."""
 
 from collections import defaultdict
+from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from django.conf import settings
 from django.db.models import F
-from rest_framework.request import Request
 
-from apps.accounts.models import get_display_name
+from apps.accounts.models import User, get_display_name
 from apps.common.queries import get_row_by_id
-from apps.common.requests import get_user
 from apps.common.roles import Role
-from apps.files.serializers import AttachmentSerializer, PhotoSerializer
-from apps.jobs.contacts import PLATFORM_NAME, get_author, get_awaited_contact
+from apps.files.models import Upload
+from apps.jobs.contacts import PLATFORM_NAME, Contact, get_author, get_awaited_contact
 from apps.jobs.enums import (
-    PARTY_BY_NEXT_STEP,
     AttachmentPurpose,
     JobAction,
     JobEventKind,
 )
-from apps.jobs.models import Appointment, Invoice, Job, JobEvent, Quote
+from apps.jobs.models import Appointment, Invoice, Job, Quote
 from apps.jobs.notes import can_read_note
 from apps.jobs.periods import Period
-from apps.jobs.pricing.audit import audit_invoice
-from apps.jobs.pricing.comparison import compare_with_quote
+from apps.jobs.pricing.audit import InvoiceAudit, audit_invoice
+from apps.jobs.pricing.comparison import Comparison, compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
+from apps.jobs.pricing.lines import Line
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
+from apps.organisations.models import Location
 
-# Serialized files by appointment ID, which is None for the request, and purpose.
-FileGroups = dict[tuple[UUID | None, str], list[dict[str, Any]]]
-
-_EVENT_ROWS = (
-    JobEvent.objects.annotate(
-        actor_name=F("actor__name"),
-        actor_role=F("actor__role"),
-        vendor_name=F("assignment__vendor__name"),
-    )
-    .order_by("-created_at")
-    .values()
-)
+# Uploads by appointment ID, which is None for the request, and AttachmentPurpose.
+UploadGroups = dict[tuple[UUID | None, str], list[Upload]]
 
 
-def build_job_detail(request: Request, state: JobState) -> dict[str, Any]:
-    job, user = state.job, get_user(request)
+@dataclass(frozen=True)
+class LocationDetail:
+    location: Location
+    phone: str
+    access_notes: str
+
+
+@dataclass(frozen=True)
+class QuoteDetail:
+    document: Quote
+    comparison: Comparison | None
+    decided_by: UUID | str | None
+
+
+@dataclass(frozen=True)
+class InvoiceDetail:
+    document: Invoice
+    comparison: Comparison | None
+    audit: InvoiceAudit
+    approval_note: str
+
+
+@dataclass(frozen=True)
+class AppointmentDetail:
+    appointment: Appointment
+    is_after_hours: bool
+    is_preferred: bool
+    photos: list[Upload]
+    certificates: list[Upload]
+
+
+@dataclass(frozen=True)
+class JobDetail:
+    job: Job
+    location: LocationDetail
+    author: Contact | None
+    rating: int | None
+    return_note: str
+    photos: list[Upload]
+    waits_for_contact: Contact | None
+    support_phone: str
+    allowed_actions: list[JobAction]
+    can_send_call_out: bool
+    default_lines: list[Line]
+    quotes: list[QuoteDetail]
+    invoices: list[InvoiceDetail]
+    appointments: list[AppointmentDetail]
+    events: list[dict[str, Any]]
+
+
+def build_job_detail(*, user: User, state: JobState) -> JobDetail:
+    job = state.job
     is_vendor = user.role == Role.VENDOR
     has_site_access = can_see_site_details(user=user, job=job)
-    hidden_site_fields = {} if has_site_access else {"phone": "", "access_notes": ""}
-    files = _serialise_files(request, state)
-    photos = files[None, AttachmentPurpose.REQUEST_PHOTO]
+    uploads = _group_uploads(state)
 
     def is_visible(row: Quote | Appointment) -> bool:
         return not is_vendor or row.assignment_id == job.assignment_id
 
-    return vars(job) | {
-        "organisation": job.organisation,
-        "location": vars(job.location) | hidden_site_fields,
-        "category": job.category,
-        "equipment": job.equipment,
-        "vendor": job.assignment.vendor if job.assignment else None,
-        "rate_card": job.assignment,
-        "author": get_author(job, has_site_access),
-        "rating": None if is_vendor else job.rating,
-        "return_note": job.return_note if user.role == Role.COORDINATOR else "",
-        "photos": photos,
-        "photo_urls": [photo["url"] for photo in photos],
-        "waits_for": PARTY_BY_NEXT_STEP[job.next_step],
-        "waits_for_contact": get_awaited_contact(job, has_site_access),
-        "support_phone": settings.SUPPORT_PHONE,
-        "allowed_actions": get_allowed_actions(state),
-        "can_send_call_out": is_action_allowed(state, JobAction.SEND_CALL_OUT),
-        "default_lines": build_default_lines(state),
-        "quotes": [
-            _describe_quote(state, quote) for quote in state.quotes if is_visible(quote)
+    return JobDetail(
+        job=job,
+        location=LocationDetail(
+            location=job.location,
+            phone=job.location.phone if has_site_access else "",
+            access_notes=job.location.access_notes if has_site_access else "",
+        ),
+        author=get_author(job, has_site_access),
+        rating=None if is_vendor else job.rating,
+        return_note=job.return_note if user.role == Role.COORDINATOR else "",
+        photos=uploads[None, AttachmentPurpose.REQUEST_PHOTO],
+        waits_for_contact=get_awaited_contact(job, has_site_access),
+        support_phone=settings.SUPPORT_PHONE,
+        allowed_actions=get_allowed_actions(state),
+        can_send_call_out=is_action_allowed(state, JobAction.SEND_CALL_OUT),
+        default_lines=build_default_lines(state),
+        quotes=[
+            _build_quote_detail(state, quote)
+            for quote in state.quotes
+            if is_visible(quote)
         ],
-        "invoices": [
-            _describe_invoice(state, invoice, user.role) for invoice in state.invoices
+        invoices=[
+            _build_invoice_detail(state, invoice, user.role)
+            for invoice in state.invoices
         ],
-        "appointments": [
-            _describe_appointment(job, appointment, files)
+        appointments=[
+            _build_appointment_detail(job, appointment, uploads)
             for appointment in state.appointments
             if is_visible(appointment)
         ],
-        "events": _get_events(job, user.role),
-    }
+        events=_get_events(job, user),
+    )
 
 
-def _describe_quote(state: JobState, quote: Quote) -> dict[str, Any]:
+def _build_quote_detail(state: JobState, quote: Quote) -> QuoteDetail:
     base_quote = quote.base_quote_id and get_row_by_id(
         state.quotes, quote.base_quote_id
     )
-    return vars(quote) | {
-        "lines": quote.lines,
-        "decided_by": "auto" if quote.is_auto_approved else quote.decided_by_id,
-        "comparison": compare_with_quote(quote, base_quote) if base_quote else None,
-    }
+    return QuoteDetail(
+        document=quote,
+        comparison=compare_with_quote(quote, base_quote) if base_quote else None,
+        decided_by="auto" if quote.is_auto_approved else quote.decided_by_id,
+    )
 
 
-def _describe_invoice(state: JobState, invoice: Invoice, role: str) -> dict[str, Any]:
-    quote, lines = state.approved_quote, invoice.lines
+def _build_invoice_detail(
+    state: JobState, invoice: Invoice, role: str
+) -> InvoiceDetail:
+    quote = state.approved_quote
     is_note_visible = can_read_note(role=role, event_kind=JobEventKind.INVOICE_APPROVED)
-    return vars(invoice) | {
-        "lines": lines,
-        "approval_note": invoice.approval_note if is_note_visible else "",
-        "comparison": compare_with_quote(invoice, quote) if quote else None,
-        "audit": audit_invoice(lines, state.visits),
-    }
+    return InvoiceDetail(
+        document=invoice,
+        comparison=compare_with_quote(invoice, quote) if quote else None,
+        audit=audit_invoice(invoice.lines, state.visits),
+        approval_note=invoice.approval_note if is_note_visible else "",
+    )
 
 
-def _describe_appointment(
-    job: Job, appointment: Appointment, files: FileGroups
-) -> dict[str, Any]:
+def _build_appointment_detail(
+    job: Job, appointment: Appointment, uploads: UploadGroups
+) -> AppointmentDetail:
     period = appointment.booked_period
-    return vars(appointment) | {
-        "stage": appointment.stage,
-        "early_until": appointment.early_until,
-        "is_after_hours": period.has_after_hours_time(job.location.zone),
-        "is_preferred": any(
+    return AppointmentDetail(
+        appointment=appointment,
+        is_after_hours=period.has_after_hours_time(job.location.zone),
+        is_preferred=any(
             Period.from_iso_strings(**window).get_overlap(period) == period.duration
             for window in job.preferred_windows
         ),
-        "photos": files[appointment.id, AttachmentPurpose.VISIT_PHOTO],
-        "certificates": files[appointment.id, AttachmentPurpose.CERTIFICATE],
-    }
+        photos=uploads[appointment.id, AttachmentPurpose.VISIT_PHOTO],
+        certificates=uploads[appointment.id, AttachmentPurpose.CERTIFICATE],
+    )
 
 
-def _serialise_files(request: Request, state: JobState) -> FileGroups:
-    files: FileGroups = defaultdict(list)
-    if not state.job.photo_count and not state.finished_visits:
-        return files
-    photo_serializer = PhotoSerializer(context={"request": request})
-    certificate_serializer = AttachmentSerializer(context={"request": request})
-    for row in state.job.attachments.select_related("upload").order_by("position"):
-        is_certificate = row.purpose == AttachmentPurpose.CERTIFICATE
-        serializer = certificate_serializer if is_certificate else photo_serializer
-        files[row.appointment_id, row.purpose].append(
-            serializer.to_representation(row.upload)
-        )
-    return files
+def _group_uploads(state: JobState) -> UploadGroups:
+    uploads: UploadGroups = defaultdict(list)
+    if state.job.photo_count or state.finished_visits:
+        for row in state.job.attachments.select_related("upload").order_by("position"):
+            uploads[row.appointment_id, row.purpose].append(row.upload)
+    return uploads
 
 
-def _get_events(job: Job, role: str) -> list[dict[str, Any]]:
-    events = _EVENT_ROWS.filter(job_id=job.id)
-    if role == Role.VENDOR:
-        events = events.filter(assignment=job.assignment).exclude(
-            kind=JobEventKind.VENDOR_RATED
-        )
-    return [_describe_event(dict(row), role) for row in events]
+def _get_events(job: Job, user: User) -> list[dict[str, Any]]:
+    events = job.events.restrict(user).order_by("-created_at")
+    rows = events.annotate(
+        actor_name=F("actor__name"),
+        actor_role=F("actor__role"),
+        vendor_name=F("assignment__vendor__name"),
+    ).values()
+    return [_describe_event(dict(row), user.role) for row in rows]
 
 
 def _describe_event(row: dict[str, Any], role: str) -> dict[str, Any]:

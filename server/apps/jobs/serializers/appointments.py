@@ -1,8 +1,8 @@
 from rest_framework import serializers
 
 from apps.common.fields import EnumField
+from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.enums import AppointmentStage, AppointmentStatus
-from apps.jobs.serializers.files import AttachmentsField, PhotosField
 
 
 class PeriodSerializer(serializers.Serializer):
@@ -10,26 +10,35 @@ class PeriodSerializer(serializers.Serializer):
     end = serializers.DateTimeField()
 
 
-class AppointmentSerializer(PeriodSerializer):
-    id = serializers.UUIDField()
-    job_id = serializers.UUIDField()
-    status = EnumField(AppointmentStatus)
-    stage = EnumField(AppointmentStage)
+class AppointmentSerializer(serializers.Serializer):
+    start = serializers.DateTimeField(source="appointment.start")
+    end = serializers.DateTimeField(source="appointment.end")
+    id = serializers.UUIDField(source="appointment.id")
+    job_id = serializers.UUIDField(source="appointment.job_id")
+    status = EnumField(AppointmentStatus, source="appointment.status")
+    stage = EnumField(AppointmentStage, source="appointment.stage")
     is_after_hours = serializers.BooleanField()
     is_preferred = serializers.BooleanField(
         help_text="Lies within one of the job's preferredWindows."
     )
     early_until = serializers.DateTimeField(
-        help_text="A start before this time is early, and the restaurant is told."
+        source="appointment.early_until",
+        help_text="A start before this time is early, and the restaurant is told.",
     )
-    withdrawn_at = serializers.DateTimeField(allow_null=True)
-    started_at = serializers.DateTimeField(allow_null=True)
-    finished_at = serializers.DateTimeField(allow_null=True)
-    is_time_edited = serializers.BooleanField()
-    work_note = serializers.CharField()
-    is_work_finished = serializers.BooleanField()
-    photos = PhotosField()
-    certificates = AttachmentsField()
+    withdrawn_at = serializers.DateTimeField(
+        source="appointment.withdrawn_at", allow_null=True
+    )
+    started_at = serializers.DateTimeField(
+        source="appointment.started_at", allow_null=True
+    )
+    finished_at = serializers.DateTimeField(
+        source="appointment.finished_at", allow_null=True
+    )
+    is_time_edited = serializers.BooleanField(source="appointment.is_time_edited")
+    work_note = serializers.CharField(source="appointment.work_note")
+    is_work_finished = serializers.BooleanField(source="appointment.is_work_finished")
+    photos = PhotoSerializer(many=True)
+    certificates = AttachmentSerializer(many=True)
 
 
 class OverlappingVisitSerializer(PeriodSerializer):

@@ -3,6 +3,7 @@ from rest_framework import serializers
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.common.roles import Role
+from apps.files.serializers import FileUrlField, PhotoSerializer
 from apps.jobs.enums import (
     JobAction,
     JobEventKind,
@@ -13,7 +14,6 @@ from apps.jobs.enums import (
     Urgency,
 )
 from apps.jobs.serializers.appointments import AppointmentSerializer, PeriodSerializer
-from apps.jobs.serializers.files import PhotosField
 from apps.jobs.serializers.priced_documents import (
     InvoiceSerializer,
     LineSerializer,
@@ -23,12 +23,12 @@ from apps.vendors.serializers import RatesSerializer
 
 
 class JobLocationSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    name = serializers.CharField()
-    street = serializers.CharField()
-    city = serializers.CharField()
-    postcode = serializers.CharField()
-    timezone = serializers.CharField()
+    id = serializers.UUIDField(source="location.id")
+    name = serializers.CharField(source="location.name")
+    street = serializers.CharField(source="location.street")
+    city = serializers.CharField(source="location.city")
+    postcode = serializers.CharField(source="location.postcode")
+    timezone = serializers.CharField(source="location.timezone")
     phone = serializers.CharField()
     access_notes = serializers.CharField()
 
@@ -84,56 +84,58 @@ class JobEventSerializer(serializers.Serializer):
 
 
 class JobDetailSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    job_number = serializers.IntegerField()
-    org_id = serializers.UUIDField(source="organisation_id")
-    organisation_name = serializers.CharField(source="organisation.name")
-    location_id = serializers.UUIDField()
+    id = serializers.UUIDField(source="job.id")
+    job_number = serializers.IntegerField(source="job.job_number")
+    org_id = serializers.UUIDField(source="job.organisation_id")
+    organisation_name = serializers.CharField(source="job.organisation.name")
+    location_id = serializers.UUIDField(source="job.location_id")
     location = JobLocationSerializer()
-    category_id = serializers.UUIDField()
-    category = JobCategorySerializer()
-    equipment_id = serializers.UUIDField(allow_null=True)
-    equipment = JobEquipmentSerializer(allow_null=True)
-    description = serializers.CharField()
-    urgency = EnumField(Urgency)
-    photo_urls = serializers.ListField(child=serializers.URLField())
-    photos = PhotosField()
-    preferred_windows = PeriodSerializer(many=True)
-    plan_id = serializers.UUIDField(allow_null=True)
-    due_date = serializers.DateField(allow_null=True)
-    created_by = serializers.UUIDField(source="created_by_id", allow_null=True)
+    category_id = serializers.UUIDField(source="job.category_id")
+    category = JobCategorySerializer(source="job.category")
+    equipment_id = serializers.UUIDField(source="job.equipment_id", allow_null=True)
+    equipment = JobEquipmentSerializer(source="job.equipment", allow_null=True)
+    description = serializers.CharField(source="job.description")
+    urgency = EnumField(Urgency, source="job.urgency")
+    photo_urls = serializers.ListField(source="photos", child=FileUrlField())
+    photos = PhotoSerializer(many=True)
+    preferred_windows = PeriodSerializer(source="job.preferred_windows", many=True)
+    plan_id = serializers.UUIDField(source="job.plan_id", allow_null=True)
+    due_date = serializers.DateField(source="job.due_date", allow_null=True)
+    created_by = serializers.UUIDField(source="job.created_by_id", allow_null=True)
     author = ContactSerializer(allow_null=True)
-    created_at = serializers.DateTimeField()
-    updated_at = serializers.DateTimeField()
+    created_at = serializers.DateTimeField(source="job.created_at")
+    updated_at = serializers.DateTimeField(source="job.updated_at")
 
-    status = EnumField(JobStatus)
-    next_step = EnumField(NextStep)
-    waits_for = EnumField(JobParty)
+    status = EnumField(JobStatus, source="job.status")
+    next_step = EnumField(NextStep, source="job.next_step")
+    waits_for = EnumField(JobParty, source="job.waits_for")
     waits_for_contact = ContactSerializer(
         allow_null=True, help_text="Only for an emergency."
     )
-    waiting_since = serializers.DateTimeField()
-    stalls_at = serializers.DateTimeField(allow_null=True)
+    waiting_since = serializers.DateTimeField(source="job.waiting_since")
+    stalls_at = serializers.DateTimeField(source="job.stalls_at", allow_null=True)
     support_phone = serializers.CharField()
     allowed_actions = serializers.ListField(child=EnumField(JobAction))
     can_send_call_out = serializers.BooleanField()
-    return_reason = EnumField(ReturnReason, allow_null=True)
+    return_reason = EnumField(ReturnReason, source="job.return_reason", allow_null=True)
     return_note = serializers.CharField()
-    visit_start = serializers.DateTimeField(allow_null=True)
-    visit_end = serializers.DateTimeField(allow_null=True)
-    completed_at = serializers.DateTimeField(allow_null=True)
-    is_unrepaired = serializers.BooleanField()
-    is_no_charge = serializers.BooleanField()
+    visit_start = serializers.DateTimeField(source="job.visit_start", allow_null=True)
+    visit_end = serializers.DateTimeField(source="job.visit_end", allow_null=True)
+    completed_at = serializers.DateTimeField(source="job.completed_at", allow_null=True)
+    is_unrepaired = serializers.BooleanField(source="job.is_unrepaired")
+    is_no_charge = serializers.BooleanField(source="job.is_no_charge")
     rating = serializers.IntegerField(allow_null=True)
 
-    vendor_id = serializers.UUIDField(allow_null=True)
-    vendor = JobVendorSerializer(allow_null=True)
-    acceptance_deadline = serializers.DateTimeField(allow_null=True)
-    accepted_at = serializers.DateTimeField(allow_null=True)
-    rate_card = RatesSerializer(allow_null=True)
-    currency = serializers.CharField(source="organisation.currency")
-    tax_rate = TaxRateField(source="location.tax_rate")
-    amount = MoneyField(allow_null=True)
+    vendor_id = serializers.UUIDField(source="job.vendor_id", allow_null=True)
+    vendor = JobVendorSerializer(source="job.assignment.vendor", allow_null=True)
+    acceptance_deadline = serializers.DateTimeField(
+        source="job.acceptance_deadline", allow_null=True
+    )
+    accepted_at = serializers.DateTimeField(source="job.accepted_at", allow_null=True)
+    rate_card = RatesSerializer(source="job.assignment", allow_null=True)
+    currency = serializers.CharField(source="job.organisation.currency")
+    tax_rate = TaxRateField(source="job.location.tax_rate")
+    amount = MoneyField(source="job.amount", allow_null=True)
     default_lines = LineSerializer(many=True)
 
     quotes = QuoteSerializer(many=True)

@@ -53,43 +53,51 @@ class InvoiceAuditSerializer(serializers.Serializer):
 
 
 class PricedDocumentSerializer(serializers.Serializer):
-    id = serializers.UUIDField()
-    job_id = serializers.UUIDField()
-    lines = LineSerializer(many=True)
-    subtotal = MoneyField()
-    tax_rate = TaxRateField()
-    tax = MoneyField()
-    total = MoneyField()
+    id = serializers.UUIDField(source="document.id")
+    job_id = serializers.UUIDField(source="document.job_id")
+    lines = LineSerializer(source="document.lines", many=True)
+    subtotal = MoneyField(source="document.subtotal")
+    tax_rate = TaxRateField(source="document.tax_rate")
+    tax = MoneyField(source="document.tax")
+    total = MoneyField(source="document.total")
     comparison = QuoteComparisonSerializer(
         allow_null=True,
         help_text="How an invoice or a change order differs from the approved quote.",
     )
-    created_at = serializers.DateTimeField()
+    created_at = serializers.DateTimeField(source="document.created_at")
 
 
 class QuoteSerializer(PricedDocumentSerializer):
-    status = EnumField(QuoteStatus)
+    status = EnumField(QuoteStatus, source="document.status")
     decided_by = serializers.CharField(
         allow_null=True, help_text='A user ID, or "auto".'
     )
-    decided_at = serializers.DateTimeField(allow_null=True)
-    decline_reason = serializers.CharField()
+    decided_at = serializers.DateTimeField(
+        source="document.decided_at", allow_null=True
+    )
+    decline_reason = serializers.CharField(source="document.decline_reason")
     call_out_appointment_id = serializers.UUIDField(
-        allow_null=True, help_text="The slot that approving this quote confirms."
+        source="document.call_out_appointment_id",
+        allow_null=True,
+        help_text="The slot that approving this quote confirms.",
     )
 
 
 class InvoiceSerializer(PricedDocumentSerializer):
-    status = EnumField(InvoiceStatus)
-    is_flagged = serializers.BooleanField()
+    status = EnumField(InvoiceStatus, source="document.status")
+    is_flagged = serializers.BooleanField(source="document.is_flagged")
     audit = InvoiceAuditSerializer()
-    dispute_note = serializers.CharField()
+    dispute_note = serializers.CharField(source="document.dispute_note")
     approval_note = serializers.CharField()
-    payment_ref = serializers.CharField()
-    approved_at = serializers.DateTimeField(allow_null=True)
-    paid_at = serializers.DateTimeField(allow_null=True)
-    waived_at = serializers.DateTimeField(allow_null=True)
-    superseded_at = serializers.DateTimeField(allow_null=True)
+    payment_ref = serializers.CharField(source="document.payment_ref")
+    approved_at = serializers.DateTimeField(
+        source="document.approved_at", allow_null=True
+    )
+    paid_at = serializers.DateTimeField(source="document.paid_at", allow_null=True)
+    waived_at = serializers.DateTimeField(source="document.waived_at", allow_null=True)
+    superseded_at = serializers.DateTimeField(
+        source="document.superseded_at", allow_null=True
+    )
 
 
 class CallOutOptionSerializer(serializers.Serializer):

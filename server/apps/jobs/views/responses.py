@@ -6,19 +6,18 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
-from apps.common.serialisation import build_converter
+from apps.common.requests import get_user
 from apps.jobs.detail import build_job_detail
 from apps.jobs.serializers.detail import JobDetailSerializer
 from apps.jobs.workflow.state import JobState
-
-serialise_detail = build_converter(JobDetailSerializer())
 
 
 def build_detail_response(
     request: Request, state: JobState, *, status: int | None = None
 ) -> Response:
-    detail = build_job_detail(request, state)
-    return Response(serialise_detail(detail), status=status)
+    detail = build_job_detail(user=get_user(request), state=state)
+    serializer = JobDetailSerializer(detail, context={"request": request})
+    return Response(serializer.data, status=status)
 
 
 def describe_action(
