@@ -10,13 +10,20 @@ from django.utils import timezone
 
 from apps.accounts.services.sessions import end_sessions
 from apps.accounts.tests.clients import create_access_token, create_client
-from apps.accounts.tests.factories import ApproverFactory, VendorUserFactory
+from apps.accounts.tests.factories import (
+    ApproverFactory,
+    RequesterFactory,
+    VendorUserFactory,
+)
+from apps.accounts.tests.scopes import limit_to_location
 from apps.accounts.tokens import get_session
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
+from apps.maintenance.events import broadcast_change
 from apps.messaging.services import send_message
 from apps.notifications.consumers import UNAUTHENTICATED_CLOSE_CODE
 from apps.notifications.tests.calls import set_preference
+from apps.organisations.tests.factories import LocationFactory
 from config.asgi import application
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -138,6 +145,27 @@ async def test_outsider_gets_no_event(user_factory, scenario, open_socket):
     await run_sync(scenario.run_service, send_message, scenario.requester, text="Hi")
     await run_sync(scenario.advance_to, JobStatus.PAID)
 
+    assert await socket.receive_nothing()
+
+
+@pytest.mark.parametrize("has_access", [True, False])
+async def test_limited_member_gets_only_the_events_of_their_location(
+    has_access, scenario, open_socket
+):
+    def change_records():
+        scenario.accept_assignment()
+        scenario.run_service(send_message, scenario.requester, text="Hi")
+        broadcast_change(scenario.location)
+
+    member = await run_sync(RequesterFactory, organisation=scenario.organisation)
+    other_location = await run_sync(LocationFactory, organisation=scenario.organisation)
+    with limit_to_location(member, scenario.location if has_access else other_location):
+        socket = await open_socket(member)
+        await run_sync(change_records)
+
+    all_types = ["job_changed", "message_created", "maintenance_changed"]
+    expected_types = all_types if has_access else []
+    assert await receive_event_types(socket, len(expected_types)) == expected_types
     assert await socket.receive_nothing()
 
 
