@@ -1,5 +1,4 @@
 from django.db import transaction
-from django.db.models import Q
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
@@ -12,13 +11,11 @@ from apps.accounts.services.members import (
 )
 from apps.accounts.services.passwords import require_current_password
 from apps.common.access import Ownership
-from apps.common.roles import Role
 from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
 from apps.jobs.services.requests import cancel_job
 from apps.maintenance.plans.services import stop_plans
 from apps.maintenance.tailoring.drafts import delete_drafts
-from apps.notifications.enums import NotificationKind, NotificationTopic
 from apps.notifications.models import Notification
 from apps.notifications.services import send_notification
 from apps.organisations.models import Organisation
@@ -52,11 +49,7 @@ def _close_organisation(organisation: Organisation) -> None:
         cancel_job(user=None, job_id=job_id, reason=reason)
     send_notification(
         notification=Notification(
-            kind=NotificationKind.ORGANISATION_CLOSED,
-            topic=NotificationTopic.JOBS,
-            organisation=organisation,
+            kind="organisation_closed", organisation=organisation
         ),
-        users=Q(role=Role.COORDINATOR),
         ownership=Ownership(organisation.id),
-        is_emailed=True,
     )

@@ -6,18 +6,8 @@ from django.utils import timezone
 
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
-from apps.jobs.audiences import Audience
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty
 from apps.jobs.models import Job
-from apps.jobs.notifications import build_notification, notify_audience
-from apps.notifications.enums import NotificationKind, NotificationTopic
-
-AUDIENCE_BY_PARTY = {
-    JobParty.COORDINATOR: Audience.COORDINATORS,
-    JobParty.VENDOR: Audience.VENDOR,
-    JobParty.RESTAURANT: Audience.RESTAURANT,
-    JobParty.APPROVER: Audience.APPROVERS,
-}
+from apps.jobs.notifications import send_job_notification
 
 
 def send_stall_reminders() -> None:
@@ -37,8 +27,4 @@ def _send_stall_reminder(job_id: UUID) -> None:
     if job is None:
         return
     save_changes(job, {"is_stall_reminded": True})
-    notification = build_notification(
-        job, kind=NotificationKind.JOB_STALLED, topic=NotificationTopic.REMINDERS
-    )
-    audience = AUDIENCE_BY_PARTY[PARTY_BY_NEXT_STEP[job.next_step]]
-    notify_audience(notification, audience, job, job.assignment)
+    send_job_notification("job_stalled", job, job.assignment)

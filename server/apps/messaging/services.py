@@ -2,13 +2,11 @@ import uuid
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.errors import ClientIdConflictError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import Role
 from apps.common.sockets import (
     SocketEvent,
     SocketEventType,
@@ -17,14 +15,12 @@ from apps.common.sockets import (
     publish_record_event,
 )
 from apps.files.selectors import get_own_upload
-from apps.jobs.audiences import Audience, build_user_filter
 from apps.jobs.models import Job
-from apps.jobs.notifications import build_notification
+from apps.jobs.notifications import send_job_notification
 from apps.jobs.workflow.transitions import get_change_time
 from apps.messaging.models import Message
-from apps.notifications.enums import NotificationKind, NotificationTopic
+from apps.notifications.enums import NotificationTopic
 from apps.notifications.models import InboxEntry, UnreadMessage
-from apps.notifications.services import send_notification
 
 
 @transaction.atomic
@@ -79,19 +75,14 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
 
 def _broadcast_message(message: Message, job: Job) -> None:
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
-    ownership = job.get_ownership(job.assignment)
-    publish_record_event(ownership, event)
-
-    notification = build_notification(
-        job, kind=NotificationKind.MESSAGE_RECEIVED, topic=NotificationTopic.MESSAGES
-    )
-    notification.actor = message.author
-    notification.excerpt = message.text
-    notification.created_at = message.created_at
-    recipient_ids = send_notification(
-        notification=notification,
-        users=_build_participant_filter(job),
-        ownership=ownership,
+    publish_record_event(job.get_ownership(job.assignment), event)
+    recipient_ids = send_job_notification(
+        "message_received",
+        job,
+        job.assignment,
+        actor=message.author,
+        excerpt=message.text,
+        created_at=message.created_at,
     )
     # The list behind the bell holds only the latest message of each thread.
     InboxEntry.objects.filter(
@@ -108,15 +99,4 @@ def _broadcast_message(message: Message, job: Job) -> None:
             sent_at=message.created_at,
         )
         for user_id in recipient_ids
-    )
-
-
-def _build_participant_filter(job: Job) -> Q:
-    """Match both sides of the job, and any staff or coordinator who has written."""
-    other_side = Audience.VENDOR if job.assignment else Audience.COORDINATORS
-    staff_messages = job.messages.exclude(author__role=Role.VENDOR)
-    # As a subquery inside the OR, these IDs would force a scan of all users.
-    author_ids = set(staff_messages.values_list("author_id", flat=True).distinct())
-    return Q(pk__in=author_ids) | build_user_filter(
-        Audience.RESTAURANT | other_side, job
     )

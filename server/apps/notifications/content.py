@@ -15,8 +15,9 @@ from django.utils.translation import get_language
 from apps.accounts.models import get_display_name
 from apps.common.money import format_money
 from apps.common.roles import RESTAURANT_ROLES
-from apps.notifications.enums import TAB_BY_TOPIC, JobTab, NotificationKind
+from apps.notifications.enums import TAB_BY_TOPIC, JobTab
 from apps.notifications.models import Notification
+from apps.notifications.registry import NOTIFICATION_TYPES
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -52,7 +53,7 @@ class NotificationContent:
         return f"jobs/{self.job_id}" + (f"?tab={self.tab}" if self.tab else "")
 
     def format_title(self) -> str:
-        return NotificationKind(self.kind).label.format(
+        return NOTIFICATION_TYPES[self.kind].title.format(
             actor=get_display_name(self.actor_name or ""),
             amount=self._format_amount(),
             visit_start=self._format_visit_start(),

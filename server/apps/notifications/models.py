@@ -21,7 +21,7 @@ class NotificationQuerySet(models.QuerySet["Notification"]):
 class Notification(BaseModel):
     """Stores no name or text. Both are resolved when it is read."""
 
-    # A NotificationKind. As `choices`, each change of a title would be a migration.
+    # A key of NOTIFICATION_TYPES. With `choices`, each new kind would be a migration.
     kind = models.CharField(max_length=30)
     topic = models.CharField(max_length=12, choices=NotificationTopic)
     actor = models.ForeignKey(

@@ -5,13 +5,9 @@ from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.notifications.content import select_content
-from apps.notifications.enums import (
-    ROLES_BY_TOPIC,
-    TOPICS_WITHOUT_EMAIL,
-    NotificationChannel,
-    NotificationTopic,
-)
+from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import InboxEntry, Notification, UnreadMessage
+from apps.notifications.registry import NOTIFICATION_TYPES
 
 # A badge shows "99+" from this count, so counting stops here.
 MAX_UNREAD_COUNT = 100
@@ -56,12 +52,18 @@ def get_notification_settings(*, user: User) -> NotificationSettings:
     dispatch_email = user.vendor.dispatch_email if user.vendor else ""
     receives_email = dispatch_email in ("", user.email)
     muted_pairs = set(user.muted_topics.values_list("topic", "channel"))
+    available_pairs = set()
+    for notification_type in NOTIFICATION_TYPES.values():
+        if user.role in notification_type.audience.roles:
+            available_pairs.add((notification_type.topic, NotificationChannel.PUSH))
+            if receives_email and notification_type.is_emailed:
+                available_pairs.add(
+                    (notification_type.topic, NotificationChannel.EMAIL)
+                )
     preferences = [
         Preference(topic, channel, is_enabled=(topic, channel) not in muted_pairs)
-        for topic, roles in ROLES_BY_TOPIC.items()
-        if user.role in roles
+        for topic in NotificationTopic
         for channel in NotificationChannel
-        if channel == NotificationChannel.PUSH
-        or (receives_email and topic not in TOPICS_WITHOUT_EMAIL)
+        if (topic, channel) in available_pairs
     ]
     return NotificationSettings(preferences, None if receives_email else dispatch_email)

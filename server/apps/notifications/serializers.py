@@ -1,15 +1,15 @@
 from typing import Any
 
+from django.db.models import TextChoices
 from rest_framework import serializers
 
 from apps.common.fields import EnumField
 from apps.notifications.content import NotificationContent
-from apps.notifications.enums import (
-    JobTab,
-    NotificationChannel,
-    NotificationKind,
-    NotificationTopic,
-)
+from apps.notifications.enums import JobTab, NotificationChannel, NotificationTopic
+from apps.notifications.registry import NOTIFICATION_TYPES
+
+# django-stubs lacks the functional API of enums.
+NotificationKind = TextChoices("NotificationKind", list(NOTIFICATION_TYPES))  # type: ignore[call-overload]
 
 
 class NotificationSerializer(serializers.Serializer):

@@ -17,10 +17,12 @@ from apps.common.sockets import (
     get_user_group,
     publish_events,
 )
+from apps.notifications.audiences import Audience, build_user_filter, resolve_audience
 from apps.notifications.emails import send_notification_emails
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
 from apps.notifications.recipients import Recipient, get_recipients
+from apps.notifications.registry import NOTIFICATION_TYPES
 from apps.notifications.tasks import register_push_token, send_push
 
 MAX_EXCERPT_LENGTH = 280
@@ -31,16 +33,21 @@ NOTIFICATION_LIFETIME = timedelta(days=90)
 def send_notification(
     *,
     notification: Notification,
-    users: Q,
     ownership: Ownership,
-    is_emailed: bool = False,
     dispatch_email: str = "",
+    language: str | None = None,
 ) -> list[UUID]:
-    """Save `notification`, and tell every user who matches `users` but its actor.
+    """Save and send `notification` as its kind defines. Returns the recipients' IDs.
 
-    Pass a vendor's `dispatch_email` when `users` includes that vendor. Returns the
-    IDs of the users who were told.
+    `dispatch_email` is that of the vendor in `ownership`. `language` limits the
+    recipients to those who read it, for an excerpt that is translated.
     """
+    notification_type = NOTIFICATION_TYPES[notification.kind]
+    notification.topic = notification_type.topic
+    audience = resolve_audience(notification_type.audience, notification)
+    users = build_user_filter(audience, notification)
+    if language:
+        users &= Q(language=language)
     recipients = get_recipients(
         notification=notification, users=users, ownership=ownership
     )
@@ -55,11 +62,11 @@ def send_notification(
         for recipient in recipients
     )
     _send_alerts(notification, recipients)
-    if is_emailed:
+    if notification_type.is_emailed:
         send_notification_emails(
             notification=notification,
             recipients=recipients,
-            dispatch_email=dispatch_email,
+            dispatch_email=dispatch_email if Audience.VENDOR in audience else "",
         )
     return [recipient.id for recipient in recipients]
 

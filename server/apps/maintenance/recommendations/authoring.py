@@ -7,7 +7,6 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import Q
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
@@ -29,7 +28,6 @@ from apps.maintenance.models import Recommendation
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
 from apps.maintenance.tailoring.drafts import refresh_drafts
-from apps.notifications.enums import NotificationKind, NotificationTopic
 from apps.notifications.models import Notification
 from apps.notifications.services import send_notification
 
@@ -135,17 +133,15 @@ def _validate_terms(user: User, recommendation: Recommendation) -> None:
 
 def _notify_approvers(recommendation: Recommendation) -> None:
     location = recommendation.location
-    is_approver = Q(role=Role.APPROVER)
-    approvers = User.objects.filter(is_approver).list_with_access(location.ownership)
-    for language in {approver.language for approver in approvers}:
+    languages = location.organisation.members.values_list("language", flat=True)
+    for language in languages.distinct():
         send_notification(
             notification=Notification(
-                kind=NotificationKind.RECOMMENDATION_PUBLISHED,
-                topic=NotificationTopic.MAINTENANCE,
+                kind="recommendation_published",
                 organisation=location.organisation,
                 location=location,
                 excerpt=recommendation.titles[language],
             ),
-            users=is_approver & Q(language=language),
             ownership=location.ownership,
+            language=language,
         )

@@ -63,7 +63,9 @@ def test_failing_reminder_does_not_stop_the_next(time_machine):
     JobScenario()
     time_machine.move_to(JobScenario().job.stalls_at)
 
-    with patch("apps.jobs.reminders.notify_audience", side_effect=[RuntimeError, None]):
+    with patch(
+        "apps.jobs.reminders.send_job_notification", side_effect=[RuntimeError, None]
+    ):
         send_stall_reminders()
 
     assert Job.objects.filter(is_stall_reminded=True).count() == 1

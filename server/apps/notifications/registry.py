@@ -1,0 +1,151 @@
+from dataclasses import dataclass
+
+from django.utils.translation import gettext_lazy as _
+from django_stubs_ext import StrOrPromise
+
+from apps.notifications.audiences import Audience
+from apps.notifications.enums import NotificationTopic as Topic
+
+
+@dataclass(frozen=True)
+class NotificationType:
+    # May contain {actor}, {amount} and {visit_start}.
+    title: StrOrPromise
+    topic: Topic
+    audience: Audience
+    is_emailed: bool = True
+    # Makes the job's description the excerpt, in place of the event's note.
+    shows_description: bool = False
+
+
+# Keyed by `Notification.kind`, which is stored, so never rename or remove a key.
+# A job event sends the entry that has its JobEventKind, if there is one.
+NOTIFICATION_TYPES: dict[str, NotificationType] = {
+    "job_submitted": NotificationType(
+        _("New request"), Topic.JOBS, Audience.COORDINATORS, shows_description=True
+    ),
+    "urgency_changed": NotificationType(
+        _("The urgency changed"), Topic.JOBS, Audience.VENDOR | Audience.COORDINATORS
+    ),
+    "vendor_assigned": NotificationType(
+        _("New job to accept"), Topic.JOBS, Audience.VENDOR, shows_description=True
+    ),
+    "assignment_accepted": NotificationType(
+        _("A vendor accepted your job"),
+        Topic.JOBS,
+        Audience.RESTAURANT,
+        is_emailed=False,
+    ),
+    "assignment_rejected": NotificationType(
+        _("The vendor rejected a job"), Topic.JOBS, Audience.COORDINATORS
+    ),
+    "assignment_expired": NotificationType(
+        _("A job wasn't accepted in time"), Topic.JOBS, Audience.COORDINATORS
+    ),
+    "job_cancelled": NotificationType(
+        _("Job cancelled"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+    ),
+    "quote_submitted": NotificationType(
+        _("Quote to approve: {amount}"), Topic.QUOTES, Audience.APPROVERS
+    ),
+    "change_order_submitted": NotificationType(
+        _("New total to approve: {amount}"), Topic.QUOTES, Audience.APPROVERS
+    ),
+    "quote_approved": NotificationType(
+        _("Quote approved: {amount}"), Topic.QUOTES, Audience.VENDOR
+    ),
+    "quote_auto_approved": NotificationType(
+        _("Quote approved automatically: {amount}"), Topic.QUOTES, Audience.APPROVERS
+    ),
+    "quote_declined": NotificationType(
+        _("Quote declined"), Topic.QUOTES, Audience.VENDOR
+    ),
+    "slots_proposed": NotificationType(
+        _("Pick a visit time"), Topic.VISITS, Audience.RESTAURANT
+    ),
+    "slot_confirmed": NotificationType(
+        _("Visit confirmed: {visit_start}"),
+        Topic.VISITS,
+        Audience.RESTAURANT_AND_VENDOR,
+    ),
+    "slots_expired": NotificationType(
+        _("Your offered times passed: offer new ones"), Topic.VISITS, Audience.VENDOR
+    ),
+    "reschedule_requested": NotificationType(
+        _("A visit needs a new time"), Topic.VISITS, Audience.RESTAURANT_AND_VENDOR
+    ),
+    "visit_missed": NotificationType(
+        _("A visit was missed"),
+        Topic.VISITS,
+        Audience.RESTAURANT_AND_VENDOR | Audience.COORDINATORS,
+    ),
+    "visit_started": NotificationType(
+        _("The visit has started"), Topic.VISITS, Audience.RESTAURANT, is_emailed=False
+    ),
+    "visit_started_early": NotificationType(
+        _("The visit has started early"), Topic.VISITS, Audience.RESTAURANT
+    ),
+    "work_finished": NotificationType(
+        _("Confirm that the work is done"), Topic.VISITS, Audience.RESTAURANT
+    ),
+    "return_visit_needed": NotificationType(
+        _("The vendor needs to come back"), Topic.VISITS, Audience.RESTAURANT
+    ),
+    "completion_confirmed": NotificationType(
+        _("Work confirmed: send the invoice"), Topic.INVOICES, Audience.VENDOR
+    ),
+    "closed_unrepaired": NotificationType(
+        _("Job closed without a repair"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+    ),
+    "completion_rejected": NotificationType(
+        _("Reported as not fixed"), Topic.VISITS, Audience.VENDOR
+    ),
+    "invoice_submitted": NotificationType(
+        _("Invoice to approve: {amount}"), Topic.INVOICES, Audience.APPROVERS
+    ),
+    "invoice_approved": NotificationType(
+        _("Invoice approved: {amount}"), Topic.INVOICES, Audience.VENDOR
+    ),
+    "invoice_disputed": NotificationType(
+        _("Invoice disputed"), Topic.INVOICES, Audience.VENDOR | Audience.COORDINATORS
+    ),
+    "invoice_paid": NotificationType(
+        _("Invoice paid: {amount}"), Topic.INVOICES, Audience.VENDOR
+    ),
+    "payment_recorded": NotificationType(
+        _("Payment recorded: {amount}"),
+        Topic.INVOICES,
+        Audience.APPROVERS | Audience.VENDOR,
+        is_emailed=False,
+    ),
+    "payment_waived": NotificationType(
+        _("Job closed with no charge"),
+        Topic.INVOICES,
+        Audience.APPROVERS | Audience.VENDOR,
+    ),
+    # The kinds from here on are not job events.
+    "assignment_ended": NotificationType(
+        _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
+    ),
+    "vendor_changing": NotificationType(
+        _("We're finding you another vendor"), Topic.JOBS, Audience.RESTAURANT
+    ),
+    "job_stalled": NotificationType(
+        _("A job is waiting for you"), Topic.REMINDERS, Audience.AWAITED_PARTY
+    ),
+    "message_received": NotificationType(
+        _("Message from {actor}"),
+        Topic.MESSAGES,
+        Audience.THREAD_PARTICIPANTS,
+        is_emailed=False,
+    ),
+    "recommendation_published": NotificationType(
+        _("New maintenance recommendation"),
+        Topic.MAINTENANCE,
+        Audience.APPROVERS,
+        is_emailed=False,
+    ),
+    "organisation_closed": NotificationType(
+        _("A restaurant closed its account"), Topic.JOBS, Audience.COORDINATORS
+    ),
+}
