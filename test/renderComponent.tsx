@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native"
 import { QueryClientProvider } from "@tanstack/react-query"
 import { render } from "@testing-library/react-native"
+import ScreenLayout from "components/ScreenLayout/ScreenLayout"
 import { type ReactElement, type ReactNode, useEffect } from "react"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { Provider as StoreProvider } from "react-redux"
@@ -31,7 +32,9 @@ export function renderComponent(
           <StoreProvider store={runtime.store}>
             <QueryClientProvider client={runtime.queryClient}>
               <CurrentUserContext value={user}>
-                <NavigationContainer>{children}</NavigationContainer>
+                <NavigationContainer>
+                  <ScreenLayout>{children}</ScreenLayout>
+                </NavigationContainer>
               </CurrentUserContext>
             </QueryClientProvider>
           </StoreProvider>

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import ScreenLayout from "components/ScreenLayout/ScreenLayout"
 import type { ComponentType, ReactNode } from "react"
 import { authScreens } from "screens/auth/routes"
 import LiveUpdates from "screens/notifications/components/LiveUpdates/LiveUpdates"
@@ -40,7 +41,12 @@ export default function RootNavigator(): ReactNode {
         theme={NAVIGATION_THEME}
         onReady={handleReady}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => (
+            <ScreenLayout>{children}</ScreenLayout>
+          )}
+        >
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen
               key={name}

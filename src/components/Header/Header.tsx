@@ -1,85 +1,18 @@
-import { useNavigation } from "@react-navigation/native"
-import ChevronLeft from "lucide-react-native/icons/chevron-left"
-import type { ReactNode } from "react"
-import { useTranslation } from "react-i18next"
-import { View } from "react-native"
-import AppText from "components/AppText/AppText"
-import Column from "components/Column/Column"
-import IconButton from "components/IconButton/IconButton"
-import { useIsLargeText } from "hooks/useIsLargeText"
-import { fontScaleLimits } from "styles/theme"
-import styles from "./styles"
+import {
+  HeaderContext,
+  type HeaderProps,
+} from "components/ScreenLayout/HeaderContext"
+import { use, useLayoutEffect } from "react"
 
-type Props = {
-  title?: string
-  subtitle?: string
-  /** Defaults to `navigation.goBack`. */
-  onBack?: () => void
-  trailing?: ReactNode
-  /** Renders a progress bar under the header. `current` starts at 1. */
-  step?: { current: number; total: number }
-}
+/** Sets the header that the route's `ScreenLayout` renders. */
+export default function Header(props: HeaderProps) {
+  const setHeaderProps = use(HeaderContext)
+  if (!setHeaderProps) throw new Error("Header requires a ScreenLayout")
 
-export default function Header({
-  title,
-  subtitle,
-  onBack,
-  trailing,
-  step,
-}: Props) {
-  const { t } = useTranslation("common")
-  const navigation = useNavigation()
-  const isLargeText = useIsLargeText()
+  useLayoutEffect(() => {
+    setHeaderProps(props)
+    return () => setHeaderProps(null)
+  }, [props, setHeaderProps])
 
-  return (
-    <View>
-      <View style={styles.header}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t("actions.back")}
-          size={28}
-          color="accent"
-          onPress={onBack ?? navigation.goBack}
-        />
-        <Column isFlexible>
-          {title ? (
-            <AppText
-              role="heading"
-              variant="header"
-              numberOfLines={subtitle && !isLargeText ? 1 : 2}
-              maxFontSizeMultiplier={fontScaleLimits.compact}
-            >
-              {title}
-            </AppText>
-          ) : null}
-          {subtitle ? (
-            <AppText
-              variant="caption"
-              color="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.compact}
-            >
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Column>
-        {trailing}
-      </View>
-      {step && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t("step", step)}
-          style={styles.progressTrack}
-        >
-          <View
-            style={[
-              styles.progressFill,
-              { width: `${(step.current / step.total) * 100}%` },
-            ]}
-          />
-        </View>
-      )}
-    </View>
-  )
+  return null
 }

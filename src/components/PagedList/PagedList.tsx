@@ -1,12 +1,16 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list"
+import {
+  FlashList,
+  type FlashListProps,
+  type ListRenderItemInfo,
+} from "@shopify/flash-list"
 import FadeInView from "components/FadeInView/FadeInView"
 import QueryFallback, {
   type QueryState,
 } from "components/QueryFallback/QueryFallback"
 import { useBottomPadding } from "hooks/useBottomPadding"
 import { useRefreshControl } from "hooks/useRefreshControl"
-import { type ReactElement, type ReactNode, useState } from "react"
-import { ScrollView, View } from "react-native"
+import { type ReactElement, type ReactNode, useCallback, useState } from "react"
+import { View } from "react-native"
 import type { PagedQuery } from "services/api/pagination"
 import NextPageStatus from "./components/NextPageStatus/NextPageStatus"
 import { fetchNextPage } from "./fetchNextPage"
@@ -37,9 +41,11 @@ function Gap() {
   return <View style={styles.gap} />
 }
 
+/** One FlashList renders every state, so that `header` and `footer` stay mounted. */
 export default function PagedList<Item>({
   query,
   items,
+  renderItem,
   empty,
   header,
   footer,
@@ -55,54 +61,51 @@ export default function PagedList<Item>({
   const hasData =
     query.data !== undefined &&
     !(query.isPaused && pagedQuery?.isPlaceholderData)
-  const scrollProps = {
-    refreshControl,
-    keyboardShouldPersistTaps: "handled",
-    keyboardDismissMode: "on-drag",
-  } as const
+  const rows = hasData && items ? items : []
+  const renderRow = useCallback(
+    (info: ListRenderItemInfo<Item>) => (
+      <FadeInView isAnimated={!wasCached}>{renderItem?.(info)}</FadeInView>
+    ),
+    [renderItem, wasCached]
+  )
 
-  if (!hasData || !items?.length) {
-    return (
-      <ScrollView
-        {...scrollProps}
-        contentContainerStyle={[
-          styles.content,
-          styles.emptyContent,
-          { paddingBottom },
-        ]}
-      >
-        {header}
-        {hasData ? (
-          <>
-            {empty}
-            {footer}
-          </>
-        ) : (
-          <QueryFallback query={query} skeleton={skeleton} />
-        )}
-      </ScrollView>
-    )
+  function handleEndReached() {
+    if (pagedQuery && rows.length > 0) fetchNextPage(pagedQuery)
   }
 
   return (
-    <FadeInView isAnimated={!wasCached} style={styles.list}>
-      <FlashList
-        {...scrollProps}
-        {...listProps}
-        data={items}
-        // The default would insert a new first row above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        onEndReached={pagedQuery && (() => fetchNextPage(pagedQuery))}
-        ItemSeparatorComponent={hasGaps ? Gap : undefined}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          <>
-            {pagedQuery && <NextPageStatus query={pagedQuery} />}
-            {footer}
-          </>
-        }
-      />
-    </FadeInView>
+    <FlashList
+      {...listProps}
+      data={rows}
+      renderItem={renderRow}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The default would insert a new first row above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[
+        styles.content,
+        rows.length === 0 && styles.emptyContent,
+        { paddingBottom },
+      ]}
+      onEndReached={handleEndReached}
+      ItemSeparatorComponent={hasGaps ? Gap : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        hasData ? (
+          <>{empty}</>
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )
+      }
+      ListFooterComponent={
+        <>
+          {pagedQuery && rows.length > 0 && (
+            <NextPageStatus query={pagedQuery} />
+          )}
+          {hasData && footer}
+        </>
+      }
+    />
   )
 }

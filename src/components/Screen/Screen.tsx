@@ -34,8 +34,6 @@ export default function Screen({
   scrollRef,
   children,
 }: Props) {
-  // The native SafeAreaView ignores the context, whose top inset
-  // `OfflineBanner` sets to 0.
   const insets = useSafeAreaInsets()
   const bottomPadding = useBottomPadding()
   const refreshControl = useRefreshControl(onRefresh)
@@ -50,11 +48,7 @@ export default function Screen({
     <View
       style={[
         styles.screen,
-        {
-          paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        },
+        { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
       {header}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import type { JobDetail } from "services/api/jobs"
 import type { CurrentUser } from "services/session/Session"
 import { network } from "test/network"
@@ -62,6 +62,7 @@ function renderChat(pages: object[], events: object[] = []) {
     refreshToken: "refresh",
   })
   screen.rerender(<MessagesTab job={job as JobDetail} />)
+  return runtime
 }
 
 function listTexts(pattern: RegExp) {
@@ -85,6 +86,34 @@ test("a keystroke re-renders no message", async () => {
 
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("H")
   expect(ChatRowView).toHaveBeenCalledTimes(renderCount)
+})
+
+test("a queued message stays mounted when the messages arrive", async () => {
+  let releaseMessages
+  const messagesResponse = new Promise<Response>((resolve) => {
+    releaseMessages = () => resolve(Response.json(buildPage(0, 1)))
+  })
+  network.interceptRequests(/^GET .*messages$/, () => messagesResponse)
+  network.holdRequests(/^POST .*messages$/)
+  const { outbox, session } = renderChat([])
+  await waitFor(() => expect(session.user).toBeTruthy())
+  const stopOutbox = await act(async () => outbox.start(session))
+  act(() =>
+    outbox.sendMessage({
+      clientId: "queued",
+      jobId: "job",
+      jobNumber: 1042,
+      text: "Queued text",
+      photoNames: [],
+    })
+  )
+  const queuedText = await screen.findByText("Queued text")
+
+  releaseMessages()
+  await screen.findByText("Text 0")
+
+  expect(screen.getByText("Queued text") === queuedText).toBe(true)
+  act(stopOutbox)
 })
 
 test("days change at midnight in the location's time zone", async () => {

@@ -3,7 +3,7 @@ import EmptyState from "components/EmptyState/EmptyState"
 import NextPageStatus from "components/PagedList/components/NextPageStatus/NextPageStatus"
 import { fetchNextPage } from "components/PagedList/fetchNextPage"
 import QueryFallback from "components/QueryFallback/QueryFallback"
-import { Fragment, useMemo } from "react"
+import { useMemo } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 import type { JobDetail } from "services/api/jobs"
@@ -56,7 +56,15 @@ export default function ChatList({ job }: Props) {
     )
   }
 
-  if (!messages || messages.length + queuedMessages.length === 0) {
+  const fallback = (
+    <QueryFallback
+      query={query}
+      skeleton={<ChatSkeleton />}
+      isCompact={rows.length > 0}
+    />
+  )
+
+  if (!messages?.length && queuedMessages.length === 0) {
     return (
       <ScrollView contentContainerStyle={[styles.content, styles.placeholder]}>
         {messages ? (
@@ -68,16 +76,7 @@ export default function ChatList({ job }: Props) {
             )}
           />
         ) : (
-          <>
-            <QueryFallback
-              query={query}
-              skeleton={<ChatSkeleton />}
-              isCompact={rows.length > 0}
-            />
-            {rows.map((row, index) => (
-              <Fragment key={row.key}>{renderRow(row, index)}</Fragment>
-            ))}
-          </>
+          fallback
         )}
       </ScrollView>
     )
@@ -93,7 +92,9 @@ export default function ChatList({ job }: Props) {
       maintainVisibleContentPosition={SCROLL_POSITION}
       onStartReached={() => fetchNextPage(query)}
       onStartReachedThreshold={1}
-      ListHeaderComponent={<NextPageStatus query={query} />}
+      ListHeaderComponent={
+        messages ? <NextPageStatus query={query} /> : fallback
+      }
       contentContainerStyle={styles.content}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
