@@ -8,9 +8,11 @@ import {
 
 /** Presses the control that shows `text`, in the open sheet if there is one. */
 export async function pressText(text: string | RegExp): Promise<void> {
-  await screen.findAllByText(text)
-  const sheet = screen.queryByTestId("sheet")
-  await userEvent.press((sheet ? within(sheet) : screen).getByText(text))
+  const control = await waitFor(() => {
+    const sheet = screen.queryByTestId("sheet")
+    return (sheet ? within(sheet) : screen).getByText(text)
+  })
+  await userEvent.press(control)
 }
 
 export async function pressLabel(label: string | RegExp): Promise<void> {

@@ -1,4 +1,5 @@
 // Replaces `fetch`, `WebSocket` and NetInfo with versions that inject network faults.
+import { setImmediate } from "node:timers/promises"
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
 import { onlineManager } from "@tanstack/react-query"
 import { act } from "@testing-library/react-native"
@@ -24,6 +25,7 @@ const interceptors = new Set<{
   pattern: RequestPattern
   handle: RequestHandler
 }>()
+const pendingRequestRejecters = new Set<(error: Error) => void>()
 let connection: Connection = "online"
 let sentRequests: string[] = []
 
@@ -48,7 +50,13 @@ async function fetchWithFaults(
   const interceptor = [...interceptors].find(({ pattern }) =>
     matchesPattern(requestLine, pattern)
   )
-  return (interceptor?.handle ?? nodeFetch)(request, init)
+  const handleRequest = interceptor?.handle ?? nodeFetch
+  return new Promise((resolve, reject) => {
+    pendingRequestRejecters.add(reject)
+    handleRequest(request, init)
+      .then(resolve, reject)
+      .finally(() => pendingRequestRejecters.delete(reject))
+  })
 }
 
 class WebSocketWithFaults extends NodeWebSocket {
@@ -159,6 +167,17 @@ export const network = {
   countRequests: (pattern: RequestPattern): number =>
     sentRequests.filter((requestLine) => matchesPattern(requestLine, pattern))
       .length,
+}
+
+/** Fails the pending requests, and those that the app sends in reaction. */
+export async function failPendingRequests(): Promise<void> {
+  connection = "offline"
+  pendingRequestRejecters.forEach((reject) =>
+    reject(new TypeError("The test has ended"))
+  )
+  pendingRequestRejecters.clear()
+  await setImmediate()
+  connection = "online"
 }
 
 export function resetNetwork(): void {

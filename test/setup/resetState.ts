@@ -3,15 +3,11 @@ import { applyLanguage } from "locales/i18n"
 import { storage } from "services/storage/storage"
 import { dismissToast } from "services/toast/toast"
 import { resetAppState } from "../appState"
-import { resetNetwork } from "../network"
+import { failPendingRequests, resetNetwork } from "../network"
+import { clearQueryTimeouts } from "../queryTimers"
 
 // Flow tests wait on a real server, on machines of any speed.
 configure({ asyncUtilTimeout: 15_000 })
-
-// A response can replace a control during a simulated press, which loses the press.
-if (process.env.CI && expect.getState().testPath?.includes("/test/flows/")) {
-  jest.retryTimes(1, { logErrorsBeforeRetry: true })
-}
 
 beforeEach(() => {
   storage.clearAll()
@@ -19,4 +15,11 @@ beforeEach(() => {
   dismissToast()
   resetAppState()
   resetNetwork()
+})
+
+// A pending request or retry would reach into the next test, and its timer would
+// keep the worker from exiting.
+afterEach(async () => {
+  await failPendingRequests()
+  clearQueryTimeouts()
 })
