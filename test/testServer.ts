@@ -8,25 +8,21 @@ import { findPython } from "../scripts/findPython"
 import { SERVER_DIRECTORY } from "../scripts/paths"
 import { waitForServer } from "../scripts/waitForServer"
 
+/** "upgraded" is the migrated dump of release 1.0.0. */
+export type Dataset = "empty" | "seeded" | "upgraded"
+
 /**
  * Starts the real server on a port, database and data directory of its own,
  * and sets TEST_API_URL. Resolves to the function that stops it.
  */
-export async function startTestServer({
-  isSeeded,
-}: {
-  isSeeded: boolean
-}): Promise<() => Promise<void>> {
+export async function startTestServer(
+  dataset: Dataset
+): Promise<() => Promise<void>> {
   const port = await getPort({ host: "127.0.0.1" })
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "pilotlight-"))
   const server = spawn(
     findPython(),
-    [
-      "manage.py",
-      "serve_tests",
-      `--port=${port}`,
-      ...(isSeeded ? ["--seed"] : []),
-    ],
+    ["manage.py", "serve_tests", `--port=${port}`, `--dataset=${dataset}`],
     {
       cwd: SERVER_DIRECTORY,
       env: {

@@ -34,7 +34,7 @@ export default async function setUpRun({
   metadata,
 }: FullConfig): Promise<() => Promise<void>> {
   const [stopTestServer] = await Promise.all([
-    startTestServer({ isSeeded: Boolean(metadata.isSeeded) }),
+    startTestServer(metadata.isSeeded ? "seeded" : "empty"),
     process.env.PREVIEW_URL || startMetro(),
   ])
   return stopTestServer

@@ -21,6 +21,6 @@ export default async function setUpRun({
   }).some((fileName) => pattern.test(path.join(FLOWS_DIRECTORY, fileName)))
 
   globalThis.stopTestServer = includesFlowTest
-    ? await startTestServer({ isSeeded: false })
+    ? await startTestServer("empty")
     : undefined
 }

@@ -2,6 +2,7 @@ import sys
 import threading
 import uuid
 from argparse import ArgumentParser
+from datetime import timedelta
 from typing import Any
 
 import uvicorn
@@ -9,6 +10,11 @@ from django.core.management import BaseCommand
 
 from dev.database_templates import copy_template
 from dev.databases import connect_to_server, drop_database, switch_database
+from dev.release_dump import read_dump_time, restore_and_migrate
+from dev.seed.clock import travel_to
+
+# The dump's access tokens have expired by then, and its refresh tokens have not.
+TIME_SINCE_DUMP = timedelta(hours=1)
 
 
 class Command(BaseCommand):
@@ -17,17 +23,27 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("--port", type=int, required=True)
-        parser.add_argument("--seed", action="store_true")
+        parser.add_argument(
+            "--dataset", choices=["empty", "seeded", "upgraded"], required=True
+        )
 
-    def handle(self, *args: Any, port: int, seed: bool, **options: Any) -> None:
+    def handle(self, *args: Any, port: int, dataset: str, **options: Any) -> None:
         database_name = f"pilotlight_run_{uuid.uuid4().hex}"
-        copy_template(database_name, is_seeded=seed)
         try:
-            switch_database(database_name)
+            _load_dataset(database_name, dataset)
             _serve_until_input_closes(port)
         finally:
             with connect_to_server() as server:
                 drop_database(server, database_name)
+
+
+def _load_dataset(database_name: str, dataset: str) -> None:
+    if dataset == "upgraded":
+        travel_to(read_dump_time() + TIME_SINCE_DUMP).start()
+        restore_and_migrate(database_name)
+    else:
+        copy_template(database_name, is_seeded=dataset == "seeded")
+        switch_database(database_name)
 
 
 def _serve_until_input_closes(port: int) -> None:
