@@ -13,10 +13,10 @@ from apps.equipment.callbacks import find_callback_repair
 from apps.jobs.enums import JobStatus
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
+from apps.vendors.filters import build_vendor_search
 from apps.vendors.models import Vendor
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
-    build_vendor_search,
     get_assignable_rate_cards,
 )
 

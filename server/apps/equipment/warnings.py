@@ -12,16 +12,17 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.access import Ownership
-from apps.common.queries import get_by_id
+from apps.common.filters import FilterValues
 from apps.common.roles import Role
 from apps.equipment.callbacks import (
     get_callback_repairs,
     get_recent_repairs,
     is_routine_job,
 )
+from apps.equipment.filters import EquipmentWarningsFilterSet
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
 from apps.jobs.models import Job
-from apps.organisations.models import Equipment, Location
+from apps.organisations.models import Equipment
 
 # After completion only the invoice is open, so a new fault is not a duplicate.
 OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
@@ -43,13 +44,12 @@ class EquipmentWarnings:
 
 
 def get_equipment_with_warnings(
-    *, user: User, location_id: UUID | None = None
+    *, user: User, filters: FilterValues
 ) -> QuerySet[Equipment, Any]:
     """Return the input rows of `list_warnings` that are visible to `user`."""
-    equipment_list = Equipment.objects.restrict(user).filter(is_archived=False)
-    if location_id:
-        location = get_by_id(Location.objects.restrict(user), location_id)
-        equipment_list = equipment_list.filter(location=location)
+    equipment_list = Equipment.objects.restrict(user).filter(
+        EquipmentWarningsFilterSet.build_condition(filters, user), is_archived=False
+    )
     now = timezone.now()
     # A location's date can be a day behind UTC. `list_warnings` applies the exact one.
     earliest_local_date = now.date() - timedelta(days=1)

@@ -77,7 +77,7 @@ def _get_upcoming_visits(
     *, user: User, location_id: UUID | None
 ) -> list[dict[str, Any]]:
     now = timezone.now()
-    visits = get_open_visits(user=user, location_id=location_id).filter(
+    visits = get_open_visits(user=user, filters={"location_id": location_id}).filter(
         Q(end__gte=now) | Q(started_at__isnull=False), start__lt=now + VISIT_HORIZON
     )
     return list(visits.order_by(*VISIT_ORDER_KEY)[:MAX_VISIT_COUNT])

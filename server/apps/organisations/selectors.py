@@ -5,10 +5,11 @@ from django.db.models import Count, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from apps.common.errors import ForbiddenError
+from apps.common.filters import FilterValues
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
-from apps.common.text import normalize_text
-from apps.organisations.models import Equipment, Location, Organisation
+from apps.organisations.filters import LocationFilterSet, OrganisationFilterSet
+from apps.organisations.models import Location, Organisation
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
@@ -26,44 +27,21 @@ def get_location(*, user: "User", location_id: UUID) -> Location:
     return get_by_id(locations, location_id)
 
 
-def get_listed_locations(
-    *, user: "User", organisation_id: UUID | None, include_archived: bool
-) -> QuerySet[Location]:
+def get_listed_locations(*, user: "User", filters: FilterValues) -> QuerySet[Location]:
     locations = Location.objects.restrict(user)
-    if organisation_id:
-        organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
-        locations = locations.filter(organisation=organisation)
-    return locations if include_archived else locations.filter(is_archived=False)
+    return locations.filter(LocationFilterSet.build_condition(filters, user))
 
 
-def get_listed_equipment(
-    *,
-    user: "User",
-    organisation_id: UUID | None,
-    location_id: UUID | None,
-    include_archived: bool,
-) -> QuerySet[Equipment]:
-    equipment = Equipment.objects.restrict(user)
-    if organisation_id:
-        organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
-        equipment = equipment.filter(location__organisation=organisation)
-    if location_id:
-        location = get_by_id(Location.objects.restrict(user), location_id)
-        equipment = equipment.filter(location=location)
-    if not include_archived:
-        equipment = equipment.filter(is_archived=False, location__is_archived=False)
-    return equipment.select_related("category").defer("category__keywords")
-
-
-def search_organisations(*, user: "User", search: str = "") -> QuerySet[Organisation]:
-    """Return the coordinators' directory, with each active `location_count`.
-
-    Every word of `search` must be in the name or in a location's name or address.
-    """
+def search_organisations(
+    *, user: "User", filters: FilterValues
+) -> QuerySet[Organisation]:
+    """Return the coordinators' directory, with each active `location_count`."""
     require_role(user, Role.COORDINATOR)
-    organisations = Organisation.objects.restrict(user).defer("search_text")
-    for word in normalize_text(search).split():
-        organisations = organisations.filter(search_text__contains=word)
+    organisations = (
+        Organisation.objects.restrict(user)
+        .filter(OrganisationFilterSet.build_condition(filters, user))
+        .defer("search_text")
+    )
     # A subquery runs only for one page of rows, where a join would group them all.
     location_counts = (
         Location.objects.filter(organisation=OuterRef("id"), is_archived=False)

@@ -11,6 +11,7 @@ from django_stubs_ext import StrOrPromise
 
 from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
+from apps.common.filters import FilterValues
 from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Location
@@ -58,11 +59,11 @@ NAME_QUERYSETS: dict[str, QuerySet[Any, Any]] = {
 
 
 def get_breakdown_rows(
-    *, user: User, dimension: str, **filters: Any
+    *, user: User, dimension: str, filters: FilterValues
 ) -> QuerySet[Job, Any]:
     """Total the jobs by `dimension`. `filters` are passed to `get_spending_jobs`."""
     require_role(user, Role.APPROVER)
-    jobs = get_spending_jobs(user=user, **filters)
+    jobs = get_spending_jobs(user=user, filters=filters)
     return jobs.values(key=KEY_EXPRESSIONS[dimension]).annotate(
         total=Sum("amount"), job_count=Count("*")
     )

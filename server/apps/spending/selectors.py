@@ -4,18 +4,17 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from dateutil.rrule import MONTHLY, rrule
 from django.db.models import Count, Q, QuerySet, Sum
 
 from apps.accounts.models import User
+from apps.common.filters import FilterValues
 from apps.common.money import ZERO
-from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
-from apps.organisations.models import Location
 from apps.organisations.selectors import get_own_organisation
+from apps.spending.filters import SpendingFilterSet
 
 
 @dataclass
@@ -35,34 +34,18 @@ class Spending:
     months: list[MonthSpending]
 
 
-def get_spending_jobs(
-    *,
-    user: User,
-    date_from: date | None = None,
-    date_to: date | None = None,
-    location_id: UUID | None = None,
-) -> QuerySet[Job]:
+def get_spending_jobs(*, user: User, filters: FilterValues) -> QuerySet[Job]:
     """Return the jobs of `user` that the chart, breakdowns and CSV file all sum."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     jobs = Job.objects.restrict(user).filter(spent_on__isnull=False)
-    if date_from:
-        jobs = jobs.filter(spent_on__gte=date_from)
-    if date_to:
-        jobs = jobs.filter(spent_on__lte=date_to)
-    if location_id:
-        location = get_by_id(Location.objects.restrict(user), location_id)
-        jobs = jobs.filter(location=location)
-    return jobs
+    return jobs.filter(SpendingFilterSet.build_condition(filters, user))
 
 
-def get_spending(
-    *, user: User, date_from: date, date_to: date, location_id: UUID | None = None
-) -> Spending:
+def get_spending(*, user: User, filters: FilterValues) -> Spending:
+    """Total the spending by month. `filters` must have `date_from` and `date_to`."""
     # A coordinator's jobs are in several currencies, so they have no total.
     require_role(user, Role.APPROVER)
-    jobs = get_spending_jobs(
-        user=user, date_from=date_from, date_to=date_to, location_id=location_id
-    )
+    jobs = get_spending_jobs(user=user, filters=filters)
     # Grouping by day follows the index's order, so PostgreSQL sorts nothing.
     days: QuerySet[Job, Any] = jobs.values("spent_on").annotate(
         total=Sum("amount"),
@@ -71,7 +54,7 @@ def get_spending(
     )
     months = {
         first_day: MonthSpending(first_day)
-        for first_day in list_first_days(date_from, date_to)
+        for first_day in list_first_days(filters["date_from"], filters["date_to"])
     }
     for day in days:
         month = months[day["spent_on"].replace(day=1)]

@@ -6,16 +6,13 @@ from rest_framework import serializers
 
 from apps.common.fields import DateInputField, EnumField, MoneyField
 from apps.spending.breakdowns import SpendingDimension
+from apps.spending.filters import SpendingFilterSet
 from apps.spending.selectors import list_first_days
 
 MAX_MONTH_COUNT = 60
 
 
-class PeriodQuerySerializer(serializers.Serializer):
-    date_from = DateInputField(required=False)
-    date_to = DateInputField(required=False)
-    location_id = serializers.UUIDField(required=False)
-
+class PeriodQuerySerializer(SpendingFilterSet):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if attrs.get("date_from", date.min) > attrs.get("date_to", date.max):
             raise serializers.ValidationError(

@@ -27,7 +27,7 @@ class SpendingView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, SpendingQuerySerializer)
-        spending = get_spending(user=get_user(request), **query)
+        spending = get_spending(user=get_user(request), filters=query)
         return Response(SpendingSerializer(spending).data)
 
 
@@ -42,7 +42,9 @@ class SpendingBreakdownView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, BreakdownQuerySerializer)
-        totals = get_breakdown_rows(user=get_user(request), **query)
+        totals = get_breakdown_rows(
+            user=get_user(request), dimension=query["dimension"], filters=query
+        )
         paginator = self.Pagination()
         page = paginator.paginate_queryset(totals, request)
         rows = add_names(rows=page, dimension=query["dimension"])

@@ -4,22 +4,20 @@ from uuid import UUID
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
+from apps.common.filters import FilterValues
 from apps.common.postcodes import get_covering_area_postcodes
-from apps.common.queries import get_by_id
-from apps.common.text import normalize_text
+from apps.vendors.filters import RateCardFilterSet, VendorFilterSet
 from apps.vendors.models import RateCard, Vendor
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
 
 
-def get_vendor_profiles(
-    *, user: "User", search: str = "", active: bool | None = None
-) -> QuerySet[Vendor]:
+def get_vendor_profiles(*, user: "User", filters: FilterValues) -> QuerySet[Vendor]:
     """Return the vendors visible to `user`, with `category_ids` and `user_count`."""
-    vendors = Vendor.objects.restrict(user).filter(build_vendor_search(search))
-    if active is not None:
-        vendors = vendors.filter(active=active)
+    vendors = Vendor.objects.restrict(user).filter(
+        VendorFilterSet.build_condition(filters, user)
+    )
     category_links = Vendor.categories.through.objects.filter(vendor=OuterRef("pk"))
     # A subquery, since a GROUP BY here would count every vendor's users for each page.
     user_count = Vendor.objects.filter(pk=OuterRef("pk"), users__is_active=True).values(
@@ -31,25 +29,9 @@ def get_vendor_profiles(
     )
 
 
-def build_vendor_search(search: str) -> Q:
-    """Match a vendor by every word of `search` in its name, or by a postcode."""
-    words = normalize_text(search).split()
-    if not words:
-        return Q()
-    has_every_word = Q(*(("normalised_name__contains", word) for word in words))
-    return has_every_word | Q(
-        service_area_postcodes__overlap=get_covering_area_postcodes(search)
-    )
-
-
-def get_listed_rate_cards(
-    *, user: "User", vendor_id: UUID | None
-) -> QuerySet[RateCard]:
+def get_listed_rate_cards(*, user: "User", filters: FilterValues) -> QuerySet[RateCard]:
     rate_cards = RateCard.objects.restrict(user)
-    if vendor_id:
-        vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
-        return rate_cards.filter(vendor=vendor)
-    return rate_cards
+    return rate_cards.filter(RateCardFilterSet.build_condition(filters, user))
 
 
 def get_assignable_rate_cards(

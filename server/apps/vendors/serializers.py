@@ -8,16 +8,10 @@ from apps.common.fields import (
     MoneyInputField,
     PhoneInputField,
 )
-from apps.common.pagination import PageQuerySerializer
 from apps.common.postcodes import AREA_POSTCODE
 from apps.vendors.models import MAX_POSTCODE_COUNT
 
 MAX_CATEGORY_COUNT = 300
-
-
-class VendorQuerySerializer(PageQuerySerializer):
-    search = serializers.CharField(max_length=120, allow_blank=True, default="")
-    active = serializers.BooleanField(allow_null=True, default=None)
 
 
 class VendorInputSerializer(serializers.Serializer):
@@ -54,10 +48,6 @@ class VendorSerializer(serializers.Serializer):
     phone = serializers.CharField()
     dispatch_email = serializers.CharField()
     payment_instructions = serializers.CharField()
-
-
-class RateCardQuerySerializer(PageQuerySerializer):
-    vendor_id = serializers.UUIDField(required=False)
 
 
 class RatesInputSerializer(serializers.Serializer):

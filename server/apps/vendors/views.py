@@ -15,13 +15,12 @@ from apps.common.pagination import (
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.vendors import selectors, services
+from apps.vendors.filters import RateCardFilterSet, VendorFilterSet
 from apps.vendors.serializers import (
     BulkRatesInputSerializer,
     RateCardInputSerializer,
-    RateCardQuerySerializer,
     RateCardSerializer,
     VendorInputSerializer,
-    VendorQuerySerializer,
     VendorSerializer,
 )
 
@@ -32,14 +31,12 @@ class VendorListView(APIView):
 
     @extend_schema(
         operation_id="list_vendors",
-        parameters=[VendorQuerySerializer],
+        parameters=[VendorFilterSet],
         responses=build_page_schema(VendorSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, VendorQuerySerializer)
-        vendors = selectors.get_vendor_profiles(
-            user=get_user(request), search=query["search"], active=query["active"]
-        )
+        query = parse_query(request, VendorFilterSet)
+        vendors = selectors.get_vendor_profiles(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=VendorSerializer,
@@ -83,13 +80,13 @@ class RateCardListView(APIView):
 
     @extend_schema(
         operation_id="list_rate_cards",
-        parameters=[RateCardQuerySerializer],
+        parameters=[RateCardFilterSet],
         responses=build_page_schema(RateCardSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, RateCardQuerySerializer)
+        query = parse_query(request, RateCardFilterSet)
         rate_cards = selectors.get_listed_rate_cards(
-            user=get_user(request), vendor_id=query.get("vendor_id")
+            user=get_user(request), filters=query
         )
         return get_paginated_response(
             pagination_class=self.Pagination,
@@ -143,5 +140,5 @@ class BulkRatesView(APIView):
 
 
 def _serialise_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
-    vendors = selectors.get_vendor_profiles(user=get_user(request))
+    vendors = selectors.get_vendor_profiles(user=get_user(request), filters={})
     return VendorSerializer(get_by_id(vendors, vendor_id)).data

@@ -3,7 +3,6 @@ from rest_framework import serializers
 
 from apps.accounts.models import User
 from apps.common.fields import EnumField, PhoneInputField
-from apps.common.pagination import PageQuerySerializer
 from apps.common.roles import Role
 
 LANGUAGE_CODES = [code for code, _name in settings.LANGUAGES]
@@ -44,8 +43,3 @@ class ProfileInputSerializer(serializers.Serializer):
 
 class MemberInputSerializer(serializers.Serializer):
     role = EnumField(Role)
-
-
-class TeamQuerySerializer(PageQuerySerializer):
-    role = EnumField(Role, required=False)
-    vendor_id = serializers.UUIDField(required=False)

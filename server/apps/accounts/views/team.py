@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.accounts.filters import TeamFilterSet
 from apps.accounts.rate_limits import INVITE_BY_USER
 from apps.accounts.selectors import get_managed_invites, get_managed_members
 from apps.accounts.serializers.invites import (
@@ -17,7 +18,6 @@ from apps.accounts.serializers.invites import (
 from apps.accounts.serializers.users import (
     MemberInputSerializer,
     MemberSerializer,
-    TeamQuerySerializer,
 )
 from apps.accounts.services.invites import create_invite, resend_invite, revoke_invite
 from apps.accounts.services.members import change_member_role, remove_member
@@ -26,10 +26,8 @@ from apps.common.pagination import (
     build_page_schema,
     get_paginated_response,
 )
-from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
-from apps.vendors.models import Vendor
 
 
 class MemberListView(APIView):
@@ -38,7 +36,7 @@ class MemberListView(APIView):
 
     @extend_schema(
         operation_id="list_members",
-        parameters=[TeamQuerySerializer],
+        parameters=[TeamFilterSet],
         responses=build_page_schema(MemberSerializer),
     )
     def get(self, request: Request) -> Response:
@@ -76,7 +74,7 @@ class InviteListView(APIView):
 
     @extend_schema(
         operation_id="list_invites",
-        parameters=[TeamQuerySerializer],
+        parameters=[TeamFilterSet],
         responses=build_page_schema(InviteSerializer),
     )
     def get(self, request: Request) -> Response:
@@ -121,9 +119,5 @@ class InviteResendView(APIView):
 
 
 def _parse_team_filter(request: Request) -> Q:
-    query = parse_query(request, TeamQuerySerializer)
-    team_filter = Q(role=query["role"]) if "role" in query else Q()
-    if "vendor_id" in query:
-        vendors = Vendor.objects.restrict(get_user(request))
-        team_filter &= Q(vendor=get_by_id(vendors, query["vendor_id"]))
-    return team_filter
+    query = parse_query(request, TeamFilterSet)
+    return TeamFilterSet.build_condition(query, get_user(request))

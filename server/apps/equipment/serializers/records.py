@@ -3,7 +3,6 @@ from rest_framework import serializers
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField, MoneyField, MoneyInputField
 from apps.files.serializers import PhotoSerializer
-from apps.organisations.serializers.locations import LocationQuerySerializer
 
 
 class EquipmentSerializer(serializers.Serializer):
@@ -48,7 +47,3 @@ class NewEquipmentInputSerializer(EquipmentDetailsInputSerializer):
 
 class EquipmentInputSerializer(NewEquipmentInputSerializer):
     is_archived = serializers.BooleanField()
-
-
-class EquipmentQuerySerializer(LocationQuerySerializer):
-    location_id = serializers.UUIDField(required=False)

@@ -8,10 +8,6 @@ from apps.files.serializers import PhotoSerializer
 from apps.jobs.listing.serializers import JobSummarySerializer
 
 
-class EquipmentWarningsQuerySerializer(serializers.Serializer):
-    location_id = serializers.UUIDField(required=False)
-
-
 class OpenJobSerializer(serializers.Serializer):
     job_id = serializers.UUIDField(source="id")
     job_number = serializers.IntegerField()

@@ -13,9 +13,10 @@ from apps.common.pagination import (
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
+from apps.equipment.filters import EquipmentFilterSet
+from apps.equipment.selectors import get_listed_equipment
 from apps.equipment.serializers.records import (
     EquipmentInputSerializer,
-    EquipmentQuerySerializer,
     EquipmentSerializer,
     NewEquipmentInputSerializer,
 )
@@ -25,7 +26,6 @@ from apps.equipment.services.records import (
     update_equipment,
 )
 from apps.organisations.models import Equipment
-from apps.organisations.selectors import get_listed_equipment
 
 
 class EquipmentListView(APIView):
@@ -34,17 +34,12 @@ class EquipmentListView(APIView):
 
     @extend_schema(
         operation_id="list_equipment",
-        parameters=[EquipmentQuerySerializer],
+        parameters=[EquipmentFilterSet],
         responses=build_page_schema(EquipmentSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, EquipmentQuerySerializer)
-        equipment = get_listed_equipment(
-            user=get_user(request),
-            organisation_id=query.get("org_id"),
-            location_id=query.get("location_id"),
-            include_archived=query["include_archived"],
-        )
+        query = parse_query(request, EquipmentFilterSet)
+        equipment = get_listed_equipment(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=EquipmentSerializer,

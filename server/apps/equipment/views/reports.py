@@ -14,12 +14,12 @@ from apps.common.pagination import (
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_query
+from apps.equipment.filters import EquipmentWarningsFilterSet
 from apps.equipment.history import get_equipment_history
 from apps.equipment.job_report import get_job_equipment_report
 from apps.equipment.labels import list_labeled_equipment, render_labels_pdf
 from apps.equipment.serializers.reports import (
     EquipmentHistorySerializer,
-    EquipmentWarningsQuerySerializer,
     EquipmentWarningsSerializer,
     JobEquipmentReportSerializer,
 )
@@ -37,12 +37,14 @@ class EquipmentWarningsListView(APIView):
 
     @extend_schema(
         operation_id="list_equipment_warnings",
-        parameters=[EquipmentWarningsQuerySerializer, PageQuerySerializer],
+        parameters=[EquipmentWarningsFilterSet, PageQuerySerializer],
         responses=build_page_schema(EquipmentWarningsSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, EquipmentWarningsQuerySerializer)
-        equipment_list = get_equipment_with_warnings(user=get_user(request), **query)
+        query = parse_query(request, EquipmentWarningsFilterSet)
+        equipment_list = get_equipment_with_warnings(
+            user=get_user(request), filters=query
+        )
         paginator = self.Pagination()
         page = paginator.paginate_queryset(equipment_list, request)
         serializer = EquipmentWarningsSerializer(list_warnings(page), many=True)

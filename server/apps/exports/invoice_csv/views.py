@@ -17,7 +17,7 @@ class InvoiceExportView(FileView):
     )
     def get(self, request: Request) -> StreamingHttpResponse:
         query = parse_query(request, PeriodQuerySerializer)
-        jobs = get_spending_jobs(user=get_user(request), **query)
+        jobs = get_spending_jobs(user=get_user(request), filters=query)
         return StreamingHttpResponse(
             stream_invoices_csv(jobs),
             content_type="text/csv; charset=utf-8",

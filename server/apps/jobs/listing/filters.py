@@ -1,13 +1,16 @@
-from collections.abc import Callable, Collection, Mapping
+from collections.abc import Collection
 from datetime import UTC, date, datetime, time, timedelta
-from typing import Any
 
 from django.db.models import DateField, F, Func, Q
 from django.db.models.functions import Cast
 from django.db.models.lookups import GreaterThanOrEqual, LessThanOrEqual
 from django.utils import timezone
+from rest_framework.fields import BooleanField, CharField, ListField, UUIDField
 
-from apps.jobs.enums import PAST_STATUSES
+from apps.catalog.models import CategoryGroup
+from apps.common.fields import DateInputField, EnumField
+from apps.common.filters import Filter, FilterSet
+from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep
 from apps.jobs.listing.enums import JobSegment
 from apps.jobs.models.job import IS_CURRENT
 from apps.jobs.search import build_search_filter
@@ -59,34 +62,71 @@ def _match_if(condition: Q, is_expected: bool) -> Q:
     return condition if is_expected else ~condition
 
 
-_FILTER_BUILDERS: dict[str, Callable[[Any], Q]] = {
-    "segment": lambda segment: _match_if(IS_CURRENT, segment == JobSegment.CURRENT),
-    "org_id": lambda org_id: Q(organisation_id=org_id),
-    "location_id": lambda location_id: Q(location_id=location_id),
-    "category_id": lambda category_id: Q(category_id=category_id),
-    "category_group": lambda group: Q(category__group=group),
-    "equipment_id": lambda equipment_id: Q(equipment_id=equipment_id),
-    "vendor_id": lambda vendor_id: Q(vendor_id=vendor_id),
-    "plan_id": lambda plan_id: Q(plan_id=plan_id),
-    "status": build_status_filter,
-    "next_step": lambda next_steps: Q(next_step__in=next_steps),
-    "date_from": _build_date_from_filter,
-    "date_to": _build_date_to_filter,
-    "spent_from": lambda day: Q(spent_on__gte=day),
-    "spent_to": _build_spent_to_filter,
-    "is_stalled": lambda is_stalled: _match_if(build_stalled_filter(), is_stalled),
-    "is_planned": lambda is_planned: Q(due_date__isnull=not is_planned),
-    "has_equipment": lambda has_equipment: Q(equipment__isnull=not has_equipment),
-    "search": build_search_filter,
-}
+class JobFilterSet(FilterSet):
+    filters = {
+        "segment": Filter(
+            EnumField(JobSegment, required=False),
+            lambda segment: _match_if(IS_CURRENT, segment == JobSegment.CURRENT),
+        ),
+        "search": Filter(
+            CharField(required=False, allow_blank=True, max_length=100),
+            build_search_filter,
+        ),
+        "org_id": Filter(UUIDField(required=False), "organisation"),
+        "location_id": Filter(UUIDField(required=False), "location"),
+        "category_id": Filter(UUIDField(required=False), "category"),
+        "category_group": Filter(
+            EnumField(CategoryGroup, required=False), "category__group"
+        ),
+        "equipment_id": Filter(UUIDField(required=False), "equipment"),
+        "vendor_id": Filter(UUIDField(required=False), "vendor"),
+        "plan_id": Filter(UUIDField(required=False), "plan"),
+        "status": Filter(
+            ListField(
+                child=EnumField(JobStatus), required=False, max_length=len(JobStatus)
+            ),
+            build_status_filter,
+        ),
+        "next_step": Filter(
+            ListField(
+                child=EnumField(NextStep), required=False, max_length=len(NextStep)
+            ),
+            "next_step__in",
+        ),
+        "date_from": Filter(
+            DateInputField(required=False, help_text="The first day of request."),
+            _build_date_from_filter,
+        ),
+        "date_to": Filter(
+            DateInputField(required=False, help_text="The last day of request."),
+            _build_date_to_filter,
+        ),
+        "spent_from": Filter(
+            DateInputField(
+                required=False, help_text="The first day of invoice approval."
+            ),
+            "spent_on__gte",
+        ),
+        "spent_to": Filter(
+            DateInputField(
+                required=False, help_text="The last day of invoice approval."
+            ),
+            _build_spent_to_filter,
+        ),
+        "is_stalled": Filter(
+            BooleanField(required=False, allow_null=True),
+            lambda is_stalled: _match_if(build_stalled_filter(), is_stalled),
+        ),
+        "is_planned": Filter(
+            BooleanField(required=False, allow_null=True),
+            lambda is_planned: Q(due_date__isnull=not is_planned),
+        ),
+        "has_equipment": Filter(
+            BooleanField(required=False, allow_null=True),
+            lambda has_equipment: Q(equipment__isnull=not has_equipment),
+        ),
+    }
 
 
-def build_job_filter(filters: Mapping[str, Any]) -> Q:
-    """Combine the `filters` of `GET /jobs`. A value of None is ignored."""
-    return Q(
-        *(
-            _FILTER_BUILDERS[name](value)
-            for name, value in filters.items()
-            if value is not None
-        )
-    )
+class VisitFilterSet(FilterSet):
+    filters = {"location_id": Filter(UUIDField(required=False), "job__location")}

@@ -2,8 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from apps.catalog.models import CategoryGroup
-from apps.common.fields import DateInputField, DateTimeInputField, EnumField, MoneyField
+from apps.common.fields import DateTimeInputField, EnumField, MoneyField
 from apps.jobs.enums import (
     JobParty,
     JobStatus,
@@ -11,40 +10,15 @@ from apps.jobs.enums import (
     ReturnReason,
     Urgency,
 )
-from apps.jobs.listing.enums import JobOrdering, JobSegment
+from apps.jobs.listing.enums import JobOrdering
+from apps.jobs.listing.filters import JobFilterSet
 from apps.jobs.listing.rows import serialize_job_summary
 from apps.jobs.serializers.appointments import PeriodSerializer
 
 
-class JobQuerySerializer(serializers.Serializer):
+class JobQuerySerializer(JobFilterSet):
     updated_since = DateTimeInputField(required=False)
     ordering = EnumField(JobOrdering, default=JobOrdering.NEWEST.value)
-    segment = EnumField(JobSegment, required=False)
-    search = serializers.CharField(required=False, allow_blank=True, max_length=100)
-    org_id = serializers.UUIDField(required=False)
-    location_id = serializers.UUIDField(required=False)
-    category_id = serializers.UUIDField(required=False)
-    category_group = EnumField(CategoryGroup, required=False)
-    equipment_id = serializers.UUIDField(required=False)
-    vendor_id = serializers.UUIDField(required=False)
-    plan_id = serializers.UUIDField(required=False)
-    status = serializers.ListField(
-        child=EnumField(JobStatus), required=False, max_length=len(JobStatus)
-    )
-    next_step = serializers.ListField(
-        child=EnumField(NextStep), required=False, max_length=len(NextStep)
-    )
-    date_from = DateInputField(required=False, help_text="The first day of request.")
-    date_to = DateInputField(required=False, help_text="The last day of request.")
-    spent_from = DateInputField(
-        required=False, help_text="The first day of invoice approval."
-    )
-    spent_to = DateInputField(
-        required=False, help_text="The last day of invoice approval."
-    )
-    is_stalled = serializers.BooleanField(required=False, allow_null=True)
-    is_planned = serializers.BooleanField(required=False, allow_null=True)
-    has_equipment = serializers.BooleanField(required=False, allow_null=True)
 
 
 # The fields only declare the schema. `serialize_job_summary` builds the values.
@@ -111,10 +85,6 @@ class JobCountsSerializer(serializers.Serializer):
     awaiting_count = serializers.IntegerField()
     stalled_count = serializers.IntegerField()
     vendor_action_count = serializers.IntegerField()
-
-
-class VisitQuerySerializer(serializers.Serializer):
-    location_id = serializers.UUIDField(required=False)
 
 
 class VisitSerializer(serializers.Serializer):

@@ -15,7 +15,7 @@ from apps.common.pagination import (
 )
 from apps.common.requests import get_user, parse_query
 from apps.jobs.listing.enums import JobOrdering
-from apps.jobs.listing.filters import build_job_filter
+from apps.jobs.listing.filters import JobFilterSet, VisitFilterSet
 from apps.jobs.listing.pagination import (
     PAGINATION_CLASS_BY_ORDERING,
     ChangedJobPagination,
@@ -28,7 +28,6 @@ from apps.jobs.listing.serializers import (
     JobCountsSerializer,
     JobPageSerializer,
     JobQuerySerializer,
-    VisitQuerySerializer,
     VisitSerializer,
 )
 from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
@@ -44,15 +43,14 @@ class JobListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, JobQuerySerializer)
-        updated_since = query.pop("updated_since", None)
-        ordering = query.pop("ordering")
-        job_filter = build_job_filter(query)
+        updated_since = query.get("updated_since")
+        job_filter = JobFilterSet.build_condition(query, get_user(request))
         # Must be read before the rows, or a change between the two would be missed.
         synced_at = get_sync_time()
         page = (
             _get_changes(request, job_filter, updated_since)
             if updated_since
-            else _get_matches(request, job_filter, ordering)
+            else _get_matches(request, job_filter, query["ordering"])
         )
         return Response(JobPageSerializer({**page, "synced_at": synced_at}).data)
 
@@ -95,12 +93,12 @@ class VisitListView(APIView):
 
     @extend_schema(
         operation_id="list_visits",
-        parameters=[VisitQuerySerializer, PageQuerySerializer],
+        parameters=[VisitFilterSet, PageQuerySerializer],
         responses=build_page_schema(VisitSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, VisitQuerySerializer)
-        visits = get_open_visits(user=get_user(request), **query)
+        query = parse_query(request, VisitFilterSet)
+        visits = get_open_visits(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=VisitSerializer,

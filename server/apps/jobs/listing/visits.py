@@ -1,30 +1,29 @@
 from typing import Any
-from uuid import UUID
 
 from django.db.models import F, QuerySet
 from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
+from apps.common.filters import FilterValues
+from apps.jobs.listing.filters import VisitFilterSet
 from apps.jobs.models import Appointment
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
 
 VISIT_ORDER_KEY = ("start", "id")
 
 
-def get_open_visits(
-    *, user: User, location_id: UUID | None = None
-) -> QuerySet[Appointment, Any]:
+def get_open_visits(*, user: User, filters: FilterValues) -> QuerySet[Appointment, Any]:
     """Return the confirmed, unfinished visits of `user` as VisitSerializer rows.
 
     Such a visit exists only between acceptance and completion, so its vendor may see
     the location's access notes and phone.
     """
     visits = Appointment.objects.restrict(user).filter(
-        IS_UNFINISHED_VISIT, job__completed_at=None
+        IS_UNFINISHED_VISIT,
+        VisitFilterSet.build_condition(filters, user),
+        job__completed_at=None,
     )
-    if location_id:
-        visits = visits.filter(job__location_id=location_id)
     return visits.values(
         "id",
         "job_id",

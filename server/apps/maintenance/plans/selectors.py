@@ -5,12 +5,13 @@ from django.db.models import F, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
+from apps.common.filters import FilterValues
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.jobs.models import Job
+from apps.maintenance.filters import PlanFilterSet
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
-from apps.maintenance.selectors import build_location_filter
 from apps.organisations.selectors import get_location
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (
@@ -32,13 +33,9 @@ def _get_plans(user: User) -> QuerySet[MaintenancePlan]:
     )
 
 
-def get_listed_plans(
-    *, user: User, location_id: UUID | None = None
-) -> QuerySet[MaintenancePlan]:
+def get_listed_plans(*, user: User, filters: FilterValues) -> QuerySet[MaintenancePlan]:
     """Return the plans visible to `user`, with only PlanSerializer's columns."""
-    plans = _get_plans(user).filter(
-        build_location_filter(user=user, location_id=location_id)
-    )
+    plans = _get_plans(user).filter(PlanFilterSet.build_condition(filters, user))
     return plans.only(
         "description",
         "every_days",

@@ -6,10 +6,6 @@ from apps.maintenance.fields import IntervalInputField
 from apps.vendors.serializers import RatesSerializer
 
 
-class PlanQuerySerializer(PageQuerySerializer):
-    location_id = serializers.UUIDField(required=False)
-
-
 class PlanInputSerializer(serializers.Serializer):
     location_id = serializers.UUIDField(required=False, help_text="Never changes.")
     category_id = serializers.UUIDField()

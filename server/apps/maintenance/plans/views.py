@@ -12,6 +12,7 @@ from apps.common.pagination import (
     get_paginated_response,
 )
 from apps.common.requests import get_user, parse_body, parse_query
+from apps.maintenance.filters import PlanFilterSet
 from apps.maintenance.plans.selectors import (
     PLAN_ORDER_KEY,
     get_listed_plans,
@@ -21,7 +22,6 @@ from apps.maintenance.plans.selectors import (
 from apps.maintenance.plans.serializers import (
     NewPlanInputSerializer,
     PlanInputSerializer,
-    PlanQuerySerializer,
     PlanSerializer,
     PlanVendorQuerySerializer,
     PlanVendorSerializer,
@@ -35,14 +35,12 @@ class PlanListView(APIView):
 
     @extend_schema(
         operation_id="list_plans",
-        parameters=[PlanQuerySerializer],
+        parameters=[PlanFilterSet],
         responses=build_page_schema(PlanSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, PlanQuerySerializer)
-        plans = get_listed_plans(
-            user=get_user(request), location_id=query.get("location_id")
-        )
+        query = parse_query(request, PlanFilterSet)
+        plans = get_listed_plans(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=PlanSerializer,

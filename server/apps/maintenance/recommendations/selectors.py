@@ -6,30 +6,18 @@ from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
+from apps.common.filters import FilterValues
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.maintenance.enums import (
-    UNDECIDED_STATUSES,
-    UNPUBLISHED_STATUSES,
     RecommendationPriority,
-    RecommendationSegment,
     RecommendationStatus,
 )
+from apps.maintenance.filters import IS_REQUEST_PENDING, RecommendationFilterSet
 from apps.maintenance.models import Recommendation
-from apps.maintenance.selectors import build_location_filter
 from apps.organisations.models import Location
 
 RECOMMENDATION_ORDER_KEY = ("priority_rank", "-created_at", "id")
-
-IS_DRAFT = Q(status=RecommendationStatus.DRAFT)
-IS_REQUEST_PENDING = Q(status=RecommendationStatus.ACCEPTED, job=None, plan=None)
-
-_FILTER_BY_SEGMENT: dict[str, Q] = {
-    RecommendationSegment.PUBLISHED: ~Q(status__in=UNPUBLISHED_STATUSES),
-    RecommendationSegment.CURRENT: Q(status__in=UNDECIDED_STATUSES)
-    | IS_REQUEST_PENDING,
-    RecommendationSegment.DRAFTS: IS_DRAFT,
-}
 
 _PRIORITY_RANK = Case(
     *(
@@ -68,11 +56,10 @@ def get_recommendation_rows(*, user: User) -> QuerySet[Recommendation, Any]:
 
 
 def get_listed_recommendations(
-    *, user: User, segment: str, location_id: UUID | None = None
+    *, user: User, filters: FilterValues
 ) -> QuerySet[Recommendation, Any]:
     return get_recommendation_rows(user=user).filter(
-        _FILTER_BY_SEGMENT[segment],
-        build_location_filter(user=user, location_id=location_id),
+        RecommendationFilterSet.build_condition(filters, user)
     )
 
 

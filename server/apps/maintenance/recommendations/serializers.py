@@ -1,22 +1,13 @@
 from rest_framework import serializers
 
 from apps.common.fields import DateInputField, EnumField, MoneyField, MoneyInputField
-from apps.common.pagination import PageQuerySerializer
 from apps.maintenance.enums import (
     RecommendationDecision,
     RecommendationPriority,
-    RecommendationSegment,
     RecommendationStatus,
     ReviewDecision,
 )
 from apps.maintenance.fields import IntervalInputField
-
-
-class RecommendationQuerySerializer(PageQuerySerializer):
-    location_id = serializers.UUIDField(required=False)
-    segment = EnumField(
-        RecommendationSegment, default=RecommendationSegment.PUBLISHED.value
-    )
 
 
 class RecommendationInputSerializer(serializers.Serializer):

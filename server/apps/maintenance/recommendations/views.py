@@ -13,6 +13,7 @@ from apps.common.pagination import (
     get_paginated_response,
 )
 from apps.common.requests import get_user, parse_body, parse_query
+from apps.maintenance.filters import RecommendationFilterSet
 from apps.maintenance.recommendations import authoring, selectors
 from apps.maintenance.recommendations.decisions import decide_recommendation
 from apps.maintenance.recommendations.serializers import (
@@ -20,7 +21,6 @@ from apps.maintenance.recommendations.serializers import (
     NewRecommendationInputSerializer,
     RecommendationDecisionInputSerializer,
     RecommendationInputSerializer,
-    RecommendationQuerySerializer,
     RecommendationSerializer,
     ReviewInputSerializer,
 )
@@ -32,15 +32,13 @@ class RecommendationListView(APIView):
 
     @extend_schema(
         operation_id="list_recommendations",
-        parameters=[RecommendationQuerySerializer],
+        parameters=[RecommendationFilterSet],
         responses=build_page_schema(RecommendationSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, RecommendationQuerySerializer)
+        query = parse_query(request, RecommendationFilterSet)
         recommendations = selectors.get_listed_recommendations(
-            user=get_user(request),
-            segment=query["segment"],
-            location_id=query.get("location_id"),
+            user=get_user(request), filters=query
         )
         return get_paginated_response(
             pagination_class=self.Pagination,

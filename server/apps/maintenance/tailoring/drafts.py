@@ -17,10 +17,10 @@ from apps.maintenance.enums import (
     InspectionStatus,
     RecommendationStatus,
 )
+from apps.maintenance.filters import IS_DRAFT
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.intervals import RULE_CATEGORY_SLUGS, Rule, get_rules
 from apps.maintenance.models import Recommendation
-from apps.maintenance.recommendations.selectors import IS_DRAFT
 from apps.maintenance.selectors import get_running_plans
 from apps.maintenance.tailoring.equipment_rules import EQUIPMENT_RULES
 from apps.maintenance.tailoring.estimates import estimate_visit

@@ -5,7 +5,6 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from apps.common.fields import PhoneInputField, TaxRateField
-from apps.common.pagination import PageQuerySerializer
 from apps.common.postcodes import normalize_postcode
 from apps.organisations.serializers.regions import TimeZoneInputField
 
@@ -78,8 +77,3 @@ class NewLocationInputSerializer(TaxedLocationInputSerializer):
 
 class LocationInputSerializer(TaxedLocationInputSerializer):
     is_archived = serializers.BooleanField()
-
-
-class LocationQuerySerializer(PageQuerySerializer):
-    org_id = serializers.UUIDField(required=False)
-    include_archived = serializers.BooleanField(default=False)

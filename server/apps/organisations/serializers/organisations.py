@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from apps.common.fields import CurrencyInputField, MoneyField, MoneyInputField
-from apps.common.pagination import PageQuerySerializer
 from apps.organisations.serializers.regions import CountryInputField
 
 
@@ -26,7 +25,3 @@ class OrganisationInputSerializer(serializers.Serializer):
 class NewOrganisationInputSerializer(OrganisationInputSerializer):
     country = CountryInputField(max_length=2)
     currency = CurrencyInputField()
-
-
-class OrganisationQuerySerializer(PageQuerySerializer):
-    search = serializers.CharField(required=False, allow_blank=True, max_length=120)

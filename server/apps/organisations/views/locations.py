@@ -13,11 +13,11 @@ from apps.common.pagination import (
 )
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
+from apps.organisations.filters import LocationFilterSet
 from apps.organisations.models import Location
 from apps.organisations.selectors import get_listed_locations
 from apps.organisations.serializers.locations import (
     LocationInputSerializer,
-    LocationQuerySerializer,
     LocationSerializer,
     NewLocationInputSerializer,
 )
@@ -30,16 +30,12 @@ class LocationListView(APIView):
 
     @extend_schema(
         operation_id="list_locations",
-        parameters=[LocationQuerySerializer],
+        parameters=[LocationFilterSet],
         responses=build_page_schema(LocationSerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, LocationQuerySerializer)
-        locations = get_listed_locations(
-            user=get_user(request),
-            organisation_id=query.get("org_id"),
-            include_archived=query["include_archived"],
-        )
+        query = parse_query(request, LocationFilterSet)
+        locations = get_listed_locations(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=LocationSerializer,

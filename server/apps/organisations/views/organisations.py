@@ -14,11 +14,11 @@ from apps.common.pagination import (
 from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.common.views import PublicView
+from apps.organisations.filters import OrganisationFilterSet
 from apps.organisations.regions import get_countries, get_currencies
 from apps.organisations.selectors import get_own_organisation, search_organisations
 from apps.organisations.serializers.organisations import (
     OrganisationInputSerializer,
-    OrganisationQuerySerializer,
     OrganisationSerializer,
     OrganisationSummarySerializer,
 )
@@ -61,14 +61,12 @@ class OrganisationListView(APIView):
 
     @extend_schema(
         operation_id="list_organisations",
-        parameters=[OrganisationQuerySerializer],
+        parameters=[OrganisationFilterSet],
         responses=build_page_schema(OrganisationSummarySerializer),
     )
     def get(self, request: Request) -> Response:
-        query = parse_query(request, OrganisationQuerySerializer)
-        organisations = search_organisations(
-            user=get_user(request), search=query.get("search", "")
-        )
+        query = parse_query(request, OrganisationFilterSet)
+        organisations = search_organisations(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=OrganisationSummarySerializer,
@@ -82,5 +80,7 @@ class OrganisationView(APIView):
         operation_id="get_organisation", responses=OrganisationSummarySerializer
     )
     def get(self, request: Request, org_id: UUID) -> Response:
-        organisation = get_by_id(search_organisations(user=get_user(request)), org_id)
+        organisation = get_by_id(
+            search_organisations(user=get_user(request), filters={}), org_id
+        )
         return Response(OrganisationSummarySerializer(organisation).data)
