@@ -6,8 +6,9 @@ import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
-import { useCallOutOptions, useSendCallOut } from "services/api/jobActions"
+import { useSendCallOut } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
+import { useApiQuery } from "services/api/useApiQuery"
 import { requestPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
@@ -42,7 +43,13 @@ export default function CallOutSheet({
 }: Props) {
   const { t } = useTranslation("vendor")
   const device = useDevice()
-  const optionsQuery = useCallOutOptions(jobId, { enabled: isOpen })
+  const optionsQuery = useApiQuery("/jobs/{jobId}/call-out", {
+    params: { path: { jobId } },
+    enabled: isOpen,
+    // The arrival windows are counted from now.
+    staleTime: 0,
+    select: (page) => page.results,
+  })
   const callOut = useSendCallOut(jobId, { showsErrorInline: true })
   const acceptance = useAcceptJob(jobId, {
     showsErrorInline: true,

@@ -4,7 +4,6 @@ import { applyJobDetail, refreshJob } from "./jobCache"
 import type { JobDetail } from "./jobs"
 import type { Schemas, WriteRoute } from "./types"
 import type { MutationDisplayOptions } from "./useApiMutation"
-import { useApiQuery } from "./useApiQuery"
 import {
   type ApiWrite,
   useApiWrite,
@@ -165,16 +164,3 @@ export const useSubmitInvoice = createJobActionHook(
 export const useDecideInvoice = createJobActionHook(
   "POST /jobs/{jobId}/invoice/decision"
 )
-
-/** The arrival windows and prices of an emergency call-out, counted from now. */
-export function useCallOutOptions(
-  jobId: string,
-  { enabled }: { enabled: boolean }
-) {
-  return useApiQuery("/jobs/{jobId}/call-out", {
-    params: { path: { jobId } },
-    enabled,
-    staleTime: 0,
-    select: (page) => page.results,
-  })
-}

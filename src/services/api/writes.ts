@@ -5,6 +5,7 @@ import { getQueryKey } from "./queryKeys"
 import type {
   QueryPath,
   QueryRequest,
+  QueryResponse,
   WriteRequest,
   WriteResponse,
   WriteRoute,
@@ -21,8 +22,14 @@ export type InvalidationOptions = {
   invalidatesOn?: "success" | "settled" | "never"
 }
 
+type QueryPathReturning<Response> = {
+  [Path in QueryPath]: Response extends QueryResponse<Path> ? Path : never
+}[QueryPath]
+
 /** Writes that return the response of a query with the same path parameters. */
-const RESPONSE_PATH_BY_WRITE: Partial<Record<WriteRoute, QueryPath>> = {
+const RESPONSE_PATH_BY_WRITE: {
+  [Route in WriteRoute]?: QueryPathReturning<WriteResponse<Route>>
+} = {
   "PATCH /equipment/{equipmentId}": "/equipment/{equipmentId}",
   "PATCH /locations/{locationId}": "/locations/{locationId}",
   "POST /locations/{locationId}/external-services":
@@ -35,6 +42,7 @@ const RESPONSE_PATH_BY_WRITE: Partial<Record<WriteRoute, QueryPath>> = {
   "PATCH /vendors/{vendorId}": "/vendors/{vendorId}",
 }
 
+/** Sends `request` to `route`, and caches a response that a query also returns. */
 async function sendWrite<Route extends WriteRoute>(
   { api, publicApi, queryClient }: WriteRuntime,
   route: Route,
