@@ -53,7 +53,9 @@ def update_vendor(
     *, user: "User", vendor_id: UUID, changes: Mapping[str, Any]
 ) -> Vendor:
     """Apply `changes`. Removing a category deletes its rate cards, not jobs' copies."""
-    vendor = _lock_vendor(user, vendor_id)
+    vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
+    vendor = get_by_id(vendors, vendor_id)
+    require_role(user, Role.COORDINATOR)
     columns = dict(changes)
     if "name" in columns:
         columns["normalised_name"] = normalize_text(columns["name"])

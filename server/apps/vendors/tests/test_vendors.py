@@ -150,3 +150,13 @@ def test_list_query_count_is_constant(client, django_assert_num_queries, vendor_
 
     with django_assert_num_queries(2):
         client.get("/vendors")
+
+
+@pytest.mark.parametrize(("is_own", "expected_status"), [(True, 403), (False, 404)])
+def test_update_by_a_vendor_user_is_rejected(is_own, expected_status):
+    user = VendorUserFactory()
+    vendor = user.vendor if is_own else VendorFactory()
+
+    response = create_client(user).patch(f"/vendors/{vendor.id}", {"name": "Coldline"})
+
+    assert response.status_code == expected_status
