@@ -111,8 +111,6 @@ def select_content(
     )
 
 
-_CONTENT_ROWS = select_content(Notification.objects.all())
-
-
 def get_content(notification_id: UUID | str) -> NotificationContent:
-    return NotificationContent(**_CONTENT_ROWS.get(id=notification_id))
+    rows = select_content(Notification.objects.filter(id=notification_id))
+    return NotificationContent(**rows.get())
