@@ -13,7 +13,7 @@ def build_vendor_search(search: str) -> Q:
     words = normalize_text(search).split()
     if not words:
         return Q()
-    has_every_word = Q(*(("normalised_name__contains", word) for word in words))
+    has_every_word = Q(*(("normalized_name__contains", word) for word in words))
     return has_every_word | Q(
         service_area_postcodes__overlap=get_covering_area_postcodes(search)
     )

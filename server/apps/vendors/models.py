@@ -11,7 +11,7 @@ MAX_POSTCODE_COUNT = 2000
 class Vendor(BaseModel):
     name = models.CharField(max_length=120)
     # `normalize_text(name)`, for search, sorting and matching imported rows.
-    normalised_name = models.TextField(db_index=True, default="")
+    normalized_name = models.TextField(db_index=True, default="")
     categories = models.ManyToManyField(ServiceCategory, related_name="+")
     service_area_postcodes = ArrayField(models.CharField(max_length=12), default=list)
     phone = models.CharField(max_length=30, blank=True)

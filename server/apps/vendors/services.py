@@ -37,7 +37,7 @@ def create_vendor(
     _require_categories(category_ids)
     vendor = Vendor.objects.create(
         name=name,
-        normalised_name=normalize_text(name),
+        normalized_name=normalize_text(name),
         service_area_postcodes=build_service_area(service_area_postcodes),
         active=active,
         phone=phone,
@@ -58,7 +58,7 @@ def update_vendor(
     require_role(user, Role.COORDINATOR)
     columns = dict(changes)
     if "name" in columns:
-        columns["normalised_name"] = normalize_text(columns["name"])
+        columns["normalized_name"] = normalize_text(columns["name"])
     if "service_area_postcodes" in columns:
         columns["service_area_postcodes"] = build_service_area(
             columns["service_area_postcodes"]

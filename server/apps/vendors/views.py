@@ -27,7 +27,7 @@ from apps.vendors.serializers import (
 
 class VendorListView(APIView):
     class Pagination(KeysetPagination):
-        ordering = ("normalised_name", "id")
+        ordering = ("normalized_name", "id")
 
     @extend_schema(
         operation_id="list_vendors",

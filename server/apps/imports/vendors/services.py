@@ -79,7 +79,7 @@ def _lock_vendor_import() -> None:
 
 def _save_vendors(records: Sequence[VendorRecord]) -> None:
     for record in records:
-        record.vendor.normalised_name = normalize_text(record.vendor.name)
+        record.vendor.normalized_name = normalize_text(record.vendor.name)
         record.vendor.service_area_postcodes = sorted(record.postcodes)
         for field_name, value in record.contact_values.items():
             setattr(record.vendor, field_name, value)

@@ -12,7 +12,7 @@ class VendorFactory(factory.django.DjangoModelFactory):
         model = Vendor
 
     name = factory.Sequence(lambda index: f"Vendor {index}")
-    normalised_name = factory.LazyAttribute(lambda vendor: normalize_text(vendor.name))
+    normalized_name = factory.LazyAttribute(lambda vendor: normalize_text(vendor.name))
     service_area_postcodes = factory.List(["10013"])
 
 
