@@ -23,7 +23,7 @@ from apps.organisations.models import Organisation
 
 @transaction.atomic
 def delete_account(*, user: User, password: str) -> None:
-    """Remove the personal data of `user`. Job records keep the anonymous row."""
+    """Erase the personal data of `user`. Jobs keep referencing the anonymized row."""
     require_current_password(user, password)
     lock_own_team(user=user)
     deactivate_user(user=user)
@@ -40,7 +40,7 @@ def _close_organisation(organisation: Organisation) -> None:
     organisation.invites.all().delete()
     stop_plans(organisation=organisation)
     delete_drafts(organisation=organisation)
-    # The lock keeps a vendor from starting a job before it is cancelled.
+    # The lock prevents a vendor from starting a job before it is cancelled.
     unstarted_jobs = Job.objects.select_for_update().filter(
         organisation=organisation, status__in=UNSTARTED_STATUSES
     )

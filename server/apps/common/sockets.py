@@ -18,7 +18,7 @@ from apps.common.fields import EnumField
 from apps.common.publishing import publish_after_commit
 from apps.common.renderers import CamelCaseRenderer
 
-# The channel layer sends under one lock, so its own timeouts would add up.
+# The channel layer sends under one lock, so its own timeouts would accumulate.
 SEND_TIMEOUT_SECONDS = 2
 
 
@@ -50,14 +50,14 @@ def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
-# One event goes to many groups in a row.
+# Consecutive calls serialize the same event, once for each group.
 @lru_cache(maxsize=8)
 def render_event(event: SocketEvent) -> str:
     return CamelCaseRenderer().render(SocketEventSerializer(event).data).decode()
 
 
 def publish_events(events: Sequence[tuple[str, SocketEvent]]) -> None:
-    """Send each `(group, event)` pair once the transaction commits."""
+    """Send each `(group, event)` pair of `events` once the transaction commits."""
     _send_after_commit(
         [
             (group, {"type": "send_event", "text": render_event(event)})
@@ -72,7 +72,7 @@ def publish_record_event(ownership: Ownership, event: SocketEvent) -> None:
 
 
 def close_signed_out_sockets(*, user_id: UUID) -> None:
-    """After commit, close each socket of the user whose Session no longer exists."""
+    """After commit, close each socket of `user_id` whose Session no longer exists."""
     _send_after_commit([(get_user_group(user_id), {"type": "check_session"})])
 
 

@@ -32,7 +32,7 @@ def send_message(
     photo_id: UUID | None = None,
     client_id: UUID | None = None,
 ) -> tuple[Message, bool]:
-    """Return the message and whether it is new, which a repeated `client_id` is not."""
+    """Return `(message, is_new)`. `is_new` is False for a repeated `client_id`."""
     jobs = Job.objects.restrict(user).select_for_update(no_key=True)
     job = get_by_id(jobs, job_id)
     if not text and photo_id is None:
@@ -84,7 +84,7 @@ def _broadcast_message(message: Message, job: Job) -> None:
         excerpt=message.text,
         created_at=message.created_at,
     )
-    # The list behind the bell holds only the latest message of each thread.
+    # The inbox contains only the latest message of each thread.
     InboxEntry.objects.filter(
         user_id__in=recipient_ids,
         notification__job=job,

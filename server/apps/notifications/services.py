@@ -74,7 +74,7 @@ def send_notification(
 def mark_notifications_read(
     *, user: User, notification_id: UUID | None = None, job_id: UUID | None = None
 ) -> None:
-    """Mark one notification, those of one job, or all of them.
+    """Mark `notification_id`, those of `job_id`, or with neither all notifications.
 
     A job's message notification stays unread until its messages are read.
     """
@@ -116,7 +116,7 @@ def delete_old_notifications() -> None:
 
 
 def _send_alerts(notification: Notification, recipients: Sequence[Recipient]) -> None:
-    """Send the push and the in-app banner. A user who muted them gets only a badge."""
+    """Send the push and in-app banner. `recipients` who muted them get only a badge."""
     alerted_ids = {
         recipient.id
         for recipient in recipients

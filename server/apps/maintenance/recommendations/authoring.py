@@ -48,7 +48,7 @@ def create_recommendation(
     vendor_id: UUID | None = None,
     equipment_id: UUID | None = None,
 ) -> Recommendation:
-    """Publish a recommendation in the coordinator's own words."""
+    """Create and publish a recommendation. `title` and `reason` are not translated."""
     require_role(user, Role.COORDINATOR)
     location = get_active_location(user, location_id)
     recommendation = Recommendation(
@@ -94,7 +94,7 @@ def update_recommendation(
 def review_recommendation(
     *, user: User, recommendation_id: UUID, decision: str
 ) -> None:
-    """Publish or discard a draft. Discarding also withdraws an undecided one."""
+    """Apply `decision` to a draft. Discarding also withdraws an undecided one."""
     recommendation = _lock_editable_recommendation(user, recommendation_id)
     if decision == ReviewDecision.DISCARD:
         set_status(recommendation, RecommendationStatus.DISCARDED)

@@ -47,7 +47,7 @@ def _load_dataset(database_name: str, dataset: str) -> None:
 
 
 def _serve_until_input_closes(port: int) -> None:
-    """The pipe closes however the test runner ends, so no server is left behind."""
+    """Serve on `port` until stdin closes, as it does on any exit of the runner."""
     server = uvicorn.Server(
         uvicorn.Config(
             "config.asgi:application",
