@@ -17,7 +17,7 @@ SCHEDULER_INTERVAL_SECONDS = 60
 logger = logging.getLogger(__name__)
 
 
-async def application(scope: Any, receive: Any, send: Any) -> None:
+async def handle_connection(scope: Any, receive: Any, send: Any) -> None:
     if scope["type"] != "lifespan":
         await api_application(scope, receive, send)
         return
@@ -43,3 +43,6 @@ def _run_scheduler() -> None:
         logger.exception("run_scheduler failed")
     finally:
         connection.close()
+
+
+application = handle_connection

@@ -94,7 +94,7 @@ def build_list_response(serializer: serializers.BaseSerializer) -> Response:
 def build_page_schema(
     serializer_class: type[serializers.Serializer],
 ) -> serializers.Serializer:
-    """Describe `{results, next}` for `extend_schema(responses=...)`."""
+    """Describe a `{results, next}` page of `serializer_class` for `extend_schema`."""
     return inline_serializer(
         f"{serializer_class.__name__.removesuffix('Serializer')}Page",
         {

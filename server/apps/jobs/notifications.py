@@ -72,7 +72,7 @@ def _get_excerpt(event: JobEvent) -> str:
 
 
 def _notify_assignment_end(event: JobEvent, assignment: Assignment) -> None:
-    """Replace the former vendor's notifications of the job by one without a link."""
+    """Replace the notifications of the vendor of `assignment` by an unlinked one."""
     job = event.job
     InboxEntry.objects.filter(
         notification__job=job, user__vendor_id=assignment.vendor_id

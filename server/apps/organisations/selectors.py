@@ -35,7 +35,7 @@ def get_listed_locations(*, user: "User", filters: FilterValues) -> QuerySet[Loc
 def search_organisations(
     *, user: "User", filters: FilterValues
 ) -> QuerySet[Organisation]:
-    """Return the coordinators' directory, with each active `location_count`."""
+    """Return the organisations matching `filters`, with the active `location_count`."""
     require_role(user, Role.COORDINATOR)
     organisations = (
         Organisation.objects.restrict(user)

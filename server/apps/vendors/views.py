@@ -52,13 +52,13 @@ class VendorListView(APIView):
     def post(self, request: Request) -> Response:
         body = parse_body(request, VendorInputSerializer)
         vendor = services.create_vendor(user=get_user(request), **body)
-        return Response(_serialise_vendor(request, vendor.id), HTTPStatus.CREATED)
+        return Response(_serialize_vendor(request, vendor.id), HTTPStatus.CREATED)
 
 
 class VendorView(APIView):
     @extend_schema(operation_id="get_vendor", responses=VendorSerializer)
     def get(self, request: Request, vendor_id: UUID) -> Response:
-        return Response(_serialise_vendor(request, vendor_id))
+        return Response(_serialize_vendor(request, vendor_id))
 
     @extend_schema(
         operation_id="update_vendor",
@@ -71,7 +71,7 @@ class VendorView(APIView):
             vendor_id=vendor_id,
             changes=parse_body(request, VendorInputSerializer),
         )
-        return Response(_serialise_vendor(request, vendor_id))
+        return Response(_serialize_vendor(request, vendor_id))
 
 
 class RateCardListView(APIView):
@@ -139,6 +139,6 @@ class BulkRatesView(APIView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-def _serialise_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
+def _serialize_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
     vendors = selectors.get_vendor_profiles(user=get_user(request), filters={})
     return VendorSerializer(get_by_id(vendors, vendor_id)).data

@@ -6,7 +6,7 @@ from apps.jobs.models import Invoice
 
 
 def get_invoice(*, user: User, invoice_id: UUID) -> Invoice:
-    """Return the invoice with every row that its PDF prints, in one query."""
+    """Return `invoice_id` with every row that its PDF prints, in one query."""
     invoices = Invoice.objects.restrict(user).select_related(
         "assignment__vendor",
         "job__category",

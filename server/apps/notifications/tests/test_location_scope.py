@@ -18,7 +18,7 @@ def scenario():
 
 @pytest.fixture(params=[True, False], ids=["own_location", "other_location"])
 def has_access(request, scenario):
-    """Limit the requester and the approver to the job's location, or to another."""
+    """Limit the members of `scenario` to its location, or to another one."""
     other_location = LocationFactory(organisation=scenario.organisation)
     location = scenario.location if request.param else other_location
     with (

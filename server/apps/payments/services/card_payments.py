@@ -64,7 +64,7 @@ def pay_invoice(
 
 
 def resolve_abandoned_attempts() -> None:
-    """Resolve the pending attempts that nobody has retried."""
+    """Resolve the pending attempts that no client has retried."""
     attempts = PaymentAttempt.objects.filter(
         status=AttemptStatus.PENDING,
         created_at__lte=timezone.now() - ABANDONED_ATTEMPT_AGE,
