@@ -33,7 +33,7 @@ type Props<Item> = Pick<
   header?: ReactElement
   footer?: ReactElement
   skeleton?: ReactNode
-  /** Separates cards with a gap. Rows draw their own divider. */
+  /** Separates cards with a gap. Rows render their own divider. */
   hasGaps?: boolean
 }
 
