@@ -10,7 +10,7 @@ i18n.init({
   interpolation: { escapeValue: false },
 })
 
-/** Returns the app's text for `key`, such as "common:retry", in the project's language. */
+/** Returns the text of `key`, such as "common:actions.add", in the project's language. */
 export function getTranslation(key: string, values: object = {}): string {
   return i18n.t(key, {
     ...values,
