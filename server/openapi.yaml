@@ -491,8 +491,7 @@ paths:
   /equipment/{equipmentId}/label.pdf:
     get:
       operationId: getEquipmentLabelPdf
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: path
         name: equipmentId
@@ -586,8 +585,7 @@ paths:
   /equipment/import/template:
     get:
       operationId: getEquipmentImportTemplate
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       tags:
       - equipment
       security:
@@ -694,8 +692,7 @@ paths:
   /files/{uploadId}:
     get:
       operationId: downloadFile
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: query
         name: expires
@@ -2386,8 +2383,7 @@ paths:
   /locations/{locationId}/inspection-record.pdf:
     get:
       operationId: getInspectionPdf
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: path
         name: locationId
@@ -2475,8 +2471,7 @@ paths:
   /locations/{locationId}/labels.pdf:
     get:
       operationId: getLocationLabelsPdf
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: path
         name: locationId
@@ -3684,8 +3679,7 @@ paths:
   /reports/invoices.csv:
     get:
       operationId: exportInvoices
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: query
         name: dateFrom
@@ -3723,8 +3717,7 @@ paths:
   /reports/invoices/{invoiceId}.pdf:
     get:
       operationId: getInvoicePdf
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: path
         name: invoiceId
@@ -3753,8 +3746,7 @@ paths:
   /reports/receipts/{invoiceId}.pdf:
     get:
       operationId: getReceiptPdf
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       parameters:
       - in: path
         name: invoiceId
@@ -4027,8 +4019,7 @@ paths:
   /vendors/import/template:
     get:
       operationId: getVendorImportTemplate
-      description: A view that returns a file, and errors as JSON whatever `Accept`
-        names.
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
       tags:
       - vendors
       security:
