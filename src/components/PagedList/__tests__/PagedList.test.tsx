@@ -2,6 +2,9 @@ import { render, screen } from "@testing-library/react-native"
 import { Text } from "react-native"
 import PagedList from "../PagedList"
 
+// FlashList updates its state on a timer, outside act().
+jest.useFakeTimers()
+
 function buildList(items) {
   return (
     <PagedList

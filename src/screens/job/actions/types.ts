@@ -23,7 +23,7 @@ export type ActionContext = {
   showTab: (tab: JobTab) => void
 }
 
-export type FooterPlacement = {
+type FooterPlacement = {
   /** The tab that shows the action's subject, where the control has priority. */
   tab?: JobTab
   /** Gives priority over other controls of `tab`. */
