@@ -59,6 +59,12 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="pilotlight" />
         </intent-filter>
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${apiHost}" android:pathPrefix="/open/" />
+        </intent-filter>
       </activity>
 
       <!-- Has Play services install the system photo picker on Android 12 and earlier. -->
