@@ -22,6 +22,7 @@ export type FakeDevice = jest.MockedObjectDeep<DeviceServices> & {
   createPhoto(): LocalFile
   receiveLink(url: string): void
   receivePush(message: PushMessage): void
+  refreshPushToken(newToken: string): void
   scanCode(text: string): Promise<void>
   /** Fills in and submits the card form that the app is showing. */
   enterCard(cardNumber: string): Promise<void>
@@ -84,7 +85,8 @@ export function createFakeDevice(): FakeDevice {
   const contentByUri = new Map<string, Blob>()
   const incomingLinks = createEmitter<string>()
   const pushMessages = createEmitter<PushMessage>()
-  const pushToken = randomUUID()
+  const pushTokenRefreshes = createEmitter()
+  let pushToken: string = randomUUID()
 
   function createFile(
     name: string,
@@ -115,6 +117,7 @@ export function createFakeDevice(): FakeDevice {
     }),
     push: mockMethods({
       getToken: async () => pushToken,
+      onTokenRefresh: pushTokenRefreshes.subscribe,
       onMessage: pushMessages.subscribe,
     }),
     sharing: mockMethods({ shareFile: async () => {} }),
@@ -133,6 +136,10 @@ export function createFakeDevice(): FakeDevice {
     createPhoto,
     receiveLink: (url) => act(() => incomingLinks.emit(url)),
     receivePush: (message) => act(() => pushMessages.emit(message)),
+    refreshPushToken(newToken) {
+      pushToken = newToken
+      act(() => pushTokenRefreshes.emit())
+    },
     async scanCode(text) {
       fireEvent(await screen.findByTestId("qr-scanner"), "scan", text)
     },

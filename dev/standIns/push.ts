@@ -6,5 +6,6 @@ const token = `preview-${createUuid()}`
 /** Registers a token, so that the server's fake provider records its messages. */
 export const push: PushService = {
   getToken: async () => token,
+  onTokenRefresh: () => () => {},
   onMessage: () => () => {},
 }

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants"
 import i18n from "locales/i18n"
-import { getTimeZone } from "react-native-localize"
+import { getTimeZone, uses24HourClock } from "react-native-localize"
 import {
   countDaysBetween,
   getToday,
@@ -73,7 +73,7 @@ function getDayPeriodSuffix(time: string): string {
   return /\D*$/.exec(time)?.[0] ?? ""
 }
 
-/** "3:00 PM" */
+/** "3:00 PM", or "15:00" if the device uses a 24-hour clock. */
 export function formatTime(
   instant: Instant,
   timeZone: string,
@@ -83,6 +83,7 @@ export function formatTime(
   const time = getDateTimeFormatter({
     hour: "numeric",
     minute: "2-digit",
+    hourCycle: uses24HourClock() ? "h23" : "h12",
     timeZone,
   })
     .format(new Date(instant))

@@ -11,9 +11,10 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest")
 )
-jest.mock("react-native-localize", () =>
-  require("react-native-localize/mock/jest")
-)
+jest.mock("react-native-localize", () => ({
+  ...require("react-native-localize/mock/jest"),
+  uses24HourClock: jest.fn(() => false),
+}))
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default

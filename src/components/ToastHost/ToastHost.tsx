@@ -1,3 +1,4 @@
+import { TrueSheetOverlay } from "@lodev09/react-native-true-sheet"
 import CircleAlert from "lucide-react-native/icons/circle-alert"
 import CircleCheck from "lucide-react-native/icons/circle-check"
 import { useEffect } from "react"
@@ -19,7 +20,7 @@ const LONG_DURATION_MS = 7000
 
 const TONE_ICONS = { success: CircleCheck, error: CircleAlert }
 
-/** Renders the current toast above the footer or tab bar. Mount it once. */
+/** Renders the current toast in front of every sheet. Mount it once. */
 export default function ToastHost() {
   const toast = useCurrentToast()
   const paddingBottom = useBottomPadding()
@@ -45,34 +46,36 @@ export default function ToastHost() {
   }
 
   return (
-    <KeyboardStickyView
-      style={[
-        styles.host,
-        isLargeText && styles.aboveStackedButtons,
-        !action && styles.nonInteractive,
-        { paddingBottom },
-      ]}
-    >
-      <FadeInView key={message} style={styles.toast}>
-        {tone && <Icon icon={TONE_ICONS[tone]} color="inverse" />}
-        <View accessible role="alert" style={styles.message}>
-          <AppText
-            variant="label"
-            color="inverse"
-            maxFontSizeMultiplier={fontScaleLimits.moderate}
-          >
-            {message}
-          </AppText>
-        </View>
-        {action && (
-          <TextButton
-            isCentered
-            label={action.label}
-            color="inverse"
-            onPress={handleAction}
-          />
-        )}
-      </FadeInView>
-    </KeyboardStickyView>
+    <TrueSheetOverlay>
+      <KeyboardStickyView
+        style={[
+          styles.host,
+          isLargeText && styles.aboveStackedButtons,
+          !action && styles.nonInteractive,
+          { paddingBottom },
+        ]}
+      >
+        <FadeInView key={message} style={styles.toast}>
+          {tone && <Icon icon={TONE_ICONS[tone]} color="inverse" />}
+          <View accessible role="alert" style={styles.message}>
+            <AppText
+              variant="label"
+              color="inverse"
+              maxFontSizeMultiplier={fontScaleLimits.moderate}
+            >
+              {message}
+            </AppText>
+          </View>
+          {action && (
+            <TextButton
+              isCentered
+              label={action.label}
+              color="inverse"
+              onPress={handleAction}
+            />
+          )}
+        </FadeInView>
+      </KeyboardStickyView>
+    </TrueSheetOverlay>
   )
 }

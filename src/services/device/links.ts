@@ -1,5 +1,13 @@
-import { Linking } from "react-native"
+import { Linking, Platform } from "react-native"
 import type { LinkService } from "./types"
+
+/** On iOS, `openURL` also rejects when the user cancels the prompt for `url`. */
+async function showCallPrompt(url: string): Promise<void> {
+  if (!(await Linking.canOpenURL(url))) {
+    throw new Error("No app handles tel: URLs")
+  }
+  await Linking.openURL(url).catch(() => {})
+}
 
 export const links: LinkService = {
   getInitialUrl: () => Linking.getInitialURL(),
@@ -9,5 +17,8 @@ export const links: LinkService = {
     )
     return () => subscription.remove()
   },
-  openUrl: (url) => Linking.openURL(url),
+  openUrl: (url) =>
+    Platform.OS === "ios" && url.startsWith("tel:")
+      ? showCallPrompt(url)
+      : Linking.openURL(url),
 }

@@ -11,15 +11,16 @@ import type { PermissionKind, PermissionService } from "./types"
 
 /** Calls `request` without `check`, which on Android never returns "blocked". */
 async function requestStatus(kind: PermissionKind): Promise<PermissionStatus> {
-  const isIos = Platform.OS === "ios"
   switch (kind) {
     case "camera":
       return request(
-        isIos ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA
+        Platform.OS === "ios"
+          ? PERMISSIONS.IOS.CAMERA
+          : PERMISSIONS.ANDROID.CAMERA
       )
     case "photoLibrary":
-      // Android's system photo picker needs no permission.
-      return isIos ? request(PERMISSIONS.IOS.PHOTO_LIBRARY) : RESULTS.GRANTED
+      // The system photo picker needs no permission on either platform.
+      return RESULTS.GRANTED
     case "notifications":
       return (await requestNotifications(["alert", "badge", "sound"])).status
   }

@@ -58,6 +58,8 @@ export type PushMessage = {
 export type PushService = {
   /** Resolves to this device's push token, or null without a provider. */
   getToken(): Promise<string | null>
+  /** Calls `listener` when the provider replaces the token. Returns its remover. */
+  onTokenRefresh(listener: () => void): () => void
   /** Returns the function that removes `listener`. */
   onMessage(listener: (message: PushMessage) => void): () => void
 }

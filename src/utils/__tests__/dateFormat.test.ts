@@ -1,4 +1,5 @@
 import { applyLanguage } from "locales/i18n"
+import { uses24HourClock } from "react-native-localize"
 import {
   formatDate,
   formatDateTime,
@@ -16,6 +17,7 @@ beforeEach(() => {
 afterEach(() => {
   jest.useRealTimers()
   applyLanguage("en")
+  uses24HourClock.mockReturnValue(false)
 })
 
 test("a date-only value is not shifted", () => {
@@ -62,5 +64,15 @@ test("a compact range omits zero minutes", () => {
 
   expect(formatTimeRange(window, NEW_YORK, { isCompact: true })).toBe(
     "3 – 6 PM"
+  )
+})
+
+test.each(["en", "es"])("times in %s follow a 24-hour clock", (language) => {
+  applyLanguage(language)
+  uses24HourClock.mockReturnValue(true)
+  const window = { start: "2027-01-08T18:00Z", end: "2027-01-08T21:00Z" }
+
+  expect(formatTimeRange(window, NEW_YORK, { isCompact: true })).toBe(
+    "13:00 – 16:00"
   )
 })

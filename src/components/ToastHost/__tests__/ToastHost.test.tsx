@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native"
+import { TrueSheetOverlay } from "@lodev09/react-native-true-sheet"
+import { act, fireEvent, screen, within } from "@testing-library/react-native"
 import { AccessibilityInfo } from "react-native"
 import { showToast } from "services/toast/toast"
 import { renderComponent } from "test/renderComponent"
@@ -25,4 +26,13 @@ test("a toast's action runs and dismisses the toast", () => {
 
   expect(onPress).toHaveBeenCalledTimes(1)
   expect(screen.queryByText("Removed")).not.toBeOnTheScreen()
+})
+
+test("a toast is in the layer in front of the sheets", () => {
+  renderComponent(<ToastHost />)
+
+  act(() => showToast({ message: "Saved" }))
+
+  const overlay = screen.UNSAFE_getByType(TrueSheetOverlay)
+  expect(within(overlay).getByText("Saved")).toBeOnTheScreen()
 })

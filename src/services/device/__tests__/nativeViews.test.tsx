@@ -1,4 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native"
+import { Platform } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 import CardForm from "../CardForm/CardForm"
 import QrScanner from "../QrScanner/QrScanner"
 
@@ -42,6 +44,22 @@ describe("the card form", () => {
 
     expect(requestNavigation("https://bank.example/verify")).toBe(true)
     expect(onComplete).not.toHaveBeenCalled()
+  })
+
+  test("allows an inline frame", () => {
+    renderCardForm()
+
+    expect(screen.root.props.originWhitelist).toContain("about:srcdoc")
+  })
+
+  test("ends above Android's keyboard", () => {
+    useKeyboardState.mockImplementationOnce((select) => select({ height: 300 }))
+
+    renderCardForm()
+
+    expect(screen.root.props.containerStyle).toEqual({
+      marginBottom: Platform.OS === "android" ? 300 : 0,
+    })
   })
 
   test.each([

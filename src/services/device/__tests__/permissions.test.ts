@@ -28,12 +28,10 @@ test("the camera permission is the platform's own", async () => {
   expect(request).toHaveBeenLastCalledWith(`${Platform.OS}.permission.CAMERA`)
 })
 
-test("only iOS can deny the photo library", async () => {
+test("a blocked photo library does not block the system picker", async () => {
   request.mockResolvedValue("blocked")
 
-  expect(await permissions.requestPermission("photoLibrary")).toBe(
-    Platform.OS === "android"
-  )
+  expect(await permissions.requestPermission("photoLibrary")).toBe(true)
 })
 
 test("blocked notifications resolve to false", async () => {

@@ -1,4 +1,4 @@
-import { Linking, NativeModules } from "react-native"
+import { Linking, NativeModules, Platform } from "react-native"
 import { resolveApiUrl } from "../apiUrl"
 import { links } from "../links"
 
@@ -37,5 +37,24 @@ describe("incoming links", () => {
     removeListener()
 
     expect(subscription.remove).toHaveBeenCalled()
+  })
+})
+
+describe("a call", () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", "ios")
+    Linking.openURL.mockRejectedValue(new Error("Unable to open URL"))
+  })
+
+  test("that the user cancels at the iPhone's prompt is no error", async () => {
+    Linking.canOpenURL.mockResolvedValue(true)
+
+    await expect(links.openUrl("tel:2125550100")).resolves.toBeUndefined()
+  })
+
+  test("fails on a device without a phone app", async () => {
+    Linking.canOpenURL.mockResolvedValue(false)
+
+    await expect(links.openUrl("tel:2125550100")).rejects.toThrow("tel:")
   })
 })

@@ -1,3 +1,4 @@
+import { TrueSheetOverlay } from "@lodev09/react-native-true-sheet"
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import FadeInView from "components/FadeInView/FadeInView"
@@ -28,29 +29,31 @@ export default function NotificationBanner() {
   }
 
   return (
-    <FadeInView
-      key={title}
-      testID="notification-banner"
-      style={[styles.banner, { marginTop: insets.top }]}
-    >
-      <Touchable onPress={handlePress} style={styles.content}>
-        <IconTile icon={icon} tone="accent" />
-        <Column isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {body}
-          </AppText>
-        </Column>
-      </Touchable>
-      <IconButton
-        icon={X}
-        label={t("dismiss")}
-        size={sizes.icon}
-        color="secondary"
-        onPress={dismissAlert}
-      />
-    </FadeInView>
+    <TrueSheetOverlay>
+      <FadeInView
+        key={title}
+        testID="notification-banner"
+        style={[styles.banner, { marginTop: insets.top }]}
+      >
+        <Touchable onPress={handlePress} style={styles.content}>
+          <IconTile icon={icon} tone="accent" />
+          <Column isFlexible>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={2}>
+              {body}
+            </AppText>
+          </Column>
+        </Touchable>
+        <IconButton
+          icon={X}
+          label={t("dismiss")}
+          size={sizes.icon}
+          color="secondary"
+          onPress={dismissAlert}
+        />
+      </FadeInView>
+    </TrueSheetOverlay>
   )
 }
