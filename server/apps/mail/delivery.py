@@ -1,7 +1,7 @@
 import logging
+import time
 from datetime import timedelta
 from smtplib import SMTPRecipientsRefused
-from uuid import UUID
 
 from django.core.mail import EmailMultiAlternatives, get_connection
 from django.core.mail.backends.base import BaseEmailBackend
@@ -10,50 +10,99 @@ from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.utils import timezone, translation
 
-from apps.mail.models import QueuedEmail
+from apps.common.locks import try_advisory_lock
+from apps.mail.models import DELIVERY_ORDER, BouncedEmail, QueuedEmail
 
 logger = logging.getLogger(__name__)
 
+TIME_BUDGET_SECONDS = 10
+FIRST_RETRY_DELAY_MINUTES = 1
+MAX_RETRY_DELAY_MINUTES = 240
 # Matches the lifetime of an invite code, the longest-lived content of any e-mail.
 MAX_QUEUE_TIME = timedelta(days=7)
+BOUNCE_LIFETIME = timedelta(days=90)
 MIN_PERMANENT_SMTP_STATUS = 500
 
 
-def deliver_queued_emails() -> None:
-    """Deliver the e-mails still queued after an outage of Redis or the mail server."""
-    QueuedEmail.objects.filter(created_at__lt=timezone.now() - MAX_QUEUE_TIME).delete()
-    deliver_emails(QueuedEmail.objects.all())
+def deliver_queued_emails() -> bool:
+    """Send due e-mails for TIME_BUDGET_SECONDS, and return whether to call again.
+
+    Only one call sends at a time, so a slow mail server occupies one worker process.
+    """
+    with try_advisory_lock("email_delivery") as is_acquired:
+        if not is_acquired:
+            return False
+        oldest_time = timezone.now() - MAX_QUEUE_TIME
+        _mark_bounced(QueuedEmail.objects.filter(created_at__lt=oldest_time))
+        if _get_due_emails().exists():
+            _send_due_emails()
+    # After the release, to include an e-mail whose own task found the lock held.
+    return _get_due_emails().exists()
 
 
-def deliver_emails(emails: QuerySet[QueuedEmail]) -> None:
-    """Send `emails` oldest first. One that fails stays queued for the next call."""
-    email_ids = list(emails.order_by("created_at").values_list("id", flat=True))
-    if not email_ids:
-        return
+def delete_old_bounces() -> None:
+    oldest_time = timezone.now() - BOUNCE_LIFETIME
+    BouncedEmail.objects.filter(created_at__lt=oldest_time).delete()
+
+
+def _get_due_emails() -> QuerySet[QueuedEmail]:
+    emails = QueuedEmail.objects.exclude(retry_at__gt=timezone.now())
+    return emails.order_by(*DELIVERY_ORDER)
+
+
+def _send_due_emails() -> None:
+    """A failure to connect is raised, and counts against no e-mail."""
+    deadline = time.monotonic() + TIME_BUDGET_SECONDS
     with get_connection() as connection:
-        for email_id in email_ids:
-            try:
-                _deliver_email(email_id, connection)
-            except (OSError, ValueError) as error:
-                # The error's text can contain the recipient's address.
-                logger.warning("E-mail %s failed: %s", email_id, type(error).__name__)
+        # One query for each e-mail lets a new urgent one go next.
+        while email := _get_due_emails().first():
+            _send_email(email, connection)
+            if time.monotonic() >= deadline:
+                break
 
 
-@transaction.atomic
-def _deliver_email(email_id: UUID, connection: BaseEmailBackend) -> None:
-    # The row lock prevents a task and the scheduler from both sending it.
-    unlocked_emails = QueuedEmail.objects.select_for_update(skip_locked=True)
-    email = unlocked_emails.filter(id=email_id).first()
-    if email is None:
-        return
+def _send_email(email: QueuedEmail, connection: BaseEmailBackend) -> None:
     try:
         connection.send_messages([_render_email(email)])
-    except SMTPRecipientsRefused as error:
-        [(status, _reason)] = error.recipients.values()
-        if status < MIN_PERMANENT_SMTP_STATUS:
-            raise
-        logger.warning("E-mail %s was rejected with SMTP status %d", email_id, status)
-    email.delete()
+    except Exception as error:
+        # The error's text can contain the recipient's address.
+        logger.warning("E-mail %s failed: %s", email.id, type(error).__name__)
+        _record_failure(email, error)
+        # The mail server may have closed the connection.
+        connection.close()
+        connection.open()
+    else:
+        email.delete()
+
+
+def _record_failure(email: QueuedEmail, error: Exception) -> None:
+    # A queryset, because account deletion may have deleted the row meanwhile.
+    emails = QueuedEmail.objects.filter(id=email.id)
+    if _is_recipient_rejected(error):
+        _mark_bounced(emails)
+        return
+    delay_minutes = min(
+        FIRST_RETRY_DELAY_MINUTES * 2**email.failure_count, MAX_RETRY_DELAY_MINUTES
+    )
+    emails.update(
+        failure_count=email.failure_count + 1,
+        retry_at=timezone.now() + timedelta(minutes=delay_minutes),
+    )
+
+
+def _is_recipient_rejected(error: Exception) -> bool:
+    """Any other 5xx `error` is retried, since the sending account may be the cause."""
+    return isinstance(error, SMTPRecipientsRefused) and all(
+        status >= MIN_PERMANENT_SMTP_STATUS for status, _ in error.recipients.values()
+    )
+
+
+def _mark_bounced(emails: QuerySet[QueuedEmail]) -> None:
+    bounces = [BouncedEmail(id=pk) for pk in emails.values_list("id", flat=True)]
+    if bounces:
+        with transaction.atomic():
+            BouncedEmail.objects.bulk_create(bounces)
+            emails.delete()
 
 
 def _render_email(email: QueuedEmail) -> EmailMultiAlternatives:

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from apps.common.publishing import publish_after_commit
 from apps.mail.models import QueuedEmail
-from apps.mail.tasks import deliver_emails_by_id
+from apps.mail.tasks import run_email_delivery
 
 
 def send_email(
@@ -13,6 +13,7 @@ def send_email(
     code: str = "",
     link_label: str = "",
     link_path: str = "",
+    is_urgent: bool = False,
 ) -> None:
     """Send an e-mail in the active language once the transaction commits.
 
@@ -26,6 +27,7 @@ def send_email(
         code=code,
         link_label=link_label,
         link_path=link_path,
+        is_urgent=is_urgent,
     )
     send_emails(emails=[email])
 
@@ -35,12 +37,9 @@ def send_emails(*, emails: Sequence[QueuedEmail]) -> None:
     if not emails:
         return
     QueuedEmail.objects.bulk_create(emails)
-    email_ids = [str(email.id) for email in emails]
-    # Without retries, an unreachable broker does not delay the response. The
-    # scheduler delivers the stored rows instead.
-    publish_after_commit(
-        lambda: deliver_emails_by_id.apply_async((email_ids,), retry=False)
-    )
+    # Without retries, an unreachable broker does not delay the response. Beat's next
+    # task delivers the stored rows instead.
+    publish_after_commit(lambda: run_email_delivery.apply_async(retry=False))
 
 
 def discard_emails(*, recipient: str) -> None:

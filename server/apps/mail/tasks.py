@@ -1,9 +1,10 @@
 from celery import shared_task
 
-from apps.mail.delivery import deliver_emails
-from apps.mail.models import QueuedEmail
+from apps.mail.delivery import deliver_queued_emails
 
 
-@shared_task
-def deliver_emails_by_id(email_ids: list[str]) -> None:
-    deliver_emails(QueuedEmail.objects.filter(id__in=email_ids))
+# Every run works on the whole queue, so an old task has nothing left to do.
+@shared_task(expires=60)
+def run_email_delivery() -> None:
+    if deliver_queued_emails():
+        run_email_delivery.delay()

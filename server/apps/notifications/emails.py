@@ -59,6 +59,7 @@ def _build_email(content: NotificationContent, addressee: Addressee) -> QueuedEm
             paragraphs=paragraphs,
             link_label=_("Open the job"),
             link_path=content.link_path,
+            is_urgent=_is_emergency(content),
         )
 
 
@@ -66,6 +67,12 @@ def _format_subject(content: NotificationContent) -> str:
     subject = content.format_title()
     if content.job_number:
         subject += f" (#{content.job_number})"
-    if content.urgency == "emergency" and content.topic != NotificationTopic.INVOICES:
+    if _is_emergency(content):
         return _("Emergency · {subject}").format(subject=subject)
     return subject
+
+
+def _is_emergency(content: NotificationContent) -> bool:
+    return (
+        content.urgency == "emergency" and content.topic != NotificationTopic.INVOICES
+    )

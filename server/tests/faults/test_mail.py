@@ -8,7 +8,7 @@ pytestmark = pytest.mark.slow
 
 
 def count_delivery_failures(stack):
-    return stack.worker.read_log().count("deliver_emails_by_id[")
+    return stack.worker.read_log().count("run_email_delivery[")
 
 
 def send_undeliverable_invite(stack, approver):

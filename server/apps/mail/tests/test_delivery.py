@@ -1,16 +1,18 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from unittest.mock import patch
 
 import pytest
+import time_machine
 from django.core.mail.backends.locmem import EmailBackend
 from django.db import transaction
 from django.utils import timezone, translation
 
-from apps.mail.delivery import deliver_queued_emails
-from apps.mail.models import QueuedEmail
+from apps.mail import delivery
+from apps.mail.delivery import delete_old_bounces, deliver_queued_emails
+from apps.mail.models import BouncedEmail, QueuedEmail
 from apps.mail.services import discard_emails, send_email
-from apps.mail.tasks import deliver_emails_by_id
+from apps.mail.tasks import run_email_delivery
 
 pytestmark = pytest.mark.django_db
 
@@ -96,7 +98,7 @@ def test_template_uses_the_language_active_when_queued(mailoutbox):
 
 
 def test_email_is_sent_once_after_a_broker_outage(commit_email, mailoutbox):
-    with patch.object(deliver_emails_by_id, "apply_async", side_effect=OSError):
+    with patch.object(run_email_delivery, "apply_async", side_effect=OSError):
         commit_email()
 
     deliver_queued_emails()
@@ -106,13 +108,15 @@ def test_email_is_sent_once_after_a_broker_outage(commit_email, mailoutbox):
 
 
 @pytest.mark.parametrize(
-    "error", [ConnectionRefusedError(), build_recipient_error(450)]
+    "error",
+    [ConnectionRefusedError(), build_recipient_error(450), SMTPDataError(554, b"No")],
 )
 def test_email_is_sent_after_a_temporary_failure(commit_email, mailoutbox, error):
     with fail_delivery(error):
         commit_email()
 
-    deliver_queued_emails()
+    with time_machine.travel(timezone.now() + timedelta(minutes=1)):
+        deliver_queued_emails()
 
     assert len(mailoutbox) == 1
 
@@ -150,3 +154,64 @@ def test_discarded_email_is_never_sent(mailoutbox):
     deliver_queued_emails()
 
     assert mailoutbox == []
+
+
+def test_permanently_rejected_email_is_recorded_as_bounced():
+    send_email(**EMAIL)
+    email_id = QueuedEmail.objects.get().id
+
+    with fail_delivery(build_recipient_error(550)):
+        deliver_queued_emails()
+
+    assert BouncedEmail.objects.get().id == email_id
+
+
+def test_only_old_bounces_are_deleted():
+    BouncedEmail.objects.create(created_at=timezone.now() - timedelta(days=91))
+    recent_bounce = BouncedEmail.objects.create()
+
+    delete_old_bounces()
+
+    assert BouncedEmail.objects.get() == recent_bounce
+
+
+def test_retry_delay_doubles_after_each_failure():
+    send_email(**EMAIL)
+    start_time = timezone.now()
+    attempt_minutes = []
+
+    for minute in range(16):
+        with (
+            time_machine.travel(start_time + timedelta(minutes=minute), tick=False),
+            fail_delivery(SMTPDataError(554, b"No")) as send_messages,
+        ):
+            deliver_queued_emails()
+        attempt_minutes += [minute] * send_messages.call_count
+
+    assert attempt_minutes == [0, 1, 3, 7, 15]
+
+
+def test_urgent_email_is_sent_before_older_ones(mailoutbox):
+    send_email(**EMAIL)
+    send_email(**{**EMAIL, "subject": "Gas leak"}, is_urgent=True)
+
+    deliver_queued_emails()
+
+    assert [email.subject for email in mailoutbox] == ["Gas leak", "Hello"]
+
+
+@pytest.mark.parametrize(
+    ("deliver", "expected_count"),
+    [(deliver_queued_emails, 1), (run_email_delivery.delay, 3)],
+    ids=["one run", "task"],
+)
+def test_run_ends_at_its_time_budget_and_the_task_starts_another(
+    mailoutbox, monkeypatch, deliver, expected_count
+):
+    monkeypatch.setattr(delivery, "TIME_BUDGET_SECONDS", 0)
+    for _ in range(3):
+        send_email(**EMAIL)
+
+    deliver()
+
+    assert len(mailoutbox) == expected_count

@@ -5,6 +5,7 @@ from apps.common.queries import save_changes
 from apps.jobs.enums import JobStatus, Urgency
 from apps.jobs.services.appointments import request_reschedule
 from apps.jobs.tests.scenario import JobScenario
+from apps.mail.models import QueuedEmail
 from apps.notifications.tests.calls import list_kinds, set_preference
 
 pytestmark = pytest.mark.django_db
@@ -15,6 +16,7 @@ DISPATCH_EMAIL = "dispatch@northline.example"
 @pytest.fixture
 def collect_emails(django_capture_on_commit_callbacks, mailoutbox):
     def collect_emails(action):
+        QueuedEmail.objects.all().delete()
         with django_capture_on_commit_callbacks(execute=True):
             action()
         return mailoutbox
@@ -127,3 +129,12 @@ def test_muting_another_topic_or_channel_keeps_the_email(
     set_preference(scenario.vendor_user, topic, channel, is_enabled=False)
 
     assert len(collect_emails(scenario.assign_vendor)) == 1
+
+
+@pytest.mark.parametrize(
+    ("urgency", "is_urgent"), [(Urgency.EMERGENCY, True), (Urgency.FLEXIBLE, False)]
+)
+def test_only_the_emails_of_an_emergency_are_urgent(urgency, is_urgent):
+    JobScenario(urgency=urgency).assign_vendor()
+
+    assert set(QueuedEmail.objects.values_list("is_urgent", flat=True)) == {is_urgent}

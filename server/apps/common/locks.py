@@ -1,0 +1,20 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from django.db import connection
+
+
+@contextmanager
+def try_advisory_lock(name: str) -> Iterator[bool]:
+    """Yield whether the lock `name` was free. It needs no transaction.
+
+    PostgreSQL releases the lock if the process crashes.
+    """
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_try_advisory_lock(hashtext(%s))", [name])
+        (is_acquired,) = cursor.fetchone()
+        try:
+            yield is_acquired
+        finally:
+            if is_acquired:
+                cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [name])
