@@ -6,4 +6,6 @@ from django.core.management import execute_from_command_line
 
 if __name__ == "__main__":
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
+    # Exempts migrations and other commands from the database timeouts.
+    os.environ["PROCESS_TYPE"] = "command"
     execute_from_command_line(sys.argv)

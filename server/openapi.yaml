@@ -4982,7 +4982,15 @@ components:
       properties:
         status:
           type: string
+        schedulerAgeSeconds:
+          type: integer
+          nullable: true
+          description: Since its last run. Null before the first.
+        isSchedulerLate:
+          type: boolean
       required:
+      - isSchedulerLate
+      - schedulerAgeSeconds
       - status
     Home:
       type: object

@@ -10,8 +10,8 @@ from config.allocator import configure_allocator
 configure_allocator()
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-# Enables the database pool in the production settings.
-os.environ["IS_ASGI_PROCESS"] = "true"
+# Selects the database pool and timeouts in the production settings.
+os.environ["PROCESS_TYPE"] = "asgi"
 
 # Loads the apps, so it must run before the imports that use their models.
 django_application = get_asgi_application()
@@ -20,6 +20,7 @@ django_application = get_asgi_application()
 import config.urls  # noqa: F401
 from apps.notifications.consumers import EventConsumer
 from config.middleware.body_limit import BodyLimitMiddleware
+from config.middleware.health_deadline import HealthDeadlineMiddleware
 from config.middleware.request_log import RequestLogMiddleware
 from config.middleware.request_queue import RequestQueueMiddleware
 
@@ -28,7 +29,9 @@ for class_path in filter(None, (settings.PAYMENT_GATEWAY, settings.PUSH_SERVICE)
     import_string(class_path)
 
 http_application = RequestLogMiddleware(
-    BodyLimitMiddleware(RequestQueueMiddleware(django_application))
+    BodyLimitMiddleware(
+        HealthDeadlineMiddleware(RequestQueueMiddleware(django_application))
+    )
 )
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": EventConsumer.as_asgi()}

@@ -6,7 +6,12 @@ from boto3.exceptions import Boto3Error
 from botocore.exceptions import BotoCoreError, ClientError
 from django.db import InterfaceError, OperationalError
 from django.utils.translation import gettext as _
-from psycopg.errors import ForeignKeyViolation
+from psycopg.errors import (
+    ForeignKeyViolation,
+    IdleInTransactionSessionTimeout,
+    LockNotAvailable,
+    QueryCanceled,
+)
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
@@ -22,6 +27,7 @@ from apps.common.errors import (
 logger = logging.getLogger(__name__)
 
 DATABASE_ERRORS = (InterfaceError, OperationalError)
+DATABASE_TIMEOUTS = (IdleInTransactionSessionTimeout, LockNotAvailable, QueryCanceled)
 STORAGE_ERRORS = (Boto3Error, BotoCoreError, ClientError)
 
 
@@ -32,6 +38,9 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
     elif isinstance(exception.__cause__, ForeignKeyViolation):
         # A concurrent request deleted a row after this one had looked it up.
         exception = NotFoundError()
+    elif isinstance(exception.__cause__, DATABASE_TIMEOUTS):
+        logger.error("A database timeout ended the request", exc_info=exception)
+        exception = UnavailableError("server_busy")
     elif isinstance(exception, DATABASE_ERRORS):
         logger.error("The database is unavailable", exc_info=exception)
         exception = UnavailableError("database_unavailable")

@@ -1,10 +1,5 @@
-from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from django.utils.translation import gettext as _
-from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
-from rest_framework.request import Request
-from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.errors import ApiError, InvalidInputError, NotFoundError
@@ -13,18 +8,6 @@ from apps.common.errors import ApiError, InvalidInputError, NotFoundError
 class PublicView(APIView):
     authentication_classes = ()
     permission_classes = ()
-
-
-class HealthSerializer(serializers.Serializer):
-    status = serializers.CharField()
-
-
-class HealthView(PublicView):
-    @extend_schema(operation_id="get_health", responses=HealthSerializer)
-    def get(self, request: Request) -> Response:
-        with connection.cursor() as cursor:
-            cursor.execute("SELECT 1")
-        return Response({"status": "ok"})
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:

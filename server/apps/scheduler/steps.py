@@ -8,7 +8,7 @@ from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
-from apps.mail.delivery import deliver_queued_emails
+from apps.mail.delivery import delete_old_bounces, deliver_queued_emails
 from apps.maintenance.plans.generation import (
     generate_morning_plan_jobs,
     generate_plan_jobs,
@@ -17,18 +17,19 @@ from apps.maintenance.recommendations.decisions import reopen_snoozed_recommenda
 from apps.maintenance.tailoring.drafts import refresh_all_drafts
 from apps.notifications.services import delete_old_notifications
 from apps.payments.services.card_payments import resolve_abandoned_attempts
+from apps.scheduler.heartbeat import record_heartbeat
 
 logger = logging.getLogger(__name__)
 
 Step = Callable[[], object]
 
-# The steps that call another service come last, so that an outage delays no expiry.
+# The step that calls the gateway comes last, so that its outage delays no expiry.
 MINUTELY_STEPS: Sequence[Step] = (
     expire_overdue_assignments,
     expire_past_slots,
     send_stall_reminders,
+    record_heartbeat,
     resolve_abandoned_attempts,
-    deliver_queued_emails,
 )
 
 # These depend on each location's time zone, so they cannot run just once a day.
@@ -41,6 +42,7 @@ DAILY_STEPS: Sequence[Step] = (
     refresh_all_drafts,
     delete_expired_sessions,
     delete_expired_rate_limit_counters,
+    delete_old_bounces,
     delete_old_notifications,
     remove_unattached_uploads,
 )
@@ -51,6 +53,7 @@ ALL_STEPS: Sequence[Step] = (
     *MINUTELY_STEPS,
     *HOURLY_STEPS,
     *DAILY_STEPS,
+    deliver_queued_emails,
 )
 
 

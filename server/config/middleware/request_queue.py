@@ -13,6 +13,7 @@ from django.conf import settings
 from apps.common.errors import UnavailableError
 from config.middleware.body_limit import UPLOAD_LIMITS_BY_PATH, is_end_of_body
 from config.middleware.errors import send_error
+from config.middleware.health_deadline import HEALTH_PATH
 
 # The app abandons a request after 15 seconds.
 QUEUE_TIMEOUT_SECONDS = 15
@@ -50,6 +51,8 @@ class RequestQueueMiddleware:
 
 
 def _get_queue_name(path: str) -> str:
+    if path == HEALTH_PATH:
+        return "health"
     if path in UPLOAD_LIMITS_BY_PATH or path.startswith("/files/"):
         return "files"
     if path.startswith("/cards") or path.endswith("/payment"):

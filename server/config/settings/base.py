@@ -55,11 +55,13 @@ ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
 
 # The number of concurrent requests per process. Routes that call the storage or the
-# payment gateway have separate queues, so that a hang there blocks no others.
+# payment gateway have separate queues, so that a hang there blocks no others. So has
+# /health, because the phones go offline when it fails.
 MAX_CONCURRENT_REQUESTS = {
     "default": env.int("MAX_CONCURRENT_REQUESTS", default=10),
     "files": 4,
     "cards": 4,
+    "health": 2,
 }
 
 TEMPLATES = [
@@ -138,6 +140,7 @@ CELERY_BEAT_SCHEDULE = {
         # After a worker outage, the newest run does the work of all the others.
         "options": {"expires": 60},
     },
+    "mail": {"task": "apps.mail.tasks.run_email_delivery", "schedule": crontab()},
     "hourly": {
         "task": "apps.scheduler.tasks.run_hourly_steps",
         "schedule": crontab(minute=0),
@@ -147,6 +150,9 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(hour=8, minute=30),
     },
 }
+
+# /health reports an older last run as late. None is for a server without a scheduler.
+MAX_SCHEDULER_AGE: timedelta | None = timedelta(minutes=5)
 
 DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
 

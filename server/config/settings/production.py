@@ -16,6 +16,7 @@ from config.settings.base import (
     MAX_CONCURRENT_REQUESTS,
     MIDDLEWARE,
     POSTGRESQL_OPTIONS,
+    REST_FRAMEWORK,
     SERVER_DIRECTORY,
     env,
 )
@@ -26,6 +27,10 @@ SECRET_KEY = env.str("SECRET_KEY")
 
 PUBLIC_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS", default=[])]
 ALLOWED_HOSTS = PUBLIC_HOSTS or ["localhost", "127.0.0.1", "[::1]"]
+if PUBLIC_HOSTS:
+    # No default is safe: too low makes all users share the proxy's rate limits, and
+    # too high lets a client forge its address.
+    REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT")
 
 MIDDLEWARE = [
     "config.middleware.hosts.require_allowed_host",
@@ -45,10 +50,35 @@ SECURE_HSTS_PRELOAD = True
 
 # PostgreSQL
 
+# config/asgi.py and manage.py set this.
+process_type = env.str("PROCESS_TYPE", default="celery")
+TIMEOUTS_BY_PROCESS_TYPE = {
+    "asgi": {
+        "lock_timeout": "3s",
+        "statement_timeout": "30s",
+        "idle_in_transaction_session_timeout": "60s",
+    },
+    "celery": {
+        "lock_timeout": "3s",
+        # The daily steps scan whole tables.
+        "statement_timeout": "30min",
+        "idle_in_transaction_session_timeout": "5min",
+    },
+    "command": {},
+}
+
 database = env.db("DATABASE_URL")
 database["OPTIONS"] = POSTGRESQL_OPTIONS | database.get("OPTIONS", {})
-# Only config/asgi.py sets this. A pool's threads would not survive Celery's fork.
-if env.bool("IS_ASGI_PROCESS", default=False):
+timeout_options = [
+    f"-c {name}={value}"
+    for name, value in TIMEOUTS_BY_PROCESS_TYPE[process_type].items()
+]
+# The last value of a parameter wins, so DATABASE_URL's `options` can override these.
+database["OPTIONS"]["options"] = " ".join(
+    [*timeout_options, database["OPTIONS"]["options"]]
+)
+# A pool's threads would not survive Celery's fork.
+if process_type == "asgi":
     database["ENGINE"] = "config.pooled_postgresql"
     database["OPTIONS"]["pool"] = {
         "min_size": 2,
@@ -72,8 +102,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"max_retries": 0, **REDIS_TIMEOUTS}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 # A worker takes from each queue in turn, so a backlog of e-mail or push behind a
 # hanging provider does not stop the scheduler.
-CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "scheduler")]
-CELERY_TASK_ROUTES = {"apps.scheduler.tasks.*": {"queue": "scheduler"}}
+CELERY_TASK_QUEUES = [
+    Queue(name, routing_key=name) for name in ("celery", "mail", "scheduler")
+]
+CELERY_TASK_ROUTES = {
+    "apps.mail.tasks.*": {"queue": "mail"},
+    "apps.scheduler.tasks.*": {"queue": "scheduler"},
+}
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 # One retry replaces a connection that Redis closed while it was idle.
 redis_host = {"address": REDIS_URL, "retry": Retry(NoBackoff(), 1), **REDIS_TIMEOUTS}

@@ -10,3 +10,4 @@ MEDIA_ROOT = DATA_DIRECTORY / "media"
 PAYMENT_GATEWAY = "tests.faults.gateway.PausingGateway"
 
 CELERY_BEAT_SCHEDULE["minutely"]["schedule"] = 2
+CELERY_BEAT_SCHEDULE["mail"]["schedule"] = 2

@@ -39,6 +39,28 @@ def test_request_returns_503_while_postgresql_is_down(stack, approver, path):
     assert get_error(response) == (503, "database_unavailable")
 
 
+@pytest.mark.parametrize("path", ["/health", "/jobs"])
+def test_request_returns_503_while_postgresql_hangs(stack, approver, path):
+    with stack.postgresql.simulate_hang():
+        response = approver.get(path)
+
+    assert get_error(response) == (503, "database_unavailable")
+
+
+def test_writes_that_wait_for_a_locked_row_fail_and_never_commit(stack, approver):
+    job = create_job(approver)
+    path = f"/jobs/{job['id']}"
+
+    def cancel_job(_index):
+        return approver.post(f"{path}/cancellation", {"reason": "It works again."})
+
+    with stack.postgresql.lock_job(job["id"]), ThreadPoolExecutor(10) as executor:
+        responses = list(executor.map(cancel_job, range(10)))
+
+    assert {get_error(response) for response in responses} == {(503, "server_busy")}
+    assert read_json(approver.get(path))["status"] == "submitted"
+
+
 def test_first_request_after_a_restart_succeeds(stack, approver):
     fill_connection_pool(approver)
 

@@ -7,7 +7,7 @@ from websockets.exceptions import InvalidStatus
 
 from apps.common.publishing import SUSPENSION_SECONDS
 from apps.common.tests.processes import wait_until
-from tests.stack.clients import receive_job_id
+from tests.stack.clients import read_json, receive_job_id
 from tests.stack.jobs import build_job_body, create_job, list_ids, send_invite
 
 pytestmark = pytest.mark.slow
@@ -42,9 +42,19 @@ def test_concurrent_writes_succeed_while_redis_hangs(stack, approver, coordinato
     assert {response.status_code for response in responses} == {201}
 
 
-def test_health_stays_ok_while_redis_is_down(stack):
+def test_health_stays_ok_and_reports_a_late_scheduler_while_redis_is_down(stack):
+    client = stack.create_client()
+    wait_until(lambda: not read_json(client.get("/health"))["isSchedulerLate"])
+
     with stack.redis.simulate_crash():
-        assert stack.create_client().get("/health").status_code == 200
+        wait_until(lambda: read_json(client.get("/health"))["schedulerAgeSeconds"] > 2)
+        stack.postgresql.run_query(
+            "UPDATE scheduler_heartbeat"
+            " SET recorded_at = recorded_at - interval '5 minutes' RETURNING id"
+        )
+        health = read_json(client.get("/health"))
+
+    assert (health["status"], health["isSchedulerLate"]) == ("ok", True)
 
 
 def test_email_queued_during_an_outage_is_sent_once(stack, approver, simulate_outage):

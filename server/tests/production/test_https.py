@@ -11,7 +11,8 @@ PROXY_HEADERS = {"Host": PUBLIC_HOST, "X-Forwarded-Proto": "https"}
 
 @pytest.fixture(scope="module")
 def api_server(environment):
-    with create_api_server(environment | {"ALLOWED_HOSTS": PUBLIC_HOST}) as service:
+    variables = {"ALLOWED_HOSTS": PUBLIC_HOST, "PROXY_COUNT": "1"}
+    with create_api_server(environment | variables) as service:
         yield service
 
 

@@ -23,7 +23,12 @@ async def handle_request(scope, receive, send):
 
 @pytest.fixture
 def client(settings, monkeypatch):
-    settings.MAX_CONCURRENT_REQUESTS = {"default": 1, "files": 1, "cards": 1}
+    settings.MAX_CONCURRENT_REQUESTS = {
+        "default": 1,
+        "files": 1,
+        "cards": 1,
+        "health": 1,
+    }
     monkeypatch.setattr(request_queue, "QUEUE_TIMEOUT_SECONDS", 1)
     application = request_queue.RequestQueueMiddleware(handle_request)
     transport = httpx.ASGITransport(application, raise_app_exceptions=False)
@@ -72,3 +77,9 @@ async def test_slow_body_blocks_no_other_request(client):
     await start_request(client.post("/jobs", content=generate_unfinished_body()))
 
     assert (await client.get("/jobs")).status_code == 200
+
+
+async def test_full_queue_does_not_block_health(client):
+    await start_request(client.get("/jobs?hang"))
+
+    assert (await client.get("/health")).status_code == 200

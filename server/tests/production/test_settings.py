@@ -15,6 +15,12 @@ PRINT_POOL = "from django.db import connection; print(connection.pool is not Non
 PRINT_OPTIONS = (
     "from django.db import connection; print(connection.settings_dict['OPTIONS'])"
 )
+PRINT_TIMEOUTS = """
+from django.db import connection
+names = ["lock", "statement", "idle_in_transaction_session"]
+cursor = connection.cursor()
+print(*(cursor.execute(f"SHOW {name}_timeout").fetchone()[0] for name in names))
+"""
 
 
 @pytest.fixture
@@ -63,16 +69,34 @@ def test_only_the_asgi_process_has_a_pool(run_python, module, has_pool):
     assert result.stdout == f"{has_pool}\n"
 
 
-def test_postgresql_options_equal_those_of_development(run_python):
-    result = run_python("-c", f"import config.celery; {PRINT_OPTIONS}")
+def test_command_has_the_postgresql_options_of_development(run_python):
+    result = run_python("manage.py", "shell", "--no-imports", "-c", PRINT_OPTIONS)
 
     assert result.stdout == f"{settings.DATABASES['default']['OPTIONS']}\n"
+
+
+@pytest.mark.parametrize(
+    ("module", "expected_timeouts"),
+    [("config.asgi", "3s 30s 1min"), ("config.celery", "3s 30min 5min")],
+)
+def test_long_running_process_has_database_timeouts(
+    run_python, module, expected_timeouts
+):
+    result = run_python("-c", f"import {module}{PRINT_TIMEOUTS}")
+
+    assert result.stdout == f"{expected_timeouts}\n", result.stderr
+
+
+def test_allowed_hosts_without_a_proxy_count_stops_start_up(run_python):
+    result = run_python("-c", "import config.asgi", ALLOWED_HOSTS="api.example.com")
+
+    assert "Set the PROXY_COUNT environment variable" in result.stderr
 
 
 def test_guide_describes_every_variable():
     paths = (settings.SERVER_DIRECTORY / "config" / "settings").glob("*.py")
     source = "".join(path.read_text() for path in paths)
-    names = set(re.findall(r'env\.\w+\("(\w+)"', source)) - {"IS_ASGI_PROCESS"}
+    names = set(re.findall(r'env\.\w+\("(\w+)"', source)) - {"PROCESS_TYPE"}
 
     assert "SECRET_KEY" in names
     assert [name for name in names if f"`{name}`" not in GUIDE_PATH.read_text()] == []

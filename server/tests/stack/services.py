@@ -8,7 +8,7 @@ import signal
 import subprocess
 import sys
 import tempfile
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import boto3
@@ -50,6 +50,31 @@ class PostgreSQL(Service):
 
     def is_ready(self):
         return psycopg.pq.PGconn.ping(self.url.encode()) == psycopg.pq.Ping.OK
+
+    @contextmanager
+    def simulate_hang(self):
+        """Also suspend the backends, each of which has its own process group."""
+        rows = self.run_query("SELECT pid FROM pg_stat_activity")
+
+        def signal_backends(signal_number):
+            for (pid,) in rows:
+                with suppress(ProcessLookupError):
+                    os.kill(pid, signal_number)
+
+        with super().simulate_hang():
+            signal_backends(signal.SIGSTOP)
+            try:
+                yield
+            finally:
+                signal_backends(signal.SIGCONT)
+
+    @contextmanager
+    def lock_job(self, job_id):
+        with psycopg.connect(self.url) as connection:
+            connection.execute(
+                "SELECT FROM jobs_job WHERE id = %s FOR UPDATE", [job_id]
+            )
+            yield
 
     def run_query(self, query, *parameters):
         with psycopg.connect(self.url) as connection:

@@ -1,5 +1,5 @@
 from django.urls import path
 
-from apps.common.views import HealthView
+from apps.scheduler.views import HealthView
 
 urlpatterns = [path("health", HealthView.as_view())]
