@@ -4121,6 +4121,18 @@ components:
           maxLength: 128
       required:
       - password
+    ApplicableRate:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        isAfterHours:
+          type: boolean
+      required:
+      - amount
+      - isAfterHours
     Appointment:
       type: object
       properties:
@@ -4765,6 +4777,13 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
+        applicableRate:
+          allOf:
+          - $ref: '#/components/schemas/ApplicableRate'
+          readOnly: true
+          nullable: true
+          description: The hourly rate at which the visit is expected to start. Null
+            without a vendor, and once work has started.
         tripFee:
           type: string
           format: decimal
@@ -4836,6 +4855,7 @@ components:
       required:
       - acceptanceDeadline
       - amount
+      - applicableRate
       - categoryId
       - categoryName
       - createdAt
@@ -5310,6 +5330,12 @@ components:
           type: boolean
         audit:
           $ref: '#/components/schemas/InvoiceAudit'
+        declinedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: The total of a declined quote that this invoice equals or exceeds.
         disputeNote:
           type: string
         approvalNote:
@@ -5338,6 +5364,7 @@ components:
       - audit
       - comparison
       - createdAt
+      - declinedTotal
       - disputeNote
       - id
       - isFlagged
@@ -5386,6 +5413,27 @@ components:
       - onSiteMinutes
       - tripCount
       - visitCount
+    InvoiceBasis:
+      type: object
+      properties:
+        rates:
+          allOf:
+          - $ref: '#/components/schemas/Rates'
+          description: afterHoursRate is hourlyRate unless a visit had after-hours
+            time.
+        visitTotals:
+          $ref: '#/components/schemas/VisitTotals'
+        declinedTotals:
+          type: array
+          items:
+            type: string
+            format: decimal
+            pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Those above the approved quote.
+      required:
+      - declinedTotals
+      - rates
+      - visitTotals
     InvoiceDecision:
       type: string
       enum:
@@ -5600,6 +5648,10 @@ components:
           type: string
           format: date-time
           nullable: true
+        workFinishedAt:
+          type: string
+          format: date-time
+          nullable: true
         completedAt:
           type: string
           format: date-time
@@ -5646,6 +5698,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Line'
+        invoiceBasis:
+          allOf:
+          - $ref: '#/components/schemas/InvoiceBasis'
+          nullable: true
+          description: What an invoice is checked against. Null until a visit finishes.
         quotes:
           type: array
           items:
@@ -5683,6 +5740,7 @@ components:
       - equipmentId
       - events
       - id
+      - invoiceBasis
       - invoices
       - isNoCharge
       - isUnrepaired
@@ -5714,6 +5772,7 @@ components:
       - waitingSince
       - waitsFor
       - waitsForContact
+      - workFinishedAt
     JobEquipment:
       type: object
       properties:
@@ -6091,6 +6150,13 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
+        applicableRate:
+          allOf:
+          - $ref: '#/components/schemas/ApplicableRate'
+          readOnly: true
+          nullable: true
+          description: The hourly rate at which the visit is expected to start. Null
+            without a vendor, and once work has started.
         tripFee:
           type: string
           format: decimal
@@ -6159,6 +6225,7 @@ components:
       required:
       - acceptanceDeadline
       - amount
+      - applicableRate
       - categoryId
       - categoryName
       - createdAt
@@ -6992,6 +7059,9 @@ components:
       - invoice_paid
       - payment_recorded
       - payment_waived
+      - auto_approved_warranty
+      - auto_approved_callback
+      - auto_approved_both_warnings
       - assignment_ended
       - vendor_changing
       - job_stalled
@@ -8115,6 +8185,7 @@ components:
         completedAt:
           type: string
           format: date-time
+          description: When the vendor finished the work.
         amount:
           type: string
           format: decimal
@@ -8651,6 +8722,11 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        unpaidTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: The part of total that is not paid yet.
         currency:
           type: string
         months:
@@ -8663,6 +8739,7 @@ components:
       - months
       - plannedTotal
       - total
+      - unpaidTotal
     SpendingDimension:
       type: string
       enum:
@@ -8961,6 +9038,8 @@ components:
           format: uuid
         name:
           type: string
+        applicableRate:
+          $ref: '#/components/schemas/ApplicableRate'
         rating:
           type: number
           format: double
@@ -8990,6 +9069,7 @@ components:
       required:
       - acceptedCount
       - afterHoursRate
+      - applicableRate
       - currency
       - hasUsers
       - hourlyRate
@@ -9136,6 +9216,19 @@ components:
           $ref: '#/components/schemas/PeriodInputRequest'
       required:
       - workedPeriod
+    VisitTotals:
+      type: object
+      properties:
+        visitCount:
+          type: integer
+        onSiteMinutes:
+          type: integer
+        billableMinutes:
+          type: integer
+      required:
+      - billableMinutes
+      - onSiteMinutes
+      - visitCount
     WaiverInputRequest:
       type: object
       properties:

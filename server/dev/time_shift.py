@@ -22,7 +22,7 @@ class TimeShiftInputSerializer(serializers.Serializer):
 class TimeShiftView(PublicView):
     @transaction.atomic
     def post(self, request: Request, job_id: UUID) -> Response:
-        """Move the deadline and appointments of `job_id` back in time."""
+        """Move the request, deadline and appointments of `job_id` back in time."""
         shift = timedelta(**parse_body(request, TimeShiftInputSerializer))
         Assignment.objects.filter(job_id=job_id).update(
             acceptance_deadline=F("acceptance_deadline") - shift
@@ -31,6 +31,7 @@ class TimeShiftView(PublicView):
             start=F("start") - shift, end=F("end") - shift
         )
         state = lock_job(user=None, job_id=job_id)
+        state.job.created_at -= shift
         update_derived_columns(state, changed_at=state.job.updated_at)
         state.job.save()
         return Response(status=HTTPStatus.NO_CONTENT)

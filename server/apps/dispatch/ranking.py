@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
+from apps.jobs.pricing.rates import ApplicableRate
 from apps.vendors.models import calculate_rating
 
 RATING_WEIGHT = 0.5
@@ -27,6 +28,7 @@ class Match:
     name: str
     hourly_rate: Decimal
     after_hours_rate: Decimal
+    applicable_rate: ApplicableRate
     trip_fee: Decimal
     currency: str
     rating_sum: int
@@ -56,7 +58,7 @@ class Match:
 
     @property
     def visit_price(self) -> Decimal:
-        return self.trip_fee + TYPICAL_VISIT_HOURS * self.hourly_rate
+        return self.trip_fee + TYPICAL_VISIT_HOURS * self.applicable_rate.amount
 
     @property
     def is_likely_to_accept(self) -> bool:

@@ -9,10 +9,11 @@ from apps.common.money import ZERO
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.dispatch.ranking import Match, rank_matches
-from apps.equipment.callbacks import find_callback_repair
+from apps.jobs.callbacks import find_callback_repair
 from apps.jobs.enums import JobStatus
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
+from apps.jobs.pricing.rates import get_applicable_rate
 from apps.vendors.filters import build_vendor_search
 from apps.vendors.models import Vendor
 from apps.vendors.selectors import (
@@ -95,6 +96,14 @@ def _get_matches(
     return [
         Match(
             **row,
+            applicable_rate=get_applicable_rate(
+                hourly_rate=row["hourly_rate"],
+                after_hours_rate=row["after_hours_rate"],
+                urgency=job.urgency,
+                # A change of vendor withdraws any booked visit.
+                visit_start=None,
+                zone=job.location.zone,
+            ),
             is_callback_vendor=row["vendor_id"] == callback_vendor_id,
             return_reason=return_reasons.get(row["vendor_id"]),
         )

@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from apps.common.fields import EnumField, MoneyField
 from apps.jobs.enums import ReturnReason
+from apps.jobs.serializers.priced_documents import ApplicableRateSerializer
 from apps.vendors.serializers import RatesSerializer
 
 
@@ -13,6 +14,7 @@ class MatchQuerySerializer(serializers.Serializer):
 class VendorMatchSerializer(RatesSerializer):
     vendor_id = serializers.UUIDField()
     name = serializers.CharField()
+    applicable_rate = ApplicableRateSerializer()
     rating = serializers.FloatField()
     rating_count = serializers.IntegerField()
     accepted_count = serializers.IntegerField()

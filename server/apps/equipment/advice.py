@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 from django.db.models import Sum
 
 from apps.common.money import ZERO
-from apps.equipment.callbacks import is_routine_job
+from apps.jobs.callbacks import is_routine_job
 from apps.jobs.enums import QuoteStatus
 from apps.jobs.models import Job
 from apps.jobs.selectors import IS_COMPLETED_REPAIR

@@ -33,7 +33,7 @@ class JobEquipmentReport:
 def get_job_equipment_report(*, user: User, job_id: UUID) -> JobEquipmentReport:
     """Return the equipment details of `job_id` that are visible to `user`."""
     jobs = Job.objects.restrict(user).select_related(
-        "category", "equipment__category", "equipment__location"
+        "category", "location", "equipment__category", "equipment__location"
     )
     job = get_by_id(jobs, job_id)
     equipment = job.equipment

@@ -14,14 +14,15 @@ from apps.accounts.models import User
 from apps.common.access import Ownership
 from apps.common.filters import FilterValues
 from apps.common.roles import Role
-from apps.equipment.callbacks import (
+from apps.equipment.filters import EquipmentWarningsFilterSet
+from apps.jobs.callbacks import (
     get_callback_repairs,
     get_recent_repairs,
     is_routine_job,
 )
-from apps.equipment.filters import EquipmentWarningsFilterSet
 from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
 from apps.jobs.models import Job
+from apps.jobs.warranties import get_job_warranty_end, get_valid_warranty_end
 from apps.organisations.models import Equipment
 
 # After completion only the invoice is open, so a new fault is not a duplicate.
@@ -60,7 +61,7 @@ def get_equipment_with_warnings(
         location_name=F("location__name"),
         timezone=F("location__timezone"),
         open_job_id=_build_first_job_id(_get_open_jobs()),
-        repair_id=_build_first_job_id(get_recent_repairs(before=now)),
+        repair_id=_build_first_job_id(get_recent_repairs(requested_at=now)),
     )
     return rows.filter(
         Q(warranty_ends_on__gte=earliest_local_date)
@@ -83,7 +84,7 @@ def list_warnings(equipment_list: Sequence[dict[str, Any]]) -> list[EquipmentWar
         EquipmentWarnings(
             equipment_id=equipment["id"],
             open_job=jobs_by_id.get(equipment["open_job_id"]),
-            warranty_ends_on=_get_valid_warranty_end(
+            warranty_ends_on=get_valid_warranty_end(
                 equipment["warranty_ends_on"],
                 requested_on=timezone.localdate(now, ZoneInfo(equipment["timezone"])),
             ),
@@ -99,10 +100,7 @@ def get_job_warnings(
     """Return the warnings for `job`. A vendor `user` sees only its own repair."""
     if is_routine_job(job):
         return EquipmentWarnings(equipment.id)
-    warranty_ends_on = _get_valid_warranty_end(
-        equipment.warranty_ends_on,
-        requested_on=timezone.localdate(job.created_at, equipment.location.zone),
-    )
+    warranty_ends_on = get_job_warranty_end(job)
     repair = _select_job_rows(get_callback_repairs(job)).first()
     if repair and not user.access_scope.includes(
         Ownership(job.organisation_id, job.location_id, repair["vendor_id"])
@@ -132,12 +130,8 @@ def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "job_number",
         "description",
         "created_at",
-        "completed_at",
+        "work_finished_at",
         "amount",
         "vendor_id",
         vendor_name=F("vendor__name"),
     )
-
-
-def _get_valid_warranty_end(ends_on: date | None, *, requested_on: date) -> date | None:
-    return ends_on if ends_on and requested_on <= ends_on else None

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -21,9 +22,10 @@ from apps.jobs.enums import (
 from apps.jobs.models import Appointment, Invoice, Job, Quote
 from apps.jobs.notes import can_read_note
 from apps.jobs.periods import Period
-from apps.jobs.pricing.audit import InvoiceAudit, audit_invoice
+from apps.jobs.pricing.audit import InvoiceAudit, audit_invoice, find_declined_total
 from apps.jobs.pricing.comparison import Comparison, compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
+from apps.jobs.pricing.invoice_basis import InvoiceBasis, build_invoice_basis
 from apps.jobs.pricing.lines import Line
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.workflow.state import JobState
@@ -53,6 +55,7 @@ class InvoiceDetail:
     document: Invoice
     comparison: Comparison | None
     audit: InvoiceAudit
+    declined_total: Decimal | None
     approval_note: str
 
 
@@ -78,6 +81,7 @@ class JobDetail:
     allowed_actions: list[JobAction]
     can_send_call_out: bool
     default_lines: list[Line]
+    invoice_basis: InvoiceBasis | None
     quotes: list[QuoteDetail]
     invoices: list[InvoiceDetail]
     appointments: list[AppointmentDetail]
@@ -109,6 +113,7 @@ def build_job_detail(*, user: User, state: JobState) -> JobDetail:
         allowed_actions=get_allowed_actions(state),
         can_send_call_out=is_action_allowed(state, JobAction.SEND_CALL_OUT),
         default_lines=build_default_lines(state),
+        invoice_basis=build_invoice_basis(state) if state.finished_visits else None,
         quotes=[
             _build_quote_detail(state, quote)
             for quote in state.quotes
@@ -147,6 +152,7 @@ def _build_invoice_detail(
         document=invoice,
         comparison=compare_with_quote(invoice, quote) if quote else None,
         audit=audit_invoice(invoice.lines, state.visits),
+        declined_total=find_declined_total(state, invoice),
         approval_note=invoice.approval_note if is_note_visible else "",
     )
 

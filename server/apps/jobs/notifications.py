@@ -2,8 +2,11 @@ from typing import Any
 from uuid import UUID
 
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.jobs.callbacks import get_callback_repairs
+from apps.jobs.enums import JobEventKind
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
+from apps.jobs.warranties import get_job_warranty_end
 from apps.notifications.models import InboxEntry, Notification
 from apps.notifications.registry import NOTIFICATION_TYPES
 from apps.notifications.services import send_notification
@@ -18,7 +21,7 @@ def broadcast_event(event: JobEvent) -> None:
         _notify_assignment_end(event, assignment)
     if event.kind in NOTIFICATION_TYPES:
         send_job_notification(
-            event.kind,
+            _get_notification_kind(event),
             job,
             assignment,
             actor=event.actor,
@@ -57,6 +60,19 @@ def send_job_notification(
         ownership=job.get_ownership(assignment),
         dispatch_email=dispatch_email,
     )
+
+
+def _get_notification_kind(event: JobEvent) -> str:
+    """An automatic approval names the warnings that no approver saw before it."""
+    if event.kind != JobEventKind.QUOTE_AUTO_APPROVED:
+        return event.kind
+    is_under_warranty = get_job_warranty_end(event.job) is not None
+    is_callback = get_callback_repairs(event.job).exists()
+    if is_under_warranty and is_callback:
+        return "auto_approved_both_warnings"
+    if is_under_warranty:
+        return "auto_approved_warranty"
+    return "auto_approved_callback" if is_callback else event.kind
 
 
 def _get_excerpt(event: JobEvent) -> str:

@@ -4,10 +4,23 @@ from typing import Self
 from zoneinfo import ZoneInfo
 
 from django.core.serializers.json import DjangoJSONEncoder
+from django.utils import timezone
 
 STANDARD_HOURS_START = time(7)
 STANDARD_HOURS_END = time(19)
 ONE_DAY = timedelta(days=1)
+ARRIVAL_STEP_MINUTES = 15
+
+
+def get_earliest_arrival() -> datetime:
+    """Return the next quarter hour."""
+    now = timezone.now().replace(second=0, microsecond=0)
+    return now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
+
+
+def is_after_hours(instant: datetime, zone: ZoneInfo) -> bool:
+    local_time = instant.astimezone(zone).time()
+    return not STANDARD_HOURS_START <= local_time < STANDARD_HOURS_END
 
 
 @dataclass(frozen=True, order=True)

@@ -124,6 +124,21 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.APPROVERS | Audience.VENDOR,
     ),
     # The kinds from here on are not job events.
+    "auto_approved_warranty": NotificationType(
+        _("Under warranty, but approved automatically: {amount}"),
+        Topic.QUOTES,
+        Audience.APPROVERS,
+    ),
+    "auto_approved_callback": NotificationType(
+        _("Possible callback, but approved automatically: {amount}"),
+        Topic.QUOTES,
+        Audience.APPROVERS,
+    ),
+    "auto_approved_both_warnings": NotificationType(
+        _("Possible callback under warranty, but approved automatically: {amount}"),
+        Topic.QUOTES,
+        Audience.APPROVERS,
+    ),
     "assignment_ended": NotificationType(
         _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
     ),

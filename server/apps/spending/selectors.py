@@ -12,6 +12,7 @@ from apps.accounts.models import User
 from apps.common.filters import FilterValues
 from apps.common.money import ZERO
 from apps.common.roles import Role, require_role
+from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 from apps.organisations.selectors import get_own_organisation
 from apps.spending.filters import SpendingFilterSet
@@ -30,6 +31,7 @@ class Spending:
     currency: str
     total: Decimal
     planned_total: Decimal
+    unpaid_total: Decimal
     job_count: int
     months: list[MonthSpending]
 
@@ -61,10 +63,15 @@ def get_spending(*, user: User, filters: FilterValues) -> Spending:
         month.total += day["total"]
         month.planned_total += day["planned_total"]
         month.job_count += day["job_count"]
+    # A separate query, because the index that covers `days` has no status.
+    unpaid = jobs.filter(status=JobStatus.INVOICE_APPROVED).aggregate(
+        total=Sum("amount", default=ZERO)
+    )
     return Spending(
         currency=get_own_organisation(user=user).currency,
         total=sum((month.total for month in months.values()), ZERO),
         planned_total=sum((month.planned_total for month in months.values()), ZERO),
+        unpaid_total=unpaid["total"],
         job_count=sum(month.job_count for month in months.values()),
         months=list(months.values()),
     )

@@ -50,6 +50,7 @@ class MonthSpendingSerializer(SpendingTotalSerializer):
 
 class SpendingSerializer(SpendingTotalSerializer):
     planned_total = MoneyField()
+    unpaid_total = MoneyField(help_text="The part of total that is not paid yet.")
     currency = serializers.CharField()
     months = MonthSpendingSerializer(many=True)
 

@@ -146,10 +146,21 @@ def test_vendor_of_a_recent_repair_ranks_first(job):
         location=job.location,
         equipment=job.equipment,
         vendor=create_vendor("B", **LOW_RATING, **OTHER_AREA),
-        completed_at=job.created_at - timedelta(days=19),
+        work_finished_at=job.created_at - timedelta(days=19),
     )
 
     assert get_match_values(job, "isCallbackVendor") == [True, False]
+
+
+def test_night_emergency_is_ranked_by_the_after_hours_rate(time_machine):
+    time_machine.move_to("2027-01-11T22:45:00-05:00")
+    job = JobFactory(urgency="emergency", location__postcode="10013")
+    create_vendor("A", hourly_rate=90).rate_cards.update(after_hours_rate=250)
+    create_vendor("B")
+
+    rates = get_match_values(job, "applicableRate")
+
+    assert [rate["amount"] for rate in rates] == ["165.00", "250.00"]
 
 
 def test_match_has_the_mean_time_to_accept(job):

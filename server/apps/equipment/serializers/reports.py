@@ -19,7 +19,9 @@ class RecentRepairSerializer(serializers.Serializer):
     job_id = serializers.UUIDField(source="id")
     job_number = serializers.IntegerField()
     vendor_name = serializers.CharField()
-    completed_at = serializers.DateTimeField()
+    completed_at = serializers.DateTimeField(
+        source="work_finished_at", help_text="When the vendor finished the work."
+    )
     amount = MoneyField(allow_null=True)
 
 

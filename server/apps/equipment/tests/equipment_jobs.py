@@ -31,6 +31,7 @@ def create_paid_repair(equipment, amount="400", *, age=timedelta(days=60), **fie
         amount,
         spent_on.isoformat(),
         equipment=equipment,
+        work_finished_at=completed_at,
         completed_at=completed_at,
         **fields,
     )

@@ -148,6 +148,20 @@ def test_job_has_all_three_warnings(role):
     assert warnings["recentRepair"]["jobId"] == str(repair.id)
 
 
+@pytest.mark.parametrize("status", ["submitted", "quoted", "invoiced"])
+def test_repair_confirmed_after_the_request_is_a_callback(status, time_machine):
+    equipment = EquipmentFactory()
+    repair = create_equipment_scenario(equipment).advance_to("confirm_completion")
+    time_machine.shift(timedelta(hours=1))
+    scenario = create_equipment_scenario(equipment)
+    time_machine.shift(timedelta(hours=1))
+    repair.confirm_completion()
+
+    warnings = get_job_warnings(scenario.advance_to(status), scenario.coordinator)
+
+    assert warnings["recentRepair"]["jobId"] == str(repair.job_id)
+
+
 def test_job_is_not_its_own_duplicate():
     scenario = create_equipment_scenario(EquipmentFactory())
 

@@ -1,7 +1,9 @@
 from decimal import Decimal
 from typing import Any
+from zoneinfo import ZoneInfo
 
-from apps.jobs.enums import PARTY_BY_NEXT_STEP
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, UNSTARTED_STATUSES
+from apps.jobs.pricing.rates import get_applicable_rate
 
 
 def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
@@ -32,6 +34,7 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "vendor_id": row["vendor_id"],
         "vendor_name": row["vendor_name"],
         "hourly_rate": _format_money(row["hourly_rate"]),
+        "applicable_rate": serialize_applicable_rate(row),
         "trip_fee": _format_money(row["trip_fee"]),
         "plan_id": row["plan_id"],
         "due_date": row["due_date"],
@@ -51,6 +54,19 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "created_at": row["created_at"],
         "updated_at": row["updated_at"],
     }
+
+
+def serialize_applicable_rate(row: dict[str, Any]) -> dict[str, Any] | None:
+    if row["hourly_rate"] is None or row["status"] not in UNSTARTED_STATUSES:
+        return None
+    rate = get_applicable_rate(
+        hourly_rate=row["hourly_rate"],
+        after_hours_rate=row["after_hours_rate"],
+        urgency=row["urgency"],
+        visit_start=row["visit_start"],
+        zone=ZoneInfo(row["timezone"]),
+    )
+    return {"amount": _format_money(rate.amount), "is_after_hours": rate.is_after_hours}
 
 
 def _format_money(amount: Decimal | None) -> str | None:

@@ -56,6 +56,7 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         hourly_rate=F("assignment__hourly_rate"),
+        after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
         unread_message_count=build_unread_message_count(user=user),

@@ -14,6 +14,7 @@ from apps.jobs.listing.enums import JobOrdering
 from apps.jobs.listing.filters import JobFilterSet
 from apps.jobs.listing.rows import serialize_job_summary
 from apps.jobs.serializers.appointments import PeriodSerializer
+from apps.jobs.serializers.priced_documents import ApplicableRateSerializer
 
 
 class JobQuerySerializer(JobFilterSet):
@@ -44,6 +45,12 @@ class JobSummarySerializer(serializers.Serializer):
     vendor_id = serializers.UUIDField(allow_null=True)
     vendor_name = serializers.CharField(allow_null=True)
     hourly_rate = MoneyField(allow_null=True)
+    applicable_rate = ApplicableRateSerializer(
+        allow_null=True,
+        read_only=True,
+        help_text="The hourly rate at which the visit is expected to start. "
+        "Null without a vendor, and once work has started.",
+    )
     trip_fee = MoneyField(allow_null=True)
     plan_id = serializers.UUIDField(allow_null=True)
     due_date = serializers.DateField(allow_null=True)

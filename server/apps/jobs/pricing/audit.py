@@ -1,19 +1,15 @@
-"""Checks of an invoice against the rate card and the recorded visits."""
+"""Checks of an invoice against the rate card, the visits and declined quotes."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
 from decimal import Decimal
 
 from apps.common.money import ZERO, round_money
 from apps.jobs.enums import LineKind
-from apps.jobs.models import Appointment
+from apps.jobs.models import Appointment, Invoice
+from apps.jobs.pricing.invoice_basis import list_declined_totals, sum_visits
 from apps.jobs.pricing.lines import Line
-
-# Vendors charge in half hours with a minimum of one hour, so the audit allows that.
-BILLING_INCREMENT_MINUTES = 30
-MINIMUM_BILLED_MINUTES = 60
+from apps.jobs.workflow.state import JobState
 
 
 @dataclass(frozen=True)
@@ -33,27 +29,25 @@ class InvoiceAudit:
 
 
 def audit_invoice(lines: Sequence[Line], visits: Sequence[Appointment]) -> InvoiceAudit:
-    visit_minutes = [
-        visit.worked_period.duration // timedelta(minutes=1)
-        for visit in visits
-        if visit.worked_period
-    ]
-    billable_minutes = sum(map(_round_up_to_billable_minutes, visit_minutes))
+    visit_totals = sum_visits(visits)
     billed_hours = _sum_quantities(lines, LineKind.LABOUR)
     return InvoiceAudit(
         billed_hours=billed_hours,
-        on_site_minutes=sum(visit_minutes),
-        is_over_time_on_site=billed_hours * 60 > billable_minutes,
+        on_site_minutes=visit_totals.on_site_minutes,
+        is_over_time_on_site=billed_hours * 60 > visit_totals.billable_minutes,
         is_time_edited=any(visit.is_time_edited for visit in visits),
         trip_count=_sum_quantities(lines, LineKind.TRIP),
-        visit_count=len(visit_minutes),
+        visit_count=visit_totals.visit_count,
         above_rate_card_amount=sum(map(_get_amount_above_rate_card, lines), ZERO),
     )
 
 
-def _round_up_to_billable_minutes(minutes: int) -> int:
-    increment_count = math.ceil(minutes / BILLING_INCREMENT_MINUTES)
-    return max(increment_count * BILLING_INCREMENT_MINUTES, MINIMUM_BILLED_MINUTES)
+def find_declined_total(state: JobState, invoice: Invoice) -> Decimal | None:
+    """Return the highest declined total that `invoice` charges in full."""
+    declined_totals = list_declined_totals(state)
+    return max(
+        (total for total in declined_totals if total <= invoice.total), default=None
+    )
 
 
 def _sum_quantities(lines: Sequence[Line], kind: LineKind) -> Decimal:

@@ -12,6 +12,7 @@ from apps.jobs.enums import LineKind, QuoteStatus
 from apps.jobs.models import Quote
 from apps.jobs.periods import ONE_DAY, Period
 from apps.jobs.pricing.lines import Line
+from apps.jobs.pricing.rates import get_agreed_rate
 from apps.jobs.workflow.state import JobState
 from apps.vendors.models import Rates
 
@@ -49,7 +50,20 @@ def _get_last_plan_lines(state: JobState) -> list[Line]:
         status=QuoteStatus.APPROVED,
     )
     quote = quotes.order_by("decided_at").last()
-    return [replace(line, agreed_rate=None) for line in quote.lines] if quote else []
+    lines = quote.lines if quote else []
+    return [_reprice_line(line, state.assignment) for line in lines]
+
+
+def _reprice_line(line: Line, rates: Rates) -> Line:
+    """Move `line` from its agreed rate to that of `rates`. A discount is capped."""
+    old_rate, new_rate = line.agreed_rate, get_agreed_rate(line, rates)
+    unit_price = line.unit_price
+    if old_rate is not None and new_rate is not None:
+        if unit_price == old_rate:
+            unit_price = new_rate
+        elif unit_price < old_rate:
+            unit_price = min(unit_price, new_rate)
+    return replace(line, unit_price=unit_price, agreed_rate=None)
 
 
 def _build_lines_for_periods(state: JobState, periods: Sequence[Period]) -> list[Line]:

@@ -15,6 +15,7 @@ from apps.jobs.enums import (
 )
 from apps.jobs.serializers.appointments import AppointmentSerializer, PeriodSerializer
 from apps.jobs.serializers.priced_documents import (
+    InvoiceBasisSerializer,
     InvoiceSerializer,
     LineSerializer,
     QuoteSerializer,
@@ -121,6 +122,9 @@ class JobDetailSerializer(serializers.Serializer):
     return_note = serializers.CharField()
     visit_start = serializers.DateTimeField(source="job.visit_start", allow_null=True)
     visit_end = serializers.DateTimeField(source="job.visit_end", allow_null=True)
+    work_finished_at = serializers.DateTimeField(
+        source="job.work_finished_at", allow_null=True
+    )
     completed_at = serializers.DateTimeField(source="job.completed_at", allow_null=True)
     is_unrepaired = serializers.BooleanField(source="job.is_unrepaired")
     is_no_charge = serializers.BooleanField(source="job.is_no_charge")
@@ -137,6 +141,10 @@ class JobDetailSerializer(serializers.Serializer):
     tax_rate = TaxRateField(source="job.location.tax_rate")
     amount = MoneyField(source="job.amount", allow_null=True)
     default_lines = LineSerializer(many=True)
+    invoice_basis = InvoiceBasisSerializer(
+        allow_null=True,
+        help_text="What an invoice is checked against. Null until a visit finishes.",
+    )
 
     quotes = QuoteSerializer(many=True)
     invoices = InvoiceSerializer(many=True)

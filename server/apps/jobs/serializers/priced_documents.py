@@ -5,6 +5,7 @@ from rest_framework import serializers
 from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.jobs.enums import InvoiceStatus, LineKind, QuoteStatus
 from apps.jobs.serializers.appointments import PeriodSerializer
+from apps.vendors.serializers import RatesSerializer
 
 
 class QuantityField(serializers.DecimalField):
@@ -52,6 +53,27 @@ class InvoiceAuditSerializer(serializers.Serializer):
     above_rate_card_amount = MoneyField()
 
 
+class VisitTotalsSerializer(serializers.Serializer):
+    visit_count = serializers.IntegerField()
+    on_site_minutes = serializers.IntegerField()
+    billable_minutes = serializers.IntegerField()
+
+
+class InvoiceBasisSerializer(serializers.Serializer):
+    rates = RatesSerializer(
+        help_text="afterHoursRate is hourlyRate unless a visit had after-hours time."
+    )
+    visit_totals = VisitTotalsSerializer()
+    declined_totals = serializers.ListField(
+        child=MoneyField(), help_text="Those above the approved quote."
+    )
+
+
+class ApplicableRateSerializer(serializers.Serializer):
+    amount = MoneyField()
+    is_after_hours = serializers.BooleanField()
+
+
 class PricedDocumentSerializer(serializers.Serializer):
     id = serializers.UUIDField(source="document.id")
     job_id = serializers.UUIDField(source="document.job_id")
@@ -87,6 +109,10 @@ class InvoiceSerializer(PricedDocumentSerializer):
     status = EnumField(InvoiceStatus, source="document.status")
     is_flagged = serializers.BooleanField(source="document.is_flagged")
     audit = InvoiceAuditSerializer()
+    declined_total = MoneyField(
+        allow_null=True,
+        help_text="The total of a declined quote that this invoice equals or exceeds.",
+    )
     dispute_note = serializers.CharField(source="document.dispute_note")
     approval_note = serializers.CharField()
     payment_ref = serializers.CharField(source="document.payment_ref")

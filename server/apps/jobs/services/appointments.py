@@ -1,7 +1,7 @@
 """Proposing, confirming and rescheduling visits."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -16,6 +16,9 @@ from apps.jobs.periods import Period
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
+
+# How long ago a slot may have started, which allows for the time to fill in a form.
+PAST_START_TOLERANCE = timedelta(minutes=15)
 
 
 class AppointmentReplacedError(ConflictError):
@@ -46,7 +49,7 @@ def confirm_slot(*, user: User, job_id: UUID, appointment_id: UUID) -> JobState:
 def expire_slots(*, job_id: UUID) -> None:
     state = lock_job(user=None, job_id=job_id)
     with apply_transition(state, JobAction.EXPIRE_SLOTS) as event:
-        _withdraw_appointments(state.open_slots, event.created_at)
+        withdraw_appointments(state.open_slots, event.created_at)
 
 
 @transaction.atomic
@@ -63,7 +66,7 @@ def request_reschedule(
         if visit:
             save_changes(visit, {"status": AppointmentStatus.RESCHEDULED})
             event.visit_start = visit.start
-        _withdraw_appointments(state.open_slots, event.created_at)
+        withdraw_appointments(state.open_slots, event.created_at)
     return state
 
 
@@ -85,7 +88,7 @@ def book_slot(state: JobState, appointment_id: UUID) -> None:
         if earlier_visit := state.unstarted_visit:
             save_changes(earlier_visit, {"status": AppointmentStatus.RESCHEDULED})
         save_changes(slot, {"status": AppointmentStatus.CONFIRMED})
-        _withdraw_appointments(state.open_slots, event.created_at)
+        withdraw_appointments(state.open_slots, event.created_at)
         event.visit_start = slot.start
 
 
@@ -102,9 +105,12 @@ def get_appointment(
 def replace_open_slots(
     state: JobState, periods: Sequence[Period], changed_at: datetime
 ) -> list[Appointment]:
-    if any(period.end <= changed_at for period in periods):
+    earliest_start = changed_at - PAST_START_TOLERANCE
+    if any(
+        period.start < earliest_start or period.end <= changed_at for period in periods
+    ):
         raise InvalidFieldError("slots", _("Choose a time that hasn't passed."))
-    _withdraw_appointments(state.open_slots, changed_at)
+    withdraw_appointments(state.open_slots, changed_at)
     slots = Appointment.objects.bulk_create(
         Appointment(
             job=state.job,
@@ -123,10 +129,10 @@ def replace_open_slots(
 
 def withdraw_unstarted_appointments(state: JobState, changed_at: datetime) -> None:
     visits = [state.unstarted_visit] if state.unstarted_visit else []
-    _withdraw_appointments([*visits, *state.open_slots], changed_at)
+    withdraw_appointments([*visits, *state.open_slots], changed_at)
 
 
-def _withdraw_appointments(
+def withdraw_appointments(
     appointments: Sequence[Appointment], withdrawn_at: datetime
 ) -> None:
     for appointment in appointments:

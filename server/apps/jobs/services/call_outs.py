@@ -5,11 +5,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.jobs.enums import JobAction
-from apps.jobs.periods import Period
+from apps.jobs.periods import Period, get_earliest_arrival
 from apps.jobs.pricing.default_lines import build_call_out_lines
 from apps.jobs.pricing.lines import Line, Totals, calculate_totals
 from apps.jobs.services.assignments import record_acceptance
@@ -19,7 +18,6 @@ from apps.jobs.workflow.transitions import check_transition
 
 # The start and end of each suggested window, in hours from now.
 ARRIVAL_WINDOW_HOURS = ((0, 1), (1, 2), (2, 4), (4, 8))
-ARRIVAL_STEP_MINUTES = 15
 
 
 @dataclass(frozen=True)
@@ -33,8 +31,7 @@ def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
     """Return priced arrival windows for `job_id`, from the next quarter hour."""
     state = load_job(user=user, job_id=job_id)
     check_transition(state, JobAction.SEND_CALL_OUT)
-    now = timezone.now().replace(second=0, microsecond=0)
-    earliest_start = now + timedelta(minutes=-now.minute % ARRIVAL_STEP_MINUTES)
+    earliest_start = get_earliest_arrival()
     options = []
     for start_hours, end_hours in ARRIVAL_WINDOW_HOURS:
         window = Period(

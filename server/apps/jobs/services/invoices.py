@@ -10,6 +10,7 @@ from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
 from apps.jobs.models import Invoice, JobEvent
+from apps.jobs.pricing.invoice_basis import get_invoice_rates
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.priced_documents import build_document, is_replay
@@ -34,11 +35,7 @@ def submit_invoice(
         supersede_quotes(state, QuoteStatus.PENDING)
         if state.current_invoice:
             save_changes(state.current_invoice, {"superseded_at": event.created_at})
-        priced_lines = add_agreed_rates(
-            lines,
-            state.assignment,
-            is_after_hours_rate_due=_has_after_hours_visit(state),
-        )
+        priced_lines = add_agreed_rates(lines, get_invoice_rates(state))
         invoice = build_document(Invoice, event, priced_lines, client_id)
         invoice.is_flagged = invoice.total > state.approved_quote.total * FLAG_FACTOR
         invoice.save()
@@ -100,11 +97,3 @@ def _settle_zero_invoice(state: JobState, invoice: Invoice, event: JobEvent) -> 
             payment = {"status": InvoiceStatus.PAID, "paid_at": event.created_at}
             save_changes(invoice, payment)
             state.job.is_no_charge = True
-
-
-def _has_after_hours_visit(state: JobState) -> bool:
-    return any(
-        period and period.has_after_hours_time(state.job.location.zone)
-        for visit in state.visits
-        for period in (visit.booked_period, visit.worked_period)
-    )

@@ -13,7 +13,11 @@ from apps.jobs.models import JobEvent, Quote
 from apps.jobs.periods import Period
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
-from apps.jobs.services.appointments import book_slot, replace_open_slots
+from apps.jobs.services.appointments import (
+    book_slot,
+    replace_open_slots,
+    withdraw_appointments,
+)
 from apps.jobs.services.priced_documents import build_document, is_replay
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
@@ -54,6 +58,12 @@ def decline_quote(*, user: User, job_id: UUID, quote_id: UUID, reason: str) -> J
             "decline_reason": reason,
         }
         save_changes(quote, decision)
+        call_out_slots = [
+            slot
+            for slot in state.open_slots
+            if slot.id == quote.call_out_appointment_id
+        ]
+        withdraw_appointments(call_out_slots, event.created_at)
         event.amount = quote.total
     return state
 

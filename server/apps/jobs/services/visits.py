@@ -105,9 +105,9 @@ def _validate_worked_period(
     if period.end > now:
         raise InvalidFieldError("worked_period", _("A visit can't end in the future."))
     # The app sends whole minutes.
-    if period.end < state.job.created_at.replace(second=0, microsecond=0):
+    if period.start < state.job.created_at.replace(second=0, microsecond=0):
         raise InvalidFieldError(
-            "worked_period", _("A visit can't end before the job was requested.")
+            "worked_period", _("A visit can't start before the job was requested.")
         )
     other_periods = [other.worked_period for other in state.visits if other != visit]
     if any(other and other.get_overlap(period) for other in other_periods):

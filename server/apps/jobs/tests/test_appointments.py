@@ -41,13 +41,23 @@ def get_overlapping_job_numbers(scenario, slot):
         [build_slot(f"{day}T09", f"{day}T12") for day in range(12, 18)],
         [build_slot("12T09", "12T09")],
         [build_slot("10T09", "10T12")],
+        [build_slot("11T06", "11T12")],
         [build_slot("12T09", "20T10")],
         [{"start": "2027-01-12T09:00", "end": "2027-01-12T12:00"}],
     ],
-    ids=["none", "six", "empty", "past", "over_8_days", "no_offset"],
+    ids=["none", "six", "empty", "past", "past_start", "over_8_days", "no_offset"],
 )
 def test_invalid_slots_are_rejected(scenario, slots):
     assert post_slots(scenario, *slots).status_code == 400
+
+
+def test_slot_that_started_minutes_ago_is_accepted(scenario, mock_clock):
+    mock_clock.shift(timedelta(minutes=10))
+
+    assert (
+        len(post_slots(scenario, build_slot("11T09", "11T12")).json()["appointments"])
+        == 1
+    )
 
 
 def test_slot_with_any_time_outside_standard_hours_is_after_hours(scenario):

@@ -103,3 +103,24 @@ def test_call_out_is_not_offered_after_the_deadline(scenario, mock_clock):
 
     assert "send_call_out" not in job["allowedActions"]
     assert not job["canSendCallOut"]
+
+
+def test_declining_a_call_out_withdraws_its_window(scenario):
+    post_call_out(scenario)
+
+    scenario.decline_quote().submit_quote().approve_quote()
+
+    assert scenario.job.next_step == "propose_slots"
+
+
+def test_declining_a_call_out_keeps_times_offered_after_it(scenario):
+    post_call_out(scenario)
+    scenario.propose_slots(build_period(hours_ahead=24))
+
+    assert len(scenario.decline_quote().state.confirmable_slots) == 1
+
+
+def test_window_that_started_hours_ago_is_rejected(scenario):
+    window = build_period(hours_ahead=-3, hours=4).to_iso_strings()
+
+    assert post_call_out(scenario, window).status_code == 400

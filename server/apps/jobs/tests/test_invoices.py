@@ -141,3 +141,35 @@ def test_approver_sees_the_audit_of_an_invoice(mock_clock):
         "hasExtraTrips": True,
         "aboveRateCardAmount": "60.00",
     }
+
+
+def test_editor_gets_the_standard_rate_for_a_daytime_visit(scenario):
+    basis = get_detail(scenario, scenario.vendor_user)["invoiceBasis"]
+
+    assert basis["rates"]["afterHoursRate"] == "110.00"
+
+
+@pytest.mark.parametrize(
+    ("total", "expected"),
+    [("540.00", "540.00"), ("545.00", "540.00"), ("500.00", None)],
+)
+def test_invoice_names_the_declined_change_order_that_it_charges(total, expected):
+    scenario = JobScenario().advance_to("in_progress")
+    scenario.submit_quote("540").decline_quote().advance_to("completed")
+
+    [invoice] = post_invoice(scenario, build_line_body(price=total))
+
+    assert invoice["declinedTotal"] == expected
+
+
+@pytest.mark.parametrize(
+    ("approved_total", "expected"), [("520", "540.00"), ("540", None)]
+)
+def test_declined_price_is_named_until_it_is_approved(approved_total, expected):
+    scenario = JobScenario().advance_to("in_progress")
+    scenario.submit_quote("540").decline_quote()
+    scenario.submit_quote(approved_total).approve_quote().advance_to("completed")
+
+    [invoice] = post_invoice(scenario, build_line_body(price="540.00"))
+
+    assert invoice["declinedTotal"] == expected

@@ -90,6 +90,15 @@ def test_impossible_corrected_time_is_rejected(scenario, hours_ahead):
     assert "workedPeriod" in response.json()["fields"]
 
 
+def test_corrected_time_cannot_start_before_the_request(scenario, mock_clock):
+    mock_clock.shift(timedelta(hours=2))
+    scenario.finish_visit()
+
+    response = post_correction(scenario, build_period(hours_ahead=-72, hours=71))
+
+    assert "workedPeriod" in response.json()["fields"]
+
+
 def test_corrected_time_cannot_overlap_another_visit(scenario, mock_clock):
     mock_clock.shift(timedelta(hours=2))
     scenario.finish_visit(is_work_finished=False).start_visit()

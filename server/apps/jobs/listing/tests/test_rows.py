@@ -6,7 +6,7 @@ from rest_framework.serializers import Serializer
 from apps.accounts.tests.factories import CoordinatorFactory
 from apps.common.renderers import CamelCaseRenderer
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, ReturnReason
-from apps.jobs.listing.rows import serialize_job_summary
+from apps.jobs.listing.rows import serialize_applicable_rate, serialize_job_summary
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.serializers import JobSummarySerializer
 from apps.jobs.tests.factories import JobFactory
@@ -25,6 +25,7 @@ def assert_row_matches_schema():
     """Compare with DRF's output for the fields that generate the OpenAPI schema."""
     row = get_job_summaries(user=CoordinatorFactory()).get()
     row["waits_for"] = PARTY_BY_NEXT_STEP[row["next_step"]]
+    row["applicable_rate"] = serialize_applicable_rate(row)
     expected = Serializer.to_representation(JobSummarySerializer(), row)
 
     assert convert_to_json(serialize_job_summary(row)) == convert_to_json(expected)

@@ -1,8 +1,9 @@
 from datetime import date, timedelta
 
 import pytest
+from django.utils import timezone
 
-from apps.equipment.callbacks import find_callback_repair
+from apps.jobs.callbacks import find_callback_repair
 from apps.jobs.tests.factories import JobFactory
 from apps.organisations.tests.factories import EquipmentFactory
 
@@ -21,7 +22,7 @@ def create_earlier_job(job, age=timedelta(days=1), **fields):
     return JobFactory(
         location=job.location,
         equipment=job.equipment,
-        completed_at=job.created_at - age,
+        work_finished_at=job.created_at - age,
         **fields,
     )
 
@@ -38,6 +39,27 @@ def test_repair_over_30_days_before_the_request_is_ignored():
     create_earlier_job(job, timedelta(days=30, seconds=1))
 
     assert find_callback_repair(job) is None
+
+
+def test_late_confirmation_does_not_extend_the_30_days():
+    job = create_job()
+    create_earlier_job(job, timedelta(days=31), completed_at=job.created_at)
+
+    assert find_callback_repair(job) is None
+
+
+def test_repair_that_finishes_after_the_request_is_found():
+    job = create_job()
+    repair = create_earlier_job(job, -timedelta(hours=3))
+
+    assert find_callback_repair(job) == repair
+
+
+def test_repair_is_not_a_callback_for_the_job_that_repeats_it():
+    job = create_job(work_finished_at=timezone.now())
+    repair = create_earlier_job(job, created_at=job.created_at - timedelta(days=2))
+
+    assert find_callback_repair(repair) is None
 
 
 def test_latest_of_two_repairs_is_found():
