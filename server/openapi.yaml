@@ -2451,8 +2451,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/KitchenAnswersRequest'
-        required: true
+              $ref: '#/components/schemas/KitchenAnswersInputRequest'
       security:
       - accessToken: []
       responses:
@@ -6313,8 +6312,9 @@ components:
       - greaseTrap
       - hasHood
       - waterHardness
-    KitchenAnswersRequest:
+    KitchenAnswersInputRequest:
       type: object
+      description: An omitted answer stays as it is. The first save needs every answer.
       properties:
         cookingVolume:
           $ref: '#/components/schemas/CookingVolume'
@@ -6326,12 +6326,11 @@ components:
           $ref: '#/components/schemas/GreaseTrap'
         waterHardness:
           $ref: '#/components/schemas/WaterHardness'
-      required:
-      - cookingFuel
-      - cookingVolume
-      - greaseTrap
-      - hasHood
-      - waterHardness
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `cookingVolume`, `cookingFuel`,
+            `hasHood`, `greaseTrap`, `waterHardness`.
     KitchenProfile:
       type: object
       properties:
@@ -8297,6 +8296,11 @@ components:
           type: string
           format: date
           description: Required to accept a recurring recommendation.
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `title`, `reason`,
+            `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
       required:
       - decision
     RecommendationPage:
@@ -8439,6 +8443,11 @@ components:
       properties:
         decision:
           $ref: '#/components/schemas/ReviewDecision'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `title`, `reason`,
+            `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
       required:
       - decision
     Role:
@@ -8455,6 +8464,10 @@ components:
           type: integer
           maximum: 365
           minimum: 7
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `everyDays`.
       required:
       - everyDays
     RuleKey:

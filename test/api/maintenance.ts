@@ -60,7 +60,7 @@ export async function saveWoodFiredProfile({
   approver,
   location,
 }: Restaurant): Promise<void> {
-  const answers: Schemas["KitchenAnswersRequest"] = {
+  const answers: Schemas["KitchenAnswers"] = {
     cookingVolume: "moderate",
     cookingFuel: "solid",
     hasHood: true,

@@ -32,7 +32,10 @@ def _omit_nulls(value: Any) -> Any:
     """Remove null fields from `value`, since many clients send null for absent ones."""
     if isinstance(value, dict):
         return {
-            key: _omit_nulls(item) for key, item in value.items() if item is not None
+            # In `expected_values`, null is a value that the user saw.
+            key: item if key == "expected_values" else _omit_nulls(item)
+            for key, item in value.items()
+            if item is not None
         }
     if isinstance(value, list):
         return [_omit_nulls(item) for item in value]

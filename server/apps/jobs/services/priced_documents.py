@@ -8,6 +8,7 @@ from uuid import UUID
 
 from django.utils.translation import gettext as _
 
+from apps.common.edits import ExpectedValues, require_expected_values
 from apps.common.errors import ClientIdConflictError, InvalidFieldError
 from apps.common.money import format_money
 from apps.jobs.models import Invoice, JobEvent, PricedDocument, Quote
@@ -36,6 +37,23 @@ def is_replay(
                 raise ClientIdConflictError(document.id)
             return True
     return False
+
+
+def require_expected_documents(
+    state: JobState, expected_values: ExpectedValues
+) -> None:
+    """Raise a ConflictError if the vendor's user has not seen the job's documents."""
+    job, quote, invoice = state.job, state.approved_quote, state.current_invoice
+    own_quote_ids = (
+        row.id for row in state.quotes if row.assignment_id == job.assignment_id
+    )
+    require_expected_values(
+        job,
+        expected_values,
+        latest_quote_id=next(own_quote_ids, None),
+        approved_quote_id=quote.id if quote else None,
+        latest_invoice_id=invoice.id if invoice else None,
+    )
 
 
 def build_document(

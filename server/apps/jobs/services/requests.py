@@ -9,6 +9,11 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ClientIdConflictError
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.files.selectors import get_own_uploads
@@ -94,11 +99,19 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
 
 
 @transaction.atomic
-def update_request(*, user: User, job_id: UUID, changes: Mapping[str, Any]) -> JobState:
+def update_request(
+    *,
+    user: User,
+    job_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> JobState:
     """Apply `changes`, whose keys are among the parameters of `create_job`."""
     state = lock_job(user=user, job_id=job_id)
     job = state.job
     with apply_transition(state, JobAction.UPDATE_REQUEST):
+        if expected_values:
+            require_expected_values(job, expected_values, changes, **_load_lists(job))
         if "description" in changes:
             job.description = changes["description"]
         if "category_id" in changes and changes["category_id"] != job.category_id:
@@ -115,9 +128,16 @@ def update_request(*, user: User, job_id: UUID, changes: Mapping[str, Any]) -> J
 
 
 @transaction.atomic
-def change_urgency(*, user: User, job_id: UUID, urgency: str) -> JobState:
+def change_urgency(
+    *,
+    user: User,
+    job_id: UUID,
+    urgency: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.CHANGE_URGENCY) as event:
+        require_expected_values(state.job, expected_values, {"urgency": urgency})
         state.job.urgency = event.urgency = urgency
         shorten_acceptance_deadline(state.job, changed_at=event.created_at)
     return state
@@ -150,6 +170,17 @@ def _find_job_by_client_id(user: User, client_id: UUID) -> Job | None:
 def _record_submission(state: JobState) -> None:
     event = JobEvent(job=state.job, kind=JobEventKind.JOB_SUBMITTED, actor=state.user)
     record_change(state, event)
+
+
+def _load_lists(job: Job) -> dict[str, list[Any]]:
+    """Return the list fields of the request of `job`, in the types of `create_job`."""
+    attachments = job.attachments.filter(purpose=AttachmentPurpose.REQUEST_PHOTO)
+    return {
+        "photo_ids": list(attachments.values_list("upload_id", flat=True)),
+        "preferred_windows": [
+            Period.from_iso_strings(**window) for window in job.preferred_windows
+        ],
+    }
 
 
 def _replace_photos(user: User, job: Job, photo_ids: Sequence[UUID]) -> None:

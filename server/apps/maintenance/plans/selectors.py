@@ -55,6 +55,13 @@ def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
     return get_by_id(_get_plans(user).select_related("location__organisation"), plan_id)
 
 
+def lock_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
+    # Locked without joins, which would drop a row whose vendor changed during the wait.
+    plans = MaintenancePlan.objects.restrict(user).filter(pk=plan_id)
+    plans.select_for_update(of=["self"], no_key=True).exists()
+    return get_plan(user=user, plan_id=plan_id)
+
+
 def get_plan_vendors(
     *, user: User, location_id: UUID, category_id: UUID
 ) -> QuerySet[RateCard, Any]:

@@ -7,6 +7,11 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ForbiddenError
 from apps.common.queries import require_unchanged, save_changes
 from apps.common.roles import Role, require_role
@@ -19,7 +24,7 @@ from apps.jobs.services.references import (
 from apps.maintenance.enums import UNDECIDED_STATUSES, RecommendationStatus
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan
-from apps.maintenance.plans.selectors import get_plan
+from apps.maintenance.plans.selectors import get_plan, lock_plan
 from apps.maintenance.recommendations.statuses import set_status
 from apps.maintenance.tailoring.drafts import refresh_drafts
 from apps.organisations.models import Organisation
@@ -59,15 +64,20 @@ def create_plan(
 
 @transaction.atomic
 def update_plan(
-    *, user: User, plan_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: User,
+    plan_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> MaintenancePlan:
     """Apply `changes` to future jobs. An approver may change only `active`."""
-    plan = get_plan(user=user, plan_id=plan_id)
+    plan = lock_plan(user=user, plan_id=plan_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     if user.role == Role.APPROVER and changes.keys() - {"active"}:
         raise ForbiddenError(
             message=_("You can pause or resume a plan. Call us to change it.")
         )
+    require_expected_values(plan, expected_values, changes)
     require_unchanged(plan, changes, "location_id")
     new_values = {
         name: value for name, value in changes.items() if value != getattr(plan, name)

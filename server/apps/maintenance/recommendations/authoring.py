@@ -10,6 +10,11 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import InvalidFieldError
 from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
@@ -73,10 +78,15 @@ def create_recommendation(
 
 @transaction.atomic
 def update_recommendation(
-    *, user: User, recommendation_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: User,
+    recommendation_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> None:
     """Apply `changes`. A title or reason that is unchanged keeps its translations."""
     recommendation = _lock_editable_recommendation(user, recommendation_id)
+    require_expected_values(recommendation, expected_values, changes)
     terms = dict(changes)
     if (title := terms.pop("title", recommendation.title)) != recommendation.title:
         recommendation.titles = _copy_to_all_languages(title)
@@ -92,10 +102,15 @@ def update_recommendation(
 
 @transaction.atomic
 def review_recommendation(
-    *, user: User, recommendation_id: UUID, decision: str
+    *,
+    user: User,
+    recommendation_id: UUID,
+    decision: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> None:
     """Apply `decision` to a draft. Discarding also withdraws an undecided one."""
     recommendation = _lock_editable_recommendation(user, recommendation_id)
+    require_expected_values(recommendation, expected_values)
     if decision == ReviewDecision.DISCARD:
         set_status(recommendation, RecommendationStatus.DISCARDED)
     else:

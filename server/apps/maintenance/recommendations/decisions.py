@@ -10,6 +10,11 @@ from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import save_changes
 from apps.common.roles import Role, require_role
@@ -36,9 +41,11 @@ def decide_recommendation(
     recommendation_id: UUID,
     decision: str,
     first_due_date: date | None = None,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> None:
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
     require_role(user, Role.APPROVER)
+    require_expected_values(recommendation, expected_values)
     match decision:
         case RecommendationDecision.ACCEPT:
             _accept_recommendation(recommendation, first_due_date)

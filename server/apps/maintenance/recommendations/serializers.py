@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import DateInputField, EnumField, MoneyField, MoneyInputField
 from apps.maintenance.enums import (
     RecommendationDecision,
@@ -31,10 +32,12 @@ class RecommendationDecisionInputSerializer(serializers.Serializer):
     first_due_date = DateInputField(
         required=False, help_text="Required to accept a recurring recommendation."
     )
+    expected_values = ExpectedValuesField(*RecommendationInputSerializer().fields)
 
 
 class ReviewInputSerializer(serializers.Serializer):
     decision = EnumField(ReviewDecision)
+    expected_values = ExpectedValuesField(*RecommendationInputSerializer().fields)
 
 
 class RecommendationSerializer(serializers.Serializer):

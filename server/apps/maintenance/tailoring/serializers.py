@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import EnumField
 from apps.maintenance.enums import (
     CookingFuel,
@@ -19,12 +20,23 @@ class KitchenAnswersSerializer(serializers.Serializer):
     water_hardness = EnumField(WaterHardness)
 
 
+class KitchenAnswersInputSerializer(KitchenAnswersSerializer):
+    """An omitted answer stays as it is. The first save needs every answer."""
+
+    def get_fields(self) -> dict[str, serializers.Field]:
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = False
+        return {**fields, "expected_values": ExpectedValuesField(*fields)}
+
+
 class KitchenProfileSerializer(serializers.Serializer):
     answers = KitchenAnswersSerializer(allow_null=True, help_text="Null until saved.")
 
 
 class RuleInputSerializer(serializers.Serializer):
     every_days = IntervalInputField()
+    expected_values = ExpectedValuesField("every_days")
 
 
 class MaintenanceRuleSerializer(serializers.Serializer):

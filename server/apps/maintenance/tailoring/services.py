@@ -4,22 +4,49 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+    require_fields,
+)
 from apps.common.errors import NotFoundError
+from apps.common.queries import save_changes
 from apps.common.roles import Role, require_role
 from apps.jobs.services.references import get_active_location
 from apps.maintenance.enums import RuleKey
 from apps.maintenance.events import broadcast_change
-from apps.maintenance.intervals import Rule, get_rules
+from apps.maintenance.intervals import RULE_DEFAULTS, Rule, get_rules
 from apps.maintenance.models import KitchenProfile, RuleInterval
+from apps.maintenance.selectors import find_kitchen_profile
 from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.organisations.models import Location
+
+ANSWER_NAMES = (
+    "cooking_volume",
+    "cooking_fuel",
+    "has_hood",
+    "grease_trap",
+    "water_hardness",
+)
 
 
 @transaction.atomic
 def save_kitchen_profile(
-    *, user: User, location_id: UUID, **answers: Any
+    *,
+    user: User,
+    location_id: UUID,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+    **answers: Any,
 ) -> KitchenProfile:
     location = get_active_location(user, location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
+    # The location is locked because the profile's row may not exist yet.
+    Location.objects.select_for_update(no_key=True).filter(pk=location.pk).exists()
+    if old_profile := find_kitchen_profile(location):
+        require_expected_values(old_profile, expected_values, answers)
+    else:
+        require_fields(answers, *ANSWER_NAMES)
     profile, _is_new = KitchenProfile.objects.update_or_create(
         location=location, defaults=answers
     )
@@ -28,10 +55,23 @@ def save_kitchen_profile(
     return profile
 
 
-def set_rule_interval(*, user: User, key: str, every_days: int) -> Rule:
+@transaction.atomic
+def set_rule_interval(
+    *,
+    user: User,
+    key: str,
+    every_days: int,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> Rule:
     """Set the interval of rule `key`. Drafts change at their next refresh."""
     require_role(user, Role.COORDINATOR)
     if key not in RuleKey.values:
         raise NotFoundError
-    RuleInterval.objects.update_or_create(key=key, defaults={"every_days": every_days})
+    _slug, default_days = RULE_DEFAULTS[RuleKey(key)]
+    interval, _is_new = RuleInterval.objects.select_for_update().get_or_create(
+        key=key, defaults={"every_days": default_days}
+    )
+    changes = {"every_days": every_days}
+    require_expected_values(interval, expected_values, changes)
+    save_changes(interval, changes)
     return get_rules()[RuleKey(key)]

@@ -11,7 +11,7 @@ from apps.common.roles import Role, require_role
 from apps.maintenance.intervals import get_rules
 from apps.maintenance.selectors import find_kitchen_profile
 from apps.maintenance.tailoring.serializers import (
-    KitchenAnswersSerializer,
+    KitchenAnswersInputSerializer,
     KitchenProfileSerializer,
     MaintenanceRuleSerializer,
     RuleInputSerializer,
@@ -31,13 +31,13 @@ class KitchenProfileView(APIView):
 
     @extend_schema(
         operation_id="save_kitchen_profile",
-        request=KitchenAnswersSerializer,
+        request=KitchenAnswersInputSerializer,
         responses=KitchenProfileSerializer,
     )
     def put(self, request: Request, location_id: UUID) -> Response:
-        answers = parse_body(request, KitchenAnswersSerializer)
+        body = parse_body(request, KitchenAnswersInputSerializer)
         profile = save_kitchen_profile(
-            user=get_user(request), location_id=location_id, **answers
+            user=get_user(request), location_id=location_id, **body
         )
         return Response(KitchenProfileSerializer({"answers": profile}).data)
 
