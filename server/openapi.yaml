@@ -6703,6 +6703,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        expectedVendorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The job's `vendorId` that the author saw. A mismatch is a 409.
     MessagePage:
       type: object
       properties:
@@ -7613,6 +7618,10 @@ components:
         approvedOn:
           type: string
           format: date
+        pendingCardLast4:
+          type: string
+          nullable: true
+          description: Set while a card payment's outcome is unknown.
       required:
       - amount
       - approvedOn
@@ -7624,6 +7633,7 @@ components:
       - jobNumber
       - jobUpdatedAt
       - locationName
+      - pendingCardLast4
       - timezone
       - title
       - vendorName
@@ -8721,6 +8731,8 @@ components:
       - notification_created
       - unread_changed
       - maintenance_changed
+      - names_changed
+      - account_changed
       - pong
     Spending:
       type: object

@@ -13,6 +13,7 @@ from apps.accounts.services.passwords import require_current_password
 from apps.common.access import Ownership
 from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
+from apps.jobs.renames import propagate_user_rename
 from apps.jobs.services.requests import cancel_job
 from apps.maintenance.plans.services import stop_plans
 from apps.maintenance.tailoring.drafts import delete_drafts
@@ -28,6 +29,7 @@ def delete_account(*, user: User, password: str) -> None:
     lock_own_team(user=user)
     deactivate_user(user=user)
     erase_user(user=user)
+    propagate_user_rename(user)
     user.inbox_entries.all().delete()
     user.muted_topics.all().delete()
     if user.organisation and not get_team_members(member=user).exists():

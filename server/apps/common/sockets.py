@@ -1,7 +1,7 @@
 """Publishes to open WebSockets after commit. A failure never fails the write."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
@@ -28,6 +28,8 @@ class SocketEventType(models.TextChoices):
     NOTIFICATION_CREATED = "notification_created"
     UNREAD_CHANGED = "unread_changed"
     MAINTENANCE_CHANGED = "maintenance_changed"
+    NAMES_CHANGED = "names_changed"
+    ACCOUNT_CHANGED = "account_changed"
     PONG = "pong"
 
 
@@ -74,6 +76,13 @@ def publish_record_event(ownership: Ownership, event: SocketEvent) -> None:
 def close_signed_out_sockets(*, user_id: UUID) -> None:
     """After commit, close each socket of `user_id` whose Session no longer exists."""
     _send_after_commit([(get_user_group(user_id), {"type": "check_session"})])
+
+
+def publish_account_change(*, user_ids: Iterable[UUID]) -> None:
+    """After commit, regroup the sockets of `user_ids` and send `account_changed`."""
+    _send_after_commit(
+        [(get_user_group(user_id), {"type": "reload_account"}) for user_id in user_ids]
+    )
 
 
 def _send_after_commit(messages: Sequence[tuple[str, dict[str, Any]]]) -> None:

@@ -5,7 +5,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.utils import timezone
 from rest_framework_simplejwt.tokens import AccessToken
 
-from apps.accounts.models import Session
+from apps.accounts.models import Session, User
 from apps.accounts.tokens import get_session
 from apps.common.errors import UnauthenticatedError
 from apps.common.sockets import (
@@ -19,6 +19,10 @@ SUBPROTOCOL = "bearer"
 UNAUTHENTICATED_CLOSE_CODE = 4401
 
 
+def _get_groups(user: User) -> list[str]:
+    return [get_user_group(user.id), *user.access_scope.get_socket_groups()]
+
+
 class EventConsumer(AsyncWebsocketConsumer):
     """Takes the access token as its second subprotocol, which stays out of logs."""
 
@@ -30,11 +34,7 @@ class EventConsumer(AsyncWebsocketConsumer):
         self.session_id = session.id
         # Bounds a socket whose `check_session` message was lost in a Redis outage.
         self.expires_at = timezone.now() + AccessToken.lifetime
-        user = session.user
-        # The base class discards `groups` on disconnect.
-        self.groups = [get_user_group(user.id), *user.access_scope.get_socket_groups()]
-        for group in self.groups:
-            await self.channel_layer.group_add(group, self.channel_name)
+        await self._join_groups(_get_groups(session.user))
         await self.accept(SUBPROTOCOL)
         # A session that ended before `group_add` published to an empty group.
         await self.check_session({})
@@ -55,6 +55,25 @@ class EventConsumer(AsyncWebsocketConsumer):
         sessions = Session.objects.filter(id=self.session_id)
         if not await database_sync_to_async(sessions.exists)():
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
+
+    async def reload_account(self, message: dict[str, Any]) -> None:
+        """Join the groups of the user's current scope, and leave all others."""
+        groups = await database_sync_to_async(self._load_groups)()
+        for group in set(self.groups) - set(groups):
+            await self.channel_layer.group_discard(group, self.channel_name)
+        await self._join_groups(groups)
+        event = SocketEvent(SocketEventType.ACCOUNT_CHANGED)
+        await self.send_event({"text": render_event(event)})
+
+    async def _join_groups(self, groups: list[str]) -> None:
+        # The base class discards `groups` on disconnect.
+        self.groups = groups
+        for group in groups:
+            await self.channel_layer.group_add(group, self.channel_name)
+
+    def _load_groups(self) -> list[str]:
+        session = Session.objects.filter(id=self.session_id).first()
+        return _get_groups(session.user) if session else []
 
     async def _find_session(self) -> Session | None:
         subprotocols = list(self.scope["subprotocols"])

@@ -148,6 +148,18 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   message_created: JOBS,
   notification_created: UNREAD,
   unread_changed: UNREAD,
+  names_changed: [
+    ...new Set([...JOBS, ...EQUIPMENT, ...LOCATIONS, ...VENDORS, ...TEAM]),
+    "/jobs/{jobId}",
+    "/jobs/{jobId}/messages",
+  ],
+  account_changed: ["/me"],
   pong: [],
-  resync: [...JOBS, ...UNREAD, "/jobs/{jobId}", "/jobs/{jobId}/messages"],
+  resync: [
+    ...JOBS,
+    ...UNREAD,
+    "/me",
+    "/jobs/{jobId}",
+    "/jobs/{jobId}/messages",
+  ],
 }

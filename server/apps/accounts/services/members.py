@@ -12,6 +12,8 @@ from apps.accounts.services.sessions import end_sessions
 from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.sockets import publish_account_change
+from apps.jobs.renames import propagate_user_rename
 from apps.mail.services import discard_emails
 
 
@@ -40,7 +42,11 @@ def lock_own_team(*, user: User) -> None:
 @transaction.atomic
 def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
     lock_caller(user=user)
-    return save_changes(user, changes)
+    old_name = user.name
+    save_changes(user, changes)
+    if user.name != old_name:
+        propagate_user_rename(user)
+    return user
 
 
 @transaction.atomic
@@ -52,6 +58,7 @@ def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
         raise InvalidFieldError("role", _("Choose requester or approver."))
     save_changes(member, {"role": role})
     require_team_manager(member=member)
+    publish_account_change(user_ids=[member.id])
     return member
 
 

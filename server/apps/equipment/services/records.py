@@ -12,7 +12,7 @@ from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.files.selectors import get_own_upload
-from apps.jobs.copied_columns import rebuild_copied_columns
+from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Equipment, Location
 
 
@@ -52,7 +52,7 @@ def update_equipment(
     save_changes(equipment, changes)
     validate_warranty_end(equipment)
     if equipment.label != old_label:
-        rebuild_copied_columns(equipment.jobs.all())
+        propagate_rename(equipment.jobs.all())
     return equipment
 
 

@@ -31,6 +31,7 @@ def get_open_visits(*, user: User, filters: FilterValues) -> QuerySet[Appointmen
         "end",
         "started_at",
         job_number=F("job__job_number"),
+        job_updated_at=F("job__updated_at"),
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),

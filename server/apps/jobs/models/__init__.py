@@ -3,6 +3,7 @@ from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.attachment import Attachment
 from apps.jobs.models.event import JobEvent
 from apps.jobs.models.job import Job, JobNumberSequence
+from apps.jobs.models.outdated_job import OutdatedJob
 from apps.jobs.models.priced_documents import Invoice, PricedDocument, Quote
 
 __all__ = [
@@ -13,6 +14,7 @@ __all__ = [
     "Job",
     "JobEvent",
     "JobNumberSequence",
+    "OutdatedJob",
     "PricedDocument",
     "Quote",
 ]

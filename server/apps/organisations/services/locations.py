@@ -8,6 +8,7 @@ from django.utils.translation import gettext as _
 from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
+from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Location
 from apps.organisations.services.organisations import (
     lock_organisation,
@@ -16,6 +17,17 @@ from apps.organisations.services.organisations import (
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
+
+# The fields that lists of jobs and visits show.
+LISTED_FIELDS = [
+    "name",
+    "street",
+    "city",
+    "postcode",
+    "timezone",
+    "phone",
+    "access_notes",
+]
 
 
 @transaction.atomic
@@ -45,6 +57,7 @@ def update_location(
     organisation = lock_organisation(
         user=user, organisation_id=location.organisation_id
     )
+    old_values = _get_listed_values(location)
     save_changes(location, _authorize_changes(user, changes))
     if not organisation.locations.filter(is_archived=False).exists():
         raise ConflictError(
@@ -52,7 +65,13 @@ def update_location(
             _("You need at least one location. Add another before archiving this one."),
         )
     update_search_text(organisation=organisation)
+    if _get_listed_values(location) != old_values:
+        propagate_rename(location.jobs.all())
     return location
+
+
+def _get_listed_values(location: Location) -> list[str]:
+    return [getattr(location, name) for name in LISTED_FIELDS]
 
 
 def _authorize_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:

@@ -8,6 +8,7 @@ from django.db import transaction
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
+from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Location, Organisation
 from apps.organisations.selectors import get_own_organisation
 
@@ -31,8 +32,11 @@ def update_organisation(*, user: "User", changes: Mapping[str, Any]) -> Organisa
     organisation = lock_organisation(
         user=user, organisation_id=get_own_organisation(user=user).id
     )
+    old_name = organisation.name
     save_changes(organisation, changes)
     update_search_text(organisation=organisation)
+    if organisation.name != old_name:
+        propagate_rename(organisation.jobs.all())
     return organisation
 
 
