@@ -6,6 +6,7 @@ paths:
   /auth/invite:
     post:
       operationId: acceptInvite
+      description: The base of a view whose POST sets a password and starts a session.
       tags:
       - auth
       requestBody:
@@ -27,9 +28,16 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
   /auth/password-reset:
     post:
       operationId: resetPassword
+      description: The base of a view whose POST sets a password and starts a session.
       tags:
       - auth
       requestBody:
@@ -160,6 +168,7 @@ paths:
   /auth/signup:
     post:
       operationId: signUp
+      description: The base of a view whose POST sets a password and starts a session.
       tags:
       - auth
       requestBody:
@@ -181,6 +190,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
   /cards:
     get:
       operationId: listCards
@@ -311,6 +326,8 @@ paths:
   /equipment:
     get:
       operationId: listEquipment
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: cursor
@@ -358,6 +375,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createEquipment
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - equipment
       requestBody:
@@ -381,6 +400,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Equipment'
+          description: ''
   /equipment/{equipmentId}:
     get:
       operationId: getEquipment
@@ -817,6 +842,7 @@ paths:
   /invites:
     get:
       operationId: listInvites
+      description: The base of a view whose POST sends an invite and returns its code.
       parameters:
       - in: query
         name: cursor
@@ -858,6 +884,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createInvite
+      description: The base of a view whose POST sends an invite and returns its code.
       tags:
       - invites
       requestBody:
@@ -881,6 +908,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SentInvite'
+          description: ''
   /invites/{inviteId}:
     delete:
       operationId: revokeInvite
@@ -907,6 +940,7 @@ paths:
   /invites/{inviteId}/resend:
     post:
       operationId: resendInvite
+      description: The base of a view whose POST sends an invite and returns its code.
       parameters:
       - in: path
         name: inviteId
@@ -931,6 +965,11 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
   /jobs:
     get:
       operationId: listJobs
@@ -1163,6 +1202,7 @@ paths:
   /jobs/{jobId}/appointments:
     post:
       operationId: proposeSlots
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1196,6 +1236,7 @@ paths:
   /jobs/{jobId}/appointments/{appointmentId}/confirmation:
     post:
       operationId: confirmSlot
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: appointmentId
@@ -1226,9 +1267,15 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
   /jobs/{jobId}/appointments/{appointmentId}/missed:
     post:
       operationId: reportMissedVisit
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: appointmentId
@@ -1267,6 +1314,7 @@ paths:
   /jobs/{jobId}/appointments/{appointmentId}/time:
     post:
       operationId: correctVisitTime
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: appointmentId
@@ -1306,6 +1354,7 @@ paths:
   /jobs/{jobId}/assignment:
     post:
       operationId: assignVendor
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1339,6 +1388,7 @@ paths:
   /jobs/{jobId}/assignment/decision:
     post:
       operationId: decideAssignment
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1374,6 +1424,7 @@ paths:
   /jobs/{jobId}/assignment/removal:
     post:
       operationId: unassignVendor
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1404,9 +1455,44 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/assignment/replacement:
+    post:
+      operationId: replaceVendor
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplacementInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/call-out:
     get:
       operationId: listCallOutOptions
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1433,6 +1519,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: sendCallOut
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1466,6 +1553,7 @@ paths:
   /jobs/{jobId}/cancellation:
     post:
       operationId: cancelJob
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1499,6 +1587,7 @@ paths:
   /jobs/{jobId}/completion/decision:
     post:
       operationId: decideCompletion
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1532,6 +1621,7 @@ paths:
   /jobs/{jobId}/completion/unrepaired:
     post:
       operationId: closeUnrepaired
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1625,6 +1715,7 @@ paths:
   /jobs/{jobId}/invoice/decision:
     post:
       operationId: decideInvoice
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1886,6 +1977,7 @@ paths:
   /jobs/{jobId}/payment/record:
     post:
       operationId: recordPayment
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1919,6 +2011,7 @@ paths:
   /jobs/{jobId}/payment/waiver:
     post:
       operationId: waivePayment
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -1985,6 +2078,7 @@ paths:
   /jobs/{jobId}/quote/decision:
     post:
       operationId: decideQuote
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2018,6 +2112,7 @@ paths:
   /jobs/{jobId}/rating:
     post:
       operationId: rateVendor
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2051,6 +2146,7 @@ paths:
   /jobs/{jobId}/reschedule:
     post:
       operationId: requestReschedule
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2084,6 +2180,7 @@ paths:
   /jobs/{jobId}/urgency:
     post:
       operationId: changeUrgency
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2117,6 +2214,7 @@ paths:
   /jobs/{jobId}/visit/finish:
     post:
       operationId: finishVisit
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2150,6 +2248,7 @@ paths:
   /jobs/{jobId}/visit/start:
     post:
       operationId: startVisit
+      description: The base of a view whose POST takes an action on a job.
       parameters:
       - in: path
         name: jobId
@@ -2174,6 +2273,11 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
   /jobs/counts:
     get:
       operationId: getJobCounts
@@ -2197,6 +2301,8 @@ paths:
   /locations:
     get:
       operationId: listLocations
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: cursor
@@ -2239,6 +2345,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createLocation
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - locations
       requestBody:
@@ -2262,6 +2370,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Location'
+          description: ''
   /locations/{locationId}:
     get:
       operationId: getLocation
@@ -2729,6 +2843,8 @@ paths:
   /me/password:
     post:
       operationId: changePassword
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - me
       requestBody:
@@ -3131,6 +3247,8 @@ paths:
   /plans:
     get:
       operationId: listPlans
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: cursor
@@ -3168,6 +3286,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createPlan
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - plans
       requestBody:
@@ -3191,6 +3311,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
   /plans/{planId}:
     get:
       operationId: getPlan
@@ -3252,6 +3378,8 @@ paths:
   /rate-cards:
     get:
       operationId: listRateCards
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: cursor
@@ -3289,6 +3417,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createRateCard
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - rate-cards
       requestBody:
@@ -3312,6 +3442,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RateCard'
+          description: ''
   /rate-cards/{rateCardId}:
     patch:
       operationId: updateRateCard
@@ -3389,6 +3525,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /rate-cards/deletion:
+    post:
+      operationId: deleteRateCards
+      description: Delete all of the rate cards, or none.
+      tags:
+      - rate-cards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RateCardIdsInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /receipts:
     get:
       operationId: listReceipts
@@ -3452,6 +3611,8 @@ paths:
   /recommendations:
     get:
       operationId: listRecommendations
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: cursor
@@ -3495,6 +3656,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createRecommendation
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - recommendations
       requestBody:
@@ -3518,6 +3681,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recommendation'
+          description: ''
   /recommendations/{recommendationId}:
     get:
       operationId: getRecommendation
@@ -3579,6 +3748,8 @@ paths:
   /recommendations/{recommendationId}/decision:
     post:
       operationId: decideRecommendation
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: path
         name: recommendationId
@@ -3612,6 +3783,8 @@ paths:
   /recommendations/{recommendationId}/review:
     post:
       operationId: reviewRecommendation
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: path
         name: recommendationId
@@ -3865,6 +4038,8 @@ paths:
   /vendors:
     get:
       operationId: listVendors
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: query
         name: active
@@ -3908,6 +4083,8 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createVendor
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - vendors
       requestBody:
@@ -3931,6 +4108,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vendor'
+          description: ''
   /vendors/{vendorId}:
     get:
       operationId: getVendor
@@ -4114,6 +4297,9 @@ components:
     AccountDeletionInputRequest:
       type: object
       properties:
+        clientId:
+          type: string
+          format: uuid
         password:
           type: string
           minLength: 1
@@ -4232,12 +4418,18 @@ components:
         reason:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - decision
     AssignmentInputRequest:
       type: object
       properties:
         vendorId:
+          type: string
+          format: uuid
+        clientId:
           type: string
           format: uuid
       required:
@@ -4327,6 +4519,9 @@ components:
             format: uuid
           maxItems: 300
           minItems: 1
+        clientId:
+          type: string
+          format: uuid
       required:
       - afterHoursRate
       - categoryIds
@@ -4339,6 +4534,9 @@ components:
       properties:
         arrivalWindow:
           $ref: '#/components/schemas/PeriodInputRequest'
+        clientId:
+          type: string
+          format: uuid
       required:
       - arrivalWindow
     CallOutOption:
@@ -4494,6 +4692,12 @@ components:
       required:
       - next
       - results
+    ClientIdInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
     CompletionDecision:
       type: string
       enum:
@@ -4507,6 +4711,9 @@ components:
         reason:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - decision
     Contact:
@@ -5249,6 +5456,9 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        clientId:
+          type: string
+          format: uuid
       required:
       - code
       - email
@@ -5268,6 +5478,9 @@ components:
           type: string
           format: uuid
           nullable: true
+        clientId:
+          type: string
+          format: uuid
       required:
       - email
       - role
@@ -5449,6 +5662,9 @@ components:
         note:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - decision
       - invoiceId
@@ -6736,6 +6952,9 @@ components:
         note:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
     MonthSpending:
       type: object
       properties:
@@ -6799,6 +7018,9 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        clientId:
+          type: string
+          format: uuid
       required:
       - categoryId
       - label
@@ -6854,6 +7076,9 @@ components:
           pattern: ^-?\d{0,5}(?:\.\d{0,5})?$
           description: A fraction, such as 0.08875. Only a coordinator may set it.
         orgId:
+          type: string
+          format: uuid
+        clientId:
           type: string
           format: uuid
       required:
@@ -6913,6 +7138,9 @@ components:
           format: date
         active:
           type: boolean
+        clientId:
+          type: string
+          format: uuid
       required:
       - categoryId
       - everyDays
@@ -6953,6 +7181,9 @@ components:
           type: string
           format: uuid
         categoryId:
+          type: string
+          format: uuid
+        clientId:
           type: string
           format: uuid
       required:
@@ -7280,6 +7511,9 @@ components:
           type: string
           minLength: 1
           maxLength: 128
+        clientId:
+          type: string
+          format: uuid
       required:
       - currentPassword
       - newPassword
@@ -7299,6 +7533,9 @@ components:
           type: string
           minLength: 1
           maxLength: 40
+        clientId:
+          type: string
+          format: uuid
       required:
       - code
       - email
@@ -7964,6 +8201,9 @@ components:
         reason:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - decision
       - quoteId
@@ -8008,6 +8248,21 @@ components:
       - id
       - tripFee
       - vendorId
+    RateCardIdsInputRequest:
+      type: object
+      properties:
+        rateCardIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - rateCardIds
     RateCardInputRequest:
       type: object
       properties:
@@ -8031,6 +8286,9 @@ components:
           type: string
           format: uuid
         categoryId:
+          type: string
+          format: uuid
+        clientId:
           type: string
           format: uuid
       required:
@@ -8086,6 +8344,9 @@ components:
         note:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - rating
     ReasonInputRequest:
@@ -8094,6 +8355,9 @@ components:
         reason:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - reason
     Receipt:
@@ -8306,11 +8570,17 @@ components:
           type: string
           format: date
           description: Required to accept a recurring recommendation.
+<<<<<<< Updated upstream
         expectedValues:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `title`, `reason`,
             `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
+=======
+        clientId:
+          type: string
+          format: uuid
+>>>>>>> Stashed changes
       required:
       - decision
     RecommendationPage:
@@ -8355,6 +8625,9 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+        clientId:
+          type: string
+          format: uuid
       required:
       - reference
     RefreshTokenInputRequest:
@@ -8416,6 +8689,21 @@ components:
       - replacementCost
       - serviceLifeYears
       - total
+    ReplacementInputRequest:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - reason
+      - vendorId
     RescheduleInputRequest:
       type: object
       properties:
@@ -8423,6 +8711,9 @@ components:
           type: string
           maxLength: 1000
         appointmentId:
+          type: string
+          format: uuid
+        clientId:
           type: string
           format: uuid
       required:
@@ -8453,11 +8744,17 @@ components:
       properties:
         decision:
           $ref: '#/components/schemas/ReviewDecision'
+<<<<<<< Updated upstream
         expectedValues:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `title`, `reason`,
             `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
+=======
+        clientId:
+          type: string
+          format: uuid
+>>>>>>> Stashed changes
       required:
       - decision
     Role:
@@ -8691,6 +8988,9 @@ components:
           $ref: '#/components/schemas/NewOrganisationInputRequest'
         location:
           $ref: '#/components/schemas/LocationDetailsInputRequest'
+        clientId:
+          type: string
+          format: uuid
       required:
       - email
       - location
@@ -8704,6 +9004,9 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PeriodInputRequest'
+        clientId:
+          type: string
+          format: uuid
       required:
       - slots
     SocketEvent:
@@ -8825,6 +9128,9 @@ components:
       properties:
         urgency:
           $ref: '#/components/schemas/Urgency'
+        clientId:
+          type: string
+          format: uuid
       required:
       - urgency
     User:
@@ -9019,6 +9325,9 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - categoryIds
       - name
@@ -9231,6 +9540,9 @@ components:
             type: string
             format: uuid
           maxItems: 3
+        clientId:
+          type: string
+          format: uuid
       required:
       - isWorkFinished
       - note
@@ -9239,6 +9551,9 @@ components:
       properties:
         workedPeriod:
           $ref: '#/components/schemas/PeriodInputRequest'
+        clientId:
+          type: string
+          format: uuid
       required:
       - workedPeriod
     VisitTotals:
@@ -9261,6 +9576,9 @@ components:
           type: string
           minLength: 1
           maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
       required:
       - note
     WaterHardness:

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next"
-import { useDecideAssignment } from "services/api/jobActions"
-import type { MutationDisplayOptions } from "services/api/useApiMutation"
+import {
+  type JobActionOptions,
+  useDecideAssignment,
+} from "services/api/jobActions"
 import { requestPushPermission } from "services/realtime/push"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 
-type Options = MutationDisplayOptions & { onAccepted?: () => void }
+type Options = JobActionOptions & { onAccepted?: () => void }
 
 type Acceptance = {
   acceptJob: () => void

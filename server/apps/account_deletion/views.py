@@ -1,7 +1,9 @@
+from contextlib import suppress
 from http import HTTPStatus
 
+from django.db import transaction
 from drf_spectacular.utils import extend_schema
-from rest_framework import serializers
+from rest_framework.exceptions import APIException
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -9,11 +11,18 @@ from rest_framework.views import APIView
 from apps.account_deletion.services import delete_account
 from apps.accounts.rate_limits import PASSWORD_CHECK_BY_USER
 from apps.accounts.serializers.credentials import PasswordInputField
+from apps.common.errors import ApiError, UnauthenticatedError
+from apps.common.idempotency import (
+    ClientIdInputSerializer,
+    is_completed,
+    mark_completed,
+    parse_client_id,
+)
 from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body
 
 
-class AccountDeletionInputSerializer(serializers.Serializer):
+class AccountDeletionInputSerializer(ClientIdInputSerializer):
     password = PasswordInputField()
 
 
@@ -27,5 +36,18 @@ class AccountDeletionView(APIView):
         user = get_user(request)
         body = parse_body(request, AccountDeletionInputSerializer)
         consume_rate_limit(PASSWORD_CHECK_BY_USER, key=str(user.id))
-        delete_account(user=user, **body)
+        client_id = body.pop("client_id", None)
+        with transaction.atomic():
+            delete_account(user=user, **body)
+            if client_id:
+                mark_completed(f"{request.path} {client_id}")
         return Response(status=HTTPStatus.NO_CONTENT)
+
+    def handle_exception(self, exc: Exception) -> Response:
+        """Accept a repeated request, whose session ended with the first."""
+        if isinstance(exc, UnauthenticatedError):
+            with suppress(APIException, ApiError):
+                client_id = parse_client_id(self.request)
+                if client_id and is_completed(f"{self.request.path} {client_id}"):
+                    return Response(status=HTTPStatus.NO_CONTENT)
+        return super().handle_exception(exc)

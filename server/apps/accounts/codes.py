@@ -12,6 +12,16 @@ def generate_code() -> str:
     return "-".join(get_random_string(GROUP_LENGTH, CODE_ALPHABET) for _ in range(2))
 
 
+def derive_code(seed: str) -> str:
+    """Return the code for `seed`, which is unpredictable without the secret key."""
+    number = int(salted_hmac("derived_code", seed, algorithm="sha256").hexdigest(), 16)
+    characters = ""
+    for _ in range(2 * GROUP_LENGTH):
+        number, index = divmod(number, len(CODE_ALPHABET))
+        characters += CODE_ALPHABET[index]
+    return f"{characters[:GROUP_LENGTH]}-{characters[GROUP_LENGTH:]}"
+
+
 def hash_code(code: str) -> str:
     """Return the stored form of `code`, ignoring case, spaces and dashes."""
     compact_code = "".join(filter(str.isalnum, code)).upper()

@@ -1,5 +1,6 @@
 """Additions to the OpenAPI file that drf-spectacular generates."""
 
+from copy import deepcopy
 from typing import Any
 
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
@@ -7,6 +8,8 @@ from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.plumbing import ResolvedComponent
 from drf_spectacular.utils import Direction
 from rest_framework import serializers
+
+from apps.common.idempotency import ClientIdInputSerializer, IdempotentView
 
 
 class ErrorSerializer(serializers.Serializer):
@@ -21,7 +24,7 @@ class ErrorSerializer(serializers.Serializer):
 
 
 class ApiSchema(AutoSchema):
-    """Documents the error body as the default response of every operation."""
+    """Documents the error body of every operation, and `clientId` where it applies."""
 
     def get_operation(self, *args: Any, **kwargs: Any) -> dict[str, Any] | None:
         operation = super().get_operation(*args, **kwargs)
@@ -31,7 +34,20 @@ class ApiSchema(AutoSchema):
                 "description": "Error",
                 "content": {"application/json": {"schema": error.ref}},
             }
+            if self.method == "POST" and isinstance(self.view, IdempotentView):
+                self._add_client_id(operation)
         return operation
+
+    def _add_client_id(self, operation: dict[str, Any]) -> None:
+        client_id_body = self.resolve_serializer(ClientIdInputSerializer, "request")
+        if serializer := self.get_request_serializer():
+            body = self.resolve_serializer(serializer, "request")
+            body.schema["properties"] |= client_id_body.schema["properties"]
+        else:
+            content = {"application/json": {"schema": client_id_body.ref}}
+            operation["requestBody"] = {"content": content}
+        if created_response := operation["responses"].get("201"):
+            operation["responses"]["200"] = deepcopy(created_response)
 
 
 class EnumFieldExtension(OpenApiSerializerFieldExtension):

@@ -80,3 +80,9 @@ class RateCardSerializer(RatesSerializer):
     id = serializers.UUIDField()
     vendor_id = serializers.UUIDField()
     category_id = serializers.UUIDField()
+
+
+class RateCardIdsInputSerializer(serializers.Serializer):
+    rate_card_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=1000
+    )

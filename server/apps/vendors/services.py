@@ -3,11 +3,11 @@ from decimal import Decimal
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import connection, transaction
 from django.utils.translation import gettext as _
 
 from apps.catalog.models import ServiceCategory
-from apps.common.errors import ConflictError, NotFoundError
+from apps.common.errors import ConflictError, InvalidFieldError, NotFoundError
 from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
@@ -35,6 +35,8 @@ def create_vendor(
 ) -> Vendor:
     require_role(user, Role.COORDINATOR)
     _require_categories(category_ids)
+    lock_vendor_names()
+    _require_unused_name(name)
     vendor = Vendor.objects.create(
         name=name,
         normalized_name=normalize_text(name),
@@ -53,12 +55,16 @@ def update_vendor(
     *, user: "User", vendor_id: UUID, changes: Mapping[str, Any]
 ) -> Vendor:
     """Apply `changes`. Removing a category deletes its rate cards, not jobs' copies."""
+    if "name" in changes:
+        lock_vendor_names()
     vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     vendor = get_by_id(vendors, vendor_id)
     require_role(user, Role.COORDINATOR)
     columns = dict(changes)
     if "name" in columns:
         columns["normalized_name"] = normalize_text(columns["name"])
+        if columns["normalized_name"] != vendor.normalized_name:
+            _require_unused_name(columns["name"])
     if "service_area_postcodes" in columns:
         columns["service_area_postcodes"] = build_service_area(
             columns["service_area_postcodes"]
@@ -73,6 +79,12 @@ def update_vendor(
     if vendor.name != old_name:
         rebuild_copied_columns(vendor.jobs.all())
     return vendor
+
+
+def lock_vendor_names() -> None:
+    """Serialize name checks. Stored duplicates prevent a unique constraint."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtext('vendor_import'))")
 
 
 def build_service_area(postcodes: Iterable[str]) -> list[str]:
@@ -119,6 +131,17 @@ def update_rate_card(
 @transaction.atomic
 def delete_rate_card(*, user: "User", rate_card_id: UUID) -> None:
     _lock_rate_card(user, rate_card_id).delete()
+
+
+@transaction.atomic
+def delete_rate_cards(*, user: "User", rate_card_ids: Collection[UUID]) -> None:
+    require_role(user, Role.COORDINATOR)
+    rate_cards = RateCard.objects.restrict(user).filter(pk__in=rate_card_ids)
+    for vendor_id in sorted(set(rate_cards.values_list("vendor_id", flat=True))):
+        _lock_vendor(user, vendor_id)
+    if rate_cards.count() < len(set(rate_card_ids)):
+        raise NotFoundError
+    rate_cards.delete()
 
 
 @transaction.atomic
@@ -185,6 +208,12 @@ def _lock_rate_card(user: "User", rate_card_id: UUID) -> RateCard:
     rate_cards = RateCard.objects.restrict(user)
     _lock_vendor(user, get_by_id(rate_cards, rate_card_id).vendor_id)
     return get_by_id(rate_cards, rate_card_id)
+
+
+def _require_unused_name(name: str) -> None:
+    if Vendor.objects.filter(normalized_name=normalize_text(name)).exists():
+        message = _("A vendor already has that name. Edit or restore it instead.")
+        raise InvalidFieldError("name", message, code="vendor_name_taken")
 
 
 def _require_categories(category_ids: Collection[UUID]) -> None:

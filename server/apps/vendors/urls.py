@@ -7,5 +7,6 @@ urlpatterns = [
     path("vendors/<uuid:vendor_id>", views.VendorView.as_view()),
     path("rate-cards", views.RateCardListView.as_view()),
     path("rate-cards/bulk", views.BulkRatesView.as_view()),
+    path("rate-cards/deletion", views.RateCardDeletionView.as_view()),
     path("rate-cards/<uuid:rate_card_id>", views.RateCardView.as_view()),
 ]

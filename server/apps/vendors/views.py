@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
@@ -16,8 +17,10 @@ from apps.common.queries import get_by_id
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.vendors import selectors, services
 from apps.vendors.filters import RateCardFilterSet, VendorFilterSet
+from apps.vendors.models import RateCard
 from apps.vendors.serializers import (
     BulkRatesInputSerializer,
+    RateCardIdsInputSerializer,
     RateCardInputSerializer,
     RateCardSerializer,
     VendorInputSerializer,
@@ -25,7 +28,7 @@ from apps.vendors.serializers import (
 )
 
 
-class VendorListView(APIView):
+class VendorListView(IdempotentView):
     class Pagination(KeysetPagination):
         ordering = ("normalized_name", "id")
 
@@ -54,6 +57,9 @@ class VendorListView(APIView):
         vendor = services.create_vendor(user=get_user(request), **body)
         return Response(_serialize_vendor(request, vendor.id), HTTPStatus.CREATED)
 
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return Response(_serialize_vendor(request, result["id"]))
+
 
 class VendorView(APIView):
     @extend_schema(operation_id="get_vendor", responses=VendorSerializer)
@@ -74,7 +80,7 @@ class VendorView(APIView):
         return Response(_serialize_vendor(request, vendor_id))
 
 
-class RateCardListView(APIView):
+class RateCardListView(IdempotentView):
     class Pagination(KeysetPagination):
         ordering = ("id",)
 
@@ -105,6 +111,10 @@ class RateCardListView(APIView):
         rate_card = services.create_rate_card(user=get_user(request), **body)
         return Response(RateCardSerializer(rate_card).data, HTTPStatus.CREATED)
 
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        rate_cards = RateCard.objects.restrict(get_user(request))
+        return Response(RateCardSerializer(get_by_id(rate_cards, result["id"])).data)
+
 
 class RateCardView(APIView):
     @extend_schema(
@@ -121,12 +131,13 @@ class RateCardView(APIView):
         return Response(RateCardSerializer(rate_card).data)
 
     @extend_schema(operation_id="delete_rate_card", responses={204: None})
+    @idempotent_deletion
     def delete(self, request: Request, rate_card_id: UUID) -> Response:
         services.delete_rate_card(user=get_user(request), rate_card_id=rate_card_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class BulkRatesView(APIView):
+class BulkRatesView(IdempotentView):
     @extend_schema(
         operation_id="set_rates",
         description="Give one vendor the same rates for many categories.",
@@ -136,6 +147,19 @@ class BulkRatesView(APIView):
     def post(self, request: Request) -> Response:
         body = parse_body(request, BulkRatesInputSerializer)
         services.set_rates(user=get_user(request), **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class RateCardDeletionView(IdempotentView):
+    @extend_schema(
+        operation_id="delete_rate_cards",
+        description="Delete all of the rate cards, or none.",
+        request=RateCardIdsInputSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        body = parse_body(request, RateCardIdsInputSerializer)
+        services.delete_rate_cards(user=get_user(request), **body)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

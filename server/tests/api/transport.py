@@ -35,6 +35,10 @@ def read_content(response):
 @roll_back_changes()
 def send_call(client, call):
     """Send a call whose placeholders are filled."""
+    return send_without_rollback(client, call)
+
+
+def send_without_rollback(client, call):
     if call.file:
         file = SimpleUploadedFile("upload", call.file)
         response = client.post(call.url, call.body | {"file": file}, format="multipart")

@@ -1,6 +1,7 @@
 """A job's happy path, over HTTP."""
 
 from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 from apps.accounts.tests.calls import LOCATION
 from tests.stack.clients import Client, read_json
@@ -34,7 +35,7 @@ def send_invite(sender, **fields):
 
 def create_vendor_user(coordinator, category_id):
     body = {
-        "name": f"Northline {len(list_ids(coordinator, '/vendors'))}",
+        "name": f"Northline {uuid4().hex[:8]}",
         "categoryIds": [category_id],
         "serviceAreaPostcodes": [LOCATION["postcode"]],
     }

@@ -6,6 +6,7 @@ import type { Schemas, WriteRoute } from "./types"
 import type { MutationDisplayOptions } from "./useApiMutation"
 import {
   type ApiWrite,
+  type RetryOptions,
   useApiWrite,
   useCustomWrite,
   type WriteOptions,
@@ -23,6 +24,8 @@ type JobActionRoute = Exclude<
   `${string}/{appointmentId}/${string}` | `${string}/messages${string}`
 >
 
+export type JobActionOptions = MutationDisplayOptions & RetryOptions
+
 type AppointmentReference = {
   appointmentId: string
 }
@@ -30,7 +33,7 @@ type AppointmentReference = {
 /** The options of a write that returns the job, or undefined if access to it ends. */
 export function useJobWriteOptions(
   jobId: string,
-  options?: MutationDisplayOptions
+  options?: JobActionOptions
 ): WriteOptions<JobDetail | undefined> {
   const runtime = useRuntime()
 
@@ -50,7 +53,7 @@ export function useJobWriteOptions(
 /** Creates the hook of one action, whose variables are the body of `route`. */
 export function createJobActionHook<Route extends JobActionRoute>(
   route: Route
-): (jobId: string, options?: MutationDisplayOptions) => ApiWrite<Route> {
+): (jobId: string, options?: JobActionOptions) => ApiWrite<Route> {
   return function useJobAction(jobId, options) {
     return useApiWrite<JobActionRoute>(route, {
       ...useJobWriteOptions(jobId, options),
@@ -81,6 +84,10 @@ export const useUnassignVendor = createJobActionHook(
   "POST /jobs/{jobId}/assignment/removal"
 )
 
+export const useReplaceVendor = createJobActionHook(
+  "POST /jobs/{jobId}/assignment/replacement"
+)
+
 export const useSendCallOut = createJobActionHook("POST /jobs/{jobId}/call-out")
 
 export const useSubmitQuote = createJobActionHook("POST /jobs/{jobId}/quote")
@@ -99,7 +106,7 @@ export const useRequestReschedule = createJobActionHook(
 
 export function useConfirmSlot(
   jobId: string,
-  options?: MutationDisplayOptions
+  options?: JobActionOptions
 ): JobMutation<AppointmentReference> {
   return useCustomWrite(
     "POST /jobs/{jobId}/appointments/{appointmentId}/confirmation",
@@ -113,7 +120,7 @@ export function useConfirmSlot(
 
 export function useReportMissedVisit(
   jobId: string,
-  options?: MutationDisplayOptions
+  options?: JobActionOptions
 ): JobMutation<AppointmentReference & Schemas["MissedVisitInputRequest"]> {
   return useCustomWrite(
     "POST /jobs/{jobId}/appointments/{appointmentId}/missed",
@@ -127,7 +134,7 @@ export function useReportMissedVisit(
 
 export function useCorrectVisitTime(
   jobId: string,
-  options?: MutationDisplayOptions
+  options?: JobActionOptions
 ): JobMutation<AppointmentReference & Schemas["VisitTimeInputRequest"]> {
   return useCustomWrite(
     "POST /jobs/{jobId}/appointments/{appointmentId}/time",

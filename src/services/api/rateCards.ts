@@ -13,13 +13,8 @@ export function useRateCards(vendorId?: string): UseQueryResult<RateCard[]> {
 export function useDeleteRateCards(
   rateCardIds: string[]
 ): UseMutationResult<unknown, Error, void> {
-  return useCustomWrite("DELETE /rate-cards/{rateCardId}", {
+  return useCustomWrite("POST /rate-cards/deletion", {
     showsErrorInline: true,
-    write: (send) =>
-      Promise.all(
-        rateCardIds.map((rateCardId) =>
-          send({ params: { path: { rateCardId } } })
-        )
-      ),
+    write: (send) => send({ body: { rateCardIds } }),
   })
 }

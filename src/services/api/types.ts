@@ -51,10 +51,13 @@ export type WriteParams<Route extends WriteRoute> = ParamsOption<
 export type WriteRequest<Route extends WriteRoute> = WriteParams<Route> &
   RequestBodyOption<WriteOperations[Route]>
 
+/** The body that a screen passes. The write hooks add its `clientId`. */
 export type WriteBody<Route extends WriteRoute> =
   WriteRequest<Route>["body"] extends undefined
     ? void
-    : NonNullable<WriteRequest<Route>["body"]>
+    : keyof NonNullable<WriteRequest<Route>["body"]> extends "clientId"
+      ? void
+      : NonNullable<WriteRequest<Route>["body"]>
 
 export type WriteResponse<Route extends WriteRoute> = ResponseBody<
   WriteOperations[Route]

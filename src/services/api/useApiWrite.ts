@@ -9,6 +9,7 @@ import type {
   WriteRoute,
 } from "./types"
 import { type ApiMutationOptions, useApiMutation } from "./useApiMutation"
+import { useClientId } from "./useClientId"
 import { type InvalidationOptions, runWrite, type SendWrite } from "./writes"
 
 export type ApiWrite<Route extends WriteRoute> = UseMutationResult<
@@ -17,7 +18,13 @@ export type ApiWrite<Route extends WriteRoute> = UseMutationResult<
   WriteBody<Route>
 >
 
+export type RetryOptions = {
+  /** After this value changes, a request is a new write and not a retry. */
+  retryScope?: string
+}
+
 export type WriteOptions<Data, Variables = unknown> = InvalidationOptions &
+  RetryOptions &
   Omit<ApiMutationOptions<Data, Variables>, "mutationFn">
 
 type CustomWriteOptions<
@@ -56,9 +63,18 @@ export function useCustomWrite<
   { write, ...options }: CustomWriteOptions<Route, Data, Variables>
 ): UseMutationResult<Data, Error, Variables> {
   const runtime = useRuntime()
+  const addClientId = useClientId(options.retryScope)
+  // The other methods, and dry runs, are idempotent without one.
+  const needsClientId =
+    route.startsWith("POST ") && options.invalidatesOn !== "never"
   return useApiMutation({
     ...options,
     mutationFn: (variables: Variables) =>
-      runWrite(runtime, route, (send) => write(send, variables), options),
+      runWrite(
+        runtime,
+        route,
+        (send) => write(needsClientId ? addClientId(send) : send, variables),
+        options
+      ),
   })
 }

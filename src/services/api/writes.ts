@@ -1,5 +1,6 @@
 import type { CacheRuntime, Runtime } from "services/runtime/runtime"
 import { readData } from "./client"
+import { ApiError, NetworkError } from "./errors"
 import { invalidateAfter } from "./invalidation"
 import { getQueryKey } from "./queryKeys"
 import type {
@@ -42,6 +43,11 @@ const RESPONSE_PATH_BY_WRITE: {
   "PATCH /vendors/{vendorId}": "/vendors/{vendorId}",
 }
 
+/** Whether an earlier request with the same `clientId` and other content succeeded. */
+export function isClientIdConflict(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "client_id_conflict"
+}
+
 /** Sends `request` to `route`, and caches a response that a query also returns. */
 async function sendWrite<Route extends WriteRoute>(
   { api, publicApi, queryClient }: WriteRuntime,
@@ -80,7 +86,13 @@ export async function runWrite<Route extends WriteRoute, Result>(
     if (invalidatesOn !== "never") invalidateAfter(runtime, route)
     return result
   } catch (error) {
-    if (invalidatesOn === "settled") invalidateAfter(runtime, route)
+    const mayHaveWritten =
+      error instanceof NetworkError || isClientIdConflict(error)
+    if (
+      mayHaveWritten ? invalidatesOn !== "never" : invalidatesOn === "settled"
+    ) {
+      invalidateAfter(runtime, route)
+    }
     throw error
   }
 }

@@ -7,7 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
-from apps.accounts.codes import generate_code, hash_code
+from apps.accounts.codes import derive_code, hash_code
 from apps.accounts.models import Invite, User
 from apps.accounts.selectors import get_managed_invites
 from apps.accounts.services.members import lock_own_team
@@ -91,6 +91,11 @@ def revoke_invite(*, user: User, invite_id: UUID) -> None:
     get_by_id(get_managed_invites(user=user).select_for_update(), invite_id).delete()
 
 
+def derive_invite_code(invite: Invite) -> str:
+    """Derive the code, so that a repeated request can return it without storing it."""
+    return derive_code(f"{invite.id} {invite.expires_at.timestamp()}")
+
+
 def _send_new_invite(invite: Invite) -> tuple[Invite, str]:
     """Send the unsaved `invite`, replacing its team's earlier one to that address."""
     Invite.objects.filter(
@@ -113,9 +118,9 @@ def _send_invite(invite: Invite) -> tuple[Invite, str]:
 
 
 def _assign_code(invite: Invite) -> str:
-    code = generate_code()
-    invite.code_hash = hash_code(code)
     invite.expires_at = timezone.now() + INVITE_LIFETIME
+    code = derive_invite_code(invite)
+    invite.code_hash = hash_code(code)
     return code
 
 

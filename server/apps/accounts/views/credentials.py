@@ -3,7 +3,6 @@ from http import HTTPStatus
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from apps.accounts import rate_limits
@@ -26,16 +25,34 @@ from apps.accounts.services.passwords import (
 from apps.accounts.services.registration import accept_invite, sign_up
 from apps.accounts.services.sessions import sign_in, sign_out
 from apps.accounts.tokens import get_session
+from apps.common.errors import ClientIdConflictError
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.rate_limits import (
     consume_rate_limit,
     get_client_address,
     reset_rate_limit,
 )
-from apps.common.requests import get_current_session, parse_body
+from apps.common.requests import get_current_session, get_user, parse_body
 from apps.common.views import PublicView
 
 
-class SignUpView(PublicView):
+class NewPasswordView(PublicView, IdempotentView):
+    """The base of a view whose POST sets a password and starts a session."""
+
+    def get_client_id_owner(self, request: Request) -> str:
+        return str(parse_body(request, SignInInputSerializer)["email"])
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        session = sign_in(**parse_body(request, SignInInputSerializer))
+        return Response(SessionSerializer(session).data)
+
+
+class SignUpView(NewPasswordView):
+    def consume_rate_limits(self, request: Request) -> None:
+        # An invalid form is not counted.
+        parse_body(request, SignUpInputSerializer)
+        consume_rate_limit(rate_limits.SIGN_UP_BY_IP, key=get_client_address(request))
+
     @extend_schema(
         operation_id="sign_up",
         request=SignUpInputSerializer,
@@ -43,7 +60,6 @@ class SignUpView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, SignUpInputSerializer)
-        consume_rate_limit(rate_limits.SIGN_UP_BY_IP, key=get_client_address(request))
         return Response(SessionSerializer(sign_up(**body)).data, HTTPStatus.CREATED)
 
 
@@ -65,7 +81,11 @@ class SignInView(PublicView):
         return Response(SessionSerializer(session).data)
 
 
-class InviteAcceptanceView(PublicView):
+class InviteAcceptanceView(NewPasswordView):
+    def consume_rate_limits(self, request: Request) -> None:
+        body = parse_body(request, InviteAcceptanceInputSerializer)
+        _limit_code_entry(request, body["email"])
+
     @extend_schema(
         operation_id="accept_invite",
         request=InviteAcceptanceInputSerializer,
@@ -73,7 +93,6 @@ class InviteAcceptanceView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, InviteAcceptanceInputSerializer)
-        _limit_code_entry(request, body["email"])
         session = accept_invite(**body)
         return Response(SessionSerializer(session).data, HTTPStatus.CREATED)
 
@@ -116,7 +135,11 @@ class ResetCodeView(PublicView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class PasswordResetView(PublicView):
+class PasswordResetView(NewPasswordView):
+    def consume_rate_limits(self, request: Request) -> None:
+        body = parse_body(request, PasswordResetInputSerializer)
+        _limit_code_entry(request, body["email"])
+
     @extend_schema(
         operation_id="reset_password",
         request=PasswordResetInputSerializer,
@@ -124,11 +147,14 @@ class PasswordResetView(PublicView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, PasswordResetInputSerializer)
-        _limit_code_entry(request, body["email"])
         return Response(SessionSerializer(reset_password(**body)).data)
 
 
-class PasswordChangeView(APIView):
+class PasswordChangeView(IdempotentView):
+    def consume_rate_limits(self, request: Request) -> None:
+        user = get_user(request)
+        consume_rate_limit(rate_limits.PASSWORD_CHECK_BY_USER, key=str(user.id))
+
     @extend_schema(
         operation_id="change_password",
         request=PasswordChangeInputSerializer,
@@ -136,9 +162,14 @@ class PasswordChangeView(APIView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, PasswordChangeInputSerializer)
-        session = get_current_session(request)
-        consume_rate_limit(rate_limits.PASSWORD_CHECK_BY_USER, key=str(session.user_id))
-        change_password(session=session, **body)
+        change_password(session=get_current_session(request), **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        body = parse_body(request, PasswordChangeInputSerializer)
+        user = get_user(request)
+        if not user.check_password(body["new_password"]):
+            raise ClientIdConflictError(user.id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

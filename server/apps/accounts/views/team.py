@@ -19,13 +19,20 @@ from apps.accounts.serializers.users import (
     MemberInputSerializer,
     MemberSerializer,
 )
-from apps.accounts.services.invites import create_invite, resend_invite, revoke_invite
+from apps.accounts.services.invites import (
+    create_invite,
+    derive_invite_code,
+    resend_invite,
+    revoke_invite,
+)
 from apps.accounts.services.members import change_member_role, remove_member
+from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
     get_paginated_response,
 )
+from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
 
@@ -63,12 +70,27 @@ class MemberView(APIView):
         return Response(MemberSerializer(member).data)
 
     @extend_schema(operation_id="remove_member", responses={204: None})
+    @idempotent_deletion
     def delete(self, request: Request, member_id: UUID) -> Response:
         remove_member(user=get_user(request), member_id=member_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class InviteListView(APIView):
+class InviteSendingView(IdempotentView):
+    """The base of a view whose POST sends an invite and returns its code."""
+
+    def consume_rate_limits(self, request: Request) -> None:
+        consume_rate_limit(INVITE_BY_USER, key=str(get_user(request).id))
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        user = get_user(request)
+        own_invites = get_managed_invites(user=user).filter(sent_by=user)
+        invite = get_by_id(own_invites, result["id"])
+        context = {"code": derive_invite_code(invite)}
+        return Response(SentInviteSerializer(invite, context=context).data)
+
+
+class InviteListView(InviteSendingView):
     class Pagination(KeysetPagination):
         ordering = ("email", "id")
 
@@ -94,7 +116,6 @@ class InviteListView(APIView):
     def post(self, request: Request) -> Response:
         user = get_user(request)
         body = parse_body(request, InviteInputSerializer)
-        consume_rate_limit(INVITE_BY_USER, key=str(user.id))
         invite, code = create_invite(user=user, **body)
         serializer = SentInviteSerializer(invite, context={"code": code})
         return Response(serializer.data, HTTPStatus.CREATED)
@@ -102,18 +123,18 @@ class InviteListView(APIView):
 
 class InviteView(APIView):
     @extend_schema(operation_id="revoke_invite", responses={204: None})
+    @idempotent_deletion
     def delete(self, request: Request, invite_id: UUID) -> Response:
         revoke_invite(user=get_user(request), invite_id=invite_id)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class InviteResendView(APIView):
+class InviteResendView(InviteSendingView):
     @extend_schema(
         operation_id="resend_invite", request=None, responses=SentInviteSerializer
     )
     def post(self, request: Request, invite_id: UUID) -> Response:
         user = get_user(request)
-        consume_rate_limit(INVITE_BY_USER, key=str(user.id))
         invite, code = resend_invite(user=user, invite_id=invite_id)
         return Response(SentInviteSerializer(invite, context={"code": code}).data)
 

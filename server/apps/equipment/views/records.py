@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
@@ -28,7 +29,7 @@ from apps.equipment.services.records import (
 from apps.organisations.models import Equipment
 
 
-class EquipmentListView(APIView):
+class EquipmentListView(IdempotentView):
     class Pagination(KeysetPagination):
         ordering = ("label", "id")
 
@@ -58,6 +59,9 @@ class EquipmentListView(APIView):
         serializer = EquipmentSerializer(equipment, context={"request": request})
         return Response(serializer.data, HTTPStatus.CREATED)
 
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return EquipmentView().get(request, result["id"])
+
 
 class EquipmentView(APIView):
     @extend_schema(operation_id="get_equipment", responses=EquipmentSerializer)
@@ -81,6 +85,7 @@ class EquipmentView(APIView):
         return Response(serializer.data)
 
     @extend_schema(operation_id="remove_equipment", responses={204: None})
+    @idempotent_deletion
     def delete(self, request: Request, equipment_id: UUID) -> Response:
         remove_equipment(user=get_user(request), equipment_id=equipment_id)
         return Response(status=HTTPStatus.NO_CONTENT)

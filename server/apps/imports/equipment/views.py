@@ -4,9 +4,9 @@ from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from apps.common.downloads import FileView
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.requests import get_user, parse_body
 from apps.common.roles import Role, require_role
 from apps.imports.category_names import CategoryIndex
@@ -17,8 +17,9 @@ from apps.imports.spreadsheets.serializers import ImportReportSerializer
 from apps.imports.spreadsheets.templates import XLSX_RESPONSES, build_template_response
 
 
-class EquipmentImportView(APIView):
+class EquipmentImportView(IdempotentView):
     parser_classes = (CamelCaseMultiPartParser,)
+    stored_fields = ("created_count", "updated_count")
 
     @extend_schema(
         operation_id="import_equipment",
@@ -29,6 +30,11 @@ class EquipmentImportView(APIView):
         body = parse_body(request, EquipmentImportInputSerializer)
         report = import_equipment(user=get_user(request), **body)
         return Response(ImportReportSerializer(report).data)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        body = parse_body(request, EquipmentImportInputSerializer) | {"dry_run": True}
+        report = import_equipment(user=get_user(request), **body)
+        return Response({**ImportReportSerializer(report).data, **result})
 
 
 class EquipmentImportTemplateView(FileView):

@@ -4,9 +4,9 @@ from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from apps.common.downloads import FileView
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.requests import get_user, parse_body
 from apps.common.roles import Role, require_role
 from apps.imports.category_names import CategoryIndex
@@ -24,8 +24,9 @@ from apps.imports.vendors.services import (
 )
 
 
-class VendorImportView(APIView):
+class VendorImportView(IdempotentView):
     parser_classes = (CamelCaseMultiPartParser,)
+    stored_fields = ("created_count", "updated_count", "invitable_vendor_ids")
 
     @extend_schema(
         operation_id="import_vendors",
@@ -36,6 +37,11 @@ class VendorImportView(APIView):
         body = parse_body(request, VendorImportInputSerializer)
         report = import_vendors(user=get_user(request), **body)
         return Response(VendorImportReportSerializer(report).data)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        body = parse_body(request, VendorImportInputSerializer) | {"dry_run": True}
+        report = import_vendors(user=get_user(request), **body)
+        return Response({**VendorImportReportSerializer(report).data, **result})
 
 
 class VendorImportTemplateView(FileView):
@@ -50,7 +56,9 @@ class VendorImportTemplateView(FileView):
         )
 
 
-class VendorInvitesView(APIView):
+class VendorInvitesView(IdempotentView):
+    stored_fields = ("invited_count",)
+
     @extend_schema(
         operation_id="invite_vendors",
         request=VendorInvitesInputSerializer,
@@ -60,3 +68,6 @@ class VendorInvitesView(APIView):
         body = parse_body(request, VendorInvitesInputSerializer)
         invited_count = invite_imported_vendors(user=get_user(request), **body)
         return Response(VendorInvitesSerializer({"invited_count": invited_count}).data)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return Response(result)

@@ -120,6 +120,10 @@ class AssignmentInputSerializer(serializers.Serializer):
     vendor_id = serializers.UUIDField()
 
 
+class ReplacementInputSerializer(AssignmentInputSerializer):
+    reason = NoteField()
+
+
 class AssignmentDecisionInputSerializer(serializers.Serializer):
     decision = EnumField(AssignmentDecision)
     reason = NoteField(required=False)

@@ -57,6 +57,15 @@ def unassign_vendor(*, user: User, job_id: UUID, reason: str) -> JobState:
 
 
 @transaction.atomic
+def replace_vendor(
+    *, user: User, job_id: UUID, vendor_id: UUID, reason: str
+) -> JobState:
+    """Move `job_id` to `vendor_id`. On an error, the job keeps its current vendor."""
+    unassign_vendor(user=user, job_id=job_id, reason=reason)
+    return assign_vendor(user=user, job_id=job_id, vendor_id=vendor_id)
+
+
+@transaction.atomic
 def expire_assignment(*, job_id: UUID) -> None:
     state = lock_job(user=None, job_id=job_id)
     with apply_transition(state, JobAction.EXPIRE_ASSIGNMENT) as event:

@@ -3,10 +3,12 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from apps.accounts.tests.clients import create_client
 from apps.common.queries import save_changes
 from apps.jobs.services.expiry import expire_overdue_assignments
 from apps.jobs.tests.api_calls import call_action, get_detail
 from apps.jobs.tests.scenario import JobScenario
+from apps.vendors.tests.factories import RateCardFactory, VendorFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -141,3 +143,29 @@ def test_only_the_vendors_own_rejection_counts_against_it(
 
     scenario.vendor.refresh_from_db()
     assert scenario.vendor.unaccepted_count == unaccepted_count
+
+
+def replace_vendor(scenario, vendor):
+    return create_client(scenario.coordinator).post(
+        f"/jobs/{scenario.job.id}/assignment/replacement",
+        {"vendorId": vendor.id, "reason": "No answer"},
+    )
+
+
+def test_replacement_assigns_the_new_vendor():
+    scenario = JobScenario().assign_vendor()
+    vendor = RateCardFactory(category=scenario.job.category).vendor
+
+    job = replace_vendor(scenario, vendor).json()
+
+    assert (job["status"], job["vendorId"]) == ("assigned", str(vendor.id))
+
+
+def test_rejected_replacement_leaves_the_job_unchanged():
+    scenario = JobScenario().assign_vendor()
+    expected_detail = get_detail(scenario, scenario.coordinator)
+
+    response = replace_vendor(scenario, VendorFactory(active=False))
+
+    assert response.json()["code"] == "vendor_not_assignable"
+    assert get_detail(scenario, scenario.coordinator) == expected_detail

@@ -22,10 +22,14 @@ from apps.jobs.services.appointments import (
     report_missed_visit,
     request_reschedule,
 )
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 
 
-class SlotProposalView(APIView):
+class SlotProposalView(JobActionView):
     @describe_action("propose_slots", inputs.SlotsInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.SlotsInputSerializer)
@@ -55,7 +59,7 @@ class OverlappingVisitsView(APIView):
         )
 
 
-class SlotConfirmationView(APIView):
+class SlotConfirmationView(JobActionView):
     @describe_action("confirm_slot")
     def post(self, request: Request, job_id: UUID, appointment_id: UUID) -> Response:
         state = confirm_slot(
@@ -64,7 +68,7 @@ class SlotConfirmationView(APIView):
         return build_detail_response(request, state)
 
 
-class RescheduleView(APIView):
+class RescheduleView(JobActionView):
     @describe_action("request_reschedule", inputs.RescheduleInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.RescheduleInputSerializer)
@@ -72,7 +76,7 @@ class RescheduleView(APIView):
         return build_detail_response(request, state)
 
 
-class MissedVisitView(APIView):
+class MissedVisitView(JobActionView):
     @describe_action("report_missed_visit", inputs.MissedVisitInputSerializer)
     def post(self, request: Request, job_id: UUID, appointment_id: UUID) -> Response:
         body = parse_body(request, inputs.MissedVisitInputSerializer)

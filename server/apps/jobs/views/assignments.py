@@ -4,7 +4,6 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from apps.common.pagination import build_list_response, build_page_schema
 from apps.common.requests import get_user, parse_body
@@ -15,13 +14,18 @@ from apps.jobs.services.assignments import (
     accept_assignment,
     assign_vendor,
     reject_assignment,
+    replace_vendor,
     unassign_vendor,
 )
 from apps.jobs.services.call_outs import get_call_out_options, send_call_out
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 
 
-class AssignmentView(APIView):
+class AssignmentView(JobActionView):
     @describe_action("assign_vendor", inputs.AssignmentInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.AssignmentInputSerializer)
@@ -29,7 +33,7 @@ class AssignmentView(APIView):
         return build_detail_response(request, state)
 
 
-class AssignmentDecisionView(APIView):
+class AssignmentDecisionView(JobActionView):
     @extend_schema(
         operation_id="decide_assignment",
         request=inputs.AssignmentDecisionInputSerializer,
@@ -45,7 +49,7 @@ class AssignmentDecisionView(APIView):
         return build_detail_response(request, state)
 
 
-class AssignmentRemovalView(APIView):
+class AssignmentRemovalView(JobActionView):
     @describe_action("unassign_vendor", inputs.ReasonInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.ReasonInputSerializer)
@@ -53,7 +57,15 @@ class AssignmentRemovalView(APIView):
         return build_detail_response(request, state)
 
 
-class CallOutView(APIView):
+class AssignmentReplacementView(JobActionView):
+    @describe_action("replace_vendor", inputs.ReplacementInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.ReplacementInputSerializer)
+        state = replace_vendor(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class CallOutView(JobActionView):
     @extend_schema(
         operation_id="list_call_out_options",
         responses=build_page_schema(CallOutOptionSerializer),

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_body
 from apps.jobs.serializers import inputs
@@ -12,10 +11,14 @@ from apps.jobs.services.completion import (
     rate_vendor,
     reject_completion,
 )
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 
 
-class CompletionDecisionView(APIView):
+class CompletionDecisionView(JobActionView):
     @describe_action("decide_completion", inputs.CompletionDecisionInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.CompletionDecisionInputSerializer)
@@ -27,7 +30,7 @@ class CompletionDecisionView(APIView):
         return build_detail_response(request, state)
 
 
-class UnrepairedView(APIView):
+class UnrepairedView(JobActionView):
     @describe_action("close_unrepaired", inputs.ReasonInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.ReasonInputSerializer)
@@ -35,7 +38,7 @@ class UnrepairedView(APIView):
         return build_detail_response(request, state)
 
 
-class RatingView(APIView):
+class RatingView(JobActionView):
     @describe_action("rate_vendor", inputs.RatingInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.RatingInputSerializer)

@@ -8,7 +8,11 @@ from apps.common.requests import get_user, parse_body
 from apps.jobs.serializers import inputs
 from apps.jobs.services.invoices import approve_invoice, dispute_invoice, submit_invoice
 from apps.jobs.services.quotes import approve_quote, decline_quote, submit_quote
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 
 
 class QuoteView(APIView):
@@ -19,7 +23,7 @@ class QuoteView(APIView):
         return build_detail_response(request, state)
 
 
-class QuoteDecisionView(APIView):
+class QuoteDecisionView(JobActionView):
     @describe_action("decide_quote", inputs.QuoteDecisionInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.QuoteDecisionInputSerializer)
@@ -44,7 +48,7 @@ class InvoiceView(APIView):
         return build_detail_response(request, state)
 
 
-class InvoiceDecisionView(APIView):
+class InvoiceDecisionView(JobActionView):
     @describe_action("decide_invoice", inputs.InvoiceDecisionInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.InvoiceDecisionInputSerializer)

@@ -16,7 +16,11 @@ from apps.jobs.services.requests import (
     create_job,
     update_request,
 )
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 from apps.jobs.workflow.state import load_job
 from apps.maintenance.recommendations.decisions import create_recommended_job
 
@@ -53,7 +57,7 @@ class JobView(APIView):
         return build_detail_response(request, state)
 
 
-class UrgencyView(APIView):
+class UrgencyView(JobActionView):
     @describe_action("change_urgency", inputs.UrgencyInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.UrgencyInputSerializer)
@@ -61,7 +65,7 @@ class UrgencyView(APIView):
         return build_detail_response(request, state)
 
 
-class CancellationView(APIView):
+class CancellationView(JobActionView):
     @describe_action("cancel_job", inputs.ReasonInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.ReasonInputSerializer)

@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from http import HTTPStatus
 from typing import Any
 
 from drf_spectacular.utils import extend_schema
@@ -6,10 +7,22 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import Serializer
 
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.requests import get_user
 from apps.jobs.detail import build_job_detail
 from apps.jobs.serializers.detail import JobDetailSerializer
-from apps.jobs.workflow.state import JobState
+from apps.jobs.workflow.state import JobState, load_job
+
+
+class JobActionView(IdempotentView):
+    """The base of a view whose POST takes an action on a job."""
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        if "id" not in result:
+            # The action ended the caller's access to the job.
+            return Response(status=HTTPStatus.NO_CONTENT)
+        state = load_job(user=get_user(request), job_id=result["id"])
+        return build_detail_response(request, state)
 
 
 def build_detail_response(

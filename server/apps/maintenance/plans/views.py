@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
@@ -29,7 +30,7 @@ from apps.maintenance.plans.serializers import (
 from apps.maintenance.plans.services import create_plan, update_plan
 
 
-class PlanListView(APIView):
+class PlanListView(IdempotentView):
     class Pagination(KeysetPagination):
         ordering = PLAN_ORDER_KEY
 
@@ -57,6 +58,9 @@ class PlanListView(APIView):
         body = parse_body(request, NewPlanInputSerializer)
         plan = create_plan(user=get_user(request), **body)
         return Response(PlanSerializer(plan).data, HTTPStatus.CREATED)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return PlanView().get(request, result["id"])
 
 
 class PlanView(APIView):

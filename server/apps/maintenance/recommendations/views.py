@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
     PageQuerySerializer,
@@ -26,7 +27,12 @@ from apps.maintenance.recommendations.serializers import (
 )
 
 
-class RecommendationListView(APIView):
+class RecommendationWriteView(IdempotentView):
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return _build_response(request, result["id"])
+
+
+class RecommendationListView(RecommendationWriteView):
     class Pagination(KeysetPagination):
         ordering = selectors.RECOMMENDATION_ORDER_KEY
 
@@ -78,7 +84,7 @@ class RecommendationView(APIView):
         return _build_response(request, recommendation_id)
 
 
-class DecisionView(APIView):
+class DecisionView(RecommendationWriteView):
     @extend_schema(
         operation_id="decide_recommendation",
         request=RecommendationDecisionInputSerializer,
@@ -92,7 +98,7 @@ class DecisionView(APIView):
         return _build_response(request, recommendation_id)
 
 
-class ReviewView(APIView):
+class ReviewView(RecommendationWriteView):
     @extend_schema(
         operation_id="review_recommendation",
         request=ReviewInputSerializer,

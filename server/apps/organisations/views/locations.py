@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
@@ -24,7 +25,7 @@ from apps.organisations.serializers.locations import (
 from apps.organisations.services.locations import create_location, update_location
 
 
-class LocationListView(APIView):
+class LocationListView(IdempotentView):
     class Pagination(KeysetPagination):
         ordering = ("name", "id")
 
@@ -55,6 +56,9 @@ class LocationListView(APIView):
             user=get_user(request), organisation_id=organisation_id, details=details
         )
         return Response(LocationSerializer(location).data, HTTPStatus.CREATED)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return LocationView().get(request, result["id"])
 
 
 class LocationView(APIView):

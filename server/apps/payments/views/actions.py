@@ -5,7 +5,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_body
-from apps.jobs.views.responses import build_detail_response, describe_action
+from apps.jobs.views.responses import (
+    JobActionView,
+    build_detail_response,
+    describe_action,
+)
 from apps.payments.serializers import (
     PaymentInputSerializer,
     RecordedPaymentInputSerializer,
@@ -23,7 +27,7 @@ class PaymentView(APIView):
         return build_detail_response(request, state)
 
 
-class RecordedPaymentView(APIView):
+class RecordedPaymentView(JobActionView):
     @describe_action("record_payment", RecordedPaymentInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, RecordedPaymentInputSerializer)
@@ -31,7 +35,7 @@ class RecordedPaymentView(APIView):
         return build_detail_response(request, state)
 
 
-class WaiverView(APIView):
+class WaiverView(JobActionView):
     @describe_action("waive_payment", WaiverInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, WaiverInputSerializer)

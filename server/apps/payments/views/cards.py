@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.idempotency import delete_once
 from apps.common.pagination import build_list_response, build_page_schema
 from apps.common.requests import get_user
 from apps.payments.selectors import get_cards, get_default_card_id
@@ -35,5 +36,8 @@ class CardSetupView(APIView):
 class CardView(APIView):
     @extend_schema(operation_id="remove_card", responses={204: None})
     def delete(self, request: Request, card_id: str) -> Response:
-        remove_card(user=get_user(request), card_id=card_id)
+        # Not `idempotent_deletion`, whose transaction would wait for the gateway.
+        delete_once(
+            request, lambda: remove_card(user=get_user(request), card_id=card_id)
+        )
         return Response(status=HTTPStatus.NO_CONTENT)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from apps.accounts.tests.clients import create_client
@@ -136,3 +138,19 @@ def test_list_query_count_is_constant(client, django_assert_num_queries, card_co
 
     with django_assert_num_queries(2):
         client.get("/rate-cards")
+
+
+def test_several_rate_cards_are_deleted_together(client):
+    rate_card_ids = [RateCardFactory().id, RateCardFactory().id]
+
+    client.post("/rate-cards/deletion", {"rateCardIds": rate_card_ids})
+
+    assert list_rate_cards(client) == []
+
+
+def test_no_rate_card_is_deleted_if_one_is_missing(client):
+    rate_card_ids = [RateCardFactory().id, uuid4()]
+
+    client.post("/rate-cards/deletion", {"rateCardIds": rate_card_ids})
+
+    assert len(list_rate_cards(client)) == 1

@@ -39,6 +39,30 @@ def test_coordinator_creates_an_active_vendor_with_its_categories(client):
     assert response.json()["active"] is True
 
 
+def test_existing_name_is_rejected_in_any_spelling(client):
+    post_vendor(client, name="Frío Norte")
+
+    response = post_vendor(client, name="FRIO NORTE")
+
+    assert list(response.json()["fields"]) == ["name"]
+
+
+def test_vendor_cannot_be_renamed_to_an_existing_name(client):
+    post_vendor(client, name="Frío Norte")
+
+    response = client.patch(f"/vendors/{VendorFactory().id}", {"name": "Frío Norte"})
+
+    assert response.json()["code"] == "vendor_name_taken"
+
+
+def test_vendor_that_already_shares_its_name_can_be_saved(client):
+    vendor, _duplicate = VendorFactory.create_batch(2, name="Coldline")
+
+    response = client.patch(f"/vendors/{vendor.id}", {"name": "Coldline"})
+
+    assert response.status_code == 200
+
+
 def test_service_area_is_stored_normalized_and_without_repeats(client):
     postcodes = ["02134", "02134-1001", "sw1a1aa"]
 

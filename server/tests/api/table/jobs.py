@@ -72,6 +72,11 @@ CALLS = [
         REASON | {"decision": "reject"},
     ),
     Call("POST /jobs/{unaccepted_job}/assignment/removal", COORDINATOR, REASON),
+    Call(
+        "POST /jobs/{booked_job}/assignment/replacement",
+        COORDINATOR,
+        REASON | {"vendorId": "{vendor}"},
+    ),
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),
     # Quotes

@@ -31,4 +31,5 @@ CALLS = [
     Call("POST /rate-cards/bulk", COORDINATOR, RATES | {"categoryIds": ["{category}"]}),
     Call("PATCH /rate-cards/{rate_card}", COORDINATOR, RATES),
     Call("DELETE /rate-cards/{rate_card}", COORDINATOR),
+    Call("POST /rate-cards/deletion", COORDINATOR, {"rateCardIds": ["{rate_card}"]}),
 ]

@@ -31,7 +31,7 @@ export function useJobActions(screenState: ScreenState): JobActions {
   const { t } = useTranslation(["job", "vendor", "coordinator"])
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
-  const mutations = useDirectMutations(job.id)
+  const mutations = useDirectMutations(job)
   const { sheet, openSheet } = useActionSheet(job)
   const repeatRequest = useRepeatRequest(job)
   const planLink = usePlanLink(job)

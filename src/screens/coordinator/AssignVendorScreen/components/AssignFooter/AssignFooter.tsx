@@ -4,9 +4,9 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useAssignVendor } from "services/api/jobActions"
+import { useAssignVendor, useReplaceVendor } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
-import { useReassignVendor, type VendorMatch } from "services/api/matches"
+import type { VendorMatch } from "services/api/matches"
 import { showToast } from "services/toast/toast"
 
 const REASON_KEYS = ["noAnswer", "tooLate", "restaurantAsked"] as const
@@ -17,7 +17,7 @@ export default function AssignFooter({ job, match }: Props) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()
   const assign = useAssignVendor(job.id)
-  const reassign = useReassignVendor(job.id, { showsErrorInline: true })
+  const reassign = useReplaceVendor(job.id, { showsErrorInline: true })
   const reasonSheet = useDisclosure()
   // A snapshot, since the job and its matches change during the reassignment.
   const [change, setChange] = useState({ from: "", to: "", vendorId: "" })
@@ -43,7 +43,7 @@ export default function AssignFooter({ job, match }: Props) {
 
   function handleReassign(reason: string) {
     reassign.mutate(
-      { vendorId: change.vendorId, reason, hasVendor: job.vendor !== null },
+      { vendorId: change.vendorId, reason },
       { onSuccess: reasonSheet.close }
     )
   }
