@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useState } from "react"
+import { type ReactNode, useState } from "react"
 import type { Tokens } from "services/device/types"
 import accounts from "../accounts.json"
 import { apiUrl } from "../apiUrl"
 import { createJsonClient } from "../jsonClient"
 import type { SessionData } from "../previewTypes"
+import { usePolledList } from "./usePolledList"
 
 type AccountSwitcherProps = {
   onSwitch(session: SessionData | null): void
@@ -13,8 +14,6 @@ type Vendor = {
   id: string
   name: string
 }
-
-const VENDOR_REFRESH_INTERVAL_MS = 3_000
 
 const ROLE_DESCRIPTIONS: Record<string, string> = {
   approver: "Dana owns Ember & Rye, and approves and pays",
@@ -34,18 +33,8 @@ async function startVendorSession(vendorId: string): Promise<SessionData> {
 export default function AccountSwitcher({
   onSwitch,
 }: AccountSwitcherProps): ReactNode {
-  const [vendors, setVendors] = useState<Vendor[]>([])
+  const vendors = usePolledList<Vendor>("/dev/vendors")
   const [errorMessage, setErrorMessage] = useState("")
-
-  useEffect(() => {
-    function refreshVendors(): void {
-      // The server restarts on every edit, so a failure only skips one refresh.
-      api.get<Vendor[]>("/dev/vendors").then(setVendors, () => {})
-    }
-    refreshVendors()
-    const interval = setInterval(refreshVendors, VENDOR_REFRESH_INTERVAL_MS)
-    return () => clearInterval(interval)
-  }, [])
 
   function switchSession(pendingSession: Promise<SessionData>): void {
     setErrorMessage("")

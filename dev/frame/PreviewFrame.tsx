@@ -4,6 +4,8 @@ import type { PermissionKind } from "services/device/types"
 import type { SessionData } from "../previewTypes"
 import { isPermissionGranted, setPermission } from "../standIns/permissions"
 import AccountSwitcher from "./AccountSwitcher"
+import Mailbox from "./Mailbox"
+import TimeControls from "./TimeControls"
 
 const LARGE_PHONE = { width: 390, height: 844 }
 const SMALL_PHONE = { width: 360, height: 640 }
@@ -69,6 +71,14 @@ export default function PreviewFrame(): ReactNode {
             </li>
           </ol>
         </section>
+        <details>
+          <summary>Sent e-mails</summary>
+          <Mailbox />
+        </details>
+        <details>
+          <summary>Let time pass</summary>
+          <TimeControls />
+        </details>
         <fieldset className="inline">
           <legend>Granted permissions</legend>
           {PERMISSION_LABELS.map(([kind, label]) => (

@@ -35,7 +35,7 @@ iframe {
 }
 aside {
   display: grid;
-  gap: 24px;
+  gap: 18px;
   box-sizing: border-box;
   width: 460px;
   padding: 28px;
@@ -52,10 +52,17 @@ h1 {
   text-transform: lowercase;
 }
 h2,
-legend {
+legend,
+summary {
   margin: 0 0 10px;
   padding: 0;
   font: 15px/20px Montserrat-SemiBold;
+}
+summary {
+  cursor: pointer;
+}
+details:not([open]) summary {
+  margin: 0;
 }
 p,
 ol {
@@ -96,7 +103,7 @@ label {
 }
 button,
 select,
-input[type="url"] {
+input:not([type="checkbox"]) {
   box-sizing: border-box;
   width: 100%;
   min-height: 44px;
@@ -127,8 +134,19 @@ select:hover {
   font-size: 15px;
   text-transform: capitalize;
 }
-[role="alert"] {
+.mailbox {
+  display: grid;
+  gap: 12px;
+  max-height: 280px;
+  overflow-y: auto;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+[role="alert"],
+[role="status"] {
   grid-column: 1 / -1;
+}
+[role="alert"] {
   color: var(--accent);
 }
 

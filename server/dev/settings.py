@@ -34,7 +34,7 @@ ROOT_URLCONF = "dev.urls"
 CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-EMAIL_BACKEND = "dev.mail_backend.TextConsoleBackend"
+EMAIL_BACKEND = "dev.mail_backend.PrintingMemoryBackend"
 
 PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
 PUSH_SERVICE = "dev.push.FakePushService"

@@ -10,6 +10,7 @@ __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 urlpatterns = [
     *api_urlpatterns,
     path("dev/emails/<str:recipient>", views.EmailsView.as_view()),
+    path("dev/jobs", views.RecentJobsView.as_view()),
     path("dev/jobs/<uuid:job_id>/time-shift", TimeShiftView.as_view()),
     path("dev/scheduler", views.SchedulerView.as_view()),
     path("dev/vendors", views.RecentVendorsView.as_view()),

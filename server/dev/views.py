@@ -1,4 +1,4 @@
-"""Routes for the preview's account switcher and for the app's tests."""
+"""Routes for the preview's panel and for the app's tests."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -19,6 +19,7 @@ from apps.jobs.models import Job
 from apps.vendors.models import Vendor
 
 RECENT_VENDOR_COUNT = 20
+RECENT_JOB_COUNT = 50
 
 
 class RecentVendorsView(PublicView):
@@ -31,6 +32,13 @@ class RecentVendorsView(PublicView):
             .order_by("-last_updated_at")[:RECENT_VENDOR_COUNT]
         )
         return Response([{"id": row[0], "name": row[1]} for row in rows])
+
+
+class RecentJobsView(PublicView):
+    def get(self, request: Request) -> Response:
+        """List the jobs that changed last, the latest first."""
+        jobs = Job.objects.order_by("-updated_at")[:RECENT_JOB_COUNT]
+        return Response(list(jobs.values("id", "job_number", "description")))
 
 
 class VendorSessionView(PublicView):
@@ -65,6 +73,6 @@ class EmailsView(PublicView):
             [
                 {"subject": message.subject, "body": message.body}
                 for message in reversed(getattr(mail, "outbox", []))
-                if recipient in message.to
+                if recipient.lower() in message.to
             ]
         )
