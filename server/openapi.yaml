@@ -584,6 +584,8 @@ paths:
   /equipment/import:
     post:
       operationId: importEquipment
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - equipment
       requestBody:
@@ -4175,6 +4177,8 @@ paths:
   /vendors/import:
     post:
       operationId: importVendors
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - vendors
       requestBody:
@@ -4223,6 +4227,8 @@ paths:
   /vendors/invites:
     post:
       operationId: inviteVendors
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - vendors
       requestBody:
@@ -4920,6 +4926,9 @@ components:
         locationId:
           type: string
           format: uuid
+        clientId:
+          type: string
+          format: uuid
       required:
       - file
       - locationId
@@ -5552,6 +5561,10 @@ components:
           type: string
         approvalNote:
           type: string
+        pendingPayment:
+          allOf:
+          - $ref: '#/components/schemas/PendingPayment'
+          nullable: true
         paymentRef:
           type: string
         approvedAt:
@@ -5584,6 +5597,7 @@ components:
       - lines
       - paidAt
       - paymentRef
+      - pendingPayment
       - status
       - subtotal
       - supersededAt
@@ -6906,6 +6920,16 @@ components:
       - photoUrl
       - sentAt
       - text
+    MessageAudienceRequest:
+      type: object
+      description: The job's vendor as the author saw it. A mismatch is a 409 `vendor_changed`.
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - vendorId
     MessageInputRequest:
       type: object
       properties:
@@ -6919,11 +6943,8 @@ components:
           type: string
           format: uuid
           nullable: true
-        expectedVendorId:
-          type: string
-          format: uuid
-          nullable: true
-          description: The job's `vendorId` that the author saw. A mismatch is a 409.
+        expectedValues:
+          $ref: '#/components/schemas/MessageAudienceRequest'
     MessagePage:
       type: object
       properties:
@@ -7920,6 +7941,21 @@ components:
       enum:
       - card
       - recorded
+    PendingPayment:
+      type: object
+      description: A card payment with an unknown outcome. Its fields are empty for
+        a non-payer.
+      properties:
+        cardId:
+          type: string
+        cardBrand:
+          type: string
+        cardLast4:
+          type: string
+      required:
+      - cardBrand
+      - cardId
+      - cardLast4
     Period:
       type: object
       properties:
@@ -8570,17 +8606,14 @@ components:
           type: string
           format: date
           description: Required to accept a recurring recommendation.
-<<<<<<< Updated upstream
         expectedValues:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `title`, `reason`,
             `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
-=======
         clientId:
           type: string
           format: uuid
->>>>>>> Stashed changes
       required:
       - decision
     RecommendationPage:
@@ -8744,17 +8777,14 @@ components:
       properties:
         decision:
           $ref: '#/components/schemas/ReviewDecision'
-<<<<<<< Updated upstream
         expectedValues:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `title`, `reason`,
             `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
-=======
         clientId:
           type: string
           format: uuid
->>>>>>> Stashed changes
       required:
       - decision
     Role:
@@ -9253,6 +9283,9 @@ components:
           minLength: 1
           default: US
           description: Decides the default currency and the postcode format.
+        clientId:
+          type: string
+          format: uuid
       required:
       - file
     VendorImportReport:
@@ -9348,6 +9381,9 @@ components:
             type: string
             format: uuid
           maxItems: 10000
+        clientId:
+          type: string
+          format: uuid
       required:
       - vendorIds
     VendorMatch:
@@ -9442,6 +9478,9 @@ components:
           format: uuid
         jobNumber:
           type: integer
+        jobUpdatedAt:
+          type: string
+          format: date-time
         start:
           type: string
           format: date-time
@@ -9495,6 +9534,7 @@ components:
       - id
       - jobId
       - jobNumber
+      - jobUpdatedAt
       - locationName
       - organisationName
       - phone

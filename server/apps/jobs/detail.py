@@ -51,12 +51,20 @@ class QuoteDetail:
 
 
 @dataclass(frozen=True)
+class PendingPayment:
+    card_id: str = ""
+    card_brand: str = ""
+    card_last4: str = ""
+
+
+@dataclass(frozen=True)
 class InvoiceDetail:
     document: Invoice
     comparison: Comparison | None
     audit: InvoiceAudit
     declined_total: Decimal | None
     approval_note: str
+    pending_payment: PendingPayment | None
 
 
 @dataclass(frozen=True)
@@ -154,7 +162,17 @@ def _build_invoice_detail(
         audit=audit_invoice(invoice.lines, state.visits),
         declined_total=find_declined_total(state, invoice),
         approval_note=invoice.approval_note if is_note_visible else "",
+        pending_payment=_build_pending_payment(invoice, role),
     )
+
+
+def _build_pending_payment(invoice: Invoice, role: str) -> PendingPayment | None:
+    attempt = invoice.find_pending_attempt()
+    if attempt is None:
+        return None
+    if role != Role.APPROVER:
+        return PendingPayment()
+    return PendingPayment(attempt.card_id, attempt.card_brand, attempt.card_last4)
 
 
 def _build_appointment_detail(

@@ -8,12 +8,19 @@ from apps.files.signing import build_file_url
 from apps.messaging.models import MAX_TEXT_LENGTH
 
 
+class MessageAudienceSerializer(serializers.Serializer):
+    """The job's vendor as the author saw it. A mismatch is a 409 `vendor_changed`."""
+
+    vendor_id = serializers.UUIDField(allow_null=True)
+
+
 class MessageInputSerializer(serializers.Serializer):
     client_id = serializers.UUIDField(required=False)
     text = serializers.CharField(
         max_length=MAX_TEXT_LENGTH, allow_blank=True, required=False
     )
     photo_id = serializers.UUIDField(required=False, allow_null=True)
+    expected_values = MessageAudienceSerializer(required=False)
 
 
 class MessageReadInputSerializer(serializers.Serializer):

@@ -1,11 +1,12 @@
 import uuid
+from collections.abc import Mapping
 from uuid import UUID
 
 from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
-from apps.common.errors import ClientIdConflictError, InvalidFieldError
+from apps.common.errors import ClientIdConflictError, ConflictError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.sockets import (
     SocketEvent,
@@ -31,6 +32,7 @@ def send_message(
     text: str = "",
     photo_id: UUID | None = None,
     client_id: UUID | None = None,
+    expected_values: Mapping[str, UUID | None] | None = None,
 ) -> tuple[Message, bool]:
     """Return `(message, is_new)`. `is_new` is False for a repeated `client_id`."""
     jobs = Job.objects.restrict(user).select_for_update(no_key=True)
@@ -51,6 +53,11 @@ def send_message(
     )
     if (message.job_id, message.text, message.photo_id) != (job_id, text, photo_id):
         raise ClientIdConflictError(message.id)
+    if is_new and expected_values and expected_values["vendor_id"] != job.vendor_id:
+        raise ConflictError(
+            "vendor_changed",
+            _("The vendor changed after you wrote this. Check it before you send it."),
+        )
     if is_new:
         # Puts the job, with its new unread count, in every client's next sync.
         save_changes(job, {"updated_at": message.created_at})

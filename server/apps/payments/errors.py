@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from django.utils.translation import gettext as _
 
-from apps.common.errors import ApiError, UnavailableError
+from apps.common.errors import ApiError, ConflictError, UnavailableError
 
 
 class CardDeclinedError(ApiError):
@@ -12,6 +12,14 @@ class CardDeclinedError(ApiError):
 
     def __init__(self, reason: str) -> None:
         super().__init__("payment_declined", reason)
+
+
+class OtherCardPendingError(ConflictError):
+    """The invoice may already have been charged to the card that ends in `last4`."""
+
+    def __init__(self, last4: str) -> None:
+        message = _("A payment with the card ending %(last4)s is still pending.")
+        super().__init__("payment_pending", message % {"last4": last4})
 
 
 class GatewayTimeoutError(ApiError):

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.db.models import Count, F, QuerySet, Sum, TextField
+from django.db.models import Count, F, OuterRef, QuerySet, Subquery, Sum, TextField
 from django.db.models.expressions import Combinable
 from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Coalesce
@@ -91,6 +91,9 @@ def get_payable_totals(*, user: User) -> dict[str, Any]:
 
 
 def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
+    pending_attempts = PaymentAttempt.objects.filter(
+        invoice=OuterRef("current_invoice"), status=AttemptStatus.PENDING
+    )
     return _get_payable_jobs(user).values(
         "job_number",
         "category_id",
@@ -99,6 +102,7 @@ def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
         job_id=F("id"),
         invoice_id=F("current_invoice_id"),
         currency=F("organisation__currency"),
+        pending_card_last4=Subquery(pending_attempts.values("card_last4")),
         **_build_job_columns(prefix=""),
     )
 

@@ -56,6 +56,9 @@ class InvoiceRowSerializer(serializers.Serializer):
 
 class PayableInvoiceSerializer(InvoiceRowSerializer):
     approved_on = serializers.DateField(source="spent_on")
+    pending_card_last4 = serializers.CharField(
+        allow_null=True, help_text="Set while a card payment's outcome is unknown."
+    )
 
 
 class PayableInvoicePageSerializer(serializers.Serializer):

@@ -7,6 +7,7 @@ from apps.accounts.services.sessions import delete_expired_sessions
 from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
+from apps.jobs.renames import refresh_outdated_jobs
 from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
 from apps.mail.delivery import delete_old_bounces, deliver_queued_emails
 from apps.maintenance.plans.generation import (
@@ -28,6 +29,7 @@ MINUTELY_STEPS: Sequence[Step] = (
     expire_overdue_assignments,
     expire_past_slots,
     send_stall_reminders,
+    refresh_outdated_jobs,
     record_heartbeat,
     resolve_abandoned_attempts,
 )

@@ -20,7 +20,8 @@ SECTION_GAP = 20
 
 def render_invoice_pdf(invoice: Invoice) -> bytes:
     title = _("Invoice #%(number)s") % {"number": invoice.job.job_number}
-    status, status_color = _describe_status(invoice)
+    is_payment_pending = invoice.find_pending_attempt() is not None
+    status, status_color = _describe_status(invoice, is_payment_pending)
     issue_date = _format_local_date(invoice, invoice.created_at)
     flowables = [
         sections.build_heading(
@@ -33,7 +34,8 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
         *_build_body(invoice),
     ]
     instructions = invoice.assignment.vendor.payment_instructions
-    if instructions and invoice.status == InvoiceStatus.APPROVED:
+    is_payable = invoice.status == InvoiceStatus.APPROVED and not is_payment_pending
+    if instructions and is_payable:
         flowables.append(build_text(_("Paying by cheque or transfer"), styles.HEADING))
         flowables.append(build_text(instructions))
     return render_pdf(
@@ -87,7 +89,9 @@ def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
     )
 
 
-def _describe_status(invoice: Invoice) -> tuple[str, Color]:
+def _describe_status(invoice: Invoice, is_payment_pending: bool) -> tuple[str, Color]:
+    if is_payment_pending:
+        return _("Card payment pending"), styles.WARNING_COLOR
     if invoice.superseded_at:
         return _("Replaced by a revised invoice"), styles.SECONDARY_TEXT_COLOR
     if invoice.job.is_no_charge:

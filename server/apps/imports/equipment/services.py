@@ -17,8 +17,8 @@ from apps.imports.spreadsheets.reports import (
     collect_row_errors,
 )
 from apps.imports.spreadsheets.tables import read_table
-from apps.jobs.copied_columns import rebuild_copied_columns
 from apps.jobs.models import Job
+from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Equipment, Location
 
 BATCH_SIZE = 1000
@@ -80,4 +80,4 @@ def _save_equipment(records: Sequence[EquipmentRecord]) -> None:
         for record in records
         if record.stored_label not in (None, record.equipment.label)
     ]
-    rebuild_copied_columns(Job.objects.filter(equipment__in=renamed_equipment))
+    propagate_rename(Job.objects.filter(equipment__in=renamed_equipment))

@@ -98,6 +98,7 @@ class VisitSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     job_id = serializers.UUIDField()
     job_number = serializers.IntegerField()
+    job_updated_at = serializers.DateTimeField()
     start = serializers.DateTimeField()
     end = serializers.DateTimeField()
     started_at = serializers.DateTimeField(allow_null=True)

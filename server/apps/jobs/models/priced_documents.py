@@ -1,3 +1,5 @@
+from typing import TYPE_CHECKING
+
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
@@ -9,6 +11,9 @@ from apps.jobs.models.appointment import Appointment
 from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.job import Job
 from apps.jobs.pricing.lines import Line
+
+if TYPE_CHECKING:
+    from apps.payments.models import PaymentAttempt
 
 
 class PricedDocument(BaseModel):
@@ -98,3 +103,9 @@ class Invoice(PricedDocument):
                 name="invoice_one_current",
             )
         ]
+
+    def find_pending_attempt(self) -> "PaymentAttempt | None":
+        """Return the card payment whose outcome is not known yet, if there is one."""
+        if self.status != InvoiceStatus.APPROVED:
+            return None
+        return self.payment_attempts.filter(resolved_at=None).first()

@@ -105,6 +105,14 @@ class QuoteSerializer(PricedDocumentSerializer):
     )
 
 
+class PendingPaymentSerializer(serializers.Serializer):
+    """A card payment with an unknown outcome. Its fields are empty for a non-payer."""
+
+    card_id = serializers.CharField()
+    card_brand = serializers.CharField()
+    card_last4 = serializers.CharField()
+
+
 class InvoiceSerializer(PricedDocumentSerializer):
     status = EnumField(InvoiceStatus, source="document.status")
     is_flagged = serializers.BooleanField(source="document.is_flagged")
@@ -115,6 +123,7 @@ class InvoiceSerializer(PricedDocumentSerializer):
     )
     dispute_note = serializers.CharField(source="document.dispute_note")
     approval_note = serializers.CharField()
+    pending_payment = PendingPaymentSerializer(allow_null=True)
     payment_ref = serializers.CharField(source="document.payment_ref")
     approved_at = serializers.DateTimeField(
         source="document.approved_at", allow_null=True

@@ -17,6 +17,7 @@ from apps.accounts.tests.factories import (
 )
 from apps.accounts.tests.scopes import limit_to_location
 from apps.accounts.tokens import get_session
+from apps.common.sockets import publish_account_change
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
 from apps.maintenance.events import broadcast_change
@@ -166,6 +167,19 @@ async def test_limited_member_gets_only_the_events_of_their_location(
     all_types = ["job_changed", "message_created", "maintenance_changed"]
     expected_types = all_types if has_access else []
     assert await receive_event_types(socket, len(expected_types)) == expected_types
+    assert await socket.receive_nothing()
+
+
+async def test_account_change_applies_the_new_scope(scenario, open_socket):
+    member = await run_sync(RequesterFactory, organisation=scenario.organisation)
+    other_location = await run_sync(LocationFactory, organisation=scenario.organisation)
+    socket = await open_socket(member)
+    with limit_to_location(member, other_location):
+        await run_sync(publish_account_change, user_ids=[member.id])
+        assert await receive_event_types(socket, 1) == ["account_changed"]
+
+    await run_sync(scenario.accept_assignment)
+
     assert await socket.receive_nothing()
 
 

@@ -48,5 +48,4 @@ def mark_paid(
 def find_pending_attempt(state: JobState) -> PaymentAttempt | None:
     if state.current_invoice is None:
         return None
-    attempts = state.current_invoice.payment_attempts
-    return attempts.filter(status=AttemptStatus.PENDING).first()
+    return state.current_invoice.find_pending_attempt()

@@ -15,12 +15,19 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.failures import isolate_failure
+from apps.common.queries import save_changes
 from apps.common.roles import Role, require_role
+from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.enums import JobAction
+from apps.jobs.models import Job
 from apps.jobs.services.invoices import get_current_invoice
 from apps.jobs.workflow.state import JobState, load_job, lock_job
-from apps.jobs.workflow.transitions import apply_transition, check_transition
-from apps.payments.errors import CardDeclinedError
+from apps.jobs.workflow.transitions import (
+    apply_transition,
+    check_transition,
+    get_change_time,
+)
+from apps.payments.errors import CardDeclinedError, OtherCardPendingError
 from apps.payments.gateway import GatewayReceipt, get_gateway
 from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
 from apps.payments.selectors import get_card
@@ -48,7 +55,7 @@ def pay_invoice(
 ) -> JobState:
     """Charge `card_id` for `invoice_id`, and return the paid job.
 
-    Raises CardDeclinedError or GatewayTimeoutError.
+    Raises CardDeclinedError, OtherCardPendingError or GatewayTimeoutError.
     """
     request = PaymentRequest(user, job_id, invoice_id, card_id, idempotency_key)
     # The loop repeats only when another request's attempt resolves as declined.
@@ -81,7 +88,10 @@ def _get_or_create_attempt(request: PaymentRequest) -> PaymentAttempt:
     card = get_card(user=user, card_id=request.card_id)
     with transaction.atomic():
         state = lock_job(user=user, job_id=job_id)
-        return _find_attempt(state, request) or create_attempt(
+        if attempt := _find_attempt(state, request):
+            return attempt
+        _publish_attempt_change(state.job)
+        return create_attempt(
             state,
             user=user,
             method=PaymentMethod.CARD,
@@ -112,7 +122,17 @@ def _find_attempt(state: JobState, request: PaymentRequest) -> PaymentAttempt | 
         return repeated_attempt
     check_transition(state, JobAction.PAY_INVOICE)
     get_current_invoice(state, request.invoice_id)
-    return find_pending_attempt(state)
+    attempt = find_pending_attempt(state)
+    if attempt and attempt.card_id != request.card_id:
+        raise OtherCardPendingError(attempt.card_last4)
+    return attempt
+
+
+def _publish_attempt_change(job: Job) -> None:
+    """Make every device reload the locked `job`, whose pending payment changed."""
+    save_changes(job, {"updated_at": get_change_time(job)})
+    event = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
+    publish_record_event(job.get_ownership(job.assignment), event)
 
 
 def _resolve_attempt(attempt: PaymentAttempt) -> JobState | None:
@@ -145,7 +165,9 @@ def _charge_once(attempt: PaymentAttempt) -> GatewayReceipt:
     )
 
 
+@transaction.atomic
 def _record_decline(attempt: PaymentAttempt, *, reason: str) -> None:
+    _publish_attempt_change(lock_job(user=None, job_id=attempt.job_id).job)
     PaymentAttempt.objects.filter(id=attempt.id, status=AttemptStatus.PENDING).update(
         status=AttemptStatus.DECLINED, decline_reason=reason, resolved_at=timezone.now()
     )
