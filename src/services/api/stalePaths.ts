@@ -104,6 +104,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /jobs/{jobId}/assignment": JOBS,
   "POST /jobs/{jobId}/assignment/decision": JOBS,
   "POST /jobs/{jobId}/assignment/removal": JOBS,
+  "POST /jobs/{jobId}/assignment/replacement": JOBS,
   "POST /jobs/{jobId}/call-out": JOBS,
   "POST /jobs/{jobId}/cancellation": JOBS,
   "POST /jobs/{jobId}/completion/decision": JOBS,
@@ -140,6 +141,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "PATCH /vendors/{vendorId}": VENDORS,
   "POST /rate-cards": VENDORS,
   "POST /rate-cards/bulk": VENDORS,
+  "POST /rate-cards/deletion": VENDORS,
   "PATCH /rate-cards/{rateCardId}": VENDORS,
   "DELETE /rate-cards/{rateCardId}": VENDORS,
 
