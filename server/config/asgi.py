@@ -1,4 +1,5 @@
 import os
+from typing import Any
 
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
@@ -20,6 +21,7 @@ django_application = get_asgi_application()
 import config.urls  # noqa: F401
 from apps.notifications.consumers import EventConsumer
 from config.middleware.body_limit import BodyLimitMiddleware
+from config.middleware.full_disk import FullDiskMiddleware
 from config.middleware.health_deadline import HealthDeadlineMiddleware
 from config.middleware.request_log import RequestLogMiddleware
 from config.middleware.request_queue import RequestQueueMiddleware
@@ -28,11 +30,17 @@ from config.middleware.request_queue import RequestQueueMiddleware
 for class_path in filter(None, (settings.PAYMENT_GATEWAY, settings.PUSH_SERVICE)):
     import_string(class_path)
 
-http_application = RequestLogMiddleware(
-    BodyLimitMiddleware(
-        HealthDeadlineMiddleware(RequestQueueMiddleware(django_application))
-    )
-)
+# From the innermost to the outermost.
+http_application: Any = django_application
+for middleware_class in (
+    FullDiskMiddleware,
+    RequestQueueMiddleware,
+    HealthDeadlineMiddleware,
+    BodyLimitMiddleware,
+    RequestLogMiddleware,
+):
+    http_application = middleware_class(http_application)
+
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": EventConsumer.as_asgi()}
 )

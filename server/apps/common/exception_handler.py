@@ -16,6 +16,7 @@ from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
+from apps.common.disk import is_disk_full
 from apps.common.errors import (
     ApiError,
     InvalidInputError,
@@ -44,16 +45,19 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
     elif isinstance(exception, DATABASE_ERRORS):
         logger.error("The database is unavailable", exc_info=exception)
         exception = UnavailableError("database_unavailable")
-    elif isinstance(exception, STORAGE_ERRORS):
+    elif isinstance(exception, STORAGE_ERRORS) or is_disk_full(exception):
         logger.error("The file storage is unavailable", exc_info=exception)
-        exception = UnavailableError(
-            "storage_unavailable",
-            _("Photos and files are unavailable. Try again soon."),
-        )
+        exception = build_storage_error()
     if not isinstance(exception, ApiError):
         return None
     return Response(
         exception.get_body(), status=exception.status, headers=exception.headers
+    )
+
+
+def build_storage_error() -> ApiError:
+    return UnavailableError(
+        "storage_unavailable", _("Photos and files are unavailable. Try again soon.")
     )
 
 

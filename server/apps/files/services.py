@@ -5,12 +5,15 @@ from uuid import UUID
 
 from django.core.files import File
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
 from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.disk import is_disk_full
 from apps.common.errors import ClientIdConflictError, InvalidFieldError, TooLargeError
+from apps.common.queries import save_changes
 from apps.files.images import convert_photo
 from apps.files.models import Upload, UploadKind
 from apps.files.selectors import get_unattached_uploads
@@ -33,10 +36,10 @@ def create_photo(
     with transaction.atomic():
         upload, is_new = _get_or_create_row(user, UploadKind.PHOTO, file, client_id)
         if is_new:
-            upload.file.save(f"photos/{upload.id}.jpg", ContentFile(photo.full))
-            upload.thumbnail.save(
-                f"thumbnails/{upload.id}.jpg", ContentFile(photo.thumbnail)
-            )
+            file_name = f"photos/{upload.id}.jpg"
+            thumbnail_name = f"thumbnails/{upload.id}.jpg"
+            save_changes(upload, {"file": file_name, "thumbnail": thumbnail_name})
+            _store_files({file_name: photo.full, thumbnail_name: photo.thumbnail})
     return upload, is_new
 
 
@@ -56,7 +59,9 @@ def create_document(
         )
     upload, is_new = _get_or_create_row(user, UploadKind.DOCUMENT, file, client_id)
     if is_new:
-        upload.file.save(f"documents/{upload.id}.pdf", ContentFile(content))
+        file_name = f"documents/{upload.id}.pdf"
+        save_changes(upload, {"file": file_name})
+        _store_files({file_name: content})
     return upload, is_new
 
 
@@ -89,6 +94,21 @@ def build_file_too_large_error(max_megabytes: int) -> TooLargeError:
         _("This file is over %(limit)s MB. Choose a smaller one.")
         % {"limit": max_megabytes},
     )
+
+
+def _store_files(contents_by_name: dict[str, bytes]) -> None:
+    """Store all of `contents_by_name`, or else delete what was written."""
+    written_names = []
+    for name, content in contents_by_name.items():
+        try:
+            written_names.append(default_storage.save(name, ContentFile(content)))
+        except Exception as error:
+            # Only a disk keeps part of a failed write.
+            if is_disk_full(error):
+                written_names.append(name)
+            for written_name in written_names:
+                default_storage.delete(written_name)
+            raise
 
 
 def _check_size(file: File, max_megabytes: int) -> None:
