@@ -6,6 +6,7 @@ from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import RequesterFactory
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
+from apps.mail.models import QueuedEmail
 from apps.notifications.tests.calls import list_kinds, set_preference
 from dev.push import FakePushService
 
@@ -96,6 +97,7 @@ def test_notification_is_listed_without_a_provider(scenario, approve_quote, sett
 
 def test_failing_provider_does_not_stop_the_email(scenario, approve_quote, mailoutbox):
     register_tokens(scenario.vendor_user, "phone")
+    QueuedEmail.objects.all().delete()
 
     with patch.object(FakePushService, "send", side_effect=OSError):
         approve_quote()
