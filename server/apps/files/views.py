@@ -19,6 +19,7 @@ from apps.common.queries import get_by_id
 from apps.common.rate_limits import RateLimit, consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
 from apps.common.views import PublicView
+from apps.file_access.selectors import can_see_upload
 from apps.files.models import Upload, UploadKind
 from apps.files.serializers import (
     AttachmentSerializer,
@@ -27,7 +28,7 @@ from apps.files.serializers import (
     UploadInputSerializer,
 )
 from apps.files.services import create_document, create_photo
-from apps.files.signing import FileVariant, verify_signature
+from apps.files.signing import FileVariant, get_signed_user
 
 logger = logging.getLogger(__name__)
 
@@ -95,8 +96,10 @@ class DownloadView(PublicView, FileView):
     )
     def get(self, request: Request, upload_id: UUID) -> HttpResponse:
         query = parse_query(request, DownloadQuerySerializer)
-        verify_signature(upload_id=upload_id, **query)
+        user = get_signed_user(upload_id=upload_id, **query)
         upload = get_by_id(Upload.objects.all(), upload_id)
+        if not can_see_upload(user=user, upload=upload):
+            raise NotFoundError
         is_thumbnail = query["variant"] == FileVariant.THUMBNAIL
         file = upload.thumbnail if is_thumbnail else upload.file
         if not file.name:

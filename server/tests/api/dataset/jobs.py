@@ -1,10 +1,8 @@
 from dataclasses import replace
 from urllib.parse import urlsplit
 
-from django.test import RequestFactory
-
-from apps.files.signing import build_file_url
 from apps.files.tests.factories import PhotoFactory
+from apps.files.tests.signed_urls import sign_url
 from apps.jobs.services.completion import rate_vendor
 from apps.jobs.tests.scenario import build_lines, build_period
 from apps.messaging.services import send_message
@@ -26,7 +24,7 @@ class JobBuilder:
 
     def _create_submitted_job(self):
         photo = PhotoFactory(owner=self.scenario.requester)
-        photo_url = build_file_url(RequestFactory().get("/"), photo.id)
+        photo_url = sign_url(photo)
         self.dataset.ids["job_photo"] = photo.id
         self.dataset.arguments["signed_query"] = urlsplit(photo_url).query
         self._create_job_at("submitted", "submitted_job", photo_ids=[photo.id])
