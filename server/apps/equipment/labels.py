@@ -14,7 +14,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, Frame, KeepInFrame
 
 from apps.common.errors import ConflictError, TooLargeError
-from apps.common.pdf.document import get_page_size
+from apps.common.pdf.document import get_page_size, rendering_lock
 from apps.common.pdf.elements import build_text
 from apps.common.pdf.logo import draw_logo
 from apps.common.pdf.styles import (
@@ -73,6 +73,11 @@ def list_labeled_equipment(location: Location) -> list[Equipment]:
 
 
 def render_labels_pdf(location: Location, equipment_list: Sequence[Equipment]) -> bytes:
+    with rendering_lock:
+        return _render_sheets(location, equipment_list)
+
+
+def _render_sheets(location: Location, equipment_list: Sequence[Equipment]) -> bytes:
     page_width, page_height = get_page_size(location.organisation.country)
     sheet = SHEETS_BY_PAGE_SIZE[page_width, page_height]
     column_pitch = sheet.label_width + sheet.column_gap

@@ -1,14 +1,18 @@
 """Each test measures the peak resident memory of a new server process."""
 
+import os
 import re
+import resource
 import sys
 from concurrent.futures import ThreadPoolExecutor
 from copy import copy
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
 import pytest
 from PIL import Image
 
+from apps.common.tests.downloads import read_pdf_pages
 from apps.common.tests.processes import create_api_server
 from apps.files.services import MEGABYTE
 from apps.files.tests.factories import encode_image
@@ -17,6 +21,7 @@ from apps.imports.tests.spreadsheets import (
     create_xlsx,
     replace_in_xlsx,
 )
+from tests.stack.clients import read_json
 from tests.stack.jobs import LINE, create_job
 
 pytestmark = [
@@ -25,6 +30,9 @@ pytestmark = [
 ]
 
 MAX_MEGABYTES = 512
+MAX_ORDINARY_MEGABYTES = 250
+# One character of each fallback font.
+NAME_IN_EVERY_SCRIPT = "ش א क Ψ Ա ক ሀ ა ક ਕ ಕ ក ກ ക က କ ක க క ก ཀ 🍕 锅 한"
 
 
 @pytest.fixture
@@ -138,4 +146,68 @@ def test_largest_photo_is_accepted_after_twenty_sign_ups(stack, api_server, clie
     collect_statuses(lambda: stack.create_client(api_server).sign_up().get("/me"), 20)
 
     assert client.upload_file("/photos", build_largest_photo("PNG")).status_code == 201
+    assert get_peak_megabytes(api_server) < MAX_MEGABYTES
+
+
+def record_every_service(client, upload_path=None, build_content=None):
+    """Record each inspected service, and return the path of the record's PDF.
+
+    With `upload_path`, each has three certificates from `build_content`.
+    """
+    [location] = read_json(client.get("/locations"))["results"]
+    location_path = f"/locations/{location['id']}"
+    for item in read_json(client.get(f"{location_path}/inspection-record"))["items"]:
+        uploads = [
+            read_json(client.upload_file(upload_path, build_content()))
+            for _ in range(3 if upload_path else 0)
+        ]
+        body = {
+            "categoryId": item["categoryId"],
+            "doneOn": str(datetime.now(UTC).date() - timedelta(days=2)),
+            "providerName": NAME_IN_EVERY_SCRIPT,
+            "certificateIds": [upload["id"] for upload in uploads],
+        }
+        read_json(client.post(f"{location_path}/external-services", body))
+    return f"{location_path}/inspection-record.pdf"
+
+
+def create_noise_image():
+    return Image.frombytes("RGB", (1600, 1600), os.urandom(1600 * 1600 * 3))
+
+
+def build_noise_photo():
+    return encode_image(create_noise_image(), quality=95)
+
+
+def build_noise_pdf():
+    image = create_noise_image()
+    return encode_image(image, "PDF", save_all=True, append_images=[image.rotate(90)])
+
+
+def test_pdf_with_every_fallback_font_keeps_the_process_small(stack, api_server):
+    client = stack.create_client(api_server).sign_up()
+
+    assert client.get(record_every_service(client)).status_code == 200
+    assert get_peak_megabytes(api_server) < MAX_ORDINARY_MEGABYTES
+
+
+@pytest.mark.parametrize(
+    ("upload_path", "build_content", "expected_page_count"),
+    [("/photos", build_noise_photo, 15), ("/documents", build_noise_pdf, 30)],
+)
+def test_four_largest_inspection_pdfs_fit_an_enforced_limit(
+    api_server, approver, upload_path, build_content, expected_page_count
+):
+    pdf_path = record_every_service(approver, upload_path, build_content)
+    approver.base_url = f"http://{api_server.address}"
+    limit = MAX_MEGABYTES * MEGABYTE
+    resource.prlimit(api_server.process.pid, resource.RLIMIT_DATA, (limit, limit))
+
+    with ThreadPoolExecutor(4) as executor:
+        responses = list(executor.map(approver.get, [pdf_path] * 4))
+
+    assert [response.status_code for response in responses] == [200] * 4
+    for response in responses:
+        text = " ".join(read_pdf_pages(response.content))
+        assert text.count("Certificate: ") == expected_page_count
     assert get_peak_megabytes(api_server) < MAX_MEGABYTES

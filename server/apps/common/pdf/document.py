@@ -1,8 +1,10 @@
 from collections.abc import Sequence
 from io import BytesIO
+from threading import Lock
 
 from django.utils.translation import get_language
 from django.utils.translation import gettext as _
+from reportlab import rl_config
 from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
@@ -14,6 +16,13 @@ LETTER_COUNTRIES = {"CA", "CL", "CO", "CR", "GT", "MX", "PA", "PH", "PR", "US", 
 MARGIN = 54
 HEADER_HEIGHT = 40
 LOGO_HEIGHT = 18
+
+# Held while a PDF is laid out and saved. Documents share their fonts, which shaping
+# and subsetting modify, and each holds several copies of its images in memory.
+rendering_lock = Lock()
+
+# ASCII85 would make every image a quarter larger.
+rl_config.useA85 = 0
 
 
 def get_page_size(country: str) -> tuple[float, float]:
@@ -35,7 +44,7 @@ def render_pdf(*, title: str, country: str, flowables: Sequence[Flowable]) -> by
         rightPadding=0,
     )
     buffer = BytesIO()
-    BaseDocTemplate(
+    document = BaseDocTemplate(
         buffer,
         title=title,
         author="Pilotlight",
@@ -43,7 +52,9 @@ def render_pdf(*, title: str, country: str, flowables: Sequence[Flowable]) -> by
         initialFontName=REGULAR_FONT,
         pagesize=(page_width, page_height),
         pageTemplates=[PageTemplate(frames=[frame], onPage=_draw_header_and_footer)],
-    ).build(list(flowables))
+    )
+    with rendering_lock:
+        document.build(list(flowables))
     return buffer.getvalue()
 
 

@@ -1,20 +1,15 @@
-import re
 import unicodedata
 from collections.abc import Sequence
-from xml.sax.saxutils import escape, quoteattr
+from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import Color
 from reportlab.lib.enums import TA_LEFT, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, LongTable, Paragraph, Table
 
-from apps.common.pdf.styles import (
-    ACCENT_COLOR,
-    BODY,
-    DIVIDER_COLOR,
-    FALLBACK_FONTS_BY_PATTERN,
-    TEXT_COLOR,
-)
+from apps.common.pdf.fallback_fonts import is_in_primary_font
+from apps.common.pdf.shaped_paragraph import ShapedParagraph, split_lines
+from apps.common.pdf.styles import BODY, DIVIDER_COLOR, TEXT_COLOR
 
 Cell = Flowable | Sequence[Flowable]
 
@@ -25,24 +20,18 @@ def build_text(
     *,
     color: Color | None = None,
     is_right_aligned: bool = False,
-) -> Paragraph:
-    """Return `text` as a wrapping paragraph. It is never read as markup."""
-    return Paragraph(
-        _build_markup(text),
-        ParagraphStyle(
-            style.name,
-            style,
-            textColor=color or style.textColor,
-            alignment=TA_RIGHT if is_right_aligned else TA_LEFT,
-        ),
+) -> Flowable:
+    """Return `text`, in any script, as a wrapping paragraph. It is never markup."""
+    text = unicodedata.normalize("NFC", text)
+    style = ParagraphStyle(
+        style.name,
+        style,
+        textColor=color or style.textColor,
+        alignment=TA_RIGHT if is_right_aligned else TA_LEFT,
     )
-
-
-def build_link(text: str, url: str) -> Paragraph:
-    style = ParagraphStyle("link", BODY, textColor=ACCENT_COLOR)
-    return Paragraph(
-        f"<a href={quoteattr(url)}><u>{_build_markup(text)}</u></a>", style
-    )
+    if _needs_shaping(text):
+        return ShapedParagraph(split_lines(text), style)
+    return Paragraph(escape(text).replace("\n", "<br/>"), style)
 
 
 def build_grid(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -> Table:
@@ -74,9 +63,7 @@ def build_table(rows: Sequence[Sequence[Cell]], *, percentages: Sequence[int]) -
     return table
 
 
-def _build_markup(text: str) -> str:
-    # ReportLab does not position combining characters.
-    markup = escape(unicodedata.normalize("NFC", text)).replace("\n", "<br/>")
-    for pattern, font_name in FALLBACK_FONTS_BY_PATTERN.items():
-        markup = re.sub(pattern, rf'<font name="{font_name}">\g<0></font>', markup)
-    return markup
+def _needs_shaping(text: str) -> bool:
+    characters = "".join(text.split())
+    has_marks = any(map(unicodedata.combining, characters))
+    return has_marks or not is_in_primary_font(characters)

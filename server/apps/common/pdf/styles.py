@@ -4,7 +4,6 @@ from pathlib import Path
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
@@ -15,15 +14,6 @@ BOLD_FONT = "Montserrat-Bold"
 
 for font_name in (REGULAR_FONT, SEMIBOLD_FONT, BOLD_FONT):
     registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
-
-# Montserrat has no Chinese, Japanese or Korean, and PDF viewers supply these fonts.
-FALLBACK_FONTS_BY_PATTERN = {
-    r"[\u3000-\u30ff\u4e00-\u9fff\uff00-\uff5e]+": "STSong-Light",
-    r"[\uac00-\ud7af]+": "HYGothic-Medium",
-}
-
-for font_name in FALLBACK_FONTS_BY_PATTERN.values():
-    registerFont(UnicodeCIDFont(font_name))
 
 ACCENT_COLOR = HexColor("#CC0000")
 TEXT_COLOR = HexColor("#111114")

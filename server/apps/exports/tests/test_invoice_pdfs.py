@@ -66,7 +66,8 @@ def test_replaced_invoice_is_marked_as_replaced():
 
 
 @pytest.mark.parametrize(
-    "name", ["<b>Smith & Sons</b> &amp;", "Peña Nguyễn Łódź", "港麵館", "서울식당"]
+    "name",
+    ["<b>Smith & Sons</b> &amp;", "Peña Nguyễn Łódź", "港麵館", "서울식당", "Ψυκτική"],
 )
 def test_vendor_name_is_printed_as_typed(name):
     rate_card = RateCardFactory(vendor__name=name)

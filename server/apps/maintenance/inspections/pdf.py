@@ -1,18 +1,20 @@
 """The inspection record as a document for an inspector."""
 
-from collections.abc import Callable, Iterator
-from io import BytesIO
-from uuid import UUID
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
 from django.utils.translation import gettext as _
-from reportlab.platypus import Flowable, Image, KeepTogether, Spacer
+from reportlab.platypus import Flowable, Spacer
 
 from apps.common.dates import format_long_date
 from apps.common.pdf import styles
 from apps.common.pdf.document import render_pdf
-from apps.common.pdf.elements import Cell, build_link, build_table, build_text
-from apps.files.models import Upload, UploadKind
+from apps.common.pdf.elements import Cell, build_table, build_text
 from apps.maintenance.enums import InspectionStatus
+from apps.maintenance.inspections.certificates import (
+    build_certificate_pages,
+    find_certified_entry,
+)
 from apps.maintenance.inspections.record import (
     InspectionItem,
     InspectionRecord,
@@ -21,11 +23,7 @@ from apps.maintenance.inspections.record import (
 from apps.maintenance.intervals import describe_interval
 from apps.organisations.models import Location
 
-UrlBuilder = Callable[[UUID], str]
-
 SECTION_GAP = 14
-MAX_PHOTO_WIDTH = 480
-MAX_PHOTO_HEIGHT = 540
 
 COLOR_BY_STATUS = {
     InspectionStatus.UP_TO_DATE: styles.SUCCESS_COLOR,
@@ -36,13 +34,12 @@ COLOR_BY_STATUS = {
 }
 
 
-def render_inspection_pdf(record: InspectionRecord, build_url: UrlBuilder) -> bytes:
-    """`build_url` returns the download URL of a certificate's upload ID."""
+def render_inspection_pdf(record: InspectionRecord) -> bytes:
     location = record.summary.location
     title = _("Inspection record")
     disclaimer = _(
         "Due dates follow typical intervals, and local rules may differ. This record "
-        "does not certify compliance. Links to certificates work for 6 days."
+        "does not certify compliance."
     )
     flowables = [
         build_text(title, styles.TITLE),
@@ -55,12 +52,13 @@ def render_inspection_pdf(record: InspectionRecord, build_url: UrlBuilder) -> by
     recorded_items = [item for item in record.items if item.entries]
     for item in recorded_items:
         flowables.append(build_text(item.category.name, styles.HEADING))
-        flowables.append(_build_history(item, build_url))
-    for item in recorded_items:
-        flowables.extend(_build_latest_photos(item))
-    return render_pdf(
-        title=title, country=location.organisation.country, flowables=flowables
-    )
+        flowables.append(_build_history(item))
+    with TemporaryDirectory() as image_directory:
+        for item in recorded_items:
+            flowables.extend(build_certificate_pages(item, Path(image_directory)))
+        return render_pdf(
+            title=title, country=location.organisation.country, flowables=flowables
+        )
 
 
 def _build_address(location: Location) -> list[Flowable]:
@@ -104,51 +102,34 @@ def _build_overview_row(item: InspectionItem) -> list[Cell]:
     ]
 
 
-def _build_history(item: InspectionItem, build_url: UrlBuilder) -> Flowable:
+def _build_history(item: InspectionItem) -> Flowable:
     header = _build_header(_("Date"), _("Done by"), _("Certificate or manifest"))
-    rows = [_build_history_row(entry, build_url) for entry in item.entries]
+    certified_entry = find_certified_entry(item)
+    rows = [
+        _build_history_row(entry, is_attached=entry is certified_entry)
+        for entry in item.entries
+    ]
     return build_table([header, *rows], percentages=[30, 44, 26])
 
 
-def _build_history_row(entry: ServiceEntry, build_url: UrlBuilder) -> list[Cell]:
-    source = (
-        _("Pilotlight job #%(number)s") % {"number": entry.job_number}
-        if entry.job_number
-        else _("Reported by the restaurant")
-    )
-    links = [
-        build_link(
-            _("Open photo") if upload.kind == UploadKind.PHOTO else _("Open PDF"),
-            build_url(upload.id),
-        )
-        for upload in entry.certificates
-    ]
+def _build_history_row(entry: ServiceEntry, *, is_attached: bool) -> list[Cell]:
+    if is_attached:
+        certificate = build_text(_("Attached"))
+    elif entry.certificates:
+        certificate = build_text(_("On file in the app"))
+    else:
+        certificate = build_text(_("None on file"), color=styles.SECONDARY_TEXT_COLOR)
+    source = build_text(_describe_source(entry), styles.CAPTION)
     return [
         build_text(format_long_date(entry.done_on)),
-        [build_text(entry.provider_name), build_text(source, styles.CAPTION)],
-        links or build_text(_("None on file"), color=styles.SECONDARY_TEXT_COLOR),
+        [build_text(entry.provider_name), source],
+        certificate,
     ]
 
 
-def _build_latest_photos(item: InspectionItem) -> Iterator[Flowable]:
-    entry = item.entries[0]
-    heading = _("Certificate: %(service)s") % {"service": item.category.name}
-    caption = f"{entry.provider_name} · {format_long_date(entry.done_on)}"
-    for upload in entry.certificates:
-        if upload.kind == UploadKind.PHOTO:
-            yield KeepTogether(
-                [
-                    build_text(heading, styles.HEADING),
-                    build_text(caption, styles.CAPTION),
-                    Spacer(0, SECTION_GAP),
-                    _build_photo(upload),
-                ]
-            )
-
-
-def _build_photo(upload: Upload) -> Flowable:
-    with upload.file.open() as file:
-        content = BytesIO(file.read())
-    return Image(
-        content, MAX_PHOTO_WIDTH, MAX_PHOTO_HEIGHT, kind="proportional", hAlign="LEFT"
-    )
+def _describe_source(entry: ServiceEntry) -> str:
+    if entry.job_number:
+        return _("Pilotlight job #%(number)s") % {"number": entry.job_number}
+    if entry.is_recorded_by_coordinator:
+        return _("Recorded by a Pilotlight coordinator")
+    return _("Reported by the restaurant")

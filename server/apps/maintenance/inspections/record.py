@@ -13,6 +13,7 @@ from django.utils.timezone import localdate
 from apps.accounts.models import User
 from apps.catalog.models import ServiceCategory
 from apps.catalog.selectors import get_categories
+from apps.common.roles import Role
 from apps.files.models import Upload
 from apps.jobs.enums import AttachmentPurpose
 from apps.jobs.models import Attachment
@@ -43,6 +44,7 @@ class ServiceEntry:
     provider_name: str
     certificates: list[Upload]
     job_number: int | None = None
+    is_recorded_by_coordinator: bool = False
 
 
 @dataclass(frozen=True)
@@ -120,11 +122,12 @@ def _get_external_entries(location: Location, since: date) -> Iterator[ServiceEn
     services = location.external_services.filter(done_on__gte=since).prefetch_related(
         Prefetch("certificates", Upload.objects.order_by("created_at"))
     )
-    for service in services:
+    for service in services.select_related("recorded_by"):
         yield ServiceEntry(
             id=service.id,
             category_id=service.category_id,
             done_on=service.done_on,
             provider_name=service.provider_name,
             certificates=list(service.certificates.all()),
+            is_recorded_by_coordinator=service.recorded_by.role == Role.COORDINATOR,
         )

@@ -1,4 +1,3 @@
-from functools import partial
 from http import HTTPStatus
 from uuid import UUID
 
@@ -15,7 +14,6 @@ from apps.common.pagination import (
     build_page_schema,
 )
 from apps.common.requests import get_user, parse_body
-from apps.files.signing import build_file_url
 from apps.maintenance.inspections.pdf import render_inspection_pdf
 from apps.maintenance.inspections.record import get_inspection_record
 from apps.maintenance.inspections.serializers import (
@@ -63,7 +61,7 @@ class InspectionPdfView(FileView):
     @extend_schema(operation_id="get_inspection_pdf", responses=PDF_RESPONSES)
     def get(self, request: Request, location_id: UUID) -> HttpResponse:
         record = get_inspection_record(user=get_user(request), location_id=location_id)
-        content = render_inspection_pdf(record, partial(build_file_url, request))
+        content = render_inspection_pdf(record)
         today = record.summary.location.get_local_date()
         return build_pdf_response(content, file_name=f"inspection-record-{today}.pdf")
 
