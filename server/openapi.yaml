@@ -4498,6 +4498,8 @@ components:
       - results
     BulkRatesInputRequest:
       type: object
+      description: An omitted rate stays as it is on each rate card. A new card needs
+        all three.
       properties:
         hourlyRate:
           type: string
@@ -4525,15 +4527,16 @@ components:
             format: uuid
           maxItems: 300
           minItems: 1
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `rateCards`.
         clientId:
           type: string
           format: uuid
       required:
-      - afterHoursRate
       - categoryIds
       - currency
-      - hourlyRate
-      - tripFee
       - vendorId
     CallOutInputRequest:
       type: object
@@ -6676,6 +6679,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/LineInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `latestQuoteId`, `approvedQuoteId`,
+            `latestInvoiceId`.
       required:
       - lines
     Location:
@@ -7601,6 +7609,12 @@ components:
           format: uuid
         isArchived:
           type: boolean
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `categoryId`, `area`,
+            `make`, `model`, `serial`, `installedOn`, `warrantyEndsOn`, `replacementCost`,
+            `dataPlatePhotoId`, `locationId`, `isArchived`, `label`.
         label:
           type: string
           minLength: 1
@@ -7657,11 +7671,21 @@ components:
           description: A fraction, such as 0.08875. Only a coordinator may set it.
         isArchived:
           type: boolean
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `name`, `street`, `city`,
+            `postcode`, `lat`, `lng`, `timezone`, `phone`, `accessNotes`, `taxRate`,
+            `isArchived`.
     PatchedMemberInputRequest:
       type: object
       properties:
         role:
           $ref: '#/components/schemas/Role'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `role`.
     PatchedOrganisationInputRequest:
       type: object
       properties:
@@ -7673,6 +7697,10 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `name`, `approvalLimit`.
     PatchedPlanInputRequest:
       type: object
       properties:
@@ -7702,6 +7730,11 @@ components:
           format: date
         active:
           type: boolean
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `locationId`, `categoryId`,
+            `vendorId`, `equipmentId`, `description`, `everyDays`, `nextDue`, `active`.
     PatchedProfileInputRequest:
       type: object
       properties:
@@ -7722,6 +7755,10 @@ components:
           - es
           type: string
           x-spec-enum-id: 7044a5ae832e0eeb
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `name`, `phone`, `language`.
     PatchedRateCardInputRequest:
       type: object
       properties:
@@ -7747,6 +7784,11 @@ components:
         categoryId:
           type: string
           format: uuid
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `hourlyRate`, `afterHoursRate`,
+            `tripFee`, `currency`, `vendorId`, `categoryId`.
     PatchedRecommendationInputRequest:
       type: object
       properties:
@@ -7777,6 +7819,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `title`, `reason`,
+            `estCost`, `priority`, `everyDays`, `vendorId`, `equipmentId`.
     PatchedRequestInputRequest:
       type: object
       properties:
@@ -7801,6 +7848,11 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PeriodInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `categoryId`, `equipmentId`,
+            `description`, `photoIds`, `preferredWindows`.
     PatchedVendorInputRequest:
       type: object
       properties:
@@ -7840,6 +7892,11 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `name`, `categoryIds`,
+            `serviceAreaPostcodes`, `active`, `phone`, `dispatchEmail`, `paymentInstructions`.
     PayableInvoice:
       type: object
       properties:
@@ -9034,6 +9091,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PeriodInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `slots`.
         clientId:
           type: string
           format: uuid
@@ -9158,6 +9219,10 @@ components:
       properties:
         urgency:
           $ref: '#/components/schemas/Urgency'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `urgency`.
         clientId:
           type: string
           format: uuid
@@ -9591,6 +9656,10 @@ components:
       properties:
         workedPeriod:
           $ref: '#/components/schemas/PeriodInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `workedPeriod`.
         clientId:
           type: string
           format: uuid

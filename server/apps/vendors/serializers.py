@@ -1,6 +1,7 @@
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import (
     CurrencyInputField,
     EmailInputField,
@@ -63,10 +64,16 @@ class RateCardInputSerializer(RatesInputSerializer):
 
 
 class BulkRatesInputSerializer(RatesInputSerializer):
+    """An omitted rate stays as it is on each rate card. A new card needs all three."""
+
+    hourly_rate = MoneyInputField(required=False)
+    after_hours_rate = MoneyInputField(required=False)
+    trip_fee = MoneyInputField(required=False)
     vendor_id = serializers.UUIDField()
     category_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_CATEGORY_COUNT
     )
+    expected_values = ExpectedValuesField("rate_cards")
 
 
 class RatesSerializer(serializers.Serializer):

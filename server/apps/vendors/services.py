@@ -7,6 +7,12 @@ from django.db import connection, transaction
 from django.utils.translation import gettext as _
 
 from apps.catalog.models import ServiceCategory
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+    require_fields,
+)
 from apps.common.errors import ConflictError, InvalidFieldError, NotFoundError
 from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
@@ -19,6 +25,7 @@ if TYPE_CHECKING:
     from apps.accounts.models import User
 
 BATCH_SIZE = 1000
+RATE_NAMES = ("hourly_rate", "after_hours_rate", "trip_fee")
 
 
 @transaction.atomic
@@ -52,7 +59,11 @@ def create_vendor(
 
 @transaction.atomic
 def update_vendor(
-    *, user: "User", vendor_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: "User",
+    vendor_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Vendor:
     """Apply `changes`. Removing a category deletes its rate cards, not jobs' copies."""
     if "name" in changes:
@@ -68,6 +79,11 @@ def update_vendor(
     if "service_area_postcodes" in columns:
         columns["service_area_postcodes"] = build_service_area(
             columns["service_area_postcodes"]
+        )
+    if expected_values:
+        current_ids = list(vendor.categories.values_list("id", flat=True))
+        require_expected_values(
+            vendor, expected_values, columns, category_ids=current_ids
         )
     if "category_ids" in columns:
         category_ids = columns.pop("category_ids")
@@ -119,9 +135,14 @@ def create_rate_card(
 
 @transaction.atomic
 def update_rate_card(
-    *, user: "User", rate_card_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: "User",
+    rate_card_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> RateCard:
     rate_card = _lock_rate_card(user, rate_card_id)
+    require_expected_values(rate_card, expected_values, changes)
     require_unchanged(rate_card, changes, "vendor_id", "category_id")
     if "currency" in changes:
         _require_unique_currency(rate_card, changes["currency"])
@@ -150,26 +171,31 @@ def set_rates(
     user: "User",
     vendor_id: UUID,
     category_ids: Collection[UUID],
-    hourly_rate: Decimal,
-    after_hours_rate: Decimal,
-    trip_fee: Decimal,
     currency: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+    **rates: Decimal,
 ) -> None:
-    """Create or replace the vendor's rate card for each of `category_ids`."""
+    """Set `rates` on the vendor's new or existing card for each of `category_ids`."""
     vendor = _lock_vendor(user, vendor_id)
     _require_categories(category_ids)
+    cards = vendor.rate_cards.filter(category_id__in=category_ids, currency=currency)
+    old_rows = {
+        row["category_id"]: row for row in cards.values("category_id", *RATE_NAMES)
+    }
+    new_rows = [
+        {**old_rows.get(category_id, {}), "category_id": category_id, **rates}
+        for category_id in set(category_ids)
+    ]
+    require_expected_values(
+        vendor,
+        expected_values,
+        {"rate_cards": new_rows},
+        rate_cards=list(old_rows.values()),
+    )
+    if len(new_rows) > len(old_rows):
+        require_fields(rates, *RATE_NAMES)
     upsert_rate_cards(
-        [
-            RateCard(
-                vendor=vendor,
-                category_id=category_id,
-                hourly_rate=hourly_rate,
-                after_hours_rate=after_hours_rate,
-                trip_fee=trip_fee,
-                currency=currency,
-            )
-            for category_id in set(category_ids)
-        ]
+        [RateCard(vendor=vendor, currency=currency, **row) for row in new_rows]
     )
 
 

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
@@ -68,14 +69,14 @@ class VendorView(APIView):
 
     @extend_schema(
         operation_id="update_vendor",
-        request=VendorInputSerializer,
+        request=build_edit_serializer(VendorInputSerializer),
         responses=VendorSerializer,
     )
     def patch(self, request: Request, vendor_id: UUID) -> Response:
         services.update_vendor(
             user=get_user(request),
             vendor_id=vendor_id,
-            changes=parse_body(request, VendorInputSerializer),
+            **parse_edit(request, VendorInputSerializer),
         )
         return Response(_serialize_vendor(request, vendor_id))
 
@@ -119,14 +120,14 @@ class RateCardListView(IdempotentView):
 class RateCardView(APIView):
     @extend_schema(
         operation_id="update_rate_card",
-        request=RateCardInputSerializer,
+        request=build_edit_serializer(RateCardInputSerializer),
         responses=RateCardSerializer,
     )
     def patch(self, request: Request, rate_card_id: UUID) -> Response:
         rate_card = services.update_rate_card(
             user=get_user(request),
             rate_card_id=rate_card_id,
-            changes=parse_body(request, RateCardInputSerializer),
+            **parse_edit(request, RateCardInputSerializer),
         )
         return Response(RateCardSerializer(rate_card).data)
 

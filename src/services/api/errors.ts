@@ -27,6 +27,11 @@ export class TimeoutError extends NetworkError {}
 /** The session ended while the request was in flight. */
 export class SessionEndedError extends Error {}
 
+/** Returns whether a write's `expectedValues` differed from the server's. */
+export function isEditConflict(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "edit_conflict"
+}
+
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message
   if (error instanceof TimeoutError) return i18n.t("errors:timeout")

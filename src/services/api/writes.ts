@@ -1,6 +1,6 @@
 import type { CacheRuntime, Runtime } from "services/runtime/runtime"
 import { readData } from "./client"
-import { ApiError, NetworkError } from "./errors"
+import { ApiError, isEditConflict, NetworkError } from "./errors"
 import { invalidateAfter } from "./invalidation"
 import { getQueryKey } from "./queryKeys"
 import type {
@@ -92,6 +92,10 @@ export async function runWrite<Route extends WriteRoute, Result>(
       mayHaveWritten ? invalidatesOn !== "never" : invalidatesOn === "settled"
     ) {
       invalidateAfter(runtime, route)
+    }
+    if (isEditConflict(error)) {
+      // Awaited, so that the screen has the new values when it gets `error`.
+      await runtime.queryClient.refetchQueries({ type: "active" })
     }
     throw error
   }

@@ -9,6 +9,11 @@ from django.utils.translation import gettext as _
 from apps.accounts.models import Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
 from apps.accounts.services.sessions import end_sessions
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
@@ -27,7 +32,7 @@ def lock_team(*, member: User | Invite) -> None:
 def lock_caller(*, user: User) -> None:
     """Lock and reload `user`, whose access may have changed since authentication."""
     user.refresh_from_db(
-        fields=["is_active", "role", "password"],
+        fields=["is_active", "role", "password", "name", "phone", "language"],
         from_queryset=User.objects.select_for_update(no_key=True),
     )
     if not user.is_active:
@@ -40,8 +45,14 @@ def lock_own_team(*, user: User) -> None:
 
 
 @transaction.atomic
-def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
+def update_profile(
+    *,
+    user: User,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> User:
     lock_caller(user=user)
+    require_expected_values(user, expected_values, changes)
     old_name = user.name
     save_changes(user, changes)
     if user.name != old_name:
@@ -50,10 +61,17 @@ def update_profile(*, user: User, changes: Mapping[str, Any]) -> User:
 
 
 @transaction.atomic
-def change_member_role(*, user: User, member_id: UUID, role: str) -> User:
+def change_member_role(
+    *,
+    user: User,
+    member_id: UUID,
+    role: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> User:
     lock_own_team(user=user)
     require_role(user, Role.APPROVER)
     member = get_by_id(get_managed_members(user=user), member_id)
+    require_expected_values(member, expected_values, {"role": role})
     if role not in RESTAURANT_ROLES:
         raise InvalidFieldError("role", _("Choose requester or approver."))
     save_changes(member, {"role": role})

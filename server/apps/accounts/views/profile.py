@@ -5,7 +5,8 @@ from rest_framework.views import APIView
 
 from apps.accounts.serializers.users import ProfileInputSerializer, UserSerializer
 from apps.accounts.services.members import update_profile
-from apps.common.requests import get_user, parse_body
+from apps.common.edits import build_edit_serializer, parse_edit
+from apps.common.requests import get_user
 
 
 class ProfileView(APIView):
@@ -15,10 +16,10 @@ class ProfileView(APIView):
 
     @extend_schema(
         operation_id="update_profile",
-        request=ProfileInputSerializer,
+        request=build_edit_serializer(ProfileInputSerializer),
         responses=UserSerializer,
     )
     def patch(self, request: Request) -> Response:
-        changes = parse_body(request, ProfileInputSerializer)
-        user = update_profile(user=get_user(request), changes=changes)
+        edit = parse_edit(request, ProfileInputSerializer)
+        user = update_profile(user=get_user(request), **edit)
         return Response(UserSerializer(user).data)

@@ -26,6 +26,7 @@ from apps.accounts.services.invites import (
     revoke_invite,
 )
 from apps.accounts.services.members import change_member_role, remove_member
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
@@ -59,13 +60,16 @@ class MemberListView(APIView):
 class MemberView(APIView):
     @extend_schema(
         operation_id="change_member_role",
-        request=MemberInputSerializer,
+        request=build_edit_serializer(MemberInputSerializer),
         responses=MemberSerializer,
     )
     def patch(self, request: Request, member_id: UUID) -> Response:
-        role = parse_body(request, MemberInputSerializer).get("role", "")
+        edit = parse_edit(request, MemberInputSerializer)
         member = change_member_role(
-            user=get_user(request), member_id=member_id, role=role
+            user=get_user(request),
+            member_id=member_id,
+            role=edit["changes"].get("role", ""),
+            expected_values=edit["expected_values"],
         )
         return Response(MemberSerializer(member).data)
 

@@ -8,6 +8,11 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.catalog.selectors import get_active_categories
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
@@ -37,9 +42,14 @@ def create_equipment(
 
 @transaction.atomic
 def update_equipment(
-    *, user: User, equipment_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: User,
+    equipment_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Equipment:
     equipment = _lock_editable_equipment(user, equipment_id)
+    require_expected_values(equipment, expected_values, changes)
     require_unchanged(equipment, changes, "location_id")
     photo_id = changes.get("data_plate_photo_id")
     # Only a new photo must be the user's own. The attached one may be a colleague's.

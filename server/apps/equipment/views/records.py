@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
@@ -73,13 +74,13 @@ class EquipmentView(APIView):
 
     @extend_schema(
         operation_id="update_equipment",
-        request=EquipmentInputSerializer,
+        request=build_edit_serializer(EquipmentInputSerializer),
         responses=EquipmentSerializer,
     )
     def patch(self, request: Request, equipment_id: UUID) -> Response:
-        changes = parse_body(request, EquipmentInputSerializer)
+        edit = parse_edit(request, EquipmentInputSerializer)
         equipment = update_equipment(
-            user=get_user(request), equipment_id=equipment_id, changes=changes
+            user=get_user(request), equipment_id=equipment_id, **edit
         )
         serializer = EquipmentSerializer(equipment, context={"request": request})
         return Response(serializer.data)

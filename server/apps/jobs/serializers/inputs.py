@@ -6,6 +6,7 @@ from django.db import models
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import DateTimeInputField, EnumField, MoneyInputField
 from apps.jobs.enums import LineKind, Urgency
 from apps.jobs.periods import Period
@@ -110,6 +111,7 @@ class JobInputSerializer(RequestInputSerializer):
 
 class UrgencyInputSerializer(serializers.Serializer):
     urgency = EnumField(Urgency)
+    expected_values = ExpectedValuesField("urgency")
 
 
 class ReasonInputSerializer(serializers.Serializer):
@@ -144,6 +146,9 @@ class LinesInputSerializer(serializers.Serializer):
             "max_length": _("Use {max_length} lines at most."),
         },
     )
+    expected_values = ExpectedValuesField(
+        "latest_quote_id", "approved_quote_id", "latest_invoice_id"
+    )
 
 
 class QuoteDecisionInputSerializer(serializers.Serializer):
@@ -162,6 +167,7 @@ class SlotsInputSerializer(serializers.Serializer):
             "max_length": _("Offer {max_length} times at most."),
         },
     )
+    expected_values = ExpectedValuesField("slots")
 
 
 class OverlapQuerySerializer(serializers.Serializer):
@@ -188,6 +194,7 @@ class VisitReportInputSerializer(serializers.Serializer):
 
 class VisitTimeInputSerializer(serializers.Serializer):
     worked_period = PeriodInputSerializer()
+    expected_values = ExpectedValuesField("worked_period")
 
 
 class CompletionDecisionInputSerializer(serializers.Serializer):

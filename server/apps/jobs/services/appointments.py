@@ -8,6 +8,11 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import AppointmentStatus, JobAction
@@ -30,10 +35,24 @@ class AppointmentReplacedError(ConflictError):
 
 
 @transaction.atomic
-def propose_slots(*, user: User, job_id: UUID, slots: Sequence[Period]) -> JobState:
+def propose_slots(
+    *,
+    user: User,
+    job_id: UUID,
+    slots: Sequence[Period],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> JobState:
     """Replace any earlier offer with `slots`. A confirmed visit is unchanged."""
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.PROPOSE_SLOTS) as event:
+        open_periods = [
+            slot.booked_period
+            for slot in state.open_slots
+            if slot.end > event.created_at
+        ]
+        require_expected_values(
+            state.job, expected_values, {"slots": slots}, slots=open_periods
+        )
         replace_open_slots(state, slots, event.created_at)
     return state
 

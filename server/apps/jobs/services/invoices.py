@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
@@ -13,7 +14,11 @@ from apps.jobs.models import Invoice, JobEvent
 from apps.jobs.pricing.invoice_basis import get_invoice_rates
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
-from apps.jobs.services.priced_documents import build_document, is_replay
+from apps.jobs.services.priced_documents import (
+    build_document,
+    is_replay,
+    require_expected_documents,
+)
 from apps.jobs.services.quotes import supersede_quotes
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
@@ -25,12 +30,18 @@ FLAG_FACTOR = Decimal("1.10")
 
 @transaction.atomic
 def submit_invoice(
-    *, user: User, job_id: UUID, lines: Sequence[Line], client_id: UUID | None = None
+    *,
+    user: User,
+    job_id: UUID,
+    lines: Sequence[Line],
+    client_id: UUID | None = None,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     if is_replay(state, state.invoices, lines, client_id):
         return state
     with apply_transition(state, JobAction.SUBMIT_INVOICE) as event:
+        require_expected_documents(state, expected_values)
         assert state.approved_quote, "completed work has an approved quote"
         supersede_quotes(state, QuoteStatus.PENDING)
         if state.current_invoice:

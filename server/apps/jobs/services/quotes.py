@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
 from apps.common.errors import ConflictError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import JobAction, JobEventKind, QuoteStatus
@@ -18,18 +19,33 @@ from apps.jobs.services.appointments import (
     replace_open_slots,
     withdraw_appointments,
 )
-from apps.jobs.services.priced_documents import build_document, is_replay
+from apps.jobs.services.priced_documents import (
+    build_document,
+    is_replay,
+    require_expected_documents,
+)
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.transitions import apply_transition, is_action_allowed
+from apps.jobs.workflow.transitions import (
+    apply_transition,
+    check_transition,
+    is_action_allowed,
+)
 
 
 @transaction.atomic
 def submit_quote(
-    *, user: User, job_id: UUID, lines: Sequence[Line], client_id: UUID | None = None
+    *,
+    user: User,
+    job_id: UUID,
+    lines: Sequence[Line],
+    client_id: UUID | None = None,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     if not is_replay(state, state.quotes, lines, client_id):
+        check_transition(state, JobAction.SUBMIT_QUOTE)
+        require_expected_documents(state, expected_values)
         add_quote(state, JobAction.SUBMIT_QUOTE, lines, client_id=client_id)
     return state
 

@@ -8,6 +8,11 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import save_changes
 from apps.files.selectors import get_own_uploads
@@ -73,11 +78,19 @@ def finish_visit(
 
 @transaction.atomic
 def correct_visit_time(
-    *, user: User, job_id: UUID, appointment_id: UUID, worked_period: Period
+    *,
+    user: User,
+    job_id: UUID,
+    appointment_id: UUID,
+    worked_period: Period,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.CORRECT_VISIT_TIME) as event:
         visit = get_appointment(state, appointment_id, among=state.finished_visits)
+        require_expected_values(
+            visit, expected_values, {"worked_period": worked_period}
+        )
         _validate_worked_period(state, visit, worked_period, now=event.created_at)
         # The inspection record dates the job by the visit that finished its work.
         if state.job.work_finished_at == visit.finished_at:

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.requests import get_user, parse_body
 from apps.jobs.listing.views import JobListView
 from apps.jobs.serializers import inputs
@@ -50,10 +51,12 @@ class JobView(APIView):
         state = load_job(user=get_user(request), job_id=job_id)
         return build_detail_response(request, state)
 
-    @describe_action("update_request", inputs.RequestInputSerializer)
+    @describe_action(
+        "update_request", build_edit_serializer(inputs.RequestInputSerializer)
+    )
     def patch(self, request: Request, job_id: UUID) -> Response:
-        body = parse_body(request, inputs.RequestInputSerializer)
-        state = update_request(user=get_user(request), job_id=job_id, changes=body)
+        edit = parse_edit(request, inputs.RequestInputSerializer)
+        state = update_request(user=get_user(request), job_id=job_id, **edit)
         return build_detail_response(request, state)
 
 

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
@@ -71,12 +72,12 @@ class PlanView(APIView):
 
     @extend_schema(
         operation_id="update_plan",
-        request=PlanInputSerializer,
+        request=build_edit_serializer(PlanInputSerializer),
         responses=PlanSerializer,
     )
     def patch(self, request: Request, plan_id: UUID) -> Response:
-        changes = parse_body(request, PlanInputSerializer)
-        plan = update_plan(user=get_user(request), plan_id=plan_id, changes=changes)
+        edit = parse_edit(request, PlanInputSerializer)
+        plan = update_plan(user=get_user(request), plan_id=plan_id, **edit)
         return Response(PlanSerializer(plan).data)
 
 

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
@@ -73,13 +74,13 @@ class RecommendationView(APIView):
 
     @extend_schema(
         operation_id="update_recommendation",
-        request=RecommendationInputSerializer,
+        request=build_edit_serializer(RecommendationInputSerializer),
         responses=RecommendationSerializer,
     )
     def patch(self, request: Request, recommendation_id: UUID) -> Response:
-        changes = parse_body(request, RecommendationInputSerializer)
+        edit = parse_edit(request, RecommendationInputSerializer)
         authoring.update_recommendation(
-            user=get_user(request), recommendation_id=recommendation_id, changes=changes
+            user=get_user(request), recommendation_id=recommendation_id, **edit
         )
         return _build_response(request, recommendation_id)
 

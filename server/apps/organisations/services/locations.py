@@ -5,6 +5,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
@@ -49,7 +54,11 @@ def create_location(
 
 @transaction.atomic
 def update_location(
-    *, user: "User", location_id: UUID, changes: Mapping[str, Any]
+    *,
+    user: "User",
+    location_id: UUID,
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Location:
     """Apply `changes` to a location. Archiving leaves its open jobs unchanged."""
     location = get_by_id(Location.objects.restrict(user), location_id)
@@ -57,6 +66,9 @@ def update_location(
     organisation = lock_organisation(
         user=user, organisation_id=location.organisation_id
     )
+    # Another edit may have committed before the lock was taken.
+    location.refresh_from_db()
+    require_expected_values(location, expected_values, changes)
     old_values = _get_listed_values(location)
     save_changes(location, _authorize_changes(user, changes))
     if not organisation.locations.filter(is_archived=False).exists():

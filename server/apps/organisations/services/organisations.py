@@ -5,6 +5,11 @@ from uuid import UUID
 
 from django.db import transaction
 
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
@@ -27,11 +32,17 @@ def create_organisation(
 
 
 @transaction.atomic
-def update_organisation(*, user: "User", changes: Mapping[str, Any]) -> Organisation:
+def update_organisation(
+    *,
+    user: "User",
+    changes: Mapping[str, Any],
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> Organisation:
     require_role(user, Role.APPROVER)
     organisation = lock_organisation(
         user=user, organisation_id=get_own_organisation(user=user).id
     )
+    require_expected_values(organisation, expected_values, changes)
     old_name = organisation.name
     save_changes(organisation, changes)
     update_search_text(organisation=organisation)

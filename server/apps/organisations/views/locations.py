@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.pagination import (
     KeysetPagination,
@@ -69,12 +70,12 @@ class LocationView(APIView):
 
     @extend_schema(
         operation_id="update_location",
-        request=LocationInputSerializer,
+        request=build_edit_serializer(LocationInputSerializer),
         responses=LocationSerializer,
     )
     def patch(self, request: Request, location_id: UUID) -> Response:
-        changes = parse_body(request, LocationInputSerializer)
+        edit = parse_edit(request, LocationInputSerializer)
         location = update_location(
-            user=get_user(request), location_id=location_id, changes=changes
+            user=get_user(request), location_id=location_id, **edit
         )
         return Response(LocationSerializer(location).data)

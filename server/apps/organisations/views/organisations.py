@@ -6,13 +6,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.pagination import (
     KeysetPagination,
     build_page_schema,
     get_paginated_response,
 )
 from apps.common.queries import get_by_id
-from apps.common.requests import get_user, parse_body, parse_query
+from apps.common.requests import get_user, parse_query
 from apps.common.views import PublicView
 from apps.organisations.filters import OrganisationFilterSet
 from apps.organisations.regions import get_countries, get_currencies
@@ -46,12 +47,12 @@ class OwnOrganisationView(APIView):
 
     @extend_schema(
         operation_id="update_organisation",
-        request=OrganisationInputSerializer,
+        request=build_edit_serializer(OrganisationInputSerializer),
         responses=OrganisationSerializer,
     )
     def patch(self, request: Request) -> Response:
-        changes = parse_body(request, OrganisationInputSerializer)
-        organisation = update_organisation(user=get_user(request), changes=changes)
+        edit = parse_edit(request, OrganisationInputSerializer)
+        organisation = update_organisation(user=get_user(request), **edit)
         return Response(OrganisationSerializer(organisation).data)
 
 
