@@ -113,14 +113,24 @@ test("a request is sent without photos after the library was denied", async () =
   expect(await listJobs(requester)).toMatchObject([{ photoCount: 0 }])
 })
 
-test("a typed gas smell shows safety advice and hides photos and self-checks", async () => {
+test("one tap on the safety question shows the advice and suggests an emergency", async () => {
+  await openRequest("fryer-repair")
+
+  await pressText("Gas smell, smoke, fire or shock?")
+
+  expect(await screen.findByText(/get everyone out first/)).toBeOnTheScreen()
+  expect(screen.getByText("Send request · Emergency")).toBeOnTheScreen()
+  expect(screen.queryByText(/quick checks/)).toBeNull()
+})
+
+test("a typed gas smell keeps the photo picker and shows no advice unasked", async () => {
   await openRequest("fryer-repair")
 
   await typeDescription("Huele a gas")
 
-  expect(await screen.findByText(/get everyone out first/)).toBeOnTheScreen()
-  expect(screen.queryByLabelText("Add a photo")).toBeNull()
-  expect(screen.queryByText(/quick checks/)).toBeNull()
+  expect(await screen.findByText("Send request · Emergency")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Add a photo")).toBeOnTheScreen()
+  expect(screen.queryByText(/get everyone out first/)).toBeNull()
 })
 
 test("a self-check that fixes the fault sends no request", async () => {

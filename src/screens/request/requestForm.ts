@@ -20,6 +20,8 @@ export const requestSchema = z.object({
   equipmentId: z.string().nullable(),
   recommendationId: z.string().nullish(),
   symptom: z.custom<Symptom | null>(),
+  /** Whether the user answered yes to the safety question. */
+  isHazardReported: z.boolean(),
   description: createTextSchema({ min: 10, max: MAX_DESCRIPTION_LENGTH }),
   /** Null until the user overrides the default urgency. */
   chosenUrgency: z.custom<Schemas["Urgency"] | null>(),
@@ -43,6 +45,7 @@ export function createRequestValues(
     equipmentId: values.equipmentId ?? null,
     recommendationId: values.recommendationId,
     symptom: values.symptom ?? null,
+    isHazardReported: values.isHazardReported ?? false,
     description: values.description ?? "",
     chosenUrgency: values.chosenUrgency ?? null,
     photos: values.photos ?? [],

@@ -7,13 +7,14 @@ import StepScreen from "components/StepScreen/StepScreen"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { type ReactNode, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { detectHazard } from "screens/request/guidance/hazards"
+import { HAZARDS, mentionsHazard } from "screens/request/guidance/hazards"
 import type { Category, CategoryGroup } from "services/api/categories"
 import type { Location } from "services/api/locations"
 import { searchCategories } from "utils/categorySearch"
 import { capitalizeFirstLetter } from "utils/text"
 import EquipmentSection from "../EquipmentSection/EquipmentSection"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
+import SafetyQuestion from "../SafetyQuestion/SafetyQuestion"
 import CategorySection from "../CategorySection/CategorySection"
 
 /** A search text with at least this many words prefills the description. */
@@ -32,6 +33,8 @@ type Props = {
   initialGroup?: CategoryGroup
   isSearchFocused?: boolean
   introduction: ReactNode
+  isHazardReported: boolean
+  onHazardAnswer: (isReported: boolean) => void
   onChangeLocation?: () => void
   onSelect: (choice: CategoryChoice) => void
 }
@@ -43,6 +46,8 @@ export default function CategoryStep({
   initialGroup,
   isSearchFocused,
   introduction,
+  isHazardReported,
+  onHazardAnswer,
   onChangeLocation,
   onSelect,
 }: Props) {
@@ -54,7 +59,7 @@ export default function CategoryStep({
     isSearchFocused,
   })
   const query = searchText.trim()
-  const hazard = detectHazard(query)
+  const isHazardSuspected = mentionsHazard(query)
   const matches = useMemo(
     () => (query ? searchCategories(categories, query) : []),
     [categories, query]
@@ -70,7 +75,8 @@ export default function CategoryStep({
 
   function handleSelect(categoryId: string, equipmentId: string | null) {
     const isDescription =
-      hazard || query.split(/\s+/).length >= MIN_DESCRIPTION_WORD_COUNT
+      isHazardSuspected ||
+      query.split(/\s+/).length >= MIN_DESCRIPTION_WORD_COUNT
     onSelect({
       categoryId,
       equipmentId,
@@ -114,7 +120,16 @@ export default function CategoryStep({
         placeholder={t("categoryStep.search")}
         autoFocus={page.isSearchFocused}
       />
-      {hazard && <SafetyNotice hazard={hazard} />}
+      {isHazardReported ? (
+        <SafetyNotice
+          hazards={HAZARDS}
+          onDismiss={() => onHazardAnswer(false)}
+        />
+      ) : (
+        isHazardSuspected && (
+          <SafetyQuestion isHighlighted onPress={() => onHazardAnswer(true)} />
+        )
+      )}
       <EquipmentSection
         location={location}
         categories={categories}

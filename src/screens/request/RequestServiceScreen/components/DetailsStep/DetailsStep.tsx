@@ -31,6 +31,7 @@ import { joinDetails } from "utils/text"
 import { setSymptom } from "../../symptomText"
 import { useSelfCheckFix } from "../../useSelfCheckFix"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
+import SafetyQuestion from "../SafetyQuestion/SafetyQuestion"
 import SelfChecks from "../SelfChecks/SelfChecks"
 import SymptomChips from "../SymptomChips/SymptomChips"
 
@@ -40,6 +41,7 @@ type Props = {
   location: Location
   category: Category
   isEditingQueuedItem: boolean
+  onHazardAnswer: (isReported: boolean) => void
   onBack: () => void
   onSend: (request: RequestInput) => Promise<void>
 }
@@ -50,6 +52,7 @@ export default function DetailsStep({
   location,
   category,
   isEditingQueuedItem,
+  onHazardAnswer,
   onBack,
   onSend,
 }: Props) {
@@ -63,7 +66,14 @@ export default function DetailsStep({
   const queuedItem = useQueuedRequests().find(
     ({ clientId }) => clientId === values.clientId
   )
-  const { hazard, urgency } = triageRequest(category, values)
+  const { hazards, isHazardSuspected, urgency } = triageRequest(
+    category,
+    values
+  )
+  const hasHazard = hazards.length > 0
+  // Resetting a breaker or a switch can ignite gas.
+  const areSelfChecksSafe =
+    !hasHazard && !(isHazardSuspected && urgency === "emergency")
   const { selfChecks } = getGuidance(category)
   const title = equipment?.label ?? category.name
   const question = t(
@@ -73,11 +83,18 @@ export default function DetailsStep({
   // The safety advice is at the top, which may have been scrolled out of view.
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
   useEffect(() => {
-    if (hazard) scrollRef.current?.scrollTo({ y: 0, animated: false })
-  }, [hazard])
+    if (hazards.length > 0)
+      scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [hazards.length])
 
   const handleSend = form.handleSubmit(
-    ({ photos, symptom: _symptom, chosenUrgency: _chosenUrgency, ...fields }) =>
+    ({
+      photos,
+      symptom: _symptom,
+      isHazardReported: _isHazardReported,
+      chosenUrgency: _chosenUrgency,
+      ...fields
+    }) =>
       onSend({
         body: { ...fields, urgency },
         photoNames: photos
@@ -114,7 +131,14 @@ export default function DetailsStep({
         />
       }
     >
-      {hazard && <SafetyNotice hazard={hazard} />}
+      {hasHazard && (
+        <SafetyNotice
+          hazards={hazards}
+          onDismiss={
+            values.isHazardReported ? () => onHazardAnswer(false) : undefined
+          }
+        />
+      )}
       {queuedItem?.refusalReason ? (
         <Notice
           tone="accent"
@@ -133,19 +157,26 @@ export default function DetailsStep({
           value={values.symptom}
           onChange={(symptom) => setSymptom(form, symptom)}
         />
+        {(category.isRepair || isHazardSuspected) &&
+          !values.isHazardReported && (
+            <SafetyQuestion
+              isHighlighted={isHazardSuspected && !hasHazard}
+              onPress={() => onHazardAnswer(true)}
+            />
+          )}
         <DescriptionField
           control={control}
           placeholder={t("details.descriptionPlaceholder")}
         />
       </Column>
-      {selfChecks && !hazard && !isEditingQueuedItem && (
+      {selfChecks && areSelfChecksSafe && !isEditingQueuedItem && (
         <SelfChecks
           checks={selfChecks}
           isLoading={isRecording}
           onFixed={reportFix}
         />
       )}
-      {(!hazard || values.photos.length > 0) && (
+      {(!hasHazard || values.photos.length > 0) && (
         <PhotoPicker
           photos={values.photos}
           onChange={(photos) =>

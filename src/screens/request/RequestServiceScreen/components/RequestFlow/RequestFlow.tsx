@@ -45,9 +45,9 @@ export default function RequestFlow({
     resolver: zodResolver(requestSchema),
     defaultValues: prefill.values,
   })
-  const [locationId, categoryId] = useWatch({
+  const [locationId, categoryId, isHazardReported] = useWatch({
     control: form.control,
-    name: ["locationId", "categoryId"],
+    name: ["locationId", "categoryId", "isHazardReported"],
   })
   const location = locations.find(({ id }) => id === locationId)
   const category = categories.find(({ id }) => id === categoryId)
@@ -92,6 +92,11 @@ export default function RequestFlow({
     goToStep("details", "forward")
   }
 
+  function handleHazardAnswer(isReported: boolean) {
+    Keyboard.dismiss()
+    form.setValue("isHazardReported", isReported, { shouldDirty: true })
+  }
+
   function renderStep() {
     const introduction = (
       <>
@@ -128,6 +133,8 @@ export default function RequestFlow({
           initialGroup={params.categoryGroup}
           isSearchFocused={params.isSearchFocused && step.direction !== "back"}
           introduction={introduction}
+          isHazardReported={isHazardReported}
+          onHazardAnswer={handleHazardAnswer}
           onChangeLocation={
             locations.length > 1
               ? () => goToStep("location", "back")
@@ -144,6 +151,7 @@ export default function RequestFlow({
         location={location}
         category={category}
         isEditingQueuedItem={isEditingQueuedItem}
+        onHazardAnswer={handleHazardAnswer}
         onBack={() => goToStep("category", "back")}
         onSend={sendRequest}
       />
