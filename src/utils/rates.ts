@@ -26,6 +26,19 @@ export function formatRates(
   })
 }
 
+/** "$110/h + $75 trip", or "$165/h after hours + $75 trip" */
+export function formatApplicableRate(
+  rate: Schemas["ApplicableRate"],
+  tripFee: string,
+  currency: string
+): string {
+  const style = rate.isAfterHours ? "afterHours" : "short"
+  return i18n.t(`coordinator:rates.summary.${style}`, {
+    hourly: formatShortMoney(rate.amount, currency),
+    trip: formatShortMoney(tripFee, currency),
+  })
+}
+
 /** Groups `rateCards` into rate sets, in the order of `categories`. */
 export function groupRateCards(
   rateCards: readonly RateCard[],

@@ -3,6 +3,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes"
 import { subDays } from "date-fns/subDays"
 import en from "locales/en"
 import { createJob } from "test/api/jobs"
+import { shiftJobTime } from "test/api/timeShift"
 import {
   fillFields,
   pressLabel,
@@ -161,6 +162,7 @@ describe("visits", () => {
     await approver.api.patch(`/locations/${location.id}`, {
       timezone: "America/Phoenix",
     })
+    await shiftJobTime(job.id, 96)
     await vendorUser.api.post(`/jobs/${job.id}/appointments/${id}/time`, {
       workedPeriod: { start: subDays(finishedAt, 2), end: finishedAt },
     })

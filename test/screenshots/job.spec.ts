@@ -9,6 +9,7 @@ import {
 } from "../api/jobs"
 import { uploadPhoto } from "../api/photos"
 import { createEquipment, createRestaurant } from "../api/restaurants"
+import { shiftJobTime } from "../api/timeShift"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
 import { pressButton, pressRow, pressTab } from "./interactions"
@@ -173,6 +174,7 @@ test("visit and invoice", async ({ app, page }) => {
   const visit = scenario.job.appointments.find(
     ({ stage }) => stage === "finished"
   )
+  await shiftJobTime(scenario.job.id, 3)
   await postAsVendor(scenario, `appointments/${visit?.id}/time`, {
     workedPeriod: { start: subMinutes(new Date(), 170), end: new Date() },
   })

@@ -18,6 +18,9 @@ import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import { useAcceptJob } from "../../hooks/useAcceptJob"
 
+/** Shorter than the time for which the server accepts a window that has started. */
+const REFETCH_INTERVAL_MS = 10 * 60 * 1000
+
 type Props = SheetVisibilityProps & {
   jobId: string
   timeZone: string
@@ -48,6 +51,7 @@ export default function CallOutSheet({
     enabled: isOpen,
     // The arrival windows are counted from now.
     staleTime: 0,
+    refetchInterval: REFETCH_INTERVAL_MS,
     select: (page) => page.results,
   })
   const callOut = useSendCallOut(jobId, { showsErrorInline: true })

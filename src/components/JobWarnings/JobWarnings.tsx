@@ -27,7 +27,11 @@ export default function JobWarnings({ job }: { job: JobDetail }) {
     return role === "coordinator" ? "assign" : "approve"
   }
 
-  if (!DECISION_STEPS.includes(job.nextStep) || report.isPending) return null
+  // A quote may be approved automatically, and the job can be cancelled until work starts.
+  const isAwaitingWork =
+    job.status === "quote_approved" || job.status === "scheduled"
+  const isRelevant = isAwaitingWork || DECISION_STEPS.includes(job.nextStep)
+  if (!isRelevant || report.isPending) return null
   if (!report.data) {
     return (
       <Notice

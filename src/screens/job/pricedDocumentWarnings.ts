@@ -32,12 +32,20 @@ export function listRateWarnings(
   ]
 }
 
-/** Converts `audit` to localized findings. */
+/** Converts an invoice's `audit` and `declinedTotal` to localized findings. */
 export function listAuditFindings(
-  audit: Schemas["InvoiceAudit"],
+  { audit, declinedTotal }: Schemas["Invoice"],
   currency: string
 ): AuditFinding[] {
   const findings: AuditFinding[] = []
+  if (declinedTotal) {
+    findings.push({
+      lineKind: null,
+      text: i18n.t("job:audit.declinedTotal", {
+        amount: formatMoney(declinedTotal, currency),
+      }),
+    })
+  }
   if (audit.isOverTimeOnSite) {
     findings.push({
       lineKind: "labour",

@@ -1,6 +1,6 @@
 import type { Category } from "services/api/categories"
 import type { RateCard } from "services/api/rateCards"
-import { formatRates, groupRateCards } from "../rates"
+import { formatApplicableRate, formatRates, groupRateCards } from "../rates"
 
 const CATEGORIES = [
   { id: "drain", group: "plumbing" },
@@ -41,5 +41,13 @@ test("a category with a different rate forms its own set", () => {
 test("rates omit zero cents", () => {
   expect(formatRates(buildRateCard("drain"))).toBe(
     "$110/h · $165.50/h after hours · $75 trip"
+  )
+})
+
+test("an applicable after-hours rate is named as one", () => {
+  const rate = { amount: "165.00", isAfterHours: true }
+
+  expect(formatApplicableRate(rate, "75.00", "USD")).toBe(
+    "$165/h after hours + $75 trip"
   )
 })

@@ -1,13 +1,16 @@
 import i18n from "locales/i18n"
 import type { VendorMatch } from "services/api/matches"
 import { formatDuration } from "utils/durationFormat"
-import { formatRates } from "utils/rates"
+import { formatApplicableRate } from "utils/rates"
 import { joinDetails } from "utils/text"
 import { describeRating, formatAcceptanceRate } from "../vendorRecord"
 
 /** "$110/h + $75 trip · Rated 4.8" */
 export function describePriceAndRating(match: VendorMatch): string {
-  return joinDetails([formatRates(match, "short"), describeRating(match)])
+  return joinDetails([
+    formatApplicableRate(match.applicableRate, match.tripFee, match.currency),
+    describeRating(match),
+  ])
 }
 
 /** "Accepts 96%, usually in 9 min" */

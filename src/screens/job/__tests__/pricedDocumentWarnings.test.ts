@@ -24,9 +24,20 @@ test.each([
     ["Rates above the agreed ones add $45.00"],
   ],
 ])("an audit with %j is described as %j", (fields, expected) => {
-  const findings = listAuditFindings({ ...CLEAN_AUDIT, ...fields }, "USD")
+  const findings = listAuditFindings(
+    { audit: { ...CLEAN_AUDIT, ...fields } },
+    "USD"
+  )
 
   expect(findings.map(({ text }) => text)).toEqual(expected)
+})
+
+test("a declined price is a finding", () => {
+  const invoice = { audit: CLEAN_AUDIT, declinedTotal: "540.00" }
+
+  expect(listAuditFindings(invoice, "USD")).toMatchObject([
+    { text: "The price of $540.00 was already declined" },
+  ])
 })
 
 test("labour above the rate card names the excess per hour", () => {

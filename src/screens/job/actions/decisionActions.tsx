@@ -121,7 +121,7 @@ export const DECISION_ACTIONS = {
           variant: invoice.status === "disputed" ? "secondary" : "primary",
           isLoading: decideInvoice.isPending,
           onPress() {
-            const findings = listAuditFindings(invoice.audit, job.currency)
+            const findings = listAuditFindings(invoice, job.currency)
             if (invoice.isFlagged || findings.length > 0)
               return openSheet("approve_invoice")
             decideInvoice.mutate(

@@ -18,8 +18,9 @@ import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
 
 /** The vendor has no footer while the restaurant checks the work or the invoice. */
-function isUnderReview({ nextStep }: JobDetail): boolean {
-  return nextStep === "confirm_completion" || nextStep === "approve_invoice"
+function isUnderReview({ status, workFinishedAt }: JobDetail): boolean {
+  if (status === "in_progress") return Boolean(workFinishedAt)
+  return status === "invoiced"
 }
 
 function getQuoteLabelKey({ quotes }: JobDetail) {

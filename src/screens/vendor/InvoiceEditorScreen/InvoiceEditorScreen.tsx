@@ -6,6 +6,7 @@ import { useSubmitInvoice } from "services/api/jobActions"
 import { useJob } from "services/api/jobs"
 import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
 import PricedDocumentEditor from "../components/PricedDocumentEditor/PricedDocumentEditor"
+import AuditPreviewNotice from "./components/AuditPreviewNotice/AuditPreviewNotice"
 
 export default function InvoiceEditorScreen({
   route,
@@ -24,7 +25,7 @@ export default function InvoiceEditorScreen({
   return (
     <PricedDocumentEditor
       key={jobId}
-      job={job}
+      job={{ ...job, rateCard: job.invoiceBasis?.rates ?? job.rateCard }}
       title={t(currentInvoice ? "invoice.revisionTitle" : "invoice.title")}
       draftKey={`invoice.${jobId}`}
       initialLines={
@@ -58,15 +59,18 @@ export default function InvoiceEditorScreen({
           )}
         </>
       }
-      renderTotalNotice={(total) =>
-        approvedQuote && (
-          <ApprovedTotalNotice
-            total={total}
-            approvedTotal={approvedQuote.total}
-            currency={job.currency}
-          />
-        )
-      }
+      renderTotalNotice={(total, lines) => (
+        <>
+          {approvedQuote && (
+            <ApprovedTotalNotice
+              total={total}
+              approvedTotal={approvedQuote.total}
+              currency={job.currency}
+            />
+          )}
+          <AuditPreviewNotice job={job} lines={lines} total={total} />
+        </>
+      )}
     />
   )
 }

@@ -1,4 +1,6 @@
+import { addHours } from "date-fns/addHours"
 import { isFuture } from "date-fns/isFuture"
+import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes"
 import type { JobDetail } from "services/api/jobs"
 import { addDaysToDate, getToday, type TimeWindow } from "utils/dates"
 import { createWindow, isSameWindow } from "utils/timeWindows"
@@ -9,14 +11,30 @@ const SUGGESTION_COUNT = 4
 /** Outside a kitchen's peak hours, and within the standard rate's hours. */
 const SUGGESTED_START_HOURS = [7, 15]
 const SUGGESTED_DAY_OFFSETS = [0, 1, 2]
+/** The start and end of each window, in hours from the next quarter hour. */
+const EMERGENCY_WINDOW_HOURS = [
+  [0, 1],
+  [1, 2],
+  [2, 4],
+] as const
 
 export type SlotChoice = TimeWindow & {
   isPreferred: boolean
   isSelected: boolean
 }
 
-function wasOffered(window: TimeWindow, appointments: TimeWindow[]): boolean {
-  return appointments.some((appointment) => isSameWindow(appointment, window))
+function includesWindow(windows: TimeWindow[], window: TimeWindow): boolean {
+  return windows.some((other) => isSameWindow(other, window))
+}
+
+/** Returns the rest of a window that is under way, since an offer can't start in the past. */
+export function trimElapsedTime({ start, end }: TimeWindow): TimeWindow {
+  const now = roundToNearestMinutes(new Date(), {
+    nearestTo: 5,
+    roundingMethod: "floor",
+  })
+  const isUnderWay = new Date(start) < now && isFuture(end)
+  return { start: isUnderWay ? now.toISOString() : start, end }
 }
 
 /** Adds `window` to `choices` if it is absent, and sets its `isSelected`. */
@@ -44,32 +62,56 @@ export function getInitialChoices({
     .map((window, index) => {
       const isSelected =
         offeredSlots.length === 0 &&
-        !wasOffered(window, appointments) &&
+        !includesWindow(appointments, window) &&
         index < MAX_SLOT_COUNT
-      return { ...window, isPreferred: true, isSelected }
+      return { ...trimElapsedTime(window), isPreferred: true, isSelected }
     })
   return offeredSlots.reduce(
-    (choices, slot) => setSlotChoice(choices, slot, true),
+    (choices, slot) => setSlotChoice(choices, trimElapsedTime(slot), true),
     preferredChoices
   )
 }
 
-/** Appends the next off-peak windows, unselected, unless one of `choices` is selected. */
-export function addSuggestions(
-  choices: SlotChoice[],
-  { appointments, location }: Pick<JobDetail, "appointments" | "location">
-): SlotChoice[] {
-  if (choices.some((choice) => choice.isSelected)) return choices
-  const timeZone = location.timezone
+function listEmergencyWindows(): TimeWindow[] {
+  const arrival = roundToNearestMinutes(new Date(), {
+    nearestTo: 15,
+    roundingMethod: "ceil",
+  })
+  return EMERGENCY_WINDOW_HOURS.map(([startHours, endHours]) => ({
+    start: addHours(arrival, startHours).toISOString(),
+    end: addHours(arrival, endHours).toISOString(),
+  }))
+}
+
+function listOffPeakWindows(timeZone: string): TimeWindow[] {
   const today = getToday(timeZone)
   return SUGGESTED_DAY_OFFSETS.flatMap((dayOffset) =>
     SUGGESTED_START_HOURS.map((hour) =>
       createWindow(addDaysToDate(today, dayOffset), hour, timeZone)
     )
-  )
-    .filter(
-      (window) => isFuture(window.start) && !wasOffered(window, appointments)
-    )
+  ).filter((window) => isFuture(window.start))
+}
+
+/**
+ * Adds unselected windows to `choices`. An emergency always gets the next hours,
+ * and another job gets off-peak windows unless one of `choices` is selected.
+ */
+export function addSuggestions(
+  choices: SlotChoice[],
+  {
+    appointments,
+    location,
+    urgency,
+  }: Pick<JobDetail, "appointments" | "location" | "urgency">
+): SlotChoice[] {
+  const isEmergency = urgency === "emergency"
+  if (!isEmergency && choices.some((choice) => choice.isSelected))
+    return choices
+  return [
+    ...(isEmergency ? listEmergencyWindows() : []),
+    ...listOffPeakWindows(location.timezone),
+  ]
+    .filter((window) => !includesWindow([...appointments, ...choices], window))
     .slice(0, SUGGESTION_COUNT)
     .reduce((result, window) => setSlotChoice(result, window, false), choices)
 }

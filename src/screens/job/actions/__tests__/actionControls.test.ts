@@ -65,14 +65,19 @@ describe("a vendor's footer", () => {
     expect(listFooterLabels(context)).toEqual([])
   })
 
-  test("is empty while the restaurant checks the work", () => {
-    const context = buildContext(["submit_quote", "propose_slots"], {
-      ...APPROVED,
-      nextStep: "confirm_completion",
-    })
+  test.each(["confirm_completion", "approve_change_order"])(
+    "is empty while finished work waits for %s",
+    (nextStep) => {
+      const context = buildContext(["submit_quote", "propose_slots"], {
+        ...APPROVED,
+        status: "in_progress",
+        workFinishedAt: "2026-01-05T12:00:00Z",
+        nextStep,
+      })
 
-    expect(listFooterLabels(context)).toEqual([])
-  })
+      expect(listFooterLabels(context)).toEqual([])
+    }
+  )
 
   test("offers a booked or an immediate return for unfinished work", () => {
     const context = buildContext(["propose_slots", "start_visit"], {

@@ -100,7 +100,7 @@ export default function ApproveInvoiceSheet({
           </Row>
           <PricedDocumentChanges
             comparison={comparison}
-            findings={listAuditFindings(invoice.audit, currency)}
+            findings={listAuditFindings(invoice, currency)}
             currency={currency}
           />
         </>

@@ -69,7 +69,7 @@ export default function CurrentInvoice({ job, invoice }: Props) {
           />
           <PricedDocumentChanges
             comparison={comparison}
-            findings={listAuditFindings(invoice.audit, currency)}
+            findings={listAuditFindings(invoice, currency)}
             currency={currency}
           />
           {comparison.lineChanges.length > 0 && (

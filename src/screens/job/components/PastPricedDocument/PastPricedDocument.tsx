@@ -21,9 +21,14 @@ export default function PastPricedDocument({ job, pricedDocument }: Props) {
     "declineReason" in pricedDocument
       ? (["quote", pricedDocument.declineReason] as const)
       : (["invoice", pricedDocument.disputeNote] as const)
-  const title = t(
-    rejectionReason ? `${kind}.rejectedTitle` : `${kind}.replacedTitle`
-  )
+
+  function getTitle(): string {
+    if (rejectionReason) return t(`${kind}.rejectedTitle`)
+    const isLatestQuote = pricedDocument.id === job.quotes[0]?.id
+    return t(isLatestQuote ? "quote.withdrawnTitle" : `${kind}.replacedTitle`)
+  }
+
+  const title = getTitle()
   const sheet = useDisclosure()
   const sentAt = formatDateTime(pricedDocument.createdAt, job.location.timezone)
 

@@ -22,8 +22,10 @@ export default function QuoteTab({ job }: Props) {
   const pendingQuote = quotes.find(({ status }) => status === "pending")
   const approvedQuote = quotes.find(({ status }) => status === "approved")
   const declinedQuote = quotes.find(({ status }) => status === "declined")
+  // Cancelling a job supersedes its pending quote.
+  const withdrawnQuote = job.status === "cancelled" ? quotes[0] : undefined
   // After a declined change order, the approved quote still applies.
-  const quote = pendingQuote ?? approvedQuote ?? declinedQuote
+  const quote = pendingQuote ?? approvedQuote ?? declinedQuote ?? withdrawnQuote
   const pastQuotes = quotes.filter((otherQuote) => otherQuote !== quote)
   const callOutSlot = job.appointments.find(
     ({ id, stage }) =>

@@ -61,8 +61,8 @@ export default function ScheduleTab({
       {visits.map((visit) => (
         <VisitCard
           key={visit.id}
+          job={job}
           visit={visit}
-          timeZone={location.timezone}
           onReschedule={
             visit.stage === "booked" &&
             allowedActions.includes("request_reschedule")

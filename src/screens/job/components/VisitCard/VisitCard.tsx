@@ -10,6 +10,7 @@ import DateTile from "components/DateTile/DateTile"
 import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
@@ -23,24 +24,30 @@ const OUTCOME_TONES = {
   finished: "success",
   unfinished: "warning",
   missed: "accent",
+  awaitingTime: "warning",
   rescheduled: "neutral",
   withdrawn: "neutral",
 } as const
 
 type Props = {
+  job: JobDetail
   visit: Visit
-  timeZone: string
   onReschedule: (() => void) | undefined
 }
 
-function getOutcome({
-  stage,
-  status,
-  isWorkFinished,
-}: Visit): keyof typeof OUTCOME_TONES {
+function getOutcome(visit: Visit, job: JobDetail): keyof typeof OUTCOME_TONES {
+  const { stage, status, isWorkFinished } = visit
   if (stage === "booked" || stage === "started") return stage
   if (stage === "finished") return isWorkFinished ? "finished" : "unfinished"
-  return status === "missed" || status === "rescheduled" ? status : "withdrawn"
+  if (status === "missed") return status
+  if (status !== "rescheduled") return "withdrawn"
+
+  const latestVisit = job.appointments.find(
+    (other) => other.status !== "proposed"
+  )
+  if (visit.id !== latestVisit?.id) return "rescheduled"
+  const isWorkOver = job.status === "cancelled" || job.completedAt
+  return isWorkOver ? "withdrawn" : "awaitingTime"
 }
 
 /** Formats the time worked once `visit` has started, otherwise its booked window. */
@@ -52,10 +59,11 @@ function formatVisitTime(visit: Visit, timeZone: string): string {
     : formatDateTime(startedAt, timeZone)
 }
 
-export default function VisitCard({ visit, timeZone, onReschedule }: Props) {
+export default function VisitCard({ job, visit, onReschedule }: Props) {
   const { t } = useTranslation("job")
   const { startedAt, finishedAt, certificates } = visit
-  const outcome = getOutcome(visit)
+  const timeZone = job.location.timezone
+  const outcome = getOutcome(visit, job)
 
   return (
     <Card>

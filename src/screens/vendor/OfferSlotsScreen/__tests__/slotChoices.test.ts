@@ -13,6 +13,8 @@ function listSelectedYears(preferredYears, appointments = []) {
     .map((choice) => new Date(choice.start).getUTCFullYear())
 }
 
+afterEach(() => jest.useRealTimers())
+
 test("future preferred windows are initially selected", () => {
   expect(listSelectedYears([2001, 2101, 2102])).toEqual([2101, 2102])
 })
@@ -38,10 +40,19 @@ test("the currently offered slots are the initial choices", () => {
   ).toEqual([2103])
 })
 
+test("a preferred window that is under way is offered from now", () => {
+  jest.useFakeTimers({ now: new Date("2027-01-11T16:02:00Z") })
+
+  const choices = getInitialChoices({
+    preferredWindows: [buildWindow(2027)],
+    appointments: [],
+  })
+
+  expect(choices).toMatchObject([{ start: "2027-01-11T16:00:00.000Z" }])
+})
+
 describe("suggestions", () => {
   const job = { appointments: [], location: { timezone: "America/New_York" } }
-
-  afterEach(() => jest.useRealTimers())
 
   test("are the next four off-peak windows at the location", () => {
     jest.useFakeTimers({ now: new Date("2027-01-11T10:00:00-05:00") })
@@ -54,6 +65,14 @@ describe("suggestions", () => {
       "2027-01-12T20:00:00.000Z",
       "2027-01-13T12:00:00.000Z",
     ])
+  })
+
+  test("start within a quarter hour for an emergency", () => {
+    jest.useFakeTimers({ now: new Date("2027-01-11T23:05:00-05:00") })
+
+    const [choice] = addSuggestions([], { ...job, urgency: "emergency" })
+
+    expect(choice.start).toBe("2027-01-12T04:15:00.000Z")
   })
 
   test("skip a window that was already offered", () => {

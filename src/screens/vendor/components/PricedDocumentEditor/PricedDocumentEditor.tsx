@@ -39,7 +39,7 @@ type Props = {
   /** Shown above the lines. */
   notice?: ReactNode
   /** Shown under the live total. */
-  renderTotalNotice: (total: string) => ReactNode
+  renderTotalNotice: (total: string, lines: LineValues[]) => ReactNode
 }
 
 export default function PricedDocumentEditor({
@@ -107,7 +107,7 @@ export default function PricedDocumentEditor({
     return (
       <>
         <PricedDocumentTotals totals={totals} currency={job.currency} />
-        {renderTotalNotice(totals.total)}
+        {renderTotalNotice(totals.total, lines)}
       </>
     )
   }

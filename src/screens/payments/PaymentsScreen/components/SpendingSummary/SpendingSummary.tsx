@@ -25,6 +25,13 @@ export default function SpendingSummary({ spending }: Props) {
             }),
         ])}
       </AppText>
+      {Number(spending.unpaidTotal) > 0 && (
+        <AppText variant="caption" color="secondary">
+          {t("spending.unpaid", {
+            amount: formatMoney(spending.unpaidTotal, spending.currency),
+          })}
+        </AppText>
+      )}
     </Column>
   )
 }

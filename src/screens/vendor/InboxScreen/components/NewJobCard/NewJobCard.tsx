@@ -13,7 +13,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { type JobSummary, usePrefetchJob } from "services/api/jobs"
 import { formatDate, formatWindow } from "utils/dateFormat"
-import { formatShortMoney } from "utils/numberFormat"
+import { formatApplicableRate } from "utils/rates"
 import { joinDetails } from "utils/text"
 import AcceptanceCountdown from "../AcceptanceCountdown/AcceptanceCountdown"
 import styles from "./styles"
@@ -21,24 +21,21 @@ import styles from "./styles"
 type Props = { job: JobSummary; onCallOut: () => void; onReject: () => void }
 
 export default function NewJobCard({ job, onCallOut, onReject }: Props) {
-  const { t } = useTranslation(["vendor", "jobStatus", "coordinator"])
+  const { t } = useTranslation(["vendor", "jobStatus"])
   const navigation = useRootNavigation()
   const acceptance = useAcceptJob(job.id)
   usePrefetchJob(job)
 
-  const { currency, dueDate, hourlyRate, tripFee } = job
+  const { currency, dueDate, applicableRate, tripFee } = job
   const isEmergency = job.urgency === "emergency"
   const nextWindow = job.preferredWindows.find(({ end }) => isFuture(end))
   const detailText = joinDetails([
     job.photoCount > 0 && t("inbox.photoCount", { count: job.photoCount }),
     dueDate && t("jobStatus:dueOn", { date: formatDate(dueDate, "monthDay") }),
     nextWindow && formatWindow(nextWindow, job.timezone, { isCompact: true }),
-    hourlyRate &&
+    applicableRate &&
       tripFee &&
-      t("coordinator:rates.summary.short", {
-        hourly: formatShortMoney(hourlyRate, currency),
-        trip: formatShortMoney(tripFee, currency),
-      }),
+      formatApplicableRate(applicableRate, tripFee, currency),
   ])
 
   return (

@@ -29,6 +29,7 @@ import {
   getInitialChoices,
   MAX_SLOT_COUNT,
   setSlotChoice,
+  trimElapsedTime,
 } from "../../slotChoices"
 import CustomSlotCard from "../CustomSlotCard/CustomSlotCard"
 import SlotChoiceCard from "../SlotChoiceCard/SlotChoiceCard"
@@ -58,7 +59,7 @@ export default function SlotsForm({ job }: Props) {
   const isFull = slots.length >= MAX_SLOT_COUNT
 
   function handleAdd(window: TimeWindow) {
-    setChoices(setSlotChoice(choices, window, !isFull))
+    setChoices(setSlotChoice(choices, trimElapsedTime(window), !isFull))
     customSlotCard.close()
   }
 
@@ -84,7 +85,10 @@ export default function SlotsForm({ job }: Props) {
                 ? t("slots.send", { count: slots.length })
                 : t("actions.offerSlots"),
             onPress: () =>
-              proposal.mutate({ slots }, { onSuccess: handleSent }),
+              proposal.mutate(
+                { slots: slots.map(trimElapsedTime) },
+                { onSuccess: handleSent }
+              ),
             isDisabled: slots.length === 0 || customSlotCard.isOpen,
             isLoading: proposal.isPending,
           }}

@@ -12,7 +12,7 @@ import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
 import { useCorrectVisitTime } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
-import { getToday } from "utils/dates"
+import { getToday, getZonedDate } from "utils/dates"
 
 type Props = { job: JobDetail; visit: Schemas["Appointment"] }
 
@@ -40,7 +40,11 @@ export default function VisitTimeForm({ job, visit }: Props) {
       isSaving={correction.isPending}
       successMessage={t("visitTime.done")}
     >
-      <PeriodFields control={form.control} maxDate={getToday(timeZone)} />
+      <PeriodFields
+        control={form.control}
+        minDate={getZonedDate(job.createdAt, timeZone)}
+        maxDate={getToday(timeZone)}
+      />
       <Notice
         title={t("visitTime.noticeTitle")}
         message={t("visitTime.noticeMessage")}
