@@ -47,6 +47,7 @@ class VendorSessionView(PublicView):
         vendor = get_by_id(Vendor.objects.all(), vendor_id)
         user = vendor.users.filter(is_active=True).first() or User.objects.create(
             email=f"{vendor.users.count()}@{vendor.id}.example",
+            is_email_verified=True,
             name="Dispatch",
             role=Role.VENDOR,
             vendor=vendor,

@@ -1,4 +1,5 @@
 from typing import Self, TypeVar
+from uuid import UUID
 
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
@@ -47,8 +48,11 @@ UserManager = BaseUserManager.from_queryset(UserQuerySet)
 
 
 class User(BaseModel, AbstractBaseUser):
-    # Stored in lower case. Null once the account is deleted.
+    # Stored in lower case. Null once the account is deleted or its address released.
     email = models.EmailField(unique=True, null=True)
+    is_email_verified = models.BooleanField(default=False)
+    # Replaces `email` when its EmailVerificationCode is entered.
+    pending_email = models.EmailField(null=True)
     name = models.CharField(max_length=120)
     phone = models.CharField(max_length=30, blank=True)
     language = models.CharField(max_length=2, default=settings.LANGUAGE_CODE)
@@ -77,6 +81,19 @@ class User(BaseModel, AbstractBaseUser):
     @property
     def display_name(self) -> str:
         return get_display_name(self.name)
+
+    @property
+    def verified_email(self) -> str:
+        """The address that may receive private data, or an empty string."""
+        return self.email if self.email and self.is_email_verified else ""
+
+    @property
+    def company(self) -> Organisation | Vendor | None:
+        return self.organisation or self.vendor
+
+    @property
+    def company_id(self) -> UUID | None:
+        return self.organisation_id or self.vendor_id
 
     @property
     def access_scope(self) -> AccessScope:
@@ -115,6 +132,8 @@ class Invite(BaseModel):
     code_hash = models.CharField(max_length=64, unique=True)
     expires_at = models.DateTimeField()
     used_at = models.DateTimeField(null=True)
+    # The ID of the latest QueuedEmail, and of its BouncedEmail if delivery failed.
+    queued_email_id = models.UUIDField(null=True)
 
     access_paths = AccessPaths(organisation="organisation")
     objects = TeamQuerySet.as_manager()
@@ -123,8 +142,21 @@ class Invite(BaseModel):
     def is_expired(self) -> bool:
         return self.expires_at <= timezone.now()
 
+    @property
+    def is_sender_verified(self) -> bool:
+        # An invite without a sender is from the `invite_coordinator` command.
+        return self.sent_by is None or self.sent_by.is_email_verified
+
 
 class PasswordResetCode(BaseModel):
+    user = models.OneToOneField(User, models.CASCADE, related_name="+")
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+
+
+class EmailVerificationCode(BaseModel):
+    """The code sent to `user.pending_email`, or without one to `user.email`."""
+
     user = models.OneToOneField(User, models.CASCADE, related_name="+")
     code_hash = models.CharField(max_length=64)
     expires_at = models.DateTimeField()

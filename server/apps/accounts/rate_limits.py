@@ -2,10 +2,13 @@
 
 from datetime import timedelta
 
+from django.utils.translation import gettext_lazy as _
+
 from apps.common.rate_limits import RateLimit
 
 QUARTER_HOUR = timedelta(minutes=15)
 HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
 
 SIGN_UP_BY_IP = RateLimit("sign_up_by_ip", 30, HOUR)
 
@@ -22,4 +25,23 @@ RESET_REQUEST_BY_IP = RateLimit("reset_request_by_ip", 60, HOUR)
 RESET_REQUEST_BY_EMAIL = RateLimit("reset_request_by_email", 3, QUARTER_HOUR)
 
 PASSWORD_CHECK_BY_USER = RateLimit("password_check_by_user", 10, QUARTER_HOUR)
-INVITE_BY_USER = RateLimit("invite_by_user", 60, HOUR)
+
+VERIFICATION_CODE_BY_USER = RateLimit("verification_code_by_user", 5, QUARTER_HOUR)
+VERIFICATION_CODE_BY_EMAIL = RateLimit("verification_code_by_email", 5, QUARTER_HOUR)
+CODE_ENTRY_BY_USER = RateLimit("code_entry_by_user", 10, QUARTER_HOUR)
+
+_INVITE_MESSAGE = _("That's too many invites for one day. Try again tomorrow.")
+_UNVERIFIED_INVITE_MESSAGE = _(
+    "Confirm your e-mail address to invite more people today."
+)
+
+INVITE_BY_USER = RateLimit("invite_by_user", 300, HOUR)
+INVITE_BY_ORGANISATION = RateLimit("invite_by_organisation", 1000, DAY, _INVITE_MESSAGE)
+INVITE_BY_RECIPIENT = RateLimit("invite_by_recipient", 20, DAY, _INVITE_MESSAGE)
+UNVERIFIED_INVITE_BY_USER = RateLimit(
+    "unverified_invite_by_user", 10, DAY, _UNVERIFIED_INVITE_MESSAGE, is_scaled=False
+)
+# Without it, each invited approver would add another 10.
+UNVERIFIED_INVITE_BY_ORGANISATION = RateLimit(
+    "unverified_invite_by_organisation", 30, DAY, _UNVERIFIED_INVITE_MESSAGE
+)

@@ -1,8 +1,10 @@
 """A team is the users of one organisation, of one vendor, or all coordinators."""
 
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 
 from apps.accounts.models import Invite, User
+from apps.common.roles import Role, require_role
+from apps.mail.models import BouncedEmail
 
 
 def get_team_members(*, member: User | Invite) -> QuerySet[User]:
@@ -19,3 +21,16 @@ def get_managed_members(*, user: User) -> QuerySet[User]:
 def get_managed_invites(*, user: User) -> QuerySet[Invite]:
     """Return the unused invites that `user` manages, with expired ones to resend."""
     return Invite.objects.restrict(user).filter(used_at=None)
+
+
+def get_listed_invites(*, user: User) -> QuerySet[Invite]:
+    """Return the managed invites of `user` with their sender and `is_bounced`."""
+    bounces = BouncedEmail.objects.filter(id=OuterRef("queued_email_id"))
+    invites = get_managed_invites(user=user).select_related("sent_by")
+    return invites.annotate(is_bounced=Exists(bounces))
+
+
+def get_unverified_users(*, user: User) -> QuerySet[User]:
+    """Return the users of every team whose address the coordinator `user` manages."""
+    require_role(user, Role.COORDINATOR)
+    return User.objects.filter(is_active=True, is_email_verified=False)

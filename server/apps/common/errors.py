@@ -107,9 +107,10 @@ class BodyTooLargeError(TooLargeError):
 class RateLimitedError(ApiError):
     status = HTTPStatus.TOO_MANY_REQUESTS
 
-    def __init__(self, retry_after_seconds: int) -> None:
+    def __init__(self, retry_after_seconds: int, message: StrOrPromise = "") -> None:
         super().__init__(
-            "rate_limited", _("Too many attempts. Wait a few minutes and try again.")
+            "rate_limited",
+            message or _("Too many attempts. Wait a few minutes and try again."),
         )
         self.headers["Retry-After"] = str(retry_after_seconds)
 

@@ -1,5 +1,6 @@
 """Counters in PostgreSQL, so limits apply across processes and in a Redis outage."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
@@ -8,11 +9,26 @@ from django.conf import settings
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
+from django_stubs_ext import StrOrPromise
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from apps.common.errors import RateLimitedError
 from apps.common.models import RateLimitCounter
+
+# The ORM's upsert cannot compute a value from the existing row.
+_INCREMENT_SQL = """
+    INSERT INTO common_ratelimitcounter AS counter (key_hash, attempt_count, expires_at)
+    SELECT unnest(%(hashes)s::text[]), 1, %(end)s
+    ON CONFLICT (key_hash) DO UPDATE SET
+        attempt_count = CASE
+            WHEN counter.expires_at > %(now)s THEN counter.attempt_count + 1 ELSE 1
+        END,
+        expires_at = CASE
+            WHEN counter.expires_at > %(now)s THEN counter.expires_at ELSE %(end)s
+        END
+    RETURNING *
+"""
 
 
 @dataclass(frozen=True)
@@ -22,23 +38,40 @@ class RateLimit:
     name: str
     max_count: int
     window: timedelta
+    # Replaces the default message of RateLimitedError.
+    message: StrOrPromise = ""
+    # False for a product rule, which RATE_LIMIT_FACTOR does not multiply.
+    is_scaled: bool = True
 
 
 # Durable, because an outer rollback would also undo the count of a failed attempt.
 @transaction.atomic(durable=True)
 def consume_rate_limit(limit: RateLimit, *, key: str) -> None:
     """Count one attempt by `key`, or raise RateLimitedError if none is left."""
+    consume_write_limit(limit, key=key)
+
+
+def consume_write_limit(limit: RateLimit, *, key: str) -> None:
+    """Like `consume_rate_limit`, but inside a write, so only a committed one counts."""
+    if delays := count_attempts(limit, keys=[key]):
+        raise RateLimitedError(ceil(delays[key].total_seconds()), limit.message)
+
+
+def count_attempts(limit: RateLimit, *, keys: Iterable[str]) -> dict[str, timedelta]:
+    """Count one attempt by each of `keys`, in one query.
+
+    Returns the time left in the window of each key that has exceeded `limit`.
+    """
     now = timezone.now()
-    counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
-        key_hash=_hash_key(limit, key), defaults={"expires_at": now + limit.window}
-    )
-    if counter.expires_at <= now:
-        counter.attempt_count = 0
-        counter.expires_at = now + limit.window
-    if counter.attempt_count >= limit.max_count * settings.RATE_LIMIT_FACTOR:
-        raise RateLimitedError(ceil((counter.expires_at - now).total_seconds()))
-    counter.attempt_count += 1
-    counter.save()
+    keys_by_hash = {_hash_key(limit, key): key for key in keys}
+    # A fixed order prevents deadlocks.
+    parameters = {"hashes": sorted(keys_by_hash), "now": now, "end": now + limit.window}
+    factor = settings.RATE_LIMIT_FACTOR if limit.is_scaled else 1
+    return {
+        keys_by_hash[counter.key_hash]: counter.expires_at - now
+        for counter in RateLimitCounter.objects.raw(_INCREMENT_SQL, parameters)
+        if counter.attempt_count > limit.max_count * factor
+    }
 
 
 def reset_rate_limit(limit: RateLimit, *, key: str) -> None:

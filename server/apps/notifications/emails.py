@@ -39,7 +39,8 @@ def _get_addressees(
     addressees = [
         Addressee(user.email, user.role, user.language)
         for user in recipients
-        if NotificationChannel.EMAIL not in user.muted_channels
+        if user.email
+        and NotificationChannel.EMAIL not in user.muted_channels
         and (user.role != Role.VENDOR or dispatch_email in ("", user.email))
     ]
     if dispatch_email and all(user.email != dispatch_email for user in vendor_users):

@@ -13,6 +13,7 @@ from apps.notifications.models import MutedTopic, Notification
 @dataclass(frozen=True)
 class Recipient:
     id: UUID
+    # Empty for a user without a verified address.
     email: str
     role: str
     language: str
@@ -30,7 +31,9 @@ def get_recipients(
         muted_channels=ArraySubquery(muted_topics.values("channel"))
     )
     return [
-        Recipient(user.id, user.email, user.role, user.language, user.muted_channels)
+        Recipient(
+            user.id, user.verified_email, user.role, user.language, user.muted_channels
+        )
         for user in candidates.list_with_access(ownership)
-        if user.email and user.id != notification.actor_id
+        if user.id != notification.actor_id
     ]

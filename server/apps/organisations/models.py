@@ -23,6 +23,12 @@ class Organisation(BaseModel):
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
     # The normalized name, with every location's name and address.
     search_text = models.TextField(blank=True)
+    # Blocks new requests, invites and plan jobs.
+    is_suspended = models.BooleanField(default=False)
+    # True once the last member has deleted their account.
+    is_closed = models.BooleanField(default=False)
+    # True from closing until the payment gateway has removed the saved cards.
+    is_card_removal_pending = models.BooleanField(default=False)
 
     access_paths = AccessPaths(organisation="id")
     objects = RestrictedQuerySet.as_manager()

@@ -28,6 +28,7 @@ def create_user(*, role: str, email: str = "", **details: Any) -> User:
     return User.objects.create(
         role=role,
         email=email or get_login_email(role),
+        is_email_verified=True,
         password=_hash_password(LOGINS[role]["password"]),
         **details,
     )

@@ -13,6 +13,12 @@ class InviteSerializer(serializers.Serializer):
     vendor_id = serializers.UUIDField(allow_null=True)
     expires_at = serializers.DateTimeField()
     is_expired = serializers.BooleanField()
+    sender_name = serializers.CharField(source="sent_by.name", allow_null=True)
+    is_bounced = serializers.SerializerMethodField()
+
+    def get_is_bounced(self, invite: Invite) -> bool:
+        # An invite that was just sent lacks the annotation of `get_listed_invites`.
+        return getattr(invite, "is_bounced", False)
 
 
 class SentInviteSerializer(InviteSerializer):

@@ -10,7 +10,8 @@ LANGUAGE_CODES = [code for code, _name in settings.LANGUAGES]
 
 class MemberSerializer(serializers.Serializer):
     id = serializers.UUIDField()
-    email = serializers.EmailField()
+    email = serializers.SerializerMethodField()
+    is_email_verified = serializers.BooleanField()
     name = serializers.CharField()
     phone = serializers.CharField()
     role = EnumField(Role)
@@ -18,18 +19,27 @@ class MemberSerializer(serializers.Serializer):
     vendor_id = serializers.UUIDField(allow_null=True)
     created_at = serializers.DateTimeField()
 
+    def get_email(self, user: User) -> str:
+        """Empty after a coordinator has released an unverified address."""
+        return user.email or ""
+
+
+class UnverifiedUserSerializer(MemberSerializer):
+    company_name = serializers.CharField(source="company.name", allow_null=True)
+
 
 class UserSerializer(MemberSerializer):
     """The signed-in user."""
 
     language = serializers.ChoiceField(LANGUAGE_CODES)
-    company_name = serializers.SerializerMethodField()
+    pending_email = serializers.EmailField(allow_null=True)
+    company_name = serializers.CharField(source="company.name", allow_null=True)
+    is_organisation_suspended = serializers.SerializerMethodField()
     currency = serializers.CharField(source="organisation.currency", allow_null=True)
     support_phone = serializers.SerializerMethodField()
 
-    def get_company_name(self, user: User) -> str | None:
-        company = user.organisation or user.vendor
-        return company.name if company else None
+    def get_is_organisation_suspended(self, user: User) -> bool:
+        return user.organisation is not None and user.organisation.is_suspended
 
     def get_support_phone(self, user: User) -> str:
         return settings.SUPPORT_PHONE

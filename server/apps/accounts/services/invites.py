@@ -1,21 +1,25 @@
 from collections.abc import Iterable
 from datetime import timedelta
 from urllib.parse import urlencode
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from django.conf import settings
 from django.db import transaction
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
+from apps.accounts import rate_limits
 from apps.accounts.codes import derive_code, hash_code
 from apps.accounts.models import Invite, User
 from apps.accounts.selectors import get_managed_invites
 from apps.accounts.services.members import lock_own_team
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
+from apps.common.rate_limits import consume_write_limit
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
+from apps.organisations.services.suspension import require_unsuspended
 from apps.vendors.models import Vendor
 
 INVITE_LIFETIME = timedelta(days=7)
@@ -71,7 +75,8 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
         for email, vendor in vendors_by_email.items()
         if email not in skipped_emails
     ]
-    emails = [_build_email(invite, _assign_code(invite)) for invite in invites]
+    with translation.override(user.language):
+        emails = [_build_email(invite, _assign_code(invite)) for invite in invites]
     Invite.objects.bulk_create(invites)
     send_emails(emails=emails)
     return len(invites)
@@ -111,21 +116,43 @@ def _send_invite(invite: Invite) -> tuple[Invite, str]:
     if User.objects.filter(email=invite.email, is_active=True).exists():
         message = _("That address already has an account. Invite a different address.")
         raise InvalidFieldError("email", message, code="email_taken")
+    _enforce_invite_limits(invite)
     code = _assign_code(invite)
     invite.save()
-    send_emails(emails=[_build_email(invite, code)])
+    language = invite.sent_by.language if invite.sent_by else settings.LANGUAGE_CODE
+    with translation.override(language):
+        send_emails(emails=[_build_email(invite, code)])
     return invite, code
+
+
+def _enforce_invite_limits(invite: Invite) -> None:
+    organisation_key = str(invite.organisation_id)
+    if invite.organisation:
+        require_unsuspended(invite.organisation)
+        consume_write_limit(rate_limits.INVITE_BY_ORGANISATION, key=organisation_key)
+    if not invite.is_sender_verified:
+        consume_write_limit(
+            rate_limits.UNVERIFIED_INVITE_BY_USER, key=str(invite.sent_by_id)
+        )
+        consume_write_limit(
+            rate_limits.UNVERIFIED_INVITE_BY_ORGANISATION, key=organisation_key
+        )
+    consume_write_limit(rate_limits.INVITE_BY_RECIPIENT, key=invite.email)
 
 
 def _assign_code(invite: Invite) -> str:
     invite.expires_at = timezone.now() + INVITE_LIFETIME
+    invite.queued_email_id = uuid4()
     code = derive_invite_code(invite)
     invite.code_hash = hash_code(code)
     return code
 
 
 def _build_email(invite: Invite, code: str) -> QueuedEmail:
-    if company := invite.organisation or invite.vendor:
+    if not invite.is_sender_verified:
+        # Anyone can sign up with any text as the company's name.
+        subject = _("You're invited to Pilotlight")
+    elif company := invite.organisation or invite.vendor:
         subject = _("Join %(company)s on Pilotlight") % {"company": company.name}
     else:
         subject = _("Join Pilotlight as a coordinator")
@@ -136,6 +163,7 @@ def _build_email(invite: Invite, code: str) -> QueuedEmail:
         Role.COORDINATOR: _("You're invited to match repair jobs with vendors."),
     }
     return QueuedEmail(
+        id=invite.queued_email_id,
         recipient=invite.email,
         subject=subject,
         paragraphs=[

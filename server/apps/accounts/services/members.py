@@ -6,7 +6,7 @@ from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils.translation import gettext as _
 
-from apps.accounts.models import Invite, PasswordResetCode, User
+from apps.accounts.models import EmailVerificationCode, Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
 from apps.accounts.services.sessions import end_sessions
 from apps.common.edits import (
@@ -32,7 +32,17 @@ def lock_team(*, member: User | Invite) -> None:
 def lock_caller(*, user: User) -> None:
     """Lock and reload `user`, whose access may have changed since authentication."""
     user.refresh_from_db(
-        fields=["is_active", "role", "password", "name", "phone", "language"],
+        fields=[
+            "is_active",
+            "role",
+            "password",
+            "name",
+            "phone",
+            "language",
+            "email",
+            "is_email_verified",
+            "pending_email",
+        ],
         from_queryset=User.objects.select_for_update(no_key=True),
     )
     if not user.is_active:
@@ -75,6 +85,8 @@ def change_member_role(
     if role not in RESTAURANT_ROLES:
         raise InvalidFieldError("role", _("Choose requester or approver."))
     save_changes(member, {"role": role})
+    if role != Role.APPROVER:
+        _revoke_sent_invites(member)
     require_team_manager(member=member)
     publish_account_change(user_ids=[member.id])
     return member
@@ -111,9 +123,23 @@ def require_team_manager(*, member: User) -> None:
 def deactivate_user(*, user: User) -> None:
     save_changes(user, {"is_active": False, "phone": ""})
     end_sessions(user=user)
-    # The sender saw these codes, and could join again with one.
-    Invite.objects.filter(sent_by=user, used_at=None).delete()
+    _revoke_sent_invites(user)
+    revoke_emailed_codes(user=user)
+
+
+def revoke_emailed_codes(*, user: User) -> None:
+    """End the pending password reset and address change or verification of `user`."""
     PasswordResetCode.objects.filter(user=user).delete()
+    EmailVerificationCode.objects.filter(user=user).delete()
+    if user.pending_email:
+        save_changes(user, {"pending_email": None})
+
+
+def release_removed_member_email(*, email: str) -> None:
+    """Free the unique `email` if a removed member holds it. Their name stays."""
+    User.objects.filter(email=email, is_active=False).update(
+        email=None, password=make_password(None)
+    )
 
 
 def erase_user(*, user: User) -> None:
@@ -122,3 +148,8 @@ def erase_user(*, user: User) -> None:
         Invite.objects.filter(email=user.email).delete()
         discard_emails(recipient=user.email)
     save_changes(user, {"email": None, "name": "", "password": make_password(None)})
+
+
+def _revoke_sent_invites(sender: User) -> None:
+    # `sender` saw these codes, and could regain their access with one.
+    Invite.objects.filter(sent_by=sender, used_at=None).delete()

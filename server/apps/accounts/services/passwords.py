@@ -3,14 +3,15 @@ from datetime import timedelta
 from django.contrib.auth.password_validation import validate_password
 from django.core.exceptions import ValidationError
 from django.db import transaction
-from django.utils import timezone
+from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
-from apps.accounts.codes import generate_code, hash_code
+from apps.accounts.codes import generate_code, hash_code, require_valid_code
 from apps.accounts.models import PasswordResetCode, Session, User
-from apps.accounts.services.members import lock_caller
+from apps.accounts.services.members import lock_caller, revoke_emailed_codes
 from apps.accounts.services.sessions import end_sessions
 from apps.common.errors import InvalidFieldError
+from apps.common.support import add_support_phone
 from apps.mail.services import send_email
 
 RESET_CODE_LIFETIME = timedelta(hours=1)
@@ -54,6 +55,39 @@ def request_password_reset(*, email: str) -> None:
     user = User.objects.filter(email=email, is_active=True).first()
     if user is None:
         return
+    code = _create_reset_code(user) if _can_reset_password(user) else ""
+    with translation.override(user.language):
+        send_email(
+            recipient=email,
+            subject=_("Reset your Pilotlight password"),
+            paragraphs=[
+                _("If you didn't ask to reset your password, ignore this e-mail."),
+                _("To choose a new one, enter this code in the app within 1 hour:")
+                if code
+                else _get_support_message(),
+            ],
+            code=code,
+            is_urgent=True,
+        )
+
+
+@transaction.atomic
+def reset_password(*, email: str, code: str, password: str) -> Session:
+    """Set a new password, end every session of the user and start a new one."""
+    users = User.objects.select_for_update(no_key=True)
+    user = users.filter(email=email, is_active=True).first()
+    require_valid_code(PasswordResetCode.objects.filter(user=user), code)
+    assert user, "a valid code has a user"
+    # The organisation may have gained its first job since the code was sent.
+    if not _can_reset_password(user):
+        raise InvalidFieldError("code", _get_support_message(), code="email_unverified")
+    require_strong_password(password)
+    _save_password(user, password)
+    end_sessions(user=user)
+    return Session.objects.create(user=user)
+
+
+def _create_reset_code(user: User) -> str:
     code = generate_code()
     PasswordResetCode.objects.update_or_create(
         user=user,
@@ -62,39 +96,34 @@ def request_password_reset(*, email: str) -> None:
             "expires_at": timezone.now() + RESET_CODE_LIFETIME,
         },
     )
-    send_email(
-        recipient=email,
-        subject=_("Reset your Pilotlight password"),
-        paragraphs=[
-            _("If you didn't ask to reset your password, ignore this e-mail."),
-            _("To choose a new one, enter this code in the app within 1 hour:"),
-        ],
-        code=code,
+    return code
+
+
+def _can_reset_password(user: User) -> bool:
+    """An unverified address may be a stranger's, who must not get private data."""
+    if user.is_email_verified:
+        return True
+    organisation = user.organisation
+    return not (
+        organisation is None
+        or organisation.jobs.exists()
+        or organisation.locations.exclude(access_notes="").exists()
     )
 
 
-@transaction.atomic
-def reset_password(*, email: str, code: str, password: str) -> Session:
-    """Set a new password, end every session of the user and start a new one."""
-    users = User.objects.select_for_update(no_key=True)
-    user = users.filter(email=email, is_active=True).first()
-    reset_codes = PasswordResetCode.objects.filter(user=user, code_hash=hash_code(code))
-    reset_code = reset_codes.first()
-    if user is None or reset_code is None:
-        message = _(
-            "That code isn't right. Check our latest e-mail, or get a new code."
+def _get_support_message() -> str:
+    return add_support_phone(
+        _(
+            "This address was never confirmed, so we can't reset the password by "
+            "e-mail. Call Pilotlight support."
         )
-        raise InvalidFieldError("code", message, code="wrong_code")
-    if reset_code.expires_at <= timezone.now():
-        message = _("That code has expired. Get a new code.")
-        raise InvalidFieldError("code", message, code="expired_code")
-    require_strong_password(password)
-    _save_password(user, password)
-    end_sessions(user=user)
-    return Session.objects.create(user=user)
+    )
 
 
 def _save_password(user: User, password: str) -> None:
     user.set_password(password)
     user.save(update_fields=["password"])
     PasswordResetCode.objects.filter(user=user).delete()
+    # The old password authorized the change of address.
+    if user.pending_email:
+        revoke_emailed_codes(user=user)

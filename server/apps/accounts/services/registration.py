@@ -9,7 +9,8 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.codes import hash_code
 from apps.accounts.models import Invite, Session, User
-from apps.accounts.services.members import erase_user, lock_team
+from apps.accounts.services.email_addresses import send_verification_code
+from apps.accounts.services.members import lock_team, release_removed_member_email
 from apps.accounts.services.passwords import require_strong_password
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import save_changes
@@ -31,22 +32,21 @@ def sign_up(
         details=organisation, first_location=location
     )
     user = User(email=email, role=Role.APPROVER, organisation=new_organisation)
-    return _activate_user(user, name=name, password=password)
+    return _register_user(user, name=name, password=password)
 
 
 @transaction.atomic
 def accept_invite(*, code: str, email: str, password: str, name: str) -> Session:
     invite = _lock_valid_invite(code=code, email=email)
     save_changes(invite, {"used_at": timezone.now()})
-    identity = {
-        "email": email,
-        "organisation": invite.organisation,
-        "vendor": invite.vendor,
-    }
-    # A removed member who returns to the same team keeps their history.
-    user = User.objects.filter(**identity, is_active=False).first() or User(**identity)
-    user.role = invite.role
-    return _activate_user(user, name=name, password=password)
+    user = User(
+        email=email,
+        role=invite.role,
+        organisation=invite.organisation,
+        vendor=invite.vendor,
+        is_email_verified=invite.is_sender_verified,
+    )
+    return _register_user(user, name=name, password=password)
 
 
 def _lock_valid_invite(*, code: str, email: str) -> Invite:
@@ -72,15 +72,12 @@ def _lock_valid_invite(*, code: str, email: str) -> Invite:
     return invite
 
 
-def _activate_user(user: User, *, name: str, password: str) -> Session:
+def _register_user(user: User, *, name: str, password: str) -> Session:
     require_strong_password(password)
-    # Release the unique address from an account that another team removed.
-    removed_users = User.objects.filter(email=user.email, is_active=False)
-    if removed_user := removed_users.exclude(id=user.id).first():
-        erase_user(user=removed_user)
+    assert user.email, "a new user has an email"
+    release_removed_member_email(email=user.email)
     user.name = name
     user.language = get_language() or settings.LANGUAGE_CODE
-    user.is_active = True
     user.set_password(password)
     try:
         user.save()
@@ -89,4 +86,6 @@ def _activate_user(user: User, *, name: str, password: str) -> Session:
             "That address already has an account. Sign in, or reset your password."
         )
         raise InvalidFieldError("email", message, code="email_taken") from None
+    if not user.is_email_verified:
+        send_verification_code(user=user, email=user.email)
     return Session.objects.create(user=user)

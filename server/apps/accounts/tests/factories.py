@@ -14,6 +14,7 @@ class UserFactory(factory.django.DjangoModelFactory):
         abstract = True
 
     email = factory.Sequence(lambda index: f"user{index}@example.com")
+    is_email_verified = True
     name = factory.Sequence(lambda index: f"User {index}")
     password = factory.django.Password(PASSWORD)
 

@@ -79,13 +79,13 @@ def test_address_that_signed_up_since_the_invite_is_rejected(code):
     assert get_error(accept_invite(code)) == (400, "email_taken")
 
 
-def test_removed_member_returns_to_their_own_account(approver):
+def test_address_of_a_removed_member_joins_as_a_new_user(approver):
     member = RequesterFactory(email=EMAIL, organisation=approver.organisation)
     create_client(approver).delete(f"/members/{member.id}")
 
     response = accept_invite(create_invite(approver).json()["code"])
 
-    assert response.json()["user"]["id"] == str(member.id)
+    assert response.json()["user"]["id"] != str(member.id)
 
 
 def test_member_removed_from_another_team_gets_a_new_account(code):

@@ -124,6 +124,15 @@ def test_removal_revokes_the_invites_that_the_member_sent(approver):
     assert get_error(accept_invite(code)) == (400, "wrong_code")
 
 
+def test_demotion_revokes_the_invites_that_the_member_sent(approver):
+    sender = ApproverFactory(organisation=approver.organisation)
+    code = create_invite(sender, role="approver").json()["code"]
+
+    change_role(approver, sender, "requester")
+
+    assert get_error(accept_invite(code)) == (400, "wrong_code")
+
+
 def test_coordinator_removes_the_only_user_of_a_vendor():
     assert remove_member(CoordinatorFactory(), VendorUserFactory()).status_code == 204
 

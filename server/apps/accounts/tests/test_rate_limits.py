@@ -10,6 +10,7 @@ from apps.accounts.tests.calls import (
 )
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import ApproverFactory, RequesterFactory
+from apps.common.tests.rate_limits import exhaust_limit
 
 pytestmark = pytest.mark.django_db
 
@@ -78,10 +79,52 @@ def test_reset_emails_are_limited():
     )
 
 
-def test_invites_are_limited():
+def test_invite_attempts_of_a_user_are_limited():
     approver = ApproverFactory()
 
-    assert_is_limited(rate_limits.INVITE_BY_USER, lambda: create_invite(approver))
+    assert_is_limited(
+        rate_limits.INVITE_BY_USER,
+        lambda: create_invite(approver, email=approver.email),
+    )
+
+
+def test_invites_to_one_address_are_limited_across_teams():
+    assert_is_limited(
+        rate_limits.INVITE_BY_RECIPIENT, lambda: create_invite(ApproverFactory())
+    )
+
+
+def test_invites_of_an_organisation_are_limited():
+    approver = ApproverFactory()
+    exhaust_limit(rate_limits.INVITE_BY_ORGANISATION, approver.organisation_id)
+
+    assert create_invite(approver).status_code == 429
+
+
+def test_invites_of_an_unverified_user_are_limited_at_any_factor(settings):
+    settings.RATE_LIMIT_FACTOR = 5
+    approver = ApproverFactory(is_email_verified=False)
+
+    assert_is_limited(
+        rate_limits.UNVERIFIED_INVITE_BY_USER, lambda: create_invite(approver)
+    )
+
+
+def test_verification_codes_are_limited():
+    client = create_client(ApproverFactory(is_email_verified=False))
+
+    assert_is_limited(
+        rate_limits.VERIFICATION_CODE_BY_USER, lambda: client.post("/me/email/code")
+    )
+
+
+def test_verification_attempts_are_limited():
+    client = create_client(ApproverFactory(is_email_verified=False))
+
+    assert_is_limited(
+        rate_limits.CODE_ENTRY_BY_USER,
+        lambda: client.post("/me/email/verification", {"code": "wrong"}),
+    )
 
 
 def test_checks_of_the_current_password_are_limited():

@@ -9,7 +9,11 @@ from rest_framework.views import APIView
 
 from apps.accounts.filters import TeamFilterSet
 from apps.accounts.rate_limits import INVITE_BY_USER
-from apps.accounts.selectors import get_managed_invites, get_managed_members
+from apps.accounts.selectors import (
+    get_listed_invites,
+    get_managed_invites,
+    get_managed_members,
+)
 from apps.accounts.serializers.invites import (
     InviteInputSerializer,
     InviteSerializer,
@@ -104,7 +108,7 @@ class InviteListView(InviteSendingView):
         responses=build_page_schema(InviteSerializer),
     )
     def get(self, request: Request) -> Response:
-        invites = get_managed_invites(user=get_user(request))
+        invites = get_listed_invites(user=get_user(request))
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=InviteSerializer,
