@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays"
-import { buildSlot, createJob } from "../api/jobs"
+import { advanceJob, buildLines, buildSlot, createJob } from "../api/jobs"
 import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
 import { fillFields, pressButton } from "./interactions"
@@ -122,6 +122,33 @@ test("offering times", async ({ app, page }) => {
   await app.navigate("JobDetail", { jobId: scheduledScenario.job.id })
   await pressButton(page, "vendor:actions.startVisit")
   await app.capture("start-early")
+})
+
+test("an emergency's times and a declined price", async ({ app, page }) => {
+  const scenario = await createJob({
+    stage: "quote_approved",
+    request: { urgency: "emergency" },
+  })
+  const { vendorUser, approver } = scenario
+  const params = { jobId: scenario.job.id }
+  await app.open({ account: vendorUser, route: "OfferSlots", params })
+  await app.capture("slots-emergency")
+
+  const { quotes } = await vendorUser.api.post(`/jobs/${params.jobId}/quote`, {
+    lines: buildLines("540.00"),
+  })
+  await approver.api.post(`/jobs/${params.jobId}/quote/decision`, {
+    quoteId: quotes[0].id,
+    decision: "decline",
+    reason: "The price is too high",
+  })
+  await advanceJob(scenario, "completed")
+  await app.navigate("InvoiceEditor", params)
+  await page.getByLabel(getTranslation("vendor:editor.price")).fill("540")
+  await page
+    .getByText(getTranslation("vendor:invoice.auditTitle"))
+    .scrollIntoViewIfNeeded()
+  await app.capture("invoice-declined-price")
 })
 
 test("on site", async ({ app, page }) => {

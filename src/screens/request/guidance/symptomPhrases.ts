@@ -21,16 +21,18 @@ const HARMLESS_PHRASE =
 const PATTERNS_BY_SYMPTOM: Partial<Record<Symptom, RegExp[]>> = {
   gasSmell: [
     /\b(smel[lt]\w*|stink\w*|reek\w*|odou?r|whiff|leak\w*)( (a|an|of|like|some|strong\w*|natural|raw))* (gas|propane)\b/,
-    /\b(gas|propane)( (line|pipe|hose|valve|tank|connection|is|was|has|a|keeps|still|been|seems|to|be|might))* (smell|odou?r|leak|escap|hiss|coming out)/,
+    /\b(gas|gassy|propane)( (line|pipe|hose|valve|tank|connection|is|was|has|a|keeps|still|been|seems|to|be|might))* (smell|odou?r|leak|escap|hiss|\w+ing out)/,
     /\b(leak|hiss)\w*( \w+){0,3} (gas|propane) (line|pipe|hose|valve|tank|meter)/,
-    /\b(huel\w+|ol(or|ia|iendo)|apesta|fuga\w*|escap\w+|saliendo|se sale|pierde|perdiendo|tirando)( (a|de|el|mucho|como|muy|fuerte|bastante))* (gas|propano)\b/,
+    /\b(h?uel\w+|ol(or|ia|iendo)|apesta|fuga\w*|escap\w+|saliendo|se sale|pierde|perdiendo|tirando)( (a|de|el|mucho|como|muy|fuerte|bastante))* (gas|propano)\b/,
     /\bgas se (esta )?(sal|escap|fug)|\b(rotten egg|huevos? podrido)/,
-    /\b(carbon monoxide|monoxido|co (alarm|detector)|(alarma|detector) de co)\b/,
+    /\b(carbon monoxide|monoxido|co (alarm|detector|monitor)|(alarma|detector) de co)\b/,
   ],
   sparks: [
     /\b(fire|smoke|smoking|spark(s|ed|ing)|arc(ed|ing)|exploded|explosion)\b/,
     /\b(in|shooting|shoots|shot) flames|\bflames?( \w+){0,2} (com|came|shoot|shot|roll)/,
     /\b(burn(ing|t)( \w+)? smell|smell\w*( \w+){0,3} burn(ing|t|ed))\b/,
+    /\b(fireball|alight|something( is|s)? burning|short(ed| circuit)|(cord|plug|wires?|outlet)( \w+)? (melt|burn))/,
+    /\b((hizo|un) corto|cortocircuito|se (quemo|derritio|prendio) el (cable|enchufe|aceite))/,
     /\b(incendi\w+|en llamas|llamarada\w*|flamazo|humo|humea\w*|chisp(as|azo|ea)\w*|a( \w+)? quemado|se esta quemando|exploto)\b/,
     /\b(hay|prendio|agarro|sale\w*|salio|saliendo|echa\w*) (fuego|llamas|lumbre)|^fuego\W*$/,
   ],
@@ -40,17 +42,19 @@ const PATTERNS_BY_SYMPTOM: Partial<Record<Symptom, RegExp[]>> = {
     /\b(unsafe|dangerous|(get|got) hurt|injured|peligros[oa]|lastim\w+)\b/,
   ],
   notCold: [
-    /\b(warm\w*|hot|spoil\w*|thaw\w*|melt\w*|soft|going (bad|off)|losing( \w+){0,2} (food|product|stock)|(is|went|s) down|died|dead)\b/,
+    /\b(warm\w*|hot|spoil\w*|thaw\w*|melt\w*|soft|going (bad|off)|defrosting|los(e|ing)( \w+){0,2} (food|meat|product|stock))\b/,
+    /\b(walk.?in|cooler|freezer|compressor|unit|its?)( \w+)? (down|died|dead|quit|not (work|run))/,
     /\bnot( \w+){0,2} (cold|cool|freez|frozen|temp)|\btemp\w*( \w+){0,2} (ris|climb|high|up)/,
     /\b(4[2-9]|[5-8]\d) ?(°|f\b|deg|grados)|\b(at|reads|reading|showing|marca) (4[2-9]|[5-8]\d)\b/,
-    /\b(caliente|tibi[oa]|calentando|descongel|derrit|(ech\w+) a perder|danando|pudr)/,
+    /\b(caliente|tibi[oa]|calentando|descongel|derrit|a perder|danando|pudr)/,
+    /\bse (apago|paro) (la camara|el cuarto|el co)|\b(camara|congelador|compresor) (no|not) (funciona|arranca|prende)/,
     /\b(no|not)( \w+){0,2} (enfri|congel|fri[oa])|\btemperatura( \w+){0,2} (sub|alta)|\bsub\w+ la temperatura/,
   ],
   sewage: [
-    /\b(sewage|waste ?water|back(ing|ed|s) up|aguas? (negras?|residuales)|se (esta )?(regres|devuelv|devolv))/,
+    /\b(sewage|waste ?water|back(ing|ed|s) up|aguas? (negras?|residuales)|water coming up|(sale|saliendo) el drenaje|se (esta )?(regres|devuelv|devolv))/,
   ],
   flooding: [
-    /\b(flood(s|ed|ing)?\b(?! ?light)|burst|gush|overflow|water( \w+){0,2} (everywhere|all over|pouring))/,
+    /\b(flood(s|ed|ing)?\b(?! ?light)|burst|inch(es)? of water|gush|overflow|water( \w+){0,2} (everywhere|all over|pouring))/,
     /\b(inund|desbord|revent|a chorros|agua por tod)/,
   ],
   noHotWater: [

@@ -9,6 +9,8 @@ test.each([
   "it won’t stop smoking",
   "smells like burning plastic",
   "the mixer gave me a shock",
+  "water dripping into the electrical panel",
+  "se prendió el aceite",
   "el enchufe echa chispas",
   "la batidora da toques",
 ])("%s mentions a hazard", (text) => {

@@ -128,6 +128,8 @@ test.each([
   ["walk-in is warm, food is spoiling", "emergency", WALK_IN],
   ["la cámara no enfría", "emergency", WALK_IN],
   ["the door handle is loose", "within_48h", WALK_IN],
+  ["walk in stopped working overnight", "emergency", WALK_IN],
+  ["light bulb is dead", "within_48h", WALK_IN],
   ["reach-in is warm", "within_48h", REACH_IN],
   ["the inspector is coming on Friday", "within_48h", HOOD_CLEANING],
 ])("%s suggests %s", (description, expected, category) => {
