@@ -18,7 +18,7 @@ from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
-from apps.jobs.copied_columns import rebuild_copied_columns
+from apps.jobs.renames import propagate_rename
 from apps.vendors.models import RateCard, Vendor
 
 if TYPE_CHECKING:
@@ -93,7 +93,7 @@ def update_vendor(
     old_name = vendor.name
     save_changes(vendor, columns)
     if vendor.name != old_name:
-        rebuild_copied_columns(vendor.jobs.all())
+        propagate_rename(vendor.jobs.all())
     return vendor
 
 

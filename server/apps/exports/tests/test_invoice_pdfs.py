@@ -11,6 +11,7 @@ from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.tests.factories import LocationFactory
 from apps.payments.tests.scenario import PaymentScenario
 from apps.vendors.tests.factories import RateCardFactory
+from dev.gateway.fake import TimeoutPhase
 
 pytestmark = pytest.mark.django_db
 
@@ -131,6 +132,17 @@ def test_recorded_receipt_names_reference():
     scenario.post_recorded_payment("Cheque 2041")
 
     assert "Cheque 2041" in read_text(get_pdf(scenario, "receipts"))
+
+
+def test_invoice_with_a_pending_card_payment_asks_for_no_cheque():
+    rate_card = RateCardFactory(vendor__payment_instructions="Post a cheque")
+    scenario = PaymentScenario(rate_card=rate_card)
+    scenario.post_payment_with_timeout(TimeoutPhase.AFTER_CHARGE)
+
+    text = read_text(get_pdf(scenario))
+
+    assert "Card payment pending" in text
+    assert "cheque" not in text
 
 
 def test_unpaid_invoice_has_no_receipt():
