@@ -1,10 +1,11 @@
-// Replaces `fetch`, `WebSocket` and NetInfo with versions that inject network faults.
+// Replaces the network APIs and NetInfo with versions that inject faults.
 import { setImmediate } from "node:timers/promises"
 import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
 import { onlineManager } from "@tanstack/react-query"
 import { act } from "@testing-library/react-native"
 import { createEmitter } from "utils/createEmitter"
 import NodeWebSocket from "ws"
+import { FakeXmlHttpRequest } from "./FakeXmlHttpRequest"
 import {
   formatRequestLine,
   matchesPattern,
@@ -188,6 +189,7 @@ export function resetNetwork(): void {
   Object.assign(globalThis, {
     fetch: fetchWithFaults,
     WebSocket: WebSocketWithFaults,
+    XMLHttpRequest: FakeXmlHttpRequest,
   })
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
     listener(getNetInfoState())

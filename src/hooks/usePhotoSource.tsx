@@ -9,6 +9,7 @@ import type { StoredPhoto } from "services/api/uploads"
 import type { LocalFile } from "services/device/types"
 import { useDevice } from "services/runtime/useRuntime"
 import { useDisclosure } from "./useDisclosure"
+import { useTrackFilePick } from "./useFilePicks"
 
 type Source = "camera" | "photoLibrary"
 
@@ -35,6 +36,7 @@ export function usePhotoSource({
 }: PhotoSourceOptions): PhotoSource {
   const { t } = useTranslation("request")
   const { files, permissions, photos } = useDevice()
+  const trackFilePick = useTrackFilePick()
   const menu = useDisclosure()
   const failureSheet = useDisclosure()
   const [failure, setFailure] = useState<Failure>("picker")
@@ -51,22 +53,30 @@ export function usePhotoSource({
     return photo ? [photo] : []
   }
 
-  async function handlePick(source: Source): Promise<void> {
-    setIsPicking(true)
+  /** Resolves to false after showing a failure. */
+  async function addPhotos(source: Source): Promise<boolean> {
     try {
-      if (!(await permissions.requestPermission(source)))
-        return showFailure(source)
+      if (!(await permissions.requestPermission(source))) {
+        showFailure(source)
+        return false
+      }
       const pickedFiles = await pickFiles(source)
       const storedNames = await Promise.all(
         pickedFiles.map((file) => files.storeFile(file))
       )
       if (storedNames.length > 0)
         onPick(storedNames.map((storedName) => ({ storedName })))
+      return true
     } catch {
       showFailure("picker")
-    } finally {
-      setIsPicking(false)
+      return false
     }
+  }
+
+  async function handlePick(source: Source): Promise<void> {
+    setIsPicking(true)
+    await trackFilePick(addPhotos(source))
+    setIsPicking(false)
   }
 
   function handleOpenSettings(): Promise<void> {

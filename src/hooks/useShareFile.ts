@@ -1,9 +1,10 @@
 import type { UseMutationResult } from "@tanstack/react-query"
+import type { ApiClient } from "services/api/client"
 import {
   type MutationDisplayOptions,
   useApiMutation,
 } from "services/api/useApiMutation"
-import { useDevice } from "services/runtime/useRuntime"
+import { useRuntime } from "services/runtime/useRuntime"
 
 const MIME_TYPES = {
   csv: "text/csv",
@@ -21,7 +22,7 @@ type ShareFileOptions<Variables> = MutationDisplayOptions & {
   /** Returns the name without its extension. It may contain unsanitized user input. */
   getFileName(variables: Variables): string
   /** Such as `readData(api.GET(path, { parseAs: "blob" }))`. */
-  fetchContent(variables: Variables): Promise<Blob>
+  fetchContent(api: ApiClient, variables: Variables): Promise<Blob>
 }
 
 function sanitizeFileName(name: string): string {
@@ -36,14 +37,14 @@ export function useShareFile<Variables = void>({
   fetchContent,
   showsErrorInline,
 }: ShareFileOptions<Variables>): UseMutationResult<void, Error, Variables> {
-  const { sharing } = useDevice()
+  const { device, downloadApi } = useRuntime()
   return useApiMutation({
     showsErrorInline,
     mutationFn: async (variables: Variables) =>
-      sharing.shareFile({
+      device.sharing.shareFile({
         name: `${sanitizeFileName(getFileName(variables))}.${format}`,
         mimeType: MIME_TYPES[format],
-        content: await fetchContent(variables),
+        content: await fetchContent(downloadApi, variables),
       }),
   })
 }

@@ -178,3 +178,24 @@ test("signing out deletes the queue and its photos", async () => {
   expect(app.runtime.outbox.items).toEqual([])
   expect(await app.device.files.listStoredFiles()).toEqual([])
 })
+
+test("deleting a message that waits to retry releases the next one", async () => {
+  const restoreServer = network.interceptRequests(POST_MESSAGE, async () => {
+    restoreServer()
+    const body = { code: "rate_limited", message: "Too many." }
+    return Response.json(body, {
+      status: 429,
+      headers: { "Retry-After": "3600" },
+    })
+  })
+  const clientId = app.queueMessage(scenario.job.id, "Postponed")
+  queueMessages()
+  const { outbox } = app.runtime
+  await waitFor(() =>
+    expect(outbox.getItem(clientId)?.delayReason).toBe("Too many.")
+  )
+
+  outbox.deleteItem(clientId)
+
+  expect(await listDeliveredTexts()).toEqual(TEXTS)
+})

@@ -120,3 +120,27 @@ test("a missing photo file rejects the item instead of retrying", async () => {
     /no longer on this phone/
   )
 })
+
+test("a suspended organisation's request is sent once the suspension ends", async () => {
+  const endSuspension = network.failRequests("POST /jobs", {
+    status: 403,
+    code: "organisation_suspended",
+    message: "Your account is suspended.",
+  })
+  await app.runtime.outbox.sendRequest(await buildRequest(1))
+
+  endSuspension()
+
+  expect(await listDeliveredPhotoCounts()).toEqual([1])
+})
+
+test("a pending request that is edited offline is sent as edited", async () => {
+  network.goOffline()
+  const request = await buildRequest(2)
+  await app.runtime.outbox.sendRequest(request)
+
+  await app.runtime.outbox.sendRequest({ ...request, photoNames: [] })
+  network.goOnline()
+
+  expect(await listDeliveredPhotoCounts()).toEqual([0])
+})

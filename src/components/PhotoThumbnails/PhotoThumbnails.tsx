@@ -1,12 +1,13 @@
 import Icon from "components/Icon/Icon"
 import PhotoViewer from "components/PhotoViewer/PhotoViewer"
+import ReloadingImage from "components/ReloadingImage/ReloadingImage"
 import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
 import ImageIcon from "lucide-react-native/icons/image"
 import X from "lucide-react-native/icons/x"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Image, View } from "react-native"
+import { View } from "react-native"
 import { type FormPhoto, isStoredPhoto } from "services/api/uploads"
 import { useDevice } from "services/runtime/useRuntime"
 import styles from "./styles"
@@ -50,8 +51,8 @@ export default function PhotoThumbnails({
             style={styles.thumbnail}
           >
             <Icon icon={ImageIcon} color="secondary" />
-            <Image
-              source={{ uri: getUri(photo, "thumbnailUrl") }}
+            <ReloadingImage
+              uri={getUri(photo, "thumbnailUrl")}
               style={styles.image}
             />
           </Touchable>

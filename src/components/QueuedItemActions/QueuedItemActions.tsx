@@ -9,9 +9,15 @@ import { useTranslation } from "react-i18next"
 import type { OutboxItem } from "services/outbox/types"
 import { useRuntime } from "services/runtime/useRuntime"
 
-type Props = { item: OutboxItem; onEdit: () => void }
+type Props = {
+  item: OutboxItem
+  /** Adds an Edit button. */
+  onEdit?: () => void
+  /** Replaces the label and action of Retry. */
+  retry?: { label?: string; onPress: () => void }
+}
 
-export default function QueuedItemActions({ item, onEdit }: Props) {
+export default function QueuedItemActions({ item, onEdit, retry }: Props) {
   const { t } = useTranslation(["messaging", "common"])
   const { outbox } = useRuntime()
   const confirmation = useConfirmation(() => outbox.deleteItem(item.clientId))
@@ -19,18 +25,20 @@ export default function QueuedItemActions({ item, onEdit }: Props) {
   return (
     <>
       <Row gap="lg" isWrapping>
-        <TextButton
-          icon={Pencil}
-          label={t("common:actions.edit")}
-          color="primary"
-          onPress={onEdit}
-        />
+        {onEdit && (
+          <TextButton
+            icon={Pencil}
+            label={t("common:actions.edit")}
+            color="primary"
+            onPress={onEdit}
+          />
+        )}
         {item.refusalReason !== null && (
           <TextButton
             icon={RotateCw}
-            label={t("common:actions.retry")}
+            label={retry?.label ?? t("common:actions.retry")}
             color="primary"
-            onPress={() => outbox.retryItem(item.clientId)}
+            onPress={retry?.onPress ?? (() => outbox.retryItem(item.clientId))}
           />
         )}
         <TextButton

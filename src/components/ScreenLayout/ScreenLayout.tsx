@@ -1,3 +1,6 @@
+import { useIsFocused } from "@react-navigation/native"
+import TransferBanner from "components/TransferBanner/TransferBanner"
+import { FilePicksContext } from "hooks/useFilePicks"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -16,13 +19,18 @@ export default function ScreenLayout({ children }: Props) {
   // `OfflineBanner` sets to 0.
   const insets = useSafeAreaInsets()
   const [headerProps, setHeaderProps] = useState<HeaderProps | null>(null)
+  const [filePicks] = useState(() => new Set<Promise<boolean>>())
+  const isFocused = useIsFocused()
 
   return (
     <View style={[styles.layout, { paddingTop: insets.top }]}>
       <View style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         {headerProps && <HeaderBar {...headerProps} />}
+        {isFocused && <TransferBanner />}
       </View>
-      <HeaderContext value={setHeaderProps}>{children}</HeaderContext>
+      <HeaderContext value={setHeaderProps}>
+        <FilePicksContext value={filePicks}>{children}</FilePicksContext>
+      </HeaderContext>
     </View>
   )
 }

@@ -11,8 +11,9 @@ const errorMiddleware: Middleware = {
   async onResponse({ response }) {
     if (response.ok) return
     const body = await response.json().catch(() => undefined)
+    const retryAfterSeconds = Number(response.headers.get("Retry-After")) || 0
     throw body?.code
-      ? new ApiError(response.status, body)
+      ? new ApiError(response.status, body, retryAfterSeconds * 1000)
       : new NetworkError(`Status ${response.status} without an API error body`)
   },
 }

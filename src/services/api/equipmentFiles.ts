@@ -2,7 +2,7 @@ import type { UseMutationResult } from "@tanstack/react-query"
 import { useShareFile } from "hooks/useShareFile"
 import i18n from "locales/i18n"
 import type { LocalFile } from "services/device/types"
-import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import type { Equipment } from "./equipment"
 import type { Location } from "./locations"
@@ -14,10 +14,10 @@ export function useImportEquipment(fields: {
   locationId: string
   dryRun: boolean
 }): UseMutationResult<Schemas["ImportReport"], Error, LocalFile> {
-  const { files } = useRuntime().device
+  const runtime = useRuntime()
   return useCustomWrite("POST /equipment/import", {
     write: async (send, file) =>
-      send(await buildMultipartOptions(files, file, fields)),
+      send(await buildMultipartOptions(runtime, file, fields)),
     invalidatesOn: fields.dryRun ? "never" : "success",
     showsErrorInline: fields.dryRun,
   })
@@ -28,11 +28,10 @@ export function useShareEquipmentTemplate(): UseMutationResult<
   Error,
   void
 > {
-  const api = useApi()
   return useShareFile({
     format: "xlsx",
     getFileName: () => i18n.t("equipment:title"),
-    fetchContent: () =>
+    fetchContent: (api) =>
       readData(api.GET("/equipment/import/template", { parseAs: "blob" })),
   })
 }
@@ -42,11 +41,10 @@ export function useShareEquipmentLabel(): UseMutationResult<
   Error,
   Equipment
 > {
-  const api = useApi()
   return useShareFile({
     format: "pdf",
     getFileName: ({ label }) => `QR ${label}`,
-    fetchContent: ({ id: equipmentId }) =>
+    fetchContent: (api, { id: equipmentId }) =>
       readData(
         api.GET("/equipment/{equipmentId}/label.pdf", {
           params: { path: { equipmentId } },
@@ -61,11 +59,10 @@ export function useShareLocationLabels(): UseMutationResult<
   Error,
   Location
 > {
-  const api = useApi()
   return useShareFile({
     format: "pdf",
     getFileName: ({ name }) => `QR ${name}`,
-    fetchContent: ({ id: locationId }) =>
+    fetchContent: (api, { id: locationId }) =>
       readData(
         api.GET("/locations/{locationId}/labels.pdf", {
           params: { path: { locationId } },

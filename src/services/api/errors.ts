@@ -9,13 +9,16 @@ export class ApiError extends Error {
   readonly code: string
   readonly fields: Record<string, string>
   readonly existingId?: string
+  /** From the Retry-After header, or 0 without one. */
+  readonly retryAfterMs: number
 
-  constructor(status: number, body: Schemas["Error"]) {
+  constructor(status: number, body: Schemas["Error"], retryAfterMs = 0) {
     super(body.message)
     this.status = status
     this.code = body.code
     this.fields = body.fields ?? {}
     this.existingId = body.existingId
+    this.retryAfterMs = retryAfterMs
   }
 }
 
@@ -23,6 +26,13 @@ export class ApiError extends Error {
 export class NetworkError extends Error {}
 
 export class TimeoutError extends NetworkError {}
+
+/** The user cancelled a transfer. `message` is localized for display. */
+export class CancelledError extends Error {
+  constructor() {
+    super(i18n.t("messaging:transfer.cancelled"))
+  }
+}
 
 /** The session ended while the request was in flight. */
 export class SessionEndedError extends Error {}
@@ -34,6 +44,7 @@ export function isEditConflict(error: unknown): boolean {
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message
+  if (error instanceof CancelledError) return error.message
   if (error instanceof TimeoutError) return i18n.t("errors:timeout")
   if (error instanceof NetworkError) return i18n.t("errors:network")
   if (error instanceof SessionEndedError) return i18n.t("errors:sessionEnded")
@@ -41,7 +52,8 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function showErrorToast(error: unknown): void {
-  showToast({ message: getErrorMessage(error), tone: "error" })
+  const tone = error instanceof CancelledError ? undefined : "error"
+  showToast({ message: getErrorMessage(error), tone })
 }
 
 /**

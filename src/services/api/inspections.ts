@@ -1,7 +1,6 @@
 import type { UseMutationResult } from "@tanstack/react-query"
 import { useShareFile } from "hooks/useShareFile"
 import { useTranslation } from "react-i18next"
-import { useApi } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import type { Schemas } from "./types"
 import { type FormCertificates, useUploads } from "./uploads"
@@ -23,12 +22,11 @@ export function useShareInspectionRecord(): UseMutationResult<
   InspectionSummary
 > {
   const { t } = useTranslation("maintenance")
-  const api = useApi()
   return useShareFile({
     format: "pdf",
     getFileName: ({ locationName }) =>
       `${t("inspection.title")} ${locationName}`,
-    fetchContent: ({ locationId }) =>
+    fetchContent: (api, { locationId }) =>
       readData(
         api.GET("/locations/{locationId}/inspection-record.pdf", {
           params: { path: { locationId } },

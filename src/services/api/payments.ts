@@ -7,7 +7,6 @@ import {
 } from "@tanstack/react-query"
 import { useShareFile } from "hooks/useShareFile"
 import i18n from "locales/i18n"
-import { useApi } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import { createJobActionHook } from "./jobActions"
 import { usePagedQuery } from "./pagination"
@@ -66,12 +65,11 @@ export function useReceipt(invoiceId: string): UseQueryResult<Receipt> {
 }
 
 export function useShareInvoicePdf(): SharePdfMutation {
-  const api = useApi()
   return useShareFile<InvoiceReference>({
     format: "pdf",
     getFileName: ({ jobNumber }) =>
       i18n.t("payments:fileNames.invoice", { jobNumber }),
-    fetchContent: ({ invoiceId }) =>
+    fetchContent: (api, { invoiceId }) =>
       readData(
         api.GET("/reports/invoices/{invoiceId}.pdf", {
           params: { path: { invoiceId } },
@@ -82,12 +80,11 @@ export function useShareInvoicePdf(): SharePdfMutation {
 }
 
 export function useShareReceiptPdf(): SharePdfMutation {
-  const api = useApi()
   return useShareFile<InvoiceReference>({
     format: "pdf",
     getFileName: ({ jobNumber }) =>
       i18n.t("payments:fileNames.receipt", { jobNumber }),
-    fetchContent: ({ invoiceId }) =>
+    fetchContent: (api, { invoiceId }) =>
       readData(
         api.GET("/reports/receipts/{invoiceId}.pdf", {
           params: { path: { invoiceId } },

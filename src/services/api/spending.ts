@@ -1,7 +1,6 @@
 import type { UseMutationResult } from "@tanstack/react-query"
 import { useShareFile } from "hooks/useShareFile"
 import i18n from "locales/i18n"
-import { useApi } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import type { QueryParams, Schemas } from "./types"
 
@@ -18,14 +17,13 @@ export function useShareInvoicesCsv(): UseMutationResult<
   Error,
   ExportFilters
 > {
-  const api = useApi()
   return useShareFile<ExportFilters>({
     format: "csv",
     getFileName: ({ dateFrom, dateTo }) =>
       [i18n.t("payments:fileNames.invoices"), dateFrom, dateTo]
         .filter(Boolean)
         .join("_"),
-    fetchContent: (query) =>
+    fetchContent: (api, query) =>
       readData(
         api.GET("/reports/invoices.csv", { params: { query }, parseAs: "blob" })
       ),

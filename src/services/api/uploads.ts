@@ -1,7 +1,8 @@
-import type { FileService, LocalFile } from "services/device/types"
+import { useState } from "react"
 import { useRuntime } from "services/runtime/useRuntime"
-import { type ApiClient, readData } from "./client"
-import { buildMultipartOptions } from "./multipart"
+import type { TransferContext } from "services/transfers/Transfers"
+import { readData } from "./client"
+import { buildMultipartOptions, type UploadRuntime } from "./multipart"
 import type { Schemas } from "./types"
 
 export type Photo = Schemas["Photo"]
@@ -27,11 +28,6 @@ export type FormCertificates = {
 
 export const NO_CERTIFICATES: FormCertificates = { photos: [], pdf: null }
 
-type UploadServices = {
-  api: ApiClient
-  files: FileService
-}
-
 type Uploads = {
   /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
   uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
@@ -43,49 +39,73 @@ export function isStoredPhoto(photo: FormPhoto): photo is StoredPhoto {
 }
 
 export async function uploadPhoto(
-  { api, files }: UploadServices,
-  { storedName, clientId }: StoredPhoto & { clientId?: string }
+  runtime: UploadRuntime,
+  { storedName, clientId }: StoredPhoto & { clientId?: string },
+  context: TransferContext
 ): Promise<Photo> {
   const file = {
-    uri: files.getStoredFileUri(storedName),
+    uri: runtime.device.files.getStoredFileUri(storedName),
     name: "photo.jpg",
     mimeType: "image/jpeg",
   }
-  const options = await buildMultipartOptions(files, file, { clientId })
-  return readData(api.POST("/photos", options))
+  const options = await buildMultipartOptions(
+    runtime,
+    file,
+    { clientId },
+    context
+  )
+  return readData(runtime.api.POST("/photos", options))
 }
 
-/** Functions to call at the start of a mutation that attaches files. */
+async function uploadPdf(
+  runtime: UploadRuntime,
+  { storedName, name }: StoredPdf
+): Promise<{ id: string }> {
+  const file = {
+    uri: runtime.device.files.getStoredFileUri(storedName),
+    name,
+    mimeType: "application/pdf",
+  }
+  const options = await buildMultipartOptions(runtime, file, {})
+  return readData(runtime.api.POST("/documents", options))
+}
+
+/**
+ * Functions to call at the start of a mutation that attaches files. Each file is
+ * uploaded once, so a retry resumes and repeats the same IDs.
+ */
 export function useUploads(): Uploads {
-  const { api, device } = useRuntime()
-  const { files } = device
+  const runtime = useRuntime()
+  const [idByStoredName] = useState(() => new Map<string, string>())
+
+  async function uploadOnce(
+    { storedName }: StoredPhoto | StoredPdf,
+    uploadFile: () => Promise<{ id: string }>
+  ) {
+    const uploadId = idByStoredName.get(storedName) ?? (await uploadFile()).id
+    idByStoredName.set(storedName, uploadId)
+    return uploadId
+  }
 
   async function uploadPhotos(photos: readonly FormPhoto[]) {
     const photoIds: string[] = []
-    // Sequential, so that each upload finishes within the timeout on a slow connection.
-    for (const photo of photos) {
-      const { id } = isStoredPhoto(photo)
-        ? await uploadPhoto({ api, files }, photo)
-        : photo
-      photoIds.push(id)
+    for (const [index, photo] of photos.entries()) {
+      const position = { current: index + 1, total: photos.length }
+      photoIds.push(
+        isStoredPhoto(photo)
+          ? await uploadOnce(photo, () =>
+              uploadPhoto(runtime, photo, { position })
+            )
+          : photo.id
+      )
     }
     return photoIds
-  }
-
-  async function uploadDocument(file: LocalFile) {
-    const options = await buildMultipartOptions(files, file, {})
-    return readData(api.POST("/documents", options))
   }
 
   async function uploadCertificates({ photos, pdf }: FormCertificates) {
     const photoIds = await uploadPhotos(photos)
     if (!pdf) return photoIds
-    const { id } = await uploadDocument({
-      uri: files.getStoredFileUri(pdf.storedName),
-      name: pdf.name,
-      mimeType: "application/pdf",
-    })
-    return [...photoIds, id]
+    return [...photoIds, await uploadOnce(pdf, () => uploadPdf(runtime, pdf))]
   }
 
   return { uploadPhotos, uploadCertificates }

@@ -3,7 +3,7 @@ import { useShareFile } from "hooks/useShareFile"
 import i18n from "locales/i18n"
 import { getCountry } from "react-native-localize"
 import type { LocalFile } from "services/device/types"
-import { useApi, useRuntime } from "services/runtime/useRuntime"
+import { useRuntime } from "services/runtime/useRuntime"
 import { readData } from "./client"
 import { buildMultipartOptions } from "./multipart"
 import type { Schemas } from "./types"
@@ -16,11 +16,11 @@ export function useImportVendors({
 }: {
   dryRun: boolean
 }): UseMutationResult<VendorImportReport, Error, LocalFile> {
-  const { files } = useRuntime().device
+  const runtime = useRuntime()
   return useCustomWrite("POST /vendors/import", {
     async write(send, file) {
       const fields = { dryRun, country: getCountry() }
-      return send(await buildMultipartOptions(files, file, fields))
+      return send(await buildMultipartOptions(runtime, file, fields))
     },
     invalidatesOn: dryRun ? "never" : "success",
     showsErrorInline: dryRun,
@@ -28,11 +28,10 @@ export function useImportVendors({
 }
 
 export function useShareVendorTemplate(): UseMutationResult<void, Error, void> {
-  const api = useApi()
   return useShareFile({
     format: "xlsx",
     getFileName: () => i18n.t("coordinator:vendors.title"),
-    fetchContent: () =>
+    fetchContent: (api) =>
       readData(api.GET("/vendors/import/template", { parseAs: "blob" })),
   })
 }

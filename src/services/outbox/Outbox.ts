@@ -6,7 +6,8 @@ import {
 import type { Session } from "services/session/Session"
 import { createEmitter } from "utils/createEmitter"
 import { createUuid } from "utils/createUuid"
-import { deliverItem, type DeliveryRuntime, isRejection } from "./deliverItem"
+import { deliverItem, type DeliveryRuntime } from "./deliverItem"
+import { getRetryDelay, isPostponement, isRejection } from "./retryPolicy"
 import {
   deleteFiles,
   deleteUnsentData,
@@ -21,7 +22,10 @@ import type {
   SendOutcome,
 } from "./types"
 
-type ItemState = Pick<OutboxItem, "queuedAt" | "photos" | "refusalReason">
+type ItemState = Pick<
+  OutboxItem,
+  "queuedAt" | "photos" | "refusalReason" | "delayReason"
+>
 
 type UserQueue = {
   userId: string
@@ -31,10 +35,9 @@ type UserQueue = {
    * limit.
    */
   mutationClient: QueryClient
+  /** The controller of each submitted item's delivery, by `clientId`. */
+  controllers: Map<string, AbortController>
 }
-
-/** The item was deleted, or its user is no longer signed in. */
-class ItemRemovedError extends Error {}
 
 function createItemState(photoNames: readonly string[]): ItemState {
   return {
@@ -46,6 +49,17 @@ function createItemState(photoNames: readonly string[]): ItemState {
     })),
     refusalReason: null,
   }
+}
+
+/** Items of one scope are sent one at a time, in order. Text never waits for a photo. */
+function getScopeId(item: OutboxItem): string {
+  if (item.kind === "request") return item.clientId
+  return `${item.jobId}.${item.photos.length > 0 ? "photo" : "text"}`
+}
+
+function serializeContent(item: OutboxItem): string {
+  const content = item.kind === "request" ? item.body : item.text
+  return JSON.stringify([content, getPhotoNames(item)])
 }
 
 /**
@@ -112,13 +126,18 @@ export class Outbox {
     return this.items.find((item) => item.clientId === clientId)
   }
 
-  retryItem(clientId: string): void {
+  /** Sends a rejected item again. A message takes the `expectedValues` of `review`. */
+  retryItem(
+    clientId: string,
+    review: Pick<MessageInput, "expectedValues"> = {}
+  ): void {
     const item = this.getItem(clientId)
-    if (item) this.addItem({ ...item, refusalReason: null })
+    if (item) this.addItem({ ...item, ...review, refusalReason: null })
   }
 
   /** Removes the item `clientId` but keeps its photo files, for a form that edits it. */
   withdrawItem(clientId: string): void {
+    this.cancelDelivery(clientId)
     this.setItems(this.items.filter((item) => item.clientId !== clientId))
   }
 
@@ -129,10 +148,14 @@ export class Outbox {
     deleteFiles(this.runtime.device.files, getPhotoNames(item))
   }
 
-  /** A duplicate `clientId` replaces a rejected item, and is otherwise ignored. */
+  /** A duplicate `clientId` replaces a rejected or edited item, and is otherwise ignored. */
   private addItem(newItem: OutboxItem): void {
     const existingItem = this.getItem(newItem.clientId)
-    if (existingItem?.refusalReason === null) return
+    const isRepeat =
+      existingItem?.refusalReason === null &&
+      serializeContent(existingItem) === serializeContent(newItem)
+    if (isRepeat) return
+    this.cancelDelivery(newItem.clientId)
     this.setItems([
       ...this.items.filter((item) => item !== existingItem),
       newItem,
@@ -161,8 +184,11 @@ export class Outbox {
 
   private setUser(userId: string | undefined): void {
     if (userId === this.queue?.userId) return
+    this.queue?.controllers.forEach((controller) => controller.abort())
     this.queue?.mutationClient.unmount()
-    this.queue = userId ? { userId, mutationClient: new QueryClient() } : null
+    this.queue = userId
+      ? { userId, mutationClient: new QueryClient(), controllers: new Map() }
+      : null
     this.queue?.mutationClient.mount()
     this.items = userId ? readItems(userId) : []
     this.changes.emit()
@@ -173,46 +199,65 @@ export class Outbox {
 
   private async submitItem(item: OutboxItem): Promise<void> {
     const { clientId } = item
-    const queue = this.requireQueue()
-    const mutation = new MutationObserver(queue.mutationClient, {
-      mutationFn: () => this.attemptDelivery(queue, clientId),
-      // Mutations of one scope run one at a time, in the order of submission.
-      scope: { id: item.kind === "message" ? item.jobId : clientId },
+    const { mutationClient, controllers } = this.requireQueue()
+    const controller = new AbortController()
+    controllers.set(clientId, controller)
+    const mutation = new MutationObserver(mutationClient, {
+      mutationKey: [clientId],
+      mutationFn: () => this.attemptDelivery(clientId, controller.signal),
+      scope: { id: getScopeId(item) },
       retry: true,
+      retryDelay: getRetryDelay,
       gcTime: 0,
     })
     await mutation.mutate()
     mutation.reset()
   }
 
+  private cancelDelivery(clientId: string): void {
+    const { mutationClient, controllers } = this.requireQueue()
+    controllers.get(clientId)?.abort()
+    controllers.delete(clientId)
+    // A mutation that waits to retry would block its scope until then.
+    const mutationCache = mutationClient.getMutationCache()
+    for (const mutation of mutationCache.findAll({ mutationKey: [clientId] })) {
+      mutationCache.remove(mutation)
+    }
+    mutationClient.resumePausedMutations()
+  }
+
   /** Rejects only when the item needs another attempt. */
   private async attemptDelivery(
-    queue: UserQueue,
-    clientId: string
+    clientId: string,
+    signal: AbortSignal
   ): Promise<void> {
-    const requireItem = (): OutboxItem => {
-      const item = queue === this.queue && this.getItem(clientId)
-      if (!item) throw new ItemRemovedError(`No item has clientId ${clientId}`)
-      return item
-    }
+    const item = this.getItem(clientId)
+    if (!item || signal.aborted) return
     try {
-      const job = await deliverItem(this.runtime, requireItem(), (photos) =>
-        this.updateItem(requireItem().clientId, { photos })
-      )
-      this.deleteItem(requireItem().clientId)
+      const job = await deliverItem(this.runtime, item, {
+        signal,
+        savePhotos: (photos) => {
+          if (!signal.aborted) this.updateItem(clientId, { photos })
+        },
+      })
+      if (signal.aborted) return
+      this.deleteItem(clientId)
       if (job) this.outcomes.emit([clientId, { status: "sent", job }])
     } catch (error) {
-      if (
-        error instanceof Error &&
-        isRejection(error) &&
-        queue === this.queue
-      ) {
-        this.updateItem(clientId, { refusalReason: error.message })
-        this.outcomes.emit([clientId, { status: "rejected", error }])
-        return
-      }
-      this.outcomes.emit([clientId, { status: "queued" }])
-      if (!(error instanceof ItemRemovedError)) throw error
+      if (!signal.aborted) this.handleFailure(clientId, error as Error)
     }
+  }
+
+  /** Stores the reason for `error`, and rethrows it unless it is permanent. */
+  private handleFailure(clientId: string, error: Error): void {
+    const delayReason = isPostponement(error) ? error.message : undefined
+    if (isRejection(error)) {
+      this.updateItem(clientId, { delayReason, refusalReason: error.message })
+      this.outcomes.emit([clientId, { status: "rejected", error }])
+      return
+    }
+    this.updateItem(clientId, { delayReason })
+    this.outcomes.emit([clientId, { status: "queued" }])
+    throw error
   }
 }

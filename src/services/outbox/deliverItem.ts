@@ -1,37 +1,31 @@
 import i18n from "locales/i18n"
-import { ApiError, NetworkError } from "services/api/errors"
+import { ApiError, CancelledError, NetworkError } from "services/api/errors"
 import { applyJobDetail } from "services/api/jobCache"
 import { addSentMessage } from "services/api/messageCache"
+import type { UploadRuntime } from "services/api/multipart"
 import type { Schemas } from "services/api/types"
 import { uploadPhoto } from "services/api/uploads"
 import { runWrite, type WriteRuntime } from "services/api/writes"
-import type { Runtime } from "services/runtime/runtime"
+import { UnsendableItemError } from "./retryPolicy"
 import type { OutboxItem, QueuedPhoto } from "./types"
 
-export type DeliveryRuntime = WriteRuntime & Pick<Runtime, "device">
+export type DeliveryRuntime = WriteRuntime & UploadRuntime
 
-const RETRIED_STATUSES = [401, 408, 429]
-
-/** A permanent local failure. `message` is localized for display. */
-class UnsendableItemError extends Error {}
-
-/** Returns true if `error` is permanent. Every other failure is retried. */
-export function isRejection(error: Error): boolean {
-  return error instanceof ApiError
-    ? error.status < 500 && !RETRIED_STATUSES.includes(error.status)
-    : error instanceof UnsendableItemError
+type Delivery = {
+  /** Cancels an upload, but not the final POST once it is sent. */
+  signal: AbortSignal
+  /** Records each upload, so that the next attempt resumes after it. */
+  savePhotos(photos: QueuedPhoto[]): void
 }
 
-/**
- * Makes one attempt at `item`, and resolves to the job that a request created.
- * `savePhotos` records each upload, so that the next attempt resumes after it.
- */
+/** Makes one attempt at `item`, and resolves to the job that a request created. */
 export async function deliverItem(
   runtime: DeliveryRuntime,
   item: OutboxItem,
-  savePhotos: (photos: QueuedPhoto[]) => void
+  delivery: Delivery
 ): Promise<Schemas["JobDetail"] | null> {
-  const photoIds = await uploadPhotos(runtime, item.photos, savePhotos)
+  const photoIds = await uploadPhotos(runtime, item, delivery)
+  if (delivery.signal.aborted) throw new CancelledError()
   try {
     return await postItem(runtime, item, photoIds)
   } catch (error) {
@@ -42,23 +36,28 @@ export async function deliverItem(
       item.photos.some((photo) => photo.uploadId)
     if (!hasLostUploads) throw error
     const photos = item.photos.map((photo) => ({ ...photo, uploadId: null }))
-    return deliverItem(runtime, { ...item, photos }, savePhotos)
+    return deliverItem(runtime, { ...item, photos }, delivery)
   }
 }
 
 async function uploadPhotos(
-  { api, device: { files } }: DeliveryRuntime,
-  queuedPhotos: readonly QueuedPhoto[],
-  savePhotos: (photos: QueuedPhoto[]) => void
+  runtime: DeliveryRuntime,
+  item: OutboxItem,
+  { signal, savePhotos }: Delivery
 ): Promise<string[]> {
-  const photos = [...queuedPhotos]
+  const { files } = runtime.device
+  const messageClientId = item.kind === "message" ? item.clientId : undefined
+  const photos = [...item.photos]
   for (const [index, photo] of photos.entries()) {
     if (photo.uploadId) continue
     // React Native reports a missing file as a network failure, which is retried.
     if (!(await files.listStoredFiles()).includes(photo.storedName)) {
       throw new UnsendableItemError(i18n.t("messaging:outbox.photoMissing"))
     }
-    const upload = requireId(await uploadPhoto({ api, files }, photo))
+    const position = { current: index + 1, total: photos.length }
+    const upload = requireId(
+      await uploadPhoto(runtime, photo, { position, messageClientId, signal })
+    )
     photos[index] = { ...photo, uploadId: upload.id }
     savePhotos([...photos])
   }
@@ -88,6 +87,7 @@ async function postItem(
           clientId: item.clientId,
           text: item.text,
           photoId: photoIds[0],
+          expectedValues: item.expectedValues,
         },
       })
   )

@@ -13,6 +13,8 @@ type QueuedItem = {
   photos: QueuedPhoto[]
   /** The rejection's message, or null while pending. `outbox.v1` fixes this name. */
   refusalReason: string | null
+  /** Why the server postponed the last attempt at a pending item. */
+  delayReason?: string
 }
 
 export type RequestInput = {
@@ -26,6 +28,8 @@ export type MessageInput = {
   clientId: string
   jobId: string
   jobNumber: number
+  /** The job's vendor as the author saw it. An item stored by 1.0.0 has none. */
+  expectedValues?: { vendorId: string | null }
   text: string
   photoNames: readonly string[]
 }

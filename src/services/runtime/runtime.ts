@@ -20,6 +20,7 @@ import {
   type QueryPersister,
 } from "services/storage/queryPersister"
 import { showToast } from "services/toast/toast"
+import { Transfers } from "services/transfers/Transfers"
 import { type AppStore, createStore } from "store/store"
 import { setWorkspaceOwner } from "store/workspace"
 
@@ -29,9 +30,12 @@ export type Runtime = {
   /** For the `/auth` routes that need no session. */
   publicApi: ApiClient
   api: ApiClient
+  /** Sends each call as a download of `transfers`. */
+  downloadApi: ApiClient
   publicQueryApi: QueryApi
   queryApi: QueryApi
   session: Session
+  transfers: Transfers
   outbox: Outbox
   queryClient: QueryClient
   queryPersister: QueryPersister
@@ -52,16 +56,21 @@ export function createRuntime(device: DeviceServices): Runtime {
   const api = createApiClient(device.apiUrl, (request) =>
     session.sendAuthorizedRequest(request)
   )
+  const transfers = new Transfers(session)
   const queryClient = createQueryClient()
   const store = createStore()
   return {
     device,
     publicApi,
     api,
+    downloadApi: createApiClient(device.apiUrl, (request) =>
+      transfers.sendRequest(request)
+    ),
     publicQueryApi: createQueryApi(publicApi),
     queryApi: createQueryApi(api),
     session,
-    outbox: new Outbox({ api, publicApi, device, queryClient }),
+    transfers,
+    outbox: new Outbox({ api, publicApi, device, queryClient, transfers }),
     queryClient,
     queryPersister: createQueryPersister(),
     store,
@@ -78,10 +87,16 @@ export function startRuntime(runtime: Runtime): () => void {
   const { device, session, store, queryClient, queryPersister } = runtime
 
   function handleSessionEnd({ isSignOut }: SessionEnd): void {
+    runtime.transfers.cancelAll()
     queryClient.clear()
     queryPersister.removeClient()
     if (isSignOut) store.dispatch(setWorkspaceOwner(null))
     else showToast({ message: i18n.t("errors:sessionEnded") })
+  }
+
+  function handleAccessChange(): void {
+    queryPersister.removeClient()
+    queryClient.resetQueries()
   }
 
   const unsubscribeFunctions = [
@@ -92,10 +107,12 @@ export function startRuntime(runtime: Runtime): () => void {
     focusManager.subscribe(queryPersister.flush),
     session.changes.subscribe(() => syncWorkspaceOwner(session, store)),
     session.ends.subscribe(handleSessionEnd),
+    session.accessChanges.subscribe(handleAccessChange),
     store.subscribe(() => applyLanguage(store.getState().preferences.language)),
   ]
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe())
+    runtime.transfers.cancelAll()
     queryPersister.flush()
   }
 }

@@ -17,10 +17,17 @@ export type SessionEnd = {
 
 const USER_KEY = "session.v1.user"
 
+/** Returns the fields of `user` that decide what the server lets them see and do. */
+function getAccessKey({ role, orgId, vendorId }: CurrentUser): string {
+  return JSON.stringify([role, orgId, vendorId])
+}
+
 /** The signed-in user and their tokens. */
 export class Session {
   /** Emits when `user` changes. */
   readonly changes = createEmitter()
+  /** Emits when the same user's access key changes. */
+  readonly accessChanges = createEmitter()
   readonly ends = createEmitter<SessionEnd>()
 
   /** Stored outside the keychain, so that the first render can read it synchronously. */
@@ -52,7 +59,10 @@ export class Session {
 
   /** Ignores a `user` whose response was still being parsed at sign-out. */
   updateUser(user: CurrentUser): void {
-    if (user.id === this.user?.id) this.setUser(user)
+    if (user.id !== this.user?.id) return
+    const hasNewAccess = getAccessKey(user) !== getAccessKey(this.user)
+    this.setUser(user)
+    if (hasNewAccess) this.accessChanges.emit()
   }
 
   /** Ends the local session, then revokes the tokens if the server is reachable. */
@@ -66,12 +76,15 @@ export class Session {
   }
 
   /** Sends `request` with the access token, which is refreshed once on a 401. */
-  async sendAuthorizedRequest(request: Request): Promise<Response> {
+  async sendAuthorizedRequest(
+    request: Request,
+    send = sendRequest
+  ): Promise<Response> {
     const { generation } = this
     const sendWithToken = async (accessToken: string): Promise<Response> => {
       const attempt = request.clone()
       attempt.headers.set("Authorization", `Bearer ${accessToken}`)
-      const response = await sendRequest(attempt)
+      const response = await send(attempt)
       this.assertGeneration(generation)
       return response
     }

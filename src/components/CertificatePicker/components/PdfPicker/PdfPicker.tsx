@@ -3,6 +3,7 @@ import ChipRow from "components/ChipRow/ChipRow"
 import IconButton from "components/IconButton/IconButton"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
+import { useTrackFilePick } from "hooks/useFilePicks"
 import { useSinglePress } from "hooks/useSinglePress"
 import FileCheck from "lucide-react-native/icons/file-check"
 import Paperclip from "lucide-react-native/icons/paperclip"
@@ -20,16 +21,21 @@ type Props = {
 export default function PdfPicker({ pdf, onChange }: Props) {
   const { t } = useTranslation("maintenance")
   const { files } = useDevice()
+  const trackFilePick = useTrackFilePick()
+  const handlePick = useSinglePress(() => trackFilePick(addPdf()))
 
-  const handlePick = useSinglePress(async () => {
+  /** Resolves to false after showing a failure. */
+  async function addPdf() {
     try {
       const file = await files.pickDocument("pdf")
       if (file)
         onChange({ name: file.name, storedName: await files.storeFile(file) })
+      return true
     } catch {
       showToast({ message: t("certificates.pdfFailed"), tone: "error" })
+      return false
     }
-  })
+  }
 
   if (!pdf) {
     return (

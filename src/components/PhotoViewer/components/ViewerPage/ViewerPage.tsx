@@ -1,7 +1,8 @@
 import AppText from "components/AppText/AppText"
+import ReloadingImage from "components/ReloadingImage/ReloadingImage"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { ActivityIndicator, Image, View } from "react-native"
+import { ActivityIndicator, View } from "react-native"
 import { colors } from "styles/theme"
 import styles from "./styles"
 
@@ -9,30 +10,28 @@ type Props = { uri: string }
 
 export default function ViewerPage({ uri }: Props) {
   const { t } = useTranslation("request")
-  const [status, setStatus] = useState<"loading" | "loaded" | "failed">(
-    "loading"
-  )
+  const [isLoading, setIsLoading] = useState(true)
 
   return (
     <View style={styles.page}>
-      {status === "loading" && (
+      {isLoading && (
         <ActivityIndicator aria-hidden color={colors.textInverse} />
       )}
-      {status === "failed" ? (
-        <AppText color="inverse" align="center" style={styles.message}>
-          {t("photos.loadFailed")}
-        </AppText>
-      ) : (
-        <Image
-          source={{ uri }}
-          resizeMode="contain"
-          // Android would otherwise decode a local file at the unzoomed size.
-          resizeMethod="scale"
-          onLoad={() => setStatus("loaded")}
-          onError={() => setStatus("failed")}
-          style={styles.image}
-        />
-      )}
+      <ReloadingImage
+        uri={uri}
+        fallback={
+          <AppText color="inverse" align="center" style={styles.message}>
+            {t("photos.loadFailed")}
+          </AppText>
+        }
+        resizeMode="contain"
+        // Android would otherwise decode a local file at the unzoomed size.
+        resizeMethod="scale"
+        onLoadStart={() => setIsLoading(true)}
+        onLoad={() => setIsLoading(false)}
+        onError={() => setIsLoading(false)}
+        style={styles.image}
+      />
     </View>
   )
 }

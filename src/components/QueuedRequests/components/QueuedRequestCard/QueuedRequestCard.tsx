@@ -23,9 +23,15 @@ export default function QueuedRequestCard({ request }: Props) {
   const { callPhone } = useExternalLinks()
   const { supportPhone } = useCurrentUser()
   const isOnline = useIsOnline()
-  const { clientId, body, display, refusalReason } = request
+  const { clientId, body, display, refusalReason, delayReason } = request
   const isRejected = refusalReason !== null
   const tone = isRejected ? "accent" : "warning"
+  // Online, a pending request could be sent while its form is open.
+  const isEditable = isRejected || !isOnline
+
+  function handleEdit() {
+    navigation.navigate("RequestService", { queuedClientId: clientId })
+  }
 
   return (
     <Card>
@@ -42,7 +48,7 @@ export default function QueuedRequestCard({ request }: Props) {
         </Column>
       </Row>
       <AppText variant="bodySmall">
-        {refusalReason ?? t("outbox.requestQueuedDetail")}
+        {refusalReason ?? delayReason ?? t("outbox.requestQueuedDetail")}
       </AppText>
       {body.urgency === "emergency" && supportPhone !== "" && (
         <Button
@@ -52,15 +58,10 @@ export default function QueuedRequestCard({ request }: Props) {
           onPress={() => callPhone(supportPhone)}
         />
       )}
-      {/* Online, a queued request may be in flight and can't be cancelled. */}
-      {(isRejected || !isOnline) && (
-        <QueuedItemActions
-          item={request}
-          onEdit={() =>
-            navigation.navigate("RequestService", { queuedClientId: clientId })
-          }
-        />
-      )}
+      <QueuedItemActions
+        item={request}
+        onEdit={isEditable ? handleEdit : undefined}
+      />
     </Card>
   )
 }

@@ -20,7 +20,7 @@ export default function MessagesTab({ job }: Props) {
       style={styles.tab}
     >
       <ChatList job={job} />
-      <Composer jobId={job.id} jobNumber={job.jobNumber} />
+      <Composer job={job} />
     </KeyboardAvoidingView>
   )
 }

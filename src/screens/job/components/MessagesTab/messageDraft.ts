@@ -1,3 +1,4 @@
+import type { JobDetail } from "services/api/jobs"
 import type { StoredPhoto } from "services/api/uploads"
 import type { QueuedMessage } from "services/outbox/types"
 import type { Runtime } from "services/runtime/runtime"
@@ -47,18 +48,24 @@ export function updateMessageDraft(
  */
 export function sendMessageDraft(
   runtime: Runtime,
-  job: { jobId: string; jobNumber: number }
+  { id: jobId, jobNumber, vendorId }: JobDetail
 ): void {
-  const { text, photos } = readMessageDraft(runtime, job.jobId)
+  const { text, photos } = readMessageDraft(runtime, jobId)
   const contents = photos.map((photo) => ({
     text: "",
     photoNames: [photo.storedName],
   }))
   if (text.trim()) contents.push({ text: text.trim(), photoNames: [] })
   for (const content of contents) {
-    runtime.outbox.sendMessage({ ...job, ...content, clientId: createUuid() })
+    runtime.outbox.sendMessage({
+      ...content,
+      jobId,
+      jobNumber,
+      expectedValues: { vendorId },
+      clientId: createUuid(),
+    })
   }
-  updateMessageDraft(runtime, job.jobId, EMPTY_DRAFT)
+  updateMessageDraft(runtime, jobId, EMPTY_DRAFT)
 }
 
 /** Removes the rejected `message` from the outbox and prepends it to its job's draft. */

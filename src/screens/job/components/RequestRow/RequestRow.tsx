@@ -1,10 +1,10 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useTranslation } from "react-i18next"
-import { Image } from "react-native"
 import AppText from "components/AppText/AppText"
 import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import Column from "components/Column/Column"
 import Icon from "components/Icon/Icon"
+import ReloadingImage from "components/ReloadingImage/ReloadingImage"
 import Touchable from "components/Touchable/Touchable"
 import { useDisclosure } from "hooks/useDisclosure"
 import type { JobDetail } from "services/api/jobs"
@@ -28,9 +28,9 @@ export default function RequestRow({ job }: Props) {
         style={styles.row}
       >
         {firstPhoto ? (
-          <Image
+          <ReloadingImage
             aria-hidden
-            source={{ uri: firstPhoto.thumbnailUrl }}
+            uri={firstPhoto.thumbnailUrl}
             style={styles.thumbnail}
           />
         ) : (

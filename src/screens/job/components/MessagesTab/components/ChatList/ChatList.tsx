@@ -52,6 +52,7 @@ export default function ChatList({ job }: Props) {
         row={row}
         previousRow={rows[index - 1]}
         timeZone={job.location.timezone}
+        vendor={job.vendor}
       />
     )
   }

@@ -1,10 +1,10 @@
 import Icon from "components/Icon/Icon"
 import PhotoViewer from "components/PhotoViewer/PhotoViewer"
+import ReloadingImage from "components/ReloadingImage/ReloadingImage"
 import Touchable from "components/Touchable/Touchable"
 import ImageIcon from "lucide-react-native/icons/image"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Image } from "react-native"
 import { type FormPhoto, isStoredPhoto } from "services/api/uploads"
 import { useDevice } from "services/runtime/useRuntime"
 import styles from "./styles"
@@ -28,9 +28,9 @@ export default function ChatPhoto({ photo }: Props) {
         style={styles.frame}
       >
         <Icon icon={ImageIcon} size={28} color="secondary" />
-        <Image
+        <ReloadingImage
           key={thumbnailUri}
-          source={{ uri: thumbnailUri }}
+          uri={thumbnailUri}
           style={styles.image}
         />
       </Touchable>

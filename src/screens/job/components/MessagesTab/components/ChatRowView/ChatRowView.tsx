@@ -1,5 +1,6 @@
 import AppText from "components/AppText/AppText"
 import { View } from "react-native"
+import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDay, formatTime } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
@@ -14,9 +15,15 @@ type Props = {
   row: ChatRow
   previousRow: ChatRow | undefined
   timeZone: string
+  vendor: JobDetail["vendor"]
 }
 
-export default function ChatRowView({ row, previousRow, timeZone }: Props) {
+export default function ChatRowView({
+  row,
+  previousRow,
+  timeZone,
+  vendor,
+}: Props) {
   const userId = useCurrentUser().id
   const date = getZonedDate(row.at, timeZone)
   const startsDay =
@@ -37,7 +44,9 @@ export default function ChatRowView({ row, previousRow, timeZone }: Props) {
       )
     }
     if (row.type === "queued")
-      return <QueuedBubble key={row.key} message={row.message} />
+      return (
+        <QueuedBubble key={row.key} message={row.message} vendor={vendor} />
+      )
 
     const { authorId, authorName, authorCompany, text, photo } = row.message
     const isOwn = authorId === userId

@@ -3,11 +3,13 @@ import Footer from "components/Footer/Footer"
 import IconButton from "components/IconButton/IconButton"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
 import Row from "components/Row/Row"
+import { useSubmitAfterPicks } from "hooks/useFilePicks"
 import { usePhotoSource } from "hooks/usePhotoSource"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Camera from "lucide-react-native/icons/camera"
 import { useTranslation } from "react-i18next"
 import { TextInput } from "react-native"
+import type { JobDetail } from "services/api/jobs"
 import { useRuntime } from "services/runtime/useRuntime"
 import { colors, fontScaleLimits } from "styles/theme"
 import {
@@ -18,15 +20,18 @@ import {
 } from "../../messageDraft"
 import styles from "./styles"
 
-type Props = { jobId: string; jobNumber: number }
+type Props = { job: JobDetail }
 
 const MAX_TEXT_LENGTH = 2000
 const MAX_PHOTO_COUNT = 4
 
-export default function Composer({ jobId, jobNumber }: Props) {
+export default function Composer({ job }: Props) {
   const { t } = useTranslation("messaging")
   const runtime = useRuntime()
-  const { text, photos } = useMessageDraft(jobId)
+  const { text, photos } = useMessageDraft(job.id)
+  const { submitForm, isWaiting } = useSubmitAfterPicks(() =>
+    sendMessageDraft(runtime, job)
+  )
   const { openPhotoSource, isPicking, photoSheets } = usePhotoSource({
     maxCount: MAX_PHOTO_COUNT - photos.length,
     onPick: (pickedPhotos) =>
@@ -37,7 +42,7 @@ export default function Composer({ jobId, jobNumber }: Props) {
   const isEmpty = text.trim() === "" && photos.length === 0
 
   function updateDraft(changes: Partial<MessageDraft>) {
-    updateMessageDraft(runtime, jobId, changes)
+    updateMessageDraft(runtime, job.id, changes)
   }
 
   return (
@@ -82,8 +87,9 @@ export default function Composer({ jobId, jobNumber }: Props) {
             variant="primary"
             icon={ArrowUp}
             label={t("composer.send")}
-            isDisabled={isEmpty || excessLength > 0 || isPicking}
-            onPress={() => sendMessageDraft(runtime, { jobId, jobNumber })}
+            isDisabled={(isEmpty && !isPicking) || excessLength > 0}
+            isLoading={isWaiting}
+            onPress={submitForm}
           />
         </Row>
       </Footer>
