@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -17,6 +18,8 @@ from apps.common.sockets import (
 
 SUBPROTOCOL = "bearer"
 UNAUTHENTICATED_CLOSE_CODE = 4401
+# Bounds the effect of a `check_session` message that was lost in a Redis outage.
+SESSION_CHECK_INTERVAL = timedelta(minutes=1)
 
 
 def _get_groups(user: User) -> list[str]:
@@ -32,7 +35,8 @@ class EventConsumer(AsyncWebsocketConsumer):
             await self.close()
             return
         self.session_id = session.id
-        # Bounds a socket whose `check_session` message was lost in a Redis outage.
+        self.checked_at = timezone.now()
+        # Bounds a socket whose `reload_account` message was lost in a Redis outage.
         self.expires_at = timezone.now() + AccessToken.lifetime
         await self._join_groups(_get_groups(session.user))
         await self.accept(SUBPROTOCOL)
@@ -46,14 +50,15 @@ class EventConsumer(AsyncWebsocketConsumer):
         await self.send_event({"text": render_event(SocketEvent(SocketEventType.PONG))})
 
     async def send_event(self, message: dict[str, Any]) -> None:
-        if timezone.now() < self.expires_at:
+        now = timezone.now()
+        is_check_recent = now < self.checked_at + SESSION_CHECK_INTERVAL
+        if now < self.expires_at and (is_check_recent or await self._has_session()):
             await self.send(message["text"])
         else:
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
 
     async def check_session(self, message: dict[str, Any]) -> None:
-        sessions = Session.objects.filter(id=self.session_id)
-        if not await database_sync_to_async(sessions.exists)():
+        if not await self._has_session():
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
 
     async def reload_account(self, message: dict[str, Any]) -> None:
@@ -64,6 +69,13 @@ class EventConsumer(AsyncWebsocketConsumer):
         await self._join_groups(groups)
         event = SocketEvent(SocketEventType.ACCOUNT_CHANGED)
         await self.send_event({"text": render_event(event)})
+
+    async def _has_session(self) -> bool:
+        sessions = Session.objects.filter(id=self.session_id)
+        if not await database_sync_to_async(sessions.exists)():
+            return False
+        self.checked_at = timezone.now()
+        return True
 
     async def _join_groups(self, groups: list[str]) -> None:
         # The base class discards `groups` on disconnect.

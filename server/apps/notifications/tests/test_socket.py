@@ -226,6 +226,21 @@ async def test_socket_closes_after_the_lifetime_of_a_token(
     assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
 
 
+async def test_socket_whose_close_message_was_lost_gets_no_event_after_a_minute(
+    scenario, open_socket, time_machine
+):
+    socket = await open_socket(scenario.coordinator)
+    # The reply follows the session check that ends `connect`.
+    await socket.send_to("ping")
+    await socket.receive_output(TIMEOUT_SECONDS)
+    await run_sync(scenario.coordinator.sessions.all().delete)
+    time_machine.move_to(timezone.now() + timedelta(minutes=1))
+
+    await run_sync(scenario.accept_assignment)
+
+    assert await receive_close_code(socket) == UNAUTHENTICATED_CLOSE_CODE
+
+
 def test_failing_channel_layer_does_not_fail_the_write(scenario):
     with patch.object(InMemoryChannelLayer, "group_send", side_effect=OSError):
         scenario.accept_assignment()
