@@ -8502,7 +8502,7 @@ components:
           type: string
         actorName:
           type: string
-          description: Who paid by card, or who recorded the payment.
+          description: Who paid by card, or who recorded the payment. Empty if unknown.
           readOnly: true
       required:
       - actorName

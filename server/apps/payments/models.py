@@ -39,8 +39,9 @@ class PaymentAttempt(BaseModel):
     organisation = models.ForeignKey(
         Organisation, models.PROTECT, related_name="+", db_index=False
     )
+    # Null, with an empty card, for a charge whose own attempt was lost in a restore.
     created_by = models.ForeignKey(
-        User, models.PROTECT, related_name="+", db_index=False
+        User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     method = models.CharField(max_length=8, choices=PaymentMethod)
     amount = models.DecimalField(max_digits=12, decimal_places=2)
@@ -88,3 +89,7 @@ class PaymentAttempt(BaseModel):
     def gateway_key(self) -> str:
         """The idempotency key for the gateway. Clients' own keys could collide."""
         return str(self.id)
+
+
+class DatabaseRestore(BaseModel):
+    """A job that is older than this row may have charges that the database lacks."""

@@ -80,5 +80,6 @@ class ReceiptSerializer(InvoiceRowSerializer):
     actor_name = serializers.SerializerMethodField()
 
     def get_actor_name(self, row: dict[str, Any]) -> str:
-        """Who paid by card, or who recorded the payment."""
-        return get_display_name(row["actor_name"])
+        """Who paid by card, or who recorded the payment. Empty if unknown."""
+        name = row["actor_name"]
+        return "" if name is None else get_display_name(name)

@@ -38,6 +38,7 @@ INSTALLED_APPS = [
     "apps.imports",
     "apps.exports",
     "apps.account_deletion",
+    "apps.restore",
     "apps.scheduler",
 ]
 

@@ -98,10 +98,33 @@ def test_large_photo_gets_the_servers_error_through_the_proxy(approver):
     assert get_error(response) == (413, "file_too_large")
 
 
-def test_restored_dump_serves_the_same_job(deployment, approver, paid_job):
+@pytest.fixture(scope="module")
+def lost_job(deployment, approver, paid_job):
+    """Restore a dump that holds `paid_job`, and return a job created after the dump."""
     deployment.run_section("Back up")
-
+    job = create_job(approver)
     deployment.restore_database()
+    return job
 
-    assert read_json(approver.get(f"/jobs/{paid_job['id']}")) == paid_job
-    assert approver.download_file(paid_job["photoUrls"][0]).status_code == 200
+
+@pytest.fixture
+def restored_approver(deployment, approver, lost_job):
+    client = deployment.create_client()
+    client.email = approver.email
+    return client.sign_in()
+
+
+def test_restored_dump_serves_the_same_job(restored_approver, paid_job):
+    job = read_json(restored_approver.get(f"/jobs/{paid_job['id']}"))
+
+    # A file's URL differs between sessions.
+    assert job == paid_job | {name: job[name] for name in ("photos", "photoUrls")}
+    assert restored_approver.download_file(job["photoUrls"][0]).status_code == 200
+
+
+def test_restore_ends_earlier_sessions(approver, lost_job):
+    assert approver.get("/me").status_code == 401
+
+
+def test_restore_reissues_no_job_number(restored_approver, lost_job):
+    assert create_job(restored_approver)["jobNumber"] > lost_job["jobNumber"]

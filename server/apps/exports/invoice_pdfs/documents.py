@@ -75,18 +75,25 @@ def _build_body(invoice: Invoice) -> list[Flowable]:
 
 
 def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
-    if receipt.method == PaymentMethod.CARD:
-        card = {"brand": receipt.card_brand, "last4": receipt.card_last4}
-        method, user_label = _("%(brand)s ending %(last4)s") % card, _("Paid by")
-    else:
-        method, user_label = _("Cheque or transfer"), _("Recorded by")
+    user = receipt.created_by
+    is_card = receipt.method == PaymentMethod.CARD
+    user_label = _("Paid by") if is_card else _("Recorded by")
     return sections.build_details(
         [
-            sections.build_detail(_("Payment method"), method),
+            sections.build_detail(_("Payment method"), _describe_method(receipt)),
             sections.build_detail(_("Payment reference"), receipt.reference),
-            sections.build_detail(user_label, receipt.created_by.display_name),
+            sections.build_detail(user_label, user.display_name) if user else [],
         ]
     )
+
+
+def _describe_method(receipt: PaymentAttempt) -> str:
+    if receipt.method != PaymentMethod.CARD:
+        return _("Cheque or transfer")
+    if not receipt.card_last4:
+        return _("Card")
+    card = {"brand": receipt.card_brand, "last4": receipt.card_last4}
+    return _("%(brand)s ending %(last4)s") % card
 
 
 def _describe_status(invoice: Invoice, is_payment_pending: bool) -> tuple[str, Color]:

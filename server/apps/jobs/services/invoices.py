@@ -10,6 +10,7 @@ from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
+from apps.jobs.invoice_ids import derive_invoice_id
 from apps.jobs.models import Invoice, JobEvent
 from apps.jobs.pricing.invoice_basis import get_invoice_rates
 from apps.jobs.pricing.lines import Line
@@ -48,6 +49,7 @@ def submit_invoice(
             save_changes(state.current_invoice, {"superseded_at": event.created_at})
         priced_lines = add_agreed_rates(lines, get_invoice_rates(state))
         invoice = build_document(Invoice, event, priced_lines, client_id)
+        invoice.id = derive_invoice_id(state.job.current_invoice_id or job_id)
         invoice.is_flagged = invoice.total > state.approved_quote.total * FLAG_FACTOR
         invoice.save()
         state.invoices.insert(0, invoice)
@@ -57,12 +59,12 @@ def submit_invoice(
 
 @transaction.atomic
 def approve_invoice(
-    *, user: User, job_id: UUID, invoice_id: UUID, note: str = ""
+    *, user: User | None, job_id: UUID, invoice_id: UUID, note: str = ""
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.APPROVE_INVOICE, note=note) as event:
         invoice = get_current_invoice(state, invoice_id)
-        if invoice.is_flagged and not note.strip():
+        if user and invoice.is_flagged and not note.strip():
             raise InvalidFieldError(
                 "note",
                 _("This invoice is well over the quote. Add a note to approve it."),

@@ -9,7 +9,7 @@ from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
 
 
 def create_attempt(
-    state: JobState, *, user: User, method: PaymentMethod, **card_details: str
+    state: JobState, *, user: User | None, method: PaymentMethod, **card_details: str
 ) -> PaymentAttempt:
     """Create a pending attempt for the current invoice of a locked `state`."""
     assert state.current_invoice, f"job {state.job.id} has no invoice"

@@ -23,7 +23,6 @@ from apps.jobs.models import Job
 from apps.jobs.services.invoices import get_current_invoice
 from apps.jobs.workflow.state import JobState, load_job, lock_job
 from apps.jobs.workflow.transitions import (
-    apply_transition,
     check_transition,
     get_change_time,
 )
@@ -34,8 +33,8 @@ from apps.payments.selectors import get_card
 from apps.payments.services.attempts import (
     create_attempt,
     find_pending_attempt,
-    mark_paid,
 )
+from apps.payments.services.charges import find_charge, store_charge
 
 # The scheduler leaves a younger attempt to the request that created it.
 ABANDONED_ATTEMPT_AGE = timedelta(minutes=2)
@@ -149,12 +148,8 @@ def _resolve_attempt(attempt: PaymentAttempt) -> JobState | None:
 
 
 def _charge_once(attempt: PaymentAttempt) -> GatewayReceipt:
-    gateway = get_gateway()
-    # Providers expire idempotency keys, but keep charges.
-    for receipt in gateway.list_receipts(invoice_id=attempt.invoice_id):
-        if receipt.idempotency_key == attempt.gateway_key:
-            return receipt
-    return gateway.charge(
+    # Providers expire idempotency keys, and a restore loses them. Charges remain.
+    return find_charge(attempt.job) or get_gateway().charge(
         organisation_id=attempt.organisation_id,
         invoice_id=attempt.invoice_id,
         card_id=attempt.card_id,
@@ -180,6 +175,5 @@ def _record_charge(attempt: PaymentAttempt, receipt: GatewayReceipt) -> JobState
     state = lock_job(user=None, job_id=attempt.job_id)
     attempt.refresh_from_db(fields=["status"])
     if attempt.status != AttemptStatus.SUCCEEDED:
-        with apply_transition(state, JobAction.PAY_INVOICE) as event:
-            mark_paid(state, attempt, event, reference=receipt.reference)
+        store_charge(state, attempt, receipt)
     return state

@@ -121,7 +121,7 @@ def test_retry_finds_earlier_charge_without_repeating_it(scenario):
 
 
 def test_crash_between_charge_and_its_record_charges_once(scenario):
-    target = "apps.payments.services.card_payments.mark_paid"
+    target = "apps.payments.services.charges.mark_paid"
     with patch(target, side_effect=RuntimeError), pytest.raises(RuntimeError):
         scenario.post_payment()
 
