@@ -1,17 +1,27 @@
 """The columns of Job that copy related rows, so that a list filters on one table."""
 
+from functools import cache
 from itertools import islice
 
+from django.conf import settings
 from django.db import transaction
 from django.db.models import QuerySet
+from django.utils import translation
 
+from apps.catalog.models import CategoryGroup, ServiceCategory
 from apps.common.text import normalize_text
 from apps.jobs.models import Job
 
 BATCH_SIZE = 500
 
 # The relations that `set_copied_columns` reads, and the fields that it sets.
-SOURCE_RELATIONS = ["assignment__vendor", "category", "equipment"]
+SOURCE_RELATIONS = [
+    "assignment__vendor",
+    "category",
+    "equipment",
+    "location",
+    "organisation",
+]
 COPIED_FIELDS = ["vendor", "acceptance_deadline", "accepted_at", "search_text"]
 
 
@@ -48,12 +58,29 @@ def rebuild_copied_columns(jobs: QuerySet[Job]) -> None:
 
 def _build_search_text(job: Job) -> str:
     values = [
+        # `build_search_filter` skips this first line for the restaurant's own users.
+        f"{job.organisation.name} {job.location.name}",
         f"#{job.job_number}",
         job.description,
-        " ".join(job.category.names.values()),
+        build_category_text(job.category),
     ]
     if job.equipment:
         values.append(job.equipment.label)
     if job.vendor:
         values.append(job.vendor.name)
     return "\n".join(map(normalize_text, values))
+
+
+def build_category_text(category: ServiceCategory) -> str:
+    names = [*category.names.values(), _join_group_names(category.group)]
+    return normalize_text(" ".join(names))
+
+
+@cache
+def _join_group_names(group: str) -> str:
+    """Return the name of `group` in every language."""
+    names = []
+    for language, _name in settings.LANGUAGES:
+        with translation.override(language):
+            names.append(str(CategoryGroup(group).label))
+    return " ".join(names)

@@ -72,6 +72,7 @@ class JobEventKind(models.TextChoices):
     JOB_SUBMITTED = "job_submitted"
     REQUEST_UPDATED = "request_updated"
     URGENCY_CHANGED = "urgency_changed"
+    DUE_DATE_CHANGED = "due_date_changed"
     VENDOR_ASSIGNED = "vendor_assigned"
     ASSIGNMENT_ACCEPTED = "assignment_accepted"
     ASSIGNMENT_REJECTED = "assignment_rejected"

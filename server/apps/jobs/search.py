@@ -1,5 +1,6 @@
 """Queries on `Job.search_text`, which `copied_columns.py` writes."""
 
+import re
 from typing import Any
 
 from django.db.backends.base.base import BaseDatabaseWrapper
@@ -7,6 +8,8 @@ from django.db.models import F, Lookup, Q
 from django.db.models.sql.compiler import SQLCompiler
 
 from apps.common.text import normalize_text
+
+_JOB_NUMBER = re.compile(r"#? ?([0-9]{1,9})")
 
 
 class ContainsInOrder(Lookup):
@@ -22,12 +25,26 @@ class ContainsInOrder(Lookup):
         return f"{column} LIKE %s", (*parameters, f"%{pattern}%")
 
 
-def build_search_filter(search: str) -> Q:
-    """Match the jobs that contain every word of `search`."""
+def build_search_filter(search: str, *, includes_restaurant: bool) -> Q:
+    """Match the jobs that contain every word of `search`.
+
+    Without `includes_restaurant`, the first line of the search text is skipped.
+    """
     words = normalize_text(search).split()
-    has_every_word = Q(*(Q(search_text__contains=word) for word in words))
+    prefix = [] if includes_restaurant else ["\n"]
+
+    def match_in_order(*ordered_words: str) -> Q:
+        return Q(ContainsInOrder(F("search_text"), [*prefix, *ordered_words]))
+
+    has_every_word = Q(*map(match_in_order, words))
     if len(words) < 2:
         return has_every_word
     # This matches no further job. It shows PostgreSQL how often the words occur
     # together, so that it reads a common phrase in list order, not from `job_search`.
-    return has_every_word | Q(ContainsInOrder(F("search_text"), words))
+    return has_every_word | match_in_order(*words)
+
+
+def parse_job_number(search: str) -> int | None:
+    """Return the number of a `search` such as "1042" or "#1042"."""
+    match = _JOB_NUMBER.fullmatch(normalize_text(search))
+    return int(match[1]) if match else None

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import datetime
 from functools import cache
 from importlib.resources import files
 from zoneinfo import ZoneInfo, available_timezones
@@ -9,6 +10,7 @@ from zoneinfo import ZoneInfo, available_timezones
 from babel import Locale
 from babel.dates import get_timezone_location, get_timezone_name
 from babel.numbers import get_currency_name, get_territory_currencies
+from django.utils import timezone
 from django.utils.text import capfirst
 
 from apps.common.text import normalize_text
@@ -19,6 +21,7 @@ class TimeZone:
     code: str
     city: str
     name: str
+    keywords: str
 
 
 @dataclass(frozen=True)
@@ -27,6 +30,7 @@ class Country:
     name: str
     currency: str
     timezones: list[TimeZone]
+    default_timezone: str
 
 
 @dataclass(frozen=True)
@@ -45,6 +49,7 @@ def get_countries(language: str) -> list[Country]:
             name=locale.territories[code],
             currency=currencies[0],
             timezones=_describe_timezones(timezone_codes, locale),
+            default_timezone=_find_most_populous_timezone(timezone_codes),
         )
         for code, timezone_codes in _read_timezone_codes_by_country().items()
         if (currencies := get_territory_currencies(code))
@@ -84,6 +89,20 @@ def _read_timezone_codes_by_country() -> dict[str, list[str]]:
     return codes_by_country
 
 
+@cache
+def _read_places_by_timezone() -> dict[str, str]:
+    """Return the place names of each time zone code, the most populous zone first."""
+    table = files(__package__).joinpath("timezone_places.tsv").read_text("utf-8")
+    return dict(
+        line.split("\t") for line in table.splitlines() if not line.startswith("#")
+    )
+
+
+def _find_most_populous_timezone(codes: list[str]) -> str:
+    ranked_codes = (code for code in _read_places_by_timezone() if code in codes)
+    return next(ranked_codes, codes[0])
+
+
 def _describe_timezones(codes: list[str], locale: Locale) -> list[TimeZone]:
     """Describe `codes`, with one city per zone name first: Chicago before Knox."""
     zones = [_describe_timezone(code, locale) for code in codes]
@@ -97,4 +116,17 @@ def _describe_timezone(code: str, locale: Locale) -> TimeZone:
         code=code,
         city=get_timezone_location(zone, locale=locale, return_city=True),
         name=capfirst(get_timezone_name(zone, locale=locale)),
+        keywords=", ".join(
+            [*_list_abbreviations(zone), _read_places_by_timezone().get(code, "")]
+        ),
     )
+
+
+def _list_abbreviations(zone: ZoneInfo) -> list[str]:
+    """Return names such as PDT, PST and PT, but no offset such as +03."""
+    year = timezone.now().year
+    names = {
+        get_timezone_name(zone, width="short", locale="en"),
+        *(datetime(year, month, 1, tzinfo=zone).strftime("%Z") for month in (1, 7)),
+    }
+    return sorted(filter(str.isalpha, names))

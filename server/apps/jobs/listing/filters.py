@@ -7,6 +7,7 @@ from django.db.models.lookups import GreaterThanOrEqual, LessThanOrEqual
 from django.utils import timezone
 from rest_framework.fields import BooleanField, CharField, ListField, UUIDField
 
+from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
@@ -62,16 +63,24 @@ def _match_if(condition: Q, is_expected: bool) -> Q:
     return condition if is_expected else ~condition
 
 
+class SearchFilter(Filter):
+    def __init__(self) -> None:
+        field = CharField(required=False, allow_blank=True, max_length=100)
+        super().__init__(field, "search_text")
+
+    def build_condition(self, value: str | None, user: User) -> Q:
+        # For the staff of "Harbor Grill", "grill" would otherwise match every job.
+        includes_restaurant = user.organisation_id is None
+        return build_search_filter(value or "", includes_restaurant=includes_restaurant)
+
+
 class JobFilterSet(FilterSet):
     filters = {
         "segment": Filter(
             EnumField(JobSegment, required=False),
             lambda segment: _match_if(IS_CURRENT, segment == JobSegment.CURRENT),
         ),
-        "search": Filter(
-            CharField(required=False, allow_blank=True, max_length=100),
-            build_search_filter,
-        ),
+        "search": SearchFilter(),
         "org_id": Filter(UUIDField(required=False), "organisation"),
         "location_id": Filter(UUIDField(required=False), "location"),
         "category_id": Filter(UUIDField(required=False), "category"),

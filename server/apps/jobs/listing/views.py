@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.filters import FilterValues
 from apps.common.pagination import (
     KeysetPagination,
     PageQuerySerializer,
@@ -33,6 +34,7 @@ from apps.jobs.listing.serializers import (
 from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models.job import URGENCY_RANK
+from apps.jobs.search import parse_job_number
 
 
 class JobListView(APIView):
@@ -50,17 +52,25 @@ class JobListView(APIView):
         page = (
             _get_changes(request, job_filter, updated_since)
             if updated_since
-            else _get_matches(request, job_filter, query["ordering"])
+            else _get_matches(request, job_filter, query)
         )
         return Response(JobPageSerializer({**page, "synced_at": synced_at}).data)
 
 
-def _get_matches(request: Request, job_filter: Q, ordering: str) -> dict[str, Any]:
+def _get_matches(
+    request: Request, job_filter: Q, query: FilterValues
+) -> dict[str, Any]:
     rows = get_job_summaries(user=get_user(request)).filter(job_filter)
-    if ordering == JobOrdering.URGENT:
+    exact_matches = []
+    # It is read separately, because no index serves an order that puts it first.
+    if job_number := parse_job_number(query.get("search", "")):
+        if not request.query_params.get("cursor"):
+            exact_matches = list(rows.filter(job_number=job_number))
+        rows = rows.exclude(job_number=job_number)
+    if query["ordering"] == JobOrdering.URGENT:
         rows = rows.annotate(urgency_rank=URGENCY_RANK)
-    paginator = PAGINATION_CLASS_BY_ORDERING[ordering]()
-    page = paginator.paginate_queryset(rows, request)
+    paginator = PAGINATION_CLASS_BY_ORDERING[query["ordering"]]()
+    page = exact_matches + paginator.paginate_queryset(rows, request)
     return {"results": page, "next": paginator.next_url, "removed_ids": []}
 
 

@@ -29,6 +29,7 @@ class TimeZoneSerializer(serializers.Serializer):
     code = serializers.CharField()
     city = serializers.CharField()
     name = serializers.CharField()
+    keywords = serializers.CharField(help_text="Abbreviations and places, for search.")
 
 
 class CountrySerializer(serializers.Serializer):
@@ -36,6 +37,7 @@ class CountrySerializer(serializers.Serializer):
     name = serializers.CharField()
     currency = serializers.CharField()
     timezones = TimeZoneSerializer(many=True)
+    default_timezone = serializers.CharField(help_text="The most populous one.")
 
 
 class CurrencySerializer(serializers.Serializer):

@@ -1,6 +1,8 @@
 import pytest
 
 from apps.accounts.tests.clients import create_client
+from apps.accounts.tests.factories import CoordinatorFactory
+from apps.jobs.tests.factories import JobFactory
 from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.tests.factories import EquipmentFactory
 from apps.vendors.tests.factories import RateCardFactory
@@ -10,7 +12,11 @@ pytestmark = pytest.mark.django_db
 
 @pytest.fixture
 def scenario():
-    equipment = EquipmentFactory(label="Pâtisserie case")
+    equipment = EquipmentFactory(
+        label="Pâtisserie case",
+        location__name="Hoboken",
+        location__organisation__name="Sal's Grill",
+    )
     return JobScenario(
         location=equipment.location,
         rate_card=RateCardFactory(vendor__name="Peña Cooling"),
@@ -19,8 +25,8 @@ def scenario():
     ).assign_vendor()
 
 
-def count_matches(scenario, search):
-    response = create_client(scenario.approver).get("/jobs", {"search": search})
+def count_matches(scenario, search, role="approver"):
+    response = create_client(getattr(scenario, role)).get("/jobs", {"search": search})
     return len(response.json()["results"])
 
 
@@ -58,3 +64,38 @@ def test_search_follows_a_renamed_vendor(scenario):
     create_client(scenario.coordinator).patch(url, {"name": "Polar Service"})
 
     assert count_matches(scenario, "polar") == 1
+
+
+@pytest.mark.parametrize("search", ["refrigeration", "refrigeración"])
+def test_search_finds_the_trade(scenario, search):
+    assert count_matches(scenario, search) == 1
+
+
+@pytest.mark.parametrize("role", ["coordinator", "vendor_user"])
+def test_search_finds_the_restaurant(scenario, role):
+    assert count_matches(scenario, "Sal\u2019s Hoboken", role) == 1
+
+
+def test_own_name_matches_none_of_the_jobs_of_a_restaurant(scenario):
+    assert count_matches(scenario, "grill") == 0
+
+
+@pytest.mark.parametrize("url", ["/organisation", "/locations/{}"])
+def test_search_follows_a_renamed_restaurant(scenario, url):
+    client = create_client(scenario.approver)
+    client.patch(url.format(scenario.job.location_id), {"name": "Trattoria"})
+
+    assert count_matches(scenario, "trattoria", "coordinator") == 1
+
+
+@pytest.mark.parametrize("search", ["7042", "#7042", "# 7042"])
+def test_exact_job_number_is_listed_first_and_once(search):
+    for job_number in (7042, 70420, 70421):
+        JobFactory(job_number=job_number, search_text=f"\n#{job_number}")
+    client = create_client(CoordinatorFactory())
+
+    first_page = client.get("/jobs", {"search": search, "pageSize": 1}).json()
+    second_page = client.get(first_page["next"]).json()
+
+    jobs = first_page["results"] + second_page["results"]
+    assert [job["jobNumber"] for job in jobs] == [7042, 70421, 70420]
