@@ -3269,6 +3269,11 @@ paths:
           maximum: 200
           minimum: 1
           default: 50
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
       tags:
       - plans
       security:
@@ -3377,6 +3382,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /plans/{planId}/end:
+    post:
+      operationId: endPlan
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
   /rate-cards:
     get:
       operationId: listRateCards
@@ -4049,6 +4088,12 @@ paths:
           type: boolean
           nullable: true
       - in: query
+        name: canReplaceId
+        schema:
+          type: string
+          format: uuid
+        description: Others with rates for its services.
+      - in: query
         name: cursor
         schema:
           type: string
@@ -4167,6 +4212,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Vendor'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendors/{vendorId}/transfer:
+    post:
+      operationId: transferOpenWork
+      description: Moves each plan and unstarted job that the new vendor can do.
+      parameters:
+      - in: path
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendors
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
           description: ''
         default:
           description: Error
@@ -4760,9 +4839,13 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/TimeZone'
+        defaultTimezone:
+          type: string
+          description: The most populous one.
       required:
       - code
       - currency
+      - defaultTimezone
       - name
       - timezones
     Currency:
@@ -6117,6 +6200,7 @@ components:
       - job_submitted
       - request_updated
       - urgency_changed
+      - due_date_changed
       - vendor_assigned
       - assignment_accepted
       - assignment_rejected
@@ -7295,6 +7379,7 @@ components:
       enum:
       - job_submitted
       - urgency_changed
+      - due_date_changed
       - vendor_assigned
       - assignment_accepted
       - assignment_rejected
@@ -7730,11 +7815,17 @@ components:
           format: date
         active:
           type: boolean
+        nextVisitDue:
+          type: string
+          format: date
+          description: Moves the next visit, its job if it has one, and all later
+            visits.
         expectedValues:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `locationId`, `categoryId`,
-            `vendorId`, `equipmentId`, `description`, `everyDays`, `nextDue`, `active`.
+            `vendorId`, `equipmentId`, `description`, `everyDays`, `nextDue`, `active`,
+            `nextVisitDue`.
     PatchedProfileInputRequest:
       type: object
       properties:
@@ -8096,8 +8187,16 @@ components:
           format: date
           nullable: true
           description: The earliest due date of an uncompleted job.
+        nextVisitDue:
+          type: string
+          format: date
+          description: The earliest due date of an unstarted job, else `nextDue`.
         active:
           type: boolean
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
         isArchived:
           type: boolean
           description: Its location or equipment is archived, so it creates no jobs.
@@ -8106,6 +8205,7 @@ components:
       - categoryId
       - categoryName
       - description
+      - endedAt
       - equipmentId
       - equipmentLabel
       - everyDays
@@ -8114,6 +8214,7 @@ components:
       - locationId
       - locationName
       - nextDue
+      - nextVisitDue
       - openJobDueDate
       - timezone
       - vendorId
@@ -8708,6 +8809,7 @@ components:
       - dismissed
       - draft
       - discarded
+      - withdrawn
     RecordedPaymentInputRequest:
       type: object
       properties:
@@ -9176,10 +9278,36 @@ components:
           type: string
         name:
           type: string
+        keywords:
+          type: string
+          description: Abbreviations and places, for search.
       required:
       - city
       - code
+      - keywords
       - name
+    Transfer:
+      type: object
+      properties:
+        jobCount:
+          type: integer
+        planCount:
+          type: integer
+      required:
+      - jobCount
+      - planCount
+    TransferInputRequest:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+          description: The vendor that receives the work.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - vendorId
     UnreadCounts:
       type: object
       properties:

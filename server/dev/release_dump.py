@@ -23,13 +23,18 @@ def read_dump_time() -> datetime:
     return datetime.fromisoformat(read_manifest()["recordedAt"])
 
 
-def restore_and_migrate(database_name: str) -> None:
-    """Create and connect to `database_name`, and copy the files to DATA_DIRECTORY."""
+def restore_and_migrate(database_name: str, *, extra_sql: str = "") -> None:
+    """Create and connect to `database_name`, and copy the files to DATA_DIRECTORY.
+
+    `extra_sql` runs on the released schema, before the migrations.
+    """
     with connect_to_server() as server:
         create_database(server, database_name)
     switch_database(database_name)
     with connection.cursor() as cursor:
-        cursor.execute((RELEASE_DIRECTORY / "database.sql").read_text("utf-8"))
+        cursor.execute(
+            (RELEASE_DIRECTORY / "database.sql").read_text("utf-8") + extra_sql
+        )
     # The dump clears the connection's search_path.
     connection.close()
     shutil.copytree(

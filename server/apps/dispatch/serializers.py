@@ -32,3 +32,12 @@ class JobMatchesSerializer(serializers.Serializer):
     is_tax_rate_set = serializers.BooleanField()
     unpaid_invoice_count = serializers.IntegerField()
     unpaid_invoice_total = MoneyField()
+
+
+class TransferInputSerializer(serializers.Serializer):
+    vendor_id = serializers.UUIDField(help_text="The vendor that receives the work.")
+
+
+class TransferSerializer(serializers.Serializer):
+    job_count = serializers.IntegerField()
+    plan_count = serializers.IntegerField()

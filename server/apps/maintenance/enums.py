@@ -15,11 +15,14 @@ class RecommendationStatus(models.TextChoices):
     DISMISSED = "dismissed"
     DRAFT = "draft"
     DISCARDED = "discarded"
+    # It was published, but the facts no longer support it.
+    WITHDRAWN = "withdrawn"
 
 
 # Only coordinators see a recommendation in these statuses.
 UNPUBLISHED_STATUSES = (RecommendationStatus.DRAFT, RecommendationStatus.DISCARDED)
 UNDECIDED_STATUSES = (RecommendationStatus.OPEN, RecommendationStatus.SNOOZED)
+EDITABLE_STATUSES = (RecommendationStatus.DRAFT, *UNDECIDED_STATUSES)
 
 
 class RecommendationSegment(models.TextChoices):

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db.models import Q
+from rest_framework.fields import UUIDField
 
 from apps.accounts.models import User
 from apps.common.fields import EnumField
@@ -18,7 +19,9 @@ IS_DRAFT = Q(status=RecommendationStatus.DRAFT)
 IS_REQUEST_PENDING = Q(status=RecommendationStatus.ACCEPTED, job=None, plan=None)
 
 _FILTER_BY_SEGMENT: dict[str, Q] = {
-    RecommendationSegment.PUBLISHED: ~Q(status__in=UNPUBLISHED_STATUSES),
+    RecommendationSegment.PUBLISHED: ~Q(
+        status__in=[*UNPUBLISHED_STATUSES, RecommendationStatus.WITHDRAWN]
+    ),
     RecommendationSegment.CURRENT: Q(status__in=UNDECIDED_STATUSES)
     | IS_REQUEST_PENDING,
     RecommendationSegment.DRAFTS: IS_DRAFT,
@@ -38,7 +41,10 @@ class LocationFilter(VisibleIdFilter):
 
 
 class PlanFilterSet(FilterSet, PageQuerySerializer):
-    filters = {"location_id": LocationFilter()}
+    filters = {
+        "location_id": LocationFilter(),
+        "vendor_id": Filter(UUIDField(required=False), "vendor"),
+    }
 
 
 class RecommendationFilterSet(FilterSet, PageQuerySerializer):

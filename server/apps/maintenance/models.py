@@ -1,5 +1,6 @@
 from typing import Self
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import get_language
@@ -39,6 +40,8 @@ class MaintenancePlan(BaseModel):
     # The first due date that has no job yet.
     next_due = models.DateField()
     active = models.BooleanField(default=True)
+    # An ended plan is inactive, and never changes again.
+    ended_at = models.DateTimeField(null=True)
 
     access_paths = LOCATION_RECORD_PATHS
     objects = RestrictedQuerySet.as_manager()
@@ -84,8 +87,10 @@ class Recommendation(BaseModel):
     status = models.CharField(max_length=10, choices=RecommendationStatus)
     snooze_until = models.DateField(null=True)
     status_changed_at = models.DateTimeField(default=timezone.now)
-    # Prevents a refresh of the drafts from overwriting a coordinator's changes.
-    is_edited = models.BooleanField(default=False)
+    # The RuleKey that it follows. Empty if a coordinator wrote it.
+    rule_key = models.CharField(max_length=40, blank=True)
+    # The fields that a coordinator changed, which a refresh doesn't overwrite.
+    edited_fields = ArrayField(models.CharField(max_length=20), default=list)
     # The job or plan created after acceptance.
     job = models.ForeignKey(Job, models.PROTECT, null=True, related_name="+")
     plan = models.ForeignKey(

@@ -11,6 +11,7 @@ RECOMMENDATION = "recommendations/<uuid:recommendation_id>"
 urlpatterns = [
     path("plans", plans.PlanListView.as_view()),
     path("plans/<uuid:plan_id>", plans.PlanView.as_view()),
+    path("plans/<uuid:plan_id>/end", plans.PlanEndView.as_view()),
     path(f"{LOCATION}/plan-vendors", plans.PlanVendorListView.as_view()),
     path("recommendations", recommendations.RecommendationListView.as_view()),
     path("recommendations/draft-counts", recommendations.DraftCountListView.as_view()),

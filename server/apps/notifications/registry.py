@@ -27,6 +27,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "urgency_changed": NotificationType(
         _("The urgency changed"), Topic.JOBS, Audience.VENDOR | Audience.COORDINATORS
     ),
+    "due_date_changed": NotificationType(
+        _("The due date changed"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+    ),
     "vendor_assigned": NotificationType(
         _("New job to accept"), Topic.JOBS, Audience.VENDOR, shows_description=True
     ),

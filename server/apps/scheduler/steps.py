@@ -15,7 +15,7 @@ from apps.maintenance.plans.generation import (
     generate_plan_jobs,
 )
 from apps.maintenance.recommendations.decisions import reopen_snoozed_recommendations
-from apps.maintenance.tailoring.drafts import refresh_all_drafts
+from apps.maintenance.tailoring.refresh import refresh_all_recommendations
 from apps.notifications.services import delete_old_notifications
 from apps.payments.services.card_payments import resolve_abandoned_attempts
 from apps.scheduler.heartbeat import record_heartbeat
@@ -41,7 +41,7 @@ HOURLY_STEPS: Sequence[Step] = (
 )
 
 DAILY_STEPS: Sequence[Step] = (
-    refresh_all_drafts,
+    refresh_all_recommendations,
     delete_expired_sessions,
     delete_expired_rate_limit_counters,
     delete_old_bounces,

@@ -1,11 +1,13 @@
-from django.db.models import Q
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Q
 from rest_framework import serializers
 
 from apps.common.filters import Filter, FilterSet, VisibleIdFilter
 from apps.common.pagination import PageQuerySerializer
 from apps.common.postcodes import get_covering_area_postcodes
 from apps.common.text import normalize_text
-from apps.vendors.models import Vendor
+from apps.vendors.models import RateCard, Vendor
 
 
 def build_vendor_search(search: str) -> Q:
@@ -19,6 +21,14 @@ def build_vendor_search(search: str) -> Q:
     )
 
 
+def _build_replacement_filter(vendor_id: UUID) -> Q:
+    rate_cards = RateCard.objects.filter(
+        vendor=OuterRef("pk"),
+        category__in=Vendor.objects.filter(pk=vendor_id).values("categories"),
+    )
+    return Q(Exists(rate_cards)) & ~Q(pk=vendor_id)
+
+
 class VendorFilterSet(FilterSet, PageQuerySerializer):
     filters = {
         "search": Filter(
@@ -27,6 +37,12 @@ class VendorFilterSet(FilterSet, PageQuerySerializer):
         ),
         "active": Filter(
             serializers.BooleanField(allow_null=True, default=None), "active"
+        ),
+        "can_replace_id": Filter(
+            serializers.UUIDField(
+                required=False, help_text="Others with rates for its services."
+            ),
+            _build_replacement_filter,
         ),
     }
 

@@ -15,7 +15,7 @@ from apps.maintenance.plans.generation import LEAD_TIME, generate_plan_jobs
 from apps.maintenance.plans.services import create_plan
 from apps.maintenance.recommendations import authoring
 from apps.maintenance.recommendations.decisions import decide_recommendation
-from apps.maintenance.tailoring.drafts import refresh_all_drafts
+from apps.maintenance.tailoring.refresh import refresh_all_recommendations
 from apps.maintenance.tailoring.services import save_kitchen_profile
 from apps.organisations.models import Location
 from apps.vendors.models import Vendor
@@ -38,7 +38,7 @@ def seed_maintenance() -> None:
         _create_plan(**entry)
     for entry in read_table(TABLE_FILE, "external_services"):
         _record_external_service(entry)
-    refresh_all_drafts()
+    refresh_all_recommendations()
     for entry in read_table(TABLE_FILE, "recommendations"):
         _publish_recommendation(entry)
 

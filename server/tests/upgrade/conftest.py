@@ -13,6 +13,19 @@ from dev.release_dump import read_dump_time, restore_and_migrate
 
 FILE_STORAGE = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
 
+# Two equal plans, at the archived location so that no recorded response lists them.
+DUPLICATE_PLANS_SQL = """
+    INSERT INTO public.maintenance_maintenanceplan
+    SELECT
+        gen_random_uuid(), plan.created_at, 'Duplicate', every_days, next_due, active,
+        category_id, NULL, location.id, vendor_id
+    FROM
+        public.maintenance_maintenanceplan AS plan,
+        public.organisations_location AS location,
+        generate_series(1, 2)
+    WHERE description = 'Pump the trap' AND is_archived
+"""
+
 
 @pytest.fixture(scope="package")
 def release_environment(tmp_path_factory):
@@ -35,7 +48,7 @@ def upgraded_database(django_db_setup, django_db_blocker, release_environment):
     database_name = f"test_pilotlight_upgrade_{uuid.uuid4().hex}"
     with django_db_blocker.unblock():
         try:
-            restore_and_migrate(database_name)
+            restore_and_migrate(database_name, extra_sql=DUPLICATE_PLANS_SQL)
             yield
         finally:
             switch_database(original_name)

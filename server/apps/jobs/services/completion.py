@@ -14,6 +14,7 @@ from apps.jobs.services.appointments import withdraw_unstarted_appointments
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition
+from apps.maintenance.triggers import handle_completed_service
 from apps.vendors.models import Vendor
 
 
@@ -65,3 +66,4 @@ def rate_vendor(*, user: User, job_id: UUID, rating: int, note: str = "") -> Job
 def _complete_job(state: JobState, completed_at: datetime) -> None:
     state.job.completed_at = completed_at
     withdraw_unstarted_appointments(state, completed_at)
+    handle_completed_service(state.job.location_id, state.job.category_id)

@@ -16,7 +16,7 @@ from apps.maintenance.events import broadcast_change
 from apps.maintenance.inspections.record import HISTORY_DURATION
 from apps.maintenance.inspections.summaries import INSPECTED_CATEGORY_SLUGS
 from apps.maintenance.models import ExternalService
-from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 
 
 @transaction.atomic
@@ -50,7 +50,7 @@ def record_external_service(
         recorded_by=user,
     )
     service.certificates.set(certificates)
-    refresh_drafts(location=location)
+    refresh_recommendations(location=location)
     broadcast_change(location)
     return service
 
@@ -60,4 +60,5 @@ def remove_external_service(*, user: User, service_id: UUID) -> None:
     service = get_by_id(ExternalService.objects.restrict(user), service_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     service.delete()
+    refresh_recommendations(location=service.location)
     broadcast_change(service.location)

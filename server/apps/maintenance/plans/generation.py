@@ -68,7 +68,7 @@ def _generate_jobs(plan_id: UUID, today: date) -> None:
 
 
 def _list_due_dates(plan: MaintenancePlan, today: date) -> list[date]:
-    """Return the dates of `plan` within LEAD_TIME, with only the last overdue one."""
+    """Return the dates of `plan` within LEAD_TIME, with at most one overdue date."""
     day_count = (today + LEAD_TIME - plan.next_due).days
     due_dates = [
         plan.next_due + timedelta(days=offset)
@@ -76,6 +76,9 @@ def _list_due_dates(plan: MaintenancePlan, today: date) -> list[date]:
     ]
     overdue_dates = [due_date for due_date in due_dates if due_date < today]
     upcoming_dates = [due_date for due_date in due_dates if due_date >= today]
+    # The upcoming visit replaces one that is long overdue.
+    if upcoming_dates and overdue_dates and overdue_dates[-1] < today - LEAD_TIME:
+        return upcoming_dates
     return overdue_dates[-1:] + upcoming_dates
 
 

@@ -2,16 +2,19 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models.functions import Coalesce
 
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
 from apps.common.filters import FilterValues
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
+from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
 from apps.maintenance.filters import PlanFilterSet
 from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.selectors import lock_location
 from apps.organisations.selectors import get_location
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (
@@ -23,24 +26,29 @@ PLAN_ORDER_KEY = ("-active", "next_due", "id")
 
 
 def _get_plans(user: User) -> QuerySet[MaintenancePlan]:
-    """Return the plans visible to `user`, annotated with `open_job_due_date`."""
+    """Return the plans visible to `user`, annotated with their due dates."""
     open_jobs = Job.objects.filter(IS_OPEN_JOB, plan=OuterRef("pk"))
     due_dates = open_jobs.order_by("due_date").values("due_date")
+    unstarted_due_dates = due_dates.filter(status__in=UNSTARTED_STATUSES)
     return (
         MaintenancePlan.objects.restrict(user)
         .select_related("location", "category", "vendor", "equipment")
-        .annotate(open_job_due_date=Subquery(due_dates[:1]))
+        .annotate(
+            open_job_due_date=Subquery(due_dates[:1]),
+            next_visit_due=Coalesce(Subquery(unstarted_due_dates[:1]), "next_due"),
+        )
     )
 
 
 def get_listed_plans(*, user: User, filters: FilterValues) -> QuerySet[MaintenancePlan]:
-    """Return the plans visible to `user`, with only PlanSerializer's columns."""
+    """Return the unended plans of `user`, with only PlanSerializer's columns."""
     plans = _get_plans(user).filter(PlanFilterSet.build_condition(filters, user))
-    return plans.only(
+    return plans.filter(ended_at=None).only(
         "description",
         "every_days",
         "next_due",
         "active",
+        "ended_at",
         "location__name",
         "location__timezone",
         "location__is_archived",
@@ -56,6 +64,9 @@ def get_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
 
 
 def lock_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
+    lock_location(
+        get_by_id(MaintenancePlan.objects.restrict(user), plan_id).location_id
+    )
     # Locked without joins, which would drop a row whose vendor changed during the wait.
     plans = MaintenancePlan.objects.restrict(user).filter(pk=plan_id)
     plans.select_for_update(of=["self"], no_key=True).exists()

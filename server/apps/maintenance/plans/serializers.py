@@ -6,7 +6,7 @@ from apps.maintenance.fields import IntervalInputField
 from apps.vendors.serializers import RatesSerializer
 
 
-class PlanInputSerializer(serializers.Serializer):
+class PlanTermsSerializer(serializers.Serializer):
     location_id = serializers.UUIDField(required=False, help_text="Never changes.")
     category_id = serializers.UUIDField()
     vendor_id = serializers.UUIDField()
@@ -19,7 +19,13 @@ class PlanInputSerializer(serializers.Serializer):
     active = serializers.BooleanField(required=False)
 
 
-class NewPlanInputSerializer(PlanInputSerializer):
+class PlanInputSerializer(PlanTermsSerializer):
+    next_visit_due = DateInputField(
+        help_text="Moves the next visit, its job if it has one, and all later visits."
+    )
+
+
+class NewPlanInputSerializer(PlanTermsSerializer):
     location_id = serializers.UUIDField()
 
 
@@ -40,7 +46,11 @@ class PlanSerializer(serializers.Serializer):
     open_job_due_date = serializers.DateField(
         allow_null=True, help_text="The earliest due date of an uncompleted job."
     )
+    next_visit_due = serializers.DateField(
+        help_text="The earliest due date of an unstarted job, else `nextDue`."
+    )
     active = serializers.BooleanField()
+    ended_at = serializers.DateTimeField(allow_null=True)
     is_archived = serializers.BooleanField(
         help_text="Its location or equipment is archived, so it creates no jobs."
     )

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
@@ -12,7 +13,7 @@ from apps.common.edits import (
     ExpectedValues,
     require_expected_values,
 )
-from apps.common.errors import ForbiddenError
+from apps.common.errors import ConflictError, ForbiddenError
 from apps.common.queries import require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
@@ -24,10 +25,20 @@ from apps.jobs.services.references import (
 from apps.maintenance.enums import UNDECIDED_STATUSES, RecommendationStatus
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.plans.schedule import (
+    apply_interval_change,
+    move_next_visit,
+    set_next_due,
+    skip_past_dates,
+)
 from apps.maintenance.plans.selectors import get_plan, lock_plan
+from apps.maintenance.plans.uniqueness import get_equivalent_plans, require_no_plans
 from apps.maintenance.recommendations.statuses import set_status
-from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.maintenance.selectors import lock_location
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 from apps.organisations.models import Organisation
+
+RESUMPTION_FIELDS = {"active", "next_due"}
 
 
 @transaction.atomic
@@ -45,6 +56,7 @@ def create_plan(
 ) -> MaintenancePlan:
     require_role(user, Role.COORDINATOR)
     location = get_active_location(user, location_id)
+    lock_location(location.id)
     currency = location.organisation.currency
     plan = MaintenancePlan.objects.create(
         location=location,
@@ -56,8 +68,9 @@ def create_plan(
         next_due=next_due,
         active=active,
     )
-    refresh_drafts(location=location)
+    require_no_plans(get_equivalent_plans(plan))
     _link_recommendations(plan)
+    refresh_recommendations(location=location)
     broadcast_change(location)
     return get_plan(user=user, plan_id=plan.id)
 
@@ -70,27 +83,64 @@ def update_plan(
     changes: Mapping[str, Any],
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> MaintenancePlan:
-    """Apply `changes` to future jobs. An approver may change only `active`."""
+    """Apply `changes`. An approver may only pause, or resume from a date."""
     plan = lock_plan(user=user, plan_id=plan_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
-    if user.role == Role.APPROVER and changes.keys() - {"active"}:
+    approver_fields = RESUMPTION_FIELDS if changes.get("active") else {"active"}
+    if user.role == Role.APPROVER and changes.keys() - approver_fields:
         raise ForbiddenError(
             message=_("You can pause or resume a plan. Call us to change it.")
         )
     require_expected_values(plan, expected_values, changes)
+    if plan.ended_at:
+        raise ConflictError("plan_ended", _("This plan has ended."))
     require_unchanged(plan, changes, "location_id")
     new_values = {
         name: value for name, value in changes.items() if value != getattr(plan, name)
     }
     _validate_references(user, plan, new_values)
-    save_changes(plan, new_values)
+    _apply_changes(user, plan, new_values)
+    if new_values.keys() & {"category_id", "equipment_id"}:
+        require_no_plans(get_equivalent_plans(plan))
+        refresh_recommendations(location=plan.location)
+    elif new_values.get("active"):
+        require_no_plans(get_equivalent_plans(plan).filter(active=True))
     broadcast_change(plan.location)
     return get_plan(user=user, plan_id=plan_id)
+
+
+@transaction.atomic
+def end_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
+    """End `plan_id` permanently. Its existing jobs are unchanged."""
+    plan = lock_plan(user=user, plan_id=plan_id)
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    if plan.ended_at is None:
+        save_changes(plan, {"active": False, "ended_at": timezone.now()})
+        broadcast_change(plan.location)
+    return plan
 
 
 def stop_plans(*, organisation: Organisation) -> None:
     plans = MaintenancePlan.objects.filter(location__organisation=organisation)
     plans.update(active=False)
+
+
+def _apply_changes(
+    user: User, plan: MaintenancePlan, new_values: Mapping[str, Any]
+) -> None:
+    old_every_days = plan.every_days
+    columns = dict(new_values)
+    next_visit_due = columns.pop("next_visit_due", None)
+    next_due = columns.pop("next_due", None)
+    save_changes(plan, columns)
+    if next_visit_due:
+        move_next_visit(user, plan, next_visit_due, field_name="next_visit_due")
+    elif next_due:
+        set_next_due(user, plan, next_due)
+    elif "every_days" in columns:
+        apply_interval_change(plan, old_every_days)
+    if columns.get("active"):
+        skip_past_dates(plan)
 
 
 def _link_recommendations(plan: MaintenancePlan) -> None:

@@ -28,7 +28,7 @@ from apps.maintenance.plans.serializers import (
     PlanVendorQuerySerializer,
     PlanVendorSerializer,
 )
-from apps.maintenance.plans.services import create_plan, update_plan
+from apps.maintenance.plans.services import create_plan, end_plan, update_plan
 
 
 class PlanListView(IdempotentView):
@@ -79,6 +79,16 @@ class PlanView(APIView):
         edit = parse_edit(request, PlanInputSerializer)
         plan = update_plan(user=get_user(request), plan_id=plan_id, **edit)
         return Response(PlanSerializer(plan).data)
+
+
+class PlanEndView(IdempotentView):
+    @extend_schema(operation_id="end_plan", request=None, responses=PlanSerializer)
+    def post(self, request: Request, plan_id: UUID) -> Response:
+        plan = end_plan(user=get_user(request), plan_id=plan_id)
+        return Response(PlanSerializer(plan).data)
+
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return PlanView().get(request, result["id"])
 
 
 class PlanVendorListView(APIView):

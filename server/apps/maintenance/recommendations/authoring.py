@@ -24,19 +24,18 @@ from apps.jobs.services.references import (
     get_rate_card,
 )
 from apps.maintenance.enums import (
-    UNDECIDED_STATUSES,
+    EDITABLE_STATUSES,
     RecommendationStatus,
     ReviewDecision,
 )
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import Recommendation
+from apps.maintenance.plans.uniqueness import get_equivalent_plans, require_no_plans
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
-from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 from apps.notifications.models import Notification
 from apps.notifications.services import send_notification
-
-EDITABLE_STATUSES = (RecommendationStatus.DRAFT, *UNDECIDED_STATUSES)
 
 
 @transaction.atomic
@@ -70,7 +69,7 @@ def create_recommendation(
     )
     _validate_terms(user, recommendation)
     recommendation.save()
-    refresh_drafts(location=location)
+    refresh_recommendations(location=location)
     broadcast_change(location)
     _notify_approvers(recommendation)
     return recommendation
@@ -87,14 +86,18 @@ def update_recommendation(
     """Apply `changes`. A title or reason that is unchanged keeps its translations."""
     recommendation = _lock_editable_recommendation(user, recommendation_id)
     require_expected_values(recommendation, expected_values, changes)
-    terms = dict(changes)
-    if (title := terms.pop("title", recommendation.title)) != recommendation.title:
-        recommendation.titles = _copy_to_all_languages(title)
-    if (reason := terms.pop("reason", recommendation.reason)) != recommendation.reason:
-        recommendation.reasons = _copy_to_all_languages(reason)
-    for field_name, value in terms.items():
+    new_values = {
+        name: value
+        for name, value in changes.items()
+        if value != getattr(recommendation, name)
+    }
+    if "title" in new_values:
+        new_values["titles"] = _copy_to_all_languages(new_values.pop("title"))
+    if "reason" in new_values:
+        new_values["reasons"] = _copy_to_all_languages(new_values.pop("reason"))
+    for field_name, value in new_values.items():
         setattr(recommendation, field_name, value)
-    recommendation.is_edited = True
+    recommendation.edited_fields = sorted({*recommendation.edited_fields, *new_values})
     _validate_terms(user, recommendation)
     recommendation.save()
     broadcast_change(recommendation.location)
@@ -144,6 +147,8 @@ def _validate_terms(user: User, recommendation: Recommendation) -> None:
         get_rate_card(user, vendor_id, recommendation.category_id, currency)
     elif recommendation.every_days:
         raise InvalidFieldError("vendor_id", _("Choose the vendor for this plan."))
+    if recommendation.every_days:
+        require_no_plans(get_equivalent_plans(recommendation))
 
 
 def _notify_approvers(recommendation: Recommendation) -> None:

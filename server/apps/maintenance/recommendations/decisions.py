@@ -16,7 +16,7 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ConflictError, InvalidFieldError
-from apps.common.queries import save_changes
+from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.jobs.services.requests import create_job
 from apps.jobs.workflow.state import JobState
@@ -27,8 +27,10 @@ from apps.maintenance.enums import (
 )
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan, Recommendation
+from apps.maintenance.plans.uniqueness import get_equivalent_plans, require_no_plans
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
+from apps.maintenance.selectors import find_vendor_rate_card, lock_location
 from apps.organisations.models import Location
 
 SNOOZE_DURATION = timedelta(days=30)
@@ -43,6 +45,8 @@ def decide_recommendation(
     first_due_date: date | None = None,
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> None:
+    recommendations = Recommendation.objects.restrict(user)
+    lock_location(get_by_id(recommendations, recommendation_id).location_id)
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
     require_role(user, Role.APPROVER)
     require_expected_values(recommendation, expected_values)
@@ -143,5 +147,11 @@ def _create_plan(
         raise ConflictError(
             "plan_archived", _("This location or equipment is no longer in use.")
         )
+    if find_vendor_rate_card(recommendation) is None:
+        raise ConflictError(
+            "vendor_not_assignable",
+            _("This vendor no longer offers the service. Call us for another one."),
+        )
+    require_no_plans(get_equivalent_plans(plan))
     plan.save()
     return plan

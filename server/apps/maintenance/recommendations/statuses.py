@@ -12,6 +12,8 @@ from apps.maintenance.models import Recommendation
 def require_status(
     recommendation: Recommendation, *statuses: RecommendationStatus
 ) -> None:
+    if recommendation.status == RecommendationStatus.WITHDRAWN:
+        raise ConflictError("wrong_status", _("This recommendation no longer applies."))
     if recommendation.status not in statuses:
         raise ConflictError(
             "wrong_status", _("Someone has already acted on this recommendation.")

@@ -9,7 +9,7 @@ from apps.accounts.models import User
 from apps.common.money import round_money
 from apps.maintenance.tailoring.suggestion import Suggestion
 from apps.organisations.models import Location
-from apps.vendors.models import Vendor
+from apps.vendors.models import RateCard
 from apps.vendors.selectors import get_local_rate_cards
 
 
@@ -17,7 +17,11 @@ from apps.vendors.selectors import get_local_rate_cards
 class Estimate:
     # One visit before parts and tax. None when no local vendor has rates.
     cost: Decimal | None = None
-    vendor: Vendor | None = None
+    vendor_id: UUID | None = None
+
+
+def price_visit(suggestion: Suggestion, rate_card: RateCard) -> Estimate:
+    return Estimate(_compute_cost(suggestion, rate_card), rate_card.vendor_id)
 
 
 def estimate_visit(
@@ -31,7 +35,7 @@ def estimate_visit(
     )
     active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
     costs = {
-        card: card.trip_fee + suggestion.labour_hours * card.hourly_rate
+        card: _compute_cost(suggestion, card)
         for card in rate_cards.select_related("vendor").annotate(
             has_users=Exists(active_users)
         )
@@ -45,4 +49,8 @@ def estimate_visit(
         costs,
         key=lambda card: (card.has_users, card.vendor.rating, -costs[card], card.id),
     )
-    return Estimate(costs[best_card], best_card.vendor)
+    return price_visit(suggestion, best_card)
+
+
+def _compute_cost(suggestion: Suggestion, rate_card: RateCard) -> Decimal:
+    return rate_card.trip_fee + suggestion.labour_hours * rate_card.hourly_rate

@@ -18,9 +18,8 @@ from apps.maintenance.enums import RuleKey
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.intervals import RULE_DEFAULTS, Rule, get_rules
 from apps.maintenance.models import KitchenProfile, RuleInterval
-from apps.maintenance.selectors import find_kitchen_profile
-from apps.maintenance.tailoring.drafts import refresh_drafts
-from apps.organisations.models import Location
+from apps.maintenance.selectors import find_kitchen_profile, lock_location
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 
 ANSWER_NAMES = (
     "cooking_volume",
@@ -42,7 +41,7 @@ def save_kitchen_profile(
     location = get_active_location(user, location_id)
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     # The location is locked because the profile's row may not exist yet.
-    Location.objects.select_for_update(no_key=True).filter(pk=location.pk).exists()
+    lock_location(location.id)
     if old_profile := find_kitchen_profile(location):
         require_expected_values(old_profile, expected_values, answers)
     else:
@@ -50,7 +49,7 @@ def save_kitchen_profile(
     profile, _is_new = KitchenProfile.objects.update_or_create(
         location=location, defaults=answers
     )
-    refresh_drafts(location=location)
+    refresh_recommendations(location=location)
     broadcast_change(location)
     return profile
 
@@ -63,7 +62,7 @@ def set_rule_interval(
     every_days: int,
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Rule:
-    """Set the interval of rule `key`. Drafts change at their next refresh."""
+    """Set the interval of rule `key`. It applies from the next refresh."""
     require_role(user, Role.COORDINATOR)
     if key not in RuleKey.values:
         raise NotFoundError

@@ -1,4 +1,4 @@
-from apps.maintenance.tailoring.drafts import refresh_drafts
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 
 
 def get_drafts(location):
@@ -8,5 +8,5 @@ def get_drafts(location):
 
 
 def get_refreshed_drafts(location):
-    refresh_drafts(location=location)
+    refresh_recommendations(location=location)
     return get_drafts(location)

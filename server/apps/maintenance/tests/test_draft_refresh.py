@@ -93,9 +93,16 @@ def test_edited_draft_is_not_overwritten(coordinator_client, location):
     assert get_refreshed_drafts(location)[HOOD_SLUG].titles["en"] == "Clean the duct"
 
 
-@pytest.mark.parametrize(("active", "is_drafted"), [(True, False), (False, True)])
-def test_only_an_active_plan_covers_its_category(location, active, is_drafted):
-    PlanFactory(location=location, active=active)
+@pytest.mark.parametrize(
+    ("fields", "is_drafted"),
+    [
+        ({}, False),
+        ({"active": False}, False),
+        ({"active": False, "ended_at": "2027-01-01T00:00Z"}, True),
+    ],
+)
+def test_plan_covers_its_category_until_it_ends(location, fields, is_drafted):
+    PlanFactory(location=location, **fields)
 
     assert (HOOD_SLUG in get_refreshed_drafts(location)) is is_drafted
 

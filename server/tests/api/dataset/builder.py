@@ -86,6 +86,7 @@ def _create_vendors(dataset):
         hourly_rate=dataset.add_number_marker("hourly_rate", "184.3"),
     )
     dataset.users["former_vendor"] = VendorUserFactory(vendor=former_rate_card.vendor)
+    dataset.arguments["former_vendor"] = former_rate_card.vendor_id
     dataset.users["vendor"] = VendorUserFactory(vendor=rate_card.vendor)
     dataset.ids |= {
         "vendor": rate_card.vendor_id,

@@ -32,6 +32,7 @@ CALLS = [
     Call("GET /plans/{plan}", READERS),
     Call("PATCH /plans/{plan}", COORDINATOR, PLAN),
     Call("PATCH /plans/{plan}", EDITORS, {"active": False}),
+    Call("POST /plans/{plan}/end", EDITORS),
     Call("GET /locations/{location}/plan-vendors?categoryId={category}", COORDINATOR),
     # Recommendations
     Call("GET /recommendations", READERS),

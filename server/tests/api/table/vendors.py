@@ -22,6 +22,9 @@ CALLS = [
     Call("POST /vendors", COORDINATOR, PROFILE),
     Call("GET /vendors/{vendor}", VENDOR + COORDINATOR),
     Call("PATCH /vendors/{vendor}", COORDINATOR, PROFILE),
+    Call(
+        "POST /vendors/{vendor}/transfer", COORDINATOR, {"vendorId": "{former_vendor}"}
+    ),
     Call("GET /vendors/import/template", COORDINATOR),
     Call("POST /vendors/import", COORDINATOR, file=SPREADSHEET),
     Call("POST /vendors/invites", COORDINATOR, {"vendorIds": ["{vendor}"]}),

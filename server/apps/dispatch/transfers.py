@@ -1,0 +1,60 @@
+"""Moves a vendor's open work to another vendor."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef
+from django.utils.translation import gettext as _
+
+from apps.accounts.models import User
+from apps.common.errors import InvalidFieldError
+from apps.common.queries import get_by_id
+from apps.common.roles import Role, require_role
+from apps.jobs.enums import JobAction
+from apps.jobs.models import Job
+from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.services.assignments import replace_vendor
+from apps.jobs.workflow.table import TRANSITIONS
+from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.plans.services import update_plan
+from apps.vendors.models import Vendor
+
+
+@dataclass(frozen=True)
+class Transfer:
+    job_count: int
+    plan_count: int
+
+
+@transaction.atomic
+def transfer_open_work(
+    *, user: User, source_vendor_id: UUID, vendor_id: UUID
+) -> Transfer:
+    """Move the plans and unstarted jobs for which `vendor_id` has rates."""
+    vendors = Vendor.objects.restrict(user)
+    source = get_by_id(vendors, source_vendor_id)
+    require_role(user, Role.COORDINATOR)
+    target = get_by_id(vendors, vendor_id)
+    if target == source or not target.active:
+        raise InvalidFieldError("vendor_id", _("Choose another active vendor."))
+    has_rates = Exists(
+        target.rate_cards.filter(
+            category=OuterRef("category"),
+            currency=OuterRef("location__organisation__currency"),
+        )
+    )
+
+    plans = MaintenancePlan.objects.filter(has_rates, vendor=source, ended_at=None)
+    plan_ids = list(plans.order_by("location").values_list("id", flat=True))
+    for plan_id in plan_ids:
+        update_plan(user=user, plan_id=plan_id, changes={"vendor_id": vendor_id})
+
+    statuses = TRANSITIONS[JobAction.UNASSIGN_VENDOR].targets
+    jobs = Job.objects.filter(has_rates, vendor=source, status__in=statuses)
+    locked_jobs = jobs.select_for_update(no_key=True, of=["self"]).order_by("id")
+    job_ids = list(locked_jobs.filter(IS_CURRENT).values_list("id", flat=True))
+    reason = _("The vendor's open work was moved.")
+    for job_id in job_ids:
+        replace_vendor(user=user, job_id=job_id, vendor_id=vendor_id, reason=reason)
+    return Transfer(job_count=len(job_ids), plan_count=len(plan_ids))
