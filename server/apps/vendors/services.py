@@ -19,6 +19,7 @@ from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.jobs.renames import propagate_rename
+from apps.maintenance.triggers import handle_vendor_changes
 from apps.vendors.models import RateCard, Vendor
 
 if TYPE_CHECKING:
@@ -92,6 +93,8 @@ def update_vendor(
         vendor.rate_cards.exclude(category_id__in=category_ids).delete()
     old_name = vendor.name
     save_changes(vendor, columns)
+    if changes.keys() & {"active", "category_ids"}:
+        handle_vendor_changes([vendor.id])
     if vendor.name != old_name:
         propagate_rename(vendor.jobs.all())
     return vendor
@@ -146,12 +149,15 @@ def update_rate_card(
     require_unchanged(rate_card, changes, "vendor_id", "category_id")
     if "currency" in changes:
         _require_unique_currency(rate_card, changes["currency"])
+    handle_vendor_changes([rate_card.vendor_id])
     return save_changes(rate_card, changes)
 
 
 @transaction.atomic
 def delete_rate_card(*, user: "User", rate_card_id: UUID) -> None:
-    _lock_rate_card(user, rate_card_id).delete()
+    rate_card = _lock_rate_card(user, rate_card_id)
+    rate_card.delete()
+    handle_vendor_changes([rate_card.vendor_id])
 
 
 @transaction.atomic
@@ -209,6 +215,7 @@ def upsert_rate_cards(rate_cards: Sequence[RateCard]) -> None:
         update_fields=["hourly_rate", "after_hours_rate", "trip_fee"],
     )
     _add_categories((card.vendor_id, card.category_id) for card in rate_cards)
+    handle_vendor_changes({card.vendor_id for card in rate_cards})
 
 
 def _add_categories(vendor_and_category_ids: Iterable[tuple[UUID, UUID]]) -> None:
