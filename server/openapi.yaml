@@ -2797,6 +2797,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/email:
+    post:
+      operationId: requestEmailChange
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailChangeInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/email/code:
+    post:
+      operationId: resendVerificationCode
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
+  /me/email/verification:
+    post:
+      operationId: verifyEmail
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailVerificationInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/notification-settings:
     get:
       operationId: getNotificationSettings
@@ -2860,6 +2937,26 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/pending-email:
+    delete:
+      operationId: cancelEmailChange
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
         default:
           description: Error
           content:
@@ -4076,6 +4173,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /unverified-users:
+    get:
+      operationId: listUnverifiedUsers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 254
+      tags:
+      - unverified-users
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnverifiedUserPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /unverified-users/{userId}/email:
+    delete:
+      operationId: releaseUserEmail
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - unverified-users
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /unverified-users/{userId}/verification:
+    post:
+      operationId: verifyUserEmail
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - unverified-users
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /vendors:
     get:
       operationId: listVendors
@@ -4901,6 +5090,46 @@ components:
       required:
       - next
       - results
+    EmailChangeInputRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - email
+      - password
+    EmailInputRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - email
+    EmailVerificationInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     Equipment:
       type: object
       properties:
@@ -5351,7 +5580,12 @@ components:
             type: string
         isNew:
           type: boolean
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportValueChange'
       required:
+      - changes
       - details
       - isNew
       - rowNumber
@@ -5367,6 +5601,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ImportPreviewItem'
+          description: The first 50 records, and every later one with changes.
         ignoredHeadings:
           type: array
           items:
@@ -5388,9 +5623,23 @@ components:
           type: integer
         message:
           type: string
+          description: One line for each error of the row.
       required:
       - message
       - rowNumber
+    ImportValueChange:
+      type: object
+      properties:
+        name:
+          type: string
+        oldValue:
+          type: string
+        newValue:
+          type: string
+      required:
+      - name
+      - newValue
+      - oldValue
     InspectionItem:
       type: object
       properties:
@@ -5523,13 +5772,21 @@ components:
           format: date-time
         isExpired:
           type: boolean
+        senderName:
+          type: string
+          nullable: true
+        isBounced:
+          type: boolean
+          readOnly: true
       required:
       - email
       - expiresAt
       - id
+      - isBounced
       - isExpired
       - orgId
       - role
+      - senderName
       - vendorId
     InviteAcceptanceInputRequest:
       type: object
@@ -6860,12 +7117,8 @@ components:
           minLength: 1
           maxLength: 64
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         accessNotes:
           type: string
           maxLength: 1000
@@ -6927,7 +7180,10 @@ components:
           format: uuid
         email:
           type: string
-          format: email
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
         name:
           type: string
         phone:
@@ -6949,6 +7205,7 @@ components:
       - createdAt
       - email
       - id
+      - isEmailVerified
       - name
       - orgId
       - phone
@@ -7174,12 +7431,8 @@ components:
           minLength: 1
           maxLength: 64
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         accessNotes:
           type: string
           maxLength: 1000
@@ -7740,12 +7993,8 @@ components:
           minLength: 1
           maxLength: 64
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         accessNotes:
           type: string
           maxLength: 1000
@@ -7834,12 +8083,8 @@ components:
           minLength: 1
           maxLength: 120
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         language:
           enum:
           - en
@@ -7962,17 +8207,12 @@ components:
           items:
             type: string
             minLength: 1
-            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$
           maxItems: 2000
         active:
           type: boolean
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         dispatchEmail:
           oneOf:
           - type: string
@@ -7983,6 +8223,12 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        country:
+          type: string
+          writeOnly: true
+          minLength: 1
+          description: Decides the postcode format, and is not stored.
+          pattern: ^[A-Z]{2}$
         expectedValues:
           type: object
           additionalProperties: {}
@@ -9065,6 +9311,12 @@ components:
           format: date-time
         isExpired:
           type: boolean
+        senderName:
+          type: string
+          nullable: true
+        isBounced:
+          type: boolean
+          readOnly: true
         code:
           type: string
           readOnly: true
@@ -9073,9 +9325,11 @@ components:
       - email
       - expiresAt
       - id
+      - isBounced
       - isExpired
       - orgId
       - role
+      - senderName
       - vendorId
     ServiceEntry:
       type: object
@@ -9186,6 +9440,20 @@ components:
       - name
       - organisation
       - password
+    SkippedVendor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        dispatchEmail:
+          type: string
+      required:
+      - dispatchEmail
+      - id
+      - name
     SlotsInputRequest:
       type: object
       properties:
@@ -9320,6 +9588,63 @@ components:
       required:
       - messageCount
       - notificationCount
+    UnverifiedUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
+        name:
+          type: string
+        phone:
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        companyName:
+          type: string
+          nullable: true
+      required:
+      - companyName
+      - createdAt
+      - email
+      - id
+      - isEmailVerified
+      - name
+      - orgId
+      - phone
+      - role
+      - vendorId
+    UnverifiedUserPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnverifiedUser'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     UploadInputRequest:
       type: object
       properties:
@@ -9365,7 +9690,10 @@ components:
           format: uuid
         email:
           type: string
-          format: email
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
         name:
           type: string
         phone:
@@ -9389,9 +9717,15 @@ components:
           - es
           type: string
           x-spec-enum-id: 7044a5ae832e0eeb
+        pendingEmail:
+          type: string
+          format: email
+          nullable: true
         companyName:
           type: string
           nullable: true
+        isOrganisationSuspended:
+          type: boolean
           readOnly: true
         currency:
           type: string
@@ -9405,9 +9739,12 @@ components:
       - currency
       - email
       - id
+      - isEmailVerified
+      - isOrganisationSuspended
       - language
       - name
       - orgId
+      - pendingEmail
       - phone
       - role
       - supportPhone
@@ -9492,6 +9829,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/ImportPreviewItem'
+          description: The first 50 records, and every later one with changes.
         ignoredHeadings:
           type: array
           items:
@@ -9530,17 +9868,12 @@ components:
           items:
             type: string
             minLength: 1
-            pattern: ^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$
           maxItems: 2000
         active:
           type: boolean
         phone:
-          oneOf:
-          - type: string
-            maxLength: 30
-            pattern: ^[+( ]*(?:[0-9][ ()./-]*){7,15}$
-          - type: string
-            maxLength: 0
+          type: string
+          maxLength: 30
         dispatchEmail:
           oneOf:
           - type: string
@@ -9551,6 +9884,12 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        country:
+          type: string
+          writeOnly: true
+          minLength: 1
+          description: Decides the postcode format, and is not stored.
+          pattern: ^[A-Z]{2}$
         clientId:
           type: string
           format: uuid
@@ -9563,8 +9902,15 @@ components:
       properties:
         invitedCount:
           type: integer
+        skippedVendors:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedVendor'
+          description: Their address is missing, has an account, or has another's
+            invite.
       required:
       - invitedCount
+      - skippedVendors
     VendorInvitesInputRequest:
       type: object
       properties:

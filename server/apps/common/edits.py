@@ -54,8 +54,9 @@ class ExpectedValuesField(serializers.DictField):
 def build_edit_serializer(
     serializer_class: type[serializers.Serializer],
 ) -> type[serializers.Serializer]:
-    """Return `serializer_class` with `expected_values` for each of its fields."""
-    field = ExpectedValuesField(*serializer_class().fields)
+    """Return `serializer_class` with `expected_values` for its stored fields."""
+    fields = serializer_class().fields.items()
+    field = ExpectedValuesField(*(name for name, item in fields if not item.write_only))
     return type(
         serializer_class.__name__, (serializer_class,), {"expected_values": field}
     )

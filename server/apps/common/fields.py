@@ -10,6 +10,8 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from apps.common.phones import normalize_phone
+
 MAX_INPUT_AMOUNT = Decimal("999999.99")
 
 # Leaves room for date arithmetic and time zone conversion at both ends.
@@ -82,16 +84,19 @@ class EmailInputField(serializers.EmailField):
         return super().to_internal_value(data).lower()
 
 
-class PhoneInputField(serializers.RegexField):
-    """A phone number as typed: 7 to 15 digits with the usual separators."""
+class PhoneInputField(serializers.CharField):
+    """A phone number with its separators as typed, and any extension as " x12"."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(
-            r"^[+( ]*(?:[0-9][ ()./-]*){7,15}$",
-            max_length=30,
-            error_messages={"invalid": _("Enter a phone number with its area code.")},
-            **kwargs,
-        )
+        super().__init__(max_length=30, **kwargs)
+
+    def to_internal_value(self, data: str) -> str:
+        phone = normalize_phone(super().to_internal_value(data))
+        if phone is None:
+            raise serializers.ValidationError(
+                _("Enter one phone number with its area code.")
+            )
+        return phone
 
 
 class EnumField(serializers.ChoiceField):

@@ -1,11 +1,43 @@
 import re
 
-AREA_POSTCODE = re.compile(r"^[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]$")
+from django.utils.text import Truncator
+from django.utils.translation import gettext
+
+AREA_POSTCODE = re.compile(r"[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]")
 ZIP_PLUS_FOUR = re.compile(r"(?P<zip_code>\d{5})\d{4}")
 # British and Canadian postcodes, whose first half names a district.
 DISTRICT_POSTCODE = re.compile(
     r"(?P<district>[A-Z]{1,2}\d[A-Z\d]?)(?P<unit>\d[A-Z][A-Z\d])"
 )
+DISTRICT_OR_POSTCODE = re.compile(r"[A-Z]{1,2}\d[A-Z\d]?(?: \d[A-Z][A-Z\d])?")
+# For a country without an entry below: a number, or a mix of letters and digits.
+ANY_POSTCODE = re.compile(r"\d{4,8}|(?=.*\d)(?=.*[A-Z]).+")
+DIGIT_COUNTS_BY_COUNTRY = {
+    **dict.fromkeys(["FO", "IS", "LS", "MG", "OM", "PG"], 3),
+    **dict.fromkeys(["AT", "AU", "BE", "CH", "DK", "HU", "NO", "NZ", "PH", "ZA"], 4),
+    **dict.fromkeys(["DE", "ES", "FI", "FR", "IT", "MX", "PR", "US"], 5),
+    **dict.fromkeys(["CN", "CO", "IN", "SG"], 6),
+}
+
+
+def find_postcode_error(text: str, country: str | None) -> str | None:
+    """Return the message for a `text` that is no postcode in `country`.
+
+    A British or Canadian postcode is valid anywhere, for vendors across a border.
+    """
+    postcode = normalize_area_postcode(text) if AREA_POSTCODE.fullmatch(text) else ""
+    if DISTRICT_OR_POSTCODE.fullmatch(postcode):
+        return None
+    digit_count = DIGIT_COUNTS_BY_COUNTRY.get(country or "")
+    if digit_count:
+        is_valid = postcode.isdigit() and len(postcode) == digit_count
+        message = gettext("“%(text)s” is not a %(count)d-digit postcode.")
+    else:
+        is_valid = ANY_POSTCODE.fullmatch(postcode) is not None
+        message = gettext("“%(text)s” is not a postcode.")
+    if is_valid:
+        return None
+    return message % {"text": Truncator(text).chars(60), "count": digit_count}
 
 
 def normalize_postcode(postcode: str) -> str:

@@ -1,4 +1,5 @@
-from django.utils.translation import gettext_lazy as _
+from typing import Any
+
 from rest_framework import serializers
 
 from apps.common.edits import ExpectedValuesField
@@ -9,7 +10,7 @@ from apps.common.fields import (
     MoneyInputField,
     PhoneInputField,
 )
-from apps.common.postcodes import AREA_POSTCODE
+from apps.common.postcodes import find_postcode_error
 from apps.vendors.models import MAX_POSTCODE_COUNT
 
 MAX_CATEGORY_COUNT = 300
@@ -21,10 +22,7 @@ class VendorInputSerializer(serializers.Serializer):
         child=serializers.UUIDField(), max_length=MAX_CATEGORY_COUNT
     )
     service_area_postcodes = serializers.ListField(
-        child=serializers.RegexField(
-            AREA_POSTCODE,
-            error_messages={"invalid": _("Enter a postcode, such as 10013.")},
-        ),
+        child=serializers.CharField(),
         max_length=MAX_POSTCODE_COUNT,
     )
     active = serializers.BooleanField(required=False)
@@ -33,6 +31,23 @@ class VendorInputSerializer(serializers.Serializer):
     payment_instructions = serializers.CharField(
         max_length=1000, required=False, allow_blank=True
     )
+    country = serializers.RegexField(
+        r"^[A-Z]{2}$",
+        required=False,
+        write_only=True,
+        help_text="Decides the postcode format, and is not stored.",
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        country = attrs.pop("country", None)
+        errors = {
+            str(index): [message]
+            for index, postcode in enumerate(attrs.get("service_area_postcodes", []))
+            if (message := find_postcode_error(postcode, country))
+        }
+        if errors:
+            raise serializers.ValidationError({"service_area_postcodes": errors})
+        return attrs
 
 
 class VendorSerializer(serializers.Serializer):

@@ -4,6 +4,7 @@ order a line that mixes fonts and directions."""
 from bisect import bisect_right
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from typing import Final
 
 from bidi import get_base_level
 from reportlab.lib.enums import TA_RIGHT
@@ -16,7 +17,8 @@ from apps.common.pdf.styles import REGULAR_FONT
 # More than fit across a page. It bounds the text that is shaped to find a line break.
 MAX_LINE_CLUSTER_COUNT = 250
 # The fallback fonts have one weight, so bold text is also stroked.
-FILL_MODE, FILL_AND_STROKE_MODE = 0, 2
+FILL_MODE: Final = 0
+OUTLINE_MODE: Final = 2
 BOLD_STROKE_RATIO = 0.03
 
 
@@ -97,8 +99,7 @@ class ShapedParagraph(Flowable):
         text_object = self.canv.beginText(x, y)
         for run in runs:
             is_stroked = is_bold and run.font_name != self.style.fontName
-            mode = FILL_AND_STROKE_MODE if is_stroked else FILL_MODE
-            text_object.setTextRenderMode(mode)
+            text_object.setTextRenderMode(OUTLINE_MODE if is_stroked else FILL_MODE)
             text_object.setFont(run.font_name, self.style.fontSize)
             text_object.textOut(run.glyphs)
         text_object.setTextRenderMode(FILL_MODE)

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -16,6 +16,7 @@ from apps.common.edits import (
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.roles import Role, require_role
+from apps.equipment.dates import list_date_errors
 from apps.files.selectors import get_own_upload
 from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Equipment, Location
@@ -35,7 +36,7 @@ def create_equipment(
         category=get_by_id(get_active_categories(), category_id),
         **details,
     )
-    validate_warranty_end(equipment)
+    _validate_dates(equipment, details)
     equipment.save()
     return equipment
 
@@ -60,7 +61,7 @@ def update_equipment(
         equipment.category = get_by_id(get_active_categories(), category_id)
     old_label = equipment.label
     save_changes(equipment, changes)
-    validate_warranty_end(equipment)
+    _validate_dates(equipment, changes)
     if equipment.label != old_label:
         propagate_rename(equipment.jobs.all())
     return equipment
@@ -82,11 +83,9 @@ def require_active_location(location: Location) -> None:
         raise InvalidFieldError("location_id", message)
 
 
-def validate_warranty_end(equipment: Equipment) -> None:
-    installed_on, warranty_ends_on = equipment.installed_on, equipment.warranty_ends_on
-    if installed_on and warranty_ends_on and warranty_ends_on < installed_on:
-        message = _("Choose a warranty end on or after the installation date.")
-        raise InvalidFieldError("warranty_ends_on", message)
+def _validate_dates(equipment: Equipment, written_fields: Container[str]) -> None:
+    for field_name, message in list_date_errors(equipment, written_fields):
+        raise InvalidFieldError(field_name, message)
 
 
 def _lock_editable_equipment(user: User, equipment_id: UUID) -> Equipment:

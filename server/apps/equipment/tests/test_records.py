@@ -86,6 +86,12 @@ def test_changed_category_is_returned_with_its_name(approver_client, location):
     assert response.json()["categoryName"] == category.name
 
 
+def test_installation_date_cannot_be_in_the_future(approver_client, location):
+    response = create_equipment(approver_client, location, installedOn="2062-06-01")
+
+    assert list(response.json()["fields"]) == ["installedOn"]
+
+
 def test_warranty_cannot_end_before_installation(approver_client, location):
     equipment = EquipmentFactory(location=location, installed_on=date(2024, 5, 2))
 

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from functools import partial
 from uuid import UUID
 
 from django.core.files import File
@@ -8,12 +9,12 @@ from apps.accounts.models import User
 from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.equipment.services.records import require_active_location
-from apps.imports.equipment.columns import COLUMNS
+from apps.imports.equipment.columns import COLUMNS, COLUMNS_BY_FIELD
 from apps.imports.equipment.preview import build_preview_item
 from apps.imports.equipment.reader import EquipmentReader, EquipmentRecord
 from apps.imports.spreadsheets.reports import (
-    MAX_PREVIEW_COUNT,
     ImportReport,
+    build_preview,
     collect_row_errors,
 )
 from apps.imports.spreadsheets.tables import read_table
@@ -22,17 +23,6 @@ from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Equipment, Location
 
 BATCH_SIZE = 1000
-IMPORTED_FIELDS = [
-    "label",
-    "category",
-    "area",
-    "make",
-    "model",
-    "serial",
-    "installed_on",
-    "warranty_ends_on",
-    "replacement_cost",
-]
 
 
 @transaction.atomic
@@ -56,13 +46,11 @@ def import_equipment(
     if not dry_run:
         _save_equipment(records)
     created_count = sum(record.is_new for record in records)
+    currency = location.organisation.currency
     return ImportReport(
         created_count=created_count,
         updated_count=len(records) - created_count,
-        preview=[
-            build_preview_item(record, currency=location.organisation.currency)
-            for record in records[:MAX_PREVIEW_COUNT]
-        ],
+        preview=build_preview(records, partial(build_preview_item, currency=currency)),
         ignored_headings=table.ignored_headings,
     )
 
@@ -73,11 +61,7 @@ def _save_equipment(records: Sequence[EquipmentRecord]) -> None:
         batch_size=BATCH_SIZE,
         update_conflicts=True,
         unique_fields=["id"],
-        update_fields=IMPORTED_FIELDS,
+        update_fields=list(COLUMNS_BY_FIELD),
     )
-    renamed_equipment = [
-        record.equipment
-        for record in records
-        if record.stored_label not in (None, record.equipment.label)
-    ]
+    renamed_equipment = [record.equipment for record in records if record.is_renamed]
     propagate_rename(Job.objects.filter(equipment__in=renamed_equipment))

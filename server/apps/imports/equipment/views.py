@@ -32,7 +32,8 @@ class EquipmentImportView(IdempotentView):
         return Response(ImportReportSerializer(report).data)
 
     def replay(self, request: Request, result: StoredResult) -> Response:
-        body = parse_body(request, EquipmentImportInputSerializer) | {"dry_run": True}
+        body = parse_body(request, EquipmentImportInputSerializer)
+        body["dry_run"] = True
         report = import_equipment(user=get_user(request), **body)
         return Response({**ImportReportSerializer(report).data, **result})
 

@@ -4,20 +4,18 @@ import csv
 import math
 import pickle
 import signal
-import subprocess
-import sys
 from collections.abc import Iterable, Iterator
 from io import StringIO
 
 import charset_normalizer
-from django.conf import settings
 from django.core.files import File
 from django.utils.translation import gettext as _
 
-from apps.common.decoding import decoding_executor
+from apps.common.decoding import run_decoder
 from apps.common.errors import InvalidFieldError, TooLargeError
 from apps.imports.spreadsheets import workbooks
-from apps.imports.spreadsheets.workbooks import MAX_COLUMN_COUNT, MAX_ROW_NUMBER, Cell
+from apps.imports.spreadsheets.workbook_cells import MAX_COLUMN_COUNT, Cell
+from apps.imports.spreadsheets.workbooks import MAX_ROW_NUMBER
 
 # The non-empty rows, each with the number that a spreadsheet program shows for it.
 Grid = Iterator[tuple[int, list[Cell]]]
@@ -86,7 +84,7 @@ def _read_csv(text: str, delimiter: str) -> Iterator[list[Cell]]:
 
 
 def _read_workbook(content: bytes) -> list[Grid]:
-    result = decoding_executor.submit(_run_workbook_reader, content).result()
+    result = run_decoder(workbooks.__name__, stdin=content)
     # The kernel enforces the CPU limit with SIGKILL.
     if result.returncode in (workbooks.TOO_LARGE_EXIT_CODE, -signal.SIGKILL):
         raise build_too_large_error()
@@ -94,14 +92,3 @@ def _read_workbook(content: bytes) -> list[Grid]:
     if not sheets:
         raise _build_unreadable_error()
     return [_number_rows(sheet) for sheet in sheets]
-
-
-def _run_workbook_reader(content: bytes) -> subprocess.CompletedProcess[bytes]:
-    return subprocess.run(
-        [sys.executable, "-m", workbooks.__name__],
-        cwd=settings.SERVER_DIRECTORY,
-        input=content,
-        stdout=subprocess.PIPE,
-        # A damaged workbook's traceback can quote its cells.
-        stderr=subprocess.DEVNULL,
-    )

@@ -8,7 +8,13 @@ class ImportInputSerializer(serializers.Serializer):
 
 class ImportRowErrorSerializer(serializers.Serializer):
     row_number = serializers.IntegerField()
-    message = serializers.CharField()
+    message = serializers.CharField(help_text="One line for each error of the row.")
+
+
+class ImportValueChangeSerializer(serializers.Serializer):
+    name = serializers.CharField(source="label")
+    old_value = serializers.CharField()
+    new_value = serializers.CharField()
 
 
 class ImportPreviewItemSerializer(serializers.Serializer):
@@ -16,12 +22,15 @@ class ImportPreviewItemSerializer(serializers.Serializer):
     title = serializers.CharField()
     details = serializers.ListField(child=serializers.CharField())
     is_new = serializers.BooleanField()
+    changes = ImportValueChangeSerializer(many=True)
 
 
 class ImportReportSerializer(serializers.Serializer):
     created_count = serializers.IntegerField()
     updated_count = serializers.IntegerField()
-    preview = ImportPreviewItemSerializer(many=True)
+    preview = ImportPreviewItemSerializer(
+        many=True, help_text="The first 50 records, and every later one with changes."
+    )
     ignored_headings = serializers.ListField(child=serializers.CharField())
 
     def get_fields(self) -> dict[str, serializers.Field]:

@@ -1,19 +1,16 @@
 """Finds the table in a spreadsheet and reads its rows by column."""
 
 import csv
-import re
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
 from itertools import islice
-from typing import TypeVar
 
 from django.core.files import File
 from django.utils.text import Truncator
 from django.utils.translation import gettext as _
-from django_stubs_ext import StrOrPromise
 
-from apps.common.text import normalize_text
+from apps.imports.spreadsheets.columns import Column, HeadingIndex
 from apps.imports.spreadsheets.files import (
     MAX_ROW_COUNT,
     Cell,
@@ -22,46 +19,9 @@ from apps.imports.spreadsheets.files import (
     build_too_large_error,
     read_grids,
 )
+from apps.imports.spreadsheets.rows import Row
 
 MAX_TITLE_ROW_COUNT = 20
-
-ValueT = TypeVar("ValueT")
-
-
-class InvalidRowError(Exception):
-    """A validation error in one row. Its message is shown to the user."""
-
-
-@dataclass(frozen=True, eq=False)
-class Column:
-    label: StrOrPromise
-    # The accepted headings, separated by commas, with `label` in each language.
-    headings: str
-    # The column's description in the template.
-    hint: StrOrPromise
-    is_required: bool = False
-
-
-@dataclass(frozen=True)
-class Row:
-    number: int
-    # The non-empty cells.
-    cells: Mapping[Column, Cell]
-
-    def parse_required(
-        self, column: Column, parser: Callable[[Cell], ValueT]
-    ) -> ValueT:
-        if column not in self.cells:
-            raise InvalidRowError(_("Fill in “%(column)s”.") % {"column": column.label})
-        try:
-            return parser(self.cells[column])
-        except InvalidRowError as error:
-            raise InvalidRowError(f"{column.label}: {error}") from None
-
-    def parse_optional(
-        self, column: Column, parser: Callable[[Cell], ValueT]
-    ) -> ValueT | None:
-        return self.parse_required(column, parser) if column in self.cells else None
 
 
 @dataclass(frozen=True)
@@ -74,7 +34,7 @@ class Table:
 class Header:
     row_number: int
     headings: list[str]
-    # The column that each heading names, or None for an unknown heading.
+    # The column that each heading names, or None for an ignored heading.
     columns: list[Column | None]
     missing_columns: list[Column]
     following_rows: Grid
@@ -94,33 +54,16 @@ def read_table(file: File, columns: Sequence[Column]) -> Table:
     return Table(rows, ignored_headings)
 
 
-def normalize_name(name: str) -> str:
-    """Reduce `name`, a heading or a keyword, to its letters and digits for lookup."""
-    return re.sub(r"[\W_]", "", normalize_text(name.replace("&", "and")))
-
-
-def quote_value(value: Cell) -> str:
-    return f"“{Truncator(str(value)).chars(60)}”"
-
-
 def _find_header(grid: Grid, columns: Sequence[Column]) -> Header:
     """Return the early row of `grid` that lacks the fewest required columns."""
-    columns_by_heading = {
-        normalize_name(heading): column
-        for column in columns
-        for heading in column.headings.split(",")
-    }
+    heading_index = HeadingIndex(columns)
     required_columns = [column for column in columns if column.is_required]
     best_header = Header(0, [], [], required_columns, grid)
     # Quoted fields are malformed under any delimiter but the file's own.
     with suppress(csv.Error):
         for row_number, cells in islice(grid, MAX_TITLE_ROW_COUNT + 1):
             headings = [str(cell) for cell in cells]
-            found = [
-                # A heading may end with a note, as in "Trip fee (per visit)".
-                columns_by_heading.get(normalize_name(heading.partition("(")[0]))
-                for heading in headings
-            ]
+            found = heading_index.match_columns(headings)
             missing = [column for column in required_columns if column not in found]
             if len(missing) < len(best_header.missing_columns):
                 best_header = Header(row_number, headings, found, missing, grid)

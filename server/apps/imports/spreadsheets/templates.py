@@ -10,7 +10,7 @@ from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.utils import get_column_letter
 
 from apps.common.downloads import build_attachment_headers
-from apps.imports.spreadsheets.tables import Column
+from apps.imports.spreadsheets.columns import Column
 
 XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 XLSX_RESPONSES = {(200, XLSX_TYPE): OpenApiTypes.BINARY}

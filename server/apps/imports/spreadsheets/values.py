@@ -2,10 +2,11 @@
 
 import re
 import unicodedata
+from collections.abc import Callable, Iterable
 from datetime import UTC, date, datetime
 from decimal import Decimal
-from functools import cache
-from typing import Any
+from functools import cache, partial
+from typing import Any, TypeVar
 
 from babel.numbers import get_currency_symbol
 from dateutil import parser as date_parser
@@ -14,9 +15,13 @@ from rest_framework import serializers
 
 from apps.common.fields import MAX_INPUT_AMOUNT, SUPPORTED_YEARS
 from apps.common.money import round_money
-from apps.common.postcodes import AREA_POSTCODE, normalize_area_postcode
+from apps.common.postcodes import (
+    DIGIT_COUNTS_BY_COUNTRY,
+    find_postcode_error,
+    normalize_area_postcode,
+)
 from apps.imports.spreadsheets.files import Cell
-from apps.imports.spreadsheets.tables import InvalidRowError, quote_value
+from apps.imports.spreadsheets.rows import InvalidRowError, quote_value
 
 CURRENCY_SIGN = r"[A-Z]{3}|[A-Z]{0,2}\$|[€£¥]"
 AMOUNT = re.compile(
@@ -33,7 +38,7 @@ DOLLAR_THOUSANDS = re.compile(r"(\$ ?[1-9]\d{0,2}),(\d{3})$")
 
 LIST_SEPARATOR = re.compile(r"[,;|/\n]")
 SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d{4})\s+(?=\d{4})")
-FIVE_DIGIT_POSTCODE_COUNTRIES = {"DE", "ES", "FI", "FR", "IT", "MX", "US"}
+MAX_ENTRY_ERROR_COUNT = 5
 
 MONTH_FIRST_COUNTRIES = {"AS", "GU", "MP", "PA", "PH", "PR", "US", "VI"}
 NUMERIC_DATE = re.compile(r"(?P<first_number>\d{1,2})[/. -]\d{1,2}[/. -]\d")
@@ -41,6 +46,8 @@ MAX_DATE_LENGTH = 60
 # dateutil takes a missing day, month or year from a default, so only a complete date
 # gives the same result with both of these.
 DATE_DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 3, tzinfo=UTC))
+
+ValueT = TypeVar("ValueT")
 
 
 class BilingualDateNames(date_parser.parserinfo):
@@ -81,19 +88,30 @@ def parse_amount(cell: Cell, *, currency: str) -> Decimal:
 
 def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
     text = unicodedata.normalize("NFKC", str(cell))
-    has_five_digits = country in FIVE_DIGIT_POSTCODE_COUNTRIES
+    has_five_digits = DIGIT_COUNTS_BY_COUNTRY.get(country) == 5
     # A spreadsheet reads a lone 02134 or 021341001 as a number and drops the zero.
     if has_five_digits and re.fullmatch(r"[1-9](\d{3}|\d{7})", text):
         text = f"0{text}"
-    postcodes = []
-    for entry in split_list(SPACE_BETWEEN_NUMBERS.sub(",", text)):
-        postcode = normalize_area_postcode(entry)
-        if has_five_digits and not re.fullmatch(r"[0-9]{5}", postcode):
-            raise _build_error(_("%(value)s is not a five-digit postcode."), entry)
-        if not AREA_POSTCODE.fullmatch(entry):
-            raise _build_error(_("%(value)s is not a postcode."), entry)
-        postcodes.append(postcode)
-    return postcodes
+    entries = split_list(SPACE_BETWEEN_NUMBERS.sub(",", text))
+    return parse_entries(entries or [text], partial(_parse_postcode, country=country))
+
+
+def parse_entries(
+    entries: Iterable[str], parser: Callable[[str], ValueT]
+) -> list[ValueT]:
+    """Parse the `entries` of one cell, and report their first errors together."""
+    values = []
+    messages: list[str] = []
+    for entry in entries:
+        try:
+            values.append(parser(entry))
+        except InvalidRowError as error:
+            messages.extend(error.args)
+        if len(messages) >= MAX_ENTRY_ERROR_COUNT:
+            break
+    if messages:
+        raise InvalidRowError(*messages)
+    return values
 
 
 def parse_date(cell: Cell, *, country: str) -> date:
@@ -116,6 +134,12 @@ def parse_date(cell: Cell, *, country: str) -> date:
 
 def split_list(text: str) -> list[str]:
     return [entry.strip() for entry in LIST_SEPARATOR.split(text) if entry.strip()]
+
+
+def _parse_postcode(text: str, *, country: str) -> str:
+    if message := find_postcode_error(text, country):
+        raise InvalidRowError(message)
+    return normalize_area_postcode(text)
 
 
 def _parse_complete_date(text: str, *, is_day_first: bool) -> date:

@@ -5,24 +5,24 @@ gigabytes and minutes in more ways than validation can detect.
 """
 
 import pickle
-import resource
+import re
 import sys
-from collections.abc import Iterable, Iterator
-from datetime import date
-from decimal import Decimal
+from collections.abc import Iterator
 from io import BytesIO
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
+from openpyxl.worksheet.cell_range import CellRange
 
-from apps.common.money import round_money
+from apps.common.process_limits import limit_own_resources
+from apps.imports.spreadsheets.workbook_cells import (
+    MAX_COLUMN_COUNT,
+    Sheet,
+    convert_cell,
+    fill_merged_range,
+)
 
-# A Decimal is a workbook's numeric cell. Every other cell is stripped text.
-Cell = str | Decimal
-Sheet = list[list[Cell]]
-
-MAX_COLUMN_COUNT = 64
 # Includes empty rows, which formatting can leave far below the data.
 MAX_ROW_NUMBER = 70_000
 
@@ -34,11 +34,19 @@ MAX_OTHER_TAG_COUNT = 100_000
 # Includes the empty cells with which openpyxl fills the gaps of a sparse sheet.
 MAX_CELL_COUNT = 2_000_000
 
-MAX_MEMORY_BYTES = 200 * 1024 * 1024
-MAX_CPU_SECONDS = 15
-
 TOO_LARGE_EXIT_CODE = 3
-FORMAT_CURRENCY_SIGNS = "€£¥"
+
+# openpyxl knows only the Transitional namespaces, not those of "Strict Open XML".
+TRANSITIONAL_NAMESPACES = {
+    b"http://purl.oclc.org/ooxml/spreadsheetml/main": (
+        b"http://schemas.openxmlformats.org/spreadsheetml/2006/main"
+    ),
+    b"http://purl.oclc.org/ooxml/officeDocument/relationships": (
+        b"http://schemas.openxmlformats.org/officeDocument/2006/relationships"
+    ),
+}
+# openpyxl's streaming mode skips these elements.
+MERGED_RANGE = re.compile(rb"""<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+\d+:[A-Z]+\d+)""")
 
 
 class WorkbookTooLargeError(Exception):
@@ -46,25 +54,58 @@ class WorkbookTooLargeError(Exception):
 
 
 def main() -> None:
-    resource.setrlimit(resource.RLIMIT_CPU, (MAX_CPU_SECONDS, MAX_CPU_SECONDS))
-    # macOS rejects this limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+    limit_own_resources()
     try:
-        sheets = _read_visible_sheets(sys.stdin.buffer.read())
+        sheets = list(WorkbookReader(sys.stdin.buffer.read()).read_visible_sheets())
         sys.stdout.buffer.write(pickle.dumps(sheets))
     except (MemoryError, WorkbookTooLargeError):
         sys.exit(TOO_LARGE_EXIT_CODE)
 
 
-def _read_visible_sheets(content: bytes) -> list[Sheet]:
-    _check_expanded_size(content)
-    workbook = load_workbook(
-        BytesIO(content), read_only=True, data_only=True, keep_links=False
-    )
-    return _read_sheets(
-        sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"
-    )
+class WorkbookReader:
+    def __init__(self, content: bytes) -> None:
+        _check_expanded_size(content)
+        self._cell_count = 0
+        self._reader = ExcelReader(
+            _convert_to_transitional(content),
+            read_only=True,
+            data_only=True,
+            keep_links=False,
+        )
+        self._reader.read()
+
+    def read_visible_sheets(self) -> Iterator[Sheet]:
+        part_names = {
+            sheet.name: relationship.target
+            for sheet, relationship in self._reader.parser.find_sheets()
+        }
+        for worksheet in self._reader.wb.worksheets:
+            if worksheet.sheet_state == "visible":
+                sheet = self._read_cells(worksheet)
+                self._fill_merged_ranges(sheet, part_names[worksheet.title])
+                yield sheet
+
+    def _read_cells(self, worksheet: Any) -> Sheet:
+        # Some programs write wrong dimensions, and openpyxl would stop reading there.
+        worksheet.reset_dimensions()
+        sheet: Sheet = []
+        for row in worksheet.iter_rows():
+            if len(sheet) == MAX_ROW_NUMBER:
+                raise WorkbookTooLargeError
+            self._count_cells(len(row) or 1)
+            sheet.append([convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]])
+        return sheet
+
+    def _fill_merged_ranges(self, sheet: Sheet, part_name: str) -> None:
+        for match in MERGED_RANGE.finditer(self._reader.archive.read(part_name)):
+            merged_range = CellRange(match[1].decode())
+            self._count_cells(min(merged_range.size["rows"], len(sheet)))
+            fill_merged_range(sheet, merged_range)
+
+    def _count_cells(self, cell_count: int) -> None:
+        self._cell_count += cell_count
+        if self._cell_count > MAX_CELL_COUNT:
+            raise WorkbookTooLargeError
 
 
 def _check_expanded_size(content: bytes) -> None:
@@ -87,39 +128,15 @@ def _check_expanded_size(content: bytes) -> None:
         raise WorkbookTooLargeError
 
 
-def _read_sheets(sheets: Iterable[Any]) -> list[Sheet]:
-    cell_count = 0
-
-    def read_rows(sheet: Any) -> Iterator[list[Cell]]:
-        nonlocal cell_count
-        # Some programs write wrong dimensions, and openpyxl would stop reading there.
-        sheet.reset_dimensions()
-        for row_number, row in enumerate(sheet.iter_rows(), start=1):
-            cell_count += len(row) or 1
-            if cell_count > MAX_CELL_COUNT or row_number > MAX_ROW_NUMBER:
-                raise WorkbookTooLargeError
-            yield [_convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
-
-    return [list(read_rows(sheet)) for sheet in sheets]
-
-
-def _convert_cell(cell: Any) -> Cell:
-    """Convert `cell`, keeping the leading zeros or currency sign of its format."""
-    value = cell.value
-    if value is None:
-        return ""
-    if isinstance(value, date):
-        return value.strftime("%Y-%m-%d")
-    if cell.data_type != "n":
-        return str(value).strip()
-    if set(cell.number_format) == {"0"} and isinstance(value, int):
-        return str(value).zfill(len(cell.number_format))
-    # Spreadsheets keep 15 significant digits. The rest is binary rounding error.
-    number = Decimal(f"{value:.15g}")
-    for sign in FORMAT_CURRENCY_SIGNS:
-        if sign in cell.number_format:
-            return f"{sign}{round_money(number)}"
-    return number
+def _convert_to_transitional(content: bytes) -> BytesIO:
+    output = BytesIO()
+    with ZipFile(BytesIO(content)) as source, ZipFile(output, "w") as destination:
+        for part in source.infolist():
+            data = source.open(part).read(part.file_size)
+            for strict, transitional in TRANSITIONAL_NAMESPACES.items():
+                data = data.replace(strict, transitional)
+            destination.writestr(part.filename, data)
+    return output
 
 
 if __name__ == "__main__":

@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -21,6 +22,23 @@ def create_xlsx(workbook):
     content = BytesIO()
     workbook.save(content)
     return SimpleUploadedFile("table.xlsx", content.getvalue())
+
+
+def create_strict_xlsx(workbook):
+    """Save `workbook` with the namespaces and dates of Strict Open XML."""
+    workbook.iso_dates = True
+    source = ZipFile(create_xlsx(workbook))
+    content = BytesIO()
+    with ZipFile(content, "w") as archive:
+        for name in source.namelist():
+            part = re.sub(
+                rb"schemas.openxmlformats.org/(spreadsheetml|officeDocument)/2006",
+                rb"purl.oclc.org/ooxml/\1",
+                source.read(name),
+            )
+            part = part.replace(b"<workbook ", b'<workbook conformance="strict" ')
+            archive.writestr(name, part)
+    return ContentFile(content.getvalue())
 
 
 def replace_in_xlsx(file, part_name, old_bytes, new_bytes):

@@ -9,6 +9,7 @@ from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import ApproverFactory, RequesterFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.tests.concurrency import run_concurrently
+from apps.imports.category_names import CategoryIndex
 from apps.imports.tests.spreadsheets import create_csv, create_workbook, create_xlsx
 from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.models import Equipment
@@ -38,6 +39,10 @@ def import_lines(location, *lines, **fields):
     return post_file(location, create_csv(HEADER, *lines), **fields).json()
 
 
+def create_fryer(**fields):
+    return EquipmentFactory(category__slug="fryer-repair", **fields)
+
+
 def get_counts(report):
     return report["createdCount"], report["updatedCount"]
 
@@ -65,7 +70,10 @@ def test_every_column_is_saved(location):
     assert {field: equipment[field] for field in expected} == expected
 
 
-@pytest.mark.parametrize("name", ["fryer repair", "FRYER", "Freidora", "fryer-repair"])
+@pytest.mark.parametrize(
+    "name",
+    ["fryer repair", "FRYER", "Freidoras", "fryer-repair", "Fryers", "Deep fryer"],
+)
 def test_category_is_found_by_its_name_or_the_equipment_type(location, name):
     import_lines(location, f"Left fryer;{name}")
 
@@ -121,7 +129,7 @@ def test_concurrent_imports_create_no_duplicates(location):
 
 
 def test_empty_cell_keeps_the_stored_value(location):
-    EquipmentFactory(location=location, label="Left fryer", serial="A1", area="Bar")
+    create_fryer(location=location, label="Left fryer", serial="A1")
 
     import_lines(location, "LEFT FRYER;Fryer;;Hot line")
 
@@ -129,22 +137,20 @@ def test_empty_cell_keeps_the_stored_value(location):
 
 
 def test_same_name_with_another_serial_creates_new_equipment(location):
-    EquipmentFactory(location=location, label="Left fryer", serial="A1")
+    create_fryer(location=location, label="Left fryer", serial="A1")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer;B2")) == (1, 0)
 
 
 def test_same_name_at_another_location_creates_new_equipment(location):
-    EquipmentFactory(location__organisation=location.organisation, label="Left fryer")
+    create_fryer(location__organisation=location.organisation, label="Left fryer")
 
     assert get_counts(import_lines(location, "Left fryer;Fryer")) == (1, 0)
 
 
 def test_active_equipment_is_matched_before_archived_equipment(location):
-    EquipmentFactory(location=location, label="Left fryer", is_archived=True)
-    active_equipment = EquipmentFactory(
-        location=location, label="Left fryer", area="Bar"
-    )
+    create_fryer(location=location, label="Left fryer", is_archived=True)
+    active_equipment = create_fryer(location=location, label="Left fryer", area="Bar")
 
     import_lines(location, "Left fryer;Fryer;A1")
 
@@ -152,8 +158,7 @@ def test_active_equipment_is_matched_before_archived_equipment(location):
 
 
 def test_row_that_matches_two_stored_records_is_rejected(location):
-    EquipmentFactory(location=location, label="Hand sink", area="Bar")
-    EquipmentFactory(location=location, label="Hand sink", area="Kitchen")
+    import_lines(location, "Hand sink;Plumbing;;Bar", "Hand sink;Plumbing;;Kitchen")
 
     [error] = import_lines(location, "Hand sink;Plumbing")["errors"]
 
@@ -161,7 +166,7 @@ def test_row_that_matches_two_stored_records_is_rejected(location):
 
 
 def test_job_is_found_by_the_imported_label_of_its_equipment(location):
-    equipment = EquipmentFactory(location=location, label="Old name", serial="A-1")
+    equipment = create_fryer(location=location, label="Old name", serial="A-1")
     scenario = JobScenario(location=location, equipment_id=equipment.id)
 
     import_lines(location, "Bertha;Fryer;a1")
@@ -170,7 +175,7 @@ def test_job_is_found_by_the_imported_label_of_its_equipment(location):
     assert [job["id"] for job in jobs] == [str(scenario.job_id)]
 
 
-@pytest.mark.parametrize("placeholder", ["N/A", "-", "?", "unknown"])
+@pytest.mark.parametrize("placeholder", ["N/A", "-", "?", "unknown", "Ilegible"])
 def test_placeholder_is_an_empty_cell(location, placeholder):
     import_lines(location, f"Left fryer;Fryer;{placeholder};;{placeholder}")
 
@@ -184,6 +189,9 @@ def test_placeholder_is_an_empty_cell(location, placeholder):
         ("Oven;Ovn repair", "Did you mean “Oven repair”?"),
         ("Oven;Oven;A1", "Row 2 already describes this unit."),
         ("Oven;Oven;1.23457E+11", "has lost digits"),
+        ("Oven;Oven;#VALUE!", "is a spreadsheet error"),
+        ("Oven;Pilot light", "fits several services"),
+        ("Oven;Oven;;;6/1/62", "installation date that isn't in the future"),
         ("Oven;Oven;;;2019", "is not a date"),
         ("Oven;Oven;;;14/03/2021", "has day and month swapped"),
         ("Oven;Oven;;;2021-03-14;2020-03-14", "on or after the installation date"),
@@ -196,6 +204,63 @@ def test_invalid_row_is_reported_and_nothing_is_saved(location, line, expected):
     assert error["rowNumber"] == 3
     assert expected in error["message"]
     assert not Equipment.objects.exists()
+
+
+def test_every_error_of_a_row_is_reported(location):
+    [error] = import_lines(location, ";Zzz;;;2062-01-01;soon;free")["errors"]
+
+    assert [line.partition(":")[0] for line in error["message"].splitlines()] == [
+        "Fill in “Name”.",
+        "Category",
+        "Warranty ends on",
+        "Replacement cost",
+        "Installed on",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("keyword", "expected_slug"),
+    [
+        ("Ice maker", "ice-machine-repair"),
+        ("Fridge", "reach-in-fridge-repair"),
+        ("Neveras", "reach-in-fridge-repair"),
+        ("Congeladores", "reach-in-freezer-repair"),
+    ],
+)
+def test_category_is_found_by_a_catalog_keyword(location, keyword, expected_slug):
+    import_lines(location, f"Unit;{keyword}")
+
+    assert Equipment.objects.get().category.slug == expected_slug
+
+
+@pytest.mark.parametrize("language", ["en", "es"])
+def test_each_category_name_resolves_to_its_own_category(language):
+    index = CategoryIndex(includes_groups=False)
+    names = [choice.categories[0].names[language] for choice in index.choices]
+
+    assert [index.get_choice(name) for name in names] == index.choices
+
+
+def test_suggestion_is_in_the_language_of_the_user(location):
+    body = {"file": create_csv(HEADER, "Horno;Ovn repair"), "locationId": location.id}
+
+    response = create_approver_client(location).post(
+        "/equipment/import", body, format="multipart", headers={"Accept-Language": "es"}
+    )
+
+    assert "Reparación de horno" in response.json()["errors"][0]["message"]
+
+
+def test_headings_of_another_asset_tool_are_read(location):
+    file = create_csv(
+        "Description,Asset Name,Asset Type,Model Number,Model,Warranty Expiry Date",
+        "By the door,Left fryer,Fryer,45-001,GF-45,2028-06-01",
+    )
+
+    post_file(location, file)
+
+    values = Equipment.objects.values_list("label", "model", "warranty_ends_on").get()
+    assert values == ("Left fryer", "GF-45", date(2028, 6, 1))
 
 
 def test_workbooks_date_and_number_cells_are_read(location):

@@ -5,9 +5,11 @@ import pytest
 from django.core.files.base import ContentFile
 
 from apps.common.errors import InvalidFieldError, TooLargeError
-from apps.imports.spreadsheets.tables import Column, read_table
+from apps.imports.spreadsheets.columns import Column
+from apps.imports.spreadsheets.tables import read_table
 from apps.imports.tests.spreadsheets import (
     create_csv,
+    create_strict_xlsx,
     create_workbook,
     create_xlsx,
     replace_in_xlsx,
@@ -101,7 +103,7 @@ def test_unknown_heading_is_reported():
     ("text", "expected_message"),
     [
         ("Name,Fax\nColdline,75", "couldn't find these columns: Trip fee."),
-        ("Name,Nombre,Trip fee\nA,B,75", "More than one column holds “Name”"),
+        ("Name,NAME,Trip fee\nA,B,75", "More than one column holds “Name”"),
         ("Name,Trip fee\n", "no rows under its headings"),
         ("Name,Trip fee\nColdline,75,50", "Row 2 has more values"),
         ('Name,Trip fee\nA,1\n"B,2\nC,3', "Row 3 has a quotation mark"),
@@ -116,6 +118,11 @@ def test_malformed_csv_is_rejected_with_its_cause(text, expected_message):
     [
         (0.1 + 0.2, "General", Decimal("0.3")),
         (2134, "00000", "02134"),
+        (21341001, r"00000\-0000", "02134-1001"),
+        (42, '"SN-"0000', "SN-0042"),
+        (123456, "000", "123456"),
+        (1234567890123456789, "0", Decimal("1.23456789012346E+18")),
+        ("Two_x000D_\nlines", "General", "Two\r\nlines"),
         (75.5, "#,##0.00 [$€-407]", "€75.50"),
         (date(2024, 2, 1), "dd/mm/yyyy", "2024-02-01"),
     ],
@@ -127,6 +134,41 @@ def test_workbook_cell_is_converted_by_its_type_and_format(
     workbook.active["B2"].number_format = number_format
 
     assert read_values(create_xlsx(workbook)) == [["Coldline", expected_cell]]
+
+
+@pytest.mark.parametrize(
+    ("rows", "merged_ranges", "expected"),
+    [
+        ([HEADINGS, ["A", 1], [None, 2]], ["A2:A3"], [["A", 1], ["A", 2]]),
+        ([HEADINGS, ["A", 1], ["B"]], ["B2:B3"], [["A", 1], ["B", 1]]),
+        ([HEADINGS, ["A", 1]], ["A2:A3", "B2:B3"], [["A", 1]]),
+        ([HEADINGS, [], ["A", 1]], ["A1:A2", "B1:B2"], [["A", 1]]),
+        ([["Name", None, "Trip fee"], ["A", None, 1]], ["A1:B1", "A2:B2"], [["A", 1]]),
+        ([["Name", "Rate", "Trip fee"], ["A", 1]], ["B2:C2"], [["A", 1]]),
+    ],
+)
+def test_merged_cells_are_read_as_shown(rows, merged_ranges, expected):
+    workbook = create_workbook(*rows)
+    for merged_range in merged_ranges:
+        workbook.active.merge_cells(merged_range)
+
+    assert read_values(create_xlsx(workbook)) == expected
+
+
+def test_strict_workbook_is_read():
+    workbook = create_workbook(HEADINGS, ["Coldline", date(2024, 2, 1)])
+
+    assert read_values(create_strict_xlsx(workbook)) == [["Coldline", "2024-02-01"]]
+
+
+@pytest.mark.parametrize("other_heading", ["Nombre", "Name (former)"])
+def test_exact_heading_outranks_another(other_heading):
+    file = create_csv(f"{other_heading},Name,Trip fee", "A,B,75")
+
+    table = read_table(file, COLUMNS)
+
+    assert table.rows[0].cells[COLUMNS[0]] == "B"
+    assert table.ignored_headings == [other_heading]
 
 
 def test_table_is_found_on_a_later_sheet():

@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from apps.imports.spreadsheets.tables import InvalidRowError
+from apps.imports.spreadsheets.rows import InvalidRowError
 from apps.imports.spreadsheets.values import parse_amount, parse_date, parse_postcodes
 
 
@@ -80,7 +80,7 @@ def test_postcode_of_a_four_digit_country_is_not_padded():
     "cell", ["100", "10013, 1001", "10001-10010", "Brooklyn", Decimal(1001310014)]
 )
 def test_malformed_five_digit_postcode_is_rejected(cell):
-    with pytest.raises(InvalidRowError, match="is not a five-digit postcode"):
+    with pytest.raises(InvalidRowError, match="is not a 5-digit postcode"):
         parse_postcodes(cell, country="US")
 
 

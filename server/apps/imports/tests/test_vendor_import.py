@@ -162,7 +162,9 @@ def test_country_decides_the_default_currency(client):
         ({"categories": "Plumming"}, "Did you mean “All Plumbing”?"),
         ({"rate": "120"}, "Row 2 gives this vendor other rates for “Sink repair”."),
         ({"email": "b@example.com"}, "differs from an earlier row"),
-        ({"email": "none"}, "Dispatch e-mail: “none”."),
+        ({"email": "ask"}, "Dispatch e-mail: “ask”."),
+        ({"name": "TBD"}, "Fill in “Vendor”."),
+        ({"name": "#REF!"}, "is a spreadsheet error"),
         ({"name": ""}, "Fill in “Vendor”."),
         ({"name": "Hotline", "postcodes": ""}, "Fill in “Postcodes”."),
     ],
@@ -173,6 +175,37 @@ def test_row_error_names_its_cause(client, fields, expected_message):
     )
 
     assert expected_message in report["errors"][0]["message"]
+
+
+def test_every_error_of_a_row_is_reported(client):
+    line = build_line("", postcodes="100, Brooklyn", rate="ask")
+
+    [error] = import_lines(client, line)["errors"]
+
+    assert error["message"].splitlines() == [
+        "Fill in “Vendor”.",
+        "Postcodes: “100” is not a 5-digit postcode.",
+        "Postcodes: “Brooklyn” is not a 5-digit postcode.",
+        "Hourly rate: “ask” is not an amount, such as 95.50.",
+    ]
+
+
+def test_preview_shows_each_replaced_rate_and_contact_value(client):
+    import_lines(
+        client,
+        build_line(categories="Sink repair, Fryers", email="old@example.com"),
+        build_line(categories="Blocked drain", rate="150"),
+    )
+    categories = "Sink repair, Fryers, Blocked drain"
+    line = build_line(categories=categories, rate="95", email="new@example.com")
+
+    [item] = import_lines(client, line, dryRun=True)["preview"]
+
+    assert [tuple(change.values()) for change in item["changes"]] == [
+        ("Hourly rate (Fryer repair, Sink repair)", "$110.00", "$95.00"),
+        ("Hourly rate (Blocked drain)", "$150.00", "$95.00"),
+        ("Dispatch e-mail", "old@example.com", "new@example.com"),
+    ]
 
 
 def test_name_shared_by_two_vendors_is_a_row_error(client):
@@ -218,6 +251,29 @@ def test_one_request_invites_the_imported_vendors_without_users(client):
     client.post("/vendors/invites", {"vendorIds": report["invitableVendorIds"]})
 
     assert Invite.objects.get().email == "new@example.com"
+
+
+def test_vendor_whose_address_has_an_account_is_named_as_skipped(client):
+    report = import_lines(
+        client,
+        build_line("New", email="new@example.com"),
+        build_line("Taken", email=VendorUserFactory().email),
+    )
+
+    body = {"vendorIds": report["invitableVendorIds"]}
+    result = client.post("/vendors/invites", body).json()
+
+    assert result["invitedCount"] == 1
+    assert [vendor["name"] for vendor in result["skippedVendors"]] == ["Taken"]
+
+
+def test_one_of_two_vendors_with_one_address_is_named_as_skipped(client):
+    lines = [build_line(name, email="shared@example.com") for name in ("A", "B")]
+    body = {"vendorIds": import_lines(client, *lines)["invitableVendorIds"]}
+
+    [skipped] = client.post("/vendors/invites", body).json()["skippedVendors"]
+
+    assert {skipped["name"], Invite.objects.get().vendor.name} == {"A", "B"}
 
 
 def test_invited_vendor_is_not_offered_again(client):

@@ -13,10 +13,12 @@ from django.utils.translation import gettext as _
 from apps.common.errors import TooLargeError
 from apps.common.fields import CurrencyInputField
 from apps.imports.category_names import CategoryChoice, CategoryIndex
+from apps.imports.spreadsheets.columns import normalize_name
 from apps.imports.spreadsheets.files import Cell
-from apps.imports.spreadsheets.tables import InvalidRowError, Row, normalize_name
+from apps.imports.spreadsheets.rows import InvalidRowError, Row
 from apps.imports.spreadsheets.values import (
     parse_amount,
+    parse_entries,
     parse_postcodes,
     parse_text,
     split_list,
@@ -112,18 +114,34 @@ class VendorReader:
             self._existing_vendors[normalize_name(vendor.name)].append(vendor)
 
     def read_row(self, row: Row) -> None:
-        record = self._get_record(row)
-        prices = self._parse_prices(row)
-        record.add_postcodes(self._parse_postcodes(row, record, prices.currency))
-        for field_name, column in CONTACT_COLUMNS.items():
-            if value := row.parse_optional(column, self._text_parsers[field_name]):
+        record = row.parse_required(columns.NAME, partial(self._get_record, row=row))
+        choices = row.parse_required(columns.CATEGORIES, self._parse_categories)
+        currency = (
+            row.parse_optional(columns.CURRENCY, self._text_parsers["currency"])
+            or self._default_currency
+        )
+        postcodes = self._parse_postcodes(row, record, currency)
+        prices = self._parse_prices(row, currency)
+        contact_values = {
+            field_name: value
+            for field_name, column in CONTACT_COLUMNS.items()
+            if (value := row.parse_optional(column, self._text_parsers[field_name]))
+        }
+        if record is None:
+            return
+        with row.collect_errors():
+            record.add_postcodes(postcodes)
+        for field_name, value in contact_values.items():
+            with row.collect_errors():
                 record.add_contact_value(field_name, value)
-        for choice in row.parse_required(columns.CATEGORIES, self._parse_categories):
-            self._count_rate_cards(choice)
-            record.add_category(PricedCategory(row.number, choice, prices))
+        if choices and prices:
+            for choice in choices:
+                self._count_rate_cards(choice)
+                with row.collect_errors():
+                    record.add_category(PricedCategory(row.number, choice, prices))
 
-    def _get_record(self, row: Row) -> VendorRecord:
-        name = row.parse_required(columns.NAME, self._text_parsers["name"])
+    def _get_record(self, name_cell: Cell, *, row: Row) -> VendorRecord:
+        name = self._text_parsers["name"](name_cell)
         key = normalize_name(name)
         if key not in self.records:
             stored_vendors = self._existing_vendors[key]
@@ -141,38 +159,34 @@ class VendorReader:
             )
         return self.records[key]
 
-    def _parse_prices(self, row: Row) -> Prices:
-        currency = (
-            row.parse_optional(columns.CURRENCY, self._text_parsers["currency"])
-            or self._default_currency
-        )
+    def _parse_prices(self, row: Row, currency: str) -> Prices | None:
         parser = partial(parse_amount, currency=currency)
-        return Prices(
-            hourly_rate=row.parse_required(columns.HOURLY_RATE, parser),
-            after_hours_rate=row.parse_required(columns.AFTER_HOURS_RATE, parser),
-            trip_fee=row.parse_required(columns.TRIP_FEE, parser),
-            currency=currency,
-        )
+        hourly_rate = row.parse_required(columns.HOURLY_RATE, parser)
+        after_hours_rate = row.parse_required(columns.AFTER_HOURS_RATE, parser)
+        trip_fee = row.parse_required(columns.TRIP_FEE, parser)
+        if hourly_rate is None or after_hours_rate is None or trip_fee is None:
+            return None
+        return Prices(hourly_rate, after_hours_rate, trip_fee, currency)
 
     def _parse_postcodes(
-        self, row: Row, record: VendorRecord, currency: str
+        self, row: Row, record: VendorRecord | None, currency: str
     ) -> list[str]:
         # A national currency's ISO 4217 code starts with its country's code.
         country = self._country if currency == self._default_currency else currency[:2]
         parser = partial(parse_postcodes, country=country)
-        if record.is_new and row.number == record.first_row_number:
-            return row.parse_required(columns.POSTCODES, parser)
+        if record and record.is_new and row.number == record.first_row_number:
+            return row.parse_required(columns.POSTCODES, parser) or []
         return row.parse_optional(columns.POSTCODES, parser) or []
 
     def _parse_categories(self, cell: Cell) -> list[CategoryChoice]:
         names: list[str] = []
         for entry in split_list(str(cell)) or [str(cell)]:
             # A few names contain a comma, as "Fence, deck and railing repair" does.
-            if names and f"{names[-1]}, {entry}" in self._category_index:
+            if names and self._category_index.has_name(f"{names[-1]}, {entry}"):
                 names[-1] += f", {entry}"
             else:
                 names.append(entry)
-        return [self._category_index.get_choice(name) for name in names]
+        return parse_entries(names, self._category_index.get_choice)
 
     def _count_rate_cards(self, choice: CategoryChoice) -> None:
         self._rate_card_count += len(choice.categories)

@@ -24,5 +24,15 @@ class VendorInvitesInputSerializer(serializers.Serializer):
     )
 
 
+class SkippedVendorSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    dispatch_email = serializers.CharField()
+
+
 class VendorInvitesSerializer(serializers.Serializer):
     invited_count = serializers.IntegerField()
+    skipped_vendors = SkippedVendorSerializer(
+        many=True,
+        help_text="Their address is missing, has an account, or has another's invite.",
+    )

@@ -1,28 +1,24 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
 from django.core.files import File
-from django.db import connection, transaction
-from django.db.models import Exists, OuterRef
-from django.utils import timezone
+from django.db import transaction
 
-from apps.accounts.models import Invite, User
-from apps.accounts.services.invites import invite_vendors
-from apps.common.errors import NotFoundError
+from apps.accounts.models import User
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.imports.spreadsheets.reports import (
-    MAX_PREVIEW_COUNT,
     ImportReport,
     collect_row_errors,
 )
 from apps.imports.spreadsheets.tables import read_table
 from apps.imports.vendors.columns import COLUMNS
-from apps.imports.vendors.preview import build_preview_item
+from apps.imports.vendors.invites import list_invitable_vendor_ids
+from apps.imports.vendors.preview import build_vendor_preview
 from apps.imports.vendors.reader import CONTACT_COLUMNS, VendorReader, VendorRecord
 from apps.vendors.models import RateCard, Vendor
-from apps.vendors.services import BATCH_SIZE, upsert_rate_cards
+from apps.vendors.services import BATCH_SIZE, lock_vendor_names, upsert_rate_cards
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -39,7 +35,7 @@ def import_vendors(
     require_role(user, Role.COORDINATOR)
     table = read_table(file, COLUMNS)
     if not dry_run:
-        _lock_vendor_import()
+        lock_vendor_names()
     reader = VendorReader(
         existing_vendors=Vendor.objects.restrict(user), country=country
     )
@@ -49,32 +45,19 @@ def import_vendors(
         )
 
     records = list(reader.records.values())
+    preview = build_vendor_preview(records)
     if not dry_run:
         _save_vendors(records)
         _save_rate_cards(records)
     created_count = sum(record.is_new for record in records)
+    vendor_ids = [record.vendor.id for record in records]
     return VendorImportReport(
         created_count=created_count,
         updated_count=len(records) - created_count,
-        preview=[build_preview_item(record) for record in records[:MAX_PREVIEW_COUNT]],
+        preview=preview,
         ignored_headings=table.ignored_headings,
-        invitable_vendor_ids=[] if dry_run else _get_invitable_vendor_ids(records),
+        invitable_vendor_ids=[] if dry_run else list_invitable_vendor_ids(vendor_ids),
     )
-
-
-def invite_imported_vendors(*, user: User, vendor_ids: Collection[UUID]) -> int:
-    """Invite the vendors with `vendor_ids`, and return the number of invites sent."""
-    require_role(user, Role.COORDINATOR)
-    vendors = Vendor.objects.restrict(user).filter(pk__in=vendor_ids)
-    if len(vendors) < len(set(vendor_ids)):
-        raise NotFoundError
-    return invite_vendors(user=user, vendors=vendors)
-
-
-def _lock_vendor_import() -> None:
-    """Names aren't unique, so concurrent imports would create duplicate vendors."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtext('vendor_import'))")
 
 
 def _save_vendors(records: Sequence[VendorRecord]) -> None:
@@ -100,18 +83,3 @@ def _save_rate_cards(records: Sequence[VendorRecord]) -> None:
             for (category_id, _currency), item in record.priced_categories.items()
         ]
     )
-
-
-def _get_invitable_vendor_ids(records: Sequence[VendorRecord]) -> list[UUID]:
-    valid_invites = Invite.objects.filter(
-        vendor=OuterRef("pk"), used_at=None, expires_at__gt=timezone.now()
-    )
-    vendors = (
-        Vendor.objects.filter(
-            pk__in=[record.vendor.id for record in records], active=True
-        )
-        .exclude(dispatch_email="")
-        .exclude(users__is_active=True)
-        .exclude(Exists(valid_invites))
-    )
-    return list(vendors.values_list("id", flat=True))

@@ -12,16 +12,18 @@ from apps.common.roles import Role, require_role
 from apps.imports.category_names import CategoryIndex
 from apps.imports.spreadsheets.templates import XLSX_RESPONSES, build_template_response
 from apps.imports.vendors.columns import COLUMNS
+from apps.imports.vendors.invites import (
+    InviteReport,
+    invite_imported_vendors,
+    list_uninvited_vendors,
+)
 from apps.imports.vendors.serializers import (
     VendorImportInputSerializer,
     VendorImportReportSerializer,
     VendorInvitesInputSerializer,
     VendorInvitesSerializer,
 )
-from apps.imports.vendors.services import (
-    import_vendors,
-    invite_imported_vendors,
-)
+from apps.imports.vendors.services import import_vendors
 
 
 class VendorImportView(IdempotentView):
@@ -39,7 +41,8 @@ class VendorImportView(IdempotentView):
         return Response(VendorImportReportSerializer(report).data)
 
     def replay(self, request: Request, result: StoredResult) -> Response:
-        body = parse_body(request, VendorImportInputSerializer) | {"dry_run": True}
+        body = parse_body(request, VendorImportInputSerializer)
+        body["dry_run"] = True
         report = import_vendors(user=get_user(request), **body)
         return Response({**VendorImportReportSerializer(report).data, **result})
 
@@ -66,8 +69,11 @@ class VendorInvitesView(IdempotentView):
     )
     def post(self, request: Request) -> Response:
         body = parse_body(request, VendorInvitesInputSerializer)
-        invited_count = invite_imported_vendors(user=get_user(request), **body)
-        return Response(VendorInvitesSerializer({"invited_count": invited_count}).data)
+        report = invite_imported_vendors(user=get_user(request), **body)
+        return Response(VendorInvitesSerializer(report).data)
 
     def replay(self, request: Request, result: StoredResult) -> Response:
-        return Response(result)
+        body = parse_body(request, VendorInvitesInputSerializer)
+        skipped_vendors = list_uninvited_vendors(user=get_user(request), **body)
+        report = InviteReport(result["invited_count"], skipped_vendors)
+        return Response(VendorInvitesSerializer(report).data)

@@ -71,8 +71,12 @@ def test_service_area_is_stored_normalized_and_without_repeats(client):
     assert response.json()["serviceAreaPostcodes"] == ["02134", "SW1A 1AA"]
 
 
-def test_malformed_postcode_is_a_field_error(client):
-    response = post_vendor(client, serviceAreaPostcodes=["10013", "?"])
+@pytest.mark.parametrize(
+    ("postcode", "fields"),
+    [("?", {}), ("100", {}), ("Brooklyn", {}), ("1001", {"country": "US"})],
+)
+def test_malformed_postcode_is_a_field_error(client, postcode, fields):
+    response = post_vendor(client, serviceAreaPostcodes=["10013", postcode], **fields)
 
     assert list(response.json()["fields"]) == ["serviceAreaPostcodes.1"]
 
