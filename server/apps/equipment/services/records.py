@@ -19,6 +19,7 @@ from apps.common.roles import Role, require_role
 from apps.equipment.dates import list_date_errors
 from apps.files.selectors import get_own_upload
 from apps.jobs.renames import propagate_rename
+from apps.maintenance.triggers import handle_equipment_change
 from apps.organisations.models import Equipment, Location
 
 
@@ -62,6 +63,7 @@ def update_equipment(
     old_label = equipment.label
     save_changes(equipment, changes)
     _validate_dates(equipment, changes)
+    handle_equipment_change(equipment.location_id)
     if equipment.label != old_label:
         propagate_rename(equipment.jobs.all())
     return equipment
@@ -75,6 +77,7 @@ def remove_equipment(*, user: User, equipment_id: UUID) -> None:
         equipment.delete()
     except ProtectedError:
         save_changes(equipment, {"is_archived": True})
+    handle_equipment_change(equipment.location_id)
 
 
 def require_active_location(location: Location) -> None:
