@@ -6,17 +6,36 @@ import {
   within,
 } from "@testing-library/react-native"
 
+type Control = ReturnType<typeof screen.getByText>
+
+function isDisabled(control: Control | null): boolean {
+  if (!control) return false
+  return (
+    control.props.accessibilityState?.disabled || isDisabled(control.parent)
+  )
+}
+
+export async function pressWhenEnabled(
+  getControl: () => Control
+): Promise<void> {
+  const enabledControl = await waitFor(() => {
+    const control = getControl()
+    if (isDisabled(control)) throw new Error("The control is disabled")
+    return control
+  })
+  await userEvent.press(enabledControl)
+}
+
 /** Presses the control that shows `text`, in the open sheet if there is one. */
-export async function pressText(text: string | RegExp): Promise<void> {
-  const control = await waitFor(() => {
+export function pressText(text: string | RegExp): Promise<void> {
+  return pressWhenEnabled(() => {
     const sheet = screen.queryByTestId("sheet")
     return (sheet ? within(sheet) : screen).getByText(text)
   })
-  await userEvent.press(control)
 }
 
-export async function pressLabel(label: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByLabelText(label))
+export function pressLabel(label: string | RegExp): Promise<void> {
+  return pressWhenEnabled(() => screen.getByLabelText(label))
 }
 
 /** Types each value of `textByLabel` into the field with that label. */

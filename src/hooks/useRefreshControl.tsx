@@ -5,7 +5,8 @@ import { colors } from "styles/theme"
 
 /** Shows the spinner only during `onRefresh`, so a background refetch moves nothing. */
 export function useRefreshControl(
-  onRefresh: (() => unknown) | undefined
+  onRefresh: (() => unknown) | undefined,
+  isEnabled = true
 ): ReactElement<RefreshControlProps> | undefined {
   const [isRefreshing, setIsRefreshing] = useState(false)
   // Offline, a refetch is paused and does not settle until the next connection.
@@ -25,6 +26,7 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
+      enabled={isEnabled}
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
       colors={[colors.accent]}

@@ -1,23 +1,33 @@
-import { useRef } from "react"
+import { useRef, useState } from "react"
+
+type SinglePress = {
+  handlePress: () => Promise<void>
+  /** True while `onPress` takes longer than a frame. The control must show it. */
+  isPending: boolean
+}
 
 /**
- * Ignores presses until `onPress` has settled and the next frame has started.
- * Two taps can arrive before the render that disables the control.
+ * Runs one `onPress` at a time, until it has settled and the next frame has
+ * started. Two taps can arrive before the render that disables the control.
  */
-export function useSinglePress(onPress: () => unknown): () => Promise<void> {
-  const isLocked = useRef(false)
+export function useSinglePress(onPress: () => unknown): SinglePress {
+  const isLockedRef = useRef(false)
+  const [isPending, setIsPending] = useState(false)
 
-  return async function handlePress() {
-    if (isLocked.current) {
-      return
-    }
-    isLocked.current = true
+  async function handlePress() {
+    if (isLockedRef.current) return
+    isLockedRef.current = true
+    const pendingFrame = requestAnimationFrame(() => setIsPending(true))
     try {
       await onPress()
     } finally {
+      cancelAnimationFrame(pendingFrame)
       requestAnimationFrame(() => {
-        isLocked.current = false
+        isLockedRef.current = false
+        setIsPending(false)
       })
     }
   }
+
+  return { handlePress, isPending }
 }

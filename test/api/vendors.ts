@@ -10,8 +10,9 @@ export type VendorWithUser = {
 }
 
 export async function createVendor({
+  namePrefix = "Hudson Service",
   // Unique, since all tests of a run share one vendor list.
-  name = `Hudson Service ${randomBytes(3).toString("hex")}`,
+  name = `${namePrefix} ${randomBytes(3).toString("hex")}`,
   categorySlug = DEFAULT_CATEGORY_SLUG,
 } = {}): Promise<VendorWithUser> {
   const coordinator = await signInAsRole("coordinator")

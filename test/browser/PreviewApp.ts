@@ -125,6 +125,7 @@ export class PreviewApp {
       })
 
     await this.waitUntilSettled()
+    await expect(this.page.getByTestId("delayed-button")).toHaveCount(0)
     await saveScreenshot(project.name)
     expect
       .soft(await listSeriousViolations(this.page), `axe findings in ${name}`)

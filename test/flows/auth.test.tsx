@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native"
+import en from "locales/en"
 import { createCredentials, signIn, signInAsRole } from "test/api/accounts"
 import { createRestaurant, type Restaurant } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
@@ -52,6 +53,16 @@ describe("sign-up", () => {
     expect(
       screen.getByRole("button", { name: "Request service" })
     ).toBeOnTheScreen()
+  })
+
+  test("a retry after a lost response signs the user in", async () => {
+    network.loseNextResponse("POST /auth/signup")
+    await submitSignUp(createCredentials())
+    await screen.findByText(en.errors.network)
+
+    await pressText("Create account")
+
+    expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
   })
 
   test("the approval limit is saved as it was typed", async () => {

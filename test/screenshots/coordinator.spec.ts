@@ -110,7 +110,7 @@ test("assignment of a cancelled job", async ({ app }) => {
 
 test("reassignment", async ({ app, page }) => {
   const vendor = await createVendor({
-    name: "Tri-State Commercial Plumbing and Drain Services",
+    namePrefix: "Tri-State Commercial Plumbing and Drain Services",
   })
   const { job } = await createJob({ stage: "accepted", vendor })
   await app.open({
@@ -164,7 +164,7 @@ test("vendors", async ({ app, page }) => {
 
 test("archived vendor", async ({ app, page }) => {
   const { vendor } = await createVendor({
-    name: "Greater Hudson Valley Kitchen Equipment Specialists",
+    namePrefix: "Greater Hudson Valley Kitchen Equipment Specialists",
   })
   await app.open({
     role: "coordinator",

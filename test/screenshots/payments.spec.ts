@@ -45,7 +45,7 @@ test("first payment to a vendor with a long name", async ({ app, page }) => {
   const scenario = await createJob({
     stage: "invoice_approved",
     quoteTotal: "12480.50",
-    vendor: await createVendor({ name }),
+    vendor: await createVendor({ namePrefix: name }),
   })
   await app.open({ account: scenario.approver, ...PAYMENTS_TAB })
   await pressRow(page, name)

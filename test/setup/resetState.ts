@@ -6,6 +6,12 @@ import { resetAppState } from "../appState"
 import { failPendingRequests, resetNetwork } from "../network"
 import { clearQueryTimeouts } from "../queryTimers"
 
+// The delay would add a second to most presses. Its own tests call `jest.unmock`.
+jest.mock("hooks/usePressDelay", () => ({
+  delayIrreversibleButtons() {},
+  usePressDelay: () => ({ isDelayed: false, recordPress() {} }),
+}))
+
 // Flow tests wait on a real server, on machines of any speed.
 configure({ asyncUtilTimeout: 15_000 })
 

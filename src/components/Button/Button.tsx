@@ -3,6 +3,7 @@ import AppText from "components/AppText/AppText"
 import Icon, { type IconComponent } from "components/Icon/Icon"
 import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
+import { usePressDelay } from "hooks/usePressDelay"
 import { useSinglePress } from "hooks/useSinglePress"
 import { fontScaleLimits, textColors } from "styles/theme"
 import styles from "./styles"
@@ -22,6 +23,10 @@ export type ButtonProps = {
   isCompact?: boolean
   isLoading?: boolean
   isDisabled?: boolean
+  /** Disables the button for a second after it appears, moves or changes `actionKey`. */
+  isIrreversible?: boolean
+  /** Identifies the action and its amount. Defaults to `label`. */
+  actionKey?: string
   accessibilityLabel?: string
   style?: StyleProp<ViewStyle>
 }
@@ -34,27 +39,40 @@ export default function Button({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  isIrreversible = false,
+  actionKey = label,
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
-  const handlePress = useSinglePress(onPress)
-  const color = isDisabled ? "secondary" : LABEL_COLORS[variant]
+  const { isDelayed, recordPress } = usePressDelay(
+    isIrreversible ? actionKey : undefined
+  )
+  const { handlePress, isPending } = useSinglePress(() => {
+    recordPress()
+    return onPress()
+  })
+  const isBusy = isLoading || isPending
+  const isDimmed = isDisabled || (isDelayed && !isBusy)
+  const isEnabled = !isBusy && !isDimmed
+  const color = isDimmed ? "secondary" : LABEL_COLORS[variant]
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
-      onPress={handlePress}
+      testID={isDelayed ? "delayed-button" : undefined}
+      aria-busy={isBusy}
+      disabled={!isEnabled}
+      // `disabled` does not cancel a touch that has already started.
+      onPress={isEnabled ? handlePress : undefined}
       style={[
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        isDisabled && styles.disabled,
+        isDimmed && styles.disabled,
         style,
       ]}
     >
-      <Row style={[styles.content, isLoading && styles.hidden]}>
+      <Row style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon icon={icon} size={18} color={color} />}
         <AppText
           variant={isCompact ? "bodyStrong" : "rowTitle"}
@@ -65,7 +83,7 @@ export default function Button({
           {label}
         </AppText>
       </Row>
-      {isLoading && (
+      {isBusy && (
         <ActivityIndicator
           aria-hidden
           color={textColors[color]}

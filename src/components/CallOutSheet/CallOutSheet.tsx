@@ -87,6 +87,7 @@ export default function CallOutSheet({
           label: t("callOut.send", {
             amount: formatMoney(selectedOption.total, currency),
           }),
+          isIrreversible: true,
           onPress: () =>
             callOut.mutate(
               { arrivalWindow: selectedOption.arrivalWindow },

@@ -29,7 +29,12 @@ export default function ConfirmSheet({
   return (
     <Sheet
       {...sheetProps}
-      primary={{ label: confirmLabel, onPress: onConfirm, isLoading }}
+      primary={{
+        label: confirmLabel,
+        onPress: onConfirm,
+        isLoading,
+        isIrreversible: true,
+      }}
       secondary={{
         label: cancelLabel ?? t("actions.cancel"),
         onPress: sheetProps.onClose,

@@ -31,14 +31,15 @@ export default function IconButton({
   isDisabled = false,
   style,
 }: Props) {
-  const handlePress = useSinglePress(onPress)
+  const { handlePress, isPending } = useSinglePress(onPress)
+  const isBusy = isLoading || isPending
   const iconColor = isDisabled ? "secondary" : color
 
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={handlePress}
       style={[
         styles.button,
@@ -46,7 +47,7 @@ export default function IconButton({
         style,
       ]}
     >
-      {isLoading ? (
+      {isBusy ? (
         <ActivityIndicator aria-hidden color={textColors[iconColor]} />
       ) : (
         <Icon icon={icon} size={size} color={iconColor} />

@@ -62,6 +62,7 @@ export default function ImportScreen<Report extends ImportReport>({
   const primary = isReady
     ? {
         label: getSaveLabel(report.createdCount + report.updatedCount),
+        isIrreversible: true,
         onPress: () => save.mutate(file),
         isLoading: save.isPending,
       }

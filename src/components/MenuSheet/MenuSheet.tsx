@@ -6,6 +6,7 @@ import ListRow from "components/ListRow/ListRow"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useIsOnline } from "hooks/useIsOnline"
+import { delayIrreversibleButtons } from "hooks/usePressDelay"
 
 export type MenuItem = {
   label: string
@@ -34,6 +35,7 @@ export default function MenuSheet({ items, ...sheetProps }: Props) {
 
   function handleSelect(item: MenuItem) {
     selectedItemRef.current = item
+    delayIrreversibleButtons()
     sheetProps.onClose()
   }
 

@@ -107,6 +107,7 @@ export default function PaySheet({
           amount,
         }),
         isLoading: payment.isPending,
+        isIrreversible: true,
         onPress: () => payment.payInvoice(invoice.id, selectedCard.id),
       },
     }

@@ -16,6 +16,7 @@ import SheetFrame, {
 import type { PagedQuery } from "services/api/pagination"
 import { normalizeSearchText } from "utils/text"
 import styles from "./styles"
+import { useFrozenValue } from "./useFrozenValue"
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8
 
@@ -72,8 +73,16 @@ export default function PickerSheet<Value>({
   const listRef = useRef<FlashListRef<PickerOption<Value>>>(null)
   const scrollViewRef = useRef<ScrollView>(null)
   const [searchText, setSearchText] = useState("")
-  const isSearchable =
+  const isLong =
     onSearch !== undefined || options.length > MAX_OPTIONS_WITHOUT_SEARCH
+  // Replacing the list component would remount its rows and cancel a press on one.
+  const isVirtualized = useFrozenValue(
+    isLong,
+    frameProps.isOpen && options.length > 0
+  )
+  const isSearchable = isLong || isVirtualized || searchText !== ""
+  const visibleOptions =
+    searchText && !onSearch ? filterOptions(options, searchText) : options
 
   function handleSearch(text: string) {
     setSearchText(text)
@@ -125,7 +134,7 @@ export default function PickerSheet<Value>({
 
   return (
     <SheetFrame
-      scrollableRef={isSearchable ? listRef : scrollViewRef}
+      scrollableRef={isVirtualized ? listRef : scrollViewRef}
       isTall={isSearchable}
       onDismissed={handleDismissed}
       headerContent={
@@ -144,14 +153,10 @@ export default function PickerSheet<Value>({
       }
       {...frameProps}
     >
-      {isSearchable ? (
+      {isVirtualized ? (
         <FlashList
           ref={listRef}
-          data={
-            searchText && !onSearch
-              ? filterOptions(options, searchText)
-              : options
-          }
+          data={visibleOptions}
           renderItem={({ item }) => renderOption(item)}
           keyExtractor={(option) => String(option.value)}
           keyboardShouldPersistTaps="handled"
@@ -165,15 +170,16 @@ export default function PickerSheet<Value>({
         // sheet's height.
         <ScrollView
           ref={scrollViewRef}
+          keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {options.map((option) => (
+          {visibleOptions.map((option) => (
             <Fragment key={String(option.value)}>
               {renderOption(option)}
             </Fragment>
           ))}
-          {options.length === 0 && emptyView}
+          {visibleOptions.length === 0 && emptyView}
         </ScrollView>
       )}
     </SheetFrame>

@@ -71,6 +71,7 @@ export default function ReasonSheet({
       onDismissed={handleDismissed}
       primary={{
         label: submitLabel,
+        isIrreversible: true,
         onPress: handleSubmit(({ reason }) => onSubmit(reason)),
         isLoading,
       }}

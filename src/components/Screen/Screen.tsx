@@ -19,6 +19,8 @@ type Props = {
   footer?: ReactNode
   /** Pass `false` when the content scrolls by itself. It then has no gutter. */
   isScrollable?: boolean
+  /** Like `isScrollable={false}`, but changing it does not remount `children`. */
+  isScrollLocked?: boolean
   onRefresh?: () => unknown
   contentStyle?: StyleProp<ViewStyle>
   scrollRef?: Ref<KeyboardAwareScrollViewRef>
@@ -29,6 +31,7 @@ export default function Screen({
   header,
   footer,
   isScrollable = true,
+  isScrollLocked = false,
   onRefresh,
   contentStyle,
   scrollRef,
@@ -36,7 +39,7 @@ export default function Screen({
 }: Props) {
   const insets = useSafeAreaInsets()
   const bottomPadding = useBottomPadding()
-  const refreshControl = useRefreshControl(onRefresh)
+  const refreshControl = useRefreshControl(onRefresh, !isScrollLocked)
   const [footerHeight, setFooterHeight] = useState(0)
 
   // The keyboard covers the home indicator, so it may cover that padding too.
@@ -55,6 +58,8 @@ export default function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          enabled={!isScrollLocked}
+          scrollEnabled={!isScrollLocked}
           bottomOffset={raisedFooterHeight + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
@@ -64,6 +69,7 @@ export default function Screen({
             styles.scrollContent,
             { paddingBottom },
             contentStyle,
+            isScrollLocked && styles.lockedContent,
           ]}
         >
           {children}

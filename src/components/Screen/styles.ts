@@ -10,4 +10,5 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
   },
+  lockedContent: { flex: 1, gap: 0, paddingHorizontal: 0, paddingBottom: 0 },
 })

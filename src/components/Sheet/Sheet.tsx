@@ -27,7 +27,13 @@ export default function Sheet({
       footer={
         (primary || secondary) && (
           <ActionButtons
-            primary={primary}
+            // A sheet stays on screen while it closes, after its action has succeeded.
+            primary={
+              primary && {
+                ...primary,
+                isDisabled: primary.isDisabled || !frameProps.isOpen,
+              }
+            }
             secondary={secondary}
             note={note}
             isOnlineOnly={isOnlineOnly}

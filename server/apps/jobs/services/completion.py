@@ -60,6 +60,7 @@ def rate_vendor(*, user: User, job_id: UUID, rating: int, note: str = "") -> Job
         Vendor.objects.filter(pk=state.assignment.vendor_id).update(
             rating_sum=F("rating_sum") + rating, rating_count=F("rating_count") + 1
         )
+        state.assignment.vendor.refresh_from_db(fields=["rating_sum", "rating_count"])
     return state
 
 

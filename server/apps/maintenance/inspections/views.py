@@ -8,6 +8,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
+from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
     PageQuerySerializer,
@@ -66,7 +67,7 @@ class InspectionPdfView(FileView):
         return build_pdf_response(content, file_name=f"inspection-record-{today}.pdf")
 
 
-class ExternalServiceListView(APIView):
+class ExternalServiceListView(IdempotentView):
     @extend_schema(
         operation_id="record_external_service",
         request=ExternalServiceInputSerializer,
@@ -77,9 +78,13 @@ class ExternalServiceListView(APIView):
         record_external_service(user=get_user(request), location_id=location_id, **body)
         return _build_record_response(request, location_id, HTTPStatus.CREATED)
 
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return _build_record_response(request, self.kwargs["location_id"])
+
 
 class ExternalServiceView(APIView):
     @extend_schema(operation_id="remove_external_service", responses={204: None})
+    @idempotent_deletion
     def delete(self, request: Request, service_id: UUID) -> Response:
         remove_external_service(user=get_user(request), service_id=service_id)
         return Response(status=HTTPStatus.NO_CONTENT)

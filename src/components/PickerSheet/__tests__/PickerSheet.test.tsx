@@ -53,3 +53,44 @@ test("a multiple choice keeps the sheet open", async () => {
 
   expect(onClose).not.toHaveBeenCalled()
 })
+
+describe("when the option count changes while the sheet is open", () => {
+  function buildPicker(optionCount) {
+    const options = CITIES.slice(0, optionCount).map((city) => ({
+      value: city,
+      label: city,
+    }))
+    return (
+      <PickerSheet
+        isOpen
+        title="City"
+        options={options}
+        onSelect={jest.fn()}
+        onClose={jest.fn()}
+      />
+    )
+  }
+
+  test.each([
+    [8, 9],
+    [9, 8],
+  ])("from %i to %i, the rows stay mounted", async (firstCount, nextCount) => {
+    renderComponent(buildPicker(firstCount))
+    const row = await screen.findByRole("radio", { name: "Boston" })
+
+    screen.rerender(buildPicker(nextCount))
+
+    expect((await screen.findByRole("radio", { name: "Boston" })) === row).toBe(
+      true
+    )
+  })
+
+  test("a list that becomes long can be searched", async () => {
+    renderComponent(buildPicker(8))
+    screen.rerender(buildPicker(9))
+
+    fireEvent.changeText(await screen.findByLabelText("Search"), "sea")
+
+    expect(screen.getByRole("radio")).toHaveTextContent("Seattle")
+  })
+})

@@ -12,21 +12,18 @@ import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { applyFieldErrors } from "services/api/errors"
-import { useApiWrite } from "services/api/useApiWrite"
-import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { showToast } from "services/toast/toast"
 import { currentPasswordSchema } from "utils/passwordSchema"
 import { z } from "zod/v3"
 import UnsentItemsNotice from "../components/UnsentItemsNotice/UnsentItemsNotice"
+import { useAccountDeletion } from "./useAccountDeletion"
 
 const schema = z.object({ password: currentPasswordSchema })
 
 export default function AccountDeletionScreen() {
   const { t } = useTranslation("account")
-  const { session } = useRuntime()
   const { role } = useCurrentUser()
-  const deleteAccount = useApiWrite("POST /me/deletion")
+  const deleteAccount = useAccountDeletion()
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { password: "" },
@@ -34,10 +31,6 @@ export default function AccountDeletionScreen() {
 
   const handleDelete = form.handleSubmit((values) =>
     deleteAccount.mutate(values, {
-      onSuccess() {
-        session.signOut()
-        showToast({ message: t("deletion.done") })
-      },
       onError: (error) => applyFieldErrors(error, form.setError),
     })
   )
@@ -51,6 +44,7 @@ export default function AccountDeletionScreen() {
           note={t("deletion.warning")}
           primary={{
             label: t("deletion.submit"),
+            isIrreversible: true,
             onPress: handleDelete,
             isLoading: deleteAccount.isPending,
           }}

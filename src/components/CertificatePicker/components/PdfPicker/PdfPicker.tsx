@@ -22,7 +22,9 @@ export default function PdfPicker({ pdf, onChange }: Props) {
   const { t } = useTranslation("maintenance")
   const { files } = useDevice()
   const trackFilePick = useTrackFilePick()
-  const handlePick = useSinglePress(() => trackFilePick(addPdf()))
+  const { handlePress, isPending } = useSinglePress(() =>
+    trackFilePick(addPdf())
+  )
 
   /** Resolves to false after showing a failure. */
   async function addPdf() {
@@ -43,7 +45,8 @@ export default function PdfPicker({ pdf, onChange }: Props) {
         <Chip
           icon={Paperclip}
           label={t("certificates.attachPdf")}
-          onPress={handlePick}
+          isDisabled={isPending}
+          onPress={handlePress}
         />
       </ChipRow>
     )

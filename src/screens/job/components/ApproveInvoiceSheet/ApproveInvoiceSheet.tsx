@@ -74,6 +74,7 @@ export default function ApproveInvoiceSheet({
               label: t("actions.approve", { amount: total }),
               isDisabled: isFlagged && !note.trim(),
               isLoading: mutation.isPending,
+              isIrreversible: true,
               onPress: () =>
                 submit({ invoiceId: invoice.id, decision: "approve", note }),
             }}

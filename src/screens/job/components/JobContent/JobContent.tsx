@@ -4,9 +4,10 @@ import RebookingNotice from "components/RebookingNotice/RebookingNotice"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import { useDisclosure } from "hooks/useDisclosure"
-import { useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { useJobActions } from "../../actions/useJobActions"
@@ -56,6 +57,12 @@ export default function JobContent({
     showTab: onTabChange,
   })
 
+  const isChat = tab === "messages"
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  useEffect(() => {
+    if (isChat) scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [isChat])
+
   const header = (
     <JobHeader
       job={job}
@@ -81,33 +88,34 @@ export default function JobContent({
 
   return (
     <>
-      {tab === "messages" ? (
-        <Screen header={header} isScrollable={false}>
-          <View style={styles.pinnedTabs}>{tabs}</View>
-          <MessagesTab job={job} />
-        </Screen>
-      ) : (
-        <Screen
-          header={header}
-          footer={footerButtons && <ActionFooter {...footerButtons} />}
-          onRefresh={onRefresh}
-          contentStyle={styles.content}
-        >
+      <Screen
+        header={header}
+        isScrollLocked={isChat}
+        scrollRef={scrollRef}
+        footer={!isChat && footerButtons && <ActionFooter {...footerButtons} />}
+        onRefresh={onRefresh}
+        contentStyle={styles.content}
+      >
+        {!isChat && (
           <JobOverview job={job} onRate={() => openSheet("rate_vendor")} />
+        )}
+        {/* A flattened View would reparent the tabs when its style changes. */}
+        <View collapsable={false} style={isChat && styles.pinnedTabs}>
           {tabs}
-          {tab === "quote" && <QuoteTab job={job} />}
-          {tab === "schedule" && <RebookingNotice job={job} />}
-          {tab === "schedule" && (
-            <ScheduleTab
-              job={job}
-              selectedSlotId={selectedSlot?.id}
-              onSlotSelect={setSelectedSlotId}
-              onReschedule={() => openSheet("request_reschedule")}
-            />
-          )}
-          {tab === "invoice" && <InvoiceTab job={job} />}
-        </Screen>
-      )}
+        </View>
+        {tab === "quote" && <QuoteTab job={job} />}
+        {tab === "schedule" && <RebookingNotice job={job} />}
+        {tab === "schedule" && (
+          <ScheduleTab
+            job={job}
+            selectedSlotId={selectedSlot?.id}
+            onSlotSelect={setSelectedSlotId}
+            onReschedule={() => openSheet("request_reschedule")}
+          />
+        )}
+        {tab === "invoice" && <InvoiceTab job={job} />}
+        {isChat && <MessagesTab job={job} />}
+      </Screen>
       <MenuSheet
         isOpen={menu.isOpen}
         onClose={menu.close}

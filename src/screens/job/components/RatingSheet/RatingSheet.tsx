@@ -36,6 +36,7 @@ export default function RatingSheet({ job, visibility }: ActionSheetProps) {
         label: t("rating.submit"),
         isDisabled: rating === 0,
         isLoading: mutation.isPending,
+        isIrreversible: true,
         onPress: () => submit({ rating, note }),
       }}
     >

@@ -119,6 +119,9 @@ export default function PricedDocumentEditor({
         isOnlineOnly
         primary={{
           label: getSendLabel(formatMoney(total, job.currency)),
+          isIrreversible: true,
+          // The amount in the label changes only as the user types.
+          actionKey: job.id,
           onPress: handleSend,
           isDisabled: lines.length === 0,
           isLoading: mutation.isPending,

@@ -61,6 +61,7 @@ export default function AssignFooter({ job, match }: Props) {
           label: match
             ? t("assign.submit", { vendor: match.name })
             : t("assign.title"),
+          isIrreversible: true,
           onPress: handlePress,
           isDisabled: !match,
           isLoading: assign.isPending,

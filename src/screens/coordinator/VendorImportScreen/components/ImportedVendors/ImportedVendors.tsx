@@ -46,6 +46,7 @@ export default function ImportedVendors({
         }}
         primary={{
           label: t("vendorImport.invite", { count: vendorIds.length }),
+          isIrreversible: true,
           onPress: handleInvite,
           isLoading: invite.isPending,
         }}

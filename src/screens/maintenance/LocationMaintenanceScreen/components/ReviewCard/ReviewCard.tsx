@@ -30,6 +30,8 @@ export default function ReviewCard({ recommendation, onDiscard }: Props) {
 
   const publishButton = {
     label: t("review.publish"),
+    isIrreversible: true,
+    actionKey: `${recommendationId} ${recommendation.estCost}`,
     isLoading: publish.isPending,
     onPress: () =>
       publish.mutate(

@@ -47,15 +47,17 @@ export default function AcceptPlanSheet({
     })
   }
 
+  const terms = joinDetails([
+    recommendation.vendorName,
+    describeTerms(recommendation),
+  ])
+
   return (
     <Sheet
       {...sheetProps}
       isOnlineOnly
       title={t("acceptPlan.title")}
-      subtitle={joinDetails([
-        recommendation.vendorName,
-        describeTerms(recommendation),
-      ])}
+      subtitle={terms}
       error={decideRecommendation.error}
       note={t("acceptPlan.note")}
       primary={{
@@ -63,6 +65,8 @@ export default function AcceptPlanSheet({
           date: formatDate(firstDueDate, "monthDay"),
         }),
         isLoading: decideRecommendation.isPending,
+        isIrreversible: true,
+        actionKey: terms,
         onPress: () =>
           decideRecommendation.mutate(
             { decision: "accept", firstDueDate },

@@ -79,6 +79,8 @@ export default function DecisionActions({
         }
       : {
           label: t("decisions.accept"),
+          isIrreversible: true,
+          actionKey: `${id} ${recommendation.estCost}`,
           isLoading: pendingDecision === "accept",
           onPress: () =>
             decideRecommendation.mutate(

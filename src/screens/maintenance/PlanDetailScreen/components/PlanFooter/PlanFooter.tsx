@@ -46,6 +46,7 @@ export default function PlanFooter({ plan }: { plan: Plan }) {
             label: t("plan.resume"),
             icon: Play,
             isLoading: resume.isPending,
+            isIrreversible: true,
             onPress: handleResume,
           }}
         />

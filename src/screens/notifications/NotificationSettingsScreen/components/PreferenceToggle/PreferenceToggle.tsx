@@ -17,7 +17,7 @@ export default function PreferenceToggle({ preference, isDisabled }: Props) {
     <Toggle
       accessibilityLabel={`${topicName}: ${channelName}`}
       value={(isPending ? variables : preference).isEnabled}
-      isDisabled={isDisabled}
+      isDisabled={isDisabled || isPending}
       onChange={(isEnabled) => mutate({ ...preference, isEnabled })}
     />
   )

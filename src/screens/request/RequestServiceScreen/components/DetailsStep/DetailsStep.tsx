@@ -125,6 +125,7 @@ export default function DetailsStep({
             label: t("details.send", {
               urgency: t(`jobStatus:urgency.${urgency}`),
             }),
+            isIrreversible: true,
             onPress: handleSend,
             isLoading: isSubmitting,
           }}

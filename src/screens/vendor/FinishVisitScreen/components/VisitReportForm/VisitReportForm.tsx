@@ -57,6 +57,7 @@ export default function VisitReportForm({ job }: Props) {
           isOnlineOnly
           primary={{
             label: t("finish.send"),
+            isIrreversible: true,
             onPress: handleSubmit((values) =>
               report.mutate(values, { onSuccess: handleSent })
             ),

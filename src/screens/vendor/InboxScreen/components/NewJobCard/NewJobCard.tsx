@@ -72,6 +72,7 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
         isOnlineOnly
         primary={{
           label: t("actions.accept"),
+          isIrreversible: true,
           onPress: isEmergency ? onCallOut : acceptance.acceptJob,
           isLoading: acceptance.isPending,
           isCompact: true,
