@@ -3,6 +3,28 @@ info:
   title: Pilotlight API
   version: 1.0.0
 paths:
+  /auth/device-removal:
+    post:
+      operationId: removeDevice
+      description: Unregisters `pushToken` after a sign-out that did not reach the
+        server.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceInputRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/invite:
     post:
       operationId: acceptInvite
@@ -34,6 +56,24 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+  /auth/legal-links:
+    get:
+      operationId: getLegalLinks
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LegalLinks'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/password-reset:
     post:
       operationId: resetPassword
@@ -6915,6 +6955,20 @@ components:
           description: Null until saved.
       required:
       - answers
+    LegalLinks:
+      type: object
+      properties:
+        privacyUrl:
+          type: string
+          format: uri
+          nullable: true
+        termsUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - privacyUrl
+      - termsUrl
     Line:
       type: object
       properties:

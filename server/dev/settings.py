@@ -39,6 +39,11 @@ EMAIL_BACKEND = "dev.mail_backend.PrintingMemoryBackend"
 PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
 PUSH_SERVICE = "dev.push.FakePushService"
 SUPPORT_PHONE = "+1 212 555 0100"
+PUBLIC_URL = env.str("PUBLIC_URL", default="http://127.0.0.1:8000")
+APP_STORE_URL = "https://pilotlight.example/ios"
+PLAY_STORE_URL = "https://pilotlight.example/android"
+PRIVACY_URL = "https://pilotlight.example/privacy"
+TERMS_URL = "https://pilotlight.example/terms"
 RATE_LIMIT_FACTOR = 1000
 
 LOGGING = {

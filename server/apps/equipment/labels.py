@@ -24,6 +24,7 @@ from apps.common.pdf.styles import (
     SEMIBOLD_FONT,
     TITLE,
 )
+from apps.links.addresses import build_public_link
 from apps.organisations.models import Equipment, Location
 
 MAX_LABEL_COUNT = 300
@@ -113,7 +114,7 @@ def _render_sheets(location: Location, equipment_list: Sequence[Equipment]) -> b
 def _draw_label(canvas: Canvas, sheet: LabelSheet, equipment: Equipment) -> None:
     # Error correction level Q tolerates damage to 25% of the code.
     code = QrCode(
-        f"pilotlight://equipment/{equipment.id}/request",
+        build_public_link(f"equipment/{equipment.id}/request"),
         qrLevel="Q",
         width=CODE_SIZE,
         height=CODE_SIZE,

@@ -1,8 +1,10 @@
+from functools import partial
 from typing import Any
 from uuid import UUID
 
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.callbacks import get_callback_repairs
+from apps.jobs.email_details import list_email_details
 from apps.jobs.enums import JobEventKind
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
@@ -59,6 +61,7 @@ def send_job_notification(
         notification=notification,
         ownership=job.get_ownership(assignment),
         dispatch_email=dispatch_email,
+        list_email_details=partial(list_email_details, job) if has_link else None,
     )
 
 

@@ -7,12 +7,12 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_skeleton
 from django.conf import settings
 from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
 from apps.accounts.models import get_display_name
+from apps.common.dates import format_day_and_time
 from apps.common.money import format_money
 from apps.common.roles import RESTAURANT_ROLES
 from apps.notifications.enums import TAB_BY_TOPIC, JobTab
@@ -47,7 +47,7 @@ class NotificationContent:
 
     @property
     def link_path(self) -> str:
-        """The path after `pilotlight://`, or an empty string without a job to open."""
+        """The job's link path, or an empty string without a job to open."""
         if self.job_id is None:
             return ""
         return f"jobs/{self.job_id}" + (f"?tab={self.tab}" if self.tab else "")
@@ -79,11 +79,7 @@ class NotificationContent:
     def _format_visit_start(self) -> str:
         if self.visit_start is None or self.timezone is None:
             return ""
-        zone, locale = ZoneInfo(self.timezone), f"{get_language()}_US"
-        return ", ".join(
-            format_skeleton(skeleton, self.visit_start, zone, locale=locale)
-            for skeleton in ("MMMEd", "hm")
-        )
+        return format_day_and_time(self.visit_start, ZoneInfo(self.timezone))
 
 
 def select_content(

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import NamedTuple
 
 from django.conf import settings
@@ -12,6 +12,10 @@ from apps.notifications.content import NotificationContent, get_content
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import Notification
 from apps.notifications.recipients import Recipient
+from apps.notifications.registry import NOTIFICATION_TYPES
+
+# Returns a job's paragraphs for a role, in the active language.
+ListDetails = Callable[[str], list[str]]
 
 
 class Addressee(NamedTuple):
@@ -21,13 +25,20 @@ class Addressee(NamedTuple):
 
 
 def send_notification_emails(
-    *, notification: Notification, recipients: Sequence[Recipient], dispatch_email: str
+    *,
+    notification: Notification,
+    recipients: Sequence[Recipient],
+    dispatch_email: str,
+    list_details: ListDetails | None,
 ) -> None:
     addressees = _get_addressees(recipients, dispatch_email)
     if addressees:
         content = get_content(notification.id)
         send_emails(
-            emails=[_build_email(content, addressee) for addressee in addressees]
+            emails=[
+                _build_email(content, addressee, list_details)
+                for addressee in addressees
+            ]
         )
 
 
@@ -49,11 +60,16 @@ def _get_addressees(
     return addressees
 
 
-def _build_email(content: NotificationContent, addressee: Addressee) -> QueuedEmail:
+def _build_email(
+    content: NotificationContent, addressee: Addressee, list_details: ListDetails | None
+) -> QueuedEmail:
     with translation.override(addressee.language):
         paragraphs = [content.format_subtitle(addressee.role)]
-        if content.excerpt:
+        # The details hold the whole description.
+        if content.excerpt and not NOTIFICATION_TYPES[content.kind].shows_description:
             paragraphs.append(f"“{content.excerpt}”")
+        if list_details:
+            paragraphs += list_details(addressee.role)
         return QueuedEmail(
             recipient=addressee.email,
             subject=_format_subject(content),

@@ -18,7 +18,7 @@ from apps.common.sockets import (
     publish_events,
 )
 from apps.notifications.audiences import Audience, build_user_filter, resolve_audience
-from apps.notifications.emails import send_notification_emails
+from apps.notifications.emails import ListDetails, send_notification_emails
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
 from apps.notifications.recipients import Recipient, get_recipients
@@ -35,6 +35,7 @@ def send_notification(
     notification: Notification,
     ownership: Ownership,
     dispatch_email: str = "",
+    list_email_details: ListDetails | None = None,
     language: str | None = None,
 ) -> list[UUID]:
     """Save and send `notification` as its kind defines. Returns the recipients' IDs.
@@ -67,6 +68,7 @@ def send_notification(
             notification=notification,
             recipients=recipients,
             dispatch_email=dispatch_email if Audience.VENDOR in audience else "",
+            list_details=list_email_details,
         )
     return [recipient.id for recipient in recipients]
 
@@ -108,6 +110,10 @@ def register_device(*, session: Session, push_token: str) -> None:
         publish_after_commit(
             lambda: register_push_token.apply_async((push_token,), retry=False)
         )
+
+
+def remove_device(*, push_token: str) -> None:
+    Device.objects.filter(push_token=push_token).delete()
 
 
 def delete_old_notifications() -> None:

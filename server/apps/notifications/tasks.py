@@ -2,6 +2,7 @@ from celery import shared_task
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.utils import translation
 
+from apps.links.addresses import build_app_link
 from apps.notifications.content import get_content
 from apps.notifications.models import Device
 from apps.notifications.push import get_push_service
@@ -29,5 +30,5 @@ def send_push(notification_id: str, user_ids: list[str]) -> None:
                 tokens=tokens,
                 title=content.format_title(),
                 body=f"{content.format_subtitle(role)}\n{content.excerpt}".strip(),
-                link=f"pilotlight://{content.link_path}" if content.job_id else None,
+                link=build_app_link(content.link_path) if content.job_id else None,
             )

@@ -9,5 +9,6 @@ urlpatterns = [
     path("me/unread-counts", views.UnreadCountsView.as_view()),
     path("me/notification-settings", views.NotificationSettingsView.as_view()),
     path("me/device", views.DeviceView.as_view()),
+    path("auth/device-removal", views.DeviceRemovalView.as_view()),
     path("events", views.EventsView.as_view()),
 ]

@@ -17,6 +17,7 @@ from apps.common.pagination import (
 from apps.common.queries import get_by_id
 from apps.common.requests import get_current_session, get_user, parse_body, parse_query
 from apps.common.sockets import SocketEventSerializer
+from apps.common.views import PublicView
 from apps.jobs.models import Job
 from apps.messaging.selectors import count_unread_messages
 from apps.notifications import selectors, services
@@ -122,6 +123,18 @@ class DeviceView(APIView):
     def put(self, request: Request) -> Response:
         body = parse_body(request, DeviceInputSerializer)
         services.register_device(session=get_current_session(request), **body)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class DeviceRemovalView(PublicView):
+    @extend_schema(
+        operation_id="remove_device",
+        request=DeviceInputSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request) -> Response:
+        """Unregisters `pushToken` after a sign-out that did not reach the server."""
+        services.remove_device(**parse_body(request, DeviceInputSerializer))
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

@@ -32,6 +32,15 @@ if PUBLIC_HOSTS:
     # too high lets a client forge its address.
     REST_FRAMEWORK["NUM_PROXIES"] = env.int("PROXY_COUNT")
 
+# A pattern such as `.example.com` names no host for links, so it gives no default.
+default_public_url = (
+    f"https://{PUBLIC_HOSTS[0]}" if PUBLIC_HOSTS else "http://localhost:8000"
+)
+is_host_pattern = ALLOWED_HOSTS[0].startswith((".", "*"))
+PUBLIC_URL = env.str(
+    "PUBLIC_URL", default=env.NOTSET if is_host_pattern else default_public_url
+).rstrip("/")
+
 MIDDLEWARE = [
     "config.middleware.hosts.require_allowed_host",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
@@ -143,6 +152,18 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=DEFAULT_FROM_EMAIL)
 SUPPORT_PHONE = env.str("SUPPORT_PHONE", default="")
 PAYMENT_GATEWAY = env.str("PAYMENT_GATEWAY", default="")
 PUSH_SERVICE = env.str("PUSH_SERVICE", default="")
+
+# Stores
+
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERTIFICATE_FINGERPRINTS = [
+    fingerprint.strip().upper()
+    for fingerprint in env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+]
+APP_STORE_URL = env.str("APP_STORE_URL", default="")
+PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="")
+PRIVACY_URL = env.str("PRIVACY_URL", default="")
+TERMS_URL = env.str("TERMS_URL", default="")
 
 # Logs
 

@@ -52,6 +52,28 @@ def test_missing_variable_stops_start_up(run_python, name):
     assert f"Set the {name} environment variable" in result.stderr
 
 
+def test_public_url_defaults_to_the_first_allowed_host(run_python):
+    result = run_python(
+        "-c",
+        "from config.settings.production import PUBLIC_URL; print(PUBLIC_URL)",
+        ALLOWED_HOSTS="api.example.com,localhost",
+        PROXY_COUNT="1",
+    )
+
+    assert result.stdout == "https://api.example.com\n"
+
+
+def test_host_pattern_requires_public_url(run_python):
+    result = run_python(
+        "-c",
+        "import config.settings.production",
+        ALLOWED_HOSTS=".example.com",
+        PROXY_COUNT="1",
+    )
+
+    assert "Set the PUBLIC_URL environment variable" in result.stderr
+
+
 def test_fake_gateway_stops_start_up_of_a_release(run_python):
     result = run_python(
         "-c", "import config.asgi", PAYMENT_GATEWAY=settings.PAYMENT_GATEWAY
@@ -96,7 +118,7 @@ def test_allowed_hosts_without_a_proxy_count_stops_start_up(run_python):
 def test_guide_describes_every_variable():
     paths = (settings.SERVER_DIRECTORY / "config" / "settings").glob("*.py")
     source = "".join(path.read_text() for path in paths)
-    names = set(re.findall(r'env\.\w+\("(\w+)"', source)) - {"PROCESS_TYPE"}
+    names = set(re.findall(r'env\.\w+\(\s*"(\w+)"', source)) - {"PROCESS_TYPE"}
 
     assert "SECRET_KEY" in names
     assert [name for name in names if f"`{name}`" not in GUIDE_PATH.read_text()] == []

@@ -57,6 +57,7 @@ const UNREAD: QueryPath[] = ["/notifications", "/me/unread-counts"]
 
 /** The queries that each change makes stale. A new route or event needs an entry. */
 export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
+  "POST /auth/device-removal": [],
   "POST /auth/invite": [],
   "POST /auth/password-reset": [],
   "POST /auth/refresh": [],

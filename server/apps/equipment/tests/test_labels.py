@@ -30,7 +30,8 @@ def decode_pages(content):
 
 def build_links(equipment_list):
     return {
-        f"pilotlight://equipment/{equipment.id}/request" for equipment in equipment_list
+        f"http://127.0.0.1:8000/open/equipment/{equipment.id}/request"
+        for equipment in equipment_list
     }
 
 

@@ -72,6 +72,13 @@ def test_signed_out_phone_gets_no_push(scenario, approve_quote):
     assert approve_quote() == []
 
 
+def test_token_removed_without_a_session_gets_no_push(scenario, approve_quote, client):
+    register_tokens(scenario.vendor_user, "phone")
+    client.post("/auth/device-removal", {"pushToken": "phone"}, "application/json")
+
+    assert approve_quote() == []
+
+
 def test_next_user_of_a_phone_takes_over_its_token(scenario, approve_quote):
     register_tokens(scenario.vendor_user, "phone")
     register_tokens(RequesterFactory(), "phone")

@@ -14,6 +14,8 @@ INVITE = {"email": "new@example.com"}
 CALLS = [
     PublicCall("GET /health"),
     PublicCall("GET /auth/regions"),
+    PublicCall("GET /auth/legal-links"),
+    PublicCall("POST /auth/device-removal", body={"pushToken": "token"}),
     PublicCall(
         "POST /auth/signup",
         body=NEW_USER | {"organisation": ORGANISATION, "location": LOCATION},
