@@ -17,6 +17,7 @@ import { type JobSummary, useJobs } from "services/api/jobs"
 import { useApiQuery } from "services/api/useApiQuery"
 import PhoneRequestSheet from "./components/PhoneRequestSheet/PhoneRequestSheet"
 import QueueRow from "./components/QueueRow/QueueRow"
+import SchedulerNotice from "./components/SchedulerNotice/SchedulerNotice"
 import {
   FILTERS_BY_SEGMENT,
   QUEUE_SEGMENTS,
@@ -83,7 +84,12 @@ export default function QueueScreen() {
         items={jobs.data}
         keyExtractor={(job) => job.id}
         renderItem={renderRow}
-        header={<QueuedRequests />}
+        header={
+          <>
+            <SchedulerNotice />
+            <QueuedRequests />
+          </>
+        }
         empty={
           <EmptyState
             illustration="inbox"

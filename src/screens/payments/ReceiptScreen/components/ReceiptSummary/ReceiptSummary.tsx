@@ -40,10 +40,12 @@ export default function ReceiptSummary({ receipt }: Props) {
           value={describePaymentMethod(receipt)}
         />
         <KeyValueRow label={t("receipt.reference")} value={receipt.reference} />
-        <KeyValueRow
-          label={t(`receipt.actor.${receipt.method}`)}
-          value={receipt.actorName}
-        />
+        {receipt.actorName !== "" && (
+          <KeyValueRow
+            label={t(`receipt.actor.${receipt.method}`)}
+            value={receipt.actorName}
+          />
+        )}
       </Card>
     </>
   )
