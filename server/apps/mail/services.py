@@ -18,7 +18,7 @@ def send_email(
     """Send an e-mail in the active language once the transaction commits.
 
     All text is plain. `code` is shown prominently, and `link_label` is a button
-    that opens `pilotlight://<link_path>`.
+    that opens `link_path` in the app.
     """
     email = QueuedEmail(
         recipient=recipient,

@@ -20,6 +20,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "drf_spectacular",
     "apps.common",
+    "apps.links",
     "apps.mail",
     "apps.catalog",
     "apps.organisations",
@@ -159,6 +160,14 @@ DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
 
 # The coordinators' phone number, offered for emergencies.
 SUPPORT_PHONE = ""
+
+# The app's identity and pages in the stores. An empty value omits its file or link.
+APPLE_TEAM_ID = ""
+ANDROID_CERTIFICATE_FINGERPRINTS: list[str] = []
+APP_STORE_URL = ""
+PLAY_STORE_URL = ""
+PRIVACY_URL = ""
+TERMS_URL = ""
 
 # Import paths of the provider classes. An empty path disables the feature.
 PAYMENT_GATEWAY = ""

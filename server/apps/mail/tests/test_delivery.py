@@ -61,11 +61,11 @@ def test_rolled_back_email_is_never_sent(mailoutbox):
 
 
 def test_code_and_link_are_in_both_parts(commit_email, mailoutbox):
-    commit_email(code="ABCD-1234", link_label="Join", link_path="invite/ABCD")
+    commit_email(code="ABCD-1234", link_label="Join", link_path="invite?code=ABCD")
 
     for part in (mailoutbox[0].body, mailoutbox[0].alternatives[0].content):
         assert "ABCD-1234" in part
-        assert "pilotlight://invite/ABCD" in part
+        assert "http://127.0.0.1:8000/open/invite#code=ABCD" in part
 
 
 def test_html_part_escapes_user_text(commit_email, mailoutbox):

@@ -103,7 +103,9 @@ def test_email_links_to_the_tab_that_needs_the_recipient(collect_emails):
 
     [email] = collect_emails(scenario.submit_invoice)
 
-    assert f"pilotlight://jobs/{scenario.job_id}?tab=invoice" in email.body
+    assert (
+        f"http://127.0.0.1:8000/open/jobs/{scenario.job_id}?tab=invoice" in email.body
+    )
 
 
 def test_non_urgent_event_sends_no_email(collect_emails):

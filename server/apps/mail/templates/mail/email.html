@@ -1,4 +1,4 @@
-{% load i18n %}<!doctype html>
+{% load i18n links %}<!doctype html>
 {# Mail clients need table layout and inline styles. #}
 <html lang="{{ email.language }}">
   <head>
@@ -23,7 +23,7 @@
             <p style="margin: 24px 0 0; padding: 18px 8px; border-radius: 12px; background: #fff2f2; font-family: Menlo, Consolas, monospace; font-size: 24px; font-weight: 700; letter-spacing: 2px; text-align: center">{{ email.code }}</p>
           {% endif %}
           {% if email.link_path %}
-            <a href="pilotlight://{{ email.link_path }}" style="display: block; margin-top: 24px; padding: 14px; border-radius: 8px; background: #cc0000; font-size: 15px; font-weight: 600; line-height: 20px; color: #ffffff; text-align: center; text-decoration: none">{{ email.link_label }}</a>
+            <a href="{{ email.link_path|build_public_link }}" style="display: block; margin-top: 24px; padding: 14px; border-radius: 8px; background: #cc0000; font-size: 15px; font-weight: 600; line-height: 20px; color: #ffffff; text-align: center; text-decoration: none">{{ email.link_label }}</a>
             <p style="margin: 12px 0 0; font-size: 12px; line-height: 17px; color: #66667a; text-align: center">{% translate "The button works on a phone with the Pilotlight app." %}</p>
           {% endif %}
         </td>
