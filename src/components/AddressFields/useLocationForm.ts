@@ -18,7 +18,7 @@ type LocationValues = z.infer<typeof locationSchema>
 
 export type LocationForm = UseFormReturn<LocationValues>
 
-export function useLocationForm({
+export function getLocationValues({
   name = "",
   street = "",
   city = "",
@@ -26,10 +26,15 @@ export function useLocationForm({
   timezone = getTimeZone(),
   phone = "",
   accessNotes = "",
-}: Partial<LocationValues> = {}): LocationForm {
+}: Partial<LocationValues> = {}): LocationValues {
+  return { name, street, city, postcode, timezone, phone, accessNotes }
+}
+
+export function useLocationForm(
+  location?: Partial<LocationValues>
+): LocationForm {
   return useForm({
     resolver: zodResolver(locationSchema),
-    values: { name, street, city, postcode, timezone, phone, accessNotes },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: getLocationValues(location),
   })
 }

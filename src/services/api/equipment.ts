@@ -2,7 +2,7 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 import { useListedRowOptions } from "./listedRow"
 import { useAllPagesQuery } from "./pagination"
 import type { QueryParams, Schemas } from "./types"
-import { type FormPhoto, useUploads } from "./uploads"
+import { type FormPhoto, type Photo, useUploads } from "./uploads"
 import type { MutationDisplayOptions } from "./useApiMutation"
 import { useApiQuery } from "./useApiQuery"
 import { useCustomWrite } from "./useApiWrite"
@@ -10,6 +10,10 @@ import { useCustomWrite } from "./useApiWrite"
 export type Equipment = Schemas["Equipment"]
 
 type WithDataPlate<Body> = Body & { dataPlatePhotos?: FormPhoto[] }
+
+type EquipmentEdit = WithDataPlate<Schemas["PatchedEquipmentInputRequest"]> & {
+  expectedValues?: { dataPlatePhotos?: Photo[] }
+}
 
 type EquipmentFilters = Pick<
   QueryParams<"listEquipment">,
@@ -59,17 +63,19 @@ export function useCreateEquipment(
 
 export function useUpdateEquipment(
   equipmentId: string
-): UseMutationResult<
-  Equipment,
-  Error,
-  WithDataPlate<Schemas["PatchedEquipmentInputRequest"]>
-> {
+): UseMutationResult<Equipment, Error, EquipmentEdit> {
   const uploadDataPlate = useDataPlateUpload()
   return useCustomWrite("PATCH /equipment/{equipmentId}", {
-    write: async (send, values) =>
-      send({
+    async write(send, { expectedValues = {}, ...values }: EquipmentEdit) {
+      const { dataPlatePhotos: photos, ...expectedFields } = expectedValues
+      const dataPlatePhotoId = photos && (photos[0]?.id ?? null)
+      return send({
         params: { path: { equipmentId } },
-        body: await uploadDataPlate(values),
-      }),
+        body: {
+          ...(await uploadDataPlate(values)),
+          expectedValues: { ...expectedFields, dataPlatePhotoId },
+        },
+      })
+    },
   })
 }

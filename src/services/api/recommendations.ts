@@ -18,6 +18,16 @@ type RecommendationFilters = Pick<
   "locationId" | "segment"
 >
 
+/** Returns the `expectedValues` of accepting or publishing `recommendation`. */
+export function getTerms({
+  estCost,
+  everyDays,
+  vendorId,
+  equipmentId,
+}: Recommendation): Partial<Recommendation> {
+  return { estCost, everyDays, vendorId, equipmentId }
+}
+
 /** Fetches every page, since screens partition one list by status. */
 export function useRecommendations(
   filters: RecommendationFilters

@@ -32,23 +32,28 @@ export type EquipmentForm = UseFormReturn<
   z.output<typeof schema>
 >
 
+export function getEquipmentValues(
+  equipment?: Equipment
+): z.input<typeof schema> {
+  return {
+    label: equipment?.label ?? "",
+    categoryId: equipment?.categoryId ?? "",
+    area: equipment?.area ?? "",
+    make: equipment?.make ?? "",
+    model: equipment?.model ?? "",
+    serial: equipment?.serial ?? "",
+    installedOn: equipment?.installedOn ?? "",
+    warrantyEndsOn: equipment?.warrantyEndsOn ?? "",
+    replacementCost: formatDecimalInput(equipment?.replacementCost),
+    dataPlatePhotos: equipment?.dataPlatePhoto
+      ? [equipment.dataPlatePhoto]
+      : [],
+  }
+}
+
 export function useEquipmentForm(equipment?: Equipment): EquipmentForm {
   return useForm({
     resolver: zodResolver(schema),
-    values: {
-      label: equipment?.label ?? "",
-      categoryId: equipment?.categoryId ?? "",
-      area: equipment?.area ?? "",
-      make: equipment?.make ?? "",
-      model: equipment?.model ?? "",
-      serial: equipment?.serial ?? "",
-      installedOn: equipment?.installedOn ?? "",
-      warrantyEndsOn: equipment?.warrantyEndsOn ?? "",
-      replacementCost: formatDecimalInput(equipment?.replacementCost),
-      dataPlatePhotos: equipment?.dataPlatePhoto
-        ? [equipment.dataPlatePhoto]
-        : [],
-    },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: getEquipmentValues(equipment),
   })
 }

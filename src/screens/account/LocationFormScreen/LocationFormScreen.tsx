@@ -1,11 +1,16 @@
-import { useLocationForm } from "components/AddressFields/useLocationForm"
+import {
+  getLocationValues,
+  useLocationForm,
+} from "components/AddressFields/useLocationForm"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import FormScreen from "components/FormScreen/FormScreen"
 import LocationFields from "components/LocationFields/LocationFields"
+import { useEdit } from "hooks/useEdit"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useLocation } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
+import { formatTimeZone } from "utils/dateFormat"
 
 function NewLocationForm() {
   const { t } = useTranslation("account")
@@ -31,6 +36,13 @@ function ExistingLocationForm({ locationId }: { locationId: string }) {
     params: { path: { locationId } },
   })
   const form = useLocationForm(location.data)
+  const saveEdit = useEdit({
+    form,
+    record: location.data,
+    getValues: getLocationValues,
+    getValueLabels: ({ timezone }) => ({ timezone: formatTimeZone(timezone) }),
+    mutation: updateLocation,
+  })
 
   if (!location.data) {
     return <FormFallbackScreen title={t("location.edit")} query={location} />
@@ -39,7 +51,7 @@ function ExistingLocationForm({ locationId }: { locationId: string }) {
     <FormScreen
       title={t("location.edit")}
       form={form}
-      onSave={updateLocation.mutate}
+      onSave={saveEdit}
       isSaving={updateLocation.isPending}
       successMessage={t("location.saved")}
     >

@@ -4,8 +4,10 @@ import { approvalLimitSchema } from "components/ApprovalLimitField/schema"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
+import { useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
 import { useApiWrite } from "services/api/useApiWrite"
 import { formatDecimalInput } from "utils/decimalInput"
@@ -17,17 +19,26 @@ const schema = z.object({
   approvalLimit: approvalLimitSchema,
 })
 
+function getValues(organisation?: Schemas["Organisation"]) {
+  return {
+    name: organisation?.name ?? "",
+    approvalLimit: formatDecimalInput(organisation?.approvalLimit),
+  }
+}
+
 export default function OrganisationScreen() {
   const { t } = useTranslation("account")
   const organisation = useApiQuery("/organisation")
   const updateOrganisation = useApiWrite("PATCH /organisation")
   const form = useForm({
     resolver: zodResolver(schema),
-    values: {
-      name: organisation.data?.name ?? "",
-      approvalLimit: formatDecimalInput(organisation.data?.approvalLimit),
-    },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: getValues(organisation.data),
+  })
+  const saveEdit = useEdit({
+    form,
+    record: organisation.data,
+    getValues,
+    mutation: updateOrganisation,
   })
 
   if (!organisation.data) {
@@ -42,7 +53,7 @@ export default function OrganisationScreen() {
     <FormScreen
       title={t("organisation.title")}
       form={form}
-      onSave={updateOrganisation.mutate}
+      onSave={saveEdit}
       isSaving={updateOrganisation.isPending}
       successMessage={t("organisation.saved")}
     >

@@ -1,10 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
+import { useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useRuntime } from "services/runtime/useRuntime"
+import type { CurrentUser } from "services/session/Session"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { getNextFieldProps } from "utils/formFocus"
 import { createTextSchema } from "utils/validation"
@@ -15,24 +17,34 @@ const schema = z.object({
   phone: createTextSchema({ min: 0, max: 30 }),
 })
 
+function getValues({ name, phone }: CurrentUser) {
+  return { name, phone }
+}
+
 export default function ProfileScreen() {
   const { t } = useTranslation("account")
-  const { name, phone, email } = useCurrentUser()
+  const user = useCurrentUser()
   const { session } = useRuntime()
   const updateProfile = useApiWrite("PATCH /me", {
-    onSuccess: (user) => session.updateUser(user),
+    onSuccess: (updatedUser) => session.updateUser(updatedUser),
   })
   const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name, phone },
+    defaultValues: getValues(user),
+  })
+  const saveEdit = useEdit({
+    form,
+    record: user,
+    getValues,
+    mutation: updateProfile,
   })
 
   return (
     <FormScreen
       title={t("profile.title")}
-      subtitle={email}
+      subtitle={user.email}
       form={form}
-      onSave={updateProfile.mutate}
+      onSave={saveEdit}
       isSaving={updateProfile.isPending}
       successMessage={t("profile.saved")}
     >

@@ -1,8 +1,13 @@
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import { useEdit } from "hooks/useEdit"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor } from "services/api/vendors"
+import {
+  getVendorValues,
+  useVendorForm,
+} from "../components/VendorForm/useVendorForm"
 import VendorForm from "../components/VendorForm/VendorForm"
 
 export default function EditVendorScreen({ route }: ScreenProps<"EditVendor">) {
@@ -12,16 +17,24 @@ export default function EditVendorScreen({ route }: ScreenProps<"EditVendor">) {
   const update = useApiWrite("PATCH /vendors/{vendorId}", {
     params: { path: { vendorId } },
   })
+  const form = useVendorForm(vendor.data)
+  const saveEdit = useEdit({
+    form,
+    record: vendor.data,
+    getValues: getVendorValues,
+    mutation: update,
+  })
   const title = t("vendorForm.editTitle")
 
   if (!vendor.data) return <FormFallbackScreen title={title} query={vendor} />
   return (
     <VendorForm
+      form={form}
       vendor={vendor.data}
       title={title}
       successMessage={t("vendorForm.saved")}
       isSaving={update.isPending}
-      onSave={update.mutate}
+      onSave={saveEdit}
     />
   )
 }

@@ -1,6 +1,7 @@
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useCreateVendor } from "services/api/vendors"
+import { useVendorForm } from "../components/VendorForm/useVendorForm"
 import VendorForm from "../components/VendorForm/VendorForm"
 
 export default function NewVendorScreen({
@@ -8,9 +9,11 @@ export default function NewVendorScreen({
 }: ScreenProps<"NewVendor">) {
   const { t } = useTranslation("coordinator")
   const createVendor = useCreateVendor()
+  const form = useVendorForm()
 
   return (
     <VendorForm
+      form={form}
       title={t("vendorForm.newTitle")}
       saveLabel={t("vendorForm.create")}
       successMessage={t("vendorForm.created")}

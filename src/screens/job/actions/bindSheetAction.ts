@@ -1,6 +1,6 @@
 import type { UseMutationResult } from "@tanstack/react-query"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
-import { ApiError, showErrorToast } from "services/api/errors"
+import { ApiError, isEditConflict, showErrorToast } from "services/api/errors"
 import type { JobDetail } from "services/api/jobs"
 import { showToast } from "services/toast/toast"
 
@@ -33,6 +33,7 @@ export function bindSheetAction<Body>({
   }
 
   function handleError(error: Error) {
+    if (isEditConflict(error)) return
     // The job has changed, so a retry would fail too. Closing reveals its new state.
     if (error instanceof ApiError && error.status === CONFLICT_STATUS) {
       visibility.onClose()

@@ -1,7 +1,13 @@
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import { useEdit } from "hooks/useEdit"
+import { useLocationEquipment } from "hooks/useLocationEquipment"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import RecommendationForm from "screens/maintenance/components/RecommendationForm/RecommendationForm"
+import {
+  getRecommendationValues,
+  useRecommendationForm,
+} from "screens/maintenance/components/RecommendationForm/schema"
 import {
   useRecommendation,
   useRecommendationWriteOptions,
@@ -21,6 +27,19 @@ export default function EditRecommendationScreen({
       params: { path: { recommendationId } },
     }
   )
+  const equipment = useLocationEquipment(recommendation.data?.locationId ?? "")
+  const form = useRecommendationForm(recommendation.data)
+  const saveEdit = useEdit({
+    form,
+    record: recommendation.data,
+    getValues: getRecommendationValues,
+    getValueLabels: ({ equipmentId, priority, vendorName }) => ({
+      equipmentId: equipment.data?.find(({ id }) => id === equipmentId)?.label,
+      priority: t(`priorities.${priority}`),
+      vendorId: vendorName,
+    }),
+    mutation: updateRecommendation,
+  })
 
   if (!recommendation.data) {
     return (
@@ -32,10 +51,11 @@ export default function EditRecommendationScreen({
   }
   return (
     <RecommendationForm
+      form={form}
       locationId={recommendation.data.locationId}
       currency={recommendation.data.currency}
       recommendation={recommendation.data}
-      onSave={updateRecommendation.mutate}
+      onSave={saveEdit}
       isSaving={updateRecommendation.isPending}
     />
   )

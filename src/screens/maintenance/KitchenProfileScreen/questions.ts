@@ -1,3 +1,4 @@
+import i18n from "locales/i18n"
 import Box from "lucide-react-native/icons/box"
 import CircleOff from "lucide-react-native/icons/circle-off"
 import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark"
@@ -57,8 +58,35 @@ export const QUESTIONS = [
 
 export type ProfileQuestion = (typeof QUESTIONS)[number]
 
+/** An answer is null until it is given. */
+export type AnswerValues = {
+  [Field in keyof KitchenAnswers]: KitchenAnswers[Field] | null
+}
+
+export const NO_ANSWERS: AnswerValues = {
+  cookingVolume: null,
+  cookingFuel: null,
+  hasHood: null,
+  greaseTrap: null,
+  waterHardness: null,
+}
+
 export function hasEveryAnswer(
-  answers: Partial<KitchenAnswers>
+  answers: AnswerValues
 ): answers is KitchenAnswers {
-  return QUESTIONS.every(({ field }) => answers[field] !== undefined)
+  return QUESTIONS.every(({ field }) => answers[field] !== null)
+}
+
+export function getAnswerLabels(
+  answers: AnswerValues
+): Record<string, string | undefined> {
+  return Object.fromEntries(
+    QUESTIONS.map(({ field, options }) => {
+      const option = options.find(({ value }) => value === answers[field])
+      return [
+        field,
+        option && i18n.t(`maintenance:profile.options.${option.textKey}.title`),
+      ]
+    })
+  )
 }

@@ -17,7 +17,8 @@ export default function MaintenanceRulesScreen() {
     select: (page) => page.results,
   })
   const categories = useCategories().data
-  const ruleSheet = useItemSheet<MaintenanceRule>()
+  const ruleSheet = useItemSheet<MaintenanceRule["key"]>()
+  const openRule = rules.data?.find(({ key }) => key === ruleSheet.item)
 
   function renderRule(rule: MaintenanceRule) {
     const category = categories?.find(({ slug }) => slug === rule.categorySlug)
@@ -34,7 +35,7 @@ export default function MaintenanceRulesScreen() {
         subtitle={t(`rules.keys.${rule.key}.condition`)}
         value={t("common:time.days", { count: rule.everyDays })}
         leading={<CategoryIcon categoryId={category?.id} />}
-        onPress={() => ruleSheet.open(rule)}
+        onPress={() => ruleSheet.open(rule.key)}
       />
     )
   }
@@ -49,9 +50,7 @@ export default function MaintenanceRulesScreen() {
         header={<Notice tone="neutral" message={t("rules.hint")} />}
         empty={null}
       />
-      {ruleSheet.item && (
-        <RuleSheet {...ruleSheet.sheetProps} rule={ruleSheet.item} />
-      )}
+      {openRule && <RuleSheet {...ruleSheet.sheetProps} rule={openRule} />}
     </Screen>
   )
 }

@@ -1,13 +1,16 @@
 import type { ScreenProps } from "navigation/types"
 import PlanForm from "screens/maintenance/components/PlanForm/PlanForm"
+import { usePlanForm } from "screens/maintenance/components/PlanForm/schema"
 import { useApiWrite } from "services/api/useApiWrite"
 
 export default function NewPlanScreen({ route }: ScreenProps<"NewPlan">) {
   const { locationId } = route.params
   const createPlan = useApiWrite("POST /plans")
+  const form = usePlanForm()
 
   return (
     <PlanForm
+      form={form}
       locationId={locationId}
       onSave={(values, callbacks) =>
         createPlan.mutate({ ...values, locationId }, callbacks)

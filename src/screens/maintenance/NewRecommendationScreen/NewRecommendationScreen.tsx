@@ -1,5 +1,6 @@
 import type { ScreenProps } from "navigation/types"
 import RecommendationForm from "screens/maintenance/components/RecommendationForm/RecommendationForm"
+import { useRecommendationForm } from "screens/maintenance/components/RecommendationForm/schema"
 import { useRecommendationWriteOptions } from "services/api/recommendations"
 import { useOrganisationSummary } from "services/api/organisationSummaries"
 import { useApiWrite } from "services/api/useApiWrite"
@@ -13,9 +14,11 @@ export default function NewRecommendationScreen({
     "POST /recommendations",
     useRecommendationWriteOptions()
   )
+  const form = useRecommendationForm()
 
   return (
     <RecommendationForm
+      form={form}
       locationId={locationId}
       currency={organisation.data?.currency}
       onSave={(values, callbacks) =>

@@ -7,6 +7,22 @@ function getSentence(symptom: Symptom | null): string {
   return symptom ? i18n.t(`request:symptoms.${symptom}.sentence`) : ""
 }
 
+/** Returns the description without its symptom's sentence. */
+export function getTypedText(form: UseFormReturn<RequestValues>): string {
+  const { description, symptom } = form.getValues()
+  return description.replace(getSentence(symptom), "").trimStart()
+}
+
+export function setTypedText(
+  form: UseFormReturn<RequestValues>,
+  text: string
+): void {
+  const sentence = getSentence(form.getValues("symptom"))
+  form.setValue("description", `${sentence} ${text}`.trimStart(), {
+    shouldDirty: true,
+  })
+}
+
 /**
  * Replaces the previous symptom's sentence with that of `symptom`, and keeps
  * typed text.
@@ -15,15 +31,8 @@ export function setSymptom(
   form: UseFormReturn<RequestValues>,
   symptom: Symptom | null
 ): void {
-  const values = form.getValues()
-  const typedText = values.description
-    .replace(getSentence(values.symptom), "")
-    .trimStart()
+  const typedText = getTypedText(form)
   form.setValue("symptom", symptom)
-  form.setValue(
-    "description",
-    `${getSentence(symptom)} ${typedText}`.trimStart(),
-    { shouldDirty: true }
-  )
+  setTypedText(form, typedText)
   form.clearErrors("description")
 }

@@ -30,7 +30,7 @@ export default function MemberActions({ menu, member }: Props) {
       write: (send) =>
         send({
           params: { path: { memberId: member.id } },
-          body: { role: otherRole },
+          body: { role: otherRole, expectedValues: { role: member.role } },
         }),
       showsErrorInline: true,
     }),

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import Big from "big.js"
 import FormDecimalField from "components/FormDecimalField/FormDecimalField"
 import Sheet from "components/Sheet/Sheet"
+import { useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
@@ -11,7 +12,9 @@ import { createDecimalSchema } from "utils/validation"
 import { z } from "zod/v3"
 
 const schema = z.object({
-  percentage: createDecimalSchema({ maxDecimals: 3, max: 100 }),
+  taxRate: createDecimalSchema({ maxDecimals: 3, max: 100 }).transform(
+    (percentage) => Big(percentage).div(100).toFixed(5)
+  ),
 })
 
 type Props = {
@@ -19,6 +22,12 @@ type Props = {
   isOpen: boolean
   onClose: () => void
   onSaved?: () => void
+}
+
+function getValues({ taxRate, isTaxRateSet }: Props["location"]) {
+  return {
+    taxRate: isTaxRateSet ? formatDecimalInput(Big(taxRate).times(100)) : "",
+  }
 }
 
 export default function TaxSheet({
@@ -32,13 +41,15 @@ export default function TaxSheet({
     params: { path: { locationId: location.id } },
     showsErrorInline: true,
   })
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
-    values: {
-      percentage: location.isTaxRateSet
-        ? formatDecimalInput(Big(location.taxRate).times(100))
-        : "",
-    },
+    defaultValues: getValues(location),
+  })
+  const saveEdit = useEdit({
+    form,
+    record: location,
+    getValues,
+    mutation: update,
   })
 
   function handleSaved() {
@@ -46,11 +57,8 @@ export default function TaxSheet({
     onSaved?.()
   }
 
-  const handleSave = handleSubmit(({ percentage }) =>
-    update.mutate(
-      { taxRate: Big(percentage).div(100).toFixed(5) },
-      { onSuccess: handleSaved }
-    )
+  const handleSave = form.handleSubmit((values) =>
+    saveEdit(values, { onSuccess: handleSaved })
   )
 
   return (
@@ -69,8 +77,8 @@ export default function TaxSheet({
       }}
     >
       <FormDecimalField
-        control={control}
-        name="percentage"
+        control={form.control}
+        name="taxRate"
         label={t("tax.field")}
         hint={t("tax.hint")}
         suffix="%"

@@ -1,41 +1,26 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
 import FormEmailField from "components/FormEmailField/FormEmailField"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
 import Section from "components/Section/Section"
 import type { ComponentProps } from "react"
-import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { Vendor } from "services/api/vendors"
 import type { z } from "zod/v3"
-import { vendorSchema } from "./schema"
+import type { vendorSchema } from "./schema"
 
 type FormScreenProps = ComponentProps<
   typeof FormScreen<z.input<typeof vendorSchema>, z.output<typeof vendorSchema>>
 >
 
-type Props = Omit<FormScreenProps, "form" | "children"> & { vendor?: Vendor }
+type Props = Omit<FormScreenProps, "children"> & { vendor?: Vendor }
 
 export default function VendorForm({ vendor, ...screenProps }: Props) {
   const { t } = useTranslation("coordinator")
-  const form = useForm({
-    resolver: zodResolver(vendorSchema),
-    // Saving stale `categoryIds` would delete the rate cards of newer categories.
-    values: {
-      name: vendor?.name ?? "",
-      categoryIds: vendor?.categoryIds ?? [],
-      serviceAreaPostcodes: vendor?.serviceAreaPostcodes.join(", ") ?? "",
-      phone: vendor?.phone ?? "",
-      dispatchEmail: vendor?.dispatchEmail ?? "",
-      paymentInstructions: vendor?.paymentInstructions ?? "",
-    },
-    resetOptions: { keepDirtyValues: true },
-  })
-  const { control } = form
+  const { control } = screenProps.form
 
   return (
-    <FormScreen {...screenProps} form={form}>
+    <FormScreen {...screenProps}>
       <FormTextField
         control={control}
         name="name"

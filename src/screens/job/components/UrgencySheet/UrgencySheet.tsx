@@ -1,8 +1,11 @@
 import Column from "components/Column/Column"
+import Notice from "components/Notice/Notice"
 import RadioCard from "components/RadioCard/RadioCard"
 import Sheet from "components/Sheet/Sheet"
+import { useSeenValue } from "hooks/useSeenValue"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { isEditConflict } from "services/api/errors"
 import { useChangeUrgency } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { URGENCIES } from "utils/jobStatus"
@@ -10,10 +13,11 @@ import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
 import type { ActionSheetProps } from "../../actions/types"
 
 export default function UrgencySheet({ job, visibility }: ActionSheetProps) {
-  const { t } = useTranslation(["job", "jobStatus", "common"])
+  const { t } = useTranslation(["job", "jobStatus", "common", "errors"])
   const [selectedUrgency, setSelectedUrgency] = useState<JobDetail["urgency"]>()
   const urgency = selectedUrgency ?? job.urgency
   const mutation = useChangeUrgency(job.id, INLINE_ERROR)
+  const seenUrgency = useSeenValue(job.urgency, mutation.error)
   const { sheetProps, submit } = bindSheetAction({
     visibility,
     mutation,
@@ -23,15 +27,26 @@ export default function UrgencySheet({ job, visibility }: ActionSheetProps) {
   return (
     <Sheet
       {...sheetProps}
+      error={isEditConflict(mutation.error) ? null : mutation.error}
       title={t("urgency.title")}
       isOnlineOnly
       primary={{
         label: t("common:actions.save"),
         isDisabled: urgency === job.urgency,
         isLoading: mutation.isPending,
-        onPress: () => submit({ urgency }),
+        onPress: () =>
+          submit({ urgency, expectedValues: { urgency: seenUrgency } }),
       }}
     >
+      {isEditConflict(mutation.error) && (
+        <Notice
+          isAlert
+          tone="warning"
+          message={t("errors:conflict.changed", {
+            value: t(`jobStatus:urgency.${seenUrgency}`),
+          })}
+        />
+      )}
       <Column role="radiogroup" aria-label={t("urgency.title")} gap="sm">
         {URGENCIES.map((option) => (
           <RadioCard

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
 import EquipmentField from "components/EquipmentField/EquipmentField"
 import FormDateField from "components/FormDateField/FormDateField"
@@ -6,16 +5,17 @@ import FormScreen, {
   type SaveCallbacks,
 } from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
-import { useForm, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
 import VendorField from "screens/maintenance/components/VendorField/VendorField"
 import { useLocation } from "services/api/locations"
 import type { Plan } from "services/api/plans"
 import { getToday } from "utils/dates"
-import { getPlanValues, type PlanFields, planSchema } from "./schema"
+import { type PlanFields, type usePlanForm } from "./schema"
 
 type Props = {
+  form: ReturnType<typeof usePlanForm>
   locationId: string
   /** Undefined when creating a plan. */
   plan?: Plan
@@ -23,15 +23,14 @@ type Props = {
   isSaving: boolean
 }
 
-export default function PlanForm({ locationId, plan, ...saveProps }: Props) {
+export default function PlanForm({
+  form,
+  locationId,
+  plan,
+  ...saveProps
+}: Props) {
   const { t } = useTranslation("maintenance")
   const location = useLocation(locationId).data
-  const form = useForm({
-    resolver: zodResolver(planSchema),
-    // The scheduler may advance `nextDue` while the form is open.
-    values: getPlanValues(plan),
-    resetOptions: { keepDirtyValues: true },
-  })
   const { control } = form
   const categoryId = useWatch({ control, name: "categoryId" })
   const mode = plan ? "edit" : "new"

@@ -1,9 +1,11 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useForm, type UseFormReturn } from "react-hook-form"
 import { intervalSchema } from "screens/maintenance/intervalSchema"
 import type { Plan } from "services/api/plans"
 import { createChoiceSchema, createTextSchema } from "utils/validation"
 import { z } from "zod/v3"
 
-export const planSchema = z.object({
+const planSchema = z.object({
   categoryId: createChoiceSchema(),
   vendorId: createChoiceSchema(),
   everyDays: intervalSchema,
@@ -23,4 +25,13 @@ export function getPlanValues(plan?: Plan): z.input<typeof planSchema> {
     equipmentId: plan?.equipmentId ?? null,
     description: plan?.description ?? "",
   }
+}
+
+export function usePlanForm(
+  plan?: Plan
+): UseFormReturn<z.input<typeof planSchema>, unknown, PlanFields> {
+  return useForm({
+    resolver: zodResolver(planSchema),
+    defaultValues: getPlanValues(plan),
+  })
 }

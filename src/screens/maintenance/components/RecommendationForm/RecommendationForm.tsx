@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
 import EquipmentField from "components/EquipmentField/EquipmentField"
 import FormChipField from "components/FormChipField/FormChipField"
@@ -9,22 +8,18 @@ import FormScreen, {
 import FormSwitchField from "components/FormSwitchField/FormSwitchField"
 import FormTextField from "components/FormTextField/FormTextField"
 import Section from "components/Section/Section"
-import { useForm, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
 import VendorField from "screens/maintenance/components/VendorField/VendorField"
 import { useLocation } from "services/api/locations"
 import type { Recommendation } from "services/api/recommendations"
-import {
-  getRecommendationValues,
-  type RecommendationFields,
-  recommendationSchema,
-  type RecommendationValues,
-} from "./schema"
+import type { RecommendationFields, useRecommendationForm } from "./schema"
 
 const PRIORITIES = ["high", "medium", "low"] as const
 
 type Props = {
+  form: ReturnType<typeof useRecommendationForm>
   locationId: string
   currency: string | undefined
   /** Undefined when creating a recommendation. */
@@ -34,6 +29,7 @@ type Props = {
 }
 
 export default function RecommendationForm({
+  form,
   locationId,
   currency,
   recommendation,
@@ -41,10 +37,6 @@ export default function RecommendationForm({
 }: Props) {
   const { t } = useTranslation("maintenance")
   const location = useLocation(locationId).data
-  const form = useForm<RecommendationValues, unknown, RecommendationFields>({
-    resolver: zodResolver(recommendationSchema),
-    defaultValues: getRecommendationValues(recommendation),
-  })
   const { control } = form
   const [categoryId, isRecurring] = useWatch({
     control,

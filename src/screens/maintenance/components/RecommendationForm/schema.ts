@@ -1,3 +1,5 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useForm, type UseFormReturn } from "react-hook-form"
 import { intervalSchema } from "screens/maintenance/intervalSchema"
 import type { Recommendation } from "services/api/recommendations"
 import { formatDecimalInput } from "utils/decimalInput"
@@ -17,7 +19,7 @@ const commonFields = {
   priority: z.custom<Recommendation["priority"]>(),
 }
 
-export const recommendationSchema = z.discriminatedUnion("isRecurring", [
+const recommendationSchema = z.discriminatedUnion("isRecurring", [
   z.object({
     ...commonFields,
     isRecurring: z.literal(true),
@@ -32,7 +34,7 @@ export const recommendationSchema = z.discriminatedUnion("isRecurring", [
   }),
 ])
 
-export type RecommendationValues = z.input<typeof recommendationSchema>
+type RecommendationValues = z.input<typeof recommendationSchema>
 export type RecommendationFields = z.output<typeof recommendationSchema>
 
 export function getRecommendationValues(
@@ -50,4 +52,13 @@ export function getRecommendationValues(
     everyDays: String(recommendation?.everyDays ?? ""),
     vendorId: recommendation?.vendorId ?? "",
   }
+}
+
+export function useRecommendationForm(
+  recommendation?: Recommendation
+): UseFormReturn<RecommendationValues, unknown, RecommendationFields> {
+  return useForm<RecommendationValues, unknown, RecommendationFields>({
+    resolver: zodResolver(recommendationSchema),
+    defaultValues: getRecommendationValues(recommendation),
+  })
 }

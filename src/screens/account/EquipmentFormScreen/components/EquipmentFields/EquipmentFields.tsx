@@ -1,5 +1,6 @@
 import AppText from "components/AppText/AppText"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import FieldMessage from "components/FieldMessage/FieldMessage"
 import FormDateField from "components/FormDateField/FormDateField"
 import FormDecimalField from "components/FormDecimalField/FormDecimalField"
 import FormTextField from "components/FormTextField/FormTextField"
@@ -18,7 +19,10 @@ export default function EquipmentFields({ form }: Props) {
   const { t } = useTranslation("account")
   const { currency } = useCurrentUser()
   const { control } = form
-  const { field: photos } = useController({ control, name: "dataPlatePhotos" })
+  const { field: photos, fieldState: photosState } = useController({
+    control,
+    name: "dataPlatePhotos",
+  })
 
   return (
     <>
@@ -49,6 +53,7 @@ export default function EquipmentFields({ form }: Props) {
           onChange={photos.onChange}
           maxCount={1}
         />
+        <FieldMessage error={photosState.error?.message} />
         <FormTextField
           control={control}
           name="make"

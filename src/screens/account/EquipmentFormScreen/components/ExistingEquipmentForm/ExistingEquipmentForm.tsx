@@ -1,8 +1,10 @@
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import FormScreen from "components/FormScreen/FormScreen"
+import { useEdit } from "hooks/useEdit"
 import { useTranslation } from "react-i18next"
 import { useEquipment, useUpdateEquipment } from "services/api/equipment"
-import { useEquipmentForm } from "../../useEquipmentForm"
+import { formatDate } from "utils/dateFormat"
+import { getEquipmentValues, useEquipmentForm } from "../../useEquipmentForm"
 import EquipmentFields from "../EquipmentFields/EquipmentFields"
 
 type Props = { equipmentId: string; locationName?: string }
@@ -15,6 +17,21 @@ export default function ExistingEquipmentForm({
   const equipment = useEquipment(equipmentId)
   const updateEquipment = useUpdateEquipment(equipmentId)
   const form = useEquipmentForm(equipment.data)
+  const photo = equipment.data?.dataPlatePhoto
+  const saveEdit = useEdit({
+    form,
+    record: equipment.data && {
+      ...equipment.data,
+      dataPlatePhotos: photo ? [photo] : [],
+    },
+    getValues: getEquipmentValues,
+    getValueLabels: ({ categoryName, installedOn, warrantyEndsOn }) => ({
+      categoryId: categoryName,
+      installedOn: installedOn && formatDate(installedOn),
+      warrantyEndsOn: warrantyEndsOn && formatDate(warrantyEndsOn),
+    }),
+    mutation: updateEquipment,
+  })
 
   if (!equipment.data) {
     return <FormFallbackScreen title={t("equipment.edit")} query={equipment} />
@@ -24,7 +41,7 @@ export default function ExistingEquipmentForm({
       title={t("equipment.edit")}
       subtitle={locationName}
       form={form}
-      onSave={updateEquipment.mutate}
+      onSave={saveEdit}
       isSaving={updateEquipment.isPending}
       successMessage={t("equipment.saved")}
     >

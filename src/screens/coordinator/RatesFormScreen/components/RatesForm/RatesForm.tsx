@@ -11,11 +11,9 @@ import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { useRegions } from "services/api/auth"
 import { type RateCard, useDeleteRateCards } from "services/api/rateCards"
-import { useApiWrite } from "services/api/useApiWrite"
 import type { Vendor } from "services/api/vendors"
-import { getInitialRates, ratesSchema } from "./schema"
-
-const AMOUNT_FIELDS = ["hourlyRate", "afterHoursRate", "tripFee"] as const
+import { getInitialRates, RATE_NAMES, ratesSchema } from "./schema"
+import { useSaveRates } from "./useSaveRates"
 
 type Props = {
   title: string
@@ -33,13 +31,13 @@ export default function RatesForm({
   const { t } = useTranslation(["coordinator", "common"])
   const navigation = useRootNavigation()
   const regions = useRegions()
-  const setRates = useApiWrite("POST /rate-cards/bulk")
   const deleteCards = useDeleteRateCards(editedIds ?? [])
   const removal = useConfirmedMutation(deleteCards, navigation.goBack)
   const form = useForm({
     resolver: zodResolver(ratesSchema),
     defaultValues: getInitialRates(vendor, rateCards, editedIds),
   })
+  const { saveRates, isSaving } = useSaveRates(form, vendor.id, rateCards)
   const currency = form.watch("currency")
 
   return (
@@ -47,10 +45,8 @@ export default function RatesForm({
       title={title}
       subtitle={vendor.name}
       form={form}
-      onSave={(values, callbacks) =>
-        setRates.mutate({ ...values, vendorId: vendor.id }, callbacks)
-      }
-      isSaving={setRates.isPending}
+      onSave={saveRates}
+      isSaving={isSaving}
       isGuarded={!deleteCards.isSuccess}
       saveLabel={t("rates.save")}
       successMessage={t("rates.saved")}
@@ -62,7 +58,7 @@ export default function RatesForm({
         label={t("vendorForm.categories")}
         hint={t("rates.categoriesHint")}
       />
-      {AMOUNT_FIELDS.map((name) => (
+      {RATE_NAMES.map((name) => (
         <FormDecimalField
           key={name}
           control={form.control}

@@ -7,6 +7,8 @@ import { getUnpricedCategoryIds } from "utils/rates"
 import { createChoiceSchema, createDecimalSchema } from "utils/validation"
 import { z } from "zod/v3"
 
+export const RATE_NAMES = ["hourlyRate", "afterHoursRate", "tripFee"] as const
+
 export const ratesSchema = z.object({
   categoryIds: categoryIdsSchema,
   hourlyRate: createDecimalSchema(),
@@ -15,12 +17,14 @@ export const ratesSchema = z.object({
   currency: createChoiceSchema(),
 })
 
+export type RatesValues = z.infer<typeof ratesSchema>
+
 /** Returns the rates of `editedIds`, or else selects `vendor`'s unpriced categories. */
 export function getInitialRates(
   vendor: Vendor,
   rateCards: RateCard[],
   editedIds: string[] = []
-): z.input<typeof ratesSchema> {
+): RatesValues {
   const editedCards = rateCards.filter(({ id }) => editedIds.includes(id))
   const card = editedCards.at(0)
   return {

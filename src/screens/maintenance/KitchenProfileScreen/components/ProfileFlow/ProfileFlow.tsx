@@ -2,14 +2,22 @@ import ActionFooter from "components/ActionFooter/ActionFooter"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import StepScreen from "components/StepScreen/StepScreen"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
+import { useEdit } from "hooks/useEdit"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
+import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { useLocation } from "services/api/locations"
 import type { KitchenAnswers } from "services/api/tailoring"
 import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
-import { hasEveryAnswer, QUESTIONS } from "../../questions"
+import {
+  type AnswerValues,
+  getAnswerLabels,
+  hasEveryAnswer,
+  NO_ANSWERS,
+  QUESTIONS,
+} from "../../questions"
 import ProfileOptions from "../ProfileOptions/ProfileOptions"
 import ProfileReview from "../ProfileReview/ProfileReview"
 
@@ -25,7 +33,17 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
     "PUT /locations/{locationId}/kitchen-profile",
     { params: { path: { locationId } } }
   )
-  const [changes, setChanges] = useState<Partial<KitchenAnswers>>({})
+  const record: AnswerValues = savedAnswers ?? NO_ANSWERS
+  const form = useForm<AnswerValues, unknown, KitchenAnswers>({
+    defaultValues: record,
+  })
+  const saveEdit = useEdit({
+    form,
+    record,
+    getValues: (values) => values,
+    getValueLabels: getAnswerLabels,
+    mutation: saveProfile,
+  })
   const [step, setStep] = useState<{
     index: number
     direction?: SlideDirection
@@ -33,14 +51,14 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
   }>({
     index: savedAnswers ? REVIEW_INDEX : 0,
   })
-  const answers = { ...savedAnswers, ...changes }
+  const answers = form.watch()
   const { discardSheet, allowLeave } = useDiscardGuard(
-    QUESTIONS.some(({ field }) => answers[field] !== savedAnswers?.[field])
+    QUESTIONS.some(({ field }) => answers[field] !== record[field])
   )
   const question = QUESTIONS[step.index]
 
   function handleAnswer(change: Partial<KitchenAnswers>) {
-    setChanges({ ...changes, ...change })
+    form.reset({ ...answers, ...change }, { keepErrors: true })
     setStep({
       index: step.isRevisit ? REVIEW_INDEX : step.index + 1,
       direction: "forward",
@@ -78,8 +96,7 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
               primary={{
                 label: t("profile.save"),
                 isLoading: saveProfile.isPending,
-                onPress: () =>
-                  saveProfile.mutate(answers, { onSuccess: handleSaved }),
+                onPress: () => saveEdit(answers, { onSuccess: handleSaved }),
               }}
             />
           )
@@ -93,6 +110,7 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
           />
         ) : (
           <ProfileReview
+            errors={form.formState.errors}
             answers={answers}
             onRevisit={(index) =>
               setStep({ index, direction: "forward", isRevisit: true })

@@ -5,11 +5,11 @@ import RadioCard from "components/RadioCard/RadioCard"
 import { useAnnouncement } from "hooks/useAnnouncement"
 import { useTranslation } from "react-i18next"
 import type { KitchenAnswers } from "services/api/tailoring"
-import type { ProfileQuestion } from "../../questions"
+import type { AnswerValues, ProfileQuestion } from "../../questions"
 
 type Props = {
   question: ProfileQuestion
-  answers: Partial<KitchenAnswers>
+  answers: AnswerValues
   onAnswer: (change: Partial<KitchenAnswers>) => void
 }
 

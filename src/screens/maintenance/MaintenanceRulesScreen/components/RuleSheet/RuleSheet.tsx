@@ -2,27 +2,42 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import AppText from "components/AppText/AppText"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import { type Edit, useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
 import { intervalSchema } from "screens/maintenance/intervalSchema"
 import type { MaintenanceRule } from "services/api/tailoring"
-import { useApiWrite } from "services/api/useApiWrite"
+import { useCustomWrite } from "services/api/useApiWrite"
 import { z } from "zod/v3"
 
 const schema = z.object({ everyDays: intervalSchema })
 
 type Props = SheetVisibilityProps & { rule: MaintenanceRule }
 
+function getValues({ everyDays }: MaintenanceRule) {
+  return { everyDays: String(everyDays) }
+}
+
 export default function RuleSheet({ rule, ...sheetProps }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
-  const saveInterval = useApiWrite("PUT /maintenance-rules/{key}", {
-    params: { path: { key: rule.key } },
+  const saveInterval = useCustomWrite("PUT /maintenance-rules/{key}", {
+    write: (send, edit: Edit<z.output<typeof schema>, MaintenanceRule>) =>
+      send({
+        params: { path: { key: rule.key } },
+        body: { everyDays: rule.everyDays, ...edit },
+      }),
     showsErrorInline: true,
   })
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { everyDays: String(rule.everyDays) },
+    defaultValues: getValues(rule),
+  })
+  const saveEdit = useEdit({
+    form,
+    record: rule,
+    getValues,
+    mutation: saveInterval,
   })
 
   return (
@@ -35,12 +50,12 @@ export default function RuleSheet({ rule, ...sheetProps }: Props) {
       primary={{
         label: t("common:actions.save"),
         isLoading: saveInterval.isPending,
-        onPress: handleSubmit((body) =>
-          saveInterval.mutate(body, { onSuccess: sheetProps.onClose })
+        onPress: form.handleSubmit((values) =>
+          saveEdit(values, { onSuccess: sheetProps.onClose })
         ),
       }}
     >
-      <IntervalField control={control} name="everyDays" />
+      <IntervalField control={form.control} name="everyDays" />
       <AppText variant="caption" color="secondary">
         {t("rules.editHint", { days: rule.defaultEveryDays })}
       </AppText>

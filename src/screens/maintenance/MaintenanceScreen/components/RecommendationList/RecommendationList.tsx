@@ -64,7 +64,9 @@ export default function RecommendationList() {
       {planSheet.item && (
         <AcceptPlanSheet
           {...planSheet.sheetProps}
-          recommendation={planSheet.item}
+          recommendation={
+            rows.find(({ id }) => id === planSheet.item?.id) ?? planSheet.item
+          }
         />
       )}
     </>

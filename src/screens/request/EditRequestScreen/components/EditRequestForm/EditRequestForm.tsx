@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
 import EquipmentField from "components/EquipmentField/EquipmentField"
+import FieldMessage from "components/FieldMessage/FieldMessage"
 import FormScreen from "components/FormScreen/FormScreen"
 import Notice from "components/Notice/Notice"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
-import { useState } from "react"
+import { type Edit, useEdit } from "hooks/useEdit"
 import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import DescriptionField from "screens/request/components/DescriptionField/DescriptionField"
@@ -23,40 +24,57 @@ import { joinDetails } from "utils/text"
 
 type Props = { job: JobDetail }
 
+function getValues(job: JobDetail): RequestValues {
+  return createRequestValues({
+    clientId: job.id,
+    locationId: job.locationId,
+    categoryId: job.categoryId,
+    equipmentId: job.equipmentId,
+    description: job.description,
+    photos: job.photos,
+    preferredWindows: job.preferredWindows.filter(isUpcoming),
+  })
+}
+
 export default function EditRequestForm({ job }: Props) {
   const { t } = useTranslation("request")
   const { uploadPhotos } = useUploads()
   const update = useUpdateRequest(job.id, { showsErrorInline: true })
-  const [defaultValues] = useState(() =>
-    createRequestValues({
-      locationId: job.locationId,
-      categoryId: job.categoryId,
-      equipmentId: job.equipmentId,
-      description: job.description,
-      photos: job.photos,
-      preferredWindows: job.preferredWindows.filter(isUpcoming),
-    })
-  )
-  const form = useForm({ resolver: zodResolver(requestSchema), defaultValues })
+  const form = useForm({
+    resolver: zodResolver(requestSchema),
+    defaultValues: getValues(job),
+  })
   const { control } = form
-  const photosField = useController({ control, name: "photos" }).field
+  const { field: photosField, fieldState: photosState } = useController({
+    control,
+    name: "photos",
+  })
   const isEditable = job.allowedActions.includes("update_request")
 
   const save = useApiMutation({
     mutationFn: async ({
-      categoryId,
-      equipmentId,
-      description,
-      preferredWindows,
       photos,
-    }: RequestValues) =>
+      expectedValues: { photos: expectedPhotos, ...expectedFields },
+      ...changes
+    }: Edit<RequestValues, JobDetail>) =>
       update.mutateAsync({
-        categoryId,
-        equipmentId,
-        description,
-        preferredWindows,
-        photoIds: await uploadPhotos(photos),
+        ...changes,
+        photoIds: photos && (await uploadPhotos(photos)),
+        expectedValues: {
+          ...expectedFields,
+          photoIds: expectedPhotos?.map(({ id }) => id),
+        },
       }),
+  })
+  const saveEdit = useEdit({
+    form,
+    record: job,
+    getValues,
+    getValueLabels: ({ category, equipment }) => ({
+      categoryId: category.name,
+      equipmentId: equipment?.label,
+    }),
+    mutation: save,
   })
 
   return (
@@ -64,7 +82,7 @@ export default function EditRequestForm({ job }: Props) {
       title={t("edit.title")}
       subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
       form={form}
-      onSave={save.mutate}
+      onSave={saveEdit}
       isSaving={save.isPending}
       isSaveDisabled={!isEditable}
       successMessage={t("edit.saved")}
@@ -87,9 +105,13 @@ export default function EditRequestForm({ job }: Props) {
         name="equipmentId"
         locationId={job.locationId}
         placeholder={job.equipment?.label}
+        onSelect={({ categoryId }) =>
+          form.setValue("categoryId", categoryId, { shouldDirty: true })
+        }
       />
       <DescriptionField control={control} />
       <PhotoPicker photos={photosField.value} onChange={photosField.onChange} />
+      <FieldMessage error={photosState.error?.message} />
       <WindowsField control={control} timeZone={job.location.timezone} />
     </FormScreen>
   )

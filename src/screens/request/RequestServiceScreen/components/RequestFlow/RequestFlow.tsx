@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import Notice from "components/Notice/Notice"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
-import { useState } from "react"
+import { useRef, useState } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
@@ -12,7 +12,7 @@ import type { RequestServiceParams } from "screens/request/routes"
 import type { Category } from "services/api/categories"
 import type { Location } from "services/api/locations"
 import { useDraftAutosave } from "../../drafts"
-import { setSymptom } from "../../symptomText"
+import { getTypedText, setSymptom, setTypedText } from "../../symptomText"
 import type { Prefill } from "../../usePrefill"
 import { useSendRequest } from "../../useSendRequest"
 import DetailsStep from "../DetailsStep/DetailsStep"
@@ -57,6 +57,8 @@ export default function RequestFlow({
     name: equipmentFailure ? "category" : "details",
   })
 
+  const searchDescriptionRef = useRef("")
+
   // A rejected request stays in the outbox while it is edited, so it has no draft.
   const isEditingQueuedItem = params.queuedClientId === prefill.values.clientId
   useDraftAutosave(form, !isEditingQueuedItem)
@@ -77,7 +79,7 @@ export default function RequestFlow({
   }
 
   function handleSelectCategory(choice: CategoryChoice) {
-    const { symptom, description } = form.getValues()
+    const { symptom } = form.getValues()
     const chosenCategory = categories.find(({ id }) => id === choice.categoryId)
     if (
       symptom &&
@@ -86,7 +88,15 @@ export default function RequestFlow({
     ) {
       setSymptom(form, null)
     }
-    if (!description) form.setValue("description", choice.description)
+    // The text of an earlier search is replaced, unless the user has edited it.
+    const isSameChoice = choice.categoryId === categoryId && !choice.description
+    if (
+      !isSameChoice &&
+      ["", searchDescriptionRef.current].includes(getTypedText(form))
+    ) {
+      searchDescriptionRef.current = choice.description
+      setTypedText(form, choice.description)
+    }
     form.setValue("equipmentId", choice.equipmentId, { shouldDirty: true })
     form.setValue("categoryId", choice.categoryId, { shouldDirty: true })
     goToStep("details", "forward")
