@@ -14,7 +14,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable, Frame, KeepInFrame
 
 from apps.common.errors import ConflictError, TooLargeError
-from apps.common.pdf.document import get_page_size, rendering_lock
+from apps.common.pdf.document import get_page_size, run_renderer
 from apps.common.pdf.elements import build_text
 from apps.common.pdf.logo import draw_logo
 from apps.common.pdf.styles import (
@@ -74,13 +74,17 @@ def list_labeled_equipment(location: Location) -> list[Equipment]:
 
 
 def render_labels_pdf(location: Location, equipment_list: Sequence[Equipment]) -> bytes:
-    with rendering_lock:
-        return _render_sheets(location, equipment_list)
+    page_size = get_page_size(location.organisation.country)
+    return run_renderer(lambda: _render_sheets(page_size, location, equipment_list))
 
 
-def _render_sheets(location: Location, equipment_list: Sequence[Equipment]) -> bytes:
-    page_width, page_height = get_page_size(location.organisation.country)
-    sheet = SHEETS_BY_PAGE_SIZE[page_width, page_height]
+def _render_sheets(
+    page_size: tuple[float, float],
+    location: Location,
+    equipment_list: Sequence[Equipment],
+) -> bytes:
+    page_width, page_height = page_size
+    sheet = SHEETS_BY_PAGE_SIZE[page_size]
     column_pitch = sheet.label_width + sheet.column_gap
     grid_left = (page_width - COLUMN_COUNT * column_pitch + sheet.column_gap) / 2
     grid_top = (page_height + LABELS_PER_SHEET / COLUMN_COUNT * sheet.label_height) / 2
@@ -88,7 +92,7 @@ def _render_sheets(location: Location, equipment_list: Sequence[Equipment]) -> b
     buffer = BytesIO()
     canvas = Canvas(
         buffer,
-        pagesize=(page_width, page_height),
+        pagesize=page_size,
         initialFontName=REGULAR_FONT,
         lang=get_language(),
     )
@@ -104,14 +108,16 @@ def _render_sheets(location: Location, equipment_list: Sequence[Equipment]) -> b
                 grid_left + column_index * column_pitch,
                 grid_top - (row_index + 1) * sheet.label_height,
             )
-            _draw_label(canvas, sheet, equipment)
+            _draw_label(canvas, sheet, location, equipment)
             canvas.restoreState()
         canvas.showPage()
     canvas.save()
     return buffer.getvalue()
 
 
-def _draw_label(canvas: Canvas, sheet: LabelSheet, equipment: Equipment) -> None:
+def _draw_label(
+    canvas: Canvas, sheet: LabelSheet, location: Location, equipment: Equipment
+) -> None:
     # Error correction level Q tolerates damage to 25% of the code.
     code = QrCode(
         build_public_link(f"equipment/{equipment.id}/request"),
@@ -130,7 +136,7 @@ def _draw_label(canvas: Canvas, sheet: LabelSheet, equipment: Equipment) -> None
     canvas.setFillColor(ACCENT_COLOR)
     canvas.drawString(CODE_SIZE, prompt_y, _("Not working? Scan to report it."))
 
-    caption = " · ".join(filter(None, [equipment.location.name, equipment.area]))
+    caption = " · ".join(filter(None, [location.name, equipment.area]))
     names: list[Flowable] = [
         build_text(equipment.label, EQUIPMENT_NAME),
         build_text(caption, CAPTION),

@@ -1,8 +1,9 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
-from threading import Lock
+from typing import TypeVar
 
-from django.utils.translation import get_language
+from django.utils.translation import get_language, override
 from django.utils.translation import gettext as _
 from reportlab import rl_config
 from reportlab.lib.pagesizes import A4, LETTER
@@ -17,12 +18,19 @@ MARGIN = 54
 HEADER_HEIGHT = 40
 LOGO_HEIGHT = 18
 
-# Held while a PDF is laid out and saved. Documents share their fonts, which shaping
-# and subsetting modify, and each holds several copies of its images in memory.
-rendering_lock = Lock()
+# One thread renders every PDF. Documents share their fonts, which shaping and
+# subsetting modify, and each holds several copies of its images in memory.
+_rendering_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
 
 # ASCII85 would make every image a quarter larger.
 rl_config.useA85 = 0
+
+ResultT = TypeVar("ResultT")
+
+
+def run_renderer(render: Callable[[], ResultT]) -> ResultT:
+    """Call `render`, which must not query the database, on the rendering thread."""
+    return _rendering_executor.submit(override(get_language())(render)).result()
 
 
 def get_page_size(country: str) -> tuple[float, float]:
@@ -53,8 +61,7 @@ def render_pdf(*, title: str, country: str, flowables: Sequence[Flowable]) -> by
         pagesize=(page_width, page_height),
         pageTemplates=[PageTemplate(frames=[frame], onPage=_draw_header_and_footer)],
     )
-    with rendering_lock:
-        document.build(list(flowables))
+    run_renderer(lambda: document.build(list(flowables)))
     return buffer.getvalue()
 
 

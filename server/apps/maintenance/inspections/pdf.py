@@ -1,5 +1,6 @@
 """The inspection record as a document for an inspector."""
 
+import gc
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -56,9 +57,12 @@ def render_inspection_pdf(record: InspectionRecord) -> bytes:
     with TemporaryDirectory() as image_directory:
         for item in recorded_items:
             flowables.extend(build_certificate_pages(item, Path(image_directory)))
-        return render_pdf(
+        content = render_pdf(
             title=title, country=location.organisation.country, flowables=flowables
         )
+    # ReportLab's reference cycles would keep the images until a full collection.
+    gc.collect()
+    return content
 
 
 def _build_address(location: Location) -> list[Flowable]:

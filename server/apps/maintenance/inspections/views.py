@@ -1,13 +1,13 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from django.http import HttpResponse
+from django.http import StreamingHttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.downloads import PDF_RESPONSES, FileView, build_pdf_response
+from apps.common.downloads import PDF_RESPONSES, FileView, build_large_pdf_response
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
@@ -60,11 +60,13 @@ class InspectionRecordView(APIView):
 
 class InspectionPdfView(FileView):
     @extend_schema(operation_id="get_inspection_pdf", responses=PDF_RESPONSES)
-    def get(self, request: Request, location_id: UUID) -> HttpResponse:
+    def get(self, request: Request, location_id: UUID) -> StreamingHttpResponse:
         record = get_inspection_record(user=get_user(request), location_id=location_id)
         content = render_inspection_pdf(record)
         today = record.summary.location.get_local_date()
-        return build_pdf_response(content, file_name=f"inspection-record-{today}.pdf")
+        return build_large_pdf_response(
+            content, file_name=f"inspection-record-{today}.pdf"
+        )
 
 
 class ExternalServiceListView(IdempotentView):

@@ -5,7 +5,7 @@ import pytest
 from reportlab.lib.pdfencrypt import StandardEncryption
 from reportlab.pdfgen.canvas import Canvas
 
-from apps.common.tests.downloads import read_pdf_pages
+from apps.common.tests.downloads import read_chunks, read_pdf_pages
 from apps.files.tests.factories import PDF_CONTENT, DocumentFactory, PhotoFactory
 from apps.maintenance.tests.test_inspections import record_hood_service
 
@@ -14,7 +14,7 @@ pytestmark = pytest.mark.django_db
 
 def get_pdf(client, location, **options):
     path = f"/locations/{location.id}/inspection-record.pdf"
-    return client.get(path, **options).content
+    return b"".join(read_chunks(client.get(path, **options)))
 
 
 def get_pdf_text(client, location, **options):
