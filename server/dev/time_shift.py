@@ -1,5 +1,5 @@
 from collections.abc import Iterator
-from datetime import datetime, timedelta
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
@@ -44,12 +44,10 @@ def _shift_job(job_id: UUID, shift: timedelta) -> None:
         _shift_rows(rows, shift)
     state = load_job(user=None, job_id=job_id)
     job = state.job
+    windows = [Period.from_iso_strings(**window) for window in job.preferred_windows]
     job.preferred_windows = [
-        Period(
-            datetime.fromisoformat(window["start"]) - shift,
-            datetime.fromisoformat(window["end"]) - shift,
-        ).to_iso_strings()
-        for window in job.preferred_windows
+        Period(window.start - shift, window.end - shift).to_iso_strings()
+        for window in windows
     ]
     update_derived_columns(state, changed_at=changed_at)
     job.save()

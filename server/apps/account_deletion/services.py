@@ -1,6 +1,7 @@
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from apps.account_deletion.tasks import remove_cards
 from apps.accounts.models import User
 from apps.accounts.selectors import get_team_members
 from apps.accounts.services.members import (
@@ -11,8 +12,11 @@ from apps.accounts.services.members import (
 )
 from apps.accounts.services.passwords import require_current_password
 from apps.common.access import Ownership
-from apps.jobs.enums import UNSTARTED_STATUSES
+from apps.common.publishing import publish_after_commit
+from apps.common.queries import save_changes
+from apps.jobs.enums import CURRENT_STATUSES, UNSTARTED_STATUSES
 from apps.jobs.models import Job
+from apps.jobs.notifications import send_job_notification
 from apps.jobs.renames import propagate_user_rename
 from apps.jobs.services.requests import cancel_job
 from apps.maintenance.plans.services import stop_plans
@@ -39,6 +43,9 @@ def delete_account(*, user: User, password: str) -> None:
 
 
 def _close_organisation(organisation: Organisation) -> None:
+    save_changes(organisation, {"is_closed": True, "is_card_removal_pending": True})
+    # The scheduler removes the cards if this task is lost or fails.
+    publish_after_commit(lambda: remove_cards.apply_async(retry=False))
     organisation.invites.all().delete()
     stop_plans(organisation=organisation)
     delete_drafts(organisation=organisation)
@@ -49,6 +56,9 @@ def _close_organisation(organisation: Organisation) -> None:
     reason = _("The restaurant closed its Pilotlight account.")
     for job_id in unstarted_jobs.values_list("id", flat=True):
         cancel_job(user=None, job_id=job_id, reason=reason)
+    started_jobs = organisation.jobs.filter(status__in=CURRENT_STATUSES)
+    for job in started_jobs.select_related("assignment__vendor"):
+        send_job_notification("job_organisation_closed", job, job.assignment)
     send_notification(
         notification=Notification(
             kind="organisation_closed", organisation=organisation

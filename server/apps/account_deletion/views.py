@@ -8,12 +8,15 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.account_deletion.selectors import get_deletion_preview
+from apps.account_deletion.serializers import (
+    AccountDeletionInputSerializer,
+    DeletionPreviewSerializer,
+)
 from apps.account_deletion.services import delete_account
 from apps.accounts.rate_limits import PASSWORD_CHECK_BY_USER
-from apps.accounts.serializers.credentials import PasswordInputField
 from apps.common.errors import ApiError, UnauthenticatedError
 from apps.common.idempotency import (
-    ClientIdInputSerializer,
     is_completed,
     mark_completed,
     parse_client_id,
@@ -22,11 +25,14 @@ from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body
 
 
-class AccountDeletionInputSerializer(ClientIdInputSerializer):
-    password = PasswordInputField()
-
-
 class AccountDeletionView(APIView):
+    @extend_schema(
+        operation_id="get_deletion_preview", responses=DeletionPreviewSerializer
+    )
+    def get(self, request: Request) -> Response:
+        preview = get_deletion_preview(user=get_user(request))
+        return Response(DeletionPreviewSerializer(preview).data)
+
     @extend_schema(
         operation_id="delete_account",
         request=AccountDeletionInputSerializer,

@@ -32,6 +32,10 @@ def broadcast_event(event: JobEvent) -> None:
             visit_start=event.visit_start,
             excerpt=_get_excerpt(event),
         )
+    if event.kind == JobEventKind.INVOICE_SUBMITTED and job.organisation.is_closed:
+        send_job_notification(
+            "invoice_needs_settlement", job, assignment, amount=event.amount
+        )
 
 
 def send_job_notification(

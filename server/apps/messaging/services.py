@@ -8,6 +8,7 @@ from django.utils.translation import gettext as _
 from apps.accounts.models import User
 from apps.common.errors import ClientIdConflictError, ConflictError, InvalidFieldError
 from apps.common.queries import get_by_id, save_changes
+from apps.common.rate_limits import consume_write_limit
 from apps.common.sockets import (
     SocketEvent,
     SocketEventType,
@@ -19,6 +20,7 @@ from apps.files.selectors import get_own_upload
 from apps.jobs.models import Job
 from apps.jobs.notifications import send_job_notification
 from apps.jobs.workflow.transitions import get_change_time
+from apps.messaging import rate_limits
 from apps.messaging.models import Message
 from apps.notifications.enums import NotificationTopic
 from apps.notifications.models import InboxEntry, UnreadMessage
@@ -59,6 +61,7 @@ def send_message(
             _("The vendor changed after you wrote this. Check it before you send it."),
         )
     if is_new:
+        _consume_message_limits(user, job)
         # Puts the job, with its new unread count, in every client's next sync.
         save_changes(job, {"updated_at": message.created_at})
         _broadcast_message(message, job)
@@ -78,6 +81,13 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
     ).update(is_read=True)
     event = SocketEvent(SocketEventType.UNREAD_CHANGED, job_id=job.id)
     publish_events([(get_user_group(user.id), event)])
+
+
+def _consume_message_limits(user: User, job: Job) -> None:
+    team_key = str(user.company_id or user.role)
+    consume_write_limit(rate_limits.MESSAGE_BY_USER, key=str(user.id))
+    consume_write_limit(rate_limits.MESSAGE_BY_TEAM_AND_JOB, key=f"{team_key} {job.id}")
+    consume_write_limit(rate_limits.MESSAGE_BY_TEAM, key=team_key)
 
 
 def _broadcast_message(message: Message, job: Job) -> None:

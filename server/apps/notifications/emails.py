@@ -1,10 +1,12 @@
 from collections.abc import Callable, Sequence
+from datetime import timedelta
 from typing import NamedTuple
 
 from django.conf import settings
 from django.utils import translation
 from django.utils.translation import gettext as _
 
+from apps.common.rate_limits import RateLimit, count_attempts
 from apps.common.roles import Role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
@@ -16,6 +18,10 @@ from apps.notifications.registry import NOTIFICATION_TYPES
 
 # Returns a job's paragraphs for a role, in the active language.
 ListDetails = Callable[[str], list[str]]
+
+EMAIL_BY_COMPANY_KIND_AND_RECIPIENT = RateLimit(
+    "email_by_company_kind_and_recipient", 500, timedelta(days=1)
+)
 
 
 class Addressee(NamedTuple):
@@ -31,7 +37,9 @@ def send_notification_emails(
     dispatch_email: str,
     list_details: ListDetails | None,
 ) -> None:
-    addressees = _get_addressees(recipients, dispatch_email)
+    addressees = _apply_rate_limit(
+        notification, _get_addressees(recipients, dispatch_email)
+    )
     if addressees:
         content = get_content(notification.id)
         send_emails(
@@ -58,6 +66,23 @@ def _get_addressees(
         language = vendor_users[0].language if vendor_users else settings.LANGUAGE_CODE
         addressees.append(Addressee(dispatch_email, Role.VENDOR, language))
     return addressees
+
+
+def _apply_rate_limit(
+    notification: Notification, addressees: list[Addressee]
+) -> list[Addressee]:
+    """Keep the `addressees` under their limit. Coordinators and the system have none."""
+    actor = notification.actor
+    if not addressees or actor is None or actor.company_id is None:
+        return addressees
+    addressees_by_key = {
+        f"{actor.company_id} {notification.kind} {addressee.email}": addressee
+        for addressee in addressees
+    }
+    delays = count_attempts(EMAIL_BY_COMPANY_KIND_AND_RECIPIENT, keys=addressees_by_key)
+    return [
+        addressee for key, addressee in addressees_by_key.items() if key not in delays
+    ]
 
 
 def _build_email(

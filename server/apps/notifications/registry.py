@@ -163,6 +163,16 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.APPROVERS,
         is_emailed=False,
     ),
+    "job_organisation_closed": NotificationType(
+        _("The restaurant closed its account: a coordinator will settle this job"),
+        Topic.INVOICES,
+        Audience.VENDOR | Audience.COORDINATORS,
+    ),
+    "invoice_needs_settlement": NotificationType(
+        _("Invoice to settle for a closed account: {amount}"),
+        Topic.INVOICES,
+        Audience.COORDINATORS,
+    ),
     "organisation_closed": NotificationType(
         _("A restaurant closed its account"), Topic.JOBS, Audience.COORDINATORS
     ),

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Callable, Sequence
 
+from apps.account_deletion.cards import remove_cards_of_closed_organisations
 from apps.accounts.services.sessions import delete_expired_sessions
 from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.files.services import remove_unattached_uploads
@@ -47,6 +48,7 @@ DAILY_STEPS: Sequence[Step] = (
     delete_old_bounces,
     delete_old_notifications,
     remove_unattached_uploads,
+    remove_cards_of_closed_organisations,
 )
 
 # Only beat waits for the morning. `run_scheduler` creates plan jobs at any hour.

@@ -1,6 +1,9 @@
+from unittest import mock
+
 import pytest
 from django.db import connection
 
+from apps.account_deletion.cards import remove_cards_of_closed_organisations
 from apps.accounts.models import User
 from apps.accounts.tests.calls import (
     EMAIL,
@@ -14,6 +17,9 @@ from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import PASSWORD, ApproverFactory, RequesterFactory
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
+from apps.payments.errors import GatewayTimeoutError
+from apps.payments.gateway import get_gateway
+from apps.payments.tests.scenario import add_card
 
 pytestmark = pytest.mark.django_db
 
@@ -29,6 +35,20 @@ def delete_account(user, password=PASSWORD):
 def delete_every_member(scenario):
     delete_account(scenario.requester)
     delete_account(scenario.approver)
+
+
+def approve_as_coordinator(scenario, note="The owner agreed by phone"):
+    body = {
+        "invoiceId": scenario.job.current_invoice_id,
+        "decision": "approve",
+        "note": note,
+    }
+    client = create_client(scenario.coordinator)
+    return client.post(f"{scenario.url}/invoice/decision", body)
+
+
+def get_notification_kinds(user):
+    return list(user.inbox_entries.values_list("notification__kind", flat=True))
 
 
 def find_tables_containing(text):
@@ -141,3 +161,83 @@ def test_deletion_of_the_last_member_notifies_coordinators(scenario):
     page = create_client(scenario.coordinator).get("/notifications").json()
 
     assert page["results"][0]["kind"] == "organisation_closed"
+
+
+def test_preview_names_what_each_vendor_is_owed(scenario):
+    scenario.advance_to(JobStatus.DISPUTED)
+    scenario.create_job().advance_to(JobStatus.INVOICE_APPROVED)
+    scenario.create_job().advance_to(JobStatus.PAID)
+    scenario.create_job().advance_to(JobStatus.IN_PROGRESS)
+    delete_account(scenario.requester)
+
+    assert create_client(scenario.approver).get("/me/deletion").json() == {
+        "isLastMember": True,
+        "unpaidTotal": "1000.00",
+        "balances": [
+            {"vendorName": scenario.vendor.name, "invoiceCount": 2, "total": "1000.00"}
+        ],
+        "uninvoicedJobCount": 1,
+    }
+
+
+@pytest.mark.parametrize("user_name", ["vendor_user", "coordinator"])
+def test_closing_notifies_of_each_unpaid_job(scenario, user_name):
+    scenario.advance_to(JobStatus.INVOICED)
+
+    delete_every_member(scenario)
+
+    kinds = get_notification_kinds(getattr(scenario, user_name))
+    assert "job_organisation_closed" in kinds
+
+
+def test_invoice_for_a_closed_organisation_notifies_coordinators(scenario):
+    delete_every_member(scenario.advance_to(JobStatus.COMPLETED))
+
+    scenario.submit_invoice()
+
+    assert "invoice_needs_settlement" in get_notification_kinds(scenario.coordinator)
+
+
+def test_coordinator_settles_the_invoice_of_a_closed_organisation(scenario):
+    delete_every_member(scenario.advance_to(JobStatus.INVOICED))
+
+    approve_as_coordinator(scenario)
+    client = create_client(scenario.coordinator)
+    job = client.post(f"{scenario.url}/payment/record", {"reference": "88"}).json()
+
+    assert (job["status"], job["amount"]) == ("paid", "500.00")
+
+
+def test_coordinator_approval_requires_a_note(scenario):
+    delete_every_member(scenario.advance_to(JobStatus.INVOICED))
+
+    assert "note" in approve_as_coordinator(scenario, note="").json()["fields"]
+
+
+def test_coordinator_cannot_approve_while_a_member_remains(scenario):
+    scenario.advance_to(JobStatus.INVOICED)
+
+    assert approve_as_coordinator(scenario).status_code == 403
+
+
+def test_closing_removes_the_saved_cards(scenario, django_capture_on_commit_callbacks):
+    add_card(scenario.organisation)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        delete_every_member(scenario)
+
+    assert get_gateway().list_cards(organisation_id=scenario.organisation.id) == []
+
+
+def test_card_removal_is_repeated_after_a_gateway_timeout(scenario):
+    gateway = get_gateway()
+    add_card(scenario.organisation)
+    delete_every_member(scenario)
+    with mock.patch.object(
+        type(gateway), "remove_card", side_effect=GatewayTimeoutError
+    ):
+        remove_cards_of_closed_organisations()
+
+    remove_cards_of_closed_organisations()
+
+    assert gateway.list_cards(organisation_id=scenario.organisation.id) == []

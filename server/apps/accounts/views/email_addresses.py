@@ -26,13 +26,15 @@ from apps.common.rate_limits import consume_rate_limit
 from apps.common.requests import get_user, parse_body, parse_query
 
 
-class EmailChangeView(IdempotentView):
+class ProfileWriteView(IdempotentView):
+    def replay(self, request: Request, result: StoredResult) -> Response:
+        return Response(UserSerializer(get_user(request)).data)
+
+
+class EmailChangeView(ProfileWriteView):
     def consume_rate_limits(self, request: Request) -> None:
         user = get_user(request)
         consume_rate_limit(rate_limits.PASSWORD_CHECK_BY_USER, key=str(user.id))
-
-    def replay(self, request: Request, result: StoredResult) -> Response:
-        return Response(UserSerializer(get_user(request)).data)
 
     @extend_schema(
         operation_id="request_email_change",
@@ -61,17 +63,19 @@ class VerificationCodeView(IdempotentView):
         return Response(status=HTTPStatus.NO_CONTENT)
 
 
-class EmailVerificationView(APIView):
+class EmailVerificationView(ProfileWriteView):
+    def consume_rate_limits(self, request: Request) -> None:
+        user = get_user(request)
+        consume_rate_limit(rate_limits.CODE_ENTRY_BY_USER, key=str(user.id))
+
     @extend_schema(
         operation_id="verify_email",
         request=EmailVerificationInputSerializer,
         responses=UserSerializer,
     )
     def post(self, request: Request) -> Response:
-        user = get_user(request)
         body = parse_body(request, EmailVerificationInputSerializer)
-        consume_rate_limit(rate_limits.CODE_ENTRY_BY_USER, key=str(user.id))
-        user = email_addresses.verify_email(user=user, **body)
+        user = email_addresses.verify_email(user=get_user(request), **body)
         return Response(UserSerializer(user).data)
 
 

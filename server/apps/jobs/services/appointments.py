@@ -20,7 +20,7 @@ from apps.jobs.models import Appointment
 from apps.jobs.periods import Period
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.transitions import apply_transition
+from apps.jobs.workflow.transitions import apply_transition, check_transition
 
 # How long ago a slot may have started, which allows for the time to fill in a form.
 PAST_START_TOLERANCE = timedelta(minutes=15)
@@ -44,6 +44,9 @@ def propose_slots(
 ) -> JobState:
     """Replace any earlier offer with `slots`. A confirmed visit is unchanged."""
     state = lock_job(user=user, job_id=job_id)
+    check_transition(state, JobAction.PROPOSE_SLOTS)
+    if set(slots) == {slot.booked_period for slot in state.confirmable_slots}:
+        return state
     with apply_transition(state, JobAction.PROPOSE_SLOTS) as event:
         open_periods = [
             slot.booked_period

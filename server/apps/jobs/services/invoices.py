@@ -9,6 +9,7 @@ from apps.accounts.models import User
 from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
 from apps.common.errors import ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
+from apps.common.roles import Role
 from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
 from apps.jobs.invoice_ids import derive_invoice_id
 from apps.jobs.models import Invoice, JobEvent
@@ -70,6 +71,8 @@ def approve_invoice(
                 _("This invoice is well over the quote. Add a note to approve it."),
                 code="note_required",
             )
+        if user.role == Role.COORDINATOR:
+            require_text("note", note)
         approval = {
             "status": InvoiceStatus.APPROVED,
             "approved_at": event.created_at,

@@ -15,8 +15,10 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ClientIdConflictError
+from apps.common.rate_limits import consume_write_limit
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.files.selectors import get_own_uploads
+from apps.jobs import rate_limits
 from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
 from apps.jobs.models import Job, JobEvent, JobNumberSequence
 from apps.jobs.periods import Period
@@ -35,7 +37,12 @@ from apps.jobs.services.references import (
 )
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, load_job, lock_job
-from apps.jobs.workflow.transitions import apply_transition, record_change
+from apps.jobs.workflow.transitions import (
+    apply_transition,
+    check_transition,
+    record_change,
+)
+from apps.organisations.services.suspension import require_unsuspended
 
 
 @transaction.atomic
@@ -63,6 +70,8 @@ def create_job(
         return load_job(user=user, job_id=existing_job.id), False
 
     location = get_active_location(user, location_id)
+    require_unsuspended(location.organisation)
+    _consume_job_limits(user)
     photos = get_own_uploads(user=user, upload_ids=photo_ids)
     job = Job(
         organisation=location.organisation,
@@ -109,6 +118,9 @@ def update_request(
     """Apply `changes`, whose keys are among the parameters of `create_job`."""
     state = lock_job(user=user, job_id=job_id)
     job = state.job
+    check_transition(state, JobAction.UPDATE_REQUEST)
+    if all(_has_value(job, name, value) for name, value in changes.items()):
+        return state
     with apply_transition(state, JobAction.UPDATE_REQUEST):
         if expected_values:
             require_expected_values(job, expected_values, changes, **_load_lists(job))
@@ -136,6 +148,12 @@ def change_urgency(
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
+    check_transition(state, JobAction.CHANGE_URGENCY)
+    if urgency == state.job.urgency:
+        return state
+    consume_write_limit(
+        rate_limits.URGENCY_CHANGE_BY_USER_AND_JOB, key=f"{user.id} {job_id}"
+    )
     with apply_transition(state, JobAction.CHANGE_URGENCY) as event:
         require_expected_values(state.job, expected_values, {"urgency": urgency})
         state.job.urgency = event.urgency = urgency
@@ -151,6 +169,22 @@ def cancel_job(*, user: User | None, job_id: UUID, reason: str) -> JobState:
         supersede_quotes(state, QuoteStatus.PENDING)
         withdraw_unstarted_appointments(state, event.created_at)
     return state
+
+
+def _consume_job_limits(user: User) -> None:
+    consume_write_limit(rate_limits.JOB_BY_USER, key=str(user.id))
+    if user.organisation_id:
+        key = str(user.organisation_id)
+        consume_write_limit(rate_limits.JOB_BY_ORGANISATION, key=key)
+
+
+def _has_value(job: Job, name: str, value: Any) -> bool:
+    """Return whether the request field `name` of `job` already equals `value`."""
+    if name == "preferred_windows":
+        return job.preferred_windows == _format_windows(value)
+    if name == "photo_ids":
+        return _load_lists(job)[name] == list(value)
+    return getattr(job, name) == value
 
 
 def _format_windows(windows: Sequence[Period]) -> list[dict[str, str]]:
@@ -176,7 +210,9 @@ def _load_lists(job: Job) -> dict[str, list[Any]]:
     """Return the list fields of the request of `job`, in the types of `create_job`."""
     attachments = job.attachments.filter(purpose=AttachmentPurpose.REQUEST_PHOTO)
     return {
-        "photo_ids": list(attachments.values_list("upload_id", flat=True)),
+        "photo_ids": list(
+            attachments.order_by("position").values_list("upload_id", flat=True)
+        ),
         "preferred_windows": [
             Period.from_iso_strings(**window) for window in job.preferred_windows
         ],

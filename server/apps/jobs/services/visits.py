@@ -27,7 +27,7 @@ from apps.jobs.periods import Period
 from apps.jobs.services.appointments import get_appointment, replace_open_slots
 from apps.jobs.services.attachments import attach_uploads
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.transitions import apply_transition
+from apps.jobs.workflow.transitions import apply_transition, check_transition
 
 UNBOOKED_VISIT_DURATION = timedelta(hours=1)
 
@@ -86,8 +86,11 @@ def correct_visit_time(
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
+    check_transition(state, JobAction.CORRECT_VISIT_TIME)
+    visit = get_appointment(state, appointment_id, among=state.finished_visits)
+    if worked_period == visit.worked_period:
+        return state
     with apply_transition(state, JobAction.CORRECT_VISIT_TIME) as event:
-        visit = get_appointment(state, appointment_id, among=state.finished_visits)
         require_expected_values(
             visit, expected_values, {"worked_period": worked_period}
         )

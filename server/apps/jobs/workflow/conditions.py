@@ -31,6 +31,11 @@ def _can_user_cancel(state: JobState) -> bool:
     return state.job.created_by_id == state.user.id and state.approved_quote is None
 
 
+def can_user_approve_invoice(state: JobState) -> bool:
+    is_coordinator = state.user is not None and state.user.role == Role.COORDINATOR
+    return not is_coordinator or state.job.organisation.is_closed
+
+
 def _is_quote_within_approval_limit(state: JobState) -> bool:
     quote = state.pending_quote
     return quote is not None and quote.total <= state.job.organisation.approval_limit

@@ -1,6 +1,6 @@
 """The job state machine."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Callable, Collection, Mapping, Sequence
 from dataclasses import dataclass
 
 from django_stubs_ext import StrOrPromise
@@ -9,6 +9,7 @@ from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.jobs.enums import UNSTARTED_STATUSES, JobAction, JobEventKind
 from apps.jobs.enums import JobStatus as Status
 from apps.jobs.workflow import conditions
+from apps.jobs.workflow.state import JobState
 
 
 @dataclass(frozen=True)
@@ -19,6 +20,8 @@ class Transition:
     targets: Mapping[str, Status]
     event_kind: JobEventKind
     requires: Sequence[conditions.Condition] = ()
+    # Narrows `roles`. Unlike `requires`, it is checked before the status.
+    role_condition: Callable[[JobState], bool] | None = None
     # The error for a status that `targets` lacks.
     wrong_status_code: str = conditions.WRONG_STATUS_CODE
     wrong_status_message: StrOrPromise = conditions.WRONG_STATUS_MESSAGE
@@ -193,7 +196,8 @@ TRANSITIONS: dict[JobAction, Transition] = {
         event_kind=JobEventKind.INVOICE_SUBMITTED,
     ),
     JobAction.APPROVE_INVOICE: Transition(
-        roles=[Role.APPROVER],
+        roles=[Role.APPROVER, Role.COORDINATOR],
+        role_condition=conditions.can_user_approve_invoice,
         targets=_change_status(
             Status.INVOICED, Status.DISPUTED, to=Status.INVOICE_APPROVED
         ),

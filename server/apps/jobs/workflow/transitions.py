@@ -86,4 +86,6 @@ def record_change(state: JobState, event: JobEvent) -> None:
 
 
 def _has_role(state: JobState, transition: Transition) -> bool:
+    if transition.role_condition and not transition.role_condition(state):
+        return False
     return state.user is None or state.user.role in transition.roles

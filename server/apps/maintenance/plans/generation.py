@@ -46,7 +46,9 @@ def _get_plan_zones() -> list[ZoneInfo]:
 def _generate_zone_jobs(zone: ZoneInfo) -> None:
     today = timezone.localdate(timezone=zone)
     due_plans = get_running_plans().filter(
-        location__timezone=zone.key, next_due__lte=today + LEAD_TIME
+        location__timezone=zone.key,
+        location__organisation__is_suspended=False,
+        next_due__lte=today + LEAD_TIME,
     )
     for plan_id in due_plans.values_list("id", flat=True):
         with isolate_failure("Job generation failed for plan %s", plan_id):

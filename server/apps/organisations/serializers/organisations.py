@@ -10,6 +10,8 @@ class OrganisationSerializer(serializers.Serializer):
     country = serializers.CharField()
     currency = serializers.CharField()
     approval_limit = MoneyField()
+    is_suspended = serializers.BooleanField()
+    is_closed = serializers.BooleanField()
     created_at = serializers.DateTimeField()
 
 

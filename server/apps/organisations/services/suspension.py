@@ -7,6 +7,7 @@ from django.utils.translation import gettext as _
 from apps.common.errors import ForbiddenError
 from apps.common.queries import save_changes
 from apps.common.roles import Role, require_role
+from apps.common.sockets import publish_account_change
 from apps.common.support import add_support_phone
 from apps.organisations.models import Organisation
 from apps.organisations.services.organisations import lock_organisation
@@ -20,6 +21,8 @@ def set_suspension(*, user: "User", organisation_id: UUID, is_suspended: bool) -
     require_role(user, Role.COORDINATOR)
     organisation = lock_organisation(user=user, organisation_id=organisation_id)
     save_changes(organisation, {"is_suspended": is_suspended})
+    members = organisation.members.filter(is_active=True)
+    publish_account_change(user_ids=members.values_list("id", flat=True))
 
 
 def require_unsuspended(organisation: Organisation) -> None:

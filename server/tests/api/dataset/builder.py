@@ -3,9 +3,13 @@ from datetime import date, timedelta
 from rest_framework_simplejwt.tokens import RefreshToken
 
 from apps.accounts.codes import generate_code, hash_code
-from apps.accounts.models import PasswordResetCode, Session
+from apps.accounts.models import EmailVerificationCode, PasswordResetCode, Session
 from apps.accounts.services.invites import create_invite
-from apps.accounts.tests.factories import ApproverFactory, VendorUserFactory
+from apps.accounts.tests.factories import (
+    ApproverFactory,
+    RequesterFactory,
+    VendorUserFactory,
+)
 from apps.accounts.tokens import create_token
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
@@ -20,6 +24,8 @@ from apps.vendors.tests.factories import RateCardFactory
 from tests.api.dataset.jobs import JobBuilder
 from tests.api.dataset.values import CREATION_TIME, Dataset
 
+VERIFICATION_CODE = "7KQ2M-XH9TB"
+
 
 def create_dataset(number):
     dataset = Dataset(number)
@@ -30,6 +36,7 @@ def create_dataset(number):
     JobBuilder(dataset, scenario).create_jobs()
     _create_maintenance(dataset, equipment)
     _create_personal_rows(dataset)
+    _start_email_changes(dataset)
     return dataset
 
 
@@ -134,6 +141,9 @@ def _create_team(dataset, scenario):
     }
     dataset.ids |= {
         "member": member.id,
+        "unverified_user": RequesterFactory(
+            organisation=scenario.organisation, is_email_verified=False
+        ).id,
         "invite": invite.id,
         "vendor_invite": vendor_invite.id,
     }
@@ -169,3 +179,13 @@ def _create_personal_rows(dataset):
             "own_document": DocumentFactory(owner=user).id,
             "own_notification": user.inbox_entries.first().notification_id,
         }
+
+
+def _start_email_changes(dataset):
+    for user in dataset.users.values():
+        save_changes(user, {"pending_email": f"next.{user.email}"})
+        EmailVerificationCode.objects.create(
+            user=user,
+            code_hash=hash_code(VERIFICATION_CODE),
+            expires_at=CREATION_TIME + timedelta(days=7),
+        )

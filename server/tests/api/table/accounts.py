@@ -4,6 +4,7 @@ from apps.accounts.tests.calls import LOCATION, ORGANISATION
 from apps.accounts.tests.factories import PASSWORD
 from apps.files.tests.factories import PDF_CONTENT, encode_image
 from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, Call
+from tests.api.dataset.builder import VERIFICATION_CODE
 
 PublicCall = partial(Call, roles=ALL_ROLES, is_public=True)
 
@@ -39,6 +40,13 @@ CALLS = [
         ALL_ROLES,
         {"currentPassword": PASSWORD, "newPassword": "grease-trap-lid-72"},
     ),
+    Call(
+        "POST /me/email", ALL_ROLES, {"email": "new@example.com", "password": PASSWORD}
+    ),
+    Call("POST /me/email/code", ALL_ROLES),
+    Call("POST /me/email/verification", ALL_ROLES, {"code": VERIFICATION_CODE}),
+    Call("DELETE /me/pending-email", ALL_ROLES),
+    Call("GET /me/deletion", APPROVER),
     Call("POST /me/deletion", ALL_ROLES, {"password": PASSWORD}),
     # Teams
     Call("GET /members", APPROVER + COORDINATOR),
@@ -59,6 +67,13 @@ CALLS = [
     Call("POST /invites/{vendor_invite}/resend", COORDINATOR),
     Call("DELETE /invites/{invite}", APPROVER),
     Call("DELETE /invites/{vendor_invite}", COORDINATOR),
+    Call("GET /unverified-users", COORDINATOR),
+    Call(
+        "POST /unverified-users/{unverified_user}/verification",
+        COORDINATOR,
+        {"email": "new@example.com"},
+    ),
+    Call("DELETE /unverified-users/{unverified_user}/email", COORDINATOR),
     # Notifications
     Call("GET /notifications?pageSize=200", ALL_ROLES),
     Call("GET /notifications/{own_notification}", ALL_ROLES),

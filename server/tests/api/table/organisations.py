@@ -16,6 +16,8 @@ CALLS = [
     Call("PATCH /organisation", APPROVER, {"approvalLimit": "300.00"}),
     Call("GET /organisations", COORDINATOR),
     Call("GET /organisations/{organisation}", COORDINATOR),
+    Call("POST /organisations/{organisation}/suspension", COORDINATOR),
+    Call("DELETE /organisations/{organisation}/suspension", COORDINATOR),
     # Locations
     Call("GET /locations", READERS),
     Call("GET /locations?orgId={organisation}", READERS),
