@@ -1,18 +1,13 @@
 """The columns of Job that copy related rows, so that a list filters on one table."""
 
 from functools import cache
-from itertools import islice
 
 from django.conf import settings
-from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import translation
 
 from apps.catalog.models import CategoryGroup, ServiceCategory
 from apps.common.text import normalize_text
 from apps.jobs.models import Job
-
-BATCH_SIZE = 500
 
 # The relations that `set_copied_columns` reads, and the fields that it sets.
 SOURCE_RELATIONS = [
@@ -32,28 +27,6 @@ def set_copied_columns(job: Job) -> None:
     job.acceptance_deadline = assignment.acceptance_deadline if assignment else None
     job.accepted_at = assignment.accepted_at if assignment else None
     job.search_text = _build_search_text(job)
-
-
-@transaction.atomic(savepoint=False)
-def rebuild_copied_columns(jobs: QuerySet[Job]) -> None:
-    """Lock `jobs` and rewrite their copies. Call it after saving a renamed source."""
-    # Unlike a join, a prefetch reads the sources after any wait for a job's lock.
-    locked_jobs = (
-        jobs.select_for_update(no_key=True, of=["self"])
-        .order_by("id")
-        .prefetch_related(*SOURCE_RELATIONS)
-        .iterator(chunk_size=BATCH_SIZE)
-    )
-    while batch := list(islice(locked_jobs, BATCH_SIZE)):
-        for job in batch:
-            set_copied_columns(job)
-        # `bulk_update` builds a CASE branch for each value, and takes twice as long.
-        Job.objects.bulk_create(
-            batch,
-            update_conflicts=True,
-            unique_fields=["id"],
-            update_fields=COPIED_FIELDS,
-        )
 
 
 def _build_search_text(job: Job) -> str:
