@@ -2479,6 +2479,8 @@ paths:
   /locations/{locationId}/external-services:
     post:
       operationId: recordExternalService
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       parameters:
       - in: path
         name: locationId
@@ -2509,6 +2511,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InspectionRecord'
+          description: ''
   /locations/{locationId}/inspection-record:
     get:
       operationId: getInspectionRecord
@@ -2794,6 +2802,25 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
   /me/deletion:
+    get:
+      operationId: getDeletionPreview
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: deleteAccount
       tags:
@@ -2891,6 +2918,8 @@ paths:
   /me/email/verification:
     post:
       operationId: verifyEmail
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
       tags:
       - me
       requestBody:
@@ -3312,6 +3341,60 @@ paths:
               schema:
                 $ref: '#/components/schemas/OrganisationSummary'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /organisations/{orgId}/suspension:
+    post:
+      operationId: suspendOrganisation
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClientIdInputRequest'
+    delete:
+      operationId: endSuspension
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -4321,7 +4404,6 @@ paths:
         schema:
           type: string
           format: uuid
-        description: Others with rates for its services.
       - in: query
         name: cursor
         schema:
@@ -5087,6 +5169,26 @@ components:
       required:
       - code
       - name
+    DeletionPreview:
+      type: object
+      properties:
+        isLastMember:
+          type: boolean
+        unpaidTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorBalance'
+        uninvoicedJobCount:
+          type: integer
+      required:
+      - balances
+      - isLastMember
+      - uninvoicedJobCount
+      - unpaidTotal
     DeviceInputRequest:
       type: object
       properties:
@@ -5168,6 +5270,9 @@ components:
           type: string
           minLength: 1
           maxLength: 40
+        clientId:
+          type: string
+          format: uuid
       required:
       - code
     Equipment:
@@ -5552,6 +5657,9 @@ components:
             type: string
             format: uuid
           maxItems: 3
+        clientId:
+          type: string
+          format: uuid
       required:
       - categoryId
       - doneOn
@@ -7723,6 +7831,8 @@ components:
       - job_stalled
       - message_received
       - recommendation_published
+      - job_organisation_closed
+      - invoice_needs_settlement
       - organisation_closed
     NotificationPage:
       type: object
@@ -7832,6 +7942,10 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        isSuspended:
+          type: boolean
+        isClosed:
+          type: boolean
         createdAt:
           type: string
           format: date-time
@@ -7841,6 +7955,8 @@ components:
       - createdAt
       - currency
       - id
+      - isClosed
+      - isSuspended
       - name
     OrganisationSummary:
       type: object
@@ -7858,6 +7974,10 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        isSuspended:
+          type: boolean
+        isClosed:
+          type: boolean
         createdAt:
           type: string
           format: date-time
@@ -7869,6 +7989,8 @@ components:
       - createdAt
       - currency
       - id
+      - isClosed
+      - isSuspended
       - locationCount
       - name
     OrganisationSummaryPage:
@@ -9853,6 +9975,21 @@ components:
       - serviceAreaPostcodes
       - unacceptedCount
       - userCount
+    VendorBalance:
+      type: object
+      properties:
+        vendorName:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - invoiceCount
+      - total
+      - vendorName
     VendorImportInputRequest:
       type: object
       properties:

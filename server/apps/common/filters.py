@@ -39,7 +39,7 @@ class Filter:
 class VisibleIdFilter(Filter):
     """Filters by an ID of `model`. Raises NotFoundError if the user cannot see it."""
 
-    def __init__(self, model: type[Any], lookup: str) -> None:
+    def __init__(self, model: type[Any], lookup: str | Callable[[Any], Q]) -> None:
         super().__init__(serializers.UUIDField(required=False), lookup)
         self.model = model
 

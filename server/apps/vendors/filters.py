@@ -22,6 +22,7 @@ def build_vendor_search(search: str) -> Q:
 
 
 def _build_replacement_filter(vendor_id: UUID) -> Q:
+    """Match the other vendors that have rates for a service of `vendor_id`."""
     rate_cards = RateCard.objects.filter(
         vendor=OuterRef("pk"),
         category__in=Vendor.objects.filter(pk=vendor_id).values("categories"),
@@ -38,12 +39,7 @@ class VendorFilterSet(FilterSet, PageQuerySerializer):
         "active": Filter(
             serializers.BooleanField(allow_null=True, default=None), "active"
         ),
-        "can_replace_id": Filter(
-            serializers.UUIDField(
-                required=False, help_text="Others with rates for its services."
-            ),
-            _build_replacement_filter,
-        ),
+        "can_replace_id": VisibleIdFilter(Vendor, _build_replacement_filter),
     }
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from itertools import chain, islice
 from typing import Any
 
@@ -39,7 +40,7 @@ def build_category_text(category: Any) -> str:
     return " ".join([*category.names.values(), *group_names])
 
 
-def build_job_text(job: dict[str, Any], category_text: str) -> str:
+def build_job_text(job: Mapping[str, Any], category_text: str) -> str:
     values = [
         f"{job['organisation__name']} {job['location__name']}",
         f"#{job['job_number']}",

@@ -45,7 +45,7 @@ def list_untranslated_fields(row: Any) -> list[str]:
 
 
 def infer_rules_and_edits(apps: Apps, _: BaseDatabaseSchemaEditor) -> None:
-    rows = apps.get_model("maintenance", "Recommendation").objects.filter(
+    rows: Any = apps.get_model("maintenance", "Recommendation").objects.filter(
         category__slug__in=RULE_KEYS
     )
     for row in rows.select_related("category").iterator():

@@ -28,6 +28,7 @@ CALLS = [
     # Plans
     Call("GET /plans", READERS),
     Call("GET /plans?locationId={location}", READERS),
+    Call("GET /plans?vendorId={vendor}", READERS, is_filter=True),
     Call("POST /plans", COORDINATOR, PLAN),
     Call("GET /plans/{plan}", READERS),
     Call("PATCH /plans/{plan}", COORDINATOR, PLAN),

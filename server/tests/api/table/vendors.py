@@ -19,6 +19,7 @@ SPREADSHEET = (
 
 CALLS = [
     Call("GET /vendors", VENDOR + COORDINATOR),
+    Call("GET /vendors?canReplaceId={vendor}", VENDOR + COORDINATOR),
     Call("POST /vendors", COORDINATOR, PROFILE),
     Call("GET /vendors/{vendor}", VENDOR + COORDINATOR),
     Call("PATCH /vendors/{vendor}", COORDINATOR, PROFILE),
