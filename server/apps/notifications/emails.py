@@ -71,7 +71,7 @@ def _get_addressees(
 def _apply_rate_limit(
     notification: Notification, addressees: list[Addressee]
 ) -> list[Addressee]:
-    """Keep the `addressees` under their limit. Coordinators and the system have none."""
+    """Keep the `addressees` under their limit. Only a company's actions count."""
     actor = notification.actor
     if not addressees or actor is None or actor.company_id is None:
         return addressees

@@ -1,4 +1,5 @@
 import AccountDeletionScreen from "./AccountDeletionScreen/AccountDeletionScreen"
+import EmailAddressScreen from "./EmailAddressScreen/EmailAddressScreen"
 import EquipmentFormScreen from "./EquipmentFormScreen/EquipmentFormScreen"
 import LocationDetailScreen from "./LocationDetailScreen/LocationDetailScreen"
 import LocationFormScreen from "./LocationFormScreen/LocationFormScreen"
@@ -7,9 +8,11 @@ import OrganisationScreen from "./OrganisationScreen/OrganisationScreen"
 import PasswordScreen from "./PasswordScreen/PasswordScreen"
 import ProfileScreen from "./ProfileScreen/ProfileScreen"
 import TeamScreen from "./TeamScreen/TeamScreen"
+import UnverifiedUsersScreen from "./UnverifiedUsersScreen/UnverifiedUsersScreen"
 
 export type AccountParamList = {
   AccountDeletion: undefined
+  EmailAddress: undefined
   EquipmentForm: { locationId: string; equipmentId?: string }
   LocationDetail: { locationId: string }
   LocationForm: { locationId?: string } | undefined
@@ -18,10 +21,12 @@ export type AccountParamList = {
   Password: undefined
   Profile: undefined
   Team: undefined
+  UnverifiedUsers: undefined
 }
 
 export const accountScreens = {
   AccountDeletion: AccountDeletionScreen,
+  EmailAddress: EmailAddressScreen,
   EquipmentForm: EquipmentFormScreen,
   LocationDetail: LocationDetailScreen,
   LocationForm: LocationFormScreen,
@@ -30,4 +35,5 @@ export const accountScreens = {
   Password: PasswordScreen,
   Profile: ProfileScreen,
   Team: TeamScreen,
+  UnverifiedUsers: UnverifiedUsersScreen,
 }

@@ -36,12 +36,13 @@ const EQUIPMENT: QueryPath[] = [
   "/jobs/{jobId}/equipment",
 ]
 
+const ORGANISATIONS: QueryPath[] = ["/organisations", "/organisations/{orgId}"]
+
 const LOCATIONS: QueryPath[] = [
   ...MAINTENANCE,
   "/locations",
   "/equipment",
-  "/organisations",
-  "/organisations/{orgId}",
+  ...ORGANISATIONS,
 ]
 
 const VENDORS: QueryPath[] = [
@@ -69,6 +70,10 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "PATCH /me": ["/members"],
   "POST /me/deletion": [],
   "PUT /me/device": [],
+  "POST /me/email": [],
+  "POST /me/email/code": [],
+  "POST /me/email/verification": ["/members"],
+  "DELETE /me/pending-email": [],
   "POST /me/notification-settings": [],
   "POST /me/password": [],
   "POST /notifications/read": UNREAD,
@@ -79,6 +84,10 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /invites/{inviteId}/resend": TEAM,
   "PATCH /members/{memberId}": TEAM,
   "DELETE /members/{memberId}": TEAM,
+  "POST /unverified-users/{userId}/verification": ["/unverified-users"],
+  "DELETE /unverified-users/{userId}/email": ["/unverified-users"],
+  "POST /organisations/{orgId}/suspension": ORGANISATIONS,
+  "DELETE /organisations/{orgId}/suspension": ORGANISATIONS,
   "POST /locations": LOCATIONS,
   "PATCH /locations/{locationId}": LOCATIONS,
 

@@ -22,6 +22,18 @@ function getAccessKey({ role, orgId, vendorId }: CurrentUser): string {
   return JSON.stringify([role, orgId, vendorId])
 }
 
+/** The fields that a user stored by release 1.0.0 lacks. */
+const USER_DEFAULTS: Partial<CurrentUser> = {
+  isEmailVerified: true,
+  pendingEmail: null,
+  isOrganisationSuspended: false,
+}
+
+function readStoredUser(): CurrentUser | null {
+  const user = readJson<CurrentUser>(USER_KEY)
+  return user ? { ...USER_DEFAULTS, ...user } : null
+}
+
 /** The signed-in user and their tokens. */
 export class Session {
   /** Emits when `user` changes. */
@@ -31,7 +43,7 @@ export class Session {
   readonly ends = createEmitter<SessionEnd>()
 
   /** Stored outside the keychain, so that the first render can read it synchronously. */
-  user = readJson<CurrentUser>(USER_KEY) ?? null
+  user = readStoredUser()
 
   private readonly publicApi: ApiClient
   private readonly tokenStorage: TokenStorage

@@ -5,24 +5,33 @@ import FormPasswordField from "components/FormPasswordField/FormPasswordField"
 import Header from "components/Header/Header"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
+import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
+import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import Store from "lucide-react-native/icons/store"
 import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { applyFieldErrors } from "services/api/errors"
+import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { currentPasswordSchema } from "utils/passwordSchema"
 import { z } from "zod/v3"
 import UnsentItemsNotice from "../components/UnsentItemsNotice/UnsentItemsNotice"
+import UnpaidInvoicesNotice from "./components/UnpaidInvoicesNotice/UnpaidInvoicesNotice"
 import { useAccountDeletion } from "./useAccountDeletion"
 
 const schema = z.object({ password: currentPasswordSchema })
 
 export default function AccountDeletionScreen() {
   const { t } = useTranslation("account")
-  const { role } = useCurrentUser()
+  const { role, currency } = useCurrentUser()
+  const isApprover = role === "approver"
+  const preview = useApiQuery("/me/deletion", {
+    enabled: isApprover,
+    staleTime: 0,
+  })
   const deleteAccount = useAccountDeletion()
   const form = useForm({
     resolver: zodResolver(schema),
@@ -47,10 +56,22 @@ export default function AccountDeletionScreen() {
             isIrreversible: true,
             onPress: handleDelete,
             isLoading: deleteAccount.isPending,
+            isDisabled: isApprover && !preview.data,
           }}
         />
       }
     >
+      {isApprover && currency !== null && (
+        <QueryView
+          isCompact
+          query={preview}
+          skeleton={<SkeletonCards count={1} />}
+        >
+          {(data) => (
+            <UnpaidInvoicesNotice preview={data} currency={currency} />
+          )}
+        </QueryView>
+      )}
       <Column>
         <ListRow
           leading={<IconTile icon={UserRoundX} tone="accent" />}
@@ -62,7 +83,7 @@ export default function AccountDeletionScreen() {
           title={t("deletion.keptTitle")}
           subtitle={t("deletion.keptMessage")}
         />
-        {role === "approver" && (
+        {isApprover && (
           <ListRow
             leading={<IconTile icon={Store} tone="warning" />}
             title={t("deletion.lastMemberTitle")}

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import CodeField, { codeSchema } from "components/CodeField/CodeField"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
 import type { ScreenProps } from "navigation/types"
 import { FormProvider, useForm } from "react-hook-form"
@@ -8,7 +9,6 @@ import { applyFieldErrors } from "services/api/errors"
 import { useApiWrite } from "services/api/useApiWrite"
 import { getNextFieldProps } from "utils/formFocus"
 import AuthFormScreen from "../components/AuthFormScreen/AuthFormScreen"
-import CodeField, { codeSchema } from "../components/CodeField/CodeField"
 import NewAccountFields, {
   newAccountSchema,
 } from "../components/NewAccountFields/NewAccountFields"

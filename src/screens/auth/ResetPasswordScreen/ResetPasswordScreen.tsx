@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import CodeField, { codeSchema } from "components/CodeField/CodeField"
 import FormPasswordField from "components/FormPasswordField/FormPasswordField"
 import TextButton from "components/TextButton/TextButton"
 import { useIsOnline } from "hooks/useIsOnline"
@@ -13,7 +14,6 @@ import { getNextFieldProps } from "utils/formFocus"
 import { newPasswordSchema } from "utils/passwordSchema"
 import { z } from "zod/v3"
 import AuthFormScreen from "../components/AuthFormScreen/AuthFormScreen"
-import CodeField, { codeSchema } from "../components/CodeField/CodeField"
 
 const schema = z.object({ code: codeSchema, password: newPasswordSchema })
 

@@ -1,5 +1,6 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
 import Header from "components/Header/Header"
+import Notice from "components/Notice/Notice"
 import QueryView from "components/QueryView/QueryView"
 import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
@@ -13,6 +14,7 @@ import { useOrganisationSummary } from "services/api/organisationSummaries"
 import { formatShortMoney } from "utils/numberFormat"
 import JobLinks from "../components/JobLinks/JobLinks"
 import LocationCard from "./components/LocationCard/LocationCard"
+import SuspensionButton from "./components/SuspensionButton/SuspensionButton"
 
 export default function OrganisationDetailScreen({
   navigation,
@@ -33,6 +35,7 @@ export default function OrganisationDetailScreen({
           <ActionFooter
             primary={{
               label: t("queue.newRequest"),
+              isDisabled: organisation.data.isSuspended,
               onPress: () => navigation.navigate("RequestService", { orgId }),
             }}
           />
@@ -43,8 +46,22 @@ export default function OrganisationDetailScreen({
       }
     >
       <QueryView query={organisation} skeleton={<SkeletonCards />}>
-        {({ currency, approvalLimit }) => (
+        {({ currency, approvalLimit, isSuspended, isClosed }) => (
           <>
+            {isSuspended && (
+              <Notice
+                tone="accent"
+                title={t("suspension.status")}
+                message={t("suspension.message")}
+              />
+            )}
+            {isClosed && (
+              <Notice
+                tone="warning"
+                title={t("organisation.closedTitle")}
+                message={t("organisation.closedMessage")}
+              />
+            )}
             <Row isWrapping align="stretch">
               <StatTile
                 label={t("organisation.approvalLimit")}
@@ -69,6 +86,9 @@ export default function OrganisationDetailScreen({
           </>
         )}
       </QueryView>
+      {organisation.data && (
+        <SuspensionButton organisation={organisation.data} />
+      )}
     </Screen>
   )
 }

@@ -31,10 +31,13 @@ export default function OrganisationsScreen() {
     name,
     locationCount,
     createdAt,
+    isSuspended,
   }: OrganisationSummary) {
     return (
       <ListRow
         title={name}
+        status={isSuspended ? t("suspension.status") : undefined}
+        statusColor="accent"
         subtitle={joinDetails([
           t("organisations.locationCount", { count: locationCount }),
           t("organisations.joined", {

@@ -110,7 +110,7 @@ export const DECISION_ACTIONS = {
       job.invoices[0] && (
         <ApproveInvoiceSheet {...props} job={job} invoice={job.invoices[0]} />
       ),
-    getControls({ job, t, mutations: { decideInvoice }, openSheet }) {
+    getControls({ job, role, t, mutations: { decideInvoice }, openSheet }) {
       const [invoice] = job.invoices
       if (!invoice) return []
       const amount = formatMoney(invoice.total, job.currency)
@@ -122,7 +122,8 @@ export const DECISION_ACTIONS = {
           isLoading: decideInvoice.isPending,
           onPress() {
             const findings = listAuditFindings(invoice, job.currency)
-            if (invoice.isFlagged || findings.length > 0)
+            const isNoteRequired = invoice.isFlagged || role === "coordinator"
+            if (isNoteRequired || findings.length > 0)
               return openSheet("approve_invoice")
             decideInvoice.mutate(
               { invoiceId: invoice.id, decision: "approve" },

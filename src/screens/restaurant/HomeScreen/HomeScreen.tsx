@@ -1,3 +1,4 @@
+import AccountNotices from "components/AccountNotices/AccountNotices"
 import EmptyState from "components/EmptyState/EmptyState"
 import QueryView from "components/QueryView/QueryView"
 import QueuedRequests from "components/QueuedRequests/QueuedRequests"
@@ -81,6 +82,7 @@ export default function HomeScreen() {
 
   return (
     <Screen header={<HomeHeader />} onRefresh={home.refetch}>
+      <AccountNotices />
       <QueuedRequests />
       <QueryView
         query={home}

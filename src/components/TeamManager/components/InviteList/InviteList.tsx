@@ -23,6 +23,11 @@ export default function InviteList({ invites, onResent }: Props) {
   const menu = useDisclosure()
   const [selectedInvite, setSelectedInvite] = useState<Invite>()
 
+  function getWarning({ isBounced, isExpired }: Invite): string | undefined {
+    if (isBounced) return t("invite.bounced")
+    return isExpired ? t("invite.expired") : undefined
+  }
+
   function handleSelect(invite: Invite) {
     setSelectedInvite(invite)
     menu.open()
@@ -38,14 +43,16 @@ export default function InviteList({ invites, onResent }: Props) {
               leading={
                 <IconTile
                   icon={Mail}
-                  tone={invite.isExpired ? "warning" : "info"}
+                  tone={getWarning(invite) ? "warning" : "info"}
                 />
               }
               title={invite.email}
-              status={invite.isExpired ? t("invite.expired") : undefined}
+              status={getWarning(invite)}
               statusColor="warning"
               subtitle={joinDetails([
                 t(`roles.${invite.role}`),
+                invite.senderName &&
+                  t("invite.sender", { name: invite.senderName }),
                 !invite.isExpired &&
                   t("invite.validUntil", { date: formatExpiryDate(invite) }),
               ])}

@@ -1,12 +1,14 @@
 import { useRetainedState } from "hooks/useRetainedState"
 import { useTranslation } from "react-i18next"
 import ActionButtons from "components/ActionButtons/ActionButtons"
+import Notice from "components/Notice/Notice"
 import Row from "components/Row/Row"
 import Sheet from "components/Sheet/Sheet"
 import StatTile from "components/StatTile/StatTile"
 import TextField from "components/TextField/TextField"
 import { useDecideInvoice } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import { formatMoney } from "utils/numberFormat"
 import { listAuditFindings } from "../../pricedDocumentWarnings"
@@ -29,6 +31,8 @@ export default function ApproveInvoiceSheet({
   const { t } = useTranslation("job")
   const { id: jobId, currency, allowedActions } = job
   const { comparison, isFlagged } = invoice
+  const isCoordinator = useCurrentUser().role === "coordinator"
+  const isNoteRequired = isFlagged || isCoordinator
   const [note, setNote] = useRetainedState("note", "")
   // A pinned note explains a disabled Approve, but in large text it hides the audit.
   const isNotePinned = !useIsLargeText()
@@ -43,7 +47,9 @@ export default function ApproveInvoiceSheet({
   const noteField = (
     <TextField
       multiline
-      label={t(isFlagged ? "approval.requiredNote" : "approval.optionalNote")}
+      label={t(
+        isNoteRequired ? "approval.requiredNote" : "approval.optionalNote"
+      )}
       placeholder={isFlagged ? t("approval.placeholder") : undefined}
       hint={t("approval.noteHint")}
       maxLength={MAX_NOTE_LENGTH}
@@ -72,7 +78,7 @@ export default function ApproveInvoiceSheet({
             }
             primary={{
               label: t("actions.approve", { amount: total }),
-              isDisabled: isFlagged && !note.trim(),
+              isDisabled: isNoteRequired && !note.trim(),
               isLoading: mutation.isPending,
               isIrreversible: true,
               onPress: () =>
@@ -82,6 +88,7 @@ export default function ApproveInvoiceSheet({
         </>
       }
     >
+      {isCoordinator && <Notice message={t("approval.closedAccount")} />}
       {comparison && (
         <>
           {isFlagged && (

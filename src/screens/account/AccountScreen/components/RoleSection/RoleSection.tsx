@@ -1,6 +1,7 @@
 import Section from "components/Section/Section"
 import Banknote from "lucide-react-native/icons/banknote"
 import CreditCard from "lucide-react-native/icons/credit-card"
+import MailWarning from "lucide-react-native/icons/mail-warning"
 import MapPin from "lucide-react-native/icons/map-pin"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import Store from "lucide-react-native/icons/store"
@@ -59,6 +60,11 @@ export default function RoleSection() {
             icon={UsersRound}
             title={t("links.coordinators")}
             onPress={() => navigate("Coordinators")}
+          />
+          <SettingRow
+            icon={MailWarning}
+            title={t("unverified.title")}
+            onPress={() => navigate("UnverifiedUsers")}
           />
           <SettingRow
             icon={SlidersHorizontal}
