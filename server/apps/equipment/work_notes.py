@@ -1,19 +1,12 @@
 """Work notes from earlier jobs on the same equipment, for the assigned vendor."""
 
-import re
 from dataclasses import dataclass
 from datetime import datetime
 
+from apps.equipment.redaction import redact_note
 from apps.jobs.models import Appointment, Job
 
 MAX_NOTE_COUNT = 10
-
-NUMBER = r"\d(?:[\d.,]{0,12}\d)?"
-CURRENCY = (
-    r"[$€£¥]|(?<![a-z])(?:usd|cad|mxn|eur|gbp|dollars|dólares|pesos|euros)(?![a-z])"
-)
-PRICE = re.compile(rf"(?:{CURRENCY}) ?{NUMBER}|{NUMBER} ?(?:{CURRENCY})(?! ?\d)", re.I)
-REDACTION = "[…]"
 
 
 @dataclass(frozen=True)
@@ -29,7 +22,8 @@ def list_past_work_notes(job: Job) -> list[WorkNote]:
         Appointment.objects.filter(job__equipment=job.equipment)
         .exclude(job=job)
         .exclude(work_note="")
-        .select_related("job__category", "vendor")
+        .select_related("assignment", "job__category", "vendor")
+        .prefetch_related("job__quotes", "job__invoices")
         .order_by("-finished_at")
     )
     return [
@@ -39,14 +33,8 @@ def list_past_work_notes(job: Job) -> list[WorkNote]:
             text=(
                 visit.work_note
                 if visit.vendor_id == job.vendor_id
-                else _redact_note(visit)
+                else redact_note(visit)
             ),
         )
         for visit in visits[:MAX_NOTE_COUNT]
     ]
-
-
-def _redact_note(visit: Appointment) -> str:
-    """Return the note of `visit` without the vendor's name or any price."""
-    vendor_name = re.compile(rf"(?<!\w){re.escape(visit.vendor.name)}(?!\w)", re.I)
-    return PRICE.sub(REDACTION, vendor_name.sub(REDACTION, visit.work_note))
