@@ -6994,6 +6994,13 @@ components:
     JobVendor:
       type: object
       properties:
+        rating:
+          type: number
+          format: double
+          description: 0 for the vendor's own users.
+        ratingCount:
+          type: integer
+          description: 0 for the vendor's own users.
         id:
           type: string
           format: uuid
@@ -7001,11 +7008,6 @@ components:
           type: string
         phone:
           type: string
-        rating:
-          type: number
-          format: double
-        ratingCount:
-          type: integer
         paymentInstructions:
           type: string
       required:
@@ -9928,6 +9930,13 @@ components:
     Vendor:
       type: object
       properties:
+        rating:
+          type: number
+          format: double
+          description: 0 for the vendor's own users.
+        ratingCount:
+          type: integer
+          description: 0 for the vendor's own users.
         id:
           type: string
           format: uuid
@@ -9942,11 +9951,6 @@ components:
           type: array
           items:
             type: string
-        rating:
-          type: number
-          format: double
-        ratingCount:
-          type: integer
         acceptedCount:
           type: integer
         unacceptedCount:

@@ -11,6 +11,8 @@ from apps.common.fields import (
     PhoneInputField,
 )
 from apps.common.postcodes import find_postcode_error
+from apps.common.requests import get_user
+from apps.common.roles import Role
 from apps.vendors.models import MAX_POSTCODE_COUNT
 
 MAX_CATEGORY_COUNT = 300
@@ -50,13 +52,23 @@ class VendorInputSerializer(serializers.Serializer):
         return attrs
 
 
-class VendorSerializer(serializers.Serializer):
+class VendorRatingSerializer(serializers.Serializer):
+    rating = serializers.FloatField(help_text="0 for the vendor's own users.")
+    rating_count = serializers.IntegerField(help_text="0 for the vendor's own users.")
+
+    def to_representation(self, instance: Any) -> dict[str, Any]:
+        data = super().to_representation(instance)
+        # Each change of the mean would reveal one restaurant's private rating.
+        if get_user(self.context["request"]).role == Role.VENDOR:
+            data.update(rating=0, rating_count=0)
+        return data
+
+
+class VendorSerializer(VendorRatingSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     category_ids = serializers.ListField(child=serializers.UUIDField())
     service_area_postcodes = serializers.ListField(child=serializers.CharField())
-    rating = serializers.FloatField()
-    rating_count = serializers.IntegerField()
     accepted_count = serializers.IntegerField()
     unaccepted_count = serializers.IntegerField()
     user_count = serializers.IntegerField()

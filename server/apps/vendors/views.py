@@ -166,4 +166,6 @@ class RateCardDeletionView(IdempotentView):
 
 def _serialize_vendor(request: Request, vendor_id: UUID) -> dict[str, Any]:
     vendors = selectors.get_vendor_profiles(user=get_user(request), filters={})
-    return VendorSerializer(get_by_id(vendors, vendor_id)).data
+    return VendorSerializer(
+        get_by_id(vendors, vendor_id), context={"request": request}
+    ).data

@@ -20,7 +20,7 @@ from apps.jobs.serializers.priced_documents import (
     LineSerializer,
     QuoteSerializer,
 )
-from apps.vendors.serializers import RatesSerializer
+from apps.vendors.serializers import RatesSerializer, VendorRatingSerializer
 
 
 class JobLocationSerializer(serializers.Serializer):
@@ -55,12 +55,10 @@ class JobEquipmentSerializer(serializers.Serializer):
         return {**super().get_fields(), "label": serializers.CharField()}
 
 
-class JobVendorSerializer(serializers.Serializer):
+class JobVendorSerializer(VendorRatingSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     phone = serializers.CharField()
-    rating = serializers.FloatField()
-    rating_count = serializers.IntegerField()
     payment_instructions = serializers.CharField()
 
 

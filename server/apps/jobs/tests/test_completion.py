@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from apps.accounts.tests.clients import create_client
 from apps.jobs.tests.api_calls import call_action
 from apps.jobs.tests.scenario import JobScenario
 
@@ -59,6 +60,23 @@ def test_rating_counts_towards_the_vendors_mean(scenario):
 
     scenario.vendor.refresh_from_db()
     assert (scenario.vendor.rating, scenario.vendor.rating_count) == (4, 1)
+
+
+@pytest.mark.parametrize(
+    ("user_name", "expected_rating"), [("coordinator", (4, 1)), ("vendor_user", (0, 0))]
+)
+def test_mean_is_hidden_from_the_vendor(scenario, user_name, expected_rating):
+    scenario.advance_to("completed")
+    call_action(scenario, scenario.requester, "rate_vendor", rating=4)
+    client = create_client(getattr(scenario, user_name))
+
+    vendors = [
+        client.get(scenario.url).json()["vendor"],
+        client.get(f"/vendors/{scenario.vendor.id}").json(),
+        *client.get("/vendors").json()["results"],
+    ]
+
+    assert {(row["rating"], row["ratingCount"]) for row in vendors} == {expected_rating}
 
 
 def test_job_is_rated_once(scenario):
