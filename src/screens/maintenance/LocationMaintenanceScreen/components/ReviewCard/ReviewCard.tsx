@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next"
 import CardActions from "screens/maintenance/components/CardActions/CardActions"
 import RecommendationCard from "screens/maintenance/components/RecommendationCard/RecommendationCard"
 import {
+  getTerms,
   type Recommendation,
   useReviewRecommendation,
 } from "services/api/recommendations"
@@ -35,7 +36,7 @@ export default function ReviewCard({ recommendation, onDiscard }: Props) {
     isLoading: publish.isPending,
     onPress: () =>
       publish.mutate(
-        { decision: "publish" },
+        { decision: "publish", expectedValues: getTerms(recommendation) },
         {
           onSuccess: () =>
             showToast({

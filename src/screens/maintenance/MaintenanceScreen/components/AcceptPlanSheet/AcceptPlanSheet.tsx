@@ -1,10 +1,14 @@
 import Calendar from "components/Calendar/Calendar"
+import Notice from "components/Notice/Notice"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
+import { useSeenValue } from "hooks/useSeenValue"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { isEditConflict } from "services/api/errors"
 import {
+  getTerms,
   type Recommendation,
   useDecideRecommendation,
 } from "services/api/recommendations"
@@ -28,6 +32,10 @@ export default function AcceptPlanSheet({
   const decideRecommendation = useDecideRecommendation(recommendation.id, {
     showsErrorInline: true,
   })
+  const { error } = decideRecommendation
+  // The terms change only after a conflict, so that a tap can't accept unread ones.
+  const offer = useSeenValue(recommendation, error)
+  const terms = joinDetails([offer.vendorName, describeTerms(offer)])
   const today = getToday(recommendation.timezone)
   const [firstDueDate, setFirstDueDate] = useState(
     addDaysToDate(today, DEFAULT_NOTICE_DAYS)
@@ -47,18 +55,13 @@ export default function AcceptPlanSheet({
     })
   }
 
-  const terms = joinDetails([
-    recommendation.vendorName,
-    describeTerms(recommendation),
-  ])
-
   return (
     <Sheet
       {...sheetProps}
       isOnlineOnly
       title={t("acceptPlan.title")}
       subtitle={terms}
-      error={decideRecommendation.error}
+      error={isEditConflict(error) ? null : error}
       note={t("acceptPlan.note")}
       primary={{
         label: t("acceptPlan.confirm", {
@@ -69,11 +72,23 @@ export default function AcceptPlanSheet({
         actionKey: terms,
         onPress: () =>
           decideRecommendation.mutate(
-            { decision: "accept", firstDueDate },
+            {
+              decision: "accept",
+              firstDueDate,
+              expectedValues: getTerms(offer),
+            },
             { onSuccess: handleAccepted }
           ),
       }}
     >
+      {isEditConflict(error) && (
+        <Notice
+          isAlert
+          tone="warning"
+          title={t("acceptPlan.termsChanged")}
+          message={terms}
+        />
+      )}
       <Calendar
         timeZone={recommendation.timezone}
         selection={{ from: firstDueDate, to: firstDueDate }}

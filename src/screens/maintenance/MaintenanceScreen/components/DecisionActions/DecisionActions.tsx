@@ -5,6 +5,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import CardActions from "screens/maintenance/components/CardActions/CardActions"
 import {
+  getTerms,
   type Recommendation,
   useDecideRecommendation,
 } from "services/api/recommendations"
@@ -84,7 +85,7 @@ export default function DecisionActions({
           isLoading: pendingDecision === "accept",
           onPress: () =>
             decideRecommendation.mutate(
-              { decision: "accept" },
+              { decision: "accept", expectedValues: getTerms(recommendation) },
               { onSuccess: openRequest }
             ),
         }
