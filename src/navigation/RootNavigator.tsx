@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import ScreenLayout from "components/ScreenLayout/ScreenLayout"
+import { useConfirmation } from "hooks/useConfirmation"
 import type { ComponentType, ReactNode } from "react"
+import InviteSignOutSheet from "screens/account/components/InviteSignOutSheet/InviteSignOutSheet"
 import { authScreens } from "screens/auth/routes"
 import LiveUpdates from "screens/notifications/components/LiveUpdates/LiveUpdates"
 import {
@@ -23,7 +25,10 @@ const NAVIGATION_THEME = {
 
 export default function RootNavigator(): ReactNode {
   const user = useSessionUser()
-  const openPendingLink = useIncomingLinks()
+  const inviteConfirmation = useConfirmation(() => signOutAndOpenInvite())
+  const { openPendingLink, signOutAndOpenInvite } = useIncomingLinks(
+    inviteConfirmation.open
+  )
   const openSignInAfterExpiry = useSignInAfterExpiry()
   const screens = user ? signedInScreens : authScreens
 
@@ -57,6 +62,7 @@ export default function RootNavigator(): ReactNode {
         </Stack.Navigator>
       </NavigationContainer>
       {user && <LiveUpdates />}
+      {user && <InviteSignOutSheet {...inviteConfirmation.sheetProps} />}
     </CurrentUserContext>
   )
 }

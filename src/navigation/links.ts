@@ -7,6 +7,9 @@ const LINK_PATHS = {
   JoinByInvite: "invite",
 }
 
+// Any host matches, so that a printed label outlives a change of domain.
+const PUBLIC_LINK_PREFIX = /^https?:\/\/[^/]+\/open\//
+
 export type LinkTarget = {
   name: string
   params?: object
@@ -14,8 +17,12 @@ export type LinkTarget = {
 
 /** Returns the route that `url` opens, or null for any other text. */
 export function parseLink(url: string): LinkTarget | null {
-  if (!url.startsWith(APP_LINK_PREFIX)) return null
-  const state = getStateFromPath(url.slice(APP_LINK_PREFIX.length), {
+  const appLink = url
+    .replace(PUBLIC_LINK_PREFIX, APP_LINK_PREFIX)
+    // A public link keeps an invite's parameters in the fragment, out of logs.
+    .replace("/invite#", "/invite?")
+  if (!appLink.startsWith(APP_LINK_PREFIX)) return null
+  const state = getStateFromPath(appLink.slice(APP_LINK_PREFIX.length), {
     screens: LINK_PATHS,
   })
   const route = state?.routes[0]

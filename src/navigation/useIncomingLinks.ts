@@ -1,35 +1,56 @@
 import { StackActions } from "@react-navigation/native"
-import { useCallback, useEffect, useRef } from "react"
-import { useDevice } from "services/runtime/useRuntime"
+import { useEffect, useEffectEvent, useRef } from "react"
+import { useRuntime } from "services/runtime/useRuntime"
 import { containerRef } from "./containerRef"
 import { type LinkTarget, parseLink } from "./links"
 
-/**
- * Opens incoming links. A link to a route that needs a session is deferred
- * until the returned callback reports that the signed-in navigator is ready.
- */
-export function useIncomingLinks(): () => void {
-  const { links } = useDevice()
-  const pendingTargetRef = useRef<LinkTarget | null>(null)
+type IncomingLinks = {
+  /** Call it whenever the navigator has become ready. */
+  openPendingLink: () => void
+  signOutAndOpenInvite: () => void
+}
 
-  const openPendingLink = useCallback(() => {
+/**
+ * Opens incoming links, and defers one that needs a session until sign-in.
+ * An invite that arrives during a session calls `onInviteWhileSignedIn` instead.
+ */
+export function useIncomingLinks(
+  onInviteWhileSignedIn: () => void
+): IncomingLinks {
+  const { device, session } = useRuntime()
+  const pendingTargetRef = useRef<LinkTarget | null>(null)
+  const inviteTargetRef = useRef<LinkTarget | null>(null)
+
+  function openPendingLink(): void {
     const target = pendingTargetRef.current
     if (!target || !containerRef.isReady()) return
     if (containerRef.getRootState()?.routeNames.includes(target.name)) {
       pendingTargetRef.current = null
       containerRef.dispatch(StackActions.push(target.name, target.params))
     }
-  }, [])
+  }
 
-  useEffect(() => {
-    function handleUrl(url: string | null): void {
-      if (url === null) return
-      pendingTargetRef.current = parseLink(url)
+  function signOutAndOpenInvite(): void {
+    pendingTargetRef.current = inviteTargetRef.current
+    session.signOut()
+  }
+
+  const handleUrl = useEffectEvent((url: string | null) => {
+    if (url === null) return
+    const target = parseLink(url)
+    if (target?.name === "JoinByInvite" && session.user) {
+      inviteTargetRef.current = target
+      onInviteWhileSignedIn()
+    } else {
+      pendingTargetRef.current = target
       openPendingLink()
     }
-    links.getInitialUrl().then(handleUrl)
-    return links.onUrl(handleUrl)
-  }, [links, openPendingLink])
+  })
 
-  return openPendingLink
+  useEffect(() => {
+    device.links.getInitialUrl().then((url) => handleUrl(url))
+    return device.links.onUrl((url) => handleUrl(url))
+  }, [device])
+
+  return { openPendingLink, signOutAndOpenInvite }
 }

@@ -1,6 +1,7 @@
 import AppText from "components/AppText/AppText"
 import Avatar from "components/Avatar/Avatar"
 import Column from "components/Column/Column"
+import LegalLinks from "components/LegalLinks/LegalLinks"
 import ListRow from "components/ListRow/ListRow"
 import Logo from "components/Logo/Logo"
 import NotificationBell from "components/NotificationBell/NotificationBell"
@@ -71,6 +72,7 @@ export default function AccountScreen() {
         />
       </Section>
       <Column gap="xs" style={styles.about}>
+        <LegalLinks />
         <Logo />
         <AppText variant="caption" color="secondary">
           {t("version", { version })}

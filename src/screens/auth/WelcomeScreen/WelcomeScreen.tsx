@@ -4,11 +4,14 @@ import Column from "components/Column/Column"
 import FadeInView from "components/FadeInView/FadeInView"
 import Illustration from "components/Illustration/Illustration"
 import Logo from "components/Logo/Logo"
+import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
 import TextButton from "components/TextButton/TextButton"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions } from "react-native"
+import { usePushRemoval } from "services/realtime/push"
+import LanguageButton from "../components/LanguageButton/LanguageButton"
 import styles from "./styles"
 
 /** Keeps the buttons in view on a short phone. */
@@ -18,12 +21,15 @@ export default function WelcomeScreen() {
   const { t } = useTranslation("auth")
   const navigation = useRootNavigation()
   const { height } = useWindowDimensions()
+  // As the stack's first route, this screen is mounted whenever nobody is signed in.
+  usePushRemoval()
 
   return (
     <Screen>
-      <Column style={styles.logo}>
+      <Row isWrapping justify="space-between" style={styles.header}>
         <Logo isLarge />
-      </Column>
+        <LanguageButton />
+      </Row>
       <FadeInView style={styles.introduction}>
         <Illustration
           name="welcome"

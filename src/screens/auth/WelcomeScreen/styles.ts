@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  logo: { alignItems: "center", paddingTop: spacing.sm },
+  header: { paddingTop: spacing.sm },
   introduction: {
     flexGrow: 1,
     alignItems: "center",

@@ -8,6 +8,7 @@ import Illustration, {
 import Screen from "components/Screen/Screen"
 import type { ReactNode } from "react"
 import AuthHeading from "../AuthHeading/AuthHeading"
+import LanguageButton from "../LanguageButton/LanguageButton"
 import styles from "./styles"
 
 const ILLUSTRATION_WIDTH = 176
@@ -29,7 +30,7 @@ export default function AuthFormScreen({
 }: Props) {
   return (
     <Screen
-      header={<Header />}
+      header={<Header trailing={<LanguageButton />} />}
       footer={<ActionFooter isOnlineOnly primary={submitButton} />}
     >
       {illustration && (

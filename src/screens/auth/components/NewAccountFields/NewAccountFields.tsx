@@ -2,6 +2,7 @@ import Column from "components/Column/Column"
 import FormEmailField from "components/FormEmailField/FormEmailField"
 import FormPasswordField from "components/FormPasswordField/FormPasswordField"
 import FormTextField from "components/FormTextField/FormTextField"
+import LegalLinks from "components/LegalLinks/LegalLinks"
 import { useFormContext } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { getNextFieldProps } from "utils/formFocus"
@@ -42,6 +43,7 @@ export default function NewAccountFields() {
         name="password"
         label={t("fields.password")}
       />
+      <LegalLinks />
     </Column>
   )
 }

@@ -14,6 +14,7 @@ import { FormProvider } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
 import AuthHeading from "screens/auth/components/AuthHeading/AuthHeading"
+import LanguageButton from "../../../components/LanguageButton/LanguageButton"
 import NewAccountFields from "screens/auth/components/NewAccountFields/NewAccountFields"
 import { type Regions, useSessionWriteOptions } from "services/api/auth"
 import { applyFieldErrors } from "services/api/errors"
@@ -66,6 +67,7 @@ export default function SignUpSteps({ regions }: Props) {
         <Header
           title={t("signUp.title")}
           step={{ current: stepIndex + 1, total: STEPS.length }}
+          trailing={<LanguageButton />}
         />
       }
       footer={
