@@ -32,6 +32,9 @@ export function createTextSchema({ min = 1, max }: TextRules): TextSchema {
     )
 }
 
+/** The server validates the number, and removes a pasted label around it. */
+export const phoneSchema = createTextSchema({ min: 0, max: 80 })
+
 export function createEmailSchema({ isOptional = false } = {}): TextSchema {
   return createTextSchema({
     min: isOptional ? 0 : 1,

@@ -23,6 +23,18 @@ describe("vendors", () => {
     expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
   })
 
+  test("a postcode that the server rejects is named at its field", async () => {
+    const { vendor } = await createVendor()
+    await openAsCoordinator("EditVendor", { vendorId: vendor.id })
+
+    await fillFields({ "Postcodes served": "10013, 1001" })
+    await pressText("Save")
+
+    expect(
+      await screen.findByText("“1001” is not a 5-digit postcode.")
+    ).toBeOnTheScreen()
+  })
+
   test("a vendor with rates but no user prompts for an invite", async () => {
     const { vendor, vendorUser } = await createVendor()
     const { api } = await signInAsRole("coordinator")
@@ -114,6 +126,32 @@ describe("vendor import", () => {
 
     await screen.findByText("1 invite sent")
     expect(await listEmails(email)).toHaveLength(1)
+  })
+
+  test("a vendor that got no invite is named", async () => {
+    const { vendorUser } = await createVendor()
+    const name = `Drift ${createUuid()}`
+    await chooseSpreadsheet(
+      `${name},Snow removal,07030,90,135,60,${vendorUser.user.email}`
+    )
+
+    await pressText("Import 1 vendor")
+    await pressText("Invite 1 vendor")
+
+    await screen.findByText("1 vendor wasn't invited")
+    expect(screen.getByText(name)).toBeOnTheScreen()
+  })
+
+  test("the preview shows a rate that the import replaces", async () => {
+    const { vendor } = await createVendor({ categorySlug: "sign-repair" })
+
+    await chooseSpreadsheet(`${vendor.name},Sign repair,,90,150,50,`)
+
+    expect(
+      await screen.findByText(
+        "Hourly rate (Sign repair): from “$100.00” to “$90.00”"
+      )
+    ).toBeOnTheScreen()
   })
 
   test("the template opens in the share sheet", async () => {

@@ -3,6 +3,8 @@ import re
 from django.utils.text import Truncator
 from django.utils.translation import gettext
 
+from apps.common.errors import InvalidFieldError
+
 AREA_POSTCODE = re.compile(r"[A-Za-z0-9][A-Za-z0-9 -]{0,8}[A-Za-z0-9]")
 ZIP_PLUS_FOUR = re.compile(r"(?P<zip_code>\d{5})\d{4}")
 # British and Canadian postcodes, whose first half names a district.
@@ -38,6 +40,13 @@ def find_postcode_error(text: str, country: str | None) -> str | None:
     if is_valid:
         return None
     return message % {"text": Truncator(text).chars(60), "count": digit_count}
+
+
+def validate_address_postcode(text: str, *, country: str, field_name: str) -> None:
+    """Validate `text` where the format is known. Some countries have no postcodes."""
+    is_format_known = country in ("CA", "GB", *DIGIT_COUNTS_BY_COUNTRY)
+    if is_format_known and (message := find_postcode_error(text, country)):
+        raise InvalidFieldError(field_name, message)
 
 
 def normalize_postcode(postcode: str) -> str:

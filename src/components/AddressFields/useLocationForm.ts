@@ -1,7 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import { getTimeZone } from "react-native-localize"
-import { createChoiceSchema, createTextSchema } from "utils/validation"
+import {
+  createChoiceSchema,
+  createTextSchema,
+  phoneSchema,
+} from "utils/validation"
 import { z } from "zod/v3"
 
 const locationSchema = z.object({
@@ -10,7 +14,7 @@ const locationSchema = z.object({
   city: createTextSchema({ max: 120 }),
   postcode: createTextSchema({ max: 12 }),
   timezone: createChoiceSchema(),
-  phone: createTextSchema({ min: 0, max: 30 }),
+  phone: phoneSchema,
   accessNotes: createTextSchema({ min: 0, max: 1000 }),
 })
 

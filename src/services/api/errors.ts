@@ -71,10 +71,9 @@ export function applyFieldErrors<Values extends FieldValues>(
     path.startsWith(prefix)
   )
   for (const [path, message] of entries) {
-    setError(path.slice(prefix.length) as Path<Values>, {
-      type: "server",
-      message,
-    })
+    // One input holds a whole list of values, such as postcodes.
+    const name = path.slice(prefix.length).replace(/\.\d+$/, "")
+    setError(name as Path<Values>, { type: "server", message })
   }
   return entries.length > 0
 }

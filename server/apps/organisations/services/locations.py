@@ -11,6 +11,7 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
+from apps.common.postcodes import validate_address_postcode
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.jobs.renames import propagate_rename
@@ -45,6 +46,9 @@ def create_location(
     if organisation_id is None:
         raise InvalidFieldError("org_id", _("Choose the restaurant."))
     organisation = lock_organisation(user=user, organisation_id=organisation_id)
+    validate_address_postcode(
+        details["postcode"], country=organisation.country, field_name="postcode"
+    )
     location = Location.objects.create(
         organisation=organisation, **_authorize_changes(user, details)
     )
@@ -69,6 +73,11 @@ def update_location(
     # Another edit may have committed before the lock was taken.
     location.refresh_from_db()
     require_expected_values(location, expected_values, changes)
+    postcode = changes.get("postcode", location.postcode)
+    if postcode != location.postcode:
+        validate_address_postcode(
+            postcode, country=organisation.country, field_name="postcode"
+        )
     old_values = _get_listed_values(location)
     save_changes(location, _authorize_changes(user, changes))
     if not organisation.locations.filter(is_archived=False).exists():

@@ -10,6 +10,7 @@ from apps.common.edits import (
     ExpectedValues,
     require_expected_values,
 )
+from apps.common.postcodes import validate_address_postcode
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
@@ -25,6 +26,11 @@ if TYPE_CHECKING:
 def create_organisation(
     *, details: Mapping[str, Any], first_location: Mapping[str, Any]
 ) -> Organisation:
+    validate_address_postcode(
+        first_location["postcode"],
+        country=details["country"],
+        field_name="location.postcode",
+    )
     organisation = Organisation.objects.create(**details)
     Location.objects.create(organisation=organisation, **first_location)
     update_search_text(organisation=organisation)

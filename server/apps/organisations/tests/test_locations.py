@@ -51,6 +51,13 @@ def test_location_of_another_organisation_cannot_be_edited(approver_client):
     assert response.status_code == 404
 
 
+@pytest.mark.parametrize("postcode", ["100", "Brooklyn"])
+def test_malformed_postcode_is_a_field_error(approver_client, location, postcode):
+    response = update_location(approver_client, location, postcode=postcode)
+
+    assert list(response.json()["fields"]) == ["postcode"]
+
+
 def test_postcode_is_normalized(approver_client, location):
     response = update_location(approver_client, location, postcode=" sw1a  1aa ")
 

@@ -9,12 +9,12 @@ import { useRuntime } from "services/runtime/useRuntime"
 import type { CurrentUser } from "services/session/Session"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { getNextFieldProps } from "utils/formFocus"
-import { createTextSchema } from "utils/validation"
+import { createTextSchema, phoneSchema } from "utils/validation"
 import { z } from "zod/v3"
 
 const schema = z.object({
   name: createTextSchema({ max: 120 }),
-  phone: createTextSchema({ min: 0, max: 30 }),
+  phone: phoneSchema,
 })
 
 function getValues({ name, phone }: CurrentUser) {

@@ -2,6 +2,7 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import { useEdit } from "hooks/useEdit"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
+import { getCountry } from "react-native-localize"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor } from "services/api/vendors"
 import {
@@ -22,7 +23,11 @@ export default function EditVendorScreen({ route }: ScreenProps<"EditVendor">) {
     form,
     record: vendor.data,
     getValues: getVendorValues,
-    mutation: update,
+    mutation: {
+      error: update.error,
+      mutate: (edit, callbacks) =>
+        update.mutate({ ...edit, country: getCountry() }, callbacks),
+    },
   })
   const title = t("vendorForm.editTitle")
 

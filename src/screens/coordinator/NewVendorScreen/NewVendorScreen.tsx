@@ -1,5 +1,6 @@
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
+import { getCountry } from "react-native-localize"
 import { useCreateVendor } from "services/api/vendors"
 import { useVendorForm } from "../components/VendorForm/useVendorForm"
 import VendorForm from "../components/VendorForm/VendorForm"
@@ -19,13 +20,16 @@ export default function NewVendorScreen({
       successMessage={t("vendorForm.created")}
       isSaving={createVendor.isPending}
       onSave={(values, { onSuccess, onError }) =>
-        createVendor.mutate(values, {
-          onError,
-          onSuccess(vendor) {
-            onSuccess()
-            navigation.navigate("VendorDetail", { vendorId: vendor.id })
-          },
-        })
+        createVendor.mutate(
+          { ...values, country: getCountry() },
+          {
+            onError,
+            onSuccess(vendor) {
+              onSuccess()
+              navigation.navigate("VendorDetail", { vendorId: vendor.id })
+            },
+          }
+        )
       }
     />
   )

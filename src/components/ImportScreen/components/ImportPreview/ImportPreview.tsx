@@ -1,15 +1,13 @@
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
 import Column from "components/Column/Column"
-import ListRow from "components/ListRow/ListRow"
 import Notice from "components/Notice/Notice"
 import Row from "components/Row/Row"
-import Section from "components/Section/Section"
 import StatTile from "components/StatTile/StatTile"
-import Tag from "components/Tag/Tag"
 import { useTranslation } from "react-i18next"
 import { formatNumber } from "utils/numberFormat"
 import type { ImportReport } from "../../types"
+import PreviewList from "../PreviewList/PreviewList"
 
 /** The server stops reading at this many errors. */
 const MAX_ERROR_COUNT = 100
@@ -46,11 +44,15 @@ export default function ImportPreview({ report }: Props) {
         {ignoredNotice}
         {errors.map(({ rowNumber, message }) => (
           <Card key={rowNumber}>
-            <Column gap="xxs">
+            <Column gap="xs">
               <AppText variant="label">
                 {t("import.row", { rowNumber })}
               </AppText>
-              <AppText variant="bodySmall">{message}</AppText>
+              {message.split("\n").map((line) => (
+                <AppText key={line} variant="bodySmall">
+                  {line}
+                </AppText>
+              ))}
             </Column>
           </Card>
         ))}
@@ -71,21 +73,14 @@ export default function ImportPreview({ report }: Props) {
         />
       </Row>
       {ignoredNotice}
-      <Section title={t("import.previewTitle")}>
-        {preview.map(({ rowNumber, title, details, isNew }) => (
-          <ListRow
-            key={rowNumber}
-            title={title}
-            subtitle={details.join("\n")}
-            trailing={
-              <Tag
-                label={t(isNew ? "import.new" : "import.update")}
-                tone={isNew ? "success" : "info"}
-              />
-            }
-          />
-        ))}
-      </Section>
+      <PreviewList
+        title={t("import.changesTitle")}
+        items={preview.filter(({ changes }) => changes.length > 0)}
+      />
+      <PreviewList
+        title={t("import.previewTitle")}
+        items={preview.filter(({ changes }) => changes.length === 0)}
+      />
       {unlistedCount > 0 && (
         <AppText variant="caption" color="secondary" align="center">
           {t("andMore", { remainder: formatNumber(unlistedCount) })}

@@ -1,9 +1,11 @@
 import i18n from "locales/i18n"
-import { createEmailSchema, createTextSchema } from "utils/validation"
+import {
+  createEmailSchema,
+  createTextSchema,
+  phoneSchema,
+} from "utils/validation"
 import { z } from "zod/v3"
 import { categoryIdsSchema } from "../../categoryIdsSchema"
-
-const POSTCODE = /^[a-z0-9][a-z0-9 -]{0,8}[a-z0-9]$/i
 
 /** A space separates "10013 10014", but belongs to "SW1A 1AA". */
 function splitPostcodes(text: string): string[] {
@@ -14,10 +16,6 @@ function splitPostcodes(text: string): string[] {
     .filter(Boolean)
 }
 
-function findMalformedPostcode(postcodes: string[]): string | undefined {
-  return postcodes.find((postcode) => !POSTCODE.test(postcode))
-}
-
 export const serviceAreaSchema = z
   .string()
   .transform(splitPostcodes)
@@ -25,20 +23,12 @@ export const serviceAreaSchema = z
     (postcodes) => postcodes.length > 0,
     () => ({ message: i18n.t("validation.required") })
   )
-  .refine(
-    (postcodes) => !findMalformedPostcode(postcodes),
-    (postcodes) => ({
-      message: i18n.t("coordinator:vendorForm.invalidPostcode", {
-        postcode: findMalformedPostcode(postcodes),
-      }),
-    })
-  )
 
 export const vendorSchema = z.object({
   name: createTextSchema({ max: 120 }),
   categoryIds: categoryIdsSchema,
   serviceAreaPostcodes: serviceAreaSchema,
-  phone: createTextSchema({ min: 0, max: 30 }),
+  phone: phoneSchema,
   dispatchEmail: createEmailSchema({ isOptional: true }),
   paymentInstructions: createTextSchema({ min: 0, max: 1000 }),
 })

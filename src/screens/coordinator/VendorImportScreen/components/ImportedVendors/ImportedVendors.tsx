@@ -1,5 +1,8 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
+import Column from "components/Column/Column"
 import Header from "components/Header/Header"
+import ListRow from "components/ListRow/ListRow"
+import Notice from "components/Notice/Notice"
 import Screen from "components/Screen/Screen"
 import SuccessView from "components/SuccessView/SuccessView"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -18,24 +21,29 @@ export default function ImportedVendors({
   const navigation = useRootNavigation()
   const invite = useApiWrite("POST /vendors/invites")
   const { createdCount, updatedCount, invitableVendorIds: vendorIds } = report
+  const skippedVendors = invite.data?.skippedVendors ?? []
 
   function handleInvite() {
     invite.mutate(
       { vendorIds },
       {
-        onSuccess({ invitedCount }) {
-          showToast({
-            message: t("vendorImport.invited", { count: invitedCount }),
-            tone: "success",
-          })
-          navigation.goBack()
+        onSuccess(result) {
+          if (result.invitedCount > 0) {
+            showToast({
+              message: t("vendorImport.invited", {
+                count: result.invitedCount,
+              }),
+              tone: "success",
+            })
+          }
+          if (result.skippedVendors.length === 0) navigation.goBack()
         },
       }
     )
   }
 
   const footer =
-    vendorIds.length > 0 ? (
+    vendorIds.length > 0 && skippedVendors.length === 0 ? (
       <ActionFooter
         isOnlineOnly
         note={t("vendorImport.inviteNote")}
@@ -62,15 +70,39 @@ export default function ImportedVendors({
 
   return (
     <Screen header={<Header title={t("vendors.import")} />} footer={footer}>
-      <SuccessView
-        illustration="team"
-        title={t("vendorImport.doneTitle")}
-        message={joinDetails([
-          createdCount > 0 && t("vendorImport.added", { count: createdCount }),
-          updatedCount > 0 &&
-            t("vendorImport.updated", { count: updatedCount }),
-        ])}
-      />
+      {skippedVendors.length > 0 ? (
+        <Column>
+          <Notice
+            isAlert
+            tone="warning"
+            title={t("vendorImport.skippedTitle", {
+              count: skippedVendors.length,
+            })}
+            message={t("vendorImport.skippedMessage")}
+          />
+          {skippedVendors.map(({ id, name, dispatchEmail }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={dispatchEmail}
+              onPress={() =>
+                navigation.navigate("VendorDetail", { vendorId: id })
+              }
+            />
+          ))}
+        </Column>
+      ) : (
+        <SuccessView
+          illustration="team"
+          title={t("vendorImport.doneTitle")}
+          message={joinDetails([
+            createdCount > 0 &&
+              t("vendorImport.added", { count: createdCount }),
+            updatedCount > 0 &&
+              t("vendorImport.updated", { count: updatedCount }),
+          ])}
+        />
+      )}
     </Screen>
   )
 }
