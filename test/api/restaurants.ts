@@ -3,6 +3,7 @@ import {
   type Account,
   createCredentials,
   inviteUser,
+  signInAsRole,
   startSession,
 } from "./accounts"
 import { getCategory } from "./categories"
@@ -13,11 +14,14 @@ export type Restaurant = {
   location: Schemas["Location"]
 }
 
-export async function createRestaurant({
+type RestaurantOptions = { name?: string; approvalLimit?: string }
+
+/** Resolves to the only member of a new organisation, with an unverified address. */
+export function signUp({
   name = "Juniper Kitchen",
   approvalLimit = "0",
-} = {}): Promise<Restaurant> {
-  const approver = await startSession("/auth/signup", {
+}: RestaurantOptions = {}): Promise<Account> {
+  return startSession("/auth/signup", {
     ...createCredentials(),
     name: "Maya Chen",
     organisation: { name, country: "US", currency: "USD", approvalLimit },
@@ -29,11 +33,32 @@ export async function createRestaurant({
       timezone: "America/New_York",
     },
   })
+}
+
+export async function createRestaurant(
+  options?: RestaurantOptions
+): Promise<Restaurant> {
+  const [approver, coordinator] = await Promise.all([
+    signUp(options),
+    signInAsRole("coordinator"),
+  ])
+  const { id, email } = approver.user
+  await coordinator.api.post(`/unverified-users/${id}/verification`, { email })
   const [requester, locations] = await Promise.all([
     inviteUser(approver, { name: "Leo Alvarez", role: "requester" }),
     approver.api.get<Schemas["LocationPage"]>("/locations"),
   ])
   return { approver, requester, location: locations.results[0]! }
+}
+
+/** Deletes the accounts of both members, which closes the organisation. */
+export async function closeRestaurant({
+  approver,
+  requester,
+}: Restaurant): Promise<void> {
+  for (const { api, password } of [requester, approver]) {
+    await api.post("/me/deletion", { password })
+  }
 }
 
 /** Adds a location at the address of the first one. */

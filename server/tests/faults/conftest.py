@@ -72,7 +72,13 @@ def coordinator(stack):
 
 @pytest.fixture
 def approver(stack):
-    return stack.create_client().sign_up()
+    client = stack.create_client().sign_up()
+    stack.postgresql.run_query(
+        "UPDATE accounts_user SET is_email_verified = true"
+        " WHERE email = %s RETURNING id",
+        client.email,
+    )
+    return client
 
 
 @pytest.fixture(

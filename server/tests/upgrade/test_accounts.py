@@ -1,7 +1,8 @@
 import pytest
 from django.core.management import call_command
 
-from tests.upgrade.release import MANIFEST, USERS, get_json, post_json
+from apps.accounts.tests.calls import sign_up
+from tests.upgrade.release import MANIFEST, USERS, get_job, get_json, post_json
 
 FORMER_USER_KEYS = ["removedMember", "deletedUser"]
 ACTIVE_USER_KEYS = [key for key in USERS if key not in FORMER_USER_KEYS]
@@ -35,6 +36,23 @@ def test_password_stays_valid(user_key):
 @pytest.mark.parametrize("user_key", FORMER_USER_KEYS)
 def test_former_user_password_returns_401(user_key):
     assert sign_in(user_key).status_code == 401
+
+
+@pytest.mark.parametrize("user_key", ACTIVE_USER_KEYS)
+def test_existing_user_is_verified(user_key):
+    assert get_json(user_key, "/me")["isEmailVerified"]
+
+
+def test_organisation_with_members_stays_open():
+    assert not get_json("approver", "/organisation")["isClosed"]
+
+
+def test_removed_member_keeps_their_name_when_the_address_signs_up():
+    assert sign_up(email=USERS["removedMember"]["email"]).status_code == 201
+
+    assert "Omar Haddad" in [
+        event["actorName"] for event in get_job("paidByCheque")["events"]
+    ]
 
 
 def test_invite_code_stays_valid():

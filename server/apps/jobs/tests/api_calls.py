@@ -42,7 +42,10 @@ def _build_calls(scenario):
     booked_id = _get_first_id([state.unstarted_visit])
     finished_id = _get_first_id(state.finished_visits)
     worked_period = next(
-        (visit.worked_period for visit in state.finished_visits),
+        (
+            Period(state.job.created_at, visit.finished_at)
+            for visit in state.finished_visits
+        ),
         Period(state.job.created_at, build_period().end),
     )
     return {

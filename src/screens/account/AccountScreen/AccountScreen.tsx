@@ -11,10 +11,12 @@ import TabHeader from "components/TabHeader/TabHeader"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import Bell from "lucide-react-native/icons/bell"
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
+import Mail from "lucide-react-native/icons/mail"
 import Phone from "lucide-react-native/icons/phone"
 import UserRoundX from "lucide-react-native/icons/user-round-x"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import { getUnverifiedEmail } from "services/session/getUnverifiedEmail"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
 import { version } from "../../../../package.json"
@@ -29,6 +31,7 @@ export default function AccountScreen() {
   const { navigate } = useRootNavigation()
   const { callPhone } = useExternalLinks()
   const user = useCurrentUser()
+  const unverifiedEmail = getUnverifiedEmail(user)
 
   return (
     <Screen
@@ -50,6 +53,14 @@ export default function AccountScreen() {
           onPress={() => navigate("NotificationSettings")}
         />
         <LanguageRow />
+        <SettingRow
+          icon={Mail}
+          title={t(
+            unverifiedEmail ? "email.confirmTitle" : "email.changeTitle"
+          )}
+          subtitle={user.pendingEmail ?? undefined}
+          onPress={() => navigate("EmailAddress")}
+        />
         <SettingRow
           icon={LockKeyhole}
           title={t("password.title")}

@@ -10,9 +10,11 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { usePagedQuery } from "services/api/pagination"
 import type { Schemas } from "services/api/types"
 import UnverifiedUserActions from "./components/UnverifiedUserActions/UnverifiedUserActions"
+import styles from "./styles"
 
 export default function UnverifiedUsersScreen() {
   const { t } = useTranslation("account")
@@ -34,6 +36,13 @@ export default function UnverifiedUsersScreen() {
       isScrollable={false}
       header={<Header title={t("unverified.title")} />}
     >
+      <View style={styles.search}>
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t("unverified.searchPlaceholder")}
+        />
+      </View>
       <PagedList
         query={users}
         items={users.data}
@@ -47,13 +56,6 @@ export default function UnverifiedUsersScreen() {
             onPress={() => handleSelect(user)}
           />
         )}
-        header={
-          <SearchField
-            value={text}
-            onChangeText={setText}
-            placeholder={t("unverified.searchPlaceholder")}
-          />
-        }
         empty={
           search ? (
             <NoMatches />
