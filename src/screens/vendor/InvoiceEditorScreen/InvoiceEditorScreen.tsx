@@ -21,6 +21,7 @@ export default function InvoiceEditorScreen({
 
   const [currentInvoice] = job.invoices
   const approvedQuote = job.quotes.find(({ status }) => status === "approved")
+  const changeOrder = approvedQuote?.comparison ? approvedQuote : undefined
 
   return (
     <PricedDocumentEditor
@@ -28,6 +29,7 @@ export default function InvoiceEditorScreen({
       job={{ ...job, rateCard: job.invoiceBasis?.rates ?? job.rateCard }}
       title={t(currentInvoice ? "invoice.revisionTitle" : "invoice.title")}
       draftKey={`invoice.${jobId}`}
+      sourceId={(currentInvoice ?? changeOrder)?.id}
       initialLines={
         (currentInvoice ?? approvedQuote)?.lines ?? job.defaultLines
       }

@@ -28,6 +28,7 @@ export default function QuoteEditorScreen({
       job={job}
       title={t(`${textKey}.title`)}
       draftKey={`quote.${jobId}`}
+      sourceId={latestQuote && `${textKey}.${latestQuote.id}`}
       initialLines={latestQuote?.lines ?? job.defaultLines}
       mutation={submission}
       getSendLabel={(amount) => t(`${textKey}.send`, { amount })}

@@ -1,15 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import type { UseMutationResult } from "@tanstack/react-query"
 import ActionFooter from "components/ActionFooter/ActionFooter"
+import Notice from "components/Notice/Notice"
 import PricedDocumentTotals from "components/PricedDocumentTotals/PricedDocumentTotals"
 import Header from "components/Header/Header"
 import Screen from "components/Screen/Screen"
-import { useDraft } from "hooks/useDraft"
+import { useSeenValue } from "hooks/useSeenValue"
+import FileClock from "lucide-react-native/icons/file-clock"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import { type ReactNode, useState } from "react"
+import { type ReactNode, useRef, useState } from "react"
 import { useForm, Watch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { ApiError } from "services/api/errors"
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
+import { ApiError, isEditConflict } from "services/api/errors"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { showToast } from "services/toast/toast"
@@ -17,21 +20,25 @@ import { createUuid } from "utils/createUuid"
 import { formatMoney } from "utils/numberFormat"
 import { formatJobSubtitle } from "../../formatJobSubtitle"
 import { useDraftSaving } from "../../hooks/useDraftSaving"
+import ConflictNotice from "./components/ConflictNotice/ConflictNotice"
 import {
   pricedDocumentSchema,
-  type PricedDocumentValues,
   createPricedDocumentValues,
+  getDocumentIds,
   lineSchema,
   type LineValues,
 } from "./pricedDocumentForm"
 import { calculateTotals } from "./pricedDocumentTotals"
 import DraftNotice from "./components/DraftNotice/DraftNotice"
 import LineList from "./components/LineList/LineList"
+import { usePricedDocumentDrafts } from "./usePricedDocumentDrafts"
 
 type Props = {
   job: JobDetail
   title: string
   draftKey: string
+  /** Identifies the document that a draft starts from. Undefined for a job's first. */
+  sourceId?: string
   initialLines: readonly Schemas["Line"][]
   mutation: UseMutationResult<JobDetail, Error, Schemas["LinesInputRequest"]>
   getSendLabel: (amount: string) => string
@@ -46,6 +53,7 @@ export default function PricedDocumentEditor({
   job,
   title,
   draftKey,
+  sourceId,
   initialLines,
   mutation,
   getSendLabel,
@@ -55,7 +63,12 @@ export default function PricedDocumentEditor({
 }: Props) {
   const { t } = useTranslation("vendor")
   const navigation = useRootNavigation()
-  const draft = useDraft<PricedDocumentValues>(draftKey)
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  const seenJob = useSeenValue(job, mutation.error)
+  const { draft, earlierValues, clearAllDrafts } = usePricedDocumentDrafts(
+    draftKey,
+    sourceId
+  )
   const [restoredValues, setRestoredValues] = useState(draft.readDraft)
   const [initialValues] = useState(() =>
     createPricedDocumentValues(initialLines)
@@ -74,13 +87,20 @@ export default function PricedDocumentEditor({
     setOpenIndex(0)
   }
 
+  function handleRestoreLines(lines: LineValues[]) {
+    const values = { ...initialValues, lines }
+    form.reset(values)
+    setRestoredValues(values)
+  }
+
   function handleSuccess(updatedJob: JobDetail) {
-    draft.clearDraft()
+    clearAllDrafts()
     showToast({ message: getSuccessMessage(updatedJob), tone: "success" })
     navigation.goBack()
   }
 
   function handleError(error: Error) {
+    if (isEditConflict(error)) scrollRef.current?.scrollTo({ y: 0 })
     // The server already has this `clientId`, so the next submit is a revision.
     if (error instanceof ApiError && error.code === "client_id_conflict") {
       form.setValue("clientId", createUuid())
@@ -95,10 +115,13 @@ export default function PricedDocumentEditor({
 
   const handleSend = form.handleSubmit(
     (values) =>
-      mutation.mutate(values, {
-        onSuccess: handleSuccess,
-        onError: handleError,
-      }),
+      mutation.mutate(
+        { ...values, expectedValues: getDocumentIds(seenJob) },
+        {
+          onSuccess: handleSuccess,
+          onError: handleError,
+        }
+      ),
     openFirstInvalidLine
   )
 
@@ -133,12 +156,31 @@ export default function PricedDocumentEditor({
   // Only Watch subscribes to the lines, so a keystroke renders no other line.
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<Header title={title} subtitle={formatJobSubtitle(job)} />}
       footer={
         <Watch control={form.control} name="lines" render={renderFooter} />
       }
     >
+      {isEditConflict(mutation.error) && <ConflictNotice job={seenJob} />}
       {notice}
+      {earlierValues && !restoredValues && (
+        <Notice
+          tone="neutral"
+          icon={FileClock}
+          title={t("editor.earlierDraft.title", {
+            amount: formatMoney(
+              calculateTotals(earlierValues.lines, job.taxRate).total,
+              job.currency
+            ),
+          })}
+          message={t("editor.earlierDraft.message")}
+          action={{
+            label: t("editor.earlierDraft.open"),
+            onPress: () => handleRestoreLines(earlierValues.lines),
+          }}
+        />
+      )}
       {restoredValues && <DraftNotice onDiscard={handleDiscardDraft} />}
       <LineList
         form={form}

@@ -46,6 +46,19 @@ export function createPricedDocumentValues(
   }
 }
 
+/** Returns the `expectedValues` of a new quote or invoice. */
+export function getDocumentIds({
+  quotes,
+  invoices,
+}: JobDetail): Record<string, string | null> {
+  const approvedQuote = quotes.find(({ status }) => status === "approved")
+  return {
+    latestQuoteId: quotes[0]?.id ?? null,
+    approvedQuoteId: approvedQuote?.id ?? null,
+    latestInvoiceId: invoices[0]?.id ?? null,
+  }
+}
+
 export function createLine(
   kind: LineValues["kind"],
   rateCard: RateCard

@@ -10,6 +10,7 @@ import Screen from "components/Screen/Screen"
 import TimeWindowSheet from "components/TimeWindowSheet/TimeWindowSheet"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useSeenValue } from "hooks/useSeenValue"
 import CalendarRange from "lucide-react-native/icons/calendar-range"
 import Clock from "lucide-react-native/icons/clock"
 import Plus from "lucide-react-native/icons/plus"
@@ -19,6 +20,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
+import { isEditConflict } from "services/api/errors"
 import { useProposeSlots } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { showToast } from "services/toast/toast"
@@ -56,6 +58,9 @@ export default function SlotsForm({ job }: Props) {
   const slots = choices
     .filter((choice) => choice.isSelected)
     .map(({ start, end }) => ({ start, end }))
+  const offeredSlots = useSeenValue(job.appointments, proposal.error)
+    .filter(({ stage }) => stage === "offered")
+    .map(({ start, end }) => ({ start, end }))
   const isFull = slots.length >= MAX_SLOT_COUNT
 
   function handleAdd(window: TimeWindow) {
@@ -86,8 +91,14 @@ export default function SlotsForm({ job }: Props) {
                 : t("actions.offerSlots"),
             onPress: () =>
               proposal.mutate(
-                { slots: slots.map(trimElapsedTime) },
-                { onSuccess: handleSent }
+                {
+                  slots: slots.map(trimElapsedTime),
+                  expectedValues: { slots: offeredSlots },
+                },
+                {
+                  onSuccess: handleSent,
+                  onError: () => scrollRef.current?.scrollTo({ y: 0 }),
+                }
               ),
             isDisabled: slots.length === 0 || customSlotCard.isOpen,
             isLoading: proposal.isPending,
@@ -102,6 +113,16 @@ export default function SlotsForm({ job }: Props) {
         {t("slots.hint", { max: MAX_SLOT_COUNT })}
       </AppText>
       <RebookingNotice job={job} />
+      {isEditConflict(proposal.error) && offeredSlots.length > 0 && (
+        <Notice
+          isAlert
+          tone="warning"
+          title={t("slots.conflict")}
+          message={offeredSlots
+            .map((slot) => formatWindow(slot, timeZone))
+            .join("\n")}
+        />
+      )}
       {bookedVisit && (
         <Notice
           title={t("slots.bookedTitle", {

@@ -14,6 +14,8 @@ const JOB = {
   jobNumber: 1042,
   category: { name: "Walk-in cooler repair" },
   currency: "USD",
+  quotes: [],
+  invoices: [],
   taxRate: "0.10000",
   rateCard: {
     hourlyRate: "110.00",
