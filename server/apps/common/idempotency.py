@@ -9,7 +9,7 @@ from collections.abc import Callable, Mapping, Sequence
 from datetime import timedelta
 from functools import partial, wraps
 from http import HTTPStatus
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from django.core.files import File
@@ -134,7 +134,7 @@ def _serialize_body(request: Request) -> str:
     """Omits passwords, which must not be stored under a fast hash."""
     body = {
         name: value
-        for name, value in request.data.items()
+        for name, value in cast("Mapping[str, Any]", request.data).items()
         if not name.endswith("password")
     }
     return json.dumps(body, sort_keys=True, default=_hash_file)

@@ -5,6 +5,7 @@ from collections.abc import Callable, Sequence
 
 from apps.account_deletion.cards import remove_cards_of_closed_organisations
 from apps.accounts.services.sessions import delete_expired_sessions
+from apps.common.idempotency import delete_old_completed_writes
 from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
@@ -46,6 +47,7 @@ DAILY_STEPS: Sequence[Step] = (
     delete_expired_sessions,
     delete_expired_rate_limit_counters,
     delete_old_bounces,
+    delete_old_completed_writes,
     delete_old_notifications,
     remove_unattached_uploads,
     remove_cards_of_closed_organisations,

@@ -19,6 +19,7 @@ WRITES = [call for call in CALLS if call.method != "GET"]
 CODE_REQUESTS = {"POST /auth/reset-code", "POST /me/email"}
 POSTS_WITHOUT_CLIENT_ID = CODE_REQUESTS | {
     # These create no record.
+    "POST /auth/device-removal",
     "POST /auth/refresh",
     "POST /auth/signin",
     "POST /auth/signout",
