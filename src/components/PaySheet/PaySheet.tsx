@@ -1,5 +1,6 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import CardFormSheet from "components/CardFormSheet/CardFormSheet"
+import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
 import QueryFallback from "components/QueryFallback/QueryFallback"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
@@ -39,7 +40,10 @@ export default function PaySheet({
   const [isAddingCard, setIsAddingCard] = useState(false)
   const opensReceiptRef = useRef(false)
 
-  const { cards, selectedCard, error } = payment
+  const { cards, selectedCard, pendingPayment, error } = payment
+  // A pending payment can be retried even after its card was removed.
+  const cardId = pendingPayment?.cardId ?? selectedCard?.id
+  const isRetry = Boolean(pendingPayment) || isOutcomeUnknown(error)
   const job = jobQuery.data
   const invoice = job?.invoices[0]
   const amount = invoice ? formatMoney(invoice.total, job.currency) : ""
@@ -96,19 +100,19 @@ export default function PaySheet({
     }
     if (isPaid || !hasGateway) return { primary: doneButton }
     if (!invoice || !cards.data) return {}
-    if (!selectedCard) {
+    if (!cardId) {
       const primary = { label: t("card.add"), onPress: handleAddCard }
       return { isOnlineOnly: true, primary }
     }
     return {
       isOnlineOnly: true,
       primary: {
-        label: t(isOutcomeUnknown(error) ? "pay.retry" : "pay.submit", {
+        label: t(isRetry ? "pay.retry" : "pay.submit", {
           amount,
         }),
         isLoading: payment.isPending,
         isIrreversible: true,
-        onPress: () => payment.payInvoice(invoice.id, selectedCard.id),
+        onPress: () => payment.payInvoice(invoice.id, cardId),
       },
     }
   }
@@ -134,13 +138,14 @@ export default function PaySheet({
     }
     return (
       <>
-        {error && (
+        {pendingPayment && <PendingPaymentNotice payment={pendingPayment} />}
+        {error && !pendingPayment && (
           <PaymentErrorNotice error={error} card={payment.attemptedCard} />
         )}
         <CardOptions
           cards={cards.data}
-          selectedCardId={selectedCard?.id}
-          isLocked={payment.isPending || isOutcomeUnknown(error)}
+          selectedCardId={cardId}
+          isLocked={payment.isPending || isRetry}
           onSelect={payment.selectCard}
           onAdd={handleAddCard}
         />

@@ -1,5 +1,6 @@
 import { useRetainedState } from "hooks/useRetainedState"
 import { useCards } from "services/api/cards"
+import { useJob } from "services/api/jobs"
 import { usePayInvoice } from "services/api/payments"
 import { createUuid } from "utils/createUuid"
 import { isDecline } from "./paymentErrors"
@@ -7,6 +8,7 @@ import { isDecline } from "./paymentErrors"
 /** Holds the selected card and the payment mutation for the invoice of `jobId`. */
 export function useCardPayment(jobId: string) {
   const cards = useCards()
+  const invoice = useJob(jobId).data?.invoices[0]
   const mutation = usePayInvoice(jobId, { showsErrorInline: true })
   const [chosenCardId, setChosenCardId] = useRetainedState<string | undefined>(
     "chosenCardId",
@@ -19,10 +21,15 @@ export function useCardPayment(jobId: string) {
   )
   const [error, setError] = useRetainedState<Error | null>("error", null)
 
+  // The job also lists this sheet's own attempt, until it is fetched again.
+  const pendingPayment =
+    mutation.isPending || isDecline(error) ? null : invoice?.pendingPayment
+
   const findCard = (cardId: string | undefined) =>
     cards.data?.find((card) => card.id === cardId)
   const selectedCard =
-    findCard(chosenCardId) ?? cards.data?.find((card) => card.isDefault)
+    findCard(pendingPayment?.cardId ?? chosenCardId) ??
+    cards.data?.find((card) => card.isDefault)
 
   function handleError(paymentError: Error) {
     setError(paymentError)
@@ -32,6 +39,7 @@ export function useCardPayment(jobId: string) {
 
   function payInvoice(invoiceId: string, cardId: string) {
     setError(null)
+    setChosenCardId(cardId)
     mutation.mutate(
       { invoiceId, cardId, idempotencyKey },
       {
@@ -51,6 +59,7 @@ export function useCardPayment(jobId: string) {
   return {
     cards,
     selectedCard,
+    pendingPayment,
     attemptedCard: findCard(mutation.variables?.cardId),
     error,
     isPending: mutation.isPending,

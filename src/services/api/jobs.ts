@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { useEffect, useMemo } from "react"
+import type { Runtime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
 import type { QueryApi } from "./client"
 import { getJobQueryKey, isNewer, type JobFilters } from "./jobCache"
@@ -19,6 +20,8 @@ export type { JobFilters }
 export type JobSummary = Schemas["JobSummary"]
 export type JobDetail = Schemas["JobDetail"]
 export type Visit = Schemas["Visit"]
+
+type JobVersion = Pick<JobSummary, "id" | "updatedAt">
 
 type JobListOptions = {
   enabled?: boolean
@@ -56,22 +59,27 @@ export function useJob(jobId: string): UseQueryResult<JobDetail> {
   return useQuery({ ...getJobQueryOptions(queryApi, jobId), staleTime: 0 })
 }
 
+/** Loads the detail of `job`, unless the cached one is as new. */
+export async function prefetchJob(
+  { queryApi, queryClient }: Runtime,
+  job: JobVersion
+): Promise<void> {
+  const cachedJob = queryClient.getQueryData<JobDetail>(getJobQueryKey(job.id))
+  const isOutdated = !cachedJob || isNewer(job, cachedJob)
+  if (isOutdated && onlineManager.isOnline()) {
+    await queryClient.prefetchQuery({
+      ...getJobQueryOptions(queryApi, job.id),
+      staleTime: 0,
+    })
+  }
+}
+
 /** Prefetches the detail of a mounted row. */
-export function usePrefetchJob({
-  id,
-  updatedAt,
-}: Pick<JobSummary, "id" | "updatedAt">): void {
-  const { queryApi, queryClient } = useRuntime()
+export function usePrefetchJob({ id, updatedAt }: JobVersion): void {
+  const runtime = useRuntime()
   useEffect(() => {
-    const cachedJob = queryClient.getQueryData<JobDetail>(getJobQueryKey(id))
-    const isOutdated = !cachedJob || isNewer({ updatedAt }, cachedJob)
-    if (isOutdated && onlineManager.isOnline()) {
-      queryClient.prefetchQuery({
-        ...getJobQueryOptions(queryApi, id),
-        staleTime: 0,
-      })
-    }
-  }, [queryApi, queryClient, id, updatedAt])
+    prefetchJob(runtime, { id, updatedAt })
+  }, [runtime, id, updatedAt])
 }
 
 /** Returns the row of `jobId` from any cached list. */

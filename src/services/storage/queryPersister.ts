@@ -3,8 +3,8 @@ import type {
   PersistedClient,
   Persister,
 } from "@tanstack/react-query-persist-client"
-import { getQueryPath } from "services/api/queryKeys"
-import type { QueryPath } from "services/api/types"
+import { getQueryPath, getQueryRequest } from "services/api/queryKeys"
+import type { QueryPath, Schemas } from "services/api/types"
 import { readJson, storage, writeJson } from "./storage"
 
 type DehydratedQuery = DehydratedState["queries"][number]
@@ -13,13 +13,14 @@ export const QUERY_CACHE_KEY = "queryCache"
 export const WRITE_INTERVAL_MS = 5_000
 const MAX_CHARACTER_COUNT = 1_500_000
 
-/** The queries that the request form needs offline. They are stored first. */
+/** The queries that requests and visits need offline. They are stored first. */
 const ESSENTIAL_PATHS: readonly QueryPath[] = [
   "/categories",
   "/locations",
   "/equipment",
   "/equipment/warnings",
   "/home",
+  "/visits",
 ]
 
 export type QueryPersister = Persister & {
@@ -66,11 +67,11 @@ export function createQueryPersister(): QueryPersister {
   }
 }
 
-/** Returns the essential queries, then the newest, up to MAX_CHARACTER_COUNT. */
+/** Returns the queries of the highest priority, up to MAX_CHARACTER_COUNT. */
 function selectQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
   const selectedQueries: DehydratedQuery[] = []
   let characterCount = 0
-  for (const query of queries.map(keepFirstPage).sort(compareByPriority)) {
+  for (const query of sortByPriority(queries).map(keepFirstPage)) {
     const queryLength = JSON.stringify(query).length
     if (characterCount + queryLength <= MAX_CHARACTER_COUNT) {
       selectedQueries.push(query)
@@ -80,11 +81,28 @@ function selectQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
   return selectedQueries
 }
 
-function compareByPriority(a: DehydratedQuery, b: DehydratedQuery): number {
-  return (
-    Number(isEssential(b)) - Number(isEssential(a)) ||
-    b.state.dataUpdatedAt - a.state.dataUpdatedAt
+/** Returns the essential queries, then the jobs of open visits, then the newest. */
+function sortByPriority(queries: DehydratedQuery[]): DehydratedQuery[] {
+  const visitJobIds = new Set<string | undefined>(
+    queries.flatMap(getVisitJobIds)
   )
+  const isVisitJob = ({ queryKey }: DehydratedQuery) =>
+    getQueryPath(queryKey) === "/jobs/{jobId}" &&
+    visitJobIds.has(
+      getQueryRequest<"/jobs/{jobId}">(queryKey)?.params.path.jobId
+    )
+  return [...queries].sort(
+    (a, b) =>
+      Number(isEssential(b)) - Number(isEssential(a)) ||
+      Number(isVisitJob(b)) - Number(isVisitJob(a)) ||
+      b.state.dataUpdatedAt - a.state.dataUpdatedAt
+  )
+}
+
+function getVisitJobIds({ queryKey, state }: DehydratedQuery): string[] {
+  if (getQueryPath(queryKey) !== "/visits") return []
+  const { pages } = state.data as InfiniteData<Schemas["VisitPage"]>
+  return pages.flatMap((page) => page.results.map((visit) => visit.jobId))
 }
 
 function isEssential(query: DehydratedQuery): boolean {
@@ -93,7 +111,7 @@ function isEssential(query: DehydratedQuery): boolean {
 
 function keepFirstPage(query: DehydratedQuery): DehydratedQuery {
   const { data } = query.state
-  if (!isInfiniteData(data)) return query
+  if (!isInfiniteData(data) || isEssential(query)) return query
   const firstPage: InfiniteData<unknown> = {
     pages: data.pages.slice(0, 1),
     pageParams: data.pageParams.slice(0, 1),

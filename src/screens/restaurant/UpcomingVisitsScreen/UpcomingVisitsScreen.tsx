@@ -3,16 +3,14 @@ import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useVisits } from "hooks/useVisits"
 import { useTranslation } from "react-i18next"
-import { usePagedQuery } from "services/api/pagination"
 import VisitRow from "../components/VisitRow/VisitRow"
 
 export default function UpcomingVisitsScreen() {
   const { t } = useTranslation("restaurant")
   const location = useSelectedLocation()
-  const visits = usePagedQuery("/visits", {
-    params: { query: { locationId: location?.id } },
-  })
+  const visits = useVisits(location?.id)
 
   return (
     <Screen

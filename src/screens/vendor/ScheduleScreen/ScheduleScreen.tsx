@@ -5,8 +5,8 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useNow } from "hooks/useNow"
+import { useVisits } from "hooks/useVisits"
 import { useTranslation } from "react-i18next"
-import { usePagedQuery } from "services/api/pagination"
 import ScheduledVisitCard from "./components/ScheduledVisitCard/ScheduledVisitCard"
 import { groupVisitsByDay } from "./groupVisitsByDay"
 
@@ -14,7 +14,7 @@ const CARD_SKELETON_HEIGHT = 180
 
 export default function ScheduleScreen() {
   const { t } = useTranslation("vendor")
-  const visits = usePagedQuery("/visits")
+  const visits = useVisits()
   const now = useNow()
 
   return (

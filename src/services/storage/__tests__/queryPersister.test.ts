@@ -24,7 +24,7 @@ function persistAndRestore(queries) {
 function buildYearOfJobs() {
   return Array.from({ length: 3650 }, (_, index) =>
     buildQuery(
-      ["get", "/jobs/{jobId}", { jobId: index }],
+      ["get", "/jobs/{jobId}", { params: { path: { jobId: index } } }],
       "x".repeat(8000),
       index + 1
     )

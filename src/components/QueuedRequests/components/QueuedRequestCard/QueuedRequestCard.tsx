@@ -26,6 +26,9 @@ export default function QueuedRequestCard({ request }: Props) {
   const { clientId, body, display, refusalReason, delayReason } = request
   const isRejected = refusalReason !== null
   const tone = isRejected ? "accent" : "warning"
+  const pendingDetail = delayReason
+    ? t("outbox.requestPostponed", { reason: delayReason })
+    : t("outbox.requestQueuedDetail")
   // Online, a pending request could be sent while its form is open.
   const isEditable = isRejected || !isOnline
 
@@ -47,9 +50,7 @@ export default function QueuedRequestCard({ request }: Props) {
           </AppText>
         </Column>
       </Row>
-      <AppText variant="bodySmall">
-        {refusalReason ?? delayReason ?? t("outbox.requestQueuedDetail")}
-      </AppText>
+      <AppText variant="bodySmall">{refusalReason ?? pendingDetail}</AppText>
       {body.urgency === "emergency" && supportPhone !== "" && (
         <Button
           isCompact

@@ -1,6 +1,7 @@
 import AmountCard from "components/AmountCard/AmountCard"
 import Button from "components/Button/Button"
 import Notice from "components/Notice/Notice"
+import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
 import Row from "components/Row/Row"
 import SectionHeader from "components/SectionHeader/SectionHeader"
 import { useIsOnline } from "hooks/useIsOnline"
@@ -23,11 +24,17 @@ const STATUS_TONES = {
   submitted: "accent",
   disputed: "neutral",
   approved: "accent",
+  paymentPending: "neutral",
   paid: "success",
   waived: "neutral",
 } as const
 
 type Props = { job: JobDetail; invoice: Schemas["Invoice"] }
+
+function getDisplayStatus(invoice: Schemas["Invoice"]) {
+  if (invoice.pendingPayment) return "paymentPending"
+  return invoice.waivedAt ? "waived" : invoice.status
+}
 
 export default function CurrentInvoice({ job, invoice }: Props) {
   const { t } = useTranslation("job")
@@ -37,7 +44,7 @@ export default function CurrentInvoice({ job, invoice }: Props) {
   const sharePdf = useShareInvoicePdf()
   const { currency } = job
   const { comparison } = invoice
-  const status = invoice.waivedAt ? "waived" : invoice.status
+  const status = getDisplayStatus(invoice)
   const hasReceipt = role === "approver" && status === "paid" && !job.isNoCharge
 
   return (
@@ -48,6 +55,9 @@ export default function CurrentInvoice({ job, invoice }: Props) {
         amount={formatMoney(invoice.total, currency)}
         tone={STATUS_TONES[status]}
       />
+      {invoice.pendingPayment && (
+        <PendingPaymentNotice payment={invoice.pendingPayment} />
+      )}
       {status === "disputed" && (
         <Notice
           tone="accent"

@@ -1,10 +1,12 @@
+import { useOfflineVisits } from "hooks/useVisits"
 import { usePushRegistration } from "services/realtime/push"
 import { useLiveUpdates } from "services/realtime/useLiveUpdates"
 import NotificationBanner from "../NotificationBanner/NotificationBanner"
 
-/** Connects the signed-in user to socket events and push. Mount it once. */
+/** Keeps the signed-in user's data current, and registers for push. Mount it once. */
 export default function LiveUpdates() {
   useLiveUpdates()
   usePushRegistration()
+  useOfflineVisits()
   return <NotificationBanner />
 }

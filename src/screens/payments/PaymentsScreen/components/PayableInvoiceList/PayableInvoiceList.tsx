@@ -34,9 +34,13 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
     paySheet.open()
   }
 
-  function describeApproval(invoice: PayableInvoice): string {
+  function describeStatus(invoice: PayableInvoice): string {
     const date = formatDate(invoice.approvedOn, "monthDay")
-    return joinDetails([invoice.locationName, t("toPay.approvedOn", { date })])
+    const last4 = invoice.pendingCardLast4
+    return joinDetails([
+      invoice.locationName,
+      last4 ? t("pending.row", { last4 }) : t("toPay.approvedOn", { date }),
+    ])
   }
 
   return (
@@ -48,7 +52,7 @@ export default function PayableInvoiceList({ onViewReceipts }: Props) {
         renderItem={({ item }) => (
           <InvoiceRow
             invoice={item}
-            detail={describeApproval(item)}
+            detail={describeStatus(item)}
             onPress={() => handleSelect(item)}
           />
         )}

@@ -14,7 +14,7 @@ type Props = { clientId: string }
 
 /** Shows the delivery state of the outbox item `clientId`. */
 export default function QueuedView({ clientId }: Props) {
-  const { t } = useTranslation(["request", "common"])
+  const { t } = useTranslation(["request", "common", "messaging"])
   const navigation = useRootNavigation()
   const { supportPhone, role } = useCurrentUser()
   const { callPhone } = useExternalLinks()
@@ -79,7 +79,13 @@ export default function QueuedView({ clientId }: Props) {
       <SuccessView
         illustration="offline"
         title={t("queued.title")}
-        message={t("queued.message")}
+        message={
+          item.delayReason
+            ? t("messaging:outbox.requestPostponed", {
+                reason: item.delayReason,
+              })
+            : t("queued.message")
+        }
       >
         {offersCall && (
           <Notice
