@@ -3,7 +3,7 @@ from http import HTTPStatus
 
 from django.db import transaction
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import APIException
+from rest_framework.exceptions import APIException, NotAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -51,7 +51,7 @@ class AccountDeletionView(APIView):
 
     def handle_exception(self, exc: Exception) -> Response:
         """Accept a repeated request, whose session ended with the first."""
-        if isinstance(exc, UnauthenticatedError):
+        if isinstance(exc, NotAuthenticated | UnauthenticatedError):
             with suppress(APIException, ApiError):
                 client_id = parse_client_id(self.request)
                 if client_id and is_completed(f"{self.request.path} {client_id}"):

@@ -101,7 +101,14 @@ def test_repeated_password_change_to_another_password_is_a_conflict(client):
     assert response.status_code == 409
 
 
-def test_account_deletion_accepts_only_its_own_client_id_afterwards(client, user):
+def test_account_deletion_can_be_repeated_without_a_token(client):
+    body = CLIENT_ID | {"password": PASSWORD}
+    client.post("/me/deletion", body)
+
+    assert create_client(None).post("/me/deletion", body).status_code == 204
+
+
+def test_account_deletion_accepts_only_its_own_client_id_afterwards(client):
     client.post("/me/deletion", CLIENT_ID | {"password": PASSWORD})
 
     response = client.post("/me/deletion", {"clientId": uuid4(), "password": PASSWORD})

@@ -89,6 +89,7 @@ export default function SlotsForm({ job }: Props) {
               slots.length > 0
                 ? t("slots.send", { count: slots.length })
                 : t("actions.offerSlots"),
+            isIrreversible: true,
             onPress: () =>
               proposal.mutate(
                 {
