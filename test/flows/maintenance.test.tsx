@@ -66,7 +66,7 @@ describe("plans", () => {
     expect(await screen.findByText("Next due Nov 1, 2127")).toBeOnTheScreen()
   })
 
-  test("an approver pauses a plan and resumes it", async () => {
+  test("an approver pauses a plan", async () => {
     const restaurant = await createRestaurant()
     const { id: planId } = await createPlan(restaurant)
     await renderApp({
@@ -79,9 +79,41 @@ describe("plans", () => {
     await screen.findByText("Pause this plan?")
     await pressText("Pause plan")
     expect(await screen.findByText("Paused")).toBeOnTheScreen()
+  })
+
+  test("resuming an overdue plan asks for its next date", async () => {
+    const restaurant = await createRestaurant()
+    const { id: planId } = await createPlan(restaurant, {
+      active: false,
+      nextDue: getLocalDate(restaurant, -80),
+    })
+    await renderApp({
+      account: restaurant.approver,
+      route: "PlanDetail",
+      params: { planId },
+    })
 
     await pressLabel("Resume plan")
-    expect(await screen.findByText("Next visit due")).toBeOnTheScreen()
+    await pressText(/^Resume on/)
+
+    const expectedDate = formatDate(getLocalDate(restaurant, 7), "long")
+    expect(await screen.findByText(expectedDate)).toBeOnTheScreen()
+  })
+
+  test("an approver ends a plan", async () => {
+    const restaurant = await createRestaurant()
+    const { id: planId } = await createPlan(restaurant)
+    await renderApp({
+      account: restaurant.approver,
+      route: "PlanDetail",
+      params: { planId },
+    })
+
+    await pressText("End plan")
+    await screen.findByText("End this plan?")
+    await pressText("End plan")
+
+    expect(await screen.findByText("Ended")).toBeOnTheScreen()
   })
 })
 

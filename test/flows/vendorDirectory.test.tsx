@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native"
 import { createCredentials, signInAsRole } from "test/api/accounts"
+import { createJob } from "test/api/jobs"
 import { listEmails } from "test/api/server"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
@@ -90,6 +91,23 @@ describe("vendors", () => {
 
     expect(
       await screen.findByText(/as soon as you're back online/)
+    ).toBeOnTheScreen()
+  })
+
+  test("archiving offers to move the vendor's open job", async () => {
+    const { job, vendor } = await createJob({ stage: "quoted" })
+    const name = `Successor ${createUuid()}`
+    await createVendor({ name })
+    await openAsCoordinator("ArchiveVendor", { vendorId: vendor.id })
+    await screen.findByText(new RegExp(`#${job.jobNumber}`))
+
+    await pressText("Move work")
+    await chooseFromSheet(name)
+    await screen.findByText(`Move the work to ${name}?`)
+    await pressText("Move work")
+
+    expect(
+      await screen.findByText("This vendor has no open jobs.")
     ).toBeOnTheScreen()
   })
 

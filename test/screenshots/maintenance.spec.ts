@@ -209,3 +209,21 @@ test("coordinator's plan and recommendation", async ({ app }) => {
   })
   await app.capture("recommendation-new")
 })
+
+test("resuming and ending a plan", async ({ app, page }) => {
+  const restaurant = await createRestaurant()
+  const plan = await createPlan(restaurant, { active: false })
+  await app.open({
+    account: restaurant.approver,
+    route: "PlanDetail",
+    params: { planId: plan.id },
+  })
+  await pressButton(page, "maintenance:plan.resume")
+  await app.capture("plan-resume")
+  await page.getByRole("button", { name: /^(Resume on|Reanudar el)/ }).click()
+  await app.capture("plan-resumed")
+  await pressButton(page, "maintenance:plan.end")
+  await app.capture("plan-end")
+  await pressButton(page, "maintenance:plan.end")
+  await app.capture("plan-ended")
+})

@@ -1,3 +1,4 @@
+import ArchiveVendorScreen from "./ArchiveVendorScreen/ArchiveVendorScreen"
 import AssignVendorScreen from "./AssignVendorScreen/AssignVendorScreen"
 import CoordinatorsScreen from "./CoordinatorsScreen/CoordinatorsScreen"
 import EditVendorScreen from "./EditVendorScreen/EditVendorScreen"
@@ -10,6 +11,7 @@ import VendorImportScreen from "./VendorImportScreen/VendorImportScreen"
 import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
 
 export type CoordinatorParamList = {
+  ArchiveVendor: { vendorId: string }
   AssignVendor: { jobId: string }
   Coordinators: undefined
   EditVendor: { vendorId: string }
@@ -23,6 +25,7 @@ export type CoordinatorParamList = {
 }
 
 export const coordinatorScreens = {
+  ArchiveVendor: ArchiveVendorScreen,
   AssignVendor: AssignVendorScreen,
   Coordinators: CoordinatorsScreen,
   EditVendor: EditVendorScreen,

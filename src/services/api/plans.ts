@@ -1,10 +1,18 @@
 import type { InfiniteData, UseQueryResult } from "@tanstack/react-query"
+import { addDaysToDate } from "utils/dates"
 import { useListedRowOptions } from "./listedRow"
 import { type Page, type PagedQuery, usePagedQuery } from "./pagination"
 import type { Schemas } from "./types"
 import { useApiQuery } from "./useApiQuery"
 
 export type Plan = Schemas["Plan"]
+
+/** Allows time for the vendor to quote and to offer a slot. */
+const DEFAULT_NOTICE_DAYS = 7
+
+export function getDefaultDueDate(today: string): string {
+  return addDaysToDate(today, DEFAULT_NOTICE_DAYS)
+}
 
 export function getNextVisitDate(plan: Plan): string {
   return plan.openJobDueDate ?? plan.nextDue

@@ -9,6 +9,7 @@ import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import TextButton from "components/TextButton/TextButton"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import Archive from "lucide-react-native/icons/archive"
 import Pencil from "lucide-react-native/icons/pencil"
@@ -20,7 +21,6 @@ import { useRateCards } from "services/api/rateCards"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor, type Vendor } from "services/api/vendors"
 import JobLinks from "../components/JobLinks/JobLinks"
-import ArchiveVendorButton from "./components/ArchiveVendorButton/ArchiveVendorButton"
 import RatesSection from "./components/RatesSection/RatesSection"
 import VendorFacts from "./components/VendorFacts/VendorFacts"
 import VendorStats from "./components/VendorStats/VendorStats"
@@ -58,6 +58,10 @@ export default function VendorDetailScreen({
     if (userCount === 0 && rateCards.data?.length)
       return { primary: inviteButton, secondary: ratesButton }
     return { primary: ratesButton }
+  }
+
+  function showOpenWork() {
+    navigation.navigate("ArchiveVendor", { vendorId })
   }
 
   function renderActions({ name, phone }: Vendor) {
@@ -103,6 +107,7 @@ export default function VendorDetailScreen({
                 icon={Archive}
                 title={t("vendor.archivedTitle")}
                 message={t("vendor.archivedMessage")}
+                action={{ label: t("transfer.review"), onPress: showOpenWork }}
               />
             )}
             <VendorStats vendor={vendor} />
@@ -130,7 +135,13 @@ export default function VendorDetailScreen({
               <JobLinks filters={{ vendorId }} />
             </Section>
             <VendorFacts vendor={vendor} />
-            <ArchiveVendorButton vendor={vendor} />
+            {vendor.active && (
+              <TextButton
+                isCentered
+                label={t("vendor.archive")}
+                onPress={showOpenWork}
+              />
+            )}
           </>
         )}
       </QueryView>

@@ -26,7 +26,7 @@ export default function EditPlanScreen({ route }: ScreenProps<"EditPlan">) {
     getValueLabels: (latestPlan) => ({
       categoryId: latestPlan.categoryName,
       vendorId: latestPlan.vendorName,
-      nextDue: formatDate(latestPlan.nextDue),
+      nextVisitDue: formatDate(latestPlan.nextVisitDue),
       equipmentId: latestPlan.equipmentLabel,
     }),
     mutation: updatePlan,

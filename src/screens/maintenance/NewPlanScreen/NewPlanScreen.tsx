@@ -12,8 +12,8 @@ export default function NewPlanScreen({ route }: ScreenProps<"NewPlan">) {
     <PlanForm
       form={form}
       locationId={locationId}
-      onSave={(values, callbacks) =>
-        createPlan.mutate({ ...values, locationId }, callbacks)
+      onSave={({ nextVisitDue: nextDue, ...values }, callbacks) =>
+        createPlan.mutate({ ...values, nextDue, locationId }, callbacks)
       }
       isSaving={createPlan.isPending}
     />

@@ -55,7 +55,8 @@ export default function PlanDetailScreen({
           title={plan.categoryName}
           subtitle={joinDetails([t("plan.title"), plan.locationName])}
           trailing={
-            role === "coordinator" && (
+            role === "coordinator" &&
+            !plan.endedAt && (
               <IconButton
                 icon={Pencil}
                 label={t("planForm.edit.title")}
@@ -65,7 +66,7 @@ export default function PlanDetailScreen({
           }
         />
       }
-      footer={canManage && !plan.isArchived && <PlanFooter plan={plan} />}
+      footer={canManage && <PlanFooter plan={plan} />}
     >
       <PagedList
         query={jobs}

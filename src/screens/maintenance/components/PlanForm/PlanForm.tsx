@@ -58,7 +58,7 @@ export default function PlanForm({
       <IntervalField control={control} name="everyDays" />
       <FormDateField
         control={control}
-        name="nextDue"
+        name="nextVisitDue"
         label={t(`planForm.${mode}.dueDate`)}
         hint={t(`planForm.${mode}.dueDateHint`)}
         minDate={getToday(location?.timezone)}

@@ -9,7 +9,7 @@ const planSchema = z.object({
   categoryId: createChoiceSchema(),
   vendorId: createChoiceSchema(),
   everyDays: intervalSchema,
-  nextDue: createChoiceSchema(),
+  nextVisitDue: createChoiceSchema(),
   equipmentId: z.string().nullable(),
   description: createTextSchema({ min: 0, max: 1000 }),
 })
@@ -21,7 +21,7 @@ export function getPlanValues(plan?: Plan): z.input<typeof planSchema> {
     categoryId: plan?.categoryId ?? "",
     vendorId: plan?.vendorId ?? "",
     everyDays: plan ? String(plan.everyDays) : "",
-    nextDue: plan?.nextDue ?? "",
+    nextVisitDue: plan?.nextVisitDue ?? "",
     equipmentId: plan?.equipmentId ?? null,
     description: plan?.description ?? "",
   }

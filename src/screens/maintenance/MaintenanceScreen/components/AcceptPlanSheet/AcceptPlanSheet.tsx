@@ -6,6 +6,7 @@ import { useSeenValue } from "hooks/useSeenValue"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { getDefaultDueDate } from "services/api/plans"
 import { isEditConflict } from "services/api/errors"
 import {
   getTerms,
@@ -17,9 +18,6 @@ import { formatDate } from "utils/dateFormat"
 import { addDaysToDate, getToday } from "utils/dates"
 import { describeTerms } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
-
-/** Allows time for the vendor to quote and to offer a slot. */
-const DEFAULT_NOTICE_DAYS = 7
 
 type Props = SheetVisibilityProps & { recommendation: Recommendation }
 
@@ -37,9 +35,7 @@ export default function AcceptPlanSheet({
   const offer = useSeenValue(recommendation, error)
   const terms = joinDetails([offer.vendorName, describeTerms(offer)])
   const today = getToday(recommendation.timezone)
-  const [firstDueDate, setFirstDueDate] = useState(
-    addDaysToDate(today, DEFAULT_NOTICE_DAYS)
-  )
+  const [firstDueDate, setFirstDueDate] = useState(getDefaultDueDate(today))
 
   function handleAccepted({ planId }: Recommendation) {
     sheetProps.onClose()

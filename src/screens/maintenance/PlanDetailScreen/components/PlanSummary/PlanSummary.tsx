@@ -17,6 +17,15 @@ export default function PlanSummary({ plan }: { plan: Plan }) {
   const isRunning = plan.active && !plan.isArchived
 
   function renderStatus() {
+    if (plan.endedAt) {
+      return (
+        <Notice
+          tone="neutral"
+          title={t("plan.ended")}
+          message={t("plan.endedMessage")}
+        />
+      )
+    }
     if (plan.isArchived) {
       return (
         <Notice
