@@ -34,8 +34,8 @@ export type Search<Item> = (query: string) => Item[]
 
 function splitWords(text: string): string[] {
   return normalizeSearchText(text)
-    .replace(/['’/]/g, "")
-    .split(/[\s,.;:!?¿¡()"“”#&-]+/)
+    .replace(/\//g, "")
+    .split(/[\s,.;:!?¿¡()#&-]+/)
     .filter(Boolean)
 }
 

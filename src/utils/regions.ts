@@ -16,3 +16,13 @@ export function findCountryByTimeZone(
     timezones.some(({ code }) => code === timeZone)
   )
 }
+
+/** Returns the first of `preferredZones` in `country`, or else its default zone. */
+export function chooseTimeZone(
+  country: Schemas["Country"],
+  preferredZones: readonly string[]
+): string {
+  const isInCountry = (zone: string) =>
+    country.timezones.some(({ code }) => code === zone)
+  return preferredZones.find(isInCountry) ?? country.defaultTimezone
+}

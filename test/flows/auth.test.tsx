@@ -1,10 +1,11 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 import en from "locales/en"
 import { createCredentials, signIn, signInAsRole } from "test/api/accounts"
 import { createRestaurant, type Restaurant } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
 import { createVendor } from "test/api/vendors"
-import { fillFields, pressText } from "test/interactions"
+import { chooseFromSheet } from "test/coordinatorSteps"
+import { fillFields, pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 
@@ -45,6 +46,15 @@ async function submitSignUp(
   await pressText("Create account")
 }
 
+async function openLocationStep(country: string) {
+  await renderApp()
+  await pressText("Set up my restaurant")
+  await fillFields({ "Restaurant name": "Juniper Kitchen" })
+  await pressLabel("Country")
+  await chooseFromSheet(country)
+  await pressText("Continue")
+}
+
 describe("sign-up", () => {
   test("acceptance check 1: a new organisation starts on an empty Home", async () => {
     await submitSignUp(createCredentials())
@@ -64,6 +74,24 @@ describe("sign-up", () => {
 
     expect(await screen.findByText("No jobs yet")).toBeOnTheScreen()
   })
+
+  test("the time zone follows the chosen country", async () => {
+    await openLocationStep("Australia")
+
+    expect(await screen.findByText(/^Sydney/)).toBeOnTheScreen()
+  })
+
+  test.each(["San Francisco", "PST"])(
+    "%s finds its time zone",
+    async (search) => {
+      await openLocationStep("United States")
+      await pressLabel("Time zone")
+
+      fireEvent.changeText(await screen.findByRole("searchbox"), search)
+
+      expect(screen.getAllByRole("radio")[0]).toHaveTextContent(/^Los Angeles/)
+    }
+  )
 
   test("the approval limit is saved as it was typed", async () => {
     const credentials = createCredentials()

@@ -3,7 +3,11 @@ import { signInAsRole } from "test/api/accounts"
 import { getCategory } from "test/api/categories"
 import { createJob } from "test/api/jobs"
 import { uploadPhoto } from "test/api/photos"
-import { createEquipment, createRestaurant } from "test/api/restaurants"
+import {
+  createEquipment,
+  createLocation,
+  createRestaurant,
+} from "test/api/restaurants"
 import { pressText } from "test/interactions"
 import { renderApp } from "test/renderApp"
 import {
@@ -111,4 +115,17 @@ test("an assigned request can't be saved", async () => {
 
   await screen.findByText(/can't be edited any more/)
   expect(screen.getByLabelText("Save")).toBeDisabled()
+})
+
+test("the label of an archived location opens no request", async () => {
+  const walkIn = await createWalkIn()
+  await createLocation(walkIn, "Uptown")
+  await walkIn.approver.api.patch(`/locations/${walkIn.location.id}`, {
+    isArchived: true,
+  })
+  const app = await renderApp({ account: walkIn.requester })
+
+  app.device.receiveLink(walkIn.link)
+
+  expect(await screen.findByText("Downtown is archived")).toBeOnTheScreen()
 })

@@ -1,7 +1,12 @@
-import { createEquipment, createRestaurant } from "../api/restaurants"
+import {
+  createEquipment,
+  createLocation,
+  createRestaurant,
+} from "../api/restaurants"
 import { createJob } from "../api/jobs"
 import { expect, test } from "../browser/fixtures"
 import { getTranslation } from "./getTranslation"
+import { pressButton } from "./interactions"
 
 test("home and its lists", async ({ app, page }) => {
   await app.open({ role: "approver" })
@@ -84,4 +89,33 @@ test("jobs", async ({ app, page }) => {
 
   await page.getByText(getTranslation("restaurant:jobs.anyDate")).click()
   await app.capture("jobs-dates")
+})
+
+test("trade filter", async ({ app, page }) => {
+  await app.open({
+    role: "approver",
+    route: "Tabs",
+    params: { screen: "Jobs" },
+  })
+  await pressButton(page, "restaurant:jobs.allCategories")
+  await app.capture("jobs-trades")
+})
+
+test("archived location", async ({ app, page }) => {
+  const restaurant = await createRestaurant()
+  const { approver, location } = restaurant
+  const { id: equipmentId } = await createEquipment(restaurant)
+  await createLocation(restaurant, "Uptown")
+  await approver.api.patch(`/locations/${location.id}`, { isArchived: true })
+  await app.open({
+    account: approver,
+    route: "EquipmentDetail",
+    params: { equipmentId },
+  })
+  await app.capture("archived-location-equipment")
+  await app.navigate("RequestService", { equipmentId })
+  await app.capture("archived-location-request")
+  await app.navigate("Tabs", { screen: "Jobs" })
+  await pressButton(page, "restaurant:allLocations")
+  await app.capture("archived-location-filter")
 })

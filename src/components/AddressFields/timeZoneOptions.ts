@@ -8,10 +8,11 @@ import { joinDetails } from "utils/text"
 function buildCountryOptions(
   country: Schemas["Country"]
 ): PickerOption<string>[] {
-  return country.timezones.map(({ code, city, name }) => ({
+  return country.timezones.map(({ code, city, name, keywords }) => ({
     value: code,
     label: joinDetails([city, name]),
     subtitle: country.name,
+    keywords,
   }))
 }
 

@@ -13,8 +13,6 @@ import {
 } from "utils/categorySearch"
 import { normalizeSearchText } from "utils/text"
 
-const EMPTY_VALUE = ""
-
 type Props = SheetVisibilityProps & {
   title: string
   /** Adds checkboxes, and a row that selects each whole group. */
@@ -23,8 +21,6 @@ type Props = SheetVisibilityProps & {
   onChange: (categoryIds: string[]) => void
   /** Categories that match this text, such as an equipment label, are listed first. */
   suggestionText?: string
-  /** Adds a first row that clears a single selection. */
-  emptyLabel?: string
 }
 
 function createOption({ id, name, groupName }: Category): PickerOption<string> {
@@ -41,7 +37,6 @@ export default function CategorySheet({
   selectedIds,
   onChange,
   suggestionText = "",
-  emptyLabel,
   ...sheetProps
 }: Props) {
   const { t } = useTranslation("request")
@@ -96,16 +91,7 @@ export default function CategorySheet({
     const suggestions = suggestionText
       ? searchCategories(categories, suggestionText)
       : []
-    const options = [...new Set([...suggestions, ...categories])].map(
-      createOption
-    )
-    return emptyLabel
-      ? [{ value: EMPTY_VALUE, label: emptyLabel }, ...options]
-      : options
-  }
-
-  function handleSelect(value: string) {
-    onChange(value === EMPTY_VALUE ? [] : [value])
+    return [...new Set([...suggestions, ...categories])].map(createOption)
   }
 
   function handleToggle(value: string) {
@@ -122,9 +108,9 @@ export default function CategorySheet({
       {...sheetProps}
       options={listOptions()}
       query={query}
-      value={selectedIds[0] ?? EMPTY_VALUE}
+      value={selectedIds[0]}
       values={isMultiple ? selectedValues : undefined}
-      onSelect={isMultiple ? handleToggle : handleSelect}
+      onSelect={isMultiple ? handleToggle : (value) => onChange([value])}
       onSearch={setSearchText}
     />
   )

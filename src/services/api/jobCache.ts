@@ -122,7 +122,7 @@ async function applyListChanges(
   await waitForFetch(list)
   queryClient.setQueryData<JobListData>(
     queryKey,
-    (data) => data && patchJobList(data, changes, filters.ordering)
+    (data) => data && patchJobList(data, changes, filters)
   )
 }
 

@@ -23,6 +23,19 @@ const COMPARATORS: Record<Schemas["JobOrdering"], Comparator> = {
     a.jobNumber - b.jobNumber,
 }
 
+type ListOrder = { ordering?: Schemas["JobOrdering"]; search?: string }
+
+/** Like the server, puts the job whose number equals `search` first. */
+function createComparator({
+  ordering = "newest",
+  search = "",
+}: ListOrder): Comparator {
+  const jobNumber = Number(search.replace(/^#/, ""))
+  return (a, b) =>
+    Number(b.jobNumber === jobNumber) - Number(a.jobNumber === jobNumber) ||
+    COMPARATORS[ordering](a, b)
+}
+
 /**
  * Applies `changes` from an `updatedSince` call to the loaded pages of `list`.
  * A job that sorts after the last loaded row is skipped.
@@ -30,9 +43,9 @@ const COMPARATORS: Record<Schemas["JobOrdering"], Comparator> = {
 export function patchJobList(
   list: JobListData,
   changes: JobPage,
-  ordering: Schemas["JobOrdering"] = "newest"
+  order: ListOrder = {}
 ): JobListData {
-  const compare = COMPARATORS[ordering]
+  const compare = createComparator(order)
   const changedIds = new Set([
     ...changes.removedIds,
     ...changes.results.map((job) => job.id),

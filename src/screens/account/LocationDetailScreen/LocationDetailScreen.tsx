@@ -13,7 +13,7 @@ import { useTranslation } from "react-i18next"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
 import { useLocation } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
-import { moveArchivedLast } from "../moveArchivedLast"
+import { moveArchivedLast } from "utils/moveArchivedLast"
 import ArchiveButton from "./components/ArchiveButton/ArchiveButton"
 import LocationSummary from "./components/LocationSummary/LocationSummary"
 

@@ -11,11 +11,12 @@ import { useTranslation } from "react-i18next"
 import { useLocation } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
 import { formatTimeZone } from "utils/dateFormat"
+import { useDefaultTimeZone } from "./useDefaultTimeZone"
 
 function NewLocationForm() {
   const { t } = useTranslation("account")
   const createLocation = useApiWrite("POST /locations")
-  const form = useLocationForm()
+  const form = useLocationForm({ timezone: useDefaultTimeZone() })
   return (
     <FormScreen
       title={t("location.newTitle")}

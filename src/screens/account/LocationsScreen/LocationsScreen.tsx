@@ -9,7 +9,7 @@ import MapPin from "lucide-react-native/icons/map-pin"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useLocations } from "services/api/locations"
-import { moveArchivedLast } from "../moveArchivedLast"
+import { moveArchivedLast } from "utils/moveArchivedLast"
 
 export default function LocationsScreen({
   navigation,

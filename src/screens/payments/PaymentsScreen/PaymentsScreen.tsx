@@ -4,7 +4,7 @@ import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
 import TextButton from "components/TextButton/TextButton"
-import { useActiveLocation } from "hooks/useActiveLocation"
+import { useFilterLocation } from "hooks/useFilterLocation"
 import { useIsOnline } from "hooks/useIsOnline"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import Share from "lucide-react-native/icons/share"
@@ -31,7 +31,7 @@ export default function PaymentsScreen() {
   const shareCsv = useShareInvoicesCsv()
   const [period, setPeriod] = useState<SpendingPeriod>("last6Months")
   const [locationId, setLocationId] = useState<string | null>(null)
-  const location = useActiveLocation(locationId)
+  const location = useFilterLocation(locationId)
 
   const segment = route.params?.segment ?? "toPay"
   const range = getPeriodRange(period, getToday())

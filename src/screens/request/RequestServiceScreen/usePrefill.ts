@@ -70,7 +70,7 @@ export function usePrefill(params: RequestServiceParams): Prefill | undefined {
       equipment.data ||
       (equipment.error instanceof ApiError && equipment.error.status < 500)
     return {
-      values: { ...values, equipmentId: null },
+      values: { ...values, locationId, equipmentId: null },
       orgId,
       equipmentFailure: isUnknown ? "unknown" : "unavailable",
     }

@@ -6,7 +6,7 @@ import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
-import { useActiveLocation } from "hooks/useActiveLocation"
+import { useFilterLocation } from "hooks/useFilterLocation"
 import { useSearchText } from "hooks/useSearchText"
 import Plus from "lucide-react-native/icons/plus"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -21,7 +21,7 @@ import JobsEmptyState from "./components/JobsEmptyState/JobsEmptyState"
 
 const NO_FILTERS: JobFilterValues = {
   locationId: null,
-  categoryId: null,
+  trade: null,
   dateRange: null,
 }
 
@@ -31,12 +31,12 @@ export default function JobsScreen() {
   const [segment, setSegment] = useState<Schemas["JobSegment"]>("current")
   const [filterValues, setFilterValues] = useState(NO_FILTERS)
   const { text, setText, search } = useSearchText()
-  const location = useActiveLocation(filterValues.locationId)
+  const location = useFilterLocation(filterValues.locationId)
 
   const filters = {
     search: search || undefined,
     locationId: location?.id,
-    categoryId: filterValues.categoryId ?? undefined,
+    ...filterValues.trade,
     dateFrom: filterValues.dateRange?.from,
     dateTo: filterValues.dateRange?.to,
   }

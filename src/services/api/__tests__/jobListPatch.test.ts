@@ -25,7 +25,7 @@ function applyChanges(list, changes, ordering) {
   return patchJobList(
     list,
     { results: [], removedIds: [], ...changes },
-    ordering
+    { ordering }
   )
 }
 
@@ -75,4 +75,12 @@ test("a job that becomes an emergency moves to the top of a queue", () => {
   const list = applyChanges(buildList([[1, 2], [3]]), changes, "urgent")
 
   expect(listJobNumbers(list)).toEqual([3, 1, 2])
+})
+
+test("the job with the searched number stays first", () => {
+  const changes = { results: [buildJob(12)], removedIds: [] }
+
+  const list = patchJobList(buildList([[1, 11, 10]]), changes, { search: "#1" })
+
+  expect(listJobNumbers(list)).toEqual([1, 12, 11, 10])
 })

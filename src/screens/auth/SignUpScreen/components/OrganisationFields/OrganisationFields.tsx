@@ -2,18 +2,25 @@ import Column from "components/Column/Column"
 import FormPickerField from "components/FormPickerField/FormPickerField"
 import FormTextField from "components/FormTextField/FormTextField"
 import { useTranslation } from "react-i18next"
+import { getTimeZone } from "react-native-localize"
 import type { Regions } from "services/api/auth"
-import { findCountry } from "utils/regions"
+import { chooseTimeZone, findCountry } from "utils/regions"
 import type { SignUpForms } from "../../useSignUpForms"
 
-type Props = { form: SignUpForms["organisation"]; regions: Regions }
+type Props = { forms: SignUpForms; regions: Regions }
 
-export default function OrganisationFields({ form, regions }: Props) {
+export default function OrganisationFields({ forms, regions }: Props) {
   const { t } = useTranslation("account")
+  const { organisation: form, location: locationForm } = forms
 
   function handleCountrySelect(countryCode: string) {
-    const currency = findCountry(regions, countryCode)?.currency ?? ""
-    form.setValue("currency", currency, { shouldValidate: true })
+    const country = findCountry(regions, countryCode)
+    if (!country) return
+    form.setValue("currency", country.currency, { shouldValidate: true })
+    const preferredZones = [locationForm.getValues("timezone"), getTimeZone()]
+    locationForm.setValue("timezone", chooseTimeZone(country, preferredZones), {
+      shouldDirty: true,
+    })
   }
 
   return (

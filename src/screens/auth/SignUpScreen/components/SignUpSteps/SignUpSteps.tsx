@@ -88,7 +88,7 @@ export default function SignUpSteps({ regions }: Props) {
             message={t(`signUp.${step}.message`)}
           />
           {step === "organisation" && (
-            <OrganisationFields form={forms.organisation} regions={regions} />
+            <OrganisationFields forms={forms} regions={regions} />
           )}
           {step === "location" && <LocationFields form={forms.location} />}
           {step === "approval" && (

@@ -42,6 +42,7 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
   }
 
   function renderFooter() {
+    if (location?.isArchived) return null
     if (!equipment.isArchived) {
       return (
         <ActionFooter

@@ -7,11 +7,12 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import type { EquipmentHistory } from "services/api/equipmentReports"
+import { useLocation } from "services/api/locations"
 
 type Props = { equipment: Equipment; history: EquipmentHistory | undefined }
 
 export default function EquipmentNotice({ equipment, history }: Props) {
-  const { t } = useTranslation("equipment")
+  const { t } = useTranslation(["equipment", "request"])
   const navigation = useRootNavigation()
   const canManage = useCanManageLocation()
   const {
@@ -20,7 +21,18 @@ export default function EquipmentNotice({ equipment, history }: Props) {
     installedOn,
     replacementCost,
   } = equipment
+  const location = useLocation(locationId).data
 
+  if (location?.isArchived) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={Archive}
+        title={t("request:archivedLocation.title", { location: location.name })}
+        message={t("request:archivedLocation.message")}
+      />
+    )
+  }
   if (equipment.isArchived) {
     return (
       <Notice

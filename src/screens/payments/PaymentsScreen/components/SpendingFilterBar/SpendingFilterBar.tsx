@@ -32,7 +32,7 @@ export default function SpendingFilterBar({
   onLocationChange,
 }: Props) {
   const { t } = useTranslation(["payments", "restaurant"])
-  const locations = useLocations().data ?? []
+  const locations = useLocations({ includeArchived: true }).data ?? []
   const periodSheet = useDisclosure()
   const locationSheet = useDisclosure()
 
@@ -61,6 +61,7 @@ export default function SpendingFilterBar({
         onSelect={onPeriodChange}
       />
       <LocationSheet
+        includesArchived
         isOpen={locationSheet.isOpen}
         onClose={locationSheet.close}
         locationId={location?.id ?? null}

@@ -1,8 +1,9 @@
 import type { RequestServiceParams } from "screens/request/routes"
 import { useCategories } from "services/api/categories"
-import { useLocations } from "services/api/locations"
+import { useLocation, useLocations } from "services/api/locations"
 import { useAppSelector } from "store/store"
 import type { Prefill } from "../../usePrefill"
+import ArchivedLocationView from "../ArchivedLocationView/ArchivedLocationView"
 import LoadingStep from "../LoadingStep/LoadingStep"
 import RequestFlow from "../RequestFlow/RequestFlow"
 
@@ -15,7 +16,18 @@ export default function RequestLoader({ params, prefill }: Props) {
   const homeLocationId = useAppSelector(
     (state) => state.workspace.selectedLocationId
   )
+  const isUnlisted = locations.data?.every(
+    ({ id }) => id !== prefill.values.locationId
+  )
+  // A draft or queued request holds the user's text, so it may change location.
+  const isSaved = Boolean(params.draftId ?? params.queuedClientId)
+  const unlistedLocation = useLocation(
+    isUnlisted && !isSaved ? prefill.values.locationId : undefined
+  )
 
+  if (unlistedLocation.isLoading) return <LoadingStep />
+  if (unlistedLocation.data?.isArchived)
+    return <ArchivedLocationView location={unlistedLocation.data} />
   if (!locations.data) return <LoadingStep query={locations} />
   if (!categories.data) return <LoadingStep query={categories} />
 

@@ -1,20 +1,20 @@
-import CategorySheet from "components/CategorySheet/CategorySheet"
 import ChipRow from "components/ChipRow/ChipRow"
 import DateRangeSheet from "components/DateRangeSheet/DateRangeSheet"
 import FilterChip from "components/FilterChip/FilterChip"
 import LocationSheet from "components/LocationSheet/LocationSheet"
-import { useActiveLocation } from "hooks/useActiveLocation"
+import { useFilterLocation } from "hooks/useFilterLocation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useCategory } from "services/api/categories"
+import { useCategories, useCategory } from "services/api/categories"
 import { formatDateRange } from "utils/dateFormat"
 import { addDaysToDate, type DateRange, getToday } from "utils/dates"
+import TradeSheet, { type TradeFilter } from "../TradeSheet/TradeSheet"
 
 const PRESET_DAY_COUNTS = [7, 30, 90]
 
 export interface JobFilterValues {
   locationId: string | null
-  categoryId: string | null
+  trade: TradeFilter | null
   dateRange: DateRange | null
 }
 
@@ -26,8 +26,11 @@ type Props = {
 export default function JobFilterBar({ values, onChange }: Props) {
   const { t } = useTranslation("restaurant")
   const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
-  const location = useActiveLocation(values.locationId)
-  const category = useCategory(values.categoryId ?? undefined)
+  const location = useFilterLocation(values.locationId)
+  const category = useCategory(values.trade?.categoryId)
+  const tradeName = useCategories().data?.find(
+    ({ group }) => group === values.trade?.categoryGroup
+  )?.groupName
   const today = getToday()
 
   function getChipProps(filter: keyof JobFilterValues) {
@@ -53,8 +56,8 @@ export default function JobFilterBar({ values, onChange }: Props) {
           label={location?.name ?? t("allLocations")}
         />
         <FilterChip
-          {...getChipProps("categoryId")}
-          label={category?.name ?? t("jobs.allCategories")}
+          {...getChipProps("trade")}
+          label={category?.name ?? tradeName ?? t("jobs.allCategories")}
         />
         <FilterChip
           {...getChipProps("dateRange")}
@@ -66,16 +69,15 @@ export default function JobFilterBar({ values, onChange }: Props) {
         />
       </ChipRow>
       <LocationSheet
+        includesArchived
         {...getSheetProps("locationId")}
         locationId={values.locationId}
         onSelect={(locationId) => onChange({ ...values, locationId })}
       />
-      <CategorySheet
-        {...getSheetProps("categoryId")}
-        title={t("jobs.category")}
-        emptyLabel={t("jobs.allCategories")}
-        selectedIds={category ? [category.id] : []}
-        onChange={([categoryId = null]) => onChange({ ...values, categoryId })}
+      <TradeSheet
+        {...getSheetProps("trade")}
+        value={values.trade}
+        onChange={(trade) => onChange({ ...values, trade })}
       />
       <DateRangeSheet
         {...getSheetProps("dateRange")}
