@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { LanguagePreference } from "locales/i18n"
 
 type PreferencesState = {
+  /** Applies while signed out. A signed-in user sees their account's language. */
   language: LanguagePreference
 }
 

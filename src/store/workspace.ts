@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
+import type { Language } from "locales/i18n"
 
 type WorkspaceState = {
   ownerId: string | null
   /** Null selects all locations. */
   selectedLocationId: string | null
   drafts: Record<string, unknown>
+  /** A language that the user picked, until the server has it. */
+  unsavedLanguage?: Language
 }
 
 const initialState: WorkspaceState = {
@@ -26,6 +29,9 @@ export const workspaceSlice = createSlice({
     setSelectedLocation(state, action: PayloadAction<string | null>) {
       state.selectedLocationId = action.payload
     },
+    setUnsavedLanguage(state, action: PayloadAction<Language | undefined>) {
+      state.unsavedLanguage = action.payload
+    },
     setDraft(state, action: PayloadAction<{ key: string; draft: unknown }>) {
       state.drafts[action.payload.key] = action.payload.draft
     },
@@ -35,5 +41,10 @@ export const workspaceSlice = createSlice({
   },
 })
 
-export const { setWorkspaceOwner, setSelectedLocation, setDraft, removeDraft } =
-  workspaceSlice.actions
+export const {
+  setWorkspaceOwner,
+  setSelectedLocation,
+  setUnsavedLanguage,
+  setDraft,
+  removeDraft,
+} = workspaceSlice.actions

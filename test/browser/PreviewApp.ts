@@ -50,10 +50,16 @@ export class PreviewApp {
     const session: SessionData | undefined = role
       ? await signInAsRole(role)
       : account
+    const language = test.info().project.use.locale!.slice(0, 2)
+    if (session && session.user.language !== language) {
+      await this.overrideAccountLanguage(language)
+    }
     const query = new URLSearchParams({
       apiUrl: process.env.TEST_API_URL!,
       dev: "false",
-      session: JSON.stringify(session ?? null),
+      session: JSON.stringify(
+        session ? { ...session, user: { ...session.user, language } } : null
+      ),
     })
     await this.page.goto(`${process.env.PREVIEW_URL}/app?${query}`)
     await this.page.waitForFunction(() => {
@@ -62,6 +68,19 @@ export class PreviewApp {
       return window.preview?.isReady()
     })
     if (route) await this.navigate(route, params)
+  }
+
+  /** Projects share the seeded accounts, so none may store its own language. */
+  private async overrideAccountLanguage(language: string): Promise<void> {
+    await this.page.route(/\/me(\/email\/verification)?$/, async (route) => {
+      try {
+        const response = await route.fetch()
+        const json = { ...(await response.json()), language }
+        await route.fulfill({ response, json })
+      } catch {
+        // The page closed or navigated before the response.
+      }
+    })
   }
 
   navigate(route: string, params?: object): Promise<void> {

@@ -99,6 +99,15 @@ export function startRuntime(runtime: Runtime): () => void {
     queryClient.resetQueries()
   }
 
+  function syncLanguage(): void {
+    const { preferences, workspace } = store.getState()
+    applyLanguage(
+      session.user
+        ? (workspace.unsavedLanguage ?? session.user.language)
+        : preferences.language
+    )
+  }
+
   const unsubscribeFunctions = [
     watchConnection(device.apiUrl),
     watchAppFocus(),
@@ -108,7 +117,8 @@ export function startRuntime(runtime: Runtime): () => void {
     session.changes.subscribe(() => syncWorkspaceOwner(session, store)),
     session.ends.subscribe(handleSessionEnd),
     session.accessChanges.subscribe(handleAccessChange),
-    store.subscribe(() => applyLanguage(store.getState().preferences.language)),
+    session.changes.subscribe(syncLanguage),
+    store.subscribe(syncLanguage),
   ]
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe())

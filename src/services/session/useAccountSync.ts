@@ -1,27 +1,31 @@
 import { useQuery } from "@tanstack/react-query"
-import i18n, { getLanguage } from "locales/i18n"
+import i18n from "locales/i18n"
 import { useEffect } from "react"
 import { readData } from "services/api/client"
 import { getQueryKey } from "services/api/queryKeys"
 import { useRuntime } from "services/runtime/useRuntime"
+import { setUnsavedLanguage } from "store/workspace"
 
 /**
- * Updates the session's user from the server, and saves the app's language to
- * the profile for e-mails. Mount it once while signed in.
+ * Updates the session's user from the server, and saves a language that the
+ * user picked. Mount it once while signed in.
  */
 export function useAccountSync(): void {
-  const { api, session, queryClient } = useRuntime()
+  const { api, session, queryClient, store } = useRuntime()
 
   useQuery({
     queryKey: getQueryKey("/me"),
     async queryFn() {
-      const language = getLanguage()
+      const getUnsavedLanguage = () =>
+        store.getState().workspace.unsavedLanguage
+      const language = getUnsavedLanguage()
       const user = await readData(
-        session.user?.language === language
-          ? api.GET("/me")
-          : api.PATCH("/me", { body: { language } })
+        language ? api.PATCH("/me", { body: { language } }) : api.GET("/me")
       )
       session.updateUser(user)
+      if (getUnsavedLanguage() === user.language) {
+        store.dispatch(setUnsavedLanguage(undefined))
+      }
       return user
     },
   })

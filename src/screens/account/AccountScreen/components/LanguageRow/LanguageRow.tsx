@@ -1,19 +1,26 @@
 import PickerSheet from "components/PickerSheet/PickerSheet"
 import { useDisclosure } from "hooks/useDisclosure"
-import type { LanguagePreference } from "locales/i18n"
+import { getLanguage, type Language } from "locales/i18n"
 import Languages from "lucide-react-native/icons/languages"
 import { useTranslation } from "react-i18next"
 import { setLanguage } from "store/preferences"
-import { useAppSelector, useAppStore } from "store/store"
+import { useAppStore } from "store/store"
+import { setUnsavedLanguage } from "store/workspace"
 import SettingRow from "../SettingRow/SettingRow"
 
-const PREFERENCES: LanguagePreference[] = ["device", "en", "es"]
+const LANGUAGES: Language[] = ["en", "es"]
 
 export default function LanguageRow() {
   const { t } = useTranslation("account")
   const store = useAppStore()
-  const language = useAppSelector((state) => state.preferences.language)
+  const language = getLanguage()
   const sheet = useDisclosure()
+
+  function handleSelect(pickedLanguage: Language) {
+    if (pickedLanguage === language) return
+    store.dispatch(setUnsavedLanguage(pickedLanguage))
+    store.dispatch(setLanguage(pickedLanguage))
+  }
 
   return (
     <>
@@ -27,12 +34,12 @@ export default function LanguageRow() {
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={t("language.title")}
-        options={PREFERENCES.map((value) => ({
+        options={LANGUAGES.map((value) => ({
           value,
           label: t(`language.${value}`),
         }))}
         value={language}
-        onSelect={(value) => store.dispatch(setLanguage(value))}
+        onSelect={handleSelect}
       />
     </>
   )
