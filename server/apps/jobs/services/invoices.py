@@ -71,7 +71,7 @@ def approve_invoice(
                 _("This invoice is well over the quote. Add a note to approve it."),
                 code="note_required",
             )
-        if user.role == Role.COORDINATOR:
+        if user and user.role == Role.COORDINATOR:
             require_text("note", note)
         approval = {
             "status": InvoiceStatus.APPROVED,
