@@ -1,6 +1,6 @@
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
-import KeyValueRow from "components/KeyValueRow/KeyValueRow"
+import ListRow from "components/ListRow/ListRow"
 import Notice from "components/Notice/Notice"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
@@ -29,12 +29,11 @@ export default function UnpaidInvoicesNotice({ preview, currency }: Props) {
         message={t("deletion.owedMessage")}
       />
       {balances.map(({ vendorName, invoiceCount, total }) => (
-        <KeyValueRow
+        <ListRow
           key={vendorName}
-          label={t("deletion.vendorInvoices", {
-            vendorName,
-            count: invoiceCount,
-          })}
+          isCompact
+          title={vendorName}
+          subtitle={t("deletion.invoiceCount", { count: invoiceCount })}
           value={formatMoney(total, currency)}
         />
       ))}
