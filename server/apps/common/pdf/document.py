@@ -10,6 +10,7 @@ from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
+from apps.common.pdf.fallback_fonts import release_font_blocks
 from apps.common.pdf.logo import draw_logo
 from apps.common.pdf.styles import CAPTION, REGULAR_FONT
 
@@ -30,7 +31,15 @@ ResultT = TypeVar("ResultT")
 
 def run_renderer(render: Callable[[], ResultT]) -> ResultT:
     """Call `render`, which must not query the database, on the rendering thread."""
-    return _rendering_executor.submit(override(get_language())(render)).result()
+
+    @override(get_language())
+    def render_and_release() -> ResultT:
+        try:
+            return render()
+        finally:
+            release_font_blocks()
+
+    return _rendering_executor.submit(render_and_release).result()
 
 
 def get_page_size(country: str) -> tuple[float, float]:
