@@ -1,6 +1,7 @@
 """Matches a spreadsheet's headings with the columns of an import."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from operator import attrgetter
@@ -65,5 +66,9 @@ class HeadingIndex:
 
 
 def normalize_name(name: str) -> str:
-    """Reduce `name`, a heading or a keyword, to its letters and digits for lookup."""
-    return re.sub(r"[\W_]", "", normalize_text(name.replace("&", "and")))
+    """Reduce `name` to its letters, vowel signs and digits, for lookup."""
+    return "".join(
+        character
+        for character in normalize_text(name.replace("&", "and"))
+        if unicodedata.category(character)[0] in "LMN"
+    )

@@ -10,7 +10,7 @@ from django.core.files import File
 from django.utils.text import Truncator
 from django.utils.translation import gettext as _
 
-from apps.imports.spreadsheets.columns import Column, HeadingIndex
+from apps.imports.spreadsheets.columns import Column, HeadingIndex, normalize_name
 from apps.imports.spreadsheets.files import (
     MAX_ROW_COUNT,
     Cell,
@@ -20,8 +20,10 @@ from apps.imports.spreadsheets.files import (
     read_grids,
 )
 from apps.imports.spreadsheets.rows import Row
+from apps.imports.spreadsheets.workbook_cells import AMOUNT_TEXT
 
 MAX_TITLE_ROW_COUNT = 20
+TOTAL_LABELS = {"total", "totals", "totales", "subtotal", "grandtotal", "totalgeneral"}
 
 
 @dataclass(frozen=True)
@@ -98,6 +100,8 @@ def _read_rows(header: Header) -> list[Row]:
     row_number = header.row_number
     try:
         for row_number, cells in header.following_rows:
+            if not _is_record(cells):
+                continue
             if len(rows) == MAX_ROW_COUNT:
                 raise build_too_large_error()
             rows.append(_build_row(header, row_number, cells))
@@ -107,6 +111,14 @@ def _read_rows(header: Header) -> list[Row]:
             % {"row": row_number + 1}
         ) from None
     return rows
+
+
+def _is_record(cells: list[Cell]) -> bool:
+    """Return False for a row of totals, or of only symbols such as "$" and "---"."""
+    texts = [str(cell) for cell in cells if any(map(str.isalnum, str(cell)))]
+    if texts and normalize_name(texts[0]) in TOTAL_LABELS:
+        return not all(map(AMOUNT_TEXT.fullmatch, texts[1:]))
+    return bool(texts)
 
 
 def _build_row(header: Header, row_number: int, cells: list[Cell]) -> Row:

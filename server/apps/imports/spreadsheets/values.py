@@ -3,7 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Callable, Iterable
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from functools import cache, partial
 from typing import Any, TypeVar
@@ -43,6 +43,9 @@ MAX_ENTRY_ERROR_COUNT = 5
 MONTH_FIRST_COUNTRIES = {"AS", "GU", "MP", "PA", "PH", "PR", "US", "VI"}
 NUMERIC_DATE = re.compile(r"(?P<first_number>\d{1,2})[/. -]\d{1,2}[/. -]\d")
 MAX_DATE_LENGTH = 60
+# A date cell that lost its format holds a count of days. This covers 1982 to 2064.
+SERIAL_DATE = re.compile(r"[3-5][0-9]{4}")
+SERIAL_DATE_EPOCH = date(1899, 12, 30)
 # dateutil takes a missing day, month or year from a default, so only a complete date
 # gives the same result with both of these.
 DATE_DEFAULTS = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 3, tzinfo=UTC))
@@ -117,6 +120,8 @@ def parse_entries(
 def parse_date(cell: Cell, *, country: str) -> date:
     """Parse `cell`, reading 01/02/2024 in the day and month order of `country`."""
     text = str(cell)
+    if SERIAL_DATE.fullmatch(text):
+        return SERIAL_DATE_EPOCH + timedelta(days=int(text))
     numeric_date = NUMERIC_DATE.match(text)
     if numeric_date is None:
         return _parse_complete_date(text, is_day_first=False)

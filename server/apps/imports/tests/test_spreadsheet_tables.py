@@ -49,6 +49,7 @@ def replace_in_part(part_name, old_bytes, new_bytes):
         "sep=;\nName;Trip fee\nPeña, Inc.;75",
         "Our vendors, 2027\n\nName;Trip fee\nPeña, Inc.;75",
         "Name;Trip fee;\n;;\n   \nPeña, Inc.;75;\n;;",
+        "Name;Trip fee\n-;$\nPeña, Inc.;75\nTotal:;$75.00",
         "NAME ;trip_fee\nPeña, Inc.;75",
         "name;tripFee (per visit)\nPeña, Inc.;75",
         "Nombre;Traslado\nPeña, Inc.;75",

@@ -107,7 +107,7 @@ def test_unambiguous_date_is_the_same_in_every_country(cell, country):
 
 
 @pytest.mark.parametrize(
-    "cell", ["2024", "March 2024", "3/4", "02/30/2024", "unknown", Decimal(45385)]
+    "cell", ["2024", "March 2024", "3/4", "02/30/2024", "unknown", Decimal(1200)]
 )
 def test_incomplete_or_impossible_date_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="is not a date"):
@@ -120,3 +120,8 @@ def test_incomplete_or_impossible_date_is_rejected(cell):
 def test_date_in_the_order_of_another_country_is_rejected(cell, country):
     with pytest.raises(InvalidRowError, match="has day and month swapped"):
         parse_date(cell, country=country)
+
+
+@pytest.mark.parametrize("cell", ["44259", Decimal(44259)])
+def test_date_that_lost_its_format_is_read(cell):
+    assert parse_date(cell, country="US") == date(2021, 3, 4)

@@ -55,6 +55,12 @@ def test_rows_of_one_vendor_are_merged(client):
     assert get_hourly_rates() == {"Sink repair": Decimal("95.5"), "Blocked drain": 120}
 
 
+def test_names_that_differ_only_in_vowel_signs_are_two_vendors(client):
+    report = import_lines(client, build_line("रामा"), build_line("रीमा"))
+
+    assert report["createdCount"] == 2
+
+
 def test_imported_vendor_is_searchable_with_its_category(client):
     import_lines(client, build_line("Peña"))
 
