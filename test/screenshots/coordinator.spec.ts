@@ -181,6 +181,10 @@ test("archived vendor", async ({ app, page }) => {
 })
 
 test("vendor import", async ({ app, page }) => {
+  const { vendor, vendorUser } = await createVendor({
+    categorySlug: "sign-repair",
+  })
+
   function chooseRows(buttonKey: string, rows: string[]) {
     const header =
       "Vendor;Services;Postcodes;Hourly rate;After-hours rate;Trip fee;E-mail;Notes"
@@ -194,17 +198,19 @@ test("vendor import", async ({ app, page }) => {
   await app.open({ role: "coordinator", route: "VendorImport" })
   await app.capture("import")
   await chooseRows("coordinator:import.pick", [
-    "Peña Frío;Walkin cooler;10013;110;165;75",
+    "Peña Frío;Walkn cooler;100;110;165;75",
     "Gowanus Drains;Blocked drain;11215;1,250;140;60",
     "Spark & Wire;Electrical;Brooklyn;120;180;80",
   ])
   await app.capture("import-errors")
   await chooseRows("coordinator:import.pickAgain", [
-    "Peña Frío;All refrigeration;10013, 10014;110;165;75;dispatch@pena.example",
-    "Garden State Drains;Blocked drain;7030;95,50;140;60;office@drains.example",
-    "Northline Refrigeration;Walk-in cooler repair;10013;110;165;75",
+    "Peña Frío;All refrigeration;10013, 10014;110;165;75",
+    `Garden State Drains;Blocked drain;7030;95,50;140;60;${vendorUser.user.email}`,
+    `${vendor.name};Sign repair;10013;118;177;50`,
   ])
   await app.capture("import-preview")
   await pressButton(page, "coordinator:vendorImport.save", { count: 3 })
   await app.capture("import-done")
+  await pressButton(page, "coordinator:vendorImport.invite", { count: 1 })
+  await app.capture("import-skipped")
 })
