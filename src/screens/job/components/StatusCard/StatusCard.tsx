@@ -9,8 +9,7 @@ import type { JobDetail, JobSummary } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatTime, formatWindow } from "utils/dateFormat"
 import { describeJobStatus } from "utils/jobStatus"
-import { getProgressStep } from "../../jobProgress"
-import ProgressTracker from "../ProgressTracker/ProgressTracker"
+import JobProgressBar from "components/JobProgressBar/JobProgressBar"
 
 type Props = {
   job: JobDetail | JobSummary
@@ -22,7 +21,6 @@ export default function StatusCard({ job, timeZone, children }: Props) {
   const { t } = useTranslation("job")
   const { role } = useCurrentUser()
   const status = describeJobStatus(job, role)
-  const step = getProgressStep(job)
 
   function describeNextStep(): string {
     if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
@@ -53,9 +51,7 @@ export default function StatusCard({ job, timeZone, children }: Props) {
           {describeNextStep()}
         </AppText>
       </Column>
-      {step && (
-        <ProgressTracker currentStep={step} isNoCharge={job.isNoCharge} />
-      )}
+      <JobProgressBar job={job} />
       {children}
     </Card>
   )
