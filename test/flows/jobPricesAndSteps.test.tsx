@@ -67,11 +67,12 @@ test("a cancelled job still shows its undecided quote", async () => {
   expect(screen.queryByText("No quote")).toBeNull()
 })
 
-test("a released visit needs a new time until another is booked", async () => {
+test("a released visit shows as moved once another is booked", async () => {
   const scenario = await createJob({ stage: "scheduled" })
   await postAsVendor(scenario, "reschedule", { reason: "No part yet" })
+  await advanceJob({ ...scenario, stage: "quote_approved" }, "scheduled")
 
   await openJob(scenario, scenario.approver)
 
-  expect(screen.getByText("Needs a new time")).toBeOnTheScreen()
+  expect(screen.getByText("Moved to another time")).toBeOnTheScreen()
 })

@@ -19,7 +19,7 @@ test("a requester reschedules a booked visit", async () => {
   await pressText("Reschedule")
   await submitReason("We are closed that day", "Ask for new times")
 
-  expect(await screen.findByText("Moved to another time")).toBeOnTheScreen()
+  expect(await screen.findByText("Needs a new time")).toBeOnTheScreen()
 })
 
 test("a requester declines the offered times", async () => {
