@@ -3,6 +3,7 @@ import type { Category } from "services/api/categories"
 import type { RateCard } from "services/api/rateCards"
 import type { Schemas } from "services/api/types"
 import { groupCategories, type GroupedCategories } from "./categorySearch"
+import { formatTime } from "./dateFormat"
 import { formatShortMoney } from "./numberFormat"
 
 /** The categories of one group that have the same rates. */
@@ -37,6 +38,13 @@ export function formatApplicableRate(
     hourly: formatShortMoney(rate.amount, currency),
     trip: formatShortMoney(tripFee, currency),
   })
+}
+
+/** Formats the bounds of the hours in which `hourlyRate` applies. */
+export function formatStandardHours(): { start: string; end: string } {
+  const formatHour = (hour: number): string =>
+    formatTime(new Date(Date.UTC(2000, 0, 1, hour)), "UTC", { isCompact: true })
+  return { start: formatHour(7), end: formatHour(19) }
 }
 
 /** Groups `rateCards` into rate sets, in the order of `categories`. */

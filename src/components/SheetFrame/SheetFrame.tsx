@@ -30,7 +30,7 @@ export type SheetFrameProps = SheetVisibilityProps & {
   /** Pinned under the title, such as a search field. */
   headerContent?: ReactNode
   footer?: ReactNode
-  /** Rendered inside the sheet, because the sheet would cover a toast. */
+  /** Rendered under the title, where it outlasts a toast. */
   error?: unknown
   /** Keeps the sheet open while its request runs. */
   isBusy?: boolean

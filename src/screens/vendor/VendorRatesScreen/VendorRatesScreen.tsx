@@ -8,6 +8,7 @@ import { useExternalLinks } from "hooks/useExternalLinks"
 import { useTranslation } from "react-i18next"
 import { useRateCards } from "services/api/rateCards"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatStandardHours } from "utils/rates"
 
 export default function VendorRatesScreen() {
   const { t } = useTranslation("vendor")
@@ -30,7 +31,7 @@ export default function VendorRatesScreen() {
               <RateList rateCards={rateCards} />
               <Notice
                 title={t("rates.noticeTitle")}
-                message={t("rates.noticeMessage")}
+                message={t("rates.noticeMessage", formatStandardHours())}
                 action={callAction}
               />
             </>

@@ -12,6 +12,7 @@ import { useTranslation } from "react-i18next"
 import { useRegions } from "services/api/auth"
 import { type RateCard, useDeleteRateCards } from "services/api/rateCards"
 import type { Vendor } from "services/api/vendors"
+import { formatStandardHours } from "utils/rates"
 import { getInitialRates, RATE_NAMES, ratesSchema } from "./schema"
 import { useSaveRates } from "./useSaveRates"
 
@@ -65,7 +66,7 @@ export default function RatesForm({
           name={name}
           currency={currency}
           label={t(`rates.${name}`)}
-          hint={t(`rates.${name}Hint`)}
+          hint={t(`rates.${name}Hint`, formatStandardHours())}
         />
       ))}
       {editedIds ? (
