@@ -4,8 +4,8 @@ import { formatRoundedMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
 export const PRIORITY_TONES = {
-  high: "accent",
-  medium: "warning",
+  high: "warning",
+  medium: "neutral",
   low: "neutral",
 } as const
 

@@ -9,6 +9,7 @@ type Props = {
   label: string
   caption?: string
   amount: string
+  /** Tints the background. The amount keeps the primary text color. */
   tone?: Tone
   isStacked?: boolean
 }
@@ -17,7 +18,7 @@ export default function AmountCard({
   label,
   caption,
   amount,
-  tone = "accent",
+  tone = "neutral",
   isStacked = false,
 }: Props) {
   const isLargeText = useIsLargeText()
@@ -33,9 +34,7 @@ export default function AmountCard({
           </AppText>
         ) : null}
       </View>
-      <AppText variant="amount" color={tone === "neutral" ? "primary" : tone}>
-        {amount}
-      </AppText>
+      <AppText variant="amount">{amount}</AppText>
     </Card>
   )
 }

@@ -18,7 +18,7 @@ function getInitials(name: string): string {
 
 export default function Avatar({
   name,
-  tone = "accent",
+  tone = "neutral",
   isLarge = false,
 }: Props) {
   return (
@@ -26,7 +26,7 @@ export default function Avatar({
       <Tile tone={tone} size={isLarge ? LARGE_SIZE : sizes.iconTile}>
         <AppText
           variant={isLarge ? "question" : "rowTitle"}
-          color={tone}
+          color={tone === "neutral" ? "primary" : tone}
           allowFontScaling={false}
         >
           {getInitials(name)}

@@ -127,14 +127,14 @@ export const GROUP_TILES: Record<
   { icon: IconComponent; tone: Tone }
 > = {
   refrigeration: { icon: Snowflake, tone: "info" },
-  cooking: { icon: CookingPot, tone: "accent" },
+  cooking: { icon: CookingPot, tone: "warning" },
   kitchen_equipment: { icon: Utensils, tone: "warning" },
   beverage: { icon: Coffee, tone: "warning" },
   plumbing: { icon: Droplets, tone: "info" },
   hvac: { icon: Fan, tone: "success" },
   electrical: { icon: Zap, tone: "warning" },
-  hoods_and_grease: { icon: Wind, tone: "accent" },
-  fire_and_security: { icon: FireExtinguisher, tone: "accent" },
+  hoods_and_grease: { icon: Wind, tone: "warning" },
+  fire_and_security: { icon: FireExtinguisher, tone: "warning" },
   cleaning: { icon: Sparkles, tone: "success" },
   building: { icon: Hammer, tone: "neutral" },
   exterior: { icon: Trees, tone: "success" },

@@ -48,7 +48,7 @@ export default function Chip({
           <Icon
             icon={icon}
             size={sizes.iconSmall}
-            color={isDisabled ? "secondary" : "accent"}
+            color={isDisabled ? "secondary" : "primary"}
           />
         )}
         <AppText

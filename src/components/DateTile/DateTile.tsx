@@ -14,7 +14,7 @@ export default function DateTile({ date, heading = "weekday" }: Props) {
     <Tile>
       <AppText
         variant="footnoteStrong"
-        color="accent"
+        color="secondary"
         allowFontScaling={false}
         style={styles.heading}
       >

@@ -15,7 +15,7 @@ export default StyleSheet.create({
   selectedRadio: { borderWidth: 6, borderColor: colors.accent },
   checkbox: { borderRadius: 6 },
   selectedCheckbox: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accent,
+    borderColor: colors.textPrimary,
+    backgroundColor: colors.textPrimary,
   },
 })

@@ -23,7 +23,7 @@ export default function Toggle({
       onValueChange={onChange}
       disabled={isDisabled}
       thumbColor={colors.surface}
-      trackColor={{ false: colors.chipBorder, true: colors.accent }}
+      trackColor={{ false: colors.chipBorder, true: colors.success }}
       style={styles.toggle}
     />
   )

@@ -39,12 +39,7 @@ export default function LocationsScreen({
         empty={null}
         renderItem={({ item: location }) => (
           <ListRow
-            leading={
-              <IconTile
-                icon={MapPin}
-                tone={location.isArchived ? "neutral" : "accent"}
-              />
-            }
+            leading={<IconTile icon={MapPin} />}
             title={location.name}
             subtitle={`${location.street}, ${location.city}`}
             trailing={

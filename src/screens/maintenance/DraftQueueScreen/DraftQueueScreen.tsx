@@ -33,7 +33,7 @@ export default function DraftQueueScreen({
             ? t("drafts.highPriority", { total: highPriorityCount })
             : undefined
         }
-        statusColor="accent"
+        statusColor="warning"
         subtitle={t("drafts.waiting", { count: draftCount })}
         leading={<Avatar name={organisationName} />}
         onPress={() =>

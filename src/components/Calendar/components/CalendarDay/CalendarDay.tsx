@@ -20,7 +20,7 @@ export default function CalendarDay({ date: dateData }: Props) {
   const isEndpoint = date === selection?.from || date === selection?.to
   const isSelected =
     selection !== null && date >= selection.from && date <= selection.to
-  const unselectedColor = date === today ? "accent" : "primary"
+  const isToday = date === today
 
   return (
     <Touchable
@@ -33,13 +33,14 @@ export default function CalendarDay({ date: dateData }: Props) {
       <View
         style={[
           styles.day,
+          isToday && styles.today,
           isSelected && styles.inRange,
           isEndpoint && styles.endpoint,
         ]}
       >
         <AppText
-          variant={isEndpoint || date === today ? "bodyStrong" : "bodyMedium"}
-          color={isEndpoint ? "inverse" : unselectedColor}
+          variant={isEndpoint || isToday ? "bodyStrong" : "bodyMedium"}
+          color={isEndpoint ? "inverse" : "primary"}
           maxFontSizeMultiplier={fontScaleLimits.compact}
         >
           {dateData.day}

@@ -15,6 +15,7 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
-  inRange: { backgroundColor: colors.accentSelected },
-  endpoint: { backgroundColor: colors.accent },
+  today: { borderWidth: 1, borderColor: colors.controlBorder },
+  inRange: { backgroundColor: colors.track },
+  endpoint: { backgroundColor: colors.surfaceInverse },
 })

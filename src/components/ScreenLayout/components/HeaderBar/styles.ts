@@ -10,5 +10,5 @@ export default StyleSheet.create({
     paddingRight: 6,
   },
   progressTrack: { backgroundColor: colors.fieldBorder },
-  progressFill: { height: 3, backgroundColor: colors.accent },
+  progressFill: { height: 3, backgroundColor: colors.textPrimary },
 })

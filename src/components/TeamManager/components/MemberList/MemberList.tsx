@@ -29,12 +29,7 @@ export default function MemberList({ members }: Props) {
           {members.map((member) => (
             <ListRow
               key={member.id}
-              leading={
-                <Avatar
-                  name={member.name}
-                  tone={member.role === "requester" ? "neutral" : "accent"}
-                />
-              }
+              leading={<Avatar name={member.name} />}
               title={
                 member.id === user.id
                   ? t("member.you", { name: member.name })

@@ -36,7 +36,7 @@ export default function NotificationBanner() {
         style={[styles.banner, { marginTop: insets.top }]}
       >
         <Touchable onPress={handlePress} style={styles.content}>
-          <IconTile icon={icon} tone="accent" />
+          <IconTile icon={icon} />
           <Column isFlexible>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {title}

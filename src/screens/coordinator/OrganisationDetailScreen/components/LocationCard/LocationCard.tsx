@@ -24,7 +24,7 @@ export default function LocationCard({ location }: { location: Location }) {
       <ListRow
         title={location.name}
         subtitle={formatAddress(location)}
-        leading={<IconTile icon={MapPin} tone="accent" />}
+        leading={<IconTile icon={MapPin} />}
         onPress={() => navigation.navigate("LocationDetail", { locationId })}
       />
       <ListRow

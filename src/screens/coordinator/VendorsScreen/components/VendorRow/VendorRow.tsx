@@ -29,12 +29,7 @@ export default function VendorRow({ vendor }: { vendor: Vendor }) {
       }
       statusColor="warning"
       subtitle={joinDetails([groupNames.join(", "), describeRating(vendor)])}
-      leading={
-        <Avatar
-          name={vendor.name}
-          tone={vendor.active ? "accent" : "neutral"}
-        />
-      }
+      leading={<Avatar name={vendor.name} />}
       onPress={() =>
         navigation.navigate("VendorDetail", { vendorId: vendor.id })
       }

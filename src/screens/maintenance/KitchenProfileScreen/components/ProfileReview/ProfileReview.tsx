@@ -29,7 +29,7 @@ export default function ProfileReview({ answers, errors, onRevisit }: Props) {
           <ListRow
             title={t(`profile.options.${option.textKey}.title`)}
             subtitle={t(`profile.questions.${field}.title`)}
-            leading={<IconTile icon={option.icon} tone="accent" />}
+            leading={<IconTile icon={option.icon} />}
             onPress={() => onRevisit(index)}
           />
           <FieldMessage error={errors[field]?.message} />

@@ -34,7 +34,7 @@ export default function MaintenanceLinks({ locationId, snoozedCount }: Props) {
       count === rows.length
         ? t("profile.invitation")
         : t("profile.missingAt", { count })
-    return { text, tone: "accent" }
+    return { text, tone: "warning" }
   }
 
   function renderLocationRows(rows: readonly InspectionSummary[]) {

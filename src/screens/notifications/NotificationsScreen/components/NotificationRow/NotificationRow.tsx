@@ -52,7 +52,7 @@ function NotificationRow({ notification }: Props) {
         <View>
           <IconTile
             icon={TOPIC_ICONS[topic]}
-            tone={isRead ? "neutral" : "accent"}
+            tone={isRead ? "neutral" : "warning"}
           />
           {!isRead && <View style={styles.unreadDot} />}
         </View>

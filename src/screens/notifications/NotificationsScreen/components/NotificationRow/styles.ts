@@ -17,6 +17,6 @@ export default StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.pill,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.warning,
   },
 })

@@ -24,5 +24,5 @@ export default StyleSheet.create({
     borderRadius: radius.control - spacing.xxs,
     backgroundColor: colors.divider,
   },
-  latestBar: { backgroundColor: colors.accent },
+  latestBar: { backgroundColor: colors.textPrimary },
 })
