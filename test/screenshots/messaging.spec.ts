@@ -2,6 +2,7 @@ import { createJob } from "../api/jobs"
 import { sendMessage } from "../api/messages"
 import { uploadPhoto } from "../api/photos"
 import { getCategory } from "../api/categories"
+import { createVendor } from "../api/vendors"
 import { expect, test } from "../browser/fixtures"
 import { getTranslation } from "./getTranslation"
 
@@ -51,6 +52,37 @@ test("chat", async ({ app, page }) => {
 
   await app.navigate("Notifications")
   await app.capture("rejected-behind-bell")
+})
+
+test("transfers", async ({ app, page }) => {
+  const { job, approver, coordinator } = await createJob({ stage: "accepted" })
+  const { vendor } = await createVendor()
+  const sendButton = page.getByLabel(getTranslation("messaging:composer.send"))
+  await app.open({
+    account: approver,
+    route: "JobDetail",
+    params: { jobId: job.id, tab: "messages" },
+  })
+  await app.network.holdRequests("POST /photos")
+  await page.getByLabel(getTranslation("messaging:composer.addPhoto")).click()
+  await app.choosePhotos(
+    page.getByRole("button", { name: getTranslation("request:photos.choose") }),
+    1
+  )
+  await sendButton.click()
+  await app.capture("chat-uploading")
+
+  await coordinator.api.post(`/jobs/${job.id}/assignment/replacement`, {
+    vendorId: vendor.id,
+    reason: "No technician tonight",
+  })
+  await app.network.restoreRequests()
+  await expect(
+    page.getByText(
+      getTranslation("messaging:sendToVendor", { vendor: vendor.name })
+    )
+  ).toBeVisible()
+  await app.capture("chat-vendor-changed")
 })
 
 test("chat without messages", async ({ app, page }) => {

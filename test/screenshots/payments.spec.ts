@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test"
-import { DECLINED_CARD_NUMBER, VALID_CARD_NUMBER } from "../api/cards"
+import { addCard, DECLINED_CARD_NUMBER, VALID_CARD_NUMBER } from "../api/cards"
 import { NO_GATEWAY_ERROR, scheduleGatewayTimeout } from "../api/gateway"
 import { createJob } from "../api/jobs"
 import { createRestaurant } from "../api/restaurants"
@@ -68,6 +68,25 @@ test("first payment to a vendor with a long name", async ({ app, page }) => {
   await pressButton(page, "payments:pay.viewReceipt")
   await expect(getButton(page, "payments:receipt.share")).toBeVisible()
   await app.capture("receipt-long-name")
+})
+
+test("pending payment", async ({ app, page }) => {
+  const scenario = await createJob({ stage: "invoice_approved" })
+  const { approver: account, job, vendor } = scenario
+  await addCard(account)
+  await scheduleGatewayTimeout(scenario, "after_charge")
+  await app.open({ account, ...PAYMENTS_TAB })
+  await pressRow(page, vendor.name)
+  await pressPay(page)
+  await app.capture("pay-pending")
+
+  await app.open({ account, route: "JobDetail", params: { jobId: job.id } })
+  await app.capture("invoice-payment-pending")
+
+  await app.network.holdRequests(/^GET .*\.pdf$/)
+  await pressButton(page, "job:invoice.sharePdf")
+  await expect(getButton(page, "common:actions.cancel")).toBeVisible()
+  await app.capture("invoice-downloading")
 })
 
 test("receipts and cards", async ({ app, page }) => {

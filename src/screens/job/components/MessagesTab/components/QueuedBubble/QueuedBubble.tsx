@@ -46,7 +46,7 @@ export default function QueuedBubble({ message, vendor }: Props) {
       )
     }
     return (
-      <Row>
+      <Row isWrapping justify="flex-end">
         {transfer && (
           <AppText variant="captionStrong">
             {describeTransfer(transfer)}
