@@ -28,7 +28,9 @@ export default function RequestCard({ job }: { job: JobDetail }) {
   const categorySheet = useDisclosure()
   const unreadMessageCount = useUnreadMessageCount(job.id)
   const returnText = describeReturn(job)
-  const windows = job.preferredWindows.map((window) =>
+  const preferredWindows =
+    job.urgency === "emergency" ? [] : job.preferredWindows
+  const windows = preferredWindows.map((window) =>
     formatWindow(window, job.location.timezone)
   )
 

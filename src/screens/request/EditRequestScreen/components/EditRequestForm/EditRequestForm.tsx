@@ -112,7 +112,9 @@ export default function EditRequestForm({ job }: Props) {
       <DescriptionField control={control} />
       <PhotoPicker photos={photosField.value} onChange={photosField.onChange} />
       <FieldMessage error={photosState.error?.message} />
-      <WindowsField control={control} timeZone={job.location.timezone} />
+      {(job.urgency !== "emergency" || job.preferredWindows.length > 0) && (
+        <WindowsField control={control} timeZone={job.location.timezone} />
+      )}
     </FormScreen>
   )
 }

@@ -199,7 +199,9 @@ export default function DetailsStep({
           }
         />
       </Section>
-      <WindowsField control={control} timeZone={location.timezone} />
+      {(urgency !== "emergency" || values.preferredWindows.length > 0) && (
+        <WindowsField control={control} timeZone={location.timezone} />
+      )}
     </StepScreen>
   )
 }

@@ -28,7 +28,8 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
 
   const { currency, dueDate, applicableRate, tripFee } = job
   const isEmergency = job.urgency === "emergency"
-  const nextWindow = job.preferredWindows.find(({ end }) => isFuture(end))
+  const nextWindow =
+    !isEmergency && job.preferredWindows.find(({ end }) => isFuture(end))
   const detailText = joinDetails([
     job.photoCount > 0 && t("inbox.photoCount", { count: job.photoCount }),
     dueDate && t("jobStatus:dueOn", { date: formatDate(dueDate, "monthDay") }),
