@@ -1,5 +1,4 @@
 from django.db import transaction
-from django.utils.translation import gettext as _
 
 from apps.account_deletion.tasks import remove_cards
 from apps.accounts.models import User
@@ -21,6 +20,7 @@ from apps.jobs.renames import propagate_user_rename
 from apps.jobs.services.requests import cancel_job
 from apps.maintenance.plans.services import stop_plans
 from apps.maintenance.tailoring.drafts import delete_drafts
+from apps.notifications.excerpts import get_closure_reason
 from apps.notifications.models import Notification
 from apps.notifications.services import send_notification
 from apps.organisations.models import Organisation
@@ -53,7 +53,7 @@ def _close_organisation(organisation: Organisation) -> None:
     unstarted_jobs = Job.objects.select_for_update().filter(
         organisation=organisation, status__in=UNSTARTED_STATUSES
     )
-    reason = _("The restaurant closed its Pilotlight account.")
+    reason = get_closure_reason()
     for job_id in unstarted_jobs.values_list("id", flat=True):
         cancel_job(user=None, job_id=job_id, reason=reason)
     started_jobs = organisation.jobs.filter(status__in=CURRENT_STATUSES)

@@ -6,6 +6,7 @@ from django.utils.translation import gettext as _
 from apps.common.dates import format_day_and_time
 from apps.common.money import format_money
 from apps.common.roles import Role
+from apps.jobs.descriptions import translate_description
 from apps.jobs.enums import NextStep
 from apps.jobs.models import Assignment, Job
 from apps.jobs.pricing.rates import get_applicable_rate
@@ -13,7 +14,9 @@ from apps.jobs.pricing.rates import get_applicable_rate
 
 def list_email_details(job: Job, role: str) -> list[str]:
     """Return paragraphs about `job` for a reader of `role`, in the active language."""
-    details = [_("Problem: %(description)s") % {"description": job.description}]
+    details = [
+        _("Problem: %(description)s") % {"description": translate_description(job)}
+    ]
     assignment = job.assignment
     if role == Role.VENDOR:
         location = job.location

@@ -12,6 +12,7 @@ from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.notifications.content import NotificationContent, get_content
 from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.excerpts import translate_excerpt
 from apps.notifications.models import Notification
 from apps.notifications.recipients import Recipient
 from apps.notifications.registry import NOTIFICATION_TYPES
@@ -92,7 +93,7 @@ def _build_email(
         paragraphs = [content.format_subtitle(addressee.role)]
         # The details hold the whole description.
         if content.excerpt and not NOTIFICATION_TYPES[content.kind].shows_description:
-            paragraphs.append(f"“{content.excerpt}”")
+            paragraphs.append(f"“{translate_excerpt(content.excerpt)}”")
         if list_details:
             paragraphs += list_details(addressee.role)
         return QueuedEmail(

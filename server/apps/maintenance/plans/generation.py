@@ -7,12 +7,12 @@ from zoneinfo import ZoneInfo
 from django.conf import settings
 from django.db import transaction
 from django.utils import timezone, translation
-from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
 from apps.common.roles import Role
+from apps.jobs.descriptions import describe_planned_job
 from apps.jobs.enums import Urgency
 from apps.jobs.models import Job
 from apps.jobs.services.requests import create_plan_job
@@ -104,4 +104,4 @@ def _build_default_description(plan: MaintenancePlan) -> str:
     )
     language = approvers[0].language if approvers else settings.LANGUAGE_CODE
     with translation.override(language):
-        return _("Planned maintenance: %(service)s") % {"service": plan.category.name}
+        return describe_planned_job(plan.category)
