@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native"
 import { signInAsRole } from "test/api/accounts"
 import { createJob } from "test/api/jobs"
 import { closeRestaurant, signUp } from "test/api/restaurants"
-import { pressLabel, pressText } from "test/interactions"
+import { pressLabel, pressText, waitUntilRemoved } from "test/interactions"
 import { findSheet, openJob } from "test/jobDetailSteps"
 import { renderApp } from "test/renderApp"
 
@@ -51,5 +51,11 @@ test("a coordinator approves a closed organisation's invoice with a note", async
   fireEvent.changeText(sheet.getByLabelText("Note (required)"), "Owner agreed")
   fireEvent.press(sheet.getByLabelText("Approve $500.00"))
 
-  expect(await screen.findByText(/Owner agreed/)).toBeOnTheScreen()
+  await waitUntilRemoved("Approve this invoice?")
+  expect(
+    await scenario.coordinator.api.get(`/jobs/${scenario.job.id}`)
+  ).toMatchObject({
+    status: "invoice_approved",
+    invoices: [{ approvalNote: "Owner agreed" }],
+  })
 })
