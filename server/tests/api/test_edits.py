@@ -18,6 +18,8 @@ EDITS = [
     call
     for call in FIRST_CALLS_BY_LABEL.values()
     if "expectedValues" in get_field_names(call.operation)
+    # A message edits nothing. Its `expectedValues` name its audience.
+    and not call.path.endswith("/messages")
 ]
 
 
