@@ -48,6 +48,21 @@ test("a full cache keeps the catalog, then the newest queries", () => {
   expect(storedQueries.slice(0, 2)).toEqual([categories, jobs.at(-1)])
 })
 
+test("a full cache keeps the job of an open visit, however old", () => {
+  const visits = {
+    pages: [{ results: [] }, { results: [{ jobId: 0 }] }],
+    pageParams: [null, "cursor"],
+  }
+  const jobs = buildYearOfJobs()
+
+  const storedQueries = persistAndRestore([
+    buildQuery(["get", "/visits"], visits),
+    ...jobs,
+  ])
+
+  expect(storedQueries[1]).toEqual(jobs[0])
+})
+
 test("a paged list is stored with its first page", () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
 
