@@ -17,7 +17,7 @@ import type { VendorParamList } from "screens/vendor/routes"
 
 export type TabParamList = {
   Home: undefined
-  Jobs: undefined
+  Jobs: { locationId: string | null } | undefined
   Maintenance: { segment: "recommended" | "plans" | "equipment" } | undefined
   Payments: { segment: "toPay" | "receipts" | "spending" } | undefined
   Inbox: undefined

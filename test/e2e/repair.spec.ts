@@ -65,7 +65,7 @@ test("a repair with two photos goes from sign-up to payment", async ({
     await getField(owner, "Location name").fill("Downtown")
     await getField(owner, "Street address").fill("12 Mercer Street")
     await getField(owner, "City").fill("New York")
-    await getField(owner, "ZIP or postcode").fill("10013")
+    await getField(owner, "ZIP or postal code").fill("10013")
     await getButton(owner, "Continue").click()
     await getField(owner, "Approval limit").fill("300")
     await getButton(owner, "Continue").click()

@@ -32,7 +32,7 @@ async function submitSignUp(
     "Location name": "Downtown",
     "Street address": "12 Mercer Street",
     City: "New York",
-    "ZIP or postcode": "10013",
+    "ZIP or postal code": "10013",
     "Contact phone": phone,
   })
   await pressText("Continue")

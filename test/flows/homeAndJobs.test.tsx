@@ -168,5 +168,5 @@ test("a job that someone else cancels moves from Current to Past", async () => {
   await screen.findByText("No open jobs")
   fireEvent.press(screen.getByText("Past"))
 
-  expect(await screen.findByText("Cancelled")).toBeOnTheScreen()
+  expect(await screen.findByText("Canceled")).toBeOnTheScreen()
 })

@@ -58,7 +58,7 @@ test("a coordinator records a payment with its reference", async () => {
   await openJob(scenario, scenario.coordinator)
 
   await pressText("Record a payment")
-  await fillFields({ "Cheque number or transfer reference": "ACH 7731" })
+  await fillFields({ "Check number or transfer reference": "ACH 7731" })
   await pressText("Mark as paid")
 
   await screen.findByText("Paid in full")

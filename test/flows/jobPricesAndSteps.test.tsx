@@ -8,7 +8,7 @@ import { openJob, postAsVendor } from "test/jobDetailSteps"
 import { addDaysToDate, getToday } from "utils/dates"
 import { createWindow } from "utils/timeWindows"
 
-test("the invoice editor compares after-hours labour on a daytime visit with the standard rate", async () => {
+test("the invoice editor compares after-hours labor on a daytime visit with the standard rate", async () => {
   const accepted = await createJob({ stage: "accepted" })
   const { rateCard, location } = accepted.job
   const [line] = buildLines(rateCard.afterHoursRate)

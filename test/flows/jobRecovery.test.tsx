@@ -115,14 +115,14 @@ test("a disputed invoice is revised, approved and paid manually", async () => {
   await screen.findByText("Waiting for the restaurant's approver")
   await advanceAsRestaurant(scenario, "invoiced", "invoice_approved")
   await pressText("Record a payment")
-  await fillFields({ "Cheque number or transfer reference": "Cheque 2041" })
+  await fillFields({ "Check number or transfer reference": "Check 2041" })
   await pressText("Mark as paid")
   await screen.findByText("Payment recorded.")
 
   expect(await fetchJob(scenario)).toMatchObject({
     status: "paid",
     invoices: [
-      { total: "500.00", paymentRef: "Cheque 2041" },
+      { total: "500.00", paymentRef: "Check 2041" },
       { total: "600.00", status: "disputed" },
     ],
   })

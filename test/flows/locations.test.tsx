@@ -36,7 +36,7 @@ describe("locations", () => {
       "Location name": "Astoria",
       "Street address": "31 Ditmars Boulevard",
       City: "Queens",
-      "ZIP or postcode": "11105",
+      "ZIP or postal code": "11105",
     })
     await pressText("Save")
   }

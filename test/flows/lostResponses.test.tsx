@@ -30,7 +30,7 @@ describe("adding a location", () => {
       "Location name": "Astoria",
       "Street address": "31 Ditmars Boulevard",
       City: "Queens",
-      "ZIP or postcode": "11105",
+      "ZIP or postal code": "11105",
     })
     await pressAndLoseResponse("Save", "POST /locations")
     return approver
@@ -60,7 +60,7 @@ test("a retried Add vendor opens the new vendor", async () => {
   await openAsCoordinator("NewVendor")
   await fillFields({
     "Company name": `Keystone ${createUuid()}`,
-    "Postcodes served": "10013",
+    "ZIP codes served": "10013",
   })
   await pressLabel("Services")
   await chooseFromSheet("Locksmith")

@@ -166,7 +166,7 @@ describe("paying", () => {
 
   test("without a gateway the sheet shows the vendor's instructions", async () => {
     const scenario = await createJob({ stage: "invoice_approved" })
-    const paymentInstructions = "Mail a cheque to PO Box 120."
+    const paymentInstructions = "Mail a check to PO Box 120."
     await scenario.coordinator.api.patch(`/vendors/${scenario.vendor.id}`, {
       paymentInstructions,
     })

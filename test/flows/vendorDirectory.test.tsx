@@ -14,7 +14,7 @@ describe("vendors", () => {
 
     await fillFields({
       "Company name": `Keystone ${createUuid()}`,
-      "Postcodes served": "07030 10013",
+      "ZIP codes served": "07030 10013",
     })
     await userEvent.press(screen.getByLabelText("Services"))
     await chooseFromSheet("Locksmith")
@@ -28,11 +28,11 @@ describe("vendors", () => {
     const { vendor } = await createVendor()
     await openAsCoordinator("EditVendor", { vendorId: vendor.id })
 
-    await fillFields({ "Postcodes served": "10013, 1001" })
+    await fillFields({ "ZIP codes served": "10013, 1001" })
     await pressText("Save")
 
     expect(
-      await screen.findByText("“1001” is not a 5-digit postcode.")
+      await screen.findByText("“1001” is not a 5-digit postal code.")
     ).toBeOnTheScreen()
   })
 
@@ -83,11 +83,11 @@ describe("vendors", () => {
   test("an offline search does not show the previous search's rows", async () => {
     const { vendor } = await createVendor()
     await openAsCoordinator("Tabs", { screen: "Vendors" })
-    await fillFields({ "Name or postcode": vendor.name })
+    await fillFields({ "Name or ZIP code": vendor.name })
     await screen.findByText(vendor.name)
     network.goOffline()
 
-    await fillFields({ "Name or postcode": "07030" })
+    await fillFields({ "Name or ZIP code": "07030" })
 
     expect(
       await screen.findByText(/as soon as you're back online/)
@@ -126,7 +126,7 @@ describe("vendor import", () => {
   async function chooseSpreadsheet(row: string) {
     const { device } = await openAsCoordinator("VendorImport")
     const header =
-      "Vendor,Services,Postcodes,Hourly rate,After-hours rate,Trip fee,E-mail"
+      "Vendor,Services,ZIP codes,Hourly rate,After-hours rate,Trip fee,E-mail"
     device.files.pickDocument.mockResolvedValue(
       device.createFile("vendors.csv", "text/csv", `${header}\n${row}`)
     )

@@ -161,7 +161,7 @@ test("cancelling a request's upload returns to the filled form", async () => {
 
   await pressText("Cancel")
 
-  await screen.findByText("You cancelled the transfer.")
+  await screen.findByText("You canceled the transfer.")
   expect(screen.getByDisplayValue(DESCRIPTION)).toBeOnTheScreen()
 })
 

@@ -187,7 +187,7 @@ test("vendor import", async ({ app, page }) => {
 
   function chooseRows(buttonKey: string, rows: string[]) {
     const header =
-      "Vendor;Services;Postcodes;Hourly rate;After-hours rate;Trip fee;E-mail;Notes"
+      "Vendor;Services;ZIP codes;Hourly rate;After-hours rate;Trip fee;E-mail;Notes"
     return app.chooseFiles(getButton(page, buttonKey), {
       name: "Preferred vendors.csv",
       mimeType: "text/csv",

@@ -33,10 +33,10 @@ def find_postcode_error(text: str, country: str | None) -> str | None:
     digit_count = DIGIT_COUNTS_BY_COUNTRY.get(country or "")
     if digit_count:
         is_valid = postcode.isdigit() and len(postcode) == digit_count
-        message = gettext("“%(text)s” is not a %(count)d-digit postcode.")
+        message = gettext("“%(text)s” is not a %(count)d-digit postal code.")
     else:
         is_valid = ANY_POSTCODE.fullmatch(postcode) is not None
-        message = gettext("“%(text)s” is not a postcode.")
+        message = gettext("“%(text)s” is not a postal code.")
     if is_valid:
         return None
     return message % {"text": Truncator(text).chars(60), "count": digit_count}

@@ -46,7 +46,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("A job wasn't accepted in time"), Topic.JOBS, Audience.COORDINATORS
     ),
     "job_cancelled": NotificationType(
-        _("Job cancelled"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+        _("Job canceled"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
     ),
     "quote_submitted": NotificationType(
         _("Quote to approve: {amount}"), Topic.QUOTES, Audience.APPROVERS

@@ -38,5 +38,5 @@ class GatewayNotConfiguredError(UnavailableError):
     def __init__(self) -> None:
         super().__init__(
             "gateway_not_configured",
-            _("Card payment isn't set up. Pay the vendor by cheque or bank transfer."),
+            _("Card payment isn't set up. Pay the vendor by check or bank transfer."),
         )

@@ -67,7 +67,7 @@ def _create_vendor(coordinator: User, entry: dict[str, Any], phone: str) -> None
         phone=phone,
         dispatch_email=get_login_email(Role.VENDOR) if entry.get("is_login") else email,
         payment_instructions=(
-            f"Mail a cheque to {name}, PO Box {phone[-3:]}, New York NY 10013, "
+            f"Mail a check to {name}, PO Box {phone[-3:]}, New York NY 10013, "
             "or call us for our bank details. Quote the job number."
         ),
     )

@@ -52,7 +52,7 @@ def paid_job(approver, coordinator):
         job, approver=approver, coordinator=coordinator, vendor_user=vendor_user
     )
     path = f"/jobs/{job['id']}"
-    read_json(vendor_user.post(f"{path}/payment/record", {"reference": "Cheque 88"}))
+    read_json(vendor_user.post(f"{path}/payment/record", {"reference": "Check 88"}))
     return read_json(approver.get(path))
 
 

@@ -39,7 +39,7 @@ HEADINGS = {
 
 METHOD_NAMES = {
     PaymentMethod.CARD: _("Card"),
-    PaymentMethod.RECORDED: _("Cheque or transfer"),
+    PaymentMethod.RECORDED: _("Check or transfer"),
 }
 
 

@@ -36,7 +36,7 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
     instructions = invoice.assignment.vendor.payment_instructions
     is_payable = invoice.status == InvoiceStatus.APPROVED and not is_payment_pending
     if instructions and is_payable:
-        flowables.append(build_text(_("Paying by cheque or transfer"), styles.HEADING))
+        flowables.append(build_text(_("Paying by check or transfer"), styles.HEADING))
         flowables.append(build_text(instructions))
     return render_pdf(
         title=title, country=invoice.job.organisation.country, flowables=flowables
@@ -89,7 +89,7 @@ def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
 
 def _describe_method(receipt: PaymentAttempt) -> str:
     if receipt.method != PaymentMethod.CARD:
-        return _("Cheque or transfer")
+        return _("Check or transfer")
     if not receipt.card_last4:
         return _("Card")
     card = {"brand": receipt.card_brand, "last4": receipt.card_last4}

@@ -16,7 +16,7 @@ from apps.jobs.models import Invoice
 from apps.jobs.pricing.lines import Line
 
 LINE_KIND_NAMES = {
-    LineKind.LABOUR: gettext_lazy("Labour"),
+    LineKind.LABOUR: gettext_lazy("Labor"),
     LineKind.PARTS: gettext_lazy("Parts"),
     LineKind.TRIP: gettext_lazy("Trip fee"),
     LineKind.OTHER: gettext_lazy("Other"),
@@ -103,7 +103,7 @@ def build_totals(invoice: Invoice) -> Flowable:
 
 def _build_line_row(line: Line, currency: str) -> list[Cell]:
     kind_name = str(LINE_KIND_NAMES[LineKind(line.kind)])
-    caption = _("Labour, after hours") if line.is_after_hours else kind_name
+    caption = _("Labor, after hours") if line.is_after_hours else kind_name
     name = line.description or caption
     description = [build_text(name)]
     if name != caption:

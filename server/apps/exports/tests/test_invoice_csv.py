@@ -29,7 +29,7 @@ def export_invoices(user=None, *, headers=None, **query):
 @time_machine.travel(datetime(2026, 4, 1, 2, tzinfo=UTC))
 def test_paid_invoice_has_local_dates_and_plain_amounts():
     scenario = PaymentScenario(location=LocationFactory(tax_rate=Decimal("0.08875")))
-    scenario.post_recorded_payment("Cheque 2041")
+    scenario.post_recorded_payment("Check 2041")
 
     assert read_csv_rows(export_invoices(scenario.approver)) == [
         {
@@ -47,8 +47,8 @@ def test_paid_invoice_has_local_dates_and_plain_amounts():
             "Currency": "USD",
             "Status": "Paid",
             "Paid on": "2026-03-31",
-            "Payment method": "Cheque or transfer",
-            "Payment reference": "Cheque 2041",
+            "Payment method": "Check or transfer",
+            "Payment reference": "Check 2041",
         }
     ]
 

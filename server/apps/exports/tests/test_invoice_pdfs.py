@@ -129,13 +129,13 @@ def test_card_receipt_names_card():
 
 def test_recorded_receipt_names_reference():
     scenario = PaymentScenario()
-    scenario.post_recorded_payment("Cheque 2041")
+    scenario.post_recorded_payment("Check 2041")
 
-    assert "Cheque 2041" in read_text(get_pdf(scenario, "receipts"))
+    assert "Check 2041" in read_text(get_pdf(scenario, "receipts"))
 
 
 def test_invoice_with_a_pending_card_payment_asks_for_no_cheque():
-    rate_card = RateCardFactory(vendor__payment_instructions="Post a cheque")
+    rate_card = RateCardFactory(vendor__payment_instructions="Post a check")
     scenario = PaymentScenario(rate_card=rate_card)
     scenario.post_payment_with_timeout(TimeoutPhase.AFTER_CHARGE)
 

@@ -17,7 +17,7 @@ from apps.vendors.tests.factories import RateCardFactory, VendorFactory
 
 pytestmark = pytest.mark.django_db
 
-HEADER = "Vendor;Services;Postcodes;Hourly rate;After-hours rate;Trip fee;E-mail"
+HEADER = "Vendor;Services;ZIP codes;Hourly rate;After-hours rate;Trip fee;E-mail"
 
 
 @pytest.fixture
@@ -172,7 +172,7 @@ def test_country_decides_the_default_currency(client):
         ({"name": "TBD"}, "Fill in “Vendor”."),
         ({"name": "#REF!"}, "is a spreadsheet error"),
         ({"name": ""}, "Fill in “Vendor”."),
-        ({"name": "Hotline", "postcodes": ""}, "Fill in “Postcodes”."),
+        ({"name": "Hotline", "postcodes": ""}, "Fill in “ZIP codes”."),
     ],
 )
 def test_row_error_names_its_cause(client, fields, expected_message):
@@ -190,8 +190,8 @@ def test_every_error_of_a_row_is_reported(client):
 
     assert error["message"].splitlines() == [
         "Fill in “Vendor”.",
-        "Postcodes: “100” is not a 5-digit postcode.",
-        "Postcodes: “Brooklyn” is not a 5-digit postcode.",
+        "ZIP codes: “100” is not a 5-digit postal code.",
+        "ZIP codes: “Brooklyn” is not a 5-digit postal code.",
         "Hourly rate: “ask” is not an amount, such as 95.50.",
     ]
 

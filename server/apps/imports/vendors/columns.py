@@ -18,18 +18,18 @@ CATEGORIES = Column(
     is_required=True,
 )
 POSTCODES = Column(
-    label=_("Postcodes"),
+    label=_("ZIP codes"),
     headings="service area postcodes, service area ZIP codes, postcodes served, ZIP "
-    "codes served, service area, zona de servicio, postal codes, ZIP codes, "
-    "ZIPs, postcode, postal code, ZIP code, ZIP, código postal, CP",
-    hint=_("The postcodes that the vendor serves, such as 10013, 10014, 07030."),
+    "codes served, service area, zona de servicio, postal codes, "
+    "ZIPs, postcodes, postcode, postal code, ZIP code, ZIP, código postal, CP",
+    hint=_("The ZIP codes that the vendor serves, such as 10013, 10014, 07030."),
     is_required=True,
 )
 HOURLY_RATE = Column(
     label=_("Hourly rate"),
     headings="hourly, rate per hour, labour rate, labor rate, standard rate, regular "
     "rate, precio por hora, rate, tarifa",
-    hint=_("Labour for one hour between 07:00 and 19:00, such as 110.00."),
+    hint=_("Labor for one hour between 07:00 and 19:00, such as 110.00."),
     is_required=True,
 )
 AFTER_HOURS_RATE = Column(
@@ -37,7 +37,7 @@ AFTER_HOURS_RATE = Column(
     headings="after hours, hourly rate (after hours), rate (after hours), overtime "
     "rate, OT rate, overtime, tarifa fuera de horario, fuera de horario, "
     "tarifa nocturna",
-    hint=_("Labour for one hour at other times, such as 165.00."),
+    hint=_("Labor for one hour at other times, such as 165.00."),
     is_required=True,
 )
 TRIP_FEE = Column(
@@ -66,7 +66,7 @@ DISPATCH_EMAIL = Column(
 PAYMENT_INSTRUCTIONS = Column(
     label=_("Payment instructions"),
     headings="payment instructions, payment details, instrucciones de pago",
-    hint=_("Optional. How a restaurant pays by cheque or transfer."),
+    hint=_("Optional. How a restaurant pays by check or transfer."),
 )
 
 COLUMNS = (

@@ -68,7 +68,7 @@ class VendorRecord:
     def add_postcodes(self, postcodes: Iterable[str]) -> None:
         self.postcodes.update(postcodes)
         if len(self.postcodes) > MAX_POSTCODE_COUNT:
-            raise InvalidRowError(_("A vendor can serve at most 2,000 postcodes."))
+            raise InvalidRowError(_("A vendor can serve at most 2,000 ZIP codes."))
 
     def add_contact_value(self, field_name: str, value: str) -> None:
         if self.contact_values.setdefault(field_name, value) != value:

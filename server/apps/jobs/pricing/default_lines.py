@@ -90,13 +90,13 @@ def _build_lines(
     lines = [
         Line(
             kind=LineKind.LABOUR,
-            description=_("Labour"),
+            description=_("Labor"),
             qty=_convert_to_hours(standard_time),
             unit_price=rates.hourly_rate,
         ),
         Line(
             kind=LineKind.LABOUR,
-            description=_("After-hours labour"),
+            description=_("After-hours labor"),
             qty=_convert_to_hours(after_hours_time),
             unit_price=rates.after_hours_rate,
             is_after_hours=True,

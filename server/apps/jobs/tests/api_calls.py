@@ -82,7 +82,7 @@ def _build_calls(scenario):
             "payment",
             invoice | {"cardId": "unknown", "idempotencyKey": uuid4()},
         ),
-        "record_payment": ("payment/record", {"reference": "Cheque 88"}),
+        "record_payment": ("payment/record", {"reference": "Check 88"}),
         "waive_payment": ("payment/waiver", {"note": "Goodwill"}),
         "cancel_job": ("cancellation", reason),
         "rate_vendor": ("rating", {"rating": 5}),

@@ -173,7 +173,7 @@ class JobScenario:
         )
 
     def pay_invoice(self):
-        return self.run_service(record_payment, self.vendor_user, reference="Cheque 88")
+        return self.run_service(record_payment, self.vendor_user, reference="Check 88")
 
     def cancel_job(self, reason="It works again"):
         return self.run_service(requests.cancel_job, self.approver, reason=reason)

@@ -57,7 +57,7 @@ def test_reordered_lines_are_not_a_change():
 
 
 def test_reworded_labour_is_compared_with_the_quoted_labour():
-    quoted = [build_line("labour", "Labour", 3, 125)]
+    quoted = [build_line("labour", "Labor", 3, 125)]
     current = [build_line("labour", "Replaced the motor", 4, 125)]
 
     assert summarize_changes(quoted, current) == [("Replaced the motor", "125.00")]
@@ -93,7 +93,7 @@ def test_repeated_line_is_an_addition():
 def test_billed_hours_are_compared_with_rounded_time_on_site(
     visit_minutes, billed_hours, is_over
 ):
-    lines = [build_line("labour", "Labour", billed_hours, 110)]
+    lines = [build_line("labour", "Labor", billed_hours, 110)]
 
     audit = audit_invoice(lines, [build_visit(minutes) for minutes in visit_minutes])
 
@@ -112,7 +112,7 @@ def test_trip_fees_are_compared_with_visits(trip_count, has_extra_trips):
 
 def test_line_below_the_rate_card_does_not_offset_one_above():
     lines = [
-        build_line("labour", "Labour", 3, 125, agreed_rate=Decimal(110)),
+        build_line("labour", "Labor", 3, 125, agreed_rate=Decimal(110)),
         build_line("trip", "Trip fee", 1, 50, agreed_rate=Decimal(75)),
     ]
 

@@ -57,7 +57,7 @@ def suggest_ice_machine_cleaning(facts: KitchenFacts) -> Suggestion | None:
         rule_key = RuleKey.ICE_MACHINE
         cause = _(
             "“%(label)s” makes ice that your guests consume. Descaling and "
-            "sanitising are typically due %(interval)s."
+            "sanitizing are typically due %(interval)s."
         )
     return Suggestion(
         rule_key=rule_key,

@@ -56,7 +56,7 @@ def test_new_vendor_does_not_get_the_quote_of_the_former_one():
 def create_plan_with_lowered_rates(labour_price):
     plan = create_plan_with_approved_quote(
         [
-            Line("labour", "Labour", Decimal(1), Decimal(labour_price)),
+            Line("labour", "Labor", Decimal(1), Decimal(labour_price)),
             Line("trip", "Trip fee", Decimal(1), Decimal(75)),
         ]
     )

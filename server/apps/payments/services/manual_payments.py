@@ -23,7 +23,7 @@ from apps.payments.services.attempts import (
 
 @transaction.atomic
 def record_payment(*, user: User, job_id: UUID, reference: str) -> JobState:
-    """Record a payment of the whole invoice by the cheque or transfer `reference`."""
+    """Record a payment of the whole invoice by the check or transfer `reference`."""
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.RECORD_PAYMENT, note=reference) as event:
         require_text("reference", reference)

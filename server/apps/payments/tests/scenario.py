@@ -41,7 +41,7 @@ class PaymentScenario(JobScenario):
         FakePaymentGateway().schedule_timeout(invoice_id=self.invoice_id, phase=phase)
         return self.post_payment(**options)
 
-    def post_recorded_payment(self, reference="Cheque 88", *, user=None):
+    def post_recorded_payment(self, reference="Check 88", *, user=None):
         client = create_client(user or self.vendor_user)
         return client.post(f"{self.url}/payment/record", {"reference": reference})
 

@@ -29,11 +29,11 @@ def test_card_payment_lists_receipt(scenario):
 
 
 def test_recorded_payment_lists_receipt(scenario):
-    scenario.post_recorded_payment("Cheque 2041")
+    scenario.post_recorded_payment("Check 2041")
 
     [receipt] = scenario.list_receipts()
 
-    assert (receipt["method"], receipt["reference"]) == ("recorded", "Cheque 2041")
+    assert (receipt["method"], receipt["reference"]) == ("recorded", "Check 2041")
 
 
 def test_declined_payment_lists_no_receipt(scenario):

@@ -12,9 +12,9 @@ pytestmark = pytest.mark.django_db
 def test_recorded_payment_closes_job_with_its_reference(scenario, user_name):
     user = getattr(scenario, user_name)
 
-    job = scenario.post_recorded_payment("Cheque 2041", user=user).json()
+    job = scenario.post_recorded_payment("Check 2041", user=user).json()
 
-    assert (job["status"], job["invoices"][0]["paymentRef"]) == ("paid", "Cheque 2041")
+    assert (job["status"], job["invoices"][0]["paymentRef"]) == ("paid", "Check 2041")
 
 
 def test_recorded_payment_requires_no_gateway(scenario, settings):

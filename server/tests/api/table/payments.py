@@ -9,7 +9,7 @@ CALLS = [
     Call(
         "POST /jobs/{payable_job}/payment/record",
         VENDOR + COORDINATOR,
-        {"reference": "Cheque 88"},
+        {"reference": "Check 88"},
     ),
     Call("POST /jobs/{payable_job}/payment/waiver", COORDINATOR, {"note": "Goodwill"}),
     # Cards

@@ -105,7 +105,7 @@ test("a line keeps its edits when another is opened", async () => {
   await pressText("Fan motor")
 
   expect(
-    screen.getByText("Labour · 3 h × $110.00 · Agreed rate")
+    screen.getByText("Labor · 3 h × $110.00 · Agreed rate")
   ).toBeOnTheScreen()
 })
 
