@@ -89,7 +89,10 @@ describe("sign-up", () => {
 
       fireEvent.changeText(await screen.findByRole("searchbox"), search)
 
-      expect(screen.getAllByRole("radio")[0]).toHaveTextContent(/^Los Angeles/)
+      expect(
+        screen.getByRole("radio", { name: /^Los Angeles/ })
+      ).toBeOnTheScreen()
+      expect(screen.queryByRole("radio", { name: /^Chicago/ })).toBeNull()
     }
   )
 
