@@ -4296,6 +4296,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /setup:
+    get:
+      operationId: getSetup
+      tags:
+      - setup
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Setup'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /unverified-users:
     get:
       operationId: listUnverifiedUsers
@@ -5275,6 +5295,19 @@ components:
           format: uuid
       required:
       - code
+    Emergency:
+      type: object
+      properties:
+        job:
+          $ref: '#/components/schemas/JobSummary'
+        contact:
+          allOf:
+          - $ref: '#/components/schemas/Contact'
+          nullable: true
+          description: Who this user can call.
+      required:
+      - contact
+      - job
     Equipment:
       type: object
       properties:
@@ -5693,6 +5726,14 @@ components:
     Home:
       type: object
       properties:
+        emergencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Emergency'
+          description: The newest few of `emergencyCount`.
+        emergencyCount:
+          type: integer
+          description: Emergencies whose work is not yet confirmed. Ignores `locationId`.
         groups:
           type: array
           items:
@@ -5711,6 +5752,8 @@ components:
           type: boolean
           description: True with past jobs too.
       required:
+      - emergencies
+      - emergencyCount
       - groups
       - hasJobs
       - recommendations
@@ -9574,6 +9617,37 @@ components:
       - accessToken
       - refreshToken
       - user
+    Setup:
+      type: object
+      properties:
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetupStep'
+          description: Empty from 30 days after the first job.
+      required:
+      - steps
+    SetupStep:
+      type: object
+      properties:
+        name:
+          $ref: '#/components/schemas/SetupStepName'
+        isDone:
+          type: boolean
+      required:
+      - isDone
+      - name
+    SetupStepName:
+      type: string
+      enum:
+      - confirm_email
+      - set_approval_limit
+      - invite_member
+      - add_equipment
+      - add_vendor
+      - add_rates
+      - invite_vendor_user
+      - invite_coordinator
     SignInInputRequest:
       type: object
       properties:

@@ -4,6 +4,7 @@ import type { LanguagePreference } from "locales/i18n"
 type PreferencesState = {
   /** Applies while signed out. A signed-in user sees their account's language. */
   language: LanguagePreference
+  isSetupDismissedByUserId?: Record<string, boolean>
 }
 
 const initialState: PreferencesState = { language: "device" }
@@ -16,7 +17,14 @@ export const preferencesSlice = createSlice({
     setLanguage(state, action: PayloadAction<LanguagePreference>) {
       state.language = action.payload
     },
+    setSetupDismissed(
+      state,
+      { payload }: PayloadAction<{ userId: string; isDismissed: boolean }>
+    ) {
+      state.isSetupDismissedByUserId ??= {}
+      state.isSetupDismissedByUserId[payload.userId] = payload.isDismissed
+    },
   },
 })
 
-export const { setLanguage } = preferencesSlice.actions
+export const { setLanguage, setSetupDismissed } = preferencesSlice.actions

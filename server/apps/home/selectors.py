@@ -9,6 +9,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.roles import RESTAURANT_ROLES, require_role
+from apps.home.emergencies import summarize_emergencies
 from apps.jobs.enums import NextStep
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
@@ -29,10 +30,13 @@ MAX_RECOMMENDATION_COUNT = 3
 def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
     require_role(user, *RESTAURANT_ROLES)
     jobs = Job.objects.restrict(user)
+    # Before the filter, so that a remembered `location_id` hides no emergency.
+    emergency_fields = summarize_emergencies(jobs, user=user)
     if location_id:
         jobs = jobs.filter(location_id=location_id)
     groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)
     return {
+        **emergency_fields,
         "groups": groups,
         "visits": _get_upcoming_visits(user=user, location_id=location_id),
         "recommendations": _get_new_recommendations(user=user, location_id=location_id),

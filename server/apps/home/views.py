@@ -5,7 +5,8 @@ from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_query
 from apps.home.selectors import get_home
-from apps.home.serializers import HomeQuerySerializer, HomeSerializer
+from apps.home.serializers import HomeQuerySerializer, HomeSerializer, SetupSerializer
+from apps.home.setup_steps import list_setup_steps
 
 
 class HomeView(APIView):
@@ -18,3 +19,10 @@ class HomeView(APIView):
         query = parse_query(request, HomeQuerySerializer)
         home = get_home(user=get_user(request), **query)
         return Response(HomeSerializer(home).data)
+
+
+class SetupView(APIView):
+    @extend_schema(operation_id="get_setup", responses=SetupSerializer)
+    def get(self, request: Request) -> Response:
+        steps = list_setup_steps(user=get_user(request))
+        return Response(SetupSerializer({"steps": steps}).data)

@@ -13,6 +13,7 @@ import notifications from "./notifications.json"
 import payments from "./payments.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
+import setup from "./setup.json"
 import vendor from "./vendor.json"
 
 export default {
@@ -31,5 +32,6 @@ export default {
   payments,
   request,
   restaurant,
+  setup,
   vendor,
 }

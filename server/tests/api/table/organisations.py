@@ -11,6 +11,7 @@ CALLS = [
     Call("GET /categories", ALL_ROLES),
     Call("GET /home", RESTAURANT),
     Call("GET /home?locationId={location}", RESTAURANT, is_filter=True),
+    Call("GET /setup", EDITORS),
     # Organisations
     Call("GET /organisation", RESTAURANT),
     Call("PATCH /organisation", APPROVER, {"approvalLimit": "300.00"}),

@@ -6,8 +6,10 @@ import QueuedRequests from "components/QueuedRequests/QueuedRequests"
 import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import SetupList from "components/SetupList/SetupList"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useSetupSteps } from "hooks/useSetupSteps"
 import Plus from "lucide-react-native/icons/plus"
 import Search from "lucide-react-native/icons/search"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -29,11 +31,12 @@ function renderRow({ item }: { item: JobSummary }) {
 }
 
 export default function QueueScreen() {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "setup"])
   const navigation = useRootNavigation()
   const [segment, setSegment] = useState<QueueSegment>("unassigned")
   const jobs = useJobs(FILTERS_BY_SEGMENT[segment])
   const counts = useApiQuery("/jobs/counts")
+  const setupSteps = useSetupSteps()
   const requestSheet = useDisclosure()
 
   const segments = QUEUE_SEGMENTS.map((value) => ({
@@ -89,6 +92,11 @@ export default function QueueScreen() {
             <SchedulerNotice />
             <QueuedRequests />
           </>
+        }
+        footer={
+          segment === "unassigned" ? (
+            <SetupList title={t("setup:coordinatorTitle")} steps={setupSteps} />
+          ) : undefined
         }
         empty={
           <EmptyState

@@ -4,14 +4,17 @@ import QueryView from "components/QueryView/QueryView"
 import QueuedRequests from "components/QueuedRequests/QueuedRequests"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
+import SetupList from "components/SetupList/SetupList"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useSetupSteps } from "hooks/useSetupSteps"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useCategories } from "services/api/categories"
 import { useEquipmentList } from "services/api/equipment"
 import { useEquipmentWarnings } from "services/api/equipmentReports"
+import { useLocations } from "services/api/locations"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
 import VisitRow from "../components/VisitRow/VisitRow"
@@ -19,45 +22,47 @@ import ActiveJobs from "./components/ActiveJobs/ActiveJobs"
 import HomeHeader from "./components/HomeHeader/HomeHeader"
 import NewRecommendations from "./components/NewRecommendations/NewRecommendations"
 import CategoryShortcuts from "./components/CategoryShortcuts/CategoryShortcuts"
-import TaskTiles from "./components/TaskTiles/TaskTiles"
+import OpenEmergencies from "./components/OpenEmergencies/OpenEmergencies"
+import TaskList from "./components/TaskList/TaskList"
 
 export default function HomeScreen() {
-  const { t } = useTranslation(["restaurant", "common"])
+  const { t } = useTranslation(["restaurant", "common", "setup"])
   const navigation = useRootNavigation()
   const locationId = useSelectedLocation()?.id
+  const locations = useLocations().data
+  const onlyLocationId = locations?.length === 1 ? locations[0]?.id : undefined
   const home = useApiQuery("/home", { params: { query: { locationId } } })
+  const setupSteps = useSetupSteps()
   // Prefetched, so that the request form works offline.
   useCategories()
   useEquipmentList()
   useEquipmentWarnings()
 
-  function renderIdle({ hasJobs, recommendations }: Schemas["Home"]) {
+  function renderIdle({
+    hasJobs,
+    emergencyCount,
+    recommendations,
+  }: Schemas["Home"]) {
+    const title = t(hasJobs ? "home.allClearTitle" : "home.emptyTitle")
+    const message = t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")
     return (
-      <>
-        <CategoryShortcuts />
-        <EmptyState
-          isCompact={recommendations.length > 0}
-          illustration="kitchen"
-          title={t(hasJobs ? "home.allClearTitle" : "home.emptyTitle")}
-          message={t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")}
-          action={{
-            label: t("requestService"),
-            onPress: () => navigation.navigate("RequestService"),
-          }}
-        />
-        <NewRecommendations recommendations={recommendations} />
-      </>
+      <EmptyState
+        isCompact={recommendations.length > 0}
+        illustration="kitchen"
+        title={emergencyCount > 0 ? t("home.locationClearTitle") : title}
+        message={setupSteps.length > 0 ? undefined : message}
+        action={{
+          label: t("requestService"),
+          onPress: () => navigation.navigate("RequestService"),
+        }}
+      />
     )
   }
 
-  function renderActivity({
-    groups,
-    visits,
-    recommendations,
-  }: Schemas["Home"]) {
+  function renderActivity({ groups, visits }: Schemas["Home"]) {
     return (
       <>
-        <TaskTiles groups={groups} locationId={locationId} />
+        <TaskList groups={groups} locationId={locationId} />
         {visits.length > 0 && (
           <Section
             title={t("home.visits")}
@@ -72,16 +77,15 @@ export default function HomeScreen() {
           </Section>
         )}
         <ActiveJobs groups={groups} locationId={locationId} />
-        <NewRecommendations recommendations={recommendations} />
-        <Section title={t("home.commonCategories")} gap="sm">
-          <CategoryShortcuts />
-        </Section>
       </>
     )
   }
 
   return (
     <Screen header={<HomeHeader />} onRefresh={home.refetch}>
+      {home.data && home.data.emergencyCount > 0 && (
+        <OpenEmergencies home={home.data} />
+      )}
       <AccountNotices />
       <QueuedRequests />
       <QueryView
@@ -93,9 +97,20 @@ export default function HomeScreen() {
           </>
         }
       >
-        {(data) =>
-          data.groups.length > 0 ? renderActivity(data) : renderIdle(data)
-        }
+        {(data) => (
+          <>
+            {data.groups.length > 0 ? renderActivity(data) : renderIdle(data)}
+            <SetupList
+              title={t("setup:restaurantTitle")}
+              steps={setupSteps}
+              locationId={locationId ?? onlyLocationId}
+            />
+            <NewRecommendations recommendations={data.recommendations} />
+            <Section title={t("home.commonCategories")} gap="sm">
+              <CategoryShortcuts />
+            </Section>
+          </>
+        )}
       </QueryView>
     </Screen>
   )

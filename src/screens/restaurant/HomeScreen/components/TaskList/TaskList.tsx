@@ -1,12 +1,12 @@
-import Row from "components/Row/Row"
+import Card from "components/Card/Card"
 import Section from "components/Section/Section"
-import { useIsLargeText } from "hooks/useIsLargeText"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatMoney } from "utils/numberFormat"
-import TaskTile from "../TaskTile/TaskTile"
+import TaskRow from "../TaskRow/TaskRow"
+import styles from "./styles"
 import { listTasks, type Task } from "./tasks"
 
 type Props = {
@@ -14,10 +14,9 @@ type Props = {
   locationId?: string
 }
 
-export default function TaskTiles({ groups, locationId }: Props) {
+export default function TaskList({ groups, locationId }: Props) {
   const { t } = useTranslation("restaurant")
   const navigation = useRootNavigation()
-  const isLargeText = useIsLargeText()
   const tasks = listTasks(groups, useCurrentUser().role)
   if (tasks.length === 0) return null
 
@@ -47,26 +46,19 @@ export default function TaskTiles({ groups, locationId }: Props) {
     }
   }
 
-  function renderTile(task: Task, isCompact: boolean) {
-    return (
-      <TaskTile
-        key={task.name}
-        count={task.jobCount}
-        label={getLabel(task)}
-        caption={getCaption(task)}
-        isCompact={isCompact}
-        onPress={() => handlePress(task)}
-      />
-    )
-  }
-
-  const largeTileCount = isLargeText ? 1 : 2
   return (
-    <Section title={t("home.waiting")} gap="sm">
-      <Row align="stretch">
-        {tasks.slice(0, largeTileCount).map((task) => renderTile(task, false))}
-      </Row>
-      {tasks.slice(largeTileCount).map((task) => renderTile(task, true))}
+    <Section title={t("home.waiting")}>
+      <Card style={styles.card}>
+        {tasks.map((task) => (
+          <TaskRow
+            key={task.name}
+            count={task.jobCount}
+            label={getLabel(task)}
+            caption={getCaption(task)}
+            onPress={() => handlePress(task)}
+          />
+        ))}
+      </Card>
     </Section>
   )
 }

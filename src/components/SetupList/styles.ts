@@ -2,21 +2,16 @@ import { StyleSheet } from "react-native"
 import { sizes, spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 0, gap: 0 },
-  compactTile: {
-    minHeight: sizes.button,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  compactCount: { minWidth: spacing.lg },
-  compactText: {
+  card: { gap: 0, marginTop: spacing.sm, paddingVertical: spacing.xs },
+  heading: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
+  // Aligns the icon with the chevrons of the rows.
+  dismissButton: { marginRight: (sizes.iconSmall - sizes.touchTarget) / 2 },
 })

@@ -1,0 +1,71 @@
+from datetime import timedelta
+from typing import Any
+
+from django.db import models
+from django.utils import timezone
+
+from apps.accounts.models import Invite, User
+from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.jobs.models import Job
+from apps.organisations.models import Equipment, Organisation
+from apps.vendors.models import RateCard, Vendor
+
+# Counted from the first job, so that an established account gets no steps.
+SETUP_PERIOD = timedelta(days=30)
+
+
+class SetupStepName(models.TextChoices):
+    CONFIRM_EMAIL = "confirm_email"
+    SET_APPROVAL_LIMIT = "set_approval_limit"
+    INVITE_MEMBER = "invite_member"
+    ADD_EQUIPMENT = "add_equipment"
+    ADD_VENDOR = "add_vendor"
+    ADD_RATES = "add_rates"
+    INVITE_VENDOR_USER = "invite_vendor_user"
+    INVITE_COORDINATOR = "invite_coordinator"
+
+
+def list_setup_steps(*, user: User) -> list[dict[str, Any]]:
+    """Return the steps for the role of `user`, or none after SETUP_PERIOD."""
+    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    period_start = timezone.now() - SETUP_PERIOD
+    if Job.objects.restrict(user).filter(created_at__lt=period_start).exists():
+        return []
+    is_done_by_name = (
+        _check_coordinator_steps(user)
+        if user.role == Role.COORDINATOR
+        else _check_approver_steps(user)
+    )
+    return [
+        {"name": name, "is_done": is_done} for name, is_done in is_done_by_name.items()
+    ]
+
+
+def _check_approver_steps(user: User) -> dict[SetupStepName, bool]:
+    has_limit = Organisation.objects.restrict(user).exclude(approval_limit=0).exists()
+    return {
+        SetupStepName.CONFIRM_EMAIL: user.is_email_verified,
+        SetupStepName.SET_APPROVAL_LIMIT: has_limit,
+        SetupStepName.INVITE_MEMBER: _has_other_user_or_invite(user, *RESTAURANT_ROLES),
+        SetupStepName.ADD_EQUIPMENT: Equipment.objects.restrict(user).exists(),
+    }
+
+
+def _check_coordinator_steps(user: User) -> dict[SetupStepName, bool]:
+    return {
+        SetupStepName.ADD_VENDOR: Vendor.objects.restrict(user).exists(),
+        SetupStepName.ADD_RATES: RateCard.objects.restrict(user).exists(),
+        SetupStepName.INVITE_VENDOR_USER: _has_other_user_or_invite(user, Role.VENDOR),
+        SetupStepName.INVITE_COORDINATOR: _has_other_user_or_invite(
+            user, Role.COORDINATOR
+        ),
+    }
+
+
+def _has_other_user_or_invite(user: User, *roles: Role) -> bool:
+    """Return whether `user` manages another user or a valid invite in `roles`."""
+    users = User.objects.restrict(user).filter(role__in=roles, is_active=True)
+    invites = Invite.objects.restrict(user).filter(
+        role__in=roles, used_at=None, expires_at__gt=timezone.now()
+    )
+    return users.exclude(id=user.id).exists() or invites.exists()

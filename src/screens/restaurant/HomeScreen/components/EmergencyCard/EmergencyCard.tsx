@@ -1,0 +1,73 @@
+import AppText from "components/AppText/AppText"
+import Icon from "components/Icon/Icon"
+import JobProgressBar from "components/JobProgressBar/JobProgressBar"
+import Row from "components/Row/Row"
+import Touchable from "components/Touchable/Touchable"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import Phone from "lucide-react-native/icons/phone"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { usePrefetchJob } from "services/api/jobs"
+import type { Schemas } from "services/api/types"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { fontScaleLimits, sizes } from "styles/theme"
+import { isWaitingFor } from "utils/jobStatus"
+import { joinDetails } from "utils/text"
+import { describeEmergency } from "./describeEmergency"
+import styles from "./styles"
+
+export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
+  const { t } = useTranslation("restaurant")
+  const navigation = useRootNavigation()
+  const { callPhone } = useExternalLinks()
+  const { role } = useCurrentUser()
+  usePrefetchJob(job)
+  const { title, detail } = describeEmergency(job, role)
+
+  return (
+    <View testID="emergency-card" style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate("JobDetail", { jobId: job.id })}
+        style={[styles.summary, contact && styles.summaryAboveCall]}
+      >
+        <Row justify="space-between" isWrapping>
+          <UrgencyTag urgency={job.urgency} />
+          <AppText variant="caption" color="inverseSecondary" numberOfLines={3}>
+            {joinDetails([
+              job.equipmentLabel ?? job.categoryName,
+              job.locationName,
+            ])}
+          </AppText>
+        </Row>
+        <View style={styles.status}>
+          <AppText
+            variant="header"
+            color={isWaitingFor(job, role) ? "inverseWarning" : "inverse"}
+            maxFontSizeMultiplier={fontScaleLimits.moderate}
+          >
+            {title}
+          </AppText>
+          <AppText color="inverseSecondary">{detail}</AppText>
+        </View>
+        <JobProgressBar job={job} isInverse />
+      </Touchable>
+      {contact && (
+        <Touchable onPress={() => callPhone(contact.phone)} style={styles.call}>
+          <View style={styles.callIcon}>
+            <Icon icon={Phone} size={sizes.iconSmall} />
+          </View>
+          <AppText
+            variant="label"
+            color="inverse"
+            maxFontSizeMultiplier={fontScaleLimits.moderate}
+            style={styles.callLabel}
+          >
+            {t("home.call", { name: contact.name })}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,24 @@
+import type { JobSummary } from "services/api/jobs"
+import type { Schemas } from "services/api/types"
+import { formatWindow } from "utils/dateFormat"
+import { describeJobStatus } from "utils/jobStatus"
+import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+
+/** Returns the status of `job`, with its visit window or the amount to approve. */
+export function describeEmergency(
+  job: JobSummary,
+  role: Schemas["Role"]
+): { title: string; detail: string } {
+  const { title, detail } = describeJobStatus(job, role)
+  const { visitStart: start, visitEnd: end, amount } = job
+
+  if (job.nextStep === "start_visit" && start && end) {
+    return { title, detail: formatWindow({ start, end }, job.timezone) }
+  }
+  if (job.waitsFor === "approver" && amount) {
+    const total = formatMoney(amount, job.currency)
+    return { title, detail: joinDetails([total, detail]) }
+  }
+  return { title, detail }
+}
