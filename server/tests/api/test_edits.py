@@ -39,9 +39,9 @@ def get_comparable_names(call):
 def send_edit(dataset, clients):
     def send(call, expected_values):
         role = call.roles[-1]
-        call = call.fill_placeholders(dataset.get_placeholder_values(role))
         # A change to the value that a field already has would be no conflict.
         required_names = get_body_schema(call).get("required", [])
+        call = call.fill_placeholders(dataset.get_placeholder_values(role))
         body = {name: call.body[name] for name in required_names}
         body["expectedValues"] = expected_values
         return send_call(clients[role], replace(call, body=body))

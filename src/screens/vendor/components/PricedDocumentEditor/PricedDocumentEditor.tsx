@@ -177,6 +177,7 @@ export default function PricedDocumentEditor({
           message={t("editor.earlierDraft.message")}
           action={{
             label: t("editor.earlierDraft.open"),
+            color: "accent",
             onPress: () => handleRestoreLines(earlierValues.lines),
           }}
         />
