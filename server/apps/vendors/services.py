@@ -195,7 +195,7 @@ def set_rates(
     require_expected_values(
         vendor,
         expected_values,
-        {"rate_cards": new_rows},
+        {"rate_cards": new_rows} if rates else {},
         rate_cards=list(old_rows.values()),
     )
     if len(new_rows) > len(old_rows):

@@ -119,11 +119,11 @@ def update_request(
     state = lock_job(user=user, job_id=job_id)
     job = state.job
     check_transition(state, JobAction.UPDATE_REQUEST)
+    if expected_values:
+        require_expected_values(job, expected_values, changes, **_load_lists(job))
     if all(_has_value(job, name, value) for name, value in changes.items()):
         return state
     with apply_transition(state, JobAction.UPDATE_REQUEST):
-        if expected_values:
-            require_expected_values(job, expected_values, changes, **_load_lists(job))
         if "description" in changes:
             job.description = changes["description"]
         if "category_id" in changes and changes["category_id"] != job.category_id:

@@ -42,9 +42,10 @@ def save_kitchen_profile(
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     # The location is locked because the profile's row may not exist yet.
     lock_location(location.id)
-    if old_profile := find_kitchen_profile(location):
-        require_expected_values(old_profile, expected_values, answers)
-    else:
+    old_profile = find_kitchen_profile(location)
+    old_answers = {name: getattr(old_profile, name, None) for name in ANSWER_NAMES}
+    require_expected_values(location, expected_values, answers, **old_answers)
+    if old_profile is None:
         require_fields(answers, *ANSWER_NAMES)
     profile, _is_new = KitchenProfile.objects.update_or_create(
         location=location, defaults=answers
