@@ -1131,6 +1131,10 @@ paths:
           type: string
           format: date-time
       - in: query
+        name: urgency
+        schema:
+          $ref: '#/components/schemas/Urgency'
+      - in: query
         name: vendorId
         schema:
           type: string
@@ -3347,6 +3351,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /organisations/{orgId}/members:
+    get:
+      operationId: listOrganisationMembers
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - organisations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /organisations/{orgId}/suspension:
     post:
       operationId: suspendOrganisation
@@ -5252,6 +5295,21 @@ components:
       required:
       - next
       - results
+    DueService:
+      type: object
+      properties:
+        categorySlug:
+          type: string
+        status:
+          $ref: '#/components/schemas/InspectionStatus'
+        nextDueOn:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - categorySlug
+      - nextDueOn
+      - status
     EmailChangeInputRequest:
       type: object
       properties:
@@ -5457,6 +5515,11 @@ components:
           format: uuid
         locationName:
           type: string
+        street:
+          type: string
+          description: Empty except for a coordinator.
+        city:
+          type: string
         postcode:
           type: string
         timezone:
@@ -5566,6 +5629,7 @@ components:
       - applicableRate
       - categoryId
       - categoryName
+      - city
       - createdAt
       - currency
       - description
@@ -5590,6 +5654,7 @@ components:
       - returnReason
       - stallsAt
       - status
+      - street
       - timezone
       - tripFee
       - unreadMessageCount
@@ -5916,8 +5981,18 @@ components:
           description: Includes those due soon.
         overdueCount:
           type: integer
+        dueServices:
+          type: array
+          items:
+            $ref: '#/components/schemas/DueService'
+          description: Overdue, due soon or never recorded.
+        isReviewPending:
+          type: boolean
+          description: The location has a kitchen profile, and draft recommendations.
       required:
+      - dueServices
       - hasProfile
+      - isReviewPending
       - locationId
       - locationName
       - orgId
@@ -6886,6 +6961,11 @@ components:
           format: uuid
         locationName:
           type: string
+        street:
+          type: string
+          description: Empty except for a coordinator.
+        city:
+          type: string
         postcode:
           type: string
         timezone:
@@ -6992,6 +7072,7 @@ components:
       - applicableRate
       - categoryId
       - categoryName
+      - city
       - createdAt
       - currency
       - description
@@ -7016,6 +7097,7 @@ components:
       - returnReason
       - stallsAt
       - status
+      - street
       - timezone
       - tripFee
       - unreadMessageCount

@@ -1,10 +1,14 @@
 """A team is the users of one organisation, of one vendor, or all coordinators."""
 
+from uuid import UUID
+
 from django.db.models import Exists, OuterRef, QuerySet
 
 from apps.accounts.models import Invite, User
+from apps.common.queries import get_by_id
 from apps.common.roles import Role, require_role
 from apps.mail.models import BouncedEmail
+from apps.organisations.models import Organisation
 
 
 def get_team_members(*, member: User | Invite) -> QuerySet[User]:
@@ -34,3 +38,10 @@ def get_unverified_users(*, user: User) -> QuerySet[User]:
     """Return the users of every team whose address the coordinator `user` manages."""
     require_role(user, Role.COORDINATOR)
     return User.objects.filter(is_active=True, is_email_verified=False)
+
+
+def get_organisation_members(*, user: User, organisation_id: UUID) -> QuerySet[User]:
+    """Return the active users of a restaurant, for the coordinator `user` to call."""
+    require_role(user, Role.COORDINATOR)
+    organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
+    return organisation.members.filter(is_active=True)

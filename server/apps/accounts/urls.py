@@ -18,6 +18,9 @@ urlpatterns = [
     path("auth/password-reset", credentials.PasswordResetView.as_view()),
     path("members", team.MemberListView.as_view()),
     path("members/<uuid:member_id>", team.MemberView.as_view()),
+    path(
+        "organisations/<uuid:org_id>/members", team.OrganisationMemberListView.as_view()
+    ),
     path("invites", team.InviteListView.as_view()),
     path("invites/<uuid:invite_id>", team.InviteView.as_view()),
     path("invites/<uuid:invite_id>/resend", team.InviteResendView.as_view()),

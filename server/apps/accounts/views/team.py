@@ -13,6 +13,7 @@ from apps.accounts.selectors import (
     get_listed_invites,
     get_managed_invites,
     get_managed_members,
+    get_organisation_members,
 )
 from apps.accounts.serializers.invites import (
     InviteInputSerializer,
@@ -34,6 +35,7 @@ from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
     KeysetPagination,
+    PageQuerySerializer,
     build_page_schema,
     get_paginated_response,
 )
@@ -57,6 +59,22 @@ class MemberListView(APIView):
             pagination_class=self.Pagination,
             serializer_class=MemberSerializer,
             queryset=members.filter(_parse_team_filter(request)),
+            request=request,
+        )
+
+
+class OrganisationMemberListView(APIView):
+    @extend_schema(
+        operation_id="list_organisation_members",
+        parameters=[PageQuerySerializer],
+        responses=build_page_schema(MemberSerializer),
+    )
+    def get(self, request: Request, org_id: UUID) -> Response:
+        user = get_user(request)
+        return get_paginated_response(
+            pagination_class=MemberListView.Pagination,
+            serializer_class=MemberSerializer,
+            queryset=get_organisation_members(user=user, organisation_id=org_id),
             request=request,
         )
 

@@ -55,6 +55,21 @@ def test_rows_of_one_vendor_are_merged(client):
     assert get_hourly_rates() == {"Sink repair": Decimal("95.5"), "Blocked drain": 120}
 
 
+@pytest.mark.parametrize(
+    ("released_name", "expected_name"),
+    [
+        ("Ice machine descale and sanitise", "Ice machine descale and sanitize"),
+        ("Water, fire and mould clean-up", "Water, fire and mold cleanup"),
+    ],
+)
+def test_file_with_british_spelling_is_imported(client, released_name, expected_name):
+    header = HEADER.replace("ZIP codes", "Postcodes")
+
+    post_file(client, create_csv(header, build_line(categories=released_name)))
+
+    assert get_hourly_rates() == {expected_name: 110}
+
+
 def test_names_that_differ_only_in_vowel_signs_are_two_vendors(client):
     report = import_lines(client, build_line("रामा"), build_line("रीमा"))
 

@@ -11,7 +11,7 @@ from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
-from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep
+from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
 from apps.jobs.models.job import IS_CURRENT
 from apps.jobs.search import build_search_filter
@@ -102,6 +102,7 @@ class JobFilterSet(FilterSet):
             ),
             "next_step__in",
         ),
+        "urgency": Filter(EnumField(Urgency, required=False), "urgency"),
         "date_from": Filter(
             DateInputField(required=False, help_text="The first day of request."),
             _build_date_from_filter,

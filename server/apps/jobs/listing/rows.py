@@ -25,6 +25,8 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "currency": row["currency"],
         "location_id": row["location_id"],
         "location_name": row["location_name"],
+        "street": row["street"],
+        "city": row["city"],
         "postcode": row["postcode"],
         "timezone": row["timezone"],
         "category_id": row["category_id"],

@@ -50,6 +50,8 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         organisation_name=F("organisation__name"),
         currency=F("organisation__currency"),
         location_name=F("location__name"),
+        street=F("location__street") if is_coordinator else Value("", TextField()),
+        city=F("location__city"),
         postcode=F("location__postcode"),
         timezone=F("location__timezone"),
         category_name=KeyTextTransform(get_language(), "category__names"),

@@ -36,6 +36,8 @@ class JobSummarySerializer(serializers.Serializer):
     currency = serializers.CharField()
     location_id = serializers.UUIDField()
     location_name = serializers.CharField()
+    street = serializers.CharField(help_text="Empty except for a coordinator.")
+    city = serializers.CharField()
     postcode = serializers.CharField()
     timezone = serializers.CharField()
     category_id = serializers.UUIDField()

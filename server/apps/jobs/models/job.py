@@ -27,6 +27,7 @@ JOB_NUMBER_OFFSET = 1000
 
 # A query needs this condition, or a `next_step`, to use the `job_current_*` indexes.
 IS_CURRENT = ~models.Q(next_step=NextStep.NONE)
+_IS_CANCELLED = models.Q(status=JobStatus.CANCELLED)
 
 URGENCY_RANK = models.Case(
     *(
@@ -160,6 +161,8 @@ class Job(BaseModel):
                     ("job_category_created", ["category"], None),
                     ("job_organisation_location", ["organisation", "location"], None),
                     ("job_organisation_vendor", ["organisation", "vendor"], None),
+                    ("job_organisation_urgency", ["organisation", "urgency"], None),
+                    ("job_organisation_cancelled", ["organisation"], _IS_CANCELLED),
                     ("job_current_created", [], IS_CURRENT),
                     ("job_current_organisation", ["organisation"], IS_CURRENT),
                     ("job_current_vendor", ["vendor"], IS_CURRENT),

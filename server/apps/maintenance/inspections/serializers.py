@@ -13,6 +13,12 @@ class ExternalServiceInputSerializer(serializers.Serializer):
     certificate_ids = UploadIdsField(required=False, max_length=MAX_CERTIFICATE_COUNT)
 
 
+class DueServiceSerializer(serializers.Serializer):
+    category_slug = serializers.CharField(source="rule.category_slug")
+    status = EnumField(InspectionStatus)
+    next_due_on = serializers.DateField(allow_null=True)
+
+
 class InspectionSummarySerializer(serializers.Serializer):
     location_id = serializers.UUIDField(source="location.id")
     location_name = serializers.CharField(source="location.name")
@@ -22,6 +28,12 @@ class InspectionSummarySerializer(serializers.Serializer):
     required_count = serializers.IntegerField()
     up_to_date_count = serializers.IntegerField(help_text="Includes those due soon.")
     overdue_count = serializers.IntegerField()
+    due_services = DueServiceSerializer(
+        source="due_states", many=True, help_text="Overdue, due soon or never recorded."
+    )
+    is_review_pending = serializers.BooleanField(
+        help_text="The location has a kitchen profile, and draft recommendations."
+    )
 
 
 class ServiceEntrySerializer(serializers.Serializer):

@@ -4,11 +4,14 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from django.db.models import Exists, OuterRef
+
 from apps.maintenance.enums import (
     CookingFuel,
     CookingVolume,
     GreaseTrap,
     InspectionStatus,
+    RecommendationStatus,
     RuleKey,
 )
 from apps.maintenance.history import get_last_service_dates
@@ -18,7 +21,7 @@ from apps.maintenance.intervals import (
     get_hood_rule_key,
     get_rules,
 )
-from apps.maintenance.models import KitchenProfile
+from apps.maintenance.models import KitchenProfile, Recommendation
 from apps.organisations.models import Location
 
 INSPECTED_CATEGORY_SLUGS = (
@@ -27,6 +30,12 @@ INSPECTED_CATEGORY_SLUGS = (
     "fire-extinguisher-service",
     "grease-trap-cleaning",
     "backflow-test",
+)
+
+DUE_STATUSES = (
+    InspectionStatus.OVERDUE,
+    InspectionStatus.DUE_SOON,
+    InspectionStatus.NO_RECORD,
 )
 
 # Applies until a location has a profile. It is never saved.
@@ -53,7 +62,12 @@ class ServiceState:
 class InspectionSummary:
     location: Location
     has_profile: bool
+    is_review_pending: bool
     states: list[ServiceState]
+
+    @property
+    def due_states(self) -> list[ServiceState]:
+        return [state for state in self.states if state.status in DUE_STATUSES]
 
     @property
     def required_count(self) -> int:
@@ -75,12 +89,22 @@ class InspectionSummary:
 
 def get_inspection_summaries(locations: Sequence[Location]) -> list[InspectionSummary]:
     rules = get_rules()
-    profiles = KitchenProfile.objects.filter(location__in=locations).in_bulk()
+    drafts = Recommendation.objects.filter(
+        location=OuterRef("location"), status=RecommendationStatus.DRAFT
+    )
+    profiles = (
+        KitchenProfile.objects.filter(location__in=locations)
+        .annotate(has_drafts=Exists(drafts))
+        .in_bulk()
+    )
     dates = get_last_service_dates(locations, INSPECTED_CATEGORY_SLUGS)
     return [
         InspectionSummary(
             location=location,
             has_profile=location.id in profiles,
+            is_review_pending=(
+                location.id in profiles and profiles[location.id].has_drafts
+            ),
             states=_build_states(
                 profiles.get(location.id, DEFAULT_PROFILE),
                 rules,

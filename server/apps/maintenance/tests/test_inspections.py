@@ -5,6 +5,7 @@ from apps.files.tests.factories import DocumentFactory
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.factories import JobFactory
 from apps.jobs.tests.scenario import JobScenario
+from apps.maintenance.tailoring.refresh import refresh_recommendations
 from apps.maintenance.tests.factories import CompletedJobFactory, KitchenProfileFactory
 from apps.organisations.tests.factories import LocationFactory
 from apps.vendors.tests.factories import RateCardFactory
@@ -35,6 +36,32 @@ def test_new_location_has_no_record_in_five_categories(requester_client, locatio
     items = get_record(requester_client, location)["items"]
 
     assert [item["status"] for item in items] == ["no_record"] * 5
+
+
+def test_due_services_omit_those_up_to_date_or_not_applicable(
+    approver_client, location
+):
+    KitchenProfileFactory(location=location, has_hood=False, grease_trap="none")
+    CompletedJobFactory(location=location, category__slug="backflow-test", days_ago=1)
+
+    summary = get_record(approver_client, location)["summary"]
+
+    assert [service["categorySlug"] for service in summary["dueServices"]] == [
+        "fire-extinguisher-service"
+    ]
+
+
+def test_review_is_pending_while_a_profile_has_drafts(approver_client, location):
+    KitchenProfileFactory(location=location)
+    refresh_recommendations(location=location)
+
+    assert get_record(approver_client, location)["summary"]["isReviewPending"]
+
+
+def test_review_is_not_pending_without_drafts(approver_client, location):
+    KitchenProfileFactory(location=location)
+
+    assert not get_record(approver_client, location)["summary"]["isReviewPending"]
 
 
 @pytest.mark.parametrize(

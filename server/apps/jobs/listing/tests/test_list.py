@@ -146,3 +146,24 @@ def test_query_count_is_constant(row_count, django_assert_num_queries):
 
     with django_assert_num_queries(3):
         client.get("/jobs")
+
+
+def test_filter_by_urgency():
+    emergency = JobFactory(urgency=Urgency.EMERGENCY)
+    JobFactory(urgency=Urgency.FLEXIBLE)
+
+    assert list_job_numbers(urgency="emergency") == [emergency.job_number]
+
+
+def test_coordinator_row_has_the_address():
+    location = JobFactory().location
+
+    [row] = list_jobs(CoordinatorFactory())
+
+    assert (row["street"], row["city"]) == (location.street, location.city)
+
+
+def test_vendor_row_has_no_street():
+    [row] = list_jobs(JobScenario().assign_vendor().vendor_user)
+
+    assert row["street"] == ""
