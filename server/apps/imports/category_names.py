@@ -50,12 +50,20 @@ class CategoryIndex:
             for name in _list_names(choice)
         }
         self._choices_by_keyword = _index_keywords(choices)
+        # A renamed category keeps its old name as a keyword.
+        self._keywords_with_commas = {
+            _build_key(keyword)
+            for category in categories
+            for keyword in chain.from_iterable(category.keywords.values())
+            if "," in keyword
+        }
         self.choices = [
             choice for choice in choices if self.get_choice(choice.name) is choice
         ]
 
     def has_name(self, name: str) -> bool:
-        return _build_key(name) in self._choices_by_name
+        key = _build_key(name)
+        return key in self._choices_by_name or key in self._keywords_with_commas
 
     def get_choice(self, name: str) -> CategoryChoice:
         choices = self._list_matches(_build_key(name))

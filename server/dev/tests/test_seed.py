@@ -73,6 +73,12 @@ def test_restaurant_has_job_in_every_status(client):
     assert {job["status"] for job in list_rows(client, "/jobs")} == set(JobStatus)
 
 
+def test_five_newest_jobs_have_different_categories(client):
+    jobs = list_rows(client, "/jobs", pageSize=5)
+
+    assert len({job["categoryId"] for job in jobs}) == 5
+
+
 def test_each_of_160_vendors_has_user():
     assert Vendor.objects.filter(users__is_active=True).count() == 160
 

@@ -17,6 +17,7 @@ CALLS = [
     Call("PATCH /organisation", APPROVER, {"approvalLimit": "300.00"}),
     Call("GET /organisations", COORDINATOR),
     Call("GET /organisations/{organisation}", COORDINATOR),
+    Call("GET /organisations/{organisation}/members", COORDINATOR),
     Call("POST /organisations/{organisation}/suspension", COORDINATOR),
     Call("DELETE /organisations/{organisation}/suspension", COORDINATOR),
     # Locations
