@@ -21,6 +21,12 @@ export function searchCategories(
   return search(query)
 }
 
+/** Whether `category` covers any job of its group, as "Plumbing" does. */
+export function isGeneralCategory({ slug, group }: Category): boolean {
+  return slug === group || slug === "equipment-repair"
+}
+
+/** Keeps the order of `categories`, except that a group's general one is last. */
 export function groupCategories(categories: Category[]): GroupedCategories[] {
   const nameByGroup = new Map(
     categories.map(({ group, groupName }) => [group, groupName])
@@ -28,6 +34,10 @@ export function groupCategories(categories: Category[]): GroupedCategories[] {
   return [...nameByGroup].map(([group, name]) => ({
     group,
     name,
-    categories: categories.filter((category) => category.group === group),
+    categories: categories
+      .filter((category) => category.group === group)
+      .sort(
+        (a, b) => Number(isGeneralCategory(a)) - Number(isGeneralCategory(b))
+      ),
   }))
 }

@@ -48,6 +48,8 @@ test("organisations", async ({ app, page }) => {
   await pressButton(page, "common:actions.close")
   await page.getByRole("button", { name: "Ember & Rye" }).click()
   await app.capture("restaurant")
+  await page.getByRole("button", { name: "Park Slope" }).click()
+  await app.capture("location-menu")
   await pressButton(page, "coordinator:tax.title")
   await app.capture("tax")
   await pressButton(page, "common:actions.close")

@@ -91,6 +91,20 @@ test("jobs", async ({ app, page }) => {
   await app.capture("jobs-dates")
 })
 
+test("status and urgency filters", async ({ app, page }) => {
+  await app.open({
+    role: "approver",
+    route: "Tabs",
+    params: { screen: "Jobs" },
+  })
+  await app.capture("jobs-unfiltered")
+  await pressButton(page, "restaurant:jobs.anyStatus")
+  await app.capture("status-filter")
+  await pressButton(page, "common:actions.close")
+  await pressButton(page, "restaurant:jobs.anyUrgency")
+  await app.capture("urgency-filter")
+})
+
 test("trade filter", async ({ app, page }) => {
   await app.open({
     role: "approver",

@@ -9,6 +9,7 @@ import { type Category, useCategories } from "services/api/categories"
 import {
   groupCategories,
   type GroupedCategories,
+  isGeneralCategory,
   searchCategories,
 } from "utils/categorySearch"
 import { normalizeSearchText } from "utils/text"
@@ -53,6 +54,14 @@ export default function CategorySheet({
       .map(({ group }) => group),
   ]
 
+  function createGroupedOption(category: Category): PickerOption<string> {
+    return createOption(
+      isGeneralCategory(category)
+        ? { ...category, name: t("categories.other") }
+        : category
+    )
+  }
+
   function listGroupOptions({
     group,
     name,
@@ -65,7 +74,7 @@ export default function CategorySheet({
         subtitle: t("categories.count", { count: members.length }),
         leading: <CategoryIcon group={group} />,
       },
-      ...members.map(createOption),
+      ...members.map(createGroupedOption),
     ]
   }
 
@@ -91,7 +100,13 @@ export default function CategorySheet({
     const suggestions = suggestionText
       ? searchCategories(categories, suggestionText)
       : []
-    return [...new Set([...suggestions, ...categories])].map(createOption)
+    const otherCategories = groups
+      .flatMap((group) => group.categories)
+      .filter((category) => !suggestions.includes(category))
+    return [
+      ...suggestions.map(createOption),
+      ...otherCategories.map(createGroupedOption),
+    ]
   }
 
   function handleToggle(value: string) {

@@ -3,6 +3,7 @@ import ListRow from "components/ListRow/ListRow"
 import RecurringMark from "components/RecurringMark/RecurringMark"
 import UnreadMessagesMark from "components/UnreadMessagesMark/UnreadMessagesMark"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useNow } from "hooks/useNow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ComponentProps, memo } from "react"
 import { useTranslation } from "react-i18next"
@@ -10,17 +11,38 @@ import { type JobSummary, usePrefetchJob } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDate, formatDay } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
+import { formatTimeAgo } from "utils/durationFormat"
 import { describeJobStatus } from "utils/jobStatus"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
 /** Any `ListRow` prop overrides the value derived from `job`. */
-type Props = Partial<ComponentProps<typeof ListRow>> & { job: JobSummary }
+type Props = Partial<ComponentProps<typeof ListRow>> & {
+  job: JobSummary
+  /** Replaces the job's age or date at the end of the subtitle. */
+  detail?: string
+  // Each flag omits what the list's title or filter already says.
+  hidesStatus?: boolean
+  hidesLocation?: boolean
+  hidesRestaurant?: boolean
+  /** Titles the row with the problem instead of the equipment or category. */
+  hidesSubject?: boolean
+}
 
-function JobRow({ job, leading, ...rowProps }: Props) {
+function JobRow({
+  job,
+  detail,
+  hidesStatus = false,
+  hidesLocation = false,
+  hidesRestaurant = false,
+  hidesSubject = false,
+  leading,
+  ...rowProps
+}: Props) {
   const { t } = useTranslation("jobStatus")
   const navigation = useRootNavigation()
   const { role, orgId } = useCurrentUser()
+  const now = useNow()
   usePrefetchJob(job)
 
   const status = describeJobStatus(job, role)
@@ -28,6 +50,9 @@ function JobRow({ job, leading, ...rowProps }: Props) {
   const isPast = job.nextStep === "none"
   const isEmergency = job.urgency === "emergency" && !isPast
   const amount = isEmergency || job.isNoCharge ? null : job.amount
+  const subject = (isRestaurantUser && job.equipmentLabel) || job.categoryName
+  // `street` is empty unless the user is a coordinator.
+  const location = job.street ? `${job.street}, ${job.city}` : job.locationName
 
   function renderMark() {
     if (isEmergency) {
@@ -40,20 +65,22 @@ function JobRow({ job, leading, ...rowProps }: Props) {
     if (isPast) {
       return formatDay(getZonedDate(job.createdAt, job.timezone), job.timezone)
     }
-    return (
-      job.dueDate && t("dueOn", { date: formatDate(job.dueDate, "monthDay") })
-    )
+    return job.dueDate
+      ? t("dueOn", { date: formatDate(job.dueDate, "monthDay") })
+      : formatTimeAgo(job.createdAt, now)
   }
 
   return (
     <ListRow
-      title={(isRestaurantUser && job.equipmentLabel) || job.categoryName}
-      status={status.title}
+      title={(hidesSubject && job.description) || subject}
+      status={hidesStatus ? undefined : status.title}
       statusColor={status.tone}
+      excerpt={hidesSubject ? undefined : job.description}
       subtitle={joinDetails([
         `#${job.jobNumber}`,
-        isRestaurantUser ? job.locationName : job.organisationName,
-        describeDate(),
+        !isRestaurantUser && !hidesRestaurant && job.organisationName,
+        !hidesLocation && location,
+        detail ?? describeDate(),
       ])}
       value={amount ? formatMoney(amount, job.currency) : undefined}
       leading={

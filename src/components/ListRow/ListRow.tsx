@@ -15,6 +15,8 @@ type Props = {
   titleColor?: TextColor
   status?: string
   statusColor?: TextColor
+  /** A user's own text, which is truncated. */
+  excerpt?: string
   subtitle?: string
   value?: string
   leading?: ReactNode
@@ -35,6 +37,7 @@ export default function ListRow({
   titleColor,
   status,
   statusColor = "secondary",
+  excerpt,
   subtitle,
   value,
   leading,
@@ -76,6 +79,11 @@ export default function ListRow({
         {status ? (
           <AppText variant="label" color={statusColor}>
             {status}
+          </AppText>
+        ) : null}
+        {excerpt ? (
+          <AppText variant="bodySmall" numberOfLines={isLargeText ? 2 : 1}>
+            {excerpt}
           </AppText>
         ) : null}
         {subtitle ? (

@@ -3,7 +3,7 @@ import FilteredJobsScreen from "./FilteredJobsScreen/FilteredJobsScreen"
 import UpcomingVisitsScreen from "./UpcomingVisitsScreen/UpcomingVisitsScreen"
 
 export type RestaurantParamList = {
-  FilteredJobs: { title: string; filters: JobFilters }
+  FilteredJobs: { title: string; subtitle?: string; filters: JobFilters }
   UpcomingVisits: undefined
 }
 

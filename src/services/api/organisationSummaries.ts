@@ -18,10 +18,11 @@ export function useOrganisationSummaries(
 }
 
 export function useOrganisationSummary(
-  orgId: string
+  orgId = ""
 ): UseQueryResult<OrganisationSummary> {
   return useApiQuery("/organisations/{orgId}", {
     params: { path: { orgId } },
+    enabled: orgId !== "",
     ...useListedRowOptions("/organisations", orgId),
   })
 }

@@ -8,6 +8,7 @@ import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SectionHeader from "components/SectionHeader/SectionHeader"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
@@ -24,6 +25,7 @@ export default function LocationDetailScreen({
   const { t } = useTranslation("account")
   const { locationId } = route.params
   const locationQuery = useLocation(locationId)
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const equipmentQuery = useEquipmentList({ locationId, includeArchived: true })
   const updateLocation = useApiWrite("PATCH /locations/{locationId}", {
     params: { path: { locationId } },
@@ -64,6 +66,7 @@ export default function LocationDetailScreen({
       header={
         <Header
           title={location.name}
+          subtitle={coordinatorCaption}
           trailing={<ArchiveButton location={location} />}
         />
       }

@@ -6,14 +6,18 @@ import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import StatTile from "components/StatTile/StatTile"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useLocations } from "services/api/locations"
 import { useOrganisationSummary } from "services/api/organisationSummaries"
+import { useAllPagesQuery } from "services/api/pagination"
 import { formatShortMoney } from "utils/numberFormat"
 import JobLinks from "../components/JobLinks/JobLinks"
-import LocationCard from "./components/LocationCard/LocationCard"
+import ContactList from "./components/ContactList/ContactList"
+import LocationRow from "./components/LocationRow/LocationRow"
 import SuspensionButton from "./components/SuspensionButton/SuspensionButton"
 
 export default function OrganisationDetailScreen({
@@ -24,6 +28,9 @@ export default function OrganisationDetailScreen({
   const { orgId } = route.params
   const organisation = useOrganisationSummary(orgId)
   const locations = useLocations({ orgId })
+  const members = useAllPagesQuery("/organisations/{orgId}/members", {
+    params: { path: { orgId } },
+  })
 
   return (
     <Screen
@@ -42,11 +49,15 @@ export default function OrganisationDetailScreen({
         )
       }
       onRefresh={() =>
-        Promise.all([organisation.refetch(), locations.refetch()])
+        Promise.all([
+          organisation.refetch(),
+          locations.refetch(),
+          members.refetch(),
+        ])
       }
     >
       <QueryView query={organisation} skeleton={<SkeletonCards />}>
-        {({ currency, approvalLimit, isSuspended, isClosed }) => (
+        {({ name, currency, approvalLimit, isSuspended, isClosed }) => (
           <>
             {isSuspended && (
               <Notice
@@ -69,20 +80,23 @@ export default function OrganisationDetailScreen({
               />
               <StatTile label={t("rates.currency")} value={currency} />
             </Row>
-            <JobLinks filters={{ orgId }} />
-            <Section title={t("organisation.locations")} gap="sm">
+            <JobLinks companyName={name} filters={{ orgId }} />
+            <Section title={t("organisation.locations")}>
               <QueryView
                 query={locations}
                 isCompact
-                skeleton={<SkeletonCards count={2} />}
+                skeleton={<SkeletonRows count={2} />}
               >
-                {(rows) =>
-                  rows.map((location) => (
-                    <LocationCard key={location.id} location={location} />
-                  ))
-                }
+                {(rows) => (
+                  <View>
+                    {rows.map((location) => (
+                      <LocationRow key={location.id} location={location} />
+                    ))}
+                  </View>
+                )}
               </QueryView>
             </Section>
+            {!isClosed && <ContactList query={members} />}
           </>
         )}
       </QueryView>

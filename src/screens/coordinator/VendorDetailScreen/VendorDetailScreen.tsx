@@ -132,7 +132,7 @@ export default function VendorDetailScreen({
                 }
                 onPress={() => navigation.navigate("VendorUsers", { vendorId })}
               />
-              <JobLinks filters={{ vendorId }} />
+              <JobLinks companyName={vendor.name} filters={{ vendorId }} />
             </Section>
             <VendorFacts vendor={vendor} />
             {vendor.active && (

@@ -1,5 +1,6 @@
 import ImportScreen from "components/ImportScreen/ImportScreen"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import {
@@ -15,6 +16,7 @@ export default function EquipmentImportScreen({
   const { t } = useTranslation("equipment")
   const { locationId } = route.params
   const location = useLocation(locationId)
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const preview = useImportEquipment({ locationId, dryRun: true })
   const save = useImportEquipment({ locationId, dryRun: false })
   const shareTemplate = useShareEquipmentTemplate()
@@ -28,7 +30,7 @@ export default function EquipmentImportScreen({
   return (
     <ImportScreen
       title={t("import.title")}
-      subtitle={location.data.name}
+      subtitle={coordinatorCaption ?? location.data.name}
       instructions={t("import.instructions")}
       preview={preview}
       save={save}

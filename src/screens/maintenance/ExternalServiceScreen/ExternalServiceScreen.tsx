@@ -6,6 +6,7 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import FormPickerField from "components/FormPickerField/FormPickerField"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -28,6 +29,7 @@ export default function ExternalServiceScreen({
 }: ScreenProps<"ExternalService">) {
   const { t } = useTranslation("maintenance")
   const { locationId, categoryId = "" } = route.params
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const record = useApiQuery("/locations/{locationId}/inspection-record", {
     params: { path: { locationId } },
   })
@@ -52,7 +54,7 @@ export default function ExternalServiceScreen({
   return (
     <FormScreen
       title={t("externalService.title")}
-      subtitle={summary.locationName}
+      subtitle={coordinatorCaption ?? summary.locationName}
       form={form}
       onSave={recordService.mutate}
       isSaving={recordService.isPending}

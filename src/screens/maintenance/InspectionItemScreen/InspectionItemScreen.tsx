@@ -5,6 +5,7 @@ import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useItemSheet } from "hooks/useItemSheet"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
@@ -21,6 +22,7 @@ export default function InspectionItemScreen({
   const { t } = useTranslation(["maintenance", "restaurant"])
   const { locationId, categoryId } = route.params
   const canManage = useCanManageLocation()
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const record = useApiQuery("/locations/{locationId}/inspection-record", {
     params: { path: { locationId } },
   })
@@ -54,7 +56,7 @@ export default function InspectionItemScreen({
       header={
         <Header
           title={categoryName}
-          subtitle={record.data?.summary.locationName}
+          subtitle={coordinatorCaption ?? record.data?.summary.locationName}
         />
       }
       footer={

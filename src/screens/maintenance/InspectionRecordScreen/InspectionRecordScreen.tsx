@@ -9,6 +9,7 @@ import Screen from "components/Screen/Screen"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import Share from "lucide-react-native/icons/share"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
@@ -29,6 +30,7 @@ export default function InspectionRecordScreen({
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
   const canManage = useCanManageLocation()
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const record = useApiQuery("/locations/{locationId}/inspection-record", {
     params: { path: { locationId } },
   })
@@ -83,7 +85,7 @@ export default function InspectionRecordScreen({
       header={
         <Header
           title={t("inspection.title")}
-          subtitle={summary?.locationName}
+          subtitle={coordinatorCaption ?? summary?.locationName}
         />
       }
       onRefresh={record.refetch}

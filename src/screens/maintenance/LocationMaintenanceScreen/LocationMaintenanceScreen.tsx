@@ -6,6 +6,7 @@ import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import type { ScreenProps } from "navigation/types"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -26,6 +27,7 @@ export default function LocationMaintenanceScreen({
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
   const location = useLocation(locationId)
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const plans = usePlans(locationId)
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>("drafts")
 
@@ -48,7 +50,9 @@ export default function LocationMaintenanceScreen({
 
   return (
     <Screen
-      header={<Header title={t("title")} subtitle={name} />}
+      header={
+        <Header title={t("title")} subtitle={coordinatorCaption ?? name} />
+      }
       footer={<ActionFooter isOnlineOnly primary={primaryButton} />}
       isScrollable={false}
     >

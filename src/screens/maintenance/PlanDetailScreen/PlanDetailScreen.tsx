@@ -6,6 +6,7 @@ import JobRow from "components/JobRow/JobRow"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
@@ -28,6 +29,7 @@ export default function PlanDetailScreen({
   const planQuery = usePlan(planId)
   const jobs = useJobs({ planId })
   const plan = planQuery.data
+  const coordinatorCaption = useCoordinatorCaption(plan?.locationId)
 
   if (!plan)
     return <FormFallbackScreen title={t("plan.title")} query={planQuery} />
@@ -35,6 +37,7 @@ export default function PlanDetailScreen({
   function renderVisit(job: JobSummary) {
     return (
       <JobRow
+        hidesSubject
         job={job}
         title={
           job.dueDate
@@ -53,7 +56,10 @@ export default function PlanDetailScreen({
       header={
         <Header
           title={plan.categoryName}
-          subtitle={joinDetails([t("plan.title"), plan.locationName])}
+          subtitle={
+            coordinatorCaption ??
+            joinDetails([t("plan.title"), plan.locationName])
+          }
           trailing={
             role === "coordinator" &&
             !plan.endedAt && (

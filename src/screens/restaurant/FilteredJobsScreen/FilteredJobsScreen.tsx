@@ -5,22 +5,39 @@ import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useJobs } from "services/api/jobs"
+import { type JobSummary, useJobs } from "services/api/jobs"
 
 export default function FilteredJobsScreen({
   navigation,
   route,
 }: ScreenProps<"FilteredJobs">) {
   const { t } = useTranslation(["restaurant", "common"])
-  const jobs = useJobs(route.params.filters)
+  const { title, subtitle, filters } = route.params
+  const jobs = useJobs(filters)
+
+  function renderJob({ item: job }: { item: JobSummary }) {
+    return (
+      <JobRow
+        job={job}
+        // `title` names the first step, so only rows at another step need theirs.
+        hidesStatus={job.nextStep === filters.nextStep?.[0]}
+        hidesLocation={filters.locationId !== undefined}
+        hidesRestaurant={filters.orgId !== undefined}
+        hidesSubject={filters.equipmentId !== undefined}
+      />
+    )
+  }
 
   return (
-    <Screen isScrollable={false} header={<Header title={route.params.title} />}>
+    <Screen
+      isScrollable={false}
+      header={<Header title={title} subtitle={subtitle} />}
+    >
       <PagedList
         query={jobs}
         items={jobs.data}
         keyExtractor={(job) => job.id}
-        renderItem={({ item }) => <JobRow job={item} />}
+        renderItem={renderJob}
         empty={
           <EmptyState
             illustration="inbox"

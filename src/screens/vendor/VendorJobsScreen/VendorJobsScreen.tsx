@@ -9,7 +9,7 @@ import TabHeader from "components/TabHeader/TabHeader"
 import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { type JobFilters, useJobs } from "services/api/jobs"
+import { type JobFilters, type JobSummary, useJobs } from "services/api/jobs"
 
 const SEGMENTS = ["all", "invoiced", "approved", "paid"] as const
 
@@ -20,6 +20,10 @@ const FILTERS: Record<Segment, JobFilters> = {
   invoiced: { segment: "current", status: ["invoiced", "disputed"] },
   approved: { segment: "current", status: ["invoice_approved"] },
   paid: { segment: "past", status: ["paid"] },
+}
+
+function isStatusImplied(job: JobSummary, segment: Segment): boolean {
+  return segment !== "all" && job.status !== "disputed" && !job.isNoCharge
 }
 
 export default function VendorJobsScreen() {
@@ -54,7 +58,9 @@ export default function VendorJobsScreen() {
         query={jobs}
         items={jobs.data}
         keyExtractor={(job) => job.id}
-        renderItem={({ item }) => <JobRow job={item} />}
+        renderItem={({ item }) => (
+          <JobRow job={item} hidesStatus={isStatusImplied(item, segment)} />
+        )}
         empty={
           search ? (
             <NoMatches />

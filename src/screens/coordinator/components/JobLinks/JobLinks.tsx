@@ -12,8 +12,10 @@ const LINKS = [
   { segment: "past", icon: ClipboardCheck },
 ] as const
 
+type Props = { companyName: string; filters: JobFilters }
+
 /** Links to the current and past jobs that match `filters`. */
-export default function JobLinks({ filters }: { filters: JobFilters }) {
+export default function JobLinks({ companyName, filters }: Props) {
   const { t } = useTranslation("coordinator")
   const navigation = useRootNavigation()
 
@@ -29,6 +31,7 @@ export default function JobLinks({ filters }: { filters: JobFilters }) {
             onPress={() =>
               navigation.navigate("FilteredJobs", {
                 title,
+                subtitle: companyName,
                 filters: { ...filters, segment },
               })
             }

@@ -5,6 +5,7 @@ import FormScreen, {
   type SaveCallbacks,
 } from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
@@ -30,6 +31,7 @@ export default function PlanForm({
   ...saveProps
 }: Props) {
   const { t } = useTranslation("maintenance")
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const location = useLocation(locationId).data
   const { control } = form
   const categoryId = useWatch({ control, name: "categoryId" })
@@ -39,7 +41,7 @@ export default function PlanForm({
     <FormScreen
       {...saveProps}
       title={t(`planForm.${mode}.title`)}
-      subtitle={location?.name}
+      subtitle={coordinatorCaption ?? location?.name}
       form={form}
       saveLabel={t(`planForm.${mode}.save`)}
       successMessage={t(`planForm.${mode}.saved`)}

@@ -8,6 +8,7 @@ import FormScreen, {
 import FormSwitchField from "components/FormSwitchField/FormSwitchField"
 import FormTextField from "components/FormTextField/FormTextField"
 import Section from "components/Section/Section"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import IntervalField from "screens/maintenance/components/IntervalField/IntervalField"
@@ -36,6 +37,7 @@ export default function RecommendationForm({
   ...saveProps
 }: Props) {
   const { t } = useTranslation("maintenance")
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const location = useLocation(locationId).data
   const { control } = form
   const [categoryId, isRecurring] = useWatch({
@@ -48,7 +50,7 @@ export default function RecommendationForm({
     <FormScreen
       {...saveProps}
       title={t(`recommendationForm.${mode}.title`)}
-      subtitle={location?.name}
+      subtitle={coordinatorCaption ?? location?.name}
       form={form}
       saveLabel={t(`recommendationForm.${mode}.save`)}
       successMessage={t(`recommendationForm.${mode}.saved`)}

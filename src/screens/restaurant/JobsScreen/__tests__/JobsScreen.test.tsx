@@ -59,7 +59,9 @@ async function renderThousandJobs() {
   })
   const queryKey = getQueryKey("/jobs", { query: { segment: "current" } })
   runtime.queryClient.setQueryData(queryKey, { pages, pageParams: [] })
-  await screen.findByText(`#${NEWEST_JOB_NUMBER - OBSERVED_ROW_COUNT}`)
+  await screen.findByText(`#${NEWEST_JOB_NUMBER - OBSERVED_ROW_COUNT} ·`, {
+    exact: false,
+  })
   return runtime
 }
 

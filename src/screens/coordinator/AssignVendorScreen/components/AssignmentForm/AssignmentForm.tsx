@@ -79,11 +79,7 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
       header={
         <Header
           title={t(job.vendor ? "assign.reassignTitle" : "assign.title")}
-          subtitle={joinDetails([
-            `#${job.jobNumber}`,
-            job.category.name,
-            job.location.postcode,
-          ])}
+          subtitle={joinDetails([`#${job.jobNumber}`, job.category.name])}
         />
       }
       footer={<AssignFooter job={job} match={selectedMatch} />}

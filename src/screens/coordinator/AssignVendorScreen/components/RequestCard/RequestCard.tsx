@@ -17,6 +17,7 @@ import { useUpdateRequest } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { formatWindow } from "utils/dateFormat"
+import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
 
@@ -46,9 +47,11 @@ export default function RequestCard({ job }: { job: JobDetail }) {
     <Card style={styles.card}>
       <Row align="flex-start">
         <Column isFlexible>
-          <AppText variant="rowTitle">{job.organisationName}</AppText>
+          <AppText variant="rowTitle">
+            {joinDetails([job.organisationName, job.location.name])}
+          </AppText>
           <AppText variant="caption" color="secondary">
-            {joinDetails([job.location.name, job.equipment?.label])}
+            {joinDetails([formatAddress(job.location), job.equipment?.label])}
           </AppText>
         </Column>
         <UrgencyTag isCompact urgency={job.urgency} />

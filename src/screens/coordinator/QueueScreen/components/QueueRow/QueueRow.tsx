@@ -5,8 +5,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { memo } from "react"
 import type { JobSummary } from "services/api/jobs"
 import type { TextColor } from "styles/theme"
-import { joinDetails } from "utils/text"
 import { describeQueueStatus } from "../../queueStatus"
+import UnassignedEmergencyCard from "../UnassignedEmergencyCard/UnassignedEmergencyCard"
 
 function getStatusColor(job: JobSummary, now: Date): TextColor {
   if (job.urgency === "emergency") return "accent"
@@ -21,15 +21,15 @@ function QueueRow({ job }: { job: JobSummary }) {
     job.nextStep === "assign_vendor" || job.nextStep === "accept_assignment"
   const routeName = needsVendor ? "AssignVendor" : "JobDetail"
 
+  if (job.urgency === "emergency" && job.nextStep === "assign_vendor") {
+    return <UnassignedEmergencyCard job={job} now={now} />
+  }
   return (
     <JobRow
       job={job}
       status={describeQueueStatus(job, now)}
       statusColor={getStatusColor(job, now)}
-      subtitle={joinDetails([
-        job.organisationName,
-        job.vendorName ?? job.postcode,
-      ])}
+      detail={job.vendorName ?? ""}
       value={undefined}
       trailing={<UrgencyTag isCompact urgency={job.urgency} />}
       onPress={() => navigation.navigate(routeName, { jobId: job.id })}

@@ -7,6 +7,7 @@ import Section from "components/Section/Section"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import EquipmentFacts from "components/EquipmentFacts/EquipmentFacts"
 import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -28,6 +29,7 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
   const navigation = useRootNavigation()
   const canManage = useCanManageLocation()
   const isOnline = useIsOnline()
+  const coordinatorCaption = useCoordinatorCaption(equipment.locationId)
   const location = useLocation(equipment.locationId).data
   const history = useApiQuery("/equipment/{equipmentId}/history", {
     params: { path: { equipmentId: equipment.id } },
@@ -75,7 +77,10 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
       header={
         <Header
           title={equipment.label}
-          subtitle={joinDetails([location?.name, equipment.area])}
+          subtitle={joinDetails([
+            coordinatorCaption ?? location?.name,
+            equipment.area,
+          ])}
           trailing={canManage && <EquipmentMenu equipment={equipment} />}
         />
       }

@@ -37,11 +37,13 @@ export default function HistoryRow({ entry, timeZone }: Props) {
   }
   return (
     <JobRow
+      hidesSubject
       job={entry}
       leading={dateTile}
       title={entry.workNote || entry.description}
       subtitle={joinDetails([
-        entry.vendorName ?? `#${entry.jobNumber}`,
+        `#${entry.jobNumber}`,
+        entry.vendorName,
         entry.isUnrepaired && t("history.unrepaired"),
         earlierYear,
       ])}

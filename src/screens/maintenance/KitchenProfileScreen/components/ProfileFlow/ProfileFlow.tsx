@@ -1,6 +1,7 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import StepScreen from "components/StepScreen/StepScreen"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
 import { useEdit } from "hooks/useEdit"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -28,6 +29,7 @@ type Props = { locationId: string; savedAnswers: KitchenAnswers | null }
 export default function ProfileFlow({ locationId, savedAnswers }: Props) {
   const { t } = useTranslation("maintenance")
   const navigation = useRootNavigation()
+  const coordinatorCaption = useCoordinatorCaption(locationId)
   const location = useLocation(locationId).data
   const saveProfile = useApiWrite(
     "PUT /locations/{locationId}/kitchen-profile",
@@ -85,7 +87,7 @@ export default function ProfileFlow({ locationId, savedAnswers }: Props) {
         stepNumber={step.index + 1}
         stepCount={REVIEW_INDEX + 1}
         title={t("profile.title")}
-        subtitle={location?.name}
+        subtitle={coordinatorCaption ?? location?.name}
         direction={step.direction}
         onBack={getBackHandler()}
         footer={

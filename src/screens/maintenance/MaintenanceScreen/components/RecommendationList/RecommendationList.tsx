@@ -1,8 +1,6 @@
-import EmptyState from "components/EmptyState/EmptyState"
 import PagedList from "components/PagedList/PagedList"
 import { useItemSheet } from "hooks/useItemSheet"
 import { useSelectedLocation } from "hooks/useSelectedLocation"
-import { useTranslation } from "react-i18next"
 import RecommendationCard from "screens/maintenance/components/RecommendationCard/RecommendationCard"
 import RecommendationSkeleton from "screens/maintenance/components/RecommendationSkeleton/RecommendationSkeleton"
 import { useAllPagesQuery } from "services/api/pagination"
@@ -13,9 +11,9 @@ import {
 import AcceptPlanSheet from "../AcceptPlanSheet/AcceptPlanSheet"
 import DecisionActions from "../DecisionActions/DecisionActions"
 import MaintenanceLinks from "../MaintenanceLinks/MaintenanceLinks"
+import NoRecommendations from "../NoRecommendations/NoRecommendations"
 
 export default function RecommendationList() {
-  const { t } = useTranslation("maintenance")
   const locationId = useSelectedLocation()?.id
   const recommendations = useRecommendations({ segment: "current", locationId })
   const summaries = useAllPagesQuery("/inspection-summaries")
@@ -47,12 +45,13 @@ export default function RecommendationList() {
         )}
         skeleton={<RecommendationSkeleton />}
         empty={
-          <EmptyState
-            isCompact
-            illustration="maintenance"
-            title={t("recommendation.emptyTitle")}
-            message={t("recommendation.emptyMessage")}
-          />
+          summaries.data && (
+            <NoRecommendations
+              summaries={summaries.data.filter(
+                (row) => !locationId || row.locationId === locationId
+              )}
+            />
+          )
         }
         footer={
           <MaintenanceLinks

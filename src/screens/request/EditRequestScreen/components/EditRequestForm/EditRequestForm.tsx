@@ -5,6 +5,7 @@ import FieldMessage from "components/FieldMessage/FieldMessage"
 import FormScreen from "components/FormScreen/FormScreen"
 import Notice from "components/Notice/Notice"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { type Edit, useEdit } from "hooks/useEdit"
 import { useController, useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -37,6 +38,7 @@ function getValues(job: JobDetail): RequestValues {
 }
 
 export default function EditRequestForm({ job }: Props) {
+  const coordinatorCaption = useCoordinatorCaption(job.locationId)
   const { t } = useTranslation("request")
   const { uploadPhotos } = useUploads()
   const update = useUpdateRequest(job.id, { showsErrorInline: true })
@@ -80,7 +82,10 @@ export default function EditRequestForm({ job }: Props) {
   return (
     <FormScreen
       title={t("edit.title")}
-      subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
+      subtitle={joinDetails([
+        `#${job.jobNumber}`,
+        coordinatorCaption ?? job.location.name,
+      ])}
       form={form}
       onSave={saveEdit}
       isSaving={save.isPending}

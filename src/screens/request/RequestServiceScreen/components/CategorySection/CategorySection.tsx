@@ -4,7 +4,7 @@ import ListRow from "components/ListRow/ListRow"
 import Section from "components/Section/Section"
 import { useTranslation } from "react-i18next"
 import type { Category, CategoryGroup } from "services/api/categories"
-import { groupCategories } from "utils/categorySearch"
+import { groupCategories, isGeneralCategory } from "utils/categorySearch"
 
 const MAX_MATCH_COUNT = 12
 const FALLBACK_SLUG = "something-else"
@@ -32,11 +32,13 @@ export default function CategorySection({
   onSelect,
 }: Props) {
   const { t } = useTranslation("request")
-  const fallback = categories.find(({ slug }) => slug === FALLBACK_SLUG)
   const groups = groupCategories(categories.filter(isSpecific))
   const openGroup = query
     ? undefined
     : groups.find((other) => other.group === group)
+  const generalCategory = openGroup?.categories.find(isGeneralCategory)
+  const fallback =
+    generalCategory ?? categories.find(({ slug }) => slug === FALLBACK_SLUG)
   const hasNoMatch = query !== "" && matches.length === 0
 
   function renderCategory({ id, name }: Category, subtitle?: string) {
@@ -66,7 +68,9 @@ export default function CategorySection({
         )
     }
     if (openGroup)
-      return openGroup.categories.map((category) => renderCategory(category))
+      return openGroup.categories
+        .filter((category) => category !== generalCategory)
+        .map((category) => renderCategory(category))
     return groups.map((listedGroup) => (
       <ListRow
         key={listedGroup.group}
@@ -97,7 +101,11 @@ export default function CategorySection({
         </AppText>
       )}
       {renderRows()}
-      {fallback && renderCategory(fallback, t("categories.fallbackHint"))}
+      {fallback &&
+        renderCategory(
+          { ...fallback, name: t("categories.other") },
+          t(generalCategory ? "categories.general" : "categories.fallbackHint")
+        )}
     </Section>
   )
 }

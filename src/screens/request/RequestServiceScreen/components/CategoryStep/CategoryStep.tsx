@@ -4,6 +4,7 @@ import FilterChip from "components/FilterChip/FilterChip"
 import SearchField from "components/SearchField/SearchField"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import StepScreen from "components/StepScreen/StepScreen"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import MapPin from "lucide-react-native/icons/map-pin"
 import { type ReactNode, useMemo, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -52,6 +53,7 @@ export default function CategoryStep({
   onSelect,
 }: Props) {
   const { t } = useTranslation("request")
+  const coordinatorCaption = useCoordinatorCaption(location.id)
   const [searchText, setSearchText] = useState("")
   const [page, setPage] = useState({
     group: initialGroup,
@@ -92,7 +94,7 @@ export default function CategoryStep({
       stepNumber={1}
       stepCount={2}
       title={t("title")}
-      subtitle={location.name}
+      subtitle={coordinatorCaption ?? location.name}
       direction={page.direction}
       onBack={
         page.group && page.group !== initialGroup

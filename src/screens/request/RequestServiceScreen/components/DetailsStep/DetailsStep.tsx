@@ -8,6 +8,7 @@ import PhotoPicker from "components/PhotoPicker/PhotoPicker"
 import Section from "components/Section/Section"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import StepScreen from "components/StepScreen/StepScreen"
+import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import Siren from "lucide-react-native/icons/siren"
 import { useEffect, useRef } from "react"
 import { type UseFormReturn, useFormState, useWatch } from "react-hook-form"
@@ -62,6 +63,7 @@ export default function DetailsStep({
   const { isSubmitting } = useFormState({ control })
   const { reportFix, isRecording } = useSelfCheckFix(values)
   const equipment = useEquipment(values.equipmentId ?? undefined).data
+  const coordinatorCaption = useCoordinatorCaption(location.id)
   const warnings = useEquipmentWarningSet(location.id, values.equipmentId)
   const queuedItem = useQueuedRequests().find(
     ({ clientId }) => clientId === values.clientId
@@ -114,7 +116,10 @@ export default function DetailsStep({
       stepNumber={2}
       stepCount={2}
       title={title}
-      subtitle={joinDetails([equipment && category.name, location.name])}
+      subtitle={joinDetails([
+        equipment && category.name,
+        coordinatorCaption ?? location.name,
+      ])}
       direction={direction}
       onBack={isSubmitting ? undefined : onBack}
       isDisabled={isSubmitting}

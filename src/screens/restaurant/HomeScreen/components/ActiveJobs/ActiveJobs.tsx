@@ -41,8 +41,8 @@ export default function ActiveJobs({ groups, locationId }: Props) {
           <JobRow
             key={job.id}
             job={job}
-            status=""
-            subtitle={job.vendorName ?? job.locationName}
+            hidesStatus
+            hidesLocation={locationId !== undefined}
           />
         ))}
         {jobCount > jobs.length && (
@@ -62,7 +62,11 @@ export default function ActiveJobs({ groups, locationId }: Props) {
       title={t("home.activeJobs")}
       action={{
         label: t("common:actions.seeAll"),
-        onPress: () => navigation.navigate("Tabs", { screen: "Jobs" }),
+        onPress: () =>
+          navigation.navigate("Tabs", {
+            screen: "Jobs",
+            params: { locationId: locationId ?? null },
+          }),
       }}
     >
       {groups.filter(isAwaitingUser).map(renderGroup)}

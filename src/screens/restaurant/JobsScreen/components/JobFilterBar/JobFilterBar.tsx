@@ -2,29 +2,36 @@ import ChipRow from "components/ChipRow/ChipRow"
 import DateRangeSheet from "components/DateRangeSheet/DateRangeSheet"
 import FilterChip from "components/FilterChip/FilterChip"
 import LocationSheet from "components/LocationSheet/LocationSheet"
+import OptionFilterChip from "components/OptionFilterChip/OptionFilterChip"
 import { useFilterLocation } from "hooks/useFilterLocation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { useCategories, useCategory } from "services/api/categories"
+import type { Schemas } from "services/api/types"
 import { formatDateRange } from "utils/dateFormat"
 import { addDaysToDate, type DateRange, getToday } from "utils/dates"
+import { URGENCIES } from "utils/jobStatus"
+import { type StatusFilter, STATUSES_BY_SEGMENT } from "../../statusFilters"
 import TradeSheet, { type TradeFilter } from "../TradeSheet/TradeSheet"
 
 const PRESET_DAY_COUNTS = [7, 30, 90]
 
 export interface JobFilterValues {
   locationId: string | null
+  status: StatusFilter | null
+  urgency: Schemas["Urgency"] | null
   trade: TradeFilter | null
   dateRange: DateRange | null
 }
 
 type Props = {
+  segment: Schemas["JobSegment"]
   values: JobFilterValues
   onChange: (values: JobFilterValues) => void
 }
 
-export default function JobFilterBar({ values, onChange }: Props) {
-  const { t } = useTranslation("restaurant")
+export default function JobFilterBar({ segment, values, onChange }: Props) {
+  const { t } = useTranslation(["restaurant", "jobStatus"])
   const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
   const location = useFilterLocation(values.locationId)
   const category = useCategory(values.trade?.categoryId)
@@ -54,6 +61,26 @@ export default function JobFilterBar({ values, onChange }: Props) {
           {...getChipProps("locationId")}
           isSelected={location !== undefined}
           label={location?.name ?? t("allLocations")}
+        />
+        <OptionFilterChip
+          title={t("jobs.status")}
+          unfilteredLabel={t("jobs.anyStatus")}
+          options={STATUSES_BY_SEGMENT[segment].map((value) => ({
+            value,
+            label: t(`jobs.statuses.${value}`),
+          }))}
+          value={values.status}
+          onChange={(status) => onChange({ ...values, status })}
+        />
+        <OptionFilterChip
+          title={t("jobs.urgency")}
+          unfilteredLabel={t("jobs.anyUrgency")}
+          options={URGENCIES.map((value) => ({
+            value,
+            label: t(`jobStatus:urgency.${value}`),
+          }))}
+          value={values.urgency}
+          onChange={(urgency) => onChange({ ...values, urgency })}
         />
         <FilterChip
           {...getChipProps("trade")}

@@ -35,8 +35,9 @@ function InboxRow({ job }: Props) {
 
   function describeStep(): string {
     const { nextStep, amount, visitStart: start, visitEnd: end } = job
+    const age = formatTimeAgo(job.waitingSince, now)
     if (nextStep === "submit_quote" && job.urgency !== "emergency") {
-      return t(`jobStatus:urgency.${job.urgency}`)
+      return joinDetails([t(`jobStatus:urgency.${job.urgency}`), age])
     }
     if (nextStep === "propose_slots" && amount) {
       return t("inbox.approved", { amount: formatMoney(amount, job.currency) })
@@ -44,13 +45,13 @@ function InboxRow({ job }: Props) {
     if (nextStep === "start_visit" && start && end) {
       return formatWindow({ start, end }, job.timezone, { isCompact: true })
     }
-    return formatTimeAgo(job.waitingSince, now)
+    return age
   }
 
   return (
     <JobRow
       job={job}
-      subtitle={joinDetails([job.organisationName, describeStep()])}
+      detail={describeStep()}
       value={undefined}
       leading={
         stepIcon ? (

@@ -59,6 +59,7 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
           isCompact
           title={job.categoryName}
           subtitle={joinDetails([
+            `#${job.jobNumber}`,
             job.organisationName,
             `${job.locationName}, ${job.postcode}`,
           ])}
