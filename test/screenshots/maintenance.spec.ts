@@ -92,6 +92,8 @@ test("a new organisation", async ({ app, page }) => {
   await app.capture("profile-review")
   await pressButton(page, "maintenance:profile.save")
   await app.capture("inspection-no-hood")
+  await goBack(page)
+  await app.capture("recommended-due")
 })
 
 test("long text and offline", async ({ app, page }) => {

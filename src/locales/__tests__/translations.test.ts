@@ -43,3 +43,13 @@ test("both languages use the same placeholders", () => {
 
   expect(differingKeys).toEqual([])
 })
+
+test("English texts use American spelling", () => {
+  const britishWords =
+    /cheque|labour|colour|cancelled|postcode|(authori|organi|saniti)s/i
+  const britishTexts = [...englishTexts.values()].filter((text) =>
+    britishWords.test(text.replace(/{{.*?}}/g, ""))
+  )
+
+  expect(britishTexts).toEqual([])
+})
