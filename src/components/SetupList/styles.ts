@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native"
 import { sizes, spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  card: { gap: 0, marginTop: spacing.sm, paddingVertical: spacing.xs },
+  card: { gap: 0, paddingVertical: spacing.xs },
   heading: {
     flex: 1,
     flexDirection: "row",

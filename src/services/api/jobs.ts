@@ -92,8 +92,10 @@ export function useCachedJobSummary(jobId: string): JobSummary | undefined {
       .flatMap((page) => page.results)
     const homeJobs = queryClient
       .getQueriesData<Schemas["Home"]>({ queryKey: getQueryKey("/home") })
-      .flatMap(([, home]) => home?.groups ?? [])
-      .flatMap((group) => group.jobs)
+      .flatMap(([, home]) => [
+        ...(home?.emergencies ?? []).map((emergency) => emergency.job),
+        ...(home?.groups ?? []).flatMap((group) => group.jobs),
+      ])
     return [...listJobs, ...homeJobs]
       .filter((job) => job.id === jobId)
       .sort((a, b) => (isNewer(a, b) ? -1 : 1))[0]

@@ -36,7 +36,7 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
           <UrgencyTag urgency={job.urgency} />
           <AppText variant="caption" color="inverseSecondary" numberOfLines={3}>
             {joinDetails([
-              job.equipmentLabel ?? job.categoryName,
+              job.equipmentLabel ?? `${job.categoryName} #${job.jobNumber}`,
               job.locationName,
             ])}
           </AppText>

@@ -8,7 +8,7 @@ import EmergencyCard from "../EmergencyCard/EmergencyCard"
 
 /** Matches the jobs that `emergencyCount` counts. */
 const OPEN_EMERGENCY_FILTERS: JobFilters = {
-  urgency: ["emergency"],
+  urgency: "emergency",
   status: [
     "submitted",
     "assigned",
@@ -36,7 +36,7 @@ export default function OpenEmergencies({ home }: Props) {
   }
 
   return (
-    <Column>
+    <Column gap="sm">
       {emergencyCount > 1 && (
         <SectionHeader
           title={title}
@@ -45,11 +45,9 @@ export default function OpenEmergencies({ home }: Props) {
           }
         />
       )}
-      <Column gap="sm">
-        {emergencies.map(({ job, contact }) => (
-          <EmergencyCard key={job.id} job={job} contact={contact} />
-        ))}
-      </Column>
+      {emergencies.map(({ job, contact }) => (
+        <EmergencyCard key={job.id} job={job} contact={contact} />
+      ))}
     </Column>
   )
 }

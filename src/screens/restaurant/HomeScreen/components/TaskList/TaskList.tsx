@@ -47,7 +47,7 @@ export default function TaskList({ groups, locationId }: Props) {
   }
 
   return (
-    <Section title={t("home.waiting")}>
+    <Section title={t("home.waiting")} gap="sm">
       <Card style={styles.card}>
         {tasks.map((task) => (
           <TaskRow
