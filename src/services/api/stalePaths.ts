@@ -29,6 +29,7 @@ const JOBS: QueryPath[] = [
 ]
 
 const EQUIPMENT: QueryPath[] = [
+  "/setup",
   "/equipment",
   "/equipment/warnings",
   "/equipment/{equipmentId}",
@@ -46,13 +47,20 @@ const LOCATIONS: QueryPath[] = [
 ]
 
 const VENDORS: QueryPath[] = [
+  "/setup",
   "/vendors",
   "/vendors/{vendorId}",
   "/rate-cards",
   "/jobs/{jobId}/matches",
 ]
 
-const TEAM: QueryPath[] = ["/members", "/me", "/vendors", "/vendors/{vendorId}"]
+const TEAM: QueryPath[] = [
+  "/setup",
+  "/members",
+  "/me",
+  "/vendors",
+  "/vendors/{vendorId}",
+]
 
 const UNREAD: QueryPath[] = ["/notifications", "/me/unread-counts"]
 
@@ -72,13 +80,13 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "PUT /me/device": [],
   "POST /me/email": [],
   "POST /me/email/code": [],
-  "POST /me/email/verification": ["/members"],
+  "POST /me/email/verification": ["/members", "/setup"],
   "DELETE /me/pending-email": [],
   "POST /me/notification-settings": [],
   "POST /me/password": [],
   "POST /notifications/read": UNREAD,
 
-  "PATCH /organisation": ["/me"],
+  "PATCH /organisation": ["/me", "/setup"],
   "POST /invites": TEAM,
   "DELETE /invites/{inviteId}": TEAM,
   "POST /invites/{inviteId}/resend": TEAM,
@@ -167,7 +175,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
     "/jobs/{jobId}",
     "/jobs/{jobId}/messages",
   ],
-  account_changed: ["/me"],
+  account_changed: ["/me", "/setup"],
   pong: [],
   resync: [
     ...JOBS,
