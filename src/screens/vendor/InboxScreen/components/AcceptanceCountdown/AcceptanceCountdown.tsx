@@ -5,8 +5,6 @@ import Timer from "lucide-react-native/icons/timer"
 import { useTranslation } from "react-i18next"
 import { formatDuration } from "utils/durationFormat"
 
-const URGENT_MINUTES = 60
-
 type Props = { deadline: string }
 
 export default function AcceptanceCountdown({ deadline }: Props) {
@@ -19,7 +17,7 @@ export default function AcceptanceCountdown({ deadline }: Props) {
     <IconText
       icon={Timer}
       variant="label"
-      color={remainingMinutes <= URGENT_MINUTES ? "accent" : "warning"}
+      color="warning"
       text={
         remainingMinutes > 0
           ? t("inbox.timeLeft", { duration: formatDuration(remainingMinutes) })
