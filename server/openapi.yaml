@@ -1191,6 +1191,11 @@ paths:
     get:
       operationId: getJob
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1217,6 +1222,11 @@ paths:
     patch:
       operationId: updateRequest
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1250,6 +1260,11 @@ paths:
       operationId: proposeSlots
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1284,6 +1299,11 @@ paths:
       operationId: confirmSlot
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: appointmentId
         schema:
@@ -1323,6 +1343,11 @@ paths:
       operationId: reportMissedVisit
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: appointmentId
         schema:
@@ -1362,6 +1387,11 @@ paths:
       operationId: correctVisitTime
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: appointmentId
         schema:
@@ -1402,6 +1432,11 @@ paths:
       operationId: assignVendor
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1472,6 +1507,11 @@ paths:
       operationId: unassignVendor
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1506,6 +1546,11 @@ paths:
       operationId: replaceVendor
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1567,6 +1612,11 @@ paths:
       operationId: sendCallOut
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1601,6 +1651,11 @@ paths:
       operationId: cancelJob
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1635,6 +1690,11 @@ paths:
       operationId: decideCompletion
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1669,6 +1729,11 @@ paths:
       operationId: closeUnrepaired
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1725,10 +1790,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/events:
+    get:
+      operationId: listJobEvents
+      description: List the job's events, newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobEventPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/invoice:
     post:
       operationId: submitInvoice
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1763,6 +1873,11 @@ paths:
       operationId: decideInvoice
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -1991,6 +2106,11 @@ paths:
     post:
       operationId: payInvoice
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2025,6 +2145,11 @@ paths:
       operationId: recordPayment
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2059,6 +2184,11 @@ paths:
       operationId: waivePayment
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2092,6 +2222,11 @@ paths:
     post:
       operationId: submitQuote
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2126,6 +2261,11 @@ paths:
       operationId: decideQuote
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2160,6 +2300,11 @@ paths:
       operationId: rateVendor
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2194,6 +2339,11 @@ paths:
       operationId: requestReschedule
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2228,6 +2378,11 @@ paths:
       operationId: changeUrgency
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2262,6 +2417,11 @@ paths:
       operationId: finishVisit
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -2296,6 +2456,11 @@ paths:
       operationId: startVisit
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
       - in: path
         name: jobId
         schema:
@@ -6755,6 +6920,20 @@ components:
       - payment_waived
       - job_cancelled
       - vendor_rated
+    JobEventPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     JobGroup:
       type: object
       properties:

@@ -15,7 +15,7 @@ export async function openJob(
     route: "JobDetail",
     params: { jobId: job.id },
   })
-  await screen.findByText("Timeline")
+  await screen.findByText("Messages")
   return app
 }
 

@@ -2,6 +2,8 @@
 
 from pathlib import Path
 
+from corsheaders.defaults import default_headers
+
 from config.settings.base import *
 from config.settings.base import (
     INSTALLED_APPS,
@@ -27,6 +29,7 @@ MEDIA_ROOT = DATA_DIRECTORY / "media"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = [*default_headers, "x-event-limit"]
 CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
 
 ROOT_URLCONF = "dev.urls"

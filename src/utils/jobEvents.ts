@@ -4,23 +4,38 @@ import { formatDateTime } from "./dateFormat"
 
 type JobEvent = Schemas["JobEvent"]
 
-type ViewerContext = { userId: string; timeZone: string }
+type Viewer = { id: string; role: Schemas["Role"] }
 
-/** Describes `event` from the viewpoint of `userId`: "You approved the quote". */
+type ViewerContext = { user: Viewer; timeZone: string }
+
+/** "Sam Reyes", or "Sam Reyes at Pilotlight" for a coordinator, unless `user` is one too. */
+export function formatActorName(event: JobEvent, user: Viewer): string {
+  return event.actorRole === "coordinator" && user.role !== "coordinator"
+    ? i18n.t("job:timeline.coordinator", { name: event.actorName })
+    : event.actorName
+}
+
+/** Describes `event` from the viewpoint of `user`: "You approved the quote". */
 export function describeJobEvent(
   event: JobEvent,
-  { userId, timeZone }: ViewerContext
+  { user, timeZone }: ViewerContext
 ): string {
   if (event.kind === "urgency_changed" && event.urgency) {
     return i18n.t(`job:urgencyEvents.${event.urgency}`)
   }
+  // A vendor only gets the events of its own assignment.
+  const vendorText =
+    user.role === "vendor" &&
+    i18n.t(`job:vendorEvents.${event.kind}`, { defaultValue: "" })
+  if (vendorText) return vendorText
+
   const text = i18n.t(`job:events.${event.kind}`, {
-    actor: event.actorName,
+    actor: formatActorName(event, user),
     vendor: event.vendorName,
     time: event.visitStart && formatDateTime(event.visitStart, timeZone),
   })
   // Only the texts that name their actor have a second-person form.
-  return event.actorId === userId
+  return event.actorId === user.id
     ? i18n.t(`job:ownEvents.${event.kind}`, { defaultValue: "" }) || text
     : text
 }

@@ -60,7 +60,7 @@ test("a demoted approver loses Approve and Payments at once", async () => {
   await owner.api.patch(memberPath, { role: "requester" })
 
   await waitUntilRemoved(/^Approve \$/)
-  await screen.findByText("Timeline")
+  await screen.findByText("Messages")
   expect(screen.queryByText(/^Approve \$/)).toBeNull()
   app.goBack()
   expect(screen.queryByText("Payments")).toBeNull()

@@ -4,7 +4,7 @@ import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 
 test.each([
-  ["JobDetail", "Timeline"],
+  ["JobDetail", "Messages"],
   ["EditRequest", /^Save/],
 ])(
   "Back stays mounted when the job of %s arrives",

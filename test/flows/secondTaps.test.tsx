@@ -65,7 +65,7 @@ test("a job's tabs stay mounted into and out of Messages", async () => {
   await pressLabel("Messages")
   await screen.findByLabelText("Send message")
   await pressLabel("Quote")
-  await screen.findByText("Timeline")
+  await screen.findByText("No quote yet")
 
   expect(screen.getByRole("tab", { name: "Quote" }) === quoteTab).toBe(true)
 })

@@ -201,7 +201,10 @@ describe("visits", () => {
   })
 
   test("a visit report includes its photo and PDF certificate", async () => {
-    const scenario = await createJob({ stage: "in_progress" })
+    const scenario = await createJob({
+      stage: "in_progress",
+      categorySlug: "grease-trap-cleaning",
+    })
     const { device } = await openJobRoute(scenario, "FinishVisit")
     device.files.pickDocument.mockResolvedValue(
       device.createFile("manifest.pdf", "application/pdf", PDF_CONTENT)

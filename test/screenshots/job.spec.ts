@@ -124,6 +124,11 @@ test("quote", async ({ app, page }) => {
     params: { jobId: job.id },
   })
   await app.capture("quote")
+  if (page.viewportSize()?.height === 844) {
+    await expect(page.getByText("Trip fee", { exact: true })).toBeInViewport({
+      ratio: 1,
+    })
+  }
 
   await page.getByText(job.description).last().click()
   await app.capture("request-sheet")
@@ -142,7 +147,7 @@ test("quote", async ({ app, page }) => {
   await pressButton(page, "common:actions.close")
 
   await page
-    .getByLabel(getTranslation("job:timeline.toggle"), { exact: true })
+    .getByLabel(getTranslation("job:timeline.title"), { exact: true })
     .click()
   await app.network.goOffline()
   await app.capture("timeline-offline")
@@ -180,7 +185,7 @@ test("visit and invoice", async ({ app, page }) => {
   })
   await postAsVendor(scenario, "invoice", { lines: INCREASED_LINES })
   await expect(
-    page.getByText(getTranslation("job:invoice.total"))
+    page.getByText(getTranslation("job:invoice.sharePdf"))
   ).toBeVisible()
   await app.capture("flagged-invoice")
   await page
@@ -207,15 +212,33 @@ test("visit and invoice", async ({ app, page }) => {
   await app.capture("rating-sheet")
 })
 
+test("next decision", async ({ app, page }) => {
+  const restaurant = await createRestaurant()
+  await createJob({ restaurant, stage: "quoted" })
+  const { job } = await createJob({ restaurant, stage: "invoiced" })
+  await app.open({
+    account: restaurant.approver,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
+  await pressButton(page, "job:actions.approve", { amount: "" })
+  await app.capture("next-decision")
+})
+
 for (const role of ["vendorUser", "coordinator"] as const) {
   test(`as ${role}`, async ({ app }) => {
-    const scenario = await createQuotedEmergency()
+    let scenario = await createQuotedEmergency()
     await app.open({
       account: scenario[role],
       route: "JobDetail",
       params: { jobId: scenario.job.id },
     })
     await app.capture(`role-${role}`)
+
+    for (const stage of ["scheduled", "disputed"] as const) {
+      scenario = await advanceJob(scenario, stage)
+      await app.capture(`role-${role}-${stage}`)
+    }
   })
 }
 

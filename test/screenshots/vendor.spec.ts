@@ -152,7 +152,10 @@ test("an emergency's times and a declined price", async ({ app, page }) => {
 })
 
 test("on site", async ({ app, page }) => {
-  const { vendorUser, job } = await createJob({ stage: "in_progress" })
+  const { vendorUser, job } = await createJob({
+    stage: "in_progress",
+    categorySlug: "grease-trap-cleaning",
+  })
   await app.open({
     account: vendorUser,
     route: "JobDetail",

@@ -7,13 +7,12 @@ from typing import Any
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import F
 
-from apps.accounts.models import User, get_display_name
+from apps.accounts.models import User
 from apps.common.queries import get_row_by_id
 from apps.common.roles import Role
 from apps.files.models import Upload
-from apps.jobs.contacts import PLATFORM_NAME, Contact, get_author, get_awaited_contact
+from apps.jobs.contacts import Contact, get_author, get_awaited_contact
 from apps.jobs.enums import (
     AttachmentPurpose,
     JobAction,
@@ -28,6 +27,7 @@ from apps.jobs.pricing.default_lines import build_default_lines
 from apps.jobs.pricing.invoice_basis import InvoiceBasis, build_invoice_basis
 from apps.jobs.pricing.lines import Line
 from apps.jobs.selectors import can_see_site_details
+from apps.jobs.timeline import describe_events, select_event_rows
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 from apps.organisations.models import Location
@@ -96,7 +96,9 @@ class JobDetail:
     events: list[dict[str, Any]]
 
 
-def build_job_detail(*, user: User, state: JobState) -> JobDetail:
+def build_job_detail(
+    *, user: User, state: JobState, event_limit: int | None = None
+) -> JobDetail:
     job = state.job
     is_vendor = user.role == Role.VENDOR
     has_site_access = can_see_site_details(user=user, job=job)
@@ -136,7 +138,7 @@ def build_job_detail(*, user: User, state: JobState) -> JobDetail:
             for appointment in state.appointments
             if is_visible(appointment)
         ],
-        events=_get_events(job, user),
+        events=describe_events(select_event_rows(job, user)[:event_limit], user.role),
     )
 
 
@@ -197,23 +199,3 @@ def _group_uploads(state: JobState) -> UploadGroups:
         for row in state.job.attachments.select_related("upload").order_by("position"):
             uploads[row.appointment_id, row.purpose].append(row.upload)
     return uploads
-
-
-def _get_events(job: Job, user: User) -> list[dict[str, Any]]:
-    events = job.events.restrict(user).order_by("-created_at")
-    rows = events.annotate(
-        actor_name=F("actor__name"),
-        actor_role=F("actor__role"),
-        vendor_name=F("assignment__vendor__name"),
-    ).values()
-    return [_describe_event(dict(row), user.role) for row in rows]
-
-
-def _describe_event(row: dict[str, Any], role: str) -> dict[str, Any]:
-    is_note_visible = can_read_note(role=role, event_kind=row["kind"])
-    return row | {
-        "actor_name": (
-            get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
-        ),
-        "note": row["note"] if is_note_visible else "",
-    }

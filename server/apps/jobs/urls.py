@@ -6,6 +6,7 @@ from apps.jobs.views import (
     completion,
     priced_documents,
     requests,
+    timeline,
     visits,
 )
 
@@ -16,6 +17,7 @@ appointment_patterns = [
 ]
 
 action_patterns: list[URLPattern | URLResolver] = [
+    path("events", timeline.JobEventListView.as_view()),
     path("urgency", requests.UrgencyView.as_view()),
     path("cancellation", requests.CancellationView.as_view()),
     path("assignment", assignments.AssignmentView.as_view()),

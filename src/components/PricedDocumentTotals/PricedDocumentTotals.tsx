@@ -1,3 +1,4 @@
+import Big from "big.js"
 import { useTranslation } from "react-i18next"
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
@@ -16,20 +17,26 @@ export default function PricedDocumentTotals({ totals, currency }: Props) {
   return (
     <Column>
       <Divider style={styles.divider} />
-      <Row accessible justify="space-between">
-        <AppText color="secondary">{t("pricedDocument.subtotal")}</AppText>
-        <AppText color="secondary">
-          {formatMoney(totals.subtotal, currency)}
-        </AppText>
-      </Row>
-      <Row accessible justify="space-between">
-        <AppText color="secondary">
-          {t("pricedDocument.taxAtRate", {
-            rate: formatTaxRate(totals.taxRate),
-          })}
-        </AppText>
-        <AppText color="secondary">{formatMoney(totals.tax, currency)}</AppText>
-      </Row>
+      {!Big(totals.taxRate).eq(0) && (
+        <>
+          <Row accessible justify="space-between">
+            <AppText color="secondary">{t("pricedDocument.subtotal")}</AppText>
+            <AppText color="secondary">
+              {formatMoney(totals.subtotal, currency)}
+            </AppText>
+          </Row>
+          <Row accessible justify="space-between">
+            <AppText color="secondary">
+              {t("pricedDocument.taxAtRate", {
+                rate: formatTaxRate(totals.taxRate),
+              })}
+            </AppText>
+            <AppText color="secondary">
+              {formatMoney(totals.tax, currency)}
+            </AppText>
+          </Row>
+        </>
+      )}
       <Row accessible justify="space-between" style={styles.total}>
         <AppText variant="bodyStrong">{t("pricedDocument.total")}</AppText>
         <AppText variant="bodyStrong">

@@ -24,7 +24,7 @@ type Props = { job: JobDetail }
 
 /** Shows why `job` needs another visit, while it still needs one. */
 export default function RebookingNotice({ job }: Props) {
-  const { id: userId } = useCurrentUser()
+  const user = useCurrentUser()
   const event = job.events.find(({ kind }) =>
     [...REQUEST_KINDS, ...RESOLUTION_KINDS].includes(kind)
   )
@@ -34,7 +34,7 @@ export default function RebookingNotice({ job }: Props) {
     <Notice
       tone="warning"
       title={describeJobEvent(event, {
-        userId,
+        user,
         timeZone: job.location.timezone,
       })}
       message={event.note}

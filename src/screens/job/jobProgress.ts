@@ -1,4 +1,4 @@
-import type { JobDetail } from "services/api/jobs"
+import type { JobDetail, JobSummary } from "services/api/jobs"
 import { getProgressStep, type ProgressStep } from "utils/jobProgress"
 import type { JobTab } from "./routes"
 
@@ -8,6 +8,28 @@ const TAB_BY_STEP: Record<ProgressStep, JobTab> = {
   visit: "schedule",
   invoice: "invoice",
   paid: "invoice",
+}
+
+const DECISION_ACTION_NAMES: JobDetail["allowedActions"] = [
+  "approve_quote",
+  "confirm_slot",
+  "confirm_completion",
+  "approve_invoice",
+  "pay_invoice",
+]
+
+/** Returns true if the user can decide on the quote, slots, work or invoice of `job`. */
+export function hasPendingDecision(job: JobDetail): boolean {
+  return job.allowedActions.some((action) =>
+    DECISION_ACTION_NAMES.includes(action)
+  )
+}
+
+/** Returns true until the work of `job` is finished or cancelled. */
+export function isWorkOutstanding(job: JobDetail | JobSummary): boolean {
+  const step = getProgressStep(job)
+  if (step === "visit") return job.nextStep !== "confirm_completion"
+  return step === "request" || step === "quote"
 }
 
 /** Returns the tab for `job.nextStep`. */

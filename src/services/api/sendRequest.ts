@@ -4,9 +4,13 @@ import { NetworkError, TimeoutError } from "./errors"
 
 const REQUEST_TIMEOUT_MS = 15_000
 
+/** The most events that a job's detail holds. `/jobs/{jobId}/events` has them all. */
+export const JOB_EVENT_LIMIT = 50
+
 /** Sends `request`, and throws a NetworkError unless the response is from the API. */
 export async function sendRequest(request: Request): Promise<Response> {
   request.headers.set("Accept-Language", i18n.language)
+  request.headers.set("X-Event-Limit", String(JOB_EVENT_LIMIT))
   const controller = new AbortController()
   const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
   try {

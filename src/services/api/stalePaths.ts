@@ -22,6 +22,7 @@ const JOBS: QueryPath[] = [
   "/equipment/warnings",
   "/equipment/{equipmentId}/history",
   "/jobs/{jobId}/equipment",
+  "/jobs/{jobId}/events",
   "/payable-invoices",
   "/receipts",
   "/reports/spending",

@@ -2,16 +2,27 @@ from collections.abc import Callable
 from http import HTTPStatus
 from typing import Any
 
-from drf_spectacular.utils import extend_schema
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.serializers import Serializer
+from rest_framework.serializers import IntegerField, Serializer
 
 from apps.common.idempotency import IdempotentView, StoredResult
 from apps.common.requests import get_user
 from apps.jobs.detail import build_job_detail
 from apps.jobs.serializers.detail import JobDetailSerializer
 from apps.jobs.workflow.state import JobState, load_job
+
+EVENT_LIMIT_HEADER = OpenApiParameter(
+    "X-Event-Limit",
+    int,
+    OpenApiParameter.HEADER,
+    description="Limits `events` to the newest 1 to 200. Other values are ignored.",
+)
+
+
+class EventLimitSerializer(Serializer):
+    event_limit = IntegerField(min_value=1, max_value=200)
 
 
 class JobActionView(IdempotentView):
@@ -28,7 +39,9 @@ class JobActionView(IdempotentView):
 def build_detail_response(
     request: Request, state: JobState, *, status: int | None = None
 ) -> Response:
-    detail = build_job_detail(user=get_user(request), state=state)
+    detail = build_job_detail(
+        user=get_user(request), state=state, event_limit=_parse_event_limit(request)
+    )
     serializer = JobDetailSerializer(detail, context={"request": request})
     return Response(serializer.data, status=status)
 
@@ -38,5 +51,15 @@ def describe_action(
 ) -> Callable[[Any], Any]:
     """Document a route that takes `body` and returns the job detail."""
     return extend_schema(
-        operation_id=operation_id, request=body, responses=JobDetailSerializer
+        operation_id=operation_id,
+        parameters=[EVENT_LIMIT_HEADER],
+        request=body,
+        responses=JobDetailSerializer,
     )
+
+
+def _parse_event_limit(request: Request) -> int | None:
+    # An invalid value raises no error, because the action has already committed.
+    header_value = request.headers.get(EVENT_LIMIT_HEADER.name)
+    serializer = EventLimitSerializer(data={"event_limit": header_value})
+    return serializer.validated_data["event_limit"] if serializer.is_valid() else None

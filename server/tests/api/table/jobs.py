@@ -151,6 +151,7 @@ CALLS = [
         INVOICE | {"decision": "dispute"},
     ),
     # Messages
+    Call("GET /jobs/{quoted_job}/events", ALL_ROLES),
     Call("GET /jobs/{quoted_job}/messages", ALL_ROLES),
     Call(
         "POST /jobs/{quoted_job}/messages",

@@ -7,14 +7,31 @@ import {
 import { formatMoney } from "utils/numberFormat"
 import ApproveInvoiceSheet from "../components/ApproveInvoiceSheet/ApproveInvoiceSheet"
 import { listAuditFindings } from "../pricedDocumentWarnings"
+import type { JobTab } from "../routes"
 import { announceSuccess } from "./announceSuccess"
 import { createReasonSheet } from "./createReasonSheet"
-import type { ActionGroup } from "./types"
+import type { ActionContext, ActionControl, ActionGroup } from "./types"
+
+/** Replaces a decision's control while `tab`, which shows its subject, is closed. */
+function buildTabLink(
+  { t, showTab }: ActionContext,
+  tab: Exclude<JobTab, "messages">
+): Omit<ActionControl, "action"> {
+  return {
+    label: t(`actions.showTab.${tab}`),
+    footer: {},
+    isEnabledOffline: true,
+    onPress: () => showTab(tab),
+  }
+}
 
 /** The restaurant's decisions on a vendor's quote, slots, work and invoice. */
 export const DECISION_ACTIONS = {
   approve_quote: {
-    getControls({ job, t, mutations: { decideQuote } }) {
+    getControls(context) {
+      const { job, tab, t } = context
+      if (tab !== "quote") return [buildTabLink(context, "quote")]
+      const { decideQuote } = context.mutations
       const [quote] = job.quotes
       if (!quote) return []
       const amount = formatMoney(quote.total, job.currency)
@@ -72,17 +89,9 @@ export const DECISION_ACTIONS = {
     getControls: ({ t }) => [{ label: t("actions.notFixed") }],
   },
   confirm_slot: {
-    getControls({ job, tab, selectedSlot, t, mutations, showTab }) {
-      if (tab !== "schedule") {
-        return [
-          {
-            label: t("actions.seeTimes"),
-            footer: {},
-            isEnabledOffline: true,
-            onPress: () => showTab("schedule"),
-          },
-        ]
-      }
+    getControls(context) {
+      const { job, tab, selectedSlot, t, mutations } = context
+      if (tab !== "schedule") return [buildTabLink(context, "schedule")]
       return [
         {
           label: t("actions.confirmVisit"),
@@ -110,7 +119,10 @@ export const DECISION_ACTIONS = {
       job.invoices[0] && (
         <ApproveInvoiceSheet {...props} job={job} invoice={job.invoices[0]} />
       ),
-    getControls({ job, role, t, mutations: { decideInvoice }, openSheet }) {
+    getControls(context) {
+      const { job, tab, role, t, openSheet } = context
+      if (tab !== "invoice") return [buildTabLink(context, "invoice")]
+      const { decideInvoice } = context.mutations
       const [invoice] = job.invoices
       if (!invoice) return []
       const amount = formatMoney(invoice.total, job.currency)
@@ -149,13 +161,13 @@ export const DECISION_ACTIONS = {
   },
   pay_invoice: {
     Sheet: ({ job, visibility }) => <PaySheet {...visibility} jobId={job.id} />,
-    getControls: ({ job, t }) => [
-      {
-        label: t("actions.pay", {
-          amount: formatMoney(job.amount ?? 0, job.currency),
-        }),
-        footer: { tab: "invoice" },
-      },
-    ],
+    getControls(context) {
+      const { job, tab, t } = context
+      if (tab !== "invoice") return [buildTabLink(context, "invoice")]
+      const amount = formatMoney(job.amount ?? 0, job.currency)
+      return [
+        { label: t("actions.pay", { amount }), footer: { tab: "invoice" } },
+      ]
+    },
   },
 } satisfies ActionGroup

@@ -90,12 +90,14 @@ describe("a vendor's footer", () => {
 })
 
 describe("a restaurant's footer", () => {
-  test("shows the only decision on every tab", () => {
-    const context = buildContext(["cancel_job", "approve_quote"], PENDING, {
-      tab: "invoice",
-    })
+  test.each([
+    ["approve_quote", "invoice", "See the quote"],
+    ["approve_invoice", "quote", "See the invoice"],
+    ["pay_invoice", "quote", "See the invoice"],
+  ])("replaces %s with a link on the %s tab", (action, tab, expectedLabel) => {
+    const context = buildContext([action], PENDING, { tab })
 
-    expect(listFooterLabels(context)).toEqual(["Approve $500.00"])
+    expect(listFooterLabels(context)).toEqual([expectedLabel])
   })
 
   test("shows the open tab's decision out of several", () => {

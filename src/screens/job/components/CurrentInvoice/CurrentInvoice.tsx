@@ -1,4 +1,3 @@
-import AmountCard from "components/AmountCard/AmountCard"
 import Button from "components/Button/Button"
 import Notice from "components/Notice/Notice"
 import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
@@ -8,35 +7,27 @@ import { useIsOnline } from "hooks/useIsOnline"
 import Receipt from "lucide-react-native/icons/receipt"
 import Share from "lucide-react-native/icons/share"
 import { useRootNavigation } from "navigation/useRootNavigation"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useShareInvoicePdf } from "services/api/payments"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { formatMoney } from "utils/numberFormat"
 import { listAuditFindings } from "../../pricedDocumentWarnings"
 import PricedDocument from "../PricedDocument/PricedDocument"
 import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
+import PricedDocumentHeading from "../PricedDocumentHeading/PricedDocumentHeading"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 import styles from "./styles"
 
-const STATUS_TONES = {
-  submitted: "accent",
-  disputed: "neutral",
-  approved: "accent",
-  paymentPending: "neutral",
-  paid: "success",
-  waived: "neutral",
-} as const
-
-type Props = { job: JobDetail; invoice: Schemas["Invoice"] }
+type Props = { job: JobDetail; invoice: Schemas["Invoice"]; notices: ReactNode }
 
 function getDisplayStatus(invoice: Schemas["Invoice"]) {
   if (invoice.pendingPayment) return "paymentPending"
   return invoice.waivedAt ? "waived" : invoice.status
 }
 
-export default function CurrentInvoice({ job, invoice }: Props) {
+export default function CurrentInvoice({ job, invoice, notices }: Props) {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
@@ -49,12 +40,13 @@ export default function CurrentInvoice({ job, invoice }: Props) {
 
   return (
     <>
-      <AmountCard
-        label={t("invoice.total")}
-        caption={t(`invoice.statuses.${status}`)}
-        amount={formatMoney(invoice.total, currency)}
-        tone={STATUS_TONES[status]}
+      <PricedDocumentHeading
+        pricedDocument={invoice}
+        currency={currency}
+        status={t(`invoice.statuses.${status}`)}
+        statusColor={status === "paid" ? "success" : "secondary"}
       />
+      {notices}
       {invoice.pendingPayment && (
         <PendingPaymentNotice payment={invoice.pendingPayment} />
       )}

@@ -1,6 +1,8 @@
-import Headset from "lucide-react-native/icons/headset"
+import Banknote from "lucide-react-native/icons/banknote"
 import { useTranslation } from "react-i18next"
 import Avatar from "components/Avatar/Avatar"
+import Card from "components/Card/Card"
+import Column from "components/Column/Column"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import type { JobDetail } from "services/api/jobs"
@@ -10,11 +12,12 @@ import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
 import { isOpenEmergency } from "../../jobProgress"
 import CallButton from "../CallButton/CallButton"
+import styles from "./styles"
 
-type Props = { job: JobDetail }
+type Props = { job: JobDetail; isCard?: boolean }
 
 /** Lists the other parties to `job`, with the agreed rates and call buttons. */
-export default function JobContacts({ job }: Props) {
+export default function JobContacts({ job, isCard = false }: Props) {
   const { t } = useTranslation("job")
   const { role, orgId } = useCurrentUser()
   const { vendor, rateCard, location, waitsFor, waitsForContact } = job
@@ -23,47 +26,57 @@ export default function JobContacts({ job }: Props) {
     phone: location.phone || (job.author?.phone ?? ""),
   }
   const showsRestaurant = orgId === null
+  const showsVendor = vendor && rateCard
+  // JobHeader has the button that calls the coordinators.
   const isAwaitedContactListed =
     waitsFor === "vendor" ||
+    waitsFor === "coordinator" ||
     (showsRestaurant && waitsForContact?.phone === restaurant.phone)
   const showsAwaitedContact =
-    isOpenEmergency(job) && !isAwaitedContactListed && !isWaitingFor(job, role)
+    waitsForContact &&
+    isOpenEmergency(job) &&
+    !isAwaitedContactListed &&
+    !isWaitingFor(job, role)
+  if (!showsRestaurant && !showsVendor && !showsAwaitedContact) return null
 
-  return (
-    <>
+  const rows = (
+    <Column>
       {showsRestaurant && (
         <ListRow
           isCompact
-          leading={<Avatar name={restaurant.name} tone="info" />}
+          leading={<Avatar name={restaurant.name} tone="neutral" />}
           title={restaurant.name}
           subtitle={joinDetails([location.street, location.postcode])}
           action={<CallButton contact={restaurant} />}
         />
       )}
-      {vendor && rateCard && (
+      {showsVendor && role === "vendor" && (
         <ListRow
           isCompact
-          leading={<Avatar name={vendor.name} />}
-          title={vendor.name}
+          leading={<IconTile icon={Banknote} />}
+          title={t("contacts.ownRates")}
           subtitle={formatRates(rateCard, "full")}
-          action={role !== "vendor" && <CallButton contact={vendor} />}
         />
       )}
-      {showsAwaitedContact && waitsForContact && (
+      {showsVendor && role !== "vendor" && (
         <ListRow
           isCompact
-          leading={
-            waitsFor === "coordinator" ? (
-              <IconTile icon={Headset} tone="warning" />
-            ) : (
-              <Avatar name={waitsForContact.name} tone="warning" />
-            )
-          }
+          leading={<Avatar name={vendor.name} tone="neutral" />}
+          title={vendor.name}
+          subtitle={formatRates(rateCard, "full")}
+          action={<CallButton contact={vendor} />}
+        />
+      )}
+      {showsAwaitedContact && (
+        <ListRow
+          isCompact
+          leading={<Avatar name={waitsForContact.name} tone="info" />}
           title={waitsForContact.name}
           subtitle={t("contacts.awaited")}
           action={<CallButton contact={waitsForContact} />}
         />
       )}
-    </>
+    </Column>
   )
+  return isCard ? <Card style={styles.card}>{rows}</Card> : rows
 }

@@ -1,4 +1,6 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
+import Divider from "components/Divider/Divider"
+import Footer from "components/Footer/Footer"
 import MenuSheet from "components/MenuSheet/MenuSheet"
 import RebookingNotice from "components/RebookingNotice/RebookingNotice"
 import Screen from "components/Screen/Screen"
@@ -11,13 +13,20 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { useJobActions } from "../../actions/useJobActions"
+import { useNextDecision } from "../../hooks/useNextDecision"
+import { hasPendingDecision } from "../../jobProgress"
 import type { JobTab } from "../../routes"
+import DecisionSummary from "../DecisionSummary/DecisionSummary"
 import InvoiceTab from "../InvoiceTab/InvoiceTab"
 import JobHeader from "../JobHeader/JobHeader"
+import JobNotices from "../JobNotices/JobNotices"
 import JobOverview from "../JobOverview/JobOverview"
+import JobSubject from "../JobSubject/JobSubject"
 import MessagesTab from "../MessagesTab/MessagesTab"
+import NextDecisionCard from "../NextDecisionCard/NextDecisionCard"
 import QuoteTab from "../QuoteTab/QuoteTab"
 import ScheduleTab from "../ScheduleTab/ScheduleTab"
+import TimelineSheet from "../TimelineSheet/TimelineSheet"
 import styles from "./styles"
 
 type Props = {
@@ -36,6 +45,8 @@ export default function JobContent({
   const { t } = useTranslation("job")
   const unreadMessageCount = useUnreadMessageCount(job.id)
   const menu = useDisclosure()
+  const timeline = useDisclosure()
+  const nextJob = useNextDecision(job)
 
   const offeredSlots = job.appointments.filter(
     ({ stage }) => stage === "offered"
@@ -58,10 +69,13 @@ export default function JobContent({
   })
 
   const isChat = tab === "messages"
+  const isDeciding = !isChat && hasPendingDecision(job)
+  const showsOverview = !isChat && !isDeciding
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null)
+  // Each layout starts at its top.
   useEffect(() => {
-    if (isChat) scrollRef.current?.scrollTo({ y: 0, animated: false })
-  }, [isChat])
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }, [isChat, isDeciding])
 
   const header = (
     <JobHeader
@@ -69,6 +83,15 @@ export default function JobContent({
       onMenuPress={menuItems.length > 0 ? menu.open : undefined}
     />
   )
+  const nextDecision = nextJob && <NextDecisionCard job={nextJob} />
+  const footer = footerButtons ? (
+    <ActionFooter {...footerButtons} />
+  ) : (
+    nextDecision && <Footer>{nextDecision}</Footer>
+  )
+  const notices = isDeciding && <JobNotices job={job} />
+  // The key keeps its open sheet mounted when a live update changes the layout.
+  const subject = <JobSubject key="subject" job={job} />
   const tabs = (
     <SegmentedControl
       segments={[
@@ -92,18 +115,28 @@ export default function JobContent({
         header={header}
         isScrollLocked={isChat}
         scrollRef={scrollRef}
-        footer={!isChat && footerButtons && <ActionFooter {...footerButtons} />}
+        footer={!isChat && footer}
         onRefresh={onRefresh}
         contentStyle={styles.content}
       >
-        {!isChat && (
-          <JobOverview job={job} onRate={() => openSheet("rate_vendor")} />
+        {/* Above the footer's buttons, the decision's toast would cover the card. */}
+        {!isChat && footerButtons && nextDecision}
+        {isDeciding && (
+          <DecisionSummary job={job} onTimelinePress={timeline.open} />
         )}
+        {showsOverview && (
+          <JobOverview
+            job={job}
+            onTimelinePress={timeline.open}
+            onRate={() => openSheet("rate_vendor")}
+          />
+        )}
+        {showsOverview && subject}
         {/* A flattened View would reparent the tabs when its style changes. */}
         <View collapsable={false} style={isChat && styles.pinnedTabs}>
           {tabs}
         </View>
-        {tab === "quote" && <QuoteTab job={job} />}
+        {tab === "quote" && <QuoteTab job={job} notices={notices} />}
         {tab === "schedule" && <RebookingNotice job={job} />}
         {tab === "schedule" && (
           <ScheduleTab
@@ -113,7 +146,10 @@ export default function JobContent({
             onReschedule={() => openSheet("request_reschedule")}
           />
         )}
-        {tab === "invoice" && <InvoiceTab job={job} />}
+        {tab === "schedule" && notices}
+        {tab === "invoice" && <InvoiceTab job={job} notices={notices} />}
+        {isDeciding && <Divider />}
+        {isDeciding && subject}
         {isChat && <MessagesTab job={job} />}
       </Screen>
       <MenuSheet
@@ -121,6 +157,11 @@ export default function JobContent({
         onClose={menu.close}
         title={t("menu.title", { number: job.jobNumber })}
         items={menuItems}
+      />
+      <TimelineSheet
+        job={job}
+        isOpen={timeline.isOpen}
+        onClose={timeline.close}
       />
       {sheet}
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import Header from "components/Header/Header"
 import IconButton from "components/IconButton/IconButton"
 import type { JobDetail } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
 import { useSupportCall } from "../../hooks/useSupportCall"
 import { isOpenEmergency } from "../../jobProgress"
@@ -11,12 +12,17 @@ type Props = { job: JobDetail; onMenuPress: (() => void) | undefined }
 
 export default function JobHeader({ job, onMenuPress }: Props) {
   const { t } = useTranslation("common")
+  const { role } = useCurrentUser()
   const supportCall = useSupportCall(job)
 
   return (
     <Header
       title={job.equipment?.label ?? job.category.name}
-      subtitle={joinDetails([`#${job.jobNumber}`, job.location.name])}
+      subtitle={joinDetails([
+        `#${job.jobNumber}`,
+        role === "coordinator" && job.organisationName,
+        job.location.name,
+      ])}
       trailing={
         <>
           {supportCall && isOpenEmergency(job) && (

@@ -8,13 +8,15 @@ import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import AppText from "components/AppText/AppText"
 import { useCachedJobSummary } from "services/api/jobs"
 import { sizes } from "styles/theme"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
-import StatusCard from "../StatusCard/StatusCard"
+import StatusHeadline from "../StatusHeadline/StatusHeadline"
 
 type Props = { jobId: string; query: QueryState<unknown> }
 
 /** Renders the cached list row of `jobId` until `query` has loaded. */
 export default function JobPreview({ jobId, query }: Props) {
+  const { role } = useCurrentUser()
   const summary = useCachedJobSummary(jobId)
 
   return (
@@ -24,14 +26,18 @@ export default function JobPreview({ jobId, query }: Props) {
           title={summary?.equipmentLabel ?? summary?.categoryName}
           subtitle={
             summary &&
-            joinDetails([`#${summary.jobNumber}`, summary.locationName])
+            joinDetails([
+              `#${summary.jobNumber}`,
+              role === "coordinator" && summary.organisationName,
+              summary.locationName,
+            ])
           }
         />
       }
     >
       {summary && (
         <>
-          <StatusCard job={summary} timeZone={summary.timezone} />
+          <StatusHeadline job={summary} timeZone={summary.timezone} />
           <AppText>{summary.description}</AppText>
         </>
       )}
@@ -40,7 +46,7 @@ export default function JobPreview({ jobId, query }: Props) {
         isCompact={summary !== undefined}
         skeleton={
           <>
-            {!summary && <SkeletonBlock height={156} />}
+            {!summary && <SkeletonBlock height={72} />}
             <SkeletonRows count={summary ? 1 : 2} />
             <SkeletonBlock height={sizes.chip} />
             <SkeletonBlock height={68} />

@@ -1,7 +1,10 @@
+import Big from "big.js"
+import { useTranslation } from "react-i18next"
 import PricedDocumentLine from "components/PricedDocumentLine/PricedDocumentLine"
-import PricedDocumentTotals from "components/PricedDocumentTotals/PricedDocumentTotals"
+import PricedDocumentRow from "components/PricedDocumentRow/PricedDocumentRow"
 import Column from "components/Column/Column"
 import type { Schemas } from "services/api/types"
+import { formatMoney, formatTaxRate } from "utils/numberFormat"
 import { listRateWarnings } from "../../pricedDocumentWarnings"
 
 type Props = {
@@ -9,10 +12,14 @@ type Props = {
   currency: string
 }
 
+/** Lists the lines and tax of `pricedDocument`, below its total. */
 export default function PricedDocument({ pricedDocument, currency }: Props) {
+  const { t } = useTranslation("common")
+  const { lines, tax, taxRate } = pricedDocument
+
   return (
     <Column gap="md">
-      {pricedDocument.lines.map((line, index) => (
+      {lines.map((line, index) => (
         <PricedDocumentLine
           key={index}
           line={line}
@@ -20,7 +27,14 @@ export default function PricedDocument({ pricedDocument, currency }: Props) {
           warnings={listRateWarnings(line, currency)}
         />
       ))}
-      <PricedDocumentTotals totals={pricedDocument} currency={currency} />
+      {!Big(tax).eq(0) && (
+        <PricedDocumentRow
+          title={t("pricedDocument.taxAtRate", {
+            rate: formatTaxRate(taxRate),
+          })}
+          amount={formatMoney(tax, currency)}
+        />
+      )}
     </Column>
   )
 }

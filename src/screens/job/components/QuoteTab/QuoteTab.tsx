@@ -1,4 +1,5 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import Column from "components/Column/Column"
 import Notice from "components/Notice/Notice"
@@ -14,9 +15,13 @@ import EmptyTab from "../EmptyTab/EmptyTab"
 import PastPricedDocument from "../PastPricedDocument/PastPricedDocument"
 import QuoteTotal from "../QuoteTotal/QuoteTotal"
 
-type Props = { job: JobDetail }
+type Props = {
+  job: JobDetail
+  /** Rendered between the total and the lines. */
+  notices: ReactNode
+}
 
-export default function QuoteTab({ job }: Props) {
+export default function QuoteTab({ job, notices }: Props) {
   const { t } = useTranslation("job")
   const { quotes, currency } = job
   const pendingQuote = quotes.find(({ status }) => status === "pending")
@@ -39,9 +44,10 @@ export default function QuoteTab({ job }: Props) {
       ) : (
         <EmptyTab job={job} tab="quote" />
       )}
+      {notices}
       {declinedQuote && (
         <Notice
-          tone="accent"
+          tone="neutral"
           title={t("quote.declinedNotice", {
             amount: formatMoney(declinedQuote.total, currency),
           })}

@@ -1,17 +1,11 @@
 import Big from "big.js"
 import { useTranslation } from "react-i18next"
-import AmountCard from "components/AmountCard/AmountCard"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { formatMoney, formatShortMoney } from "utils/numberFormat"
-
-const STATUS_TONES = {
-  pending: "accent",
-  approved: "success",
-  declined: "neutral",
-  superseded: "neutral",
-} as const
+import { formatShortMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
+import PricedDocumentHeading from "../PricedDocumentHeading/PricedDocumentHeading"
 
 type Props = { quote: Schemas["Quote"]; currency: string }
 
@@ -40,13 +34,14 @@ export default function QuoteTotal({ quote, currency }: Props) {
   }
 
   return (
-    <AmountCard
-      label={t(
-        isPending && quote.comparison ? "quote.newTotal" : "quote.total"
-      )}
-      caption={describeStatus()}
-      amount={formatMoney(quote.total, currency)}
-      tone={STATUS_TONES[quote.status]}
+    <PricedDocumentHeading
+      pricedDocument={quote}
+      currency={currency}
+      status={joinDetails([
+        isPending && quote.comparison && t("quote.newTotal"),
+        describeStatus(),
+      ])}
+      statusColor={quote.status === "approved" ? "success" : "secondary"}
     />
   )
 }

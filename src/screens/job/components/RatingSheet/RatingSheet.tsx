@@ -58,8 +58,8 @@ export default function RatingSheet({ job, visibility }: ActionSheetProps) {
             <Icon
               icon={Star}
               size={36}
-              color={count <= rating ? "accent" : "secondary"}
-              fill={count <= rating ? colors.accent : undefined}
+              color={count <= rating ? "primary" : "secondary"}
+              fill={count <= rating ? colors.textPrimary : undefined}
             />
           </Touchable>
         ))}

@@ -37,7 +37,10 @@ export default function RequestRow({ job }: Props) {
           <CategoryIcon categoryId={job.categoryId} />
         )}
         <Column isFlexible>
-          <AppText numberOfLines={job.quotes.length === 0 ? 3 : 1}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={job.quotes.length === 0 ? 3 : 1}
+          >
             {job.description}
           </AppText>
           <AppText variant="caption" color="secondary">

@@ -54,7 +54,7 @@ export default function RequestSheet({ job, ...sheetProps }: Props) {
           action={<CallButton contact={author} />}
         />
       )}
-      {job.preferredWindows.length > 0 && (
+      {job.urgency !== "emergency" && job.preferredWindows.length > 0 && (
         <Section title={t("request.preferredWindows")} gap="sm">
           {job.preferredWindows.map((window, index) => (
             <IconText

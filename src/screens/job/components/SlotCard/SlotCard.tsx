@@ -53,7 +53,7 @@ export default function SlotCard({ job, slot, isSelected, onSelect }: Props) {
     <RadioCard title={title} isSelected={isSelected} onPress={onSelect}>
       <Row justify="space-between">
         {rateText}
-        {slot.isPreferred && (
+        {slot.isPreferred && job.urgency !== "emergency" && (
           <Tag
             tone="success"
             label={t(orgId ? "schedule.youAsked" : "schedule.theyAsked")}

@@ -1,10 +1,11 @@
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { formatDateTime } from "utils/dateFormat"
-import { describeJobEvent } from "utils/jobEvents"
+import { formatDateTime, formatTimestamp } from "utils/dateFormat"
+import { describeJobEvent, formatActorName } from "utils/jobEvents"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
@@ -12,34 +13,48 @@ import styles from "./styles"
 type Props = {
   job: JobDetail
   event: Schemas["JobEvent"]
-  isNewest: boolean
-  isOldest: boolean
+  isFirst: boolean
+  isLast: boolean
+  /** Shows a short timestamp beside the event, instead of a full one below it. */
+  isCompact?: boolean
 }
 
 export default function TimelineEvent({
   job,
   event,
-  isNewest,
-  isOldest,
+  isFirst,
+  isLast,
+  isCompact = false,
 }: Props) {
-  const { id: userId } = useCurrentUser()
+  const user = useCurrentUser()
+  const isLargeText = useIsLargeText()
+  const hasTimeColumn = isCompact && !isLargeText
   const timeZone = job.location.timezone
-  const description = describeJobEvent(event, { userId, timeZone })
+  const description = describeJobEvent(event, { user, timeZone })
   // The actor of an automatic approval is the vendor user who sent the quote.
   const isByOtherUser =
     event.actorId !== null &&
-    event.actorId !== userId &&
+    event.actorId !== user.id &&
     event.kind !== "quote_auto_approved"
   const needsActorName = isByOtherUser && !description.includes(event.actorName)
+  const caption = joinDetails([
+    !hasTimeColumn && formatDateTime(event.at, timeZone),
+    needsActorName && formatActorName(event, user),
+  ])
 
   return (
     <View accessible style={styles.event}>
+      {hasTimeColumn && (
+        <AppText variant="caption" color="secondary" style={styles.time}>
+          {formatTimestamp(event.at, timeZone)}
+        </AppText>
+      )}
       <View style={styles.rail}>
-        <View style={[styles.dot, isNewest && styles.newestDot]} />
-        {!isOldest && <View style={styles.connector} />}
+        <View style={[styles.dot, isFirst && styles.newestDot]} />
+        {!isLast && <View style={styles.connector} />}
       </View>
-      <View style={[styles.text, !isOldest && styles.spacedText]}>
-        <AppText variant="label">
+      <View style={[styles.text, !isLast && styles.spacedText]}>
+        <AppText variant="labelMedium">
           {joinDetails([
             description,
             event.amount && formatMoney(event.amount, job.currency),
@@ -48,12 +63,11 @@ export default function TimelineEvent({
         {event.note ? (
           <AppText variant="bodySmall">{event.note}</AppText>
         ) : null}
-        <AppText variant="caption" color="secondary">
-          {joinDetails([
-            formatDateTime(event.at, timeZone),
-            needsActorName && event.actorName,
-          ])}
-        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="secondary">
+            {caption}
+          </AppText>
+        ) : null}
       </View>
     </View>
   )

@@ -3,6 +3,7 @@ import { colors, radius, spacing } from "styles/theme"
 
 export default StyleSheet.create({
   event: { flexDirection: "row", gap: spacing.md },
+  time: { width: 72, marginRight: -spacing.sm },
   rail: { alignItems: "center", gap: spacing.xs, paddingTop: spacing.xs },
   dot: {
     width: 10,
@@ -10,7 +11,7 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.chipBorder,
   },
-  newestDot: { backgroundColor: colors.accent },
+  newestDot: { backgroundColor: colors.textPrimary },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
   text: { flex: 1 },
   spacedText: { paddingBottom: spacing.md },

@@ -1,15 +1,15 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
-import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import Timer from "lucide-react-native/icons/timer"
 import { useTranslation } from "react-i18next"
 import AppText from "components/AppText/AppText"
-import Button from "components/Button/Button"
-import Card from "components/Card/Card"
 import CertificateLinks from "components/CertificateLinks/CertificateLinks"
+import Column from "components/Column/Column"
 import DateTile from "components/DateTile/DateTile"
 import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import TextButton from "components/TextButton/TextButton"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
@@ -23,7 +23,7 @@ const OUTCOME_TONES = {
   started: "info",
   finished: "success",
   unfinished: "warning",
-  missed: "accent",
+  missed: "warning",
   awaitingTime: "warning",
   rescheduled: "neutral",
   withdrawn: "neutral",
@@ -53,7 +53,7 @@ function getOutcome(visit: Visit, job: JobDetail): keyof typeof OUTCOME_TONES {
 /** Formats the time worked once `visit` has started, otherwise its booked window. */
 function formatVisitTime(visit: Visit, timeZone: string): string {
   const { startedAt, finishedAt } = visit
-  if (!startedAt) return formatWindow(visit, timeZone)
+  if (!startedAt) return formatWindow(visit, timeZone, { isCompact: true })
   return finishedAt
     ? formatWindow({ start: startedAt, end: finishedAt }, timeZone)
     : formatDateTime(startedAt, timeZone)
@@ -64,9 +64,13 @@ export default function VisitCard({ job, visit, onReschedule }: Props) {
   const { startedAt, finishedAt, certificates } = visit
   const timeZone = job.location.timezone
   const outcome = getOutcome(visit, job)
+  const isLargeText = useIsLargeText()
+  const rescheduleButton = onReschedule && (
+    <TextButton label={t("menu.request_reschedule")} onPress={onReschedule} />
+  )
 
   return (
-    <Card>
+    <Column gap="sm">
       <ListRow
         isCompact
         leading={
@@ -75,6 +79,7 @@ export default function VisitCard({ job, visit, onReschedule }: Props) {
         title={formatVisitTime(visit, timeZone)}
         status={t(`visit.outcomes.${outcome}`)}
         statusColor={OUTCOME_TONES[outcome]}
+        action={!isLargeText && rescheduleButton}
       />
       {visit.workNote ? <AppText selectable>{visit.workNote}</AppText> : null}
       {visit.photos.length > 0 && <PhotoThumbnails photos={visit.photos} />}
@@ -93,15 +98,7 @@ export default function VisitCard({ job, visit, onReschedule }: Props) {
           )}
         />
       )}
-      {onReschedule && (
-        <Button
-          isCompact
-          variant="tertiary"
-          icon={CalendarClock}
-          label={t("menu.request_reschedule")}
-          onPress={onReschedule}
-        />
-      )}
-    </Card>
+      {isLargeText && rescheduleButton}
+    </Column>
   )
 }

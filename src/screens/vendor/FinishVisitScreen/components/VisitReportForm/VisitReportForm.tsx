@@ -34,11 +34,21 @@ export default function VisitReportForm({ job }: Props) {
     job.appointments.find(({ stage }) => stage === "started")?.id
   )
   const draft = useDraft<VisitReport>(`visitReport.${visitId ?? job.id}`)
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, getValues, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(visitReportSchema),
     defaultValues: draft.readDraft() ?? EMPTY_VISIT_REPORT,
   })
   const { field: outcome } = useController({ control, name: "isWorkFinished" })
+  // A repair's draft may already hold certificates, which must stay visible.
+  const [showsCertificates] = useState(() => {
+    const { photos, pdf } = getValues("certificates")
+    return (
+      !job.category.isRepair ||
+      job.planId !== null ||
+      photos.length > 0 ||
+      pdf !== null
+    )
+  })
   useDraftSaving(subscribe, draft, EMPTY_VISIT_REPORT)
 
   function handleSent() {
@@ -98,7 +108,9 @@ export default function VisitReportForm({ job }: Props) {
           )}
         />
       </Section>
-      <CertificatePicker control={control} name="certificates" />
+      {showsCertificates && (
+        <CertificatePicker control={control} name="certificates" />
+      )}
     </Screen>
   )
 }

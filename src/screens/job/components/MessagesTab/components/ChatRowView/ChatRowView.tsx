@@ -24,7 +24,7 @@ export default function ChatRowView({
   timeZone,
   vendor,
 }: Props) {
-  const userId = useCurrentUser().id
+  const user = useCurrentUser()
   const date = getZonedDate(row.at, timeZone)
   const startsDay =
     !previousRow || date > getZonedDate(previousRow.at, timeZone)
@@ -35,10 +35,10 @@ export default function ChatRowView({
         <View style={[styles.event, row.isLatest && styles.latestEvent]}>
           <AppText
             variant="captionStrong"
-            color={row.isLatest ? "accent" : "secondary"}
+            color={row.isLatest ? "primary" : "secondary"}
             align="center"
           >
-            {describeJobEvent(row.event, { userId, timeZone })}
+            {describeJobEvent(row.event, { user, timeZone })}
           </AppText>
         </View>
       )
@@ -49,7 +49,7 @@ export default function ChatRowView({
       )
 
     const { authorId, authorName, authorCompany, text, photo } = row.message
-    const isOwn = authorId === userId
+    const isOwn = authorId === user.id
     const continuesAuthor =
       !startsDay &&
       previousRow?.type === "sent" &&

@@ -12,5 +12,5 @@ export default StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceSecondary,
   },
-  latestEvent: { backgroundColor: colors.accentTint },
+  latestEvent: { backgroundColor: colors.track },
 })

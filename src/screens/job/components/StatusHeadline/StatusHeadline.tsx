@@ -1,0 +1,53 @@
+import AppText from "components/AppText/AppText"
+import Column from "components/Column/Column"
+import JobProgressBar from "components/JobProgressBar/JobProgressBar"
+import Row from "components/Row/Row"
+import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useTranslation } from "react-i18next"
+import type { JobDetail, JobSummary } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatTime, formatWindow } from "utils/dateFormat"
+import { describeJobStatus } from "utils/jobStatus"
+import { isWorkOutstanding } from "../../jobProgress"
+
+type Props = { job: JobDetail | JobSummary; timeZone: string }
+
+/** Shows the status of `job`, what happens next, and its progress. */
+export default function StatusHeadline({ job, timeZone }: Props) {
+  const { t } = useTranslation("job")
+  const { role } = useCurrentUser()
+  const status = describeJobStatus(job, role)
+
+  function describeNextStep(): { headline: string; caption?: string } {
+    if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
+      const visit = { start: job.visitStart, end: job.visitEnd }
+      return { headline: formatWindow(visit, timeZone), caption: status.detail }
+    }
+    if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
+      return {
+        headline: t("overview.detailWithDeadline", {
+          detail: status.detail,
+          time: formatTime(job.acceptanceDeadline, timeZone),
+        }),
+      }
+    }
+    return { headline: status.detail }
+  }
+  const { headline, caption } = describeNextStep()
+
+  return (
+    <Column gap="md">
+      <Column gap="xxs">
+        <Row justify="space-between" isWrapping>
+          <AppText role="heading" variant="label" color={status.tone}>
+            {status.title}
+          </AppText>
+          {isWorkOutstanding(job) && <UrgencyTag urgency={job.urgency} />}
+        </Row>
+        <AppText variant="question">{headline}</AppText>
+        {caption ? <AppText color="secondary">{caption}</AppText> : null}
+      </Column>
+      <JobProgressBar job={job} />
+    </Column>
+  )
+}
