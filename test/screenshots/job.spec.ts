@@ -199,7 +199,7 @@ test("visit and invoice", async ({ app, page }) => {
 
   await pressTab(page, "job:tabs.quote")
   await page
-    .getByText(getTranslation("job:quote.replacedTitle"))
+    .getByText(getTranslation("job:quote.withdrawnTitle"))
     .scrollIntoViewIfNeeded()
   await app.capture("quote-history")
 

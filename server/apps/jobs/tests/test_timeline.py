@@ -8,9 +8,8 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def scenario(settings):
-    settings.RATE_LIMIT_FACTOR = 1
-    return JobScenario(client_id=uuid4())
+def scenario():
+    return JobScenario()
 
 
 def add_events(scenario, event_count):
