@@ -52,7 +52,7 @@ function JobRow({
   const amount = isEmergency || job.isNoCharge ? null : job.amount
   const subject = (isRestaurantUser && job.equipmentLabel) || job.categoryName
   // `street` is empty unless the user is a coordinator.
-  const location = job.street ? `${job.street}, ${job.city}` : job.locationName
+  const location = job.street || job.locationName
 
   function renderMark() {
     if (isEmergency) {

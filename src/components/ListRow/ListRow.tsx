@@ -32,6 +32,12 @@ type Props = {
   accessibilityLabel?: string
 }
 
+/** Large text and an excerpt need the row's full width, including the chevron's. */
+function getAccessoryPosition(isLargeText: boolean, hasExcerpt: boolean) {
+  if (isLargeText) return "below"
+  return hasExcerpt ? "besideTitle" : "end"
+}
+
 export default function ListRow({
   title,
   titleColor,
@@ -50,9 +56,13 @@ export default function ListRow({
   accessibilityLabel,
 }: Props) {
   const isLargeText = useIsLargeText()
-  // In large text, a long word needs the chevron's width.
+  const accessoryPosition = getAccessoryPosition(isLargeText, Boolean(excerpt))
   const hasChevron =
-    onPress && !isLargeText && !value && !action && trailing === undefined
+    onPress &&
+    accessoryPosition === "end" &&
+    !value &&
+    !action &&
+    trailing === undefined
   const accessories = Boolean(value || trailing) && (
     <Row
       gap="md"
@@ -69,18 +79,23 @@ export default function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText
-          variant="rowTitle"
-          color={isDisabled ? "secondary" : titleColor}
-          numberOfLines={isLargeText ? undefined : 2}
-        >
-          {title}
-        </AppText>
-        {status ? (
-          <AppText variant="label" color={statusColor}>
-            {status}
-          </AppText>
-        ) : null}
+        <Row align="flex-start">
+          <View style={styles.text}>
+            <AppText
+              variant="rowTitle"
+              color={isDisabled ? "secondary" : titleColor}
+              numberOfLines={isLargeText ? undefined : 2}
+            >
+              {title}
+            </AppText>
+            {status ? (
+              <AppText variant="label" color={statusColor}>
+                {status}
+              </AppText>
+            ) : null}
+          </View>
+          {accessoryPosition === "besideTitle" && accessories}
+        </Row>
         {excerpt ? (
           <AppText variant="bodySmall" numberOfLines={isLargeText ? 2 : 1}>
             {excerpt}
@@ -91,9 +106,9 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && accessories}
+        {accessoryPosition === "below" && accessories}
       </View>
-      {!isLargeText && accessories}
+      {accessoryPosition === "end" && accessories}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="secondary" />}
     </>
   )
