@@ -4910,6 +4910,13 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccessLevel:
+      type: string
+      enum:
+      - owner
+      - manager
+      - bookkeeper
+      - office
     AccessToken:
       type: object
       properties:
@@ -7658,6 +7665,28 @@ components:
           type: string
         role:
           $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
         orgId:
           type: string
           format: uuid
@@ -7670,14 +7699,17 @@ components:
           type: string
           format: date-time
       required:
+      - accessLevel
       - createdAt
       - email
       - id
       - isEmailVerified
+      - locationIds
       - name
       - orgId
       - phone
       - role
+      - spendingLimit
       - vendorId
     MemberPage:
       type: object
@@ -8856,6 +8888,33 @@ components:
       required:
       - end
       - start
+    Permission:
+      type: string
+      enum:
+      - request_work
+      - review_work
+      - reschedule_visits
+      - manage_jobs
+      - decide_quotes
+      - approve_invoices
+      - dispute_invoices
+      - pay_invoices
+      - view_spending
+      - manage_cards
+      - decide_recommendations
+      - manage_maintenance
+      - manage_equipment
+      - edit_locations
+      - manage_locations
+      - manage_members
+      - manage_all_members
+      - manage_organisation
+      - decide_assignments
+      - perform_work
+      - submit_invoices
+      - record_payments
+      - waive_payments
+      - dispatch_jobs
     Photo:
       type: object
       properties:
@@ -10119,6 +10178,28 @@ components:
           type: string
         role:
           $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
         orgId:
           type: string
           format: uuid
@@ -10134,15 +10215,18 @@ components:
           type: string
           nullable: true
       required:
+      - accessLevel
       - companyName
       - createdAt
       - email
       - id
       - isEmailVerified
+      - locationIds
       - name
       - orgId
       - phone
       - role
+      - spendingLimit
       - vendorId
     UnverifiedUserPage:
       type: object
@@ -10213,6 +10297,28 @@ components:
           type: string
         role:
           $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
         orgId:
           type: string
           format: uuid
@@ -10246,7 +10352,13 @@ components:
         supportPhone:
           type: string
           readOnly: true
+        permissions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Permission'
+          readOnly: true
       required:
+      - accessLevel
       - companyName
       - createdAt
       - currency
@@ -10255,11 +10367,14 @@ components:
       - isEmailVerified
       - isOrganisationSuspended
       - language
+      - locationIds
       - name
       - orgId
       - pendingEmail
+      - permissions
       - phone
       - role
+      - spendingLimit
       - supportPhone
       - vendorId
     Vendor:

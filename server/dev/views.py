@@ -13,7 +13,7 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 from apps.accounts.models import Session, User
 from apps.accounts.tokens import create_token
 from apps.common.queries import get_by_id
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role
 from apps.common.views import PublicView
 from apps.jobs.models import Job
 from apps.vendors.models import Vendor
@@ -50,6 +50,7 @@ class VendorSessionView(PublicView):
             is_email_verified=True,
             name="Dispatch",
             role=Role.VENDOR,
+            access_level=AccessLevel.OFFICE,
             vendor=vendor,
         )
         session = Session.objects.create(user=user)

@@ -1,8 +1,10 @@
+from decimal import Decimal
 from typing import Self, TypeVar
 from uuid import UUID
 
 from django.conf import settings
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 from django.utils.translation import gettext as _
@@ -15,7 +17,12 @@ from apps.common.access import (
     RestrictedQuerySet,
 )
 from apps.common.models import BaseModel
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    PERMISSIONS_BY_ACCESS,
+    Permission,
+    require_permission,
+)
+from apps.common.roles import AccessLevel, Role
 from apps.organisations.models import Organisation
 from apps.vendors.models import Vendor
 
@@ -25,7 +32,7 @@ UserT = TypeVar("UserT", bound="User")
 class TeamQuerySet(RestrictedQuerySet[ModelT]):
     def restrict(self, user: "User") -> Self:
         """Keep the members or invites of the teams that `user` manages."""
-        require_role(user, Role.APPROVER, Role.COORDINATOR)
+        require_permission(user, Permission.MANAGE_MEMBERS)
         if user.access_scope.is_unrestricted:
             # A restaurant's team is private, even from coordinators.
             return self.filter(organisation=None)
@@ -47,7 +54,39 @@ class UserQuerySet(TeamQuerySet[UserT]):
 UserManager = BaseUserManager.from_queryset(UserQuerySet)
 
 
-class User(BaseModel, AbstractBaseUser):
+class AccessGrant(models.Model):
+    """The access that a user holds or an invite offers."""
+
+    role = models.CharField(max_length=12, choices=Role)
+    # Null for a requester or coordinator.
+    access_level = models.CharField(max_length=12, choices=AccessLevel, null=True)
+    # Null for every location, later ones included. Always null for an owner.
+    location_ids = ArrayField(models.UUIDField(), null=True)
+    # The largest total that a manager may approve or pay. Null for any total.
+    spending_limit = models.DecimalField(max_digits=12, decimal_places=2, null=True)
+
+    class Meta:
+        abstract = True
+
+    @property
+    def permissions(self) -> frozenset[Permission]:
+        return PERMISSIONS_BY_ACCESS[self.role, self.access_level]
+
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in self.permissions
+
+    def is_within_spending_limit(self, total: Decimal) -> bool:
+        """Compare `total`, which includes tax. It doesn't check any permission."""
+        return self.spending_limit is None or total <= self.spending_limit
+
+    def build_spending_limit_filter(self, total_path: str) -> models.Q:
+        """Match the rows whose total at the lookup `total_path` is within the limit."""
+        if self.spending_limit is None:
+            return models.Q()
+        return models.Q((f"{total_path}__lte", self.spending_limit))
+
+
+class User(BaseModel, AccessGrant, AbstractBaseUser):
     # Stored in lower case. Null once the account is deleted or its address released.
     email = models.EmailField(unique=True, null=True)
     is_email_verified = models.BooleanField(default=False)
@@ -56,7 +95,6 @@ class User(BaseModel, AbstractBaseUser):
     name = models.CharField(max_length=120)
     phone = models.CharField(max_length=30, blank=True)
     language = models.CharField(max_length=2, default=settings.LANGUAGE_CODE)
-    role = models.CharField(max_length=12, choices=Role)
     organisation = models.ForeignKey(
         Organisation, models.PROTECT, null=True, related_name="members"
     )
@@ -102,7 +140,12 @@ class User(BaseModel, AbstractBaseUser):
             return AccessScope(is_unrestricted=True)
         if self.role == Role.VENDOR:
             return AccessScope(vendor_id=self.vendor_id)
-        return AccessScope(organisation_id=self.organisation_id)
+        if self.location_ids is None:
+            return AccessScope(organisation_id=self.organisation_id)
+        return AccessScope(
+            organisation_id=self.organisation_id,
+            location_ids=frozenset(self.location_ids),
+        )
 
 
 def get_display_name(name: str) -> str:
@@ -119,9 +162,8 @@ class Session(BaseModel):
         indexes = [models.Index(fields=["created_at"], name="session_created_at")]
 
 
-class Invite(BaseModel):
+class Invite(BaseModel, AccessGrant):
     email = models.EmailField(db_index=True)
-    role = models.CharField(max_length=12, choices=Role)
     organisation = models.ForeignKey(
         Organisation, models.CASCADE, null=True, related_name="invites"
     )

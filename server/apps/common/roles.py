@@ -15,7 +15,25 @@ class Role(models.TextChoices):
     COORDINATOR = "coordinator"
 
 
+class AccessLevel(models.TextChoices):
+    """Narrows a role: `office` for a vendor user, the others for an approver."""
+
+    OWNER = "owner"
+    MANAGER = "manager"
+    BOOKKEEPER = "bookkeeper"
+    OFFICE = "office"
+
+
 RESTAURANT_ROLES = (Role.REQUESTER, Role.APPROVER)
+
+_DEFAULT_ACCESS_LEVELS: dict[str, AccessLevel] = {
+    Role.APPROVER: AccessLevel.OWNER,
+    Role.VENDOR: AccessLevel.OFFICE,
+}
+
+
+def get_default_access_level(role: str) -> AccessLevel | None:
+    return _DEFAULT_ACCESS_LEVELS.get(role)
 
 
 def require_role(user: "User", *roles: Role) -> None:

@@ -6,7 +6,7 @@ from django.conf import settings
 from django.contrib.auth.hashers import make_password
 
 from apps.accounts.models import User
-from apps.common.roles import Role
+from apps.common.roles import Role, get_default_access_level
 
 LOGINS_PATH = settings.SERVER_DIRECTORY.parent / "dev" / "accounts.json"
 LOGINS = {login["role"]: login for login in json.loads(LOGINS_PATH.read_bytes())}
@@ -27,6 +27,7 @@ def create_user(*, role: str, email: str = "", **details: Any) -> User:
     """
     return User.objects.create(
         role=role,
+        access_level=get_default_access_level(role),
         email=email or get_login_email(role),
         is_email_verified=True,
         password=_hash_password(LOGINS[role]["password"]),

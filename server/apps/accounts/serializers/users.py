@@ -1,9 +1,11 @@
 from django.conf import settings
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.accounts.models import User
-from apps.common.fields import EnumField, PhoneInputField
-from apps.common.roles import Role
+from apps.common.fields import EnumField, MoneyField, PhoneInputField
+from apps.common.permissions import Permission
+from apps.common.roles import AccessLevel, Role
 
 LANGUAGE_CODES = [code for code, _name in settings.LANGUAGES]
 
@@ -15,6 +17,13 @@ class MemberSerializer(serializers.Serializer):
     name = serializers.CharField()
     phone = serializers.CharField()
     role = EnumField(Role)
+    access_level = EnumField(AccessLevel, allow_null=True)
+    location_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        allow_null=True,
+        help_text="Null for every location.",
+    )
+    spending_limit = MoneyField(allow_null=True, help_text="Null for any total.")
     org_id = serializers.UUIDField(source="organisation_id", allow_null=True)
     vendor_id = serializers.UUIDField(allow_null=True)
     created_at = serializers.DateTimeField()
@@ -37,6 +46,11 @@ class UserSerializer(MemberSerializer):
     is_organisation_suspended = serializers.SerializerMethodField()
     currency = serializers.CharField(source="organisation.currency", allow_null=True)
     support_phone = serializers.SerializerMethodField()
+    permissions = serializers.SerializerMethodField()
+
+    @extend_schema_field(serializers.ListField(child=EnumField(Permission)))
+    def get_permissions(self, user: User) -> list[Permission]:
+        return sorted(user.permissions)
 
     def get_is_organisation_suspended(self, user: User) -> bool:
         return user.organisation is not None and user.organisation.is_suspended

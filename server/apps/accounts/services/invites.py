@@ -16,7 +16,13 @@ from apps.accounts.services.members import lock_own_team
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_write_limit
-from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.roles import (
+    RESTAURANT_ROLES,
+    AccessLevel,
+    Role,
+    get_default_access_level,
+    require_role,
+)
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.organisations.services.suspension import require_unsuspended
@@ -33,7 +39,11 @@ def create_invite(
     lock_own_team(user=user)
     require_role(user, Role.APPROVER if role in RESTAURANT_ROLES else Role.COORDINATOR)
     invite = Invite(
-        email=email, role=role, organisation=user.organisation, sent_by=user
+        email=email,
+        role=role,
+        access_level=get_default_access_level(role),
+        organisation=user.organisation,
+        sent_by=user,
     )
     if role == Role.VENDOR:
         if vendor_id is None:
@@ -71,7 +81,13 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
         *open_invites.values_list("email", flat=True),
     }
     invites = [
-        Invite(email=email, role=Role.VENDOR, vendor=vendor, sent_by=user)
+        Invite(
+            email=email,
+            role=Role.VENDOR,
+            access_level=AccessLevel.OFFICE,
+            vendor=vendor,
+            sent_by=user,
+        )
         for email, vendor in vendors_by_email.items()
         if email not in skipped_emails
     ]

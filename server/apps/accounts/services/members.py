@@ -16,7 +16,12 @@ from apps.common.edits import (
 )
 from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.roles import (
+    RESTAURANT_ROLES,
+    Role,
+    get_default_access_level,
+    require_role,
+)
 from apps.common.sockets import publish_account_change
 from apps.jobs.renames import propagate_user_rename
 from apps.mail.services import discard_emails
@@ -35,6 +40,9 @@ def lock_caller(*, user: User) -> None:
         fields=[
             "is_active",
             "role",
+            "access_level",
+            "location_ids",
+            "spending_limit",
             "password",
             "name",
             "phone",
@@ -84,7 +92,7 @@ def change_member_role(
     require_expected_values(member, expected_values, {"role": role})
     if role not in RESTAURANT_ROLES:
         raise InvalidFieldError("role", _("Choose requester or approver."))
-    save_changes(member, {"role": role})
+    save_changes(member, {"role": role, "access_level": get_default_access_level(role)})
     if role != Role.APPROVER:
         _revoke_sent_invites(member)
     require_team_manager(member=member)

@@ -14,7 +14,7 @@ from apps.accounts.services.members import lock_team, release_removed_member_ema
 from apps.accounts.services.passwords import require_strong_password
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import save_changes
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role
 from apps.organisations.services.organisations import create_organisation
 
 
@@ -27,11 +27,16 @@ def sign_up(
     organisation: Mapping[str, Any],
     location: Mapping[str, Any],
 ) -> Session:
-    """Create an organisation with its first location and approver."""
+    """Create an organisation with its first location and owner."""
     new_organisation = create_organisation(
         details=organisation, first_location=location
     )
-    user = User(email=email, role=Role.APPROVER, organisation=new_organisation)
+    user = User(
+        email=email,
+        role=Role.APPROVER,
+        access_level=AccessLevel.OWNER,
+        organisation=new_organisation,
+    )
     return _register_user(user, name=name, password=password)
 
 
@@ -42,6 +47,9 @@ def accept_invite(*, code: str, email: str, password: str, name: str) -> Session
     user = User(
         email=email,
         role=invite.role,
+        access_level=invite.access_level,
+        location_ids=invite.location_ids,
+        spending_limit=invite.spending_limit,
         organisation=invite.organisation,
         vendor=invite.vendor,
         is_email_verified=invite.is_sender_verified,

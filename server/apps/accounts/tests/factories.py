@@ -1,7 +1,7 @@
 import factory
 
 from apps.accounts.models import User
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role, get_default_access_level
 from apps.organisations.tests.factories import OrganisationFactory
 from apps.vendors.tests.factories import VendorFactory
 
@@ -17,6 +17,9 @@ class UserFactory(factory.django.DjangoModelFactory):
     is_email_verified = True
     name = factory.Sequence(lambda index: f"User {index}")
     password = factory.django.Password(PASSWORD)
+    access_level = factory.LazyAttribute(
+        lambda user: get_default_access_level(user.role)
+    )
 
 
 class RequesterFactory(UserFactory):
@@ -26,6 +29,14 @@ class RequesterFactory(UserFactory):
 
 class ApproverFactory(RequesterFactory):
     role = Role.APPROVER
+
+
+class ManagerFactory(ApproverFactory):
+    access_level = AccessLevel.MANAGER
+
+
+class BookkeeperFactory(ApproverFactory):
+    access_level = AccessLevel.BOOKKEEPER
 
 
 class VendorUserFactory(UserFactory):

@@ -1,0 +1,126 @@
+"""What each role and access level may do. `access.py` decides on which records."""
+
+from typing import TYPE_CHECKING
+
+from django.db import models
+
+from apps.common.errors import ForbiddenError
+from apps.common.roles import AccessLevel, Role
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+class Permission(models.TextChoices):
+    # Request a job, pick a time and confirm the work.
+    REQUEST_WORK = "request_work"
+    # Reject finished work and rate the vendor.
+    REVIEW_WORK = "review_work"
+    RESCHEDULE_VISITS = "reschedule_visits"
+    # Cancel anyone's job, or close it unrepaired.
+    MANAGE_JOBS = "manage_jobs"
+    # Decline a quote or change order, or approve it up to `spending_limit`.
+    DECIDE_QUOTES = "decide_quotes"
+    # Up to `spending_limit`.
+    APPROVE_INVOICES = "approve_invoices"
+    DISPUTE_INVOICES = "dispute_invoices"
+    # Up to `spending_limit`. Includes listing the cards.
+    PAY_INVOICES = "pay_invoices"
+    # Read invoice lists, receipts, spending and exports.
+    VIEW_SPENDING = "view_spending"
+    MANAGE_CARDS = "manage_cards"
+    DECIDE_RECOMMENDATIONS = "decide_recommendations"
+    # Edit plans, location profiles and inspection records.
+    MANAGE_MAINTENANCE = "manage_maintenance"
+    MANAGE_EQUIPMENT = "manage_equipment"
+    EDIT_LOCATIONS = "edit_locations"
+    # Create, import and archive locations.
+    MANAGE_LOCATIONS = "manage_locations"
+    # Read the team. Without MANAGE_ALL_MEMBERS, manage only requesters in scope.
+    MANAGE_MEMBERS = "manage_members"
+    MANAGE_ALL_MEMBERS = "manage_all_members"
+    # Edit the organisation's name and limits, and read its change log and overview.
+    MANAGE_ORGANISATION = "manage_organisation"
+    # Accept or reject an assignment.
+    DECIDE_ASSIGNMENTS = "decide_assignments"
+    # Quote, offer times and record visits.
+    PERFORM_WORK = "perform_work"
+    SUBMIT_INVOICES = "submit_invoices"
+    RECORD_PAYMENTS = "record_payments"
+    WAIVE_PAYMENTS = "waive_payments"
+    DISPATCH_JOBS = "dispatch_jobs"
+
+
+_REQUESTER_PERMISSIONS = frozenset(
+    {Permission.REQUEST_WORK, Permission.REVIEW_WORK, Permission.RESCHEDULE_VISITS}
+)
+_APPROVER_PERMISSIONS = _REQUESTER_PERMISSIONS | {
+    Permission.DISPUTE_INVOICES,
+    Permission.PAY_INVOICES,
+    Permission.VIEW_SPENDING,
+}
+_BOOKKEEPER_PERMISSIONS = _APPROVER_PERMISSIONS | {Permission.MANAGE_CARDS}
+_MANAGER_PERMISSIONS = _APPROVER_PERMISSIONS | {
+    Permission.MANAGE_JOBS,
+    Permission.DECIDE_QUOTES,
+    Permission.APPROVE_INVOICES,
+    Permission.DECIDE_RECOMMENDATIONS,
+    Permission.MANAGE_MAINTENANCE,
+    Permission.MANAGE_EQUIPMENT,
+    Permission.EDIT_LOCATIONS,
+    Permission.MANAGE_MEMBERS,
+}
+_OWNER_PERMISSIONS = _MANAGER_PERMISSIONS | {
+    Permission.MANAGE_CARDS,
+    Permission.MANAGE_LOCATIONS,
+    Permission.MANAGE_ALL_MEMBERS,
+    Permission.MANAGE_ORGANISATION,
+}
+_OFFICE_PERMISSIONS = frozenset(
+    {
+        Permission.RESCHEDULE_VISITS,
+        Permission.DECIDE_ASSIGNMENTS,
+        Permission.PERFORM_WORK,
+        Permission.SUBMIT_INVOICES,
+        Permission.RECORD_PAYMENTS,
+    }
+)
+_COORDINATOR_PERMISSIONS = frozenset(
+    {
+        Permission.REQUEST_WORK,
+        Permission.MANAGE_JOBS,
+        Permission.APPROVE_INVOICES,
+        Permission.MANAGE_MAINTENANCE,
+        Permission.MANAGE_EQUIPMENT,
+        Permission.EDIT_LOCATIONS,
+        Permission.MANAGE_LOCATIONS,
+        Permission.MANAGE_MEMBERS,
+        Permission.MANAGE_ALL_MEMBERS,
+        Permission.RECORD_PAYMENTS,
+        Permission.WAIVE_PAYMENTS,
+        Permission.DISPATCH_JOBS,
+    }
+)
+
+PERMISSIONS_BY_ACCESS: dict[tuple[str, str | None], frozenset[Permission]] = {
+    (Role.REQUESTER, None): _REQUESTER_PERMISSIONS,
+    (Role.APPROVER, AccessLevel.BOOKKEEPER): _BOOKKEEPER_PERMISSIONS,
+    (Role.APPROVER, AccessLevel.MANAGER): _MANAGER_PERMISSIONS,
+    (Role.APPROVER, AccessLevel.OWNER): _OWNER_PERMISSIONS,
+    (Role.VENDOR, AccessLevel.OFFICE): _OFFICE_PERMISSIONS,
+    (Role.COORDINATOR, None): _COORDINATOR_PERMISSIONS,
+}
+
+
+def require_permission(user: "User", permission: Permission) -> None:
+    if not user.has_permission(permission):
+        raise ForbiddenError
+
+
+def build_permission_filter(permission: Permission) -> models.Q:
+    """Match the users who have `permission`."""
+    user_filter = models.Q(pk__in=[])
+    for (role, access_level), permissions in PERMISSIONS_BY_ACCESS.items():
+        if permission in permissions:
+            user_filter |= models.Q(role=role, access_level=access_level)
+    return user_filter
