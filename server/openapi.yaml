@@ -8900,6 +8900,7 @@ components:
       - dispute_invoices
       - pay_invoices
       - view_spending
+      - export_invoices
       - manage_cards
       - decide_recommendations
       - manage_maintenance
@@ -8915,6 +8916,10 @@ components:
       - record_payments
       - waive_payments
       - dispatch_jobs
+      - tailor_maintenance
+      - manage_vendors
+      - manage_restaurants
+      - verify_emails
     Photo:
       type: object
       properties:

@@ -6,7 +6,10 @@ from django.db.models import Count, Sum
 from apps.accounts.models import User
 from apps.accounts.selectors import get_team_members
 from apps.common.money import ZERO
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 
@@ -35,7 +38,7 @@ class DeletionPreview:
 
 
 def get_deletion_preview(*, user: User) -> DeletionPreview:
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.MANAGE_ORGANISATION)
     jobs = Job.objects.restrict(user)
     rows = (
         jobs.filter(status__in=UNPAID_STATUSES)

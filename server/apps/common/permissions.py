@@ -26,11 +26,12 @@ class Permission(models.TextChoices):
     DISPUTE_INVOICES = "dispute_invoices"
     # Up to `spending_limit`. Includes listing the cards.
     PAY_INVOICES = "pay_invoices"
-    # Read invoice lists, receipts, spending and exports.
+    # Read invoice lists, receipts and spending.
     VIEW_SPENDING = "view_spending"
+    EXPORT_INVOICES = "export_invoices"
     MANAGE_CARDS = "manage_cards"
     DECIDE_RECOMMENDATIONS = "decide_recommendations"
-    # Edit plans, location profiles and inspection records.
+    # Pause and end plans, and edit kitchen profiles and inspection records.
     MANAGE_MAINTENANCE = "manage_maintenance"
     MANAGE_EQUIPMENT = "manage_equipment"
     EDIT_LOCATIONS = "edit_locations"
@@ -49,6 +50,12 @@ class Permission(models.TextChoices):
     RECORD_PAYMENTS = "record_payments"
     WAIVE_PAYMENTS = "waive_payments"
     DISPATCH_JOBS = "dispatch_jobs"
+    # Write plans, recommendations and rule intervals.
+    TAILOR_MAINTENANCE = "tailor_maintenance"
+    MANAGE_VENDORS = "manage_vendors"
+    # Search and suspend organisations, list their members and set their tax rates.
+    MANAGE_RESTAURANTS = "manage_restaurants"
+    VERIFY_EMAILS = "verify_emails"
 
 
 _REQUESTER_PERMISSIONS = frozenset(
@@ -58,6 +65,7 @@ _APPROVER_PERMISSIONS = _REQUESTER_PERMISSIONS | {
     Permission.DISPUTE_INVOICES,
     Permission.PAY_INVOICES,
     Permission.VIEW_SPENDING,
+    Permission.EXPORT_INVOICES,
 }
 _BOOKKEEPER_PERMISSIONS = _APPROVER_PERMISSIONS | {Permission.MANAGE_CARDS}
 _MANAGER_PERMISSIONS = _APPROVER_PERMISSIONS | {
@@ -99,6 +107,11 @@ _COORDINATOR_PERMISSIONS = frozenset(
         Permission.RECORD_PAYMENTS,
         Permission.WAIVE_PAYMENTS,
         Permission.DISPATCH_JOBS,
+        Permission.EXPORT_INVOICES,
+        Permission.TAILOR_MAINTENANCE,
+        Permission.MANAGE_VENDORS,
+        Permission.MANAGE_RESTAURANTS,
+        Permission.VERIFY_EMAILS,
     }
 )
 

@@ -6,8 +6,11 @@ from django.db.models import Count, Exists, F, OuterRef, Q, Sum
 
 from apps.accounts.models import User
 from apps.common.money import ZERO
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.dispatch.ranking import Match, rank_matches
 from apps.jobs.callbacks import find_callback_repair
 from apps.jobs.enums import JobStatus
@@ -37,7 +40,7 @@ class JobMatches:
 def get_job_matches(
     *, user: User, job_id: UUID, search: str = "", all_areas: bool = False
 ) -> JobMatches:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.DISPATCH_JOBS)
     jobs = Job.objects.restrict(user)
     job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
 

@@ -9,8 +9,11 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.errors import InvalidFieldError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.jobs.enums import JobAction
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_CURRENT
@@ -34,7 +37,7 @@ def transfer_open_work(
     """Move the plans and unstarted jobs for which `vendor_id` has rates."""
     vendors = Vendor.objects.restrict(user)
     source = get_by_id(vendors, source_vendor_id)
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.DISPATCH_JOBS)
     target = get_by_id(vendors, vendor_id)
     if target == source or not target.active:
         raise InvalidFieldError("vendor_id", _("Choose another active vendor."))

@@ -3,8 +3,12 @@ from uuid import UUID
 from django.db.models import F, Q, QuerySet
 
 from apps.accounts.models import User
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
+from apps.common.roles import Role
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Appointment, Job
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
@@ -29,7 +33,7 @@ def get_overlapping_visits(
 ) -> QuerySet[Appointment]:
     """Return the vendor's unfinished visits for other jobs that overlap `period`."""
     job = get_by_id(Job.objects.restrict(user), job_id)
-    require_role(user, Role.VENDOR)
+    require_permission(user, Permission.PERFORM_WORK)
     visits = Appointment.objects.restrict(user).filter(
         IS_UNFINISHED_VISIT,
         start__lt=period.end,

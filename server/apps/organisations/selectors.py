@@ -6,8 +6,11 @@ from django.db.models.functions import Coalesce
 
 from apps.common.errors import ForbiddenError
 from apps.common.filters import FilterValues
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.organisations.filters import LocationFilterSet, OrganisationFilterSet
 from apps.organisations.models import Location, Organisation
 
@@ -36,7 +39,7 @@ def search_organisations(
     *, user: "User", filters: FilterValues
 ) -> QuerySet[Organisation]:
     """Return the organisations matching `filters`, with the active `location_count`."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_RESTAURANTS)
     organisations = (
         Organisation.objects.restrict(user)
         .filter(OrganisationFilterSet.build_condition(filters, user))

@@ -5,7 +5,10 @@ from django.db import models
 from apps.accounts.models import User
 from apps.common.access import AccessPaths, RestrictedQuerySet
 from apps.common.models import BaseModel
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.models import Invoice, Job
 from apps.organisations.models import Organisation
 
@@ -25,7 +28,7 @@ class AttemptStatus(models.TextChoices):
 
 class PaymentAttemptQuerySet(RestrictedQuerySet["PaymentAttempt"]):
     def restrict(self, user: User) -> Self:
-        require_role(user, Role.APPROVER)
+        require_permission(user, Permission.VIEW_SPENDING)
         return super().restrict(user)
 
 

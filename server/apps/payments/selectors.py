@@ -11,7 +11,10 @@ from django.utils.translation import get_language
 from apps.accounts.models import User
 from apps.common.errors import ForbiddenError, NotFoundError
 from apps.common.money import ZERO
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 from apps.payments.gateway import Card, get_gateway
@@ -22,7 +25,7 @@ RowT = TypeVar("RowT")
 
 def get_payer_organisation_id(*, user: User) -> UUID:
     """Return the organisation whose cards `user` may use."""
-    if user.role != Role.APPROVER or user.organisation_id is None:
+    if not user.has_permission(Permission.PAY_INVOICES) or user.organisation_id is None:
         raise ForbiddenError
     return user.organisation_id
 
@@ -108,7 +111,7 @@ def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
 
 
 def _get_payable_jobs(user: User) -> QuerySet[Job]:
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.VIEW_SPENDING)
     return Job.objects.restrict(user).filter(status=JobStatus.INVOICE_APPROVED)
 
 

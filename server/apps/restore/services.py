@@ -5,7 +5,10 @@ from django.utils import timezone, translation
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import Invite, Session, User
-from apps.common.roles import Role
+from apps.common.permissions import (
+    Permission,
+    build_permission_filter,
+)
 from apps.jobs.models import Job, JobNumberSequence
 from apps.mail.services import send_email
 
@@ -45,8 +48,8 @@ def advance_job_numbers() -> None:
 @transaction.atomic
 def send_restore_emails() -> None:
     """Ask those who manage a team to repeat the removals that the dump lacks."""
-    roles = (Role.APPROVER, Role.COORDINATOR)
-    users = User.objects.filter(is_active=True, role__in=roles)
+    is_team_manager = build_permission_filter(Permission.MANAGE_MEMBERS)
+    users = User.objects.filter(is_team_manager, is_active=True)
     for email, language in users.values_list("email", "language"):
         if email is None:
             continue

@@ -12,7 +12,10 @@ from django_stubs_ext import StrOrPromise
 from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.filters import FilterValues
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Location
 from apps.spending.selectors import get_spending_jobs
@@ -62,7 +65,7 @@ def get_breakdown_rows(
     *, user: User, dimension: str, filters: FilterValues
 ) -> QuerySet[Job, Any]:
     """Total the jobs by `dimension`. `filters` are passed to `get_spending_jobs`."""
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.VIEW_SPENDING)
     jobs = get_spending_jobs(user=user, filters=filters)
     return jobs.values(key=KEY_EXPRESSIONS[dimension]).annotate(
         total=Sum("amount"), job_count=Count("*")

@@ -11,7 +11,10 @@ from django.db.models import Count, Q, QuerySet, Sum
 from apps.accounts.models import User
 from apps.common.filters import FilterValues
 from apps.common.money import ZERO
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job
 from apps.organisations.selectors import get_own_organisation
@@ -38,7 +41,7 @@ class Spending:
 
 def get_spending_jobs(*, user: User, filters: FilterValues) -> QuerySet[Job]:
     """Return the jobs of `user` that the chart, breakdowns and CSV file all sum."""
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.EXPORT_INVOICES)
     jobs = Job.objects.restrict(user).filter(spent_on__isnull=False)
     return jobs.filter(SpendingFilterSet.build_condition(filters, user))
 
@@ -46,7 +49,7 @@ def get_spending_jobs(*, user: User, filters: FilterValues) -> QuerySet[Job]:
 def get_spending(*, user: User, filters: FilterValues) -> Spending:
     """Total the spending by month. `filters` must have `date_from` and `date_to`."""
     # A coordinator's jobs are in several currencies, so they have no total.
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.VIEW_SPENDING)
     jobs = get_spending_jobs(user=user, filters=filters)
     # Grouping by day follows the index's order, so PostgreSQL sorts nothing.
     days: QuerySet[Job, Any] = jobs.values("spent_on").annotate(

@@ -14,9 +14,12 @@ from apps.common.edits import (
     require_fields,
 )
 from apps.common.errors import ConflictError, InvalidFieldError, NotFoundError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.postcodes import normalize_area_postcode
 from apps.common.queries import get_by_id, require_unchanged, save_changes
-from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.jobs.renames import propagate_rename
 from apps.maintenance.triggers import handle_vendor_changes
@@ -41,7 +44,7 @@ def create_vendor(
     dispatch_email: str = "",
     payment_instructions: str = "",
 ) -> Vendor:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     _require_categories(category_ids)
     lock_vendor_names()
     _require_unused_name(name)
@@ -71,7 +74,7 @@ def update_vendor(
         lock_vendor_names()
     vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     vendor = get_by_id(vendors, vendor_id)
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     columns = dict(changes)
     if "name" in columns:
         columns["normalized_name"] = normalize_text(columns["name"])
@@ -162,7 +165,7 @@ def delete_rate_card(*, user: "User", rate_card_id: UUID) -> None:
 
 @transaction.atomic
 def delete_rate_cards(*, user: "User", rate_card_ids: Collection[UUID]) -> None:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     rate_cards = RateCard.objects.restrict(user).filter(pk__in=rate_card_ids)
     for vendor_id in sorted(set(rate_cards.values_list("vendor_id", flat=True))):
         _lock_vendor(user, vendor_id)
@@ -231,7 +234,7 @@ def _add_categories(vendor_and_category_ids: Iterable[tuple[UUID, UUID]]) -> Non
 
 
 def _lock_vendor(user: "User", vendor_id: UUID) -> Vendor:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     return get_by_id(vendors, vendor_id)
 

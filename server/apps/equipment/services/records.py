@@ -14,8 +14,11 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import InvalidFieldError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id, require_unchanged, save_changes
-from apps.common.roles import Role, require_role
 from apps.equipment.dates import list_date_errors
 from apps.files.selectors import get_own_upload
 from apps.jobs.renames import propagate_rename
@@ -96,5 +99,5 @@ def _lock_editable_equipment(user: User, equipment_id: UUID) -> Equipment:
     equipment = get_by_id(
         visible_equipment.select_for_update(of=["self"]), equipment_id
     )
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_EQUIPMENT)
     return equipment

@@ -6,8 +6,11 @@ from django.core.files import File
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.equipment.services.records import require_active_location
 from apps.imports.equipment.columns import COLUMNS, COLUMNS_BY_FIELD
 from apps.imports.equipment.preview import build_preview_item
@@ -30,7 +33,7 @@ def import_equipment(
     *, user: User, location_id: UUID, file: File, dry_run: bool
 ) -> ImportReport:
     """Create or update the equipment in `file`. Empty cells keep stored values."""
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_EQUIPMENT)
     locations = Location.objects.restrict(user)
     if not dry_run:
         # Labels aren't unique, so concurrent imports would create duplicates.

@@ -7,8 +7,11 @@ from rest_framework.response import Response
 
 from apps.common.downloads import FileView
 from apps.common.idempotency import IdempotentView, StoredResult
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.requests import get_user, parse_body
-from apps.common.roles import Role, require_role
 from apps.imports.category_names import CategoryIndex
 from apps.imports.equipment.columns import COLUMNS
 from apps.imports.equipment.serializers import EquipmentImportInputSerializer
@@ -43,7 +46,7 @@ class EquipmentImportTemplateView(FileView):
         operation_id="get_equipment_import_template", responses=XLSX_RESPONSES
     )
     def get(self, request: Request) -> HttpResponse:
-        require_role(get_user(request), Role.APPROVER, Role.COORDINATOR)
+        require_permission(get_user(request), Permission.MANAGE_EQUIPMENT)
         choices = CategoryIndex(includes_groups=False).choices
         return build_template_response(
             title=pgettext("plural", "Equipment"),

@@ -10,7 +10,10 @@ from django.utils import timezone
 from apps.accounts.models import Invite, User
 from apps.accounts.services.invites import invite_vendors
 from apps.common.errors import NotFoundError
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.vendors.models import Vendor
 
 
@@ -23,7 +26,7 @@ class InviteReport:
 def invite_imported_vendors(
     *, user: User, vendor_ids: Collection[UUID]
 ) -> InviteReport:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     vendors = Vendor.objects.restrict(user).filter(pk__in=vendor_ids)
     if len(vendors) < len(set(vendor_ids)):
         raise NotFoundError

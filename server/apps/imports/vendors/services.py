@@ -6,7 +6,10 @@ from django.core.files import File
 from django.db import transaction
 
 from apps.accounts.models import User
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.text import normalize_text
 from apps.imports.spreadsheets.reports import (
     ImportReport,
@@ -32,7 +35,7 @@ def import_vendors(
     *, user: User, file: File, dry_run: bool, country: str
 ) -> VendorImportReport:
     """Create or update the vendors in `file`, matched by name."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     table = read_table(file, COLUMNS)
     if not dry_run:
         lock_vendor_names()

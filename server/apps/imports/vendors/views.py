@@ -7,8 +7,11 @@ from rest_framework.response import Response
 
 from apps.common.downloads import FileView
 from apps.common.idempotency import IdempotentView, StoredResult
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.requests import get_user, parse_body
-from apps.common.roles import Role, require_role
 from apps.imports.category_names import CategoryIndex
 from apps.imports.spreadsheets.templates import XLSX_RESPONSES, build_template_response
 from apps.imports.vendors.columns import COLUMNS
@@ -50,7 +53,7 @@ class VendorImportView(IdempotentView):
 class VendorImportTemplateView(FileView):
     @extend_schema(operation_id="get_vendor_import_template", responses=XLSX_RESPONSES)
     def get(self, request: Request) -> HttpResponse:
-        require_role(get_user(request), Role.COORDINATOR)
+        require_permission(get_user(request), Permission.MANAGE_VENDORS)
         choices = CategoryIndex(includes_groups=True).choices
         return build_template_response(
             title=_("Vendors"),

@@ -15,8 +15,11 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ClientIdConflictError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.rate_limits import consume_write_limit
-from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.files.selectors import get_own_uploads
 from apps.jobs import rate_limits
 from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
@@ -59,7 +62,7 @@ def create_job(
     client_id: UUID | None = None,
 ) -> tuple[JobState, bool]:
     """Return `(job, is_new)`. `is_new` is False for a repeated `client_id`."""
-    require_role(user, *RESTAURANT_ROLES, Role.COORDINATOR)
+    require_permission(user, Permission.REQUEST_WORK)
     windows = _format_windows(preferred_windows)
     digest = _compute_digest(
         location_id, category_id, equipment_id, description, urgency, windows, photo_ids

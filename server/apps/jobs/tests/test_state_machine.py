@@ -37,7 +37,7 @@ ACTION_BY_NEXT_STEP = {
     "revise_invoice": "submit_invoice",
 }
 CLOSING_ACTIONS = {"cancel_job", "close_unrepaired", "waive_payment"}
-USER_ACTIONS = [action for action, row in TRANSITIONS.items() if row.roles]
+USER_ACTIONS = [action for action, row in TRANSITIONS.items() if row.permission]
 
 line_bodies = st.builds(
     build_line_body,

@@ -1,4 +1,4 @@
-"""A transition's preconditions, besides its role and status."""
+"""A transition's preconditions, besides its permission and status."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -8,8 +8,12 @@ from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
 from apps.common.errors import ApiError, ConflictError, ForbiddenError
+from apps.common.permissions import (
+    Permission,
+)
 from apps.common.roles import Role
 from apps.jobs.enums import Urgency
+from apps.jobs.models import Invoice, Quote
 from apps.jobs.workflow.state import JobState
 
 WRONG_STATUS_CODE = "wrong_status"
@@ -26,7 +30,7 @@ class Condition:
 
 
 def _can_user_cancel(state: JobState) -> bool:
-    if state.user is None or state.user.role != Role.REQUESTER:
+    if state.user is None or state.user.has_permission(Permission.MANAGE_JOBS):
         return True
     return state.job.created_by_id == state.user.id and state.approved_quote is None
 
@@ -39,6 +43,22 @@ def can_user_approve_invoice(state: JobState) -> bool:
 def _is_quote_within_approval_limit(state: JobState) -> bool:
     quote = state.pending_quote
     return quote is not None and quote.total <= state.job.organisation.approval_limit
+
+
+def _build_spending_limit_condition(
+    get_document: Callable[[JobState], Quote | Invoice | None],
+) -> Condition:
+    def is_within_limit(state: JobState) -> bool:
+        document = get_document(state)
+        assert document, f"job {state.job.id} has no document to approve or pay"
+        return state.user is None or state.user.is_within_spending_limit(document.total)
+
+    return Condition(
+        is_within_limit,
+        "over_spending_limit",
+        _("This total is above your limit. Ask an owner."),
+        ForbiddenError,
+    )
 
 
 def _is_invoice_total_zero(state: JobState) -> bool:
@@ -76,6 +96,12 @@ HAS_PENDING_QUOTE = Condition(
     _("No quote is waiting for a decision."),
 )
 IS_QUOTE_WITHIN_APPROVAL_LIMIT = Condition(_is_quote_within_approval_limit)
+IS_QUOTE_WITHIN_SPENDING_LIMIT = _build_spending_limit_condition(
+    lambda state: state.pending_quote
+)
+IS_INVOICE_WITHIN_SPENDING_LIMIT = _build_spending_limit_condition(
+    lambda state: state.current_invoice
+)
 IS_CALL_OUT_JOB = Condition(
     lambda state: state.job.urgency == Urgency.EMERGENCY,
     "call_out_not_available",
@@ -130,7 +156,7 @@ IS_INVOICE_TOTAL_ZERO = Condition(_is_invoice_total_zero)
 CAN_USER_CANCEL = Condition(
     _can_user_cancel,
     "wrong_role",
-    _("Ask an approver to cancel this job."),
+    _("Ask an owner or manager to cancel this job."),
     ForbiddenError,
 )
 IS_UNRATED = Condition(

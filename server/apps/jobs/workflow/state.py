@@ -24,7 +24,7 @@ class JobState:
     """A job with the rows that its rules read. Each list is newest first."""
 
     job: Job
-    # The reading or acting user. None is the system, to which no role rule applies.
+    # The reading or acting user. None is the system, which needs no permission.
     user: User | None
     quotes: list[Quote] = field(default_factory=list)
     invoices: list[Invoice] = field(default_factory=list)

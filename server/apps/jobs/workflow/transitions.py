@@ -20,7 +20,7 @@ def get_allowed_actions(state: JobState) -> list[JobAction]:
 def is_action_allowed(state: JobState, action: JobAction) -> bool:
     transition = TRANSITIONS[action]
     return (
-        _has_role(state, transition)
+        _has_permission(state, transition)
         and state.job.status in transition.targets
         and all(condition.is_met(state) for condition in transition.requires)
     )
@@ -29,7 +29,7 @@ def is_action_allowed(state: JobState, action: JobAction) -> bool:
 def check_transition(state: JobState, action: JobAction) -> None:
     """Raise the ApiError that explains why `state` disallows `action`, if it does."""
     transition = TRANSITIONS[action]
-    if not _has_role(state, transition):
+    if not _has_permission(state, transition):
         raise ForbiddenError
     if state.job.status not in transition.targets:
         raise ConflictError(
@@ -85,7 +85,7 @@ def record_change(state: JobState, event: JobEvent) -> None:
     broadcast_event(event)
 
 
-def _has_role(state: JobState, transition: Transition) -> bool:
-    if transition.role_condition and not transition.role_condition(state):
+def _has_permission(state: JobState, transition: Transition) -> bool:
+    if transition.permission_condition and not transition.permission_condition(state):
         return False
-    return state.user is None or state.user.role in transition.roles
+    return state.user is None or transition.permission in state.user.permissions

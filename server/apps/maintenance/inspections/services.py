@@ -8,8 +8,11 @@ from django.utils.translation import gettext as _
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
 from apps.common.errors import InvalidFieldError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.files.selectors import get_own_uploads
 from apps.jobs.services.references import get_active_location
 from apps.maintenance.events import broadcast_change
@@ -30,7 +33,7 @@ def record_external_service(
     certificate_ids: Sequence[UUID] = (),
 ) -> ExternalService:
     location = get_active_location(user, location_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MAINTENANCE)
     category = get_by_id(get_categories(), category_id)
     if category.slug not in INSPECTED_CATEGORY_SLUGS:
         raise InvalidFieldError(
@@ -58,7 +61,7 @@ def record_external_service(
 @transaction.atomic
 def remove_external_service(*, user: User, service_id: UUID) -> None:
     service = get_by_id(ExternalService.objects.restrict(user), service_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MAINTENANCE)
     service.delete()
     refresh_recommendations(location=service.location)
     broadcast_change(service.location)

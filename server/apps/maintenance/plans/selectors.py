@@ -7,8 +7,11 @@ from django.db.models.functions import Coalesce
 from apps.accounts.models import User
 from apps.catalog.selectors import get_categories
 from apps.common.filters import FilterValues
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.jobs.enums import UNSTARTED_STATUSES
 from apps.jobs.models import Job
 from apps.maintenance.filters import PlanFilterSet
@@ -77,7 +80,7 @@ def get_plan_vendors(
     *, user: User, location_id: UUID, category_id: UUID
 ) -> QuerySet[RateCard, Any]:
     """Return a row for each vendor assignable to `category_id` at `location_id`."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     location = get_location(user=user, location_id=location_id)
     category = get_by_id(get_categories(), category_id)
     rate_cards = get_assignable_rate_cards(

@@ -14,8 +14,11 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ConflictError, ForbiddenError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import require_unchanged, save_changes
-from apps.common.roles import Role, require_role
 from apps.jobs.services.references import (
     get_active_category,
     get_active_equipment,
@@ -54,7 +57,7 @@ def create_plan(
     equipment_id: UUID | None = None,
     active: bool = True,
 ) -> MaintenancePlan:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     location = get_active_location(user, location_id)
     lock_location(location.id)
     currency = location.organisation.currency
@@ -85,9 +88,10 @@ def update_plan(
 ) -> MaintenancePlan:
     """Apply `changes`. An approver may only pause, or resume from a date."""
     plan = lock_plan(user=user, plan_id=plan_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MAINTENANCE)
     approver_fields = RESUMPTION_FIELDS if changes.get("active") else {"active"}
-    if user.role == Role.APPROVER and changes.keys() - approver_fields:
+    can_edit_terms = user.has_permission(Permission.TAILOR_MAINTENANCE)
+    if not can_edit_terms and changes.keys() - approver_fields:
         raise ForbiddenError(
             message=_("You can pause or resume a plan. Call us to change it.")
         )
@@ -113,7 +117,7 @@ def update_plan(
 def end_plan(*, user: User, plan_id: UUID) -> MaintenancePlan:
     """End `plan_id` permanently. Its existing jobs are unchanged."""
     plan = lock_plan(user=user, plan_id=plan_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MAINTENANCE)
     if plan.ended_at is None:
         save_changes(plan, {"active": False, "ended_at": timezone.now()})
         broadcast_change(plan.location)

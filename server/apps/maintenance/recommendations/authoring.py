@@ -16,7 +16,10 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import InvalidFieldError
-from apps.common.roles import Role, require_role
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.jobs.services.references import (
     get_active_category,
     get_active_equipment,
@@ -53,7 +56,7 @@ def create_recommendation(
     equipment_id: UUID | None = None,
 ) -> Recommendation:
     """Create and publish a recommendation. `title` and `reason` are not translated."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     location = get_active_location(user, location_id)
     recommendation = Recommendation(
         location=location,
@@ -128,7 +131,7 @@ def _lock_editable_recommendation(
     user: User, recommendation_id: UUID
 ) -> Recommendation:
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     require_status(recommendation, *EDITABLE_STATUSES)
     return recommendation
 

@@ -16,8 +16,11 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import Role, require_role
 from apps.jobs.services.requests import create_job
 from apps.jobs.workflow.state import JobState
 from apps.maintenance.enums import (
@@ -48,7 +51,7 @@ def decide_recommendation(
     recommendations = Recommendation.objects.restrict(user)
     lock_location(get_by_id(recommendations, recommendation_id).location_id)
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.DECIDE_RECOMMENDATIONS)
     require_expected_values(recommendation, expected_values)
     match decision:
         case RecommendationDecision.ACCEPT:
@@ -73,7 +76,8 @@ def create_recommended_job(
     recommendation = lock_recommendation(user=user, recommendation_id=recommendation_id)
     state, is_new = create_job(user=user, **request)
     is_acceptance = (
-        user.role == Role.APPROVER and recommendation.status in UNDECIDED_STATUSES
+        user.has_permission(Permission.DECIDE_RECOMMENDATIONS)
+        and recommendation.status in UNDECIDED_STATUSES
     )
     needs_job = is_acceptance or recommendation.is_request_pending
     if needs_job and state.job.location_id == recommendation.location_id:

@@ -7,8 +7,11 @@ from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.common.filters import FilterValues
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.maintenance.enums import (
     RecommendationPriority,
     RecommendationStatus,
@@ -73,7 +76,7 @@ def get_recommendation_row(*, user: User, recommendation_id: UUID) -> dict[str, 
 
 
 def count_drafts_by_location(*, user: User) -> QuerySet[Location, Any]:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     # Joining organisations before drafts lets PostgreSQL stop when a page is full.
     locations = (
         Location.objects.restrict(user)

@@ -11,8 +11,11 @@ from apps.common.edits import (
     require_fields,
 )
 from apps.common.errors import NotFoundError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import save_changes
-from apps.common.roles import Role, require_role
 from apps.jobs.services.references import get_active_location
 from apps.maintenance.enums import RuleKey
 from apps.maintenance.events import broadcast_change
@@ -39,7 +42,7 @@ def save_kitchen_profile(
     **answers: Any,
 ) -> KitchenProfile:
     location = get_active_location(user, location_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MAINTENANCE)
     # The location is locked because the profile's row may not exist yet.
     lock_location(location.id)
     old_profile = find_kitchen_profile(location)
@@ -64,7 +67,7 @@ def set_rule_interval(
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Rule:
     """Set the interval of rule `key`. It applies from the next refresh."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.TAILOR_MAINTENANCE)
     if key not in RuleKey.values:
         raise NotFoundError
     _slug, default_days = RULE_DEFAULTS[RuleKey(key)]

@@ -6,8 +6,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.pagination import build_list_response, build_page_schema
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.requests import get_user, parse_body
-from apps.common.roles import Role, require_role
 from apps.maintenance.intervals import get_rules
 from apps.maintenance.selectors import find_kitchen_profile
 from apps.maintenance.tailoring.serializers import (
@@ -48,7 +51,7 @@ class RuleListView(APIView):
         responses=build_page_schema(MaintenanceRuleSerializer),
     )
     def get(self, request: Request) -> Response:
-        require_role(get_user(request), Role.COORDINATOR)
+        require_permission(get_user(request), Permission.TAILOR_MAINTENANCE)
         rules = list(get_rules().values())
         return build_list_response(MaintenanceRuleSerializer(rules, many=True))
 

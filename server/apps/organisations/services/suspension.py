@@ -5,8 +5,11 @@ from django.db import transaction
 from django.utils.translation import gettext as _
 
 from apps.common.errors import ForbiddenError
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import save_changes
-from apps.common.roles import Role, require_role
 from apps.common.sockets import publish_account_change
 from apps.common.support import add_support_phone
 from apps.organisations.models import Organisation
@@ -18,7 +21,7 @@ if TYPE_CHECKING:
 
 @transaction.atomic
 def set_suspension(*, user: "User", organisation_id: UUID, is_suspended: bool) -> None:
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_RESTAURANTS)
     organisation = lock_organisation(user=user, organisation_id=organisation_id)
     save_changes(organisation, {"is_suspended": is_suspended})
     members = organisation.members.filter(is_active=True)

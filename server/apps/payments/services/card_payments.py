@@ -15,8 +15,11 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.failures import isolate_failure
+from apps.common.permissions import (
+    Permission,
+    require_permission,
+)
 from apps.common.queries import save_changes
-from apps.common.roles import Role, require_role
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.enums import JobAction
 from apps.jobs.models import Job
@@ -106,7 +109,7 @@ def _find_attempt(state: JobState, request: PaymentRequest) -> PaymentAttempt | 
 
     Raises an ApiError if `request` repeats nothing and may not pay the invoice.
     """
-    require_role(request.user, Role.APPROVER)
+    require_permission(request.user, Permission.PAY_INVOICES)
     repeated_attempt = (
         PaymentAttempt.objects.filter(
             Q(card_id=request.card_id) | Q(status=AttemptStatus.SUCCEEDED),
