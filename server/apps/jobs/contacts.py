@@ -6,6 +6,8 @@ from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, Urgency
 from apps.jobs.models import Job
+from apps.notifications.approvers import select_approvers
+from apps.notifications.audiences import get_awaited_audience
 
 PLATFORM_NAME = "Pilotlight"
 
@@ -49,6 +51,15 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
 
 
 def _get_approver(job: Job) -> Contact | None:
-    candidates = User.objects.filter(role=Role.APPROVER).exclude(phone="")
-    approvers = candidates.list_with_access(job.location.ownership)
-    return Contact(approvers[0].display_name, approvers[0].phone) if approvers else None
+    """Return the first awaited approver who has a phone, managers before owners."""
+    approvers = select_approvers(
+        User.objects.filter(role=Role.APPROVER).list_with_access(
+            job.location.ownership
+        ),
+        audience=get_awaited_audience(job),
+        total=job.amount,
+    )
+    for approver in approvers:
+        if approver.phone:
+            return Contact(approver.display_name, approver.phone)
+    return None

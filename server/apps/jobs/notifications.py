@@ -5,7 +5,7 @@ from uuid import UUID
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.callbacks import get_callback_repairs
 from apps.jobs.email_details import list_email_details
-from apps.jobs.enums import JobEventKind
+from apps.jobs.enums import JobEventKind, NextStep
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
 from apps.jobs.warranties import get_job_warranty_end
@@ -31,6 +31,11 @@ def broadcast_event(event: JobEvent) -> None:
             amount=event.amount,
             visit_start=event.visit_start,
             excerpt=_get_excerpt(event),
+        )
+    is_payable = job.next_step == NextStep.PAY_INVOICE
+    if event.kind == JobEventKind.INVOICE_APPROVED and is_payable:
+        send_job_notification(
+            "payment_due", job, assignment, actor=event.actor, amount=job.amount
         )
     if event.kind == JobEventKind.INVOICE_SUBMITTED and job.organisation.is_closed:
         send_job_notification(

@@ -1,23 +1,38 @@
 from collections.abc import Collection
 from enum import Flag, auto
+from typing import TYPE_CHECKING
 
 from django.db.models import Q
 
-from apps.common.roles import RESTAURANT_ROLES, Role
+from apps.accounts.models import User
+from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
 from apps.notifications.models import Notification
+
+if TYPE_CHECKING:
+    from apps.jobs.models import Job
 
 
 class Audience(Flag):
+    """A restaurant's audiences hold only members with access to the location."""
+
     # The restaurant user who made the request.
     AUTHOR = auto()
-    APPROVERS = auto()
+    # The managers, or the owners if there is none.
+    MANAGERS = auto()
+    # The managers whose limit covers the job's amount, or the owners if there is none.
+    DECIDERS = auto()
+    # The bookkeepers, or the owners if there is none.
+    PAYERS = auto()
+    BOOKKEEPERS = auto()
+    OWNERS = auto()
     VENDOR = auto()
     COORDINATORS = auto()
-    # The party that must take the job's next step.
+    # The party that must take the job's next step, as `get_awaited_audience` defines.
     AWAITED_PARTY = auto()
     # The restaurant, the vendor or else the coordinators, and earlier message authors.
     THREAD_PARTICIPANTS = auto()
-    RESTAURANT = AUTHOR | APPROVERS
+    APPROVERS = MANAGERS | DECIDERS | PAYERS | BOOKKEEPERS | OWNERS
+    RESTAURANT = AUTHOR | MANAGERS
     RESTAURANT_AND_VENDOR = RESTAURANT | VENDOR
 
     @property
@@ -25,10 +40,16 @@ class Audience(Flag):
         """Every role that a member of this audience can have."""
         return {role for member in self for role in _ROLES_BY_AUDIENCE[member]}
 
+    def can_include(self, user: User) -> bool:
+        if user.access_level == AccessLevel.BOOKKEEPER:
+            management = Audience.MANAGERS | Audience.DECIDERS | Audience.OWNERS
+            return user.role in (self & ~management).roles
+        return user.role in self.roles
+
 
 _ROLES_BY_AUDIENCE: dict[Audience, Collection[Role]] = {
     Audience.AUTHOR: RESTAURANT_ROLES,
-    Audience.APPROVERS: [Role.APPROVER],
+    **dict.fromkeys(Audience.APPROVERS, (Role.APPROVER,)),
     Audience.VENDOR: [Role.VENDOR],
     Audience.COORDINATORS: [Role.COORDINATOR],
     Audience.AWAITED_PARTY: list(Role),
@@ -40,8 +61,15 @@ _AUDIENCE_BY_PARTY = {
     "coordinator": Audience.COORDINATORS,
     "vendor": Audience.VENDOR,
     "restaurant": Audience.RESTAURANT,
-    "approver": Audience.APPROVERS,
+    "approver": Audience.DECIDERS | Audience.OWNERS,
 }
+
+
+def get_awaited_audience(job: "Job") -> Audience:
+    """Return the audience to remind of, or call about, the next step of `job`."""
+    if job.next_step == "pay_invoice":
+        return Audience.PAYERS
+    return _AUDIENCE_BY_PARTY[job.waits_for]
 
 
 def resolve_audience(audience: Audience, notification: Notification) -> Audience:
@@ -50,22 +78,32 @@ def resolve_audience(audience: Audience, notification: Notification) -> Audience
     # The dispatch address may be the actor's, so the actor's whole vendor is excluded.
     if actor and actor.vendor_id:
         audience &= ~Audience.VENDOR
-    if job and Audience.AWAITED_PARTY in audience:
-        audience |= _AUDIENCE_BY_PARTY[job.waits_for]
-    if job and Audience.THREAD_PARTICIPANTS in audience:
+    # An owner who approves an invoice can also pay it, so no other owner is asked to.
+    if (
+        Audience.PAYERS in audience
+        and actor
+        and actor.access_level == AccessLevel.OWNER
+    ):
+        audience = (audience & ~Audience.PAYERS) | Audience.BOOKKEEPERS
+    if job is None:
+        return audience
+    if Audience.AWAITED_PARTY in audience:
+        audience |= get_awaited_audience(job)
+    if Audience.THREAD_PARTICIPANTS in audience:
         other_party = Audience.VENDOR if job.assignment_id else Audience.COORDINATORS
         audience |= Audience.RESTAURANT | other_party
+    is_uninvoiced_emergency = job.urgency == "emergency" and not job.current_invoice_id
+    if is_uninvoiced_emergency and audience & Audience.APPROVERS:
+        audience |= Audience.OWNERS
     return audience
 
 
 def build_user_filter(audience: Audience, notification: Notification) -> Q:
-    """Match a resolved `audience` by role. `get_recipients` applies the scope."""
+    """Match a resolved `audience`, except the parts that `select_approvers` covers."""
     job = notification.job
     users = Q(pk__in=[])
     if job and Audience.AUTHOR in audience:
         users |= Q(pk=job.created_by_id, role__in=RESTAURANT_ROLES)
-    if Audience.APPROVERS in audience:
-        users |= Q(role=Role.APPROVER)
     if Audience.VENDOR in audience:
         users |= Q(role=Role.VENDOR)
     if Audience.COORDINATORS in audience:

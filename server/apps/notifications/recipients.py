@@ -3,10 +3,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q
+from django.db.models import BooleanField, ExpressionWrapper, OuterRef, Q
 
 from apps.accounts.models import User
 from apps.common.access import Ownership
+from apps.common.roles import Role
+from apps.notifications.approvers import select_approvers
+from apps.notifications.audiences import Audience, build_user_filter
 from apps.notifications.models import MutedTopic, Notification
 
 
@@ -21,19 +24,30 @@ class Recipient:
 
 
 def get_recipients(
-    *, notification: Notification, users: Q, ownership: Ownership
+    *, notification: Notification, audience: Audience, ownership: Ownership
 ) -> list[Recipient]:
-    """Return the `users` with access to `ownership`, except `notification.actor`."""
+    """Return a resolved `audience` with access to `ownership`, except the actor."""
+    direct_filter = candidate_filter = build_user_filter(audience, notification)
+    if audience & Audience.APPROVERS:
+        candidate_filter = direct_filter | Q(role=Role.APPROVER)
     muted_topics = MutedTopic.objects.filter(
         user=OuterRef("id"), topic=notification.topic
     )
-    candidates = User.objects.filter(users).annotate(
-        muted_channels=ArraySubquery(muted_topics.values("channel"))
+    candidates = (
+        User.objects.filter(candidate_filter)
+        .annotate(
+            is_direct_recipient=ExpressionWrapper(direct_filter, BooleanField()),
+            muted_channels=ArraySubquery(muted_topics.values("channel")),
+        )
+        .list_with_access(ownership)
     )
+    total = notification.job.amount if notification.job else None
+    approvers = set(select_approvers(candidates, audience=audience, total=total))
     return [
         Recipient(
             user.id, user.verified_email, user.role, user.language, user.muted_channels
         )
-        for user in candidates.list_with_access(ownership)
-        if user.id != notification.actor_id
+        for user in candidates
+        if (user.is_direct_recipient or user in approvers)
+        and user.id != notification.actor_id
     ]

@@ -49,16 +49,18 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Job canceled"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
     ),
     "quote_submitted": NotificationType(
-        _("Quote to approve: {amount}"), Topic.QUOTES, Audience.APPROVERS
+        _("Quote to approve: {amount}"), Topic.QUOTES, Audience.DECIDERS
     ),
     "change_order_submitted": NotificationType(
-        _("New total to approve: {amount}"), Topic.QUOTES, Audience.APPROVERS
+        _("New total to approve: {amount}"), Topic.QUOTES, Audience.DECIDERS
     ),
     "quote_approved": NotificationType(
         _("Quote approved: {amount}"), Topic.QUOTES, Audience.VENDOR
     ),
     "quote_auto_approved": NotificationType(
-        _("Quote approved automatically: {amount}"), Topic.QUOTES, Audience.APPROVERS
+        _("Quote approved automatically: {amount}"),
+        Topic.QUOTES,
+        Audience.MANAGERS | Audience.OWNERS,
     ),
     "quote_declined": NotificationType(
         _("Quote declined"), Topic.QUOTES, Audience.VENDOR
@@ -104,7 +106,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Reported as not fixed"), Topic.VISITS, Audience.VENDOR
     ),
     "invoice_submitted": NotificationType(
-        _("Invoice to approve: {amount}"), Topic.INVOICES, Audience.APPROVERS
+        _("Invoice to approve: {amount}"), Topic.INVOICES, Audience.DECIDERS
     ),
     "invoice_approved": NotificationType(
         _("Invoice approved: {amount}"), Topic.INVOICES, Audience.VENDOR
@@ -118,29 +120,32 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "payment_recorded": NotificationType(
         _("Payment recorded: {amount}"),
         Topic.INVOICES,
-        Audience.APPROVERS | Audience.VENDOR,
+        Audience.MANAGERS | Audience.PAYERS | Audience.VENDOR,
         is_emailed=False,
     ),
     "payment_waived": NotificationType(
         _("Job closed with no charge"),
         Topic.INVOICES,
-        Audience.APPROVERS | Audience.VENDOR,
+        Audience.MANAGERS | Audience.PAYERS | Audience.VENDOR,
     ),
     # The kinds from here on are not job events.
     "auto_approved_warranty": NotificationType(
         _("Under warranty, but approved automatically: {amount}"),
         Topic.QUOTES,
-        Audience.APPROVERS,
+        Audience.MANAGERS | Audience.OWNERS,
     ),
     "auto_approved_callback": NotificationType(
         _("Possible callback, but approved automatically: {amount}"),
         Topic.QUOTES,
-        Audience.APPROVERS,
+        Audience.MANAGERS | Audience.OWNERS,
     ),
     "auto_approved_both_warnings": NotificationType(
         _("Possible callback under warranty, but approved automatically: {amount}"),
         Topic.QUOTES,
-        Audience.APPROVERS,
+        Audience.MANAGERS | Audience.OWNERS,
+    ),
+    "payment_due": NotificationType(
+        _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS
     ),
     "assignment_ended": NotificationType(
         _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
@@ -160,7 +165,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "recommendation_published": NotificationType(
         _("New maintenance recommendation"),
         Topic.MAINTENANCE,
-        Audience.APPROVERS,
+        Audience.MANAGERS,
         is_emailed=False,
     ),
     "job_organisation_closed": NotificationType(

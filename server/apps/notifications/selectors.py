@@ -54,7 +54,7 @@ def get_notification_settings(*, user: User) -> NotificationSettings:
     muted_pairs = set(user.muted_topics.values_list("topic", "channel"))
     available_pairs = set()
     for notification_type in NOTIFICATION_TYPES.values():
-        if user.role in notification_type.audience.roles:
+        if notification_type.audience.can_include(user):
             available_pairs.add((notification_type.topic, NotificationChannel.PUSH))
             if receives_email and notification_type.is_emailed:
                 available_pairs.add(

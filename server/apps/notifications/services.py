@@ -4,7 +4,6 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 from django.utils.text import Truncator
 
@@ -17,7 +16,7 @@ from apps.common.sockets import (
     get_user_group,
     publish_events,
 )
-from apps.notifications.audiences import Audience, build_user_filter, resolve_audience
+from apps.notifications.audiences import Audience, resolve_audience
 from apps.notifications.emails import ListDetails, send_notification_emails
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
@@ -46,12 +45,11 @@ def send_notification(
     notification_type = NOTIFICATION_TYPES[notification.kind]
     notification.topic = notification_type.topic
     audience = resolve_audience(notification_type.audience, notification)
-    users = build_user_filter(audience, notification)
-    if language:
-        users &= Q(language=language)
     recipients = get_recipients(
-        notification=notification, users=users, ownership=ownership
+        notification=notification, audience=audience, ownership=ownership
     )
+    if language:
+        recipients = [user for user in recipients if user.language == language]
     notification.excerpt = Truncator(notification.excerpt).chars(MAX_EXCERPT_LENGTH)
     notification.save()
     InboxEntry.objects.bulk_create(
