@@ -1063,6 +1063,11 @@ paths:
           type: boolean
           nullable: true
       - in: query
+        name: isWaitingForMe
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
         name: locationId
         schema:
           type: string
@@ -5671,6 +5676,9 @@ components:
           allOf:
           - $ref: '#/components/schemas/JobParty'
           readOnly: true
+        isWaitingForMe:
+          type: boolean
+          description: Whether the caller's permissions and limit cover `nextStep`.
         urgency:
           $ref: '#/components/schemas/Urgency'
         description:
@@ -5812,6 +5820,7 @@ components:
       - id
       - isNoCharge
       - isUnrepaired
+      - isWaitingForMe
       - jobNumber
       - locationId
       - locationName
@@ -5975,6 +5984,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/JobGroup'
+          description: Current jobs by `nextStep` and `isWaitingForMe`.
         visits:
           type: array
           items:
@@ -5984,7 +5994,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Recommendation'
-          description: The first few open ones, by priority.
+          description: The first few that the caller can decide, by priority.
         hasJobs:
           type: boolean
           description: True with past jobs too.
@@ -6539,11 +6549,14 @@ components:
           type: integer
         vendorActionCount:
           type: integer
+        waitingForMeCount:
+          type: integer
       required:
       - awaitingCount
       - stalledCount
       - unassignedCount
       - vendorActionCount
+      - waitingForMeCount
     JobDetail:
       type: object
       properties:
@@ -6620,6 +6633,9 @@ components:
           $ref: '#/components/schemas/NextStep'
         waitsFor:
           $ref: '#/components/schemas/JobParty'
+        isWaitingForMe:
+          type: boolean
+          description: Whether the caller's permissions and limit cover `nextStep`.
         waitsForContact:
           allOf:
           - $ref: '#/components/schemas/Contact'
@@ -6754,6 +6770,7 @@ components:
       - invoices
       - isNoCharge
       - isUnrepaired
+      - isWaitingForMe
       - jobNumber
       - location
       - locationId
@@ -6946,6 +6963,8 @@ components:
       properties:
         nextStep:
           $ref: '#/components/schemas/NextStep'
+        isWaitingForMe:
+          type: boolean
         jobCount:
           type: integer
         total:
@@ -6958,6 +6977,7 @@ components:
             $ref: '#/components/schemas/JobSummary'
           description: The most urgent few.
       required:
+      - isWaitingForMe
       - jobCount
       - jobs
       - nextStep
@@ -7131,6 +7151,9 @@ components:
           allOf:
           - $ref: '#/components/schemas/JobParty'
           readOnly: true
+        isWaitingForMe:
+          type: boolean
+          description: Whether the caller's permissions and limit cover `nextStep`.
         urgency:
           $ref: '#/components/schemas/Urgency'
         description:
@@ -7269,6 +7292,7 @@ components:
       - id
       - isNoCharge
       - isUnrepaired
+      - isWaitingForMe
       - jobNumber
       - locationId
       - locationName
@@ -8164,6 +8188,7 @@ components:
       - auto_approved_warranty
       - auto_approved_callback
       - auto_approved_both_warnings
+      - payment_due
       - assignment_ended
       - vendor_changing
       - job_stalled
@@ -9949,7 +9974,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SetupStep'
-          description: Empty from 30 days after the first job.
+          description: The caller's steps. Empty from 30 days after the first job.
       required:
       - steps
     SetupStep:

@@ -4,8 +4,9 @@ from django.conf import settings
 from django.db.models import Count, QuerySet, Window
 
 from apps.accounts.models import User
+from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import PLATFORM_NAME, Contact, get_awaited_contact
-from apps.jobs.enums import UNSTARTED_STATUSES, JobParty, JobStatus, Urgency
+from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus, Urgency
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Job
@@ -38,7 +39,7 @@ def summarize_emergencies(jobs: QuerySet[Job], *, user: User) -> dict[str, Any]:
 def _get_contact(job: Job, *, user: User) -> Contact | None:
     """Return the awaited party unless it is `user`, else the vendor, else support."""
     contacts: list[Contact | None] = []
-    if job.waits_for not in (JobParty.RESTAURANT, user.role):
+    if not is_waiting_for(job, user):
         contacts.append(get_awaited_contact(job, has_site_access=True))
     if job.assignment:
         vendor = job.assignment.vendor

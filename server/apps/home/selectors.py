@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
@@ -8,8 +9,10 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.money import ZERO
+from apps.common.permissions import Permission
 from apps.common.roles import RESTAURANT_ROLES, require_role
 from apps.home.emergencies import summarize_emergencies
+from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
@@ -45,9 +48,12 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
 
 
 def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, Any]]:
-    """Return the count, total amount and most urgent of `jobs` for each next step."""
+    """Return the count, total amount and most urgent of `jobs` for each next step.
+
+    A step has two groups if the limit of `user` covers only some of its jobs.
+    """
     groups = (
-        jobs.values("next_step")
+        jobs.values("next_step", is_waiting_for_me=build_waiting_filter(user))
         .alias(job_ids=ArrayAgg("id", order_by=(URGENCY_RANK, "waiting_since")))
         .annotate(
             job_count=Count("*"),
@@ -58,16 +64,21 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
     job_ids = [job_id for group in groups for job_id in group["first_job_ids"]]
     summaries = get_job_summaries(user=user).filter(id__in=job_ids)
     summary_by_id = {summary["id"]: summary for summary in summaries}
-    step_order = NextStep.values
     return [
         {**group, "jobs": [summary_by_id[job_id] for job_id in group["first_job_ids"]]}
-        for group in sorted(groups, key=lambda row: step_order.index(row["next_step"]))
+        for group in sorted(groups, key=_get_group_sort_key)
     ]
+
+
+def _get_group_sort_key(group: Mapping[str, Any]) -> tuple[int, bool]:
+    return NextStep.values.index(group["next_step"]), not group["is_waiting_for_me"]
 
 
 def _get_new_recommendations(
     *, user: User, location_id: UUID | None
 ) -> list[dict[str, Any]]:
+    if not user.has_permission(Permission.DECIDE_RECOMMENDATIONS):
+        return []
     recommendations = get_recommendation_rows(user=user).filter(
         status=RecommendationStatus.OPEN, location__is_archived=False
     )

@@ -14,6 +14,7 @@ class HomeQuerySerializer(serializers.Serializer):
 
 class JobGroupSerializer(serializers.Serializer):
     next_step = EnumField(NextStep)
+    is_waiting_for_me = serializers.BooleanField()
     job_count = serializers.IntegerField()
     total = MoneyField()
     jobs = JobSummarySerializer(many=True, help_text="The most urgent few.")
@@ -31,10 +32,12 @@ class HomeSerializer(serializers.Serializer):
     emergency_count = serializers.IntegerField(
         help_text="Emergencies whose work is not yet confirmed. Ignores `locationId`."
     )
-    groups = JobGroupSerializer(many=True)
+    groups = JobGroupSerializer(
+        many=True, help_text="Current jobs by `nextStep` and `isWaitingForMe`."
+    )
     visits = VisitSerializer(many=True, help_text="The first few of the next 14 days.")
     recommendations = RecommendationSerializer(
-        many=True, help_text="The first few open ones, by priority."
+        many=True, help_text="The first few that the caller can decide, by priority."
     )
     has_jobs = serializers.BooleanField(help_text="True with past jobs too.")
 
@@ -46,5 +49,6 @@ class SetupStepSerializer(serializers.Serializer):
 
 class SetupSerializer(serializers.Serializer):
     steps = SetupStepSerializer(
-        many=True, help_text="Empty from 30 days after the first job."
+        many=True,
+        help_text="The caller's steps. Empty from 30 days after the first job.",
     )

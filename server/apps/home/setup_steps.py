@@ -5,6 +5,7 @@ from django.db import models
 from django.utils import timezone
 
 from apps.accounts.models import Invite, User
+from apps.common.permissions import Permission
 from apps.common.roles import RESTAURANT_ROLES, Role, require_role
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Organisation
@@ -26,7 +27,7 @@ class SetupStepName(models.TextChoices):
 
 
 def list_setup_steps(*, user: User) -> list[dict[str, Any]]:
-    """Return the steps for the role of `user`, or none after SETUP_PERIOD."""
+    """Return the steps that `user` may take, or none after SETUP_PERIOD."""
     require_role(user, Role.APPROVER, Role.COORDINATOR)
     period_start = timezone.now() - SETUP_PERIOD
     if Job.objects.restrict(user).filter(created_at__lt=period_start).exists():
@@ -42,13 +43,16 @@ def list_setup_steps(*, user: User) -> list[dict[str, Any]]:
 
 
 def _check_approver_steps(user: User) -> dict[SetupStepName, bool]:
-    has_limit = Organisation.objects.restrict(user).exclude(approval_limit=0).exists()
-    return {
-        SetupStepName.CONFIRM_EMAIL: user.is_email_verified,
-        SetupStepName.SET_APPROVAL_LIMIT: has_limit,
-        SetupStepName.INVITE_MEMBER: _has_other_user_or_invite(user, *RESTAURANT_ROLES),
-        SetupStepName.ADD_EQUIPMENT: Equipment.objects.restrict(user).exists(),
-    }
+    steps = {SetupStepName.CONFIRM_EMAIL: user.is_email_verified}
+    if user.has_permission(Permission.MANAGE_ORGANISATION):
+        with_limit = Organisation.objects.restrict(user).exclude(approval_limit=0)
+        steps[SetupStepName.SET_APPROVAL_LIMIT] = with_limit.exists()
+    if user.has_permission(Permission.MANAGE_MEMBERS):
+        has_team = _has_other_user_or_invite(user, *RESTAURANT_ROLES)
+        steps[SetupStepName.INVITE_MEMBER] = has_team
+    if user.has_permission(Permission.MANAGE_EQUIPMENT):
+        steps[SetupStepName.ADD_EQUIPMENT] = Equipment.objects.restrict(user).exists()
+    return steps
 
 
 def _check_coordinator_steps(user: User) -> dict[SetupStepName, bool]:

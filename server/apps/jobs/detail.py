@@ -12,6 +12,7 @@ from apps.accounts.models import User
 from apps.common.queries import get_row_by_id
 from apps.common.roles import Role
 from apps.files.models import Upload
+from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import Contact, get_author, get_awaited_contact
 from apps.jobs.enums import (
     AttachmentPurpose,
@@ -84,6 +85,7 @@ class JobDetail:
     rating: int | None
     return_note: str
     photos: list[Upload]
+    is_waiting_for_me: bool
     waits_for_contact: Contact | None
     support_phone: str
     allowed_actions: list[JobAction]
@@ -118,6 +120,7 @@ def build_job_detail(
         rating=None if is_vendor else job.rating,
         return_note=job.return_note if user.role == Role.COORDINATOR else "",
         photos=uploads[None, AttachmentPurpose.REQUEST_PHOTO],
+        is_waiting_for_me=is_waiting_for(job, user),
         waits_for_contact=get_awaited_contact(job, has_site_access),
         support_phone=settings.SUPPORT_PHONE,
         allowed_actions=get_allowed_actions(state),

@@ -11,6 +11,7 @@ from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
+from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
 from apps.jobs.models.job import IS_CURRENT
@@ -74,6 +75,14 @@ class SearchFilter(Filter):
         return build_search_filter(value or "", includes_restaurant=includes_restaurant)
 
 
+class WaitingFilter(Filter):
+    def __init__(self) -> None:
+        super().__init__(BooleanField(required=False, allow_null=True), "next_step")
+
+    def build_condition(self, value: bool | None, user: User) -> Q:
+        return Q() if value is None else _match_if(build_waiting_filter(user), value)
+
+
 class JobFilterSet(FilterSet):
     filters = {
         "segment": Filter(
@@ -127,6 +136,7 @@ class JobFilterSet(FilterSet):
             BooleanField(required=False, allow_null=True),
             lambda is_stalled: _match_if(build_stalled_filter(), is_stalled),
         ),
+        "is_waiting_for_me": WaitingFilter(),
         "is_planned": Filter(
             BooleanField(required=False, allow_null=True),
             lambda is_planned: Q(due_date__isnull=not is_planned),

@@ -6,6 +6,7 @@ from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.common.roles import Role
+from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
@@ -61,6 +62,7 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
+        is_waiting_for_me=build_waiting_filter(user),
         unread_message_count=build_unread_message_count(user=user),
     )
 
@@ -79,6 +81,7 @@ def count_current_jobs(*, user: User) -> dict[str, int]:
             awaiting_count=_count_if(Q(next_step=NextStep.ACCEPT_ASSIGNMENT)),
             stalled_count=_count_if(build_stalled_filter()),
             vendor_action_count=_count_if(Q(next_step__in=vendor_steps)),
+            waiting_for_me_count=_count_if(build_waiting_filter(user)),
         )
     )
 

@@ -29,6 +29,9 @@ class JobSummarySerializer(serializers.Serializer):
     status = EnumField(JobStatus)
     next_step = EnumField(NextStep)
     waits_for = EnumField(JobParty, read_only=True)
+    is_waiting_for_me = serializers.BooleanField(
+        help_text="Whether the caller's permissions and limit cover `nextStep`."
+    )
     urgency = EnumField(Urgency)
     description = serializers.CharField()
     org_id = serializers.UUIDField()
@@ -94,6 +97,7 @@ class JobCountsSerializer(serializers.Serializer):
     awaiting_count = serializers.IntegerField()
     stalled_count = serializers.IntegerField()
     vendor_action_count = serializers.IntegerField()
+    waiting_for_me_count = serializers.IntegerField()
 
 
 class VisitSerializer(serializers.Serializer):

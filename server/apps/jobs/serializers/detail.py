@@ -108,6 +108,9 @@ class JobDetailSerializer(serializers.Serializer):
     status = EnumField(JobStatus, source="job.status")
     next_step = EnumField(NextStep, source="job.next_step")
     waits_for = EnumField(JobParty, source="job.waits_for")
+    is_waiting_for_me = serializers.BooleanField(
+        help_text="Whether the caller's permissions and limit cover `nextStep`."
+    )
     waits_for_contact = ContactSerializer(
         allow_null=True, help_text="Only for an emergency."
     )
