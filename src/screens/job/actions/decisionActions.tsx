@@ -165,9 +165,10 @@ export const DECISION_ACTIONS = {
       const { job, tab, t } = context
       if (tab !== "invoice") return [buildTabLink(context, "invoice")]
       const amount = formatMoney(job.amount ?? 0, job.currency)
-      return [
-        { label: t("actions.pay", { amount }), footer: { tab: "invoice" } },
-      ]
+      const label = job.invoices[0]?.pendingPayment
+        ? t("pendingPayment.action")
+        : t("actions.pay", { amount })
+      return [{ label, footer: { tab: "invoice" } }]
     },
   },
 } satisfies ActionGroup

@@ -9,7 +9,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { describeJobStatus } from "utils/jobStatus"
+import { describeDetailedStatus } from "../../jobStatusText"
 import { isWorkOutstanding } from "../../jobProgress"
 import JobContacts from "../JobContacts/JobContacts"
 import styles from "./styles"
@@ -21,7 +21,7 @@ export default function DecisionSummary({ job, onTimelinePress }: Props) {
   const { t } = useTranslation("job")
   const { role } = useCurrentUser()
   const isLargeText = useIsLargeText()
-  const status = describeJobStatus(job, role)
+  const status = describeDetailedStatus(job, role)
 
   return (
     <Column gap="sm">

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatTime, formatWindow } from "utils/dateFormat"
-import { describeJobStatus } from "utils/jobStatus"
+import { describeDetailedStatus } from "../../jobStatusText"
 import { isWorkOutstanding } from "../../jobProgress"
 
 type Props = { job: JobDetail | JobSummary; timeZone: string }
@@ -16,7 +16,7 @@ type Props = { job: JobDetail | JobSummary; timeZone: string }
 export default function StatusHeadline({ job, timeZone }: Props) {
   const { t } = useTranslation("job")
   const { role } = useCurrentUser()
-  const status = describeJobStatus(job, role)
+  const status = describeDetailedStatus(job, role)
 
   function describeNextStep(): { headline: string; caption?: string } {
     if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {

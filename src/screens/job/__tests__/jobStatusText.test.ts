@@ -1,0 +1,24 @@
+import { describeDetailedStatus } from "../jobStatusText"
+
+test("a pending card payment replaces the request to pay", () => {
+  const job = {
+    nextStep: "pay_invoice",
+    waitsFor: "approver",
+    invoices: [{ pendingPayment: { cardLast4: "4242" } }],
+  }
+
+  expect(describeDetailedStatus(job, "approver").title).toBe(
+    "Payment under way"
+  )
+})
+
+test("an invoice waits for a coordinator who can approve it", () => {
+  const job = {
+    nextStep: "approve_invoice",
+    waitsFor: "approver",
+    invoices: [{}],
+    allowedActions: ["approve_invoice"],
+  }
+
+  expect(describeDetailedStatus(job, "coordinator").title).toBe("Invoice ready")
+})
