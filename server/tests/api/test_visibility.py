@@ -4,14 +4,23 @@ from functools import cache
 
 import pytest
 
+from apps.organisations.tests.factories import LocationFactory
+from tests.api.access_levels import (
+    ORGANISATION_VALUES,
+    is_call_allowed,
+    override_access,
+)
 from tests.api.calls import ALL_ROLES
 from tests.api.table import CALLS
-from tests.api.transport import send_call
+from tests.api.transport import roll_back_changes, send_call
 
 pytestmark = pytest.mark.django_db
 
+# Each is the dataset's approver, demoted after receiving an owner's notifications.
+LIMITED_APPROVERS = ("other_location_manager", "over_limit_manager", "bookkeeper")
 ROLE_BY_CALLER = {
     **{role: role for role in ALL_ROLES},
+    **dict.fromkeys(LIMITED_APPROVERS, "approver"),
     "other_approver": "approver",
     "other_vendor": "vendor",
     "former_vendor": "vendor",
@@ -21,10 +30,12 @@ ROLE_BY_CALLER = {
 REJECTION_STATUSES = (403, 404)
 
 HIDDEN_FROM_RESTAURANT = {"draft_title", "dispatch_email", "vendor_invite_email"}
-HIDDEN_VALUES_BY_ROLE = {
+HIDDEN_VALUES_BY_CALLER = {
     "coordinator": {"card"},
     "approver": HIDDEN_FROM_RESTAURANT,
     "requester": HIDDEN_FROM_RESTAURANT | {"card", "invite_email", "member_email"},
+    "over_limit_manager": HIDDEN_FROM_RESTAURANT,
+    "bookkeeper": HIDDEN_FROM_RESTAURANT | {"invite_email", "member_email"},
     "vendor": {
         *("approval_limit", "approval_note", "rating_note", "replacement_cost"),
         *("card", "invite_email", "member_email", "vendor_invite_email"),
@@ -41,14 +52,42 @@ SITE_DETAILS = {"access_notes", "location_phone", "staff_phone", "past_work_note
 PRIVATE_CALLS = [call for call in CALLS if not call.is_public]
 
 
+def create_limited_access(caller, dataset):
+    if caller == "bookkeeper":
+        return {"access_level": "bookkeeper"}
+    if caller == "over_limit_manager":
+        location_ids = [dataset.ids["location"]]
+        return {
+            "access_level": "manager",
+            "location_ids": location_ids,
+            "spending_limit": 1,
+        }
+    location = LocationFactory(organisation=dataset.users["approver"].organisation)
+    return {"access_level": "manager", "location_ids": [location.id]}
+
+
 @pytest.fixture(scope="module")
 def get_response(dataset, clients):
     @cache
     def get_response(call, caller):
         values = dataset.get_placeholder_values(ROLE_BY_CALLER[caller])
-        return send_call(clients[caller], call.fill_placeholders(values))
+        if caller not in LIMITED_APPROVERS:
+            return send_call(clients[caller], call.fill_placeholders(values))
+        with roll_back_changes():
+            access = create_limited_access(caller, dataset)
+            with override_access(dataset.users["approver"], **access):
+                return send_call(clients["approver"], call.fill_placeholders(values))
 
     return get_response
+
+
+def get_foreign_id_names(caller, dataset):
+    if caller in (*ALL_ROLES, "over_limit_manager", "bookkeeper"):
+        return set()
+    id_names = set(dataset.get_ids(ROLE_BY_CALLER[caller]))
+    if caller == "other_location_manager":
+        return id_names - ORGANISATION_VALUES
+    return id_names
 
 
 def get_expected_statuses(call, caller, dataset):
@@ -59,10 +98,11 @@ def get_expected_statuses(call, caller, dataset):
         return [401]
     if role not in call.roles:
         return REJECTION_STATUSES
-    is_outsider = caller not in ALL_ROLES
-    has_id = call.placeholder_names & set(dataset.get_ids(role))
-    if is_outsider and has_id and not call.is_filter:
+    has_foreign_id = call.placeholder_names & get_foreign_id_names(caller, dataset)
+    if has_foreign_id and not call.is_filter:
         return [404]
+    if caller in LIMITED_APPROVERS and not is_call_allowed(call, caller):
+        return REJECTION_STATUSES
     return call.allowed_statuses
 
 
@@ -98,6 +138,13 @@ def test_outsider_receives_no_marker_or_id(caller, dataset, get_response):
     assert find_leaks(get_response, caller, dataset.markers | dataset.ids) == set()
 
 
+def test_manager_receives_nothing_of_another_location(dataset, get_response):
+    values = dataset.markers | dataset.get_ids("approver")
+    hidden_values = {name: values[name] for name in values.keys() - ORGANISATION_VALUES}
+
+    assert find_leaks(get_response, "other_location_manager", hidden_values) == set()
+
+
 def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_response):
     hidden_names = set(dataset.markers) - KNOWN_TO_FORMER_VENDOR
     hidden_values = {name: dataset.markers[name] for name in hidden_names}
@@ -105,12 +152,12 @@ def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_response
     assert find_leaks(get_response, "former_vendor", hidden_values) == set()
 
 
-@pytest.mark.parametrize("role", ALL_ROLES)
-def test_role_receives_nothing_that_is_hidden_from_it(role, dataset, get_response):
+@pytest.mark.parametrize("caller", HIDDEN_VALUES_BY_CALLER)
+def test_caller_receives_nothing_that_is_hidden_from_it(caller, dataset, get_response):
     values = dataset.markers | dataset.ids
-    hidden_values = {name: values[name] for name in HIDDEN_VALUES_BY_ROLE[role]}
+    hidden_values = {name: values[name] for name in HIDDEN_VALUES_BY_CALLER[caller]}
 
-    assert find_leaks(get_response, role, hidden_values) == set()
+    assert find_leaks(get_response, caller, hidden_values) == set()
 
 
 def test_every_marker_reaches_a_user_who_may_see_it(dataset, get_response):

@@ -3,9 +3,13 @@
 import pytest
 
 from apps.accounts.models import User
-from apps.accounts.tests.factories import ApproverFactory, VendorUserFactory
-from apps.accounts.tests.scopes import limit_to_location
+from apps.accounts.tests.factories import (
+    ApproverFactory,
+    ManagerFactory,
+    VendorUserFactory,
+)
 from apps.common.errors import ForbiddenError
+from apps.common.queries import save_changes
 from apps.jobs.models import Job
 from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.tests.factories import LocationFactory
@@ -19,13 +23,10 @@ def scenario():
     scenario = JobScenario().assign_vendor()
     ApproverFactory()
     VendorUserFactory()
-    other_member = ApproverFactory(organisation=scenario.organisation)
     other_location = LocationFactory(organisation=scenario.organisation)
-    with (
-        limit_to_location(scenario.requester, scenario.location),
-        limit_to_location(other_member, other_location),
-    ):
-        yield scenario
+    ManagerFactory(organisation=scenario.organisation, location_ids=[other_location.id])
+    save_changes(scenario.requester, {"location_ids": [scenario.location.id]})
+    return scenario
 
 
 @pytest.fixture

@@ -1,7 +1,6 @@
 import pytest
 
-from apps.accounts.tests.factories import ApproverFactory
-from apps.accounts.tests.scopes import limit_to_location
+from apps.accounts.tests.factories import ApproverFactory, ManagerFactory
 from apps.common.queries import save_changes
 from apps.jobs.contacts import get_author, get_awaited_contact
 from apps.jobs.tests.scenario import JobScenario
@@ -21,19 +20,24 @@ def other_location(scenario):
 
 
 def test_awaited_contact_is_the_first_approver_with_access(scenario, other_location):
-    save_changes(scenario.approver, {"phone": "212 555 0101"})
+    ManagerFactory(
+        organisation=scenario.organisation,
+        phone="212 555 0101",
+        location_ids=[other_location.id],
+    )
     ApproverFactory(organisation=scenario.organisation, phone="212 555 0102")
 
-    with limit_to_location(scenario.approver, other_location):
-        contact = get_awaited_contact(scenario.job, has_site_access=True)
+    contact = get_awaited_contact(scenario.job, has_site_access=True)
 
     assert contact.phone == "212 555 0102"
 
 
 def test_phone_of_an_author_without_access_is_omitted(scenario, other_location):
-    save_changes(scenario.requester, {"phone": "212 555 0101"})
+    save_changes(
+        scenario.requester,
+        {"phone": "212 555 0101", "location_ids": [other_location.id]},
+    )
 
-    with limit_to_location(scenario.requester, other_location):
-        contact = get_author(scenario.job, has_site_access=True)
+    contact = get_author(scenario.job, has_site_access=True)
 
     assert contact.phone == ""

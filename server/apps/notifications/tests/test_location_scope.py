@@ -1,6 +1,6 @@
 import pytest
 
-from apps.accounts.tests.scopes import limit_to_location
+from apps.common.queries import save_changes
 from apps.jobs.tests.scenario import JobScenario
 from apps.mail.models import QueuedEmail
 from apps.maintenance.recommendations.authoring import review_recommendation
@@ -21,11 +21,11 @@ def has_access(request, scenario):
     """Limit the members of `scenario` to its location, or to another one."""
     other_location = LocationFactory(organisation=scenario.organisation)
     location = scenario.location if request.param else other_location
-    with (
-        limit_to_location(scenario.requester, location),
-        limit_to_location(scenario.approver, location),
-    ):
-        yield request.param
+    save_changes(scenario.requester, {"location_ids": [location.id]})
+    save_changes(
+        scenario.approver, {"access_level": "manager", "location_ids": [location.id]}
+    )
+    return request.param
 
 
 @pytest.mark.parametrize("role", ["requester", "approver"])
@@ -55,8 +55,8 @@ def test_recommendation_notifies_only_an_approver_with_access(scenario, has_acce
 def test_message_does_not_notify_a_participant_who_lost_access(scenario):
     scenario.run_service(send_message, scenario.requester, text="Any news?")
     other_location = LocationFactory(organisation=scenario.organisation)
+    save_changes(scenario.requester, {"location_ids": [other_location.id]})
 
-    with limit_to_location(scenario.requester, other_location):
-        scenario.run_service(send_message, scenario.coordinator, text="Soon.")
+    scenario.run_service(send_message, scenario.coordinator, text="Soon.")
 
     assert not scenario.requester.inbox_entries.exists()

@@ -15,8 +15,8 @@ from apps.accounts.tests.factories import (
     RequesterFactory,
     VendorUserFactory,
 )
-from apps.accounts.tests.scopes import limit_to_location
 from apps.accounts.tokens import get_session
+from apps.common.queries import save_changes
 from apps.common.sockets import publish_account_change
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
@@ -160,9 +160,11 @@ async def test_limited_member_gets_only_the_events_of_their_location(
 
     member = await run_sync(RequesterFactory, organisation=scenario.organisation)
     other_location = await run_sync(LocationFactory, organisation=scenario.organisation)
-    with limit_to_location(member, scenario.location if has_access else other_location):
-        socket = await open_socket(member)
-        await run_sync(change_records)
+    location = scenario.location if has_access else other_location
+    await run_sync(save_changes, member, {"location_ids": [location.id]})
+    socket = await open_socket(member)
+
+    await run_sync(change_records)
 
     all_types = ["job_changed", "message_created", "maintenance_changed"]
     expected_types = all_types if has_access else []
@@ -174,9 +176,9 @@ async def test_account_change_applies_the_new_scope(scenario, open_socket):
     member = await run_sync(RequesterFactory, organisation=scenario.organisation)
     other_location = await run_sync(LocationFactory, organisation=scenario.organisation)
     socket = await open_socket(member)
-    with limit_to_location(member, other_location):
-        await run_sync(publish_account_change, user_ids=[member.id])
-        assert await receive_event_types(socket, 1) == ["account_changed"]
+    await run_sync(save_changes, member, {"location_ids": [other_location.id]})
+    await run_sync(publish_account_change, user_ids=[member.id])
+    assert await receive_event_types(socket, 1) == ["account_changed"]
 
     await run_sync(scenario.accept_assignment)
 

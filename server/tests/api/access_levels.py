@@ -1,0 +1,65 @@
+"""Which of an owner's calls in the table a narrower approver may make."""
+
+from contextlib import contextmanager
+
+from apps.accounts.models import User
+from tests.api.transport import roll_back_changes
+
+# The dataset's values that belong to no location.
+ORGANISATION_VALUES = {
+    *("organisation", "organisation_name", "approval_limit", "card"),
+    *("member", "member_email", "invite", "invite_email", "staff_name", "staff_phone"),
+    *("own_photo", "own_document"),
+}
+
+CARD_CHANGES = {"POST /cards/setup", "DELETE /cards/{card}"}
+DENIED_TO_MANAGER = CARD_CHANGES | {
+    "GET /me/deletion",
+    "GET /setup",
+    "PATCH /organisation",
+    "POST /locations",
+    # These concern an owner, or a requester of every location.
+    "PATCH /members/{member}",
+    "DELETE /members/{member}",
+    "POST /invites",
+    "POST /invites/{invite}/resend",
+    "DELETE /invites/{invite}",
+}
+DENIED_OVER_LIMIT = {
+    "POST /jobs/{quoted_job}/quote/decision approve",
+    "POST /jobs/{invoiced_job}/invoice/decision approve",
+    "POST /jobs/{payable_job}/payment",
+}
+# Besides a requester's calls.
+ALLOWED_TO_BOOKKEEPER = CARD_CHANGES | {
+    "POST /jobs/{invoiced_job}/invoice/decision dispute",
+    "POST /jobs/{payable_job}/payment",
+    "GET /cards",
+    "GET /payable-invoices",
+    "GET /receipts",
+    "GET /receipts/{paid_invoice}",
+    "GET /reports/receipts/{paid_invoice}.pdf",
+    "GET /reports/invoices.csv",
+    "GET /reports/spending",
+    "GET /reports/spending/breakdown",
+}
+# The dataset's requester may make it only as the job's author.
+AUTHOR_CALL = "POST /jobs/{quoted_job}/cancellation"
+
+
+def is_call_allowed(call, caller):
+    name = f"{call} {call.body.get('decision', '')}".strip()
+    if caller == "bookkeeper":
+        is_requester_call = "requester" in call.roles and name != AUTHOR_CALL
+        return is_requester_call or name in ALLOWED_TO_BOOKKEEPER
+    if caller == "over_limit_manager" and name in DENIED_OVER_LIMIT:
+        return False
+    return name not in DENIED_TO_MANAGER
+
+
+@contextmanager
+def override_access(user, **access):
+    """Store the columns `access` in the row of `user` until the block ends."""
+    with roll_back_changes():
+        User.objects.filter(id=user.id).update(**access)
+        yield
