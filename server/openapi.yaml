@@ -5409,6 +5409,20 @@ components:
       required:
       - code
       - name
+    Decider:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+      required:
+      - id
+      - name
+      - phone
     DeletionPreview:
       type: object
       properties:
@@ -6641,6 +6655,12 @@ components:
           - $ref: '#/components/schemas/Contact'
           nullable: true
           description: Only for an emergency.
+        deciders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Decider'
+          description: Up to 3 members who can approve or pay what is pending. Empty
+            if the caller can, or is not a member of the restaurant.
         waitingSince:
           type: string
           format: date-time
@@ -6759,6 +6779,7 @@ components:
       - createdAt
       - createdBy
       - currency
+      - deciders
       - defaultLines
       - description
       - dueDate

@@ -9,11 +9,15 @@ from uuid import UUID
 from django.conf import settings
 
 from apps.accounts.models import User
+from apps.common.permissions import (
+    Permission,
+)
 from apps.common.queries import get_row_by_id
 from apps.common.roles import Role
 from apps.files.models import Upload
 from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import Contact, get_author, get_awaited_contact
+from apps.jobs.deciders import list_deciders
 from apps.jobs.enums import (
     AttachmentPurpose,
     JobAction,
@@ -87,6 +91,7 @@ class JobDetail:
     photos: list[Upload]
     is_waiting_for_me: bool
     waits_for_contact: Contact | None
+    deciders: list[User]
     support_phone: str
     allowed_actions: list[JobAction]
     can_send_call_out: bool
@@ -122,6 +127,7 @@ def build_job_detail(
         photos=uploads[None, AttachmentPurpose.REQUEST_PHOTO],
         is_waiting_for_me=is_waiting_for(job, user),
         waits_for_contact=get_awaited_contact(job, has_site_access),
+        deciders=list_deciders(user=user, state=state),
         support_phone=settings.SUPPORT_PHONE,
         allowed_actions=get_allowed_actions(state),
         can_send_call_out=is_action_allowed(state, JobAction.SEND_CALL_OUT),
@@ -133,8 +139,7 @@ def build_job_detail(
             if is_visible(quote)
         ],
         invoices=[
-            _build_invoice_detail(state, invoice, user.role)
-            for invoice in state.invoices
+            _build_invoice_detail(state, invoice, user) for invoice in state.invoices
         ],
         appointments=[
             _build_appointment_detail(job, appointment, uploads)
@@ -157,25 +162,27 @@ def _build_quote_detail(state: JobState, quote: Quote) -> QuoteDetail:
 
 
 def _build_invoice_detail(
-    state: JobState, invoice: Invoice, role: str
+    state: JobState, invoice: Invoice, user: User
 ) -> InvoiceDetail:
     quote = state.approved_quote
-    is_note_visible = can_read_note(role=role, event_kind=JobEventKind.INVOICE_APPROVED)
+    is_note_visible = can_read_note(
+        role=user.role, event_kind=JobEventKind.INVOICE_APPROVED
+    )
     return InvoiceDetail(
         document=invoice,
         comparison=compare_with_quote(invoice, quote) if quote else None,
         audit=audit_invoice(invoice.lines, state.visits),
         declined_total=find_declined_total(state, invoice),
         approval_note=invoice.approval_note if is_note_visible else "",
-        pending_payment=_build_pending_payment(invoice, role),
+        pending_payment=_build_pending_payment(invoice, user),
     )
 
 
-def _build_pending_payment(invoice: Invoice, role: str) -> PendingPayment | None:
+def _build_pending_payment(invoice: Invoice, user: User) -> PendingPayment | None:
     attempt = invoice.find_pending_attempt()
     if attempt is None:
         return None
-    if role != Role.APPROVER:
+    if not user.has_permission(Permission.PAY_INVOICES):
         return PendingPayment()
     return PendingPayment(attempt.card_id, attempt.card_brand, attempt.card_last4)
 

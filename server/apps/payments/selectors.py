@@ -112,7 +112,9 @@ def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
 
 def _get_payable_jobs(user: User) -> QuerySet[Job]:
     require_permission(user, Permission.VIEW_SPENDING)
-    return Job.objects.restrict(user).filter(status=JobStatus.INVOICE_APPROVED)
+    return Job.objects.restrict(user).filter(
+        user.build_spending_limit_filter("amount"), status=JobStatus.INVOICE_APPROVED
+    )
 
 
 def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:

@@ -67,6 +67,12 @@ class ContactSerializer(serializers.Serializer):
     phone = serializers.CharField()
 
 
+class DeciderSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    phone = serializers.CharField()
+
+
 class JobEventSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     job_id = serializers.UUIDField()
@@ -113,6 +119,11 @@ class JobDetailSerializer(serializers.Serializer):
     )
     waits_for_contact = ContactSerializer(
         allow_null=True, help_text="Only for an emergency."
+    )
+    deciders = DeciderSerializer(
+        many=True,
+        help_text="Up to 3 members who can approve or pay what is pending. Empty if "
+        "the caller can, or is not a member of the restaurant.",
     )
     waiting_since = serializers.DateTimeField(source="job.waiting_since")
     stalls_at = serializers.DateTimeField(source="job.stalls_at", allow_null=True)
