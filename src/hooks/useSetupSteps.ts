@@ -2,15 +2,17 @@ import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { useAppSelector } from "store/store"
+import { usePermission } from "./usePermission"
 
 /** Returns the user's setup steps, or none once they are all done or dismissed. */
 export function useSetupSteps(): Schemas["SetupStep"][] {
-  const { id, role } = useCurrentUser()
+  const { id } = useCurrentUser()
+  // The server has no steps for a user without this permission.
+  const canManageMembers = usePermission("manage_members")
   const isDismissed = useAppSelector(
     (state) => state.preferences.isSetupDismissedByUserId?.[id]
   )
-  const isEnabled =
-    (role === "approver" || role === "coordinator") && !isDismissed
+  const isEnabled = canManageMembers && !isDismissed
   const steps = useApiQuery("/setup", { enabled: isEnabled }).data?.steps ?? []
 
   return isEnabled && steps.some((step) => !step.isDone) ? steps : []

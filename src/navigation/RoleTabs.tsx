@@ -8,7 +8,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useAccountSync } from "services/session/useAccountSync"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { TAB_NAMES_BY_ROLE, TABS } from "./tabs"
+import { listTabNames, TABS } from "./tabs"
 import type { TabParamList } from "./types"
 import { useTabBadges } from "./useTabBadges"
 
@@ -20,7 +20,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export default function RoleTabs(): ReactNode {
   const { t } = useTranslation("navigation")
-  const { role } = useCurrentUser()
+  const user = useCurrentUser()
   const badges = useTabBadges()
   const queryClient = useQueryClient()
   useAccountSync()
@@ -36,7 +36,7 @@ export default function RoleTabs(): ReactNode {
       screenListeners={{ tabPress: handleTabPress }}
       screenOptions={{ headerShown: false, animation: "fade" }}
     >
-      {TAB_NAMES_BY_ROLE[role].map((name) => (
+      {listTabNames(user).map((name) => (
         <Tab.Screen
           key={name}
           name={name}

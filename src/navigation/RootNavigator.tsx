@@ -12,6 +12,7 @@ import {
 } from "services/session/useCurrentUser"
 import { colors } from "styles/theme"
 import { containerRef } from "./containerRef"
+import { canOpenRoute } from "./routePermissions"
 import { signedInScreens } from "./signedInScreens"
 import { useIncomingLinks } from "./useIncomingLinks"
 import { useSignInAfterExpiry } from "./useSignInAfterExpiry"
@@ -30,7 +31,11 @@ export default function RootNavigator(): ReactNode {
     inviteConfirmation.open
   )
   const openSignInAfterExpiry = useSignInAfterExpiry()
-  const screens = user ? signedInScreens : authScreens
+  const screens = user
+    ? Object.entries(signedInScreens).filter(([name]) =>
+        canOpenRoute(user, name)
+      )
+    : Object.entries(authScreens)
 
   function handleReady() {
     openSignInAfterExpiry()
@@ -52,7 +57,7 @@ export default function RootNavigator(): ReactNode {
             <ScreenLayout>{children}</ScreenLayout>
           )}
         >
-          {Object.entries(screens).map(([name, component]) => (
+          {screens.map(([name, component]) => (
             <Stack.Screen
               key={name}
               name={name}

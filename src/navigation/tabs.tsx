@@ -23,6 +23,8 @@ import InboxScreen from "screens/vendor/InboxScreen/InboxScreen"
 import ScheduleScreen from "screens/vendor/ScheduleScreen/ScheduleScreen"
 import VendorJobsScreen from "screens/vendor/VendorJobsScreen/VendorJobsScreen"
 import type { Schemas } from "services/api/types"
+import type { CurrentUser } from "services/session/Session"
+import { canOpenRoute } from "./routePermissions"
 import type { TabParamList } from "./types"
 
 export type TabName = keyof TabParamList
@@ -53,9 +55,21 @@ export const TABS: Record<TabName, TabDefinition> = {
   Account: defineTab(AccountScreen, CircleUserRound),
 }
 
-export const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
-  approver: ["Home", "Jobs", "Maintenance", "Payments", "Account"],
-  requester: ["Home", "Jobs", "Maintenance", "Account"],
+const RESTAURANT_TAB_NAMES: TabName[] = [
+  "Home",
+  "Jobs",
+  "Maintenance",
+  "Payments",
+  "Account",
+]
+
+const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
+  approver: RESTAURANT_TAB_NAMES,
+  requester: RESTAURANT_TAB_NAMES,
   vendor: ["Inbox", "Schedule", "VendorJobs", "Account"],
   coordinator: ["Queue", "Vendors", "Organisations", "Account"],
+}
+
+export function listTabNames(user: CurrentUser): TabName[] {
+  return TAB_NAMES_BY_ROLE[user.role].filter((name) => canOpenRoute(user, name))
 }

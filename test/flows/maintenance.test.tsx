@@ -205,7 +205,7 @@ describe("recommendations", () => {
     await pressText(TITLE)
 
     expect(
-      await screen.findByText("Waiting for an approver to decide")
+      await screen.findByText("Waiting for an owner or manager to decide")
     ).toBeOnTheScreen()
     expect(screen.queryByText("Accept")).toBeNull()
   })

@@ -3,8 +3,8 @@ import IconButton from "components/IconButton/IconButton"
 import MenuSheet, { type MenuItem } from "components/MenuSheet/MenuSheet"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useDisclosure } from "hooks/useDisclosure"
+import { usePermission } from "hooks/usePermission"
 import Ellipsis from "lucide-react-native/icons/ellipsis"
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import QrCode from "lucide-react-native/icons/qr-code"
@@ -24,7 +24,7 @@ export default function EquipmentHeading({
 }: Props) {
   const { t } = useTranslation(["equipment", "common"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_equipment")
   const menu = useDisclosure()
   const shareLabels = useShareLocationLabels()
   const { id: locationId, name } = location

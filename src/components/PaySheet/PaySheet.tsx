@@ -6,6 +6,7 @@ import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import { useDisclosure } from "hooks/useDisclosure"
+import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
@@ -24,7 +25,7 @@ const CARD_HEIGHT = 66
 
 type Props = SheetVisibilityProps & { jobId: string }
 
-/** For approvers. Keep it mounted once the job is paid: it confirms the payment. */
+/** Keep it mounted once the job is paid: it confirms the payment. */
 export default function PaySheet({
   jobId,
   isOpen,
@@ -35,6 +36,7 @@ export default function PaySheet({
   const navigation = useRootNavigation()
   const jobQuery = useJob(jobId)
   const payment = useCardPayment(jobId)
+  const canAddCard = usePermission("manage_cards")
   const cardForm = useDisclosure()
   // The two sheets alternate: each opens after the other's `onDismissed`.
   const [isAddingCard, setIsAddingCard] = useState(false)
@@ -100,6 +102,7 @@ export default function PaySheet({
     }
     if (isPaid || !hasGateway) return { primary: doneButton }
     if (!invoice || !cards.data) return {}
+    if (!cardId && !canAddCard) return { primary: doneButton }
     if (!cardId) {
       const primary = { label: t("card.add"), onPress: handleAddCard }
       return { isOnlineOnly: true, primary }
@@ -147,7 +150,7 @@ export default function PaySheet({
           selectedCardId={cardId}
           isLocked={payment.isPending || isRetry}
           onSelect={payment.selectCard}
-          onAdd={handleAddCard}
+          onAdd={canAddCard ? handleAddCard : undefined}
         />
       </>
     )

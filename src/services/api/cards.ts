@@ -3,7 +3,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useCurrentUser } from "services/session/useCurrentUser"
+import { usePermission } from "hooks/usePermission"
 import { ApiError } from "./errors"
 import type { Page } from "./pagination"
 import { getQueryKey } from "./queryKeys"
@@ -18,9 +18,8 @@ export function isGatewayMissing(error: Error | null): boolean {
 }
 
 export function useCards(): UseQueryResult<PaymentCard[]> {
-  const { role } = useCurrentUser()
   return useApiQuery("/cards", {
-    enabled: role === "approver",
+    enabled: usePermission("pay_invoices"),
     select: (page) => page.results,
     // A server without a gateway returns 503, which no retry changes.
     retry: false,

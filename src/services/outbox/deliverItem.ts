@@ -7,7 +7,7 @@ import type { Schemas } from "services/api/types"
 import { uploadPhoto } from "services/api/uploads"
 import { runWrite, type WriteRuntime } from "services/api/writes"
 import { UnsendableItemError } from "./retryPolicy"
-import type { OutboxItem, QueuedPhoto } from "./types"
+import type { OutboxItem, QueuedPhoto, QueuedRequest } from "./types"
 
 export type DeliveryRuntime = WriteRuntime & UploadRuntime
 
@@ -29,6 +29,9 @@ export async function deliverItem(
   try {
     return await postItem(runtime, item, photoIds)
   } catch (error) {
+    if (item.kind === "request" && isNotFound(error)) {
+      await requireLocationAccess(runtime, item)
+    }
     // The server deletes uploads that expire before they are attached.
     const hasLostUploads =
       error instanceof ApiError &&
@@ -37,6 +40,28 @@ export async function deliverItem(
     if (!hasLostUploads) throw error
     const photos = item.photos.map((photo) => ({ ...photo, uploadId: null }))
     return deliverItem(runtime, { ...item, photos }, delivery)
+  }
+}
+
+function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "not_found"
+}
+
+/** Throws an error that names the location of `request`, if the user has lost it. */
+async function requireLocationAccess(
+  { api }: DeliveryRuntime,
+  { body, display }: QueuedRequest
+): Promise<void> {
+  const params = { path: { locationId: body.locationId } }
+  try {
+    await api.GET("/locations/{locationId}", { params })
+  } catch (error) {
+    if (!isNotFound(error)) throw error
+    throw new UnsendableItemError(
+      i18n.t("messaging:outbox.locationRevoked", {
+        location: display.locationName,
+      })
+    )
   }
 }
 

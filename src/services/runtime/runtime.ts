@@ -7,7 +7,7 @@ import {
   createApiClient,
   type QueryApi,
 } from "services/api/client"
-import { createQueryClient } from "services/api/queryClient"
+import { createQueryClient, discardCachedData } from "services/api/queryClient"
 import { sendRequest } from "services/api/sendRequest"
 import { watchAppFocus } from "services/connectivity/appFocus"
 import { watchConnection } from "services/connectivity/connectivity"
@@ -22,7 +22,7 @@ import {
 import { showToast } from "services/toast/toast"
 import { Transfers } from "services/transfers/Transfers"
 import { type AppStore, createStore } from "store/store"
-import { setWorkspaceOwner } from "store/workspace"
+import { setSelectedLocation, setWorkspaceOwner } from "store/workspace"
 
 /** The app's singletons, created once per launch. */
 export type Runtime = {
@@ -46,8 +46,18 @@ export type Runtime = {
 export type CacheRuntime = Pick<Runtime, "api" | "queryClient">
 
 /** Must run before the first screen renders, since a new owner clears the workspace. */
-function syncWorkspaceOwner(session: Session, store: AppStore): void {
-  if (session.user) store.dispatch(setWorkspaceOwner(session.user.id))
+function syncWorkspace(session: Session, store: AppStore): void {
+  if (!session.user) return
+  const { id, locationIds } = session.user
+  store.dispatch(setWorkspaceOwner(id))
+  const { selectedLocationId } = store.getState().workspace
+  if (
+    selectedLocationId &&
+    locationIds &&
+    !locationIds.includes(selectedLocationId)
+  ) {
+    store.dispatch(setSelectedLocation(null))
+  }
 }
 
 export function createRuntime(device: DeviceServices): Runtime {
@@ -76,7 +86,7 @@ export function createRuntime(device: DeviceServices): Runtime {
     store,
     // Discarded forms leave orphaned photo files.
     storePersistor: persistStore(store, null, () => {
-      syncWorkspaceOwner(session, store)
+      syncWorkspace(session, store)
       deleteUnusedFiles(device.files, store.getState().workspace.drafts)
     }),
   }
@@ -96,7 +106,7 @@ export function startRuntime(runtime: Runtime): () => void {
 
   function handleAccessChange(): void {
     queryPersister.removeClient()
-    queryClient.resetQueries()
+    discardCachedData(queryClient)
   }
 
   function syncLanguage(): void {
@@ -114,7 +124,7 @@ export function startRuntime(runtime: Runtime): () => void {
     runtime.outbox.start(session),
     // The system may kill the app at any time once it is in the background.
     focusManager.subscribe(queryPersister.flush),
-    session.changes.subscribe(() => syncWorkspaceOwner(session, store)),
+    session.changes.subscribe(() => syncWorkspace(session, store)),
     session.ends.subscribe(handleSessionEnd),
     session.accessChanges.subscribe(handleAccessChange),
     session.changes.subscribe(syncLanguage),

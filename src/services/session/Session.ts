@@ -6,6 +6,7 @@ import type { Schemas } from "services/api/types"
 import type { Tokens, TokenStorage } from "services/device/types"
 import { readJson, storage, writeJson } from "services/storage/storage"
 import { createEmitter } from "utils/createEmitter"
+import { migrateStoredUser } from "./migrateStoredUser"
 
 export type CurrentUser = Schemas["User"]
 
@@ -18,20 +19,20 @@ export type SessionEnd = {
 const USER_KEY = "session.v1.user"
 
 /** Returns the fields of `user` that decide what the server lets them see and do. */
-function getAccessKey({ role, orgId, vendorId }: CurrentUser): string {
-  return JSON.stringify([role, orgId, vendorId])
-}
-
-/** The fields that a user stored by release 1.0.0 lacks. */
-const USER_DEFAULTS: Partial<CurrentUser> = {
-  isEmailVerified: true,
-  pendingEmail: null,
-  isOrganisationSuspended: false,
+function getAccessKey(user: CurrentUser): string {
+  return JSON.stringify([
+    user.role,
+    user.orgId,
+    user.vendorId,
+    user.accessLevel,
+    user.locationIds,
+    user.spendingLimit,
+  ])
 }
 
 function readStoredUser(): CurrentUser | null {
   const user = readJson<CurrentUser>(USER_KEY)
-  return user ? { ...USER_DEFAULTS, ...user } : null
+  return user ? migrateStoredUser(user) : null
 }
 
 /** The signed-in user and their tokens. */

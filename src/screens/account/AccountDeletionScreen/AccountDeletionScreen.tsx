@@ -8,6 +8,7 @@ import ListRow from "components/ListRow/ListRow"
 import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import { usePermission } from "hooks/usePermission"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import Store from "lucide-react-native/icons/store"
 import UserRoundX from "lucide-react-native/icons/user-round-x"
@@ -26,10 +27,10 @@ const schema = z.object({ password: currentPasswordSchema })
 
 export default function AccountDeletionScreen() {
   const { t } = useTranslation("account")
-  const { role, currency } = useCurrentUser()
-  const isApprover = role === "approver"
+  const { currency } = useCurrentUser()
+  const canCloseOrganisation = usePermission("manage_organisation")
   const preview = useApiQuery("/me/deletion", {
-    enabled: isApprover,
+    enabled: canCloseOrganisation,
     staleTime: 0,
   })
   const deleteAccount = useAccountDeletion()
@@ -56,12 +57,12 @@ export default function AccountDeletionScreen() {
             isIrreversible: true,
             onPress: handleDelete,
             isLoading: deleteAccount.isPending,
-            isDisabled: isApprover && !preview.data,
+            isDisabled: canCloseOrganisation && !preview.data,
           }}
         />
       }
     >
-      {isApprover && currency !== null && (
+      {canCloseOrganisation && currency !== null && (
         <QueryView
           isCompact
           query={preview}
@@ -83,7 +84,7 @@ export default function AccountDeletionScreen() {
           title={t("deletion.keptTitle")}
           subtitle={t("deletion.keptMessage")}
         />
-        {isApprover && (
+        {canCloseOrganisation && (
           <ListRow
             leading={<IconTile icon={Store} tone="warning" />}
             title={t("deletion.lastMemberTitle")}

@@ -9,6 +9,7 @@ import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import SectionHeader from "components/SectionHeader/SectionHeader"
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
+import { usePermission } from "hooks/usePermission"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
@@ -24,6 +25,7 @@ export default function LocationDetailScreen({
 }: ScreenProps<"LocationDetail">) {
   const { t } = useTranslation("account")
   const { locationId } = route.params
+  const canArchive = usePermission("manage_locations")
   const locationQuery = useLocation(locationId)
   const coordinatorCaption = useCoordinatorCaption(locationId)
   const equipmentQuery = useEquipmentList({ locationId, includeArchived: true })
@@ -67,10 +69,14 @@ export default function LocationDetailScreen({
         <Header
           title={location.name}
           subtitle={coordinatorCaption}
-          trailing={<ArchiveButton location={location} />}
+          trailing={canArchive && <ArchiveButton location={location} />}
         />
       }
-      footer={<ActionFooter isOnlineOnly primary={primaryButton} />}
+      footer={
+        (canArchive || !location.isArchived) && (
+          <ActionFooter isOnlineOnly primary={primaryButton} />
+        )
+      }
     >
       <PagedList
         query={equipmentQuery}

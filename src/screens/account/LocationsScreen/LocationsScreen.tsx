@@ -5,6 +5,7 @@ import ListRow from "components/ListRow/ListRow"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import Tag from "components/Tag/Tag"
+import { usePermission } from "hooks/usePermission"
 import MapPin from "lucide-react-native/icons/map-pin"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
@@ -15,6 +16,7 @@ export default function LocationsScreen({
   navigation,
 }: ScreenProps<"Locations">) {
   const { t } = useTranslation("account")
+  const canAdd = usePermission("manage_locations")
   const locations = useLocations({ includeArchived: true })
 
   return (
@@ -22,13 +24,15 @@ export default function LocationsScreen({
       isScrollable={false}
       header={<Header title={t("location.listTitle")} />}
       footer={
-        <ActionFooter
-          isOnlineOnly
-          primary={{
-            label: t("location.add"),
-            onPress: () => navigation.navigate("LocationForm"),
-          }}
-        />
+        canAdd && (
+          <ActionFooter
+            isOnlineOnly
+            primary={{
+              label: t("location.add"),
+              onPress: () => navigation.navigate("LocationForm"),
+            }}
+          />
+        )
       }
     >
       <PagedList

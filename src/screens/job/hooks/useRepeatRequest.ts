@@ -1,3 +1,4 @@
+import { usePermission } from "hooks/usePermission"
 import { useTranslation } from "react-i18next"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import type { JobDetail } from "services/api/jobs"
@@ -9,9 +10,10 @@ export function useRepeatRequest(
 ): { label: string; onPress: () => void } | undefined {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
+  const { orgId } = useCurrentUser()
+  const canRequest = usePermission("request_work")
 
-  if (role === "vendor" || (job.nextStep !== "none" && !job.isUnrepaired))
+  if (!canRequest || (job.nextStep !== "none" && !job.isUnrepaired))
     return undefined
   return {
     label: t(
@@ -20,7 +22,7 @@ export function useRepeatRequest(
     onPress: () =>
       navigation.navigate("RequestService", {
         sourceJobId: job.id,
-        orgId: role === "coordinator" ? job.orgId : undefined,
+        orgId: orgId === null ? job.orgId : undefined,
       }),
   }
 }

@@ -4,9 +4,9 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import Header from "components/Header/Header"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useItemSheet } from "hooks/useItemSheet"
+import { usePermission } from "hooks/usePermission"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import type { ServiceEntry } from "services/api/inspections"
@@ -21,7 +21,7 @@ export default function InspectionItemScreen({
 }: ScreenProps<"InspectionItem">) {
   const { t } = useTranslation(["maintenance", "restaurant"])
   const { locationId, categoryId } = route.params
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_maintenance")
   const coordinatorCaption = useCoordinatorCaption(locationId)
   const record = useApiQuery("/locations/{locationId}/inspection-record", {
     params: { path: { locationId } },

@@ -8,8 +8,8 @@ import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
+import { usePermission } from "hooks/usePermission"
 import Share from "lucide-react-native/icons/share"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
@@ -29,7 +29,7 @@ export default function InspectionRecordScreen({
 }: ScreenProps<"InspectionRecord">) {
   const { t } = useTranslation("maintenance")
   const { locationId } = route.params
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_maintenance")
   const coordinatorCaption = useCoordinatorCaption(locationId)
   const record = useApiQuery("/locations/{locationId}/inspection-record", {
     params: { path: { locationId } },

@@ -5,14 +5,13 @@ import IconButton from "components/IconButton/IconButton"
 import JobRow from "components/JobRow/JobRow"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
+import { usePermission } from "hooks/usePermission"
 import Pencil from "lucide-react-native/icons/pencil"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { type JobSummary, useJobs } from "services/api/jobs"
 import { usePlan } from "services/api/plans"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDate } from "utils/dateFormat"
 import { joinDetails } from "utils/text"
 import PlanFooter from "./components/PlanFooter/PlanFooter"
@@ -24,8 +23,8 @@ export default function PlanDetailScreen({
 }: ScreenProps<"PlanDetail">) {
   const { t } = useTranslation("maintenance")
   const { planId } = route.params
-  const { role } = useCurrentUser()
-  const canManage = useCanManageLocation()
+  const canEdit = usePermission("tailor_maintenance")
+  const canManage = usePermission("manage_maintenance")
   const planQuery = usePlan(planId)
   const jobs = useJobs({ planId })
   const plan = planQuery.data
@@ -61,7 +60,7 @@ export default function PlanDetailScreen({
             joinDetails([t("plan.title"), plan.locationName])
           }
           trailing={
-            role === "coordinator" &&
+            canEdit &&
             !plan.endedAt && (
               <IconButton
                 icon={Pencil}

@@ -6,6 +6,7 @@ import TabHeader from "components/TabHeader/TabHeader"
 import TextButton from "components/TextButton/TextButton"
 import { useFilterLocation } from "hooks/useFilterLocation"
 import { useIsOnline } from "hooks/useIsOnline"
+import { usePermission } from "hooks/usePermission"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import Share from "lucide-react-native/icons/share"
 import type { TabParamList } from "navigation/types"
@@ -28,6 +29,7 @@ export default function PaymentsScreen() {
   const navigation = useRootNavigation()
   const route = useRoute<RouteProp<TabParamList, "Payments">>()
   const isOnline = useIsOnline()
+  const canManageCards = usePermission("manage_cards")
   const shareCsv = useShareInvoicesCsv()
   const [period, setPeriod] = useState<SpendingPeriod>("last6Months")
   const [locationId, setLocationId] = useState<string | null>(null)
@@ -58,12 +60,14 @@ export default function PaymentsScreen() {
         onPress={() => shareCsv.mutate(spendingFilters)}
       />
     ) : (
-      <TextButton
-        icon={CreditCard}
-        label={t("cards.open")}
-        style={styles.cardsButton}
-        onPress={() => navigation.navigate("Cards")}
-      />
+      canManageCards && (
+        <TextButton
+          icon={CreditCard}
+          label={t("cards.open")}
+          style={styles.cardsButton}
+          onPress={() => navigation.navigate("Cards")}
+        />
+      )
     )
 
   return (

@@ -14,7 +14,8 @@ type Props = {
   /** Disables the selection while a payment's outcome is unknown. */
   isLocked: boolean
   onSelect: (cardId: string) => void
-  onAdd: () => void
+  /** Undefined for a user who cannot add a card. */
+  onAdd?: () => void
 }
 
 export default function CardOptions({
@@ -33,7 +34,7 @@ export default function CardOptions({
         isCompact
         illustration="card"
         title={t("cards.emptyTitle")}
-        message={t("cards.emptyMessage")}
+        message={t(onAdd ? "cards.emptyMessage" : "cards.emptyReadOnlyMessage")}
       />
     )
   }
@@ -51,12 +52,14 @@ export default function CardOptions({
           />
         ))}
       </Column>
-      <TextButton
-        icon={Plus}
-        label={t("card.add")}
-        isDisabled={isLocked || !isOnline}
-        onPress={onAdd}
-      />
+      {onAdd && (
+        <TextButton
+          icon={Plus}
+          label={t("card.add")}
+          isDisabled={isLocked || !isOnline}
+          onPress={onAdd}
+        />
+      )}
     </Column>
   )
 }

@@ -4,6 +4,7 @@ import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPayment
 import Row from "components/Row/Row"
 import SectionHeader from "components/SectionHeader/SectionHeader"
 import { useIsOnline } from "hooks/useIsOnline"
+import { usePermission } from "hooks/usePermission"
 import Receipt from "lucide-react-native/icons/receipt"
 import Share from "lucide-react-native/icons/share"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -12,7 +13,6 @@ import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useShareInvoicePdf } from "services/api/payments"
 import type { Schemas } from "services/api/types"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { listAuditFindings } from "../../pricedDocumentWarnings"
 import PricedDocument from "../PricedDocument/PricedDocument"
 import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
@@ -30,13 +30,13 @@ function getDisplayStatus(invoice: Schemas["Invoice"]) {
 export default function CurrentInvoice({ job, invoice, notices }: Props) {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
+  const canViewSpending = usePermission("view_spending")
   const isOnline = useIsOnline()
   const sharePdf = useShareInvoicePdf()
   const { currency } = job
   const { comparison } = invoice
   const status = getDisplayStatus(invoice)
-  const hasReceipt = role === "approver" && status === "paid" && !job.isNoCharge
+  const hasReceipt = canViewSpending && status === "paid" && !job.isNoCharge
 
   return (
     <>

@@ -6,74 +6,70 @@ import MapPin from "lucide-react-native/icons/map-pin"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
+import { canOpenRoute } from "navigation/routePermissions"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import SettingRow from "../SettingRow/SettingRow"
 
-/** The settings rows that are specific to the user's role. */
+const RESTAURANT_SECTION = {
+  titleKey: "sections.organisation",
+  links: [
+    { route: "Team", icon: UsersRound, titleKey: "team.title" },
+    { route: "Locations", icon: MapPin, titleKey: "links.locations" },
+    { route: "Organisation", icon: Store, titleKey: "links.organisation" },
+    { route: "Cards", icon: CreditCard, titleKey: "links.cards" },
+  ],
+} as const
+
+const SECTIONS_BY_ROLE = {
+  approver: RESTAURANT_SECTION,
+  requester: RESTAURANT_SECTION,
+  vendor: {
+    titleKey: "sections.company",
+    links: [{ route: "VendorRates", icon: Banknote, titleKey: "links.rates" }],
+  },
+  coordinator: {
+    titleKey: "sections.operations",
+    links: [
+      {
+        route: "Coordinators",
+        icon: UsersRound,
+        titleKey: "links.coordinators",
+      },
+      {
+        route: "UnverifiedUsers",
+        icon: MailWarning,
+        titleKey: "unverified.title",
+      },
+      {
+        route: "MaintenanceRules",
+        icon: SlidersHorizontal,
+        titleKey: "maintenance:rules.title",
+      },
+    ],
+  },
+} as const
+
+/** Lists the settings of the user's company that they may open, if there are any. */
 export default function RoleSection() {
   const { t } = useTranslation(["account", "maintenance"])
   const { navigate } = useRootNavigation()
-  const { role } = useCurrentUser()
+  const user = useCurrentUser()
+  const section = SECTIONS_BY_ROLE[user.role]
+  const links = section.links.filter(({ route }) => canOpenRoute(user, route))
 
-  switch (role) {
-    case "approver":
-      return (
-        <Section title={t("sections.organisation")}>
-          <SettingRow
-            icon={UsersRound}
-            title={t("team.title")}
-            onPress={() => navigate("Team")}
-          />
-          <SettingRow
-            icon={MapPin}
-            title={t("links.locations")}
-            onPress={() => navigate("Locations")}
-          />
-          <SettingRow
-            icon={Store}
-            title={t("links.organisation")}
-            onPress={() => navigate("Organisation")}
-          />
-          <SettingRow
-            icon={CreditCard}
-            title={t("links.cards")}
-            onPress={() => navigate("Cards")}
-          />
-        </Section>
-      )
-    case "vendor":
-      return (
-        <Section title={t("sections.company")}>
-          <SettingRow
-            icon={Banknote}
-            title={t("links.rates")}
-            onPress={() => navigate("VendorRates")}
-          />
-        </Section>
-      )
-    case "coordinator":
-      return (
-        <Section title={t("sections.operations")}>
-          <SettingRow
-            icon={UsersRound}
-            title={t("links.coordinators")}
-            onPress={() => navigate("Coordinators")}
-          />
-          <SettingRow
-            icon={MailWarning}
-            title={t("unverified.title")}
-            onPress={() => navigate("UnverifiedUsers")}
-          />
-          <SettingRow
-            icon={SlidersHorizontal}
-            title={t("maintenance:rules.title")}
-            onPress={() => navigate("MaintenanceRules")}
-          />
-        </Section>
-      )
-    case "requester":
-      return null
-  }
+  if (links.length === 0) return null
+  return (
+    <Section title={t(section.titleKey)}>
+      {links.map(({ route, icon, titleKey }) => (
+        <SettingRow
+          key={route}
+          icon={icon}
+          title={t(titleKey)}
+          onPress={() => navigate(route)}
+        />
+      ))}
+    </Section>
+  )
 }

@@ -6,9 +6,9 @@ import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import EquipmentFacts from "components/EquipmentFacts/EquipmentFacts"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import { useIsOnline } from "hooks/useIsOnline"
+import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useUpdateEquipment } from "services/api/equipment"
@@ -27,7 +27,7 @@ type Props = { equipment: Equipment; onRefresh: () => unknown }
 export default function EquipmentContent({ equipment, onRefresh }: Props) {
   const { t } = useTranslation(["equipment", "restaurant"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_equipment")
   const isOnline = useIsOnline()
   const coordinatorCaption = useCoordinatorCaption(equipment.locationId)
   const location = useLocation(equipment.locationId).data

@@ -1,6 +1,6 @@
 import Notice from "components/Notice/Notice"
 import ReplacementNotice from "components/ReplacementNotice/ReplacementNotice"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { usePermission } from "hooks/usePermission"
 import Archive from "lucide-react-native/icons/archive"
 import Scale from "lucide-react-native/icons/scale"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -14,7 +14,7 @@ type Props = { equipment: Equipment; history: EquipmentHistory | undefined }
 export default function EquipmentNotice({ equipment, history }: Props) {
   const { t } = useTranslation(["equipment", "request"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_equipment")
   const {
     id: equipmentId,
     locationId,

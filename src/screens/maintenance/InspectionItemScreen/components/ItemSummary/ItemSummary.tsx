@@ -6,7 +6,7 @@ import Notice from "components/Notice/Notice"
 import Row from "components/Row/Row"
 import SectionHeader from "components/SectionHeader/SectionHeader"
 import StatTile from "components/StatTile/StatTile"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { usePermission } from "hooks/usePermission"
 import CalendarSync from "lucide-react-native/icons/calendar-sync"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -19,7 +19,7 @@ type Props = { item: InspectionItem; locationId: string }
 export default function ItemSummary({ item, locationId }: Props) {
   const { t } = useTranslation("maintenance")
   const { navigate } = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_maintenance")
   const { categoryId, status, lastDoneOn, nextDueOn, planId } = item
   const isApplicable = status !== "not_applicable"
   const recordAction = {

@@ -1,5 +1,6 @@
 import type { ButtonProps } from "components/Button/Button"
 import IconText from "components/IconText/IconText"
+import { usePermission } from "hooks/usePermission"
 import Clock from "lucide-react-native/icons/clock"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -10,7 +11,6 @@ import {
   useDecideRecommendation,
 } from "services/api/recommendations"
 import { useQueuedRequests } from "services/outbox/useOutboxItems"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { showToast } from "services/toast/toast"
 
 type Props = {
@@ -24,7 +24,7 @@ export default function DecisionActions({
 }: Props) {
   const { t } = useTranslation(["maintenance", "common"])
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
+  const canDecide = usePermission("decide_recommendations")
   const { id, title, reason } = recommendation
   const decideRecommendation = useDecideRecommendation(id)
   const pendingDecision = decideRecommendation.isPending
@@ -95,7 +95,7 @@ export default function DecisionActions({
     ]
   }
 
-  if (role !== "approver") {
+  if (!canDecide) {
     const key = recommendation.isRequestPending
       ? "decisions.requestPending"
       : "decisions.approverOnly"

@@ -2,7 +2,7 @@ import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import QueryView from "components/QueryView/QueryView"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { usePermission } from "hooks/usePermission"
 import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import ChefHat from "lucide-react-native/icons/chef-hat"
 import FileCheck from "lucide-react-native/icons/file-check"
@@ -21,7 +21,7 @@ type Props = { locationId: string | undefined; snoozedCount: number }
 export default function MaintenanceLinks({ locationId, snoozedCount }: Props) {
   const { t } = useTranslation("maintenance")
   const { navigate } = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_maintenance")
   const summaries = useAllPagesQuery("/inspection-summaries")
 
   function describeProfiles(rows: readonly InspectionSummary[]): {

@@ -1,5 +1,6 @@
 import ActionButtons from "components/ActionButtons/ActionButtons"
 import IconText from "components/IconText/IconText"
+import { usePermission } from "hooks/usePermission"
 import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import { useTranslation } from "react-i18next"
 import RecommendationCard from "screens/maintenance/components/RecommendationCard/RecommendationCard"
@@ -7,7 +8,6 @@ import {
   type Recommendation,
   useDecideRecommendation,
 } from "services/api/recommendations"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { showToast } from "services/toast/toast"
 import { formatDate } from "utils/dateFormat"
 
@@ -15,7 +15,7 @@ type Props = { recommendation: Recommendation }
 
 export default function SnoozedCard({ recommendation }: Props) {
   const { t } = useTranslation("maintenance")
-  const { role } = useCurrentUser()
+  const canDecide = usePermission("decide_recommendations")
   const { id, title, snoozeUntil } = recommendation
   const decideRecommendation = useDecideRecommendation(id)
 
@@ -39,7 +39,7 @@ export default function SnoozedCard({ recommendation }: Props) {
           })}
         />
       )}
-      {role === "approver" && (
+      {canDecide && (
         <ActionButtons
           isOnlineOnly
           secondary={{

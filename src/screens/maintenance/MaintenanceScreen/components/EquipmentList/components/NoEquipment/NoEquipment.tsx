@@ -1,6 +1,6 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import TextButton from "components/TextButton/TextButton"
-import { useCanManageLocation } from "hooks/useCanManageLocation"
+import { usePermission } from "hooks/usePermission"
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next"
 export default function NoEquipment({ locationId }: { locationId: string }) {
   const { t } = useTranslation(["equipment", "account"])
   const navigation = useRootNavigation()
-  const canManage = useCanManageLocation()
+  const canManage = usePermission("manage_equipment")
 
   return (
     <EmptyState

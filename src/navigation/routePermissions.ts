@@ -1,0 +1,26 @@
+import type { Schemas } from "services/api/types"
+import type { CurrentUser } from "services/session/Session"
+import type { RootParamList, TabParamList } from "./types"
+
+type RouteName = keyof RootParamList | keyof TabParamList
+
+/** A listed screen or tab is unregistered, and so closed, once its permission is lost. */
+const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
+  {
+    Cards: "manage_cards",
+    EquipmentImport: "manage_equipment",
+    ExternalService: "manage_maintenance",
+    KitchenProfile: "manage_maintenance",
+    LocationDetail: "edit_locations",
+    LocationForm: "edit_locations",
+    Locations: "edit_locations",
+    Organisation: "manage_organisation",
+    Payments: "view_spending",
+    Receipt: "view_spending",
+    Team: "manage_members",
+  }
+
+export function canOpenRoute(user: CurrentUser, routeName: string): boolean {
+  const permission = PERMISSIONS_BY_ROUTE[routeName as RouteName]
+  return permission === undefined || user.permissions.includes(permission)
+}
