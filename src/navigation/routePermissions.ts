@@ -8,16 +8,19 @@ type RouteName = keyof RootParamList | keyof TabParamList
 const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
     Cards: "manage_cards",
+    Coordinators: "manage_all_members",
     EquipmentImport: "manage_equipment",
     ExternalService: "manage_maintenance",
     KitchenProfile: "manage_maintenance",
     LocationDetail: "edit_locations",
     LocationForm: "edit_locations",
     Locations: "edit_locations",
+    MaintenanceRules: "tailor_maintenance",
     Organisation: "manage_organisation",
     Payments: "view_spending",
     Receipt: "view_spending",
     Team: "manage_members",
+    UnverifiedUsers: "verify_emails",
   }
 
 export function canOpenRoute(user: CurrentUser, routeName: string): boolean {

@@ -19,9 +19,7 @@ test("a user who cannot decide sees the next step and the latest events", async 
 
   await openJob(scenario, scenario.requester)
 
-  expect(
-    screen.getByText("Waiting for the restaurant's approver")
-  ).toBeOnTheScreen()
+  expect(screen.getByText("Waiting for Maya Chen to approve")).toBeOnTheScreen()
   expect(screen.getByText("Quote sent · $500.00")).toBeOnTheScreen()
 })
 

@@ -112,7 +112,7 @@ test("a disputed invoice is revised, approved and paid manually", async () => {
   await screen.findByText("$100.00 over the approved $500.00")
   await fillFields({ "Price each": "500" })
   await pressText("Send invoice · $500.00")
-  await screen.findByText("Waiting for the restaurant's approver")
+  await screen.findByText("Waiting for approval")
   await advanceAsRestaurant(scenario, "invoiced", "invoice_approved")
   await pressText("Record a payment")
   await fillFields({ "Check number or transfer reference": "Check 2041" })

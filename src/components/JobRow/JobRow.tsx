@@ -41,11 +41,11 @@ function JobRow({
 }: Props) {
   const { t } = useTranslation("jobStatus")
   const navigation = useRootNavigation()
-  const { role, orgId } = useCurrentUser()
+  const { orgId } = useCurrentUser()
   const now = useNow()
   usePrefetchJob(job)
 
-  const status = describeJobStatus(job, role)
+  const status = describeJobStatus(job)
   const isRestaurantUser = orgId !== null
   const isPast = job.nextStep === "none"
   const isEmergency = job.urgency === "emergency" && !isPast

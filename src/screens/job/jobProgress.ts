@@ -25,6 +25,13 @@ export function hasPendingDecision(job: JobDetail): boolean {
   )
 }
 
+/** Returns what the `deciders` of `job` are asked for. */
+export function getDecisionKind(
+  job: JobDetail | JobSummary
+): "approval" | "payment" {
+  return job.nextStep === "pay_invoice" ? "payment" : "approval"
+}
+
 /** Returns true until the work of `job` is finished or cancelled. */
 export function isWorkOutstanding(job: JobDetail | JobSummary): boolean {
   const step = getProgressStep(job)

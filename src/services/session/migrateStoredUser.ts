@@ -42,7 +42,6 @@ const ACCESS_BY_ROLE: Record<
       "decide_assignments",
       "perform_work",
       "submit_invoices",
-      "export_invoices",
       "record_payments",
     ],
   },

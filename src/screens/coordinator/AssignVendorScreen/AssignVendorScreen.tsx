@@ -33,7 +33,7 @@ export default function AssignVendorScreen({
         <EmptyState
           illustration="inbox"
           title={t("assign.closedTitle")}
-          message={describeJobStatus(job, "coordinator").detail}
+          message={describeJobStatus(job).detail}
           action={{
             label: t("assign.openJob"),
             onPress: () => navigation.popTo("JobDetail", { jobId }),

@@ -22,7 +22,6 @@ export function describeQueueStatus(job: JobSummary, now: Date): string {
   if (job.nextStep === "assign_vendor" && !job.returnReason) {
     return i18n.t("coordinator:queue.waiting", { duration })
   }
-  const cause =
-    describeReturn(job) ?? describeJobStatus(job, "coordinator").title
+  const cause = describeReturn(job) ?? describeJobStatus(job).title
   return joinDetails([cause, duration])
 }

@@ -25,6 +25,17 @@ function buildTabLink(
   }
 }
 
+/** Shows beside Approve on `subjectTab`, or alone for a user who cannot approve. */
+function buildObjection(
+  { tab }: ActionContext,
+  subjectTab: JobTab
+): Pick<ActionControl, "footer" | "variant"> {
+  return {
+    variant: "secondary",
+    footer: tab === subjectTab ? { tab } : undefined,
+  }
+}
+
 /** The restaurant's decisions on a vendor's quote, slots, work and invoice. */
 export const DECISION_ACTIONS = {
   approve_quote: {
@@ -56,7 +67,12 @@ export const DECISION_ACTIONS = {
       buildBody: (reason, { quotes: [quote] }) =>
         quote && { quoteId: quote.id, decision: "decline" as const, reason },
     }),
-    getControls: ({ t }) => [{ label: t("actions.decline") }],
+    getControls: (context) => [
+      {
+        label: context.t("actions.decline"),
+        ...buildObjection(context, "quote"),
+      },
+    ],
   },
   confirm_completion: {
     Sheet: createReasonSheet({
@@ -157,7 +173,12 @@ export const DECISION_ACTIONS = {
           note,
         },
     }),
-    getControls: ({ t }) => [{ label: t("actions.dispute") }],
+    getControls: (context) => [
+      {
+        label: context.t("actions.dispute"),
+        ...buildObjection(context, "invoice"),
+      },
+    ],
   },
   pay_invoice: {
     Sheet: ({ job, visibility }) => <PaySheet {...visibility} jobId={job.id} />,

@@ -5,6 +5,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import { useDeciderCall } from "../hooks/useDeciderCall"
 import { usePlanLink } from "../hooks/usePlanLink"
 import { useRepeatRequest } from "../hooks/useRepeatRequest"
 import { useSupportCall } from "../hooks/useSupportCall"
@@ -36,6 +37,7 @@ export function useJobActions(screenState: ScreenState): JobActions {
   const repeatRequest = useRepeatRequest(job)
   const planLink = usePlanLink(job)
   const supportCall = useSupportCall(job)
+  const deciderCall = useDeciderCall(job)
 
   const controls = listControls({
     ...screenState,
@@ -51,10 +53,15 @@ export function useJobActions(screenState: ScreenState): JobActions {
     ...listMenuItems(controls),
     supportCall,
   ].filter((item) => item !== undefined)
-  const footerButtons =
-    repeatRequest && job.nextStep === "none"
-      ? { secondary: repeatRequest }
-      : getFooterButtons(controls, tab)
 
-  return { footerButtons, menuItems, sheet, openSheet }
+  function buildFooterButtons(): ActionButtonsProps | undefined {
+    if (repeatRequest && job.nextStep === "none")
+      return { secondary: repeatRequest }
+    const buttons = getFooterButtons(controls, tab)
+    const hasMainAction = buttons && buttons.primary?.variant !== "secondary"
+    if (!deciderCall || hasMainAction) return buttons
+    return { primary: deciderCall, secondary: buttons?.primary }
+  }
+
+  return { footerButtons: buildFooterButtons(), menuItems, sheet, openSheet }
 }

@@ -1,3 +1,4 @@
+import { usePermission } from "hooks/usePermission"
 import { useState } from "react"
 import { type JobDetail, type JobSummary, useJobs } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
@@ -15,13 +16,9 @@ const DECISION_EVENT_KINDS: Schemas["JobEvent"]["kind"][] = [
   "invoice_paid",
 ]
 
-const REQUESTER_STEPS: JobSummary["nextStep"][] = [
+const STEPS_BEFORE_PAYMENT: JobSummary["nextStep"][] = [
   "confirm_slot",
   "confirm_completion",
-]
-
-const APPROVER_STEPS: JobSummary["nextStep"][] = [
-  ...REQUESTER_STEPS,
   "approve_quote",
   "approve_change_order",
   "approve_invoice",
@@ -32,7 +29,8 @@ const APPROVER_STEPS: JobSummary["nextStep"][] = [
  * have made a decision on `job` since it was opened.
  */
 export function useNextDecision(job: JobDetail): JobSummary | undefined {
-  const { id: userId, role, orgId } = useCurrentUser()
+  const { id: userId, orgId } = useCurrentUser()
+  const canApprove = usePermission("approve_invoices")
   const lastDecisionId = job.events.find(
     ({ actorId, kind }) =>
       actorId === userId && DECISION_EVENT_KINDS.includes(kind)
@@ -42,7 +40,9 @@ export function useNextDecision(job: JobDetail): JobSummary | undefined {
 
   const { data: waitingJobs } = useJobs(
     {
-      nextStep: role === "approver" ? APPROVER_STEPS : REQUESTER_STEPS,
+      isWaitingForMe: true,
+      // Only a user who pays without approving is led from payment to payment.
+      nextStep: canApprove ? STEPS_BEFORE_PAYMENT : undefined,
       ordering: "urgent",
     },
     { enabled: hasDecided }

@@ -8,7 +8,6 @@ import { useIsLargeText } from "hooks/useIsLargeText"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { describeDetailedStatus } from "../../jobStatusText"
 import { isWorkOutstanding } from "../../jobProgress"
 import JobContacts from "../JobContacts/JobContacts"
@@ -19,7 +18,6 @@ type Props = { job: JobDetail; onTimelinePress: () => void }
 /** Replaces JobOverview with two rows, so that the decision fits on the screen. */
 export default function DecisionSummary({ job, onTimelinePress }: Props) {
   const { t } = useTranslation("job")
-  const { role } = useCurrentUser()
   const isLargeText = useIsLargeText()
   const status = describeDetailedStatus(job, role)
 

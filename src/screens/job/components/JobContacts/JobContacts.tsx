@@ -7,7 +7,6 @@ import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { isWaitingFor } from "utils/jobStatus"
 import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
 import { isOpenEmergency } from "../../jobProgress"
@@ -27,20 +26,33 @@ export default function JobContacts({ job, isCard = false }: Props) {
   }
   const showsRestaurant = orgId === null
   const showsVendor = vendor && rateCard
+  // The compact layout leaves room for the decision that the user can make.
+  const deciders = isCard ? job.deciders : job.deciders.slice(0, 1)
   // JobHeader has the button that calls the coordinators.
   const isAwaitedContactListed =
     waitsFor === "vendor" ||
     waitsFor === "coordinator" ||
+    deciders.length > 0 ||
     (showsRestaurant && waitsForContact?.phone === restaurant.phone)
   const showsAwaitedContact =
     waitsForContact &&
     isOpenEmergency(job) &&
     !isAwaitedContactListed &&
-    !isWaitingFor(job, role)
+    !job.isWaitingForMe
   if (!showsRestaurant && !showsVendor && !showsAwaitedContact) return null
 
   const rows = (
     <Column>
+      {deciders.map((decider) => (
+        <ListRow
+          key={decider.id}
+          isCompact
+          leading={<Avatar name={decider.name} tone="info" />}
+          title={decider.name}
+          subtitle={t(`deciders.${getDecisionKind(job)}.caption`)}
+          action={<CallButton contact={decider} />}
+        />
+      ))}
       {showsRestaurant && (
         <ListRow
           isCompact

@@ -7,7 +7,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { type JobSummary, usePrefetchJob } from "services/api/jobs"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { fontScaleLimits } from "styles/theme"
 import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
@@ -18,7 +17,6 @@ type Props = { job: JobSummary }
 export default function NextDecisionCard({ job }: Props) {
   const { t } = useTranslation("job")
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
   usePrefetchJob(job)
 
   return (
@@ -33,7 +31,7 @@ export default function NextDecisionCard({ job }: Props) {
             color="warning"
             maxFontSizeMultiplier={fontScaleLimits.compact}
           >
-            {t("nextDecision", { status: describeJobStatus(job, role).title })}
+            {t("nextDecision", { status: describeJobStatus(job).title })}
           </AppText>
           <AppText
             variant="caption"

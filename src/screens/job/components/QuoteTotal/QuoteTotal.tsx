@@ -1,4 +1,5 @@
 import Big from "big.js"
+import { usePermission } from "hooks/usePermission"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
@@ -12,6 +13,7 @@ type Props = { quote: Schemas["Quote"]; currency: string }
 export default function QuoteTotal({ quote, currency }: Props) {
   const { t } = useTranslation("job")
   const { orgId } = useCurrentUser()
+  const canSetLimit = usePermission("manage_organisation")
   const isPending = quote.status === "pending"
   const approvalLimit = useApiQuery("/organisation", {
     enabled: isPending && orgId !== null,
@@ -24,7 +26,7 @@ export default function QuoteTotal({ quote, currency }: Props) {
       Big(approvalLimit).gt(0) &&
       Big(quote.total).gt(approvalLimit)
     ) {
-      return t("quote.overLimit", {
+      return t(canSetLimit ? "quote.overLimit" : "quote.overAutomaticLimit", {
         limit: formatShortMoney(approvalLimit, currency),
       })
     }

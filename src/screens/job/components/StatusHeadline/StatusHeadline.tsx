@@ -5,18 +5,35 @@ import Row from "components/Row/Row"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatTime, formatWindow } from "utils/dateFormat"
+import { formatMoney, formatShortMoney } from "utils/numberFormat"
+import { useExceededLimit } from "../../hooks/useExceededLimit"
 import { describeDetailedStatus } from "../../jobStatusText"
-import { isWorkOutstanding } from "../../jobProgress"
+import { getDecisionKind, isWorkOutstanding } from "../../jobProgress"
 
 type Props = { job: JobDetail | JobSummary; timeZone: string }
 
 /** Shows the status of `job`, what happens next, and its progress. */
 export default function StatusHeadline({ job, timeZone }: Props) {
   const { t } = useTranslation("job")
-  const { role } = useCurrentUser()
+  const exceededLimit = useExceededLimit(job)
   const status = describeDetailedStatus(job, role)
+
+  function describeDecider(): string | undefined {
+    const decider = "deciders" in job ? job.deciders[0] : undefined
+    if (!decider) return undefined
+    return t(`deciders.${getDecisionKind(job)}.headline`, {
+      name: decider.name,
+    })
+  }
+
+  function describeExceededLimit(): string | undefined {
+    if (exceededLimit === null || job.amount === null) return undefined
+    return t("deciders.overLimit", {
+      amount: formatMoney(job.amount, job.currency),
+      limit: formatShortMoney(exceededLimit, job.currency),
+    })
+  }
 
   function describeNextStep(): { headline: string; caption?: string } {
     if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
@@ -31,7 +48,10 @@ export default function StatusHeadline({ job, timeZone }: Props) {
         }),
       }
     }
-    return { headline: status.detail }
+    return {
+      headline: describeDecider() ?? status.detail,
+      caption: describeExceededLimit(),
+    }
   }
   const { headline, caption } = describeNextStep()
 

@@ -6,8 +6,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Schemas } from "services/api/types"
-import { useCurrentUser } from "services/session/useCurrentUser"
-import { describeJobStatus, isWaitingFor } from "utils/jobStatus"
+import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import styles from "./styles"
 
@@ -21,19 +20,14 @@ type Props = {
 export default function ActiveJobs({ groups, locationId }: Props) {
   const { t } = useTranslation(["restaurant", "common"])
   const navigation = useRootNavigation()
-  const { role } = useCurrentUser()
 
-  function isAwaitingUser(group: JobGroup): boolean {
-    return group.jobs.some((job) => isWaitingFor(job, role))
-  }
-
-  function renderGroup({ nextStep, jobCount, jobs }: JobGroup) {
+  function renderGroup({ nextStep, isWaitingForMe, jobCount, jobs }: JobGroup) {
     if (!jobs[0]) return null
-    const { title, tone } = describeJobStatus(jobs[0], role)
-    const filters = { nextStep: [nextStep], locationId }
+    const { title, tone } = describeJobStatus(jobs[0])
+    const filters = { nextStep: [nextStep], isWaitingForMe, locationId }
 
     return (
-      <View key={nextStep} style={styles.group}>
+      <View key={`${nextStep} ${isWaitingForMe}`} style={styles.group}>
         <AppText role="heading" variant="label" color={tone}>
           {joinDetails([title, String(jobCount)])}
         </AppText>
@@ -69,8 +63,8 @@ export default function ActiveJobs({ groups, locationId }: Props) {
           }),
       }}
     >
-      {groups.filter(isAwaitingUser).map(renderGroup)}
-      {groups.filter((group) => !isAwaitingUser(group)).map(renderGroup)}
+      {groups.filter((group) => group.isWaitingForMe).map(renderGroup)}
+      {groups.filter((group) => !group.isWaitingForMe).map(renderGroup)}
     </Section>
   )
 }

@@ -11,9 +11,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { usePrefetchJob } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { fontScaleLimits, sizes } from "styles/theme"
-import { isWaitingFor } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import { describeEmergency } from "./describeEmergency"
 import styles from "./styles"
@@ -22,9 +20,8 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
   const { t } = useTranslation("restaurant")
   const navigation = useRootNavigation()
   const { callPhone } = useExternalLinks()
-  const { role } = useCurrentUser()
   usePrefetchJob(job)
-  const { title, detail } = describeEmergency(job, role)
+  const { title, detail } = describeEmergency(job)
 
   return (
     <View testID="emergency-card" style={styles.card}>
@@ -44,7 +41,7 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
         <View style={styles.status}>
           <AppText
             variant="header"
-            color={isWaitingFor(job, role) ? "inverseWarning" : "inverse"}
+            color={job.isWaitingForMe ? "inverseWarning" : "inverse"}
             maxFontSizeMultiplier={fontScaleLimits.moderate}
           >
             {title}

@@ -1,16 +1,15 @@
 import type { JobSummary } from "services/api/jobs"
-import type { Schemas } from "services/api/types"
 import { formatWindow } from "utils/dateFormat"
 import { describeJobStatus } from "utils/jobStatus"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
 /** Returns the status of `job`, with its visit window or the amount to approve. */
-export function describeEmergency(
-  job: JobSummary,
-  role: Schemas["Role"]
-): { title: string; detail: string } {
-  const { title, detail } = describeJobStatus(job, role)
+export function describeEmergency(job: JobSummary): {
+  title: string
+  detail: string
+} {
+  const { title, detail } = describeJobStatus(job)
   const { visitStart: start, visitEnd: end, amount } = job
 
   if (job.nextStep === "start_visit" && start && end) {

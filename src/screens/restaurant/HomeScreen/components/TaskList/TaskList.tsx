@@ -3,7 +3,6 @@ import Section from "components/Section/Section"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatMoney } from "utils/numberFormat"
 import TaskRow from "../TaskRow/TaskRow"
 import styles from "./styles"
@@ -17,7 +16,7 @@ type Props = {
 export default function TaskList({ groups, locationId }: Props) {
   const { t } = useTranslation("restaurant")
   const navigation = useRootNavigation()
-  const tasks = listTasks(groups, useCurrentUser().role)
+  const tasks = listTasks(groups)
   if (tasks.length === 0) return null
 
   function getLabel(task: Task): string {
@@ -41,7 +40,12 @@ export default function TaskList({ groups, locationId }: Props) {
     } else {
       navigation.navigate("FilteredJobs", {
         title: getLabel(task),
-        filters: { nextStep: task.nextSteps, locationId, ordering: "urgent" },
+        filters: {
+          nextStep: task.nextSteps,
+          isWaitingForMe: true,
+          locationId,
+          ordering: "urgent",
+        },
       })
     }
   }

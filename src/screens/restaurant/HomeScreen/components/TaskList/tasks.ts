@@ -1,7 +1,6 @@
 import Big from "big.js"
 import type { JobSummary } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
-import { isWaitingFor } from "utils/jobStatus"
 
 const TASK_KINDS = [
   {
@@ -28,18 +27,15 @@ export type Task = {
   firstJob: JobSummary
 }
 
-/** Returns the tasks in `groups` that `role` can act on. */
-export function listTasks(
-  groups: Schemas["JobGroup"][],
-  role: Schemas["Role"]
-): Task[] {
+/** Returns the tasks in `groups` that the user can act on. */
+export function listTasks(groups: Schemas["JobGroup"][]): Task[] {
   return TASK_KINDS.flatMap(({ name, hasAmount, ...kind }) => {
     const nextSteps: Task["nextSteps"] = [...kind.nextSteps]
-    const taskGroups = groups.filter((group) =>
-      nextSteps.includes(group.nextStep)
+    const taskGroups = groups.filter(
+      (group) => group.isWaitingForMe && nextSteps.includes(group.nextStep)
     )
     const firstJob = taskGroups[0]?.jobs[0]
-    if (!firstJob || !isWaitingFor(firstJob, role)) return []
+    if (!firstJob) return []
 
     const jobCount = taskGroups.reduce((sum, group) => sum + group.jobCount, 0)
     const total = taskGroups

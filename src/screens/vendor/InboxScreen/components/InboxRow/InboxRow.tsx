@@ -55,10 +55,7 @@ function InboxRow({ job }: Props) {
       value={undefined}
       leading={
         stepIcon ? (
-          <IconTile
-            icon={stepIcon}
-            tone={describeJobStatus(job, "vendor").tone}
-          />
+          <IconTile icon={stepIcon} tone={describeJobStatus(job).tone} />
         ) : (
           <CategoryIcon categoryId={job.categoryId} tone="neutral" />
         )
