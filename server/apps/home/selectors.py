@@ -8,9 +8,9 @@ from django.db.models import Count, F, Q, QuerySet, Sum
 from django.utils import timezone
 
 from apps.accounts.models import User
+from apps.common.errors import ForbiddenError
 from apps.common.money import ZERO
 from apps.common.permissions import Permission
-from apps.common.roles import RESTAURANT_ROLES, require_role
 from apps.home.emergencies import summarize_emergencies
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
@@ -31,7 +31,8 @@ MAX_RECOMMENDATION_COUNT = 3
 
 
 def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
-    require_role(user, *RESTAURANT_ROLES)
+    if user.organisation_id is None:
+        raise ForbiddenError
     jobs = Job.objects.restrict(user)
     # Before the filter, so that a remembered `location_id` hides no emergency.
     emergency_fields = summarize_emergencies(jobs, user=user)

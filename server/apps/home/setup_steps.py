@@ -5,8 +5,8 @@ from django.db import models
 from django.utils import timezone
 
 from apps.accounts.models import Invite, User
-from apps.common.permissions import Permission
-from apps.common.roles import RESTAURANT_ROLES, Role, require_role
+from apps.common.permissions import Permission, require_permission
+from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Organisation
 from apps.vendors.models import RateCard, Vendor
@@ -28,7 +28,7 @@ class SetupStepName(models.TextChoices):
 
 def list_setup_steps(*, user: User) -> list[dict[str, Any]]:
     """Return the steps that `user` may take, or none after SETUP_PERIOD."""
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MEMBERS)
     period_start = timezone.now() - SETUP_PERIOD
     if Job.objects.restrict(user).filter(created_at__lt=period_start).exists():
         return []

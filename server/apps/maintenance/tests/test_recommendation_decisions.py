@@ -176,13 +176,13 @@ def test_recommendation_of_another_organisation_is_not_found(approver_client):
     assert response.status_code == 404
 
 
-def test_home_lists_own_open_recommendations_by_priority(requester_client, location):
+def test_home_lists_own_open_recommendations_by_priority(approver_client, location):
     RecommendationFactory()
     for status in ("draft", "snoozed", "dismissed", "accepted"):
         RecommendationFactory(location=location, status=status)
     for priority in ("high", "low"):
         RecommendationFactory(location=location, priority=priority)
 
-    home = requester_client.get("/home").json()
+    home = approver_client.get("/home").json()
 
     assert [row["priority"] for row in home["recommendations"]] == ["high", "low"]
