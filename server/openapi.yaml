@@ -2879,6 +2879,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /locations/import:
+    post:
+      operationId: importLocations
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - locations
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LocationImportInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/import/template:
+    get:
+      operationId: getLocationImportTemplate
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /maintenance-rules:
     get:
       operationId: listMaintenanceRules
@@ -3603,6 +3653,36 @@ paths:
         required: true
       tags:
       - organisations
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /organisations/{orgId}/tax-rate:
+    post:
+      operationId: setTaxRate
+      description: Set the tax rate of all of the locations, or of none.
+      parameters:
+      - in: path
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - organisations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkTaxRateInputRequest'
+        required: true
       security:
       - accessToken: []
       responses:
@@ -4389,6 +4469,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/locations:
+    get:
+      operationId: getLocationOverview
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LocationOverview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /reports/receipts/{invoiceId}.pdf:
     get:
       operationId: getReceiptPdf
@@ -5168,6 +5281,31 @@ components:
       - categoryIds
       - currency
       - vendorId
+    BulkTaxRateInputRequest:
+      type: object
+      properties:
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+        taxRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,5}(?:\.\d{0,5})?$
+          description: A fraction, such as 0.08875. Only a coordinator may set it.
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `locations`.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - locationIds
+      - taxRate
     CallOutInputRequest:
       type: object
       properties:
@@ -7648,6 +7786,78 @@ components:
       - postcode
       - street
       - timezone
+    LocationFigures:
+      type: object
+      properties:
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        city:
+          type: string
+        emergencyCount:
+          type: integer
+          description: Emergencies whose work is not yet confirmed.
+        overdueInspectionCount:
+          type: integer
+        unrecordedInspectionCount:
+          type: integer
+          description: Inspections that have no service on record, and so no due date.
+        openJobCount:
+          type: integer
+          description: Jobs of segment `current`.
+        spending:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - city
+      - emergencyCount
+      - locationId
+      - locationName
+      - openJobCount
+      - overdueInspectionCount
+      - spending
+      - unrecordedInspectionCount
+    LocationImportInputRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        dryRun:
+          type: boolean
+          default: false
+        orgId:
+          type: string
+          format: uuid
+          description: Required of a coordinator.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - file
+    LocationOverview:
+      type: object
+      properties:
+        currency:
+          type: string
+        spending:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: The sum over `locations`.
+        locations:
+          type: array
+          items:
+            $ref: '#/components/schemas/LocationFigures'
+          description: Every active location, by emergencies, then overdue inspections,
+            open jobs and spending, the highest first.
+      required:
+      - currency
+      - locations
+      - spending
     LocationPage:
       type: object
       properties:

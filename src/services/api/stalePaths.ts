@@ -10,6 +10,7 @@ const MAINTENANCE: QueryPath[] = [
   "/recommendations",
   "/recommendations/draft-counts",
   "/inspection-summaries",
+  "/reports/locations",
   "/locations/{locationId}/inspection-record",
 ]
 
@@ -97,7 +98,12 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "DELETE /unverified-users/{userId}/email": ["/unverified-users"],
   "POST /organisations/{orgId}/suspension": ORGANISATIONS,
   "DELETE /organisations/{orgId}/suspension": ORGANISATIONS,
+  "POST /organisations/{orgId}/tax-rate": [
+    ...LOCATIONS,
+    "/locations/{locationId}",
+  ],
   "POST /locations": LOCATIONS,
+  "POST /locations/import": [...LOCATIONS, "/locations/{locationId}"],
   "PATCH /locations/{locationId}": LOCATIONS,
 
   "POST /cards/setup": [],

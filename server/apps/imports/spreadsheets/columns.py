@@ -60,7 +60,8 @@ class HeadingIndex:
 
     def _match_heading(self, heading: str) -> HeadingMatch | None:
         if match := self._matches_by_key.get(normalize_name(heading)):
-            return match
+            # "Store #" yields to "Store", though both normalize to one key.
+            return match._replace(has_note="#" in heading)
         match = self._matches_by_key.get(normalize_name(HEADING_NOTE.sub("", heading)))
         return match._replace(has_note=True) if match else None
 

@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from io import BytesIO
 
 from django.http import HttpResponse
@@ -18,9 +18,9 @@ MIN_COLUMN_WIDTH = 24
 
 
 def build_template_response(
-    *, title: str, columns: Sequence[Column], category_names: Iterable[str]
+    *, title: str, columns: Sequence[Column], category_names: Sequence[str] = ()
 ) -> HttpResponse:
-    """Return a workbook with empty `columns`, their hints and `category_names`."""
+    """Return a workbook with empty `columns`, their hints and any `category_names`."""
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
     _add_sheet(workbook, title, [[str(column.label) for column in columns]])
@@ -32,9 +32,9 @@ def build_template_response(
             *([str(column.label), str(column.hint)] for column in columns),
         ],
     )
-    _add_sheet(
-        workbook, _("Services"), [[_("Services")], *([name] for name in category_names)]
-    )
+    if category_names:
+        rows = [[_("Services")], *([name] for name in category_names)]
+        _add_sheet(workbook, _("Services"), rows)
     content = BytesIO()
     workbook.save(content)
     return HttpResponse(

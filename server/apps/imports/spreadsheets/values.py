@@ -89,12 +89,17 @@ def parse_amount(cell: Cell, *, currency: str) -> Decimal:
     return round_money(amount)
 
 
-def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
+def restore_leading_zero(cell: Cell, *, country: str) -> str:
+    """Repair a postcode such as 02134 or 021341001 that was stored as a number."""
     text = unicodedata.normalize("NFKC", str(cell))
     has_five_digits = DIGIT_COUNTS_BY_COUNTRY.get(country) == 5
-    # A spreadsheet reads a lone 02134 or 021341001 as a number and drops the zero.
     if has_five_digits and re.fullmatch(r"[1-9](\d{3}|\d{7})", text):
-        text = f"0{text}"
+        return f"0{text}"
+    return text
+
+
+def parse_postcodes(cell: Cell, *, country: str) -> list[str]:
+    text = restore_leading_zero(cell, country=country)
     entries = split_list(SPACE_BETWEEN_NUMBERS.sub(",", text))
     return parse_entries(entries or [text], partial(_parse_postcode, country=country))
 

@@ -4,6 +4,7 @@ from typing import Any
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import PhoneInputField, TaxRateField
 from apps.common.postcodes import normalize_postcode
 from apps.organisations.serializers.regions import TimeZoneInputField
@@ -24,6 +25,19 @@ class CoordinateInputField(serializers.DecimalField):
             min_value=Decimal(-limit),
             max_value=Decimal(limit),
             coerce_to_string=False,
+            **kwargs,
+        )
+
+
+class TaxRateInputField(serializers.DecimalField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(
+            max_digits=10,
+            decimal_places=5,
+            min_value=Decimal(0),
+            max_value=Decimal("0.99999"),
+            error_messages={"max_value": _("Enter a tax rate below 100 percent.")},
+            help_text="A fraction, such as 0.08875. Only a coordinator may set it.",
             **kwargs,
         )
 
@@ -60,15 +74,7 @@ class LocationDetailsInputSerializer(serializers.Serializer):
 
 
 class TaxedLocationInputSerializer(LocationDetailsInputSerializer):
-    tax_rate = serializers.DecimalField(
-        required=False,
-        max_digits=10,
-        decimal_places=5,
-        min_value=Decimal(0),
-        max_value=Decimal("0.99999"),
-        error_messages={"max_value": _("Enter a tax rate below 100 percent.")},
-        help_text="A fraction, such as 0.08875. Only a coordinator may set it.",
-    )
+    tax_rate = TaxRateInputField(required=False)
 
 
 class NewLocationInputSerializer(TaxedLocationInputSerializer):
@@ -77,3 +83,11 @@ class NewLocationInputSerializer(TaxedLocationInputSerializer):
 
 class LocationInputSerializer(TaxedLocationInputSerializer):
     is_archived = serializers.BooleanField()
+
+
+class BulkTaxRateInputSerializer(serializers.Serializer):
+    location_ids = serializers.ListField(
+        child=serializers.UUIDField(), min_length=1, max_length=1000
+    )
+    tax_rate = TaxRateInputField()
+    expected_values = ExpectedValuesField("locations")

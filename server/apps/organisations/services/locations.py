@@ -11,9 +11,9 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import ConflictError, ForbiddenError, InvalidFieldError
+from apps.common.permissions import Permission, require_permission
 from apps.common.postcodes import validate_address_postcode
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import Role, require_role
 from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Location
 from apps.organisations.services.organisations import (
@@ -41,7 +41,7 @@ def create_location(
     *, user: "User", details: Mapping[str, Any], organisation_id: UUID | None = None
 ) -> Location:
     """Add a location. Only a coordinator needs to give `organisation_id`."""
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_LOCATIONS)
     organisation_id = organisation_id or user.organisation_id
     if organisation_id is None:
         raise InvalidFieldError("org_id", _("Choose the restaurant."))
@@ -66,7 +66,9 @@ def update_location(
 ) -> Location:
     """Apply `changes` to a location. Archiving leaves its open jobs unchanged."""
     location = get_by_id(Location.objects.restrict(user), location_id)
-    require_role(user, Role.APPROVER, Role.COORDINATOR)
+    require_permission(user, Permission.EDIT_LOCATIONS)
+    if "is_archived" in changes:
+        require_permission(user, Permission.MANAGE_LOCATIONS)
     organisation = lock_organisation(
         user=user, organisation_id=location.organisation_id
     )
@@ -99,7 +101,7 @@ def _authorize_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str,
     """Return the columns for `changes`. Only a coordinator may set `tax_rate`."""
     if "tax_rate" not in changes:
         return changes
-    if user.role != Role.COORDINATOR:
+    if not user.has_permission(Permission.MANAGE_RESTAURANTS):
         raise ForbiddenError(
             message=_("Coordinators set the tax rate. Call us if it looks wrong.")
         )

@@ -28,6 +28,19 @@ CALLS = [
     Call("PATCH /locations/{location}", EDITORS, LOCATION),
     Call("PATCH /locations/{location}", COORDINATOR, {"taxRate": "0.08875"}),
     Call("GET /locations/{location}/labels.pdf", READERS),
+    Call("GET /locations/import/template", EDITORS),
+    Call(
+        "POST /locations/import",
+        EDITORS,
+        {"orgId": "{organisation}"},
+        file=b"name,address,city,zip\nAllston,1 Elm St,Boston,02134",
+    ),
+    Call(
+        "POST /organisations/{organisation}/tax-rate",
+        COORDINATOR,
+        {"locationIds": ["{location}"], "taxRate": "0.08875"},
+    ),
+    Call("GET /reports/locations?dateFrom=2027-01-01&dateTo=2027-01-31", APPROVER),
     # Equipment
     Call("GET /equipment", READERS),
     Call("GET /equipment?orgId={organisation}&locationId={location}", READERS),

@@ -1,0 +1,38 @@
+from collections.abc import Collection
+from decimal import Decimal
+from typing import TYPE_CHECKING
+from uuid import UUID
+
+from django.db import transaction
+
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
+from apps.common.errors import NotFoundError
+from apps.common.permissions import Permission, require_permission
+from apps.organisations.services.organisations import lock_organisation
+
+if TYPE_CHECKING:
+    from apps.accounts.models import User
+
+
+@transaction.atomic
+def set_tax_rate(
+    *,
+    user: "User",
+    organisation_id: UUID,
+    location_ids: Collection[UUID],
+    tax_rate: Decimal,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> None:
+    """Set `tax_rate` on all of `location_ids`, or on none."""
+    require_permission(user, Permission.MANAGE_RESTAURANTS)
+    organisation = lock_organisation(user=user, organisation_id=organisation_id)
+    locations = organisation.locations.filter(id__in=location_ids)
+    stored_rates = list(locations.values("id", "tax_rate", "is_tax_rate_set"))
+    if len(stored_rates) != len(set(location_ids)):
+        raise NotFoundError
+    require_expected_values(organisation, expected_values, locations=stored_rates)
+    locations.update(tax_rate=tax_rate, is_tax_rate_set=True)
