@@ -19,5 +19,5 @@ def translate_stored_text(text: str, known_texts: Iterable[Mapping[str, str]]) -
     """Return `text` in the active language if it is among `known_texts`, else as is."""
     for translations in known_texts:
         if text in translations.values():
-            return translations[translation.get_language()]
+            return translations[translation.get_language() or settings.LANGUAGE_CODE]
     return text

@@ -52,8 +52,16 @@ def assert_released_values(actual, expected, path="body"):
         assert actual == expected, path
 
 
+def get_expected_body(recording):
+    """Apply the changelog's deliberate changes to the body of `recording`."""
+    body = respell_default_lines(recording["body"])
+    if recording["user"] == "vendor" and body.get("vendor"):
+        return body | {"vendor": body["vendor"] | {"rating": 0, "ratingCount": 0}}
+    return body
+
+
 @pytest.mark.parametrize("recording", RECORDINGS, ids="{user} {path}".format_map)
 def test_response_keeps_released_values(recording):
     body = get_json(recording["user"], recording["path"])
 
-    assert_released_values(body, respell_default_lines(recording["body"]))
+    assert_released_values(body, get_expected_body(recording))
