@@ -9,6 +9,7 @@ urlpatterns = [
     path("", include("apps.notifications.urls")),
     path("", include("apps.catalog.urls")),
     path("", include("apps.organisations.urls")),
+    path("", include("apps.change_log.urls")),
     path("", include("apps.vendors.urls")),
     path("", include("apps.files.urls")),
     path("", include("apps.payments.urls")),

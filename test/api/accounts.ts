@@ -46,7 +46,7 @@ export async function inviteUser(
   {
     name,
     ...invite
-  }: { name: string; role: Schemas["Role"]; vendorId?: string }
+  }: { name: string } & Omit<Schemas["InviteInputRequest"], "email">
 ): Promise<Account> {
   const credentials = createCredentials()
   const { code } = await inviter.api.post<Schemas["SentInvite"]>("/invites", {

@@ -31,7 +31,7 @@ def delete_account(*, user: User, password: str) -> None:
     """Erase the personal data of `user`. Jobs keep referencing the anonymized row."""
     require_current_password(user, password)
     lock_own_team(user=user)
-    deactivate_user(user=user)
+    deactivate_user(user=user, actor=user)
     erase_user(user=user)
     propagate_user_rename(user)
     user.inbox_entries.all().delete()

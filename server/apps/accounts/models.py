@@ -31,12 +31,18 @@ UserT = TypeVar("UserT", bound="User")
 
 class TeamQuerySet(RestrictedQuerySet[ModelT]):
     def restrict(self, user: "User") -> Self:
-        """Keep the members or invites of the teams that `user` manages."""
+        """Keep the members or invites that `user` may see: those at their locations."""
         require_permission(user, Permission.MANAGE_MEMBERS)
         if user.access_scope.is_unrestricted:
             # A restaurant's team is private, even from coordinators.
             return self.filter(organisation=None)
-        return super().restrict(user)
+        team = super().restrict(user)
+        if user.location_ids is None:
+            return team
+        return team.filter(
+            models.Q(location_ids=None)
+            | models.Q(location_ids__overlap=user.location_ids)
+        )
 
 
 class UserQuerySet(TeamQuerySet[UserT]):

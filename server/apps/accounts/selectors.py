@@ -23,7 +23,7 @@ def get_managed_members(*, user: User) -> QuerySet[User]:
 
 
 def get_managed_invites(*, user: User) -> QuerySet[Invite]:
-    """Return the unused invites that `user` manages, with expired ones to resend."""
+    """Return the unused invites that `user` may see, with expired ones to resend."""
     return Invite.objects.restrict(user).filter(used_at=None)
 
 
@@ -32,6 +32,16 @@ def get_listed_invites(*, user: User) -> QuerySet[Invite]:
     bounces = BouncedEmail.objects.filter(id=OuterRef("queued_email_id"))
     invites = get_managed_invites(user=user).select_related("sent_by")
     return invites.annotate(is_bounced=Exists(bounces))
+
+
+def get_duplicate_invites(*, invite: Invite) -> QuerySet[Invite]:
+    """Return the other unused invites with the team and address of `invite`."""
+    return Invite.objects.filter(
+        email=invite.email,
+        organisation=invite.organisation_id,
+        vendor=invite.vendor_id,
+        used_at=None,
+    ).exclude(id=invite.id)
 
 
 def get_unverified_users(*, user: User) -> QuerySet[User]:

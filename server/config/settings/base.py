@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "apps.links",
     "apps.mail",
     "apps.catalog",
+    "apps.change_log",
     "apps.organisations",
     "apps.vendors",
     "apps.accounts",

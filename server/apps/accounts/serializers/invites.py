@@ -1,14 +1,16 @@
 from rest_framework import serializers
 
 from apps.accounts.models import Invite
-from apps.common.fields import EmailInputField, EnumField
-from apps.common.roles import Role
+from apps.accounts.serializers.grants import (
+    AccessGrantInputSerializer,
+    TeamGrantSerializer,
+)
+from apps.common.fields import EmailInputField
 
 
-class InviteSerializer(serializers.Serializer):
+class InviteSerializer(TeamGrantSerializer):
     id = serializers.UUIDField()
     email = serializers.EmailField()
-    role = EnumField(Role)
     org_id = serializers.UUIDField(source="organisation_id", allow_null=True)
     vendor_id = serializers.UUIDField(allow_null=True)
     expires_at = serializers.DateTimeField()
@@ -30,7 +32,6 @@ class SentInviteSerializer(InviteSerializer):
         return self.context["code"]
 
 
-class InviteInputSerializer(serializers.Serializer):
+class InviteInputSerializer(AccessGrantInputSerializer):
     email = EmailInputField()
-    role = EnumField(Role)
     vendor_id = serializers.UUIDField(required=False, allow_null=True)

@@ -3,27 +3,23 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.accounts.models import User
-from apps.common.fields import EnumField, MoneyField, PhoneInputField
+from apps.accounts.serializers.grants import (
+    AccessGrantInputSerializer,
+    AccessGrantSerializer,
+    TeamGrantSerializer,
+)
+from apps.common.fields import EnumField, PhoneInputField
 from apps.common.permissions import Permission
-from apps.common.roles import AccessLevel, Role
 
 LANGUAGE_CODES = [code for code, _name in settings.LANGUAGES]
 
 
-class MemberSerializer(serializers.Serializer):
+class BaseUserSerializer(AccessGrantSerializer):
     id = serializers.UUIDField()
     email = serializers.SerializerMethodField()
     is_email_verified = serializers.BooleanField()
     name = serializers.CharField()
     phone = serializers.CharField()
-    role = EnumField(Role)
-    access_level = EnumField(AccessLevel, allow_null=True)
-    location_ids = serializers.ListField(
-        child=serializers.UUIDField(),
-        allow_null=True,
-        help_text="Null for every location.",
-    )
-    spending_limit = MoneyField(allow_null=True, help_text="Null for any total.")
     org_id = serializers.UUIDField(source="organisation_id", allow_null=True)
     vendor_id = serializers.UUIDField(allow_null=True)
     created_at = serializers.DateTimeField()
@@ -33,11 +29,15 @@ class MemberSerializer(serializers.Serializer):
         return user.email or ""
 
 
-class UnverifiedUserSerializer(MemberSerializer):
+class MemberSerializer(BaseUserSerializer, TeamGrantSerializer):
+    pass
+
+
+class UnverifiedUserSerializer(BaseUserSerializer):
     company_name = serializers.CharField(source="company.name", allow_null=True)
 
 
-class UserSerializer(MemberSerializer):
+class UserSerializer(BaseUserSerializer):
     """The signed-in user."""
 
     language = serializers.ChoiceField(LANGUAGE_CODES)
@@ -65,5 +65,5 @@ class ProfileInputSerializer(serializers.Serializer):
     language = serializers.ChoiceField(LANGUAGE_CODES)
 
 
-class MemberInputSerializer(serializers.Serializer):
-    role = EnumField(Role)
+class MemberInputSerializer(AccessGrantInputSerializer):
+    pass

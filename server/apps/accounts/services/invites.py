@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from datetime import timedelta
+from typing import Any
 from urllib.parse import urlencode
 from uuid import UUID, uuid4
 
@@ -10,19 +11,14 @@ from django.utils.translation import gettext as _
 
 from apps.accounts import rate_limits
 from apps.accounts.codes import derive_code, hash_code
+from apps.accounts.grants import apply_grant_changes, can_manage, require_manageable
 from apps.accounts.models import Invite, User
-from apps.accounts.selectors import get_managed_invites
+from apps.accounts.selectors import get_duplicate_invites, get_managed_invites
 from apps.accounts.services.members import lock_own_team
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_write_limit
-from apps.common.roles import (
-    RESTAURANT_ROLES,
-    AccessLevel,
-    Role,
-    get_default_access_level,
-    require_role,
-)
+from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role, require_role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.organisations.services.suspension import require_unsuspended
@@ -33,18 +29,19 @@ INVITE_LIFETIME = timedelta(days=7)
 
 @transaction.atomic
 def create_invite(
-    *, user: User, email: str, role: str, vendor_id: UUID | None = None
+    *, user: User, email: str, role: str, vendor_id: UUID | None = None, **access: Any
 ) -> tuple[Invite, str]:
-    """Invite `email`, and return the invite with its code."""
+    """Return a new invite and its code. `access` holds the optional GRANT_FIELDS."""
     lock_own_team(user=user)
     require_role(user, Role.APPROVER if role in RESTAURANT_ROLES else Role.COORDINATOR)
     invite = Invite(
         email=email,
         role=role,
-        access_level=get_default_access_level(role),
+        location_ids=user.location_ids,
         organisation=user.organisation,
         sent_by=user,
     )
+    apply_grant_changes(user=user, grant=invite, changes=access)
     if role == Role.VENDOR:
         if vendor_id is None:
             raise InvalidFieldError("vendor_id", _("Choose the vendor they work for."))
@@ -102,14 +99,14 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
 def resend_invite(*, user: User, invite_id: UUID) -> tuple[Invite, str]:
     """Replace the code of `invite_id` with a new one that is valid for 7 days."""
     lock_own_team(user=user)
-    invite = get_by_id(get_managed_invites(user=user).select_for_update(), invite_id)
+    invite = _lock_manageable_invite(user, invite_id)
     invite.sent_by = user
     return _send_invite(invite)
 
 
 @transaction.atomic
 def revoke_invite(*, user: User, invite_id: UUID) -> None:
-    get_by_id(get_managed_invites(user=user).select_for_update(), invite_id).delete()
+    _lock_manageable_invite(user, invite_id).delete()
 
 
 def derive_invite_code(invite: Invite) -> str:
@@ -117,14 +114,17 @@ def derive_invite_code(invite: Invite) -> str:
     return derive_code(f"{invite.id} {invite.expires_at.timestamp()}")
 
 
+def _lock_manageable_invite(user: User, invite_id: UUID) -> Invite:
+    invite = get_by_id(get_managed_invites(user=user).select_for_update(), invite_id)
+    require_manageable(user, invite)
+    return invite
+
+
 def _send_new_invite(invite: Invite) -> tuple[Invite, str]:
-    """Send the unsaved `invite`, replacing its team's earlier one to that address."""
-    Invite.objects.filter(
-        email=invite.email,
-        organisation=invite.organisation,
-        vendor=invite.vendor,
-        used_at=None,
-    ).delete()
+    """Send the unsaved `invite`, replacing earlier ones that its sender may revoke."""
+    for earlier_invite in get_duplicate_invites(invite=invite):
+        if invite.sent_by is None or can_manage(invite.sent_by, earlier_invite):
+            earlier_invite.delete()
     return _send_invite(invite)
 
 
@@ -174,8 +174,10 @@ def _build_email(invite: Invite, code: str) -> QueuedEmail:
         subject = _("Join Pilotlight as a coordinator")
     introductions: dict[str, str] = {
         Role.REQUESTER: _("You're invited to report problems and follow repairs."),
-        Role.APPROVER: _("You're invited to approve quotes and pay for repairs."),
-        Role.VENDOR: _("You're invited to take repair jobs from restaurants."),
+        AccessLevel.OWNER: _("You're invited to approve quotes and pay for repairs."),
+        AccessLevel.MANAGER: _("You're invited to approve repairs at your locations."),
+        AccessLevel.BOOKKEEPER: _("You're invited to pay and export repair invoices."),
+        AccessLevel.OFFICE: _("You're invited to take repair jobs from restaurants."),
         Role.COORDINATOR: _("You're invited to match repair jobs with vendors."),
     }
     return QueuedEmail(
@@ -183,7 +185,7 @@ def _build_email(invite: Invite, code: str) -> QueuedEmail:
         recipient=invite.email,
         subject=subject,
         paragraphs=[
-            introductions[invite.role],
+            introductions[invite.access_level or invite.role],
             _(
                 "Open the Pilotlight app, choose “I have an invite code”, and enter "
                 "this e-mail address and the code below. It works once, for 7 days."

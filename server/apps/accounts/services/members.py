@@ -6,9 +6,18 @@ from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils.translation import gettext as _
 
+from apps.accounts.grants import (
+    GRANT_FIELDS,
+    apply_grant_changes,
+    can_manage,
+    get_grant_values,
+    require_manageable,
+)
 from apps.accounts.models import EmailVerificationCode, Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
 from apps.accounts.services.sessions import end_sessions
+from apps.change_log.models import ChangeKind
+from apps.change_log.services import log_change
 from apps.common.edits import (
     NO_EXPECTED_VALUES,
     ExpectedValues,
@@ -16,12 +25,7 @@ from apps.common.edits import (
 )
 from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import (
-    RESTAURANT_ROLES,
-    Role,
-    get_default_access_level,
-    require_role,
-)
+from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role, require_role
 from apps.common.sockets import publish_account_change
 from apps.jobs.renames import propagate_user_rename
 from apps.mail.services import discard_emails
@@ -79,23 +83,36 @@ def update_profile(
 
 
 @transaction.atomic
-def change_member_role(
+def update_member(
     *,
     user: User,
     member_id: UUID,
-    role: str,
+    changes: Mapping[str, Any],
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> User:
+    """Change the role, level, locations or limit of a restaurant's member."""
     lock_own_team(user=user)
     require_role(user, Role.APPROVER)
     member = get_by_id(get_managed_members(user=user), member_id)
-    require_expected_values(member, expected_values, {"role": role})
-    if role not in RESTAURANT_ROLES:
+    require_manageable(user, member)
+    require_expected_values(member, expected_values, changes)
+    if changes.get("role", member.role) not in RESTAURANT_ROLES:
         raise InvalidFieldError("role", _("Choose requester or approver."))
-    save_changes(member, {"role": role, "access_level": get_default_access_level(role)})
-    if role != Role.APPROVER:
-        _revoke_sent_invites(member)
+    old_access = get_grant_values(member)
+    apply_grant_changes(user=user, grant=member, changes=changes)
+    new_access = get_grant_values(member)
+    if new_access == old_access:
+        return member
+    member.save(update_fields=GRANT_FIELDS)
     require_team_manager(member=member)
+    _revoke_unauthorized_invites(member)
+    log_change(
+        kind=ChangeKind.MEMBER_ACCESS_CHANGED,
+        actor=user,
+        member=member,
+        old_access=old_access,
+        new_access=new_access,
+    )
     publish_account_change(user_ids=[member.id])
     return member
 
@@ -105,21 +122,23 @@ def remove_member(*, user: User, member_id: UUID) -> None:
     """Deactivate the user `member_id`. Jobs keep showing their name."""
     lock_own_team(user=user)
     member = get_by_id(get_managed_members(user=user), member_id)
+    require_manageable(user, member)
     lock_team(member=member)
-    deactivate_user(user=member)
+    deactivate_user(user=member, actor=user)
     require_team_manager(member=member)
 
 
 def require_team_manager(*, member: User) -> None:
-    """Raise an ApiError if the team of `member` has no manager left.
+    """Raise an ApiError if the team of `member` has no owner or coordinator left.
 
     Call it after `lock_team` and the change, which the error rolls back.
     """
     team = get_team_members(member=member)
-    if member.role in RESTAURANT_ROLES and not team.filter(role=Role.APPROVER).exists():
+    owners = team.filter(access_level=AccessLevel.OWNER)
+    if member.role in RESTAURANT_ROLES and not owners.exists():
         raise ConflictError(
             "last_approver",
-            _("Your team needs an approver. Make someone else an approver first."),
+            _("Your team needs an owner. Make someone else an owner first."),
         )
     if member.role == Role.COORDINATOR and not team.exists():
         raise ConflictError(
@@ -128,11 +147,17 @@ def require_team_manager(*, member: User) -> None:
         )
 
 
-def deactivate_user(*, user: User) -> None:
+def deactivate_user(*, user: User, actor: User) -> None:
     save_changes(user, {"is_active": False, "phone": ""})
     end_sessions(user=user)
-    _revoke_sent_invites(user)
+    _revoke_unauthorized_invites(user)
     revoke_emailed_codes(user=user)
+    log_change(
+        kind=ChangeKind.MEMBER_LEFT if actor == user else ChangeKind.MEMBER_REMOVED,
+        actor=actor,
+        member=user,
+        old_access=get_grant_values(user),
+    )
 
 
 def revoke_emailed_codes(*, user: User) -> None:
@@ -158,6 +183,8 @@ def erase_user(*, user: User) -> None:
     save_changes(user, {"email": None, "name": "", "password": make_password(None)})
 
 
-def _revoke_sent_invites(sender: User) -> None:
+def _revoke_unauthorized_invites(sender: User) -> None:
     # `sender` saw these codes, and could regain their access with one.
-    Invite.objects.filter(sent_by=sender, used_at=None).delete()
+    invites = Invite.objects.filter(sent_by=sender, used_at=None)
+    revoked_ids = [invite.id for invite in invites if not can_manage(sender, invite)]
+    invites.filter(id__in=revoked_ids).delete()

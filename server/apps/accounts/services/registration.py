@@ -8,10 +8,14 @@ from django.utils.translation import get_language
 from django.utils.translation import gettext as _
 
 from apps.accounts.codes import hash_code
+from apps.accounts.grants import can_manage, get_grant_values
 from apps.accounts.models import Invite, Session, User
+from apps.accounts.selectors import get_duplicate_invites
 from apps.accounts.services.email_addresses import send_verification_code
 from apps.accounts.services.members import lock_team, release_removed_member_email
 from apps.accounts.services.passwords import require_strong_password
+from apps.change_log.models import ChangeKind
+from apps.change_log.services import log_change
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import save_changes
 from apps.common.roles import AccessLevel, Role
@@ -44,17 +48,24 @@ def sign_up(
 def accept_invite(*, code: str, email: str, password: str, name: str) -> Session:
     invite = _lock_valid_invite(code=code, email=email)
     save_changes(invite, {"used_at": timezone.now()})
+    get_duplicate_invites(invite=invite).delete()
+    access = get_grant_values(invite)
     user = User(
         email=email,
-        role=invite.role,
-        access_level=invite.access_level,
-        location_ids=invite.location_ids,
-        spending_limit=invite.spending_limit,
         organisation=invite.organisation,
         vendor=invite.vendor,
         is_email_verified=invite.is_sender_verified,
+        **access,
     )
-    return _register_user(user, name=name, password=password)
+    session = _register_user(user, name=name, password=password)
+    if invite.sent_by:
+        log_change(
+            kind=ChangeKind.MEMBER_JOINED,
+            actor=invite.sent_by,
+            member=user,
+            new_access=access,
+        )
+    return session
 
 
 def _lock_valid_invite(*, code: str, email: str) -> Invite:
@@ -63,7 +74,7 @@ def _lock_valid_invite(*, code: str, email: str) -> Invite:
         # The lock prevents joining a team during the deletion of its last member.
         lock_team(member=unlocked_invite)
     invite = invites.select_for_update().first()
-    if invite is None:
+    if invite is None or (invite.sent_by and not can_manage(invite.sent_by, invite)):
         message = _(
             "That code isn't valid. Check your latest invite, or ask for a new one."
         )

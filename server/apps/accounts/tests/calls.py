@@ -40,6 +40,14 @@ def accept_invite(code, **fields):
     return create_client().post("/auth/invite", body | fields)
 
 
+def update_member(user, member, **changes):
+    return create_client(user).patch(f"/members/{member.id}", changes)
+
+
+def remove_member(user, member):
+    return create_client(user).delete(f"/members/{member.id}")
+
+
 def get_profile(access_token):
     headers = {"Authorization": f"Bearer {access_token}"}
     return create_client().get("/me", headers=headers)

@@ -1,7 +1,13 @@
 import pytest
 
 from apps.accounts.models import User
-from apps.accounts.tests.calls import accept_invite, create_invite, get_error
+from apps.accounts.tests.calls import (
+    accept_invite,
+    create_invite,
+    get_error,
+    remove_member,
+    update_member,
+)
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import (
     ApproverFactory,
@@ -26,14 +32,6 @@ def requester(approver):
 def list_member_names(user, **query):
     members = create_client(user).get("/members", query).json()["results"]
     return [member["name"] for member in members]
-
-
-def change_role(user, member, role):
-    return create_client(user).patch(f"/members/{member.id}", {"role": role})
-
-
-def remove_member(user, member):
-    return create_client(user).delete(f"/members/{member.id}")
 
 
 def test_approver_lists_only_their_own_team(approver, requester):
@@ -73,17 +71,17 @@ def test_coordinator_lists_coordinators():
 def test_promotion_applies_to_the_next_call(approver, requester):
     client = create_client(requester)
 
-    change_role(approver, requester, "approver")
+    update_member(approver, requester, role="approver")
 
     assert client.get("/members").status_code == 200
 
 
 def test_member_cannot_be_given_a_role_outside_the_restaurant(approver, requester):
-    assert change_role(approver, requester, "coordinator").status_code == 400
+    assert update_member(approver, requester, role="coordinator").status_code == 400
 
 
 def test_last_approver_cannot_be_demoted(approver):
-    response = change_role(approver, approver, "requester")
+    response = update_member(approver, approver, role="requester")
 
     assert get_error(response) == (409, "last_approver")
     assert User.objects.get().role == "approver"
@@ -128,7 +126,7 @@ def test_demotion_revokes_the_invites_that_the_member_sent(approver):
     sender = ApproverFactory(organisation=approver.organisation)
     code = create_invite(sender, role="approver").json()["code"]
 
-    change_role(approver, sender, "requester")
+    update_member(approver, sender, role="requester")
 
     assert get_error(accept_invite(code)) == (400, "wrong_code")
 

@@ -30,8 +30,8 @@ def colleague(approver):
     return ApproverFactory(organisation=approver.organisation)
 
 
-def prepare_role_change(user, member, role):
-    return partial(create_client(user).patch, f"/members/{member.id}", {"role": role})
+def prepare_access_change(user, member, **changes):
+    return partial(create_client(user).patch, f"/members/{member.id}", changes)
 
 
 def prepare_removal(user, member):
@@ -66,17 +66,41 @@ def test_two_approvers_demoting_each_other_leave_one_approver(
     )
 
     run_concurrently(
-        prepare_role_change(approver, colleague, "requester"),
-        prepare_role_change(colleague, approver, "requester"),
+        prepare_access_change(approver, colleague, role="requester"),
+        prepare_access_change(colleague, approver, role="requester"),
     )
 
     assert User.objects.filter(role="approver").count() == 1
 
 
+def test_owner_cannot_delete_their_account_while_the_other_steps_down(
+    approver, colleague
+):
+    _, deletion = run_interleaved(
+        prepare_access_change(colleague, colleague, accessLevel="manager"),
+        partial(create_client(approver).post, "/me/deletion", {"password": PASSWORD}),
+    )
+
+    assert get_error(deletion) == (409, "last_approver")
+
+
+def test_owner_invite_cannot_be_used_during_the_demotion_of_its_sender(
+    approver, colleague
+):
+    _, code = create_invite(user=colleague, **INVITE)
+
+    _, acceptance = run_interleaved(
+        prepare_access_change(approver, colleague, accessLevel="manager"),
+        partial(accept_invite, code, email=INVITE["email"]),
+    )
+
+    assert get_error(acceptance) == (400, "wrong_code")
+
+
 def test_member_cannot_undo_their_demotion_during_it(approver, colleague):
     _, promotion = run_interleaved(
-        prepare_role_change(approver, colleague, "requester"),
-        prepare_role_change(colleague, colleague, "approver"),
+        prepare_access_change(approver, colleague, role="requester"),
+        prepare_access_change(colleague, colleague, role="approver"),
     )
 
     assert promotion.status_code == 403

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Q
@@ -8,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.accounts.filters import TeamFilterSet
+from apps.accounts.models import Invite
 from apps.accounts.rate_limits import INVITE_BY_USER
 from apps.accounts.selectors import (
     get_listed_invites,
@@ -30,7 +32,7 @@ from apps.accounts.services.invites import (
     resend_invite,
     revoke_invite,
 )
-from apps.accounts.services.members import change_member_role, remove_member
+from apps.accounts.services.members import remove_member, update_member
 from apps.common.edits import build_edit_serializer, parse_edit
 from apps.common.idempotency import IdempotentView, StoredResult, idempotent_deletion
 from apps.common.pagination import (
@@ -87,13 +89,8 @@ class MemberView(APIView):
     )
     def patch(self, request: Request, member_id: UUID) -> Response:
         edit = parse_edit(request, MemberInputSerializer)
-        member = change_member_role(
-            user=get_user(request),
-            member_id=member_id,
-            role=edit["changes"].get("role", ""),
-            expected_values=edit["expected_values"],
-        )
-        return Response(MemberSerializer(member).data)
+        member = update_member(user=get_user(request), member_id=member_id, **edit)
+        return Response(MemberSerializer(member, context={"request": request}).data)
 
     @extend_schema(operation_id="remove_member", responses={204: None})
     @idempotent_deletion
@@ -112,8 +109,9 @@ class InviteSendingView(IdempotentView):
         user = get_user(request)
         own_invites = get_managed_invites(user=user).filter(sent_by=user)
         invite = get_by_id(own_invites, result["id"])
-        context = {"code": derive_invite_code(invite)}
-        return Response(SentInviteSerializer(invite, context=context).data)
+        return Response(
+            _serialize_sent_invite(request, invite, derive_invite_code(invite))
+        )
 
 
 class InviteListView(InviteSendingView):
@@ -143,8 +141,9 @@ class InviteListView(InviteSendingView):
         user = get_user(request)
         body = parse_body(request, InviteInputSerializer)
         invite, code = create_invite(user=user, **body)
-        serializer = SentInviteSerializer(invite, context={"code": code})
-        return Response(serializer.data, HTTPStatus.CREATED)
+        return Response(
+            _serialize_sent_invite(request, invite, code), HTTPStatus.CREATED
+        )
 
 
 class InviteView(APIView):
@@ -162,7 +161,14 @@ class InviteResendView(InviteSendingView):
     def post(self, request: Request, invite_id: UUID) -> Response:
         user = get_user(request)
         invite, code = resend_invite(user=user, invite_id=invite_id)
-        return Response(SentInviteSerializer(invite, context={"code": code}).data)
+        return Response(_serialize_sent_invite(request, invite, code))
+
+
+def _serialize_sent_invite(
+    request: Request, invite: Invite, code: str
+) -> dict[str, Any]:
+    context = {"request": request, "code": code}
+    return SentInviteSerializer(invite, context=context).data
 
 
 def _parse_team_filter(request: Request) -> Q:

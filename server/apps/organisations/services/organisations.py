@@ -5,14 +5,16 @@ from uuid import UUID
 
 from django.db import transaction
 
+from apps.change_log.models import ChangeKind
+from apps.change_log.services import log_change
 from apps.common.edits import (
     NO_EXPECTED_VALUES,
     ExpectedValues,
     require_expected_values,
 )
+from apps.common.permissions import Permission, require_permission
 from apps.common.postcodes import validate_address_postcode
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import Role, require_role
 from apps.common.text import normalize_text
 from apps.jobs.renames import propagate_rename
 from apps.organisations.models import Location, Organisation
@@ -20,6 +22,8 @@ from apps.organisations.selectors import get_own_organisation
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
+
+CHANGE_KINDS_BY_LIMIT = {"approval_limit": ChangeKind.APPROVAL_LIMIT_CHANGED}
 
 
 @transaction.atomic
@@ -44,11 +48,12 @@ def update_organisation(
     changes: Mapping[str, Any],
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> Organisation:
-    require_role(user, Role.APPROVER)
+    require_permission(user, Permission.MANAGE_ORGANISATION)
     organisation = lock_organisation(
         user=user, organisation_id=get_own_organisation(user=user).id
     )
     require_expected_values(organisation, expected_values, changes)
+    _log_limit_changes(user, organisation, changes)
     old_name = organisation.name
     save_changes(organisation, changes)
     update_search_text(organisation=organisation)
@@ -67,3 +72,13 @@ def update_search_text(*, organisation: Organisation) -> None:
     addresses = organisation.locations.values_list("name", "street", "city", "postcode")
     search_text = " ".join(chain([organisation.name], *addresses))
     save_changes(organisation, {"search_text": normalize_text(search_text)})
+
+
+def _log_limit_changes(
+    user: "User", organisation: Organisation, changes: Mapping[str, Any]
+) -> None:
+    for field_name, kind in CHANGE_KINDS_BY_LIMIT.items():
+        old_limit = getattr(organisation, field_name)
+        new_limit = changes.get(field_name, old_limit)
+        if new_limit != old_limit:
+            log_change(kind=kind, actor=user, old_limit=old_limit, new_limit=new_limit)

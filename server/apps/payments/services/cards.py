@@ -1,6 +1,9 @@
 from apps.accounts.models import User
+from apps.change_log.models import CardSetup, ChangeKind
+from apps.common.permissions import Permission, require_permission
 from apps.payments.gateway import get_gateway
-from apps.payments.selectors import get_card, get_payer_organisation_id
+from apps.payments.selectors import get_card, get_cards, get_payer_organisation_id
+from apps.payments.services.card_log import log_added_cards, log_card_change
 
 # The app closes the provider's form when it navigates here.
 CARD_FORM_RETURN_URL = "pilotlight://cards/added"
@@ -8,14 +11,27 @@ CARD_FORM_RETURN_URL = "pilotlight://cards/added"
 
 def create_card_setup(*, user: User) -> str:
     """Return the URL of the provider's form on which `user` adds a card."""
+    require_permission(user, Permission.MANAGE_CARDS)
     organisation_id = get_payer_organisation_id(user=user)
+    CardSetup.objects.create(
+        organisation_id=organisation_id,
+        created_by=user,
+        existing_card_ids=[card.id for card in get_cards(user=user)],
+    )
     return get_gateway().create_setup(
         organisation_id=organisation_id, return_url=CARD_FORM_RETURN_URL
     )
 
 
 def remove_card(*, user: User, card_id: str) -> None:
+    require_permission(user, Permission.MANAGE_CARDS)
+    organisation_id = get_payer_organisation_id(user=user)
     card = get_card(user=user, card_id=card_id)
-    get_gateway().remove_card(
-        organisation_id=get_payer_organisation_id(user=user), card_id=card.id
+    log_added_cards(organisation_id=organisation_id)
+    get_gateway().remove_card(organisation_id=organisation_id, card_id=card.id)
+    log_card_change(
+        kind=ChangeKind.CARD_REMOVED,
+        organisation_id=organisation_id,
+        card=card,
+        actor=user,
     )
