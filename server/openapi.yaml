@@ -331,6 +331,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /change-log:
+    get:
+      operationId: listChangeLog
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - change-log
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangeLogEntryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /documents:
     post:
       operationId: uploadDocument
@@ -5028,6 +5061,38 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccessGrant:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
+      required:
+      - accessLevel
+      - locationIds
+      - role
+      - spendingLimit
     AccessLevel:
       type: string
       enum:
@@ -5462,6 +5527,81 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Category'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    ChangeKind:
+      type: string
+      enum:
+      - approval_limit_changed
+      - member_joined
+      - member_access_changed
+      - member_removed
+      - member_left
+      - card_added
+      - card_removed
+    ChangeLogEntry:
+      type: object
+      description: The fields that don't apply to `kind` are null.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ChangeKind'
+        createdAt:
+          type: string
+          format: date-time
+        actorName:
+          type: string
+          nullable: true
+        memberName:
+          type: string
+          nullable: true
+        oldAccess:
+          allOf:
+          - $ref: '#/components/schemas/AccessGrant'
+          nullable: true
+        newAccess:
+          allOf:
+          - $ref: '#/components/schemas/AccessGrant'
+          nullable: true
+        oldLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        newLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        card:
+          allOf:
+          - $ref: '#/components/schemas/LoggedCard'
+          nullable: true
+      required:
+      - actorName
+      - card
+      - createdAt
+      - id
+      - kind
+      - memberName
+      - newAccess
+      - newLimit
+      - oldAccess
+      - oldLimit
+    ChangeLogEntryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeLogEntry'
         next:
           type: string
           format: uri
@@ -6350,15 +6490,41 @@ components:
       - results
     Invite:
       type: object
+      description: '`locationIds` omits the locations that the caller cannot see.'
       properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
+        canManage:
+          type: boolean
+          readOnly: true
         id:
           type: string
           format: uuid
         email:
           type: string
           format: email
-        role:
-          $ref: '#/components/schemas/Role'
         orgId:
           type: string
           format: uuid
@@ -6379,14 +6545,18 @@ components:
           type: boolean
           readOnly: true
       required:
+      - accessLevel
+      - canManage
       - email
       - expiresAt
       - id
       - isBounced
       - isExpired
+      - locationIds
       - orgId
       - role
       - senderName
+      - spendingLimit
       - vendorId
     InviteAcceptanceInputRequest:
       type: object
@@ -6419,13 +6589,37 @@ components:
     InviteInputRequest:
       type: object
       properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location. An invite defaults to its sender's.
+          maxItems: 5000
+          minItems: 1
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: A manager's. Null for any total.
         email:
           type: string
           format: email
           minLength: 1
           maxLength: 254
-        role:
-          $ref: '#/components/schemas/Role'
         vendorId:
           type: string
           format: uuid
@@ -7872,6 +8066,16 @@ components:
       required:
       - next
       - results
+    LoggedCard:
+      type: object
+      properties:
+        brand:
+          type: string
+        last4:
+          type: string
+      required:
+      - brand
+      - last4
     MaintenanceRule:
       type: object
       properties:
@@ -7904,20 +8108,8 @@ components:
       - results
     Member:
       type: object
+      description: '`locationIds` omits the locations that the caller cannot see.'
       properties:
-        id:
-          type: string
-          format: uuid
-        email:
-          type: string
-          description: Empty after a coordinator has released an unverified address.
-          readOnly: true
-        isEmailVerified:
-          type: boolean
-        name:
-          type: string
-        phone:
-          type: string
         role:
           $ref: '#/components/schemas/Role'
         accessLevel:
@@ -7942,6 +8134,19 @@ components:
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
           description: Null for any total.
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
+        name:
+          type: string
+        phone:
+          type: string
         orgId:
           type: string
           format: uuid
@@ -7953,8 +8158,12 @@ components:
         createdAt:
           type: string
           format: date-time
+        canManage:
+          type: boolean
+          readOnly: true
       required:
       - accessLevel
+      - canManage
       - createdAt
       - email
       - id
@@ -8786,10 +8995,35 @@ components:
       properties:
         role:
           $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location. An invite defaults to its sender's.
+          maxItems: 5000
+          minItems: 1
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: A manager's. Null for any total.
         expectedValues:
           type: object
           additionalProperties: {}
-          description: The values that the user saw, of any of `role`.
+          description: The values that the user saw, of any of `role`, `accessLevel`,
+            `locationIds`, `spendingLimit`.
     PatchedOrganisationInputRequest:
       type: object
       properties:
@@ -10092,14 +10326,39 @@ components:
       type: object
       description: An invite with its new code, which cannot be read again.
       properties:
+        role:
+          $ref: '#/components/schemas/Role'
+        accessLevel:
+          type: string
+          enum:
+          - owner
+          - manager
+          - bookkeeper
+          - office
+          - null
+          nullable: true
+        locationIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Null for every location.
+        spendingLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: Null for any total.
+        canManage:
+          type: boolean
+          readOnly: true
         id:
           type: string
           format: uuid
         email:
           type: string
           format: email
-        role:
-          $ref: '#/components/schemas/Role'
         orgId:
           type: string
           format: uuid
@@ -10123,15 +10382,19 @@ components:
           type: string
           readOnly: true
       required:
+      - accessLevel
+      - canManage
       - code
       - email
       - expiresAt
       - id
       - isBounced
       - isExpired
+      - locationIds
       - orgId
       - role
       - senderName
+      - spendingLimit
       - vendorId
     ServiceEntry:
       type: object
@@ -10424,19 +10687,6 @@ components:
     UnverifiedUser:
       type: object
       properties:
-        id:
-          type: string
-          format: uuid
-        email:
-          type: string
-          description: Empty after a coordinator has released an unverified address.
-          readOnly: true
-        isEmailVerified:
-          type: boolean
-        name:
-          type: string
-        phone:
-          type: string
         role:
           $ref: '#/components/schemas/Role'
         accessLevel:
@@ -10461,6 +10711,19 @@ components:
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
           description: Null for any total.
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
+        name:
+          type: string
+        phone:
+          type: string
         orgId:
           type: string
           format: uuid
@@ -10543,19 +10806,6 @@ components:
       type: object
       description: The signed-in user.
       properties:
-        id:
-          type: string
-          format: uuid
-        email:
-          type: string
-          description: Empty after a coordinator has released an unverified address.
-          readOnly: true
-        isEmailVerified:
-          type: boolean
-        name:
-          type: string
-        phone:
-          type: string
         role:
           $ref: '#/components/schemas/Role'
         accessLevel:
@@ -10580,6 +10830,19 @@ components:
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
           description: Null for any total.
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          description: Empty after a coordinator has released an unverified address.
+          readOnly: true
+        isEmailVerified:
+          type: boolean
+        name:
+          type: string
+        phone:
+          type: string
         orgId:
           type: string
           format: uuid

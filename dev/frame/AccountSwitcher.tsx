@@ -15,11 +15,13 @@ type Vendor = {
   name: string
 }
 
-const ROLE_DESCRIPTIONS: Record<string, string> = {
+const LOGIN_DESCRIPTIONS: Record<string, string> = {
   approver: "Dana owns Ember & Rye, and approves and pays",
   requester: "Luis cooks there, and reports what breaks",
   vendor: "Northline Refrigeration quotes, visits and invoices",
   coordinator: "Priya matches each job to a vendor",
+  manager: "Gina runs two locations, and approves up to $1,500",
+  bookkeeper: "Walter pays approved invoices, and exports them",
 }
 
 const api = createJsonClient(apiUrl)
@@ -46,7 +48,7 @@ export default function AccountSwitcher({
   return (
     <fieldset className="columns">
       <legend>Use the app as</legend>
-      {accounts.map(({ role, email, password }) => (
+      {accounts.map(({ role, accessLevel, email, password }) => (
         <button
           key={email}
           className="role"
@@ -55,8 +57,8 @@ export default function AccountSwitcher({
             switchSession(api.post("/auth/signin", { email, password }))
           }
         >
-          <strong>{role}</strong>
-          {ROLE_DESCRIPTIONS[role]}
+          <strong>{accessLevel ?? role}</strong>
+          {LOGIN_DESCRIPTIONS[accessLevel ?? role]}
         </button>
       ))}
       <select

@@ -5,8 +5,8 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, QuerySet
 
 from apps.accounts.models import Invite, User
+from apps.common.permissions import Permission, require_permission
 from apps.common.queries import get_by_id
-from apps.common.roles import Role, require_role
 from apps.mail.models import BouncedEmail
 from apps.organisations.models import Organisation
 
@@ -46,12 +46,12 @@ def get_duplicate_invites(*, invite: Invite) -> QuerySet[Invite]:
 
 def get_unverified_users(*, user: User) -> QuerySet[User]:
     """Return the users of every team whose address the coordinator `user` manages."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.VERIFY_EMAILS)
     return User.objects.filter(is_active=True, is_email_verified=False)
 
 
 def get_organisation_members(*, user: User, organisation_id: UUID) -> QuerySet[User]:
     """Return the active users of a restaurant, for the coordinator `user` to call."""
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_RESTAURANTS)
     organisation = get_by_id(Organisation.objects.restrict(user), organisation_id)
     return organisation.members.filter(is_active=True)

@@ -1,3 +1,5 @@
+from collections.abc import Sequence
+from decimal import Decimal
 from typing import Any
 
 from dateutil.relativedelta import relativedelta
@@ -5,10 +7,11 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.accounts.services.invites import create_invite
+from apps.accounts.services.members import update_member
 from apps.catalog.selectors import get_categories
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role
 from apps.equipment.services.records import create_equipment
-from apps.organisations.models import Location
+from apps.organisations.models import Location, Organisation
 from apps.organisations.services.locations import create_location, update_location
 from apps.organisations.services.organisations import create_organisation
 from dev.gateway.fake import FakePaymentGateway
@@ -31,6 +34,14 @@ def seed_invites() -> None:
         user=get_login_user(Role.APPROVER),
         email="noor@emberandrye.example",
         role=Role.REQUESTER,
+    )
+
+
+def seed_change_log() -> None:
+    update_member(
+        user=get_login_user(Role.APPROVER),
+        member_id=get_login_user(AccessLevel.MANAGER).id,
+        changes={"spending_limit": Decimal(1500)},
     )
 
 
@@ -62,7 +73,7 @@ def _create_organisation(coordinator: User, entry: dict[str, Any]) -> None:
             user=coordinator, organisation_id=organisation.id, details=details
         )
     for member in entry["members"]:
-        create_user(organisation=organisation, **member)
+        _create_member(organisation, **member)
     for card_number, month in ((ACCEPTED_CARD_NUMBER, 11), (DECLINED_CARD_NUMBER, 4)):
         FakePaymentGateway().save_card(
             organisation_id=organisation.id,
@@ -70,6 +81,15 @@ def _create_organisation(coordinator: User, entry: dict[str, Any]) -> None:
             expiry_month=month,
             expiry_year=timezone.localdate().year + 4,
         )
+
+
+def _create_member(
+    organisation: Organisation, *, locations: Sequence[str] = (), **details: Any
+) -> None:
+    location_ids = sorted(
+        organisation.locations.get(name=name).id for name in locations
+    )
+    create_user(organisation=organisation, location_ids=location_ids or None, **details)
 
 
 def _create_equipment(

@@ -62,11 +62,17 @@ def export_invoices(client):
     return read_csv_rows(client.get("/reports/invoices.csv"))
 
 
-@pytest.mark.parametrize("role", Role.values)
-def test_each_login_signs_in(role):
-    response = create_client().post("/auth/signin", LOGINS[role])
+@pytest.mark.parametrize("login_name", LOGINS)
+def test_each_login_signs_in(login_name):
+    user = create_client().post("/auth/signin", LOGINS[login_name]).json()["user"]
 
-    assert response.json()["user"]["role"] == role
+    assert login_name in (user["role"], user["accessLevel"])
+
+
+def test_manager_has_jobs_at_two_locations():
+    jobs = list_rows(create_client(get_login_user("manager")), "/jobs")
+
+    assert {job["locationName"] for job in jobs} == {"Park Slope", "Hoboken"}
 
 
 def test_restaurant_has_job_in_every_status(client):

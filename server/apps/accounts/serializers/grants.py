@@ -49,7 +49,7 @@ class AccessGrantInputSerializer(serializers.Serializer):
         max_length=MAX_LOCATION_COUNT,
         required=False,
         allow_null=True,
-        help_text="Null for every location. An invite defaults to its sender's.",
+        help_text="Null for every location, or in an invite all of its sender's.",
     )
     spending_limit = MoneyInputField(
         required=False, allow_null=True, help_text="A manager's. Null for any total."

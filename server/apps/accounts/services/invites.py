@@ -15,10 +15,11 @@ from apps.accounts.grants import apply_grant_changes, can_manage, require_manage
 from apps.accounts.models import Invite, User
 from apps.accounts.selectors import get_duplicate_invites, get_managed_invites
 from apps.accounts.services.members import lock_own_team
-from apps.common.errors import InvalidFieldError
+from apps.common.errors import ForbiddenError, InvalidFieldError
+from apps.common.permissions import Permission, require_permission
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_write_limit
-from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role, require_role
+from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.organisations.services.suspension import require_unsuspended
@@ -33,7 +34,9 @@ def create_invite(
 ) -> tuple[Invite, str]:
     """Return a new invite and its code. `access` holds the optional GRANT_FIELDS."""
     lock_own_team(user=user)
-    require_role(user, Role.APPROVER if role in RESTAURANT_ROLES else Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_MEMBERS)
+    if (role in RESTAURANT_ROLES) != (user.role in RESTAURANT_ROLES):
+        raise ForbiddenError
     invite = Invite(
         email=email,
         role=role,
@@ -63,7 +66,7 @@ def invite_vendors(*, user: User, vendors: Iterable[Vendor]) -> int:
 
     An address that has an account or a valid vendor invite is skipped.
     """
-    require_role(user, Role.COORDINATOR)
+    require_permission(user, Permission.MANAGE_VENDORS)
     lock_own_team(user=user)
     vendors_by_email = {
         vendor.dispatch_email: vendor for vendor in vendors if vendor.dispatch_email

@@ -23,9 +23,14 @@ from apps.common.edits import (
     ExpectedValues,
     require_expected_values,
 )
-from apps.common.errors import ConflictError, InvalidFieldError, UnauthenticatedError
+from apps.common.errors import (
+    ConflictError,
+    ForbiddenError,
+    InvalidFieldError,
+    UnauthenticatedError,
+)
 from apps.common.queries import get_by_id, save_changes
-from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role, require_role
+from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
 from apps.common.sockets import publish_account_change
 from apps.jobs.renames import propagate_user_rename
 from apps.mail.services import discard_emails
@@ -92,7 +97,8 @@ def update_member(
 ) -> User:
     """Change the role, level, locations or limit of a restaurant's member."""
     lock_own_team(user=user)
-    require_role(user, Role.APPROVER)
+    if user.organisation_id is None:
+        raise ForbiddenError
     member = get_by_id(get_managed_members(user=user), member_id)
     require_manageable(user, member)
     require_expected_values(member, expected_values, changes)

@@ -84,7 +84,6 @@ def test_invite_defaults_to_the_locations_of_its_sender(manager, own_id):
         {"role": "approver"},
         {"role": "approver", "accessLevel": "manager"},
         {"role": "approver", "accessLevel": "bookkeeper"},
-        {"locationIds": None},
     ],
 )
 class TestWiderAccess:
@@ -95,6 +94,12 @@ class TestWiderAccess:
         member = create_requester(manager, [own_id])
 
         assert update_member(manager, member, **access).status_code == 403
+
+
+def test_manager_cannot_give_every_location(manager, own_id):
+    member = create_requester(manager, [own_id])
+
+    assert update_member(manager, member, locationIds=None).status_code == 403
 
 
 def test_invite_to_another_location_returns_404(manager, other_id):

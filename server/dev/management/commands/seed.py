@@ -11,7 +11,12 @@ from dev.seed.clock import travel_to
 from dev.seed.jobs import seed_jobs
 from dev.seed.maintenance import seed_maintenance
 from dev.seed.notifications import clean_up_notifications
-from dev.seed.organisations import seed_equipment, seed_invites, seed_organisations
+from dev.seed.organisations import (
+    seed_change_log,
+    seed_equipment,
+    seed_invites,
+    seed_organisations,
+)
 from dev.seed.users import seed_coordinators
 from dev.seed.vendors import seed_vendors
 
@@ -31,6 +36,7 @@ class Command(BaseCommand):
                 seed_vendors()
                 seed_organisations()
             seed_invites()
+            seed_change_log()
             seed_equipment()
             seed_jobs()
             seed_maintenance()

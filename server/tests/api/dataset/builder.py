@@ -5,6 +5,7 @@ from rest_framework_simplejwt.tokens import RefreshToken
 from apps.accounts.codes import generate_code, hash_code
 from apps.accounts.models import EmailVerificationCode, PasswordResetCode, Session
 from apps.accounts.services.invites import create_invite
+from apps.accounts.services.members import update_member
 from apps.accounts.tests.factories import (
     ApproverFactory,
     RequesterFactory,
@@ -116,6 +117,12 @@ def _create_team(dataset, scenario):
         organisation=scenario.organisation,
         email=dataset.add_email_marker("member_email"),
     )
+    for access_level in ("bookkeeper", "owner"):
+        update_member(
+            user=scenario.approver,
+            member_id=member.id,
+            changes={"access_level": access_level},
+        )
     invite, invite_code = create_invite(
         user=scenario.approver,
         email=dataset.add_email_marker("invite_email"),

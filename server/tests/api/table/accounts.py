@@ -67,6 +67,7 @@ CALLS = [
     Call("POST /invites/{vendor_invite}/resend", COORDINATOR),
     Call("DELETE /invites/{invite}", APPROVER),
     Call("DELETE /invites/{vendor_invite}", COORDINATOR),
+    Call("GET /change-log", APPROVER),
     Call("GET /unverified-users", COORDINATOR),
     Call(
         "POST /unverified-users/{unverified_user}/verification",
