@@ -19,7 +19,7 @@ type Props = { job: JobDetail; onTimelinePress: () => void }
 export default function DecisionSummary({ job, onTimelinePress }: Props) {
   const { t } = useTranslation("job")
   const isLargeText = useIsLargeText()
-  const status = describeDetailedStatus(job, role)
+  const status = describeDetailedStatus(job)
 
   return (
     <Column gap="sm">

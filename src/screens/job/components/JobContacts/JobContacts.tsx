@@ -9,7 +9,7 @@ import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
-import { isOpenEmergency } from "../../jobProgress"
+import { getDecisionKind, isOpenEmergency } from "../../jobProgress"
 import CallButton from "../CallButton/CallButton"
 import styles from "./styles"
 

@@ -9,7 +9,7 @@ import { formatTime, formatWindow } from "utils/dateFormat"
 import { formatMoney, formatShortMoney } from "utils/numberFormat"
 import { useExceededLimit } from "../../hooks/useExceededLimit"
 import { describeDetailedStatus } from "../../jobStatusText"
-import { getDecisionKind, isWorkOutstanding } from "../../jobProgress"
+import { isWorkOutstanding } from "../../jobProgress"
 
 type Props = { job: JobDetail | JobSummary; timeZone: string }
 
@@ -17,15 +17,7 @@ type Props = { job: JobDetail | JobSummary; timeZone: string }
 export default function StatusHeadline({ job, timeZone }: Props) {
   const { t } = useTranslation("job")
   const exceededLimit = useExceededLimit(job)
-  const status = describeDetailedStatus(job, role)
-
-  function describeDecider(): string | undefined {
-    const decider = "deciders" in job ? job.deciders[0] : undefined
-    if (!decider) return undefined
-    return t(`deciders.${getDecisionKind(job)}.headline`, {
-      name: decider.name,
-    })
-  }
+  const status = describeDetailedStatus(job)
 
   function describeExceededLimit(): string | undefined {
     if (exceededLimit === null || job.amount === null) return undefined
@@ -49,7 +41,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
       }
     }
     return {
-      headline: describeDecider() ?? status.detail,
+      headline: status.detail,
       caption: describeExceededLimit(),
     }
   }
