@@ -15,6 +15,7 @@ function isDisabled(control: Control | null): boolean {
   )
 }
 
+/** Wait for the control with `findBy` first: a failed `getBy` prints the whole tree. */
 export async function pressWhenEnabled(
   getControl: () => Control
 ): Promise<void> {
@@ -27,15 +28,17 @@ export async function pressWhenEnabled(
 }
 
 /** Presses the control that shows `text`, in the open sheet if there is one. */
-export function pressText(text: string | RegExp): Promise<void> {
-  return pressWhenEnabled(() => {
+export async function pressText(text: string | RegExp): Promise<void> {
+  await screen.findAllByText(text)
+  await pressWhenEnabled(() => {
     const sheet = screen.queryByTestId("sheet")
     return (sheet ? within(sheet) : screen).getByText(text)
   })
 }
 
-export function pressLabel(label: string | RegExp): Promise<void> {
-  return pressWhenEnabled(() => screen.getByLabelText(label))
+export async function pressLabel(label: string | RegExp): Promise<void> {
+  await screen.findAllByLabelText(label)
+  await pressWhenEnabled(() => screen.getByLabelText(label))
 }
 
 /** Types each value of `textByLabel` into the field with that label. */

@@ -6,7 +6,9 @@ from datetime import timedelta
 from typing import Any
 
 import uvicorn
+from django.conf import settings
 from django.core.management import BaseCommand
+from django.db import connection
 
 from dev.database_templates import copy_template
 from dev.databases import connect_to_server, drop_database, switch_database
@@ -31,6 +33,7 @@ class Command(BaseCommand):
         database_name = f"pilotlight_run_{uuid.uuid4().hex}"
         try:
             _load_dataset(database_name, dataset)
+            _enable_connection_pool()
             _serve_until_input_closes(port)
         finally:
             with connect_to_server() as server:
@@ -44,6 +47,15 @@ def _load_dataset(database_name: str, dataset: str) -> None:
     else:
         copy_template(database_name, is_seeded=dataset == "seeded")
         switch_database(database_name)
+
+
+def _enable_connection_pool() -> None:
+    """Reuse connections as production does, instead of opening one per request."""
+    connection.close()
+    connection.settings_dict["OPTIONS"]["pool"] = {
+        "min_size": 2,
+        "max_size": sum(settings.MAX_CONCURRENT_REQUESTS.values()) + 1,
+    }
 
 
 def _serve_until_input_closes(port: int) -> None:
