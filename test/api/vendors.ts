@@ -9,12 +9,18 @@ export type VendorWithUser = {
   rateCard: Schemas["RateCard"]
 }
 
+type VendorOptions = {
+  namePrefix?: string
+  name?: string
+  categorySlug?: string
+}
+
 export async function createVendor({
   namePrefix = "Hudson Service",
   // Unique, since all tests of a run share one vendor list.
   name = `${namePrefix} ${randomBytes(3).toString("hex")}`,
   categorySlug = DEFAULT_CATEGORY_SLUG,
-} = {}): Promise<VendorWithUser> {
+}: VendorOptions = {}): Promise<VendorWithUser> {
   const coordinator = await signInAsRole("coordinator")
   const category = await getCategory(categorySlug)
   const vendor = await coordinator.api.post<Schemas["Vendor"]>("/vendors", {

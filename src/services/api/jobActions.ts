@@ -12,11 +12,7 @@ import {
   type WriteOptions,
 } from "./useApiWrite"
 
-export type JobMutation<Variables> = UseMutationResult<
-  JobDetail,
-  Error,
-  Variables
->
+type JobMutation<Variables> = UseMutationResult<JobDetail, Error, Variables>
 
 /** A write that takes only `jobId` in its path, and returns the job. */
 type JobActionRoute = Exclude<
@@ -31,7 +27,7 @@ type AppointmentReference = {
 }
 
 /** The options of a write that returns the job, or undefined if access to it ends. */
-export function useJobWriteOptions(
+function useJobWriteOptions(
   jobId: string,
   options?: JobActionOptions
 ): WriteOptions<JobDetail | undefined> {
