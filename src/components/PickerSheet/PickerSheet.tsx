@@ -14,11 +14,9 @@ import SheetFrame, {
   type SheetVisibilityProps,
 } from "components/SheetFrame/SheetFrame"
 import type { PagedQuery } from "services/api/pagination"
-import { normalizeSearchText } from "utils/text"
+import { filterByWords, MAX_ITEMS_WITHOUT_SEARCH } from "utils/wordSearch"
 import styles from "./styles"
 import { useFrozenValue } from "./useFrozenValue"
-
-const MAX_OPTIONS_WITHOUT_SEARCH = 8
 
 export type PickerOption<Value> = {
   value: Value
@@ -42,23 +40,6 @@ type Props<Value> = SheetVisibilityProps & {
   onSearch?: (text: string) => void
 }
 
-function splitWords(text: string): string[] {
-  return normalizeSearchText(text).split(/[\s()/_,.-]+/)
-}
-
-function filterOptions<Value>(
-  options: readonly PickerOption<Value>[],
-  searchText: string
-): PickerOption<Value>[] {
-  const words = splitWords(searchText)
-  return options.filter(({ label, subtitle, keywords }) => {
-    const optionWords = splitWords([label, subtitle, keywords].join(" "))
-    return words.every((word) =>
-      optionWords.some((optionWord) => optionWord.startsWith(word))
-    )
-  })
-}
-
 export default function PickerSheet<Value>({
   options,
   value,
@@ -74,7 +55,7 @@ export default function PickerSheet<Value>({
   const scrollViewRef = useRef<ScrollView>(null)
   const [searchText, setSearchText] = useState("")
   const isLong =
-    onSearch !== undefined || options.length > MAX_OPTIONS_WITHOUT_SEARCH
+    onSearch !== undefined || options.length > MAX_ITEMS_WITHOUT_SEARCH
   // Replacing the list component would remount its rows and cancel a press on one.
   const isVirtualized = useFrozenValue(
     isLong,
@@ -82,7 +63,13 @@ export default function PickerSheet<Value>({
   )
   const isSearchable = isLong || isVirtualized || searchText !== ""
   const visibleOptions =
-    searchText && !onSearch ? filterOptions(options, searchText) : options
+    searchText && !onSearch
+      ? filterByWords(options, searchText, (option) => [
+          option.label,
+          option.subtitle,
+          option.keywords,
+        ])
+      : options
 
   function handleSearch(text: string) {
     setSearchText(text)

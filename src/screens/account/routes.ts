@@ -3,6 +3,7 @@ import EmailAddressScreen from "./EmailAddressScreen/EmailAddressScreen"
 import EquipmentFormScreen from "./EquipmentFormScreen/EquipmentFormScreen"
 import LocationDetailScreen from "./LocationDetailScreen/LocationDetailScreen"
 import LocationFormScreen from "./LocationFormScreen/LocationFormScreen"
+import LocationImportScreen from "./LocationImportScreen/LocationImportScreen"
 import LocationsScreen from "./LocationsScreen/LocationsScreen"
 import OrganisationScreen from "./OrganisationScreen/OrganisationScreen"
 import PasswordScreen from "./PasswordScreen/PasswordScreen"
@@ -16,6 +17,7 @@ export type AccountParamList = {
   EquipmentForm: { locationId: string; equipmentId?: string }
   LocationDetail: { locationId: string }
   LocationForm: { locationId?: string } | undefined
+  LocationImport: { orgId: string; orgName: string } | undefined
   Locations: undefined
   Organisation: undefined
   Password: undefined
@@ -30,6 +32,7 @@ export const accountScreens = {
   EquipmentForm: EquipmentFormScreen,
   LocationDetail: LocationDetailScreen,
   LocationForm: LocationFormScreen,
+  LocationImport: LocationImportScreen,
   Locations: LocationsScreen,
   Organisation: OrganisationScreen,
   Password: PasswordScreen,

@@ -6,6 +6,7 @@ import JobSearchScreen from "./JobSearchScreen/JobSearchScreen"
 import NewVendorScreen from "./NewVendorScreen/NewVendorScreen"
 import RatesFormScreen from "./RatesFormScreen/RatesFormScreen"
 import OrganisationDetailScreen from "./OrganisationDetailScreen/OrganisationDetailScreen"
+import TaxRatesScreen from "./TaxRatesScreen/TaxRatesScreen"
 import VendorDetailScreen from "./VendorDetailScreen/VendorDetailScreen"
 import VendorImportScreen from "./VendorImportScreen/VendorImportScreen"
 import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
@@ -19,6 +20,7 @@ export type CoordinatorParamList = {
   NewVendor: undefined
   RatesForm: { vendorId: string; rateCardIds?: string[] }
   OrganisationDetail: { orgId: string }
+  TaxRates: { orgId: string }
   VendorDetail: { vendorId: string }
   VendorImport: undefined
   VendorUsers: { vendorId: string }
@@ -33,6 +35,7 @@ export const coordinatorScreens = {
   NewVendor: NewVendorScreen,
   RatesForm: RatesFormScreen,
   OrganisationDetail: OrganisationDetailScreen,
+  TaxRates: TaxRatesScreen,
   VendorDetail: VendorDetailScreen,
   VendorImport: VendorImportScreen,
   VendorUsers: VendorUsersScreen,

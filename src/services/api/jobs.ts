@@ -21,6 +21,19 @@ export type JobSummary = Schemas["JobSummary"]
 export type JobDetail = Schemas["JobDetail"]
 export type Visit = Schemas["Visit"]
 
+/** Matches the jobs that an `emergencyCount` counts. */
+export const OPEN_EMERGENCY_FILTERS: JobFilters = {
+  urgency: "emergency",
+  status: [
+    "submitted",
+    "assigned",
+    "quoted",
+    "quote_approved",
+    "scheduled",
+    "in_progress",
+  ],
+}
+
 type JobVersion = Pick<JobSummary, "id" | "updatedAt">
 
 type JobListOptions = {

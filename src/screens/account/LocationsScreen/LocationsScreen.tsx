@@ -2,6 +2,7 @@ import ActionFooter from "components/ActionFooter/ActionFooter"
 import Header from "components/Header/Header"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
+import LocationOverviewLink from "components/LocationOverviewLink/LocationOverviewLink"
 import PagedList from "components/PagedList/PagedList"
 import Screen from "components/Screen/Screen"
 import Tag from "components/Tag/Tag"
@@ -27,6 +28,10 @@ export default function LocationsScreen({
         canAdd && (
           <ActionFooter
             isOnlineOnly
+            secondary={{
+              label: t("locationImport.open"),
+              onPress: () => navigation.navigate("LocationImport"),
+            }}
             primary={{
               label: t("location.add"),
               onPress: () => navigation.navigate("LocationForm"),
@@ -38,6 +43,7 @@ export default function LocationsScreen({
       <PagedList
         query={locations}
         items={moveArchivedLast(locations.data)}
+        header={<LocationOverviewLink />}
         keyExtractor={(location) => location.id}
         // The server keeps at least one location.
         empty={null}

@@ -8,6 +8,8 @@ import Section from "components/Section/Section"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import StatTile from "components/StatTile/StatTile"
+import TextButton from "components/TextButton/TextButton"
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -24,13 +26,18 @@ export default function OrganisationDetailScreen({
   navigation,
   route,
 }: ScreenProps<"OrganisationDetail">) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "account"])
   const { orgId } = route.params
   const organisation = useOrganisationSummary(orgId)
   const locations = useLocations({ orgId })
   const members = useAllPagesQuery("/organisations/{orgId}/members", {
     params: { path: { orgId } },
   })
+  const hasSeveralLocations = (locations.data?.length ?? 0) > 1
+  const taxAction = {
+    label: t("tax.set"),
+    onPress: () => navigation.navigate("TaxRates", { orgId }),
+  }
 
   return (
     <Screen
@@ -81,7 +88,10 @@ export default function OrganisationDetailScreen({
               <StatTile label={t("rates.currency")} value={currency} />
             </Row>
             <JobLinks companyName={name} filters={{ orgId }} />
-            <Section title={t("organisation.locations")}>
+            <Section
+              title={t("organisation.locations")}
+              action={hasSeveralLocations ? taxAction : undefined}
+            >
               <QueryView
                 query={locations}
                 isCompact
@@ -95,6 +105,16 @@ export default function OrganisationDetailScreen({
                   </View>
                 )}
               </QueryView>
+              <TextButton
+                icon={FileSpreadsheet}
+                label={t("account:locationImport.title")}
+                onPress={() =>
+                  navigation.navigate("LocationImport", {
+                    orgId,
+                    orgName: name,
+                  })
+                }
+              />
             </Section>
             {!isClosed && <ContactList query={members} />}
           </>

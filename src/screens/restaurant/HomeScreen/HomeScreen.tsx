@@ -1,5 +1,6 @@
 import AccountNotices from "components/AccountNotices/AccountNotices"
 import EmptyState from "components/EmptyState/EmptyState"
+import LocationOverviewLink from "components/LocationOverviewLink/LocationOverviewLink"
 import QueryView from "components/QueryView/QueryView"
 import QueuedRequests from "components/QueuedRequests/QueuedRequests"
 import Screen from "components/Screen/Screen"
@@ -88,6 +89,7 @@ export default function HomeScreen() {
       )}
       <AccountNotices />
       <QueuedRequests />
+      <LocationOverviewLink />
       <QueryView
         query={home}
         skeleton={

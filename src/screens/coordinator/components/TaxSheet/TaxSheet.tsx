@@ -8,14 +8,7 @@ import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
 import { formatDecimalInput } from "utils/decimalInput"
-import { createDecimalSchema } from "utils/validation"
-import { z } from "zod/v3"
-
-const schema = z.object({
-  taxRate: createDecimalSchema({ maxDecimals: 3, max: 100 }).transform(
-    (percentage) => Big(percentage).div(100).toFixed(5)
-  ),
-})
+import { taxRateSchema } from "../../taxRates"
 
 type Props = {
   location: Pick<Location, "id" | "name" | "taxRate" | "isTaxRateSet">
@@ -42,7 +35,7 @@ export default function TaxSheet({
     showsErrorInline: true,
   })
   const form = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(taxRateSchema),
     defaultValues: getValues(location),
   })
   const saveEdit = useEdit({

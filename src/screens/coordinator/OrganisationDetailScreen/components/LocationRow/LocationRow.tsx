@@ -11,9 +11,9 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import TaxSheet from "screens/coordinator/components/TaxSheet/TaxSheet"
+import { describeTaxRate } from "screens/coordinator/taxRates"
 import type { Location } from "services/api/locations"
 import { formatAddress } from "utils/formatAddress"
-import { formatTaxRate } from "utils/numberFormat"
 
 export default function LocationRow({ location }: { location: Location }) {
   const { t } = useTranslation(["coordinator", "maintenance"])
@@ -38,9 +38,7 @@ export default function LocationRow({ location }: { location: Location }) {
     },
     {
       label: t("tax.title"),
-      subtitle: isTaxRateSet
-        ? formatTaxRate(location.taxRate)
-        : t("tax.neverSet"),
+      subtitle: describeTaxRate(location),
       icon: Percent,
       onPress: taxSheet.open,
     },

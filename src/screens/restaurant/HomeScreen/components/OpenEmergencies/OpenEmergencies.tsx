@@ -2,22 +2,9 @@ import Column from "components/Column/Column"
 import SectionHeader from "components/SectionHeader/SectionHeader"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import type { JobFilters } from "services/api/jobs"
+import { OPEN_EMERGENCY_FILTERS } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import EmergencyCard from "../EmergencyCard/EmergencyCard"
-
-/** Matches the jobs that `emergencyCount` counts. */
-const OPEN_EMERGENCY_FILTERS: JobFilters = {
-  urgency: "emergency",
-  status: [
-    "submitted",
-    "assigned",
-    "quoted",
-    "quote_approved",
-    "scheduled",
-    "in_progress",
-  ],
-}
 
 type Props = { home: Schemas["Home"] }
 
