@@ -1,11 +1,4 @@
-from typing import TYPE_CHECKING
-
 from django.db import models
-
-from apps.common.errors import ForbiddenError
-
-if TYPE_CHECKING:
-    from apps.accounts.models import User
 
 
 class Role(models.TextChoices):
@@ -34,8 +27,3 @@ _DEFAULT_ACCESS_LEVELS: dict[str, AccessLevel] = {
 
 def get_default_access_level(role: str) -> AccessLevel | None:
     return _DEFAULT_ACCESS_LEVELS.get(role)
-
-
-def require_role(user: "User", *roles: Role) -> None:
-    if user.role not in roles:
-        raise ForbiddenError

@@ -9,15 +9,18 @@ from tests.api.transport import roll_back_changes
 ORGANISATION_VALUES = {
     *("organisation", "organisation_name", "approval_limit", "card"),
     *("member", "member_email", "invite", "invite_email", "staff_name", "staff_phone"),
-    *("own_photo", "own_document"),
+    *("own_photo", "own_document", "unverified_user"),
 }
 
 CARD_CHANGES = {"POST /cards/setup", "DELETE /cards/{card}"}
 DENIED_TO_MANAGER = CARD_CHANGES | {
     "GET /me/deletion",
-    "GET /setup",
+    "GET /change-log",
+    "GET /reports/locations",
     "PATCH /organisation",
     "POST /locations",
+    "POST /locations/import",
+    "GET /locations/import/template",
     # These concern an owner, or a requester of every location.
     "PATCH /members/{member}",
     "DELETE /members/{member}",

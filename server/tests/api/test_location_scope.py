@@ -13,8 +13,8 @@ from tests.api.transport import send_call
 pytestmark = pytest.mark.django_db
 
 EXCLUDED_PATHS = {
-    # These describe access itself.
-    *("/me", "/members", "/members/{member}", "/invites"),
+    # These depend on the access level.
+    *("/me", "/members", "/invites", "/setup"),
     # It holds no records, and its ZIP timestamps differ between calls.
     "/equipment/import/template",
 }
