@@ -1,6 +1,7 @@
 // Starts the app on the storage that release 1.0.0 wrote, against a server with
 // that release's migrated database. Each launch sends the same queue again.
-import { screen, waitFor } from "@testing-library/react-native"
+import { screen, waitFor, within } from "@testing-library/react-native"
+import TabBar from "components/TabBar/TabBar"
 import { addHours } from "date-fns/addHours"
 import { type Account, signIn } from "test/api/accounts"
 import { listMessages } from "test/api/messages"
@@ -81,6 +82,28 @@ describe("session and preferences", () => {
       await screen.findByText("You're offline. 5 items are waiting.")
     ).toBeOnTheScreen()
   })
+
+  test.each([
+    ["requester", ["Home", "Jobs", "Maintenance", "Account"]],
+    ["approver", ["Home", "Jobs", "Maintenance", "Payments", "Account"]],
+    ["vendor", ["Inbox", "Schedule", "Jobs", "Account"]],
+    ["coordinator", ["Queue", "Vendors", "Restaurants", "Account"]],
+  ])(
+    "a stored %s opens offline with the same tabs",
+    async (role, expectedTabs) => {
+      const user = JSON.parse(requesterPhone.mmkv["session.v1.user"])
+      const mmkv = { "session.v1.user": JSON.stringify({ ...user, role }) }
+      network.goOffline()
+
+      await launchPhone({ ...requesterPhone, mmkv })
+
+      const tabBar = screen.UNSAFE_getByType(TabBar)
+      const tabs = within(tabBar).getAllByRole("tab")
+      expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(
+        expectedTabs
+      )
+    }
+  )
 
   test("the selected location is kept", async () => {
     await launchPhone(requesterPhone)

@@ -3,7 +3,6 @@ import { usePermission } from "hooks/usePermission"
 import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatShortMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import PricedDocumentHeading from "../PricedDocumentHeading/PricedDocumentHeading"
@@ -12,21 +11,22 @@ type Props = { quote: Schemas["Quote"]; currency: string }
 
 export default function QuoteTotal({ quote, currency }: Props) {
   const { t } = useTranslation("job")
-  const { orgId } = useCurrentUser()
+  // A manager would mistake the automatic limit for their own.
   const canSetLimit = usePermission("manage_organisation")
   const isPending = quote.status === "pending"
   const approvalLimit = useApiQuery("/organisation", {
-    enabled: isPending && orgId !== null,
+    enabled: isPending && canSetLimit,
   }).data?.approvalLimit
 
   function describeStatus(): string {
     if (
       isPending &&
+      canSetLimit &&
       approvalLimit &&
       Big(approvalLimit).gt(0) &&
       Big(quote.total).gt(approvalLimit)
     ) {
-      return t(canSetLimit ? "quote.overLimit" : "quote.overAutomaticLimit", {
+      return t("quote.overLimit", {
         limit: formatShortMoney(approvalLimit, currency),
       })
     }

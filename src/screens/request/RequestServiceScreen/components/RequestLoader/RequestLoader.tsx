@@ -28,8 +28,11 @@ export default function RequestLoader({ params, prefill }: Props) {
   const unlistedLocation = useLocation(
     isUnlisted && !isSaved ? prefill.values.locationId : undefined
   )
+  const [isLocationChecked, setIsLocationChecked] = useState(false)
+  if (!isLocationChecked && locations && !unlistedLocation.isLoading)
+    setIsLocationChecked(true)
 
-  if (unlistedLocation.isLoading) return <LoadingStep />
+  if (unlistedLocation.isLoading && !isLocationChecked) return <LoadingStep />
   if (unlistedLocation.data?.isArchived)
     return <ArchivedLocationView location={unlistedLocation.data} />
   if (!locations) return <LoadingStep query={locationsQuery} />
