@@ -6606,7 +6606,7 @@ components:
             type: string
             format: uuid
           nullable: true
-          description: Null for every location. An invite defaults to its sender's.
+          description: Null for every location, or in an invite all of its sender's.
           maxItems: 5000
           minItems: 1
         spendingLimit:
@@ -9010,7 +9010,7 @@ components:
             type: string
             format: uuid
           nullable: true
-          description: Null for every location. An invite defaults to its sender's.
+          description: Null for every location, or in an invite all of its sender's.
           maxItems: 5000
           minItems: 1
         spendingLimit:

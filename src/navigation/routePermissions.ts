@@ -8,9 +8,11 @@ type RouteName = keyof RootParamList | keyof TabParamList
 const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
     Cards: "manage_cards",
+    ChangeLog: "manage_organisation",
     Coordinators: "manage_all_members",
     EquipmentImport: "manage_equipment",
     ExternalService: "manage_maintenance",
+    Invite: "manage_members",
     KitchenProfile: "manage_maintenance",
     LocationDetail: "edit_locations",
     LocationForm: "edit_locations",
@@ -18,6 +20,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     LocationOverview: "manage_organisation",
     Locations: "edit_locations",
     MaintenanceRules: "tailor_maintenance",
+    Member: "manage_members",
     Organisation: "manage_organisation",
     Payments: "view_spending",
     Receipt: "view_spending",

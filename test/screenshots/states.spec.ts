@@ -32,6 +32,8 @@ const SCREENS: RoleScreens[] = [
       "RequestService",
       "SnoozedRecommendations",
       "Team",
+      "Invite",
+      "ChangeLog",
       "UpcomingVisits",
     ],
   },

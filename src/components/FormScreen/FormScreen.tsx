@@ -21,6 +21,8 @@ export type SaveCallbacks = {
 type Props<Values extends FieldValues, Output> = {
   title: string
   subtitle?: string
+  /** A control at the end of the header. */
+  trailing?: ReactNode
   form: UseFormReturn<Values, unknown, Output>
   /** Has the signature of a mutation's `mutate`. */
   onSave: (values: Output, callbacks: SaveCallbacks) => void
@@ -37,6 +39,7 @@ type Props<Values extends FieldValues, Output> = {
 export default function FormScreen<Values extends FieldValues, Output>({
   title,
   subtitle,
+  trailing,
   form,
   onSave,
   isSaving,
@@ -69,7 +72,7 @@ export default function FormScreen<Values extends FieldValues, Output>({
 
   return (
     <Screen
-      header={<Header title={title} subtitle={subtitle} />}
+      header={<Header title={title} subtitle={subtitle} trailing={trailing} />}
       footer={
         <ActionFooter
           isOnlineOnly

@@ -13,6 +13,7 @@ import SearchField from "components/SearchField/SearchField"
 import SheetFrame, {
   type SheetVisibilityProps,
 } from "components/SheetFrame/SheetFrame"
+import TextButton from "components/TextButton/TextButton"
 import type { PagedQuery } from "services/api/pagination"
 import { filterByWords, MAX_ITEMS_WITHOUT_SEARCH } from "utils/wordSearch"
 import styles from "./styles"
@@ -29,11 +30,14 @@ export type PickerOption<Value> = {
 
 type Props<Value> = SheetVisibilityProps & {
   title: string
+  subtitle?: string
   options: readonly PickerOption<Value>[]
   value?: Value | null
   /** Replaces `value` for multiple choice. `onSelect` then toggles a value. */
   values?: readonly Value[]
   onSelect: (value: Value) => void
+  /** Offers to add all results of a search to `values`. Gets the unselected ones. */
+  onSelectMatches?: (values: Value[]) => void
   /** The source of `options`, for its loading and failed states and paging. */
   query?: QueryState<unknown> | PagedQuery<unknown>
   /** Disables local filtering, for a server-side search. */
@@ -45,6 +49,7 @@ export default function PickerSheet<Value>({
   value,
   values,
   onSelect,
+  onSelectMatches,
   query,
   onSearch,
   onDismissed,
@@ -70,6 +75,9 @@ export default function PickerSheet<Value>({
           option.keywords,
         ])
       : options
+  const unselectedValues = visibleOptions
+    .map((option) => option.value)
+    .filter((optionValue) => !values?.includes(optionValue))
 
   function handleSearch(text: string) {
     setSearchText(text)
@@ -126,11 +134,24 @@ export default function PickerSheet<Value>({
       onDismissed={handleDismissed}
       headerContent={
         isSearchable && (
-          <SearchField
-            value={searchText}
-            onChangeText={handleSearch}
-            placeholder={t("actions.search")}
-          />
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={handleSearch}
+              placeholder={t("actions.search")}
+            />
+            {onSelectMatches &&
+              searchText !== "" &&
+              visibleOptions.length > 1 && (
+                <TextButton
+                  label={t("actions.selectMatches", {
+                    total: visibleOptions.length,
+                  })}
+                  isDisabled={unselectedValues.length === 0}
+                  onPress={() => onSelectMatches(unselectedValues)}
+                />
+              )}
+          </>
         )
       }
       footer={

@@ -1,78 +1,103 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
-import EmptyState from "components/EmptyState/EmptyState"
 import Header from "components/Header/Header"
-import QueryView from "components/QueryView/QueryView"
+import InviteCodeSheet from "components/InviteCodeSheet/InviteCodeSheet"
+import MemberActions from "components/MemberActions/MemberActions"
 import Screen from "components/Screen/Screen"
+import type { HeaderProps } from "components/ScreenLayout/HeaderContext"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useItemSheet } from "hooks/useItemSheet"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { type SentInvite, type TeamFilters, useTeam } from "services/api/team"
-import InviteCodeSheet from "./components/InviteCodeSheet/InviteCodeSheet"
-import InviteList from "./components/InviteList/InviteList"
-import InviteSheet, {
-  type InviteRoles,
-} from "./components/InviteSheet/InviteSheet"
-import MemberList from "./components/MemberList/MemberList"
+import type { Location } from "services/api/locations"
+import {
+  type Invite,
+  type Member,
+  type SentInvite,
+  type TeamFilters,
+  useTeam,
+} from "services/api/team"
+import InviteActions from "./components/InviteActions/InviteActions"
+import InviteSheet from "./components/InviteSheet/InviteSheet"
+import TeamList from "./components/TeamList/TeamList"
 
-type Props = {
-  title: string
-  subtitle?: string
-  /** Selects a vendor's users or the coordinators. Omitted for an approver. */
+type Props = HeaderProps & {
+  /** Selects a vendor's users or the coordinators. Omitted for a restaurant. */
   filters?: TeamFilters
-  inviteRoles: InviteRoles
+  /** A restaurant's locations, archived ones included. */
+  locations?: Location[]
+  /** Replaces the sheet that asks only for an e-mail address. */
+  onInvite?: () => void
+  /** Replaces the menu that only removes the member. */
+  onSelectMember?: (member: Member) => void
 }
 
 /** A whole screen that lists, invites and removes the users of one team. */
 export default function TeamManager({
-  title,
-  subtitle,
-  filters = {},
-  inviteRoles,
+  filters,
+  locations = [],
+  onInvite,
+  onSelectMember,
+  ...headerProps
 }: Props) {
   const { t } = useTranslation("account")
   const team = useTeam(filters)
   const inviteSheet = useDisclosure()
-  const codeSheet = useDisclosure()
-  const [sentInvite, setSentInvite] = useState<SentInvite>()
+  const codeSheet = useItemSheet<SentInvite>()
+  const inviteMenu = useDisclosure()
+  const memberMenu = useDisclosure()
+  const [selectedInvite, setSelectedInvite] = useState<Invite>()
+  const [selectedMember, setSelectedMember] = useState<Member>()
 
-  function handleInviteSent(invite: SentInvite) {
-    setSentInvite(invite)
-    codeSheet.open()
+  function openInviteMenu(invite: Invite) {
+    setSelectedInvite(invite)
+    inviteMenu.open()
+  }
+
+  function openMemberMenu(member: Member) {
+    setSelectedMember(member)
+    memberMenu.open()
   }
 
   return (
     <Screen
-      header={<Header title={title} subtitle={subtitle} />}
+      isScrollable={false}
+      header={<Header {...headerProps} />}
       footer={
         <ActionFooter
           isOnlineOnly
-          primary={{ label: t("team.invite"), onPress: inviteSheet.open }}
+          primary={{
+            label: t("team.invite"),
+            onPress: onInvite ?? inviteSheet.open,
+          }}
         />
       }
-      onRefresh={team.refetch}
     >
-      <QueryView query={team}>
-        {({ members, invites }) => (
-          <>
-            <InviteList invites={invites} onResent={handleInviteSent} />
-            <MemberList members={members} />
-            {members.length + invites.length === 0 && (
-              <EmptyState
-                illustration="team"
-                title={t("team.emptyTitle")}
-                message={t("team.emptyMessage")}
-              />
-            )}
-          </>
-        )}
-      </QueryView>
-      <InviteSheet
-        sheet={inviteSheet}
-        roles={inviteRoles}
-        vendorId={filters.vendorId}
-        onSent={handleInviteSent}
+      <TeamList
+        query={team}
+        locations={locations}
+        onSelectInvite={openInviteMenu}
+        onSelectMember={onSelectMember ?? openMemberMenu}
       />
-      {sentInvite && <InviteCodeSheet sheet={codeSheet} invite={sentInvite} />}
+      {filters && (
+        <InviteSheet
+          sheet={inviteSheet}
+          vendorId={filters.vendorId}
+          onSent={codeSheet.open}
+        />
+      )}
+      {selectedInvite && (
+        <InviteActions
+          menu={inviteMenu}
+          invite={selectedInvite}
+          onResent={codeSheet.open}
+        />
+      )}
+      {selectedMember && (
+        <MemberActions menu={memberMenu} member={selectedMember} />
+      )}
+      {codeSheet.item && (
+        <InviteCodeSheet {...codeSheet.sheetProps} invite={codeSheet.item} />
+      )}
     </Screen>
   )
 }

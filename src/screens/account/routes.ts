@@ -1,10 +1,13 @@
 import AccountDeletionScreen from "./AccountDeletionScreen/AccountDeletionScreen"
+import ChangeLogScreen from "./ChangeLogScreen/ChangeLogScreen"
 import EmailAddressScreen from "./EmailAddressScreen/EmailAddressScreen"
 import EquipmentFormScreen from "./EquipmentFormScreen/EquipmentFormScreen"
+import InviteScreen from "./InviteScreen/InviteScreen"
 import LocationDetailScreen from "./LocationDetailScreen/LocationDetailScreen"
 import LocationFormScreen from "./LocationFormScreen/LocationFormScreen"
 import LocationImportScreen from "./LocationImportScreen/LocationImportScreen"
 import LocationsScreen from "./LocationsScreen/LocationsScreen"
+import MemberScreen from "./MemberScreen/MemberScreen"
 import OrganisationScreen from "./OrganisationScreen/OrganisationScreen"
 import PasswordScreen from "./PasswordScreen/PasswordScreen"
 import ProfileScreen from "./ProfileScreen/ProfileScreen"
@@ -13,12 +16,15 @@ import UnverifiedUsersScreen from "./UnverifiedUsersScreen/UnverifiedUsersScreen
 
 export type AccountParamList = {
   AccountDeletion: undefined
+  ChangeLog: undefined
   EmailAddress: undefined
   EquipmentForm: { locationId: string; equipmentId?: string }
+  Invite: undefined
   LocationDetail: { locationId: string }
   LocationForm: { locationId?: string } | undefined
   LocationImport: { orgId: string; orgName: string } | undefined
   Locations: undefined
+  Member: { memberId: string }
   Organisation: undefined
   Password: undefined
   Profile: undefined
@@ -28,12 +34,15 @@ export type AccountParamList = {
 
 export const accountScreens = {
   AccountDeletion: AccountDeletionScreen,
+  ChangeLog: ChangeLogScreen,
   EmailAddress: EmailAddressScreen,
   EquipmentForm: EquipmentFormScreen,
+  Invite: InviteScreen,
   LocationDetail: LocationDetailScreen,
   LocationForm: LocationFormScreen,
   LocationImport: LocationImportScreen,
   Locations: LocationsScreen,
+  Member: MemberScreen,
   Organisation: OrganisationScreen,
   Password: PasswordScreen,
   Profile: ProfileScreen,

@@ -9,13 +9,13 @@ export type Invite = Schemas["Invite"]
 export type SentInvite = Schemas["SentInvite"]
 export type TeamFilters = Pick<QueryParams<"listMembers">, "role" | "vendorId">
 
-type Team = {
+export type Team = {
   members: Member[]
   invites: Invite[]
 }
 
 /** Loads members and invites as one query, which is stale when "/members" is. */
-export function useTeam(filters: TeamFilters): UseQueryResult<Team> {
+export function useTeam(filters: TeamFilters = {}): UseQueryResult<Team> {
   const api = useApi()
   const params = { query: filters }
   return useQuery({

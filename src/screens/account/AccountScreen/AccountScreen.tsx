@@ -18,6 +18,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { getUnverifiedEmail } from "services/session/getUnverifiedEmail"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import { formatPosition } from "utils/positions"
 import { joinDetails } from "utils/text"
 import { version } from "../../../../package.json"
 import LanguageRow from "./components/LanguageRow/LanguageRow"
@@ -40,7 +41,7 @@ export default function AccountScreen() {
       <ListRow
         leading={<Avatar isLarge name={user.name} />}
         title={user.name}
-        status={joinDetails([t(`roles.${user.role}`), user.companyName])}
+        status={joinDetails([formatPosition(user), user.companyName])}
         subtitle={user.email}
         hasDivider={false}
         onPress={() => navigate("Profile")}

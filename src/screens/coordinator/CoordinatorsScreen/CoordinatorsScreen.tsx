@@ -7,7 +7,6 @@ export default function CoordinatorsScreen() {
     <TeamManager
       title={t("coordinators.title")}
       filters={{ role: "coordinator" }}
-      inviteRoles={["coordinator"]}
     />
   )
 }

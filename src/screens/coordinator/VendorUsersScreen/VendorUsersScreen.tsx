@@ -15,7 +15,6 @@ export default function VendorUsersScreen({
       title={t("vendor.users")}
       subtitle={vendor.data?.name}
       filters={{ vendorId }}
-      inviteRoles={["vendor"]}
     />
   )
 }

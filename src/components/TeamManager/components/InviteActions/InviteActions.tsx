@@ -7,6 +7,7 @@ import Send from "lucide-react-native/icons/send"
 import { useTranslation } from "react-i18next"
 import type { Invite, SentInvite } from "services/api/team"
 import { useApiWrite } from "services/api/useApiWrite"
+import { formatPosition } from "utils/positions"
 
 type Props = {
   menu: Disclosure
@@ -37,7 +38,7 @@ export default function InviteActions({ menu, invite, onResent }: Props) {
         isOpen={menu.isOpen}
         onClose={menu.close}
         title={email}
-        subtitle={t(`roles.${invite.role}`)}
+        subtitle={formatPosition(invite)}
         items={[
           {
             label: t("invite.resend"),

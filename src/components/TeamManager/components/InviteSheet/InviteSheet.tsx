@@ -1,24 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import AppText from "components/AppText/AppText"
 import FormEmailField from "components/FormEmailField/FormEmailField"
-import RadioCard from "components/RadioCard/RadioCard"
 import Sheet from "components/Sheet/Sheet"
 import type { Disclosure } from "hooks/useDisclosure"
-import { useState } from "react"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { SentInvite } from "services/api/team"
-import type { Schemas } from "services/api/types"
 import { useApiWrite } from "services/api/useApiWrite"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
 
-/** The selectable roles. The first is the default. */
-export type InviteRoles = readonly [Schemas["Role"], ...Schemas["Role"][]]
-
 type Props = {
   sheet: Disclosure
-  roles: InviteRoles
+  /** Without it, the invite is for a coordinator. */
   vendorId?: string
   /** Called after the sheet is dismissed. */
   onSent: (invite: SentInvite) => void
@@ -26,26 +20,22 @@ type Props = {
 
 const schema = z.object({ email: createEmailSchema() })
 
-export default function InviteSheet({ sheet, roles, vendorId, onSent }: Props) {
+export default function InviteSheet({ sheet, vendorId, onSent }: Props) {
   const { t } = useTranslation("account")
   const createInvite = useApiWrite("POST /invites", { showsErrorInline: true })
-  const [selectedRole, setSelectedRole] = useState(roles[0])
+  const role = vendorId ? "vendor" : "coordinator"
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: "" },
   })
 
   const handleSend = form.handleSubmit(({ email }) =>
-    createInvite.mutate(
-      { email, role: selectedRole, vendorId },
-      { onSuccess: sheet.close }
-    )
+    createInvite.mutate({ email, role, vendorId }, { onSuccess: sheet.close })
   )
 
   function handleDismissed() {
     if (createInvite.isSuccess) {
       form.reset()
-      setSelectedRole(roles[0])
       onSent(createInvite.data)
     }
     createInvite.reset()
@@ -73,21 +63,7 @@ export default function InviteSheet({ sheet, roles, vendorId, onSent }: Props) {
         textContentType="none"
         returnKeyType="done"
       />
-      {roles.length === 1 ? (
-        <AppText color="secondary">
-          {t(`roleDescriptions.${selectedRole}`)}
-        </AppText>
-      ) : (
-        roles.map((role) => (
-          <RadioCard
-            key={role}
-            title={t(`roles.${role}`)}
-            subtitle={t(`roleDescriptions.${role}`)}
-            isSelected={role === selectedRole}
-            onPress={() => setSelectedRole(role)}
-          />
-        ))
-      )}
+      <AppText color="secondary">{t(`roleDescriptions.${role}`)}</AppText>
     </Sheet>
   )
 }

@@ -10,6 +10,7 @@ import Phone from "lucide-react-native/icons/phone"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Member } from "services/api/team"
+import { formatPosition } from "utils/positions"
 import { joinDetails } from "utils/text"
 
 /** Sorts members with a phone first, and among those approvers first. */
@@ -25,15 +26,16 @@ export default function ContactList({
 }: {
   query: QueryState<Member[]>
 }) {
-  const { t } = useTranslation(["coordinator", "account"])
+  const { t } = useTranslation("coordinator")
   const { callPhone } = useExternalLinks()
 
-  function renderMember({ id, name, role, phone, email }: Member) {
+  function renderMember(member: Member) {
+    const { id, name, phone, email } = member
     return (
       <ListRow
         key={id}
         title={name}
-        subtitle={joinDetails([t(`account:roles.${role}`), phone || email])}
+        subtitle={joinDetails([formatPosition(member), phone || email])}
         leading={<Avatar name={name} />}
         action={
           phone ? (

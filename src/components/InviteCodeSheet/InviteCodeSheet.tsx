@@ -1,20 +1,19 @@
 import AppText from "components/AppText/AppText"
 import Card from "components/Card/Card"
 import Sheet from "components/Sheet/Sheet"
-import type { Disclosure } from "hooks/useDisclosure"
+import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useTranslation } from "react-i18next"
 import type { SentInvite } from "services/api/team"
 
-type Props = { sheet: Disclosure; invite: SentInvite }
+type Props = SheetVisibilityProps & { invite: SentInvite }
 
-export default function InviteCodeSheet({ sheet, invite }: Props) {
+export default function InviteCodeSheet({ invite, ...sheetProps }: Props) {
   const { t } = useTranslation(["account", "common"])
   return (
     <Sheet
-      isOpen={sheet.isOpen}
-      onClose={sheet.close}
+      {...sheetProps}
       title={t("invite.sentTitle")}
-      primary={{ label: t("common:actions.done"), onPress: sheet.close }}
+      primary={{ label: t("common:actions.done"), onPress: sheetProps.onClose }}
     >
       <AppText>{t("invite.sentMessage", { email: invite.email })}</AppText>
       <Card tone="neutral">
