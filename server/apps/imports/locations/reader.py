@@ -94,7 +94,10 @@ class LocationReader:
     ) -> None:
         """Use the zone that `row` names, else the stored one, else the address's."""
         state = row.parse_optional(STATE, str) or ""
-        stored_code = stored_location.timezone if stored_location else None
+        stored_code = None
+        # A corrected postcode may lie in another zone.
+        if stored_location and _has_same_postcode(location, stored_location):
+            stored_code = stored_location.timezone
         address_code = self._timezone_index.find_by_address(
             city=location.city, state=state, postcode=location.postcode
         )
@@ -127,13 +130,15 @@ class LocationReader:
             )
 
 
+def _has_same_postcode(location: Location, other: Location) -> bool:
+    return build_address_key(location).postcode == build_address_key(other).postcode
+
+
 def _require_same_site(location: Location, stored_location: Location) -> None:
     """Reject another city's "Downtown", which would take over the stored one's jobs."""
     address, stored_address = map(build_address_key, (location, stored_location))
-    if (
-        address.street != stored_address.street
-        and address.postcode != stored_address.postcode
-    ):
+    is_same_street = address.street == stored_address.street
+    if not is_same_street and not _has_same_postcode(location, stored_location):
         raise InvalidRowError(
             _(
                 "You already have %(name)s at %(street)s. Give this row another name, "

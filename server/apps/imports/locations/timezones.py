@@ -17,6 +17,14 @@ from apps.organisations.regions import Country, get_countries, get_timezone_code
 IGNORED_WORDS = {"time", "zone", "standard", "daylight", "hora", "de", "del", "la"}
 # Everyday Spanish names that Babel lacks.
 ZONE_NAME_ALIASES = {"este": "eastern", "centro": "central", "montana": "mountain"}
+# The first letters of the Canadian postcodes that lie in a single zone.
+CANADIAN_CODES_BY_LETTER = {
+    **dict.fromkeys("BC", "America/Halifax"),
+    **dict.fromkeys("HJKLMN", "America/Toronto"),
+    "E": "America/Moncton",
+    "R": "America/Winnipeg",
+    "T": "America/Edmonton",
+}
 
 
 class TimeZoneIndex:
@@ -39,6 +47,8 @@ class TimeZoneIndex:
         """Return the code of the address's zone, or None if it is uncertain."""
         if self._country.code == "US":
             return _find_by_zip_code(normalize_area_postcode(postcode), state)
+        if self._country.code == "CA" and postcode[0] in CANADIAN_CODES_BY_LETTER:
+            return CANADIAN_CODES_BY_LETTER[postcode[0]]
         if self._is_one_zone(list(self._names_by_code)):
             return self._country.default_timezone
         codes = self._codes_by_key.get(_normalize_zone_name(city), [])

@@ -104,7 +104,8 @@ def test_internal_notes_are_not_imported_for_vendors(client):
         ("US", "Tempe;AZ;85281;Mountain Standard Time", "America/Phoenix"),
         ("US", "New Town;;00000;hora del Pacífico", "America/Los_Angeles"),
         ("US", "New Town;;00000;America/Chicago", "America/Chicago"),
-        ("CA", "Calgary;AB;T2P 1J9", "America/Edmonton"),
+        ("CA", "Windsor;NS;B0N 2T0", "America/Halifax"),
+        ("MX", "Tijuana;BC;22000", "America/Tijuana"),
         ("DE", "Meißen;;1662", "Europe/Berlin"),
     ],
 )
@@ -118,7 +119,7 @@ def test_time_zone_needs_no_iana_code(country, cells, expected):
 
 @pytest.mark.parametrize(
     ("country", "cells"),
-    [("US", "Boston;MA;92134"), ("US", "Boston;;00000"), ("CA", "Banff;AB;T1L 1A1")],
+    [("US", "Boston;MA;92134"), ("US", "Boston;;00000"), ("CA", "Nelson;BC;V1L 4H8")],
 )
 def test_uncertain_time_zone_is_a_row_error(country, cells):
     client = create_client(ApproverFactory(organisation__country=country))
@@ -182,6 +183,12 @@ def test_new_name_at_a_stored_address_renames_the_location(client):
     import_lines(client, "Flagship;210 Canal St.;New York;NY;10013-2401")
 
     assert Location.objects.get().name == "Flagship"
+
+
+def test_corrected_zip_code_corrects_the_time_zone(client):
+    import_lines(client, "SoHo;210 Canal Street;New Orleans;LA;70130")
+
+    assert Location.objects.get().timezone == "America/Chicago"
 
 
 def test_rename_reaches_job_search(client, location):
