@@ -1,7 +1,8 @@
-import ChipRow from "components/ChipRow/ChipRow"
+import AppText from "components/AppText/AppText"
 import Header from "components/Header/Header"
 import NoMatches from "components/NoMatches/NoMatches"
 import PagedList from "components/PagedList/PagedList"
+import Row from "components/Row/Row"
 import Screen from "components/Screen/Screen"
 import SearchField from "components/SearchField/SearchField"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
@@ -50,9 +51,12 @@ export default function LocationOverviewScreen() {
             placeholder={t("overview.search")}
           />
         )}
-        <ChipRow>
+        <Row isWrapping justify="space-between">
+          <AppText variant="labelMedium" color="secondary">
+            {t("overview.period")}
+          </AppText>
           <SpendingPeriodChip period={period} onChange={setPeriod} />
-        </ChipRow>
+        </Row>
         {overview && !isLargeText && <FigureHeadings />}
       </View>
       <PagedList

@@ -23,8 +23,9 @@ type Props = {
 }
 
 type Figure = {
-  value: string
-  /** Set for a figure that needs attention. */
+  value: number
+  format?: (value: number) => string
+  /** Applies unless `value` is 0. */
   tone?: "accent" | "warning"
   onPress: () => void
 }
@@ -45,23 +46,24 @@ export default function LocationFigures({ row, currency, range }: Props) {
 
   const figures: Record<FigureName, Figure> = {
     emergencies: {
-      value: formatNumber(row.emergencyCount),
-      tone: row.emergencyCount > 0 ? "accent" : undefined,
+      value: row.emergencyCount,
+      tone: "accent",
       onPress: () =>
         openJobs(t("overview.figures.emergencies"), OPEN_EMERGENCY_FILTERS),
     },
     overdueInspections: {
-      value: formatNumber(row.overdueInspectionCount),
-      tone: row.overdueInspectionCount > 0 ? "warning" : undefined,
+      value: row.overdueInspectionCount,
+      tone: "warning",
       onPress: () => navigation.navigate("InspectionRecord", { locationId }),
     },
     openJobs: {
-      value: formatNumber(row.openJobCount),
+      value: row.openJobCount,
       onPress: () =>
         openJobs(t("overview.figures.openJobs"), { segment: "current" }),
     },
     spending: {
-      value: formatCompactMoney(row.spending, currency),
+      value: Number(row.spending),
+      format: (amount) => formatCompactMoney(amount, currency),
       onPress: () =>
         openJobs(formatMonthRange(range), {
           spentFrom: range.from,
@@ -71,8 +73,9 @@ export default function LocationFigures({ row, currency, range }: Props) {
   }
 
   function renderFigure(name: FigureName) {
-    const { value, tone, onPress } = figures[name]
-    const label = `${t(`overview.figures.${name}`)}: ${value}`
+    const { value, format = formatNumber, onPress } = figures[name]
+    const tone = value === 0 ? "neutral" : figures[name].tone
+    const label = `${t(`overview.figures.${name}`)}: ${format(value)}`
     return (
       <Touchable
         key={name}
@@ -83,8 +86,8 @@ export default function LocationFigures({ row, currency, range }: Props) {
           { backgroundColor: tones[tone ?? "neutral"].background },
         ]}
       >
-        <AppText variant="rowTitle" color={tone}>
-          {isLargeText ? label : value}
+        <AppText variant={value === 0 ? "body" : "rowTitle"} color={tone}>
+          {isLargeText ? label : format(value)}
         </AppText>
       </Touchable>
     )
