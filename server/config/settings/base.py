@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "apps.accounts",
     "apps.files",
     "apps.notifications",
+    "apps.vendor_preferences",
     "apps.jobs",
     "apps.messaging",
     "apps.payments",
