@@ -2,7 +2,7 @@ import pytest
 
 from apps.accounts.tests.calls import LOCATION, get_error
 from apps.accounts.tests.clients import create_client
-from apps.accounts.tests.factories import CoordinatorFactory
+from apps.accounts.tests.factories import CoordinatorFactory, ManagerFactory
 from apps.organisations.tests.factories import LocationFactory, OrganisationFactory
 
 pytestmark = pytest.mark.django_db
@@ -105,3 +105,9 @@ def test_last_location_cannot_be_archived(approver_client, location):
 
     assert get_error(response) == (409, "last_location")
     assert list_names(approver_client) == ["Canal Street"]
+
+
+def test_manager_cannot_archive_a_location(location):
+    client = create_client(ManagerFactory(organisation=location.organisation))
+
+    assert update_location(client, location, isArchived=True).status_code == 403
