@@ -73,6 +73,9 @@ def get_response(dataset, clients):
         values = dataset.get_placeholder_values(ROLE_BY_CALLER[caller])
         if caller not in LIMITED_APPROVERS:
             return send_call(clients[caller], call.fill_placeholders(values))
+        if call.is_public:
+            # It ignores the session, and a demotion would end the approver's invite.
+            return get_response(call, "approver")
         with roll_back_changes():
             access = create_limited_access(caller, dataset)
             with override_access(dataset.users["approver"], **access):

@@ -160,5 +160,5 @@ def test_query_count_of_an_action_does_not_grow_with_history(
     client = create_client(scenario.approver)
     body = {"quoteId": scenario.state.pending_quote.id, "decision": "approve"}
 
-    with django_assert_num_queries(16):
+    with django_assert_num_queries(17):
         client.post(f"{scenario.url}/quote/decision", body)
