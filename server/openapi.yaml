@@ -364,6 +364,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dispatch-rules:
+    get:
+      operationId: listDispatchRules
+      tags:
+      - dispatch-rules
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/DispatchRule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dispatch-rules/{urgency}:
+    put:
+      operationId: updateDispatchRule
+      parameters:
+      - in: path
+        name: urgency
+        schema:
+          type: string
+        required: true
+      tags:
+      - dispatch-rules
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DispatchRuleInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DispatchRule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /documents:
     post:
       operationId: uploadDocument
@@ -5730,6 +5784,37 @@ components:
           maxLength: 512
       required:
       - pushToken
+    DispatchRule:
+      type: object
+      properties:
+        delayMinutes:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+          description: From the request until the best match is assigned. Null is
+            never.
+        urgency:
+          $ref: '#/components/schemas/Urgency'
+      required:
+      - delayMinutes
+      - urgency
+    DispatchRuleInputRequest:
+      type: object
+      properties:
+        delayMinutes:
+          type: integer
+          maximum: 10080
+          minimum: 0
+          nullable: true
+          description: From the request until the best match is assigned. Null is
+            never.
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `delayMinutes`.
+      required:
+      - delayMinutes
     DraftCount:
       type: object
       properties:

@@ -161,6 +161,26 @@ class ReturnReason(models.TextChoices):
     UNASSIGNED = "unassigned"
 
 
+class DispatchReason(models.TextChoices):
+    """Why a dispatch rule chose an assignment's vendor, in order of precedence."""
+
+    CALLBACK = "callback"
+    LOCATION_PREFERENCE = "location_preference"
+    ORGANISATION_PREFERENCE = "organisation_preference"
+    BEST_MATCH = "best_match"
+
+
+class DispatchHoldReason(models.TextChoices):
+    """Why the dispatch rules leave a queued job to a coordinator."""
+
+    NO_ELIGIBLE_VENDOR = "no_eligible_vendor"
+    ATTEMPTS_EXHAUSTED = "attempts_exhausted"
+    UNDER_WARRANTY = "under_warranty"
+    EMAIL_UNVERIFIED = "email_unverified"
+    NEW_ORGANISATION_LIMIT = "new_organisation_limit"
+    CLAIMED = "claimed"
+
+
 class LineKind(models.TextChoices):
     LABOUR = "labour"
     PARTS = "parts"

@@ -18,6 +18,11 @@ class Vendor(BaseModel):
     dispatch_email = models.EmailField(blank=True)
     payment_instructions = models.TextField(blank=True)
     active = models.BooleanField(default=True)
+    accepts_emergencies = models.BooleanField(default=True, db_default=True)
+    # The last day of absence.
+    unavailable_until = models.DateField(null=True)
+    # The last insured day. Null is unknown, which does not count as expired.
+    insurance_expires_on = models.DateField(null=True)
 
     # Counters that job actions increment, so that matching reads no job history.
     rating_sum = models.PositiveIntegerField(default=0)

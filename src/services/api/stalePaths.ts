@@ -161,6 +161,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /recommendations/{recommendationId}/decision": MAINTENANCE,
   "POST /recommendations/{recommendationId}/review": MAINTENANCE,
 
+  "PUT /dispatch-rules/{urgency}": ["/dispatch-rules"],
   "POST /vendors": VENDORS,
   "POST /vendors/import": VENDORS,
   "POST /vendors/invites": ["/members"],

@@ -1,7 +1,7 @@
 from django.db import models
 
 from apps.common.models import BaseModel
-from apps.jobs.enums import ReturnReason
+from apps.jobs.enums import DispatchReason, ReturnReason
 from apps.jobs.models.job import Job
 from apps.vendors.models import RateCard, Rates, Vendor
 
@@ -14,6 +14,8 @@ class Assignment(BaseModel, Rates):
     rate_card = models.ForeignKey(
         RateCard, models.SET_NULL, null=True, related_name="+"
     )
+    # Null unless a dispatch rule made the assignment.
+    dispatch_reason = models.CharField(max_length=24, choices=DispatchReason, null=True)
     acceptance_deadline = models.DateTimeField()
     accepted_at = models.DateTimeField(null=True)
     # Set when the job returns to the queue, which ends the vendor's access.

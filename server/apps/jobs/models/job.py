@@ -11,6 +11,7 @@ from apps.common.access import AccessPaths, Ownership, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import (
     PARTY_BY_NEXT_STEP,
+    DispatchHoldReason,
     JobParty,
     JobStatus,
     NextStep,
@@ -91,6 +92,15 @@ class Job(BaseModel):
     # Set from a return to the queue until the next assignment.
     return_reason = models.CharField(max_length=10, choices=ReturnReason, null=True)
     return_note = models.TextField(blank=True)
+    # Null unless the job is in the queue.
+    dispatch_hold_reason = models.CharField(
+        max_length=24, choices=DispatchHoldReason, null=True
+    )
+    # The coordinator who took the queued job. Set it with `set_claim`.
+    claimed_by = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    follow_up_at = models.DateTimeField(null=True)
     # When the vendor reported the work finished. "Not fixed" clears it.
     work_finished_at = models.DateTimeField(null=True)
     completed_at = models.DateTimeField(null=True)

@@ -6,7 +6,14 @@ from django.db.models import F
 
 from apps.accounts.models import User
 from apps.common.queries import save_changes
-from apps.jobs.enums import JobAction, QuoteStatus, ReturnReason, Urgency
+from apps.jobs.claims import set_claim
+from apps.jobs.enums import (
+    DispatchReason,
+    JobAction,
+    QuoteStatus,
+    ReturnReason,
+    Urgency,
+)
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.services.appointments import withdraw_unstarted_appointments
 from apps.jobs.services.quotes import supersede_quotes
@@ -53,6 +60,7 @@ def unassign_vendor(*, user: User, job_id: UUID, reason: str) -> JobState:
     with apply_transition(state, JobAction.UNASSIGN_VENDOR, note=reason) as event:
         require_text("reason", reason)
         _return_to_queue(state, event, ReturnReason.UNASSIGNED)
+        set_claim(state.job, user)
     return state
 
 
@@ -72,7 +80,9 @@ def expire_assignment(*, job_id: UUID) -> None:
         _return_to_queue(state, event, ReturnReason.EXPIRED)
 
 
-def start_assignment(state: JobState, rate_card: RateCard) -> None:
+def start_assignment(
+    state: JobState, rate_card: RateCard, dispatch_reason: DispatchReason | None = None
+) -> None:
     job = state.job
     with apply_transition(state, JobAction.ASSIGN_VENDOR) as event:
         job.assignment = event.assignment = Assignment.objects.create(
@@ -83,11 +93,13 @@ def start_assignment(state: JobState, rate_card: RateCard) -> None:
             after_hours_rate=rate_card.after_hours_rate,
             trip_fee=rate_card.trip_fee,
             currency=rate_card.currency,
+            dispatch_reason=dispatch_reason,
             acceptance_deadline=event.created_at + _get_acceptance_timeout(job),
             created_at=event.created_at,
         )
         job.return_reason = None
         job.return_note = ""
+        set_claim(job, None)
 
 
 def record_acceptance(state: JobState) -> None:

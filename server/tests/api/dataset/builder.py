@@ -159,7 +159,11 @@ def _create_team(dataset, scenario):
 def _create_maintenance(dataset, equipment):
     service = {"location": equipment.location, "category": equipment.category}
     hood_category = CategoryFactory(slug="hood-cleaning")
-    dataset.arguments |= {"hood_category": hood_category.id, "rule_key": "backflow"}
+    dataset.arguments |= {
+        "hood_category": hood_category.id,
+        "rule_key": "backflow",
+        "urgency": "flexible",
+    }
     dataset.ids["external_service"] = record_external_service(
         user=dataset.users["approver"],
         location_id=equipment.location_id,

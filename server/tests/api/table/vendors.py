@@ -29,6 +29,8 @@ CALLS = [
     Call("GET /vendors/import/template", COORDINATOR),
     Call("POST /vendors/import", COORDINATOR, file=SPREADSHEET),
     Call("POST /vendors/invites", COORDINATOR, {"vendorIds": ["{vendor}"]}),
+    Call("GET /dispatch-rules", COORDINATOR),
+    Call("PUT /dispatch-rules/{urgency}", COORDINATOR, {"delayMinutes": 30}),
     Call("GET /rate-cards", VENDOR + COORDINATOR),
     Call("GET /rate-cards?vendorId={vendor}", VENDOR + COORDINATOR),
     Call("POST /rate-cards", COORDINATOR, RATES | {"categoryId": "{hood_category}"}),
