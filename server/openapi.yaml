@@ -4966,7 +4966,7 @@ paths:
   /vendors/{vendorId}/transfer:
     post:
       operationId: transferOpenWork
-      description: Moves each plan and unstarted job that the new vendor can do.
+      description: Moves a batch of the plans and unstarted jobs that can move.
       parameters:
       - in: path
         name: vendorId
@@ -10742,7 +10742,11 @@ components:
           type: integer
         planCount:
           type: integer
+        hasMore:
+          type: boolean
+          description: While true, call again with a new `clientId`.
       required:
+      - hasMore
       - jobCount
       - planCount
     TransferInputRequest:

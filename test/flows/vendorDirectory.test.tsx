@@ -1,6 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native"
 import { createCredentials, signInAsRole } from "test/api/accounts"
 import { createJob } from "test/api/jobs"
+import { createHoodVendor, createPlan } from "test/api/maintenance"
+import { createEquipment, createRestaurant } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
@@ -108,6 +110,26 @@ describe("vendors", () => {
 
     expect(
       await screen.findByText("This vendor has no open jobs.")
+    ).toBeOnTheScreen()
+  })
+
+  test("more work than one batch moves with one confirmation", async () => {
+    const restaurant = await createRestaurant()
+    const { id: vendorId } = await createHoodVendor()
+    for (let index = 0; index < 11; index++) {
+      const { id } = await createEquipment(restaurant)
+      await createPlan(restaurant, { vendorId, equipmentId: id })
+    }
+    const { name } = await createHoodVendor()
+    await openAsCoordinator("ArchiveVendor", { vendorId })
+    await pressText("Move work")
+    await chooseFromSheet(name)
+    await screen.findByText(`Move the work to ${name}?`)
+
+    await pressText("Move work")
+
+    expect(
+      await screen.findByText("This vendor has no plans.")
     ).toBeOnTheScreen()
   })
 

@@ -41,3 +41,6 @@ class TransferInputSerializer(serializers.Serializer):
 class TransferSerializer(serializers.Serializer):
     job_count = serializers.IntegerField()
     plan_count = serializers.IntegerField()
+    has_more = serializers.BooleanField(
+        help_text="While true, call again with a new `clientId`."
+    )

@@ -23,18 +23,22 @@ from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.plans.services import update_plan
 from apps.vendors.models import Vendor
 
+# A job takes about 30 queries, and stays locked until its whole batch commits.
+BATCH_SIZE = 10
+
 
 @dataclass(frozen=True)
 class Transfer:
     job_count: int
     plan_count: int
+    has_more: bool
 
 
 @transaction.atomic
 def transfer_open_work(
     *, user: User, source_vendor_id: UUID, vendor_id: UUID
 ) -> Transfer:
-    """Move the plans and unstarted jobs for which `vendor_id` has rates."""
+    """Move up to BATCH_SIZE plans and unstarted jobs that `vendor_id` has rates for."""
     vendors = Vendor.objects.restrict(user)
     source = get_by_id(vendors, source_vendor_id)
     require_permission(user, Permission.DISPATCH_JOBS)
@@ -49,15 +53,19 @@ def transfer_open_work(
     )
 
     plans = MaintenancePlan.objects.filter(has_rates, vendor=source, ended_at=None)
-    plan_ids = list(plans.order_by("location").values_list("id", flat=True))
+    plan_ids = plans.order_by("location").values_list("id", flat=True)[:BATCH_SIZE]
     for plan_id in plan_ids:
         update_plan(user=user, plan_id=plan_id, changes={"vendor_id": vendor_id})
 
     statuses = TRANSITIONS[JobAction.UNASSIGN_VENDOR].targets
-    jobs = Job.objects.filter(has_rates, vendor=source, status__in=statuses)
+    jobs = Job.objects.filter(has_rates, IS_CURRENT, vendor=source, status__in=statuses)
     locked_jobs = jobs.select_for_update(no_key=True, of=["self"]).order_by("id")
-    job_ids = list(locked_jobs.filter(IS_CURRENT).values_list("id", flat=True))
+    job_ids = locked_jobs.values_list("id", flat=True)[: BATCH_SIZE - len(plan_ids)]
     reason = _("The vendor's open work was moved.")
     for job_id in job_ids:
         replace_vendor(user=user, job_id=job_id, vendor_id=vendor_id, reason=reason)
-    return Transfer(job_count=len(job_ids), plan_count=len(plan_ids))
+    return Transfer(
+        job_count=len(job_ids),
+        plan_count=len(plan_ids),
+        has_more=plans.exists() or jobs.exists(),
+    )

@@ -30,11 +30,11 @@ class JobMatchesView(APIView):
 
 
 class TransferView(IdempotentView):
-    stored_fields = ("job_count", "plan_count")
+    stored_fields = ("job_count", "plan_count", "has_more")
 
     @extend_schema(
         operation_id="transfer_open_work",
-        description="Moves each plan and unstarted job that the new vendor can do.",
+        description="Moves a batch of the plans and unstarted jobs that can move.",
         request=TransferInputSerializer,
         responses=TransferSerializer,
     )

@@ -3,11 +3,12 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query"
+import { useState } from "react"
 import { useListedRowOptions } from "./listedRow"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { useApiQuery } from "./useApiQuery"
-import { useApiWrite } from "./useApiWrite"
+import { useApiWrite, useCustomWrite } from "./useApiWrite"
 
 export type Vendor = Schemas["Vendor"]
 
@@ -31,4 +32,46 @@ export function useCreateVendor(): UseMutationResult<
         vendor
       ),
   })
+}
+
+export type TransferCounts = Omit<Schemas["Transfer"], "hasMore">
+
+const NO_TRANSFERS: TransferCounts = { jobCount: 0, planCount: 0 }
+
+type WorkTransfer = {
+  mutation: UseMutationResult<
+    TransferCounts,
+    Error,
+    Schemas["TransferInputRequest"]
+  >
+  /** What has moved so far, including before a failure. */
+  counts: TransferCounts
+  reset(): void
+}
+
+/** Moves the open work of `vendorId`, one batch a request. */
+export function useWorkTransfer(vendorId: string): WorkTransfer {
+  const [counts, setCounts] = useState(NO_TRANSFERS)
+  const mutation = useCustomWrite("POST /vendors/{vendorId}/transfer", {
+    showsErrorInline: true,
+    invalidatesOn: "settled",
+    async write(send, body: Schemas["TransferInputRequest"]) {
+      let { jobCount, planCount } = counts
+      let batch: Schemas["Transfer"]
+      do {
+        batch = await send({ params: { path: { vendorId } }, body })
+        jobCount += batch.jobCount
+        planCount += batch.planCount
+        setCounts({ jobCount, planCount })
+      } while (batch.hasMore)
+      return { jobCount, planCount }
+    },
+  })
+
+  function reset(): void {
+    setCounts(NO_TRANSFERS)
+    mutation.reset()
+  }
+
+  return { mutation, counts, reset }
 }

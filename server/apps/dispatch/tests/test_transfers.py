@@ -48,7 +48,7 @@ def test_jobs_and_plans_move_to_the_new_vendor(scenario, plan):
 def test_work_without_rates_stays(scenario, plan, fields):
     response = transfer_work(scenario, RateCardFactory(**fields).vendor)
 
-    assert response.json() == {"jobCount": 0, "planCount": 0}
+    assert response.json() == {"jobCount": 0, "planCount": 0, "hasMore": False}
 
 
 def test_started_job_stays(scenario, plan):
@@ -56,7 +56,19 @@ def test_started_job_stays(scenario, plan):
 
     response = transfer_work(scenario, RateCardFactory(category=plan.category).vendor)
 
-    assert response.json() == {"jobCount": 0, "planCount": 1}
+    assert response.json() == {"jobCount": 0, "planCount": 1, "hasMore": False}
+
+
+def test_each_request_moves_one_batch(scenario, plan, monkeypatch):
+    monkeypatch.setattr("apps.dispatch.transfers.BATCH_SIZE", 1)
+    vendor = RateCardFactory(category=plan.category).vendor
+
+    bodies = [transfer_work(scenario, vendor).json() for _ in range(2)]
+
+    assert bodies == [
+        {"jobCount": 0, "planCount": 1, "hasMore": True},
+        {"jobCount": 1, "planCount": 0, "hasMore": False},
+    ]
 
 
 def test_archived_vendor_cannot_receive_work(scenario):

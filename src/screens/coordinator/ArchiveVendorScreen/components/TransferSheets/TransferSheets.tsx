@@ -7,18 +7,17 @@ import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { usePagedQuery } from "services/api/pagination"
-import type { Schemas } from "services/api/types"
-import { useApiWrite } from "services/api/useApiWrite"
-import type { Vendor } from "services/api/vendors"
+import {
+  type TransferCounts,
+  useWorkTransfer,
+  type Vendor,
+} from "services/api/vendors"
 import { showToast } from "services/toast/toast"
 import { joinDetails } from "utils/text"
 
 type Props = SheetVisibilityProps & { vendorId: string }
 
-function isEmptyTransfer({
-  jobCount,
-  planCount,
-}: Schemas["Transfer"]): boolean {
+function isEmptyTransfer({ jobCount, planCount }: TransferCounts): boolean {
   return jobCount + planCount === 0
 }
 
@@ -33,25 +32,24 @@ export default function TransferSheets({ vendorId, ...pickerProps }: Props) {
     enabled: pickerProps.isOpen,
     keepsPreviousRows: true,
   })
-  const transferWork = useApiWrite("POST /vendors/{vendorId}/transfer", {
-    params: { path: { vendorId } },
-    showsErrorInline: true,
-  })
+  const { mutation, counts, reset } = useWorkTransfer(vendorId)
 
-  function handleTransferred(transfer: Schemas["Transfer"]) {
-    if (isEmptyTransfer(transfer)) return
-    confirmation.close()
-    const { jobCount, planCount } = transfer
-    const message = joinDetails([
+  function describeCounts({ jobCount, planCount }: TransferCounts): string {
+    return joinDetails([
       jobCount > 0 && t("transfer.movedJobs", { count: jobCount }),
       planCount > 0 && t("transfer.movedPlans", { count: planCount }),
     ])
-    showToast({ message, tone: "success" })
+  }
+
+  function handleTransferred(finalCounts: TransferCounts) {
+    if (isEmptyTransfer(finalCounts)) return
+    confirmation.close()
+    showToast({ message: describeCounts(finalCounts), tone: "success" })
   }
 
   function handleConfirmationDismissed() {
     setTarget(undefined)
-    transferWork.reset()
+    reset()
   }
 
   return (
@@ -80,15 +78,18 @@ export default function TransferSheets({ vendorId, ...pickerProps }: Props) {
           message={t("transfer.confirmMessage")}
           confirmLabel={t("transfer.move")}
           onConfirm={() =>
-            transferWork.mutate(
+            mutation.mutate(
               { vendorId: target.id },
               { onSuccess: handleTransferred }
             )
           }
-          isLoading={transferWork.isPending}
-          error={transferWork.error}
+          isLoading={mutation.isPending}
+          error={mutation.error}
         >
-          {transferWork.data && isEmptyTransfer(transferWork.data) && (
+          {!mutation.isSuccess && !isEmptyTransfer(counts) && (
+            <Notice message={describeCounts(counts)} />
+          )}
+          {mutation.isSuccess && isEmptyTransfer(counts) && (
             <Notice
               isAlert
               tone="warning"
