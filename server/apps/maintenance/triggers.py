@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from apps.maintenance.enums import EDITABLE_STATUSES, UNDECIDED_STATUSES
 from apps.maintenance.models import Recommendation
@@ -13,26 +14,33 @@ from apps.organisations.models import Location
 
 
 def handle_equipment_change(location_id: UUID) -> None:
-    _refresh_after_commit(location=location_id, status__in=EDITABLE_STATUSES)
+    _refresh_after_commit(Location.objects.filter(id=location_id, is_archived=False))
 
 
 def handle_completed_service(location_id: UUID, category_id: UUID) -> None:
     _refresh_after_commit(
-        location=location_id, category=category_id, status__in=EDITABLE_STATUSES
+        _get_recommended_locations(
+            location=location_id, category=category_id, status__in=EDITABLE_STATUSES
+        )
     )
 
 
 def handle_vendor_changes(vendor_ids: Collection[UUID]) -> None:
     # A vendor can have thousands of drafts, and publishing one validates its vendor.
-    _refresh_after_commit(vendor__in=vendor_ids, status__in=UNDECIDED_STATUSES)
+    _refresh_after_commit(
+        _get_recommended_locations(vendor__in=vendor_ids, status__in=UNDECIDED_STATUSES)
+    )
 
 
-def _refresh_after_commit(**lookups: Any) -> None:
-    """Refresh each location that has a recommendation matching `lookups`."""
+def _get_recommended_locations(**lookups: Any) -> QuerySet[Location]:
+    """Return each location that has a recommendation matching `lookups`."""
+    location_ids = Recommendation.objects.filter(**lookups).values("location")
+    return Location.objects.filter(id__in=location_ids)
 
+
+def _refresh_after_commit(locations: QuerySet[Location]) -> None:
     def refresh_locations() -> None:
-        location_ids = Recommendation.objects.filter(**lookups).values("location")
-        for location in Location.objects.filter(id__in=location_ids):
+        for location in locations:
             refresh_recommendations(location=location)
 
     # A refresh locks its location, which must not follow the caller's own locks.

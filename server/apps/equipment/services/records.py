@@ -42,6 +42,7 @@ def create_equipment(
     )
     _validate_dates(equipment, details)
     equipment.save()
+    handle_equipment_change(location.id)
     return equipment
 
 

@@ -23,6 +23,7 @@ from apps.imports.spreadsheets.reports import (
 from apps.imports.spreadsheets.tables import read_table
 from apps.jobs.models import Job
 from apps.jobs.renames import propagate_rename
+from apps.maintenance.triggers import handle_equipment_change
 from apps.organisations.models import Equipment, Location
 
 BATCH_SIZE = 1000
@@ -48,6 +49,7 @@ def import_equipment(
     records = reader.records
     if not dry_run:
         _save_equipment(records)
+        handle_equipment_change(location.id)
     created_count = sum(record.is_new for record in records)
     currency = location.organisation.currency
     return ImportReport(

@@ -22,6 +22,9 @@ from apps.maintenance.events import broadcast_change
 from apps.maintenance.intervals import RULE_DEFAULTS, Rule, get_rules
 from apps.maintenance.models import KitchenProfile, RuleInterval
 from apps.maintenance.selectors import find_kitchen_profile, lock_location
+from apps.maintenance.tailoring.profile_changes import (
+    withdraw_contradicted_recommendations,
+)
 from apps.maintenance.tailoring.refresh import refresh_recommendations
 
 ANSWER_NAMES = (
@@ -53,6 +56,7 @@ def save_kitchen_profile(
     profile, _is_new = KitchenProfile.objects.update_or_create(
         location=location, defaults=answers
     )
+    withdraw_contradicted_recommendations(old_profile, profile)
     refresh_recommendations(location=location)
     broadcast_change(location)
     return profile
