@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { Platform } from "react-native"
 import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
+import { buildPhoneUrl } from "utils/buildPhoneUrl"
 
 type ExternalLinks = {
   callPhone: (phone: string) => Promise<void>
@@ -21,11 +22,8 @@ export function useExternalLinks(): ExternalLinks {
   }
 
   return {
-    callPhone(phone) {
-      // Strips an extension, whose digits would otherwise be appended to the number.
-      const number = phone.replace(/[a-z#].*$/i, "").replace(/[^\d+]/g, "")
-      return openOrReport(`tel:${number}`, t("links.callFailed", { phone }))
-    },
+    callPhone: (phone) =>
+      openOrReport(buildPhoneUrl(phone), t("links.callFailed", { phone })),
     openMaps: (address) =>
       openOrReport(
         MAPS_URL_PREFIX + encodeURIComponent(address),
