@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native"
 import en from "locales/en"
+import { getCategory } from "test/api/categories"
 import { createJob } from "test/api/jobs"
+import { getLocalDate } from "test/api/maintenance"
 import { createRestaurant } from "test/api/restaurants"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
@@ -14,6 +16,7 @@ import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 import { openJobRoute } from "test/vendorSteps"
 import { createUuid } from "utils/createUuid"
+import { formatDate } from "utils/dateFormat"
 
 async function pressAndLoseResponse(text, pattern) {
   network.loseNextResponse(pattern)
@@ -70,6 +73,63 @@ test("a retried Add vendor opens the new vendor", async () => {
   await pressText("Add vendor")
 
   expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
+})
+
+test("a retried Add equipment creates one unit", async () => {
+  const { requester } = await createRestaurant()
+  await renderApp({ account: requester, route: "RequestService" })
+  await fillFields({ "Search equipment or services": "fryer" })
+  await pressLabel("Add equipment")
+  await fillFields({ Name: "Right fryer" })
+  await pressAndLoseResponse("Add and continue", "POST /equipment")
+
+  await pressText("Add and continue")
+
+  await screen.findByText("Not heating")
+  expect((await requester.api.get("/equipment")).results).toHaveLength(1)
+})
+
+test("a retried inspection entry is recorded once", async () => {
+  const restaurant = await createRestaurant()
+  const params = {
+    locationId: restaurant.location.id,
+    categoryId: (await getCategory("hood-cleaning")).id,
+  }
+  const app = await renderApp({
+    account: restaurant.approver,
+    route: "ExternalService",
+    params,
+  })
+  await fillFields({ "Company that did it": "Clear Hoods" })
+  await pressLabel("Date done")
+  await pressLabel(formatDate(getLocalDate(restaurant, 0), "full"))
+  await pressAndLoseResponse("Add to the record", /external-services$/)
+
+  await pressText("Add to the record")
+
+  await screen.findByText("Added to the inspection record")
+  app.navigate("InspectionItem", params)
+  expect(await screen.findAllByLabelText(/^Remove the visit/)).toHaveLength(1)
+})
+
+test("a retried Create plan creates one plan", async () => {
+  const restaurant = await createRestaurant()
+  const categorySlug = "locksmith"
+  const { vendor } = await createVendor({ categorySlug })
+  await openAsCoordinator("NewPlan", { locationId: restaurant.location.id })
+  await pressLabel("Service")
+  await chooseFromSheet("Locksmith")
+  await pressLabel("Vendor")
+  await pressText(vendor.name)
+  await pressText("180")
+  await pressLabel("First due date")
+  await pressLabel(formatDate(getLocalDate(restaurant, 0), "full"))
+  await pressAndLoseResponse("Create plan", "POST /plans")
+
+  await pressText("Create plan")
+
+  await screen.findByText("Plan created")
+  expect((await restaurant.approver.api.get("/plans")).results).toHaveLength(1)
 })
 
 test("a retried visit report with a photo succeeds", async () => {
