@@ -31,9 +31,8 @@ export default function OfflineBanner({ children }: Props) {
   function describeWaitingItems(): string {
     const [kind, otherKind] = new Set(waitingItems.map((item) => item.kind))
     if (!kind) return t("offline.nothingWaiting")
-    return t(`offline.${otherKind ? "item" : kind}`, {
-      count: waitingItems.length,
-    })
+    const noun = otherKind || kind === "selfCheckFix" ? "item" : kind
+    return t(`offline.${noun}`, { count: waitingItems.length })
   }
 
   const text = isOnline ? undefined : describeWaitingItems()

@@ -6,11 +6,11 @@ import Pencil from "lucide-react-native/icons/pencil"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
-import type { OutboxItem } from "services/outbox/types"
+import type { QueuedMessage, QueuedRequest } from "services/outbox/types"
 import { useRuntime } from "services/runtime/useRuntime"
 
 type Props = {
-  item: OutboxItem
+  item: QueuedRequest | QueuedMessage
   /** Adds an Edit button. */
   onEdit?: () => void
   /** Replaces the label and action of Retry. */

@@ -19,6 +19,7 @@ import type {
   MessageInput,
   OutboxItem,
   RequestInput,
+  SelfCheckFixInput,
   SendOutcome,
 } from "./types"
 
@@ -53,18 +54,18 @@ function createItemState(photoNames: readonly string[]): ItemState {
 
 /** Items of one scope are sent one at a time, in order. Text never waits for a photo. */
 function getScopeId(item: OutboxItem): string {
-  if (item.kind === "request") return item.clientId
+  if (item.kind !== "message") return item.clientId
   return `${item.jobId}.${item.photos.length > 0 ? "photo" : "text"}`
 }
 
 function serializeContent(item: OutboxItem): string {
-  const content = item.kind === "request" ? item.body : item.text
+  const content = item.kind === "message" ? item.text : item.body
   return JSON.stringify([content, getPhotoNames(item)])
 }
 
 /**
- * The signed-in user's unsent requests and messages. An item is on disk when its
- * method returns, and stays there until the server has confirmed it.
+ * The signed-in user's unsent requests, messages and self-check fixes. An item is on
+ * disk when its method returns, and stays there until the server has confirmed it.
  */
 export class Outbox {
   /** Emits when `items` changes. */
@@ -119,6 +120,15 @@ export class Outbox {
       kind: "message",
       ...message,
       ...createItemState(photoNames),
+    })
+  }
+
+  sendSelfCheckFix(fix: SelfCheckFixInput): void {
+    this.addItem({
+      kind: "selfCheckFix",
+      clientId: fix.body.clientId,
+      ...fix,
+      ...createItemState([]),
     })
   }
 

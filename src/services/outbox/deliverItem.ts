@@ -6,8 +6,14 @@ import type { UploadRuntime } from "services/api/multipart"
 import type { Schemas } from "services/api/types"
 import { uploadPhoto } from "services/api/uploads"
 import { runWrite, type WriteRuntime } from "services/api/writes"
-import { UnsendableItemError } from "./retryPolicy"
-import type { OutboxItem, QueuedPhoto, QueuedRequest } from "./types"
+import { showToast } from "services/toast/toast"
+import { isRejection, UnsendableItemError } from "./retryPolicy"
+import type {
+  OutboxItem,
+  QueuedPhoto,
+  QueuedRequest,
+  QueuedSelfCheckFix,
+} from "./types"
 
 export type DeliveryRuntime = WriteRuntime & UploadRuntime
 
@@ -102,6 +108,10 @@ async function postItem(
     applyJobDetail(runtime, job)
     return job
   }
+  if (item.kind === "selfCheckFix") {
+    await postSelfCheckFix(runtime, item)
+    return null
+  }
   const message = await runWrite(
     runtime,
     "POST /jobs/{jobId}/messages",
@@ -118,6 +128,25 @@ async function postItem(
   )
   addSentMessage(runtime, requireId(message))
   return null
+}
+
+/** A rejected fix is reported and dropped, since its user has lost the equipment. */
+async function postSelfCheckFix(
+  runtime: DeliveryRuntime,
+  { equipmentId, body }: QueuedSelfCheckFix
+): Promise<void> {
+  try {
+    await runWrite(
+      runtime,
+      "POST /equipment/{equipmentId}/self-check-fixes",
+      (send) =>
+        send({ params: { path: { equipmentId } }, body }).then(requireId)
+    )
+  } catch (error) {
+    if (!isRejection(error as Error)) throw error
+    const message = i18n.t("request:selfChecks.notRecorded")
+    showToast({ message, tone: "error" })
+  }
 }
 
 /** Throws if `resource` has no `id`, since a captive portal can return 200. */

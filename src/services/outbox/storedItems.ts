@@ -2,7 +2,7 @@ import type { FileService } from "services/device/types"
 import { readJson, storage, writeJson } from "services/storage/storage"
 import type { OutboxItem } from "./types"
 
-/** Any change to OutboxItem but an optional field needs a new version and a migration. */
+/** Any change to OutboxItem but a new kind or optional field needs a new version and a migration. */
 const KEY_PREFIX = "outbox.v1."
 
 export function readItems(userId: string): OutboxItem[] {

@@ -34,6 +34,11 @@ export type MessageInput = {
   photoNames: readonly string[]
 }
 
+export type SelfCheckFixInput = {
+  equipmentId: string
+  body: Schemas["SelfCheckFixInputRequest"] & { clientId: string }
+}
+
 export type QueuedRequest = QueuedItem &
   Omit<RequestInput, "photoNames"> & {
     kind: "request"
@@ -44,7 +49,12 @@ export type QueuedMessage = QueuedItem &
     kind: "message"
   }
 
-export type OutboxItem = QueuedRequest | QueuedMessage
+export type QueuedSelfCheckFix = QueuedItem &
+  SelfCheckFixInput & {
+    kind: "selfCheckFix"
+  }
+
+export type OutboxItem = QueuedRequest | QueuedMessage | QueuedSelfCheckFix
 
 export type SendOutcome =
   | { status: "sent"; job: Schemas["JobDetail"] }

@@ -61,7 +61,9 @@ export default function DetailsStep({
   const { control } = form
   const values = useWatch({ control, compute: (allValues) => allValues })
   const { isSubmitting } = useFormState({ control })
-  const { reportFix, isRecording } = useSelfCheckFix(values)
+  const reportFix = useSelfCheckFix(values, () =>
+    form.trigger("description", { shouldFocus: true })
+  )
   const equipment = useEquipment(values.equipmentId ?? undefined).data
   const coordinatorCaption = useCoordinatorCaption(location.id)
   const warnings = useEquipmentWarningSet(location.id, values.equipmentId)
@@ -176,11 +178,7 @@ export default function DetailsStep({
         />
       </Column>
       {selfChecks && areSelfChecksSafe && !isEditingQueuedItem && (
-        <SelfChecks
-          checks={selfChecks}
-          isLoading={isRecording}
-          onFixed={reportFix}
-        />
+        <SelfChecks checks={selfChecks} onFixed={reportFix} />
       )}
       {(!hasHazard || values.photos.length > 0) && (
         <PhotoPicker

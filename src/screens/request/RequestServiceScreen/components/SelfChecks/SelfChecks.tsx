@@ -15,11 +15,10 @@ import styles from "./styles"
 
 type Props = {
   checks: SelfCheck[]
-  isLoading: boolean
   onFixed: (check: SelfCheck) => void
 }
 
-export default function SelfChecks({ checks, isLoading, onFixed }: Props) {
+export default function SelfChecks({ checks, onFixed }: Props) {
   const { t } = useTranslation("request")
   const { isOpen, open, close } = useDisclosure()
   const [selectedCheck, setSelectedCheck] = useState(
@@ -57,7 +56,6 @@ export default function SelfChecks({ checks, isLoading, onFixed }: Props) {
             variant="secondary"
             icon={Check}
             label={t("selfChecks.fixed")}
-            isLoading={isLoading}
             isDisabled={!selectedCheck}
             onPress={() => selectedCheck && onFixed(selectedCheck)}
           />
