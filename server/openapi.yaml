@@ -5784,6 +5784,22 @@ components:
           maxLength: 512
       required:
       - pushToken
+    DispatchHoldReason:
+      type: string
+      enum:
+      - no_eligible_vendor
+      - attempts_exhausted
+      - under_warranty
+      - email_unverified
+      - new_organisation_limit
+      - claimed
+    DispatchReason:
+      type: string
+      enum:
+      - callback
+      - location_preference
+      - organisation_preference
+      - best_match
     DispatchRule:
       type: object
       properties:
@@ -6152,6 +6168,18 @@ components:
           nullable: true
         returnNote:
           type: string
+        dispatchHoldReason:
+          type: string
+          enum:
+          - no_eligible_vendor
+          - attempts_exhausted
+          - under_warranty
+          - email_unverified
+          - new_organisation_limit
+          - claimed
+          - null
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -6190,6 +6218,7 @@ components:
       - createdAt
       - currency
       - description
+      - dispatchHoldReason
       - dueDate
       - equipmentId
       - equipmentLabel
@@ -7103,6 +7132,18 @@ components:
           nullable: true
         returnNote:
           type: string
+        dispatchHoldReason:
+          type: string
+          enum:
+          - no_eligible_vendor
+          - attempts_exhausted
+          - under_warranty
+          - email_unverified
+          - new_organisation_limit
+          - claimed
+          - null
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -7199,6 +7240,7 @@ components:
       - deciders
       - defaultLines
       - description
+      - dispatchHoldReason
       - dueDate
       - equipment
       - equipmentId
@@ -7331,12 +7373,23 @@ components:
           - flexible
           - null
           nullable: true
+        dispatchReason:
+          type: string
+          enum:
+          - callback
+          - location_preference
+          - organisation_preference
+          - best_match
+          - null
+          nullable: true
+          description: For a `vendor_assigned` that a rule made. Null for a vendor.
       required:
       - actorId
       - actorName
       - actorRole
       - amount
       - at
+      - dispatchReason
       - id
       - jobId
       - kind
@@ -7688,6 +7741,18 @@ components:
           nullable: true
         returnNote:
           type: string
+        dispatchHoldReason:
+          type: string
+          enum:
+          - no_eligible_vendor
+          - attempts_exhausted
+          - under_warranty
+          - email_unverified
+          - new_organisation_limit
+          - claimed
+          - null
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -7723,6 +7788,7 @@ components:
       - createdAt
       - currency
       - description
+      - dispatchHoldReason
       - dueDate
       - equipmentId
       - equipmentLabel

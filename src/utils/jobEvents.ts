@@ -23,6 +23,12 @@ export function describeJobEvent(
   if (event.kind === "urgency_changed" && event.urgency) {
     return i18n.t(`job:urgencyEvents.${event.urgency}`)
   }
+  if (event.dispatchReason) {
+    const viewer = user.role === "coordinator" ? "coordinator" : "restaurant"
+    return i18n.t(`job:dispatchEvents.${viewer}.${event.dispatchReason}`, {
+      vendor: event.vendorName,
+    })
+  }
   // A vendor only gets the events of its own assignment.
   const vendorText =
     user.role === "vendor" &&

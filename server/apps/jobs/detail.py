@@ -88,6 +88,7 @@ class JobDetail:
     author: Contact | None
     rating: int | None
     return_note: str
+    dispatch_hold_reason: str | None
     photos: list[Upload]
     is_waiting_for_me: bool
     waits_for_contact: Contact | None
@@ -124,6 +125,9 @@ def build_job_detail(
         author=get_author(job, has_site_access),
         rating=None if is_vendor else job.rating,
         return_note=job.return_note if user.role == Role.COORDINATOR else "",
+        dispatch_hold_reason=job.dispatch_hold_reason
+        if user.role == Role.COORDINATOR
+        else None,
         photos=uploads[None, AttachmentPurpose.REQUEST_PHOTO],
         is_waiting_for_me=is_waiting_for(job, user),
         waits_for_contact=get_awaited_contact(job, has_site_access),

@@ -6,7 +6,9 @@ from typing import Any
 from django.db.models import F, QuerySet
 
 from apps.accounts.models import User, get_display_name
+from apps.common.roles import Role
 from apps.jobs.contacts import PLATFORM_NAME
+from apps.jobs.enums import JobEventKind
 from apps.jobs.models import Job, JobEvent
 from apps.jobs.notes import can_read_note
 
@@ -20,6 +22,7 @@ def select_event_rows(job: Job, user: User) -> QuerySet[JobEvent, Any]:
         actor_name=F("actor__name"),
         actor_role=F("actor__role"),
         vendor_name=F("assignment__vendor__name"),
+        dispatch_reason=F("assignment__dispatch_reason"),
     ).values()
 
 
@@ -30,9 +33,13 @@ def describe_events(rows: Iterable[EventRow], role: str) -> list[EventRow]:
 
 def _describe_event(row: EventRow, role: str) -> EventRow:
     is_note_visible = can_read_note(role=role, event_kind=row["kind"])
+    has_dispatch_reason = (
+        row["kind"] == JobEventKind.VENDOR_ASSIGNED and role != Role.VENDOR
+    )
     return row | {
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
         ),
         "note": row["note"] if is_note_visible else "",
+        "dispatch_reason": row["dispatch_reason"] if has_dispatch_reason else None,
     }

@@ -48,6 +48,7 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "stalls_at": row["stalls_at"],
         "return_reason": row["return_reason"],
         "return_note": row["queue_note"],
+        "dispatch_hold_reason": row["hold_reason"],
         "visit_start": row["visit_start"],
         "visit_end": row["visit_end"],
         "amount": _format_money(row["amount"]),

@@ -62,6 +62,9 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
+        hold_reason=F("dispatch_hold_reason")
+        if is_coordinator
+        else Value(None, TextField()),
         is_waiting_for_me=build_waiting_filter(user),
         unread_message_count=build_unread_message_count(user=user),
     )

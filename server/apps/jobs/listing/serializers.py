@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from apps.common.fields import DateTimeInputField, EnumField, MoneyField
 from apps.jobs.enums import (
+    DispatchHoldReason,
     JobParty,
     JobStatus,
     NextStep,
@@ -66,6 +67,9 @@ class JobSummarySerializer(serializers.Serializer):
     stalls_at = serializers.DateTimeField(allow_null=True)
     return_reason = EnumField(ReturnReason, allow_null=True)
     return_note = serializers.CharField(source="queue_note")
+    dispatch_hold_reason = EnumField(
+        DispatchHoldReason, allow_null=True, help_text="Null except for a coordinator."
+    )
     visit_start = serializers.DateTimeField(allow_null=True)
     visit_end = serializers.DateTimeField(allow_null=True)
     amount = MoneyField(allow_null=True)

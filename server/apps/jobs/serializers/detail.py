@@ -5,6 +5,8 @@ from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.common.roles import Role
 from apps.files.serializers import FileUrlField, PhotoSerializer
 from apps.jobs.enums import (
+    DispatchHoldReason,
+    DispatchReason,
     JobAction,
     JobEventKind,
     JobParty,
@@ -86,6 +88,11 @@ class JobEventSerializer(serializers.Serializer):
     amount = MoneyField(allow_null=True)
     visit_start = serializers.DateTimeField(allow_null=True)
     urgency = EnumField(Urgency, allow_null=True)
+    dispatch_reason = EnumField(
+        DispatchReason,
+        allow_null=True,
+        help_text="For a `vendor_assigned` that a rule made. Null for a vendor.",
+    )
 
 
 class JobDetailSerializer(serializers.Serializer):
@@ -132,6 +139,9 @@ class JobDetailSerializer(serializers.Serializer):
     can_send_call_out = serializers.BooleanField()
     return_reason = EnumField(ReturnReason, source="job.return_reason", allow_null=True)
     return_note = serializers.CharField()
+    dispatch_hold_reason = EnumField(
+        DispatchHoldReason, allow_null=True, help_text="Null except for a coordinator."
+    )
     visit_start = serializers.DateTimeField(source="job.visit_start", allow_null=True)
     visit_end = serializers.DateTimeField(source="job.visit_end", allow_null=True)
     work_finished_at = serializers.DateTimeField(
