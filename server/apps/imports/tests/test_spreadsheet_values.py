@@ -80,7 +80,7 @@ def test_postcode_of_a_four_digit_country_is_not_padded():
     "cell", ["100", "10013, 1001", "10001-10010", "Brooklyn", Decimal(1001310014)]
 )
 def test_malformed_five_digit_postcode_is_rejected(cell):
-    with pytest.raises(InvalidRowError, match="is not a 5-digit postcode"):
+    with pytest.raises(InvalidRowError, match="is not a 5-digit postal code"):
         parse_postcodes(cell, country="US")
 
 
