@@ -1,4 +1,5 @@
 import type { RequestServiceParams } from "screens/request/routes"
+import { useState } from "react"
 import { useCategories } from "services/api/categories"
 import { useLocation, useLocations } from "services/api/locations"
 import { useAppSelector } from "store/store"
