@@ -8780,6 +8780,8 @@ components:
       - auto_approved_callback
       - auto_approved_both_warnings
       - payment_due
+      - emergency_held
+      - plan_job_unassigned
       - assignment_ended
       - vendor_changing
       - job_stalled

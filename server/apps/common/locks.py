@@ -18,3 +18,9 @@ def try_advisory_lock(name: str) -> Iterator[bool]:
         finally:
             if is_acquired:
                 cursor.execute("SELECT pg_advisory_unlock(hashtext(%s))", [name])
+
+
+def acquire_transaction_lock(name: str) -> None:
+    """Wait for the advisory lock `name`, and hold it until the transaction ends."""
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [name])

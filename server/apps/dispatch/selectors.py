@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, Q, Sum
+from django.db.models import Count, Exists, F, OuterRef, Q, QuerySet, Sum
 
 from apps.accounts.models import User
 from apps.common.money import ZERO
@@ -18,7 +18,7 @@ from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.jobs.pricing.rates import get_applicable_rate
 from apps.vendors.filters import build_vendor_search
-from apps.vendors.models import Vendor
+from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
     get_assignable_rate_cards,
@@ -67,7 +67,6 @@ def get_job_matches(
 def _get_matches(
     job: Job, search: str, callback_vendor_id: UUID | None, *, all_areas: bool
 ) -> list[Match]:
-    """Return a Match for each assignable vendor except the current one of `job`."""
     rate_cards = get_assignable_rate_cards(
         category_id=job.category_id, currency=job.organisation.currency
     )
@@ -77,6 +76,13 @@ def _get_matches(
     if search:
         vendors = Vendor.objects.filter(build_vendor_search(search))
         rate_cards = rate_cards.filter(vendor__in=vendors)
+    return build_matches(job, rate_cards, callback_vendor_id=callback_vendor_id)
+
+
+def build_matches(
+    job: Job, rate_cards: QuerySet[RateCard], *, callback_vendor_id: UUID | None
+) -> list[Match]:
+    """Return a Match for each of `rate_cards`, except that of the vendor of `job`."""
     active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
     rows = rate_cards.values(
         "vendor_id",
@@ -90,7 +96,7 @@ def _get_matches(
         accepted_count=F("vendor__accepted_count"),
         unaccepted_count=F("vendor__unaccepted_count"),
         acceptance_seconds_sum=F("vendor__acceptance_seconds_sum"),
-        is_in_area=is_in_area,
+        is_in_area=build_local_rate_card_filter(job.location.postcode),
         has_users=Exists(active_users),
     )
     return_reasons = dict(

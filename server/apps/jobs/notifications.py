@@ -75,9 +75,11 @@ def send_job_notification(
 
 
 def _get_notification_kind(event: JobEvent) -> str:
-    """An automatic approval names the warnings that no approver saw before it."""
+    if event.kind == JobEventKind.JOB_SUBMITTED and event.job.plan_id:
+        return "plan_job_unassigned"
     if event.kind != JobEventKind.QUOTE_AUTO_APPROVED:
         return event.kind
+    # An automatic approval names the warnings that no approver saw before it.
     is_under_warranty = get_job_warranty_end(event.job) is not None
     is_callback = get_callback_repairs(event.job).exists()
     if is_under_warranty and is_callback:

@@ -147,6 +147,16 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "payment_due": NotificationType(
         _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS
     ),
+    "emergency_held": NotificationType(
+        _("An emergency needs you to choose a vendor"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+    ),
+    "plan_job_unassigned": NotificationType(
+        _("A plan's vendor can't be assigned: choose another"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+    ),
     "assignment_ended": NotificationType(
         _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
     ),

@@ -7,6 +7,7 @@ from apps.account_deletion.cards import remove_cards_of_closed_organisations
 from apps.accounts.services.sessions import delete_expired_sessions
 from apps.common.idempotency import delete_old_completed_writes
 from apps.common.rate_limits import delete_expired_rate_limit_counters
+from apps.dispatch.engine.run import dispatch_queued_jobs
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.renames import refresh_outdated_jobs
@@ -28,6 +29,7 @@ Step = Callable[[], object]
 
 # The step that calls the gateway comes last, so that its outage delays no expiry.
 MINUTELY_STEPS: Sequence[Step] = (
+    dispatch_queued_jobs,
     expire_overdue_assignments,
     expire_past_slots,
     send_stall_reminders,

@@ -28,6 +28,7 @@ JOB_NUMBER_OFFSET = 1000
 
 # A query needs this condition, or a `next_step`, to use the `job_current_*` indexes.
 IS_CURRENT = ~models.Q(next_step=NextStep.NONE)
+IS_UNCLAIMED_IN_QUEUE = models.Q(next_step=NextStep.ASSIGN_VENDOR, claimed_by=None)
 _IS_CANCELLED = models.Q(status=JobStatus.CANCELLED)
 
 URGENCY_RANK = models.Case(
@@ -224,6 +225,11 @@ class Job(BaseModel):
             ),
             models.Index(
                 fields=["vendor", "updated_at", "id"], name="job_vendor_updated"
+            ),
+            models.Index(
+                fields=["created_at"],
+                condition=IS_UNCLAIMED_IN_QUEUE,
+                name="job_unclaimed_in_queue",
             ),
             models.Index(
                 fields=["acceptance_deadline"],

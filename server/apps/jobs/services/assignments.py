@@ -99,7 +99,6 @@ def start_assignment(
         )
         job.return_reason = None
         job.return_note = ""
-        set_claim(job, None)
 
 
 def record_acceptance(state: JobState) -> None:

@@ -22,7 +22,14 @@ from apps.common.permissions import (
 from apps.common.rate_limits import consume_write_limit
 from apps.files.selectors import get_own_uploads
 from apps.jobs import rate_limits
-from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
+from apps.jobs.claims import set_claim
+from apps.jobs.enums import (
+    AttachmentPurpose,
+    JobAction,
+    JobEventKind,
+    QuoteStatus,
+    Urgency,
+)
 from apps.jobs.models import Job, JobEvent, JobNumberSequence
 from apps.jobs.periods import Period
 from apps.jobs.services.appointments import withdraw_unstarted_appointments
@@ -46,6 +53,8 @@ from apps.jobs.workflow.transitions import (
     record_change,
 )
 from apps.organisations.services.suspension import require_unsuspended
+from apps.vendor_preferences.selectors import is_vendor_blocked
+from apps.vendors.models import Vendor
 
 
 @transaction.atomic
@@ -103,7 +112,8 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
     job.save()
     state = JobState(job=job, user=None)
     currency = job.organisation.currency
-    if rate_card := find_rate_card(vendor_id, job.category_id, currency):
+    rate_card = find_rate_card(vendor_id, job.category_id, currency)
+    if rate_card and not _is_blocked_or_uninsured(rate_card.vendor, job):
         start_assignment(state, rate_card)
     else:
         _record_submission(state)
@@ -161,6 +171,8 @@ def change_urgency(
         require_expected_values(state.job, expected_values, {"urgency": urgency})
         state.job.urgency = event.urgency = urgency
         shorten_acceptance_deadline(state.job, changed_at=event.created_at)
+        if urgency == Urgency.EMERGENCY:
+            set_claim(state.job, None)
     return state
 
 
@@ -172,6 +184,13 @@ def cancel_job(*, user: User | None, job_id: UUID, reason: str) -> JobState:
         supersede_quotes(state, QuoteStatus.PENDING)
         withdraw_unstarted_appointments(state, event.created_at)
     return state
+
+
+def _is_blocked_or_uninsured(vendor: Vendor, job: Job) -> bool:
+    expires_on = vendor.insurance_expires_on
+    if expires_on and expires_on < job.location.get_local_date():
+        return True
+    return is_vendor_blocked(organisation_id=job.organisation_id, vendor_id=vendor.id)
 
 
 def _consume_job_limits(user: User) -> None:

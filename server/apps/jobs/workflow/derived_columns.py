@@ -6,6 +6,7 @@ from decimal import Decimal
 from django.utils import timezone
 
 from apps.common.money import ZERO
+from apps.jobs.claims import set_claim
 from apps.jobs.copied_columns import set_copied_columns
 from apps.jobs.enums import JobStatus, NextStep, Urgency
 from apps.jobs.models import Job
@@ -48,10 +49,21 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
 
     next_step = _get_next_step(state)
     if next_step != job.next_step:
-        job.next_step = next_step
+        _start_step(job, next_step, changed_at)
+    job.stalls_at = _get_stall_time(job)
+
+
+def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
+    job.next_step = next_step
+    if next_step == NextStep.ASSIGN_VENDOR:
+        # A returned job keeps its age. If that makes it stalled, a reminder would only
+        # repeat the notification of its return.
+        job.waiting_since = job.created_at
+        job.is_stall_reminded = job.created_at + STALL_DELAYS[job.urgency] <= changed_at
+    else:
         job.waiting_since = changed_at
         job.is_stall_reminded = False
-    job.stalls_at = _get_stall_time(job)
+        set_claim(job, None)
 
 
 def _get_next_step(state: JobState) -> NextStep:
