@@ -1,6 +1,5 @@
 import type { ButtonProps } from "components/Button/Button"
 import { useExternalLinks } from "hooks/useExternalLinks"
-import Phone from "lucide-react-native/icons/phone"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useExceededLimit } from "./useExceededLimit"
@@ -14,7 +13,6 @@ export function useDeciderCall(job: JobDetail): ButtonProps | undefined {
 
   if (exceededLimit === null || !decider?.phone) return undefined
   return {
-    icon: Phone,
     label: t("contacts.call", { name: decider.name }),
     onPress: () => callPhone(decider.phone),
   }
