@@ -53,7 +53,10 @@ test("a team of one location", async ({ app, page }) => {
   await chooseOption(page, getTranslation("account:positions.manager"))
   await app.capture("single-invite")
   await pressButton(page, "account:invite.send")
-  await page.getByText(getTranslation("account:invite.codeHint")).waitFor()
+  await page
+    .getByText(getTranslation("account:invite.codeHint"))
+    .last()
+    .waitFor()
   await app.capture("single-invite-sent")
   await pressButton(page, "common:actions.done")
   await app.capture("single-team")

@@ -35,7 +35,8 @@ export default function InviteScreen() {
       email: "",
       ...getAccessValues({
         position: "staff",
-        locationIds,
+        // A manager of several locations picks one instead of clearing the others.
+        locationIds: locationIds && locationIds.length > 1 ? [] : locationIds,
         spendingLimit: null,
       }),
     },

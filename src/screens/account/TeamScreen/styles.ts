@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  link: { paddingHorizontal: spacing.sm },
+  link: { paddingHorizontal: spacing.md },
 })

@@ -2,5 +2,9 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  filters: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  filters: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
 })

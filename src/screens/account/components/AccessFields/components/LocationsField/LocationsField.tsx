@@ -70,7 +70,8 @@ export default function LocationsField({ locations }: Props) {
     else field.onChange(values.filter((id) => id !== value))
   }
 
-  if (listedLocations.length < 2) return null
+  const needsChoice = listedLocations.length > 1 || pinnedIds.length === 0
+  if (!needsChoice) return null
   return (
     <Section
       gap="xs"

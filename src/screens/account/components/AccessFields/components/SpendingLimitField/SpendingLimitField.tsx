@@ -32,7 +32,6 @@ export default function SpendingLimitField({ memberId }: Props) {
         name="spendingLimit"
         currency={currency ?? undefined}
         label={t("access.amount")}
-        placeholder={t("access.noLimit")}
         hint={getHint()}
       />
     </Section>
