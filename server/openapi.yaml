@@ -3593,6 +3593,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /organisation/vendors:
+    get:
+      operationId: listOrganisationVendors
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - organisation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganisationVendorPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /organisations:
     get:
       operationId: listOrganisations
@@ -3839,6 +3872,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Photo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plan-requests:
+    get:
+      operationId: listPlanRequests
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: status
+        schema:
+          $ref: '#/components/schemas/PlanRequestStatus'
+      tags:
+      - plan-requests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanRequestPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createPlanRequest
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - plan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanRequestInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanRequest'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanRequest'
+          description: ''
+  /plan-requests/{planRequestId}:
+    delete:
+      operationId: deletePlanRequest
+      parameters:
+      - in: path
+        name: planRequestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plan-requests
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /plan-requests/{planRequestId}/decline:
+    post:
+      operationId: declinePlanRequest
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: planRequestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plan-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanRequestDeclineInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlanRequest'
           description: ''
         default:
           description: Error
@@ -4815,6 +4983,323 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendor-preferences:
+    get:
+      operationId: listVendorPreferences
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - vendor-preferences
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorPreferencePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createVendorPreference
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - vendor-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorPreferenceInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorPreference'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorPreference'
+          description: ''
+  /vendor-preferences/{preferenceId}:
+    delete:
+      operationId: deleteVendorPreference
+      parameters:
+      - in: path
+        name: preferenceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-preferences
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendor-suggestions:
+    get:
+      operationId: listVendorSuggestions
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: status
+        schema:
+          $ref: '#/components/schemas/SuggestionStatus'
+      tags:
+      - vendor-suggestions
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestionPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createVendorSuggestion
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      tags:
+      - vendor-suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VendorSuggestionInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
+  /vendor-suggestions/{suggestionId}:
+    get:
+      operationId: getVendorSuggestion
+      parameters:
+      - in: path
+        name: suggestionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-suggestions
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteVendorSuggestion
+      parameters:
+      - in: path
+        name: suggestionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-suggestions
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendor-suggestions/{suggestionId}/decline:
+    post:
+      operationId: declineVendorSuggestion
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: suggestionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestionDeclineInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendor-suggestions/{suggestionId}/link:
+    post:
+      operationId: linkVendorSuggestion
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: suggestionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestionLinkInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /vendor-suggestions/{suggestionId}/vendor:
+    post:
+      operationId: createSuggestedVendor
+      description: A view whose `post` runs once for each `clientId`. A repeat calls
+        `replay`.
+      parameters:
+      - in: path
+        name: suggestionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vendor-suggestions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SuggestedVendorInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VendorSuggestion'
+          description: ''
         default:
           description: Error
           content:
@@ -8787,6 +9272,12 @@ components:
       - job_stalled
       - message_received
       - recommendation_published
+      - plan_requested
+      - plan_request_fulfilled
+      - plan_request_declined
+      - vendor_suggested
+      - vendor_suggestion_linked
+      - vendor_suggestion_declined
       - job_organisation_closed
       - invoice_needs_settlement
       - organisation_closed
@@ -8956,6 +9447,64 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/OrganisationSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    OrganisationVendor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        active:
+          type: boolean
+        categoryGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryGroup'
+          description: The groups that it offers.
+        jobCategoryGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryGroup'
+          description: The groups of its jobs for this organisation.
+        jobCount:
+          type: integer
+          description: Its completed jobs for this organisation.
+        ownRating:
+          type: number
+          format: double
+          nullable: true
+          description: The mean of this organisation's ratings.
+        preferences:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorPreference'
+      required:
+      - active
+      - categoryGroups
+      - id
+      - jobCategoryGroups
+      - jobCount
+      - name
+      - ownRating
+      - phone
+      - preferences
+    OrganisationVendorPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrganisationVendor'
         next:
           type: string
           format: uri
@@ -9668,6 +10217,104 @@ components:
       required:
       - next
       - results
+    PlanRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryName:
+          type: string
+        everyDays:
+          type: integer
+          nullable: true
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/PlanRequestStatus'
+        declineReason:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - categoryId
+      - categoryName
+      - createdAt
+      - declineReason
+      - everyDays
+      - id
+      - locationId
+      - locationName
+      - note
+      - organisationName
+      - status
+    PlanRequestDeclineInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - reason
+    PlanRequestInputRequest:
+      type: object
+      properties:
+        locationId:
+          type: string
+          format: uuid
+        categoryId:
+          type: string
+          format: uuid
+        everyDays:
+          type: integer
+          maximum: 365
+          minimum: 7
+          nullable: true
+          description: Null lets the coordinator choose.
+        note:
+          type: string
+          maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - categoryId
+      - locationId
+    PlanRequestPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanRequest'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PlanRequestStatus:
+      type: string
+      enum:
+      - pending
+      - fulfilled
+      - declined
     PlanVendor:
       type: object
       properties:
@@ -9714,6 +10361,11 @@ components:
       required:
       - next
       - results
+    PreferenceKind:
+      type: string
+      enum:
+      - preferred
+      - blocked
     Quote:
       type: object
       properties:
@@ -10744,6 +11396,7 @@ components:
       - notification_created
       - unread_changed
       - maintenance_changed
+      - vendor_preferences_changed
       - names_changed
       - account_changed
       - pong
@@ -10786,6 +11439,99 @@ components:
       - vendor
       - equipment
       - planning
+    SuggestedVendorInputRequest:
+      type: object
+      description: The rates apply to each of `categoryIds`, in the organisation's
+        currency.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        categoryIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 300
+        serviceAreaPostcodes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 2000
+        active:
+          type: boolean
+        phone:
+          type: string
+          maxLength: 30
+        dispatchEmail:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        paymentInstructions:
+          type: string
+          maxLength: 1000
+        country:
+          type: string
+          writeOnly: true
+          minLength: 1
+          description: Decides the postcode format, and is not stored.
+          pattern: ^[A-Z]{2}$
+        hourlyRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        afterHoursRate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        tripFee:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - afterHoursRate
+      - categoryIds
+      - hourlyRate
+      - name
+      - serviceAreaPostcodes
+      - tripFee
+    SuggestionDeclineInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - reason
+    SuggestionLinkInputRequest:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - vendorId
+    SuggestionStatus:
+      type: string
+      enum:
+      - pending
+      - linked
+      - declined
     TimeZone:
       type: object
       properties:
@@ -11325,6 +12071,201 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Vendor'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    VendorPreference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vendorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PreferenceKind'
+        categoryGroup:
+          type: string
+          enum:
+          - refrigeration
+          - cooking
+          - kitchen_equipment
+          - beverage
+          - plumbing
+          - hvac
+          - electrical
+          - hoods_and_grease
+          - fire_and_security
+          - cleaning
+          - building
+          - exterior
+          - pest_and_waste
+          - technology
+          - other
+          - null
+          nullable: true
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+        locationName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - categoryGroup
+      - createdAt
+      - id
+      - kind
+      - locationId
+      - locationName
+      - vendorId
+    VendorPreferenceInputRequest:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PreferenceKind'
+        categoryGroup:
+          allOf:
+          - $ref: '#/components/schemas/CategoryGroup'
+          description: Required for `preferred` only.
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null is every location.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - kind
+      - vendorId
+    VendorPreferencePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorPreference'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    VendorSuggestion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        categoryGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryGroup'
+        phone:
+          type: string
+        email:
+          type: string
+        note:
+          type: string
+        status:
+          $ref: '#/components/schemas/SuggestionStatus'
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        declineReason:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        country:
+          type: string
+        currency:
+          type: string
+        postcodes:
+          type: array
+          items:
+            type: string
+          description: Of the organisation's locations.
+        authorName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - categoryGroups
+      - country
+      - createdAt
+      - currency
+      - declineReason
+      - email
+      - id
+      - name
+      - note
+      - orgId
+      - organisationName
+      - phone
+      - postcodes
+      - status
+      - vendorId
+    VendorSuggestionInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        categoryGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryGroup'
+          maxItems: 15
+          minItems: 1
+        phone:
+          type: string
+          maxLength: 30
+        email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
+        note:
+          type: string
+          maxLength: 1000
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - categoryGroups
+      - name
+    VendorSuggestionPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VendorSuggestion'
         next:
           type: string
           format: uri

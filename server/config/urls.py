@@ -11,6 +11,7 @@ urlpatterns = [
     path("", include("apps.organisations.urls")),
     path("", include("apps.change_log.urls")),
     path("", include("apps.vendors.urls")),
+    path("", include("apps.vendor_preferences.urls")),
     path("", include("apps.files.urls")),
     path("", include("apps.payments.urls")),
     path("", include("apps.maintenance.urls")),

@@ -18,6 +18,7 @@ from apps.jobs.models import Job
 from apps.jobs.notifications import send_job_notification
 from apps.jobs.renames import propagate_user_rename
 from apps.jobs.services.requests import cancel_job
+from apps.maintenance.models import PlanRequest
 from apps.maintenance.plans.services import stop_plans
 from apps.maintenance.tailoring.drafts import delete_drafts
 from apps.notifications.excerpts import get_closure_reason
@@ -47,6 +48,8 @@ def _close_organisation(organisation: Organisation) -> None:
     # The scheduler removes the cards if this task is lost or fails.
     publish_after_commit(lambda: remove_cards.apply_async(retry=False))
     organisation.invites.all().delete()
+    organisation.vendor_suggestions.all().delete()
+    PlanRequest.objects.filter(location__organisation=organisation).delete()
     stop_plans(organisation=organisation)
     delete_drafts(organisation=organisation)
     # The lock prevents a vendor from starting a job before it is cancelled.

@@ -28,6 +28,7 @@ class SocketEventType(models.TextChoices):
     NOTIFICATION_CREATED = "notification_created"
     UNREAD_CHANGED = "unread_changed"
     MAINTENANCE_CHANGED = "maintenance_changed"
+    VENDOR_PREFERENCES_CHANGED = "vendor_preferences_changed"
     NAMES_CHANGED = "names_changed"
     ACCOUNT_CHANGED = "account_changed"
     PONG = "pong"

@@ -21,6 +21,7 @@ from apps.jobs.services.assignments import replace_vendor
 from apps.jobs.workflow.table import TRANSITIONS
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.plans.services import update_plan
+from apps.vendor_preferences.models import PreferenceKind
 from apps.vendors.models import Vendor
 
 # A job takes about 30 queries, and stays locked until its whole batch commits.
@@ -38,7 +39,7 @@ class Transfer:
 def transfer_open_work(
     *, user: User, source_vendor_id: UUID, vendor_id: UUID
 ) -> Transfer:
-    """Move up to BATCH_SIZE plans and unstarted jobs that `vendor_id` has rates for."""
+    """Move up to BATCH_SIZE plans and unstarted jobs that `vendor_id` may take."""
     vendors = Vendor.objects.restrict(user)
     source = get_by_id(vendors, source_vendor_id)
     require_permission(user, Permission.DISPATCH_JOBS)
@@ -51,14 +52,22 @@ def transfer_open_work(
             currency=OuterRef("location__organisation__currency"),
         )
     )
+    is_blocked = Exists(
+        target.preferences.filter(
+            kind=PreferenceKind.BLOCKED, organisation=OuterRef("location__organisation")
+        )
+    )
+    is_movable = has_rates & ~is_blocked
 
-    plans = MaintenancePlan.objects.filter(has_rates, vendor=source, ended_at=None)
+    plans = MaintenancePlan.objects.filter(is_movable, vendor=source, ended_at=None)
     plan_ids = plans.order_by("location").values_list("id", flat=True)[:BATCH_SIZE]
     for plan_id in plan_ids:
         update_plan(user=user, plan_id=plan_id, changes={"vendor_id": vendor_id})
 
     statuses = TRANSITIONS[JobAction.UNASSIGN_VENDOR].targets
-    jobs = Job.objects.filter(has_rates, IS_CURRENT, vendor=source, status__in=statuses)
+    jobs = Job.objects.filter(
+        is_movable, IS_CURRENT, vendor=source, status__in=statuses
+    )
     locked_jobs = jobs.select_for_update(no_key=True, of=["self"]).order_by("id")
     job_ids = locked_jobs.values_list("id", flat=True)[: BATCH_SIZE - len(plan_ids)]
     reason = _("The vendor's open work was moved.")

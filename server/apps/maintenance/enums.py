@@ -2,6 +2,12 @@ from django.db import models
 from django.utils.translation import gettext_lazy as _
 
 
+class PlanRequestStatus(models.TextChoices):
+    PENDING = "pending"
+    FULFILLED = "fulfilled"
+    DECLINED = "declined"
+
+
 class RecommendationPriority(models.TextChoices):
     HIGH = "high"
     MEDIUM = "medium"

@@ -10,6 +10,7 @@ from apps.common.pagination import PageQuerySerializer
 from apps.maintenance.enums import (
     UNDECIDED_STATUSES,
     UNPUBLISHED_STATUSES,
+    PlanRequestStatus,
     RecommendationSegment,
     RecommendationStatus,
 )
@@ -44,6 +45,13 @@ class PlanFilterSet(FilterSet, PageQuerySerializer):
     filters = {
         "location_id": LocationFilter(),
         "vendor_id": Filter(UUIDField(required=False), "vendor"),
+    }
+
+
+class PlanRequestFilterSet(FilterSet, PageQuerySerializer):
+    filters = {
+        "location_id": LocationFilter(),
+        "status": Filter(EnumField(PlanRequestStatus, required=False), "status"),
     }
 
 

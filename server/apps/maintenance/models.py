@@ -16,6 +16,7 @@ from apps.maintenance.enums import (
     CookingFuel,
     CookingVolume,
     GreaseTrap,
+    PlanRequestStatus,
     RecommendationPriority,
     RecommendationStatus,
     WaterHardness,
@@ -57,6 +58,30 @@ class MaintenancePlan(BaseModel):
         """True when the location or equipment is archived, which stops generation."""
         is_equipment_archived = bool(self.equipment and self.equipment.is_archived)
         return self.location.is_archived or is_equipment_archived
+
+
+class PlanRequest(BaseModel):
+    location = models.ForeignKey(Location, models.CASCADE, related_name="plan_requests")
+    category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
+    # Null lets the coordinator choose.
+    every_days = models.PositiveSmallIntegerField(null=True)
+    note = models.TextField(blank=True)
+    status = models.CharField(
+        max_length=10, choices=PlanRequestStatus, default=PlanRequestStatus.PENDING
+    )
+    decline_reason = models.TextField(blank=True)
+
+    access_paths = LOCATION_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["location", "category"],
+                condition=models.Q(status=PlanRequestStatus.PENDING),
+                name="plan_request_one_pending",
+            )
+        ]
 
 
 class RecommendationQuerySet(RestrictedQuerySet["Recommendation"]):

@@ -30,7 +30,7 @@ def find_vendor_rate_card(recommendation: Recommendation) -> RateCard | None:
     """Return None if `recommendation` has no vendor, or an unassignable one."""
     if recommendation.vendor_id is None:
         return None
-    currency = recommendation.location.organisation.currency
+    organisation = recommendation.location.organisation
     return find_rate_card(
-        recommendation.vendor_id, recommendation.category_id, currency
+        recommendation.vendor_id, recommendation.category_id, organisation
     )

@@ -32,6 +32,16 @@ def handle_vendor_changes(vendor_ids: Collection[UUID]) -> None:
     )
 
 
+def handle_vendor_block(organisation_id: UUID, vendor_id: UUID) -> None:
+    _refresh_after_commit(
+        _get_recommended_locations(
+            location__organisation=organisation_id,
+            vendor=vendor_id,
+            status__in=UNDECIDED_STATUSES,
+        )
+    )
+
+
 def _get_recommended_locations(**lookups: Any) -> QuerySet[Location]:
     """Return each location that has a recommendation matching `lookups`."""
     location_ids = Recommendation.objects.filter(**lookups).values("location")

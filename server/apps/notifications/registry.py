@@ -178,6 +178,33 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.MANAGERS,
         is_emailed=False,
     ),
+    "plan_requested": NotificationType(
+        _("A restaurant asked for a plan"), Topic.MAINTENANCE, Audience.COORDINATORS
+    ),
+    "plan_request_fulfilled": NotificationType(
+        _("The plan you asked for is set up"),
+        Topic.MAINTENANCE,
+        Audience.MANAGERS | Audience.OWNERS,
+        is_emailed=False,
+    ),
+    "plan_request_declined": NotificationType(
+        _("We couldn't set up your plan"),
+        Topic.MAINTENANCE,
+        Audience.MANAGERS | Audience.OWNERS,
+        is_emailed=False,
+    ),
+    "vendor_suggested": NotificationType(
+        _("A restaurant suggested a vendor"), Topic.JOBS, Audience.COORDINATORS
+    ),
+    "vendor_suggestion_linked": NotificationType(
+        _("Your vendor is now your first choice"),
+        Topic.JOBS,
+        Audience.OWNERS,
+        is_emailed=False,
+    ),
+    "vendor_suggestion_declined": NotificationType(
+        _("We couldn't add your vendor"), Topic.JOBS, Audience.OWNERS, is_emailed=False
+    ),
     "job_organisation_closed": NotificationType(
         _("The restaurant closed its account: a coordinator will settle this job"),
         Topic.INVOICES,

@@ -64,3 +64,8 @@ def require_unblocked_vendor(*, organisation_id: UUID, vendor_id: UUID) -> None:
             "vendor_blocked",
             _("The restaurant has blocked this vendor. Choose another one."),
         )
+
+
+def build_unblocked_filter(organisation_id: UUID) -> Q:
+    """Match the rows whose `vendor` is not blocked by `organisation_id`."""
+    return ~Q(vendor__in=get_blocks(organisation_id=organisation_id).values("vendor"))

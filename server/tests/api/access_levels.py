@@ -7,6 +7,7 @@ from tests.api.transport import roll_back_changes
 
 # The dataset's values that belong to no location.
 ORGANISATION_VALUES = {
+    *("vendor_preference", "vendor_suggestion"),
     *("organisation", "organisation_name", "approval_limit", "card"),
     *("member", "member_email", "invite", "invite_email", "staff_name", "staff_phone"),
     *("own_photo", "own_document", "unverified_user"),
@@ -18,6 +19,14 @@ DENIED_TO_MANAGER = CARD_CHANGES | {
     "GET /change-log",
     "GET /reports/locations",
     "PATCH /organisation",
+    "GET /organisation/vendors",
+    "GET /vendor-preferences",
+    "POST /vendor-preferences",
+    "DELETE /vendor-preferences/{vendor_preference}",
+    "GET /vendor-suggestions",
+    "POST /vendor-suggestions",
+    "GET /vendor-suggestions/{vendor_suggestion}",
+    "DELETE /vendor-suggestions/{vendor_suggestion}",
     "POST /locations",
     "POST /locations/import",
     "GET /locations/import/template",

@@ -56,6 +56,15 @@ const VENDORS: QueryPath[] = [
   "/jobs/{jobId}/matches",
 ]
 
+const VENDOR_PREFERENCES: QueryPath[] = [
+  "/setup",
+  "/organisation/vendors",
+  "/vendor-suggestions",
+  "/vendor-suggestions/{suggestionId}",
+  "/jobs/{jobId}/matches",
+  "/locations/{locationId}/plan-vendors",
+]
+
 const TEAM: QueryPath[] = [
   "/setup",
   "/members",
@@ -141,7 +150,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /jobs/{jobId}/payment/waiver": JOBS,
   "POST /jobs/{jobId}/quote": JOBS,
   "POST /jobs/{jobId}/quote/decision": JOBS,
-  "POST /jobs/{jobId}/rating": JOBS,
+  "POST /jobs/{jobId}/rating": [...JOBS, "/organisation/vendors"],
   "POST /jobs/{jobId}/reschedule": JOBS,
   "POST /jobs/{jobId}/urgency": JOBS,
   "POST /jobs/{jobId}/visit/finish": JOBS,
@@ -153,7 +162,10 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "DELETE /external-services/{serviceId}": MAINTENANCE,
   "PUT /locations/{locationId}/kitchen-profile": MAINTENANCE,
   "PUT /maintenance-rules/{key}": [...MAINTENANCE, "/maintenance-rules"],
-  "POST /plans": MAINTENANCE,
+  "POST /plan-requests": ["/plan-requests"],
+  "DELETE /plan-requests/{planRequestId}": ["/plan-requests"],
+  "POST /plan-requests/{planRequestId}/decline": ["/plan-requests"],
+  "POST /plans": [...MAINTENANCE, "/plan-requests"],
   "PATCH /plans/{planId}": MAINTENANCE,
   "POST /plans/{planId}/end": MAINTENANCE,
   "POST /recommendations": MAINTENANCE,
@@ -173,8 +185,20 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "PATCH /rate-cards/{rateCardId}": VENDORS,
   "DELETE /rate-cards/{rateCardId}": VENDORS,
 
+  "POST /vendor-preferences": VENDOR_PREFERENCES,
+  "DELETE /vendor-preferences/{preferenceId}": VENDOR_PREFERENCES,
+  "POST /vendor-suggestions": VENDOR_PREFERENCES,
+  "DELETE /vendor-suggestions/{suggestionId}": VENDOR_PREFERENCES,
+  "POST /vendor-suggestions/{suggestionId}/decline": VENDOR_PREFERENCES,
+  "POST /vendor-suggestions/{suggestionId}/link": VENDOR_PREFERENCES,
+  "POST /vendor-suggestions/{suggestionId}/vendor": [
+    ...VENDOR_PREFERENCES,
+    "/vendors",
+  ],
+
   job_changed: JOBS,
-  maintenance_changed: MAINTENANCE,
+  maintenance_changed: [...MAINTENANCE, "/plan-requests"],
+  vendor_preferences_changed: VENDOR_PREFERENCES,
   message_created: JOBS,
   notification_created: UNREAD,
   unread_changed: UNREAD,

@@ -91,9 +91,10 @@ def _is_due(
 
 def _assign_candidate(state: JobState, candidate: Candidate) -> None:
     job = state.job
-    currency = job.organisation.currency
     # If the rate card was just deleted, the next run chooses again.
-    if rate_card := find_rate_card(candidate.vendor_id, job.category_id, currency):
+    if rate_card := find_rate_card(
+        candidate.vendor_id, job.category_id, job.organisation
+    ):
         start_assignment(state, rate_card, candidate.reason)
 
 

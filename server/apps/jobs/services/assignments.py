@@ -32,9 +32,7 @@ def assign_vendor(*, user: User, job_id: UUID, vendor_id: UUID) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     check_transition(state, JobAction.ASSIGN_VENDOR)
     job = state.job
-    rate_card = get_rate_card(
-        user, vendor_id, job.category_id, job.organisation.currency
-    )
+    rate_card = get_rate_card(user, vendor_id, job.category_id, job.organisation)
     start_assignment(state, rate_card)
     return state
 

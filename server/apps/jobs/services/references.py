@@ -9,8 +9,12 @@ from apps.catalog.models import ServiceCategory
 from apps.catalog.selectors import get_categories
 from apps.common.errors import InvalidFieldError
 from apps.common.queries import get_by_id
-from apps.organisations.models import Equipment, Location
+from apps.organisations.models import Equipment, Location, Organisation
 from apps.organisations.selectors import get_location
+from apps.vendor_preferences.selectors import (
+    build_unblocked_filter,
+    require_unblocked_vendor,
+)
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import get_assignable_rate_cards
 
@@ -47,18 +51,22 @@ def get_active_equipment(
 
 
 def find_rate_card(
-    vendor_id: UUID, category_id: UUID, currency: str
+    vendor_id: UUID, category_id: UUID, organisation: Organisation
 ) -> RateCard | None:
-    rate_cards = get_assignable_rate_cards(category_id=category_id, currency=currency)
+    """Return None if `vendor_id` is unassignable, or blocked by `organisation`."""
+    rate_cards = get_assignable_rate_cards(
+        category_id=category_id, currency=organisation.currency
+    ).filter(build_unblocked_filter(organisation.id))
     return rate_cards.select_related("vendor").filter(vendor_id=vendor_id).first()
 
 
 def get_rate_card(
-    user: User, vendor_id: UUID, category_id: UUID, currency: str
+    user: User, vendor_id: UUID, category_id: UUID, organisation: Organisation
 ) -> RateCard:
-    if rate_card := find_rate_card(vendor_id, category_id, currency):
+    if rate_card := find_rate_card(vendor_id, category_id, organisation):
         return rate_card
     vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
+    require_unblocked_vendor(organisation_id=organisation.id, vendor_id=vendor_id)
     message = (
         _("This vendor has no rates for this service in the restaurant's currency.")
         if vendor.active

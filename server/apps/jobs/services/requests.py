@@ -111,8 +111,7 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
     job.job_number = JobNumberSequence.allocate_number()
     job.save()
     state = JobState(job=job, user=None)
-    currency = job.organisation.currency
-    rate_card = find_rate_card(vendor_id, job.category_id, currency)
+    rate_card = find_rate_card(vendor_id, job.category_id, job.organisation)
     if rate_card and not _is_blocked_or_uninsured(rate_card.vendor, job):
         start_assignment(state, rate_card)
     else:

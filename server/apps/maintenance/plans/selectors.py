@@ -19,6 +19,7 @@ from apps.maintenance.history import IS_OPEN_JOB
 from apps.maintenance.models import MaintenancePlan
 from apps.maintenance.selectors import lock_location
 from apps.organisations.selectors import get_location
+from apps.vendor_preferences.selectors import build_unblocked_filter
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
@@ -85,7 +86,7 @@ def get_plan_vendors(
     category = get_by_id(get_categories(), category_id)
     rate_cards = get_assignable_rate_cards(
         category_id=category.id, currency=location.organisation.currency
-    )
+    ).filter(build_unblocked_filter(location.organisation_id))
     return rate_cards.values(
         "vendor_id",
         "hourly_rate",

@@ -28,6 +28,7 @@ from apps.jobs.services.references import (
 from apps.maintenance.enums import UNDECIDED_STATUSES, RecommendationStatus
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan
+from apps.maintenance.plan_requests.services import fulfill_plan_request
 from apps.maintenance.plans.schedule import (
     apply_interval_change,
     move_next_visit,
@@ -60,11 +61,12 @@ def create_plan(
     require_permission(user, Permission.TAILOR_MAINTENANCE)
     location = get_active_location(user, location_id)
     lock_location(location.id)
-    currency = location.organisation.currency
     plan = MaintenancePlan.objects.create(
         location=location,
         category=get_active_category(category_id),
-        vendor=get_rate_card(user, vendor_id, category_id, currency).vendor,
+        vendor=get_rate_card(
+            user, vendor_id, category_id, location.organisation
+        ).vendor,
         equipment=get_active_equipment(user, location, equipment_id),
         description=description,
         every_days=every_days,
@@ -73,6 +75,7 @@ def create_plan(
     )
     require_no_plans(get_equivalent_plans(plan))
     _link_recommendations(plan)
+    fulfill_plan_request(user=user, plan=plan)
     refresh_recommendations(location=location)
     broadcast_change(location)
     return get_plan(user=user, plan_id=plan.id)
@@ -169,6 +172,6 @@ def _validate_references(
     if "category_id" in new_values:
         get_active_category(category_id)
     if "category_id" in new_values or "vendor_id" in new_values:
-        get_rate_card(user, vendor_id, category_id, plan.location.organisation.currency)
+        get_rate_card(user, vendor_id, category_id, plan.location.organisation)
     if "equipment_id" in new_values:
         get_active_equipment(user, plan.location, new_values["equipment_id"])

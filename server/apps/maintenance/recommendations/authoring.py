@@ -146,8 +146,9 @@ def _validate_terms(user: User, recommendation: Recommendation) -> None:
     if recommendation.est_cost is None:
         raise InvalidFieldError("est_cost", _("Add an estimated cost."))
     if vendor_id:
-        currency = location.organisation.currency
-        get_rate_card(user, vendor_id, recommendation.category_id, currency)
+        get_rate_card(
+            user, vendor_id, recommendation.category_id, location.organisation
+        )
     elif recommendation.every_days:
         raise InvalidFieldError("vendor_id", _("Choose the vendor for this plan."))
     if recommendation.every_days:

@@ -30,6 +30,7 @@ from apps.maintenance.enums import (
 )
 from apps.maintenance.events import broadcast_change
 from apps.maintenance.models import MaintenancePlan, Recommendation
+from apps.maintenance.plan_requests.services import fulfill_plan_request
 from apps.maintenance.plans.uniqueness import get_equivalent_plans, require_no_plans
 from apps.maintenance.recommendations.selectors import lock_recommendation
 from apps.maintenance.recommendations.statuses import require_status, set_status
@@ -55,7 +56,7 @@ def decide_recommendation(
     require_expected_values(recommendation, expected_values)
     match decision:
         case RecommendationDecision.ACCEPT:
-            _accept_recommendation(recommendation, first_due_date)
+            _accept_recommendation(user, recommendation, first_due_date)
         case RecommendationDecision.SNOOZE:
             _snooze_recommendation(recommendation)
         case RecommendationDecision.DISMISS:
@@ -99,12 +100,13 @@ def reopen_snoozed_recommendations() -> None:
 
 
 def _accept_recommendation(
-    recommendation: Recommendation, first_due_date: date | None
+    user: User, recommendation: Recommendation, first_due_date: date | None
 ) -> None:
     require_status(recommendation, *UNDECIDED_STATUSES)
     if recommendation.every_days:
         plan = _create_plan(recommendation, first_due_date)
         save_changes(recommendation, {"plan": plan})
+        fulfill_plan_request(user=user, plan=plan)
     set_status(recommendation, RecommendationStatus.ACCEPTED)
 
 

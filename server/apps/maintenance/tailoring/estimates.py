@@ -9,6 +9,7 @@ from apps.accounts.models import User
 from apps.common.money import round_money
 from apps.maintenance.tailoring.suggestion import Suggestion
 from apps.organisations.models import Location
+from apps.vendor_preferences.selectors import build_unblocked_filter
 from apps.vendors.models import RateCard
 from apps.vendors.selectors import get_local_rate_cards
 
@@ -32,7 +33,7 @@ def estimate_visit(
         category_id=category_id,
         currency=location.organisation.currency,
         postcode=location.postcode,
-    )
+    ).filter(build_unblocked_filter(location.organisation_id))
     active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
     costs = {
         card: _compute_cost(suggestion, card)

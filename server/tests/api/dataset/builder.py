@@ -21,6 +21,7 @@ from apps.maintenance.inspections.services import record_external_service
 from apps.maintenance.tests.factories import PlanFactory, RecommendationFactory
 from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
 from apps.payments.tests.scenario import add_card
+from apps.vendor_preferences.tests.factories import prefer_vendor
 from apps.vendors.tests.factories import RateCardFactory
 from tests.api.dataset.jobs import JobBuilder
 from tests.api.dataset.values import CREATION_TIME, Dataset
@@ -36,6 +37,7 @@ def create_dataset(number):
     _create_team(dataset, scenario)
     JobBuilder(dataset, scenario).create_jobs()
     _create_maintenance(dataset, equipment)
+    _create_vendor_preferences(dataset, scenario)
     _create_personal_rows(dataset)
     _start_email_changes(dataset)
     return dataset
@@ -176,10 +178,24 @@ def _create_maintenance(dataset, equipment):
         vendor=dataset.users["vendor"].vendor,
         description=dataset.add_text_marker("plan_description"),
     ).id
+    dataset.ids["plan_request"] = equipment.location.plan_requests.create(
+        category=CategoryFactory(slug="plumbing")
+    ).id
     for name, status in (("recommendation", "open"), ("draft", "draft")):
         titles = dict.fromkeys(("en", "es"), dataset.add_text_marker(f"{name}_title"))
         recommendation = RecommendationFactory(**service, titles=titles, status=status)
         dataset.ids[name] = recommendation.id
+
+
+def _create_vendor_preferences(dataset, scenario):
+    organisation, group = scenario.organisation, scenario.rate_card.category.group
+    dataset.arguments["category_group"] = group
+    dataset.ids |= {
+        "vendor_preference": prefer_vendor(organisation, scenario.vendor, "hvac").id,
+        "vendor_suggestion": organisation.vendor_suggestions.create(
+            author=scenario.approver, name="Polar Repair", category_groups=[group]
+        ).id,
+    }
 
 
 def _create_personal_rows(dataset):

@@ -6,6 +6,7 @@ from tests.api.table import (
     maintenance,
     organisations,
     payments,
+    vendor_preferences,
     vendors,
 )
 
@@ -13,6 +14,7 @@ CALLS = [
     *accounts.CALLS,
     *organisations.CALLS,
     *vendors.CALLS,
+    *vendor_preferences.CALLS,
     *jobs.CALLS,
     *payments.CALLS,
     *maintenance.CALLS,

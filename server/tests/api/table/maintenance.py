@@ -35,6 +35,12 @@ CALLS = [
     Call("PATCH /plans/{plan}", EDITORS, {"active": False}),
     Call("POST /plans/{plan}/end", EDITORS),
     Call("GET /locations/{location}/plan-vendors?categoryId={category}", COORDINATOR),
+    # Plan requests
+    Call("GET /plan-requests", READERS),
+    Call("GET /plan-requests?locationId={location}", READERS),
+    Call("POST /plan-requests", APPROVER, SERVICE | {"categoryId": "{hood_category}"}),
+    Call("DELETE /plan-requests/{plan_request}", APPROVER),
+    Call("POST /plan-requests/{plan_request}/decline", COORDINATOR, {"reason": "No"}),
     # Recommendations
     Call("GET /recommendations", READERS),
     Call("GET /recommendations?segment=drafts", READERS),
