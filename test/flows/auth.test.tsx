@@ -219,7 +219,7 @@ describe("joining by invite", () => {
     const [{ body }] = await listEmails(email)
     const app = await renderApp()
 
-    app.device.receiveLink(body.match(/pilotlight:\S+/)![0])
+    app.device.receiveLink(body.match(/http\S+\/open\/invite\S+/)![0])
     await fillFields({ "Your name": "Ana Ruiz", Password: password })
     await pressText("Join")
 
