@@ -1,3 +1,4 @@
+import "./animationFrames"
 import "./reduceOverhead"
 import { configure } from "@testing-library/react-native"
 import { applyLanguage } from "locales/i18n"
