@@ -27,11 +27,24 @@ const interceptors = new Set<{
   handle: RequestHandler
 }>()
 const pendingRequestRejecters = new Set<(error: Error) => void>()
+const serverResponses = new Set<Promise<Response>>()
 let connection: Connection = "online"
 let sentRequests: string[] = []
 
 function throwNetworkError(): never {
   throw new TypeError("Network request failed")
+}
+
+/** Reads the whole body, as React Native does. An unread body keeps its socket open. */
+async function bufferResponse(response: Response): Promise<Response> {
+  const body = response.body && (await response.arrayBuffer())
+  return new Response(body, response)
+}
+
+function sendToServer(request: Request, init?: RequestInit): Promise<Response> {
+  const response = nodeFetch(request, init).then(bufferResponse)
+  serverResponses.add(response)
+  return response
 }
 
 async function fetchWithFaults(
@@ -51,7 +64,7 @@ async function fetchWithFaults(
   const interceptor = [...interceptors].find(({ pattern }) =>
     matchesPattern(requestLine, pattern)
   )
-  const handleRequest = interceptor?.handle ?? nodeFetch
+  const handleRequest = interceptor?.handle ?? sendToServer
   return new Promise((resolve, reject) => {
     pendingRequestRejecters.add(reject)
     handleRequest(request, init)
@@ -141,7 +154,7 @@ export const network = {
       pattern,
       async (request, init) => {
         await new Promise<void>((resolve) => releases.subscribe(resolve))
-        return nodeFetch(request, init)
+        return sendToServer(request, init)
       }
     )
     return () => {
@@ -153,7 +166,7 @@ export const network = {
   /** Delivers the next request that matches `pattern`, and drops its response. */
   loseNextResponse(pattern: RequestPattern): void {
     interceptNextRequest(pattern, (request) =>
-      nodeFetch(request).then(throwNetworkError)
+      sendToServer(request).then(throwNetworkError)
     )
   },
 
@@ -177,6 +190,8 @@ export async function failPendingRequests(): Promise<void> {
     reject(new TypeError("The test has ended"))
   )
   pendingRequestRejecters.clear()
+  await Promise.allSettled(serverResponses)
+  serverResponses.clear()
   await setImmediate()
   connection = "online"
 }

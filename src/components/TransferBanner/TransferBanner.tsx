@@ -3,6 +3,7 @@ import Column from "components/Column/Column"
 import ProgressBar from "components/ProgressBar/ProgressBar"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
+import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { describeTransfer } from "services/transfers/describeTransfer"
 import { useTransfer } from "services/transfers/useTransfer"
@@ -16,9 +17,15 @@ const UPDATE_INTERVAL_MS = 400
 export default function TransferBanner() {
   const { t } = useTranslation("common")
   const currentTransfer = useTransfer()
-  const [transfer] = useDebounce(currentTransfer, UPDATE_INTERVAL_MS, {
-    maxWait: UPDATE_INTERVAL_MS,
-  })
+  const [transfer, debounce] = useDebounce(
+    currentTransfer,
+    UPDATE_INTERVAL_MS,
+    {
+      maxWait: UPDATE_INTERVAL_MS,
+    }
+  )
+  // useDebounce leaves its timer running on unmount.
+  useEffect(() => debounce.cancel, [debounce])
   if (!transfer) return null
 
   return (
