@@ -364,6 +364,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /coordinator-notes:
+    get:
+      operationId: listCoordinatorNotes
+      description: Takes one ID. A job also has its restaurant's and vendor's notes.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - coordinator-notes
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoordinatorNotePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createCoordinatorNote
+      description: Takes one of `jobId`, `orgId` and `vendorId`.
+      tags:
+      - coordinator-notes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoordinatorNoteInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoordinatorNote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoordinatorNote'
+          description: ''
+  /coordinator-notes/{noteId}:
+    delete:
+      operationId: deleteCoordinatorNote
+      parameters:
+      - in: path
+        name: noteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - coordinator-notes
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dispatch-rules:
     get:
       operationId: listDispatchRules
@@ -411,6 +515,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DispatchRule'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dispatch-summary:
+    get:
+      operationId: getDispatchSummary
+      parameters:
+      - in: query
+        name: dayCount
+        schema:
+          type: integer
+          maximum: 7
+          minimum: 1
+          default: 1
+        description: Includes today.
+      - in: query
+        name: timezone
+        schema:
+          type: string
+          minLength: 1
+          default: UTC
+      tags:
+      - dispatch-summary
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DispatchSummary'
           description: ''
         default:
           description: Error
@@ -1113,6 +1252,12 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: claimedById
+        schema:
+          type: string
+          format: uuid
+        description: Only for a coordinator.
+      - in: query
         name: cursor
         schema:
           type: string
@@ -1139,6 +1284,12 @@ paths:
         schema:
           type: boolean
           nullable: true
+      - in: query
+        name: isClaimed
+        schema:
+          type: boolean
+          nullable: true
+        description: Only for a coordinator.
       - in: query
         name: isPlanned
         schema:
@@ -1777,6 +1928,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/claim:
+    post:
+      operationId: claimJob
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/claim/release:
+    post:
+      operationId: releaseClaim
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ClaimInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/completion/decision:
     post:
       operationId: decideCompletion
@@ -1915,6 +2142,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/JobEventPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/follow-up:
+    post:
+      operationId: setFollowUp
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
           description: ''
         default:
           description: Error
@@ -6148,6 +6414,16 @@ components:
       required:
       - next
       - results
+    ClaimInputRequest:
+      type: object
+      properties:
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `claimedById`.
+        clientId:
+          type: string
+          format: uuid
     ClientIdInputRequest:
       type: object
       properties:
@@ -6194,6 +6470,74 @@ components:
       - low
       - moderate
       - high
+    CoordinatorNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        jobId:
+          type: string
+          format: uuid
+          nullable: true
+        orgId:
+          type: string
+          format: uuid
+          nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+        text:
+          type: string
+        authorName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authorName
+      - createdAt
+      - id
+      - jobId
+      - orgId
+      - text
+      - vendorId
+    CoordinatorNoteInputRequest:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        vendorId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - text
+    CoordinatorNotePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoordinatorNote'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
     Country:
       type: object
       properties:
@@ -6316,6 +6660,18 @@ components:
           description: The values that the user saw, of any of `delayMinutes`.
       required:
       - delayMinutes
+    DispatchSummary:
+      type: object
+      properties:
+        jobCount:
+          type: integer
+          description: Excludes the jobs of plans.
+        dispatchedCount:
+          type: integer
+          description: The jobs whose current assignment a rule made.
+      required:
+      - dispatchedCount
+      - jobCount
     DraftCount:
       type: object
       properties:
@@ -6665,6 +7021,20 @@ components:
           - null
           nullable: true
           description: Null except for a coordinator.
+        claimedById:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null except for a coordinator.
+        claimedByName:
+          type: string
+          nullable: true
+          description: Null except for a coordinator.
+        followUpAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -6700,6 +7070,8 @@ components:
       - categoryId
       - categoryName
       - city
+      - claimedById
+      - claimedByName
       - createdAt
       - currency
       - description
@@ -6707,6 +7079,7 @@ components:
       - dueDate
       - equipmentId
       - equipmentLabel
+      - followUpAt
       - hourlyRate
       - id
       - isNoCharge
@@ -6839,6 +7212,23 @@ components:
       enum:
       - full
       - thumbnail
+    FollowUpInputRequest:
+      type: object
+      properties:
+        followUpAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When to remind the caller. Null clears it.
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `followUpAt`.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - followUpAt
     GreaseTrap:
       type: string
       enum:
@@ -7629,6 +8019,20 @@ components:
           - null
           nullable: true
           description: Null except for a coordinator.
+        claimedById:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null except for a coordinator.
+        claimedByName:
+          type: string
+          nullable: true
+          description: Null except for a coordinator.
+        followUpAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -7718,6 +8122,8 @@ components:
       - canSendCallOut
       - category
       - categoryId
+      - claimedById
+      - claimedByName
       - completedAt
       - createdAt
       - createdBy
@@ -7730,6 +8136,7 @@ components:
       - equipment
       - equipmentId
       - events
+      - followUpAt
       - id
       - invoiceBasis
       - invoices
@@ -8238,6 +8645,20 @@ components:
           - null
           nullable: true
           description: Null except for a coordinator.
+        claimedById:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null except for a coordinator.
+        claimedByName:
+          type: string
+          nullable: true
+          description: Null except for a coordinator.
+        followUpAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null except for a coordinator.
         visitStart:
           type: string
           format: date-time
@@ -8270,6 +8691,8 @@ components:
       - categoryId
       - categoryName
       - city
+      - claimedById
+      - claimedByName
       - createdAt
       - currency
       - description
@@ -8277,6 +8700,7 @@ components:
       - dueDate
       - equipmentId
       - equipmentLabel
+      - followUpAt
       - hourlyRate
       - id
       - isNoCharge
@@ -9265,6 +9689,7 @@ components:
       - auto_approved_callback
       - auto_approved_both_warnings
       - payment_due
+      - follow_up_due
       - emergency_held
       - plan_job_unassigned
       - assignment_ended
@@ -11397,6 +11822,8 @@ components:
       - unread_changed
       - maintenance_changed
       - vendor_preferences_changed
+      - dispatch_rules_changed
+      - coordinator_notes_changed
       - names_changed
       - account_changed
       - pong

@@ -13,7 +13,7 @@ from channels.layers import channel_layers
 from django.db import models
 from rest_framework import serializers
 
-from apps.common.access import Ownership
+from apps.common.access import COORDINATORS_GROUP, Ownership
 from apps.common.fields import EnumField
 from apps.common.publishing import publish_after_commit
 from apps.common.renderers import CamelCaseRenderer
@@ -29,6 +29,8 @@ class SocketEventType(models.TextChoices):
     UNREAD_CHANGED = "unread_changed"
     MAINTENANCE_CHANGED = "maintenance_changed"
     VENDOR_PREFERENCES_CHANGED = "vendor_preferences_changed"
+    DISPATCH_RULES_CHANGED = "dispatch_rules_changed"
+    COORDINATOR_NOTES_CHANGED = "coordinator_notes_changed"
     NAMES_CHANGED = "names_changed"
     ACCOUNT_CHANGED = "account_changed"
     PONG = "pong"
@@ -72,6 +74,10 @@ def publish_events(events: Sequence[tuple[str, SocketEvent]]) -> None:
 def publish_record_event(ownership: Ownership, event: SocketEvent) -> None:
     """Send `event` after commit to each user whose scope includes `ownership`."""
     publish_events([(group, event) for group in ownership.get_socket_groups()])
+
+
+def publish_coordinator_event(event: SocketEvent) -> None:
+    publish_events([(COORDINATORS_GROUP, event)])
 
 
 def close_signed_out_sockets(*, user_id: UUID) -> None:

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -89,6 +90,8 @@ class JobDetail:
     rating: int | None
     return_note: str
     dispatch_hold_reason: str | None
+    claimed_by: User | None
+    follow_up_at: datetime | None
     photos: list[Upload]
     is_waiting_for_me: bool
     waits_for_contact: Contact | None
@@ -109,6 +112,7 @@ def build_job_detail(
 ) -> JobDetail:
     job = state.job
     is_vendor = user.role == Role.VENDOR
+    can_dispatch = user.has_permission(Permission.DISPATCH_JOBS)
     has_site_access = can_see_site_details(user=user, job=job)
     uploads = _group_uploads(state)
 
@@ -125,9 +129,9 @@ def build_job_detail(
         author=get_author(job, has_site_access),
         rating=None if is_vendor else job.rating,
         return_note=job.return_note if user.role == Role.COORDINATOR else "",
-        dispatch_hold_reason=job.dispatch_hold_reason
-        if user.role == Role.COORDINATOR
-        else None,
+        dispatch_hold_reason=job.dispatch_hold_reason if can_dispatch else None,
+        claimed_by=job.claimed_by if can_dispatch else None,
+        follow_up_at=job.follow_up_at if can_dispatch else None,
         photos=uploads[None, AttachmentPurpose.REQUEST_PHOTO],
         is_waiting_for_me=is_waiting_for(job, user),
         waits_for_contact=get_awaited_contact(job, has_site_access),

@@ -27,6 +27,8 @@ class Audience(Flag):
     OWNERS = auto()
     VENDOR = auto()
     COORDINATORS = auto()
+    # The coordinator who set the job's follow-up, or all of them if that one has left.
+    FOLLOW_UP_RECIPIENT = auto()
     # The party that must take the job's next step, as `get_awaited_audience` defines.
     AWAITED_PARTY = auto()
     # The restaurant, the vendor or else the coordinators, and earlier message authors.
@@ -52,6 +54,7 @@ _ROLES_BY_AUDIENCE: dict[Audience, Collection[Role]] = {
     **dict.fromkeys(Audience.APPROVERS, (Role.APPROVER,)),
     Audience.VENDOR: [Role.VENDOR],
     Audience.COORDINATORS: [Role.COORDINATOR],
+    Audience.FOLLOW_UP_RECIPIENT: [Role.COORDINATOR],
     Audience.AWAITED_PARTY: list(Role),
     Audience.THREAD_PARTICIPANTS: list(Role),
 }
@@ -89,6 +92,10 @@ def resolve_audience(audience: Audience, notification: Notification) -> Audience
         return audience
     if Audience.AWAITED_PARTY in audience:
         audience |= get_awaited_audience(job)
+    if Audience.FOLLOW_UP_RECIPIENT in audience:
+        recipient = job.follow_up_recipient
+        if recipient and not recipient.is_active:
+            audience |= Audience.COORDINATORS
     if Audience.THREAD_PARTICIPANTS in audience:
         other_party = Audience.VENDOR if job.assignment_id else Audience.COORDINATORS
         audience |= Audience.RESTAURANT | other_party
@@ -108,6 +115,8 @@ def build_user_filter(audience: Audience, notification: Notification) -> Q:
         users |= Q(role=Role.VENDOR)
     if Audience.COORDINATORS in audience:
         users |= Q(role=Role.COORDINATOR)
+    if job and Audience.FOLLOW_UP_RECIPIENT in audience:
+        users |= Q(pk=job.follow_up_recipient_id)
     if job and Audience.THREAD_PARTICIPANTS in audience:
         messages = job.messages.exclude(author__role=Role.VENDOR)
         # As a subquery inside the OR, these IDs would force a scan of all users.

@@ -147,6 +147,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "payment_due": NotificationType(
         _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS
     ),
+    "follow_up_due": NotificationType(
+        _("Time to follow up"), Topic.JOBS, Audience.FOLLOW_UP_RECIPIENT
+    ),
     "emergency_held": NotificationType(
         _("An emergency needs you to choose a vendor"),
         Topic.JOBS,

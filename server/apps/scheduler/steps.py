@@ -8,6 +8,8 @@ from apps.accounts.services.sessions import delete_expired_sessions
 from apps.common.idempotency import delete_old_completed_writes
 from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.dispatch.engine.run import dispatch_queued_jobs
+from apps.dispatch.queue.claims import release_claims_of_inactive_users
+from apps.dispatch.queue.follow_ups import send_follow_up_reminders
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.renames import refresh_outdated_jobs
@@ -33,6 +35,8 @@ MINUTELY_STEPS: Sequence[Step] = (
     expire_overdue_assignments,
     expire_past_slots,
     send_stall_reminders,
+    send_follow_up_reminders,
+    release_claims_of_inactive_users,
     refresh_outdated_jobs,
     record_heartbeat,
     resolve_abandoned_attempts,

@@ -29,7 +29,13 @@ ROLE_BY_CALLER = {
 }
 REJECTION_STATUSES = (403, 404)
 
-HIDDEN_FROM_RESTAURANT = {"draft_title", "dispatch_email", "vendor_invite_email"}
+COORDINATOR_NOTES = {"coordinator_note", "coordinator_note_text"}
+HIDDEN_FROM_RESTAURANT = {
+    *COORDINATOR_NOTES,
+    "draft_title",
+    "dispatch_email",
+    "vendor_invite_email",
+}
 HIDDEN_VALUES_BY_CALLER = {
     "coordinator": {"card"},
     "approver": HIDDEN_FROM_RESTAURANT,
@@ -37,6 +43,7 @@ HIDDEN_VALUES_BY_CALLER = {
     "over_limit_manager": HIDDEN_FROM_RESTAURANT,
     "bookkeeper": HIDDEN_FROM_RESTAURANT | {"invite_email", "member_email"},
     "vendor": {
+        *COORDINATOR_NOTES,
         *("approval_limit", "approval_note", "rating_note", "replacement_cost"),
         *("card", "invite_email", "member_email", "vendor_invite_email"),
         *("former_vendor_name", "former_rate", "former_quote_line"),

@@ -12,6 +12,7 @@ from apps.common.edits import (
 from apps.common.errors import NotFoundError
 from apps.common.permissions import Permission, require_permission
 from apps.common.queries import save_changes
+from apps.common.sockets import SocketEvent, SocketEventType, publish_coordinator_event
 from apps.dispatch.models import DispatchRule
 from apps.jobs.enums import Urgency
 
@@ -50,4 +51,5 @@ def update_dispatch_rule(
         urgency=urgency, defaults={"delay_minutes": DEFAULT_DELAY_MINUTES[urgency]}
     )
     require_expected_values(rule, expected_values, changes)
+    publish_coordinator_event(SocketEvent(SocketEventType.DISPATCH_RULES_CHANGED))
     return save_changes(rule, changes)

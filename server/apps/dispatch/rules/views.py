@@ -4,12 +4,15 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.edits import build_edit_serializer, parse_edit
-from apps.common.requests import get_user
+from apps.common.requests import get_user, parse_query
 from apps.dispatch.rules.serializers import (
     DispatchRuleInputSerializer,
     DispatchRuleSerializer,
+    DispatchSummaryQuerySerializer,
+    DispatchSummarySerializer,
 )
 from apps.dispatch.rules.services import get_dispatch_rules, update_dispatch_rule
+from apps.dispatch.rules.summary import count_dispatched_jobs
 
 
 class DispatchRuleListView(APIView):
@@ -34,3 +37,15 @@ class DispatchRuleView(APIView):
             **parse_edit(request, DispatchRuleInputSerializer),
         )
         return Response(DispatchRuleSerializer(rule).data)
+
+
+class DispatchSummaryView(APIView):
+    @extend_schema(
+        operation_id="get_dispatch_summary",
+        parameters=[DispatchSummaryQuerySerializer],
+        responses=DispatchSummarySerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, DispatchSummaryQuerySerializer)
+        counts = count_dispatched_jobs(user=get_user(request), **query)
+        return Response(DispatchSummarySerializer(counts).data)

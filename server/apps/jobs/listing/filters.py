@@ -1,5 +1,6 @@
 from collections.abc import Collection
 from datetime import UTC, date, datetime, time, timedelta
+from typing import Any
 
 from django.db.models import DateField, F, Func, Q
 from django.db.models.functions import Cast
@@ -11,6 +12,7 @@ from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
+from apps.common.permissions import Permission, require_permission
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
@@ -83,6 +85,15 @@ class WaitingFilter(Filter):
         return Q() if value is None else _match_if(build_waiting_filter(user), value)
 
 
+class ClaimFilter(Filter):
+    """Needs DISPATCH_JOBS, since its results reveal which jobs are claimed."""
+
+    def build_condition(self, value: Any, user: User) -> Q:
+        if value is not None:
+            require_permission(user, Permission.DISPATCH_JOBS)
+        return super().build_condition(value, user)
+
+
 class JobFilterSet(FilterSet):
     filters = {
         "segment": Filter(
@@ -112,6 +123,15 @@ class JobFilterSet(FilterSet):
             "next_step__in",
         ),
         "urgency": Filter(EnumField(Urgency, required=False), "urgency"),
+        "claimed_by_id": ClaimFilter(
+            UUIDField(required=False, help_text="Only for a coordinator."), "claimed_by"
+        ),
+        "is_claimed": ClaimFilter(
+            BooleanField(
+                required=False, allow_null=True, help_text="Only for a coordinator."
+            ),
+            lambda is_claimed: Q(claimed_by__isnull=not is_claimed),
+        ),
         "date_from": Filter(
             DateInputField(required=False, help_text="The first day of request."),
             _build_date_from_filter,

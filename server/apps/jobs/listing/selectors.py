@@ -40,6 +40,12 @@ _SUMMARY_COLUMNS = (
     "created_at",
     "updated_at",
 )
+_COORDINATOR_COLUMNS_BY_ALIAS = {
+    "hold_reason": "dispatch_hold_reason",
+    "claimant_id": "claimed_by_id",
+    "claimant_name": "claimed_by__name",
+    "follow_up_time": "follow_up_at",
+}
 
 
 def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
@@ -62,11 +68,12 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
-        hold_reason=F("dispatch_hold_reason")
-        if is_coordinator
-        else Value(None, TextField()),
         is_waiting_for_me=build_waiting_filter(user),
         unread_message_count=build_unread_message_count(user=user),
+        **{
+            alias: F(column) if is_coordinator else Value(None, TextField())
+            for alias, column in _COORDINATOR_COLUMNS_BY_ALIAS.items()
+        },
     )
 
 

@@ -70,6 +70,21 @@ class JobSummarySerializer(serializers.Serializer):
     dispatch_hold_reason = EnumField(
         DispatchHoldReason, allow_null=True, help_text="Null except for a coordinator."
     )
+    claimed_by_id = serializers.UUIDField(
+        source="claimant_id",
+        allow_null=True,
+        help_text="Null except for a coordinator.",
+    )
+    claimed_by_name = serializers.CharField(
+        source="claimant_name",
+        allow_null=True,
+        help_text="Null except for a coordinator.",
+    )
+    follow_up_at = serializers.DateTimeField(
+        source="follow_up_time",
+        allow_null=True,
+        help_text="Null except for a coordinator.",
+    )
     visit_start = serializers.DateTimeField(allow_null=True)
     visit_end = serializers.DateTimeField(allow_null=True)
     amount = MoneyField(allow_null=True)

@@ -15,6 +15,7 @@ from apps.common.pagination import (
     get_paginated_response,
 )
 from apps.common.requests import get_user, parse_query
+from apps.jobs.enums import Urgency
 from apps.jobs.listing.enums import JobOrdering
 from apps.jobs.listing.filters import JobFilterSet, VisitFilterSet
 from apps.jobs.listing.pagination import (
@@ -69,6 +70,9 @@ def _get_matches(
         rows = rows.exclude(job_number=job_number)
     if query["ordering"] == JobOrdering.URGENT:
         rows = rows.annotate(urgency_rank=URGENCY_RANK)
+        if urgency := query.get("urgency"):
+            # Redundant, but this ordering's indexes hold the rank and not `urgency`.
+            rows = rows.filter(urgency_rank=Urgency.values.index(urgency))
     paginator = PAGINATION_CLASS_BY_ORDERING[query["ordering"]]()
     page = exact_matches + paginator.paginate_queryset(rows, request)
     return {"results": page, "next": paginator.next_url, "removed_ids": []}

@@ -102,6 +102,10 @@ class Job(BaseModel):
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     follow_up_at = models.DateTimeField(null=True)
+    # The coordinator to remind at `follow_up_at`. Null once the reminder is sent.
+    follow_up_recipient = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
     # When the vendor reported the work finished. "Not fixed" clears it.
     work_finished_at = models.DateTimeField(null=True)
     completed_at = models.DateTimeField(null=True)
@@ -230,6 +234,19 @@ class Job(BaseModel):
                 fields=["created_at"],
                 condition=IS_UNCLAIMED_IN_QUEUE,
                 name="job_unclaimed_in_queue",
+            ),
+            models.Index(
+                "claimed_by",
+                URGENCY_RANK,
+                "waiting_since",
+                "job_number",
+                condition=models.Q(claimed_by__isnull=False),
+                name="job_claimed",
+            ),
+            models.Index(
+                fields=["follow_up_at"],
+                condition=models.Q(follow_up_recipient__isnull=False),
+                name="job_follow_up_unreminded",
             ),
             models.Index(
                 fields=["acceptance_deadline"],

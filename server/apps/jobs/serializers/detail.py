@@ -142,6 +142,19 @@ class JobDetailSerializer(serializers.Serializer):
     dispatch_hold_reason = EnumField(
         DispatchHoldReason, allow_null=True, help_text="Null except for a coordinator."
     )
+    claimed_by_id = serializers.UUIDField(
+        source="claimed_by.id",
+        allow_null=True,
+        help_text="Null except for a coordinator.",
+    )
+    claimed_by_name = serializers.CharField(
+        source="claimed_by.name",
+        allow_null=True,
+        help_text="Null except for a coordinator.",
+    )
+    follow_up_at = serializers.DateTimeField(
+        allow_null=True, help_text="Null except for a coordinator."
+    )
     visit_start = serializers.DateTimeField(source="job.visit_start", allow_null=True)
     visit_end = serializers.DateTimeField(source="job.visit_end", allow_null=True)
     work_finished_at = serializers.DateTimeField(

@@ -15,6 +15,7 @@ from apps.accounts.tokens import create_token
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
 from apps.common.roles import Role
+from apps.dispatch.notes.services import create_note
 from apps.files.tests.factories import DocumentFactory, PhotoFactory
 from apps.jobs.tests.scenario import JobScenario
 from apps.maintenance.inspections.services import record_external_service
@@ -38,6 +39,7 @@ def create_dataset(number):
     JobBuilder(dataset, scenario).create_jobs()
     _create_maintenance(dataset, equipment)
     _create_vendor_preferences(dataset, scenario)
+    _create_coordinator_notes(dataset)
     _create_personal_rows(dataset)
     _start_email_changes(dataset)
     return dataset
@@ -144,6 +146,7 @@ def _create_team(dataset, scenario):
     )
     session = Session.objects.create(user=member)
     dataset.arguments |= {
+        "claimant": scenario.coordinator.id,
         "invite_code": invite_code,
         "reset_code": reset_code,
         "refresh_token": create_token(session, RefreshToken),
@@ -196,6 +199,15 @@ def _create_vendor_preferences(dataset, scenario):
             author=scenario.approver, name="Polar Repair", category_groups=[group]
         ).id,
     }
+
+
+def _create_coordinator_notes(dataset):
+    user, ids = dataset.users["coordinator"], dataset.ids
+    text = dataset.add_text_marker("coordinator_note_text")
+    create_note(user=user, text=text, org_id=ids["organisation"])
+    create_note(user=user, text=text, vendor_id=ids["vendor"])
+    job_note = create_note(user=user, text=text, job_id=ids["quoted_job"])
+    ids["coordinator_note"] = job_note.id
 
 
 def _create_personal_rows(dataset):

@@ -2,6 +2,7 @@
 
 from tests.api.table import (
     accounts,
+    dispatch,
     jobs,
     maintenance,
     organisations,
@@ -16,6 +17,7 @@ CALLS = [
     *vendors.CALLS,
     *vendor_preferences.CALLS,
     *jobs.CALLS,
+    *dispatch.CALLS,
     *payments.CALLS,
     *maintenance.CALLS,
 ]
