@@ -2,6 +2,7 @@ import account from "./account.json"
 import auth from "./auth.json"
 import common from "./common.json"
 import coordinator from "./coordinator.json"
+import dispatch from "./dispatch.json"
 import equipment from "./equipment.json"
 import errors from "./errors.json"
 import job from "./job.json"
@@ -21,6 +22,7 @@ export default {
   auth,
   common,
   coordinator,
+  dispatch,
   equipment,
   errors,
   job,

@@ -1,6 +1,9 @@
+import type { NoteSubject } from "services/api/coordinatorNotes"
 import ArchiveVendorScreen from "./ArchiveVendorScreen/ArchiveVendorScreen"
 import AssignVendorScreen from "./AssignVendorScreen/AssignVendorScreen"
+import CoordinatorNotesScreen from "./CoordinatorNotesScreen/CoordinatorNotesScreen"
 import CoordinatorsScreen from "./CoordinatorsScreen/CoordinatorsScreen"
+import DispatchRulesScreen from "./DispatchRulesScreen/DispatchRulesScreen"
 import EditVendorScreen from "./EditVendorScreen/EditVendorScreen"
 import JobSearchScreen from "./JobSearchScreen/JobSearchScreen"
 import NewVendorScreen from "./NewVendorScreen/NewVendorScreen"
@@ -14,7 +17,9 @@ import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
 export type CoordinatorParamList = {
   ArchiveVendor: { vendorId: string }
   AssignVendor: { jobId: string }
+  CoordinatorNotes: { subject: NoteSubject; subjectName: string }
   Coordinators: undefined
+  DispatchRules: undefined
   EditVendor: { vendorId: string }
   JobSearch: undefined
   NewVendor: undefined
@@ -29,7 +34,9 @@ export type CoordinatorParamList = {
 export const coordinatorScreens = {
   ArchiveVendor: ArchiveVendorScreen,
   AssignVendor: AssignVendorScreen,
+  CoordinatorNotes: CoordinatorNotesScreen,
   Coordinators: CoordinatorsScreen,
+  DispatchRules: DispatchRulesScreen,
   EditVendor: EditVendorScreen,
   JobSearch: JobSearchScreen,
   NewVendor: NewVendorScreen,

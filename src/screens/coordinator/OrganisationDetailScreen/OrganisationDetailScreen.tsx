@@ -18,6 +18,7 @@ import { useOrganisationSummary } from "services/api/organisationSummaries"
 import { useAllPagesQuery } from "services/api/pagination"
 import { formatShortMoney } from "utils/numberFormat"
 import JobLinks from "../components/JobLinks/JobLinks"
+import NotesLink from "../components/NotesLink/NotesLink"
 import ContactList from "./components/ContactList/ContactList"
 import LocationRow from "./components/LocationRow/LocationRow"
 import SuspensionButton from "./components/SuspensionButton/SuspensionButton"
@@ -87,7 +88,10 @@ export default function OrganisationDetailScreen({
               />
               <StatTile label={t("rates.currency")} value={currency} />
             </Row>
-            <JobLinks companyName={name} filters={{ orgId }} />
+            <View>
+              <NotesLink subject={{ orgId }} subjectName={name} />
+              <JobLinks companyName={name} filters={{ orgId }} />
+            </View>
             <Section
               title={t("organisation.locations")}
               action={hasSeveralLocations ? taxAction : undefined}

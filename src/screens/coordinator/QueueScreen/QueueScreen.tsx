@@ -17,9 +17,12 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobSummary, useJobs } from "services/api/jobs"
 import { useApiQuery } from "services/api/useApiQuery"
+import DispatchSummaryRow from "./components/DispatchSummaryRow/DispatchSummaryRow"
 import PhoneRequestSheet from "./components/PhoneRequestSheet/PhoneRequestSheet"
+import QueueFilters from "./components/QueueFilters/QueueFilters"
 import QueueRow from "./components/QueueRow/QueueRow"
 import SchedulerNotice from "./components/SchedulerNotice/SchedulerNotice"
+import { buildJobFilters, EMPTY_FILTER_VALUES } from "./queueFilters"
 import {
   FILTERS_BY_SEGMENT,
   QUEUE_SEGMENTS,
@@ -31,10 +34,13 @@ function renderRow({ item }: { item: JobSummary }) {
 }
 
 export default function QueueScreen() {
-  const { t } = useTranslation(["coordinator", "setup"])
+  const { t } = useTranslation(["coordinator", "dispatch", "setup"])
   const navigation = useRootNavigation()
   const [segment, setSegment] = useState<QueueSegment>("unassigned")
-  const jobs = useJobs(FILTERS_BY_SEGMENT[segment])
+  const [filterValues, setFilterValues] = useState(EMPTY_FILTER_VALUES)
+  const filters = buildJobFilters(segment, filterValues)
+  const isFiltered = Object.keys(filters).length > 0
+  const jobs = useJobs({ ...FILTERS_BY_SEGMENT[segment], ...filters })
   const counts = useApiQuery("/jobs/counts")
   const setupSteps = useSetupSteps()
   const requestSheet = useDisclosure()
@@ -68,6 +74,18 @@ export default function QueueScreen() {
     </Row>
   )
 
+  const noMatches = (
+    <EmptyState
+      illustration="search"
+      title={t("dispatch:filters.emptyTitle")}
+      action={{
+        label: t("dispatch:filters.clear"),
+        variant: "secondary",
+        onPress: () => setFilterValues(EMPTY_FILTER_VALUES),
+      }}
+    />
+  )
+
   return (
     <Screen
       isScrollable={false}
@@ -78,11 +96,16 @@ export default function QueueScreen() {
             value={segment}
             onChange={handleSegmentChange}
           />
+          <QueueFilters
+            segment={segment}
+            values={filterValues}
+            onChange={setFilterValues}
+          />
         </TabHeader>
       }
     >
       <PagedList
-        key={segment}
+        key={JSON.stringify([segment, filters])}
         query={jobs}
         items={jobs.data}
         keyExtractor={(job) => job.id}
@@ -95,24 +118,34 @@ export default function QueueScreen() {
         }
         footer={
           segment === "unassigned" ? (
-            <SetupList title={t("setup:coordinatorTitle")} steps={setupSteps} />
+            <>
+              <DispatchSummaryRow />
+              <SetupList
+                title={t("setup:coordinatorTitle")}
+                steps={setupSteps}
+              />
+            </>
           ) : undefined
         }
         empty={
-          <EmptyState
-            illustration="inbox"
-            title={t(`queue.${segment}.emptyTitle`)}
-            message={t(`queue.${segment}.emptyMessage`)}
-            action={
-              segment === "unassigned"
-                ? {
-                    label: t("queue.newRequest"),
-                    variant: "secondary",
-                    onPress: requestSheet.open,
-                  }
-                : undefined
-            }
-          />
+          isFiltered ? (
+            noMatches
+          ) : (
+            <EmptyState
+              illustration="inbox"
+              title={t(`queue.${segment}.emptyTitle`)}
+              message={t(`queue.${segment}.emptyMessage`)}
+              action={
+                segment === "unassigned"
+                  ? {
+                      label: t("queue.newRequest"),
+                      variant: "secondary",
+                      onPress: requestSheet.open,
+                    }
+                  : undefined
+              }
+            />
+          )
         }
       />
       <PhoneRequestSheet

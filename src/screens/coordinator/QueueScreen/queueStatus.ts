@@ -4,7 +4,6 @@ import type { JobSummary } from "services/api/jobs"
 import { formatApproximateDuration, formatDuration } from "utils/durationFormat"
 import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
-import { describeReturn } from "../returnReason"
 
 /** Describes why `job` is in the queue, and its waiting time at `now`. */
 export function describeQueueStatus(job: JobSummary, now: Date): string {
@@ -19,9 +18,8 @@ export function describeQueueStatus(job: JobSummary, now: Date): string {
   const duration = formatApproximateDuration(
     Math.max(1, differenceInMinutes(now, job.waitingSince))
   )
-  if (job.nextStep === "assign_vendor" && !job.returnReason) {
+  if (job.nextStep === "assign_vendor") {
     return i18n.t("coordinator:queue.waiting", { duration })
   }
-  const cause = describeReturn(job) ?? describeJobStatus(job).title
-  return joinDetails([cause, duration])
+  return joinDetails([describeJobStatus(job).title, duration])
 }

@@ -21,6 +21,7 @@ import { useRateCards } from "services/api/rateCards"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor, type Vendor } from "services/api/vendors"
 import JobLinks from "../components/JobLinks/JobLinks"
+import NotesLink from "../components/NotesLink/NotesLink"
 import RatesSection from "./components/RatesSection/RatesSection"
 import VendorFacts from "./components/VendorFacts/VendorFacts"
 import VendorStats from "./components/VendorStats/VendorStats"
@@ -111,6 +112,7 @@ export default function VendorDetailScreen({
               />
             )}
             <VendorStats vendor={vendor} />
+            <NotesLink subject={{ vendorId }} subjectName={vendor.name} />
             <RatesSection vendor={vendor} query={rateCards} />
             <Section title={t("vendor.activity")}>
               <ListRow

@@ -1,11 +1,13 @@
 import ActionFooter from "components/ActionFooter/ActionFooter"
 import Divider from "components/Divider/Divider"
 import Footer from "components/Footer/Footer"
+import JobCoordination from "components/JobCoordination/JobCoordination"
 import MenuSheet from "components/MenuSheet/MenuSheet"
 import RebookingNotice from "components/RebookingNotice/RebookingNotice"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import { useDisclosure } from "hooks/useDisclosure"
+import { usePermission } from "hooks/usePermission"
 import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -47,6 +49,7 @@ export default function JobContent({
   const menu = useDisclosure()
   const timeline = useDisclosure()
   const nextJob = useNextDecision(job)
+  const canDispatch = usePermission("dispatch_jobs")
 
   const offeredSlots = job.appointments.filter(
     ({ stage }) => stage === "offered"
@@ -92,6 +95,9 @@ export default function JobContent({
   const notices = isDeciding && <JobNotices job={job} />
   // The key keeps its open sheet mounted when a live update changes the layout.
   const subject = <JobSubject key="subject" job={job} />
+  const coordination = canDispatch && (
+    <JobCoordination key="coordination" job={job} />
+  )
   const tabs = (
     <SegmentedControl
       segments={[
@@ -132,6 +138,7 @@ export default function JobContent({
           />
         )}
         {showsOverview && subject}
+        {showsOverview && coordination}
         {/* A flattened View would reparent the tabs when its style changes. */}
         <View collapsable={false} style={isChat && styles.pinnedTabs}>
           {tabs}
@@ -150,6 +157,7 @@ export default function JobContent({
         {tab === "invoice" && <InvoiceTab job={job} notices={notices} />}
         {isDeciding && <Divider />}
         {isDeciding && subject}
+        {isDeciding && coordination}
         {isChat && <MessagesTab job={job} />}
       </Screen>
       <MenuSheet

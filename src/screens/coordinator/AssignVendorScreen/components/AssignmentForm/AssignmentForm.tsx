@@ -1,5 +1,6 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import Header from "components/Header/Header"
+import JobCoordination from "components/JobCoordination/JobCoordination"
 import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
@@ -85,6 +86,7 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
       footer={<AssignFooter job={job} match={selectedMatch} />}
     >
       <RequestCard job={job} />
+      <JobCoordination job={job} />
       <QueryView
         query={query}
         skeleton={<SkeletonCards count={3} height={84} />}

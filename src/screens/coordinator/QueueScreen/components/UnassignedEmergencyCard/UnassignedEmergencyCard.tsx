@@ -1,5 +1,5 @@
+import ActionButtons from "components/ActionButtons/ActionButtons"
 import AppText from "components/AppText/AppText"
-import Button from "components/Button/Button"
 import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import IconText from "components/IconText/IconText"
@@ -7,24 +7,41 @@ import Notice from "components/Notice/Notice"
 import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useIsOnline } from "hooks/useIsOnline"
+import AlarmClock from "lucide-react-native/icons/alarm-clock"
 import MessageCircle from "lucide-react-native/icons/message-circle"
-import UserX from "lucide-react-native/icons/user-x"
+import Undo2 from "lucide-react-native/icons/undo-2"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { describeReturn } from "screens/coordinator/returnReason"
+import { useClaimJob } from "services/api/dispatch"
 import { type JobSummary, usePrefetchJob } from "services/api/jobs"
+import { describeFollowUp, isFollowUpDue } from "utils/dispatchText"
 import { formatTimeAgo } from "utils/durationFormat"
 import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
+import { useDispatchStatus } from "../../useDispatchStatus"
 import styles from "./styles"
 
 type Props = { job: JobSummary; now: Date }
 
 export default function UnassignedEmergencyCard({ job, now }: Props) {
-  const { t } = useTranslation(["coordinator", "notifications"])
+  const { t } = useTranslation(["coordinator", "dispatch", "notifications"])
   const navigation = useRootNavigation()
   usePrefetchJob(job)
+  const isOnline = useIsOnline()
+  const claim = useClaimJob(job.id)
+  const dispatchStatus = useDispatchStatus(job, now)
   const returnText = describeReturn(job)
+  const followUpText = describeFollowUp(job, now)
+
+  const claimButton = {
+    label: t("dispatch:claim.take"),
+    isCompact: true,
+    isDisabled: !isOnline,
+    isLoading: claim.isPending,
+    onPress: () => claim.mutate({}),
+  }
 
   function openAssignment() {
     navigation.navigate("AssignVendor", { jobId: job.id })
@@ -62,14 +79,24 @@ export default function UnassignedEmergencyCard({ job, now }: Props) {
             })}
           />
         )}
-        {returnText ? (
-          <Notice tone="warning" icon={UserX} title={returnText} />
+        {returnText ? <IconText icon={Undo2} text={returnText} /> : null}
+        {followUpText ? (
+          <IconText
+            icon={AlarmClock}
+            variant="label"
+            color={isFollowUpDue(job, now) ? "warning" : "primary"}
+            text={followUpText}
+          />
         ) : null}
+        {dispatchStatus && <Notice {...dispatchStatus} />}
       </Touchable>
-      <Button
-        isCompact
-        label={t("queue.findVendor")}
-        onPress={openAssignment}
+      <ActionButtons
+        primary={{
+          label: t("queue.findVendor"),
+          isCompact: true,
+          onPress: openAssignment,
+        }}
+        secondary={job.claimedById ? undefined : claimButton}
       />
     </Card>
   )
