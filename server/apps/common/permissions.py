@@ -46,6 +46,8 @@ class Permission(models.TextChoices):
     DECIDE_ASSIGNMENTS = "decide_assignments"
     # Quote, offer times and record visits.
     PERFORM_WORK = "perform_work"
+    # Set the own vendor's `accepts_emergencies` and `unavailable_until`.
+    SET_AVAILABILITY = "set_availability"
     SUBMIT_INVOICES = "submit_invoices"
     RECORD_PAYMENTS = "record_payments"
     WAIVE_PAYMENTS = "waive_payments"
@@ -89,6 +91,7 @@ _OFFICE_PERMISSIONS = frozenset(
         Permission.RESCHEDULE_VISITS,
         Permission.DECIDE_ASSIGNMENTS,
         Permission.PERFORM_WORK,
+        Permission.SET_AVAILABILITY,
         Permission.SUBMIT_INVOICES,
         Permission.RECORD_PAYMENTS,
     }

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from apps.common.edits import ExpectedValuesField
 from apps.common.fields import (
     CurrencyInputField,
+    DateInputField,
     EmailInputField,
     MoneyField,
     MoneyInputField,
@@ -33,6 +34,9 @@ class VendorInputSerializer(serializers.Serializer):
     payment_instructions = serializers.CharField(
         max_length=1000, required=False, allow_blank=True
     )
+    accepts_emergencies = serializers.BooleanField(required=False)
+    unavailable_until = DateInputField(required=False, allow_null=True)
+    insurance_expires_on = DateInputField(required=False, allow_null=True)
     country = serializers.RegexField(
         r"^[A-Z]{2}$",
         required=False,
@@ -76,6 +80,13 @@ class VendorSerializer(VendorRatingSerializer):
     phone = serializers.CharField()
     dispatch_email = serializers.CharField()
     payment_instructions = serializers.CharField()
+    accepts_emergencies = serializers.BooleanField()
+    unavailable_until = serializers.DateField(
+        allow_null=True, help_text="The last day of absence."
+    )
+    insurance_expires_on = serializers.DateField(
+        allow_null=True, help_text="The last insured day, if known."
+    )
 
 
 class RatesInputSerializer(serializers.Serializer):

@@ -1,4 +1,5 @@
 from collections.abc import Collection, Iterable, Mapping, Sequence
+from datetime import date
 from decimal import Decimal
 from typing import TYPE_CHECKING, Any
 from uuid import UUID
@@ -30,6 +31,7 @@ if TYPE_CHECKING:
 
 BATCH_SIZE = 1000
 RATE_NAMES = ("hourly_rate", "after_hours_rate", "trip_fee")
+AVAILABILITY_FIELDS = {"accepts_emergencies", "unavailable_until"}
 
 
 @transaction.atomic
@@ -43,6 +45,9 @@ def create_vendor(
     phone: str = "",
     dispatch_email: str = "",
     payment_instructions: str = "",
+    accepts_emergencies: bool = True,
+    unavailable_until: date | None = None,
+    insurance_expires_on: date | None = None,
 ) -> Vendor:
     require_permission(user, Permission.MANAGE_VENDORS)
     _require_categories(category_ids)
@@ -56,6 +61,9 @@ def create_vendor(
         phone=phone,
         dispatch_email=dispatch_email,
         payment_instructions=payment_instructions,
+        accepts_emergencies=accepts_emergencies,
+        unavailable_until=unavailable_until,
+        insurance_expires_on=insurance_expires_on,
     )
     _add_categories((vendor.id, category_id) for category_id in category_ids)
     return vendor
@@ -74,7 +82,11 @@ def update_vendor(
         lock_vendor_names()
     vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     vendor = get_by_id(vendors, vendor_id)
-    require_permission(user, Permission.MANAGE_VENDORS)
+    is_availability_change = changes.keys() <= AVAILABILITY_FIELDS
+    if not (
+        is_availability_change and user.has_permission(Permission.SET_AVAILABILITY)
+    ):
+        require_permission(user, Permission.MANAGE_VENDORS)
     columns = dict(changes)
     if "name" in columns:
         columns["normalized_name"] = normalize_text(columns["name"])

@@ -41,6 +41,7 @@ const ACCESS_BY_ROLE: Record<
       "reschedule_visits",
       "decide_assignments",
       "perform_work",
+      "set_availability",
       "submit_invoices",
       "record_payments",
     ],
