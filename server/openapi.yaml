@@ -10354,6 +10354,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        acceptsEmergencies:
+          type: boolean
+        unavailableUntil:
+          type: string
+          format: date
+          nullable: true
+        insuranceExpiresOn:
+          type: string
+          format: date
+          nullable: true
         country:
           type: string
           writeOnly: true
@@ -10364,7 +10374,8 @@ components:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `name`, `categoryIds`,
-            `serviceAreaPostcodes`, `active`, `phone`, `dispatchEmail`, `paymentInstructions`.
+            `serviceAreaPostcodes`, `active`, `phone`, `dispatchEmail`, `paymentInstructions`,
+            `acceptsEmergencies`, `unavailableUntil`, `insuranceExpiresOn`.
     PayableInvoice:
       type: object
       properties:
@@ -10529,6 +10540,7 @@ components:
       - manage_organisation
       - decide_assignments
       - perform_work
+      - set_availability
       - submit_invoices
       - record_payments
       - waive_payments
@@ -11902,6 +11914,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        acceptsEmergencies:
+          type: boolean
+        unavailableUntil:
+          type: string
+          format: date
+          nullable: true
+        insuranceExpiresOn:
+          type: string
+          format: date
+          nullable: true
         country:
           type: string
           writeOnly: true
@@ -12269,12 +12291,26 @@ components:
           type: string
         paymentInstructions:
           type: string
+        acceptsEmergencies:
+          type: boolean
+        unavailableUntil:
+          type: string
+          format: date
+          nullable: true
+          description: The last day of absence.
+        insuranceExpiresOn:
+          type: string
+          format: date
+          nullable: true
+          description: The last insured day, if known.
       required:
       - acceptedCount
+      - acceptsEmergencies
       - active
       - categoryIds
       - dispatchEmail
       - id
+      - insuranceExpiresOn
       - name
       - paymentInstructions
       - phone
@@ -12282,6 +12318,7 @@ components:
       - ratingCount
       - serviceAreaPostcodes
       - unacceptedCount
+      - unavailableUntil
       - userCount
     VendorBalance:
       type: object
@@ -12383,6 +12420,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        acceptsEmergencies:
+          type: boolean
+        unavailableUntil:
+          type: string
+          format: date
+          nullable: true
+        insuranceExpiresOn:
+          type: string
+          format: date
+          nullable: true
         country:
           type: string
           writeOnly: true
@@ -12446,6 +12493,8 @@ components:
           format: uuid
         name:
           type: string
+        phone:
+          type: string
         applicableRate:
           $ref: '#/components/schemas/ApplicableRate'
         rating:
@@ -12460,6 +12509,23 @@ components:
         meanAcceptanceSeconds:
           type: integer
           nullable: true
+        acceptsEmergencies:
+          type: boolean
+        unavailableUntil:
+          type: string
+          format: date
+          nullable: true
+        insuranceExpiresOn:
+          type: string
+          format: date
+          nullable: true
+        isEligible:
+          type: boolean
+          description: Whether a dispatch rule may assign this vendor.
+        isPreferred:
+          type: boolean
+        isBlocked:
+          type: boolean
         isInArea:
           type: boolean
         hasUsers:
@@ -12476,20 +12542,27 @@ components:
           nullable: true
       required:
       - acceptedCount
+      - acceptsEmergencies
       - afterHoursRate
       - applicableRate
       - currency
       - hasUsers
       - hourlyRate
+      - insuranceExpiresOn
+      - isBlocked
       - isCallbackVendor
+      - isEligible
       - isInArea
+      - isPreferred
       - meanAcceptanceSeconds
       - name
+      - phone
       - rating
       - ratingCount
       - returnReason
       - tripFee
       - unacceptedCount
+      - unavailableUntil
       - vendorId
     VendorPage:
       type: object

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -26,6 +27,7 @@ TYPICAL_VISIT_HOURS = 2
 class Match:
     vendor_id: UUID
     name: str
+    phone: str
     hourly_rate: Decimal
     after_hours_rate: Decimal
     applicable_rate: ApplicableRate
@@ -36,9 +38,18 @@ class Match:
     accepted_count: int
     unaccepted_count: int
     acceptance_seconds_sum: int
+    accepts_emergencies: bool
+    unavailable_until: date | None
+    insurance_expires_on: date | None
+    # Whether it matches `build_availability_filter` and `build_coverage_filter`.
+    is_available: bool
+    covers_location: bool
     is_in_area: bool
     has_users: bool
     is_callback_vendor: bool
+    is_preferred: bool
+    is_location_preference: bool
+    is_blocked: bool
     # Why this vendor's latest assignment to the same job ended.
     return_reason: str | None
 
@@ -61,8 +72,8 @@ class Match:
         return self.trip_fee + TYPICAL_VISIT_HOURS * self.applicable_rate.amount
 
     @property
-    def is_likely_to_accept(self) -> bool:
-        return self.has_users and self.return_reason is None
+    def is_eligible(self) -> bool:
+        return self.is_available and self.covers_location
 
 
 def rank_matches(matches: Sequence[Match]) -> list[Match]:
@@ -73,8 +84,11 @@ def rank_matches(matches: Sequence[Match]) -> list[Match]:
     return sorted(
         matches,
         key=lambda match: (
-            not match.is_likely_to_accept,
+            match.is_blocked,
+            not match.is_available,
             not match.is_callback_vendor,
+            not match.is_location_preference,
+            not match.is_preferred,
             not match.is_in_area,
             -calculate_score(match, lowest_price),
             match.name,

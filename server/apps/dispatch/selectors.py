@@ -11,12 +11,18 @@ from apps.common.permissions import (
     require_permission,
 )
 from apps.common.queries import get_by_id
+from apps.dispatch.eligibility import (
+    build_availability_filter,
+    build_coverage_filter,
+    get_job_preferences,
+)
 from apps.dispatch.ranking import Match, rank_matches
 from apps.jobs.callbacks import find_callback_repair
 from apps.jobs.enums import JobStatus
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.jobs.pricing.rates import get_applicable_rate
+from apps.vendor_preferences.selectors import ApplicablePreferences
 from apps.vendors.filters import build_vendor_search
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import (
@@ -44,11 +50,7 @@ def get_job_matches(
     jobs = Job.objects.restrict(user)
     job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
 
-    callback = find_callback_repair(job)
-    callback_vendor_id = callback.vendor_id if callback else None
-    matches = _get_matches(job, search, callback_vendor_id, all_areas=all_areas)
-    if not all_areas and not any(match.is_likely_to_accept for match in matches):
-        matches = _get_matches(job, search, callback_vendor_id, all_areas=True)
+    matches = _get_matches(job, search, all_areas=all_areas)
 
     organisation_jobs = jobs.filter(organisation_id=job.organisation_id)
     earlier_jobs = organisation_jobs.filter(created_at__lt=job.created_at)
@@ -64,23 +66,37 @@ def get_job_matches(
     )
 
 
-def _get_matches(
-    job: Job, search: str, callback_vendor_id: UUID | None, *, all_areas: bool
-) -> list[Match]:
+def _get_matches(job: Job, search: str, *, all_areas: bool) -> list[Match]:
+    """Without `all_areas`, list other areas only if no local vendor is available."""
+    preferences = get_job_preferences(job)
+    callback = find_callback_repair(job)
+    callback_vendor_id = callback.vendor_id if callback else None
     rate_cards = get_assignable_rate_cards(
         category_id=job.category_id, currency=job.organisation.currency
     )
-    is_in_area = build_local_rate_card_filter(job.location.postcode)
-    if not all_areas:
-        rate_cards = rate_cards.filter(is_in_area | Q(vendor_id=callback_vendor_id))
     if search:
         vendors = Vendor.objects.filter(build_vendor_search(search))
         rate_cards = rate_cards.filter(vendor__in=vendors)
-    return build_matches(job, rate_cards, callback_vendor_id=callback_vendor_id)
+    if not all_areas:
+        local_rate_cards = rate_cards.filter(
+            build_coverage_filter(job, preferences) | Q(vendor_id=callback_vendor_id)
+        )
+        matches = build_matches(
+            job, local_rate_cards, preferences, callback_vendor_id=callback_vendor_id
+        )
+        if any(match.is_available for match in matches):
+            return matches
+    return build_matches(
+        job, rate_cards, preferences, callback_vendor_id=callback_vendor_id
+    )
 
 
 def build_matches(
-    job: Job, rate_cards: QuerySet[RateCard], *, callback_vendor_id: UUID | None
+    job: Job,
+    rate_cards: QuerySet[RateCard],
+    preferences: ApplicablePreferences,
+    *,
+    callback_vendor_id: UUID | None,
 ) -> list[Match]:
     """Return a Match for each of `rate_cards`, except that of the vendor of `job`."""
     active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
@@ -91,11 +107,17 @@ def build_matches(
         "trip_fee",
         "currency",
         name=F("vendor__name"),
+        phone=F("vendor__phone"),
         rating_sum=F("vendor__rating_sum"),
         rating_count=F("vendor__rating_count"),
         accepted_count=F("vendor__accepted_count"),
         unaccepted_count=F("vendor__unaccepted_count"),
         acceptance_seconds_sum=F("vendor__acceptance_seconds_sum"),
+        accepts_emergencies=F("vendor__accepts_emergencies"),
+        unavailable_until=F("vendor__unavailable_until"),
+        insurance_expires_on=F("vendor__insurance_expires_on"),
+        is_available=build_availability_filter(job, preferences),
+        covers_location=build_coverage_filter(job, preferences),
         is_in_area=build_local_rate_card_filter(job.location.postcode),
         has_users=Exists(active_users),
     )
@@ -114,6 +136,9 @@ def build_matches(
                 zone=job.location.zone,
             ),
             is_callback_vendor=row["vendor_id"] == callback_vendor_id,
+            is_preferred=preferences.is_preferred(row["vendor_id"]),
+            is_location_preference=row["vendor_id"] == preferences.location_vendor_id,
+            is_blocked=row["vendor_id"] in preferences.blocked_vendor_ids,
             return_reason=return_reasons.get(row["vendor_id"]),
         )
         for row in rows

@@ -14,12 +14,21 @@ class MatchQuerySerializer(serializers.Serializer):
 class VendorMatchSerializer(RatesSerializer):
     vendor_id = serializers.UUIDField()
     name = serializers.CharField()
+    phone = serializers.CharField()
     applicable_rate = ApplicableRateSerializer()
     rating = serializers.FloatField()
     rating_count = serializers.IntegerField()
     accepted_count = serializers.IntegerField()
     unaccepted_count = serializers.IntegerField()
     mean_acceptance_seconds = serializers.IntegerField(allow_null=True)
+    accepts_emergencies = serializers.BooleanField()
+    unavailable_until = serializers.DateField(allow_null=True)
+    insurance_expires_on = serializers.DateField(allow_null=True)
+    is_eligible = serializers.BooleanField(
+        help_text="Whether a dispatch rule may assign this vendor."
+    )
+    is_preferred = serializers.BooleanField()
+    is_blocked = serializers.BooleanField()
     is_in_area = serializers.BooleanField()
     has_users = serializers.BooleanField()
     is_callback_vendor = serializers.BooleanField()

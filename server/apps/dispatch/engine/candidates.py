@@ -3,24 +3,17 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
-
-from apps.accounts.models import User
-from apps.common.permissions import Permission, build_permission_filter
+from apps.dispatch.eligibility import (
+    build_availability_filter,
+    build_coverage_filter,
+    get_job_preferences,
+)
 from apps.dispatch.ranking import Match, rank_matches
 from apps.dispatch.selectors import build_matches
 from apps.jobs.callbacks import find_callback_repair
-from apps.jobs.enums import DispatchReason, Urgency
+from apps.jobs.enums import DispatchReason
 from apps.jobs.models import Job
-from apps.vendor_preferences.selectors import (
-    ApplicablePreferences,
-    get_applicable_preferences,
-)
-from apps.vendors.models import RateCard
-from apps.vendors.selectors import (
-    build_local_rate_card_filter,
-    get_assignable_rate_cards,
-)
+from apps.vendors.selectors import get_assignable_rate_cards
 
 
 @dataclass(frozen=True)
@@ -32,62 +25,35 @@ class Candidate:
 
 def list_candidates(job: Job) -> list[Candidate]:
     """Return the eligible vendors for `job`, by DispatchReason and then by score."""
-    preferences = get_applicable_preferences(
-        organisation_id=job.organisation_id,
-        location_id=job.location_id,
-        category_group=job.category.group,
-    )
+    preferences = get_job_preferences(job)
     callback = find_callback_repair(job)
+    rate_cards = get_assignable_rate_cards(
+        category_id=job.category_id, currency=job.organisation.currency
+    ).filter(
+        build_coverage_filter(job, preferences),
+        build_availability_filter(job, preferences),
+    )
     matches = build_matches(
         job,
-        _get_eligible_rate_cards(job, preferences),
+        rate_cards,
+        preferences,
         callback_vendor_id=callback.vendor_id if callback else None,
     )
-    candidates = [
+    return [
         Candidate(
             vendor_id=match.vendor_id,
-            reason=_get_reason(match, preferences),
-            is_preferred=preferences.is_preferred(match.vendor_id),
+            reason=_get_reason(match),
+            is_preferred=match.is_preferred,
         )
         for match in rank_matches(matches)
     ]
-    return sorted(candidates, key=lambda item: DispatchReason.values.index(item.reason))
 
 
-def _get_eligible_rate_cards(
-    job: Job, preferences: ApplicablePreferences
-) -> QuerySet[RateCard]:
-    today = job.location.get_local_date()
-    preferred_ids = [preferences.location_vendor_id, preferences.organisation_vendor_id]
-    office_users = User.objects.filter(
-        build_permission_filter(Permission.DECIDE_ASSIGNMENTS),
-        vendor=OuterRef("vendor"),
-        is_active=True,
-    )
-    rate_cards = (
-        get_assignable_rate_cards(
-            category_id=job.category_id, currency=job.organisation.currency
-        )
-        .filter(
-            build_local_rate_card_filter(job.location.postcode)
-            | Q(vendor__in=preferred_ids),
-            Exists(office_users),
-        )
-        .exclude(vendor__in=preferences.blocked_vendor_ids)
-        .exclude(vendor__in=job.assignments.values("vendor"))
-        .exclude(vendor__unavailable_until__gte=today)
-        .exclude(vendor__insurance_expires_on__lt=today)
-    )
-    if job.urgency == Urgency.EMERGENCY:
-        return rate_cards.filter(vendor__accepts_emergencies=True)
-    return rate_cards
-
-
-def _get_reason(match: Match, preferences: ApplicablePreferences) -> DispatchReason:
+def _get_reason(match: Match) -> DispatchReason:
     if match.is_callback_vendor:
         return DispatchReason.CALLBACK
-    if match.vendor_id == preferences.location_vendor_id:
+    if match.is_location_preference:
         return DispatchReason.LOCATION_PREFERENCE
-    if match.vendor_id == preferences.organisation_vendor_id:
+    if match.is_preferred:
         return DispatchReason.ORGANISATION_PREFERENCE
     return DispatchReason.BEST_MATCH

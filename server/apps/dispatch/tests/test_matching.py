@@ -206,5 +206,5 @@ def test_query_count_is_constant(job, django_assert_num_queries, vendor_count):
         create_vendor(f"Vendor {index}")
     client = create_client(CoordinatorFactory())
 
-    with django_assert_num_queries(7):
+    with django_assert_num_queries(8):
         client.get(f"/jobs/{job.id}/matches")
