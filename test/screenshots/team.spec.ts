@@ -55,7 +55,7 @@ test("a team of one location", async ({ app, page }) => {
   await pressButton(page, "account:invite.send")
   await page
     .getByText(getTranslation("account:invite.codeHint"))
-    .last()
+    .filter({ visible: true })
     .waitFor()
   await app.capture("single-invite-sent")
   await pressButton(page, "common:actions.done")

@@ -15,6 +15,24 @@ FORM_COMPLETION_TIME = timedelta(minutes=15)
 SETUP_RETENTION = timedelta(days=7)
 
 
+def record_card_setup(*, organisation_id: UUID, user_id: UUID) -> None:
+    """Store that `user_id` opened the form. A repeat only updates `created_at`."""
+    cards = get_gateway().list_cards(organisation_id=organisation_id)
+    card_ids = [card.id for card in cards]
+    setup = CardSetup(
+        id=uuid5(user_id, " ".join(card_ids)),
+        organisation_id=organisation_id,
+        created_by_id=user_id,
+        existing_card_ids=card_ids,
+    )
+    CardSetup.objects.bulk_create(
+        [setup],
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["created_at"],
+    )
+
+
 def log_added_cards(*, organisation_id: UUID) -> None:
     """Log each card that is newer than a CardSetup, dated by the last such setup."""
     setups = CardSetup.objects.filter(organisation=organisation_id)

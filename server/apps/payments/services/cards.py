@@ -1,9 +1,13 @@
 from apps.accounts.models import User
-from apps.change_log.models import CardSetup, ChangeKind
+from apps.change_log.models import ChangeKind
 from apps.common.permissions import Permission, require_permission
 from apps.payments.gateway import get_gateway
-from apps.payments.selectors import get_card, get_cards, get_payer_organisation_id
-from apps.payments.services.card_log import log_added_cards, log_card_change
+from apps.payments.selectors import get_card, get_payer_organisation_id
+from apps.payments.services.card_log import (
+    log_added_cards,
+    log_card_change,
+    record_card_setup,
+)
 
 # The app closes the provider's form when it navigates here.
 CARD_FORM_RETURN_URL = "pilotlight://cards/added"
@@ -13,11 +17,7 @@ def create_card_setup(*, user: User) -> str:
     """Return the URL of the provider's form on which `user` adds a card."""
     require_permission(user, Permission.MANAGE_CARDS)
     organisation_id = get_payer_organisation_id(user=user)
-    CardSetup.objects.create(
-        organisation_id=organisation_id,
-        created_by=user,
-        existing_card_ids=[card.id for card in get_cards(user=user)],
-    )
+    record_card_setup(organisation_id=organisation_id, user_id=user.id)
     return get_gateway().create_setup(
         organisation_id=organisation_id, return_url=CARD_FORM_RETURN_URL
     )
