@@ -46,7 +46,7 @@ export class BrowserNetwork {
   async restoreRequests(): Promise<void> {
     await Promise.all([...this.heldRoutes].map((route) => route.continue()))
     this.heldRoutes.clear()
-    await this.page.unrouteAll({ behavior: "ignoreErrors" })
+    await this.page.unroute(`${process.env.TEST_API_URL}/**`)
   }
 
   goOffline(): Promise<void> {
