@@ -12,6 +12,8 @@ MAX_VALUE_COUNT = 50_000
 
 
 class BoundedJSONParser(CamelCaseJSONParser):
+    preserves_nulls = False
+
     def parse(
         self, stream: IO[bytes], media_type: str, parser_context: dict[str, Any]
     ) -> Any:
@@ -23,9 +25,15 @@ class BoundedJSONParser(CamelCaseJSONParser):
             body = super().parse(BytesIO(content), media_type, parser_context)
             # In a PATCH, null clears a field.
             is_patch = parser_context["request"].method == "PATCH"
-            return body if is_patch else _omit_nulls(body)
+            return body if is_patch or self.preserves_nulls else _omit_nulls(body)
         except RecursionError as error:
             raise ParseError from error
+
+
+class NullPreservingJSONParser(BoundedJSONParser):
+    """For a POST or PUT with a field that is required but may be null."""
+
+    preserves_nulls = True
 
 
 def _omit_nulls(value: Any) -> Any:

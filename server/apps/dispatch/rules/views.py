@@ -4,6 +4,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.edits import build_edit_serializer, parse_edit
+from apps.common.parsers import NullPreservingJSONParser
 from apps.common.requests import get_user, parse_query
 from apps.dispatch.rules.serializers import (
     DispatchRuleInputSerializer,
@@ -25,6 +26,8 @@ class DispatchRuleListView(APIView):
 
 
 class DispatchRuleView(APIView):
+    parser_classes = [NullPreservingJSONParser]
+
     @extend_schema(
         operation_id="update_dispatch_rule",
         request=build_edit_serializer(DispatchRuleInputSerializer),
