@@ -6,8 +6,12 @@ class DevConfig(AppConfig):
     name = "dev"
 
     def ready(self) -> None:
-        from dev.seed.currencies import add_rates_for_organisation
+        from dev.seed.fallback_vendor import (
+            add_postcode_of_location,
+            add_rates_for_organisation,
+        )
 
         post_save.connect(
             add_rates_for_organisation, sender="organisations.Organisation"
         )
+        post_save.connect(add_postcode_of_location, sender="organisations.Location")

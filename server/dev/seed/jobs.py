@@ -4,6 +4,9 @@ from django.utils import timezone
 
 from apps.catalog.selectors import get_categories
 from apps.common.roles import Role
+from apps.jobs.claims import set_claim
+from apps.jobs.enums import JobStatus, Urgency
+from apps.jobs.models import Job
 from apps.jobs.services.requests import create_job
 from apps.jobs.workflow.state import JobState
 from apps.organisations.models import Location
@@ -13,6 +16,7 @@ from dev.seed.job_replay import JobReplay
 from dev.seed.organisations import get_member
 from dev.seed.photos import DRAWINGS, upload_drawing
 from dev.seed.tables import read_table
+from dev.seed.users import get_login_user
 
 # The stage that each stage follows, and the step between the two.
 STEPS_BY_STAGE: dict[str, tuple[str, Callable[[JobReplay], None]]] = {
@@ -47,6 +51,7 @@ def seed_jobs() -> None:
         advance_job(replay, from_stage="submitted", to_stage=entry.stage)
         for message in entry.messages:
             replay.send_message(**message)
+    _claim_queued_emergencies()
 
 
 def advance_job(replay: JobReplay, *, from_stage: str, to_stage: str) -> None:
@@ -80,3 +85,12 @@ def _submit_request(entry: JobEntry) -> JobState:
             preferred_windows=[entry.get_visit(now)] if entry.visit_day else [],
         )
     return state
+
+
+def _claim_queued_emergencies() -> None:
+    """Keep the dispatch rule from assigning them at the scheduler's first run."""
+    for job in Job.objects.filter(
+        status=JobStatus.SUBMITTED, urgency=Urgency.EMERGENCY
+    ):
+        set_claim(job, get_login_user(Role.COORDINATOR))
+        job.save()

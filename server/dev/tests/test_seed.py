@@ -12,11 +12,12 @@ from apps.accounts.tests.clients import create_client
 from apps.catalog.selectors import get_active_categories
 from apps.common.roles import Role
 from apps.common.tests.downloads import read_csv_rows
+from apps.dispatch.engine.run import dispatch_queued_jobs
 from apps.jobs.enums import JobStatus
 from apps.jobs.models import Job, JobEvent
 from apps.mail.models import QueuedEmail
 from apps.messaging.models import Message
-from apps.organisations.tests.factories import OrganisationFactory
+from apps.organisations.tests.factories import LocationFactory, OrganisationFactory
 from apps.vendors.models import RateCard, Vendor
 from dev.seed.users import LOGINS, get_login_user
 
@@ -96,6 +97,23 @@ def test_every_category_has_rates_in_currency_of_new_organisation(currency):
     priced_ids = RateCard.objects.filter(currency=currency).values("category_id")
 
     assert not get_active_categories().exclude(id__in=priced_ids).exists()
+
+
+def test_one_vendor_covers_postcode_of_new_location():
+    LocationFactory(postcode="94103-2201")
+
+    vendor = Vendor.objects.get(service_area_postcodes__contains=["94103"])
+
+    assert vendor.name == "Atlas Facility Services"
+
+
+def test_dispatch_rules_leave_queue_to_coordinator():
+    queued_jobs = Job.objects.filter(status=JobStatus.SUBMITTED)
+    expected_count = queued_jobs.count()
+
+    dispatch_queued_jobs()
+
+    assert queued_jobs.count() == expected_count
 
 
 @pytest.mark.parametrize("model", [JobEvent, Message])
