@@ -2082,6 +2082,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/dispatch-outlook:
+    get:
+      operationId: getDispatchOutlook
+      parameters:
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DispatchOutlook'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/equipment:
     get:
       operationId: getJobEquipmentReport
@@ -2692,6 +2719,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/reassignment-request:
+    post:
+      operationId: requestReassignment
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReassignmentInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/reschedule:
     post:
       operationId: requestReschedule
@@ -2996,6 +3062,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Location'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /locations/{locationId}/coverage/{categoryId}:
+    get:
+      operationId: getCoverage
+      parameters:
+      - in: path
+        name: categoryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - locations
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Coverage'
           description: ''
         default:
           description: Error
@@ -3852,6 +3951,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Organisation'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /organisation/call-out-estimate:
+    get:
+      operationId: getCallOutEstimate
+      tags:
+      - organisation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CallOutEstimate'
           description: ''
         default:
           description: Error
@@ -6176,6 +6295,24 @@ components:
       required:
       - locationIds
       - taxRate
+    CallOutEstimate:
+      type: object
+      description: The trip fee and one after-hours hour, with tax. Null without a
+        local vendor.
+      properties:
+        lowestTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+        highestTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - highestTotal
+      - lowestTotal
     CallOutInputRequest:
       type: object
       properties:
@@ -6343,6 +6480,7 @@ components:
       type: string
       enum:
       - approval_limit_changed
+      - emergency_limit_changed
       - member_joined
       - member_access_changed
       - member_removed
@@ -6560,6 +6698,14 @@ components:
       - defaultTimezone
       - name
       - timezones
+    Coverage:
+      type: object
+      properties:
+        isServed:
+          type: boolean
+          description: Whether a local or preferred vendor has rates for the category.
+      required:
+      - isServed
     Currency:
       type: object
       properties:
@@ -6622,6 +6768,26 @@ components:
       - email_unverified
       - new_organisation_limit
       - claimed
+    DispatchOutcome:
+      type: string
+      enum:
+      - rule
+      - coordinator
+      - no_local_vendor
+    DispatchOutlook:
+      type: object
+      properties:
+        outcome:
+          type: string
+          enum:
+          - rule
+          - coordinator
+          - no_local_vendor
+          - null
+          nullable: true
+          description: Who will choose the vendor. Null unless the job is `submitted`.
+      required:
+      - outcome
     DispatchReason:
       type: string
       enum:
@@ -7005,6 +7171,7 @@ components:
           - rejected
           - expired
           - unassigned
+          - requested
           - null
           nullable: true
         returnNote:
@@ -7824,6 +7991,7 @@ components:
       - accept_assignment
       - reject_assignment
       - unassign_vendor
+      - request_reassignment
       - expire_assignment
       - submit_quote
       - send_call_out
@@ -7997,12 +8165,16 @@ components:
             $ref: '#/components/schemas/JobAction'
         canSendCallOut:
           type: boolean
+        isVendorUnresponsive:
+          type: boolean
+          description: Whether an emergency has gone unaccepted for 15 minutes.
         returnReason:
           type: string
           enum:
           - rejected
           - expired
           - unassigned
+          - requested
           - null
           nullable: true
         returnNote:
@@ -8142,6 +8314,7 @@ components:
       - invoices
       - isNoCharge
       - isUnrepaired
+      - isVendorUnresponsive
       - isWaitingForMe
       - jobNumber
       - location
@@ -8275,10 +8448,16 @@ components:
           - null
           nullable: true
           description: For a `vendor_assigned` that a rule made. Null for a vendor.
+        advanceApproverName:
+          type: string
+          nullable: true
+          description: 'For a `quote_auto_approved` under the emergency limit: the
+            owner who set it. Null for a vendor.'
       required:
       - actorId
       - actorName
       - actorRole
+      - advanceApproverName
       - amount
       - at
       - dispatchReason
@@ -8300,6 +8479,7 @@ components:
       - assignment_accepted
       - assignment_rejected
       - vendor_unassigned
+      - reassignment_requested
       - assignment_expired
       - quote_submitted
       - change_order_submitted
@@ -8629,6 +8809,7 @@ components:
           - rejected
           - expired
           - unassigned
+          - requested
           - null
           nullable: true
         returnNote:
@@ -9660,6 +9841,7 @@ components:
       - vendor_assigned
       - assignment_accepted
       - assignment_rejected
+      - reassignment_requested
       - assignment_expired
       - job_cancelled
       - quote_submitted
@@ -9690,6 +9872,12 @@ components:
       - auto_approved_both_warnings
       - payment_due
       - follow_up_due
+      - emergency_reported
+      - assignment_repeated
+      - quote_repeated
+      - slots_repeated
+      - reassignment_offered
+      - emergency_escalated
       - emergency_held
       - plan_job_unassigned
       - assignment_ended
@@ -9814,6 +10002,11 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        emergencyApprovalLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
         isSuspended:
           type: boolean
         isClosed:
@@ -9826,6 +10019,7 @@ components:
       - country
       - createdAt
       - currency
+      - emergencyApprovalLimit
       - id
       - isClosed
       - isSuspended
@@ -9846,6 +10040,11 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        emergencyApprovalLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
         isSuspended:
           type: boolean
         isClosed:
@@ -9860,6 +10059,7 @@ components:
       - country
       - createdAt
       - currency
+      - emergencyApprovalLimit
       - id
       - isClosed
       - isSuspended
@@ -10162,10 +10362,16 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        emergencyApprovalLimit:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
         expectedValues:
           type: object
           additionalProperties: {}
-          description: The values that the user saw, of any of `name`, `approvalLimit`.
+          description: The values that the user saw, of any of `name`, `approvalLimit`,
+            `emergencyApprovalLimit`.
     PatchedPlanInputRequest:
       type: object
       properties:
@@ -11078,6 +11284,21 @@ components:
           format: uuid
       required:
       - reason
+    ReassignmentInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          maxLength: 1000
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `vendorId`.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - reason
     Receipt:
       type: object
       properties:
@@ -11450,6 +11671,7 @@ components:
       - rejected
       - expired
       - unassigned
+      - requested
     ReviewDecision:
       type: string
       enum:
@@ -11727,7 +11949,8 @@ components:
       type: string
       enum:
       - confirm_email
-      - set_approval_limit
+      - add_phone
+      - set_emergency_limit
       - invite_member
       - add_equipment
       - add_vendor
@@ -12538,6 +12761,7 @@ components:
           - rejected
           - expired
           - unassigned
+          - requested
           - null
           nullable: true
       required:

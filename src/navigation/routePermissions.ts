@@ -10,6 +10,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     Cards: "manage_cards",
     ChangeLog: "manage_organisation",
     Coordinators: "manage_all_members",
+    EmergencyLimit: "manage_organisation",
     EquipmentImport: "manage_equipment",
     ExternalService: "manage_maintenance",
     Invite: "manage_members",

@@ -23,6 +23,11 @@ export function describeJobEvent(
   if (event.kind === "urgency_changed" && event.urgency) {
     return i18n.t(`job:urgencyEvents.${event.urgency}`)
   }
+  if (event.advanceApproverName) {
+    return i18n.t("job:timeline.advanceApproval", {
+      name: event.advanceApproverName,
+    })
+  }
   if (event.dispatchReason) {
     const viewer = user.role === "coordinator" ? "coordinator" : "restaurant"
     return i18n.t(`job:dispatchEvents.${viewer}.${event.dispatchReason}`, {

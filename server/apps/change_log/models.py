@@ -8,6 +8,7 @@ from apps.common.models import BaseModel
 
 class ChangeKind(models.TextChoices):
     APPROVAL_LIMIT_CHANGED = "approval_limit_changed"
+    EMERGENCY_LIMIT_CHANGED = "emergency_limit_changed"
     MEMBER_JOINED = "member_joined"
     MEMBER_ACCESS_CHANGED = "member_access_changed"
     MEMBER_REMOVED = "member_removed"

@@ -17,7 +17,8 @@ SETUP_PERIOD = timedelta(days=30)
 
 class SetupStepName(models.TextChoices):
     CONFIRM_EMAIL = "confirm_email"
-    SET_APPROVAL_LIMIT = "set_approval_limit"
+    ADD_PHONE = "add_phone"
+    SET_EMERGENCY_LIMIT = "set_emergency_limit"
     INVITE_MEMBER = "invite_member"
     ADD_EQUIPMENT = "add_equipment"
     ADD_VENDOR = "add_vendor"
@@ -43,10 +44,15 @@ def list_setup_steps(*, user: User) -> list[dict[str, Any]]:
 
 
 def _check_approver_steps(user: User) -> dict[SetupStepName, bool]:
-    steps = {SetupStepName.CONFIRM_EMAIL: user.is_email_verified}
+    steps = {
+        SetupStepName.CONFIRM_EMAIL: user.is_email_verified,
+        SetupStepName.ADD_PHONE: bool(user.phone),
+    }
     if user.has_permission(Permission.MANAGE_ORGANISATION):
-        with_limit = Organisation.objects.restrict(user).exclude(approval_limit=0)
-        steps[SetupStepName.SET_APPROVAL_LIMIT] = with_limit.exists()
+        with_limit = Organisation.objects.restrict(user).exclude(
+            emergency_approval_limit=None
+        )
+        steps[SetupStepName.SET_EMERGENCY_LIMIT] = with_limit.exists()
     if user.has_permission(Permission.MANAGE_MEMBERS):
         has_team = _has_other_user_or_invite(user, *RESTAURANT_ROLES)
         steps[SetupStepName.INVITE_MEMBER] = has_team

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from django.conf import settings
 
 from apps.accounts.models import User
+from apps.common.permissions import Permission, build_permission_filter
 from apps.common.roles import Role
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, Urgency
 from apps.jobs.models import Job
@@ -10,6 +11,7 @@ from apps.notifications.approvers import select_approvers
 from apps.notifications.audiences import get_awaited_audience
 
 PLATFORM_NAME = "Pilotlight"
+MAX_ESCALATION_CONTACT_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -43,15 +45,41 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
         contacts = [Contact(job.assignment.vendor.name, job.assignment.vendor.phone)]
     elif party != JobParty.NOBODY and has_site_access:
         contacts = [
-            _get_approver(job) if party == JobParty.APPROVER else None,
+            *(_list_approvers(job) if party == JobParty.APPROVER else []),
             Contact(job.location.name, job.location.phone),
             get_author(job, has_site_access),
         ]
     return next((contact for contact in contacts if contact and contact.phone), None)
 
 
-def _get_approver(job: Job) -> Contact | None:
-    """Return the first awaited approver who has a phone, managers before owners."""
+def list_escalation_contacts(job: Job) -> list[Contact]:
+    """Return those who can take the next step of `job`, then those at its site."""
+    contacts = [
+        *(
+            _list_vendor_contacts(job)
+            if job.waits_for == JobParty.VENDOR
+            else _list_approvers(job)
+        ),
+        Contact(job.location.name, job.location.phone),
+        get_author(job, has_site_access=True),
+    ]
+    reachable_contacts = [contact for contact in contacts if contact and contact.phone]
+    return list(dict.fromkeys(reachable_contacts))[:MAX_ESCALATION_CONTACT_COUNT]
+
+
+def _list_vendor_contacts(job: Job) -> list[Contact]:
+    assert job.vendor, f"job {job.id} has no vendor"
+    office_users = job.vendor.users.filter(
+        build_permission_filter(Permission.DECIDE_ASSIGNMENTS), is_active=True
+    )
+    return [
+        Contact(job.vendor.name, job.vendor.phone),
+        *(Contact(user.name, user.phone) for user in office_users.order_by("name")),
+    ]
+
+
+def _list_approvers(job: Job) -> list[Contact]:
+    """Return the awaited approvers, managers before owners."""
     approvers = select_approvers(
         User.objects.filter(role=Role.APPROVER).list_with_access(
             job.location.ownership
@@ -59,7 +87,4 @@ def _get_approver(job: Job) -> Contact | None:
         audience=get_awaited_audience(job),
         total=job.amount,
     )
-    for approver in approvers:
-        if approver.phone:
-            return Contact(approver.display_name, approver.phone)
-    return None
+    return [Contact(approver.display_name, approver.phone) for approver in approvers]

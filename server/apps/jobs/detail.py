@@ -34,6 +34,7 @@ from apps.jobs.pricing.invoice_basis import InvoiceBasis, build_invoice_basis
 from apps.jobs.pricing.lines import Line
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.timeline import describe_events, select_event_rows
+from apps.jobs.workflow.conditions import is_vendor_unresponsive
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 from apps.organisations.models import Location
@@ -99,6 +100,7 @@ class JobDetail:
     support_phone: str
     allowed_actions: list[JobAction]
     can_send_call_out: bool
+    is_vendor_unresponsive: bool
     default_lines: list[Line]
     invoice_basis: InvoiceBasis | None
     quotes: list[QuoteDetail]
@@ -139,6 +141,7 @@ def build_job_detail(
         support_phone=settings.SUPPORT_PHONE,
         allowed_actions=get_allowed_actions(state),
         can_send_call_out=is_action_allowed(state, JobAction.SEND_CALL_OUT),
+        is_vendor_unresponsive=is_vendor_unresponsive(job),
         default_lines=build_default_lines(state),
         invoice_basis=build_invoice_basis(state) if state.finished_visits else None,
         quotes=[

@@ -40,6 +40,7 @@ class JobAction(models.TextChoices):
     ACCEPT_ASSIGNMENT = "accept_assignment"
     REJECT_ASSIGNMENT = "reject_assignment"
     UNASSIGN_VENDOR = "unassign_vendor"
+    REQUEST_REASSIGNMENT = "request_reassignment"
     EXPIRE_ASSIGNMENT = "expire_assignment"
     SUBMIT_QUOTE = "submit_quote"
     SEND_CALL_OUT = "send_call_out"
@@ -77,6 +78,7 @@ class JobEventKind(models.TextChoices):
     ASSIGNMENT_ACCEPTED = "assignment_accepted"
     ASSIGNMENT_REJECTED = "assignment_rejected"
     VENDOR_UNASSIGNED = "vendor_unassigned"
+    REASSIGNMENT_REQUESTED = "reassignment_requested"
     ASSIGNMENT_EXPIRED = "assignment_expired"
     QUOTE_SUBMITTED = "quote_submitted"
     CHANGE_ORDER_SUBMITTED = "change_order_submitted"
@@ -159,6 +161,8 @@ class ReturnReason(models.TextChoices):
     REJECTED = "rejected"
     EXPIRED = "expired"
     UNASSIGNED = "unassigned"
+    # The restaurant asked for another vendor.
+    REQUESTED = "requested"
 
 
 class DispatchReason(models.TextChoices):

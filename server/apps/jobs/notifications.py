@@ -5,13 +5,15 @@ from uuid import UUID
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.callbacks import get_callback_repairs
 from apps.jobs.email_details import list_email_details
-from apps.jobs.enums import JobEventKind, NextStep
+from apps.jobs.enums import JobEventKind, NextStep, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
 from apps.jobs.warranties import get_job_warranty_end
 from apps.notifications.models import InboxEntry, Notification
 from apps.notifications.registry import NOTIFICATION_TYPES
 from apps.notifications.services import send_notification
+
+EMERGENCY_START_KINDS = (JobEventKind.JOB_SUBMITTED, JobEventKind.URGENCY_CHANGED)
 
 
 def broadcast_event(event: JobEvent) -> None:
@@ -31,6 +33,14 @@ def broadcast_event(event: JobEvent) -> None:
             amount=event.amount,
             visit_start=event.visit_start,
             excerpt=_get_excerpt(event),
+        )
+    if event.kind in EMERGENCY_START_KINDS and job.urgency == Urgency.EMERGENCY:
+        send_job_notification(
+            "emergency_reported",
+            job,
+            assignment,
+            actor=event.actor,
+            excerpt=job.description,
         )
     is_payable = job.next_step == NextStep.PAY_INVOICE
     if event.kind == JobEventKind.INVOICE_APPROVED and is_payable:
@@ -112,4 +122,4 @@ def _notify_assignment_end(event: JobEvent, assignment: Assignment) -> None:
     )
     # The restaurant is first notified of a vendor at its acceptance.
     if assignment.accepted_at:
-        send_job_notification("vendor_changing", job, assignment)
+        send_job_notification("vendor_changing", job, assignment, actor=event.actor)

@@ -23,6 +23,7 @@ def select_event_rows(job: Job, user: User) -> QuerySet[JobEvent, Any]:
         actor_role=F("actor__role"),
         vendor_name=F("assignment__vendor__name"),
         dispatch_reason=F("assignment__dispatch_reason"),
+        advance_approver_name=F("advance_approver__name"),
     ).values()
 
 
@@ -36,10 +37,16 @@ def _describe_event(row: EventRow, role: str) -> EventRow:
     has_dispatch_reason = (
         row["kind"] == JobEventKind.VENDOR_ASSIGNED and role != Role.VENDOR
     )
+    has_advance_approver = row["advance_approver_id"] and role != Role.VENDOR
     return row | {
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
         ),
         "note": row["note"] if is_note_visible else "",
         "dispatch_reason": row["dispatch_reason"] if has_dispatch_reason else None,
+        "advance_approver_name": (
+            get_display_name(row["advance_approver_name"])
+            if has_advance_approver
+            else None
+        ),
     }

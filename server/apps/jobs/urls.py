@@ -24,6 +24,7 @@ action_patterns: list[URLPattern | URLResolver] = [
     path("assignment/decision", assignments.AssignmentDecisionView.as_view()),
     path("assignment/removal", assignments.AssignmentRemovalView.as_view()),
     path("assignment/replacement", assignments.AssignmentReplacementView.as_view()),
+    path("reassignment-request", assignments.ReassignmentRequestView.as_view()),
     path("call-out", assignments.CallOutView.as_view()),
     path("quote", priced_documents.QuoteView.as_view()),
     path("quote/decision", priced_documents.QuoteDecisionView.as_view()),

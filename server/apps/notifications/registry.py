@@ -42,6 +42,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "assignment_rejected": NotificationType(
         _("The vendor rejected a job"), Topic.JOBS, Audience.COORDINATORS
     ),
+    "reassignment_requested": NotificationType(
+        _("The restaurant asked for another vendor"), Topic.JOBS, Audience.COORDINATORS
+    ),
     "assignment_expired": NotificationType(
         _("A job wasn't accepted in time"), Topic.JOBS, Audience.COORDINATORS
     ),
@@ -149,6 +152,29 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     ),
     "follow_up_due": NotificationType(
         _("Time to follow up"), Topic.JOBS, Audience.FOLLOW_UP_RECIPIENT
+    ),
+    "emergency_reported": NotificationType(
+        _("{actor} reported an emergency"),
+        Topic.JOBS,
+        Audience.MANAGERS | Audience.OWNERS,
+        shows_description=True,
+    ),
+    "assignment_repeated": NotificationType(
+        _("Still waiting for you to accept"), Topic.JOBS, Audience.VENDOR
+    ),
+    "quote_repeated": NotificationType(
+        _("Still waiting for your approval: {amount}"), Topic.QUOTES, Audience.DECIDERS
+    ),
+    "slots_repeated": NotificationType(
+        _("Still waiting for you to pick a time"), Topic.VISITS, Audience.RESTAURANT
+    ),
+    "reassignment_offered": NotificationType(
+        _("The vendor hasn't answered: you can ask for another"),
+        Topic.JOBS,
+        Audience.AUTHOR,
+    ),
+    "emergency_escalated": NotificationType(
+        _("No answer to an emergency: call now"), Topic.JOBS, Audience.COORDINATORS
     ),
     "emergency_held": NotificationType(
         _("An emergency needs you to choose a vendor"),

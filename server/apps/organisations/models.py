@@ -21,6 +21,9 @@ class Organisation(BaseModel):
     country = models.CharField(max_length=2)
     currency = models.CharField(max_length=3)
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
+    emergency_approval_limit = models.DecimalField(
+        max_digits=10, decimal_places=2, null=True
+    )
     # The normalized name, with every location's name and address.
     search_text = models.TextField(blank=True)
     # Blocks new requests, invites and plan jobs.

@@ -11,6 +11,7 @@ from apps.dispatch.engine.run import dispatch_queued_jobs
 from apps.dispatch.queue.claims import release_claims_of_inactive_users
 from apps.dispatch.queue.follow_ups import send_follow_up_reminders
 from apps.files.services import remove_unattached_uploads
+from apps.jobs.escalation import escalate_unanswered_emergencies
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.renames import refresh_outdated_jobs
 from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
@@ -34,6 +35,7 @@ MINUTELY_STEPS: Sequence[Step] = (
     dispatch_queued_jobs,
     expire_overdue_assignments,
     expire_past_slots,
+    escalate_unanswered_emergencies,
     send_stall_reminders,
     send_follow_up_reminders,
     release_claims_of_inactive_users,

@@ -19,6 +19,7 @@ DENIED_TO_MANAGER = CARD_CHANGES | {
     "GET /change-log",
     "GET /reports/locations",
     "PATCH /organisation",
+    "GET /organisation/call-out-estimate",
     "GET /organisation/vendors",
     "GET /vendor-preferences",
     "POST /vendor-preferences",

@@ -16,6 +16,7 @@ const RESOLUTION_KINDS: EventKind[] = [
   "visit_started_early",
   "assignment_rejected",
   "vendor_unassigned",
+  "reassignment_requested",
   "closed_unrepaired",
   "job_cancelled",
 ]

@@ -1,6 +1,7 @@
 import AccountDeletionScreen from "./AccountDeletionScreen/AccountDeletionScreen"
 import ChangeLogScreen from "./ChangeLogScreen/ChangeLogScreen"
 import EmailAddressScreen from "./EmailAddressScreen/EmailAddressScreen"
+import EmergencyLimitScreen from "./EmergencyLimitScreen/EmergencyLimitScreen"
 import EquipmentFormScreen from "./EquipmentFormScreen/EquipmentFormScreen"
 import InviteScreen from "./InviteScreen/InviteScreen"
 import LocationDetailScreen from "./LocationDetailScreen/LocationDetailScreen"
@@ -18,6 +19,7 @@ export type AccountParamList = {
   AccountDeletion: undefined
   ChangeLog: undefined
   EmailAddress: undefined
+  EmergencyLimit: undefined
   EquipmentForm: { locationId: string; equipmentId?: string }
   Invite: undefined
   LocationDetail: { locationId: string }
@@ -27,7 +29,7 @@ export type AccountParamList = {
   Member: { memberId: string }
   Organisation: undefined
   Password: undefined
-  Profile: undefined
+  Profile: { isPhoneFocused: boolean } | undefined
   Team: undefined
   UnverifiedUsers: undefined
 }
@@ -36,6 +38,7 @@ export const accountScreens = {
   AccountDeletion: AccountDeletionScreen,
   ChangeLog: ChangeLogScreen,
   EmailAddress: EmailAddressScreen,
+  EmergencyLimit: EmergencyLimitScreen,
   EquipmentForm: EquipmentFormScreen,
   Invite: InviteScreen,
   LocationDetail: LocationDetailScreen,

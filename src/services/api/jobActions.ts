@@ -84,6 +84,10 @@ export const useReplaceVendor = createJobActionHook(
   "POST /jobs/{jobId}/assignment/replacement"
 )
 
+export const useRequestReassignment = createJobActionHook(
+  "POST /jobs/{jobId}/reassignment-request"
+)
+
 export const useSendCallOut = createJobActionHook("POST /jobs/{jobId}/call-out")
 
 export const useSubmitQuote = createJobActionHook("POST /jobs/{jobId}/quote")

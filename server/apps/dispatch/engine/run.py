@@ -11,11 +11,11 @@ from apps.common.failures import isolate_failure
 from apps.common.locks import acquire_transaction_lock
 from apps.common.queries import save_changes
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
-from apps.dispatch.engine.candidates import Candidate, list_candidates
-from apps.dispatch.engine.holds import find_hold_reason
+from apps.dispatch.engine.candidates import Candidate
+from apps.dispatch.engine.evaluation import evaluate_rules
 from apps.dispatch.rules.services import get_delay_minutes_by_urgency
 from apps.jobs.callbacks import CALLBACK_PERIOD
-from apps.jobs.enums import DispatchHoldReason, DispatchReason, JobStatus, Urgency
+from apps.jobs.enums import DispatchHoldReason, JobStatus, Urgency
 from apps.jobs.models import Job
 from apps.jobs.models.job import IS_UNCLAIMED_IN_QUEUE, URGENCY_RANK
 from apps.jobs.notifications import send_job_notification
@@ -65,20 +65,11 @@ def _get_jobs_to_evaluate(delays: Mapping[str, int | None]) -> QuerySet[Job]:
 
 def _apply_rules(state: JobState, delay_minutes: int | None) -> None:
     job = state.job
-    candidates = list_candidates(job)
-    if delay_minutes is None:
-        candidates = [
-            item for item in candidates if item.reason != DispatchReason.BEST_MATCH
-        ]
-        if not candidates:
-            # No rule covers the job, so there is nothing to hold.
-            _update_hold(job, None)
-            return
-    hold_reason = find_hold_reason(job, has_candidate=bool(candidates))
-    if hold_reason is None and _is_due(job, candidates, delay_minutes):
-        _assign_candidate(state, candidates[0])
+    evaluation = evaluate_rules(job, delay_minutes)
+    if evaluation.is_assignable and _is_due(job, evaluation.candidates, delay_minutes):
+        _assign_candidate(state, evaluation.candidates[0])
     else:
-        _update_hold(job, hold_reason)
+        _update_hold(job, evaluation.hold_reason)
 
 
 def _is_due(

@@ -36,6 +36,10 @@ class JobEvent(BaseModel):
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
     urgency = models.CharField(max_length=10, choices=Urgency, null=True)
+    # The owner whose emergency limit approved the quote.
+    advance_approver = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
 
     access_paths = JOB_RECORD_PATHS
     objects = JobEventQuerySet.as_manager()

@@ -129,6 +129,11 @@ class Job(BaseModel):
     # Null for a past job.
     stalls_at = models.DateTimeField(null=True)
     is_stall_reminded = models.BooleanField(default=False)
+    # When `next_step` began, or the job became an emergency if that was later. Null
+    # unless an emergency waits for its acceptance or for a decision.
+    unanswered_since = models.DateTimeField(null=True)
+    # How many ESCALATION_STAGES have run since `unanswered_since`.
+    escalation_stage_count = models.PositiveSmallIntegerField(default=0, db_default=0)
     # The visit in progress, else the next confirmed one.
     visit_start = models.DateTimeField(null=True)
     visit_end = models.DateTimeField(null=True)
@@ -257,6 +262,11 @@ class Job(BaseModel):
                 fields=["stalls_at"],
                 condition=models.Q(is_stall_reminded=False, stalls_at__isnull=False),
                 name="job_stall_unreminded",
+            ),
+            models.Index(
+                fields=["escalation_stage_count", "unanswered_since"],
+                condition=models.Q(unanswered_since__isnull=False),
+                name="job_unanswered",
             ),
             models.Index(
                 fields=["organisation", "spent_on"],

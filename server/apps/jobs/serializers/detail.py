@@ -93,6 +93,11 @@ class JobEventSerializer(serializers.Serializer):
         allow_null=True,
         help_text="For a `vendor_assigned` that a rule made. Null for a vendor.",
     )
+    advance_approver_name = serializers.CharField(
+        allow_null=True,
+        help_text="For a `quote_auto_approved` under the emergency limit: the owner "
+        "who set it. Null for a vendor.",
+    )
 
 
 class JobDetailSerializer(serializers.Serializer):
@@ -137,6 +142,9 @@ class JobDetailSerializer(serializers.Serializer):
     support_phone = serializers.CharField()
     allowed_actions = serializers.ListField(child=EnumField(JobAction))
     can_send_call_out = serializers.BooleanField()
+    is_vendor_unresponsive = serializers.BooleanField(
+        help_text="Whether an emergency has gone unaccepted for 15 minutes."
+    )
     return_reason = EnumField(ReturnReason, source="job.return_reason", allow_null=True)
     return_note = serializers.CharField()
     dispatch_hold_reason = EnumField(

@@ -126,6 +126,10 @@ class ReplacementInputSerializer(AssignmentInputSerializer):
     reason = NoteField()
 
 
+class ReassignmentInputSerializer(ReasonInputSerializer):
+    expected_values = ExpectedValuesField("vendor_id")
+
+
 class AssignmentDecisionInputSerializer(serializers.Serializer):
     decision = EnumField(AssignmentDecision)
     reason = NoteField(required=False)

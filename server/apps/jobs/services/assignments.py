@@ -5,6 +5,11 @@ from django.db import transaction
 from django.db.models import F
 
 from apps.accounts.models import User
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.queries import save_changes
 from apps.jobs.claims import set_claim
 from apps.jobs.enums import (
@@ -72,6 +77,22 @@ def replace_vendor(
 
 
 @transaction.atomic
+def request_reassignment(
+    *,
+    user: User,
+    job_id: UUID,
+    reason: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
+) -> JobState:
+    state = lock_job(user=user, job_id=job_id)
+    with apply_transition(state, JobAction.REQUEST_REASSIGNMENT, note=reason) as event:
+        require_expected_values(state.job, expected_values)
+        require_text("reason", reason)
+        _return_to_queue(state, event, ReturnReason.REQUESTED)
+    return state
+
+
+@transaction.atomic
 def expire_assignment(*, job_id: UUID) -> None:
     state = lock_job(user=None, job_id=job_id)
     with apply_transition(state, JobAction.EXPIRE_ASSIGNMENT) as event:
@@ -128,8 +149,8 @@ def _return_to_queue(state: JobState, event: JobEvent, reason: ReturnReason) -> 
     assignment = save_changes(
         state.assignment, {"ended_at": event.created_at, "end_reason": reason}
     )
-    # Unassignment by a coordinator does not count against the vendor.
-    if assignment.accepted_at is None and reason != ReturnReason.UNASSIGNED:
+    is_caused_by_vendor = reason in (ReturnReason.REJECTED, ReturnReason.EXPIRED)
+    if assignment.accepted_at is None and is_caused_by_vendor:
         Vendor.objects.filter(pk=assignment.vendor_id).update(
             unaccepted_count=F("unaccepted_count") + 1
         )

@@ -9,6 +9,7 @@ from apps.accounts.models import User
 from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
 from apps.common.errors import ConflictError
 from apps.common.queries import get_row_by_id, save_changes
+from apps.jobs.approval_limits import find_advance_approver_id
 from apps.jobs.enums import JobAction, JobEventKind, QuoteStatus
 from apps.jobs.models import JobEvent, Quote
 from apps.jobs.periods import Period
@@ -131,6 +132,7 @@ def _auto_approve_quote(state: JobState, quote: Quote, event: JobEvent) -> None:
     if is_action_allowed(state, JobAction.AUTO_APPROVE_QUOTE):
         with apply_transition(state, JobAction.AUTO_APPROVE_QUOTE, outer_event=event):
             _mark_approved(state, quote, approver=None, decided_at=event.created_at)
+            event.advance_approver_id = find_advance_approver_id(state.job, quote)
 
 
 def _mark_approved(

@@ -55,6 +55,7 @@ def _build_calls(scenario):
         "accept_assignment": ("assignment/decision", {"decision": "accept"}),
         "reject_assignment": ("assignment/decision", {"decision": "reject"} | reason),
         "unassign_vendor": ("assignment/removal", reason),
+        "request_reassignment": ("reassignment-request", reason),
         "submit_quote": ("quote", lines),
         "send_call_out": (
             "call-out",

@@ -55,6 +55,10 @@ EXPECTED = {
         ["coordinator"],
         change_status(*ASSIGNED_TO_SCHEDULED, to="submitted"),
     ),
+    "request_reassignment": (
+        RESTAURANT,
+        change_status(*get_stages("assigned", "quoted"), to="submitted"),
+    ),
     "submit_quote": (
         VENDOR,
         change_status("accepted", "quoted", to="quoted") | keep_status(*WORK_APPROVED),
@@ -128,7 +132,8 @@ def get_expected_http_status(stage, user_name, action):
     if stage not in targets:
         return 409
     is_late_cancellation = action == "cancel_job" and stage in WORK_APPROVED
-    return 403 if is_late_cancellation and user_name == "requester" else 200
+    needs_manager = is_late_cancellation or action == "request_reassignment"
+    return 403 if needs_manager and user_name == "requester" else 200
 
 
 def list_calls(stage, http_status):

@@ -15,6 +15,7 @@ from apps.jobs.services.assignments import (
     assign_vendor,
     reject_assignment,
     replace_vendor,
+    request_reassignment,
     unassign_vendor,
 )
 from apps.jobs.services.call_outs import get_call_out_options, send_call_out
@@ -62,6 +63,14 @@ class AssignmentReplacementView(JobActionView):
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, inputs.ReplacementInputSerializer)
         state = replace_vendor(user=get_user(request), job_id=job_id, **body)
+        return build_detail_response(request, state)
+
+
+class ReassignmentRequestView(JobActionView):
+    @describe_action("request_reassignment", inputs.ReassignmentInputSerializer)
+    def post(self, request: Request, job_id: UUID) -> Response:
+        body = parse_body(request, inputs.ReassignmentInputSerializer)
+        state = request_reassignment(user=get_user(request), job_id=job_id, **body)
         return build_detail_response(request, state)
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from datetime import timedelta
 
 from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
@@ -12,12 +13,18 @@ from apps.common.permissions import (
     Permission,
 )
 from apps.common.roles import Role
-from apps.jobs.enums import Urgency
-from apps.jobs.models import Invoice, Quote
+from apps.jobs.approval_limits import (
+    is_within_approval_limit,
+    is_within_emergency_limit,
+)
+from apps.jobs.enums import NextStep, Urgency
+from apps.jobs.models import Invoice, Job, Quote
 from apps.jobs.workflow.state import JobState
 
 WRONG_STATUS_CODE = "wrong_status"
 WRONG_STATUS_MESSAGE = _("That isn't possible at this stage of the job.")
+# Until any restaurant user may ask for another vendor for an unaccepted emergency.
+REASSIGNMENT_DELAY = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
@@ -42,7 +49,25 @@ def can_user_approve_invoice(state: JobState) -> bool:
 
 def _is_quote_within_approval_limit(state: JobState) -> bool:
     quote = state.pending_quote
-    return quote is not None and quote.total <= state.job.organisation.approval_limit
+    return quote is not None and (
+        is_within_approval_limit(state.job, quote)
+        or is_within_emergency_limit(state.job, quote)
+    )
+
+
+def _can_user_request_reassignment(state: JobState) -> bool:
+    if state.user is None or state.user.has_permission(Permission.MANAGE_JOBS):
+        return True
+    return is_vendor_unresponsive(state.job)
+
+
+def is_vendor_unresponsive(job: Job) -> bool:
+    """Return whether `job` is an emergency unaccepted for REASSIGNMENT_DELAY."""
+    return (
+        job.next_step == NextStep.ACCEPT_ASSIGNMENT
+        and job.unanswered_since is not None
+        and job.unanswered_since + REASSIGNMENT_DELAY <= timezone.now()
+    )
 
 
 def _build_spending_limit_condition(
@@ -157,6 +182,12 @@ CAN_USER_CANCEL = Condition(
     _can_user_cancel,
     "wrong_role",
     _("Ask an owner or manager to cancel this job."),
+    ForbiddenError,
+)
+CAN_USER_REQUEST_REASSIGNMENT = Condition(
+    _can_user_request_reassignment,
+    "wrong_role",
+    _("Ask an owner or manager to change the vendor."),
     ForbiddenError,
 )
 IS_UNRATED = Condition(

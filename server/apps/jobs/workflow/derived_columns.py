@@ -18,6 +18,14 @@ STALL_DELAYS: dict[str, timedelta] = {
     Urgency.FLEXIBLE: timedelta(days=3),
 }
 
+# The steps of an emergency that `escalate_unanswered_emergencies` covers.
+ESCALATED_STEPS = (
+    NextStep.ACCEPT_ASSIGNMENT,
+    NextStep.APPROVE_QUOTE,
+    NextStep.APPROVE_CHANGE_ORDER,
+    NextStep.CONFIRM_SLOT,
+)
+
 # The statuses that decide the next step by themselves.
 NEXT_STEP_BY_STATUS: dict[str, NextStep] = {
     JobStatus.SUBMITTED: NextStep.ASSIGN_VENDOR,
@@ -51,10 +59,12 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     if next_step != job.next_step:
         _start_step(job, next_step, changed_at)
     job.stalls_at = _get_stall_time(job)
+    _update_escalation(job, changed_at)
 
 
 def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
     job.next_step = next_step
+    job.unanswered_since = None
     if next_step == NextStep.ASSIGN_VENDOR:
         # A returned job keeps its age. If that makes it stalled, a reminder would only
         # repeat the notification of its return.
@@ -64,6 +74,15 @@ def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
         job.waiting_since = changed_at
         job.is_stall_reminded = False
         set_claim(job, None)
+
+
+def _update_escalation(job: Job, changed_at: datetime) -> None:
+    is_open_emergency = job.urgency == Urgency.EMERGENCY and not _is_after_work(job)
+    if not is_open_emergency or job.next_step not in ESCALATED_STEPS:
+        job.unanswered_since = None
+    elif job.unanswered_since is None:
+        job.unanswered_since = changed_at
+        job.escalation_stage_count = 0
 
 
 def _get_next_step(state: JobState) -> NextStep:
@@ -100,5 +119,9 @@ def _get_stall_time(job: Job) -> datetime | None:
     due_at = job.waiting_since
     if job.visit_end and job.next_step in (NextStep.START_VISIT, NextStep.FINISH_VISIT):
         due_at = max(due_at, job.visit_end)
-    is_after_work = job.work_finished_at or job.completed_at
-    return due_at + STALL_DELAYS[Urgency.FLEXIBLE if is_after_work else job.urgency]
+    urgency = Urgency.FLEXIBLE if _is_after_work(job) else job.urgency
+    return due_at + STALL_DELAYS[urgency]
+
+
+def _is_after_work(job: Job) -> bool:
+    return bool(job.work_finished_at or job.completed_at)

@@ -72,6 +72,12 @@ TRANSITIONS: dict[JobAction, Transition] = {
         targets=_change_status(*QUOTING, *AWAITING_VISIT, to=Status.SUBMITTED),
         event_kind=JobEventKind.VENDOR_UNASSIGNED,
     ),
+    JobAction.REQUEST_REASSIGNMENT: Transition(
+        permission=Permission.REVIEW_WORK,
+        targets=_change_status(*QUOTING, to=Status.SUBMITTED),
+        event_kind=JobEventKind.REASSIGNMENT_REQUESTED,
+        requires=[conditions.CAN_USER_REQUEST_REASSIGNMENT],
+    ),
     JobAction.EXPIRE_ASSIGNMENT: Transition(
         permission=None,
         targets=_change_status(Status.ASSIGNED, to=Status.SUBMITTED),

@@ -10,6 +10,7 @@ class OrganisationSerializer(serializers.Serializer):
     country = serializers.CharField()
     currency = serializers.CharField()
     approval_limit = MoneyField()
+    emergency_approval_limit = MoneyField(allow_null=True)
     is_suspended = serializers.BooleanField()
     is_closed = serializers.BooleanField()
     created_at = serializers.DateTimeField()
@@ -19,11 +20,15 @@ class OrganisationSummarySerializer(OrganisationSerializer):
     location_count = serializers.IntegerField()
 
 
-class OrganisationInputSerializer(serializers.Serializer):
+class BaseOrganisationInputSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=120)
     approval_limit = MoneyInputField(required=False)
 
 
-class NewOrganisationInputSerializer(OrganisationInputSerializer):
+class OrganisationInputSerializer(BaseOrganisationInputSerializer):
+    emergency_approval_limit = MoneyInputField(required=False, allow_null=True)
+
+
+class NewOrganisationInputSerializer(BaseOrganisationInputSerializer):
     country = CountryInputField(max_length=2)
     currency = CurrencyInputField()

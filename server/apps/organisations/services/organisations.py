@@ -23,7 +23,10 @@ from apps.organisations.selectors import get_own_organisation
 if TYPE_CHECKING:
     from apps.accounts.models import User
 
-CHANGE_KINDS_BY_LIMIT = {"approval_limit": ChangeKind.APPROVAL_LIMIT_CHANGED}
+CHANGE_KINDS_BY_LIMIT = {
+    "approval_limit": ChangeKind.APPROVAL_LIMIT_CHANGED,
+    "emergency_approval_limit": ChangeKind.EMERGENCY_LIMIT_CHANGED,
+}
 
 
 @transaction.atomic

@@ -77,6 +77,8 @@ CALLS = [
         COORDINATOR,
         REASON | {"vendorId": "{vendor}"},
     ),
+    Call("POST /jobs/{unaccepted_job}/reassignment-request", APPROVER, REASON),
+    Call("GET /jobs/{submitted_job}/dispatch-outlook", RESTAURANT + COORDINATOR),
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),
     # Quotes

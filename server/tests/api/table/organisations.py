@@ -15,6 +15,7 @@ CALLS = [
     # Organisations
     Call("GET /organisation", RESTAURANT),
     Call("PATCH /organisation", APPROVER, {"approvalLimit": "300.00"}),
+    Call("GET /organisation/call-out-estimate", APPROVER),
     Call("GET /organisations", COORDINATOR),
     Call("GET /organisations/{organisation}", COORDINATOR),
     Call("GET /organisations/{organisation}/members", COORDINATOR),
@@ -27,6 +28,7 @@ CALLS = [
     Call("GET /locations/{location}", READERS),
     Call("PATCH /locations/{location}", EDITORS, LOCATION),
     Call("PATCH /locations/{location}", COORDINATOR, {"taxRate": "0.08875"}),
+    Call("GET /locations/{location}/coverage/{category}", READERS),
     Call("GET /locations/{location}/labels.pdf", READERS),
     Call("GET /locations/import/template", EDITORS),
     Call(

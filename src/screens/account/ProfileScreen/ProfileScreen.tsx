@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
 import { useEdit } from "hooks/useEdit"
+import type { ScreenProps } from "navigation/types"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { useApiWrite } from "services/api/useApiWrite"
@@ -21,7 +22,7 @@ function getValues({ name, phone }: CurrentUser) {
   return { name, phone }
 }
 
-export default function ProfileScreen() {
+export default function ProfileScreen({ route }: ScreenProps<"Profile">) {
   const { t } = useTranslation("account")
   const user = useCurrentUser()
   const { session } = useRuntime()
@@ -64,6 +65,7 @@ export default function ProfileScreen() {
         hint={t("profile.phoneHint")}
         inputMode="tel"
         autoComplete="tel"
+        autoFocus={route.params?.isPhoneFocused}
       />
     </FormScreen>
   )

@@ -12,6 +12,7 @@ import Wrench from "lucide-react-native/icons/wrench"
 import {
   useCancelJob,
   useCloseUnrepaired,
+  useRequestReassignment,
   useRequestReschedule,
   useUnassignVendor,
 } from "services/api/jobActions"
@@ -61,6 +62,23 @@ export const MANAGEMENT_ACTIONS = {
       {
         label: t("menu.unassign_vendor"),
         menu: { icon: UserMinus, isDestructive: true },
+      },
+    ],
+  },
+  request_reassignment: {
+    Sheet: createReasonSheet({
+      textKey: "reasons.request_reassignment",
+      useMutation: useRequestReassignment,
+      buildBody: (reason, { vendorId }) => ({
+        reason,
+        expectedValues: { vendorId },
+      }),
+    }),
+    getControls: ({ job, t }) => [
+      {
+        label: t("menu.request_reassignment"),
+        menu: { icon: Truck },
+        footer: job.isVendorUnresponsive ? {} : undefined,
       },
     ],
   },

@@ -19,7 +19,8 @@ export default function SetupStepRow({ step, locationId }: Props) {
   const label = t(`steps.${step.name}`)
   const pressHandlers: Record<Schemas["SetupStepName"], () => void> = {
     confirm_email: () => navigate("EmailAddress"),
-    set_approval_limit: () => navigate("Organisation"),
+    add_phone: () => navigate("Profile", { isPhoneFocused: true }),
+    set_emergency_limit: () => navigate("EmergencyLimit"),
     invite_member: () => navigate("Team"),
     add_equipment: () =>
       locationId

@@ -28,10 +28,8 @@ export default function JobContacts({ job, isCard = false }: Props) {
   const showsVendor = vendor && rateCard
   // The compact layout leaves room for the decision that the user can make.
   const deciders = isCard ? job.deciders : job.deciders.slice(0, 1)
-  // JobHeader has the button that calls the coordinators.
   const isAwaitedContactListed =
     waitsFor === "vendor" ||
-    waitsFor === "coordinator" ||
     deciders.length > 0 ||
     (showsRestaurant && waitsForContact?.phone === restaurant.phone)
   const showsAwaitedContact =
@@ -84,7 +82,9 @@ export default function JobContacts({ job, isCard = false }: Props) {
           isCompact
           leading={<Avatar name={waitsForContact.name} tone="info" />}
           title={waitsForContact.name}
-          subtitle={t("contacts.awaited")}
+          subtitle={t(
+            waitsFor === "coordinator" ? "contacts.support" : "contacts.awaited"
+          )}
           action={<CallButton contact={waitsForContact} />}
         />
       )}

@@ -3,6 +3,7 @@ import Column from "components/Column/Column"
 import JobProgressBar from "components/JobProgressBar/JobProgressBar"
 import Row from "components/Row/Row"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useDispatchOutlook } from "hooks/useDispatchOutlook"
 import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
 import { formatTime, formatWindow } from "utils/dateFormat"
@@ -17,6 +18,7 @@ type Props = { job: JobDetail | JobSummary; timeZone: string }
 export default function StatusHeadline({ job, timeZone }: Props) {
   const { t } = useTranslation("job")
   const exceededLimit = useExceededLimit(job)
+  const dispatchOutlook = useDispatchOutlook(job)
   const status = describeDetailedStatus(job)
 
   function describeExceededLimit(): string | undefined {
@@ -32,6 +34,16 @@ export default function StatusHeadline({ job, timeZone }: Props) {
       const visit = { start: job.visitStart, end: job.visitEnd }
       return { headline: formatWindow(visit, timeZone), caption: status.detail }
     }
+    if (
+      "isVendorUnresponsive" in job &&
+      job.isVendorUnresponsive &&
+      !job.isWaitingForMe
+    ) {
+      return {
+        headline: t("overview.unanswered"),
+        caption: t("overview.unansweredHint"),
+      }
+    }
     if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
       return {
         headline: t("overview.detailWithDeadline", {
@@ -41,7 +53,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
       }
     }
     return {
-      headline: status.detail,
+      headline: dispatchOutlook ?? status.detail,
       caption: describeExceededLimit(),
     }
   }

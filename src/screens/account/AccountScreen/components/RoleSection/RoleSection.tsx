@@ -3,6 +3,7 @@ import Banknote from "lucide-react-native/icons/banknote"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import MailWarning from "lucide-react-native/icons/mail-warning"
 import MapPin from "lucide-react-native/icons/map-pin"
+import Siren from "lucide-react-native/icons/siren"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
@@ -18,6 +19,7 @@ const RESTAURANT_SECTION = {
     { route: "Team", icon: UsersRound, titleKey: "team.title" },
     { route: "Locations", icon: MapPin, titleKey: "links.locations" },
     { route: "Organisation", icon: Store, titleKey: "links.organisation" },
+    { route: "EmergencyLimit", icon: Siren, titleKey: "emergencyLimit.title" },
     { route: "Cards", icon: CreditCard, titleKey: "links.cards" },
   ],
 } as const

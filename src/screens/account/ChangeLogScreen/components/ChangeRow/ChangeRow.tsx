@@ -6,6 +6,7 @@ import IconTile from "components/IconTile/IconTile"
 import Row from "components/Row/Row"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import Gauge from "lucide-react-native/icons/gauge"
+import Siren from "lucide-react-native/icons/siren"
 import UserRoundCog from "lucide-react-native/icons/user-round-cog"
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus"
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus"
@@ -21,6 +22,7 @@ import styles from "./styles"
 
 const ICONS: Record<Schemas["ChangeKind"], IconComponent> = {
   approval_limit_changed: Gauge,
+  emergency_limit_changed: Siren,
   member_joined: UserRoundPlus,
   member_access_changed: UserRoundCog,
   member_removed: UserRoundMinus,

@@ -23,14 +23,15 @@ function formatDifference(from: string, to: string): string {
 function describeLimits(
   oldLimit: string | null,
   newLimit: string | null,
-  { currency }: Context
+  { currency }: Context,
+  nullText: string = i18n.t("account:access.noLimit")
 ): string {
   const formatLimit = (limit: string | null) =>
     limit
       ? i18n.t("account:access.upTo", {
           amount: formatShortMoney(limit, currency),
         })
-      : i18n.t("account:access.noLimit")
+      : nullText
   return formatDifference(formatLimit(oldLimit), formatLimit(newLimit))
 }
 
@@ -83,6 +84,10 @@ export function describeChange(
 ): string[] {
   const { card, oldAccess, newAccess, oldLimit, newLimit } = entry
   if (card) return [formatCardName(card)]
+  if (entry.kind === "emergency_limit_changed") {
+    const nullText = i18n.t("account:emergencyLimit.off")
+    return [describeLimits(oldLimit, newLimit, context, nullText)]
+  }
   if (oldAccess && newAccess) {
     return [
       describePositions(oldAccess, newAccess, context),

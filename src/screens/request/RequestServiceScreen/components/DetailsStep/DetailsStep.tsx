@@ -31,6 +31,7 @@ import { URGENCIES } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 import { setSymptom } from "../../symptomText"
 import { useSelfCheckFix } from "../../useSelfCheckFix"
+import CoverageNotice from "../CoverageNotice/CoverageNotice"
 import SafetyNotice from "../SafetyNotice/SafetyNotice"
 import SafetyQuestion from "../SafetyQuestion/SafetyQuestion"
 import SelfChecks from "../SelfChecks/SelfChecks"
@@ -154,6 +155,11 @@ export default function DetailsStep({
           message={queuedItem.refusalReason}
         />
       ) : null}
+      <CoverageNotice
+        location={location}
+        categoryId={category.id}
+        isEmergency={urgency === "emergency"}
+      />
       {warnings && <EquipmentWarnings warnings={warnings} task="request" />}
       <Column gap="sm">
         <AppText role="heading" variant="question">

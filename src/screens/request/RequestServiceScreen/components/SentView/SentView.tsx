@@ -2,6 +2,7 @@ import ActionFooter from "components/ActionFooter/ActionFooter"
 import Screen from "components/Screen/Screen"
 import SuccessView from "components/SuccessView/SuccessView"
 import { useFocusEffect } from "@react-navigation/native"
+import { useDispatchOutlook } from "hooks/useDispatchOutlook"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useCallback } from "react"
 import { useTranslation } from "react-i18next"
@@ -20,6 +21,7 @@ export default function SentView({ job }: Props) {
   const navigation = useRootNavigation()
   const device = useDevice()
   const { role } = useCurrentUser()
+  const dispatchOutlook = useDispatchOutlook(job)
 
   const openJob = useCallback(() => {
     navigation.replace("JobDetail", { jobId: job.id })
@@ -44,9 +46,10 @@ export default function SentView({ job }: Props) {
       <SuccessView
         illustration="sent"
         title={t("sent.title")}
-        message={t(
-          role === "coordinator" ? "sent.coordinatorMessage" : "sent.message"
-        )}
+        message={
+          dispatchOutlook ??
+          t(role === "coordinator" ? "sent.coordinatorMessage" : "sent.message")
+        }
       />
     </Screen>
   )

@@ -4,6 +4,7 @@ import JobProgressBar from "components/JobProgressBar/JobProgressBar"
 import Row from "components/Row/Row"
 import Touchable from "components/Touchable/Touchable"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useDispatchOutlook } from "hooks/useDispatchOutlook"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import Phone from "lucide-react-native/icons/phone"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -21,6 +22,7 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
   const navigation = useRootNavigation()
   const { callPhone } = useExternalLinks()
   usePrefetchJob(job)
+  const dispatchOutlook = useDispatchOutlook(job)
   const { title, detail } = describeEmergency(job)
 
   return (
@@ -46,7 +48,9 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
           >
             {title}
           </AppText>
-          <AppText color="inverseSecondary">{detail}</AppText>
+          <AppText color="inverseSecondary">
+            {dispatchOutlook ?? detail}
+          </AppText>
         </View>
         <JobProgressBar job={job} isInverse />
       </Touchable>

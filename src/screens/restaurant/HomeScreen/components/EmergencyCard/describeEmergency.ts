@@ -1,10 +1,11 @@
+import i18n from "locales/i18n"
 import type { JobSummary } from "services/api/jobs"
 import { formatWindow } from "utils/dateFormat"
 import { describeJobStatus } from "utils/jobStatus"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
-/** Returns the status of `job`, with its visit window or the amount to approve. */
+/** Returns the status of `job`, with its vendor, visit window or the amount to approve. */
 export function describeEmergency(job: JobSummary): {
   title: string
   detail: string
@@ -14,6 +15,10 @@ export function describeEmergency(job: JobSummary): {
 
   if (job.nextStep === "start_visit" && start && end) {
     return { title, detail: formatWindow({ start, end }, job.timezone) }
+  }
+  if (job.nextStep === "accept_assignment") {
+    const vendor = job.vendorName
+    return { title, detail: i18n.t("jobStatus:awaitedVendor", { vendor }) }
   }
   if (job.waitsFor === "approver" && amount) {
     const total = formatMoney(amount, job.currency)
