@@ -14,6 +14,7 @@ from apps.common.access import Ownership
 from apps.common.publishing import publish_after_commit
 from apps.common.queries import save_changes
 from apps.jobs.enums import CURRENT_STATUSES, UNSTARTED_STATUSES
+from apps.jobs.escalation import erase_escalated_contacts
 from apps.jobs.models import Job
 from apps.jobs.notifications import send_job_notification
 from apps.jobs.renames import propagate_user_rename
@@ -34,6 +35,7 @@ def delete_account(*, user: User, password: str) -> None:
     lock_own_team(user=user)
     deactivate_user(user=user, actor=user)
     erase_user(user=user)
+    erase_escalated_contacts(user)
     propagate_user_rename(user)
     user.inbox_entries.all().delete()
     user.muted_topics.all().delete()

@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from apps.accounts.models import User
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
@@ -16,6 +17,7 @@ from apps.jobs.enums import NextStep
 from apps.jobs.models import Job
 from apps.jobs.notifications import send_job_notification
 from apps.jobs.workflow.conditions import REASSIGNMENT_DELAY
+from apps.notifications.models import Notification
 
 REPEAT_KIND_BY_STEP: dict[str, str] = {
     NextStep.ACCEPT_ASSIGNMENT: "assignment_repeated",
@@ -72,6 +74,15 @@ def escalate_unanswered_emergencies() -> None:
         for job_id in due_jobs.values_list("id", flat=True):
             with isolate_failure("Escalation failed for job %s", job_id):
                 _run_stage(stage, due_jobs.filter(id=job_id))
+
+
+def erase_escalated_contacts(user: User) -> None:
+    """Blank the phone list of each escalation that may name `user`."""
+    escalations = Notification.objects.filter(kind="emergency_escalated")
+    if user.organisation_id:
+        escalations.filter(job__organisation=user.organisation_id).update(excerpt="")
+    elif user.vendor_id:
+        escalations.filter(job__assignments__vendor=user.vendor_id).update(excerpt="")
 
 
 @transaction.atomic

@@ -84,8 +84,13 @@ def test_recommendations_are_for_users_who_decide(location, factory, expected_co
     assert len(home["recommendations"]) == expected_count
 
 
-def test_setup_steps_of_a_manager_omit_the_approval_limit(manager):
+def test_setup_steps_of_a_manager_omit_the_emergency_limit(manager):
     steps = create_client(manager).get("/setup").json()["steps"]
 
     step_names = [step["name"] for step in steps]
-    assert step_names == ["confirm_email", "invite_member", "add_equipment"]
+    assert step_names == [
+        "confirm_email",
+        "add_phone",
+        "invite_member",
+        "add_equipment",
+    ]

@@ -26,7 +26,7 @@ def list_done_steps(client):
 
 
 def test_records_of_other_organisations_complete_no_step():
-    ApproverFactory(organisation__approval_limit=300)
+    ApproverFactory(organisation__emergency_approval_limit=300)
     EquipmentFactory()
     client = create_client(ApproverFactory(is_email_verified=False))
 
@@ -37,10 +37,16 @@ def test_verified_address_completes_its_step(client):
     assert list_done_steps(client) == ["confirm_email"]
 
 
-def test_approval_limit_completes_its_step(client):
-    client.patch("/organisation", {"approvalLimit": "300.00"})
+def test_phone_completes_its_step(client):
+    client.patch("/me", {"phone": "212 555 0101"})
 
-    assert "set_approval_limit" in list_done_steps(client)
+    assert "add_phone" in list_done_steps(client)
+
+
+def test_emergency_limit_completes_its_step(client):
+    client.patch("/organisation", {"emergencyApprovalLimit": "300.00"})
+
+    assert "set_emergency_limit" in list_done_steps(client)
 
 
 def test_equipment_completes_its_step(client, location):
@@ -79,11 +85,9 @@ def test_coordinator_steps_follow_the_records(factory, expected_steps):
     assert list_done_steps(create_client(CoordinatorFactory())) == expected_steps
 
 
-@pytest.mark.parametrize(("age_days", "expected_count"), [(29, 4), (31, 0)])
-def test_steps_end_30_days_after_the_first_job(
-    client, location, age_days, expected_count
-):
+@pytest.mark.parametrize(("age_days", "has_steps"), [(29, True), (31, False)])
+def test_steps_end_30_days_after_the_first_job(client, location, age_days, has_steps):
     JobFactory(location=location)
     Job.objects.update(created_at=timezone.now() - timedelta(days=age_days))
 
-    assert len(client.get("/setup").json()["steps"]) == expected_count
+    assert bool(client.get("/setup").json()["steps"]) is has_steps

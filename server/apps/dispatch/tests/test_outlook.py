@@ -1,0 +1,101 @@
+from decimal import Decimal
+
+import pytest
+
+from apps.accounts.tests.clients import create_client
+from apps.common.queries import save_changes
+from apps.jobs.tests.api_calls import call_action
+from apps.jobs.tests.scenario import JobScenario
+from apps.vendor_preferences.models import VendorPreference
+from apps.vendors.tests.factories import RateCardFactory
+
+pytestmark = pytest.mark.django_db
+
+OTHER_AREA = {"service_area_postcodes": ["96813"]}
+
+
+@pytest.fixture
+def scenario():
+    return JobScenario(urgency="emergency")
+
+
+def add_preference(scenario, **fields):
+    VendorPreference.objects.create(
+        organisation=scenario.organisation, vendor=scenario.vendor, **fields
+    )
+
+
+def get_outcome(scenario):
+    path = f"{scenario.url}/dispatch-outlook"
+    return create_client(scenario.requester).get(path).json()["outcome"]
+
+
+def is_served(scenario):
+    path = f"/locations/{scenario.location.id}/coverage/{scenario.job.category_id}"
+    return create_client(scenario.requester).get(path).json()["isServed"]
+
+
+def get_estimate(scenario):
+    response = create_client(scenario.approver).get("/organisation/call-out-estimate")
+    return response.json()["lowestTotal"], response.json()["highestTotal"]
+
+
+@pytest.mark.parametrize(
+    ("urgency", "expected_outcome"),
+    [("emergency", "rule"), ("flexible", "coordinator")],
+)
+def test_outcome_follows_the_rule_of_the_urgency(urgency, expected_outcome):
+    assert get_outcome(JobScenario(urgency=urgency)) == expected_outcome
+
+
+def test_outcome_shows_a_hold_before_the_scheduler_runs(scenario):
+    save_changes(scenario.approver, {"is_email_verified": False})
+
+    assert get_outcome(scenario) == "coordinator"
+
+
+def test_claimed_job_is_left_to_its_coordinator(scenario):
+    call_action(scenario.assign_vendor(), scenario.coordinator, "unassign_vendor")
+
+    assert get_outcome(scenario) == "coordinator"
+
+
+def test_assigned_job_has_no_outcome(scenario):
+    assert get_outcome(scenario.assign_vendor()) is None
+
+
+def test_vendor_of_another_area_does_not_serve_the_location(scenario):
+    save_changes(scenario.vendor, OTHER_AREA)
+
+    assert (is_served(scenario), get_outcome(scenario)) == (False, "no_local_vendor")
+
+
+def test_preferred_vendor_serves_any_area(scenario):
+    save_changes(scenario.vendor, OTHER_AREA)
+    add_preference(
+        scenario, kind="preferred", category_group=scenario.job.category.group
+    )
+
+    assert is_served(scenario)
+
+
+def test_blocked_vendor_neither_serves_nor_sets_the_price(scenario):
+    add_preference(scenario, kind="blocked")
+
+    assert (is_served(scenario), get_estimate(scenario)) == (False, (None, None))
+
+
+def test_estimate_spans_the_local_night_rates_with_tax(scenario):
+    save_changes(scenario.location, {"tax_rate": Decimal("0.1")})
+    RateCardFactory(after_hours_rate=200, trip_fee=100)
+
+    assert get_estimate(scenario) == ("264.00", "330.00")
+
+
+@pytest.mark.parametrize(
+    "changes", [OTHER_AREA, {"accepts_emergencies": False}, {"active": False}]
+)
+def test_estimate_omits_a_vendor_that_would_not_come(scenario, changes):
+    save_changes(scenario.vendor, changes)
+
+    assert get_estimate(scenario) == (None, None)
