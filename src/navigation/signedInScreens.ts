@@ -3,6 +3,7 @@ import { coordinatorScreens } from "screens/coordinator/routes"
 import { equipmentScreens } from "screens/equipment/routes"
 import { jobScreens } from "screens/job/routes"
 import { maintenanceScreens } from "screens/maintenance/routes"
+import { myVendorsScreens } from "screens/myVendors/routes"
 import { notificationsScreens } from "screens/notifications/routes"
 import { paymentsScreens } from "screens/payments/routes"
 import { requestScreens } from "screens/request/routes"
@@ -17,6 +18,7 @@ export const signedInScreens = {
   ...equipmentScreens,
   ...jobScreens,
   ...maintenanceScreens,
+  ...myVendorsScreens,
   ...notificationsScreens,
   ...paymentsScreens,
   ...requestScreens,

@@ -9,6 +9,7 @@ import type { CoordinatorParamList } from "screens/coordinator/routes"
 import type { EquipmentParamList } from "screens/equipment/routes"
 import type { JobParamList } from "screens/job/routes"
 import type { MaintenanceParamList } from "screens/maintenance/routes"
+import type { MyVendorsParamList } from "screens/myVendors/routes"
 import type { NotificationsParamList } from "screens/notifications/routes"
 import type { PaymentsParamList } from "screens/payments/routes"
 import type { RequestParamList } from "screens/request/routes"
@@ -37,6 +38,7 @@ export type RootParamList = {
   EquipmentParamList &
   JobParamList &
   MaintenanceParamList &
+  MyVendorsParamList &
   NotificationsParamList &
   PaymentsParamList &
   RequestParamList &

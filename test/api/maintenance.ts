@@ -39,6 +39,18 @@ export async function createPlan(
   })
 }
 
+export async function requestPlan({
+  approver,
+  location,
+}: Restaurant): Promise<Schemas["PlanRequest"]> {
+  return approver.api.post("/plan-requests", {
+    locationId: location.id,
+    categoryId: (await getCategory(HOOD_SLUG)).id,
+    everyDays: 30,
+    note: "We added a wood grill. Sunday nights are best.",
+  })
+}
+
 export async function createRecommendation(
   { location }: Restaurant,
   fields: Partial<Schemas["NewRecommendationInputRequest"]> = {}

@@ -9,9 +9,11 @@ import job from "./job.json"
 import jobStatus from "./jobStatus.json"
 import maintenance from "./maintenance.json"
 import messaging from "./messaging.json"
+import myVendors from "./myVendors.json"
 import navigation from "./navigation.json"
 import notifications from "./notifications.json"
 import payments from "./payments.json"
+import planRequests from "./planRequests.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
 import setup from "./setup.json"
@@ -29,9 +31,11 @@ export default {
   jobStatus,
   maintenance,
   messaging,
+  myVendors,
   navigation,
   notifications,
   payments,
+  planRequests,
   request,
   restaurant,
   setup,

@@ -1,4 +1,5 @@
 import type { NoteSubject } from "services/api/coordinatorNotes"
+import AddSuggestedVendorScreen from "./AddSuggestedVendorScreen/AddSuggestedVendorScreen"
 import ArchiveVendorScreen from "./ArchiveVendorScreen/ArchiveVendorScreen"
 import AssignVendorScreen from "./AssignVendorScreen/AssignVendorScreen"
 import CoordinatorNotesScreen from "./CoordinatorNotesScreen/CoordinatorNotesScreen"
@@ -12,9 +13,12 @@ import OrganisationDetailScreen from "./OrganisationDetailScreen/OrganisationDet
 import TaxRatesScreen from "./TaxRatesScreen/TaxRatesScreen"
 import VendorDetailScreen from "./VendorDetailScreen/VendorDetailScreen"
 import VendorImportScreen from "./VendorImportScreen/VendorImportScreen"
+import VendorSuggestionScreen from "./VendorSuggestionScreen/VendorSuggestionScreen"
+import VendorSuggestionsScreen from "./VendorSuggestionsScreen/VendorSuggestionsScreen"
 import VendorUsersScreen from "./VendorUsersScreen/VendorUsersScreen"
 
 export type CoordinatorParamList = {
+  AddSuggestedVendor: { suggestionId: string }
   ArchiveVendor: { vendorId: string }
   AssignVendor: { jobId: string }
   CoordinatorNotes: { subject: NoteSubject; subjectName: string }
@@ -28,10 +32,13 @@ export type CoordinatorParamList = {
   TaxRates: { orgId: string }
   VendorDetail: { vendorId: string }
   VendorImport: undefined
+  VendorSuggestion: { suggestionId: string }
+  VendorSuggestions: undefined
   VendorUsers: { vendorId: string }
 }
 
 export const coordinatorScreens = {
+  AddSuggestedVendor: AddSuggestedVendorScreen,
   ArchiveVendor: ArchiveVendorScreen,
   AssignVendor: AssignVendorScreen,
   CoordinatorNotes: CoordinatorNotesScreen,
@@ -45,5 +52,7 @@ export const coordinatorScreens = {
   TaxRates: TaxRatesScreen,
   VendorDetail: VendorDetailScreen,
   VendorImport: VendorImportScreen,
+  VendorSuggestion: VendorSuggestionScreen,
+  VendorSuggestions: VendorSuggestionsScreen,
   VendorUsers: VendorUsersScreen,
 }

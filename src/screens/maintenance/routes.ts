@@ -10,6 +10,8 @@ import MaintenanceRulesScreen from "./MaintenanceRulesScreen/MaintenanceRulesScr
 import NewPlanScreen from "./NewPlanScreen/NewPlanScreen"
 import NewRecommendationScreen from "./NewRecommendationScreen/NewRecommendationScreen"
 import PlanDetailScreen from "./PlanDetailScreen/PlanDetailScreen"
+import PlanRequestsScreen from "./PlanRequestsScreen/PlanRequestsScreen"
+import RequestPlanScreen from "./RequestPlanScreen/RequestPlanScreen"
 import SnoozedRecommendationsScreen from "./SnoozedRecommendationsScreen/SnoozedRecommendationsScreen"
 
 export type MaintenanceParamList = {
@@ -22,9 +24,16 @@ export type MaintenanceParamList = {
   KitchenProfile: { locationId: string }
   LocationMaintenance: { locationId: string }
   MaintenanceRules: undefined
-  NewPlan: { locationId: string }
+  NewPlan: {
+    locationId: string
+    categoryId?: string
+    everyDays?: number
+    nextVisitDue?: string
+  }
   NewRecommendation: { locationId: string; orgId: string }
   PlanDetail: { planId: string }
+  PlanRequests: undefined
+  RequestPlan: undefined
   SnoozedRecommendations: undefined
 }
 
@@ -41,5 +50,7 @@ export const maintenanceScreens = {
   NewPlan: NewPlanScreen,
   NewRecommendation: NewRecommendationScreen,
   PlanDetail: PlanDetailScreen,
+  PlanRequests: PlanRequestsScreen,
+  RequestPlan: RequestPlanScreen,
   SnoozedRecommendations: SnoozedRecommendationsScreen,
 }

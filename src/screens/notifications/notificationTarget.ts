@@ -3,15 +3,31 @@ import { containerRef } from "navigation/containerRef"
 import type { LinkTarget } from "navigation/links"
 import type { Notification } from "services/api/notifications"
 
+const PLANS_TARGET = {
+  name: "Tabs",
+  params: { screen: "Maintenance", params: { segment: "plans" } },
+}
+
+const TARGETS_BY_KIND: Partial<Record<Notification["kind"], LinkTarget>> = {
+  plan_requested: { name: "PlanRequests" },
+  plan_request_declined: PLANS_TARGET,
+  plan_request_fulfilled: PLANS_TARGET,
+  vendor_suggested: { name: "VendorSuggestions" },
+  vendor_suggestion_declined: { name: "MyVendors" },
+  vendor_suggestion_linked: { name: "MyVendors" },
+}
+
 /** Returns the route that a notification opens, or null. */
 export function getNotificationTarget({
   jobId,
+  kind,
   tab,
   topic,
 }: Notification): LinkTarget | null {
   if (jobId) {
     return { name: "JobDetail", params: { jobId, tab: tab ?? undefined } }
   }
+  if (TARGETS_BY_KIND[kind]) return TARGETS_BY_KIND[kind]
   if (topic === "maintenance") {
     const params = { screen: "Maintenance", params: { segment: "recommended" } }
     return { name: "Tabs", params }

@@ -6,6 +6,7 @@ import type { Schemas } from "./types"
 import { useApiQuery } from "./useApiQuery"
 
 export type Plan = Schemas["Plan"]
+export type PlanRequest = Schemas["PlanRequest"]
 
 /** Allows time for the vendor to quote and to offer a slot. */
 const DEFAULT_NOTICE_DAYS = 7
@@ -41,5 +42,11 @@ export function usePlan(planId: string): UseQueryResult<Plan> {
   return useApiQuery("/plans/{planId}", {
     params: { path: { planId } },
     ...useListedRowOptions("/plans", planId),
+  })
+}
+
+export function usePendingPlanRequests(): PagedQuery<PlanRequest> {
+  return usePagedQuery("/plan-requests", {
+    params: { query: { status: "pending" } },
   })
 }

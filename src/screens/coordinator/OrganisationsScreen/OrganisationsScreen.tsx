@@ -19,6 +19,7 @@ import { getZonedDate } from "utils/dates"
 import { joinDetails } from "utils/text"
 import DraftQueueLink from "./components/DraftQueueLink/DraftQueueLink"
 import ExportInvoicesButton from "./components/ExportInvoicesButton/ExportInvoicesButton"
+import PlanRequestsLink from "./components/PlanRequestsLink/PlanRequestsLink"
 
 export default function OrganisationsScreen() {
   const { t } = useTranslation("coordinator")
@@ -74,7 +75,14 @@ export default function OrganisationsScreen() {
         items={organisations.data}
         keyExtractor={(organisation) => organisation.id}
         renderItem={({ item }) => renderRow(item)}
-        header={search ? undefined : <DraftQueueLink />}
+        header={
+          search ? undefined : (
+            <>
+              <PlanRequestsLink />
+              <DraftQueueLink />
+            </>
+          )
+        }
         empty={
           search ? (
             <NoMatches />

@@ -16,6 +16,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { usePagedQuery } from "services/api/pagination"
 import type { Vendor } from "services/api/vendors"
+import SuggestionsLink from "./components/SuggestionsLink/SuggestionsLink"
 import VendorRow from "./components/VendorRow/VendorRow"
 
 const SEGMENTS = ["active", "archived"] as const
@@ -101,6 +102,9 @@ export default function VendorsScreen() {
         items={vendors.data}
         keyExtractor={(vendor) => vendor.id}
         renderItem={renderRow}
+        header={
+          segment === "active" && !search ? <SuggestionsLink /> : undefined
+        }
         empty={renderEmptyState()}
       />
     </Screen>

@@ -4,9 +4,9 @@ import { usePlanForm } from "screens/maintenance/components/PlanForm/schema"
 import { useApiWrite } from "services/api/useApiWrite"
 
 export default function NewPlanScreen({ route }: ScreenProps<"NewPlan">) {
-  const { locationId } = route.params
+  const { locationId, ...initialTerms } = route.params
   const createPlan = useApiWrite("POST /plans")
-  const form = usePlanForm()
+  const form = usePlanForm(initialTerms)
 
   return (
     <PlanForm

@@ -1,16 +1,19 @@
 import Column from "components/Column/Column"
+import { usePermission } from "hooks/usePermission"
 import type { JobDetail } from "services/api/jobs"
 import JobContacts from "../JobContacts/JobContacts"
 import JobNotices from "../JobNotices/JobNotices"
 import RatingPrompt from "../RatingPrompt/RatingPrompt"
 import RecentEvents from "../RecentEvents/RecentEvents"
 import StatusHeadline from "../StatusHeadline/StatusHeadline"
+import VendorPreferencePrompt from "../VendorPreferencePrompt/VendorPreferencePrompt"
 import styles from "./styles"
 
 type Props = { job: JobDetail; onTimelinePress: () => void; onRate: () => void }
 
 /** The summary above the tabs while the user has nothing to decide. */
 export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
+  const canChooseVendors = usePermission("manage_organisation")
   // The prompt must not compete with an open invoice.
   const isRatingDue =
     job.allowedActions.includes("rate_vendor") &&
@@ -22,6 +25,9 @@ export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
       <JobContacts job={job} isCard />
       <JobNotices job={job} />
       {isRatingDue && <RatingPrompt onPress={onRate} />}
+      {canChooseVendors && job.rating !== null && (
+        <VendorPreferencePrompt job={job} rating={job.rating} />
+      )}
       <RecentEvents job={job} onTimelinePress={onTimelinePress} />
     </Column>
   )

@@ -16,7 +16,9 @@ const planSchema = z.object({
 
 export type PlanFields = z.output<typeof planSchema>
 
-export function getPlanValues(plan?: Plan): z.input<typeof planSchema> {
+export function getPlanValues(
+  plan?: Partial<Plan>
+): z.input<typeof planSchema> {
   return {
     categoryId: plan?.categoryId ?? "",
     vendorId: plan?.vendorId ?? "",
@@ -28,7 +30,7 @@ export function getPlanValues(plan?: Plan): z.input<typeof planSchema> {
 }
 
 export function usePlanForm(
-  plan?: Plan
+  plan?: Partial<Plan>
 ): UseFormReturn<z.input<typeof planSchema>, unknown, PlanFields> {
   return useForm({
     resolver: zodResolver(planSchema),
