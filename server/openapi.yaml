@@ -11953,6 +11953,7 @@ components:
       - set_emergency_limit
       - invite_member
       - add_equipment
+      - add_trusted_vendor
       - add_vendor
       - add_rates
       - invite_vendor_user

@@ -7,6 +7,7 @@ type RouteName = keyof RootParamList | keyof TabParamList
 /** A listed screen or tab is unregistered, and so closed, once its permission is lost. */
 const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
+    AddSuggestedVendor: "manage_vendors",
     Cards: "manage_cards",
     ChangeLog: "manage_organisation",
     Coordinators: "manage_all_members",
@@ -22,12 +23,19 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     Locations: "edit_locations",
     MaintenanceRules: "tailor_maintenance",
     Member: "manage_members",
+    MyVendor: "manage_organisation",
+    MyVendors: "manage_organisation",
     Organisation: "manage_organisation",
     Payments: "view_spending",
+    PlanRequests: "tailor_maintenance",
     Receipt: "view_spending",
+    RequestPlan: "decide_recommendations",
+    SuggestVendor: "manage_organisation",
     TaxRates: "manage_restaurants",
     Team: "manage_members",
     UnverifiedUsers: "verify_emails",
+    VendorSuggestion: "manage_vendors",
+    VendorSuggestions: "manage_vendors",
   }
 
 export function canOpenRoute(user: CurrentUser, routeName: string): boolean {

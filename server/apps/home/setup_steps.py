@@ -9,6 +9,11 @@ from apps.common.permissions import Permission, require_permission
 from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.jobs.models import Job
 from apps.organisations.models import Equipment, Organisation
+from apps.vendor_preferences.models import (
+    PreferenceKind,
+    VendorPreference,
+    VendorSuggestion,
+)
 from apps.vendors.models import RateCard, Vendor
 
 # Counted from the first job, so that an established account gets no steps.
@@ -21,6 +26,7 @@ class SetupStepName(models.TextChoices):
     SET_EMERGENCY_LIMIT = "set_emergency_limit"
     INVITE_MEMBER = "invite_member"
     ADD_EQUIPMENT = "add_equipment"
+    ADD_TRUSTED_VENDOR = "add_trusted_vendor"
     ADD_VENDOR = "add_vendor"
     ADD_RATES = "add_rates"
     INVITE_VENDOR_USER = "invite_vendor_user"
@@ -58,6 +64,8 @@ def _check_approver_steps(user: User) -> dict[SetupStepName, bool]:
         steps[SetupStepName.INVITE_MEMBER] = has_team
     if user.has_permission(Permission.MANAGE_EQUIPMENT):
         steps[SetupStepName.ADD_EQUIPMENT] = Equipment.objects.restrict(user).exists()
+    if user.has_permission(Permission.MANAGE_ORGANISATION):
+        steps[SetupStepName.ADD_TRUSTED_VENDOR] = _has_trusted_vendor(user)
     return steps
 
 
@@ -79,3 +87,11 @@ def _has_other_user_or_invite(user: User, *roles: Role) -> bool:
         role__in=roles, used_at=None, expires_at__gt=timezone.now()
     )
     return users.exclude(id=user.id).exists() or invites.exists()
+
+
+def _has_trusted_vendor(user: User) -> bool:
+    preferences = VendorPreference.objects.restrict(user)
+    return (
+        preferences.filter(kind=PreferenceKind.PREFERRED).exists()
+        or VendorSuggestion.objects.restrict(user).exists()
+    )

@@ -55,6 +55,12 @@ def test_equipment_completes_its_step(client, location):
     assert "add_equipment" in list_done_steps(client)
 
 
+def test_vendor_suggestion_completes_its_step(client):
+    client.post("/vendor-suggestions", {"name": "Sal", "categoryGroups": ["plumbing"]})
+
+    assert "add_trusted_vendor" in list_done_steps(client)
+
+
 def test_pending_invite_completes_its_step(client):
     client.post("/invites", INVITE)
 

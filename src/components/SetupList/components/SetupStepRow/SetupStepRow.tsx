@@ -26,6 +26,7 @@ export default function SetupStepRow({ step, locationId }: Props) {
       locationId
         ? navigate("EquipmentForm", { locationId })
         : navigate("Locations"),
+    add_trusted_vendor: () => navigate("MyVendors"),
     add_vendor: () => navigate("NewVendor"),
     add_rates: () => navigate("Tabs", { screen: "Vendors" }),
     invite_vendor_user: () => navigate("Tabs", { screen: "Vendors" }),

@@ -5,6 +5,7 @@ import MailWarning from "lucide-react-native/icons/mail-warning"
 import MapPin from "lucide-react-native/icons/map-pin"
 import Siren from "lucide-react-native/icons/siren"
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
+import Star from "lucide-react-native/icons/star"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
 import { canOpenRoute } from "navigation/routePermissions"
@@ -18,6 +19,7 @@ const RESTAURANT_SECTION = {
   links: [
     { route: "Team", icon: UsersRound, titleKey: "team.title" },
     { route: "Locations", icon: MapPin, titleKey: "links.locations" },
+    { route: "MyVendors", icon: Star, titleKey: "myVendors:title" },
     { route: "Organisation", icon: Store, titleKey: "links.organisation" },
     { route: "EmergencyLimit", icon: Siren, titleKey: "emergencyLimit.title" },
     { route: "Cards", icon: CreditCard, titleKey: "links.cards" },
@@ -55,7 +57,7 @@ const SECTIONS_BY_ROLE = {
 
 /** Lists the settings of the user's company that they may open, if there are any. */
 export default function RoleSection() {
-  const { t } = useTranslation(["account", "maintenance"])
+  const { t } = useTranslation(["account", "maintenance", "myVendors"])
   const { navigate } = useRootNavigation()
   const user = useCurrentUser()
   const section = SECTIONS_BY_ROLE[user.role]
