@@ -53,7 +53,6 @@ from apps.jobs.workflow.transitions import (
     record_change,
 )
 from apps.organisations.services.suspension import require_unsuspended
-from apps.vendor_preferences.selectors import is_vendor_blocked
 from apps.vendors.models import Vendor
 
 
@@ -112,7 +111,7 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
     job.save()
     state = JobState(job=job, user=None)
     rate_card = find_rate_card(vendor_id, job.category_id, job.organisation)
-    if rate_card and not _is_blocked_or_uninsured(rate_card.vendor, job):
+    if rate_card and not _is_uninsured(rate_card.vendor, job):
         start_assignment(state, rate_card)
     else:
         _record_submission(state)
@@ -185,11 +184,9 @@ def cancel_job(*, user: User | None, job_id: UUID, reason: str) -> JobState:
     return state
 
 
-def _is_blocked_or_uninsured(vendor: Vendor, job: Job) -> bool:
+def _is_uninsured(vendor: Vendor, job: Job) -> bool:
     expires_on = vendor.insurance_expires_on
-    if expires_on and expires_on < job.location.get_local_date():
-        return True
-    return is_vendor_blocked(organisation_id=job.organisation_id, vendor_id=vendor.id)
+    return expires_on is not None and expires_on < job.location.get_local_date()
 
 
 def _consume_job_limits(user: User) -> None:
