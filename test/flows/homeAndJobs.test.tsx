@@ -95,9 +95,7 @@ test("a job opened from a list has its content in the first frame", async () => 
 
   fireEvent.press(await screen.findByText(getRowPattern(scenario)))
 
-  expect(
-    screen.getByText("A coordinator is choosing a vendor")
-  ).toBeOnTheScreen()
+  expect(screen.getByText("Your request is with Pilotlight")).toBeOnTheScreen()
 })
 
 test("a search lists only the matching jobs", async () => {

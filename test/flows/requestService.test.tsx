@@ -30,9 +30,7 @@ test("acceptance check 2: a plumbing request with 2 photos is submitted", async 
 
   await sendRequest()
 
-  expect(
-    await screen.findByText("A coordinator is choosing a vendor")
-  ).toBeOnTheScreen()
+  expect(await screen.findByText("No quote yet")).toBeOnTheScreen()
   expect(screen.getByText(/Request sent/)).toBeOnTheScreen()
   app.navigate("Tabs", { screen: "Jobs" })
   expect(await screen.findByText("Finding a vendor")).toBeOnTheScreen()

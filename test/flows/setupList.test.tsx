@@ -8,17 +8,31 @@ import { renderApp } from "test/renderApp"
 
 const OWNER_TITLE = "Be ready for a bad night"
 
-test("saving an approval limit completes its step", async () => {
+test("saving an emergency limit completes its step", async () => {
   const app = await renderApp({ account: await signUp() })
-  await pressText("Set an approval limit")
+  await pressText("Set an emergency limit")
 
-  await fillFields({ "Approval limit": "300" })
+  await fillFields({ "Approve emergencies up to": "300" })
   await pressText("Save")
   await screen.findByText("Changes saved")
   app.navigate("Tabs", { screen: "Home" })
 
   expect(
-    await screen.findByLabelText("Done: Set an approval limit")
+    await screen.findByLabelText("Done: Set an emergency limit")
+  ).toBeOnTheScreen()
+})
+
+test("saving a mobile number completes its step", async () => {
+  const app = await renderApp({ account: await signUp() })
+  await pressText("Add your mobile number")
+
+  await fillFields({ "Phone (optional)": "212 555 0101" })
+  await pressText("Save")
+  await screen.findByText("Profile saved")
+  app.navigate("Tabs", { screen: "Home" })
+
+  expect(
+    await screen.findByLabelText("Done: Add your mobile number")
   ).toBeOnTheScreen()
 })
 

@@ -128,7 +128,7 @@ describe("session and preferences", () => {
 
     await pressText("View job")
 
-    await screen.findByText("A coordinator is choosing a vendor")
+    await screen.findByText("No quote yet")
     expect(device.permissions.requestPermission).not.toHaveBeenCalled()
   })
 })

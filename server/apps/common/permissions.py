@@ -14,10 +14,10 @@ if TYPE_CHECKING:
 class Permission(models.TextChoices):
     # Request a job, pick a time and confirm the work.
     REQUEST_WORK = "request_work"
-    # Reject finished work and rate the vendor.
+    # Reject finished work, rate the vendor and ask for another one.
     REVIEW_WORK = "review_work"
     RESCHEDULE_VISITS = "reschedule_visits"
-    # Cancel anyone's job, or close it unrepaired.
+    # Cancel anyone's job, close it unrepaired, or change its vendor without waiting.
     MANAGE_JOBS = "manage_jobs"
     # Decline a quote or change order, or approve it up to `spending_limit`.
     DECIDE_QUOTES = "decide_quotes"

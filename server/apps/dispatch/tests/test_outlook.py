@@ -6,7 +6,7 @@ from apps.accounts.tests.clients import create_client
 from apps.common.queries import save_changes
 from apps.jobs.tests.api_calls import call_action
 from apps.jobs.tests.scenario import JobScenario
-from apps.vendor_preferences.models import VendorPreference
+from apps.vendor_preferences.tests.factories import block_vendor, prefer_vendor
 from apps.vendors.tests.factories import RateCardFactory
 
 pytestmark = pytest.mark.django_db
@@ -17,12 +17,6 @@ OTHER_AREA = {"service_area_postcodes": ["96813"]}
 @pytest.fixture
 def scenario():
     return JobScenario(urgency="emergency")
-
-
-def add_preference(scenario, **fields):
-    VendorPreference.objects.create(
-        organisation=scenario.organisation, vendor=scenario.vendor, **fields
-    )
 
 
 def get_outcome(scenario):
@@ -72,15 +66,13 @@ def test_vendor_of_another_area_does_not_serve_the_location(scenario):
 
 def test_preferred_vendor_serves_any_area(scenario):
     save_changes(scenario.vendor, OTHER_AREA)
-    add_preference(
-        scenario, kind="preferred", category_group=scenario.job.category.group
-    )
+    prefer_vendor(scenario.organisation, scenario.vendor, scenario.job.category.group)
 
     assert is_served(scenario)
 
 
 def test_blocked_vendor_neither_serves_nor_sets_the_price(scenario):
-    add_preference(scenario, kind="blocked")
+    block_vendor(scenario.organisation, scenario.vendor)
 
     assert (is_served(scenario), get_estimate(scenario)) == (False, (None, None))
 

@@ -40,7 +40,11 @@ export default function QuoteTab({ job, notices }: Props) {
   return (
     <Column gap="md">
       {quote ? (
-        <QuoteTotal quote={quote} currency={currency} />
+        <QuoteTotal
+          quote={quote}
+          currency={currency}
+          isEmergency={job.urgency === "emergency"}
+        />
       ) : (
         <EmptyTab job={job} tab="quote" />
       )}

@@ -7,29 +7,34 @@ import { formatShortMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import PricedDocumentHeading from "../PricedDocumentHeading/PricedDocumentHeading"
 
-type Props = { quote: Schemas["Quote"]; currency: string }
+type Props = { quote: Schemas["Quote"]; currency: string; isEmergency: boolean }
 
-export default function QuoteTotal({ quote, currency }: Props) {
+export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
   const { t } = useTranslation("job")
   // A manager would mistake the automatic limit for their own.
   const canSetLimit = usePermission("manage_organisation")
   const isPending = quote.status === "pending"
-  const approvalLimit = useApiQuery("/organisation", {
+  const organisation = useApiQuery("/organisation", {
     enabled: isPending && canSetLimit,
-  }).data?.approvalLimit
+  }).data
+
+  function describeExceededLimit(): string | undefined {
+    if (!isPending || !canSetLimit || !organisation) return undefined
+    const { approvalLimit, emergencyApprovalLimit } = organisation
+    const emergencyLimit = emergencyApprovalLimit ?? "0"
+    const usesEmergencyLimit =
+      isEmergency && Big(emergencyLimit).gt(approvalLimit)
+    const limit = usesEmergencyLimit ? emergencyLimit : approvalLimit
+    if (Big(limit).eq(0) || Big(quote.total).lte(limit)) return undefined
+    return t(
+      usesEmergencyLimit ? "quote.overEmergencyLimit" : "quote.overLimit",
+      {
+        limit: formatShortMoney(limit, currency),
+      }
+    )
+  }
 
   function describeStatus(): string {
-    if (
-      isPending &&
-      canSetLimit &&
-      approvalLimit &&
-      Big(approvalLimit).gt(0) &&
-      Big(quote.total).gt(approvalLimit)
-    ) {
-      return t("quote.overLimit", {
-        limit: formatShortMoney(approvalLimit, currency),
-      })
-    }
     return quote.decidedBy === "auto"
       ? t("quote.autoApproved")
       : t(`quote.statuses.${quote.status}`)
@@ -41,7 +46,7 @@ export default function QuoteTotal({ quote, currency }: Props) {
       currency={currency}
       status={joinDetails([
         isPending && quote.comparison && t("quote.newTotal"),
-        describeStatus(),
+        describeExceededLimit() ?? describeStatus(),
       ])}
       statusColor={quote.status === "approved" ? "success" : "secondary"}
     />
