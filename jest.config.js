@@ -25,8 +25,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/setup/resetState.ts"],
     moduleNameMapper: {
       "\\.svg$": "<rootDir>/test/setup/SvgMock.tsx",
-      "^lucide-react-native/icons/(.+)$":
-        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      "^lucide-react-native/icons/": "<rootDir>/test/setup/SvgMock.tsx",
     },
     transformIgnorePatterns: [
       `node_modules/(?!(${TRANSFORMED_PACKAGES.join("|")})/)`,
