@@ -127,11 +127,11 @@ describe("deleting the account", () => {
     ).toBeOnTheScreen()
   })
 
-  test("the last approver gets an error that requires another approver", async () => {
+  test("the last owner gets an error that requires another owner", async () => {
     await deleteAccount((await createRestaurant()).approver)
 
     expect(
-      await screen.findByText(/Make someone else an approver/)
+      await screen.findByText(/Make someone else an owner/)
     ).toBeOnTheScreen()
   })
 })

@@ -28,7 +28,10 @@ test("acceptance check 5: a requester sees a quote over the limit without an App
 
   await openJob(scenario, scenario.requester)
 
-  expect(await screen.findByText("Over your $300 limit")).toBeOnTheScreen()
+  expect(
+    await screen.findByText("Waiting for Maya Chen to approve")
+  ).toBeOnTheScreen()
+  expect(screen.getByText("1 × $900.00")).toBeOnTheScreen()
   expect(screen.queryByRole("button", { name: /^Approve/ })).toBeNull()
 })
 
