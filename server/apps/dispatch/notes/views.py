@@ -54,7 +54,7 @@ class CoordinatorNoteListView(IdempotentView):
 
     def replay(self, request: Request, result: StoredResult) -> Response:
         note = get_note(user=get_user(request), note_id=result["id"])
-        return Response(CoordinatorNoteSerializer(note).data, HTTPStatus.CREATED)
+        return Response(CoordinatorNoteSerializer(note).data)
 
 
 class CoordinatorNoteView(APIView):

@@ -45,8 +45,8 @@ def release_claim(
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     require_permission(user, Permission.DISPATCH_JOBS)
+    require_expected_values(state.job, expected_values)
     if state.job.claimed_by_id:
-        require_expected_values(state.job, expected_values)
         set_claim(state.job, None)
         save_private_change(state.job)
     return state

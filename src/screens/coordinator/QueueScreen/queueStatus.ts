@@ -5,6 +5,12 @@ import { formatApproximateDuration, formatDuration } from "utils/durationFormat"
 import { describeJobStatus } from "utils/jobStatus"
 import { joinDetails } from "utils/text"
 
+export function formatWaitingTime(job: JobSummary, now: Date): string {
+  return formatApproximateDuration(
+    Math.max(1, differenceInMinutes(now, job.waitingSince))
+  )
+}
+
 /** Describes why `job` is in the queue, and its waiting time at `now`. */
 export function describeQueueStatus(job: JobSummary, now: Date): string {
   if (job.nextStep === "accept_assignment" && job.acceptanceDeadline) {
@@ -15,9 +21,7 @@ export function describeQueueStatus(job: JobSummary, now: Date): string {
         })
       : i18n.t("coordinator:queue.expiring")
   }
-  const duration = formatApproximateDuration(
-    Math.max(1, differenceInMinutes(now, job.waitingSince))
-  )
+  const duration = formatWaitingTime(job, now)
   if (job.nextStep === "assign_vendor") {
     return i18n.t("coordinator:queue.waiting", { duration })
   }

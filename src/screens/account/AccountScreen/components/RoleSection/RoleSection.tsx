@@ -8,6 +8,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal"
 import Star from "lucide-react-native/icons/star"
 import Store from "lucide-react-native/icons/store"
 import UsersRound from "lucide-react-native/icons/users-round"
+import Zap from "lucide-react-native/icons/zap"
 import { canOpenRoute } from "navigation/routePermissions"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
@@ -46,6 +47,7 @@ const SECTIONS_BY_ROLE = {
         icon: MailWarning,
         titleKey: "unverified.title",
       },
+      { route: "DispatchRules", icon: Zap, titleKey: "dispatch:rules.title" },
       {
         route: "MaintenanceRules",
         icon: SlidersHorizontal,
@@ -57,7 +59,12 @@ const SECTIONS_BY_ROLE = {
 
 /** Lists the settings of the user's company that they may open, if there are any. */
 export default function RoleSection() {
-  const { t } = useTranslation(["account", "maintenance", "myVendors"])
+  const { t } = useTranslation([
+    "account",
+    "dispatch",
+    "maintenance",
+    "myVendors",
+  ])
   const { navigate } = useRootNavigation()
   const user = useCurrentUser()
   const section = SECTIONS_BY_ROLE[user.role]

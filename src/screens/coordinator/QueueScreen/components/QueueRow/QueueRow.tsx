@@ -8,7 +8,7 @@ import type { JobSummary } from "services/api/jobs"
 import type { TextColor } from "styles/theme"
 import { describeFollowUp, isFollowUpDue } from "utils/dispatchText"
 import { joinDetails } from "utils/text"
-import { describeQueueStatus } from "../../queueStatus"
+import { describeQueueStatus, formatWaitingTime } from "../../queueStatus"
 import { useDispatchStatus } from "../../useDispatchStatus"
 import UnassignedEmergencyCard from "../UnassignedEmergencyCard/UnassignedEmergencyCard"
 
@@ -39,7 +39,9 @@ function QueueRow({ job }: { job: JobSummary }) {
       ])}
       statusColor={dispatchStatus?.tone ?? getStatusColor(job, now)}
       excerpt={describeReturn(job) ?? job.description}
-      detail={job.vendorName ?? undefined}
+      detail={
+        dispatchStatus ? formatWaitingTime(job, now) : (job.vendorName ?? "")
+      }
       value={undefined}
       trailing={<UrgencyTag isCompact urgency={job.urgency} />}
       onPress={() => navigation.navigate(routeName, { jobId: job.id })}
