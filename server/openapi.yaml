@@ -9497,6 +9497,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        isSharedWithVendor:
+          type: boolean
+          description: Lets a vendor that accepts the job read this message. Applies
+            before the first assignment, or with a null `expectedValues.vendorId`.
         expectedValues:
           $ref: '#/components/schemas/MessageAudienceRequest'
     MessagePage:
@@ -9802,6 +9806,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        vendorId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set when it is about a vendor and not a job.
         tab:
           type: string
           enum:
@@ -9827,6 +9836,7 @@ components:
       - tab
       - title
       - topic
+      - vendorId
     NotificationChannel:
       type: string
       enum:
@@ -9891,6 +9901,7 @@ components:
       - vendor_suggested
       - vendor_suggestion_linked
       - vendor_suggestion_declined
+      - insurance_expiring
       - job_organisation_closed
       - invoice_needs_settlement
       - organisation_closed

@@ -20,7 +20,8 @@ COORDINATORS_GROUP = "coordinators"
 class Ownership:
     """The parties that one record belongs to."""
 
-    organisation_id: UUID
+    # None for a record of no restaurant.
+    organisation_id: UUID | None
     # None for a record of the whole organisation.
     location_id: UUID | None = None
     vendor_id: UUID | None = None
@@ -76,6 +77,8 @@ class AccessScope:
             return True
         if self.vendor_id:
             return ownership.vendor_id == self.vendor_id
+        if ownership.organisation_id is None:
+            return False
         return ownership.organisation_id == self.organisation_id and (
             self.location_ids is None
             or ownership.location_id is None

@@ -1,14 +1,18 @@
+from datetime import datetime
 from functools import partial
 from typing import Any
 from uuid import UUID
 
+from apps.common.roles import Role
 from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
 from apps.jobs.callbacks import get_callback_repairs
 from apps.jobs.email_details import list_email_details
 from apps.jobs.enums import JobEventKind, NextStep, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
+from apps.jobs.shared_messages import deliver_shared_messages
 from apps.jobs.warranties import get_job_warranty_end
+from apps.notifications.emails import get_email_roles
 from apps.notifications.models import InboxEntry, Notification
 from apps.notifications.registry import NOTIFICATION_TYPES
 from apps.notifications.services import send_notification
@@ -16,14 +20,17 @@ from apps.notifications.services import send_notification
 EMERGENCY_START_KINDS = (JobEventKind.JOB_SUBMITTED, JobEventKind.URGENCY_CHANGED)
 
 
-def broadcast_event(event: JobEvent) -> None:
+def broadcast_event(event: JobEvent, *, previous_visit_start: datetime | None) -> None:
     """Publish `event` to its job's sockets, and send its notification if it has one."""
     job, assignment = event.job, event.assignment
     job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
     publish_record_event(job.get_ownership(assignment), job_changed)
     if assignment and assignment.ended_at:
-        _notify_assignment_end(event, assignment)
+        _notify_assignment_end(event, assignment, previous_visit_start)
+    if assignment and event.kind == JobEventKind.ASSIGNMENT_ACCEPTED:
+        deliver_shared_messages(job, assignment)
     if event.kind in NOTIFICATION_TYPES:
+        cancels_visit = NOTIFICATION_TYPES[event.kind].cancels_visit
         send_job_notification(
             _get_notification_kind(event),
             job,
@@ -31,7 +38,7 @@ def broadcast_event(event: JobEvent) -> None:
             actor=event.actor,
             created_at=event.created_at,
             amount=event.amount,
-            visit_start=event.visit_start,
+            visit_start=previous_visit_start if cancels_visit else event.visit_start,
             excerpt=_get_excerpt(event),
         )
     if event.kind in EMERGENCY_START_KINDS and job.urgency == Urgency.EMERGENCY:
@@ -74,7 +81,7 @@ def send_job_notification(
         **fields,
     )
     dispatch_email = ""
-    if assignment and NOTIFICATION_TYPES[kind].is_emailed:
+    if assignment and Role.VENDOR in get_email_roles(notification):
         dispatch_email = assignment.vendor.dispatch_email
     return send_notification(
         notification=notification,
@@ -111,7 +118,9 @@ def _get_excerpt(event: JobEvent) -> str:
     return event.note if is_note_readable else ""
 
 
-def _notify_assignment_end(event: JobEvent, assignment: Assignment) -> None:
+def _notify_assignment_end(
+    event: JobEvent, assignment: Assignment, visit_start: datetime | None
+) -> None:
     """Replace the notifications of the vendor of `assignment` by an unlinked one."""
     job = event.job
     InboxEntry.objects.filter(
@@ -122,4 +131,10 @@ def _notify_assignment_end(event: JobEvent, assignment: Assignment) -> None:
     )
     # The restaurant is first notified of a vendor at its acceptance.
     if assignment.accepted_at:
-        send_job_notification("vendor_changing", job, assignment, actor=event.actor)
+        send_job_notification(
+            "vendor_changing",
+            job,
+            assignment,
+            visit_start=visit_start,
+            actor=event.actor,
+        )

@@ -20,6 +20,11 @@ class MessageInputSerializer(serializers.Serializer):
         max_length=MAX_TEXT_LENGTH, allow_blank=True, required=False
     )
     photo_id = serializers.UUIDField(required=False, allow_null=True)
+    is_shared_with_vendor = serializers.BooleanField(
+        required=False,
+        help_text="Lets a vendor that accepts the job read this message. Applies "
+        "before the first assignment, or with a null `expectedValues.vendorId`.",
+    )
     expected_values = MessageAudienceSerializer(required=False)
 
 

@@ -23,7 +23,7 @@ from apps.jobs.workflow.transitions import get_change_time
 from apps.messaging import rate_limits
 from apps.messaging.models import Message
 from apps.notifications.enums import NotificationTopic
-from apps.notifications.models import InboxEntry, UnreadMessage
+from apps.notifications.models import UNREAD_EMAIL_DELAY, InboxEntry, UnreadMessage
 
 
 @transaction.atomic
@@ -34,6 +34,7 @@ def send_message(
     text: str = "",
     photo_id: UUID | None = None,
     client_id: UUID | None = None,
+    is_shared_with_vendor: bool = False,
     expected_values: Mapping[str, UUID | None] | None = None,
 ) -> tuple[Message, bool]:
     """Return `(message, is_new)`. `is_new` is False for a repeated `client_id`."""
@@ -42,12 +43,16 @@ def send_message(
     if not text and photo_id is None:
         raise InvalidFieldError("text", _("Write a message or add a photo."))
     photo = get_own_upload(user=user, upload_id=photo_id) if photo_id else None
+    is_shared = is_shared_with_vendor and _can_share(user, job, expected_values)
+    # A queued message can arrive after the assignment, and still awaits its acceptance.
+    awaits_acceptance = is_shared and job.accepted_at is None
     message, is_new = Message.objects.get_or_create(
         author=user,
         client_id=client_id or uuid.uuid4(),
         defaults={
             "job": job,
-            "assignment_id": job.assignment_id,
+            "assignment_id": None if awaits_acceptance else job.assignment_id,
+            "is_shared_with_vendor": is_shared,
             "text": text,
             "photo": photo,
             "created_at": get_change_time(job),
@@ -55,7 +60,8 @@ def send_message(
     )
     if (message.job_id, message.text, message.photo_id) != (job_id, text, photo_id):
         raise ClientIdConflictError(message.id)
-    if is_new and expected_values and expected_values["vendor_id"] != job.vendor_id:
+    has_other_vendor = expected_values and expected_values["vendor_id"] != job.vendor_id
+    if is_new and has_other_vendor and not is_shared:
         raise ConflictError(
             "vendor_changed",
             _("The vendor changed after you wrote this. Check it before you send it."),
@@ -83,6 +89,17 @@ def mark_messages_read(*, user: User, job_id: UUID, last_message_id: UUID) -> No
     publish_events([(get_user_group(user.id), event)])
 
 
+def _can_share(
+    user: User, job: Job, expected_values: Mapping[str, UUID | None] | None
+) -> bool:
+    """Return whether `user` wrote the message before `job` had a vendor."""
+    if user.vendor_id:
+        return False
+    if expected_values:
+        return expected_values["vendor_id"] is None
+    return not job.assignments.exists()
+
+
 def _consume_message_limits(user: User, job: Job) -> None:
     team_key = str(user.company_id or user.role)
     consume_write_limit(rate_limits.MESSAGE_BY_USER, key=str(user.id))
@@ -91,12 +108,13 @@ def _consume_message_limits(user: User, job: Job) -> None:
 
 
 def _broadcast_message(message: Message, job: Job) -> None:
+    assignment = job.assignment if message.assignment_id else None
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
-    publish_record_event(job.get_ownership(job.assignment), event)
+    publish_record_event(job.get_ownership(assignment), event)
     recipient_ids = send_job_notification(
         "message_received",
         job,
-        job.assignment,
+        assignment,
         actor=message.author,
         excerpt=message.text,
         created_at=message.created_at,
@@ -112,8 +130,9 @@ def _broadcast_message(message: Message, job: Job) -> None:
         UnreadMessage(
             user_id=user_id,
             job=job,
-            assignment_id=job.assignment_id,
+            assignment=assignment,
             sent_at=message.created_at,
+            email_due_at=message.created_at + UNREAD_EMAIL_DELAY,
         )
         for user_id in recipient_ids
     )

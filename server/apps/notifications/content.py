@@ -1,7 +1,7 @@
 """The text of a notification, shared by the list, push and e-mail."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -12,7 +12,7 @@ from django.db.models import F, QuerySet
 from django.utils.translation import get_language
 
 from apps.accounts.models import get_display_name
-from apps.common.dates import format_day_and_time
+from apps.common.dates import format_day_and_time, format_long_date
 from apps.common.money import format_money
 from apps.common.roles import RESTAURANT_ROLES
 from apps.notifications.enums import TAB_BY_TOPIC, JobTab
@@ -29,8 +29,10 @@ class NotificationContent:
     topic: str
     job_id: UUID | None
     job_number: int | None
+    vendor_id: UUID | None
     amount: Decimal | None
     visit_start: datetime | None
+    due_on: date | None
     excerpt: str
     actor_name: str | None
     urgency: str | None
@@ -38,8 +40,9 @@ class NotificationContent:
     category_names: dict[str, str] | None
     location_name: str | None
     timezone: str | None
-    organisation_name: str
-    currency: str
+    organisation_name: str | None
+    vendor_name: str | None
+    currency: str | None
 
     @property
     def tab(self) -> JobTab | None:
@@ -56,6 +59,7 @@ class NotificationContent:
         return NOTIFICATION_TYPES[self.kind].title.format(
             actor=get_display_name(self.actor_name or ""),
             amount=self._format_amount(),
+            due_on=format_long_date(self.due_on) if self.due_on else "",
             visit_start=self._format_visit_start(),
         )
 
@@ -66,6 +70,7 @@ class NotificationContent:
             self.equipment_label or self._get_category_name(),
             self.job_number and f"#{self.job_number}",
             self.location_name if is_restaurant else self.organisation_name,
+            self.vendor_name,
         )
         return " · ".join(str(part) for part in parts if part)
 
@@ -74,7 +79,9 @@ class NotificationContent:
         return names[get_language() or settings.LANGUAGE_CODE] if names else ""
 
     def _format_amount(self) -> str:
-        return "" if self.amount is None else format_money(self.amount, self.currency)
+        if self.amount is None or self.currency is None:
+            return ""
+        return format_money(self.amount, self.currency)
 
     def _format_visit_start(self) -> str:
         if self.visit_start is None or self.timezone is None:
@@ -92,8 +99,10 @@ def select_content(
         "topic",
         "job_id",
         "job_number",
+        "vendor_id",
         "amount",
         "visit_start",
+        "due_on",
         "excerpt",
         actor_name=F("actor__name"),
         urgency=F("job__urgency"),
@@ -102,6 +111,7 @@ def select_content(
         location_name=F("location__name"),
         timezone=F("location__timezone"),
         organisation_name=F("organisation__name"),
+        vendor_name=F("vendor__name"),
         currency=F("organisation__currency"),
         **extra_columns,
     )

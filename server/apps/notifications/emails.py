@@ -1,4 +1,4 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Collection, Sequence
 from datetime import timedelta
 from typing import NamedTuple
 
@@ -11,11 +11,15 @@ from apps.common.roles import Role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.notifications.content import NotificationContent, get_content
-from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.enums import (
+    EMERGENCY_TOPICS,
+    NotificationChannel,
+    NotificationTopic,
+)
 from apps.notifications.excerpts import translate_excerpt
 from apps.notifications.models import Notification
 from apps.notifications.recipients import Recipient
-from apps.notifications.registry import NOTIFICATION_TYPES
+from apps.notifications.registry import ALL_ROLES, NOTIFICATION_TYPES
 
 # Returns a job's paragraphs for a role, in the active language.
 ListDetails = Callable[[str], list[str]]
@@ -29,6 +33,17 @@ class Addressee(NamedTuple):
     email: str
     role: str
     language: str
+
+
+def get_email_roles(notification: Notification) -> Collection[Role]:
+    """Return the roles whose recipients are e-mailed `notification` at once."""
+    notification_type, job = NOTIFICATION_TYPES[notification.kind], notification.job
+    is_emergency = job is not None and job.urgency == "emergency"
+    if is_emergency and notification_type.topic in EMERGENCY_TOPICS:
+        return ALL_ROLES
+    if notification_type.cancels_visit and notification.visit_start:
+        return ALL_ROLES
+    return notification_type.email_roles
 
 
 def send_notification_emails(

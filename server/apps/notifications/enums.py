@@ -13,6 +13,17 @@ class NotificationTopic(models.TextChoices):
     MAINTENANCE = "maintenance"
 
 
+# The topics whose every notification is e-mailed at once during an emergency.
+EMERGENCY_TOPICS = frozenset(
+    {
+        NotificationTopic.JOBS,
+        NotificationTopic.QUOTES,
+        NotificationTopic.VISITS,
+        NotificationTopic.REMINDERS,
+    }
+)
+
+
 class NotificationChannel(models.TextChoices):
     # Also covers the banner inside the app.
     PUSH = "push"

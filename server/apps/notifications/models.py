@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Self
 
 from django.db import models
@@ -7,6 +8,9 @@ from apps.common.access import JOB_RECORD_PATHS
 from apps.common.models import BaseModel
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.organisations.models import Location, Organisation
+from apps.vendors.models import Vendor
+
+UNREAD_EMAIL_DELAY = timedelta(minutes=10)
 
 
 class NotificationQuerySet(models.QuerySet["Notification"]):
@@ -27,8 +31,12 @@ class Notification(BaseModel):
     actor = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
+    # A notification is about either an organisation or a vendor.
     organisation = models.ForeignKey(
-        Organisation, models.PROTECT, related_name="+", db_index=False
+        Organisation, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    vendor = models.ForeignKey(
+        Vendor, models.PROTECT, null=True, related_name="+", db_index=False
     )
     location = models.ForeignKey(
         Location, models.CASCADE, null=True, related_name="+", db_index=False
@@ -38,6 +46,7 @@ class Notification(BaseModel):
     job_number = models.PositiveIntegerField(null=True)
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
+    due_on = models.DateField(null=True)
     # The start of a user's text: a description, a reason or a message.
     excerpt = models.TextField(blank=True)
 
@@ -102,6 +111,10 @@ class UnreadMessage(models.Model):
         "jobs.Assignment", models.PROTECT, null=True, related_name="+", db_index=False
     )
     sent_at = models.DateTimeField()
+    # Null once handled, and for the rows of release 1.0.0, which are never e-mailed.
+    email_due_at = models.DateTimeField(null=True)
+    # While one of its rows has this set, the thread is not e-mailed to `user` again.
+    is_emailed = models.BooleanField(default=False, db_default=False)
 
     objects = UnreadMessageQuerySet.as_manager()
 
@@ -109,7 +122,12 @@ class UnreadMessage(models.Model):
         indexes = [
             models.Index(
                 fields=["user", "job", "assignment"], name="unread_message_by_job"
-            )
+            ),
+            models.Index(
+                fields=["email_due_at"],
+                condition=models.Q(email_due_at__isnull=False),
+                name="unread_message_email_due",
+            ),
         ]
 
 

@@ -1,19 +1,28 @@
+from collections.abc import Collection
 from dataclasses import dataclass
 
 from django.utils.translation import gettext_lazy as _
 from django_stubs_ext import StrOrPromise
 
+from apps.common.roles import RESTAURANT_ROLES, Role
 from apps.notifications.audiences import Audience
 from apps.notifications.enums import NotificationTopic as Topic
+
+ALL_ROLES = frozenset(Role)
+NO_ROLES: frozenset[Role] = frozenset()
 
 
 @dataclass(frozen=True)
 class NotificationType:
-    # May contain {actor}, {amount} and {visit_start}.
+    # May contain {actor}, {amount}, {due_on} and {visit_start}.
     title: StrOrPromise
     topic: Topic
     audience: Audience
-    is_emailed: bool = True
+    # E-mail is for automatic approvals, changed visits, payments and the recipient's
+    # own next step. In an emergency, every role gets it for the EMERGENCY_TOPICS.
+    email_roles: Collection[Role] = ALL_ROLES
+    # E-mails every role if the job had a booked visit.
+    cancels_visit: bool = False
     # Makes the job's description the excerpt, in place of the event's note.
     shows_description: bool = False
 
@@ -22,10 +31,17 @@ class NotificationType:
 # A job event sends the entry that has its JobEventKind, if there is one.
 NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "job_submitted": NotificationType(
-        _("New request"), Topic.JOBS, Audience.COORDINATORS, shows_description=True
+        _("New request"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+        shows_description=True,
+        email_roles=NO_ROLES,
     ),
     "urgency_changed": NotificationType(
-        _("The urgency changed"), Topic.JOBS, Audience.VENDOR | Audience.COORDINATORS
+        _("The urgency changed"),
+        Topic.JOBS,
+        Audience.VENDOR | Audience.COORDINATORS,
+        email_roles=NO_ROLES,
     ),
     "due_date_changed": NotificationType(
         _("The due date changed"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
@@ -37,19 +53,32 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("A vendor accepted your job"),
         Topic.JOBS,
         Audience.RESTAURANT,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "assignment_rejected": NotificationType(
-        _("The vendor rejected a job"), Topic.JOBS, Audience.COORDINATORS
+        _("The vendor rejected a job"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+        email_roles=NO_ROLES,
     ),
     "reassignment_requested": NotificationType(
-        _("The restaurant asked for another vendor"), Topic.JOBS, Audience.COORDINATORS
+        _("The restaurant asked for another vendor"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+        email_roles=NO_ROLES,
     ),
     "assignment_expired": NotificationType(
-        _("A job wasn't accepted in time"), Topic.JOBS, Audience.COORDINATORS
+        _("A job wasn't accepted in time"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+        email_roles=NO_ROLES,
     ),
     "job_cancelled": NotificationType(
-        _("Job canceled"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+        _("Job canceled"),
+        Topic.JOBS,
+        Audience.RESTAURANT_AND_VENDOR,
+        email_roles=[Role.VENDOR],
+        cancels_visit=True,
     ),
     "quote_submitted": NotificationType(
         _("Quote to approve: {amount}"), Topic.QUOTES, Audience.DECIDERS
@@ -86,9 +115,13 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("A visit was missed"),
         Topic.VISITS,
         Audience.RESTAURANT_AND_VENDOR | Audience.COORDINATORS,
+        email_roles=[*RESTAURANT_ROLES, Role.VENDOR],
     ),
     "visit_started": NotificationType(
-        _("The visit has started"), Topic.VISITS, Audience.RESTAURANT, is_emailed=False
+        _("The visit has started"),
+        Topic.VISITS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
     ),
     "visit_started_early": NotificationType(
         _("The visit has started early"), Topic.VISITS, Audience.RESTAURANT
@@ -97,13 +130,20 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Confirm that the work is done"), Topic.VISITS, Audience.RESTAURANT
     ),
     "return_visit_needed": NotificationType(
-        _("The vendor needs to come back"), Topic.VISITS, Audience.RESTAURANT
+        _("The vendor needs to come back"),
+        Topic.VISITS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
     ),
     "completion_confirmed": NotificationType(
         _("Work confirmed: send the invoice"), Topic.INVOICES, Audience.VENDOR
     ),
     "closed_unrepaired": NotificationType(
-        _("Job closed without a repair"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
+        _("Job closed without a repair"),
+        Topic.JOBS,
+        Audience.RESTAURANT_AND_VENDOR,
+        email_roles=[Role.VENDOR],
+        cancels_visit=True,
     ),
     "completion_rejected": NotificationType(
         _("Reported as not fixed"), Topic.VISITS, Audience.VENDOR
@@ -112,10 +152,16 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Invoice to approve: {amount}"), Topic.INVOICES, Audience.DECIDERS
     ),
     "invoice_approved": NotificationType(
-        _("Invoice approved: {amount}"), Topic.INVOICES, Audience.VENDOR
+        _("Invoice approved: {amount}"),
+        Topic.INVOICES,
+        Audience.VENDOR,
+        email_roles=NO_ROLES,
     ),
     "invoice_disputed": NotificationType(
-        _("Invoice disputed"), Topic.INVOICES, Audience.VENDOR | Audience.COORDINATORS
+        _("Invoice disputed"),
+        Topic.INVOICES,
+        Audience.VENDOR | Audience.COORDINATORS,
+        email_roles=[Role.VENDOR],
     ),
     "invoice_paid": NotificationType(
         _("Invoice paid: {amount}"), Topic.INVOICES, Audience.VENDOR
@@ -124,7 +170,6 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Payment recorded: {amount}"),
         Topic.INVOICES,
         Audience.MANAGERS | Audience.PAYERS | Audience.VENDOR,
-        is_emailed=False,
     ),
     "payment_waived": NotificationType(
         _("Job closed with no charge"),
@@ -190,22 +235,27 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
     ),
     "vendor_changing": NotificationType(
-        _("We're finding you another vendor"), Topic.JOBS, Audience.RESTAURANT
+        _("We're finding you another vendor"),
+        Topic.JOBS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
+        cancels_visit=True,
     ),
     "job_stalled": NotificationType(
         _("A job is waiting for you"), Topic.REMINDERS, Audience.AWAITED_PARTY
     ),
+    # `send_unread_message_emails` e-mails it later.
     "message_received": NotificationType(
         _("Message from {actor}"),
         Topic.MESSAGES,
         Audience.THREAD_PARTICIPANTS,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "recommendation_published": NotificationType(
         _("New maintenance recommendation"),
         Topic.MAINTENANCE,
         Audience.MANAGERS,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "plan_requested": NotificationType(
         _("A restaurant asked for a plan"), Topic.MAINTENANCE, Audience.COORDINATORS
@@ -214,13 +264,13 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("The plan you asked for is set up"),
         Topic.MAINTENANCE,
         Audience.MANAGERS | Audience.OWNERS,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "plan_request_declined": NotificationType(
         _("We couldn't set up your plan"),
         Topic.MAINTENANCE,
         Audience.MANAGERS | Audience.OWNERS,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "vendor_suggested": NotificationType(
         _("A restaurant suggested a vendor"), Topic.JOBS, Audience.COORDINATORS
@@ -229,10 +279,18 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Your vendor is now your first choice"),
         Topic.JOBS,
         Audience.OWNERS,
-        is_emailed=False,
+        email_roles=NO_ROLES,
     ),
     "vendor_suggestion_declined": NotificationType(
-        _("We couldn't add your vendor"), Topic.JOBS, Audience.OWNERS, is_emailed=False
+        _("We couldn't add your vendor"),
+        Topic.JOBS,
+        Audience.OWNERS,
+        email_roles=NO_ROLES,
+    ),
+    "insurance_expiring": NotificationType(
+        _("A vendor is insured only until {due_on}"),
+        Topic.REMINDERS,
+        Audience.COORDINATORS,
     ),
     "job_organisation_closed": NotificationType(
         _("The restaurant closed its account: a coordinator will settle this job"),
@@ -245,6 +303,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.COORDINATORS,
     ),
     "organisation_closed": NotificationType(
-        _("A restaurant closed its account"), Topic.JOBS, Audience.COORDINATORS
+        _("A restaurant closed its account"),
+        Topic.JOBS,
+        Audience.COORDINATORS,
+        email_roles=NO_ROLES,
     ),
 }

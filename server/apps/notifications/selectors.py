@@ -5,9 +5,13 @@ from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.notifications.content import select_content
-from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.enums import (
+    EMERGENCY_TOPICS,
+    NotificationChannel,
+    NotificationTopic,
+)
 from apps.notifications.models import InboxEntry, Notification, UnreadMessage
-from apps.notifications.registry import NOTIFICATION_TYPES
+from apps.notifications.registry import NOTIFICATION_TYPES, NotificationType
 
 # A badge shows "99+" from this count, so counting stops here.
 MAX_UNREAD_COUNT = 100
@@ -56,7 +60,7 @@ def get_notification_settings(*, user: User) -> NotificationSettings:
     for notification_type in NOTIFICATION_TYPES.values():
         if notification_type.audience.can_include(user):
             available_pairs.add((notification_type.topic, NotificationChannel.PUSH))
-            if receives_email and notification_type.is_emailed:
+            if receives_email and _can_be_emailed(notification_type, user):
                 available_pairs.add(
                     (notification_type.topic, NotificationChannel.EMAIL)
                 )
@@ -67,3 +71,11 @@ def get_notification_settings(*, user: User) -> NotificationSettings:
         if (topic, channel) in available_pairs
     ]
     return NotificationSettings(preferences, None if receives_email else dispatch_email)
+
+
+def _can_be_emailed(notification_type: NotificationType, user: User) -> bool:
+    return (
+        user.role in notification_type.email_roles
+        or notification_type.topic in EMERGENCY_TOPICS
+        or notification_type.topic == NotificationTopic.MESSAGES
+    )

@@ -20,6 +20,9 @@ class NotificationSerializer(serializers.Serializer):
     subtitle = serializers.CharField()
     excerpt = serializers.CharField()
     job_id = serializers.UUIDField(allow_null=True)
+    vendor_id = serializers.UUIDField(
+        allow_null=True, help_text="Set when it is about a vendor and not a job."
+    )
     tab = EnumField(JobTab, allow_null=True)
     is_read = serializers.BooleanField()
     created_at = serializers.DateTimeField(source="received_at")

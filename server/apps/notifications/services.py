@@ -10,6 +10,7 @@ from django.utils.text import Truncator
 from apps.accounts.models import Session, User
 from apps.common.access import Ownership
 from apps.common.publishing import publish_after_commit
+from apps.common.roles import Role
 from apps.common.sockets import (
     SocketEvent,
     SocketEventType,
@@ -17,7 +18,11 @@ from apps.common.sockets import (
     publish_events,
 )
 from apps.notifications.audiences import Audience, resolve_audience
-from apps.notifications.emails import ListDetails, send_notification_emails
+from apps.notifications.emails import (
+    ListDetails,
+    get_email_roles,
+    send_notification_emails,
+)
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
 from apps.notifications.recipients import Recipient, get_recipients
@@ -61,13 +66,14 @@ def send_notification(
         for recipient in recipients
     )
     _send_alerts(notification, recipients)
-    if notification_type.is_emailed:
-        send_notification_emails(
-            notification=notification,
-            recipients=recipients,
-            dispatch_email=dispatch_email if Audience.VENDOR in audience else "",
-            list_details=list_email_details,
-        )
+    email_roles = get_email_roles(notification)
+    is_vendor_emailed = Audience.VENDOR in audience and Role.VENDOR in email_roles
+    send_notification_emails(
+        notification=notification,
+        recipients=[user for user in recipients if user.role in email_roles],
+        dispatch_email=dispatch_email if is_vendor_emailed else "",
+        list_details=list_email_details,
+    )
     return [recipient.id for recipient in recipients]
 
 

@@ -8,6 +8,7 @@ from apps.accounts.services.sessions import delete_expired_sessions
 from apps.common.idempotency import delete_old_completed_writes
 from apps.common.rate_limits import delete_expired_rate_limit_counters
 from apps.dispatch.engine.run import dispatch_queued_jobs
+from apps.dispatch.insurance_warnings import send_insurance_warnings
 from apps.dispatch.queue.claims import release_claims_of_inactive_users
 from apps.dispatch.queue.follow_ups import send_follow_up_reminders
 from apps.files.services import remove_unattached_uploads
@@ -22,6 +23,7 @@ from apps.maintenance.plans.generation import (
 )
 from apps.maintenance.recommendations.decisions import reopen_snoozed_recommendations
 from apps.maintenance.tailoring.refresh import refresh_all_recommendations
+from apps.messaging.unread_emails import send_unread_message_emails
 from apps.notifications.services import delete_old_notifications
 from apps.payments.services.card_payments import resolve_abandoned_attempts
 from apps.scheduler.heartbeat import record_heartbeat
@@ -39,6 +41,7 @@ MINUTELY_STEPS: Sequence[Step] = (
     send_stall_reminders,
     send_follow_up_reminders,
     release_claims_of_inactive_users,
+    send_unread_message_emails,
     refresh_outdated_jobs,
     record_heartbeat,
     resolve_abandoned_attempts,
@@ -51,6 +54,7 @@ HOURLY_STEPS: Sequence[Step] = (
 )
 
 DAILY_STEPS: Sequence[Step] = (
+    send_insurance_warnings,
     refresh_all_recommendations,
     delete_expired_sessions,
     delete_expired_rate_limit_counters,

@@ -23,6 +23,8 @@ class Vendor(BaseModel):
     unavailable_until = models.DateField(null=True)
     # The last insured day. Null is unknown, which does not count as expired.
     insurance_expires_on = models.DateField(null=True)
+    # The latest `insurance_expires_on` that the coordinators were warned of.
+    warned_insurance_expires_on = models.DateField(null=True)
 
     # Counters that job actions increment, so that matching reads no job history.
     rating_sum = models.PositiveIntegerField(default=0)

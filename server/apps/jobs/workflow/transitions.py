@@ -79,10 +79,11 @@ def get_change_time(job: Job) -> datetime:
 
 def record_change(state: JobState, event: JobEvent) -> None:
     """Save `state.job` with `event`. Every change to a job calls this function."""
+    previous_visit_start = state.job.visit_start
     update_derived_columns(state, changed_at=event.created_at)
     state.job.save()
     event.save()
-    broadcast_event(event)
+    broadcast_event(event, previous_visit_start=previous_visit_start)
 
 
 def _has_permission(state: JobState, transition: Transition) -> bool:

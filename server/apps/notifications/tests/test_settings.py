@@ -26,6 +26,7 @@ def test_every_preference_of_the_role_is_enabled_by_default():
         "visits push",
         "visits email",
         "messages push",
+        "messages email",
         "reminders push",
         "reminders email",
     ]

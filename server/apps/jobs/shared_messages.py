@@ -1,0 +1,30 @@
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.jobs.models import Assignment, Job
+from apps.notifications.models import UNREAD_EMAIL_DELAY, UnreadMessage
+
+
+def deliver_shared_messages(job: Job, assignment: Assignment) -> None:
+    """Make the shared messages of `job` unread for the vendor that just accepted it."""
+    shared_messages = job.messages.filter(is_shared_with_vendor=True)
+    sent_times = shared_messages.values_list("created_at", flat=True)
+    if not sent_times:
+        return
+    ownership = job.get_ownership(assignment)
+    users = User.objects.filter(vendor=assignment.vendor_id).list_with_access(ownership)
+    email_due_at = timezone.now() + UNREAD_EMAIL_DELAY
+    UnreadMessage.objects.bulk_create(
+        UnreadMessage(
+            user=user,
+            job=job,
+            assignment=assignment,
+            sent_at=sent_at,
+            email_due_at=email_due_at,
+        )
+        for user in users
+        for sent_at in sent_times
+    )
+    event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
+    publish_record_event(ownership, event)
