@@ -124,9 +124,8 @@ describe("session and preferences", () => {
       equipmentId: manifest.fryerId,
     })
     await pressText("Not heating")
-    await sendRequest()
 
-    await pressText("View job")
+    await sendRequest()
 
     await screen.findByText("No quote yet")
     expect(device.permissions.requestPermission).not.toHaveBeenCalled()
