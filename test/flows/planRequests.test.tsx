@@ -64,6 +64,16 @@ describe("a coordinator", () => {
     })
   })
 
+  test("gets an empty interval field when none was requested", async () => {
+    const { location } = await createRestaurant()
+
+    await openAsCoordinator("NewPlan", { locationId: location.id })
+
+    expect(
+      await screen.findByLabelText("Days between visits")
+    ).toHaveDisplayValue("")
+  })
+
   test("declines a request with a reason", async () => {
     const { approver } = await answerRequest("Decline")
 

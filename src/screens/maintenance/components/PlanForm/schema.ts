@@ -22,7 +22,7 @@ export function getPlanValues(
   return {
     categoryId: plan?.categoryId ?? "",
     vendorId: plan?.vendorId ?? "",
-    everyDays: plan ? String(plan.everyDays) : "",
+    everyDays: String(plan?.everyDays ?? ""),
     nextVisitDue: plan?.nextVisitDue ?? "",
     equipmentId: plan?.equipmentId ?? null,
     description: plan?.description ?? "",

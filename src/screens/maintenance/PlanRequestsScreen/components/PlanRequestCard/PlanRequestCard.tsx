@@ -6,7 +6,8 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import CardActions from "screens/maintenance/components/CardActions/CardActions"
 import { formatInterval } from "screens/maintenance/planFormat"
-import type { PlanRequest } from "services/api/plans"
+import { getDefaultDueDate, type PlanRequest } from "services/api/plans"
+import { getToday } from "utils/dates"
 import { joinDetails } from "utils/text"
 
 type Props = { planRequest: PlanRequest; onDecline: () => void }
@@ -47,6 +48,7 @@ export default function PlanRequestCard({ planRequest, onDecline }: Props) {
                 locationId,
                 categoryId,
                 everyDays: everyDays ?? undefined,
+                nextVisitDue: getDefaultDueDate(getToday()),
               }),
           },
         ]}
