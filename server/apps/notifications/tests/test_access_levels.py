@@ -114,8 +114,8 @@ def test_owner_who_wrote_in_a_thread_is_notified_of_replies(scenario, manager):
 def test_emergency_also_notifies_the_owner(scenario, manager):
     scenario.create_job(urgency=Urgency.EMERGENCY).advance_to(JobStatus.QUOTED)
 
-    assert list_kinds(scenario.approver) == ["quote_submitted", "assignment_accepted"]
-    assert list_kinds(manager) == ["quote_submitted", "assignment_accepted"]
+    expected_kinds = ["quote_submitted", "assignment_accepted", "emergency_reported"]
+    assert list_kinds(scenario.approver) == list_kinds(manager) == expected_kinds
 
 
 def test_invoice_of_an_emergency_is_an_ordinary_decision(scenario, manager):
