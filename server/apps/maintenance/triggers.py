@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from apps.maintenance.enums import EDITABLE_STATUSES, UNDECIDED_STATUSES
+from apps.maintenance.filters import IS_DRAFT
 from apps.maintenance.models import Recommendation
 from apps.maintenance.tailoring.refresh import refresh_recommendations
 from apps.organisations.models import Location
@@ -15,6 +16,11 @@ from apps.organisations.models import Location
 
 def handle_equipment_change(location_id: UUID) -> None:
     _refresh_after_commit(Location.objects.filter(id=location_id, is_archived=False))
+
+
+def delete_equipment_drafts(equipment_id: UUID) -> None:
+    """Call it before deleting `equipment_id`, which a draft would otherwise protect."""
+    Recommendation.objects.filter(IS_DRAFT, equipment=equipment_id).delete()
 
 
 def handle_completed_service(location_id: UUID, category_id: UUID) -> None:

@@ -22,7 +22,7 @@ from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.equipment.dates import list_date_errors
 from apps.files.selectors import get_own_upload
 from apps.jobs.renames import propagate_rename
-from apps.maintenance.triggers import handle_equipment_change
+from apps.maintenance.triggers import delete_equipment_drafts, handle_equipment_change
 from apps.organisations.models import Equipment, Location
 
 
@@ -77,6 +77,7 @@ def update_equipment(
 def remove_equipment(*, user: User, equipment_id: UUID) -> None:
     """Delete `equipment_id`, or archive it if another record references it."""
     equipment = _lock_editable_equipment(user, equipment_id)
+    delete_equipment_drafts(equipment.id)
     try:
         equipment.delete()
     except ProtectedError:
