@@ -62,9 +62,13 @@ export function useEdit<
 ) => void {
   // For each field, the version of `record` that it was last filled from.
   const baseRecords = useRef(new Map<string, Saved>()).current
+  // The input of each field that was sent, until `record` has it.
+  const sentValues = useRef(new Map<string, unknown>()).current
   const handledErrorRef = useRef(error)
 
   function isEdited(name: string, baseRecord: Saved): boolean {
+    // After a lost response, even a return to the old value is a change.
+    if (sentValues.has(name)) return true
     return !isSameValue(form.getValues()[name], getValues(baseRecord)[name])
   }
 
@@ -79,11 +83,15 @@ export function useEdit<
     for (const [name, latest] of Object.entries(latestValues)) {
       const baseRecord = baseRecords.get(name)
       const edited = form.getValues()[name]
-      if (!baseRecord || !isEdited(name, baseRecord)) {
+      if (sentValues.has(name) && isSameValue(sentValues.get(name), latest)) {
+        baseRecords.set(name, record)
+        sentValues.delete(name)
+      } else if (!baseRecord || !isEdited(name, baseRecord)) {
         baseRecords.set(name, record)
         if (!isSameValue(edited, latest)) updatedValues[name] = latest
       } else if (isNewConflict) {
         baseRecords.set(name, record)
+        sentValues.delete(name)
         const base = getValues(baseRecord)[name]
         if (isSameValue(base, latest)) continue
         updatedValues[name] = Array.isArray(latest)
@@ -112,6 +120,7 @@ export function useEdit<
       if (name in baseRecord && (isCleared || isEdited(name, baseRecord))) {
         changes[name] = output[name]
         expectedValues[name] = baseRecord[name]
+        sentValues.set(name, form.getValues()[name])
       }
     }
     if (Object.keys(changes).length === 0) callbacks.onSuccess()

@@ -59,6 +59,28 @@ describe("adding a location", () => {
   })
 })
 
+test.each(["100", "300"])(
+  "a limit that went from 100 to 250 without a response can be saved as %s",
+  async (limit) => {
+    const { approver } = await createRestaurant({ approvalLimit: "100" })
+    await renderApp({ account: approver, route: "Organisation" })
+    await screen.findByDisplayValue("100")
+    await fillFields({ "Approval limit": "250" })
+    // The new name shows when the form has reloaded the organisation.
+    await approver.api.patch("/organisation", { name: "Juniper & Co" })
+    await pressAndLoseResponse("Save", "PATCH /organisation")
+    await screen.findByDisplayValue("Juniper & Co")
+
+    await fillFields({ "Approval limit": limit })
+    await pressText("Save")
+
+    await screen.findByText("Changes saved")
+    expect(await approver.api.get("/organisation")).toMatchObject({
+      approvalLimit: `${limit}.00`,
+    })
+  }
+)
+
 test("a retried Add vendor opens the new vendor", async () => {
   await openAsCoordinator("NewVendor")
   await fillFields({

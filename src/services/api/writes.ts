@@ -93,6 +93,11 @@ export async function runWrite<Route extends WriteRoute, Result>(
     ) {
       invalidateAfter(runtime, route)
     }
+    const responsePath: QueryPath | undefined = RESPONSE_PATH_BY_WRITE[route]
+    if (mayHaveWritten && responsePath) {
+      const queryKey = getQueryKey(responsePath)
+      runtime.queryClient.invalidateQueries({ queryKey })
+    }
     if (isEditConflict(error)) {
       // Awaited, so that the screen has the new values when it gets `error`.
       await runtime.queryClient.refetchQueries({ type: "active" })
