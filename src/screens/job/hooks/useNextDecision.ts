@@ -36,7 +36,11 @@ export function useNextDecision(job: JobDetail): JobSummary | undefined {
       actorId === userId && DECISION_EVENT_KINDS.includes(kind)
   )?.id
   const [initialDecisionId] = useState(lastDecisionId)
-  const hasDecided = orgId !== null && lastDecisionId !== initialDecisionId
+  // An old decision can drop out of `job.events`, which holds only the newest.
+  const hasDecided =
+    orgId !== null &&
+    lastDecisionId !== undefined &&
+    lastDecisionId !== initialDecisionId
 
   const { data: waitingJobs } = useJobs(
     {
