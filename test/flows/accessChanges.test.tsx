@@ -15,7 +15,8 @@ import {
   createRestaurant,
   type Restaurant,
 } from "test/api/restaurants"
-import { pressText, waitUntilRemoved } from "test/interactions"
+import { fillFields, pressText, waitUntilRemoved } from "test/interactions"
+import { chooseMenuItem } from "test/jobDetailSteps"
 import { network } from "test/network"
 import { renderApp, type RenderedApp } from "test/renderApp"
 import { listJobs, sendRequest, typeDescription } from "test/requestSteps"
@@ -58,6 +59,17 @@ function revokeAstoria() {
   })
 }
 
+function waitForStoredUser(expectedText: string) {
+  return waitFor(() =>
+    expect(storage.getString("session.v1.user")).toContain(expectedText)
+  )
+}
+
+async function lowerLimit() {
+  await changeAccess(restaurant, manager, { spendingLimit: "750.00" })
+  await waitForStoredUser("750.00")
+}
+
 async function selectAstoria() {
   await pressText("All locations")
   const sheet = await screen.findByTestId("sheet")
@@ -89,6 +101,29 @@ describe("taking a location away", () => {
     await app.restart()
 
     await screen.findByText(KEPT_PROBLEM)
+    expect(storage.getString(QUERY_CACHE_KEY)).not.toContain(LOST_PROBLEM)
+  })
+
+  test("removes its jobs from Home when the reload fails", async () => {
+    await launchApp()
+    network.failRequests("GET /home")
+    network.failRequests("GET /jobs")
+
+    await revokeAstoria()
+
+    await waitUntilRemoved(LOST_PROBLEM)
+    expect(screen.queryByText(LOST_PROBLEM)).toBeNull()
+  })
+
+  test("stores none of its jobs while the reload is pending", async () => {
+    await launchApp()
+    network.holdRequests("GET /home")
+    network.holdRequests("GET /jobs")
+
+    await revokeAstoria()
+    await waitForStoredUser(restaurant.location.id)
+    screen.unmount()
+
     expect(storage.getString(QUERY_CACHE_KEY)).not.toContain(LOST_PROBLEM)
   })
 
@@ -178,6 +213,28 @@ test("a change of access keeps the text of an open request", async () => {
   expect(await screen.findByLabelText("Description")).toHaveDisplayValue(
     NEW_PROBLEM
   )
+})
+
+test("a change of the limit keeps the text of an open edit form", async () => {
+  const app = await launchApp()
+  app.navigate("LocationDetail", { locationId: astoria.id })
+  await pressText("Edit")
+  await fillFields({ "Access notes": "Ring twice." })
+
+  await lowerLimit()
+
+  expect(await screen.findByDisplayValue("Ring twice.")).toBeOnTheScreen()
+})
+
+test("a change of the limit keeps the text of a job's reason sheet", async () => {
+  const app = await launchApp()
+  app.navigate("JobDetail", { jobId: lostJob.id })
+  await chooseMenuItem("Cancel job")
+  await fillFields({ Reason: "It drains again." })
+
+  await lowerLimit()
+
+  expect(await screen.findByDisplayValue("It drains again.")).toBeOnTheScreen()
 })
 
 test("a manager who becomes staff loses the open screen and the Payments tab", async () => {

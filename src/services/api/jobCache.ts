@@ -1,5 +1,6 @@
 import type { Query, QueryKey } from "@tanstack/react-query"
 import type { CacheRuntime } from "services/runtime/runtime"
+import { hasUnconfirmedData } from "./cacheReload"
 import { readData } from "./client"
 import { type JobListData, patchJobList } from "./jobListPatch"
 import { MAX_PAGE_SIZE } from "./pagination"
@@ -57,7 +58,12 @@ export function patchJobRow(
   fields: Partial<Schemas["JobSummary"]>
 ): void {
   queryClient.setQueriesData<JobListData>(
-    { ...JOB_LISTS, type: "active" },
+    // A patch would confirm unconfirmed data.
+    {
+      ...JOB_LISTS,
+      type: "active",
+      predicate: (query) => !hasUnconfirmedData(query),
+    },
     (list) =>
       list && {
         ...list,

@@ -1,4 +1,5 @@
 import { type InfiniteData, useQueryClient } from "@tanstack/react-query"
+import { hasUnconfirmedData } from "./cacheReload"
 import type { ListPath, ListRow, Page } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 
@@ -27,6 +28,7 @@ export function useListedRowOptions<Path extends ListPath>(
       queryClient
         .getQueriesData<CachedList<ListRow<Path> & { id: string }>>({
           queryKey: getQueryKey(listPath),
+          predicate: (query) => !hasUnconfirmedData(query),
         })
         .flatMap(([, list]) => getRows(list))
         .find((row) => row.id === rowId),

@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient } from "@tanstack/react-query"
+import { QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
 
 const STALE_TIME_MS = 30_000
@@ -22,17 +22,5 @@ export function createQueryClient(): QueryClient {
       // The default mode pauses a mutation offline and resumes it automatically.
       mutations: { networkMode: "always", gcTime: 0 },
     },
-  })
-}
-
-/** Drops the data of every query, and refetches the mounted ones. */
-export function discardCachedData(queryClient: QueryClient): void {
-  notifyManager.batch(() => {
-    for (const query of queryClient.getQueryCache().getAll()) {
-      query.reset()
-      // `reset` restores `initialData`, which is a copy of a cached row.
-      query.setState({ data: undefined, dataUpdatedAt: 0, status: "pending" })
-    }
-    queryClient.refetchQueries({ type: "active" })
   })
 }

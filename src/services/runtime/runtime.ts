@@ -3,11 +3,15 @@ import i18n, { applyLanguage } from "locales/i18n"
 import createQueryApi from "openapi-react-query"
 import { type Persistor, persistStore } from "redux-persist"
 import {
+  discardUnconfirmedData,
+  reloadCachedData,
+} from "services/api/cacheReload"
+import {
   type ApiClient,
   createApiClient,
   type QueryApi,
 } from "services/api/client"
-import { createQueryClient, discardCachedData } from "services/api/queryClient"
+import { createQueryClient } from "services/api/queryClient"
 import { sendRequest } from "services/api/sendRequest"
 import { watchAppFocus } from "services/connectivity/appFocus"
 import { watchConnection } from "services/connectivity/connectivity"
@@ -106,7 +110,7 @@ export function startRuntime(runtime: Runtime): () => void {
 
   function handleAccessChange(): void {
     queryPersister.removeClient()
-    discardCachedData(queryClient)
+    reloadCachedData(queryClient)
   }
 
   function syncLanguage(): void {
@@ -127,6 +131,7 @@ export function startRuntime(runtime: Runtime): () => void {
     session.changes.subscribe(() => syncWorkspace(session, store)),
     session.ends.subscribe(handleSessionEnd),
     session.accessChanges.subscribe(handleAccessChange),
+    queryClient.getQueryCache().subscribe(discardUnconfirmedData),
     session.changes.subscribe(syncLanguage),
     store.subscribe(syncLanguage),
   ]

@@ -3,6 +3,7 @@ import type {
   PersistedClient,
   Persister,
 } from "@tanstack/react-query-persist-client"
+import { hasUnconfirmedData } from "services/api/cacheReload"
 import { getQueryPath, getQueryRequest } from "services/api/queryKeys"
 import type { QueryPath, Schemas } from "services/api/types"
 import { readJson, storage, writeJson } from "./storage"
@@ -44,7 +45,11 @@ export function createQueryPersister(): QueryPersister {
 
   function flush(): void {
     if (pendingClient) {
-      const queries = selectQueries(pendingClient.clientState.queries)
+      const queries = selectQueries(
+        pendingClient.clientState.queries.filter(
+          (query) => !hasUnconfirmedData(query)
+        )
+      )
       writeJson(QUERY_CACHE_KEY, {
         ...pendingClient,
         clientState: { queries, mutations: [] },
