@@ -50,6 +50,14 @@ class Stack:
     def create_client(self, api_server=None):
         return Client(f"http://{(api_server or self.api_server).address}")
 
+    def move_acceptance_deadline_to_now(self, job_id):
+        for table, column in (("jobs_assignment", "job_id"), ("jobs_job", "id")):
+            self.postgresql.run_query(
+                f"UPDATE {table} SET acceptance_deadline = now()"
+                f" WHERE {column} = %s RETURNING id",
+                job_id,
+            )
+
     def wait_for_emails(self, recipient):
         """Wait until the queue is empty, and return the e-mails to `recipient`."""
         query = "SELECT id FROM mail_queuedemail WHERE recipient = %s"

@@ -18,15 +18,6 @@ def send_undeliverable_invite(stack, approver):
     return invitee
 
 
-def move_acceptance_deadline_to_now(stack, job_id):
-    for table, column in (("jobs_assignment", "job_id"), ("jobs_job", "id")):
-        stack.postgresql.run_query(
-            f"UPDATE {table} SET acceptance_deadline = now()"
-            f" WHERE {column} = %s RETURNING id",
-            job_id,
-        )
-
-
 def test_email_queued_during_an_outage_is_sent_once(stack, approver, simulate_outage):
     with simulate_outage(stack.mail_server):
         invitee = send_undeliverable_invite(stack, approver)
@@ -54,6 +45,6 @@ def test_backlog_of_email_does_not_stop_the_scheduler(stack, approver, coordinat
         with stack.beat.simulate_crash():
             for _ in range(50):
                 send_invite(approver)
-            move_acceptance_deadline_to_now(stack, job["id"])
+            stack.move_acceptance_deadline_to_now(job["id"])
 
         assert wait_until(lambda: approver.get(path).json()["status"] == "submitted")
