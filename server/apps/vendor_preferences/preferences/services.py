@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -83,14 +84,14 @@ def set_preferred_vendor(
     location_id: UUID | None = None,
 ) -> VendorPreference:
     """Replace the preferred vendor of `category_group` at `location_id`."""
-    scope = {"category_group": category_group, "location_id": location_id}
+    scope: dict[str, Any] = {
+        "category_group": category_group,
+        "location_id": location_id,
+    }
     preferences = organisation.vendor_preferences
     preferences.filter(**scope).exclude(vendor=vendor).delete()
     preference, _is_new = preferences.get_or_create(
-        vendor=vendor,
-        kind=PreferenceKind.PREFERRED,
-        category_group=category_group,
-        location_id=location_id,
+        vendor=vendor, kind=PreferenceKind.PREFERRED, **scope
     )
     return preference
 
