@@ -8052,14 +8052,11 @@ components:
           type: integer
         vendorActionCount:
           type: integer
-        waitingForMeCount:
-          type: integer
       required:
       - awaitingCount
       - stalledCount
       - unassignedCount
       - vendorActionCount
-      - waitingForMeCount
     JobDetail:
       type: object
       properties:

@@ -91,7 +91,6 @@ def count_current_jobs(*, user: User) -> dict[str, int]:
             awaiting_count=_count_if(Q(next_step=NextStep.ACCEPT_ASSIGNMENT)),
             stalled_count=_count_if(build_stalled_filter()),
             vendor_action_count=_count_if(Q(next_step__in=vendor_steps)),
-            waiting_for_me_count=_count_if(build_waiting_filter(user)),
         )
     )
 

@@ -116,7 +116,6 @@ class JobCountsSerializer(serializers.Serializer):
     awaiting_count = serializers.IntegerField()
     stalled_count = serializers.IntegerField()
     vendor_action_count = serializers.IntegerField()
-    waiting_for_me_count = serializers.IntegerField()
 
 
 class VisitSerializer(serializers.Serializer):

@@ -136,7 +136,6 @@ def test_counts_cover_the_three_queues():
         "awaitingCount": 1,
         "stalledCount": 1,
         "vendorActionCount": 1,
-        "waitingForMeCount": 2,
     }
 
 
