@@ -98,11 +98,13 @@ class LocationReader:
         # A corrected postcode may lie in another zone.
         if stored_location and _has_same_postcode(location, stored_location):
             stored_code = stored_location.timezone
-        address_code = self._timezone_index.find_by_address(
+        address_codes = self._timezone_index.list_by_address(
             city=location.city, state=state, postcode=location.postcode
         )
+        address_code = address_codes[0] if len(address_codes) == 1 else None
         parse_name = partial(
-            self._timezone_index.parse_name, preferred_codes=[stored_code, address_code]
+            self._timezone_index.parse_name,
+            preferred_codes=[stored_code, *address_codes],
         )
         code = row.parse_optional(TIMEZONE, parse_name) or stored_code or address_code
         if code is None:
@@ -110,7 +112,7 @@ class LocationReader:
             raise InvalidRowError(
                 _(
                     "We can't tell the time zone of %(address)s. Check the address, or "
-                    "fill in a “Time zone” column."
+                    "fill in a “Time zone” column with a name such as Central."
                 )
                 % {"address": quote_value(address)}
             )

@@ -4,12 +4,12 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 
-import zipcodes
 from django.conf import settings
 from django.utils.translation import gettext as _
 
 from apps.common.postcodes import normalize_area_postcode
 from apps.common.text import normalize_text
+from apps.imports.locations.zip_ranges import list_zip_timezone_codes
 from apps.imports.spreadsheets.files import Cell
 from apps.imports.spreadsheets.rows import InvalidRowError, quote_value
 from apps.organisations.regions import Country, get_countries, get_timezone_codes
@@ -43,16 +43,18 @@ class TimeZoneIndex:
                     if key := _normalize_zone_name(name):
                         self._codes_by_key[key].append(zone.code)
 
-    def find_by_address(self, *, city: str, state: str, postcode: str) -> str | None:
-        """Return the code of the address's zone, or None if it is uncertain."""
+    def list_by_address(self, *, city: str, state: str, postcode: str) -> list[str]:
+        """Return the codes of the zones in which the address may lie."""
         if self._country.code == "US":
-            return _find_by_zip_code(normalize_area_postcode(postcode), state)
+            return list_zip_timezone_codes(
+                normalize_area_postcode(postcode), state=state
+            )
         if self._country.code == "CA" and postcode[0] in CANADIAN_CODES_BY_LETTER:
-            return CANADIAN_CODES_BY_LETTER[postcode[0]]
+            return [CANADIAN_CODES_BY_LETTER[postcode[0]]]
         if self._is_one_zone(list(self._names_by_code)):
-            return self._country.default_timezone
+            return [self._country.default_timezone]
         codes = self._codes_by_key.get(_normalize_zone_name(city), [])
-        return codes[0] if self._is_one_zone(codes) else None
+        return codes[:1] if self._is_one_zone(codes) else []
 
     def parse_name(self, cell: Cell, *, preferred_codes: Sequence[str | None]) -> str:
         """Return the code that `cell` names.
@@ -88,12 +90,3 @@ def _normalize_zone_name(name: str) -> str:
     words = re.findall(r"[^\W_]+", normalize_text(name))
     key = "".join(word for word in words if word not in IGNORED_WORDS)
     return ZONE_NAME_ALIASES.get(key, key)
-
-
-def _find_by_zip_code(zip_code: str, state: str) -> str | None:
-    """Return None for a `zip_code` that is unknown, or outside a two-letter `state`."""
-    areas = zipcodes.matching(zip_code) if zip_code.isdigit() else []
-    if not areas or (len(state) == 2 and state.upper() != areas[0]["state"]):
-        return None
-    code = areas[0]["timezone"]
-    return code if code in get_timezone_codes() else None

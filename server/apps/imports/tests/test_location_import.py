@@ -102,6 +102,8 @@ def test_internal_notes_are_not_imported_for_vendors(client):
         ("US", "Phenix City;AL;36867;Eastern", "America/New_York"),
         ("US", "Boston;MA;02134;EST", "America/New_York"),
         ("US", "Tempe;AZ;85281;Mountain Standard Time", "America/Phoenix"),
+        ("US", "Page;AZ;86040;Mountain", "America/Phoenix"),
+        ("US", "Anchorage;AK;99501", "America/Anchorage"),
         ("US", "New Town;;00000;hora del Pacífico", "America/Los_Angeles"),
         ("US", "New Town;;00000;America/Chicago", "America/Chicago"),
         ("CA", "Windsor;NS;B0N 2T0", "America/Halifax"),
@@ -119,7 +121,12 @@ def test_time_zone_needs_no_iana_code(country, cells, expected):
 
 @pytest.mark.parametrize(
     ("country", "cells"),
-    [("US", "Boston;MA;92134"), ("US", "Boston;;00000"), ("CA", "Nelson;BC;V1L 4H8")],
+    [
+        ("US", "Boston;MA;92134"),
+        ("US", "Boston;;00000"),
+        ("US", "Phenix City;AL;36867"),
+        ("CA", "Nelson;BC;V1L 4H8"),
+    ],
 )
 def test_uncertain_time_zone_is_a_row_error(country, cells):
     client = create_client(ApproverFactory(organisation__country=country))
