@@ -77,7 +77,8 @@ CALLS = [
         COORDINATOR,
         REASON | {"vendorId": "{vendor}"},
     ),
-    Call("POST /jobs/{unaccepted_job}/reassignment-request", APPROVER, REASON),
+    # The job is an emergency that has been unaccepted for over 15 minutes.
+    Call("POST /jobs/{unaccepted_job}/reassignment-request", RESTAURANT, REASON),
     Call("GET /jobs/{submitted_job}/dispatch-outlook", RESTAURANT + COORDINATOR),
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),
