@@ -8,6 +8,7 @@ type RouteName = keyof RootParamList | keyof TabParamList
 const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
     AddSuggestedVendor: "manage_vendors",
+    Availability: "set_availability",
     Cards: "manage_cards",
     ChangeLog: "manage_organisation",
     CoordinatorNotes: "dispatch_jobs",

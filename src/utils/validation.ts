@@ -98,3 +98,6 @@ export function createOptionalDecimalSchema(
       text.trim() ? convertDecimal(text, rules, context) : null
     )
 }
+
+/** For an optional date field, whose empty value "" is sent as null. */
+export const optionalDateSchema = z.string().transform((date) => date || null)

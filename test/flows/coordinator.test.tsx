@@ -11,7 +11,12 @@ import { createRestaurant } from "test/api/restaurants"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
 import { setUpDedicatedServer } from "test/dedicatedServer"
-import { fillFields, pressText, waitUntilRemoved } from "test/interactions"
+import {
+  fillFields,
+  pressLabel,
+  pressText,
+  waitUntilRemoved,
+} from "test/interactions"
 import { createUuid } from "utils/createUuid"
 
 // The tests share their vendors, so each job has its own category.
@@ -92,13 +97,13 @@ describe("assignment", () => {
     expect(await screen.findByLabelText("Send message")).toBeOnTheScreen()
   })
 
-  test("the selected vendor can be called first", async () => {
+  test("a match can be called first", async () => {
     const { job, vendor } = await createJob({ categorySlug: "boiler-repair" })
     const { device } = await openAsCoordinator("AssignVendor", {
       jobId: job.id,
     })
 
-    await pressText(`Call ${vendor.name}`)
+    await pressLabel(`Call ${vendor.name}`)
 
     expect(device.links.openUrl).toHaveBeenCalledWith("tel:+12125550142")
   })

@@ -23,11 +23,13 @@ export function getNotificationTarget({
   kind,
   tab,
   topic,
+  vendorId,
 }: Notification): LinkTarget | null {
   if (jobId) {
     return { name: "JobDetail", params: { jobId, tab: tab ?? undefined } }
   }
   if (TARGETS_BY_KIND[kind]) return TARGETS_BY_KIND[kind]
+  if (vendorId) return { name: "VendorDetail", params: { vendorId } }
   if (topic === "maintenance") {
     const params = { screen: "Maintenance", params: { segment: "recommended" } }
     return { name: "Tabs", params }

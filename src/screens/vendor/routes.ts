@@ -1,3 +1,4 @@
+import AvailabilityScreen from "./AvailabilityScreen/AvailabilityScreen"
 import FinishVisitScreen from "./FinishVisitScreen/FinishVisitScreen"
 import InvoiceEditorScreen from "./InvoiceEditorScreen/InvoiceEditorScreen"
 import OfferSlotsScreen from "./OfferSlotsScreen/OfferSlotsScreen"
@@ -12,6 +13,7 @@ export type VendorParamList = {
   FinishVisit: { jobId: string }
   VisitTime: { jobId: string; appointmentId: string }
   VendorRates: undefined
+  Availability: undefined
 }
 
 export const vendorScreens = {
@@ -21,4 +23,5 @@ export const vendorScreens = {
   FinishVisit: FinishVisitScreen,
   VisitTime: VisitTimeScreen,
   VendorRates: VendorRatesScreen,
+  Availability: AvailabilityScreen,
 }

@@ -122,6 +122,7 @@ async function postItem(
           clientId: item.clientId,
           text: item.text,
           photoId: photoIds[0],
+          isSharedWithVendor: item.isSharedWithVendor,
           expectedValues: item.expectedValues,
         },
       })

@@ -30,6 +30,8 @@ export type MessageInput = {
   jobNumber: number
   /** The job's vendor as the author saw it. An item stored by 1.0.0 has none. */
   expectedValues?: { vendorId: string | null }
+  /** An item stored by 1.0.0 has none, and so stays hidden from later vendors. */
+  isSharedWithVendor?: boolean
   text: string
   photoNames: readonly string[]
 }

@@ -7,11 +7,11 @@ import {
   createChoiceSchema,
   createOptionalDecimalSchema,
   createTextSchema,
+  optionalDateSchema,
 } from "utils/validation"
 import { z } from "zod/v3"
 
 const optionalTextSchema = createTextSchema({ min: 0, max: 120 })
-const optionalDateSchema = z.string().transform((date) => date || null)
 
 const schema = z.object({
   label: createTextSchema({ max: 120 }),

@@ -1,8 +1,10 @@
 import i18n from "locales/i18n"
+import type { JobDetail } from "services/api/jobs"
 import type { VendorMatch } from "services/api/matches"
 import { formatDuration } from "utils/durationFormat"
 import { formatApplicableRate } from "utils/rates"
 import { joinDetails } from "utils/text"
+import { describeAbsence, describeInsurance } from "utils/vendorAvailability"
 import { describeRating, formatAcceptanceRate } from "../vendorRecord"
 
 /** "$110/h + $75 trip · Rated 4.8" */
@@ -23,12 +25,27 @@ export function describeAcceptance(match: VendorMatch): string {
   return i18n.t("coordinator:match.acceptance", { rate, duration })
 }
 
-/** Describes what lowers the rank of `match`. Empty if nothing does. */
-export function describeDrawbacks(match: VendorMatch): string {
+/** Lists the reasons not to assign `job` to `match`. Empty if there is none. */
+export function describeDrawbacks(match: VendorMatch, job: JobDetail): string {
+  if (match.isBlocked) return i18n.t("coordinator:match.blocked")
+  const insurance = describeInsurance(match, job.location.timezone)
   return joinDetails([
     match.returnReason &&
       i18n.t(`coordinator:match.returned.${match.returnReason}`),
     !match.hasUsers && i18n.t("coordinator:match.noUsers"),
     !match.isInArea && i18n.t("coordinator:match.outsideArea"),
+    describeAbsence(match, job.location.timezone),
+    job.urgency === "emergency" &&
+      !match.acceptsEmergencies &&
+      i18n.t("vendor:availability.noEmergencies"),
+    insurance?.isWarning && insurance.text,
+  ])
+}
+
+/** Lists what ranks `match` above a higher score. Empty if nothing does. */
+export function describeAdvantages(match: VendorMatch): string {
+  return joinDetails([
+    match.isPreferred && i18n.t("coordinator:match.preferred"),
+    match.isCallbackVendor && i18n.t("coordinator:match.didLastRepair"),
   ])
 }

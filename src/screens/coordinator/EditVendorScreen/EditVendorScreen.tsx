@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { getCountry } from "react-native-localize"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor } from "services/api/vendors"
+import { formatDate } from "utils/dateFormat"
 import {
   getVendorValues,
   useVendorForm,
@@ -23,6 +24,10 @@ export default function EditVendorScreen({ route }: ScreenProps<"EditVendor">) {
     form,
     record: vendor.data,
     getValues: getVendorValues,
+    getValueLabels: ({ unavailableUntil, insuranceExpiresOn }) => ({
+      unavailableUntil: unavailableUntil && formatDate(unavailableUntil),
+      insuranceExpiresOn: insuranceExpiresOn && formatDate(insuranceExpiresOn),
+    }),
     mutation: {
       error: update.error,
       mutate: (edit, callbacks) =>

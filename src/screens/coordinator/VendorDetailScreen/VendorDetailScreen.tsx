@@ -22,6 +22,7 @@ import { useApiWrite } from "services/api/useApiWrite"
 import { useVendor, type Vendor } from "services/api/vendors"
 import JobLinks from "../components/JobLinks/JobLinks"
 import NotesLink from "../components/NotesLink/NotesLink"
+import EligibilityNotices from "./components/EligibilityNotices/EligibilityNotices"
 import RatesSection from "./components/RatesSection/RatesSection"
 import VendorFacts from "./components/VendorFacts/VendorFacts"
 import VendorStats from "./components/VendorStats/VendorStats"
@@ -111,6 +112,7 @@ export default function VendorDetailScreen({
                 action={{ label: t("transfer.review"), onPress: showOpenWork }}
               />
             )}
+            {vendor.active && <EligibilityNotices vendor={vendor} />}
             <VendorStats vendor={vendor} />
             <NotesLink subject={{ vendorId }} subjectName={vendor.name} />
             <RatesSection vendor={vendor} query={rateCards} />

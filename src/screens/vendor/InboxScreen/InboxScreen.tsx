@@ -12,6 +12,7 @@ import { Fragment, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { JobSummary } from "services/api/jobs"
+import AvailabilityNotice from "./components/AvailabilityNotice/AvailabilityNotice"
 import InboxRow from "./components/InboxRow/InboxRow"
 import NewJobCard from "./components/NewJobCard/NewJobCard"
 import styles from "./styles"
@@ -68,6 +69,7 @@ export default function InboxScreen() {
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
         renderItem={renderItem}
+        header={<AvailabilityNotice />}
         skeleton={
           <>
             <SkeletonCards count={1} height={CARD_SKELETON_HEIGHT} />

@@ -1,11 +1,14 @@
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
+import FormDateField from "components/FormDateField/FormDateField"
 import FormEmailField from "components/FormEmailField/FormEmailField"
 import FormScreen from "components/FormScreen/FormScreen"
+import FormSwitchField from "components/FormSwitchField/FormSwitchField"
 import FormTextField from "components/FormTextField/FormTextField"
 import Section from "components/Section/Section"
 import type { ComponentProps } from "react"
 import { useTranslation } from "react-i18next"
 import type { Vendor } from "services/api/vendors"
+import { getToday } from "utils/dates"
 import type { z } from "zod/v3"
 import type { vendorSchema } from "./schema"
 
@@ -66,6 +69,27 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
           name="paymentInstructions"
           label={t("vendorForm.paymentInstructions")}
           hint={t("vendorForm.paymentInstructionsHint")}
+        />
+      </Section>
+      <Section title={t("vendorForm.availability")} gap="md">
+        <FormSwitchField
+          control={control}
+          name="acceptsEmergencies"
+          title={t("vendor.acceptsEmergencies")}
+        />
+        <FormDateField
+          isClearable
+          control={control}
+          name="unavailableUntil"
+          label={t("vendorForm.unavailableUntil")}
+          minDate={getToday()}
+        />
+        <FormDateField
+          isClearable
+          control={control}
+          name="insuranceExpiresOn"
+          label={t("vendorForm.insuranceExpiresOn")}
+          hint={t("vendorForm.insuranceHint")}
         />
       </Section>
     </FormScreen>

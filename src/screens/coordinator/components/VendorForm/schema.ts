@@ -2,6 +2,7 @@ import i18n from "locales/i18n"
 import {
   createEmailSchema,
   createTextSchema,
+  optionalDateSchema,
   phoneSchema,
 } from "utils/validation"
 import { z } from "zod/v3"
@@ -31,4 +32,7 @@ export const vendorSchema = z.object({
   phone: phoneSchema,
   dispatchEmail: createEmailSchema({ isOptional: true }),
   paymentInstructions: createTextSchema({ min: 0, max: 1000 }),
+  acceptsEmergencies: z.boolean(),
+  unavailableUntil: optionalDateSchema,
+  insuranceExpiresOn: optionalDateSchema,
 })

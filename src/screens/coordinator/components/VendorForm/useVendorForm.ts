@@ -14,6 +14,9 @@ export function getVendorValues(vendor?: Vendor): VendorValues {
     phone: vendor?.phone ?? "",
     dispatchEmail: vendor?.dispatchEmail ?? "",
     paymentInstructions: vendor?.paymentInstructions ?? "",
+    acceptsEmergencies: vendor?.acceptsEmergencies ?? true,
+    unavailableUntil: vendor?.unavailableUntil ?? "",
+    insuranceExpiresOn: vendor?.insuranceExpiresOn ?? "",
   }
 }
 

@@ -42,14 +42,17 @@ export function updateMessageDraft(
   runtime.store.dispatch(isEmpty ? removeDraft(key) : setDraft({ key, draft }))
 }
 
+/** Whether a message written now is shared with the vendor that accepts `job`. */
+export function isBeforeFirstAssignment(job: JobDetail): boolean {
+  return job.status === "submitted" && job.returnReason === null
+}
+
 /**
  * Queues each photo as a message, and then the text. It empties the stored draft
  * synchronously, so a second tap before the next render sends nothing.
  */
-export function sendMessageDraft(
-  runtime: Runtime,
-  { id: jobId, jobNumber, vendorId }: JobDetail
-): void {
+export function sendMessageDraft(runtime: Runtime, job: JobDetail): void {
+  const { id: jobId, jobNumber, vendorId } = job
   const { text, photos } = readMessageDraft(runtime, jobId)
   const contents = photos.map((photo) => ({
     text: "",
@@ -62,6 +65,7 @@ export function sendMessageDraft(
       jobId,
       jobNumber,
       expectedValues: { vendorId },
+      isSharedWithVendor: isBeforeFirstAssignment(job),
       clientId: createUuid(),
     })
   }

@@ -1,5 +1,6 @@
 import Section from "components/Section/Section"
 import Banknote from "lucide-react-native/icons/banknote"
+import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import MailWarning from "lucide-react-native/icons/mail-warning"
 import MapPin from "lucide-react-native/icons/map-pin"
@@ -32,7 +33,14 @@ const SECTIONS_BY_ROLE = {
   requester: RESTAURANT_SECTION,
   vendor: {
     titleKey: "sections.company",
-    links: [{ route: "VendorRates", icon: Banknote, titleKey: "links.rates" }],
+    links: [
+      {
+        route: "Availability",
+        icon: CalendarClock,
+        titleKey: "vendor:availability.title",
+      },
+      { route: "VendorRates", icon: Banknote, titleKey: "links.rates" },
+    ],
   },
   coordinator: {
     titleKey: "sections.operations",
@@ -64,6 +72,7 @@ export default function RoleSection() {
     "dispatch",
     "maintenance",
     "myVendors",
+    "vendor",
   ])
   const { navigate } = useRootNavigation()
   const user = useCurrentUser()

@@ -63,7 +63,7 @@ export default function AssignFooter({ job, match }: Props) {
             : t("assign.title"),
           isIrreversible: true,
           onPress: handlePress,
-          isDisabled: !match,
+          isDisabled: !match || match.isBlocked,
           isLoading: assign.isPending,
         }}
       />

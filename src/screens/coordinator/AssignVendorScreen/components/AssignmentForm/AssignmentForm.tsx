@@ -1,6 +1,7 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import Header from "components/Header/Header"
 import JobCoordination from "components/JobCoordination/JobCoordination"
+import Notice from "components/Notice/Notice"
 import QueryView from "components/QueryView/QueryView"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
@@ -15,7 +16,6 @@ import { useJobMatches, type VendorMatch } from "services/api/matches"
 import { joinDetails } from "utils/text"
 import AssignFooter from "../AssignFooter/AssignFooter"
 import AssignmentNotices from "../AssignmentNotices/AssignmentNotices"
-import CallVendorButton from "../CallVendorButton/CallVendorButton"
 import MatchCard from "../MatchCard/MatchCard"
 import RequestCard from "../RequestCard/RequestCard"
 import VendorSearchSheet from "../VendorSearchSheet/VendorSearchSheet"
@@ -29,18 +29,30 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
   const searchSheet = useDisclosure()
   const [chosenMatch, setChosenMatch] = useState<VendorMatch>()
 
-  const bestMatches = query.data?.matches.slice(0, BEST_MATCH_COUNT) ?? []
+  const bestMatches =
+    query.data?.matches.filter(
+      (match, index) => index < BEST_MATCH_COUNT || match.isPreferred
+    ) ?? []
   const isChoiceUnlisted =
     chosenMatch &&
     bestMatches.every(({ vendorId }) => vendorId !== chosenMatch.vendorId)
   const matches = isChoiceUnlisted ? [...bestMatches, chosenMatch] : bestMatches
-  const selectedMatch = chosenMatch ?? matches.at(0)
+  const bestEligibleMatch = matches.find((match) => match.isEligible)
+  const selectedMatch = chosenMatch ?? bestEligibleMatch
 
   const matchList = (
     <Section title={t("assign.bestMatches")} gap="sm">
+      {!bestEligibleMatch && matches.some((match) => match.isInArea) && (
+        <Notice
+          tone="warning"
+          title={t("assign.noEligibleTitle")}
+          message={t("assign.noEligibleMessage")}
+        />
+      )}
       {matches.map((match) => (
         <MatchCard
           key={match.vendorId}
+          job={job}
           match={match}
           isSelected={match.vendorId === selectedMatch?.vendorId}
           onPress={() => setChosenMatch(match)}
@@ -51,7 +63,6 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
         label={t("assign.searchAll")}
         onPress={searchSheet.open}
       />
-      {selectedMatch && <CallVendorButton vendorId={selectedMatch.vendorId} />}
     </Section>
   )
 

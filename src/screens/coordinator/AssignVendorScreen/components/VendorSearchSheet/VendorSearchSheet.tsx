@@ -35,7 +35,7 @@ export default function VendorSearchSheet({
         value: match.vendorId,
         label: match.name,
         subtitle:
-          `${describePriceAndRating(match)}\n${describeDrawbacks(match)}`.trim(),
+          `${describePriceAndRating(match)}\n${describeDrawbacks(match, job)}`.trim(),
       }))}
       value={selectedVendorId}
       onSelect={(vendorId) =>

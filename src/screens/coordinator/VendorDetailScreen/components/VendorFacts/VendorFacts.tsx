@@ -6,6 +6,7 @@ import KeyValueRow from "components/KeyValueRow/KeyValueRow"
 import Section from "components/Section/Section"
 import { useTranslation } from "react-i18next"
 import type { Vendor } from "services/api/vendors"
+import { formatDate } from "utils/dateFormat"
 
 export default function VendorFacts({ vendor }: { vendor: Vendor }) {
   const { t } = useTranslation("coordinator")
@@ -19,6 +20,18 @@ export default function VendorFacts({ vendor }: { vendor: Vendor }) {
         <KeyValueRow
           label={t("vendor.email")}
           value={vendor.dispatchEmail || notSet}
+        />
+        <KeyValueRow
+          label={t("vendor.acceptsEmergencies")}
+          value={t(vendor.acceptsEmergencies ? "vendor.yes" : "vendor.no")}
+        />
+        <KeyValueRow
+          label={t("vendor.insuredUntil")}
+          value={
+            vendor.insuranceExpiresOn
+              ? formatDate(vendor.insuranceExpiresOn)
+              : notSet
+          }
         />
         <Divider />
         <Column gap="xxs">

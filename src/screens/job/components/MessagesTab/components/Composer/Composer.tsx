@@ -1,18 +1,22 @@
 import FieldMessage from "components/FieldMessage/FieldMessage"
 import Footer from "components/Footer/Footer"
 import IconButton from "components/IconButton/IconButton"
+import IconText from "components/IconText/IconText"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
 import Row from "components/Row/Row"
 import { useSubmitAfterPicks } from "hooks/useFilePicks"
 import { usePhotoSource } from "hooks/usePhotoSource"
 import ArrowUp from "lucide-react-native/icons/arrow-up"
 import Camera from "lucide-react-native/icons/camera"
+import Eye from "lucide-react-native/icons/eye"
+import EyeOff from "lucide-react-native/icons/eye-off"
 import { useTranslation } from "react-i18next"
 import { TextInput } from "react-native"
 import type { JobDetail } from "services/api/jobs"
 import { useRuntime } from "services/runtime/useRuntime"
 import { colors, fontScaleLimits } from "styles/theme"
 import {
+  isBeforeFirstAssignment,
   type MessageDraft,
   sendMessageDraft,
   updateMessageDraft,
@@ -40,6 +44,7 @@ export default function Composer({ job }: Props) {
   // `maxLength` would truncate pasted text silently. The server counts code points.
   const excessLength = [...text.trim()].length - MAX_TEXT_LENGTH
   const isEmpty = text.trim() === "" && photos.length === 0
+  const isShared = isBeforeFirstAssignment(job)
 
   function updateDraft(changes: Partial<MessageDraft>) {
     updateMessageDraft(runtime, job.id, changes)
@@ -48,6 +53,13 @@ export default function Composer({ job }: Props) {
   return (
     <>
       <Footer>
+        {job.status === "submitted" && (
+          <IconText
+            icon={isShared ? Eye : EyeOff}
+            text={t(isShared ? "composer.shared" : "composer.notShared")}
+            maxFontSizeMultiplier={fontScaleLimits.compact}
+          />
+        )}
         {photos.length > 0 && (
           <PhotoThumbnails
             photos={photos}

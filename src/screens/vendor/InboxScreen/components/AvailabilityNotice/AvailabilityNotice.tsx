@@ -1,0 +1,33 @@
+import Notice from "components/Notice/Notice"
+import { usePermission } from "hooks/usePermission"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useTranslation } from "react-i18next"
+import { useOwnVendor } from "screens/vendor/hooks/useOwnVendor"
+import { joinDetails } from "utils/text"
+import { describeAbsence, describeInsurance } from "utils/vendorAvailability"
+
+/** Shows why the vendor gets fewer new jobs, if it does. */
+export default function AvailabilityNotice() {
+  const { t } = useTranslation("vendor")
+  const { navigate } = useRootNavigation()
+  const canSetAvailability = usePermission("set_availability")
+  const { data: vendor } = useOwnVendor()
+  if (!vendor || !canSetAvailability) return null
+
+  const insurance = describeInsurance(vendor)
+  const title = joinDetails([
+    describeAbsence(vendor),
+    !vendor.acceptsEmergencies && t("availability.noEmergencies"),
+    insurance?.isWarning && insurance.text,
+  ])
+  if (!title) return null
+  return (
+    <Notice
+      title={title}
+      action={{
+        label: t("availability.review"),
+        onPress: () => navigate("Availability"),
+      }}
+    />
+  )
+}
