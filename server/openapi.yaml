@@ -2199,7 +2199,6 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/FollowUpInputRequest'
-        required: true
       security:
       - accessToken: []
       responses:
@@ -7386,7 +7385,7 @@ components:
           type: string
           format: date-time
           nullable: true
-          description: When to remind the caller. Null clears it.
+          description: When to remind the caller. Null or absent clears the follow-up.
         expectedValues:
           type: object
           additionalProperties: {}
@@ -7394,8 +7393,6 @@ components:
         clientId:
           type: string
           format: uuid
-      required:
-      - followUpAt
     GreaseTrap:
       type: string
       enum:

@@ -27,14 +27,14 @@ def set_follow_up(
     *,
     user: User,
     job_id: UUID,
-    follow_up_at: datetime | None,
+    follow_up_at: datetime | None = None,
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     """Remind `user` of the job at `follow_up_at`. None clears the follow-up."""
     state = lock_job(user=user, job_id=job_id)
     require_permission(user, Permission.DISPATCH_JOBS)
     job = state.job
-    require_expected_values(job, expected_values, {"follow_up_at": follow_up_at})
+    require_expected_values(job, expected_values)
     if follow_up_at and follow_up_at <= timezone.now():
         raise InvalidFieldError("follow_up_at", _("That time has passed."))
     job.follow_up_at = follow_up_at

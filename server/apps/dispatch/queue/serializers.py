@@ -10,6 +10,8 @@ class ClaimInputSerializer(serializers.Serializer):
 
 class FollowUpInputSerializer(serializers.Serializer):
     follow_up_at = DateTimeInputField(
-        allow_null=True, help_text="When to remind the caller. Null clears it."
+        required=False,
+        allow_null=True,
+        help_text="When to remind the caller. Null or absent clears the follow-up.",
     )
     expected_values = ExpectedValuesField("follow_up_at")

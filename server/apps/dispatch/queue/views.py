@@ -3,7 +3,6 @@ from uuid import UUID
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from apps.common.parsers import NullPreservingJSONParser
 from apps.common.requests import get_user, parse_body
 from apps.dispatch.queue.claims import claim_job, release_claim
 from apps.dispatch.queue.follow_ups import set_follow_up
@@ -35,8 +34,6 @@ class ClaimReleaseView(JobActionView):
 
 
 class FollowUpView(JobActionView):
-    parser_classes = [NullPreservingJSONParser]
-
     @describe_action("set_follow_up", FollowUpInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
         body = parse_body(request, FollowUpInputSerializer)
