@@ -196,13 +196,22 @@ describe("recommendations", () => {
     )
   })
 
-  test("a new recommendation appears read-only on a requester's Home", async () => {
+  test("a new recommendation appears on an owner's Home", async () => {
     const restaurant = await createRestaurant()
-    await renderApp({ account: restaurant.requester })
+    await renderApp({ account: restaurant.approver })
     await screen.findByText("No jobs yet")
 
     await createRecommendation(restaurant)
     await pressText(TITLE)
+
+    expect(await screen.findByLabelText(`Accept: ${TITLE}`)).toBeOnTheScreen()
+  })
+
+  test("a new recommendation is read-only for a requester", async () => {
+    const restaurant = await createRestaurant()
+    await createRecommendation(restaurant)
+
+    await openMaintenance(restaurant.requester)
 
     expect(
       await screen.findByText("Waiting for an owner or manager to decide")
