@@ -186,6 +186,8 @@ export const network = {
 /** Fails the pending requests, and those that the app sends in reaction. */
 export async function failPendingRequests(): Promise<void> {
   connection = "offline"
+  // A closing socket would wait up to 30 seconds for the server's close frame.
+  dropSockets()
   pendingRequestRejecters.forEach((reject) =>
     reject(new TypeError("The test has ended"))
   )
