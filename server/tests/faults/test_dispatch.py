@@ -53,7 +53,7 @@ def test_emergency_is_booked_after_a_rejection_and_an_expiry(
     move_request_time_back(stack, job, timedelta(minutes=2))
     first_assignee = wait_for_assignee(stack, job, vendor_users)
     rejection = {"decision": "reject", "reason": "Fully booked"}
-    read_json(first_assignee.post(f"{path}/assignment/decision", rejection))
+    first_assignee.post(f"{path}/assignment/decision", rejection).raise_for_status()
     wait_for_assignee(stack, job, vendor_users)
     stack.move_acceptance_deadline_to_now(job["id"])
     send_call_out(wait_for_assignee(stack, job, vendor_users), job)
