@@ -33,11 +33,11 @@ def _has_verified_owner(job: Job) -> bool:
 
 def _is_at_new_organisation_limit(job: Job) -> bool:
     jobs = Job.objects.filter(organisation_id=job.organisation_id)
-    # `spent_on` is redundant, but lets the query use `job_spending`.
+    # Without the filter and order on `spent_on`, PostgreSQL may scan the whole table.
     paid_jobs = jobs.filter(
         status=JobStatus.PAID, is_no_charge=False, spent_on__isnull=False
     )
-    if paid_jobs.exists():
+    if paid_jobs.order_by("spent_on").values("id").first():
         return False
     dispatched_jobs = jobs.filter(IS_CURRENT, assignment__dispatch_reason__isnull=False)
     return dispatched_jobs.count() >= MAX_NEW_ORGANISATION_JOB_COUNT
