@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os")
+
 // These packages ship untranspiled code or ES modules.
 const TRANSFORMED_PACKAGES = [
   "(@[^/]+/)?react-native[^/]*",
@@ -10,13 +12,24 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
 ]
 
+// Flows are slow and almost independent of the platform. Android repeats those with
+// the acceptance checks, launch and upgrade.
+const FLOWS_BY_PLATFORM = {
+  ios: "*",
+  android:
+    "{auth,jobInvoices,jobQuotes,launch,maintenance,messaging,notifications,payments,requestService,upgrade}",
+}
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: "@react-native/jest-preset",
     haste: { defaultPlatform: platform, platforms: [platform, "native"] },
     roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/scripts"],
-    testMatch: ["**/*.test.{ts,tsx}"],
+    testMatch: [
+      "**/__tests__/*.test.{ts,tsx}",
+      `**/flows/${FLOWS_BY_PLATFORM[platform]}.test.{ts,tsx}`,
+    ],
     setupFiles: [
       "react-native-gesture-handler/jestSetup",
       "@shopify/flash-list/jestSetup",
@@ -35,6 +48,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  // The default leaves one core free, which on two cores means one worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
   globalSetup: "<rootDir>/test/setup/globalSetup.ts",
   globalTeardown: "<rootDir>/test/setup/globalTeardown.ts",
   // The first test of a run also transforms every module that it loads.
