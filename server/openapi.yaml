@@ -6766,11 +6766,13 @@ components:
       - under_warranty
       - email_unverified
       - new_organisation_limit
+      - organisation_suspended
       - claimed
     DispatchOutcome:
       type: string
       enum:
       - rule
+      - verification_required
       - coordinator
       - no_local_vendor
     DispatchOutlook:
@@ -6780,6 +6782,7 @@ components:
           type: string
           enum:
           - rule
+          - verification_required
           - coordinator
           - no_local_vendor
           - null
@@ -7183,6 +7186,7 @@ components:
           - under_warranty
           - email_unverified
           - new_organisation_limit
+          - organisation_suspended
           - claimed
           - null
           nullable: true
@@ -8181,6 +8185,7 @@ components:
           - under_warranty
           - email_unverified
           - new_organisation_limit
+          - organisation_suspended
           - claimed
           - null
           nullable: true
@@ -8816,6 +8821,7 @@ components:
           - under_warranty
           - email_unverified
           - new_organisation_limit
+          - organisation_suspended
           - claimed
           - null
           nullable: true

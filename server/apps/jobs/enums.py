@@ -182,6 +182,7 @@ class DispatchHoldReason(models.TextChoices):
     UNDER_WARRANTY = "under_warranty"
     EMAIL_UNVERIFIED = "email_unverified"
     NEW_ORGANISATION_LIMIT = "new_organisation_limit"
+    ORGANISATION_SUSPENDED = "organisation_suspended"
     CLAIMED = "claimed"
 
 

@@ -1,4 +1,5 @@
 import type { IconComponent } from "components/Icon/Icon"
+import Ban from "lucide-react-native/icons/ban"
 import Hand from "lucide-react-native/icons/hand"
 import MailWarning from "lucide-react-native/icons/mail-warning"
 import MapPinOff from "lucide-react-native/icons/map-pin-off"
@@ -15,6 +16,7 @@ export const HOLD_ICONS: Record<HoldReason, IconComponent> = {
   under_warranty: ShieldCheck,
   email_unverified: MailWarning,
   new_organisation_limit: Store,
+  organisation_suspended: Ban,
   claimed: Hand,
 }
 

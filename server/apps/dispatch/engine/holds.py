@@ -11,6 +11,8 @@ MAX_NEW_ORGANISATION_JOB_COUNT = 2
 
 def find_hold_reason(job: Job, *, has_candidate: bool) -> DispatchHoldReason | None:
     """Return why the unclaimed `job` needs a coordinator, if it does."""
+    if job.organisation.is_suspended:
+        return DispatchHoldReason.ORGANISATION_SUSPENDED
     if job.assignments.values("vendor").distinct().count() >= MAX_ATTEMPT_COUNT:
         return DispatchHoldReason.ATTEMPTS_EXHAUSTED
     if job.urgency != Urgency.EMERGENCY and get_job_warranty_end(job):

@@ -16,7 +16,7 @@ from apps.common.postcodes import get_covering_area_postcodes
 from apps.common.queries import get_by_id
 from apps.dispatch.engine.evaluation import evaluate_rules
 from apps.dispatch.rules.services import get_delay_minutes_by_urgency
-from apps.jobs.enums import JobStatus
+from apps.jobs.enums import DispatchHoldReason, JobStatus
 from apps.jobs.models import Job
 from apps.organisations.models import Location, Organisation
 from apps.organisations.selectors import get_location, get_own_organisation
@@ -35,6 +35,8 @@ class DispatchOutcome(models.TextChoices):
     """Who will choose the vendor of a queued job."""
 
     RULE = "rule"
+    # A rule, once the caller verifies their e-mail address.
+    VERIFICATION_REQUIRED = "verification_required"
     COORDINATOR = "coordinator"
     # A coordinator, who must look outside the area.
     NO_LOCAL_VENDOR = "no_local_vendor"
@@ -53,9 +55,16 @@ def predict_dispatch_outcome(*, user: User, job_id: UUID) -> DispatchOutcome | N
     job = get_by_id(jobs.select_related("organisation", "location", "category"), job_id)
     if job.status != JobStatus.SUBMITTED:
         return None
-    delay_minutes = get_delay_minutes_by_urgency()[job.urgency]
-    if not job.claimed_by_id and evaluate_rules(job, delay_minutes).is_assignable:
-        return DispatchOutcome.RULE
+    if not job.claimed_by_id:
+        evaluation = evaluate_rules(job, get_delay_minutes_by_urgency()[job.urgency])
+        if evaluation.is_assignable:
+            return DispatchOutcome.RULE
+        if (
+            evaluation.candidates
+            and evaluation.hold_reason == DispatchHoldReason.EMAIL_UNVERIFIED
+            and user.has_permission(Permission.MANAGE_ORGANISATION)
+        ):
+            return DispatchOutcome.VERIFICATION_REQUIRED
     if _has_vendor(job.organisation, job.location, job.category):
         return DispatchOutcome.COORDINATOR
     return DispatchOutcome.NO_LOCAL_VENDOR

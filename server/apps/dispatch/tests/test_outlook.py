@@ -19,9 +19,9 @@ def scenario():
     return JobScenario(urgency="emergency")
 
 
-def get_outcome(scenario):
+def get_outcome(scenario, user=None):
     path = f"{scenario.url}/dispatch-outlook"
-    return create_client(scenario.requester).get(path).json()["outcome"]
+    return create_client(user or scenario.requester).get(path).json()["outcome"]
 
 
 def is_served(scenario):
@@ -46,6 +46,19 @@ def test_outcome_shows_a_hold_before_the_scheduler_runs(scenario):
     save_changes(scenario.approver, {"is_email_verified": False})
 
     assert get_outcome(scenario) == "coordinator"
+
+
+@pytest.mark.parametrize(
+    ("vendor_changes", "expected_outcome"),
+    [({"active": True}, "verification_required"), (OTHER_AREA, "no_local_vendor")],
+)
+def test_owner_is_asked_to_verify_only_if_a_vendor_would_follow(
+    scenario, vendor_changes, expected_outcome
+):
+    save_changes(scenario.approver, {"is_email_verified": False})
+    save_changes(scenario.vendor, vendor_changes)
+
+    assert get_outcome(scenario, scenario.approver) == expected_outcome
 
 
 def test_claimed_job_is_left_to_its_coordinator(scenario):

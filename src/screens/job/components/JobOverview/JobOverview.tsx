@@ -1,4 +1,6 @@
+import AccountNotices from "components/AccountNotices/AccountNotices"
 import Column from "components/Column/Column"
+import { useDispatchOutcome } from "hooks/useDispatchOutlook"
 import { usePermission } from "hooks/usePermission"
 import type { JobDetail } from "services/api/jobs"
 import JobContacts from "../JobContacts/JobContacts"
@@ -14,6 +16,7 @@ type Props = { job: JobDetail; onTimelinePress: () => void; onRate: () => void }
 /** The summary above the tabs while the user has nothing to decide. */
 export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
   const canChooseVendors = usePermission("manage_organisation")
+  const dispatchOutcome = useDispatchOutcome(job)
   // The prompt must not compete with an open invoice.
   const isRatingDue =
     job.allowedActions.includes("rate_vendor") &&
@@ -22,6 +25,7 @@ export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
   return (
     <Column gap="md" style={styles.overview}>
       <StatusHeadline job={job} timeZone={job.location.timezone} />
+      {dispatchOutcome === "verification_required" && <AccountNotices />}
       <JobContacts job={job} isCard />
       <JobNotices job={job} />
       {isRatingDue && <RatingPrompt onPress={onRate} />}
