@@ -216,15 +216,19 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "reassignment_offered": NotificationType(
         _("The vendor hasn't answered: you can ask for another"),
         Topic.JOBS,
-        Audience.AUTHOR,
+        Audience.RESTAURANT,
     ),
+    # These two are REMINDERS, so that muting every new request does not mute them.
     "emergency_escalated": NotificationType(
-        _("No answer to an emergency: call now"), Topic.JOBS, Audience.COORDINATORS
+        _("No answer to an emergency: call now"),
+        Topic.REMINDERS,
+        Audience.COORDINATORS,
     ),
     "emergency_held": NotificationType(
         _("An emergency needs you to choose a vendor"),
-        Topic.JOBS,
+        Topic.REMINDERS,
         Audience.COORDINATORS,
+        shows_description=True,
     ),
     "plan_job_unassigned": NotificationType(
         _("A plan's vendor can't be assigned: choose another"),

@@ -18,6 +18,8 @@ from apps.jobs.models import Job
 from apps.jobs.services.assignments import assign_vendor, unassign_vendor
 from apps.jobs.services.requests import cancel_job, change_urgency
 from apps.jobs.tests.scenario import JobScenario
+from apps.mail.models import QueuedEmail
+from apps.notifications.tests.calls import set_preference
 
 pytestmark = pytest.mark.django_db
 
@@ -85,6 +87,13 @@ def test_job_is_held_while_no_owner_is_verified(job):
     assert run_dispatch(job).dispatch_hold_reason == "email_unverified"
 
 
+def test_job_of_a_suspended_organisation_is_held(job):
+    create_vendor()
+    save_changes(job.organisation, {"is_suspended": True})
+
+    assert run_dispatch(job).dispatch_hold_reason == "organisation_suspended"
+
+
 def test_third_open_job_of_a_new_organisation_is_held(job):
     vendor = create_vendor()
 
@@ -135,6 +144,20 @@ def test_held_emergency_alerts_coordinators_before_its_delay_ends(coordinator):
     run_dispatch(create_queued_job(age_minutes=0))
 
     assert count_alerts(coordinator) == 1
+
+
+def test_held_emergency_is_emailed_to_a_coordinator_who_muted_jobs(job, coordinator):
+    set_preference(coordinator, "jobs", "email", is_enabled=False)
+
+    run_dispatch(job)
+
+    assert QueuedEmail.objects.filter(recipient=coordinator.email).count() == 1
+
+
+def test_held_emergency_email_has_the_description_once(job, coordinator):
+    run_dispatch(job)
+
+    assert "".join(QueuedEmail.objects.get().paragraphs).count(job.description) == 1
 
 
 def test_unchanged_hold_is_not_alerted_again(job, coordinator):

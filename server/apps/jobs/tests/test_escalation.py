@@ -9,8 +9,9 @@ from apps.common.tests.concurrency import run_concurrently
 from apps.jobs.escalation import escalate_unanswered_emergencies
 from apps.jobs.tests.api_calls import call_action
 from apps.jobs.tests.scenario import JobScenario
+from apps.mail.models import QueuedEmail
 from apps.notifications.models import InboxEntry, Notification
-from apps.notifications.tests.calls import get_notified_roles
+from apps.notifications.tests.calls import get_notified_roles, set_preference
 
 pytestmark = pytest.mark.django_db
 
@@ -56,7 +57,7 @@ def test_job_raised_to_an_emergency_reaches_the_owner():
     ("next_step", "minutes", "kind", "expected_roles"),
     [
         ("accept_assignment", 10, "assignment_repeated", ["vendor"]),
-        ("accept_assignment", 15, "reassignment_offered", ["requester"]),
+        ("accept_assignment", 15, "reassignment_offered", ["approver", "requester"]),
         ("accept_assignment", 20, "emergency_escalated", ["coordinator"]),
         ("approve_quote", 10, "quote_repeated", ["approver"]),
         ("approve_quote", 20, "emergency_escalated", ["coordinator"]),
@@ -83,6 +84,16 @@ def test_concurrent_runs_send_each_notification_once(scenario, mock_clock):
 
     assert get_notified_roles("assignment_repeated") == ["vendor"]
     assert get_notified_roles("emergency_escalated") == ["coordinator"]
+
+
+def test_escalation_is_emailed_to_a_coordinator_who_muted_jobs(scenario, run_after):
+    set_preference(scenario.coordinator, "jobs", "email", is_enabled=False)
+    scenario.assign_vendor()
+    QueuedEmail.objects.all().delete()
+
+    run_after(minutes=20)
+
+    assert QueuedEmail.objects.filter(recipient=scenario.coordinator.email).count() == 1
 
 
 def test_each_step_counts_from_its_own_start(scenario, run_after):
