@@ -66,10 +66,11 @@ def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
     job.next_step = next_step
     job.unanswered_since = None
     if next_step == NextStep.ASSIGN_VENDOR:
-        # A returned job keeps its age. If that makes it stalled, a reminder would only
-        # repeat the notification of its return.
+        # A returned job keeps its age, so it may be stalled already. Only the return
+        # of an emergency is e-mailed, which a reminder would repeat.
         job.waiting_since = job.created_at
-        job.is_stall_reminded = job.created_at + STALL_DELAYS[job.urgency] <= changed_at
+        is_stalled = job.created_at + STALL_DELAYS[job.urgency] <= changed_at
+        job.is_stall_reminded = is_stalled and job.urgency == Urgency.EMERGENCY
     else:
         job.waiting_since = changed_at
         job.is_stall_reminded = False

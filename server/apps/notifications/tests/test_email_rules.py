@@ -30,6 +30,18 @@ def test_stalled_request_is_emailed_to_coordinators(time_machine):
     assert collect_emailed_roles(send_stall_reminders) == {"coordinator"}
 
 
+@pytest.mark.parametrize("urgency", [Urgency.FLEXIBLE, Urgency.EMERGENCY])
+def test_job_that_returns_already_stalled_is_emailed_once(time_machine, urgency):
+    scenario = JobScenario(urgency=urgency).advance_to(JobStatus.QUOTED)
+    time_machine.move_to(timezone.now() + timedelta(days=3))
+    QueuedEmail.objects.all().delete()
+
+    scenario.reject_assignment()
+    send_stall_reminders()
+
+    assert QueuedEmail.objects.filter(recipient=scenario.coordinator.email).count() == 1
+
+
 @pytest.mark.parametrize(
     ("status", "action", "expected_roles"),
     [
