@@ -1,10 +1,15 @@
 """Work that began in 1.0.0 continues after the upgrade."""
 
 import uuid
+from datetime import timedelta
 
+import time_machine
 from django.core.management import call_command
+from django.utils import timezone
 
 from apps.common.tests.downloads import read_pdf_pages
+from apps.jobs.escalation import escalate_unanswered_emergencies
+from apps.notifications.models import Notification
 from dev.push import FakePushService
 from tests.upgrade.release import (
     JOB_IDS,
@@ -49,6 +54,14 @@ def test_approving_call_out_confirms_its_arrival_window():
     job = post_job_action("approver", "callOut", "quote/decision", body)
 
     assert job["status"] == "scheduled"
+
+
+def test_unanswered_call_out_is_escalated():
+    with time_machine.travel(timezone.now() + timedelta(minutes=20)):
+        escalate_unanswered_emergencies()
+
+    escalations = Notification.objects.filter(kind="emergency_escalated")
+    assert escalations.filter(job=JOB_IDS["callOut"]).count() == 1
 
 
 def test_new_invoice_uses_stored_tax_rate():
