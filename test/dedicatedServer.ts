@@ -3,7 +3,7 @@ import { type Dataset, startTestServer } from "./testServer"
 /**
  * Starts a separate server and database for the calling test file. On the
  * shared server, a coordinator's lists include the rows of every other file and
- * platform.
+ * platform, and a scheduler run would change them.
  */
 export function setUpDedicatedServer(dataset: Dataset = "empty"): void {
   let stopServer: () => Promise<void>

@@ -4,12 +4,15 @@ import { createServiceArea } from "test/api/emergencies"
 import { createJob } from "test/api/jobs"
 import { runScheduler } from "test/api/server"
 import { shiftJobTime } from "test/api/timeShift"
+import { setUpDedicatedServer } from "test/dedicatedServer"
 import { fillFields, pressText } from "test/interactions"
 import { chooseMenuItem, openJob, submitReason } from "test/jobDetailSteps"
 import { network } from "test/network"
 import { renderApp } from "test/renderApp"
 import { listJobs, sendRequest, typeDescription } from "test/requestSteps"
 import { fetchJob } from "test/vendorSteps"
+
+setUpDedicatedServer()
 
 async function fillEmergencyRequest(requester) {
   const params = { categoryId: (await getCategory()).id }

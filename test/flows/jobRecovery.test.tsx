@@ -4,9 +4,12 @@ import { advanceJob, buildSlot, createJob } from "test/api/jobs"
 import { runScheduler } from "test/api/server"
 import { shiftJobTime } from "test/api/timeShift"
 import { createVendor } from "test/api/vendors"
+import { setUpDedicatedServer } from "test/dedicatedServer"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { renderApp } from "test/renderApp"
 import { fetchJob, openJobRoute, sendVisitReport } from "test/vendorSteps"
+
+setUpDedicatedServer()
 
 /** Advances the job from `stage` to `nextStage` through the API. */
 async function advanceAsRestaurant(scenario, stage, nextStage) {

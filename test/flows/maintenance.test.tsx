@@ -7,6 +7,7 @@ import {
 } from "test/api/maintenance"
 import { createRestaurant } from "test/api/restaurants"
 import { runScheduler } from "test/api/server"
+import { setUpDedicatedServer } from "test/dedicatedServer"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
 import { renderApp, renderTab } from "test/renderApp"
@@ -14,6 +15,8 @@ import { SERVER_ERROR } from "test/requestPatterns"
 import { sendRequest } from "test/requestSteps"
 import { formatDate } from "utils/dateFormat"
 import { addDaysToDate } from "utils/dates"
+
+setUpDedicatedServer()
 
 const TITLE = "Clean the duct"
 const EMPTY_TITLE = "Nothing to recommend right now"
