@@ -24,7 +24,7 @@ test("vendor availability", async ({ app, page }) => {
   await app.capture("available")
 })
 
-test("match eligibility", async ({ app }, { project }) => {
+test("match eligibility", async ({ app, page }, { project }) => {
   // Each project needs its own vendors, and so its own category.
   const categorySlug =
     project.name === "en-390" ? "smoker-repair" : "rotisserie-repair"
@@ -69,10 +69,12 @@ test("match eligibility", async ({ app }, { project }) => {
     route: "AssignVendor",
     params: { jobId: job.id },
   })
+  await page.getByRole("radio").last().scrollIntoViewIfNeeded()
   await app.capture("matches")
   await app.navigate("VendorDetail", { vendorId: away.vendor.id })
   await app.capture("vendor-uninsured")
   await app.navigate("EditVendor", { vendorId: away.vendor.id })
+  await page.getByRole("switch").scrollIntoViewIfNeeded()
   await app.capture("vendor-form")
 })
 

@@ -2,9 +2,11 @@ import Notice from "components/Notice/Notice"
 import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { useOwnVendor } from "screens/vendor/hooks/useOwnVendor"
 import { joinDetails } from "utils/text"
 import { describeAbsence, describeInsurance } from "utils/vendorAvailability"
+import styles from "./styles"
 
 /** Shows why the vendor gets fewer new jobs, if it does. */
 export default function AvailabilityNotice() {
@@ -22,12 +24,14 @@ export default function AvailabilityNotice() {
   ])
   if (!title) return null
   return (
-    <Notice
-      title={title}
-      action={{
-        label: t("availability.review"),
-        onPress: () => navigate("Availability"),
-      }}
-    />
+    <View style={styles.container}>
+      <Notice
+        title={title}
+        action={{
+          label: t("availability.review"),
+          onPress: () => navigate("Availability"),
+        }}
+      />
+    </View>
   )
 }
