@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createJob } from "test/api/jobs"
+import { preferVendor } from "test/api/vendorPreferences"
 import { createVendor, type VendorWithUser } from "test/api/vendors"
 import { openAsCoordinator } from "test/coordinatorSteps"
 import { setUpDedicatedServer } from "test/dedicatedServer"
@@ -102,6 +103,23 @@ test.each([
     ).not.toBeChecked()
   }
 )
+
+test("a preferred vendor outside its area is not preselected", async () => {
+  const categorySlug = "toaster-repair"
+  const scenario = await createJob({ stage: "accepted", categorySlug })
+  const { vendor, coordinator } = scenario
+  await preferVendor(scenario)
+  await coordinator.api.patch(`/vendors/${vendor.id}`, {
+    serviceAreaPostcodes: ["94103"],
+  })
+  const { job } = await createJob({ categorySlug, restaurant: scenario })
+
+  await openAsCoordinator("AssignVendor", { jobId: job.id })
+
+  expect(
+    await screen.findByRole("radio", { name: new RegExp(vendor.name) })
+  ).not.toBeChecked()
+})
 
 test("a blocked vendor cannot be selected", async () => {
   const { job, vendor, approver, coordinator } = await createJob({

@@ -38,7 +38,11 @@ export default function AssignmentForm({ job }: { job: JobDetail }) {
     bestMatches.every(({ vendorId }) => vendorId !== chosenMatch.vendorId)
   const matches = isChoiceUnlisted ? [...bestMatches, chosenMatch] : bestMatches
   const bestEligibleMatch = matches.find((match) => match.isEligible)
-  const selectedMatch = chosenMatch ?? bestEligibleMatch
+  // A preferred vendor is eligible outside its area, but is never preselected there.
+  const defaultMatch = bestEligibleMatch?.isInArea
+    ? bestEligibleMatch
+    : undefined
+  const selectedMatch = chosenMatch ?? defaultMatch
 
   const matchList = (
     <Section title={t("assign.bestMatches")} gap="sm">
