@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { createCredentials, signIn, signInAsRole } from "test/api/accounts"
+import { getCategory } from "test/api/categories"
 import { createRestaurant, signUp } from "test/api/restaurants"
 import { listEmails } from "test/api/server"
+import { createVendor } from "test/api/vendors"
 import { fillFields, pressText, waitUntilRemoved } from "test/interactions"
 import { renderApp, renderTab } from "test/renderApp"
 
@@ -44,6 +46,26 @@ test("Home asks for the sign-up code until it is entered", async () => {
 
   await waitUntilRemoved("Confirm your e-mail")
   expect(screen.queryByText(UNREACHABLE_TITLE)).toBeNull()
+})
+
+test("a new owner's held emergency asks for the code, and then goes out", async () => {
+  const [account] = await Promise.all([signUp(), createVendor()])
+  const locations = await account.api.get("/locations")
+  const job = await account.api.post("/jobs", {
+    locationId: locations.results[0].id,
+    categoryId: (await getCategory()).id,
+    description: "The floor drain is backing up into the kitchen.",
+    urgency: "emergency",
+  })
+  await renderApp({ account, route: "JobDetail", params: { jobId: job.id } })
+  await screen.findByText("Confirm your e-mail and we'll send it to a vendor")
+
+  await pressText("Enter the code")
+  await enterEmailedCode(account.email)
+
+  expect(
+    await screen.findByText("We're sending it to a vendor")
+  ).toBeOnTheScreen()
 })
 
 test("a mistyped address is replaced from the code form", async () => {

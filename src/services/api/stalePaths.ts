@@ -94,7 +94,11 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "PUT /me/device": [],
   "POST /me/email": [],
   "POST /me/email/code": [],
-  "POST /me/email/verification": ["/members", "/setup"],
+  "POST /me/email/verification": [
+    "/members",
+    "/setup",
+    "/jobs/{jobId}/dispatch-outlook",
+  ],
   "DELETE /me/pending-email": [],
   "POST /me/notification-settings": [],
   "POST /me/password": [],
