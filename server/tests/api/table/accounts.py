@@ -52,11 +52,22 @@ CALLS = [
     Call("GET /members", APPROVER + COORDINATOR),
     Call("GET /members?vendorId={vendor}", COORDINATOR),
     Call("PATCH /members/{member}", APPROVER, {"role": "requester"}),
+    Call(
+        "PATCH /members/{member}",
+        APPROVER,
+        {"role": "requester", "locationIds": ["{location}"]},
+    ),
     Call("DELETE /members/{member}", APPROVER),
     Call("DELETE /members/{vendor_member}", COORDINATOR),
     Call("GET /invites", APPROVER + COORDINATOR),
     Call("GET /invites?vendorId={vendor}", COORDINATOR),
     Call("POST /invites", APPROVER, INVITE | {"role": "approver"}),
+    Call(
+        "POST /invites",
+        APPROVER,
+        INVITE
+        | {"role": "approver", "accessLevel": "manager", "locationIds": ["{location}"]},
+    ),
     Call("POST /invites", COORDINATOR, INVITE | {"role": "coordinator"}),
     Call(
         "POST /invites",
