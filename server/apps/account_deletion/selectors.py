@@ -10,10 +10,9 @@ from apps.common.permissions import (
     Permission,
     require_permission,
 )
-from apps.jobs.enums import JobStatus
+from apps.jobs.enums import UNPAID_STATUSES, JobStatus
 from apps.jobs.models import Job
 
-UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APPROVED)
 UNINVOICED_STATUSES = (JobStatus.IN_PROGRESS, JobStatus.COMPLETED)
 
 

@@ -18,7 +18,7 @@ from apps.dispatch.eligibility import (
 )
 from apps.dispatch.ranking import Match, rank_matches
 from apps.jobs.callbacks import find_callback_repair
-from apps.jobs.enums import JobStatus
+from apps.jobs.enums import UNPAID_STATUSES
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.jobs.pricing.rates import get_applicable_rate
@@ -31,7 +31,6 @@ from apps.vendors.selectors import (
 )
 
 MAX_MATCH_COUNT = 20
-UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APPROVED)
 
 
 @dataclass(frozen=True)

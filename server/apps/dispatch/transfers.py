@@ -16,7 +16,7 @@ from apps.common.permissions import (
 from apps.common.queries import get_by_id
 from apps.jobs.enums import JobAction
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.services.assignments import replace_vendor
 from apps.jobs.workflow.table import TRANSITIONS
 from apps.maintenance.models import MaintenancePlan

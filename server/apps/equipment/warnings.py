@@ -20,13 +20,12 @@ from apps.jobs.callbacks import (
     get_recent_repairs,
     is_routine_job,
 )
-from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus
+from apps.jobs.enums import OPEN_STATUSES
 from apps.jobs.models import Job
 from apps.jobs.warranties import get_job_warranty_end, get_valid_warranty_end
 from apps.organisations.models import Equipment
 
 # After completion only the invoice is open, so a new fault is not a duplicate.
-OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
 
 # With the location first, PostgreSQL stops scanning equipment when a page is full.
 WARNING_ORDER_KEY = ("location_name", "location_id", "id")

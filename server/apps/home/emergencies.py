@@ -6,14 +6,13 @@ from django.db.models import Count, QuerySet, Window
 from apps.accounts.models import User
 from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import PLATFORM_NAME, Contact, get_awaited_contact
-from apps.jobs.enums import UNSTARTED_STATUSES, JobStatus, Urgency
+from apps.jobs.enums import OPEN_STATUSES, Urgency
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Job
 
 MAX_EMERGENCY_COUNT = 3
 # An emergency is open until the restaurant confirms the work.
-OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
 
 
 def summarize_emergencies(jobs: QuerySet[Job], *, user: User) -> dict[str, Any]:

@@ -17,7 +17,7 @@ from apps.jobs.enums import NextStep
 from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_CURRENT, URGENCY_RANK
+from apps.jobs.models.job_indexes import IS_CURRENT, URGENCY_RANK
 from apps.maintenance.enums import RecommendationStatus
 from apps.maintenance.recommendations.selectors import (
     RECOMMENDATION_ORDER_KEY,

@@ -25,6 +25,8 @@ UNSTARTED_STATUSES = (
     JobStatus.QUOTE_APPROVED,
     JobStatus.SCHEDULED,
 )
+OPEN_STATUSES = (*UNSTARTED_STATUSES, JobStatus.IN_PROGRESS)
+UNPAID_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED, JobStatus.INVOICE_APPROVED)
 
 
 class Urgency(models.TextChoices):

@@ -2,7 +2,7 @@ from apps.accounts.models import User
 from apps.common.roles import AccessLevel
 from apps.jobs.enums import DispatchHoldReason, JobStatus, Urgency
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.warranties import get_job_warranty_end
 
 MAX_ATTEMPT_COUNT = 3

@@ -17,7 +17,7 @@ from apps.dispatch.rules.services import get_delay_minutes_by_urgency
 from apps.jobs.callbacks import CALLBACK_PERIOD
 from apps.jobs.enums import DispatchHoldReason, JobStatus, Urgency
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_UNCLAIMED_IN_QUEUE, URGENCY_RANK
+from apps.jobs.models.job_indexes import IS_UNCLAIMED_IN_QUEUE, URGENCY_RANK
 from apps.jobs.notifications import send_job_notification
 from apps.jobs.services.assignments import start_assignment
 from apps.jobs.services.references import find_rate_card

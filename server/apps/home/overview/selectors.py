@@ -9,10 +9,9 @@ from django.db.models import Count, Q, Sum
 from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.permissions import Permission, require_permission
-from apps.home.emergencies import OPEN_STATUSES
-from apps.jobs.enums import Urgency
+from apps.jobs.enums import OPEN_STATUSES, Urgency
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.maintenance.enums import InspectionStatus
 from apps.maintenance.inspections.summaries import get_inspection_summaries
 from apps.organisations.models import Location

@@ -16,7 +16,7 @@ from apps.common.permissions import Permission, require_permission
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
-from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.search import build_search_filter
 
 # The date of the request at the job's location.

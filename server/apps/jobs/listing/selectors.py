@@ -10,7 +10,7 @@ from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.models import Job
-from apps.jobs.models.job import IS_CURRENT
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.notifications.selectors import build_unread_message_count
 
 _SUMMARY_COLUMNS = (

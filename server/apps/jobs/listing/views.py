@@ -34,7 +34,7 @@ from apps.jobs.listing.serializers import (
 )
 from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
-from apps.jobs.models.job import URGENCY_RANK
+from apps.jobs.models.job_indexes import URGENCY_RANK
 from apps.jobs.search import parse_job_number
 
 

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from django.conf import settings
 from django.db import transaction
 
-from apps.jobs.enums import JobStatus
+from apps.jobs.enums import UNPAID_STATUSES, JobStatus
 from apps.jobs.models import Job
 from apps.jobs.services.invoices import approve_invoice
 from apps.jobs.workflow.state import lock_job
@@ -15,7 +15,6 @@ from apps.payments.services.attempts import create_attempt, find_pending_attempt
 from apps.payments.services.charges import find_charge, store_charge
 
 UNAPPROVED_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED)
-UNPAID_STATUSES = (*UNAPPROVED_STATUSES, JobStatus.INVOICE_APPROVED)
 
 
 def reconcile_charges() -> Iterator[tuple[Job, GatewayReceipt]]:
