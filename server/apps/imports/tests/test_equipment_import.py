@@ -6,45 +6,25 @@ import pytest
 from openpyxl import load_workbook
 
 from apps.accounts.tests.clients import create_client
-from apps.accounts.tests.factories import ApproverFactory, RequesterFactory
+from apps.accounts.tests.factories import RequesterFactory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.tests.concurrency import run_concurrently
-from apps.imports.category_names import CategoryIndex
+from apps.imports.tests.equipment_calls import (
+    create_approver_client,
+    get_counts,
+    import_lines,
+    post_file,
+)
 from apps.imports.tests.spreadsheets import create_csv, create_workbook, create_xlsx
-from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.models import Equipment
-from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
+from apps.organisations.tests.factories import LocationFactory
 
 pytestmark = pytest.mark.django_db
-
-HEADER = "label;category;serial;area;installedOn;warrantyEndsOn;replacementCost"
 
 
 @pytest.fixture
 def location():
     return LocationFactory()
-
-
-def create_approver_client(location):
-    return create_client(ApproverFactory(organisation=location.organisation))
-
-
-def post_file(location, file, *, client=None, **fields):
-    client = client or create_approver_client(location)
-    body = {"file": file, "locationId": location.id, **fields}
-    return client.post("/equipment/import", body, format="multipart")
-
-
-def import_lines(location, *lines, **fields):
-    return post_file(location, create_csv(HEADER, *lines), **fields).json()
-
-
-def create_fryer(**fields):
-    return EquipmentFactory(category__slug="fryer-repair", **fields)
-
-
-def get_counts(report):
-    return report["createdCount"], report["updatedCount"]
 
 
 def test_every_column_is_saved(location):
@@ -71,16 +51,6 @@ def test_every_column_is_saved(location):
 
 
 @pytest.mark.parametrize(
-    "name",
-    ["fryer repair", "FRYER", "Freidoras", "fryer-repair", "Fryers", "Deep fryer"],
-)
-def test_category_is_found_by_its_name_or_the_equipment_type(location, name):
-    import_lines(location, f"Left fryer;{name}")
-
-    assert Equipment.objects.get().category.slug == "fryer-repair"
-
-
-@pytest.mark.parametrize(
     ("country", "expected"),
     [("US", "Installed March 4, 2021"), ("MX", "Installed April 3, 2021")],
 )
@@ -99,22 +69,6 @@ def test_dry_run_saves_nothing(location):
     assert not Equipment.objects.exists()
 
 
-def test_second_import_adds_no_duplicates(location):
-    lines = [
-        "Fryer;Fryer;A1",
-        "Fryer;Fryer;A2",
-        "Fryer;Fryer",
-        "Hand sink;Plumbing;;Bar",
-        "Hand sink;Plumbing;;Kitchen",
-    ]
-    import_lines(location, *lines)
-
-    report = import_lines(location, *lines)
-
-    assert get_counts(report) == (0, 5)
-    assert Equipment.objects.count() == 5
-
-
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_imports_create_no_duplicates(location):
     category_name = CategoryFactory().names["en"]
@@ -126,53 +80,6 @@ def test_concurrent_imports_create_no_duplicates(location):
     )
 
     assert Equipment.objects.count() == 200
-
-
-def test_empty_cell_keeps_the_stored_value(location):
-    create_fryer(location=location, label="Left fryer", serial="A1")
-
-    import_lines(location, "LEFT FRYER;Fryer;;Hot line")
-
-    assert Equipment.objects.values_list("serial", "area").get() == ("A1", "Hot line")
-
-
-def test_same_name_with_another_serial_creates_new_equipment(location):
-    create_fryer(location=location, label="Left fryer", serial="A1")
-
-    assert get_counts(import_lines(location, "Left fryer;Fryer;B2")) == (1, 0)
-
-
-def test_same_name_at_another_location_creates_new_equipment(location):
-    create_fryer(location__organisation=location.organisation, label="Left fryer")
-
-    assert get_counts(import_lines(location, "Left fryer;Fryer")) == (1, 0)
-
-
-def test_active_equipment_is_matched_before_archived_equipment(location):
-    create_fryer(location=location, label="Left fryer", is_archived=True)
-    active_equipment = create_fryer(location=location, label="Left fryer", area="Bar")
-
-    import_lines(location, "Left fryer;Fryer;A1")
-
-    assert Equipment.objects.get(serial="A1") == active_equipment
-
-
-def test_row_that_matches_two_stored_records_is_rejected(location):
-    import_lines(location, "Hand sink;Plumbing;;Bar", "Hand sink;Plumbing;;Kitchen")
-
-    [error] = import_lines(location, "Hand sink;Plumbing")["errors"]
-
-    assert "more than one of your units" in error["message"]
-
-
-def test_job_is_found_by_the_imported_label_of_its_equipment(location):
-    equipment = create_fryer(location=location, label="Old name", serial="A-1")
-    scenario = JobScenario(location=location, equipment_id=equipment.id)
-
-    import_lines(location, "Bertha;Fryer;a1")
-
-    jobs = create_client(scenario.approver).get("/jobs?search=bertha").json()["results"]
-    assert [job["id"] for job in jobs] == [str(scenario.job_id)]
 
 
 @pytest.mark.parametrize("placeholder", ["N/A", "-", "?", "unknown", "Ilegible"])
@@ -216,39 +123,6 @@ def test_every_error_of_a_row_is_reported(location):
         "Replacement cost",
         "Installed on",
     ]
-
-
-@pytest.mark.parametrize(
-    ("keyword", "expected_slug"),
-    [
-        ("Ice maker", "ice-machine-repair"),
-        ("Fridge", "reach-in-fridge-repair"),
-        ("Neveras", "reach-in-fridge-repair"),
-        ("Congeladores", "reach-in-freezer-repair"),
-    ],
-)
-def test_category_is_found_by_a_catalog_keyword(location, keyword, expected_slug):
-    import_lines(location, f"Unit;{keyword}")
-
-    assert Equipment.objects.get().category.slug == expected_slug
-
-
-@pytest.mark.parametrize("language", ["en", "es"])
-def test_each_category_name_resolves_to_its_own_category(language):
-    index = CategoryIndex(includes_groups=False)
-    names = [choice.categories[0].names[language] for choice in index.choices]
-
-    assert [index.get_choice(name) for name in names] == index.choices
-
-
-def test_suggestion_is_in_the_language_of_the_user(location):
-    body = {"file": create_csv(HEADER, "Horno;Ovn repair"), "locationId": location.id}
-
-    response = create_approver_client(location).post(
-        "/equipment/import", body, format="multipart", headers={"Accept-Language": "es"}
-    )
-
-    assert "Reparación de horno" in response.json()["errors"][0]["message"]
 
 
 def test_headings_of_another_asset_tool_are_read(location):

@@ -1,12 +1,11 @@
 import pytest
 
+from apps.accounts.tests.clients import create_client
 from apps.imports.equipment.equipment_index import is_identifying_serial
-from apps.imports.tests.test_equipment_import import (
-    create_fryer,
-    get_counts,
-    import_lines,
-)
-from apps.organisations.tests.factories import LocationFactory
+from apps.imports.tests.equipment_calls import get_counts, import_lines
+from apps.jobs.tests.scenario import JobScenario
+from apps.organisations.models import Equipment
+from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
 
 pytestmark = pytest.mark.django_db
 
@@ -14,6 +13,10 @@ pytestmark = pytest.mark.django_db
 @pytest.fixture
 def location():
     return LocationFactory()
+
+
+def create_fryer(**fields):
+    return EquipmentFactory(category__slug="fryer-repair", **fields)
 
 
 @pytest.mark.parametrize(
@@ -29,7 +32,7 @@ def location():
         ("Fryer 1-1;Fryer", "Fryer 11;Fryer"),
     ],
 )
-def test_different_unit_is_added(location, first_line, second_line):
+def test_different_equipment_is_added(location, first_line, second_line):
     import_lines(location, first_line)
 
     assert get_counts(import_lines(location, second_line)) == (1, 0)
@@ -45,10 +48,73 @@ def test_different_unit_is_added(location, first_line, second_line):
         ("Combi;Oven;A1", "Combi;Combi oven;A1"),
     ],
 )
-def test_same_unit_is_updated(location, first_line, second_line):
+def test_same_equipment_is_updated(location, first_line, second_line):
     import_lines(location, first_line)
 
     assert get_counts(import_lines(location, second_line)) == (0, 1)
+
+
+def test_second_import_adds_no_duplicates(location):
+    lines = [
+        "Fryer;Fryer;A1",
+        "Fryer;Fryer;A2",
+        "Fryer;Fryer",
+        "Hand sink;Plumbing;;Bar",
+        "Hand sink;Plumbing;;Kitchen",
+    ]
+    import_lines(location, *lines)
+
+    report = import_lines(location, *lines)
+
+    assert get_counts(report) == (0, 5)
+    assert Equipment.objects.count() == 5
+
+
+def test_empty_cell_keeps_the_stored_value(location):
+    create_fryer(location=location, label="Left fryer", serial="A1")
+
+    import_lines(location, "LEFT FRYER;Fryer;;Hot line")
+
+    assert Equipment.objects.values_list("serial", "area").get() == ("A1", "Hot line")
+
+
+def test_same_name_with_another_serial_creates_new_equipment(location):
+    create_fryer(location=location, label="Left fryer", serial="A1")
+
+    assert get_counts(import_lines(location, "Left fryer;Fryer;B2")) == (1, 0)
+
+
+def test_same_name_at_another_location_creates_new_equipment(location):
+    create_fryer(location__organisation=location.organisation, label="Left fryer")
+
+    assert get_counts(import_lines(location, "Left fryer;Fryer")) == (1, 0)
+
+
+def test_active_equipment_is_matched_before_archived_equipment(location):
+    create_fryer(location=location, label="Left fryer", is_archived=True)
+    active_equipment = create_fryer(location=location, label="Left fryer", area="Bar")
+
+    import_lines(location, "Left fryer;Fryer;A1")
+
+    assert Equipment.objects.get(serial="A1") == active_equipment
+
+
+def test_row_that_matches_two_stored_records_is_rejected(location):
+    import_lines(location, "Hand sink;Plumbing;;Bar", "Hand sink;Plumbing;;Kitchen")
+
+    [error] = import_lines(location, "Hand sink;Plumbing")["errors"]
+
+    assert "more than one of your units" in error["message"]
+
+
+def test_job_is_found_by_the_imported_label_of_its_equipment(location):
+    equipment = create_fryer(location=location, label="Old name", serial="A-1")
+    scenario = JobScenario(location=location, equipment_id=equipment.id)
+
+    import_lines(location, "Bertha;Fryer;a1")
+
+    jobs = create_client(scenario.approver).get("/jobs?search=bertha").json()["results"]
+    assert [job["id"] for job in jobs] == [str(scenario.job_id)]
 
 
 def test_rows_of_one_file_may_share_a_remark_as_their_serial(location):

@@ -5,38 +5,22 @@ from io import BytesIO
 import pytest
 from openpyxl import load_workbook
 
-from apps.accounts.models import Invite
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import CoordinatorFactory, VendorUserFactory
 from apps.catalog.models import CategoryGroup, ServiceCategory
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.tests.concurrency import run_concurrently
 from apps.imports.tests.spreadsheets import create_csv, create_xlsx
+from apps.imports.tests.vendor_calls import HEADER, build_line, import_lines, post_file
 from apps.vendors.models import RateCard, Vendor
 from apps.vendors.tests.factories import RateCardFactory, VendorFactory
 
 pytestmark = pytest.mark.django_db
 
-HEADER = "Vendor;Services;ZIP codes;Hourly rate;After-hours rate;Trip fee;E-mail"
-
 
 @pytest.fixture
 def client():
     return create_client(CoordinatorFactory())
-
-
-def build_line(
-    name="Coldline", categories="Sink repair", postcodes="10013", rate="110", email=""
-):
-    return f"{name};{categories};{postcodes};{rate};165;75;{email}"
-
-
-def post_file(client, file, **fields):
-    return client.post("/vendors/import", {"file": file, **fields}, format="multipart")
-
-
-def import_lines(client, *lines, **fields):
-    return post_file(client, create_csv(HEADER, *lines), **fields).json()
 
 
 def get_hourly_rates():
@@ -258,51 +242,6 @@ def test_template_imports_with_every_category_that_it_lists(client, language):
 
     assert (report["errors"], report["ignoredHeadings"]) == ([], [])
     assert RateCard.objects.count() == ServiceCategory.objects.count()
-
-
-def test_one_request_invites_the_imported_vendors_without_users(client):
-    VendorUserFactory(vendor__name="Joined")
-    report = import_lines(
-        client,
-        build_line("New", email="new@example.com"),
-        build_line("Joined", email="joined@example.com"),
-        build_line("No address"),
-    )
-
-    client.post("/vendors/invites", {"vendorIds": report["invitableVendorIds"]})
-
-    assert Invite.objects.get().email == "new@example.com"
-
-
-def test_vendor_whose_address_has_an_account_is_named_as_skipped(client):
-    report = import_lines(
-        client,
-        build_line("New", email="new@example.com"),
-        build_line("Taken", email=VendorUserFactory().email),
-    )
-
-    body = {"vendorIds": report["invitableVendorIds"]}
-    result = client.post("/vendors/invites", body).json()
-
-    assert result["invitedCount"] == 1
-    assert [vendor["name"] for vendor in result["skippedVendors"]] == ["Taken"]
-
-
-def test_one_of_two_vendors_with_one_address_is_named_as_skipped(client):
-    lines = [build_line(name, email="shared@example.com") for name in ("A", "B")]
-    body = {"vendorIds": import_lines(client, *lines)["invitableVendorIds"]}
-
-    [skipped] = client.post("/vendors/invites", body).json()["skippedVendors"]
-
-    assert {skipped["name"], Invite.objects.get().vendor.name} == {"A", "B"}
-
-
-def test_invited_vendor_is_not_offered_again(client):
-    line = build_line(email="new@example.com")
-    vendor_ids = import_lines(client, line)["invitableVendorIds"]
-    client.post("/vendors/invites", {"vendorIds": vendor_ids})
-
-    assert import_lines(client, line)["invitableVendorIds"] == []
 
 
 def test_vendor_user_cannot_import():
