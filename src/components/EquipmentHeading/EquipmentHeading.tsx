@@ -10,7 +10,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet"
 import QrCode from "lucide-react-native/icons/qr-code"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
-import { useShareLocationLabels } from "services/api/equipmentFiles"
+import { useShareLocationLabels } from "services/api/equipmentLabels"
 import type { Location } from "services/api/locations"
 import styles from "./styles"
 

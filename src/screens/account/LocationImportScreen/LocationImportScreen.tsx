@@ -1,10 +1,7 @@
 import ImportScreen from "components/ImportScreen/ImportScreen"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import {
-  useImportLocations,
-  useShareLocationTemplate,
-} from "services/api/locationImport"
+import { useImportFile, useShareImportTemplate } from "services/api/imports"
 import ImportedLocations from "./components/ImportedLocations/ImportedLocations"
 
 export default function LocationImportScreen({
@@ -12,9 +9,15 @@ export default function LocationImportScreen({
 }: ScreenProps<"LocationImport">) {
   const { t } = useTranslation("account")
   const { orgId, orgName } = route.params ?? {}
-  const preview = useImportLocations({ orgId, dryRun: true })
-  const save = useImportLocations({ orgId, dryRun: false })
-  const shareTemplate = useShareLocationTemplate()
+  const preview = useImportFile("POST /locations/import", {
+    orgId,
+    dryRun: true,
+  })
+  const save = useImportFile("POST /locations/import", { orgId, dryRun: false })
+  const shareTemplate = useShareImportTemplate(
+    "/locations/import/template",
+    t("location.listTitle")
+  )
 
   if (save.data?.errors.length === 0) {
     return <ImportedLocations orgName={orgName} report={save.data} />

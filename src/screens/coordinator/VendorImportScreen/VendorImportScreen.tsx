@@ -1,16 +1,21 @@
 import ImportScreen from "components/ImportScreen/ImportScreen"
 import { useTranslation } from "react-i18next"
-import {
-  useImportVendors,
-  useShareVendorTemplate,
-} from "services/api/vendorImport"
+import { getCountry } from "react-native-localize"
+import { useImportFile, useShareImportTemplate } from "services/api/imports"
 import ImportedVendors from "./components/ImportedVendors/ImportedVendors"
 
 export default function VendorImportScreen() {
   const { t } = useTranslation("coordinator")
-  const preview = useImportVendors({ dryRun: true })
-  const save = useImportVendors({ dryRun: false })
-  const shareTemplate = useShareVendorTemplate()
+  const country = getCountry()
+  const preview = useImportFile("POST /vendors/import", {
+    country,
+    dryRun: true,
+  })
+  const save = useImportFile("POST /vendors/import", { country, dryRun: false })
+  const shareTemplate = useShareImportTemplate(
+    "/vendors/import/template",
+    t("vendors.title")
+  )
 
   if (save.data?.errors.length === 0)
     return <ImportedVendors report={save.data} />

@@ -3,10 +3,7 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import { useCoordinatorCaption } from "hooks/useCoordinatorCaption"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import {
-  useImportEquipment,
-  useShareEquipmentTemplate,
-} from "services/api/equipmentFiles"
+import { useImportFile, useShareImportTemplate } from "services/api/imports"
 import { useLocation } from "services/api/locations"
 import ImportedEquipment from "./components/ImportedEquipment/ImportedEquipment"
 
@@ -17,9 +14,18 @@ export default function EquipmentImportScreen({
   const { locationId } = route.params
   const location = useLocation(locationId)
   const coordinatorCaption = useCoordinatorCaption(locationId)
-  const preview = useImportEquipment({ locationId, dryRun: true })
-  const save = useImportEquipment({ locationId, dryRun: false })
-  const shareTemplate = useShareEquipmentTemplate()
+  const preview = useImportFile("POST /equipment/import", {
+    locationId,
+    dryRun: true,
+  })
+  const save = useImportFile("POST /equipment/import", {
+    locationId,
+    dryRun: false,
+  })
+  const shareTemplate = useShareImportTemplate(
+    "/equipment/import/template",
+    t("title")
+  )
 
   if (!location.data) {
     return <FormFallbackScreen title={t("import.title")} query={location} />

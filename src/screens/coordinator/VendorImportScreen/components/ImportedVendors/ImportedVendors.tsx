@@ -7,15 +7,15 @@ import Screen from "components/Screen/Screen"
 import SuccessView from "components/SuccessView/SuccessView"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import type { Schemas } from "services/api/types"
 import { useApiWrite } from "services/api/useApiWrite"
-import type { VendorImportReport } from "services/api/vendorImport"
 import { showToast } from "services/toast/toast"
 import { joinDetails } from "utils/text"
 
 export default function ImportedVendors({
   report,
 }: {
-  report: VendorImportReport
+  report: Schemas["VendorImportReport"]
 }) {
   const { t } = useTranslation(["coordinator", "common"])
   const navigation = useRootNavigation()
