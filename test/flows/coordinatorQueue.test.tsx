@@ -63,7 +63,7 @@ describe("queue", () => {
     ).toBeOnTheScreen()
   })
 
-  test("the trade filter hides other trades", async () => {
+  test("the category group filter hides other groups", async () => {
     await createQueuedJob({ categorySlug: "smoker-repair" })
     await createQueuedJob({ categorySlug: "walk-in-cooler-repair" })
     await openAsCoordinator()

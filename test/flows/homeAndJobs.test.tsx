@@ -137,7 +137,7 @@ test("an archived location can be the filter", async () => {
   expect(await screen.findByText("Clear filters")).toBeOnTheScreen()
 })
 
-test("a trade filter finds the jobs of each of its services", async () => {
+test("a group filter finds the jobs of each of its categories", async () => {
   const drain = await createJob({
     stage: "submitted",
     categorySlug: "drain-clearing",

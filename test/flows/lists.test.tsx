@@ -142,7 +142,7 @@ describe("a restaurant's page", () => {
   })
 })
 
-test("a group's last row, Something else, selects its general service", async () => {
+test("a group's last row, Something else, selects its general category", async () => {
   const { requester } = await createRestaurant()
   await renderApp({ account: requester, route: "RequestService" })
   await pressText("Kitchen equipment")

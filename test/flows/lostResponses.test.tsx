@@ -97,7 +97,7 @@ test("a retried Add vendor opens the new vendor", async () => {
   expect(await screen.findByText("1 service has no rates")).toBeOnTheScreen()
 })
 
-test("a retried Add equipment creates one unit", async () => {
+test("a retried Add equipment creates one record", async () => {
   const { requester } = await createRestaurant()
   await renderApp({ account: requester, route: "RequestService" })
   await fillFields({ "Search equipment or services": "fryer" })

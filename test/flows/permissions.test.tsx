@@ -16,7 +16,7 @@ describe("a manager with a $300 limit and a $500 quote", () => {
     await scenario.approver.api.patch("/me", { phone: "+12125550177" })
   })
 
-  test("is told who decides and why", async () => {
+  test("is shown who decides and why", async () => {
     await openJob(scenario, manager)
 
     expect(
@@ -79,7 +79,7 @@ describe("a manager", () => {
     expect(screen.queryByText(/^Add .*location/)).toBeNull()
   })
 
-  test("is told who adds a card when there is none to pay with", async () => {
+  test("is shown who adds a card when there is none to pay with", async () => {
     const scenario = await createJob({ stage: "invoice_approved" })
     await openJob(scenario, await createManager(scenario))
 

@@ -39,7 +39,7 @@ test("an owner withdraws a request", async () => {
 
 describe("a coordinator", () => {
   /** Presses `buttonLabel` on the card of a new restaurant's request. */
-  async function answerRequest(buttonLabel: string) {
+  async function decideRequest(buttonLabel: string) {
     const name = createUuid()
     const restaurant = await createRestaurant({ name })
     const { categoryName } = await requestPlan(restaurant)
@@ -51,7 +51,7 @@ describe("a coordinator", () => {
 
   test("sets up the plan by choosing only its vendor", async () => {
     await createHoodVendor()
-    const { approver } = await answerRequest("Set up the plan")
+    const { approver } = await decideRequest("Set up the plan")
 
     await pressLabel("Vendor")
     const sheet = within(await screen.findByTestId("sheet"))
@@ -75,7 +75,7 @@ describe("a coordinator", () => {
   })
 
   test("declines a request with a reason", async () => {
-    const { approver } = await answerRequest("Decline")
+    const { approver } = await decideRequest("Decline")
 
     await submitReason("No vendor nearby", "Decline")
 

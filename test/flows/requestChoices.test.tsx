@@ -47,7 +47,7 @@ describe("a second search", () => {
   })
 })
 
-test("changing the unit in Edit request changes the service", async () => {
+test("changing the equipment in Edit request changes the category", async () => {
   const { approver, job } = await createJob({ restaurant })
   await renderApp({
     account: approver,

@@ -33,7 +33,7 @@ def redact_note(visit: Appointment) -> str:
 
 
 def _get_name_words(visit: Appointment) -> set[str]:
-    """Return the words of the vendor's name, except those of the service's name."""
+    """Return the words of the vendor's name, except those of the category's name."""
     name_words = {
         word
         for index, word in enumerate(_split_words(visit.vendor.name))

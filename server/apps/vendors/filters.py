@@ -22,7 +22,7 @@ def build_vendor_search(search: str) -> Q:
 
 
 def _build_replacement_filter(vendor_id: UUID) -> Q:
-    """Match the other vendors that have rates for a service of `vendor_id`."""
+    """Match the other vendors that have rates for a category of `vendor_id`."""
     rate_cards = RateCard.objects.filter(
         vendor=OuterRef("pk"),
         category__in=Vendor.objects.filter(pk=vendor_id).values("categories"),

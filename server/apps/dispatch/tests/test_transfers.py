@@ -77,7 +77,7 @@ def test_archived_vendor_cannot_receive_work(scenario):
     assert response.json()["fields"].keys() == {"vendorId"}
 
 
-def test_candidates_have_rates_for_a_service_of_the_vendor(scenario):
+def test_candidates_have_rates_for_a_category_of_the_vendor(scenario):
     candidate = RateCardFactory().vendor
     RateCardFactory(category__slug="plumbing")
 

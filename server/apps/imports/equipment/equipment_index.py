@@ -15,7 +15,7 @@ from apps.organisations.models import Equipment
 # A wildcard in a look-up. `normalize_name` removes it from every real value.
 ANY = "*"
 
-# Two different units can share any of these in their serial number column.
+# Different equipment can share any of these in the serial number column.
 UNRELIABLE_SERIAL = re.compile(
     r"""
     \D*                                       # A remark: "rubbed off"

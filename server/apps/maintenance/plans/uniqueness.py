@@ -1,6 +1,6 @@
-"""A location has one plan for a service and unit.
+"""A location has one plan for each category and equipment.
 
-This is no database constraint, because release 1.0.0 stored duplicates.
+This is not a database constraint, because release 1.0.0 stored duplicates.
 """
 
 from django.db.models import QuerySet
@@ -13,7 +13,7 @@ from apps.maintenance.models import MaintenancePlan, Recommendation
 def get_equivalent_plans(
     record: MaintenancePlan | Recommendation,
 ) -> QuerySet[MaintenancePlan]:
-    """Return the other active or paused plans for the service and unit of `record`."""
+    """Return the other unended plans for the category and equipment of `record`."""
     return MaintenancePlan.objects.filter(
         location=record.location_id,
         category=record.category_id,

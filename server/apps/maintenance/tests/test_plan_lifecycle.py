@@ -27,13 +27,13 @@ def build_body(plan, **fields):
 
 
 @pytest.mark.parametrize("active", [True, False])
-def test_second_plan_for_a_service_is_rejected(coordinator_client, active):
+def test_second_plan_for_a_category_is_rejected(coordinator_client, active):
     response = coordinator_client.post("/plans", build_body(PlanFactory(active=active)))
 
     assert response.json()["code"] == "duplicate_plan"
 
 
-def test_another_unit_can_have_its_own_plan(coordinator_client, plan):
+def test_other_equipment_can_have_its_own_plan(coordinator_client, plan):
     body = build_body(plan, equipmentId=EquipmentFactory(location=plan.location).id)
 
     assert coordinator_client.post("/plans", body).status_code == 201

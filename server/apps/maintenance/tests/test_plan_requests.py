@@ -10,21 +10,21 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def service(location):
+def request_body(location):
     category = CategoryFactory(slug="hood-cleaning")
     return {"locationId": location.id, "categoryId": category.id}
 
 
 @pytest.fixture
-def request_url(approver_client, service):
-    response = approver_client.post("/plan-requests", service)
+def request_url(approver_client, request_body):
+    response = approver_client.post("/plan-requests", request_body)
     return f"/plan-requests/{response.json()['id']}"
 
 
-def create_plan(coordinator_client, service):
+def create_plan(coordinator_client, request_body):
     vendor = RateCardFactory(category__slug="hood-cleaning").vendor
     terms = {"vendorId": vendor.id, "everyDays": 90, "nextDue": "2027-03-01"}
-    coordinator_client.post("/plans", service | terms)
+    coordinator_client.post("/plans", request_body | terms)
 
 
 def list_statuses(client):
@@ -35,39 +35,41 @@ def list_excerpts(user):
     return [(row["kind"], row["excerpt"]) for row in list_notifications(user)]
 
 
-def test_coordinator_is_notified_in_their_language(approver_client, service):
+def test_coordinator_is_notified_in_their_language(approver_client, request_body):
     coordinator = CoordinatorFactory(language="es")
 
-    approver_client.post("/plan-requests", service)
+    approver_client.post("/plan-requests", request_body)
 
     category_name = CategoryFactory(slug="hood-cleaning").names["es"]
     assert list_excerpts(coordinator) == [("plan_requested", category_name)]
 
 
-def test_second_pending_request_is_rejected(approver_client, service, request_url):
-    response = approver_client.post("/plan-requests", service)
+def test_second_pending_request_is_rejected(approver_client, request_body, request_url):
+    response = approver_client.post("/plan-requests", request_body)
 
     assert response.json()["code"] == "duplicate_plan_request"
 
 
-def test_request_for_an_existing_plan_is_rejected(approver_client, service, location):
+def test_request_for_an_existing_plan_is_rejected(
+    approver_client, request_body, location
+):
     PlanFactory(location=location)
 
-    response = approver_client.post("/plan-requests", service)
+    response = approver_client.post("/plan-requests", request_body)
 
     assert response.json()["code"] == "duplicate_plan"
 
 
-def test_new_plan_closes_the_request(coordinator_client, service, request_url):
-    create_plan(coordinator_client, service)
+def test_new_plan_closes_the_request(coordinator_client, request_body, request_url):
+    create_plan(coordinator_client, request_body)
 
     assert list_statuses(coordinator_client) == []
 
 
 def test_new_plan_notifies_the_owner(
-    approver, coordinator_client, service, request_url
+    approver, coordinator_client, request_body, request_url
 ):
-    create_plan(coordinator_client, service)
+    create_plan(coordinator_client, request_body)
 
     assert list_notifications(approver)[0]["kind"] == "plan_request_fulfilled"
 
@@ -92,17 +94,19 @@ def test_decline_sends_its_reason(approver, coordinator_client, request_url):
 
 
 def test_new_request_replaces_a_declined_one(
-    approver_client, coordinator_client, service, request_url
+    approver_client, coordinator_client, request_body, request_url
 ):
     coordinator_client.post(f"{request_url}/decline", {"reason": "No vendor nearby"})
 
-    approver_client.post("/plan-requests", service)
+    approver_client.post("/plan-requests", request_body)
 
     assert list_statuses(approver_client) == ["pending"]
 
 
-def test_fulfilled_request_cannot_be_declined(coordinator_client, service, request_url):
-    create_plan(coordinator_client, service)
+def test_fulfilled_request_cannot_be_declined(
+    coordinator_client, request_body, request_url
+):
+    create_plan(coordinator_client, request_body)
 
     response = coordinator_client.post(f"{request_url}/decline", {"reason": "No"})
 
@@ -110,8 +114,8 @@ def test_fulfilled_request_cannot_be_declined(coordinator_client, service, reque
 
 
 def test_fulfilled_request_cannot_be_withdrawn(
-    approver_client, coordinator_client, service, request_url
+    approver_client, coordinator_client, request_body, request_url
 ):
-    create_plan(coordinator_client, service)
+    create_plan(coordinator_client, request_body)
 
     assert approver_client.delete(request_url).status_code == 409

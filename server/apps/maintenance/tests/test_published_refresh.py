@@ -139,7 +139,7 @@ def test_interval_edited_for_another_rule_is_drafted_again(
     assert get_drafts(location)[HOOD_SLUG].every_days == 30
 
 
-def test_removal_of_its_unit_withdraws_it(send_request, location):
+def test_removal_of_its_equipment_withdraws_it(send_request, location):
     equipment = EquipmentFactory(location=location)
     recommendation = RecommendationFactory(location=location, equipment=equipment)
 

@@ -103,7 +103,7 @@ def test_added_vendor_has_rates(client, url):
     assert RateCard.objects.values_list("hourly_rate", "currency").get() == (95, "USD")
 
 
-def test_vendor_without_a_suggested_service_is_not_created(client, url):
+def test_vendor_without_a_suggested_category_is_not_created(client, url):
     response = client.post(f"{url}/vendor", build_vendor_input("hood-cleaning"))
 
     assert list(response.json()["fields"]) == ["categoryIds"]

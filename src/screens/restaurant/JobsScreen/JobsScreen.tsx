@@ -26,7 +26,7 @@ const NO_FILTERS: JobFilterValues = {
   locationId: null,
   status: null,
   urgency: null,
-  trade: null,
+  category: null,
   dateRange: null,
 }
 
@@ -54,7 +54,7 @@ export default function JobsScreen({ route }: Props) {
     locationId: location?.id,
     ...(filterValues.status && FILTERS_BY_STATUS[filterValues.status]),
     urgency: filterValues.urgency ?? undefined,
-    ...filterValues.trade,
+    ...filterValues.category,
     dateFrom: filterValues.dateRange?.from,
     dateTo: filterValues.dateRange?.to,
   }

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next"
 import styles from "./styles"
 
 type Props = {
-  /** Changes only the colours, so that nothing moves while the user types. */
+  /** Changes only the colors, so that nothing moves while the user types. */
   isHighlighted: boolean
   onPress: () => void
 }

@@ -12,7 +12,9 @@ import { formatDateRange } from "utils/dateFormat"
 import { addDaysToDate, type DateRange, getToday } from "utils/dates"
 import { URGENCIES } from "utils/jobStatus"
 import { type StatusFilter, STATUSES_BY_SEGMENT } from "../../statusFilters"
-import TradeSheet, { type TradeFilter } from "../TradeSheet/TradeSheet"
+import CategoryFilterSheet, {
+  type CategoryFilter,
+} from "../CategoryFilterSheet/CategoryFilterSheet"
 
 const PRESET_DAY_COUNTS = [7, 30, 90]
 
@@ -20,7 +22,7 @@ export interface JobFilterValues {
   locationId: string | null
   status: StatusFilter | null
   urgency: Schemas["Urgency"] | null
-  trade: TradeFilter | null
+  category: CategoryFilter | null
   dateRange: DateRange | null
 }
 
@@ -34,9 +36,9 @@ export default function JobFilterBar({ segment, values, onChange }: Props) {
   const { t } = useTranslation(["restaurant", "jobStatus"])
   const [openFilter, setOpenFilter] = useState<keyof JobFilterValues>()
   const location = useFilterLocation(values.locationId)
-  const category = useCategory(values.trade?.categoryId)
-  const tradeName = useCategories().data?.find(
-    ({ group }) => group === values.trade?.categoryGroup
+  const category = useCategory(values.category?.categoryId)
+  const groupName = useCategories().data?.find(
+    ({ group }) => group === values.category?.categoryGroup
   )?.groupName
   const today = getToday()
 
@@ -83,8 +85,8 @@ export default function JobFilterBar({ segment, values, onChange }: Props) {
           onChange={(urgency) => onChange({ ...values, urgency })}
         />
         <FilterChip
-          {...getChipProps("trade")}
-          label={category?.name ?? tradeName ?? t("jobs.allCategories")}
+          {...getChipProps("category")}
+          label={category?.name ?? groupName ?? t("jobs.allCategories")}
         />
         <FilterChip
           {...getChipProps("dateRange")}
@@ -101,10 +103,10 @@ export default function JobFilterBar({ segment, values, onChange }: Props) {
         locationId={values.locationId}
         onSelect={(locationId) => onChange({ ...values, locationId })}
       />
-      <TradeSheet
-        {...getSheetProps("trade")}
-        value={values.trade}
-        onChange={(trade) => onChange({ ...values, trade })}
+      <CategoryFilterSheet
+        {...getSheetProps("category")}
+        value={values.category}
+        onChange={(filter) => onChange({ ...values, category: filter })}
       />
       <DateRangeSheet
         {...getSheetProps("dateRange")}

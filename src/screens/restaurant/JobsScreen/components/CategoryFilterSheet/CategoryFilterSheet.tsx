@@ -17,22 +17,25 @@ import {
 } from "utils/categorySearch"
 import { normalizeSearchText } from "utils/text"
 
-const ALL_TRADES = ""
+const ALL_CATEGORIES = ""
 
-/** A whole trade, or one of its services. */
-export type TradeFilter = { categoryGroup?: CategoryGroup; categoryId?: string }
-
-type Props = SheetVisibilityProps & {
-  value: TradeFilter | null
-  onChange: (value: TradeFilter | null) => void
+/** A whole group, or one of its categories. */
+export type CategoryFilter = {
+  categoryGroup?: CategoryGroup
+  categoryId?: string
 }
 
-/** As a filter, the service "Plumbing" would miss the trade's other services. */
-function isNamedAfterTrade({ name, groupName }: Category): boolean {
+type Props = SheetVisibilityProps & {
+  value: CategoryFilter | null
+  onChange: (value: CategoryFilter | null) => void
+}
+
+/** As a filter, the category "Plumbing" would omit the rest of its group. */
+function isNamedAfterGroup({ name, groupName }: Category): boolean {
   return name === groupName
 }
 
-function createServiceOption({
+function createCategoryOption({
   id,
   name,
   groupName,
@@ -45,20 +48,26 @@ function createServiceOption({
   }
 }
 
-export default function TradeSheet({ value, onChange, ...sheetProps }: Props) {
+export default function CategoryFilterSheet({
+  value,
+  onChange,
+  ...sheetProps
+}: Props) {
   const { t } = useTranslation(["restaurant", "request"])
   const query = useCategories()
   const [searchText, setSearchText] = useState("")
   const categories = query.data ?? []
   const search = normalizeSearchText(searchText)
-  const services = search ? searchCategories(categories, search) : categories
-  const trades = groupCategories(categories).filter(
+  const matchingCategories = search
+    ? searchCategories(categories, search)
+    : categories
+  const matchingGroups = groupCategories(categories).filter(
     ({ name }) =>
       normalizeSearchText(name).includes(search) ||
-      services.some((service) => service.name === name)
+      matchingCategories.some((category) => category.name === name)
   )
 
-  function createTradeOption({
+  function createGroupOption({
     group,
     name,
   }: GroupedCategories): PickerOption<string> {
@@ -71,10 +80,14 @@ export default function TradeSheet({ value, onChange, ...sheetProps }: Props) {
   }
 
   function handleSelect(selectedValue: string) {
-    if (selectedValue === ALL_TRADES) return onChange(null)
-    const trade = trades.find(({ group }) => group === selectedValue)
+    if (selectedValue === ALL_CATEGORIES) return onChange(null)
+    const selectedGroup = matchingGroups.find(
+      ({ group }) => group === selectedValue
+    )
     onChange(
-      trade ? { categoryGroup: trade.group } : { categoryId: selectedValue }
+      selectedGroup
+        ? { categoryGroup: selectedGroup.group }
+        : { categoryId: selectedValue }
     )
   }
 
@@ -85,14 +98,14 @@ export default function TradeSheet({ value, onChange, ...sheetProps }: Props) {
       options={[
         ...(search
           ? []
-          : [{ value: ALL_TRADES, label: t("jobs.allCategories") }]),
-        ...trades.map(createTradeOption),
-        ...services
-          .filter((service) => !isNamedAfterTrade(service))
-          .map(createServiceOption),
+          : [{ value: ALL_CATEGORIES, label: t("jobs.allCategories") }]),
+        ...matchingGroups.map(createGroupOption),
+        ...matchingCategories
+          .filter((category) => !isNamedAfterGroup(category))
+          .map(createCategoryOption),
       ]}
       query={query}
-      value={value?.categoryGroup ?? value?.categoryId ?? ALL_TRADES}
+      value={value?.categoryGroup ?? value?.categoryId ?? ALL_CATEGORIES}
       onSelect={handleSelect}
       onSearch={setSearchText}
     />
