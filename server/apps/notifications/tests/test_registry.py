@@ -1,10 +1,10 @@
 import pytest
 
+from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import ApproverFactory
 from apps.jobs.enums import JobEventKind
 from apps.notifications.models import Notification
 from apps.notifications.registry import NOTIFICATION_TYPES
-from apps.notifications.tests.calls import list_notifications
 
 # The kinds that release 1.0.0 stores besides those of its job events.
 RELEASED_NON_EVENT_KINDS = {
@@ -39,6 +39,7 @@ def test_stored_row_of_every_kind_is_listed_with_a_title():
         )
         notification.entries.create(user=user, created_at=notification.created_at)
 
-    titled_kinds = {row["kind"] for row in list_notifications(user) if row["title"]}
+    page = create_client(user).get("/notifications", {"pageSize": 200}).json()
 
+    titled_kinds = {row["kind"] for row in page["results"] if row["title"]}
     assert titled_kinds == NOTIFICATION_TYPES.keys()
