@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
@@ -168,6 +169,19 @@ def test_emergency_is_assigned_before_an_older_job(job):
     older_job = run_dispatch(create_queued_job(urgency="flexible", age_minutes=600))
 
     assert job.assignments.get().created_at < older_job.assignment.created_at
+
+
+def test_failing_job_stays_queued_and_does_not_stop_the_next(job):
+    create_vendor()
+    next_job = create_queued_job(age_minutes=3)
+
+    with patch(
+        "apps.jobs.workflow.transitions.broadcast_event",
+        side_effect=[RuntimeError, None],
+    ):
+        run_dispatch(next_job)
+
+    assert (job.assignments.count(), next_job.status) == (0, "assigned")
 
 
 def test_timeline_has_the_reason_and_no_actor(job):
