@@ -27,6 +27,9 @@ type CaptureOptions = {
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots")
 const HIDDEN_BANNER_STYLE =
   "[data-testid=notification-banner] { display: none }"
+// Parallel scenarios notify the shared logins, and a banner covers the header.
+const NON_INTERACTIVE_BANNER_STYLE =
+  "[data-testid=notification-banner], [data-testid=notification-banner] * { pointer-events: none !important }"
 const LONGEST_TRANSITION_MS = 500
 const LARGE_FONT_SCALE = 2
 
@@ -67,6 +70,7 @@ export class PreviewApp {
       if (bundleError) throw new Error(bundleError.innerText)
       return window.preview?.isReady()
     })
+    await this.page.addStyleTag({ content: NON_INTERACTIVE_BANNER_STYLE })
     if (route) await this.navigate(route, params)
   }
 
