@@ -39,10 +39,10 @@ test("a decision offers the next job that waits for one", async () => {
   await createJob({ restaurant, stage: "quoted", quoteTotal: "720.00" })
   const scenario = await createJob({ restaurant, stage: "quoted" })
   await openJob(scenario, scenario.approver)
-  expect(screen.queryByText(/^Next: /)).toBeNull()
+  expect(screen.queryByText(/^Next job: /)).toBeNull()
 
   await pressLabel("Approve $500.00")
-  await pressText("Next: Quote ready")
+  await pressText("Next job: Quote ready")
 
   expect(await screen.findByLabelText("Approve $720.00")).toBeOnTheScreen()
 })
