@@ -107,33 +107,28 @@ export function formatTimestamp(
     : formatDay(date, timeZone)
 }
 
-/** "7:00 – 10:00 AM", "9:00 AM – 12:00 PM" or "9:00 PM – midnight". */
+/** "7 – 10 AM", "9:30 AM – 12:30 PM" or "9 PM – midnight". */
 export function formatTimeRange(
   { start, end }: TimeWindow,
-  timeZone: string,
-  options?: TimeOptions
+  timeZone: string
 ): string {
-  const startTime = formatTime(start, timeZone, options)
+  const startTime = formatTime(start, timeZone, { isCompact: true })
   const { hour, minute } = getZonedTime(end, timeZone)
   if (hour === 0 && minute === 0)
     return `${startTime} – ${i18n.t("time.midnight")}`
 
-  const endTime = formatTime(end, timeZone, options)
+  const endTime = formatTime(end, timeZone, { isCompact: true })
   return `${startTime.replace(getDayPeriodSuffix(endTime), "")} – ${endTime}`
 }
 
-/** "Tomorrow, 7:00 – 10:00 AM". A window of a day or more names both days. */
-export function formatWindow(
-  window: TimeWindow,
-  timeZone: string,
-  options?: TimeOptions
-): string {
+/** "Tomorrow, 7 – 10 AM". A window of a day or more names both days. */
+export function formatWindow(window: TimeWindow, timeZone: string): string {
   const { start, end } = window
   if (Date.parse(end) - Date.parse(start) >= millisecondsInDay) {
     return `${formatDateTime(start, timeZone)} – ${formatDateTime(end, timeZone)}`
   }
   const day = formatDay(getZonedDate(start, timeZone), timeZone)
-  return `${day}, ${formatTimeRange(window, timeZone, options)}`
+  return `${day}, ${formatTimeRange(window, timeZone)}`
 }
 
 /** Returns the city of `timeZone`. Intl's zone names are wrong on iOS. */

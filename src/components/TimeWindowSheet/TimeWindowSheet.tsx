@@ -71,7 +71,7 @@ export default function TimeWindowSheet({
         columnCount={3}
         options={windows.map((window) => ({
           value: window.start,
-          label: formatTimeRange(window, timeZone, { isCompact: true }),
+          label: formatTimeRange(window, timeZone),
           isDisabled: excludedWindows.some((excluded) =>
             isSameWindow(excluded, window)
           ),

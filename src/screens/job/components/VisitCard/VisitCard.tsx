@@ -53,7 +53,7 @@ function getOutcome(visit: Visit, job: JobDetail): keyof typeof OUTCOME_TONES {
 /** Formats the time worked once `visit` has started, otherwise its booked window. */
 function formatVisitTime(visit: Visit, timeZone: string): string {
   const { startedAt, finishedAt } = visit
-  if (!startedAt) return formatWindow(visit, timeZone, { isCompact: true })
+  if (!startedAt) return formatWindow(visit, timeZone)
   return finishedAt
     ? formatWindow({ start: startedAt, end: finishedAt }, timeZone)
     : formatDateTime(startedAt, timeZone)

@@ -46,7 +46,7 @@ export default function WindowsField({ control, timeZone }: Props) {
       ) : (
         <ChipRow>
           {windows.map((window) => {
-            const time = formatWindow(window, timeZone, { isCompact: true })
+            const time = formatWindow(window, timeZone)
             return (
               <Chip
                 key={window.start + window.end}

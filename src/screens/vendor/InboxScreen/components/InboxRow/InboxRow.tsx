@@ -43,7 +43,7 @@ function InboxRow({ job }: Props) {
       return t("inbox.approved", { amount: formatMoney(amount, job.currency) })
     }
     if (nextStep === "start_visit" && start && end) {
-      return formatWindow({ start, end }, job.timezone, { isCompact: true })
+      return formatWindow({ start, end }, job.timezone)
     }
     return age
   }

@@ -33,7 +33,7 @@ export default function NewJobCard({ job, onCallOut, onReject }: Props) {
   const detailText = joinDetails([
     job.photoCount > 0 && t("inbox.photoCount", { count: job.photoCount }),
     dueDate && t("jobStatus:dueOn", { date: formatDate(dueDate, "monthDay") }),
-    nextWindow && formatWindow(nextWindow, job.timezone, { isCompact: true }),
+    nextWindow && formatWindow(nextWindow, job.timezone),
     applicableRate &&
       tripFee &&
       formatApplicableRate(applicableRate, tripFee, currency),

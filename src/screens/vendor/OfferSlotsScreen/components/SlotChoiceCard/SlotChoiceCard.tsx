@@ -40,7 +40,7 @@ export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
           count: visits.length,
           jobNumber: firstVisit.jobNumber,
           location: firstVisit.locationName,
-          time: formatTimeRange(firstVisit, timeZone, { isCompact: true }),
+          time: formatTimeRange(firstVisit, timeZone),
         })
       }
       isSelected={choice.isSelected}
