@@ -8,6 +8,7 @@ import Trash from "lucide-react-native/icons/trash"
 import { useTranslation } from "react-i18next"
 import type { QueuedMessage, QueuedRequest } from "services/outbox/types"
 import { useRuntime } from "services/runtime/useRuntime"
+import styles from "./styles"
 
 type Props = {
   item: QueuedRequest | QueuedMessage
@@ -15,16 +16,22 @@ type Props = {
   onEdit?: () => void
   /** Replaces the label and action of Retry. */
   retry?: { label?: string; onPress: () => void }
+  justify?: "flex-start" | "flex-end"
 }
 
-export default function QueuedItemActions({ item, onEdit, retry }: Props) {
+export default function QueuedItemActions({
+  item,
+  onEdit,
+  retry,
+  justify,
+}: Props) {
   const { t } = useTranslation(["messaging", "common"])
   const { outbox } = useRuntime()
   const confirmation = useConfirmation(() => outbox.deleteItem(item.clientId))
 
   return (
     <>
-      <Row gap="lg" isWrapping>
+      <Row gap="lg" justify={justify} isWrapping style={styles.actions}>
         {onEdit && (
           <TextButton
             icon={Pencil}

@@ -62,6 +62,7 @@ export default function QueuedBubble({ message, vendor }: Props) {
       {renderStatus()}
       <QueuedItemActions
         item={message}
+        justify="flex-end"
         onEdit={
           isRejected ? () => moveMessageToDraft(runtime, message) : undefined
         }
