@@ -83,6 +83,7 @@ export default function EmergencyLimitScreen() {
       )}
       <CallOutEstimate
         currency={currency}
+        enteredLimit={limit.data ?? null}
         onSuggestionPress={handleSuggestionPress}
       />
     </FormScreen>

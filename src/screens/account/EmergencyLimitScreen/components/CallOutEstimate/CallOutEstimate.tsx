@@ -8,11 +8,16 @@ import { useTranslation } from "react-i18next"
 import { useApiQuery } from "services/api/useApiQuery"
 import { formatShortMoney } from "utils/numberFormat"
 
-type Props = { currency: string; onSuggestionPress: (limit: string) => void }
+type Props = {
+  currency: string
+  enteredLimit: string | null
+  onSuggestionPress: (limit: string) => void
+}
 
 /** Shows the local price of a night call-out. Renders nothing without one. */
 export default function CallOutEstimate({
   currency,
+  enteredLimit,
   onSuggestionPress,
 }: Props) {
   const { t } = useTranslation("account")
@@ -25,6 +30,8 @@ export default function CallOutEstimate({
   const suggestedLimit = Big(estimate.highestTotal)
     .prec(1, Big.roundUp)
     .toFixed(2)
+  const isSuggestionEntered =
+    enteredLimit !== null && Big(enteredLimit).eq(suggestedLimit)
 
   return (
     <FadeInView>
@@ -43,13 +50,15 @@ export default function CallOutEstimate({
               {t("emergencyLimit.estimateMessage")}
             </AppText>
           </Column>
-          <Button
-            variant="secondary"
-            label={t("emergencyLimit.suggestion", {
-              amount: formatShortMoney(suggestedLimit, currency),
-            })}
-            onPress={() => onSuggestionPress(suggestedLimit)}
-          />
+          {!isSuggestionEntered && (
+            <Button
+              variant="secondary"
+              label={t("emergencyLimit.suggestion", {
+                amount: formatShortMoney(suggestedLimit, currency),
+              })}
+              onPress={() => onSuggestionPress(suggestedLimit)}
+            />
+          )}
         </Column>
       </Card>
     </FadeInView>
