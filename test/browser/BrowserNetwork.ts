@@ -6,6 +6,8 @@ import {
   SERVER_ERROR,
 } from "../requestPatterns"
 
+const IDLE_POLL_INTERVAL_MS = 150
+
 /** Injects network faults and stub responses into a page. */
 export class BrowserNetwork {
   private readonly page: Page
@@ -58,8 +60,11 @@ export class BrowserNetwork {
   }
 
   async waitUntilIdle(): Promise<void> {
+    // Socket events from parallel scenarios leave only short idle periods.
     await expect
-      .poll(() => [...this.pendingRequests].map((request) => request.url()))
+      .poll(() => [...this.pendingRequests].map((request) => request.url()), {
+        intervals: [IDLE_POLL_INTERVAL_MS],
+      })
       .toEqual([])
   }
 

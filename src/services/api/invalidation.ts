@@ -1,13 +1,57 @@
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query"
 import type { CacheRuntime } from "services/runtime/runtime"
 import { syncJobLists } from "./jobCache"
 import { getQueryKey } from "./queryKeys"
 import { type Change, STALE_PATHS_BY_CHANGE } from "./stalePaths"
+import type { Schemas } from "./types"
 
 /** Marks the queries that `change` affects stale, and updates the mounted ones. */
 export function invalidateAfter(runtime: CacheRuntime, change: Change): void {
+  invalidatePaths(runtime, change, (queryKey) =>
+    runtime.queryClient.invalidateQueries({ queryKey })
+  )
+}
+
+/**
+ * Like `invalidateAfter`, but a running fetch finishes instead of restarting, so a
+ * burst of socket events keeps one request per query in flight.
+ */
+export function invalidateAfterEvent(
+  runtime: CacheRuntime,
+  eventType: Schemas["SocketEventType"]
+): void {
+  const { queryClient } = runtime
+  invalidatePaths(runtime, eventType, (queryKey) => {
+    const fetchingQueries = queryClient
+      .getQueryCache()
+      .findAll({ queryKey, fetchStatus: "fetching" })
+    queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false })
+    // A running fetch may have been answered before the event.
+    for (const query of fetchingQueries)
+      invalidateAfterFetch(queryClient, query)
+  })
+}
+
+function invalidatePaths(
+  runtime: CacheRuntime,
+  change: Change,
+  invalidateKey: (queryKey: QueryKey) => void
+): void {
   // A newer server can send an event type that this version lacks.
   for (const path of STALE_PATHS_BY_CHANGE[change] ?? []) {
     if (path === "/jobs") syncJobLists(runtime)
-    else runtime.queryClient.invalidateQueries({ queryKey: getQueryKey(path) })
+    else invalidateKey(getQueryKey(path))
   }
+}
+
+async function invalidateAfterFetch(
+  queryClient: QueryClient,
+  query: Query
+): Promise<void> {
+  await Promise.allSettled([query.promise])
+  // All calls that waited for the same fetch share one refetch.
+  await queryClient.invalidateQueries(
+    { queryKey: query.queryKey, exact: true },
+    { cancelRefetch: false }
+  )
 }

@@ -1,7 +1,10 @@
 import { useIsInForeground } from "hooks/useIsInForeground"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useEffect } from "react"
-import { invalidateAfter } from "services/api/invalidation"
+import {
+  invalidateAfter,
+  invalidateAfterEvent,
+} from "services/api/invalidation"
 import { patchJobRow, refreshJob } from "services/api/jobCache"
 import { fetchNewMessages } from "services/api/messageCache"
 import type { Runtime } from "services/runtime/runtime"
@@ -41,5 +44,5 @@ function applyEvent(runtime: Runtime, event: SocketEvent): void {
   } else if (type === "unread_changed" && jobId) {
     patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
   }
-  invalidateAfter(runtime, type)
+  invalidateAfterEvent(runtime, type)
 }

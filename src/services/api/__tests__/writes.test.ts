@@ -1,5 +1,6 @@
 import { QueryObserver } from "@tanstack/react-query"
-import { invalidateAfter } from "services/api/invalidation"
+import { waitFor } from "@testing-library/react-native"
+import { invalidateAfterEvent } from "services/api/invalidation"
 import { getQueryKey } from "services/api/queryKeys"
 import { runWrite } from "services/api/writes"
 import { createStubbedRuntime } from "test/stubbedRuntime"
@@ -70,8 +71,19 @@ test("an update stores its response as the record's detail", async () => {
   expect(runtime.queryClient.getQueryData(queryKey)).toEqual(plan)
 })
 
+test("socket events that arrive during a fetch share one refetch", async () => {
+  const runtime = createStubbedRuntime(returnPlan)
+  const fetchHome = mountQuery(runtime, "/home")
+
+  for (let index = 0; index < 10; index++) {
+    invalidateAfterEvent(runtime, "job_changed")
+  }
+
+  await waitFor(() => expect(fetchHome).toHaveBeenCalledTimes(2))
+})
+
 test("an unknown socket event type is ignored", () => {
   const runtime = createStubbedRuntime(returnPlan)
 
-  expect(() => invalidateAfter(runtime, "future_event")).not.toThrow()
+  expect(() => invalidateAfterEvent(runtime, "future_event")).not.toThrow()
 })
