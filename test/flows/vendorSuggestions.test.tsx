@@ -8,7 +8,7 @@ import { fillFields, pressLabel, pressText } from "test/interactions"
 import { submitReason } from "test/jobDetailSteps"
 import { renderApp } from "test/renderApp"
 
-const PENDING_STATUS = "We're agreeing rates with them"
+const PENDING_STATUS = "We're agreeing on rates with them"
 
 describe("an owner", () => {
   test("suggests a vendor from the setup list", async () => {

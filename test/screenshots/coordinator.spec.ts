@@ -51,6 +51,7 @@ test("organisations", async ({ app, page }) => {
   await page.getByRole("button", { name: "Park Slope" }).click()
   await app.capture("location-menu")
   await pressButton(page, "coordinator:tax.title")
+  await getButton(page, "coordinator:tax.save").waitFor()
   await app.capture("tax")
   await pressButton(page, "common:actions.close")
   await app.navigate("Coordinators")

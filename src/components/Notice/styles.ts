@@ -8,5 +8,10 @@ export default StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.card,
   },
-  action: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  // The padding keeps a wrapped label clear of the edges that the margins overlap.
+  action: {
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+    paddingVertical: spacing.md,
+  },
 })

@@ -19,7 +19,11 @@ export default function MemberRow({ member, locationNames, onSelect }: Props) {
     <ListRow
       leading={<Avatar name={name} />}
       title={member.id === user.id ? t("member.you", { name }) : name}
-      status={formatPositionWithLimit(member, user.currency)}
+      status={
+        member.role === "coordinator"
+          ? undefined
+          : formatPositionWithLimit(member, user.currency)
+      }
       subtitle={locationNames ?? member.email}
       onPress={member.canManage ? () => onSelect(member) : undefined}
     />

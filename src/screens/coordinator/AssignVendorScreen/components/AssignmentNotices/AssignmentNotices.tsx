@@ -33,7 +33,7 @@ export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
           action={
             vendor.phone
               ? {
-                  label: t("vendor.call", { vendor: vendor.name }),
+                  label: t("notices.callVendor"),
                   onPress: () => callPhone(vendor.phone),
                 }
               : undefined
