@@ -13,7 +13,11 @@ export function useSetupSteps(): Schemas["SetupStep"][] {
     (state) => state.preferences.isSetupDismissedByUserId?.[id]
   )
   const isEnabled = canManageMembers && !isDismissed
-  const steps = useApiQuery("/setup", { enabled: isEnabled }).data?.steps ?? []
+  const setup = useApiQuery("/setup", { enabled: isEnabled }).data
+  // `AccountNotices` asks for the e-mail code until it is entered.
+  const steps = (setup?.steps ?? []).filter(
+    (step) => step.isDone || step.name !== "confirm_email"
+  )
 
   return isEnabled && steps.some((step) => !step.isDone) ? steps : []
 }

@@ -18,6 +18,7 @@ import { useEquipmentWarnings } from "services/api/equipmentReports"
 import { useLocations } from "services/api/locations"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import VisitRow from "../components/VisitRow/VisitRow"
 import ActiveJobs from "./components/ActiveJobs/ActiveJobs"
 import HomeHeader from "./components/HomeHeader/HomeHeader"
@@ -33,6 +34,7 @@ export default function HomeScreen() {
   const locations = useLocations().data
   const onlyLocationId = locations?.length === 1 ? locations[0]?.id : undefined
   const home = useApiQuery("/home", { params: { query: { locationId } } })
+  const { isEmailVerified } = useCurrentUser()
   const setupSteps = useSetupSteps()
   // Prefetched, so that the request form works offline.
   useCategories()
@@ -48,7 +50,7 @@ export default function HomeScreen() {
     const message = t(hasJobs ? "home.allClearMessage" : "home.emptyMessage")
     return (
       <EmptyState
-        isCompact={recommendations.length > 0}
+        isCompact={recommendations.length > 0 || !isEmailVerified}
         illustration="kitchen"
         title={emergencyCount > 0 ? t("home.locationClearTitle") : title}
         message={setupSteps.length > 0 ? undefined : message}
