@@ -10,6 +10,7 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context"
 import { useOutboxItems } from "services/outbox/useOutboxItems"
+import { useSessionUser } from "services/session/useCurrentUser"
 import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
 
@@ -17,8 +18,9 @@ type Props = { children: ReactNode }
 
 /** Renders the banner above `children`, and sets their top inset to 0 while visible. */
 export default function OfflineBanner({ children }: Props) {
-  const { t } = useTranslation("messaging")
+  const { t } = useTranslation(["messaging", "common"])
   const isOnline = useIsOnline()
+  const user = useSessionUser()
   const insets = useSafeAreaInsets()
   const contentInsets = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
@@ -28,14 +30,15 @@ export default function OfflineBanner({ children }: Props) {
     (item) => item.refusalReason === null
   )
 
-  function describeWaitingItems(): string {
+  function describeOfflineState(): string {
+    if (!user) return t("common:states.offlineTitle")
     const [kind, otherKind] = new Set(waitingItems.map((item) => item.kind))
     if (!kind) return t("offline.nothingWaiting")
     const noun = otherKind || kind === "selfCheckFix" ? "item" : kind
     return t(`offline.${noun}`, { count: waitingItems.length })
   }
 
-  const text = isOnline ? undefined : describeWaitingItems()
+  const text = isOnline ? undefined : describeOfflineState()
   useAnnouncement(text)
 
   return (

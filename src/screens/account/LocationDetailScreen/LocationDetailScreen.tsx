@@ -101,7 +101,9 @@ export default function LocationDetailScreen({
             isCompact
             illustration="kitchen"
             title={t("equipment.emptyTitle")}
-            message={t("equipment.emptyMessage")}
+            message={
+              location.isArchived ? undefined : t("equipment.emptyMessage")
+            }
           />
         }
       />

@@ -31,6 +31,10 @@ export default function LocationOverviewScreen() {
   })
   const overview = query.data
   const locations = overview?.locations ?? []
+  const rows = filterByWords(locations, searchText, (row) => [
+    row.locationName,
+    row.city,
+  ])
   const subtitle =
     overview &&
     t("overview.summary", {
@@ -57,14 +61,11 @@ export default function LocationOverviewScreen() {
           </AppText>
           <SpendingPeriodChip period={period} onChange={setPeriod} />
         </Row>
-        {overview && !isLargeText && <FigureHeadings />}
+        {rows.length > 0 && !isLargeText && <FigureHeadings />}
       </View>
       <PagedList
         query={query}
-        items={filterByWords(locations, searchText, (row) => [
-          row.locationName,
-          row.city,
-        ])}
+        items={rows}
         keyExtractor={(row) => row.locationId}
         renderItem={({ item }) =>
           overview ? (

@@ -56,7 +56,7 @@ export default function AcceptPlanSheet({
       {...sheetProps}
       isOnlineOnly
       title={t("acceptPlan.title")}
-      subtitle={terms}
+      subtitle={isEditConflict(error) ? undefined : terms}
       error={isEditConflict(error) ? null : error}
       note={t("acceptPlan.note")}
       primary={{
