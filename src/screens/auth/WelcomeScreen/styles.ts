@@ -2,7 +2,8 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  header: { paddingTop: spacing.sm },
+  // The margin offsets the padding of `LanguageButton`.
+  header: { paddingTop: spacing.sm, marginRight: -spacing.md },
   introduction: {
     flexGrow: 1,
     alignItems: "center",

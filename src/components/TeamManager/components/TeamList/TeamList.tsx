@@ -47,7 +47,11 @@ export default function TeamList({
   function renderRow(row: TeamRow) {
     switch (row.type) {
       case "heading":
-        return <SectionHeader title={row.title} />
+        return (
+          <View style={styles.heading}>
+            <SectionHeader title={row.title} />
+          </View>
+        )
       case "invite":
         return (
           <InviteRow

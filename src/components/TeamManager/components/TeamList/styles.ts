@@ -7,4 +7,5 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
   },
+  heading: { paddingTop: spacing.sm },
 })

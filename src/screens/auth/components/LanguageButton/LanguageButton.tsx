@@ -3,6 +3,7 @@ import { getLanguage } from "locales/i18n"
 import { useTranslation } from "react-i18next"
 import { setLanguage } from "store/preferences"
 import { useAppStore } from "store/store"
+import styles from "./styles"
 
 /** Switches to the other language, which it names in that language. */
 export default function LanguageButton() {
@@ -15,6 +16,7 @@ export default function LanguageButton() {
       isCentered
       label={t(`language.${otherLanguage}`)}
       onPress={() => store.dispatch(setLanguage(otherLanguage))}
+      style={styles.button}
     />
   )
 }
