@@ -45,11 +45,18 @@ export function createEmailSchema({ isOptional = false } = {}): TextSchema {
   )
 }
 
-/** For a required picker, date or chip field, whose empty value is "". */
+/** For a required picker or chip field, whose empty value is "". */
 export function createChoiceSchema(): TextSchema {
   return z
     .string()
     .refine(Boolean, () => ({ message: i18n.t("validation.choice") }))
+}
+
+/** For a required date field, whose empty value is "". */
+export function createDateSchema(): TextSchema {
+  return z
+    .string()
+    .refine(Boolean, () => ({ message: i18n.t("validation.date") }))
 }
 
 function convertDecimal(

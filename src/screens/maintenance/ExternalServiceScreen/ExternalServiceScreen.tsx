@@ -14,12 +14,16 @@ import { useRecordExternalService } from "services/api/inspections"
 import { type FormCertificates, NO_CERTIFICATES } from "services/api/uploads"
 import { useApiQuery } from "services/api/useApiQuery"
 import { getToday } from "utils/dates"
-import { createChoiceSchema, createTextSchema } from "utils/validation"
+import {
+  createChoiceSchema,
+  createDateSchema,
+  createTextSchema,
+} from "utils/validation"
 import { z } from "zod/v3"
 
 const schema = z.object({
   categoryId: createChoiceSchema(),
-  doneOn: createChoiceSchema(),
+  doneOn: createDateSchema(),
   providerName: createTextSchema({ max: 120 }),
   certificates: z.custom<FormCertificates>(),
 })

@@ -2,14 +2,18 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import { intervalSchema } from "screens/maintenance/intervalSchema"
 import type { Plan } from "services/api/plans"
-import { createChoiceSchema, createTextSchema } from "utils/validation"
+import {
+  createChoiceSchema,
+  createDateSchema,
+  createTextSchema,
+} from "utils/validation"
 import { z } from "zod/v3"
 
 const planSchema = z.object({
   categoryId: createChoiceSchema(),
   vendorId: createChoiceSchema(),
   everyDays: intervalSchema,
-  nextVisitDue: createChoiceSchema(),
+  nextVisitDue: createDateSchema(),
   equipmentId: z.string().nullable(),
   description: createTextSchema({ min: 0, max: 1000 }),
 })
