@@ -36,6 +36,7 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
   })
   const updateEquipment = useUpdateEquipment(equipment.id)
   const shareLabel = useShareEquipmentLabel()
+  const hasJobs = Boolean(history.data?.jobCount)
 
   const printAction = {
     label: t("labels.printOne"),
@@ -81,7 +82,11 @@ export default function EquipmentContent({ equipment, onRefresh }: Props) {
             coordinatorCaption ?? location?.name,
             equipment.area,
           ])}
-          trailing={canManage && <EquipmentMenu equipment={equipment} />}
+          trailing={
+            canManage && (
+              <EquipmentMenu equipment={equipment} hasJobs={hasJobs} />
+            )
+          }
         />
       }
       footer={renderFooter()}

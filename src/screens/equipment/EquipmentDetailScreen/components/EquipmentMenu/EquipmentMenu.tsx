@@ -11,7 +11,13 @@ import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import { useApiWrite } from "services/api/useApiWrite"
 
-export default function EquipmentMenu({ equipment }: { equipment: Equipment }) {
+type Props = {
+  equipment: Equipment
+  /** The server archives equipment that has jobs instead of deleting it. */
+  hasJobs: boolean
+}
+
+export default function EquipmentMenu({ equipment, hasJobs }: Props) {
   const { t } = useTranslation(["equipment", "common"])
   const navigation = useRootNavigation()
   const { id: equipmentId, locationId, label } = equipment
@@ -54,7 +60,7 @@ export default function EquipmentMenu({ equipment }: { equipment: Equipment }) {
       <ConfirmSheet
         {...removal.sheetProps}
         title={t("detail.removeTitle", { label })}
-        message={t("detail.removeMessage")}
+        message={t(hasJobs ? "detail.archiveMessage" : "detail.removeMessage")}
         confirmLabel={t("common:actions.remove")}
       />
     </>

@@ -23,6 +23,12 @@ export default function EquipmentNotice({ equipment, history }: Props) {
   } = equipment
   const location = useLocation(locationId).data
 
+  function describeMissingInputs() {
+    if (installedOn) return t("advice.missingCostMessage")
+    if (replacementCost) return t("advice.missingDateMessage")
+    return t("advice.missingMessage")
+  }
+
   if (location?.isArchived) {
     return (
       <Notice
@@ -54,7 +60,7 @@ export default function EquipmentNotice({ equipment, history }: Props) {
     <Notice
       icon={Scale}
       title={t("advice.missingTitle")}
-      message={t("advice.missingMessage")}
+      message={describeMissingInputs()}
       action={{
         label: t("advice.addDetails"),
         onPress: () =>
