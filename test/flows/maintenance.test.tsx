@@ -49,7 +49,7 @@ describe("plans", () => {
     await pressText("Hood cleaning")
 
     expect(
-      await screen.findByText(`Due ${formatDate(nextDue)}`)
+      await screen.findByText(`Planned for ${formatDate(nextDue)}`)
     ).toBeOnTheScreen()
     expect(
       screen.getByText(formatDate(addDaysToDate(nextDue, 90)))

@@ -7,5 +7,9 @@ export default StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.track,
   },
-  fill: { height: 6, borderRadius: radius.pill },
+  fill: {
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceInverse,
+  },
 })

@@ -24,5 +24,5 @@ export function describePlanStatus(plan: Plan): {
         date,
       })
     : i18n.t("maintenance:plan.nextDueOn", { date })
-  return { text, color: "info" }
+  return { text, color: "primary" }
 }

@@ -23,6 +23,13 @@ import { useApiQuery } from "services/api/useApiQuery"
 import { formatDate } from "utils/dateFormat"
 import InspectionScore from "./components/InspectionScore/InspectionScore"
 
+function sortRequiredFirst(items: readonly InspectionItem[]): InspectionItem[] {
+  return [
+    ...items.filter((item) => item.status !== "not_applicable"),
+    ...items.filter((item) => item.status === "not_applicable"),
+  ]
+}
+
 export default function InspectionRecordScreen({
   navigation,
   route,
@@ -122,7 +129,7 @@ export default function InspectionRecordScreen({
                 action={canManage ? profileButton : undefined}
               />
             )}
-            <View>{data.items.map(renderItem)}</View>
+            <View>{sortRequiredFirst(data.items).map(renderItem)}</View>
             <AppText variant="caption" color="secondary">
               {t("inspection.disclaimer")}
             </AppText>

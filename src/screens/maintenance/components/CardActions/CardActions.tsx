@@ -19,6 +19,7 @@ export default function CardActions({ title, buttons, removal }: Props) {
   const { t } = useTranslation("common")
   const isOnline = useIsOnline()
   const isBusy = [...buttons, removal].some((button) => button.isLoading)
+  const needsConnection = buttons.some((button) => !button.isEnabledOffline)
 
   return (
     <>
@@ -43,7 +44,7 @@ export default function CardActions({ title, buttons, removal }: Props) {
           isDisabled={isBusy || !isOnline}
         />
       </Row>
-      {!isOnline && (
+      {!isOnline && needsConnection && (
         <IconText icon={WifiOff} text={t("states.needsConnection")} />
       )}
     </>

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { describeInspections } from "screens/maintenance/inspectionFormat"
 import type { InspectionSummary } from "services/api/inspections"
-import { colors } from "styles/theme"
 
 type Props = { summary: InspectionSummary }
 
@@ -22,10 +21,7 @@ export default function InspectionScore({ summary }: Props) {
         </AppText>
         <AppText variant="label">{t("inspection.scoreCaption")}</AppText>
       </View>
-      <ProgressBar
-        fraction={upToDateCount / requiredCount}
-        color={colors.success}
-      />
+      <ProgressBar fraction={upToDateCount / requiredCount} />
     </Card>
   )
 }
