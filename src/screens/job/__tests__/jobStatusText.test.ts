@@ -8,7 +8,7 @@ test("a pending card payment replaces the request to pay", () => {
     invoices: [{ pendingPayment: { cardLast4: "4242" } }],
   }
 
-  expect(describeDetailedStatus(job).title).toBe("Payment under way")
+  expect(describeDetailedStatus(job).title).toBe("Payment underway")
 })
 
 test("an invoice waits for a coordinator who can approve it", () => {
