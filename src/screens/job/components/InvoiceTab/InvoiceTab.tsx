@@ -23,11 +23,12 @@ export default function InvoiceTab({ job, notices }: Props) {
       <CurrentInvoice job={job} invoice={invoice} notices={notices} />
       {pastInvoices.length > 0 && (
         <Section title={t("invoice.history")}>
-          {pastInvoices.map((pastInvoice) => (
+          {pastInvoices.map((pastInvoice, index) => (
             <PastPricedDocument
               key={pastInvoice.id}
               job={job}
               pricedDocument={pastInvoice}
+              hasDivider={index < pastInvoices.length - 1}
             />
           ))}
         </Section>

@@ -12,10 +12,15 @@ import PricedDocument from "../PricedDocument/PricedDocument"
 type Props = {
   job: JobDetail
   pricedDocument: Schemas["Quote"] | Schemas["Invoice"]
+  hasDivider: boolean
 }
 
 /** A row for a superseded or rejected `pricedDocument`, which opens its lines. */
-export default function PastPricedDocument({ job, pricedDocument }: Props) {
+export default function PastPricedDocument({
+  job,
+  pricedDocument,
+  hasDivider,
+}: Props) {
   const { t } = useTranslation(["job", "common"])
   const [kind, rejectionReason] =
     "declineReason" in pricedDocument
@@ -39,6 +44,7 @@ export default function PastPricedDocument({ job, pricedDocument }: Props) {
         status={rejectionReason}
         subtitle={sentAt}
         value={formatMoney(pricedDocument.total, job.currency)}
+        hasDivider={hasDivider}
         onPress={sheet.open}
       />
       <Sheet

@@ -81,11 +81,12 @@ export default function QuoteTab({ job, notices }: Props) {
       {quote && <PricedDocument pricedDocument={quote} currency={currency} />}
       {pastQuotes.length > 0 && (
         <Section title={t("quote.history")}>
-          {pastQuotes.map((pastQuote) => (
+          {pastQuotes.map((pastQuote, index) => (
             <PastPricedDocument
               key={pastQuote.id}
               job={job}
               pricedDocument={pastQuote}
+              hasDivider={index < pastQuotes.length - 1}
             />
           ))}
         </Section>
