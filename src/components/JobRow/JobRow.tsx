@@ -49,7 +49,10 @@ function JobRow({
   const isRestaurantUser = orgId !== null
   const isPast = job.nextStep === "none"
   const isEmergency = job.urgency === "emergency" && !isPast
-  const amount = isEmergency || job.isNoCharge ? null : job.amount
+  const amount =
+    job.amount && !job.isNoCharge
+      ? formatMoney(job.amount, job.currency)
+      : undefined
   const subject = (isRestaurantUser && job.equipmentLabel) || job.categoryName
   // `street` is empty unless the user is a coordinator.
   const location = job.street || job.locationName
@@ -81,8 +84,10 @@ function JobRow({
         !isRestaurantUser && !hidesRestaurant && job.organisationName,
         !hidesLocation && location,
         detail ?? describeDate(),
+        // The emergency tag takes the amount's position beside the title.
+        isRestaurantUser && isEmergency && amount,
       ])}
-      value={amount ? formatMoney(amount, job.currency) : undefined}
+      value={isEmergency ? undefined : amount}
       leading={
         <UnreadMessagesMark count={job.unreadMessageCount}>
           {leading ?? <CategoryIcon categoryId={job.categoryId} />}
