@@ -113,7 +113,7 @@ test("an assigned request can't be saved", async () => {
     params: { jobId: job.id },
   })
 
-  await screen.findByText(/can't be edited any more/)
+  await screen.findByText(/can't be edited anymore/)
   expect(screen.getByLabelText("Save")).toBeDisabled()
 })
 
