@@ -83,8 +83,10 @@ export default function PlanDetailScreen({
           <EmptyState
             isCompact
             illustration="calendar"
-            title={t("plan.noVisitsTitle")}
-            message={t("plan.noVisitsMessage")}
+            title={t(
+              plan.endedAt ? "plan.endedNoVisitsTitle" : "plan.noVisitsTitle"
+            )}
+            message={plan.endedAt ? undefined : t("plan.noVisitsMessage")}
           />
         }
       />

@@ -42,7 +42,7 @@ export default function JobEquipmentRow({ job, equipment }: Props) {
         leading={<IconTile icon={NotebookText} />}
         title={t("record.open")}
         subtitle={joinDetails([
-          formatMakeAndModel(equipment) || equipment.label,
+          formatMakeAndModel(equipment),
           noteCount > 0 && t("record.noteCount", { count: noteCount }),
         ])}
         onPress={handlePress}

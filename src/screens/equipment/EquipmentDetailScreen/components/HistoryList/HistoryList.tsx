@@ -29,7 +29,7 @@ export default function HistoryList({ equipment, history }: Props) {
         isCompact
         illustration="maintenance"
         title={t("history.emptyTitle")}
-        message={t("history.emptyMessage")}
+        message={equipment.isArchived ? undefined : t("history.emptyMessage")}
       />
     )
   }
