@@ -67,10 +67,7 @@ test("claim, follow-up and notes", async ({ app, page }) => {
   await pressButton(page, "dispatch:claim.take")
   await app.capture("claimed")
   await pressButton(page, "dispatch:followUp.title")
-  await chooseOption(
-    page,
-    getTranslation("dispatch:followUp.delay", { duration: "15" })
-  )
+  await page.getByRole("dialog").getByRole("radio").first().click()
   await app.capture("follow-up")
   await pressButton(page, "dispatch:followUp.submit")
   await page

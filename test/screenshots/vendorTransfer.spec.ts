@@ -19,7 +19,7 @@ test("moving a vendor's open work", async ({ app, page }) => {
   await page.getByRole("radio").first().click()
   await page
     .getByText(getTranslation("coordinator:transfer.confirmMessage"))
-    .last()
+    .filter({ visible: true })
     .waitFor()
   await app.capture("vendor-transfer-confirm")
 })
