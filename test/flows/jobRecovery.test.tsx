@@ -34,7 +34,7 @@ test("a second vendor completes an emergency that the first one ignored", async 
   await pressText(/^Send · /)
   await screen.findByText("Waiting on the restaurant")
   await advanceAsRestaurant(scenario, "quoted", "quote_approved")
-  await pressText("Visit booked")
+  await pressText(/^Visit booked · /)
   await pressText("Start visit")
   await pressText("Finish visit")
   await sendVisitReport("Cleared the blocked trap.")

@@ -23,7 +23,7 @@ export default function HeaderBar({
 
   return (
     <View>
-      <View style={styles.header}>
+      <View style={[styles.header, !trailing && styles.withoutTrailing]}>
         <IconButton
           icon={ChevronLeft}
           label={t("actions.back")}

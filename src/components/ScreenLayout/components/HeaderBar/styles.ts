@@ -9,6 +9,7 @@ export default StyleSheet.create({
     paddingLeft: spacing.xxs,
     paddingRight: 6,
   },
+  withoutTrailing: { paddingRight: spacing.gutter },
   progressTrack: { backgroundColor: colors.fieldBorder },
   progressFill: { height: 3, backgroundColor: colors.textPrimary },
 })

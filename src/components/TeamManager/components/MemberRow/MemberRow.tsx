@@ -14,13 +14,14 @@ type Props = {
 export default function MemberRow({ member, locationNames, onSelect }: Props) {
   const { t } = useTranslation("account")
   const user = useCurrentUser()
-  const { name } = member
+  const { name, role } = member
+  const hasSinglePosition = role === "coordinator" || role === "vendor"
   return (
     <ListRow
       leading={<Avatar name={name} />}
       title={member.id === user.id ? t("member.you", { name }) : name}
       status={
-        member.role === "coordinator"
+        hasSinglePosition
           ? undefined
           : formatPositionWithLimit(member, user.currency)
       }

@@ -6,6 +6,7 @@ import { useDisclosure } from "hooks/useDisclosure"
 import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
+import { describeRating } from "screens/coordinator/vendorRecord"
 import { usePagedQuery } from "services/api/pagination"
 import {
   type TransferCounts,
@@ -58,9 +59,10 @@ export default function TransferSheets({ vendorId, ...pickerProps }: Props) {
         {...pickerProps}
         title={t("transfer.chooseVendor")}
         query={vendors}
-        options={(vendors.data ?? []).map(({ id, name }) => ({
-          value: id,
-          label: name,
+        options={(vendors.data ?? []).map((vendor) => ({
+          value: vendor.id,
+          label: vendor.name,
+          subtitle: describeRating(vendor),
         }))}
         onSearch={setText}
         onSelect={(id) =>

@@ -32,9 +32,15 @@ function InboxRow({ job }: Props) {
   const { t } = useTranslation(["vendor", "jobStatus"])
   const now = useNow()
   const stepIcon = STEP_ICONS[job.nextStep]
+  const status = describeJobStatus(job)
+  const { nextStep, amount, visitStart: start, visitEnd: end } = job
+  const visitTime =
+    nextStep === "start_visit" &&
+    start &&
+    end &&
+    formatWindow({ start, end }, job.timezone)
 
   function describeStep(): string {
-    const { nextStep, amount, visitStart: start, visitEnd: end } = job
     const age = formatTimeAgo(job.waitingSince, now)
     if (nextStep === "submit_quote" && job.urgency !== "emergency") {
       return joinDetails([t(`jobStatus:urgency.${job.urgency}`), age])
@@ -42,20 +48,18 @@ function InboxRow({ job }: Props) {
     if (nextStep === "propose_slots" && amount) {
       return t("inbox.approved", { amount: formatMoney(amount, job.currency) })
     }
-    if (nextStep === "start_visit" && start && end) {
-      return formatWindow({ start, end }, job.timezone)
-    }
-    return age
+    return visitTime ? "" : age
   }
 
   return (
     <JobRow
       job={job}
+      status={joinDetails([status.title, visitTime])}
       detail={describeStep()}
       value={undefined}
       leading={
         stepIcon ? (
-          <IconTile icon={stepIcon} tone={describeJobStatus(job).tone} />
+          <IconTile icon={stepIcon} tone={status.tone} />
         ) : (
           <CategoryIcon categoryId={job.categoryId} tone="neutral" />
         )
