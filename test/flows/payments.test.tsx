@@ -202,7 +202,7 @@ describe("after a payment", () => {
   test("spending is exported as a CSV file", async () => {
     const { device } = await openPayments(scenario, "spending")
 
-    fireEvent.press(await screen.findByLabelText(/^Export invoices/))
+    fireEvent.press(await screen.findByLabelText("Export"))
 
     const file = await device.waitForSharedFile()
     expect(await file.content.text()).toContain(scenario.vendor.name)

@@ -1,5 +1,4 @@
 import { type RouteProp, useRoute } from "@react-navigation/native"
-import IconButton from "components/IconButton/IconButton"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
@@ -52,11 +51,11 @@ export default function PaymentsScreen() {
 
   const headerButton =
     segment === "spending" ? (
-      <IconButton
+      <TextButton
         icon={Share}
         label={t("spending.export")}
-        isLoading={shareCsv.isPending}
-        isDisabled={!isOnline}
+        isDisabled={!isOnline || shareCsv.isPending}
+        style={styles.headerButton}
         onPress={() => shareCsv.mutate(spendingFilters)}
       />
     ) : (
@@ -64,7 +63,7 @@ export default function PaymentsScreen() {
         <TextButton
           icon={CreditCard}
           label={t("cards.open")}
-          style={styles.cardsButton}
+          style={styles.headerButton}
           onPress={() => navigation.navigate("Cards")}
         />
       )
