@@ -41,6 +41,7 @@ UPLOAD_LIMITS_BY_PATH = {
     "/photos": _build_upload_limit(MAX_PHOTO_MEGABYTES),
     "/documents": _build_upload_limit(MAX_DOCUMENT_MEGABYTES),
     "/equipment/import": SPREADSHEET_LIMIT,
+    "/locations/import": SPREADSHEET_LIMIT,
     "/vendors/import": SPREADSHEET_LIMIT,
 }
 
