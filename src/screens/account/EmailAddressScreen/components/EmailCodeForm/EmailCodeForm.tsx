@@ -8,6 +8,7 @@ import { useIsOnline } from "hooks/useIsOnline"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import { applyFieldErrors, showErrorToast } from "services/api/errors"
 import { useApiWrite } from "services/api/useApiWrite"
 import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
@@ -24,18 +25,23 @@ export default function EmailCodeForm({ email, onChangeAddress }: Props) {
   const { session } = useRuntime()
   const { isEmailVerified, pendingEmail } = useCurrentUser()
   const isOnline = useIsOnline()
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { code: "" },
+  })
   const verify = useApiWrite("POST /me/email/verification", {
+    // A toast would repeat the field's error, and cover it at large text sizes.
+    showsErrorInline: true,
     onSuccess: (user) => session.updateUser(user),
+    onError(error) {
+      if (!applyFieldErrors(error, form.setError)) showErrorToast(error)
+    },
   })
   const resend = useApiWrite("POST /me/email/code", {
     onSuccess: () => showToast({ message: t("email.resent"), tone: "success" }),
   })
   const cancelChange = useApiWrite("DELETE /me/pending-email", {
     onSuccess: (user) => session.updateUser(user),
-  })
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { code: "" },
   })
 
   return (
