@@ -34,7 +34,7 @@ export default function HomeScreen() {
   const locations = useLocations().data
   const onlyLocationId = locations?.length === 1 ? locations[0]?.id : undefined
   const home = useApiQuery("/home", { params: { query: { locationId } } })
-  const { isEmailVerified } = useCurrentUser()
+  const { isEmailVerified, isOrganisationSuspended } = useCurrentUser()
   const setupSteps = useSetupSteps()
   // Prefetched, so that the request form works offline.
   useCategories()
@@ -56,6 +56,7 @@ export default function HomeScreen() {
         message={setupSteps.length > 0 ? undefined : message}
         action={{
           label: t("requestService"),
+          isDisabled: isOrganisationSuspended,
           onPress: () => navigation.navigate("RequestService"),
         }}
       />
