@@ -74,7 +74,12 @@ export default function ListRow({
     </Row>
   )
 
-  const contentStyle = [styles.content, isCompact && styles.compact]
+  const canWrapAction = isLargeText && Boolean(action)
+  const contentStyle = [
+    styles.content,
+    isCompact && styles.compact,
+    canWrapAction && styles.wideContent,
+  ]
   const content = (
     <>
       {leading}
@@ -115,7 +120,7 @@ export default function ListRow({
 
   return (
     <View>
-      <Row>
+      <Row isWrapping={canWrapAction} justify="flex-end">
         {onPress ? (
           <Touchable
             aria-label={accessibilityLabel}

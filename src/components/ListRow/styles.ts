@@ -11,6 +11,8 @@ export default StyleSheet.create({
     paddingVertical: 13,
   },
   compact: { minHeight: 0, paddingVertical: spacing.xs },
+  // Leaves room for an icon or a switch. A wider action wraps to the next line.
+  wideContent: { minWidth: "75%" },
   text: { flex: 1 },
   stackedAccessories: { marginTop: spacing.xs },
 })
