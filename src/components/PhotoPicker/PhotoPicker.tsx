@@ -1,4 +1,5 @@
 import AppText from "components/AppText/AppText"
+import Column from "components/Column/Column"
 import FieldMessage from "components/FieldMessage/FieldMessage"
 import IconButton from "components/IconButton/IconButton"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
@@ -36,31 +37,34 @@ export default function PhotoPicker({ photos, onChange, maxCount = 6 }: Props) {
 
   return (
     <View>
-      <PhotoThumbnails
-        photos={photos}
-        onRemove={isPicking ? undefined : handleRemove}
-        leading={
-          <IconButton
-            icon={Camera}
-            label={t("photos.add")}
-            isLoading={isPicking}
-            onPress={handleAdd}
-            style={styles.addButton}
-          />
-        }
-        trailing={
-          <AppText variant="caption" color="secondary">
-            {photos.length > 0
-              ? t("photos.count", { current: photos.length, count: maxCount })
-              : t("photos.hint", { count: maxCount })}
-          </AppText>
-        }
-      />
-      <FieldMessage
-        error={
-          isLimitShown ? t("photos.limit", { count: maxCount }) : undefined
-        }
-      />
+      <Column gap="sm">
+        {/* Above the add button, since the last row may be out of view. */}
+        <FieldMessage
+          error={
+            isLimitShown ? t("photos.limit", { count: maxCount }) : undefined
+          }
+        />
+        <PhotoThumbnails
+          photos={photos}
+          onRemove={isPicking ? undefined : handleRemove}
+          leading={
+            <IconButton
+              icon={Camera}
+              label={t("photos.add")}
+              isLoading={isPicking}
+              onPress={handleAdd}
+              style={styles.addButton}
+            />
+          }
+          trailing={
+            <AppText variant="caption" color="secondary">
+              {photos.length > 0
+                ? t("photos.count", { current: photos.length, count: maxCount })
+                : t("photos.hint", { count: maxCount })}
+            </AppText>
+          }
+        />
+      </Column>
       {photoSheets}
     </View>
   )
