@@ -11,10 +11,15 @@ import type { Recommendation } from "services/api/recommendations"
 import { describeTerms, PRIORITY_TONES } from "utils/recommendationFormat"
 import { joinDetails } from "utils/text"
 
-type Props = { recommendation: Recommendation; children?: ReactNode }
+type Props = {
+  recommendation: Recommendation
+  hidesLocation?: boolean
+  children?: ReactNode
+}
 
 export default function RecommendationCard({
   recommendation,
+  hidesLocation = false,
   children,
 }: Props) {
   const { t } = useTranslation("maintenance")
@@ -38,7 +43,7 @@ export default function RecommendationCard({
             {!isLargeText && priorityTag}
           </Row>
           <AppText variant="caption" color="secondary">
-            {joinDetails([categoryName, locationName])}
+            {joinDetails([categoryName, !hidesLocation && locationName])}
           </AppText>
         </Column>
       </Row>

@@ -54,7 +54,7 @@ export default function ReviewCard({ recommendation, onDiscard }: Props) {
   }
 
   return (
-    <RecommendationCard recommendation={recommendation}>
+    <RecommendationCard hidesLocation recommendation={recommendation}>
       {vendorName ? <IconText icon={Truck} text={vendorName} /> : null}
       {snoozeUntil && (
         <IconText
