@@ -27,10 +27,7 @@ export default function Viewfinder({ isActive, onLabelScan }: Props) {
   return (
     <View style={styles.viewfinder}>
       {isActive && <QrScanner onScan={handleScan} />}
-      <View aria-hidden style={styles.frame}>
-        <Scan size={FRAME_SIZE} strokeWidth={0.3} color={colors.textInverse} />
-      </View>
-      <View style={styles.notice}>
+      <View style={styles.overlay}>
         {hasScannedOtherCode ? (
           <Notice
             isAlert
@@ -45,6 +42,13 @@ export default function Viewfinder({ isActive, onLabelScan }: Props) {
             message={t("scan.instruction")}
           />
         )}
+        <View aria-hidden style={styles.frame}>
+          <Scan
+            size={FRAME_SIZE}
+            strokeWidth={0.3}
+            color={colors.textInverse}
+          />
+        </View>
       </View>
     </View>
   )

@@ -7,17 +7,11 @@ export default StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.surfaceInverse,
   },
-  frame: {
+  overlay: {
     position: "absolute",
     inset: 0,
-    alignItems: "center",
-    justifyContent: "center",
+    padding: spacing.gutter,
     pointerEvents: "none",
   },
-  notice: {
-    position: "absolute",
-    top: spacing.gutter,
-    left: spacing.gutter,
-    right: spacing.gutter,
-  },
+  frame: { flex: 1, alignItems: "center", justifyContent: "center" },
 })
