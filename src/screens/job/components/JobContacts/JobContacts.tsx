@@ -5,6 +5,7 @@ import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import IconTile from "components/IconTile/IconTile"
 import ListRow from "components/ListRow/ListRow"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatRates } from "utils/rates"
@@ -19,6 +20,8 @@ type Props = { job: JobDetail; isCard?: boolean }
 export default function JobContacts({ job, isCard = false }: Props) {
   const { t } = useTranslation("job")
   const { role, orgId } = useCurrentUser()
+  // Large text needs the avatars' width, since a call button takes the other side.
+  const showsAvatars = !useIsLargeText()
   const { vendor, rateCard, location, waitsFor, waitsForContact } = job
   const restaurant = {
     name: job.organisationName,
@@ -45,7 +48,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
         <ListRow
           key={decider.id}
           isCompact
-          leading={<Avatar name={decider.name} tone="info" />}
+          leading={showsAvatars && <Avatar name={decider.name} tone="info" />}
           title={decider.name}
           subtitle={t(`deciders.${getDecisionKind(job)}.caption`)}
           action={<CallButton contact={decider} />}
@@ -54,7 +57,9 @@ export default function JobContacts({ job, isCard = false }: Props) {
       {showsRestaurant && (
         <ListRow
           isCompact
-          leading={<Avatar name={restaurant.name} tone="neutral" />}
+          leading={
+            showsAvatars && <Avatar name={restaurant.name} tone="neutral" />
+          }
           title={restaurant.name}
           subtitle={joinDetails([location.street, location.postcode])}
           action={<CallButton contact={restaurant} />}
@@ -63,7 +68,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
       {showsVendor && role === "vendor" && (
         <ListRow
           isCompact
-          leading={<IconTile icon={Banknote} />}
+          leading={showsAvatars && <IconTile icon={Banknote} />}
           title={t("contacts.ownRates")}
           subtitle={formatRates(rateCard, "full")}
         />
@@ -71,7 +76,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
       {showsVendor && role !== "vendor" && (
         <ListRow
           isCompact
-          leading={<Avatar name={vendor.name} tone="neutral" />}
+          leading={showsAvatars && <Avatar name={vendor.name} tone="neutral" />}
           title={vendor.name}
           subtitle={formatRates(rateCard, "full")}
           action={<CallButton contact={vendor} />}
@@ -80,7 +85,9 @@ export default function JobContacts({ job, isCard = false }: Props) {
       {showsAwaitedContact && (
         <ListRow
           isCompact
-          leading={<Avatar name={waitsForContact.name} tone="info" />}
+          leading={
+            showsAvatars && <Avatar name={waitsForContact.name} tone="info" />
+          }
           title={waitsForContact.name}
           subtitle={t(
             waitsFor === "coordinator" ? "contacts.support" : "contacts.awaited"
