@@ -8,18 +8,24 @@ import {
 
 const IDLE_POLL_INTERVAL_MS = 150
 
+function getPath(request: Request): string {
+  return new URL(request.url()).pathname
+}
+
 /** Injects network faults and stub responses into a page. */
 export class BrowserNetwork {
   private readonly page: Page
   private readonly pendingRequests = new Set<Request>()
+  private readonly answeredPaths = new Set<string>()
   private readonly heldRoutes = new Set<Route>()
 
   constructor(page: Page) {
     this.page = page
     page.on("request", (request) => this.pendingRequests.add(request))
-    page.on("response", (response) =>
+    page.on("response", (response) => {
       this.pendingRequests.delete(response.request())
-    )
+      this.answeredPaths.add(getPath(response.request()))
+    })
     page.on("requestfailed", (request) => this.pendingRequests.delete(request))
     page.on("domcontentloaded", () => this.pendingRequests.clear())
   }
@@ -59,7 +65,20 @@ export class BrowserNetwork {
     return this.setOffline(false)
   }
 
-  async waitUntilIdle(): Promise<void> {
+  /**
+   * Waits for the pending requests, and for later ones to a path with no response
+   * yet. Socket events from parallel scenarios can cause refetches without pause.
+   */
+  async waitUntilLoaded(): Promise<void> {
+    const initialRequests = new Set(this.pendingRequests)
+    const isAwaited = (request: Request): boolean =>
+      initialRequests.has(request) || !this.answeredPaths.has(getPath(request))
+    await expect
+      .poll(() => [...this.pendingRequests].filter(isAwaited).map(getPath))
+      .toEqual([])
+  }
+
+  private async waitUntilIdle(): Promise<void> {
     // Socket events from parallel scenarios leave only short idle periods.
     await expect
       .poll(() => [...this.pendingRequests].map((request) => request.url()), {

@@ -188,8 +188,8 @@ export class PreviewApp {
   }
 
   private async waitUntilSettled(): Promise<void> {
-    await this.network.waitUntilIdle()
+    await this.network.waitUntilLoaded()
     await this.page.waitForTimeout(LONGEST_TRANSITION_MS)
-    await this.network.waitUntilIdle()
+    await this.network.waitUntilLoaded()
   }
 }
