@@ -36,10 +36,15 @@ export async function addPhotos(
   await screen.findByText(`${totalCount} of 6 photos`)
 }
 
+/** The brief confirmation has this text, and so has the job that replaces it. */
+export async function waitUntilRequestIsSent() {
+  await screen.findAllByText(/Request sent/)
+}
+
 /** Presses Send, and waits until the job is created. */
 export async function sendRequest() {
   await pressText(/^Send request/)
-  await screen.findByText("View job")
+  await waitUntilRequestIsSent()
 }
 
 export async function listJobs({ api }: Account) {

@@ -15,6 +15,7 @@ import {
   listJobs,
   sendRequest,
   typeDescription,
+  waitUntilRequestIsSent,
 } from "test/requestSteps"
 
 async function createWalkIn() {
@@ -39,7 +40,7 @@ test("from a label, a chip and Send create a request", async () => {
   await pressText("Not cold")
   await pressText("Send request · Emergency")
 
-  await screen.findByText("View job")
+  await waitUntilRequestIsSent()
   expect(await listJobs(requester)).toMatchObject([
     {
       equipmentId: equipment.id,

@@ -15,6 +15,7 @@ import {
   openRequest,
   sendRequest,
   typeDescription,
+  waitUntilRequestIsSent,
 } from "test/requestSteps"
 
 const SEARCH_LABEL = "Search equipment or services"
@@ -59,7 +60,7 @@ test("a double tap on Send creates one job", async () => {
   fireEvent.press(sendButton)
   fireEvent.press(sendButton)
 
-  await screen.findByText("View job")
+  await waitUntilRequestIsSent()
   expect(await listJobs(requester)).toHaveLength(1)
 })
 

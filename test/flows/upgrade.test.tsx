@@ -91,8 +91,11 @@ describe("session and preferences", () => {
   ])(
     "a stored %s opens offline with the same tabs",
     async (role, expectedTabs) => {
-      const user = JSON.parse(requesterPhone.mmkv["session.v1.user"])
-      const mmkv = { "session.v1.user": JSON.stringify({ ...user, role }) }
+      const phone = role === "vendor" ? vendorPhone : requesterPhone
+      const user = JSON.parse(phone.mmkv["session.v1.user"])
+      const mmkv = {
+        "session.v1.user": JSON.stringify({ ...user, role, language: "en" }),
+      }
       network.goOffline()
 
       await launchPhone({ ...requesterPhone, mmkv })

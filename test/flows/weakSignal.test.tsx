@@ -17,6 +17,7 @@ import {
   listJobs,
   openRequest,
   typeDescription,
+  waitUntilRequestIsSent,
 } from "test/requestSteps"
 
 const UPLOAD = "POST /photos"
@@ -136,7 +137,7 @@ describe("Send, pressed while photos are being resized,", () => {
 
     resize.resolve(Array.from({ length: 4 }, app.device.createPhoto))
 
-    await screen.findByText("View job")
+    await waitUntilRequestIsSent()
     expect(await listJobs(requester)).toMatchObject([{ photoCount: 4 }])
   })
 
