@@ -6,6 +6,7 @@ import { getLocalDate } from "test/api/maintenance"
 import { createRestaurant } from "test/api/restaurants"
 import { createVendor } from "test/api/vendors"
 import { chooseFromSheet, openAsCoordinator } from "test/coordinatorSteps"
+import { setUpDedicatedServer } from "test/dedicatedServer"
 import {
   fillFields,
   pressLabel,
@@ -17,6 +18,8 @@ import { renderApp } from "test/renderApp"
 import { openJobRoute } from "test/vendorSteps"
 import { createUuid } from "utils/createUuid"
 import { formatDate } from "utils/dateFormat"
+
+setUpDedicatedServer()
 
 async function pressAndLoseResponse(text, pattern) {
   network.loseNextResponse(pattern)
