@@ -33,6 +33,8 @@ export default function JobContacts({ job, isCard = false }: Props) {
   const deciders = isCard ? job.deciders : job.deciders.slice(0, 1)
   const isAwaitedContactListed =
     waitsFor === "vendor" ||
+    // The header calls the coordinators.
+    waitsFor === "coordinator" ||
     deciders.length > 0 ||
     (showsRestaurant && waitsForContact?.phone === restaurant.phone)
   const showsAwaitedContact =
@@ -89,9 +91,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
             showsAvatars && <Avatar name={waitsForContact.name} tone="info" />
           }
           title={waitsForContact.name}
-          subtitle={t(
-            waitsFor === "coordinator" ? "contacts.support" : "contacts.awaited"
-          )}
+          subtitle={t("contacts.awaited")}
           action={<CallButton contact={waitsForContact} />}
         />
       )}

@@ -2,6 +2,8 @@ import Ellipsis from "lucide-react-native/icons/ellipsis"
 import { useTranslation } from "react-i18next"
 import Header from "components/Header/Header"
 import IconButton from "components/IconButton/IconButton"
+import TextButton from "components/TextButton/TextButton"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
@@ -11,9 +13,10 @@ import { isOpenEmergency } from "../../jobProgress"
 type Props = { job: JobDetail; onMenuPress: (() => void) | undefined }
 
 export default function JobHeader({ job, onMenuPress }: Props) {
-  const { t } = useTranslation("common")
+  const { t } = useTranslation(["common", "job"])
   const { role } = useCurrentUser()
   const supportCall = useSupportCall(job)
+  const showsCallLabel = !useIsLargeText() && job.waitsFor === "coordinator"
 
   return (
     <Header
@@ -25,9 +28,19 @@ export default function JobHeader({ job, onMenuPress }: Props) {
       ])}
       trailing={
         <>
-          {supportCall && isOpenEmergency(job) && (
-            <IconButton {...supportCall} size={22} />
-          )}
+          {supportCall &&
+            isOpenEmergency(job) &&
+            (showsCallLabel ? (
+              <TextButton
+                isCentered
+                icon={supportCall.icon}
+                label={t("job:contacts.callUs")}
+                accessibilityLabel={supportCall.label}
+                onPress={supportCall.onPress}
+              />
+            ) : (
+              <IconButton {...supportCall} size={22} />
+            ))}
           {onMenuPress && (
             <IconButton
               icon={Ellipsis}
