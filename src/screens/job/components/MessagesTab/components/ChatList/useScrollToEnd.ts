@@ -1,6 +1,10 @@
 import type { FlashListRef } from "@shopify/flash-list"
 import { type RefObject, useEffect, useRef } from "react"
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native"
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+} from "react-native"
 import type { ChatRow } from "../../chatRows"
 
 const END_THRESHOLD = 100
@@ -8,7 +12,7 @@ const END_THRESHOLD = 100
 type ScrollProps = {
   ref: RefObject<FlashListRef<ChatRow> | null>
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void
-  onLayout(): void
+  onLayout(event: LayoutChangeEvent): void
 }
 
 /**
@@ -19,6 +23,8 @@ type ScrollProps = {
 export function useScrollToEnd(lastQueuedId: string | undefined): ScrollProps {
   const ref = useRef<FlashListRef<ChatRow>>(null)
   const isAtEndRef = useRef(true)
+  // A scroll event can report a new height before the layout event does.
+  const heightRef = useRef<number>(null)
 
   useEffect(() => {
     if (lastQueuedId) ref.current?.scrollToEnd()
@@ -29,10 +35,12 @@ export function useScrollToEnd(lastQueuedId: string | undefined): ScrollProps {
     onScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },
     }) {
-      const visibleEnd = contentOffset.y + layoutMeasurement.height
+      const height = heightRef.current ?? layoutMeasurement.height
+      const visibleEnd = contentOffset.y + height
       isAtEndRef.current = contentSize.height - visibleEnd < END_THRESHOLD
     },
-    onLayout() {
+    onLayout({ nativeEvent }) {
+      heightRef.current = nativeEvent.layout.height
       if (isAtEndRef.current) ref.current?.scrollToEnd({ animated: false })
     },
   }
