@@ -171,7 +171,7 @@ test("a retried visit report with a photo succeeds", async () => {
 })
 
 test("a retried change of vendor succeeds", async () => {
-  const categorySlug = "locksmith"
+  const categorySlug = "painting"
   const { vendor } = await createVendor({ categorySlug })
   const { job } = await createJob({ stage: "scheduled", categorySlug })
   await openAsCoordinator("AssignVendor", { jobId: job.id })
