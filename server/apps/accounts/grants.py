@@ -60,7 +60,7 @@ def apply_grant_changes(
 
     if grant.role in RESTAURANT_ROLES and grant.access_level != AccessLevel.OWNER:
         if "location_ids" in changes:
-            grant.location_ids = _validate_location_ids(user, changes["location_ids"])
+            grant.location_ids = validate_location_ids(user, changes["location_ids"])
     elif changes.get("location_ids") is None:
         grant.location_ids = None
     else:
@@ -89,7 +89,7 @@ def _resolve_access_level(
     return level
 
 
-def _validate_location_ids(
+def validate_location_ids(
     user: User, location_ids: list[UUID] | None
 ) -> list[UUID] | None:
     """Return `location_ids` sorted and unique, so that equal sets compare equal."""

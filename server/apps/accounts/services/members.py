@@ -12,6 +12,7 @@ from apps.accounts.grants import (
     can_manage,
     get_grant_values,
     require_manageable,
+    validate_location_ids,
 )
 from apps.accounts.models import EmailVerificationCode, Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
@@ -100,6 +101,8 @@ def update_member(
     if user.organisation_id is None:
         raise ForbiddenError
     member = get_by_id(get_managed_members(user=user), member_id)
+    # A location outside the scope is 404, even if `user` cannot manage `member`.
+    validate_location_ids(user, changes.get("location_ids"))
     require_manageable(user, member)
     require_expected_values(member, expected_values, changes)
     if changes.get("role", member.role) not in RESTAURANT_ROLES:
