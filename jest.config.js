@@ -50,6 +50,8 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   // The default leaves one core free, which on two cores means one worker.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // Jest allows a worker half a second to exit, which a large heap can exceed.
+  workerIdleMemoryLimit: "700MB",
   globalSetup: "<rootDir>/test/setup/globalSetup.ts",
   globalTeardown: "<rootDir>/test/setup/globalTeardown.ts",
   // The first test of a run also transforms every module that it loads.
