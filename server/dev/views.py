@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.core import mail
 from django.core.management import call_command
+from django.db import transaction
 from django.db.models import Max
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -12,10 +13,12 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
 from apps.accounts.models import Session, User
 from apps.accounts.tokens import create_token
+from apps.common.locks import acquire_transaction_lock
 from apps.common.queries import get_by_id
 from apps.common.roles import AccessLevel, Role
 from apps.common.views import PublicView
 from apps.jobs.models import Job
+from apps.mail.delivery import DELIVERY_LOCK_NAME, deliver_queued_emails
 from apps.vendors.models import Vendor
 
 RECENT_VENDOR_COUNT = 20
@@ -71,6 +74,10 @@ class SchedulerView(PublicView):
 class EmailsView(PublicView):
     def get(self, request: Request, recipient: str) -> Response:
         """List the in-memory backend's e-mails to `recipient`, newest first."""
+        # A request that finds the lock held returns before its e-mail is delivered.
+        with transaction.atomic():
+            acquire_transaction_lock(DELIVERY_LOCK_NAME)
+            deliver_queued_emails()
         return Response(
             [
                 {"subject": message.subject, "body": message.body}

@@ -15,6 +15,7 @@ from apps.mail.models import DELIVERY_ORDER, BouncedEmail, QueuedEmail
 
 logger = logging.getLogger(__name__)
 
+DELIVERY_LOCK_NAME = "email_delivery"
 TIME_BUDGET_SECONDS = 10
 FIRST_RETRY_DELAY_MINUTES = 1
 MAX_RETRY_DELAY_MINUTES = 240
@@ -29,7 +30,7 @@ def deliver_queued_emails() -> bool:
 
     Only one call sends at a time, so a slow mail server occupies one worker process.
     """
-    with try_advisory_lock("email_delivery") as is_acquired:
+    with try_advisory_lock(DELIVERY_LOCK_NAME) as is_acquired:
         if not is_acquired:
             return False
         oldest_time = timezone.now() - MAX_QUEUE_TIME

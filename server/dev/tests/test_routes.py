@@ -1,11 +1,15 @@
+import time
 from datetime import datetime, timedelta
+from threading import Event
 
 import pytest
 
 from apps.accounts.tests.calls import EMAIL
 from apps.accounts.tests.clients import create_client
+from apps.common.tests.concurrency import run_concurrently
 from apps.jobs.tests.scenario import JobScenario, build_period
 from apps.mail.services import send_email
+from dev.mail_backend import PrintingMemoryBackend
 from dev.settings import EMAIL_BACKEND
 
 pytestmark = pytest.mark.django_db
@@ -35,7 +39,7 @@ def test_time_shift_moves_the_times_of_a_job_and_its_rows():
 
     shift_time(scenario, 48)
 
-    expected_times = [time - timedelta(days=2) for time in old_times]
+    expected_times = [old_time - timedelta(days=2) for old_time in old_times]
     assert get_stored_times(scenario.job) == expected_times
 
 
@@ -52,8 +56,33 @@ def test_development_backend_lists_emails_newest_first(settings):
     settings.EMAIL_BACKEND = EMAIL_BACKEND
     for subject in ("First", "Second"):
         send_email(recipient=EMAIL, subject=subject, paragraphs=[])
-    create_client().post("/dev/scheduler")
 
     emails = create_client().get(f"/dev/emails/{EMAIL}").json()
 
     assert [email["subject"] for email in emails] == ["Second", "First"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_email_list_waits_for_the_delivery_of_another_request(settings, monkeypatch):
+    settings.EMAIL_BACKEND = EMAIL_BACKEND
+    is_sending = Event()
+    send_messages = PrintingMemoryBackend.send_messages
+
+    def send_slowly(backend, messages):
+        is_sending.set()
+        time.sleep(0.5)
+        return send_messages(backend, messages)
+
+    def list_subjects():
+        is_sending.wait()
+        emails = create_client().get(f"/dev/emails/{EMAIL}").json()
+        return [email["subject"] for email in emails]
+
+    monkeypatch.setattr(PrintingMemoryBackend, "send_messages", send_slowly)
+
+    _, subjects = run_concurrently(
+        lambda: send_email(recipient=EMAIL, subject="Hello", paragraphs=[]),
+        list_subjects,
+    )
+
+    assert subjects == ["Hello"]
