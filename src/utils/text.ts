@@ -25,3 +25,8 @@ export function normalizeSearchText(text: string): string {
 export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
+
+/** "Marcus" for "Marcus Bell". */
+export function getFirstName(name: string): string {
+  return name.trim().replace(/\s.*/s, "")
+}

@@ -1,4 +1,5 @@
 import account from "./account.json"
+import arrival from "./arrival.json"
 import auth from "./auth.json"
 import common from "./common.json"
 import coordinator from "./coordinator.json"
@@ -21,6 +22,7 @@ import vendor from "./vendor.json"
 
 export default {
   account,
+  arrival,
   auth,
   common,
   coordinator,
