@@ -41,6 +41,20 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
+export type ColorPair = { foreground: string; background: string }
+
+/** Tells people apart. Excludes red, which means an emergency or an error. */
+export const personColors = [
+  tones.info,
+  tones.success,
+  tones.warning,
+  { foreground: "#6B3FB3", background: "#F3EEFC" },
+  { foreground: "#0B6B73", background: "#E4F5F6" },
+  { foreground: "#9C2F7C", background: "#FBECF6" },
+  { foreground: "#5C6600", background: "#F3F6DC" },
+  { foreground: "#414F6B", background: "#ECEFF5" },
+] as const
+
 /** Includes every tone, so a status tone is a valid text color. */
 export const textColors = {
   primary: colors.textPrimary,

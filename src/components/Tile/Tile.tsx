@@ -5,7 +5,7 @@ import styles from "./styles"
 
 type Props = { tone?: Tone; size?: number; children: ReactNode }
 
-/** The tinted square behind `IconTile`, `DateTile` and `Avatar`. */
+/** The tinted square behind `IconTile` and `DateTile`. */
 export default function Tile({
   tone = "neutral",
   size = sizes.iconTile,

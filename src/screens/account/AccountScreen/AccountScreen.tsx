@@ -39,7 +39,7 @@ export default function AccountScreen() {
       header={<TabHeader title={t("title")} trailing={<NotificationBell />} />}
     >
       <ListRow
-        leading={<Avatar isLarge name={user.name} />}
+        leading={<Avatar size="large" name={user.name} />}
         title={user.name}
         status={joinDetails([formatPosition(user), user.companyName])}
         subtitle={user.email}
