@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { useApi } from "services/runtime/useRuntime"
-import { fetchAllPages } from "./pagination"
+import { fetchAllPages, useAllPagesQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { QueryParams, Schemas } from "./types"
 
@@ -12,6 +12,14 @@ export type TeamFilters = Pick<QueryParams<"listMembers">, "role" | "vendorId">
 export type Team = {
   members: Member[]
   invites: Invite[]
+}
+
+// No socket event reports that an invited person has joined.
+const TEAM_STALE_TIME = 0
+
+/** Loads every member of the user's own team, ordered by name. */
+export function useMembers({ enabled = true } = {}): UseQueryResult<Member[]> {
+  return useAllPagesQuery("/members", { enabled, staleTime: TEAM_STALE_TIME })
 }
 
 /** Loads members and invites as one query, which is stale when "/members" is. */
@@ -27,7 +35,6 @@ export function useTeam(filters: TeamFilters = {}): UseQueryResult<Team> {
       ])
       return { members, invites }
     },
-    // No socket event reports that an invited person has joined.
-    staleTime: 0,
+    staleTime: TEAM_STALE_TIME,
   })
 }
