@@ -19,6 +19,7 @@ import request from "./request.json"
 import restaurant from "./restaurant.json"
 import setup from "./setup.json"
 import vendor from "./vendor.json"
+import vendorTeam from "./vendorTeam.json"
 
 export default {
   account,
@@ -42,4 +43,5 @@ export default {
   restaurant,
   setup,
   vendor,
+  vendorTeam,
 }
