@@ -3,6 +3,7 @@ import ListRow from "components/ListRow/ListRow"
 import RecurringMark from "components/RecurringMark/RecurringMark"
 import UnreadMessagesMark from "components/UnreadMessagesMark/UnreadMessagesMark"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useCompletedWorkStatus } from "hooks/useCompletedWorkStatus"
 import { useNow } from "hooks/useNow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ComponentProps, memo } from "react"
@@ -45,9 +46,10 @@ function JobRow({
   const now = useNow()
   usePrefetchJob(job)
 
-  const status = describeJobStatus(job)
+  const completedStatus = useCompletedWorkStatus(job)
+  const status = completedStatus ?? describeJobStatus(job)
   const isRestaurantUser = orgId !== null
-  const isPast = job.nextStep === "none"
+  const isPast = job.nextStep === "none" || completedStatus !== undefined
   const isEmergency = job.urgency === "emergency" && !isPast
   const amount =
     job.amount && !job.isNoCharge

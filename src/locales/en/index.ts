@@ -18,6 +18,7 @@ import planRequests from "./planRequests.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
 import setup from "./setup.json"
+import today from "./today.json"
 import vendor from "./vendor.json"
 import vendorTeam from "./vendorTeam.json"
 
@@ -42,6 +43,7 @@ export default {
   request,
   restaurant,
   setup,
+  today,
   vendor,
   vendorTeam,
 }

@@ -1,8 +1,16 @@
 import type { ScreenProps } from "navigation/types"
 import { useEffect, useRef } from "react"
 import type { JobDetail } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { isTechnician } from "utils/isTechnician"
 import { getDefaultTab } from "../jobProgress"
 import type { JobTab } from "../routes"
+
+export function useJobTabs(): JobTab[] {
+  return isTechnician(useCurrentUser())
+    ? ["quote", "schedule", "messages"]
+    : ["quote", "schedule", "invoice", "messages"]
+}
 
 /**
  * Returns the route's `tab`, else the tab of the job's next step. When that step
@@ -13,6 +21,7 @@ export function useJobTab(
   job: JobDetail | undefined
 ): JobTab {
   const { tab } = route.params
+  const tabs = useJobTabs()
   const defaultTab = job && getDefaultTab(job)
   const previousDefaultTab = useRef(defaultTab)
 
@@ -24,5 +33,6 @@ export function useJobTab(
       navigation.setParams({ tab: undefined })
   }, [defaultTab, navigation, tab])
 
-  return tab ?? defaultTab ?? "quote"
+  const requestedTab = tab ?? defaultTab ?? "quote"
+  return tabs.includes(requestedTab) ? requestedTab : "schedule"
 }

@@ -10,13 +10,29 @@ import { useSearchText } from "hooks/useSearchText"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobFilters, type JobSummary, useJobs } from "services/api/jobs"
+import { useCurrentUser } from "services/session/useCurrentUser"
+import { isTechnician } from "utils/isTechnician"
 
-const SEGMENTS = ["all", "invoiced", "approved", "paid"] as const
+type Segment = "all" | "open" | "done" | "invoiced" | "approved" | "paid"
 
-type Segment = (typeof SEGMENTS)[number]
+const OFFICE_SEGMENTS: Segment[] = ["all", "invoiced", "approved", "paid"]
+const TECHNICIAN_SEGMENTS: Segment[] = ["all", "open", "done"]
 
 const FILTERS: Record<Segment, JobFilters> = {
   all: {},
+  open: {
+    segment: "current",
+    status: [
+      "assigned",
+      "quoted",
+      "quote_approved",
+      "scheduled",
+      "in_progress",
+    ],
+  },
+  done: {
+    status: ["completed", "invoiced", "disputed", "invoice_approved", "paid"],
+  },
   invoiced: { segment: "current", status: ["invoiced", "disputed"] },
   approved: { segment: "current", status: ["invoice_approved"] },
   paid: { segment: "past", status: ["paid"] },
@@ -28,7 +44,12 @@ function isStatusImplied(job: JobSummary, segment: Segment): boolean {
 
 export default function VendorJobsScreen() {
   const { t } = useTranslation("vendor")
-  const [segment, setSegment] = useState<Segment>("all")
+  const segments = isTechnician(useCurrentUser())
+    ? TECHNICIAN_SEGMENTS
+    : OFFICE_SEGMENTS
+  const [selectedSegment, setSelectedSegment] = useState<Segment>("all")
+  // A change of access replaces `segments` while the tab is mounted.
+  const segment = segments.includes(selectedSegment) ? selectedSegment : "all"
   const { text, setText, search } = useSearchText()
   const jobs = useJobs({ ...FILTERS[segment], search: search || undefined })
 
@@ -38,12 +59,12 @@ export default function VendorJobsScreen() {
       header={
         <TabHeader title={t("jobs.title")}>
           <SegmentedControl
-            segments={SEGMENTS.map((value) => ({
+            segments={segments.map((value) => ({
               value,
               label: t(`jobs.${value}.label`),
             }))}
             value={segment}
-            onChange={setSegment}
+            onChange={setSelectedSegment}
           />
           <SearchField
             value={text}

@@ -15,6 +15,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import type { JobDetail } from "services/api/jobs"
 import { useUnreadMessageCount } from "services/api/messages"
 import { useJobActions } from "../../actions/useJobActions"
+import { useJobTabs } from "../../hooks/useJobTab"
 import { useNextDecision } from "../../hooks/useNextDecision"
 import { hasPendingDecision } from "../../jobProgress"
 import type { JobTab } from "../../routes"
@@ -46,6 +47,7 @@ export default function JobContent({
 }: Props) {
   const { t } = useTranslation("job")
   const unreadMessageCount = useUnreadMessageCount(job.id)
+  const jobTabs = useJobTabs()
   const menu = useDisclosure()
   const timeline = useDisclosure()
   const nextJob = useNextDecision(job)
@@ -100,16 +102,11 @@ export default function JobContent({
   )
   const tabs = (
     <SegmentedControl
-      segments={[
-        { value: "quote", label: t("tabs.quote") },
-        { value: "schedule", label: t("tabs.schedule") },
-        { value: "invoice", label: t("tabs.invoice") },
-        {
-          value: "messages",
-          label: t("tabs.messages"),
-          badgeCount: unreadMessageCount,
-        },
-      ]}
+      segments={jobTabs.map((value) => ({
+        value,
+        label: t(`tabs.${value}`),
+        badgeCount: value === "messages" ? unreadMessageCount : undefined,
+      }))}
       value={tab}
       onChange={onTabChange}
     />
