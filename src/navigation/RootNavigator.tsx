@@ -14,6 +14,7 @@ import { colors } from "styles/theme"
 import { containerRef } from "./containerRef"
 import { canOpenRoute } from "./routePermissions"
 import { signedInScreens } from "./signedInScreens"
+import { useErrorToastDismissal } from "./useErrorToastDismissal"
 import { useIncomingLinks } from "./useIncomingLinks"
 import { useSignInAfterExpiry } from "./useSignInAfterExpiry"
 
@@ -31,6 +32,7 @@ export default function RootNavigator(): ReactNode {
     inviteConfirmation.open
   )
   const openSignInAfterExpiry = useSignInAfterExpiry()
+  const handleStateChange = useErrorToastDismissal()
   const screens = user
     ? Object.entries(signedInScreens).filter(([name]) =>
         canOpenRoute(user, name)
@@ -38,6 +40,7 @@ export default function RootNavigator(): ReactNode {
     : Object.entries(authScreens)
 
   function handleReady() {
+    handleStateChange()
     openSignInAfterExpiry()
     openPendingLink()
   }
@@ -50,6 +53,7 @@ export default function RootNavigator(): ReactNode {
         ref={containerRef}
         theme={NAVIGATION_THEME}
         onReady={handleReady}
+        onStateChange={handleStateChange}
       >
         <Stack.Navigator
           screenOptions={{ headerShown: false }}

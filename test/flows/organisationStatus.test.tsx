@@ -30,6 +30,19 @@ test("Home reports a suspension", async () => {
   expect(await screen.findByText("This account is suspended")).toBeOnTheScreen()
 })
 
+test("a suspension replaces the request form", async () => {
+  const account = await signUp()
+  const coordinator = await signInAsRole("coordinator")
+  await coordinator.api.post(`/organisations/${account.user.orgId}/suspension`)
+  await renderApp({ account })
+  await screen.findByText("This account is suspended")
+
+  await pressText("What needs fixing?")
+
+  await screen.findByLabelText("Back")
+  expect(screen.getByText("This account is suspended")).toBeOnTheScreen()
+})
+
 test("account deletion names what the last member owes", async () => {
   const { approver, requester } = await createJob({ stage: "invoiced" })
   await approver.api.delete(`/members/${requester.user.id}`)

@@ -78,6 +78,18 @@ describe("the overview", () => {
     await screen.findByLabelText("Astoria, Emergencies: 0")
   }
 
+  test("is offered below the approvals", async () => {
+    await createLocation(restaurant, "Astoria")
+    await createJob({ restaurant, stage: "quoted" })
+    await renderApp({ account: restaurant.approver })
+    await screen.findByText("Waiting for you")
+    await screen.findByText("Compare 2 locations")
+
+    const [firstText] = screen.getAllByText(/^(Waiting for you$|Compare)/)
+
+    expect(firstText).toHaveTextContent("Waiting for you")
+  })
+
   test("is not offered with a single location", async () => {
     await renderApp({ account: restaurant.approver })
     await screen.findByText("Downtown")

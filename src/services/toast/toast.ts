@@ -21,6 +21,10 @@ export function dismissToast(): void {
   changes.emit()
 }
 
+export function dismissErrorToast(): void {
+  if (currentToast?.tone === "error") dismissToast()
+}
+
 export function useCurrentToast(): Toast | null {
   return useSyncExternalStore(changes.subscribe, () => currentToast)
 }

@@ -67,6 +67,7 @@ export default function HomeScreen() {
     return (
       <>
         <TaskList groups={groups} locationId={locationId} />
+        <LocationOverviewLink />
         {visits.length > 0 && (
           <Section
             title={t("home.visits")}
@@ -92,7 +93,6 @@ export default function HomeScreen() {
       )}
       <AccountNotices />
       <QueuedRequests />
-      <LocationOverviewLink />
       <QueryView
         query={home}
         skeleton={
@@ -105,6 +105,7 @@ export default function HomeScreen() {
         {(data) => (
           <>
             {data.groups.length > 0 ? renderActivity(data) : renderIdle(data)}
+            {data.groups.length === 0 && <LocationOverviewLink />}
             <SetupList
               title={t("setup:restaurantTitle")}
               steps={setupSteps}
