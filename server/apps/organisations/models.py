@@ -15,6 +15,9 @@ from apps.common.access import (
 from apps.common.models import BaseModel
 from apps.common.money import ZERO
 
+# Compares digits as numbers, so that "Pier 2" precedes "Pier 10".
+NATURAL_ORDER_COLLATION = "natural_order"
+
 
 class Organisation(BaseModel):
     name = models.CharField(max_length=120)
@@ -44,7 +47,7 @@ class Location(BaseModel):
     organisation = models.ForeignKey(
         Organisation, models.PROTECT, related_name="locations", db_index=False
     )
-    name = models.CharField(max_length=120)
+    name = models.CharField(max_length=120, db_collation=NATURAL_ORDER_COLLATION)
     street = models.CharField(max_length=200)
     city = models.CharField(max_length=120)
     postcode = models.CharField(max_length=12)
@@ -85,7 +88,7 @@ class Location(BaseModel):
 class Equipment(BaseModel):
     location = models.ForeignKey(Location, models.PROTECT, related_name="equipment")
     category = models.ForeignKey(ServiceCategory, models.PROTECT, related_name="+")
-    label = models.CharField(max_length=120)
+    label = models.CharField(max_length=120, db_collation=NATURAL_ORDER_COLLATION)
     # The equipment's position within the location, such as "Hot line".
     area = models.CharField(max_length=120, blank=True)
     make = models.CharField(max_length=120, blank=True)

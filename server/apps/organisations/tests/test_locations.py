@@ -22,6 +22,17 @@ def test_restaurant_lists_only_its_own_locations(requester_client):
     assert list_names(requester_client) == ["Canal Street"]
 
 
+def test_pages_order_numbers_in_names_by_value(location, approver_client):
+    for name in ("Pier 10", "Pier 2", "Pier 1"):
+        LocationFactory(organisation=location.organisation, name=name)
+
+    first_page = approver_client.get("/locations", {"pageSize": 3}).json()
+    second_page = approver_client.get(first_page["next"]).json()
+
+    rows = first_page["results"] + second_page["results"]
+    assert [row["name"] for row in rows[1:]] == ["Pier 1", "Pier 2", "Pier 10"]
+
+
 def test_coordinator_filters_locations_by_organisation(location):
     LocationFactory()
     client = create_client(CoordinatorFactory())
