@@ -17,6 +17,7 @@ import payments from "./payments.json"
 import planRequests from "./planRequests.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
+import schedule from "./schedule.json"
 import setup from "./setup.json"
 import today from "./today.json"
 import vendor from "./vendor.json"
@@ -42,6 +43,7 @@ export default {
   planRequests,
   request,
   restaurant,
+  schedule,
   setup,
   today,
   vendor,
