@@ -15,6 +15,7 @@ import navigation from "./navigation.json"
 import notifications from "./notifications.json"
 import payments from "./payments.json"
 import planRequests from "./planRequests.json"
+import quotes from "./quotes.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
 import schedule from "./schedule.json"
@@ -41,6 +42,7 @@ export default {
   notifications,
   payments,
   planRequests,
+  quotes,
   request,
   restaurant,
   schedule,
