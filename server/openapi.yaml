@@ -1311,6 +1311,12 @@ paths:
           type: string
           format: uuid
       - in: query
+        name: needsTechnician
+        schema:
+          type: boolean
+          nullable: true
+        description: Accepted, with work left and no technician.
+      - in: query
         name: nextStep
         schema:
           type: array
@@ -1368,6 +1374,11 @@ paths:
           items:
             $ref: '#/components/schemas/JobStatus'
           maxItems: 12
+      - in: query
+        name: technicianId
+        schema:
+          type: string
+          format: uuid
       - in: query
         name: updatedSince
         schema:
@@ -2780,6 +2791,45 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/RescheduleInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/technician:
+    post:
+      operationId: assignTechnician
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TechnicianInputRequest'
         required: true
       security:
       - accessToken: []
@@ -5996,6 +6046,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -6023,6 +6074,7 @@ components:
       - manager
       - bookkeeper
       - office
+      - technician
     AccessToken:
       type: object
       properties:
@@ -6087,6 +6139,14 @@ components:
           type: string
           format: date-time
           nullable: true
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who made the visit. Null until it starts.
+        technicianName:
+          type: string
+          nullable: true
         startedAt:
           type: string
           format: date-time
@@ -6125,6 +6185,8 @@ components:
       - start
       - startedAt
       - status
+      - technicianId
+      - technicianName
       - withdrawnAt
       - workNote
     AppointmentStage:
@@ -7125,6 +7187,13 @@ components:
         vendorName:
           type: string
           nullable: true
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+        technicianName:
+          type: string
+          nullable: true
         hourlyRate:
           type: string
           format: decimal
@@ -7270,6 +7339,8 @@ components:
       - stallsAt
       - status
       - street
+      - technicianId
+      - technicianName
       - timezone
       - tripFee
       - unreadMessageCount
@@ -7658,6 +7729,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -7755,6 +7827,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -7994,6 +8067,7 @@ components:
       - unassign_vendor
       - request_reassignment
       - expire_assignment
+      - assign_technician
       - submit_quote
       - send_call_out
       - approve_quote
@@ -8235,6 +8309,17 @@ components:
           allOf:
           - $ref: '#/components/schemas/JobVendor'
           nullable: true
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+        technicianName:
+          type: string
+          nullable: true
+        technicianPhone:
+          type: string
+          description: The technician's phone while the job is open, or else the vendor's.
+            Empty without a technician.
         acceptanceDeadline:
           type: string
           format: date-time
@@ -8334,6 +8419,9 @@ components:
       - status
       - supportPhone
       - taxRate
+      - technicianId
+      - technicianName
+      - technicianPhone
       - updatedAt
       - urgency
       - vendor
@@ -8418,6 +8506,10 @@ components:
         vendorName:
           type: string
           nullable: true
+        technicianName:
+          type: string
+          nullable: true
+          description: The job's technician after the event, or else the one it removed.
         note:
           type: string
         amount:
@@ -8464,6 +8556,7 @@ components:
       - jobId
       - kind
       - note
+      - technicianName
       - urgency
       - vendorName
       - visitStart
@@ -8480,6 +8573,8 @@ components:
       - vendor_unassigned
       - reassignment_requested
       - assignment_expired
+      - technician_assigned
+      - technician_removed
       - quote_submitted
       - change_order_submitted
       - quote_approved
@@ -8760,6 +8855,13 @@ components:
         vendorName:
           type: string
           nullable: true
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+        technicianName:
+          type: string
+          nullable: true
         hourlyRate:
           type: string
           format: decimal
@@ -8902,6 +9004,8 @@ components:
       - stallsAt
       - status
       - street
+      - technicianId
+      - technicianName
       - timezone
       - tripFee
       - unreadMessageCount
@@ -9360,6 +9464,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -10340,6 +10445,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -10757,6 +10863,8 @@ components:
       - manage_organisation
       - decide_assignments
       - perform_work
+      - assign_technicians
+      - manage_vendor_team
       - set_availability
       - submit_invoices
       - record_payments
@@ -11810,6 +11918,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -12216,6 +12325,23 @@ components:
       - pending
       - linked
       - declined
+    TechnicianInputRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Any user of the job's vendor. Null removes the technician.
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `technicianId`.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - userId
     TimeZone:
       type: object
       properties:
@@ -12283,6 +12409,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:
@@ -12402,6 +12529,7 @@ components:
           - manager
           - bookkeeper
           - office
+          - technician
           - null
           nullable: true
         locationIds:

@@ -46,3 +46,28 @@ export async function createVendor({
   ])
   return { vendor, vendorUser, rateCard }
 }
+
+export async function createTechnician(
+  { vendor }: Pick<VendorWithUser, "vendor">,
+  name = "Luis Ortega"
+): Promise<Account> {
+  return inviteUser(await signInAsRole("coordinator"), {
+    name,
+    role: "vendor",
+    accessLevel: "technician",
+    vendorId: vendor.id,
+  })
+}
+
+/** Gives `job` to `technician`, or with null to nobody, as the office user. */
+export function assignTechnician(
+  { vendorUser, job }: { vendorUser: Account; job: { id: string } },
+  technician: Account | null
+): Promise<Schemas["JobDetail"]> {
+  return vendorUser.api.post<Schemas["JobDetail"]>(
+    `/jobs/${job.id}/technician`,
+    {
+      userId: technician?.user.id ?? null,
+    }
+  )
+}

@@ -78,6 +78,11 @@ class AccessGrant(models.Model):
     def permissions(self) -> frozenset[Permission]:
         return PERMISSIONS_BY_ACCESS[self.role, self.access_level]
 
+    @property
+    def is_technician(self) -> bool:
+        """Whether the level is `technician`. `Job.technician` can be any level."""
+        return self.access_level == AccessLevel.TECHNICIAN
+
     def has_permission(self, permission: Permission) -> bool:
         return permission in self.permissions
 
@@ -144,6 +149,8 @@ class User(BaseModel, AccessGrant, AbstractBaseUser):
         """The records that this user may see. Read per recipient, so it can't query."""
         if self.role == Role.COORDINATOR:
             return AccessScope(is_unrestricted=True)
+        if self.is_technician:
+            return AccessScope(vendor_id=self.vendor_id, technician_id=self.id)
         if self.role == Role.VENDOR:
             return AccessScope(vendor_id=self.vendor_id)
         if self.location_ids is None:
@@ -157,6 +164,11 @@ class User(BaseModel, AccessGrant, AbstractBaseUser):
 def get_display_name(name: str) -> str:
     """Return `name`, or a placeholder if account deletion has emptied it."""
     return name or _("Former user")
+
+
+def get_optional_display_name(name: str | None) -> str | None:
+    """Apply `get_display_name` to the `name` of a nullable reference to a user."""
+    return None if name is None else get_display_name(name)
 
 
 class Session(BaseModel):

@@ -25,6 +25,7 @@ class Ownership:
     # None for a record of the whole organisation.
     location_id: UUID | None = None
     vendor_id: UUID | None = None
+    technician_id: UUID | None = None
 
     def get_socket_groups(self) -> list[str]:
         """Return one group for each AccessScope that includes a location's record."""
@@ -32,6 +33,7 @@ class Ownership:
             "organisation": self.organisation_id,
             "location": self.location_id,
             "vendor": self.vendor_id,
+            "technician": self.technician_id,
         }
         groups = [f"{party}.{pk}" for party, pk in ids_by_party.items() if pk]
         return [*groups, COORDINATORS_GROUP]
@@ -47,6 +49,8 @@ class AccessPaths:
     location: str | None = None
     # None makes the model forbidden to vendor users.
     vendor: str | None = None
+    # None makes the model forbidden to technicians.
+    technician: str | None = None
     # A vendor loses access to a row when this assignment ends.
     assignment: str | None = None
 
@@ -58,6 +62,7 @@ JOB_RECORD_PATHS = AccessPaths(
     organisation="job__organisation",
     location="job__location",
     vendor="assignment__vendor",
+    technician="job__technician",
     assignment="assignment",
 )
 
@@ -68,6 +73,8 @@ class AccessScope:
 
     is_unrestricted: bool = False
     vendor_id: UUID | None = None
+    # Narrows `vendor_id` to the jobs of this user. None for an office user.
+    technician_id: UUID | None = None
     organisation_id: UUID | None = None
     # None for every location of the organisation.
     location_ids: frozenset[UUID] | None = None
@@ -75,6 +82,8 @@ class AccessScope:
     def includes(self, ownership: Ownership) -> bool:
         if self.is_unrestricted:
             return True
+        if self.technician_id and ownership.technician_id != self.technician_id:
+            return False
         if self.vendor_id:
             return ownership.vendor_id == self.vendor_id
         if ownership.organisation_id is None:
@@ -88,6 +97,8 @@ class AccessScope:
     def get_socket_groups(self) -> list[str]:
         if self.is_unrestricted:
             return [COORDINATORS_GROUP]
+        if self.technician_id:
+            return [f"technician.{self.technician_id}"]
         if self.vendor_id:
             return [f"vendor.{self.vendor_id}"]
         if self.location_ids is None:
@@ -100,6 +111,10 @@ class AccessScope:
             return Q()
         if self.vendor_id and paths.vendor:
             row_filter = Q((paths.vendor, self.vendor_id))
+            if self.technician_id:
+                if paths.technician is None:
+                    raise ForbiddenError
+                row_filter &= Q((paths.technician, self.technician_id))
             if paths.assignment:
                 row_filter &= Q((f"{paths.assignment}__ended_at", None))
             return row_filter

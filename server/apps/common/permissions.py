@@ -46,6 +46,9 @@ class Permission(models.TextChoices):
     DECIDE_ASSIGNMENTS = "decide_assignments"
     # Quote, offer times and record visits.
     PERFORM_WORK = "perform_work"
+    ASSIGN_TECHNICIANS = "assign_technicians"
+    # Read the own vendor's team, invite to it and remove its technicians.
+    MANAGE_VENDOR_TEAM = "manage_vendor_team"
     # Set the own vendor's `accepts_emergencies` and `unavailable_until`.
     SET_AVAILABILITY = "set_availability"
     SUBMIT_INVOICES = "submit_invoices"
@@ -86,16 +89,17 @@ _OWNER_PERMISSIONS = _MANAGER_PERMISSIONS | {
     Permission.MANAGE_ALL_MEMBERS,
     Permission.MANAGE_ORGANISATION,
 }
-_OFFICE_PERMISSIONS = frozenset(
-    {
-        Permission.RESCHEDULE_VISITS,
-        Permission.DECIDE_ASSIGNMENTS,
-        Permission.PERFORM_WORK,
-        Permission.SET_AVAILABILITY,
-        Permission.SUBMIT_INVOICES,
-        Permission.RECORD_PAYMENTS,
-    }
+_TECHNICIAN_PERMISSIONS = frozenset(
+    {Permission.PERFORM_WORK, Permission.RESCHEDULE_VISITS}
 )
+_OFFICE_PERMISSIONS = _TECHNICIAN_PERMISSIONS | {
+    Permission.DECIDE_ASSIGNMENTS,
+    Permission.ASSIGN_TECHNICIANS,
+    Permission.MANAGE_VENDOR_TEAM,
+    Permission.SET_AVAILABILITY,
+    Permission.SUBMIT_INVOICES,
+    Permission.RECORD_PAYMENTS,
+}
 _COORDINATOR_PERMISSIONS = frozenset(
     {
         Permission.REQUEST_WORK,
@@ -123,6 +127,7 @@ PERMISSIONS_BY_ACCESS: dict[tuple[str, str | None], frozenset[Permission]] = {
     (Role.APPROVER, AccessLevel.BOOKKEEPER): _BOOKKEEPER_PERMISSIONS,
     (Role.APPROVER, AccessLevel.MANAGER): _MANAGER_PERMISSIONS,
     (Role.APPROVER, AccessLevel.OWNER): _OWNER_PERMISSIONS,
+    (Role.VENDOR, AccessLevel.TECHNICIAN): _TECHNICIAN_PERMISSIONS,
     (Role.VENDOR, AccessLevel.OFFICE): _OFFICE_PERMISSIONS,
     (Role.COORDINATOR, None): _COORDINATOR_PERMISSIONS,
 }

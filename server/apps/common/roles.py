@@ -9,12 +9,13 @@ class Role(models.TextChoices):
 
 
 class AccessLevel(models.TextChoices):
-    """Narrows a role: `office` for a vendor user, the others for an approver."""
+    """Narrows the role of an approver (the first three) or of a vendor user."""
 
     OWNER = "owner"
     MANAGER = "manager"
     BOOKKEEPER = "bookkeeper"
     OFFICE = "office"
+    TECHNICIAN = "technician"
 
 
 RESTAURANT_ROLES = (Role.REQUESTER, Role.APPROVER)

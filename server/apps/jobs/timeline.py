@@ -4,8 +4,9 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.db.models import F, QuerySet
+from django.db.models.functions import Coalesce
 
-from apps.accounts.models import User, get_display_name
+from apps.accounts.models import User, get_display_name, get_optional_display_name
 from apps.common.roles import Role
 from apps.jobs.contacts import PLATFORM_NAME
 from apps.jobs.enums import JobEventKind
@@ -22,6 +23,7 @@ def select_event_rows(job: Job, user: User) -> QuerySet[JobEvent, Any]:
         actor_name=F("actor__name"),
         actor_role=F("actor__role"),
         vendor_name=F("assignment__vendor__name"),
+        technician_name=Coalesce("technician__name", "previous_technician__name"),
         dispatch_reason=F("assignment__dispatch_reason"),
         advance_approver_name=F("advance_approver__name"),
     ).values()
@@ -42,6 +44,7 @@ def _describe_event(row: EventRow, role: str) -> EventRow:
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
         ),
+        "technician_name": get_optional_display_name(row["technician_name"]),
         "note": row["note"] if is_note_visible else "",
         "dispatch_reason": row["dispatch_reason"] if has_dispatch_reason else None,
         "advance_approver_name": (

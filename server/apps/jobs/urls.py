@@ -6,6 +6,7 @@ from apps.jobs.views import (
     completion,
     priced_documents,
     requests,
+    technicians,
     timeline,
     visits,
 )
@@ -25,6 +26,7 @@ action_patterns: list[URLPattern | URLResolver] = [
     path("assignment/removal", assignments.AssignmentRemovalView.as_view()),
     path("assignment/replacement", assignments.AssignmentReplacementView.as_view()),
     path("reassignment-request", assignments.ReassignmentRequestView.as_view()),
+    path("technician", technicians.TechnicianView.as_view()),
     path("call-out", assignments.CallOutView.as_view()),
     path("quote", priced_documents.QuoteView.as_view()),
     path("quote/decision", priced_documents.QuoteDecisionView.as_view()),

@@ -160,6 +160,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /jobs/{jobId}/rating": JOBS,
   "POST /jobs/{jobId}/reassignment-request": JOBS,
   "POST /jobs/{jobId}/reschedule": JOBS,
+  "POST /jobs/{jobId}/technician": JOBS,
   "POST /jobs/{jobId}/urgency": JOBS,
   "POST /jobs/{jobId}/visit/finish": JOBS,
   "POST /jobs/{jobId}/visit/start": JOBS,

@@ -181,6 +181,7 @@ def _build_email(invite: Invite, code: str) -> QueuedEmail:
         AccessLevel.MANAGER: _("You're invited to approve repairs at your locations."),
         AccessLevel.BOOKKEEPER: _("You're invited to pay and export repair invoices."),
         AccessLevel.OFFICE: _("You're invited to take repair jobs from restaurants."),
+        AccessLevel.TECHNICIAN: _("You're invited to see and report on your visits."),
         Role.COORDINATOR: _("You're invited to match repair jobs with vendors."),
     }
     return QueuedEmail(

@@ -44,5 +44,9 @@ class VendorUserFactory(UserFactory):
     vendor = factory.SubFactory(VendorFactory)
 
 
+class TechnicianFactory(VendorUserFactory):
+    access_level = AccessLevel.TECHNICIAN
+
+
 class CoordinatorFactory(UserFactory):
     role = Role.COORDINATOR

@@ -14,7 +14,7 @@ from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
 from apps.common.permissions import Permission, require_permission
 from apps.jobs.awaited_steps import build_waiting_filter
-from apps.jobs.enums import PAST_STATUSES, JobStatus, NextStep, Urgency
+from apps.jobs.enums import OPEN_STATUSES, PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
 from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.search import build_search_filter
@@ -22,6 +22,12 @@ from apps.jobs.search import build_search_filter
 # The date of the request at the job's location.
 _LOCAL_CREATION_DATE = Cast(
     Func(F("location__timezone"), F("created_at"), function="timezone"), DateField()
+)
+_NEEDS_TECHNICIAN = IS_CURRENT & Q(
+    technician=None,
+    status__in=OPEN_STATUSES,
+    accepted_at__isnull=False,
+    work_finished_at=None,
 )
 
 
@@ -109,6 +115,15 @@ class JobFilterSet(FilterSet):
         ),
         "equipment_id": Filter(UUIDField(required=False), "equipment"),
         "vendor_id": Filter(UUIDField(required=False), "vendor"),
+        "technician_id": Filter(UUIDField(required=False), "technician"),
+        "needs_technician": Filter(
+            BooleanField(
+                required=False,
+                allow_null=True,
+                help_text="Accepted, with work left and no technician.",
+            ),
+            lambda needs_technician: _match_if(_NEEDS_TECHNICIAN, needs_technician),
+        ),
         "plan_id": Filter(UUIDField(required=False), "plan"),
         "status": Filter(
             ListField(

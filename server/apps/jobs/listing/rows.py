@@ -2,6 +2,7 @@ from decimal import Decimal
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from apps.accounts.models import get_optional_display_name
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, UNSTARTED_STATUSES
 from apps.jobs.pricing.rates import get_applicable_rate
 
@@ -36,6 +37,8 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "equipment_label": row["equipment_label"],
         "vendor_id": row["vendor_id"],
         "vendor_name": row["vendor_name"],
+        "technician_id": row["technician_id"],
+        "technician_name": get_optional_display_name(row["technician_name"]),
         "hourly_rate": _format_money(row["hourly_rate"]),
         "applicable_rate": serialize_applicable_rate(row),
         "trip_fee": _format_money(row["trip_fee"]),

@@ -50,6 +50,8 @@ class JobSummarySerializer(serializers.Serializer):
     equipment_label = serializers.CharField(allow_null=True)
     vendor_id = serializers.UUIDField(allow_null=True)
     vendor_name = serializers.CharField(allow_null=True)
+    technician_id = serializers.UUIDField(allow_null=True)
+    technician_name = serializers.CharField(allow_null=True)
     hourly_rate = MoneyField(allow_null=True)
     applicable_rate = ApplicableRateSerializer(
         allow_null=True,

@@ -7,7 +7,7 @@ from django.db import connection
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.jobs.models import Assignment
+from apps.jobs.models import Assignment, JobEvent
 
 # The largest difference between the clocks of two server processes.
 MAX_CLOCK_SKEW = timedelta(seconds=1)
@@ -35,7 +35,14 @@ def get_sync_time() -> datetime:
 
 
 def get_revoked_job_ids(*, user: User, since: datetime) -> list[UUID]:
-    """Return the jobs unassigned from the vendor of `user` at or after `since`."""
+    """Return the jobs taken from `user` or their vendor at or after `since`."""
+    if user.is_technician:
+        return list(
+            JobEvent.objects.filter(previous_technician=user, created_at__gte=since)
+            .exclude(job__technician=user)
+            .values_list("job_id", flat=True)
+            .distinct()
+        )
     vendor_id = user.access_scope.vendor_id
     if vendor_id is None:
         return []

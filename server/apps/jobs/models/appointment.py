@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from django.db import models
 from django.utils import timezone
 
+from apps.accounts.models import User
 from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import AppointmentStage, AppointmentStatus
@@ -39,6 +40,10 @@ class Appointment(BaseModel):
         max_length=11, choices=AppointmentStatus, default=AppointmentStatus.PROPOSED
     )
     withdrawn_at = models.DateTimeField(null=True)
+    # Who made the visit. Null until it starts, and for a visit of release 1.0.0.
+    technician = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
     started_at = models.DateTimeField(null=True)
     finished_at = models.DateTimeField(null=True)
     is_time_edited = models.BooleanField(default=False)

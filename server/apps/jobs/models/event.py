@@ -31,6 +31,14 @@ class JobEvent(BaseModel):
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     note = models.TextField(blank=True)
+    # The job's technician after this event.
+    technician = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    # Null unless this event replaced or removed a technician.
+    previous_technician = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
 
     # The parameters of the event's text, each set only where it applies.
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
@@ -43,3 +51,12 @@ class JobEvent(BaseModel):
 
     access_paths = JOB_RECORD_PATHS
     objects = JobEventQuerySet.as_manager()
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["previous_technician", "created_at"],
+                condition=models.Q(previous_technician__isnull=False),
+                name="event_previous_technician",
+            )
+        ]

@@ -9,6 +9,7 @@ from apps.catalog.models import ServiceCategory
 from apps.common.access import AccessPaths, Ownership, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import (
+    OPEN_STATUSES,
     PARTY_BY_NEXT_STEP,
     DispatchHoldReason,
     JobParty,
@@ -78,6 +79,10 @@ class Job(BaseModel):
     assignment = models.ForeignKey(
         "jobs.Assignment", models.PROTECT, null=True, related_name="+", db_index=False
     )
+    # Any user of the current vendor. Set it with `set_technician`.
+    technician = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
     # Set from a return to the queue until the next assignment.
     return_reason = models.CharField(max_length=10, choices=ReturnReason, null=True)
     return_note = models.TextField(blank=True)
@@ -136,7 +141,10 @@ class Job(BaseModel):
     search_text = models.TextField(blank=True)
 
     access_paths = AccessPaths(
-        organisation="organisation", location="location", vendor="vendor"
+        organisation="organisation",
+        location="location",
+        vendor="vendor",
+        technician="technician",
     )
     objects = RestrictedQuerySet.as_manager()
 
@@ -160,7 +168,21 @@ class Job(BaseModel):
     def waits_for(self) -> JobParty:
         return PARTY_BY_NEXT_STEP[self.next_step]
 
+    @property
+    def technician_phone(self) -> str:
+        """The technician's own number is shared only while the job is open."""
+        if self.technician is None or self.assignment is None:
+            return ""
+        own_phone = self.technician.phone if self.status in OPEN_STATUSES else ""
+        return own_phone or self.assignment.vendor.phone
+
     def get_ownership(self, assignment: "Assignment | None") -> Ownership:
         """Return the job's parties during `assignment`, which may have just ended."""
-        vendor_id = assignment.vendor_id if assignment else None
-        return Ownership(self.organisation_id, self.location_id, vendor_id)
+        if assignment is None:
+            return Ownership(self.organisation_id, self.location_id)
+        return Ownership(
+            self.organisation_id,
+            self.location_id,
+            assignment.vendor_id,
+            self.technician_id,
+        )

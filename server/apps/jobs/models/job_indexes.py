@@ -8,6 +8,7 @@ from apps.jobs.enums import JobStatus, NextStep, Urgency
 # A query needs this condition, or a `next_step`, to use the `job_current_*` indexes.
 IS_CURRENT = ~models.Q(next_step=NextStep.NONE)
 IS_UNCLAIMED_IN_QUEUE = models.Q(next_step=NextStep.ASSIGN_VENDOR, claimed_by=None)
+_HAS_TECHNICIAN = models.Q(technician__isnull=False)
 _IS_CANCELLED = models.Q(status=JobStatus.CANCELLED)
 
 URGENCY_RANK = models.Case(
@@ -28,6 +29,7 @@ JOB_INDEXES = [
             ("job_created", [], None),
             ("job_organisation_created", ["organisation"], None),
             ("job_vendor_created", ["vendor"], None),
+            ("job_technician_created", ["vendor", "technician"], _HAS_TECHNICIAN),
             ("job_location_created", ["location"], None),
             ("job_category_created", ["category"], None),
             ("job_organisation_location", ["organisation", "location"], None),
@@ -37,6 +39,7 @@ JOB_INDEXES = [
             ("job_current_created", [], IS_CURRENT),
             ("job_current_organisation", ["organisation"], IS_CURRENT),
             ("job_current_vendor", ["vendor"], IS_CURRENT),
+            ("job_current_technician", ["technician"], IS_CURRENT & _HAS_TECHNICIAN),
         )
     ),
     models.Index(
@@ -84,6 +87,11 @@ JOB_INDEXES = [
         name="job_organisation_updated",
     ),
     models.Index(fields=["vendor", "updated_at", "id"], name="job_vendor_updated"),
+    models.Index(
+        fields=["vendor", "technician", "updated_at", "id"],
+        condition=_HAS_TECHNICIAN,
+        name="job_technician_updated",
+    ),
     models.Index(
         fields=["created_at"],
         condition=IS_UNCLAIMED_IN_QUEUE,

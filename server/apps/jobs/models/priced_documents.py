@@ -1,3 +1,4 @@
+from dataclasses import replace
 from typing import TYPE_CHECKING
 
 from django.core.serializers.json import DjangoJSONEncoder
@@ -92,7 +93,7 @@ class Invoice(PricedDocument):
     waived_at = models.DateTimeField(null=True)
     superseded_at = models.DateTimeField(null=True)
 
-    access_paths = JOB_RECORD_PATHS
+    access_paths = replace(JOB_RECORD_PATHS, technician=None)
     objects = RestrictedQuerySet.as_manager()
 
     class Meta:

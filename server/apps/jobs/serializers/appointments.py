@@ -28,6 +28,14 @@ class AppointmentSerializer(serializers.Serializer):
     withdrawn_at = serializers.DateTimeField(
         source="appointment.withdrawn_at", allow_null=True
     )
+    technician_id = serializers.UUIDField(
+        source="appointment.technician_id",
+        allow_null=True,
+        help_text="Who made the visit. Null until it starts.",
+    )
+    technician_name = serializers.CharField(
+        source="appointment.technician.display_name", allow_null=True
+    )
     started_at = serializers.DateTimeField(
         source="appointment.started_at", allow_null=True
     )

@@ -84,6 +84,10 @@ class JobEventSerializer(serializers.Serializer):
     actor_name = serializers.CharField()
     actor_role = EnumField(Role, allow_null=True)
     vendor_name = serializers.CharField(allow_null=True)
+    technician_name = serializers.CharField(
+        allow_null=True,
+        help_text="The job's technician after the event, or else the one it removed.",
+    )
     note = serializers.CharField()
     amount = MoneyField(allow_null=True)
     visit_start = serializers.DateTimeField(allow_null=True)
@@ -175,6 +179,15 @@ class JobDetailSerializer(serializers.Serializer):
 
     vendor_id = serializers.UUIDField(source="job.vendor_id", allow_null=True)
     vendor = JobVendorSerializer(source="job.assignment.vendor", allow_null=True)
+    technician_id = serializers.UUIDField(source="job.technician_id", allow_null=True)
+    technician_name = serializers.CharField(
+        source="job.technician.display_name", allow_null=True
+    )
+    technician_phone = serializers.CharField(
+        source="job.technician_phone",
+        help_text="The technician's phone while the job is open, or else the vendor's. "
+        "Empty without a technician.",
+    )
     acceptance_deadline = serializers.DateTimeField(
         source="job.acceptance_deadline", allow_null=True
     )

@@ -135,6 +135,15 @@ class AssignmentDecisionInputSerializer(serializers.Serializer):
     reason = NoteField(required=False)
 
 
+class TechnicianInputSerializer(serializers.Serializer):
+    user_id = serializers.UUIDField(
+        source="technician_id",
+        allow_null=True,
+        help_text="Any user of the job's vendor. Null removes the technician.",
+    )
+    expected_values = ExpectedValuesField("technician_id")
+
+
 class CallOutInputSerializer(serializers.Serializer):
     arrival_window = PeriodInputSerializer()
 

@@ -24,6 +24,7 @@ from apps.jobs.services.appointments import withdraw_unstarted_appointments
 from apps.jobs.services.quotes import supersede_quotes
 from apps.jobs.services.references import get_rate_card
 from apps.jobs.services.validation import require_text
+from apps.jobs.technicians import set_technician
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import apply_transition, check_transition
 from apps.vendors.models import RateCard, Vendor
@@ -156,6 +157,7 @@ def _return_to_queue(state: JobState, event: JobEvent, reason: ReturnReason) -> 
         )
     supersede_quotes(state, QuoteStatus.PENDING, QuoteStatus.APPROVED)
     withdraw_unstarted_appointments(state, event.created_at)
+    set_technician(event, None)
     state.job.assignment = None
     state.job.return_reason = reason
     state.job.return_note = event.note

@@ -56,6 +56,7 @@ def _build_calls(scenario):
         "reject_assignment": ("assignment/decision", {"decision": "reject"} | reason),
         "unassign_vendor": ("assignment/removal", reason),
         "request_reassignment": ("reassignment-request", reason),
+        "assign_technician": ("technician", {"userId": scenario.vendor_user.id}),
         "submit_quote": ("quote", lines),
         "send_call_out": (
             "call-out",

@@ -7,6 +7,7 @@ from apps.accounts.tests.factories import (
     ApproverFactory,
     CoordinatorFactory,
     RequesterFactory,
+    TechnicianFactory,
     VendorUserFactory,
 )
 from apps.jobs.enums import JobStatus, LineKind, NextStep, Urgency
@@ -19,6 +20,7 @@ from apps.jobs.services import (
     invoices,
     quotes,
     requests,
+    technicians,
     visits,
 )
 from apps.jobs.workflow.state import load_job
@@ -111,6 +113,20 @@ class JobScenario:
         self.vendor = self.rate_card.vendor
         self.vendor_user = VendorUserFactory(vendor=self.vendor)
         return self.assign_vendor()
+
+    def assign_technician(self, technician):
+        """Give the job to the user `technician`, or with None to nobody."""
+        return self.run_service(
+            technicians.assign_technician,
+            self.vendor_user,
+            technician_id=technician and technician.id,
+        )
+
+    def add_technician(self, **fields):
+        """Give the job to a new technician of the vendor, and return that user."""
+        technician = TechnicianFactory(vendor=self.vendor, **fields)
+        self.assign_technician(technician)
+        return technician
 
     def submit_quote(self, subtotal="500.00", *, lines=None):
         lines = lines or build_lines(subtotal)

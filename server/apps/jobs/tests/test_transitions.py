@@ -59,6 +59,10 @@ EXPECTED = {
         RESTAURANT,
         change_status(*get_stages("assigned", "quoted"), to="submitted"),
     ),
+    "assign_technician": (
+        VENDOR,
+        keep_status(*ASSIGNED_TO_SCHEDULED, *get_stages("in_progress")),
+    ),
     "submit_quote": (
         VENDOR,
         change_status("accepted", "quoted", to="quoted") | keep_status(*WORK_APPROVED),

@@ -96,6 +96,7 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
             "category",
             "equipment",
             "created_by",
+            "technician",
             "assignment__vendor",
         )
         .defer(*_DEFERRED_FIELDS)
@@ -108,7 +109,11 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
         invoices=(
             list(job.invoices.order_by("-created_at")) if job.current_invoice_id else []
         ),
-        appointments=list(job.appointments.order_by("-created_at", "start")),
+        appointments=list(
+            job.appointments.select_related("technician").order_by(
+                "-created_at", "start"
+            )
+        ),
     )
 
 

@@ -84,6 +84,11 @@ TRANSITIONS: dict[JobAction, Transition] = {
         event_kind=JobEventKind.ASSIGNMENT_EXPIRED,
         requires=[conditions.IS_UNACCEPTED, conditions.IS_PAST_DEADLINE],
     ),
+    JobAction.ASSIGN_TECHNICIAN: Transition(
+        permission=Permission.ASSIGN_TECHNICIANS,
+        targets=_keep_status(*QUOTING, *WORK_APPROVED),
+        event_kind=JobEventKind.TECHNICIAN_ASSIGNED,
+    ),
     # Once work is approved, a further quote is a change order.
     JobAction.SUBMIT_QUOTE: Transition(
         permission=Permission.PERFORM_WORK,

@@ -82,6 +82,7 @@ def record_change(state: JobState, event: JobEvent) -> None:
     previous_visit_start = state.job.visit_start
     update_derived_columns(state, changed_at=event.created_at)
     state.job.save()
+    event.technician_id = state.job.technician_id
     event.save()
     broadcast_event(event, previous_visit_start=previous_visit_start)
 

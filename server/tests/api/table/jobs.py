@@ -79,6 +79,7 @@ CALLS = [
     ),
     # The job is an emergency that has been unaccepted for over 15 minutes.
     Call("POST /jobs/{unaccepted_job}/reassignment-request", RESTAURANT, REASON),
+    Call("POST /jobs/{booked_job}/technician", VENDOR, {"userId": "{vendor_member}"}),
     Call("GET /jobs/{submitted_job}/dispatch-outlook", RESTAURANT + COORDINATOR),
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),

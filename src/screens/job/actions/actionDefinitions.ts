@@ -10,6 +10,7 @@ export const ACTION_DEFINITIONS: Record<JobAction, ActionDefinition> = {
   ...VENDOR_ACTIONS,
   ...DECISION_ACTIONS,
   ...MANAGEMENT_ACTIONS,
+  assign_technician: SERVER_ONLY,
   auto_approve_quote: SERVER_ONLY,
   expire_assignment: SERVER_ONLY,
   expire_slots: SERVER_ONLY,
