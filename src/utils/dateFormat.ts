@@ -23,6 +23,7 @@ const DATE_STYLES = {
   longMonthYear: { year: "numeric", month: "long" },
   month: { month: "short" },
   weekday: { weekday: "short" },
+  longWeekday: { weekday: "long" },
   day: { day: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>
 
