@@ -19,6 +19,7 @@ const DATE_STYLES = {
   medium: { year: "numeric", month: "short", day: "numeric" },
   monthDay: { month: "short", day: "numeric" },
   weekdayMonthDay: { weekday: "short", month: "short", day: "numeric" },
+  longWeekdayMonthDay: { weekday: "long", month: "long", day: "numeric" },
   monthYear: { year: "numeric", month: "short" },
   longMonthYear: { year: "numeric", month: "long" },
   month: { month: "short" },

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants"
 import { createInstant, type TimeWindow } from "./dates"
 
 const WINDOW_HOURS = 3
@@ -33,4 +34,8 @@ export function isSameWindow(first: TimeWindow, second: TimeWindow): boolean {
     Date.parse(first.start) === Date.parse(second.start) &&
     Date.parse(first.end) === Date.parse(second.end)
   )
+}
+
+export function isMultiDay({ start, end }: TimeWindow): boolean {
+  return Date.parse(end) - Date.parse(start) >= millisecondsInDay
 }

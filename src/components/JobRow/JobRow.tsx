@@ -28,6 +28,7 @@ type Props = Partial<ComponentProps<typeof ListRow>> & {
   hidesRestaurant?: boolean
   /** Titles the row with the problem instead of the equipment or category. */
   hidesSubject?: boolean
+  showsTechnician?: boolean
 }
 
 function JobRow({
@@ -37,10 +38,11 @@ function JobRow({
   hidesLocation = false,
   hidesRestaurant = false,
   hidesSubject = false,
+  showsTechnician = false,
   leading,
   ...rowProps
 }: Props) {
-  const { t } = useTranslation("jobStatus")
+  const { t } = useTranslation(["jobStatus", "schedule"])
   const navigation = useRootNavigation()
   const { orgId } = useCurrentUser()
   const now = useNow()
@@ -66,6 +68,11 @@ function JobRow({
     return job.dueDate ? <RecurringMark /> : undefined
   }
 
+  function describeTechnician() {
+    if (job.technicianName) return job.technicianName
+    return job.nextStep === "start_visit" && t("schedule:needsTechnician")
+  }
+
   function describeDate() {
     if (isPast) {
       return formatDay(getZonedDate(job.createdAt, job.timezone), job.timezone)
@@ -83,6 +90,7 @@ function JobRow({
       excerpt={hidesSubject ? undefined : job.description}
       subtitle={joinDetails([
         `#${job.jobNumber}`,
+        showsTechnician && describeTechnician(),
         !isRestaurantUser && !hidesRestaurant && job.organisationName,
         !hidesLocation && location,
         detail ?? describeDate(),

@@ -1,8 +1,10 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import Divider from "components/Divider/Divider"
+import IconText from "components/IconText/IconText"
 import SelectionMark from "components/SelectionMark/SelectionMark"
 import Touchable from "components/Touchable/Touchable"
 import styles from "./styles"
@@ -10,6 +12,7 @@ import styles from "./styles"
 type Props = {
   label: string
   subtitle?: string
+  warning?: string
   leading?: ReactNode
   kind?: "radio" | "checkbox"
   isSelected: boolean
@@ -19,6 +22,7 @@ type Props = {
 export default function OptionRow({
   label,
   subtitle,
+  warning,
   leading,
   kind = "radio",
   isSelected,
@@ -39,6 +43,9 @@ export default function OptionRow({
             <AppText variant="caption" color="secondary">
               {subtitle}
             </AppText>
+          ) : null}
+          {warning ? (
+            <IconText icon={TriangleAlert} color="warning" text={warning} />
           ) : null}
         </Column>
         <SelectionMark kind={kind} isSelected={isSelected} />

@@ -11,6 +11,7 @@ import QueryFallback, {
 } from "components/QueryFallback/QueryFallback"
 import SearchField from "components/SearchField/SearchField"
 import SheetFrame, {
+  type SheetFrameProps,
   type SheetVisibilityProps,
 } from "components/SheetFrame/SheetFrame"
 import TextButton from "components/TextButton/TextButton"
@@ -23,14 +24,16 @@ export type PickerOption<Value> = {
   value: Value
   label: string
   subtitle?: string
+  warning?: string
   /** Extra text that the search matches. */
   keywords?: string
   leading?: ReactNode
 }
 
-type Props<Value> = SheetVisibilityProps & {
-  title: string
-  subtitle?: string
+type FrameProps = SheetVisibilityProps &
+  Pick<SheetFrameProps, "title" | "subtitle" | "error" | "isBusy">
+
+type Props<Value> = FrameProps & {
   options: readonly PickerOption<Value>[]
   value?: Value | null
   /** Replaces `value` for multiple choice. `onSelect` then toggles a value. */
@@ -42,6 +45,10 @@ type Props<Value> = SheetVisibilityProps & {
   query?: QueryState<unknown> | PagedQuery<unknown>
   /** Disables local filtering, for a server-side search. */
   onSearch?: (text: string) => void
+  /** For an `onSelect` that sends a request, and closes the sheet on success. */
+  staysOpen?: boolean
+  /** Pinned under the title. */
+  notice?: ReactNode
 }
 
 export default function PickerSheet<Value>({
@@ -52,6 +59,8 @@ export default function PickerSheet<Value>({
   onSelectMatches,
   query,
   onSearch,
+  staysOpen = false,
+  notice,
   onDismissed,
   ...frameProps
 }: Props<Value>) {
@@ -85,8 +94,10 @@ export default function PickerSheet<Value>({
   }
 
   function handleSelect(selectedValue: Value) {
+    // A sheet stays on screen while it closes, after its request has succeeded.
+    if (staysOpen && !frameProps.isOpen) return
     onSelect(selectedValue)
-    if (!values) frameProps.onClose()
+    if (!values && !staysOpen) frameProps.onClose()
   }
 
   function handleDismissed() {
@@ -103,6 +114,7 @@ export default function PickerSheet<Value>({
       <OptionRow
         label={option.label}
         subtitle={option.subtitle}
+        warning={option.warning}
         leading={option.leading}
         kind={values ? "checkbox" : "radio"}
         isSelected={
@@ -133,26 +145,29 @@ export default function PickerSheet<Value>({
       isTall={isSearchable}
       onDismissed={handleDismissed}
       headerContent={
-        isSearchable && (
-          <>
-            <SearchField
-              value={searchText}
-              onChangeText={handleSearch}
-              placeholder={t("actions.search")}
-            />
-            {onSelectMatches &&
-              searchText !== "" &&
-              visibleOptions.length > 1 && (
-                <TextButton
-                  label={t("actions.selectMatches", {
-                    total: visibleOptions.length,
-                  })}
-                  isDisabled={unselectedValues.length === 0}
-                  onPress={() => onSelectMatches(unselectedValues)}
-                />
-              )}
-          </>
-        )
+        <>
+          {notice}
+          {isSearchable && (
+            <>
+              <SearchField
+                value={searchText}
+                onChangeText={handleSearch}
+                placeholder={t("actions.search")}
+              />
+              {onSelectMatches &&
+                searchText !== "" &&
+                visibleOptions.length > 1 && (
+                  <TextButton
+                    label={t("actions.selectMatches", {
+                      total: visibleOptions.length,
+                    })}
+                    isDisabled={unselectedValues.length === 0}
+                    onPress={() => onSelectMatches(unselectedValues)}
+                  />
+                )}
+            </>
+          )}
+        </>
       }
       footer={
         values && (

@@ -21,7 +21,7 @@ const ESSENTIAL_PATHS: readonly QueryPath[] = [
   "/equipment",
   "/equipment/warnings",
   "/home",
-  "/visits",
+  "/members",
 ]
 
 export type QueryPersister = Persister & {
@@ -104,14 +104,22 @@ function sortByPriority(queries: DehydratedQuery[]): DehydratedQuery[] {
   )
 }
 
-function getVisitJobIds({ queryKey, state }: DehydratedQuery): string[] {
-  if (getQueryPath(queryKey) !== "/visits") return []
-  const { pages } = state.data as InfiniteData<Schemas["VisitPage"]>
+/** Excludes the schedule's weeks, which are plain arrays and accumulate. */
+function isOpenVisitList({ queryKey, state }: DehydratedQuery): boolean {
+  return getQueryPath(queryKey) === "/visits" && isInfiniteData(state.data)
+}
+
+function getVisitJobIds(query: DehydratedQuery): string[] {
+  if (!isOpenVisitList(query)) return []
+  const { pages } = query.state.data as InfiniteData<Schemas["VisitPage"]>
   return pages.flatMap((page) => page.results.map((visit) => visit.jobId))
 }
 
 function isEssential(query: DehydratedQuery): boolean {
-  return ESSENTIAL_PATHS.includes(getQueryPath(query.queryKey))
+  return (
+    ESSENTIAL_PATHS.includes(getQueryPath(query.queryKey)) ||
+    isOpenVisitList(query)
+  )
 }
 
 function keepFirstPage(query: DehydratedQuery): DehydratedQuery {

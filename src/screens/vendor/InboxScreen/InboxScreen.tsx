@@ -8,6 +8,7 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import TabHeader from "components/TabHeader/TabHeader"
+import { useVendorTeam } from "hooks/useVendorTeam"
 import { Fragment, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -25,6 +26,7 @@ type SheetName = "callOut" | "reject"
 export default function InboxScreen() {
   const { t } = useTranslation("vendor")
   const { items, query } = useInboxItems()
+  const { hasTeam } = useVendorTeam()
   // The screen owns the sheets, because a card can unmount while its sheet is open.
   const [sheetJob, setSheetJob] = useState<JobSummary | null>(null)
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null)
@@ -52,7 +54,7 @@ export default function InboxScreen() {
           />
         )
       case "job":
-        return <InboxRow job={item.job} />
+        return <InboxRow job={item.job} showsTechnician={hasTeam} />
     }
   }
 

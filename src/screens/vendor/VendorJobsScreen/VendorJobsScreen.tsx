@@ -7,11 +7,13 @@ import SearchField from "components/SearchField/SearchField"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useSearchText } from "hooks/useSearchText"
+import { useVendorTeam } from "hooks/useVendorTeam"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobFilters, type JobSummary, useJobs } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { isTechnician } from "utils/isTechnician"
+import { useTechnicianFilter } from "./useTechnicianFilter"
 
 type Segment = "all" | "open" | "done" | "invoiced" | "approved" | "paid"
 
@@ -51,7 +53,13 @@ export default function VendorJobsScreen() {
   // A change of access replaces `segments` while the tab is mounted.
   const segment = segments.includes(selectedSegment) ? selectedSegment : "all"
   const { text, setText, search } = useSearchText()
-  const jobs = useJobs({ ...FILTERS[segment], search: search || undefined })
+  const { hasTeam } = useVendorTeam()
+  const technicianFilter = useTechnicianFilter()
+  const jobs = useJobs({
+    ...FILTERS[segment],
+    ...technicianFilter.filters,
+    search: search || undefined,
+  })
 
   return (
     <Screen
@@ -71,6 +79,7 @@ export default function VendorJobsScreen() {
             onChangeText={setText}
             placeholder={t("jobs.search")}
           />
+          {technicianFilter.chip}
         </TabHeader>
       }
     >
@@ -80,7 +89,11 @@ export default function VendorJobsScreen() {
         items={jobs.data}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => (
-          <JobRow job={item} hidesStatus={isStatusImplied(item, segment)} />
+          <JobRow
+            job={item}
+            showsTechnician={hasTeam}
+            hidesStatus={isStatusImplied(item, segment)}
+          />
         )}
         empty={
           search ? (

@@ -26,9 +26,9 @@ const STEP_ICONS: Partial<Record<JobSummary["nextStep"], IconComponent>> = {
   revise_invoice: Receipt,
 }
 
-type Props = { job: JobSummary }
+type Props = { job: JobSummary; showsTechnician: boolean }
 
-function InboxRow({ job }: Props) {
+function InboxRow({ job, showsTechnician }: Props) {
   const { t } = useTranslation(["vendor", "jobStatus"])
   const now = useNow()
   const stepIcon = STEP_ICONS[job.nextStep]
@@ -54,6 +54,7 @@ function InboxRow({ job }: Props) {
   return (
     <JobRow
       job={job}
+      showsTechnician={showsTechnician}
       status={joinDetails([status.title, visitTime])}
       detail={describeStep()}
       value={undefined}

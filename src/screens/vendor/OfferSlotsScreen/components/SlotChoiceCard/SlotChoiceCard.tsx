@@ -2,6 +2,7 @@ import RadioCard from "components/RadioCard/RadioCard"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useApiQuery } from "services/api/useApiQuery"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatTimeRange, formatWindow } from "utils/dateFormat"
 import type { SlotChoice } from "../../slotChoices"
 
@@ -13,7 +14,8 @@ type Props = {
 }
 
 export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
-  const { t } = useTranslation("vendor")
+  const { t } = useTranslation(["vendor", "schedule"])
+  const currentUser = useCurrentUser()
   const timeZone = job.location.timezone
   const { data: visits = [] } = useApiQuery(
     "/jobs/{jobId}/overlapping-visits",
@@ -22,11 +24,14 @@ export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
         path: { jobId: job.id },
         query: { start: choice.start, end: choice.end },
       },
+      cacheScope: { technicianId: job.technicianId },
       staleTime: 0,
       select: (page) => page.results,
     }
   )
   const [firstVisit] = visits
+  const isForColleague =
+    job.technicianId !== null && job.technicianId !== currentUser.id
 
   return (
     <RadioCard
@@ -36,7 +41,8 @@ export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
       subtitle={choice.isPreferred ? t("slots.preferred") : undefined}
       note={
         firstVisit &&
-        t("slots.overlap", {
+        t(isForColleague ? "schedule:slotOverlap" : "slots.overlap", {
+          name: job.technicianName,
           count: visits.length,
           jobNumber: firstVisit.jobNumber,
           location: firstVisit.locationName,
