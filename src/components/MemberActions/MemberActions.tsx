@@ -1,18 +1,25 @@
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
-import MenuSheet from "components/MenuSheet/MenuSheet"
+import MenuSheet, { type MenuItem } from "components/MenuSheet/MenuSheet"
 import { useConfirmedMutation } from "hooks/useConfirmedMutation"
 import type { Disclosure } from "hooks/useDisclosure"
+import { useExternalLinks } from "hooks/useExternalLinks"
+import { usePermission } from "hooks/usePermission"
+import Phone from "lucide-react-native/icons/phone"
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus"
 import { useTranslation } from "react-i18next"
 import type { Member } from "services/api/team"
 import { useApiWrite } from "services/api/useApiWrite"
-import { joinDetails } from "utils/text"
+import { useLevelChange } from "./useLevelChange"
 
 type Props = { menu: Disclosure; member: Member; onRemoved?: () => void }
 
 export default function MemberActions({ menu, member, onRemoved }: Props) {
-  const { t } = useTranslation(["account", "common"])
-  const { name } = member
+  const { t } = useTranslation(["account", "common", "vendorTeam"])
+  const { name, phone } = member
+  const { callPhone } = useExternalLinks()
+  const canChangeLevel =
+    usePermission("manage_all_members") && member.role === "vendor"
+  const levelChange = useLevelChange(member)
   const removal = useConfirmedMutation(
     useApiWrite("DELETE /members/{memberId}", {
       params: { path: { memberId: member.id } },
@@ -20,13 +27,25 @@ export default function MemberActions({ menu, member, onRemoved }: Props) {
     }),
     onRemoved
   )
-  const removalItem = {
+  const removalMessageKey =
+    member.role === "vendor" ? "vendorTeam:removeMessage" : "member.removeMessage"
+
+  const items: MenuItem[] = []
+  if (phone) {
+    items.push({
+      label: t("vendorTeam:call", { phone }),
+      icon: Phone,
+      onPress: () => callPhone(phone),
+    })
+  }
+  if (canChangeLevel) items.push(levelChange.menuItem)
+  items.push({
     label: t("member.remove"),
     icon: UserRoundMinus,
     onPress: removal.open,
     isOnlineOnly: true,
     isDestructive: true,
-  }
+  })
 
   return (
     <>
@@ -34,13 +53,14 @@ export default function MemberActions({ menu, member, onRemoved }: Props) {
         isOpen={menu.isOpen}
         onClose={menu.close}
         title={name}
-        subtitle={joinDetails([member.email, member.phone])}
-        items={[removalItem]}
+        subtitle={member.email}
+        items={items}
       />
+      {canChangeLevel && <ConfirmSheet {...levelChange.sheetProps} />}
       <ConfirmSheet
         {...removal.sheetProps}
         title={t("member.removeTitle", { name })}
-        message={t("member.removeMessage", { name })}
+        message={t(removalMessageKey, { name })}
         confirmLabel={t("common:actions.remove")}
       />
     </>

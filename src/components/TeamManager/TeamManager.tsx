@@ -6,13 +6,14 @@ import Screen from "components/Screen/Screen"
 import type { HeaderProps } from "components/ScreenLayout/HeaderContext"
 import { useDisclosure } from "hooks/useDisclosure"
 import { useItemSheet } from "hooks/useItemSheet"
-import { useState } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import {
   type Invite,
   type Member,
   type SentInvite,
+  type Team,
   type TeamFilters,
   useTeam,
 } from "services/api/team"
@@ -25,9 +26,11 @@ type Props = HeaderProps & {
   filters?: TeamFilters
   /** A restaurant's locations, archived ones included. */
   locations?: Location[]
-  /** Replaces the sheet that asks only for an e-mail address. */
+  /** Rendered under the rows, once the team has loaded. */
+  renderNotice?: (team: Team) => ReactNode
+  /** Replaces the sheet that invites a vendor's user or a coordinator. */
   onInvite?: () => void
-  /** Replaces the menu that only removes the member. */
+  /** Replaces the member's menu. */
   onSelectMember?: (member: Member) => void
 }
 
@@ -35,6 +38,7 @@ type Props = HeaderProps & {
 export default function TeamManager({
   filters,
   locations = [],
+  renderNotice,
   onInvite,
   onSelectMember,
   ...headerProps
@@ -75,13 +79,14 @@ export default function TeamManager({
       <TeamList
         query={team}
         locations={locations}
+        notice={team.data && renderNotice?.(team.data)}
         onSelectInvite={openInviteMenu}
         onSelectMember={onSelectMember ?? openMemberMenu}
       />
       {filters && (
         <InviteSheet
           sheet={inviteSheet}
-          vendorId={filters.vendorId}
+          filters={filters}
           onSent={codeSheet.open}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import type { Member } from "services/api/team"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatPositionWithLimit } from "utils/positions"
+import { joinDetails } from "utils/text"
 
 type Props = {
   member: Member
@@ -12,19 +13,19 @@ type Props = {
 }
 
 export default function MemberRow({ member, locationNames, onSelect }: Props) {
-  const { t } = useTranslation("account")
+  const { t } = useTranslation(["account", "vendorTeam"])
   const user = useCurrentUser()
   const { name, role } = member
-  const hasSinglePosition = role === "coordinator" || role === "vendor"
+  const isPhoneMissing = member.accessLevel === "technician" && !member.phone
+  const status = joinDetails([
+    formatPositionWithLimit(member, user.currency),
+    isPhoneMissing && t("vendorTeam:noPhone"),
+  ])
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} userId={role === "vendor" ? member.id : undefined} />}
       title={member.id === user.id ? t("member.you", { name }) : name}
-      status={
-        hasSinglePosition
-          ? undefined
-          : formatPositionWithLimit(member, user.currency)
-      }
+      status={role === "coordinator" ? undefined : status}
       subtitle={locationNames ?? member.email}
       onPress={member.canManage ? () => onSelect(member) : undefined}
     />

@@ -6,7 +6,7 @@ import PagedList from "components/PagedList/PagedList"
 import type { QueryState } from "components/QueryFallback/QueryFallback"
 import SearchField from "components/SearchField/SearchField"
 import SectionHeader from "components/SectionHeader/SectionHeader"
-import { useState } from "react"
+import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Location } from "services/api/locations"
@@ -21,6 +21,7 @@ import styles from "./styles"
 type Props = {
   query: QueryState<Team>
   locations: Location[]
+  notice: ReactNode
   onSelectInvite: (invite: Invite) => void
   onSelectMember: (member: Member) => void
 }
@@ -28,6 +29,7 @@ type Props = {
 export default function TeamList({
   query,
   locations,
+  notice,
   onSelectInvite,
   onSelectMember,
 }: Props) {
@@ -103,6 +105,7 @@ export default function TeamList({
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}
+        footer={notice ? <View style={styles.notice}>{notice}</View> : undefined}
         empty={
           personCount > 0 ? (
             <NoMatches />

@@ -8,4 +8,5 @@ export default StyleSheet.create({
     paddingTop: spacing.xs,
   },
   heading: { paddingTop: spacing.sm },
+  notice: { paddingTop: spacing.lg },
 })
