@@ -7,6 +7,7 @@ from apps.accounts.services.members import (
     deactivate_user,
     erase_user,
     lock_own_team,
+    require_office_user,
     require_team_manager,
 )
 from apps.accounts.services.passwords import require_current_password
@@ -43,6 +44,7 @@ def delete_account(*, user: User, password: str) -> None:
         _close_organisation(user.organisation)
     else:
         require_team_manager(member=user)
+        require_office_user(former_member=user)
 
 
 def _close_organisation(organisation: Organisation) -> None:

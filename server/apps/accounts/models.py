@@ -32,7 +32,8 @@ UserT = TypeVar("UserT", bound="User")
 class TeamQuerySet(RestrictedQuerySet[ModelT]):
     def restrict(self, user: "User") -> Self:
         """Keep the members or invites that `user` may see: those at their locations."""
-        require_permission(user, Permission.MANAGE_MEMBERS)
+        if not user.has_permission(Permission.MANAGE_VENDOR_TEAM):
+            require_permission(user, Permission.MANAGE_MEMBERS)
         if user.access_scope.is_unrestricted:
             # A restaurant's team is private, even from coordinators.
             return self.filter(organisation=None)
@@ -113,7 +114,7 @@ class User(BaseModel, AccessGrant, AbstractBaseUser):
     # False after removal from a team or deletion.
     is_active = models.BooleanField(default=True)
 
-    access_paths = AccessPaths(organisation="organisation")
+    access_paths = AccessPaths(organisation="organisation", vendor="vendor")
     objects = UserManager()
 
     USERNAME_FIELD = "email"
@@ -195,7 +196,7 @@ class Invite(BaseModel, AccessGrant):
     # The ID of the latest QueuedEmail, and of its BouncedEmail if delivery failed.
     queued_email_id = models.UUIDField(null=True)
 
-    access_paths = AccessPaths(organisation="organisation")
+    access_paths = AccessPaths(organisation="organisation", vendor="vendor")
     objects = TeamQuerySet.as_manager()
 
     @property

@@ -36,12 +36,12 @@ _UNVERIFIED_INVITE_MESSAGE = _(
 )
 
 INVITE_BY_USER = RateLimit("invite_by_user", 300, HOUR)
-INVITE_BY_ORGANISATION = RateLimit("invite_by_organisation", 1000, DAY, _INVITE_MESSAGE)
+INVITE_BY_COMPANY = RateLimit("invite_by_company", 1000, DAY, _INVITE_MESSAGE)
 INVITE_BY_RECIPIENT = RateLimit("invite_by_recipient", 20, DAY, _INVITE_MESSAGE)
 UNVERIFIED_INVITE_BY_USER = RateLimit(
     "unverified_invite_by_user", 10, DAY, _UNVERIFIED_INVITE_MESSAGE, is_scaled=False
 )
 # Without it, each invited approver would add another 10.
-UNVERIFIED_INVITE_BY_ORGANISATION = RateLimit(
-    "unverified_invite_by_organisation", 30, DAY, _UNVERIFIED_INVITE_MESSAGE
+UNVERIFIED_INVITE_BY_COMPANY = RateLimit(
+    "unverified_invite_by_company", 30, DAY, _UNVERIFIED_INVITE_MESSAGE
 )

@@ -5,7 +5,11 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef, QuerySet
 
 from apps.accounts.models import Invite, User
-from apps.common.permissions import Permission, require_permission
+from apps.common.permissions import (
+    Permission,
+    build_permission_filter,
+    require_permission,
+)
 from apps.common.queries import get_by_id
 from apps.mail.models import BouncedEmail
 from apps.organisations.models import Organisation
@@ -15,6 +19,17 @@ def get_team_members(*, member: User | Invite) -> QuerySet[User]:
     """Return the active users of the team that `member` is on or is invited to."""
     return User.objects.filter(
         organisation=member.organisation_id, vendor=member.vendor_id, is_active=True
+    )
+
+
+def build_office_user_check() -> Exists:
+    """Match the rows whose `vendor` has a user who can accept a job."""
+    return Exists(
+        User.objects.filter(
+            build_permission_filter(Permission.DECIDE_ASSIGNMENTS),
+            vendor=OuterRef("vendor"),
+            is_active=True,
+        )
     )
 
 

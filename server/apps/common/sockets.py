@@ -29,6 +29,7 @@ class SocketEventType(models.TextChoices):
     UNREAD_CHANGED = "unread_changed"
     MAINTENANCE_CHANGED = "maintenance_changed"
     VENDOR_PREFERENCES_CHANGED = "vendor_preferences_changed"
+    VENDOR_TEAM_CHANGED = "vendor_team_changed"
     DISPATCH_RULES_CHANGED = "dispatch_rules_changed"
     COORDINATOR_NOTES_CHANGED = "coordinator_notes_changed"
     NAMES_CHANGED = "names_changed"

@@ -1,9 +1,8 @@
 """A rate card's vendor is eligible for a job if it matches both filters."""
 
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Q
 
-from apps.accounts.models import User
-from apps.common.permissions import Permission, build_permission_filter
+from apps.accounts.selectors import build_office_user_check
 from apps.jobs.enums import Urgency
 from apps.jobs.models import Job
 from apps.vendor_preferences.selectors import (
@@ -31,13 +30,8 @@ def build_coverage_filter(job: Job, preferences: ApplicablePreferences) -> Q:
 def build_availability_filter(job: Job, preferences: ApplicablePreferences) -> Q:
     """Match the vendors that can take `job` today, wherever it is."""
     today = job.location.get_local_date()
-    office_users = User.objects.filter(
-        build_permission_filter(Permission.DECIDE_ASSIGNMENTS),
-        vendor=OuterRef("vendor"),
-        is_active=True,
-    )
     is_available = (
-        Q(Exists(office_users))
+        Q(build_office_user_check())
         & ~Q(vendor__in=preferences.blocked_vendor_ids)
         & ~Q(vendor__in=job.assignments.values("vendor"))
         & ~Q(vendor__unavailable_until__gte=today)

@@ -2,9 +2,10 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, Q, QuerySet, Sum
+from django.db.models import Count, F, Q, QuerySet, Sum
 
 from apps.accounts.models import User
+from apps.accounts.selectors import build_office_user_check
 from apps.common.money import ZERO
 from apps.common.permissions import (
     Permission,
@@ -98,7 +99,6 @@ def build_matches(
     callback_vendor_id: UUID | None,
 ) -> list[Match]:
     """Return a Match for each of `rate_cards`, except that of the vendor of `job`."""
-    active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
     rows = rate_cards.values(
         "vendor_id",
         "hourly_rate",
@@ -118,7 +118,7 @@ def build_matches(
         is_available=build_availability_filter(job, preferences),
         covers_location=build_coverage_filter(job, preferences),
         is_in_area=build_local_rate_card_filter(job.location.postcode),
-        has_users=Exists(active_users),
+        has_users=build_office_user_check(),
     )
     return_reasons = dict(
         job.assignments.order_by("created_at").values_list("vendor_id", "end_reason")

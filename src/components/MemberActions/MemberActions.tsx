@@ -28,7 +28,9 @@ export default function MemberActions({ menu, member, onRemoved }: Props) {
     onRemoved
   )
   const removalMessageKey =
-    member.role === "vendor" ? "vendorTeam:removeMessage" : "member.removeMessage"
+    member.role === "vendor"
+      ? "vendorTeam:removeMessage"
+      : "member.removeMessage"
 
   const items: MenuItem[] = []
   if (phone) {

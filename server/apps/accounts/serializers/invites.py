@@ -34,4 +34,6 @@ class SentInviteSerializer(InviteSerializer):
 
 class InviteInputSerializer(AccessGrantInputSerializer):
     email = EmailInputField()
-    vendor_id = serializers.UUIDField(required=False, allow_null=True)
+    vendor_id = serializers.UUIDField(
+        required=False, allow_null=True, help_text="Defaults to the sender's vendor."
+    )

@@ -11,7 +11,13 @@ from django.utils.translation import gettext as _
 
 from apps.accounts import rate_limits
 from apps.accounts.codes import derive_code, hash_code
-from apps.accounts.grants import apply_grant_changes, can_manage, require_manageable
+from apps.accounts.grants import (
+    apply_grant_changes,
+    can_manage,
+    get_invitable_roles,
+    require_manageable,
+    validate_grant_changes,
+)
 from apps.accounts.models import Invite, User
 from apps.accounts.selectors import get_duplicate_invites, get_managed_invites
 from apps.accounts.services.members import lock_own_team
@@ -19,7 +25,7 @@ from apps.common.errors import ForbiddenError, InvalidFieldError
 from apps.common.permissions import Permission, require_permission
 from apps.common.queries import get_by_id
 from apps.common.rate_limits import consume_write_limit
-from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
+from apps.common.roles import AccessLevel, Role
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.organisations.services.suspension import require_unsuspended
@@ -34,8 +40,7 @@ def create_invite(
 ) -> tuple[Invite, str]:
     """Return a new invite and its code. `access` holds the optional GRANT_FIELDS."""
     lock_own_team(user=user)
-    require_permission(user, Permission.MANAGE_MEMBERS)
-    if (role in RESTAURANT_ROLES) != (user.role in RESTAURANT_ROLES):
+    if role not in get_invitable_roles(user):
         raise ForbiddenError
     invite = Invite(
         email=email,
@@ -44,13 +49,15 @@ def create_invite(
         organisation=user.organisation,
         sent_by=user,
     )
-    apply_grant_changes(user=user, grant=invite, changes=access)
     if role == Role.VENDOR:
+        vendor_id = vendor_id or user.vendor_id
         if vendor_id is None:
             raise InvalidFieldError("vendor_id", _("Choose the vendor they work for."))
         invite.vendor = get_by_id(Vendor.objects.restrict(user), vendor_id)
     elif vendor_id is not None:
         raise InvalidFieldError("vendor_id", _("Only a vendor user has a vendor."))
+    changes = validate_grant_changes(user, access)
+    apply_grant_changes(user=user, grant=invite, changes=changes)
     return _send_new_invite(invite)
 
 
@@ -145,16 +152,17 @@ def _send_invite(invite: Invite) -> tuple[Invite, str]:
 
 
 def _enforce_invite_limits(invite: Invite) -> None:
-    organisation_key = str(invite.organisation_id)
+    company_id = invite.sent_by.company_id if invite.sent_by else None
     if invite.organisation:
         require_unsuspended(invite.organisation)
-        consume_write_limit(rate_limits.INVITE_BY_ORGANISATION, key=organisation_key)
+    if company_id:
+        consume_write_limit(rate_limits.INVITE_BY_COMPANY, key=str(company_id))
     if not invite.is_sender_verified:
         consume_write_limit(
             rate_limits.UNVERIFIED_INVITE_BY_USER, key=str(invite.sent_by_id)
         )
         consume_write_limit(
-            rate_limits.UNVERIFIED_INVITE_BY_ORGANISATION, key=organisation_key
+            rate_limits.UNVERIFIED_INVITE_BY_COMPANY, key=str(company_id)
         )
     consume_write_limit(rate_limits.INVITE_BY_RECIPIENT, key=invite.email)
 

@@ -12,13 +12,14 @@ from apps.accounts.grants import (
     can_manage,
     get_grant_values,
     require_manageable,
-    validate_location_ids,
+    validate_grant_changes,
 )
 from apps.accounts.models import EmailVerificationCode, Invite, PasswordResetCode, User
 from apps.accounts.selectors import get_managed_members, get_team_members
 from apps.accounts.services.sessions import end_sessions
 from apps.change_log.models import ChangeKind
 from apps.change_log.services import log_change
+from apps.common.access import Ownership
 from apps.common.edits import (
     NO_EXPECTED_VALUES,
     ExpectedValues,
@@ -32,7 +33,12 @@ from apps.common.errors import (
 )
 from apps.common.queries import get_by_id, save_changes
 from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
-from apps.common.sockets import publish_account_change
+from apps.common.sockets import (
+    SocketEvent,
+    SocketEventType,
+    publish_account_change,
+    publish_record_event,
+)
 from apps.jobs.renames import propagate_user_rename
 from apps.mail.services import discard_emails
 
@@ -96,17 +102,13 @@ def update_member(
     changes: Mapping[str, Any],
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> User:
-    """Change the role, level, locations or limit of a restaurant's member."""
-    lock_own_team(user=user)
-    if user.organisation_id is None:
-        raise ForbiddenError
-    member = get_by_id(get_managed_members(user=user), member_id)
+    """Change the access of a restaurant's member, or the level of a vendor user."""
+    member = _lock_member(user, member_id)
     # A location outside the scope is 404, even if `user` cannot manage `member`.
-    validate_location_ids(user, changes.get("location_ids"))
+    changes = validate_grant_changes(user, changes)
     require_manageable(user, member)
     require_expected_values(member, expected_values, changes)
-    if changes.get("role", member.role) not in RESTAURANT_ROLES:
-        raise InvalidFieldError("role", _("Choose requester or approver."))
+    _require_same_team(member, changes.get("role", member.role))
     old_access = get_grant_values(member)
     apply_grant_changes(user=user, grant=member, changes=changes)
     new_access = get_grant_values(member)
@@ -123,16 +125,15 @@ def update_member(
         new_access=new_access,
     )
     publish_account_change(user_ids=[member.id])
+    publish_vendor_team_change(member=member)
     return member
 
 
 @transaction.atomic
 def remove_member(*, user: User, member_id: UUID) -> None:
     """Deactivate the user `member_id`. Jobs keep showing their name."""
-    lock_own_team(user=user)
-    member = get_by_id(get_managed_members(user=user), member_id)
+    member = _lock_member(user, member_id)
     require_manageable(user, member)
-    lock_team(member=member)
     deactivate_user(user=member, actor=user)
     require_team_manager(member=member)
 
@@ -156,6 +157,30 @@ def require_team_manager(*, member: User) -> None:
         )
 
 
+def require_office_user(*, former_member: User) -> None:
+    """Raise ConflictError if `former_member` left technicians with no office user."""
+    if former_member.access_level != AccessLevel.OFFICE:
+        return
+    team = get_team_members(member=former_member)
+    if set(team.values_list("access_level", flat=True)) == {AccessLevel.TECHNICIAN}:
+        raise ConflictError(
+            "last_office_user",
+            _(
+                "Your technicians need an office user. Have one join your team first, "
+                "or remove the technicians."
+            ),
+        )
+
+
+def publish_vendor_team_change(*, member: User) -> None:
+    """Notify the open apps of the office and coordinators, if `member` has a vendor."""
+    if member.vendor_id:
+        publish_record_event(
+            Ownership(None, vendor_id=member.vendor_id),
+            SocketEvent(SocketEventType.VENDOR_TEAM_CHANGED),
+        )
+
+
 def deactivate_user(*, user: User, actor: User) -> None:
     save_changes(user, {"is_active": False, "phone": ""})
     end_sessions(user=user)
@@ -167,6 +192,7 @@ def deactivate_user(*, user: User, actor: User) -> None:
         member=user,
         old_access=get_grant_values(user),
     )
+    publish_vendor_team_change(member=user)
 
 
 def revoke_emailed_codes(*, user: User) -> None:
@@ -190,6 +216,26 @@ def erase_user(*, user: User) -> None:
         Invite.objects.filter(email=user.email).delete()
         discard_emails(recipient=user.email)
     save_changes(user, {"email": None, "name": "", "password": make_password(None)})
+
+
+def _lock_member(user: User, member_id: UUID) -> User:
+    """Lock the teams of `user` and `member_id`, which differ only for a coordinator."""
+    lock_own_team(user=user)
+    members = get_managed_members(user=user)
+    member = get_by_id(members, member_id)
+    if member.vendor_id == user.vendor_id:
+        return member
+    lock_team(member=member)
+    return get_by_id(members, member_id)
+
+
+def _require_same_team(member: User, new_role: str) -> None:
+    if new_role == member.role:
+        return
+    if member.role not in RESTAURANT_ROLES:
+        raise ForbiddenError
+    if new_role not in RESTAURANT_ROLES:
+        raise InvalidFieldError("role", _("Choose requester or approver."))
 
 
 def _revoke_unauthorized_invites(sender: User) -> None:

@@ -12,7 +12,11 @@ from apps.accounts.grants import can_manage, get_grant_values
 from apps.accounts.models import Invite, Session, User
 from apps.accounts.selectors import get_duplicate_invites
 from apps.accounts.services.email_addresses import send_verification_code
-from apps.accounts.services.members import lock_team, release_removed_member_email
+from apps.accounts.services.members import (
+    lock_team,
+    publish_vendor_team_change,
+    release_removed_member_email,
+)
 from apps.accounts.services.passwords import require_strong_password
 from apps.change_log.models import ChangeKind
 from apps.change_log.services import log_change
@@ -65,6 +69,7 @@ def accept_invite(*, code: str, email: str, password: str, name: str) -> Session
             member=user,
             new_access=access,
         )
+    publish_vendor_team_change(member=user)
     return session
 
 

@@ -96,7 +96,7 @@ def test_invites_to_one_address_are_limited_across_teams():
 
 def test_invites_of_an_organisation_are_limited():
     approver = ApproverFactory()
-    exhaust_limit(rate_limits.INVITE_BY_ORGANISATION, approver.organisation_id)
+    exhaust_limit(rate_limits.INVITE_BY_COMPANY, approver.organisation_id)
 
     assert create_invite(approver).status_code == 429
 

@@ -93,7 +93,7 @@ def test_vendor_invite_rejects_a_restaurant_level(office_user):
 
 
 def test_office_users_share_one_daily_invite_limit(office_user, monkeypatch):
-    limit = replace(rate_limits.INVITE_BY_COMPANY, max_attempts=1, is_scaled=False)
+    limit = replace(rate_limits.INVITE_BY_COMPANY, max_count=1, is_scaled=False)
     monkeypatch.setattr(rate_limits, "INVITE_BY_COMPANY", limit)
     create_invite(VendorUserFactory(vendor=office_user.vendor), role="vendor")
 

@@ -3,9 +3,7 @@ from decimal import Decimal
 from statistics import median
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef
-
-from apps.accounts.models import User
+from apps.accounts.selectors import build_office_user_check
 from apps.common.money import round_money
 from apps.maintenance.tailoring.suggestion import Suggestion
 from apps.organisations.models import Location
@@ -34,18 +32,17 @@ def estimate_visit(
         currency=location.organisation.currency,
         postcode=location.postcode,
     ).filter(build_unblocked_filter(location.organisation_id))
-    active_users = User.objects.filter(vendor=OuterRef("vendor"), is_active=True)
     costs = {
         card: _compute_cost(suggestion, card)
         for card in rate_cards.select_related("vendor").annotate(
-            has_users=Exists(active_users)
+            has_users=build_office_user_check()
         )
     }
     if not costs:
         return Estimate()
     if not suggestion.is_recurring:
         return Estimate(round_money(median(costs.values())))
-    # A vendor without users can't accept the plan's jobs, so it comes last.
+    # A vendor without an office user can't accept the plan's jobs, so it comes last.
     best_card = max(
         costs,
         key=lambda card: (card.has_users, card.vendor.rating, -costs[card], card.id),

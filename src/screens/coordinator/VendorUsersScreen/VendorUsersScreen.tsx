@@ -18,7 +18,11 @@ export default function VendorUsersScreen({
       members.every(({ accessLevel }) => accessLevel === "technician")
     return (
       hasOnlyTechnicians && (
-        <Notice tone="warning" title={t("vendorTeam:noOffice.title")} message={t("vendorTeam:noOffice.message")} />
+        <Notice
+          tone="warning"
+          title={t("vendorTeam:noOffice.title")}
+          message={t("vendorTeam:noOffice.message")}
+        />
       )
     )
   }

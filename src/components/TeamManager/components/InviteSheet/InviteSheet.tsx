@@ -9,7 +9,9 @@ import type { SentInvite, TeamFilters } from "services/api/team"
 import { useApiWrite } from "services/api/useApiWrite"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
-import VendorLevelField, { VENDOR_LEVELS } from "../VendorLevelField/VendorLevelField"
+import VendorLevelField, {
+  VENDOR_LEVELS,
+} from "../VendorLevelField/VendorLevelField"
 
 type Props = {
   sheet: Disclosure
@@ -19,7 +21,10 @@ type Props = {
   onSent: (invite: SentInvite) => void
 }
 
-const schema = z.object({ email: createEmailSchema(), vendorLevel: z.enum(VENDOR_LEVELS) })
+const schema = z.object({
+  email: createEmailSchema(),
+  vendorLevel: z.enum(VENDOR_LEVELS),
+})
 
 export default function InviteSheet({ sheet, filters, onSent }: Props) {
   const { t } = useTranslation("account")
@@ -28,12 +33,18 @@ export default function InviteSheet({ sheet, filters, onSent }: Props) {
   const form = useForm({
     resolver: zodResolver(schema),
     // A coordinator usually invites the office, which then invites its technicians.
-    defaultValues: { email: "", vendorLevel: vendorId ? "office" : "technician" },
+    defaultValues: {
+      email: "",
+      vendorLevel: vendorId ? "office" : "technician",
+    },
   })
 
   const handleSend = form.handleSubmit(({ email, vendorLevel }) => {
     const accessLevel = role === "vendor" ? vendorLevel : undefined
-    createInvite.mutate({ email, role, accessLevel, vendorId }, { onSuccess: sheet.close })
+    createInvite.mutate(
+      { email, role, accessLevel, vendorId },
+      { onSuccess: sheet.close }
+    )
   })
 
   function handleDismissed() {
@@ -70,10 +81,14 @@ export default function InviteSheet({ sheet, filters, onSent }: Props) {
         <Controller
           control={form.control}
           name="vendorLevel"
-          render={({ field }) => <VendorLevelField value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <VendorLevelField value={field.value} onChange={field.onChange} />
+          )}
         />
       ) : (
-        <AppText color="secondary">{t("positionDescriptions.coordinator")}</AppText>
+        <AppText color="secondary">
+          {t("positionDescriptions.coordinator")}
+        </AppText>
       )}
     </Sheet>
   )

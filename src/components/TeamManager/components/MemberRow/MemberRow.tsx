@@ -23,7 +23,12 @@ export default function MemberRow({ member, locationNames, onSelect }: Props) {
   ])
   return (
     <ListRow
-      leading={<Avatar name={name} userId={role === "vendor" ? member.id : undefined} />}
+      leading={
+        <Avatar
+          name={name}
+          userId={role === "vendor" ? member.id : undefined}
+        />
+      }
       title={member.id === user.id ? t("member.you", { name }) : name}
       status={role === "coordinator" ? undefined : status}
       subtitle={locationNames ?? member.email}

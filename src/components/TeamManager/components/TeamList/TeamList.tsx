@@ -105,7 +105,9 @@ export default function TeamList({
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}
-        footer={notice ? <View style={styles.notice}>{notice}</View> : undefined}
+        footer={
+          notice ? <View style={styles.notice}>{notice}</View> : undefined
+        }
         empty={
           personCount > 0 ? (
             <NoMatches />
