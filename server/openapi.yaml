@@ -7854,6 +7854,7 @@ components:
           type: string
           format: uuid
           nullable: true
+          description: Defaults to the sender's vendor.
         clientId:
           type: string
           format: uuid
@@ -12178,6 +12179,7 @@ components:
       - unread_changed
       - maintenance_changed
       - vendor_preferences_changed
+      - vendor_team_changed
       - dispatch_rules_changed
       - coordinator_notes_changed
       - names_changed

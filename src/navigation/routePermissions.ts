@@ -39,6 +39,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     UnverifiedUsers: "verify_emails",
     VendorSuggestion: "manage_vendors",
     VendorSuggestions: "manage_vendors",
+    VendorTeam: "manage_vendor_team",
   }
 
 export function canOpenRoute(user: CurrentUser, routeName: string): boolean {

@@ -9,6 +9,7 @@ import UserRoundMinus from "lucide-react-native/icons/user-round-minus"
 import { useTranslation } from "react-i18next"
 import type { Member } from "services/api/team"
 import { useApiWrite } from "services/api/useApiWrite"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { useLevelChange } from "./useLevelChange"
 
 type Props = { menu: Disclosure; member: Member; onRemoved?: () => void }
@@ -16,6 +17,7 @@ type Props = { menu: Disclosure; member: Member; onRemoved?: () => void }
 export default function MemberActions({ menu, member, onRemoved }: Props) {
   const { t } = useTranslation(["account", "common", "vendorTeam"])
   const { name, phone } = member
+  const isCurrentUser = useCurrentUser().id === member.id
   const { callPhone } = useExternalLinks()
   const canChangeLevel =
     usePermission("manage_all_members") && member.role === "vendor"
@@ -33,7 +35,7 @@ export default function MemberActions({ menu, member, onRemoved }: Props) {
       : "member.removeMessage"
 
   const items: MenuItem[] = []
-  if (phone) {
+  if (phone && !isCurrentUser) {
     items.push({
       label: t("vendorTeam:call", { phone }),
       icon: Phone,

@@ -14,6 +14,7 @@ import PasswordScreen from "./PasswordScreen/PasswordScreen"
 import ProfileScreen from "./ProfileScreen/ProfileScreen"
 import TeamScreen from "./TeamScreen/TeamScreen"
 import UnverifiedUsersScreen from "./UnverifiedUsersScreen/UnverifiedUsersScreen"
+import VendorTeamScreen from "./VendorTeamScreen/VendorTeamScreen"
 
 export type AccountParamList = {
   AccountDeletion: undefined
@@ -32,6 +33,7 @@ export type AccountParamList = {
   Profile: { isPhoneFocused: boolean } | undefined
   Team: undefined
   UnverifiedUsers: undefined
+  VendorTeam: undefined
 }
 
 export const accountScreens = {
@@ -51,4 +53,5 @@ export const accountScreens = {
   Profile: ProfileScreen,
   Team: TeamScreen,
   UnverifiedUsers: UnverifiedUsersScreen,
+  VendorTeam: VendorTeamScreen,
 }

@@ -34,6 +34,7 @@ const SECTIONS_BY_ROLE = {
   vendor: {
     titleKey: "sections.company",
     links: [
+      { route: "VendorTeam", icon: UsersRound, titleKey: "team.title" },
       {
         route: "Availability",
         icon: CalendarClock,
