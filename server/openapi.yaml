@@ -9959,6 +9959,8 @@ components:
       - assignment_rejected
       - reassignment_requested
       - assignment_expired
+      - technician_assigned
+      - technician_removed
       - job_cancelled
       - quote_submitted
       - change_order_submitted
@@ -9997,6 +9999,7 @@ components:
       - emergency_held
       - plan_job_unassigned
       - assignment_ended
+      - technician_unassigned
       - vendor_changing
       - job_stalled
       - message_received

@@ -6,7 +6,7 @@ from apps.accounts.models import User
 from apps.common.money import ZERO
 from apps.common.permissions import Permission
 from apps.common.roles import Role
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
+from apps.jobs.enums import OFFICE_STEPS, PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.models import Job
 
 _PARTY_BY_ROLE: dict[str, JobParty] = {
@@ -41,7 +41,12 @@ def build_waiting_filter(user: User) -> Q:
 
 def _list_party_steps(user: User) -> list[str]:
     user_party = _PARTY_BY_ROLE[user.role]
-    return [step for step, party in PARTY_BY_NEXT_STEP.items() if party == user_party]
+    excluded_steps = OFFICE_STEPS if user.is_technician else ()
+    return [
+        step
+        for step, party in PARTY_BY_NEXT_STEP.items()
+        if party == user_party and step not in excluded_steps
+    ]
 
 
 def _list_spending_steps(user: User) -> list[str]:

@@ -113,6 +113,16 @@ class JobEventKind(models.TextChoices):
     VENDOR_RATED = "vendor_rated"
 
 
+INVOICE_EVENT_KINDS = (
+    JobEventKind.INVOICE_SUBMITTED,
+    JobEventKind.INVOICE_APPROVED,
+    JobEventKind.INVOICE_DISPUTED,
+    JobEventKind.INVOICE_PAID,
+    JobEventKind.PAYMENT_RECORDED,
+    JobEventKind.PAYMENT_WAIVED,
+)
+
+
 class NextStep(models.TextChoices):
     ASSIGN_VENDOR = "assign_vendor"
     ACCEPT_ASSIGNMENT = "accept_assignment"
@@ -129,6 +139,14 @@ class NextStep(models.TextChoices):
     REVISE_INVOICE = "revise_invoice"
     PAY_INVOICE = "pay_invoice"
     NONE = "none"
+
+
+# The vendor's steps that a technician cannot take.
+OFFICE_STEPS = (
+    NextStep.ACCEPT_ASSIGNMENT,
+    NextStep.SUBMIT_INVOICE,
+    NextStep.REVISE_INVOICE,
+)
 
 
 class JobParty(models.TextChoices):

@@ -1,16 +1,18 @@
+from dataclasses import replace
 from datetime import datetime
 from functools import partial
 from typing import Any
 from uuid import UUID
 
+from apps.common.access import Ownership
 from apps.common.roles import Role
-from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.common.sockets import SocketEvent, SocketEventType, publish_events
 from apps.jobs.callbacks import get_callback_repairs
 from apps.jobs.email_details import list_email_details
 from apps.jobs.enums import JobEventKind, NextStep, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
-from apps.jobs.shared_messages import deliver_shared_messages
+from apps.jobs.shared_messages import deliver_earlier_messages, deliver_shared_messages
 from apps.jobs.warranties import get_job_warranty_end
 from apps.notifications.emails import get_email_roles
 from apps.notifications.models import InboxEntry, Notification
@@ -23,10 +25,13 @@ EMERGENCY_START_KINDS = (JobEventKind.JOB_SUBMITTED, JobEventKind.URGENCY_CHANGE
 def broadcast_event(event: JobEvent, *, previous_visit_start: datetime | None) -> None:
     """Publish `event` to its job's sockets, and send its notification if it has one."""
     job, assignment = event.job, event.assignment
-    job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
-    publish_record_event(job.get_ownership(assignment), job_changed)
+    _publish_job_change(event)
     if assignment and assignment.ended_at:
         _notify_assignment_end(event, assignment, previous_visit_start)
+    elif event.previous_technician_id:
+        _notify_lost_job("technician_unassigned", event)
+    if event.kind == JobEventKind.TECHNICIAN_ASSIGNED and job.technician:
+        deliver_earlier_messages(job, job.technician)
     if assignment and event.kind == JobEventKind.ASSIGNMENT_ACCEPTED:
         deliver_shared_messages(job, assignment)
     if event.kind in NOTIFICATION_TYPES:
@@ -66,11 +71,13 @@ def send_job_notification(
     assignment: Assignment | None,
     *,
     has_link: bool = True,
+    ownership: Ownership | None = None,
     **fields: Any,
 ) -> list[UUID]:
     """Send a Notification of `kind` with `fields`, and return its recipients' IDs.
 
     The audience's vendor is that of `assignment`, which may have just ended.
+    `ownership` replaces the job's present parties.
     """
     notification = Notification(
         kind=kind,
@@ -85,9 +92,36 @@ def send_job_notification(
         dispatch_email = assignment.vendor.dispatch_email
     return send_notification(
         notification=notification,
-        ownership=job.get_ownership(assignment),
+        ownership=ownership or job.get_ownership(assignment),
         dispatch_email=dispatch_email,
         list_email_details=partial(list_email_details, job) if has_link else None,
+    )
+
+
+def _publish_job_change(event: JobEvent) -> None:
+    groups = {
+        *event.job.get_ownership(event.assignment).get_socket_groups(),
+        *_get_previous_ownership(event).get_socket_groups(),
+    }
+    job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=event.job.id)
+    publish_events([(group, job_changed) for group in groups])
+
+
+def _get_previous_ownership(event: JobEvent) -> Ownership:
+    """Return the job's parties with the technician that `event` removed, if any."""
+    ownership = event.job.get_ownership(event.assignment)
+    return replace(ownership, technician_id=event.previous_technician_id)
+
+
+def _notify_lost_job(kind: str, event: JobEvent) -> None:
+    """Send `kind` without a link, since `event` may end its recipients' access."""
+    send_job_notification(
+        kind,
+        event.job,
+        event.assignment,
+        has_link=False,
+        ownership=_get_previous_ownership(event),
+        actor=event.actor,
     )
 
 
@@ -126,9 +160,7 @@ def _notify_assignment_end(
     InboxEntry.objects.filter(
         notification__job=job, user__vendor_id=assignment.vendor_id
     ).delete()
-    send_job_notification(
-        "assignment_ended", job, assignment, has_link=False, actor=event.actor
-    )
+    _notify_lost_job("assignment_ended", event)
     # The restaurant is first notified of a vendor at its acceptance.
     if assignment.accepted_at:
         send_job_notification(

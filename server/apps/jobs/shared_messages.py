@@ -28,3 +28,18 @@ def deliver_shared_messages(job: Job, assignment: Assignment) -> None:
     )
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
     publish_record_event(ownership, event)
+
+
+def deliver_earlier_messages(job: Job, technician: User) -> None:
+    """Make the thread of `job` unread for a `technician` who could not read it yet."""
+    if not technician.is_technician:
+        return
+    # Rows remain from an earlier period on the same job.
+    technician.unread_messages.filter(job=job).delete()
+    messages = job.messages.restrict(technician).exclude(author=technician)
+    UnreadMessage.objects.bulk_create(
+        UnreadMessage(
+            user=technician, job=job, assignment=job.assignment, sent_at=sent_at
+        )
+        for sent_at in messages.values_list("created_at", flat=True)
+    )

@@ -10,7 +10,6 @@ from django.utils import timezone
 
 from apps.accounts.models import User, get_display_name
 from apps.common.failures import isolate_failure
-from apps.common.roles import Role
 from apps.jobs.email_details import list_email_details
 from apps.jobs.models import Job
 from apps.notifications.audiences import Audience, resolve_audience
@@ -83,12 +82,12 @@ def _email_messages(
         ownership=job.get_ownership(job.assignment),
     )
     recipients = [user for user in participants if user.id in user_ids]
-    has_vendor_recipient = any(user.role == Role.VENDOR for user in recipients)
+    has_office_recipient = any(user.is_office_user for user in recipients)
     dispatch_email = (
-        job.vendor.dispatch_email if job.vendor and has_vendor_recipient else ""
+        job.vendor.dispatch_email if job.vendor and has_office_recipient else ""
     )
     if dispatch_email and _is_read_by_vendor(job, notification.created_at):
-        recipients = [user for user in recipients if user.role != Role.VENDOR]
+        recipients = [user for user in recipients if not user.is_office_user]
         dispatch_email = ""
     send_notification_emails(
         notification=notification,

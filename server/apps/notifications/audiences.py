@@ -5,6 +5,7 @@ from typing import TYPE_CHECKING
 from django.db.models import Q
 
 from apps.accounts.models import User
+from apps.common.access import Ownership
 from apps.common.roles import RESTAURANT_ROLES, AccessLevel, Role
 from apps.notifications.models import Notification
 
@@ -25,7 +26,10 @@ class Audience(Flag):
     PAYERS = auto()
     BOOKKEEPERS = auto()
     OWNERS = auto()
-    VENDOR = auto()
+    # The vendor's office users, and its dispatch address.
+    OFFICE = auto()
+    # The job's technician, who may also be an office user.
+    TECHNICIAN = auto()
     COORDINATORS = auto()
     # The coordinator who set the job's follow-up, or all of them if that one has left.
     FOLLOW_UP_RECIPIENT = auto()
@@ -35,6 +39,7 @@ class Audience(Flag):
     THREAD_PARTICIPANTS = auto()
     APPROVERS = MANAGERS | DECIDERS | PAYERS | BOOKKEEPERS | OWNERS
     RESTAURANT = AUTHOR | MANAGERS
+    VENDOR = OFFICE | TECHNICIAN
     RESTAURANT_AND_VENDOR = RESTAURANT | VENDOR
 
     @property
@@ -46,13 +51,15 @@ class Audience(Flag):
         if user.access_level == AccessLevel.BOOKKEEPER:
             management = Audience.MANAGERS | Audience.DECIDERS | Audience.OWNERS
             return user.role in (self & ~management).roles
+        if user.is_technician:
+            return user.role in (self & ~Audience.OFFICE).roles
         return user.role in self.roles
 
 
 _ROLES_BY_AUDIENCE: dict[Audience, Collection[Role]] = {
     Audience.AUTHOR: RESTAURANT_ROLES,
     **dict.fromkeys(Audience.APPROVERS, (Role.APPROVER,)),
-    Audience.VENDOR: [Role.VENDOR],
+    **dict.fromkeys(Audience.VENDOR, (Role.VENDOR,)),
     Audience.COORDINATORS: [Role.COORDINATOR],
     Audience.FOLLOW_UP_RECIPIENT: [Role.COORDINATOR],
     Audience.AWAITED_PARTY: list(Role),
@@ -72,15 +79,17 @@ def get_awaited_audience(job: "Job") -> Audience:
     """Return the audience to remind of, or call about, the next step of `job`."""
     if job.next_step == "pay_invoice":
         return Audience.PAYERS
+    if job.waits_for_office:
+        return Audience.OFFICE
     return _AUDIENCE_BY_PARTY[job.waits_for]
 
 
 def resolve_audience(audience: Audience, notification: Notification) -> Audience:
     """Return the parties of `audience` for the job and actor of `notification`."""
     job, actor = notification.job, notification.actor
-    # The dispatch address may be the actor's, so the actor's whole vendor is excluded.
-    if actor and actor.vendor_id:
-        audience &= ~Audience.VENDOR
+    # The dispatch address may be the actor's, so the actor's whole office is excluded.
+    if actor and actor.access_level == AccessLevel.OFFICE:
+        audience &= ~Audience.OFFICE
     # An owner who approves an invoice can also pay it, so no other owner is asked to.
     if (
         Audience.PAYERS in audience
@@ -99,20 +108,26 @@ def resolve_audience(audience: Audience, notification: Notification) -> Audience
     if Audience.THREAD_PARTICIPANTS in audience:
         other_party = Audience.VENDOR if job.assignment_id else Audience.COORDINATORS
         audience |= Audience.RESTAURANT | other_party
+        if actor and actor.is_technician:
+            audience &= ~Audience.OFFICE
     is_uninvoiced_emergency = job.urgency == "emergency" and not job.current_invoice_id
     if is_uninvoiced_emergency and audience & Audience.APPROVERS:
         audience |= Audience.OWNERS
     return audience
 
 
-def build_user_filter(audience: Audience, notification: Notification) -> Q:
+def build_user_filter(
+    audience: Audience, notification: Notification, ownership: Ownership
+) -> Q:
     """Match a resolved `audience`, except the parts that `select_approvers` covers."""
     job = notification.job
     users = Q(pk__in=[])
     if job and Audience.AUTHOR in audience:
         users |= Q(pk=job.created_by_id, role__in=RESTAURANT_ROLES)
-    if Audience.VENDOR in audience:
-        users |= Q(role=Role.VENDOR)
+    if Audience.OFFICE in audience:
+        users |= Q(role=Role.VENDOR, access_level=AccessLevel.OFFICE)
+    if ownership.technician_id and Audience.TECHNICIAN in audience:
+        users |= Q(pk=ownership.technician_id)
     if Audience.COORDINATORS in audience:
         users |= Q(role=Role.COORDINATOR)
     if job and Audience.FOLLOW_UP_RECIPIENT in audience:

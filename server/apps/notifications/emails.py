@@ -69,17 +69,17 @@ def send_notification_emails(
 def _get_addressees(
     recipients: Sequence[Recipient], dispatch_email: str
 ) -> list[Addressee]:
-    """A `dispatch_email` gets the vendor's only e-mail, in place of its users."""
-    vendor_users = [user for user in recipients if user.role == Role.VENDOR]
+    """A `dispatch_email` replaces those of office users, but not a technician's."""
+    office_users = [user for user in recipients if user.is_office_user]
     addressees = [
         Addressee(user.email, user.role, user.language)
         for user in recipients
         if user.email
         and NotificationChannel.EMAIL not in user.muted_channels
-        and (user.role != Role.VENDOR or dispatch_email in ("", user.email))
+        and (not user.is_office_user or dispatch_email in ("", user.email))
     ]
-    if dispatch_email and all(user.email != dispatch_email for user in vendor_users):
-        language = vendor_users[0].language if vendor_users else settings.LANGUAGE_CODE
+    if dispatch_email and all(user.email != dispatch_email for user in office_users):
+        language = office_users[0].language if office_users else settings.LANGUAGE_CODE
         addressees.append(Addressee(dispatch_email, Role.VENDOR, language))
     return addressees
 

@@ -13,13 +13,21 @@ from apps.vendors.models import Vendor
 UNREAD_EMAIL_DELAY = timedelta(minutes=10)
 
 
+def _build_scope_filter(user: User, prefix: str = "") -> models.Q:
+    """Match the notifications, at the lookup `prefix`, that `user` may still read."""
+    if not user.is_technician:
+        scope = user.access_scope
+        return scope.build_location_filter(f"{prefix}location", allow_null=True)
+    is_own_job = models.Q((f"{prefix}job__technician", user.id))
+    is_unlinked = models.Q((f"{prefix}job", None))
+    is_invoice = models.Q((f"{prefix}topic", NotificationTopic.INVOICES))
+    return (is_own_job | is_unlinked) & ~is_invoice
+
+
 class NotificationQuerySet(models.QuerySet["Notification"]):
     def restrict(self, user: User) -> Self:
-        """Keep what `user` received, except at locations that left their scope."""
-        is_in_scope = user.access_scope.build_location_filter(
-            "location", allow_null=True
-        )
-        return self.filter(is_in_scope, entries__user=user)
+        """Keep what `user` received, except what has since left their scope."""
+        return self.filter(_build_scope_filter(user), entries__user=user)
 
 
 class Notification(BaseModel):
@@ -55,10 +63,7 @@ class Notification(BaseModel):
 
 class InboxEntryQuerySet(models.QuerySet["InboxEntry"]):
     def restrict(self, user: User) -> Self:
-        is_in_scope = user.access_scope.build_location_filter(
-            "notification__location", allow_null=True
-        )
-        return self.filter(is_in_scope, user=user)
+        return self.filter(_build_scope_filter(user, "notification__"), user=user)
 
 
 class InboxEntry(models.Model):

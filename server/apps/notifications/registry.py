@@ -47,7 +47,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("The due date changed"), Topic.JOBS, Audience.RESTAURANT_AND_VENDOR
     ),
     "vendor_assigned": NotificationType(
-        _("New job to accept"), Topic.JOBS, Audience.VENDOR, shows_description=True
+        _("New job to accept"), Topic.JOBS, Audience.OFFICE, shows_description=True
     ),
     "assignment_accepted": NotificationType(
         _("A vendor accepted your job"),
@@ -72,6 +72,16 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Topic.JOBS,
         Audience.COORDINATORS,
         email_roles=NO_ROLES,
+    ),
+    "technician_assigned": NotificationType(
+        _("{actor} gave you a job"),
+        Topic.JOBS,
+        Audience.TECHNICIAN,
+        shows_description=True,
+    ),
+    # Reaches the office only if the technician left the team, when it has no actor.
+    "technician_removed": NotificationType(
+        _("A job needs a technician"), Topic.JOBS, Audience.OFFICE
     ),
     "job_cancelled": NotificationType(
         _("Job canceled"),
@@ -136,7 +146,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         email_roles=NO_ROLES,
     ),
     "completion_confirmed": NotificationType(
-        _("Work confirmed: send the invoice"), Topic.INVOICES, Audience.VENDOR
+        _("Work confirmed: send the invoice"), Topic.INVOICES, Audience.OFFICE
     ),
     "closed_unrepaired": NotificationType(
         _("Job closed without a repair"),
@@ -154,27 +164,27 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "invoice_approved": NotificationType(
         _("Invoice approved: {amount}"),
         Topic.INVOICES,
-        Audience.VENDOR,
+        Audience.OFFICE,
         email_roles=NO_ROLES,
     ),
     "invoice_disputed": NotificationType(
         _("Invoice disputed"),
         Topic.INVOICES,
-        Audience.VENDOR | Audience.COORDINATORS,
+        Audience.OFFICE | Audience.COORDINATORS,
         email_roles=[Role.VENDOR],
     ),
     "invoice_paid": NotificationType(
-        _("Invoice paid: {amount}"), Topic.INVOICES, Audience.VENDOR
+        _("Invoice paid: {amount}"), Topic.INVOICES, Audience.OFFICE
     ),
     "payment_recorded": NotificationType(
         _("Payment recorded: {amount}"),
         Topic.INVOICES,
-        Audience.MANAGERS | Audience.PAYERS | Audience.VENDOR,
+        Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
     ),
     "payment_waived": NotificationType(
         _("Job closed with no charge"),
         Topic.INVOICES,
-        Audience.MANAGERS | Audience.PAYERS | Audience.VENDOR,
+        Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
     ),
     # The kinds from here on are not job events.
     "auto_approved_warranty": NotificationType(
@@ -205,7 +215,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         shows_description=True,
     ),
     "assignment_repeated": NotificationType(
-        _("Still waiting for you to accept"), Topic.JOBS, Audience.VENDOR
+        _("Still waiting for you to accept"), Topic.JOBS, Audience.OFFICE
     ),
     "quote_repeated": NotificationType(
         _("Still waiting for your approval: {amount}"), Topic.QUOTES, Audience.DECIDERS
@@ -237,6 +247,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     ),
     "assignment_ended": NotificationType(
         _("A job is no longer assigned to you"), Topic.JOBS, Audience.VENDOR
+    ),
+    "technician_unassigned": NotificationType(
+        _("You were taken off a job"), Topic.JOBS, Audience.TECHNICIAN
     ),
     "vendor_changing": NotificationType(
         _("We're finding you another vendor"),
@@ -299,7 +312,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "job_organisation_closed": NotificationType(
         _("The restaurant closed its account: a coordinator will settle this job"),
         Topic.INVOICES,
-        Audience.VENDOR | Audience.COORDINATORS,
+        Audience.OFFICE | Audience.COORDINATORS,
     ),
     "invoice_needs_settlement": NotificationType(
         _("Invoice to settle for a closed account: {amount}"),

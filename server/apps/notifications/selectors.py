@@ -54,7 +54,7 @@ def build_unread_message_count(*, user: User) -> Subquery:
 def get_notification_settings(*, user: User) -> NotificationSettings:
     """Return a preference for each topic and channel that applies to `user`."""
     dispatch_email = user.vendor.dispatch_email if user.vendor else ""
-    receives_email = dispatch_email in ("", user.email)
+    receives_email = user.is_technician or dispatch_email in ("", user.email)
     muted_pairs = set(user.muted_topics.values_list("topic", "channel"))
     available_pairs = set()
     for notification_type in NOTIFICATION_TYPES.values():

@@ -67,11 +67,11 @@ def send_notification(
     )
     _send_alerts(notification, recipients)
     email_roles = get_email_roles(notification)
-    is_vendor_emailed = Audience.VENDOR in audience and Role.VENDOR in email_roles
+    is_office_emailed = Audience.OFFICE in audience and Role.VENDOR in email_roles
     send_notification_emails(
         notification=notification,
         recipients=[user for user in recipients if user.role in email_roles],
-        dispatch_email=dispatch_email if is_vendor_emailed else "",
+        dispatch_email=dispatch_email if is_office_emailed else "",
         list_details=list_email_details,
     )
     return [recipient.id for recipient in recipients]

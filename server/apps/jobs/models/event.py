@@ -5,7 +5,7 @@ from django.db import models
 from apps.accounts.models import User
 from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
-from apps.jobs.enums import JobEventKind, Urgency
+from apps.jobs.enums import INVOICE_EVENT_KINDS, JobEventKind, Urgency
 from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.job import Job
 
@@ -13,6 +13,8 @@ from apps.jobs.models.job import Job
 class JobEventQuerySet(RestrictedQuerySet["JobEvent"]):
     def restrict(self, user: User) -> Self:
         events = super().restrict(user)
+        if user.is_technician:
+            events = events.exclude(kind__in=INVOICE_EVENT_KINDS)
         if user.access_scope.vendor_id:
             return events.exclude(kind=JobEventKind.VENDOR_RATED)
         return events

@@ -9,6 +9,7 @@ from apps.catalog.models import ServiceCategory
 from apps.common.access import AccessPaths, Ownership, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.jobs.enums import (
+    OFFICE_STEPS,
     OPEN_STATUSES,
     PARTY_BY_NEXT_STEP,
     DispatchHoldReason,
@@ -167,6 +168,10 @@ class Job(BaseModel):
     @property
     def waits_for(self) -> JobParty:
         return PARTY_BY_NEXT_STEP[self.next_step]
+
+    @property
+    def waits_for_office(self) -> bool:
+        return self.next_step in OFFICE_STEPS
 
     @property
     def technician_phone(self) -> str:
