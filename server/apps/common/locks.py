@@ -1,7 +1,9 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
 from django.db import connection
+from django.db.models import Model
 
 
 @contextmanager
@@ -24,3 +26,11 @@ def acquire_transaction_lock(name: str) -> None:
     """Wait for the advisory lock `name`, and hold it until the transaction ends."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtext(%s))", [name])
+
+
+def acquire_shared_row_lock(model: type[Model], row_id: UUID) -> None:
+    """Block changes to a row until the transaction ends. The ORM has no FOR SHARE."""
+    with connection.cursor() as cursor:
+        cursor.execute(
+            f"SELECT FROM {model._meta.db_table} WHERE id = %s FOR SHARE", [row_id]
+        )

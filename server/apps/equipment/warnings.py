@@ -102,9 +102,16 @@ def get_job_warnings(
     warranty_ends_on = get_job_warranty_end(job)
     repair = _select_job_rows(get_callback_repairs(job)).first()
     if repair and not user.access_scope.includes(
-        Ownership(job.organisation_id, job.location_id, repair["vendor_id"])
+        Ownership(
+            job.organisation_id,
+            job.location_id,
+            repair["vendor_id"],
+            repair["technician_id"],
+        )
     ):
         repair = None
+    if repair and user.is_technician:
+        repair["amount"] = None
     if user.role == Role.VENDOR:
         return EquipmentWarnings(equipment.id, None, warranty_ends_on, repair)
     other_jobs = _get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
@@ -132,5 +139,6 @@ def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "work_finished_at",
         "amount",
         "vendor_id",
+        "technician_id",
         vendor_name=F("vendor__name"),
     )

@@ -15,6 +15,7 @@ from apps.common.access import Ownership
 from apps.common.sockets import SocketEvent, SocketEventType, publish_events
 from apps.jobs.copied_columns import COPIED_FIELDS, SOURCE_RELATIONS, set_copied_columns
 from apps.jobs.models import Job, OutdatedJob
+from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.workflow.transitions import get_change_time
 
 # A job action waits for at most one batch.
@@ -43,14 +44,20 @@ def refresh_outdated_jobs() -> None:
 
 
 def propagate_user_rename(user: User) -> None:
-    """Notify the team of `user`, and the readers of each chat that `user` wrote in."""
+    """Refresh the team of `user`, their jobs as a technician, and their chats."""
+    if user.vendor_id:
+        propagate_rename(Job.objects.filter(vendor=user.vendor_id, technician=user))
     parties = (
         Job.objects.filter(messages__author=user)
-        .values_list("organisation_id", "location_id", "vendor_id")
+        .values_list("organisation_id", "location_id", "vendor_id", "technician_id")
         .distinct()
     )
     groups = _get_socket_groups(Ownership(*party_ids) for party_ids in parties)
     _publish_names_changed(groups.union(user.access_scope.get_socket_groups()))
+
+
+def refresh_technician_phone(user: User) -> None:
+    propagate_rename(Job.objects.filter(IS_CURRENT, technician=user))
 
 
 def _queue_jobs(jobs: QuerySet[Job]) -> None:

@@ -39,7 +39,8 @@ from apps.common.sockets import (
     publish_account_change,
     publish_record_event,
 )
-from apps.jobs.renames import propagate_user_rename
+from apps.jobs.renames import propagate_user_rename, refresh_technician_phone
+from apps.jobs.services.technicians import release_technician_jobs
 from apps.mail.services import discard_emails
 
 
@@ -87,10 +88,12 @@ def update_profile(
 ) -> User:
     lock_caller(user=user)
     require_expected_values(user, expected_values, changes)
-    old_name = user.name
+    old_name, old_phone = user.name, user.phone
     save_changes(user, changes)
     if user.name != old_name:
         propagate_user_rename(user)
+    elif user.vendor_id and user.phone != old_phone:
+        refresh_technician_phone(user)
     return user
 
 
@@ -184,6 +187,8 @@ def publish_vendor_team_change(*, member: User) -> None:
 def deactivate_user(*, user: User, actor: User) -> None:
     save_changes(user, {"is_active": False, "phone": ""})
     end_sessions(user=user)
+    if user.vendor_id:
+        release_technician_jobs(technician=user)
     _revoke_unauthorized_invites(user)
     revoke_emailed_codes(user=user)
     log_change(

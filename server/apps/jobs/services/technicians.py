@@ -12,6 +12,7 @@ from apps.common.edits import (
     require_expected_values,
 )
 from apps.common.errors import InvalidFieldError, NotFoundError
+from apps.common.locks import acquire_shared_row_lock
 from apps.jobs.enums import OPEN_STATUSES, JobAction, JobEventKind
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import IS_CURRENT
@@ -57,8 +58,9 @@ def release_technician_jobs(*, technician: User) -> None:
 def _lock_colleague(user: User, colleague_id: UUID) -> User | None:
     if user.vendor_id is None:
         return None
-    colleagues = User.objects.filter(vendor=user.vendor_id)
-    return colleagues.select_for_update(no_key=True).filter(pk=colleague_id).first()
+    # Shared, because `set_actor_as_default_technician` takes it after the job's lock.
+    acquire_shared_row_lock(User, colleague_id)
+    return User.objects.filter(vendor=user.vendor_id, pk=colleague_id).first()
 
 
 def _change_technician(state: JobState, technician: User | None) -> None:

@@ -13,6 +13,7 @@ from apps.accounts.tests.clients import create_access_token, create_client
 from apps.accounts.tests.factories import (
     ApproverFactory,
     RequesterFactory,
+    TechnicianFactory,
     VendorUserFactory,
 )
 from apps.accounts.tokens import get_session
@@ -248,3 +249,21 @@ def test_failing_channel_layer_does_not_fail_the_write(scenario):
         scenario.accept_assignment()
 
     assert scenario.job.accepted_at is not None
+
+
+async def test_replaced_technician_receives_the_change(scenario, open_socket):
+    socket = await open_socket(await run_sync(scenario.add_technician))
+
+    await run_sync(scenario.add_technician)
+
+    event_types = await receive_event_types(socket, 2)
+    assert event_types == ["job_changed", "notification_created"]
+
+
+async def test_technician_receives_nothing_about_other_jobs(scenario, open_socket):
+    colleague = await run_sync(TechnicianFactory, vendor=scenario.vendor)
+    socket = await open_socket(colleague)
+
+    await run_sync(scenario.add_technician)
+
+    assert await socket.receive_nothing()
