@@ -10,6 +10,7 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context"
 import { useOutboxItems } from "services/outbox/useOutboxItems"
+import { isVisitItem, listUnsentVisits } from "services/outbox/visitItems"
 import { useSessionUser } from "services/session/useCurrentUser"
 import { fontScaleLimits } from "styles/theme"
 import styles from "./styles"
@@ -26,9 +27,16 @@ export default function OfflineBanner({ children }: Props) {
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [insets, isOnline]
   )
-  const waitingItems = useOutboxItems().filter(
+  const pendingItems = useOutboxItems().filter(
     (item) => item.refusalReason === null
   )
+  // A visit's start and report count as one item.
+  const waitingItems = [
+    ...pendingItems.filter((item) => !isVisitItem(item)),
+    ...listUnsentVisits(pendingItems).flatMap(
+      ({ start, report }) => report ?? start ?? []
+    ),
+  ]
 
   function describeOfflineState(): string {
     if (!user) return t("common:states.offlineTitle")

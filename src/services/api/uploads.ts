@@ -57,16 +57,17 @@ export async function uploadPhoto(
   return readData(runtime.api.POST("/photos", options))
 }
 
-async function uploadPdf(
+export async function uploadPdf(
   runtime: UploadRuntime,
-  { storedName, name }: StoredPdf
+  { storedName, name }: StoredPdf,
+  context?: TransferContext
 ): Promise<{ id: string }> {
   const file = {
     uri: runtime.device.files.getStoredFileUri(storedName),
     name,
     mimeType: "application/pdf",
   }
-  const options = await buildMultipartOptions(runtime, file, {})
+  const options = await buildMultipartOptions(runtime, file, {}, context)
   return readData(runtime.api.POST("/documents", options))
 }
 

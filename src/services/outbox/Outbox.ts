@@ -5,8 +5,8 @@ import {
 } from "@tanstack/react-query"
 import type { Session } from "services/session/Session"
 import { createEmitter } from "utils/createEmitter"
-import { createUuid } from "utils/createUuid"
 import { deliverItem, type DeliveryRuntime } from "./deliverItem"
+import { createItemState, createRejectedState, getScopeId, type ItemState, serializeContent } from "./itemState"
 import { getRetryDelay, isPostponement, isRejection } from "./retryPolicy"
 import {
   deleteFiles,
@@ -16,17 +16,17 @@ import {
   writeItems,
 } from "./storedItems"
 import type {
+  ItemOutcome,
   MessageInput,
   OutboxItem,
+  QueuedFileInput,
   RequestInput,
   SelfCheckFixInput,
   SendOutcome,
+  VisitReportInput,
+  VisitStartInput,
 } from "./types"
-
-type ItemState = Pick<
-  OutboxItem,
-  "queuedAt" | "photos" | "refusalReason" | "delayReason"
->
+import { applyVisitDelivery, isVisitItem, listDependentItems, listVisitItems } from "./visitItems"
 
 type UserQueue = {
   userId: string
@@ -40,32 +40,9 @@ type UserQueue = {
   controllers: Map<string, AbortController>
 }
 
-function createItemState(photoNames: readonly string[]): ItemState {
-  return {
-    queuedAt: new Date().toISOString(),
-    photos: photoNames.map((storedName) => ({
-      storedName,
-      clientId: createUuid(),
-      uploadId: null,
-    })),
-    refusalReason: null,
-  }
-}
-
-/** Items of one scope are sent one at a time, in order. Text never waits for a photo. */
-function getScopeId(item: OutboxItem): string {
-  if (item.kind !== "message") return item.clientId
-  return `${item.jobId}.${item.photos.length > 0 ? "photo" : "text"}`
-}
-
-function serializeContent(item: OutboxItem): string {
-  const content = item.kind === "message" ? item.text : item.body
-  return JSON.stringify([content, getPhotoNames(item)])
-}
-
 /**
- * The signed-in user's unsent requests, messages and self-check fixes. An item is on
- * disk when its method returns, and stays there until the server has confirmed it.
+ * The signed-in user's unsent writes. An item is on disk when its method
+ * returns, and stays there until the server has confirmed it.
  */
 export class Outbox {
   /** Emits when `items` changes. */
@@ -74,7 +51,7 @@ export class Outbox {
   items: readonly OutboxItem[] = []
 
   private readonly runtime: DeliveryRuntime
-  private readonly outcomes = createEmitter<[string, SendOutcome]>()
+  private readonly outcomes = createEmitter<[string, ItemOutcome]>()
   private queue: UserQueue | null = null
 
   constructor(runtime: DeliveryRuntime) {
@@ -103,23 +80,31 @@ export class Outbox {
       kind: "request",
       clientId,
       ...request,
-      ...createItemState(photoNames),
+      ...createItemState(photoNames.map((storedName) => ({ storedName }))),
     })
-    if (!onlineManager.isOnline()) return Promise.resolve({ status: "queued" })
-    return new Promise((resolve) => {
-      const unsubscribe = this.outcomes.subscribe(([itemId, outcome]) => {
-        if (itemId !== clientId) return
-        unsubscribe()
-        resolve(outcome)
-      })
-    })
+    // The response to a request always has its job.
+    return this.waitForOutcome(clientId) as Promise<SendOutcome>
+  }
+
+  /** Like `sendRequest`, but also resolves at once behind another item of the job. */
+  sendVisitItem(
+    input: VisitStartInput | VisitReportInput,
+    files: readonly QueuedFileInput[] = []
+  ): Promise<ItemOutcome> {
+    this.addItem({ ...input, ...createItemState(files) })
+    const nextItem = listVisitItems(this.items, input.jobId).find(
+      (item) => item.refusalReason === null
+    )
+    return nextItem?.clientId === input.clientId
+      ? this.waitForOutcome(input.clientId)
+      : Promise.resolve({ status: "queued" })
   }
 
   sendMessage({ photoNames, ...message }: MessageInput): void {
     this.addItem({
       kind: "message",
       ...message,
-      ...createItemState(photoNames),
+      ...createItemState(photoNames.map((storedName) => ({ storedName }))),
     })
   }
 
@@ -136,10 +121,10 @@ export class Outbox {
     return this.items.find((item) => item.clientId === clientId)
   }
 
-  /** Sends a rejected item again. A message takes the `expectedValues` of `review`. */
+  /** Sends a rejected item again, with the changes in `review`. */
   retryItem(
     clientId: string,
-    review: Pick<MessageInput, "expectedValues"> = {}
+    review: Pick<MessageInput & VisitStartInput, "expectedValues" | "isTimeOmitted"> = {}
   ): void {
     const item = this.getItem(clientId)
     if (item) this.addItem({ ...item, ...review, refusalReason: null })
@@ -156,6 +141,17 @@ export class Outbox {
     if (!item) return
     this.withdrawItem(clientId)
     deleteFiles(this.runtime.device.files, getPhotoNames(item))
+  }
+
+  private waitForOutcome(clientId: string): Promise<ItemOutcome> {
+    if (!onlineManager.isOnline()) return Promise.resolve({ status: "queued" })
+    return new Promise((resolve) => {
+      const unsubscribe = this.outcomes.subscribe(([itemId, outcome]) => {
+        if (itemId !== clientId) return
+        unsubscribe()
+        resolve(outcome)
+      })
+    })
   }
 
   /** A duplicate `clientId` replaces a rejected or edited item, and is otherwise ignored. */
@@ -252,20 +248,28 @@ export class Outbox {
       })
       if (signal.aborted) return
       this.deleteItem(clientId)
-      if (job) this.outcomes.emit([clientId, { status: "sent", job }])
+      if (isVisitItem(item)) {
+        this.setItems(applyVisitDelivery(this.items, item, job))
+      }
+      this.outcomes.emit([clientId, { status: "sent", job }])
     } catch (error) {
-      if (!signal.aborted) this.handleFailure(clientId, error as Error)
+      if (!signal.aborted) this.handleFailure(item, error as Error)
     }
   }
 
   /** Stores the reason for `error`, and rethrows it unless it is permanent. */
-  private handleFailure(clientId: string, error: Error): void {
-    const delayReason = isPostponement(error) ? error.message : undefined
+  private handleFailure(item: OutboxItem, error: Error): void {
+    const { clientId } = item
     if (isRejection(error)) {
-      this.updateItem(clientId, { delayReason, refusalReason: error.message })
+      for (const dependentItem of listDependentItems(this.items, item)) {
+        this.cancelDelivery(dependentItem.clientId)
+        this.updateItem(dependentItem.clientId, createRejectedState(error))
+      }
+      this.updateItem(clientId, createRejectedState(error))
       this.outcomes.emit([clientId, { status: "rejected", error }])
       return
     }
+    const delayReason = isPostponement(error) ? error.message : undefined
     this.updateItem(clientId, { delayReason })
     this.outcomes.emit([clientId, { status: "queued" }])
     throw error

@@ -1,19 +1,21 @@
 import i18n from "locales/i18n"
-import { ApiError, CancelledError, NetworkError } from "services/api/errors"
+import { ApiError, CancelledError } from "services/api/errors"
 import { applyJobDetail } from "services/api/jobCache"
 import { addSentMessage } from "services/api/messageCache"
 import type { UploadRuntime } from "services/api/multipart"
 import type { Schemas } from "services/api/types"
-import { uploadPhoto } from "services/api/uploads"
+import { uploadPdf, uploadPhoto } from "services/api/uploads"
 import { runWrite, type WriteRuntime } from "services/api/writes"
 import { showToast } from "services/toast/toast"
-import { isRejection, UnsendableItemError } from "./retryPolicy"
+import { postVisitItem } from "./postVisitItem"
+import { isRejection, requireId, UnsendableItemError } from "./retryPolicy"
 import type {
   OutboxItem,
   QueuedPhoto,
   QueuedRequest,
   QueuedSelfCheckFix,
 } from "./types"
+import { isVisitItem } from "./visitItems"
 
 export type DeliveryRuntime = WriteRuntime & UploadRuntime
 
@@ -24,7 +26,7 @@ type Delivery = {
   savePhotos(photos: QueuedPhoto[]): void
 }
 
-/** Makes one attempt at `item`, and resolves to the job that a request created. */
+/** Makes one attempt at `item`, and resolves to the job if the server returned it. */
 export async function deliverItem(
   runtime: DeliveryRuntime,
   item: OutboxItem,
@@ -85,9 +87,13 @@ async function uploadPhotos(
     if (!(await files.listStoredFiles()).includes(photo.storedName)) {
       throw new UnsendableItemError(i18n.t("messaging:outbox.photoMissing"))
     }
+    const { storedName, pdfName } = photo
     const position = { current: index + 1, total: photos.length }
+    const context = { position, messageClientId, signal }
     const upload = requireId(
-      await uploadPhoto(runtime, photo, { position, messageClientId, signal })
+      await (pdfName
+        ? uploadPdf(runtime, { storedName, name: pdfName }, context)
+        : uploadPhoto(runtime, photo, context))
     )
     photos[index] = { ...photo, uploadId: upload.id }
     savePhotos([...photos])
@@ -100,6 +106,7 @@ async function postItem(
   item: OutboxItem,
   photoIds: string[]
 ): Promise<Schemas["JobDetail"] | null> {
+  if (isVisitItem(item)) return postVisitItem(runtime, item, photoIds)
   if (item.kind === "request") {
     const body = { ...item.body, photoIds }
     const job = await runWrite(runtime, "POST /jobs", (send) =>
@@ -150,10 +157,3 @@ async function postSelfCheckFix(
   }
 }
 
-/** Throws if `resource` has no `id`, since a captive portal can return 200. */
-function requireId<Resource extends { id: string }>(
-  resource: Resource | undefined
-): Resource {
-  if (!resource?.id) throw new NetworkError("The response body has no id")
-  return resource
-}

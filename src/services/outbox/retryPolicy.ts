@@ -1,4 +1,4 @@
-import { ApiError, CancelledError } from "services/api/errors"
+import { ApiError, CancelledError, NetworkError } from "services/api/errors"
 
 const RETRIED_STATUSES = [401, 408]
 const MIN_BACKOFF_MS = 1_000
@@ -28,4 +28,12 @@ export function isRejection(error: Error): boolean {
 export function getRetryDelay(failureCount: number, error: Error): number {
   const backoffMs = Math.min(MIN_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS)
   return Math.max(backoffMs, error instanceof ApiError ? error.retryAfterMs : 0)
+}
+
+/** Throws if `resource` has no `id`, since a captive portal can return 200. */
+export function requireId<Resource extends { id: string }>(
+  resource: Resource | undefined
+): Resource {
+  if (!resource?.id) throw new NetworkError("The response body has no id")
+  return resource
 }

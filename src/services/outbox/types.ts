@@ -1,7 +1,14 @@
 import type { Schemas } from "services/api/types"
 
-export type QueuedPhoto = {
+export type QueuedFileInput = {
   storedName: string
+  /** Only a visit report has certificates. */
+  isCertificate?: boolean
+  /** The file name of a certificate that is a PDF. */
+  pdfName?: string
+}
+
+export type QueuedPhoto = QueuedFileInput & {
   clientId: string
   /** Null until the photo is uploaded. */
   uploadId: string | null
@@ -13,6 +20,8 @@ type QueuedItem = {
   photos: QueuedPhoto[]
   /** The rejection's message, or null while pending. `outbox.v1` fixes this name. */
   refusalReason: string | null
+  /** The rejection's API error code, or INVALID_TIME_CODE. */
+  rejectionCode?: string
   /** Why the server postponed the last attempt at a pending item. */
   delayReason?: string
 }
@@ -41,6 +50,34 @@ export type SelfCheckFixInput = {
   body: Schemas["SelfCheckFixInputRequest"] & { clientId: string }
 }
 
+/** The text that identifies a visit after its job has become inaccessible. */
+export type VisitDisplay = {
+  jobNumber: number
+  title: string
+  locationName: string
+  timeZone: string
+}
+
+type VisitInput = {
+  clientId: string
+  jobId: string
+  /** For an unbooked visit, a local ID until its start is sent. */
+  visitId: string
+  /** The time of the press, by the phone's clock. */
+  occurredAt: string
+  /** Set when the user resends an item whose `occurredAt` was rejected. */
+  isTimeOmitted?: boolean
+  display: VisitDisplay
+}
+
+export type VisitStartInput = VisitInput & { kind: "visitStart" }
+
+export type VisitReportInput = VisitInput & {
+  kind: "visitReport"
+  startedAt: string | null
+  body: { note: string; isWorkFinished: boolean; partsExpectedOn?: string }
+}
+
 export type QueuedRequest = QueuedItem &
   Omit<RequestInput, "photoNames"> & {
     kind: "request"
@@ -56,9 +93,17 @@ export type QueuedSelfCheckFix = QueuedItem &
     kind: "selfCheckFix"
   }
 
-export type OutboxItem = QueuedRequest | QueuedMessage | QueuedSelfCheckFix
+export type QueuedVisitStart = QueuedItem & VisitStartInput
 
-export type SendOutcome =
-  | { status: "sent"; job: Schemas["JobDetail"] }
+export type QueuedVisitReport = QueuedItem & VisitReportInput
+
+export type QueuedVisitItem = QueuedVisitStart | QueuedVisitReport
+
+export type OutboxItem = QueuedRequest | QueuedMessage | QueuedSelfCheckFix | QueuedVisitItem
+
+export type SendOutcome<Job = Schemas["JobDetail"]> =
+  | { status: "sent"; job: Job }
   | { status: "queued" }
   | { status: "rejected"; error: Error }
+
+export type ItemOutcome = SendOutcome<Schemas["JobDetail"] | null>

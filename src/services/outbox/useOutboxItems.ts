@@ -1,6 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react"
 import { useRuntime } from "services/runtime/useRuntime"
 import type { OutboxItem, QueuedMessage, QueuedRequest } from "./types"
+import { listUnsentVisits, listVisitItems, type UnsentVisit } from "./visitItems"
 
 export function useOutboxItems(): readonly OutboxItem[] {
   const { outbox } = useRuntime()
@@ -26,4 +27,13 @@ export function useRejectedMessages(): QueuedMessage[] {
   return useOutboxItems()
     .filter((item) => item.kind === "message")
     .filter((message) => message.refusalReason !== null)
+}
+
+/** The visits with a queued start or report, of `jobId` if it is given. */
+export function useUnsentVisits(jobId?: string): UnsentVisit[] {
+  const items = useOutboxItems()
+  return useMemo(
+    () => listUnsentVisits(jobId ? listVisitItems(items, jobId) : items),
+    [items, jobId]
+  )
 }

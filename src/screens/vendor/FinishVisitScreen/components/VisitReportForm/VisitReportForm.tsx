@@ -1,43 +1,30 @@
-import { zodResolver } from "@hookform/resolvers/zod"
 import ActionFooter from "components/ActionFooter/ActionFooter"
 import CertificatePicker from "components/CertificatePicker/CertificatePicker"
+import FormDateField from "components/FormDateField/FormDateField"
 import FormTextField from "components/FormTextField/FormTextField"
 import Header from "components/Header/Header"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
 import RadioCard from "components/RadioCard/RadioCard"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
-import { useDraft } from "hooks/useDraft"
-import { useRootNavigation } from "navigation/useRootNavigation"
+import { useIsOnline } from "hooks/useIsOnline"
 import { useState } from "react"
-import { Controller, useController, useForm } from "react-hook-form"
+import { Controller, useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
-import { useDraftSaving } from "screens/vendor/hooks/useDraftSaving"
 import type { JobDetail } from "services/api/jobs"
-import { showToast } from "services/toast/toast"
-import {
-  EMPTY_VISIT_REPORT,
-  useSendVisitReport,
-  type VisitReport,
-  visitReportSchema,
-} from "../../visitReport"
+import { addDaysToDate, getToday } from "utils/dates"
+import { useVisitReportForm } from "../../useVisitReportForm"
+
+const MAX_PARTS_DAY_COUNT = 365
 
 type Props = { job: JobDetail }
 
 export default function VisitReportForm({ job }: Props) {
-  const { t } = useTranslation("vendor")
-  const navigation = useRootNavigation()
-  const report = useSendVisitReport(job.id)
-  // The draft key includes the visit, so a return visit starts with an empty report.
-  const [visitId] = useState(
-    job.appointments.find(({ stage }) => stage === "started")?.id
-  )
-  const draft = useDraft<VisitReport>(`visitReport.${visitId ?? job.id}`)
-  const { control, getValues, handleSubmit, subscribe } = useForm({
-    resolver: zodResolver(visitReportSchema),
-    defaultValues: draft.readDraft() ?? EMPTY_VISIT_REPORT,
-  })
+  const { t } = useTranslation(["vendor", "visitReports"])
+  const isOnline = useIsOnline()
+  const { form, sendReport, isSending } = useVisitReportForm(job)
+  const { control, getValues } = form
   const { field: outcome } = useController({ control, name: "isWorkFinished" })
   // A repair's draft may already hold certificates, which must stay visible.
   const [showsCertificates] = useState(() => {
@@ -49,13 +36,7 @@ export default function VisitReportForm({ job }: Props) {
       pdf !== null
     )
   })
-  useDraftSaving(subscribe, draft, EMPTY_VISIT_REPORT)
-
-  function handleSent() {
-    draft.clearDraft()
-    showToast({ message: t("finish.done"), tone: "success" })
-    navigation.goBack()
-  }
+  const today = getToday(job.location.timezone)
 
   return (
     <Screen
@@ -64,14 +45,12 @@ export default function VisitReportForm({ job }: Props) {
       }
       footer={
         <ActionFooter
-          isOnlineOnly
+          note={isOnline ? undefined : t("visitReports:pendingDetail")}
           primary={{
             label: t("finish.send"),
             isIrreversible: true,
-            onPress: handleSubmit((values) =>
-              report.mutate(values, { onSuccess: handleSent })
-            ),
-            isLoading: report.isPending,
+            onPress: sendReport,
+            isLoading: isSending,
           }}
         />
       }
@@ -88,6 +67,18 @@ export default function VisitReportForm({ job }: Props) {
         isSelected={!outcome.value}
         onPress={() => outcome.onChange(false)}
       />
+      {!outcome.value && (
+        <FormDateField
+          isClearable
+          control={control}
+          name="partsExpectedOn"
+          label={t("visitReports:parts.label")}
+          placeholder={t("visitReports:parts.placeholder")}
+          hint={t("visitReports:parts.hint")}
+          minDate={today}
+          maxDate={addDaysToDate(today, MAX_PARTS_DAY_COUNT)}
+        />
+      )}
       <FormTextField
         multiline
         control={control}

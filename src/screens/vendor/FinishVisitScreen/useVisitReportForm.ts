@@ -1,0 +1,115 @@
+import { zodResolver } from "@hookform/resolvers/zod"
+import { useRootNavigation } from "navigation/useRootNavigation"
+import { useState } from "react"
+import { useForm, type UseFormReturn } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import {
+  ApiError,
+  applyFieldErrors,
+  showErrorToast,
+} from "services/api/errors"
+import type { JobDetail } from "services/api/jobs"
+import { getRejectionCode, INVALID_TIME_CODE } from "services/outbox/itemState"
+import { listUnsentVisits } from "services/outbox/visitItems"
+import {
+  EMPTY_VISIT_REPORT,
+  getReportBody,
+  getReportValues,
+  listReportFiles,
+  type VisitReport,
+  visitReportSchema,
+} from "services/outbox/visitReport"
+import { useRuntime } from "services/runtime/useRuntime"
+import { showToast } from "services/toast/toast"
+import { createUuid } from "utils/createUuid"
+import { useDraftSaving } from "../hooks/useDraftSaving"
+import { useReportedVisit } from "./useReportedVisit"
+
+type VisitReportForm = {
+  form: UseFormReturn<VisitReport>
+  sendReport(): Promise<void>
+  /** Stays true while the screen closes. */
+  isSending: boolean
+}
+
+const JOB_STATE_STATUSES = [403, 404, 409]
+
+/** Returns true if other values in the form can resolve `error`. */
+function isCorrectable(error: Error): boolean {
+  if (!(error instanceof ApiError)) return true
+  return (
+    !JOB_STATE_STATUSES.includes(error.status) &&
+    getRejectionCode(error) !== INVALID_TIME_CODE
+  )
+}
+
+/** The form opens with the visit's draft, else with its rejected report. */
+export function useVisitReportForm(job: JobDetail): VisitReportForm {
+  const { t } = useTranslation("visitReports")
+  const navigation = useRootNavigation()
+  const { outbox } = useRuntime()
+  const { visit, draft } = useReportedVisit(job)
+  const [isSending, setIsSending] = useState(false)
+  const [defaultValues] = useState(() => {
+    const report = findQueuedReport()
+    return (
+      draft.readDraft() ?? (report ? getReportValues(report) : EMPTY_VISIT_REPORT)
+    )
+  })
+  const form = useForm<VisitReport>({
+    resolver: zodResolver(visitReportSchema),
+    defaultValues,
+  })
+  useDraftSaving(form.subscribe, draft, EMPTY_VISIT_REPORT)
+
+  function findQueuedReport() {
+    return listUnsentVisits(outbox.items).find(
+      ({ visitId }) => visitId === visit.visitId
+    )?.report
+  }
+
+  function handleRejection(clientId: string, error: Error): void {
+    showErrorToast(error)
+    // If the form has closed, the report stays in the outbox with its reason.
+    if (!navigation.isFocused()) return
+    if (!isCorrectable(error)) {
+      navigation.popTo("UnsentReports")
+      return
+    }
+    draft.saveDraft(form.getValues())
+    outbox.withdrawItem(clientId)
+    applyFieldErrors(error, form.setError)
+    setIsSending(false)
+  }
+
+  async function sendValues(values: VisitReport): Promise<void> {
+    const clientId = createUuid()
+    const replacedReport = findQueuedReport()
+    const pendingOutcome = outbox.sendVisitItem(
+      {
+        ...visit,
+        kind: "visitReport",
+        clientId,
+        occurredAt: replacedReport?.occurredAt ?? new Date().toISOString(),
+        body: getReportBody(values),
+      },
+      listReportFiles(values)
+    )
+    // The outbox has persisted the report by this point.
+    if (replacedReport) outbox.withdrawItem(replacedReport.clientId)
+    draft.clearDraft()
+    setIsSending(true)
+
+    const outcome = await pendingOutcome
+    if (outcome.status === "rejected") {
+      handleRejection(clientId, outcome.error)
+      return
+    }
+    // Typing during the upload saves the draft again.
+    draft.clearDraft()
+    if (outcome.status === "queued") showToast({ message: t("savedToast") })
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
+  return { form, sendReport: form.handleSubmit(sendValues), isSending }
+}

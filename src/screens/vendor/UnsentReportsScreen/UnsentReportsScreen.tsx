@@ -1,0 +1,27 @@
+import EmptyState from "components/EmptyState/EmptyState"
+import Header from "components/Header/Header"
+import Screen from "components/Screen/Screen"
+import { useUnsentReports } from "hooks/useUnsentReports"
+import { useTranslation } from "react-i18next"
+import UnsentReportCard from "./components/UnsentReportCard/UnsentReportCard"
+
+/** Lists the visit reports that only this phone has, including those of lost jobs. */
+export default function UnsentReportsScreen() {
+  const { t } = useTranslation("visitReports")
+  const reports = useUnsentReports()
+
+  return (
+    <Screen header={<Header title={t("title")} />}>
+      {reports.map((report) => (
+        <UnsentReportCard key={report.visitId} report={report} />
+      ))}
+      {reports.length === 0 && (
+        <EmptyState
+          illustration="sent"
+          title={t("emptyTitle")}
+          message={t("emptyMessage")}
+        />
+      )}
+    </Screen>
+  )
+}
