@@ -120,7 +120,10 @@ export function createFakeDevice(): FakeDevice {
       onTokenRefresh: pushTokenRefreshes.subscribe,
       onMessage: pushMessages.subscribe,
     }),
-    sharing: mockMethods({ shareFile: async () => {} }),
+    sharing: mockMethods({
+      shareFile: async () => {},
+      shareStoredFiles: async () => {},
+    }),
     links: mockMethods({
       getInitialUrl: async () => null,
       onUrl: incomingLinks.subscribe,

@@ -8,7 +8,7 @@ import { useUnsentVisits } from "services/outbox/useOutboxItems"
 import type { UnsentVisit } from "services/outbox/visitItems"
 import {
   DRAFT_KEY_PREFIX,
-  EMPTY_VISIT_REPORT,
+  getDraftValues,
   getReportValues,
   type ReportedVisit,
   type VisitReport,
@@ -49,7 +49,13 @@ export function useUnsentReports(): UnsentReport[] {
     ...unqueuedDrafts.flatMap(({ visit, values }, index) => {
       const reason = describeUnsendableDraft(visit, jobQueries[index])
       return reason
-        ? { ...visit, values, finishedAt: null, items: [], rejection: { reason } }
+        ? {
+            ...visit,
+            values,
+            finishedAt: null,
+            items: [],
+            rejection: { reason },
+          }
         : []
     }),
   ]
@@ -63,8 +69,8 @@ function useReportDrafts(): Draft[] {
         .map(([, draft]) => draft as VisitReportDraft),
     shallowEqual
   )
-  return drafts.flatMap(({ visit, ...values }) =>
-    visit ? { visit, values: { ...EMPTY_VISIT_REPORT, ...values } } : []
+  return drafts.flatMap((draft) =>
+    draft.visit ? { visit: draft.visit, values: getDraftValues(draft) } : []
   )
 }
 
@@ -81,7 +87,9 @@ function buildQueuedReport(
       ? getReportValues(report)
       : drafts.find((draft) => draft.visit.visitId === visit.visitId)?.values,
     items: [start, report].filter((item) => item !== undefined),
-    rejection: reason ? { reason, code: rejectedItem.rejectionCode } : undefined,
+    rejection: reason
+      ? { reason, code: rejectedItem.rejectionCode }
+      : undefined,
   }
 }
 

@@ -176,7 +176,7 @@ describe("a request queued for a location that is then taken away", () => {
     await typeDescription(NEW_PROBLEM)
     network.goOffline()
     await pressText(/^Send request/)
-    await screen.findByText("You're offline. 1 request is waiting.")
+    await screen.findByText("Offline · 1 request will send later")
     app.navigate("Tabs")
     await revokeAstoria()
     network.goOnline()

@@ -62,7 +62,7 @@ test("acceptance check 11: an offline message is pending, then sent", async () =
 
   expect(screen.getByText("Pending")).toBeOnTheScreen()
   expect(
-    screen.getByText("You're offline. 1 message is waiting.")
+    screen.getByText("Offline · 1 message will send later")
   ).toBeOnTheScreen()
 
   network.goOnline()

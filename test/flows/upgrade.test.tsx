@@ -79,7 +79,7 @@ describe("session and preferences", () => {
     await launchPhone(requesterPhone)
 
     expect(
-      await screen.findByText("You're offline. 5 items are waiting.")
+      await screen.findByText("Offline · 5 items will send later")
     ).toBeOnTheScreen()
   })
 

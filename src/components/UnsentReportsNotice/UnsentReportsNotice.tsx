@@ -15,7 +15,8 @@ export default function UnsentReportsNotice({ jobId, style }: Props) {
   const { t } = useTranslation("visitReports")
   const { navigate } = useRootNavigation()
   const visits = useUnsentReports().filter(
-(report) => report.rejection && (!jobId || report.jobId === jobId))
+    (report) => report.rejection && (!jobId || report.jobId === jobId)
+  )
   const [visit, otherVisit] = visits
 
   if (!visit) return null
@@ -32,9 +33,7 @@ export default function UnsentReportsNotice({ jobId, style }: Props) {
               })
         }
         message={
-          otherVisit
-            ? t("notice.severalMessage")
-            : visit.rejection?.reason
+          otherVisit ? t("notice.severalMessage") : visit.rejection?.reason
         }
         action={{
           label: t("notice.open"),

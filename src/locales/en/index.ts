@@ -23,6 +23,7 @@ import setup from "./setup.json"
 import today from "./today.json"
 import vendor from "./vendor.json"
 import vendorTeam from "./vendorTeam.json"
+import visitReports from "./visitReports.json"
 
 export default {
   account,
@@ -50,4 +51,5 @@ export default {
   today,
   vendor,
   vendorTeam,
+  visitReports,
 }

@@ -3,6 +3,7 @@ import FinishVisitScreen from "./FinishVisitScreen/FinishVisitScreen"
 import InvoiceEditorScreen from "./InvoiceEditorScreen/InvoiceEditorScreen"
 import OfferSlotsScreen from "./OfferSlotsScreen/OfferSlotsScreen"
 import QuoteEditorScreen from "./QuoteEditorScreen/QuoteEditorScreen"
+import UnsentReportsScreen from "./UnsentReportsScreen/UnsentReportsScreen"
 import VendorRatesScreen from "./VendorRatesScreen/VendorRatesScreen"
 import VisitTimeScreen from "./VisitTimeScreen/VisitTimeScreen"
 
@@ -11,6 +12,7 @@ export type VendorParamList = {
   InvoiceEditor: { jobId: string }
   OfferSlots: { jobId: string }
   FinishVisit: { jobId: string }
+  UnsentReports: undefined
   VisitTime: { jobId: string; appointmentId: string }
   VendorRates: undefined
   Availability: undefined
@@ -21,6 +23,7 @@ export const vendorScreens = {
   InvoiceEditor: InvoiceEditorScreen,
   OfferSlots: OfferSlotsScreen,
   FinishVisit: FinishVisitScreen,
+  UnsentReports: UnsentReportsScreen,
   VisitTime: VisitTimeScreen,
   VendorRates: VendorRatesScreen,
   Availability: AvailabilityScreen,

@@ -146,14 +146,6 @@ export function useCorrectVisitTime(
   )
 }
 
-export const useStartVisit = createJobActionHook(
-  "POST /jobs/{jobId}/visit/start"
-)
-
-export const useFinishVisit = createJobActionHook(
-  "POST /jobs/{jobId}/visit/finish"
-)
-
 export const useDecideCompletion = createJobActionHook(
   "POST /jobs/{jobId}/completion/decision"
 )

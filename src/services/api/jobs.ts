@@ -57,7 +57,7 @@ export function useJobs(
   })
 }
 
-function getJobQueryOptions(
+export function getJobQueryOptions(
   queryApi: QueryApi,
   jobId: string
 ): FetchQueryOptions<JobDetail> {

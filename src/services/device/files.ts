@@ -8,7 +8,7 @@ const { fs } = BlobUtil
 // Other libraries, such as MMKV, also keep files in the documents directory.
 const STORED_NAME_PREFIX = "upload-"
 
-function getStoredPath(storedName: string): string {
+export function getStoredPath(storedName: string): string {
   return `${fs.dirs.DocumentDir}/${storedName}`
 }
 

@@ -73,6 +73,8 @@ type SharedFile = {
 
 export type SharingService = {
   shareFile(file: SharedFile): Promise<void>
+  /** Shares `text` with any number of files that `storeFile` has stored. */
+  shareStoredFiles(text: string, storedNames: string[]): Promise<void>
 }
 
 export type LinkService = {

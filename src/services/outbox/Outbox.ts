@@ -6,7 +6,13 @@ import {
 import type { Session } from "services/session/Session"
 import { createEmitter } from "utils/createEmitter"
 import { deliverItem, type DeliveryRuntime } from "./deliverItem"
-import { createItemState, createRejectedState, getScopeId, type ItemState, serializeContent } from "./itemState"
+import {
+  createItemState,
+  createRejectedState,
+  getScopeId,
+  type ItemState,
+  serializeContent,
+} from "./itemState"
 import { getRetryDelay, isPostponement, isRejection } from "./retryPolicy"
 import {
   deleteFiles,
@@ -26,7 +32,12 @@ import type {
   VisitReportInput,
   VisitStartInput,
 } from "./types"
-import { applyVisitDelivery, isVisitItem, listDependentItems, listVisitItems } from "./visitItems"
+import {
+  applyVisitDelivery,
+  isVisitItem,
+  listDependentItems,
+  listVisitItems,
+} from "./visitItems"
 
 type UserQueue = {
   userId: string
@@ -124,7 +135,10 @@ export class Outbox {
   /** Sends a rejected item again, with the changes in `review`. */
   retryItem(
     clientId: string,
-    review: Pick<MessageInput & VisitStartInput, "expectedValues" | "isTimeOmitted"> = {}
+    review: Pick<
+      MessageInput & VisitStartInput,
+      "expectedValues" | "isTimeOmitted"
+    > = {}
   ): void {
     const item = this.getItem(clientId)
     if (item) this.addItem({ ...item, ...review, refusalReason: null })

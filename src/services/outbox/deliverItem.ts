@@ -156,4 +156,3 @@ async function postSelfCheckFix(
     showToast({ message, tone: "error" })
   }
 }
-

@@ -75,7 +75,9 @@ async function postOnce(
             ...body,
             ...item.body,
             photoIds: uploadIds.filter((_, index) => !isCertificate(index)),
-            certificateIds: uploadIds.filter((_, index) => isCertificate(index)),
+            certificateIds: uploadIds.filter((_, index) =>
+              isCertificate(index)
+            ),
           },
         }))
     return response.status === NO_CONTENT_STATUS ? null : requireId(data)

@@ -99,7 +99,8 @@ export type QueuedVisitReport = QueuedItem & VisitReportInput
 
 export type QueuedVisitItem = QueuedVisitStart | QueuedVisitReport
 
-export type OutboxItem = QueuedRequest | QueuedMessage | QueuedSelfCheckFix | QueuedVisitItem
+export type OutboxItem =
+  QueuedRequest | QueuedMessage | QueuedSelfCheckFix | QueuedVisitItem
 
 export type SendOutcome<Job = Schemas["JobDetail"]> =
   | { status: "sent"; job: Job }

@@ -1,7 +1,11 @@
 import { useMemo, useSyncExternalStore } from "react"
 import { useRuntime } from "services/runtime/useRuntime"
 import type { OutboxItem, QueuedMessage, QueuedRequest } from "./types"
-import { listUnsentVisits, listVisitItems, type UnsentVisit } from "./visitItems"
+import {
+  listUnsentVisits,
+  listVisitItems,
+  type UnsentVisit,
+} from "./visitItems"
 
 export function useOutboxItems(): readonly OutboxItem[] {
   const { outbox } = useRuntime()

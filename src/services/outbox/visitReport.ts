@@ -26,7 +26,10 @@ export type ReportedVisit = Pick<
 >
 
 /** A draft stored by 1.0.0 has no `visit` and no `partsExpectedOn`. */
-export type VisitReportDraft = Partial<VisitReport> & { visit?: ReportedVisit }
+export type VisitReportDraft = Omit<VisitReport, "partsExpectedOn"> & {
+  partsExpectedOn?: string
+  visit?: ReportedVisit
+}
 
 export const EMPTY_VISIT_REPORT: VisitReport = {
   isWorkFinished: true,
@@ -34,6 +37,12 @@ export const EMPTY_VISIT_REPORT: VisitReport = {
   partsExpectedOn: "",
   photos: [],
   certificates: NO_CERTIFICATES,
+}
+
+export function getDraftValues(draft: VisitReportDraft): VisitReport {
+  const { isWorkFinished, note, photos, certificates } = draft
+  const partsExpectedOn = draft.partsExpectedOn ?? ""
+  return { isWorkFinished, note, partsExpectedOn, photos, certificates }
 }
 
 export function getReportBody({

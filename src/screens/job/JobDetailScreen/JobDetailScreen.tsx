@@ -2,10 +2,12 @@ import { useTranslation } from "react-i18next"
 import EmptyState from "components/EmptyState/EmptyState"
 import Header from "components/Header/Header"
 import Screen from "components/Screen/Screen"
+import UnsentReportsNotice from "components/UnsentReportsNotice/UnsentReportsNotice"
 import type { ScreenProps } from "navigation/types"
 import { ApiError } from "services/api/errors"
 import { useJob } from "services/api/jobs"
 import { useMarkJobNotificationsRead } from "services/api/notifications"
+import { useJobWithQueuedVisits } from "services/outbox/useJobWithQueuedVisits"
 import JobContent from "../components/JobContent/JobContent"
 import JobPreview from "../components/JobPreview/JobPreview"
 import { useJobTab } from "../hooks/useJobTab"
@@ -17,7 +19,8 @@ export default function JobDetailScreen({
   const { t } = useTranslation("job")
   const { jobId } = route.params
   const jobQuery = useJob(jobId)
-  const { data: job, error } = jobQuery
+  const { error } = jobQuery
+  const job = useJobWithQueuedVisits(jobQuery.data)
   const tab = useJobTab({ route, navigation }, job)
   useMarkJobNotificationsRead(jobId)
 
@@ -25,6 +28,7 @@ export default function JobDetailScreen({
   if (error instanceof ApiError && error.status === 404) {
     return (
       <Screen header={<Header />}>
+        <UnsentReportsNotice jobId={jobId} />
         <EmptyState
           illustration="search"
           title={t("unavailable.title")}

@@ -41,7 +41,7 @@ export function getFooterButtons(
   const { secondaryAction, secondaryLabel } = primary.footer
   const secondary = controls.find(({ action }) => action === secondaryAction)
   return {
-    primary: { ...primary, isIrreversible: !primary.isEnabledOffline },
+    primary: { isIrreversible: !primary.isEnabledOffline, ...primary },
     secondary: secondary && {
       ...secondary,
       label: secondaryLabel ?? secondary.label,

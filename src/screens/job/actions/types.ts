@@ -37,13 +37,13 @@ type FooterPlacement = {
 /** A control without `menu` or `footer` shows only as a `secondaryAction`. */
 type ControlOptions = Pick<
   ButtonProps,
-  "label" | "variant" | "isLoading" | "isDisabled"
+  "label" | "variant" | "isLoading" | "isDisabled" | "isIrreversible"
 > & {
   /** Lists the control in the job's menu. */
   menu?: Pick<MenuItem, "icon" | "subtitle" | "isDestructive">
   /** Makes the control a candidate for the footer's primary button. */
   footer?: FooterPlacement
-  /** For a control that sends no request, such as one that opens a form. */
+  /** For a control that opens a form or queues its write. */
   isEnabledOffline?: boolean
 }
 

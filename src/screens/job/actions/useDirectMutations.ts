@@ -1,10 +1,10 @@
 import { useAcceptJob } from "hooks/useAcceptJob"
+import { useStartVisit } from "hooks/useStartVisit"
 import {
   useConfirmSlot,
   useDecideCompletion,
   useDecideInvoice,
   useDecideQuote,
-  useStartVisit,
 } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 
@@ -20,6 +20,6 @@ export function useDirectMutations({ id: jobId, updatedAt }: JobDetail) {
     decideCompletion: useDecideCompletion(jobId, options),
     decideInvoice: useDecideInvoice(jobId, options),
     decideQuote: useDecideQuote(jobId, options),
-    startVisit: useStartVisit(jobId, options),
+    startVisit: useStartVisit(),
   }
 }

@@ -1,4 +1,5 @@
 import CallOutSheet from "components/CallOutSheet/CallOutSheet"
+import StartVisitSheet from "components/StartVisitSheet/StartVisitSheet"
 import { isFuture } from "date-fns/isFuture"
 import CalendarPlus from "lucide-react-native/icons/calendar-plus"
 import Check from "lucide-react-native/icons/check"
@@ -12,8 +13,6 @@ import Timer from "lucide-react-native/icons/timer"
 import type { JobDetail } from "services/api/jobs"
 import { formatDateTime } from "utils/dateFormat"
 import RejectAssignmentSheet from "../components/RejectAssignmentSheet/RejectAssignmentSheet"
-import StartVisitSheet from "../components/StartVisitSheet/StartVisitSheet"
-import { announceSuccess } from "./announceSuccess"
 import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
 
@@ -45,7 +44,9 @@ export const VENDOR_ACTIONS = {
     ],
   },
   start_visit: {
-    Sheet: StartVisitSheet,
+    Sheet: ({ job, visibility }) => (
+      <StartVisitSheet {...visibility} subject={job} />
+    ),
     getControls({ job, t, mutations: { startVisit }, openSheet }) {
       const visit = findAppointment(job, "booked")
       return [
@@ -53,14 +54,11 @@ export const VENDOR_ACTIONS = {
           label: t(`vendor:actions.${visit ? "startVisit" : "startReturn"}`),
           menu: { icon: Play },
           footer: visit && !isUnderReview(job) ? {} : undefined,
-          isLoading: startVisit.isPending,
+          isEnabledOffline: true,
+          isIrreversible: true,
           onPress() {
-            if (!visit || isFuture(visit.earlyUntil))
-              return openSheet("start_visit")
-            startVisit.mutate(
-              undefined,
-              announceSuccess(t("vendor:start.done"))
-            )
+            if (!visit || isFuture(visit.earlyUntil)) openSheet("start_visit")
+            else startVisit(job)
           },
         },
       ]

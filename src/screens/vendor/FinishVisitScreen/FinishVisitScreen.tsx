@@ -2,6 +2,7 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { useJob } from "services/api/jobs"
+import { useJobWithQueuedVisits } from "services/outbox/useJobWithQueuedVisits"
 import VisitReportForm from "./components/VisitReportForm/VisitReportForm"
 
 export default function FinishVisitScreen({
@@ -9,7 +10,7 @@ export default function FinishVisitScreen({
 }: ScreenProps<"FinishVisit">) {
   const { t } = useTranslation("vendor")
   const jobQuery = useJob(route.params.jobId)
-  const job = jobQuery.data
+  const job = useJobWithQueuedVisits(jobQuery.data)
 
   if (!job)
     return <FormFallbackScreen title={t("finish.title")} query={jobQuery} />

@@ -4,7 +4,7 @@ import type { JobDetail } from "services/api/jobs"
 import { buildVisitDisplay, getLocalVisitId } from "services/outbox/visitItems"
 import {
   DRAFT_KEY_PREFIX,
-  EMPTY_VISIT_REPORT,
+  getDraftValues,
   type ReportedVisit,
   type VisitReport,
   type VisitReportDraft,
@@ -41,9 +41,7 @@ export function useReportedVisit(job: JobDetail): VisitWithDraft {
     () => ({
       readDraft() {
         const storedDraft = store.readDraft() ?? localStore.readDraft()
-        if (!storedDraft) return undefined
-        const { visit: _visit, ...values } = storedDraft
-        return { ...EMPTY_VISIT_REPORT, ...values }
+        return storedDraft && getDraftValues(storedDraft)
       },
       saveDraft(values) {
         store.saveDraft({ ...values, visit })

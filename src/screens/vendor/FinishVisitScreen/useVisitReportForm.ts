@@ -3,11 +3,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import {
-  ApiError,
-  applyFieldErrors,
-  showErrorToast,
-} from "services/api/errors"
+import { ApiError, applyFieldErrors, showErrorToast } from "services/api/errors"
 import type { JobDetail } from "services/api/jobs"
 import { getRejectionCode, INVALID_TIME_CODE } from "services/outbox/itemState"
 import { listUnsentVisits } from "services/outbox/visitItems"
@@ -50,25 +46,22 @@ export function useVisitReportForm(job: JobDetail): VisitReportForm {
   const { outbox } = useRuntime()
   const { visit, draft } = useReportedVisit(job)
   const [isSending, setIsSending] = useState(false)
-  const [defaultValues] = useState(() => {
-    const report = findQueuedReport()
-    return (
-      draft.readDraft() ?? (report ? getReportValues(report) : EMPTY_VISIT_REPORT)
-    )
-  })
+  const [editedReport] = useState(
+    () =>
+      listUnsentVisits(outbox.items).find(
+        ({ visitId }) => visitId === visit.visitId
+      )?.report
+  )
+  const [clientId] = useState(() => editedReport?.clientId ?? createUuid())
   const form = useForm<VisitReport>({
     resolver: zodResolver(visitReportSchema),
-    defaultValues,
+    defaultValues:
+      draft.readDraft() ??
+      (editedReport ? getReportValues(editedReport) : EMPTY_VISIT_REPORT),
   })
   useDraftSaving(form.subscribe, draft, EMPTY_VISIT_REPORT)
 
-  function findQueuedReport() {
-    return listUnsentVisits(outbox.items).find(
-      ({ visitId }) => visitId === visit.visitId
-    )?.report
-  }
-
-  function handleRejection(clientId: string, error: Error): void {
+  function handleRejection(error: Error): void {
     showErrorToast(error)
     // If the form has closed, the report stays in the outbox with its reason.
     if (!navigation.isFocused()) return
@@ -76,33 +69,32 @@ export function useVisitReportForm(job: JobDetail): VisitReportForm {
       navigation.popTo("UnsentReports")
       return
     }
-    draft.saveDraft(form.getValues())
-    outbox.withdrawItem(clientId)
+    if (!editedReport) {
+      draft.saveDraft(form.getValues())
+      outbox.withdrawItem(clientId)
+    }
     applyFieldErrors(error, form.setError)
     setIsSending(false)
   }
 
   async function sendValues(values: VisitReport): Promise<void> {
-    const clientId = createUuid()
-    const replacedReport = findQueuedReport()
     const pendingOutcome = outbox.sendVisitItem(
       {
         ...visit,
         kind: "visitReport",
         clientId,
-        occurredAt: replacedReport?.occurredAt ?? new Date().toISOString(),
+        occurredAt: editedReport?.occurredAt ?? new Date().toISOString(),
         body: getReportBody(values),
       },
       listReportFiles(values)
     )
     // The outbox has persisted the report by this point.
-    if (replacedReport) outbox.withdrawItem(replacedReport.clientId)
     draft.clearDraft()
     setIsSending(true)
 
     const outcome = await pendingOutcome
     if (outcome.status === "rejected") {
-      handleRejection(clientId, outcome.error)
+      handleRejection(outcome.error)
       return
     }
     // Typing during the upload saves the draft again.

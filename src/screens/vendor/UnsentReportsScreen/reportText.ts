@@ -37,7 +37,8 @@ export function buildSharedText(report: UnsentReport): string {
     formatReportTime(report),
     describeOutcome(report),
     report.values?.note,
-    report.rejection && i18n.t("messaging:notSent", { reason: report.rejection.reason }),
+    report.rejection &&
+      i18n.t("messaging:notSent", { reason: report.rejection.reason }),
   ]
     .filter(Boolean)
     .join("\n")

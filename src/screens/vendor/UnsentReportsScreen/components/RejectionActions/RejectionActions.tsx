@@ -24,7 +24,12 @@ import { useCurrentUser } from "services/session/useCurrentUser"
 import { buildSharedText } from "../../reportText"
 
 /** The rejections that no later change to the job can resolve. */
-const FINAL_CODES = ["job_cancelled", "job_closed", "job_reassigned", "visit_already_recorded"]
+const FINAL_CODES = [
+  "job_cancelled",
+  "job_closed",
+  "job_reassigned",
+  "visit_already_recorded",
+]
 
 type Props = { report: UnsentReport }
 
@@ -82,7 +87,9 @@ export default function RejectionActions({ report }: Props) {
           isCompact
           variant="secondary"
           icon={Phone}
-          label={t("messaging:outbox.callCoordinators", { phone: supportPhone })}
+          label={t("messaging:outbox.callCoordinators", {
+            phone: supportPhone,
+          })}
           onPress={() => callPhone(supportPhone)}
         />
       )}
@@ -98,7 +105,11 @@ export default function RejectionActions({ report }: Props) {
         {canRetry && (
           <TextButton
             icon={RotateCw}
-            label={t(hasInvalidTime ? "actions.sendWithoutTime" : "common:actions.retry")}
+            label={t(
+              hasInvalidTime
+                ? "actions.sendWithoutTime"
+                : "common:actions.retry"
+            )}
             color="primary"
             onPress={handleRetry}
           />
