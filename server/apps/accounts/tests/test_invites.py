@@ -10,7 +10,7 @@ from apps.accounts.tests.factories import (
     ApproverFactory,
     CoordinatorFactory,
     RequesterFactory,
-    VendorUserFactory,
+    TechnicianFactory,
 )
 
 pytestmark = pytest.mark.django_db
@@ -62,7 +62,7 @@ def test_invite_of_another_restaurant_is_not_listed(user_factory):
     ("sender_factory", "role"),
     [
         (RequesterFactory, "requester"),
-        (VendorUserFactory, "vendor"),
+        (TechnicianFactory, "vendor"),
         (ApproverFactory, "vendor"),
         (ApproverFactory, "coordinator"),
         (CoordinatorFactory, "approver"),

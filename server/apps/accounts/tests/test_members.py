@@ -13,6 +13,7 @@ from apps.accounts.tests.factories import (
     ApproverFactory,
     CoordinatorFactory,
     RequesterFactory,
+    TechnicianFactory,
     VendorUserFactory,
 )
 
@@ -40,7 +41,7 @@ def test_approver_lists_only_their_own_team(approver, requester):
     assert list_member_names(approver) == ["Ana", "Ben"]
 
 
-@pytest.mark.parametrize("user_factory", [RequesterFactory, VendorUserFactory])
+@pytest.mark.parametrize("user_factory", [RequesterFactory, TechnicianFactory])
 def test_other_roles_cannot_list_members(user_factory):
     assert create_client(user_factory()).get("/members").status_code == 403
 

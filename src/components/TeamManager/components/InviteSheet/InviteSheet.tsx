@@ -30,7 +30,7 @@ export default function InviteSheet({ sheet, filters, onSent }: Props) {
   const { t } = useTranslation("account")
   const createInvite = useApiWrite("POST /invites", { showsErrorInline: true })
   const { role = "vendor", vendorId } = filters
-  const form = useForm({
+  const form = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     // A coordinator usually invites the office, which then invites its technicians.
     defaultValues: {
