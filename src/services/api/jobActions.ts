@@ -88,6 +88,10 @@ export const useRequestReassignment = createJobActionHook(
   "POST /jobs/{jobId}/reassignment-request"
 )
 
+export const useAssignTechnician = createJobActionHook(
+  "POST /jobs/{jobId}/technician"
+)
+
 export const useSendCallOut = createJobActionHook("POST /jobs/{jobId}/call-out")
 
 export const useSubmitQuote = createJobActionHook("POST /jobs/{jobId}/quote")

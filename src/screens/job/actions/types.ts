@@ -14,9 +14,11 @@ export type JobAction = Schemas["JobAction"]
 export type ActionContext = {
   job: JobDetail
   role: Schemas["Role"]
+  /** Whether the user has colleagues to assign the job to. */
+  hasTeam: boolean
   tab: JobTab
   selectedSlot: Schemas["Appointment"] | undefined
-  t: TFunction<["job", "vendor", "coordinator"]>
+  t: TFunction<["job", "vendor", "coordinator", "schedule"]>
   navigation: RootNavigation
   mutations: DirectMutations
   openSheet: (action: JobAction) => void

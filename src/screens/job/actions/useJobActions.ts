@@ -1,5 +1,6 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import type { MenuItem } from "components/MenuSheet/MenuSheet"
+import { useVendorTeam } from "hooks/useVendorTeam"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import type { ReactNode } from "react"
@@ -29,9 +30,10 @@ type JobActions = {
 /** Derives the footer, menu and open sheet from the job's actions and its links. */
 export function useJobActions(screenState: ScreenState): JobActions {
   const { job, tab } = screenState
-  const { t } = useTranslation(["job", "vendor", "coordinator"])
+  const { t } = useTranslation(["job", "vendor", "coordinator", "schedule"])
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
+  const { hasTeam } = useVendorTeam()
   const mutations = useDirectMutations(job)
   const { sheet, openSheet } = useActionSheet(job)
   const repeatRequest = useRepeatRequest(job)
@@ -42,6 +44,7 @@ export function useJobActions(screenState: ScreenState): JobActions {
   const controls = listControls({
     ...screenState,
     role,
+    hasTeam,
     t,
     navigation,
     mutations,

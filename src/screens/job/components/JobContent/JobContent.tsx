@@ -131,6 +131,7 @@ export default function JobContent({
           <JobOverview
             job={job}
             onTimelinePress={timeline.open}
+            onAssignTechnician={() => openSheet("assign_technician")}
             onRate={() => openSheet("rate_vendor")}
           />
         )}

@@ -8,13 +8,24 @@ import JobNotices from "../JobNotices/JobNotices"
 import RatingPrompt from "../RatingPrompt/RatingPrompt"
 import RecentEvents from "../RecentEvents/RecentEvents"
 import StatusHeadline from "../StatusHeadline/StatusHeadline"
+import TechnicianRow from "../TechnicianRow/TechnicianRow"
 import VendorPreferencePrompt from "../VendorPreferencePrompt/VendorPreferencePrompt"
 import styles from "./styles"
 
-type Props = { job: JobDetail; onTimelinePress: () => void; onRate: () => void }
+type Props = {
+  job: JobDetail
+  onTimelinePress: () => void
+  onRate: () => void
+  onAssignTechnician: () => void
+}
 
 /** The summary above the tabs while the user has nothing to decide. */
-export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
+export default function JobOverview({
+  job,
+  onTimelinePress,
+  onRate,
+  onAssignTechnician,
+}: Props) {
   const canChooseVendors = usePermission("manage_organisation")
   const dispatchOutcome = useDispatchOutcome(job)
   // The prompt must not compete with an open invoice.
@@ -26,6 +37,7 @@ export default function JobOverview({ job, onTimelinePress, onRate }: Props) {
     <Column gap="md" style={styles.overview}>
       <StatusHeadline job={job} timeZone={job.location.timezone} />
       {dispatchOutcome === "verification_required" && <AccountNotices />}
+      <TechnicianRow job={job} onAssign={onAssignTechnician} />
       <JobContacts job={job} isCard />
       <JobNotices job={job} />
       {isRatingDue && <RatingPrompt onPress={onRate} />}
