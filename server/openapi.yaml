@@ -2461,6 +2461,14 @@ paths:
           type: string
           format: date-time
         required: true
+      - in: query
+        name: includeAllTechnicians
+        schema:
+          type: boolean
+          default: false
+        description: By default only the visits of the job's technician are listed.
+          If that is the caller or nobody, they are the caller's and the unassigned
+          ones.
       - in: path
         name: jobId
         schema:
@@ -2885,10 +2893,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/visit/arrival-estimate:
+    post:
+      operationId: sendArrivalEstimate
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArrivalEstimateInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/visit/finish:
     post:
       operationId: finishVisit
-      description: The base of a view whose POST takes an action on a job.
+      description: The base of a view whose POST a phone can queue, with `occurredAt`.
       parameters:
       - in: header
         name: X-Event-Limit
@@ -2918,6 +2965,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/JobDetail'
           description: ''
+        '204':
+          description: 'Only with `occurredAt`: accepted from a former technician.'
         default:
           description: Error
           content:
@@ -2927,7 +2976,7 @@ paths:
   /jobs/{jobId}/visit/start:
     post:
       operationId: startVisit
-      description: The base of a view whose POST takes an action on a job.
+      description: The base of a view whose POST a phone can queue, with `occurredAt`.
       parameters:
       - in: header
         name: X-Event-Limit
@@ -2942,6 +2991,11 @@ paths:
         required: true
       tags:
       - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitStartInputRequest'
       security:
       - accessToken: []
       responses:
@@ -2951,17 +3005,14 @@ paths:
               schema:
                 $ref: '#/components/schemas/JobDetail'
           description: ''
+        '204':
+          description: 'Only with `occurredAt`: accepted from a former technician.'
         default:
           description: Error
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-      requestBody:
-        content:
-          application/json:
-            schema:
-              $ref: '#/components/schemas/ClientIdInputRequest'
   /jobs/counts:
     get:
       operationId: getJobCounts
@@ -6004,6 +6055,18 @@ paths:
           type: string
           minLength: 1
       - in: query
+        name: finishedSince
+        schema:
+          type: string
+          format: date-time
+        description: Adds the visits finished from then until `periodEnd`, for up
+          to 31 days.
+      - in: query
+        name: hasTechnician
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
         name: locationId
         schema:
           type: string
@@ -6015,6 +6078,23 @@ paths:
           maximum: 200
           minimum: 1
           default: 50
+      - in: query
+        name: periodEnd
+        schema:
+          type: string
+          format: date-time
+        description: Excludes the visits that start, or were finished, from then on.
+      - in: query
+        name: periodStart
+        schema:
+          type: string
+          format: date-time
+        description: Excludes the unfinished visits that end before it.
+      - in: query
+        name: technicianId
+        schema:
+          type: string
+          format: uuid
       tags:
       - visits
       security:
@@ -6157,6 +6237,9 @@ components:
           nullable: true
         isTimeEdited:
           type: boolean
+        isReportedLate:
+          type: boolean
+          description: Its start or finish arrived over 15 minutes after `occurredAt`.
         workNote:
           type: string
         isWorkFinished:
@@ -6177,6 +6260,7 @@ components:
       - id
       - isAfterHours
       - isPreferred
+      - isReportedLate
       - isTimeEdited
       - isWorkFinished
       - jobId
@@ -6204,6 +6288,18 @@ components:
       - confirmed
       - rescheduled
       - missed
+    ArrivalEstimateInputRequest:
+      type: object
+      properties:
+        expectedArrivalAt:
+          type: string
+          format: date-time
+          description: Within the next 24 hours.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - expectedArrivalAt
     AssignmentDecision:
       type: string
       enum:
@@ -7194,6 +7290,9 @@ components:
         technicianName:
           type: string
           nullable: true
+        technicianPhone:
+          type: string
+          description: The technician's phone while the job is open, or else the vendor's.
         hourlyRate:
           type: string
           format: decimal
@@ -7282,6 +7381,14 @@ components:
           type: string
           format: date-time
           nullable: true
+        expectedArrivalAt:
+          type: string
+          format: date-time
+          nullable: true
+        partsExpectedOn:
+          type: string
+          format: date
+          nullable: true
         amount:
           type: string
           format: decimal
@@ -7318,6 +7425,7 @@ components:
       - dueDate
       - equipmentId
       - equipmentLabel
+      - expectedArrivalAt
       - followUpAt
       - hourlyRate
       - id
@@ -7330,6 +7438,7 @@ components:
       - nextStep
       - orgId
       - organisationName
+      - partsExpectedOn
       - photoCount
       - planId
       - postcode
@@ -7341,6 +7450,7 @@ components:
       - street
       - technicianId
       - technicianName
+      - technicianPhone
       - timezone
       - tripFee
       - unreadMessageCount
@@ -7986,6 +8096,9 @@ components:
           type: boolean
         isTimeEdited:
           type: boolean
+        isReportedLate:
+          type: boolean
+          description: A visit's start or finish arrived over 15 minutes late.
         tripCount:
           type: string
           format: decimal
@@ -8003,6 +8116,7 @@ components:
       - billedHours
       - hasExtraTrips
       - isOverTimeOnSite
+      - isReportedLate
       - isTimeEdited
       - onSiteMinutes
       - tripCount
@@ -8079,6 +8193,7 @@ components:
       - expire_slots
       - request_reschedule
       - report_missed_visit
+      - send_arrival_estimate
       - start_visit
       - finish_visit
       - correct_visit_time
@@ -8287,6 +8402,18 @@ components:
           type: string
           format: date-time
           nullable: true
+        expectedArrivalAt:
+          type: string
+          format: date-time
+          nullable: true
+        arrivalEstimateSentAt:
+          type: string
+          format: date-time
+          nullable: true
+        partsExpectedOn:
+          type: string
+          format: date
+          nullable: true
         workFinishedAt:
           type: string
           format: date-time
@@ -8320,7 +8447,7 @@ components:
         technicianPhone:
           type: string
           description: The technician's phone while the job is open, or else the vendor's.
-            Empty without a technician.
+            Empty without a vendor.
         acceptanceDeadline:
           type: string
           format: date-time
@@ -8375,6 +8502,7 @@ components:
       - allowedActions
       - amount
       - appointments
+      - arrivalEstimateSentAt
       - author
       - canSendCallOut
       - category
@@ -8393,6 +8521,7 @@ components:
       - equipment
       - equipmentId
       - events
+      - expectedArrivalAt
       - followUpAt
       - id
       - invoiceBasis
@@ -8407,6 +8536,7 @@ components:
       - nextStep
       - orgId
       - organisationName
+      - partsExpectedOn
       - photoUrls
       - photos
       - planId
@@ -8489,6 +8619,11 @@ components:
         at:
           type: string
           format: date-time
+        occurredAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When a visit started or finished, if its report gave the time.
         actorId:
           type: string
           format: uuid
@@ -8521,6 +8656,11 @@ components:
         visitStart:
           type: string
           format: date-time
+          nullable: true
+          description: For `arrival_estimate_sent`, the estimate.
+        partsExpectedOn:
+          type: string
+          format: date
           nullable: true
         urgency:
           type: string
@@ -8557,6 +8697,8 @@ components:
       - jobId
       - kind
       - note
+      - occurredAt
+      - partsExpectedOn
       - technicianName
       - urgency
       - vendorName
@@ -8586,6 +8728,7 @@ components:
       - slots_expired
       - reschedule_requested
       - visit_missed
+      - arrival_estimate_sent
       - visit_started
       - visit_started_early
       - work_finished
@@ -8863,6 +9006,9 @@ components:
         technicianName:
           type: string
           nullable: true
+        technicianPhone:
+          type: string
+          description: The technician's phone while the job is open, or else the vendor's.
         hourlyRate:
           type: string
           format: decimal
@@ -8951,6 +9097,14 @@ components:
           type: string
           format: date-time
           nullable: true
+        expectedArrivalAt:
+          type: string
+          format: date-time
+          nullable: true
+        partsExpectedOn:
+          type: string
+          format: date
+          nullable: true
         amount:
           type: string
           format: decimal
@@ -8984,6 +9138,7 @@ components:
       - dueDate
       - equipmentId
       - equipmentLabel
+      - expectedArrivalAt
       - followUpAt
       - hourlyRate
       - id
@@ -8996,6 +9151,7 @@ components:
       - nextStep
       - orgId
       - organisationName
+      - partsExpectedOn
       - photoCount
       - planId
       - postcode
@@ -9007,6 +9163,7 @@ components:
       - street
       - technicianId
       - technicianName
+      - technicianPhone
       - timezone
       - tripFee
       - unreadMessageCount
@@ -9972,6 +10129,7 @@ components:
       - slots_expired
       - reschedule_requested
       - visit_missed
+      - arrival_estimate_sent
       - visit_started
       - visit_started_early
       - work_finished
@@ -9988,6 +10146,8 @@ components:
       - auto_approved_warranty
       - auto_approved_callback
       - auto_approved_both_warnings
+      - visit_start_reported_late
+      - waiting_for_parts
       - payment_due
       - follow_up_due
       - emergency_reported
@@ -10273,12 +10433,21 @@ components:
           type: integer
         locationName:
           type: string
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+        technicianName:
+          type: string
+          nullable: true
       required:
       - end
       - jobId
       - jobNumber
       - locationName
       - start
+      - technicianId
+      - technicianName
     OverlappingVisitPage:
       type: object
       properties:
@@ -13162,10 +13331,48 @@ components:
         end:
           type: string
           format: date-time
+        stage:
+          $ref: '#/components/schemas/AppointmentStage'
+        earlyUntil:
+          type: string
+          format: date-time
+          description: A start before this time is early, and the restaurant is told.
+        expectedArrivalAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless the technician is on the way.
         startedAt:
           type: string
           format: date-time
           nullable: true
+        finishedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isWorkFinished:
+          type: boolean
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The job's technician, or who made the visit once it has finished.
+        technicianName:
+          type: string
+          nullable: true
+          readOnly: true
+        technicianPhone:
+          type: string
+          description: The technician's phone while the job is open, or else the vendor's.
+        partsExpectedOn:
+          type: string
+          format: date
+          nullable: true
+        returnVisitNote:
+          type: string
+          nullable: true
+          description: 'For an unfinished return visit: the previous visit''s note,
+            or why the restaurant reported the work as not fixed.'
         urgency:
           $ref: '#/components/schemas/Urgency'
         dueDate:
@@ -13177,6 +13384,10 @@ components:
           format: uuid
         categoryName:
           type: string
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
         equipmentLabel:
           type: string
           nullable: true
@@ -13184,6 +13395,9 @@ components:
           type: string
         organisationName:
           type: string
+        locationId:
+          type: string
+          format: uuid
         locationName:
           type: string
         street:
@@ -13204,19 +13418,31 @@ components:
       - categoryName
       - city
       - dueDate
+      - earlyUntil
       - end
+      - equipmentId
       - equipmentLabel
+      - expectedArrivalAt
+      - finishedAt
       - id
+      - isWorkFinished
       - jobId
       - jobNumber
       - jobUpdatedAt
+      - locationId
       - locationName
       - organisationName
+      - partsExpectedOn
       - phone
       - postcode
+      - returnVisitNote
+      - stage
       - start
       - startedAt
       - street
+      - technicianId
+      - technicianName
+      - technicianPhone
       - timezone
       - urgency
       - vendorName
@@ -13237,12 +13463,20 @@ components:
     VisitReportInputRequest:
       type: object
       properties:
+        occurredAt:
+          type: string
+          format: date-time
+          description: 'The time on the phone: from the acceptance to 5 minutes ahead.'
         note:
           type: string
           minLength: 1
           maxLength: 2000
         isWorkFinished:
           type: boolean
+        partsExpectedOn:
+          type: string
+          format: date
+          description: Only when `isWorkFinished` is false.
         photoIds:
           type: array
           items:
@@ -13261,6 +13495,16 @@ components:
       required:
       - isWorkFinished
       - note
+    VisitStartInputRequest:
+      type: object
+      properties:
+        occurredAt:
+          type: string
+          format: date-time
+          description: 'The time on the phone: from the acceptance to 5 minutes ahead.'
+        clientId:
+          type: string
+          format: uuid
     VisitTimeInputRequest:
       type: object
       properties:

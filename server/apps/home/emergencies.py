@@ -19,7 +19,7 @@ def summarize_emergencies(jobs: QuerySet[Job], *, user: User) -> dict[str, Any]:
     """Return the count of open emergencies in `jobs`, and the newest with contacts."""
     newest_jobs = list(
         jobs.filter(build_status_filter(OPEN_STATUSES), urgency=Urgency.EMERGENCY)
-        .select_related("location", "created_by", "assignment__vendor")
+        .select_related("location", "created_by", "technician", "assignment__vendor")
         .annotate(total_count=Window(Count("*")))
         .order_by("-created_at", "-job_number")[:MAX_EMERGENCY_COUNT]
     )

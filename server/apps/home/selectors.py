@@ -15,7 +15,7 @@ from apps.home.emergencies import summarize_emergencies
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
 from apps.jobs.listing.selectors import get_job_summaries
-from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
+from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_visits
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import IS_CURRENT, URGENCY_RANK
 from apps.maintenance.enums import RecommendationStatus
@@ -93,7 +93,10 @@ def _get_upcoming_visits(
     *, user: User, location_id: UUID | None
 ) -> list[dict[str, Any]]:
     now = timezone.now()
-    visits = get_open_visits(user=user, filters={"location_id": location_id}).filter(
-        Q(end__gte=now) | Q(started_at__isnull=False), start__lt=now + VISIT_HORIZON
+    visits = get_visits(user=user, filters={"location_id": location_id}).filter(
+        Q(end__gte=now)
+        | Q(started_at__isnull=False)
+        | Q(job__expected_arrival_at__isnull=False),
+        start__lt=now + VISIT_HORIZON,
     )
     return list(visits.order_by(*VISIT_ORDER_KEY)[:MAX_VISIT_COUNT])

@@ -42,7 +42,13 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
     if party == JobParty.COORDINATOR:
         contacts = [Contact(PLATFORM_NAME, settings.SUPPORT_PHONE)]
     elif party == JobParty.VENDOR and job.assignment:
-        contacts = [Contact(job.assignment.vendor.name, job.assignment.vendor.phone)]
+        technician, vendor = job.technician, job.assignment.vendor
+        contacts = [
+            Contact(technician.display_name, technician.phone)
+            if technician and job.accepted_at
+            else None,
+            Contact(vendor.name, vendor.phone),
+        ]
     elif party != JobParty.NOBODY and has_site_access:
         contacts = [
             *(_list_approvers(job) if party == JobParty.APPROVER else []),

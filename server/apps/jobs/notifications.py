@@ -4,6 +4,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
+from apps.accounts.models import User
 from apps.common.access import Ownership
 from apps.common.roles import Role
 from apps.common.sockets import SocketEvent, SocketEventType, publish_events
@@ -35,15 +36,15 @@ def broadcast_event(event: JobEvent, *, previous_visit_start: datetime | None) -
     if assignment and event.kind == JobEventKind.ASSIGNMENT_ACCEPTED:
         deliver_shared_messages(job, assignment)
     if event.kind in NOTIFICATION_TYPES:
-        cancels_visit = NOTIFICATION_TYPES[event.kind].cancels_visit
         send_job_notification(
             _get_notification_kind(event),
             job,
             assignment,
-            actor=event.actor,
+            actor=_get_notification_actor(event),
             created_at=event.created_at,
             amount=event.amount,
-            visit_start=previous_visit_start if cancels_visit else event.visit_start,
+            visit_start=_get_notification_time(event, previous_visit_start),
+            due_on=event.parts_expected_on,
             excerpt=_get_excerpt(event),
         )
     if event.kind in EMERGENCY_START_KINDS and job.urgency == Urgency.EMERGENCY:
@@ -125,7 +126,25 @@ def _notify_lost_job(kind: str, event: JobEvent) -> None:
     )
 
 
+def _get_notification_actor(event: JobEvent) -> User | None:
+    # The office can send a technician's estimate, whose title names the technician.
+    is_estimate = event.kind == JobEventKind.ARRIVAL_ESTIMATE_SENT
+    return event.job.technician if is_estimate else event.actor
+
+
+def _get_notification_time(
+    event: JobEvent, previous_visit_start: datetime | None
+) -> datetime | None:
+    if NOTIFICATION_TYPES[event.kind].cancels_visit:
+        return previous_visit_start
+    return event.occurred_at or event.visit_start
+
+
 def _get_notification_kind(event: JobEvent) -> str:
+    if event.parts_expected_on:
+        return "waiting_for_parts"
+    if event.kind == JobEventKind.VISIT_STARTED and event.is_reported_late:
+        return "visit_start_reported_late"
     if event.kind == JobEventKind.JOB_SUBMITTED and event.job.plan_id:
         return "plan_job_unassigned"
     if event.kind != JobEventKind.QUOTE_AUTO_APPROVED:

@@ -29,9 +29,9 @@ def can_see_site_details(*, user: User, job: Job) -> bool:
 
 
 def get_overlapping_visits(
-    *, user: User, job_id: UUID, period: Period
+    *, user: User, job_id: UUID, period: Period, include_all_technicians: bool
 ) -> QuerySet[Appointment]:
-    """Return the vendor's unfinished visits for other jobs that overlap `period`."""
+    """Return the unfinished visits for other jobs that overlap `period`."""
     job = get_by_id(Job.objects.restrict(user), job_id)
     require_permission(user, Permission.PERFORM_WORK)
     visits = Appointment.objects.restrict(user).filter(
@@ -41,4 +41,13 @@ def get_overlapping_visits(
         # A span of several nights leaves the days between them free.
         end__lte=F("start") + ONE_DAY,
     )
-    return visits.exclude(job=job).select_related("job__location")
+    if not include_all_technicians:
+        visits = visits.filter(_build_same_technician_filter(user, job))
+    return visits.exclude(job=job).select_related("job__location", "job__technician")
+
+
+def _build_same_technician_filter(user: User, job: Job) -> Q:
+    if job.technician_id in (None, user.id):
+        # A vendor's only user makes every visit without assigning it.
+        return Q(job__technician=user) | Q(job__technician=None)
+    return Q(job__technician=job.technician_id)

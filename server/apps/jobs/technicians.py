@@ -12,6 +12,7 @@ def set_technician(event: JobEvent, technician: User | None) -> None:
     if event.job.technician != technician:
         event.previous_technician = event.job.technician
         event.job.technician = technician
+        event.job.clear_arrival_estimate()
 
 
 def set_actor_as_default_technician(event: JobEvent) -> None:

@@ -34,6 +34,7 @@ action_patterns: list[URLPattern | URLResolver] = [
     path("appointments/<uuid:appointment_id>/", include(appointment_patterns)),
     path("overlapping-visits", appointments.OverlappingVisitsView.as_view()),
     path("reschedule", appointments.RescheduleView.as_view()),
+    path("visit/arrival-estimate", visits.ArrivalEstimateView.as_view()),
     path("visit/start", visits.VisitStartView.as_view()),
     path("visit/finish", visits.VisitFinishView.as_view()),
     path("completion/decision", completion.CompletionDecisionView.as_view()),

@@ -127,6 +127,12 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.RESTAURANT_AND_VENDOR | Audience.COORDINATORS,
         email_roles=[*RESTAURANT_ROLES, Role.VENDOR],
     ),
+    "arrival_estimate_sent": NotificationType(
+        _("{actor} is on the way, arriving about {visit_start}"),
+        Topic.VISITS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
+    ),
     "visit_started": NotificationType(
         _("The visit has started"),
         Topic.VISITS,
@@ -201,6 +207,18 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Possible callback under warranty, but approved automatically: {amount}"),
         Topic.QUOTES,
         Audience.MANAGERS | Audience.OWNERS,
+    ),
+    "visit_start_reported_late": NotificationType(
+        _("The visit started {visit_start}"),
+        Topic.VISITS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
+    ),
+    "waiting_for_parts": NotificationType(
+        _("Waiting for parts, expected {due_on}"),
+        Topic.VISITS,
+        Audience.RESTAURANT,
+        email_roles=NO_ROLES,
     ),
     "payment_due": NotificationType(
         _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS

@@ -162,6 +162,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /jobs/{jobId}/reschedule": JOBS,
   "POST /jobs/{jobId}/technician": JOBS,
   "POST /jobs/{jobId}/urgency": JOBS,
+  "POST /jobs/{jobId}/visit/arrival-estimate": JOBS,
   "POST /jobs/{jobId}/visit/finish": JOBS,
   "POST /jobs/{jobId}/visit/start": JOBS,
   "POST /jobs/{jobId}/messages": [],

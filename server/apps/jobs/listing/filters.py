@@ -181,7 +181,3 @@ class JobFilterSet(FilterSet):
             lambda has_equipment: Q(equipment__isnull=not has_equipment),
         ),
     }
-
-
-class VisitFilterSet(FilterSet):
-    filters = {"location_id": Filter(UUIDField(required=False), "job__location")}

@@ -9,6 +9,7 @@ from apps.common.roles import Role
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
+from apps.jobs.listing.phones import build_technician_phone
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.notifications.selectors import build_unread_message_count
@@ -35,6 +36,8 @@ _SUMMARY_COLUMNS = (
     "return_reason",
     "visit_start",
     "visit_end",
+    "expected_arrival_at",
+    "parts_expected_on",
     "amount",
     "is_no_charge",
     "is_unrepaired",
@@ -66,6 +69,7 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         technician_name=F("technician__name"),
+        technician_phone=build_technician_phone(),
         hourly_rate=F("assignment__hourly_rate"),
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),

@@ -2,8 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
+from apps.accounts.models import get_optional_display_name
 from apps.common.fields import DateTimeInputField, EnumField, MoneyField
 from apps.jobs.enums import (
+    AppointmentStage,
     DispatchHoldReason,
     JobParty,
     JobStatus,
@@ -16,6 +18,10 @@ from apps.jobs.listing.filters import JobFilterSet
 from apps.jobs.listing.rows import serialize_job_summary
 from apps.jobs.serializers.appointments import PeriodSerializer
 from apps.jobs.serializers.priced_documents import ApplicableRateSerializer
+
+TECHNICIAN_PHONE_HELP_TEXT = (
+    "The technician's phone while the job is open, or else the vendor's."
+)
 
 
 class JobQuerySerializer(JobFilterSet):
@@ -52,6 +58,7 @@ class JobSummarySerializer(serializers.Serializer):
     vendor_name = serializers.CharField(allow_null=True)
     technician_id = serializers.UUIDField(allow_null=True)
     technician_name = serializers.CharField(allow_null=True)
+    technician_phone = serializers.CharField(help_text=TECHNICIAN_PHONE_HELP_TEXT)
     hourly_rate = MoneyField(allow_null=True)
     applicable_rate = ApplicableRateSerializer(
         allow_null=True,
@@ -89,6 +96,8 @@ class JobSummarySerializer(serializers.Serializer):
     )
     visit_start = serializers.DateTimeField(allow_null=True)
     visit_end = serializers.DateTimeField(allow_null=True)
+    expected_arrival_at = serializers.DateTimeField(allow_null=True)
+    parts_expected_on = serializers.DateField(allow_null=True)
     amount = MoneyField(allow_null=True)
     is_no_charge = serializers.BooleanField()
     is_unrepaired = serializers.BooleanField()
@@ -127,14 +136,38 @@ class VisitSerializer(serializers.Serializer):
     job_updated_at = serializers.DateTimeField()
     start = serializers.DateTimeField()
     end = serializers.DateTimeField()
+    stage = EnumField(AppointmentStage)
+    early_until = serializers.DateTimeField(
+        help_text="A start before this time is early, and the restaurant is told."
+    )
+    expected_arrival_at = serializers.DateTimeField(
+        allow_null=True, help_text="Null unless the technician is on the way."
+    )
     started_at = serializers.DateTimeField(allow_null=True)
+    finished_at = serializers.DateTimeField(allow_null=True)
+    is_work_finished = serializers.BooleanField()
+    technician_id = serializers.UUIDField(
+        source="technician_user_id",
+        allow_null=True,
+        help_text="The job's technician, or who made the visit once it has finished.",
+    )
+    technician_name = serializers.SerializerMethodField()
+    technician_phone = serializers.CharField(help_text=TECHNICIAN_PHONE_HELP_TEXT)
+    parts_expected_on = serializers.DateField(allow_null=True)
+    return_visit_note = serializers.CharField(
+        allow_null=True,
+        help_text="For an unfinished return visit: the previous visit's note, or why "
+        "the restaurant reported the work as not fixed.",
+    )
     urgency = EnumField(Urgency)
     due_date = serializers.DateField(allow_null=True)
     category_id = serializers.UUIDField()
     category_name = serializers.CharField()
+    equipment_id = serializers.UUIDField(allow_null=True)
     equipment_label = serializers.CharField(allow_null=True)
     vendor_name = serializers.CharField()
     organisation_name = serializers.CharField()
+    location_id = serializers.UUIDField()
     location_name = serializers.CharField()
     street = serializers.CharField()
     city = serializers.CharField()
@@ -142,3 +175,6 @@ class VisitSerializer(serializers.Serializer):
     timezone = serializers.CharField()
     phone = serializers.CharField()
     access_notes = serializers.CharField()
+
+    def get_technician_name(self, row: dict[str, Any]) -> str | None:
+        return get_optional_display_name(row["technician_name"])

@@ -17,7 +17,7 @@ from apps.common.pagination import (
 from apps.common.requests import get_user, parse_query
 from apps.jobs.enums import Urgency
 from apps.jobs.listing.enums import JobOrdering
-from apps.jobs.listing.filters import JobFilterSet, VisitFilterSet
+from apps.jobs.listing.filters import JobFilterSet
 from apps.jobs.listing.pagination import (
     PAGINATION_CLASS_BY_ORDERING,
     ChangedJobPagination,
@@ -33,7 +33,8 @@ from apps.jobs.listing.serializers import (
     VisitSerializer,
 )
 from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
-from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_open_visits
+from apps.jobs.listing.visit_filters import VisitFilterSet
+from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_visits
 from apps.jobs.models.job_indexes import URGENCY_RANK
 from apps.jobs.search import parse_job_number
 
@@ -112,7 +113,7 @@ class VisitListView(APIView):
     )
     def get(self, request: Request) -> Response:
         query = parse_query(request, VisitFilterSet)
-        visits = get_open_visits(user=get_user(request), filters=query)
+        visits = get_visits(user=get_user(request), filters=query)
         return get_paginated_response(
             pagination_class=self.Pagination,
             serializer_class=VisitSerializer,

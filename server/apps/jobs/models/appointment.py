@@ -40,6 +40,8 @@ class Appointment(BaseModel):
         max_length=11, choices=AppointmentStatus, default=AppointmentStatus.PROPOSED
     )
     withdrawn_at = models.DateTimeField(null=True)
+    # When the visit was rescheduled or reported missed. A restored visit keeps it.
+    released_at = models.DateTimeField(null=True)
     # Who made the visit. Null until it starts, and for a visit of release 1.0.0.
     technician = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
@@ -47,6 +49,7 @@ class Appointment(BaseModel):
     started_at = models.DateTimeField(null=True)
     finished_at = models.DateTimeField(null=True)
     is_time_edited = models.BooleanField(default=False)
+    is_reported_late = models.BooleanField(default=False, db_default=False)
     work_note = models.TextField(blank=True)
     is_work_finished = models.BooleanField(default=False)
 
@@ -77,6 +80,18 @@ class Appointment(BaseModel):
                 fields=["start", "id"],
                 condition=IS_UNFINISHED_VISIT,
                 name="visit_start",
+            ),
+            *(
+                models.Index(
+                    fields=[*prefix, "finished_at"],
+                    condition=models.Q(finished_at__isnull=False),
+                    name=name,
+                )
+                for name, prefix in (
+                    ("visit_organisation_finished", ["organisation"]),
+                    ("visit_vendor_finished", ["vendor"]),
+                    ("visit_finished", []),
+                )
             ),
         ]
 

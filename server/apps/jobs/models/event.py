@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Self
 
 from django.db import models
@@ -8,6 +9,8 @@ from apps.common.models import BaseModel
 from apps.jobs.enums import INVOICE_EVENT_KINDS, JobEventKind, Urgency
 from apps.jobs.models.assignment import Assignment
 from apps.jobs.models.job import Job
+
+LATE_REPORT_THRESHOLD = timedelta(minutes=15)
 
 
 class JobEventQuerySet(RestrictedQuerySet["JobEvent"]):
@@ -33,6 +36,8 @@ class JobEvent(BaseModel):
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
     note = models.TextField(blank=True)
+    # When a visit started or finished, if its report gave the time.
+    occurred_at = models.DateTimeField(null=True)
     # The job's technician after this event.
     technician = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
@@ -45,6 +50,7 @@ class JobEvent(BaseModel):
     # The parameters of the event's text, each set only where it applies.
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
+    parts_expected_on = models.DateField(null=True)
     urgency = models.CharField(max_length=10, choices=Urgency, null=True)
     # The owner whose emergency limit approved the quote.
     advance_approver = models.ForeignKey(
@@ -62,3 +68,10 @@ class JobEvent(BaseModel):
                 name="event_previous_technician",
             )
         ]
+
+    @property
+    def is_reported_late(self) -> bool:
+        return (
+            self.occurred_at is not None
+            and self.created_at - self.occurred_at > LATE_REPORT_THRESHOLD
+        )

@@ -100,6 +100,11 @@ class Job(BaseModel):
     follow_up_recipient = models.ForeignKey(
         User, models.PROTECT, null=True, related_name="+", db_index=False
     )
+    # The technician's estimate for the next visit. See `clear_arrival_estimate`.
+    expected_arrival_at = models.DateTimeField(null=True)
+    arrival_estimate_sent_at = models.DateTimeField(null=True)
+    # Null unless the job is waiting for parts between two visits.
+    parts_expected_on = models.DateField(null=True)
     # When the vendor reported the work finished. "Not fixed" clears it.
     work_finished_at = models.DateTimeField(null=True)
     completed_at = models.DateTimeField(null=True)
@@ -176,10 +181,14 @@ class Job(BaseModel):
     @property
     def technician_phone(self) -> str:
         """The technician's own number is shared only while the job is open."""
-        if self.technician is None or self.assignment is None:
-            return ""
-        own_phone = self.technician.phone if self.status in OPEN_STATUSES else ""
-        return own_phone or self.assignment.vendor.phone
+        if self.technician and self.technician.phone and self.status in OPEN_STATUSES:
+            return self.technician.phone
+        return self.assignment.vendor.phone if self.assignment else ""
+
+    def clear_arrival_estimate(self) -> None:
+        """Call when the next visit starts, moves, is dropped or changes technician."""
+        self.expected_arrival_at = None
+        self.arrival_estimate_sent_at = None
 
     def get_ownership(self, assignment: "Assignment | None") -> Ownership:
         """Return the job's parties during `assignment`, which may have just ended."""

@@ -18,6 +18,7 @@ class InvoiceAudit:
     on_site_minutes: int
     is_over_time_on_site: bool
     is_time_edited: bool
+    is_reported_late: bool
     trip_count: Decimal
     visit_count: int
     # What the lines cost beyond the rate card's prices, before tax.
@@ -36,6 +37,7 @@ def audit_invoice(lines: Sequence[Line], visits: Sequence[Appointment]) -> Invoi
         on_site_minutes=visit_totals.on_site_minutes,
         is_over_time_on_site=billed_hours * 60 > visit_totals.billable_minutes,
         is_time_edited=any(visit.is_time_edited for visit in visits),
+        is_reported_late=any(visit.is_reported_late for visit in visits),
         trip_count=_sum_quantities(lines, LineKind.TRIP),
         visit_count=visit_totals.visit_count,
         above_rate_card_amount=sum(map(_get_amount_above_rate_card, lines), ZERO),

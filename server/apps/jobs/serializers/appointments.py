@@ -43,6 +43,10 @@ class AppointmentSerializer(serializers.Serializer):
         source="appointment.finished_at", allow_null=True
     )
     is_time_edited = serializers.BooleanField(source="appointment.is_time_edited")
+    is_reported_late = serializers.BooleanField(
+        source="appointment.is_reported_late",
+        help_text="Its start or finish arrived over 15 minutes after `occurredAt`.",
+    )
     work_note = serializers.CharField(source="appointment.work_note")
     is_work_finished = serializers.BooleanField(source="appointment.is_work_finished")
     photos = PhotoSerializer(many=True)
@@ -53,3 +57,7 @@ class OverlappingVisitSerializer(PeriodSerializer):
     job_id = serializers.UUIDField()
     job_number = serializers.IntegerField(source="job.job_number")
     location_name = serializers.CharField(source="job.location.name")
+    technician_id = serializers.UUIDField(source="job.technician_id", allow_null=True)
+    technician_name = serializers.CharField(
+        source="job.technician.display_name", allow_null=True
+    )

@@ -80,6 +80,10 @@ class JobEventSerializer(serializers.Serializer):
     job_id = serializers.UUIDField()
     kind = EnumField(JobEventKind)
     at = serializers.DateTimeField(source="created_at")
+    occurred_at = serializers.DateTimeField(
+        allow_null=True,
+        help_text="When a visit started or finished, if its report gave the time.",
+    )
     actor_id = serializers.UUIDField(allow_null=True)
     actor_name = serializers.CharField()
     actor_role = EnumField(Role, allow_null=True)
@@ -90,7 +94,10 @@ class JobEventSerializer(serializers.Serializer):
     )
     note = serializers.CharField()
     amount = MoneyField(allow_null=True)
-    visit_start = serializers.DateTimeField(allow_null=True)
+    visit_start = serializers.DateTimeField(
+        allow_null=True, help_text="For `arrival_estimate_sent`, the estimate."
+    )
+    parts_expected_on = serializers.DateField(allow_null=True)
     urgency = EnumField(Urgency, allow_null=True)
     dispatch_reason = EnumField(
         DispatchReason,
@@ -169,6 +176,15 @@ class JobDetailSerializer(serializers.Serializer):
     )
     visit_start = serializers.DateTimeField(source="job.visit_start", allow_null=True)
     visit_end = serializers.DateTimeField(source="job.visit_end", allow_null=True)
+    expected_arrival_at = serializers.DateTimeField(
+        source="job.expected_arrival_at", allow_null=True
+    )
+    arrival_estimate_sent_at = serializers.DateTimeField(
+        source="job.arrival_estimate_sent_at", allow_null=True
+    )
+    parts_expected_on = serializers.DateField(
+        source="job.parts_expected_on", allow_null=True
+    )
     work_finished_at = serializers.DateTimeField(
         source="job.work_finished_at", allow_null=True
     )
@@ -186,7 +202,7 @@ class JobDetailSerializer(serializers.Serializer):
     technician_phone = serializers.CharField(
         source="job.technician_phone",
         help_text="The technician's phone while the job is open, or else the vendor's. "
-        "Empty without a technician.",
+        "Empty without a vendor.",
     )
     acceptance_deadline = serializers.DateTimeField(
         source="job.acceptance_deadline", allow_null=True

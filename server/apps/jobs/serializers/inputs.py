@@ -7,7 +7,12 @@ from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
 from apps.common.edits import ExpectedValuesField
-from apps.common.fields import DateTimeInputField, EnumField, MoneyInputField
+from apps.common.fields import (
+    DateInputField,
+    DateTimeInputField,
+    EnumField,
+    MoneyInputField,
+)
 from apps.jobs.enums import LineKind, Urgency
 from apps.jobs.periods import Period
 from apps.jobs.pricing.lines import Line
@@ -186,6 +191,11 @@ class SlotsInputSerializer(serializers.Serializer):
 class OverlapQuerySerializer(serializers.Serializer):
     start = DateTimeInputField()
     end = DateTimeInputField()
+    include_all_technicians = serializers.BooleanField(
+        default=False,
+        help_text="By default only the visits of the job's technician are listed. If "
+        "that is the caller or nobody, they are the caller's and the unassigned ones.",
+    )
 
 
 class RescheduleInputSerializer(ReasonInputSerializer):
@@ -196,11 +206,25 @@ class MissedVisitInputSerializer(serializers.Serializer):
     note = NoteField(required=False)
 
 
-class VisitReportInputSerializer(serializers.Serializer):
+class ArrivalEstimateInputSerializer(serializers.Serializer):
+    expected_arrival_at = DateTimeInputField(help_text="Within the next 24 hours.")
+
+
+class VisitStartInputSerializer(serializers.Serializer):
+    occurred_at = DateTimeInputField(
+        required=False,
+        help_text="The time on the phone: from the acceptance to 5 minutes ahead.",
+    )
+
+
+class VisitReportInputSerializer(VisitStartInputSerializer):
     note = serializers.CharField(
         max_length=2000, error_messages={"blank": _("Describe what you did.")}
     )
     is_work_finished = serializers.BooleanField()
+    parts_expected_on = DateInputField(
+        required=False, help_text="Only when `isWorkFinished` is false."
+    )
     photo_ids = UploadIdsField(required=False, max_length=MAX_PHOTO_COUNT)
     certificate_ids = UploadIdsField(required=False, max_length=MAX_CERTIFICATE_COUNT)
 

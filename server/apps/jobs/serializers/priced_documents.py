@@ -47,6 +47,9 @@ class InvoiceAuditSerializer(serializers.Serializer):
     on_site_minutes = serializers.IntegerField()
     is_over_time_on_site = serializers.BooleanField()
     is_time_edited = serializers.BooleanField()
+    is_reported_late = serializers.BooleanField(
+        help_text="A visit's start or finish arrived over 15 minutes late."
+    )
     trip_count = QuantityField()
     visit_count = serializers.IntegerField()
     has_extra_trips = serializers.BooleanField()

@@ -86,7 +86,7 @@ def request_reschedule(
         if appointment_id:
             get_appointment(state, appointment_id, among=[visit, *state.open_slots])
         if visit:
-            save_changes(visit, {"status": AppointmentStatus.RESCHEDULED})
+            _release_visit(visit, AppointmentStatus.RESCHEDULED, event.created_at)
             event.visit_start = visit.start
         withdraw_appointments(state.open_slots, event.created_at)
     return state
@@ -99,7 +99,7 @@ def report_missed_visit(
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.REPORT_MISSED_VISIT, note=note) as event:
         visit = get_appointment(state, appointment_id, among=[state.unstarted_visit])
-        save_changes(visit, {"status": AppointmentStatus.MISSED})
+        _release_visit(visit, AppointmentStatus.MISSED, event.created_at)
         event.visit_start = visit.start
     return state
 
@@ -108,7 +108,9 @@ def book_slot(state: JobState, appointment_id: UUID) -> None:
     with apply_transition(state, JobAction.CONFIRM_SLOT) as event:
         slot = get_appointment(state, appointment_id, among=state.confirmable_slots)
         if earlier_visit := state.unstarted_visit:
-            save_changes(earlier_visit, {"status": AppointmentStatus.RESCHEDULED})
+            _release_visit(
+                earlier_visit, AppointmentStatus.RESCHEDULED, event.created_at
+            )
         save_changes(slot, {"status": AppointmentStatus.CONFIRMED})
         withdraw_appointments(state.open_slots, event.created_at)
         event.visit_start = slot.start
@@ -160,3 +162,9 @@ def withdraw_appointments(
     for appointment in appointments:
         appointment.withdrawn_at = withdrawn_at
     Appointment.objects.bulk_update(appointments, ["withdrawn_at"])
+
+
+def _release_visit(
+    visit: Appointment, status: AppointmentStatus, released_at: datetime
+) -> None:
+    save_changes(visit, {"status": status, "released_at": released_at})

@@ -68,6 +68,10 @@ def _build_calls(scenario):
         "confirm_slot": (f"appointments/{slot_id}/confirmation", {}),
         "request_reschedule": ("reschedule", reason),
         "report_missed_visit": (f"appointments/{booked_id}/missed", {}),
+        "send_arrival_estimate": (
+            "visit/arrival-estimate",
+            {"expectedArrivalAt": build_period().start},
+        ),
         "start_visit": ("visit/start", {}),
         "finish_visit": ("visit/finish", {"note": "Fixed", "isWorkFinished": True}),
         "correct_visit_time": (

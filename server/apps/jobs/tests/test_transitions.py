@@ -92,6 +92,7 @@ EXPECTED = {
         [*RESTAURANT, *VENDOR],
         change_status("overdue", to="quote_approved") | keep_status("return_overdue"),
     ),
+    "send_arrival_estimate": (VENDOR, keep_status(*get_stages("scheduled"), *RETURNS)),
     "start_visit": (
         VENDOR,
         change_status(*get_stages("scheduled"), *RETURNS, to="in_progress"),

@@ -47,9 +47,12 @@ class OverlappingVisitsView(APIView):
         responses=build_page_schema(OverlappingVisitSerializer),
     )
     def get(self, request: Request, job_id: UUID) -> Response:
-        period = Period(**parse_query(request, inputs.OverlapQuerySerializer))
+        query = parse_query(request, inputs.OverlapQuerySerializer)
         visits = get_overlapping_visits(
-            user=get_user(request), job_id=job_id, period=period
+            user=get_user(request),
+            job_id=job_id,
+            period=Period(query["start"], query["end"]),
+            include_all_technicians=query["include_all_technicians"],
         )
         return get_paginated_response(
             pagination_class=self.Pagination,

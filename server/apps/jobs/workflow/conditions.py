@@ -17,7 +17,7 @@ from apps.jobs.approval_limits import (
     is_within_approval_limit,
     is_within_emergency_limit,
 )
-from apps.jobs.enums import NextStep, Urgency
+from apps.jobs.enums import JobStatus, NextStep, Urgency
 from apps.jobs.models import Invoice, Job, Quote
 from apps.jobs.workflow.state import JobState
 
@@ -151,6 +151,12 @@ IS_VISIT_OVERDUE = Condition(
     lambda state: state.is_visit_overdue,
     "visit_not_overdue",
     _("A visit can be reported as missed only after its time has passed."),
+)
+# A `quote_approved` job has a booking only when `start_visit` has just restored one.
+HAS_BOOKING_OR_IS_RETURN = Condition(
+    lambda state: (
+        bool(state.unstarted_visit) or state.job.status == JobStatus.IN_PROGRESS
+    )
 )
 HAS_NO_ACTIVE_VISIT = Condition(
     lambda state: state.active_visit is None,

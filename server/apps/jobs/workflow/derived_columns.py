@@ -10,6 +10,7 @@ from apps.jobs.claims import set_claim
 from apps.jobs.copied_columns import set_copied_columns
 from apps.jobs.enums import JobStatus, NextStep, Urgency
 from apps.jobs.models import Job
+from apps.jobs.periods import STANDARD_HOURS_START
 from apps.jobs.workflow.state import JobState
 
 STALL_DELAYS: dict[str, timedelta] = {
@@ -42,10 +43,7 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     job = state.job
     job.updated_at = changed_at
     set_copied_columns(job)
-
-    visit = state.active_visit or state.unstarted_visit
-    job.visit_start = visit.start if visit else None
-    job.visit_end = visit.end if visit else None
+    _update_visit_columns(state)
 
     invoice = job.current_invoice = state.current_invoice
     job.amount = _get_amount(state)
@@ -60,6 +58,18 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
         _start_step(job, next_step, changed_at)
     job.stalls_at = _get_stall_time(job)
     _update_escalation(job, changed_at)
+
+
+def _update_visit_columns(state: JobState) -> None:
+    job = state.job
+    visit = state.active_visit or state.unstarted_visit
+    visit_times = (visit.start, visit.end) if visit else (None, None)
+    if visit_times != (job.visit_start, job.visit_end):
+        job.visit_start, job.visit_end = visit_times
+        job.clear_arrival_estimate()
+    if state.active_visit or job.completed_at:
+        job.clear_arrival_estimate()
+        job.parts_expected_on = None
 
 
 def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
@@ -120,6 +130,11 @@ def _get_stall_time(job: Job) -> datetime | None:
     due_at = job.waiting_since
     if job.visit_end and job.next_step in (NextStep.START_VISIT, NextStep.FINISH_VISIT):
         due_at = max(due_at, job.visit_end)
+    if job.parts_expected_on:
+        parts_due_at = datetime.combine(
+            job.parts_expected_on, STANDARD_HOURS_START, job.location.zone
+        )
+        due_at = max(due_at, parts_due_at)
     urgency = Urgency.FLEXIBLE if _is_after_work(job) else job.urgency
     return due_at + STALL_DELAYS[urgency]
 

@@ -167,13 +167,21 @@ TRANSITIONS: dict[JobAction, Transition] = {
         event_kind=JobEventKind.VISIT_MISSED,
         requires=[conditions.IS_VISIT_OVERDUE],
     ),
+    JobAction.SEND_ARRIVAL_ESTIMATE: Transition(
+        permission=Permission.PERFORM_WORK,
+        targets=_keep_status(Status.SCHEDULED, Status.IN_PROGRESS),
+        event_kind=JobEventKind.ARRIVAL_ESTIMATE_SENT,
+        requires=[conditions.HAS_NO_ACTIVE_VISIT, conditions.HAS_WORK_LEFT],
+    ),
     JobAction.START_VISIT: Transition(
         permission=Permission.PERFORM_WORK,
-        targets=_change_status(
-            Status.SCHEDULED, Status.IN_PROGRESS, to=Status.IN_PROGRESS
-        ),
+        targets=_change_status(*WORK_APPROVED, to=Status.IN_PROGRESS),
         event_kind=JobEventKind.VISIT_STARTED,
-        requires=[conditions.HAS_NO_ACTIVE_VISIT, conditions.HAS_WORK_LEFT],
+        requires=[
+            conditions.HAS_BOOKING_OR_IS_RETURN,
+            conditions.HAS_NO_ACTIVE_VISIT,
+            conditions.HAS_WORK_LEFT,
+        ],
     ),
     JobAction.FINISH_VISIT: Transition(
         permission=Permission.PERFORM_WORK,

@@ -14,5 +14,6 @@ export const ACTION_DEFINITIONS: Record<JobAction, ActionDefinition> = {
   auto_approve_quote: SERVER_ONLY,
   expire_assignment: SERVER_ONLY,
   expire_slots: SERVER_ONLY,
+  send_arrival_estimate: SERVER_ONLY,
   settle_zero_invoice: SERVER_ONLY,
 }
