@@ -1,3 +1,4 @@
+import { ASSIGN_TECHNICIAN } from "./assignTechnicianAction"
 import { DECISION_ACTIONS } from "./decisionActions"
 import { MANAGEMENT_ACTIONS } from "./managementActions"
 import type { ActionDefinition, JobAction } from "./types"
@@ -7,10 +8,10 @@ const SERVER_ONLY: ActionDefinition = { getControls: () => [] }
 
 /** The order of entries is the menu's order and the footer's priority. */
 export const ACTION_DEFINITIONS: Record<JobAction, ActionDefinition> = {
+  assign_technician: ASSIGN_TECHNICIAN,
   ...VENDOR_ACTIONS,
   ...DECISION_ACTIONS,
   ...MANAGEMENT_ACTIONS,
-  assign_technician: SERVER_ONLY,
   auto_approve_quote: SERVER_ONLY,
   expire_assignment: SERVER_ONLY,
   expire_slots: SERVER_ONLY,
