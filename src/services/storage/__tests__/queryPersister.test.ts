@@ -63,6 +63,14 @@ test("a full cache keeps the job of an open visit, however old", () => {
   expect(storedQueries[1]).toEqual(jobs[0])
 })
 
+test("a full cache drops an old week of the schedule", () => {
+  const week = buildQuery(["get", "/visits"], ["x".repeat(20_000)])
+
+  expect(persistAndRestore([week, ...buildYearOfJobs()])).not.toContainEqual(
+    week
+  )
+})
+
 test("a paged list is stored with its first page", () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
 

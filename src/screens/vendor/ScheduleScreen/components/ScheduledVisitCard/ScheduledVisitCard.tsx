@@ -6,9 +6,6 @@ import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import Row from "components/Row/Row"
 import Tag from "components/Tag/Tag"
-import UrgencyTag from "components/UrgencyTag/UrgencyTag"
-import { differenceInDays } from "date-fns/differenceInDays"
-import { isBefore } from "date-fns/isBefore"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import KeyRound from "lucide-react-native/icons/key-round"
 import MapPin from "lucide-react-native/icons/map-pin"
@@ -16,30 +13,26 @@ import Navigation from "lucide-react-native/icons/navigation"
 import Phone from "lucide-react-native/icons/phone"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
+import { useVisitStatus } from "screens/vendor/hooks/useVisitStatus"
 import type { Visit } from "services/api/jobs"
 import { formatTimeRange, formatWindow } from "utils/dateFormat"
 import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
+import { isMultiDay } from "utils/timeWindows"
 import styles from "./styles"
 
-type Props = { visit: Visit; now: Date }
+type Props = { visit: Visit }
 
-export default function ScheduledVisitCard({ visit, now }: Props) {
+export default function ScheduledVisitCard({ visit }: Props) {
   const { t } = useTranslation(["vendor", "jobStatus"])
   const navigation = useRootNavigation()
   const { callPhone, openMaps } = useExternalLinks()
+  const status = useVisitStatus(visit)
   const address = formatAddress(visit)
-  const formatPeriod =
-    differenceInDays(visit.end, visit.start) > 0
-      ? formatWindow
-      : formatTimeRange
+  const formatPeriod = isMultiDay(visit) ? formatWindow : formatTimeRange
 
   function renderTag() {
-    if (visit.startedAt)
-      return <Tag tone="info" label={t("schedule.started")} />
-    if (isBefore(visit.end, now))
-      return <Tag tone="warning" label={t("schedule.overdue")} />
-    if (visit.urgency === "emergency") return <UrgencyTag urgency="emergency" />
+    if (status) return <Tag tone={status.tone} label={status.text} />
     return visit.dueDate ? <Tag label={t("jobStatus:recurring")} /> : null
   }
 
