@@ -37,6 +37,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     TaxRates: "manage_restaurants",
     Team: "manage_members",
     UnverifiedUsers: "verify_emails",
+    VendorRates: "submit_invoices",
     VendorSuggestion: "manage_vendors",
     VendorSuggestions: "manage_vendors",
     VendorTeam: "manage_vendor_team",

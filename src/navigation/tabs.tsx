@@ -21,9 +21,11 @@ import HomeScreen from "screens/restaurant/HomeScreen/HomeScreen"
 import JobsScreen from "screens/restaurant/JobsScreen/JobsScreen"
 import InboxScreen from "screens/vendor/InboxScreen/InboxScreen"
 import ScheduleScreen from "screens/vendor/ScheduleScreen/ScheduleScreen"
+import TodayScreen from "screens/vendor/TodayScreen/TodayScreen"
 import VendorJobsScreen from "screens/vendor/VendorJobsScreen/VendorJobsScreen"
 import type { Schemas } from "services/api/types"
 import type { CurrentUser } from "services/session/Session"
+import { isTechnician } from "utils/isTechnician"
 import { canOpenRoute } from "./routePermissions"
 import type { TabParamList } from "./types"
 
@@ -48,6 +50,7 @@ export const TABS: Record<TabName, TabDefinition> = {
   Payments: defineTab(PaymentsScreen, CreditCard),
   Inbox: defineTab(InboxScreen, Inbox),
   Schedule: defineTab(ScheduleScreen, CalendarDays),
+  Today: defineTab(TodayScreen, CalendarDays),
   VendorJobs: defineTab(VendorJobsScreen, ClipboardList),
   Queue: defineTab(QueueScreen, ListChecks),
   Vendors: defineTab(VendorsScreen, Truck),
@@ -63,6 +66,8 @@ const RESTAURANT_TAB_NAMES: TabName[] = [
   "Account",
 ]
 
+const TECHNICIAN_TAB_NAMES: TabName[] = ["Today", "VendorJobs", "Account"]
+
 const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
   approver: RESTAURANT_TAB_NAMES,
   requester: RESTAURANT_TAB_NAMES,
@@ -71,5 +76,6 @@ const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
 }
 
 export function listTabNames(user: CurrentUser): TabName[] {
+  if (isTechnician(user)) return TECHNICIAN_TAB_NAMES
   return TAB_NAMES_BY_ROLE[user.role].filter((name) => canOpenRoute(user, name))
 }

@@ -23,6 +23,7 @@ export type TabParamList = {
   Payments: { segment: "toPay" | "receipts" | "spending" } | undefined
   Inbox: undefined
   Schedule: undefined
+  Today: undefined
   VendorJobs: undefined
   Queue: undefined
   Vendors: undefined

@@ -1,11 +1,11 @@
 import { useApiQuery } from "services/api/useApiQuery"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import type { TabName } from "./tabs"
+import { listTabNames, type TabName } from "./tabs"
 
 export function useTabBadges(): Partial<Record<TabName, number>> {
-  const { orgId } = useCurrentUser()
+  const tabNames = listTabNames(useCurrentUser())
   const jobCounts = useApiQuery("/jobs/counts", {
-    enabled: orgId === null,
+    enabled: tabNames.includes("Inbox") || tabNames.includes("Queue"),
   }).data
   const messageCount = useApiQuery("/me/unread-counts").data?.messageCount
   return {

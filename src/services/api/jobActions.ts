@@ -11,6 +11,7 @@ import {
   useCustomWrite,
   type WriteOptions,
 } from "./useApiWrite"
+import { isClientIdConflict } from "./writes"
 
 type JobMutation<Variables> = UseMutationResult<JobDetail, Error, Variables>
 
@@ -148,6 +149,23 @@ export function useCorrectVisitTime(
         send({ params: { path: { jobId, appointmentId } }, body }),
     }
   )
+}
+
+export function useSendArrivalEstimate(
+  jobId: string,
+  options?: JobActionOptions
+): JobMutation<Schemas["ArrivalEstimateInputRequest"]> {
+  return useCustomWrite("POST /jobs/{jobId}/visit/arrival-estimate", {
+    ...useJobWriteOptions(jobId, options),
+    write(send, body) {
+      const request = { params: { path: { jobId } }, body }
+      return send(request).catch((error) => {
+        // The response to an earlier estimate was lost. This one replaces it.
+        if (isClientIdConflict(error)) return send(request)
+        throw error
+      })
+    },
+  })
 }
 
 export const useDecideCompletion = createJobActionHook(

@@ -16,9 +16,10 @@ export type ActionContext = {
   role: Schemas["Role"]
   /** Whether the user has colleagues to assign the job to. */
   hasTeam: boolean
+  isOnline: boolean
   tab: JobTab
   selectedSlot: Schemas["Appointment"] | undefined
-  t: TFunction<["job", "vendor", "coordinator", "schedule"]>
+  t: TFunction<["job", "vendor", "coordinator", "schedule", "today"]>
   navigation: RootNavigation
   mutations: DirectMutations
   openSheet: (action: JobAction) => void

@@ -1,6 +1,7 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import type { MenuItem } from "components/MenuSheet/MenuSheet"
 import { useVendorTeam } from "hooks/useVendorTeam"
+import { useIsOnline } from "hooks/useIsOnline"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import type { ReactNode } from "react"
@@ -30,10 +31,17 @@ type JobActions = {
 /** Derives the footer, menu and open sheet from the job's actions and its links. */
 export function useJobActions(screenState: ScreenState): JobActions {
   const { job, tab } = screenState
-  const { t } = useTranslation(["job", "vendor", "coordinator", "schedule"])
+  const { t } = useTranslation([
+    "job",
+    "vendor",
+    "coordinator",
+    "schedule",
+    "today",
+  ])
   const navigation = useRootNavigation()
   const { role } = useCurrentUser()
   const { hasTeam } = useVendorTeam()
+  const isOnline = useIsOnline()
   const mutations = useDirectMutations(job)
   const { sheet, openSheet } = useActionSheet(job)
   const repeatRequest = useRepeatRequest(job)
@@ -45,6 +53,7 @@ export function useJobActions(screenState: ScreenState): JobActions {
     ...screenState,
     role,
     hasTeam,
+    isOnline,
     t,
     navigation,
     mutations,

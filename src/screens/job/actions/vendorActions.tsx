@@ -49,11 +49,15 @@ export const VENDOR_ACTIONS = {
     ),
     getControls({ job, t, mutations: { startVisit }, openSheet }) {
       const visit = findAppointment(job, "booked")
+      const secondaryAction = job.expectedArrivalAt
+        ? "send_arrival_estimate"
+        : undefined
       return [
         {
           label: t(`vendor:actions.${visit ? "startVisit" : "startReturn"}`),
           menu: { icon: Play },
-          footer: visit && !isUnderReview(job) ? {} : undefined,
+          footer:
+            visit && !isUnderReview(job) ? { secondaryAction } : undefined,
           isEnabledOffline: true,
           isIrreversible: true,
           onPress() {

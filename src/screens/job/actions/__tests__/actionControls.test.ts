@@ -38,6 +38,50 @@ function listFooterLabels(context) {
   return [buttons?.primary?.label, buttons?.secondary?.label].filter(Boolean)
 }
 
+describe("the footer of a booked visit", () => {
+  function buildVisitContext({
+    start = new Date().toISOString(),
+    isOnline = true,
+    ...jobFields
+  }) {
+    return buildContext(
+      ["start_visit", "send_arrival_estimate"],
+      {
+        location: { timezone: "America/New_York" },
+        appointments: [{ stage: "booked", start, earlyUntil: start }],
+        ...jobFields,
+      },
+      { isOnline }
+    )
+  }
+
+  test("leads with the estimate, and keeps the start beside it", () => {
+    const context = buildVisitContext({})
+
+    expect(listFooterLabels(context)).toEqual(["On my way", "Start visit"])
+  })
+
+  test("leads with the start after an estimate", () => {
+    const context = buildVisitContext({
+      expectedArrivalAt: new Date().toISOString(),
+    })
+
+    expect(listFooterLabels(context)).toEqual(["Start visit", "Update arrival"])
+  })
+
+  test("has only the start offline", () => {
+    const context = buildVisitContext({ isOnline: false })
+
+    expect(listFooterLabels(context)).toEqual(["Start visit"])
+  })
+
+  test("has only the start before the day of the visit", () => {
+    const context = buildVisitContext({ start: "2099-01-05T12:00:00Z" })
+
+    expect(listFooterLabels(context)).toEqual(["Start visit"])
+  })
+})
+
 describe("a vendor's footer", () => {
   test("leads with the call-out on an accepted emergency", () => {
     const context = buildContext(
