@@ -18,7 +18,7 @@ MAX_PARTS_DELAY = timedelta(days=365)
 class VisitAlreadyRecordedError(ConflictError):
     def __init__(self) -> None:
         super().__init__(
-            "visit_already_recorded", _("A report for this visit was already sent.")
+            "visit_already_recorded", _("This visit has already been recorded.")
         )
 
 
@@ -50,14 +50,15 @@ def resolve_finish_time(state: JobState, occurred_at: datetime) -> datetime:
     """Return `occurred_at`, clamped between the active visit's start and now."""
     finished_at = min(occurred_at, timezone.now())
     last_finished_at = _get_last_finish_time(state)
-    started_at = state.active_visit.started_at if state.active_visit else None
-    if started_at is None:
+    visit = state.active_visit
+    if visit is None or visit.started_at is None:
         if last_finished_at:
             raise VisitAlreadyRecordedError
         return finished_at
-    if finished_at >= started_at - CLOCK_SKEW_TOLERANCE:
-        return max(finished_at, started_at)
-    if last_finished_at:
+    if finished_at >= visit.started_at - CLOCK_SKEW_TOLERANCE:
+        return max(finished_at, visit.started_at)
+    user = state.user
+    if last_finished_at or (user and user.is_technician and visit.technician != user):
         # The report is of an earlier visit than the active one.
         raise VisitAlreadyRecordedError
     raise InvalidFieldError(

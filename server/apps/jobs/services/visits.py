@@ -42,7 +42,7 @@ from apps.jobs.services.visit_times import (
     validate_parts_date,
     validate_worked_period,
 )
-from apps.jobs.technicians import get_technician_id_at, set_actor_as_default_technician
+from apps.jobs.technicians import set_actor_as_default_technician
 from apps.jobs.workflow.state import JobState, lock_job
 from apps.jobs.workflow.transitions import (
     apply_transition,
@@ -63,7 +63,7 @@ def start_visit(
     visit = state.unstarted_visit
     if occurred_at:
         occurred_at = resolve_start_time(state, occurred_at)
-        if _is_started_on_behalf_of(state, user, occurred_at):
+        if _is_started_on_behalf_of(state, user):
             _merge_start(state, user, occurred_at)
             return state
         visit = _restore_released_visit(state, occurred_at) or visit
@@ -166,9 +166,9 @@ def correct_visit_time(
     return state
 
 
-def _is_started_on_behalf_of(state: JobState, user: User, time: datetime) -> bool:
-    """Return whether a colleague started the visit that `user` had at `time`."""
-    if state.active_visit is None or get_technician_id_at(state.job, time) != user.id:
+def _is_started_on_behalf_of(state: JobState, user: User) -> bool:
+    """Return whether a colleague started the active visit of `user`."""
+    if state.active_visit is None or state.active_visit.technician_id != user.id:
         return False
     start_events = state.job.events.filter(kind__in=START_EVENT_KINDS)
     return start_events.latest("created_at").actor_id != user.id
@@ -192,7 +192,6 @@ def _merge_start(state: JobState, technician: User, started_at: datetime) -> Non
     )
     start = {
         "started_at": started_at,
-        "technician": technician,
         "is_reported_late": event.is_reported_late,
     }
     save_changes(visit, start)

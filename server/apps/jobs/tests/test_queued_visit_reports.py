@@ -341,3 +341,14 @@ def test_report_of_an_earlier_visit_does_not_finish_the_active_one(
     scenario.finish_visit(is_work_finished=False).start_visit()
 
     assert get_error(send_finish("16:30")) == (409, "visit_already_recorded")
+
+
+def test_former_technician_does_not_finish_the_visit_of_the_next_one(
+    scenario, set_time, send_start, send_finish
+):
+    set_time("17:00")
+    send_start("17:00", scenario.add_technician())
+
+    codes = [send_start("15:10").json()["code"], send_finish("16:30").json()["code"]]
+
+    assert codes == ["visit_already_started", "visit_already_recorded"]
