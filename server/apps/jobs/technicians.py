@@ -4,6 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from apps.accounts.models import User
+from apps.common.locks import acquire_shared_row_lock
 from apps.jobs.models import Job, JobEvent
 
 
@@ -17,11 +18,11 @@ def set_technician(event: JobEvent, technician: User | None) -> None:
 
 def set_actor_as_default_technician(event: JobEvent) -> None:
     """Make `event.actor`, an office user, the technician if the job has none."""
-    if event.job.technician_id is not None:
+    if event.actor is None or event.job.technician_id is not None:
         return
     # The lock orders this change with a concurrent removal of the actor.
-    active_users = User.objects.select_for_update(no_key=True).filter(is_active=True)
-    if event.actor and active_users.filter(pk=event.actor.id).exists():
+    acquire_shared_row_lock(User, event.actor.id)
+    if User.objects.filter(pk=event.actor.id, is_active=True).exists():
         set_technician(event, event.actor)
 
 

@@ -72,6 +72,21 @@ def _match_if(condition: Q, is_expected: bool) -> Q:
     return condition if is_expected else ~condition
 
 
+class SegmentFilter(Filter):
+    """For a technician, a job is past once only its invoice remains."""
+
+    def __init__(self) -> None:
+        super().__init__(EnumField(JobSegment, required=False), "next_step")
+
+    def build_condition(self, value: JobSegment | None, user: User) -> Q:
+        if value is None:
+            return Q()
+        is_current = IS_CURRENT
+        if user.is_technician:
+            is_current &= Q(completed_at=None)
+        return _match_if(is_current, value == JobSegment.CURRENT)
+
+
 class SearchFilter(Filter):
     def __init__(self) -> None:
         field = CharField(required=False, allow_blank=True, max_length=100)
@@ -102,10 +117,7 @@ class ClaimFilter(Filter):
 
 class JobFilterSet(FilterSet):
     filters = {
-        "segment": Filter(
-            EnumField(JobSegment, required=False),
-            lambda segment: _match_if(IS_CURRENT, segment == JobSegment.CURRENT),
-        ),
+        "segment": SegmentFilter(),
         "search": SearchFilter(),
         "org_id": Filter(UUIDField(required=False), "organisation"),
         "location_id": Filter(UUIDField(required=False), "location"),

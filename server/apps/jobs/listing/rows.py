@@ -60,7 +60,7 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "visit_end": row["visit_end"],
         "expected_arrival_at": row["expected_arrival_at"],
         "parts_expected_on": row["parts_expected_on"],
-        "amount": _format_money(row["amount"]),
+        "amount": _format_money(row["visible_amount"]),
         "is_no_charge": row["is_no_charge"],
         "is_unrepaired": row["is_unrepaired"],
         "unread_message_count": row["unread_message_count"],

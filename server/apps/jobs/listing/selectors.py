@@ -1,13 +1,13 @@
 from typing import Any
 
-from django.db.models import Count, F, Q, QuerySet, TextField, Value
+from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
 from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.jobs.awaited_steps import build_waiting_filter
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep
+from apps.jobs.enums import OFFICE_STEPS, PARTY_BY_NEXT_STEP, JobParty, NextStep
 from apps.jobs.listing.filters import build_stalled_filter
 from apps.jobs.listing.phones import build_technician_phone
 from apps.jobs.models import Job
@@ -38,7 +38,6 @@ _SUMMARY_COLUMNS = (
     "visit_end",
     "expected_arrival_at",
     "parts_expected_on",
-    "amount",
     "is_no_charge",
     "is_unrepaired",
     "created_at",
@@ -50,6 +49,7 @@ _COORDINATOR_COLUMNS_BY_ALIAS = {
     "claimant_name": "claimed_by__name",
     "follow_up_time": "follow_up_at",
 }
+_QUOTED_AMOUNT = Case(When(current_invoice=None, then="amount"))
 
 
 def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
@@ -73,6 +73,7 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         hourly_rate=F("assignment__hourly_rate"),
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
+        visible_amount=_QUOTED_AMOUNT if user.is_technician else F("amount"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
         is_waiting_for_me=build_waiting_filter(user),
         unread_message_count=build_unread_message_count(user=user),
@@ -84,10 +85,14 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
 
 
 def count_current_jobs(*, user: User) -> dict[str, int]:
+    excluded_steps = (
+        NextStep.START_VISIT,
+        *(OFFICE_STEPS if user.is_technician else ()),
+    )
     vendor_steps = [
         next_step
         for next_step, party in PARTY_BY_NEXT_STEP.items()
-        if party == JobParty.VENDOR and next_step != NextStep.START_VISIT
+        if party == JobParty.VENDOR and next_step not in excluded_steps
     ]
     return (
         Job.objects.restrict(user)
