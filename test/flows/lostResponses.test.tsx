@@ -157,13 +157,13 @@ test("a retried Create plan creates one plan", async () => {
   expect((await restaurant.approver.api.get("/plans")).results).toHaveLength(1)
 })
 
-test("a retried visit report with a photo succeeds", async () => {
+test("a visit report with a photo is retried automatically", async () => {
   await openJobRoute(await createJob({ stage: "in_progress" }), "FinishVisit")
   await fillFields({ "Work notes": "Replaced the drain." })
   await pressWhenEnabled(() => screen.getAllByLabelText("Add a photo")[0]!)
   await pressText("Choose from library")
   await screen.findByText("1 of 6 photos")
-  await pressAndLoseResponse("Send visit report", /visit\/finish$/)
+  network.loseNextResponse(/visit\/finish$/)
 
   await pressText("Send visit report")
 

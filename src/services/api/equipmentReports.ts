@@ -1,12 +1,19 @@
-import type { UseQueryResult } from "@tanstack/react-query"
+import {
+  type FetchQueryOptions,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query"
+import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
+import type { QueryApi } from "./client"
 import type { JobDetail } from "./jobs"
 import { useAllPagesQuery } from "./pagination"
 import type { Schemas } from "./types"
-import { useApiQuery } from "./useApiQuery"
+import { getQueryOptions } from "./useApiQuery"
 
 export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
+type JobEquipmentReport = Schemas["JobEquipmentReport"]
 
 /** Lists the equipment that has a warning, including that at `locationId`. */
 export function useEquipmentWarnings(
@@ -26,14 +33,23 @@ export function useEquipmentWarningSet(
   )
 }
 
-/** Disabled for a job without `equipmentId`. */
-export function useJobEquipmentReport({
-  id: jobId,
-  equipmentId,
-}: JobDetail): UseQueryResult<Schemas["JobEquipmentReport"]> {
-  return useApiQuery("/jobs/{jobId}/equipment", {
+export function getJobEquipmentQueryOptions(
+  queryApi: QueryApi,
+  { id: jobId, equipmentId }: JobDetail
+): FetchQueryOptions<JobEquipmentReport> {
+  return getQueryOptions(queryApi, "/jobs/{jobId}/equipment", {
     params: { path: { jobId } },
     cacheScope: { equipmentId },
-    enabled: equipmentId !== null,
+  })
+}
+
+/** Disabled for a job without `equipmentId`. */
+export function useJobEquipmentReport(
+  job: JobDetail
+): UseQueryResult<JobEquipmentReport> {
+  const { queryApi } = useRuntime()
+  return useQuery({
+    ...getJobEquipmentQueryOptions(queryApi, job),
+    enabled: job.equipmentId !== null,
   })
 }

@@ -1,5 +1,6 @@
 import {
   type FetchQueryOptions,
+  type InfiniteData,
   onlineManager,
   useQuery,
   useQueryClient,
@@ -113,4 +114,20 @@ export function useCachedJobSummary(jobId: string): JobSummary | undefined {
       .filter((job) => job.id === jobId)
       .sort((a, b) => (isNewer(a, b) ? -1 : 1))[0]
   }, [queryClient, jobId])
+}
+
+/** Returns a visit of `jobId` from any cached list. */
+export function useCachedVisit(jobId: string): Visit | undefined {
+  const queryClient = useQueryClient()
+  return useMemo(
+    () =>
+      queryClient
+        .getQueriesData<InfiniteData<Schemas["VisitPage"]>>({
+          queryKey: getQueryKey("/visits"),
+        })
+        .flatMap(([, list]) => list?.pages ?? [])
+        .flatMap((page) => page.results)
+        .find((visit) => visit.jobId === jobId),
+    [queryClient, jobId]
+  )
 }

@@ -42,6 +42,8 @@ function applyStart(job: JobDetail, start: QueuedVisitStart): JobDetail {
     waitsFor: "vendor",
     isWaitingForMe: true,
     workFinishedAt: null,
+    expectedArrivalAt: null,
+    partsExpectedOn: null,
     allowedActions: [...listRetainedActions(job), "finish_visit"],
     appointments: replaceVisit(job, {
       ...visit,
@@ -54,7 +56,7 @@ function applyStart(job: JobDetail, start: QueuedVisitStart): JobDetail {
 function applyReport(job: JobDetail, report: QueuedVisitReport): JobDetail {
   const visit = job.appointments.find(({ id }) => id === report.visitId)
   if (visit?.stage !== "started") return job
-  const { note, isWorkFinished } = report.body
+  const { note, isWorkFinished, partsExpectedOn = null } = report.body
   const appointments = replaceVisit(job, {
     ...visit,
     stage: "finished",
@@ -66,6 +68,7 @@ function applyReport(job: JobDetail, report: QueuedVisitReport): JobDetail {
     return {
       ...job,
       nextStep: "propose_slots",
+      partsExpectedOn,
       allowedActions: [...listRetainedActions(job), "start_visit"],
       appointments,
     }
@@ -104,7 +107,10 @@ function buildUnbookedVisit(start: QueuedVisitStart): Appointment {
     withdrawnAt: null,
     startedAt: null,
     finishedAt: null,
+    technicianId: null,
+    technicianName: null,
     isTimeEdited: false,
+    isReportedLate: false,
     isWorkFinished: false,
     workNote: "",
     photos: [],

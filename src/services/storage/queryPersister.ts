@@ -14,7 +14,7 @@ export const QUERY_CACHE_KEY = "queryCache"
 export const WRITE_INTERVAL_MS = 5_000
 const MAX_CHARACTER_COUNT = 1_500_000
 
-/** The queries that requests and visits need offline. They are stored first. */
+/** The queries that requests need offline. They and the open visits are stored first. */
 const ESSENTIAL_PATHS: readonly QueryPath[] = [
   "/categories",
   "/locations",
@@ -22,6 +22,12 @@ const ESSENTIAL_PATHS: readonly QueryPath[] = [
   "/equipment/warnings",
   "/home",
   "/members",
+]
+
+/** The queries of a job that its visit needs offline. */
+const VISIT_JOB_PATHS: readonly QueryPath[] = [
+  "/jobs/{jobId}",
+  "/jobs/{jobId}/equipment",
 ]
 
 export type QueryPersister = Persister & {
@@ -86,33 +92,36 @@ function selectQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
   return selectedQueries
 }
 
-/** Returns the essential queries, then the jobs of open visits, then the newest. */
+/** Returns the essential queries, then those of the earliest open visits, then the newest. */
 function sortByPriority(queries: DehydratedQuery[]): DehydratedQuery[] {
-  const visitJobIds = new Set<string | undefined>(
-    queries.flatMap(getVisitJobIds)
+  const jobIds = queries.filter(isOpenVisitList).flatMap(getVisitJobIds)
+  const indexByJobId = new Map<string | undefined, number>(
+    jobIds.map((jobId, index) => [jobId, index])
   )
-  const isVisitJob = ({ queryKey }: DehydratedQuery) =>
-    getQueryPath(queryKey) === "/jobs/{jobId}" &&
-    visitJobIds.has(
-      getQueryRequest<"/jobs/{jobId}">(queryKey)?.params.path.jobId
-    )
+  function getVisitIndex({ queryKey }: DehydratedQuery): number {
+    const jobId = VISIT_JOB_PATHS.includes(getQueryPath(queryKey))
+      ? getQueryRequest<"/jobs/{jobId}">(queryKey)?.params.path.jobId
+      : undefined
+    return indexByJobId.get(jobId) ?? jobIds.length
+  }
   return [...queries].sort(
     (a, b) =>
       Number(isEssential(b)) - Number(isEssential(a)) ||
-      Number(isVisitJob(b)) - Number(isVisitJob(a)) ||
+      getVisitIndex(a) - getVisitIndex(b) ||
       b.state.dataUpdatedAt - a.state.dataUpdatedAt
   )
 }
 
-/** Excludes the schedule's weeks, which are plain arrays and accumulate. */
-function isOpenVisitList({ queryKey, state }: DehydratedQuery): boolean {
-  return getQueryPath(queryKey) === "/visits" && isInfiniteData(state.data)
+function getVisitJobIds({ state }: DehydratedQuery): string[] {
+  const { pages } = state.data as InfiniteData<Schemas["VisitPage"]>
+  return pages.flatMap((page) => page.results.map((visit) => visit.jobId))
 }
 
-function getVisitJobIds(query: DehydratedQuery): string[] {
-  if (!isOpenVisitList(query)) return []
-  const { pages } = query.state.data as InfiniteData<Schemas["VisitPage"]>
-  return pages.flatMap((page) => page.results.map((visit) => visit.jobId))
+/** Excludes the lists of a period, which accumulate as days pass. */
+function isOpenVisitList({ queryKey }: DehydratedQuery): boolean {
+  if (getQueryPath(queryKey) !== "/visits") return false
+  const filters = getQueryRequest<"/visits">(queryKey)?.params?.query
+  return !filters?.periodStart && !filters?.periodEnd && !filters?.finishedSince
 }
 
 function isEssential(query: DehydratedQuery): boolean {

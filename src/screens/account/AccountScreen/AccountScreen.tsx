@@ -8,6 +8,7 @@ import NotificationBell from "components/NotificationBell/NotificationBell"
 import Screen from "components/Screen/Screen"
 import Section from "components/Section/Section"
 import TabHeader from "components/TabHeader/TabHeader"
+import UnsentReportsNotice from "components/UnsentReportsNotice/UnsentReportsNotice"
 import { useExternalLinks } from "hooks/useExternalLinks"
 import Bell from "lucide-react-native/icons/bell"
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole"
@@ -46,6 +47,7 @@ export default function AccountScreen() {
         hasDivider={false}
         onPress={() => navigate("Profile")}
       />
+      <UnsentReportsNotice />
       <RoleSection />
       <Section title={t("sections.settings")}>
         <SettingRow

@@ -9,6 +9,7 @@ import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useVendorTeam } from "hooks/useVendorTeam"
+import UnsentReportsNotice from "components/UnsentReportsNotice/UnsentReportsNotice"
 import { Fragment, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -71,7 +72,12 @@ export default function InboxScreen() {
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
         renderItem={renderItem}
-        header={<AvailabilityNotice />}
+        header={
+          <>
+            <UnsentReportsNotice style={styles.notice} />
+            <AvailabilityNotice />
+          </>
+        }
         skeleton={
           <>
             <SkeletonCards count={1} height={CARD_SKELETON_HEIGHT} />

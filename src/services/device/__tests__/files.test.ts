@@ -15,8 +15,10 @@ jest.mock("@react-native-documents/picker", () => {
 jest.mock("react-native-blob-util", () => ({
   fs: {
     dirs: { CacheDir: "/cache", DocumentDir: "/documents" },
+    cp: jest.fn(),
     exists: jest.fn(),
     ls: jest.fn(),
+    mkdir: jest.fn(),
     mv: jest.fn(),
     unlink: jest.fn(),
     writeFile: jest.fn(),
@@ -183,5 +185,19 @@ describe("sharing a file", () => {
     fs.writeFile.mockRejectedValueOnce(new Error("No space"))
 
     await expect(sharing.shareFile(file)).rejects.toThrow("No space")
+  })
+})
+
+test("stored files are shared from copies in the cache, with their text", async () => {
+  await sharing.shareStoredFiles("Notes", ["upload-1.jpg"])
+
+  expect(fs.cp).toHaveBeenCalledWith(
+    "/documents/upload-1.jpg",
+    "/cache/shared-files/upload-1.jpg"
+  )
+  expect(Share.open).toHaveBeenCalledWith({
+    message: "Notes",
+    urls: ["file:///cache/shared-files/upload-1.jpg"],
+    failOnCancel: false,
   })
 })

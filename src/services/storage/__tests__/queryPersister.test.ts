@@ -71,6 +71,37 @@ test("a full cache drops an old week of the schedule", () => {
   )
 })
 
+test("a full cache keeps the equipment history of the earliest visit", () => {
+  const results = Array.from({ length: 400 }, (_, jobId) => ({ jobId }))
+  const visits = { pages: [{ results }], pageParams: [null] }
+  const history = buildQuery(
+    ["get", "/jobs/{jobId}/equipment", { params: { path: { jobId: 0 } } }],
+    "x".repeat(9000)
+  )
+
+  const storedQueries = persistAndRestore([
+    buildQuery(["get", "/visits"], visits),
+    history,
+    ...buildYearOfJobs(),
+  ])
+
+  expect(storedQueries[2]).toEqual(history)
+})
+
+test("a full cache drops an old period's visits", () => {
+  const pastVisits = buildQuery(
+    ["get", "/visits", { params: { query: { periodStart: "2026-01-05" } } }],
+    {
+      pages: [{ results: [{ accessNotes: "x".repeat(9000) }] }],
+      pageParams: [null],
+    }
+  )
+
+  const storedQueries = persistAndRestore([pastVisits, ...buildYearOfJobs()])
+
+  expect(storedQueries).not.toContainEqual(pastVisits)
+})
+
 test("a paged list is stored with its first page", () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
 

@@ -1,16 +1,30 @@
 import Notice from "components/Notice/Notice"
+import { useUnsentReports } from "hooks/useUnsentReports"
 import { useTranslation } from "react-i18next"
 import { useOutboxItems } from "services/outbox/useOutboxItems"
+import { isVisitItem } from "services/outbox/visitItems"
 
 export default function UnsentItemsNotice() {
-  const { t } = useTranslation("account")
-  const count = useOutboxItems().length
-  if (count === 0) return null
+  const { t } = useTranslation(["account", "visitReports"])
+  const count = useOutboxItems().filter((item) => !isVisitItem(item)).length
+  const visitCount = useUnsentReports().length
+
   return (
-    <Notice
-      tone="warning"
-      title={t("unsent.title", { count })}
-      message={t("unsent.message", { count })}
-    />
+    <>
+      {visitCount > 0 && (
+        <Notice
+          tone="warning"
+          title={t("visitReports:signOutTitle", { count: visitCount })}
+          message={t("visitReports:signOutMessage")}
+        />
+      )}
+      {count > 0 && (
+        <Notice
+          tone="warning"
+          title={t("unsent.title", { count })}
+          message={t("unsent.message", { count })}
+        />
+      )}
+    </>
   )
 }

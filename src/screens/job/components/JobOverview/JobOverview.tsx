@@ -1,12 +1,15 @@
 import AccountNotices from "components/AccountNotices/AccountNotices"
 import Column from "components/Column/Column"
+import UnsentReportsNotice from "components/UnsentReportsNotice/UnsentReportsNotice"
 import { useDispatchOutcome } from "hooks/useDispatchOutlook"
 import { usePermission } from "hooks/usePermission"
 import type { JobDetail } from "services/api/jobs"
+import { useUnsentVisits } from "services/outbox/useOutboxItems"
 import JobContacts from "../JobContacts/JobContacts"
 import JobNotices from "../JobNotices/JobNotices"
 import RatingPrompt from "../RatingPrompt/RatingPrompt"
 import RecentEvents from "../RecentEvents/RecentEvents"
+import SavedReportHeadline from "../SavedReportHeadline/SavedReportHeadline"
 import StatusHeadline from "../StatusHeadline/StatusHeadline"
 import TechnicianRow from "../TechnicianRow/TechnicianRow"
 import VendorPreferencePrompt from "../VendorPreferencePrompt/VendorPreferencePrompt"
@@ -28,6 +31,8 @@ export default function JobOverview({
 }: Props) {
   const canChooseVendors = usePermission("manage_organisation")
   const dispatchOutcome = useDispatchOutcome(job)
+  const isReportPending =
+    useUnsentVisits(job.id).at(-1)?.report?.refusalReason === null
   // The prompt must not compete with an open invoice.
   const isRatingDue =
     job.allowedActions.includes("rate_vendor") &&
@@ -35,7 +40,12 @@ export default function JobOverview({
 
   return (
     <Column gap="md" style={styles.overview}>
-      <StatusHeadline job={job} timeZone={job.location.timezone} />
+      {isReportPending ? (
+        <SavedReportHeadline job={job} />
+      ) : (
+        <StatusHeadline job={job} timeZone={job.location.timezone} />
+      )}
+      <UnsentReportsNotice jobId={job.id} />
       {dispatchOutcome === "verification_required" && <AccountNotices />}
       <TechnicianRow job={job} onAssign={onAssignTechnician} />
       <JobContacts job={job} isCard />

@@ -6,30 +6,35 @@ import Screen from "components/Screen/Screen"
 import SkeletonBlock from "components/SkeletonBlock/SkeletonBlock"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import AppText from "components/AppText/AppText"
-import { useCachedJobSummary } from "services/api/jobs"
+import { useIsOnline } from "hooks/useIsOnline"
+import { useCachedJobSummary, useCachedVisit } from "services/api/jobs"
 import { sizes } from "styles/theme"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import { joinDetails } from "utils/text"
+import LocationDetails from "../LocationDetails/LocationDetails"
 import StatusHeadline from "../StatusHeadline/StatusHeadline"
 
 type Props = { jobId: string; query: QueryState<unknown> }
 
-/** Renders the cached list row of `jobId` until `query` has loaded. */
+/** Renders the cached list rows of `jobId` until `query` has loaded. */
 export default function JobPreview({ jobId, query }: Props) {
   const { role } = useCurrentUser()
   const summary = useCachedJobSummary(jobId)
+  const visit = useCachedVisit(jobId)
+  const isOnline = useIsOnline()
+  const row = summary ?? visit
 
   return (
     <Screen
       header={
         <Header
-          title={summary?.equipmentLabel ?? summary?.categoryName}
+          title={row?.equipmentLabel ?? row?.categoryName}
           subtitle={
-            summary &&
+            row &&
             joinDetails([
-              `#${summary.jobNumber}`,
-              role === "coordinator" && summary.organisationName,
-              summary.locationName,
+              `#${row.jobNumber}`,
+              role === "coordinator" && row.organisationName,
+              row.locationName,
             ])
           }
         />
@@ -41,9 +46,12 @@ export default function JobPreview({ jobId, query }: Props) {
           <AppText>{summary.description}</AppText>
         </>
       )}
+      {visit && !isOnline && (
+        <LocationDetails location={{ ...visit, name: visit.locationName }} />
+      )}
       <QueryFallback
         query={query}
-        isCompact={summary !== undefined}
+        isCompact={row !== undefined}
         skeleton={
           <>
             {!summary && <SkeletonBlock height={72} />}

@@ -2,24 +2,19 @@ import AppText from "components/AppText/AppText"
 import Avatar from "components/Avatar/Avatar"
 import Card from "components/Card/Card"
 import IconText from "components/IconText/IconText"
-import IconTile from "components/IconTile/IconTile"
 import KeyValueRow from "components/KeyValueRow/KeyValueRow"
 import ListRow from "components/ListRow/ListRow"
-import Notice from "components/Notice/Notice"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
 import Section from "components/Section/Section"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
-import { useExternalLinks } from "hooks/useExternalLinks"
 import Clock from "lucide-react-native/icons/clock"
-import DoorOpen from "lucide-react-native/icons/door-open"
-import MapPin from "lucide-react-native/icons/map-pin"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
-import { formatAddress } from "utils/formatAddress"
 import { joinDetails } from "utils/text"
 import CallButton from "../CallButton/CallButton"
+import LocationDetails from "../LocationDetails/LocationDetails"
 
 const EQUIPMENT_FIELDS = ["label", "area", "make", "model", "serial"] as const
 
@@ -27,9 +22,7 @@ type Props = SheetVisibilityProps & { job: JobDetail }
 
 export default function RequestSheet({ job, ...sheetProps }: Props) {
   const { t } = useTranslation(["job", "jobStatus"])
-  const { openMaps } = useExternalLinks()
   const { location, equipment, author } = job
-  const address = formatAddress(location)
 
   return (
     <Sheet
@@ -67,27 +60,7 @@ export default function RequestSheet({ job, ...sheetProps }: Props) {
           ))}
         </Section>
       )}
-      <Section title={t("request.location")} gap="sm">
-        <ListRow
-          isCompact
-          leading={<IconTile icon={MapPin} />}
-          title={location.name}
-          subtitle={address}
-          accessibilityLabel={t("request.openMaps", { address })}
-          onPress={() => openMaps(address)}
-          action={
-            location.phone ? <CallButton contact={location} /> : undefined
-          }
-        />
-        {location.accessNotes ? (
-          <Notice
-            tone="neutral"
-            icon={DoorOpen}
-            title={t("request.accessNotes")}
-            message={location.accessNotes}
-          />
-        ) : null}
-      </Section>
+      <LocationDetails location={location} />
       {equipment && (
         <Section title={t("request.equipment")} gap="sm">
           <Card>

@@ -8,10 +8,12 @@ import DateTile from "components/DateTile/DateTile"
 import IconText from "components/IconText/IconText"
 import ListRow from "components/ListRow/ListRow"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
+import QueuedFiles from "components/QueuedFiles/QueuedFiles"
 import TextButton from "components/TextButton/TextButton"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
+import { useUnsentVisits } from "services/outbox/useOutboxItems"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { formatDuration } from "utils/durationFormat"
@@ -60,10 +62,14 @@ function formatVisitTime(visit: Visit, timeZone: string): string {
 }
 
 export default function VisitCard({ job, visit, onReschedule }: Props) {
-  const { t } = useTranslation("job")
+  const { t } = useTranslation(["job", "visitReports"])
   const { startedAt, finishedAt, certificates } = visit
   const timeZone = job.location.timezone
   const outcome = getOutcome(visit, job)
+  const report = useUnsentVisits(job.id).find(
+    ({ visitId }) => visitId === visit.id
+  )?.report
+  const isReportPending = report?.refusalReason === null
   const isLargeText = useIsLargeText()
   const rescheduleButton = onReschedule && (
     <TextButton label={t("menu.request_reschedule")} onPress={onReschedule} />
@@ -77,13 +83,21 @@ export default function VisitCard({ job, visit, onReschedule }: Props) {
           <DateTile date={getZonedDate(startedAt ?? visit.start, timeZone)} />
         }
         title={formatVisitTime(visit, timeZone)}
-        status={t(`visit.outcomes.${outcome}`)}
-        statusColor={OUTCOME_TONES[outcome]}
+        status={t(
+          isReportPending ? "visitReports:saved" : `visit.outcomes.${outcome}`
+        )}
+        statusColor={isReportPending ? "warning" : OUTCOME_TONES[outcome]}
         action={!isLargeText && rescheduleButton}
       />
       {visit.workNote ? <AppText selectable>{visit.workNote}</AppText> : null}
-      {visit.photos.length > 0 && <PhotoThumbnails photos={visit.photos} />}
-      <CertificateLinks certificates={certificates} />
+      {isReportPending ? (
+        <QueuedFiles files={report.photos} />
+      ) : (
+        <>
+          {visit.photos.length > 0 && <PhotoThumbnails photos={visit.photos} />}
+          <CertificateLinks certificates={certificates} />
+        </>
+      )}
       {startedAt && finishedAt && (
         <IconText
           icon={Timer}

@@ -1,4 +1,4 @@
-import { useOfflineVisits } from "hooks/useVisits"
+import { useOfflineVisits } from "hooks/useOfflineVisits"
 import { usePushRegistration } from "services/realtime/push"
 import { useLiveUpdates } from "services/realtime/useLiveUpdates"
 import NotificationBanner from "../NotificationBanner/NotificationBanner"

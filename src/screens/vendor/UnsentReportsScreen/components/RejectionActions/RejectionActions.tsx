@@ -65,7 +65,10 @@ export default function RejectionActions({ report }: Props) {
 
   /** Includes the job's other visits, since they must arrive in order. */
   function handleRetry() {
-    for (const item of listVisitItems(outbox.items, jobId)) {
+    const jobItems = listVisitItems(outbox.items, jobId).sort((a, b) =>
+      a.occurredAt.localeCompare(b.occurredAt)
+    )
+    for (const item of jobItems) {
       const isTimeOmitted = hasInvalidTime && item.visitId === visitId
       outbox.retryItem(item.clientId, { isTimeOmitted })
     }
