@@ -1839,6 +1839,12 @@ paths:
       operationId: listCallOutOptions
       description: The base of a view whose POST takes an action on a job.
       parameters:
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: Lists the windows of this day at the location.
       - in: path
         name: jobId
         schema:
@@ -2642,7 +2648,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LinesInputRequest'
+              $ref: '#/components/schemas/QuoteInputRequest'
         required: true
       security:
       - accessToken: []
@@ -6485,6 +6491,9 @@ components:
       properties:
         arrivalWindow:
           $ref: '#/components/schemas/Period'
+        isPreferred:
+          type: boolean
+          description: Whether it is one of the job's preferredWindows.
         lines:
           type: array
           items:
@@ -6499,6 +6508,7 @@ components:
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
       required:
       - arrivalWindow
+      - isPreferred
       - lines
       - tax
       - total
@@ -8331,7 +8341,7 @@ components:
           allOf:
           - $ref: '#/components/schemas/Contact'
           nullable: true
-          description: Only for an emergency.
+          description: Only for an emergency, or work unconfirmed for 3 days.
         deciders:
           type: array
           items:
@@ -8424,6 +8434,11 @@ components:
           nullable: true
         isUnrepaired:
           type: boolean
+        replacementJobId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The job that `replacesVendor` created. Null for a vendor.
         isNoCharge:
           type: boolean
         rating:
@@ -8544,6 +8559,7 @@ components:
       - quotes
       - rateCard
       - rating
+      - replacementJobId
       - returnNote
       - returnReason
       - stallsAt
@@ -11356,16 +11372,36 @@ components:
           format: uuid
           nullable: true
           description: The slot that approving this quote confirms.
+        isRepairQuote:
+          type: boolean
+          description: Whether it follows an approved call-out, whose total it replaces.
+        authorName:
+          type: string
+          description: Empty for a deleted account.
+        diagnosis:
+          type: string
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+        guaranteeDays:
+          type: integer
+          nullable: true
       required:
+      - authorName
       - callOutAppointmentId
       - comparison
       - createdAt
       - decidedAt
       - decidedBy
       - declineReason
+      - diagnosis
+      - guaranteeDays
       - id
+      - isRepairQuote
       - jobId
       - lines
+      - photos
       - status
       - subtotal
       - tax
@@ -11417,12 +11453,48 @@ components:
         reason:
           type: string
           maxLength: 1000
+        replacesVendor:
+          type: boolean
+          description: 'With `decline`: returns a `quoted` job to the queue. For a
+            repair quote, closes the job unrepaired and creates its `replacementJobId`.'
         clientId:
           type: string
           format: uuid
       required:
       - decision
       - quoteId
+    QuoteInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `latestQuoteId`, `approvedQuoteId`,
+            `latestInvoiceId`.
+        diagnosis:
+          type: string
+          maxLength: 2000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The caller's uploads, or photos of the vendor's quotes and
+            visits on this job.
+          maxItems: 6
+        guaranteeDays:
+          type: integer
+          maximum: 3650
+          minimum: 0
+      required:
+      - lines
     QuoteStatus:
       type: string
       enum:
@@ -11695,9 +11767,15 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
           nullable: true
+        guaranteedUntil:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless the repair's guarantee covers the request.
       required:
       - amount
       - completedAt
+      - guaranteedUntil
       - jobId
       - jobNumber
       - vendorName

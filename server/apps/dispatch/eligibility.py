@@ -34,6 +34,7 @@ def build_availability_filter(job: Job, preferences: ApplicablePreferences) -> Q
         Q(build_office_user_check())
         & ~Q(vendor__in=preferences.blocked_vendor_ids)
         & ~Q(vendor__in=job.assignments.values("vendor"))
+        & ~Q(vendor__in=job.declined_vendor_ids)
         & ~Q(vendor__unavailable_until__gte=today)
         & ~Q(vendor__insurance_expires_on__lt=today)
     )

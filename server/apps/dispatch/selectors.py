@@ -19,7 +19,7 @@ from apps.dispatch.eligibility import (
 )
 from apps.dispatch.ranking import Match, rank_matches
 from apps.jobs.callbacks import find_callback_repair
-from apps.jobs.enums import UNPAID_STATUSES
+from apps.jobs.enums import UNPAID_STATUSES, ReturnReason
 from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 from apps.jobs.pricing.rates import get_applicable_rate
@@ -120,7 +120,9 @@ def build_matches(
         is_in_area=build_local_rate_card_filter(job.location.postcode),
         has_users=build_office_user_check(),
     )
-    return_reasons = dict(
+    return_reasons = dict.fromkeys(
+        job.declined_vendor_ids, ReturnReason.REQUESTED
+    ) | dict(
         job.assignments.order_by("created_at").values_list("vendor_id", "end_reason")
     )
     return [

@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import F, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Case, F, OuterRef, Q, QuerySet, Subquery, When
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -77,7 +77,7 @@ def list_warnings(equipment_list: Sequence[dict[str, Any]]) -> list[EquipmentWar
         for equipment in equipment_list
         for key in ("open_job_id", "repair_id")
     }
-    jobs = _select_job_rows(Job.objects.filter(pk__in=job_ids))
+    jobs = _select_job_rows(Job.objects.filter(pk__in=job_ids), now)
     jobs_by_id = {job["id"]: job for job in jobs}
     return [
         EquipmentWarnings(
@@ -100,7 +100,7 @@ def get_job_warnings(
     if is_routine_job(job):
         return EquipmentWarnings(equipment.id)
     warranty_ends_on = get_job_warranty_end(job)
-    repair = _select_job_rows(get_callback_repairs(job)).first()
+    repair = _select_job_rows(get_callback_repairs(job), job.created_at).first()
     if repair and not user.access_scope.includes(
         Ownership(
             job.organisation_id,
@@ -115,7 +115,7 @@ def get_job_warnings(
     if user.role == Role.VENDOR:
         return EquipmentWarnings(equipment.id, None, warranty_ends_on, repair)
     other_jobs = _get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
-    other_job = _select_job_rows(other_jobs).first()
+    other_job = _select_job_rows(other_jobs, job.created_at).first()
     return EquipmentWarnings(equipment.id, other_job, warranty_ends_on, repair)
 
 
@@ -130,7 +130,7 @@ def _build_first_job_id(jobs: QuerySet[Job]) -> Subquery:
     return Subquery(jobs.filter(equipment=OuterRef("pk")).values("id")[:1])
 
 
-def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
+def _select_job_rows(jobs: QuerySet[Job], requested_at: datetime) -> QuerySet[Job, Any]:
     return jobs.values(
         "id",
         "job_number",
@@ -141,4 +141,7 @@ def _select_job_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "vendor_id",
         "technician_id",
         vendor_name=F("vendor__name"),
+        valid_guarantee_end=Case(
+            When(guaranteed_until__gte=requested_at, then="guaranteed_until")
+        ),
     )

@@ -8,7 +8,7 @@ from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.files.models import Upload
 from apps.files.selectors import get_unattached_uploads
-from apps.jobs.models import Appointment, Attachment, Job
+from apps.jobs.models import Appointment, Attachment, Job, Quote
 from apps.jobs.selectors import can_see_site_details
 from apps.maintenance.models import ExternalService
 from apps.messaging.models import Message
@@ -24,8 +24,11 @@ def can_see_upload(*, user: User, upload: Upload) -> bool:
 def _can_see_job_attachment(user: User, upload: Upload) -> bool:
     jobs = Job.objects.restrict(user).filter(id=OuterRef("job"))
     visits = Appointment.objects.restrict(user).filter(id=OuterRef("appointment"))
+    quotes = Quote.objects.restrict(user).filter(id=OuterRef("quote"))
     return upload.job_attachments.filter(
-        Exists(jobs), Q(appointment=None) | Exists(visits)
+        Exists(jobs),
+        Q(appointment=None) | Exists(visits),
+        Q(quote=None) | Exists(quotes),
     ).exists()
 
 

@@ -14,15 +14,16 @@ def is_routine_job(job: Job) -> bool:
 
 
 def get_recent_repairs(*, requested_at: datetime) -> QuerySet[Job]:
-    """Return the repairs finished since CALLBACK_PERIOD before `requested_at`.
+    """Return the repairs within CALLBACK_PERIOD or their guarantee at `requested_at`.
 
     A repair counts from the vendor's report, confirmed or not. The newest is first.
     """
     since = requested_at - CALLBACK_PERIOD
+    is_guaranteed = Q(guaranteed_until__gte=requested_at)
     return Job.objects.filter(
-        # Redundant, but lets the query use `job_equipment_completed`.
-        Q(completed_at__gte=since) | Q(completed_at=None),
-        work_finished_at__gte=since,
+        # Redundant, but lets the query use the `job_equipment_*` indexes.
+        Q(completed_at__gte=since) | Q(completed_at=None) | is_guaranteed,
+        Q(work_finished_at__gte=since) | is_guaranteed,
         is_unrepaired=False,
         category__is_repair=True,
         due_date=None,

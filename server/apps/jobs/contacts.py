@@ -1,11 +1,12 @@
 from dataclasses import dataclass
 
 from django.conf import settings
+from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.permissions import Permission, build_permission_filter
 from apps.common.roles import Role
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, Urgency
+from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep, Urgency
 from apps.jobs.models import Job
 from apps.notifications.approvers import select_approvers
 from apps.notifications.audiences import get_awaited_audience
@@ -34,7 +35,16 @@ def get_author(job: Job, has_site_access: bool) -> Contact | None:
 
 
 def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
-    """Return the next step's contact for an emergency `job`, if it has a phone."""
+    """Return who to call about an emergency `job`, or its overdue confirmation."""
+    if _is_confirmation_overdue(job) and has_site_access:
+        return _find_reachable_contact(
+            [
+                get_author(job, has_site_access),
+                *_list_approvers(job),
+                Contact(job.location.name, job.location.phone),
+                Contact(PLATFORM_NAME, settings.SUPPORT_PHONE),
+            ]
+        )
     if job.urgency != Urgency.EMERGENCY:
         return None
     party = PARTY_BY_NEXT_STEP[job.next_step]
@@ -55,7 +65,7 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
             Contact(job.location.name, job.location.phone),
             get_author(job, has_site_access),
         ]
-    return next((contact for contact in contacts if contact and contact.phone), None)
+    return _find_reachable_contact(contacts)
 
 
 def list_escalation_contacts(job: Job) -> list[Contact]:
@@ -71,6 +81,18 @@ def list_escalation_contacts(job: Job) -> list[Contact]:
     ]
     reachable_contacts = [contact for contact in contacts if contact and contact.phone]
     return list(dict.fromkeys(reachable_contacts))[:MAX_ESCALATION_CONTACT_COUNT]
+
+
+def _is_confirmation_overdue(job: Job) -> bool:
+    return (
+        job.next_step == NextStep.CONFIRM_COMPLETION
+        and job.stalls_at is not None
+        and job.stalls_at <= timezone.now()
+    )
+
+
+def _find_reachable_contact(contacts: list[Contact | None]) -> Contact | None:
+    return next((contact for contact in contacts if contact and contact.phone), None)
 
 
 def _list_vendor_contacts(job: Job) -> list[Contact]:

@@ -39,7 +39,7 @@ from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 from apps.organisations.models import Location
 
-# Uploads by appointment ID, which is None for the request, and AttachmentPurpose.
+# Uploads by appointment or quote ID (None for the request) and AttachmentPurpose.
 UploadGroups = dict[tuple[UUID | None, str], list[Upload]]
 
 
@@ -55,6 +55,9 @@ class QuoteDetail:
     document: Quote
     comparison: Comparison | None
     decided_by: UUID | str | None
+    is_repair_quote: bool
+    author_name: str
+    photos: list[Upload]
 
 
 @dataclass(frozen=True)
@@ -89,6 +92,7 @@ class JobDetail:
     location: LocationDetail
     author: Contact | None
     rating: int | None
+    replacement_job_id: UUID | None
     return_note: str
     dispatch_hold_reason: str | None
     claimed_by: User | None
@@ -130,6 +134,7 @@ def build_job_detail(
         ),
         author=get_author(job, has_site_access),
         rating=None if is_vendor else job.rating,
+        replacement_job_id=None if is_vendor else job.replacement_job_id,
         return_note=job.return_note if user.role == Role.COORDINATOR else "",
         dispatch_hold_reason=job.dispatch_hold_reason if can_dispatch else None,
         claimed_by=job.claimed_by if can_dispatch else None,
@@ -145,7 +150,7 @@ def build_job_detail(
         default_lines=build_default_lines(state),
         invoice_basis=build_invoice_basis(state) if state.finished_visits else None,
         quotes=[
-            _build_quote_detail(state, quote)
+            _build_quote_detail(state, quote, uploads)
             for quote in state.quotes
             if is_visible(quote)
         ],
@@ -161,7 +166,9 @@ def build_job_detail(
     )
 
 
-def _build_quote_detail(state: JobState, quote: Quote) -> QuoteDetail:
+def _build_quote_detail(
+    state: JobState, quote: Quote, uploads: UploadGroups
+) -> QuoteDetail:
     base_quote = quote.base_quote_id and get_row_by_id(
         state.quotes, quote.base_quote_id
     )
@@ -169,6 +176,9 @@ def _build_quote_detail(state: JobState, quote: Quote) -> QuoteDetail:
         document=quote,
         comparison=compare_with_quote(quote, base_quote) if base_quote else None,
         decided_by="auto" if quote.is_auto_approved else quote.decided_by_id,
+        is_repair_quote=state.is_repair_quote(quote),
+        author_name=quote.created_by.name,
+        photos=uploads[quote.id, AttachmentPurpose.QUOTE_PHOTO],
     )
 
 
@@ -216,7 +226,8 @@ def _build_appointment_detail(
 
 def _group_uploads(state: JobState) -> UploadGroups:
     uploads: UploadGroups = defaultdict(list)
-    if state.job.photo_count or state.finished_visits:
+    has_quote_photos = any(quote.photo_count for quote in state.quotes)
+    if state.job.photo_count or has_quote_photos or state.finished_visits:
         for row in state.job.attachments.select_related("upload").order_by("position"):
-            uploads[row.appointment_id, row.purpose].append(row.upload)
+            uploads[row.appointment_id or row.quote_id, row.purpose].append(row.upload)
     return uploads

@@ -251,5 +251,6 @@ class AppointmentStage(models.TextChoices):
 
 class AttachmentPurpose(models.TextChoices):
     REQUEST_PHOTO = "request_photo"
+    QUOTE_PHOTO = "quote_photo"
     VISIT_PHOTO = "visit_photo"
     CERTIFICATE = "certificate"

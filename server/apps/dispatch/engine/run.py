@@ -51,8 +51,9 @@ def _get_jobs_to_evaluate(delays: Mapping[str, int | None]) -> QuerySet[Job]:
         category_group=OuterRef("category__group"),
     )
     recent_work = Job.objects.filter(
+        Q(work_finished_at__gte=OuterRef("created_at") - CALLBACK_PERIOD)
+        | Q(guaranteed_until__gte=OuterRef("created_at")),
         equipment=OuterRef("equipment"),
-        work_finished_at__gte=OuterRef("created_at") - CALLBACK_PERIOD,
     )
     return Job.objects.filter(
         IS_UNCLAIMED_IN_QUEUE,

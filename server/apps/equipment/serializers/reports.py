@@ -23,6 +23,11 @@ class RecentRepairSerializer(serializers.Serializer):
         source="work_finished_at", help_text="When the vendor finished the work."
     )
     amount = MoneyField(allow_null=True)
+    guaranteed_until = serializers.DateTimeField(
+        source="valid_guarantee_end",
+        allow_null=True,
+        help_text="Null unless the repair's guarantee covers the request.",
+    )
 
 
 class EquipmentWarningsSerializer(serializers.Serializer):

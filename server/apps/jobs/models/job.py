@@ -1,5 +1,6 @@
 from typing import TYPE_CHECKING
 
+from django.contrib.postgres.fields import ArrayField
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 from django.utils import timezone
@@ -72,6 +73,8 @@ class Job(BaseModel):
     )
     # The plan's due date that this job serves.
     due_date = models.DateField(null=True)
+    # The vendors that the restaurant declined in the jobs that this one replaces.
+    declined_vendor_ids = ArrayField(models.UUIDField(), default=list, db_default=[])
 
     status = models.CharField(
         max_length=16, choices=JobStatus, default=JobStatus.SUBMITTED
@@ -109,6 +112,10 @@ class Job(BaseModel):
     work_finished_at = models.DateTimeField(null=True)
     completed_at = models.DateTimeField(null=True)
     is_unrepaired = models.BooleanField(default=False)
+    # The same request for another vendor, after a declined repair quote.
+    replacement_job = models.ForeignKey(
+        "self", models.PROTECT, null=True, related_name="+", db_index=False
+    )
     # True once payment is waived or an invoice of 0.00 is approved.
     is_no_charge = models.BooleanField(default=False)
     rating = models.PositiveSmallIntegerField(null=True)
@@ -144,6 +151,8 @@ class Job(BaseModel):
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     # The location's date when the invoice was approved. Null when it was waived.
     spent_on = models.DateField(null=True)
+    # `work_finished_at` plus the approved quote's `guarantee_days`.
+    guaranteed_until = models.DateTimeField(null=True)
     search_text = models.TextField(blank=True)
 
     access_paths = AccessPaths(

@@ -149,4 +149,9 @@ JOB_INDEXES = [
         name="job_service_history",
     ),
     models.Index(fields=["equipment", "completed_at"], name="job_equipment_completed"),
+    models.Index(
+        fields=["equipment", "guaranteed_until"],
+        condition=models.Q(guaranteed_until__isnull=False),
+        name="job_equipment_guaranteed",
+    ),
 ]

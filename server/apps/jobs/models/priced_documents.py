@@ -51,7 +51,7 @@ class Quote(PricedDocument):
     base_quote = models.ForeignKey(
         "self", models.PROTECT, null=True, related_name="+", db_index=False
     )
-    # For an emergency call-out: the arrival window that approval confirms.
+    # For a call-out: the arrival window that approval confirms.
     call_out_appointment = models.ForeignKey(
         Appointment, models.PROTECT, null=True, related_name="+", db_index=False
     )
@@ -61,6 +61,13 @@ class Quote(PricedDocument):
     )
     decided_at = models.DateTimeField(null=True)
     decline_reason = models.TextField(blank=True)
+    diagnosis = models.TextField(blank=True, default="", db_default="")
+    photo_count = models.PositiveSmallIntegerField(default=0, db_default=0)
+    # Counted from the job's `work_finished_at`.
+    guarantee_days = models.PositiveSmallIntegerField(null=True)
+
+    access_paths = JOB_RECORD_PATHS
+    objects = RestrictedQuerySet.as_manager()
 
     class Meta:
         constraints = [
@@ -76,6 +83,10 @@ class Quote(PricedDocument):
     @property
     def is_auto_approved(self) -> bool:
         return self.decided_at is not None and self.decided_by_id is None
+
+    @property
+    def is_call_out(self) -> bool:
+        return self.call_out_appointment_id is not None
 
 
 class Invoice(PricedDocument):

@@ -141,7 +141,8 @@ class JobDetailSerializer(serializers.Serializer):
         help_text="Whether the caller's permissions and limit cover `nextStep`."
     )
     waits_for_contact = ContactSerializer(
-        allow_null=True, help_text="Only for an emergency."
+        allow_null=True,
+        help_text="Only for an emergency, or work unconfirmed for 3 days.",
     )
     deciders = DeciderSerializer(
         many=True,
@@ -190,6 +191,10 @@ class JobDetailSerializer(serializers.Serializer):
     )
     completed_at = serializers.DateTimeField(source="job.completed_at", allow_null=True)
     is_unrepaired = serializers.BooleanField(source="job.is_unrepaired")
+    replacement_job_id = serializers.UUIDField(
+        allow_null=True,
+        help_text="The job that `replacesVendor` created. Null for a vendor.",
+    )
     is_no_charge = serializers.BooleanField(source="job.is_no_charge")
     rating = serializers.IntegerField(allow_null=True)
 

@@ -23,6 +23,7 @@ MAX_SLOT_COUNT = 5
 MAX_WINDOW_COUNT = 10
 MAX_LINE_COUNT = 100
 MAX_NOTE_LENGTH = 1000
+MAX_GUARANTEE_DAYS = 3650
 # Long enough for one appointment that spans a week's nights.
 MAX_PERIOD_DURATION = timedelta(days=8)
 
@@ -149,6 +150,12 @@ class TechnicianInputSerializer(serializers.Serializer):
     expected_values = ExpectedValuesField("technician_id")
 
 
+class CallOutQuerySerializer(serializers.Serializer):
+    date = DateInputField(
+        required=False, help_text="Lists the windows of this day at the location."
+    )
+
+
 class CallOutInputSerializer(serializers.Serializer):
     arrival_window = PeriodInputSerializer()
 
@@ -169,10 +176,28 @@ class LinesInputSerializer(serializers.Serializer):
     )
 
 
+class QuoteInputSerializer(LinesInputSerializer):
+    diagnosis = serializers.CharField(required=False, allow_blank=True, max_length=2000)
+    photo_ids = UploadIdsField(
+        required=False,
+        max_length=MAX_PHOTO_COUNT,
+        help_text="The caller's uploads, or photos of the vendor's quotes and visits "
+        "on this job.",
+    )
+    guarantee_days = serializers.IntegerField(
+        required=False, min_value=0, max_value=MAX_GUARANTEE_DAYS
+    )
+
+
 class QuoteDecisionInputSerializer(serializers.Serializer):
     quote_id = serializers.UUIDField()
     decision = EnumField(QuoteDecision)
     reason = NoteField(required=False)
+    replaces_vendor = serializers.BooleanField(
+        required=False,
+        help_text="With `decline`: returns a `quoted` job to the queue. For a repair "
+        "quote, closes the job unrepaired and creates its `replacementJobId`.",
+    )
 
 
 class SlotsInputSerializer(serializers.Serializer):

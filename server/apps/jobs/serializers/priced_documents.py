@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.common.fields import EnumField, MoneyField, TaxRateField
+from apps.files.serializers import PhotoSerializer
 from apps.jobs.enums import InvoiceStatus, LineKind, QuoteStatus
 from apps.jobs.serializers.appointments import PeriodSerializer
 from apps.vendors.serializers import RatesSerializer
@@ -106,6 +107,15 @@ class QuoteSerializer(PricedDocumentSerializer):
         allow_null=True,
         help_text="The slot that approving this quote confirms.",
     )
+    is_repair_quote = serializers.BooleanField(
+        help_text="Whether it follows an approved call-out, whose total it replaces."
+    )
+    author_name = serializers.CharField(help_text="Empty for a deleted account.")
+    diagnosis = serializers.CharField(source="document.diagnosis")
+    photos = PhotoSerializer(many=True)
+    guarantee_days = serializers.IntegerField(
+        source="document.guarantee_days", allow_null=True
+    )
 
 
 class PendingPaymentSerializer(serializers.Serializer):
@@ -140,6 +150,9 @@ class InvoiceSerializer(PricedDocumentSerializer):
 
 class CallOutOptionSerializer(serializers.Serializer):
     arrival_window = PeriodSerializer()
+    is_preferred = serializers.BooleanField(
+        help_text="Whether it is one of the job's preferredWindows."
+    )
     lines = LineSerializer(many=True)
     tax = MoneyField(source="totals.tax")
     total = MoneyField(source="totals.total")

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from apps.files.models import Upload
 from apps.jobs.enums import AttachmentPurpose
-from apps.jobs.models import Appointment, Attachment, Job
+from apps.jobs.models import Appointment, Attachment, Job, Quote
 
 
 def attach_uploads(
@@ -10,11 +10,13 @@ def attach_uploads(
     uploads: Sequence[Upload],
     purpose: AttachmentPurpose,
     appointment: Appointment | None = None,
+    quote: Quote | None = None,
 ) -> None:
     Attachment.objects.bulk_create(
         Attachment(
             job=job,
             appointment=appointment,
+            quote=quote,
             upload=upload,
             purpose=purpose,
             position=position,

@@ -1,14 +1,19 @@
-"""An emergency's acceptance, first quote and arrival window in one step."""
+"""A diagnosis visit's acceptance, quote and arrival window in one step."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date
 from uuid import UUID
 
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.jobs.arrival_windows import (
+    list_preferred_windows,
+    list_standard_windows,
+    suggest_windows,
+)
 from apps.jobs.enums import JobAction
-from apps.jobs.periods import Period, get_earliest_arrival
+from apps.jobs.periods import Period
 from apps.jobs.pricing.default_lines import build_call_out_lines
 from apps.jobs.pricing.lines import Line, Totals, calculate_totals
 from apps.jobs.services.assignments import record_acceptance
@@ -16,31 +21,31 @@ from apps.jobs.services.quotes import add_quote
 from apps.jobs.workflow.state import JobState, load_job, lock_job
 from apps.jobs.workflow.transitions import check_transition
 
-# The start and end of each suggested window, in hours from now.
-ARRIVAL_WINDOW_HOURS = ((0, 1), (1, 2), (2, 4), (4, 8))
-
 
 @dataclass(frozen=True)
 class CallOutOption:
     arrival_window: Period
+    is_preferred: bool
     lines: list[Line]
     totals: Totals
 
 
-def get_call_out_options(*, user: User, job_id: UUID) -> list[CallOutOption]:
-    """Return priced arrival windows for `job_id`, from the next quarter hour."""
+def get_call_out_options(
+    *, user: User, job_id: UUID, day: date | None = None
+) -> list[CallOutOption]:
+    """Return the priced arrival windows of `day`, or else the suggested ones."""
     state = load_job(user=user, job_id=job_id)
     check_transition(state, JobAction.SEND_CALL_OUT)
-    earliest_start = get_earliest_arrival()
+    job = state.job
+    windows = list_standard_windows(job, day) if day else suggest_windows(job)
+    preferred_windows = list_preferred_windows(job)
     options = []
-    for start_hours, end_hours in ARRIVAL_WINDOW_HOURS:
-        window = Period(
-            earliest_start + timedelta(hours=start_hours),
-            earliest_start + timedelta(hours=end_hours),
-        )
+    for window in windows:
         lines = build_call_out_lines(state, window.start)
-        totals = calculate_totals(lines, state.job.location.tax_rate)
-        options.append(CallOutOption(window, lines, totals))
+        totals = calculate_totals(lines, job.location.tax_rate)
+        options.append(
+            CallOutOption(window, window in preferred_windows, lines, totals)
+        )
     return options
 
 

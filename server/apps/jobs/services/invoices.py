@@ -18,7 +18,7 @@ from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
 from apps.jobs.services.priced_documents import (
     build_document,
-    is_replay,
+    find_replayed_document,
     require_expected_documents,
 )
 from apps.jobs.services.quotes import supersede_quotes
@@ -40,7 +40,7 @@ def submit_invoice(
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
-    if is_replay(state, state.invoices, lines, client_id):
+    if find_replayed_document(state, state.invoices, lines, client_id):
         return state
     with apply_transition(state, JobAction.SUBMIT_INVOICE) as event:
         require_expected_documents(state, expected_values)

@@ -11,7 +11,7 @@ from django.utils.translation import gettext as _
 from apps.common.edits import ExpectedValues, require_expected_values
 from apps.common.errors import ClientIdConflictError, InvalidFieldError
 from apps.common.money import format_money
-from apps.jobs.models import Invoice, JobEvent, PricedDocument, Quote
+from apps.jobs.models import Invoice, JobEvent, Quote
 from apps.jobs.pricing.lines import Line, calculate_totals
 from apps.jobs.workflow.state import JobState
 
@@ -20,23 +20,23 @@ MAX_TOTAL = Decimal("9999999.99")
 DocumentT = TypeVar("DocumentT", Quote, Invoice)
 
 
-def is_replay(
+def find_replayed_document(
     state: JobState,
-    documents: Iterable[PricedDocument],
+    documents: Iterable[DocumentT],
     lines: Sequence[Line],
     client_id: UUID | None,
-) -> bool:
-    """Return whether `state.user` already sent `client_id` during this assignment."""
+) -> DocumentT | None:
+    """Return what `state.user` already sent as `client_id` during this assignment."""
     if client_id is None or state.user is None:
-        return False
+        return None
     for document in documents:
         is_own = document.created_by_id == state.user.id
         is_current = document.assignment_id == state.job.assignment_id
         if document.client_id == client_id and is_own and is_current:
             if document.lines != list(lines):
                 raise ClientIdConflictError(document.id)
-            return True
-    return False
+            return document
+    return None
 
 
 def require_expected_documents(

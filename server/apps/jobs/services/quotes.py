@@ -7,10 +7,10 @@ from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
-from apps.common.errors import ConflictError
+from apps.common.errors import ClientIdConflictError, ConflictError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.jobs.approval_limits import find_advance_approver_id
-from apps.jobs.enums import JobAction, JobEventKind, QuoteStatus
+from apps.jobs.enums import AttachmentPurpose, JobAction, JobEventKind, QuoteStatus
 from apps.jobs.models import JobEvent, Quote
 from apps.jobs.periods import Period
 from apps.jobs.pricing.lines import Line
@@ -20,9 +20,11 @@ from apps.jobs.services.appointments import (
     replace_open_slots,
     withdraw_appointments,
 )
+from apps.jobs.services.attachments import attach_uploads
+from apps.jobs.services.evidence import NO_EVIDENCE, Evidence, get_quote_photos
 from apps.jobs.services.priced_documents import (
     build_document,
-    is_replay,
+    find_replayed_document,
     require_expected_documents,
 )
 from apps.jobs.services.validation import require_text
@@ -40,14 +42,22 @@ def submit_quote(
     user: User,
     job_id: UUID,
     lines: Sequence[Line],
+    diagnosis: str = "",
+    photo_ids: Sequence[UUID] = (),
+    guarantee_days: int | None = None,
     client_id: UUID | None = None,
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
-    if not is_replay(state, state.quotes, lines, client_id):
-        check_transition(state, JobAction.SUBMIT_QUOTE)
-        require_expected_documents(state, expected_values)
-        add_quote(state, JobAction.SUBMIT_QUOTE, lines, client_id=client_id)
+    photos = get_quote_photos(user, state.job, photo_ids)
+    evidence = Evidence(diagnosis, photos, guarantee_days)
+    if quote := find_replayed_document(state, state.quotes, lines, client_id):
+        if not evidence.matches_quote(quote):
+            raise ClientIdConflictError(quote.id)
+        return state
+    check_transition(state, JobAction.SUBMIT_QUOTE)
+    require_expected_documents(state, expected_values)
+    add_quote(state, JobAction.SUBMIT_QUOTE, lines, evidence, client_id=client_id)
     return state
 
 
@@ -55,7 +65,7 @@ def submit_quote(
 def approve_quote(*, user: User, job_id: UUID, quote_id: UUID) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.APPROVE_QUOTE) as event:
-        quote = _get_pending_quote(state, quote_id)
+        quote = get_pending_quote(state, quote_id)
         _mark_approved(state, quote, approver=user, decided_at=event.created_at)
         event.amount = quote.total
     _book_call_out_window(state, quote)
@@ -66,7 +76,7 @@ def approve_quote(*, user: User, job_id: UUID, quote_id: UUID) -> JobState:
 def decline_quote(*, user: User, job_id: UUID, quote_id: UUID, reason: str) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     with apply_transition(state, JobAction.DECLINE_QUOTE, note=reason) as event:
-        quote = _get_pending_quote(state, quote_id)
+        quote = get_pending_quote(state, quote_id)
         require_text("reason", reason)
         decision = {
             "status": QuoteStatus.DECLINED,
@@ -89,6 +99,7 @@ def add_quote(
     state: JobState,
     action: JobAction,
     lines: Sequence[Line],
+    evidence: Evidence = NO_EVIDENCE,
     *,
     client_id: UUID | None = None,
     arrival_window: Period | None = None,
@@ -99,11 +110,17 @@ def add_quote(
         priced_lines = add_agreed_rates(lines, state.assignment)
         quote = build_document(Quote, event, priced_lines, client_id)
         quote.base_quote = state.approved_quote
+        quote.diagnosis = evidence.diagnosis
+        quote.photo_count = len(evidence.photos)
+        quote.guarantee_days = evidence.guarantee_days
         if arrival_window:
             [slot] = replace_open_slots(state, [arrival_window], event.created_at)
             quote.call_out_appointment = slot
             event.visit_start = slot.start
         quote.save()
+        attach_uploads(
+            state.job, evidence.photos, AttachmentPurpose.QUOTE_PHOTO, quote=quote
+        )
         state.quotes.insert(0, quote)
         event.amount = quote.total
         if quote.base_quote:
@@ -119,7 +136,7 @@ def supersede_quotes(state: JobState, *statuses: QuoteStatus) -> None:
             save_changes(quote, {"status": QuoteStatus.SUPERSEDED})
 
 
-def _get_pending_quote(state: JobState, quote_id: UUID) -> Quote:
+def get_pending_quote(state: JobState, quote_id: UUID) -> Quote:
     quote = get_row_by_id(state.quotes, quote_id)
     if quote.status != QuoteStatus.PENDING:
         raise ConflictError(

@@ -7,6 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from apps.accounts.models import User
 from apps.common.edits import (
@@ -28,6 +29,7 @@ from apps.jobs.enums import (
     JobAction,
     JobEventKind,
     QuoteStatus,
+    ReturnReason,
     Urgency,
 )
 from apps.jobs.models import Job, JobEvent, JobNumberSequence
@@ -116,6 +118,37 @@ def create_plan_job(*, job: Job, vendor_id: UUID) -> JobState:
     else:
         _record_submission(state)
     return state
+
+
+def create_replacement_job(*, user: User, job: Job) -> Job:
+    """Queue a copy of the request of `job`, for any vendor but those it declined."""
+    require_unsuspended(job.organisation)
+    _consume_job_limits(user)
+    declined_assignments = job.assignments.filter(
+        Q(ended_at=None) | Q(end_reason=ReturnReason.REQUESTED)
+    )
+    attachments = job.attachments.filter(purpose=AttachmentPurpose.REQUEST_PHOTO)
+    photos = [
+        row.upload for row in attachments.select_related("upload").order_by("position")
+    ]
+    replacement = Job(
+        organisation=job.organisation,
+        location=job.location,
+        category=job.category,
+        equipment=job.equipment,
+        description=job.description,
+        urgency=job.urgency,
+        photo_count=len(photos),
+        created_by=user,
+        declined_vendor_ids=[
+            *job.declined_vendor_ids,
+            *declined_assignments.values_list("vendor_id", flat=True),
+        ],
+        job_number=JobNumberSequence.allocate_number(),
+    )
+    _record_submission(JobState(job=replacement, user=user))
+    attach_uploads(replacement, photos, AttachmentPurpose.REQUEST_PHOTO)
+    return replacement
 
 
 @transaction.atomic

@@ -16,6 +16,7 @@ from apps.jobs.pricing.lines import Line
 from apps.jobs.services import (
     appointments,
     assignments,
+    call_outs,
     completion,
     invoices,
     quotes,
@@ -128,9 +129,21 @@ class JobScenario:
         self.assign_technician(technician)
         return technician
 
-    def submit_quote(self, subtotal="500.00", *, lines=None):
+    def submit_quote(self, subtotal="500.00", *, lines=None, **evidence):
         lines = lines or build_lines(subtotal)
-        return self.run_service(quotes.submit_quote, self.vendor_user, lines=lines)
+        return self.run_service(
+            quotes.submit_quote, self.vendor_user, lines=lines, **evidence
+        )
+
+    def send_call_out(self):
+        return self.run_service(
+            call_outs.send_call_out, self.vendor_user, arrival_window=build_period()
+        )
+
+    def finish_diagnosis_visit(self, **report):
+        """Take an assigned job through a call-out whose visit leaves work to do."""
+        self.send_call_out().approve_quote().start_visit()
+        return self.finish_visit(is_work_finished=False, **report)
 
     def approve_quote(self):
         quote_id = self.state.pending_quote.id

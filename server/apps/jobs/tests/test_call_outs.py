@@ -81,8 +81,53 @@ def test_second_call_out_is_rejected(scenario):
     assert post_call_out(scenario).json()["code"] == "call_out_not_available"
 
 
-def test_call_out_is_only_for_an_emergency():
-    assert post_call_out(JobScenario().assign_vendor()).status_code == 409
+@pytest.mark.parametrize("urgency", ["within_48h", "flexible"])
+def test_call_out_is_open_to_every_repair(urgency):
+    scenario = JobScenario(urgency=urgency).assign_vendor()
+
+    assert post_call_out(scenario).json()["status"] == "quoted"
+
+
+@pytest.mark.parametrize(
+    ("urgency", "expected"), [("flexible", 409), ("emergency", 200)]
+)
+def test_routine_service_has_a_call_out_only_as_an_emergency(urgency, expected):
+    scenario = JobScenario(urgency=urgency).assign_vendor()
+    save_changes(scenario.rate_card.category, {"is_repair": False})
+
+    assert post_call_out(scenario).status_code == expected
+
+
+def list_options(scenario, **query):
+    client = create_client(scenario.vendor_user)
+    return client.get(f"{scenario.url}/call-out", query).json()["results"]
+
+
+def list_start_hours(scenario, **query):
+    options = list_options(scenario, **query)
+    return [option["arrivalWindow"]["start"][5:13] for option in options]
+
+
+def test_ordinary_repair_is_offered_the_next_standard_windows(mock_clock):
+    mock_clock.shift(timedelta(hours=5))
+
+    hours = list_start_hours(JobScenario().assign_vendor())
+
+    assert hours == ["01-11T21", "01-12T12", "01-12T15", "01-12T18"]
+
+
+def test_preferred_window_is_the_first_option(mock_clock):
+    scenario = JobScenario(preferred_windows=[build_period(hours_ahead=72)])
+
+    options = list_options(scenario.assign_vendor())
+
+    assert [option["isPreferred"] for option in options] == [True, False, False, False]
+
+
+def test_date_selects_the_windows_of_that_day(mock_clock):
+    hours = list_start_hours(JobScenario().assign_vendor(), date="2027-01-20")
+
+    assert hours == ["01-20T12", "01-20T15", "01-20T18", "01-20T21"]
 
 
 def test_call_out_is_only_for_the_vendor(scenario):

@@ -67,8 +67,7 @@ EXPECTED = {
         VENDOR,
         change_status("accepted", "quoted", to="quoted") | keep_status(*WORK_APPROVED),
     ),
-    # No stage is an emergency, which test_call_outs.py covers.
-    "send_call_out": (VENDOR, {}),
+    "send_call_out": (VENDOR, change_status("unaccepted", "accepted", to="quoted")),
     "approve_quote": (
         ["approver"],
         change_status("quoted", to="quote_approved") | keep_status(*CHANGE_ORDERS),

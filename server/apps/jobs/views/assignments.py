@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from apps.common.pagination import build_list_response, build_page_schema
-from apps.common.requests import get_user, parse_body
+from apps.common.requests import get_user, parse_body, parse_query
 from apps.jobs.serializers import inputs
 from apps.jobs.serializers.detail import JobDetailSerializer
 from apps.jobs.serializers.priced_documents import CallOutOptionSerializer
@@ -77,10 +77,12 @@ class ReassignmentRequestView(JobActionView):
 class CallOutView(JobActionView):
     @extend_schema(
         operation_id="list_call_out_options",
+        parameters=[inputs.CallOutQuerySerializer],
         responses=build_page_schema(CallOutOptionSerializer),
     )
     def get(self, request: Request, job_id: UUID) -> Response:
-        options = get_call_out_options(user=get_user(request), job_id=job_id)
+        day = parse_query(request, inputs.CallOutQuerySerializer).get("date")
+        options = get_call_out_options(user=get_user(request), job_id=job_id, day=day)
         return build_list_response(CallOutOptionSerializer(options, many=True))
 
     @describe_action("send_call_out", inputs.CallOutInputSerializer)

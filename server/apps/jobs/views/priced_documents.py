@@ -8,6 +8,7 @@ from apps.common.requests import get_user, parse_body
 from apps.jobs.serializers import inputs
 from apps.jobs.services.invoices import approve_invoice, dispute_invoice, submit_invoice
 from apps.jobs.services.quotes import approve_quote, decline_quote, submit_quote
+from apps.jobs.services.replacements import decline_vendor
 from apps.jobs.views.responses import (
     JobActionView,
     build_detail_response,
@@ -16,9 +17,9 @@ from apps.jobs.views.responses import (
 
 
 class QuoteView(APIView):
-    @describe_action("submit_quote", inputs.LinesInputSerializer)
+    @describe_action("submit_quote", inputs.QuoteInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
-        body = parse_body(request, inputs.LinesInputSerializer)
+        body = parse_body(request, inputs.QuoteInputSerializer)
         state = submit_quote(user=get_user(request), job_id=job_id, **body)
         return build_detail_response(request, state)
 
@@ -31,7 +32,8 @@ class QuoteDecisionView(JobActionView):
         if body["decision"] == inputs.QuoteDecision.APPROVE:
             state = approve_quote(user=user, job_id=job_id, quote_id=quote_id)
         else:
-            state = decline_quote(
+            decline = decline_vendor if body.get("replaces_vendor") else decline_quote
+            state = decline(
                 user=user,
                 job_id=job_id,
                 quote_id=quote_id,

@@ -17,6 +17,7 @@ from apps.jobs.approval_limits import (
     is_within_approval_limit,
     is_within_emergency_limit,
 )
+from apps.jobs.callbacks import is_routine_job
 from apps.jobs.enums import JobStatus, NextStep, Urgency
 from apps.jobs.models import Invoice, Job, Quote
 from apps.jobs.workflow.state import JobState
@@ -128,9 +129,11 @@ IS_INVOICE_WITHIN_SPENDING_LIMIT = _build_spending_limit_condition(
     lambda state: state.current_invoice
 )
 IS_CALL_OUT_JOB = Condition(
-    lambda state: state.job.urgency == Urgency.EMERGENCY,
+    lambda state: (
+        state.job.urgency == Urgency.EMERGENCY or not is_routine_job(state.job)
+    ),
     "call_out_not_available",
-    _("A call-out is only for an emergency that has no quote yet."),
+    _("A call-out is only for a repair or an emergency that has no quote yet."),
 )
 HAS_CONFIRMABLE_SLOT = Condition(
     lambda state: bool(state.confirmable_slots),

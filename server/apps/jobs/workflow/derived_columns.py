@@ -47,6 +47,7 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
 
     invoice = job.current_invoice = state.current_invoice
     job.amount = _get_amount(state)
+    job.guaranteed_until = _get_guarantee_end(state)
     job.spent_on = (
         timezone.localdate(invoice.approved_at, job.location.zone)
         if invoice and invoice.approved_at and not invoice.waived_at
@@ -112,7 +113,11 @@ def _get_next_step(state: JobState) -> NextStep:
         return NextStep.CONFIRM_COMPLETION
     if state.confirmable_slots and (state.is_visit_overdue or not job.visit_start):
         return NextStep.CONFIRM_SLOT
-    return NextStep.START_VISIT if state.unstarted_visit else NextStep.PROPOSE_SLOTS
+    if state.unstarted_visit:
+        return NextStep.START_VISIT
+    if state.is_repair_quote_due:
+        return NextStep.SUBMIT_QUOTE
+    return NextStep.PROPOSE_SLOTS
 
 
 def _get_amount(state: JobState) -> Decimal | None:
@@ -122,6 +127,13 @@ def _get_amount(state: JobState) -> Decimal | None:
     if document is None or state.job.status == JobStatus.CANCELLED:
         return None
     return document.total
+
+
+def _get_guarantee_end(state: JobState) -> datetime | None:
+    quote, finished_at = state.approved_quote, state.job.work_finished_at
+    if quote is None or not quote.guarantee_days or finished_at is None:
+        return None
+    return finished_at + timedelta(days=quote.guarantee_days)
 
 
 def _get_stall_time(job: Job) -> datetime | None:

@@ -80,6 +80,19 @@ class JobState:
         visit = self.unstarted_visit
         return visit is not None and visit.end <= timezone.now()
 
+    @property
+    def is_repair_quote_due(self) -> bool:
+        """Whether a visit left work to do that only a call-out has priced."""
+        quote, visits = self.approved_quote, self.finished_visits
+        has_work_left = bool(visits) and not visits[0].is_work_finished
+        return quote is not None and quote.is_call_out and has_work_left
+
+    def is_repair_quote(self, quote: Quote) -> bool:
+        """Return whether `quote` is a change order to a call-out."""
+        return any(
+            row.id == quote.base_quote_id and row.is_call_out for row in self.quotes
+        )
+
     def _find_quote(self, status: QuoteStatus) -> Quote | None:
         return next((quote for quote in self.quotes if quote.status == status), None)
 
@@ -105,7 +118,7 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
     return JobState(
         job=job,
         user=user,
-        quotes=list(job.quotes.order_by("-created_at")),
+        quotes=list(job.quotes.select_related("created_by").order_by("-created_at")),
         invoices=(
             list(job.invoices.order_by("-created_at")) if job.current_invoice_id else []
         ),
