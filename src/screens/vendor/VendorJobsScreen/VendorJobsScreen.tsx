@@ -22,26 +22,16 @@ const TECHNICIAN_SEGMENTS: Segment[] = ["all", "open", "done"]
 
 const FILTERS: Record<Segment, JobFilters> = {
   all: {},
-  open: {
-    segment: "current",
-    status: [
-      "assigned",
-      "quoted",
-      "quote_approved",
-      "scheduled",
-      "in_progress",
-    ],
-  },
-  done: {
-    status: ["completed", "invoiced", "disputed", "invoice_approved", "paid"],
-  },
+  open: { segment: "current" },
+  done: { segment: "past" },
   invoiced: { segment: "current", status: ["invoiced", "disputed"] },
   approved: { segment: "current", status: ["invoice_approved"] },
   paid: { segment: "past", status: ["paid"] },
 }
 
 function isStatusImplied(job: JobSummary, segment: Segment): boolean {
-  return segment !== "all" && job.status !== "disputed" && !job.isNoCharge
+  const hasStatusFilter = FILTERS[segment].status !== undefined
+  return hasStatusFilter && job.status !== "disputed" && !job.isNoCharge
 }
 
 export default function VendorJobsScreen() {
