@@ -25,6 +25,7 @@ VISIT_REPORT = {
     "photoIds": ["{own_photo}"],
     "certificateIds": ["{own_document}"],
 }
+OCCURRED_AT = {"occurredAt": "2027-01-11T14:25:00Z"}
 QUOTE = {"quoteId": "{quote}", **REASON}
 INVOICE = {"invoiceId": "{invoice}", "note": "Agreed by phone"}
 
@@ -41,6 +42,8 @@ CALLS = [
     Call("GET /jobs/counts", ALL_ROLES),
     Call("GET /visits", ALL_ROLES),
     Call("GET /visits?locationId={location}", ALL_ROLES, is_filter=True),
+    Call("GET /visits?technicianId={vendor_member}", ALL_ROLES, is_filter=True),
+    Call("GET /visits?finishedSince=2027-01-01T00:00:00Z", ALL_ROLES),
     # Detail
     Call("GET /jobs/{submitted_job}", RESTAURANT + COORDINATOR),
     Call("GET /jobs/{quoted_job}", ALL_ROLES),
@@ -115,7 +118,13 @@ CALLS = [
         "POST /jobs/{booked_job}/appointments/{booked_visit}/missed",
         RESTAURANT + VENDOR,
     ),
+    Call(
+        "POST /jobs/{booked_job}/visit/arrival-estimate",
+        VENDOR,
+        {"expectedArrivalAt": "2027-01-11T15:00:00Z"},
+    ),
     Call("POST /jobs/{booked_job}/visit/start", VENDOR),
+    Call("POST /jobs/{booked_job}/visit/start", VENDOR, OCCURRED_AT),
     Call("POST /jobs/{started_job}/visit/finish", VENDOR, VISIT_REPORT),
     Call(
         "POST /jobs/{finished_job}/appointments/{finished_visit}/time",
