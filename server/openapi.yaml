@@ -9217,6 +9217,8 @@ components:
           type: string
         paymentInstructions:
           type: string
+          description: Empty for a technician.
+          readOnly: true
       required:
       - id
       - name

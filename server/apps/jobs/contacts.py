@@ -55,7 +55,7 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
         technician, vendor = job.technician, job.assignment.vendor
         contacts = [
             Contact(technician.display_name, technician.phone)
-            if technician and job.accepted_at
+            if technician and not job.waits_for_office
             else None,
             Contact(vendor.name, vendor.phone),
         ]

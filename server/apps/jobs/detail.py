@@ -92,6 +92,7 @@ class JobDetail:
     location: LocationDetail
     author: Contact | None
     rating: int | None
+    amount: Decimal | None
     replacement_job_id: UUID | None
     return_note: str
     dispatch_hold_reason: str | None
@@ -118,6 +119,7 @@ def build_job_detail(
 ) -> JobDetail:
     job = state.job
     is_vendor = user.role == Role.VENDOR
+    can_see_invoices = not user.is_technician
     can_dispatch = user.has_permission(Permission.DISPATCH_JOBS)
     has_site_access = can_see_site_details(user=user, job=job)
     uploads = _group_uploads(state)
@@ -134,6 +136,7 @@ def build_job_detail(
         ),
         author=get_author(job, has_site_access),
         rating=None if is_vendor else job.rating,
+        amount=job.amount if can_see_invoices or not state.invoices else None,
         replacement_job_id=None if is_vendor else job.replacement_job_id,
         return_note=job.return_note if user.role == Role.COORDINATOR else "",
         dispatch_hold_reason=job.dispatch_hold_reason if can_dispatch else None,
@@ -148,14 +151,20 @@ def build_job_detail(
         can_send_call_out=is_action_allowed(state, JobAction.SEND_CALL_OUT),
         is_vendor_unresponsive=is_vendor_unresponsive(job),
         default_lines=build_default_lines(state),
-        invoice_basis=build_invoice_basis(state) if state.finished_visits else None,
+        invoice_basis=(
+            build_invoice_basis(state)
+            if can_see_invoices and state.finished_visits
+            else None
+        ),
         quotes=[
             _build_quote_detail(state, quote, uploads)
             for quote in state.quotes
             if is_visible(quote)
         ],
         invoices=[
-            _build_invoice_detail(state, invoice, user) for invoice in state.invoices
+            _build_invoice_detail(state, invoice, user)
+            for invoice in state.invoices
+            if can_see_invoices
         ],
         appointments=[
             _build_appointment_detail(job, appointment, uploads)

@@ -98,7 +98,7 @@ class JobSummarySerializer(serializers.Serializer):
     visit_end = serializers.DateTimeField(allow_null=True)
     expected_arrival_at = serializers.DateTimeField(allow_null=True)
     parts_expected_on = serializers.DateField(allow_null=True)
-    amount = MoneyField(allow_null=True)
+    amount = MoneyField(source="visible_amount", allow_null=True)
     is_no_charge = serializers.BooleanField()
     is_unrepaired = serializers.BooleanField()
     unread_message_count = serializers.IntegerField()

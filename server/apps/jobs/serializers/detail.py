@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from apps.catalog.models import CategoryGroup
 from apps.common.fields import EnumField, MoneyField, TaxRateField
+from apps.common.requests import get_user
 from apps.common.roles import Role
 from apps.files.serializers import FileUrlField, PhotoSerializer
 from apps.jobs.enums import (
@@ -22,6 +23,7 @@ from apps.jobs.serializers.priced_documents import (
     LineSerializer,
     QuoteSerializer,
 )
+from apps.vendors.models import Vendor
 from apps.vendors.serializers import RatesSerializer, VendorRatingSerializer
 
 
@@ -61,7 +63,12 @@ class JobVendorSerializer(VendorRatingSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     phone = serializers.CharField()
-    payment_instructions = serializers.CharField()
+    payment_instructions = serializers.SerializerMethodField()
+
+    def get_payment_instructions(self, vendor: Vendor) -> str:
+        """Empty for a technician."""
+        user = get_user(self.context["request"])
+        return "" if user.is_technician else vendor.payment_instructions
 
 
 class ContactSerializer(serializers.Serializer):

@@ -48,6 +48,13 @@ def can_user_approve_invoice(state: JobState) -> bool:
     return not is_coordinator or state.job.organisation.is_closed
 
 
+def can_user_send_call_out(state: JobState) -> bool:
+    """A call-out for an unaccepted job also accepts it."""
+    if state.user is None or state.job.accepted_at:
+        return True
+    return state.user.has_permission(Permission.DECIDE_ASSIGNMENTS)
+
+
 def _is_quote_within_approval_limit(state: JobState) -> bool:
     quote = state.pending_quote
     return quote is not None and (

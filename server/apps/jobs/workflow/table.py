@@ -100,6 +100,7 @@ TRANSITIONS: dict[JobAction, Transition] = {
     # Its service first applies ACCEPT_ASSIGNMENT to an unaccepted job.
     JobAction.SEND_CALL_OUT: Transition(
         permission=Permission.PERFORM_WORK,
+        permission_condition=conditions.can_user_send_call_out,
         targets=_change_status(Status.ASSIGNED, to=Status.QUOTED),
         event_kind=JobEventKind.QUOTE_SUBMITTED,
         requires=[
