@@ -1,6 +1,7 @@
 import i18n from "locales/i18n"
 import { formatDate, formatTime } from "./dateFormat"
 import { getToday, getZonedDate } from "./dates"
+import { getFirstName } from "./text"
 
 export type ArrivalEstimate = {
   isLate: boolean
@@ -47,4 +48,14 @@ export function describeArrivalEstimate(
     time,
     tone: "warning",
   }
+}
+
+/** "Marcus is on the way", or "On the way" without `technicianName`. */
+export function formatArrivalTitle(
+  estimate: ArrivalEstimate,
+  technicianName: string | null
+): string {
+  if (!technicianName) return estimate.title
+  const key = estimate.isLate ? "arrival:late.named" : "arrival:ahead.named"
+  return i18n.t(key, { name: getFirstName(technicianName) })
 }

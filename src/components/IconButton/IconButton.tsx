@@ -10,7 +10,7 @@ type Props = {
   icon: IconComponent
   label: string
   onPress: () => unknown
-  variant?: "plain" | "tile" | "primary"
+  variant?: "plain" | "tile" | "round" | "primary"
   color?: TextColor
   size?: number
   badgeCount?: number

@@ -9,6 +9,10 @@ export default StyleSheet.create({
     justifyContent: "center",
   },
   tile: { borderRadius: radius.card, backgroundColor: colors.surfaceSecondary },
+  round: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceSecondary,
+  },
   primary: { borderRadius: radius.pill, backgroundColor: colors.accent },
   disabled: { backgroundColor: colors.track },
   badge: { position: "absolute", top: spacing.xs, right: 0 },

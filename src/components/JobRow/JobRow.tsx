@@ -4,6 +4,7 @@ import RecurringMark from "components/RecurringMark/RecurringMark"
 import UnreadMessagesMark from "components/UnreadMessagesMark/UnreadMessagesMark"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useCompletedWorkStatus } from "hooks/useCompletedWorkStatus"
+import { useFieldStatus } from "hooks/useFieldStatus"
 import { useNow } from "hooks/useNow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ComponentProps, memo } from "react"
@@ -46,6 +47,7 @@ function JobRow({
   const navigation = useRootNavigation()
   const { orgId } = useCurrentUser()
   const now = useNow()
+  const fieldStatus = useFieldStatus(job)
   usePrefetchJob(job)
 
   const completedStatus = useCompletedWorkStatus(job)
@@ -85,8 +87,8 @@ function JobRow({
   return (
     <ListRow
       title={(hidesSubject && job.description) || subject}
-      status={hidesStatus ? undefined : status.title}
-      statusColor={status.tone}
+      status={fieldStatus?.text ?? (hidesStatus ? undefined : status.title)}
+      statusColor={fieldStatus?.tone ?? status.tone}
       excerpt={hidesSubject ? undefined : job.description}
       subtitle={joinDetails([
         `#${job.jobNumber}`,

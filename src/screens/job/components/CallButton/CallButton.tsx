@@ -5,9 +5,12 @@ import { useExternalLinks } from "hooks/useExternalLinks"
 import type { Schemas } from "services/api/types"
 import styles from "./styles"
 
-type Props = { contact: Schemas["Contact"] }
+type Props = { contact: Schemas["Contact"]; isRound?: boolean }
 
-export default function CallButton({ contact: { name, phone } }: Props) {
+export default function CallButton({
+  contact: { name, phone },
+  isRound = false,
+}: Props) {
   const { t } = useTranslation("job")
   const { callPhone } = useExternalLinks()
   if (!phone) return null
@@ -15,9 +18,10 @@ export default function CallButton({ contact: { name, phone } }: Props) {
     <IconButton
       icon={Phone}
       size={22}
+      variant={isRound ? "round" : "plain"}
       label={t("contacts.call", { name })}
       onPress={() => callPhone(phone)}
-      style={styles.button}
+      style={!isRound && styles.button}
     />
   )
 }

@@ -12,6 +12,7 @@ import { formatRates } from "utils/rates"
 import { joinDetails } from "utils/text"
 import { getDecisionKind, isOpenEmergency } from "../../jobProgress"
 import CallButton from "../CallButton/CallButton"
+import VendorContact from "../VendorContact/VendorContact"
 import styles from "./styles"
 
 type Props = { job: JobDetail; isCard?: boolean }
@@ -53,7 +54,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
           leading={showsAvatars && <Avatar name={decider.name} tone="info" />}
           title={decider.name}
           subtitle={t(`deciders.${getDecisionKind(job)}.caption`)}
-          action={<CallButton contact={decider} />}
+          action={<CallButton contact={decider} isRound={isCard} />}
         />
       ))}
       {showsRestaurant && (
@@ -64,7 +65,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
           }
           title={restaurant.name}
           subtitle={joinDetails([location.street, location.postcode])}
-          action={<CallButton contact={restaurant} />}
+          action={<CallButton contact={restaurant} isRound={isCard} />}
         />
       )}
       {showsVendor && role === "vendor" && (
@@ -75,13 +76,11 @@ export default function JobContacts({ job, isCard = false }: Props) {
           subtitle={formatRates(rateCard, "full")}
         />
       )}
-      {showsVendor && role !== "vendor" && (
-        <ListRow
-          isCompact
-          leading={showsAvatars && <Avatar name={vendor.name} tone="neutral" />}
-          title={vendor.name}
-          subtitle={formatRates(rateCard, "full")}
-          action={<CallButton contact={vendor} />}
+      {role !== "vendor" && (
+        <VendorContact
+          job={job}
+          showsAvatars={showsAvatars}
+          isInCard={isCard}
         />
       )}
       {showsAwaitedContact && (
@@ -92,7 +91,7 @@ export default function JobContacts({ job, isCard = false }: Props) {
           }
           title={waitsForContact.name}
           subtitle={t("contacts.awaited")}
-          action={<CallButton contact={waitsForContact} />}
+          action={<CallButton contact={waitsForContact} isRound={isCard} />}
         />
       )}
     </Column>

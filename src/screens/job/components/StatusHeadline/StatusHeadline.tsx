@@ -1,16 +1,20 @@
 import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
+import IconText from "components/IconText/IconText"
 import JobProgressBar from "components/JobProgressBar/JobProgressBar"
 import Row from "components/Row/Row"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
 import { useDispatchOutlook } from "hooks/useDispatchOutlook"
+import Package from "lucide-react-native/icons/package"
 import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
 import { formatTime, formatWindow } from "utils/dateFormat"
 import { formatMoney, formatShortMoney } from "utils/numberFormat"
+import { describePartsWait } from "utils/partsWait"
 import { useExceededLimit } from "../../hooks/useExceededLimit"
 import { describeDetailedStatus } from "../../jobStatusText"
 import { isWorkOutstanding } from "../../jobProgress"
+import { type Headline, useFieldHeadline } from "./useFieldHeadline"
 
 type Props = { job: JobDetail | JobSummary; timeZone: string }
 
@@ -19,6 +23,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
   const { t } = useTranslation("job")
   const exceededLimit = useExceededLimit(job)
   const dispatchOutlook = useDispatchOutlook(job)
+  const fieldHeadline = useFieldHeadline(job, timeZone)
   const status = describeDetailedStatus(job)
 
   function describeExceededLimit(): string | undefined {
@@ -29,7 +34,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
     })
   }
 
-  function describeNextStep(): { headline: string; caption?: string } {
+  function describeNextStep(): Pick<Headline, "headline" | "caption"> {
     if (job.nextStep === "start_visit" && job.visitStart && job.visitEnd) {
       const visit = { start: job.visitStart, end: job.visitEnd }
       return { headline: formatWindow(visit, timeZone), caption: status.detail }
@@ -57,20 +62,32 @@ export default function StatusHeadline({ job, timeZone }: Props) {
       caption: describeExceededLimit(),
     }
   }
-  const { headline, caption } = describeNextStep()
+  const {
+    title,
+    tone,
+    headline,
+    variant = "question",
+    caption,
+  }: Headline = fieldHeadline ?? { ...status, ...describeNextStep() }
 
   return (
     <Column gap="md">
       <Column gap="xxs">
         <Row justify="space-between" isWrapping>
-          <AppText role="heading" variant="label" color={status.tone}>
-            {status.title}
+          <AppText role="heading" variant="label" color={tone}>
+            {title}
           </AppText>
           {isWorkOutstanding(job) && <UrgencyTag urgency={job.urgency} />}
         </Row>
-        <AppText variant="question">{headline}</AppText>
+        <AppText variant={variant}>{headline}</AppText>
         {caption ? <AppText color="secondary">{caption}</AppText> : null}
       </Column>
+      {job.partsExpectedOn && job.nextStep !== "propose_slots" && (
+        <IconText
+          icon={Package}
+          text={describePartsWait(job.partsExpectedOn, timeZone).summary}
+        />
+      )}
       <JobProgressBar job={job} />
     </Column>
   )

@@ -1,5 +1,6 @@
 import JobRow from "components/JobRow/JobRow"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useFieldStatus } from "hooks/useFieldStatus"
 import { useNow } from "hooks/useNow"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { memo } from "react"
@@ -22,6 +23,7 @@ function QueueRow({ job }: { job: JobSummary }) {
   const navigation = useRootNavigation()
   const now = useNow()
   const dispatchStatus = useDispatchStatus(job, now)
+  const fieldStatus = useFieldStatus(job)
   const needsVendor =
     job.nextStep === "assign_vendor" || job.nextStep === "accept_assignment"
   const routeName = needsVendor ? "AssignVendor" : "JobDetail"
@@ -34,7 +36,9 @@ function QueueRow({ job }: { job: JobSummary }) {
     <JobRow
       job={job}
       status={joinDetails([
-        dispatchStatus?.title ?? describeQueueStatus(job, now),
+        dispatchStatus?.title ??
+          fieldStatus?.text ??
+          describeQueueStatus(job, now),
         describeFollowUp(job, now),
       ])}
       statusColor={dispatchStatus?.tone ?? getStatusColor(job, now)}

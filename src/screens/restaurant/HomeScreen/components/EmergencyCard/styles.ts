@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native"
-import { colors, radius, spacing } from "styles/theme"
+import { colors, radius, sizes, spacing } from "styles/theme"
 
 const CALL_ICON_SIZE = 32
 
@@ -8,6 +8,13 @@ export default StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg },
   summaryAboveCall: { paddingBottom: 0 },
   status: { gap: spacing.xxs, paddingVertical: spacing.xxs },
+  statusBesideCall: { paddingRight: sizes.touchTarget + spacing.sm },
+  // Overlays the summary, since a button inside a button is hidden from screen readers.
+  callButton: {
+    position: "absolute",
+    right: spacing.lg,
+    bottom: spacing.xl + spacing.sm,
+  },
   call: {
     flexDirection: "row",
     alignItems: "center",
