@@ -1,10 +1,10 @@
 import i18n from "locales/i18n"
 import type { Schemas } from "services/api/types"
-import { formatDateTime } from "./dateFormat"
+import { formatDate, formatDateTime, formatTime } from "./dateFormat"
 
 type JobEvent = Schemas["JobEvent"]
 
-type Viewer = { id: string; role: Schemas["Role"] }
+type Viewer = { id: string; name: string; role: Schemas["Role"] }
 
 type ViewerContext = { user: Viewer; timeZone: string }
 
@@ -13,6 +13,35 @@ export function formatActorName(event: JobEvent, user: Viewer): string {
   return event.actorRole === "coordinator" && user.role !== "coordinator"
     ? i18n.t("job:timeline.coordinator", { name: event.actorName })
     : event.actorName
+}
+
+/** Describes `event` if it is about a technician, an estimate or parts. */
+function describeFieldEvent(
+  event: JobEvent,
+  { user, timeZone }: ViewerContext
+): string | undefined {
+  const { kind, technicianName: name, visitStart, partsExpectedOn } = event
+  const subject = user.role === "vendor" && name === user.name ? "own" : "other"
+
+  if (kind === "technician_assigned" && name) {
+    const isSelfAssigned = subject === "own" && event.actorId === user.id
+    return i18n.t(
+      `arrival:events.assigned.${isSelfAssigned ? "self" : subject}`,
+      { name }
+    )
+  }
+  if (kind === "technician_removed" && name) {
+    return i18n.t(`arrival:events.removed.${subject}`, { name })
+  }
+  if (kind === "arrival_estimate_sent" && name && visitStart) {
+    const time = formatTime(visitStart, timeZone)
+    return i18n.t(`arrival:events.estimate.${subject}`, { name, time })
+  }
+  if (kind === "return_visit_needed" && partsExpectedOn) {
+    const date = formatDate(partsExpectedOn, "monthDay")
+    return i18n.t("arrival:events.parts", { date })
+  }
+  return undefined
 }
 
 /** Describes `event` from the viewpoint of `user`: "You approved the quote". */
@@ -34,6 +63,9 @@ export function describeJobEvent(
       vendor: event.vendorName,
     })
   }
+  const fieldText = describeFieldEvent(event, { user, timeZone })
+  if (fieldText) return fieldText
+
   // A vendor only gets the events of its own assignment.
   const vendorText =
     user.role === "vendor" &&

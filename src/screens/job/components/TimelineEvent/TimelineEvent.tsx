@@ -30,6 +30,7 @@ export default function TimelineEvent({
   const isLargeText = useIsLargeText()
   const hasTimeColumn = isCompact && !isLargeText
   const timeZone = job.location.timezone
+  const occurredAt = event.occurredAt ?? event.at
   const description = describeJobEvent(event, { user, timeZone })
   // The actor of an automatic approval is the vendor user who sent the quote.
   const isByOtherUser =
@@ -38,7 +39,7 @@ export default function TimelineEvent({
     event.kind !== "quote_auto_approved"
   const needsActorName = isByOtherUser && !description.includes(event.actorName)
   const caption = joinDetails([
-    !hasTimeColumn && formatDateTime(event.at, timeZone),
+    !hasTimeColumn && formatDateTime(occurredAt, timeZone),
     needsActorName && formatActorName(event, user),
   ])
 
@@ -46,7 +47,7 @@ export default function TimelineEvent({
     <View accessible style={styles.event}>
       {hasTimeColumn && (
         <AppText variant="caption" color="secondary" style={styles.time}>
-          {formatTimestamp(event.at, timeZone)}
+          {formatTimestamp(occurredAt, timeZone)}
         </AppText>
       )}
       <View style={styles.rail}>
