@@ -18,10 +18,11 @@ type Vendor = {
 const LOGIN_DESCRIPTIONS: Record<string, string> = {
   approver: "Dana owns Ember & Rye, and approves and pays",
   requester: "Luis cooks there, and reports what breaks",
-  vendor: "Northline Refrigeration quotes, visits and invoices",
+  vendor: "Northline Refrigeration quotes, schedules and invoices",
   coordinator: "Priya matches each job to a vendor",
   manager: "Gina runs two locations, and approves up to $1,500",
   bookkeeper: "Walter pays approved invoices, and exports them",
+  technician: "Marcus makes Northline's visits, and sees only his own",
 }
 
 const api = createJsonClient(apiUrl)

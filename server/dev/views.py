@@ -46,9 +46,10 @@ class RecentJobsView(PublicView):
 
 class VendorSessionView(PublicView):
     def post(self, request: Request, vendor_id: UUID) -> Response:
-        """Start a session as a user of `vendor_id`, creating one if it has none."""
+        """Start a session as an office user of `vendor_id`, created if necessary."""
         vendor = get_by_id(Vendor.objects.all(), vendor_id)
-        user = vendor.users.filter(is_active=True).first() or User.objects.create(
+        users = vendor.users.filter(is_active=True, access_level=AccessLevel.OFFICE)
+        user = users.order_by("created_at").first() or User.objects.create(
             email=f"{vendor.users.count()}@{vendor.id}.example",
             is_email_verified=True,
             name="Dispatch",

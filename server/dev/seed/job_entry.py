@@ -1,5 +1,5 @@
 from dataclasses import dataclass, field
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
@@ -31,17 +31,27 @@ class JobEntry:
     minutes_ago: int = 0
 
     vendor: str = ""
+    # A user's name. By default the vendor's office user makes the visit.
+    technician: str = ""
     work: str = ""
     hours: Decimal = Decimal(1)
     # Overrides the vendor's agreed rate.
     hourly_rate: Decimal | None = None
     parts: dict[str, Decimal] = field(default_factory=dict)
+    diagnosis: str = ""
+    # Keys of DRAWINGS.
+    quote_photos: list[str] = field(default_factory=list)
+    guarantee_days: int | None = None
 
     # `visit_day` counts from today. The default is the day after the request.
     visit_day: int | None = None
     visit_hour: int = 8
     # For a visit that is under way whenever the command runs.
     visit_hours_ago: int = 0
+    # For a visit later today. Late in the day, it starts in the day's last hour.
+    visit_in_hours: int = 0
+    # Counts from today.
+    parts_day: int = 0
     work_note: str = ""
     rating: int = 5
 
@@ -63,13 +73,19 @@ class JobEntry:
         return _get_local_time(now, day=-self.days_ago, hour=9) + offset
 
     def get_visit(self, now: datetime) -> Period:
+        this_hour = now.replace(minute=0, second=0, microsecond=0)
         if self.visit_hours_ago:
-            this_hour = now.replace(minute=0, second=0, microsecond=0)
             start = this_hour - timedelta(hours=self.visit_hours_ago)
+        elif self.visit_in_hours:
+            last_hour = _get_local_time(now, day=0, hour=23)
+            start = min(this_hour + timedelta(hours=self.visit_in_hours), last_hour)
         else:
             day = self.visit_day or 1 - self.days_ago
             start = _get_local_time(now, day=day, hour=self.visit_hour)
         return Period(start, start + VISIT_LENGTH)
+
+    def get_parts_date(self, now: datetime) -> date:
+        return _get_local_date(now, day=self.parts_day)
 
     def build_quote_lines(self, rates: Rates) -> list[Line]:
         return self._build_lines(rates, self.hours, self.parts)
@@ -93,5 +109,8 @@ class JobEntry:
 
 
 def _get_local_time(now: datetime, *, day: int, hour: int) -> datetime:
-    date = now.astimezone(SEED_ZONE).date() + timedelta(days=day)
-    return datetime.combine(date, time(hour), SEED_ZONE)
+    return datetime.combine(_get_local_date(now, day=day), time(hour), SEED_ZONE)
+
+
+def _get_local_date(now: datetime, *, day: int) -> date:
+    return now.astimezone(SEED_ZONE).date() + timedelta(days=day)

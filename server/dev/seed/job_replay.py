@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role
 from apps.jobs.periods import Period
 from apps.jobs.services import (
     appointments,
@@ -16,6 +16,7 @@ from apps.jobs.services import (
     invoices,
     quotes,
     requests,
+    technicians,
     visits,
 )
 from apps.jobs.workflow.state import JobState
@@ -46,7 +47,17 @@ class JobReplay:
 
     @cached_property
     def vendor_user(self) -> User:
-        return User.objects.get(vendor__name=self.entry.vendor)
+        return User.objects.get(
+            vendor__name=self.entry.vendor, access_level=AccessLevel.OFFICE
+        )
+
+    @cached_property
+    def technician(self) -> User:
+        if not self.entry.technician:
+            return self.vendor_user
+        return User.objects.get(
+            vendor__name=self.entry.vendor, name=self.entry.technician
+        )
 
     @property
     def invoice_id(self) -> UUID:
@@ -63,6 +74,8 @@ class JobReplay:
     def accept_assignment(self) -> None:
         with self._advance_clock(minutes=9):
             self._call_service(assignments.accept_assignment, self.vendor_user)
+        if self.entry.technician:
+            self._assign_technician()
 
     def reject_assignment(self) -> None:
         reason = self.entry.reason
@@ -85,7 +98,17 @@ class JobReplay:
     def submit_quote(self) -> None:
         lines = self.entry.build_quote_lines(self.state.assignment)
         with self._advance_clock(minutes=36):
-            self._call_service(quotes.submit_quote, self.vendor_user, lines=lines)
+            self._call_service(
+                quotes.submit_quote,
+                self.technician,
+                lines=lines,
+                diagnosis=self.entry.diagnosis,
+                photo_ids=[
+                    upload_drawing(self.technician, DRAWINGS[name]())
+                    for name in self.entry.quote_photos
+                ],
+                guarantee_days=self.entry.guarantee_days,
+            )
 
     def approve_quote(self) -> None:
         if quote := self.state.pending_quote:
@@ -111,19 +134,28 @@ class JobReplay:
                 appointments.confirm_slot, self.requester, appointment_id=slot_id
             )
 
+    def send_arrival_estimate(self) -> None:
+        now = timezone.now().replace(second=0, microsecond=0)
+        arrival_time = max(self.visit.start, now) + timedelta(minutes=20)
+        self.time = now - timedelta(minutes=5)
+        with self._advance_clock(minutes=1):
+            self._call_service(
+                visits.send_arrival_estimate,
+                self.technician,
+                expected_arrival_at=arrival_time,
+            )
+
     def start_visit(self) -> None:
         self.time = self.visit.start
         with self._advance_clock(minutes=8):
-            self._call_service(visits.start_visit, self.vendor_user)
+            self._call_service(visits.start_visit, self.technician)
 
     def finish_visit(self) -> None:
-        with self._advance_clock(minutes=int(self.entry.hours * 60) - 10):
-            self._call_service(
-                visits.finish_visit,
-                self.vendor_user,
-                note=self.entry.work_note,
-                is_work_finished=True,
-            )
+        self._report_visit(is_work_finished=True)
+
+    def order_parts(self) -> None:
+        parts_date = self.entry.get_parts_date(timezone.now())
+        self._report_visit(is_work_finished=False, parts_expected_on=parts_date)
 
     def confirm_completion(self) -> None:
         with self._advance_clock(minutes=25):
@@ -179,6 +211,21 @@ class JobReplay:
                 job_id=self.state.job.id,
                 text=text,
                 photo_id=upload_drawing(author, DRAWINGS[photo]()) if photo else None,
+            )
+
+    def _assign_technician(self) -> None:
+        with self._advance_clock(minutes=1):
+            self._call_service(
+                technicians.assign_technician,
+                self.vendor_user,
+                technician_id=self.technician.id,
+            )
+
+    def _report_visit(self, **outcome: object) -> None:
+        note = self.entry.work_note
+        with self._advance_clock(minutes=int(self.entry.hours * 60) - 10):
+            self._call_service(
+                visits.finish_visit, self.technician, note=note, **outcome
             )
 
     def _decide_invoice(self, service: Callable[..., JobState]) -> None:

@@ -8,7 +8,7 @@ from django.utils.text import slugify
 from apps.accounts.models import User
 from apps.catalog.selectors import get_active_categories
 from apps.common.queries import save_changes
-from apps.common.roles import Role
+from apps.common.roles import AccessLevel, Role
 from apps.vendors.services import create_vendor, set_rates
 from dev.seed.tables import read_table
 from dev.seed.users import create_user, get_login_email, get_login_user
@@ -87,6 +87,13 @@ def _create_vendor(coordinator: User, entry: dict[str, Any], phone: str) -> None
         phone=phone,
         vendor=vendor,
     )
+    for details in entry.get("technicians", []):
+        create_user(
+            role=Role.VENDOR,
+            access_level=AccessLevel.TECHNICIAN,
+            vendor=vendor,
+            **details,
+        )
     if "rating" in entry:
         save_changes(vendor, _build_counters(entry))
 

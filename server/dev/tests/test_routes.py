@@ -6,6 +6,7 @@ import pytest
 
 from apps.accounts.tests.calls import EMAIL
 from apps.accounts.tests.clients import create_client
+from apps.accounts.tests.factories import TechnicianFactory
 from apps.common.tests.concurrency import run_concurrently
 from apps.jobs.tests.scenario import JobScenario, build_period
 from apps.mail.services import send_email
@@ -86,3 +87,12 @@ def test_email_list_waits_for_the_delivery_of_another_request(settings, monkeypa
     )
 
     assert subjects == ["Hello"]
+
+
+def test_vendor_session_belongs_to_office_user():
+    vendor_id = TechnicianFactory().vendor_id
+
+    tokens = create_client().post(f"/dev/vendors/{vendor_id}/session").json()
+
+    headers = {"Authorization": f"Bearer {tokens['accessToken']}"}
+    assert create_client().get("/me", headers=headers).json()["accessLevel"] == "office"

@@ -76,6 +76,28 @@ def test_manager_has_jobs_at_two_locations():
     assert {job["locationName"] for job in jobs} == {"Park Slope", "Hoboken"}
 
 
+def test_technician_is_on_way_to_emergency(client):
+    jobs = [row["job"] for row in client.get("/home").json()["emergencies"]]
+
+    names = [job["technicianName"] for job in jobs if job["expectedArrivalAt"]]
+    assert names == [get_login_user("technician").name]
+
+
+def test_technician_has_job_that_waits_for_parts():
+    jobs = list_rows(create_client(get_login_user("technician")), "/jobs")
+
+    assert {job["partsExpectedOn"] for job in jobs} == {None, "2027-01-14"}
+
+
+def test_vendor_has_assigned_and_unassigned_visits_today():
+    client = create_client(get_login_user(Role.VENDOR))
+
+    visits = list_rows(client, "/visits", periodEnd="2027-01-12T05:00Z")
+
+    names = {visit["technicianName"] for visit in visits}
+    assert names == {"Marcus Bell", "Ana Ortiz", "Theo Kim", None}
+
+
 def test_restaurant_has_job_in_every_status(client):
     assert {job["status"] for job in list_rows(client, "/jobs")} == set(JobStatus)
 
@@ -87,7 +109,7 @@ def test_five_newest_jobs_have_different_categories(client):
 
 
 def test_each_of_160_vendors_has_user():
-    assert Vendor.objects.filter(users__is_active=True).count() == 160
+    assert Vendor.objects.filter(users__is_active=True).distinct().count() == 160
 
 
 @pytest.mark.parametrize("currency", ["USD", "NZD"])
