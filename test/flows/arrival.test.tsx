@@ -52,7 +52,7 @@ describe("an emergency on Home", () => {
 
   test("shows a passed estimate as late", async () => {
     const scenario = await createEstimatedVisit(options)
-    await shiftJobTime(scenario, 1)
+    await shiftJobTime(scenario.job.id, 1)
 
     await renderApp({ account: scenario.requester })
 
@@ -86,7 +86,7 @@ test("Home calls the technician who sets off for an ordinary visit", async () =>
 
 test("Home keeps a late technician's visit after its window", async () => {
   const scenario = await createEstimatedVisit()
-  await shiftJobTime(scenario, 48)
+  await shiftJobTime(scenario.job.id, 48)
 
   await renderApp({ account: scenario.requester })
 
@@ -136,7 +136,7 @@ describe("a job with an estimate", () => {
 
 test("a late technician's job also calls the vendor's office", async () => {
   const scenario = await createEstimatedVisit()
-  await shiftJobTime(scenario, 1)
+  await shiftJobTime(scenario.job.id, 1)
   const app = await openJob(scenario, scenario.requester)
 
   await pressLabel(`Call ${scenario.vendor.name}`)

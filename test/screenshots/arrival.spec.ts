@@ -10,7 +10,7 @@ for (const state of ["ahead", "late"]) {
   test(`an arrival estimate that is ${state}`, async ({ app }) => {
     const emergency = await createAssignedVisit({ request })
     await sendEstimate(emergency)
-    if (state === "late") await shiftJobTime(emergency, 1)
+    if (state === "late") await shiftJobTime(emergency.job.id, 1)
 
     await app.open({ account: emergency.requester })
     await app.capture(`${state}-home`)
