@@ -11,6 +11,7 @@ from apps.common.roles import AccessLevel, Role
 from apps.jobs.periods import Period
 from apps.jobs.services import (
     appointments,
+    arrival_estimates,
     assignments,
     completion,
     invoices,
@@ -102,12 +103,6 @@ class JobReplay:
                 quotes.submit_quote,
                 self.technician,
                 lines=lines,
-                diagnosis=self.entry.diagnosis,
-                photo_ids=[
-                    upload_drawing(self.technician, DRAWINGS[name]())
-                    for name in self.entry.quote_photos
-                ],
-                guarantee_days=self.entry.guarantee_days,
             )
 
     def approve_quote(self) -> None:
@@ -140,7 +135,7 @@ class JobReplay:
         self.time = now - timedelta(minutes=5)
         with self._advance_clock(minutes=1):
             self._call_service(
-                visits.send_arrival_estimate,
+                arrival_estimates.send_arrival_estimate,
                 self.technician,
                 expected_arrival_at=arrival_time,
             )
