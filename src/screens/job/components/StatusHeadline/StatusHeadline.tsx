@@ -4,6 +4,7 @@ import IconText from "components/IconText/IconText"
 import JobProgressBar from "components/JobProgressBar/JobProgressBar"
 import Row from "components/Row/Row"
 import UrgencyTag from "components/UrgencyTag/UrgencyTag"
+import { useCompletedWorkStatus } from "hooks/useCompletedWorkStatus"
 import { useDispatchOutlook } from "hooks/useDispatchOutlook"
 import Package from "lucide-react-native/icons/package"
 import { useTranslation } from "react-i18next"
@@ -24,7 +25,8 @@ export default function StatusHeadline({ job, timeZone }: Props) {
   const exceededLimit = useExceededLimit(job)
   const dispatchOutlook = useDispatchOutlook(job)
   const fieldHeadline = useFieldHeadline(job, timeZone)
-  const status = describeDetailedStatus(job)
+  const completedStatus = useCompletedWorkStatus(job)
+  const status = completedStatus ?? describeDetailedStatus(job)
 
   function describeExceededLimit(): string | undefined {
     if (exceededLimit === null || job.amount === null) return undefined
@@ -88,7 +90,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
           text={describePartsWait(job.partsExpectedOn, timeZone).summary}
         />
       )}
-      <JobProgressBar job={job} />
+      {!completedStatus && <JobProgressBar job={job} />}
     </Column>
   )
 }

@@ -14,6 +14,7 @@ import { useIsLargeText } from "hooks/useIsLargeText"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { useUnsentVisits } from "services/outbox/useOutboxItems"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { formatDateTime, formatWindow } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { formatDuration } from "utils/durationFormat"
@@ -62,14 +63,15 @@ function formatVisitTime(visit: Visit, timeZone: string): string {
 }
 
 export default function VisitCard({ job, visit, onReschedule }: Props) {
-  const { t } = useTranslation(["job", "visitReports"])
-  const { startedAt, finishedAt, certificates } = visit
+  const { t } = useTranslation(["job", "arrival", "visitReports"])
+  const { startedAt, finishedAt, certificates, technicianName: name } = visit
   const timeZone = job.location.timezone
   const outcome = getOutcome(visit, job)
   const report = useUnsentVisits(job.id).find(
     ({ visitId }) => visitId === visit.id
   )?.report
   const isReportPending = report?.refusalReason === null
+  const isOwnVisit = visit.technicianId === useCurrentUser().id
   const isLargeText = useIsLargeText()
   const rescheduleButton = onReschedule && (
     <TextButton label={t("menu.request_reschedule")} onPress={onReschedule} />
@@ -87,6 +89,9 @@ export default function VisitCard({ job, visit, onReschedule }: Props) {
           isReportPending ? "visitReports:saved" : `visit.outcomes.${outcome}`
         )}
         statusColor={isReportPending ? "warning" : OUTCOME_TONES[outcome]}
+        subtitle={
+          name && !isOwnVisit ? t("arrival:visitBy", { name }) : undefined
+        }
         action={!isLargeText && rescheduleButton}
       />
       {visit.workNote ? <AppText selectable>{visit.workNote}</AppText> : null}

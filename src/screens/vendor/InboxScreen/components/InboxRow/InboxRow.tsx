@@ -2,6 +2,7 @@ import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import type { IconComponent } from "components/Icon/Icon"
 import IconTile from "components/IconTile/IconTile"
 import JobRow from "components/JobRow/JobRow"
+import { useFieldStatus } from "hooks/useFieldStatus"
 import { useNow } from "hooks/useNow"
 import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import CalendarPlus from "lucide-react-native/icons/calendar-plus"
@@ -31,6 +32,7 @@ type Props = { job: JobSummary; showsTechnician: boolean }
 function InboxRow({ job, showsTechnician }: Props) {
   const { t } = useTranslation(["vendor", "jobStatus"])
   const now = useNow()
+  const fieldStatus = useFieldStatus(job)
   const stepIcon = STEP_ICONS[job.nextStep]
   const status = describeJobStatus(job)
   const { nextStep, amount, visitStart: start, visitEnd: end } = job
@@ -55,12 +57,12 @@ function InboxRow({ job, showsTechnician }: Props) {
     <JobRow
       job={job}
       showsTechnician={showsTechnician}
-      status={joinDetails([status.title, visitTime])}
+      status={joinDetails([fieldStatus?.text ?? status.title, visitTime])}
       detail={describeStep()}
       value={undefined}
       leading={
         stepIcon ? (
-          <IconTile icon={stepIcon} tone={status.tone} />
+          <IconTile icon={stepIcon} tone={fieldStatus?.tone ?? status.tone} />
         ) : (
           <CategoryIcon categoryId={job.categoryId} tone="neutral" />
         )
