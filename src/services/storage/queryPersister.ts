@@ -118,8 +118,10 @@ function getVisitJobIds({ state }: DehydratedQuery): string[] {
 }
 
 /** Excludes the lists of a period, which accumulate as days pass. */
-function isOpenVisitList({ queryKey }: DehydratedQuery): boolean {
-  if (getQueryPath(queryKey) !== "/visits") return false
+function isOpenVisitList({ queryKey, state }: DehydratedQuery): boolean {
+  if (getQueryPath(queryKey) !== "/visits" || !isInfiniteData(state.data)) {
+    return false
+  }
   const filters = getQueryRequest<"/visits">(queryKey)?.params?.query
   return !filters?.periodStart && !filters?.periodEnd && !filters?.finishedSince
 }
