@@ -8658,6 +8658,10 @@ components:
         vendorName:
           type: string
           nullable: true
+        technicianId:
+          type: string
+          format: uuid
+          nullable: true
         technicianName:
           type: string
           nullable: true
@@ -8715,6 +8719,7 @@ components:
       - note
       - occurredAt
       - partsExpectedOn
+      - technicianId
       - technicianName
       - urgency
       - vendorName

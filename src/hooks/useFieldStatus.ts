@@ -2,12 +2,18 @@ import type { JobSummary } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
 import type { Tone } from "styles/theme"
 import { formatArrivalTitle } from "utils/arrivalEstimate"
-import { describeBlockingPartsWait } from "utils/partsWait"
+import { describeJobStatus } from "utils/jobStatus"
+import {
+  describeBlockingPartsWait,
+  describeConcurrentPartsWait,
+} from "utils/partsWait"
+import { joinDetails } from "utils/text"
 import { useArrivalEstimate } from "./useArrivalEstimate"
 
 /** Returns the status line of a row while `job` has an arrival estimate or waits for parts. */
 export function useFieldStatus(
-  job: JobSummary
+  job: JobSummary,
+  { hidesStep = false } = {}
 ): { text: string; tone: Tone } | undefined {
   const user = useCurrentUser()
   const estimate = useArrivalEstimate(job.expectedArrivalAt, job.timezone)
@@ -16,5 +22,13 @@ export function useFieldStatus(
     return { text: formatArrivalTitle(estimate, name), tone: estimate.tone }
   }
   const partsWait = describeBlockingPartsWait(job, job.timezone)
-  return partsWait && { text: partsWait.summary, tone: partsWait.tone }
+  if (partsWait) return { text: partsWait.summary, tone: partsWait.tone }
+
+  const concurrentWait = describeConcurrentPartsWait(job, job.timezone)
+  if (!concurrentWait) return undefined
+  const { title, tone } = describeJobStatus(job)
+  return {
+    text: joinDetails([!hidesStep && title, concurrentWait.summary]),
+    tone,
+  }
 }

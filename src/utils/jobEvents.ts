@@ -4,7 +4,7 @@ import { formatDate, formatDateTime, formatTime } from "./dateFormat"
 
 type JobEvent = Schemas["JobEvent"]
 
-type Viewer = { id: string; name: string; role: Schemas["Role"] }
+type Viewer = { id: string; role: Schemas["Role"] }
 
 type ViewerContext = { user: Viewer; timeZone: string }
 
@@ -21,7 +21,7 @@ function describeFieldEvent(
   { user, timeZone }: ViewerContext
 ): string | undefined {
   const { kind, technicianName: name, visitStart, partsExpectedOn } = event
-  const subject = user.role === "vendor" && name === user.name ? "own" : "other"
+  const subject = event.technicianId === user.id ? "own" : "other"
 
   if (kind === "technician_assigned" && name) {
     const isSelfAssigned = subject === "own" && event.actorId === user.id

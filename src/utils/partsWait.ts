@@ -54,3 +54,14 @@ export function describeBlockingPartsWait(
     ? describePartsWait(job.partsExpectedOn, timeZone)
     : undefined
 }
+
+/** Returns the wait for parts beside another step of `job`, until their date has passed. */
+export function describeConcurrentPartsWait(
+  job: Pick<JobSummary, "nextStep" | "partsExpectedOn">,
+  timeZone: string
+): PartsWait | undefined {
+  const { nextStep, partsExpectedOn } = job
+  if (!partsExpectedOn || nextStep === "propose_slots") return undefined
+  if (partsExpectedOn < getToday(timeZone)) return undefined
+  return describePartsWait(partsExpectedOn, timeZone)
+}

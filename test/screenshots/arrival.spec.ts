@@ -29,3 +29,14 @@ test("a wait for parts", async ({ app }) => {
   await app.navigate("JobDetail", { jobId: scenario.job.id })
   await app.capture("parts-job")
 })
+
+test("an ordinary visit on its way", async ({ app }) => {
+  const scenario = await createAssignedVisit()
+  await sendEstimate(scenario)
+  const booked = await createAssignedVisit({ restaurant: scenario })
+
+  await app.open({ account: scenario.requester })
+  await app.capture("visits-home")
+  await app.navigate("JobDetail", { jobId: booked.job.id })
+  await app.capture("booked-job")
+})

@@ -44,6 +44,7 @@ def _describe_event(row: EventRow, role: str) -> EventRow:
         "actor_name": (
             get_display_name(row["actor_name"]) if row["actor_id"] else PLATFORM_NAME
         ),
+        "technician_id": row["technician_id"] or row["previous_technician_id"],
         "technician_name": get_optional_display_name(row["technician_name"]),
         "note": row["note"] if is_note_visible else "",
         "dispatch_reason": row["dispatch_reason"] if has_dispatch_reason else None,

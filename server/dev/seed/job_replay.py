@@ -103,6 +103,12 @@ class JobReplay:
                 quotes.submit_quote,
                 self.technician,
                 lines=lines,
+                diagnosis=self.entry.diagnosis,
+                photo_ids=[
+                    upload_drawing(self.technician, DRAWINGS[name]())
+                    for name in self.entry.quote_photos
+                ],
+                guarantee_days=self.entry.guarantee_days,
             )
 
     def approve_quote(self) -> None:

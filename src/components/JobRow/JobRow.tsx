@@ -47,7 +47,7 @@ function JobRow({
   const navigation = useRootNavigation()
   const { orgId } = useCurrentUser()
   const now = useNow()
-  const fieldStatus = useFieldStatus(job)
+  const fieldStatus = useFieldStatus(job, { hidesStep: hidesStatus })
   usePrefetchJob(job)
 
   const completedStatus = useCompletedWorkStatus(job)

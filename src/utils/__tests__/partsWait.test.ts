@@ -1,4 +1,8 @@
-import { describeBlockingPartsWait, describePartsWait } from "utils/partsWait"
+import {
+  describeBlockingPartsWait,
+  describeConcurrentPartsWait,
+  describePartsWait,
+} from "utils/partsWait"
 
 const TIME_ZONE = "America/New_York"
 
@@ -23,3 +27,17 @@ test("a wait for parts does not replace a pending decision", () => {
 
   expect(describeBlockingPartsWait(job, TIME_ZONE)).toBeUndefined()
 })
+
+test.each([
+  ["2027-01-09", "Expected today"],
+  ["2027-01-08", undefined],
+])(
+  "a booked return visit with parts for %s shows %s",
+  (partsExpectedOn, expectedDetail) => {
+    const job = { nextStep: "start_visit", partsExpectedOn }
+
+    expect(describeConcurrentPartsWait(job, TIME_ZONE)?.detail).toBe(
+      expectedDetail
+    )
+  }
+)

@@ -95,6 +95,7 @@ class JobEventSerializer(serializers.Serializer):
     actor_name = serializers.CharField()
     actor_role = EnumField(Role, allow_null=True)
     vendor_name = serializers.CharField(allow_null=True)
+    technician_id = serializers.UUIDField(allow_null=True)
     technician_name = serializers.CharField(
         allow_null=True,
         help_text="The job's technician after the event, or else the one it removed.",

@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next"
 import type { JobDetail, JobSummary } from "services/api/jobs"
 import { formatTime, formatWindow } from "utils/dateFormat"
 import { formatMoney, formatShortMoney } from "utils/numberFormat"
-import { describePartsWait } from "utils/partsWait"
+import { describeConcurrentPartsWait } from "utils/partsWait"
 import { useExceededLimit } from "../../hooks/useExceededLimit"
 import { describeDetailedStatus } from "../../jobStatusText"
 import { isWorkOutstanding } from "../../jobProgress"
@@ -27,6 +27,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
   const fieldHeadline = useFieldHeadline(job, timeZone)
   const completedStatus = useCompletedWorkStatus(job)
   const status = completedStatus ?? describeDetailedStatus(job)
+  const partsWait = describeConcurrentPartsWait(job, timeZone)
 
   function describeExceededLimit(): string | undefined {
     if (exceededLimit === null || job.amount === null) return undefined
@@ -84,12 +85,7 @@ export default function StatusHeadline({ job, timeZone }: Props) {
         <AppText variant={variant}>{headline}</AppText>
         {caption ? <AppText color="secondary">{caption}</AppText> : null}
       </Column>
-      {job.partsExpectedOn && job.nextStep !== "propose_slots" && (
-        <IconText
-          icon={Package}
-          text={describePartsWait(job.partsExpectedOn, timeZone).summary}
-        />
-      )}
+      {partsWait && <IconText icon={Package} text={partsWait.summary} />}
       {!completedStatus && <JobProgressBar job={job} />}
     </Column>
   )
