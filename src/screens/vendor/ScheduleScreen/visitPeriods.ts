@@ -47,5 +47,5 @@ export function isOnDate({ dates }: DatedVisit, date: string): boolean {
 }
 
 export function needsTechnician(visit: Visit): boolean {
-  return visit.technicianId === null && visit.finishedAt === null
+  return !visit.technicianId && !visit.finishedAt
 }

@@ -47,7 +47,7 @@ export function useVisitStatus(visit: Visit): VisitStatus | undefined {
     return { text: t("status.overdue"), tone: "warning" }
   if (visit.urgency === "emergency")
     return { text: t("status.emergency"), tone: "accent" }
-  if (visit.returnVisitNote !== null)
+  if (visit.returnVisitNote)
     return { text: t("status.returnVisit"), tone: "info" }
   return undefined
 }

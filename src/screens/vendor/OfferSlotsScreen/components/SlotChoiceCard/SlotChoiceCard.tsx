@@ -30,8 +30,7 @@ export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
     }
   )
   const [firstVisit] = visits
-  const isForColleague =
-    job.technicianId !== null && job.technicianId !== currentUser.id
+  const isForColleague = job.technicianId && job.technicianId !== currentUser.id
 
   return (
     <RadioCard

@@ -1,6 +1,7 @@
 import AppText from "components/AppText/AppText"
 import Row from "components/Row/Row"
 import TabHeader from "components/TabHeader/TabHeader"
+import { useIsLargeText } from "hooks/useIsLargeText"
 import { usePermission } from "hooks/usePermission"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
@@ -15,6 +16,7 @@ export default function ScheduleHeader({ children }: Props) {
   const { t } = useTranslation(["schedule", "vendor"])
   const canSetAvailability = usePermission("set_availability")
   const { data: vendor } = useOwnVendor()
+  const isLargeText = useIsLargeText()
 
   return (
     <TabHeader
@@ -25,7 +27,7 @@ export default function ScheduleHeader({ children }: Props) {
           <Row style={styles.toggle}>
             <AppText
               aria-hidden
-              variant="label"
+              variant={isLargeText ? "footnote" : "label"}
               maxFontSizeMultiplier={fontScaleLimits.compact}
             >
               {t("emergencies")}

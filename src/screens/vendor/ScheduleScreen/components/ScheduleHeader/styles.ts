@@ -2,5 +2,5 @@ import { StyleSheet } from "react-native"
 import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  toggle: { paddingRight: spacing.sm + spacing.xxs },
+  toggle: { paddingLeft: spacing.sm, paddingRight: spacing.sm + spacing.xxs },
 })

@@ -12,7 +12,8 @@ import type { DatedVisit } from "../../visitPeriods"
 import TechnicianLane from "../TechnicianLane/TechnicianLane"
 import styles from "./styles"
 
-const COLLAPSED_LANE_COUNT = 7
+const MAX_LANES_WITHOUT_COLLAPSING = 7
+const COLLAPSED_LANE_COUNT = 5
 
 type Props = {
   members: Member[]
@@ -48,9 +49,9 @@ export default function TechnicianLanes({
       ({ member, lane }) =>
         member.accessLevel === "technician" || lane.rowCount > 0
     )
-  if (rows.length === 0) return null
+  if (visits.length === 0 || rows.length === 0) return null
 
-  const isCollapsible = rows.length > COLLAPSED_LANE_COUNT
+  const isCollapsible = rows.length > MAX_LANES_WITHOUT_COLLAPSING
   // Collapsed, overlaps come first and empty lanes last.
   const visibleRows =
     isCollapsible && !isExpanded
