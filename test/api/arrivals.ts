@@ -5,12 +5,12 @@ import { assignTechnician, createTechnician } from "./vendors"
 
 type VisitScenario = JobScenario & { technician: Account }
 
-/** Creates a booked visit for Marcus Bell, who has his own phone. */
+/** Creates a booked visit for Theo Kim, who has his own phone. */
 export async function createAssignedVisit(
   options: Parameters<typeof createJob>[0] = {}
 ): Promise<VisitScenario> {
   const scenario = await createJob({ stage: "scheduled", ...options })
-  const technician = await createTechnician(scenario, "Marcus Bell")
+  const technician = await createTechnician(scenario, "Theo Kim")
   await technician.api.patch("/me", { phone: "+1 917 555 0161" })
   await assignTechnician(scenario, technician)
   return { ...scenario, technician }

@@ -37,7 +37,7 @@ describe("an emergency on Home", () => {
 
     await sendEstimate(scenario)
 
-    expect(await card.findByText("Marcus is on the way")).toBeOnTheScreen()
+    expect(await card.findByText("Theo is on the way")).toBeOnTheScreen()
     expect(card.getByText(/^Arrives about \d/)).toBeOnTheScreen()
   })
 
@@ -45,7 +45,7 @@ describe("an emergency on Home", () => {
     const scenario = await createEstimatedVisit(options)
     const app = await renderApp({ account: scenario.requester })
 
-    await userEvent.press((await findCard()).getByLabelText("Call Marcus Bell"))
+    await userEvent.press((await findCard()).getByLabelText("Call Theo Kim"))
 
     expect(app.device.links.openUrl).toHaveBeenCalledWith(TECHNICIAN_PHONE_URL)
   })
@@ -57,7 +57,7 @@ describe("an emergency on Home", () => {
     await renderApp({ account: scenario.requester })
 
     expect(
-      (await findCard()).getByText("Marcus is running late")
+      (await findCard()).getByText("Theo is running late")
     ).toBeOnTheScreen()
     expect(screen.queryByText(/on the way|Arrives/)).toBeNull()
   })
@@ -69,17 +69,17 @@ describe("an emergency on Home", () => {
 
     await startVisit(scenario)
 
-    expect(await card.findByText("Marcus is on site")).toBeOnTheScreen()
+    expect(await card.findByText("Theo is on site")).toBeOnTheScreen()
   })
 })
 
 test("Home calls the technician who sets off for an ordinary visit", async () => {
   const scenario = await createAssignedVisit()
   const app = await renderApp({ account: scenario.requester })
-  await screen.findByLabelText("Marcus Bell")
+  await screen.findByLabelText("Theo Kim")
   await sendEstimate(scenario)
 
-  await pressLabel("Call Marcus Bell")
+  await pressLabel("Call Theo Kim")
 
   expect(app.device.links.openUrl).toHaveBeenCalledWith(TECHNICIAN_PHONE_URL)
 })
@@ -90,7 +90,7 @@ test("Home keeps a late technician's visit after its window", async () => {
 
   await renderApp({ account: scenario.requester })
 
-  expect(await screen.findByLabelText("Call Marcus Bell")).toBeOnTheScreen()
+  expect(await screen.findByLabelText("Call Theo Kim")).toBeOnTheScreen()
 })
 
 describe("a job with an estimate", () => {
@@ -105,7 +105,7 @@ describe("a job with an estimate", () => {
       await openJob(scenario, scenario[party])
 
       expect(
-        screen.getByText(/^Marcus's estimate, sent at \d/)
+        screen.getByText(/^Theo's estimate, sent at \d/)
       ).toBeOnTheScreen()
     }
   )
@@ -114,21 +114,21 @@ describe("a job with an estimate", () => {
     await openJob(scenario, scenario.technician)
 
     expect(screen.getByText(/^Your estimate, sent at \d/)).toBeOnTheScreen()
-    expect(screen.queryAllByText(/Marcus/).length).toBe(0)
+    expect(screen.queryAllByText(/Theo/).length).toBe(0)
   })
 
   test("lists the estimate in the timeline", async () => {
     await openJob(scenario, scenario.requester)
 
     expect(
-      screen.getByText(/^Marcus Bell headed out, due about \d/)
+      screen.getByText(/^Theo Kim headed out, due about \d/)
     ).toBeOnTheScreen()
   })
 
   test("calls the technician", async () => {
     const app = await openJob(scenario, scenario.requester)
 
-    await pressLabel("Call Marcus Bell")
+    await pressLabel("Call Theo Kim")
 
     expect(app.device.links.openUrl).toHaveBeenCalledWith(TECHNICIAN_PHONE_URL)
   })
@@ -178,6 +178,6 @@ describe("a job that waits for parts", () => {
 
     await pressText("Schedule")
 
-    expect(await screen.findByText("Visit by Marcus Bell")).toBeOnTheScreen()
+    expect(await screen.findByText("Visit by Theo Kim")).toBeOnTheScreen()
   })
 })
