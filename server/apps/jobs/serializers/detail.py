@@ -224,7 +224,7 @@ class JobDetailSerializer(serializers.Serializer):
     rate_card = RatesSerializer(source="job.assignment", allow_null=True)
     currency = serializers.CharField(source="job.organisation.currency")
     tax_rate = TaxRateField(source="job.location.tax_rate")
-    amount = MoneyField(source="job.amount", allow_null=True)
+    amount = MoneyField(allow_null=True)
     default_lines = LineSerializer(many=True)
     invoice_basis = InvoiceBasisSerializer(
         allow_null=True,
