@@ -1,10 +1,14 @@
 import AppText from "components/AppText/AppText"
+import Calendar from "components/Calendar/Calendar"
 import QueryView from "components/QueryView/QueryView"
 import RadioCard from "components/RadioCard/RadioCard"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import TextButton from "components/TextButton/TextButton"
+import { useDisclosure } from "hooks/useDisclosure"
 import { useRetainedState } from "hooks/useRetainedState"
+import CalendarDays from "lucide-react-native/icons/calendar-days"
 import { useTranslation } from "react-i18next"
 import { useSendCallOut } from "services/api/jobActions"
 import type { Schemas } from "services/api/types"
@@ -14,18 +18,21 @@ import { useDevice } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 import { sizes } from "styles/theme"
 import { formatWindow } from "utils/dateFormat"
+import { addDaysToDate, getToday } from "utils/dates"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import { useAcceptJob } from "../../hooks/useAcceptJob"
 
 /** Shorter than the time for which the server accepts a window that has started. */
 const REFETCH_INTERVAL_MS = 10 * 60 * 1000
+const MAX_DAYS_AHEAD = 90
 
 type Props = SheetVisibilityProps & {
   jobId: string
   timeZone: string
   currency: string
   isAccepted: boolean
+  isEmergency: boolean
 }
 
 function getRateKey(lines: Schemas["Line"][]) {
@@ -34,20 +41,23 @@ function getRateKey(lines: Schemas["Line"][]) {
   return labourLines[0]?.isAfterHours ? "afterHoursRate" : "standardRate"
 }
 
-/** Accepts an emergency, quotes its first hour and offers an arrival window. */
+/** Accepts a job, quotes the trip and first hour and offers an arrival window. */
 export default function CallOutSheet({
   jobId,
   timeZone,
   currency,
   isAccepted,
+  isEmergency,
   isOpen,
   onClose,
   onDismissed,
 }: Props) {
-  const { t } = useTranslation("vendor")
+  const { t } = useTranslation(["vendor", "quotes"])
   const device = useDevice()
+  const calendar = useDisclosure()
+  const [date, setDate] = useRetainedState<string | undefined>("date", undefined)
   const optionsQuery = useApiQuery("/jobs/{jobId}/call-out", {
-    params: { path: { jobId } },
+    params: { path: { jobId }, query: { date } },
     enabled: isOpen,
     // The arrival windows are counted from now.
     staleTime: 0,
@@ -60,7 +70,14 @@ export default function CallOutSheet({
     onAccepted: onClose,
   })
   const [selectedIndex, setSelectedIndex] = useRetainedState("selectedIndex", 0)
-  const selectedOption = optionsQuery.data?.[selectedIndex]
+  const selectedOption = calendar.isOpen ? undefined : optionsQuery.data?.[selectedIndex]
+  const today = getToday(timeZone)
+
+  function handleDateSelect(selectedDate: string) {
+    setDate(selectedDate)
+    setSelectedIndex(0)
+    calendar.close()
+  }
 
   function handleSent() {
     onClose()
@@ -108,20 +125,30 @@ export default function CallOutSheet({
             }
       }
     >
-      <AppText>{t("callOut.message")}</AppText>
+      <AppText>{t(isEmergency ? "callOut.message" : "quotes:callOut.message")}</AppText>
+      {calendar.isOpen ? (
+        <Calendar
+          selection={{ from: date ?? today, to: date ?? today }}
+          onSelect={handleDateSelect}
+          minDate={today}
+          maxDate={addDaysToDate(today, MAX_DAYS_AHEAD)}
+          timeZone={timeZone}
+        />
+      ) : (
       <QueryView
         isCompact
         query={optionsQuery}
         skeleton={<SkeletonCards count={4} height={sizes.field} />}
       >
         {(options) =>
-          options.map(({ arrivalWindow, lines, total }, index) => (
+          options.map(({ arrivalWindow, isPreferred, lines, total }, index) => (
             <RadioCard
               key={arrivalWindow.start}
               title={formatWindow(arrivalWindow, timeZone)}
               subtitle={joinDetails([
                 formatMoney(total, currency),
                 t(`callOut.${getRateKey(lines)}`),
+ isPreferred && t("quotes:callOut.preferred"),
               ])}
               isSelected={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}
@@ -129,6 +156,13 @@ export default function CallOutSheet({
           ))
         }
       </QueryView>
+      )}
+      {!calendar.isOpen && optionsQuery.data?.length === 0 && (
+        <AppText color="secondary">{t("quotes:callOut.noWindows")}</AppText>
+      )}
+      {!calendar.isOpen && !isEmergency && (
+        <TextButton icon={CalendarDays} label={t("quotes:callOut.pickDay")} onPress={calendar.open} />
+      )}
     </Sheet>
   )
 }

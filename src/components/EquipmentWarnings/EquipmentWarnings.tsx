@@ -1,4 +1,5 @@
 import Notice from "components/Notice/Notice"
+import { lightFormat } from "date-fns/lightFormat"
 import ClipboardList from "lucide-react-native/icons/clipboard-list"
 import RotateCcw from "lucide-react-native/icons/rotate-ccw"
 import ShieldCheck from "lucide-react-native/icons/shield-check"
@@ -20,7 +21,7 @@ type Props = {
 }
 
 export default function EquipmentWarnings({ warnings, task, currency }: Props) {
-  const { t } = useTranslation("equipment")
+  const { t } = useTranslation(["equipment", "quotes"])
   const navigation = useRootNavigation()
   const { openJob, warrantyEndsOn, recentRepair } = warnings
 
@@ -61,7 +62,10 @@ export default function EquipmentWarnings({ warnings, task, currency }: Props) {
         <Notice
           tone="warning"
           icon={RotateCcw}
-          title={t("warnings.callback")}
+          title={
+            recentRepair.guaranteedUntil
+              ? t("quotes:guarantee.warning", { date: formatDate(lightFormat(recentRepair.guaranteedUntil, "yyyy-MM-dd")) })
+              : t("warnings.callback")}
           message={t("warnings.callbackMessage", {
             vendor: recentRepair.vendorName,
             timeAgo: formatTimeAgo(recentRepair.completedAt),
@@ -75,7 +79,7 @@ export default function EquipmentWarnings({ warnings, task, currency }: Props) {
         >
           {task === "approve" && (
             <AppText variant="bodySmall">
-              {t("warnings.callbackAdvice")}
+              {t(recentRepair.guaranteedUntil ? "quotes:guarantee.advice" : "warnings.callbackAdvice")}
             </AppText>
           )}
         </Notice>

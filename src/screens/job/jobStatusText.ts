@@ -3,6 +3,22 @@ import type { JobDetail, JobSummary } from "services/api/jobs"
 import { describeJobStatus } from "utils/jobStatus"
 import { getDecisionKind } from "./jobProgress"
 
+/** Returns the stage of a diagnosis at which `job` waits for a quote or a decision. */
+function getDiagnosisStage({ status, nextStep, quotes }: JobDetail) {
+  if (nextStep === "approve_quote" && quotes[0]?.callOutAppointmentId) return "callOut"
+  if (nextStep === "submit_quote" && status === "in_progress") return "repairQuoteDue"
+  if (nextStep === "approve_change_order" && quotes[0]?.isRepairQuote) return "repairQuote"
+  return undefined
+}
+
+function describeStep(job: JobDetail): ReturnType<typeof describeJobStatus> {
+  const status = describeJobStatus(job)
+  const stage = getDiagnosisStage(job)
+  if (!stage) return status
+  const audience = job.isWaitingForMe ? "own" : "other"
+  return { ...status, title: i18n.t(`quotes:status.${stage}.${audience}`) }
+}
+
 /** Extends `describeJobStatus` with the states that only a job's detail reveals. */
 export function describeDetailedStatus(
   job: JobDetail | JobSummary
@@ -20,7 +36,7 @@ export function describeDetailedStatus(
   if (decider) {
     const key = `job:deciders.${getDecisionKind(job)}.headline` as const
     return {
-      ...describeJobStatus(job),
+      ...describeStep(job),
       detail: i18n.t(key, { name: decider.name }),
     }
   }
@@ -28,7 +44,7 @@ export function describeDetailedStatus(
   const isActingApprover =
     job.nextStep === "approve_invoice" &&
     job.allowedActions.includes("approve_invoice")
-  return describeJobStatus(
+  return describeStep(
     isActingApprover ? { ...job, isWaitingForMe: true } : job
   )
 }

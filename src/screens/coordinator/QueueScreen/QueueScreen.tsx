@@ -9,6 +9,7 @@ import SegmentedControl from "components/SegmentedControl/SegmentedControl"
 import SetupList from "components/SetupList/SetupList"
 import TabHeader from "components/TabHeader/TabHeader"
 import { useDisclosure } from "hooks/useDisclosure"
+import { useItemSheet } from "hooks/useItemSheet"
 import { useSetupSteps } from "hooks/useSetupSteps"
 import Plus from "lucide-react-native/icons/plus"
 import Search from "lucide-react-native/icons/search"
@@ -17,6 +18,7 @@ import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type JobSummary, useJobs } from "services/api/jobs"
 import { useApiQuery } from "services/api/useApiQuery"
+import ConfirmWorkSheet from "./components/ConfirmWorkSheet/ConfirmWorkSheet"
 import DispatchSummaryRow from "./components/DispatchSummaryRow/DispatchSummaryRow"
 import PhoneRequestSheet from "./components/PhoneRequestSheet/PhoneRequestSheet"
 import QueueFilters from "./components/QueueFilters/QueueFilters"
@@ -29,10 +31,6 @@ import {
   type QueueSegment,
 } from "./segments"
 
-function renderRow({ item }: { item: JobSummary }) {
-  return <QueueRow job={item} />
-}
-
 export default function QueueScreen() {
   const { t } = useTranslation(["coordinator", "dispatch", "setup"])
   const navigation = useRootNavigation()
@@ -44,6 +42,7 @@ export default function QueueScreen() {
   const counts = useApiQuery("/jobs/counts")
   const setupSteps = useSetupSteps()
   const requestSheet = useDisclosure()
+  const confirmationSheet = useItemSheet<JobSummary>()
 
   const segments = QUEUE_SEGMENTS.map((value) => ({
     value,
@@ -109,7 +108,7 @@ export default function QueueScreen() {
         query={jobs}
         items={jobs.data}
         keyExtractor={(job) => job.id}
-        renderItem={renderRow}
+        renderItem={({ item }) => <QueueRow job={item} onConfirmWork={confirmationSheet.open} />}
         header={
           <>
             <SchedulerNotice />
@@ -152,6 +151,9 @@ export default function QueueScreen() {
         isOpen={requestSheet.isOpen}
         onClose={requestSheet.close}
       />
+      {confirmationSheet.item && (
+        <ConfirmWorkSheet {...confirmationSheet.sheetProps} jobId={confirmationSheet.item.id} />
+      )}
     </Screen>
   )
 }

@@ -2,10 +2,10 @@ import PaySheet from "components/PaySheet/PaySheet"
 import {
   useDecideCompletion,
   useDecideInvoice,
-  useDecideQuote,
 } from "services/api/jobActions"
 import { formatMoney } from "utils/numberFormat"
 import ApproveInvoiceSheet from "../components/ApproveInvoiceSheet/ApproveInvoiceSheet"
+import DeclineQuoteSheet from "../components/DeclineQuoteSheet/DeclineQuoteSheet"
 import { listAuditFindings } from "../pricedDocumentWarnings"
 import type { JobTab } from "../routes"
 import { announceSuccess } from "./announceSuccess"
@@ -61,12 +61,7 @@ export const DECISION_ACTIONS = {
     },
   },
   decline_quote: {
-    Sheet: createReasonSheet({
-      textKey: "reasons.decline_quote",
-      useMutation: useDecideQuote,
-      buildBody: (reason, { quotes: [quote] }) =>
-        quote && { quoteId: quote.id, decision: "decline" as const, reason },
-    }),
+    Sheet: DeclineQuoteSheet,
     getControls: (context) => [
       {
         label: context.t("actions.decline"),

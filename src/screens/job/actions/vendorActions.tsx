@@ -8,10 +8,12 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check"
 import FilePenLine from "lucide-react-native/icons/file-pen-line"
 import Play from "lucide-react-native/icons/play"
 import Receipt from "lucide-react-native/icons/receipt"
+import Search from "lucide-react-native/icons/search"
 import Siren from "lucide-react-native/icons/siren"
 import Timer from "lucide-react-native/icons/timer"
 import type { JobDetail } from "services/api/jobs"
 import { formatDateTime } from "utils/dateFormat"
+import { findApprovedCallOut } from "utils/quotes"
 import RejectAssignmentSheet from "../components/RejectAssignmentSheet/RejectAssignmentSheet"
 import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
@@ -22,10 +24,17 @@ function isUnderReview({ status, workFinishedAt }: JobDetail): boolean {
   return status === "invoiced"
 }
 
-function getQuoteLabelKey({ quotes }: JobDetail) {
-  const statuses = quotes.map((quote) => quote.status)
+function getQuoteLabelKey(job: JobDetail) {
+  const statuses = job.quotes.map((quote) => quote.status)
+  const isRevision = statuses.includes("pending")
+  if (findApprovedCallOut(job)) return isRevision ? "reviseQuote" : "quoteRepair"
   if (statuses.includes("approved")) return "writeChangeOrder"
-  return statuses.includes("pending") ? "reviseQuote" : "writeQuote"
+  return isRevision ? "reviseQuote" : "writeQuote"
+}
+
+function getQuoteAlternative(job: JobDetail) {
+  if (job.allowedActions.includes("send_call_out")) return "send_call_out"
+  return findAppointment(job, "offered") ? undefined : "propose_slots"
 }
 
 /** The actions that only a vendor takes. */
@@ -37,7 +46,7 @@ export const VENDOR_ACTIONS = {
         menu: { icon: Check },
         footer: { secondaryAction: "reject_assignment" },
         isLoading: acceptAssignment.isPending,
-        onPress: job.allowedActions.includes("send_call_out")
+        onPress: job.urgency === "emergency"
           ? () => openSheet("send_call_out")
           : acceptAssignment.acceptJob,
       },
@@ -87,11 +96,15 @@ export const VENDOR_ACTIONS = {
         timeZone={job.location.timezone}
         currency={job.currency}
         isAccepted={job.acceptedAt !== null}
+        isEmergency={job.urgency === "emergency"}
       />
     ),
     getControls({ job, t }) {
-      // Until the job is accepted, the control of accept_assignment opens the sheet.
+      // For an unaccepted emergency, the control of accept_assignment opens the sheet.
       if (!job.acceptedAt) return []
+      if (job.urgency !== "emergency") {
+        return [{ label: t("vendor:actions.diagnose"), menu: { icon: Search } }]
+      }
       return [
         {
           label: t("vendor:actions.sendCallOut"),
@@ -109,12 +122,8 @@ export const VENDOR_ACTIONS = {
           label: t(`vendor:actions.${labelKey}`),
           menu: { icon: FilePenLine },
           footer:
-            labelKey === "writeQuote"
-              ? {
-                  secondaryAction: findAppointment(job, "offered")
-                    ? undefined
-                    : "propose_slots",
-                }
+            job.nextStep === "submit_quote"
+              ? { secondaryAction: getQuoteAlternative(job) }
               : undefined,
           isEnabledOffline: true,
           onPress: () => navigation.navigate("QuoteEditor", { jobId: job.id }),

@@ -2,10 +2,11 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import Notice from "components/Notice/Notice"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useSubmitQuote } from "services/api/jobActions"
 import { useJob } from "services/api/jobs"
+import { findApprovedCallOut } from "utils/quotes"
 import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
 import PricedDocumentEditor from "../components/PricedDocumentEditor/PricedDocumentEditor"
+import { getInitialEvidence, useSendQuote } from "./quoteEvidence"
 
 export default function QuoteEditorScreen({
   route,
@@ -13,14 +14,15 @@ export default function QuoteEditorScreen({
   const { t } = useTranslation("vendor")
   const { jobId } = route.params
   const jobQuery = useJob(jobId)
-  const submission = useSubmitQuote(jobId)
+  const submission = useSendQuote(jobId)
   const job = jobQuery.data
   if (!job)
     return <FormFallbackScreen title={t("quote.title")} query={jobQuery} />
 
   const [latestQuote] = job.quotes
   const approvedQuote = job.quotes.find(({ status }) => status === "approved")
-  const textKey = approvedQuote ? "changeOrder" : "quote"
+  const revisionKey = findApprovedCallOut(job) ? "repairQuote" : "changeOrder"
+  const textKey = approvedQuote ? revisionKey : "quote"
 
   return (
     <PricedDocumentEditor
@@ -30,6 +32,7 @@ export default function QuoteEditorScreen({
       draftKey={`quote.${jobId}`}
       sourceId={latestQuote && `${textKey}.${latestQuote.id}`}
       initialLines={latestQuote?.lines ?? job.defaultLines}
+      initialEvidence={getInitialEvidence(job)}
       mutation={submission}
       getSendLabel={(amount) => t(`${textKey}.send`, { amount })}
       getSuccessMessage={({ quotes }) =>
@@ -50,14 +53,14 @@ export default function QuoteEditorScreen({
           )}
           {approvedQuote && (
             <Notice
-              title={t("changeOrder.noticeTitle")}
-              message={t("changeOrder.noticeMessage")}
+              title={t(`${revisionKey}.noticeTitle`)}
+              message={t(`${revisionKey}.noticeMessage`)}
             />
           )}
         </>
       }
       renderTotalNotice={(total) =>
-        approvedQuote ? (
+        approvedQuote && textKey === "changeOrder" ? (
           <ApprovedTotalNotice
             total={total}
             approvedTotal={approvedQuote.total}

@@ -88,6 +88,7 @@ describe("a vendor's footer", () => {
       ["submit_quote", "propose_slots", "send_call_out"],
       {
         acceptedAt: "2026-01-05T12:00:00Z",
+        urgency: "emergency",
       }
     )
 

@@ -1,5 +1,6 @@
 import JobWarnings from "components/JobWarnings/JobWarnings"
 import Notice from "components/Notice/Notice"
+import UnconfirmedWorkNotice from "components/UnconfirmedWorkNotice/UnconfirmedWorkNotice"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useRepeatRequest } from "../../hooks/useRepeatRequest"
@@ -17,6 +18,7 @@ export default function JobNotices({ job }: Props) {
   return (
     <>
       <JobWarnings job={job} />
+      <UnconfirmedWorkNotice job={job} />
       {closingEvent && (
         <Notice
           tone="warning"

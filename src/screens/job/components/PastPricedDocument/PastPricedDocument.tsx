@@ -8,6 +8,7 @@ import type { Schemas } from "services/api/types"
 import { formatDateTime } from "utils/dateFormat"
 import { formatMoney } from "utils/numberFormat"
 import PricedDocument from "../PricedDocument/PricedDocument"
+import QuoteFindings from "../QuoteFindings/QuoteFindings"
 
 type Props = {
   job: JobDetail
@@ -21,14 +22,16 @@ export default function PastPricedDocument({
   pricedDocument,
   hasDivider,
 }: Props) {
-  const { t } = useTranslation(["job", "common"])
+  const { t } = useTranslation(["job", "common", "quotes"])
   const [kind, rejectionReason] =
     "declineReason" in pricedDocument
       ? (["quote", pricedDocument.declineReason] as const)
       : (["invoice", pricedDocument.disputeNote] as const)
+  const quote = "diagnosis" in pricedDocument ? pricedDocument : undefined
 
   function getTitle(): string {
     if (rejectionReason) return t(`${kind}.rejectedTitle`)
+    if (quote?.callOutAppointmentId && quote.decidedAt) return t("quotes:callOut.name")
     const isLatestQuote = pricedDocument.id === job.quotes[0]?.id
     return t(isLatestQuote ? "quote.withdrawnTitle" : `${kind}.replacedTitle`)
   }
@@ -60,6 +63,7 @@ export default function PastPricedDocument({
             message={rejectionReason}
           />
         ) : null}
+        {quote && <QuoteFindings job={job} quote={quote} />}
         <PricedDocument
           pricedDocument={pricedDocument}
           currency={job.currency}

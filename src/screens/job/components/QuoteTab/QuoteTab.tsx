@@ -1,18 +1,19 @@
-import CalendarCheck from "lucide-react-native/icons/calendar-check"
 import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import Column from "components/Column/Column"
 import Notice from "components/Notice/Notice"
 import Section from "components/Section/Section"
 import SectionHeader from "components/SectionHeader/SectionHeader"
+import { useJobEquipmentReport } from "services/api/equipmentReports"
 import type { JobDetail } from "services/api/jobs"
-import { formatWindow } from "utils/dateFormat"
 import { formatMoney } from "utils/numberFormat"
 import PricedDocument from "../PricedDocument/PricedDocument"
 import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
 import DifferenceNotice from "../DifferenceNotice/DifferenceNotice"
 import EmptyTab from "../EmptyTab/EmptyTab"
 import PastPricedDocument from "../PastPricedDocument/PastPricedDocument"
+import CallOutNotice from "../CallOutNotice/CallOutNotice"
+import QuoteFindings from "../QuoteFindings/QuoteFindings"
 import QuoteTotal from "../QuoteTotal/QuoteTotal"
 
 type Props = {
@@ -32,10 +33,12 @@ export default function QuoteTab({ job, notices }: Props) {
   // After a declined change order, the approved quote still applies.
   const quote = pendingQuote ?? approvedQuote ?? declinedQuote ?? withdrawnQuote
   const pastQuotes = quotes.filter((otherQuote) => otherQuote !== quote)
-  const callOutSlot = job.appointments.find(
-    ({ id, stage }) =>
-      id === pendingQuote?.callOutAppointmentId && stage === "offered"
-  )
+  const report = useJobEquipmentReport(job).data
+  const { openJob, warrantyEndsOn, recentRepair } = report?.warnings ?? {}
+  // Several warnings and the findings together would push the lines off the screen.
+  const hasSeveralWarnings =
+    [openJob, warrantyEndsOn, recentRepair, report?.advice].filter(Boolean).length > 1
+  const findings = quote && <QuoteFindings job={job} quote={quote} />
 
   return (
     <Column gap="md">
@@ -58,14 +61,9 @@ export default function QuoteTab({ job, notices }: Props) {
           message={declinedQuote.declineReason}
         />
       )}
-      {callOutSlot && (
-        <Notice
-          icon={CalendarCheck}
-          title={formatWindow(callOutSlot, job.location.timezone)}
-          message={t("quote.callOutNotice")}
-        />
-      )}
-      {pendingQuote?.comparison && (
+      {quote && <CallOutNotice job={job} quote={quote} />}
+      {!hasSeveralWarnings && findings}
+      {pendingQuote?.comparison && !pendingQuote.isRepairQuote && (
         <>
           <DifferenceNotice
             comparison={pendingQuote.comparison}
@@ -79,6 +77,7 @@ export default function QuoteTab({ job, notices }: Props) {
         </>
       )}
       {quote && <PricedDocument pricedDocument={quote} currency={currency} />}
+      {hasSeveralWarnings && findings}
       {pastQuotes.length > 0 && (
         <Section title={t("quote.history")}>
           {pastQuotes.map((pastQuote, index) => (

@@ -4,13 +4,14 @@ import { useTranslation } from "react-i18next"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
 import { formatShortMoney } from "utils/numberFormat"
+import { formatGuarantee } from "utils/quotes"
 import { joinDetails } from "utils/text"
 import PricedDocumentHeading from "../PricedDocumentHeading/PricedDocumentHeading"
 
 type Props = { quote: Schemas["Quote"]; currency: string; isEmergency: boolean }
 
 export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
-  const { t } = useTranslation("job")
+  const { t } = useTranslation(["job", "quotes"])
   // A manager would mistake the automatic limit for their own.
   const canSetLimit = usePermission("manage_organisation")
   const isPending = quote.status === "pending"
@@ -45,8 +46,11 @@ export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
       pricedDocument={quote}
       currency={currency}
       status={joinDetails([
-        isPending && quote.comparison && t("quote.newTotal"),
+        isPending && quote.comparison && t(quote.isRepairQuote ? "quotes:repair.includesVisit" : "quote.newTotal"),
         describeExceededLimit() ?? describeStatus(),
+        quote.guaranteeDays
+          ? t("quotes:guarantee.caption", { duration: formatGuarantee(quote.guaranteeDays) })
+          : undefined,
       ])}
       statusColor={quote.status === "approved" ? "success" : "secondary"}
     />

@@ -9,7 +9,7 @@ import { useSeenValue } from "hooks/useSeenValue"
 import FileClock from "lucide-react-native/icons/file-clock"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { type ReactNode, useRef, useState } from "react"
-import { useForm, Watch } from "react-hook-form"
+import { type FieldErrors, useForm, Watch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { ApiError, isEditConflict } from "services/api/errors"
@@ -18,18 +18,23 @@ import type { Schemas } from "services/api/types"
 import { showToast } from "services/toast/toast"
 import { createUuid } from "utils/createUuid"
 import { formatMoney } from "utils/numberFormat"
+import { findApprovedCallOut } from "utils/quotes"
 import { formatJobSubtitle } from "../../formatJobSubtitle"
 import { useDraftSaving } from "../../hooks/useDraftSaving"
 import ConflictNotice from "./components/ConflictNotice/ConflictNotice"
 import {
   pricedDocumentSchema,
   createPricedDocumentValues,
+  type EvidenceValues,
   getDocumentIds,
   lineSchema,
   type LineValues,
+  type PricedDocumentSubmission,
+  type PricedDocumentValues,
 } from "./pricedDocumentForm"
 import { calculateTotals } from "./pricedDocumentTotals"
 import DraftNotice from "./components/DraftNotice/DraftNotice"
+import EvidenceFields from "./components/EvidenceFields/EvidenceFields"
 import LineList from "./components/LineList/LineList"
 import { usePricedDocumentDrafts } from "./usePricedDocumentDrafts"
 
@@ -40,7 +45,9 @@ type Props = {
   /** Identifies the document that a draft starts from. Undefined for a job's first. */
   sourceId?: string
   initialLines: readonly Schemas["Line"][]
-  mutation: UseMutationResult<JobDetail, Error, Schemas["LinesInputRequest"]>
+  /** Adds the fields for a diagnosis, photos and a guarantee. */
+  initialEvidence?: EvidenceValues
+  mutation: UseMutationResult<JobDetail, Error, PricedDocumentSubmission>
   getSendLabel: (amount: string) => string
   getSuccessMessage: (updatedJob: JobDetail) => string
   /** Shown above the lines. */
@@ -55,6 +62,7 @@ export default function PricedDocumentEditor({
   draftKey,
   sourceId,
   initialLines,
+  initialEvidence,
   mutation,
   getSendLabel,
   getSuccessMessage,
@@ -71,12 +79,13 @@ export default function PricedDocumentEditor({
   )
   const [restoredValues, setRestoredValues] = useState(draft.readDraft)
   const [initialValues] = useState(() =>
-    createPricedDocumentValues(initialLines)
+    createPricedDocumentValues(initialLines, initialEvidence)
   )
   const [openIndex, setOpenIndex] = useState<number | null>(0)
   const form = useForm({
     resolver: zodResolver(pricedDocumentSchema),
-    defaultValues: restoredValues ?? initialValues,
+    // A draft from release 1.0.0 has no `evidence`.
+    defaultValues: { ...initialValues, ...restoredValues },
   })
   useDraftSaving(form.subscribe, draft, initialValues)
 
@@ -87,8 +96,8 @@ export default function PricedDocumentEditor({
     setOpenIndex(0)
   }
 
-  function handleRestoreLines(lines: LineValues[]) {
-    const values = { ...initialValues, lines }
+  function handleRestoreDraft({ lines, evidence = initialEvidence }: PricedDocumentValues) {
+    const values = { ...initialValues, lines, evidence }
     form.reset(values)
     setRestoredValues(values)
   }
@@ -107,7 +116,8 @@ export default function PricedDocumentEditor({
     }
   }
 
-  function openFirstInvalidLine() {
+  function showFirstError(errors: FieldErrors<PricedDocumentValues>) {
+    if (!errors.lines) return scrollRef.current?.scrollToEnd()
     const lines = form.getValues("lines")
     setOpenIndex(lines.findIndex((line) => !lineSchema.safeParse(line).success))
     showToast({ message: t("editor.invalidLine"), tone: "error" })
@@ -122,7 +132,7 @@ export default function PricedDocumentEditor({
           onError: handleError,
         }
       ),
-    openFirstInvalidLine
+    showFirstError
   )
 
   function renderTotals(lines: LineValues[]) {
@@ -178,7 +188,7 @@ export default function PricedDocumentEditor({
           action={{
             label: t("editor.earlierDraft.open"),
             color: "accent",
-            onPress: () => handleRestoreLines(earlierValues.lines),
+            onPress: () => handleRestoreDraft(earlierValues),
           }}
         />
       )}
@@ -190,6 +200,7 @@ export default function PricedDocumentEditor({
         onOpen={setOpenIndex}
       />
       <Watch control={form.control} name="lines" render={renderTotals} />
+      {initialEvidence && <EvidenceFields control={form.control} isInitiallyOpen={findApprovedCallOut(job) !== undefined} />}
     </Screen>
   )
 }

@@ -3,6 +3,7 @@ import i18n from "locales/i18n"
 import type { UseFormReturn } from "react-hook-form"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
+import type { FormPhoto } from "services/api/uploads"
 import { createUuid } from "utils/createUuid"
 import { formatDecimalInput, parseDecimal } from "utils/decimalInput"
 import { createDecimalSchema, createTextSchema } from "utils/validation"
@@ -19,20 +20,32 @@ export const lineSchema = z.object({
   isAfterHours: z.boolean(),
 })
 
+const evidenceSchema = z.object({
+  diagnosis: createTextSchema({ min: 0, max: 2000 }),
+  photos: z.custom<FormPhoto[]>(),
+  /** 0 for no guarantee. */
+  guaranteeDays: z.number(),
+})
+
 // `clientId` is stored in the draft, so that a resubmission is idempotent.
 export const pricedDocumentSchema = z.object({
   clientId: z.string(),
   lines: z.array(lineSchema),
+  /** Only a quote has it. */
+  evidence: evidenceSchema.optional(),
 })
 
+export type EvidenceValues = z.infer<typeof evidenceSchema>
 export type LineValues = z.infer<typeof lineSchema>
 export type PricedDocumentValues = z.infer<typeof pricedDocumentSchema>
 export type PricedDocumentForm = UseFormReturn<PricedDocumentValues>
+export type PricedDocumentSubmission = Schemas["LinesInputRequest"] & { evidence?: EvidenceValues }
 
 type RateCard = JobDetail["rateCard"]
 
 export function createPricedDocumentValues(
-  lines: readonly Schemas["Line"][]
+  lines: readonly Schemas["Line"][],
+  evidence?: EvidenceValues
 ): PricedDocumentValues {
   return {
     clientId: createUuid(),
@@ -43,6 +56,7 @@ export function createPricedDocumentValues(
       unitPrice: formatDecimalInput(unitPrice, 2),
       isAfterHours,
     })),
+    evidence,
   }
 }
 

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native"
+import { colors, radius, spacing } from "styles/theme"
+
+const THUMBNAIL_SIZE = 54
+
+export default StyleSheet.create({
+  card: { borderRadius: radius.card, backgroundColor: colors.surfaceSecondary },
+  summary: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  title: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  titleText: { flexShrink: 1 },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.control,
+    backgroundColor: colors.track,
+  },
+  image: { position: "absolute", width: "100%", height: "100%" },
+  photoCount: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radius.control,
+    backgroundColor: colors.surfaceInverse,
+  },
+  photos: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+})
