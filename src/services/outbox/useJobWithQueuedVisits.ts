@@ -1,6 +1,7 @@
 import { useMemo } from "react"
 import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
+import { findApprovedCallOut } from "utils/quotes"
 import type { QueuedVisitReport, QueuedVisitStart } from "./types"
 import { useOutboxItems } from "./useOutboxItems"
 import { listVisitItems } from "./visitItems"
@@ -67,7 +68,7 @@ function applyReport(job: JobDetail, report: QueuedVisitReport): JobDetail {
   if (!isWorkFinished) {
     return {
       ...job,
-      nextStep: "propose_slots",
+      nextStep: findApprovedCallOut(job) ? "submit_quote" : "propose_slots",
       partsExpectedOn,
       allowedActions: [...listRetainedActions(job), "start_visit"],
       appointments,

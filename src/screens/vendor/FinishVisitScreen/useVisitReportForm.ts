@@ -18,6 +18,7 @@ import {
 import { useRuntime } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 import { createUuid } from "utils/createUuid"
+import { findApprovedCallOut } from "utils/quotes"
 import { useDraftSaving } from "../hooks/useDraftSaving"
 import { useReportedVisit } from "./useReportedVisit"
 
@@ -53,13 +54,18 @@ export function useVisitReportForm(job: JobDetail): VisitReportForm {
       )?.report
   )
   const [clientId] = useState(() => editedReport?.clientId ?? createUuid())
+  // A diagnosis visit usually leaves the repair to do, except in an emergency.
+  const [emptyReport] = useState(() => ({
+    ...EMPTY_VISIT_REPORT,
+    isWorkFinished: job.urgency === "emergency" || !findApprovedCallOut(job),
+  }))
   const form = useForm<VisitReport>({
     resolver: zodResolver(visitReportSchema),
     defaultValues:
       draft.readDraft() ??
-      (editedReport ? getReportValues(editedReport) : EMPTY_VISIT_REPORT),
+      (editedReport ? getReportValues(editedReport) : emptyReport),
   })
-  useDraftSaving(form.subscribe, draft, EMPTY_VISIT_REPORT)
+  useDraftSaving(form.subscribe, draft, emptyReport)
 
   function handleRejection(error: Error): void {
     showErrorToast(error)

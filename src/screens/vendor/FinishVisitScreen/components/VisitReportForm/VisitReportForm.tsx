@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next"
 import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
 import type { JobDetail } from "services/api/jobs"
 import { addDaysToDate, getToday } from "utils/dates"
+import { findApprovedCallOut } from "utils/quotes"
 import { useVisitReportForm } from "../../useVisitReportForm"
 
 const MAX_PARTS_DAY_COUNT = 365
@@ -63,7 +64,7 @@ export default function VisitReportForm({ job }: Props) {
       />
       <RadioCard
         title={t("finish.returnTitle")}
-        subtitle={t("finish.returnHint")}
+        subtitle={t(findApprovedCallOut(job) ? "finish.diagnosisHint" : "finish.returnHint")}
         isSelected={!outcome.value}
         onPress={() => outcome.onChange(false)}
       />
