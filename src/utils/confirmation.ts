@@ -6,6 +6,8 @@ export function isConfirmationOverdue(
   now: Date
 ): boolean {
   return (
-    nextStep === "confirm_completion" && stallsAt !== null && new Date(stallsAt) <= now
+    nextStep === "confirm_completion" &&
+    stallsAt !== null &&
+    new Date(stallsAt) <= now
   )
 }

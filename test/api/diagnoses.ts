@@ -19,9 +19,13 @@ export async function applyVendorAction(
 
 /** Creates a job whose call-out waits for approval. */
 export async function createCallOut(): Promise<JobScenario> {
-  const scenario = await applyVendorAction(await createJob({ stage: "accepted" }), "call-out", {
-    arrivalWindow: buildSlot(new Date()),
-  })
+  const scenario = await applyVendorAction(
+    await createJob({ stage: "accepted" }),
+    "call-out",
+    {
+      arrivalWindow: buildSlot(new Date()),
+    }
+  )
   return { ...scenario, stage: "quoted" }
 }
 

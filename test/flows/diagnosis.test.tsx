@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native"
 import en from "locales/en"
-import { applyVendorAction, createCallOut, createDiagnosedJob, FINDINGS } from "test/api/diagnoses"
+import {
+  applyVendorAction,
+  createCallOut,
+  createDiagnosedJob,
+  FINDINGS,
+} from "test/api/diagnoses"
 import { buildLines, createJob } from "test/api/jobs"
 import { uploadPhoto } from "test/api/photos"
 import { shiftJobTime } from "test/api/timeShift"
@@ -93,11 +98,18 @@ describe("a quote's evidence", () => {
     const scenario = await createJob({ stage: "accepted" })
     const { id } = await uploadPhoto(scenario.vendorUser)
     const evidence = { diagnosis: FINDINGS, guaranteeDays: 45 }
-    await applyVendorAction(scenario, "quote", { lines: buildLines("500.00"), photoIds: [id], ...evidence })
+    await applyVendorAction(scenario, "quote", {
+      lines: buildLines("500.00"),
+      photoIds: [id],
+      ...evidence,
+    })
 
     await openJobRoute(scenario, "QuoteEditor")
 
-    expect(await sendQuote(scenario)).toMatchObject({ ...evidence, photos: [{ id }] })
+    expect(await sendQuote(scenario)).toMatchObject({
+      ...evidence,
+      photos: [{ id }],
+    })
   })
 
   test("is shown to the approver", async () => {
@@ -167,7 +179,9 @@ describe("declining", () => {
 
 test("a vendor is shown who to call about work unconfirmed for 3 days", async () => {
   const scenario = await createJob({ stage: "work_finished" })
-  const { name } = await scenario.requester.api.patch("/me", { phone: "+12125550101" })
+  const { name } = await scenario.requester.api.patch("/me", {
+    phone: "+12125550101",
+  })
   await shiftJobTime(scenario.job.id, 73)
 
   await openJob(scenario, scenario.vendorUser)

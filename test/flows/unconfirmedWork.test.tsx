@@ -8,7 +8,6 @@ import { fetchJob } from "test/vendorSteps"
 
 setUpDedicatedServer()
 
-
 test("the queue confirms work that has waited 3 days", async () => {
   const scenario = await createJob({ stage: "work_finished" })
   await shiftJobTime(scenario.job.id, 73)

@@ -1,4 +1,9 @@
-import { applyVendorAction, createCallOut, createDiagnosedJob, FINDINGS } from "../api/diagnoses"
+import {
+  applyVendorAction,
+  createCallOut,
+  createDiagnosedJob,
+  FINDINGS,
+} from "../api/diagnoses"
 import { createJob } from "../api/jobs"
 import { uploadPhoto } from "../api/photos"
 import { shiftJobTime } from "../api/timeShift"
@@ -7,14 +12,28 @@ import { getTranslation } from "./getTranslation"
 import { chooseOption, getButton, pressButton, pressTab } from "./interactions"
 
 const REPAIR_LINES = [
-  { kind: "labour", description: "Replace the drain line", qty: "6", unitPrice: "95" },
-  { kind: "parts", description: "Trap and 40 ft of pipe", qty: "1", unitPrice: "2900" },
+  {
+    kind: "labour",
+    description: "Replace the drain line",
+    qty: "6",
+    unitPrice: "95",
+  },
+  {
+    kind: "parts",
+    description: "Trap and 40 ft of pipe",
+    qty: "1",
+    unitPrice: "2900",
+  },
   { kind: "trip", description: "Trip fee", qty: "1", unitPrice: "50" },
 ]
 
 test("offering a diagnosis visit", async ({ app, page }) => {
   const { job, vendorUser } = await createJob({ stage: "accepted" })
-  await app.open({ account: vendorUser, route: "JobDetail", params: { jobId: job.id } })
+  await app.open({
+    account: vendorUser,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
   await app.capture("accepted")
   await pressButton(page, "vendor:actions.diagnose")
   await app.capture("windows")
@@ -24,13 +43,21 @@ test("offering a diagnosis visit", async ({ app, page }) => {
 
 test("approving a diagnosis visit", async ({ app }) => {
   const { job, approver } = await createCallOut()
-  await app.open({ account: approver, route: "JobDetail", params: { jobId: job.id } })
+  await app.open({
+    account: approver,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
   await app.capture("call-out")
 })
 
 test("writing the repair quote", async ({ app, page }) => {
   const { job, vendorUser } = await createDiagnosedJob()
-  await app.open({ account: vendorUser, route: "JobDetail", params: { jobId: job.id } })
+  await app.open({
+    account: vendorUser,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
   await app.capture("diagnosed")
   await pressButton(page, "vendor:actions.quoteRepair")
   await app.capture("editor")
@@ -48,7 +75,11 @@ test("deciding on the repair quote", async ({ app, page }) => {
     photoIds: photos.map(({ id }) => id),
     guaranteeDays: 90,
   })
-  await app.open({ account: approver, route: "JobDetail", params: { jobId: job.id } })
+  await app.open({
+    account: approver,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
   await app.capture("repair-quote")
   await page.getByText(FINDINGS).last().click()
   await app.capture("findings")
@@ -62,10 +93,16 @@ test("deciding on the repair quote", async ({ app, page }) => {
 })
 
 test("work that nobody has confirmed", async ({ app }) => {
-  const { job, requester, vendorUser } = await createJob({ stage: "work_finished" })
+  const { job, requester, vendorUser } = await createJob({
+    stage: "work_finished",
+  })
   await requester.api.patch("/me", { phone: "+12125550101" })
   await shiftJobTime(job.id, 73)
-  await app.open({ account: vendorUser, route: "JobDetail", params: { jobId: job.id } })
+  await app.open({
+    account: vendorUser,
+    route: "JobDetail",
+    params: { jobId: job.id },
+  })
   await app.capture("unconfirmed")
 })
 

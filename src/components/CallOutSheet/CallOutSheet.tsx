@@ -55,7 +55,10 @@ export default function CallOutSheet({
   const { t } = useTranslation(["vendor", "quotes"])
   const device = useDevice()
   const calendar = useDisclosure()
-  const [date, setDate] = useRetainedState<string | undefined>("date", undefined)
+  const [date, setDate] = useRetainedState<string | undefined>(
+    "date",
+    undefined
+  )
   const optionsQuery = useApiQuery("/jobs/{jobId}/call-out", {
     params: { path: { jobId }, query: { date } },
     enabled: isOpen,
@@ -70,7 +73,9 @@ export default function CallOutSheet({
     onAccepted: onClose,
   })
   const [selectedIndex, setSelectedIndex] = useRetainedState("selectedIndex", 0)
-  const selectedOption = calendar.isOpen ? undefined : optionsQuery.data?.[selectedIndex]
+  const selectedOption = calendar.isOpen
+    ? undefined
+    : optionsQuery.data?.[selectedIndex]
   const today = getToday(timeZone)
 
   function handleDateSelect(selectedDate: string) {
@@ -125,7 +130,9 @@ export default function CallOutSheet({
             }
       }
     >
-      <AppText>{t(isEmergency ? "callOut.message" : "quotes:callOut.message")}</AppText>
+      <AppText>
+        {t(isEmergency ? "callOut.message" : "quotes:callOut.message")}
+      </AppText>
       {calendar.isOpen ? (
         <Calendar
           selection={{ from: date ?? today, to: date ?? today }}
@@ -135,33 +142,39 @@ export default function CallOutSheet({
           timeZone={timeZone}
         />
       ) : (
-      <QueryView
-        isCompact
-        query={optionsQuery}
-        skeleton={<SkeletonCards count={4} height={sizes.field} />}
-      >
-        {(options) =>
-          options.map(({ arrivalWindow, isPreferred, lines, total }, index) => (
-            <RadioCard
-              key={arrivalWindow.start}
-              title={formatWindow(arrivalWindow, timeZone)}
-              subtitle={joinDetails([
-                formatMoney(total, currency),
-                t(`callOut.${getRateKey(lines)}`),
- isPreferred && t("quotes:callOut.preferred"),
-              ])}
-              isSelected={index === selectedIndex}
-              onPress={() => setSelectedIndex(index)}
-            />
-          ))
-        }
-      </QueryView>
+        <QueryView
+          isCompact
+          query={optionsQuery}
+          skeleton={<SkeletonCards count={4} height={sizes.field} />}
+        >
+          {(options) =>
+            options.map(
+              ({ arrivalWindow, isPreferred, lines, total }, index) => (
+                <RadioCard
+                  key={arrivalWindow.start}
+                  title={formatWindow(arrivalWindow, timeZone)}
+                  subtitle={joinDetails([
+                    formatMoney(total, currency),
+                    t(`callOut.${getRateKey(lines)}`),
+                    isPreferred && t("quotes:callOut.preferred"),
+                  ])}
+                  isSelected={index === selectedIndex}
+                  onPress={() => setSelectedIndex(index)}
+                />
+              )
+            )
+          }
+        </QueryView>
       )}
       {!calendar.isOpen && optionsQuery.data?.length === 0 && (
         <AppText color="secondary">{t("quotes:callOut.noWindows")}</AppText>
       )}
       {!calendar.isOpen && !isEmergency && (
-        <TextButton icon={CalendarDays} label={t("quotes:callOut.pickDay")} onPress={calendar.open} />
+        <TextButton
+          icon={CalendarDays}
+          label={t("quotes:callOut.pickDay")}
+          onPress={calendar.open}
+        />
       )}
     </Sheet>
   )

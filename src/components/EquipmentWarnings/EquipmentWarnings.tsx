@@ -64,8 +64,13 @@ export default function EquipmentWarnings({ warnings, task, currency }: Props) {
           icon={RotateCcw}
           title={
             recentRepair.guaranteedUntil
-              ? t("quotes:guarantee.warning", { date: formatDate(lightFormat(recentRepair.guaranteedUntil, "yyyy-MM-dd")) })
-              : t("warnings.callback")}
+              ? t("quotes:guarantee.warning", {
+                  date: formatDate(
+                    lightFormat(recentRepair.guaranteedUntil, "yyyy-MM-dd")
+                  ),
+                })
+              : t("warnings.callback")
+          }
           message={t("warnings.callbackMessage", {
             vendor: recentRepair.vendorName,
             timeAgo: formatTimeAgo(recentRepair.completedAt),
@@ -79,7 +84,11 @@ export default function EquipmentWarnings({ warnings, task, currency }: Props) {
         >
           {task === "approve" && (
             <AppText variant="bodySmall">
-              {t(recentRepair.guaranteedUntil ? "quotes:guarantee.advice" : "warnings.callbackAdvice")}
+              {t(
+                recentRepair.guaranteedUntil
+                  ? "quotes:guarantee.advice"
+                  : "warnings.callbackAdvice"
+              )}
             </AppText>
           )}
         </Notice>

@@ -23,7 +23,9 @@ export default function UnconfirmedWorkNotice({ job }: Props) {
       tone="warning"
       title={t("unconfirmed.title")}
       message={t(
-        role === "vendor" ? "unconfirmed.vendorMessage" : "unconfirmed.coordinatorMessage"
+        role === "vendor"
+          ? "unconfirmed.vendorMessage"
+          : "unconfirmed.coordinatorMessage"
       )}
       action={
         contact && {

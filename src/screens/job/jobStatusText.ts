@@ -5,9 +5,12 @@ import { getDecisionKind } from "./jobProgress"
 
 /** Returns the stage of a diagnosis at which `job` waits for a quote or a decision. */
 function getDiagnosisStage({ status, nextStep, quotes }: JobDetail) {
-  if (nextStep === "approve_quote" && quotes[0]?.callOutAppointmentId) return "callOut"
-  if (nextStep === "submit_quote" && status === "in_progress") return "repairQuoteDue"
-  if (nextStep === "approve_change_order" && quotes[0]?.isRepairQuote) return "repairQuote"
+  if (nextStep === "approve_quote" && quotes[0]?.callOutAppointmentId)
+    return "callOut"
+  if (nextStep === "submit_quote" && status === "in_progress")
+    return "repairQuoteDue"
+  if (nextStep === "approve_change_order" && quotes[0]?.isRepairQuote)
+    return "repairQuote"
   return undefined
 }
 
@@ -44,7 +47,5 @@ export function describeDetailedStatus(
   const isActingApprover =
     job.nextStep === "approve_invoice" &&
     job.allowedActions.includes("approve_invoice")
-  return describeStep(
-    isActingApprover ? { ...job, isWaitingForMe: true } : job
-  )
+  return describeStep(isActingApprover ? { ...job, isWaitingForMe: true } : job)
 }

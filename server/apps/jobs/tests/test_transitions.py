@@ -197,6 +197,9 @@ def test_allowed_action_reaches_its_status_and_writes_one_event(stage, mock_cloc
             response = call_action(scenario, user, action, cardId=card.id)
             job = scenario.job
             new_events = job.events.filter(created_at__gt=last_updated_at)
+            if action == "send_call_out":
+                # Its acceptance is an event of its own.
+                new_events = new_events.exclude(kind="assignment_accepted")
 
             assert response.status_code in (200, 204), (action, response.json())
             assert job.status == EXPECTED[action][1][stage], action

@@ -108,7 +108,9 @@ export default function QueueScreen() {
         query={jobs}
         items={jobs.data}
         keyExtractor={(job) => job.id}
-        renderItem={({ item }) => <QueueRow job={item} onConfirmWork={confirmationSheet.open} />}
+        renderItem={({ item }) => (
+          <QueueRow job={item} onConfirmWork={confirmationSheet.open} />
+        )}
         header={
           <>
             <SchedulerNotice />
@@ -152,7 +154,10 @@ export default function QueueScreen() {
         onClose={requestSheet.close}
       />
       {confirmationSheet.item && (
-        <ConfirmWorkSheet {...confirmationSheet.sheetProps} jobId={confirmationSheet.item.id} />
+        <ConfirmWorkSheet
+          {...confirmationSheet.sheetProps}
+          jobId={confirmationSheet.item.id}
+        />
       )}
     </Screen>
   )

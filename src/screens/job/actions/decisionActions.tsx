@@ -1,8 +1,5 @@
 import PaySheet from "components/PaySheet/PaySheet"
-import {
-  useDecideCompletion,
-  useDecideInvoice,
-} from "services/api/jobActions"
+import { useDecideCompletion, useDecideInvoice } from "services/api/jobActions"
 import { formatMoney } from "utils/numberFormat"
 import ApproveInvoiceSheet from "../components/ApproveInvoiceSheet/ApproveInvoiceSheet"
 import DeclineQuoteSheet from "../components/DeclineQuoteSheet/DeclineQuoteSheet"

@@ -27,7 +27,8 @@ function isUnderReview({ status, workFinishedAt }: JobDetail): boolean {
 function getQuoteLabelKey(job: JobDetail) {
   const statuses = job.quotes.map((quote) => quote.status)
   const isRevision = statuses.includes("pending")
-  if (findApprovedCallOut(job)) return isRevision ? "reviseQuote" : "quoteRepair"
+  if (findApprovedCallOut(job))
+    return isRevision ? "reviseQuote" : "quoteRepair"
   if (statuses.includes("approved")) return "writeChangeOrder"
   return isRevision ? "reviseQuote" : "writeQuote"
 }
@@ -46,9 +47,10 @@ export const VENDOR_ACTIONS = {
         menu: { icon: Check },
         footer: { secondaryAction: "reject_assignment" },
         isLoading: acceptAssignment.isPending,
-        onPress: job.urgency === "emergency"
-          ? () => openSheet("send_call_out")
-          : acceptAssignment.acceptJob,
+        onPress:
+          job.urgency === "emergency"
+            ? () => openSheet("send_call_out")
+            : acceptAssignment.acceptJob,
       },
     ],
   },

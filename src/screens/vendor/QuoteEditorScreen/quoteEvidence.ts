@@ -3,10 +3,16 @@ import { useSubmitQuote } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { useUploads } from "services/api/uploads"
 import { useApiMutation } from "services/api/useApiMutation"
-import type { EvidenceValues, PricedDocumentSubmission } from "../components/PricedDocumentEditor/pricedDocumentForm"
+import type {
+  EvidenceValues,
+  PricedDocumentSubmission,
+} from "../components/PricedDocumentEditor/pricedDocumentForm"
 
 /** Returns the latest quote's evidence, or after a call-out its visit's report. */
-export function getInitialEvidence({ quotes: [quote], appointments }: JobDetail): EvidenceValues {
+export function getInitialEvidence({
+  quotes: [quote],
+  appointments,
+}: JobDetail): EvidenceValues {
   const visit = appointments.find(({ stage }) => stage === "finished")
   if (visit && quote?.callOutAppointmentId) {
     return { diagnosis: visit.workNote, photos: visit.photos, guaranteeDays: 0 }

@@ -9,7 +9,10 @@ import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
 import type { ActionSheetProps } from "../../actions/types"
 
 /** Declines the pending quote, for a new price or for another vendor. */
-export default function DeclineQuoteSheet({ job, visibility }: ActionSheetProps) {
+export default function DeclineQuoteSheet({
+  job,
+  visibility,
+}: ActionSheetProps) {
   const { t } = useTranslation(["quotes", "job"])
   const mutation = useDecideQuote(job.id, INLINE_ERROR)
   const [quote] = job.quotes
@@ -42,7 +45,12 @@ export default function DeclineQuoteSheet({ job, visibility }: ActionSheetProps)
       submitLabel={submitLabel}
       isLoading={mutation.isPending}
       onSubmit={(reason) =>
-        submit({ quoteId: quote.id, decision: "decline", reason, replacesVendor })
+        submit({
+          quoteId: quote.id,
+          decision: "decline",
+          reason,
+          replacesVendor,
+        })
       }
     >
       {canReplaceVendor && (
@@ -57,7 +65,9 @@ export default function DeclineQuoteSheet({ job, visibility }: ActionSheetProps)
             title={t("decline.anotherVendor")}
             subtitle={
               callOut
-                ? t("decline.afterVisitHint", { amount: formatMoney(callOut.total, job.currency) })
+                ? t("decline.afterVisitHint", {
+                    amount: formatMoney(callOut.total, job.currency),
+                  })
                 : t("decline.beforeVisitHint")
             }
             isSelected={replacesVendor}

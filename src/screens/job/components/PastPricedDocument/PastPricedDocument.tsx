@@ -31,7 +31,8 @@ export default function PastPricedDocument({
 
   function getTitle(): string {
     if (rejectionReason) return t(`${kind}.rejectedTitle`)
-    if (quote?.callOutAppointmentId && quote.decidedAt) return t("quotes:callOut.name")
+    if (quote?.callOutAppointmentId && quote.decidedAt)
+      return t("quotes:callOut.name")
     const isLatestQuote = pricedDocument.id === job.quotes[0]?.id
     return t(isLatestQuote ? "quote.withdrawnTitle" : `${kind}.replacedTitle`)
   }

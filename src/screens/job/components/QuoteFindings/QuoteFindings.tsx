@@ -45,7 +45,9 @@ export default function QuoteFindings({ job, quote }: Props) {
         <Column isFlexible>
           <View style={styles.title}>
             <AppText variant="label" style={styles.titleText}>
-              {name ? t("findings.title", { name }) : t("findings.unnamedTitle")}
+              {name
+                ? t("findings.title", { name })
+                : t("findings.unnamedTitle")}
             </AppText>
             <Icon
               icon={isExpanded ? ChevronUp : ChevronDown}
@@ -53,16 +55,26 @@ export default function QuoteFindings({ job, quote }: Props) {
               color="secondary"
             />
           </View>
-          <AppText variant="bodySmall" numberOfLines={isExpanded ? undefined : 2}>
+          <AppText
+            variant="bodySmall"
+            numberOfLines={isExpanded ? undefined : 2}
+          >
             {diagnosis || t("findings.photoCount", { count: photos.length })}
           </AppText>
         </Column>
         {firstPhoto && !isExpanded && (
           <View aria-hidden style={styles.thumbnail}>
             <Icon icon={ImageIcon} color="secondary" />
-            <ReloadingImage uri={firstPhoto.thumbnailUrl} style={styles.image} />
+            <ReloadingImage
+              uri={firstPhoto.thumbnailUrl}
+              style={styles.image}
+            />
             {photos.length > 1 && (
-              <AppText variant="captionStrong" color="inverse" style={styles.photoCount}>
+              <AppText
+                variant="captionStrong"
+                color="inverse"
+                style={styles.photoCount}
+              >
                 {`+${photos.length - 1}`}
               </AppText>
             )}

@@ -37,7 +37,8 @@ export default function QuoteTab({ job, notices }: Props) {
   const { openJob, warrantyEndsOn, recentRepair } = report?.warnings ?? {}
   // Several warnings and the findings together would push the lines off the screen.
   const hasSeveralWarnings =
-    [openJob, warrantyEndsOn, recentRepair, report?.advice].filter(Boolean).length > 1
+    [openJob, warrantyEndsOn, recentRepair, report?.advice].filter(Boolean)
+      .length > 1
   const findings = quote && <QuoteFindings job={job} quote={quote} />
 
   return (

@@ -46,10 +46,18 @@ export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
       pricedDocument={quote}
       currency={currency}
       status={joinDetails([
-        isPending && quote.comparison && t(quote.isRepairQuote ? "quotes:repair.includesVisit" : "quote.newTotal"),
+        isPending &&
+          quote.comparison &&
+          t(
+            quote.isRepairQuote
+              ? "quotes:repair.includesVisit"
+              : "quote.newTotal"
+          ),
         describeExceededLimit() ?? describeStatus(),
         quote.guaranteeDays
-          ? t("quotes:guarantee.caption", { duration: formatGuarantee(quote.guaranteeDays) })
+          ? t("quotes:guarantee.caption", {
+              duration: formatGuarantee(quote.guaranteeDays),
+            })
           : undefined,
       ])}
       statusColor={quote.status === "approved" ? "success" : "secondary"}

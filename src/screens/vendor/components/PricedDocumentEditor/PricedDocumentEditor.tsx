@@ -96,7 +96,10 @@ export default function PricedDocumentEditor({
     setOpenIndex(0)
   }
 
-  function handleRestoreDraft({ lines, evidence = initialEvidence }: PricedDocumentValues) {
+  function handleRestoreDraft({
+    lines,
+    evidence = initialEvidence,
+  }: PricedDocumentValues) {
     const values = { ...initialValues, lines, evidence }
     form.reset(values)
     setRestoredValues(values)
@@ -200,7 +203,12 @@ export default function PricedDocumentEditor({
         onOpen={setOpenIndex}
       />
       <Watch control={form.control} name="lines" render={renderTotals} />
-      {initialEvidence && <EvidenceFields control={form.control} isInitiallyOpen={findApprovedCallOut(job) !== undefined} />}
+      {initialEvidence && (
+        <EvidenceFields
+          control={form.control}
+          isInitiallyOpen={findApprovedCallOut(job) !== undefined}
+        />
+      )}
     </Screen>
   )
 }

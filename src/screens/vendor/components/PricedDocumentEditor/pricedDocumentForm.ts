@@ -39,7 +39,9 @@ export type EvidenceValues = z.infer<typeof evidenceSchema>
 export type LineValues = z.infer<typeof lineSchema>
 export type PricedDocumentValues = z.infer<typeof pricedDocumentSchema>
 export type PricedDocumentForm = UseFormReturn<PricedDocumentValues>
-export type PricedDocumentSubmission = Schemas["LinesInputRequest"] & { evidence?: EvidenceValues }
+export type PricedDocumentSubmission = Schemas["LinesInputRequest"] & {
+  evidence?: EvidenceValues
+}
 
 type RateCard = JobDetail["rateCard"]
 

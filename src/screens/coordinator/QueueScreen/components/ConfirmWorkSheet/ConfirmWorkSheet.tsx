@@ -13,7 +13,9 @@ export default function ConfirmWorkSheet({ jobId, ...sheetProps }: Props) {
   const { t } = useTranslation("job")
   const job = useJob(jobId).data
   const decision = useDecideCompletion(jobId, { showsErrorInline: true })
-  const { done, ...texts } = t("reasons.confirm_completion", { returnObjects: true })
+  const { done, ...texts } = t("reasons.confirm_completion", {
+    returnObjects: true,
+  })
 
   function handleConfirmed() {
     sheetProps.onClose()
@@ -27,7 +29,10 @@ export default function ConfirmWorkSheet({ jobId, ...sheetProps }: Props) {
       error={decision.error}
       isLoading={decision.isPending}
       onSubmit={(reason) =>
-        decision.mutate({ decision: "confirm", reason }, { onSuccess: handleConfirmed })
+        decision.mutate(
+          { decision: "confirm", reason },
+          { onSuccess: handleConfirmed }
+        )
       }
     >
       {job && <UnconfirmedWorkNotice job={job} />}

@@ -67,7 +67,12 @@ function QueueRow({ job, onConfirmWork }: Props) {
     <View>
       {row}
       <Column gap="md">
-        <Button isCompact variant="secondary" label={t("unconfirmed.confirm")} onPress={() => onConfirmWork(job)} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("unconfirmed.confirm")}
+          onPress={() => onConfirmWork(job)}
+        />
         <Divider />
       </Column>
     </View>

@@ -64,7 +64,11 @@ export default function VisitReportForm({ job }: Props) {
       />
       <RadioCard
         title={t("finish.returnTitle")}
-        subtitle={t(findApprovedCallOut(job) ? "finish.diagnosisHint" : "finish.returnHint")}
+        subtitle={t(
+          findApprovedCallOut(job)
+            ? "finish.diagnosisHint"
+            : "finish.returnHint"
+        )}
         isSelected={!outcome.value}
         onPress={() => outcome.onChange(false)}
       />

@@ -12,17 +12,31 @@ import type { PricedDocumentForm } from "../../pricedDocumentForm"
 
 const GUARANTEE_DAYS = [0, 30, 60, 90, 180, 365, 730]
 
-type Props = { control: PricedDocumentForm["control"]; isInitiallyOpen: boolean }
+type Props = {
+  control: PricedDocumentForm["control"]
+  isInitiallyOpen: boolean
+}
 
 /** A quote's optional fields. They stay behind one button until one has a value. */
 export default function EvidenceFields({ control, isInitiallyOpen }: Props) {
   const { t } = useTranslation("quotes")
   const [isOpen, setIsOpen] = useState(isInitiallyOpen)
-  const { diagnosis, photos = [], guaranteeDays = 0 } = useWatch({ control, name: "evidence" }) ?? {}
-  if (!isOpen && (diagnosis || photos.length > 0 || guaranteeDays > 0)) setIsOpen(true)
+  const {
+    diagnosis,
+    photos = [],
+    guaranteeDays = 0,
+  } = useWatch({ control, name: "evidence" }) ?? {}
+  if (!isOpen && (diagnosis || photos.length > 0 || guaranteeDays > 0))
+    setIsOpen(true)
 
   if (!isOpen) {
-    return <TextButton icon={Plus} label={t("editor.addEvidence")} onPress={() => setIsOpen(true)} />
+    return (
+      <TextButton
+        icon={Plus}
+        label={t("editor.addEvidence")}
+        onPress={() => setIsOpen(true)}
+      />
+    )
   }
   return (
     <>
@@ -37,7 +51,9 @@ export default function EvidenceFields({ control, isInitiallyOpen }: Props) {
         <Controller
           control={control}
           name="evidence.photos"
-          render={({ field }) => <PhotoPicker photos={photos} onChange={field.onChange} />}
+          render={({ field }) => (
+            <PhotoPicker photos={photos} onChange={field.onChange} />
+          )}
         />
       </Section>
       <Section title={t("editor.guarantee")} gap="sm">
@@ -46,10 +62,12 @@ export default function EvidenceFields({ control, isInitiallyOpen }: Props) {
           name="evidence.guaranteeDays"
           label={t("editor.guarantee")}
           // A quote from another API client can have any number of days.
-          options={[...new Set([...GUARANTEE_DAYS, guaranteeDays])].map((days) => ({
-            value: days,
-            label: days > 0 ? formatGuarantee(days) : t("editor.noGuarantee"),
-          }))}
+          options={[...new Set([...GUARANTEE_DAYS, guaranteeDays])].map(
+            (days) => ({
+              value: days,
+              label: days > 0 ? formatGuarantee(days) : t("editor.noGuarantee"),
+            })
+          )}
         />
       </Section>
     </>
