@@ -60,6 +60,12 @@ export function listAuditFindings(
       ),
     })
   }
+  if (audit.isReportedLate) {
+    findings.push({
+      lineKind: null,
+      text: i18n.t("visitReports:lateAuditFinding"),
+    })
+  }
   if (audit.hasExtraTrips) {
     findings.push({
       lineKind: "trip",

@@ -9,6 +9,7 @@ const CLEAN_AUDIT = {
   onSiteMinutes: 170,
   isOverTimeOnSite: false,
   isTimeEdited: false,
+  isReportedLate: false,
   tripCount: "2.00",
   visitCount: 1,
   hasExtraTrips: false,
@@ -18,6 +19,10 @@ const CLEAN_AUDIT = {
 test.each([
   [{}, []],
   [{ isOverTimeOnSite: true }, ["4 h billed, 2 h 50 min on site"]],
+  [
+    { isReportedLate: true },
+    ["The vendor sent the visit's times over 15 minutes late"],
+  ],
   [{ hasExtraTrips: true }, ["2 trip fees for 1 visit"]],
   [
     { aboveRateCardAmount: "45.00" },
