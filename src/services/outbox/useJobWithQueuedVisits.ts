@@ -70,7 +70,11 @@ function applyReport(job: JobDetail, report: QueuedVisitReport): JobDetail {
       ...job,
       nextStep: findApprovedCallOut(job) ? "submit_quote" : "propose_slots",
       partsExpectedOn,
-      allowedActions: [...listRetainedActions(job), "start_visit"],
+      allowedActions: [
+        ...listRetainedActions(job),
+        "propose_slots",
+        "start_visit",
+      ],
       appointments,
     }
   }
