@@ -101,6 +101,7 @@ export default function InboxScreen() {
             timeZone={sheetJob.timezone}
             currency={sheetJob.currency}
             isAccepted={false}
+            isEmergency
           />
           <RejectJobSheet
             isOpen={openSheetName === "reject"}
