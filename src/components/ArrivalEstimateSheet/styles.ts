@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native"
+import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
-  option: { flexGrow: 1, minWidth: "30%" },
+  option: { flexGrow: 1, flexBasis: "30%", paddingHorizontal: spacing.xs },
 })

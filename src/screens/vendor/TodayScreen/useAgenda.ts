@@ -3,6 +3,7 @@ import { getTimeZone } from "react-native-localize"
 import type { Visit } from "services/api/jobs"
 import { type PagedQuery, usePagedQuery } from "services/api/pagination"
 import { useVisitProgress } from "services/outbox/visitProgress"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { addDaysToDate, createInstant, getZonedDate } from "utils/dates"
 import { type Agenda, buildAgenda } from "./buildAgenda"
 
@@ -14,6 +15,7 @@ type AgendaState = {
 
 /** The period starts yesterday, since a location's day may start before the phone's. */
 function useRecentVisits(now: Date): PagedQuery<Visit> {
+  const user = useCurrentUser()
   const timeZone = getTimeZone()
   const today = getZonedDate(now, timeZone)
   const getMidnight = (dayOffset: number) =>
@@ -22,6 +24,7 @@ function useRecentVisits(now: Date): PagedQuery<Visit> {
   return usePagedQuery("/visits", {
     params: {
       query: {
+        technicianId: user.id,
         periodStart: getMidnight(-1),
         periodEnd: getMidnight(1),
         finishedSince: getMidnight(-1),

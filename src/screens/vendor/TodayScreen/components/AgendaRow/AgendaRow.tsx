@@ -23,8 +23,10 @@ export default function AgendaRow({ visit, section }: Props) {
       />
     )
   }
-  if (visit.state === "finished") {
-    return <VendorVisitRow visit={visit} leading={doneTile} />
+  if (visit.state === "finished" && visit.isWorkFinished) {
+    return (
+      <VendorVisitRow visit={visit} leading={doneTile} status={undefined} />
+    )
   }
   if (section === "laterToday" || section === "doneToday") {
     return <VendorVisitRow visit={visit} />
