@@ -41,6 +41,7 @@ def _build_calls(scenario):
     slot_id = _get_first_id(state.confirmable_slots)
     booked_id = _get_first_id([state.unstarted_visit])
     finished_id = _get_first_id(state.finished_visits)
+    other_technician_id = None if state.job.technician else scenario.vendor_user.id
     worked_period = next(
         (
             Period(state.job.created_at, visit.finished_at)
@@ -56,7 +57,7 @@ def _build_calls(scenario):
         "reject_assignment": ("assignment/decision", {"decision": "reject"} | reason),
         "unassign_vendor": ("assignment/removal", reason),
         "request_reassignment": ("reassignment-request", reason),
-        "assign_technician": ("technician", {"userId": scenario.vendor_user.id}),
+        "assign_technician": ("technician", {"userId": other_technician_id}),
         "submit_quote": ("quote", lines),
         "send_call_out": (
             "call-out",
