@@ -99,4 +99,6 @@ def _get_upcoming_visits(
         | Q(job__expected_arrival_at__isnull=False),
         start__lt=now + VISIT_HORIZON,
     )
-    return list(visits.order_by(*VISIT_ORDER_KEY)[:MAX_VISIT_COUNT])
+    # Nulls sort last, so MAX_VISIT_COUNT drops the visits without an estimate first.
+    visits = visits.order_by("job__expected_arrival_at", *VISIT_ORDER_KEY)
+    return list(visits[:MAX_VISIT_COUNT])
