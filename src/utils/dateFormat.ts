@@ -54,6 +54,12 @@ export function formatDateRange({ from, to }: DateRange): string {
   return `${formatDate(from, isSameYear(from, to) ? "monthDay" : "medium")} – ${formatDate(to)}`
 }
 
+/** "Feb 3", or "Feb 3, 2025" outside the current year. */
+export function formatNearDate(date: string, timeZone?: string): string {
+  const isThisYear = isSameYear(date, getToday(timeZone))
+  return formatDate(date, isThisYear ? "monthDay" : "medium")
+}
+
 /** "Today", "Tomorrow", "Yesterday", "Tue, Jan 12" or "Jan 12, 2025". */
 export function formatDay(date: string, timeZone?: string): string {
   const today = getToday(timeZone)
