@@ -13,6 +13,7 @@ import messaging from "./messaging.json"
 import myVendors from "./myVendors.json"
 import navigation from "./navigation.json"
 import notifications from "./notifications.json"
+import paymentNotices from "./paymentNotices.json"
 import payments from "./payments.json"
 import planRequests from "./planRequests.json"
 import quotes from "./quotes.json"
@@ -41,6 +42,7 @@ export default {
   myVendors,
   navigation,
   notifications,
+  paymentNotices,
   payments,
   planRequests,
   quotes,
