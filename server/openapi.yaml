@@ -1238,6 +1238,26 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ClientIdInputRequest'
+  /invoices/next-number:
+    get:
+      operationId: suggestInvoiceNumber
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceNumberSuggestion'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs:
     get:
       operationId: listJobs
@@ -2252,7 +2272,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LinesInputRequest'
+              $ref: '#/components/schemas/InvoiceInputRequest'
         required: true
       security:
       - accessToken: []
@@ -8035,6 +8055,42 @@ components:
           format: date-time
         status:
           $ref: '#/components/schemas/InvoiceStatus'
+        invoiceNumber:
+          type: string
+        issuedOn:
+          type: string
+          format: date
+        serviceDate:
+          type: string
+          format: date
+        dueOn:
+          type: string
+          format: date
+        paymentTermsDays:
+          type: integer
+        documentId:
+          type: string
+          format: uuid
+          nullable: true
+        document:
+          allOf:
+          - $ref: '#/components/schemas/Attachment'
+          nullable: true
+          description: The vendor's own PDF.
+        vendorName:
+          type: string
+        vendorAddress:
+          type: string
+        vendorTaxId:
+          type: string
+        organisationName:
+          type: string
+        organisationTaxId:
+          type: string
+        locationName:
+          type: string
+        locationAddress:
+          type: string
         isFlagged:
           type: boolean
         audit:
@@ -8079,19 +8135,33 @@ components:
       - createdAt
       - declinedTotal
       - disputeNote
+      - document
+      - documentId
+      - dueOn
       - id
+      - invoiceNumber
       - isFlagged
+      - issuedOn
       - jobId
       - lines
+      - locationAddress
+      - locationName
+      - organisationName
+      - organisationTaxId
       - paidAt
       - paymentRef
+      - paymentTermsDays
       - pendingPayment
+      - serviceDate
       - status
       - subtotal
       - supersededAt
       - tax
       - taxRate
       - total
+      - vendorAddress
+      - vendorName
+      - vendorTaxId
       - waivedAt
     InvoiceAudit:
       type: object
@@ -8174,6 +8244,41 @@ components:
       required:
       - decision
       - invoiceId
+    InvoiceInputRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/LineInputRequest'
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `latestQuoteId`, `approvedQuoteId`,
+            `latestInvoiceId`.
+        invoiceNumber:
+          type: string
+          description: By default the revised invoice's number, or else `PL-<job number>`.
+          maxLength: 21
+        documentId:
+          type: string
+          format: uuid
+          description: The caller's uploaded PDF, or that of an earlier invoice of
+            the job. A revision has no PDF unless it names one.
+      required:
+      - lines
+    InvoiceNumberSuggestion:
+      type: object
+      properties:
+        invoiceNumber:
+          type: string
+          nullable: true
+          description: Null until the vendor has used its own number.
+      required:
+      - invoiceNumber
     InvoiceStatus:
       type: string
       enum:
@@ -9388,23 +9493,6 @@ components:
       - parts
       - trip
       - other
-    LinesInputRequest:
-      type: object
-      properties:
-        clientId:
-          type: string
-          format: uuid
-        lines:
-          type: array
-          items:
-            $ref: '#/components/schemas/LineInputRequest'
-        expectedValues:
-          type: object
-          additionalProperties: {}
-          description: The values that the user saw, of any of `latestQuoteId`, `approvedQuoteId`,
-            `latestInvoiceId`.
-      required:
-      - lines
     Location:
       type: object
       properties:
@@ -10301,6 +10389,8 @@ components:
           type: string
         currency:
           type: string
+        taxId:
+          type: string
         approvalLimit:
           type: string
           format: decimal
@@ -10327,6 +10417,7 @@ components:
       - isClosed
       - isSuspended
       - name
+      - taxId
     OrganisationSummary:
       type: object
       properties:
@@ -10338,6 +10429,8 @@ components:
         country:
           type: string
         currency:
+          type: string
+        taxId:
           type: string
         approvalLimit:
           type: string
@@ -10368,6 +10461,7 @@ components:
       - isSuspended
       - locationCount
       - name
+      - taxId
     OrganisationSummaryPage:
       type: object
       properties:
@@ -10675,6 +10769,9 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        taxId:
+          type: string
+          maxLength: 40
         emergencyApprovalLimit:
           type: string
           format: decimal
@@ -10684,7 +10781,7 @@ components:
           type: object
           additionalProperties: {}
           description: The values that the user saw, of any of `name`, `approvalLimit`,
-            `emergencyApprovalLimit`.
+            `taxId`, `emergencyApprovalLimit`.
     PatchedPlanInputRequest:
       type: object
       properties:
@@ -10873,6 +10970,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        paymentTermsDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        billingAddress:
+          type: string
+          maxLength: 300
+        taxId:
+          type: string
+          maxLength: 40
         acceptsEmergencies:
           type: boolean
         unavailableUntil:
@@ -10894,7 +11001,8 @@ components:
           additionalProperties: {}
           description: The values that the user saw, of any of `name`, `categoryIds`,
             `serviceAreaPostcodes`, `active`, `phone`, `dispatchEmail`, `paymentInstructions`,
-            `acceptsEmergencies`, `unavailableUntil`, `insuranceExpiresOn`.
+            `paymentTermsDays`, `billingAddress`, `taxId`, `acceptsEmergencies`, `unavailableUntil`,
+            `insuranceExpiresOn`.
     PayableInvoice:
       type: object
       properties:
@@ -11706,6 +11814,8 @@ components:
         id:
           type: string
           format: uuid
+        invoiceNumber:
+          type: string
         paidAt:
           type: string
           format: date-time
@@ -11731,6 +11841,7 @@ components:
       - currency
       - id
       - invoiceId
+      - invoiceNumber
       - jobId
       - jobNumber
       - jobUpdatedAt
@@ -12517,6 +12628,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        paymentTermsDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        billingAddress:
+          type: string
+          maxLength: 300
+        taxId:
+          type: string
+          maxLength: 40
         acceptsEmergencies:
           type: boolean
         unavailableUntil:
@@ -12913,6 +13034,13 @@ components:
           type: string
         paymentInstructions:
           type: string
+        paymentTermsDays:
+          type: integer
+          description: From an invoice's issue to its due date.
+        billingAddress:
+          type: string
+        taxId:
+          type: string
         acceptsEmergencies:
           type: boolean
         unavailableUntil:
@@ -12929,16 +13057,19 @@ components:
       - acceptedCount
       - acceptsEmergencies
       - active
+      - billingAddress
       - categoryIds
       - dispatchEmail
       - id
       - insuranceExpiresOn
       - name
       - paymentInstructions
+      - paymentTermsDays
       - phone
       - rating
       - ratingCount
       - serviceAreaPostcodes
+      - taxId
       - unacceptedCount
       - unavailableUntil
       - userCount
@@ -13042,6 +13173,16 @@ components:
         paymentInstructions:
           type: string
           maxLength: 1000
+        paymentTermsDays:
+          type: integer
+          maximum: 365
+          minimum: 0
+        billingAddress:
+          type: string
+          maxLength: 300
+        taxId:
+          type: string
+          maxLength: 40
         acceptsEmergencies:
           type: boolean
         unavailableUntil:

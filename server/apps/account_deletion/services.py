@@ -38,6 +38,7 @@ def delete_account(*, user: User, password: str) -> None:
     erase_user(user=user)
     erase_escalated_contacts(user)
     propagate_user_rename(user)
+    user.payment_attempts.update(actor_name="")
     user.inbox_entries.all().delete()
     user.muted_topics.all().delete()
     if user.organisation and not get_team_members(member=user).exists():

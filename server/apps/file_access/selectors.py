@@ -8,7 +8,7 @@ from apps.accounts.models import User
 from apps.common.roles import Role
 from apps.files.models import Upload
 from apps.files.selectors import get_unattached_uploads
-from apps.jobs.models import Appointment, Attachment, Job, Quote
+from apps.jobs.models import Appointment, Attachment, Invoice, Job, Quote
 from apps.jobs.selectors import can_see_site_details
 from apps.maintenance.models import ExternalService
 from apps.messaging.models import Message
@@ -49,10 +49,17 @@ def _can_see_external_certificate(user: User, upload: Upload) -> bool:
     return ExternalService.objects.restrict(user).filter(certificates=upload).exists()
 
 
+def _can_see_invoice_document(user: User, upload: Upload) -> bool:
+    if user.is_technician:
+        return False
+    return Invoice.objects.restrict(user).filter(document=upload).exists()
+
+
 # One check for each model that references Upload, the most often downloaded first.
 CHECKS_BY_MODEL: dict[type[Model], Callable[[User, Upload], bool]] = {
     Attachment: _can_see_job_attachment,
     Message: _can_see_message_photo,
     Equipment: _can_see_data_plate,
     ExternalService: _can_see_external_certificate,
+    Invoice: _can_see_invoice_document,
 }

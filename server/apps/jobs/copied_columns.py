@@ -13,6 +13,7 @@ from apps.jobs.models import Job
 SOURCE_RELATIONS = [
     "assignment__vendor",
     "category",
+    "current_invoice",
     "equipment",
     "location",
     "organisation",
@@ -41,6 +42,9 @@ def _build_search_text(job: Job) -> str:
         values.append(job.equipment.label)
     if job.vendor:
         values.append(job.vendor.name)
+    # `build_search_filter` reads a default invoice number as the job's number.
+    if job.current_invoice and not job.current_invoice.has_default_number:
+        values.append(job.current_invoice.invoice_number)
     return "\n".join(map(normalize_text, values))
 
 

@@ -48,5 +48,6 @@ urlpatterns = [
     path("jobs", requests.JobListCreateView.as_view()),
     path("jobs/<uuid:job_id>", requests.JobView.as_view()),
     path("jobs/<uuid:job_id>/", include(action_patterns)),
+    path("invoices/next-number", priced_documents.NextInvoiceNumberView.as_view()),
     path("", include("apps.jobs.listing.urls")),
 ]

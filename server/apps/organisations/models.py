@@ -23,6 +23,7 @@ class Organisation(BaseModel):
     name = models.CharField(max_length=120)
     country = models.CharField(max_length=2)
     currency = models.CharField(max_length=3)
+    tax_id = models.CharField(max_length=40, blank=True, default="")
     approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
     emergency_approval_limit = models.DecimalField(
         max_digits=10, decimal_places=2, null=True

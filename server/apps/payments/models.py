@@ -44,8 +44,10 @@ class PaymentAttempt(BaseModel):
     )
     # Null, with an empty card, for a charge whose own attempt was lost in a restore.
     created_by = models.ForeignKey(
-        User, models.PROTECT, null=True, related_name="+", db_index=False
+        User, models.PROTECT, null=True, related_name="payment_attempts"
     )
+    # The name of `created_by` at the time. Account deletion empties it.
+    actor_name = models.TextField(null=True)
     method = models.CharField(max_length=8, choices=PaymentMethod)
     amount = models.DecimalField(max_digits=12, decimal_places=2)
     currency = models.CharField(max_length=3)

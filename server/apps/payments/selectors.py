@@ -2,10 +2,19 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.db.models import Count, F, OuterRef, QuerySet, Subquery, Sum, TextField
+from django.db.models import (
+    Count,
+    F,
+    OuterRef,
+    QuerySet,
+    Subquery,
+    Sum,
+    TextField,
+    Value,
+)
 from django.db.models.expressions import Combinable
 from django.db.models.fields.json import KeyTextTransform
-from django.db.models.functions import Coalesce
+from django.db.models.functions import Coalesce, NullIf
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
@@ -80,10 +89,11 @@ def get_receipt_rows(*, user: User) -> QuerySet[PaymentAttempt, Any]:
         "card_last4",
         "reference",
         "resolved_at",
+        "actor_name",
         job_number=F("job__job_number"),
         category_id=F("job__category_id"),
-        actor_name=F("created_by__name"),
-        **_build_job_columns(prefix="job__"),
+        invoice_number=F("invoice__invoice_number"),
+        **_build_row_columns(job_prefix="job__", invoice_prefix="invoice__"),
     )
 
 
@@ -106,7 +116,7 @@ def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
         invoice_id=F("current_invoice_id"),
         currency=F("organisation__currency"),
         pending_card_last4=Subquery(pending_attempts.values("card_last4")),
-        **_build_job_columns(prefix=""),
+        **_build_row_columns(job_prefix="", invoice_prefix="current_invoice__"),
     )
 
 
@@ -117,17 +127,21 @@ def _get_payable_jobs(user: User) -> QuerySet[Job]:
     )
 
 
-def _build_job_columns(*, prefix: str) -> dict[str, Combinable]:
-    """Return the columns that describe the job reached through `prefix`."""
+def _build_row_columns(
+    *, job_prefix: str, invoice_prefix: str
+) -> dict[str, Combinable]:
+    """Return the columns that describe an invoice, with its names as at issue."""
     return {
         "title": Coalesce(
-            f"{prefix}equipment__label",
-            KeyTextTransform(get_language(), f"{prefix}category__names"),
+            NullIf(
+                f"{invoice_prefix}equipment_label", Value(""), output_field=TextField()
+            ),
+            KeyTextTransform(get_language(), f"{job_prefix}category__names"),
             output_field=TextField(),
         ),
-        "job_updated_at": F(f"{prefix}updated_at"),
-        "category_group": F(f"{prefix}category__group"),
-        "vendor_name": F(f"{prefix}vendor__name"),
-        "location_name": F(f"{prefix}location__name"),
-        "timezone": F(f"{prefix}location__timezone"),
+        "job_updated_at": F(f"{job_prefix}updated_at"),
+        "category_group": F(f"{job_prefix}category__group"),
+        "vendor_name": F(f"{invoice_prefix}vendor_name"),
+        "location_name": F(f"{invoice_prefix}location_name"),
+        "timezone": F(f"{invoice_prefix}timezone"),
     }

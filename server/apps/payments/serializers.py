@@ -72,6 +72,7 @@ class PayableInvoicePageSerializer(serializers.Serializer):
 
 class ReceiptSerializer(InvoiceRowSerializer):
     id = serializers.UUIDField()
+    invoice_number = serializers.CharField()
     paid_at = serializers.DateTimeField(source="resolved_at")
     method = EnumField(PaymentMethod)
     card_brand = serializers.CharField()

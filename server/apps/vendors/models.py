@@ -6,6 +6,7 @@ from apps.common.access import AccessPaths, RestrictedQuerySet
 from apps.common.models import BaseModel
 
 MAX_POSTCODE_COUNT = 2000
+DEFAULT_PAYMENT_TERMS_DAYS = 30
 
 
 class Vendor(BaseModel):
@@ -17,6 +18,11 @@ class Vendor(BaseModel):
     phone = models.CharField(max_length=30, blank=True)
     dispatch_email = models.EmailField(blank=True)
     payment_instructions = models.TextField(blank=True)
+    payment_terms_days = models.PositiveSmallIntegerField(
+        default=DEFAULT_PAYMENT_TERMS_DAYS
+    )
+    billing_address = models.TextField(blank=True, default="")
+    tax_id = models.CharField(max_length=40, blank=True, default="")
     active = models.BooleanField(default=True)
     accepts_emergencies = models.BooleanField(default=True, db_default=True)
     # The last day of absence.

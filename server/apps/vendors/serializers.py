@@ -17,6 +17,7 @@ from apps.common.roles import Role
 from apps.vendors.models import MAX_POSTCODE_COUNT
 
 MAX_CATEGORY_COUNT = 300
+MAX_PAYMENT_TERMS_DAYS = 365
 
 
 class VendorInputSerializer(serializers.Serializer):
@@ -34,6 +35,13 @@ class VendorInputSerializer(serializers.Serializer):
     payment_instructions = serializers.CharField(
         max_length=1000, required=False, allow_blank=True
     )
+    payment_terms_days = serializers.IntegerField(
+        min_value=0, max_value=MAX_PAYMENT_TERMS_DAYS, required=False
+    )
+    billing_address = serializers.CharField(
+        max_length=300, required=False, allow_blank=True
+    )
+    tax_id = serializers.CharField(max_length=40, required=False, allow_blank=True)
     accepts_emergencies = serializers.BooleanField(required=False)
     unavailable_until = DateInputField(required=False, allow_null=True)
     insurance_expires_on = DateInputField(required=False, allow_null=True)
@@ -80,6 +88,11 @@ class VendorSerializer(VendorRatingSerializer):
     phone = serializers.CharField()
     dispatch_email = serializers.CharField()
     payment_instructions = serializers.CharField()
+    payment_terms_days = serializers.IntegerField(
+        help_text="From an invoice's issue to its due date."
+    )
+    billing_address = serializers.CharField()
+    tax_id = serializers.CharField()
     accepts_emergencies = serializers.BooleanField()
     unavailable_until = serializers.DateField(
         allow_null=True, help_text="The last day of absence."

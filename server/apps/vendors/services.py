@@ -24,14 +24,21 @@ from apps.common.queries import get_by_id, require_unchanged, save_changes
 from apps.common.text import normalize_text
 from apps.jobs.renames import propagate_rename
 from apps.maintenance.triggers import handle_vendor_changes
-from apps.vendors.models import RateCard, Vendor
+from apps.vendors.models import DEFAULT_PAYMENT_TERMS_DAYS, RateCard, Vendor
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
 
 BATCH_SIZE = 1000
 RATE_NAMES = ("hourly_rate", "after_hours_rate", "trip_fee")
-AVAILABILITY_FIELDS = {"accepts_emergencies", "unavailable_until"}
+# What a vendor's own users may change. MANAGE_VENDORS covers every field.
+PERMISSIONS_BY_OWN_FIELD = {
+    "accepts_emergencies": Permission.SET_AVAILABILITY,
+    "unavailable_until": Permission.SET_AVAILABILITY,
+    "payment_terms_days": Permission.SUBMIT_INVOICES,
+    "billing_address": Permission.SUBMIT_INVOICES,
+    "tax_id": Permission.SUBMIT_INVOICES,
+}
 
 
 @transaction.atomic
@@ -45,6 +52,9 @@ def create_vendor(
     phone: str = "",
     dispatch_email: str = "",
     payment_instructions: str = "",
+    payment_terms_days: int = DEFAULT_PAYMENT_TERMS_DAYS,
+    billing_address: str = "",
+    tax_id: str = "",
     accepts_emergencies: bool = True,
     unavailable_until: date | None = None,
     insurance_expires_on: date | None = None,
@@ -61,6 +71,9 @@ def create_vendor(
         phone=phone,
         dispatch_email=dispatch_email,
         payment_instructions=payment_instructions,
+        payment_terms_days=payment_terms_days,
+        billing_address=billing_address,
+        tax_id=tax_id,
         accepts_emergencies=accepts_emergencies,
         unavailable_until=unavailable_until,
         insurance_expires_on=insurance_expires_on,
@@ -82,10 +95,12 @@ def update_vendor(
         lock_vendor_names()
     vendors = Vendor.objects.restrict(user).select_for_update(no_key=True)
     vendor = get_by_id(vendors, vendor_id)
-    is_availability_change = changes.keys() <= AVAILABILITY_FIELDS
-    if not (
-        is_availability_change and user.has_permission(Permission.SET_AVAILABILITY)
-    ):
+    own_fields = {
+        name
+        for name, permission in PERMISSIONS_BY_OWN_FIELD.items()
+        if user.has_permission(permission)
+    }
+    if not own_fields or changes.keys() - own_fields:
         require_permission(user, Permission.MANAGE_VENDORS)
     columns = dict(changes)
     if "name" in columns:

@@ -7,14 +7,21 @@ from django.db import models
 from apps.accounts.models import User
 from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
+from apps.files.models import Upload
 from apps.jobs.enums import InvoiceStatus, QuoteStatus
 from apps.jobs.models.appointment import Appointment
 from apps.jobs.models.assignment import Assignment
+from apps.jobs.models.invoice_snapshot import InvoiceSnapshot
 from apps.jobs.models.job import Job
 from apps.jobs.pricing.lines import Line
+from apps.vendors.models import Vendor
 
 if TYPE_CHECKING:
     from apps.payments.models import PaymentAttempt
+
+DEFAULT_NUMBER_PREFIX = "PL-"
+# The limit of a bill number in QuickBooks.
+MAX_NUMBER_LENGTH = 21
 
 
 class PricedDocument(BaseModel):
@@ -89,8 +96,22 @@ class Quote(PricedDocument):
         return self.call_out_appointment_id is not None
 
 
-class Invoice(PricedDocument):
+class Invoice(PricedDocument, InvoiceSnapshot):
     job = models.ForeignKey(Job, models.PROTECT, related_name="invoices")
+    vendor = models.ForeignKey(Vendor, models.PROTECT, related_name="+", db_index=False)
+    invoice_number = models.CharField(max_length=MAX_NUMBER_LENGTH, default="")
+    # `normalize_text(invoice_number)`.
+    normalized_number = models.TextField(default="")
+    # False for a default number, and for one that a revision kept.
+    has_new_number = models.BooleanField(default=False)
+    # Dates at the location. A revision is issued anew, so its terms start again.
+    issued_on = models.DateField()
+    service_date = models.DateField()
+    due_on = models.DateField()
+    # The vendor's own PDF.
+    document = models.ForeignKey(
+        Upload, models.PROTECT, null=True, related_name="invoices"
+    )
     status = models.CharField(
         max_length=10, choices=InvoiceStatus, default=InvoiceStatus.SUBMITTED
     )
@@ -113,8 +134,28 @@ class Invoice(PricedDocument):
                 fields=["job"],
                 condition=models.Q(superseded_at__isnull=True),
                 name="invoice_one_current",
+            ),
+            models.UniqueConstraint(
+                fields=["vendor", "normalized_number"],
+                condition=models.Q(superseded_at__isnull=True),
+                name="invoice_number_unique",
+            ),
+        ]
+        indexes = [
+            models.Index(
+                fields=["vendor", "created_at"],
+                condition=models.Q(has_new_number=True),
+                name="invoice_new_numbers",
             )
         ]
+
+    @property
+    def has_default_number(self) -> bool:
+        return self.invoice_number.startswith(DEFAULT_NUMBER_PREFIX)
+
+    @property
+    def payment_terms_days(self) -> int:
+        return (self.due_on - self.issued_on).days
 
     def find_pending_attempt(self) -> "PaymentAttempt | None":
         """Return the card payment whose outcome is not known yet, if there is one."""

@@ -13,7 +13,9 @@ from apps.common.fields import (
     EnumField,
     MoneyInputField,
 )
+from apps.common.text import normalize_text
 from apps.jobs.enums import LineKind, Urgency
+from apps.jobs.models.priced_documents import MAX_NUMBER_LENGTH
 from apps.jobs.periods import Period
 from apps.jobs.pricing.lines import Line
 
@@ -187,6 +189,28 @@ class QuoteInputSerializer(LinesInputSerializer):
     guarantee_days = serializers.IntegerField(
         required=False, min_value=0, max_value=MAX_GUARANTEE_DAYS
     )
+
+
+class InvoiceInputSerializer(LinesInputSerializer):
+    invoice_number = serializers.CharField(
+        required=False,
+        allow_blank=True,
+        max_length=MAX_NUMBER_LENGTH,
+        help_text="By default the revised invoice's number, or else `PL-<job number>`.",
+    )
+    document_id = serializers.UUIDField(
+        required=False,
+        help_text="The caller's uploaded PDF, or that of the job's earlier invoice. "
+        "A revision has no PDF unless it names one.",
+    )
+
+    def validate_invoice_number(self, value: str) -> str:
+        # Pasted text can hold line breaks and invisible characters.
+        words = ("".join(filter(str.isprintable, word)) for word in value.split())
+        number = " ".join(filter(None, words))
+        if number and not any(map(str.isalnum, normalize_text(number))):
+            raise serializers.ValidationError(_("Include a letter or a digit."))
+        return number
 
 
 class QuoteDecisionInputSerializer(serializers.Serializer):

@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from apps.common.fields import EnumField, MoneyField, TaxRateField
-from apps.files.serializers import PhotoSerializer
+from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.enums import InvoiceStatus, LineKind, QuoteStatus
 from apps.jobs.serializers.appointments import PeriodSerializer
 from apps.vendors.serializers import RatesSerializer
@@ -128,6 +128,22 @@ class PendingPaymentSerializer(serializers.Serializer):
 
 class InvoiceSerializer(PricedDocumentSerializer):
     status = EnumField(InvoiceStatus, source="document.status")
+    invoice_number = serializers.CharField(source="document.invoice_number")
+    issued_on = serializers.DateField(source="document.issued_on")
+    service_date = serializers.DateField(source="document.service_date")
+    due_on = serializers.DateField(source="document.due_on")
+    payment_terms_days = serializers.IntegerField(source="document.payment_terms_days")
+    document_id = serializers.UUIDField(source="document.document_id", allow_null=True)
+    document = AttachmentSerializer(
+        source="document.document", allow_null=True, help_text="The vendor's own PDF."
+    )
+    vendor_name = serializers.CharField(source="document.vendor_name")
+    vendor_address = serializers.CharField(source="document.vendor_address")
+    vendor_tax_id = serializers.CharField(source="document.vendor_tax_id")
+    organisation_name = serializers.CharField(source="document.organisation_name")
+    organisation_tax_id = serializers.CharField(source="document.organisation_tax_id")
+    location_name = serializers.CharField(source="document.location_name")
+    location_address = serializers.CharField(source="document.location_address")
     is_flagged = serializers.BooleanField(source="document.is_flagged")
     audit = InvoiceAuditSerializer()
     declined_total = MoneyField(
@@ -145,6 +161,12 @@ class InvoiceSerializer(PricedDocumentSerializer):
     waived_at = serializers.DateTimeField(source="document.waived_at", allow_null=True)
     superseded_at = serializers.DateTimeField(
         source="document.superseded_at", allow_null=True
+    )
+
+
+class InvoiceNumberSuggestionSerializer(serializers.Serializer):
+    invoice_number = serializers.CharField(
+        allow_null=True, help_text="Null until the vendor has used its own number."
     )
 
 

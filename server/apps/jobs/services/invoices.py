@@ -1,17 +1,23 @@
 from collections.abc import Sequence
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
+from django.utils.timezone import localdate
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
 from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
-from apps.common.errors import ConflictError, InvalidFieldError
+from apps.common.errors import ClientIdConflictError, ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.common.roles import Role
+from apps.common.text import normalize_text
+from apps.files.models import Upload, UploadKind
+from apps.files.selectors import get_own_uploads
 from apps.jobs.enums import InvoiceStatus, JobAction, QuoteStatus
 from apps.jobs.invoice_ids import derive_invoice_id
+from apps.jobs.invoice_numbers import set_invoice_number
 from apps.jobs.models import Invoice, JobEvent
 from apps.jobs.pricing.invoice_basis import get_invoice_rates
 from apps.jobs.pricing.lines import Line
@@ -36,11 +42,14 @@ def submit_invoice(
     user: User,
     job_id: UUID,
     lines: Sequence[Line],
+    invoice_number: str = "",
+    document_id: UUID | None = None,
     client_id: UUID | None = None,
     expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
-    if find_replayed_document(state, state.invoices, lines, client_id):
+    if replayed := find_replayed_document(state, state.invoices, lines, client_id):
+        _require_same_details(replayed, invoice_number, document_id)
         return state
     with apply_transition(state, JobAction.SUBMIT_INVOICE) as event:
         require_expected_documents(state, expected_values)
@@ -52,6 +61,12 @@ def submit_invoice(
         invoice = build_document(Invoice, event, priced_lines, client_id)
         invoice.id = derive_invoice_id(state.job.current_invoice_id or job_id)
         invoice.is_flagged = invoice.total > state.approved_quote.total * FLAG_FACTOR
+        invoice.vendor = state.assignment.vendor
+        invoice.set_snapshot(state.job, invoice.vendor)
+        _set_dates(invoice, state)
+        if document_id:
+            invoice.document = _get_document(user, state, document_id)
+        set_invoice_number(invoice, invoice_number, state.current_invoice)
         invoice.save()
         state.invoices.insert(0, invoice)
         event.amount = invoice.total
@@ -105,6 +120,44 @@ def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
             "invoice_replaced", _("The vendor has sent a new invoice. Review that one.")
         )
     return invoice
+
+
+def _require_same_details(
+    invoice: Invoice, invoice_number: str, document_id: UUID | None
+) -> None:
+    is_same_number = normalize_text(invoice_number) in ("", invoice.normalized_number)
+    if not is_same_number or document_id != invoice.document_id:
+        raise ClientIdConflictError(invoice.id)
+
+
+def _set_dates(invoice: Invoice, state: JobState) -> None:
+    zone = state.job.location.zone
+    invoice.issued_on = localdate(invoice.created_at, zone)
+    invoice.due_on = invoice.issued_on + timedelta(
+        days=invoice.vendor.payment_terms_days
+    )
+    invoice.service_date = localdate(_get_service_time(state), zone)
+
+
+def _get_service_time(state: JobState) -> datetime:
+    """Return the last recorded time on site, or else that of the confirmation."""
+    assert state.job.completed_at, f"job {state.job.id} is not completed"
+    visit_times = [
+        visit.finished_at or visit.started_at for visit in state.appointments
+    ]
+    return max(filter(None, visit_times), default=state.job.completed_at)
+
+
+def _get_document(user: User, state: JobState, document_id: UUID) -> Upload:
+    [upload] = get_own_uploads(
+        user=user,
+        upload_ids=[document_id],
+        kind=None,
+        attached_ids=[row.document_id for row in state.invoices if row.document_id],
+    )
+    if upload.kind != UploadKind.DOCUMENT:
+        raise InvalidFieldError("document_id", _("Attach your invoice as a PDF."))
+    return upload
 
 
 def _settle_zero_invoice(state: JobState, invoice: Invoice, event: JobEvent) -> None:

@@ -1,11 +1,14 @@
 from uuid import UUID
 
+from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.common.requests import get_user, parse_body
+from apps.jobs.invoice_numbers import suggest_invoice_number
 from apps.jobs.serializers import inputs
+from apps.jobs.serializers.priced_documents import InvoiceNumberSuggestionSerializer
 from apps.jobs.services.invoices import approve_invoice, dispute_invoice, submit_invoice
 from apps.jobs.services.quotes import approve_quote, decline_quote, submit_quote
 from apps.jobs.services.replacements import decline_vendor
@@ -43,11 +46,21 @@ class QuoteDecisionView(JobActionView):
 
 
 class InvoiceView(APIView):
-    @describe_action("submit_invoice", inputs.LinesInputSerializer)
+    @describe_action("submit_invoice", inputs.InvoiceInputSerializer)
     def post(self, request: Request, job_id: UUID) -> Response:
-        body = parse_body(request, inputs.LinesInputSerializer)
+        body = parse_body(request, inputs.InvoiceInputSerializer)
         state = submit_invoice(user=get_user(request), job_id=job_id, **body)
         return build_detail_response(request, state)
+
+
+class NextInvoiceNumberView(APIView):
+    @extend_schema(
+        operation_id="suggest_invoice_number",
+        responses=InvoiceNumberSuggestionSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        suggestion = {"invoice_number": suggest_invoice_number(user=get_user(request))}
+        return Response(InvoiceNumberSuggestionSerializer(suggestion).data)
 
 
 class InvoiceDecisionView(JobActionView):

@@ -42,10 +42,10 @@ NEXT_STEP_BY_STATUS: dict[str, NextStep] = {
 def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     job = state.job
     job.updated_at = changed_at
+    invoice = job.current_invoice = state.current_invoice
     set_copied_columns(job)
     _update_visit_columns(state)
 
-    invoice = job.current_invoice = state.current_invoice
     job.amount = _get_amount(state)
     job.guaranteed_until = _get_guarantee_end(state)
     job.spent_on = (

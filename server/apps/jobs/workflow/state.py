@@ -120,7 +120,9 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
         user=user,
         quotes=list(job.quotes.select_related("created_by").order_by("-created_at")),
         invoices=(
-            list(job.invoices.order_by("-created_at")) if job.current_invoice_id else []
+            list(job.invoices.select_related("document").order_by("-created_at"))
+            if job.current_invoice_id
+            else []
         ),
         appointments=list(
             job.appointments.select_related("technician").order_by(

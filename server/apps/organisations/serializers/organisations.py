@@ -9,6 +9,7 @@ class OrganisationSerializer(serializers.Serializer):
     name = serializers.CharField()
     country = serializers.CharField()
     currency = serializers.CharField()
+    tax_id = serializers.CharField()
     approval_limit = MoneyField()
     emergency_approval_limit = MoneyField(allow_null=True)
     is_suspended = serializers.BooleanField()
@@ -26,6 +27,7 @@ class BaseOrganisationInputSerializer(serializers.Serializer):
 
 
 class OrganisationInputSerializer(BaseOrganisationInputSerializer):
+    tax_id = serializers.CharField(max_length=40, required=False, allow_blank=True)
     emergency_approval_limit = MoneyInputField(required=False, allow_null=True)
 
 

@@ -18,6 +18,7 @@ def create_attempt(
         job=state.job,
         organisation=state.job.organisation,
         created_by=user,
+        actor_name=user.name if user else None,
         method=method,
         amount=state.current_invoice.total,
         currency=state.assignment.currency,

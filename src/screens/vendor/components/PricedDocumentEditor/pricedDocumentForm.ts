@@ -39,7 +39,7 @@ export type EvidenceValues = z.infer<typeof evidenceSchema>
 export type LineValues = z.infer<typeof lineSchema>
 export type PricedDocumentValues = z.infer<typeof pricedDocumentSchema>
 export type PricedDocumentForm = UseFormReturn<PricedDocumentValues>
-export type PricedDocumentSubmission = Schemas["LinesInputRequest"] & {
+export type PricedDocumentSubmission = Schemas["InvoiceInputRequest"] & {
   evidence?: EvidenceValues
 }
 
