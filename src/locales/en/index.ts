@@ -16,6 +16,7 @@ import notifications from "./notifications.json"
 import paymentNotices from "./paymentNotices.json"
 import payments from "./payments.json"
 import planRequests from "./planRequests.json"
+import pricing from "./pricing.json"
 import quotes from "./quotes.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
@@ -45,6 +46,7 @@ export default {
   paymentNotices,
   payments,
   planRequests,
+  pricing,
   quotes,
   request,
   restaurant,
