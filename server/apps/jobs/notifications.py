@@ -10,12 +10,13 @@ from apps.common.roles import Role
 from apps.common.sockets import SocketEvent, SocketEventType, publish_events
 from apps.jobs.callbacks import get_callback_repairs
 from apps.jobs.email_details import list_email_details
-from apps.jobs.enums import JobEventKind, NextStep, Urgency
+from apps.jobs.enums import JobEventKind, JobStatus, NextStep, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
 from apps.jobs.shared_messages import deliver_earlier_messages, deliver_shared_messages
 from apps.jobs.warranties import get_job_warranty_end
 from apps.notifications.emails import get_email_roles
+from apps.notifications.enums import NotificationTopic
 from apps.notifications.models import InboxEntry, Notification
 from apps.notifications.registry import NOTIFICATION_TYPES
 from apps.notifications.services import send_notification
@@ -88,6 +89,8 @@ def send_job_notification(
         job_number=job.job_number,
         **fields,
     )
+    if NOTIFICATION_TYPES[kind].topic == NotificationTopic.INVOICES:
+        _set_invoice_details(notification, job)
     dispatch_email = ""
     if assignment and Role.VENDOR in get_email_roles(notification):
         dispatch_email = assignment.vendor.dispatch_email
@@ -97,6 +100,13 @@ def send_job_notification(
         dispatch_email=dispatch_email,
         list_email_details=partial(list_email_details, job) if has_link else None,
     )
+
+
+def _set_invoice_details(notification: Notification, job: Job) -> None:
+    if invoice := job.current_invoice:
+        notification.invoice_number = invoice.invoice_number
+        if job.status in (JobStatus.INVOICED, JobStatus.INVOICE_APPROVED):
+            notification.due_on = invoice.due_on
 
 
 def _publish_job_change(event: JobEvent) -> None:

@@ -9,7 +9,8 @@ from django.db.models.sql.compiler import SQLCompiler
 
 from apps.common.text import normalize_text
 
-_JOB_NUMBER = re.compile(r"#? ?([0-9]{1,9})")
+_JOB_NUMBER = re.compile(r"(?:#|pl-)? ?([0-9]{1,9})")
+_DEFAULT_INVOICE_NUMBER = re.compile(r"pl-([0-9]+)")
 
 
 class ContainsInOrder(Lookup):
@@ -36,7 +37,12 @@ def build_search_filter(search: str, *, includes_restaurant: bool) -> Q:
     def match_in_order(*ordered_words: str) -> Q:
         return Q(ContainsInOrder(F("search_text"), [*prefix, *ordered_words]))
 
-    has_every_word = Q(*map(match_in_order, words))
+    def match_word(word: str) -> Q:
+        if match := _DEFAULT_INVOICE_NUMBER.fullmatch(word):
+            return match_in_order(word) | match_in_order(f"#{match[1]}")
+        return match_in_order(word)
+
+    has_every_word = Q(*map(match_word, words))
     if len(words) < 2:
         return has_every_word
     # This matches no further job. It shows PostgreSQL how often the words occur
@@ -45,6 +51,6 @@ def build_search_filter(search: str, *, includes_restaurant: bool) -> Q:
 
 
 def parse_job_number(search: str) -> int | None:
-    """Return the number of a `search` such as "1042" or "#1042"."""
+    """Return the number of a `search` such as "1042", "#1042" or "PL-1042"."""
     match = _JOB_NUMBER.fullmatch(normalize_text(search))
     return int(match[1]) if match else None

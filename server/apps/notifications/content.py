@@ -10,6 +10,7 @@ from zoneinfo import ZoneInfo
 from django.conf import settings
 from django.db.models import F, QuerySet
 from django.utils.translation import get_language
+from django.utils.translation import gettext as _
 
 from apps.accounts.models import get_display_name
 from apps.common.dates import format_day_and_time, format_long_date
@@ -29,6 +30,7 @@ class NotificationContent:
     topic: str
     job_id: UUID | None
     job_number: int | None
+    invoice_number: str
     vendor_id: UUID | None
     amount: Decimal | None
     visit_start: datetime | None
@@ -71,12 +73,22 @@ class NotificationContent:
             self.job_number and f"#{self.job_number}",
             self.location_name if is_restaurant else self.organisation_name,
             self.vendor_name,
+            self._format_invoice(),
         )
         return " · ".join(str(part) for part in parts if part)
 
     def _get_category_name(self) -> str:
         names = self.category_names
         return names[get_language() or settings.LANGUAGE_CODE] if names else ""
+
+    def _format_invoice(self) -> str:
+        if not self.invoice_number:
+            return ""
+        if self.due_on is None:
+            return _("Invoice {number}").format(number=self.invoice_number)
+        return _("Invoice {number}, due {due_on}").format(
+            number=self.invoice_number, due_on=format_long_date(self.due_on)
+        )
 
     def _format_amount(self) -> str:
         if self.amount is None or self.currency is None:
@@ -99,6 +111,7 @@ def select_content(
         "topic",
         "job_id",
         "job_number",
+        "invoice_number",
         "vendor_id",
         "amount",
         "visit_start",

@@ -52,6 +52,7 @@ class Notification(BaseModel):
     # Null when the recipients have lost access to the job that `job_number` names.
     job = models.ForeignKey("jobs.Job", models.PROTECT, null=True, related_name="+")
     job_number = models.PositiveIntegerField(null=True)
+    invoice_number = models.TextField(blank=True, default="")
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
     due_on = models.DateField(null=True)

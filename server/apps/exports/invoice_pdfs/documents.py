@@ -5,6 +5,7 @@ from django.utils.translation import gettext as _
 from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable, Spacer
 
+from apps.accounts.models import get_optional_display_name
 from apps.common.dates import format_long_date
 from apps.common.money import format_money
 from apps.common.pdf import styles
@@ -19,21 +20,20 @@ SECTION_GAP = 20
 
 
 def render_invoice_pdf(invoice: Invoice) -> bytes:
-    title = _("Invoice #%(number)s") % {"number": invoice.job.job_number}
+    title = _format_invoice_name(invoice)
     is_payment_pending = invoice.find_pending_attempt() is not None
     status, status_color = _describe_status(invoice, is_payment_pending)
-    issue_date = _format_local_date(invoice, invoice.created_at)
     flowables = [
         sections.build_heading(
             title=title,
-            subtitle=_("Issued on %(date)s") % {"date": issue_date},
+            subtitle=_("Job #%(number)s") % {"number": invoice.job.job_number},
             amount=format_money(invoice.total, invoice.assignment.currency),
             status=status,
             status_color=status_color,
         ),
         *_build_body(invoice),
     ]
-    instructions = invoice.assignment.vendor.payment_instructions
+    instructions = invoice.payment_instructions
     is_payable = invoice.status == InvoiceStatus.APPROVED and not is_payment_pending
     if instructions and is_payable:
         flowables.append(build_text(_("Paying by check or transfer"), styles.HEADING))
@@ -46,10 +46,11 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
 def render_receipt_pdf(receipt: PaymentAttempt, invoice: Invoice) -> bytes:
     title = _("Receipt #%(number)s") % {"number": invoice.job.job_number}
     payment_date = _format_local_date(invoice, receipt.resolved_at)
+    payment_text = _("Paid on %(date)s") % {"date": payment_date}
     flowables = [
         sections.build_heading(
             title=title,
-            subtitle=_("Paid on %(date)s") % {"date": payment_date},
+            subtitle=f"{_format_invoice_name(invoice)} · {payment_text}",
             amount=format_money(receipt.amount, receipt.currency),
             status=_("Paid in full"),
             status_color=styles.SUCCESS_COLOR,
@@ -63,10 +64,16 @@ def render_receipt_pdf(receipt: PaymentAttempt, invoice: Invoice) -> bytes:
     )
 
 
+def _format_invoice_name(invoice: Invoice) -> str:
+    return _("Invoice %(number)s") % {"number": invoice.invoice_number}
+
+
 def _build_body(invoice: Invoice) -> list[Flowable]:
     return [
         Spacer(0, SECTION_GAP),
         sections.build_parties(invoice),
+        Spacer(0, SECTION_GAP),
+        sections.build_dates(invoice),
         Spacer(0, SECTION_GAP),
         sections.build_lines(invoice),
         Spacer(0, SECTION_GAP / 2),
@@ -75,14 +82,14 @@ def _build_body(invoice: Invoice) -> list[Flowable]:
 
 
 def _build_payment_details(receipt: PaymentAttempt) -> Flowable:
-    user = receipt.created_by
+    actor_name = get_optional_display_name(receipt.actor_name)
     is_card = receipt.method == PaymentMethod.CARD
-    user_label = _("Paid by") if is_card else _("Recorded by")
+    actor_label = _("Paid by") if is_card else _("Recorded by")
     return sections.build_details(
         [
             sections.build_detail(_("Payment method"), _describe_method(receipt)),
             sections.build_detail(_("Payment reference"), receipt.reference),
-            sections.build_detail(user_label, user.display_name) if user else [],
+            sections.build_detail(actor_label, actor_name) if actor_name else [],
         ]
     )
 
@@ -114,4 +121,4 @@ def _describe_status(invoice: Invoice, is_payment_pending: bool) -> tuple[str, C
 
 
 def _format_local_date(invoice: Invoice, time: datetime | None) -> str:
-    return format_long_date(localdate(time, invoice.job.location.zone))
+    return format_long_date(localdate(time, invoice.zone))

@@ -8,6 +8,7 @@ from django.utils.translation import gettext_lazy
 from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable, KeepTogether
 
+from apps.common.dates import format_long_date
 from apps.common.money import format_money
 from apps.common.pdf.elements import Cell, build_grid, build_table, build_text
 from apps.common.pdf.styles import BODY, CAPTION, HEADING, LABEL, STRONG, TITLE
@@ -47,24 +48,37 @@ def build_details(details: Sequence[Cell]) -> Flowable:
 
 
 def build_parties(invoice: Invoice) -> Flowable:
-    job, vendor = invoice.job, invoice.assignment.vendor
-    location = job.location
     return build_details(
         [
-            build_detail(_("Vendor"), vendor.name, vendor.phone),
+            build_detail(
+                _("Vendor"),
+                invoice.vendor_name,
+                invoice.vendor_address,
+                invoice.vendor_phone,
+                _format_tax_id(invoice.vendor_tax_id),
+            ),
             build_detail(
                 _("Billed to"),
-                job.organisation.name,
-                location.name,
-                location.street,
-                f"{location.city} {location.postcode}",
+                invoice.organisation_name,
+                invoice.location_name,
+                invoice.location_address,
+                _format_tax_id(invoice.organisation_tax_id),
             ),
             build_detail(
-                _("Service"),
-                job.category.name,
-                job.equipment.label if job.equipment else "",
-                _("Job #%(number)s") % {"number": job.job_number},
+                _("Service"), invoice.job.category.name, invoice.equipment_label
             ),
+        ]
+    )
+
+
+def build_dates(invoice: Invoice) -> Flowable:
+    days = invoice.payment_terms_days
+    terms = _("Net %(days)s") % {"days": days} if days else _("Due on receipt")
+    return build_details(
+        [
+            build_detail(_("Invoice date"), format_long_date(invoice.issued_on)),
+            build_detail(_("Due date"), format_long_date(invoice.due_on), terms),
+            build_detail(_("Service date"), format_long_date(invoice.service_date)),
         ]
     )
 
@@ -118,3 +132,7 @@ def _build_line_row(line: Line, currency: str) -> list[Cell]:
 
 def _format_decimal(value: Decimal) -> str:
     return f"{value.normalize():,f}"
+
+
+def _format_tax_id(tax_id: str) -> str:
+    return _("Tax ID: %(tax_id)s") % {"tax_id": tax_id} if tax_id else ""

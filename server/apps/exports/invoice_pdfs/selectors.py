@@ -8,10 +8,6 @@ from apps.jobs.models import Invoice
 def get_invoice(*, user: User, invoice_id: UUID) -> Invoice:
     """Return `invoice_id` with every row that its PDF prints, in one query."""
     invoices = Invoice.objects.restrict(user).select_related(
-        "assignment__vendor",
-        "job__category",
-        "job__equipment",
-        "job__location",
-        "job__organisation",
+        "assignment", "job__category", "job__organisation"
     )
     return get_by_id(invoices, invoice_id)

@@ -182,12 +182,14 @@ class JobScenario:
             completion.close_unrepaired, self.approver, reason=reason
         )
 
-    def submit_invoice(self, subtotal=None, *, lines=None):
+    def submit_invoice(self, subtotal=None, *, lines=None, **details):
         """Invoice `lines` or `subtotal`, by default exactly as quoted."""
         if subtotal is not None:
             lines = build_lines(subtotal)
         lines = lines or self.state.approved_quote.lines
-        return self.run_service(invoices.submit_invoice, self.vendor_user, lines=lines)
+        return self.run_service(
+            invoices.submit_invoice, self.vendor_user, lines=lines, **details
+        )
 
     def approve_invoice(self, note=""):
         invoice_id = self.job.current_invoice_id

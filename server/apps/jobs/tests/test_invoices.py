@@ -136,6 +136,7 @@ def test_approver_sees_the_audit_of_an_invoice(mock_clock):
         "onSiteMinutes": 170,
         "isOverTimeOnSite": True,
         "isTimeEdited": False,
+        "isReportedLate": False,
         "tripCount": "2.00",
         "visitCount": 1,
         "hasExtraTrips": True,
