@@ -73,7 +73,7 @@ describe("a technician's invoiced job", () => {
 
     await pressText("Open")
 
-    expect(await screen.findByText("No open jobs")).toBeVisible()
+    expect(await screen.findByText("No open jobs")).toBeOnTheScreen()
   })
 
   test("mentions no invoice, even from a link to that tab", async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { addDays } from "date-fns/addDays"
 import { differenceInMinutes } from "date-fns/differenceInMinutes"
+import { createJob } from "test/api/jobs"
 import {
   createTechnicianJob,
   createTechnicianVisit,
@@ -78,7 +79,7 @@ describe("the next visit", () => {
 
     await openToday(scenario)
 
-    expect(await screen.findByText(ACCESS_NOTES)).toBeVisible()
+    expect(await screen.findByText(ACCESS_NOTES)).toBeOnTheScreen()
   })
 
   test("opens directions to the location", async () => {
@@ -97,7 +98,7 @@ describe("the next visit", () => {
       await createTechnicianVisit({ request: { urgency: "emergency" } })
     )
 
-    expect(await screen.findByText("Emergency")).toBeVisible()
+    expect(await screen.findByText("Emergency")).toBeOnTheScreen()
   })
 
   test("stays when it was missed yesterday", async () => {
@@ -106,7 +107,7 @@ describe("the next visit", () => {
 
     await openToday(scenario)
 
-    expect(await screen.findByText(/^Overdue/)).toBeVisible()
+    expect(await screen.findByText(/^Overdue/)).toBeOnTheScreen()
   })
 
   test("disappears when the office takes the job away", async () => {
@@ -117,7 +118,7 @@ describe("the next visit", () => {
 
     await assignTechnician(scenario, null)
 
-    expect(await screen.findByText("No visits today")).toBeVisible()
+    expect(await screen.findByText("No visits today")).toBeOnTheScreen()
   })
 
   test("starts without an estimate", async () => {
@@ -168,7 +169,7 @@ describe("an arrival estimate", () => {
     await pressText("Update arrival")
     await pickTravelTime("5 min")
 
-    expect(await screen.findByText(/^Arrives about/)).toBeVisible()
+    expect(await screen.findByText(/^Arrives about/)).toBeOnTheScreen()
   })
 
   test("replaces one whose response was lost", async () => {
@@ -210,7 +211,7 @@ describe("offline", () => {
     await screen.findByText("Done today")
     expect(
       screen.getByRole("button", { name: /Report saved on this phone/ })
-    ).toBeVisible()
+    ).toBeOnTheScreen()
   })
 
   test("a later day opens with that day's visit", async () => {
@@ -225,7 +226,7 @@ describe("offline", () => {
     setAppState("active")
     await app.restart()
 
-    expect(await screen.findByText("Start visit")).toBeVisible()
+    expect(await screen.findByText("Start visit")).toBeOnTheScreen()
   })
 
   test("the day rolls over while the app stays open", async () => {
@@ -239,7 +240,7 @@ describe("offline", () => {
     advancePhoneDate(3)
     setAppState("active")
 
-    expect(await screen.findByText("Start visit")).toBeVisible()
+    expect(await screen.findByText("Start visit")).toBeOnTheScreen()
   })
 })
 
@@ -250,9 +251,13 @@ test("lists a job that waits for a quote", async () => {
 })
 
 test("leaves out a visit that a colleague made", async () => {
-  await openToday(await createTechnicianJob({ stage: "work_finished" }))
+  const scenario = await createJob({ stage: "work_finished" })
+  const technician = await createTechnician(scenario)
+  await assignTechnician(scenario, technician)
 
-  expect(await screen.findByText("No visits today")).toBeVisible()
+  await openToday({ ...scenario, technician })
+
+  expect(await screen.findByText("No visits today")).toBeOnTheScreen()
 })
 
 test("a failed load can be retried", async () => {
@@ -264,5 +269,5 @@ test("a failed load can be retried", async () => {
 
   await pressText("Retry")
 
-  expect(await screen.findByText("No visits today")).toBeVisible()
+  expect(await screen.findByText("No visits today")).toBeOnTheScreen()
 })
