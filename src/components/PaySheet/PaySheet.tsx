@@ -1,24 +1,24 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import CardFormSheet from "components/CardFormSheet/CardFormSheet"
+import CardOptions from "components/CardOptions/CardOptions"
 import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
 import QueryFallback from "components/QueryFallback/QueryFallback"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
-import { useDisclosure } from "hooks/useDisclosure"
+import { useCardFormSheet } from "hooks/useCardFormSheet"
 import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { isGatewayMissing } from "services/api/cards"
 import { useJob } from "services/api/jobs"
+import { isOutcomeUnknown } from "services/api/paymentErrors"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
-import CardOptions from "./components/CardOptions/CardOptions"
 import ManualPaymentInstructions from "./components/ManualPaymentInstructions/ManualPaymentInstructions"
 import PaidView from "./components/PaidView/PaidView"
 import PaymentErrorNotice from "./components/PaymentErrorNotice/PaymentErrorNotice"
-import { isOutcomeUnknown } from "./paymentErrors"
 import { useCardPayment } from "./useCardPayment"
 
 const CARD_HEIGHT = 66
@@ -37,9 +37,7 @@ export default function PaySheet({
   const jobQuery = useJob(jobId)
   const payment = useCardPayment(jobId)
   const canAddCard = usePermission("manage_cards")
-  const cardForm = useDisclosure()
-  // The two sheets alternate: each opens after the other's `onDismissed`.
-  const [isAddingCard, setIsAddingCard] = useState(false)
+  const cardForm = useCardFormSheet({ isOpen, onClose, onDismissed })
   const opensReceiptRef = useRef(false)
 
   const { cards, selectedCard, pendingPayment, error } = payment
@@ -52,10 +50,6 @@ export default function PaySheet({
   const isPaid = job?.status === "paid"
   const hasGateway = !isGatewayMissing(cards.error) && !isGatewayMissing(error)
 
-  function handleAddCard() {
-    setIsAddingCard(true)
-  }
-
   function handleViewReceipt() {
     opensReceiptRef.current = true
     onClose()
@@ -63,20 +57,11 @@ export default function PaySheet({
 
   function handleDismissed() {
     if (!isOutcomeUnknown(error)) payment.clearError()
-    if (isAddingCard) {
-      cardForm.open()
-      return
-    }
     if (opensReceiptRef.current && invoice) {
       navigation.navigate("Receipt", { invoiceId: invoice.id })
     }
     opensReceiptRef.current = false
-    onDismissed?.()
-  }
-
-  function handleCardFormDismissed() {
-    setIsAddingCard(false)
-    if (!isOpen) onDismissed?.()
+    cardForm.parentSheetProps.onDismissed()
   }
 
   function getTitles() {
@@ -104,7 +89,7 @@ export default function PaySheet({
     if (!invoice || !cards.data) return {}
     if (!cardId && !canAddCard) return { primary: doneButton }
     if (!cardId) {
-      const primary = { label: t("card.add"), onPress: handleAddCard }
+      const primary = { label: t("card.add"), onPress: cardForm.open }
       return { isOnlineOnly: true, primary }
     }
     return {
@@ -150,7 +135,7 @@ export default function PaySheet({
           selectedCardId={cardId}
           isLocked={payment.isPending || isRetry}
           onSelect={payment.selectCard}
-          onAdd={canAddCard ? handleAddCard : undefined}
+          onAdd={canAddCard ? cardForm.open : undefined}
         />
       </>
     )
@@ -159,20 +144,14 @@ export default function PaySheet({
   return (
     <>
       <Sheet
-        isOpen={isOpen && !isAddingCard}
-        onClose={onClose}
+        {...cardForm.parentSheetProps}
         onDismissed={handleDismissed}
         {...getTitles()}
         {...getButtons()}
       >
         {renderContent()}
       </Sheet>
-      <CardFormSheet
-        isOpen={cardForm.isOpen}
-        onClose={cardForm.close}
-        onDismissed={handleCardFormDismissed}
-        onSaved={payment.selectNewCard}
-      />
+      <CardFormSheet {...cardForm.sheetProps} onSaved={payment.selectNewCard} />
     </>
   )
 }

@@ -2,7 +2,7 @@ import ErrorNotice from "components/ErrorNotice/ErrorNotice"
 import Notice from "components/Notice/Notice"
 import { useTranslation } from "react-i18next"
 import type { PaymentCard } from "services/api/cards"
-import { isDecline, isOutcomeUnknown } from "../../paymentErrors"
+import { isDecline, isOutcomeUnknown } from "services/api/paymentErrors"
 
 type Props = { error: Error; card: PaymentCard | undefined }
 

@@ -1,5 +1,5 @@
-import { isGatewayMissing } from "services/api/cards"
-import { ApiError, NetworkError } from "services/api/errors"
+import { isGatewayMissing } from "./cards"
+import { ApiError, NetworkError } from "./errors"
 
 export function isDecline(error: Error | null): boolean {
   return error instanceof ApiError && error.status === 402
