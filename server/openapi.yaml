@@ -1238,6 +1238,105 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ClientIdInputRequest'
+  /invoices:
+    get:
+      operationId: listInvoices
+      parameters:
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 3
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: hasPaymentNotice
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: isWaitingForMe
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: orgId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceStatus'
+          maxItems: 4
+        description: If it excludes `paid`, the earliest dueOn is first. Otherwise
+          the latest change of status is.
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invoices/approval-summary:
+    get:
+      operationId: getInvoiceApprovalSummary
+      parameters:
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - invoices
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvoiceTotal'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /invoices/next-number:
     get:
       operationId: suggestInvoiceNumber
@@ -4335,12 +4434,33 @@ paths:
           type: string
           minLength: 1
       - in: query
+        name: hasPaymentNotice
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: ordering
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/PayableOrdering'
+          default: approved_on
+      - in: query
         name: pageSize
         schema:
           type: integer
           maximum: 200
           minimum: 1
           default: 50
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
       tags:
       - payable-invoices
       security:
@@ -4351,6 +4471,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PayableInvoicePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /payable-vendors:
+    get:
+      operationId: listPayableVendors
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: vendorId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - payable-vendors
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayableVendorPage'
           description: ''
         default:
           description: Error
@@ -4928,6 +5091,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /receivables:
+    get:
+      operationId: getReceivables
+      tags:
+      - receivables
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Receivables'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /recommendations:
     get:
       operationId: listRecommendations
@@ -5161,6 +5344,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DraftCountPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/accruals:
+    get:
+      operationId: listAccruals
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccrualPage'
           description: ''
         default:
           description: Error
@@ -6201,6 +6428,88 @@ components:
           maxLength: 128
       required:
       - password
+    Accrual:
+      type: object
+      properties:
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        jobUpdatedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/JobStatus'
+        title:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryGroup:
+          $ref: '#/components/schemas/CategoryGroup'
+        vendorName:
+          type: string
+        locationName:
+          type: string
+        finishedOn:
+          type: string
+          format: date
+        quotedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        invoiceNumber:
+          type: string
+          nullable: true
+        approvedOn:
+          type: string
+          format: date
+          nullable: true
+          description: After dateTo, if set.
+      required:
+      - approvedOn
+      - categoryGroup
+      - categoryId
+      - currency
+      - finishedOn
+      - invoiceNumber
+      - jobId
+      - jobNumber
+      - jobUpdatedAt
+      - locationName
+      - quotedTotal
+      - status
+      - title
+      - vendorName
+    AccrualPage:
+      type: object
+      description: '`jobCount` and `total` cover every page.'
+      properties:
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        jobCount:
+          type: integer
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Accrual'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        currency:
+          type: string
+      required:
+      - currency
+      - jobCount
+      - next
+      - results
+      - total
     ApplicableRate:
       type: object
       properties:
@@ -8093,6 +8402,12 @@ components:
           type: string
         isFlagged:
           type: boolean
+        needsReview:
+          type: boolean
+        reviewReasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewReason'
         audit:
           $ref: '#/components/schemas/InvoiceAudit'
         declinedTotal:
@@ -8108,6 +8423,10 @@ components:
         pendingPayment:
           allOf:
           - $ref: '#/components/schemas/PendingPayment'
+          nullable: true
+        paymentNotice:
+          allOf:
+          - $ref: '#/components/schemas/PaymentNotice'
           nullable: true
         paymentRef:
           type: string
@@ -8146,12 +8465,15 @@ components:
       - lines
       - locationAddress
       - locationName
+      - needsReview
       - organisationName
       - organisationTaxId
       - paidAt
+      - paymentNotice
       - paymentRef
       - paymentTermsDays
       - pendingPayment
+      - reviewReasons
       - serviceDate
       - status
       - subtotal
@@ -8266,8 +8588,8 @@ components:
         documentId:
           type: string
           format: uuid
-          description: The caller's uploaded PDF, or that of an earlier invoice of
-            the job. A revision has no PDF unless it names one.
+          description: The caller's uploaded PDF, or that of the job's earlier invoice.
+            A revision has no PDF unless it names one.
       required:
       - lines
     InvoiceNumberSuggestion:
@@ -8286,6 +8608,155 @@ components:
       - approved
       - disputed
       - paid
+    InvoiceSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/InvoiceStatus'
+        invoiceNumber:
+          type: string
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        currency:
+          type: string
+        issuedOn:
+          type: string
+          format: date
+        serviceDate:
+          type: string
+          format: date
+        dueOn:
+          type: string
+          format: date
+        overdueDayCount:
+          type: integer
+          description: 0 unless it is unpaid after dueOn at the location.
+        needsReview:
+          type: boolean
+        reviewReasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReviewReason'
+        paymentNotice:
+          allOf:
+          - $ref: '#/components/schemas/PaymentNotice'
+          nullable: true
+        pendingPayment:
+          allOf:
+          - $ref: '#/components/schemas/PendingPayment'
+          nullable: true
+        paymentRef:
+          type: string
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        waivedAt:
+          type: string
+          format: date-time
+          nullable: true
+        allowedActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobAction'
+          description: The job's, for the caller.
+        jobId:
+          type: string
+          format: uuid
+        jobNumber:
+          type: integer
+        jobUpdatedAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+        categoryId:
+          type: string
+          format: uuid
+        categoryGroup:
+          $ref: '#/components/schemas/CategoryGroup'
+        vendorId:
+          type: string
+          format: uuid
+        vendorName:
+          type: string
+        orgId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        locationId:
+          type: string
+          format: uuid
+        locationName:
+          type: string
+        timezone:
+          type: string
+      required:
+      - allowedActions
+      - categoryGroup
+      - categoryId
+      - currency
+      - dueOn
+      - id
+      - invoiceNumber
+      - issuedOn
+      - jobId
+      - jobNumber
+      - jobUpdatedAt
+      - locationId
+      - locationName
+      - needsReview
+      - orgId
+      - organisationName
+      - overdueDayCount
+      - paidAt
+      - paymentNotice
+      - paymentRef
+      - pendingPayment
+      - reviewReasons
+      - serviceDate
+      - status
+      - timezone
+      - title
+      - total
+      - vendorId
+      - vendorName
+      - waivedAt
+    InvoiceSummaryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    InvoiceTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - currency
+      - invoiceCount
+      - total
     JobAction:
       type: string
       enum:
@@ -10579,6 +11050,50 @@ components:
       required:
       - next
       - results
+    OwedTotal:
+      type: object
+      description: Submitted and approved invoices. The three ageing totals add up
+        to `total`.
+      properties:
+        currency:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        notDueTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        recentlyOverdueTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: 1 to 30 days overdue.
+        longOverdueTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Over 30 days overdue.
+        unapprovedCount:
+          type: integer
+          description: Part of invoiceCount.
+        unapprovedTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Part of total.
+      required:
+      - currency
+      - invoiceCount
+      - longOverdueTotal
+      - notDueTotal
+      - recentlyOverdueTotal
+      - total
+      - unapprovedCount
+      - unapprovedTotal
     PasswordChangeInputRequest:
       type: object
       properties:
@@ -11036,9 +11551,28 @@ components:
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
         currency:
           type: string
+        vendorId:
+          type: string
+          format: uuid
+        invoiceNumber:
+          type: string
         approvedOn:
           type: string
           format: date
+        dueOn:
+          type: string
+          format: date
+        overdueDayCount:
+          type: integer
+          readOnly: true
+        paymentNotice:
+          allOf:
+          - $ref: '#/components/schemas/PaymentNotice'
+          nullable: true
+          readOnly: true
+        pendingCardId:
+          type: string
+          nullable: true
         pendingCardLast4:
           type: string
           nullable: true
@@ -11049,14 +11583,20 @@ components:
       - categoryGroup
       - categoryId
       - currency
+      - dueOn
       - invoiceId
+      - invoiceNumber
       - jobId
       - jobNumber
       - jobUpdatedAt
       - locationName
+      - overdueDayCount
+      - paymentNotice
+      - pendingCardId
       - pendingCardLast4
       - timezone
       - title
+      - vendorId
       - vendorName
     PayableInvoicePage:
       type: object
@@ -11081,6 +11621,88 @@ components:
       - next
       - results
       - total
+    PayableOrdering:
+      type: string
+      enum:
+      - approved_on
+      - due_on
+    PayableVendor:
+      type: object
+      properties:
+        vendorId:
+          type: string
+          format: uuid
+        vendorName:
+          type: string
+        paymentInstructions:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        overdueTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        earliestDueOn:
+          type: string
+          format: date
+        invoices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayableInvoice'
+          description: The 5 that are due first.
+      required:
+      - earliestDueOn
+      - invoiceCount
+      - invoices
+      - overdueTotal
+      - paymentInstructions
+      - total
+      - vendorId
+      - vendorName
+    PayableVendorPage:
+      type: object
+      description: Totals cover every page. Only `sent*` count invoices with a payment
+        notice.
+      properties:
+        currency:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PayableVendor'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        overdueTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        sentCount:
+          type: integer
+        sentTotal:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - currency
+      - invoiceCount
+      - next
+      - overdueTotal
+      - results
+      - sentCount
+      - sentTotal
+      - total
     PaymentInputRequest:
       type: object
       properties:
@@ -11104,6 +11726,22 @@ components:
       enum:
       - card
       - recorded
+    PaymentNotice:
+      type: object
+      description: A check or transfer that was sent, and that the vendor has not
+        recorded.
+      properties:
+        sentAt:
+          type: string
+          format: date-time
+        senderName:
+          type: string
+        reference:
+          type: string
+      required:
+      - reference
+      - senderName
+      - sentAt
     PendingPayment:
       type: object
       description: A card payment with an unknown outcome. Its fields are empty for
@@ -11866,6 +12504,26 @@ components:
       required:
       - next
       - results
+    Receivables:
+      type: object
+      description: Each list has one item for a currency, in descending order of invoiceCount.
+      properties:
+        toSendCount:
+          type: integer
+          description: Jobs whose nextStep is submit_invoice or revise_invoice.
+        owed:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwedTotal'
+        recentlyPaid:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvoiceTotal'
+          description: In the last 30 days.
+      required:
+      - owed
+      - recentlyPaid
+      - toSendCount
     RecentRepair:
       type: object
       properties:
@@ -12180,6 +12838,58 @@ components:
           format: uuid
       required:
       - decision
+    ReviewReason:
+      type: object
+      description: Each value is null except for the kinds that its description names.
+      properties:
+        kind:
+          $ref: '#/components/schemas/ReviewReasonKind'
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          nullable: true
+          description: 'over_quote, above_rate_card: the excess. declined_total: the
+            total.'
+        percent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,15}(?:\.\d{0,1})?$
+          nullable: true
+          description: over_quote, unless the quote's total is 0.
+        dayCount:
+          type: integer
+          nullable: true
+          description: 'recent_repair: from that repair to the request.'
+        jobNumber:
+          type: integer
+          nullable: true
+          description: 'recent_repair, other_open_job: the other job.'
+        warrantyEndsOn:
+          type: string
+          format: date
+          nullable: true
+          description: under_warranty
+      required:
+      - amount
+      - dayCount
+      - jobNumber
+      - kind
+      - percent
+      - warrantyEndsOn
+    ReviewReasonKind:
+      type: string
+      enum:
+      - disputed
+      - over_quote
+      - declined_total
+      - above_rate_card
+      - over_time_on_site
+      - extra_trips
+      - late_visit_report
+      - recent_repair
+      - under_warranty
+      - other_open_job
     Role:
       type: string
       enum:

@@ -20,12 +20,10 @@ from apps.jobs.callbacks import (
     get_recent_repairs,
     is_routine_job,
 )
-from apps.jobs.enums import OPEN_STATUSES
 from apps.jobs.models import Job
+from apps.jobs.selectors import get_open_jobs
 from apps.jobs.warranties import get_job_warranty_end, get_valid_warranty_end
 from apps.organisations.models import Equipment
-
-# After completion only the invoice is open, so a new fault is not a duplicate.
 
 # With the location first, PostgreSQL stops scanning equipment when a page is full.
 WARNING_ORDER_KEY = ("location_name", "location_id", "id")
@@ -59,7 +57,7 @@ def get_equipment_with_warnings(
         "warranty_ends_on",
         location_name=F("location__name"),
         timezone=F("location__timezone"),
-        open_job_id=_build_first_job_id(_get_open_jobs()),
+        open_job_id=_build_first_job_id(get_open_jobs()),
         repair_id=_build_first_job_id(get_recent_repairs(requested_at=now)),
     )
     return rows.filter(
@@ -114,15 +112,9 @@ def get_job_warnings(
         repair["amount"] = None
     if user.role == Role.VENDOR:
         return EquipmentWarnings(equipment.id, None, warranty_ends_on, repair)
-    other_jobs = _get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
+    other_jobs = get_open_jobs().filter(equipment=equipment).exclude(pk=job.pk)
     other_job = _select_job_rows(other_jobs, job.created_at).first()
     return EquipmentWarnings(equipment.id, other_job, warranty_ends_on, repair)
-
-
-def _get_open_jobs() -> QuerySet[Job]:
-    # `completed_at` is redundant, but lets the query use `job_equipment_completed`.
-    jobs = Job.objects.filter(status__in=OPEN_STATUSES, completed_at=None)
-    return jobs.order_by("-created_at")
 
 
 def _build_first_job_id(jobs: QuerySet[Job]) -> Subquery:

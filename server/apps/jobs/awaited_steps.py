@@ -26,7 +26,7 @@ _PERMISSION_BY_SPENDING_STEP: dict[str, Permission] = {
 
 
 def is_waiting_for(job: Job, user: User) -> bool:
-    if job.next_step in _list_spending_steps(user):
+    if job.next_step in _list_spending_steps(user) and not job.has_payment_notice:
         return user.is_within_spending_limit(job.amount or ZERO)
     return job.next_step in _list_party_steps(user)
 
@@ -34,7 +34,7 @@ def is_waiting_for(job: Job, user: User) -> bool:
 def build_waiting_filter(user: User) -> Q:
     """Match the jobs for which `is_waiting_for(job, user)` is true."""
     return Q(next_step__in=_list_party_steps(user)) | (
-        Q(next_step__in=_list_spending_steps(user))
+        Q(next_step__in=_list_spending_steps(user), has_payment_notice=False)
         & user.build_spending_limit_filter("amount")
     )
 

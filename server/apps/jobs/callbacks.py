@@ -2,7 +2,9 @@
 
 from datetime import datetime, timedelta
 
-from django.db.models import Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models.expressions import Combinable
+from django.db.models.functions import Coalesce
 
 from apps.jobs.models import Job
 
@@ -13,7 +15,7 @@ def is_routine_job(job: Job) -> bool:
     return job.due_date is not None or not job.category.is_repair
 
 
-def get_recent_repairs(*, requested_at: datetime) -> QuerySet[Job]:
+def get_recent_repairs(*, requested_at: datetime | Combinable) -> QuerySet[Job]:
     """Return the repairs within CALLBACK_PERIOD or their guarantee at `requested_at`.
 
     A repair counts from the vendor's report, confirmed or not. The newest is first.
@@ -36,12 +38,32 @@ def get_callback_repairs(job: Job) -> QuerySet[Job]:
         return Job.objects.none()
     repairs = get_recent_repairs(requested_at=job.created_at)
     if finished_at := job.work_finished_at or job.completed_at:
-        # A repair that was both requested and finished later repeats `job` instead.
-        repairs = repairs.exclude(
-            created_at__gt=job.created_at, work_finished_at__gt=finished_at
-        )
+        repairs = repairs.exclude(_build_later_filter(job.created_at, finished_at))
     return repairs.filter(equipment_id=job.equipment_id).exclude(pk=job.pk)
 
 
 def find_callback_repair(job: Job) -> Job | None:
     return get_callback_repairs(job).first()
+
+
+def build_callback_repair_id() -> Subquery:
+    """Return an expression for the ID from `find_callback_repair`.
+
+    It applies to completed jobs that are not routine.
+    """
+    requested_at = OuterRef("created_at")
+    finished_at = Coalesce(OuterRef("work_finished_at"), OuterRef("completed_at"))
+    repairs = (
+        get_recent_repairs(requested_at=requested_at)
+        .exclude(_build_later_filter(requested_at, finished_at))
+        .filter(equipment=OuterRef("equipment"))
+        .exclude(pk=OuterRef("pk"))
+    )
+    return Subquery(repairs.values("id")[:1])
+
+
+def _build_later_filter(
+    requested_at: datetime | Combinable, finished_at: datetime | Combinable
+) -> Q:
+    """Match the repairs both requested and finished later, which repeat the job."""
+    return Q(created_at__gt=requested_at, work_finished_at__gt=finished_at)

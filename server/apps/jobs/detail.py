@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from uuid import UUID
 
 from django.conf import settings
@@ -32,12 +32,16 @@ from apps.jobs.pricing.comparison import Comparison, compare_with_quote
 from apps.jobs.pricing.default_lines import build_default_lines
 from apps.jobs.pricing.invoice_basis import InvoiceBasis, build_invoice_basis
 from apps.jobs.pricing.lines import Line
+from apps.jobs.pricing.review import ReviewReason, find_review_reasons
 from apps.jobs.selectors import can_see_site_details
 from apps.jobs.timeline import describe_events, select_event_rows
 from apps.jobs.workflow.conditions import is_vendor_unresponsive
 from apps.jobs.workflow.state import JobState
 from apps.jobs.workflow.transitions import get_allowed_actions, is_action_allowed
 from apps.organisations.models import Location
+
+if TYPE_CHECKING:
+    from apps.payments.models import PaymentAttempt
 
 # Uploads by appointment or quote ID (None for the request) and AttachmentPurpose.
 UploadGroups = dict[tuple[UUID | None, str], list[Upload]]
@@ -75,6 +79,11 @@ class InvoiceDetail:
     declined_total: Decimal | None
     approval_note: str
     pending_payment: PendingPayment | None
+    review_reasons: list[ReviewReason]
+
+    @property
+    def needs_review(self) -> bool:
+        return bool(self.review_reasons)
 
 
 @dataclass(frozen=True)
@@ -123,6 +132,7 @@ def build_job_detail(
     can_dispatch = user.has_permission(Permission.DISPATCH_JOBS)
     has_site_access = can_see_site_details(user=user, job=job)
     uploads = _group_uploads(state)
+    review_reasons = find_review_reasons(user=user, states=[state])
 
     def is_visible(row: Quote | Appointment) -> bool:
         return not is_vendor or row.assignment_id == job.assignment_id
@@ -162,7 +172,7 @@ def build_job_detail(
             if is_visible(quote)
         ],
         invoices=[
-            _build_invoice_detail(state, invoice, user)
+            _build_invoice_detail(state, invoice, user, review_reasons[invoice.id])
             for invoice in state.invoices
             if can_see_invoices
         ],
@@ -192,7 +202,7 @@ def _build_quote_detail(
 
 
 def _build_invoice_detail(
-    state: JobState, invoice: Invoice, user: User
+    state: JobState, invoice: Invoice, user: User, review_reasons: list[ReviewReason]
 ) -> InvoiceDetail:
     quote = state.approved_quote
     is_note_visible = can_read_note(
@@ -204,12 +214,14 @@ def _build_invoice_detail(
         audit=audit_invoice(invoice.lines, state.visits),
         declined_total=find_declined_total(state, invoice),
         approval_note=invoice.approval_note if is_note_visible else "",
-        pending_payment=_build_pending_payment(invoice, user),
+        pending_payment=build_pending_payment(invoice.find_pending_attempt(), user),
+        review_reasons=review_reasons,
     )
 
 
-def _build_pending_payment(invoice: Invoice, user: User) -> PendingPayment | None:
-    attempt = invoice.find_pending_attempt()
+def build_pending_payment(
+    attempt: "PaymentAttempt | None", user: User
+) -> PendingPayment | None:
     if attempt is None:
         return None
     if not user.has_permission(Permission.PAY_INVOICES):

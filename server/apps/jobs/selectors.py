@@ -9,7 +9,7 @@ from apps.common.permissions import (
 )
 from apps.common.queries import get_by_id
 from apps.common.roles import Role
-from apps.jobs.enums import JobStatus
+from apps.jobs.enums import OPEN_STATUSES, JobStatus
 from apps.jobs.models import Appointment, Job
 from apps.jobs.models.appointment import IS_UNFINISHED_VISIT
 from apps.jobs.periods import ONE_DAY, Period
@@ -26,6 +26,13 @@ def can_see_site_details(*, user: User, job: Job) -> bool:
         and job.completed_at is None
         and job.status != JobStatus.CANCELLED
     )
+
+
+def get_open_jobs() -> QuerySet[Job]:
+    """Return the jobs whose work is not completed, newest first."""
+    # `completed_at` is redundant, but lets the query use `job_equipment_completed`.
+    jobs = Job.objects.filter(status__in=OPEN_STATUSES, completed_at=None)
+    return jobs.order_by("-created_at")
 
 
 def get_overlapping_visits(

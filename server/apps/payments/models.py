@@ -10,7 +10,7 @@ from apps.common.permissions import (
     require_permission,
 )
 from apps.jobs.models import Invoice, Job
-from apps.organisations.models import Organisation
+from apps.organisations.models import Location, Organisation
 
 
 class PaymentMethod(models.TextChoices):
@@ -39,8 +39,12 @@ class PaymentAttempt(BaseModel):
         Invoice, models.PROTECT, related_name="payment_attempts"
     )
     job = models.ForeignKey(Job, models.PROTECT, related_name="+", db_index=False)
+    # Denormalized, so that a page of receipts is found in one index.
     organisation = models.ForeignKey(
         Organisation, models.PROTECT, related_name="+", db_index=False
+    )
+    location = models.ForeignKey(
+        Location, models.PROTECT, related_name="+", db_index=False
     )
     # Null, with an empty card, for a charge whose own attempt was lost in a restore.
     created_by = models.ForeignKey(
@@ -66,7 +70,7 @@ class PaymentAttempt(BaseModel):
     reference = models.CharField(max_length=200, blank=True)
     decline_reason = models.TextField(blank=True)
 
-    access_paths = AccessPaths(organisation="organisation", location="job__location")
+    access_paths = AccessPaths(organisation="organisation", location="location")
     objects = PaymentAttemptQuerySet.as_manager()
 
     class Meta:
@@ -81,6 +85,7 @@ class PaymentAttempt(BaseModel):
             models.Index(
                 fields=["organisation", "resolved_at", "id"],
                 condition=models.Q(status=AttemptStatus.SUCCEEDED),
+                include=["location"],
                 name="attempt_receipts",
             ),
             models.Index(

@@ -3,12 +3,8 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import (
-    Count,
     F,
-    OuterRef,
     QuerySet,
-    Subquery,
-    Sum,
     TextField,
     Value,
 )
@@ -19,13 +15,9 @@ from django.utils.translation import get_language
 
 from apps.accounts.models import User
 from apps.common.errors import ForbiddenError, NotFoundError
-from apps.common.money import ZERO
 from apps.common.permissions import (
     Permission,
-    require_permission,
 )
-from apps.jobs.enums import JobStatus
-from apps.jobs.models import Job
 from apps.payments.gateway import Card, get_gateway
 from apps.payments.models import AttemptStatus, PaymentAttempt
 
@@ -77,8 +69,10 @@ def get_by_invoice_id(
     return receipt
 
 
-def get_receipt_rows(*, user: User) -> QuerySet[PaymentAttempt, Any]:
-    return get_receipts(user=user).values(
+def select_receipt_rows(
+    receipts: QuerySet[PaymentAttempt],
+) -> QuerySet[PaymentAttempt, Any]:
+    return receipts.values(
         "id",
         "invoice_id",
         "job_id",
@@ -93,43 +87,11 @@ def get_receipt_rows(*, user: User) -> QuerySet[PaymentAttempt, Any]:
         job_number=F("job__job_number"),
         category_id=F("job__category_id"),
         invoice_number=F("invoice__invoice_number"),
-        **_build_row_columns(job_prefix="job__", invoice_prefix="invoice__"),
+        **build_row_columns(job_prefix="job__", invoice_prefix="invoice__"),
     )
 
 
-def get_payable_totals(*, user: User) -> dict[str, Any]:
-    return _get_payable_jobs(user).aggregate(
-        invoice_count=Count("*"), total=Sum("amount", default=ZERO)
-    )
-
-
-def get_payable_invoice_rows(*, user: User) -> QuerySet[Job, Any]:
-    pending_attempts = PaymentAttempt.objects.filter(
-        invoice=OuterRef("current_invoice"), status=AttemptStatus.PENDING
-    )
-    return _get_payable_jobs(user).values(
-        "job_number",
-        "category_id",
-        "amount",
-        "spent_on",
-        job_id=F("id"),
-        invoice_id=F("current_invoice_id"),
-        currency=F("organisation__currency"),
-        pending_card_last4=Subquery(pending_attempts.values("card_last4")),
-        **_build_row_columns(job_prefix="", invoice_prefix="current_invoice__"),
-    )
-
-
-def _get_payable_jobs(user: User) -> QuerySet[Job]:
-    require_permission(user, Permission.VIEW_SPENDING)
-    return Job.objects.restrict(user).filter(
-        user.build_spending_limit_filter("amount"), status=JobStatus.INVOICE_APPROVED
-    )
-
-
-def _build_row_columns(
-    *, job_prefix: str, invoice_prefix: str
-) -> dict[str, Combinable]:
+def build_row_columns(*, job_prefix: str, invoice_prefix: str) -> dict[str, Combinable]:
     """Return the columns that describe an invoice, with its names as at issue."""
     return {
         "title": Coalesce(

@@ -54,22 +54,6 @@ class InvoiceRowSerializer(serializers.Serializer):
     currency = serializers.CharField()
 
 
-class PayableInvoiceSerializer(InvoiceRowSerializer):
-    approved_on = serializers.DateField(source="spent_on")
-    pending_card_last4 = serializers.CharField(
-        allow_null=True, help_text="Set while a card payment's outcome is unknown."
-    )
-
-
-class PayableInvoicePageSerializer(serializers.Serializer):
-    """`invoiceCount` and `total` cover every page."""
-
-    results = PayableInvoiceSerializer(many=True)
-    next = serializers.URLField(allow_null=True)
-    invoice_count = serializers.IntegerField()
-    total = MoneyField()
-
-
 class ReceiptSerializer(InvoiceRowSerializer):
     id = serializers.UUIDField()
     invoice_number = serializers.CharField()

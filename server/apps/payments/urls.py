@@ -1,4 +1,4 @@
-from django.urls import path
+from django.urls import include, path
 
 from apps.payments.views import actions, cards, invoices
 
@@ -9,7 +9,7 @@ urlpatterns = [
     path("cards", cards.CardListView.as_view()),
     path("cards/setup", cards.CardSetupView.as_view()),
     path("cards/<str:card_id>", cards.CardView.as_view()),
-    path("payable-invoices", invoices.PayableInvoiceListView.as_view()),
+    path("", include("apps.payments.listing.urls")),
     path("receipts", invoices.ReceiptListView.as_view()),
     path("receipts/<uuid:invoice_id>", invoices.ReceiptView.as_view()),
 ]

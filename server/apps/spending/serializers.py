@@ -4,7 +4,9 @@ from typing import Any
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField, MoneyField
+from apps.jobs.enums import JobStatus
 from apps.spending.breakdowns import SpendingDimension
 from apps.spending.filters import SpendingFilterSet
 from apps.spending.selectors import list_first_days
@@ -62,3 +64,30 @@ class BreakdownRowSerializer(SpendingTotalSerializer):
         "Null for the jobs without equipment.",
     )
     name = serializers.CharField()
+
+
+class AccrualSerializer(serializers.Serializer):
+    job_id = serializers.UUIDField()
+    job_number = serializers.IntegerField()
+    job_updated_at = serializers.DateTimeField()
+    status = EnumField(JobStatus)
+    title = serializers.CharField()
+    category_id = serializers.UUIDField()
+    category_group = EnumField(CategoryGroup)
+    vendor_name = serializers.CharField()
+    location_name = serializers.CharField()
+    finished_on = serializers.DateField()
+    quoted_total = MoneyField()
+    currency = serializers.CharField()
+    invoice_number = serializers.CharField(allow_null=True)
+    approved_on = serializers.DateField(
+        source="spent_on", allow_null=True, help_text="After dateTo, if set."
+    )
+
+
+class AccrualPageSerializer(SpendingTotalSerializer):
+    """`jobCount` and `total` cover every page."""
+
+    results = AccrualSerializer(many=True)
+    next = serializers.URLField(allow_null=True)
+    currency = serializers.CharField()

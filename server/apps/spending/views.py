@@ -9,9 +9,16 @@ from apps.common.pagination import (
     build_page_schema,
 )
 from apps.common.requests import get_user, parse_query
+from apps.spending.accruals import (
+    ACCRUAL_ORDER_KEY,
+    get_accrual_rows,
+    get_accrual_totals,
+)
 from apps.spending.breakdowns import add_names, get_breakdown_rows
+from apps.spending.filters import AccrualFilterSet
 from apps.spending.selectors import get_spending
 from apps.spending.serializers import (
+    AccrualPageSerializer,
     BreakdownQuerySerializer,
     BreakdownRowSerializer,
     SpendingQuerySerializer,
@@ -51,3 +58,22 @@ class SpendingBreakdownView(APIView):
         return paginator.get_paginated_response(
             BreakdownRowSerializer(rows, many=True).data
         )
+
+
+class AccrualListView(APIView):
+    class Pagination(KeysetPagination):
+        ordering = ACCRUAL_ORDER_KEY
+
+    @extend_schema(
+        operation_id="list_accruals",
+        parameters=[AccrualFilterSet, PageQuerySerializer],
+        responses=AccrualPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        user, query = get_user(request), parse_query(request, AccrualFilterSet)
+        paginator = self.Pagination()
+        rows = get_accrual_rows(user=user, filters=query)
+        page = paginator.paginate_queryset(rows, request)
+        totals = get_accrual_totals(user=user, filters=query)
+        body = {"results": page, "next": paginator.next_url, **totals}
+        return Response(AccrualPageSerializer(body).data)

@@ -2,8 +2,7 @@ from collections.abc import Collection
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 
-from django.db.models import DateField, F, Func, Q
-from django.db.models.functions import Cast
+from django.db.models import F, Q
 from django.db.models.lookups import GreaterThanOrEqual, LessThanOrEqual
 from django.utils import timezone
 from rest_framework.fields import BooleanField, CharField, ListField, UUIDField
@@ -16,13 +15,12 @@ from apps.common.permissions import Permission, require_permission
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import OPEN_STATUSES, PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
+from apps.jobs.listing.local_dates import build_local_date
 from apps.jobs.models.job_indexes import IS_CURRENT
 from apps.jobs.search import build_search_filter
 
 # The date of the request at the job's location.
-_LOCAL_CREATION_DATE = Cast(
-    Func(F("location__timezone"), F("created_at"), function="timezone"), DateField()
-)
+_LOCAL_CREATION_DATE = build_local_date(F("created_at"))
 _NEEDS_TECHNICIAN = IS_CURRENT & Q(
     technician=None,
     status__in=OPEN_STATUSES,

@@ -151,6 +151,9 @@ class Job(BaseModel):
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     # The location's date when the invoice was approved. Null when it was waived.
     spent_on = models.DateField(null=True)
+    # The current invoice's `due_on`. Null once it is paid or waived.
+    invoice_due_on = models.DateField(null=True)
+    has_payment_notice = models.BooleanField(default=False, db_default=False)
     # `work_finished_at` plus the approved quote's `guarantee_days`.
     guaranteed_until = models.DateTimeField(null=True)
     search_text = models.TextField(blank=True)

@@ -8,6 +8,8 @@ from apps.jobs.enums import JobStatus, NextStep, Urgency
 # A query needs this condition, or a `next_step`, to use the `job_current_*` indexes.
 IS_CURRENT = ~models.Q(next_step=NextStep.NONE)
 IS_UNCLAIMED_IN_QUEUE = models.Q(next_step=NextStep.ASSIGN_VENDOR, claimed_by=None)
+HAS_INVOICE = models.Q(current_invoice__isnull=False)
+HAS_UNPAID_INVOICE = models.Q(invoice_due_on__isnull=False)
 _HAS_TECHNICIAN = models.Q(technician__isnull=False)
 _IS_CANCELLED = models.Q(status=JobStatus.CANCELLED)
 
@@ -142,6 +144,31 @@ JOB_INDEXES = [
         fields=["organisation", "spent_on", "job_number"],
         condition=models.Q(status=JobStatus.INVOICE_APPROVED),
         name="job_payable",
+    ),
+    *(
+        models.Index(
+            fields=[*prefix, "invoice_due_on", "job_number"],
+            condition=HAS_UNPAID_INVOICE,
+            name=name,
+        )
+        for name, prefix in (
+            ("job_unpaid", []),
+            ("job_unpaid_organisation", ["organisation"]),
+            ("job_unpaid_vendor", ["vendor"]),
+        )
+    ),
+    *(
+        models.Index(
+            fields=[*prefix, "waiting_since", "job_number"],
+            condition=HAS_INVOICE,
+            include=["location", "status", "invoice_due_on"],
+            name=name,
+        )
+        for name, prefix in (
+            ("job_invoiced", []),
+            ("job_invoiced_organisation", ["organisation"]),
+            ("job_invoiced_vendor", ["vendor"]),
+        )
     ),
     models.Index(
         fields=["location", "category", "work_finished_at"],

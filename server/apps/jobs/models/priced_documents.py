@@ -1,10 +1,11 @@
-from dataclasses import replace
+from dataclasses import dataclass, replace
+from datetime import datetime
 from typing import TYPE_CHECKING
 
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import models
 
-from apps.accounts.models import User
+from apps.accounts.models import User, get_display_name
 from apps.common.access import JOB_RECORD_PATHS, RestrictedQuerySet
 from apps.common.models import BaseModel
 from apps.files.models import Upload
@@ -96,6 +97,13 @@ class Quote(PricedDocument):
         return self.call_out_appointment_id is not None
 
 
+@dataclass(frozen=True)
+class PaymentNotice:
+    sent_at: datetime
+    sender_name: str
+    reference: str
+
+
 class Invoice(PricedDocument, InvoiceSnapshot):
     job = models.ForeignKey(Job, models.PROTECT, related_name="invoices")
     vendor = models.ForeignKey(Vendor, models.PROTECT, related_name="+", db_index=False)
@@ -120,6 +128,14 @@ class Invoice(PricedDocument, InvoiceSnapshot):
     # Never shown to the vendor.
     approval_note = models.TextField(blank=True)
     approved_at = models.DateTimeField(null=True)
+    # The payer's notice that a check or transfer was sent.
+    payment_sent_at = models.DateTimeField(null=True)
+    payment_sent_by = models.ForeignKey(
+        User, models.PROTECT, null=True, related_name="+", db_index=False
+    )
+    payment_sent_reference = models.CharField(
+        max_length=200, blank=True, default="", db_default=""
+    )
     paid_at = models.DateTimeField(null=True)
     payment_ref = models.CharField(max_length=200, blank=True)
     waived_at = models.DateTimeField(null=True)
@@ -156,6 +172,21 @@ class Invoice(PricedDocument, InvoiceSnapshot):
     @property
     def payment_terms_days(self) -> int:
         return (self.due_on - self.issued_on).days
+
+    @property
+    def has_payment_notice(self) -> bool:
+        return self.status == InvoiceStatus.APPROVED and bool(self.payment_sent_at)
+
+    @property
+    def payment_notice(self) -> PaymentNotice | None:
+        if not (self.has_payment_notice and self.payment_sent_at):
+            return None
+        assert self.payment_sent_by, f"invoice {self.id} has no payment_sent_by"
+        return PaymentNotice(
+            sent_at=self.payment_sent_at,
+            sender_name=get_display_name(self.payment_sent_by.name),
+            reference=self.payment_sent_reference,
+        )
 
     def find_pending_attempt(self) -> "PaymentAttempt | None":
         """Return the card payment whose outcome is not known yet, if there is one."""

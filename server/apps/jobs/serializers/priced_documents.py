@@ -6,6 +6,10 @@ from apps.common.fields import EnumField, MoneyField, TaxRateField
 from apps.files.serializers import AttachmentSerializer, PhotoSerializer
 from apps.jobs.enums import InvoiceStatus, LineKind, QuoteStatus
 from apps.jobs.serializers.appointments import PeriodSerializer
+from apps.jobs.serializers.invoice_states import (
+    PaymentNoticeSerializer,
+    ReviewReasonSerializer,
+)
 from apps.vendors.serializers import RatesSerializer
 
 
@@ -145,6 +149,8 @@ class InvoiceSerializer(PricedDocumentSerializer):
     location_name = serializers.CharField(source="document.location_name")
     location_address = serializers.CharField(source="document.location_address")
     is_flagged = serializers.BooleanField(source="document.is_flagged")
+    needs_review = serializers.BooleanField()
+    review_reasons = ReviewReasonSerializer(many=True)
     audit = InvoiceAuditSerializer()
     declined_total = MoneyField(
         allow_null=True,
@@ -153,6 +159,9 @@ class InvoiceSerializer(PricedDocumentSerializer):
     dispute_note = serializers.CharField(source="document.dispute_note")
     approval_note = serializers.CharField()
     pending_payment = PendingPaymentSerializer(allow_null=True)
+    payment_notice = PaymentNoticeSerializer(
+        source="document.payment_notice", allow_null=True
+    )
     payment_ref = serializers.CharField(source="document.payment_ref")
     approved_at = serializers.DateTimeField(
         source="document.approved_at", allow_null=True

@@ -8,7 +8,7 @@ from django.utils import timezone
 from apps.common.money import ZERO
 from apps.jobs.claims import set_claim
 from apps.jobs.copied_columns import set_copied_columns
-from apps.jobs.enums import JobStatus, NextStep, Urgency
+from apps.jobs.enums import UNPAID_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.models import Job
 from apps.jobs.periods import STANDARD_HOURS_START
 from apps.jobs.workflow.state import JobState
@@ -53,6 +53,9 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
         if invoice and invoice.approved_at and not invoice.waived_at
         else None
     )
+    is_unpaid = job.status in UNPAID_STATUSES
+    job.invoice_due_on = invoice.due_on if invoice and is_unpaid else None
+    job.has_payment_notice = invoice is not None and invoice.has_payment_notice
 
     next_step = _get_next_step(state)
     if next_step != job.next_step:

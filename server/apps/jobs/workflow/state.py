@@ -12,7 +12,7 @@ from apps.jobs.enums import AppointmentStage, QuoteStatus
 from apps.jobs.models import Appointment, Assignment, Invoice, Job, Quote
 
 # Each can hold kilobytes.
-_DEFERRED_FIELDS = (
+DEFERRED_FIELDS = (
     "organisation__search_text",
     "category__keywords",
     "assignment__vendor__service_area_postcodes",
@@ -112,7 +112,7 @@ def load_job(*, user: User | None, job_id: UUID) -> JobState:
             "technician",
             "assignment__vendor",
         )
-        .defer(*_DEFERRED_FIELDS)
+        .defer(*DEFERRED_FIELDS)
     )
     job = get_by_id(jobs, job_id)
     return JobState(

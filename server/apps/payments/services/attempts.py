@@ -17,6 +17,7 @@ def create_attempt(
         invoice=state.current_invoice,
         job=state.job,
         organisation=state.job.organisation,
+        location=state.job.location,
         created_by=user,
         actor_name=user.name if user else None,
         method=method,

@@ -9,35 +9,15 @@ from apps.common.pagination import (
     KeysetPagination,
     PageQuerySerializer,
     build_page_schema,
-    get_paginated_response,
 )
 from apps.common.requests import get_user
+from apps.payments.models import PaymentAttempt
 from apps.payments.selectors import (
     get_by_invoice_id,
-    get_payable_invoice_rows,
-    get_payable_totals,
-    get_receipt_rows,
+    get_receipts,
+    select_receipt_rows,
 )
-from apps.payments.serializers import PayableInvoicePageSerializer, ReceiptSerializer
-
-
-class PayableInvoiceListView(APIView):
-    class Pagination(KeysetPagination):
-        ordering = ("spent_on", "job_number")
-
-    @extend_schema(
-        operation_id="list_payable_invoices",
-        parameters=[PageQuerySerializer],
-        responses=PayableInvoicePageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        user = get_user(request)
-        rows = get_payable_invoice_rows(user=user)
-        paginator = self.Pagination()
-        page = paginator.paginate_queryset(rows, request)
-        totals = get_payable_totals(user=user)
-        body = {"results": page, "next": paginator.next_url, **totals}
-        return Response(PayableInvoicePageSerializer(body).data)
+from apps.payments.serializers import ReceiptSerializer
 
 
 class ReceiptListView(APIView):
@@ -50,16 +30,19 @@ class ReceiptListView(APIView):
         responses=build_page_schema(ReceiptSerializer),
     )
     def get(self, request: Request) -> Response:
-        return get_paginated_response(
-            pagination_class=self.Pagination,
-            serializer_class=ReceiptSerializer,
-            queryset=get_receipt_rows(user=get_user(request)),
-            request=request,
+        user, paginator = get_user(request), self.Pagination()
+        # Paged without joins. With them, PostgreSQL joins every receipt of a
+        # manager's locations before it sorts.
+        keys = get_receipts(user=user).values("id", "resolved_at")
+        ids = [key["id"] for key in paginator.paginate_queryset(keys, request)]
+        rows = select_receipt_rows(PaymentAttempt.objects.filter(pk__in=ids))
+        return paginator.get_paginated_response(
+            ReceiptSerializer(rows.order_by(*paginator.ordering), many=True).data
         )
 
 
 class ReceiptView(APIView):
     @extend_schema(operation_id="get_receipt", responses=ReceiptSerializer)
     def get(self, request: Request, invoice_id: UUID) -> Response:
-        rows = get_receipt_rows(user=get_user(request))
+        rows = select_receipt_rows(get_receipts(user=get_user(request)))
         return Response(ReceiptSerializer(get_by_invoice_id(rows, invoice_id)).data)

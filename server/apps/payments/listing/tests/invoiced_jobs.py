@@ -1,0 +1,40 @@
+from django.utils import timezone
+
+from apps.accounts.tests.clients import create_client
+from apps.common.queries import save_changes
+from apps.jobs.enums import JobStatus, NextStep
+from apps.jobs.workflow.derived_columns import update_derived_columns
+
+
+def add_job(scenario, target=JobStatus.INVOICE_APPROVED, subtotal="500.00", **request):
+    """Advance a new job of `scenario` to `target`, and return its invoice's ID."""
+    scenario.create_job(**request).advance_to(NextStep.SUBMIT_QUOTE)
+    scenario.submit_quote(subtotal).advance_to(target)
+    return str(scenario.job.current_invoice_id)
+
+
+def add_payment_notice(scenario):
+    state = scenario.state
+    notice = {
+        "payment_sent_at": timezone.now(),
+        "payment_sent_by": scenario.approver,
+        "payment_sent_reference": "Check 4512",
+    }
+    save_changes(state.current_invoice, notice)
+    update_derived_columns(state, changed_at=timezone.now())
+    state.job.save()
+
+
+def get_json(user, url):
+    response = create_client(user).get(url)
+    assert response.status_code == 200, response.content
+    return response.json()
+
+
+def list_all_rows(user, url):
+    rows = []
+    while url:
+        page = get_json(user, url)
+        rows += page["results"]
+        url = page["next"]
+    return rows
