@@ -27,8 +27,13 @@ const JOBS: QueryPath[] = [
   "/jobs/{jobId}/dispatch-outlook",
   "/jobs/{jobId}/events",
   "/organisation/vendors",
+  "/invoices",
+  "/invoices/approval-summary",
   "/payable-invoices",
+  "/payable-vendors",
   "/receipts",
+  "/receivables",
+  "/reports/accruals",
   "/reports/spending",
   "/reports/spending/breakdown",
 ]
