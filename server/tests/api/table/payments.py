@@ -17,6 +17,7 @@ CALLS = [
     Call("POST /cards/setup", APPROVER),
     Call("DELETE /cards/{card}", APPROVER),
     # Invoices and receipts
+    Call("GET /invoices/next-number", VENDOR),
     Call("GET /payable-invoices", APPROVER),
     Call("GET /receipts", APPROVER),
     Call("GET /receipts/{paid_invoice}", APPROVER),
