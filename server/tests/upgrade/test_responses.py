@@ -7,7 +7,7 @@ import pytest
 from rest_framework.test import APIClient
 
 from dev.release_dump import RELEASE_DIRECTORY
-from tests.upgrade.release import get_json
+from tests.upgrade.release import JOB_IDS, get_json
 
 # A recording holds the digest of a signed URL's content instead of the URL.
 DIGEST_PREFIX = "sha256:"
@@ -55,6 +55,9 @@ def assert_released_values(actual, expected, path="body"):
 def get_expected_body(recording):
     """Apply the changelog's deliberate changes to the body of `recording`."""
     body = respell_default_lines(recording["body"])
+    if recording["user"] == "vendor" and body.get("id") == JOB_IDS["assigned"]:
+        # Any repair can now start with a diagnosis visit.
+        body = body | {"canSendCallOut": True}
     if recording["user"] == "vendor" and body.get("vendor"):
         return body | {"vendor": body["vendor"] | {"rating": 0, "ratingCount": 0}}
     return body
