@@ -9,6 +9,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
     AddSuggestedVendor: "manage_vendors",
     Availability: "set_availability",
+    BusinessDetails: "submit_invoices",
     Cards: "manage_cards",
     ChangeLog: "manage_organisation",
     CoordinatorNotes: "dispatch_jobs",

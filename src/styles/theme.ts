@@ -16,6 +16,7 @@ export const colors = {
   controlBorder: "#737380",
   warning: "#8A5300",
   warningTint: "#FFF5E0",
+  warningFill: "#E0A030",
   warningInverse: "#FFC966",
   info: "#1F5BB5",
   infoTint: "#ECF3FE",

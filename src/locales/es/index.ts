@@ -18,6 +18,7 @@ import payments from "./payments.json"
 import planRequests from "./planRequests.json"
 import pricing from "./pricing.json"
 import quotes from "./quotes.json"
+import receivables from "./receivables.json"
 import request from "./request.json"
 import restaurant from "./restaurant.json"
 import schedule from "./schedule.json"
@@ -48,6 +49,7 @@ export default {
   planRequests,
   pricing,
   quotes,
+  receivables,
   request,
   restaurant,
   schedule,

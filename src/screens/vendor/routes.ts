@@ -1,4 +1,5 @@
 import AvailabilityScreen from "./AvailabilityScreen/AvailabilityScreen"
+import BusinessDetailsScreen from "./BusinessDetailsScreen/BusinessDetailsScreen"
 import FinishVisitScreen from "./FinishVisitScreen/FinishVisitScreen"
 import InvoiceEditorScreen from "./InvoiceEditorScreen/InvoiceEditorScreen"
 import OfferSlotsScreen from "./OfferSlotsScreen/OfferSlotsScreen"
@@ -16,6 +17,7 @@ export type VendorParamList = {
   VisitTime: { jobId: string; appointmentId: string }
   VendorRates: undefined
   Availability: undefined
+  BusinessDetails: undefined
 }
 
 export const vendorScreens = {
@@ -27,4 +29,5 @@ export const vendorScreens = {
   VisitTime: VisitTimeScreen,
   VendorRates: VendorRatesScreen,
   Availability: AvailabilityScreen,
+  BusinessDetails: BusinessDetailsScreen,
 }

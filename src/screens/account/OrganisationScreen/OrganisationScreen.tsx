@@ -4,6 +4,8 @@ import { approvalLimitSchema } from "components/ApprovalLimitField/schema"
 import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen"
 import FormScreen from "components/FormScreen/FormScreen"
 import FormTextField from "components/FormTextField/FormTextField"
+import { taxIdSchema } from "components/TaxIdField/schema"
+import TaxIdField from "components/TaxIdField/TaxIdField"
 import { useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
 import { useTranslation } from "react-i18next"
@@ -16,12 +18,14 @@ import { z } from "zod/v3"
 
 const schema = z.object({
   name: createTextSchema({ max: 120 }),
+  taxId: taxIdSchema,
   approvalLimit: approvalLimitSchema,
 })
 
 function getValues(organisation?: Schemas["Organisation"]) {
   return {
     name: organisation?.name ?? "",
+    taxId: organisation?.taxId ?? "",
     approvalLimit: formatDecimalInput(organisation?.approvalLimit),
   }
 }
@@ -64,6 +68,7 @@ export default function OrganisationScreen() {
         autoCapitalize="words"
         autoCorrect={false}
       />
+      <TaxIdField control={form.control} name="taxId" />
       <ApprovalLimitField
         control={form.control}
         name="approvalLimit"

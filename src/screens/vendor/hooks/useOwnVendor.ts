@@ -2,8 +2,13 @@ import type { UseQueryResult } from "@tanstack/react-query"
 import { useVendor, type Vendor } from "services/api/vendors"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
-export function useOwnVendor(): UseQueryResult<Vendor> {
+export function useOwnVendorId(): string {
   const { vendorId } = useCurrentUser()
-  if (!vendorId) throw new Error("useOwnVendor requires a user with a vendorId")
-  return useVendor(vendorId)
+  if (!vendorId)
+    throw new Error("useOwnVendorId requires a user with a vendorId")
+  return vendorId
+}
+
+export function useOwnVendor(): UseQueryResult<Vendor> {
+  return useVendor(useOwnVendorId())
 }

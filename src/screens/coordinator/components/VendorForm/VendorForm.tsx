@@ -1,3 +1,4 @@
+import BusinessFields from "components/BusinessFields/BusinessFields"
 import CategoryPicker from "components/CategoryPicker/CategoryPicker"
 import FormDateField from "components/FormDateField/FormDateField"
 import FormEmailField from "components/FormEmailField/FormEmailField"
@@ -6,6 +7,7 @@ import FormSwitchField from "components/FormSwitchField/FormSwitchField"
 import FormTextField from "components/FormTextField/FormTextField"
 import Section from "components/Section/Section"
 import type { ComponentProps } from "react"
+import { FormProvider } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { Vendor } from "services/api/vendors"
 import { getToday } from "utils/dates"
@@ -19,7 +21,7 @@ type FormScreenProps = ComponentProps<
 type Props = Omit<FormScreenProps, "children"> & { vendor?: Vendor }
 
 export default function VendorForm({ vendor, ...screenProps }: Props) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "receivables"])
   const { control } = screenProps.form
 
   return (
@@ -63,6 +65,11 @@ export default function VendorForm({ vendor, ...screenProps }: Props) {
           autoComplete="off"
           textContentType="none"
         />
+      </Section>
+      <Section title={t("receivables:business.headerTitle")} gap="md">
+        <FormProvider {...screenProps.form}>
+          <BusinessFields />
+        </FormProvider>
         <FormTextField
           multiline
           control={control}

@@ -1,3 +1,4 @@
+import { businessSchema } from "components/BusinessFields/businessForm"
 import i18n from "locales/i18n"
 import {
   createEmailSchema,
@@ -25,7 +26,7 @@ export const serviceAreaSchema = z
     () => ({ message: i18n.t("validation.required") })
   )
 
-export const vendorSchema = z.object({
+export const vendorSchema = businessSchema.extend({
   name: createTextSchema({ max: 120 }),
   categoryIds: categoryIdsSchema,
   serviceAreaPostcodes: serviceAreaSchema,

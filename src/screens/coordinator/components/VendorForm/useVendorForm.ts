@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import { getBusinessValues } from "components/BusinessFields/businessForm"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import type { Vendor } from "services/api/vendors"
 import type { z } from "zod/v3"
@@ -8,6 +9,7 @@ type VendorValues = z.input<typeof vendorSchema>
 
 export function getVendorValues(vendor?: Vendor): VendorValues {
   return {
+    ...getBusinessValues(vendor),
     name: vendor?.name ?? "",
     categoryIds: vendor?.categoryIds ?? [],
     serviceAreaPostcodes: vendor?.serviceAreaPostcodes.join(", ") ?? "",

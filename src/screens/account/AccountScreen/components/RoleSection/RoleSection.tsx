@@ -1,5 +1,6 @@
 import Section from "components/Section/Section"
 import Banknote from "lucide-react-native/icons/banknote"
+import BriefcaseBusiness from "lucide-react-native/icons/briefcase-business"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CreditCard from "lucide-react-native/icons/credit-card"
 import MailWarning from "lucide-react-native/icons/mail-warning"
@@ -41,6 +42,11 @@ const SECTIONS_BY_ROLE = {
         titleKey: "vendor:availability.title",
       },
       { route: "VendorRates", icon: Banknote, titleKey: "links.rates" },
+      {
+        route: "BusinessDetails",
+        icon: BriefcaseBusiness,
+        titleKey: "receivables:business.title",
+      },
     ],
   },
   coordinator: {
@@ -73,6 +79,7 @@ export default function RoleSection() {
     "dispatch",
     "maintenance",
     "myVendors",
+    "receivables",
     "vendor",
   ])
   const { navigate } = useRootNavigation()

@@ -7,9 +7,10 @@ import Section from "components/Section/Section"
 import { useTranslation } from "react-i18next"
 import type { Vendor } from "services/api/vendors"
 import { formatDate } from "utils/dateFormat"
+import { formatPaymentTerms } from "utils/formatPaymentTerms"
 
 export default function VendorFacts({ vendor }: { vendor: Vendor }) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "receivables"])
   const postcodes = vendor.serviceAreaPostcodes
   const notSet = t("vendor.notSet")
 
@@ -32,6 +33,10 @@ export default function VendorFacts({ vendor }: { vendor: Vendor }) {
               ? formatDate(vendor.insuranceExpiresOn)
               : notSet
           }
+        />
+        <KeyValueRow
+          label={t("receivables:business.terms")}
+          value={formatPaymentTerms(vendor.paymentTermsDays)}
         />
         <Divider />
         <Column gap="xxs">
