@@ -1,8 +1,9 @@
-"""Which of an owner's calls in the table a narrower approver may make."""
+"""Which of an owner's or office user's calls in the table a narrower level may make."""
 
 from contextlib import contextmanager
 
 from apps.accounts.models import User
+from tests.api.calls import TECHNICIANS
 from tests.api.transport import roll_back_changes
 
 # The dataset's values that belong to no location.
@@ -59,9 +60,32 @@ ALLOWED_TO_BOOKKEEPER = CARD_CHANGES | {
 # The dataset's requester may make it only as the job's author.
 AUTHOR_CALL = "POST /jobs/{quoted_job}/cancellation"
 
+DENIED_TO_TECHNICIAN = {
+    "POST /jobs/{unaccepted_job}/assignment/decision accept",
+    "POST /jobs/{unaccepted_job}/assignment/decision reject",
+    # A call-out on an unaccepted job accepts it.
+    "GET /jobs/{unaccepted_job}/call-out",
+    "POST /jobs/{unaccepted_job}/call-out",
+    "POST /jobs/{booked_job}/technician",
+    "POST /jobs/{invoiced_job}/invoice",
+    "POST /jobs/{payable_job}/payment/record",
+    "GET /reports/invoices/{paid_invoice}.pdf",
+    "GET /vendors",
+    "GET /vendors/{vendor}",
+    "GET /rate-cards",
+    "GET /members",
+    "DELETE /members/{technician}",
+    "GET /invites",
+    "POST /invites",
+    "POST /invites/{vendor_invite}/resend",
+    "DELETE /invites/{vendor_invite}",
+}
+
 
 def is_call_allowed(call, caller):
     name = f"{call} {call.body.get('decision', '')}".strip()
+    if caller in TECHNICIANS:
+        return name not in DENIED_TO_TECHNICIAN
     if caller == "bookkeeper":
         is_requester_call = "requester" in call.roles and name != AUTHOR_CALL
         return is_requester_call or name in ALLOWED_TO_BOOKKEEPER

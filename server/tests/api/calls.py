@@ -11,6 +11,8 @@ VENDOR = ("vendor",)
 COORDINATOR = ("coordinator",)
 RESTAURANT = REQUESTER + APPROVER
 ALL_ROLES = RESTAURANT + VENDOR + COORDINATOR
+# The vendor's technician with every job, one with none, and one who lost every job.
+TECHNICIANS = ("technician", "other_technician", "former_technician")
 
 
 @dataclass(frozen=True, eq=False)

@@ -4,11 +4,9 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from channels.layers import InMemoryChannelLayer
 from django.core.management import call_command
 
 from apps.accounts.tests.factories import ApproverFactory
-from apps.common.sockets import get_user_group
 from apps.file_access.selectors import CHECKS_BY_MODEL
 from apps.files.models import Upload
 from apps.files.tests.factories import DocumentFactory, PhotoFactory
@@ -20,12 +18,10 @@ from apps.organisations.models import Equipment
 from apps.organisations.tests.factories import LocationFactory
 from tests.api.access_levels import ORGANISATION_VALUES
 from tests.api.dataset.values import CALL_TIME
-from tests.api.table import CALLS
-from tests.api.transport import roll_back_changes, send_without_rollback
+from tests.api.deliveries import record_write_deliveries
 
 pytestmark = pytest.mark.django_db
 
-WRITE_CALLS = [call for call in CALLS if call.method != "GET" and not call.is_public]
 MEMBERS_WITH_ACCESS = {"over_limit_manager", "bookkeeper"}
 
 
@@ -52,21 +48,6 @@ def members(dataset):
 
 
 @pytest.fixture
-def socket_messages(monkeypatch):
-    """Each `(group, message)` that is sent. Nothing commits, so it is sent at once."""
-    messages = []
-
-    async def record_message(layer, group, message):
-        messages.append((group, message))
-
-    monkeypatch.setattr(InMemoryChannelLayer, "group_send", record_message)
-    monkeypatch.setattr(
-        "apps.common.sockets.publish_after_commit", lambda publish: publish()
-    )
-    return messages
-
-
-@pytest.fixture
 def uploads(dataset):
     """An upload in each kind of record of the dataset's location."""
     ids, owner = dataset.ids, dataset.users["requester"]
@@ -83,19 +64,6 @@ def uploads(dataset):
     return uploads
 
 
-def send_write_calls(dataset, clients):
-    """Make each write of the table, and return the e-mails that they queue."""
-    QueuedEmail.objects.all().delete()
-    emails = []
-    for call in WRITE_CALLS:
-        role = call.roles[0]
-        values = dataset.get_placeholder_values(role)
-        with roll_back_changes():
-            send_without_rollback(clients[role], call.fill_placeholders(values))
-            emails += QueuedEmail.objects.values()
-    return emails
-
-
 def has_location_value(text, dataset):
     values = dataset.markers | dataset.ids
     return any(
@@ -104,33 +72,27 @@ def has_location_value(text, dataset):
 
 
 def test_socket_events_reach_only_the_members_of_their_location(
-    dataset, clients, members, socket_messages
+    dataset, clients, members
 ):
-    send_write_calls(dataset, clients)
+    deliveries_by_call = record_write_deliveries(dataset, clients)
 
-    groups = {
-        group
-        for group, message in socket_messages
-        if has_location_value(str(message), dataset)
-    }
     recipient_names = {
         name
         for name, member in members.items()
-        if groups
-        & {get_user_group(member.id), *member.access_scope.get_socket_groups()}
+        for deliveries in deliveries_by_call.values()
+        if has_location_value(deliveries.get_socket_text(member), dataset)
     }
     assert recipient_names == MEMBERS_WITH_ACCESS
 
 
 def test_emails_reach_only_the_members_of_their_location(dataset, clients, members):
-    emails = send_write_calls(dataset, clients)
+    deliveries_by_call = record_write_deliveries(dataset, clients)
 
     recipient_names = {
         name
         for name, member in members.items()
-        for email in emails
-        if email["recipient"] == member.email
-        and has_location_value(str(email), dataset)
+        for deliveries in deliveries_by_call.values()
+        if has_location_value(deliveries.get_email_text(member), dataset)
     }
     assert recipient_names == MEMBERS_WITH_ACCESS
 

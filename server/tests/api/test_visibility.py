@@ -10,7 +10,7 @@ from tests.api.access_levels import (
     is_call_allowed,
     override_access,
 )
-from tests.api.calls import ALL_ROLES
+from tests.api.calls import ALL_ROLES, TECHNICIANS
 from tests.api.table import CALLS
 from tests.api.transport import roll_back_changes, send_call
 
@@ -21,6 +21,7 @@ LIMITED_APPROVERS = ("other_location_manager", "over_limit_manager", "bookkeeper
 ROLE_BY_CALLER = {
     **{role: role for role in ALL_ROLES},
     **dict.fromkeys(LIMITED_APPROVERS, "approver"),
+    **dict.fromkeys(TECHNICIANS, "vendor"),
     "other_approver": "approver",
     "other_vendor": "vendor",
     "former_vendor": "vendor",
@@ -36,24 +37,41 @@ HIDDEN_FROM_RESTAURANT = {
     "dispatch_email",
     "vendor_invite_email",
 }
+HIDDEN_FROM_VENDOR = {
+    *COORDINATOR_NOTES,
+    *("approval_limit", "approval_note", "rating_note", "replacement_cost"),
+    *("card", "invite_email", "member_email"),
+    *("former_vendor_name", "former_rate", "former_quote_line"),
+    *("former_message", "former_reason", "queue_message"),
+    *("past_vendor_name", "past_price", "submitted_job", "job_photo"),
+    *("draft_title", "recommendation_title", "plan_description", "provider_name"),
+}
 HIDDEN_VALUES_BY_CALLER = {
     "coordinator": {"card"},
     "approver": HIDDEN_FROM_RESTAURANT,
     "requester": HIDDEN_FROM_RESTAURANT | {"card", "invite_email", "member_email"},
     "over_limit_manager": HIDDEN_FROM_RESTAURANT,
     "bookkeeper": HIDDEN_FROM_RESTAURANT | {"invite_email", "member_email"},
-    "vendor": {
-        *COORDINATOR_NOTES,
-        *("approval_limit", "approval_note", "rating_note", "replacement_cost"),
-        *("card", "invite_email", "member_email", "vendor_invite_email"),
-        *("former_vendor_name", "former_rate", "former_quote_line"),
-        *("former_message", "former_reason", "queue_message"),
-        *("past_vendor_name", "past_price", "submitted_job", "job_photo"),
-        *("draft_title", "recommendation_title", "plan_description", "provider_name"),
+    "vendor": HIDDEN_FROM_VENDOR,
+    "technician": {
+        *HIDDEN_FROM_VENDOR,
+        *("invoice", "payable_invoice", "paid_invoice"),
+        *("invoice_line", "invoice_total", "payment_instructions"),
+        *("dispatch_email", "office_email", "vendor_invite_email"),
+        *("other_technician_email", "former_technician_email"),
     },
 }
 # Its own profile, and the notification that a job was taken from it.
 KNOWN_TO_FORMER_VENDOR = {"former_vendor_name", "former_rate", "organisation_name"}
+KNOWN_VALUES_BY_TECHNICIAN = {
+    "other_technician": {"other_technician_email", "vendor", "vendor_name"},
+    "former_technician": {
+        *("former_technician_email", "vendor", "vendor_name", "organisation_name"),
+        # Sync names the jobs to drop from the phone.
+        *("quoted_job", "unaccepted_job", "cancelled_job", "offered_job", "booked_job"),
+        *("started_job", "finished_job", "invoiced_job", "payable_job", "paid_job"),
+    },
+}
 SITE_DETAILS = {"access_notes", "location_phone", "staff_phone", "past_work_note"}
 
 PRIVATE_CALLS = [call for call in CALLS if not call.is_public]
@@ -77,7 +95,8 @@ def create_limited_access(caller, dataset):
 def get_response(dataset, clients):
     @cache
     def get_response(call, caller):
-        values = dataset.get_placeholder_values(ROLE_BY_CALLER[caller])
+        owner = caller if caller in TECHNICIANS else ROLE_BY_CALLER[caller]
+        values = dataset.get_placeholder_values(owner)
         if caller not in LIMITED_APPROVERS:
             return send_call(clients[caller], call.fill_placeholders(values))
         if call.is_public:
@@ -92,11 +111,13 @@ def get_response(dataset, clients):
 
 
 def get_foreign_id_names(caller, dataset):
-    if caller in (*ALL_ROLES, "over_limit_manager", "bookkeeper"):
+    if caller in (*ALL_ROLES, "over_limit_manager", "bookkeeper", "technician"):
         return set()
     id_names = set(dataset.get_ids(ROLE_BY_CALLER[caller]))
     if caller == "other_location_manager":
         return id_names - ORGANISATION_VALUES
+    if caller in TECHNICIANS:
+        return id_names - {"own_photo", "own_document"}
     return id_names
 
 
@@ -107,6 +128,8 @@ def get_expected_statuses(call, caller, dataset):
     if caller in ("removed_member", "anonymous"):
         return [401]
     if role not in call.roles:
+        return REJECTION_STATUSES
+    if caller in TECHNICIANS and not is_call_allowed(call, caller):
         return REJECTION_STATUSES
     has_foreign_id = call.placeholder_names & get_foreign_id_names(caller, dataset)
     if has_foreign_id and not call.is_filter:
@@ -160,6 +183,17 @@ def test_former_vendor_receives_nothing_of_its_former_jobs(dataset, get_response
     hidden_values = {name: dataset.markers[name] for name in hidden_names}
 
     assert find_leaks(get_response, "former_vendor", hidden_values) == set()
+
+
+@pytest.mark.parametrize("caller", KNOWN_VALUES_BY_TECHNICIAN)
+def test_technician_receives_nothing_of_a_colleagues_jobs(
+    caller, dataset, get_response
+):
+    values = dataset.markers | dataset.ids
+    hidden_names = values.keys() - KNOWN_VALUES_BY_TECHNICIAN[caller]
+    hidden_values = {name: values[name] for name in hidden_names}
+
+    assert find_leaks(get_response, caller, hidden_values) == set()
 
 
 @pytest.mark.parametrize("caller", HIDDEN_VALUES_BY_CALLER)

@@ -14,16 +14,17 @@ from apps.accounts.tests.factories import (
 from apps.accounts.tokens import create_token
 from apps.catalog.tests.factories import CategoryFactory
 from apps.common.queries import save_changes
-from apps.common.roles import Role
 from apps.dispatch.notes.services import create_note
 from apps.files.tests.factories import DocumentFactory, PhotoFactory
 from apps.jobs.tests.scenario import JobScenario
 from apps.maintenance.inspections.services import record_external_service
 from apps.maintenance.tests.factories import PlanFactory, RecommendationFactory
+from apps.notifications.models import InboxEntry
 from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
 from apps.payments.tests.scenario import add_card
 from apps.vendor_preferences.tests.factories import prefer_vendor
 from apps.vendors.tests.factories import RateCardFactory
+from tests.api.calls import ALL_ROLES, TECHNICIANS
 from tests.api.dataset.jobs import JobBuilder
 from tests.api.dataset.values import CREATION_TIME, Dataset
 
@@ -36,7 +37,9 @@ def create_dataset(number):
     scenario = _create_past_repair(dataset, equipment)
     _create_vendors(dataset)
     _create_team(dataset, scenario)
+    _create_vendor_team(dataset)
     JobBuilder(dataset, scenario).create_jobs()
+    _demote_technicians(dataset)
     _create_maintenance(dataset, equipment)
     _create_vendor_preferences(dataset, scenario)
     _create_coordinator_notes(dataset)
@@ -95,6 +98,7 @@ def _create_vendors(dataset):
     rate_card = RateCardFactory(
         vendor__name=dataset.add_text_marker("vendor_name"),
         vendor__dispatch_email=dataset.add_email_marker("dispatch_email"),
+        vendor__payment_instructions=dataset.add_text_marker("payment_instructions"),
         hourly_rate=dataset.add_number_marker("hourly_rate", "184.3"),
     )
     dataset.users["former_vendor"] = VendorUserFactory(vendor=former_rate_card.vendor)
@@ -161,6 +165,26 @@ def _create_team(dataset, scenario):
     }
 
 
+def _create_vendor_team(dataset):
+    """Add office users, so that each receives the notifications of every job."""
+    vendor = dataset.users["vendor"].vendor
+    VendorUserFactory(vendor=vendor, email=dataset.add_email_marker("office_email"))
+    for name in TECHNICIANS:
+        dataset.users[name] = VendorUserFactory(
+            vendor=vendor, email=dataset.add_email_marker(f"{name}_email")
+        )
+    dataset.ids["technician"] = dataset.users["technician"].id
+
+
+def _demote_technicians(dataset):
+    for name in TECHNICIANS:
+        dataset.users[name] = update_member(
+            user=dataset.users["coordinator"],
+            member_id=dataset.users[name].id,
+            changes={"access_level": "technician"},
+        )
+
+
 def _create_maintenance(dataset, equipment):
     service = {"location": equipment.location, "category": equipment.category}
     hood_category = CategoryFactory(slug="hood-cleaning")
@@ -211,12 +235,15 @@ def _create_coordinator_notes(dataset):
 
 
 def _create_personal_rows(dataset):
-    for role in Role.values:
+    for role in (*ALL_ROLES, *TECHNICIANS):
         user = dataset.users[role]
+        # A technician without a job may have no notification.
+        recipient = dataset.users["technician"] if user.is_technician else user
+        inbox_entry = InboxEntry.objects.restrict(recipient).first()
         dataset.personal_ids_by_role[role] = {
             "own_photo": PhotoFactory(owner=user).id,
             "own_document": DocumentFactory(owner=user).id,
-            "own_notification": user.inbox_entries.first().notification_id,
+            "own_notification": inbox_entry.notification_id,
         }
 
 

@@ -55,21 +55,31 @@ class JobBuilder:
     def _create_started_jobs(self):
         scenario, ids = self.scenario, self.dataset.ids
         self._create_job_at("finish_visit", "started_job")
-        self._create_job_at("confirm_completion", "finished_job")
+        request_photo = PhotoFactory(owner=scenario.requester)
+        self._create_job_at(
+            "finish_visit", "finished_job", photo_ids=[request_photo.id]
+        )
+        scenario.finish_visit(photo_ids=[PhotoFactory(owner=scenario.vendor_user).id])
         ids["finished_visit"] = scenario.state.finished_visits[0].id
-        self._create_job_at("invoiced", "invoiced_job")
+        self._create_invoiced_job("invoiced_job")
         ids["invoice"] = scenario.job.current_invoice_id
-        self._create_job_at("invoice_approved", "payable_job")
+        self._create_invoiced_job("payable_job")
+        scenario.approve_invoice()
         ids["payable_invoice"] = scenario.job.current_invoice_id
 
     def _create_paid_job(self):
         scenario, add_marker = self.scenario, self.dataset.add_text_marker
-        self._create_job_at("invoiced", "paid_job")
+        self._create_invoiced_job("paid_job")
         scenario.approve_invoice(add_marker("approval_note")).pay_invoice()
         scenario.run_service(
             rate_vendor, scenario.requester, rating=2, note=add_marker("rating_note")
         )
         self.dataset.ids["paid_invoice"] = scenario.job.current_invoice_id
+
+    def _create_invoiced_job(self, name):
+        self._create_job_at("submit_invoice", name)
+        total = self.dataset.add_number_marker("invoice_total", "523.4")
+        self.scenario.submit_invoice(lines=self._build_lines(total, "invoice_line"))
 
     def _create_job_at(self, target, name, **request):
         self._create_request(name, **request)
@@ -89,15 +99,21 @@ class JobBuilder:
     def _replace_former_vendor(self):
         self.scenario.reject_assignment(self.dataset.add_text_marker("former_reason"))
         self._select_vendor("vendor")
+        self.scenario.assign_vendor()
+        for name in ("former_technician", "technician"):
+            self.scenario.assign_technician(self.dataset.users[name])
 
     def _select_vendor(self, user_name):
         user = self.dataset.users[user_name]
         self.scenario.vendor_user, self.scenario.vendor = user, user.vendor
 
     def _submit_quote(self, marker_name):
-        [line] = build_lines("500.00")
-        line = replace(line, description=self.dataset.add_text_marker(marker_name))
-        self.scenario.advance_to("submit_quote").submit_quote(lines=[line])
+        lines = self._build_lines("500.00", marker_name)
+        self.scenario.advance_to("submit_quote").submit_quote(lines=lines)
+
+    def _build_lines(self, subtotal, marker_name):
+        [line] = build_lines(subtotal)
+        return [replace(line, description=self.dataset.add_text_marker(marker_name))]
 
     def _send_message(self, user, marker_name):
         text = self.dataset.add_text_marker(marker_name)

@@ -14,7 +14,7 @@ class Dataset:
 
     def __init__(self, number):
         self.number = number
-        # One user of each role, and `former_vendor`.
+        # One user of each role, `former_vendor` and the TECHNICIANS.
         self.users = {}
         self.ids = {}
         # The IDs that belong to one user rather than to a company.

@@ -3,7 +3,7 @@ from functools import partial
 from apps.accounts.tests.calls import LOCATION, ORGANISATION
 from apps.accounts.tests.factories import PASSWORD
 from apps.files.tests.factories import PDF_CONTENT, encode_image
-from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, Call
+from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, VENDOR, Call
 from tests.api.dataset.builder import VERIFICATION_CODE
 
 PublicCall = partial(Call, roles=ALL_ROLES, is_public=True)
@@ -49,18 +49,21 @@ CALLS = [
     Call("GET /me/deletion", APPROVER),
     Call("POST /me/deletion", ALL_ROLES, {"password": PASSWORD}),
     # Teams
-    Call("GET /members", APPROVER + COORDINATOR),
-    Call("GET /members?vendorId={vendor}", COORDINATOR),
+    Call("GET /members", APPROVER + COORDINATOR + VENDOR),
+    Call("GET /members?vendorId={vendor}", COORDINATOR + VENDOR),
     Call("PATCH /members/{member}", APPROVER, {"role": "requester"}),
     Call(
         "PATCH /members/{member}",
         APPROVER,
         {"role": "requester", "locationIds": ["{location}"]},
     ),
+    Call("PATCH /members/{technician}", COORDINATOR, {"accessLevel": "office"}),
+    Call("PATCH /members/{vendor_member}", COORDINATOR, {"accessLevel": "technician"}),
     Call("DELETE /members/{member}", APPROVER),
     Call("DELETE /members/{vendor_member}", COORDINATOR),
-    Call("GET /invites", APPROVER + COORDINATOR),
-    Call("GET /invites?vendorId={vendor}", COORDINATOR),
+    Call("DELETE /members/{technician}", VENDOR + COORDINATOR),
+    Call("GET /invites", APPROVER + COORDINATOR + VENDOR),
+    Call("GET /invites?vendorId={vendor}", COORDINATOR + VENDOR),
     Call("POST /invites", APPROVER, INVITE | {"role": "approver"}),
     Call(
         "POST /invites",
@@ -71,13 +74,13 @@ CALLS = [
     Call("POST /invites", COORDINATOR, INVITE | {"role": "coordinator"}),
     Call(
         "POST /invites",
-        COORDINATOR,
+        COORDINATOR + VENDOR,
         INVITE | {"role": "vendor", "vendorId": "{vendor}"},
     ),
     Call("POST /invites/{invite}/resend", APPROVER),
-    Call("POST /invites/{vendor_invite}/resend", COORDINATOR),
+    Call("POST /invites/{vendor_invite}/resend", COORDINATOR + VENDOR),
     Call("DELETE /invites/{invite}", APPROVER),
-    Call("DELETE /invites/{vendor_invite}", COORDINATOR),
+    Call("DELETE /invites/{vendor_invite}", COORDINATOR + VENDOR),
     Call("GET /change-log", APPROVER),
     Call("GET /unverified-users", COORDINATOR),
     Call(
