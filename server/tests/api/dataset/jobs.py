@@ -27,7 +27,9 @@ class JobBuilder:
         photo_url = sign_url(photo)
         self.dataset.ids["job_photo"] = photo.id
         self.dataset.arguments["signed_query"] = urlsplit(photo_url).query
-        self._create_job_at("submitted", "submitted_job", photo_ids=[photo.id])
+        self._create_request("submitted_job", photo_ids=[photo.id])
+        self.scenario.assign_vendor()
+        self._reject_assignment()
 
     def _create_quoted_job(self):
         """Create a job that holds a quote and a message of each of its assignments."""
@@ -96,8 +98,11 @@ class JobBuilder:
         )
         self.dataset.ids[name] = self.scenario.job_id
 
-    def _replace_former_vendor(self):
+    def _reject_assignment(self):
         self.scenario.reject_assignment(self.dataset.add_text_marker("former_reason"))
+
+    def _replace_former_vendor(self):
+        self._reject_assignment()
         self._select_vendor("vendor")
         self.scenario.assign_vendor()
         for name in ("former_technician", "technician"):
