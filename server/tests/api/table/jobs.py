@@ -165,6 +165,7 @@ CALLS = [
     ),
     # Messages
     Call("GET /jobs/{quoted_job}/events", ALL_ROLES),
+    Call("GET /jobs/{paid_job}/events", ALL_ROLES),
     Call("GET /jobs/{quoted_job}/messages", ALL_ROLES),
     Call(
         "POST /jobs/{quoted_job}/messages",
