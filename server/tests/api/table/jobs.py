@@ -38,11 +38,12 @@ CALLS = [
     Call("GET /jobs?locationId={location}", ALL_ROLES, is_filter=True),
     Call("GET /jobs?equipmentId={equipment}", ALL_ROLES, is_filter=True),
     Call("GET /jobs?vendorId={vendor}", ALL_ROLES, is_filter=True),
+    Call("GET /jobs?technicianId={technician}", ALL_ROLES, is_filter=True),
     Call("GET /jobs?planId={plan}", ALL_ROLES, is_filter=True),
     Call("GET /jobs/counts", ALL_ROLES),
     Call("GET /visits", ALL_ROLES),
     Call("GET /visits?locationId={location}", ALL_ROLES, is_filter=True),
-    Call("GET /visits?technicianId={vendor_member}", ALL_ROLES, is_filter=True),
+    Call("GET /visits?technicianId={technician}", ALL_ROLES, is_filter=True),
     Call("GET /visits?finishedSince=2027-01-01T00:00:00Z", ALL_ROLES),
     # Detail
     Call("GET /jobs/{submitted_job}", RESTAURANT + COORDINATOR),
@@ -87,7 +88,7 @@ CALLS = [
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),
     # Quotes
-    Call("POST /jobs/{quoted_job}/quote", VENDOR, LINES),
+    Call("POST /jobs/{quoted_job}/quote", VENDOR, LINES | {"photoIds": ["{own_photo}"]}),
     Call(
         "POST /jobs/{quoted_job}/quote/decision",
         APPROVER,
