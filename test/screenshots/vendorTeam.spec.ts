@@ -1,7 +1,13 @@
 import { createCredentials, signInAsRole } from "../api/accounts"
 import { createTechnician, createVendor } from "../api/vendors"
 import { test } from "../browser/fixtures"
-import { fillFields, pressButton, pressRow, pressTab } from "./interactions"
+import {
+  fillFields,
+  getButton,
+  pressButton,
+  pressRow,
+  pressTab,
+} from "./interactions"
 
 const LONG_NAME = "María de los Ángeles Fernández-Villanueva Quintanilla"
 
@@ -38,6 +44,7 @@ test("an office's team", async ({ app, page }) => {
   const { vendorUser } = await createTeam()
   await app.network.failRequests("GET /invites")
   await app.open({ account: vendorUser, route: "VendorTeam" })
+  await getButton(page, "common:actions.retry").waitFor()
   await app.capture("office-failed")
   await app.network.restoreRequests()
   await pressButton(page, "common:actions.retry")
