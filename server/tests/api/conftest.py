@@ -7,7 +7,6 @@ from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import ApproverFactory
 from tests.api.dataset.builder import create_dataset
 from tests.api.dataset.values import CALL_TIME, CREATION_TIME
-from tests.api.deliveries import record_write_deliveries
 
 
 @pytest.fixture(scope="package")
@@ -47,8 +46,3 @@ def clients(dataset, other_dataset):
     clients = {caller: create_client(user) for caller, user in users.items()}
     remove_member(user=approver, member_id=removed_member.id)
     return clients
-
-
-@pytest.fixture(scope="package")
-def deliveries_by_call(dataset, clients):
-    return record_write_deliveries(dataset, clients)

@@ -1,6 +1,7 @@
 """Searches what reaches a technician outside a response."""
 
 from datetime import timedelta
+from functools import cache
 
 import pytest
 import time_machine
@@ -14,6 +15,7 @@ from apps.notifications.models import InboxEntry
 from apps.organisations.models import Equipment
 from tests.api.calls import TECHNICIANS
 from tests.api.dataset.values import CALL_TIME
+from tests.api.deliveries import record_write_deliveries
 
 pytestmark = pytest.mark.django_db
 
@@ -21,6 +23,17 @@ pytestmark = pytest.mark.django_db
 @pytest.fixture
 def technicians(dataset):
     return {name: dataset.users[name] for name in TECHNICIANS}
+
+
+@pytest.fixture(scope="module")
+def get_write_deliveries(dataset, clients):
+    # Lazy, because a rate limit's durable block raises outside a test's transaction.
+    return cache(lambda: record_write_deliveries(dataset, clients))
+
+
+@pytest.fixture
+def deliveries_by_call(get_write_deliveries):
+    return get_write_deliveries()
 
 
 def has_job_id(text, dataset):
