@@ -1,9 +1,6 @@
-"""The accountant's CSV file of approved and paid invoices."""
+"""The spreadsheet of approved and paid invoices, with one row for each."""
 
-import codecs
-import csv
-from collections.abc import AsyncIterator, Mapping
-from io import StringIO
+from collections.abc import Mapping
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -12,12 +9,11 @@ from django.utils.timezone import localdate
 from django.utils.translation import get_language
 from django.utils.translation import gettext_lazy as _
 
+from apps.exports.csv_responses import CsvRows
 from apps.jobs.models import Job
 from apps.payments.models import AttemptStatus, PaymentAttempt, PaymentMethod
 
-CHUNK_CHARACTER_COUNT = 64 * 1024
-FORMULA_PREFIXES = ("=", "+", "-", "@")
-
+# Clients may read columns by index, so a new one goes at the end.
 HEADINGS = {
     "spent_on": _("Approved on"),
     "job_number": _("Job number"),
@@ -35,6 +31,11 @@ HEADINGS = {
     "paid_on": _("Paid on"),
     "payment_method": _("Payment method"),
     "current_invoice__payment_ref": _("Payment reference"),
+    "current_invoice__invoice_number": _("Invoice number"),
+    "current_invoice__issued_on": _("Invoice date"),
+    "current_invoice__service_date": _("Service date"),
+    "current_invoice__due_on": _("Due date"),
+    "current_invoice__vendor_tax_id": _("Vendor tax ID"),
 }
 
 METHOD_NAMES = {
@@ -43,21 +44,11 @@ METHOD_NAMES = {
 }
 
 
-async def stream_invoices_csv(jobs: QuerySet[Job]) -> AsyncIterator[bytes]:
-    """Stream `jobs` asynchronously, since ASGI Django buffers a sync iterator."""
-    # Without the byte order mark, Excel reads the file in the system's code page.
-    yield codecs.BOM_UTF8
-    buffer = StringIO()
-    writer = csv.writer(buffer)
-    writer.writerow(HEADINGS.values())
+async def stream_standard_rows(jobs: QuerySet[Job]) -> CsvRows:
+    yield HEADINGS.values()
     async for row in _get_rows(jobs).aiterator():
         cells = {**row, **_build_derived_cells(row)}
-        writer.writerow(_escape_formula(cells[column]) for column in HEADINGS)
-        if buffer.tell() >= CHUNK_CHARACTER_COUNT:
-            yield buffer.getvalue().encode()
-            buffer.seek(0)
-            buffer.truncate()
-    yield buffer.getvalue().encode()
+        yield [cells[column] for column in HEADINGS]
 
 
 def _get_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
@@ -80,6 +71,11 @@ def _get_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "current_invoice__total",
         "current_invoice__paid_at",
         "current_invoice__payment_ref",
+        "current_invoice__invoice_number",
+        "current_invoice__issued_on",
+        "current_invoice__service_date",
+        "current_invoice__due_on",
+        "current_invoice__vendor_tax_id",
         method=Subquery(receipts.values("method")),
     )
 
@@ -93,9 +89,3 @@ def _build_derived_cells(row: Mapping[str, Any]) -> dict[str, Any]:
         "paid_on": paid_at and localdate(paid_at, ZoneInfo(row["location__timezone"])),
         "payment_method": METHOD_NAMES.get(row["method"]),
     }
-
-
-def _escape_formula(cell: object) -> object:
-    """Prefix an apostrophe if a spreadsheet would evaluate `cell` as a formula."""
-    is_formula = isinstance(cell, str) and cell.lstrip().startswith(FORMULA_PREFIXES)
-    return f"'{cell}" if is_formula else cell
