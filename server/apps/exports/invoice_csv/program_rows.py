@@ -6,12 +6,13 @@ from decimal import Decimal
 from typing import Any
 
 from babel.dates import format_date
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils.translation import gettext as _
 
 from apps.exports.csv_responses import CsvRows
 from apps.jobs.enums import LineKind
-from apps.jobs.models import Job
+from apps.jobs.models import Invoice, Job
+from apps.jobs.models.priced_documents import DEFAULT_NUMBER_PREFIX
 from apps.jobs.pricing.lines import Line
 
 MONTH_FIRST_COUNTRIES = {"AS", "FM", "GU", "MH", "MP", "PA", "PH", "PR", "US", "VI"}
@@ -70,13 +71,20 @@ async def stream_program_rows(
 
 
 def _get_job_values(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
+    # A program merges rows by vendor name and invoice number, and vendors that were
+    # created by release 1.0.0 may share a name.
+    earlier_duplicates = Invoice.objects.filter(
+        job__organisation=OuterRef("organisation"),
+        vendor__normalized_name=OuterRef("vendor__normalized_name"),
+        normalized_number=OuterRef("current_invoice__normalized_number"),
+        superseded_at=None,
+        approved_at__lte=OuterRef("current_invoice__approved_at"),
+    ).exclude(job=OuterRef("id"))
     return jobs.order_by("job_number").values(
         "job_number",
         "organisation__country",
         "organisation__currency",
         "location__name",
-        # A program merges rows by vendor name and invoice number. Current names are
-        # unique, whereas two vendors may have had the same name at issue.
         "vendor__name",
         "category__group",
         "current_invoice__invoice_number",
@@ -84,6 +92,7 @@ def _get_job_values(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "current_invoice__due_on",
         "current_invoice__stored_lines",
         "current_invoice__tax",
+        is_number_duplicate=Exists(earlier_duplicates),
     )
 
 
@@ -94,6 +103,11 @@ def _build_rows(
     date_pattern = get_date_pattern(country)
     issue_date_text = format_date(job["current_invoice__issued_on"], date_pattern, "en")
     due_date_text = format_date(job["current_invoice__due_on"], date_pattern, "en")
+    invoice_number = (
+        f"{DEFAULT_NUMBER_PREFIX}{job['job_number']}"
+        if job["is_number_duplicate"]
+        else job["current_invoice__invoice_number"]
+    )
     job_account = (
         accounts[job["category__group"]]
         or accounts["general"]
@@ -107,7 +121,7 @@ def _build_rows(
             vendor_name=job["vendor__name"],
             location_name=job["location__name"],
             job_number=job["job_number"],
-            invoice_number=job["current_invoice__invoice_number"],
+            invoice_number=invoice_number,
             issue_date_text=issue_date_text,
             due_date_text=due_date_text,
             account=account,

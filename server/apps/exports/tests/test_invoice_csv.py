@@ -10,10 +10,10 @@ from apps.accounts.tests.factories import (
     ApproverFactory,
     CoordinatorFactory,
     RequesterFactory,
-    VendorUserFactory,
+    TechnicianFactory,
 )
 from apps.common.tests.downloads import read_chunks, read_csv_rows
-from apps.exports.invoice_csv import csv_file
+from apps.exports import csv_responses
 from apps.organisations.tests.factories import LocationFactory
 from apps.payments.tests.scenario import PaymentScenario
 from apps.spending.tests.spent_jobs import create_spent_job
@@ -49,8 +49,23 @@ def test_paid_invoice_has_local_dates_and_plain_amounts():
             "Paid on": "2026-03-31",
             "Payment method": "Check or transfer",
             "Payment reference": "Check 2041",
+            "Invoice number": f"PL-{scenario.job.job_number}",
+            "Invoice date": "2026-03-31",
+            "Service date": "2026-03-31",
+            "Due date": "2026-04-30",
+            "Vendor tax ID": "",
         }
     ]
+
+
+def test_released_columns_keep_their_indexes():
+    content = b"".join(read_chunks(export_invoices(layout="standard")))
+
+    assert content.decode("utf-8-sig").startswith(
+        "Approved on,Job number,Restaurant,Location,Vendor,Service,Equipment,"
+        "Type of work,Subtotal,Tax,Total,Currency,Status,Paid on,Payment method,"
+        "Payment reference,"
+    )
 
 
 def test_unpaid_invoice_has_no_payment():
@@ -79,11 +94,11 @@ def test_text_that_looks_like_formula_stays_text(name):
 
 
 def test_rows_stream_in_asynchronous_chunks(monkeypatch):
-    monkeypatch.setattr(csv_file, "CHUNK_CHARACTER_COUNT", 1)
+    monkeypatch.setattr(csv_responses, "CHUNK_CHARACTER_COUNT", 1)
     for name in ("Canal Street", "Park Slope"):
         create_spent_job(LocationFactory(name=name), "100.00")
 
-    _, first_chunk, second_chunk, _ = read_chunks(export_invoices())
+    *_, first_chunk, second_chunk, _ = read_chunks(export_invoices())
 
     assert b"Canal Street" in first_chunk
     assert second_chunk.count(b"\r\n") == 1
@@ -102,6 +117,15 @@ def test_approver_exports_no_other_restaurant():
     assert read_csv_rows(export_invoices(ApproverFactory())) == []
 
 
+def test_vendor_office_exports_only_its_own_invoices():
+    scenario = PaymentScenario()
+    PaymentScenario(location=scenario.location)
+
+    rows = read_csv_rows(export_invoices(scenario.vendor_user))
+
+    assert [row["Vendor"] for row in rows] == [scenario.vendor.name]
+
+
 def test_dates_filter_rows():
     location = LocationFactory()
     for spent_on in ("2026-02-28", "2026-03-01", "2026-04-01"):
@@ -112,8 +136,8 @@ def test_dates_filter_rows():
     assert [row["Approved on"] for row in rows] == ["2026-03-01"]
 
 
-@pytest.mark.parametrize("user_factory", [RequesterFactory, VendorUserFactory])
-def test_requesters_and_vendors_cannot_export(user_factory):
+@pytest.mark.parametrize("user_factory", [RequesterFactory, TechnicianFactory])
+def test_requesters_and_technicians_cannot_export(user_factory):
     assert export_invoices(user_factory()).status_code == 403
 
 
