@@ -29,6 +29,8 @@ class Permission(models.TextChoices):
     # Read invoice lists, receipts and spending.
     VIEW_SPENDING = "view_spending"
     EXPORT_INVOICES = "export_invoices"
+    # Edit the accounts that an export assigns to each category group.
+    MANAGE_LEDGER_ACCOUNTS = "manage_ledger_accounts"
     MANAGE_CARDS = "manage_cards"
     DECIDE_RECOMMENDATIONS = "decide_recommendations"
     # Pause and end plans, and edit kitchen profiles and inspection records.
@@ -72,7 +74,10 @@ _APPROVER_PERMISSIONS = _REQUESTER_PERMISSIONS | {
     Permission.VIEW_SPENDING,
     Permission.EXPORT_INVOICES,
 }
-_BOOKKEEPER_PERMISSIONS = _APPROVER_PERMISSIONS | {Permission.MANAGE_CARDS}
+_BOOKKEEPER_PERMISSIONS = _APPROVER_PERMISSIONS | {
+    Permission.MANAGE_CARDS,
+    Permission.MANAGE_LEDGER_ACCOUNTS,
+}
 _MANAGER_PERMISSIONS = _APPROVER_PERMISSIONS | {
     Permission.MANAGE_JOBS,
     Permission.DECIDE_QUOTES,
@@ -85,6 +90,7 @@ _MANAGER_PERMISSIONS = _APPROVER_PERMISSIONS | {
 }
 _OWNER_PERMISSIONS = _MANAGER_PERMISSIONS | {
     Permission.MANAGE_CARDS,
+    Permission.MANAGE_LEDGER_ACCOUNTS,
     Permission.MANAGE_LOCATIONS,
     Permission.MANAGE_ALL_MEMBERS,
     Permission.MANAGE_ORGANISATION,
@@ -98,6 +104,7 @@ _OFFICE_PERMISSIONS = _TECHNICIAN_PERMISSIONS | {
     Permission.MANAGE_VENDOR_TEAM,
     Permission.SET_AVAILABILITY,
     Permission.SUBMIT_INVOICES,
+    Permission.EXPORT_INVOICES,
     Permission.RECORD_PAYMENTS,
 }
 _COORDINATOR_PERMISSIONS = frozenset(

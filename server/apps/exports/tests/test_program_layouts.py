@@ -165,7 +165,9 @@ def export_same_number_from(*vendor_names):
             location=location,
             rate_card=RateCardFactory(vendor__name=name),
         )
-    return scenario, get_column(export_rows(scenario.approver, "xero"), "*InvoiceNumber")
+    return scenario, get_column(
+        export_rows(scenario.approver, "xero"), "*InvoiceNumber"
+    )
 
 
 def test_later_invoice_with_same_vendor_name_and_number_gets_default_number():
@@ -181,7 +183,8 @@ def test_vendors_with_different_names_keep_same_number():
 
 
 @pytest.mark.parametrize(
-    ("layout", "first_heading"), [("quickbooks", b"Bill no."), ("xero", b"*ContactName")]
+    ("layout", "first_heading"),
+    [("quickbooks", b"Bill no."), ("xero", b"*ContactName")],
 )
 def test_file_has_no_byte_order_mark(layout, first_heading):
     [content] = read_chunks(request_export(ApproverFactory(), layout))
