@@ -4203,6 +4203,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /organisation/ledger-accounts:
+    get:
+      operationId: getLedgerAccounts
+      tags:
+      - organisation
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerAccounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateLedgerAccounts
+      tags:
+      - organisation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLedgerAccountsInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerAccounts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /organisation/vendors:
     get:
       operationId: listOrganisationVendors
@@ -5395,6 +5439,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/export-summary:
+    get:
+      operationId: getExportSummary
+      parameters:
+      - in: query
+        name: dateFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: layout
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ExportLayout'
+          default: standard
+        description: Vendors and coordinators may use only `standard`.
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /reports/invoices.csv:
     get:
       operationId: exportInvoices
@@ -5410,6 +5497,21 @@ paths:
         schema:
           type: string
           format: date
+      - in: query
+        name: jobNumberFrom
+        schema:
+          type: integer
+      - in: query
+        name: jobNumberTo
+        schema:
+          type: integer
+      - in: query
+        name: layout
+        schema:
+          allOf:
+          - $ref: '#/components/schemas/ExportLayout'
+          default: standard
+        description: Vendors and coordinators may use only `standard`.
       - in: query
         name: locationId
         schema:
@@ -7871,6 +7973,61 @@ components:
       required:
       - code
       - message
+    ExportLayout:
+      type: string
+      enum:
+      - standard
+      - quickbooks
+      - xero
+    ExportPart:
+      type: object
+      properties:
+        jobNumberFrom:
+          type: integer
+        jobNumberTo:
+          type: integer
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - invoiceCount
+      - jobNumberFrom
+      - jobNumberTo
+      - total
+    ExportSummary:
+      type: object
+      properties:
+        totals:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportTotal'
+          description: One for each currency.
+        program:
+          allOf:
+          - $ref: '#/components/schemas/ProgramSummary'
+          nullable: true
+          description: Null for the `standard` layout.
+      required:
+      - program
+      - totals
+    ExportTotal:
+      type: object
+      properties:
+        currency:
+          type: string
+        invoiceCount:
+          type: integer
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - currency
+      - invoiceCount
+      - total
     ExternalServiceInputRequest:
       type: object
       properties:
@@ -9855,6 +10012,63 @@ components:
           description: Null until saved.
       required:
       - answers
+    LedgerAccounts:
+      type: object
+      description: A blank group uses `general`, and a blank `tax` the account of
+        the job.
+      properties:
+        general:
+          type: string
+        tax:
+          type: string
+        refrigeration:
+          type: string
+        cooking:
+          type: string
+        kitchenEquipment:
+          type: string
+        beverage:
+          type: string
+        plumbing:
+          type: string
+        hvac:
+          type: string
+        electrical:
+          type: string
+        hoodsAndGrease:
+          type: string
+        fireAndSecurity:
+          type: string
+        cleaning:
+          type: string
+        building:
+          type: string
+        exterior:
+          type: string
+        pestAndWaste:
+          type: string
+        technology:
+          type: string
+        other:
+          type: string
+      required:
+      - beverage
+      - building
+      - cleaning
+      - cooking
+      - electrical
+      - exterior
+      - fireAndSecurity
+      - general
+      - hoodsAndGrease
+      - hvac
+      - kitchenEquipment
+      - other
+      - pestAndWaste
+      - plumbing
+      - refrigeration
+      - tax
+      - technology
     LegalLinks:
       type: object
       properties:
@@ -11184,6 +11398,67 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+    PatchedLedgerAccountsInputRequest:
+      type: object
+      properties:
+        general:
+          type: string
+          maxLength: 100
+        tax:
+          type: string
+          maxLength: 100
+        refrigeration:
+          type: string
+          maxLength: 100
+        cooking:
+          type: string
+          maxLength: 100
+        kitchenEquipment:
+          type: string
+          maxLength: 100
+        beverage:
+          type: string
+          maxLength: 100
+        plumbing:
+          type: string
+          maxLength: 100
+        hvac:
+          type: string
+          maxLength: 100
+        electrical:
+          type: string
+          maxLength: 100
+        hoodsAndGrease:
+          type: string
+          maxLength: 100
+        fireAndSecurity:
+          type: string
+          maxLength: 100
+        cleaning:
+          type: string
+          maxLength: 100
+        building:
+          type: string
+          maxLength: 100
+        exterior:
+          type: string
+          maxLength: 100
+        pestAndWaste:
+          type: string
+          maxLength: 100
+        technology:
+          type: string
+          maxLength: 100
+        other:
+          type: string
+          maxLength: 100
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `general`, `tax`, `refrigeration`,
+            `cooking`, `kitchenEquipment`, `beverage`, `plumbing`, `hvac`, `electrical`,
+            `hoodsAndGrease`, `fireAndSecurity`, `cleaning`, `building`, `exterior`,
+            `pestAndWaste`, `technology`, `other`.
     PatchedLocationInputRequest:
       type: object
       properties:
@@ -11794,6 +12069,7 @@ components:
       - pay_invoices
       - view_spending
       - export_invoices
+      - manage_ledger_accounts
       - manage_cards
       - decide_recommendations
       - manage_maintenance
@@ -12070,6 +12346,24 @@ components:
       enum:
       - preferred
       - blocked
+    ProgramSummary:
+      type: object
+      properties:
+        dateFormat:
+          type: string
+          description: Such as `MM/DD/YYYY`.
+        defaultAccount:
+          type: string
+          description: Applies where the organisation has stored no account.
+        parts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportPart'
+          description: The ranges whose files are within the program's limits.
+      required:
+      - dateFormat
+      - defaultAccount
+      - parts
     Quote:
       type: object
       properties:

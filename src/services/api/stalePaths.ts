@@ -34,6 +34,7 @@ const JOBS: QueryPath[] = [
   "/receipts",
   "/receivables",
   "/reports/accruals",
+  "/reports/export-summary",
   "/reports/spending",
   "/reports/spending/breakdown",
 ]
@@ -110,6 +111,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /notifications/read": UNREAD,
 
   "PATCH /organisation": ["/me", "/setup"],
+  "PATCH /organisation/ledger-accounts": [],
   "POST /invites": TEAM,
   "DELETE /invites/{inviteId}": TEAM,
   "POST /invites/{inviteId}/resend": TEAM,
