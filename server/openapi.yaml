@@ -6879,6 +6879,9 @@ components:
           format: decimal
           pattern: ^-?\d{0,5}(?:\.\d{0,5})?$
           description: A fraction, such as 0.08875. Only a coordinator may set it.
+        isLabourTaxed:
+          type: boolean
+          description: Without it, each location keeps its setting.
         expectedValues:
           type: object
           additionalProperties: {}
@@ -7673,6 +7676,9 @@ components:
           $ref: '#/components/schemas/JobStatus'
         nextStep:
           $ref: '#/components/schemas/NextStep'
+        isRepairQuotePending:
+          type: boolean
+          description: Whether the pending change order follows an approved call-out.
         waitsFor:
           allOf:
           - $ref: '#/components/schemas/JobParty'
@@ -7871,6 +7877,7 @@ components:
       - hourlyRate
       - id
       - isNoCharge
+      - isRepairQuotePending
       - isUnrepaired
       - isWaitingForMe
       - jobNumber
@@ -8502,6 +8509,8 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        isLabourTaxed:
+          type: boolean
         tax:
           type: string
           format: decimal
@@ -8617,6 +8626,7 @@ components:
       - id
       - invoiceNumber
       - isFlagged
+      - isLabourTaxed
       - issuedOn
       - jobId
       - lines
@@ -9065,6 +9075,8 @@ components:
           $ref: '#/components/schemas/JobStatus'
         nextStep:
           $ref: '#/components/schemas/NextStep'
+        isRepairQuotePending:
+          type: boolean
         waitsFor:
           $ref: '#/components/schemas/JobParty'
         isWaitingForMe:
@@ -9214,6 +9226,8 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        isLabourTaxed:
+          type: boolean
         amount:
           type: string
           format: decimal
@@ -9274,7 +9288,9 @@ components:
       - id
       - invoiceBasis
       - invoices
+      - isLabourTaxed
       - isNoCharge
+      - isRepairQuotePending
       - isUnrepaired
       - isVendorUnresponsive
       - isWaitingForMe
@@ -9415,6 +9431,9 @@ components:
           type: string
           format: date
           nullable: true
+        isRepairQuote:
+          type: boolean
+          description: Whether a `change_order_submitted` follows an approved call-out.
         urgency:
           type: string
           enum:
@@ -9447,6 +9466,7 @@ components:
       - at
       - dispatchReason
       - id
+      - isRepairQuote
       - jobId
       - kind
       - note
@@ -9702,6 +9722,9 @@ components:
           $ref: '#/components/schemas/JobStatus'
         nextStep:
           $ref: '#/components/schemas/NextStep'
+        isRepairQuotePending:
+          type: boolean
+          description: Whether the pending change order follows an approved call-out.
         waitsFor:
           allOf:
           - $ref: '#/components/schemas/JobParty'
@@ -9897,6 +9920,7 @@ components:
       - hourlyRate
       - id
       - isNoCharge
+      - isRepairQuotePending
       - isUnrepaired
       - isWaitingForMe
       - jobNumber
@@ -10164,6 +10188,7 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Negative only on an `other` line, for a discount or credit.
         isAfterHours:
           type: boolean
       required:
@@ -10215,6 +10240,8 @@ components:
           pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
         isTaxRateSet:
           type: boolean
+        isLabourTaxed:
+          type: boolean
         isArchived:
           type: boolean
       required:
@@ -10222,6 +10249,7 @@ components:
       - city
       - id
       - isArchived
+      - isLabourTaxed
       - isTaxRateSet
       - lat
       - lng
@@ -10709,6 +10737,9 @@ components:
           format: decimal
           pattern: ^-?\d{0,5}(?:\.\d{0,5})?$
           description: A fraction, such as 0.08875. Only a coordinator may set it.
+        isLabourTaxed:
+          type: boolean
+          description: Only a coordinator may set it.
         orgId:
           type: string
           format: uuid
@@ -10917,6 +10948,7 @@ components:
       - job_cancelled
       - quote_submitted
       - change_order_submitted
+      - repair_quote_submitted
       - quote_approved
       - quote_auto_approved
       - quote_declined
@@ -11505,6 +11537,9 @@ components:
           format: decimal
           pattern: ^-?\d{0,5}(?:\.\d{0,5})?$
           description: A fraction, such as 0.08875. Only a coordinator may set it.
+        isLabourTaxed:
+          type: boolean
+          description: Only a coordinator may set it.
         isArchived:
           type: boolean
         expectedValues:
@@ -11512,7 +11547,7 @@ components:
           additionalProperties: {}
           description: The values that the user saw, of any of `name`, `street`, `city`,
             `postcode`, `lat`, `lng`, `timezone`, `phone`, `accessNotes`, `taxRate`,
-            `isArchived`.
+            `isLabourTaxed`, `isArchived`.
     PatchedMemberInputRequest:
       type: object
       properties:
@@ -12385,6 +12420,8 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,1}(?:\.\d{0,5})?$
+        isLabourTaxed:
+          type: boolean
         tax:
           type: string
           format: decimal
@@ -12445,6 +12482,7 @@ components:
       - diagnosis
       - guaranteeDays
       - id
+      - isLabourTaxed
       - isRepairQuote
       - jobId
       - lines

@@ -10,9 +10,8 @@ from django.utils import timezone
 from django.utils.translation import gettext_lazy as _
 from rest_framework import serializers
 
+from apps.common.money import MAX_AMOUNT, ZERO, round_money
 from apps.common.phones import normalize_phone
-
-MAX_INPUT_AMOUNT = Decimal("999999.99")
 
 # Leaves room for date arithmetic and time zone conversion at both ends.
 SUPPORTED_YEARS = range(1900, 2200)
@@ -27,10 +26,18 @@ class MoneyField(serializers.DecimalField):
 
 
 class MoneyInputField(MoneyField):
-    """An amount in a request: from 0 to MAX_INPUT_AMOUNT."""
+    """An amount in a request: from `min_value` to MAX_AMOUNT."""
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(min_value=Decimal(0), max_value=MAX_INPUT_AMOUNT, **kwargs)
+    default_error_messages = dict.fromkeys(
+        ["max_value", "max_whole_digits"], _("Enter 999,999,999.99 or less.")
+    )
+
+    def __init__(self, *, min_value: Decimal = ZERO, **kwargs: Any) -> None:
+        super().__init__(min_value=min_value, max_value=MAX_AMOUNT, **kwargs)
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        # Converts -0.00 to 0.00.
+        return round_money(super().to_internal_value(data))
 
 
 class TaxRateField(serializers.DecimalField):

@@ -153,6 +153,8 @@ def _get_notification_time(
 def _get_notification_kind(event: JobEvent) -> str:
     if event.parts_expected_on:
         return "waiting_for_parts"
+    if event.is_repair_quote:
+        return "repair_quote_submitted"
     if event.kind == JobEventKind.VISIT_STARTED and event.is_reported_late:
         return "visit_start_reported_late"
     if event.kind == JobEventKind.JOB_SUBMITTED and event.job.plan_id:

@@ -96,6 +96,9 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "change_order_submitted": NotificationType(
         _("New total to approve: {amount}"), Topic.QUOTES, Audience.DECIDERS
     ),
+    "repair_quote_submitted": NotificationType(
+        _("Repair quote to approve: {amount}"), Topic.QUOTES, Audience.DECIDERS
+    ),
     "quote_approved": NotificationType(
         _("Quote approved: {amount}"), Topic.QUOTES, Audience.VENDOR
     ),

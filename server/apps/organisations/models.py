@@ -24,9 +24,9 @@ class Organisation(BaseModel):
     country = models.CharField(max_length=2)
     currency = models.CharField(max_length=3)
     tax_id = models.CharField(max_length=40, blank=True, default="")
-    approval_limit = models.DecimalField(max_digits=10, decimal_places=2, default=ZERO)
+    approval_limit = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
     emergency_approval_limit = models.DecimalField(
-        max_digits=10, decimal_places=2, null=True
+        max_digits=12, decimal_places=2, null=True
     )
     # The normalized name, with every location's name and address.
     search_text = models.TextField(blank=True)
@@ -60,6 +60,7 @@ class Location(BaseModel):
     tax_rate = models.DecimalField(max_digits=6, decimal_places=5, default=Decimal(0))
     # Distinguishes a rate of 0 that a coordinator chose from the default.
     is_tax_rate_set = models.BooleanField(default=False)
+    is_labour_taxed = models.BooleanField(default=True, db_default=True)
     is_archived = models.BooleanField(default=False)
 
     # A vendor sees a location and its equipment only through an assigned job.
@@ -97,7 +98,7 @@ class Equipment(BaseModel):
     serial = models.CharField(max_length=120, blank=True)
     installed_on = models.DateField(null=True)
     warranty_ends_on = models.DateField(null=True)
-    replacement_cost = models.DecimalField(max_digits=10, decimal_places=2, null=True)
+    replacement_cost = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     data_plate_photo = models.ForeignKey(
         "files.Upload", models.PROTECT, null=True, related_name="equipment"
     )

@@ -54,9 +54,9 @@ def calculate_rating(rating_sum: int, rating_count: int) -> float:
 
 
 class Rates(models.Model):
-    hourly_rate = models.DecimalField(max_digits=10, decimal_places=2)
-    after_hours_rate = models.DecimalField(max_digits=10, decimal_places=2)
-    trip_fee = models.DecimalField(max_digits=10, decimal_places=2)
+    hourly_rate = models.DecimalField(max_digits=12, decimal_places=2)
+    after_hours_rate = models.DecimalField(max_digits=12, decimal_places=2)
+    trip_fee = models.DecimalField(max_digits=12, decimal_places=2)
     currency = models.CharField(max_length=3)
 
     class Meta:

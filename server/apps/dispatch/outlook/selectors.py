@@ -1,5 +1,6 @@
 """What a restaurant can expect of dispatch: whether a vendor comes, and its price."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
@@ -44,8 +45,8 @@ class DispatchOutcome(models.TextChoices):
 
 @dataclass(frozen=True)
 class CallOutEstimate:
-    lowest_total: Decimal | None = None
-    highest_total: Decimal | None = None
+    lowest_total: Decimal | None
+    highest_total: Decimal | None
 
 
 def predict_dispatch_outcome(*, user: User, job_id: UUID) -> DispatchOutcome | None:
@@ -82,16 +83,22 @@ def estimate_night_call_out(*, user: User) -> CallOutEstimate:
     require_permission(user, Permission.MANAGE_ORGANISATION)
     organisation = get_own_organisation(user=user)
     locations = list(organisation.locations.filter(is_archived=False))
+    rate_cards = _get_emergency_rate_cards(organisation, locations)
+    tax_rates_by_labour_setting = defaultdict(list)
+    for location in locations:
+        tax_rates_by_labour_setting[location.is_labour_taxed].append(location.tax_rate)
+
     subtotal = F("trip_fee") + F("after_hours_rate")
-    subtotals = _get_emergency_rate_cards(organisation, locations).aggregate(
-        lowest=Min(subtotal), highest=Max(subtotal)
-    )
-    if subtotals["lowest"] is None:
-        return CallOutEstimate()
-    tax_rates = [location.tax_rate for location in locations]
+    totals: list[Decimal] = []
+    for is_labour_taxed, tax_rates in tax_rates_by_labour_setting.items():
+        taxable_amount = subtotal if is_labour_taxed else F("trip_fee")
+        bounds = rate_cards.aggregate(
+            lowest=Min(subtotal + taxable_amount * min(tax_rates)),
+            highest=Max(subtotal + taxable_amount * max(tax_rates)),
+        )
+        totals += [round_money(total) for total in bounds.values() if total is not None]
     return CallOutEstimate(
-        lowest_total=round_money(subtotals["lowest"] * (1 + min(tax_rates))),
-        highest_total=round_money(subtotals["highest"] * (1 + max(tax_rates))),
+        lowest_total=min(totals, default=None), highest_total=max(totals, default=None)
     )
 
 

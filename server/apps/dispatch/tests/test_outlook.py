@@ -104,3 +104,11 @@ def test_estimate_omits_a_vendor_that_would_not_come(scenario, changes):
     save_changes(scenario.vendor, changes)
 
     assert get_estimate(scenario) == (None, None)
+
+
+def test_estimate_with_untaxed_labour_taxes_only_the_trip_fee(scenario):
+    save_changes(
+        scenario.location, {"tax_rate": Decimal("0.1"), "is_labour_taxed": False}
+    )
+
+    assert get_estimate(scenario) == ("247.50", "247.50")

@@ -93,15 +93,18 @@ def build_lines(invoice: Invoice) -> Flowable:
     ]
     currency = invoice.assignment.currency
     rows = [_build_line_row(line, currency) for line in invoice.lines]
-    return build_table([header, *rows], percentages=[50, 13, 17, 20])
+    return build_table([header, *rows], percentages=[41, 12, 24, 23])
 
 
 def build_totals(invoice: Invoice) -> Flowable:
     currency = invoice.assignment.currency
     tax_rate = f"{_format_decimal(invoice.tax_rate * 100)}%"
+    tax_label = _("Tax %(rate)s") % {"rate": tax_rate}
+    if invoice.tax_rate and not invoice.is_labour_taxed:
+        tax_label += "\n" + _("(labor not taxed)")
     totals = [
         (_("Subtotal"), invoice.subtotal, BODY),
-        (_("Tax %(rate)s") % {"rate": tax_rate}, invoice.tax, BODY),
+        (tax_label, invoice.tax, BODY),
         (_("Total (%(currency)s)") % {"currency": currency}, invoice.total, HEADING),
     ]
     rows: list[list[Cell]] = [
@@ -112,12 +115,11 @@ def build_totals(invoice: Invoice) -> Flowable:
         ]
         for label, amount, style in totals
     ]
-    return KeepTogether([build_grid(rows, percentages=[50, 24, 26])])
+    return KeepTogether([build_grid(rows, percentages=[41, 30, 29])])
 
 
 def _build_line_row(line: Line, currency: str) -> list[Cell]:
-    kind_name = str(LINE_KIND_NAMES[LineKind(line.kind)])
-    caption = _("Labor, after hours") if line.is_after_hours else kind_name
+    caption = _get_line_caption(line)
     name = line.description or caption
     description = [build_text(name)]
     if name != caption:
@@ -128,6 +130,14 @@ def _build_line_row(line: Line, currency: str) -> list[Cell]:
         build_text(format_money(line.unit_price, currency), is_right_aligned=True),
         build_text(format_money(line.amount, currency), STRONG, is_right_aligned=True),
     ]
+
+
+def _get_line_caption(line: Line) -> str:
+    if line.unit_price < 0:
+        return _("Discount")
+    if line.is_after_hours:
+        return _("Labor, after hours")
+    return str(LINE_KIND_NAMES[LineKind(line.kind)])
 
 
 def _format_decimal(value: Decimal) -> str:

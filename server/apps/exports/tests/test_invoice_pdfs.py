@@ -36,6 +36,28 @@ def test_invoice_shows_lines_tax_and_total():
     assert "Subtotal $500.00 Tax 8.875% $44.38 Total (USD) $544.38" in text
 
 
+def test_invoice_states_that_labour_is_not_taxed():
+    location = LocationFactory(tax_rate=Decimal("0.1"), is_labour_taxed=False)
+    scenario = JobScenario(location=location).advance_to(JobStatus.INVOICED)
+
+    assert "Tax 10% (labor not taxed) $50.00" in read_text(get_pdf(scenario))
+
+
+def test_maximum_discount_fits_its_row():
+    scenario = JobScenario().advance_to(JobStatus.COMPLETED)
+    price = Decimal("999999999.99")
+    scenario.submit_invoice(
+        lines=[
+            Line(LineKind.PARTS, "Chiller", Decimal(1), price),
+            Line(LineKind.OTHER, "Deposit", Decimal(1), -price),
+        ]
+    )
+
+    text = read_text(get_pdf(scenario))
+
+    assert "Deposit Discount 1 -$999,999,999.99 -$999,999,999.99" in text
+
+
 @pytest.mark.parametrize(
     ("status", "expected_text"),
     [

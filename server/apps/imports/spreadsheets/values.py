@@ -13,8 +13,8 @@ from dateutil import parser as date_parser
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
-from apps.common.fields import MAX_INPUT_AMOUNT, SUPPORTED_YEARS
-from apps.common.money import round_money
+from apps.common.fields import SUPPORTED_YEARS
+from apps.common.money import MAX_AMOUNT, round_money
 from apps.common.postcodes import (
     DIGIT_COUNTS_BY_COUNTRY,
     find_postcode_error,
@@ -84,8 +84,8 @@ def parse_text(cell: Cell, *, field: serializers.Field) -> str:
 
 def parse_amount(cell: Cell, *, currency: str) -> Decimal:
     amount = cell if isinstance(cell, Decimal) else _parse_amount_text(cell, currency)
-    if not 0 <= amount <= MAX_INPUT_AMOUNT:
-        raise _build_error(_("%(value)s must be between 0 and 999999.99."), cell)
+    if not 0 <= amount <= MAX_AMOUNT:
+        raise _build_error(_("%(value)s must be between 0 and 999,999,999.99."), cell)
     return round_money(amount)
 
 

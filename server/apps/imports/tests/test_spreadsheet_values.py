@@ -44,7 +44,7 @@ def test_text_that_is_not_one_amount_is_rejected(cell):
         parse_amount(cell, currency="USD")
 
 
-@pytest.mark.parametrize("cell", [Decimal(-1), "1000000"])
+@pytest.mark.parametrize("cell", [Decimal(-1), "1000000000"])
 def test_amount_out_of_range_is_rejected(cell):
     with pytest.raises(InvalidRowError, match="must be between"):
         parse_amount(cell, currency="USD")

@@ -18,6 +18,7 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "job_number": row["job_number"],
         "status": row["status"],
         "next_step": row["next_step"],
+        "is_repair_quote_pending": row["is_repair_quote_pending"],
         "waits_for": PARTY_BY_NEXT_STEP[row["next_step"]],
         "is_waiting_for_me": row["is_waiting_for_me"],
         "urgency": row["urgency"],

@@ -19,6 +19,7 @@ _SUMMARY_COLUMNS = (
     "job_number",
     "status",
     "next_step",
+    "is_repair_quote_pending",
     "urgency",
     "description",
     "location_id",

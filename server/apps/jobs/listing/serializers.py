@@ -35,6 +35,9 @@ class JobSummarySerializer(serializers.Serializer):
     job_number = serializers.IntegerField()
     status = EnumField(JobStatus)
     next_step = EnumField(NextStep)
+    is_repair_quote_pending = serializers.BooleanField(
+        help_text="Whether the pending change order follows an approved call-out."
+    )
     waits_for = EnumField(JobParty, read_only=True)
     is_waiting_for_me = serializers.BooleanField(
         help_text="Whether the caller's permissions and limit cover `nextStep`."

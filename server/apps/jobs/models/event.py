@@ -51,6 +51,7 @@ class JobEvent(BaseModel):
     amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     visit_start = models.DateTimeField(null=True)
     parts_expected_on = models.DateField(null=True)
+    is_repair_quote = models.BooleanField(default=False, db_default=False)
     urgency = models.CharField(max_length=10, choices=Urgency, null=True)
     # The owner whose emergency limit approved the quote.
     advance_approver = models.ForeignKey(

@@ -130,6 +130,8 @@ class Job(BaseModel):
     next_step = models.CharField(
         max_length=20, choices=NextStep, default=NextStep.ASSIGN_VENDOR
     )
+    # Whether the pending quote is a change order to a call-out.
+    is_repair_quote_pending = models.BooleanField(default=False, db_default=False)
     # When `next_step` took its present value.
     waiting_since = models.DateTimeField(default=timezone.now)
     # Null for a past job.

@@ -39,6 +39,7 @@ class PricedDocument(BaseModel):
     stored_lines = models.JSONField(encoder=DjangoJSONEncoder)
     subtotal = models.DecimalField(max_digits=12, decimal_places=2)
     tax_rate = models.DecimalField(max_digits=6, decimal_places=5)
+    is_labour_taxed = models.BooleanField(default=True, db_default=True)
     tax = models.DecimalField(max_digits=12, decimal_places=2)
     total = models.DecimalField(max_digits=12, decimal_places=2)
 

@@ -38,7 +38,8 @@ class Comparison:
         if not self.quoted_total:
             return None
         percent = self.total_difference / self.quoted_total * 100
-        return percent.quantize(Decimal("0.1"), rounding=ROUND_HALF_UP)
+        # A small discount would otherwise round to -0.0.
+        return percent.quantize(Decimal("0.1"), rounding=ROUND_HALF_UP) or ZERO
 
 
 def compare_with_quote(document: PricedDocument, quote: Quote) -> Comparison:

@@ -11,7 +11,7 @@ from apps.common.money import ZERO, round_money
 from apps.jobs.enums import LineKind, QuoteStatus
 from apps.jobs.models import Quote
 from apps.jobs.periods import ONE_DAY, Period
-from apps.jobs.pricing.lines import Line
+from apps.jobs.pricing.lines import Line, calculate_subtotal
 from apps.jobs.pricing.rates import get_agreed_rate
 from apps.jobs.workflow.state import JobState
 from apps.vendors.models import Rates
@@ -50,8 +50,13 @@ def _get_last_plan_lines(state: JobState) -> list[Line]:
         status=QuoteStatus.APPROVED,
     )
     quote = quotes.order_by("decided_at").last()
-    lines = quote.lines if quote else []
-    return [_reprice_line(line, state.assignment) for line in lines]
+    if quote is None:
+        return []
+    lines = [_reprice_line(line, state.assignment) for line in quote.lines]
+    # After a rate decrease, the discount lines can exceed the others.
+    if calculate_subtotal(lines) < 0:
+        return [line for line in lines if line.unit_price >= 0]
+    return lines
 
 
 def _reprice_line(line: Line, rates: Rates) -> Line:

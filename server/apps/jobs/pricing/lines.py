@@ -1,9 +1,10 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import Any, Self
 
 from apps.common.money import ZERO, round_money
+from apps.jobs.enums import LineKind
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,23 @@ class Totals:
     total: Decimal
 
 
-def calculate_totals(lines: Iterable[Line], tax_rate: Decimal) -> Totals:
-    subtotal = sum((line.amount for line in lines), ZERO)
-    tax = round_money(subtotal * tax_rate)
+def calculate_subtotal(lines: Sequence[Line]) -> Decimal:
+    return sum((line.amount for line in lines), ZERO)
+
+
+def calculate_taxable_amount(
+    lines: Sequence[Line], *, is_labour_taxed: bool
+) -> Decimal:
+    taxed_lines = [
+        line for line in lines if is_labour_taxed or line.kind != LineKind.LABOUR
+    ]
+    return max(calculate_subtotal(taxed_lines), ZERO)
+
+
+def calculate_totals(
+    lines: Sequence[Line], tax_rate: Decimal, *, is_labour_taxed: bool
+) -> Totals:
+    subtotal = calculate_subtotal(lines)
+    taxable_amount = calculate_taxable_amount(lines, is_labour_taxed=is_labour_taxed)
+    tax = round_money(taxable_amount * tax_rate)
     return Totals(subtotal=subtotal, tax=tax, total=subtotal + tax)

@@ -106,6 +106,9 @@ class JobEventSerializer(serializers.Serializer):
         allow_null=True, help_text="For `arrival_estimate_sent`, the estimate."
     )
     parts_expected_on = serializers.DateField(allow_null=True)
+    is_repair_quote = serializers.BooleanField(
+        help_text="Whether a `change_order_submitted` follows an approved call-out."
+    )
     urgency = EnumField(Urgency, allow_null=True)
     dispatch_reason = EnumField(
         DispatchReason,
@@ -144,6 +147,9 @@ class JobDetailSerializer(serializers.Serializer):
 
     status = EnumField(JobStatus, source="job.status")
     next_step = EnumField(NextStep, source="job.next_step")
+    is_repair_quote_pending = serializers.BooleanField(
+        source="job.is_repair_quote_pending"
+    )
     waits_for = EnumField(JobParty, source="job.waits_for")
     is_waiting_for_me = serializers.BooleanField(
         help_text="Whether the caller's permissions and limit cover `nextStep`."
@@ -224,6 +230,7 @@ class JobDetailSerializer(serializers.Serializer):
     rate_card = RatesSerializer(source="job.assignment", allow_null=True)
     currency = serializers.CharField(source="job.organisation.currency")
     tax_rate = TaxRateField(source="job.location.tax_rate")
+    is_labour_taxed = serializers.BooleanField(source="job.location.is_labour_taxed")
     amount = MoneyField(allow_null=True)
     default_lines = LineSerializer(many=True)
     invoice_basis = InvoiceBasisSerializer(

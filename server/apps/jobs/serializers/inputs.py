@@ -13,6 +13,7 @@ from apps.common.fields import (
     EnumField,
     MoneyInputField,
 )
+from apps.common.money import MAX_AMOUNT
 from apps.common.text import normalize_text
 from apps.jobs.enums import LineKind, Urgency
 from apps.jobs.models.priced_documents import MAX_NUMBER_LENGTH
@@ -84,10 +85,16 @@ class LineInputSerializer(serializers.Serializer):
     qty = serializers.DecimalField(
         max_digits=6, decimal_places=2, min_value=Decimal("0.01")
     )
-    unit_price = MoneyInputField()
+    unit_price = MoneyInputField(
+        min_value=-MAX_AMOUNT,
+        help_text="Negative only on an `other` line, for a discount or credit.",
+    )
     is_after_hours = serializers.BooleanField(required=False)
 
     def validate(self, attrs: dict[str, Any]) -> Line:
+        if attrs["unit_price"] < 0 and attrs["kind"] != LineKind.OTHER:
+            message = _("Enter 0 or more. A discount goes on an Other line.")
+            raise serializers.ValidationError({"unit_price": message})
         if attrs["kind"] != LineKind.LABOUR:
             attrs["is_after_hours"] = False
         return Line(**attrs)

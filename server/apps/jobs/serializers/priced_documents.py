@@ -88,6 +88,7 @@ class PricedDocumentSerializer(serializers.Serializer):
     lines = LineSerializer(source="document.lines", many=True)
     subtotal = MoneyField(source="document.subtotal")
     tax_rate = TaxRateField(source="document.tax_rate")
+    is_labour_taxed = serializers.BooleanField(source="document.is_labour_taxed")
     tax = MoneyField(source="document.tax")
     total = MoneyField(source="document.total")
     comparison = QuoteComparisonSerializer(

@@ -42,7 +42,9 @@ def get_call_out_options(
     options = []
     for window in windows:
         lines = build_call_out_lines(state, window.start)
-        totals = calculate_totals(lines, job.location.tax_rate)
+        totals = calculate_totals(
+            lines, job.location.tax_rate, is_labour_taxed=job.location.is_labour_taxed
+        )
         options.append(
             CallOutOption(window, window in preferred_windows, lines, totals)
         )

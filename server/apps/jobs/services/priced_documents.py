@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import asdict
-from decimal import Decimal
 from typing import TypeVar
 from uuid import UUID
 
@@ -10,12 +9,10 @@ from django.utils.translation import gettext as _
 
 from apps.common.edits import ExpectedValues, require_expected_values
 from apps.common.errors import ClientIdConflictError, InvalidFieldError
-from apps.common.money import format_money
+from apps.common.money import MAX_AMOUNT, format_money
 from apps.jobs.models import Invoice, JobEvent, Quote
-from apps.jobs.pricing.lines import Line, calculate_totals
+from apps.jobs.pricing.lines import Line, Totals, calculate_totals
 from apps.jobs.workflow.state import JobState
-
-MAX_TOTAL = Decimal("9999999.99")
 
 DocumentT = TypeVar("DocumentT", Quote, Invoice)
 
@@ -64,12 +61,10 @@ def build_document(
 ) -> DocumentT:
     """Return the unsaved quote or invoice whose submission `event` records."""
     job = event.job
-    totals = calculate_totals(lines, job.location.tax_rate)
-    if totals.total > MAX_TOTAL:
-        limit = format_money(MAX_TOTAL, job.organisation.currency)
-        raise InvalidFieldError(
-            "lines", _("The total can't be more than %(limit)s.") % {"limit": limit}
-        )
+    totals = calculate_totals(
+        lines, job.location.tax_rate, is_labour_taxed=job.location.is_labour_taxed
+    )
+    _validate_amounts(lines, totals, job.organisation.currency)
     return document_class(
         job=job,
         assignment_id=event.assignment_id,
@@ -78,5 +73,23 @@ def build_document(
         client_id=client_id,
         stored_lines=[asdict(line) for line in lines],
         tax_rate=job.location.tax_rate,
+        is_labour_taxed=job.location.is_labour_taxed,
         **asdict(totals),
     )
+
+
+def _validate_amounts(lines: Sequence[Line], totals: Totals, currency: str) -> None:
+    if totals.subtotal < 0:
+        raise InvalidFieldError(
+            "lines", _("The discount can't be more than the other lines.")
+        )
+    if totals.total > MAX_AMOUNT:
+        limit = format_money(MAX_AMOUNT, currency)
+        raise InvalidFieldError(
+            "lines", _("The total can't be more than %(limit)s.") % {"limit": limit}
+        )
+    if any(abs(line.amount) > MAX_AMOUNT for line in lines):
+        limit = format_money(MAX_AMOUNT, currency)
+        raise InvalidFieldError(
+            "lines", _("A line can't be more than %(limit)s.") % {"limit": limit}
+        )

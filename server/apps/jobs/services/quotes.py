@@ -125,6 +125,7 @@ def add_quote(
         event.amount = quote.total
         if quote.base_quote:
             event.kind = JobEventKind.CHANGE_ORDER_SUBMITTED
+            event.is_repair_quote = state.is_repair_quote(quote)
         _auto_approve_quote(state.as_system(), quote, event)
     if quote.is_auto_approved:
         _book_call_out_window(state.as_system(), quote)

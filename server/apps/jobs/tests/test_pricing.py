@@ -36,11 +36,15 @@ def summarize_changes(quoted_lines, current_lines):
 @pytest.mark.parametrize("vector", VECTORS, ids=lambda vector: vector["name"])
 def test_totals_match_the_shared_vectors(vector):
     lines = [
-        build_line("parts", "", line["qty"], line["unitPrice"])
+        build_line(line.get("kind", "parts"), "", line["qty"], line["unitPrice"])
         for line in vector["lines"]
     ]
 
-    totals = calculate_totals(lines, Decimal(vector["taxRate"]))
+    totals = calculate_totals(
+        lines,
+        Decimal(vector["taxRate"]),
+        is_labour_taxed=vector.get("isLabourTaxed", True),
+    )
 
     assert [str(line.amount) for line in lines] == [
         line["amount"] for line in vector["lines"]

@@ -47,6 +47,32 @@ def test_only_the_change_order_to_a_call_out_is_a_repair_quote(scenario):
     assert [quote["isRepairQuote"] for quote in quotes] == [False, True, False]
 
 
+def get_first_row(scenario, path):
+    return create_client(scenario.approver).get(path).json()["results"][0]
+
+
+def test_list_row_marks_a_pending_repair_quote(scenario):
+    assert get_first_row(scenario.submit_quote(), "/jobs")["isRepairQuotePending"]
+
+
+def test_list_row_does_not_mark_a_later_change_order(scenario):
+    scenario.submit_quote().approve_quote().submit_quote("600.00")
+
+    assert not get_first_row(scenario, "/jobs")["isRepairQuotePending"]
+
+
+def test_event_marks_a_repair_quote(scenario):
+    job = get_detail(scenario.submit_quote(), scenario.approver)
+
+    assert job["events"][0]["isRepairQuote"]
+
+
+def test_notification_names_a_repair_quote(scenario):
+    notification = get_first_row(scenario.submit_quote(), "/notifications")
+
+    assert notification["title"] == "Repair quote to approve: $500.00"
+
+
 def test_approved_repair_quote_is_followed_by_visit_times(scenario):
     assert scenario.submit_quote().approve_quote().job.next_step == "propose_slots"
 

@@ -57,6 +57,8 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     job.invoice_due_on = invoice.due_on if invoice and is_unpaid else None
     job.has_payment_notice = invoice is not None and invoice.has_payment_notice
 
+    quote = state.pending_quote
+    job.is_repair_quote_pending = quote is not None and state.is_repair_quote(quote)
     next_step = _get_next_step(state)
     if next_step != job.next_step:
         _start_step(job, next_step, changed_at)

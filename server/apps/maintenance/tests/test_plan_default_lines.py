@@ -88,3 +88,20 @@ def test_own_price_is_kept_unless_a_discount_exceeds_the_new_rate(
     plan = create_plan_with_lowered_rates(labour_price)
 
     assert get_next_default_prices(plan) == [expected, "60.00"]
+
+
+@pytest.mark.parametrize(
+    ("new_trip_fee", "expected"), [(60, ["60.00", "-50.00"]), (40, ["40.00"])]
+)
+def test_discount_line_is_copied_unless_it_exceeds_the_repriced_lines(
+    new_trip_fee, expected
+):
+    plan = create_plan_with_approved_quote(
+        [
+            Line("trip", "Trip fee", Decimal(1), Decimal(75)),
+            Line("other", "Contract discount", Decimal(1), Decimal(-50)),
+        ]
+    )
+    plan.vendor.rate_cards.update(trip_fee=new_trip_fee)
+
+    assert get_next_default_prices(plan) == expected

@@ -56,6 +56,7 @@ class LocationSerializer(serializers.Serializer):
     access_notes = serializers.CharField()
     tax_rate = TaxRateField()
     is_tax_rate_set = serializers.BooleanField()
+    is_labour_taxed = serializers.BooleanField()
     is_archived = serializers.BooleanField()
 
 
@@ -75,6 +76,9 @@ class LocationDetailsInputSerializer(serializers.Serializer):
 
 class TaxedLocationInputSerializer(LocationDetailsInputSerializer):
     tax_rate = TaxRateInputField(required=False)
+    is_labour_taxed = serializers.BooleanField(
+        required=False, help_text="Only a coordinator may set it."
+    )
 
 
 class NewLocationInputSerializer(TaxedLocationInputSerializer):
@@ -90,4 +94,7 @@ class BulkTaxRateInputSerializer(serializers.Serializer):
         child=serializers.UUIDField(), min_length=1, max_length=1000
     )
     tax_rate = TaxRateInputField()
+    is_labour_taxed = serializers.BooleanField(
+        required=False, help_text="Without it, each location keeps its setting."
+    )
     expected_values = ExpectedValuesField("locations")

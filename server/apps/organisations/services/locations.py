@@ -98,11 +98,10 @@ def _get_listed_values(location: Location) -> list[str]:
 
 
 def _authorize_changes(user: "User", changes: Mapping[str, Any]) -> Mapping[str, Any]:
-    """Return the columns for `changes`. Only a coordinator may set `tax_rate`."""
-    if "tax_rate" not in changes:
-        return changes
-    if not user.has_permission(Permission.MANAGE_RESTAURANTS):
+    """Return the columns for `changes`. Only a coordinator may change the tax."""
+    changes_tax = "tax_rate" in changes or "is_labour_taxed" in changes
+    if changes_tax and not user.has_permission(Permission.MANAGE_RESTAURANTS):
         raise ForbiddenError(
             message=_("Coordinators set the tax rate. Call us if it looks wrong.")
         )
-    return {**changes, "is_tax_rate_set": True}
+    return {**changes, "is_tax_rate_set": True} if "tax_rate" in changes else changes

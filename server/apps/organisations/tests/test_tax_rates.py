@@ -17,7 +17,7 @@ def locations(location):
     return LocationFactory.create_batch(2, organisation=location.organisation)
 
 
-def post_tax_rate(locations):
+def post_tax_rate(locations, **fields):
     """Set TAX_RATE, as a coordinator who saw no rate on any of `locations`."""
     seen_rates = [{"id": location.id, "taxRate": "0"} for location in locations]
     return create_client(CoordinatorFactory()).post(
@@ -26,6 +26,7 @@ def post_tax_rate(locations):
             "locationIds": [location.id for location in locations],
             "taxRate": str(TAX_RATE),
             "expectedValues": {"locations": seen_rates},
+            **fields,
         },
     )
 
@@ -52,3 +53,34 @@ def test_one_changed_rate_fails_the_whole_request(locations):
     response = post_tax_rate(locations)
 
     assert (response.status_code, get_updated_locations()) == (409, set())
+
+
+def test_only_the_listed_locations_get_the_labour_setting(locations):
+    post_tax_rate(locations, isLabourTaxed=False)
+
+    assert set(Location.objects.filter(is_labour_taxed=False)) == set(locations)
+
+
+def test_rate_alone_keeps_the_labour_setting(locations):
+    Location.objects.update(is_labour_taxed=False)
+
+    post_tax_rate(locations)
+
+    assert not Location.objects.filter(is_labour_taxed=True).exists()
+
+
+def test_coordinator_turns_off_the_labour_tax_without_setting_a_rate():
+    location = LocationFactory(is_tax_rate_set=False)
+    client = create_client(CoordinatorFactory())
+
+    body = client.patch(f"/locations/{location.id}", {"isLabourTaxed": False}).json()
+
+    assert (body["isLabourTaxed"], body["isTaxRateSet"]) == (False, False)
+
+
+def test_approver_cannot_turn_off_the_labour_tax(approver_client, location):
+    response = approver_client.patch(
+        f"/locations/{location.id}", {"isLabourTaxed": False}
+    )
+
+    assert response.status_code == 403
