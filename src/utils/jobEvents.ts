@@ -52,6 +52,7 @@ export function describeJobEvent(
   if (event.kind === "urgency_changed" && event.urgency) {
     return i18n.t(`job:urgencyEvents.${event.urgency}`)
   }
+  if (event.isRepairQuote) return i18n.t("quotes:repair.sent")
   if (event.advanceApproverName) {
     return i18n.t("job:timeline.advanceApproval", {
       name: event.advanceApproverName,

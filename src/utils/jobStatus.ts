@@ -6,7 +6,11 @@ export const URGENCIES = ["emergency", "within_48h", "flexible"] as const
 
 type JobState = Pick<
   Schemas["JobSummary"],
-  "status" | "nextStep" | "isWaitingForMe" | "isNoCharge"
+  | "status"
+  | "nextStep"
+  | "isWaitingForMe"
+  | "isNoCharge"
+  | "isRepairQuotePending"
 >
 
 type JobStatusText = {
@@ -25,10 +29,19 @@ export function describeJobStatus(job: JobState): JobStatusText {
   }
 }
 
+/** After a diagnosis visit, the quote steps are about the repair. */
+function getRepairStep(job: JobState) {
+  if (job.nextStep === "submit_quote" && job.status === "in_progress")
+    return "submitRepairQuote"
+  if (job.nextStep === "approve_change_order" && job.isRepairQuotePending)
+    return "approveRepairQuote"
+  return undefined
+}
+
 function getTextKey(job: JobState) {
   if (job.nextStep !== "none") {
     const audience = job.isWaitingForMe ? "own" : "other"
-    return `steps.${job.nextStep}.${audience}` as const
+    return `steps.${getRepairStep(job) ?? job.nextStep}.${audience}` as const
   }
   if (job.status === "cancelled") return "cancelled"
   return job.isNoCharge ? "noCharge" : "paid"

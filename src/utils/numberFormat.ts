@@ -1,4 +1,5 @@
 import Big, { type BigSource } from "big.js"
+import i18n from "locales/i18n"
 import { getNumberFormatter } from "./intlFormatters"
 
 function formatCurrency(
@@ -6,12 +7,14 @@ function formatCurrency(
   currency: string,
   decimalCount: number
 ): string {
+  // Intl prints a minus sign for -0.
+  const value = amount.round(decimalCount, Big.roundHalfUp).toNumber() || 0
   return getNumberFormatter({
     style: "currency",
     currency,
     minimumFractionDigits: decimalCount,
     maximumFractionDigits: decimalCount,
-  }).format(amount.round(decimalCount, Big.roundHalfUp).toNumber())
+  }).format(value)
 }
 
 function isInteger(value: Big): boolean {
@@ -86,4 +89,15 @@ export function formatPercent(
 
 export function formatTaxRate(taxRate: BigSource): string {
   return formatPercent(taxRate, 3)
+}
+
+export type TaxSettings = { taxRate: string; isLabourTaxed: boolean }
+
+/** "8.875%" or "8.875% (labor not taxed)" */
+export function formatTaxSettings({
+  taxRate,
+  isLabourTaxed,
+}: TaxSettings): string {
+  const rate = formatTaxRate(taxRate)
+  return isLabourTaxed ? rate : i18n.t("pricing:tax.exceptLabour", { rate })
 }

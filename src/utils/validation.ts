@@ -5,6 +5,7 @@ import { z } from "zod/v3"
 import { parseDecimal } from "./decimalInput"
 import { formatNumber } from "./numberFormat"
 
+export const MAX_AMOUNT = 999_999_999.99
 const MAX_EMAIL_LENGTH = 254
 
 type TextSchema<Output = string> = z.ZodType<Output, z.ZodTypeDef, string>
@@ -61,7 +62,7 @@ export function createDateSchema(): TextSchema {
 
 function convertDecimal(
   text: string,
-  { maxDecimals = 2, min = 0, max = 9_999_999 }: DecimalRules,
+  { maxDecimals = 2, min = 0, max = MAX_AMOUNT }: DecimalRules,
   context: z.RefinementCtx
 ): string {
   function addError(message: string): never {

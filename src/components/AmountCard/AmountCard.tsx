@@ -34,7 +34,9 @@ export default function AmountCard({
           </AppText>
         ) : null}
       </View>
-      <AppText variant="amount">{amount}</AppText>
+      <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+        {amount}
+      </AppText>
     </Card>
   )
 }

@@ -1,11 +1,11 @@
 import AppText from "components/AppText/AppText"
 import type { FormFieldProps } from "components/FormTextField/types"
+import PdfPicker from "components/PdfPicker/PdfPicker"
 import PhotoPicker from "components/PhotoPicker/PhotoPicker"
 import Section from "components/Section/Section"
 import { type FieldValues, useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { FormCertificates } from "services/api/uploads"
-import PdfPicker from "./components/PdfPicker/PdfPicker"
 
 /** The server accepts three files, and one is reserved for the PDF. */
 const MAX_PHOTO_COUNT = 2
@@ -30,6 +30,8 @@ export default function CertificatePicker<Values extends FieldValues, Output>({
         maxCount={MAX_PHOTO_COUNT}
       />
       <PdfPicker
+        label={t("certificates.attachPdf")}
+        failureMessage={t("certificates.pdfFailed")}
         pdf={certificates.pdf}
         onChange={(pdf) => field.onChange({ ...certificates, pdf })}
       />

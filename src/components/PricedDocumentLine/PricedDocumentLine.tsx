@@ -34,8 +34,8 @@ export default function PricedDocumentLine({
           : "pricedDocument.hoursAtRate",
         values
       )
-    const isSingleTrip = line.kind === "trip" && Number(line.qty) === 1
-    return isSingleTrip
+    const isTripOrDiscount = line.kind === "trip" || Number(line.unitPrice) < 0
+    return isTripOrDiscount && Number(line.qty) === 1
       ? undefined
       : t("pricedDocument.quantityAtPrice", values)
   }

@@ -4,11 +4,15 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import Divider from "components/Divider/Divider"
 import Row from "components/Row/Row"
-import { formatMoney, formatTaxRate } from "utils/numberFormat"
+import {
+  formatMoney,
+  formatTaxSettings,
+  type TaxSettings,
+} from "utils/numberFormat"
 import styles from "./styles"
 
 type Props = {
-  totals: { subtotal: string; taxRate: string; tax: string; total: string }
+  totals: TaxSettings & { subtotal: string; tax: string; total: string }
   currency: string
 }
 
@@ -26,9 +30,9 @@ export default function PricedDocumentTotals({ totals, currency }: Props) {
             </AppText>
           </Row>
           <Row accessible justify="space-between">
-            <AppText color="secondary">
+            <AppText color="secondary" style={styles.taxLabel}>
               {t("pricedDocument.taxAtRate", {
-                rate: formatTaxRate(totals.taxRate),
+                rate: formatTaxSettings(totals),
               })}
             </AppText>
             <AppText color="secondary">

@@ -1,7 +1,7 @@
 import Big from "big.js"
 import i18n from "locales/i18n"
 import type { Location } from "services/api/locations"
-import { formatTaxRate } from "utils/numberFormat"
+import { formatTaxSettings } from "utils/numberFormat"
 import { createDecimalSchema } from "utils/validation"
 import { z } from "zod/v3"
 
@@ -12,8 +12,8 @@ export const taxRateSchema = z.object({
   ),
 })
 
-export function describeTaxRate({ taxRate, isTaxRateSet }: Location): string {
-  return isTaxRateSet
-    ? formatTaxRate(taxRate)
+export function describeTaxRate(location: Location): string {
+  return location.isTaxRateSet
+    ? formatTaxSettings(location)
     : i18n.t("coordinator:tax.neverSet")
 }

@@ -3,23 +3,13 @@ import type { JobDetail, JobSummary } from "services/api/jobs"
 import { describeJobStatus } from "utils/jobStatus"
 import { getDecisionKind } from "./jobProgress"
 
-/** Returns the stage of a diagnosis at which `job` waits for a quote or a decision. */
-function getDiagnosisStage({ status, nextStep, quotes }: JobDetail) {
-  if (nextStep === "approve_quote" && quotes[0]?.callOutAppointmentId)
-    return "callOut"
-  if (nextStep === "submit_quote" && status === "in_progress")
-    return "repairQuoteDue"
-  if (nextStep === "approve_change_order" && quotes[0]?.isRepairQuote)
-    return "repairQuote"
-  return undefined
-}
-
 function describeStep(job: JobDetail): ReturnType<typeof describeJobStatus> {
   const status = describeJobStatus(job)
-  const stage = getDiagnosisStage(job)
-  if (!stage) return status
+  const isCallOutPending =
+    job.nextStep === "approve_quote" && job.quotes[0]?.callOutAppointmentId
+  if (!isCallOutPending) return status
   const audience = job.isWaitingForMe ? "own" : "other"
-  return { ...status, title: i18n.t(`quotes:status.${stage}.${audience}`) }
+  return { ...status, title: i18n.t(`quotes:status.callOut.${audience}`) }
 }
 
 /** Extends `describeJobStatus` with the states that only a job's detail reveals. */

@@ -20,6 +20,9 @@ export type StoredPdf = {
   name: string
 }
 
+/** A PDF in a form: newly picked, or already on the server. */
+export type FormPdf = StoredPdf | { id: string; name: string }
+
 /** A certificate or manifest in a form. */
 export type FormCertificates = {
   photos: FormPhoto[]
@@ -31,6 +34,7 @@ export const NO_CERTIFICATES: FormCertificates = { photos: [], pdf: null }
 type Uploads = {
   /** Uploads the newly picked photos, and resolves to every photo's ID in order. */
   uploadPhotos(photos: readonly FormPhoto[]): Promise<string[]>
+  uploadDocument(pdf: FormPdf): Promise<string>
   uploadCertificates(certificates: FormCertificates): Promise<string[]>
 }
 
@@ -103,11 +107,15 @@ export function useUploads(): Uploads {
     return photoIds
   }
 
+  async function uploadDocument(pdf: FormPdf) {
+    return "id" in pdf ? pdf.id : uploadOnce(pdf, () => uploadPdf(runtime, pdf))
+  }
+
   async function uploadCertificates({ photos, pdf }: FormCertificates) {
     const photoIds = await uploadPhotos(photos)
     if (!pdf) return photoIds
-    return [...photoIds, await uploadOnce(pdf, () => uploadPdf(runtime, pdf))]
+    return [...photoIds, await uploadDocument(pdf)]
   }
 
-  return { uploadPhotos, uploadCertificates }
+  return { uploadPhotos, uploadDocument, uploadCertificates }
 }

@@ -15,7 +15,7 @@ import { z } from "zod/v3"
 import CallOutEstimate from "./components/CallOutEstimate/CallOutEstimate"
 import LimitEffect from "./components/LimitEffect/LimitEffect"
 
-const limitSchema = createOptionalDecimalSchema({ max: 999_999.99 })
+const limitSchema = createOptionalDecimalSchema()
 const schema = z.object({ emergencyApprovalLimit: limitSchema })
 
 function getValues(organisation?: Schemas["Organisation"]) {

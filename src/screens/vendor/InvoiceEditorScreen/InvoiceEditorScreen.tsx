@@ -2,19 +2,21 @@ import FormFallbackScreen from "components/FormFallbackScreen/FormFallbackScreen
 import Notice from "components/Notice/Notice"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
-import { useSubmitInvoice } from "services/api/jobActions"
 import { useJob } from "services/api/jobs"
+import { useApiQuery } from "services/api/useApiQuery"
 import ApprovedTotalNotice from "../components/ApprovedTotalNotice/ApprovedTotalNotice"
 import PricedDocumentEditor from "../components/PricedDocumentEditor/PricedDocumentEditor"
 import AuditPreviewNotice from "./components/AuditPreviewNotice/AuditPreviewNotice"
+import { useSendInvoice } from "./useSendInvoice"
 
 export default function InvoiceEditorScreen({
   route,
 }: ScreenProps<"InvoiceEditor">) {
-  const { t } = useTranslation("vendor")
+  const { t } = useTranslation(["vendor", "pricing", "quotes"])
   const { jobId } = route.params
   const jobQuery = useJob(jobId)
-  const submission = useSubmitInvoice(jobId)
+  const submission = useSendInvoice(jobId)
+  const suggestion = useApiQuery("/invoices/next-number", { staleTime: 0 }).data
   const job = jobQuery.data
   if (!job)
     return <FormFallbackScreen title={t("invoice.title")} query={jobQuery} />
@@ -33,6 +35,17 @@ export default function InvoiceEditorScreen({
       initialLines={
         (currentInvoice ?? approvedQuote)?.lines ?? job.defaultLines
       }
+      invoiceDefaults={{
+        number: (currentInvoice ?? suggestion)?.invoiceNumber ?? null,
+        pdf: currentInvoice?.document
+          ? {
+              id: currentInvoice.document.id,
+              name: t("pricing:editor.attachedPdf", {
+                number: currentInvoice.invoiceNumber,
+              }),
+            }
+          : null,
+      }}
       mutation={submission}
       getSendLabel={(amount) => t("invoice.send", { amount })}
       getSuccessMessage={() => t("invoice.done")}
@@ -48,7 +61,11 @@ export default function InvoiceEditorScreen({
           {job.nextStep === "approve_change_order" && (
             <Notice
               tone="warning"
-              title={t("invoice.pendingTitle")}
+              title={t(
+                job.isRepairQuotePending
+                  ? "quotes:repair.pendingTitle"
+                  : "invoice.pendingTitle"
+              )}
               message={t("invoice.pendingMessage")}
             />
           )}

@@ -34,7 +34,7 @@ export const accessSchema = z.discriminatedUnion("position", [
   z.object({
     position: z.literal("manager"),
     locationIds: locationIdsSchema,
-    spendingLimit: createOptionalDecimalSchema({ max: 999_999.99 }),
+    spendingLimit: createOptionalDecimalSchema(),
   }),
   z.object({
     position: z.enum(["bookkeeper", "staff"]),

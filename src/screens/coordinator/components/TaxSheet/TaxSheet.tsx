@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import Big from "big.js"
 import FormDecimalField from "components/FormDecimalField/FormDecimalField"
+import FormSwitchField from "components/FormSwitchField/FormSwitchField"
 import Sheet from "components/Sheet/Sheet"
 import { useEdit } from "hooks/useEdit"
 import { useForm } from "react-hook-form"
@@ -8,18 +9,29 @@ import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
 import { formatDecimalInput } from "utils/decimalInput"
+import { z } from "zod/v3"
 import { taxRateSchema } from "../../taxRates"
 
+const taxSchema = taxRateSchema.extend({ isLabourTaxed: z.boolean() })
+
 type Props = {
-  location: Pick<Location, "id" | "name" | "taxRate" | "isTaxRateSet">
+  location: Pick<
+    Location,
+    "id" | "name" | "taxRate" | "isTaxRateSet" | "isLabourTaxed"
+  >
   isOpen: boolean
   onClose: () => void
   onSaved?: () => void
 }
 
-function getValues({ taxRate, isTaxRateSet }: Props["location"]) {
+function getValues({
+  taxRate,
+  isTaxRateSet,
+  isLabourTaxed,
+}: Props["location"]) {
   return {
     taxRate: isTaxRateSet ? formatDecimalInput(Big(taxRate).times(100)) : "",
+    isLabourTaxed,
   }
 }
 
@@ -29,13 +41,13 @@ export default function TaxSheet({
   onClose,
   onSaved,
 }: Props) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "pricing"])
   const update = useApiWrite("PATCH /locations/{locationId}", {
     params: { path: { locationId: location.id } },
     showsErrorInline: true,
   })
   const form = useForm({
-    resolver: zodResolver(taxRateSchema),
+    resolver: zodResolver(taxSchema),
     defaultValues: getValues(location),
   })
   const saveEdit = useEdit({
@@ -75,6 +87,12 @@ export default function TaxSheet({
         label={t("tax.field")}
         hint={t("tax.hint")}
         suffix="%"
+      />
+      <FormSwitchField
+        control={form.control}
+        name="isLabourTaxed"
+        title={t("pricing:tax.labour")}
+        subtitle={t("pricing:tax.labourHint")}
       />
     </Sheet>
   )

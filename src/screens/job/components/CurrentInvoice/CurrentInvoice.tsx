@@ -1,4 +1,5 @@
 import Button from "components/Button/Button"
+import InvoiceFacts from "components/InvoiceFacts/InvoiceFacts"
 import Notice from "components/Notice/Notice"
 import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
 import Row from "components/Row/Row"
@@ -80,6 +81,7 @@ export default function CurrentInvoice({ job, invoice, notices }: Props) {
         </>
       )}
       <PricedDocument pricedDocument={invoice} currency={currency} />
+      <InvoiceFacts invoice={invoice} timeZone={job.location.timezone} />
       <Row isWrapping>
         <Button
           isCompact

@@ -4,7 +4,7 @@ import PricedDocumentLine from "components/PricedDocumentLine/PricedDocumentLine
 import PricedDocumentRow from "components/PricedDocumentRow/PricedDocumentRow"
 import Column from "components/Column/Column"
 import type { Schemas } from "services/api/types"
-import { formatMoney, formatTaxRate } from "utils/numberFormat"
+import { formatMoney, formatTaxSettings } from "utils/numberFormat"
 import { listRateWarnings } from "../../pricedDocumentWarnings"
 
 type Props = {
@@ -15,7 +15,9 @@ type Props = {
 /** Lists the lines and tax of `pricedDocument`, below its total. */
 export default function PricedDocument({ pricedDocument, currency }: Props) {
   const { t } = useTranslation("common")
-  const { lines, tax, taxRate } = pricedDocument
+  const { lines, subtotal, tax, taxRate } = pricedDocument
+  // With untaxed labour, the row explains a tax of 0.
+  const showsTax = Big(subtotal).times(taxRate).gt(0)
 
   return (
     <Column gap="md">
@@ -27,10 +29,10 @@ export default function PricedDocument({ pricedDocument, currency }: Props) {
           warnings={listRateWarnings(line, currency)}
         />
       ))}
-      {!Big(tax).eq(0) && (
+      {showsTax && (
         <PricedDocumentRow
           title={t("pricedDocument.taxAtRate", {
-            rate: formatTaxRate(taxRate),
+            rate: formatTaxSettings(pricedDocument),
           })}
           amount={formatMoney(tax, currency)}
         />

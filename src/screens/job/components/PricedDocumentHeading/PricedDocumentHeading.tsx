@@ -28,7 +28,9 @@ export default function PricedDocumentHeading({
   return (
     <Column accessible>
       <Row justify="space-between" gap="xs" isWrapping>
-        <AppText variant="amount">{formatMoney(total, currency)}</AppText>
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(total, currency)}
+        </AppText>
         {hasAgreedRates && (
           <Tag
             tone={isAboveRateCard ? "warning" : "success"}

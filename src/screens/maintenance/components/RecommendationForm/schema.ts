@@ -15,7 +15,7 @@ const commonFields = {
   equipmentId: z.string().nullable(),
   title: createTextSchema({ max: 120 }),
   reason: createTextSchema({ max: 800 }),
-  estCost: createDecimalSchema({ max: 999_999 }),
+  estCost: createDecimalSchema(),
   priority: z.custom<Recommendation["priority"]>(),
 }
 

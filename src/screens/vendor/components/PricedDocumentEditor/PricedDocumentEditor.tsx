@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import type { UseMutationResult } from "@tanstack/react-query"
 import ActionFooter from "components/ActionFooter/ActionFooter"
+import FieldMessage from "components/FieldMessage/FieldMessage"
 import Notice from "components/Notice/Notice"
 import PricedDocumentTotals from "components/PricedDocumentTotals/PricedDocumentTotals"
 import Header from "components/Header/Header"
@@ -24,17 +25,21 @@ import { useDraftSaving } from "../../hooks/useDraftSaving"
 import ConflictNotice from "./components/ConflictNotice/ConflictNotice"
 import {
   pricedDocumentSchema,
+  convertToApiLine,
   createPricedDocumentValues,
   type EvidenceValues,
   getDocumentIds,
+  type InvoiceValues,
   lineSchema,
   type LineValues,
   type PricedDocumentSubmission,
   type PricedDocumentValues,
 } from "./pricedDocumentForm"
-import { calculateTotals } from "./pricedDocumentTotals"
+import { calculateTotals, findTotalsError } from "./pricedDocumentTotals"
 import DraftNotice from "./components/DraftNotice/DraftNotice"
 import EvidenceFields from "./components/EvidenceFields/EvidenceFields"
+import InvoiceNumberField from "./components/InvoiceNumberField/InvoiceNumberField"
+import InvoicePdfField from "./components/InvoicePdfField/InvoicePdfField"
 import LineList from "./components/LineList/LineList"
 import { usePricedDocumentDrafts } from "./usePricedDocumentDrafts"
 
@@ -47,6 +52,8 @@ type Props = {
   initialLines: readonly Schemas["Line"][]
   /** Adds the fields for a diagnosis, photos and a guarantee. */
   initialEvidence?: EvidenceValues
+  /** Adds the fields for an invoice's number and PDF. The number may arrive late. */
+  invoiceDefaults?: InvoiceValues
   mutation: UseMutationResult<JobDetail, Error, PricedDocumentSubmission>
   getSendLabel: (amount: string) => string
   getSuccessMessage: (updatedJob: JobDetail) => string
@@ -63,6 +70,7 @@ export default function PricedDocumentEditor({
   sourceId,
   initialLines,
   initialEvidence,
+  invoiceDefaults,
   mutation,
   getSendLabel,
   getSuccessMessage,
@@ -79,12 +87,12 @@ export default function PricedDocumentEditor({
   )
   const [restoredValues, setRestoredValues] = useState(draft.readDraft)
   const [initialValues] = useState(() =>
-    createPricedDocumentValues(initialLines, initialEvidence)
+    createPricedDocumentValues(initialLines, initialEvidence, invoiceDefaults)
   )
   const [openIndex, setOpenIndex] = useState<number | null>(0)
   const form = useForm({
     resolver: zodResolver(pricedDocumentSchema),
-    // A draft from release 1.0.0 has no `evidence`.
+    // A draft from release 1.0.0 has no `evidence` or `invoice`.
     defaultValues: { ...initialValues, ...restoredValues },
   })
   useDraftSaving(form.subscribe, draft, initialValues)
@@ -99,8 +107,9 @@ export default function PricedDocumentEditor({
   function handleRestoreDraft({
     lines,
     evidence = initialEvidence,
+    invoice = initialValues.invoice,
   }: PricedDocumentValues) {
-    const values = { ...initialValues, lines, evidence }
+    const values = { ...initialValues, lines, evidence, invoice }
     form.reset(values)
     setRestoredValues(values)
   }
@@ -112,7 +121,10 @@ export default function PricedDocumentEditor({
   }
 
   function handleError(error: Error) {
-    if (isEditConflict(error)) scrollRef.current?.scrollTo({ y: 0 })
+    const numberError = error instanceof ApiError && error.fields.invoiceNumber
+    if (numberError) form.setError("invoice.number", { message: numberError })
+    if (numberError || isEditConflict(error))
+      scrollRef.current?.scrollTo({ y: 0 })
     // The server already has this `clientId`, so the next submit is a revision.
     if (error instanceof ApiError && error.code === "client_id_conflict") {
       form.setValue("clientId", createUuid())
@@ -120,16 +132,21 @@ export default function PricedDocumentEditor({
   }
 
   function showFirstError(errors: FieldErrors<PricedDocumentValues>) {
+    if (errors.invoice) return scrollRef.current?.scrollTo({ y: 0 })
     if (!errors.lines) return scrollRef.current?.scrollToEnd()
     const lines = form.getValues("lines")
     setOpenIndex(lines.findIndex((line) => !lineSchema.safeParse(line).success))
     showToast({ message: t("editor.invalidLine"), tone: "error" })
   }
 
-  const handleSend = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     (values) =>
       mutation.mutate(
-        { ...values, expectedValues: getDocumentIds(seenJob) },
+        {
+          ...values,
+          lines: values.lines.map(convertToApiLine),
+          expectedValues: getDocumentIds(seenJob),
+        },
         {
           onSuccess: handleSuccess,
           onError: handleError,
@@ -138,31 +155,42 @@ export default function PricedDocumentEditor({
     showFirstError
   )
 
+  function handleSend() {
+    // A retry must repeat this number, even if the suggestion changes meanwhile.
+    if (invoiceDefaults?.number && form.getValues("invoice.number") === null)
+      form.setValue("invoice.number", invoiceDefaults.number)
+    return submitForm()
+  }
+
   function renderTotals(lines: LineValues[]) {
-    const totals = calculateTotals(lines, job.taxRate)
+    const totals = calculateTotals(lines, job)
     return (
       <>
         <PricedDocumentTotals totals={totals} currency={job.currency} />
-        {renderTotalNotice(totals.total, lines)}
+        {!findTotalsError(totals, job.currency) &&
+          renderTotalNotice(totals.total, lines)}
       </>
     )
   }
 
   function renderFooter(lines: LineValues[]) {
-    const { total } = calculateTotals(lines, job.taxRate)
+    const totals = calculateTotals(lines, job)
+    const totalsError = findTotalsError(totals, job.currency)
     return (
       <ActionFooter
         isOnlineOnly
         primary={{
-          label: getSendLabel(formatMoney(total, job.currency)),
+          label: getSendLabel(formatMoney(totals.total, job.currency)),
           isIrreversible: true,
           // The amount in the label changes only as the user types.
           actionKey: job.id,
           onPress: handleSend,
-          isDisabled: lines.length === 0,
+          isDisabled: lines.length === 0 || totalsError !== undefined,
           isLoading: mutation.isPending,
         }}
-      />
+      >
+        <FieldMessage error={totalsError} />
+      </ActionFooter>
     )
   }
 
@@ -183,7 +211,7 @@ export default function PricedDocumentEditor({
           icon={FileClock}
           title={t("editor.earlierDraft.title", {
             amount: formatMoney(
-              calculateTotals(earlierValues.lines, job.taxRate).total,
+              calculateTotals(earlierValues.lines, job).total,
               job.currency
             ),
           })}
@@ -196,6 +224,13 @@ export default function PricedDocumentEditor({
         />
       )}
       {restoredValues && <DraftNotice onDiscard={handleDiscardDraft} />}
+      {invoiceDefaults && (
+        <InvoiceNumberField
+          control={form.control}
+          job={job}
+          suggestedNumber={invoiceDefaults.number}
+        />
+      )}
       <LineList
         form={form}
         job={job}
@@ -203,6 +238,7 @@ export default function PricedDocumentEditor({
         onOpen={setOpenIndex}
       />
       <Watch control={form.control} name="lines" render={renderTotals} />
+      {invoiceDefaults && <InvoicePdfField control={form.control} />}
       {initialEvidence && (
         <EvidenceFields
           control={form.control}

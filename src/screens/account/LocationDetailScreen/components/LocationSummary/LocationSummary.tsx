@@ -8,7 +8,7 @@ import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import type { Location } from "services/api/locations"
 import { formatTimeZone } from "utils/dateFormat"
-import { formatTaxRate } from "utils/numberFormat"
+import { formatTaxSettings } from "utils/numberFormat"
 
 type Props = { location: Location }
 
@@ -49,7 +49,7 @@ export default function LocationSummary({ location }: Props) {
           label={t("location.taxRate")}
           value={
             location.isTaxRateSet
-              ? formatTaxRate(location.taxRate)
+              ? formatTaxSettings(location)
               : t("location.taxRateUnset")
           }
         />

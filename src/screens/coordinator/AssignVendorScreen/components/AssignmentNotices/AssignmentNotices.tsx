@@ -76,6 +76,7 @@ export default function AssignmentNotices({ job, facts, onTaxChanged }: Props) {
         location={{
           ...job.location,
           taxRate: job.taxRate,
+          isLabourTaxed: job.isLabourTaxed,
           isTaxRateSet: facts.isTaxRateSet,
         }}
         isOpen={taxSheet.isOpen}

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod"
+import FormChipField from "components/FormChipField/FormChipField"
 import FormDecimalField from "components/FormDecimalField/FormDecimalField"
 import KeyValueRow from "components/KeyValueRow/KeyValueRow"
 import Sheet from "components/Sheet/Sheet"
@@ -9,6 +10,11 @@ import type { Location } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
 import { showToast } from "services/toast/toast"
 import { joinDetails } from "utils/text"
+import { z } from "zod/v3"
+
+const LABOUR_CHOICES = ["unchanged", "taxed", "untaxed"] as const
+
+const taxSchema = taxRateSchema.extend({ labour: z.enum(LABOUR_CHOICES) })
 
 type Props = {
   orgId: string
@@ -26,20 +32,23 @@ export default function BulkTaxSheet({
   onClose,
   onSaved,
 }: Props) {
-  const { t } = useTranslation("coordinator")
+  const { t } = useTranslation(["coordinator", "pricing"])
   const save = useApiWrite("POST /organisations/{orgId}/tax-rate", {
     params: { path: { orgId } },
     showsErrorInline: true,
   })
   const form = useForm({
-    resolver: zodResolver(taxRateSchema),
-    defaultValues: { taxRate: "" },
+    resolver: zodResolver(taxSchema),
+    defaultValues: { taxRate: "", labour: "unchanged" as const },
   })
-  const seenRates = locations.map(({ id, taxRate, isTaxRateSet }) => ({
-    id,
-    taxRate,
-    isTaxRateSet,
-  }))
+  const seenRates = locations.map(
+    ({ id, taxRate, isTaxRateSet, isLabourTaxed }) => ({
+      id,
+      taxRate,
+      isTaxRateSet,
+      isLabourTaxed,
+    })
+  )
 
   function handleSuccess() {
     onClose()
@@ -54,10 +63,11 @@ export default function BulkTaxSheet({
     save.reset()
   }
 
-  const handleSave = form.handleSubmit(({ taxRate }) =>
+  const handleSave = form.handleSubmit(({ taxRate, labour }) =>
     save.mutate(
       {
         taxRate,
+        isLabourTaxed: labour === "unchanged" ? undefined : labour === "taxed",
         locationIds: locations.map(({ id }) => id),
         expectedValues: { locations: seenRates },
       },
@@ -90,6 +100,15 @@ export default function BulkTaxSheet({
         label={t("tax.field")}
         hint={t("tax.hint")}
         suffix="%"
+      />
+      <FormChipField
+        control={form.control}
+        name="labour"
+        label={t("pricing:tax.labour")}
+        options={LABOUR_CHOICES.map((choice) => ({
+          value: choice,
+          label: t(`pricing:tax.labourChoices.${choice}`),
+        }))}
       />
     </Sheet>
   )

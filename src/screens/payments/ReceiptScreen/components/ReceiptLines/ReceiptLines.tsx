@@ -1,3 +1,4 @@
+import InvoiceFacts from "components/InvoiceFacts/InvoiceFacts"
 import PricedDocumentLine from "components/PricedDocumentLine/PricedDocumentLine"
 import PricedDocumentTotals from "components/PricedDocumentTotals/PricedDocumentTotals"
 import QueryView from "components/QueryView/QueryView"
@@ -29,6 +30,7 @@ export default function ReceiptLines({ receipt }: Props) {
             />
           ))}
           <PricedDocumentTotals totals={invoice} currency={receipt.currency} />
+          <InvoiceFacts invoice={invoice} timeZone={receipt.timezone} />
         </>
       )}
     </QueryView>

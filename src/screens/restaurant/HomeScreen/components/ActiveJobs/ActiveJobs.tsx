@@ -35,7 +35,7 @@ export default function ActiveJobs({ groups, locationId }: Props) {
           <JobRow
             key={job.id}
             job={job}
-            hidesStatus
+            hidesStatus={describeJobStatus(job).title === title}
             hidesLocation={locationId !== undefined}
           />
         ))}

@@ -17,6 +17,7 @@ const JOB = {
   quotes: [],
   invoices: [],
   taxRate: "0.10000",
+  isLabourTaxed: true,
   rateCard: {
     hourlyRate: "110.00",
     afterHoursRate: "165.00",
@@ -128,4 +129,48 @@ test("a removed line can be restored", async () => {
   await pressText("Undo")
 
   expect(await screen.findByText("Send $330.00")).toBeOnTheScreen()
+})
+
+test("a discount is sent as an other line with a negative price", async () => {
+  const mutate = renderEditor([LABOUR])
+
+  await pressText("Add discount")
+  await fillFields({ "Amount to take off": "20" })
+  await pressText("Send $220.00")
+
+  await waitFor(() => expect(mutate).toHaveBeenCalled())
+  expect(mutate.mock.calls[0][0].lines[1]).toMatchObject({
+    kind: "other",
+    description: "Discount",
+    unitPrice: "-20.00",
+  })
+})
+
+test("a copied discount with a quantity shows that quantity", async () => {
+  renderEditor([
+    { ...PART, kind: "other", qty: "2.00", unitPrice: "-5.00" },
+    PART,
+  ])
+
+  expect(await screen.findByLabelText("Quantity")).toHaveDisplayValue("2")
+})
+
+test("a discount above the other lines cannot be sent", async () => {
+  renderEditor([LABOUR])
+
+  await pressText("Add discount")
+  await fillFields({ "Amount to take off": "220.01" })
+
+  expect(screen.getByText(/discount can't be more than/)).toBeOnTheScreen()
+  expect(screen.getByLabelText(/^Send/)).toBeDisabled()
+})
+
+test("a total above the maximum names the maximum", async () => {
+  renderEditor([PART])
+
+  await fillFields({ "Price each": "999,999,999.99" })
+
+  expect(
+    screen.getByText("The total can't be more than $999,999,999.99.")
+  ).toBeOnTheScreen()
 })

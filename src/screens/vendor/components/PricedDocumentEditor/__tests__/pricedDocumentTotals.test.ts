@@ -1,15 +1,21 @@
 import vectors from "../../../../../../server/apps/jobs/tests/money_vectors.json"
+import { convertToLineValues } from "../pricedDocumentForm"
 import { calculateLineAmount, calculateTotals } from "../pricedDocumentTotals"
 
 test.each(vectors)(
   "matches the server: $name",
-  ({ lines, taxRate, subtotal, tax, total }) => {
-    expect(lines.map((line) => calculateLineAmount(line).toFixed(2))).toEqual(
-      lines.map((line) => line.amount)
+  ({ lines, taxRate, isLabourTaxed = true, subtotal, tax, total }) => {
+    const typedLines = lines.map((line) =>
+      convertToLineValues({ kind: "parts", ...line })
     )
-    expect(calculateTotals(lines, taxRate)).toEqual({
+
+    expect(
+      typedLines.map((line) => calculateLineAmount(line).toFixed(2))
+    ).toEqual(lines.map((line) => line.amount))
+    expect(calculateTotals(typedLines, { taxRate, isLabourTaxed })).toEqual({
       subtotal,
       taxRate,
+      isLabourTaxed,
       tax,
       total,
     })

@@ -10,6 +10,7 @@ import Row from "components/Row/Row"
 import Moon from "lucide-react-native/icons/moon"
 import Trash from "lucide-react-native/icons/trash"
 import TriangleAlert from "lucide-react-native/icons/triangle-alert"
+import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
@@ -21,6 +22,7 @@ import {
   type PricedDocumentForm,
   getAgreedRate,
   getRateDifference,
+  isFlatDiscount,
 } from "../../pricedDocumentForm"
 import { calculateLineAmount } from "../../pricedDocumentTotals"
 import styles from "./styles"
@@ -33,7 +35,7 @@ type Props = {
 }
 
 export default function LineCard({ form, job, index, onRemove }: Props) {
-  const { t } = useTranslation(["vendor", "common"])
+  const { t } = useTranslation(["vendor", "common", "pricing"])
   const isLargeText = useIsLargeText()
   const { control, setFocus, setValue } = form
   const { currency, rateCard } = job
@@ -41,6 +43,14 @@ export default function LineCard({ form, job, index, onRemove }: Props) {
   const line = useWatch({ control, name: path })
   const agreedRate = getAgreedRate(line, rateCard)
   const rateDifference = getRateDifference(line, rateCard)
+  // A discount from another API client can have any quantity.
+  const [hasQuantity] = useState(!isFlatDiscount(line))
+
+  function getPriceLabel(): string {
+    if (!hasQuantity) return t("pricing:discount.amount")
+    if (!agreedRate) return t("editor.price")
+    return t("editor.rate", { rate: formatShortMoney(agreedRate, currency) })
+  }
 
   function handleToggleAfterHours() {
     const isAfterHours = !line.isAfterHours
@@ -78,25 +88,23 @@ export default function LineCard({ form, job, index, onRemove }: Props) {
         label={t(`editor.kinds.${line.kind}.description`)}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => setFocus(`${path}.qty`)}
+        onSubmitEditing={() =>
+          setFocus(`${path}.${hasQuantity ? "qty" : "unitPrice"}`)
+        }
       />
       <Row isWrapping align="flex-start">
-        <FormDecimalField
-          control={control}
-          name={`${path}.qty`}
-          label={t(`editor.kinds.${line.kind}.qty`)}
-          style={[styles.quantityField, isLargeText && styles.fullWidth]}
-        />
+        {hasQuantity && (
+          <FormDecimalField
+            control={control}
+            name={`${path}.qty`}
+            label={t(`editor.kinds.${line.kind}.qty`)}
+            style={[styles.quantityField, isLargeText && styles.fullWidth]}
+          />
+        )}
         <FormDecimalField
           control={control}
           name={`${path}.unitPrice`}
-          label={
-            agreedRate
-              ? t("editor.rate", {
-                  rate: formatShortMoney(agreedRate, currency),
-                })
-              : t("editor.price")
-          }
+          label={getPriceLabel()}
           currency={currency}
           style={styles.priceField}
         />

@@ -93,9 +93,13 @@ export default function LineList({ form, job, openIndex, onOpen }: Props) {
             key={kind}
             icon={Plus}
             label={t(`editor.kinds.${kind}.chip`)}
-            accessibilityLabel={t("editor.addLine", {
-              kind: t(`editor.kinds.${kind}.chip`),
-            })}
+            accessibilityLabel={
+              kind === "discount"
+                ? undefined
+                : t("editor.addLine", {
+                    kind: t(`editor.kinds.${kind}.chip`),
+                  })
+            }
             isDisabled={isFull}
             onPress={() =>
               addLine(fields.length, createLine(kind, job.rateCard))

@@ -5,6 +5,7 @@ import { formatMoney, formatNumber } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 import {
   getRateDifference,
+  isFlatDiscount,
   lineSchema,
   type LineValues,
 } from "../../pricedDocumentForm"
@@ -56,7 +57,7 @@ export default function LineRow({ line, job, ...rowProps }: Props) {
       statusColor="warning"
       subtitle={joinDetails([
         title !== kindName && kindName,
-        quantityAtPrice,
+        !isFlatDiscount(line) && quantityAtPrice,
         rateDifference?.eq(0) && t("editor.agreedRate"),
       ])}
       value={formatMoney(calculateLineAmount(line), job.currency)}
