@@ -299,6 +299,7 @@ class InvoiceDecisionInputSerializer(serializers.Serializer):
     invoice_id = serializers.UUIDField()
     decision = EnumField(InvoiceDecision)
     note = NoteField(required=False)
+    expected_values = ExpectedValuesField("needs_review")
 
 
 class RatingInputSerializer(serializers.Serializer):

@@ -8,7 +8,11 @@ from django.utils.timezone import localdate
 from django.utils.translation import gettext as _
 
 from apps.accounts.models import User
-from apps.common.edits import NO_EXPECTED_VALUES, ExpectedValues
+from apps.common.edits import (
+    NO_EXPECTED_VALUES,
+    ExpectedValues,
+    require_expected_values,
+)
 from apps.common.errors import ClientIdConflictError, ConflictError, InvalidFieldError
 from apps.common.queries import get_row_by_id, save_changes
 from apps.common.roles import Role
@@ -22,6 +26,7 @@ from apps.jobs.models import Invoice, JobEvent
 from apps.jobs.pricing.invoice_basis import get_invoice_rates
 from apps.jobs.pricing.lines import Line
 from apps.jobs.pricing.rates import add_agreed_rates
+from apps.jobs.pricing.review import find_review_reasons
 from apps.jobs.services.priced_documents import (
     build_document,
     find_replayed_document,
@@ -30,7 +35,11 @@ from apps.jobs.services.priced_documents import (
 from apps.jobs.services.quotes import supersede_quotes
 from apps.jobs.services.validation import require_text
 from apps.jobs.workflow.state import JobState, lock_job
-from apps.jobs.workflow.transitions import apply_transition, is_action_allowed
+from apps.jobs.workflow.transitions import (
+    apply_transition,
+    check_transition,
+    is_action_allowed,
+)
 
 # An invoice is flagged when it exceeds the approved quote times this factor.
 FLAG_FACTOR = Decimal("1.10")
@@ -75,9 +84,17 @@ def submit_invoice(
 
 @transaction.atomic
 def approve_invoice(
-    *, user: User | None, job_id: UUID, invoice_id: UUID, note: str = ""
+    *,
+    user: User | None,
+    job_id: UUID,
+    invoice_id: UUID,
+    note: str = "",
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
+    _require_expected_review(
+        state, JobAction.APPROVE_INVOICE, invoice_id, expected_values
+    )
     with apply_transition(state, JobAction.APPROVE_INVOICE, note=note) as event:
         invoice = get_current_invoice(state, invoice_id)
         if user and invoice.is_flagged and not note.strip():
@@ -101,9 +118,17 @@ def approve_invoice(
 
 @transaction.atomic
 def dispute_invoice(
-    *, user: User, job_id: UUID, invoice_id: UUID, note: str
+    *,
+    user: User,
+    job_id: UUID,
+    invoice_id: UUID,
+    note: str,
+    expected_values: ExpectedValues = NO_EXPECTED_VALUES,
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
+    _require_expected_review(
+        state, JobAction.DISPUTE_INVOICE, invoice_id, expected_values
+    )
     with apply_transition(state, JobAction.DISPUTE_INVOICE, note=note) as event:
         invoice = get_current_invoice(state, invoice_id)
         require_text("note", note)
@@ -120,6 +145,21 @@ def get_current_invoice(state: JobState, invoice_id: UUID) -> Invoice:
             "invoice_replaced", _("The vendor has sent a new invoice. Review that one.")
         )
     return invoice
+
+
+def _require_expected_review(
+    state: JobState,
+    action: JobAction,
+    invoice_id: UUID,
+    expected_values: ExpectedValues,
+) -> None:
+    """Compare `needs_review` before `action` changes the status that it depends on."""
+    if not expected_values or state.user is None:
+        return
+    check_transition(state, action)
+    invoice = get_current_invoice(state, invoice_id)
+    reasons = find_review_reasons(user=state.user, states=[state])[invoice.id]
+    require_expected_values(invoice, expected_values, needs_review=bool(reasons))
 
 
 def _require_same_details(

@@ -69,6 +69,27 @@ def test_decision_on_a_replaced_invoice_is_a_conflict(scenario):
     assert response.json()["code"] == "invoice_replaced"
 
 
+def approve_without_review(scenario):
+    return call_action(
+        scenario,
+        scenario.approver,
+        "approve_invoice",
+        expectedValues={"needsReview": False},
+    )
+
+
+def test_matching_invoice_is_approved_without_review(scenario):
+    scenario.submit_invoice()
+
+    assert approve_without_review(scenario).json()["status"] == "invoice_approved"
+
+
+def test_approving_a_disputed_invoice_without_review_is_a_conflict(scenario):
+    scenario.submit_invoice().dispute_invoice("Too many hours")
+
+    assert approve_without_review(scenario).json()["code"] == "edit_conflict"
+
+
 def test_dispute_requires_a_note(scenario):
     scenario.submit_invoice()
 

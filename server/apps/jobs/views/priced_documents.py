@@ -74,5 +74,6 @@ class InvoiceDecisionView(JobActionView):
             job_id=job_id,
             invoice_id=body["invoice_id"],
             note=body.get("note", ""),
+            expected_values=body.get("expected_values", {}),
         )
         return build_detail_response(request, state)
