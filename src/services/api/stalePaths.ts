@@ -157,7 +157,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /jobs/{jobId}/cancellation": JOBS,
   "POST /jobs/{jobId}/completion/decision": JOBS,
   "POST /jobs/{jobId}/completion/unrepaired": JOBS,
-  "POST /jobs/{jobId}/invoice": JOBS,
+  "POST /jobs/{jobId}/invoice": [...JOBS, "/invoices/next-number"],
   "POST /jobs/{jobId}/invoice/decision": JOBS,
   "POST /jobs/{jobId}/payment": JOBS,
   "POST /jobs/{jobId}/payment/record": JOBS,
