@@ -2,6 +2,12 @@ import Big, { type BigSource } from "big.js"
 import i18n from "locales/i18n"
 import { getNumberFormatter } from "./intlFormatters"
 
+const COMPACT_UNITS = [
+  { divisor: 1e9, suffix: "B" },
+  { divisor: 1e6, suffix: "M" },
+  { divisor: 1e3, suffix: "k" },
+]
+
 function formatCurrency(
   amount: Big,
   currency: string,
@@ -54,14 +60,14 @@ export function formatCompactMoney(
   currency: string
 ): string {
   const value = Big(amount)
-  if (value.lt(1000)) return formatRoundedMoney(value, currency)
+  const unit = COMPACT_UNITS.find(({ divisor }) => value.gte(divisor))
+  if (!unit) return formatRoundedMoney(value, currency)
 
-  const [divisor, suffix] = value.lt(1e6) ? [1e3, "k"] : [1e6, "M"]
-  const scaledValue = value.div(divisor).round(1)
+  const scaledValue = value.div(unit.divisor).round(1)
   const decimalCount = scaledValue.gte(100) || isInteger(scaledValue) ? 0 : 1
   return formatCurrency(scaledValue, currency, decimalCount).replace(
     /\d(?=\D*$)/,
-    (lastDigit) => lastDigit + suffix
+    (lastDigit) => lastDigit + unit.suffix
   )
 }
 

@@ -63,5 +63,5 @@ def _list_prices(visit: Appointment) -> list[Decimal]:
     for document in (*job.quotes.all(), *job.invoices.all()):
         prices += [document.subtotal, document.total]
         for line in document.lines:
-            prices += [line.unit_price, line.amount]
+            prices += [abs(line.unit_price), abs(line.amount)]
     return prices

@@ -27,3 +27,20 @@ test("a waived job is not described as paid", () => {
 
   expect(describeJobStatus(job).title).toBe("Closed, no charge")
 })
+
+test.each([
+  [true, "Repair quote to approve"],
+  [false, "New price to approve"],
+])(
+  "a change order with isRepairQuotePending %s is a %s",
+  (isRepairQuotePending, expected) => {
+    const job = {
+      status: "in_progress",
+      nextStep: "approve_change_order",
+      isWaitingForMe: true,
+      isRepairQuotePending,
+    }
+
+    expect(describeJobStatus(job).title).toBe(expected)
+  }
+)

@@ -31,8 +31,13 @@ test.each([
   ["2640.00", "$2.6k"],
   ["3000.00", "$3k"],
   ["1250000.00", "$1.3M"],
+  ["1999999999.98", "$2B"],
 ])("the compact form of %s is %s", (amount, expected) => {
   expect(formatCompactMoney(amount, "USD")).toBe(expected)
+})
+
+test("a negative amount that rounds to zero has no sign", () => {
+  expect(formatMoney("-0.001", "USD")).toBe("$0.00")
 })
 
 test("a quantity has no trailing zeros", () => {

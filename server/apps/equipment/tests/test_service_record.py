@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from apps.accounts.tests.clients import create_client
@@ -7,6 +9,7 @@ from apps.equipment.tests.equipment_jobs import (
     create_paid_repair,
 )
 from apps.jobs.enums import JobStatus, NextStep
+from apps.jobs.pricing.lines import Line
 from apps.jobs.services.invoices import submit_invoice
 from apps.jobs.tests.factories import VisitFactory
 from apps.jobs.tests.scenario import build_lines
@@ -96,6 +99,16 @@ def test_short_name_and_bare_price_are_redacted(equipment, text, expected):
     scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
 
     assert get_service_record(scenario)["workNotes"][0]["text"] == expected
+
+
+def test_bare_discount_is_redacted(equipment):
+    repair = create_equipment_scenario(equipment).advance_to(JobStatus.COMPLETED)
+    discount = Line("other", "Discount", Decimal(1), Decimal(-45))
+    repair.submit_invoice(lines=[*build_lines("500.00"), discount])
+    repair.job.appointments.exclude(work_note="").update(work_note="Took 45 off.")
+    scenario = create_equipment_scenario(equipment).advance_to(NextStep.SUBMIT_QUOTE)
+
+    assert get_service_record(scenario)["workNotes"][0]["text"] == "Took […] off."
 
 
 def test_vendors_own_note_is_unchanged(equipment):

@@ -1,12 +1,14 @@
+from importlib import import_module
 from uuid import uuid4
 
 import pytest
+from django.db import connection
 
 from apps.accounts.tests.clients import create_client
 from apps.common.queries import save_changes
 from apps.files.tests.factories import PhotoFactory
 from apps.jobs.enums import JobStatus
-from apps.jobs.models import Job
+from apps.jobs.models import Job, JobEvent
 from apps.jobs.tests.api_calls import get_detail
 from apps.jobs.tests.scenario import JobScenario
 
@@ -64,6 +66,21 @@ def test_list_row_does_not_mark_a_later_change_order(scenario):
 def test_event_marks_a_repair_quote(scenario):
     job = get_detail(scenario.submit_quote(), scenario.approver)
 
+    assert job["events"][0]["isRepairQuote"]
+
+
+def test_migration_marks_an_existing_repair_quote(scenario):
+    migration = import_module("apps.jobs.migrations.0022_mark_repair_quotes")
+    scenario.submit_quote()
+    Job.objects.update(is_repair_quote_pending=False)
+    JobEvent.objects.update(is_repair_quote=False)
+
+    with connection.cursor() as cursor:
+        cursor.execute(migration.MARK_EVENTS)
+        cursor.execute(migration.MARK_JOBS)
+
+    job = get_detail(scenario, scenario.approver)
+    assert job["isRepairQuotePending"]
     assert job["events"][0]["isRepairQuote"]
 
 
