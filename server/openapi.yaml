@@ -8727,6 +8727,10 @@ components:
         note:
           type: string
           maxLength: 1000
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `needsReview`.
         clientId:
           type: string
           format: uuid
