@@ -2668,6 +2668,83 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment/notice:
+    post:
+      operationId: sendPaymentNotice
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentNoticeInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment/notice/withdrawal:
+    post:
+      operationId: withdrawPaymentNotice
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NoticeWithdrawalInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /jobs/{jobId}/payment/record:
     post:
       operationId: recordPayment
@@ -2691,6 +2768,44 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/RecordedPaymentInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JobDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /jobs/{jobId}/payment/reversal:
+    post:
+      operationId: reversePayment
+      description: The base of a view whose POST takes an action on a job.
+      parameters:
+      - in: header
+        name: X-Event-Limit
+        schema:
+          type: integer
+        description: Limits `events` to the newest 1 to 200. Other values are ignored.
+      - in: path
+        name: jobId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - jobs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReversalInputRequest'
         required: true
       security:
       - accessToken: []
@@ -8962,7 +9077,10 @@ components:
       - settle_zero_invoice
       - dispute_invoice
       - pay_invoice
+      - send_payment_notice
+      - withdraw_payment_notice
       - record_payment
+      - reverse_payment
       - waive_payment
       - cancel_job
       - rate_vendor
@@ -9519,7 +9637,10 @@ components:
       - invoice_approved
       - invoice_disputed
       - invoice_paid
+      - payment_notice_sent
+      - payment_notice_withdrawn
       - payment_recorded
+      - payment_reversed
       - payment_waived
       - job_cancelled
       - vendor_rated
@@ -10880,6 +11001,19 @@ components:
       - revise_invoice
       - pay_invoice
       - none
+    NoticeWithdrawalInputRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          maxLength: 1000
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `sentAt`.
+        clientId:
+          type: string
+          format: uuid
     Notification:
       type: object
       properties:
@@ -10973,7 +11107,10 @@ components:
       - invoice_approved
       - invoice_disputed
       - invoice_paid
+      - payment_notice_sent
+      - payment_notice_withdrawn
       - payment_recorded
+      - payment_reversed
       - payment_waived
       - auto_approved_warranty
       - auto_approved_callback
@@ -10981,6 +11118,11 @@ components:
       - visit_start_reported_late
       - waiting_for_parts
       - payment_due
+      - payment_not_received
+      - invoice_due_soon
+      - invoice_overdue
+      - unapproved_invoice_due_soon
+      - unapproved_invoice_overdue
       - follow_up_due
       - emergency_reported
       - assignment_repeated
@@ -12056,6 +12198,22 @@ components:
       - reference
       - senderName
       - sentAt
+    PaymentNoticeInputRequest:
+      type: object
+      properties:
+        invoiceId:
+          type: string
+          format: uuid
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 200
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - invoiceId
+      - reference
     PendingPayment:
       type: object
       description: A card payment with an unknown outcome. Its fields are empty for
@@ -12125,6 +12283,8 @@ components:
       - set_availability
       - submit_invoices
       - record_payments
+      - withdraw_payment_notices
+      - reverse_payments
       - waive_payments
       - dispatch_jobs
       - tailor_maintenance
@@ -13043,12 +13203,11 @@ components:
         reference:
           type: string
           minLength: 1
+          description: Required unless the invoice has a payment notice.
           maxLength: 200
         clientId:
           type: string
           format: uuid
-      required:
-      - reference
     RefreshTokenInputRequest:
       type: object
       properties:
@@ -13154,6 +13313,22 @@ components:
       - expired
       - unassigned
       - requested
+    ReversalInputRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        expectedValues:
+          type: object
+          additionalProperties: {}
+          description: The values that the user saw, of any of `paidAt`.
+        clientId:
+          type: string
+          format: uuid
+      required:
+      - reason
     ReviewDecision:
       type: string
       enum:

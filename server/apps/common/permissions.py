@@ -55,6 +55,9 @@ class Permission(models.TextChoices):
     SET_AVAILABILITY = "set_availability"
     SUBMIT_INVOICES = "submit_invoices"
     RECORD_PAYMENTS = "record_payments"
+    # Up to `spending_limit`.
+    WITHDRAW_PAYMENT_NOTICES = "withdraw_payment_notices"
+    REVERSE_PAYMENTS = "reverse_payments"
     WAIVE_PAYMENTS = "waive_payments"
     DISPATCH_JOBS = "dispatch_jobs"
     # Write plans, recommendations and rule intervals.
@@ -71,6 +74,7 @@ _REQUESTER_PERMISSIONS = frozenset(
 _APPROVER_PERMISSIONS = _REQUESTER_PERMISSIONS | {
     Permission.DISPUTE_INVOICES,
     Permission.PAY_INVOICES,
+    Permission.WITHDRAW_PAYMENT_NOTICES,
     Permission.VIEW_SPENDING,
     Permission.EXPORT_INVOICES,
 }
@@ -106,6 +110,7 @@ _OFFICE_PERMISSIONS = _TECHNICIAN_PERMISSIONS | {
     Permission.SUBMIT_INVOICES,
     Permission.EXPORT_INVOICES,
     Permission.RECORD_PAYMENTS,
+    Permission.WITHDRAW_PAYMENT_NOTICES,
 }
 _COORDINATOR_PERMISSIONS = frozenset(
     {
@@ -119,6 +124,8 @@ _COORDINATOR_PERMISSIONS = frozenset(
         Permission.MANAGE_MEMBERS,
         Permission.MANAGE_ALL_MEMBERS,
         Permission.RECORD_PAYMENTS,
+        Permission.WITHDRAW_PAYMENT_NOTICES,
+        Permission.REVERSE_PAYMENTS,
         Permission.WAIVE_PAYMENTS,
         Permission.DISPATCH_JOBS,
         Permission.EXPORT_INVOICES,

@@ -6,7 +6,7 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.common.permissions import Permission, build_permission_filter
 from apps.common.roles import Role
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, JobParty, NextStep, Urgency
+from apps.jobs.enums import JobParty, NextStep, Urgency
 from apps.jobs.models import Job
 from apps.notifications.approvers import select_approvers
 from apps.notifications.audiences import get_awaited_audience
@@ -47,7 +47,7 @@ def get_awaited_contact(job: Job, has_site_access: bool) -> Contact | None:
         )
     if job.urgency != Urgency.EMERGENCY:
         return None
-    party = PARTY_BY_NEXT_STEP[job.next_step]
+    party = job.waits_for
     contacts: list[Contact | None] = []
     if party == JobParty.COORDINATOR:
         contacts = [Contact(PLATFORM_NAME, settings.SUPPORT_PHONE)]

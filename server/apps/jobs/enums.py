@@ -67,7 +67,10 @@ class JobAction(models.TextChoices):
     SETTLE_ZERO_INVOICE = "settle_zero_invoice"
     DISPUTE_INVOICE = "dispute_invoice"
     PAY_INVOICE = "pay_invoice"
+    SEND_PAYMENT_NOTICE = "send_payment_notice"
+    WITHDRAW_PAYMENT_NOTICE = "withdraw_payment_notice"
     RECORD_PAYMENT = "record_payment"
+    REVERSE_PAYMENT = "reverse_payment"
     WAIVE_PAYMENT = "waive_payment"
     CANCEL_JOB = "cancel_job"
     RATE_VENDOR = "rate_vendor"
@@ -109,7 +112,10 @@ class JobEventKind(models.TextChoices):
     INVOICE_APPROVED = "invoice_approved"
     INVOICE_DISPUTED = "invoice_disputed"
     INVOICE_PAID = "invoice_paid"
+    PAYMENT_NOTICE_SENT = "payment_notice_sent"
+    PAYMENT_NOTICE_WITHDRAWN = "payment_notice_withdrawn"
     PAYMENT_RECORDED = "payment_recorded"
+    PAYMENT_REVERSED = "payment_reversed"
     PAYMENT_WAIVED = "payment_waived"
     JOB_CANCELLED = "job_cancelled"
     VENDOR_RATED = "vendor_rated"
@@ -120,7 +126,10 @@ INVOICE_EVENT_KINDS = (
     JobEventKind.INVOICE_APPROVED,
     JobEventKind.INVOICE_DISPUTED,
     JobEventKind.INVOICE_PAID,
+    JobEventKind.PAYMENT_NOTICE_SENT,
+    JobEventKind.PAYMENT_NOTICE_WITHDRAWN,
     JobEventKind.PAYMENT_RECORDED,
+    JobEventKind.PAYMENT_REVERSED,
     JobEventKind.PAYMENT_WAIVED,
 )
 
@@ -178,6 +187,10 @@ PARTY_BY_NEXT_STEP: dict[str, JobParty] = {
     NextStep.PAY_INVOICE: JobParty.APPROVER,
     NextStep.NONE: JobParty.NOBODY,
 }
+
+
+def get_awaited_party(next_step: str, *, has_payment_notice: bool) -> JobParty:
+    return JobParty.VENDOR if has_payment_notice else PARTY_BY_NEXT_STEP[next_step]
 
 
 class ReturnReason(models.TextChoices):

@@ -15,6 +15,7 @@ from apps.jobs.models import Assignment, Job, JobEvent
 from apps.jobs.notes import can_read_note
 from apps.jobs.shared_messages import deliver_earlier_messages, deliver_shared_messages
 from apps.jobs.warranties import get_job_warranty_end
+from apps.notifications.digests import Digest
 from apps.notifications.emails import get_email_roles
 from apps.notifications.enums import NotificationTopic
 from apps.notifications.models import InboxEntry, Notification
@@ -74,6 +75,7 @@ def send_job_notification(
     *,
     has_link: bool = True,
     ownership: Ownership | None = None,
+    digest: Digest | None = None,
     **fields: Any,
 ) -> list[UUID]:
     """Send a Notification of `kind` with `fields`, and return its recipients' IDs.
@@ -99,6 +101,7 @@ def send_job_notification(
         ownership=ownership or job.get_ownership(assignment),
         dispatch_email=dispatch_email,
         list_email_details=partial(list_email_details, job) if has_link else None,
+        digest=digest,
     )
 
 
@@ -159,6 +162,9 @@ def _get_notification_kind(event: JobEvent) -> str:
         return "visit_start_reported_late"
     if event.kind == JobEventKind.JOB_SUBMITTED and event.job.plan_id:
         return "plan_job_unassigned"
+    if event.kind == JobEventKind.PAYMENT_NOTICE_WITHDRAWN:
+        is_by_payer = event.actor is not None and event.actor.role == Role.APPROVER
+        return event.kind if is_by_payer else "payment_not_received"
     if event.kind != JobEventKind.QUOTE_AUTO_APPROVED:
         return event.kind
     # An automatic approval names the warnings that no approver saw before it.

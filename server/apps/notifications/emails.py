@@ -54,19 +54,19 @@ def send_notification_emails(
     list_details: ListDetails | None,
 ) -> None:
     addressees = _apply_rate_limit(
-        notification, _get_addressees(recipients, dispatch_email)
+        notification, get_addressees(recipients, dispatch_email)
     )
     if addressees:
         content = get_content(notification.id)
         send_emails(
             emails=[
-                _build_email(content, addressee, list_details)
+                build_email(content, addressee, list_details)
                 for addressee in addressees
             ]
         )
 
 
-def _get_addressees(
+def get_addressees(
     recipients: Sequence[Recipient], dispatch_email: str
 ) -> list[Addressee]:
     """A `dispatch_email` replaces those of office users, but not a technician's."""
@@ -101,7 +101,7 @@ def _apply_rate_limit(
     ]
 
 
-def _build_email(
+def build_email(
     content: NotificationContent, addressee: Addressee, list_details: ListDetails | None
 ) -> QueuedEmail:
     with translation.override(addressee.language):

@@ -185,8 +185,21 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     "invoice_paid": NotificationType(
         _("Invoice paid: {amount}"), Topic.INVOICES, Audience.OFFICE
     ),
+    "payment_notice_sent": NotificationType(
+        _("A payment is on its way: {amount}"), Topic.INVOICES, Audience.OFFICE
+    ),
+    "payment_notice_withdrawn": NotificationType(
+        _("A payment is no longer on its way: {amount}"),
+        Topic.INVOICES,
+        Audience.OFFICE,
+    ),
     "payment_recorded": NotificationType(
         _("Payment recorded: {amount}"),
+        Topic.INVOICES,
+        Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
+    ),
+    "payment_reversed": NotificationType(
+        _("Payment reversed, invoice unpaid again: {amount}"),
         Topic.INVOICES,
         Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
     ),
@@ -225,6 +238,27 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
     ),
     "payment_due": NotificationType(
         _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS
+    ),
+    "payment_not_received": NotificationType(
+        _("Payment not received: {amount}"),
+        Topic.INVOICES,
+        Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
+    ),
+    "invoice_due_soon": NotificationType(
+        _("Invoice due soon: {amount}"), Topic.INVOICES, Audience.PAYERS
+    ),
+    "invoice_overdue": NotificationType(
+        _("Invoice overdue: {amount}"), Topic.INVOICES, Audience.PAYERS
+    ),
+    "unapproved_invoice_due_soon": NotificationType(
+        _("Invoice due soon and not approved: {amount}"),
+        Topic.INVOICES,
+        Audience.DECIDERS | Audience.PAYERS,
+    ),
+    "unapproved_invoice_overdue": NotificationType(
+        _("Invoice overdue and not approved: {amount}"),
+        Topic.INVOICES,
+        Audience.DECIDERS | Audience.PAYERS,
     ),
     "follow_up_due": NotificationType(
         _("Time to follow up"), Topic.JOBS, Audience.FOLLOW_UP_RECIPIENT

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -18,6 +18,7 @@ from apps.common.sockets import (
     publish_events,
 )
 from apps.notifications.audiences import Audience, resolve_audience
+from apps.notifications.digests import Digest
 from apps.notifications.emails import (
     ListDetails,
     get_email_roles,
@@ -41,11 +42,13 @@ def send_notification(
     dispatch_email: str = "",
     list_email_details: ListDetails | None = None,
     language: str | None = None,
+    digest: Digest | None = None,
 ) -> list[UUID]:
     """Save and send `notification` as its kind defines. Returns the recipients' IDs.
 
     `dispatch_email` is that of the vendor in `ownership`. `language` limits the
-    recipients to those who read it, for an excerpt that is translated.
+    recipients to those who read it, for an excerpt that is translated. With a `digest`,
+    the caller sends the e-mail through it.
     """
     notification_type = NOTIFICATION_TYPES[notification.kind]
     notification.topic = notification_type.topic
@@ -65,6 +68,11 @@ def send_notification(
         )
         for recipient in recipients
     )
+    recipient_ids = [recipient.id for recipient in recipients]
+    if digest:
+        _send_alerts(notification, recipients, muted_ids=digest.recipient_ids)
+        digest.add_notification(notification, recipients, list_email_details)
+        return recipient_ids
     _send_alerts(notification, recipients)
     email_roles = get_email_roles(notification)
     is_office_emailed = Audience.OFFICE in audience and Role.VENDOR in email_roles
@@ -74,7 +82,7 @@ def send_notification(
         dispatch_email=dispatch_email if is_office_emailed else "",
         list_details=list_email_details,
     )
-    return [recipient.id for recipient in recipients]
+    return recipient_ids
 
 
 def mark_notifications_read(
@@ -125,12 +133,18 @@ def delete_old_notifications() -> None:
     Notification.objects.filter(created_at__lt=cutoff).only("id").delete()
 
 
-def _send_alerts(notification: Notification, recipients: Sequence[Recipient]) -> None:
+def _send_alerts(
+    notification: Notification,
+    recipients: Sequence[Recipient],
+    *,
+    muted_ids: Container[UUID] = (),
+) -> None:
     """Send the push and in-app banner. `recipients` who muted them get only a badge."""
     alerted_ids = {
         recipient.id
         for recipient in recipients
         if NotificationChannel.PUSH not in recipient.muted_channels
+        and recipient.id not in muted_ids
     }
     banner = SocketEvent(
         SocketEventType.NOTIFICATION_CREATED, notification_id=notification.id

@@ -24,6 +24,8 @@ class AttemptStatus(models.TextChoices):
     PENDING = "pending"
     SUCCEEDED = "succeeded"
     DECLINED = "declined"
+    # A recorded payment that a coordinator reversed.
+    REVERSED = "reversed"
 
 
 class PaymentAttemptQuerySet(RestrictedQuerySet["PaymentAttempt"]):
@@ -77,7 +79,9 @@ class PaymentAttempt(BaseModel):
         constraints = [
             models.UniqueConstraint(
                 fields=["invoice"],
-                condition=~models.Q(status=AttemptStatus.DECLINED),
+                condition=models.Q(
+                    status__in=[AttemptStatus.PENDING, AttemptStatus.SUCCEEDED]
+                ),
                 name="attempt_one_pending_or_succeeded",
             )
         ]

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from apps.accounts.models import get_display_name
 from apps.catalog.models import CategoryGroup
+from apps.common.edits import ExpectedValuesField
 from apps.common.fields import EnumField, MoneyField
 from apps.payments.gateway import Card
 from apps.payments.models import PaymentMethod
@@ -15,8 +16,27 @@ class PaymentInputSerializer(serializers.Serializer):
     idempotency_key = serializers.CharField(max_length=255)
 
 
-class RecordedPaymentInputSerializer(serializers.Serializer):
+class PaymentNoticeInputSerializer(serializers.Serializer):
+    invoice_id = serializers.UUIDField()
     reference = serializers.CharField(max_length=200)
+
+
+class NoticeWithdrawalInputSerializer(serializers.Serializer):
+    note = serializers.CharField(max_length=1000, required=False, allow_blank=True)
+    expected_values = ExpectedValuesField("sent_at")
+
+
+class RecordedPaymentInputSerializer(serializers.Serializer):
+    reference = serializers.CharField(
+        max_length=200,
+        required=False,
+        help_text="Required unless the invoice has a payment notice.",
+    )
+
+
+class ReversalInputSerializer(serializers.Serializer):
+    reason = serializers.CharField(max_length=1000)
+    expected_values = ExpectedValuesField("paid_at")
 
 
 class WaiverInputSerializer(serializers.Serializer):

@@ -13,6 +13,10 @@ from apps.dispatch.queue.claims import release_claims_of_inactive_users
 from apps.dispatch.queue.follow_ups import send_follow_up_reminders
 from apps.files.services import remove_unattached_uploads
 from apps.jobs.escalation import escalate_unanswered_emergencies
+from apps.jobs.invoice_reminders import (
+    send_daytime_invoice_reminders,
+    send_invoice_reminders,
+)
 from apps.jobs.reminders import send_stall_reminders
 from apps.jobs.renames import refresh_outdated_jobs
 from apps.jobs.services.expiry import expire_overdue_assignments, expire_past_slots
@@ -50,6 +54,7 @@ MINUTELY_STEPS: Sequence[Step] = (
 # These depend on each location's time zone, so they cannot run just once a day.
 HOURLY_STEPS: Sequence[Step] = (
     generate_morning_plan_jobs,
+    send_daytime_invoice_reminders,
     reopen_snoozed_recommendations,
 )
 
@@ -65,9 +70,10 @@ DAILY_STEPS: Sequence[Step] = (
     remove_cards_of_closed_organisations,
 )
 
-# Only beat waits for the morning. `run_scheduler` creates plan jobs at any hour.
+# Only beat waits for the morning. The first two steps run at any hour.
 ALL_STEPS: Sequence[Step] = (
     generate_plan_jobs,
+    send_invoice_reminders,
     *MINUTELY_STEPS,
     *HOURLY_STEPS,
     *DAILY_STEPS,

@@ -32,8 +32,20 @@ type SharePdfMutation = UseMutationResult<void, Error, InvoiceReference>
 
 export const usePayInvoice = createJobActionHook("POST /jobs/{jobId}/payment")
 
+export const useSendPaymentNotice = createJobActionHook(
+  "POST /jobs/{jobId}/payment/notice"
+)
+
+export const useWithdrawPaymentNotice = createJobActionHook(
+  "POST /jobs/{jobId}/payment/notice/withdrawal"
+)
+
 export const useRecordPayment = createJobActionHook(
   "POST /jobs/{jobId}/payment/record"
+)
+
+export const useReversePayment = createJobActionHook(
+  "POST /jobs/{jobId}/payment/reversal"
 )
 
 export const useWaivePayment = createJobActionHook(

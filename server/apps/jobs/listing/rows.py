@@ -3,7 +3,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from apps.accounts.models import get_optional_display_name
-from apps.jobs.enums import PARTY_BY_NEXT_STEP, UNSTARTED_STATUSES
+from apps.jobs.enums import UNSTARTED_STATUSES, get_awaited_party
 from apps.jobs.pricing.rates import get_applicable_rate
 
 
@@ -19,7 +19,9 @@ def serialize_job_summary(row: dict[str, Any]) -> dict[str, Any]:
         "status": row["status"],
         "next_step": row["next_step"],
         "is_repair_quote_pending": row["is_repair_quote_pending"],
-        "waits_for": PARTY_BY_NEXT_STEP[row["next_step"]],
+        "waits_for": get_awaited_party(
+            row["next_step"], has_payment_notice=row["has_payment_notice"]
+        ),
         "is_waiting_for_me": row["is_waiting_for_me"],
         "urgency": row["urgency"],
         "description": row["description"],

@@ -34,6 +34,7 @@ _SUMMARY_COLUMNS = (
     "acceptance_deadline",
     "waiting_since",
     "stalls_at",
+    "has_payment_notice",
     "return_reason",
     "visit_start",
     "visit_end",

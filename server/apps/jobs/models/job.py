@@ -12,13 +12,13 @@ from apps.common.models import BaseModel
 from apps.jobs.enums import (
     OFFICE_STEPS,
     OPEN_STATUSES,
-    PARTY_BY_NEXT_STEP,
     DispatchHoldReason,
     JobParty,
     JobStatus,
     NextStep,
     ReturnReason,
     Urgency,
+    get_awaited_party,
 )
 from apps.jobs.models.job_indexes import JOB_INDEXES
 from apps.organisations.models import Equipment, Location, Organisation
@@ -134,9 +134,11 @@ class Job(BaseModel):
     is_repair_quote_pending = models.BooleanField(default=False, db_default=False)
     # When `next_step` took its present value.
     waiting_since = models.DateTimeField(default=timezone.now)
-    # Null for a past job.
+    # Null for a past job, and during a payment notice.
     stalls_at = models.DateTimeField(null=True)
     is_stall_reminded = models.BooleanField(default=False)
+    # The start, at the location, of the current invoice's next reminder date.
+    invoice_reminder_at = models.DateTimeField(null=True)
     # When `next_step` began, or the job became an emergency if that was later. Null
     # unless an emergency waits for its acceptance or for a decision.
     unanswered_since = models.DateTimeField(null=True)
@@ -186,11 +188,13 @@ class Job(BaseModel):
 
     @property
     def waits_for(self) -> JobParty:
-        return PARTY_BY_NEXT_STEP[self.next_step]
+        return get_awaited_party(
+            self.next_step, has_payment_notice=self.has_payment_notice
+        )
 
     @property
     def waits_for_office(self) -> bool:
-        return self.next_step in OFFICE_STEPS
+        return self.next_step in OFFICE_STEPS or self.has_payment_notice
 
     @property
     def technician_phone(self) -> str:

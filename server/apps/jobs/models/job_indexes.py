@@ -123,6 +123,11 @@ JOB_INDEXES = [
         name="job_stall_unreminded",
     ),
     models.Index(
+        fields=["invoice_reminder_at"],
+        condition=models.Q(invoice_reminder_at__isnull=False),
+        name="job_invoice_reminder",
+    ),
+    models.Index(
         fields=["escalation_stage_count", "unanswered_since"],
         condition=models.Q(unanswered_since__isnull=False),
         name="job_unanswered",

@@ -139,6 +139,10 @@ class Invoice(PricedDocument, InvoiceSnapshot):
     )
     paid_at = models.DateTimeField(null=True)
     payment_ref = models.CharField(max_length=200, blank=True)
+    # True while the invoice is paid by a check or transfer.
+    is_payment_recorded = models.BooleanField(default=False, db_default=False)
+    # The location's date of the last reminder. Earlier reminder dates are skipped.
+    reminded_on = models.DateField(null=True)
     waived_at = models.DateTimeField(null=True)
     superseded_at = models.DateTimeField(null=True)
 

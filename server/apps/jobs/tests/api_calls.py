@@ -89,7 +89,13 @@ def _build_calls(scenario):
             "payment",
             invoice | {"cardId": "unknown", "idempotencyKey": uuid4()},
         ),
+        "send_payment_notice": (
+            "payment/notice",
+            invoice | {"reference": "Check 4512"},
+        ),
+        "withdraw_payment_notice": ("payment/notice/withdrawal", {}),
         "record_payment": ("payment/record", {"reference": "Check 88"}),
+        "reverse_payment": ("payment/reversal", reason),
         "waive_payment": ("payment/waiver", {"note": "Goodwill"}),
         "cancel_job": ("cancellation", reason),
         "rate_vendor": ("rating", {"rating": 5}),

@@ -27,6 +27,7 @@ from apps.jobs.services import (
 from apps.jobs.workflow.state import load_job
 from apps.organisations.tests.factories import LocationFactory
 from apps.payments.services.manual_payments import record_payment
+from apps.payments.services.notices import send_payment_notice
 from apps.vendors.tests.factories import RateCardFactory
 
 
@@ -201,6 +202,15 @@ class JobScenario:
         invoice_id = self.job.current_invoice_id
         return self.run_service(
             invoices.dispute_invoice, self.approver, invoice_id=invoice_id, note=note
+        )
+
+    def send_payment_notice(self, reference="Check 4512"):
+        invoice_id = self.job.current_invoice_id
+        return self.run_service(
+            send_payment_notice,
+            self.approver,
+            invoice_id=invoice_id,
+            reference=reference,
         )
 
     def pay_invoice(self):

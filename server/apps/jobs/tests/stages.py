@@ -32,6 +32,7 @@ STAGES = {
     "invoiced": ("invoiced", "completed", JobScenario.submit_invoice),
     "disputed": ("disputed", "invoiced", JobScenario.dispute_invoice),
     "payable": ("invoice_approved", "invoiced", JobScenario.approve_invoice),
+    "payment_sent": ("invoice_approved", "payable", JobScenario.send_payment_notice),
     "paid": ("paid", "payable", JobScenario.pay_invoice),
     "cancelled": ("cancelled", "accepted", JobScenario.cancel_job),
 }

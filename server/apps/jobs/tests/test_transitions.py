@@ -28,6 +28,7 @@ WORK_APPROVED = get_stages("quote_approved", "scheduled", "in_progress")
 CHANGE_ORDERS = ["approved_requoted", "on_site_requoted"]
 RETURNS = ["return_needed", "return_offered", "return_booked", "return_overdue"]
 INVOICING = ["completed", "invoiced", "disputed"]
+INVOICE_APPROVED = get_stages("invoice_approved")
 
 
 def change_status(*stages, to):
@@ -117,13 +118,25 @@ EXPECTED = {
     ),
     "dispute_invoice": (["approver"], change_status("invoiced", to="disputed")),
     "pay_invoice": (["approver"], change_status("payable", to="paid")),
-    "record_payment": ([*VENDOR, "coordinator"], change_status("payable", to="paid")),
-    "waive_payment": (["coordinator"], change_status(*INVOICING, "payable", to="paid")),
+    "send_payment_notice": (["approver"], keep_status("payable")),
+    "withdraw_payment_notice": (
+        ["approver", *VENDOR, "coordinator"],
+        keep_status("payment_sent"),
+    ),
+    "record_payment": (
+        [*VENDOR, "coordinator"],
+        change_status(*INVOICE_APPROVED, to="paid"),
+    ),
+    "reverse_payment": (["coordinator"], change_status("paid", to="invoice_approved")),
+    "waive_payment": (
+        ["coordinator"],
+        change_status(*INVOICING, *INVOICE_APPROVED, to="paid"),
+    ),
     "cancel_job": (
         [*RESTAURANT, "coordinator"],
         change_status("submitted", *ASSIGNED_TO_SCHEDULED, to="cancelled"),
     ),
-    "rate_vendor": (RESTAURANT, keep_status(*INVOICING, "payable", "paid")),
+    "rate_vendor": (RESTAURANT, keep_status(*INVOICING, *INVOICE_APPROVED, "paid")),
 }
 
 

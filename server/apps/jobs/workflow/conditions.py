@@ -98,6 +98,16 @@ def _is_invoice_total_zero(state: JobState) -> bool:
     return state.current_invoice is not None and state.current_invoice.total == 0
 
 
+def _has_payment_notice(state: JobState) -> bool:
+    invoice = state.current_invoice
+    return invoice is not None and invoice.has_payment_notice
+
+
+def _is_payment_recorded(state: JobState) -> bool:
+    invoice = state.current_invoice
+    return invoice is not None and invoice.is_payment_recorded
+
+
 IS_ACCEPTED = Condition(
     lambda state: state.assignment.accepted_at is not None,
     "assignment_not_accepted",
@@ -194,6 +204,21 @@ IS_WORK_FINISHED = Condition(
     _("The vendor hasn't reported the work as finished yet."),
 )
 IS_INVOICE_TOTAL_ZERO = Condition(_is_invoice_total_zero)
+HAS_PAYMENT_NOTICE = Condition(
+    _has_payment_notice,
+    "no_payment_notice",
+    _("No check or transfer is marked as sent for this invoice."),
+)
+HAS_NO_PAYMENT_NOTICE = Condition(
+    lambda state: not _has_payment_notice(state),
+    "payment_sent",
+    _("A check or transfer was already sent for this invoice."),
+)
+IS_PAYMENT_RECORDED = Condition(
+    _is_payment_recorded,
+    "payment_not_reversible",
+    _("Only a recorded check or transfer can be reversed."),
+)
 CAN_USER_CANCEL = Condition(
     _can_user_cancel,
     "wrong_role",

@@ -1,6 +1,6 @@
 """The columns of Job that summarize its state for lists."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from decimal import Decimal
 
 from django.utils import timezone
@@ -11,6 +11,7 @@ from apps.jobs.copied_columns import set_copied_columns
 from apps.jobs.enums import UNPAID_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.models import Job
 from apps.jobs.periods import STANDARD_HOURS_START
+from apps.jobs.reminder_dates import get_first_overdue_date, get_next_reminder_date
 from apps.jobs.workflow.state import JobState
 
 STALL_DELAYS: dict[str, timedelta] = {
@@ -63,7 +64,16 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
     if next_step != job.next_step:
         _start_step(job, next_step, changed_at)
     job.stalls_at = _get_stall_time(job)
+    job.invoice_reminder_at = get_invoice_reminder_time(job)
     _update_escalation(job, changed_at)
+
+
+def get_invoice_reminder_time(job: Job) -> datetime | None:
+    invoice = job.current_invoice
+    reminder_date = get_next_reminder_date(invoice) if invoice else None
+    if reminder_date is None:
+        return None
+    return datetime.combine(reminder_date, time.min, job.location.zone)
 
 
 def _update_visit_columns(state: JobState) -> None:
@@ -89,7 +99,8 @@ def _start_step(job: Job, next_step: NextStep, changed_at: datetime) -> None:
         job.is_stall_reminded = is_stalled and job.urgency == Urgency.EMERGENCY
     else:
         job.waiting_since = changed_at
-        job.is_stall_reminded = False
+        # The invoice reminders replace the stall reminder of a payment.
+        job.is_stall_reminded = next_step == NextStep.PAY_INVOICE
         set_claim(job, None)
 
 
@@ -142,7 +153,7 @@ def _get_guarantee_end(state: JobState) -> datetime | None:
 
 
 def _get_stall_time(job: Job) -> datetime | None:
-    if job.next_step == NextStep.NONE:
+    if job.next_step == NextStep.NONE or job.has_payment_notice:
         return None
     due_at = job.waiting_since
     if job.visit_end and job.next_step in (NextStep.START_VISIT, NextStep.FINISH_VISIT):
@@ -153,7 +164,12 @@ def _get_stall_time(job: Job) -> datetime | None:
         )
         due_at = max(due_at, parts_due_at)
     urgency = Urgency.FLEXIBLE if _is_after_work(job) else job.urgency
-    return due_at + STALL_DELAYS[urgency]
+    stalls_at = due_at + STALL_DELAYS[urgency]
+    if job.current_invoice and job.next_step == NextStep.PAY_INVOICE:
+        overdue_date = get_first_overdue_date(job.current_invoice)
+        overdue_at = datetime.combine(overdue_date, time.min, job.location.zone)
+        return max(stalls_at, overdue_at)
+    return stalls_at
 
 
 def _is_after_work(job: Job) -> bool:

@@ -243,12 +243,39 @@ TRANSITIONS: dict[JobAction, Transition] = {
         permission=Permission.PAY_INVOICES,
         targets=_change_status(Status.INVOICE_APPROVED, to=Status.PAID),
         event_kind=JobEventKind.INVOICE_PAID,
-        requires=[conditions.IS_INVOICE_WITHIN_SPENDING_LIMIT],
+        requires=[
+            conditions.IS_INVOICE_WITHIN_SPENDING_LIMIT,
+            conditions.HAS_NO_PAYMENT_NOTICE,
+        ],
+    ),
+    JobAction.SEND_PAYMENT_NOTICE: Transition(
+        permission=Permission.PAY_INVOICES,
+        targets=_keep_status(Status.INVOICE_APPROVED),
+        event_kind=JobEventKind.PAYMENT_NOTICE_SENT,
+        requires=[
+            conditions.IS_INVOICE_WITHIN_SPENDING_LIMIT,
+            conditions.HAS_NO_PAYMENT_NOTICE,
+        ],
+    ),
+    JobAction.WITHDRAW_PAYMENT_NOTICE: Transition(
+        permission=Permission.WITHDRAW_PAYMENT_NOTICES,
+        targets=_keep_status(Status.INVOICE_APPROVED),
+        event_kind=JobEventKind.PAYMENT_NOTICE_WITHDRAWN,
+        requires=[
+            conditions.IS_INVOICE_WITHIN_SPENDING_LIMIT,
+            conditions.HAS_PAYMENT_NOTICE,
+        ],
     ),
     JobAction.RECORD_PAYMENT: Transition(
         permission=Permission.RECORD_PAYMENTS,
         targets=_change_status(Status.INVOICE_APPROVED, to=Status.PAID),
         event_kind=JobEventKind.PAYMENT_RECORDED,
+    ),
+    JobAction.REVERSE_PAYMENT: Transition(
+        permission=Permission.REVERSE_PAYMENTS,
+        targets=_change_status(Status.PAID, to=Status.INVOICE_APPROVED),
+        event_kind=JobEventKind.PAYMENT_REVERSED,
+        requires=[conditions.IS_PAYMENT_RECORDED],
     ),
     JobAction.WAIVE_PAYMENT: Transition(
         permission=Permission.WAIVE_PAYMENTS,

@@ -43,7 +43,12 @@ def mark_paid(
     )
     save_changes(
         get_row_by_id(state.invoices, attempt.invoice_id),
-        {"status": InvoiceStatus.PAID, "paid_at": paid_at, "payment_ref": reference},
+        {
+            "status": InvoiceStatus.PAID,
+            "paid_at": paid_at,
+            "payment_ref": reference,
+            "is_payment_recorded": attempt.method == PaymentMethod.RECORDED,
+        },
     )
 
 

@@ -13,6 +13,7 @@ from apps.payments.gateway import GatewayReceipt
 from apps.payments.models import DatabaseRestore, PaymentMethod
 from apps.payments.services.attempts import create_attempt, find_pending_attempt
 from apps.payments.services.charges import find_charge, store_charge
+from apps.payments.services.notices import clear_payment_notice
 
 UNAPPROVED_STATUSES = (JobStatus.INVOICED, JobStatus.DISPUTED)
 
@@ -37,6 +38,9 @@ def _settle_invoice(job: Job, receipt: GatewayReceipt) -> None:
         state = approve_invoice(
             user=None, job_id=job.id, invoice_id=state.current_invoice.id
         )
+    if state.current_invoice and state.job.has_payment_notice:
+        # A notice blocks a charge, so its withdrawal was lost too.
+        clear_payment_notice(state.current_invoice)
     attempt = find_pending_attempt(state) or create_attempt(
         state, user=None, method=PaymentMethod.CARD
     )

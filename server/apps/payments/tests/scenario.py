@@ -41,6 +41,10 @@ class PaymentScenario(JobScenario):
         FakePaymentGateway().schedule_timeout(invoice_id=self.invoice_id, phase=phase)
         return self.post_payment(**options)
 
+    def post_notice(self, **overrides):
+        body = {"invoiceId": self.invoice_id, "reference": "Check 4512"}
+        return self.client.post(f"{self.url}/payment/notice", body | overrides)
+
     def post_recorded_payment(self, reference="Check 88", *, user=None):
         client = create_client(user or self.vendor_user)
         return client.post(f"{self.url}/payment/record", {"reference": reference})

@@ -90,6 +90,32 @@ def test_payment_recorded_during_gateway_call_is_rejected(scenario):
     assert response.json()["code"] == "payment_pending"
 
 
+def test_notice_is_rejected_during_a_card_payment(scenario):
+    send_notice = prepare_call(scenario, scenario.approver, "send_payment_notice")
+
+    responses = run_interleaved(scenario.post_payment, send_notice)
+
+    assert [response.status_code for response in responses] == [200, 409]
+    assert scenario.state.current_invoice.payment_sent_at is None
+
+
+def test_card_is_not_charged_during_a_notice(scenario):
+    send_notice = prepare_call(scenario, scenario.approver, "send_payment_notice")
+
+    notice, payment = run_interleaved(send_notice, scenario.post_payment)
+
+    assert (notice.status_code, payment.json()["code"]) == (200, "payment_sent")
+    assert scenario.list_charges() == []
+
+
+def test_notice_sent_during_gateway_call_is_rejected(scenario):
+    send_notice = prepare_call(scenario, scenario.approver, "send_payment_notice")
+
+    [response] = call_during_charge(scenario, lambda: run_concurrently(send_notice))
+
+    assert response.json()["code"] == "payment_pending"
+
+
 def test_gateway_is_called_outside_transaction(scenario):
     assert call_during_charge(scenario, lambda: connection.in_atomic_block) is False
 

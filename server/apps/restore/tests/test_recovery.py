@@ -18,6 +18,7 @@ from apps.jobs.tests.scenario import JobScenario, build_lines
 from apps.mail.models import QueuedEmail
 from apps.payments.errors import GatewayTimeoutError
 from apps.payments.services.card_payments import pay_invoice
+from apps.payments.services.notices import withdraw_payment_notice
 from apps.payments.tests.scenario import PaymentScenario, add_card
 from dev.gateway.fake import FakePaymentGateway, TimeoutPhase
 
@@ -72,6 +73,16 @@ def test_lost_charge_settles_its_invoice(status):
 
     job = scenario.job
     assert (job.status, job.current_invoice.payment_ref) == ("paid", reference)
+
+
+def test_lost_charge_replaces_a_payment_notice():
+    scenario = JobScenario().advance_to("pay_invoice").send_payment_notice()
+    with roll_back_database():
+        pay_job(scenario.run_service(withdraw_payment_notice, scenario.approver))
+
+    run_recovery()
+
+    assert scenario.job.status == "paid"
 
 
 def test_charge_of_a_lost_revision_settles_a_flagged_invoice_with_its_own_amount():
