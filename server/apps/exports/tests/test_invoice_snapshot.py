@@ -74,6 +74,13 @@ def test_pdf_shows_number_dates_addresses_and_tax_ids(scenario, kind):
     assert [text for text in expected_texts if text not in pdf_text] == []
 
 
+def test_address_taller_than_a_page_continues_on_the_next():
+    rate_card = RateCardFactory(vendor__billing_address="x\n" * 140 + "Last line")
+    scenario = JobScenario(rate_card=rate_card).advance_to("invoiced")
+
+    assert "Last line" in read_pdf(scenario, "invoices")
+
+
 def test_edits_leave_the_invoice_pdf_unchanged(scenario):
     expected_text = read_pdf(scenario, "invoices")
 

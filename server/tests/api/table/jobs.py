@@ -88,7 +88,9 @@ CALLS = [
     Call("GET /jobs/{unaccepted_job}/call-out", VENDOR),
     Call("POST /jobs/{unaccepted_job}/call-out", VENDOR, {"arrivalWindow": PERIOD}),
     # Quotes
-    Call("POST /jobs/{quoted_job}/quote", VENDOR, LINES | {"photoIds": ["{own_photo}"]}),
+    Call(
+        "POST /jobs/{quoted_job}/quote", VENDOR, LINES | {"photoIds": ["{own_photo}"]}
+    ),
     Call(
         "POST /jobs/{quoted_job}/quote/decision",
         APPROVER,
@@ -154,6 +156,11 @@ CALLS = [
     Call("POST /jobs/{invoiced_job}/rating", RESTAURANT, {"rating": 5}),
     # Invoices
     Call("POST /jobs/{invoiced_job}/invoice", VENDOR, LINES),
+    Call(
+        "POST /jobs/{invoiced_job}/invoice",
+        VENDOR,
+        LINES | {"invoiceNumber": "NR-2207", "documentId": "{own_document}"},
+    ),
     Call(
         "POST /jobs/{invoiced_job}/invoice/decision",
         APPROVER,

@@ -23,6 +23,7 @@ CALLS = [
     Call("POST /vendors", COORDINATOR, PROFILE),
     Call("GET /vendors/{vendor}", VENDOR + COORDINATOR),
     Call("PATCH /vendors/{vendor}", COORDINATOR, PROFILE),
+    Call("PATCH /vendors/{vendor}", VENDOR + COORDINATOR, {"paymentTermsDays": 15}),
     Call(
         "POST /vendors/{vendor}/transfer", COORDINATOR, {"vendorId": "{former_vendor}"}
     ),
