@@ -1,3 +1,5 @@
+from collections.abc import Mapping
+
 from apps.accounts.models import User
 from apps.catalog.models import CategoryGroup
 from apps.common.permissions import Permission, require_permission
@@ -12,3 +14,7 @@ def get_ledger_accounts(*, user: User) -> dict[str, str]:
     require_permission(user, Permission.VIEW_SPENDING)
     accounts = LedgerAccount.objects.restrict(user).values_list("key", "name_or_code")
     return dict.fromkeys(ACCOUNT_KEYS, "") | dict(accounts)
+
+
+def get_group_account(accounts: Mapping[str, str], category_group: str) -> str:
+    return accounts[category_group] or accounts["general"]
