@@ -5554,6 +5554,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/accruals.csv:
+    get:
+      operationId: exportAccruals
+      description: A view that returns a file, and errors as JSON regardless of `Accept`.
+      parameters:
+      - in: query
+        name: dateTo
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /reports/export-summary:
     get:
       operationId: getExportSummary

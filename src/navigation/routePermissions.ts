@@ -7,6 +7,7 @@ type RouteName = keyof RootParamList | keyof TabParamList
 /** A listed screen or tab is unregistered, and so closed, once its permission is lost. */
 const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
   {
+    Accruals: "view_spending",
     AddSuggestedVendor: "manage_vendors",
     Availability: "set_availability",
     BusinessDetails: "submit_invoices",
@@ -19,7 +20,9 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     EquipmentImport: "manage_equipment",
     ExternalService: "manage_maintenance",
     Invite: "manage_members",
+    InvoiceExport: "export_invoices",
     KitchenProfile: "manage_maintenance",
+    LedgerAccounts: "manage_ledger_accounts",
     LocationDetail: "edit_locations",
     LocationForm: "edit_locations",
     LocationImport: "manage_locations",

@@ -1,6 +1,7 @@
 import { accountScreens } from "screens/account/routes"
 import { coordinatorScreens } from "screens/coordinator/routes"
 import { equipmentScreens } from "screens/equipment/routes"
+import { exportsScreens } from "screens/exports/routes"
 import { jobScreens } from "screens/job/routes"
 import { maintenanceScreens } from "screens/maintenance/routes"
 import { myVendorsScreens } from "screens/myVendors/routes"
@@ -16,6 +17,7 @@ export const signedInScreens = {
   ...accountScreens,
   ...coordinatorScreens,
   ...equipmentScreens,
+  ...exportsScreens,
   ...jobScreens,
   ...maintenanceScreens,
   ...myVendorsScreens,

@@ -7,6 +7,7 @@ import type { AccountParamList } from "screens/account/routes"
 import type { AuthParamList } from "screens/auth/routes"
 import type { CoordinatorParamList } from "screens/coordinator/routes"
 import type { EquipmentParamList } from "screens/equipment/routes"
+import type { ExportsParamList } from "screens/exports/routes"
 import type { JobParamList } from "screens/job/routes"
 import type { MaintenanceParamList } from "screens/maintenance/routes"
 import type { MyVendorsParamList } from "screens/myVendors/routes"
@@ -37,6 +38,7 @@ export type RootParamList = {
   AccountParamList &
   CoordinatorParamList &
   EquipmentParamList &
+  ExportsParamList &
   JobParamList &
   MaintenanceParamList &
   MyVendorsParamList &

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit"
 import type { LanguagePreference } from "locales/i18n"
+import type { Schemas } from "services/api/types"
 
 type PreferencesState = {
   /** Applies while signed out. A signed-in user sees their account's language. */
   language: LanguagePreference
   isSetupDismissedByUserId?: Record<string, boolean>
+  exportLayout?: Schemas["ExportLayout"]
 }
 
 const initialState: PreferencesState = { language: "device" }
@@ -17,6 +19,9 @@ export const preferencesSlice = createSlice({
     setLanguage(state, action: PayloadAction<LanguagePreference>) {
       state.language = action.payload
     },
+    setExportLayout(state, action: PayloadAction<Schemas["ExportLayout"]>) {
+      state.exportLayout = action.payload
+    },
     setSetupDismissed(
       state,
       { payload }: PayloadAction<{ userId: string; isDismissed: boolean }>
@@ -27,4 +32,5 @@ export const preferencesSlice = createSlice({
   },
 })
 
-export const { setLanguage, setSetupDismissed } = preferencesSlice.actions
+export const { setExportLayout, setLanguage, setSetupDismissed } =
+  preferencesSlice.actions

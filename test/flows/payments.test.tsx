@@ -203,6 +203,7 @@ describe("after a payment", () => {
     const { device } = await openPayments(scenario, "spending")
 
     fireEvent.press(await screen.findByLabelText("Export"))
+    await pressText("Share file")
 
     const file = await device.waitForSharedFile()
     expect(await file.content.text()).toContain(scenario.vendor.name)

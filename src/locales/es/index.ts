@@ -6,6 +6,7 @@ import coordinator from "./coordinator.json"
 import dispatch from "./dispatch.json"
 import equipment from "./equipment.json"
 import errors from "./errors.json"
+import invoiceExport from "./invoiceExport.json"
 import job from "./job.json"
 import jobStatus from "./jobStatus.json"
 import maintenance from "./maintenance.json"
@@ -37,6 +38,7 @@ export default {
   dispatch,
   equipment,
   errors,
+  invoiceExport,
   job,
   jobStatus,
   maintenance,

@@ -8,7 +8,10 @@ export type ExportLayout = Schemas["ExportLayout"]
 export type ProgramLayout = Exclude<ExportLayout, "standard">
 export type ExportPart = Schemas["ExportPart"]
 
-type InvoiceExport = QueryParams<"exportInvoices"> & { partNumber?: number }
+type InvoiceExport = {
+  query: QueryParams<"exportInvoices">
+  partNumber?: number
+}
 type AccrualFilters = QueryParams<"exportAccruals">
 
 export function useShareInvoicesCsv(): UseMutationResult<
@@ -18,7 +21,7 @@ export function useShareInvoicesCsv(): UseMutationResult<
 > {
   return useShareFile<InvoiceExport>({
     format: "csv",
-    getFileName: ({ layout, dateFrom, dateTo, partNumber }) =>
+    getFileName: ({ query: { layout, dateFrom, dateTo }, partNumber }) =>
       [
         i18n.t("payments:fileNames.invoices"),
         layout !== "standard" && layout,
@@ -28,7 +31,7 @@ export function useShareInvoicesCsv(): UseMutationResult<
       ]
         .filter(Boolean)
         .join("_"),
-    fetchContent: (api, { partNumber: _partNumber, ...query }) =>
+    fetchContent: (api, { query }) =>
       readData(
         api.GET("/reports/invoices.csv", { params: { query }, parseAs: "blob" })
       ),
@@ -43,7 +46,7 @@ export function useShareAccrualsCsv(): UseMutationResult<
   return useShareFile<AccrualFilters>({
     format: "csv",
     getFileName: ({ dateTo }) =>
-      i18n.t("exports:accruals.fileName", { date: dateTo }),
+      i18n.t("invoiceExport:accruals.fileName", { date: dateTo }),
     fetchContent: (api, query) =>
       readData(
         api.GET("/reports/accruals.csv", { params: { query }, parseAs: "blob" })

@@ -39,6 +39,7 @@ const RESPONSE_PATH_BY_WRITE: {
     "/locations/{locationId}/kitchen-profile",
   "POST /me/notification-settings": "/me/notification-settings",
   "PATCH /organisation": "/organisation",
+  "PATCH /organisation/ledger-accounts": "/organisation/ledger-accounts",
   "PATCH /plans/{planId}": "/plans/{planId}",
   "PATCH /vendors/{vendorId}": "/vendors/{vendorId}",
 }

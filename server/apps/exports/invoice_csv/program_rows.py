@@ -10,6 +10,7 @@ from django.db.models import Exists, OuterRef, QuerySet
 from django.utils.translation import gettext as _
 
 from apps.exports.csv_responses import CsvRows
+from apps.exports.ledger_accounts.selectors import get_group_account
 from apps.jobs.enums import LineKind
 from apps.jobs.models import Invoice, Job
 from apps.jobs.models.priced_documents import DEFAULT_NUMBER_PREFIX
@@ -108,11 +109,8 @@ def _build_rows(
         if job["is_number_duplicate"]
         else job["current_invoice__invoice_number"]
     )
-    job_account = (
-        accounts[job["category__group"]]
-        or accounts["general"]
-        or program.get_default_account(country)
-    )
+    stored_account = get_group_account(accounts, job["category__group"])
+    job_account = stored_account or program.get_default_account(country)
 
     def build_row(line: Line, account: str) -> ProgramRow:
         return ProgramRow(

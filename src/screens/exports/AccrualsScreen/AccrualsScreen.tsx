@@ -29,7 +29,7 @@ const TOTAL_CARD_HEIGHT = 86
 export default function AccrualsScreen({
   route: { params },
 }: ScreenProps<"Accruals">) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const today = getToday()
   const dateSheet = useDisclosure()
   const shareCsv = useShareAccrualsCsv()

@@ -31,7 +31,7 @@ export default function InvoiceExportScreen({
   navigation,
   route: { params },
 }: ScreenProps<"InvoiceExport">) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const dispatch = useDispatch()
   const today = getToday()
   const canViewSpending = usePermission("view_spending")

@@ -16,7 +16,7 @@ export function useExportFiles(
   filters: QueryParams<"getExportSummary">,
   parts: readonly ExportPart[]
 ): ExportFiles {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const shareCsv = useShareInvoicesCsv()
   const [exportedKeys, setExportedKeys] = useState<string[]>([])
 
@@ -32,7 +32,7 @@ export function useExportFiles(
     const { jobNumberFrom, jobNumberTo } = part
     const partNumber = parts.indexOf(part) + 1
     shareCsv.mutate(
-      { ...filters, jobNumberFrom, jobNumberTo, partNumber },
+      { query: { ...filters, jobNumberFrom, jobNumberTo }, partNumber },
       {
         onSuccess: () => setExportedKeys((keys) => [...keys, getPartKey(part)]),
       }
@@ -53,7 +53,7 @@ export function useExportFiles(
         })
       : t("share"),
     shareNextFile: () =>
-      nextPart ? sharePart(nextPart) : shareCsv.mutate(filters),
+      nextPart ? sharePart(nextPart) : shareCsv.mutate({ query: filters }),
     sharePart,
     isPartExported,
   }

@@ -8,7 +8,7 @@ import LedgerAccountsForm from "./components/LedgerAccountsForm/LedgerAccountsFo
 export default function LedgerAccountsScreen({
   route: { params },
 }: ScreenProps<"LedgerAccounts">) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const accounts = useApiQuery("/organisation/ledger-accounts")
   const categories = useCategories()
 

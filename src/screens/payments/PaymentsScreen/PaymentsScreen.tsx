@@ -1,23 +1,21 @@
 import { type RouteProp, useRoute } from "@react-navigation/native"
+import ChipRow from "components/ChipRow/ChipRow"
+import LocationFilterChip from "components/LocationFilterChip/LocationFilterChip"
 import Screen from "components/Screen/Screen"
 import SegmentedControl from "components/SegmentedControl/SegmentedControl"
+import SpendingPeriodChip from "components/SpendingPeriodChip/SpendingPeriodChip"
 import TabHeader from "components/TabHeader/TabHeader"
 import TextButton from "components/TextButton/TextButton"
 import { useFilterLocation } from "hooks/useFilterLocation"
-import { useIsOnline } from "hooks/useIsOnline"
-import { usePermission } from "hooks/usePermission"
-import CreditCard from "lucide-react-native/icons/credit-card"
 import Share from "lucide-react-native/icons/share"
 import type { TabParamList } from "navigation/types"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useShareInvoicesCsv } from "services/api/spending"
 import { getToday } from "utils/dates"
 import { getPeriodRange, type SpendingPeriod } from "utils/spendingPeriods"
 import PayableInvoiceList from "./components/PayableInvoiceList/PayableInvoiceList"
 import ReceiptList from "./components/ReceiptList/ReceiptList"
-import SpendingFilterBar from "./components/SpendingFilterBar/SpendingFilterBar"
 import SpendingReport from "./components/SpendingReport/SpendingReport"
 import styles from "./styles"
 
@@ -27,9 +25,6 @@ export default function PaymentsScreen() {
   const { t } = useTranslation("payments")
   const navigation = useRootNavigation()
   const route = useRoute<RouteProp<TabParamList, "Payments">>()
-  const isOnline = useIsOnline()
-  const canManageCards = usePermission("manage_cards")
-  const shareCsv = useShareInvoicesCsv()
   const [period, setPeriod] = useState<SpendingPeriod>("last6Months")
   const [locationId, setLocationId] = useState<string | null>(null)
   const location = useFilterLocation(locationId)
@@ -49,25 +44,21 @@ export default function PaymentsScreen() {
     })
   }
 
-  const headerButton =
-    segment === "spending" ? (
-      <TextButton
-        icon={Share}
-        label={t("spending.export")}
-        isDisabled={!isOnline || shareCsv.isPending}
-        style={styles.headerButton}
-        onPress={() => shareCsv.mutate(spendingFilters)}
-      />
-    ) : (
-      canManageCards && (
-        <TextButton
-          icon={CreditCard}
-          label={t("cards.open")}
-          style={styles.headerButton}
-          onPress={() => navigation.navigate("Cards")}
-        />
-      )
+  function openExport() {
+    navigation.navigate(
+      "InvoiceExport",
+      segment === "spending" ? { range, locationId: location?.id } : undefined
     )
+  }
+
+  const headerButton = (
+    <TextButton
+      icon={Share}
+      label={t("spending.export")}
+      style={styles.headerButton}
+      onPress={openExport}
+    />
+  )
 
   return (
     <Screen
@@ -83,12 +74,13 @@ export default function PaymentsScreen() {
             onChange={showSegment}
           />
           {segment === "spending" && (
-            <SpendingFilterBar
-              period={period}
-              location={location}
-              onPeriodChange={setPeriod}
-              onLocationChange={setLocationId}
-            />
+            <ChipRow isScrollable>
+              <SpendingPeriodChip period={period} onChange={setPeriod} />
+              <LocationFilterChip
+                locationId={location?.id ?? null}
+                onChange={setLocationId}
+              />
+            </ChipRow>
           )}
         </TabHeader>
       }

@@ -4,7 +4,7 @@ import { useDisclosure } from "hooks/useDisclosure"
 import CalendarRange from "lucide-react-native/icons/calendar-range"
 import Share from "lucide-react-native/icons/share"
 import { useTranslation } from "react-i18next"
-import { useShareInvoicesCsv } from "services/api/spending"
+import { useShareInvoicesCsv } from "services/api/exports"
 import { getToday } from "utils/dates"
 import { formatMonthRange, getPeriodRange } from "utils/spendingPeriods"
 
@@ -25,7 +25,7 @@ export default function ExportInvoicesButton() {
       icon: CalendarRange,
       isOnlineOnly: true,
       onPress: () =>
-        shareCsv.mutate({ dateFrom: range.from, dateTo: range.to }),
+        shareCsv.mutate({ query: { dateFrom: range.from, dateTo: range.to } }),
     }
   })
 

@@ -9,7 +9,7 @@ import { joinDetails } from "utils/text"
 type Props = { accrual: ApiRow<"/reports/accruals"> }
 
 export default function AccrualRow({ accrual }: Props) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const navigation = useRootNavigation()
 
   function describeInvoice(): string {

@@ -33,7 +33,7 @@ export default function ExportFilterBar({
   onRangeChange,
   onLocationChange,
 }: Props) {
-  const { t } = useTranslation(["exports", "payments"])
+  const { t } = useTranslation(["invoiceExport", "payments"])
   const sheet = useDisclosure()
   const today = getToday()
 

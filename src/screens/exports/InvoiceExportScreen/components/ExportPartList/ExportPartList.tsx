@@ -22,7 +22,7 @@ export default function ExportPartList({
   programName,
   files,
 }: Props) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const isOnline = useIsOnline()
 
   return (

@@ -7,7 +7,7 @@ import { formatMoney } from "utils/numberFormat"
 type Props = { totals: readonly Schemas["ExportTotal"][] }
 
 export default function ExportTotals({ totals }: Props) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
 
   if (totals.length === 0) {
     return (

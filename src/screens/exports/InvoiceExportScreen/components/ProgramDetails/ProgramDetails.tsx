@@ -21,7 +21,7 @@ export default function ProgramDetails({
   layout,
   program: { dateFormat, defaultAccount },
 }: Props) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const navigation = useRootNavigation()
   const canEditAccounts = usePermission("manage_ledger_accounts")
   const accounts = useApiQuery("/organisation/ledger-accounts").data

@@ -27,7 +27,7 @@ export default function LedgerAccountsForm({
   layout,
   defaultAccount,
 }: Props) {
-  const { t } = useTranslation("exports")
+  const { t } = useTranslation("invoiceExport")
   const { getGroupName } = useGroupNames()
   const updateAccounts = useApiWrite("PATCH /organisation/ledger-accounts")
   const form = useForm({
