@@ -8,7 +8,7 @@ import {
   bindSheetAction,
   INLINE_ERROR,
   type SheetMutation,
-} from "./bindSheetAction"
+} from "utils/bindSheetAction"
 import type { ActionSheetProps } from "./types"
 
 type TextKey = `reasons.${keyof typeof jobTexts.reasons}` | "vendorReschedule"

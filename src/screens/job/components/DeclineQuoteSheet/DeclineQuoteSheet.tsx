@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next"
 import { useDecideQuote } from "services/api/jobActions"
 import { formatMoney } from "utils/numberFormat"
 import { findApprovedCallOut } from "utils/quotes"
-import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
 import type { ActionSheetProps } from "../../actions/types"
 
 /** Declines the pending quote, for a new price or for another vendor. */

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import { useReportMissedVisit } from "services/api/jobActions"
 import { formatWindow } from "utils/dateFormat"
-import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
 import { findAppointment } from "../../actions/findAppointment"
 import type { ActionSheetProps } from "../../actions/types"
 

@@ -8,7 +8,7 @@ import TextField from "components/TextField/TextField"
 import Touchable from "components/Touchable/Touchable"
 import { useRateVendor } from "services/api/jobActions"
 import { colors } from "styles/theme"
-import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
 import type { ActionSheetProps } from "../../actions/types"
 import styles from "./styles"
 

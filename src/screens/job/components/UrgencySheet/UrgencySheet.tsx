@@ -9,7 +9,7 @@ import { isEditConflict } from "services/api/errors"
 import { useChangeUrgency } from "services/api/jobActions"
 import type { JobDetail } from "services/api/jobs"
 import { URGENCIES } from "utils/jobStatus"
-import { bindSheetAction, INLINE_ERROR } from "../../actions/bindSheetAction"
+import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
 import type { ActionSheetProps } from "../../actions/types"
 
 export default function UrgencySheet({ job, visibility }: ActionSheetProps) {
