@@ -146,6 +146,11 @@ JOB_INDEXES = [
         name="job_spending",
     ),
     models.Index(
+        fields=["vendor", "spent_on"],
+        condition=models.Q(spent_on__isnull=False),
+        name="job_vendor_spending",
+    ),
+    models.Index(
         fields=["organisation", "spent_on", "job_number"],
         condition=models.Q(status=JobStatus.INVOICE_APPROVED),
         name="job_payable",

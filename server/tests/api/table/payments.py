@@ -23,7 +23,16 @@ CALLS = [
     Call("GET /receipts/{paid_invoice}", APPROVER),
     Call("GET /reports/receipts/{paid_invoice}.pdf", APPROVER),
     Call("GET /reports/invoices/{paid_invoice}.pdf", ALL_ROLES),
-    Call("GET /reports/invoices.csv", APPROVER + COORDINATOR),
+    # Exports
+    Call("GET /organisation/ledger-accounts", APPROVER),
+    Call("PATCH /organisation/ledger-accounts", APPROVER, {"plumbing": "6200"}),
+    Call("GET /reports/accruals.csv?dateTo=2099-01-31", APPROVER),
+    Call("GET /reports/accruals.csv?dateTo=2099-01-31&locationId={location}", APPROVER),
+    Call("GET /reports/export-summary", APPROVER + VENDOR + COORDINATOR),
+    Call("GET /reports/export-summary?layout=xero&locationId={location}", APPROVER),
+    Call("GET /reports/invoices.csv", APPROVER + VENDOR + COORDINATOR),
+    Call("GET /reports/invoices.csv?layout=quickbooks", APPROVER),
+    Call("GET /reports/invoices.csv?layout=xero", APPROVER),
     Call("GET /reports/invoices.csv?locationId={location}", APPROVER + COORDINATOR),
     # Spending
     Call(SPENDING, APPROVER),
