@@ -49,8 +49,7 @@ class InvoiceSummary:
 
 def get_invoiced_job_keys(*, user: User, filters: FilterValues) -> QuerySet[Job, Any]:
     """Return the sort keys of each job whose invoice matches `filters`."""
-    if not user.has_permission(Permission.SUBMIT_INVOICES):
-        require_permission(user, Permission.EXPORT_INVOICES)
+    require_permission(user, Permission.EXPORT_INVOICES)
     return (
         Job.objects.restrict(user)
         .filter(HAS_INVOICE, InvoiceFilterSet.build_condition(filters, user))

@@ -119,7 +119,7 @@ def test_lists_are_for_approvers_only(path):
 @pytest.mark.parametrize(
     ("path", "status", "query_count"),
     [
-        ("/receipts", JobStatus.PAID, 2),
+        ("/receipts", JobStatus.PAID, 3),
         ("/payable-invoices", JobStatus.INVOICE_APPROVED, 3),
     ],
 )

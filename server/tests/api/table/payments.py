@@ -3,6 +3,9 @@ from tests.api.calls import ALL_ROLES, APPROVER, COORDINATOR, VENDOR, Call
 PAYMENT = {"invoiceId": "{payable_invoice}", "cardId": "{card}", "idempotencyKey": "1"}
 SPENDING = "GET /reports/spending?dateFrom=2027-01-01&dateTo=2027-01-31"
 BREAKDOWN = "GET /reports/spending/breakdown"
+ACCRUALS = "GET /reports/accruals?dateTo=2099-12-31"
+PAYABLE_FILTERS = "?locationId={location}&vendorId={vendor}"
+INVOICE_READERS = APPROVER + VENDOR + COORDINATOR
 
 CALLS = [
     Call("POST /jobs/{payable_job}/payment", APPROVER, PAYMENT),
@@ -18,7 +21,21 @@ CALLS = [
     Call("DELETE /cards/{card}", APPROVER),
     # Invoices and receipts
     Call("GET /invoices/next-number", VENDOR),
+    Call("GET /invoices", INVOICE_READERS),
+    Call(
+        "GET /invoices?orgId={organisation}&locationId={location}&vendorId={vendor}",
+        INVOICE_READERS,
+        is_filter=True,
+    ),
+    Call("GET /invoices/approval-summary", APPROVER),
+    Call(
+        "GET /invoices/approval-summary?locationId={location}", APPROVER, is_filter=True
+    ),
     Call("GET /payable-invoices", APPROVER),
+    Call("GET /payable-invoices" + PAYABLE_FILTERS, APPROVER, is_filter=True),
+    Call("GET /payable-vendors", APPROVER),
+    Call("GET /payable-vendors" + PAYABLE_FILTERS, APPROVER, is_filter=True),
+    Call("GET /receivables", VENDOR),
     Call("GET /receipts", APPROVER),
     Call("GET /receipts/{paid_invoice}", APPROVER),
     Call("GET /reports/receipts/{paid_invoice}.pdf", APPROVER),
@@ -35,6 +52,8 @@ CALLS = [
     Call("GET /reports/invoices.csv?layout=xero", APPROVER),
     Call("GET /reports/invoices.csv?locationId={location}", APPROVER + COORDINATOR),
     # Spending
+    Call(ACCRUALS, APPROVER),
+    Call(ACCRUALS + "&locationId={location}", APPROVER),
     Call(SPENDING, APPROVER),
     Call(SPENDING + "&locationId={location}", APPROVER),
     Call(BREAKDOWN + "?dimension=equipment", APPROVER),

@@ -1,9 +1,6 @@
-from django.utils import timezone
-
 from apps.accounts.tests.clients import create_client
-from apps.common.queries import save_changes
 from apps.jobs.enums import JobStatus, NextStep
-from apps.jobs.workflow.derived_columns import update_derived_columns
+from apps.payments.services.notices import send_payment_notice
 
 
 def add_job(scenario, target=JobStatus.INVOICE_APPROVED, subtotal="500.00", **request):
@@ -14,15 +11,12 @@ def add_job(scenario, target=JobStatus.INVOICE_APPROVED, subtotal="500.00", **re
 
 
 def add_payment_notice(scenario):
-    state = scenario.state
-    notice = {
-        "payment_sent_at": timezone.now(),
-        "payment_sent_by": scenario.approver,
-        "payment_sent_reference": "Check 4512",
-    }
-    save_changes(state.current_invoice, notice)
-    update_derived_columns(state, changed_at=timezone.now())
-    state.job.save()
+    scenario.run_service(
+        send_payment_notice,
+        scenario.approver,
+        invoice_id=scenario.job.current_invoice_id,
+        reference="Check 4512",
+    )
 
 
 def get_json(user, url):
