@@ -7,6 +7,7 @@ import dispatch from "./dispatch.json"
 import equipment from "./equipment.json"
 import errors from "./errors.json"
 import invoiceExport from "./invoiceExport.json"
+import invoiceBatch from "./invoiceBatch.json"
 import job from "./job.json"
 import jobStatus from "./jobStatus.json"
 import maintenance from "./maintenance.json"
@@ -39,6 +40,7 @@ export default {
   equipment,
   errors,
   invoiceExport,
+  invoiceBatch,
   job,
   jobStatus,
   maintenance,
