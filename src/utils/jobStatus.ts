@@ -8,6 +8,7 @@ type JobState = Pick<
   Schemas["JobSummary"],
   | "status"
   | "nextStep"
+  | "waitsFor"
   | "isWaitingForMe"
   | "isNoCharge"
   | "isRepairQuotePending"
@@ -18,6 +19,10 @@ type JobStatusText = {
   /** Describes the job's `nextStep`, and who it waits for. */
   detail: string
   tone: Tone
+}
+
+export function hasPaymentNotice(job: JobState): boolean {
+  return job.nextStep === "pay_invoice" && job.waitsFor === "vendor"
 }
 
 export function describeJobStatus(job: JobState): JobStatusText {
@@ -39,6 +44,7 @@ function getRepairStep(job: JobState) {
 }
 
 function getTextKey(job: JobState) {
+  if (hasPaymentNotice(job)) return "paymentSent"
   if (job.nextStep !== "none") {
     const audience = job.isWaitingForMe ? "own" : "other"
     return `steps.${getRepairStep(job) ?? job.nextStep}.${audience}` as const

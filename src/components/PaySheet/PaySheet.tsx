@@ -1,11 +1,17 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import CardFormSheet from "components/CardFormSheet/CardFormSheet"
 import CardOptions from "components/CardOptions/CardOptions"
+import ErrorNotice from "components/ErrorNotice/ErrorNotice"
+import PaymentMethodControl, {
+  type PaymentMethod,
+} from "components/PaymentMethodControl/PaymentMethodControl"
+import PaymentNoticeFields from "components/PaymentNoticeFields/PaymentNoticeFields"
 import PendingPaymentNotice from "components/PendingPaymentNotice/PendingPaymentNotice"
 import QueryFallback from "components/QueryFallback/QueryFallback"
 import Sheet from "components/Sheet/Sheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
+import SuccessView from "components/SuccessView/SuccessView"
 import { useCardFormSheet } from "hooks/useCardFormSheet"
 import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
@@ -14,28 +20,35 @@ import { useTranslation } from "react-i18next"
 import { isGatewayMissing } from "services/api/cards"
 import { useJob } from "services/api/jobs"
 import { isOutcomeUnknown } from "services/api/paymentErrors"
+import { describePaymentNotice } from "utils/dueStatus"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
-import ManualPaymentInstructions from "./components/ManualPaymentInstructions/ManualPaymentInstructions"
 import PaidView from "./components/PaidView/PaidView"
 import PaymentErrorNotice from "./components/PaymentErrorNotice/PaymentErrorNotice"
 import { useCardPayment } from "./useCardPayment"
+import { useManualPayment } from "./useManualPayment"
 
 const CARD_HEIGHT = 66
 
-type Props = SheetVisibilityProps & { jobId: string }
+type Props = SheetVisibilityProps & {
+  jobId: string
+  initialMethod?: PaymentMethod
+}
 
 /** Keep it mounted once the job is paid: it confirms the payment. */
 export default function PaySheet({
   jobId,
+  initialMethod = "card",
   isOpen,
   onClose,
   onDismissed,
 }: Props) {
-  const { t } = useTranslation(["payments", "common"])
+  const { t } = useTranslation(["payments", "paymentNotices", "common"])
   const navigation = useRootNavigation()
   const jobQuery = useJob(jobId)
   const payment = useCardPayment(jobId)
+  const manualPayment = useManualPayment(jobId)
+  const [method, setMethod] = useState(initialMethod)
   const canAddCard = usePermission("manage_cards")
   const cardForm = useCardFormSheet({ isOpen, onClose, onDismissed })
   const opensReceiptRef = useRef(false)
@@ -49,6 +62,13 @@ export default function PaySheet({
   const amount = invoice ? formatMoney(invoice.total, job.currency) : ""
   const isPaid = job?.status === "paid"
   const hasGateway = !isGatewayMissing(cards.error) && !isGatewayMissing(error)
+  // A card payment with an unknown outcome must be resolved first.
+  const isManual = !hasGateway || (method === "manual" && !isRetry)
+  const isSubmitting = payment.isPending || manualPayment.isPending
+
+  function handleMethodChange(nextMethod: PaymentMethod) {
+    if (!isSubmitting) setMethod(nextMethod)
+  }
 
   function handleViewReceipt() {
     opensReceiptRef.current = true
@@ -57,6 +77,7 @@ export default function PaySheet({
 
   function handleDismissed() {
     if (!isOutcomeUnknown(error)) payment.clearError()
+    manualPayment.retainReference()
     if (opensReceiptRef.current && invoice) {
       navigation.navigate("Receipt", { invoiceId: invoice.id })
     }
@@ -85,7 +106,18 @@ export default function PaySheet({
       }
       return { primary: doneButton, secondary }
     }
-    if (isPaid || !hasGateway) return { primary: doneButton }
+    if (isPaid || invoice?.paymentNotice) return { primary: doneButton }
+    if (invoice && isManual) {
+      return {
+        isOnlineOnly: true,
+        primary: {
+          label: t("paymentNotices:form.submit", { amount }),
+          isLoading: manualPayment.isPending,
+          isIrreversible: true,
+          onPress: () => manualPayment.sendNotice(invoice.id),
+        },
+      }
+    }
     if (!invoice || !cards.data) return {}
     if (!cardId && !canAddCard) return { primary: doneButton }
     if (!cardId) {
@@ -107,14 +139,42 @@ export default function PaySheet({
 
   function renderContent() {
     if (isPaid) return <PaidView job={job} amount={amount} />
-    if (invoice && !hasGateway) {
+    if (job && invoice?.paymentNotice) {
       return (
-        <ManualPaymentInstructions
-          amount={amount}
-          instructions={job.vendor?.paymentInstructions}
+        <SuccessView
+          illustration="sent"
+          title={t("paymentNotices:sent.title", { amount })}
+          message={t("paymentNotices:sent.message", {
+            notice: describePaymentNotice(
+              invoice.paymentNotice,
+              job.location.timezone
+            ),
+            vendor: invoice.vendorName,
+          })}
         />
       )
     }
+    return (
+      <>
+        {hasGateway && !cards.isPending && !isRetry && (
+          <PaymentMethodControl value={method} onChange={handleMethodChange} />
+        )}
+        {job && isManual ? (
+          <>
+            <ErrorNotice error={manualPayment.error} />
+            <PaymentNoticeFields
+              control={manualPayment.control}
+              instructions={job.vendor?.paymentInstructions}
+            />
+          </>
+        ) : (
+          renderCards()
+        )}
+      </>
+    )
+  }
+
+  function renderCards() {
     if (!invoice || !cards.data) {
       return (
         <QueryFallback

@@ -1,6 +1,6 @@
 import i18n from "locales/i18n"
 import type { JobDetail, JobSummary } from "services/api/jobs"
-import { describeJobStatus } from "utils/jobStatus"
+import { describeJobStatus, hasPaymentNotice } from "utils/jobStatus"
 import { getDecisionKind } from "./jobProgress"
 
 function describeStep(job: JobDetail): ReturnType<typeof describeJobStatus> {
@@ -24,6 +24,12 @@ export function describeDetailedStatus(
       detail: i18n.t("job:pendingPayment.detail"),
       tone: "info",
     }
+  }
+  if (hasPaymentNotice(job)) {
+    const detail = job.allowedActions.includes("record_payment")
+      ? i18n.t("job:paymentNotice.recorderHeadline")
+      : i18n.t("job:paymentNotice.headline", { vendor: job.vendor?.name })
+    return { ...describeJobStatus(job), detail }
   }
   const [decider] = job.deciders
   if (decider) {

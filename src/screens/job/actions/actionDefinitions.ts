@@ -2,6 +2,7 @@ import { ARRIVAL_ACTIONS } from "./arrivalActions"
 import { ASSIGN_TECHNICIAN } from "./assignTechnicianAction"
 import { DECISION_ACTIONS } from "./decisionActions"
 import { MANAGEMENT_ACTIONS } from "./managementActions"
+import { PAYMENT_ACTIONS } from "./paymentActions"
 import type { ActionDefinition, JobAction } from "./types"
 import { VENDOR_ACTIONS } from "./vendorActions"
 
@@ -13,6 +14,7 @@ export const ACTION_DEFINITIONS: Record<JobAction, ActionDefinition> = {
   ...ARRIVAL_ACTIONS,
   ...VENDOR_ACTIONS,
   ...DECISION_ACTIONS,
+  ...PAYMENT_ACTIONS,
   ...MANAGEMENT_ACTIONS,
   auto_approve_quote: SERVER_ONLY,
   expire_assignment: SERVER_ONLY,

@@ -1,4 +1,3 @@
-import PaySheet from "components/PaySheet/PaySheet"
 import { useDecideCompletion, useDecideInvoice } from "services/api/jobActions"
 import { formatMoney } from "utils/numberFormat"
 import ApproveInvoiceSheet from "../components/ApproveInvoiceSheet/ApproveInvoiceSheet"
@@ -6,21 +5,9 @@ import DeclineQuoteSheet from "../components/DeclineQuoteSheet/DeclineQuoteSheet
 import { listAuditFindings } from "../pricedDocumentWarnings"
 import type { JobTab } from "../routes"
 import { announceSuccess } from "./announceSuccess"
+import { buildTabLink } from "./buildTabLink"
 import { createReasonSheet } from "./createReasonSheet"
 import type { ActionContext, ActionControl, ActionGroup } from "./types"
-
-/** Replaces a decision's control while `tab`, which shows its subject, is closed. */
-function buildTabLink(
-  { t, showTab }: ActionContext,
-  tab: Exclude<JobTab, "messages">
-): Omit<ActionControl, "action"> {
-  return {
-    label: t(`actions.showTab.${tab}`),
-    footer: {},
-    isEnabledOffline: true,
-    onPress: () => showTab(tab),
-  }
-}
 
 /** Shows beside Approve on `subjectTab`, or alone for a user who cannot approve. */
 function buildObjection(
@@ -171,17 +158,5 @@ export const DECISION_ACTIONS = {
         ...buildObjection(context, "invoice"),
       },
     ],
-  },
-  pay_invoice: {
-    Sheet: ({ job, visibility }) => <PaySheet {...visibility} jobId={job.id} />,
-    getControls(context) {
-      const { job, tab, t } = context
-      if (tab !== "invoice") return [buildTabLink(context, "invoice")]
-      const amount = formatMoney(job.amount ?? 0, job.currency)
-      const label = job.invoices[0]?.pendingPayment
-        ? t("pendingPayment.action")
-        : t("actions.pay", { amount })
-      return [{ label, footer: { tab: "invoice" } }]
-    },
   },
 } satisfies ActionGroup

@@ -1,5 +1,4 @@
 import Ban from "lucide-react-native/icons/ban"
-import Banknote from "lucide-react-native/icons/banknote"
 import CalendarClock from "lucide-react-native/icons/calendar-clock"
 import CalendarX from "lucide-react-native/icons/calendar-x"
 import CircleX from "lucide-react-native/icons/circle-x"
@@ -16,15 +15,13 @@ import {
   useRequestReschedule,
   useUnassignVendor,
 } from "services/api/jobActions"
-import { useRecordPayment, useWaivePayment } from "services/api/payments"
+import { useWaivePayment } from "services/api/payments"
 import MissedVisitSheet from "../components/MissedVisitSheet/MissedVisitSheet"
 import RatingSheet from "../components/RatingSheet/RatingSheet"
 import UrgencySheet from "../components/UrgencySheet/UrgencySheet"
 import { createReasonSheet } from "./createReasonSheet"
 import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
-
-const MAX_PAYMENT_REFERENCE_LENGTH = 200
 
 /** The actions that edit, assign, reschedule, rate or close a job. */
 export const MANAGEMENT_ACTIONS = {
@@ -117,22 +114,6 @@ export const MANAGEMENT_ACTIONS = {
     Sheet: RatingSheet,
     getControls: ({ t }) => [
       { label: t("menu.rate_vendor"), menu: { icon: Star } },
-    ],
-  },
-  record_payment: {
-    Sheet: createReasonSheet({
-      textKey: "reasons.record_payment",
-      useMutation: useRecordPayment,
-      buildBody: (reference) => ({ reference }),
-      maxLength: MAX_PAYMENT_REFERENCE_LENGTH,
-    }),
-    getControls: ({ role, t }) => [
-      {
-        label: t("menu.record_payment"),
-        menu: { icon: Banknote },
-        footer: { tab: "invoice" },
-        variant: role === "vendor" ? "secondary" : "primary",
-      },
     ],
   },
   close_unrepaired: {

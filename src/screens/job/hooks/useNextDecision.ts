@@ -14,6 +14,7 @@ const DECISION_EVENT_KINDS: Schemas["JobEvent"]["kind"][] = [
   "invoice_approved",
   "invoice_disputed",
   "invoice_paid",
+  "payment_notice_sent",
 ]
 
 const STEPS_BEFORE_PAYMENT: JobSummary["nextStep"][] = [

@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next"
 import type { JobDetail } from "services/api/jobs"
 import { useShareInvoicePdf } from "services/api/payments"
 import type { Schemas } from "services/api/types"
+import { describePaymentNotice } from "utils/dueStatus"
 import { listAuditFindings } from "../../pricedDocumentWarnings"
 import PricedDocument from "../PricedDocument/PricedDocument"
 import PricedDocumentChanges from "../PricedDocumentChanges/PricedDocumentChanges"
@@ -25,6 +26,7 @@ type Props = { job: JobDetail; invoice: Schemas["Invoice"]; notices: ReactNode }
 
 function getDisplayStatus(invoice: Schemas["Invoice"]) {
   if (invoice.pendingPayment) return "paymentPending"
+  if (invoice.paymentNotice) return "paymentSent"
   return invoice.waivedAt ? "waived" : invoice.status
 }
 
@@ -35,7 +37,7 @@ export default function CurrentInvoice({ job, invoice, notices }: Props) {
   const isOnline = useIsOnline()
   const sharePdf = useShareInvoicePdf()
   const { currency } = job
-  const { comparison } = invoice
+  const { comparison, paymentNotice } = invoice
   const status = getDisplayStatus(invoice)
   const hasReceipt = canViewSpending && status === "paid" && !job.isNoCharge
 
@@ -50,6 +52,14 @@ export default function CurrentInvoice({ job, invoice, notices }: Props) {
       {notices}
       {invoice.pendingPayment && (
         <PendingPaymentNotice payment={invoice.pendingPayment} />
+      )}
+      {paymentNotice && (
+        <Notice
+          title={describePaymentNotice(paymentNotice, job.location.timezone)}
+          message={t("paymentNotice.sender", {
+            name: paymentNotice.senderName,
+          })}
+        />
       )}
       {status === "disputed" && (
         <Notice
