@@ -44,11 +44,15 @@ DENIED_OVER_LIMIT = {
     "POST /jobs/{quoted_job}/quote/decision approve",
     "POST /jobs/{invoiced_job}/invoice/decision approve",
     "POST /jobs/{payable_job}/payment",
+    "POST /jobs/{payable_job}/payment/notice",
+    "POST /jobs/{payment_sent_job}/payment/notice/withdrawal",
 }
 # Besides a requester's calls.
 ALLOWED_TO_BOOKKEEPER = CARD_CHANGES | {
     "POST /jobs/{invoiced_job}/invoice/decision dispute",
     "POST /jobs/{payable_job}/payment",
+    "POST /jobs/{payable_job}/payment/notice",
+    "POST /jobs/{payment_sent_job}/payment/notice/withdrawal",
     "GET /cards",
     "GET /invoices",
     "GET /invoices/approval-summary",
@@ -79,6 +83,7 @@ DENIED_TO_TECHNICIAN = {
     "POST /jobs/{invoiced_job}/invoice",
     "GET /invoices/next-number",
     "POST /jobs/{payable_job}/payment/record",
+    "POST /jobs/{payment_sent_job}/payment/notice/withdrawal",
     "GET /reports/invoices/{paid_invoice}.pdf",
     "GET /reports/invoices.csv",
     "GET /reports/export-summary",

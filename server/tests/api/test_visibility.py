@@ -70,6 +70,7 @@ KNOWN_VALUES_BY_TECHNICIAN = {
         # Sync names the jobs to drop from the phone.
         *("quoted_job", "unaccepted_job", "cancelled_job", "offered_job", "booked_job"),
         *("started_job", "finished_job", "invoiced_job", "payable_job", "paid_job"),
+        "payment_sent_job",
     },
 }
 SITE_DETAILS = {"access_notes", "location_phone", "staff_phone", "past_work_note"}

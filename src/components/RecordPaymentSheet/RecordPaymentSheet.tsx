@@ -1,3 +1,4 @@
+import { MAX_PAYMENT_REFERENCE_LENGTH } from "components/PaymentNoticeFields/usePaymentNoticeForm"
 import ReasonSheet from "components/ReasonSheet/ReasonSheet"
 import type { SheetVisibilityProps } from "components/SheetFrame/SheetFrame"
 import { useTranslation } from "react-i18next"
@@ -6,8 +7,6 @@ import type { Schemas } from "services/api/types"
 import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
 import { formatMoney } from "utils/numberFormat"
 import NoticeConfirmationSheet from "./components/NoticeConfirmationSheet/NoticeConfirmationSheet"
-
-const MAX_REFERENCE_LENGTH = 200
 
 type Props = SheetVisibilityProps & {
   jobId: string
@@ -56,7 +55,7 @@ export default function RecordPaymentSheet({
       message={t("record.message")}
       fieldLabel={t("record.fieldLabel")}
       submitLabel={t("record.submit")}
-      maxLength={MAX_REFERENCE_LENGTH}
+      maxLength={MAX_PAYMENT_REFERENCE_LENGTH}
       isLoading={mutation.isPending}
       onSubmit={(reference) => submit({ reference })}
     />

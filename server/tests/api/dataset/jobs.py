@@ -68,6 +68,8 @@ class JobBuilder:
         self._create_invoiced_job("payable_job")
         scenario.approve_invoice()
         ids["payable_invoice"] = scenario.job.current_invoice_id
+        self._create_invoiced_job("payment_sent_job")
+        scenario.approve_invoice().send_payment_notice()
 
     def _create_paid_job(self):
         scenario, add_marker = self.scenario, self.dataset.add_text_marker

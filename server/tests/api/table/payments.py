@@ -14,6 +14,19 @@ CALLS = [
         VENDOR + COORDINATOR,
         {"reference": "Check 88"},
     ),
+    Call(
+        "POST /jobs/{payable_job}/payment/notice",
+        APPROVER,
+        {"invoiceId": "{payable_invoice}", "reference": "Check 4512"},
+    ),
+    Call(
+        "POST /jobs/{payment_sent_job}/payment/notice/withdrawal",
+        APPROVER + VENDOR + COORDINATOR,
+        {"note": "Lost in the mail"},
+    ),
+    Call(
+        "POST /jobs/{paid_job}/payment/reversal", COORDINATOR, {"reason": "Wrong job"}
+    ),
     Call("POST /jobs/{payable_job}/payment/waiver", COORDINATOR, {"note": "Goodwill"}),
     # Cards
     Call("GET /cards", APPROVER),

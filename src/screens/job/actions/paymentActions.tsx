@@ -1,13 +1,10 @@
-import { MAX_PAYMENT_REFERENCE_LENGTH } from "components/PaymentNoticeFields/usePaymentNoticeForm"
 import PaySheet from "components/PaySheet/PaySheet"
+import RecordPaymentSheet from "components/RecordPaymentSheet/RecordPaymentSheet"
+import WithdrawNoticeSheet from "components/WithdrawNoticeSheet/WithdrawNoticeSheet"
 import Banknote from "lucide-react-native/icons/banknote"
 import Undo2 from "lucide-react-native/icons/undo-2"
 import type { JobDetail } from "services/api/jobs"
-import {
-  useRecordPayment,
-  useReversePayment,
-  useWithdrawPaymentNotice,
-} from "services/api/payments"
+import { useReversePayment } from "services/api/payments"
 import { formatMoney } from "utils/numberFormat"
 import { buildTabLink } from "./buildTabLink"
 import { createReasonSheet } from "./createReasonSheet"
@@ -41,12 +38,15 @@ export const PAYMENT_ACTIONS = {
         : [{ label: t("menu.send_payment_notice"), menu: { icon: Banknote } }],
   },
   record_payment: {
-    Sheet: createReasonSheet({
-      textKey: "reasons.record_payment",
-      useMutation: useRecordPayment,
-      buildBody: (reference) => ({ reference }),
-      maxLength: MAX_PAYMENT_REFERENCE_LENGTH,
-    }),
+    Sheet: ({ job, visibility }) =>
+      job.invoices[0] && (
+        <RecordPaymentSheet
+          {...visibility}
+          jobId={job.id}
+          invoice={job.invoices[0]}
+          currency={job.currency}
+        />
+      ),
     getControls({ job, role, t }) {
       if (getPaymentNotice(job)) {
         return [
@@ -70,15 +70,14 @@ export const PAYMENT_ACTIONS = {
     },
   },
   withdraw_payment_notice: {
-    Sheet: createReasonSheet({
-      textKey: "reasons.withdraw_payment_notice",
-      vendorTextKey: "reasons.payment_not_received",
-      useMutation: useWithdrawPaymentNotice,
-      buildBody: (note, job) => ({
-        note,
-        expectedValues: { sentAt: getPaymentNotice(job)?.sentAt },
-      }),
-    }),
+    Sheet({ job, latestJob, visibility }) {
+      const notice = getPaymentNotice(latestJob) ?? getPaymentNotice(job)
+      return (
+        notice && (
+          <WithdrawNoticeSheet {...visibility} jobId={job.id} notice={notice} />
+        )
+      )
+    },
     getControls: ({ job, t }) => [
       job.allowedActions.includes("record_payment")
         ? { label: t("actions.notReceived") }
