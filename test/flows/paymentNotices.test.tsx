@@ -106,7 +106,7 @@ describe("a vendor", () => {
     const scenario = await openJobWithNotice("vendorUser")
 
     await pressLabel("Received")
-    await pressText("Mark as paid")
+    await pressText("I received $500.00")
     await screen.findByText("Payment recorded.")
 
     expect((await fetchInvoice(scenario)).paymentRef).toBe("Check 4512")

@@ -41,7 +41,11 @@ def assert_released_values(actual, expected, path="body"):
         assert isinstance(actual, dict), path
         assert actual.keys() >= expected.keys(), path
         for key, value in expected.items():
-            assert_released_values(actual[key], value, f"{path}.{key}")
+            if key == "stallsAt" and expected["nextStep"] == "pay_invoice":
+                # An invoice no longer stalls before its due date.
+                assert actual[key] >= value, path
+            else:
+                assert_released_values(actual[key], value, f"{path}.{key}")
     elif isinstance(expected, list):
         assert len(actual) == len(expected), path
         for index, value in enumerate(expected):
