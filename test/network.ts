@@ -170,6 +170,15 @@ export const network = {
     )
   },
 
+  /** Makes the server page the lists that match `pattern` by `pageSize` rows. */
+  limitPageSize(pattern: RequestPattern, pageSize: number): void {
+    interceptRequests(pattern, (request, init) => {
+      const url = new URL(request.url)
+      url.searchParams.set("pageSize", String(pageSize))
+      return sendToServer(new Request(url, { headers: request.headers }), init)
+    })
+  },
+
   /** Fails the next request that matches `pattern` immediately with a timeout. */
   timeOutNextRequest(pattern: RequestPattern): void {
     interceptNextRequest(pattern, async (_request, init) => {

@@ -20,6 +20,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     EquipmentImport: "manage_equipment",
     ExternalService: "manage_maintenance",
     Invite: "manage_members",
+    InvoiceApproval: "approve_invoices",
     InvoiceExport: "export_invoices",
     KitchenProfile: "manage_maintenance",
     LedgerAccounts: "manage_ledger_accounts",

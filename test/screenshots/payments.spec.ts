@@ -16,7 +16,7 @@ import { getTranslation } from "./getTranslation"
 
 const SEGMENTS = ["toPay", "receipts", "spending"] as const
 const PAYMENTS_TAB = { route: "Tabs", params: { screen: "Payments" } } as const
-const LIST_REQUESTS = /^GET \/(payable-invoices|receipts|cards|reports\/)/
+const LIST_REQUESTS = /^GET \/(payable-|receipts|cards|reports\/)/
 
 function pressPay(page: Page, label: "submit" | "retry" = "submit") {
   const name = getTranslation(`payments:pay.${label}`, { amount: "" })

@@ -19,6 +19,7 @@ const SCREENS: RoleScreens[] = [
       "EquipmentForm",
       "InspectionItem",
       "InspectionRecord",
+      "InvoiceApproval",
       "JobDetail",
       "KitchenProfile",
       "LocationDetail",

@@ -18,8 +18,10 @@ export function isGatewayMissing(error: Error | null): boolean {
 }
 
 export function useCards(): UseQueryResult<PaymentCard[]> {
+  const canPay = usePermission("pay_invoices")
   return useApiQuery("/cards", {
-    enabled: usePermission("pay_invoices"),
+    // A refetch clears the error, which would replace an open check form with cards.
+    enabled: (query) => canPay && !isGatewayMissing(query.state.error),
     select: (page) => page.results,
     // A server without a gateway returns 503, which no retry changes.
     retry: false,

@@ -3,7 +3,10 @@ import type { CacheRuntime } from "services/runtime/runtime"
 import { syncJobLists } from "./jobCache"
 import { getQueryKey } from "./queryKeys"
 import { type Change, STALE_PATHS_BY_CHANGE } from "./stalePaths"
-import type { Schemas } from "./types"
+import type { QueryPath, Schemas } from "./types"
+
+/** The paths that a running `deferInvalidation` invalidates when it ends. */
+const deferredPaths = new WeakMap<QueryClient, readonly QueryPath[]>()
 
 /** Marks the queries that `change` affects stale, and updates the mounted ones. */
 export function invalidateAfter(runtime: CacheRuntime, change: Change): void {
@@ -32,6 +35,24 @@ export function invalidateAfterEvent(
   })
 }
 
+/**
+ * Runs `sendWrites`, then invalidates what `change` affects. Until then no other change,
+ * such as the socket event of each write, invalidates those queries.
+ */
+export async function deferInvalidation(
+  runtime: CacheRuntime,
+  change: Change,
+  sendWrites: () => Promise<void>
+): Promise<void> {
+  deferredPaths.set(runtime.queryClient, STALE_PATHS_BY_CHANGE[change])
+  try {
+    await sendWrites()
+  } finally {
+    deferredPaths.delete(runtime.queryClient)
+    invalidateAfter(runtime, change)
+  }
+}
+
 function invalidatePaths(
   runtime: CacheRuntime,
   change: Change,
@@ -39,6 +60,7 @@ function invalidatePaths(
 ): void {
   // A newer server can send an event type that this version lacks.
   for (const path of STALE_PATHS_BY_CHANGE[change] ?? []) {
+    if (deferredPaths.get(runtime.queryClient)?.includes(path)) continue
     if (path === "/jobs") syncJobLists(runtime)
     else invalidateKey(getQueryKey(path))
   }

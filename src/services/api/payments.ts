@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   useQueryClient,
   type UseQueryResult,
@@ -9,19 +8,11 @@ import { useShareFile } from "hooks/useShareFile"
 import i18n from "locales/i18n"
 import { readData } from "./client"
 import { createJobActionHook } from "./jobActions"
-import { usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { useApiQuery } from "./useApiQuery"
 
-export type PayableInvoice = Schemas["PayableInvoice"]
 export type Receipt = Schemas["Receipt"]
-
-type PayableInvoices = {
-  invoices: PayableInvoice[]
-  invoiceCount: number
-  total: string
-}
 
 type InvoiceReference = {
   invoiceId: string
@@ -51,16 +42,6 @@ export const useReversePayment = createJobActionHook(
 export const useWaivePayment = createJobActionHook(
   "POST /jobs/{jobId}/payment/waiver"
 )
-
-export function usePayableInvoices(): UseInfiniteQueryResult<PayableInvoices> {
-  return usePagedQuery("/payable-invoices", {
-    select: ({ pages }) => ({
-      invoices: pages.flatMap((page) => page.results),
-      invoiceCount: pages[0]?.invoiceCount ?? 0,
-      total: pages[0]?.total ?? "0",
-    }),
-  })
-}
 
 export function useReceipt(invoiceId: string): UseQueryResult<Receipt> {
   const queryClient = useQueryClient()

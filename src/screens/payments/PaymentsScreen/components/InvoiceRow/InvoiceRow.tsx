@@ -1,12 +1,12 @@
 import CategoryIcon from "components/CategoryIcon/CategoryIcon"
 import ListRow from "components/ListRow/ListRow"
 import { usePrefetchJob } from "services/api/jobs"
-import type { PayableInvoice, Receipt } from "services/api/payments"
+import type { Receipt } from "services/api/payments"
 import { formatMoney } from "utils/numberFormat"
 import { joinDetails } from "utils/text"
 
 type Props = {
-  invoice: PayableInvoice | Receipt
+  invoice: Receipt
   /** Rendered under the job's number and title. */
   detail: string
   onPress: () => void

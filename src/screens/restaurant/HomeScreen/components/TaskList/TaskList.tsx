@@ -32,6 +32,8 @@ export default function TaskList({ groups, locationId }: Props) {
   function handlePress(task: Task) {
     if (task.jobCount === 1) {
       navigation.navigate("JobDetail", { jobId: task.firstJob.id })
+    } else if (task.name === "approveInvoice") {
+      navigation.navigate("InvoiceApproval", { locationId })
     } else if (task.name === "payInvoice") {
       navigation.navigate("Tabs", {
         screen: "Payments",
