@@ -269,7 +269,8 @@ test("a withdrawn notice returns its invoice to the vendor's card", async () => 
   await screen.findByText(/^Check 4512 sent /)
 
   await pressText("Withdraw")
-  await pressText("Withdraw notice")
+  await fillFields({ Reason: "The check was lost." })
+  await pressText("Tell the vendor")
 
   expect(await screen.findByText("Pay $500.00")).toBeOnTheScreen()
 })

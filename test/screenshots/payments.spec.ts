@@ -162,7 +162,7 @@ test("no gateway", async ({ app, page }) => {
   await pressRow(page, /Northline/)
   await app.capture("pay-no-gateway")
 
-  await pressButton(page, "common:actions.done")
+  await pressButton(page, "common:actions.close")
   await app.navigate("Cards")
   await app.capture("cards-no-gateway")
 })
