@@ -12,6 +12,7 @@ from uuid import UUID
 from django.utils.translation import gettext as _
 from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
+from rest_framework.fields import empty
 from rest_framework.request import Request
 
 from apps.common.errors import ConflictError, InvalidFieldError
@@ -40,6 +41,10 @@ class ExpectedValuesField(serializers.DictField):
         super().__init__(
             required=False, help_text=f"The values that the user saw, of any of {keys}."
         )
+
+    def validate_empty_values(self, data: Any) -> tuple[bool, Any]:
+        """Treat null as omitted, also in a body whose parser preserves nulls."""
+        return super().validate_empty_values(empty if data is None else data)
 
     def to_internal_value(self, data: Any) -> dict[str, Any]:
         values = super().to_internal_value(data)
