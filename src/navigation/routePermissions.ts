@@ -22,6 +22,7 @@ const PERMISSIONS_BY_ROUTE: Partial<Record<RouteName, Schemas["Permission"]>> =
     Invite: "manage_members",
     InvoiceApproval: "approve_invoices",
     InvoiceExport: "export_invoices",
+    Invoices: "submit_invoices",
     KitchenProfile: "manage_maintenance",
     LedgerAccounts: "manage_ledger_accounts",
     LocationDetail: "edit_locations",

@@ -10,6 +10,7 @@ import Inbox from "lucide-react-native/icons/inbox"
 import ListChecks from "lucide-react-native/icons/list-checks"
 import Store from "lucide-react-native/icons/store"
 import Truck from "lucide-react-native/icons/truck"
+import Wallet from "lucide-react-native/icons/wallet"
 import type { ComponentType } from "react"
 import AccountScreen from "screens/account/AccountScreen/AccountScreen"
 import QueueScreen from "screens/coordinator/QueueScreen/QueueScreen"
@@ -20,6 +21,7 @@ import PaymentsScreen from "screens/payments/PaymentsScreen/PaymentsScreen"
 import HomeScreen from "screens/restaurant/HomeScreen/HomeScreen"
 import JobsScreen from "screens/restaurant/JobsScreen/JobsScreen"
 import InboxScreen from "screens/vendor/InboxScreen/InboxScreen"
+import InvoicesScreen from "screens/vendor/InvoicesScreen/InvoicesScreen"
 import ScheduleScreen from "screens/vendor/ScheduleScreen/ScheduleScreen"
 import TodayScreen from "screens/vendor/TodayScreen/TodayScreen"
 import VendorJobsScreen from "screens/vendor/VendorJobsScreen/VendorJobsScreen"
@@ -52,6 +54,7 @@ export const TABS: Record<TabName, TabDefinition> = {
   Schedule: defineTab(ScheduleScreen, CalendarDays),
   Today: defineTab(TodayScreen, CalendarDays),
   VendorJobs: defineTab(VendorJobsScreen, ClipboardList),
+  Invoices: defineTab(InvoicesScreen, Wallet),
   Queue: defineTab(QueueScreen, ListChecks),
   Vendors: defineTab(VendorsScreen, Truck),
   Organisations: defineTab(OrganisationsScreen, Store),
@@ -71,7 +74,7 @@ const TECHNICIAN_TAB_NAMES: TabName[] = ["Today", "VendorJobs", "Account"]
 const TAB_NAMES_BY_ROLE: Record<Schemas["Role"], TabName[]> = {
   approver: RESTAURANT_TAB_NAMES,
   requester: RESTAURANT_TAB_NAMES,
-  vendor: ["Inbox", "Schedule", "VendorJobs", "Account"],
+  vendor: ["Inbox", "Schedule", "VendorJobs", "Invoices", "Account"],
   coordinator: ["Queue", "Vendors", "Organisations", "Account"],
 }
 

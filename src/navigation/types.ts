@@ -26,6 +26,7 @@ export type TabParamList = {
   Schedule: undefined
   Today: undefined
   VendorJobs: undefined
+  Invoices: undefined
   Queue: undefined
   Vendors: undefined
   Organisations: undefined

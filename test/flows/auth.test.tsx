@@ -149,7 +149,7 @@ describe("sign-in", () => {
     [
       "a vendor",
       async () => (await createVendor()).vendorUser,
-      ["Inbox", "Schedule", "Jobs", "Account"],
+      ["Inbox", "Schedule", "Jobs", "Invoices", "Account"],
     ],
     [
       "a coordinator",

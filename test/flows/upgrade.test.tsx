@@ -86,7 +86,7 @@ describe("session and preferences", () => {
   test.each([
     ["requester", ["Home", "Jobs", "Maintenance", "Account"]],
     ["approver", ["Home", "Jobs", "Maintenance", "Payments", "Account"]],
-    ["vendor", ["Inbox", "Schedule", "Jobs", "Account"]],
+    ["vendor", ["Inbox", "Schedule", "Jobs", "Invoices", "Account"]],
     ["coordinator", ["Queue", "Vendors", "Restaurants", "Account"]],
   ])(
     "a stored %s opens offline with the same tabs",

@@ -40,8 +40,9 @@ const SCREENS: RoleScreens[] = [
   },
   {
     role: "vendor",
-    tabs: ["Inbox", "Schedule", "VendorJobs"],
+    tabs: ["Inbox", "Schedule", "VendorJobs", "Invoices"],
     routes: [
+      "BusinessDetails",
       "FinishVisit",
       "InvoiceEditor",
       "OfferSlots",
