@@ -58,9 +58,10 @@ class JobEntry:
     # How the invoice differs from the quote.
     billed_hours: Decimal | None = None
     extra_parts: dict[str, Decimal] = field(default_factory=dict)
+    discounts: dict[str, Decimal] = field(default_factory=dict)
     # For a rejection, cancellation, dispute, waiver or flagged invoice's approval.
     reason: str = ""
-    # For a recorded payment.
+    # For a recorded payment or a payment notice.
     reference: str = ""
     # Each has a `role`, a `text` and optionally a `photo`.
     messages: list[dict[str, str]] = field(default_factory=list)
@@ -92,7 +93,13 @@ class JobEntry:
 
     def build_invoice_lines(self, rates: Rates) -> list[Line]:
         hours = self.billed_hours or self.hours
-        return self._build_lines(rates, hours, self.parts | self.extra_parts)
+        return [
+            *self._build_lines(rates, hours, self.parts | self.extra_parts),
+            *(
+                Line(LineKind.OTHER, name, Decimal(1), -Decimal(amount))
+                for name, amount in self.discounts.items()
+            ),
+        ]
 
     def _build_lines(
         self, rates: Rates, hours: Decimal, parts: dict[str, Decimal]

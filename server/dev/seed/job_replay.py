@@ -23,8 +23,9 @@ from apps.jobs.services import (
 from apps.jobs.workflow.state import JobState
 from apps.messaging.services import send_message
 from apps.payments.selectors import get_cards
-from apps.payments.services import card_payments, manual_payments
+from apps.payments.services import card_payments, manual_payments, notices
 from dev.seed.clock import travel_to
+from dev.seed.invoice_numbers import build_invoice_number
 from dev.seed.job_entry import JobEntry
 from dev.seed.organisations import get_member
 from dev.seed.photos import DRAWINGS, upload_drawing
@@ -32,6 +33,7 @@ from dev.seed.users import get_login_user
 
 # When each offered slot starts, counted from the one that the restaurant picks.
 SLOT_OFFSETS = (timedelta(0), timedelta(hours=6), timedelta(hours=16))
+PAYMENT_NOTICE_AGE = timedelta(days=3)
 
 
 class JobReplay:
@@ -170,8 +172,20 @@ class JobReplay:
 
     def submit_invoice(self) -> None:
         lines = self.entry.build_invoice_lines(self.state.assignment)
+        location = self.state.job.location
+        today = location.get_local_date()
         with self._advance_clock(minutes=140):
-            self._call_service(invoices.submit_invoice, self.vendor_user, lines=lines)
+            invoice_number = build_invoice_number(
+                vendor_name=self.entry.vendor,
+                issued_on=location.get_local_date(),
+                today=today,
+            )
+            self._call_service(
+                invoices.submit_invoice,
+                self.vendor_user,
+                lines=lines,
+                invoice_number=invoice_number,
+            )
 
     def approve_invoice(self) -> None:
         self._decide_invoice(invoices.approve_invoice)
@@ -187,6 +201,16 @@ class JobReplay:
                 invoice_id=self.invoice_id,
                 card_id=get_cards(user=self.approver)[0].id,
                 idempotency_key=str(uuid4()),
+            )
+
+    def send_payment_notice(self) -> None:
+        self.time = timezone.now() - PAYMENT_NOTICE_AGE
+        with self._advance_clock(minutes=1):
+            self._call_service(
+                notices.send_payment_notice,
+                self.approver,
+                invoice_id=self.invoice_id,
+                reference=self.entry.reference,
             )
 
     def record_payment(self) -> None:

@@ -40,6 +40,7 @@ STEPS_BY_STAGE: dict[str, tuple[str, Callable[[JobReplay], None]]] = {
     "disputed": ("invoiced", JobReplay.dispute_invoice),
     "invoice_approved": ("invoiced", JobReplay.approve_invoice),
     "paid": ("invoice_approved", JobReplay.pay_invoice),
+    "payment_sent": ("invoice_approved", JobReplay.send_payment_notice),
     "recorded": ("invoice_approved", JobReplay.record_payment),
 }
 

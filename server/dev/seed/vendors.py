@@ -9,6 +9,7 @@ from apps.accounts.models import User
 from apps.catalog.selectors import get_active_categories
 from apps.common.queries import save_changes
 from apps.common.roles import AccessLevel, Role
+from apps.vendors.models import DEFAULT_PAYMENT_TERMS_DAYS
 from apps.vendors.services import create_vendor, set_rates
 from dev.seed.tables import read_table
 from dev.seed.users import create_user, get_login_email, get_login_user
@@ -68,8 +69,11 @@ def _create_vendor(coordinator: User, entry: dict[str, Any], phone: str) -> None
         dispatch_email=get_login_email(Role.VENDOR) if entry.get("is_login") else email,
         payment_instructions=(
             f"Mail a check to {name}, PO Box {phone[-3:]}, New York NY 10013, "
-            "or call us for our bank details. Quote the job number."
+            "or call us for our bank details. Quote the invoice number."
         ),
+        billing_address=entry.get("billing_address", ""),
+        tax_id=entry.get("tax_id", ""),
+        payment_terms_days=entry.get("payment_terms_days", DEFAULT_PAYMENT_TERMS_DAYS),
     )
     set_rates(
         user=coordinator,

@@ -102,6 +102,47 @@ def test_restaurant_has_job_in_every_status(client):
     assert {job["status"] for job in list_rows(client, "/jobs")} == set(JobStatus)
 
 
+def test_restaurant_has_matching_invoices_and_invoices_to_review(client):
+    invoices = list_rows(client, "/invoices", status="submitted")
+
+    assert Counter(row["needsReview"] for row in invoices) == {False: 3, True: 2}
+
+
+def test_restaurant_has_overdue_invoices_of_two_vendors(client):
+    vendors = client.get("/payable-vendors").json()["results"]
+
+    names = {row["vendorName"] for row in vendors if Decimal(row["overdueTotal"])}
+    assert names == {"Northline Refrigeration", "Five Boro Cooling"}
+
+
+@pytest.mark.parametrize(
+    "field", ["notDueTotal", "recentlyOverdueTotal", "longOverdueTotal"]
+)
+def test_vendor_is_owed_money_in_each_ageing_bucket(field):
+    client = create_client(get_login_user(Role.VENDOR))
+
+    [owed] = client.get("/receivables").json()["owed"]
+
+    assert Decimal(owed[field]) > 0
+
+
+def test_vendor_has_payment_notice_to_confirm():
+    client = create_client(get_login_user(Role.VENDOR))
+
+    [invoice] = list_rows(client, "/invoices", hasPaymentNotice=True)
+
+    assert invoice["paymentNotice"]["reference"] == "Check 4512"
+
+
+def test_invoice_numbers_of_vendor_rise_with_issue_date():
+    invoices = list_rows(create_client(get_login_user(Role.VENDOR)), "/invoices")
+
+    invoices.sort(key=lambda row: int(row["invoiceNumber"].removeprefix("NR-")))
+
+    dates = [row["issuedOn"] for row in invoices]
+    assert dates == sorted(dates)
+
+
 def test_five_newest_jobs_have_different_categories(client):
     jobs = list_rows(client, "/jobs", pageSize=5)
 
