@@ -120,7 +120,8 @@ describe("Owed to you", () => {
 
     await pressText("Received")
     await pressText("It never arrived")
-    await pressText("WITHDRAW_LABEL")
+    await fillFields({ Reason: "Nothing in the mail." })
+    await pressText("Tell the restaurant")
 
     expect(await screen.findByText(/^Due /)).toBeOnTheScreen()
   })
