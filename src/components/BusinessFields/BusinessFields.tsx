@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next"
 import { formatPaymentTerms } from "utils/formatPaymentTerms"
 import type { BusinessValues } from "./businessForm"
 
-const PRESET_TERMS_DAYS = [0, 15, 30, 45, 60]
+const PRESET_TERMS_DAYS = [0, 15, 30, 60]
 
 /** Requires a `FormProvider` whose form includes the fields of `businessSchema`. */
 export default function BusinessFields() {
