@@ -23,13 +23,13 @@ export default function PricedDocumentTotals({ totals, currency }: Props) {
       <Divider style={styles.divider} />
       {!Big(totals.taxRate).eq(0) && (
         <>
-          <Row accessible justify="space-between">
+          <Row accessible isWrapping justify="space-between">
             <AppText color="secondary">{t("pricedDocument.subtotal")}</AppText>
             <AppText color="secondary">
               {formatMoney(totals.subtotal, currency)}
             </AppText>
           </Row>
-          <Row accessible justify="space-between">
+          <Row accessible isWrapping justify="space-between">
             <AppText color="secondary" style={styles.taxLabel}>
               {t("pricedDocument.taxAtRate", {
                 rate: formatTaxSettings(totals),
@@ -41,7 +41,7 @@ export default function PricedDocumentTotals({ totals, currency }: Props) {
           </Row>
         </>
       )}
-      <Row accessible justify="space-between" style={styles.total}>
+      <Row accessible isWrapping justify="space-between" style={styles.total}>
         <AppText variant="bodyStrong">{t("pricedDocument.total")}</AppText>
         <AppText variant="bodyStrong">
           {formatMoney(totals.total, currency)}

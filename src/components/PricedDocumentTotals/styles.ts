@@ -3,6 +3,6 @@ import { colors, spacing } from "styles/theme"
 
 export default StyleSheet.create({
   divider: { marginBottom: spacing.sm, backgroundColor: colors.chipBorder },
-  taxLabel: { flex: 1 },
+  taxLabel: { flexGrow: 1, flexBasis: 140 },
   total: { marginTop: spacing.xs },
 })

@@ -35,7 +35,9 @@ export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
     )
   }
 
-  function describeStatus(): string {
+  function describeStatus(): string | undefined {
+    // The job's headline already says that a repair quote is pending.
+    if (isPending && quote.isRepairQuote) return undefined
     return quote.decidedBy === "auto"
       ? t("quote.autoApproved")
       : t(`quote.statuses.${quote.status}`)

@@ -26,7 +26,7 @@ def test_every_money_column_holds_the_maximum():
 
 @pytest.mark.django_db
 @pytest.mark.parametrize("path", ["/payable-invoices", "/reports/spending"])
-def test_sum_of_invoices_may_exceed_the_maximum(mock_clock, path):
+def test_sum_of_invoices_may_exceed_the_maximum(path):
     location = LocationFactory()
     for _ in range(2):
         scenario = JobScenario(location=location).advance_to("submit_quote")
