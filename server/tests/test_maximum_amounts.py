@@ -1,4 +1,5 @@
 import pytest
+import time_machine
 from django.apps import apps
 from django.db.models import DecimalField
 
@@ -24,14 +25,26 @@ def test_every_money_column_holds_the_maximum():
     assert narrow_fields == []
 
 
-@pytest.mark.django_db
-@pytest.mark.parametrize("path", ["/payable-invoices", "/reports/spending"])
-def test_sum_of_invoices_may_exceed_the_maximum(path):
+@pytest.fixture
+def scenario(db):
+    """The second of one location's two approved invoices of MAX_AMOUNT."""
     location = LocationFactory()
-    for _ in range(2):
-        scenario = JobScenario(location=location).advance_to("submit_quote")
-        scenario.submit_quote(MAX_AMOUNT).advance_to(JobStatus.INVOICE_APPROVED)
+    with time_machine.travel("2027-01-11T15:00Z"):
+        for _ in range(2):
+            scenario = JobScenario(location=location).advance_to("submit_quote")
+            scenario.submit_quote(MAX_AMOUNT).advance_to(JobStatus.INVOICE_APPROVED)
+        yield scenario
 
-    response = create_client(scenario.approver).get(path)
+
+def test_payable_total_may_exceed_the_maximum(scenario):
+    response = create_client(scenario.approver).get("/payable-invoices")
+
+    assert response.json()["total"] == "1999999999.98"
+
+
+def test_spending_total_may_exceed_the_maximum(scenario):
+    period = {"dateFrom": "2027-01-01", "dateTo": "2027-01-31"}
+
+    response = create_client(scenario.approver).get("/reports/spending", period)
 
     assert response.json()["total"] == "1999999999.98"
