@@ -40,7 +40,12 @@ export default function InvoiceBatchSheet({
     if (isRunning) {
       return {
         note: t("progress.keepOpen"),
-        secondary: { label: t("progress.stop"), onPress: batch.stop },
+        secondary: {
+          label: t("progress.stop"),
+          // It replaces the submit button, so a double tap would stop the batch.
+          isIrreversible: true,
+          onPress: batch.stop,
+        },
       }
     }
     if (unsettledItems.length > 0) {
