@@ -23,6 +23,7 @@ import { getToday } from "utils/dates"
 import { formatMoney } from "utils/numberFormat"
 import { getPeriodRange } from "utils/spendingPeriods"
 import AccrualRow from "./components/AccrualRow/AccrualRow"
+import styles from "./styles"
 
 const TOTAL_CARD_HEIGHT = 86
 
@@ -71,7 +72,7 @@ export default function AccrualsScreen({
         keyExtractor={(accrual) => accrual.jobId}
         renderItem={({ item }) => <AccrualRow accrual={item} />}
         header={
-          <Column gap="md">
+          <Column gap="md" style={styles.listHeader}>
             <ChipRow isScrollable>
               <FilterChip
                 label={t("accruals.asOf", { date: formatDate(date, "medium") })}

@@ -7,6 +7,7 @@ import Share from "lucide-react-native/icons/share"
 import { useTranslation } from "react-i18next"
 import type { ExportPart } from "services/api/exports"
 import { formatMoney } from "utils/numberFormat"
+import { joinDetails } from "utils/text"
 import type { ExportFiles } from "../../useExportFiles"
 
 type Props = {
@@ -36,8 +37,10 @@ export default function ExportPartList({
           title={t("parts.title", { number: index + 1 })}
           status={files.isPartExported(part) ? t("parts.exported") : undefined}
           statusColor="success"
-          subtitle={t("parts.invoiceCount", { count: part.invoiceCount })}
-          value={formatMoney(part.total, currency)}
+          subtitle={joinDetails([
+            t("parts.invoiceCount", { count: part.invoiceCount }),
+            formatMoney(part.total, currency),
+          ])}
           trailing={<Icon icon={Share} size={18} color="secondary" />}
           isDisabled={!isOnline || files.isPending}
           onPress={() => files.sharePart(part)}
