@@ -8,6 +8,7 @@ from django.utils import translation
 from apps.catalog.models import CategoryGroup, ServiceCategory
 from apps.common.text import normalize_text
 from apps.jobs.models import Job
+from apps.jobs.search import INVOICE_SEPARATOR
 
 # The relations that `set_copied_columns` reads, and the fields that it sets.
 SOURCE_RELATIONS = [
@@ -42,10 +43,11 @@ def _build_search_text(job: Job) -> str:
         values.append(job.equipment.label)
     if job.vendor:
         values.append(job.vendor.name)
+    text = "\n".join(map(normalize_text, values))
     # `build_search_filter` reads a default invoice number as the job's number.
     if job.current_invoice and not job.current_invoice.has_default_number:
-        values.append(job.current_invoice.invoice_number)
-    return "\n".join(map(normalize_text, values))
+        text += INVOICE_SEPARATOR + normalize_text(job.current_invoice.invoice_number)
+    return text
 
 
 def build_category_text(category: ServiceCategory) -> str:

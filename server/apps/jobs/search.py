@@ -4,11 +4,21 @@ import re
 from typing import Any
 
 from django.db.backends.base.base import BaseDatabaseWrapper
-from django.db.models import F, Lookup, Q
+from django.db.models import F, Func, Lookup, Q, TextField, Value
 from django.db.models.sql.compiler import SQLCompiler
 
 from apps.common.text import normalize_text
 
+# Precedes the invoice number, which ends the text. `normalize_text` leaves no tab.
+INVOICE_SEPARATOR = "\t"
+
+_TEXT_WITHOUT_INVOICE = Func(
+    F("search_text"),
+    Value(INVOICE_SEPARATOR),
+    Value(1),
+    function="split_part",
+    output_field=TextField(),
+)
 _JOB_NUMBER = re.compile(r"(?:#|pl-)? ?([0-9]{1,9})")
 _DEFAULT_INVOICE_NUMBER = re.compile(r"pl-([0-9]+)")
 
@@ -26,16 +36,20 @@ class ContainsInOrder(Lookup):
         return f"{column} LIKE %s", (*parameters, f"%{pattern}%")
 
 
-def build_search_filter(search: str, *, includes_restaurant: bool) -> Q:
+def build_search_filter(
+    search: str, *, includes_restaurant: bool, includes_invoice: bool
+) -> Q:
     """Match the jobs that contain every word of `search`.
 
     Without `includes_restaurant`, the first line of the search text is skipped.
+    Without `includes_invoice` the invoice number is, and `job_search` is not used.
     """
     words = normalize_text(search).split()
     prefix = [] if includes_restaurant else ["\n"]
+    text = F("search_text") if includes_invoice else _TEXT_WITHOUT_INVOICE
 
     def match_in_order(*ordered_words: str) -> Q:
-        return Q(ContainsInOrder(F("search_text"), [*prefix, *ordered_words]))
+        return Q(ContainsInOrder(text, [*prefix, *ordered_words]))
 
     def match_word(word: str) -> Q:
         if match := _DEFAULT_INVOICE_NUMBER.fullmatch(word):

@@ -91,9 +91,12 @@ class SearchFilter(Filter):
         super().__init__(field, "search_text")
 
     def build_condition(self, value: str | None, user: User) -> Q:
-        # For the staff of "Harbor Grill", "grill" would otherwise match every job.
-        includes_restaurant = user.organisation_id is None
-        return build_search_filter(value or "", includes_restaurant=includes_restaurant)
+        return build_search_filter(
+            value or "",
+            # For the staff of "Harbor Grill", "grill" would otherwise match every job.
+            includes_restaurant=user.organisation_id is None,
+            includes_invoice=not user.is_technician,
+        )
 
 
 class WaitingFilter(Filter):

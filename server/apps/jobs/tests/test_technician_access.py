@@ -126,6 +126,19 @@ def test_response_has_no_invoice_or_payment_data(scenario, technician, path):
     assert [text for text in private_texts if text in response.text] == []
 
 
+def test_only_the_office_finds_a_job_by_its_invoice_number(scenario, technician):
+    scenario.advance_to("completed").submit_invoice(invoice_number="ZX-8841")
+
+    assert list_job_ids(scenario.vendor_user, search="zx-88") == [str(scenario.job_id)]
+    assert list_job_ids(technician, search="zx-88") == []
+
+
+def test_technician_finds_an_invoiced_job_by_its_description(scenario, technician):
+    scenario.advance_to("completed").submit_invoice(invoice_number="ZX-8841")
+
+    assert list_job_ids(technician, search="fan") == [str(scenario.job_id)]
+
+
 def test_callback_warning_omits_the_invoiced_amount(scenario, technician):
     repair = scenario.advance_to("invoiced").job
     scenario.create_job(equipment_id=repair.equipment_id).advance_to("submit_quote")
