@@ -63,6 +63,25 @@ def test_stall_delay_counts_from_the_local_morning_of_the_parts_date(scenario):
     assert scenario.job.stalls_at == datetime(2027, 1, 20, 12, tzinfo=UTC)
 
 
+def test_pending_change_order_stalls_before_the_parts_date(scenario, mock_clock):
+    report_parts(scenario)
+    scenario.submit_quote("3520.00")
+    mock_clock.shift(timedelta(days=2))
+
+    send_stall_reminders()
+
+    assert scenario.job.is_stall_reminded
+
+
+def test_wait_for_parts_resumes_after_a_change_order_is_approved(scenario):
+    report_parts(scenario)
+    expected_stall_time = scenario.job.stalls_at
+
+    scenario.submit_quote("3520.00").approve_quote()
+
+    assert scenario.job.stalls_at == expected_stall_time
+
+
 @pytest.mark.parametrize(
     "step", [JobScenario.start_visit, JobScenario.close_unrepaired]
 )

@@ -158,7 +158,8 @@ def _get_stall_time(job: Job) -> datetime | None:
     due_at = job.waiting_since
     if job.visit_end and job.next_step in (NextStep.START_VISIT, NextStep.FINISH_VISIT):
         due_at = max(due_at, job.visit_end)
-    if job.parts_expected_on:
+    # The vendor may not order the parts until their price is approved.
+    if job.parts_expected_on and job.next_step != NextStep.APPROVE_CHANGE_ORDER:
         parts_due_at = datetime.combine(
             job.parts_expected_on, STANDARD_HOURS_START, job.location.zone
         )
