@@ -10,6 +10,7 @@ from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
+from apps.common.pdf.elements import build_text
 from apps.common.pdf.fallback_fonts import release_font_blocks
 from apps.common.pdf.logo import draw_logo
 from apps.common.pdf.styles import CAPTION, REGULAR_FONT
@@ -80,9 +81,9 @@ def _draw_header_and_footer(canvas: Canvas, document: BaseDocTemplate) -> None:
     draw_logo(canvas, x=MARGIN, y=logo_y, height=LOGO_HEIGHT)
     footer_y = MARGIN - 2 * CAPTION.leading
     page_label = _("Page %(number)s") % {"number": canvas.getPageNumber()}
-    canvas.saveState()
-    canvas.setFont(CAPTION.fontName, CAPTION.fontSize)
-    canvas.setFillColor(CAPTION.textColor)
-    canvas.drawString(MARGIN, footer_y, document.title or "")
-    canvas.drawRightString(page_width - MARGIN, footer_y, page_label)
-    canvas.restoreState()
+    for text in (
+        build_text(document.title or "", CAPTION),
+        build_text(page_label, CAPTION, is_right_aligned=True),
+    ):
+        text.wrapOn(canvas, page_width - 2 * MARGIN, CAPTION.leading)
+        text.drawOn(canvas, MARGIN, footer_y)

@@ -42,6 +42,12 @@ def test_font_of_the_script_is_embedded(name, font_name):
     assert f"+{font_name}-Regular".encode() in render_flowable(build_text(name))
 
 
+def test_footer_embeds_the_font_of_the_titles_script():
+    content = render_pdf(title="炒锅-12", country="US", flowables=[build_text("Body")])
+
+    assert b"+NotoSansSC-Regular" in content
+
+
 @pytest.mark.parametrize("name", dict(NAMES_AND_FONTS))
 def test_no_character_is_drawn_as_the_missing_glyph(name):
     glyph_ids = [
