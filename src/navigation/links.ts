@@ -5,6 +5,7 @@ const LINK_PATHS = {
   JobDetail: "jobs/:jobId",
   RequestService: "equipment/:equipmentId/request",
   JoinByInvite: "invite",
+  Notifications: "notifications",
 }
 
 // Any host matches, so that a printed label outlives a change of domain.

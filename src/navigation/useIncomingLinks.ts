@@ -1,8 +1,11 @@
-import { StackActions } from "@react-navigation/native"
 import { useEffect, useEffectEvent, useRef } from "react"
+import {
+  openTarget,
+  resolveLink,
+} from "screens/notifications/notificationTarget"
 import { useRuntime } from "services/runtime/useRuntime"
 import { containerRef } from "./containerRef"
-import { type LinkTarget, parseLink } from "./links"
+import type { LinkTarget } from "./links"
 
 type IncomingLinks = {
   /** Call it whenever the navigator has become ready. */
@@ -26,7 +29,7 @@ export function useIncomingLinks(
     if (!target || !containerRef.isReady()) return
     if (containerRef.getRootState()?.routeNames.includes(target.name)) {
       pendingTargetRef.current = null
-      containerRef.dispatch(StackActions.push(target.name, target.params))
+      openTarget(target)
     }
   }
 
@@ -37,7 +40,7 @@ export function useIncomingLinks(
 
   const handleUrl = useEffectEvent((url: string | null) => {
     if (url === null) return
-    const target = parseLink(url)
+    const target = resolveLink(url)
     if (target?.name === "JoinByInvite" && session.user) {
       inviteTargetRef.current = target
       onInviteWhileSignedIn()

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { containerRef } from "navigation/containerRef"
 import type { NotificationSettings } from "services/api/notifications"
 import type { Account } from "test/api/accounts"
 import { advanceJob, createJob } from "test/api/jobs"
@@ -41,6 +42,23 @@ test("a push that arrives in the foreground shows as a banner", async () => {
   app.device.receivePush({ title: "Pick a visit time", body: "Plumbing" })
 
   expect(screen.getByText("Pick a visit time")).toBeOnTheScreen()
+})
+
+test.each([
+  ["kind=vendor_suggestion_linked&topic=jobs", "MyVendors"],
+  ["kind=plan_request_declined&topic=maintenance", "Maintenance"],
+  ["kind=unknown&topic=jobs", "Notifications"],
+])("a push link with %s opens %s", async (query, routeName) => {
+  const { approver } = await createRestaurant()
+
+  await renderApp({
+    account: approver,
+    link: `pilotlight://notifications?${query}`,
+  })
+
+  await waitFor(() =>
+    expect(containerRef.getCurrentRoute()?.name).toBe(routeName)
+  )
 })
 
 test("without push, the bell still counts and lists notifications", async () => {

@@ -1,8 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native"
 import { type Account, signInAsRole } from "test/api/accounts"
+import { createJob } from "test/api/jobs"
 import { createTechnicianJob } from "test/api/technicianVisits"
-import { createTechnician, createVendor } from "test/api/vendors"
-import { pressText } from "test/interactions"
+import {
+  assignTechnician,
+  createTechnician,
+  createVendor,
+} from "test/api/vendors"
+import { pressLabel, pressText } from "test/interactions"
 import { network } from "test/network"
 import { renderApp, renderTab } from "test/renderApp"
 
@@ -54,6 +59,29 @@ describe("a technician's tabs", () => {
 
     await screen.findByText("No visits today")
     expect(listTabLabels()).toEqual(["Today", "Jobs", "Account"])
+  })
+})
+
+describe("the notification of a technician's new job", () => {
+  test("opens the job from its banner", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    const technician = await createTechnician(scenario)
+    await openWithSocket(technician, "Today")
+    await assignTechnician(scenario, technician)
+
+    await pressText(/gave you a job$/)
+
+    expect(await screen.findByText("Messages")).toBeOnTheScreen()
+  })
+
+  test("opens the job from the list", async () => {
+    const { technician } = await createTechnicianJob()
+    await renderApp({ account: technician })
+
+    await pressLabel("Notifications, 1 new")
+    await pressText(/gave you a job$/)
+
+    expect(await screen.findByText("Messages")).toBeOnTheScreen()
   })
 })
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
+from urllib.parse import urlencode
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -56,6 +57,16 @@ class NotificationContent:
         if self.job_id is None:
             return ""
         return f"jobs/{self.job_id}" + (f"?tab={self.tab}" if self.tab else "")
+
+    @property
+    def push_link_path(self) -> str:
+        """Without a job, the query holds the fields that select the app's screen."""
+        if self.job_id:
+            return self.link_path
+        query = {"kind": self.kind, "topic": self.topic}
+        if self.vendor_id:
+            query["vendorId"] = str(self.vendor_id)
+        return f"notifications?{urlencode(query)}"
 
     def format_title(self) -> str:
         return NOTIFICATION_TYPES[self.kind].title.format(

@@ -30,5 +30,5 @@ def send_push(notification_id: str, user_ids: list[str]) -> None:
                 tokens=tokens,
                 title=content.format_title(),
                 body=f"{content.format_subtitle(role)}\n{content.excerpt}".strip(),
-                link=build_app_link(content.link_path) if content.job_id else None,
+                link=build_app_link(content.push_link_path),
             )

@@ -1,7 +1,11 @@
 import { StackActions } from "@react-navigation/native"
 import { containerRef } from "navigation/containerRef"
-import type { LinkTarget } from "navigation/links"
+import { type LinkTarget, parseLink } from "navigation/links"
 import type { Notification } from "services/api/notifications"
+
+type TargetFields = Partial<
+  Pick<Notification, "jobId" | "kind" | "tab" | "topic" | "vendorId">
+>
 
 const PLANS_TARGET = {
   name: "Tabs",
@@ -24,17 +28,24 @@ export function getNotificationTarget({
   tab,
   topic,
   vendorId,
-}: Notification): LinkTarget | null {
+}: TargetFields): LinkTarget | null {
   if (jobId) {
     return { name: "JobDetail", params: { jobId, tab: tab ?? undefined } }
   }
-  if (TARGETS_BY_KIND[kind]) return TARGETS_BY_KIND[kind]
+  if (kind && TARGETS_BY_KIND[kind]) return TARGETS_BY_KIND[kind]
   if (vendorId) return { name: "VendorDetail", params: { vendorId } }
   if (topic === "maintenance") {
     const params = { screen: "Maintenance", params: { segment: "recommended" } }
     return { name: "Tabs", params }
   }
   return null
+}
+
+/** Like `parseLink`, but a notification's link resolves to that notification's route. */
+export function resolveLink(url: string): LinkTarget | null {
+  const link = parseLink(url)
+  if (link?.name !== "Notifications") return link
+  return getNotificationTarget(link.params ?? {}) ?? link
 }
 
 export function openTarget({ name, params }: LinkTarget): void {

@@ -4,9 +4,12 @@ import pytest
 
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import RequesterFactory
+from apps.common.access import Ownership
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
 from apps.mail.models import QueuedEmail
+from apps.notifications.models import Notification
+from apps.notifications.services import send_notification
 from apps.notifications.tests.calls import list_kinds, set_preference
 from dev.push import FakePushService
 
@@ -54,6 +57,26 @@ def test_push_has_the_title_and_the_link(scenario, approve_quote):
         "Quote approved: $500.00",
         f"pilotlight://jobs/{scenario.job_id}?tab=quote",
     )
+
+
+def test_push_without_a_job_links_to_its_kind(
+    scenario, django_capture_on_commit_callbacks
+):
+    owner = scenario.approver
+    register_tokens(owner, "phone")
+    FakePushService.sent_pushes.clear()
+    notification = Notification(
+        kind="plan_request_declined", organisation=owner.organisation
+    )
+
+    with django_capture_on_commit_callbacks(execute=True):
+        send_notification(
+            notification=notification, ownership=Ownership(owner.organisation_id)
+        )
+
+    assert [push.link for push in FakePushService.sent_pushes] == [
+        "pilotlight://notifications?kind=plan_request_declined&topic=maintenance"
+    ]
 
 
 def test_push_goes_to_the_latest_token_of_each_session(scenario, approve_quote):

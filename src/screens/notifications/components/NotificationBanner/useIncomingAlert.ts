@@ -1,13 +1,13 @@
 import type { IconComponent } from "components/Icon/Icon"
 import Bell from "lucide-react-native/icons/bell"
 import { containerRef } from "navigation/containerRef"
-import { type LinkTarget, parseLink } from "navigation/links"
+import type { LinkTarget } from "navigation/links"
 import { useCallback, useEffect, useState } from "react"
 import { fetchNotification } from "services/api/notifications"
 import type { PushMessage } from "services/device/types"
 import { newNotificationIds } from "services/realtime/useLiveUpdates"
 import { useRuntime } from "services/runtime/useRuntime"
-import { getNotificationTarget } from "../../notificationTarget"
+import { getNotificationTarget, resolveLink } from "../../notificationTarget"
 import { TOPIC_ICONS } from "../../topicIcons"
 
 type IncomingAlert = {
@@ -64,7 +64,7 @@ export function useIncomingAlert(): [IncomingAlert | null, () => void] {
         icon: Bell,
         title,
         body,
-        target: link ? parseLink(link) : null,
+        target: link ? resolveLink(link) : null,
       })
     }
 
