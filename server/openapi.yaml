@@ -2587,13 +2587,12 @@ paths:
           format: date-time
         required: true
       - in: query
-        name: includeAllTechnicians
+        name: isSameTechnicianOnly
         schema:
           type: boolean
           default: false
-        description: By default only the visits of the job's technician are listed.
-          If that is the caller or nobody, they are the caller's and the unassigned
-          ones.
+        description: Lists only the visits of the job's technician. If that is the
+          caller or nobody, they are the caller's and the unassigned ones.
       - in: path
         name: jobId
         schema:
@@ -12776,6 +12775,7 @@ components:
           type: integer
           maximum: 3650
           minimum: 0
+          description: 0 for none. A change order defaults to the approved quote's.
       required:
       - lines
     QuoteStatus:

@@ -36,7 +36,7 @@ def get_open_jobs() -> QuerySet[Job]:
 
 
 def get_overlapping_visits(
-    *, user: User, job_id: UUID, period: Period, include_all_technicians: bool
+    *, user: User, job_id: UUID, period: Period, is_same_technician_only: bool
 ) -> QuerySet[Appointment]:
     """Return the unfinished visits for other jobs that overlap `period`."""
     job = get_by_id(Job.objects.restrict(user), job_id)
@@ -48,7 +48,7 @@ def get_overlapping_visits(
         # A span of several nights leaves the days between them free.
         end__lte=F("start") + ONE_DAY,
     )
-    if not include_all_technicians:
+    if is_same_technician_only:
         visits = visits.filter(_build_same_technician_filter(user, job))
     return visits.exclude(job=job).select_related("job__location", "job__technician")
 

@@ -24,7 +24,6 @@ export function useTechnicianOptions(
       query: {
         start: visitWindow?.start ?? "",
         end: visitWindow?.end ?? "",
-        includeAllTechnicians: true,
       },
     },
     enabled: visitWindow !== undefined,

@@ -194,7 +194,10 @@ class QuoteInputSerializer(LinesInputSerializer):
         "on this job.",
     )
     guarantee_days = serializers.IntegerField(
-        required=False, min_value=0, max_value=MAX_GUARANTEE_DAYS
+        required=False,
+        min_value=0,
+        max_value=MAX_GUARANTEE_DAYS,
+        help_text="0 for none. A change order defaults to the approved quote's.",
     )
 
 
@@ -247,10 +250,10 @@ class SlotsInputSerializer(serializers.Serializer):
 class OverlapQuerySerializer(serializers.Serializer):
     start = DateTimeInputField()
     end = DateTimeInputField()
-    include_all_technicians = serializers.BooleanField(
+    is_same_technician_only = serializers.BooleanField(
         default=False,
-        help_text="By default only the visits of the job's technician are listed. If "
-        "that is the caller or nobody, they are the caller's and the unassigned ones.",
+        help_text="Lists only the visits of the job's technician. If that is the "
+        "caller or nobody, they are the caller's and the unassigned ones.",
     )
 
 

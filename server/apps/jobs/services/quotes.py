@@ -50,6 +50,8 @@ def submit_quote(
 ) -> JobState:
     state = lock_job(user=user, job_id=job_id)
     photos = get_quote_photos(user, state.job, photo_ids)
+    if guarantee_days is None and state.approved_quote:
+        guarantee_days = state.approved_quote.guarantee_days
     evidence = Evidence(diagnosis, photos, guarantee_days)
     if quote := find_replayed_document(state, state.quotes, lines, client_id):
         if not evidence.matches_quote(quote):

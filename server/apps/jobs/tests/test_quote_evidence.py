@@ -50,6 +50,19 @@ def test_evidence_is_optional(scenario):
     )
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_days"), [({}, 365), ({"guaranteeDays": 0}, 0)]
+)
+def test_change_order_keeps_the_guarantee_unless_it_names_another(
+    scenario, fields, expected_days
+):
+    scenario.submit_quote(guarantee_days=365).approve_quote()
+
+    job = post_quote(scenario, **fields).json()
+
+    assert job["quotes"][0]["guaranteeDays"] == expected_days
+
+
 def test_photos_keep_their_order_and_stay_out_of_the_request(scenario):
     photo_ids = [str(PhotoFactory(owner=scenario.vendor_user).id) for _ in range(3)]
 

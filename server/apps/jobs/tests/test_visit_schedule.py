@@ -128,25 +128,29 @@ def list_overlapping_names(scenario, *technicians, **query):
     return [row["technicianName"] for row in response.json()["results"]]
 
 
-def test_overlaps_are_those_of_the_jobs_technician(scenario):
+def list_same_technician_names(scenario, *technicians):
+    return list_overlapping_names(scenario, *technicians, isSameTechnicianOnly="true")
+
+
+def test_overlaps_can_be_limited_to_the_jobs_technician(scenario):
     technician = scenario.add_technician(name="Ana")
     colleague = TechnicianFactory(vendor=scenario.vendor)
 
-    assert list_overlapping_names(scenario, technician, colleague, None) == ["Ana"]
+    assert list_same_technician_names(scenario, technician, colleague, None) == ["Ana"]
 
 
 def test_job_without_a_technician_overlaps_own_and_unassigned_visits(scenario):
     user, colleague = scenario.vendor_user, TechnicianFactory(vendor=scenario.vendor)
 
-    assert list_overlapping_names(scenario, user, colleague, None) == [user.name, None]
+    names = list_same_technician_names(scenario, user, colleague, None)
+
+    assert names == [user.name, None]
 
 
-def test_overlaps_of_all_technicians_are_listed_on_request(scenario):
+def test_overlaps_of_all_technicians_are_listed_by_default(scenario):
     technician = scenario.add_technician(name="Ana")
     colleague = TechnicianFactory(vendor=scenario.vendor, name="Theo")
 
-    names = list_overlapping_names(
-        scenario, technician, colleague, includeAllTechnicians="true"
-    )
+    names = list_overlapping_names(scenario, technician, colleague)
 
     assert names == ["Ana", "Theo"]

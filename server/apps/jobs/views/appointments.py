@@ -52,7 +52,7 @@ class OverlappingVisitsView(APIView):
             user=get_user(request),
             job_id=job_id,
             period=Period(query["start"], query["end"]),
-            include_all_technicians=query["include_all_technicians"],
+            is_same_technician_only=query["is_same_technician_only"],
         )
         return get_paginated_response(
             pagination_class=self.Pagination,

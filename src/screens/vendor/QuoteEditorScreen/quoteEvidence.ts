@@ -38,7 +38,7 @@ export function useSendQuote(
         ...fields,
         diagnosis: evidence?.diagnosis,
         photoIds: await uploadPhotos(evidence?.photos ?? []),
-        guaranteeDays: evidence?.guaranteeDays || undefined,
+        guaranteeDays: evidence?.guaranteeDays,
       }),
   })
 }

@@ -22,7 +22,11 @@ export default function SlotChoiceCard({ job, choice, ...cardProps }: Props) {
     {
       params: {
         path: { jobId: job.id },
-        query: { start: choice.start, end: choice.end },
+        query: {
+          start: choice.start,
+          end: choice.end,
+          isSameTechnicianOnly: true,
+        },
       },
       cacheScope: { technicianId: job.technicianId },
       staleTime: 0,
