@@ -93,6 +93,18 @@ describe("the next visit", () => {
     )
   })
 
+  test("calls the location", async () => {
+    const scenario = await createTechnicianVisit()
+    await scenario.approver.api.patch(`/locations/${scenario.location.id}`, {
+      phone: "+12125550177",
+    })
+    const { device } = await openToday(scenario)
+
+    await pressText("Call")
+
+    expect(device.links.openUrl).toHaveBeenCalledWith("tel:+12125550177")
+  })
+
   test("is marked when it is an emergency", async () => {
     await openToday(
       await createTechnicianVisit({ request: { urgency: "emergency" } })
@@ -212,6 +224,23 @@ describe("offline", () => {
     expect(
       screen.getByRole("button", { name: /Report saved on this phone/ })
     ).toBeOnTheScreen()
+  })
+
+  test("a visit whose job is not cached can be finished", async () => {
+    const scenario = await createTechnicianVisit()
+    const restoreRequests = network.failRequests(`GET /jobs/${scenario.job.id}`)
+    await openToday(scenario)
+    await screen.findByText("On my way")
+    network.goOffline()
+    restoreRequests()
+
+    await pressText("Start visit")
+    await finishVisit()
+    await screen.findByText("Done today")
+    network.goOnline()
+
+    await screen.findByText("Visit report sent")
+    expect((await fetchJob(scenario)).nextStep).toBe("confirm_completion")
   })
 
   test("a later day opens with that day's visit", async () => {

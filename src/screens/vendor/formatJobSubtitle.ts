@@ -1,6 +1,8 @@
-import type { JobDetail } from "services/api/jobs"
 import { joinDetails } from "utils/text"
 
-export function formatJobSubtitle(job: JobDetail): string {
+export function formatJobSubtitle(job: {
+  jobNumber: number
+  category: { name: string }
+}): string {
   return joinDetails([`#${job.jobNumber}`, job.category.name])
 }

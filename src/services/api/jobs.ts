@@ -119,15 +119,14 @@ export function useCachedJobSummary(jobId: string): JobSummary | undefined {
 /** Returns a visit of `jobId` from any cached list. */
 export function useCachedVisit(jobId: string): Visit | undefined {
   const queryClient = useQueryClient()
-  return useMemo(
-    () =>
-      queryClient
-        .getQueriesData<InfiniteData<Schemas["VisitPage"]>>({
-          queryKey: getQueryKey("/visits"),
-        })
-        .flatMap(([, list]) => list?.pages ?? [])
-        .flatMap((page) => page.results)
-        .find((visit) => visit.jobId === jobId),
-    [queryClient, jobId]
-  )
+  return useMemo(() => {
+    const visits = queryClient
+      .getQueriesData<InfiniteData<Schemas["VisitPage"]>>({
+        queryKey: getQueryKey("/visits"),
+      })
+      .flatMap(([, list]) => list?.pages ?? [])
+      .flatMap((page) => page.results)
+      .filter((visit) => visit.jobId === jobId)
+    return visits.find((visit) => !visit.finishedAt) ?? visits[0]
+  }, [queryClient, jobId])
 }

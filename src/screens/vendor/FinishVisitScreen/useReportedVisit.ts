@@ -1,7 +1,5 @@
 import { type DraftStore, useDraft } from "hooks/useDraft"
 import { useMemo, useState } from "react"
-import type { JobDetail } from "services/api/jobs"
-import { buildVisitDisplay, getLocalVisitId } from "services/outbox/visitItems"
 import {
   DRAFT_KEY_PREFIX,
   getDraftValues,
@@ -9,29 +7,17 @@ import {
   type VisitReport,
   type VisitReportDraft,
 } from "services/outbox/visitReport"
+import type { ReportContext } from "./reportContext"
 
 type VisitWithDraft = { visit: ReportedVisit; draft: DraftStore<VisitReport> }
 
-function findOpenVisit(job: JobDetail): ReportedVisit {
-  // The cached job may predate a start that a colleague sent.
-  const appointment =
-    job.appointments.find(({ stage }) => stage === "started") ??
-    job.appointments.find(({ stage }) => stage === "booked")
-  return {
-    jobId: job.id,
-    visitId: appointment?.id ?? getLocalVisitId(job),
-    startedAt: appointment?.startedAt ?? null,
-    display: buildVisitDisplay(job),
-  }
-}
-
-/** Returns the visit of `job` that was open when the form mounted, and its draft. */
-export function useReportedVisit(job: JobDetail): VisitWithDraft {
-  const [localVisitId] = useState(() => getLocalVisitId(job))
-  const [visit, setVisit] = useState(() => findOpenVisit(job))
+/** Returns the visit that was open when the form mounted, and its draft. */
+export function useReportedVisit(context: ReportContext): VisitWithDraft {
+  const { openVisit } = context
+  const [localVisitId] = useState(context.localVisitId)
+  const [visit, setVisit] = useState(openVisit)
   // An unbooked visit changes its ID when its start is sent.
-  const openVisit = findOpenVisit(job)
-  const isSameVisit = getLocalVisitId(job) === localVisitId
+  const isSameVisit = context.localVisitId === localVisitId
   if (isSameVisit && openVisit.startedAt && openVisit.visitId !== visit.visitId)
     setVisit(openVisit)
 

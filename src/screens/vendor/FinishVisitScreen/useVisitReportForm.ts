@@ -4,7 +4,6 @@ import { useState } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { ApiError, applyFieldErrors, showErrorToast } from "services/api/errors"
-import type { JobDetail } from "services/api/jobs"
 import { getRejectionCode, INVALID_TIME_CODE } from "services/outbox/itemState"
 import { listUnsentVisits } from "services/outbox/visitItems"
 import {
@@ -18,8 +17,8 @@ import {
 import { useRuntime } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 import { createUuid } from "utils/createUuid"
-import { findApprovedCallOut } from "utils/quotes"
 import { useDraftSaving } from "../hooks/useDraftSaving"
+import type { ReportContext } from "./reportContext"
 import { useReportedVisit } from "./useReportedVisit"
 
 type VisitReportForm = {
@@ -41,11 +40,11 @@ function isCorrectable(error: Error): boolean {
 }
 
 /** The form opens with the visit's draft, else with its rejected report. */
-export function useVisitReportForm(job: JobDetail): VisitReportForm {
+export function useVisitReportForm(context: ReportContext): VisitReportForm {
   const { t } = useTranslation("visitReports")
   const navigation = useRootNavigation()
   const { outbox } = useRuntime()
-  const { visit, draft } = useReportedVisit(job)
+  const { visit, draft } = useReportedVisit(context)
   const [isSending, setIsSending] = useState(false)
   const [editedReport] = useState(
     () =>
@@ -57,7 +56,7 @@ export function useVisitReportForm(job: JobDetail): VisitReportForm {
   // A diagnosis visit usually leaves the repair to do, except in an emergency.
   const [emptyReport] = useState(() => ({
     ...EMPTY_VISIT_REPORT,
-    isWorkFinished: job.urgency === "emergency" || !findApprovedCallOut(job),
+    isWorkFinished: context.isEmergency || !context.isDiagnosis,
   }))
   const form = useForm<VisitReport>({
     resolver: zodResolver(visitReportSchema),

@@ -11,39 +11,30 @@ import { useIsOnline } from "hooks/useIsOnline"
 import { useState } from "react"
 import { Controller, useController } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
-import type { JobDetail } from "services/api/jobs"
 import { addDaysToDate, getToday } from "utils/dates"
-import { findApprovedCallOut } from "utils/quotes"
+import type { ReportContext } from "../../reportContext"
 import { useVisitReportForm } from "../../useVisitReportForm"
 
 const MAX_PARTS_DAY_COUNT = 365
 
-type Props = { job: JobDetail }
+type Props = { context: ReportContext }
 
-export default function VisitReportForm({ job }: Props) {
+export default function VisitReportForm({ context }: Props) {
   const { t } = useTranslation(["vendor", "visitReports"])
   const isOnline = useIsOnline()
-  const { form, sendReport, isSending } = useVisitReportForm(job)
+  const { form, sendReport, isSending } = useVisitReportForm(context)
   const { control, getValues } = form
   const { field: outcome } = useController({ control, name: "isWorkFinished" })
   // A repair's draft may already hold certificates, which must stay visible.
   const [showsCertificates] = useState(() => {
     const { photos, pdf } = getValues("certificates")
-    return (
-      !job.category.isRepair ||
-      job.planId !== null ||
-      photos.length > 0 ||
-      pdf !== null
-    )
+    return context.acceptsCertificates || photos.length > 0 || pdf !== null
   })
-  const today = getToday(job.location.timezone)
+  const today = getToday(context.openVisit.display.timeZone)
 
   return (
     <Screen
-      header={
-        <Header title={t("finish.title")} subtitle={formatJobSubtitle(job)} />
-      }
+      header={<Header title={t("finish.title")} subtitle={context.subtitle} />}
       footer={
         <ActionFooter
           note={isOnline ? undefined : t("visitReports:pendingDetail")}
@@ -65,9 +56,7 @@ export default function VisitReportForm({ job }: Props) {
       <RadioCard
         title={t("finish.returnTitle")}
         subtitle={t(
-          findApprovedCallOut(job)
-            ? "finish.diagnosisHint"
-            : "finish.returnHint"
+          context.isDiagnosis ? "finish.diagnosisHint" : "finish.returnHint"
         )}
         isSelected={!outcome.value}
         onPress={() => outcome.onChange(false)}
