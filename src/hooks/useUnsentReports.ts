@@ -3,9 +3,10 @@ import i18n from "locales/i18n"
 import { shallowEqual } from "react-redux"
 import { ApiError } from "services/api/errors"
 import { getJobQueryOptions, type JobDetail } from "services/api/jobs"
+import { readItems } from "services/outbox/storedItems"
 import type { QueuedVisitItem } from "services/outbox/types"
 import { useUnsentVisits } from "services/outbox/useOutboxItems"
-import type { UnsentVisit } from "services/outbox/visitItems"
+import { listUnsentVisits, type UnsentVisit } from "services/outbox/visitItems"
 import {
   DRAFT_KEY_PREFIX,
   getDraftValues,
@@ -35,9 +36,7 @@ export function useUnsentReports(): UnsentReport[] {
   const { queryApi } = useRuntime()
   const queuedVisits = useUnsentVisits()
   const drafts = useReportDrafts()
-  const unqueuedDrafts = drafts.filter(({ visit }) =>
-    queuedVisits.every(({ visitId }) => visitId !== visit.visitId)
-  )
+  const unqueuedDrafts = listUnqueuedDrafts(drafts, queuedVisits)
   const jobQueries = useQueries({
     queries: unqueuedDrafts.map(({ visit }) =>
       getJobQueryOptions(queryApi, visit.jobId)
@@ -46,19 +45,24 @@ export function useUnsentReports(): UnsentReport[] {
 
   return [
     ...queuedVisits.map((visit) => buildQueuedReport(visit, drafts)),
-    ...unqueuedDrafts.flatMap(({ visit, values }, index) => {
-      const reason = describeUnsendableDraft(visit, jobQueries[index])
-      return reason
-        ? {
-            ...visit,
-            values,
-            finishedAt: null,
-            items: [],
-            rejection: { reason },
-          }
-        : []
+    ...unqueuedDrafts.flatMap((draft, index) => {
+      const reason = describeUnsendableDraft(draft.visit, jobQueries[index])
+      return reason ? { ...buildDraftReport(draft), rejection: { reason } } : []
     }),
   ]
+}
+
+/** Lists the reports and drafts of the user whose session the server ended. */
+export function useSignedOutReports(): UnsentReport[] {
+  const userId = useAppSelector(({ workspace }) => workspace.ownerId)
+  const drafts = useReportDrafts()
+  const queuedVisits = listUnsentVisits(userId ? readItems(userId) : [])
+  const reason = i18n.t("visitReports:signedOut.reason")
+
+  return [
+    ...queuedVisits.map((visit) => buildQueuedReport(visit, drafts)),
+    ...listUnqueuedDrafts(drafts, queuedVisits).map(buildDraftReport),
+  ].map((report) => ({ ...report, rejection: report.rejection ?? { reason } }))
 }
 
 function useReportDrafts(): Draft[] {
@@ -72,6 +76,19 @@ function useReportDrafts(): Draft[] {
   return drafts.flatMap((draft) =>
     draft.visit ? { visit: draft.visit, values: getDraftValues(draft) } : []
   )
+}
+
+function listUnqueuedDrafts(
+  drafts: Draft[],
+  queuedVisits: UnsentVisit[]
+): Draft[] {
+  return drafts.filter(({ visit }) =>
+    queuedVisits.every(({ visitId }) => visitId !== visit.visitId)
+  )
+}
+
+function buildDraftReport({ visit, values }: Draft): UnsentReport {
+  return { ...visit, values, finishedAt: null, items: [], rejection: undefined }
 }
 
 function buildQueuedReport(

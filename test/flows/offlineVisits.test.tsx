@@ -165,6 +165,24 @@ describe("a booked visit without a signal", () => {
     expect(screen.getByText(reason)).toBeOnTheScreen()
   })
 
+  test("can be shared after its technician is removed", async () => {
+    await startAndFinishVisit()
+    const { technicianId } = await fetchJob(scenario)
+    await scenario.vendorUser.api.delete(`/members/${technicianId}`)
+    network.goOnline()
+    await screen.findByText("1 visit wasn't sent")
+
+    await pressText("See what's saved")
+    await pressText("Share with a coordinator")
+
+    await waitFor(() =>
+      expect(app.device.sharing.shareStoredFiles).toHaveBeenCalledWith(
+        expect.stringContaining(NOTE),
+        [expect.any(String)]
+      )
+    )
+  })
+
   test("is named in the sign-out warning", async () => {
     await startAndFinishVisit()
     app.navigate("Tabs", { screen: "Account" })

@@ -1,6 +1,7 @@
 import ForgotPasswordScreen from "./ForgotPasswordScreen/ForgotPasswordScreen"
 import JoinByInviteScreen from "./JoinByInviteScreen/JoinByInviteScreen"
 import ResetPasswordScreen from "./ResetPasswordScreen/ResetPasswordScreen"
+import SavedReportsScreen from "./SavedReportsScreen/SavedReportsScreen"
 import SignInScreen from "./SignInScreen/SignInScreen"
 import SignUpScreen from "./SignUpScreen/SignUpScreen"
 import WelcomeScreen from "./WelcomeScreen/WelcomeScreen"
@@ -12,6 +13,7 @@ export type AuthParamList = {
   JoinByInvite: { code?: string; email?: string } | undefined
   ForgotPassword: { email: string }
   ResetPassword: { email: string }
+  SavedReports: undefined
 }
 
 export const authScreens = {
@@ -21,4 +23,5 @@ export const authScreens = {
   JoinByInvite: JoinByInviteScreen,
   ForgotPassword: ForgotPasswordScreen,
   ResetPassword: ResetPasswordScreen,
+  SavedReports: SavedReportsScreen,
 }

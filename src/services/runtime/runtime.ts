@@ -17,7 +17,7 @@ import { watchAppFocus } from "services/connectivity/appFocus"
 import { watchConnection } from "services/connectivity/connectivity"
 import type { DeviceServices } from "services/device/types"
 import { Outbox } from "services/outbox/Outbox"
-import { deleteUnusedFiles, readItems } from "services/outbox/storedItems"
+import { deleteUnusedFiles } from "services/outbox/storedItems"
 import { Session, type SessionEnd } from "services/session/Session"
 import {
   createQueryPersister,
@@ -64,15 +64,6 @@ function syncWorkspace(session: Session, store: AppStore): void {
   }
 }
 
-function describeSessionEnd(userId: string): string {
-  const hasReports = readItems(userId).some(
-    ({ kind }) => kind === "visitReport"
-  )
-  return i18n.t(
-    hasReports ? "visitReports:sessionEnded" : "errors:sessionEnded"
-  )
-}
-
 export function createRuntime(device: DeviceServices): Runtime {
   const publicApi = createApiClient(device.apiUrl, sendRequest)
   const session = new Session(publicApi, device.tokenStorage)
@@ -109,12 +100,12 @@ export function createRuntime(device: DeviceServices): Runtime {
 export function startRuntime(runtime: Runtime): () => void {
   const { device, session, store, queryClient, queryPersister } = runtime
 
-  function handleSessionEnd({ userId, isSignOut }: SessionEnd): void {
+  function handleSessionEnd({ isSignOut }: SessionEnd): void {
     runtime.transfers.cancelAll()
     queryClient.clear()
     queryPersister.removeClient()
     if (isSignOut) store.dispatch(setWorkspaceOwner(null))
-    else showToast({ message: describeSessionEnd(userId) })
+    else showToast({ message: i18n.t("errors:sessionEnded") })
   }
 
   function handleAccessChange(): void {

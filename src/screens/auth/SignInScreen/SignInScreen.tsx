@@ -12,6 +12,7 @@ import { currentPasswordSchema } from "utils/passwordSchema"
 import { createEmailSchema } from "utils/validation"
 import { z } from "zod/v3"
 import AuthFormScreen from "../components/AuthFormScreen/AuthFormScreen"
+import SavedReportsNotice from "../components/SavedReportsNotice/SavedReportsNotice"
 
 const schema = z.object({
   email: createEmailSchema(),
@@ -38,6 +39,7 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         isLoading: signIn.isPending,
       }}
     >
+      <SavedReportsNotice />
       <FormEmailField
         control={form.control}
         name="email"

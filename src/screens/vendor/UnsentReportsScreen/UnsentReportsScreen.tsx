@@ -1,9 +1,10 @@
 import EmptyState from "components/EmptyState/EmptyState"
 import Header from "components/Header/Header"
 import Screen from "components/Screen/Screen"
+import UnsentReportCard from "components/UnsentReportCard/UnsentReportCard"
 import { useUnsentReports } from "hooks/useUnsentReports"
 import { useTranslation } from "react-i18next"
-import UnsentReportCard from "./components/UnsentReportCard/UnsentReportCard"
+import RejectionActions from "./components/RejectionActions/RejectionActions"
 
 /** Lists the visit reports that only this phone has, including those of lost jobs. */
 export default function UnsentReportsScreen() {
@@ -13,7 +14,9 @@ export default function UnsentReportsScreen() {
   return (
     <Screen header={<Header title={t("title")} />}>
       {reports.map((report) => (
-        <UnsentReportCard key={report.visitId} report={report} />
+        <UnsentReportCard key={report.visitId} report={report}>
+          {report.rejection && <RejectionActions report={report} />}
+        </UnsentReportCard>
       ))}
       {reports.length === 0 && (
         <EmptyState

@@ -1,4 +1,3 @@
-import AppText from "components/AppText/AppText"
 import Button from "components/Button/Button"
 import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import Row from "components/Row/Row"
@@ -10,18 +9,15 @@ import type { UnsentReport } from "hooks/useUnsentReports"
 import Pencil from "lucide-react-native/icons/pencil"
 import Phone from "lucide-react-native/icons/phone"
 import RotateCw from "lucide-react-native/icons/rotate-cw"
-import Share from "lucide-react-native/icons/share"
 import Trash from "lucide-react-native/icons/trash"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useJob } from "services/api/jobs"
-import { useApiMutation } from "services/api/useApiMutation"
 import { INVALID_TIME_CODE } from "services/outbox/itemState"
 import { listVisitItems } from "services/outbox/visitItems"
-import { DRAFT_KEY_PREFIX, listReportFiles } from "services/outbox/visitReport"
+import { DRAFT_KEY_PREFIX } from "services/outbox/visitReport"
 import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import { buildSharedText } from "../../reportText"
 
 /** The rejections that no later change to the job can resolve. */
 const FINAL_CODES = [
@@ -36,22 +32,15 @@ type Props = { report: UnsentReport }
 export default function RejectionActions({ report }: Props) {
   const { t } = useTranslation(["visitReports", "messaging", "common"])
   const { navigate } = useRootNavigation()
-  const { outbox, device } = useRuntime()
+  const { outbox } = useRuntime()
   const { supportPhone } = useCurrentUser()
   const { callPhone } = useExternalLinks()
-  const { jobId, visitId, values, items, rejection } = report
+  const { jobId, visitId, items, rejection } = report
   const draft = useDraft(DRAFT_KEY_PREFIX + visitId)
   const jobQuery = useJob(jobId)
   const deletion = useConfirmation(() => {
     items.forEach(({ clientId }) => outbox.deleteItem(clientId))
     draft.clearDraft()
-  })
-  const sharing = useApiMutation({
-    mutationFn: () =>
-      device.sharing.shareStoredFiles(
-        buildSharedText(report),
-        (values ? listReportFiles(values) : []).map((file) => file.storedName)
-      ),
   })
 
   const hasInvalidTime = rejection?.code === INVALID_TIME_CODE
@@ -76,15 +65,6 @@ export default function RejectionActions({ report }: Props) {
 
   return (
     <>
-      <AppText variant="caption" color="secondary">
-        {t("rejectedHint")}
-      </AppText>
-      <Button
-        isCompact
-        icon={Share}
-        label={t("actions.share")}
-        onPress={() => sharing.mutate()}
-      />
       {supportPhone !== "" && (
         <Button
           isCompact

@@ -1,21 +1,39 @@
 import AppText from "components/AppText/AppText"
+import Button from "components/Button/Button"
 import Card from "components/Card/Card"
 import Column from "components/Column/Column"
 import Notice from "components/Notice/Notice"
 import QueuedFiles from "components/QueuedFiles/QueuedFiles"
 import type { UnsentReport } from "hooks/useUnsentReports"
 import Clock from "lucide-react-native/icons/clock"
+import Share from "lucide-react-native/icons/share"
+import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { useApiMutation } from "services/api/useApiMutation"
 import { listReportFiles } from "services/outbox/visitReport"
+import { useDevice } from "services/runtime/useRuntime"
 import { joinDetails } from "utils/text"
-import { describeOutcome, formatReportTime } from "../../reportText"
-import RejectionActions from "../RejectionActions/RejectionActions"
+import {
+  buildSharedText,
+  describeOutcome,
+  formatReportTime,
+} from "./reportText"
 
-type Props = { report: UnsentReport }
+type Props = { report: UnsentReport; children?: ReactNode }
 
-export default function UnsentReportCard({ report }: Props) {
+/** Needs no session. Actions that need one go in `children`. */
+export default function UnsentReportCard({ report, children }: Props) {
   const { t } = useTranslation("visitReports")
   const { display, values, rejection } = report
+  const device = useDevice()
+  const files = values ? listReportFiles(values) : []
+  const sharing = useApiMutation({
+    mutationFn: () =>
+      device.sharing.shareStoredFiles(
+        buildSharedText(report),
+        files.map((file) => file.storedName)
+      ),
+  })
 
   return (
     <Card>
@@ -46,8 +64,21 @@ export default function UnsentReportCard({ report }: Props) {
         </AppText>
       </Column>
       {values?.note ? <AppText selectable>{values.note}</AppText> : null}
-      {values && <QueuedFiles files={listReportFiles(values)} />}
-      {rejection && <RejectionActions report={report} />}
+      <QueuedFiles files={files} />
+      {rejection && (
+        <>
+          <AppText variant="caption" color="secondary">
+            {t("rejectedHint")}
+          </AppText>
+          <Button
+            isCompact
+            icon={Share}
+            label={t("actions.share")}
+            onPress={() => sharing.mutate()}
+          />
+        </>
+      )}
+      {children}
     </Card>
   )
 }
