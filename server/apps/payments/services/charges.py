@@ -33,7 +33,13 @@ def store_charge(
         # The attempt that made this charge is lost, and with it the card and payer.
         unknown_card = {"card_id": "", "card_brand": "", "card_last4": ""}
         save_changes(
-            attempt, {**unknown_card, "created_by": None, "amount": receipt.amount}
+            attempt,
+            {
+                **unknown_card,
+                "created_by": None,
+                "actor_name": None,
+                "amount": receipt.amount,
+            },
         )
     with apply_transition(state, JobAction.PAY_INVOICE) as event:
         mark_paid(state, attempt, event, reference=receipt.reference)
