@@ -29,8 +29,8 @@ MEDIA_ROOT = DATA_DIRECTORY / "media"
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
-CORS_ALLOW_HEADERS = [*default_headers, "x-event-limit"]
-CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition"]
+CORS_ALLOW_HEADERS = [*default_headers, "if-none-match", "x-event-limit"]
+CORS_EXPOSE_HEADERS = ["Retry-After", "Content-Disposition", "ETag"]
 
 ROOT_URLCONF = "dev.urls"
 

@@ -47,9 +47,12 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "config.middleware.compression.CompressionMiddleware",
     "django.middleware.locale.LocaleMiddleware",
     "config.middleware.charset.ignore_request_charset",
     "config.middleware.caching.disable_caching",
+    # Inside `disable_caching`, since it gives no ETag to a `no-store` response.
+    "django.middleware.http.ConditionalGetMiddleware",
     # Synchronous only. Keeping it last makes Django run all the middleware in one
     # switch to the request's thread, instead of two switches for each.
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
