@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query"
 import { getLanguage } from "locales/i18n"
 import { useRuntime } from "services/runtime/useRuntime"
 import { dismissToast } from "services/toast/toast"
+import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { getQueryOptions } from "./useApiQuery"
 import type { WriteOptions } from "./useApiWrite"
@@ -10,11 +11,12 @@ export type Regions = Schemas["Regions"]
 
 /** The options of a write that returns a session, which then signs the user in. */
 export function useSessionWriteOptions(): WriteOptions<Schemas["Session"]> {
-  const { session } = useRuntime()
+  const { session, queryClient } = useRuntime()
   return {
     onSuccess(newSession) {
       // An earlier attempt's error would otherwise stay on screen.
       dismissToast()
+      queryClient.setQueryData(getQueryKey("/me"), newSession.user)
       return session.start(newSession)
     },
   }

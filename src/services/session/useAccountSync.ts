@@ -12,12 +12,12 @@ import { setUnsavedLanguage } from "store/workspace"
  */
 export function useAccountSync(): void {
   const { api, session, queryClient, store } = useRuntime()
+  const getUnsavedLanguage = () => store.getState().workspace.unsavedLanguage
 
   useQuery({
     queryKey: getQueryKey("/me"),
+    refetchOnMount: () => (getUnsavedLanguage() ? "always" : true),
     async queryFn() {
-      const getUnsavedLanguage = () =>
-        store.getState().workspace.unsavedLanguage
       const language = getUnsavedLanguage()
       const user = await readData(
         language ? api.PATCH("/me", { body: { language } }) : api.GET("/me")

@@ -38,3 +38,13 @@ test("a return to the foreground checks the connection", () => {
 
   expect(NetInfo.refresh).toHaveBeenCalled()
 })
+
+test("a launch adds no connection check to NetInfo's own", () => {
+  setAppState("active")
+  stopWatching()
+  NetInfo.refresh.mockClear()
+
+  stopWatching = watchAppFocus()
+
+  expect(NetInfo.refresh).not.toHaveBeenCalled()
+})
