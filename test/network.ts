@@ -17,6 +17,7 @@ type RequestHandler = (
   request: Request,
   init?: RequestInit
 ) => Promise<Response>
+type SentRequest = { requestLine: string; status?: number }
 type Connection = "online" | "offline" | "captivePortal"
 
 const nodeFetch = globalThis.fetch
@@ -29,7 +30,7 @@ const interceptors = new Set<{
 const pendingRequestRejecters = new Set<(error: Error) => void>()
 const serverResponses = new Set<Promise<Response>>()
 let connection: Connection = "online"
-let sentRequests: string[] = []
+let sentRequests: SentRequest[] = []
 
 function throwNetworkError(): never {
   throw new TypeError("Network request failed")
@@ -60,7 +61,8 @@ async function fetchWithFaults(
   const request =
     input instanceof Request ? input : new Request(String(input), init)
   const requestLine = formatRequestLine(request.method, request.url)
-  sentRequests.push(requestLine)
+  const sentRequest: SentRequest = { requestLine }
+  sentRequests.push(sentRequest)
   const interceptor = [...interceptors].find(({ pattern }) =>
     matchesPattern(requestLine, pattern)
   )
@@ -68,7 +70,10 @@ async function fetchWithFaults(
   return new Promise((resolve, reject) => {
     pendingRequestRejecters.add(reject)
     handleRequest(request, init)
-      .then(resolve, reject)
+      .then((response) => {
+        sentRequest.status = response.status
+        resolve(response)
+      }, reject)
       .finally(() => pendingRequestRejecters.delete(reject))
   })
 }
@@ -125,6 +130,12 @@ function interceptNextRequest(
     stopIntercepting()
     return handle(request, init)
   })
+}
+
+function findRequests(pattern: RequestPattern): SentRequest[] {
+  return sentRequests.filter(({ requestLine }) =>
+    matchesPattern(requestLine, pattern)
+  )
 }
 
 export const network = {
@@ -188,8 +199,10 @@ export const network = {
   },
 
   countRequests: (pattern: RequestPattern): number =>
-    sentRequests.filter((requestLine) => matchesPattern(requestLine, pattern))
-      .length,
+    findRequests(pattern).length,
+
+  listResponseStatuses: (pattern: RequestPattern): number[] =>
+    findRequests(pattern).flatMap(({ status }) => status ?? []),
 }
 
 /** Fails the pending requests, and those that the app sends in reaction. */
