@@ -12,6 +12,7 @@ import { useRuntime } from "services/runtime/useRuntime"
 import type { QueryApi } from "./client"
 import { getJobQueryKey, isNewer, type JobFilters } from "./jobCache"
 import type { JobListData } from "./jobListPatch"
+import { runAfterLaunchQueries } from "./launchQueries"
 import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
@@ -91,9 +92,13 @@ export async function prefetchJob(
 /** Prefetches the detail of a mounted row. */
 export function usePrefetchJob({ id, updatedAt }: JobVersion): void {
   const runtime = useRuntime()
-  useEffect(() => {
-    prefetchJob(runtime, { id, updatedAt })
-  }, [runtime, id, updatedAt])
+  useEffect(
+    () =>
+      runAfterLaunchQueries(runtime.queryClient, () =>
+        prefetchJob(runtime, { id, updatedAt })
+      ),
+    [runtime, id, updatedAt]
+  )
 }
 
 /** Returns the row of `jobId` from any cached list. */
