@@ -7,9 +7,11 @@ export type ApiClient = Client<paths>
 
 export type QueryApi = OpenapiQueryClient<paths>
 
+export const NOT_MODIFIED_STATUS = 304
+
 const errorMiddleware: Middleware = {
   async onResponse({ response }) {
-    if (response.ok) return
+    if (response.ok || response.status === NOT_MODIFIED_STATUS) return
     const body = await response.json().catch(() => undefined)
     const retryAfterSeconds = Number(response.headers.get("Retry-After")) || 0
     throw body?.code
