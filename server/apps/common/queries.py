@@ -2,7 +2,7 @@ from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.db.models import Model, QuerySet
+from django.db.models import Case, Model, Q, QuerySet, When
 from django.utils.translation import gettext as _
 
 from apps.common.errors import InvalidFieldError, NotFoundError
@@ -26,6 +26,15 @@ def get_row_by_id(rows: Iterable[ModelT], row_id: UUID) -> ModelT:
         if row.pk == row_id:
             return row
     raise NotFoundError
+
+
+def build_residual_filter(condition: Q) -> Q:
+    """Match `condition`, but only test it on the rows that other conditions find.
+
+    PostgreSQL assumes that conditions are independent. If `condition` is nearly
+    implied by the others, it would expect few rows and sort them all for one page.
+    """
+    return Q(Case(When(condition, then=True), default=False)) if condition else Q()
 
 
 def save_changes(instance: ModelT, changes: Mapping[str, Any]) -> ModelT:

@@ -1,4 +1,6 @@
+from collections.abc import Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from django.db.models import Count, QuerySet, Window
@@ -8,24 +10,25 @@ from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import PLATFORM_NAME, Contact, get_awaited_contact
 from apps.jobs.enums import OPEN_STATUSES, Urgency
 from apps.jobs.listing.filters import build_status_filter
-from apps.jobs.listing.selectors import get_job_summaries
 from apps.jobs.models import Job
 
 MAX_EMERGENCY_COUNT = 3
-# An emergency is open until the restaurant confirms the work.
 
 
-def summarize_emergencies(jobs: QuerySet[Job], *, user: User) -> dict[str, Any]:
-    """Return the count of open emergencies in `jobs`, and the newest with contacts."""
-    newest_jobs = list(
+def list_newest_emergencies(jobs: QuerySet[Job]) -> list[Job]:
+    """An emergency in `jobs` is listed until the restaurant confirms the work."""
+    return list(
         jobs.filter(build_status_filter(OPEN_STATUSES), urgency=Urgency.EMERGENCY)
         .select_related("location", "created_by", "technician", "assignment__vendor")
         .annotate(total_count=Window(Count("*")))
         .order_by("-created_at", "-job_number")[:MAX_EMERGENCY_COUNT]
     )
-    job_ids = [job.id for job in newest_jobs]
-    summaries = get_job_summaries(user=user).filter(id__in=job_ids)
-    summary_by_id = {summary["id"]: summary for summary in summaries}
+
+
+def summarize_emergencies(
+    newest_jobs: Sequence[Any], summary_by_id: Mapping[UUID, Any], *, user: User
+) -> dict[str, Any]:
+    """Return Home's fields for the `newest_jobs` of `list_newest_emergencies`."""
     return {
         "emergency_count": newest_jobs[0].total_count if newest_jobs else 0,
         "emergencies": [

@@ -11,7 +11,7 @@ from apps.accounts.models import User
 from apps.common.errors import ForbiddenError
 from apps.common.money import ZERO
 from apps.common.permissions import Permission
-from apps.home.emergencies import summarize_emergencies
+from apps.home.emergencies import list_newest_emergencies, summarize_emergencies
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
 from apps.jobs.listing.selectors import get_job_summaries
@@ -35,12 +35,20 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
         raise ForbiddenError
     jobs = Job.objects.restrict(user)
     # Before the filter, so that a remembered `location_id` hides no emergency.
-    emergency_fields = summarize_emergencies(jobs, user=user)
+    emergencies = list_newest_emergencies(jobs)
     if location_id:
         jobs = jobs.filter(location_id=location_id)
     groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)
+    job_ids = [
+        *(job.id for job in emergencies),
+        *(job_id for group in groups for job_id in group["first_job_ids"]),
+    ]
+    summaries = get_job_summaries(user=user).filter(id__in=job_ids)
+    summary_by_id = {summary["id"]: summary for summary in summaries}
+    for group in groups:
+        group["jobs"] = [summary_by_id[job_id] for job_id in group["first_job_ids"]]
     return {
-        **emergency_fields,
+        **summarize_emergencies(emergencies, summary_by_id, user=user),
         "groups": groups,
         "visits": _get_upcoming_visits(user=user, location_id=location_id),
         "recommendations": _get_new_recommendations(user=user, location_id=location_id),
@@ -53,7 +61,7 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
 
     A step has two groups if the limit of `user` covers only some of its jobs.
     """
-    groups = (
+    groups: QuerySet[Job, Any] = (
         jobs.values("next_step", is_waiting_for_me=build_waiting_filter(user))
         .alias(job_ids=ArrayAgg("id", order_by=(URGENCY_RANK, "waiting_since")))
         .annotate(
@@ -62,13 +70,7 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
             first_job_ids=F("job_ids")[:MAX_JOBS_PER_GROUP],
         )
     )
-    job_ids = [job_id for group in groups for job_id in group["first_job_ids"]]
-    summaries = get_job_summaries(user=user).filter(id__in=job_ids)
-    summary_by_id = {summary["id"]: summary for summary in summaries}
-    return [
-        {**group, "jobs": [summary_by_id[job_id] for job_id in group["first_job_ids"]]}
-        for group in sorted(groups, key=_get_group_sort_key)
-    ]
+    return sorted(groups, key=_get_group_sort_key)
 
 
 def _get_group_sort_key(group: Mapping[str, Any]) -> tuple[int, bool]:

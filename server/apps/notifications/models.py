@@ -6,6 +6,7 @@ from django.db import models
 from apps.accounts.models import Session, User
 from apps.common.access import JOB_RECORD_PATHS
 from apps.common.models import BaseModel
+from apps.common.queries import build_residual_filter
 from apps.notifications.enums import NotificationChannel, NotificationTopic
 from apps.organisations.models import Location, Organisation
 from apps.vendors.models import Vendor
@@ -27,7 +28,9 @@ def _build_scope_filter(user: User, prefix: str = "") -> models.Q:
 class NotificationQuerySet(models.QuerySet["Notification"]):
     def restrict(self, user: User) -> Self:
         """Keep what `user` received, except what has since left their scope."""
-        return self.filter(_build_scope_filter(user), entries__user=user)
+        # The separate call joins the inbox, whose index orders the list, first.
+        received = self.filter(entries__user=user)
+        return received.filter(build_residual_filter(_build_scope_filter(user)))
 
 
 class Notification(BaseModel):
@@ -64,7 +67,8 @@ class Notification(BaseModel):
 
 class InboxEntryQuerySet(models.QuerySet["InboxEntry"]):
     def restrict(self, user: User) -> Self:
-        return self.filter(_build_scope_filter(user, "notification__"), user=user)
+        is_in_scope = _build_scope_filter(user, "notification__")
+        return self.filter(build_residual_filter(is_in_scope), user=user)
 
 
 class InboxEntry(models.Model):

@@ -119,5 +119,5 @@ def test_query_count_is_constant(
     for _ in range(row_count):
         create_quoted_emergency(location=location)
 
-    with django_assert_num_queries(7):
+    with django_assert_num_queries(6):
         client.get("/home")

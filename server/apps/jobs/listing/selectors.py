@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
@@ -56,8 +57,23 @@ _QUOTED_AMOUNT = Case(When(current_invoice=None, then="amount"))
 
 def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
     """Return the jobs visible to `user` as the flat rows of JobSummarySerializer."""
-    is_coordinator = user.role == Role.COORDINATOR
-    return Job.objects.restrict(user).values(
+    rows = _select_summary_columns(
+        language=get_language(),
+        is_coordinator=user.role == Role.COORDINATOR,
+        is_technician=user.is_technician,
+    )
+    return rows.restrict(user).annotate(
+        is_waiting_for_me=build_waiting_filter(user),
+        unread_message_count=build_unread_message_count(user=user),
+    )
+
+
+@cache
+def _select_summary_columns(
+    *, language: str, is_coordinator: bool, is_technician: bool
+) -> Any:
+    """Cache the unevaluated query, whose construction is a fifth of a list's time."""
+    return Job.objects.values(
         *_SUMMARY_COLUMNS,
         org_id=F("organisation_id"),
         organisation_name=F("organisation__name"),
@@ -67,7 +83,7 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         city=F("location__city"),
         postcode=F("location__postcode"),
         timezone=F("location__timezone"),
-        category_name=KeyTextTransform(get_language(), "category__names"),
+        category_name=KeyTextTransform(language, "category__names"),
         equipment_label=F("equipment__label"),
         vendor_name=F("vendor__name"),
         technician_name=F("technician__name"),
@@ -75,10 +91,8 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         hourly_rate=F("assignment__hourly_rate"),
         after_hours_rate=F("assignment__after_hours_rate"),
         trip_fee=F("assignment__trip_fee"),
-        visible_amount=_QUOTED_AMOUNT if user.is_technician else F("amount"),
+        visible_amount=_QUOTED_AMOUNT if is_technician else F("amount"),
         queue_note=F("return_note") if is_coordinator else Value("", TextField()),
-        is_waiting_for_me=build_waiting_filter(user),
-        unread_message_count=build_unread_message_count(user=user),
         **{
             alias: F(column) if is_coordinator else Value(None, TextField())
             for alias, column in _COORDINATOR_COLUMNS_BY_ALIAS.items()

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 
 from django.db.models import (
@@ -34,12 +35,18 @@ _STAGE = Case(
 
 def get_visits(*, user: User, filters: FilterValues) -> QuerySet[Appointment, Any]:
     """Return the visits of `user` that match `filters`, as VisitSerializer rows."""
-    visits = Appointment.objects.restrict(user).filter(
+    rows = _select_visit_columns(language=get_language(), role=user.role)
+    return rows.restrict(user).filter(
         build_period_filter(filters),
         VisitFilterSet.build_condition(filters, user),
         Q(job__completed_at=None) | Q(finished_at__isnull=False),
     )
-    return visits.values(
+
+
+@cache
+def _select_visit_columns(*, language: str, role: str) -> Any:
+    """Cache the unevaluated query, which is slow to construct."""
+    return Appointment.objects.values(
         "id",
         "job_id",
         "start",
@@ -62,7 +69,7 @@ def get_visits(*, user: User, filters: FilterValues) -> QuerySet[Appointment, An
         urgency=F("job__urgency"),
         due_date=F("job__due_date"),
         category_id=F("job__category_id"),
-        category_name=KeyTextTransform(get_language(), "job__category__names"),
+        category_name=KeyTextTransform(language, "job__category__names"),
         equipment_id=F("job__equipment_id"),
         equipment_label=F("job__equipment__label"),
         vendor_name=F("vendor__name"),
@@ -73,8 +80,8 @@ def get_visits(*, user: User, filters: FilterValues) -> QuerySet[Appointment, An
         city=F("job__location__city"),
         postcode=F("job__location__postcode"),
         timezone=F("job__location__timezone"),
-        phone=_select_site_detail(user, "phone"),
-        access_notes=_select_site_detail(user, "access_notes"),
+        phone=_select_site_detail(role, "phone"),
+        access_notes=_select_site_detail(role, "access_notes"),
     )
 
 
@@ -94,10 +101,10 @@ def _select_return_visit_note() -> Case:
     return Case(When(finished_at=None, then=latest_note))
 
 
-def _select_site_detail(user: User, name: str) -> F | Case:
+def _select_site_detail(role: str, name: str) -> F | Case:
     """Select the location's field `name`, which a vendor sees only until completion."""
     value = F(f"job__location__{name}")
-    if user.role != Role.VENDOR:
+    if role != Role.VENDOR:
         return value
     return Case(
         When(job__completed_at=None, then=value),
