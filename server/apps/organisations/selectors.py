@@ -12,7 +12,7 @@ from apps.common.permissions import (
 )
 from apps.common.queries import get_by_id
 from apps.organisations.filters import LocationFilterSet, OrganisationFilterSet
-from apps.organisations.models import Location, Organisation
+from apps.organisations.models import Equipment, Location, Organisation
 
 if TYPE_CHECKING:
     from apps.accounts.models import User
@@ -31,8 +31,18 @@ def get_location(*, user: "User", location_id: UUID) -> Location:
 
 
 def get_listed_locations(*, user: "User", filters: FilterValues) -> QuerySet[Location]:
-    locations = Location.objects.restrict(user)
-    return locations.filter(LocationFilterSet.build_condition(filters, user))
+    """Return the locations matching `filters`, with the active `equipment_count`."""
+    equipment_counts = (
+        Equipment.objects.filter(location=OuterRef("id"), is_archived=False)
+        .values("location")
+        .annotate(count=Count("*"))
+        .values("count")
+    )
+    return (
+        Location.objects.restrict(user)
+        .filter(LocationFilterSet.build_condition(filters, user))
+        .annotate(equipment_count=Coalesce(Subquery(equipment_counts), 0))
+    )
 
 
 def search_organisations(

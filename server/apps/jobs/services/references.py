@@ -50,6 +50,15 @@ def get_active_equipment(
     return equipment
 
 
+def find_active_equipment(
+    location: Location, equipment_id: UUID | None
+) -> Equipment | None:
+    """Return None unless `equipment_id` is in use at `location`."""
+    if equipment_id is None:
+        return None
+    return location.equipment.filter(id=equipment_id, is_archived=False).first()
+
+
 def find_rate_card(
     vendor_id: UUID, category_id: UUID, organisation: Organisation
 ) -> RateCard | None:

@@ -42,6 +42,7 @@ from apps.jobs.services.assignments import (
 from apps.jobs.services.attachments import attach_uploads
 from apps.jobs.services.quotes import supersede_quotes
 from apps.jobs.services.references import (
+    find_active_equipment,
     find_rate_card,
     get_active_category,
     get_active_equipment,
@@ -67,6 +68,7 @@ def create_job(
     description: str,
     urgency: str,
     equipment_id: UUID | None = None,
+    unverified_equipment_id: UUID | None = None,
     photo_ids: Sequence[UUID] = (),
     preferred_windows: Sequence[Period] = (),
     client_id: UUID | None = None,
@@ -90,7 +92,8 @@ def create_job(
         organisation=location.organisation,
         location=location,
         category=get_active_category(category_id),
-        equipment=get_active_equipment(user, location, equipment_id),
+        equipment=get_active_equipment(user, location, equipment_id)
+        or find_active_equipment(location, unverified_equipment_id),
         description=description,
         urgency=urgency,
         preferred_windows=windows,

@@ -150,6 +150,20 @@ def test_equipment_of_another_location_is_rejected(post_job, location):
     assert "equipmentId" in post_job(equipmentId=equipment.id).json()["fields"]
 
 
+def test_unverified_equipment_of_the_location_is_attached(post_job, location):
+    equipment = EquipmentFactory(location=location)
+
+    job = post_job(unverifiedEquipmentId=equipment.id).json()
+
+    assert job["equipmentId"] == str(equipment.id)
+
+
+def test_unverified_equipment_of_another_location_is_ignored(post_job):
+    job = post_job(unverifiedEquipmentId=EquipmentFactory().id).json()
+
+    assert job["equipmentId"] is None
+
+
 def test_archived_location_is_rejected(post_job, location):
     save_changes(location, {"is_archived": True})
 

@@ -58,6 +58,9 @@ class LocationSerializer(serializers.Serializer):
     is_tax_rate_set = serializers.BooleanField()
     is_labour_taxed = serializers.BooleanField()
     is_archived = serializers.BooleanField()
+    equipment_count = serializers.IntegerField(
+        required=False, help_text="The equipment in use. Only a list's rows have it."
+    )
 
 
 class LocationDetailsInputSerializer(serializers.Serializer):
