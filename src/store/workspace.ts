@@ -5,6 +5,8 @@ type WorkspaceState = {
   ownerId: string | null
   /** Null selects all locations. */
   selectedLocationId: string | null
+  /** The locations that the user last selected or began a request at, newest first. */
+  recentLocationIds?: string[]
   drafts: Record<string, unknown>
   /** A language that the user picked, until the server has it. */
   unsavedLanguage?: Language
@@ -14,6 +16,14 @@ const initialState: WorkspaceState = {
   ownerId: null,
   selectedLocationId: null,
   drafts: {},
+}
+
+const MAX_RECENT_LOCATION_COUNT = 5
+
+function recordLocation(state: WorkspaceState, locationId: string): void {
+  state.recentLocationIds = [
+    ...new Set([locationId, ...(state.recentLocationIds ?? [])]),
+  ].slice(0, MAX_RECENT_LOCATION_COUNT)
 }
 
 /** The state of the user `ownerId`. Sign-out clears it, and session expiry does not. */
@@ -28,6 +38,10 @@ export const workspaceSlice = createSlice({
     },
     setSelectedLocation(state, action: PayloadAction<string | null>) {
       state.selectedLocationId = action.payload
+      if (action.payload) recordLocation(state, action.payload)
+    },
+    addRecentLocation(state, action: PayloadAction<string>) {
+      recordLocation(state, action.payload)
     },
     setUnsavedLanguage(state, action: PayloadAction<Language | undefined>) {
       state.unsavedLanguage = action.payload
@@ -44,6 +58,7 @@ export const workspaceSlice = createSlice({
 export const {
   setWorkspaceOwner,
   setSelectedLocation,
+  addRecentLocation,
   setUnsavedLanguage,
   setDraft,
   removeDraft,

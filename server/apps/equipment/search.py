@@ -2,7 +2,7 @@
 
 from django.conf import settings
 from django.db.models import Func, Q, TextField, Value
-from django.db.models.fields.json import KT
+from django.db.models.fields.json import KeyTextTransform
 from django.db.models.functions import Lower
 from django.db.models.lookups import Contains
 
@@ -22,7 +22,7 @@ def build_equipment_search(search: str) -> Q:
 def _build_search_text() -> Func:
     """Return the searched columns as one text, in the form of `normalize_text`."""
     columns = ("label", "area", "make", "model", "serial", "location__name")
-    names = (KT(f"category__names__{code}") for code, _ in settings.LANGUAGES)
+    names = (KeyTextTransform(code, "category__names") for code, _ in settings.LANGUAGES)
     text = Func(
         Value(" "), *columns, *names, function="concat_ws", output_field=TextField()
     )

@@ -5,12 +5,17 @@ import { useTranslation } from "react-i18next"
 import type { Equipment } from "services/api/equipment"
 import {
   type EquipmentWarningSet,
-  useEquipmentWarningSet,
+  findWarningSet,
 } from "services/api/equipmentReports"
 import { formatMakeAndModel } from "utils/formatMakeAndModel"
 import { joinDetails } from "utils/text"
 
-type Props = { equipment: Equipment; onPress: () => void }
+type Props = {
+  equipment: Equipment
+  /** The warnings of the whole list. */
+  warnings: EquipmentWarningSet[] | undefined
+  onPress: () => void
+}
 
 function getTag(
   equipment: Equipment,
@@ -25,11 +30,11 @@ function getTag(
   return undefined
 }
 
-export default function EquipmentRow({ equipment, onPress }: Props) {
+export default function EquipmentRow({ equipment, warnings, onPress }: Props) {
   const { t } = useTranslation("equipment")
   const tag = getTag(
     equipment,
-    useEquipmentWarningSet(equipment.locationId, equipment.id)
+    findWarningSet(warnings, equipment.id)
   )
 
   return (

@@ -18,6 +18,8 @@ export const requestSchema = z.object({
   locationId: createChoiceSchema(),
   categoryId: createChoiceSchema(),
   equipmentId: z.string().nullable(),
+  /** Equipment that could not be looked up. The server attaches it if it is valid. */
+  unverifiedEquipmentId: z.string().optional(),
   recommendationId: z.string().nullish(),
   symptom: z.custom<Symptom | null>(),
   /** Whether the user answered yes to the safety question. */
@@ -43,6 +45,7 @@ export function createRequestValues(
     locationId: values.locationId ?? "",
     categoryId: values.categoryId ?? "",
     equipmentId: values.equipmentId ?? null,
+    unverifiedEquipmentId: values.unverifiedEquipmentId,
     recommendationId: values.recommendationId,
     symptom: values.symptom ?? null,
     isHazardReported: values.isHazardReported ?? false,

@@ -1,6 +1,6 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query"
 import { useListedRowOptions } from "./listedRow"
-import { useAllPagesQuery } from "./pagination"
+import { type PagedQuery, useAllPagesQuery, usePagedQuery } from "./pagination"
 import type { QueryParams, Schemas } from "./types"
 import { type FormPhoto, type Photo, useUploads } from "./uploads"
 import type { MutationDisplayOptions } from "./useApiMutation"
@@ -17,14 +17,29 @@ type EquipmentEdit = WithDataPlate<Schemas["PatchedEquipmentInputRequest"]> & {
 
 type EquipmentFilters = Pick<
   QueryParams<"listEquipment">,
-  "orgId" | "locationId" | "includeArchived"
+  "locationId" | "includeArchived"
 >
 
-/** Fetches every page, so that the whole list is available offline. */
+/** The most IDs that one request for warnings accepts. */
+export const MAX_MATCH_COUNT = 50
+
+/**
+ * Fetches every page, so that the list is searchable offline. `filters` must have a
+ * `locationId`, unless the user's locations pass `isWithinEquipmentLimit`.
+ */
 export function useEquipmentList(
-  filters: EquipmentFilters = {}
+  filters: EquipmentFilters,
+  { enabled = true } = {}
 ): UseQueryResult<Equipment[]> {
-  return useAllPagesQuery("/equipment", { params: { query: filters } })
+  return useAllPagesQuery("/equipment", { params: { query: filters }, enabled })
+}
+
+/** Searches all of the user's locations on the server. Disabled without `search`. */
+export function useEquipmentMatches(search: string): PagedQuery<Equipment> {
+  return usePagedQuery("/equipment", {
+    params: { query: { search, pageSize: MAX_MATCH_COUNT } },
+    enabled: search !== "",
+  })
 }
 
 /** Disabled without `equipmentId`. */

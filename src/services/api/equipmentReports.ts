@@ -4,33 +4,45 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query"
 import { useRuntime } from "services/runtime/useRuntime"
-import { useCurrentUser } from "services/session/useCurrentUser"
 import type { QueryApi } from "./client"
+import { useEquipmentScope } from "./equipmentScope"
 import type { JobDetail } from "./jobs"
 import { useAllPagesQuery } from "./pagination"
-import type { Schemas } from "./types"
+import type { QueryParams, Schemas } from "./types"
 import { getQueryOptions } from "./useApiQuery"
 
 export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
 type JobEquipmentReport = Schemas["JobEquipmentReport"]
 
-/** Lists the equipment that has a warning, including that at `locationId`. */
+type WarningFilters = Pick<
+  QueryParams<"listEquipmentWarnings">,
+  "locationId" | "equipmentIds"
+>
+
+/** Lists the equipment that matches `filters` and has a warning. */
 export function useEquipmentWarnings(
-  locationId?: string
+  filters: WarningFilters,
+  { enabled = true } = {}
 ): UseQueryResult<EquipmentWarningSet[]> {
-  // Only the organisation's unfiltered list is cached for offline use.
-  const query = useCurrentUser().role === "coordinator" ? { locationId } : {}
-  return useAllPagesQuery("/equipment/warnings", { params: { query } })
+  return useAllPagesQuery("/equipment/warnings", {
+    params: { query: filters },
+    enabled,
+  })
 }
 
-export function useEquipmentWarningSet(
-  locationId: string,
+/** Returns a list that includes the warnings of `locationId`'s equipment. */
+export function useLocationWarnings(
+  locationId: string
+): EquipmentWarningSet[] | undefined {
+  return useEquipmentWarnings(useEquipmentScope(locationId)).data
+}
+
+export function findWarningSet(
+  warnings: EquipmentWarningSet[] | undefined,
   equipmentId: string | null
 ): EquipmentWarningSet | undefined {
-  return useEquipmentWarnings(locationId).data?.find(
-    (warnings) => warnings.equipmentId === equipmentId
-  )
+  return warnings?.find((warningSet) => warningSet.equipmentId === equipmentId)
 }
 
 export function getJobEquipmentQueryOptions(

@@ -1,11 +1,13 @@
 import {
   type InfiniteData,
   keepPreviousData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query"
-import { useApi, useRuntime } from "services/runtime/useRuntime"
+import type { CacheRuntime } from "services/runtime/runtime"
+import { useRuntime } from "services/runtime/useRuntime"
 import { type ApiClient, readData } from "./client"
 import { getQueryKey } from "./queryKeys"
 import type {
@@ -14,7 +16,7 @@ import type {
   QueryRequest,
   QueryResponse,
 } from "./types"
-import type { ApiQueryOptions } from "./useApiQuery"
+import type { ApiQueryOptions, CacheScopeOption } from "./useApiQuery"
 
 export const MAX_PAGE_SIZE = 200
 
@@ -79,6 +81,22 @@ export function usePagedQuery<Path extends ListPath, Data = ListRow<Path>[]>(
   )
 }
 
+/** Returns the key and the function of `useAllPagesQuery`, as for `prefetchQuery`. */
+export function getAllPagesQueryOptions<Path extends ListPath>(
+  { api }: CacheRuntime,
+  path: Path,
+  { params, cacheScope }: Partial<QueryRequest<Path>> & CacheScopeOption = {}
+): { queryKey: QueryKey; queryFn(): Promise<ListRow<Path>[]> } {
+  return {
+    // The suffix separates it from a paged query, whose data has another shape.
+    queryKey: [
+      ...getQueryKey(path, params),
+      { hasAllPages: true, ...cacheScope },
+    ],
+    queryFn: () => fetchAllPages(api, path, params),
+  }
+}
+
 /** Loads the whole list at `path`, for data that must be searchable offline. */
 export function useAllPagesQuery<Path extends ListPath, Data = ListRow<Path>[]>(
   path: Path,
@@ -87,15 +105,11 @@ export function useAllPagesQuery<Path extends ListPath, Data = ListRow<Path>[]>(
     ApiQueryOptions<ListRow<Path>[], Data>
   >
 ): UseQueryResult<NoInfer<Data>> {
-  const api = useApi()
+  const runtime = useRuntime()
+  const request = options as Partial<QueryRequest<Path>> | undefined
   return useQuery({
     ...options,
-    // The suffix separates it from a paged query, whose data has another shape.
-    queryKey: [
-      ...getQueryKey(path, options?.params),
-      { hasAllPages: true, ...options?.cacheScope },
-    ],
-    queryFn: () => fetchAllPages(api, path, options?.params),
+    ...getAllPagesQueryOptions(runtime, path, request),
   })
 }
 

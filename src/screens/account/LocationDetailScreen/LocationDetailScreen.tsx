@@ -13,6 +13,7 @@ import { usePermission } from "hooks/usePermission"
 import type { ScreenProps } from "navigation/types"
 import { useTranslation } from "react-i18next"
 import { type Equipment, useEquipmentList } from "services/api/equipment"
+import { useLocationWarnings } from "services/api/equipmentReports"
 import { useLocation } from "services/api/locations"
 import { useApiWrite } from "services/api/useApiWrite"
 import { moveArchivedLast } from "utils/moveArchivedLast"
@@ -29,6 +30,7 @@ export default function LocationDetailScreen({
   const locationQuery = useLocation(locationId)
   const coordinatorCaption = useCoordinatorCaption(locationId)
   const equipmentQuery = useEquipmentList({ locationId, includeArchived: true })
+  const warnings = useLocationWarnings(locationId)
   const updateLocation = useApiWrite("PATCH /locations/{locationId}", {
     params: { path: { locationId } },
   })
@@ -55,6 +57,7 @@ export default function LocationDetailScreen({
     return (
       <EquipmentRow
         equipment={equipment}
+warnings={warnings}
         onPress={() =>
           navigation.navigate("EquipmentDetail", { equipmentId: equipment.id })
         }

@@ -69,8 +69,9 @@ export function usePrefill(params: RequestServiceParams): Prefill | undefined {
     const isUnknown =
       equipment.data ||
       (equipment.error instanceof ApiError && equipment.error.status < 500)
+    const unverifiedEquipmentId = isUnknown ? undefined : values.equipmentId
     return {
-      values: { ...values, locationId, equipmentId: null },
+      values: { ...values, locationId, equipmentId: null, unverifiedEquipmentId },
       orgId,
       equipmentFailure: isUnknown ? "unknown" : "unavailable",
     }

@@ -13,8 +13,6 @@ import { useSetupSteps } from "hooks/useSetupSteps"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { useCategories } from "services/api/categories"
-import { useEquipmentList } from "services/api/equipment"
-import { useEquipmentWarnings } from "services/api/equipmentReports"
 import { useLocations } from "services/api/locations"
 import type { Schemas } from "services/api/types"
 import { useApiQuery } from "services/api/useApiQuery"
@@ -26,6 +24,7 @@ import NewRecommendations from "./components/NewRecommendations/NewRecommendatio
 import CategoryShortcuts from "./components/CategoryShortcuts/CategoryShortcuts"
 import OpenEmergencies from "./components/OpenEmergencies/OpenEmergencies"
 import TaskList from "./components/TaskList/TaskList"
+import { useEquipmentPrefetch } from "./useEquipmentPrefetch"
 
 export default function HomeScreen() {
   const { t } = useTranslation(["restaurant", "common", "setup"])
@@ -38,8 +37,7 @@ export default function HomeScreen() {
   const setupSteps = useSetupSteps()
   // Prefetched, so that the request form works offline.
   useCategories()
-  useEquipmentList()
-  useEquipmentWarnings()
+  useEquipmentPrefetch()
 
   function renderIdle({
     hasJobs,

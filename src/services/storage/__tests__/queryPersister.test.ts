@@ -1,3 +1,5 @@
+import { dehydrate, QueryCache, QueryObserver } from "@tanstack/react-query"
+import { createQueryClient } from "services/api/queryClient"
 import {
   createQueryPersister,
   QUERY_CACHE_KEY,
@@ -14,7 +16,7 @@ function buildClient(queries) {
 }
 
 function persistAndRestore(queries) {
-  const persister = createQueryPersister()
+  const persister = createQueryPersister(new QueryCache())
   persister.persistClient(buildClient(queries))
   persister.flush()
   return persister.restoreClient().clientState.queries
@@ -29,6 +31,33 @@ function buildYearOfJobs() {
       index + 1
     )
   )
+}
+
+/** A query of 20 kB for each of 300 locations. */
+function buildLocationQueries(path) {
+  return Array.from({ length: 300 }, (_, locationId) =>
+    buildQuery(
+      ["get", path, { params: { query: { locationId } } }],
+      "x".repeat(20_000),
+      locationId + 1
+    )
+  )
+}
+
+function createFullQueryClient() {
+  const queryClient = createQueryClient()
+  for (const { queryKey, state } of buildLocationQueries("/equipment")) {
+    queryClient.setQueryData(queryKey, state.data, {
+      updatedAt: state.dataUpdatedAt,
+    })
+  }
+  return queryClient
+}
+
+function persistQueryClient(queryClient) {
+  const persister = createQueryPersister(queryClient.getQueryCache())
+  persister.persistClient(buildClient(dehydrate(queryClient).queries))
+  persister.flush()
 }
 
 afterEach(() => jest.useRealTimers())
@@ -102,6 +131,45 @@ test("a full cache drops an old period's visits", () => {
   expect(storedQueries).not.toContainEqual(pastVisits)
 })
 
+test.each(["/equipment", "/home"])(
+  "%s of 300 locations does not push out the catalog",
+  (path) => {
+    const categories = buildQuery(["get", "/categories"], "x".repeat(60_000))
+
+    expect(
+      persistAndRestore([categories, ...buildLocationQueries(path)])
+    ).toContainEqual(categories)
+  }
+)
+
+test("a full cache keeps a location's equipment, however old", () => {
+  const [equipmentList] = buildLocationQueries("/equipment")
+
+  expect(
+    persistAndRestore([equipmentList, ...buildYearOfJobs()])
+  ).toContainEqual(equipmentList)
+})
+
+test("a long session keeps under 4 million characters in memory", () => {
+  const queryClient = createFullQueryClient()
+
+  persistQueryClient(queryClient)
+
+  expect(JSON.stringify(dehydrate(queryClient)).length).toBeLessThan(4_001_000)
+})
+
+test("an observed query stays in memory, however old", () => {
+  const queryClient = createFullQueryClient()
+  const { queryKey } = buildLocationQueries("/equipment")[0]
+  const observer = new QueryObserver(queryClient, { queryKey, enabled: false })
+  const unsubscribe = observer.subscribe(() => {})
+
+  persistQueryClient(queryClient)
+  unsubscribe()
+
+  expect(queryClient.getQueryData(queryKey)).toBeDefined()
+})
+
 test("a paged list is stored with its first page", () => {
   const data = { pages: ["first", "second"], pageParams: [null, "cursor"] }
 
@@ -116,7 +184,7 @@ test("a paged list is stored with its first page", () => {
 test("changes within the write interval cause one write", () => {
   jest.useFakeTimers()
   const setSpy = jest.spyOn(storage, "set")
-  const persister = createQueryPersister()
+  const persister = createQueryPersister(new QueryCache())
 
   for (let index = 0; index < 100; index += 1) {
     persister.persistClient(buildClient([buildQuery(["get", "/home"], index)]))
@@ -127,7 +195,7 @@ test("changes within the write interval cause one write", () => {
 })
 
 test("removeClient cancels a pending write", () => {
-  const persister = createQueryPersister()
+  const persister = createQueryPersister(new QueryCache())
   persister.persistClient(
     buildClient([buildQuery(["get", "/home"], "private")])
   )

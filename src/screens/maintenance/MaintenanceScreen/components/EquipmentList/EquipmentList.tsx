@@ -2,64 +2,31 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import EquipmentHeading from "components/EquipmentHeading/EquipmentHeading"
 import EquipmentRow from "components/EquipmentRow/EquipmentRow"
+import IconTile from "components/IconTile/IconTile"
+import ListRow from "components/ListRow/ListRow"
 import NoMatches from "components/NoMatches/NoMatches"
 import PagedList from "components/PagedList/PagedList"
 import SearchField from "components/SearchField/SearchField"
 import SelectedLocationChip from "components/SelectedLocationChip/SelectedLocationChip"
-import { useEquipmentSearch } from "hooks/useEquipmentSearch"
-import { useSelectedLocation } from "hooks/useSelectedLocation"
+import { useSearchText } from "hooks/useSearchText"
+import MapPin from "lucide-react-native/icons/map-pin"
 import { useRootNavigation } from "navigation/useRootNavigation"
-import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { useCategories } from "services/api/categories"
-import { useEquipmentList } from "services/api/equipment"
-import { useEquipmentWarnings } from "services/api/equipmentReports"
-import { useLocations } from "services/api/locations"
+import { useDispatch } from "react-redux"
+import { MAX_MATCH_COUNT } from "services/api/equipment"
+import { setSelectedLocation } from "store/workspace"
 import NoEquipment from "./components/NoEquipment/NoEquipment"
-import { buildListItems, type ListItem } from "./listItems"
+import type { ListItem } from "./listItems"
 import styles from "./styles"
+import { useListContent } from "./useListContent"
 
 /** An organisation's equipment, grouped by location, in its own scrollable list. */
 export default function EquipmentList() {
   const { t } = useTranslation("equipment")
   const navigation = useRootNavigation()
-  const equipmentQuery = useEquipmentList()
-  const warnings = useEquipmentWarnings()
-  const locations = useLocations()
-  const selectedLocation = useSelectedLocation()
-  const searchEquipment = useEquipmentSearch(
-    equipmentQuery.data,
-    useCategories().data
-  )
-  const [searchText, setSearchText] = useState("")
-
-  const shownLocations = selectedLocation
-    ? [selectedLocation]
-    : (locations.data ?? [])
-  const emptyLocation =
-    equipmentQuery.data?.length === 0 && locations.data?.length === 1
-      ? locations.data[0]
-      : undefined
-  const query = {
-    ...(locations.data ? equipmentQuery : locations),
-    refetch: () =>
-      Promise.all([
-        equipmentQuery.refetch(),
-        warnings.refetch(),
-        locations.refetch(),
-      ]),
-  }
-
-  function getItems(): ListItem[] {
-    if (!equipmentQuery.data || emptyLocation) return []
-    if (!searchText.trim())
-      return buildListItems(shownLocations, equipmentQuery.data)
-    const equipmentList = searchEquipment(searchText.trim())
-    const matchedLocations = shownLocations.filter(({ id }) =>
-      equipmentList.some((equipment) => equipment.locationId === id)
-    )
-    return buildListItems(matchedLocations, equipmentList)
-  }
+  const dispatch = useDispatch()
+  const { text, setText, search } = useSearchText()
+  const { query, items, warnings, emptyLocation, isTruncated } = useListContent(text.trim(), search)
 
   function renderItem(item: ListItem) {
     switch (item.kind) {
@@ -72,10 +39,20 @@ export default function EquipmentList() {
             location={item.location}
           />
         )
+      case "location":
+        return (
+          <ListRow
+            title={item.location.name}
+            subtitle={t("list.count", { count: item.location.equipmentCount ?? 0 })}
+            leading={<IconTile icon={MapPin} />}
+            onPress={() => dispatch(setSelectedLocation(item.location.id))}
+          />
+        )
       case "equipment":
         return (
           <EquipmentRow
             equipment={item.equipment}
+warnings={warnings}
             onPress={() =>
               navigation.navigate("EquipmentDetail", {
                 equipmentId: item.equipment.id,
@@ -97,8 +74,8 @@ export default function EquipmentList() {
       {!emptyLocation && (
         <Column gap="xs" style={styles.filters}>
           <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
+            value={text}
+            onChangeText={setText}
             placeholder={t("list.search")}
           />
           <SelectedLocationChip />
@@ -106,10 +83,17 @@ export default function EquipmentList() {
       )}
       <PagedList
         query={query}
-        items={getItems()}
+        items={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => renderItem(item)}
+        footer={
+          isTruncated ? (
+            <AppText variant="caption" color="secondary" style={styles.footer}>
+              {t("list.truncated", { total: MAX_MATCH_COUNT })}
+            </AppText>
+          ) : undefined
+        }
         empty={
           emptyLocation ? (
             <NoEquipment locationId={emptyLocation.id} />

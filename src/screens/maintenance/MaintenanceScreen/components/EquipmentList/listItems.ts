@@ -3,6 +3,7 @@ import type { Location } from "services/api/locations"
 
 export type ListItem = { key: string } & (
   | { kind: "heading"; location: Location }
+  | { kind: "location"; location: Location }
   | { kind: "equipment"; equipment: Equipment }
   | { kind: "placeholder" }
 )
@@ -25,4 +26,24 @@ export function buildListItems(
       ? [heading, ...rows]
       : [heading, { kind: "placeholder", key: `${location.id}:placeholder` }]
   })
+}
+
+/** Groups `matches` by `locations`, and omits the locations without a match. */
+export function buildMatchItems(
+  locations: Location[],
+  matches: Equipment[]
+): ListItem[] {
+  const matchedIds = new Set(matches.map(({ locationId }) => locationId))
+  return buildListItems(
+    locations.filter(({ id }) => matchedIds.has(id)),
+    matches
+  )
+}
+
+export function buildLocationItems(locations: Location[]): ListItem[] {
+  return locations.map((location) => ({
+    kind: "location",
+    key: location.id,
+    location,
+  }))
 }

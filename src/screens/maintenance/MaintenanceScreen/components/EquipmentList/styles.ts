@@ -3,5 +3,6 @@ import { spacing } from "styles/theme"
 
 export default StyleSheet.create({
   filters: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.md },
   placeholder: { paddingBottom: spacing.md },
 })

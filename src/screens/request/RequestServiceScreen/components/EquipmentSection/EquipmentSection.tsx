@@ -11,6 +11,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down"
 import { useTranslation } from "react-i18next"
 import type { Category, CategoryGroup } from "services/api/categories"
 import type { Equipment } from "services/api/equipment"
+import { useLocationWarnings } from "services/api/equipmentReports"
 import type { Location } from "services/api/locations"
 import AddEquipmentSheet from "../AddEquipmentSheet/AddEquipmentSheet"
 
@@ -36,6 +37,7 @@ export default function EquipmentSection({
 }: Props) {
   const { t } = useTranslation(["request", "common"])
   const equipmentQuery = useLocationEquipment(location.id)
+  const warnings = useLocationWarnings(location.id)
   const searchEquipment = useEquipmentSearch(equipmentQuery.data, categories)
   const fullList = useDisclosure()
   const addSheet = useDisclosure()
@@ -63,10 +65,13 @@ export default function EquipmentSection({
     const loadedKey = equipmentQuery.data?.length
       ? "categoryStep.noEquipmentMatch"
       : "categoryStep.noEquipment"
+    const missingKey = equipmentQuery.isPaused
+      ? "categoryStep.equipmentOffline"
+      : "categoryStep.equipmentUnavailable"
     return (
       <AppText variant="caption" color="secondary">
         {t(
-          equipmentQuery.data ? loadedKey : "categoryStep.equipmentUnavailable"
+          equipmentQuery.data ? loadedKey : missingKey
         )}
       </AppText>
     )
@@ -87,6 +92,7 @@ export default function EquipmentSection({
         <EquipmentRow
           key={equipment.id}
           equipment={equipment}
+warnings={warnings}
           onPress={() => onSelect(equipment)}
         />
       ))}

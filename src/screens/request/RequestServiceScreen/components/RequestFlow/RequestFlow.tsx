@@ -2,15 +2,17 @@ import { zodResolver } from "@hookform/resolvers/zod"
 import Notice from "components/Notice/Notice"
 import type { SlideDirection } from "components/SlideInView/SlideInView"
 import { useDiscardGuard } from "hooks/useDiscardGuard"
-import { useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { Keyboard } from "react-native"
+import { useDispatch } from "react-redux"
 import { getGuidance } from "screens/request/guidance/symptoms"
 import { requestSchema } from "screens/request/requestForm"
 import type { RequestServiceParams } from "screens/request/routes"
 import type { Category } from "services/api/categories"
 import type { Location } from "services/api/locations"
+import { addRecentLocation } from "store/workspace"
 import { useDraftAutosave } from "../../drafts"
 import { getTypedText, setSymptom, setTypedText } from "../../symptomText"
 import type { Prefill } from "../../usePrefill"
@@ -58,6 +60,11 @@ export default function RequestFlow({
   })
 
   const searchDescriptionRef = useRef("")
+
+  const dispatch = useDispatch()
+  useEffect(() => {
+    if (locationId) dispatch(addRecentLocation(locationId))
+  }, [dispatch, locationId])
 
   // A rejected request stays in the outbox while it is edited, so it has no draft.
   const isEditingQueuedItem = params.queuedClientId === prefill.values.clientId
