@@ -7,7 +7,10 @@ import { useEquipmentScope } from "services/api/equipmentScope"
 export function useLocationEquipment(
   locationId: string
 ): QueryState<Equipment[]> {
-  const { data, error, isPaused, refetch } = useEquipmentList(useEquipmentScope(locationId), { enabled: locationId !== "" })
+  const { data, error, isPaused, refetch } = useEquipmentList(
+    useEquipmentScope(locationId),
+    { enabled: locationId !== "" }
+  )
   const equipmentList = useMemo(
     () => data?.filter((equipment) => equipment.locationId === locationId),
     [data, locationId]

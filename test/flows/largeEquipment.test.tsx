@@ -26,9 +26,16 @@ async function createStockedLocation(restaurant, name, count) {
   return location
 }
 
-/** Returns the equipment lists' responses, which grow as the app receives them. */
-function recordResponses() {
-  return network.recordResponses(EQUIPMENT_LISTS)
+/** Returns an array that gains each response to `account`'s requests for `pattern`. */
+function recordResponses(account = group.approver, pattern = EQUIPMENT_LISTS) {
+  const responses: { byteCount: number }[] = []
+  network.interceptRequests(pattern, async (request) => {
+    const { pathname, search } = new URL(request.url)
+    const body = await account.api.get(pathname + search)
+    responses.push({ byteCount: Buffer.byteLength(JSON.stringify(body)) })
+    return Response.json(body)
+  })
+  return responses
 }
 
 async function restartOffline(app) {
@@ -111,7 +118,7 @@ describe("offline after a restart", () => {
   test("the request form lists the equipment of the user's own location", async () => {
     const locationIds = [group.harbor.id]
     const account = await createManager(group, { locationIds })
-    const responses = network.recordResponses(/^GET \/(equipment|categories)$/)
+    const responses = recordResponses(account, /^GET \/(equipment|categories)$/)
     const app = await renderApp({ account })
     await waitFor(() => expect(responses).toHaveLength(2))
     await screen.findByLabelText("Scan a label")

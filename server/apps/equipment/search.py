@@ -22,7 +22,9 @@ def build_equipment_search(search: str) -> Q:
 def _build_search_text() -> Func:
     """Return the searched columns as one text, in the form of `normalize_text`."""
     columns = ("label", "area", "make", "model", "serial", "location__name")
-    names = (KeyTextTransform(code, "category__names") for code, _ in settings.LANGUAGES)
+    names = (
+        KeyTextTransform(code, "category__names") for code, _ in settings.LANGUAGES
+    )
     text = Func(
         Value(" "), *columns, *names, function="concat_ws", output_field=TextField()
     )

@@ -32,10 +32,7 @@ function getTag(
 
 export default function EquipmentRow({ equipment, warnings, onPress }: Props) {
   const { t } = useTranslation("equipment")
-  const tag = getTag(
-    equipment,
-    findWarningSet(warnings, equipment.id)
-  )
+  const tag = getTag(equipment, findWarningSet(warnings, equipment.id))
 
   return (
     <ListRow

@@ -41,6 +41,7 @@ const JOBS: QueryPath[] = [
 
 const EQUIPMENT: QueryPath[] = [
   "/setup",
+  "/locations",
   "/equipment",
   "/equipment/warnings",
   "/equipment/{equipmentId}",

@@ -86,7 +86,7 @@ export function createRuntime(device: DeviceServices): Runtime {
     transfers,
     outbox: new Outbox({ api, publicApi, device, queryClient, transfers }),
     queryClient,
-    queryPersister: createQueryPersister(),
+    queryPersister: createQueryPersister(queryClient.getQueryCache()),
     store,
     // Discarded forms leave orphaned photo files.
     storePersistor: persistStore(store, null, () => {

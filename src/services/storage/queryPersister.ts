@@ -4,7 +4,12 @@ import type {
   Persister,
 } from "@tanstack/react-query-persist-client"
 import { hasUnconfirmedData } from "services/api/cacheReload"
-import { type DehydratedQuery, isInfiniteData, isOpenVisitList, sortByPriority } from "./queryPriority"
+import {
+  type DehydratedQuery,
+  isInfiniteData,
+  isOpenVisitList,
+  sortByPriority,
+} from "./queryPriority"
 import { readJson, storage, writeJson } from "./storage"
 
 type SizedQuery = { query: DehydratedQuery; characterCount: number }
@@ -88,7 +93,10 @@ function selectQueries(
 }
 
 /** Keeps every query that is in use, whatever its priority. */
-function evictQueries(queryCache: QueryCache, sizedQueries: SizedQuery[]): void {
+function evictQueries(
+  queryCache: QueryCache,
+  sizedQueries: SizedQuery[]
+): void {
   const keptQueries = new Set(
     selectQueries(sizedQueries, MAX_MEMORY_CHARACTER_COUNT)
   )

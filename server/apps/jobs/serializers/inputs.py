@@ -122,6 +122,10 @@ class JobInputSerializer(RequestInputSerializer):
     location_id = serializers.UUIDField()
     urgency = EnumField(Urgency)
     recommendation_id = serializers.UUIDField(required=False, allow_null=True)
+    unverified_equipment_id = serializers.UUIDField(
+        required=False,
+        help_text="Replaces a null `equipmentId` if it is in use at the location.",
+    )
 
 
 class UrgencyInputSerializer(serializers.Serializer):

@@ -57,7 +57,7 @@ export default function LocationDetailScreen({
     return (
       <EquipmentRow
         equipment={equipment}
-warnings={warnings}
+        warnings={warnings}
         onPress={() =>
           navigation.navigate("EquipmentDetail", { equipmentId: equipment.id })
         }

@@ -71,7 +71,12 @@ export function usePrefill(params: RequestServiceParams): Prefill | undefined {
       (equipment.error instanceof ApiError && equipment.error.status < 500)
     const unverifiedEquipmentId = isUnknown ? undefined : values.equipmentId
     return {
-      values: { ...values, locationId, equipmentId: null, unverifiedEquipmentId },
+      values: {
+        ...values,
+        locationId,
+        equipmentId: null,
+        unverifiedEquipmentId,
+      },
       orgId,
       equipmentFailure: isUnknown ? "unknown" : "unavailable",
     }

@@ -26,7 +26,10 @@ export default function EquipmentList() {
   const navigation = useRootNavigation()
   const dispatch = useDispatch()
   const { text, setText, search } = useSearchText()
-  const { query, items, warnings, emptyLocation, isTruncated } = useListContent(text.trim(), search)
+  const { query, items, warnings, emptyLocation, isTruncated } = useListContent(
+    text.trim(),
+    search
+  )
 
   function renderItem(item: ListItem) {
     switch (item.kind) {
@@ -43,7 +46,9 @@ export default function EquipmentList() {
         return (
           <ListRow
             title={item.location.name}
-            subtitle={t("list.count", { count: item.location.equipmentCount ?? 0 })}
+            subtitle={t("list.count", {
+              count: item.location.equipmentCount ?? 0,
+            })}
             leading={<IconTile icon={MapPin} />}
             onPress={() => dispatch(setSelectedLocation(item.location.id))}
           />
@@ -52,7 +57,7 @@ export default function EquipmentList() {
         return (
           <EquipmentRow
             equipment={item.equipment}
-warnings={warnings}
+            warnings={warnings}
             onPress={() =>
               navigation.navigate("EquipmentDetail", {
                 equipmentId: item.equipment.id,

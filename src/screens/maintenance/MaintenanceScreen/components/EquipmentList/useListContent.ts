@@ -45,7 +45,8 @@ function useCachedContent(text: string): ListContent | undefined {
   const locationsQuery = useLocations()
   const selectedLocation = useSelectedLocation()
   const locations = locationsQuery.data
-  const hasOneList = locations !== undefined && isWithinEquipmentLimit(locations)
+  const hasOneList =
+    locations !== undefined && isWithinEquipmentLimit(locations)
   const scope = hasOneList ? {} : { locationId: selectedLocation?.id }
   const enabled = hasOneList || selectedLocation !== undefined
   const equipmentQuery = useEquipmentList(scope, { enabled })

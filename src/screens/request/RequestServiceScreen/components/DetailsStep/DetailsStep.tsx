@@ -21,7 +21,10 @@ import { triageRequest } from "screens/request/guidance/triage"
 import type { RequestValues } from "screens/request/requestForm"
 import type { Category } from "services/api/categories"
 import { useEquipment } from "services/api/equipment"
-import { findWarningSet, useLocationWarnings } from "services/api/equipmentReports"
+import {
+  findWarningSet,
+  useLocationWarnings,
+} from "services/api/equipmentReports"
 import type { Location } from "services/api/locations"
 import { isStoredPhoto } from "services/api/uploads"
 import type { RequestInput } from "services/outbox/types"
@@ -67,7 +70,10 @@ export default function DetailsStep({
   )
   const equipment = useEquipment(values.equipmentId ?? undefined).data
   const coordinatorCaption = useCoordinatorCaption(location.id)
-  const warnings = findWarningSet(useLocationWarnings(location.id), values.equipmentId)
+  const warnings = findWarningSet(
+    useLocationWarnings(location.id),
+    values.equipmentId
+  )
   const queuedItem = useQueuedRequests().find(
     ({ clientId }) => clientId === values.clientId
   )

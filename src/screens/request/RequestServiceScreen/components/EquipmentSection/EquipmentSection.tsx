@@ -70,9 +70,7 @@ export default function EquipmentSection({
       : "categoryStep.equipmentUnavailable"
     return (
       <AppText variant="caption" color="secondary">
-        {t(
-          equipmentQuery.data ? loadedKey : missingKey
-        )}
+        {t(equipmentQuery.data ? loadedKey : missingKey)}
       </AppText>
     )
   }
@@ -92,7 +90,7 @@ export default function EquipmentSection({
         <EquipmentRow
           key={equipment.id}
           equipment={equipment}
-warnings={warnings}
+          warnings={warnings}
           onPress={() => onSelect(equipment)}
         />
       ))}

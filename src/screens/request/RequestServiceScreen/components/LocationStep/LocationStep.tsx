@@ -28,7 +28,10 @@ type Props = {
   onSelect: (locationId: string) => void
 }
 
-function moveRecentFirst(locations: Location[], recentIds: string[] = []): Location[] {
+function moveRecentFirst(
+  locations: Location[],
+  recentIds: string[] = []
+): Location[] {
   const recentLocations = recentIds.flatMap(
     (recentId) => locations.find(({ id }) => id === recentId) ?? []
   )
@@ -47,9 +50,15 @@ export default function LocationStep({
   const fullList = useDisclosure()
   const isSearchable = locations.length > MAX_ITEMS_WITHOUT_SEARCH
   const matches = isSearchable
-    ? filterByWords(moveRecentFirst(locations, recentIds), searchText, ({ name, street, city }) => [name, street, city])
+    ? filterByWords(
+        moveRecentFirst(locations, recentIds),
+        searchText,
+        ({ name, street, city }) => [name, street, city]
+      )
     : locations
-  const visibleLocations = fullList.isOpen ? matches : matches.slice(0, COLLAPSED_ROW_COUNT)
+  const visibleLocations = fullList.isOpen
+    ? matches
+    : matches.slice(0, COLLAPSED_ROW_COUNT)
 
   return (
     <StepScreen
@@ -63,7 +72,11 @@ export default function LocationStep({
         {t("location.question")}
       </AppText>
       {isSearchable && (
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("common:actions.search")} />
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t("common:actions.search")}
+        />
       )}
       <Column>
         {visibleLocations.map(({ id, name, street, city }) => (
@@ -77,7 +90,11 @@ export default function LocationStep({
         ))}
       </Column>
       {visibleLocations.length < matches.length && (
-        <TextButton label={t("location.showAll", { total: matches.length })} trailingIcon={ChevronDown} onPress={fullList.open} />
+        <TextButton
+          label={t("location.showAll", { total: matches.length })}
+          trailingIcon={ChevronDown}
+          onPress={fullList.open}
+        />
       )}
       {isSearchable && matches.length === 0 && <NoMatches />}
       {locations.length === 0 && (
