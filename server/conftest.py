@@ -1,4 +1,5 @@
 import pytest
+from django.db import connection
 from django.db.models.signals import post_migrate
 from django.test import override_settings
 from django.utils import translation
@@ -26,10 +27,18 @@ def reset_circuit_breaker(monkeypatch):
     monkeypatch.setattr(publishing, "_circuit_breaker", publishing.CircuitBreaker())
 
 
+def disable_autovacuum():
+    """Autovacuum records a table of uncommitted rows as empty, which ruins plans."""
+    with connection.cursor() as cursor:
+        for table in connection.introspection.table_names():
+            cursor.execute(f'ALTER TABLE "{table}" SET (autovacuum_enabled = false)')
+
+
 @pytest.fixture(scope="session")
 def django_db_setup(django_db_setup, django_db_blocker):
     """Extend `django_db_setup` to restore the catalog after each database flush."""
     with django_db_blocker.unblock():
+        disable_autovacuum()
         categories = list(ServiceCategory.objects.all())
 
     def restore_categories(**kwargs):
