@@ -622,6 +622,11 @@ paths:
           maximum: 200
           minimum: 1
           default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
       tags:
       - equipment
       security:
@@ -906,6 +911,14 @@ paths:
         schema:
           type: string
           minLength: 1
+      - in: query
+        name: equipmentIds
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
       - in: query
         name: locationId
         schema:
@@ -9751,6 +9764,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        unverifiedEquipmentId:
+          type: string
+          format: uuid
+          description: Replaces a null `equipmentId` if it is in use at the location.
       required:
       - categoryId
       - description
@@ -10402,6 +10419,9 @@ components:
           type: boolean
         isArchived:
           type: boolean
+        equipmentCount:
+          type: integer
+          description: The equipment in use. Only a list's rows have it.
       required:
       - accessNotes
       - city
