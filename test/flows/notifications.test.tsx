@@ -50,11 +50,9 @@ test.each([
   ["kind=unknown&topic=jobs", "Notifications"],
 ])("a push link with %s opens %s", async (query, routeName) => {
   const { approver } = await createRestaurant()
+  const { device } = await renderApp({ account: approver })
 
-  await renderApp({
-    account: approver,
-    link: `pilotlight://notifications?${query}`,
-  })
+  device.receiveLink(`pilotlight://notifications?${query}`)
 
   await waitFor(() =>
     expect(containerRef.getCurrentRoute()?.name).toBe(routeName)
