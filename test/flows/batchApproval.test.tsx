@@ -50,6 +50,15 @@ async function startHeldBatch() {
   return releaseRequests
 }
 
+/** Waits for each row in turn, so that one timeout covers one request. */
+async function waitForResults(resultText, rowCount) {
+  for (let index = 0; index < rowCount; index++) {
+    await waitFor(() =>
+      expect(screen.queryAllByText(resultText).length).toBeGreaterThan(index)
+    )
+  }
+}
+
 test("twenty invoices are approved in three taps from Home, and paid in three more", async () => {
   const scenarios = await createMatchingInvoices(Array(20).fill("100.10"))
   await addCard(scenarios[0].approver)
@@ -61,7 +70,10 @@ test("twenty invoices are approved in three taps from Home, and paid in three mo
   ]
   const paymentTaps = ["Pay vendors", "Pay $2,002.00", "Pay $2,002.00"]
 
-  for (const label of [...approvalTaps, ...paymentTaps]) await pressText(label)
+  for (const label of approvalTaps) await pressText(label)
+  await waitForResults("Approved", 20)
+  for (const label of paymentTaps) await pressText(label)
+  await waitForResults("Paid", 20)
 
   await screen.findByText("20 invoices paid · $2,002.00")
   expect(await fetchJobStatuses(scenarios)).toEqual(Array(20).fill("paid"))

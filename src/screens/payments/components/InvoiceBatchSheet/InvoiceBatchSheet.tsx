@@ -77,6 +77,15 @@ export default function InvoiceBatchSheet({
     }
   }
 
+  const summary = (
+    <BatchSummary
+      items={items}
+      kind={action.kind}
+      currency={currency}
+      isRunning={isRunning}
+    />
+  )
+
   return (
     <Sheet
       title={title}
@@ -84,16 +93,11 @@ export default function InvoiceBatchSheet({
       isBusy={isRunning}
       onClose={onClose}
       onDismissed={onDismissed}
-      headerContent={
-        <BatchSummary
-          items={items}
-          kind={action.kind}
-          currency={currency}
-          isRunning={isRunning}
-        />
-      }
+      // The result scrolls, since with large text it would leave the rows no room.
+      headerContent={isRunning && summary}
       {...getButtons()}
     >
+      {!isRunning && summary}
       <Column>
         {(isRunning ? items : moveSucceededLast(items)).map((item) => (
           <BatchItemRow
