@@ -8,7 +8,13 @@ import {
 } from "@tanstack/react-query"
 import type { CacheRuntime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
-import { type ApiClient, readData } from "./client"
+import { type ApiClient, NOT_MODIFIED_STATUS } from "./client"
+import {
+  joinPages,
+  shareListStructure,
+  splitPages,
+  type TaggedPage,
+} from "./pageValidators"
 import { getQueryKey } from "./queryKeys"
 import type {
   OptionsArgument,
@@ -83,17 +89,24 @@ export function usePagedQuery<Path extends ListPath, Data = ListRow<Path>[]>(
 
 /** Returns the key and the function of `useAllPagesQuery`, as for `prefetchQuery`. */
 export function getAllPagesQueryOptions<Path extends ListPath>(
-  { api }: CacheRuntime,
+  { api, queryClient }: CacheRuntime,
   path: Path,
   { params, cacheScope }: Partial<QueryRequest<Path>> & CacheScopeOption = {}
-): { queryKey: QueryKey; queryFn(): Promise<ListRow<Path>[]> } {
+): {
+  queryKey: QueryKey
+  queryFn(): Promise<ListRow<Path>[]>
+  structuralSharing: typeof shareListStructure
+} {
+  // The suffix separates it from a paged query, whose data has another shape.
+  const queryKey = [
+    ...getQueryKey(path, params),
+    { hasAllPages: true, ...cacheScope },
+  ]
   return {
-    // The suffix separates it from a paged query, whose data has another shape.
-    queryKey: [
-      ...getQueryKey(path, params),
-      { hasAllPages: true, ...cacheScope },
-    ],
-    queryFn: () => fetchAllPages(api, path, params),
+    queryKey,
+    queryFn: () =>
+      fetchAllPages(api, path, params, queryClient.getQueryData(queryKey)),
+    structuralSharing: shareListStructure,
   }
 }
 
@@ -113,20 +126,36 @@ export function useAllPagesQuery<Path extends ListPath, Data = ListRow<Path>[]>(
   })
 }
 
+/** Reuses each page of `cachedRows` that the server reports as unchanged. */
 export async function fetchAllPages<Path extends ListPath>(
   api: ApiClient,
   path: Path,
-  params?: QueryRequest<Path>["params"]
+  params?: QueryRequest<Path>["params"],
+  cachedRows?: ListRow<Path>[]
 ): Promise<ListRow<Path>[]> {
-  const rows: ListRow<Path>[] = []
+  const cachedPages = splitPages(cachedRows)
+  const pages: TaggedPage<ListRow<Path>>[] = []
   let cursor: string | undefined
   do {
     const query = { ...params?.query, cursor, pageSize: MAX_PAGE_SIZE }
-    const page = await readData<Page<ListRow<Path>>>(
-      api.GET(path as never, { params: { ...params, query } } as never)
-    )
-    rows.push(...page.results)
+    const cachedPage = cachedPages[pages.length]
+    const page = await fetchPage(api, path, { ...params, query }, cachedPage)
+    pages.push(page)
     cursor = getNextCursor(page)
   } while (cursor)
-  return rows
+  return joinPages(pages)
+}
+
+async function fetchPage<Row>(
+  api: ApiClient,
+  path: ListPath,
+  params: object,
+  cachedPage?: TaggedPage<Row>
+): Promise<TaggedPage<Row>> {
+  const headers = { "If-None-Match": cachedPage?.etag }
+  const { data, response }: { data?: unknown; response: Response } =
+    await api.GET(path as never, { params, headers } as never)
+  return cachedPage && response.status === NOT_MODIFIED_STATUS
+    ? cachedPage
+    : { ...(data as Page<Row>), etag: response.headers.get("ETag") }
 }
