@@ -7314,6 +7314,42 @@ components:
       required:
       - next
       - results
+    ChangeScope:
+      type: object
+      properties:
+        locationId:
+          type: string
+          format: uuid
+        equipmentId:
+          type: string
+          format: uuid
+          nullable: true
+          description: With the topic `equipment`, null means any.
+        nextSteps:
+          type: array
+          items:
+            type: string
+          description: The job's `nextStep` before and after the change, in any order.
+        topics:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeTopic'
+          description: What may have changed besides the job and its list row.
+      required:
+      - equipmentId
+      - locationId
+      - nextSteps
+      - topics
+    ChangeTopic:
+      type: string
+      enum:
+      - counts
+      - dispatch
+      - emergencies
+      - equipment
+      - invoices
+      - maintenance
+      - visits
     ClaimInputRequest:
       type: object
       properties:
@@ -13809,15 +13845,22 @@ components:
           type: string
           format: uuid
           nullable: true
+        scope:
+          allOf:
+          - $ref: '#/components/schemas/ChangeScope'
+          nullable: true
+          description: Limits what a job's event can have changed.
       required:
       - jobId
       - notificationId
+      - scope
       - type
     SocketEventType:
       type: string
       enum:
       - job_changed
       - message_created
+      - message_received
       - notification_created
       - unread_changed
       - maintenance_changed

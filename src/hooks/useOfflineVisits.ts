@@ -4,6 +4,7 @@ import { useEffect } from "react"
 import type { Visit } from "services/api/jobs"
 import { prefetchVisitJobs } from "services/api/visitPrefetch"
 import { useRuntime } from "services/runtime/useRuntime"
+import { useCurrentUser } from "services/session/useCurrentUser"
 import { useAppSelector } from "store/store"
 import { useVisits } from "./useVisits"
 
@@ -19,12 +20,14 @@ export function useOfflineVisits(): void {
   const locationId = useAppSelector(
     (state) => state.workspace.selectedLocationId
   )
+  // A vendor may lose the signal just after a booking, and then needs the visit.
+  const isBackground = useCurrentUser().role !== "vendor"
   const {
     data: visits,
     dataUpdatedAt,
     hasNextPage,
     fetchNextPage,
-  } = useVisits(locationId)
+  } = useVisits(locationId, { isBackground })
 
   useEffect(() => {
     const lastVisit = visits?.at(-1)

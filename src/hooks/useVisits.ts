@@ -4,13 +4,18 @@ import {
   type PagedQuery,
   usePagedQuery,
 } from "services/api/pagination"
+import { BACKGROUND_QUERY_OPTIONS } from "services/api/visibility"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
 /** The open visits of the user's vendor or restaurant, at `locationId` if it is given. */
-export function useVisits(locationId?: string | null): PagedQuery<Visit> {
+export function useVisits(
+  locationId?: string | null,
+  { isBackground = false } = {}
+): PagedQuery<Visit> {
   return usePagedQuery("/visits", {
+    ...(isBackground && BACKGROUND_QUERY_OPTIONS),
     enabled: useCurrentUser().role !== "coordinator",
-    // A change refetches every loaded page, and an office loads a whole week.
+    // An office loads a whole week.
     params: {
       query: { locationId: locationId ?? undefined, pageSize: MAX_PAGE_SIZE },
     },

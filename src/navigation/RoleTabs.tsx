@@ -26,14 +26,14 @@ export default function RoleTabs(): ReactNode {
   useAccountSync()
 
   // A tab stays mounted, so only a focus event makes its stale queries refetch.
-  function handleTabPress() {
+  function handleTabChange() {
     queryClient.getQueryCache().onFocus()
   }
 
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      screenListeners={{ tabPress: handleTabPress }}
+      screenListeners={{ state: handleTabChange }}
       screenOptions={{ headerShown: false, animation: "fade" }}
     >
       {listTabNames(user).map((name) => (

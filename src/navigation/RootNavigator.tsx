@@ -6,6 +6,7 @@ import type { ComponentType, ReactNode } from "react"
 import InviteSignOutSheet from "screens/account/components/InviteSignOutSheet/InviteSignOutSheet"
 import { authScreens } from "screens/auth/routes"
 import LiveUpdates from "screens/notifications/components/LiveUpdates/LiveUpdates"
+import { useRuntime } from "services/runtime/useRuntime"
 import {
   CurrentUserContext,
   useSessionUser,
@@ -32,12 +33,18 @@ export default function RootNavigator(): ReactNode {
     inviteConfirmation.open
   )
   const openSignInAfterExpiry = useSignInAfterExpiry()
-  const handleStateChange = useErrorToastDismissal()
+  const dismissErrorToast = useErrorToastDismissal()
+  const { refresher } = useRuntime()
   const screens = user
     ? Object.entries(signedInScreens).filter(([name]) =>
         canOpenRoute(user, name)
       )
     : Object.entries(authScreens)
+
+  function handleStateChange() {
+    dismissErrorToast()
+    refresher.refreshVisibleQueries()
+  }
 
   function handleReady() {
     handleStateChange()

@@ -25,6 +25,7 @@ SEND_TIMEOUT_SECONDS = 2
 class SocketEventType(models.TextChoices):
     JOB_CHANGED = "job_changed"
     MESSAGE_CREATED = "message_created"
+    MESSAGE_RECEIVED = "message_received"
     NOTIFICATION_CREATED = "notification_created"
     UNREAD_CHANGED = "unread_changed"
     MAINTENANCE_CHANGED = "maintenance_changed"
@@ -37,19 +38,60 @@ class SocketEventType(models.TextChoices):
     PONG = "pong"
 
 
+class ChangeTopic(models.TextChoices):
+    """A group of responses that only some changes to a job can alter."""
+
+    COUNTS = "counts"
+    DISPATCH = "dispatch"
+    EMERGENCIES = "emergencies"
+    EQUIPMENT = "equipment"
+    INVOICES = "invoices"
+    MAINTENANCE = "maintenance"
+    VISITS = "visits"
+
+
+@dataclass(frozen=True)
+class ChangeScope:
+    """Derives from a job's list row, so send it only to users who see that row."""
+
+    location_id: UUID
+    equipment_id: UUID | None
+    next_steps: tuple[str, ...]
+    topics: tuple[ChangeTopic, ...]
+
+
 @dataclass(frozen=True)
 class SocketEvent:
-    """Carries only IDs, so that all content passes the REST visibility rules."""
+    """Carries no content, so that all of it passes the REST visibility rules."""
 
     type: SocketEventType
     job_id: UUID | None = None
     notification_id: UUID | None = None
+    scope: ChangeScope | None = None
+
+
+class ChangeScopeSerializer(serializers.Serializer):
+    location_id = serializers.UUIDField()
+    equipment_id = serializers.UUIDField(
+        allow_null=True, help_text="With the topic `equipment`, null means any."
+    )
+    next_steps = serializers.ListField(
+        child=serializers.CharField(),
+        help_text="The job's `nextStep` before and after the change, in any order.",
+    )
+    topics = serializers.ListField(
+        child=EnumField(ChangeTopic),
+        help_text="What may have changed besides the job and its list row.",
+    )
 
 
 class SocketEventSerializer(serializers.Serializer):
     type = EnumField(SocketEventType)
     job_id = serializers.UUIDField(allow_null=True)
     notification_id = serializers.UUIDField(allow_null=True)
+    scope = ChangeScopeSerializer(
+        allow_null=True, help_text="Limits what a job's event can have changed."
+    )
 
 
 def get_user_group(user_id: UUID) -> str:

@@ -11,7 +11,8 @@ from django.utils import timezone
 from apps.accounts.models import User
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
-from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.common.sockets import publish_record_event
+from apps.jobs.change_scopes import build_row_event
 from apps.jobs.contacts import list_escalation_contacts
 from apps.jobs.enums import NextStep
 from apps.jobs.models import Job
@@ -43,8 +44,7 @@ def _offer_reassignment(job: Job) -> None:
     if job.next_step != NextStep.ACCEPT_ASSIGNMENT:
         return
     # `allowedActions` has changed with time alone, so open apps must reload the job.
-    job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
-    publish_record_event(job.get_ownership(None), job_changed)
+    publish_record_event(job.get_ownership(None), build_row_event(job))
     send_job_notification("reassignment_offered", job, job.assignment)
 
 

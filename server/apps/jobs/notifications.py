@@ -9,6 +9,7 @@ from apps.common.access import Ownership
 from apps.common.roles import Role
 from apps.common.sockets import SocketEvent, SocketEventType, publish_events
 from apps.jobs.callbacks import get_callback_repairs
+from apps.jobs.change_scopes import build_event_scope
 from apps.jobs.email_details import list_email_details
 from apps.jobs.enums import JobEventKind, JobStatus, NextStep, Urgency
 from apps.jobs.models import Assignment, Job, JobEvent
@@ -25,10 +26,11 @@ from apps.notifications.services import send_notification
 EMERGENCY_START_KINDS = (JobEventKind.JOB_SUBMITTED, JobEventKind.URGENCY_CHANGED)
 
 
-def broadcast_event(event: JobEvent, *, previous_visit_start: datetime | None) -> None:
+def broadcast_event(event: JobEvent, *, previous_job: Job) -> None:
     """Publish `event` to its job's sockets, and send its notification if it has one."""
     job, assignment = event.job, event.assignment
-    _publish_job_change(event)
+    previous_visit_start = previous_job.visit_start
+    _publish_job_change(event, previous_job)
     if assignment and assignment.ended_at:
         _notify_assignment_end(event, assignment, previous_visit_start)
     elif event.previous_technician_id:
@@ -112,13 +114,22 @@ def _set_invoice_details(notification: Notification, job: Job) -> None:
             notification.due_on = invoice.due_on
 
 
-def _publish_job_change(event: JobEvent) -> None:
+def _publish_job_change(event: JobEvent, previous_job: Job) -> None:
+    """Publish `job_changed`, without its scope to a party that just lost the job."""
+    job = event.job
     groups = {
-        *event.job.get_ownership(event.assignment).get_socket_groups(),
+        *job.get_ownership(event.assignment).get_socket_groups(),
         *_get_previous_ownership(event).get_socket_groups(),
     }
-    job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=event.job.id)
-    publish_events([(group, job_changed) for group in groups])
+    current_groups = job.get_ownership(job.assignment).get_socket_groups()
+    unscoped_event = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
+    scoped_event = replace(unscoped_event, scope=build_event_scope(event, previous_job))
+    publish_events(
+        [
+            (group, scoped_event if group in current_groups else unscoped_event)
+            for group in groups
+        ]
+    )
 
 
 def _get_previous_ownership(event: JobEvent) -> Ownership:

@@ -1,9 +1,25 @@
+from collections.abc import Iterable
+from uuid import UUID
+
 from django.utils import timezone
 
 from apps.accounts.models import User
-from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.common.sockets import (
+    SocketEvent,
+    SocketEventType,
+    get_user_group,
+    publish_events,
+    publish_record_event,
+)
+from apps.jobs.change_scopes import build_row_event
 from apps.jobs.models import Assignment, Job
 from apps.notifications.models import UNREAD_EMAIL_DELAY, UnreadMessage
+
+
+def publish_unread_message(job: Job, user_ids: Iterable[UUID]) -> None:
+    """Send `message_received` to `user_ids`, whose unread count of `job` has grown."""
+    event = build_row_event(job, event_type=SocketEventType.MESSAGE_RECEIVED)
+    publish_events([(get_user_group(user_id), event) for user_id in user_ids])
 
 
 def deliver_shared_messages(job: Job, assignment: Assignment) -> None:
@@ -28,6 +44,7 @@ def deliver_shared_messages(job: Job, assignment: Assignment) -> None:
     )
     event = SocketEvent(SocketEventType.MESSAGE_CREATED, job_id=job.id)
     publish_record_event(ownership, event)
+    publish_unread_message(job, [user.id for user in users])
 
 
 def deliver_earlier_messages(job: Job, technician: User) -> None:

@@ -19,6 +19,7 @@ from apps.common.sockets import (
 from apps.files.selectors import get_own_upload
 from apps.jobs.models import Job
 from apps.jobs.notifications import send_job_notification
+from apps.jobs.shared_messages import publish_unread_message
 from apps.jobs.workflow.transitions import get_change_time
 from apps.messaging import rate_limits
 from apps.messaging.models import Message
@@ -119,6 +120,7 @@ def _broadcast_message(message: Message, job: Job) -> None:
         excerpt=message.text,
         created_at=message.created_at,
     )
+    publish_unread_message(job, recipient_ids)
     # The inbox contains only the latest message of each thread.
     InboxEntry.objects.filter(
         user_id__in=recipient_ids,

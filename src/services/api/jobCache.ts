@@ -14,9 +14,6 @@ export type JobFilters = Omit<
 
 const JOB_LISTS = { queryKey: getQueryKey("/jobs") }
 
-/** The lists with a sync in progress, and whether another was requested since. */
-const runningSyncs = new WeakMap<Query, { isRepeatNeeded: boolean }>()
-
 export function getJobQueryKey(jobId: string): QueryKey {
   return getQueryKey("/jobs/{jobId}", { path: { jobId } })
 }
@@ -53,7 +50,7 @@ export function refreshJob(
 
 /** Applies `fields` to the row of `jobId` in every cached list. */
 export function patchJobRow(
-  { queryClient }: CacheRuntime,
+  { queryClient, refresher }: CacheRuntime,
   jobId: string,
   fields: Partial<Schemas["JobSummary"]>
 ): void {
@@ -75,40 +72,12 @@ export function patchJobRow(
         })),
       }
   )
-  queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
-  queryClient.invalidateQueries({ queryKey: getQueryKey("/home") })
+  refresher.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
+  refresher.invalidateQueries({ queryKey: getQueryKey("/home") })
 }
 
-/** Patches each mounted job list with what changed since it was last synced. */
-export async function syncJobLists(runtime: CacheRuntime): Promise<void> {
-  const { queryClient } = runtime
-  queryClient.invalidateQueries({ ...JOB_LISTS, type: "inactive" })
-  const mountedLists = queryClient
-    .getQueryCache()
-    .findAll({ ...JOB_LISTS, type: "active" })
-  // A list that fails keeps its `syncedAt`, so the next sync covers the gap.
-  await Promise.allSettled(mountedLists.map((list) => syncList(runtime, list)))
-}
-
-async function syncList(runtime: CacheRuntime, list: Query): Promise<void> {
-  const runningSync = runningSyncs.get(list)
-  if (runningSync) {
-    runningSync.isRepeatNeeded = true
-    return
-  }
-  const sync = { isRepeatNeeded: true }
-  runningSyncs.set(list, sync)
-  try {
-    while (sync.isRepeatNeeded) {
-      sync.isRepeatNeeded = false
-      await applyListChanges(runtime, list)
-    }
-  } finally {
-    runningSyncs.delete(list)
-  }
-}
-
-async function applyListChanges(
+/** Patches the job list `list` with what changed since it was last synced. */
+export async function syncJobList(
   { api, queryClient }: CacheRuntime,
   list: Query
 ): Promise<void> {

@@ -60,16 +60,16 @@ function mergeNewestPage(
     : { pages: [page], pageParams: [null] }
 }
 
+/** Replaces the cached copies of `messages`, whose author may have a new name. */
 function addMessages(thread: Thread, messages: readonly Message[]): Thread {
-  const newMessages = messages.filter((message) => !hasMessage(thread, message))
-  const pages = thread.pages.map((page, pageIndex) =>
-    pageIndex === 0
-      ? {
-          ...page,
-          results: [...newMessages, ...page.results].sort(compareNewestFirst),
-        }
-      : page
-  )
+  const messageIds = new Set(messages.map(({ id }) => id))
+  const pages = thread.pages.map((page, pageIndex) => ({
+    ...page,
+    results: [
+      ...(pageIndex === 0 ? messages : []),
+      ...page.results.filter(({ id }) => !messageIds.has(id)),
+    ].sort(compareNewestFirst),
+  }))
   return { ...thread, pages }
 }
 

@@ -5,7 +5,6 @@ import { useRuntime } from "services/runtime/useRuntime"
 import { patchJobRow } from "./jobCache"
 import type { Message } from "./messageCache"
 import { type PagedQuery, usePagedQuery } from "./pagination"
-import { getQueryKey } from "./queryKeys"
 import { useApiQuery } from "./useApiQuery"
 import { runWrite } from "./writes"
 
@@ -43,10 +42,6 @@ export function useMarkMessagesRead(
           body: { lastMessageId: messageId },
         })
         patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
-        // Invalidation does not restart a first fetch, which may predate this write.
-        await runtime.queryClient.cancelQueries({
-          queryKey: getQueryKey("/me/unread-counts"),
-        })
       }),
   })
   useEffect(() => {

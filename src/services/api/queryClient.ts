@@ -1,5 +1,7 @@
-import { QueryClient } from "@tanstack/react-query"
+import { type Query, QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
+import { hasSeveralPages, trimClosedList } from "./loadedPages"
+import { isQueryVisible } from "./visibility"
 
 const STALE_TIME_MS = 30_000
 
@@ -8,14 +10,23 @@ function isTransientError(error: Error): boolean {
   return error instanceof NetworkError && !(error instanceof TimeoutError)
 }
 
+/** Returns whether to refetch now. Leaves a hidden query or long list to the refresher. */
+function allowOrDeferRefetch(query: Query): boolean {
+  if (isQueryVisible(query) && !hasSeveralPages(query.state.data)) return true
+  if (query.isStale() && query.state.fetchStatus === "idle") query.invalidate()
+  return false
+}
+
 export function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
         // The persister's size budget bounds the cache, not age: a phone can be
         // offline for any length of time.
         gcTime: Infinity,
+        refetchOnReconnect: allowOrDeferRefetch,
+        refetchOnWindowFocus: allowOrDeferRefetch,
         retry: (failureCount, error) =>
           failureCount === 0 && isTransientError(error),
       },
@@ -23,4 +34,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: "always", gcTime: 0 },
     },
   })
+  queryClient.getQueryCache().subscribe(trimClosedList)
+  return queryClient
 }

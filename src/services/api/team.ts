@@ -3,6 +3,7 @@ import { useApi } from "services/runtime/useRuntime"
 import { fetchAllPages, useAllPagesQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { QueryParams, Schemas } from "./types"
+import { useVisibilityMeta } from "./visibility"
 
 export type Member = Schemas["Member"]
 export type Invite = Schemas["Invite"]
@@ -36,5 +37,6 @@ export function useTeam(filters: TeamFilters = {}): UseQueryResult<Team> {
       return { members, invites }
     },
     staleTime: TEAM_STALE_TIME,
+    meta: useVisibilityMeta(),
   })
 }

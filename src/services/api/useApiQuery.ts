@@ -12,6 +12,7 @@ import type {
   QueryRequest,
   QueryResponse,
 } from "./types"
+import { useVisibilityMeta } from "./visibility"
 
 export type CacheScopeOption = {
   /** Values other than `params` that change the response. They extend the key. */
@@ -51,5 +52,9 @@ export function useApiQuery<Path extends QueryPath, Data = QueryResponse<Path>>(
 ): UseQueryResult<NoInfer<Data>> {
   const { queryApi } = useRuntime()
   const request = options as Partial<QueryRequest<Path>> | undefined
-  return useQuery({ ...options, ...getQueryOptions(queryApi, path, request) })
+  return useQuery({
+    meta: useVisibilityMeta(),
+    ...options,
+    ...getQueryOptions(queryApi, path, request),
+  })
 }

@@ -1,7 +1,7 @@
 import type { CacheRuntime, Runtime } from "services/runtime/runtime"
 import { readData } from "./client"
 import { ApiError, isEditConflict, NetworkError } from "./errors"
-import { invalidateAfter } from "./invalidation"
+import { batchRefreshes, invalidateAfter } from "./invalidation"
 import { getQueryKey } from "./queryKeys"
 import type {
   QueryPath,
@@ -83,7 +83,9 @@ export async function runWrite<Route extends WriteRoute, Result>(
   { invalidatesOn = "success" }: InvalidationOptions = {}
 ): Promise<Result> {
   try {
-    const result = await write((request) => sendWrite(runtime, route, request))
+    const result = await batchRefreshes(runtime, route, () =>
+      write((request) => sendWrite(runtime, route, request))
+    )
     if (invalidatesOn !== "never") invalidateAfter(runtime, route)
     return result
   } catch (error) {

@@ -10,11 +10,12 @@ from django.utils import timezone
 from apps.common.failures import isolate_failure
 from apps.common.locks import acquire_transaction_lock
 from apps.common.queries import save_changes
-from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.common.sockets import publish_record_event
 from apps.dispatch.engine.candidates import Candidate
 from apps.dispatch.engine.evaluation import evaluate_rules
 from apps.dispatch.rules.services import get_delay_minutes_by_urgency
 from apps.jobs.callbacks import CALLBACK_PERIOD
+from apps.jobs.change_scopes import build_row_event
 from apps.jobs.enums import DispatchHoldReason, JobStatus, Urgency
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import IS_UNCLAIMED_IN_QUEUE, URGENCY_RANK
@@ -96,7 +97,6 @@ def _update_hold(job: Job, reason: DispatchHoldReason | None) -> None:
     save_changes(
         job, {"dispatch_hold_reason": reason, "updated_at": get_change_time(job)}
     )
-    job_changed = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
-    publish_record_event(job.get_ownership(None), job_changed)
+    publish_record_event(job.get_ownership(None), build_row_event(job))
     if reason and job.urgency == Urgency.EMERGENCY:
         send_job_notification("emergency_held", job, None, excerpt=job.description)

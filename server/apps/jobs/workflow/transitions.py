@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from copy import copy
 from datetime import datetime, timedelta
 
 from django.utils import timezone
@@ -79,12 +80,12 @@ def get_change_time(job: Job) -> datetime:
 
 def record_change(state: JobState, event: JobEvent) -> None:
     """Save `state.job` with `event`. Every change to a job calls this function."""
-    previous_visit_start = state.job.visit_start
+    previous_job = copy(state.job)
     update_derived_columns(state, changed_at=event.created_at)
     state.job.save()
     event.technician_id = state.job.technician_id
     event.save()
-    broadcast_event(event, previous_visit_start=previous_visit_start)
+    broadcast_event(event, previous_job=previous_job)
 
 
 def _has_permission(state: JobState, transition: Transition) -> bool:

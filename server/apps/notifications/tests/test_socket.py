@@ -80,7 +80,7 @@ async def test_socket_without_a_valid_token_is_rejected(subprotocols):
     assert not is_connected
 
 
-async def test_event_carries_only_ids(scenario, open_socket):
+async def test_event_carries_no_content(scenario, open_socket):
     socket = await open_socket(scenario.coordinator)
 
     await run_sync(scenario.accept_assignment)
@@ -89,6 +89,12 @@ async def test_event_carries_only_ids(scenario, open_socket):
         "type": "job_changed",
         "jobId": str(scenario.job_id),
         "notificationId": None,
+        "scope": {
+            "locationId": str(scenario.location.id),
+            "equipmentId": None,
+            "nextSteps": ["accept_assignment", "submit_quote"],
+            "topics": ["counts"],
+        },
     }
 
 
@@ -192,6 +198,40 @@ async def test_former_vendor_gets_one_last_event(scenario, open_socket):
     await run_sync(lambda: scenario.replace_vendor().advance_to(JobStatus.QUOTED))
 
     assert await receive_event_types(socket, 1) == ["job_changed"]
+    assert await socket.receive_nothing()
+
+
+async def test_former_vendor_gets_no_scope(scenario, open_socket):
+    socket = await open_socket(scenario.vendor_user)
+
+    await run_sync(scenario.replace_vendor)
+
+    assert (await socket.receive_json_from(TIMEOUT_SECONDS))["scope"] is None
+
+
+async def test_former_technician_gets_no_scope(scenario, open_socket):
+    socket = await open_socket(await run_sync(scenario.add_technician))
+
+    await run_sync(scenario.add_technician)
+
+    assert (await socket.receive_json_from(TIMEOUT_SECONDS))["scope"] is None
+
+
+@pytest.mark.parametrize(
+    ("user_name", "expected_types"),
+    [
+        ("requester", ["message_created", "notification_created", "message_received"]),
+        ("coordinator", ["message_created"]),
+    ],
+)
+async def test_only_a_user_with_an_unread_message_gets_message_received(
+    user_name, expected_types, scenario, open_socket
+):
+    socket = await open_socket(getattr(scenario, user_name))
+
+    await run_sync(scenario.run_service, send_message, scenario.vendor_user, text="Hi")
+
+    assert await receive_event_types(socket, len(expected_types)) == expected_types
     assert await socket.receive_nothing()
 
 

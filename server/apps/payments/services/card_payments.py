@@ -20,7 +20,8 @@ from apps.common.permissions import (
     require_permission,
 )
 from apps.common.queries import save_changes
-from apps.common.sockets import SocketEvent, SocketEventType, publish_record_event
+from apps.common.sockets import ChangeTopic, publish_record_event
+from apps.jobs.change_scopes import build_row_event
 from apps.jobs.enums import JobAction
 from apps.jobs.models import Job
 from apps.jobs.services.invoices import get_current_invoice
@@ -133,7 +134,7 @@ def _find_attempt(state: JobState, request: PaymentRequest) -> PaymentAttempt | 
 def _publish_attempt_change(job: Job) -> None:
     """Make every device reload the locked `job`, whose pending payment changed."""
     save_changes(job, {"updated_at": get_change_time(job)})
-    event = SocketEvent(SocketEventType.JOB_CHANGED, job_id=job.id)
+    event = build_row_event(job, ChangeTopic.INVOICES)
     publish_record_event(job.get_ownership(job.assignment), event)
 
 

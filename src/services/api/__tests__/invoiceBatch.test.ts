@@ -1,8 +1,8 @@
-import { QueryObserver } from "@tanstack/react-query"
-import { invalidateAfterEvent } from "services/api/invalidation"
+import { invalidateAfter } from "services/api/invalidation"
 import { createBatchItem, runInvoiceBatch } from "services/api/invoiceBatch"
-import { getQueryKey } from "services/api/queryKeys"
-import { createStubbedRuntime } from "test/stubbedRuntime"
+import { createStubbedRuntime, mountQuery } from "test/stubbedRuntime"
+
+afterEach(() => jest.useRealTimers())
 
 /** Pays three invoices, and resolves to their final statuses. */
 async function payInvoices(runtime) {
@@ -40,19 +40,16 @@ test.each([
 })
 
 test("a batch refetches a list once, despite a socket event for each invoice", async () => {
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] })
   const runtime = createStubbedRuntime(() => {
-    invalidateAfterEvent(runtime, "job_changed")
+    invalidateAfter(runtime, "job_changed")
+    jest.advanceTimersByTime(2_000)
     return Response.json({ id: "a" })
   })
-  const queryFn = jest.fn(async () => ({}))
-  new QueryObserver(runtime.queryClient, {
-    queryKey: getQueryKey("/payable-vendors"),
-    queryFn,
-    initialData: {},
-    staleTime: Infinity,
-  }).subscribe(() => {})
+  const fetchVendors = mountQuery(runtime, "/payable-vendors")
 
   await payInvoices(runtime)
+  await jest.runAllTimersAsync()
 
-  expect(queryFn).toHaveBeenCalledTimes(1)
+  expect(fetchVendors).toHaveBeenCalledTimes(1)
 })

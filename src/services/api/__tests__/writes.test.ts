@@ -1,9 +1,7 @@
-import { QueryObserver } from "@tanstack/react-query"
-import { waitFor } from "@testing-library/react-native"
-import { invalidateAfterEvent } from "services/api/invalidation"
+import { invalidateAfter } from "services/api/invalidation"
 import { getQueryKey } from "services/api/queryKeys"
 import { runWrite } from "services/api/writes"
-import { createStubbedRuntime } from "test/stubbedRuntime"
+import { createStubbedRuntime, mountQuery } from "test/stubbedRuntime"
 
 const ROUTE = "PATCH /plans/{planId}"
 const params = { path: { planId: "plan-1" } }
@@ -14,15 +12,10 @@ const returnConflict = () =>
   Response.json({ code: "conflict", message: "Changed" }, { status: 409 })
 const pausePlan = (send) => send({ params, body: { active: false } })
 
-/** Mounts a fresh query of `path`, and returns its mock query function. */
-function mountQuery({ queryClient }, path) {
-  const queryFn = jest.fn(async () => ({}))
-  const options = { queryKey: getQueryKey(path), queryFn, initialData: {} }
-  new QueryObserver(queryClient, { ...options, staleTime: Infinity }).subscribe(
-    () => {}
-  )
-  return queryFn
-}
+beforeEach(() =>
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] })
+)
+afterEach(() => jest.useRealTimers())
 
 test("a write of three requests refetches an affected query once", async () => {
   const runtime = createStubbedRuntime(returnPlan)
@@ -31,6 +24,7 @@ test("a write of three requests refetches an affected query once", async () => {
   await runWrite(runtime, ROUTE, (send) =>
     Promise.all([pausePlan(send), pausePlan(send), pausePlan(send)])
   )
+  await jest.runAllTimersAsync()
 
   expect(fetchHome).toHaveBeenCalledTimes(1)
 })
@@ -40,6 +34,7 @@ test("a write does not refetch an unaffected query", async () => {
   const fetchCards = mountQuery(runtime, "/cards")
 
   await runWrite(runtime, ROUTE, pausePlan)
+  await jest.runAllTimersAsync()
 
   expect(fetchCards).not.toHaveBeenCalled()
 })
@@ -71,19 +66,16 @@ test("an update stores its response as the record's detail", async () => {
   expect(runtime.queryClient.getQueryData(queryKey)).toEqual(plan)
 })
 
-test("socket events that arrive during a fetch share one refetch", async () => {
+test("a slow write and its socket event refetch a query once", async () => {
   const runtime = createStubbedRuntime(returnPlan)
   const fetchHome = mountQuery(runtime, "/home")
 
-  for (let index = 0; index < 10; index++) {
-    invalidateAfterEvent(runtime, "job_changed")
-  }
+  await runWrite(runtime, ROUTE, async (send) => {
+    invalidateAfter(runtime, "maintenance_changed")
+    await jest.advanceTimersByTimeAsync(5_000)
+    return pausePlan(send)
+  })
+  await jest.runAllTimersAsync()
 
-  await waitFor(() => expect(fetchHome).toHaveBeenCalledTimes(2))
-})
-
-test("an unknown socket event type is ignored", () => {
-  const runtime = createStubbedRuntime(returnPlan)
-
-  expect(() => invalidateAfterEvent(runtime, "future_event")).not.toThrow()
+  expect(fetchHome).toHaveBeenCalledTimes(1)
 })

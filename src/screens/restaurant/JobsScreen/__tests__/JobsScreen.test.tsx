@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native"
 import JobsScreen from "screens/restaurant/JobsScreen/JobsScreen"
-import { syncJobLists } from "services/api/jobCache"
+import { invalidateAfter } from "services/api/invalidation"
 import { getQueryKey } from "services/api/queryKeys"
 import { createRuntime } from "services/runtime/runtime"
 import { createFakeDevice } from "test/fakeDevice"
@@ -78,7 +78,7 @@ function listRenderedJobNumbers() {
 
 async function receiveChange(runtime, jobNumber) {
   stubJobRequests([buildJob(jobNumber, "Fryer repair")])
-  await act(() => syncJobLists(runtime))
+  act(() => invalidateAfter(runtime, "job_changed"))
   await screen.findByText("Fryer repair")
 }
 

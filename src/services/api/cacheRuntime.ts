@@ -1,0 +1,33 @@
+import type { Query } from "@tanstack/react-query"
+import type { CacheRuntime } from "services/runtime/runtime"
+import type { ApiClient } from "./client"
+import { syncJobList } from "./jobCache"
+import { refetchLoadedRows } from "./loadedPages"
+import { fetchNewMessages } from "./messageCache"
+import { createQueryClient } from "./queryClient"
+import { getQueryPath, getQueryRequest } from "./queryKeys"
+import { QueryRefresher } from "./QueryRefresher"
+
+/** Creates an empty cache, and the refresher that updates it through `api`. */
+export function createCacheRuntime(api: ApiClient): CacheRuntime {
+  const queryClient = createQueryClient()
+  const runtime: CacheRuntime = {
+    api,
+    queryClient,
+    refresher: new QueryRefresher(queryClient.getQueryCache(), (query) =>
+      refreshQuery(runtime, query)
+    ),
+  }
+  return runtime
+}
+
+/** Updates `query` with the smallest request that its path allows. */
+function refreshQuery(runtime: CacheRuntime, query: Query): Promise<void> {
+  const path = getQueryPath(query.queryKey)
+  if (path === "/jobs") return syncJobList(runtime, query)
+  if (path === "/jobs/{jobId}/messages") {
+    const { params } = getQueryRequest<typeof path>(query.queryKey)!
+    return fetchNewMessages(runtime, params.path.jobId)
+  }
+  return refetchLoadedRows(runtime, query)
+}
