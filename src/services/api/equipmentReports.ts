@@ -10,6 +10,7 @@ import type { JobDetail } from "./jobs"
 import { useAllPagesQuery } from "./pagination"
 import type { QueryParams, Schemas } from "./types"
 import { getQueryOptions } from "./useApiQuery"
+import { useVisibilityMeta } from "./visibility"
 
 export type EquipmentWarningSet = Schemas["EquipmentWarnings"]
 export type EquipmentHistory = Schemas["EquipmentHistory"]
@@ -63,5 +64,6 @@ export function useJobEquipmentReport(
   return useQuery({
     ...getJobEquipmentQueryOptions(queryApi, job),
     enabled: job.equipmentId !== null,
+    meta: useVisibilityMeta(),
   })
 }

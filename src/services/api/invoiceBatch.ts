@@ -2,7 +2,7 @@ import type { CacheRuntime } from "services/runtime/runtime"
 import { createUuid } from "utils/createUuid"
 import { type ApiClient, readData } from "./client"
 import { ApiError } from "./errors"
-import { deferInvalidation } from "./invalidation"
+import { batchRefreshes, invalidateAfter } from "./invalidation"
 import { applyJobDetail } from "./jobCache"
 import type { JobDetail } from "./jobs"
 import { isOutcomeUnknown } from "./paymentErrors"
@@ -53,7 +53,7 @@ export async function runInvoiceBatch(
   runtime: CacheRuntime,
   { action, items, signal, onItemChange }: BatchOptions
 ): Promise<void> {
-  await deferInvalidation(runtime, "job_changed", async () => {
+  await batchRefreshes(runtime, "job_changed", async () => {
     for (const item of items) {
       if (signal.aborted) return
       if (isSettled(item)) continue
@@ -68,6 +68,7 @@ export async function runInvoiceBatch(
       if (!isSettled(finishedItem)) return
     }
   })
+  invalidateAfter(runtime, "job_changed")
   if (action.kind === "card") {
     // The server makes the last charged card the default.
     runtime.queryClient.invalidateQueries({ queryKey: getQueryKey("/cards") })

@@ -17,6 +17,7 @@ import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { getQueryOptions } from "./useApiQuery"
+import { BACKGROUND_REFRESH_DELAY_MS, useVisibilityMeta } from "./visibility"
 
 export type { JobFilters }
 export type JobSummary = Schemas["JobSummary"]
@@ -47,7 +48,7 @@ export function useJobs(
   filters: JobFilters,
   options: JobListOptions = {}
 ): PagedQuery<JobSummary> {
-  // `syncJobLists` keeps a list current, but a job becomes stalled without an update.
+  // `syncJobList` keeps a list current, but a job becomes stalled without an update.
   const needsRefetch = filters.isStalled !== undefined
   return usePagedQuery("/jobs", {
     ...options,
@@ -71,7 +72,11 @@ export function getJobQueryOptions(
 export function useJob(jobId: string): UseQueryResult<JobDetail> {
   const { queryApi } = useRuntime()
   // `allowedActions` depends on the current time, so a cached detail is always stale.
-  return useQuery({ ...getJobQueryOptions(queryApi, jobId), staleTime: 0 })
+  return useQuery({
+    ...getJobQueryOptions(queryApi, jobId),
+    staleTime: 0,
+    meta: useVisibilityMeta(),
+  })
 }
 
 /** Loads the detail of `job`, unless the cached one is as new. */
@@ -89,16 +94,31 @@ export async function prefetchJob(
   }
 }
 
-/** Prefetches the detail of a mounted row. */
-export function usePrefetchJob({ id, updatedAt }: JobVersion): void {
+/**
+ * Prefetches the detail of a mounted row. A cached job that has just changed is
+ * reloaded later unless it waits for the user, since every phone gets that change.
+ */
+export function usePrefetchJob({
+  id,
+  updatedAt,
+  isWaitingForMe = true,
+}: JobVersion & { isWaitingForMe?: boolean }): void {
   const runtime = useRuntime()
-  useEffect(
-    () =>
-      runAfterLaunchQueries(runtime.queryClient, () =>
-        prefetchJob(runtime, { id, updatedAt })
-      ),
-    [runtime, id, updatedAt]
-  )
+  useEffect(() => {
+    const { queryClient } = runtime
+    const loadJob = () => prefetchJob(runtime, { id, updatedAt })
+    const isCached = queryClient.getQueryData(getJobQueryKey(id)) !== undefined
+    const changeAgeMs = Date.now() - Date.parse(updatedAt)
+    if (
+      isWaitingForMe ||
+      !isCached ||
+      changeAgeMs > BACKGROUND_REFRESH_DELAY_MS
+    ) {
+      return runAfterLaunchQueries(queryClient, loadJob)
+    }
+    const timeout = setTimeout(loadJob, BACKGROUND_REFRESH_DELAY_MS)
+    return () => clearTimeout(timeout)
+  }, [runtime, id, updatedAt, isWaitingForMe])
 }
 
 /** Returns the row of `jobId` from any cached list. */

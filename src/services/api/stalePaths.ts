@@ -222,13 +222,19 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
     "/vendors",
   ],
 
-  job_changed: JOBS,
+  job_changed: [...JOBS, "/jobs/{jobId}"],
   maintenance_changed: [...MAINTENANCE, "/plan-requests"],
   vendor_preferences_changed: VENDOR_PREFERENCES,
   vendor_team_changed: ["/members", "/vendors/{vendorId}"],
   dispatch_rules_changed: ["/dispatch-rules"],
   coordinator_notes_changed: ["/coordinator-notes"],
-  message_created: JOBS,
+  message_created: ["/jobs/{jobId}/messages"],
+  message_received: [
+    ...UNREAD,
+    "/home",
+    "/jobs",
+    "/equipment/{equipmentId}/history",
+  ],
   notification_created: UNREAD,
   unread_changed: UNREAD,
   names_changed: [

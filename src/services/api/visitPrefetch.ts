@@ -9,7 +9,7 @@ export const MAX_JOB_COUNT = 75
 /** Later jobs load one in each PREFETCH_INTERVAL_MS. */
 export const IMMEDIATE_JOB_COUNT = 10
 export const PREFETCH_INTERVAL_MS = 1_000
-/** Every job event invalidates all equipment history, so its age decides instead. */
+/** Every job write and resync invalidates all equipment history, so its age decides instead. */
 const MAX_HISTORY_AGE_MS = 12 * 60 * 60 * 1000
 
 /**

@@ -1,12 +1,8 @@
 import { useIsInForeground } from "hooks/useIsInForeground"
 import { useIsOnline } from "hooks/useIsOnline"
 import { useEffect } from "react"
-import {
-  invalidateAfter,
-  invalidateAfterEvent,
-} from "services/api/invalidation"
-import { patchJobRow, refreshJob } from "services/api/jobCache"
-import { fetchNewMessages } from "services/api/messageCache"
+import { invalidateAfter } from "services/api/invalidation"
+import { patchJobRow } from "services/api/jobCache"
 import type { Runtime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
 import { createEmitter } from "utils/createEmitter"
@@ -35,14 +31,10 @@ export function useLiveUpdates(): void {
 
 function applyEvent(runtime: Runtime, event: SocketEvent): void {
   const { type, jobId, notificationId } = event
-  if (type === "job_changed" && jobId) {
-    refreshJob(runtime, jobId)
-  } else if (type === "message_created" && jobId) {
-    fetchNewMessages(runtime, jobId)
-  } else if (type === "notification_created" && notificationId) {
+  if (type === "notification_created" && notificationId) {
     newNotificationIds.emit(notificationId)
   } else if (type === "unread_changed" && jobId) {
     patchJobRow(runtime, jobId, { unreadMessageCount: 0 })
   }
-  invalidateAfterEvent(runtime, type)
+  invalidateAfter(runtime, type, event)
 }

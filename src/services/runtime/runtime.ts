@@ -6,12 +6,13 @@ import {
   discardUnconfirmedData,
   reloadCachedData,
 } from "services/api/cacheReload"
+import { createCacheRuntime } from "services/api/cacheRuntime"
 import {
   type ApiClient,
   createApiClient,
   type QueryApi,
 } from "services/api/client"
-import { createQueryClient } from "services/api/queryClient"
+import type { QueryRefresher } from "services/api/QueryRefresher"
 import { sendRequest } from "services/api/sendRequest"
 import { watchAppFocus } from "services/connectivity/appFocus"
 import { watchConnection } from "services/connectivity/connectivity"
@@ -42,12 +43,13 @@ export type Runtime = {
   transfers: Transfers
   outbox: Outbox
   queryClient: QueryClient
+  refresher: QueryRefresher
   queryPersister: QueryPersister
   store: AppStore
   storePersistor: Persistor
 }
 
-export type CacheRuntime = Pick<Runtime, "api" | "queryClient">
+export type CacheRuntime = Pick<Runtime, "api" | "queryClient" | "refresher">
 
 /** Must run before the first screen renders, since a new owner clears the workspace. */
 function syncWorkspace(session: Session, store: AppStore): void {
@@ -71,7 +73,7 @@ export function createRuntime(device: DeviceServices): Runtime {
     session.sendAuthorizedRequest(request)
   )
   const transfers = new Transfers(session)
-  const queryClient = createQueryClient()
+  const { queryClient, refresher } = createCacheRuntime(api)
   const store = createStore()
   return {
     device,
@@ -84,8 +86,16 @@ export function createRuntime(device: DeviceServices): Runtime {
     queryApi: createQueryApi(api),
     session,
     transfers,
-    outbox: new Outbox({ api, publicApi, device, queryClient, transfers }),
+    outbox: new Outbox({
+      api,
+      publicApi,
+      device,
+      queryClient,
+      refresher,
+      transfers,
+    }),
     queryClient,
+    refresher,
     queryPersister: createQueryPersister(queryClient.getQueryCache()),
     store,
     // Discarded forms leave orphaned photo files.
