@@ -8,9 +8,11 @@ import type { WriteRuntime } from "services/api/writes"
 
 /** Creates the clients and the cache, with `getResponse` in place of a server. */
 export function createStubbedRuntime(
-  getResponse: () => Response
+  getResponse: (request: Request) => Response
 ): WriteRuntime & { queryApi: QueryApi } {
-  const api = createApiClient("https://api.test", async () => getResponse())
+  const api = createApiClient("https://api.test", async (request) =>
+    getResponse(request)
+  )
   return {
     ...createCacheRuntime(api),
     publicApi: api,
