@@ -2,20 +2,21 @@ import {
   type InfiniteData,
   keepPreviousData,
   type QueryKey,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query"
 import type { CacheRuntime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
-import { type ApiClient, NOT_MODIFIED_STATUS } from "./client"
+import { type ApiClient, NOT_MODIFIED_STATUS, readData } from "./client"
 import {
   joinPages,
   shareListStructure,
   splitPages,
   type TaggedPage,
 } from "./pageValidators"
-import { getQueryKey } from "./queryKeys"
+import { getQueryKey, getQueryPath, getQueryRequest } from "./queryKeys"
 import type {
   OptionsArgument,
   QueryPath,
@@ -23,6 +24,7 @@ import type {
   QueryResponse,
 } from "./types"
 import type { ApiQueryOptions, CacheScopeOption } from "./useApiQuery"
+import { useVisibilityMeta } from "./visibility"
 
 export const MAX_PAGE_SIZE = 200
 
@@ -52,13 +54,30 @@ type PagedQueryOptions<Response, Data> = {
   keepsPreviousRows?: boolean
 }
 
-function getNextCursor(page: Page<unknown>): string | undefined {
+export function getNextCursor(page: Page<unknown>): string | undefined {
   const cursor = page.next?.match(/[?&]cursor=([^&]+)/)?.[1]
   return cursor && decodeURIComponent(cursor)
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.results)
+}
+
+/** Fetches one page of the list that `queryKey` identifies. */
+export function fetchPage(
+  api: ApiClient,
+  queryKey: QueryKey,
+  paging: { cursor?: string | null; pageSize?: number }
+): Promise<Page<unknown>> {
+  const params = getQueryRequest<ListPath>(queryKey)?.params
+  const query = { ...params?.query, ...paging }
+  // The client's argument types only resolve for a literal path.
+  return readData<Page<unknown>>(
+    api.GET(
+      getQueryPath(queryKey) as never,
+      { params: { ...params, query } } as never
+    )
+  )
 }
 
 /** Loads the list at `path` one page at a time. */
@@ -69,22 +88,22 @@ export function usePagedQuery<Path extends ListPath, Data = ListRow<Path>[]>(
     PagedQueryOptions<QueryResponse<Path>, Data>
   >
 ): UseInfiniteQueryResult<NoInfer<Data>> {
-  const { useInfiniteQuery } = useRuntime().queryApi
-  const request = options?.params && { params: options.params }
+  const { api } = useRuntime()
+  const queryKey = getQueryKey(path, options?.params)
   const queryOptions = {
+    queryKey,
+    // A query that reads the abort signal discards its response on unmount.
+    queryFn: ({ pageParam }: { pageParam: string | null }) =>
+      fetchPage(api, queryKey, { cursor: pageParam }),
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     placeholderData: options?.keepsPreviousRows ? keepPreviousData : undefined,
     select: flattenPages,
+    meta: useVisibilityMeta(),
     ...options,
   }
   // The library's argument types only resolve for a literal path.
-  return useInfiniteQuery(
-    "get",
-    path as never,
-    request as never,
-    queryOptions as never
-  )
+  return useInfiniteQuery<Page<unknown>, Error, Data>(queryOptions as never)
 }
 
 /** Returns the key and the function of `useAllPagesQuery`, as for `prefetchQuery`. */
@@ -121,6 +140,7 @@ export function useAllPagesQuery<Path extends ListPath, Data = ListRow<Path>[]>(
   const runtime = useRuntime()
   const request = options as Partial<QueryRequest<Path>> | undefined
   return useQuery({
+    meta: useVisibilityMeta(),
     ...options,
     ...getAllPagesQueryOptions(runtime, path, request),
   })
