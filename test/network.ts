@@ -198,6 +198,12 @@ export const network = {
     })
   },
 
+  hasPendingRequest: (): boolean => pendingRequestRejecters.size > 0,
+
+  /** Lists the method and path of each request so far, oldest first. */
+  listRequests: (): string[] =>
+    sentRequests.map(({ requestLine }) => requestLine),
+
   countRequests: (pattern: RequestPattern): number =>
     findRequests(pattern).length,
 
