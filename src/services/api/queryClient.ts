@@ -2,6 +2,7 @@ import { type Query, QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
 import { hasSeveralPages, trimClosedList } from "./loadedPages"
 import { isQueryVisible } from "./visibility"
+import { deserializeQueryData, serializeQueryData } from "./pageValidators"
 
 const STALE_TIME_MS = 30_000
 
@@ -32,6 +33,8 @@ export function createQueryClient(): QueryClient {
       },
       // The default mode pauses a mutation offline and resumes it automatically.
       mutations: { networkMode: "always", gcTime: 0 },
+      dehydrate: { serializeData: serializeQueryData },
+      hydrate: { deserializeData: deserializeQueryData },
     },
   })
   queryClient.getQueryCache().subscribe(trimClosedList)
