@@ -1,8 +1,8 @@
 import { type Query, QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
 import { hasSeveralPages, trimClosedList } from "./loadedPages"
-import { isQueryVisible } from "./visibility"
 import { deserializeQueryData, serializeQueryData } from "./pageValidators"
+import { isQueryVisible } from "./visibility"
 
 const STALE_TIME_MS = 30_000
 
