@@ -22,6 +22,7 @@ import config.urls  # noqa: F401
 from apps.notifications.consumers import EventConsumer
 from config.middleware.body_limit import BodyLimitMiddleware
 from config.middleware.full_disk import FullDiskMiddleware
+from config.middleware.handshake_queue import HandshakeQueueMiddleware
 from config.middleware.health_deadline import HealthDeadlineMiddleware
 from config.middleware.request_log import RequestLogMiddleware
 from config.middleware.request_queue import RequestQueueMiddleware
@@ -30,17 +31,21 @@ from config.middleware.request_queue import RequestQueueMiddleware
 for class_path in filter(None, (settings.PAYMENT_GATEWAY, settings.PUSH_SERVICE)):
     import_string(class_path)
 
+request_queue = RequestQueueMiddleware(FullDiskMiddleware(django_application))
+
 # From the innermost to the outermost.
-http_application: Any = django_application
+http_application: Any = request_queue
 for middleware_class in (
-    FullDiskMiddleware,
-    RequestQueueMiddleware,
     HealthDeadlineMiddleware,
     BodyLimitMiddleware,
     RequestLogMiddleware,
 ):
     http_application = middleware_class(http_application)
 
+socket_application = HandshakeQueueMiddleware(
+    EventConsumer.as_asgi(), request_semaphore=request_queue.semaphores["default"]
+)
+
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": EventConsumer.as_asgi()}
+    {"http": http_application, "websocket": socket_application}
 )

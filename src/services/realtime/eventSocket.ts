@@ -2,22 +2,33 @@ import type { Schemas } from "services/api/types"
 
 export type SocketEvent = Schemas["SocketEvent"]
 
+/** "connection" is a successful first attempt, and "reconnection" any later one. */
+export type ResyncCause = "connection" | "reconnection" | "poll"
+
 type EventSocketOptions = {
   apiUrl: string
+  /** Resolves to an unexpired token. */
   getAccessToken(): Promise<string>
+  /** Replaces `getAccessToken` after the server closed the socket as unauthenticated. */
+  refreshAccessToken(): Promise<string>
   onEvent(event: SocketEvent): void
   /**
-   * Called after every connection attempt, since events may have been missed.
-   * The app therefore still updates on a network that blocks WebSockets.
+   * Called after every connection, since events may have been missed, and once per
+   * `POLL_INTERVAL_MS` while attempts fail. The app therefore still updates on a network
+   * that blocks WebSockets, and detects a session that was revoked between connections.
    */
-  onResyncRequired(): void
+  onResyncRequired(cause: ResyncCause): void
 }
 
 export const HEARTBEAT_INTERVAL_MS = 25_000
 const MIN_RECONNECT_DELAY_MS = 1_000
-const MAX_RECONNECT_DELAY_MS = 60_000
+const MAX_RECONNECT_DELAY_MS = 30_000
+const RESTART_JITTER_MS = 20_000
+const POLL_INTERVAL_MS = 45_000
+const RESTART_CLOSE_CODE = 1012
+const UNAUTHENTICATED_CLOSE_CODE = 4401
 
-/** Exponential backoff, with jitter to spread reconnections after a server restart. */
+/** Exponential backoff with jitter. */
 function getReconnectDelay(failureCount: number): number {
   const delay = MIN_RECONNECT_DELAY_MS * 2 ** failureCount
   return Math.min(delay, MAX_RECONNECT_DELAY_MS / 2) * (1 + Math.random())
@@ -38,6 +49,7 @@ function closeSocket(socket: WebSocket): void {
 export function openEventSocket({
   apiUrl,
   getAccessToken,
+  refreshAccessToken,
   onEvent,
   onResyncRequired,
 }: EventSocketOptions): () => void {
@@ -45,13 +57,19 @@ export function openEventSocket({
   let heartbeat: ReturnType<typeof setInterval> | undefined
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined
   let failureCount = 0
+  let nextPollAtMs = 0
+  let isFirstAttempt = true
+  let isRefreshRequired = false
   let isAwaitingPong = false
   let isStopped = false
 
   async function openConnection(): Promise<void> {
-    const [token] = await Promise.allSettled([getAccessToken()])
+    const [token] = await Promise.allSettled([
+      isRefreshRequired ? refreshAccessToken() : getAccessToken(),
+    ])
     if (isStopped) return
     if (token.status === "rejected") return handleFailedAttempt()
+    isRefreshRequired = false
     const url = `${apiUrl.replace(/^http/, "ws")}/events`
     socket = new WebSocket(url, ["bearer", token.value])
     socket.onopen = handleOpen
@@ -66,28 +84,39 @@ export function openEventSocket({
     failureCount = 0
     isAwaitingPong = false
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
-    if (socket) socket.onclose = scheduleReconnect
-    onResyncRequired()
+    if (socket) socket.onclose = ({ code }) => handleDisconnect(code)
+    onResyncRequired(isFirstAttempt ? "connection" : "reconnection")
+  }
+
+  function handleDisconnect(closeCode?: number): void {
+    isRefreshRequired = closeCode === UNAUTHENTICATED_CLOSE_CODE
+    nextPollAtMs = Date.now() + POLL_INTERVAL_MS
+    // A restart closes every phone's socket at the same time.
+    const jitterMs = closeCode === RESTART_CLOSE_CODE ? RESTART_JITTER_MS : 0
+    scheduleReconnect(jitterMs * Math.random())
   }
 
   function handleFailedAttempt(): void {
     failureCount += 1
     scheduleReconnect()
-    onResyncRequired()
+    if (Date.now() < nextPollAtMs) return
+    nextPollAtMs = Date.now() + POLL_INTERVAL_MS
+    onResyncRequired("poll")
   }
 
   /** Detects a half-open socket, which a change of network leaves behind. */
   function sendHeartbeat(): void {
-    if (isAwaitingPong) return scheduleReconnect()
+    if (isAwaitingPong) return handleDisconnect()
     isAwaitingPong = true
     socket?.send("ping")
   }
 
-  function scheduleReconnect(): void {
+  function scheduleReconnect(extraDelayMs = 0): void {
+    isFirstAttempt = false
     closeConnection()
     reconnectTimeout = setTimeout(
       openConnection,
-      getReconnectDelay(failureCount)
+      getReconnectDelay(failureCount) + extraDelayMs
     )
   }
 

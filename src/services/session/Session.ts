@@ -6,6 +6,7 @@ import type { Schemas } from "services/api/types"
 import type { Tokens, TokenStorage } from "services/device/types"
 import { readJson, storage, writeJson } from "services/storage/storage"
 import { createEmitter } from "utils/createEmitter"
+import { isTokenExpired } from "./isTokenExpired"
 import { migrateStoredUser } from "./migrateStoredUser"
 
 export type CurrentUser = Schemas["User"]
@@ -104,6 +105,12 @@ export class Session {
     const response = await sendWithToken((await this.getTokens()).accessToken)
     if (response.status !== 401) return response
     return sendWithToken(await this.refreshAccessToken())
+  }
+
+  /** Resolves to the current access token, or to a new one if it has expired. */
+  async getAccessToken(): Promise<string> {
+    const { accessToken } = await this.getTokens()
+    return isTokenExpired(accessToken) ? this.refreshAccessToken() : accessToken
   }
 
   /** Resolves to a new access token. Concurrent callers share one request. */

@@ -22,10 +22,16 @@ function mockServer(handleRefresh) {
   })
 }
 
-async function startSession() {
+async function startSession(tokens = TOKENS) {
   const runtime = createRuntime(createFakeDevice())
-  await runtime.session.start({ ...TOKENS, user: { id: "user-1" } })
+  await runtime.session.start({ ...tokens, user: { id: "user-1" } })
   return runtime
+}
+
+function buildTokens({ lifetimeSeconds }) {
+  const claims = { exp: Math.floor(Date.now() / 1000) + lifetimeSeconds }
+  const payload = Buffer.from(JSON.stringify(claims)).toString("base64url")
+  return { ...TOKENS, accessToken: `header.${payload}.signature` }
 }
 
 afterEach(() => jest.mocked(fetch).mockRestore?.())
@@ -38,6 +44,22 @@ test("concurrent calls share one refresh", async () => {
   await Promise.all([readData(api.GET("/me")), readData(api.GET("/me"))])
 
   expect(handleRefresh).toHaveBeenCalledTimes(1)
+})
+
+test("getAccessToken reuses a valid token without a request", async () => {
+  mockServer(jest.fn())
+  const tokens = buildTokens({ lifetimeSeconds: 1800 })
+  const { session } = await startSession(tokens)
+
+  expect(await session.getAccessToken()).toBe(tokens.accessToken)
+  expect(fetch).not.toHaveBeenCalled()
+})
+
+test("getAccessToken refreshes a token that is about to expire", async () => {
+  mockServer(() => Response.json({ accessToken: "fresh" }))
+  const { session } = await startSession(buildTokens({ lifetimeSeconds: 30 }))
+
+  expect(await session.getAccessToken()).toBe("fresh")
 })
 
 test("a rejected refresh ends the session", async () => {
