@@ -85,6 +85,31 @@ const TEAM: QueryPath[] = [
 
 const UNREAD: QueryPath[] = ["/notifications", "/me/unread-counts"]
 
+const STALE_PATHS_BY_EVENT: Record<Schemas["SocketEventType"], QueryPath[]> = {
+  job_changed: [...JOBS, "/jobs/{jobId}"],
+  maintenance_changed: [...MAINTENANCE, "/plan-requests"],
+  vendor_preferences_changed: VENDOR_PREFERENCES,
+  vendor_team_changed: ["/members", "/vendors/{vendorId}"],
+  dispatch_rules_changed: ["/dispatch-rules"],
+  coordinator_notes_changed: ["/coordinator-notes"],
+  message_created: ["/jobs/{jobId}/messages"],
+  message_received: [
+    ...UNREAD,
+    "/home",
+    "/jobs",
+    "/equipment/{equipmentId}/history",
+  ],
+  notification_created: UNREAD,
+  unread_changed: UNREAD,
+  names_changed: [
+    ...new Set([...JOBS, ...EQUIPMENT, ...LOCATIONS, ...VENDORS, ...TEAM]),
+    "/jobs/{jobId}",
+    "/jobs/{jobId}/messages",
+  ],
+  account_changed: ["/me", "/setup"],
+  pong: [],
+}
+
 /** The queries that each change makes stale. A new route or event needs an entry. */
 export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /auth/device-removal": [],
@@ -222,37 +247,6 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
     "/vendors",
   ],
 
-  job_changed: [...JOBS, "/jobs/{jobId}"],
-  maintenance_changed: [...MAINTENANCE, "/plan-requests"],
-  vendor_preferences_changed: VENDOR_PREFERENCES,
-  vendor_team_changed: ["/members", "/vendors/{vendorId}"],
-  dispatch_rules_changed: ["/dispatch-rules"],
-  coordinator_notes_changed: ["/coordinator-notes"],
-  message_created: ["/jobs/{jobId}/messages"],
-  message_received: [
-    ...UNREAD,
-    "/home",
-    "/jobs",
-    "/equipment/{equipmentId}/history",
-  ],
-  notification_created: UNREAD,
-  unread_changed: UNREAD,
-  names_changed: [
-    ...new Set([...JOBS, ...EQUIPMENT, ...LOCATIONS, ...VENDORS, ...TEAM]),
-    "/jobs/{jobId}",
-    "/jobs/{jobId}/messages",
-  ],
-  account_changed: ["/me", "/setup"],
-  pong: [],
-  resync: [
-    ...JOBS,
-    ...UNREAD,
-    "/plan-requests",
-    "/vendor-suggestions",
-    "/coordinator-notes",
-    "/dispatch-rules",
-    "/me",
-    "/jobs/{jobId}",
-    "/jobs/{jobId}/messages",
-  ],
+  ...STALE_PATHS_BY_EVENT,
+  resync: [...new Set(Object.values(STALE_PATHS_BY_EVENT).flat())],
 }

@@ -6,7 +6,8 @@ import { patchJobRow } from "services/api/jobCache"
 import type { Runtime } from "services/runtime/runtime"
 import { useRuntime } from "services/runtime/useRuntime"
 import { createEmitter } from "utils/createEmitter"
-import { openEventSocket, type SocketEvent } from "./eventSocket"
+import type { SocketEvent } from "./eventSocket"
+import { startLiveUpdates } from "./startLiveUpdates"
 
 /** Emits the ID of each new notification that the user has not muted. */
 export const newNotificationIds = createEmitter<string>()
@@ -19,13 +20,7 @@ export function useLiveUpdates(): void {
 
   useEffect(() => {
     if (!isOnline || !isInForeground) return
-    return openEventSocket({
-      apiUrl: runtime.device.apiUrl,
-      // A revoked session fails here, which returns the user to sign-in.
-      getAccessToken: () => runtime.session.refreshAccessToken(),
-      onEvent: (event) => applyEvent(runtime, event),
-      onResyncRequired: () => invalidateAfter(runtime, "resync"),
-    })
+    return startLiveUpdates(runtime, (event) => applyEvent(runtime, event))
   }, [runtime, isOnline, isInForeground])
 }
 
