@@ -159,14 +159,19 @@ export async function fetchAllPages<Path extends ListPath>(
   do {
     const query = { ...params?.query, cursor, pageSize: MAX_PAGE_SIZE }
     const cachedPage = cachedPages[pages.length]
-    const page = await fetchPage(api, path, { ...params, query }, cachedPage)
+    const page = await fetchConditionalPage(
+      api,
+      path,
+      { ...params, query },
+      cachedPage
+    )
     pages.push(page)
     cursor = getNextCursor(page)
   } while (cursor)
   return joinPages(pages)
 }
 
-async function fetchPage<Row>(
+async function fetchConditionalPage<Row>(
   api: ApiClient,
   path: ListPath,
   params: object,
