@@ -28,11 +28,11 @@ async function createStockedLocation(restaurant, name, count) {
 
 /** Returns an array that gains each response to `account`'s requests for `pattern`. */
 function recordResponses(account = group.approver, pattern = EQUIPMENT_LISTS) {
-  const responses: { byteCount: number }[] = []
+  const responses: { body: unknown; byteCount: number }[] = []
   network.interceptRequests(pattern, async (request) => {
     const { pathname, search } = new URL(request.url)
     const body = await account.api.get(pathname + search)
-    responses.push({ byteCount: Buffer.byteLength(JSON.stringify(body)) })
+    responses.push({ body, byteCount: Buffer.byteLength(JSON.stringify(body)) })
     return Response.json(body)
   })
   return responses
@@ -102,6 +102,28 @@ describe("loading", () => {
     expect(screen.getByText("Airport fryer 577")).toBeOnTheScreen()
     expect(responses).toHaveLength(2)
     for (const { byteCount } of responses) expect(byteCount).toBeLessThan(1000)
+  })
+
+  test("a new job reloads only the warnings of its unit", async () => {
+    const { api } = group.approver
+    const { results } = await api.get("/equipment?search=harbor+fryer+2")
+    const { id: equipmentId, locationId, categoryId } = results[0]
+    await renderTab(group.approver, "Maintenance", { segment: "equipment" })
+    await pressText("3 units")
+    await screen.findAllByText("Under warranty")
+    await waitFor(() => expect(network.hasOpenSocket()).toBe(true))
+    const responses = recordResponses()
+
+    await api.post("/jobs", {
+      locationId,
+      categoryId,
+      equipmentId,
+      description: "It does not heat.",
+      urgency: "flexible",
+    })
+
+    await screen.findByText("Open job")
+    expect(responses).toMatchObject([{ body: { results: [{ equipmentId }] } }])
   })
 })
 

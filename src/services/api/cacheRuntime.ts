@@ -7,6 +7,7 @@ import { fetchNewMessages } from "./messageCache"
 import { createQueryClient } from "./queryClient"
 import { getQueryPath, getQueryRequest } from "./queryKeys"
 import { QueryRefresher } from "./QueryRefresher"
+import { refreshWarnings } from "./warningCache"
 
 /** Creates an empty cache, and the refresher that updates it through `api`. */
 export function createCacheRuntime(api: ApiClient): CacheRuntime {
@@ -25,6 +26,7 @@ export function createCacheRuntime(api: ApiClient): CacheRuntime {
 function refreshQuery(runtime: CacheRuntime, query: Query): Promise<void> {
   const path = getQueryPath(query.queryKey)
   if (path === "/jobs") return syncJobList(runtime, query)
+  if (path === "/equipment/warnings") return refreshWarnings(runtime, query)
   if (path === "/jobs/{jobId}/messages") {
     const { params } = getQueryRequest<typeof path>(query.queryKey)!
     return fetchNewMessages(runtime, params.path.jobId)
