@@ -8,6 +8,7 @@ import SectionHeader from "components/SectionHeader/SectionHeader"
 import SkeletonCards from "components/SkeletonCards/SkeletonCards"
 import SkeletonRows from "components/SkeletonRows/SkeletonRows"
 import TabHeader from "components/TabHeader/TabHeader"
+import { usePermission } from "hooks/usePermission"
 import { useVendorTeam } from "hooks/useVendorTeam"
 import UnsentReportsNotice from "components/UnsentReportsNotice/UnsentReportsNotice"
 import { Fragment, useState } from "react"
@@ -28,6 +29,7 @@ export default function InboxScreen() {
   const { t } = useTranslation("vendor")
   const { items, query } = useInboxItems()
   const { hasTeam } = useVendorTeam()
+  const canSetAvailability = usePermission("set_availability")
   // The screen owns the sheets, because a card can unmount while its sheet is open.
   const [sheetJob, setSheetJob] = useState<JobSummary | null>(null)
   const [openSheetName, setOpenSheetName] = useState<SheetName | null>(null)
@@ -75,7 +77,7 @@ export default function InboxScreen() {
         header={
           <>
             <UnsentReportsNotice style={styles.notice} />
-            <AvailabilityNotice />
+            {canSetAvailability && <AvailabilityNotice />}
           </>
         }
         skeleton={

@@ -1,5 +1,4 @@
 import Notice from "components/Notice/Notice"
-import { usePermission } from "hooks/usePermission"
 import { useRootNavigation } from "navigation/useRootNavigation"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -12,9 +11,8 @@ import styles from "./styles"
 export default function AvailabilityNotice() {
   const { t } = useTranslation("vendor")
   const { navigate } = useRootNavigation()
-  const canSetAvailability = usePermission("set_availability")
   const { data: vendor } = useOwnVendor()
-  if (!vendor || !canSetAvailability) return null
+  if (!vendor) return null
 
   const insurance = describeInsurance(vendor)
   const title = joinDetails([
