@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from apps.dispatch.eligibility import (
     build_availability_filter,
     build_coverage_filter,
@@ -13,6 +15,8 @@ from apps.dispatch.selectors import build_matches
 from apps.jobs.callbacks import find_callback_repair
 from apps.jobs.enums import DispatchReason
 from apps.jobs.models import Job
+from apps.vendor_preferences.selectors import ApplicablePreferences
+from apps.vendors.models import RateCard
 from apps.vendors.selectors import get_assignable_rate_cards
 
 
@@ -27,15 +31,9 @@ def list_candidates(job: Job) -> list[Candidate]:
     """Return the eligible vendors for `job`, by DispatchReason and then by score."""
     preferences = get_job_preferences(job)
     callback = find_callback_repair(job)
-    rate_cards = get_assignable_rate_cards(
-        category_id=job.category_id, currency=job.organisation.currency
-    ).filter(
-        build_coverage_filter(job, preferences),
-        build_availability_filter(job, preferences),
-    )
     matches = build_matches(
         job,
-        rate_cards,
+        get_eligible_rate_cards(job, preferences),
         preferences,
         callback_vendor_id=callback.vendor_id if callback else None,
     )
@@ -47,6 +45,17 @@ def list_candidates(job: Job) -> list[Candidate]:
         )
         for match in rank_matches(matches)
     ]
+
+
+def get_eligible_rate_cards(
+    job: Job, preferences: ApplicablePreferences
+) -> QuerySet[RateCard]:
+    return get_assignable_rate_cards(
+        category_id=job.category_id, currency=job.organisation.currency
+    ).filter(
+        build_coverage_filter(job, preferences),
+        build_availability_filter(job, preferences),
+    )
 
 
 def _get_reason(match: Match) -> DispatchReason:

@@ -1,18 +1,20 @@
 """The scheduler's step that applies the dispatch rules. See docs/dispatch.md."""
 
 from collections.abc import Mapping, Sequence
-from datetime import timedelta
 
 from django.db import transaction
 from django.db.models import Exists, OuterRef, Q, QuerySet
-from django.utils import timezone
 
 from apps.common.failures import isolate_failure
 from apps.common.locks import acquire_transaction_lock
 from apps.common.queries import save_changes
 from apps.common.sockets import publish_record_event
 from apps.dispatch.engine.candidates import Candidate
-from apps.dispatch.engine.evaluation import evaluate_rules
+from apps.dispatch.engine.evaluation import (
+    evaluate_rules,
+    has_delay_passed,
+    needs_evaluation,
+)
 from apps.dispatch.rules.services import get_delay_minutes_by_urgency
 from apps.jobs.callbacks import CALLBACK_PERIOD
 from apps.jobs.change_scopes import build_row_event
@@ -31,16 +33,19 @@ def dispatch_queued_jobs() -> None:
     """Assign or hold each queued job that a rule covers, the most urgent first."""
     delays = get_delay_minutes_by_urgency()
     jobs = _get_jobs_to_evaluate(delays).order_by(URGENCY_RANK, "created_at")
-    for job_id, organisation_id in jobs.values_list("id", "organisation_id"):
-        with (
-            isolate_failure("Dispatch failed for job %s", job_id),
-            transaction.atomic(),
-        ):
-            # Concurrent runs could otherwise exceed a new organisation's limit.
-            acquire_transaction_lock(f"dispatch {organisation_id}")
-            state = lock_job(user=None, job_id=job_id)
-            if state.job.status == JobStatus.SUBMITTED and not state.job.claimed_by_id:
-                _apply_rules(state, delays[state.job.urgency])
+    for job in jobs.select_related("organisation", "location", "category", "equipment"):
+        with isolate_failure("Dispatch failed for job %s", job.id):
+            if needs_evaluation(job, delays[job.urgency]):
+                _dispatch_job(job, delays)
+
+
+@transaction.atomic
+def _dispatch_job(job: Job, delays: Mapping[str, int | None]) -> None:
+    # Concurrent runs could otherwise exceed a new organisation's limit.
+    acquire_transaction_lock(f"dispatch {job.organisation_id}")
+    state = lock_job(user=None, job_id=job.id)
+    if state.job.status == JobStatus.SUBMITTED and not state.job.claimed_by_id:
+        _apply_rules(state, delays[state.job.urgency])
 
 
 def _get_jobs_to_evaluate(delays: Mapping[str, int | None]) -> QuerySet[Job]:
@@ -79,7 +84,7 @@ def _is_due(
 ) -> bool:
     if delay_minutes is None or any(item.is_preferred for item in candidates):
         return True
-    return job.created_at + timedelta(minutes=delay_minutes) <= timezone.now()
+    return has_delay_passed(job, delay_minutes)
 
 
 def _assign_candidate(state: JobState, candidate: Candidate) -> None:

@@ -2,6 +2,8 @@ from importlib import import_module
 
 import pytest
 from django.apps import apps
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import CoordinatorFactory
@@ -240,3 +242,21 @@ def test_returned_job_stays_ahead_of_a_newer_one(job, coordinator):
 
     page = create_client(coordinator).get("/jobs", {"ordering": "urgent"}).json()
     assert [row["id"] for row in page["results"]] == [str(job.id), str(newer_job.id)]
+
+
+def test_waiting_job_is_held_once_its_last_vendor_is_deactivated():
+    vendor = create_vendor()
+    job = run_dispatch(create_queued_job(age_minutes=0))
+
+    save_changes(vendor, {"active": False})
+
+    assert run_dispatch(job).dispatch_hold_reason == "no_eligible_vendor"
+
+
+def test_unchanged_hold_is_recomputed_without_a_lock(job):
+    run_dispatch(job)
+
+    with CaptureQueriesContext(connection) as queries:
+        run_dispatch(job)
+
+    assert not any("FOR NO KEY UPDATE" in query["sql"] for query in queries)
