@@ -11,6 +11,7 @@ from apps.common.permissions import (
     require_permission,
 )
 from apps.jobs.enums import UNPAID_STATUSES, JobStatus
+from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
 
 UNINVOICED_STATUSES = (JobStatus.IN_PROGRESS, JobStatus.COMPLETED)
@@ -40,14 +41,15 @@ def get_deletion_preview(*, user: User) -> DeletionPreview:
     require_permission(user, Permission.MANAGE_ORGANISATION)
     jobs = Job.objects.restrict(user)
     rows = (
-        jobs.filter(status__in=UNPAID_STATUSES)
+        jobs.filter(build_status_filter(UNPAID_STATUSES))
         .values("vendor")
         .annotate(invoice_count=Count("*"), total=Sum("amount"))
         .values_list("vendor__name", "invoice_count", "total")
         .order_by("-total")
     )
+    uninvoiced_jobs = jobs.filter(build_status_filter(UNINVOICED_STATUSES))
     return DeletionPreview(
         is_last_member=not get_team_members(member=user).exclude(id=user.id).exists(),
         balances=[VendorBalance(*row) for row in rows],
-        uninvoiced_job_count=jobs.filter(status__in=UNINVOICED_STATUSES).count(),
+        uninvoiced_job_count=uninvoiced_jobs.count(),
     )

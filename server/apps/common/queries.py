@@ -31,8 +31,8 @@ def get_row_by_id(rows: Iterable[ModelT], row_id: UUID) -> ModelT:
 def build_residual_filter(condition: Q) -> Q:
     """Match `condition`, but only test it on the rows that other conditions find.
 
-    PostgreSQL assumes that conditions are independent. If `condition` is nearly
-    implied by the others, it would expect few rows and sort them all for one page.
+    PostgreSQL can neither estimate it nor use an index for it. That helps where it
+    correlates with the other conditions, which PostgreSQL takes to be independent.
     """
     return Q(Case(When(condition, then=True), default=False)) if condition else Q()
 

@@ -1,24 +1,25 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
-from uuid import UUID
 
 from django.conf import settings
-from django.db.models import Count, QuerySet, Window
+from django.db.models import Count, Q, QuerySet, Window
 
 from apps.accounts.models import User
+from apps.common.queries import build_residual_filter
 from apps.jobs.awaited_steps import is_waiting_for
 from apps.jobs.contacts import PLATFORM_NAME, Contact, get_awaited_contact
 from apps.jobs.enums import OPEN_STATUSES, Urgency
-from apps.jobs.listing.filters import build_status_filter
 from apps.jobs.models import Job
+from apps.jobs.models.job_indexes import IS_CURRENT
 
 MAX_EMERGENCY_COUNT = 3
 
 
 def list_newest_emergencies(jobs: QuerySet[Job]) -> list[Job]:
     """An emergency in `jobs` is listed until the restaurant confirms the work."""
+    is_open_emergency = Q(status__in=OPEN_STATUSES, urgency=Urgency.EMERGENCY)
     return list(
-        jobs.filter(build_status_filter(OPEN_STATUSES), urgency=Urgency.EMERGENCY)
+        jobs.filter(IS_CURRENT, build_residual_filter(is_open_emergency))
         .select_related("location", "created_by", "technician", "assignment__vendor")
         .annotate(total_count=Window(Count("*")))
         .order_by("-created_at", "-job_number")[:MAX_EMERGENCY_COUNT]
@@ -26,13 +27,16 @@ def list_newest_emergencies(jobs: QuerySet[Job]) -> list[Job]:
 
 
 def summarize_emergencies(
-    newest_jobs: Sequence[Any], summary_by_id: Mapping[UUID, Any], *, user: User
+    newest_jobs: Sequence[Any], summary_by_number: Mapping[int, Any], *, user: User
 ) -> dict[str, Any]:
     """Return Home's fields for the `newest_jobs` of `list_newest_emergencies`."""
     return {
         "emergency_count": newest_jobs[0].total_count if newest_jobs else 0,
         "emergencies": [
-            {"job": summary_by_id[job.id], "contact": _get_contact(job, user=user)}
+            {
+                "job": summary_by_number[job.job_number],
+                "contact": _get_contact(job, user=user),
+            }
             for job in newest_jobs
         ],
     }

@@ -14,7 +14,7 @@ from apps.common.permissions import Permission
 from apps.home.emergencies import list_newest_emergencies, summarize_emergencies
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
-from apps.jobs.listing.selectors import get_job_summaries
+from apps.jobs.listing.selectors import get_job_summaries_by_number
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_visits
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import IS_CURRENT, URGENCY_RANK
@@ -39,16 +39,17 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
     if location_id:
         jobs = jobs.filter(location_id=location_id)
     groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)
-    job_ids = [
-        *(job.id for job in emergencies),
-        *(job_id for group in groups for job_id in group["first_job_ids"]),
+    job_numbers = [
+        *(job.job_number for job in emergencies),
+        *(number for group in groups for number in group["first_job_numbers"]),
     ]
-    summaries = get_job_summaries(user=user).filter(id__in=job_ids)
-    summary_by_id = {summary["id"]: summary for summary in summaries}
+    summary_by_number = get_job_summaries_by_number(user=user, job_numbers=job_numbers)
     for group in groups:
-        group["jobs"] = [summary_by_id[job_id] for job_id in group["first_job_ids"]]
+        group["jobs"] = [
+            summary_by_number[number] for number in group["first_job_numbers"]
+        ]
     return {
-        **summarize_emergencies(emergencies, summary_by_id, user=user),
+        **summarize_emergencies(emergencies, summary_by_number, user=user),
         "groups": groups,
         "visits": _get_upcoming_visits(user=user, location_id=location_id),
         "recommendations": _get_new_recommendations(user=user, location_id=location_id),
@@ -63,11 +64,13 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
     """
     groups: QuerySet[Job, Any] = (
         jobs.values("next_step", is_waiting_for_me=build_waiting_filter(user))
-        .alias(job_ids=ArrayAgg("id", order_by=(URGENCY_RANK, "waiting_since")))
+        .alias(
+            job_numbers=ArrayAgg("job_number", order_by=(URGENCY_RANK, "waiting_since"))
+        )
         .annotate(
             job_count=Count("*"),
             total=Sum("amount", default=ZERO),
-            first_job_ids=F("job_ids")[:MAX_JOBS_PER_GROUP],
+            first_job_numbers=F("job_numbers")[:MAX_JOBS_PER_GROUP],
         )
     )
     return sorted(groups, key=_get_group_sort_key)

@@ -1,7 +1,7 @@
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from django.db.models import Count
+from django.db.models import Count, FilteredRelation, Q
 from django.utils.timezone import localdate
 
 from apps.accounts.models import User
@@ -16,9 +16,14 @@ def count_dispatched_jobs(
     require_permission(user, Permission.DISPATCH_JOBS)
     zone = ZoneInfo(timezone)
     first_day = localdate(timezone=zone) - timedelta(days=day_count - 1)
-    jobs = Job.objects.restrict(user).filter(
-        created_at__gte=datetime.combine(first_day, time.min, zone), plan=None
+    since = datetime.combine(first_day, time.min, zone)
+    # The bound is redundant, but lets the join read only `assignment_dispatched`.
+    is_dispatched = Q(
+        assignment__dispatch_reason__isnull=False, assignment__created_at__gte=since
     )
-    return jobs.aggregate(
-        job_count=Count("*"), dispatched_count=Count("assignment__dispatch_reason")
+    return (
+        Job.objects.restrict(user)
+        .filter(created_at__gte=since, plan=None)
+        .alias(dispatch=FilteredRelation("assignment", condition=is_dispatched))
+        .aggregate(job_count=Count("*"), dispatched_count=Count("dispatch__created_at"))
     )

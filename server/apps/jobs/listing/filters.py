@@ -12,6 +12,8 @@ from apps.catalog.models import CategoryGroup
 from apps.common.fields import DateInputField, EnumField
 from apps.common.filters import Filter, FilterSet
 from apps.common.permissions import Permission, require_permission
+from apps.common.queries import build_residual_filter
+from apps.common.text import normalize_text
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import OPEN_STATUSES, PAST_STATUSES, JobStatus, NextStep, Urgency
 from apps.jobs.listing.enums import JobSegment
@@ -91,12 +93,19 @@ class SearchFilter(Filter):
         super().__init__(field, "search_text")
 
     def build_condition(self, value: str | None, user: User) -> Q:
-        return build_search_filter(
-            value or "",
+        if not value:
+            return Q()
+        condition = build_search_filter(
+            value,
             # For the staff of "Harbor Grill", "grill" would otherwise match every job.
             includes_restaurant=user.organisation_id is None,
             includes_invoice=not user.is_technician,
         )
+        organisation = user.organisation
+        if organisation and normalize_text(value) in normalize_text(organisation.name):
+            # The index `job_search` holds that name, and would return every job.
+            return build_residual_filter(condition)
+        return condition
 
 
 class WaitingFilter(Filter):

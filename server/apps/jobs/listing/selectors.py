@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from functools import cache
 from typing import Any
 
@@ -66,6 +67,15 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         is_waiting_for_me=build_waiting_filter(user),
         unread_message_count=build_unread_message_count(user=user),
     )
+
+
+def get_job_summaries_by_number(
+    *, user: User, job_numbers: Collection[int]
+) -> dict[int, dict[str, Any]]:
+    if not job_numbers:
+        return {}
+    rows = get_job_summaries(user=user).filter(job_number__in=job_numbers)
+    return {row["job_number"]: row for row in rows}
 
 
 @cache

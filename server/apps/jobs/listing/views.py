@@ -25,6 +25,7 @@ from apps.jobs.listing.pagination import (
 from apps.jobs.listing.selectors import (
     count_current_jobs,
     get_job_summaries,
+    get_job_summaries_by_number,
 )
 from apps.jobs.listing.serializers import (
     JobCountsSerializer,
@@ -35,6 +36,7 @@ from apps.jobs.listing.serializers import (
 from apps.jobs.listing.sync import get_revoked_job_ids, get_sync_time
 from apps.jobs.listing.visit_filters import VisitFilterSet
 from apps.jobs.listing.visits import VISIT_ORDER_KEY, get_visits
+from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import URGENCY_RANK
 from apps.jobs.search import parse_job_number
 
@@ -62,20 +64,33 @@ class JobListView(APIView):
 def _get_matches(
     request: Request, job_filter: Q, query: FilterValues
 ) -> dict[str, Any]:
-    rows = get_job_summaries(user=get_user(request)).filter(job_filter)
-    exact_matches = []
+    """Page the keys first, so that no plan joins more than one page of rows."""
+    user = get_user(request)
+    jobs = Job.objects.restrict(user).filter(job_filter)
+    job_numbers = []
     # It is read separately, because no index serves an order that puts it first.
     if job_number := parse_job_number(query.get("search", "")):
         if not request.query_params.get("cursor"):
-            exact_matches = list(rows.filter(job_number=job_number))
-        rows = rows.exclude(job_number=job_number)
+            exact_match = jobs.filter(job_number=job_number)
+            job_numbers = list(exact_match.values_list("job_number", flat=True))
+        jobs = jobs.exclude(job_number=job_number)
     if query["ordering"] == JobOrdering.URGENT:
-        rows = rows.annotate(urgency_rank=URGENCY_RANK)
+        jobs = jobs.annotate(urgency_rank=URGENCY_RANK)
         if urgency := query.get("urgency"):
             # Redundant, but this ordering's indexes hold the rank and not `urgency`.
-            rows = rows.filter(urgency_rank=Urgency.values.index(urgency))
+            jobs = jobs.filter(urgency_rank=Urgency.values.index(urgency))
     paginator = PAGINATION_CLASS_BY_ORDERING[query["ordering"]]()
-    page = exact_matches + paginator.paginate_queryset(rows, request)
+    keys = jobs.values(*(key.lstrip("-") for key in paginator.ordering))
+    job_numbers += [
+        key["job_number"] for key in paginator.paginate_queryset(keys, request)
+    ]
+    summary_by_number = get_job_summaries_by_number(user=user, job_numbers=job_numbers)
+    # A job can leave the user's scope between the queries.
+    page = [
+        summary_by_number[number]
+        for number in job_numbers
+        if number in summary_by_number
+    ]
     return {"results": page, "next": paginator.next_url, "removed_ids": []}
 
 

@@ -35,5 +35,17 @@ class Assignment(BaseModel, Rates):
                 fields=["vendor", "ended_at"],
                 condition=models.Q(ended_at__isnull=False),
                 name="assignment_vendor_ended",
-            )
+            ),
+            models.Index(
+                fields=["job"],
+                condition=models.Q(accepted_at__isnull=False, ended_at__isnull=False),
+                include=["vendor"],
+                name="assignment_accepted_ended",
+            ),
+            models.Index(
+                fields=["created_at"],
+                condition=models.Q(dispatch_reason__isnull=False),
+                include=["id"],
+                name="assignment_dispatched",
+            ),
         ]

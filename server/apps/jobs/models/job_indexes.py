@@ -35,14 +35,19 @@ JOB_INDEXES = [
             ("job_location_created", ["location"], None),
             ("job_category_created", ["category"], None),
             ("job_organisation_location", ["organisation", "location"], None),
-            ("job_organisation_vendor", ["organisation", "vendor"], None),
             ("job_organisation_urgency", ["organisation", "urgency"], None),
             ("job_organisation_cancelled", ["organisation"], _IS_CANCELLED),
+            ("job_vendor_cancelled", ["vendor"], _IS_CANCELLED),
             ("job_current_created", [], IS_CURRENT),
             ("job_current_organisation", ["organisation"], IS_CURRENT),
             ("job_current_vendor", ["vendor"], IS_CURRENT),
             ("job_current_technician", ["technician"], IS_CURRENT & _HAS_TECHNICIAN),
         )
+    ),
+    models.Index(
+        fields=["organisation", "vendor", "created_at", "job_number"],
+        include=["id", "category", "completed_at", "rating"],
+        name="job_organisation_vendor",
     ),
     models.Index(
         URGENCY_RANK,
@@ -148,6 +153,7 @@ JOB_INDEXES = [
     models.Index(
         fields=["vendor", "spent_on"],
         condition=models.Q(spent_on__isnull=False),
+        include=["amount", "organisation"],
         name="job_vendor_spending",
     ),
     models.Index(

@@ -1,24 +1,13 @@
-from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import (
-    Avg,
-    Count,
-    FilteredRelation,
-    OuterRef,
-    Prefetch,
-    Q,
-    QuerySet,
-)
+from django.db.models import Avg, Count, OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
 
 from apps.accounts.models import User
 from apps.common.permissions import Permission, require_permission
+from apps.jobs.models import Assignment
 from apps.organisations.models import Organisation
 from apps.vendor_preferences.models import VendorPreference
 from apps.vendors.models import Vendor
-
-_IS_ACCEPTED_OR_CURRENT = Q(assignments__accepted_at__isnull=False) | Q(
-    assignments__ended_at=None
-)
 
 
 def get_owned_organisation(user: User) -> Organisation:
@@ -33,11 +22,16 @@ def get_preferences(*, user: User) -> QuerySet[VendorPreference]:
 
 
 def get_known_vendors(
-    organisation: Organisation, *assignment_filters: Q
+    organisation: Organisation, *ended_assignment_filters: Q
 ) -> QuerySet[Vendor]:
     """Return the vendors of the assignments, suggestions and preferences."""
-    jobs = organisation.jobs.filter(*assignment_filters)
-    vendor_ids = jobs.values("assignments__vendor").union(
+    ended_assignments = Assignment.objects.filter(
+        *ended_assignment_filters,
+        ended_at__isnull=False,
+        job__organisation=organisation,
+    )
+    vendor_ids = organisation.jobs.values("vendor").union(
+        ended_assignments.values("vendor"),
         organisation.vendor_suggestions.values("vendor"),
         organisation.vendor_preferences.values("vendor"),
     )
@@ -53,22 +47,21 @@ def get_organisation_vendors(*, user: User) -> QuerySet[Vendor]:
         .order_by("servicecategory__group")
         .distinct()
     )
+    own_jobs = organisation.jobs.filter(vendor=OuterRef("pk"))
+    figures = own_jobs.values("vendor").annotate(
+        job_count=Count("completed_at"), mean_rating=Avg("rating")
+    )
+    job_groups = (
+        own_jobs.values("category__group").order_by("category__group").distinct()
+    )
     preferences = get_preferences(user=user).order_by("created_at", "id")
     return (
-        get_known_vendors(organisation, _IS_ACCEPTED_OR_CURRENT)
+        get_known_vendors(organisation, Q(accepted_at__isnull=False))
         .only("name", "normalized_name", "phone", "active")
         .annotate(
-            own_jobs=FilteredRelation(
-                "jobs", condition=Q(jobs__organisation=organisation)
-            ),
-            job_count=Count("own_jobs", filter=Q(own_jobs__completed_at__isnull=False)),
-            own_rating=Avg("own_jobs__rating"),
-            job_category_groups=ArrayAgg(
-                "own_jobs__category__group",
-                filter=Q(own_jobs__isnull=False),
-                distinct=True,
-                default=[],
-            ),
+            job_count=Coalesce(Subquery(figures.values("job_count")), 0),
+            own_rating=Subquery(figures.values("mean_rating")),
+            job_category_groups=ArraySubquery(job_groups),
             category_groups=ArraySubquery(offered_groups),
         )
         .prefetch_related(Prefetch("preferences", preferences, "own_preferences"))

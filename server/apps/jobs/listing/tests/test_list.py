@@ -144,7 +144,7 @@ def test_query_count_is_constant(row_count, django_assert_num_queries):
     AssignmentFactory.create_batch(row_count)
     client = create_client(CoordinatorFactory())
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(4):
         client.get("/jobs")
 
 
