@@ -99,9 +99,14 @@ export class QueryRefresher {
     const state = this.getState(query)
     if (state.isPending || !this.canRefresh(query)) return
     state.isPending = true
+    // The limit applies after the phone's clock is set back.
+    const throttleMs = Math.min(
+      state.earliestRefreshTime - Date.now(),
+      REFRESH_INTERVAL_MS
+    )
     timeoutManager.setTimeout(
       () => this.runRefresh(query),
-      Math.max(REFRESH_DELAY_MS, state.earliestRefreshTime - performance.now())
+      Math.max(REFRESH_DELAY_MS, throttleMs)
     )
   }
 
@@ -109,7 +114,7 @@ export class QueryRefresher {
     const state = this.getState(query)
     if (this.canRefresh(query)) {
       state.isOutdated = false
-      state.earliestRefreshTime = performance.now() + REFRESH_INTERVAL_MS
+      state.earliestRefreshTime = Date.now() + REFRESH_INTERVAL_MS
       // A failure leaves the query invalidated, until the next change or navigation.
       await Promise.allSettled([this.refreshQuery(query)])
     }
