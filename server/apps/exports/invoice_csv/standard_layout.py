@@ -62,7 +62,6 @@ def _get_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "organisation__name",
         "organisation__currency",
         "location__name",
-        "location__timezone",
         "vendor__name",
         "category__names",
         "equipment__label",
@@ -76,16 +75,18 @@ def _get_rows(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
         "current_invoice__service_date",
         "current_invoice__due_on",
         "current_invoice__vendor_tax_id",
+        "current_invoice__timezone",
         method=Subquery(receipts.values("method")),
     )
 
 
 def _build_derived_cells(row: Mapping[str, Any]) -> dict[str, Any]:
     paid_at = row["current_invoice__paid_at"]
+    zone_name = row["current_invoice__timezone"]
     return {
         "service": row["category__names"][get_language()],
         "planning": _("Planned") if row["due_date"] else _("Unplanned"),
         "status": _("Paid") if paid_at else _("Approved"),
-        "paid_on": paid_at and localdate(paid_at, ZoneInfo(row["location__timezone"])),
+        "paid_on": paid_at and localdate(paid_at, ZoneInfo(zone_name)),
         "payment_method": METHOD_NAMES.get(row["method"]),
     }

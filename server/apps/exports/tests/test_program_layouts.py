@@ -9,6 +9,7 @@ from apps.accounts.tests.factories import (
     CoordinatorFactory,
     VendorUserFactory,
 )
+from apps.common.queries import save_changes
 from apps.common.tests.downloads import read_chunks
 from apps.exports.tests.approved_invoices import (
     build_line,
@@ -155,6 +156,19 @@ def test_invoice_is_in_month_of_its_local_approval(
     ]
 
     assert row_counts == expected_row_counts
+
+
+def test_time_zone_change_keeps_dates_of_approval_and_payment():
+    with time_machine.travel(datetime(2026, 4, 1, 3, tzinfo=UTC)):
+        scenario = create_approved_invoice()
+        save_changes(scenario.location, {"timezone": "Europe/London"})
+        scenario.pay_invoice()
+
+    [row] = export_rows(
+        scenario.approver, "standard", dateFrom="2026-03-01", dateTo="2026-04-30"
+    )
+
+    assert (row["Approved on"], row["Paid on"]) == ("2026-03-31", "2026-03-31")
 
 
 def export_same_number_from(*vendor_names):

@@ -49,8 +49,9 @@ def update_derived_columns(state: JobState, *, changed_at: datetime) -> None:
 
     job.amount = _get_amount(state)
     job.guaranteed_until = _get_guarantee_end(state)
+    # The location's zone can be edited, which would move an exported invoice's date.
     job.spent_on = (
-        timezone.localdate(invoice.approved_at, job.location.zone)
+        timezone.localdate(invoice.approved_at, invoice.zone)
         if invoice and invoice.approved_at and not invoice.waived_at
         else None
     )
