@@ -34,7 +34,8 @@ def render_invoice_pdf(invoice: Invoice) -> bytes:
         *_build_body(invoice),
     ]
     instructions = invoice.payment_instructions
-    is_payable = invoice.status == InvoiceStatus.APPROVED and not is_payment_pending
+    is_being_paid = is_payment_pending or invoice.has_payment_notice
+    is_payable = invoice.status == InvoiceStatus.APPROVED and not is_being_paid
     if instructions and is_payable:
         flowables.append(build_text(_("Paying by check or transfer"), styles.HEADING))
         flowables.append(build_text(instructions))
@@ -106,6 +107,8 @@ def _describe_method(receipt: PaymentAttempt) -> str:
 def _describe_status(invoice: Invoice, is_payment_pending: bool) -> tuple[str, Color]:
     if is_payment_pending:
         return _("Card payment pending"), styles.WARNING_COLOR
+    if invoice.has_payment_notice:
+        return _("Check or transfer sent"), styles.WARNING_COLOR
     if invoice.superseded_at:
         return _("Replaced by a revised invoice"), styles.SECONDARY_TEXT_COLOR
     if invoice.job.is_no_charge:

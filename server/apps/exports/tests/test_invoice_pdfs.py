@@ -164,7 +164,18 @@ def test_invoice_with_a_pending_card_payment_asks_for_no_cheque():
     text = read_text(get_pdf(scenario))
 
     assert "Card payment pending" in text
-    assert "cheque" not in text
+    assert "Post a check" not in text
+
+
+def test_invoice_with_a_payment_notice_asks_for_no_second_payment():
+    rate_card = RateCardFactory(vendor__payment_instructions="Post a check")
+    scenario = PaymentScenario(rate_card=rate_card)
+    scenario.post_notice()
+
+    text = read_text(get_pdf(scenario))
+
+    assert "Check or transfer sent" in text
+    assert "Post a check" not in text
 
 
 def test_unpaid_invoice_has_no_receipt():
