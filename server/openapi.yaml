@@ -9001,9 +9001,6 @@ components:
         dueOn:
           type: string
           format: date
-        overdueDayCount:
-          type: integer
-          description: 0 unless it is unpaid after dueOn at the location.
         needsReview:
           type: boolean
         reviewReasons:
@@ -9082,7 +9079,6 @@ components:
       - needsReview
       - orgId
       - organisationName
-      - overdueDayCount
       - paidAt
       - paymentNotice
       - paymentRef
@@ -12107,9 +12103,6 @@ components:
         dueOn:
           type: string
           format: date
-        overdueDayCount:
-          type: integer
-          readOnly: true
         paymentNotice:
           allOf:
           - $ref: '#/components/schemas/PaymentNotice'
@@ -12135,7 +12128,6 @@ components:
       - jobNumber
       - jobUpdatedAt
       - locationName
-      - overdueDayCount
       - paymentNotice
       - pendingCardId
       - pendingCardLast4

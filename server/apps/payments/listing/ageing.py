@@ -1,7 +1,6 @@
 """An invoice is overdue from the day after its `due_on` at the job's location."""
 
-from datetime import date, timedelta
-from zoneinfo import ZoneInfo
+from datetime import timedelta
 
 from django.db.models import Q, Sum, Value
 from django.utils import timezone
@@ -10,15 +9,8 @@ from apps.common.money import ZERO
 from apps.jobs.listing.local_dates import build_local_date
 
 
-def count_overdue_days(due_on: date | None, zone: ZoneInfo) -> int:
-    """Return 0 until `due_on` has passed in `zone`, and if it is None."""
-    if due_on is None:
-        return 0
-    return max((timezone.localdate(timezone=zone) - due_on).days, 0)
-
-
 def build_overdue_filter(*, min_day_count: int = 1) -> Q:
-    """Match the jobs for which `count_overdue_days` is at least `min_day_count`."""
+    """Match the jobs whose invoice is at least `min_day_count` days overdue."""
     today = build_local_date(Value(timezone.now()))
     return Q(invoice_due_on__lte=today - timedelta(days=min_day_count))
 

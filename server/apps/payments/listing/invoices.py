@@ -19,7 +19,7 @@ from apps.jobs.pricing.review import ReviewReason, find_review_reasons
 from apps.jobs.workflow.state import DEFERRED_FIELDS, JobState
 from apps.jobs.workflow.transitions import get_allowed_actions
 from apps.organisations.selectors import get_own_organisation
-from apps.payments.listing.ageing import count_overdue_days, sum_amounts
+from apps.payments.listing.ageing import sum_amounts
 from apps.payments.listing.filters import ApprovalSummaryFilterSet, InvoiceFilterSet
 from apps.payments.models import AttemptStatus, PaymentAttempt
 
@@ -41,10 +41,6 @@ class InvoiceSummary:
     @property
     def needs_review(self) -> bool:
         return bool(self.review_reasons)
-
-    @property
-    def overdue_day_count(self) -> int:
-        return count_overdue_days(self.job.invoice_due_on, self.job.location.zone)
 
 
 def get_invoiced_job_keys(*, user: User, filters: FilterValues) -> QuerySet[Job, Any]:

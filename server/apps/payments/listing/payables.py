@@ -48,7 +48,6 @@ def get_payable_invoice_rows(
         currency=F("organisation__currency"),
         pending_card_last4=Subquery(pending_attempts.values("card_last4")),
         pending_card_id=Subquery(pending_attempts.values("card_id")),
-        location_timezone=F("location__timezone"),
         **build_row_columns(job_prefix="", invoice_prefix="current_invoice__"),
     )
 

@@ -1,5 +1,4 @@
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -14,7 +13,6 @@ from apps.jobs.serializers.invoice_states import (
     ReviewReasonSerializer,
 )
 from apps.jobs.serializers.priced_documents import PendingPaymentSerializer
-from apps.payments.listing.ageing import count_overdue_days
 from apps.payments.listing.payables import MAX_INVOICES_PER_VENDOR
 from apps.payments.serializers import InvoiceRowSerializer
 
@@ -28,9 +26,6 @@ class InvoiceSummarySerializer(serializers.Serializer):
     issued_on = serializers.DateField(source="invoice.issued_on")
     service_date = serializers.DateField(source="invoice.service_date")
     due_on = serializers.DateField(source="invoice.due_on")
-    overdue_day_count = serializers.IntegerField(
-        help_text="0 unless it is unpaid after dueOn at the location."
-    )
     needs_review = serializers.BooleanField()
     review_reasons = ReviewReasonSerializer(many=True)
     payment_notice = PaymentNoticeSerializer(
@@ -69,17 +64,11 @@ class PayableInvoiceSerializer(InvoiceRowSerializer):
     invoice_number = serializers.CharField()
     approved_on = serializers.DateField(source="spent_on")
     due_on = serializers.DateField(source="invoice_due_on")
-    overdue_day_count = serializers.SerializerMethodField()
     payment_notice = serializers.SerializerMethodField()
     pending_card_id = serializers.CharField(allow_null=True)
     pending_card_last4 = serializers.CharField(
         allow_null=True, help_text="Set while a card payment's outcome is unknown."
     )
-
-    def get_overdue_day_count(self, row: dict[str, Any]) -> int:
-        return count_overdue_days(
-            row["invoice_due_on"], ZoneInfo(row["location_timezone"])
-        )
 
     @extend_schema_field(PaymentNoticeSerializer(allow_null=True))
     def get_payment_notice(self, row: dict[str, Any]) -> dict[str, Any] | None:

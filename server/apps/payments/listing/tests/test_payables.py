@@ -113,3 +113,15 @@ def test_job_with_a_notice_does_not_wait_for_the_payer(scenario):
     job = get_json(scenario.approver, scenario.url)
 
     assert (group["isWaitingForMe"], job["isWaitingForMe"]) == (False, False)
+
+
+@pytest.mark.parametrize(("utc_hour", "expected_total"), [(4, "0.00"), (5, "500.00")])
+def test_invoice_is_overdue_from_midnight_at_its_location(
+    scenario, time_machine, utc_hour, expected_total
+):
+    add_job(scenario)
+    time_machine.move_to(datetime(2027, 2, 11, utc_hour, tzinfo=UTC))
+
+    payables = get_json(scenario.approver, "/payable-vendors")
+
+    assert payables["overdueTotal"] == expected_total
