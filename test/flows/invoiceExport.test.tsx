@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native"
 import { createJob } from "test/api/jobs"
 import { createLongInvoices } from "test/api/longInvoices"
 import { createManager } from "test/api/members"
-import { shiftJobToLastMonth } from "test/api/timeShift"
+import { shiftJobTime, shiftJobToLastMonth } from "test/api/timeShift"
 import { fillFields, pressLabel, pressText } from "test/interactions"
 import { renderApp, renderTab } from "test/renderApp"
 
@@ -28,11 +28,13 @@ describe("exporting invoices", () => {
 
   beforeAll(async () => {
     scenario = await createLastMonthJob()
-    await createJob({
+    const { job: olderJob } = await createJob({
       stage: "invoice_approved",
       restaurant: scenario,
       vendor: scenario,
     })
+    // On the device's first day of a month, the location can still be in the last one.
+    await shiftJobTime(olderJob.id, 100 * 24)
   })
 
   test("Payments opens the export with last month's count and total", async () => {
