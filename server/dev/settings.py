@@ -1,5 +1,6 @@
 """Development settings: only PostgreSQL is needed, and the providers are fakes."""
 
+from datetime import timedelta
 from pathlib import Path
 
 from corsheaders.defaults import default_headers
@@ -38,6 +39,7 @@ CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 EMAIL_BACKEND = "dev.mail_backend.PrintingMemoryBackend"
+EMAIL_DIGEST_DELAY = timedelta(0)
 
 PAYMENT_GATEWAY = "dev.gateway.fake.FakePaymentGateway"
 PUSH_SERVICE = "dev.push.FakePushService"

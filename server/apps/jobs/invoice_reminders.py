@@ -8,7 +8,6 @@ from zoneinfo import ZoneInfo
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
-from django.utils.translation import gettext_lazy as _
 
 from apps.common.failures import isolate_failure
 from apps.common.queries import save_changes
@@ -20,7 +19,6 @@ from apps.jobs.workflow.derived_columns import get_invoice_reminder_time
 from apps.notifications.digests import Digest
 
 DAYTIME_HOURS = range(8, 18)
-DIGEST_SUBJECT = _("{count} invoices are due soon or overdue")
 
 
 def send_invoice_reminders() -> None:
@@ -49,7 +47,7 @@ def _get_due_jobs() -> QuerySet[Job]:
 
 @transaction.atomic
 def _remind_organisation(organisation_id: UUID, zone: ZoneInfo) -> None:
-    digest = Digest(DIGEST_SUBJECT)
+    digest = Digest()
     today = timezone.localdate(timezone=zone)
     for job in _lock_due_jobs(organisation_id, zone):
         _send_reminder(job, today, digest)

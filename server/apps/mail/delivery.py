@@ -11,6 +11,7 @@ from django.template.loader import render_to_string
 from django.utils import timezone, translation
 
 from apps.common.locks import try_advisory_lock
+from apps.mail.digests import merge_emails
 from apps.mail.models import DELIVERY_ORDER, BouncedEmail, QueuedEmail
 
 logger = logging.getLogger(__name__)
@@ -63,30 +64,45 @@ def _send_due_emails() -> None:
 
 
 def _send_email(email: QueuedEmail, connection: BaseEmailBackend) -> None:
+    emails = _list_mergeable_emails(email)
+    # A queryset, because account deletion may delete the rows meanwhile.
+    rows = QueuedEmail.objects.filter(id__in=[row.id for row in emails])
     try:
-        connection.send_messages([_render_email(email)])
+        connection.send_messages([_render_email(merge_emails(emails))])
     except Exception as error:
         # The error's text can contain the recipient's address.
         logger.warning("E-mail %s failed: %s", email.id, type(error).__name__)
-        _record_failure(email, error)
+        _record_failure(rows, error, failure_count=email.failure_count)
         # The mail server may have closed the connection.
         connection.close()
         connection.open()
     else:
-        email.delete()
+        rows.delete()
 
 
-def _record_failure(email: QueuedEmail, error: Exception) -> None:
-    # A queryset, because account deletion may have deleted the row meanwhile.
-    emails = QueuedEmail.objects.filter(id=email.id)
+def _list_mergeable_emails(email: QueuedEmail) -> list[QueuedEmail]:
+    """Return `email`, and those of its digest that were queued while it waited."""
+    if not email.digest_subject:
+        return [email]
+    other_emails = QueuedEmail.objects.filter(
+        recipient=email.recipient,
+        digest_subject=email.digest_subject,
+        created_at__lt=email.retry_at,
+    ).exclude(id=email.id)
+    return [email, *other_emails.order_by("created_at")]
+
+
+def _record_failure(
+    emails: QuerySet[QueuedEmail], error: Exception, *, failure_count: int
+) -> None:
     if _is_recipient_rejected(error):
         _mark_bounced(emails)
         return
     delay_minutes = min(
-        FIRST_RETRY_DELAY_MINUTES * 2**email.failure_count, MAX_RETRY_DELAY_MINUTES
+        FIRST_RETRY_DELAY_MINUTES * 2**failure_count, MAX_RETRY_DELAY_MINUTES
     )
     emails.update(
-        failure_count=email.failure_count + 1,
+        failure_count=failure_count + 1,
         retry_at=timezone.now() + timedelta(minutes=delay_minutes),
     )
 

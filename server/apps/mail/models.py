@@ -20,8 +20,12 @@ class QueuedEmail(BaseModel):
     language = models.CharField(max_length=2, default=get_language)
     # Sent before all others.
     is_urgent = models.BooleanField(default=False, db_default=False)
+    # If set, the e-mail waits for EMAIL_DIGEST_DELAY, and is merged with the
+    # recipient's others of this `digest_subject`. Contains {count}.
+    digest_subject = models.TextField(blank=True, default="", db_default="")
+    digest_line = models.TextField(blank=True, default="", db_default="")
     failure_count = models.PositiveSmallIntegerField(default=0, db_default=0)
-    # Null until the first failure.
+    # The earliest time of the next attempt. Null means at once.
     retry_at = models.DateTimeField(null=True)
 
     class Meta:

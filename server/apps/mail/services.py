@@ -1,5 +1,7 @@
 from collections.abc import Sequence
 
+from django.conf import settings
+
 from apps.common.publishing import publish_after_commit
 from apps.mail.models import QueuedEmail
 from apps.mail.tasks import run_email_delivery
@@ -36,6 +38,9 @@ def send_emails(*, emails: Sequence[QueuedEmail]) -> None:
     """Store the unsaved `emails` in one query and deliver them after commit."""
     if not emails:
         return
+    for email in emails:
+        if email.digest_subject:
+            email.retry_at = email.created_at + settings.EMAIL_DIGEST_DELAY
     QueuedEmail.objects.bulk_create(emails)
     # Without retries, an unreachable broker does not delay the response. Beat's next
     # task delivers the stored rows instead.

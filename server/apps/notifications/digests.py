@@ -3,10 +3,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from django.utils import translation
-from django.utils.translation import gettext as _
-from django_stubs_ext import StrOrPromise
-
+from apps.mail.digests import merge_emails
 from apps.mail.models import QueuedEmail
 from apps.mail.services import send_emails
 from apps.notifications.content import NotificationContent, get_content
@@ -24,18 +21,11 @@ class DigestEntry(NamedTuple):
     content: NotificationContent
     list_details: ListDetails | None
 
-    def format_line(self, role: str) -> str:
-        return f"{self.content.format_title()} · {self.content.format_subtitle(role)}"
-
 
 class Digest:
-    """Collects notifications, so that each recipient gets one alert and one e-mail.
+    """Collects notifications, so that each recipient gets one alert and one e-mail."""
 
-    `subject`, which contains {count}, is for an e-mail of several notifications.
-    """
-
-    def __init__(self, subject: StrOrPromise) -> None:
-        self.subject = subject
+    def __init__(self) -> None:
         self.recipient_ids: set[UUID] = set()
         self._entries: dict[Addressee, list[DigestEntry]] = defaultdict(list)
 
@@ -57,14 +47,8 @@ class Digest:
 
     def _build_email(self, addressee: Addressee) -> QueuedEmail:
         entries = self._entries[addressee]
-        first_entry = entries[0]
-        if len(entries) == 1:
-            return build_email(first_entry.content, addressee, first_entry.list_details)
-        with translation.override(addressee.language):
-            return QueuedEmail(
-                recipient=addressee.email,
-                subject=self.subject.format(count=len(entries)),
-                paragraphs=[entry.format_line(addressee.role) for entry in entries],
-                link_label=_("Open the first one"),
-                link_path=first_entry.content.link_path,
-            )
+        # A digest omits the details, whose queries would be wasted.
+        list_details = entries[0].list_details if len(entries) == 1 else None
+        return merge_emails(
+            [build_email(entry.content, addressee, list_details) for entry in entries]
+        )

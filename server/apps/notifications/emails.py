@@ -104,11 +104,13 @@ def _apply_rate_limit(
 def build_email(
     content: NotificationContent, addressee: Addressee, list_details: ListDetails | None
 ) -> QueuedEmail:
+    notification_type = NOTIFICATION_TYPES[content.kind]
     with translation.override(addressee.language):
         paragraphs = [content.format_subtitle(addressee.role)]
         # The details hold the whole description.
-        if content.excerpt and not NOTIFICATION_TYPES[content.kind].shows_description:
+        if content.excerpt and not notification_type.shows_description:
             paragraphs.append(f"“{translate_excerpt(content.excerpt)}”")
+        digest_line = " · ".join([content.format_title(), *paragraphs])
         if list_details:
             paragraphs += list_details(addressee.role)
         return QueuedEmail(
@@ -118,6 +120,8 @@ def build_email(
             link_label=_("Open the job"),
             link_path=content.link_path,
             is_urgent=_is_emergency(content),
+            digest_subject=str(notification_type.digest_subject),
+            digest_line=digest_line,
         )
 
 

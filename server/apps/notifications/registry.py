@@ -11,6 +11,8 @@ from apps.notifications.enums import NotificationTopic as Topic
 ALL_ROLES = frozenset(Role)
 NO_ROLES: frozenset[Role] = frozenset()
 
+REMINDER_DIGEST_SUBJECT = _("{count} invoices are due soon or overdue")
+
 
 @dataclass(frozen=True)
 class NotificationType:
@@ -25,6 +27,8 @@ class NotificationType:
     cancels_visit: bool = False
     # Makes the job's description the excerpt, in place of the event's note.
     shows_description: bool = False
+    # The subject of one e-mail for several notifications. Contains {count}.
+    digest_subject: StrOrPromise = ""
 
 
 # Keyed by `Notification.kind`, which is stored, so never rename or remove a key.
@@ -183,10 +187,16 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         email_roles=[Role.VENDOR],
     ),
     "invoice_paid": NotificationType(
-        _("Invoice paid: {amount}"), Topic.INVOICES, Audience.OFFICE
+        _("Invoice paid: {amount}"),
+        Topic.INVOICES,
+        Audience.OFFICE,
+        digest_subject=_("{count} invoices paid"),
     ),
     "payment_notice_sent": NotificationType(
-        _("A payment is on its way: {amount}"), Topic.INVOICES, Audience.OFFICE
+        _("A payment is on its way: {amount}"),
+        Topic.INVOICES,
+        Audience.OFFICE,
+        digest_subject=_("Payment is on its way for {count} invoices"),
     ),
     "payment_notice_withdrawn": NotificationType(
         _("A payment is no longer on its way: {amount}"),
@@ -197,6 +207,7 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         _("Payment recorded: {amount}"),
         Topic.INVOICES,
         Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
+        digest_subject=_("Payment recorded for {count} invoices"),
     ),
     "payment_reversed": NotificationType(
         _("Payment reversed, invoice unpaid again: {amount}"),
@@ -237,7 +248,10 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         email_roles=NO_ROLES,
     ),
     "payment_due": NotificationType(
-        _("Invoice to pay: {amount}"), Topic.INVOICES, Audience.PAYERS
+        _("Invoice to pay: {amount}"),
+        Topic.INVOICES,
+        Audience.PAYERS,
+        digest_subject=_("{count} invoices to pay"),
     ),
     "payment_not_received": NotificationType(
         _("Payment not received: {amount}"),
@@ -245,20 +259,29 @@ NOTIFICATION_TYPES: dict[str, NotificationType] = {
         Audience.MANAGERS | Audience.PAYERS | Audience.OFFICE,
     ),
     "invoice_due_soon": NotificationType(
-        _("Invoice due soon: {amount}"), Topic.INVOICES, Audience.PAYERS
+        _("Invoice due soon: {amount}"),
+        Topic.INVOICES,
+        Audience.PAYERS,
+        digest_subject=REMINDER_DIGEST_SUBJECT,
     ),
     "invoice_overdue": NotificationType(
-        _("Invoice overdue: {amount}"), Topic.INVOICES, Audience.PAYERS
+        _("Invoice overdue: {amount}"),
+        Topic.INVOICES,
+        Audience.PAYERS,
+        digest_subject=REMINDER_DIGEST_SUBJECT,
     ),
+    # These two replace the stall reminder, so they also reach the owners.
     "unapproved_invoice_due_soon": NotificationType(
         _("Invoice due soon and not approved: {amount}"),
         Topic.INVOICES,
-        Audience.DECIDERS | Audience.PAYERS,
+        Audience.DECIDERS | Audience.OWNERS | Audience.PAYERS,
+        digest_subject=REMINDER_DIGEST_SUBJECT,
     ),
     "unapproved_invoice_overdue": NotificationType(
         _("Invoice overdue and not approved: {amount}"),
         Topic.INVOICES,
-        Audience.DECIDERS | Audience.PAYERS,
+        Audience.DECIDERS | Audience.OWNERS | Audience.PAYERS,
+        digest_subject=REMINDER_DIGEST_SUBJECT,
     ),
     "follow_up_due": NotificationType(
         _("Time to follow up"), Topic.JOBS, Audience.FOLLOW_UP_RECIPIENT

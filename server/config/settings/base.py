@@ -162,6 +162,8 @@ CELERY_BEAT_SCHEDULE = {
 MAX_SCHEDULER_AGE: timedelta | None = timedelta(minutes=5)
 
 DEFAULT_FROM_EMAIL = "Pilotlight <pilotlight@localhost>"
+# Long enough for the requests of an invoice batch, whose e-mails are then merged.
+EMAIL_DIGEST_DELAY = timedelta(minutes=2)
 
 # The coordinators' phone number, offered for emergencies.
 SUPPORT_PHONE = ""

@@ -191,14 +191,16 @@ def test_bookkeeper_replaces_the_owner(scenario, list_reminder_days):
     assert get_reminded_users() == {bookkeeper}
 
 
-def test_unapproved_invoice_also_reminds_its_deciders(scenario, list_reminder_days):
+def test_unapproved_invoice_also_reminds_deciders_and_owners(
+    scenario, list_reminder_days
+):
     bookkeeper = BookkeeperFactory(organisation=scenario.organisation)
     manager = ManagerFactory(organisation=scenario.organisation)
     scenario.advance_to("invoiced")
 
     list_reminder_days([1])
 
-    assert get_reminded_users() == {bookkeeper, manager}
+    assert get_reminded_users() == {bookkeeper, manager, scenario.approver}
 
 
 def test_single_reminder_email_links_to_its_invoice(scenario, move_to_day):

@@ -11,7 +11,7 @@ from django.utils import timezone, translation
 from apps.mail import delivery
 from apps.mail.delivery import delete_old_bounces, deliver_queued_emails
 from apps.mail.models import BouncedEmail, QueuedEmail
-from apps.mail.services import discard_emails, send_email
+from apps.mail.services import discard_emails, send_email, send_emails
 from apps.mail.tasks import run_email_delivery
 
 pytestmark = pytest.mark.django_db
@@ -215,3 +215,15 @@ def test_run_ends_at_its_time_budget_and_the_task_starts_another(
     deliver()
 
     assert len(mailoutbox) == expected_count
+
+
+def test_failed_digest_keeps_each_of_its_emails(settings):
+    settings.EMAIL_DIGEST_DELAY = timedelta(minutes=2)
+    send_emails(
+        emails=[QueuedEmail(**EMAIL, digest_subject="{count} paid") for _ in range(2)]
+    )
+
+    with time_machine.travel(timedelta(minutes=3)), fail_delivery(OSError()):
+        deliver_queued_emails()
+
+    assert [email.failure_count for email in QueuedEmail.objects.all()] == [1, 1]
