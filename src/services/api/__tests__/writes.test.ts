@@ -52,6 +52,7 @@ test.each([
     await Promise.allSettled([
       runWrite(runtime, ROUTE, pausePlan, { invalidatesOn }),
     ])
+    await jest.runAllTimersAsync()
 
     expect(fetchHome).toHaveBeenCalledTimes(expectedCount)
   }
