@@ -1,16 +1,15 @@
 import Icon from "components/Icon/Icon"
 import PhotoViewer from "components/PhotoViewer/PhotoViewer"
-import ReloadingImage from "components/ReloadingImage/ReloadingImage"
 import Row from "components/Row/Row"
+import Thumbnail from "components/Thumbnail/Thumbnail"
 import Touchable from "components/Touchable/Touchable"
-import ImageIcon from "lucide-react-native/icons/image"
 import X from "lucide-react-native/icons/x"
 import { type ReactNode, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { type FormPhoto, isStoredPhoto } from "services/api/uploads"
 import { useDevice } from "services/runtime/useRuntime"
-import styles from "./styles"
+import styles, { THUMBNAIL_SIZE } from "./styles"
 
 type Props = {
   photos: readonly FormPhoto[]
@@ -48,12 +47,10 @@ export default function PhotoThumbnails({
               total: photos.length,
             })}
             onPress={() => setOpenIndex(index)}
-            style={styles.thumbnail}
           >
-            <Icon icon={ImageIcon} color="secondary" />
-            <ReloadingImage
+            <Thumbnail
               uri={getUri(photo, "thumbnailUrl")}
-              style={styles.image}
+              size={THUMBNAIL_SIZE}
             />
           </Touchable>
           {onRemove && (

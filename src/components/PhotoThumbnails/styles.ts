@@ -4,16 +4,6 @@ import { colors, radius, sizes, spacing } from "styles/theme"
 export const THUMBNAIL_SIZE = 72
 
 export default StyleSheet.create({
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: radius.control,
-    backgroundColor: colors.track,
-  },
-  image: { position: "absolute", width: "100%", height: "100%" },
   removeButton: {
     position: "absolute",
     top: -spacing.sm,

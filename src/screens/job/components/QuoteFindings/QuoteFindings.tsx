@@ -2,11 +2,10 @@ import AppText from "components/AppText/AppText"
 import Column from "components/Column/Column"
 import Icon from "components/Icon/Icon"
 import PhotoThumbnails from "components/PhotoThumbnails/PhotoThumbnails"
-import ReloadingImage from "components/ReloadingImage/ReloadingImage"
+import Thumbnail from "components/Thumbnail/Thumbnail"
 import Touchable from "components/Touchable/Touchable"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronUp from "lucide-react-native/icons/chevron-up"
-import ImageIcon from "lucide-react-native/icons/image"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
@@ -14,6 +13,8 @@ import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 import { getFirstName } from "utils/text"
 import styles from "./styles"
+
+const THUMBNAIL_SIZE = 54
 
 type Props = { job: JobDetail; quote: Schemas["Quote"] }
 
@@ -63,21 +64,18 @@ export default function QuoteFindings({ job, quote }: Props) {
           </AppText>
         </Column>
         {firstPhoto && !isExpanded && (
-          <View aria-hidden style={styles.thumbnail}>
-            <Icon icon={ImageIcon} color="secondary" />
-            <ReloadingImage
-              uri={firstPhoto.thumbnailUrl}
-              style={styles.image}
-            />
-            {photos.length > 1 && (
-              <AppText
-                variant="captionStrong"
-                color="inverse"
-                style={styles.photoCount}
-              >
-                {`+${photos.length - 1}`}
-              </AppText>
-            )}
+          <View aria-hidden>
+            <Thumbnail uri={firstPhoto.thumbnailUrl} size={THUMBNAIL_SIZE}>
+              {photos.length > 1 && (
+                <AppText
+                  variant="captionStrong"
+                  color="inverse"
+                  style={styles.photoCount}
+                >
+                  {`+${photos.length - 1}`}
+                </AppText>
+              )}
+            </Thumbnail>
           </View>
         )}
       </Touchable>

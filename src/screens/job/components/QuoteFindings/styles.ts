@@ -1,8 +1,6 @@
 import { StyleSheet } from "react-native"
 import { colors, radius, spacing } from "styles/theme"
 
-const THUMBNAIL_SIZE = 54
-
 export default StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.surfaceSecondary },
   summary: {
@@ -13,16 +11,6 @@ export default StyleSheet.create({
   },
   title: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   titleText: { flexShrink: 1 },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: radius.control,
-    backgroundColor: colors.track,
-  },
-  image: { position: "absolute", width: "100%", height: "100%" },
   photoCount: {
     position: "absolute",
     right: 0,
