@@ -1,6 +1,6 @@
 import type { JobSummary } from "services/api/jobs"
 import { useCurrentUser } from "services/session/useCurrentUser"
-import type { Tone } from "styles/theme"
+import type { TonedText } from "styles/theme"
 import { formatArrivalTitle } from "utils/arrivalEstimate"
 import { describeJobStatus } from "utils/jobStatus"
 import {
@@ -14,7 +14,7 @@ import { useArrivalEstimate } from "./useArrivalEstimate"
 export function useFieldStatus(
   job: JobSummary,
   { hidesStep = false } = {}
-): { text: string; tone: Tone } | undefined {
+): TonedText | undefined {
   const user = useCurrentUser()
   const estimate = useArrivalEstimate(job.expectedArrivalAt, job.timezone)
   if (estimate && job.nextStep === "start_visit") {

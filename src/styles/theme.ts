@@ -42,9 +42,11 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
+export type TonedText = { text: string; tone: Tone }
+
 export type ColorPair = { foreground: string; background: string }
 
-/** Tells people apart. Excludes red, which means an emergency or an error. */
+/** Distinguishes people. Excludes red, which means an emergency or an error. */
 export const personColors = [
   tones.info,
   tones.success,

@@ -8,6 +8,8 @@ import { useTranslation } from "react-i18next"
 import type { PaymentCard } from "services/api/cards"
 import { formatCardExpiry, formatCardName } from "utils/cardFormat"
 
+export const CARD_OPTION_HEIGHT = 66
+
 type Props = {
   cards: readonly PaymentCard[]
   selectedCardId: string | undefined

@@ -1,6 +1,8 @@
 import type { ActionButtonsProps } from "components/ActionButtons/ActionButtons"
 import CardFormSheet from "components/CardFormSheet/CardFormSheet"
-import CardOptions from "components/CardOptions/CardOptions"
+import CardOptions, {
+  CARD_OPTION_HEIGHT,
+} from "components/CardOptions/CardOptions"
 import ErrorNotice from "components/ErrorNotice/ErrorNotice"
 import PaymentMethodControl, {
   type PaymentMethod,
@@ -27,8 +29,6 @@ import PaidView from "./components/PaidView/PaidView"
 import PaymentErrorNotice from "./components/PaymentErrorNotice/PaymentErrorNotice"
 import { useCardPayment } from "./useCardPayment"
 import { useManualPayment } from "./useManualPayment"
-
-const CARD_HEIGHT = 66
 
 type Props = SheetVisibilityProps & {
   jobId: string
@@ -180,7 +180,7 @@ export default function PaySheet({
         <QueryFallback
           isCompact
           query={invoice ? cards : jobQuery}
-          skeleton={<SkeletonCards count={2} height={CARD_HEIGHT} />}
+          skeleton={<SkeletonCards count={2} height={CARD_OPTION_HEIGHT} />}
         />
       )
     }

@@ -1,8 +1,8 @@
 import i18n from "locales/i18n"
 import type { PayableInvoice } from "services/api/payables"
+import type { TonedText } from "styles/theme"
 import { describeDueStatus } from "utils/dueStatus"
 import { joinDetails } from "utils/text"
-import type { InvoiceStatusText } from "../components/CompactInvoiceRow/CompactInvoiceRow"
 
 /** "NR-2207 · Walk-in freezer" */
 export function formatInvoiceName(invoice: PayableInvoice): string {
@@ -11,7 +11,7 @@ export function formatInvoiceName(invoice: PayableInvoice): string {
 
 export function describePayableStatus(
   invoice: PayableInvoice
-): InvoiceStatusText {
+): TonedText {
   const last4 = invoice.pendingCardLast4
   return last4
     ? { text: i18n.t("payments:pending.row", { last4 }), tone: "warning" }

@@ -1,15 +1,11 @@
 import type { QueryState } from "components/QueryFallback/QueryFallback"
+import { daysInWeek } from "date-fns/constants"
 import { useVisits } from "hooks/useVisits"
 import { useMemo } from "react"
 import type { Visit } from "services/api/jobs"
 import { useAllPagesQuery } from "services/api/pagination"
 import { addDaysToDate, createInstant, getZonedDate } from "utils/dates"
-import {
-  addVisitDates,
-  type DatedVisit,
-  DAYS_PER_WEEK,
-  getWeekStart,
-} from "./visitPeriods"
+import { addVisitDates, type DatedVisit, getWeekStart } from "./visitPeriods"
 
 type Options = { date: string; today: string; now: Date }
 
@@ -30,7 +26,7 @@ function getWeekFilters(date: string) {
   const periodStart = getMidnight(-1)
   return {
     periodStart,
-    periodEnd: getMidnight(DAYS_PER_WEEK + 1),
+    periodEnd: getMidnight(daysInWeek + 1),
     finishedSince: periodStart,
   }
 }

@@ -8,8 +8,6 @@ import {
   type TimeWindow,
 } from "utils/dates"
 
-export const DAYS_PER_WEEK = 7
-
 /** A visit with the time that it occupies, and that time's dates at its location. */
 export type DatedVisit = Visit & { period: TimeWindow; dates: DateRange }
 

@@ -4,15 +4,13 @@ import { useNow } from "hooks/useNow"
 import { useTranslation } from "react-i18next"
 import type { Visit } from "services/api/jobs"
 import { useVisitProgress } from "services/outbox/visitProgress"
-import type { Tone } from "styles/theme"
+import type { TonedText } from "styles/theme"
 import { formatDate, formatTime } from "utils/dateFormat"
 import { getToday, getZonedDate } from "utils/dates"
 import { joinDetails } from "utils/text"
 
-type VisitStatus = { text: string; tone: Tone }
-
 /** Describes the live state of `visit`. An ordinary booked visit has none. */
-export function useVisitStatus(visit: Visit): VisitStatus | undefined {
+export function useVisitStatus(visit: Visit): TonedText | undefined {
   const { t } = useTranslation("schedule")
   const now = useNow()
   const { timezone } = visit

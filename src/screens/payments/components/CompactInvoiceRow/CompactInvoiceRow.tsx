@@ -3,15 +3,13 @@ import Column from "components/Column/Column"
 import Row from "components/Row/Row"
 import { useIsLargeText } from "hooks/useIsLargeText"
 import type { ReactNode } from "react"
-import type { Tone } from "styles/theme"
+import type { TonedText } from "styles/theme"
 import styles from "./styles"
-
-export type InvoiceStatusText = { text: string; tone: Tone }
 
 type Props = {
   title: string
   subtitle?: string
-  status?: InvoiceStatusText
+  status?: TonedText
   amount: string
   leading?: ReactNode
 }

@@ -1,6 +1,8 @@
 import type { ButtonProps } from "components/Button/Button"
 import CardFormSheet from "components/CardFormSheet/CardFormSheet"
-import CardOptions from "components/CardOptions/CardOptions"
+import CardOptions, {
+  CARD_OPTION_HEIGHT,
+} from "components/CardOptions/CardOptions"
 import PaymentMethodControl from "components/PaymentMethodControl/PaymentMethodControl"
 import PaymentNoticeFields from "components/PaymentNoticeFields/PaymentNoticeFields"
 import { usePaymentNoticeForm } from "components/PaymentNoticeFields/usePaymentNoticeForm"
@@ -18,8 +20,6 @@ import InvoiceBatchSheet from "../../../components/InvoiceBatchSheet/InvoiceBatc
 import { formatTotal } from "../../../formatTotal"
 import InvoiceChecklist from "../InvoiceChecklist/InvoiceChecklist"
 import { useVendorPayment } from "./useVendorPayment"
-
-const CARD_HEIGHT = 66
 
 type Props = Required<SheetVisibilityProps> & {
   vendor: PayableVendor
@@ -100,7 +100,7 @@ export default function VendorPaySheet({
         <QueryFallback
           isCompact
           query={cards}
-          skeleton={<SkeletonCards count={1} height={CARD_HEIGHT} />}
+          skeleton={<SkeletonCards count={1} height={CARD_OPTION_HEIGHT} />}
         />
       )
     }

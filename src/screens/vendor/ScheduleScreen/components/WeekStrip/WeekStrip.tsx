@@ -2,6 +2,7 @@ import DateSheet from "components/DateSheet/DateSheet"
 import IconButton from "components/IconButton/IconButton"
 import Row from "components/Row/Row"
 import TextButton from "components/TextButton/TextButton"
+import { daysInWeek } from "date-fns/constants"
 import { useDisclosure } from "hooks/useDisclosure"
 import ChevronDown from "lucide-react-native/icons/chevron-down"
 import ChevronLeft from "lucide-react-native/icons/chevron-left"
@@ -12,12 +13,7 @@ import { sizes } from "styles/theme"
 import { formatDate } from "utils/dateFormat"
 import { addDaysToDate } from "utils/dates"
 import { capitalizeFirstLetter } from "utils/text"
-import {
-  type DatedVisit,
-  DAYS_PER_WEEK,
-  getWeekStart,
-  isOnDate,
-} from "../../visitPeriods"
+import { type DatedVisit, getWeekStart, isOnDate } from "../../visitPeriods"
 import DayButton from "../DayButton/DayButton"
 import styles from "./styles"
 
@@ -31,7 +27,7 @@ type Props = {
 export default function WeekStrip({ date, today, visits, onChange }: Props) {
   const { t } = useTranslation(["schedule", "common"])
   const dateSheet = useDisclosure()
-  const weekDates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+  const weekDates = Array.from({ length: daysInWeek }, (_, index) =>
     addDaysToDate(getWeekStart(date), index)
   )
 
@@ -55,13 +51,13 @@ export default function WeekStrip({ date, today, visits, onChange }: Props) {
           icon={ChevronLeft}
           size={sizes.icon}
           label={t("week.previous")}
-          onPress={() => onChange(addDaysToDate(date, -DAYS_PER_WEEK))}
+          onPress={() => onChange(addDaysToDate(date, -daysInWeek))}
         />
         <IconButton
           icon={ChevronRight}
           size={sizes.icon}
           label={t("week.next")}
-          onPress={() => onChange(addDaysToDate(date, DAYS_PER_WEEK))}
+          onPress={() => onChange(addDaysToDate(date, daysInWeek))}
         />
       </Row>
       <Row role="tablist" gap="xxs" justify="space-between">

@@ -17,7 +17,7 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { useVisitStatus } from "screens/vendor/hooks/useVisitStatus"
 import type { Visit } from "services/api/jobs"
-import type { Tone } from "styles/theme"
+import type { TonedText } from "styles/theme"
 import { formatTimeRange, formatWindow } from "utils/dateFormat"
 import { getZonedDate } from "utils/dates"
 import { formatAddress } from "utils/formatAddress"
@@ -38,7 +38,7 @@ export default function NextVisitCard({ visit, now, children }: Props) {
     return getZonedDate(instant, timeZone) === getZonedDate(now, timeZone)
   }
 
-  function describeTiming(): { text: string; tone: Tone } {
+  function describeTiming(): TonedText {
     if (visit.startedAt && status) return status
     const formatPeriod =
       isToday(visit.start) && isToday(visit.end)
