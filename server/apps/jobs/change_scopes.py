@@ -1,10 +1,8 @@
-"""Tells clients which responses a job's change can alter, so they refetch no others.
+"""The responses that a job's change can alter. Clients refetch no others.
 
 A topic follows from the job's state. An event kind only ever adds a topic or is
 listed as an exception, so a new kind needs no entry here.
 """
-
-from django.utils import timezone
 
 from apps.common.sockets import ChangeScope, ChangeTopic, SocketEvent, SocketEventType
 from apps.jobs.callbacks import is_routine_job
@@ -33,7 +31,7 @@ def build_event_scope(event: JobEvent, previous_job: Job) -> ChangeScope:
         ChangeTopic.COUNTS: (
             len(next_steps) > 1
             or kind == JobEventKind.JOB_SUBMITTED
-            or _is_stalled(job) != _is_stalled(previous_job)
+            or job.is_stalled != previous_job.is_stalled
         ),
         ChangeTopic.DISPATCH: NextStep.ASSIGN_VENDOR in next_steps,
         ChangeTopic.EMERGENCIES: kind == JobEventKind.URGENCY_CHANGED,
@@ -74,7 +72,3 @@ def _get_row_topics(job: Job) -> set[ChangeTopic]:
     if job.equipment_id:
         topics.add(ChangeTopic.EQUIPMENT)
     return topics
-
-
-def _is_stalled(job: Job) -> bool:
-    return job.stalls_at is not None and job.stalls_at <= timezone.now()

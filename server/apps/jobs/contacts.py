@@ -1,7 +1,6 @@
 from dataclasses import dataclass
 
 from django.conf import settings
-from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.permissions import Permission, build_permission_filter
@@ -84,11 +83,7 @@ def list_escalation_contacts(job: Job) -> list[Contact]:
 
 
 def _is_confirmation_overdue(job: Job) -> bool:
-    return (
-        job.next_step == NextStep.CONFIRM_COMPLETION
-        and job.stalls_at is not None
-        and job.stalls_at <= timezone.now()
-    )
+    return job.next_step == NextStep.CONFIRM_COMPLETION and job.is_stalled
 
 
 def _find_reachable_contact(contacts: list[Contact | None]) -> Contact | None:

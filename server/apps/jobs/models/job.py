@@ -197,6 +197,10 @@ class Job(BaseModel):
         return self.next_step in OFFICE_STEPS or self.has_payment_notice
 
     @property
+    def is_stalled(self) -> bool:
+        return self.stalls_at is not None and self.stalls_at <= timezone.now()
+
+    @property
     def technician_phone(self) -> str:
         """The technician's own number is shared only while the job is open."""
         if self.technician and self.technician.phone and self.status in OPEN_STATUSES:
