@@ -100,7 +100,7 @@ describe("a job with an estimate", () => {
   })
 
   test.each(["requester", "vendorUser", "coordinator"])(
-    "tells the %s whose estimate it is",
+    "shows the %s whose estimate it is",
     async (party) => {
       await openJob(scenario, scenario[party])
 
@@ -154,7 +154,7 @@ describe("a job that waits for parts", () => {
   })
 
   test.each(["requester", "vendorUser"])(
-    "says so on the %s's first screen",
+    "is shown on the %s's first screen",
     async (party) => {
       await renderApp({ account: scenario[party] })
 
@@ -173,7 +173,7 @@ describe("a job that waits for parts", () => {
     }
   )
 
-  test("says who made the first visit", async () => {
+  test("shows who made the first visit", async () => {
     await openJob(scenario, scenario.requester)
 
     await pressText("Schedule")

@@ -40,7 +40,7 @@ describe("a diagnosis visit", () => {
     expect(await screen.findByText("Diagnosis visit offered")).toBeOnTheScreen()
   })
 
-  test("tells its approver that a repair quote follows", async () => {
+  test("shows its approver that a repair quote follows", async () => {
     const scenario = await createCallOut()
 
     await openJob(scenario, scenario.approver)

@@ -106,7 +106,7 @@ describe("accounts", () => {
     return { app, approver }
   }
 
-  test("a service's saved account is in the next file", async () => {
+  test("a category's saved account is in the next file", async () => {
     const { app } = await openAccounts()
 
     await fillFields({ Plumbing: "Building Repairs" })

@@ -104,7 +104,7 @@ describe("loading", () => {
     for (const { byteCount } of responses) expect(byteCount).toBeLessThan(1000)
   })
 
-  test("a new job reloads only the warnings of its unit", async () => {
+  test("a new job reloads only the warnings of its equipment", async () => {
     const { api } = group.approver
     const { results } = await api.get("/equipment?search=harbor+fryer+2")
     const { id: equipmentId, locationId, categoryId } = results[0]
@@ -163,7 +163,7 @@ describe("offline after a restart", () => {
     await queueFryerRequest()
   })
 
-  test("the label of an uncached unit attaches it on delivery", async () => {
+  test("the label of uncached equipment attaches it on delivery", async () => {
     const { results } = await group.approver.api.get(
       "/equipment?search=fryer+577"
     )

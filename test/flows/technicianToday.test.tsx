@@ -209,7 +209,7 @@ describe("an arrival estimate", () => {
 })
 
 describe("offline", () => {
-  test("a finished visit says that its report is saved", async () => {
+  test("a finished visit shows that its report is saved", async () => {
     await openToday(await createTechnicianVisit())
     await screen.findByText("On my way")
     await pressText(/^#\d+$/)

@@ -118,7 +118,7 @@ def test_restaurant_has_overdue_invoices_of_two_vendors(client):
 @pytest.mark.parametrize(
     "field", ["notDueTotal", "recentlyOverdueTotal", "longOverdueTotal"]
 )
-def test_vendor_is_owed_money_in_each_ageing_bucket(field):
+def test_vendor_is_owed_money_in_each_aging_bucket(field):
     client = create_client(get_login_user(Role.VENDOR))
 
     [owed] = client.get("/receivables").json()["owed"]

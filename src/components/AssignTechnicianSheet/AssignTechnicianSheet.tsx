@@ -55,7 +55,7 @@ export default function AssignTechnicianSheet({
   }
 
   function handleSelect(userId: string | null) {
-    // Only the conflict notice tells the user of a change since the sheet opened.
+    // Only the conflict notice shows a change since the sheet opened.
     const seenId = hasConflict ? technicianId : initialTechnicianId
     assignment.mutate(
       { userId, expectedValues: { technicianId: seenId } },

@@ -9,7 +9,7 @@ import { isConfirmationOverdue } from "utils/confirmation"
 
 type Props = { job: JobDetail }
 
-/** Tells a vendor or coordinator who to call about work that nobody has confirmed. */
+/** Shows a vendor or coordinator who to call about work that nobody has confirmed. */
 export default function UnconfirmedWorkNotice({ job }: Props) {
   const { t } = useTranslation(["quotes", "job"])
   const { role, orgId } = useCurrentUser()

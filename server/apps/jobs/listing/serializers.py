@@ -141,7 +141,7 @@ class VisitSerializer(serializers.Serializer):
     end = serializers.DateTimeField()
     stage = EnumField(AppointmentStage)
     early_until = serializers.DateTimeField(
-        help_text="A start before this time is early, and the restaurant is told."
+        help_text="A start before this time is early, and notifies the restaurant."
     )
     expected_arrival_at = serializers.DateTimeField(
         allow_null=True, help_text="Null unless the technician is on the way."

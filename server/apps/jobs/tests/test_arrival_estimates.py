@@ -139,7 +139,7 @@ def test_return_without_a_booking_can_have_an_estimate(scenario):
     assert send_estimate(scenario).json()["expectedArrivalAt"] == ESTIMATE
 
 
-def test_home_says_who_is_coming_and_when(scenario):
+def test_home_returns_technician_and_arrival_time(scenario):
     technician = scenario.add_technician(name="Marcus Bell", phone="212 555 0177")
     send_estimate(scenario, technician)
 

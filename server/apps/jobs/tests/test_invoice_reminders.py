@@ -80,7 +80,7 @@ def test_reminders_go_three_days_before_the_day_after_and_weekly(
     assert list_reminder_days(range(-6, 18)) == [-3, 1, 8, 15]
 
 
-def test_only_a_reminder_after_the_due_date_says_overdue(scenario, list_reminder_days):
+def test_only_a_reminder_after_the_due_date_is_overdue(scenario, list_reminder_days):
     scenario.advance_to("pay_invoice")
 
     list_reminder_days([0, 1])

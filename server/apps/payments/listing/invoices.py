@@ -19,7 +19,7 @@ from apps.jobs.pricing.review import ReviewReason, find_review_reasons
 from apps.jobs.workflow.state import DEFERRED_FIELDS, JobState
 from apps.jobs.workflow.transitions import get_allowed_actions
 from apps.organisations.selectors import get_own_organisation
-from apps.payments.listing.ageing import sum_amounts
+from apps.payments.listing.aging import sum_amounts
 from apps.payments.listing.filters import ApprovalSummaryFilterSet, InvoiceFilterSet
 from apps.payments.models import AttemptStatus, PaymentAttempt
 

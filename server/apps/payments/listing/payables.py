@@ -12,7 +12,7 @@ from apps.common.filters import FilterValues
 from apps.common.permissions import Permission, require_permission
 from apps.jobs.enums import InvoiceStatus
 from apps.jobs.models import Job
-from apps.payments.listing.ageing import build_overdue_filter, sum_amounts
+from apps.payments.listing.aging import build_overdue_filter, sum_amounts
 from apps.payments.listing.filters import (
     PayableInvoiceFilterSet,
     build_invoice_status_filter,

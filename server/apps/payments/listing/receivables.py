@@ -15,7 +15,7 @@ from apps.common.permissions import Permission, require_permission
 from apps.jobs.enums import InvoiceStatus, JobStatus, NextStep
 from apps.jobs.models import Job
 from apps.jobs.models.job_indexes import HAS_INVOICE, IS_CURRENT
-from apps.payments.listing.ageing import build_overdue_filter, sum_amounts
+from apps.payments.listing.aging import build_overdue_filter, sum_amounts
 from apps.payments.listing.filters import build_invoice_status_filter
 
 TO_SEND_STEPS = (NextStep.SUBMIT_INVOICE, NextStep.REVISE_INVOICE)

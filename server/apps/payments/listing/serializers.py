@@ -115,7 +115,7 @@ class PayableVendorPageSerializer(InvoiceTotalSerializer):
 
 
 class OwedTotalSerializer(InvoiceTotalSerializer):
-    """Submitted and approved invoices. The three ageing totals add up to `total`."""
+    """Submitted and approved invoices. The three aging totals add up to `total`."""
 
     not_due_total = MoneyField()
     recently_overdue_total = MoneyField(help_text="1 to 30 days overdue.")

@@ -15,7 +15,7 @@ from apps.vendors.tests.factories import RateCardFactory
 
 pytestmark = pytest.mark.django_db
 
-AGEING_FIELDS = ("notDueTotal", "recentlyOverdueTotal", "longOverdueTotal")
+AGING_FIELDS = ("notDueTotal", "recentlyOverdueTotal", "longOverdueTotal")
 
 
 def get_receivables(scenario):
@@ -56,7 +56,7 @@ def test_invoice_with_a_notice_is_still_owed(scenario):
         (31, "longOverdueTotal"),
     ],
 )
-def test_invoice_is_in_one_ageing_total(
+def test_invoice_is_in_one_aging_total(
     scenario, time_machine, overdue_day_count, expected_field
 ):
     add_job(scenario)
@@ -64,7 +64,7 @@ def test_invoice_is_in_one_ageing_total(
 
     [owed] = get_receivables(scenario)["owed"]
 
-    assert [name for name in AGEING_FIELDS if owed[name] != "0.00"] == [expected_field]
+    assert [name for name in AGING_FIELDS if owed[name] != "0.00"] == [expected_field]
 
 
 def test_each_currency_has_its_own_total(scenario):

@@ -8,7 +8,7 @@ import { isWorkOutstanding } from "../../jobProgress"
 
 type Props = { job: JobDetail; quote: Schemas["Quote"] }
 
-/** Says what `quote` covers if it is a call-out, and which window it books. */
+/** Shows what `quote` covers if it is a call-out, and which window it books. */
 export default function CallOutNotice({ job, quote }: Props) {
   const { t } = useTranslation("quotes")
   const isOpen = quote.status !== "declined" && isWorkOutstanding(job)

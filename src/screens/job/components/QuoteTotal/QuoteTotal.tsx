@@ -36,7 +36,7 @@ export default function QuoteTotal({ quote, currency, isEmergency }: Props) {
   }
 
   function describeStatus(): string | undefined {
-    // The job's headline already says that a repair quote is pending.
+    // The job's headline already shows that a repair quote is pending.
     if (isPending && quote.isRepairQuote) return undefined
     return quote.decidedBy === "auto"
       ? t("quote.autoApproved")

@@ -29,7 +29,7 @@ export default function EmergencyCard({ job, contact }: Schemas["Emergency"]) {
   const technicianText = describeTechnician(job, estimate)
   const { title, detail } = technicianText ?? describeEmergency(job)
   const needsAttention = job.isWaitingForMe || estimate?.isLate
-  // A title that names the technician already says whom the button calls.
+  // A title that names the technician already shows whom the button calls.
   const hasCallIcon = contact && technicianText
   const hasCallRow = contact && !technicianText
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Schemas } from "services/api/types"
 import { formatMoney } from "utils/numberFormat"
-import AgeingBar from "../AgeingBar/AgeingBar"
+import AgingBar from "../AgingBar/AgingBar"
 import InvoiceTotal from "../InvoiceTotal/InvoiceTotal"
 
 type Props = {
@@ -26,7 +26,7 @@ export default function OwedSummary({ totals }: Props) {
         detail={describeUnapproved(total)}
         showsCurrency={totals.length > 1}
       />
-      <AgeingBar total={total} />
+      <AgingBar total={total} />
     </View>
   ))
 }

@@ -9,7 +9,7 @@ import styles from "./styles"
 const BUCKETS = ["notDue", "recentlyOverdue", "longOverdue"] as const
 
 /** The legend names each bucket and its amount, so the bar itself is decorative. */
-export default function AgeingBar({ total }: { total: Schemas["OwedTotal"] }) {
+export default function AgingBar({ total }: { total: Schemas["OwedTotal"] }) {
   const { t } = useTranslation("receivables")
   const buckets = BUCKETS.map((name) => ({
     name,
