@@ -11529,7 +11529,7 @@ components:
       - results
     OwedTotal:
       type: object
-      description: Submitted and approved invoices. The three ageing totals add up
+      description: Submitted and approved invoices. The three aging totals add up
         to `total`.
       properties:
         currency:
@@ -14872,7 +14872,7 @@ components:
         earlyUntil:
           type: string
           format: date-time
-          description: A start before this time is early, and the restaurant is told.
+          description: A start before this time is early, and notifies the restaurant.
         expectedArrivalAt:
           type: string
           format: date-time
