@@ -104,9 +104,7 @@ describe("a job with an estimate", () => {
     async (party) => {
       await openJob(scenario, scenario[party])
 
-      expect(
-        screen.getByText(/^Theo's estimate, sent at \d/)
-      ).toBeOnTheScreen()
+      expect(screen.getByText(/^Theo's estimate, sent at \d/)).toBeOnTheScreen()
     }
   )
 

@@ -9,9 +9,7 @@ export function formatInvoiceName(invoice: PayableInvoice): string {
   return joinDetails([invoice.invoiceNumber, invoice.title])
 }
 
-export function describePayableStatus(
-  invoice: PayableInvoice
-): TonedText {
+export function describePayableStatus(invoice: PayableInvoice): TonedText {
   const last4 = invoice.pendingCardLast4
   return last4
     ? { text: i18n.t("payments:pending.row", { last4 }), tone: "warning" }
