@@ -4,7 +4,6 @@ from django.db.models.functions import Coalesce
 
 from apps.accounts.models import User
 from apps.common.permissions import Permission, require_permission
-from apps.jobs.models import Assignment
 from apps.organisations.models import Organisation
 from apps.vendor_preferences.models import VendorPreference
 from apps.vendors.models import Vendor
@@ -25,13 +24,13 @@ def get_known_vendors(
     organisation: Organisation, *ended_assignment_filters: Q
 ) -> QuerySet[Vendor]:
     """Return the vendors of the assignments, suggestions and preferences."""
-    ended_assignments = Assignment.objects.filter(
+    former_vendors = Vendor.objects.filter(
         *ended_assignment_filters,
-        ended_at__isnull=False,
-        job__organisation=organisation,
+        assignments__ended_at__isnull=False,
+        assignments__job__organisation=organisation,
     )
     vendor_ids = organisation.jobs.values("vendor").union(
-        ended_assignments.values("vendor"),
+        former_vendors.values("pk"),
         organisation.vendor_suggestions.values("vendor"),
         organisation.vendor_preferences.values("vendor"),
     )
@@ -56,7 +55,7 @@ def get_organisation_vendors(*, user: User) -> QuerySet[Vendor]:
     )
     preferences = get_preferences(user=user).order_by("created_at", "id")
     return (
-        get_known_vendors(organisation, Q(accepted_at__isnull=False))
+        get_known_vendors(organisation, Q(assignments__accepted_at__isnull=False))
         .only("name", "normalized_name", "phone", "active")
         .annotate(
             job_count=Coalesce(Subquery(figures.values("job_count")), 0),
