@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from django.db.models import BooleanField, ExpressionWrapper, Q
+from django.db.models import BooleanField, ExpressionWrapper, Q, QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -66,7 +66,7 @@ def _get_matches(
 ) -> dict[str, Any]:
     """Page the keys first, so that no plan joins more than one page of rows."""
     user = get_user(request)
-    jobs = Job.objects.restrict(user).filter(job_filter)
+    jobs: QuerySet[Job] = Job.objects.restrict(user).filter(job_filter)
     job_numbers = []
     # It is read separately, because no index serves an order that puts it first.
     if job_number := parse_job_number(query.get("search", "")):
@@ -78,7 +78,7 @@ def _get_matches(
         jobs = jobs.annotate(urgency_rank=URGENCY_RANK)
         if urgency := query.get("urgency"):
             # Redundant, but this ordering's indexes hold the rank and not `urgency`.
-            jobs = jobs.filter(urgency_rank=Urgency.values.index(urgency))
+            jobs = jobs.filter(Q(urgency_rank=Urgency.values.index(urgency)))
     paginator = PAGINATION_CLASS_BY_ORDERING[query["ordering"]]()
     keys = jobs.values(*(key.lstrip("-") for key in paginator.ordering))
     job_numbers += [
