@@ -123,6 +123,8 @@ test("a write and its socket event refetch each visible query once", async () =>
     "GET /jobs",
     "GET /jobs",
     "GET /jobs/counts",
+    // A write has no scope, since its socket event may never arrive.
+    "GET /visits",
   ])
 })
 
