@@ -29,7 +29,7 @@ export async function createCallOut(): Promise<JobScenario> {
   return { ...scenario, stage: "quoted" }
 }
 
-export async function startDiagnosisVisit(): Promise<JobScenario> {
+async function startDiagnosisVisit(): Promise<JobScenario> {
   const scenario = await advanceJob(await createCallOut(), "quote_approved")
   return applyVendorAction(scenario, "visit/start")
 }

@@ -3,7 +3,7 @@ import type { Location } from "./locations"
 import { useAllPagesQuery } from "./pagination"
 
 /** The filter of a cached equipment list: one location, or all of the user's. */
-export type EquipmentScope = { locationId?: string }
+type EquipmentScope = { locationId?: string }
 
 const MAX_PREFETCHED_EQUIPMENT_COUNT = 600
 const MAX_PREFETCHED_LOCATION_COUNT = 10

@@ -3,7 +3,7 @@ import type { Query, QueryState } from "@tanstack/react-query"
 import { useContext, useMemo } from "react"
 
 /** The `meta` option of a query observer. An observer without it counts as visible. */
-export type VisibilityMeta = { isVisible?: () => boolean }
+type VisibilityMeta = { isVisible?: () => boolean }
 
 /** How long data that is kept only for offline use may lag behind a change. */
 export const BACKGROUND_REFRESH_DELAY_MS = 60_000

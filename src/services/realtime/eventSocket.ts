@@ -3,7 +3,7 @@ import type { Schemas } from "services/api/types"
 export type SocketEvent = Schemas["SocketEvent"]
 
 /** "connection" is a successful first attempt, and "reconnection" any later one. */
-export type ResyncCause = "connection" | "reconnection" | "poll"
+type ResyncCause = "connection" | "reconnection" | "poll"
 
 type EventSocketOptions = {
   apiUrl: string

@@ -8,7 +8,7 @@ const WORKDAY_END_HOUR = 19
 /** Milliseconds since the epoch. */
 type Interval = { start: number; end: number }
 
-export type TimeAxis = Interval & { date: string }
+type TimeAxis = Interval & { date: string }
 
 type LaneBlock = {
   visit: DatedVisit
