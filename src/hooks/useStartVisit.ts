@@ -10,10 +10,11 @@ import {
 import { useRuntime } from "services/runtime/useRuntime"
 import { showToast } from "services/toast/toast"
 import { createUuid } from "utils/createUuid"
+import { findAppointment } from "utils/findAppointment"
 
 function getVisitIds(subject: JobDetail | Visit) {
   if ("jobId" in subject) return { jobId: subject.jobId, visitId: subject.id }
-  const visit = subject.appointments.find(({ stage }) => stage === "booked")
+  const visit = findAppointment(subject, "booked")
   return { jobId: subject.id, visitId: visit?.id ?? getLocalVisitId(subject) }
 }
 

@@ -4,12 +4,13 @@ import { useStartVisit } from "hooks/useStartVisit"
 import { useTranslation } from "react-i18next"
 import type { JobDetail, Visit } from "services/api/jobs"
 import { formatWindow } from "utils/dateFormat"
+import { findAppointment } from "utils/findAppointment"
 
 type Props = SheetVisibilityProps & { subject: JobDetail | Visit }
 
 function formatBookedTime(subject: JobDetail | Visit): string | undefined {
   if ("jobId" in subject) return formatWindow(subject, subject.timezone)
-  const visit = subject.appointments.find(({ stage }) => stage === "booked")
+  const visit = findAppointment(subject, "booked")
   return visit && formatWindow(visit, subject.location.timezone)
 }
 

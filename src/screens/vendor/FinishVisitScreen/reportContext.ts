@@ -2,6 +2,7 @@ import { formatJobSubtitle } from "screens/vendor/formatJobSubtitle"
 import type { JobDetail, Visit } from "services/api/jobs"
 import { buildVisitDisplay, getLocalVisitId } from "services/outbox/visitItems"
 import type { ReportedVisit } from "services/outbox/visitReport"
+import { findAppointment } from "utils/findAppointment"
 import { findApprovedCallOut } from "utils/quotes"
 
 /** What the report form reads from its job. */
@@ -18,8 +19,7 @@ export type ReportContext = {
 export function buildJobContext(job: JobDetail): ReportContext {
   // The cached job may predate a start that a colleague sent.
   const appointment =
-    job.appointments.find(({ stage }) => stage === "started") ??
-    job.appointments.find(({ stage }) => stage === "booked")
+    findAppointment(job, "started") ?? findAppointment(job, "booked")
   const localVisitId = getLocalVisitId(job)
   return {
     openVisit: {

@@ -26,6 +26,7 @@ import type { JobDetail } from "services/api/jobs"
 import { showToast } from "services/toast/toast"
 import { formatTimeZone, formatWindow } from "utils/dateFormat"
 import type { TimeWindow } from "utils/dates"
+import { findAppointment } from "utils/findAppointment"
 import {
   addSuggestions,
   getInitialChoices,
@@ -54,7 +55,7 @@ export default function SlotsForm({ job }: Props) {
   )
 
   const timeZone = job.location.timezone
-  const bookedVisit = job.appointments.find(({ stage }) => stage === "booked")
+  const bookedVisit = findAppointment(job, "booked")
   const slots = choices
     .filter((choice) => choice.isSelected)
     .map(({ start, end }) => ({ start, end }))
