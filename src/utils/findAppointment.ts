@@ -1,9 +1,10 @@
+import type { JobDetail } from "services/api/jobs"
 import type { Schemas } from "services/api/types"
 
 type Appointment = Schemas["Appointment"]
 
 export function findAppointment(
-  job: { appointments: Appointment[] },
+  job: JobDetail,
   stage: Appointment["stage"]
 ): Appointment | undefined {
   return job.appointments.find((appointment) => appointment.stage === stage)

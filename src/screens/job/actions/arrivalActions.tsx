@@ -1,8 +1,8 @@
 import ArrivalEstimateSheet from "components/ArrivalEstimateSheet/ArrivalEstimateSheet"
 import Truck from "lucide-react-native/icons/truck"
 import type { JobDetail } from "services/api/jobs"
+import { findAppointment } from "utils/findAppointment"
 import { isVisitDue } from "utils/isVisitDue"
-import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
 
 function needsEstimate(job: JobDetail): boolean {

@@ -1,6 +1,6 @@
 import AssignTechnicianSheet from "components/AssignTechnicianSheet/AssignTechnicianSheet"
 import UserPlus from "lucide-react-native/icons/user-plus"
-import { findAppointment } from "./findAppointment"
+import { findAppointment } from "utils/findAppointment"
 import type { ActionDefinition } from "./types"
 
 export const ASSIGN_TECHNICIAN: ActionDefinition = {

@@ -16,11 +16,11 @@ import {
   useUnassignVendor,
 } from "services/api/jobActions"
 import { useWaivePayment } from "services/api/payments"
+import { findAppointment } from "utils/findAppointment"
 import MissedVisitSheet from "../components/MissedVisitSheet/MissedVisitSheet"
 import RatingSheet from "../components/RatingSheet/RatingSheet"
 import UrgencySheet from "../components/UrgencySheet/UrgencySheet"
 import { createReasonSheet } from "./createReasonSheet"
-import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
 
 /** The actions that edit, assign, reschedule, rate or close a job. */

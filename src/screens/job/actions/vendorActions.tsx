@@ -13,9 +13,9 @@ import Siren from "lucide-react-native/icons/siren"
 import Timer from "lucide-react-native/icons/timer"
 import type { JobDetail } from "services/api/jobs"
 import { formatDateTime } from "utils/dateFormat"
+import { findAppointment } from "utils/findAppointment"
 import { findApprovedCallOut } from "utils/quotes"
 import RejectAssignmentSheet from "../components/RejectAssignmentSheet/RejectAssignmentSheet"
-import { findAppointment } from "./findAppointment"
 import type { ActionGroup } from "./types"
 
 /** The vendor has no footer while the restaurant checks the work or the invoice. */

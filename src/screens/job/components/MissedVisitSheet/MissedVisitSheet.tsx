@@ -3,7 +3,7 @@ import ConfirmSheet from "components/ConfirmSheet/ConfirmSheet"
 import { useReportMissedVisit } from "services/api/jobActions"
 import { formatWindow } from "utils/dateFormat"
 import { bindSheetAction, INLINE_ERROR } from "utils/bindSheetAction"
-import { findAppointment } from "../../actions/findAppointment"
+import { findAppointment } from "utils/findAppointment"
 import type { ActionSheetProps } from "../../actions/types"
 
 export default function MissedVisitSheet({
