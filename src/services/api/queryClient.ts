@@ -2,6 +2,8 @@ import { type Query, QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
 import { hasSeveralPages, trimClosedList } from "./loadedPages"
 import { deserializeQueryData, serializeQueryData } from "./pageValidators"
+import { getQueryPath } from "./queryKeys"
+import { STALE_PATHS_BY_CHANGE } from "./stalePaths"
 import { isQueryVisible } from "./visibility"
 
 const STALE_TIME_MS = 30_000
@@ -18,6 +20,11 @@ function allowOrDeferRefetch(query: Query): boolean {
   return false
 }
 
+/** Whether the socket's resync, which the server paces after a restart, covers `query`. */
+export function isResynced({ queryKey }: Query): boolean {
+  return STALE_PATHS_BY_CHANGE.resync.includes(getQueryPath(queryKey))
+}
+
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -26,7 +33,8 @@ export function createQueryClient(): QueryClient {
         // The persister's size budget bounds the cache, not age: a phone can be
         // offline for any length of time.
         gcTime: Infinity,
-        refetchOnReconnect: allowOrDeferRefetch,
+        refetchOnReconnect: (query) =>
+          !isResynced(query) && allowOrDeferRefetch(query),
         refetchOnWindowFocus: allowOrDeferRefetch,
         retry: (failureCount, error) =>
           failureCount === 0 && isTransientError(error),

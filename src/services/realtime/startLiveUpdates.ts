@@ -1,14 +1,7 @@
 import type { Query } from "@tanstack/react-query"
-import { getQueryPath } from "services/api/queryKeys"
-import { STALE_PATHS_BY_CHANGE } from "services/api/stalePaths"
+import { isResynced } from "services/api/queryClient"
 import type { Runtime } from "services/runtime/runtime"
 import { openEventSocket, type SocketEvent } from "./eventSocket"
-
-/**
- * A query that loaded during the first handshake can lack only the changes of that
- * moment, so its resync waits until the screen's other requests have finished.
- */
-export const DEFERRED_RESYNC_DELAY_MS = 10_000
 
 /** Opens the socket, and resyncs after each gap, until the returned function is called. */
 export function startLiveUpdates(
@@ -16,7 +9,7 @@ export function startLiveUpdates(
   onEvent: (event: SocketEvent) => void
 ): () => void {
   const startedAtMs = Date.now()
-  let deferredResync: ReturnType<typeof setTimeout> | undefined
+  let cancelDeferredResync: (() => void) | undefined
 
   function isJustLoaded({ state }: Query): boolean {
     return state.fetchStatus === "fetching" || state.dataUpdatedAt > startedAtMs
@@ -24,21 +17,27 @@ export function startLiveUpdates(
 
   function resyncQueries(predicate: (query: Query) => boolean): void {
     refresher.invalidateQueries({
-      predicate: (query) =>
-        STALE_PATHS_BY_CHANGE.resync.includes(getQueryPath(query.queryKey)) &&
-        predicate(query),
+      predicate: (query) => isResynced(query) && predicate(query),
     })
   }
 
+  /**
+   * A query that loaded during the handshake can lack only the changes of that moment,
+   * so its resync waits until the screen's other requests have finished.
+   */
   function resyncFirstConnection(): void {
-    const loadedQueries = new Set(
-      queryClient.getQueryCache().findAll({ predicate: isJustLoaded })
-    )
+    const cache = queryClient.getQueryCache()
+    const loadedQueries = new Set(cache.findAll({ predicate: isJustLoaded }))
+
+    function resyncIfIdle(): void {
+      if (queryClient.isFetching() > 0) return
+      cancelDeferredResync?.()
+      resyncQueries((query) => loadedQueries.has(query))
+    }
+
     resyncQueries((query) => !loadedQueries.has(query))
-    deferredResync = setTimeout(
-      () => resyncQueries((query) => loadedQueries.has(query)),
-      DEFERRED_RESYNC_DELAY_MS
-    )
+    cancelDeferredResync = cache.subscribe(resyncIfIdle)
+    resyncIfIdle()
   }
 
   const closeSocket = openEventSocket({
@@ -55,6 +54,6 @@ export function startLiveUpdates(
 
   return () => {
     closeSocket()
-    if (deferredResync !== undefined) clearTimeout(deferredResync)
+    cancelDeferredResync?.()
   }
 }

@@ -1,7 +1,8 @@
+import { onlineManager } from "@tanstack/react-query"
 import { REFRESH_INTERVAL_MS } from "services/api/QueryRefresher"
 import { createStubbedRuntime, mountQuery } from "test/stubbedRuntime"
 import { openEventSocket } from "../eventSocket"
-import { DEFERRED_RESYNC_DELAY_MS, startLiveUpdates } from "../startLiveUpdates"
+import { startLiveUpdates } from "../startLiveUpdates"
 
 jest.mock("../eventSocket", () => ({
   openEventSocket: jest.fn(() => jest.fn()),
@@ -25,25 +26,52 @@ async function requireResync(cause) {
   await jest.advanceTimersByTimeAsync(REFRESH_INTERVAL_MS)
 }
 
-test("the first connection does not refetch a query that is loading", async () => {
-  const fetchHome = mountQuery(startRuntime(), "/home", UNCACHED)
-
+/** Loads Home during the handshake, while the categories are still loading. */
+async function connectDuringLaunch() {
+  const runtime = startRuntime()
+  await jest.advanceTimersByTimeAsync(100)
+  const fetchHome = mountQuery(runtime, "/home", UNCACHED)
+  let resolveCategories
+  mountQuery(runtime, "/categories", {
+    ...UNCACHED,
+    queryFn: () => new Promise((resolve) => (resolveCategories = resolve)),
+  })
+  await jest.advanceTimersByTimeAsync(100)
   await requireResync("connection")
+  return { fetchHome, resolveCategories }
+}
+
+test("a query that just loaded is not refetched while another is loading", async () => {
+  const { fetchHome } = await connectDuringLaunch()
 
   expect(fetchHome).toHaveBeenCalledTimes(1)
 })
 
-test("a query that loaded during the first handshake is refetched later", async () => {
+test("a query that just loaded is refetched once when none is loading", async () => {
+  const { fetchHome, resolveCategories } = await connectDuringLaunch()
+
+  resolveCategories({})
+  await jest.runAllTimersAsync()
+
+  expect(fetchHome).toHaveBeenCalledTimes(2)
+})
+
+test("coming back online refetches Home only once the socket is open", async () => {
   const runtime = startRuntime()
-  await jest.advanceTimersByTimeAsync(100)
-  const fetchHome = mountQuery(runtime, "/home", UNCACHED)
-  await jest.advanceTimersByTimeAsync(100)
+  const fetchHome = mountQuery(runtime, "/home", {
+    staleTime: 0,
+    refetchOnMount: false,
+  })
+  runtime.queryClient.mount()
+  onlineManager.setOnline(false)
+
+  onlineManager.setOnline(true)
+  await jest.runAllTimersAsync()
+  runtime.queryClient.unmount()
+  expect(fetchHome).not.toHaveBeenCalled()
 
   await requireResync("connection")
   expect(fetchHome).toHaveBeenCalledTimes(1)
-
-  await jest.advanceTimersByTimeAsync(DEFERRED_RESYNC_DELAY_MS)
-  expect(fetchHome).toHaveBeenCalledTimes(2)
 })
 
 test("the first connection refetches a query that was cached before it", async () => {
@@ -60,7 +88,7 @@ test.each(["/home", "/locations", "/members"])(
     const fetchQuery = mountQuery(startRuntime(), path)
 
     await requireResync("reconnection")
-    await jest.advanceTimersByTimeAsync(DEFERRED_RESYNC_DELAY_MS)
+    await jest.runAllTimersAsync()
 
     expect(fetchQuery).toHaveBeenCalledTimes(1)
   }
