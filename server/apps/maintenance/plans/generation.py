@@ -39,7 +39,10 @@ def generate_morning_plan_jobs() -> None:
 
 
 def _get_plan_zones() -> list[ZoneInfo]:
-    names = get_running_plans().values_list("location__timezone", flat=True)
+    # No time zone is more than a day ahead of UTC.
+    last_due_date = timezone.now().date() + timedelta(days=1) + LEAD_TIME
+    plans = get_running_plans().filter(next_due__lte=last_due_date)
+    names = plans.values_list("location__timezone", flat=True)
     return [ZoneInfo(name) for name in names.distinct()]
 
 

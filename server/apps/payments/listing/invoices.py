@@ -10,6 +10,7 @@ from django.db.models import Count, QuerySet
 from apps.accounts.models import User
 from apps.common.filters import FilterValues
 from apps.common.permissions import Permission, require_permission
+from apps.common.queries import build_residual_filter
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.detail import PendingPayment, build_pending_payment
 from apps.jobs.enums import JobAction, JobStatus, NextStep
@@ -78,7 +79,7 @@ def get_approval_summary(*, user: User, filters: FilterValues) -> dict[str, Any]
     require_permission(user, Permission.VIEW_SPENDING)
     jobs = Job.objects.restrict(user).filter(
         ApprovalSummaryFilterSet.build_condition(filters, user),
-        build_waiting_filter(user),
+        build_residual_filter(build_waiting_filter(user)),
         next_step=NextStep.APPROVE_INVOICE,
     )
     return {
