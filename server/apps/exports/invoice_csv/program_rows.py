@@ -74,11 +74,14 @@ async def stream_program_rows(
 def _get_job_values(jobs: QuerySet[Job]) -> QuerySet[Job, Any]:
     # A program merges rows by vendor name and invoice number, and vendors that were
     # created by release 1.0.0 may share a name.
-    earlier_duplicates = Invoice.objects.filter(
-        job__organisation=OuterRef("organisation"),
+    same_numbers = Invoice.objects.filter(
         vendor__normalized_name=OuterRef("vendor__normalized_name"),
         normalized_number=OuterRef("current_invoice__normalized_number"),
         superseded_at=None,
+    )
+    # The separate call joins the job after the vendor, which leads the number's index.
+    earlier_duplicates = same_numbers.filter(
+        job__organisation=OuterRef("organisation"),
         approved_at__lte=OuterRef("current_invoice__approved_at"),
     ).exclude(job=OuterRef("id"))
     return jobs.order_by("job_number").values(
