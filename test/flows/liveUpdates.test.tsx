@@ -128,6 +128,18 @@ test("a write and its socket event refetch each visible query once", async () =>
   ])
 })
 
+test("a reconnection on Home refetches three queries, and no token", async () => {
+  const { approver } = await createJob()
+  await renderApp({ account: approver })
+
+  const requests = await recordRequests(async () => {
+    network.dropSockets()
+    await waitFor(() => expect(network.hasOpenSocket()).toBe(true))
+  })
+
+  expect(requests).toEqual(["GET /home", "GET /me", "GET /me/unread-counts"])
+})
+
 describe("a chat message", () => {
   test("causes no request on a phone without the job open or a badge", async () => {
     const { job, vendorUser } = await createJob({ stage: "scheduled" })

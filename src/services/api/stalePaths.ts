@@ -110,6 +110,12 @@ const STALE_PATHS_BY_EVENT: Record<Schemas["SocketEventType"], QueryPath[]> = {
   pong: [],
 }
 
+/**
+ * These rarely change, and a restart resyncs every phone at once. A missed change
+ * arrives when a screen mounts the query or the app returns to the foreground.
+ */
+const PATHS_WITHOUT_RESYNC: QueryPath[] = ["/equipment", "/locations", "/setup"]
+
 /** The queries that each change makes stale. A new route or event needs an entry. */
 export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   "POST /auth/device-removal": [],
@@ -248,5 +254,7 @@ export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
   ],
 
   ...STALE_PATHS_BY_EVENT,
-  resync: [...new Set(Object.values(STALE_PATHS_BY_EVENT).flat())],
+  resync: [...new Set(Object.values(STALE_PATHS_BY_EVENT).flat())].filter(
+    (path) => !PATHS_WITHOUT_RESYNC.includes(path)
+  ),
 }

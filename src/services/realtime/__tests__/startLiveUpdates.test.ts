@@ -82,7 +82,7 @@ test("the first connection refetches a query that was cached before it", async (
   expect(fetchHome).toHaveBeenCalledTimes(1)
 })
 
-test.each(["/home", "/locations", "/members"])(
+test.each(["/home", "/members"])(
   "a reconnection refetches a visible %s once",
   async (path) => {
     const fetchQuery = mountQuery(startRuntime(), path)
