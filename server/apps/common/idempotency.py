@@ -111,7 +111,7 @@ def delete_once(request: Request, delete: Callable[[], object]) -> None:
 
 
 def parse_client_id(request: Request) -> UUID | None:
-    if not isinstance(request.data, Mapping) or "client_id" not in request.data:
+    if not isinstance(request.data, Mapping) or request.data.get("client_id") is None:
         return None
     return parse_body(request, ClientIdInputSerializer).get("client_id")
 
