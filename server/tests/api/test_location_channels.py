@@ -11,6 +11,7 @@ from apps.file_access.selectors import CHECKS_BY_MODEL
 from apps.files.models import Upload
 from apps.files.tests.factories import DocumentFactory, PhotoFactory
 from apps.files.tests.signed_urls import get_download_status, sign_url
+from apps.jobs.models import Invoice
 from apps.mail.models import QueuedEmail
 from apps.maintenance.models import ExternalService
 from apps.messaging.models import Message
@@ -52,14 +53,15 @@ def uploads(dataset):
     """An upload in each kind of record of the dataset's location."""
     ids, owner = dataset.ids, dataset.users["requester"]
     message_photo, data_plate = PhotoFactory.create_batch(2, owner=owner)
-    certificate = DocumentFactory(owner=owner)
+    certificate, invoice_document = DocumentFactory.create_batch(2, owner=owner)
+    Invoice.objects.filter(id=ids["invoice"]).update(document=invoice_document)
     Message.objects.filter(id=ids["message"]).update(photo=message_photo)
     Equipment.objects.filter(id=ids["equipment"]).update(data_plate_photo=data_plate)
     ExternalService.objects.get(id=ids["external_service"]).certificates.add(
         certificate
     )
     job_photo = Upload.objects.get(id=ids["job_photo"])
-    uploads = [job_photo, message_photo, data_plate, certificate]
+    uploads = [job_photo, message_photo, data_plate, certificate, invoice_document]
     assert len(uploads) == len(CHECKS_BY_MODEL)
     return uploads
 
