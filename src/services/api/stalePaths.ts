@@ -111,10 +111,15 @@ const STALE_PATHS_BY_EVENT: Record<Schemas["SocketEventType"], QueryPath[]> = {
 }
 
 /**
- * These rarely change, and a restart resyncs every phone at once. A missed change
+ * A restart resyncs every phone at once, and no change of these is urgent. A missed one
  * arrives when a screen mounts the query or the app returns to the foreground.
  */
-const PATHS_WITHOUT_RESYNC: QueryPath[] = ["/equipment", "/locations", "/setup"]
+const PATHS_WITHOUT_RESYNC: QueryPath[] = [
+  "/equipment",
+  "/equipment/warnings",
+  "/locations",
+  "/setup",
+]
 
 /** The queries that each change makes stale. A new route or event needs an entry. */
 export const STALE_PATHS_BY_CHANGE: Record<Change, readonly QueryPath[]> = {
