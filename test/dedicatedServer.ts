@@ -1,4 +1,4 @@
-import { type Dataset, startTestServer } from "./testServer"
+import { type Dataset, startTestServer, type TestServer } from "./testServer"
 
 /**
  * Starts a separate server and database for the calling test file. On the
@@ -6,9 +6,9 @@ import { type Dataset, startTestServer } from "./testServer"
  * platform, and a scheduler run would change them.
  */
 export function setUpDedicatedServer(dataset: Dataset = "empty"): void {
-  let stopServer: () => Promise<void>
+  let server: TestServer
   beforeAll(async () => {
-    stopServer = await startTestServer(dataset)
+    server = await startTestServer(dataset)
   })
-  afterAll(() => stopServer())
+  afterAll(() => server.stopServer())
 }

@@ -11,13 +11,13 @@ import { waitForServer } from "../scripts/waitForServer"
 /** "upgraded" is the migrated dump of release 1.0.0. */
 export type Dataset = "empty" | "seeded" | "upgraded"
 
+export type TestServer = { apiUrl: string; stopServer(): Promise<void> }
+
 /**
  * Starts the real server on a port, database and data directory of its own,
- * and sets TEST_API_URL. Resolves to the function that stops it.
+ * and sets TEST_API_URL.
  */
-export async function startTestServer(
-  dataset: Dataset
-): Promise<() => Promise<void>> {
+export async function startTestServer(dataset: Dataset): Promise<TestServer> {
   const port = await getPort({ host: "127.0.0.1" })
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "pilotlight-"))
   const server = spawn(
@@ -42,9 +42,10 @@ export async function startTestServer(
   await waitForServer(server, `${apiUrl}/health`)
   process.env.TEST_API_URL = apiUrl
 
-  return async () => {
+  async function stopServer(): Promise<void> {
     server.stdin.end()
     await exit
     rmSync(dataDirectory, { recursive: true })
   }
+  return { apiUrl, stopServer }
 }

@@ -33,9 +33,9 @@ async function startMetro(): Promise<void> {
 export default async function setUpRun({
   metadata,
 }: FullConfig): Promise<() => Promise<void>> {
-  const [stopTestServer] = await Promise.all([
+  const [server] = await Promise.all([
     startTestServer(metadata.isSeeded ? "seeded" : "empty"),
     process.env.PREVIEW_URL || startMetro(),
   ])
-  return stopTestServer
+  return server.stopServer
 }

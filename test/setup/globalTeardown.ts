@@ -1,3 +1,3 @@
 export default async function tearDownRun(): Promise<void> {
-  await globalThis.stopTestServer?.()
+  await Promise.all(globalThis.testServers.map((server) => server.stopServer()))
 }

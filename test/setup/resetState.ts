@@ -1,5 +1,6 @@
 import "./animationFrames"
 import "./reduceOverhead"
+import "./selectServer"
 import { configure } from "@testing-library/react-native"
 import { applyLanguage } from "locales/i18n"
 import { storage } from "services/storage/storage"

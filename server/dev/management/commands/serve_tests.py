@@ -55,6 +55,8 @@ def _enable_connection_pool() -> None:
     connection.settings_dict["OPTIONS"]["pool"] = {
         "min_size": 2,
         "max_size": sum(settings.MAX_CONCURRENT_REQUESTS.values()) + 1,
+        # In seconds. A run's servers share PostgreSQL's `max_connections`.
+        "max_idle": 5,
     }
 
 
