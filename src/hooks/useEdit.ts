@@ -1,6 +1,11 @@
 import i18n from "locales/i18n"
 import { useLayoutEffect, useRef } from "react"
-import type { FieldValues, Path, UseFormReturn } from "react-hook-form"
+import {
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form"
 import { isEditConflict } from "services/api/errors"
 import { isSameValue, mergeLists } from "utils/fieldValues"
 
@@ -65,6 +70,7 @@ export function useEdit<
   // The input of each field that was sent, until `record` has it.
   const sentValues = useRef(new Map<string, unknown>()).current
   const handledErrorRef = useRef(error)
+  const { isSubmitting } = useFormState({ control: form.control })
 
   function isEdited(name: string, baseRecord: Saved): boolean {
     // After a lost response, even a return to the old value is a change.
@@ -73,7 +79,8 @@ export function useEdit<
   }
 
   useLayoutEffect(() => {
-    if (!record) return
+    // `form.reset` silently cancels a submission that is being validated.
+    if (!record || isSubmitting) return
     const isNewConflict =
       isEditConflict(error) && error !== handledErrorRef.current
     handledErrorRef.current = error
