@@ -43,6 +43,12 @@ export const workspaceSlice = createSlice({
     addRecentLocation(state, action: PayloadAction<string>) {
       recordLocation(state, action.payload)
     },
+    removeLocation(state, { payload }: PayloadAction<string>) {
+      if (state.selectedLocationId === payload) state.selectedLocationId = null
+      state.recentLocationIds = state.recentLocationIds?.filter(
+        (locationId) => locationId !== payload
+      )
+    },
     setUnsavedLanguage(state, action: PayloadAction<Language | undefined>) {
       state.unsavedLanguage = action.payload
     },
@@ -59,6 +65,7 @@ export const {
   setWorkspaceOwner,
   setSelectedLocation,
   addRecentLocation,
+  removeLocation,
   setUnsavedLanguage,
   setDraft,
   removeDraft,

@@ -27,7 +27,7 @@ import {
 import { showToast } from "services/toast/toast"
 import { Transfers } from "services/transfers/Transfers"
 import { type AppStore, createStore } from "store/store"
-import { setSelectedLocation, setWorkspaceOwner } from "store/workspace"
+import { removeLocation, setWorkspaceOwner } from "store/workspace"
 
 /** The app's singletons, created once per launch. */
 export type Runtime = {
@@ -56,13 +56,13 @@ function syncWorkspace(session: Session, store: AppStore): void {
   if (!session.user) return
   const { id, locationIds } = session.user
   store.dispatch(setWorkspaceOwner(id))
-  const { selectedLocationId } = store.getState().workspace
-  if (
-    selectedLocationId &&
-    locationIds &&
-    !locationIds.includes(selectedLocationId)
-  ) {
-    store.dispatch(setSelectedLocation(null))
+  if (!locationIds) return
+  const { selectedLocationId, recentLocationIds = [] } =
+    store.getState().workspace
+  for (const locationId of [selectedLocationId, ...recentLocationIds]) {
+    if (locationId && !locationIds.includes(locationId)) {
+      store.dispatch(removeLocation(locationId))
+    }
   }
 }
 
