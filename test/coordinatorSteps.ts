@@ -17,6 +17,6 @@ export async function openAsCoordinator(
 
 export async function chooseFromSheet(name: string): Promise<void> {
   const sheet = within(await screen.findByTestId("sheet"))
-  fireEvent.changeText(sheet.getByRole("searchbox"), name)
+  fireEvent.changeText(await sheet.findByRole("searchbox"), name)
   await userEvent.press(await sheet.findByText(name))
 }
