@@ -39,7 +39,12 @@ function throwNetworkError(): never {
 /** Reads the whole body, as React Native does. An unread body keeps its socket open. */
 async function bufferResponse(response: Response): Promise<Response> {
   const body = response.body && (await response.arrayBuffer())
-  return new Response(body, response)
+  const bufferedResponse = new Response(body, response)
+  // Node's `json` creates objects outside Jest's realm. Libraries treat those as class
+  // instances, so a form would mutate its cached `defaultValues` instead of a copy.
+  return Object.assign(bufferedResponse, {
+    json: async () => JSON.parse(await bufferedResponse.text()),
+  })
 }
 
 function sendToServer(request: Request, init?: RequestInit): Promise<Response> {
