@@ -1,8 +1,8 @@
 import pytest
 
+from apps.account_deletion.services import delete_account
 from apps.accounts.tests.clients import create_client
-from apps.accounts.tests.factories import ApproverFactory
-from apps.common.queries import save_changes
+from apps.accounts.tests.factories import PASSWORD, ApproverFactory
 from apps.jobs.enums import JobStatus
 from apps.jobs.tests.scenario import JobScenario
 from apps.organisations.tests.factories import EquipmentFactory, LocationFactory
@@ -59,7 +59,7 @@ def test_receipt_still_names_removed_card(scenario):
 def test_receipt_names_deleted_user_as_former_user(scenario):
     scenario.post_recorded_payment()
 
-    save_changes(scenario.vendor_user, {"name": ""})
+    delete_account(user=scenario.vendor_user, password=PASSWORD)
 
     assert scenario.list_receipts()[0]["actorName"] == "Former user"
 

@@ -57,6 +57,7 @@ CALLS = [
     ),
     Call("GET /equipment/warnings", READERS),
     Call("GET /equipment/warnings?locationId={location}", READERS),
+    Call("GET /equipment/warnings?equipmentIds={equipment}", READERS, is_filter=True),
     Call("GET /equipment/import/template", EDITORS),
     Call(
         "POST /equipment/import",
