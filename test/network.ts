@@ -98,6 +98,11 @@ class WebSocketWithFaults extends NodeWebSocket {
   }
 }
 
+/** A socket whose handshake neither succeeds nor fails. */
+class PendingWebSocket {
+  close(): void {}
+}
+
 function getNetInfoState(): NetInfoState {
   return {
     isConnected: connection !== "offline",
@@ -149,6 +154,10 @@ export const network = {
   /** Every request gets a sign-in page with status 200, until `goOnline`. */
   enterCaptivePortal: (): void => setConnection("captivePortal"),
   dropSockets,
+  /** Keeps new sockets connecting, so that no resync refetches a failed query. */
+  holdSockets(): void {
+    Object.assign(globalThis, { WebSocket: PendingWebSocket })
+  },
   hasOpenSocket: (): boolean =>
     [...openSockets].some((socket) => socket.readyState === NodeWebSocket.OPEN),
   interceptRequests,

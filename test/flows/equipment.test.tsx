@@ -62,6 +62,7 @@ describe("equipment screen", () => {
 
   test("a history that failed to load can be retried", async () => {
     const { approver, equipment } = await createFryer()
+    network.holdSockets()
     const stopFailing = network.failRequests(/\/history$/)
     await openEquipment(approver, equipment)
     await screen.findByText("Retry")
@@ -180,6 +181,7 @@ describe("a job's equipment", () => {
       await createFryer(),
       "quoted"
     )
+    network.holdSockets()
     network.failRequests(`GET /jobs/${job.id}/equipment`)
 
     await openJob(approver, job)

@@ -143,6 +143,7 @@ describe("Owed to you", () => {
 
   test("Retry loads both the rows and the total", async () => {
     const scenario = await createJob({ stage: "invoice_approved" })
+    network.holdSockets()
     const stopFailing = network.failRequests(/^GET \/(invoices|receivables)/)
     await openInvoices(scenario)
     await screen.findByText("Retry")

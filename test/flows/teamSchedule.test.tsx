@@ -135,6 +135,7 @@ describe("the day view", () => {
 
   test("a past week that fails to load offers Retry", async () => {
     const { office } = await createTeam()
+    network.holdSockets()
     await renderTab(office, "Schedule")
     await screen.findByText("No visits this day")
     network.failRequests("GET /visits")

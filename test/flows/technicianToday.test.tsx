@@ -291,6 +291,7 @@ test("leaves out a visit that a colleague made", async () => {
 
 test("a failed load can be retried", async () => {
   const account = await createTechnician(await createVendor())
+  network.holdSockets()
   const stopFailing = network.failRequests(/GET \/visits/)
   await renderApp({ account })
   await screen.findByText("Retry")
