@@ -4,6 +4,8 @@ from zoneinfo import ZoneInfo
 from babel.dates import format_date, format_skeleton
 from django.utils.translation import get_language
 
+MONTH_FIRST_COUNTRIES = {"AS", "FM", "GU", "MH", "MP", "PA", "PH", "PR", "US", "VI"}
+
 
 def format_long_date(value: date) -> str:
     """Format `value` as "January 8, 2027" in the active language."""

@@ -9,6 +9,7 @@ from babel.dates import format_date
 from django.db.models import Exists, OuterRef, QuerySet
 from django.utils.translation import gettext as _
 
+from apps.common.dates import MONTH_FIRST_COUNTRIES
 from apps.exports.csv_responses import CsvRows
 from apps.exports.ledger_accounts.selectors import get_group_account
 from apps.jobs.enums import LineKind
@@ -16,7 +17,6 @@ from apps.jobs.models import Invoice, Job
 from apps.jobs.models.priced_documents import DEFAULT_NUMBER_PREFIX
 from apps.jobs.pricing.lines import Line
 
-MONTH_FIRST_COUNTRIES = {"AS", "FM", "GU", "MH", "MP", "PA", "PH", "PR", "US", "VI"}
 YEAR_FIRST_COUNTRIES = {"CA", "CN", "HU", "JP", "KR", "LT", "MN", "SE", "TW"}
 
 

@@ -13,6 +13,7 @@ from dateutil import parser as date_parser
 from django.utils.translation import gettext as _
 from rest_framework import serializers
 
+from apps.common.dates import MONTH_FIRST_COUNTRIES
 from apps.common.fields import SUPPORTED_YEARS
 from apps.common.money import MAX_AMOUNT, round_money
 from apps.common.postcodes import (
@@ -40,7 +41,6 @@ LIST_SEPARATOR = re.compile(r"[,;|/\n]")
 SPACE_BETWEEN_NUMBERS = re.compile(r"(?<=\d{4})\s+(?=\d{4})")
 MAX_ENTRY_ERROR_COUNT = 5
 
-MONTH_FIRST_COUNTRIES = {"AS", "GU", "MP", "PA", "PH", "PR", "US", "VI"}
 NUMERIC_DATE = re.compile(r"(?P<first_number>\d{1,2})[/. -]\d{1,2}[/. -]\d")
 MAX_DATE_LENGTH = 60
 # A date cell that lost its format holds a count of days. This covers 1982 to 2064.
