@@ -12,7 +12,7 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation",
 ]
 
-// Only the device services depend on the platform. Android repeats their tests, and
+// Android repeats the tests of the device services, which differ by platform, and
 // `test:app` selects the acceptance checks among its flows.
 const TEST_MATCH_BY_PLATFORM = {
   ios: ["**/__tests__/*.test.{ts,tsx}", "**/flows/*.test.{ts,tsx}"],

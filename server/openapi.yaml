@@ -1087,6 +1087,50 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /home/changes:
+    get:
+      operationId: getHomeChanges
+      parameters:
+      - in: query
+        name: locationId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: nextStep
+        schema:
+          type: array
+          items:
+            $ref: '#/components/schemas/NextStep'
+          maxItems: 15
+          minItems: 1
+        description: The `scope.nextSteps` of the socket events to apply.
+        required: true
+      - in: query
+        name: topic
+        schema:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeTopic'
+          maxItems: 8
+        description: Their `scope.topics`.
+      tags:
+      - home
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HomeChanges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /inspection-summaries:
     get:
       operationId: listInspectionSummaries
@@ -7345,6 +7389,7 @@ components:
       enum:
       - counts
       - dispatch
+      - dispatch_summary
       - emergencies
       - equipment
       - invoices
@@ -8335,6 +8380,34 @@ components:
       - hasJobs
       - recommendations
       - visits
+    HomeChanges:
+      type: object
+      description: Each field replaces that of Home. An absent one is unchanged.
+      properties:
+        emergencies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Emergency'
+        emergencyCount:
+          type: integer
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/JobGroup'
+          description: Replaces only the groups of the requested `nextStep`.
+        visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Visit'
+        recommendations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recommendation'
+        hasJobs:
+          type: boolean
+      required:
+      - groups
+      - hasJobs
     ImportPreviewItem:
       type: object
       properties:
@@ -9741,6 +9814,9 @@ components:
       properties:
         nextStep:
           $ref: '#/components/schemas/NextStep'
+        stepIndex:
+          type: integer
+          description: The sort key of `nextStep`.
         isWaitingForMe:
           type: boolean
         jobCount:
@@ -9759,6 +9835,7 @@ components:
       - jobCount
       - jobs
       - nextStep
+      - stepIndex
       - total
     JobInputRequest:
       type: object
@@ -13842,6 +13919,10 @@ components:
           - $ref: '#/components/schemas/ChangeScope'
           nullable: true
           description: Limits what a job's event can have changed.
+        idleSeconds:
+          type: integer
+          description: 'Only in the `pong` to a `resume` frame: the user has had no
+            event for at least this long.'
       required:
       - jobId
       - notificationId
@@ -14084,6 +14165,10 @@ components:
         messageCount:
           type: integer
           description: At most 100.
+        hasJobNotifications:
+          type: boolean
+          description: 'With `jobId`: whether marking that job''s notifications read
+            would change any.'
       required:
       - messageCount
       - notificationCount

@@ -38,6 +38,13 @@ ROOT_URLCONF = "dev.urls"
 CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        # An evicted entry of the event log would hide its event.
+        "OPTIONS": {"MAX_ENTRIES": 1_000_000},
+    }
+}
 EMAIL_BACKEND = "dev.mail_backend.PrintingMemoryBackend"
 EMAIL_DIGEST_DELAY = timedelta(0)
 

@@ -3,13 +3,16 @@
 from unittest.mock import patch
 
 import pytest
+from django.db import transaction
 
 from apps.accounts.tests.clients import create_client
 from apps.catalog.models import ServiceCategory
 from apps.common.sockets import ChangeTopic
-from apps.jobs.enums import JobStatus, NextStep, Urgency
+from apps.jobs.enums import DispatchReason, JobStatus, NextStep, Urgency
 from apps.jobs.services import requests
+from apps.jobs.services.assignments import start_assignment
 from apps.jobs.tests.scenario import JobScenario
+from apps.jobs.workflow.state import lock_job
 from apps.maintenance.inspections.summaries import INSPECTED_CATEGORY_SLUGS
 from apps.organisations.tests.factories import EquipmentFactory
 from apps.vendors.tests.factories import RateCardFactory
@@ -19,7 +22,7 @@ pytestmark = pytest.mark.django_db
 # Each response with its reader, and the topics of which a change must have one.
 TOPICS_BY_READ = {
     ("coordinator", "/jobs/counts"): {"counts"},
-    ("coordinator", "/dispatch-summary?dayCount=7&timezone=UTC"): {"dispatch"},
+    ("coordinator", "/dispatch-summary?dayCount=7&timezone=UTC"): {"dispatch_summary"},
     ("vendor_user", "/jobs/counts"): {"counts"},
     ("vendor_user", "/visits"): {"visits"},
     ("vendor_user", "/invoices"): {"invoices"},
@@ -92,6 +95,31 @@ def test_action_announces_the_responses_that_it_changes(status, action_name):
     scenario = JobScenario().advance_to(status)
 
     assert list_unannounced_changes(scenario, getattr(scenario, action_name)) == []
+
+
+def assign_by_rule(scenario):
+    with transaction.atomic():
+        state = lock_job(user=None, job_id=scenario.job_id)
+        start_assignment(state, scenario.rate_card, DispatchReason.BEST_MATCH)
+
+
+def test_assignment_by_rule_announces_the_responses_that_it_changes():
+    scenario = JobScenario()
+
+    assert list_unannounced_changes(scenario, lambda: assign_by_rule(scenario)) == []
+
+
+def test_rejected_assignment_by_rule_announces_the_responses_that_it_changes():
+    scenario = JobScenario()
+    assign_by_rule(scenario)
+
+    assert list_unannounced_changes(scenario, scenario.reject_assignment) == []
+
+
+def test_assignment_by_a_coordinator_leaves_the_dispatch_summary():
+    topics = collect_topics(JobScenario().assign_vendor)
+
+    assert topics == {ChangeTopic.COUNTS, ChangeTopic.DISPATCH}
 
 
 def test_quote_changes_only_the_counts():

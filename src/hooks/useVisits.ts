@@ -4,7 +4,7 @@ import {
   type PagedQuery,
   usePagedQuery,
 } from "services/api/pagination"
-import { BACKGROUND_QUERY_OPTIONS } from "services/api/visibility"
+import { useRuntime } from "services/runtime/useRuntime"
 import { useCurrentUser } from "services/session/useCurrentUser"
 
 /** The open visits of the user's vendor or restaurant, at `locationId` if it is given. */
@@ -12,8 +12,9 @@ export function useVisits(
   locationId?: string | null,
   { isBackground = false } = {}
 ): PagedQuery<Visit> {
+  const { prefetcher } = useRuntime()
   return usePagedQuery("/visits", {
-    ...(isBackground && BACKGROUND_QUERY_OPTIONS),
+    ...(isBackground && { meta: prefetcher.backgroundMeta }),
     enabled: useCurrentUser().role !== "coordinator",
     // An office loads a whole week.
     params: {

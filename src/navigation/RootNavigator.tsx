@@ -34,7 +34,7 @@ export default function RootNavigator(): ReactNode {
   )
   const openSignInAfterExpiry = useSignInAfterExpiry()
   const dismissErrorToast = useErrorToastDismissal()
-  const { refresher } = useRuntime()
+  const { refresher, prefetcher } = useRuntime()
   const screens = user
     ? Object.entries(signedInScreens).filter(([name]) =>
         canOpenRoute(user, name)
@@ -43,6 +43,7 @@ export default function RootNavigator(): ReactNode {
 
   function handleStateChange() {
     dismissErrorToast()
+    prefetcher.resumePrefetches()
     refresher.refreshVisibleQueries()
   }
 

@@ -1,8 +1,8 @@
 import { setTimeout } from "node:timers/promises"
 import { screen, waitFor } from "@testing-library/react-native"
 import {
+  LIST_REFRESH_DELAY_MS,
   REFRESH_DELAY_MS,
-  REFRESH_INTERVAL_MS,
 } from "services/api/QueryRefresher"
 import { advanceJob, createJob } from "test/api/jobs"
 import { sendMessage } from "test/api/messages"
@@ -20,7 +20,7 @@ async function waitUntilIdle() {
   do {
     await waitFor(() => expect(network.hasPendingRequest()).toBe(false))
     requestCount = network.listRequests().length
-    await setTimeout(REFRESH_DELAY_MS + REFRESH_INTERVAL_MS)
+    await setTimeout(LIST_REFRESH_DELAY_MS + 2 * REFRESH_DELAY_MS)
   } while (network.listRequests().length > requestCount)
 }
 
@@ -60,7 +60,7 @@ describe("a job change", () => {
       await waitUntilRemoved(new RegExp(`#${scenario.job.jobNumber}`))
     })
 
-    expect(changeRequests).toEqual(["GET /home"])
+    expect(changeRequests).toEqual(["GET /home/changes"])
     expect(tabRequests.filter((line) => line === "GET /jobs")).toHaveLength(1)
   })
 
@@ -73,6 +73,21 @@ describe("a job change", () => {
     expect(requests).toEqual(["GET /jobs/{id}"])
   })
 
+  test("that notifies the viewer is marked read with one write", async () => {
+    const scenario = await createJob({ stage: "accepted" })
+    // Its notification stays unread.
+    await createJob({ restaurant: scenario, stage: "quoted" })
+    await openJob(scenario, scenario.approver)
+
+    const requests = await recordRequests(() => advanceJob(scenario, "quoted"))
+
+    expect(requests.filter((line) => /unread|POST/.test(line))).toEqual([
+      "GET /me/unread-counts",
+      "GET /me/unread-counts",
+      "POST /notifications/read",
+    ])
+  })
+
   test("leaves another open job alone, and refetches Home after going back", async () => {
     const scenario = await createJob({ stage: "accepted" })
     const otherScenario = await createJob({ restaurant: scenario })
@@ -83,7 +98,37 @@ describe("a job change", () => {
     const changeRequests = await recordRequests(() => cancelJob(otherScenario))
     const backRequests = await recordRequests(app.goBack)
 
-    expect([changeRequests, backRequests]).toEqual([[], ["GET /home"]])
+    expect([changeRequests, backRequests]).toEqual([[], ["GET /home/changes"]])
+  })
+
+  test("prefetches a new job only when its screen next appears", async () => {
+    const scenario = await createJob()
+    const app = await renderApp({ account: scenario.requester })
+
+    const changeRequests = await recordRequests(async () => {
+      await createJob({ restaurant: scenario })
+      await screen.findByText("Finding a vendor · 2")
+    })
+    await recordRequests(() => app.navigate("Tabs", { screen: "Account" }))
+    const returnRequests = await recordRequests(() =>
+      app.navigate("Tabs", { screen: "Home" })
+    )
+
+    expect(changeRequests).toEqual(["GET /home/changes"])
+    expect(returnRequests).toEqual(["GET /jobs/{id}"])
+  })
+
+  test("reloads a restaurant's offline visits only at its next navigation", async () => {
+    const scenario = await createJob({ stage: "scheduled" })
+    const app = await renderApp({ account: scenario.approver })
+
+    const changeRequests = await recordRequests(() => cancelJob(scenario))
+    const tabRequests = await recordRequests(() =>
+      app.navigate("Tabs", { screen: "Account" })
+    )
+
+    expect(changeRequests).not.toContain("GET /visits")
+    expect(tabRequests).toContain("GET /visits")
   })
 
   test("leaves another location's Home alone", async () => {

@@ -25,11 +25,11 @@ def parse_body(request: Request, serializer_class: type[Serializer]) -> dict[str
 
 
 def parse_query(request: Request, serializer_class: type[Serializer]) -> dict[str, Any]:
-    serializer = _get_shared_serializer(serializer_class)
+    serializer = get_shared_serializer(serializer_class)
     return dict(serializer.run_validation(request.query_params))
 
 
 @cache
-def _get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
-    """Cache `serializer_class()`, which copies every field. Validation is stateless."""
+def get_shared_serializer(serializer_class: type[Serializer]) -> Serializer:
+    """Cache `serializer_class()`, which copies every field, for stateless calls."""
     return serializer_class()

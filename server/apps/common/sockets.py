@@ -14,6 +14,7 @@ from django.db import models
 from rest_framework import serializers
 
 from apps.common.access import COORDINATORS_GROUP, Ownership
+from apps.common.event_log import record_events
 from apps.common.fields import EnumField
 from apps.common.publishing import publish_after_commit
 from apps.common.renderers import CamelCaseRenderer
@@ -43,6 +44,7 @@ class ChangeTopic(models.TextChoices):
 
     COUNTS = "counts"
     DISPATCH = "dispatch"
+    DISPATCH_SUMMARY = "dispatch_summary"
     EMERGENCIES = "emergencies"
     EQUIPMENT = "equipment"
     INVOICES = "invoices"
@@ -70,6 +72,12 @@ class SocketEvent:
     scope: ChangeScope | None = None
 
 
+@dataclass(frozen=True, kw_only=True)
+class ResumeReply(SocketEvent):
+    type: SocketEventType = SocketEventType.PONG
+    idle_seconds: int
+
+
 class ChangeScopeSerializer(serializers.Serializer):
     location_id = serializers.UUIDField()
     equipment_id = serializers.UUIDField(
@@ -91,6 +99,11 @@ class SocketEventSerializer(serializers.Serializer):
     notification_id = serializers.UUIDField(allow_null=True)
     scope = ChangeScopeSerializer(
         allow_null=True, help_text="Limits what a job's event can have changed."
+    )
+    idle_seconds = serializers.IntegerField(
+        required=False,
+        help_text="Only in the `pong` to a `resume` frame: the user has had no event "
+        "for at least this long.",
     )
 
 
@@ -141,4 +154,8 @@ def _send_after_commit(messages: Sequence[tuple[str, dict[str, Any]]]) -> None:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
 
-    publish_after_commit(lambda: async_to_sync(send_messages)())
+    def publish_messages() -> None:
+        record_events(group for group, _ in messages)
+        async_to_sync(send_messages)()
+
+    publish_after_commit(publish_messages)

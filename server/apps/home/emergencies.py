@@ -1,8 +1,9 @@
 from collections.abc import Mapping, Sequence
+from functools import cache
 from typing import Any
 
 from django.conf import settings
-from django.db.models import Count, Q, QuerySet, Window
+from django.db.models import Count, Q, Window
 
 from apps.accounts.models import User
 from apps.common.queries import build_residual_filter
@@ -14,15 +15,46 @@ from apps.jobs.models.job_indexes import IS_CURRENT
 
 MAX_EMERGENCY_COUNT = 3
 
+# What `_get_contact` reads. Every further column adds to the compilation time.
+_CONTACT_FIELDS = (
+    "job_number",
+    "urgency",
+    "next_step",
+    "stalls_at",
+    "amount",
+    "has_payment_notice",
+    "location__organisation",
+    "location__name",
+    "location__phone",
+    "created_by__name",
+    "created_by__phone",
+    "created_by__is_active",
+    "created_by__role",
+    "created_by__access_level",
+    "created_by__organisation",
+    "created_by__location_ids",
+    "technician__name",
+    "technician__phone",
+    "assignment__vendor__name",
+    "assignment__vendor__phone",
+)
 
-def list_newest_emergencies(jobs: QuerySet[Job]) -> list[Job]:
-    """An emergency in `jobs` is listed until the restaurant confirms the work."""
+
+def list_newest_emergencies(*, user: User) -> list[Job]:
+    """An emergency is listed until the restaurant confirms the work."""
+    return list(_select_emergencies().restrict(user)[:MAX_EMERGENCY_COUNT])
+
+
+@cache
+def _select_emergencies() -> Any:
+    """Cache the unevaluated query, which is slow to construct."""
     is_open_emergency = Q(status__in=OPEN_STATUSES, urgency=Urgency.EMERGENCY)
-    return list(
-        jobs.filter(IS_CURRENT, build_residual_filter(is_open_emergency))
+    return (
+        Job.objects.filter(IS_CURRENT, build_residual_filter(is_open_emergency))
         .select_related("location", "created_by", "technician", "assignment__vendor")
+        .only(*_CONTACT_FIELDS)
         .annotate(total_count=Window(Count("*")))
-        .order_by("-created_at", "-job_number")[:MAX_EMERGENCY_COUNT]
+        .order_by("-created_at", "-job_number")
     )
 
 

@@ -1,16 +1,19 @@
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, F, Q, QuerySet, Sum
+from django.db.models import Count, F, Q, Sum
 from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.common.errors import ForbiddenError
 from apps.common.money import ZERO
 from apps.common.permissions import Permission
+from apps.common.queries import build_residual_filter
+from apps.common.sockets import ChangeTopic
 from apps.home.emergencies import list_newest_emergencies, summarize_emergencies
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import NextStep
@@ -31,14 +34,30 @@ MAX_RECOMMENDATION_COUNT = 3
 
 
 def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
+    return get_home_changes(
+        user=user,
+        location_id=location_id,
+        next_steps=NextStep.values,
+        topics=ChangeTopic.values,
+    )
+
+
+def get_home_changes(
+    *,
+    user: User,
+    next_steps: Collection[str],
+    topics: Collection[str] = (),
+    location_id: UUID | None = None,
+) -> dict[str, Any]:
+    """Return Home's groups for `next_steps`, and the fields that `topics` can alter."""
     if user.organisation_id is None:
         raise ForbiddenError
-    jobs = Job.objects.restrict(user)
-    # Before the filter, so that a remembered `location_id` hides no emergency.
-    emergencies = list_newest_emergencies(jobs)
-    if location_id:
-        jobs = jobs.filter(location_id=location_id)
-    groups = _group_by_next_step(jobs.filter(IS_CURRENT), user=user)
+    includes_emergencies = ChangeTopic.EMERGENCIES in topics
+    # Unfiltered, so that a remembered `location_id` hides no emergency.
+    emergencies = list_newest_emergencies(user=user) if includes_emergencies else []
+    is_at_location = Q(location_id=location_id) if location_id else Q()
+    is_at_step = build_residual_filter(Q(next_step__in=next_steps))
+    groups = _group_by_next_step(is_at_location & is_at_step, user=user)
     job_numbers = [
         *(job.job_number for job in emergencies),
         *(number for group in groups for number in group["first_job_numbers"]),
@@ -48,22 +67,38 @@ def get_home(*, user: User, location_id: UUID | None = None) -> dict[str, Any]:
         group["jobs"] = [
             summary_by_number[number] for number in group["first_job_numbers"]
         ]
-    return {
-        **summarize_emergencies(emergencies, summary_by_number, user=user),
-        "groups": groups,
-        "visits": _get_upcoming_visits(user=user, location_id=location_id),
-        "recommendations": _get_new_recommendations(user=user, location_id=location_id),
-        "has_jobs": bool(groups) or jobs.exists(),
-    }
+    jobs = Job.objects.restrict(user).filter(is_at_location)
+    home = {"groups": groups, "has_jobs": bool(groups) or jobs.exists()}
+    if includes_emergencies:
+        home |= summarize_emergencies(emergencies, summary_by_number, user=user)
+    if ChangeTopic.VISITS in topics:
+        home["visits"] = _get_upcoming_visits(user=user, location_id=location_id)
+    if ChangeTopic.MAINTENANCE in topics:
+        home["recommendations"] = _get_new_recommendations(
+            user=user, location_id=location_id
+        )
+    return home
 
 
-def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, Any]]:
-    """Return the count, total amount and most urgent of `jobs` for each next step.
+def _group_by_next_step(condition: Q, *, user: User) -> list[dict[str, Any]]:
+    """Return each step's count, total and most urgent jobs that match `condition`.
 
     A step has two groups if the limit of `user` covers only some of its jobs.
     """
-    groups: QuerySet[Job, Any] = (
-        jobs.values("next_step", is_waiting_for_me=build_waiting_filter(user))
+    rows = _select_group_columns(build_waiting_filter(user))
+    rows = rows.restrict(user).filter(condition)
+    groups = [
+        {**row, "step_index": NextStep.values.index(row["next_step"])} for row in rows
+    ]
+    return sorted(groups, key=_get_group_sort_key)
+
+
+@lru_cache
+def _select_group_columns(waiting_filter: Q) -> Any:
+    """Cache the unevaluated query, which is slow to construct."""
+    return (
+        Job.objects.filter(IS_CURRENT)
+        .values("next_step", is_waiting_for_me=waiting_filter)
         .alias(
             job_numbers=ArrayAgg("job_number", order_by=(URGENCY_RANK, "waiting_since"))
         )
@@ -73,11 +108,10 @@ def _group_by_next_step(jobs: QuerySet[Job], *, user: User) -> list[dict[str, An
             first_job_numbers=F("job_numbers")[:MAX_JOBS_PER_GROUP],
         )
     )
-    return sorted(groups, key=_get_group_sort_key)
 
 
 def _get_group_sort_key(group: Mapping[str, Any]) -> tuple[int, bool]:
-    return NextStep.values.index(group["next_step"]), not group["is_waiting_for_me"]
+    return group["step_index"], not group["is_waiting_for_me"]
 
 
 def _get_new_recommendations(

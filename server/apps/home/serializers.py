@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from apps.common.fields import EnumField, MoneyField
+from apps.common.sockets import ChangeTopic
 from apps.home.setup_steps import SetupStepName
 from apps.jobs.enums import NextStep
 from apps.jobs.listing.serializers import JobSummarySerializer, VisitSerializer
@@ -12,8 +13,26 @@ class HomeQuerySerializer(serializers.Serializer):
     location_id = serializers.UUIDField(required=False)
 
 
+class HomeChangesQuerySerializer(HomeQuerySerializer):
+    next_step = serializers.ListField(
+        source="next_steps",
+        child=EnumField(NextStep),
+        min_length=1,
+        max_length=len(NextStep),
+        help_text="The `scope.nextSteps` of the socket events to apply.",
+    )
+    topic = serializers.ListField(
+        source="topics",
+        child=EnumField(ChangeTopic),
+        required=False,
+        max_length=len(ChangeTopic),
+        help_text="Their `scope.topics`.",
+    )
+
+
 class JobGroupSerializer(serializers.Serializer):
     next_step = EnumField(NextStep)
+    step_index = serializers.IntegerField(help_text="The sort key of `nextStep`.")
     is_waiting_for_me = serializers.BooleanField()
     job_count = serializers.IntegerField()
     total = MoneyField()
@@ -40,6 +59,19 @@ class HomeSerializer(serializers.Serializer):
         many=True, help_text="The first few that the caller can decide, by priority."
     )
     has_jobs = serializers.BooleanField(help_text="True with past jobs too.")
+
+
+class HomeChangesSerializer(serializers.Serializer):
+    """Each field replaces that of Home. An absent one is unchanged."""
+
+    emergencies = EmergencySerializer(many=True, required=False)
+    emergency_count = serializers.IntegerField(required=False)
+    groups = JobGroupSerializer(
+        many=True, help_text="Replaces only the groups of the requested `nextStep`."
+    )
+    visits = VisitSerializer(many=True, required=False)
+    recommendations = RecommendationSerializer(many=True, required=False)
+    has_jobs = serializers.BooleanField()
 
 
 class SetupStepSerializer(serializers.Serializer):

@@ -3,9 +3,15 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from apps.common.requests import get_user, parse_query
-from apps.home.selectors import get_home
-from apps.home.serializers import HomeQuerySerializer, HomeSerializer, SetupSerializer
+from apps.common.requests import get_shared_serializer, get_user, parse_query
+from apps.home.selectors import get_home, get_home_changes
+from apps.home.serializers import (
+    HomeChangesQuerySerializer,
+    HomeChangesSerializer,
+    HomeQuerySerializer,
+    HomeSerializer,
+    SetupSerializer,
+)
 from apps.home.setup_steps import list_setup_steps
 
 
@@ -18,7 +24,20 @@ class HomeView(APIView):
     def get(self, request: Request) -> Response:
         query = parse_query(request, HomeQuerySerializer)
         home = get_home(user=get_user(request), **query)
-        return Response(HomeSerializer(home).data)
+        return Response(get_shared_serializer(HomeSerializer).to_representation(home))
+
+
+class HomeChangesView(APIView):
+    @extend_schema(
+        operation_id="get_home_changes",
+        parameters=[HomeChangesQuerySerializer],
+        responses=HomeChangesSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = parse_query(request, HomeChangesQuerySerializer)
+        changes = get_home_changes(user=get_user(request), **query)
+        serializer = get_shared_serializer(HomeChangesSerializer)
+        return Response(serializer.to_representation(changes))
 
 
 class SetupView(APIView):

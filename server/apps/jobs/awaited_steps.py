@@ -33,10 +33,14 @@ def is_waiting_for(job: Job, user: User) -> bool:
 
 def build_waiting_filter(user: User) -> Q:
     """Match the jobs for which `is_waiting_for(job, user)` is true."""
-    return Q(next_step__in=_list_party_steps(user)) | (
-        Q(next_step__in=_list_spending_steps(user), has_payment_notice=False)
-        & user.build_spending_limit_filter("amount")
-    )
+    is_waiting = Q(next_step__in=_list_party_steps(user))
+    if spending_steps := _list_spending_steps(user):
+        is_waiting |= Q(
+            user.build_spending_limit_filter("amount"),
+            next_step__in=spending_steps,
+            has_payment_notice=False,
+        )
+    return is_waiting
 
 
 def _list_party_steps(user: User) -> list[str]:

@@ -27,13 +27,15 @@ def build_event_scope(event: JobEvent, previous_job: Job) -> ChangeScope:
     has_visit = is_started or bool(job.visit_start or previous_job.visit_start)
     # An edit may have replaced the category and the equipment.
     is_edited = kind == JobEventKind.REQUEST_UPDATED
+    is_new = kind == JobEventKind.JOB_SUBMITTED
+    is_queued = NextStep.ASSIGN_VENDOR in next_steps
+    is_assigned_by_rule = bool(event.assignment and event.assignment.dispatch_reason)
     is_affected_by_topic = {
         ChangeTopic.COUNTS: (
-            len(next_steps) > 1
-            or kind == JobEventKind.JOB_SUBMITTED
-            or job.is_stalled != previous_job.is_stalled
+            is_new or len(next_steps) > 1 or job.is_stalled != previous_job.is_stalled
         ),
-        ChangeTopic.DISPATCH: NextStep.ASSIGN_VENDOR in next_steps,
+        ChangeTopic.DISPATCH: is_queued,
+        ChangeTopic.DISPATCH_SUMMARY: is_new or (is_queued and is_assigned_by_rule),
         ChangeTopic.EMERGENCIES: kind == JobEventKind.URGENCY_CHANGED,
         ChangeTopic.EQUIPMENT: is_edited,
         ChangeTopic.INVOICES: job.completed_at is not None,

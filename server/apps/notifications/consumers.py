@@ -1,6 +1,7 @@
 from datetime import timedelta
 from typing import Any
 
+from asgiref.sync import sync_to_async
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.utils import timezone
@@ -9,7 +10,9 @@ from rest_framework_simplejwt.tokens import AccessToken
 from apps.accounts.models import Session, User
 from apps.accounts.tokens import get_session
 from apps.common.errors import UnauthenticatedError
+from apps.common.event_log import get_idle_seconds
 from apps.common.sockets import (
+    ResumeReply,
     SocketEvent,
     SocketEventType,
     get_user_group,
@@ -17,6 +20,7 @@ from apps.common.sockets import (
 )
 
 SUBPROTOCOL = "bearer"
+RESUME_FRAME = "resume"
 UNAUTHENTICATED_CLOSE_CODE = 4401
 # Bounds the effect of a `check_session` message that was lost in a Redis outage.
 SESSION_CHECK_INTERVAL = timedelta(minutes=1)
@@ -47,7 +51,11 @@ class EventConsumer(AsyncWebsocketConsumer):
         self, text_data: str | None = None, bytes_data: bytes | None = None
     ) -> None:
         """Reply to a `text_data` heartbeat. React Native has no protocol-level ping."""
-        await self.send_event({"text": render_event(SocketEvent(SocketEventType.PONG))})
+        event = SocketEvent(SocketEventType.PONG)
+        if text_data == RESUME_FRAME:
+            idle_seconds = await sync_to_async(get_idle_seconds)(self.groups)
+            event = ResumeReply(idle_seconds=idle_seconds)
+        await self.send_event({"text": render_event(event)})
 
     async def send_event(self, message: dict[str, Any]) -> None:
         now = timezone.now()

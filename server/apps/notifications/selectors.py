@@ -1,7 +1,8 @@
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID
 
-from django.db.models import F, Func, IntegerField, OuterRef, QuerySet, Subquery
+from django.db.models import F, Func, IntegerField, OuterRef, Q, QuerySet, Subquery
 
 from apps.accounts.models import User
 from apps.notifications.content import select_content
@@ -41,6 +42,17 @@ def get_notification_rows(*, user: User) -> QuerySet[Notification, Any]:
 def count_unread_notifications(*, user: User) -> int:
     unread_entries = InboxEntry.objects.restrict(user).filter(is_read=False)
     return unread_entries[:MAX_UNREAD_COUNT].count()
+
+
+def build_job_entry_filter(job_id: UUID) -> Q:
+    """Match the entries that viewing `job_id` reads. A message's needs its thread."""
+    is_message = Q(notification__topic=NotificationTopic.MESSAGES)
+    return Q(notification__job_id=job_id) & ~is_message
+
+
+def has_unread_job_notifications(*, user: User, job_id: UUID) -> bool:
+    entries = user.inbox_entries.filter(build_job_entry_filter(job_id))
+    return entries.filter(is_read=False).exists()
 
 
 def build_unread_message_count(*, user: User) -> Subquery:

@@ -53,6 +53,11 @@ class UnreadCountsQuerySerializer(serializers.Serializer):
 class UnreadCountsSerializer(serializers.Serializer):
     notification_count = serializers.IntegerField(help_text="At most 100.")
     message_count = serializers.IntegerField(help_text="At most 100.")
+    has_job_notifications = serializers.BooleanField(
+        required=False,
+        help_text="With `jobId`: whether marking that job's notifications read would "
+        "change any.",
+    )
 
 
 class NotificationPreferenceSerializer(serializers.Serializer):

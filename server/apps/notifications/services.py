@@ -24,10 +24,11 @@ from apps.notifications.emails import (
     get_email_roles,
     send_notification_emails,
 )
-from apps.notifications.enums import NotificationChannel, NotificationTopic
+from apps.notifications.enums import NotificationChannel
 from apps.notifications.models import Device, InboxEntry, MutedTopic, Notification
 from apps.notifications.recipients import Recipient, get_recipients
 from apps.notifications.registry import NOTIFICATION_TYPES
+from apps.notifications.selectors import build_job_entry_filter
 from apps.notifications.tasks import register_push_token, send_push
 
 MAX_EXCERPT_LENGTH = 280
@@ -96,9 +97,7 @@ def mark_notifications_read(
     if notification_id:
         entries = entries.filter(notification_id=notification_id)
     if job_id:
-        entries = entries.filter(notification__job_id=job_id).exclude(
-            notification__topic=NotificationTopic.MESSAGES
-        )
+        entries = entries.filter(build_job_entry_filter(job_id))
     if entries.update(is_read=True):
         event = SocketEvent(SocketEventType.UNREAD_CHANGED)
         publish_events([(get_user_group(user.id), event)])

@@ -91,6 +91,10 @@ class UnreadCountsView(APIView):
             "notification_count": selectors.count_unread_notifications(user=user),
             "message_count": count_unread_messages(user=user, job=job),
         }
+        if job_id:
+            counts["has_job_notifications"] = selectors.has_unread_job_notifications(
+                user=user, job_id=job_id
+            )
         return Response(UnreadCountsSerializer(counts).data)
 
 

@@ -127,6 +127,14 @@ CHANNEL_LAYERS = {
         "CONFIG": {"hosts": [redis_host]},
     }
 }
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "KEY_PREFIX": "events",
+        "OPTIONS": REDIS_TIMEOUTS,
+    }
+}
 
 # Uploads
 

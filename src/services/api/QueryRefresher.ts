@@ -5,46 +5,62 @@ import {
   type QueryFilters,
   timeoutManager,
 } from "@tanstack/react-query"
+import type { ChangeScope } from "./changeScope"
+import { getQueryPath } from "./queryKeys"
 import { isQueryVisible } from "./visibility"
 
 /** Changes within this time, such as a write and its socket event, share a refresh. */
 export const REFRESH_DELAY_MS = 200
+/** Replaces it for other users' changes to a list, so a second of them share one. */
+export const LIST_REFRESH_DELAY_MS = 1_100
 /**
  * The least time between two refreshes of a query. It is under a second, but with
  * REFRESH_DELAY_MS over one, so a second of changes causes at most two refreshes.
  */
 export const REFRESH_INTERVAL_MS = 850
+/** Also the most `equipmentIds` that the server accepts. */
+const MAX_SCOPE_COUNT = 50
 
 type QueryPredicate = (query: Query) => boolean
+
+/** The scopes of the changes that a query lacks. Undefined if it may lack any. */
+type Scopes = readonly ChangeScope[] | undefined
+
+type RefreshQuery = (query: Query, scopes: Scopes) => Promise<unknown>
 
 type RefreshState = {
   /** Whether the query was invalidated after its last full fetch started. */
   isOutdated: boolean
   /** Whether a refresh is scheduled or running. */
   isPending: boolean
+  scopes: Scopes
   earliestRefreshTime: number
 }
 
 /** Decides when an invalidated query is refreshed: throttled, and only while visible. */
 export class QueryRefresher {
   private readonly cache: QueryCache
-  private readonly refreshQuery: (query: Query) => Promise<unknown>
+  private readonly refreshQuery: RefreshQuery
   private readonly states = new WeakMap<Query, RefreshState>()
   private readonly deferrals = new Set<QueryPredicate>()
 
-  constructor(
-    cache: QueryCache,
-    refreshQuery: (query: Query) => Promise<unknown>
-  ) {
+  constructor(cache: QueryCache, refreshQuery: RefreshQuery) {
     this.cache = cache
     this.refreshQuery = refreshQuery
     cache.subscribe((event) => this.handleCacheEvent(event))
   }
 
-  /** Marks the matching queries stale, and schedules a refresh of the visible ones. */
-  invalidateQueries(filters: QueryFilters): void {
+  /**
+   * Marks the matching queries stale, and schedules a refresh of the visible ones.
+   * Without a `scope`, any part of their data may have changed.
+   */
+  invalidateQueries(filters: QueryFilters, scope?: ChangeScope | null): void {
     for (const query of this.cache.findAll(filters)) {
-      this.invalidateQuery(query)
+      const scopes = query.state.isInvalidated
+        ? this.getState(query).scopes
+        : []
+      const isScoped = scope && scopes && scopes.length < MAX_SCOPE_COUNT
+      this.invalidateQuery(query, isScoped ? [...scopes, scope] : undefined)
     }
   }
 
@@ -78,24 +94,34 @@ export class QueryRefresher {
     const state = this.getState(query)
     if (action.type === "invalidate") {
       state.isOutdated = true
+      state.scopes = undefined
       this.scheduleRefresh(query)
     } else if (action.type === "fetch") {
       // A fetch of the next page cancels a refetch, and updates no earlier page.
       const isStale = query.state.isInvalidated && !query.state.error
       state.isOutdated = isStale && action.meta?.fetchMore !== undefined
     } else if (action.type === "success" || action.type === "error") {
+      if (action.type === "error") state.scopes = undefined
       // The library marks a query fresh after any patch or response, however old.
-      if (state.isOutdated) this.invalidateQuery(query)
+      if (state.isOutdated) this.invalidateQuery(query, state.scopes)
     }
   }
 
-  private invalidateQuery(query: Query): void {
-    this.getState(query).isOutdated = true
-    query.invalidate()
-    this.scheduleRefresh(query)
+  private invalidateQuery(query: Query, scopes: Scopes): void {
+    const state = this.getState(query)
+    state.isOutdated = true
+    state.scopes = scopes
+    // `query.invalidate` would count as a change without a scope.
+    if (!query.state.isInvalidated) query.setState({ isInvalidated: true })
+    const isOpenJob = getQueryPath(query.queryKey).startsWith("/jobs/{jobId}")
+    const isListChange = scopes && !isOpenJob
+    this.scheduleRefresh(
+      query,
+      isListChange ? LIST_REFRESH_DELAY_MS : REFRESH_DELAY_MS
+    )
   }
 
-  private scheduleRefresh(query: Query): void {
+  private scheduleRefresh(query: Query, delayMs = REFRESH_DELAY_MS): void {
     const state = this.getState(query)
     if (state.isPending || !this.canRefresh(query)) return
     state.isPending = true
@@ -106,7 +132,7 @@ export class QueryRefresher {
     )
     timeoutManager.setTimeout(
       () => this.runRefresh(query),
-      Math.max(REFRESH_DELAY_MS, throttleMs)
+      Math.max(delayMs, throttleMs)
     )
   }
 
@@ -116,7 +142,7 @@ export class QueryRefresher {
       state.isOutdated = false
       state.earliestRefreshTime = Date.now() + REFRESH_INTERVAL_MS
       // A failure leaves the query invalidated, until the next change or navigation.
-      await Promise.allSettled([this.refreshQuery(query)])
+      await Promise.allSettled([this.refreshQuery(query, state.scopes)])
     }
     state.isPending = false
     if (state.isOutdated) this.scheduleRefresh(query)
@@ -135,6 +161,7 @@ export class QueryRefresher {
     const state = this.states.get(query) ?? {
       isOutdated: false,
       isPending: false,
+      scopes: undefined,
       earliestRefreshTime: 0,
     }
     this.states.set(query, state)

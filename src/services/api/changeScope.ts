@@ -2,7 +2,7 @@ import type { QueryKey } from "@tanstack/react-query"
 import { getQueryPath } from "./queryKeys"
 import type { QueryPath, Schemas } from "./types"
 
-type ChangeScope = Schemas["ChangeScope"]
+export type ChangeScope = Schemas["ChangeScope"]
 
 /** The fields of a socket event that narrow its stale paths to single queries. */
 export type ChangeDetails = Partial<
@@ -25,7 +25,7 @@ type QueryKeyRequest = {
 /** The paths that a job's change alters only if it has one of these topics. */
 const TOPICS_BY_PATH: Partial<Record<QueryPath, Schemas["ChangeTopic"][]>> = {
   "/jobs/counts": ["counts"],
-  "/dispatch-summary": ["dispatch"],
+  "/dispatch-summary": ["dispatch_summary"],
   "/organisation/vendors": ["dispatch", "invoices"],
   "/visits": ["visits"],
 

@@ -3,21 +3,16 @@ import type { CacheRuntime } from "services/runtime/runtime"
 import { type ChangeDetails, isQueryAffected } from "./changeScope"
 import { getQueryKey, getQueryPath } from "./queryKeys"
 import { type Change, STALE_PATHS_BY_CHANGE } from "./stalePaths"
-import { recordWarningChange } from "./warningCache"
 
 /** Marks the queries that `change` affects stale, which refreshes the visible ones. */
 export function invalidateAfter(
-  { queryClient, refresher }: CacheRuntime,
+  { refresher }: CacheRuntime,
   change: Change,
   details: ChangeDetails = {}
 ): void {
   const predicate = (query: Query) =>
     hasStalePath(query, change) && isQueryAffected(query.queryKey, details)
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: getQueryKey("/equipment/warnings"), predicate })
-    .forEach((query) => recordWarningChange(query, details.scope?.equipmentId))
-  refresher.invalidateQueries({ predicate })
+  refresher.invalidateQueries({ predicate }, details.scope)
 }
 
 /**

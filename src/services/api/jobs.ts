@@ -12,12 +12,11 @@ import { useRuntime } from "services/runtime/useRuntime"
 import type { QueryApi } from "./client"
 import { getJobQueryKey, isNewer, type JobFilters } from "./jobCache"
 import type { JobListData } from "./jobListPatch"
-import { runAfterLaunchQueries } from "./launchQueries"
 import { type PagedQuery, usePagedQuery } from "./pagination"
 import { getQueryKey } from "./queryKeys"
 import type { Schemas } from "./types"
 import { getQueryOptions } from "./useApiQuery"
-import { BACKGROUND_REFRESH_DELAY_MS, useVisibilityMeta } from "./visibility"
+import { useVisibilityMeta } from "./visibility"
 
 export type { JobFilters }
 export type JobSummary = Schemas["JobSummary"]
@@ -94,31 +93,18 @@ export async function prefetchJob(
   }
 }
 
-/**
- * Prefetches the detail of a mounted row. A cached job that has just changed is
- * reloaded later unless it waits for the user, since every phone gets that change.
- */
-export function usePrefetchJob({
-  id,
-  updatedAt,
-  isWaitingForMe = true,
-}: JobVersion & { isWaitingForMe?: boolean }): void {
+/** Prefetches the detail of a mounted row. */
+export function usePrefetchJob({ id, updatedAt }: JobVersion): void {
   const runtime = useRuntime()
-  useEffect(() => {
-    const { queryClient } = runtime
-    const loadJob = () => prefetchJob(runtime, { id, updatedAt })
-    const isCached = queryClient.getQueryData(getJobQueryKey(id)) !== undefined
-    const changeAgeMs = Date.now() - Date.parse(updatedAt)
-    if (
-      isWaitingForMe ||
-      !isCached ||
-      changeAgeMs > BACKGROUND_REFRESH_DELAY_MS
-    ) {
-      return runAfterLaunchQueries(queryClient, loadJob)
-    }
-    const timeout = setTimeout(loadJob, BACKGROUND_REFRESH_DELAY_MS)
-    return () => clearTimeout(timeout)
-  }, [runtime, id, updatedAt, isWaitingForMe])
+  const { isVisible } = useVisibilityMeta()
+  useEffect(
+    () =>
+      runtime.prefetcher.schedulePrefetch({
+        isVisible,
+        loadData: () => prefetchJob(runtime, { id, updatedAt }),
+      }),
+    [runtime, id, updatedAt, isVisible]
+  )
 }
 
 /** Returns the row of `jobId` from any cached list. */

@@ -4,8 +4,8 @@ import { useEffect } from "react"
 import { useRuntime } from "services/runtime/useRuntime"
 import { patchJobRow } from "./jobCache"
 import type { Message } from "./messageCache"
+import { useJobUnreadCounts } from "./notifications"
 import { type PagedQuery, usePagedQuery } from "./pagination"
-import { useApiQuery } from "./useApiQuery"
 import { runWrite } from "./writes"
 
 export type { Message }
@@ -21,10 +21,7 @@ export function useMessages(jobId: string): PagedQuery<Message> {
 /** Also prefetches the thread of `jobId`, for the Messages tab and offline use. */
 export function useUnreadMessageCount(jobId: string): number {
   useMessages(jobId)
-  const { data } = useApiQuery("/me/unread-counts", {
-    params: { query: { jobId } },
-  })
-  return data?.messageCount ?? 0
+  return useJobUnreadCounts(jobId).data?.messageCount ?? 0
 }
 
 /** Marks the thread read up to `lastMessageId` while its screen is in view. */

@@ -1,4 +1,8 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query"
+import {
+  useMutation,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query"
 import { useIsViewedOnline } from "hooks/useIsViewedOnline"
 import { useEffect } from "react"
 import { useRuntime } from "services/runtime/useRuntime"
@@ -32,13 +36,19 @@ export function useMarkNotificationsRead(): UseMutationResult<
   })
 }
 
+export function useJobUnreadCounts(
+  jobId: string
+): UseQueryResult<Schemas["UnreadCounts"]> {
+  return useApiQuery("/me/unread-counts", { params: { query: { jobId } } })
+}
+
 /** Marks the job's notifications read while its screen is in view. */
 export function useMarkJobNotificationsRead(jobId: string): void {
   const isViewed = useIsViewedOnline()
-  const unreadCount =
-    useApiQuery("/me/unread-counts").data?.notificationCount ?? 0
+  const { data, dataUpdatedAt } = useJobUnreadCounts(jobId)
   const { mutate } = useMarkNotificationsRead()
   useEffect(() => {
-    if (isViewed && unreadCount > 0) mutate({ jobId })
-  }, [isViewed, unreadCount, jobId, mutate])
+    if (isViewed && data?.hasJobNotifications) mutate({ jobId })
+    // A notification that arrives just after the write leaves `data` unchanged.
+  }, [isViewed, data, dataUpdatedAt, jobId, mutate])
 }

@@ -1,5 +1,6 @@
 import { type Query, QueryClient } from "@tanstack/react-query"
 import { ApiError, NetworkError, TimeoutError } from "./errors"
+import { recordFetchStart } from "./fetchTimes"
 import { hasSeveralPages, trimClosedList } from "./loadedPages"
 import { deserializeQueryData, serializeQueryData } from "./pageValidators"
 import { getQueryPath } from "./queryKeys"
@@ -46,5 +47,6 @@ export function createQueryClient(): QueryClient {
     },
   })
   queryClient.getQueryCache().subscribe(trimClosedList)
+  queryClient.getQueryCache().subscribe(recordFetchStart)
   return queryClient
 }

@@ -1,22 +1,9 @@
 import { NavigationContext } from "@react-navigation/native"
-import type { Query, QueryState } from "@tanstack/react-query"
+import type { Query } from "@tanstack/react-query"
 import { useContext, useMemo } from "react"
 
 /** The `meta` option of a query observer. An observer without it counts as visible. */
-type VisibilityMeta = { isVisible?: () => boolean }
-
-/** How long data that is kept only for offline use may lag behind a change. */
-export const BACKGROUND_REFRESH_DELAY_MS = 60_000
-
-/** The options of a query that no screen shows, and that is kept for offline use. */
-export const BACKGROUND_QUERY_OPTIONS = {
-  meta: { isVisible: (): boolean => false },
-  refetchOnWindowFocus: true,
-  refetchInterval: (query: {
-    state: Pick<QueryState, "isInvalidated">
-  }): number | false =>
-    query.state.isInvalidated && BACKGROUND_REFRESH_DELAY_MS,
-}
+export type VisibilityMeta = { isVisible?: () => boolean }
 
 /**
  * Returns the `meta` that ties a query to the focus of its screen. The library's

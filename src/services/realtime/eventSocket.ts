@@ -2,8 +2,15 @@ import type { Schemas } from "services/api/types"
 
 export type SocketEvent = Schemas["SocketEvent"]
 
-/** "connection" is a successful first attempt, and "reconnection" any later one. */
-type ResyncCause = "connection" | "reconnection" | "poll"
+/**
+ * The period whose events may have been missed.
+ * - "connection": before the first attempt, which succeeded.
+ * - "handshake": during that attempt.
+ * - "reconnection": before any later attempt that succeeded.
+ * - "poll": a POLL_INTERVAL_MS of failed attempts. The app therefore still updates on a
+ *   network that blocks WebSockets, and detects a session that has been revoked.
+ */
+type ResyncCause = "connection" | "handshake" | "reconnection" | "poll"
 
 type EventSocketOptions = {
   apiUrl: string
@@ -12,12 +19,9 @@ type EventSocketOptions = {
   /** Replaces `getAccessToken` after the server closed the socket as unauthenticated. */
   refreshAccessToken(): Promise<string>
   onEvent(event: SocketEvent): void
-  /**
-   * Called after every connection, since events may have been missed, and once per
-   * `POLL_INTERVAL_MS` while attempts fail. The app therefore still updates on a network
-   * that blocks WebSockets, and detects a session that was revoked between connections.
-   */
   onResyncRequired(cause: ResyncCause): void
+  /** Called instead, if the handshake or a server restart missed no event. */
+  onResume(): void
 }
 
 export const HEARTBEAT_INTERVAL_MS = 25_000
@@ -52,12 +56,16 @@ export function openEventSocket({
   refreshAccessToken,
   onEvent,
   onResyncRequired,
+  onResume,
 }: EventSocketOptions): () => void {
   let socket: WebSocket | undefined
   let heartbeat: ReturnType<typeof setInterval> | undefined
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined
   let failureCount = 0
   let nextPollAtMs = 0
+  let pingSentAtMs = 0
+  /** Every event until this time has arrived. Undefined if one may have been lost. */
+  let syncedAtMs: number | undefined = Date.now()
   let isFirstAttempt = true
   let isRefreshRequired = false
   let isAwaitingPong = false
@@ -74,30 +82,41 @@ export function openEventSocket({
     socket = new WebSocket(url, ["bearer", token.value])
     socket.onopen = handleOpen
     socket.onclose = handleFailedAttempt
-    socket.onmessage = ({ data }) => {
-      isAwaitingPong = false
-      onEvent(JSON.parse(data))
-    }
+    socket.onmessage = ({ data }) => handleEvent(JSON.parse(data))
   }
 
   function handleOpen(): void {
     failureCount = 0
-    isAwaitingPong = false
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
     if (socket) socket.onclose = ({ code }) => handleDisconnect(code)
-    onResyncRequired(isFirstAttempt ? "connection" : "reconnection")
+    sendPing(syncedAtMs === undefined ? "ping" : "resume")
+    if (syncedAtMs === undefined) onResyncRequired("reconnection")
+    else if (isFirstAttempt) onResyncRequired("connection")
+  }
+
+  function handleEvent(event: SocketEvent): void {
+    isAwaitingPong = false
+    if (event.type !== "pong") return onEvent(event)
+    const gapMs = Date.now() - (syncedAtMs ?? 0)
+    syncedAtMs = pingSentAtMs
+    if (event.idleSeconds === undefined) return
+    if (event.idleSeconds * 1000 > gapMs) return onResume()
+    onResyncRequired(isFirstAttempt ? "handshake" : "reconnection")
   }
 
   function handleDisconnect(closeCode?: number): void {
     isRefreshRequired = closeCode === UNAUTHENTICATED_CLOSE_CODE
     nextPollAtMs = Date.now() + POLL_INTERVAL_MS
+    const isRestart = closeCode === RESTART_CLOSE_CODE
+    // The resync also repairs an event that the server failed to publish.
+    if (!isRestart) syncedAtMs = undefined
     // A restart closes every phone's socket at the same time.
-    const jitterMs = closeCode === RESTART_CLOSE_CODE ? RESTART_JITTER_MS : 0
-    scheduleReconnect(jitterMs * Math.random())
+    scheduleReconnect(isRestart ? RESTART_JITTER_MS * Math.random() : 0)
   }
 
   function handleFailedAttempt(): void {
     failureCount += 1
+    if (isFirstAttempt) syncedAtMs = undefined
     scheduleReconnect()
     if (Date.now() < nextPollAtMs) return
     nextPollAtMs = Date.now() + POLL_INTERVAL_MS
@@ -107,8 +126,14 @@ export function openEventSocket({
   /** Detects a half-open socket, which a change of network leaves behind. */
   function sendHeartbeat(): void {
     if (isAwaitingPong) return handleDisconnect()
+    sendPing("ping")
+  }
+
+  /** The pong to "resume" has `idleSeconds`. */
+  function sendPing(frame: "ping" | "resume"): void {
     isAwaitingPong = true
-    socket?.send("ping")
+    pingSentAtMs = Date.now()
+    socket?.send(frame)
   }
 
   function scheduleReconnect(extraDelayMs = 0): void {

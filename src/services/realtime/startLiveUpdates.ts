@@ -1,18 +1,25 @@
 import type { Query } from "@tanstack/react-query"
+import { getFetchStartTime } from "services/api/fetchTimes"
 import { isResynced } from "services/api/queryClient"
 import type { Runtime } from "services/runtime/runtime"
 import { openEventSocket, type SocketEvent } from "./eventSocket"
 
+/** A screen's fetches can start just before the socket. `idleSeconds` allows for it. */
+const START_TOLERANCE_MS = 1_000
+
 /** Opens the socket, and resyncs after each gap, until the returned function is called. */
 export function startLiveUpdates(
-  { device, session, queryClient, refresher }: Runtime,
+  { device, session, queryClient, refresher, prefetcher }: Runtime,
   onEvent: (event: SocketEvent) => void
 ): () => void {
-  const startedAtMs = Date.now()
+  const cache = queryClient.getQueryCache()
+  const startedAtMs = Date.now() - START_TOLERANCE_MS
+  /** The queries that can lack only the changes during the first handshake. */
+  let loadedQueries = new Set<Query>()
   let cancelDeferredResync: (() => void) | undefined
 
-  function isJustLoaded({ state }: Query): boolean {
-    return state.fetchStatus === "fetching" || state.dataUpdatedAt > startedAtMs
+  function isJustLoaded(query: Query): boolean {
+    return getFetchStartTime(query) > startedAtMs && !query.state.error
   }
 
   function resyncQueries(predicate: (query: Query) => boolean): void {
@@ -21,35 +28,41 @@ export function startLiveUpdates(
     })
   }
 
-  /**
-   * A query that loaded during the handshake can lack only the changes of that moment,
-   * so its resync waits until the screen's other requests have finished.
-   */
-  function resyncFirstConnection(): void {
-    const cache = queryClient.getQueryCache()
-    const loadedQueries = new Set(cache.findAll({ predicate: isJustLoaded }))
+  function resyncCachedQueries(): void {
+    loadedQueries = new Set(cache.findAll({ predicate: isJustLoaded }))
+    resyncQueries((query) => !loadedQueries.has(query))
+  }
 
+  /** These are nearly current, so they wait until the other requests have finished. */
+  function resyncLoadedQueries(): void {
     function resyncIfIdle(): void {
       if (queryClient.isFetching() > 0) return
       cancelDeferredResync?.()
       resyncQueries((query) => loadedQueries.has(query))
     }
 
-    resyncQueries((query) => !loadedQueries.has(query))
     cancelDeferredResync = cache.subscribe(resyncIfIdle)
     resyncIfIdle()
   }
 
+  prefetcher.resumePrefetches()
   const closeSocket = openEventSocket({
     apiUrl: device.apiUrl,
     getAccessToken: () => session.getAccessToken(),
     // A revoked session fails here, which returns the user to sign-in.
     refreshAccessToken: () => session.refreshAccessToken(),
-    onEvent,
-    onResyncRequired: (cause) =>
-      cause === "connection"
-        ? resyncFirstConnection()
-        : resyncQueries(() => true),
+    onEvent(event) {
+      prefetcher.pausePrefetches()
+      onEvent(event)
+    },
+    onResyncRequired(cause) {
+      if (cause === "connection") return resyncCachedQueries()
+      if (cause === "handshake") return resyncLoadedQueries()
+      prefetcher.pausePrefetches()
+      resyncQueries(() => true)
+    },
+    // Repeats the refreshes that failed while the server was down.
+    onResume: () => refresher.refreshVisibleQueries(),
   })
 
   return () => {

@@ -12,6 +12,7 @@ import {
   createApiClient,
   type QueryApi,
 } from "services/api/client"
+import { PrefetchScheduler } from "services/api/PrefetchScheduler"
 import type { QueryRefresher } from "services/api/QueryRefresher"
 import { sendRequest } from "services/api/sendRequest"
 import { watchAppFocus } from "services/connectivity/appFocus"
@@ -44,6 +45,7 @@ export type Runtime = {
   outbox: Outbox
   queryClient: QueryClient
   refresher: QueryRefresher
+  prefetcher: PrefetchScheduler
   queryPersister: QueryPersister
   store: AppStore
   storePersistor: Persistor
@@ -96,6 +98,7 @@ export function createRuntime(device: DeviceServices): Runtime {
     }),
     queryClient,
     refresher,
+    prefetcher: new PrefetchScheduler(queryClient),
     queryPersister: createQueryPersister(queryClient.getQueryCache()),
     store,
     // Discarded forms leave orphaned photo files.

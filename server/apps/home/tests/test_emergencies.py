@@ -1,9 +1,15 @@
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from apps.accounts.tests.clients import create_client
 from apps.accounts.tests.factories import ApproverFactory
+from apps.home.emergencies import list_newest_emergencies
+from apps.jobs.contacts import get_awaited_contact
 from apps.jobs.enums import JobStatus, NextStep, Urgency
+from apps.jobs.models import Job
 from apps.jobs.tests.factories import AssignmentFactory, JobFactory
+from apps.jobs.tests.scenario import JobScenario
 
 pytestmark = pytest.mark.django_db
 
@@ -110,6 +116,21 @@ def test_contact_is_never_the_users_own_phone():
     job = create_quoted_emergency(location__phone="", created_by__phone="555 0188")
 
     assert get_contact(create_client(job.created_by)) == VENDOR_CONTACT
+
+
+@pytest.mark.parametrize(
+    "next_step", ["accept_assignment", "confirm_slot", "start_visit"]
+)
+def test_contact_loads_no_deferred_field(next_step):
+    scenario = JobScenario(urgency=Urgency.EMERGENCY).advance_to(NextStep.SUBMIT_QUOTE)
+    scenario.add_technician()
+    Job.objects.update(next_step=next_step)
+    (job,) = list_newest_emergencies(user=scenario.approver)
+
+    with CaptureQueriesContext(connection) as queries:
+        get_awaited_contact(job, has_site_access=True)
+
+    assert list(queries) == []
 
 
 @pytest.mark.parametrize("row_count", [1, 10])

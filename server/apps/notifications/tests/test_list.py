@@ -94,6 +94,23 @@ def test_marking_a_job_leaves_its_message_unread(scenario):
     assert list_unread_kinds(scenario.approver) == ["message_received"]
 
 
+def has_job_notifications(scenario):
+    counts = get_unread_counts(scenario.approver, jobId=scenario.job_id)
+    return counts["hasJobNotifications"]
+
+
+def test_job_with_an_unread_quote_has_job_notifications(scenario):
+    assert has_job_notifications(scenario)
+
+
+def test_marked_job_has_no_job_notifications_despite_an_unread_message(scenario):
+    send_message(user=scenario.vendor_user, job_id=scenario.job_id, text="Hello")
+
+    mark_read(scenario.approver, jobId=scenario.job_id)
+
+    assert not has_job_notifications(scenario)
+
+
 def test_marking_all_empties_the_unread_count(scenario):
     count_before = get_unread_counts(scenario.approver)["notificationCount"]
 

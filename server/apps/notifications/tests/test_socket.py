@@ -17,6 +17,11 @@ from apps.accounts.tests.factories import (
     VendorUserFactory,
 )
 from apps.accounts.tokens import get_session
+from apps.common.event_log import (
+    MAX_DELIVERY_SECONDS,
+    get_event_cache,
+    get_idle_seconds,
+)
 from apps.common.queries import save_changes
 from apps.common.sockets import publish_account_change
 from apps.jobs.enums import JobStatus
@@ -104,6 +109,23 @@ async def test_ping_returns_pong(scenario, open_socket):
     await socket.send_to("ping")
 
     assert await receive_event_types(socket, 1) == ["pong"]
+
+
+async def test_resume_reports_the_time_since_the_users_last_event(
+    scenario, open_socket, time_machine
+):
+    time_machine.move_to(timezone.now(), tick=False)
+    get_event_cache().clear()
+    get_idle_seconds([])
+    time_machine.shift(100)
+    await run_sync(scenario.accept_assignment)
+    time_machine.shift(30)
+    socket = await open_socket(scenario.requester)
+
+    await socket.send_to("resume")
+
+    reply = await socket.receive_json_from(TIMEOUT_SECONDS)
+    assert reply["idleSeconds"] == 30 - MAX_DELIVERY_SECONDS
 
 
 @pytest.mark.parametrize(

@@ -6,11 +6,14 @@ EDITORS = APPROVER + COORDINATOR
 
 EQUIPMENT = {"locationId": "{location}", "categoryId": "{category}", "label": "Lowboy"}
 DATA_PLATE = {"dataPlatePhotoId": "{own_photo}"}
+HOME_CHANGES = "/home/changes?nextStep=assign_vendor&nextStep=accept_assignment"
 
 CALLS = [
     Call("GET /categories", ALL_ROLES),
     Call("GET /home", RESTAURANT),
     Call("GET /home?locationId={location}", RESTAURANT, is_filter=True),
+    Call(f"GET {HOME_CHANGES}", RESTAURANT),
+    Call(f"GET {HOME_CHANGES}&locationId={{location}}", RESTAURANT, is_filter=True),
     Call("GET /setup", EDITORS),
     # Organisations
     Call("GET /organisation", RESTAURANT),

@@ -17,6 +17,8 @@ test.each([
   ["/jobs", { nextStep: ["assign_vendor"] }, [], false],
   ["/jobs", { segment: "past" }, [], false],
   ["/jobs", { segment: "past" }, ["invoices"], true],
+  ["/dispatch-summary", {}, ["dispatch"], false],
+  ["/dispatch-summary", {}, ["dispatch_summary"], true],
   ["/receivables", {}, ["visits"], false],
   ["/receivables", {}, ["invoices"], true],
   ["/equipment/warnings", {}, [], false],

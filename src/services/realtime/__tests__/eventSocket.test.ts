@@ -38,21 +38,28 @@ function getLastSocket() {
 
 async function startFirstAttempt() {
   const onResyncRequired = jest.fn()
+  const onResume = jest.fn()
   const stop = openEventSocket({
     apiUrl: "https://api.example",
     getAccessToken: async () => "current-token",
     refreshAccessToken: async () => "refreshed-token",
     onEvent: jest.fn(),
     onResyncRequired,
+    onResume,
   })
   await jest.advanceTimersByTimeAsync(0)
-  return { stop, onResyncRequired }
+  return { stop, onResyncRequired, onResume }
 }
 
 async function openSocket() {
   const client = await startFirstAttempt()
   getLastSocket().onopen?.()
   return client
+}
+
+function receivePong(idleSeconds?: number) {
+  const data = JSON.stringify({ type: "pong", idleSeconds })
+  getLastSocket().onmessage?.({ data })
 }
 
 /** Closes the socket, and resolves to the time until the next attempt. */
@@ -66,6 +73,17 @@ async function measureReconnectDelay(closeEvent = ABNORMAL_CLOSE) {
 async function failAttemptsFor(durationMs: number) {
   const endTimeMs = Date.now() + durationMs
   while (Date.now() < endTimeMs) await measureReconnectDelay()
+}
+
+/** Reconnects 30 to 60 s after `closeEvent`, and resolves to the cleared callbacks. */
+async function reconnectAfter(closeEvent) {
+  const client = await openSocket()
+  receivePong(0)
+  client.onResyncRequired.mockClear()
+  const delayMs = await measureReconnectDelay(closeEvent)
+  await failAttemptsFor(30_000 - delayMs)
+  getLastSocket().onopen?.()
+  return client
 }
 
 test("a reconnection sends the current token, outside the URL", async () => {
@@ -115,12 +133,55 @@ test("the reconnect delay grows from 1 s to at most 30 s", async () => {
   expect(delays[9]).toBeLessThanOrEqual(30_000)
 })
 
-test("a restart of 30 s causes one resync, after the reconnection", async () => {
+test.each([
+  [0, ["connection", "handshake"]],
+  [5, ["connection"]],
+])(
+  "a first connection after %i idle seconds resyncs for %j",
+  async (idleSeconds, expectedCauses) => {
+    const { onResyncRequired } = await openSocket()
+
+    receivePong(idleSeconds)
+
+    expect(onResyncRequired.mock.calls.flat()).toEqual(expectedCauses)
+  }
+)
+
+test("a restart that missed an event causes one resync", async () => {
+  const { onResyncRequired } = await reconnectAfter(RESTART_CLOSE)
+
+  receivePong(29)
+
+  expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
+})
+
+test("a restart that missed no event resumes without a resync", async () => {
+  const { onResyncRequired, onResume } = await reconnectAfter(RESTART_CLOSE)
+
+  receivePong(61)
+
+  expect(onResyncRequired).not.toHaveBeenCalled()
+  expect(onResume).toHaveBeenCalledTimes(1)
+})
+
+test("a restart's gap starts at the last answered ping", async () => {
+  const { onResume } = await openSocket()
+  receivePong(0)
+  getLastSocket().send.mockImplementation(() => receivePong())
+  await jest.advanceTimersByTimeAsync(10 * HEARTBEAT_INTERVAL_MS)
+
+  await measureReconnectDelay(RESTART_CLOSE)
+  getLastSocket().onopen?.()
+  receivePong(23)
+
+  expect(onResume).toHaveBeenCalledTimes(1)
+})
+
+test("any other disconnection resyncs as soon as the socket opens", async () => {
   const { onResyncRequired } = await openSocket()
   onResyncRequired.mockClear()
 
-  const delayMs = await measureReconnectDelay(RESTART_CLOSE)
-  await failAttemptsFor(30_000 - delayMs)
+  await measureReconnectDelay(ABNORMAL_CLOSE)
   getLastSocket().onopen?.()
 
   expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
@@ -146,7 +207,7 @@ test("a network that blocks sockets polls about once a minute", async () => {
 test("a socket that misses a pong is replaced", async () => {
   await openSocket()
 
-  await jest.advanceTimersByTimeAsync(3 * HEARTBEAT_INTERVAL_MS)
+  await jest.advanceTimersByTimeAsync(2 * HEARTBEAT_INTERVAL_MS)
 
   expect(FakeWebSocket.instances).toHaveLength(2)
 })
@@ -154,9 +215,8 @@ test("a socket that misses a pong is replaced", async () => {
 test("a socket that responds to pings stays open", async () => {
   await openSocket()
   const socket = getLastSocket()
-  socket.send.mockImplementation(() =>
-    socket.onmessage?.({ data: '{"type":"pong"}' })
-  )
+  receivePong(0)
+  socket.send.mockImplementation(() => receivePong())
 
   await jest.advanceTimersByTimeAsync(3 * HEARTBEAT_INTERVAL_MS)
 

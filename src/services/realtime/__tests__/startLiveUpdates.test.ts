@@ -1,4 +1,6 @@
 import { onlineManager } from "@tanstack/react-query"
+import { PrefetchScheduler } from "services/api/PrefetchScheduler"
+import { getQueryKey } from "services/api/queryKeys"
 import { REFRESH_INTERVAL_MS } from "services/api/QueryRefresher"
 import { createStubbedRuntime, mountQuery } from "test/stubbedRuntime"
 import { openEventSocket } from "../eventSocket"
@@ -15,14 +17,19 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 function startRuntime() {
-  const runtime = { ...createStubbedRuntime(jest.fn()), device: {} }
+  const cacheRuntime = createStubbedRuntime(jest.fn())
+  const prefetcher = new PrefetchScheduler(cacheRuntime.queryClient)
+  const runtime = { ...cacheRuntime, prefetcher, device: {} }
   startLiveUpdates(runtime, jest.fn())
   return runtime
 }
 
+function getSocketOptions() {
+  return jest.mocked(openEventSocket).mock.lastCall[0]
+}
+
 async function requireResync(cause) {
-  const [options] = jest.mocked(openEventSocket).mock.lastCall
-  options.onResyncRequired(cause)
+  getSocketOptions().onResyncRequired(cause)
   await jest.advanceTimersByTimeAsync(REFRESH_INTERVAL_MS)
 }
 
@@ -41,16 +48,53 @@ async function connectDuringLaunch() {
   return { fetchHome, resolveCategories }
 }
 
-test("a query that just loaded is not refetched while another is loading", async () => {
-  const { fetchHome } = await connectDuringLaunch()
+test("a query that just loaded is not refetched", async () => {
+  const { fetchHome, resolveCategories } = await connectDuringLaunch()
+
+  resolveCategories({})
+  await jest.runAllTimersAsync()
 
   expect(fetchHome).toHaveBeenCalledTimes(1)
 })
 
-test("a query that just loaded is refetched once when none is loading", async () => {
-  const { fetchHome, resolveCategories } = await connectDuringLaunch()
+describe("after an event during the handshake, a query that just loaded", () => {
+  test("is not refetched while another is loading", async () => {
+    const { fetchHome } = await connectDuringLaunch()
 
-  resolveCategories({})
+    await requireResync("handshake")
+
+    expect(fetchHome).toHaveBeenCalledTimes(1)
+  })
+
+  test("is refetched once when none is loading", async () => {
+    const { fetchHome, resolveCategories } = await connectDuringLaunch()
+    await requireResync("handshake")
+
+    resolveCategories({})
+    await jest.runAllTimersAsync()
+
+    expect(fetchHome).toHaveBeenCalledTimes(2)
+  })
+})
+
+test("the first connection refetches a query that was only patched", async () => {
+  const runtime = startRuntime()
+  const fetchHome = mountQuery(runtime, "/home")
+  await jest.advanceTimersByTimeAsync(100)
+  runtime.queryClient.setQueryData(getQueryKey("/home"), { hasJobs: true })
+
+  await requireResync("connection")
+
+  expect(fetchHome).toHaveBeenCalledTimes(1)
+})
+
+test("a resumed socket repeats a refresh that failed", async () => {
+  const runtime = startRuntime()
+  const fetchHome = mountQuery(runtime, "/home").mockRejectedValue(new Error())
+  runtime.refresher.invalidateQueries({})
+  await jest.runAllTimersAsync()
+
+  getSocketOptions().onResume()
   await jest.runAllTimersAsync()
 
   expect(fetchHome).toHaveBeenCalledTimes(2)
