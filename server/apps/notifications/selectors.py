@@ -45,7 +45,7 @@ def count_unread_notifications(*, user: User) -> int:
 
 
 def build_job_entry_filter(job_id: UUID) -> Q:
-    """Match the entries that viewing `job_id` reads. A message's needs its thread."""
+    """Match the inbox entries of `job_id`, except those of its messages."""
     is_message = Q(notification__topic=NotificationTopic.MESSAGES)
     return Q(notification__job_id=job_id) & ~is_message
 

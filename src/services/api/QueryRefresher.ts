@@ -6,19 +6,20 @@ import {
   timeoutManager,
 } from "@tanstack/react-query"
 import type { ChangeScope } from "./changeScope"
+import { isTransientError } from "./queryClient"
 import { getQueryPath } from "./queryKeys"
 import { isQueryVisible } from "./visibility"
 
 /** Changes within this time, such as a write and its socket event, share a refresh. */
 export const REFRESH_DELAY_MS = 200
-/** Replaces it for other users' changes to a list, so a second of them share one. */
+/** The REFRESH_DELAY_MS of a list after a socket event. It covers a one-second burst. */
 export const LIST_REFRESH_DELAY_MS = 1_100
 /**
  * The least time between two refreshes of a query. It is under a second, but with
  * REFRESH_DELAY_MS over one, so a second of changes causes at most two refreshes.
  */
 export const REFRESH_INTERVAL_MS = 850
-/** Also the most `equipmentIds` that the server accepts. */
+/** A query with more changes is refetched whole. The API limits `equipmentIds` to it. */
 const MAX_SCOPE_COUNT = 50
 
 type QueryPredicate = (query: Query) => boolean
@@ -33,6 +34,7 @@ type RefreshState = {
   isOutdated: boolean
   /** Whether a refresh is scheduled or running. */
   isPending: boolean
+  isRetry: boolean
   scopes: Scopes
   earliestRefreshTime: number
 }
@@ -141,8 +143,16 @@ export class QueryRefresher {
     if (this.canRefresh(query)) {
       state.isOutdated = false
       state.earliestRefreshTime = Date.now() + REFRESH_INTERVAL_MS
-      // A failure leaves the query invalidated, until the next change or navigation.
-      await Promise.allSettled([this.refreshQuery(query, state.scopes)])
+      const [result] = await Promise.allSettled([
+        this.refreshQuery(query, state.scopes),
+      ])
+      // The library retries only its own fetches. A second failure leaves the query
+      // invalidated, until the next change or navigation.
+      state.isRetry =
+        !state.isRetry &&
+        result.status === "rejected" &&
+        isTransientError(result.reason)
+      state.isOutdated ||= state.isRetry
     }
     state.isPending = false
     if (state.isOutdated) this.scheduleRefresh(query)
@@ -161,6 +171,7 @@ export class QueryRefresher {
     const state = this.states.get(query) ?? {
       isOutdated: false,
       isPending: false,
+      isRetry: false,
       scopes: undefined,
       earliestRefreshTime: 0,
     }

@@ -22,7 +22,7 @@ export function refreshHome(
   ]
   const topic = [...new Set(scopes.flatMap((scope) => scope.topics))]
 
-  return patchQuery<Home>(runtime, query, async (home) => {
+  return patchQuery<Home>(query, async (home) => {
     const changes = await readData(
       runtime.api.GET("/home/changes", {
         params: { query: { ...filters, nextStep, topic } },

@@ -9,7 +9,7 @@ import { isQueryVisible } from "./visibility"
 
 const STALE_TIME_MS = 30_000
 
-function isTransientError(error: Error): boolean {
+export function isTransientError(error: Error): boolean {
   if (error instanceof ApiError) return error.status >= 500
   return error instanceof NetworkError && !(error instanceof TimeoutError)
 }

@@ -19,7 +19,7 @@ export function refreshWarnings(
     return refetchLoadedRows(runtime, query)
   }
 
-  return patchQuery<WarningSets>(runtime, query, async (rows) => {
+  return patchQuery<WarningSets>(query, async (rows) => {
     const { results } = await readData(
       runtime.api.GET("/equipment/warnings", {
         params: { query: { equipmentIds } },

@@ -6,11 +6,13 @@ export type SocketEvent = Schemas["SocketEvent"]
  * The period whose events may have been missed.
  * - "connection": before the first attempt, which succeeded.
  * - "handshake": during that attempt.
- * - "reconnection": before any later attempt that succeeded.
+ * - "restart": while the server restarted.
+ * - "reconnection": before any other attempt that succeeded.
  * - "poll": a POLL_INTERVAL_MS of failed attempts. The app therefore still updates on a
  *   network that blocks WebSockets, and detects a session that has been revoked.
  */
-type ResyncCause = "connection" | "handshake" | "reconnection" | "poll"
+type ResyncCause =
+  "connection" | "handshake" | "restart" | "reconnection" | "poll"
 
 type EventSocketOptions = {
   apiUrl: string
@@ -64,11 +66,12 @@ export function openEventSocket({
   let failureCount = 0
   let nextPollAtMs = 0
   let pingSentAtMs = 0
-  /** Every event until this time has arrived. Undefined if one may have been lost. */
+  /** The start of the current gap. Undefined if the next connection must resync. */
   let syncedAtMs: number | undefined = Date.now()
   let isFirstAttempt = true
   let isRefreshRequired = false
   let isAwaitingPong = false
+  let isResuming = false
   let isStopped = false
 
   async function openConnection(): Promise<void> {
@@ -89,8 +92,9 @@ export function openEventSocket({
     failureCount = 0
     heartbeat = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS)
     if (socket) socket.onclose = ({ code }) => handleDisconnect(code)
-    sendPing(syncedAtMs === undefined ? "ping" : "resume")
-    if (syncedAtMs === undefined) onResyncRequired("reconnection")
+    isResuming = syncedAtMs !== undefined
+    sendPing(isResuming ? "resume" : "ping")
+    if (!isResuming) onResyncRequired("reconnection")
     else if (isFirstAttempt) onResyncRequired("connection")
   }
 
@@ -99,9 +103,12 @@ export function openEventSocket({
     if (event.type !== "pong") return onEvent(event)
     const gapMs = Date.now() - (syncedAtMs ?? 0)
     syncedAtMs = pingSentAtMs
-    if (event.idleSeconds === undefined) return
-    if (event.idleSeconds * 1000 > gapMs) return onResume()
-    onResyncRequired(isFirstAttempt ? "handshake" : "reconnection")
+    if (!isResuming) return
+    isResuming = false
+    const idleMs = (event.idleSeconds ?? 0) * 1000
+    // The gap is negative after the phone's clock is set back.
+    if (gapMs >= 0 && gapMs < idleMs) onResume()
+    else onResyncRequired(isFirstAttempt ? "handshake" : "restart")
   }
 
   function handleDisconnect(closeCode?: number): void {

@@ -15,7 +15,7 @@ export function startLiveUpdates(
   const cache = queryClient.getQueryCache()
   const startedAtMs = Date.now() - START_TOLERANCE_MS
   /** The queries that can lack only the changes during the first handshake. */
-  let loadedQueries = new Set<Query>()
+  let justLoadedQueries = new Set<Query>()
   let cancelDeferredResync: (() => void) | undefined
 
   function isJustLoaded(query: Query): boolean {
@@ -28,17 +28,17 @@ export function startLiveUpdates(
     })
   }
 
-  function resyncCachedQueries(): void {
-    loadedQueries = new Set(cache.findAll({ predicate: isJustLoaded }))
-    resyncQueries((query) => !loadedQueries.has(query))
+  function handleFirstConnection(): void {
+    justLoadedQueries = new Set(cache.findAll({ predicate: isJustLoaded }))
+    resyncQueries((query) => !justLoadedQueries.has(query))
   }
 
   /** These are nearly current, so they wait until the other requests have finished. */
-  function resyncLoadedQueries(): void {
+  function resyncJustLoadedQueries(): void {
     function resyncIfIdle(): void {
       if (queryClient.isFetching() > 0) return
       cancelDeferredResync?.()
-      resyncQueries((query) => loadedQueries.has(query))
+      resyncQueries((query) => justLoadedQueries.has(query))
     }
 
     cancelDeferredResync = cache.subscribe(resyncIfIdle)
@@ -56,9 +56,12 @@ export function startLiveUpdates(
       onEvent(event)
     },
     onResyncRequired(cause) {
-      if (cause === "connection") return resyncCachedQueries()
-      if (cause === "handshake") return resyncLoadedQueries()
-      prefetcher.pausePrefetches()
+      if (cause === "connection") return handleFirstConnection()
+      if (cause === "handshake") return resyncJustLoadedQueries()
+      // Only a restart reaches every phone at once. The socket's regular expiry also
+      // updates the offline data of a phone that stays on one screen.
+      if (cause === "restart") prefetcher.pausePrefetches()
+      else prefetcher.resumePrefetches()
       resyncQueries(() => true)
     },
     // Repeats the refreshes that failed while the server was down.

@@ -84,6 +84,7 @@ def create_recommended_job(
     if needs_job and state.job.location_id == recommendation.location_id:
         save_changes(recommendation, {"job": state.job})
         set_status(recommendation, RecommendationStatus.ACCEPTED)
+        broadcast_change(state.job.location)
     return state, is_new
 
 
@@ -94,9 +95,11 @@ def reopen_snoozed_recommendations() -> None:
         today = timezone.localdate(timezone=ZoneInfo(zone_name))
         # With a join, the UPDATE would not recheck `status` after waiting for a lock.
         locations = Location.objects.filter(timezone=zone_name)
-        snoozed.filter(location__in=locations, snooze_until__lte=today).update(
-            status=RecommendationStatus.OPEN, snooze_until=None
-        )
+        due = snoozed.filter(location__in=locations, snooze_until__lte=today)
+        due_locations = list(locations.filter(id__in=due.values("location")))
+        due.update(status=RecommendationStatus.OPEN, snooze_until=None)
+        for location in due_locations:
+            broadcast_change(location)
 
 
 def _accept_recommendation(

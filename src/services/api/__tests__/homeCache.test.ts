@@ -92,13 +92,41 @@ test("a resync between two changes refetches all of Home", async () => {
   expect(fetchHome).toHaveBeenCalledTimes(1)
 })
 
-test("a failed request refetches all of Home", async () => {
-  getChanges.mockReturnValue(new Response(null, { status: 502 }))
+test("a failed request is retried once", async () => {
+  getChanges.mockImplementation(() => new Response(null, { status: 502 }))
 
   receiveChange([QUEUED])
   await jest.runAllTimersAsync()
 
-  expect(fetchHome).toHaveBeenCalledTimes(1)
+  expect(getChanges).toHaveBeenCalledTimes(2)
+})
+
+test("a change after a failed request also loads the steps of that request", async () => {
+  getChanges.mockImplementation(() => new Response(null, { status: 502 }))
+  receiveChange([QUEUED])
+  await jest.runAllTimersAsync()
+
+  receiveChange([BOOKED])
+  await jest.runAllTimersAsync()
+
+  expect(getLastQueryString()).toBe(
+    "?nextStep=assign_vendor&nextStep=start_visit"
+  )
+})
+
+test("a late response leaves Home stale after a failed refetch", async () => {
+  fetchHome.mockRejectedValue(new Error())
+  getChanges.mockImplementation(async () => {
+    await runtime.queryClient.refetchQueries()
+    return Response.json({ groups: [] })
+  })
+
+  receiveChange([QUEUED])
+  await jest.runAllTimersAsync()
+
+  expect(
+    runtime.queryClient.getQueryState(getQueryKey("/home")).isInvalidated
+  ).toBe(true)
 })
 
 test("a change after a failed refetch refetches all of Home", async () => {

@@ -75,12 +75,12 @@ async function failAttemptsFor(durationMs: number) {
   while (Date.now() < endTimeMs) await measureReconnectDelay()
 }
 
-/** Reconnects 30 to 60 s after `closeEvent`, and resolves to the cleared callbacks. */
-async function reconnectAfter(closeEvent) {
+/** Reconnects 30 to 60 s after a restart, and resolves to the cleared callbacks. */
+async function reconnectAfterRestart() {
   const client = await openSocket()
   receivePong(0)
   client.onResyncRequired.mockClear()
-  const delayMs = await measureReconnectDelay(closeEvent)
+  const delayMs = await measureReconnectDelay(RESTART_CLOSE)
   await failAttemptsFor(30_000 - delayMs)
   getLastSocket().onopen?.()
   return client
@@ -147,16 +147,28 @@ test.each([
   }
 )
 
-test("a restart that missed an event causes one resync", async () => {
-  const { onResyncRequired } = await reconnectAfter(RESTART_CLOSE)
+test.each([29, undefined])(
+  "a restart causes one resync if idleSeconds is %s",
+  async (idleSeconds) => {
+    const { onResyncRequired } = await reconnectAfterRestart()
 
-  receivePong(29)
+    receivePong(idleSeconds)
 
-  expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
+    expect(onResyncRequired.mock.calls).toEqual([["restart"]])
+  }
+)
+
+test("a restart resyncs if the phone's clock was set back", async () => {
+  const { onResyncRequired } = await reconnectAfterRestart()
+  jest.setSystemTime(Date.now() - 3_600_000)
+
+  receivePong(61)
+
+  expect(onResyncRequired.mock.calls).toEqual([["restart"]])
 })
 
 test("a restart that missed no event resumes without a resync", async () => {
-  const { onResyncRequired, onResume } = await reconnectAfter(RESTART_CLOSE)
+  const { onResyncRequired, onResume } = await reconnectAfterRestart()
 
   receivePong(61)
 

@@ -147,3 +147,21 @@ test("a reconnection refetches no hidden query", async () => {
 
   expect(fetchHome).not.toHaveBeenCalled()
 })
+
+test.each([
+  ["restart", 0],
+  ["reconnection", 1],
+  ["poll", 1],
+])(
+  "after a %s, a prefetch that an event paused runs %i times",
+  async (cause, expectedCount) => {
+    const { prefetcher } = startRuntime()
+    const loadData = jest.fn()
+    getSocketOptions().onEvent({ type: "job_changed" })
+    prefetcher.schedulePrefetch({ loadData })
+
+    await requireResync(cause)
+
+    expect(loadData).toHaveBeenCalledTimes(expectedCount)
+  }
+)
