@@ -91,6 +91,8 @@ describe("a job change", () => {
   test("leaves another open job alone, and refetches Home after going back", async () => {
     const scenario = await createJob({ stage: "accepted" })
     const otherScenario = await createJob({ restaurant: scenario })
+    // Opening the job would otherwise change Home's badge.
+    await scenario.approver.api.post("/notifications/read", {})
     const app = await renderApp({ account: scenario.approver })
     await waitUntilIdle()
     app.navigate("JobDetail", { jobId: scenario.job.id })

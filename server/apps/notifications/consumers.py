@@ -1,3 +1,4 @@
+import random
 from datetime import timedelta
 from typing import Any
 
@@ -24,6 +25,8 @@ RESUME_FRAME = "resume"
 UNAUTHENTICATED_CLOSE_CODE = 4401
 # Bounds the effect of a `check_session` message that was lost in a Redis outage.
 SESSION_CHECK_INTERVAL = timedelta(minutes=1)
+# Sockets that opened together after a restart would otherwise all expire together.
+MAX_EXPIRY_JITTER = timedelta(minutes=5)
 
 
 def _get_groups(user: User) -> list[str]:
@@ -41,7 +44,8 @@ class EventConsumer(AsyncWebsocketConsumer):
         self.session_id = session.id
         self.checked_at = timezone.now()
         # Bounds a socket whose `reload_account` message was lost in a Redis outage.
-        self.expires_at = timezone.now() + AccessToken.lifetime
+        jitter = MAX_EXPIRY_JITTER * random.random()
+        self.expires_at = timezone.now() + AccessToken.lifetime - jitter
         await self._join_groups(_get_groups(session.user))
         await self.accept(SUBPROTOCOL)
         # A session that ended before `group_add` published to an empty group.

@@ -26,7 +26,7 @@ function isEmptyLaunchQuery({ queryKey, state }: Query): boolean {
 export class PrefetchScheduler {
   private readonly queryClient: QueryClient
   private readonly pendingPrefetches = new Set<Prefetch>()
-  /** True from a socket event until the next navigation or connection. */
+  /** True from a socket event until the next navigation, or the socket's expiry. */
   private isPaused = false
   /** The `meta` of a query that is only kept for offline use. It pauses too. */
   readonly backgroundMeta: VisibilityMeta = { isVisible: () => !this.isPaused }

@@ -6,13 +6,13 @@ export type SocketEvent = Schemas["SocketEvent"]
  * The period whose events may have been missed.
  * - "connection": before the first attempt, which succeeded.
  * - "handshake": during that attempt.
- * - "restart": while the server restarted.
+ * - "expiry": after the server closed the socket because of its age.
  * - "reconnection": before any other attempt that succeeded.
  * - "poll": a POLL_INTERVAL_MS of failed attempts. The app therefore still updates on a
  *   network that blocks WebSockets, and detects a session that has been revoked.
  */
 type ResyncCause =
-  "connection" | "handshake" | "restart" | "reconnection" | "poll"
+  "connection" | "handshake" | "expiry" | "reconnection" | "poll"
 
 type EventSocketOptions = {
   apiUrl: string
@@ -69,6 +69,7 @@ export function openEventSocket({
   /** The start of the current gap. Undefined if the next connection must resync. */
   let syncedAtMs: number | undefined = Date.now()
   let isFirstAttempt = true
+  let hasExpired = false
   let isRefreshRequired = false
   let isAwaitingPong = false
   let isResuming = false
@@ -94,7 +95,7 @@ export function openEventSocket({
     if (socket) socket.onclose = ({ code }) => handleDisconnect(code)
     isResuming = syncedAtMs !== undefined
     sendPing(isResuming ? "resume" : "ping")
-    if (!isResuming) onResyncRequired("reconnection")
+    if (!isResuming) onResyncRequired(hasExpired ? "expiry" : "reconnection")
     else if (isFirstAttempt) onResyncRequired("connection")
   }
 
@@ -108,11 +109,12 @@ export function openEventSocket({
     const idleMs = (event.idleSeconds ?? 0) * 1000
     // The gap is negative after the phone's clock is set back.
     if (gapMs >= 0 && gapMs < idleMs) onResume()
-    else onResyncRequired(isFirstAttempt ? "handshake" : "restart")
+    else onResyncRequired(isFirstAttempt ? "handshake" : "reconnection")
   }
 
   function handleDisconnect(closeCode?: number): void {
-    isRefreshRequired = closeCode === UNAUTHENTICATED_CLOSE_CODE
+    hasExpired = closeCode === UNAUTHENTICATED_CLOSE_CODE
+    isRefreshRequired = hasExpired
     nextPollAtMs = Date.now() + POLL_INTERVAL_MS
     const isRestart = closeCode === RESTART_CLOSE_CODE
     // The resync also repairs an event that the server failed to publish.

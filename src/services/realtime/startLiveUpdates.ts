@@ -58,9 +58,9 @@ export function startLiveUpdates(
     onResyncRequired(cause) {
       if (cause === "connection") return handleFirstConnection()
       if (cause === "handshake") return resyncJustLoadedQueries()
-      // Only a restart reaches every phone at once. The socket's regular expiry also
+      // Many phones can reconnect at once. An expiry or a poll is regular, so it
       // updates the offline data of a phone that stays on one screen.
-      if (cause === "restart") prefetcher.pausePrefetches()
+      if (cause === "reconnection") prefetcher.pausePrefetches()
       else prefetcher.resumePrefetches()
       resyncQueries(() => true)
     },

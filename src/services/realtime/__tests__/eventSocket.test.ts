@@ -154,7 +154,7 @@ test.each([29, undefined])(
 
     receivePong(idleSeconds)
 
-    expect(onResyncRequired.mock.calls).toEqual([["restart"]])
+    expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
   }
 )
 
@@ -164,7 +164,7 @@ test("a restart resyncs if the phone's clock was set back", async () => {
 
   receivePong(61)
 
-  expect(onResyncRequired.mock.calls).toEqual([["restart"]])
+  expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
 })
 
 test("a restart that missed no event resumes without a resync", async () => {
@@ -189,15 +189,21 @@ test("a restart's gap starts at the last answered ping", async () => {
   expect(onResume).toHaveBeenCalledTimes(1)
 })
 
-test("any other disconnection resyncs as soon as the socket opens", async () => {
-  const { onResyncRequired } = await openSocket()
-  onResyncRequired.mockClear()
+test.each([
+  [ABNORMAL_CLOSE, "reconnection"],
+  [UNAUTHENTICATED_CLOSE, "expiry"],
+])(
+  "the close %j resyncs for %s as soon as the socket opens",
+  async (closeEvent, expectedCause) => {
+    const { onResyncRequired } = await openSocket()
+    onResyncRequired.mockClear()
 
-  await measureReconnectDelay(ABNORMAL_CLOSE)
-  getLastSocket().onopen?.()
+    await measureReconnectDelay(closeEvent)
+    getLastSocket().onopen?.()
 
-  expect(onResyncRequired.mock.calls).toEqual([["reconnection"]])
-})
+    expect(onResyncRequired.mock.calls).toEqual([[expectedCause]])
+  }
+)
 
 test("a failed first attempt polls at once", async () => {
   const { onResyncRequired } = await startFirstAttempt()

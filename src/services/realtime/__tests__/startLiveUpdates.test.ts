@@ -149,11 +149,11 @@ test("a reconnection refetches no hidden query", async () => {
 })
 
 test.each([
-  ["restart", 0],
-  ["reconnection", 1],
+  ["reconnection", 0],
+  ["expiry", 1],
   ["poll", 1],
 ])(
-  "after a %s, a prefetch that an event paused runs %i times",
+  "after a resync for %s, a prefetch that an event paused runs %i times",
   async (cause, expectedCount) => {
     const { prefetcher } = startRuntime()
     const loadData = jest.fn()
