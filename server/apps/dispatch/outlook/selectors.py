@@ -25,7 +25,7 @@ from apps.vendor_preferences.selectors import (
     build_unblocked_filter,
     get_applicable_preferences,
 )
-from apps.vendors.models import RateCard
+from apps.vendors.models import RateCard, Vendor
 from apps.vendors.selectors import (
     build_local_rate_card_filter,
     get_assignable_rate_cards,
@@ -131,11 +131,15 @@ def _get_emergency_rate_cards(
         for location in locations
         for area_postcode in get_covering_area_postcodes(location.postcode)
     }
+    vendors = Vendor.objects.filter(
+        active=True,
+        accepts_emergencies=True,
+        service_area_postcodes__overlap=list(area_postcodes),
+    )
     return RateCard.objects.filter(
         build_unblocked_filter(organisation.id),
         currency=organisation.currency,
         category__is_repair=True,
-        vendor__active=True,
-        vendor__accepts_emergencies=True,
-        vendor__service_area_postcodes__overlap=list(area_postcodes),
+        # PostgreSQL overestimates the overlap, so a join would read every rate card.
+        vendor__in=list(vendors.values_list("id", flat=True)),
     )
