@@ -1,7 +1,9 @@
 from django.urls import include, path
 
+# Django tries these in order, so the most frequent routes come first.
 urlpatterns = [
     path("", include("apps.scheduler.urls")),
+    path("", include("apps.home.urls")),
     path("", include("apps.links.urls")),
     path("", include("apps.accounts.urls")),
     path("", include("apps.jobs.urls")),
@@ -18,7 +20,6 @@ urlpatterns = [
     path("", include("apps.equipment.urls")),
     path("", include("apps.spending.urls")),
     path("", include("apps.dispatch.urls")),
-    path("", include("apps.home.urls")),
     path("", include("apps.imports.urls")),
     path("", include("apps.exports.urls")),
     path("", include("apps.account_deletion.urls")),

@@ -16,7 +16,10 @@ class SessionTokenAuthentication(BaseAuthentication):
         scheme, _, token = request.META.get("HTTP_AUTHORIZATION", "").partition(" ")
         if scheme.lower() != "bearer":
             return None
-        session = get_session(token, AccessToken)
+        # A view opts in, since the company's joins double the cost of this query.
+        view = (request.parser_context or {}).get("view")
+        includes_company = getattr(view, "includes_company", False)
+        session = get_session(token, AccessToken, includes_company=includes_company)
         return session.user, session
 
 

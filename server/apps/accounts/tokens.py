@@ -17,11 +17,15 @@ def create_token(session: Session, token_class: type[Token]) -> str:
     return str(token)
 
 
-def get_session(encoded_token: str, token_class: type[Token]) -> Session:
-    """Return the Session of `encoded_token` with its user and company, in one query."""
-    sessions = Session.objects.select_related(
-        "user__organisation", "user__vendor"
-    ).defer("user__organisation__search_text", "user__vendor__service_area_postcodes")
+def get_session(
+    encoded_token: str, token_class: type[Token], *, includes_company: bool = False
+) -> Session:
+    """Return the Session of `encoded_token` with its user, in one query."""
+    sessions = Session.objects.select_related("user")
+    if includes_company:
+        sessions = sessions.select_related("user__organisation", "user__vendor").defer(
+            "user__organisation__search_text", "user__vendor__service_area_postcodes"
+        )
     try:
         # simplejwt annotates the encoded string as Token.
         session_id = token_class(cast(Token, encoded_token))[SESSION_CLAIM]

@@ -1,7 +1,7 @@
 import type { Query } from "@tanstack/react-query"
 import type { CacheRuntime } from "services/runtime/runtime"
 import { type ChangeDetails, isQueryAffected } from "./changeScope"
-import { getQueryKey, getQueryPath } from "./queryKeys"
+import { getQueryPath } from "./queryKeys"
 import { type Change, STALE_PATHS_BY_CHANGE } from "./stalePaths"
 
 /** Marks the queries that `change` affects stale, which refreshes the visible ones. */

@@ -10,6 +10,9 @@ from apps.common.requests import get_user
 
 
 class ProfileView(APIView):
+    # Read by SessionTokenAuthentication.
+    includes_company = True
+
     @extend_schema(operation_id="get_profile", responses=UserSerializer)
     def get(self, request: Request) -> Response:
         return Response(UserSerializer(get_user(request)).data)

@@ -1,5 +1,6 @@
+from collections import Counter
 from collections.abc import Collection
-from functools import cache
+from functools import lru_cache
 from typing import Any
 
 from django.db.models import Case, Count, F, Q, QuerySet, TextField, Value, When
@@ -62,10 +63,10 @@ def get_job_summaries(*, user: User) -> QuerySet[Job, Any]:
         language=get_language(),
         is_coordinator=user.role == Role.COORDINATOR,
         is_technician=user.is_technician,
+        waiting_filter=build_waiting_filter(user),
     )
     return rows.restrict(user).annotate(
-        is_waiting_for_me=build_waiting_filter(user),
-        unread_message_count=build_unread_message_count(user=user),
+        unread_message_count=build_unread_message_count(user=user)
     )
 
 
@@ -78,13 +79,14 @@ def get_job_summaries_by_number(
     return {row["job_number"]: row for row in rows}
 
 
-@cache
+@lru_cache
 def _select_summary_columns(
-    *, language: str, is_coordinator: bool, is_technician: bool
+    *, language: str, is_coordinator: bool, is_technician: bool, waiting_filter: Q
 ) -> Any:
     """Cache the unevaluated query, whose construction is a fifth of a list's time."""
     return Job.objects.values(
         *_SUMMARY_COLUMNS,
+        is_waiting_for_me=waiting_filter,
         org_id=F("organisation_id"),
         organisation_name=F("organisation__name"),
         currency=F("organisation__currency"),
@@ -120,17 +122,19 @@ def count_current_jobs(*, user: User) -> dict[str, int]:
         for next_step, party in PARTY_BY_NEXT_STEP.items()
         if party == JobParty.VENDOR and next_step not in excluded_steps
     ]
-    return (
+    rows = (
         Job.objects.restrict(user)
         .filter(IS_CURRENT)
-        .aggregate(
-            unassigned_count=_count_if(Q(next_step=NextStep.ASSIGN_VENDOR)),
-            awaiting_count=_count_if(Q(next_step=NextStep.ACCEPT_ASSIGNMENT)),
-            stalled_count=_count_if(build_stalled_filter()),
-            vendor_action_count=_count_if(Q(next_step__in=vendor_steps)),
+        .values_list("next_step")
+        .annotate(
+            job_count=Count("*"),
+            stalled_count=Count("next_step", filter=build_stalled_filter()),
         )
     )
-
-
-def _count_if(condition: Q) -> Count:
-    return Count("next_step", filter=condition)
+    count_by_step = Counter({next_step: job_count for next_step, job_count, _ in rows})
+    return {
+        "unassigned_count": count_by_step[NextStep.ASSIGN_VENDOR],
+        "awaiting_count": count_by_step[NextStep.ACCEPT_ASSIGNMENT],
+        "stalled_count": sum(stalled_count for _, _, stalled_count in rows),
+        "vendor_action_count": sum(count_by_step[step] for step in vendor_steps),
+    }
