@@ -2,13 +2,27 @@ from collections.abc import Iterable, Mapping
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.db.models import Case, Model, Q, QuerySet, When
+from django.db.backends.base.base import BaseDatabaseWrapper
+from django.db.models import Case, Lookup, Model, Q, QuerySet, When
+from django.db.models.sql.compiler import SQLCompiler
 from django.utils.translation import gettext as _
 
 from apps.common.errors import InvalidFieldError, NotFoundError
 
 ModelT = TypeVar("ModelT", bound=Model)
 RowT = TypeVar("RowT")
+
+
+class EqualsAny(Lookup):
+    """An `__in` with one array parameter, which compiles faster for many values."""
+
+    prepare_rhs = False
+
+    def as_sql(
+        self, compiler: SQLCompiler, connection: BaseDatabaseWrapper
+    ) -> tuple[str, tuple[Any, ...]]:
+        column, parameters = self.process_lhs(compiler, connection)
+        return f"{column} = ANY(%s)", (*parameters, list(self.rhs))
 
 
 def get_by_id(queryset: QuerySet[Any, RowT], object_id: UUID) -> RowT:

@@ -8,6 +8,7 @@ from django.db.models.fields.json import KeyTextTransform
 from django.utils.translation import get_language
 
 from apps.accounts.models import User
+from apps.common.queries import EqualsAny
 from apps.common.roles import Role
 from apps.jobs.awaited_steps import build_waiting_filter
 from apps.jobs.enums import OFFICE_STEPS, PARTY_BY_NEXT_STEP, JobParty, NextStep
@@ -75,7 +76,7 @@ def get_job_summaries_by_number(
 ) -> dict[int, dict[str, Any]]:
     if not job_numbers:
         return {}
-    rows = get_job_summaries(user=user).filter(job_number__in=job_numbers)
+    rows = get_job_summaries(user=user).filter(EqualsAny(F("job_number"), job_numbers))
     return {row["job_number"]: row for row in rows}
 
 
