@@ -96,6 +96,8 @@ describe("taking a location away", () => {
     await revokeAstoria()
     await screen.findByText("This job isn't available")
     app.goBack()
+    // Home shows its old rows until the reload, and those are never stored.
+    await waitUntilRemoved(LOST_PROBLEM)
     await screen.findByText(KEPT_PROBLEM)
     network.goOffline()
     await app.restart()
